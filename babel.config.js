@@ -1,0 +1,2 @@
+// For jest. Metro applies the same preset by default.
+module.exports = { presets: ['babel-preset-expo'] };

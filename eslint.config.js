@@ -1,0 +1,104 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const typescript = require('typescript-eslint');
+
+/** Each layer may import those after it in the list, and none before it. */
+function layers(root, folders) {
+  return folders.slice(1).map((folder, index) => ({
+    target: `${root}/${folder}`,
+    from: folders.slice(0, index + 1).map((higher) => `${root}/${higher}`),
+  }));
+}
+
+const importZones = [
+  { target: './domain', from: ['./app', './server'] },
+  { target: './app', from: './server' },
+  { target: './server', from: './app' },
+  { target: ['./domain', './app', './server'], from: ['./dev', './test', './bench'] },
+  ...layers('./app/src', [
+    'navigation',
+    'features',
+    'widgets',
+    'sync',
+    'database',
+    'api',
+    'ui',
+    'i18n',
+    'services',
+  ]),
+  ...layers('./server/src', ['commands', 'features', 'http', 'database']),
+  { target: ['./app/src/!(device)/**', './app/src/*.{ts,tsx}'], from: './app/src/device' },
+  { target: './server/src/!(external|commands)/**', from: './server/src/external' },
+];
+
+const missingFromHermes = 'Tests would pass, but the phone has no such thing.';
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', '.dev-data']),
+  expo,
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescript.configs.strict],
+    rules: {
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: importZones }],
+      'import/order': [
+        'error',
+        {
+          groups: [
+            ['builtin', 'external', 'internal'],
+            ['parent', 'sibling', 'index'],
+          ],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      // These parse every library that is imported, to check what the compiler already does.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['app/**/*.{ts,tsx}', 'domain/**/*.ts'],
+    ignores: ['**/*.test.{ts,tsx}', 'app/app.config.ts'],
+    rules: {
+      'import/no-nodejs-modules': 'error',
+      'no-restricted-globals': [
+        'error',
+        ...[
+          'Temporal',
+          'Buffer',
+          '__dirname',
+          '__DEV__',
+          'crypto',
+          'document',
+          'localStorage',
+          'navigator',
+          'window',
+        ].map((name) => ({ name, message: missingFromHermes })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: missingFromHermes },
+        { property: 'formatToParts', message: missingFromHermes },
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'NumberFormat', 'DateTimeFormat'],
+          message: missingFromHermes,
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.test.{ts,tsx}', 'test/**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'off',
+      'import/no-restricted-paths': 'off',
+    },
+  },
+]);

@@ -1,0 +1,48 @@
+// Days are the phone's own, so the tests run where local midnight is not UTC midnight.
+process.env.TZ = 'Europe/Madrid';
+
+const packagesToTransform = [
+  '(@|jest-)?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'arktype',
+  'jose',
+];
+
+const shared = {
+  transformIgnorePatterns: [
+    `/node_modules/(?!${packagesToTransform.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/official-data/'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/failOnWarnings.ts'],
+};
+
+/** Screen tests, `.test.tsx`, run once for each phone. */
+function phoneProject(platform) {
+  return {
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    setupFilesAfterEnv: [...shared.setupFilesAfterEnv, '<rootDir>/test/support/setUpScreens.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { platform: 'web', isServer: true } }] },
+    },
+    phoneProject('ios'),
+    phoneProject('android'),
+  ],
+};
