@@ -1,0 +1,31 @@
+import { type } from 'arktype';
+
+/** Every error that the server gives, with its HTTP status. */
+export const errorStatuses = {
+  'invalid-request': 400,
+  'wrong-code': 400,
+  'signed-out': 401,
+  'no-access': 403,
+  'owner-only': 403,
+  'not-found': 404,
+  'farm-unknown': 404,
+  'cursor-unknown': 409,
+  'farm-deleted': 410,
+  'too-large': 413,
+  'unsupported-type': 415,
+  'update-needed': 426,
+  'too-many-requests': 429,
+  'server-error': 500,
+  'mail-failed': 502,
+} as const;
+
+export type ErrorCode = keyof typeof errorStatuses;
+
+/** The app acts only on this body. A proxy's 403 or a captive portal's page does not have it. */
+export const errorReplyShape = type({
+  error: {
+    code: type.enumerated(...(Object.keys(errorStatuses) as ErrorCode[])),
+    message: 'string',
+  },
+});
+export type ErrorReply = typeof errorReplyShape.infer;

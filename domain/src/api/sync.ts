@@ -1,0 +1,80 @@
+import { type } from 'arktype';
+
+import { memberShape } from '../farms/member';
+import { tableNames } from '../rows/tables';
+import { instantShape } from '../values/day';
+import { idShape } from '../values/id';
+
+export const mostChangesPerPush = 500;
+export const mostBytesPerPush = 4_000_000;
+
+/** A log entry's number and its random token, as `12.k3J9x`. Only the server reads into it. */
+export const cursorShape = type('0 < string <= 60');
+
+/** One save. The body is checked apart, so that a bad one is refused alone and not with its batch. */
+export const changeShape = type({
+  revision: idShape,
+  /** The revision that the form was opened on, or null for a new row. */
+  baseRevision: idShape.or('null'),
+  table: type.enumerated(...tableNames),
+  rowId: idShape,
+  /** The whole row. A deletion keeps the last body. */
+  body: 'object',
+  deleted: 'boolean',
+  updatedAt: instantShape,
+  /** Sent for a row that has one, so that it keeps it when replayed after a restore. */
+  serial: '(1 <= number.integer <= 9999999) | null = null',
+});
+export type Change = typeof changeShape.infer;
+
+/** A change that the server applied. */
+export const logEntryShape = changeShape.merge({
+  number: 'number.integer',
+  serial: 'number.integer',
+  /** Who made this change. */
+  editorId: 'string',
+  /** Who created the row. */
+  authorId: 'string',
+});
+export type LogEntry = typeof logEntryShape.infer;
+
+/** `GET /farms` */
+export const farmListShape = type({
+  farms: type({ id: idShape, cursor: cursorShape, members: memberShape.array() }).array(),
+  /** The newest catalogue release, so that learning of one costs no request of its own. */
+  catalogueVersion: 'string | null',
+});
+export type FarmList = typeof farmListShape.infer;
+
+/** `POST /farms/:id/changes`. A first push that holds the farm's own row creates the farm. */
+export const pushRequestShape = type({
+  cursor: cursorShape.or('null'),
+  changes: changeShape.array().atMostLength(mostChangesPerPush),
+});
+export type PushRequest = typeof pushRequestShape.infer;
+
+export const refusalReasons = ['campaign-closed', 'invalid', 'not-allowed'] as const;
+export type RefusalReason = (typeof refusalReasons)[number];
+
+export const changeResultShape = type.or(
+  { revision: 'string', outcome: "'applied'" },
+  { revision: 'string', outcome: "'conflict'", current: logEntryShape.or('null') },
+  {
+    revision: 'string',
+    outcome: "'refused'",
+    reason: type.enumerated(...refusalReasons),
+    detail: 'string',
+  },
+);
+export type ChangeResult = typeof changeResultShape.infer;
+
+export const pushReplyShape = type({ results: changeResultShape.array() });
+export type PushReply = typeof pushReplyShape.infer;
+
+/** `GET /farms/:id/changes?after=CURSOR` */
+export const logPageShape = type({
+  entries: logEntryShape.array(),
+  cursor: cursorShape,
+  more: 'boolean',
+});
+export type LogPage = typeof logPageShape.infer;

@@ -1,0 +1,23 @@
+import { type } from 'arktype';
+
+import type { Saved } from '../rows/saved';
+import { dayShape } from '../values/day';
+import { positiveDecimalShape } from '../values/decimal';
+import { nameShape } from '../values/text';
+import { machineNumberShape } from './identifiers';
+
+export const machineRegisters = ['roma', 'reganip'] as const;
+
+export const machineShape = type({
+  name: nameShape,
+  /** A machine is in one register or the other, never both. */
+  register: type.enumerated(...machineRegisters),
+  registerNumber: machineNumberShape,
+  handHeld: 'boolean',
+  tankCapacityL: positiveDecimalShape.or('null'),
+  boughtOn: dayShape.or('null'),
+  inspections: dayShape.array().atMostLength(100),
+});
+
+export type MachineBody = typeof machineShape.infer;
+export type Machine = Saved<MachineBody>;

@@ -1,0 +1,27 @@
+import { type } from 'arktype';
+
+import type { Saved } from '../rows/saved';
+import { instantShape } from '../values/day';
+import { longTextShape } from '../values/text';
+
+/** The sender is the row's author. */
+export const messageShape = type({
+  text: longTextShape.to('string > 0'),
+  isAlert: 'boolean',
+  sentAt: instantShape,
+});
+
+export type MessageBody = typeof messageShape.infer;
+export type Message = Saved<MessageBody>;
+
+/**
+ * How far its author has read a farm's thread. It counts by serial, not by time: a message written
+ * offline on Monday and sent on Friday is still unread for someone who looked on Wednesday.
+ */
+export const readMarkerShape = type({ upToSerial: 'number.integer >= 0' });
+
+export type ReadMarker = Saved<typeof readMarkerShape.infer>;
+
+export function readMarkerIdOf(farmId: string, userId: string): string {
+  return `${farmId}-${userId}`;
+}

@@ -1,0 +1,31 @@
+import { type } from 'arktype';
+
+import type { Saved } from '../rows/saved';
+import { dayShape } from '../values/day';
+import { idShape } from '../values/id';
+import { nameShape } from '../values/text';
+
+const catchesShape = type('0 <= number.integer <= 999999');
+
+export const trapShape = type({
+  plotId: idShape,
+  name: nameShape,
+  pest: nameShape,
+  threshold: catchesShape,
+  /** Taken down: its counts stay, and the round passes it by. */
+  archived: 'boolean',
+});
+
+export type TrapBody = typeof trapShape.infer;
+export type Trap = Saved<TrapBody>;
+
+export const trapCountShape = type({
+  trapId: idShape,
+  date: dayShape,
+  count: catchesShape,
+  /** The trap's threshold on that day. */
+  threshold: catchesShape,
+});
+
+export type TrapCountBody = typeof trapCountShape.infer;
+export type TrapCount = Saved<TrapCountBody>;

@@ -1,0 +1,30 @@
+import { type } from 'arktype';
+
+import type { Saved } from '../rows/saved';
+import { idShape } from '../values/id';
+
+export const mostPhotos = 6;
+export const longestPhotoSide = 1600;
+
+export const sha256Shape = type(/^[0-9a-f]{64}$/);
+
+/** A row of its own, so that adding a photo never conflicts with an edit of what it shows. */
+export const photoShape = type({
+  subjectTable: "'records' | 'incidents'",
+  subjectId: idShape,
+  /** Names the JPEG file, on the phone and on the server. */
+  sha256: sha256Shape,
+  width: '1 <= number.integer <= 10000',
+  height: '1 <= number.integer <= 10000',
+});
+
+export type PhotoBody = typeof photoShape.infer;
+export type Photo = Saved<PhotoBody>;
+
+export type PhotoSize = { width: number; height: number };
+
+/** Shrinks to the longest side allowed, and never enlarges. */
+export function fitPhotoSize({ width, height }: PhotoSize): PhotoSize {
+  const scale = Math.min(1, longestPhotoSide / Math.max(width, height));
+  return { width: Math.round(width * scale), height: Math.round(height * scale) };
+}

@@ -1,0 +1,28 @@
+import { type } from 'arktype';
+
+import { plotIdsShape } from '../records/envelope';
+import type { Saved } from '../rows/saved';
+import { mixShape } from '../treatments/treatment';
+import { dayShape } from '../values/day';
+import { refuse } from '../values/problems';
+import { longTextShape } from '../values/text';
+import { signerShape } from './signature';
+
+export const recommendationStates = ['open', 'applied', 'declined'] as const;
+
+export const recommendationShape = mixShape
+  .merge({
+    plotIds: plotIdsShape,
+    from: dayShape,
+    until: dayShape,
+    reason: longTextShape,
+    signer: signerShape,
+    state: type.enumerated(...recommendationStates),
+    declinedBecause: longTextShape,
+  })
+  .narrow(
+    ({ from, until }, context) => from <= until || refuse(context, 'ends-before-start', 'until'),
+  );
+
+export type RecommendationBody = typeof recommendationShape.infer;
+export type Recommendation = Saved<RecommendationBody>;

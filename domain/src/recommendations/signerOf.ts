@@ -1,0 +1,38 @@
+import isEqual from 'fast-deep-equal';
+
+import type { Treatment } from '../treatments/treatment';
+import { toDecimal } from '../values/decimal';
+import type { Recommendation } from './recommendation';
+import type { Signature, SignatureBody, Signer } from './signature';
+
+type Advice = { signatures: Signature[]; recommendations: Recommendation[] };
+type SignedFacts = Pick<SignatureBody, 'plotIds' | 'lines'>;
+
+/** A treatment is signed only while it matches a signature, or the recommendation that it cites. */
+export function signerOf(treatment: Treatment, advice: Advice): Signer | null {
+  const signature = advice.signatures.find(
+    (candidate) =>
+      candidate.treatmentId === treatment.id &&
+      candidate.date === treatment.date &&
+      haveSameFacts(candidate, treatment),
+  );
+  const recommendation = advice.recommendations.find(
+    (candidate) =>
+      candidate.id === treatment.recommendationId &&
+      candidate.from <= treatment.date &&
+      treatment.date <= candidate.until &&
+      haveSameFacts(candidate, treatment),
+  );
+  return (signature ?? recommendation)?.signer ?? null;
+}
+
+function haveSameFacts(one: SignedFacts, other: SignedFacts): boolean {
+  return isEqual(inFixedOrder(one), inFixedOrder(other));
+}
+
+function inFixedOrder({ plotIds, lines }: SignedFacts): string[][] {
+  const doses = lines.map((line) =>
+    [line.regNo, line.productName, toDecimal(line.doseValue), line.doseUnit].join(' '),
+  );
+  return [[...plotIds].sort(), doses.sort()];
+}

@@ -1,0 +1,29 @@
+import { type } from 'arktype';
+
+import { dayShape, instantShape } from '../values/day';
+import { idShape } from '../values/id';
+import { longTextShape, nameShape, shortTextShape } from '../values/text';
+
+export const mostPlotsPerRecord = 5000;
+
+export const optionalPlotIdsShape = idShape.array().atMostLength(mostPlotsPerRecord);
+export const plotIdsShape = optionalPlotIdsShape.atLeastLength(1);
+
+/** Someone saw a warning and saved all the same. */
+export const confirmationShape = type({
+  /** The code of the rule's finding, such as `harvest-too-early`. */
+  warning: nameShape,
+  userId: idShape,
+  userName: shortTextShape,
+  confirmedAt: instantShape,
+});
+export type Confirmation = typeof confirmationShape.infer;
+
+/** The fields that every type of record has. */
+export const envelopeShape = type({
+  date: dayShape,
+  plotIds: plotIdsShape,
+  notes: longTextShape,
+  confirmations: confirmationShape.array().atMostLength(100),
+});
+export type Envelope = typeof envelopeShape.infer;

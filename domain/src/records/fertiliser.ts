@@ -1,0 +1,55 @@
+import { type } from 'arktype';
+
+import type { Saved } from '../rows/saved';
+import { decimalShape, positiveDecimalShape } from '../values/decimal';
+import { idShape } from '../values/id';
+import { nameShape, shortTextShape } from '../values/text';
+import { envelopeShape } from './envelope';
+
+export const fertiliserKinds = ['base-dressing', 'top-dressing', 'amendment'] as const;
+export const fertiliserUnits = ['kg/ha', 'l/ha', 't/ha', 'm3/ha'] as const;
+export const compositionUnits = ['%', 'kg/m3'] as const;
+export const fertiliserMethods = [
+  'broadcast',
+  'broadcast-and-buried',
+  'placed',
+  'placed-and-buried',
+  'sprinkler-fertigation',
+  'drip-fertigation',
+  'foliar',
+] as const;
+
+export const fertiliserShape = envelopeShape.merge({
+  type: "'fertiliser'",
+  product: nameShape,
+  /** The code of SIEX's list of fertiliser materials. */
+  materialClass: '(0 <= number.integer <= 99) | null',
+  kind: type.enumerated(...fertiliserKinds, null),
+  dose: positiveDecimalShape,
+  doseUnit: type.enumerated(...fertiliserUnits),
+  /** N, P₂O₅ and K₂O, in `compositionUnit` like the forms of each below. */
+  n: decimalShape,
+  p: decimalShape,
+  k: decimalShape,
+  compositionUnit: type.enumerated(...compositionUnits),
+  /** Kilos a litre. Needed when one of dose and composition is by weight, the other by volume. */
+  density: positiveDecimalShape.or('null'),
+  organicNitrogen: decimalShape.or('null'),
+  ureicNitrogen: decimalShape.or('null'),
+  nitricNitrogen: decimalShape.or('null'),
+  ammoniacalNitrogen: decimalShape.or('null'),
+  solublePhosphorus: decimalShape.or('null'),
+  method: type.enumerated(...fertiliserMethods),
+  areaHa: positiveDecimalShape,
+  supplier: shortTextShape,
+  /** The supplier's REGA, NIF or NIMA. */
+  supplierCode: shortTextShape,
+  deliveryNote: shortTextShape,
+  operatorId: idShape.or('null'),
+  machineId: idShape.or('null'),
+  /** The contractor's REGFER number. */
+  contractorNumber: shortTextShape,
+});
+
+export type FertiliserBody = typeof fertiliserShape.infer;
+export type Fertiliser = Saved<FertiliserBody>;

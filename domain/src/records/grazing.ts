@@ -1,0 +1,28 @@
+import { type } from 'arktype';
+
+import { registerCodeShape } from '../farms/identifiers';
+import type { Saved } from '../rows/saved';
+import { dayShape } from '../values/day';
+import { refuse } from '../values/problems';
+import { envelopeShape } from './envelope';
+
+export const grazingSpecies = ['cattle', 'sheep', 'goats', 'pigs', 'horses'] as const;
+
+/** Its `date` is the day that the animals went in. */
+export const grazingShape = envelopeShape
+  .merge({
+    type: "'grazing'",
+    /** Null while the animals are still there. */
+    endDate: dayShape.or('null'),
+    headCount: '1 <= number.integer <= 999999',
+    species: type.enumerated(...grazingSpecies),
+    regaCode: registerCodeShape,
+    ownAnimals: 'boolean',
+  })
+  .narrow(
+    ({ date, endDate }, context) =>
+      endDate === null || date <= endDate || refuse(context, 'ends-before-start', 'endDate'),
+  );
+
+export type GrazingBody = typeof grazingShape.infer;
+export type Grazing = Saved<GrazingBody>;

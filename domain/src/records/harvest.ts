@@ -1,0 +1,22 @@
+import { taxIdShape } from '../farms/identifiers';
+import type { Saved } from '../rows/saved';
+import { positiveDecimalShape } from '../values/decimal';
+import { shortTextShape } from '../values/text';
+import { envelopeShape } from './envelope';
+
+export const harvestShape = envelopeShape.merge({
+  type: "'harvest'",
+  kg: positiveDecimalShape,
+  lot: shortTextShape,
+  buyer: shortTextShape,
+  buyerTaxId: taxIdShape,
+  buyerAddress: shortTextShape,
+  /** The buyer's number in the register of food businesses, RGSEAA. */
+  buyerRegisterNumber: shortTextShape,
+  deliveryNote: shortTextShape,
+  /** Forage that was mown, which SIEX tells apart from a harvest. */
+  mown: 'boolean',
+});
+
+export type HarvestBody = typeof harvestShape.infer;
+export type Harvest = Saved<HarvestBody>;

@@ -1,0 +1,30 @@
+import { type } from 'arktype';
+
+import type { Saved } from '../rows/saved';
+import { efficacies } from '../treatments/treatment';
+import { positiveDecimalShape } from '../values/decimal';
+import { nameShape, shortTextShape } from '../values/text';
+import { envelopeShape } from './envelope';
+
+export const seedTreatmentPlaces = [
+  'on-farm',
+  'seed-centre',
+  'bought-in-spain',
+  'bought-abroad',
+] as const;
+
+/** Section 3.2 of the official notebook. Its `date` is the day of sowing. */
+export const treatedSeedShape = envelopeShape.merge({
+  type: "'treated-seed'",
+  areaHa: positiveDecimalShape,
+  seedKg: positiveDecimalShape,
+  treatedAt: type.enumerated(...seedTreatmentPlaces),
+  productName: nameShape,
+  regNo: shortTextShape,
+  substance: shortTextShape,
+  lot: shortTextShape,
+  efficacy: type.enumerated(...efficacies, null),
+});
+
+export type TreatedSeedBody = typeof treatedSeedShape.infer;
+export type TreatedSeed = Saved<TreatedSeedBody>;

@@ -1,0 +1,37 @@
+import { campaignShape } from '../farms/campaign';
+import { farmShape } from '../farms/farm';
+import { machineShape } from '../farms/machine';
+import { personShape } from '../farms/person';
+import { plotShape } from '../farms/plot';
+import { incidentShape } from '../incidents/incident';
+import { messageShape, readMarkerShape } from '../messages/message';
+import { trapCountShape, trapShape } from '../monitoring/trap';
+import { photoShape } from '../photos/photo';
+import { recommendationShape } from '../recommendations/recommendation';
+import { signatureShape } from '../recommendations/signature';
+import { recordShape } from '../records/record';
+import type { Saved } from './saved';
+
+/** Every synced table, with the shape of its rows' bodies. */
+export const bodyShapes = {
+  farms: farmShape,
+  plots: plotShape,
+  campaigns: campaignShape,
+  people: personShape,
+  machines: machineShape,
+  records: recordShape,
+  photos: photoShape,
+  incidents: incidentShape,
+  traps: trapShape,
+  trap_counts: trapCountShape,
+  messages: messageShape,
+  read_markers: readMarkerShape,
+  recommendations: recommendationShape,
+  signatures: signatureShape,
+};
+
+export type TableName = keyof typeof bodyShapes;
+export const tableNames = Object.keys(bodyShapes) as TableName[];
+
+export type BodyOf<Table extends TableName> = (typeof bodyShapes)[Table]['infer'];
+export type RowOf<Table extends TableName> = Saved<BodyOf<Table>>;

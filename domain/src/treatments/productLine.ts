@@ -1,0 +1,46 @@
+import { type } from 'arktype';
+
+import { doseUnits, measures } from '../catalogue/doseUnit';
+import { authorisedUseShape, pestCodeShape, safetyDaysShape } from '../catalogue/release';
+import { dayShape } from '../values/day';
+import { positiveDecimalShape } from '../values/decimal';
+import { nameShape, shortTextShape } from '../values/text';
+
+export const outsideReasons = [
+  'emergency-authorisation',
+  'newer-than-catalogue',
+  'withdrawn-since',
+  'applied-outside-label',
+] as const;
+export type OutsideReason = (typeof outsideReasons)[number];
+
+/** A copy of what the line was checked against, so that no later catalogue changes its verdict. */
+const catalogueOriginShape = type({
+  kind: "'catalogue'",
+  catalogueVersion: dayShape,
+  expiry: dayShape.or('null'),
+  use: authorisedUseShape,
+});
+
+const outsideOriginShape = type({
+  kind: "'outside'",
+  reason: type.enumerated(...outsideReasons),
+});
+
+/** One product of a tank mix. */
+export const productLineShape = type({
+  regNo: shortTextShape,
+  productName: nameShape,
+  substances: type('string <= 500').array().atMostLength(20),
+  pest: type('string.trim').to('0 < string <= 500'),
+  pestCode: pestCodeShape.or('null'),
+  doseValue: positiveDecimalShape,
+  doseUnit: type.enumerated(...doseUnits),
+  totalProduct: positiveDecimalShape,
+  totalMeasure: type.enumerated(...measures),
+  /** The use's figure, or the one that the user read on the label where the register has none. */
+  safetyDays: safetyDaysShape,
+  grazingDays: '(0 <= number.integer <= 1000) | null',
+  origin: catalogueOriginShape.or(outsideOriginShape),
+});
+export type ProductLine = typeof productLineShape.infer;

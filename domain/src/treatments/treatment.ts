@@ -1,0 +1,55 @@
+import { type } from 'arktype';
+
+import { envelopeShape } from '../records/envelope';
+import { stageCodeShape } from '../records/phenology';
+import type { Saved } from '../rows/saved';
+import { timeShape } from '../values/day';
+import { decimalShape, positiveDecimalShape, signedDecimalShape } from '../values/decimal';
+import { idShape } from '../values/id';
+import { nameShape } from '../values/text';
+import { productLineShape } from './productLine';
+
+export const mostLinesPerMix = 10;
+
+export const justifications = [
+  'threshold',
+  'monitoring',
+  'decision-support',
+  'regional-warning',
+  'advisor',
+  'alert-meter',
+] as const;
+export type Justification = (typeof justifications)[number];
+
+export const efficacies = ['good', 'fair', 'poor'] as const;
+export type Efficacy = (typeof efficacies)[number];
+
+export const skies = ['sunny', 'cloudy', 'fog', 'rain'] as const;
+
+/** What goes on the crop: the part that a treatment and a recommendation share. */
+export const mixShape = type({
+  crop: nameShape,
+  areaHa: positiveDecimalShape,
+  /** The whole job's spray volume, not the tank's capacity. Null where nothing is sprayed. */
+  tankVolumeL: positiveDecimalShape.or('null'),
+  lines: productLineShape.array().atLeastLength(1).atMostLength(mostLinesPerMix),
+});
+export type Mix = typeof mixShape.infer;
+
+export const treatmentShape = envelopeShape.merge(mixShape).merge({
+  type: "'treatment'",
+  applicatorId: idShape.or('null'),
+  machineId: idShape.or('null'),
+  startTime: timeShape.or('null'),
+  stageCode: stageCodeShape.or('null'),
+  sky: type.enumerated(...skies, null),
+  temperatureC: signedDecimalShape.or('null'),
+  /** Metres a second. */
+  windSpeed: decimalShape.or('null'),
+  justification: type.enumerated(...justifications, null),
+  efficacy: type.enumerated(...efficacies, null),
+  recommendationId: idShape.or('null'),
+});
+
+export type TreatmentBody = typeof treatmentShape.infer;
+export type Treatment = Saved<TreatmentBody>;

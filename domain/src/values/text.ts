@@ -1,0 +1,27 @@
+import { type } from 'arktype';
+
+export const shortTextLimit = 200;
+export const longTextLimit = 5000;
+
+/** Text that may be left out is the empty string, never null. */
+export const shortTextShape = type('string.trim').to(type.string.atMostLength(shortTextLimit));
+export const longTextShape = type('string.trim').to(type.string.atMostLength(longTextLimit));
+export const nameShape = shortTextShape.to('string > 0');
+
+/** For searching and matching: "Cañada " and "CANADA" fold to the same text. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
+}
+
+/** True when the text holds every word of the search, in any order. */
+export function matchesSearch(text: string, search: string): boolean {
+  const folded = foldText(text);
+  return foldText(search)
+    .split(' ')
+    .every((word) => folded.includes(word));
+}
