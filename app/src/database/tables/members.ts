@@ -1,0 +1,14 @@
+import type { Member } from '@notebook/domain/farms/member';
+import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+/** Each farm's owner and advisors, as the server last listed them. */
+export const members = sqliteTable(
+  'members',
+  {
+    farmId: text('farm_id').notNull(),
+    userId: text('user_id').notNull(),
+    displayName: text('display_name').notNull(),
+    role: text('role').$type<Member['role']>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.farmId, table.userId] })],
+);

@@ -1,0 +1,23 @@
+export type SharedFile = { name: string; mimeType: string; content: string | Uint8Array };
+
+export type ShareSheet = {
+  shareText(text: string): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
+};
+
+export type Printer = {
+  /** On A4 landscape with no margins: the HTML lays out its own pages. */
+  printToPdf(html: string): Promise<Uint8Array>;
+};
+
+export type PickedDocument = { name: string; size: number; read(): Promise<Uint8Array> };
+
+export type DocumentPicker = {
+  /** Null when the user backs out. */
+  pick(): Promise<PickedDocument | null>;
+};
+
+export type Links = {
+  openInBrowser(url: string): Promise<void>;
+  openPhoneSettings(): Promise<void>;
+};

@@ -1,0 +1,14 @@
+import type { Role } from '@notebook/domain/api/account';
+import type { Language } from '@notebook/domain/values/language';
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const users = sqliteTable('users', {
+  /** Derived from the address, so that it survives a restore. */
+  id: text('id').primaryKey(),
+  email: text('email').notNull().unique(),
+  displayName: text('display_name').notNull().default(''),
+  role: text('role').$type<Role>(),
+  language: text('language').$type<Language>().notNull(),
+  taxId: text('tax_id').notNull().default(''),
+  ropoNumber: text('ropo_number').notNull().default(''),
+});
