@@ -53,7 +53,6 @@ module.exports = defineConfig([
             ['parent', 'sibling', 'index'],
           ],
           'newlines-between': 'always',
-          alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
       // These parse every library that is imported, to check what the compiler already does.
