@@ -68,6 +68,8 @@ export const productShape = type({
   measure: type.enumerated(...measures, null).default(null),
   /** The ministry's PDF, the only place with re-entry times and buffer strips. */
   sheetUrl: 'string | null = null',
+  /** The register's words for every use. A treatment copies its use, so they are kept out of it. */
+  conditions: "string = ''",
   uses: authorisedUseShape.array(),
 });
 export type Product = typeof productShape.infer;
