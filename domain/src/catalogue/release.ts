@@ -3,7 +3,8 @@ import { type } from 'arktype';
 import { dayShape } from '../values/day';
 import { doseUnits, measures } from './doseUnit';
 
-export type Setting = 'open-air' | 'greenhouse';
+export const settings = ['open-air', 'greenhouse'] as const;
+export type Setting = (typeof settings)[number];
 
 /** Days, "not applicable", or null for unknown. Unknown is never zero. */
 export const safetyDaysShape = type("(0 <= number.integer <= 1000) | 'not-applicable' | null");
@@ -37,7 +38,7 @@ export const authorisedUseShape = type({
   pest: 'string',
   pestCode: pestCodeShape.or('null').default(null),
   /** Null for both. */
-  setting: "'open-air' | 'greenhouse' | null = null",
+  setting: type.enumerated(...settings, null).default(null),
   doseMin: 'number > 0 | null = null',
   doseMax: 'number > 0 | null = null',
   unit: type.enumerated(...doseUnits, null).default(null),
@@ -61,6 +62,8 @@ export const productShape = type({
   status: "'authorised' | 'withdrawn'",
   expiry: dayShape.or('null').default(null),
   withdrawnOn: dayShape.or('null').default(null),
+  /** Gone from the register, and kept from an earlier release so that it shows as withdrawn. */
+  'vanished?': 'boolean',
   otherNames: 'string[] = []',
   substances: 'string[] = []',
   formulation: "string = ''",

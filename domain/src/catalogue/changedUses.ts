@@ -1,0 +1,89 @@
+import { type } from 'arktype';
+import isEqual from 'fast-deep-equal';
+
+import { authorisedUseShape, settings, type AuthorisedUse, type Setting } from './release';
+
+export const limitNames = [
+  'doseMin',
+  'doseMax',
+  'unit',
+  'maxPerHa',
+  'safetyDays',
+  'grazingDays',
+  'maxApps',
+  'minIntervalDays',
+  'exceptCrops',
+] as const;
+
+const limitsShape = authorisedUseShape.pick(...limitNames);
+export type Limits = typeof limitsShape.infer;
+
+export const changedUseShape = type({
+  crop: 'string',
+  pest: 'string',
+  setting: type.enumerated(...settings, null),
+  /** Null for a use that is new. */
+  before: limitsShape.or('null'),
+  /** Null for a use that is gone. */
+  after: limitsShape.or('null'),
+});
+export type ChangedUse = typeof changedUseShape.infer;
+
+type Target = { crop: string; pest: string; before: AuthorisedUse[]; after: AuthorisedUse[] };
+type Pair = Pick<ChangedUse, 'before' | 'after'>;
+
+/** A use has no number of its own, so it is known by its crop, pest and setting. */
+export function compareUses(before: AuthorisedUse[], after: AuthorisedUse[]): ChangedUse[] {
+  const targets = new Map<string, Target>();
+  function targetOf({ crop, pest }: AuthorisedUse): Target {
+    const key = `${crop}\n${pest}`;
+    const target = targets.get(key) ?? { crop, pest, before: [], after: [] };
+    targets.set(key, target);
+    return target;
+  }
+
+  for (const use of after) targetOf(use).after.push(use);
+  for (const use of before) targetOf(use).before.push(use);
+  return [...targets.values()].flatMap(compareTarget);
+}
+
+function compareTarget({ crop, pest, before, after }: Target): ChangedUse[] {
+  const pairsIn = (setting: Setting) => pairUp(limitsIn(setting, before), limitsIn(setting, after));
+  const changes = (setting: Setting | null, pairs: Pair[]) =>
+    pairs.map((pair) => ({ crop, pest, setting, ...pair }));
+
+  const openAir = pairsIn('open-air');
+  const greenhouse = pairsIn('greenhouse');
+  if (isEqual(openAir, greenhouse)) return changes(null, openAir);
+  return [...changes('open-air', openAir), ...changes('greenhouse', greenhouse)];
+}
+
+function limitsIn(setting: Setting, uses: AuthorisedUse[]): Limits[] {
+  const all = uses.filter((use) => (use.setting ?? setting) === setting).map(limitsOf);
+  return all.filter((limits, index) => !isAmong(all.slice(0, index), limits));
+}
+
+function limitsOf(use: AuthorisedUse): Limits {
+  const { crop, pest, pestCode, setting, splitDose, organic, label, ...limits } = use;
+  return { ...limits, exceptCrops: [...limits.exceptCrops].sort() };
+}
+
+/** One crop and pest can have several sets of limits. Each old set goes with the likest new one. */
+function pairUp(before: Limits[], after: Limits[]): Pair[] {
+  const gone = before.filter((limits) => !isAmong(after, limits));
+  const unpaired = after.filter((limits) => !isAmong(before, limits));
+
+  const pairs = gone.map((old) => {
+    unpaired.sort((one, other) => differences(old, one) - differences(old, other));
+    return { before: old, after: unpaired.shift() ?? null };
+  });
+  return [...pairs, ...unpaired.map((limits) => ({ before: null, after: limits }))];
+}
+
+function isAmong(list: Limits[], limits: Limits): boolean {
+  return list.some((other) => isEqual(other, limits));
+}
+
+function differences(one: Limits, other: Limits): number {
+  return limitNames.filter((name) => !isEqual(one[name], other[name])).length;
+}
