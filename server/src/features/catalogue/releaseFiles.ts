@@ -1,0 +1,65 @@
+import { type Release, releaseShape } from '@notebook/domain/catalogue/release';
+import { type Day, isDay } from '@notebook/domain/values/day';
+import { type } from 'arktype';
+import { ensureString } from 'ensure-string';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  writeFileSync,
+} from 'node:fs';
+import { basename, join } from 'node:path';
+
+const mostProblemsShown = 5;
+
+export function releaseFolderOf(dataDir: string): string {
+  return join(dataDir, 'catalogue');
+}
+
+export function releasePath(folder: string, version: Day): string {
+  return join(folder, `${version}.json`);
+}
+
+/** The versions in a folder, oldest first. */
+export function listReleases(folder: string): Day[] {
+  if (!existsSync(folder)) return [];
+  return readdirSync(folder)
+    .filter((name) => name.endsWith('.json'))
+    .map((name) => basename(name, '.json'))
+    .filter(isDay)
+    .sort();
+}
+
+/** Throws an error that names the file and what is wrong with it. */
+export function readRelease(folder: string, version: Day): Release {
+  const path = releasePath(folder, version);
+  try {
+    return parseRelease(ensureString(readFileSync(path)), version);
+  } catch (cause) {
+    const reason = cause instanceof Error ? cause.message : String(cause);
+    throw new Error(`${path} is not a catalogue release: ${reason}`, { cause });
+  }
+}
+
+/** A server that is reading the folder sees the whole file or none of it. */
+export function writeRelease(folder: string, release: Release): void {
+  const path = releasePath(folder, release.version);
+  const unfinished = `${path}.${process.pid}.part`;
+
+  mkdirSync(folder, { recursive: true });
+  writeFileSync(unfinished, JSON.stringify(release), { flush: true });
+  renameSync(unfinished, path);
+}
+
+function parseRelease(text: string, version: Day): Release {
+  const release = releaseShape(JSON.parse(text));
+  if (release instanceof type.errors) {
+    throw new Error(release.summary.split('\n', mostProblemsShown).join('; '));
+  }
+  if (release.version !== version) {
+    throw new Error(`its version is ${release.version}, but its name says ${version}`);
+  }
+  return release;
+}
