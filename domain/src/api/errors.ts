@@ -10,6 +10,7 @@ export const errorStatuses = {
   'not-found': 404,
   'farm-unknown': 404,
   'cursor-unknown': 409,
+  'own-farm': 409,
   'farm-deleted': 410,
   'too-large': 413,
   'unsupported-type': 415,

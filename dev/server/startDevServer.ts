@@ -1,0 +1,67 @@
+import cors from '@fastify/cors';
+import { renewedTokenHeader } from '@notebook/domain/api/protocol';
+import { dayOf } from '@notebook/domain/values/day';
+
+import { createServer } from '../../server/src/createServer';
+import { openDatabase } from '../../server/src/database/openDatabase';
+import { rateLimits } from '../../server/src/rateLimits';
+import type { Mail, PushMessage, Services, Settings } from '../../server/src/services';
+import { seedDemo } from '../demo/seedDemo';
+import { installSampleCatalogue } from '../sample-catalogue/install';
+import { inboxPage } from './inboxPage';
+import { createMailRecorder, createPushRecorder, signInCodeIn } from './recorders';
+
+type DevServerOptions = { port: number; host: string; dataDir: string; printsCodes?: boolean };
+
+export type DevServer = {
+  url: string;
+  inbox: { mail: Mail[]; pushes: PushMessage[]; lastCodeFor(email: string): string };
+  close(): Promise<void>;
+};
+
+export const devSettings: Settings = {
+  sessionSecret: 'for development only, and no secret at all',
+  supportEmail: 'support@example.com',
+  trustedProxies: [],
+  // A screenshot run signs the same demo accounts in again and again.
+  rateLimits: { ...rateLimits, codesPerAddressPerHour: 1000, codesPerClientPerHour: 1000 },
+  log: { level: 'warn', stream: process.stderr },
+};
+
+/** The real server, with an inbox page in place of mail and push, and demo data. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const { port, host, dataDir, printsCodes = true } = options;
+  const db = openDatabase(dataDir);
+  const clock = { now: () => new Date() };
+  const mailer = createMailRecorder(printsCodes ? printSignInCode : undefined);
+  const pushSender = createPushRecorder();
+  const services: Services = { db, clock, mailer, pushSender, dataDir, settings: devSettings };
+
+  await installSampleCatalogue(dataDir, dayOf(clock.now()));
+  await seedDemo(services);
+
+  const server = await createServer(services);
+  await server.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: [renewedTokenHeader],
+    maxAge: 3600,
+  });
+  // It shows sign-in codes, so no other site's script may read it.
+  server.get('/dev/inbox', { config: { public: true, cors: false } }, (_request, reply) =>
+    reply.type('text/html; charset=utf-8').send(inboxPage(mailer.sent, pushSender.sent)),
+  );
+
+  return {
+    url: await server.listen({ port, host }),
+    inbox: { mail: mailer.sent, pushes: pushSender.sent, lastCodeFor: mailer.lastCodeFor },
+    async close() {
+      await server.close();
+      db.$client.close();
+    },
+  };
+}
+
+function printSignInCode(mail: Mail): void {
+  const code = signInCodeIn(mail);
+  if (code !== undefined) console.log(`Sign-in code for ${mail.to}: ${code}`);
+}

@@ -1,0 +1,28 @@
+import { renewedTokenHeader } from '@notebook/domain/api/protocol';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
+import { isPublic } from '../../http/createHttpServer';
+import { ApiError } from '../../http/errors';
+import type { Services } from '../../services';
+import { userOfSignIn } from './signIns';
+import { issueToken, readToken } from './tokens';
+
+export async function authenticate(
+  services: Services,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<void> {
+  if (isPublic(request)) return;
+
+  const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  if (token === undefined) throw new ApiError('signed-out');
+
+  const { signInId, isDueForRenewal } = await readToken(services, token);
+  const user = userOfSignIn(services.db, signInId);
+  if (user === null) throw new ApiError('signed-out');
+
+  request.user = user;
+  request.signInId = signInId;
+  reply.header('cache-control', 'no-store');
+  if (isDueForRenewal) reply.header(renewedTokenHeader, await issueToken(services, signInId));
+}

@@ -1,0 +1,60 @@
+import {
+  codeRequestShape,
+  type VerifyReply,
+  verifyRequestShape,
+} from '@notebook/domain/api/account';
+import type { FastifyInstance } from 'fastify';
+
+import { clientOf } from '../../http/clientOf';
+import { ApiError } from '../../http/errors';
+import { countAttempt, requireUnderLimit } from '../../http/hourlyLimits';
+import { parse } from '../../http/parse';
+import { done, publicRoute } from '../../http/route';
+import type { Services } from '../../services';
+import { findOrCreateUser } from '../account/users';
+import { codeMail } from './codeMail';
+import { createSignInCode, spendSignInCode } from './signInCodes';
+import { endOtherSignIns, endSignIn, startSignIn } from './signIns';
+
+export function authRoutes(server: FastifyInstance, services: Services): void {
+  const { db, mailer } = services;
+
+  server.post('/auth/request-code', publicRoute, async (request) => {
+    const { email, language } = parse(codeRequestShape, request.body);
+    requireUnderLimit(services, 'codesPerClientPerHour', clientOf(request));
+    requireUnderLimit(services, 'codesPerAddressPerHour', email);
+    countAttempt(services, 'codesPerClientPerHour', clientOf(request));
+    countAttempt(services, 'codesPerAddressPerHour', email);
+
+    const code = createSignInCode(services, email, language);
+    const result = await mailer.send(codeMail(email, language, code));
+    if (result.outcome === 'sent') return done;
+
+    request.log.warn({ reason: result.reason }, 'A sign-in code could not be mailed');
+    throw new ApiError('mail-failed');
+  });
+
+  server.post('/auth/verify', publicRoute, async (request): Promise<VerifyReply> => {
+    const { email, code } = parse(verifyRequestShape, request.body);
+    requireUnderLimit(services, 'wrongCodesPerAddressPerHour', email);
+
+    const spent = spendSignInCode(services, email, code);
+    if (spent === null) {
+      countAttempt(services, 'wrongCodesPerAddressPerHour', email);
+      throw new ApiError('wrong-code');
+    }
+
+    const user = findOrCreateUser(db, email, { language: spent.language });
+    return { token: await startSignIn(services, user.id), user };
+  });
+
+  server.post('/auth/sign-out', (request) => {
+    endSignIn(db, request.signInId);
+    return done;
+  });
+
+  server.post('/auth/sign-out-others', (request) => {
+    endOtherSignIns(db, request.user.id, request.signInId);
+    return done;
+  });
+}

@@ -1,0 +1,45 @@
+import { subHours } from 'date-fns/subHours';
+import { and, count, eq, gt, lte } from 'drizzle-orm';
+
+import { attempts } from '../database/tables/attempts';
+import type { RateLimits } from '../rateLimits';
+import type { Services } from '../services';
+import { ApiError } from './errors';
+
+type HourlyLimit = Extract<keyof RateLimits, `${string}PerHour`>;
+
+export function requireUnderLimit(
+  { db, clock, settings }: Services,
+  limitName: HourlyLimit,
+  subject: string,
+): void {
+  const lastHour = db
+    .select({ made: count() })
+    .from(attempts)
+    .where(
+      and(
+        eq(attempts.limitName, limitName),
+        eq(attempts.subject, subject),
+        gt(attempts.madeAt, subHours(clock.now(), 1)),
+      ),
+    )
+    .get();
+
+  if ((lastHour?.made ?? 0) >= settings.rateLimits[limitName]) {
+    throw new ApiError('too-many-requests', 'Too many tries. Try again in an hour.');
+  }
+}
+
+export function countAttempt(
+  { db, clock }: Services,
+  limitName: HourlyLimit,
+  subject: string,
+): void {
+  db.insert(attempts).values({ limitName, subject, madeAt: clock.now() }).run();
+}
+
+export function forgetLapsedAttempts({ db, clock }: Services): void {
+  db.delete(attempts)
+    .where(lte(attempts.madeAt, subHours(clock.now(), 1)))
+    .run();
+}

@@ -1,0 +1,14 @@
+export const rateLimits = {
+  /** A first sync takes about one request a farm. */
+  requestsPerUserPerMinute: 6000,
+  /** Routes that need no sign-in are counted by address, which a whole office may share. */
+  requestsPerClientPerMinute: 1200,
+  codesPerAddressPerHour: 5,
+  /** A room of farmers at a training session signs in over one connection. */
+  codesPerClientPerHour: 100,
+  wrongCodesPerAddressPerHour: 10,
+  wrongInvitesPerUserPerHour: 20,
+  supportRequestsPerUserPerHour: 10,
+};
+
+export type RateLimits = typeof rateLimits;

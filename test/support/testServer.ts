@@ -1,0 +1,136 @@
+import type { Profile } from '@notebook/domain/api/account';
+import type { Duration } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { createMailRecorder, createPushRecorder } from '../../dev/server/recorders';
+import { createServer } from '../../server/src/createServer';
+import { openDatabase } from '../../server/src/database/openDatabase';
+import { findOrCreateUser } from '../../server/src/features/account/users';
+import { startSignIn } from '../../server/src/features/auth/signIns';
+import { rateLimits } from '../../server/src/rateLimits';
+
+const cleanUps = [];
+
+afterEach(async () => {
+  while (cleanUps.length > 0) await cleanUps.pop()();
+});
+
+/** An empty folder that is removed after the test. */
+export function temporaryFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'notebook-test-'));
+  cleanUps.push(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+function createTestClock(start: string) {
+  let time = new Date(start).getTime();
+  return {
+    now: () => new Date(time),
+    set(moment: string | Date) {
+      time = new Date(moment).getTime();
+    },
+    advance(duration: Duration) {
+      time += milliseconds(duration);
+    },
+  };
+}
+
+function testSettings(overrides) {
+  return {
+    sessionSecret: 'a secret that only the tests ever use',
+    supportEmail: 'support@example.com',
+    trustedProxies: [],
+    // An unexpected error is printed, which fails the test.
+    log: { level: 'error', stream: { write: (line) => console.error(line) } },
+    ...overrides,
+    rateLimits: { ...rateLimits, ...overrides.rateLimits },
+  };
+}
+
+/** Calls routes with no socket. Each call gives `{status, headers, body}`, with JSON parsed. */
+function createCaller(currentServer, token?: string) {
+  const call =
+    (method) =>
+    async (url, payload?, headers = {}) => {
+      const authorization = token === undefined ? {} : { authorization: `Bearer ${token}` };
+      const request = { method, url, payload, headers: { ...authorization, ...headers } };
+      const reply = await currentServer().inject(request);
+      const isJson = reply.headers['content-type']?.startsWith('application/json');
+      const body = isJson ? reply.json() : reply.rawPayload;
+      return { status: reply.statusCode, headers: reply.headers, body };
+    };
+
+  return {
+    get: call('GET'),
+    post: call('POST'),
+    put: call('PUT'),
+    patch: call('PATCH'),
+    delete: call('DELETE'),
+  };
+}
+
+/** The real server on a free loopback port. Options other than these two override its settings. */
+export async function startTestServer({
+  now = '2027-06-15T08:00:00Z',
+  dataDir = temporaryFolder(),
+  ...settings
+} = {}) {
+  const services = {
+    db: openDatabase(dataDir),
+    clock: createTestClock(now),
+    mailer: createMailRecorder(),
+    pushSender: createPushRecorder(),
+    dataDir,
+    settings: testSettings(settings),
+  };
+  let server = await createServer(services);
+  const url = await server.listen({ host: '127.0.0.1', port: 0 });
+  const callerWith = (token?: string) => createCaller(() => server, token);
+
+  async function close() {
+    const closing = server.close();
+    server.server.closeAllConnections();
+    await closing;
+    services.db.$client.close();
+  }
+  cleanUps.push(close);
+
+  return {
+    url,
+    services,
+    dataDir,
+    clock: services.clock,
+    mailer: services.mailer,
+    pushSender: services.pushSender,
+    settings: services.settings,
+    close,
+    callerWith,
+    anonymous: callerWith(),
+    get server() {
+      return server;
+    },
+    get db() {
+      return services.db;
+    },
+
+    /** Skips the e-mailed code, so it sends no mail and counts towards no limit. */
+    async signIn(email: string, profile: Partial<Profile> = {}) {
+      const usual = { displayName: email.split('@')[0], role: 'farmer', language: 'en' };
+      const user = findOrCreateUser(services.db, email, { ...usual, ...profile });
+      const token = await startSignIn(services, user.id);
+      return { token, user, ...callerWith(token) };
+    },
+
+    /** Comes back at the same address, on whatever `whileStopped` left in the data folder. */
+    async restart(whileStopped?: () => unknown) {
+      await close();
+      await whileStopped?.();
+      services.db = openDatabase(dataDir);
+      server = await createServer(services);
+      await server.listen({ host: '127.0.0.1', port: Number(new URL(url).port) });
+    },
+  };
+}
