@@ -1,0 +1,108 @@
+import type { Planting } from '../farms/plot';
+import type { Language } from '../values/language';
+import { foldText } from '../values/text';
+import { allPlants } from './table/allPlants';
+import { type Crop, flatten } from './table/entries';
+
+export type { Crop, ScaleId } from './table/entries';
+
+/** Every crop and group, each group before its members. */
+export const crops: Crop[] = flatten(allPlants, null);
+
+const cropsById = new Map(crops.map((crop) => [crop.id, crop]));
+
+const cropsByRegisterName = new Map(
+  crops.flatMap((crop) => crop.registerNames.map((name) => [foldText(name), crop] as const)),
+);
+
+/** What Spain grows most of, which a search offers first. */
+// prettier-ignore
+const commonCrops = withIds([
+  'oil-olive', 'barley', 'soft-wheat', 'wine-grape', 'almond', 'sunflower', 'fallow', 'pasture',
+  'oats', 'durum-wheat', 'grain-maize', 'alfalfa', 'orange', 'mandarin', 'tomato', 'potato',
+  'table-olive', 'pistachio', 'peach', 'lemon', 'pepper', 'rice', 'rapeseed', 'vetch',
+]);
+
+/** What "Other crop" can be put under. Each is a family in the register, never one species. */
+// prettier-ignore
+export const cropGroups: Crop[] = withIds([
+  'winter-cereals', 'summer-cereals', 'pulses', 'forage-legumes', 'oilseeds', 'fibre-crops',
+  'industrial-crops', 'arable-crops', 'citrus', 'stone-fruit', 'pome-fruit', 'tree-nuts',
+  'tropical-fruit', 'fruit-bushes', 'fruit-crops', 'solanaceous-vegetables', 'cucurbits',
+  'bulb-vegetables', 'root-vegetables', 'brassicas', 'leafy-vegetables', 'green-legumes',
+  'stem-vegetables', 'vegetables', 'herbs', 'spices', 'flowers', 'ornamental-shrubs', 'conifers',
+  'broadleaf-trees', 'grassland', 'fungi', 'all-plants',
+]);
+
+const plantables = [...new Set([...commonCrops, ...crops])]
+  .filter((crop) => crop.plantable)
+  .map((crop) => ({ crop, names: [crop.name.es, crop.name.en, ...crop.synonyms].map(foldText) }));
+
+export function findCrop(id: string): Crop | null {
+  return cropsById.get(id) ?? null;
+}
+
+/** A phone with an older table may meet an id that it does not know, and still shows something. */
+export function cropName(id: string, language: Language): string {
+  return findCrop(id)?.name[language] ?? id;
+}
+
+export function plantingName(
+  planting: Pick<Planting, 'crop' | 'otherCropName'>,
+  language: Language,
+): string {
+  return planting.otherCropName || cropName(planting.crop, language);
+}
+
+/** The crop and every group above it: a use for any of them reaches the crop. */
+export function lineageOf(id: string): string[] {
+  const parent = findCrop(id)?.parent;
+  return parent ? [id, ...lineageOf(parent)] : [id];
+}
+
+export function isWoody(id: string): boolean {
+  return lineageOf(id).includes('woody-plants');
+}
+
+/** By name, since the register's crop codes move between releases. */
+export function cropByRegisterName(name: string): Crop | null {
+  return cropsByRegisterName.get(foldText(name)) ?? null;
+}
+
+/** The plantable crops that a name or SIEX code can mean, the commonest first. */
+export function cropsCalled(nameOrSiexCode: string | number): Crop[] {
+  const text = foldText(String(nameOrSiexCode));
+  const isCode = /^\d+$/.test(text);
+  return plantables
+    .filter(({ crop, names }) => (isCode ? crop.siexCode === Number(text) : names.includes(text)))
+    .map(({ crop }) => crop);
+}
+
+/** Plantable crops, best match first. Among equals the common ones lead, then the alphabet. */
+export function searchCrops(text: string, language: Language): Crop[] {
+  const search = foldText(text);
+  return plantables
+    .map(({ crop, names }, index) => {
+      const shownName = foldText(crop.name[language]);
+      const rarity = Math.min(index, commonCrops.length);
+      return { crop, shownName, rarity, score: scoreOf(search, shownName, names) };
+    })
+    .filter(({ score }) => score > 0)
+    .sort(
+      (a, b) => b.score - a.score || a.rarity - b.rarity || (a.shownName < b.shownName ? -1 : 1),
+    )
+    .map(({ crop }) => crop);
+}
+
+function scoreOf(search: string, shownName: string, names: string[]): number {
+  const words = search.split(' ');
+  const startsWords = (name: string) => words.every((word) => ` ${name}`.includes(` ${word}`));
+  if (names.includes(search)) return 4;
+  if (startsWords(shownName)) return 3;
+  if (names.some(startsWords)) return 2;
+  return names.some((name) => name.includes(search)) ? 1 : 0;
+}
+
+function withIds(ids: string[]): Crop[] {
+  return ids.flatMap((id) => findCrop(id) ?? []);
+}
