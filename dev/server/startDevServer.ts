@@ -4,6 +4,9 @@ import { dayOf } from '@notebook/domain/values/day';
 
 import { createServer } from '../../server/src/createServer';
 import { openDatabase } from '../../server/src/database/openDatabase';
+import { buildInChildProcess } from '../../server/src/features/catalogue/buildInChildProcess';
+import { createCatalogue } from '../../server/src/features/catalogue/catalogue';
+import { releaseFolderOf } from '../../server/src/features/catalogue/releaseFiles';
 import { rateLimits } from '../../server/src/rateLimits';
 import type { Mail, PushMessage, Services, Settings } from '../../server/src/services';
 import { seedDemo } from '../demo/seedDemo';
@@ -35,9 +38,21 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const clock = { now: () => new Date() };
   const mailer = createMailRecorder(printsCodes ? printSignInCode : undefined);
   const pushSender = createPushRecorder();
-  const services: Services = { db, clock, mailer, pushSender, dataDir, settings: devSettings };
+  const catalogue = createCatalogue({
+    folders: [releaseFolderOf(dataDir), installSampleCatalogue(dataDir, dayOf(clock.now()))],
+    build: buildInChildProcess,
+    onBroken: (error) => console.error(String(error)),
+  });
+  const services: Services = {
+    db,
+    clock,
+    mailer,
+    pushSender,
+    catalogue,
+    dataDir,
+    settings: devSettings,
+  };
 
-  await installSampleCatalogue(dataDir, dayOf(clock.now()));
   await seedDemo(services);
 
   const server = await createServer(services);
@@ -55,6 +70,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     url: await server.listen({ port, host }),
     inbox: { mail: mailer.sent, pushes: pushSender.sent, lastCodeFor: mailer.lastCodeFor },
     async close() {
+      catalogue.close();
       await server.close();
       db.$client.close();
     },

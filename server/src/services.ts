@@ -1,4 +1,5 @@
 import type { PushData } from '@notebook/domain/api/alerts';
+import type { Day } from '@notebook/domain/values/day';
 
 import type { Database } from './database/openDatabase';
 import type { RateLimits } from './rateLimits';
@@ -26,6 +27,20 @@ export type PushSender = {
   readReceipts(receiptIds: string[]): Promise<Map<string, PushReceipt>>;
 };
 
+/** A release as phones get it: a gzipped SQLite file. */
+export type CatalogueDownload = { version: Day; etag: string; gzipped: Buffer };
+
+export type Catalogue = {
+  /** The folder whose releases are being served. */
+  releaseFolder(): string;
+  /** Waits for the newest good release to be built. */
+  latest(): Promise<CatalogueDownload | null>;
+  /** Never waits: it answers with what is ready, and starts building anything newer. */
+  latestVersion(): Day | null;
+  /** Stops a build that is under way. */
+  close(): void;
+};
+
 export type Settings = {
   sessionSecret: string;
   supportEmail: string;
@@ -41,6 +56,7 @@ export type Services = {
   clock: Clock;
   mailer: Mailer;
   pushSender: PushSender;
+  catalogue: Catalogue;
   dataDir: string;
   settings: Settings;
 };

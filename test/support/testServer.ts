@@ -10,6 +10,9 @@ import { createServer } from '../../server/src/createServer';
 import { openDatabase } from '../../server/src/database/openDatabase';
 import { findOrCreateUser } from '../../server/src/features/account/users';
 import { startSignIn } from '../../server/src/features/auth/signIns';
+import { buildDownload } from '../../server/src/features/catalogue/buildDownload';
+import { createCatalogue } from '../../server/src/features/catalogue/catalogue';
+import { releaseFolderOf } from '../../server/src/features/catalogue/releaseFiles';
 import { rateLimits } from '../../server/src/rateLimits';
 
 const cleanUps = [];
@@ -83,6 +86,11 @@ export async function startTestServer({
     clock: createTestClock(now),
     mailer: createMailRecorder(),
     pushSender: createPushRecorder(),
+    catalogue: createCatalogue({
+      folders: [releaseFolderOf(dataDir)],
+      build: buildDownload,
+      onBroken: (error) => console.error(error),
+    }),
     dataDir,
     settings: testSettings(settings),
   };

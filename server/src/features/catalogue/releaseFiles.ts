@@ -1,13 +1,13 @@
 import { type Release, releaseShape } from '@notebook/domain/catalogue/release';
 import { type Day, isDay } from '@notebook/domain/values/day';
 import { type } from 'arktype';
-import { ensureString } from 'ensure-string';
 import {
   existsSync,
   mkdirSync,
   readdirSync,
   readFileSync,
   renameSync,
+  statSync,
   writeFileSync,
 } from 'node:fs';
 import { basename, join } from 'node:path';
@@ -20,6 +20,13 @@ export function releaseFolderOf(dataDir: string): string {
 
 export function releasePath(folder: string, version: Day): string {
   return join(folder, `${version}.json`);
+}
+
+/** Changes whenever the release's file is replaced or written to. */
+export function releaseStamp(folder: string, version: Day): string {
+  const path = releasePath(folder, version);
+  const file = statSync(path, { throwIfNoEntry: false });
+  return [path, file?.ino, file?.mtimeMs, file?.size].join(' ');
 }
 
 /** The versions in a folder, oldest first. */
@@ -36,7 +43,7 @@ export function listReleases(folder: string): Day[] {
 export function readRelease(folder: string, version: Day): Release {
   const path = releasePath(folder, version);
   try {
-    return parseRelease(ensureString(readFileSync(path)), version);
+    return parseRelease(new TextDecoder().decode(readFileSync(path)), version);
   } catch (cause) {
     const reason = cause instanceof Error ? cause.message : String(cause);
     throw new Error(`${path} is not a catalogue release: ${reason}`, { cause });
@@ -61,5 +68,14 @@ function parseRelease(text: string, version: Day): Release {
   if (release.version !== version) {
     throw new Error(`its version is ${release.version}, but its name says ${version}`);
   }
+  refuseRepeatedNumbers(release);
   return release;
+}
+
+function refuseRepeatedNumbers({ products }: Release): void {
+  const seen = new Set<string>();
+  for (const { regNo } of products) {
+    if (seen.has(regNo)) throw new Error(`it lists ${regNo} twice`);
+    seen.add(regNo);
+  }
 }

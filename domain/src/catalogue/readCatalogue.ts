@@ -1,0 +1,89 @@
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
+
+import { lineageOf } from '../crops/crops';
+import {
+  type CatalogueDatabase,
+  cropLabels,
+  figures,
+  info,
+  productDetails,
+  products,
+  scopes,
+  targets,
+  uses,
+  wordings,
+} from './catalogueTables';
+import { appliesTo, type Growing } from './offers';
+import type { AuthorisedUse, Product } from './release';
+
+export type CatalogueInfo = typeof info.$inferSelect;
+export type ProductWithoutUses = Omit<Product, 'uses'>;
+
+/** Throws if the database is not a catalogue. */
+export function readCatalogueInfo(db: CatalogueDatabase): CatalogueInfo {
+  const row = db.select().from(info).get();
+  if (row === undefined) throw new Error('The catalogue does not say which release it is');
+  return row;
+}
+
+export function readProduct(db: CatalogueDatabase, regNo: string): ProductWithoutUses | null {
+  const row = db
+    .select({ listed: products, facts: productDetails.facts })
+    .from(products)
+    .innerJoin(productDetails, eq(productDetails.productId, products.id))
+    .where(eq(products.regNo, regNo))
+    .get();
+  if (row === undefined) return null;
+
+  const { id, searchText, ...listed } = row.listed;
+  return { ...listed, ...row.facts };
+}
+
+/** The product's uses that are open to a plot, in the label's order. */
+export function readUses(db: CatalogueDatabase, regNo: string, growing: Growing): AuthorisedUse[] {
+  const isOpen = inArray(uses.scopeId, readScopeIds(db, growing));
+  return readUsesWhere(db, and(eq(products.regNo, regNo), isOpen));
+}
+
+export function readWholeProduct(db: CatalogueDatabase, regNo: string): Product | null {
+  const product = readProduct(db, regNo);
+  return product && { ...product, uses: readUsesWhere(db, eq(products.regNo, regNo)) };
+}
+
+export function readScopeIds(db: CatalogueDatabase, growing: Growing): number[] {
+  return db
+    .select()
+    .from(scopes)
+    .where(inArray(scopes.crop, lineageOf(growing.crop)))
+    .all()
+    .filter((scope) => appliesTo(scope, growing))
+    .map((scope) => scope.id);
+}
+
+function readUsesWhere(db: CatalogueDatabase, condition: SQL | undefined): AuthorisedUse[] {
+  const { crop, exceptCrops, setting, organic } = scopes;
+  return db
+    .select({
+      scope: { crop, exceptCrops, setting, organic },
+      target: targets.value,
+      figures: figures.value,
+      wording: wordings.value,
+      cropLabel: cropLabels.value,
+    })
+    .from(products)
+    .innerJoin(uses, eq(uses.productId, products.id))
+    .innerJoin(scopes, eq(scopes.id, uses.scopeId))
+    .innerJoin(targets, eq(targets.id, uses.targetId))
+    .innerJoin(figures, eq(figures.id, uses.figuresId))
+    .innerJoin(wordings, eq(wordings.id, uses.wordingId))
+    .innerJoin(cropLabels, eq(cropLabels.id, uses.cropLabelId))
+    .where(condition)
+    .orderBy(uses.position)
+    .all()
+    .map((row) => ({
+      ...row.scope,
+      ...row.target,
+      ...row.figures,
+      label: { crop: row.cropLabel, ...row.wording },
+    }));
+}

@@ -1,0 +1,118 @@
+import { sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import * as tables from './catalogueTables';
+import type { CatalogueDatabase } from './catalogueTables';
+import type { AuthorisedUse, Product, Release } from './release';
+import { searchTextOf } from './searchText';
+
+/** Gives a short hash of a text. */
+export type Fingerprinter = (text: string) => string;
+
+type PartRow<Table extends SQLiteTable> = Omit<Table['$inferInsert'], 'id'>;
+type StoreOnce = <Table extends SQLiteTable>(table: Table, row: PartRow<Table>) => number;
+
+/** Fills an empty database with a release. */
+export function writeCatalogue(
+  db: CatalogueDatabase,
+  release: Release,
+  fingerprintOf: Fingerprinter,
+): void {
+  const { compare } = new Intl.Collator('es', { numeric: true });
+  const products = [...release.products].sort((one, other) => compare(one.name, other.name));
+
+  db.transaction((transaction) => {
+    for (const statement of tables.createTables) transaction.run(sql.raw(statement));
+    writeInfo(transaction, release, fingerprintOf);
+    products.forEach((product, id) => writeProduct(transaction, id, product, fingerprintOf));
+    writeUses(transaction, products);
+    writeOffers(transaction);
+  });
+}
+
+function writeInfo(db: CatalogueDatabase, release: Release, fingerprintOf: Fingerprinter): void {
+  const { version, source, sample, products } = release;
+  const format = tables.catalogueFormat;
+  const fingerprint = fingerprintOf(JSON.stringify([format, release]));
+
+  db.insert(tables.info)
+    .values({ format, version, source, sample, productCount: products.length, fingerprint })
+    .run();
+}
+
+function writeProduct(
+  db: CatalogueDatabase,
+  id: number,
+  product: Product,
+  fingerprintOf: Fingerprinter,
+): void {
+  const { regNo, name, status, expiry, withdrawnOn, otherNames, substances, uses, ...facts } =
+    product;
+  const searchText = searchTextOf(product);
+  const fingerprint = fingerprintOf(JSON.stringify([status, expiry, uses]));
+
+  db.insert(tables.products)
+    .values({ id, regNo, name, status, expiry, withdrawnOn, otherNames, substances, searchText })
+    .run();
+  db.insert(tables.productDetails).values({ productId: id, fingerprint, facts }).run();
+}
+
+function writeUses(db: CatalogueDatabase, products: Product[]): void {
+  const storeOnce = createPartStore(db);
+  const insertUse = db
+    .insert(tables.uses)
+    .values({
+      productId: sql.placeholder('productId'),
+      position: sql.placeholder('position'),
+      scopeId: sql.placeholder('scopeId'),
+      targetId: sql.placeholder('targetId'),
+      figuresId: sql.placeholder('figuresId'),
+      wordingId: sql.placeholder('wordingId'),
+      cropLabelId: sql.placeholder('cropLabelId'),
+    })
+    .prepare();
+
+  for (const [productId, product] of products.entries()) {
+    for (const [position, use] of product.uses.entries()) {
+      insertUse.run({ productId, position, ...storeParts(use, storeOnce) });
+    }
+  }
+}
+
+function storeParts(use: AuthorisedUse, storeOnce: StoreOnce) {
+  const { crop, exceptCrops, setting, organic, pest, pestCode, label, ...figures } = use;
+  const { crop: cropLabel, ...wording } = label;
+  return {
+    scopeId: storeOnce(tables.scopes, { crop, exceptCrops, setting, organic }),
+    targetId: storeOnce(tables.targets, { value: { pest, pestCode } }),
+    figuresId: storeOnce(tables.figures, { value: figures }),
+    wordingId: storeOnce(tables.wordings, { value: wording }),
+    cropLabelId: storeOnce(tables.cropLabels, { value: cropLabel }),
+  };
+}
+
+function writeOffers(db: CatalogueDatabase): void {
+  const { scopeId, productId } = tables.uses;
+  db.insert(tables.offers)
+    .select(db.selectDistinct({ scopeId, productId }).from(tables.uses))
+    .run();
+}
+
+/** The function that it returns inserts a row the first time that it sees it, and gives its id. */
+function createPartStore(db: CatalogueDatabase): StoreOnce {
+  const idsByTable = new Map<SQLiteTable, Map<string, number>>();
+
+  return (table: SQLiteTable, row: object) => {
+    const ids = idsByTable.get(table) ?? new Map<string, number>();
+    const key = JSON.stringify(row);
+    const knownId = ids.get(key);
+    if (knownId !== undefined) return knownId;
+
+    const id = ids.size;
+    db.insert(table)
+      .values({ id, ...row })
+      .run();
+    idsByTable.set(table, ids.set(key, id));
+    return id;
+  };
+}

@@ -1,0 +1,31 @@
+import { dayOf } from '@notebook/domain/values/day';
+import { parseArgs } from 'node:util';
+
+import { listOffers } from '../features/catalogue/listOffers';
+import { releaseFolderOf } from '../features/catalogue/releaseFiles';
+
+const usage = 'npm run catalogue:search -- --crop NAME [--greenhouse] [--organic] [--date DAY]';
+
+function search(): void {
+  const { crop, ...plot } = parseArgs({
+    options: {
+      crop: { type: 'string' },
+      greenhouse: { type: 'boolean', default: false },
+      organic: { type: 'boolean', default: false },
+      date: { type: 'string', default: dayOf(new Date()) },
+    },
+  }).values;
+  if (crop === undefined) throw new Error(`Name a crop: ${usage}`);
+
+  const folder = releaseFolderOf(process.env.DATA_DIR || '.dev-data');
+  const lines = listOffers(folder, { crop, ...plot });
+  if (lines.length === 0) console.error('No product can be chosen for such a plot.');
+  else console.log(lines.join('\n'));
+}
+
+try {
+  search();
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+}

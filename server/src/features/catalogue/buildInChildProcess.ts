@@ -1,0 +1,10 @@
+import { join } from 'node:path';
+import { deserialize } from 'node:v8';
+
+import type { DownloadBuilder } from './catalogue';
+import { runScript } from './runScript';
+
+const script = join(__dirname, 'buildDownloadScript.ts');
+
+export const buildInChildProcess: DownloadBuilder = async (folder, version, signal) =>
+  deserialize(await runScript(script, [folder, version], signal));

@@ -1,0 +1,47 @@
+import { searchProducts } from '@notebook/domain/catalogue/searchProducts';
+import { type Crop, cropsCalled, findCrop, searchCrops } from '@notebook/domain/crops/crops';
+import { type Day, isDay } from '@notebook/domain/values/day';
+
+import { buildCatalogueDatabase } from './catalogueDatabase';
+import { listReleases, readRelease } from './releaseFiles';
+
+type Question = { crop: string; greenhouse: boolean; organic: boolean; date: Day };
+
+const mostCropsSuggested = 5;
+
+/** One line for each product that the assistant would let such a plot choose. */
+export function listOffers(
+  folder: string,
+  { crop, greenhouse, organic, date }: Question,
+): string[] {
+  if (!isDay(date)) throw new Error(`"${date}" is not a day. Write it as YYYY-MM-DD.`);
+  const { id } = requireCrop(crop);
+
+  const version = listReleases(folder).at(-1);
+  if (version === undefined) {
+    throw new Error(`${folder} holds no release. Set DATA_DIR, or run "npm run catalogue:import".`);
+  }
+
+  const db = buildCatalogueDatabase(readRelease(folder, version));
+  const setting = greenhouse ? 'greenhouse' : 'open-air';
+  return searchProducts(db, { crop: id, setting, organic, day: date, text: '' })
+    .filter((offer) => offer.availability === 'authorised')
+    .map((offer) => [offer.regNo, offer.name, offer.substances.join(' + ')].join('\t'));
+}
+
+function requireCrop(name: string): Crop {
+  const withThatId = findCrop(name.trim().toLowerCase());
+  const matches = withThatId?.plantable ? [withThatId] : cropsCalled(name);
+  if (matches.length > 1) throw new Error(`"${name}" can mean ${namesOf(matches)}. Name one.`);
+
+  const [crop] = matches;
+  if (crop !== undefined) return crop;
+
+  const similar = searchCrops(name, 'en').slice(0, mostCropsSuggested);
+  const advice = similar.length > 0 ? `Try ${namesOf(similar)}` : 'Name it in Spanish or English';
+  throw new Error(`No crop is called "${name}". ${advice}.`);
+}
+
+function namesOf(crops: Crop[]): string {
+  return crops.map((crop) => `"${crop.name.en}"`).join(' or ');
+}

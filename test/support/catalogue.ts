@@ -1,0 +1,29 @@
+import { productShape, releaseShape } from '@notebook/domain/catalogue/release';
+
+import { buildCatalogueDatabase } from '../../server/src/features/catalogue/catalogueDatabase';
+import { releaseFolderOf, writeRelease } from '../../server/src/features/catalogue/releaseFiles';
+import { aUse } from './builders';
+
+export function aProduct({ use = {}, ...fields } = {}) {
+  return productShape.assert({
+    regNo: 'ES-00000',
+    name: 'Sample 25 EC',
+    status: 'authorised',
+    uses: [aUse(use)],
+    ...fields,
+  });
+}
+
+export function aRelease(fields = {}) {
+  return releaseShape.assert({ version: '2027-05-28', products: [aProduct()], ...fields });
+}
+
+export function openCatalogue(products) {
+  return buildCatalogueDatabase(aRelease({ products }));
+}
+
+/** Drops the release into the test server's folder, and waits until it is served. */
+export async function publishRelease(server, release = aRelease()) {
+  writeRelease(releaseFolderOf(server.dataDir), release);
+  await server.services.catalogue.latest();
+}
