@@ -1,0 +1,4 @@
+/** A digest as the lower-case text that names a photo's file. */
+export function hexOf(digest: ArrayBuffer): string {
+  return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
