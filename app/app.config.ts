@@ -1,0 +1,77 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const appId = process.env.APP_ID ?? 'org.cropfieldnotebook.app';
+
+const green = '#1B5E20';
+
+const spanish = {
+  name: 'Cuaderno de Campo',
+  camera: 'La cámara sirve para añadir fotos a tus anotaciones e incidencias.',
+  photos: 'Las fotos que elijas se añaden a tus anotaciones e incidencias.',
+};
+
+const english = {
+  name: 'Crop Field Notebook',
+  camera: 'The camera is used to add photos to your records and incidents.',
+  photos: 'The photos that you choose are added to your records and incidents.',
+};
+
+function systemTexts({ name, camera, photos }: typeof spanish) {
+  return {
+    ios: {
+      CFBundleDisplayName: name,
+      NSCameraUsageDescription: camera,
+      NSPhotoLibraryUsageDescription: photos,
+    },
+    android: { app_name: name },
+  };
+}
+
+const config: ExpoConfig = {
+  name: spanish.name,
+  slug: 'crop-field-notebook',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  primaryColor: green,
+  icon: './assets/icon.png',
+  locales: { es: systemTexts(spanish), en: systemTexts(english) },
+  ios: {
+    bundleIdentifier: appId,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleDevelopmentRegion: 'es', CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: appId,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: green,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: spanish.camera,
+        photosPermission: spanish.photos,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-localization', { supportedLocales: ['es', 'en'] }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: green }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 280, backgroundColor: green },
+    ],
+  ],
+  extra: { serverUrl: process.env.SERVER_URL, eas: { projectId: process.env.EAS_PROJECT_ID } },
+};
+
+export default config;

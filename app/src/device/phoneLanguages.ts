@@ -1,0 +1,5 @@
+import { getLocales } from 'expo-localization';
+
+export function phoneLanguages(): string[] {
+  return getLocales().flatMap((locale) => locale.languageCode ?? []);
+}

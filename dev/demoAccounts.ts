@@ -1,0 +1,1 @@
+export const demoAccounts = { farmer: 'agricultor@example.com', advisor: 'asesor@example.com' };
