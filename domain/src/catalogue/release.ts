@@ -32,7 +32,7 @@ const labelShape = type({
 export type Label = typeof labelShape.infer;
 
 export const authorisedUseShape = type({
-  /** A crop or group of the crop table. */
+  /** A crop or group of the crop table, or the register's name for what no plot has, such as seed. */
   crop: 'string > 0',
   exceptCrops: 'string[] = []',
   pest: 'string',

@@ -1,0 +1,52 @@
+import { readFile } from 'node:fs/promises';
+import { basename, resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { isDay } from '@notebook/domain/values/day';
+
+import { downloadRegister, ministryExportUrl } from '../external/downloadRegister';
+import { releaseFolderOf, releasePath } from '../features/catalogue/releaseFiles';
+import { importRegister } from '../features/register/importRegister';
+import { findDay, parseRegister } from '../features/register/registerFile';
+import { describeReport } from '../features/register/report';
+
+const productsBetweenUpdates = 500;
+
+async function importCatalogue(): Promise<void> {
+  const { values } = parseArgs({
+    options: { register: { type: 'string' }, siex: { type: 'string' }, date: { type: 'string' } },
+  });
+  if (values.date !== undefined && !isDay(values.date)) {
+    throw new Error(`--date takes a day such as 2027-01-08, not "${values.date}".`);
+  }
+
+  const register = parseRegister(await fetchRegister(values.register));
+  const version = values.date ?? findDay(basename(values.register ?? '')) ?? register.date;
+  if (version === null) {
+    throw new Error("Neither the file nor its name gives the release's date. Add --date DAY.");
+  }
+
+  const folder = releaseFolderOf(resolve(process.env.DATA_DIR || '.dev-data'));
+  const options = { folder, version, siexFolder: values.siex, onProgress: showProgress };
+  const { release, report } = importRegister(register.products, options);
+
+  const uses = release.products.flatMap((product) => product.uses);
+  console.log(['', ...describeReport(report), ''].join('\n'));
+  console.log(
+    `Wrote ${release.products.length} products and ${uses.length} uses to ${releasePath(folder, version)}`,
+  );
+}
+
+function fetchRegister(file: string | undefined): Promise<Uint8Array> {
+  console.log(file === undefined ? `Downloading ${ministryExportUrl}` : `Reading ${file}`);
+  return file === undefined ? downloadRegister(ministryExportUrl) : readFile(file);
+}
+
+function showProgress(done: number, total: number): void {
+  if (done % productsBetweenUpdates === 0 || done === total)
+    console.log(`${done} of ${total} products`);
+}
+
+importCatalogue().catch((error: unknown) => {
+  console.error(`The import stopped. ${error instanceof Error ? error.message : String(error)}`);
+  process.exitCode = 1;
+});

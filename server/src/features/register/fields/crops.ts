@@ -1,0 +1,82 @@
+import { findCrop } from '@notebook/domain/crops/crops';
+
+import { covers, cropMentions, cropsIn } from '../text/cropMentions';
+import type { Wording } from '../text/figures';
+import type { Sentence } from '../text/sentences';
+
+export type CropScope = { crop: string; exceptCrops: string[] };
+
+const filler = String.raw`(?:[ :]+(?:en|para|el|la|los|las|uso|de|cultivos?|tipo|sobre|autorizado|hojas)\b)*[ :]*`;
+const leavingOut = new RegExp(
+  String.raw`\b(?:excepto|salvo|exclu(?:id[oa]s?|ye|yendo)|excepcion|no incluye|no (?:se |esta )?(?:autoriza\w*|aplicar|usar|utilizar|tratar))${filler}`,
+  'g',
+);
+const confining = new RegExp(
+  String.raw`\b(?:solo|solamente|unicamente|exclusiv(?:o|amente))${filler}`,
+  'g',
+);
+const endOfList = /[:;.]|\b(contra|excepto|salvo|con un|durante|desde)\b/;
+/** "Two applications, except in lemon" and "after flowering, not in apricot" leave no crop out. */
+const aboutOneLimit =
+  /\d|floracion|aplicaciones|profesional|aire libre|invernadero(?!s permanentes\))/;
+
+const confinedTo = String.raw`(?:^\W*(?:para|plantas madre)|\b(?:exclusiv\w+|unicamente|solo|indicado en))\b[^.,;]{0,45}`;
+const seedCropsOnly = new RegExp(
+  `${confinedTo}(?:produccion|obtencion) de (?:semilla|simiente)[^,]*$`,
+);
+const nurseriesOnly = new RegExp(`${confinedTo}(?:viveros?|semilleros?|plantones)`);
+const grownInNurseries = ['flowers', 'forest-and-shrubs'];
+
+/** What is left of the row's crop or group once its conditions have narrowed it. */
+export function readCrops({ crop, use, product }: Wording): CropScope[] {
+  if (use.some(({ text }) => isForPropagation(crop, text))) return [];
+
+  const named = outermost(membersOf(crop, [...listedAfter(confining, use), ...openingList(use)]));
+  const leftOut = listedAfter(leavingOut, [...use, ...product.filter(isPlainBan)]);
+
+  return (named.length > 0 ? named : [crop]).map((kept) => ({
+    crop: kept,
+    exceptCrops: outermost(membersOf(kept, leftOut)),
+  }));
+}
+
+/** On a whole group, a use for nurseries would otherwise be offered for every field of it. */
+function isForPropagation(crop: string, text: string): boolean {
+  if (seedCropsOnly.test(text)) return true;
+  const isFieldGroup = findCrop(crop)?.plantable === false && !covers(grownInNurseries, crop);
+  return isFieldGroup && nurseriesOnly.test(text);
+}
+
+function listedAfter(keyword: RegExp, sentences: Sentence[]): string[] {
+  return sentences.flatMap(({ text }) =>
+    [...text.matchAll(keyword)].flatMap((match) => {
+      const [list = ''] = text.slice(match.index + match[0].length).split(endOfList);
+      const startsWithCrop = cropMentions(list)[0]?.start === 0;
+      return startsWithCrop && !aboutOneLimit.test(text.slice(0, match.index)) ? cropsIn(list) : [];
+    }),
+  );
+}
+
+/** Conditions that open with a bare list: "(Melón y sandía): aplicar…". */
+function openingList([first]: Sentence[]): string[] {
+  const text = first?.text.replace(/^\(/, '') ?? '';
+  const [list] = cropMentions(text);
+  return list?.start === 0 && /^([.),;]|$)/.test(text.slice(list.end)) ? list.subject : [];
+}
+
+/** The product's conditions name crops for many reasons, so only "No aplicar en X." counts there. */
+function isPlainBan(sentence: Sentence): boolean {
+  const { text } = sentence;
+  const list = sentence.cropMentions.at(-1);
+  return /^\W*no /.test(text) && list !== undefined && /^\W*$/.test(text.slice(list.end));
+}
+
+function membersOf(group: string, named: string[]): string[] {
+  return named.filter((id) => id !== group && covers([group], id));
+}
+
+function outermost(ids: string[]): string[] {
+  return [...new Set(ids)].filter(
+    (id) => !ids.some((other) => other !== id && covers([other], id)),
+  );
+}

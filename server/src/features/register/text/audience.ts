@@ -1,0 +1,24 @@
+/** Text for both is for professionals. */
+export type Audience = 'professional' | 'amateur';
+
+const amateurs =
+  /no[ -]prof(?:esional(?:es)?)?\b|amateur|aficionados?|jardineria (?:\w+ ){0,3}domestica|uso domestico/;
+const professionals = /(?<!no[ -]|agraria )\bprof(?:esional(?:es)?)?\b|agricultores/;
+
+const bracket = /\([^()]*\)/g;
+const amateurClause = new RegExp(
+  `(?<!profesional(?:es)? [yeo] (?:uso )?)(?:${amateurs.source}).*?(?=${professionals.source}|$)`,
+  'g',
+);
+
+export function audienceOf(foldedText: string): Audience | null {
+  if (professionals.test(foldedText)) return 'professional';
+  return amateurs.test(foldedText) ? 'amateur' : null;
+}
+
+export function withoutAmateurRemarks(sentence: string): string {
+  return sentence
+    .replace(bracket, (remark) => (amateurs.test(remark) ? '' : remark))
+    .replace(amateurClause, '')
+    .replace(/ +/g, ' ');
+}
