@@ -5,7 +5,11 @@ import { authenticate } from './features/auth/authenticate';
 import { authRoutes } from './features/auth/routes';
 import { catalogueHistoryRoutes } from './features/catalogue-history/routes';
 import { catalogueRoutes } from './features/catalogue/routes';
+import { farmRoutes } from './features/farms/routes';
+import { inviteRoutes } from './features/invites/routes';
+import { photoRoutes } from './features/photos/routes';
 import { plotListRoutes } from './features/plot-lists/routes';
+import { syncRoutes } from './features/sync/routes';
 import { createHttpServer } from './http/createHttpServer';
 import type { Services } from './services';
 
@@ -14,6 +18,10 @@ type Routes = (server: FastifyInstance, services: Services) => void;
 const features: Routes[] = [
   authRoutes,
   accountRoutes,
+  farmRoutes,
+  syncRoutes,
+  inviteRoutes,
+  photoRoutes,
   catalogueRoutes,
   catalogueHistoryRoutes,
   plotListRoutes,

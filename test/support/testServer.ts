@@ -4,6 +4,7 @@ import { milliseconds } from 'date-fns/milliseconds';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 
 import { createMailRecorder, createPushRecorder } from '../../dev/server/recorders';
 import { createServer } from '../../server/src/createServer';
@@ -135,6 +136,9 @@ export async function startTestServer({
     /** Comes back at the same address, on whatever `whileStopped` left in the data folder. */
     async restart(whileStopped?: () => unknown) {
       await close();
+      // Clients need a poll of the event loop to notice that their kept-alive sockets are gone.
+      await setImmediate();
+      await setImmediate();
       await whileStopped?.();
       services.db = openDatabase(dataDir);
       server = await createServer(services);

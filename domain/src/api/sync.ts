@@ -38,9 +38,20 @@ export const logEntryShape = changeShape.merge({
 });
 export type LogEntry = typeof logEntryShape.infer;
 
+export const listedFarmShape = type({
+  id: idShape,
+  cursor: cursorShape,
+  members: memberShape.array(),
+  /** True for the owner after a restore, which may have brought back an unlinked advisor. */
+  advisorsNeedReview: 'boolean',
+  /** The SHA-256 of each photo file that the server lacks. A phone sends those that it holds. */
+  missingPhotos: 'string[]',
+});
+export type ListedFarm = typeof listedFarmShape.infer;
+
 /** `GET /farms` */
 export const farmListShape = type({
-  farms: type({ id: idShape, cursor: cursorShape, members: memberShape.array() }).array(),
+  farms: listedFarmShape.array(),
   /** The newest catalogue release, so that learning of one costs no request of its own. */
   catalogueVersion: 'string | null',
 });

@@ -6,6 +6,7 @@ import { parse } from '../../http/parse';
 import { done } from '../../http/route';
 import type { Services } from '../../services';
 import { setPushToken } from '../auth/signIns';
+import { deleteAccount } from './deleteAccount';
 import { updateProfile } from './users';
 
 const profileEditsShape = profileShape.partial().onUndeclaredKey('reject');
@@ -18,6 +19,11 @@ export function accountRoutes(server: FastifyInstance, services: Services): void
   server.patch('/me', (request): User => {
     const edits = parse(profileEditsShape, request.body);
     return updateProfile(db, request.user.id, edits);
+  });
+
+  server.delete('/me', (request) => {
+    deleteAccount(services, request.user);
+    return done;
   });
 
   server.put('/me/push-token', (request) => {

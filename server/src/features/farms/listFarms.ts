@@ -1,0 +1,44 @@
+import type { ListedFarm } from '@notebook/domain/api/sync';
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+
+import type { Database } from '../../database/openDatabase';
+import { preparedOnce } from '../../database/preparedOnce';
+import { farmStates, members } from '../../database/tables/farmStates';
+import { log } from '../../database/tables/log';
+import { missingPhotosOf } from '../photos/missingPhotos';
+import { cursorOf } from '../sync/cursors';
+import { membersOf } from './members';
+
+const farmsByUser = preparedOnce((db) =>
+  db
+    .select({
+      id: farmStates.id,
+      advisorsNeedReview: farmStates.advisorsNeedReview,
+      role: members.role,
+      number: log.number,
+      token: log.token,
+    })
+    .from(members)
+    .innerJoin(farmStates, eq(farmStates.id, members.farmId))
+    .innerJoin(log, and(eq(log.farmId, farmStates.id), eq(log.number, farmStates.lastNumber)))
+    .where(
+      and(
+        eq(members.userId, sql.placeholder('userId')),
+        ne(members.role, 'former'),
+        isNull(farmStates.deletedAt),
+      ),
+    )
+    .prepare(),
+);
+
+export function listFarms(db: Database, userId: string): ListedFarm[] {
+  return farmsByUser(db)
+    .all({ userId })
+    .map((farm) => ({
+      id: farm.id,
+      cursor: cursorOf(farm),
+      members: membersOf(db, farm.id),
+      advisorsNeedReview: farm.advisorsNeedReview && farm.role === 'owner',
+      missingPhotos: missingPhotosOf(db, farm.id),
+    }));
+}

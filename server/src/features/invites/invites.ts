@@ -1,0 +1,67 @@
+import {
+  type Invite,
+  inviteAlphabet,
+  inviteCodeLength,
+  type InviteKind,
+  inviteLifetimeDays,
+} from '@notebook/domain/api/invites';
+import { addDays } from 'date-fns/addDays';
+import { and, desc, eq, gt, isNull } from 'drizzle-orm';
+import { randomInt } from 'node:crypto';
+
+import type { Database } from '../../database/openDatabase';
+import { members } from '../../database/tables/farmStates';
+import { invites } from '../../database/tables/invites';
+import type { Services } from '../../services';
+
+export type StoredInvite = typeof invites.$inferSelect;
+
+export function findOrCreateInvite(
+  { db, clock }: Services,
+  farmId: string,
+  kind: InviteKind,
+): Invite {
+  // A code about to expire would be dead by the time that its message is read.
+  const tomorrow = addDays(clock.now(), 1);
+  const existing = db
+    .select()
+    .from(invites)
+    .where(and(eq(invites.farmId, farmId), eq(invites.kind, kind), isUsableAt(tomorrow)))
+    .get();
+  if (existing !== undefined) return toInvite(existing);
+
+  const expiresAt = addDays(clock.now(), inviteLifetimeDays);
+  const created = { code: randomCode(), farmId, kind, expiresAt };
+  return toInvite(db.insert(invites).values(created).returning().get());
+}
+
+export function listInvites({ db, clock }: Services, ownerId: string): Invite[] {
+  return db
+    .select({ invite: invites })
+    .from(members)
+    .innerJoin(invites, eq(invites.farmId, members.farmId))
+    .where(and(eq(members.userId, ownerId), eq(members.role, 'owner'), isUsableAt(clock.now())))
+    .orderBy(desc(invites.expiresAt))
+    .all()
+    .map(({ invite }) => toInvite(invite));
+}
+
+export function cancelInvites(db: Database, farmId: string): void {
+  db.delete(invites)
+    .where(and(eq(invites.farmId, farmId), isNull(invites.usedBy)))
+    .run();
+}
+
+function isUsableAt(moment: Date) {
+  return and(isNull(invites.usedBy), gt(invites.expiresAt, moment));
+}
+
+function randomCode(): string {
+  const randomSign = () => inviteAlphabet[randomInt(inviteAlphabet.length)];
+  return Array.from({ length: inviteCodeLength }, randomSign).join('');
+}
+
+function toInvite({ farmId, kind, code, expiresAt }: StoredInvite): Invite {
+  const inGroupsOfFour = code.replace(/.{4}(?=.)/g, '$&-');
+  return { farmId, kind, code: inGroupsOfFour, expiresAt: expiresAt.toISOString() };
+}

@@ -1,0 +1,51 @@
+import { type MissingPhotos, mostBytesPerPhoto } from '@notebook/domain/api/photos';
+import { sha256Shape } from '@notebook/domain/photos/photo';
+import { idShape } from '@notebook/domain/values/id';
+import { type } from 'arktype';
+import type { FastifyInstance } from 'fastify';
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+
+import { ApiError } from '../../http/errors';
+import { parse } from '../../http/parse';
+import { done, type FarmRoute } from '../../http/route';
+import { takeBodiesAsBytes } from '../../http/takeBodiesAsBytes';
+import type { Services } from '../../services';
+import { requireMember } from '../farms/access';
+import { missingPhotosOf } from './missingPhotos';
+import { imageTypeOf, photoPathOf } from './photoFiles';
+import { storePhoto } from './storePhoto';
+
+const photoParamsShape = type({ farmId: idShape, sha256: sha256Shape });
+
+export function photoRoutes(server: FastifyInstance, services: Services): void {
+  const { db, dataDir } = services;
+  takeBodiesAsBytes(server);
+
+  server.put<{ Body: Buffer | undefined }>(
+    '/farms/:farmId/photos/:sha256',
+    { bodyLimit: mostBytesPerPhoto },
+    async (request) => {
+      const photo = parse(photoParamsShape, request.params);
+      requireMember(db, request.user, photo.farmId);
+      await storePhoto(services, photo, request.body ?? Buffer.alloc(0));
+      return done;
+    },
+  );
+
+  server.get('/farms/:farmId/photos/:sha256', async (request, reply) => {
+    const { farmId, sha256 } = parse(photoParamsShape, request.params);
+    requireMember(db, request.user, farmId);
+
+    const path = photoPathOf(dataDir, farmId, sha256);
+    if (!existsSync(path)) throw new ApiError('not-found', 'That photo has not arrived.');
+
+    const bytes = await readFile(path);
+    return reply.header('content-type', imageTypeOf(bytes)).send(bytes);
+  });
+
+  server.get<FarmRoute>('/farms/:farmId/missing-photos', (request): MissingPhotos => {
+    const { farm } = requireMember(db, request.user, request.params.farmId);
+    return { missingPhotos: missingPhotosOf(db, farm.id) };
+  });
+}

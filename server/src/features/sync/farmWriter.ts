@@ -1,0 +1,59 @@
+import type { Change, LogEntry } from '@notebook/domain/api/sync';
+import type { TableName } from '@notebook/domain/rows/tables';
+import { randomBytes } from 'node:crypto';
+
+import type { Database } from '../../database/openDatabase';
+import type { Access } from '../farms/access';
+import { updateFarmState } from '../farms/farmStates';
+import { appendToLog } from './log';
+import { type StoredRow, writeRow } from './rows';
+import { giveSerial } from './serials';
+
+export type FarmWriter = {
+  write(change: Change, current: StoredRow<TableName> | null): void;
+  saveCounters(): void;
+};
+
+/** Lives for one transaction, in which it alone numbers the farm's entries and rows. */
+export function createFarmWriter(db: Database, { farm, user }: Access): FarmWriter {
+  const farmId = farm.id;
+  // A backup holds all of a transaction or none of it, so its entries can share a token.
+  const token = randomBytes(8).toString('hex');
+  let { lastNumber, nextSerial } = farm;
+
+  function serialOfNewRow(claimed: number | null): number {
+    const given = giveSerial(db, { farmId, nextSerial }, claimed);
+    nextSerial = given.nextSerial;
+    return given.serial;
+  }
+
+  return {
+    write(change, current) {
+      const { table, rowId, revision, deleted, body } = change;
+      const serial = current?.serial ?? serialOfNewRow(change.serial);
+      const authorId = current?.authorId ?? user.id;
+      lastNumber += 1;
+
+      // What differs between entries comes first, and what repeats stays together for gzip.
+      const entry: LogEntry = {
+        number: lastNumber,
+        serial,
+        rowId,
+        revision,
+        updatedAt: change.updatedAt,
+        baseRevision: change.baseRevision,
+        deleted,
+        editorId: user.id,
+        authorId,
+        table,
+        body,
+      };
+      appendToLog(db, farmId, token, entry);
+      writeRow(db, table, { id: rowId, farmId, revision, serial, authorId, deleted, body });
+    },
+
+    saveCounters() {
+      if (lastNumber > farm.lastNumber) updateFarmState(db, farmId, { lastNumber, nextSerial });
+    },
+  };
+}

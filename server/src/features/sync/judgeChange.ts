@@ -1,0 +1,42 @@
+import type { Change, ChangeResult } from '@notebook/domain/api/sync';
+import type { TableName } from '@notebook/domain/rows/tables';
+import { type } from 'arktype';
+
+import { summarise } from '../../http/parse';
+import { checkBody } from './checkBody';
+import { findLogEntry } from './log';
+import { findRow } from './rows';
+import { checkRules } from './rules/checkRules';
+import { type Edit, type EditContext, invalid, notAllowed, type Refusal } from './rules/rule';
+
+/** The answer for the phone, and the edit to write if there is one. */
+type Judgement = { result: ChangeResult; edit?: Edit<TableName> };
+
+export function judgeChange(change: Change, context: EditContext): Judgement {
+  const { db, farm } = context;
+  const { revision, table, rowId, deleted } = change;
+  const applied: ChangeResult = { revision, outcome: 'applied' };
+
+  if (findLogEntry(db, farm.id, revision) !== null) return { result: applied };
+
+  const body = checkBody(change);
+  if (body instanceof type.errors) return { result: refused(change, invalid(summarise(body))) };
+
+  const current = findRow(db, table, rowId);
+  if (current !== null && current.farmId !== farm.id) {
+    return { result: refused(change, notAllowed('That row belongs to another farm.')) };
+  }
+
+  if (change.baseRevision !== (current?.revision ?? null)) {
+    const lastEntry = current && findLogEntry(db, farm.id, current.revision);
+    return { result: { revision, outcome: 'conflict', current: lastEntry } };
+  }
+
+  const edit = { rowId, body, deleted, current };
+  const refusal = checkRules(table, edit, context);
+  return refusal === null ? { result: applied, edit } : { result: refused(change, refusal) };
+}
+
+export function refused({ revision }: Change, refusal: Refusal): ChangeResult {
+  return { revision, outcome: 'refused', ...refusal };
+}

@@ -1,0 +1,38 @@
+import {
+  cursorShape,
+  mostBytesPerPush,
+  type PushReply,
+  pushRequestShape,
+} from '@notebook/domain/api/sync';
+import { type } from 'arktype';
+import type { FastifyInstance } from 'fastify';
+
+import { parse } from '../../http/parse';
+import type { FarmRoute } from '../../http/route';
+import type { Services } from '../../services';
+import { requireMember } from '../farms/access';
+import { requireKnownCursor } from './cursors';
+import { pushChanges } from './pushChanges';
+import { readLogPage } from './readLogPage';
+
+const pullQueryShape = type({ 'after?': cursorShape });
+
+export function syncRoutes(server: FastifyInstance, services: Services): void {
+  const { db } = services;
+
+  server.post<FarmRoute>(
+    '/farms/:farmId/changes',
+    { bodyLimit: mostBytesPerPush },
+    (request): PushReply => {
+      const push = parse(pushRequestShape, request.body);
+      return { results: pushChanges(services, request.user, request.params.farmId, push) };
+    },
+  );
+
+  server.get<FarmRoute>('/farms/:farmId/changes', (request, reply) => {
+    const { after = null } = parse(pullQueryShape, request.query);
+    const position = requireKnownCursor(db, request.params.farmId, after);
+    const { farm } = requireMember(db, request.user, request.params.farmId);
+    return reply.type('application/json').send(readLogPage(db, farm, position));
+  });
+}

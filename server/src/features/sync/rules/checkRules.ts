@@ -1,0 +1,40 @@
+import type { TableName } from '@notebook/domain/rows/tables';
+
+import { onlyAdvisorsSign, onlyItsAdvisorRecommends, onlyItsAuthorEdits } from './authorship';
+import {
+  onlyTheOwnerReopens,
+  photoIsNotOfClosedRecord,
+  recordIsNotClosed,
+} from './closedCampaigns';
+import { hasItsYearsId, isOwnMarker, isTheFarmsOwnRow } from './identity';
+import type { Edit, EditContext, Refusal, Rule } from './rule';
+
+/** Doses, limits and intervals are not here: forms block those, and what happened must sync. */
+const rulesByTable: { [Table in TableName]: Rule<Table>[] } = {
+  farms: [isTheFarmsOwnRow],
+  plots: [],
+  campaigns: [hasItsYearsId, onlyTheOwnerReopens],
+  people: [],
+  machines: [],
+  records: [recordIsNotClosed],
+  photos: [photoIsNotOfClosedRecord],
+  incidents: [],
+  traps: [],
+  trap_counts: [],
+  messages: [onlyItsAuthorEdits],
+  read_markers: [isOwnMarker],
+  recommendations: [onlyItsAdvisorRecommends],
+  signatures: [onlyAdvisorsSign, onlyItsAuthorEdits],
+};
+
+export function checkRules<Table extends TableName>(
+  table: Table,
+  edit: Edit<Table>,
+  context: EditContext,
+): Refusal | null {
+  for (const rule of rulesByTable[table]) {
+    const refusal = rule(edit, context);
+    if (refusal !== null) return refusal;
+  }
+  return null;
+}

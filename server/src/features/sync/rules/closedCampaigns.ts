@@ -1,0 +1,39 @@
+import { isClosedOn } from '@notebook/domain/farms/campaign';
+import type { Day } from '@notebook/domain/values/day';
+
+import { findRow } from '../rows';
+import { type Edit, type EditContext, notAllowed, type Refusal } from './rule';
+
+export function onlyTheOwnerReopens(
+  { current }: Edit<'campaigns'>,
+  { role }: EditContext,
+): Refusal | null {
+  // Moving or deleting a closed campaign frees its records just as reopening does.
+  const isClosed = current !== null && !current.deleted && current.body.status === 'closed';
+  if (!isClosed || role === 'owner') return null;
+  return notAllowed('Only the owner may change a closed campaign.');
+}
+
+/** By its old date and its new one, so that a record can be moved neither in nor out. */
+export function recordIsNotClosed(
+  { body, current }: Edit<'records'>,
+  context: EditContext,
+): Refusal | null {
+  return refuseClosedDay(body.date, context) ?? refuseClosedDay(current?.body.date, context);
+}
+
+export function photoIsNotOfClosedRecord(
+  { body, current }: Edit<'photos'>,
+  context: EditContext,
+): Refusal | null {
+  const refuseFor = ({ subjectId }: typeof body) => {
+    const record = findRow(context.db, 'records', subjectId);
+    return record?.farmId === context.farm.id ? refuseClosedDay(record.body.date, context) : null;
+  };
+  return refuseFor(body) ?? (current && refuseFor(current.body));
+}
+
+function refuseClosedDay(day: Day | undefined, { campaigns }: EditContext): Refusal | null {
+  if (day === undefined || !isClosedOn(campaigns, day)) return null;
+  return { reason: 'campaign-closed', detail: `${day} is in a closed campaign.` };
+}

@@ -1,0 +1,31 @@
+import { campaignIdOf } from '@notebook/domain/farms/campaign';
+import { readMarkerIdOf } from '@notebook/domain/messages/message';
+
+import type { Access } from '../../farms/access';
+import { type Edit, notAllowed, type Refusal } from './rule';
+
+export function isTheFarmsOwnRow(
+  { rowId, deleted }: Edit<'farms'>,
+  { farm }: Access,
+): Refusal | null {
+  if (deleted) return notAllowed('A change cannot delete the farm.');
+  return refuseOtherId(rowId, farm.id);
+}
+
+export function hasItsYearsId(
+  { rowId, body }: Edit<'campaigns'>,
+  { farm }: Access,
+): Refusal | null {
+  return refuseOtherId(rowId, campaignIdOf(farm.id, body.year));
+}
+
+export function isOwnMarker(
+  { rowId }: Edit<'read_markers'>,
+  { farm, user }: Access,
+): Refusal | null {
+  return refuseOtherId(rowId, readMarkerIdOf(farm.id, user.id));
+}
+
+function refuseOtherId(rowId: string, derivedId: string): Refusal | null {
+  return rowId === derivedId ? null : notAllowed(`rowId must be ${derivedId}.`);
+}

@@ -1,0 +1,32 @@
+import type { RefusalReason } from '@notebook/domain/api/sync';
+import type { CampaignBody } from '@notebook/domain/farms/campaign';
+import type { BodyOf, TableName } from '@notebook/domain/rows/tables';
+
+import type { Database } from '../../../database/openDatabase';
+import type { Access } from '../../farms/access';
+import type { StoredRow } from '../rows';
+
+export type Refusal = { reason: RefusalReason; detail: string };
+
+/** A well-formed change, beside the row that it would replace. */
+export type Edit<Table extends TableName> = {
+  rowId: string;
+  body: BodyOf<Table>;
+  deleted: boolean;
+  current: StoredRow<Table> | null;
+};
+
+export type EditContext = Access & { db: Database; campaigns: CampaignBody[] };
+
+export type Rule<Table extends TableName> = (
+  edit: Edit<Table>,
+  context: EditContext,
+) => Refusal | null;
+
+export function notAllowed(detail: string): Refusal {
+  return { reason: 'not-allowed', detail };
+}
+
+export function invalid(detail: string): Refusal {
+  return { reason: 'invalid', detail };
+}

@@ -1,0 +1,98 @@
+import { bodyOf } from '@notebook/domain/rows/saved';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
+
+import { linkAdvisor } from '../../server/src/features/farms/members';
+import { aCampaign, aFarm, aProductLine, saved } from './builders';
+import { startTestServer } from './testServer';
+
+// For tests that speak the sync protocol to the server directly, with no phone.
+
+/** The change that creates a row from the builders. */
+export function creationOf(table, row) {
+  return {
+    revision: randomUUID(),
+    baseRevision: null,
+    table,
+    rowId: row.id,
+    body: bodyOf(row),
+    deleted: false,
+    updatedAt: row.updatedAt,
+    serial: null,
+  };
+}
+
+export function editOf(change, fields = {}) {
+  const body = { ...change.body, ...fields };
+  return { ...change, revision: randomUUID(), baseRevision: change.revision, body };
+}
+
+export function deletionOf(change) {
+  return { ...editOf(change), deleted: true };
+}
+
+export function newMessage(fields = {}) {
+  const usual = { text: 'Mildew risk', isAlert: false, sentAt: '2027-06-15T08:00:00.000Z' };
+  return creationOf('messages', saved({ ...usual, ...fields }));
+}
+
+const signer = { name: 'Advisor', taxId: '', ropoNumber: '', signedOn: '2027-06-15' };
+
+export function newSignature() {
+  const signed = { treatmentId: 'treatment', date: '2027-06-01', plotIds: ['north'], lines: [] };
+  return creationOf('signatures', saved({ ...signed, signer }));
+}
+
+export function newRecommendation() {
+  const recommendation = saved({
+    crop: 'soft-wheat',
+    areaHa: '2.5',
+    tankVolumeL: '500',
+    lines: [aProductLine()],
+    plotIds: ['north'],
+    from: '2027-06-15',
+    until: '2027-06-20',
+    reason: 'Aphids over the threshold',
+    signer,
+    state: 'open',
+    declinedBecause: '',
+  });
+  return creationOf('recommendations', recommendation);
+}
+
+/** A photo row, with bytes that start as a JPEG does. */
+export function newPhoto(subjectId = 'record') {
+  const bytes = Buffer.concat([Buffer.from('ffd8ffe000104a4649460001', 'hex'), randomBytes(2000)]);
+  const sha256 = createHash('sha256').update(bytes).digest('hex');
+  const row = saved({ subjectTable: 'records', subjectId, sha256, width: 800, height: 600 });
+  return { change: creationOf('photos', row), bytes, sha256, url: `/farms/farm/photos/${sha256}` };
+}
+
+/** Adds `push` and `pull` on the farm whose id is "farm" to someone who is signed in. */
+export function onTheFarm(caller) {
+  return {
+    ...caller,
+    async push(...changes) {
+      const reply = await caller.post('/farms/farm/changes', { cursor: null, changes });
+      expect(reply.status).toBe(200);
+      return reply.body.results;
+    },
+    async pull(after?: string) {
+      return (await caller.get(`/farms/farm/changes${after ? `?after=${after}` : ''}`)).body;
+    },
+  };
+}
+
+/** A server with one farm, its 2027 campaign, its owner and a linked advisor. */
+export async function startServerWithFarm(options = {}) {
+  const server = await startTestServer(options);
+  const signIn = async (email, profile?) => onTheFarm(await server.signIn(email, profile));
+  const owner = await signIn('owner@example.com');
+  const advisor = await signIn('advisor@example.com', { role: 'advisor' });
+
+  const farm = creationOf('farms', aFarm());
+  const campaign = creationOf('campaigns', aCampaign());
+  await owner.push(farm, campaign);
+  linkAdvisor(server.db, 'farm', advisor.user.id);
+
+  return { server, signIn, owner, advisor, farm, campaign };
+}
