@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const [folder, ...jestArguments] = process.argv.slice(2);
@@ -15,9 +16,13 @@ if (!existsSync(folder)) {
 }
 
 const config = path.join(__dirname, 'jest.config.js');
+const imports = mkdtempSync(path.join(tmpdir(), 'official-data-'));
+const env = { ...process.env, OFFICIAL_DATA: path.resolve(folder), OFFICIAL_IMPORTS: imports };
+
 const jest = spawnSync(
   process.execPath,
   [require.resolve('jest/bin/jest'), '--config', config, ...jestArguments],
-  { stdio: 'inherit', env: { ...process.env, OFFICIAL_DATA: path.resolve(folder) } },
+  { stdio: 'inherit', env },
 );
+rmSync(imports, { recursive: true });
 process.exit(jest.status ?? 1);
