@@ -10,6 +10,7 @@ const packagesToTransform = [
   'gifted-charts-core',
   'arktype',
   'jose',
+  'ensure-string',
 ];
 
 const shared = {
