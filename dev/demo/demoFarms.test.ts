@@ -1,0 +1,62 @@
+import { campaignOn } from '@notebook/domain/farms/campaign';
+import { signerOf } from '@notebook/domain/recommendations/signerOf';
+import { recordsOfType } from '@notebook/domain/records/record';
+import { bodyOf } from '@notebook/domain/rows/saved';
+import { bodyShapes } from '@notebook/domain/rows/tables';
+
+import { demoFarms } from './demoFarms';
+import { largeFarm } from './largeFarm';
+
+function expectValidRows({ rows }) {
+  for (const { table, row } of rows) {
+    expect(bodyShapes[table].assert(bodyOf(row))).toEqual(bodyOf(row));
+  }
+}
+
+describe.each(['2027-01-07', '2027-08-31', '2027-09-01', '2028-02-29'])('on %s', (today) => {
+  const farms = demoFarms(today);
+
+  test('every demo row passes its shape unchanged', () => {
+    farms.forEach(expectValidRows);
+  });
+
+  test('every record is in a campaign, and none is in the future', () => {
+    for (const { records, campaigns } of farms) {
+      expect(records.filter(({ date }) => date > today || !campaignOn(campaigns, date))).toEqual(
+        [],
+      );
+    }
+  });
+
+  test("no farm's current campaign is empty", () => {
+    for (const { records, campaigns } of farms) {
+      expect(campaignOn(campaigns, records.at(-1).date)).toBe(campaignOn(campaigns, today));
+    }
+  });
+
+  test('there are records of all twelve types', () => {
+    const types = farms.flatMap(({ records }) => records.map((record) => record.type));
+    expect(new Set(types).size).toBe(12);
+  });
+
+  test("the advisor has signed or recommended all of the olive farm's treatments", () => {
+    const [olive] = farms;
+    const signers = recordsOfType(olive.records, 'treatment').map(
+      (one) => signerOf(one, olive)?.name,
+    );
+    expect(new Set(signers)).toEqual(new Set(['Asesora de ejemplo']));
+  });
+});
+
+test.each([0, 1, 700])('a large farm has exactly %i valid records', (records) => {
+  const farm = largeFarm({ records });
+  expect(farm.records).toHaveLength(records);
+  expectValidRows(farm);
+});
+
+test('a seed always gives the same farm, and another seed shares no id with it', () => {
+  const [one, again, other] = [1, 1, 2].map((seed) => largeFarm({ records: 50, seed }));
+  const ids = [...one.rows, ...other.rows].map(({ row }) => row.id);
+  expect(again).toEqual(one);
+  expect(new Set(ids).size).toBe(ids.length);
+});

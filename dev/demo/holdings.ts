@@ -1,0 +1,70 @@
+import type { Machine, MachineBody } from '@notebook/domain/farms/machine';
+import type { Person, PersonBody } from '@notebook/domain/farms/person';
+import type { Planting, Plot, PlotBody } from '@notebook/domain/farms/plot';
+import type { Decimal } from '@notebook/domain/values/decimal';
+
+import type { FarmBook } from './farmBook';
+
+export const drip: Partial<Planting> = { irrigated: true, irrigationSystem: 'drip' };
+
+export function planting(
+  crop: string,
+  variety: string,
+  areaHa: Decimal,
+  fields: Partial<Planting> = {},
+): Planting {
+  return {
+    from: '2015-01-01',
+    crop,
+    otherCropName: '',
+    variety,
+    areaHa,
+    irrigated: false,
+    irrigationSystem: null,
+    cover: 'open-air',
+    organic: false,
+    ...fields,
+  };
+}
+
+type PlotFields = Partial<PlotBody> & Pick<PlotBody, 'name' | 'plantings'>;
+
+export function addPlot(book: FarmBook, fields: PlotFields): Plot {
+  return book.add('plots', {
+    cadastralRef: '',
+    sigpacRef: '',
+    landUse: null,
+    sigpacAreaHa: fields.sigpacRef ? fields.plantings[0].areaHa : null,
+    nitrateZone: false,
+    protectedZone: 'no',
+    waterPoint: 'none',
+    waterPointDistanceM: null,
+    archived: false,
+    ...fields,
+  });
+}
+
+/** The owner, with a card that is in force, unless the fields say otherwise. */
+export function addPerson(book: FarmBook, fields: Partial<PersonBody> = {}): Person {
+  return book.add('people', {
+    name: book.owner.displayName,
+    taxId: book.owner.taxId,
+    ropoNumber: `01${book.owner.taxId.slice(0, 8)}SU`,
+    cards: [{ level: 'qualified', expiry: book.daysAgo(-1500) }],
+    ...fields,
+  });
+}
+
+/** Inspected in time, unless the fields say otherwise. */
+export function addMachine(book: FarmBook, name: string, fields: Partial<MachineBody>): Machine {
+  return book.add('machines', {
+    name,
+    register: 'roma',
+    registerNumber: '',
+    handHeld: false,
+    tankCapacityL: null,
+    boughtOn: book.daysAgo(2000),
+    inspections: [book.daysAgo(300)],
+    ...fields,
+  });
+}

@@ -1,0 +1,189 @@
+import { commonFertilisers } from '@notebook/domain/codes/commonFertilisers';
+import { stageLabel } from '@notebook/domain/crops/stages';
+import { areaOn, type Plot, plantingOn } from '@notebook/domain/farms/plot';
+import type { Envelope } from '@notebook/domain/records/envelope';
+import type { RecordBody, RecordBodyOf, RecordType } from '@notebook/domain/records/record';
+import { addDays, type Day } from '@notebook/domain/values/day';
+import { type Decimal, toDecimal } from '@notebook/domain/values/decimal';
+
+import { mixOf, type Recipe } from '../mixes';
+
+/** Plots of one crop that are worked together, with who and what works them. */
+export type Block = { plots: [Plot, ...Plot[]]; personId: string | null; machineId: string | null };
+
+/** One piece of work, which can be done on any block on any day. */
+export type Job = (block: Block, date: Day) => RecordBody;
+
+type Fields<Type extends RecordType> = Omit<RecordBodyOf<Type>, keyof Envelope | 'type'>;
+type Changes<Type extends RecordType> = Partial<RecordBodyOf<Type>>;
+
+export function spray(recipe: Recipe, changes: Changes<'treatment'> = {}): Job {
+  return (block, date) => ({
+    ...envelope(block, date),
+    ...mixOf(recipe, block.plots, date),
+    type: 'treatment',
+    applicatorId: block.personId,
+    machineId: block.machineId,
+    startTime: '08:30',
+    stageCode: null,
+    sky: 'sunny',
+    temperatureC: '16',
+    windSpeed: '1.5',
+    justification: 'monitoring',
+    efficacy: 'good',
+    recommendationId: null,
+    ...changes,
+  });
+}
+
+export function fertilise(id: string, dose: Decimal, changes: Changes<'fertiliser'> = {}): Job {
+  const fertiliser = commonFertilisers.find((candidate) => candidate.id === id);
+  if (fertiliser === undefined) throw new Error(`There is no fertiliser ${id}.`);
+  return (block, date) => ({
+    ...envelope(block, date),
+    ...fertiliser.composition,
+    type: 'fertiliser',
+    product: fertiliser.name.es,
+    kind: 'top-dressing',
+    dose,
+    method: 'broadcast',
+    areaHa: areaOn(block.plots, date),
+    supplier: 'Suministros de Ejemplo, S.L.',
+    supplierCode: 'B00000018',
+    deliveryNote: documentNumber('A', block, date),
+    operatorId: block.personId,
+    machineId: null,
+    contractorNumber: '',
+    ...changes,
+  });
+}
+
+export function planFertiliser(fields: Fields<'fertiliser-plan'>): Job {
+  return (block, date) => ({ ...envelope(block, date), type: 'fertiliser-plan', ...fields });
+}
+
+export function irrigate(m3PerHa: number, durationMin: number): Job {
+  return (block, date) => ({
+    ...envelope(block, date),
+    type: 'irrigation',
+    m3: overBlock(m3PerHa, block, date),
+    durationMin,
+    source: 'ground',
+    system: plantingOn(block.plots[0], date).irrigationSystem,
+    areaHa: areaOn(block.plots, date),
+    nitricNitrogen: null,
+    solublePhosphorus: null,
+  });
+}
+
+export function observe(stageCode: string): Job {
+  return (block, date) => ({
+    ...envelope(block, date),
+    type: 'phenology',
+    stageCode,
+    stageLabel: stageLabel(plantingOn(block.plots[0], date).crop, stageCode, 'es') ?? '',
+  });
+}
+
+export function work(task: Fields<'work'>['task'], hoursPerHa: number, workers = 1): Job {
+  return (block, date) => ({
+    ...envelope(block, date),
+    type: 'work',
+    task,
+    otherTask: '',
+    hours: overBlock(hoursPerHa, block, date),
+    workers,
+  });
+}
+
+export function harvest(kgPerHa: number, buyer: string, changes: Changes<'harvest'> = {}): Job {
+  return (block, date) => ({
+    ...envelope(block, date),
+    type: 'harvest',
+    kg: overBlock(kgPerHa, block, date),
+    lot: documentNumber('L', block, date),
+    buyer,
+    buyerTaxId: 'B00000026',
+    buyerAddress: 'Polígono de Ejemplo, nave 4',
+    buyerRegisterNumber: '00.000000/J',
+    deliveryNote: documentNumber('V', block, date),
+    mown: false,
+    ...changes,
+  });
+}
+
+export function graze(headCount: number, days: number, regaCode: string): Job {
+  return (block, date) => ({
+    ...envelope(block, date),
+    type: 'grazing',
+    endDate: addDays(date, days),
+    headCount,
+    species: 'cattle',
+    regaCode,
+    ownAnimals: true,
+  });
+}
+
+type Control = Pick<Fields<'non-chemical'>, 'measure' | 'pest' | 'pestCode' | 'intensity'>;
+
+export function controlWithoutChemicals(fields: Control): Job {
+  return (block, date) => ({
+    ...envelope(block, date),
+    ...fields,
+    type: 'non-chemical',
+    areaHa: areaOn(block.plots, date),
+    intensityUnit: 'units/ha',
+    applicatorId: block.personId,
+    machineId: null,
+    justification: 'monitoring',
+    efficacy: 'good',
+  });
+}
+
+export function sowTreatedSeed(kgPerHa: number): Job {
+  return (block, date) => ({
+    ...envelope(block, date),
+    type: 'treated-seed',
+    areaHa: areaOn(block.plots, date),
+    seedKg: overBlock(kgPerHa, block, date),
+    treatedAt: 'bought-in-spain',
+    productName: 'Ejemplo Semilla 2,5 FS',
+    regNo: 'EJ-00007',
+    substance: 'Fludioxonil',
+    lot: documentNumber('S', block, date),
+    efficacy: 'good',
+  });
+}
+
+export function treatStore(fields: Omit<Fields<'store-treatment'>, 'applicatorId'>): Job {
+  return (block, date) => ({
+    ...envelope(block, date),
+    ...fields,
+    type: 'store-treatment',
+    plotIds: [],
+    applicatorId: block.personId,
+  });
+}
+
+export function analyse(fields: Pick<Fields<'analysis'>, 'material' | 'kind' | 'results'>): Job {
+  return (block, date) => ({
+    ...envelope(block, date),
+    ...fields,
+    type: 'analysis',
+    reportNumber: documentNumber('B', block, date),
+    laboratory: 'Laboratorio de Ejemplo',
+    laboratoryAddress: 'Calle de Ejemplo, 12, Córdoba',
+  });
+}
+
+function envelope({ plots }: Block, date: Day): Envelope {
+  return { date, plotIds: plots.map((plot) => plot.id), notes: '', confirmations: [] };
+}
+
+function overBlock(amountPerHa: number, { plots }: Block, date: Day): Decimal {
+  return toDecimal(Math.ceil(amountPerHa * Number(areaOn(plots, date))));
+}
+
+function documentNumber(prefix: string, { plots }: Block, date: Day): string {
+  return `${prefix}${date.slice(2).replaceAll('-', '')}-${plots[0].serial}`;
+}

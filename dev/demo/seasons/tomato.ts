@@ -1,0 +1,46 @@
+import { pests } from '../../sample-catalogue/pests';
+import {
+  analyse,
+  controlWithoutChemicals,
+  fertilise,
+  harvest,
+  irrigate,
+  type Job,
+  observe,
+  planFertiliser,
+  spray,
+  work,
+} from './jobs';
+import type { Season } from './season';
+
+const indoors = { windSpeed: '0', temperatureC: '21' } as const;
+const growingMonths = ['09', '10', '11', '12', '01', '02', '03', '04'];
+const pickingMonths = ['12', '01', '02', '03', '04', '05'];
+
+function monthly(months: string[], day: string, job: Job): Season {
+  return months.map((month) => [`${month}-${day}`, job]);
+}
+
+// prettier-ignore
+export const tomatoSeason: Season = [
+  ['09-01', planFertiliser({ previousCrop: 'tomato', expectedYieldKgHa: '120000', n: '300', p: '110', k: '520' })],
+  ['09-02', work('sowing', 40, 5)],
+  ['09-10', controlWithoutChemicals({ ...pests.whitefly, measure: 'natural-enemies', intensity: '15000' })],
+  ['09-16', fertilise('monopotassium-phosphate', '200', { method: 'drip-fertigation' })],
+  ['09-24', work('training', 60, 4)],
+  ['10-02', observe('61')],
+  ['10-09', spray({ doses: [['EJ-00013', 'tomatoMoth', '75']], litresPerHa: 800 }, { ...indoors, stageCode: '61', justification: 'threshold' })],
+  ['10-27', spray({ doses: [['EJ-00023', 'whitefly', '60'], ['EJ-00017', 'tomatoPowderyMildew', '0.3']], litresPerHa: 1000 }, { ...indoors, stageCode: '65' })],
+  ['11-17', spray({ doses: [['EJ-00024', 'tomatoMoth', '10']], litresPerHa: 1000 }, { ...indoors, stageCode: '71', justification: 'threshold' })],
+  ['11-27', observe('81')],
+  ['12-01', analyse({ material: 'produce', kind: 'residues', results: 'Clorantraniliprol: 0,02 mg/kg.' })],
+  ['12-09', spray({ doses: [['EJ-00031', 'greyMould', '80']], litresPerHa: 1000 }, { ...indoors, stageCode: '81', sky: 'cloudy', efficacy: 'fair' })],
+  ['03-09', spray({ doses: [['EJ-00025', 'whitefly', '1.5']], litresPerHa: 1000 }, { ...indoors, stageCode: '85' })],
+  ['07-06', controlWithoutChemicals({ ...pests.weeds, measure: 'solarisation', intensity: '1' })],
+  ...monthly(growingMonths, '15', irrigate(240, 600)),
+  ...monthly(growingMonths, '28', irrigate(220, 540)),
+  ...monthly(growingMonths, '15', fertilise('calcium-nitrate', '130', { method: 'drip-fertigation' })),
+  ...monthly(growingMonths, '28', fertilise('potassium-nitrate', '120', { method: 'drip-fertigation' })),
+  ...monthly(pickingMonths, '04', harvest(9400, 'Alhóndiga de Ejemplo, S.L.')),
+  ...monthly(pickingMonths, '19', harvest(10700, 'Alhóndiga de Ejemplo, S.L.')),
+];
