@@ -32,3 +32,22 @@ export const farmShape = type({
 
 export type FarmBody = typeof farmShape.infer;
 export type Farm = Saved<FarmBody>;
+
+export function blankFarm(now: Date): FarmBody {
+  return {
+    name: '',
+    holderTaxId: '',
+    registryNo: '',
+    schemes: ['national'],
+    holderName: '',
+    address: '',
+    town: '',
+    postalCode: '',
+    province: null,
+    phone: '',
+    email: '',
+    reaCode: '',
+    regaCode: '',
+    createdAt: now.toISOString(),
+  };
+}

@@ -21,3 +21,13 @@ export const machineShape = type({
 
 export type MachineBody = typeof machineShape.infer;
 export type Machine = Saved<MachineBody>;
+
+export const blankMachine: MachineBody = {
+  name: '',
+  register: 'roma',
+  registerNumber: '',
+  handHeld: false,
+  tankCapacityL: null,
+  boughtOn: null,
+  inspections: [],
+};

@@ -21,3 +21,5 @@ export const personShape = type({
 
 export type PersonBody = typeof personShape.infer;
 export type Person = Saved<PersonBody>;
+
+export const blankPerson: PersonBody = { name: '', taxId: '', ropoNumber: '', cards: [] };

@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 import { addDays as addDaysToDate } from 'date-fns/addDays';
+import { addYears as addYearsToDate } from 'date-fns/addYears';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
@@ -40,6 +41,10 @@ export function yearOf(day: Day): number {
 
 export function addDays(day: Day, days: number): Day {
   return dayOf(addDaysToDate(startOf(day), days));
+}
+
+export function addYears(day: Day, years: number): Day {
+  return dayOf(addYearsToDate(startOf(day), years));
 }
 
 /** Negative when `to` comes first. */

@@ -25,3 +25,10 @@ export function matchesSearch(text: string, search: string): boolean {
     .split(' ')
     .every((word) => folded.includes(word));
 }
+
+// Numeric, so that "Parcela 2" comes before "Parcela 10".
+const collator = new Intl.Collator('es', { numeric: true });
+
+export function byName(one: { name: string }, other: { name: string }): number {
+  return collator.compare(one.name, other.name);
+}
