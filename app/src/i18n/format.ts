@@ -1,0 +1,40 @@
+import { type Day, startOf } from '@notebook/domain/values/day';
+import { type Decimal, roundForDisplay } from '@notebook/domain/values/decimal';
+import { type Language, writeDecimal } from '@notebook/domain/values/language';
+import { format as formatDate } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { es } from 'date-fns/locale/es';
+
+export type Format = {
+  /** "1 jun 2027" */
+  day(day: Day): string;
+  /** "22 de junio", "22 June" */
+  dayAndMonth(day: Day): string;
+  /** "1 jun 2027, 10:30" */
+  instant(instant: string): string;
+  /** With every digit, as a dose needs. */
+  exact(value: Decimal, unit?: string): string;
+  /** To two places, as a total needs. */
+  rounded(value: Decimal, unit?: string): string;
+};
+
+const locales = { es, en: enGB };
+const dayAndMonthPatterns = { es: "d 'de' MMMM", en: 'd MMMM' };
+
+export function createFormat(language: Language): Format {
+  const options = { locale: locales[language] };
+
+  function exact(value: Decimal, unit?: string): string {
+    const number = writeDecimal(value, language);
+    // A space that never breaks, so that a unit is not left alone on the next line.
+    return unit === undefined ? number : `${number}\u00a0${unit}`;
+  }
+
+  return {
+    day: (day) => formatDate(startOf(day), 'd MMM yyyy', options),
+    dayAndMonth: (day) => formatDate(startOf(day), dayAndMonthPatterns[language], options),
+    instant: (instant) => formatDate(new Date(instant), 'd MMM yyyy, HH:mm', options),
+    exact,
+    rounded: (value, unit) => exact(roundForDisplay(value), unit),
+  };
+}

@@ -1,0 +1,75 @@
+import type { Language } from '@notebook/domain/values/language';
+
+import { account } from './words/account';
+import { advisors } from './words/advisors';
+import { campaigns } from './words/campaigns';
+import { catalogue } from './words/catalogue';
+import { checks } from './words/checks';
+import { common } from './words/common';
+import { crew } from './words/crew';
+import { exporting } from './words/exporting';
+import { farms } from './words/farms';
+import { help } from './words/help';
+import { incidents } from './words/incidents';
+import { messages } from './words/messages';
+import { monitoring } from './words/monitoring';
+import { photos } from './words/photos';
+import { plotImport } from './words/plotImport';
+import { plotPage } from './words/plotPage';
+import { plots } from './words/plots';
+import { problems } from './words/problems';
+import { recommendations } from './words/recommendations';
+import { recordFields } from './words/recordFields';
+import { records } from './words/records';
+import { registers } from './words/registers';
+import { rules } from './words/rules';
+import { sync } from './words/sync';
+import { terms } from './words/terms';
+import { treatmentFindings } from './words/treatmentFindings';
+import { treatments } from './words/treatments';
+import { tutorials } from './words/tutorials';
+import { workList } from './words/workList';
+
+const subjects = {
+  account,
+  advisors,
+  campaigns,
+  catalogue,
+  checks,
+  common,
+  crew,
+  exporting,
+  farms,
+  help,
+  incidents,
+  messages,
+  monitoring,
+  photos,
+  plotImport,
+  plotPage,
+  plots,
+  problems,
+  recommendations,
+  recordFields,
+  records,
+  registers,
+  rules,
+  sync,
+  terms,
+  treatmentFindings,
+  treatments,
+  tutorials,
+  workList,
+};
+
+type Translation = { [Subject in keyof typeof subjects]: (typeof subjects)[Subject]['en'] };
+
+function translationIn(language: Language): Translation {
+  const entries = Object.entries(subjects).map(([subject, words]) => [subject, words[language]]);
+  return Object.fromEntries(entries);
+}
+
+export const resources = {
+  en: { translation: translationIn('en') },
+  es: { translation: translationIn('es') },
+};

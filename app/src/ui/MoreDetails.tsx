@@ -1,0 +1,46 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useWords } from '../i18n/useWords';
+import { Icon } from './Icon';
+import { Column } from './layout';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { useColors } from './theme';
+
+type Props = {
+  title?: string;
+  /** Opens it: a field inside is in error, or the notebook check sent the user here. */
+  needed?: boolean;
+  children: ReactNode;
+};
+
+/** Folds away what the law wants but the user need not know in the field. */
+export function MoreDetails({ title, needed = false, children }: Props): ReactNode {
+  const { t } = useWords();
+  const colors = useColors();
+  const [isOpen, setOpen] = useState(needed);
+  // Remembered, so that it does not fold under the user's fingers when the error is mended.
+  if (needed && !isOpen) setOpen(true);
+
+  return (
+    <Column>
+      <Tappable
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        style={[styles.heading, { borderColor: colors.outlineVariant }]}
+      >
+        <Text kind="strong" tone="good" style={styles.title}>
+          {title ?? t('common.moreDetails')}
+        </Text>
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color={colors.primary} />
+      </Tappable>
+      {isOpen && children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 1, borderBottomWidth: 1 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,83 @@
+import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal, Snackbar } from 'react-native-paper';
+
+import { type Question, QuestionDialog } from './QuestionDialog';
+
+type OverlayControls = {
+  /** True when the user agrees. */
+  confirm(question: Question): Promise<boolean>;
+  /** A few words that leave by themselves. */
+  toast(text: string): void;
+  /** Hides the screen from screen readers until the function that it returns is called. */
+  cover(): () => void;
+};
+
+type OpenQuestion = { question: Question; resolve(agreed: boolean): void };
+
+const OverlayContext = createContext<OverlayControls | null>(null);
+
+/** Draws sheets, questions and toasts over its children. */
+export function Overlays({ children }: { children: ReactNode }): ReactNode {
+  const [open, setOpen] = useState<OpenQuestion | null>(null);
+  const [toast, setToast] = useState<string | null>(null);
+  const [covers, setCovers] = useState(0);
+
+  const controls = useMemo<OverlayControls>(
+    () => ({
+      confirm: (question) => new Promise((resolve) => setOpen({ question, resolve })),
+      toast: setToast,
+      cover() {
+        setCovers((count) => count + 1);
+        return () => setCovers((count) => count - 1);
+      },
+    }),
+    [],
+  );
+
+  function answer(agreed: boolean): void {
+    open?.resolve(agreed);
+    setOpen(null);
+  }
+
+  return (
+    <OverlayContext value={controls}>
+      <View aria-hidden={open !== null} style={styles.fill}>
+        <Portal.Host>
+          <View aria-hidden={covers > 0} style={styles.fill}>
+            {children}
+          </View>
+        </Portal.Host>
+      </View>
+      {open && <QuestionDialog question={open.question} onAnswer={answer} />}
+      {toast !== null && (
+        <Snackbar
+          key={toast}
+          visible
+          duration={4000}
+          onDismiss={() => setToast(null)}
+          wrapperStyle={styles.toast}
+        >
+          {toast}
+        </Snackbar>
+      )}
+    </OverlayContext>
+  );
+}
+
+export function useOverlays(): OverlayControls {
+  const controls = use(OverlayContext);
+  if (controls === null) throw new Error('useOverlays needs Overlays around it');
+  return controls;
+}
+
+export function useCoversScreen(): void {
+  const { cover } = useOverlays();
+  useEffect(() => cover(), [cover]);
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // Clear of the tab bar and the "+", so that the next record need not wait for it.
+  toast: { bottom: 150, pointerEvents: 'none' },
+});

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName, IconTile } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { space, target, useColors } from './theme';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  accent?: string;
+  /** In place of the arrow. */
+  end?: ReactNode;
+  /** Makes the row a tick box. */
+  checked?: boolean;
+  disabled?: boolean;
+  onPress?(): void;
+  /** Under the subtitle: tags, as a rule. */
+  children?: ReactNode;
+};
+
+export function Row(props: Props): ReactNode {
+  const { title, subtitle, icon, accent, end, checked, disabled, onPress, children } = props;
+  const colors = useColors();
+  const isTickBox = checked !== undefined;
+  const style = [styles.row, { backgroundColor: colors.surface }];
+
+  const content = (
+    <>
+      {isTickBox && (
+        <Icon
+          name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          size={28}
+          color={colors.primary}
+        />
+      )}
+      {icon && <IconTile name={icon} accent={accent} />}
+      <View style={styles.words}>
+        <Text kind="strong">{title}</Text>
+        {Boolean(subtitle) && (
+          <Text kind="small" tone="neutral">
+            {subtitle}
+          </Text>
+        )}
+        {children}
+      </View>
+      {end ?? (onPress && !isTickBox && <Icon name="chevron-right" />)}
+    </>
+  );
+
+  if (onPress === undefined) return <View style={style}>{content}</View>;
+  return (
+    <Tappable
+      role={isTickBox ? 'checkbox' : 'button'}
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={style}
+    >
+      {content}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.medium,
+    minHeight: target.main,
+    paddingHorizontal: space.large,
+    paddingVertical: space.medium,
+  },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,69 @@
+import { HeaderHeightContext } from '@react-navigation/elements';
+import { type ReactNode, type Ref, use } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { space, useColors } from './theme';
+import { type HeaderAction, useHeader } from './useHeader';
+
+export type ScreenProps = {
+  title: string;
+  headerActions?: HeaderAction[];
+  /** Docked under the content and above the keyboard: the screen's main action. */
+  footer?: ReactNode;
+  /** A tab bar, drawn edge to edge at the very bottom. */
+  tabs?: ReactNode;
+  /** False for a screen whose content scrolls by itself, such as a list. */
+  scrolls?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+};
+
+export function Screen(props: ScreenProps): ReactNode {
+  const { title, headerActions, footer, tabs, scrolls = true, scrollRef, children } = props;
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const headerHeight = use(HeaderHeightContext) ?? 0;
+  const ground = footer || tabs ? colors.surface : colors.background;
+  useHeader(title, headerActions);
+
+  return (
+    <View style={[styles.fill, { paddingBottom: bottom, backgroundColor: ground }]}>
+      {/* Android draws edge to edge and no longer resizes the window, so it needs padding too. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={headerHeight}
+        style={styles.fill}
+      >
+        <View style={[styles.fill, { backgroundColor: colors.background }]}>
+          {scrolls ? (
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </View>
+        {footer && (
+          <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>{footer}</View>
+        )}
+        {tabs}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: space.large, padding: space.large },
+  footer: {
+    gap: space.small,
+    paddingHorizontal: space.large,
+    paddingVertical: space.medium,
+    borderTopWidth: 1,
+  },
+});
