@@ -1,5 +1,4 @@
-/** What the server puts in a push beside its words. */
-export type PushData = { farmId: string; recommendationId?: string };
+import type { PushData } from '@notebook/domain/api/alerts';
 
 type Unsubscribe = () => void;
 

@@ -1,0 +1,58 @@
+import { doneShape, type Profile, type User, userShape } from '@notebook/domain/api/account';
+import { createContext, use, useCallback } from 'react';
+
+import { useServices } from '../services/services';
+import { useAccount, useAccountStore } from './account';
+import type { Api } from './client';
+import { forgetSignIn } from './credentials';
+
+type SignedIn = { user: User; api: Api };
+
+export const SignedInContext = createContext<SignedIn | null>(null);
+
+function useSignedIn(): SignedIn {
+  const signedIn = use(SignedInContext);
+  if (signedIn === null) throw new Error('Nobody is signed in');
+  return signedIn;
+}
+
+export function useUser(): User {
+  return useSignedIn().user;
+}
+
+export function useApi(): Api {
+  return useSignedIn().api;
+}
+
+export function useServerUrl(): string {
+  const { defaultServerUrl } = useServices();
+  return useAccount().chosenServerUrl ?? defaultServerUrl;
+}
+
+export function useUpdateProfile(): (changes: Partial<Profile>) => Promise<void> {
+  const api = useApi();
+  const account = useAccountStore();
+
+  return useCallback(
+    async (changes) => {
+      const user = await api.json({ method: 'PATCH', path: '/me', body: changes }, userShape);
+      // The reply may come after a sign-out.
+      if (account.getState().user?.id === user.id) account.setState({ user });
+    },
+    [api, account],
+  );
+}
+
+/** Works with no signal too: the token then leaves the phone without the server being told. */
+export function useSignOut(): () => Promise<void> {
+  const api = useApi();
+  const account = useAccountStore();
+  const { tokenStore } = useServices();
+
+  return async () => {
+    await api
+      .json({ method: 'POST', path: '/auth/sign-out', timeLimitMs: 5000 }, doneShape)
+      .catch(() => undefined);
+    await forgetSignIn({ account, tokenStore });
+  };
+}

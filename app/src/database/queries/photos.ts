@@ -1,0 +1,38 @@
+import type { Photo, PhotoBody } from '@notebook/domain/photos/photo';
+import { and, asc, eq } from 'drizzle-orm';
+
+import type { Database } from '../../services/databases';
+import type { Notebook } from '../notebook';
+import { bodyField, selectRows } from '../readRows';
+import { deleteRow, saveRow } from '../saveRow';
+import { photos } from '../tables/rows';
+
+export type PhotoSubject = { farmId: string } & Pick<PhotoBody, 'subjectTable' | 'subjectId'>;
+
+/** What a form did to its photos. Not the whole list, which would drop any that a pull brought. */
+export type PhotoEdits = {
+  added: Pick<PhotoBody, 'sha256' | 'width' | 'height'>[];
+  removedIds: string[];
+};
+
+export const noPhotoEdits: PhotoEdits = { added: [], removedIds: [] };
+
+export function readPhotos(db: Database, farmId: string, subjectId: string | undefined): Photo[] {
+  if (subjectId === undefined) return [];
+
+  const where = and(eq(photos.farmId, farmId), eq(bodyField(photos, 'subjectId'), subjectId));
+  return selectRows(db, 'photos', { where, orderBy: [asc(photos.updatedAt)] });
+}
+
+export function savePhotoEdits(
+  notebook: Notebook,
+  { farmId, ...subject }: PhotoSubject,
+  edits: PhotoEdits,
+): void {
+  for (const photo of readPhotos(notebook.db, farmId, subject.subjectId)) {
+    if (edits.removedIds.includes(photo.id)) deleteRow(notebook, 'photos', photo);
+  }
+  for (const photo of edits.added) {
+    saveRow(notebook, 'photos', { farmId, body: { ...subject, ...photo } });
+  }
+}

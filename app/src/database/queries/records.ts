@@ -1,0 +1,38 @@
+import { type RecordOf, recordsOfType, type RecordType } from '@notebook/domain/records/record';
+import type { Day } from '@notebook/domain/values/day';
+import { and, asc, desc, eq, gte, lte } from 'drizzle-orm';
+
+import type { Database } from '../../services/databases';
+import { selectRows } from '../readRows';
+import { records } from '../tables/rows';
+
+/** Both ends count, and either may be left open. A campaign is one. */
+export type Period = { start?: Day; end?: Day };
+
+/** Oldest first. */
+export function readRecordsOfType<Type extends RecordType>(
+  db: Database,
+  farmId: string,
+  type: Type,
+  { start, end }: Period,
+): RecordOf<Type>[] {
+  const where = and(
+    eq(records.farmId, farmId),
+    eq(records.type, type),
+    start === undefined ? undefined : gte(records.date, start),
+    end === undefined ? undefined : lte(records.date, end),
+  );
+  return recordsOfType(selectRows(db, 'records', { where, orderBy: [asc(records.date)] }), type);
+}
+
+/** Newest first: where a form's defaults and recent choices come from. */
+export function readLatestRecords<Type extends RecordType>(
+  db: Database,
+  farmId: string,
+  type: Type,
+  limit: number,
+): RecordOf<Type>[] {
+  const where = and(eq(records.farmId, farmId), eq(records.type, type));
+  const orderBy = [desc(records.date), desc(records.updatedAt)];
+  return recordsOfType(selectRows(db, 'records', { where, orderBy, limit }), type);
+}
