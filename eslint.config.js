@@ -1,5 +1,6 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
+const { readdirSync } = require('node:fs');
 const typescript = require('typescript-eslint');
 
 /** Each layer may import those after it in the list, and none before it. */
@@ -10,7 +11,15 @@ function layers(root, folders) {
   }));
 }
 
+/** The app's features meet only in `navigation`. */
+const separateFeatures = readdirSync('./app/src/features').map((feature) => ({
+  target: `./app/src/features/${feature}`,
+  from: './app/src/features',
+  except: [`./${feature}`],
+}));
+
 const importZones = [
+  ...separateFeatures,
   { target: './domain', from: ['./app', './server'] },
   { target: './app', from: './server' },
   { target: './server', from: './app' },

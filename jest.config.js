@@ -10,6 +10,7 @@ const packagesToTransform = [
   'gifted-charts-core',
   'arktype',
   'jose',
+  'expo-server-sdk',
   'ensure-string',
 ];
 

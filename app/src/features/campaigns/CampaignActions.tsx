@@ -1,0 +1,57 @@
+import type { Campaign } from '@notebook/domain/farms/campaign';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useNotebook } from '../../database/notebook';
+import { updateRow } from '../../database/saveRow';
+import { useWords } from '../../i18n/useWords';
+import { Button } from '../../ui/Button';
+import { space } from '../../ui/theme';
+import { useMembers } from '../../widgets/farms/useMembers';
+
+export function CampaignActions({ campaign }: { campaign: Campaign }): ReactNode {
+  const { t } = useWords();
+  const notebook = useNotebook();
+  const { navigate } = useNavigation();
+  const { isOwner } = useMembers(campaign.farmId);
+  const place = { farmId: campaign.farmId, campaignId: campaign.id };
+  const isClosed = campaign.status === 'closed';
+
+  return (
+    <View style={styles.actions}>
+      <Button
+        kind="plain"
+        icon="pencil-outline"
+        label={t('common.edit')}
+        disabled={isClosed}
+        onPress={() => navigate('CampaignForm', place)}
+      />
+      {isClosed ? (
+        <Button
+          kind="plain"
+          icon="lock-open-variant-outline"
+          label={t('campaigns.reopen')}
+          disabled={!isOwner}
+          onPress={() => updateRow(notebook, 'campaigns', campaign, { status: 'open' })}
+        />
+      ) : (
+        <Button
+          kind="plain"
+          icon="lock-outline"
+          label={t('campaigns.close')}
+          onPress={() => navigate('CloseCampaign', place)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.small,
+  },
+});

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import { readCampaigns } from '../../database/queries/farms';
+import { useLiveQuery } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import { Button } from '../../ui/Button';
+import { RowGroup } from '../../ui/Card';
+import { Wrap } from '../../ui/layout';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Tag } from '../../ui/Tag';
+import { CampaignActions } from './CampaignActions';
+
+export function CampaignListScreen({
+  route,
+  navigation,
+}: ScreenPropsOf<'CampaignList'>): ReactNode {
+  const { farmId, campaignId } = route.params;
+  const { t, format } = useWords();
+  const campaigns = useLiveQuery(readCampaigns, farmId);
+
+  return (
+    <Screen
+      title={t('campaigns.title')}
+      footer={
+        <Button
+          kind="main"
+          icon="plus"
+          label={t('campaigns.new')}
+          onPress={() => navigation.navigate('CampaignForm', { farmId })}
+        />
+      }
+    >
+      {campaigns.map((campaign) => (
+        <RowGroup key={campaign.id}>
+          <Row
+            title={t('campaigns.named', { year: campaign.year })}
+            subtitle={`${format.day(campaign.start)} – ${format.day(campaign.end)}`}
+            onPress={() => navigation.popTo('FarmHome', { farmId, campaignId: campaign.id })}
+          >
+            <Wrap gap="tiny">
+              {campaign.id === campaignId && (
+                <Tag tone="good" icon="check" label={t('campaigns.shown')} />
+              )}
+              {campaign.status === 'closed' && (
+                <Tag icon="lock-outline" label={t('campaigns.closed')} />
+              )}
+            </Wrap>
+          </Row>
+          <CampaignActions campaign={campaign} />
+        </RowGroup>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+
+import { useNotebook } from '../../database/notebook';
+import { updateRow } from '../../database/saveRow';
+import { useRow } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import { Button } from '../../ui/Button';
+import { Screen } from '../../ui/Screen';
+import { EmptyState } from '../../ui/states';
+import { CheckOffer } from '../../widgets/findings/CheckOffer';
+import { useSaveOnce } from '../../widgets/forms/useSaveOnce';
+import { GoneScreen } from '../../widgets/GoneScreen';
+
+export function CloseCampaignScreen({
+  route,
+  navigation,
+}: ScreenPropsOf<'CloseCampaign'>): ReactNode {
+  const { farmId, campaignId } = route.params;
+  const { t, format } = useWords();
+  const notebook = useNotebook();
+  const saveOnce = useSaveOnce();
+  const campaign = useRow('campaigns', campaignId);
+  if (campaign === null) return <GoneScreen />;
+
+  const close = () => {
+    updateRow(notebook, 'campaigns', campaign, { status: 'closed' });
+    navigation.popTo('FarmHome', { farmId, campaignId });
+    return true;
+  };
+
+  return (
+    <Screen
+      title={t('campaigns.named', { year: campaign.year })}
+      footer={
+        <Button
+          kind="main"
+          icon="lock-outline"
+          label={t('campaigns.close')}
+          onPress={() => saveOnce(close)}
+        />
+      }
+    >
+      <EmptyState
+        icon="lock-outline"
+        title={`${format.day(campaign.start)} – ${format.day(campaign.end)}`}
+        text={t('campaigns.closeText')}
+      />
+      <CheckOffer farmId={farmId} campaignId={campaignId} />
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import {
+  blankMachine,
+  type MachineBody,
+  machineRegisters,
+  machineShape,
+} from '@notebook/domain/farms/machine';
+import { bodyOf } from '@notebook/domain/rows/saved';
+import type { Day } from '@notebook/domain/values/day';
+import type { ReactNode } from 'react';
+
+import { useNotebook } from '../../database/notebook';
+import { saveRow } from '../../database/saveRow';
+import { useRow } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import { IconButton } from '../../ui/Button';
+import { RowGroup } from '../../ui/Card';
+import { ChoiceField } from '../../ui/fields/ChoiceField';
+import { DayField } from '../../ui/fields/DayField';
+import { NumberField } from '../../ui/fields/NumberField';
+import { optionsOf, toggled } from '../../ui/fields/options';
+import { SwitchField } from '../../ui/fields/SwitchField';
+import { CodeField, TextField } from '../../ui/fields/TextField';
+import { Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { FormScreen } from '../../widgets/forms/FormScreen';
+import { useForm } from '../../widgets/forms/useForm';
+import type { BoundField, ValuesOf } from '../../widgets/forms/values';
+import { DeleteUncitedButton } from './DeleteUncitedButton';
+
+export function MachineFormScreen({ route }: ScreenPropsOf<'MachineForm'>): ReactNode {
+  const { farmId, machineId } = route.params;
+  const { t } = useWords();
+  const notebook = useNotebook();
+  const machine = useRow('machines', machineId);
+
+  const form = useForm<ValuesOf<MachineBody>, MachineBody>({
+    title: machine ? t('terms.machine') : t('crew.addMachine'),
+    farmId,
+    editing: machine,
+    initial: machine ? bodyOf(machine) : blankMachine,
+    shape: machineShape,
+    save: (body, baseRevision) =>
+      saveRow(notebook, 'machines', { farmId, id: machineId, baseRevision, body }),
+  });
+
+  return (
+    <FormScreen form={form}>
+      <TextField
+        label={t('crew.machineName')}
+        placeholder={t('crew.machineExample')}
+        autoFocus={!machine}
+        {...form.field('name')}
+      />
+      <NumberField
+        label={t('crew.tankCapacity')}
+        unit="l"
+        hint={t('crew.tankHint')}
+        {...form.field('tankCapacityL')}
+      />
+      <SwitchField label={t('crew.handHeld')} {...form.field('handHeld')} />
+      <ChoiceField
+        label={t('crew.register')}
+        options={optionsOf(machineRegisters, (register) => t(`crew.registers.${register}`))}
+        {...form.field('register')}
+      />
+      <CodeField label={t('crew.registerNumber')} {...form.field('registerNumber')} />
+      <DayField label={t('crew.boughtOn')} {...form.optional('boughtOn')} />
+      <InspectionsField {...form.field('inspections')} />
+      {machine && <DeleteUncitedButton table="machines" row={machine} finish={form.finish} />}
+    </FormScreen>
+  );
+}
+
+function InspectionsField({ value: days, onChange, error }: BoundField<Day[]>): ReactNode {
+  const { t, format } = useWords();
+  return (
+    <Section title={t('crew.inspections')}>
+      <RowGroup>
+        {days.map((day) => (
+          <Row
+            key={day}
+            title={format.day(day)}
+            end={
+              <IconButton
+                icon="close"
+                label={t('common.remove', { label: format.day(day) })}
+                onPress={() => onChange(toggled(days, day))}
+              />
+            }
+          />
+        ))}
+      </RowGroup>
+      <DayField
+        label={t('crew.addInspection')}
+        error={error}
+        value={null}
+        onChange={(day) => onChange([...new Set([...days, day])].sort())}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ExportManyScreen(): ReactNode {
+  return null;
+}

@@ -1,0 +1,108 @@
+import { provinces } from '@notebook/domain/codes/provinces';
+import { calendarYearCampaign } from '@notebook/domain/farms/campaign';
+import { blankFarm, type FarmBody, farmShape, schemes } from '@notebook/domain/farms/farm';
+import { bodyOf } from '@notebook/domain/rows/saved';
+import { dayOf, yearOf } from '@notebook/domain/values/day';
+import type { ReactNode } from 'react';
+
+import { useUser } from '../../api/signedIn';
+import { type Notebook, useNotebook } from '../../database/notebook';
+import { saveCampaign } from '../../database/queries/campaigns';
+import { saveRow } from '../../database/saveRow';
+import { useRow } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import { ManyChoicesField } from '../../ui/fields/ChoiceField';
+import { optionsOf } from '../../ui/fields/options';
+import { SelectField } from '../../ui/fields/SelectField';
+import { CodeField, TextField } from '../../ui/fields/TextField';
+import { MoreDetails } from '../../ui/MoreDetails';
+import { FormScreen } from '../../widgets/forms/FormScreen';
+import { useForm } from '../../widgets/forms/useForm';
+
+const provinceOptions = provinces.map(({ number, name }) => ({ value: number, label: name }));
+
+export function FarmFormScreen({ route }: ScreenPropsOf<'FarmForm'>): ReactNode {
+  const { farmId, details } = route.params;
+  const { t } = useWords();
+  const notebook = useNotebook();
+  const user = useUser();
+  const farm = useRow('farms', farmId);
+  const holderName = user.role === 'farmer' ? user.displayName : '';
+
+  const form = useForm({
+    title: farm ? t('farms.details') : t('farms.new'),
+    farmId: farmId ?? null,
+    editing: farm,
+    initial: farm ? bodyOf(farm) : { ...blankFarm(notebook.clock.now()), holderName },
+    shape: farmShape,
+    save(body, baseRevision) {
+      if (farmId === undefined) createFarm(notebook, body);
+      else saveRow(notebook, 'farms', { farmId, id: farmId, baseRevision, body });
+    },
+  });
+
+  return (
+    <FormScreen form={form}>
+      <TextField
+        label={t('farms.name')}
+        autoFocus={!farm}
+        autoCapitalize="words"
+        {...form.field('name')}
+      />
+      <CodeField label={t('farms.holderTaxId')} {...form.field('holderTaxId')} />
+      <CodeField label={t('farms.registryNo')} {...form.field('registryNo')} />
+      <ManyChoicesField
+        label={t('farms.schemes')}
+        options={optionsOf(schemes, (scheme) => t(`terms.schemes.${scheme}`))}
+        {...form.field('schemes')}
+      />
+      <MoreDetails needed={details || form.hasErrorOutside('name', 'holderTaxId', 'registryNo')}>
+        <TextField
+          label={t('farms.holderName')}
+          autoCapitalize="words"
+          {...form.field('holderName')}
+        />
+        <TextField
+          label={t('farms.address')}
+          autoComplete="street-address"
+          {...form.field('address')}
+        />
+        <TextField label={t('farms.town')} autoCapitalize="words" {...form.field('town')} />
+        <TextField
+          label={t('farms.postalCode')}
+          keyboardType="number-pad"
+          {...form.field('postalCode')}
+        />
+        <SelectField
+          label={t('farms.province')}
+          options={provinceOptions}
+          {...form.optional('province')}
+        />
+        <TextField label={t('farms.phone')} keyboardType="phone-pad" {...form.field('phone')} />
+        <TextField
+          label={t('farms.email')}
+          keyboardType="email-address"
+          autoCapitalize="none"
+          {...form.field('email')}
+        />
+        <CodeField
+          label={t('farms.reaCode')}
+          hint={t('farms.reaHint')}
+          {...form.field('reaCode')}
+        />
+        <CodeField
+          label={t('farms.regaCode')}
+          hint={t('farms.regaHint')}
+          {...form.field('regaCode')}
+        />
+      </MoreDetails>
+    </FormScreen>
+  );
+}
+
+function createFarm(notebook: Notebook, body: FarmBody): void {
+  const farmId = notebook.randomId();
+  saveRow(notebook, 'farms', { farmId, id: farmId, body });
+  saveCampaign(notebook, farmId, calendarYearCampaign(yearOf(dayOf(notebook.clock.now()))));
+}

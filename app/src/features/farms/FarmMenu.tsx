@@ -1,0 +1,64 @@
+import type { Farm } from '@notebook/domain/farms/farm';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { useWords } from '../../i18n/useWords';
+import { Button } from '../../ui/Button';
+import { RowGroup } from '../../ui/Card';
+import { Column } from '../../ui/layout';
+import { Row } from '../../ui/Row';
+import { useMembers } from '../../widgets/farms/useMembers';
+
+/** What is set up once and seldom changed. */
+export function FarmMenu({ farm, campaignId }: { farm: Farm; campaignId: string }): ReactNode {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  const farmId = farm.id;
+  const { isOwner, members } = useMembers(farmId);
+  const advisors = members.filter((member) => member.role === 'advisor');
+
+  return (
+    <ScrollView>
+      <Column padded>
+        <RowGroup>
+          <Row
+            icon="barn"
+            title={t('farms.details')}
+            subtitle={farm.schemes.map((scheme) => t(`terms.schemes.${scheme}`)).join(', ')}
+            onPress={() => navigate('FarmForm', { farmId })}
+          />
+          <Row
+            icon="land-plots"
+            title={t('terms.plots')}
+            onPress={() => navigate('PlotList', { farmId, campaignId })}
+          />
+          <Row
+            icon="calendar-range"
+            title={t('campaigns.title')}
+            onPress={() => navigate('CampaignList', { farmId, campaignId })}
+          />
+          <Row
+            icon="tractor-variant"
+            title={t('crew.title')}
+            onPress={() => navigate('Crew', { farmId })}
+          />
+          <Row
+            icon="account-tie"
+            title={t('farms.advisors')}
+            subtitle={advisors.map((advisor) => advisor.displayName).join(', ')}
+            onPress={() => navigate('Advisors', { farmId })}
+          />
+        </RowGroup>
+        {isOwner && (
+          <Button
+            kind="plain"
+            danger
+            label={t('farms.delete')}
+            onPress={() => navigate('DeleteFarm', { farmId })}
+          />
+        )}
+      </Column>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,56 @@
+import { plantingName } from '@notebook/domain/crops/crops';
+import { lastPlanting } from '@notebook/domain/farms/plantings';
+import { type Planting, plantingShape, type Plot } from '@notebook/domain/farms/plot';
+import type { ReactNode } from 'react';
+
+import { useNotebook } from '../../database/notebook';
+import { updateRow } from '../../database/saveRow';
+import { useRow } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import { DayField } from '../../ui/fields/DayField';
+import { Notice } from '../../ui/Notice';
+import { useCampaignGuard } from '../../widgets/farms/useCampaignGuard';
+import { FormScreen } from '../../widgets/forms/FormScreen';
+import { useForm } from '../../widgets/forms/useForm';
+import type { ValuesOf } from '../../widgets/forms/values';
+import { GoneScreen } from '../../widgets/GoneScreen';
+import { useToday } from '../../widgets/useToday';
+import { PlantingFields } from './PlantingFields';
+
+export function ChangeCropScreen({ route }: ScreenPropsOf<'ChangeCrop'>): ReactNode {
+  const plot = useRow('plots', route.params.plotId);
+  return plot ? <NextPlantingForm plot={plot} /> : <GoneScreen />;
+}
+
+function NextPlantingForm({ plot }: { plot: Plot }): ReactNode {
+  const { t, format, language } = useWords();
+  const notebook = useNotebook();
+  const mayBeSavedOn = useCampaignGuard(plot.farmId);
+  const present = lastPlanting(plot);
+
+  const form = useForm<ValuesOf<Planting>, Planting>({
+    title: t('plots.changeCrop'),
+    farmId: plot.farmId,
+    initial: { ...present, from: useToday(), crop: '', otherCropName: '', variety: '' },
+    shape: plantingShape,
+    check: ({ from }) =>
+      from > present.from
+        ? {}
+        : { from: t('plots.mustStartAfter', { day: format.day(present.from) }) },
+    ask: async (planting) => ((await mayBeSavedOn(planting.from)) ? planting : null),
+    save: (planting) =>
+      updateRow(notebook, 'plots', plot, { plantings: [...plot.plantings, planting] }),
+  });
+
+  return (
+    <FormScreen form={form}>
+      <Notice
+        title={plot.name}
+        text={t('plots.changeCropText', { crop: plantingName(present, language) })}
+      />
+      <DayField label={t('plots.plantedFrom')} {...form.field('from')} />
+      <PlantingFields farmId={plot.farmId} field={form.field} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { useWords } from '../../i18n/useWords';
+import { Button } from '../../ui/Button';
+import { Column } from '../../ui/layout';
+import { EmptyState } from '../../ui/states';
+import { UnfinishedDrafts } from '../../widgets/forms/UnfinishedDrafts';
+
+/** Stands in for the records and incidents of a farm that has no plot to make them on. */
+export function FirstPlot({ farmId }: { farmId: string }): ReactNode {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+
+  return (
+    <ScrollView>
+      <Column padded gap="medium">
+        <UnfinishedDrafts farmId={farmId} />
+        <EmptyState icon="land-plots" title={t('plots.emptyTitle')} text={t('plots.emptyText')} />
+        <Button
+          kind="main"
+          icon="plus"
+          label={t('plots.add')}
+          onPress={() => navigate('PlotForm', { farmId })}
+        />
+        <Button
+          icon="table-arrow-down"
+          label={t('plots.import')}
+          onPress={() => navigate('PlotImport', { farmId })}
+        />
+      </Column>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,71 @@
+import { doneShape } from '@notebook/domain/api/account';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { failureText } from '../../api/failureText';
+import { useApi, useSignOut } from '../../api/signedIn';
+import { useNotebook } from '../../database/notebook';
+import { countUnsent } from '../../database/queries/outbox';
+import { useWords } from '../../i18n/useWords';
+import { useServices } from '../../services/services';
+import { Button } from '../../ui/Button';
+import { Facts } from '../../ui/Facts';
+import { Notice } from '../../ui/Notice';
+import { useOverlays } from '../../ui/Overlays';
+import { Section } from '../../ui/Section';
+
+export function AccountSettings(): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const navigation = useNavigation();
+  const { appVersion } = useServices();
+  const { db } = useNotebook();
+  const { confirm } = useOverlays();
+  const api = useApi();
+  const signOut = useMutation({ mutationFn: useSignOut() });
+  const signOutOthers = useMutation({
+    mutationFn: () => api.json({ method: 'POST', path: '/auth/sign-out-others' }, doneShape),
+  });
+
+  async function askToSignOut(): Promise<void> {
+    const count = countUnsent(db);
+    const text = count > 0 ? t('account.signOutUnsent', { count }) : t('account.signOutText');
+    if (
+      await confirm({ title: t('account.signOutQuestion'), text, agreeLabel: t('account.signOut') })
+    )
+      signOut.mutate();
+  }
+
+  return (
+    <Section title={t('account.account')}>
+      <Facts
+        facts={[
+          { label: t('account.server'), value: api.serverUrl },
+          { label: t('account.appVersion'), value: appVersion },
+        ]}
+      />
+      <Button
+        icon="logout"
+        label={t('account.signOut')}
+        busy={signOut.isPending}
+        onPress={askToSignOut}
+      />
+      <Button
+        label={t('account.signOutOthers')}
+        busy={signOutOthers.isPending}
+        onPress={signOutOthers.mutate}
+      />
+      {signOutOthers.isSuccess && <Notice tone="good" text={t('account.othersSignedOut')} />}
+      {signOutOthers.error && (
+        <Notice tone="error" text={failureText(signOutOthers.error, words)} />
+      )}
+      <Button
+        kind="plain"
+        danger
+        label={t('account.delete')}
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,73 @@
+import { doneShape } from '@notebook/domain/api/account';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+
+import { useAccountStore } from '../../api/account';
+import { forgetSignIn } from '../../api/credentials';
+import { failureText } from '../../api/failureText';
+import { useApi, useUser } from '../../api/signedIn';
+import { useNotebook } from '../../database/notebook';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import { useServices } from '../../services/services';
+import { Button } from '../../ui/Button';
+import { TextField } from '../../ui/fields/TextField';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { eraseNotebook } from './eraseNotebook';
+
+export function DeleteAccountScreen({ navigation }: ScreenPropsOf<'DeleteAccount'>): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const { tokenStore, photoFiles } = useServices();
+  const { db } = useNotebook();
+  const { email } = useUser();
+  const account = useAccountStore();
+  const api = useApi();
+  const [typed, setTyped] = useState('');
+
+  const deletion = useMutation({
+    async mutationFn() {
+      await api.json({ method: 'DELETE', path: '/me' }, doneShape);
+      await forgetSignIn({ account, tokenStore });
+      eraseNotebook(db, photoFiles);
+    },
+  });
+
+  return (
+    <Screen
+      title={t('account.delete')}
+      footer={
+        <Button
+          kind="main"
+          danger
+          label={t('account.deleteForGood')}
+          disabled={typed.trim().toLowerCase() !== email}
+          busy={deletion.isPending}
+          onPress={deletion.mutate}
+        />
+      }
+    >
+      {deletion.error && <Notice tone="error" text={failureText(deletion.error, words)} />}
+      <Text>{t('account.deleteOwnFarms')}</Text>
+      <Text>{t('account.deleteOthersFarms')}</Text>
+      <Notice
+        tone="warning"
+        text={t('account.deleteDuty')}
+        actions={[
+          { label: t('account.exportFirst'), onPress: () => navigation.navigate('ExportMany') },
+        ]}
+      />
+      <TextField
+        label={t('account.typeAddress')}
+        hint={email}
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={typed}
+        onChange={setTyped}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { emailShape } from '@notebook/domain/api/account';
+import { serverUrlShape } from '@notebook/domain/values/serverUrl';
+import { type } from 'arktype';
+import type { ReactNode } from 'react';
+import { Image, StyleSheet } from 'react-native';
+
+import appIcon from '../../../assets/icon.png';
+import { useAccount, useAccountStore } from '../../api/account';
+import { useServerUrl } from '../../api/signedIn';
+import { useWords } from '../../i18n/useWords';
+import { useServices } from '../../services/services';
+import { Button } from '../../ui/Button';
+import { TextField } from '../../ui/fields/TextField';
+import { Column } from '../../ui/layout';
+import { MoreDetails } from '../../ui/MoreDetails';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { radius, space } from '../../ui/theme';
+import { useShortForm } from '../../widgets/forms/useShortForm';
+import { SignInFailure } from './SignInFailure';
+import { useRequestCode } from './useRequestCode';
+
+const shape = type({ email: emailShape, serverUrl: serverUrlShape });
+
+export function EmailStep({ onSent }: { onSent(email: string): void }): ReactNode {
+  const { t } = useWords();
+  const { defaultServerUrl } = useServices();
+  const account = useAccountStore();
+  const { user } = useAccount();
+  const requestCode = useRequestCode();
+
+  const form = useShortForm({
+    initial: { email: user?.email ?? '', serverUrl: useServerUrl() },
+    shape,
+    async send({ email, serverUrl }) {
+      await requestCode(serverUrl, email);
+      account.setState({ chosenServerUrl: serverUrl === defaultServerUrl ? null : serverUrl });
+      onSent(email);
+    },
+  });
+
+  return (
+    <Screen
+      title={t('common.appName')}
+      footer={
+        <Button
+          kind="main"
+          label={t('account.signIn')}
+          busy={form.isSending}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Column gap="small">
+        <Image source={appIcon} aria-hidden style={styles.icon} />
+        <Text kind="headline" role="heading">
+          {t('account.promise')}
+        </Text>
+        <Text tone="neutral">{t('account.howItWorks')}</Text>
+      </Column>
+      <TextField
+        label={t('account.email')}
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        onSubmitEditing={form.submit}
+        {...form.field('email')}
+      />
+      <SignInFailure failure={form.failure} />
+      {/* An open notebook and its token belong to one server: changing it takes signing out. */}
+      {user === null && (
+        <MoreDetails
+          title={t('account.server')}
+          needed={defaultServerUrl === '' || form.hasErrorIn('serverUrl')}
+        >
+          <TextField
+            label={t('account.serverAddress')}
+            hint={t('account.serverHint')}
+            keyboardType="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+            {...form.field('serverUrl')}
+          />
+        </MoreDetails>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { width: 72, height: 72, marginVertical: space.small, borderRadius: radius.large },
+});

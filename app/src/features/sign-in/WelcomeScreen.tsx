@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { useSignOut } from '../../api/signedIn';
+import { useWords } from '../../i18n/useWords';
+import { Button } from '../../ui/Button';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { ProfileFields, useProfileForm } from '../../widgets/account/ProfileFields';
+
+/** First use: the name that records will carry, and the role. */
+export function WelcomeScreen(): ReactNode {
+  const { t } = useWords();
+  const form = useProfileForm();
+  const signOut = useSignOut();
+
+  return (
+    <Screen
+      title={t('common.appName')}
+      footer={
+        <Button
+          kind="main"
+          label={t('account.start')}
+          busy={form.isSending}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Text kind="headline" role="heading">
+        {t('account.welcome')}
+      </Text>
+      <ProfileFields form={form} />
+      <Button kind="plain" label={t('account.otherAddress')} onPress={signOut} />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { InviteSettings } from '../features/advisors/InviteSettings';
+import { CatalogueSettings } from '../features/catalogue/CatalogueSettings';
+import { AlertSettings } from '../features/messages/AlertSettings';
+import { AccountSettings } from '../features/settings/AccountSettings';
+import { PersonalSettings } from '../features/settings/PersonalSettings';
+import { SyncSettings } from '../features/sync/SyncSettings';
+import { useWords } from '../i18n/useWords';
+import { Screen } from '../ui/Screen';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useWords();
+  return (
+    <Screen title={t('account.settings')}>
+      <PersonalSettings />
+      <SyncSettings />
+      <CatalogueSettings />
+      <AlertSettings />
+      <InviteSettings />
+      <AccountSettings />
+    </Screen>
+  );
+}

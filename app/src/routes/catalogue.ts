@@ -1,0 +1,3 @@
+export type CatalogueRoutes = {
+  Help: undefined;
+};

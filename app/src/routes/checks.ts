@@ -1,0 +1,4 @@
+export type CheckRoutes = {
+  NotebookCheck: { farmId: string; campaignId: string };
+  WorkList: undefined;
+};

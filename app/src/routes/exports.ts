@@ -1,0 +1,4 @@
+export type ExportRoutes = {
+  Export: { farmId: string; campaignId: string };
+  ExportMany: undefined;
+};

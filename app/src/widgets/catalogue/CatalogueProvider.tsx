@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function CatalogueProvider(props: { children: ReactNode }): ReactNode {
+  return props.children;
+}

@@ -1,0 +1,52 @@
+import { type ReactNode, useState } from 'react';
+
+import { Chip } from '../../ui/Chip';
+import { FieldFrame, type FieldProps } from '../../ui/fields/FieldFrame';
+import { Wrap } from '../../ui/layout';
+import { Sheet } from '../../ui/Sheet';
+
+type Props = FieldProps<string | null> & {
+  rows: { id: string; name: string }[];
+  addLabel: string;
+  /** The form that adds a row, and hands back its id. */
+  children(onAdded: (id: string) => void): ReactNode;
+};
+
+/** One of a farm's own short list, which can be added to without leaving the form. */
+export function ListedField({
+  rows,
+  addLabel,
+  value,
+  onChange,
+  children,
+  ...frame
+}: Props): ReactNode {
+  const [isAdding, setAdding] = useState(false);
+
+  function chooseAdded(id: string): void {
+    setAdding(false);
+    onChange(id);
+  }
+
+  return (
+    <FieldFrame {...frame}>
+      <Wrap>
+        {rows.map(({ id, name }) => (
+          <Chip
+            key={id}
+            role="radio"
+            label={name}
+            selected={id === value}
+            onPress={() => onChange(id === value ? null : id)}
+          />
+        ))}
+        <Chip icon="plus" label={addLabel} onPress={() => setAdding(true)} />
+      </Wrap>
+      {isAdding && (
+        <Sheet title={addLabel} onClose={() => setAdding(false)}>
+          {children(chooseAdded)}
+        </Sheet>
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+export function PhotoGallery(props: { farmId: string; subjectId: string }): ReactNode {
+  void props;
+  return null;
+}

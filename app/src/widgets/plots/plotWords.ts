@@ -1,0 +1,17 @@
+import { plantingName } from '@notebook/domain/crops/crops';
+import type { Planting, Plot } from '@notebook/domain/farms/plot';
+
+import type { Words } from '../../i18n/useWords';
+
+const mostNamesInALine = 3;
+
+/** "Trigo blando · 2,5 ha" */
+export function describePlanting(planting: Planting, { language, format }: Words): string {
+  return `${plantingName(planting, language)} · ${format.rounded(planting.areaHa, 'ha')}`;
+}
+
+/** The plots' names, or how many there are when the names would not fit a line. */
+export function namePlots(plots: Plot[], { t }: Words): string {
+  if (plots.length > mostNamesInALine) return t('plots.count', { count: plots.length });
+  return plots.map((plot) => plot.name).join(', ');
+}

@@ -1,0 +1,55 @@
+import { bodyOf } from '@notebook/domain/rows/saved';
+import { cleanup, render } from '@testing-library/react-native';
+
+import { createAccountStore } from '../../../app/src/api/account';
+import { keepSignIn } from '../../../app/src/api/credentials';
+import { App } from '../../../app/src/App';
+import { openNotebook } from '../../../app/src/database/notebook';
+import { selectRows } from '../../../app/src/database/readRows';
+import { saveRow } from '../../../app/src/database/saveRow';
+import { aCampaign, aFarm, aPlot } from '../builders';
+import { startTestServer } from '../testServer';
+import { tap } from './gestures';
+import { createTestPhone } from './testPhone';
+
+/** A phone that is signed in, with the app not yet started. */
+export async function signedInPhone({
+  server,
+  email = 'farmer@example.com',
+  language = 'en',
+  ...profile
+} = {}) {
+  const phone = createTestPhone(server ?? (await startTestServer()), { language });
+  const { token, user } = await phone.server.signIn(email, { language, ...profile });
+  await keepSignIn({ ...phone, account: createAccountStore(phone) }, { token, user });
+  return { ...phone, user };
+}
+
+/** Saves rows, given by table, as this phone's user would have. Call it before `launch`. */
+export function seed(phone, rowsByTable) {
+  const notebook = openNotebook(phone, phone.user.id);
+  for (const [table, rows] of Object.entries(rowsByTable)) {
+    for (const row of rows)
+      saveRow(notebook, table, { id: row.id, farmId: row.farmId, body: bodyOf(row) });
+  }
+}
+
+export function rowsOn(phone, table) {
+  return selectRows(openNotebook(phone, phone.user.id).db, table);
+}
+
+/** Starts the app, after killing whichever one was running. */
+export function launch(phone) {
+  cleanup();
+  render(<App services={phone} />);
+}
+
+/** The app on Farm home. Unless the rows say otherwise: La Vega in 2027, with 2.5 ha of wheat. */
+export async function openFarm(rows = {}, phone?) {
+  const used = phone ?? (await signedInPhone());
+  const all = { farms: [aFarm()], campaigns: [aCampaign()], plots: [aPlot()], ...rows };
+  seed(used, all);
+  launch(used);
+  await tap(all.farms[0].name);
+  return used;
+}

@@ -1,0 +1,63 @@
+import Sqlite from 'better-sqlite3';
+import { drizzle } from 'drizzle-orm/better-sqlite3';
+import { createHash } from 'node:crypto';
+
+export function createMemoryDatabases() {
+  const open = new Map();
+  const written = new Map();
+
+  return {
+    open(name) {
+      if (!open.has(name)) open.set(name, drizzle(new Sqlite(written.get(name) ?? ':memory:')));
+      return open.get(name);
+    },
+    async write(name, bytes) {
+      this.remove(name);
+      written.set(name, Buffer.from(bytes));
+    },
+    remove(name) {
+      open.get(name)?.$client.close();
+      open.delete(name);
+      written.delete(name);
+    },
+  };
+}
+
+export function createMemoryTokenStore() {
+  let token = null;
+  return {
+    read: async () => token,
+    async write(value) {
+      token = value;
+    },
+    async clear() {
+      token = null;
+    },
+  };
+}
+
+export function createMemoryPreferences() {
+  const values = new Map();
+  return {
+    getItem: (key) => values.get(key) ?? null,
+    setItem: (key, value) => values.set(key, value),
+    removeItem: (key) => values.delete(key),
+  };
+}
+
+export function createMemoryPhotoFiles() {
+  const files = new Map();
+  return {
+    async write(bytes) {
+      const sha256 = createHash('sha256').update(bytes).digest('hex');
+      files.set(sha256, bytes);
+      return sha256;
+    },
+    async read(sha256) {
+      if (!files.has(sha256)) throw new Error(`No photo ${sha256}`);
+      return files.get(sha256);
+    },
+    uriOf: (sha256) => (files.has(sha256) ? `file:///photos/${sha256}.jpg` : null),
+    remove: (sha256) => files.delete(sha256),
+  };
+}
