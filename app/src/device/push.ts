@@ -1,10 +1,11 @@
+import type { PushData } from '@notebook/domain/api/alerts';
 import { type } from 'arktype';
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { Push, PushData } from '../services/push';
+import type { Push } from '../services/push';
 import { phoneLanguages } from './phoneLanguages';
 
 type Listener = (data: PushData) => void;
