@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { releaseFolderOf, releasePath } from '../../server/src/features/catalogue/releaseFiles';
@@ -10,6 +10,10 @@ const importCommand = path.join(__dirname, '../../server/src/commands/importCata
 /** A file in the folder that `npm run test:official-data` was given. */
 export function officialFile(...parts: string[]) {
   return path.join(fromRunner(process.env.OFFICIAL_DATA), ...parts);
+}
+
+export function officialCases(name: string) {
+  return JSON.parse(readFileSync(officialFile('cases', name), 'utf8'));
 }
 
 /** The ministry's weekly files, oldest first. */

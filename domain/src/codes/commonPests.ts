@@ -22,7 +22,7 @@ const insectsAndMites: Row[] = [
   [481, 'Mosca de la fruta', 'Mediterranean fruit fly', 'Ceratitis capitata'],
   [21, 'Araña roja', 'Red spider mite', 'Tetranychus'],
   [83, 'Moscas blancas', 'Whiteflies', 'Aleyrodidae'],
-  [189, 'Trips', 'Thrips', 'Thysanoptera'],
+  [189, 'Trips', 'Thrips', 'Thripidae'],
   [198, 'Orugas', 'Caterpillars', 'Lepidoptera'],
   [139, 'Cochinillas', 'Soft scales', 'Coccidae'],
   [148, 'Cochinillas harinosas, cotonet', 'Mealybugs', 'Pseudococcidae'],

@@ -19,7 +19,7 @@ export const allPlants: Entry = group('all-plants', 'Especies vegetales', 'All p
   ]),
   group('grassland', 'Pastos y praderas', 'Pastures and meadows', {}, [
     crop('pasture', 'Pastizal', 'Pasture', 62, null, { register: ['Pastizales'], also: ['pasto', 'pastos', 'pastos permanentes', 'pastos permanentes de 5 o más años', 'dehesa', 'permanent pasture'] }),
-    crop('meadow', 'Pradera natural', 'Natural meadow', 62, null, { register: ['Praderas naturales'], also: ['prado', 'pradera', 'meadow'] }),
+    crop('meadow', 'Pradera natural', 'Natural meadow', 62, null, { register: ['Praderas naturales'], also: ['prado', 'pradera', 'pasto de siega', 'meadow'] }),
     crop('sown-meadow', 'Pradera de siembra', 'Sown meadow', 63, null, { register: ['Praderas de siembra'], also: ['pastos de menos de 5 años', 'ley'] }, [
       group('sown-grasses', 'Gramíneas forrajeras', 'Forage grasses', { register: ['Gramíneas (prados de siembra)'], scale: 'cereals' }, [
         covered('annual-ryegrass', 'Raigrás anual', 'Annual ryegrass', 78, 'LOLMU', { also: ['raygrass anual', 'vallico'] }),

@@ -20,9 +20,11 @@ export type Terms = Omit<AuthorisedUse, 'pest' | 'pestCode' | 'organic' | 'label
 /** One row gives terms for each crop that it is narrowed to, and each setting with its own limits. */
 export function readTerms(row: RegisterUse, wording: Wording): Terms[] {
   return readCrops(wording).flatMap(({ crop, exceptCrops }): Terms[] => {
-    const readings = readSettings(row, { ...wording, crop }).map((setting) => ({
+    const settings = readSettings(row, { ...wording, crop });
+    const servesBothSettings = settings.length > 1;
+    const readings = settings.map((setting) => ({
       setting,
-      limits: readLimits(row, { ...wording, crop, setting }),
+      limits: readLimits(row, { ...wording, crop, setting, servesBothSettings }),
     }));
 
     const [first, second] = readings;

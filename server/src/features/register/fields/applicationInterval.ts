@@ -9,6 +9,8 @@ const columnUnit = /hora|semana|mes|ano/;
 
 const afterItsName =
   /(intervalos?|espaciad[oa]s|separad[oa]s|distanciad[oa]s|cadencia|repetir|repitiendo)\b[^\d,;]{0,50}$|\bcada $/;
+/** The first figure of "8 days in greenhouses and 10 in the open air". */
+const earlierInList = /(\d[\d -]* dias (en|al|para) [^\d]*(,| y) )+$/;
 const beforeItsName = /^ (de intervalo|entre (aplicaciones|tratamientos|ell[oa]s))/;
 const aboutSomethingElse =
   /sembrar|rotacion|sucesivo|cultivos? siguientes?|(con|de) (azufre|aceites?)|reentrada/;
@@ -27,12 +29,12 @@ export function readMinIntervalDays(
   }
 
   const forSetting = figuresForSetting(conditions, periodPattern).filter(isInterval);
-  return highest([toDays(count, columnUnit.exec(text)?.[0]), ...forSetting.map(leastDays)]);
+  return highest(forSetting.map(leastDays)) ?? toDays(count, columnUnit.exec(text)?.[0]);
 }
 
 function isInterval({ sentence, before, after }: Figure): boolean {
   if (aboutSomethingElse.test(sentence)) return false;
-  return afterItsName.test(before) || beforeItsName.test(after);
+  return afterItsName.test(before.replace(earlierInList, '')) || beforeItsName.test(after);
 }
 
 function leastDays({ groups }: Figure): number {

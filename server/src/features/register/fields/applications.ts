@@ -22,7 +22,7 @@ const partOfSeason =
   /^.{0,40}\b(consecutiv|seguid[oa]s|por (cada )?(generacion|bloque|corte))|^ (adicional|inicial|uniforme|cada \d+ min|de (un|otro|tratamiento))/;
 const notALimit = /\b(cada|despues de|tras|para|las|los|minimo de|al menos) $/;
 const addsUp =
-  /posteriormente|seguid[oa] de|recordatorio|\by otr[oa]s?\b(?! \w*(orugas|plagas))|\by (una|la) segunda/;
+  /posteriormente|seguid[oa] de|recordatorio|\by otr[oa]s?\b(?! \w*(orugas|plagas))|\by una segunda/;
 
 export function readMaxApps(column: string, conditions: Conditions): number | null {
   const inColumn = readColumn(column);

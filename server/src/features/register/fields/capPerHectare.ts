@@ -14,7 +14,7 @@ const perSeason = new RegExp(
   String.raw`^\.?(?: de producto)? ?(?:/|y|por|al|y por|en (?:toda )?la|en el) ?${season}|^ (?:anual|en total)`,
 );
 const seasonTotal = new RegExp(
-  String.raw`(?:anual|acumulad[oa]|(?:dosis|cantidad|total|maxim[oa]) (?:de producto )?(?:por|al) ${season})[^\d,;]*$`,
+  String.raw`\b(?:anual|acumulad[oa]|(?:dosis|cantidad|total|maxim[oa]) (?:de producto )?(?:por|al) ${season})[^\d,;]*$`,
 );
 const ofSomethingElse =
   /^\.? (de |del )?(caldo|agua|volumen|materia activa|sustancia|s\.?a\b|cobre|cu\b|herbicida|insecticida)/;

@@ -1,6 +1,7 @@
 import { findCrop } from '@notebook/domain/crops/crops';
 
-import { covers, cropMentions, cropsIn } from '../text/cropMentions';
+import { cropMentions, cropsIn } from '../text/cropMentions';
+import { covers } from '../text/cropNames';
 import type { Wording } from '../text/figures';
 import type { Sentence } from '../text/sentences';
 
@@ -12,13 +13,16 @@ const leavingOut = new RegExp(
   'g',
 );
 const confining = new RegExp(
-  String.raw`\b(?:solo|solamente|unicamente|exclusiv(?:o|amente))${filler}`,
+  String.raw`(?:\b(?:solo|solamente|unicamente|exclusiv(?:o|amente))|^(?:uso(?: exclusivo)?(?: al aire libre)?(?: e invernadero)?|indicado) (?:en|para))${filler}`,
   'g',
 );
 const endOfList = /[:;.]|\b(contra|excepto|salvo|con un|durante|desde)\b/;
 /** "Two applications, except in lemon" and "after flowering, not in apricot" leave no crop out. */
 const aboutOneLimit =
   /\d|floracion|aplicaciones|profesional|aire libre|invernadero(?!s permanentes\))/;
+
+/** "Almond, walnut and others", or "for olives, only those picked from the tree". */
+const leavesGroupOpen = /\by (otr[oa]s|demas)\b(?! orugas| brotes)|^(en el caso|para \w+,? solo)/;
 
 const confinedTo = String.raw`(?:^\W*(?:para|plantas madre)|\b(?:exclusiv\w+|unicamente|solo|indicado en))\b[^.,;]{0,45}`;
 const seedCropsOnly = new RegExp(
@@ -31,7 +35,9 @@ const grownInNurseries = ['flowers', 'forest-and-shrubs'];
 export function readCrops({ crop, use, product }: Wording): CropScope[] {
   if (use.some(({ text }) => isForPropagation(crop, text))) return [];
 
-  const named = outermost(membersOf(crop, [...listedAfter(confining, use), ...openingList(use)]));
+  const closedLists = use.filter(({ text }) => !leavesGroupOpen.test(text));
+  const listed = [...listedAfter(confining, closedLists), ...openingList(use)];
+  const named = listed.includes(crop) ? [] : outermost(membersOf(crop, listed));
   const leftOut = listedAfter(leavingOut, [...use, ...product.filter(isPlainBan)]);
 
   return (named.length > 0 ? named : [crop]).map((kept) => ({

@@ -3,7 +3,7 @@ import type { AuthorisedUse } from '@notebook/domain/catalogue/release';
 import Big from 'big.js';
 
 import { figuresForSetting, type Conditions } from '../text/figures';
-import { rangePattern, readNumber } from '../text/numbers';
+import { highest, lowest, rangePattern, readNumber } from '../text/numbers';
 import { isProductAmount } from './capPerHectare';
 import { readDoseUnit } from './doseUnit';
 
@@ -13,6 +13,9 @@ const statedDose = new RegExp(
   String.raw`${rangePattern} ?(?<unit>%|(?:kg|l|g|ml|cc)/h[al]\b)`,
   'g',
 );
+
+/** A figure in brackets restates the dose for one sprayer or water volume only. */
+const afterItsName = /dosis.*[^(]$/;
 
 /** The register writes 0 for "none". A lone minimum is the one dose; a lone maximum is a ceiling. */
 export function readDose(min: number, max: number, unitColumn: string): Dose {
@@ -29,18 +32,15 @@ export function readDose(min: number, max: number, unitColumn: string): Dose {
 /** The columns span both settings. The conditions may give this one a range of its own. */
 export function narrowDose(dose: Dose, conditions: Conditions): Dose {
   const ranges = figuresForSetting(conditions, statedDose)
-    .filter((figure) => figure.before.includes('dosis') && isProductAmount(figure))
+    .filter((figure) => afterItsName.test(figure.before) && isProductAmount(figure))
     .map((figure) => figure.groups)
     .filter(({ unit = '' }) => readDoseUnit(unit)?.unit === dose.unit);
-  const doseMax = Math.max(...ranges.map(({ to = '' }) => readNumber(to)));
-  const least = Math.min(...ranges.map(({ from, to = '' }) => readNumber(from ?? to)));
-  if (dose.doseMax === null || !(least > 0 && least <= doseMax)) return dose;
+  const doseMax = highest(ranges.map(({ to = '' }) => readNumber(to)));
+  const statedMin = lowest(ranges.flatMap(({ from }) => (from ? [readNumber(from)] : [])));
+  if (dose.doseMax === null || !doseMax) return dose;
 
-  return {
-    ...dose,
-    doseMin: dose.doseMin === null ? null : Math.min(dose.doseMin, least),
-    doseMax,
-  };
+  const doseMin = statedMin || dose.doseMin;
+  return { ...dose, doseMin: doseMin && Math.min(doseMin, doseMax), doseMax };
 }
 
 function unknownDose(unit: DoseUnit | null): Dose {

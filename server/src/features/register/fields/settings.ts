@@ -3,9 +3,9 @@ import { findCrop } from '@notebook/domain/crops/crops';
 import { foldText } from '@notebook/domain/values/text';
 
 import type { RegisterUse } from '../registerFile';
-import { overlaps } from '../text/cropMentions';
-import type { Wording } from '../text/figures';
-import { toSentence, type Sentence } from '../text/sentences';
+import { figuresIn, holdsFor, ownFiguresFor, type Figure, type Wording } from '../text/figures';
+import { toSentence } from '../text/sentences';
+import { onlySettingIn, settingList } from '../text/settingMentions';
 
 /** F is the field, G a greenhouse and I indoors. */
 const growingSystems = new Map<string, Setting>([
@@ -14,48 +14,60 @@ const growingSystems = new Map<string, Setting>([
   ['I', 'greenhouse'],
 ]);
 
-const only =
-  /\b(solo|solamente|unicamente|exclusiv\w+)( (autorizado|para|uso|usos|en|al|el|cultivos?|aplicacion|tratamientos?))* $/;
-const never =
-  /\bno (se )?(aplicar|utilizar|usar|tratar|autoriza\w*)( (su|el|uso|para|en|al|cultivos?))* $/;
+const filler = '( (autorizado|para|su|usos?|en|al|el|cultivos?|aplicacion|tratamientos?))* $';
+const only = new RegExp(
+  String.raw`(?<!tractor \()\b(solo|solamente|unicamente|exclusiv\w+)${filler}`,
+);
+const never = new RegExp(
+  String.raw`\bno (se )?(aplicar|utilizar|usar|tratar|incluye|autoriza\w*)${filler}`,
+);
 /** "In greenhouses the interval will be 10 days" makes an exception. It confines nothing. */
-const proviso = /\b(sera|seran|ps|plazo de seguridad|caso de|incluye|incluido|tambien|efluentes)\b/;
+const proviso = /\b(sera|seran|ps|plazo de seguridad|caso de|incluye|incluido|tambien|excepto)\b/;
+/** Stock warnings, which are printed whether or not the use in hand is for greenhouses. */
+const stockWarning = /han sido (solicitados|evaluados)|efluentes|no resulta seguro|no deben/;
 
 /** Where a use may be made: by its column, or else by its own words, or else by the product's. */
-export function readSettings(row: RegisterUse, conditions: Wording): Setting[] {
-  if (findCrop(conditions.crop) === null) return [...settings];
+export function readSettings(row: RegisterUse, wording: Wording): Setting[] {
+  if (findCrop(wording.crop) === null) return [...settings];
 
   const system = growingSystems.get(row.SistemaCultivo.toUpperCase());
   if (system) return [system];
 
-  const { crop, use, product } = conditions;
-  const candidates = [
-    settingsIn([...use, toSentence(foldText(row['Plazo Seguridad']))]),
-    settingsIn(
-      product.filter(({ cropMentions }) =>
-        cropMentions.some(({ subject }) => overlaps(subject, crop)),
-      ),
-    ),
-    settingsIn(product.filter(({ cropMentions }) => cropMentions.length === 0)),
-  ];
-  return candidates.find((named) => named.length > 0) ?? [...settings];
+  const own = figuresIn(
+    [...wording.use, toSentence(foldText(row['Plazo Seguridad']))],
+    settingList,
+  );
+  return (
+    confinedBy(ownFiguresFor(wording.crop, own)) ??
+    confinedBy(productMentions(wording)) ?? [...settings]
+  );
 }
 
-function settingsIn(sentences: Sentence[]): Setting[] {
-  const mentions = sentences.flatMap(({ text, settingMentions }) =>
-    settingMentions.map(({ start, subject }) => ({ subject, text, before: text.slice(0, start) })),
-  );
-  const namedBy = (some: typeof mentions) =>
-    settings.filter((setting) => some.some(({ subject }) => (subject ?? setting) === setting));
+/** Where the product lists its crops for each setting, those lists settle it. */
+function productMentions({ crop, product }: Wording): Figure[] {
+  const sentences = product.filter(({ text }) => !stockWarning.test(text));
+  const mentions = figuresIn(sentences, settingList);
+  const lists = mentions.filter((mention) => mention.crops !== null);
+  const listsThisCrop = lists.filter((list) => holdsFor(crop, list));
 
+  const isSettled = namedBy(lists).length === settings.length && listsThisCrop.length > 0;
+  return isSettled ? listsThisCrop : mentions.filter((mention) => holdsFor(crop, mention));
+}
+
+function confinedBy(mentions: Figure[]): Setting[] | null {
   const forbidden = namedBy(mentions.filter(({ before }) => never.test(before)));
   if (forbidden.length === 1) return settings.filter((setting) => !forbidden.includes(setting));
 
   const exclusive = namedBy(mentions.filter(({ before }) => only.test(before)));
   if (exclusive.length > 0) return exclusive;
 
-  const confines = mentions.some(
-    ({ subject, text }) => subject !== 'greenhouse' || !proviso.test(text),
-  );
-  return confines ? namedBy(mentions) : [];
+  const named = namedBy(mentions);
+  const confines =
+    named.includes('open-air') || mentions.some(({ sentence }) => !proviso.test(sentence));
+  return confines ? named : null;
+}
+
+function namedBy(mentions: Figure[]): Setting[] {
+  const named = mentions.map(({ groups }) => onlySettingIn(groups.list ?? ''));
+  return settings.filter((setting) => named.includes(setting) || named.includes(null));
 }

@@ -7,11 +7,13 @@ const eitherCount = /^1 ?(- ?\(\d|o \d)|fraccion/;
 const splitting =
   /fraccion(ad|ar|an|am|es)|\b(dividi|reparti)\w+ (\w+ ){0,4}(dosis|en (dos|tres|\d))|dosis (dividida|partida)|\bsplit/;
 
+const higherIfFewer = /\bsi (solo|unicamente) se realizan? .* la dosis/;
+
 const once = String.raw`\b(?:1|una?) (?:unic[oa] |sol[oa] )?(?:aplicacion|tratamiento)\b|aplicacion unica`;
-const severalTimes = String.raw`\b(?:[2-9]|dos|tres|cuatro) (?:aplicaciones|tratamientos)`;
+const several = String.raw`\b(?:[2-9]|dos|tres|cuatro) (?:aplicaciones|tratamientos)`;
 const or = String.raw`.*\bo\b.*`;
 const alternatives = new RegExp(
-  `(?:${once}|${severalTimes})${or}${severalTimes}|${severalTimes}${or}(?:${once})`,
+  String.raw`(?:${once})${or}${several}|(${several})${or}(?!\1)(?:${once}|${several})`,
 );
 
 export function isSplitDose(column: string, { use, product }: Conditions): boolean {
@@ -19,6 +21,8 @@ export function isSplitDose(column: string, { use, product }: Conditions): boole
   const texts = [own, ...product.map(({ text }) => text)];
   return (
     eitherCount.test(foldText(column)) ||
-    texts.some((text) => splitting.test(text) || alternatives.test(text))
+    texts.some((text) =>
+      [splitting, alternatives, higherIfFewer].some((pattern) => pattern.test(text)),
+    )
   );
 }

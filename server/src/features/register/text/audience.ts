@@ -2,8 +2,8 @@
 export type Audience = 'professional' | 'amateur';
 
 const amateurs =
-  /no[ -]prof(?:esional(?:es)?)?\b|amateur|aficionados?|jardineria (?:\w+ ){0,3}domestica|uso domestico/;
-const professionals = /(?<!no[ -]|agraria )\bprof(?:esional(?:es)?)?\b|agricultores/;
+  /\bno[ -]prof(?:esional(?:es)?)?\b|amateur|aficionados?|jardineria (?:\w+ ){0,3}domestica|uso domestico/;
+const professionals = /(?<!\bno[ -]|agraria )\bprof(?:esional(?:es)?)?\b|agricultores/;
 
 const bracket = /\([^()]*\)/g;
 const amateurClause = new RegExp(

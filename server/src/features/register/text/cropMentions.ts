@@ -1,98 +1,66 @@
-import { crops, lineageOf, type Crop } from '@notebook/domain/crops/crops';
-import { foldText } from '@notebook/domain/values/text';
+import { beginningsOf, beginningsOfStems, connectors, cropsByStem, stemOf } from './cropNames';
+import { spanOf, type Mention, type Span } from './mentions';
 
-import { spanOf, type Mention } from './mentions';
-
-/** Loose words that labels use for several of the register's crops or groups. */
-const looseNames: [string, string[]][] = [
-  ['cereales', ['winter-cereals', 'summer-cereals', 'rice']],
-  ['frutales', ['fruit-crops']],
-  ['hortalizas', ['vegetables']],
-  ['ornamentales', ['flowers', 'forest-and-shrubs']],
-  ['solanaceas', ['solanaceous-vegetables']],
-  ['brasicas', ['brassicas']],
-  ['hierbas aromaticas', ['herbs']],
-  ['leguminosas', ['pulses', 'green-legumes', 'forage-legumes']],
-  ['judias', ['green-bean', 'dry-bean', 'fodder-bean']],
-];
-
-/** Later entries win: "trigo" is the register's group before it is a synonym of soft wheat. */
-const cropsByName = new Map([
-  ...indexBy((crop) => crop.synonyms),
-  ...indexBy((crop) => [crop.name.es, ...crop.registerNames]),
-  ...looseNames.map(([name, ids]) => [stemOf(name), ids] as const),
-]);
+type Name = Mention<string[]> & { stem: string };
 
 const mostWordsInAName = 5;
-const beginningsOfNames = new Set(
-  [...cropsByName.keys()].flatMap((name) =>
-    name.split(' ').map((_, index, words) => words.slice(0, index + 1).join(' ')),
-  ),
-);
-
 const partOfAnotherName = /\b(aceite|mosca|polilla|virus|color) (del? )?(las? )?$/;
-const withinOneList = /^[ ,/()[\]]*((y|e|o|u|ni|incluid[oa]s?|incluye|en) )*$/;
+const withinOneList = /^[ ,/()[\]]*((y|e|o|u|ni|incluid[oa]s?|incluye|en|de|para) )*$/;
 
 /** A list such as "peral, manzano y níspero" is one mention. */
 export function cropMentions(text: string): Mention<string[]>[] {
-  const mentions: Mention<string[]>[] = [];
+  const lists: Mention<string[]>[] = [];
 
-  for (const found of namesIn(text)) {
-    const list = mentions.at(-1);
-    const isInsideLastName = list !== undefined && found.start < list.end;
-    if (isInsideLastName || partOfAnotherName.test(text.slice(0, found.start))) continue;
-
-    if (list && withinOneList.test(text.slice(list.end, found.start))) {
-      list.end = found.end;
-      list.subject = [...list.subject, ...found.subject];
+  for (const { start, end, subject } of namesIn(text)) {
+    const list = lists.at(-1);
+    if (list && withinOneList.test(text.slice(list.end, start))) {
+      list.end = end;
+      list.subject = [...list.subject, ...subject];
     } else {
-      mentions.push(found);
+      lists.push({ start, end, subject });
     }
   }
-  return mentions;
+  return lists;
 }
 
 export function cropsIn(text: string): string[] {
-  return [...new Set(cropMentions(text).flatMap((mention) => mention.subject))];
+  return [...new Set(namesIn(text).flatMap((name) => name.subject))];
 }
 
-/** The crop is one of those named, or in one of them. */
-export function covers(named: string[], crop: string): boolean {
-  return lineageOf(crop).some((id) => named.includes(id));
-}
+function namesIn(text: string): Name[] {
+  const words = [...text.matchAll(/[a-z]+/g)]
+    .filter(([word]) => !connectors.includes(word))
+    .map(spanOf);
+  const names: Name[] = [];
 
-/** Also true for a group of which only a member is named. */
-export function overlaps(named: string[], crop: string): boolean {
-  return covers(named, crop) || named.some((id) => covers([crop], id));
-}
+  for (const [index, { start }] of words.entries()) {
+    const last = names.at(-1);
+    if (last && start < last.end) continue;
 
-/** For each word, the longest name that starts with it. */
-function namesIn(text: string): Mention<string[]>[] {
-  const words = [...text.matchAll(/[a-z]+/g)].map(spanOf);
-
-  return words.flatMap(({ start }, index) => {
-    let longest: Mention<string[]>[] = [];
-    for (const { end } of words.slice(index, index + mostWordsInAName)) {
-      const stem = stemOf(text.slice(start, end));
-      if (!beginningsOfNames.has(stem)) break;
-      const subject = cropsByName.get(stem);
-      if (subject) longest = [{ start, end, subject }];
-    }
-    return longest;
-  });
-}
-
-function indexBy(namesOf: (crop: Crop) => string[]): Map<string, string[]> {
-  const index = new Map<string, string[]>();
-  for (const crop of crops) {
-    for (const stem of namesOf(crop).map(foldText).map(stemOf)) {
-      index.set(stem, [...(index.get(stem) ?? []), crop.id]);
-    }
+    const ahead = words.slice(index, index + mostWordsInAName);
+    const name = longestName(text, ahead) ?? (last && shortenedName(text, ahead, last));
+    if (name && !partOfAnotherName.test(text.slice(0, start))) names.push(name);
   }
-  return index;
+  return names;
 }
 
-/** The same for singular and plural. */
-function stemOf(name: string): string {
-  return name.replace(/(?<=\w{3})(es|e|s)\b/g, '');
+/** In "trigo blando y duro", the second name borrows its beginning from the first. */
+function shortenedName(text: string, words: Span[], last: Name): Name | undefined {
+  if (!withinOneList.test(text.slice(last.end, words[0]?.start))) return undefined;
+  return beginningsOf(last.stem)
+    .map((beginning) => longestName(text, words, `${beginning} `))
+    .find((name) => name !== undefined);
+}
+
+function longestName(text: string, words: Span[], beginning = ''): Name | undefined {
+  const start = words[0]?.start ?? 0;
+  let longest: Name | undefined;
+
+  for (const { end } of words) {
+    const stem = beginning + stemOf(text.slice(start, end));
+    if (!beginningsOfStems.has(stem)) break;
+    const subject = cropsByStem.get(stem);
+    if (subject) longest = { start, end, subject, stem };
+  }
+  return longest;
 }

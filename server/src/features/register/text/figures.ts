@@ -1,12 +1,12 @@
 import type { Setting } from '@notebook/domain/catalogue/release';
 
-import { covers, overlaps } from './cropMentions';
+import { covers, overlaps } from './cropNames';
 import { spanOf, subjectsOf } from './mentions';
 import type { Sentence } from './sentences';
 
 /** The conditions of a use and of its product, and the crop that they are being read for. */
 export type Wording = { crop: string; use: Sentence[]; product: Sentence[] };
-export type Conditions = Wording & { setting: Setting };
+export type Conditions = Wording & { setting: Setting; servesBothSettings: boolean };
 
 /** One match of a pattern, with the words around it and what it is about. */
 export type Figure = {
@@ -17,6 +17,8 @@ export type Figure = {
   setting: Setting | null;
   crops: string[] | null;
 };
+
+const onlySometimes = /\b(si|cuando|caso de)\b/;
 
 export function figuresIn(sentences: Sentence[], pattern: RegExp): Figure[] {
   return sentences.flatMap(({ text, setting, settingMentions, cropMentions }) => {
@@ -45,31 +47,37 @@ export function holdsFor(crop: string, figure: Figure): boolean {
   return figure.crops === null || overlaps(figure.crops, crop);
 }
 
-/** The figures for this crop and setting. Those that name it override those that name none. */
-export function mostSpecific(figures: Figure[], { crop, setting }: Conditions): Figure[] {
-  const holding = figures.filter((figure) => holdsIn(setting, figure) && holdsFor(crop, figure));
-  const forCrop = preferring(holding, (figure) => covers(figure.crops ?? [], crop));
-  return preferring(forCrop, (figure) => figure.setting === setting);
-}
-
 /** The use's own figures or, where it has none, the product's. */
 export function statedFigures(
-  conditions: Conditions,
+  { use, product, crop, setting }: Conditions,
   pattern: RegExp,
   isMeant: (figure: Figure) => boolean,
 ): Figure[] {
-  const stated = (sentences: Sentence[]) =>
-    mostSpecific(figuresIn(sentences, pattern).filter(isMeant), conditions);
+  const statedIn = (sentences: Sentence[]) =>
+    figuresIn(sentences, pattern).filter((figure) => isMeant(figure) && holdsIn(setting, figure));
 
-  const own = stated(conditions.use);
-  return own.length > 0 ? own : stated(conditions.product);
+  const own = ownFiguresFor(crop, statedIn(use));
+  const stated =
+    own.length > 0 ? own : statedIn(product).filter((figure) => holdsFor(crop, figure));
+
+  const forCrop = preferring(stated, (figure) => covers(figure.crops ?? [], crop));
+  return preferring(forCrop, (figure) => figure.setting === setting);
 }
 
-/** The figures that the use's conditions give for this setting alone. */
+/** Where one row serves both settings, the figures that its conditions give for this one alone. */
 export function figuresForSetting(conditions: Conditions, pattern: RegExp): Figure[] {
-  return figuresIn(conditions.use, pattern).filter(
-    (figure) => figure.setting === conditions.setting && holdsFor(conditions.crop, figure),
+  const { use, crop, setting, servesBothSettings } = conditions;
+  if (!servesBothSettings) return [];
+
+  return figuresIn(use, pattern).filter(
+    (figure) =>
+      figure.setting === setting && holdsFor(crop, figure) && !onlySometimes.test(figure.before),
   );
+}
+
+/** A use's own words are about its crop, even where they name only another. */
+export function ownFiguresFor(crop: string, figures: Figure[]): Figure[] {
+  return preferring(figures, (figure) => holdsFor(crop, figure));
 }
 
 function preferring(figures: Figure[], isPreferred: (figure: Figure) => boolean): Figure[] {

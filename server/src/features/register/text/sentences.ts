@@ -22,6 +22,10 @@ const noScope: Scope = { setting: null, audience: null };
 
 const abbreviation = /\b(vol|m[aá]x|m[ií]n|prof|aplic|aprox|cond|condic)\./gi;
 const sentenceEnd = /(?<=\.) *(?=[A-ZÁÉÍÓÚ(*]|- ?[A-Z])/;
+/** The second figure of "3 días al aire libre y 7 en invernadero", and the noun that it lacks. */
+const bareNumber =
+  /\b\d+(?= (?:en|al|para) )(?<=\d (dias|aplicaciones|tratamientos|veces) [^.;]{1,80}(?:,| y) \d+)/g;
+const leavesOut = /\b(excepto|no incluye) (tipo )?$/;
 const listOfFigures = /: *(\n\s*[•·-]\s*\d.*)+/g;
 
 /** What the conditions tell a professional, without what they tell home gardeners. */
@@ -30,7 +34,9 @@ export function sentencesOf(conditions: string): Sentence[] {
     .split(/\n\s*\n/)
     .flatMap(readParagraph)
     .filter((sentence) => sentence.audience !== 'amateur')
-    .map(({ text, setting }) => toSentence(withoutAmateurRemarks(text), setting));
+    .map(({ text, setting }) =>
+      toSentence(withoutAmateurRemarks(text).replace(bareNumber, '$& $1'), setting),
+    );
 }
 
 export function toSentence(text: string, setting: Setting | null = null): Sentence {
@@ -38,7 +44,7 @@ export function toSentence(text: string, setting: Setting | null = null): Senten
     text,
     setting,
     settingMentions: settingMentions(text),
-    cropMentions: cropMentions(text),
+    cropMentions: cropMentions(text).filter(({ start }) => !leavesOut.test(text.slice(0, start))),
   };
 }
 

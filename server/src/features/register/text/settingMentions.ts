@@ -2,13 +2,15 @@ import type { Setting } from '@notebook/domain/catalogue/release';
 
 import { spanOf, type Mention } from './mentions';
 
-const openAir =
-  /aire libr?e|campo abierto|(?<=\b(?:uso|en) )campo\b|(?<=\b(?:de|en) )exterior(?:es)?\b/;
+const openAir = /aire libr?e|campo abierto|(?:^|\buso |\ben )campo\b|\b(?:de|en) exterior(?:es)?\b/;
 const greenhouse = /invernaderos?|\binv\b|cultivos? protegidos?|bajo abrigo/;
 
 const eitherSetting = `(?:${openAir.source}|${greenhouse.source})`;
-const joiner = String.raw`(?: \([^()]*\))?(?:,| [yeo]| y/o| como| ?/) ?(?:en |al |el )?`;
-const settingList = new RegExp(`${eitherSetting}(?:${joiner}${eitherSetting})*`, 'g');
+const joiner = String.raw`(?: \([^()]*\))?(?:,| [yeo]| y/o| como| ?/| o de [^.;:]*?) ?(?:en |al |el )?`;
+export const settingList = new RegExp(
+  `(?<list>${eitherSetting}(?:${joiner}${eitherSetting})*)`,
+  'g',
+);
 
 /** "Open air and greenhouse" is one mention, whose subject is null. */
 export function settingMentions(text: string): Mention<Setting | null>[] {
