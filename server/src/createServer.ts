@@ -1,27 +1,36 @@
 import type { FastifyInstance } from 'fastify';
 
 import { accountRoutes } from './features/account/routes';
+import { alertRoutes } from './features/alerts/routes';
 import { authenticate } from './features/auth/authenticate';
 import { authRoutes } from './features/auth/routes';
 import { catalogueHistoryRoutes } from './features/catalogue-history/routes';
 import { catalogueRoutes } from './features/catalogue/routes';
 import { farmRoutes } from './features/farms/routes';
+import { healthRoutes } from './features/health/routes';
 import { inviteRoutes } from './features/invites/routes';
+import { startJobs } from './features/jobs/startJobs';
 import { photoRoutes } from './features/photos/routes';
 import { plotListRoutes } from './features/plot-lists/routes';
+import { supportRoutes } from './features/support/routes';
 import { syncRoutes } from './features/sync/routes';
+import { tutorialRoutes } from './features/tutorials/routes';
 import { createHttpServer } from './http/createHttpServer';
 import type { Services } from './services';
 
 type Routes = (server: FastifyInstance, services: Services) => void;
 
 const features: Routes[] = [
+  healthRoutes,
   authRoutes,
   accountRoutes,
   farmRoutes,
   syncRoutes,
   inviteRoutes,
   photoRoutes,
+  alertRoutes,
+  supportRoutes,
+  tutorialRoutes,
   catalogueRoutes,
   catalogueHistoryRoutes,
   plotListRoutes,
@@ -29,6 +38,7 @@ const features: Routes[] = [
 
 export async function createServer(services: Services): Promise<FastifyInstance> {
   const server = await createHttpServer(services.settings);
+  startJobs(server, services);
 
   // Before the body is read, so that a stranger's upload costs nothing.
   server.addHook('preParsing', (request, reply) => authenticate(services, request, reply));

@@ -8,6 +8,8 @@ export const rateLimits = {
   codesPerClientPerHour: 100,
   wrongCodesPerAddressPerHour: 10,
   wrongInvitesPerUserPerHour: 20,
+  /** From one sender to one recipient. Further alerts show in the app only. */
+  alertsPerPairPerHour: 200,
   supportRequestsPerUserPerHour: 10,
 };
 

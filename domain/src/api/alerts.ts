@@ -5,6 +5,9 @@ import { idShape } from '../values/id';
 /** What the server puts in a push beside its words. */
 export type PushData = { farmId: string; recommendationId?: string };
 
+/** The Android notification channel that the app creates and each push names. */
+export const alertChannelId = 'alerts';
+
 /** `PUT /me/push-token`. Null ends this phone's pushes. */
 export const pushTokenRequestShape = type({ token: '(0 < string <= 200) | null' });
 export type PushTokenRequest = typeof pushTokenRequestShape.infer;

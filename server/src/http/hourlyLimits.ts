@@ -9,10 +9,20 @@ import { ApiError } from './errors';
 type HourlyLimit = Extract<keyof RateLimits, `${string}PerHour`>;
 
 export function requireUnderLimit(
-  { db, clock, settings }: Services,
+  services: Services,
   limitName: HourlyLimit,
   subject: string,
 ): void {
+  if (!isUnderLimit(services, limitName, subject)) {
+    throw new ApiError('too-many-requests', 'Too many tries. Try again in an hour.');
+  }
+}
+
+export function isUnderLimit(
+  { db, clock, settings }: Services,
+  limitName: HourlyLimit,
+  subject: string,
+): boolean {
   const lastHour = db
     .select({ made: count() })
     .from(attempts)
@@ -25,9 +35,7 @@ export function requireUnderLimit(
     )
     .get();
 
-  if ((lastHour?.made ?? 0) >= settings.rateLimits[limitName]) {
-    throw new ApiError('too-many-requests', 'Too many tries. Try again in an hour.');
-  }
+  return (lastHour?.made ?? 0) < settings.rateLimits[limitName];
 }
 
 export function countAttempt(

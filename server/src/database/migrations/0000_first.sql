@@ -58,6 +58,46 @@ CREATE TABLE `missing_photos` (
 );
 --> statement-breakpoint
 CREATE INDEX `missing_photos_by_farm` ON `missing_photos` (`farm_id`,`sha256`);--> statement-breakpoint
+CREATE TABLE `alerts` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`message_id` text NOT NULL,
+	`farm_id` text NOT NULL,
+	`sender_id` text NOT NULL,
+	FOREIGN KEY (`farm_id`) REFERENCES `farm_states`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `alerts_message_id_unique` ON `alerts` (`message_id`);--> statement-breakpoint
+CREATE INDEX `alerts_by_sender` ON `alerts` (`sender_id`);--> statement-breakpoint
+CREATE TABLE `awaited_receipts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`push_token` text NOT NULL,
+	`sent_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `queued_mail` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`failures` integer DEFAULT 0 NOT NULL,
+	`due_at` integer NOT NULL,
+	`mail` text NOT NULL,
+	`state` text DEFAULT 'waiting' NOT NULL,
+	`farm_id` text,
+	`user_id` text NOT NULL,
+	`alert_id` integer,
+	FOREIGN KEY (`farm_id`) REFERENCES `farm_states`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `queued_mail_by_state` ON `queued_mail` (`state`,`due_at`);--> statement-breakpoint
+CREATE INDEX `queued_mail_by_alert` ON `queued_mail` (`alert_id`);--> statement-breakpoint
+CREATE TABLE `queued_pushes` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`failures` integer DEFAULT 0 NOT NULL,
+	`due_at` integer NOT NULL,
+	`sign_in_id` text NOT NULL,
+	`message` text NOT NULL,
+	FOREIGN KEY (`sign_in_id`) REFERENCES `sign_ins`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `campaigns` (
 	`id` text PRIMARY KEY NOT NULL,
 	`farm_id` text NOT NULL,
@@ -237,11 +277,24 @@ CREATE TABLE `sign_ins` (
 	`id` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,
 	`push_token` text,
+	`expires_at` integer NOT NULL,
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `sign_ins_push_token_unique` ON `sign_ins` (`push_token`);--> statement-breakpoint
 CREATE INDEX `sign_ins_by_user` ON `sign_ins` (`user_id`);--> statement-breakpoint
+CREATE TABLE `support_requests` (
+	`user_id` text NOT NULL,
+	`id` text NOT NULL,
+	`subject` text NOT NULL,
+	`text` text NOT NULL,
+	`app_version` text NOT NULL,
+	`catalogue_version` text,
+	`received_at` integer NOT NULL,
+	PRIMARY KEY(`user_id`, `id`),
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `users` (
 	`id` text PRIMARY KEY NOT NULL,
 	`email` text NOT NULL,

@@ -20,6 +20,8 @@ export const signIns = sqliteTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     pushToken: text('push_token').unique(),
+    /** When its newest token does. */
+    expiresAt: integer('expires_at', { mode: 'timestamp_ms' }).notNull(),
   },
   (table) => [index('sign_ins_by_user').on(table.userId)],
 );

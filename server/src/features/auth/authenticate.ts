@@ -4,8 +4,8 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { isPublic } from '../../http/createHttpServer';
 import { ApiError } from '../../http/errors';
 import type { Services } from '../../services';
-import { userOfSignIn } from './signIns';
-import { issueToken, readToken } from './tokens';
+import { renewSignIn, userOfSignIn } from './signIns';
+import { readToken } from './tokens';
 
 export async function authenticate(
   services: Services,
@@ -24,5 +24,5 @@ export async function authenticate(
   request.user = user;
   request.signInId = signInId;
   reply.header('cache-control', 'no-store');
-  if (isDueForRenewal) reply.header(renewedTokenHeader, await issueToken(services, signInId));
+  if (isDueForRenewal) reply.header(renewedTokenHeader, await renewSignIn(services, signInId));
 }

@@ -1,5 +1,6 @@
 import type { User } from '@notebook/domain/api/account';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { addDays } from 'date-fns/addDays';
+import { and, eq, lte, ne, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 
 import type { Database } from '../../database/openDatabase';
@@ -8,6 +9,8 @@ import { signIns } from '../../database/tables/signIns';
 import { users } from '../../database/tables/users';
 import type { Services } from '../../services';
 import { issueToken } from './tokens';
+
+const lifetimeDays = 180;
 
 const userBySignIn = preparedOnce((db) =>
   db
@@ -25,8 +28,20 @@ export function userOfSignIn(db: Database, signInId: string): User | null {
 /** Gives the new sign-in's token. */
 export function startSignIn(services: Services, userId: string): Promise<string> {
   const id = randomUUID();
-  services.db.insert(signIns).values({ id, userId }).run();
-  return issueToken(services, id);
+  const expiresAt = addDays(services.clock.now(), lifetimeDays);
+  services.db.insert(signIns).values({ id, userId, expiresAt }).run();
+  return issueToken(services, id, expiresAt);
+}
+
+/** Gives a fresh token. The old one works until it expires, since a reply can be lost. */
+export function renewSignIn(services: Services, signInId: string): Promise<string> {
+  const expiresAt = addDays(services.clock.now(), lifetimeDays);
+  services.db.update(signIns).set({ expiresAt }).where(eq(signIns.id, signInId)).run();
+  return issueToken(services, signInId, expiresAt);
+}
+
+export function forgetExpiredSignIns({ db, clock }: Services): void {
+  db.delete(signIns).where(lte(signIns.expiresAt, clock.now())).run();
 }
 
 export function endSignIn(db: Database, signInId: string): void {
@@ -42,9 +57,11 @@ export function endOtherSignIns(db: Database, userId: string, keptSignInId: stri
 /** A phone that signed out with no signal left its token behind, so the token moves. */
 export function setPushToken(db: Database, signInId: string, pushToken: string | null): void {
   db.transaction(() => {
-    if (pushToken !== null) {
-      db.update(signIns).set({ pushToken: null }).where(eq(signIns.pushToken, pushToken)).run();
-    }
+    if (pushToken !== null) forgetPushToken(db, pushToken);
     db.update(signIns).set({ pushToken }).where(eq(signIns.id, signInId)).run();
   });
+}
+
+export function forgetPushToken(db: Database, pushToken: string): void {
+  db.update(signIns).set({ pushToken: null }).where(eq(signIns.pushToken, pushToken)).run();
 }

@@ -6,14 +6,17 @@ import { ApiError } from '../../http/errors';
 import type { Services } from '../../services';
 
 const algorithm = 'HS256';
-const lifetimeDays = 180;
 const renewAfterDays = 7;
 
-export function issueToken({ clock, settings }: Services, signInId: string): Promise<string> {
+export function issueToken(
+  { clock, settings }: Services,
+  signInId: string,
+  expiresAt: Date,
+): Promise<string> {
   return new SignJWT({ signInId })
     .setProtectedHeader({ alg: algorithm })
     .setIssuedAt(clock.now())
-    .setExpirationTime(addDays(clock.now(), lifetimeDays))
+    .setExpirationTime(expiresAt)
     .sign(Buffer.from(settings.sessionSecret));
 }
 

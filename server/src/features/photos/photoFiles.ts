@@ -9,7 +9,7 @@ import { farmFolderOf } from '../farms/farmFolders';
 const imageTypes = ['image/jpeg', 'image/png', 'image/webp'];
 const signatureLength = 64;
 
-export const partialFileSuffix = '.partial';
+export const partialFileSuffix = '.part';
 
 export function photoPathOf(dataDir: string, farmId: string, sha256: string): string {
   return join(farmFolderOf(dataDir, farmId), 'photos', sha256);

@@ -71,7 +71,8 @@ function applyChanges(services: Services, access: Access, changes: Change[]): Ch
     if (edit === undefined) continue;
 
     writer.write({ ...change, body: edit.body }, edit.current);
-    runEffect(change.table, edit, { services, access, isReplay: change.serial !== null });
+    const isReplay = edit.current === null && change.serial !== null;
+    runEffect(change.table, edit, { services, access, isReplay });
     if (change.table === 'campaigns') context.campaigns = readCampaigns();
   }
 

@@ -25,7 +25,9 @@ export function syncRoutes(server: FastifyInstance, services: Services): void {
     { bodyLimit: mostBytesPerPush },
     (request): PushReply => {
       const push = parse(pushRequestShape, request.body);
-      return { results: pushChanges(services, request.user, request.params.farmId, push) };
+      const results = pushChanges(services, request.user, request.params.farmId, push);
+      server.sendQueued();
+      return { results };
     },
   );
 

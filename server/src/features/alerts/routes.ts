@@ -1,0 +1,15 @@
+import { type AlertList, alertQueryShape } from '@notebook/domain/api/alerts';
+import type { FastifyInstance } from 'fastify';
+
+import { parse } from '../../http/parse';
+import type { Services } from '../../services';
+import { requireMember } from '../farms/access';
+import { listAlerts } from './listAlerts';
+
+export function alertRoutes(server: FastifyInstance, { db }: Services): void {
+  server.get('/alerts', (request): AlertList => {
+    const { farmId } = parse(alertQueryShape, request.query);
+    if (farmId !== undefined) requireMember(db, request.user, farmId);
+    return { alerts: listAlerts(db, request.user.id, farmId) };
+  });
+}

@@ -1,0 +1,63 @@
+import type { User } from '@notebook/domain/api/account';
+import type { SupportRequest } from '@notebook/domain/api/support';
+
+import { supportRequests } from '../../database/tables/supportRequests';
+import { countAttempt, requireUnderLimit } from '../../http/hourlyLimits';
+import type { Mail, Services } from '../../services';
+import { queueMail } from '../mail/mailQueue';
+import { writeMail } from '../mail/writeMail';
+
+const labels = {
+  es: {
+    request: 'Consulta',
+    from: 'De',
+    app: 'Aplicación',
+    catalogue: 'Catálogo',
+    none: 'ninguno',
+  },
+  en: {
+    request: 'Support request',
+    from: 'From',
+    app: 'App',
+    catalogue: 'Catalogue',
+    none: 'none',
+  },
+};
+
+export function receiveSupportRequest(
+  services: Services,
+  user: User,
+  request: SupportRequest,
+): void {
+  const { db, clock, settings } = services;
+
+  db.transaction(() => {
+    const stored = { ...request, userId: user.id, receivedAt: clock.now() };
+    const isNew = db.insert(supportRequests).values(stored).onConflictDoNothing().run().changes > 0;
+    if (!isNew) return;
+
+    requireUnderLimit(services, 'supportRequestsPerUserPerHour', user.id);
+    countAttempt(services, 'supportRequestsPerUserPerHour', user.id);
+    queueMail(services, {
+      userId: user.id,
+      mail: supportMail(settings.supportEmail, user, request),
+    });
+  });
+}
+
+function supportMail(
+  to: string,
+  { displayName, email, language }: User,
+  request: SupportRequest,
+): Mail {
+  const label = labels[language];
+  const details = [
+    `${label.from}: ${displayName} (${email})`,
+    `${label.app}: ${request.appVersion}`,
+    `${label.catalogue}: ${request.catalogueVersion ?? label.none}`,
+  ];
+  const subject = `${label.request}: ${request.subject || displayName}`;
+  const paragraphs = [request.text, details.join('\n')];
+
+  return { ...writeMail({ to, language, subject, paragraphs }), replyTo: email };
+}
