@@ -11,6 +11,8 @@ import { createServer } from '../../server/src/createServer';
 import { openDatabase } from '../../server/src/database/openDatabase';
 import { findOrCreateUser } from '../../server/src/features/account/users';
 import { startSignIn } from '../../server/src/features/auth/signIns';
+import { backUp } from '../../server/src/features/backup/backUp';
+import { restore } from '../../server/src/features/backup/restore';
 import { buildDownload } from '../../server/src/features/catalogue/buildDownload';
 import { createCatalogue } from '../../server/src/features/catalogue/catalogue';
 import { releaseFolderOf } from '../../server/src/features/catalogue/releaseFiles';
@@ -22,10 +24,15 @@ afterEach(async () => {
   while (cleanUps.length > 0) await cleanUps.pop()();
 });
 
+/** The last one registered runs first. */
+export function afterThisTest(cleanUp: () => unknown) {
+  cleanUps.push(cleanUp);
+}
+
 /** An empty folder that is removed after the test. */
 export function temporaryFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'notebook-test-'));
-  cleanUps.push(() => rmSync(folder, { recursive: true, force: true }));
+  afterThisTest(() => rmSync(folder, { recursive: true, force: true }));
   return folder;
 }
 
@@ -105,7 +112,19 @@ export async function startTestServer({
     await closing;
     services.db.$client.close();
   }
-  cleanUps.push(close);
+  afterThisTest(close);
+
+  /** Comes back at the same address, on whatever `whileStopped` left in the data folder. */
+  async function restart(whileStopped?: () => unknown) {
+    await close();
+    // Clients need a poll of the event loop to notice that their kept-alive sockets are gone.
+    await setImmediate();
+    await setImmediate();
+    await whileStopped?.();
+    services.db = openDatabase(dataDir);
+    server = await createServer(services);
+    await server.listen({ host: '127.0.0.1', port: Number(new URL(url).port) });
+  }
 
   return {
     url,
@@ -116,6 +135,7 @@ export async function startTestServer({
     pushSender: services.pushSender,
     settings: services.settings,
     close,
+    restart,
     callerWith,
     anonymous: callerWith(),
     get server() {
@@ -133,16 +153,21 @@ export async function startTestServer({
       return { token, user, ...callerWith(token) };
     },
 
-    /** Comes back at the same address, on whatever `whileStopped` left in the data folder. */
-    async restart(whileStopped?: () => unknown) {
-      await close();
-      // Clients need a poll of the event loop to notice that their kept-alive sockets are gone.
-      await setImmediate();
-      await setImmediate();
-      await whileStopped?.();
-      services.db = openDatabase(dataDir);
-      server = await createServer(services);
-      await server.listen({ host: '127.0.0.1', port: Number(new URL(url).port) });
+    /** Sends the mail and pushes that are due, and purges what has expired. */
+    runJobs: () => server.runJobs(),
+
+    /** Gives the backup's folder. */
+    async backUp() {
+      const folder = temporaryFolder();
+      await backUp(dataDir, folder);
+      return folder;
     },
+
+    /** Loses everything, and comes back from that backup. */
+    restore: (folder: string) =>
+      restart(() => {
+        rmSync(dataDir, { recursive: true });
+        return restore(folder, dataDir, services.clock.now());
+      }),
   };
 }
