@@ -1,0 +1,71 @@
+import type { FastifyInstance } from 'fastify';
+
+import { runCommand } from './commands/runCommand';
+import { createServer } from './createServer';
+import { openDatabase } from './database/openDatabase';
+import { createExpoPushSender } from './external/expoPushSender';
+import { createSmtpMailer } from './external/smtpMailer';
+import { buildInChildProcess } from './features/catalogue/buildInChildProcess';
+import { createCatalogue } from './features/catalogue/catalogue';
+import { releaseFolderOf } from './features/catalogue/releaseFiles';
+import { rateLimits } from './rateLimits';
+import { type Environment, readEnvironment } from './readEnvironment';
+import type { Services } from './services';
+
+const millisecondsToFinishRequests = 10_000;
+
+function createServices(environment: Environment): Services {
+  const dataDir = environment.DATA_DIR;
+
+  return {
+    db: openDatabase(dataDir),
+    clock: { now: () => new Date() },
+    mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+    pushSender: createExpoPushSender(environment.EXPO_ACCESS_TOKEN),
+    catalogue: createCatalogue({
+      folders: [releaseFolderOf(dataDir)],
+      build: buildInChildProcess,
+      onBroken: (error) => console.error(String(error)),
+    }),
+    dataDir,
+    settings: {
+      sessionSecret: environment.SESSION_SECRET,
+      supportEmail: environment.SUPPORT_EMAIL,
+      trustedProxies: environment.TRUSTED_PROXIES,
+      rateLimits,
+      log: { level: 'info', stream: process.stdout },
+    },
+  };
+}
+
+/** It keeps listening, because Ctrl-C under npm arrives twice and the second would be a kill. */
+function stopSignal(): Promise<string> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
+
+async function shutDown(server: FastifyInstance, { catalogue, db }: Services): Promise<void> {
+  const cutOff = setTimeout(
+    () => server.server.closeAllConnections(),
+    millisecondsToFinishRequests,
+  );
+  await server.close();
+  clearTimeout(cutOff);
+  catalogue.close();
+  db.$client.close();
+}
+
+async function serve(): Promise<void> {
+  const environment = readEnvironment(process.env);
+  const services = createServices(environment);
+  const server = await createServer(services);
+  const stopped = stopSignal();
+
+  try {
+    await server.listen({ host: environment.HOST, port: environment.PORT });
+    server.log.info(`Stopping on ${await stopped}`);
+  } finally {
+    await shutDown(server, services);
+  }
+}
+
+runCommand(serve);

@@ -1,0 +1,42 @@
+import { type } from 'arktype';
+
+const shortestSecret = 32;
+
+const environmentShape = type({
+  DATA_DIR: 'string',
+  PORT: type('string.integer.parse').to('0 <= number <= 65535'),
+  SMTP_URL: type('string.url').and(/^smtps?:\/\/./),
+  MAIL_FROM: /\S@\S/,
+  SUPPORT_EMAIL: 'string.email',
+  SESSION_SECRET: type.string.atLeastLength(shortestSecret),
+  /** The server speaks plain HTTP, so by default only a proxy on the same machine reaches it. */
+  HOST: "string = '127.0.0.1'",
+  TRUSTED_PROXIES: type.string.pipe((list) => list.split(/[\s,]+/).filter(Boolean)).default(''),
+  'EXPO_ACCESS_TOKEN?': 'string',
+});
+
+export type Environment = typeof environmentShape.infer;
+
+const meanings = {
+  DATA_DIR: 'the folder for the database, photos and catalogue',
+  PORT: 'a port number, such as 4000',
+  SMTP_URL: 'an address such as smtps://user:password@mail.example.com',
+  MAIL_FROM: 'the sender of all mail, such as "Notebook <notebook@example.com>"',
+  SUPPORT_EMAIL: 'the one e-mail address that gets support requests',
+  SESSION_SECRET: `at least ${shortestSecret} random characters, as from: openssl rand -hex 32`,
+};
+
+/** Names every setting that is missing or wrong at once, and never shows a value. */
+export function readEnvironment(variables: Record<string, string | undefined>): Environment {
+  const trimmed = Object.entries(variables).map(([name, value]) => [name, value?.trim()]);
+  const given = Object.fromEntries(trimmed.filter(([, value]) => value));
+
+  const environment = environmentShape(given);
+  if (!(environment instanceof type.errors)) return environment;
+
+  const wrongNames = environment.issues.map((issue) => issue.path[0]);
+  const lines = Object.entries(meanings)
+    .filter(([name]) => wrongNames.includes(name))
+    .map(([name, meaning]) => `${name} is ${name in given ? 'not valid' : 'missing'}: ${meaning}`);
+  throw new Error(['The server needs these settings in its environment:', ...lines].join('\n  '));
+}
