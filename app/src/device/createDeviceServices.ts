@@ -1,0 +1,43 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+
+import type { Services } from '../services/services';
+import { AndroidDatePicker } from './AndroidDatePicker';
+import { camera } from './camera';
+import { createDatabases } from './databases';
+import { documentPicker } from './documentPicker';
+import { IosDatePicker } from './IosDatePicker';
+import { links } from './links';
+import { network } from './network';
+import { phoneLanguages } from './phoneLanguages';
+import { createPhotoFiles } from './photoFiles';
+import { preferences } from './preferences';
+import { printer } from './printer';
+import { createPush } from './push';
+import { shareSheet } from './shareSheet';
+import { tokenStore } from './tokenStore';
+import { VideoPlayer } from './VideoPlayer';
+
+export function createDeviceServices(): Services {
+  return {
+    appVersion: Constants.expoConfig?.version ?? '',
+    defaultServerUrl: Constants.expoConfig?.extra?.serverUrl ?? '',
+    phoneLanguages,
+    randomId: randomUUID,
+    clock: { now: () => new Date() },
+    network,
+    databases: createDatabases(),
+    tokenStore,
+    preferences,
+    shareSheet,
+    printer,
+    documentPicker,
+    links,
+    camera,
+    photoFiles: createPhotoFiles(),
+    push: createPush(),
+    DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
+    VideoPlayer,
+  };
+}

@@ -1,0 +1,52 @@
+import type { Role } from '@notebook/domain/api/account';
+import { cropName } from '@notebook/domain/crops/crops';
+
+import type { Driver } from './driver';
+
+/** Ends on the farm list, or for a new address on the welcome screen. */
+export async function signIn(app: Driver, email: string): Promise<void> {
+  await askForCode(app, email);
+  await enterCode(app, email);
+}
+
+export async function askForCode(app: Driver, email: string): Promise<void> {
+  await app.fill(app.t('account.email'), email);
+  await app.tap(app.t('account.signIn'));
+  await app.see(app.t('account.checkMail'));
+}
+
+export async function enterCode(app: Driver, email: string): Promise<void> {
+  await app.fill(app.t('account.code'), app.server.inbox.lastCodeFor(email));
+  await app.tap(app.t('common.continue'));
+  await app.page.getByText(app.t('account.checkMail')).waitFor({ state: 'hidden' });
+  await app.settle();
+}
+
+/** Makes an account with no farms, and ends on its farm list. */
+export async function signUp(app: Driver, role: Role): Promise<void> {
+  await signIn(app, `new-${role}@example.com`);
+  await app.fill(app.t('account.yourName'), 'Cuenta de ejemplo');
+  await app.tap(app.t(`terms.roles.${role}`));
+  await app.tap(app.t('account.start'));
+}
+
+/** From a farmer's farm list, and back to it. */
+export async function addFarm(app: Driver, name: string): Promise<void> {
+  await app.tap(app.t('farms.add'));
+  await app.fill(app.t('farms.name'), name);
+  await app.fill(app.t('farms.holderTaxId'), '12345678Z');
+  await app.tap(app.t('common.save'));
+}
+
+/** From a screen with the button that adds a plot, and back to it. */
+export async function addOlivePlot(app: Driver, name: string): Promise<void> {
+  const olive = cropName('oil-olive', app.language);
+
+  await app.tap(app.t('plots.add'));
+  await app.fill(app.t('plots.name'), name);
+  await app.tap(app.t('terms.crop'));
+  await app.fill(app.t('common.search'), olive);
+  await app.tap(olive);
+  await app.fill(app.t('plots.area'), '3');
+  await app.tap(app.t('common.save'));
+}
