@@ -1,5 +1,9 @@
 import { productShape, releaseShape } from '@notebook/domain/catalogue/release';
 
+import {
+  openStoredCatalogue,
+  storeCatalogue,
+} from '../../app/src/widgets/catalogue/catalogueFiles';
 import { buildCatalogueDatabase } from '../../server/src/features/catalogue/catalogueDatabase';
 import { releaseFolderOf, writeRelease } from '../../server/src/features/catalogue/releaseFiles';
 import { aUse } from './builders';
@@ -26,4 +30,13 @@ export function openCatalogue(products) {
 export async function publishRelease(server, release = aRelease()) {
   writeRelease(releaseFolderOf(server.dataDir), release);
   await server.services.catalogue.latest();
+}
+
+export function catalogueFileOf(release) {
+  return buildCatalogueDatabase(release).$client.serialize();
+}
+
+/** Puts the release on a phone as a download would have. Call it before the app starts. */
+export async function installCatalogue(phone, release = aRelease()) {
+  await storeCatalogue(phone, catalogueFileOf(release), openStoredCatalogue(phone));
 }

@@ -13,7 +13,13 @@ const toneIcons: Record<Tone, IconName> = {
   error: 'alert-octagon-outline',
 };
 
-type Props = { tone?: Tone; icon?: IconName; title?: string; text: string; actions?: Action[] };
+type Props = {
+  tone?: Tone;
+  icon?: IconName;
+  title?: string;
+  text: string;
+  actions?: (Action & { busy?: boolean })[];
+};
 
 export function Notice({ tone = 'neutral', icon, title, text, actions = [] }: Props): ReactNode {
   const { color, backgroundColor } = useTone(tone);

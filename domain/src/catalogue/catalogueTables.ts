@@ -87,7 +87,7 @@ export const uses = sqliteTable('uses', {
   cropLabelId: integer('crop_label_id').notNull(),
 });
 
-/** Which products have a use in each scope. It is a third of the size of an index on `uses`. */
+/** Which products have a use in each scope, so that a search never reads `uses`. */
 export const offers = sqliteTable('offers', {
   scopeId: integer('scope_id').notNull(),
   productId: integer('product_id').notNull(),
@@ -97,7 +97,6 @@ export const offers = sqliteTable('offers', {
 export const changes = sqliteTable('changes', {
   id: integer('id').primaryKey(),
   version: text('version').notNull(),
-  regNo: text('reg_no').notNull(),
   change: text('change', { mode: 'json' }).$type<ProductChange>().notNull(),
 });
 
@@ -118,5 +117,5 @@ export const createTables = [
     PRIMARY KEY (product_id, position)) WITHOUT ROWID`,
   `CREATE TABLE offers (scope_id INTEGER, product_id INTEGER,
     PRIMARY KEY (scope_id, product_id)) WITHOUT ROWID`,
-  'CREATE TABLE changes (id INTEGER PRIMARY KEY, version TEXT, reg_no TEXT, change TEXT)',
+  'CREATE TABLE changes (id INTEGER PRIMARY KEY, version TEXT, change TEXT)',
 ];

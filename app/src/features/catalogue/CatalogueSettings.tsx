@@ -1,5 +1,40 @@
+import type { CatalogueInfo } from '@notebook/domain/catalogue/readCatalogue';
+import { toDecimal } from '@notebook/domain/values/decimal';
 import type { ReactNode } from 'react';
 
+import { useWords } from '../../i18n/useWords';
+import { Button } from '../../ui/Button';
+import { Facts } from '../../ui/Facts';
+import { Section } from '../../ui/Section';
+import { CatalogueBanner } from '../../widgets/catalogue/CatalogueBanner';
+import { useAskedUpdate } from '../../widgets/catalogue/useAskedUpdate';
+import { useCatalogue } from '../../widgets/catalogue/useCatalogue';
+
 export function CatalogueSettings(): ReactNode {
-  return null;
+  const { t } = useWords();
+  const catalogue = useCatalogue();
+
+  return (
+    <Section title={t('catalogue.title')}>
+      <CatalogueBanner />
+      {catalogue && <StoredRelease info={catalogue.info} />}
+    </Section>
+  );
+}
+
+function StoredRelease({ info }: { info: CatalogueInfo }): ReactNode {
+  const { t, format } = useWords();
+
+  return (
+    <>
+      <Facts
+        facts={[
+          { label: t('catalogue.version'), value: format.day(info.version) },
+          { label: t('catalogue.products'), value: format.exact(toDecimal(info.productCount)) },
+          { label: t('catalogue.source'), value: info.source },
+        ]}
+      />
+      <Button icon="refresh" label={t('catalogue.check')} {...useAskedUpdate()} />
+    </>
+  );
 }

@@ -1,5 +1,53 @@
-const en = {};
+const en = {
+  title: 'Product catalogue',
+  version: 'Version',
+  products: 'Products',
+  source: 'Source',
+  check: 'Check for a newer one',
+  update: 'Update catalogue',
+  updated: 'Catalogue updated',
+  unchanged: 'The server has no newer catalogue',
+  notUpdated: 'The catalogue was not updated',
+  notStored: 'It could not be stored. Check that the phone has free space, and try again.',
+  serverHasNone: 'The server has none to send. Tell whoever runs it.',
+  download: 'Download',
+  downloading: 'Downloading the product catalogue…',
+  missingTitle: 'No product catalogue yet',
+  oldTitle: 'The catalogue is {{days}} days old',
+  oldText: 'Products and doses may have changed. You can still record treatments: check the label.',
+  sample: 'Sample catalogue: its products are invented.',
+  units: 'units',
+  seeLabel: 'See the label',
+  notApplicable: 'Not applicable',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+};
 
-const es: typeof en = {};
+const es: typeof en = {
+  title: 'Catálogo de productos',
+  version: 'Versión',
+  products: 'Productos',
+  source: 'Fuente',
+  check: 'Buscar uno más reciente',
+  update: 'Actualizar catálogo',
+  updated: 'Catálogo actualizado',
+  unchanged: 'El servidor no tiene un catálogo más reciente',
+  notUpdated: 'El catálogo no se ha actualizado',
+  notStored:
+    'No se ha podido guardar. Comprueba que el móvil tiene espacio libre y vuelve a intentarlo.',
+  serverHasNone: 'El servidor no tiene ninguno. Avisa a quien lo administra.',
+  download: 'Descargar',
+  downloading: 'Descargando el catálogo de productos…',
+  missingTitle: 'Aún no hay catálogo de productos',
+  oldTitle: 'El catálogo tiene {{days}} días',
+  oldText:
+    'Los productos y las dosis pueden haber cambiado. Puedes seguir anotando tratamientos: consulta la etiqueta.',
+  sample: 'Catálogo de ejemplo: sus productos son inventados.',
+  units: 'uds.',
+  seeLabel: 'Ver la etiqueta',
+  notApplicable: 'No procede',
+  days_one: '{{count}} día',
+  days_other: '{{count}} días',
+};
 
 export const catalogue = { en, es };

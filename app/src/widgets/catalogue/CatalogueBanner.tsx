@@ -1,5 +1,54 @@
+import { daysBetween } from '@notebook/domain/values/day';
 import type { ReactNode } from 'react';
 
+import { useWords } from '../../i18n/useWords';
+import { Notice } from '../../ui/Notice';
+import { useToday } from '../useToday';
+import { updateFailureText } from './updateFailureText';
+import { useAskedUpdate } from './useAskedUpdate';
+import { useCatalogue, useCatalogueState } from './useCatalogue';
+
+const mostDaysOld = 30;
+
+/** Says when the phone's catalogue cannot be relied on: it is missing, old, or only a sample. */
 export function CatalogueBanner(): ReactNode {
-  return null;
+  const { t } = useWords();
+  const today = useToday();
+  const catalogue = useCatalogue();
+  const askedUpdate = useAskedUpdate();
+  if (catalogue === null) return <MissingNotice />;
+
+  // From the release's date: a fresh download of an old release is still old.
+  const daysOld = daysBetween(catalogue.info.version, today);
+  return (
+    <>
+      {daysOld > mostDaysOld && (
+        <Notice
+          tone="warning"
+          title={t('catalogue.oldTitle', { days: daysOld })}
+          text={t('catalogue.oldText')}
+          actions={[{ label: t('catalogue.update'), ...askedUpdate }]}
+        />
+      )}
+      {catalogue.info.sample && <Notice icon="flask-outline" text={t('catalogue.sample')} />}
+    </>
+  );
+}
+
+function MissingNotice(): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const { isUpdating, lastOutcome, update } = useCatalogueState();
+
+  if (isUpdating || lastOutcome?.kind !== 'failed') {
+    return <Notice icon="cloud-download-outline" text={t('catalogue.downloading')} />;
+  }
+  return (
+    <Notice
+      tone="warning"
+      title={t('catalogue.missingTitle')}
+      text={updateFailureText(lastOutcome.error, words)}
+      actions={[{ label: t('catalogue.download'), onPress: update }]}
+    />
+  );
 }

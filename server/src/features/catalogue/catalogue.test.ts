@@ -95,13 +95,11 @@ test('a release in the first folder replaces a newer one in the second', async (
 });
 
 describe('in a child process', () => {
-  const { signal } = new AbortController();
-
   test('builds the same download', async () => {
     const { folder } = setUp('2027-05-28');
     const expected = await buildDownload(folder, '2027-05-28');
 
-    const { etag, gzipped } = await buildInChildProcess(folder, '2027-05-28', signal);
+    const { etag, gzipped } = await buildInChildProcess(folder, '2027-05-28');
 
     expect(etag).toBe(expected.etag);
     expect(gzipped.equals(expected.gzipped)).toBe(true);
@@ -111,7 +109,7 @@ describe('in a child process', () => {
     const { folder, dropInBroken } = setUp();
     dropInBroken('2027-05-28');
 
-    await expect(buildInChildProcess(folder, '2027-05-28', signal)).rejects.toThrow(
+    await expect(buildInChildProcess(folder, '2027-05-28')).rejects.toThrow(
       '2027-05-28.json is not a catalogue release',
     );
   });

@@ -6,7 +6,7 @@ import { listReleases, releaseStamp } from './releaseFiles';
 export type DownloadBuilder = (
   folder: string,
   version: Day,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ) => Promise<CatalogueDownload>;
 
 type CatalogueOptions = {
