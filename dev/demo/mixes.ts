@@ -38,6 +38,7 @@ function lineOf([regNo, pest, doseValue]: Dose, job: Omit<Mix, 'lines'>, day: Da
     regNo,
     productName: product.name,
     substances: product.substances,
+    formulation: product.formulation,
     pest: use.pest,
     pestCode: use.pestCode,
     doseValue,

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { TrapNotices } from '../features/monitoring/TrapNotices';
 import { PlotStrip } from '../features/plots/PlotStrip';
 import { OpenRecommendations } from '../features/recommendations/OpenRecommendations';
-import { AddMenu } from '../features/records/AddMenu';
 import { Timeline } from '../features/records/Timeline';
 import { useWords } from '../i18n/useWords';
 import { Column } from '../ui/layout';
@@ -12,6 +11,7 @@ import { Notice } from '../ui/Notice';
 import { Shortcuts } from '../ui/Shortcuts';
 import type { ShownCampaign } from '../widgets/farms/useCampaign';
 import { UnfinishedDrafts } from '../widgets/forms/UnfinishedDrafts';
+import { AddMenu } from '../widgets/records/AddMenu';
 import { SyncNotices } from '../widgets/sync/SyncNotices';
 
 type Props = { farmId: string; campaign: ShownCampaign };

@@ -13,6 +13,7 @@ import {
 export const oliveAndVine: SampleProduct[] = [
   {
     ...solid(10, 'Muestra Cobre 50 WP', 'Oxicloruro de cobre'),
+    formulation: 'Oxicloruro de cobre 50% (expr. en Cu) [WP] P/P',
     otherNames: ['Muestra Azul'],
     uses: [
       against(pests.peacockSpot, 'olive', dose(0.15, 0.3, '%'), limits(14, 3, 14), organic, {

@@ -27,3 +27,18 @@ export const envelopeShape = type({
   confirmations: confirmationShape.array().atMostLength(100),
 });
 export type Envelope = typeof envelopeShape.infer;
+
+/** When and where a job was done. */
+export type Occasion = Pick<Envelope, 'date' | 'plotIds'>;
+
+type OnPlots = Pick<Envelope, 'plotIds'>;
+
+export function sharesPlot(one: OnPlots, other: OnPlots): boolean {
+  return one.plotIds.some((plotId) => other.plotIds.includes(plotId));
+}
+
+/** Those of the plots that a record cites. */
+export function plotsOf<Cited extends { id: string }>(record: OnPlots, plots: Cited[]): Cited[] {
+  const cited = new Set(record.plotIds);
+  return plots.filter((plot) => cited.has(plot.id));
+}

@@ -3,6 +3,7 @@ import { type } from 'arktype';
 import type { Saved } from '../rows/saved';
 import { decimalShape, positiveDecimalShape } from '../values/decimal';
 import { idShape } from '../values/id';
+import { refuse } from '../values/problems';
 import { nameShape, shortTextShape } from '../values/text';
 import { envelopeShape } from './envelope';
 
@@ -19,7 +20,16 @@ export const fertiliserMethods = [
   'foliar',
 ] as const;
 
-export const fertiliserShape = envelopeShape.merge({
+/** The fields that break N and P₂O₅ down, as the law asks. */
+export const nutrientForms = [
+  'organicNitrogen',
+  'ureicNitrogen',
+  'nitricNitrogen',
+  'ammoniacalNitrogen',
+  'solublePhosphorus',
+] as const;
+
+const fieldsShape = envelopeShape.merge({
   type: "'fertiliser'",
   product: nameShape,
   /** The code of SIEX's list of fertiliser materials. */
@@ -51,5 +61,18 @@ export const fertiliserShape = envelopeShape.merge({
   contractorNumber: shortTextShape,
 });
 
-export type FertiliserBody = typeof fertiliserShape.infer;
+export type FertiliserBody = typeof fieldsShape.infer;
 export type Fertiliser = Saved<FertiliserBody>;
+
+export const fertiliserShape = fieldsShape.narrow((body, context) => {
+  const overHundred = (['n', 'p', 'k', ...nutrientForms] as const).find(
+    (name) => body.compositionUnit === '%' && Number(body[name]) > 100,
+  );
+  if (overHundred !== undefined) return refuse(context, 'not-a-percentage', overHundred);
+  return body.density !== null || !needsDensity(body) || refuse(context, 'required', 'density');
+});
+
+export function needsDensity(units: Pick<FertiliserBody, 'doseUnit' | 'compositionUnit'>): boolean {
+  const isDoseByWeight = units.doseUnit === 'kg/ha' || units.doseUnit === 't/ha';
+  return isDoseByWeight !== (units.compositionUnit === '%');
+}

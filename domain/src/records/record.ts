@@ -36,6 +36,45 @@ export type FieldRecord = Saved<RecordBody>;
 export type RecordBodyOf<Type extends RecordType> = Extract<RecordBody, { type: Type }>;
 export type RecordOf<Type extends RecordType> = Extract<FieldRecord, { type: Type }>;
 
+/** The types that "+" offers at once. */
+export const everydayTypes = [
+  'treatment',
+  'fertiliser',
+  'phenology',
+  'work',
+  'irrigation',
+  'harvest',
+  'grazing',
+] as const satisfies RecordType[];
+
+/** The official notebook's other registers, which most farms need a few times a year. */
+export const registerTypes = [
+  'non-chemical',
+  'treated-seed',
+  'store-treatment',
+  'analysis',
+  'fertiliser-plan',
+] as const satisfies RecordType[];
+
+export const recordTypes = [...everydayTypes, ...registerTypes];
+
+type Bodies = { [Type in RecordType]: RecordBodyOf<Type> };
+
+/** One function for each type of record, so that the compiler asks for a new type's. */
+export type ByRecordType<Result, Rest extends unknown[] = []> = {
+  [Type in RecordType]: (body: Bodies[Type], ...rest: Rest) => Result;
+};
+
+/** Calls the function that the table has for this record's type. */
+export function forRecord<Type extends RecordType, Result, Rest extends unknown[]>(
+  table: ByRecordType<Result, Rest>,
+  body: Bodies[Type] & { type: Type },
+  ...rest: Rest
+): Result {
+  const recordType: Type = body.type;
+  return table[recordType](body, ...rest);
+}
+
 export function recordsOfType<Type extends RecordType>(
   records: FieldRecord[],
   recordType: Type,

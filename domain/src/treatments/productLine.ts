@@ -32,6 +32,8 @@ export const productLineShape = type({
   regNo: shortTextShape,
   productName: nameShape,
   substances: type('string <= 500').array().atMostLength(20),
+  /** As the register writes it, which is where a copper product's share of the metal is. */
+  'formulation?': 'string <= 500',
   pest: type('string.trim').to('0 < string <= 500'),
   pestCode: pestCodeShape.or('null'),
   doseValue: positiveDecimalShape,

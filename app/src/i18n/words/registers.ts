@@ -1,5 +1,143 @@
-const en = {};
+const targetUnits = { produce: 't', store: 'm³', vehicle: 'm³' };
 
-const es: typeof en = {};
+const en = {
+  product: 'Product',
+  regNo: 'Registration number',
+
+  measure: 'Measure',
+  measures: {
+    'natural-enemies': 'Release of natural enemies',
+    'banker-plants': 'Banker plants',
+    'insect-nets': 'Insect nets',
+    'hedges-and-covers': 'Hedges and plant covers',
+    'stale-seedbed': 'Stale seedbed',
+    'direct-sowing': 'Direct sowing',
+    'dry-sowing': 'Dry sowing',
+    'mowing-weeds': 'Mowing weeds',
+    'tilling-weeds': 'Tilling weeds',
+    solarisation: 'Solarisation',
+    'basic-substances': 'Basic substances',
+    'light-traps': 'Light traps',
+    traps: 'Traps',
+    pheromones: 'Pheromones',
+  },
+  intensity: 'Intensity',
+
+  sownOn: 'Sowing date',
+  seed: 'Seed sown',
+  seedAmount: '{{amount}} of seed',
+  treatedAt: 'The seed was',
+  treatmentPlaces: {
+    'on-farm': 'Treated on the farm',
+    'seed-centre': 'Treated at a seed centre',
+    'bought-in-spain': 'Bought treated in Spain',
+    'bought-abroad': 'Bought treated abroad',
+  },
+  substance: 'Active substance',
+
+  target: 'What was treated',
+  targets: { produce: 'Produce', store: 'Store', vehicle: 'Vehicle' },
+  targetUnits,
+  description: 'Description',
+  descriptionHints: {
+    produce: 'Which produce it is.',
+    store: 'Its kind and address.',
+    vehicle: 'Its kind, model and number plate.',
+  },
+  amountTreated: 'Amount treated',
+  totalProduct: 'Product used',
+
+  material: 'Sample of',
+  materials: { crop: 'Plant', produce: 'Produce', soil: 'Soil', water: 'Water' },
+  analysisKind: 'Analysed for',
+  analysisKinds: {
+    residues: 'Residues',
+    microbes: 'Microbes',
+    'heavy-metals': 'Heavy metals',
+    nutrients: 'Nutrients',
+    'soil-properties': 'Soil properties',
+    gmo: 'GMOs',
+  },
+  laboratory: 'Laboratory',
+  laboratoryAddress: 'Laboratory’s address',
+  reportNumber: 'Report number',
+  results: 'Results',
+  resultsHint: 'The active substances found, or the values measured.',
+
+  plannedOn: 'Date of the plan',
+  expectedYield: 'Expected yield',
+  previousCrop: 'Previous crop',
+  needs: 'The crop’s needs (kg/ha)',
+};
+
+const es: typeof en = {
+  product: 'Producto',
+  regNo: 'N.º de registro',
+
+  measure: 'Medida',
+  measures: {
+    'natural-enemies': 'Suelta de enemigos naturales',
+    'banker-plants': 'Plantas reservorio',
+    'insect-nets': 'Mallas antiinsectos',
+    'hedges-and-covers': 'Setos y cubiertas vegetales',
+    'stale-seedbed': 'Falsa siembra',
+    'direct-sowing': 'Siembra directa',
+    'dry-sowing': 'Siembra en seco',
+    'mowing-weeds': 'Siega de malas hierbas',
+    'tilling-weeds': 'Laboreo contra malas hierbas',
+    solarisation: 'Solarización',
+    'basic-substances': 'Sustancias básicas',
+    'light-traps': 'Trampas de luz',
+    traps: 'Trampas',
+    pheromones: 'Feromonas',
+  },
+  intensity: 'Intensidad',
+
+  sownOn: 'Fecha de siembra',
+  seed: 'Semilla sembrada',
+  seedAmount: '{{amount}} de semilla',
+  treatedAt: 'La semilla fue',
+  treatmentPlaces: {
+    'on-farm': 'Tratada en la explotación',
+    'seed-centre': 'Tratada en un centro de acondicionamiento',
+    'bought-in-spain': 'Comprada tratada en España',
+    'bought-abroad': 'Comprada tratada fuera de España',
+  },
+  substance: 'Sustancia activa',
+
+  target: 'Qué se ha tratado',
+  targets: { produce: 'Cosecha', store: 'Local', vehicle: 'Vehículo' },
+  targetUnits,
+  description: 'Descripción',
+  descriptionHints: {
+    produce: 'Qué producto vegetal es.',
+    store: 'Su tipo y su dirección.',
+    vehicle: 'Su tipo, modelo y matrícula.',
+  },
+  amountTreated: 'Cantidad tratada',
+  totalProduct: 'Producto gastado',
+
+  material: 'Muestra de',
+  materials: { crop: 'Planta', produce: 'Cosecha', soil: 'Suelo', water: 'Agua' },
+  analysisKind: 'Qué se analiza',
+  analysisKinds: {
+    residues: 'Residuos',
+    microbes: 'Microbiología',
+    'heavy-metals': 'Metales pesados',
+    nutrients: 'Nutrientes',
+    'soil-properties': 'Parámetros del suelo',
+    gmo: 'OMG',
+  },
+  laboratory: 'Laboratorio',
+  laboratoryAddress: 'Dirección del laboratorio',
+  reportNumber: 'N.º de boletín',
+  results: 'Resultados',
+  resultsHint: 'Las sustancias activas detectadas, o los valores medidos.',
+
+  plannedOn: 'Fecha del plan',
+  expectedYield: 'Rendimiento esperado',
+  previousCrop: 'Cultivo anterior',
+  needs: 'Necesidades del cultivo (kg/ha)',
+};
 
 export const registers = { en, es };

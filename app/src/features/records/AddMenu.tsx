@@ -1,8 +1,0 @@
-import type { ReactNode } from 'react';
-
-import type { ShownCampaign } from '../../widgets/farms/useCampaign';
-
-export function AddMenu(props: { farmId: string; campaign: ShownCampaign }): ReactNode {
-  void props;
-  return null;
-}

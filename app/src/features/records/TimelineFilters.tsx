@@ -1,0 +1,94 @@
+import { recordTypes } from '@notebook/domain/records/record';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { readPlots } from '../../database/queries/farms';
+import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import { Chip } from '../../ui/Chip';
+import { type Option, optionsOf } from '../../ui/fields/options';
+import { OptionSheet } from '../../ui/fields/OptionSheet';
+import { Wrap } from '../../ui/layout';
+import { space } from '../../ui/theme';
+import type { TimelineFilter } from './readTimeline';
+
+type Props = { farmId: string; filter: TimelineFilter; onChange(filter: TimelineFilter): void };
+
+export function TimelineFilters({ farmId, filter, onChange }: Props): ReactNode {
+  const { t } = useWords();
+  const [open, setOpen] = useState<keyof TimelineFilter | null>(null);
+  const plot = useRow('plots', filter.plotId);
+
+  function pick(changes: TimelineFilter): void {
+    setOpen(null);
+    onChange({ ...filter, ...changes });
+  }
+
+  return (
+    <View style={styles.filters}>
+      <Wrap>
+        <Chip
+          icon="filter-variant"
+          label={filter.type ? t(`terms.recordTypes.${filter.type}`) : t('records.allTypes')}
+          selected={filter.type !== undefined}
+          onPress={() => setOpen('type')}
+        />
+        <Chip
+          icon="filter-variant"
+          label={plot?.name ?? t('records.allPlots')}
+          selected={plot !== null}
+          onPress={() => setOpen('plotId')}
+        />
+      </Wrap>
+      {open === 'type' && (
+        <FilterSheet
+          title={t('records.type')}
+          allLabel={t('records.allTypes')}
+          options={optionsOf(recordTypes, (type) => t(`terms.recordTypes.${type}`))}
+          value={filter.type}
+          onPick={(type) => pick({ type })}
+        />
+      )}
+      {open === 'plotId' && (
+        <PlotSheet farmId={farmId} value={filter.plotId} onPick={(plotId) => pick({ plotId })} />
+      )}
+    </View>
+  );
+}
+
+/** No value means all. */
+type Choice<Value> = { value: Value | undefined; onPick(value: Value | undefined): void };
+
+function PlotSheet({ farmId, ...choice }: Choice<string> & { farmId: string }): ReactNode {
+  const { t } = useWords();
+  const plots = useLiveQuery(readPlots, farmId);
+  return (
+    <FilterSheet
+      {...choice}
+      title={t('terms.plot')}
+      allLabel={t('records.allPlots')}
+      options={plots.map(({ id, name }) => ({ value: id, label: name }))}
+    />
+  );
+}
+
+type SheetProps<Value> = Choice<Value> & {
+  title: string;
+  allLabel: string;
+  options: Option<Value>[];
+};
+
+function FilterSheet<Value extends string>(props: SheetProps<Value>): ReactNode {
+  const { title, allLabel, options, value, onPick } = props;
+  return (
+    <OptionSheet<Value | ''>
+      title={title}
+      options={[{ value: '', label: allLabel }, ...options]}
+      value={value ?? ''}
+      onPick={(picked) => onPick(picked === '' ? undefined : picked)}
+      onClose={() => onPick(value)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ filters: { paddingHorizontal: space.large } });

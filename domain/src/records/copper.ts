@@ -1,0 +1,39 @@
+import Big from 'big.js';
+
+import type { ProductLine } from '../treatments/productLine';
+import type { Mix } from '../treatments/treatment';
+import { type Decimal, sum, toDecimal } from '../values/decimal';
+import { foldText } from '../values/text';
+import { perHectare } from './perHectare';
+
+function namesCopper(text: string): boolean {
+  return /cobre|copper|cupr|bordel|bordeaux/.test(foldText(text));
+}
+
+export function isCopper(line: ProductLine): boolean {
+  // A product from outside the catalogue may have nothing but its name.
+  const names = line.substances.length > 0 ? line.substances : [line.productName];
+  return [...names, line.formulation ?? ''].some(namesCopper);
+}
+
+/** Kilos of the metal on each treated hectare. Null if a copper product's content is not known. */
+export function copperPerHectare({ lines, areaHa }: Pick<Mix, 'lines' | 'areaHa'>): Decimal | null {
+  const kilos = lines.filter(isCopper).map(kilosOfCopper);
+  const known = kilos.filter((amount) => amount !== null);
+  return known.length < kilos.length ? null : perHectare(sum(known), areaHa);
+}
+
+/**
+ * The register writes "Folpet 30% + Oxicloruro de cobre 16% (expr. en Cu)". A copper salt's figure
+ * is kilos of the metal in a hundred kilos of a solid, or in a hundred litres of a liquid.
+ */
+function kilosOfCopper({ formulation = '', totalProduct }: ProductLine): Decimal | null {
+  const percentages = formulation
+    .split('+')
+    .filter(namesCopper)
+    .flatMap((salt) => /\d+([.,]\d+)?(?= *%)/.exec(salt)?.[0] ?? [])
+    .map((figure) => toDecimal(figure.replace(',', '.')));
+
+  if (percentages.length === 0) return null;
+  return toDecimal(new Big(totalProduct).times(sum(percentages)).div(100));
+}

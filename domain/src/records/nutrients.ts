@@ -1,0 +1,46 @@
+import Big from 'big.js';
+
+import { type Decimal, toDecimal } from '../values/decimal';
+import { type FertiliserBody, needsDensity } from './fertiliser';
+
+/** N, P₂O₅ and K₂O. */
+export type Nutrients = { n: Decimal; p: Decimal; k: Decimal };
+
+type Dressing = Nutrients &
+  Pick<FertiliserBody, 'dose' | 'doseUnit' | 'compositionUnit' | 'density'>;
+
+const kilosOrLitresIn = { 'kg/ha': 1, 'l/ha': 1, 't/ha': 1000, 'm3/ha': 1000 };
+
+/** In kilos. Null where weight and volume meet and the density is not known. */
+export function nutrientsPerHectare(dressing: Dressing): Nutrients | null {
+  const amount = amountInCompositionUnits(dressing);
+  if (amount === null) return null;
+
+  const kilosOf = (richness: Decimal) => toDecimal(amount.times(richness));
+  return { n: kilosOf(dressing.n), p: kilosOf(dressing.p), k: kilosOf(dressing.k) };
+}
+
+/** The dose in hundreds of kilos for a composition in %, and in cubic metres for one in kg/m³. */
+function amountInCompositionUnits(dressing: Dressing): Big | null {
+  const density = needsDensity(dressing) ? dressing.density : '1';
+  if (density === null) return null;
+
+  const dose = new Big(dressing.dose).times(kilosOrLitresIn[dressing.doseUnit]);
+  return dressing.compositionUnit === '%'
+    ? dose.times(density).div(100)
+    : dose.div(density).div(1000);
+}
+
+const richness = String.raw`(\d{1,2}(?:[.,]\d{1,2})?)`;
+const gradePattern = new RegExp(
+  String.raw`(?<!\d[.,]?)${richness} *([-–/:. ]) *${richness} *\2 *${richness}(?!\d)`,
+);
+
+/** The three percentages in a name such as "Complejo 15-15-15", "8.24.8" or "NPK 13,5/0/46". */
+export function readGrade(name: string): Nutrients | null {
+  const [, n, , p, k] = gradePattern.exec(name) ?? [];
+  if (n === undefined || p === undefined || k === undefined) return null;
+
+  const read = (figure: string) => toDecimal(figure.replace(',', '.'));
+  return { n: read(n), p: read(p), k: read(k) };
+}

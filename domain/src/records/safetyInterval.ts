@@ -1,0 +1,66 @@
+import type { ProductLine } from '../treatments/productLine';
+import { addYears, type Day } from '../values/day';
+import type { Occasion } from './envelope';
+import { type Applied, longestWait, treatmentsBefore, type Wait } from './waits';
+
+export type EarlyHarvest<Cause extends Applied = Applied> = Wait<Cause> & {
+  code: 'harvest-too-early';
+};
+
+export type UnknownInterval<Cause extends Applied = Applied> = {
+  code: 'safety-interval-unknown';
+  treatment: Cause;
+  line: ProductLine;
+  /** What the register says in place of a figure. It may be nothing. */
+  labelWords: string;
+};
+
+/** Against every earlier treatment on the harvest's plots, whatever its campaign or crop. */
+export function checkSafetyInterval<Cause extends Applied>(
+  harvest: Occasion,
+  treatments: Cause[],
+): EarlyHarvest<Cause> | null {
+  const wait = longestWait(treatmentsBefore(harvest, treatments), 'safetyDays');
+
+  if (wait === null || harvest.date >= wait.safeFrom) return null;
+  return { code: 'harvest-too-early', ...wait };
+}
+
+/** Unknown is not zero, so such a product is reported for a year, which outlasts any label's wait. */
+export function checkUnknownIntervals<Cause extends Applied>(
+  harvest: Occasion,
+  treatments: Cause[],
+): UnknownInterval<Cause>[] {
+  const yearBefore = addYears(harvest.date, -1);
+  return treatmentsBefore(harvest, treatments)
+    .filter((treatment) => treatment.date > yearBefore)
+    .flatMap(unknownIntervalsOf);
+}
+
+/** The first day on which the whole mix lets the crop be harvested. Null with no known interval. */
+export function endOfSafetyInterval(treatment: Applied): Day | null {
+  return longestWait([treatment], 'safetyDays')?.safeFrom ?? null;
+}
+
+/** By plot, the first safe day of harvest, for the plots that must still wait on that day. */
+export function harvestDaysAfter(day: Day, treatments: Applied[]): Map<string, Day> {
+  const harvestDays = new Map<string, Day>();
+  for (const treatment of treatments.filter(({ date }) => date <= day)) {
+    const safeFrom = endOfSafetyInterval(treatment) ?? day;
+    for (const plotId of treatment.plotIds) {
+      if (safeFrom > (harvestDays.get(plotId) ?? day)) harvestDays.set(plotId, safeFrom);
+    }
+  }
+  return harvestDays;
+}
+
+function unknownIntervalsOf<Cause extends Applied>(treatment: Cause): UnknownInterval<Cause>[] {
+  return treatment.lines
+    .filter((line) => line.safetyDays === null)
+    .map((line) => ({
+      code: 'safety-interval-unknown',
+      treatment,
+      line,
+      labelWords: line.origin.kind === 'catalogue' ? line.origin.use.label.safetyInterval : '',
+    }));
+}
