@@ -8,7 +8,13 @@ type Sighting = Partial<IncidentBody> &
   Pick<IncidentBody, 'date' | 'kind' | 'severity' | 'description'>;
 
 export function addIncident(book: FarmBook, plot: Plot, sighting: Sighting): void {
-  const body: IncidentBody = { plotId: plot.id, status: 'open', treatmentIds: [], ...sighting };
+  const body: IncidentBody = {
+    plotId: plot.id,
+    status: 'open',
+    treatmentIds: [],
+    trapId: null,
+    ...sighting,
+  };
   book.add('incidents', body, { day: sighting.date });
 }
 

@@ -76,6 +76,7 @@ CREATE TABLE `incidents` (
 );
 --> statement-breakpoint
 CREATE INDEX `incidents_by_farm` ON `incidents` (`farm_id`,`deleted`,`date`,`type`);--> statement-breakpoint
+CREATE INDEX `incidents_open` ON `incidents` (farm_id) WHERE deleted = 0 AND body ->> 'status' = 'open';--> statement-breakpoint
 CREATE TABLE `machines` (
 	`id` text PRIMARY KEY NOT NULL,
 	`farm_id` text NOT NULL,
@@ -106,6 +107,7 @@ CREATE TABLE `messages` (
 );
 --> statement-breakpoint
 CREATE INDEX `messages_by_farm` ON `messages` (`farm_id`,`deleted`,`date`,`type`);--> statement-breakpoint
+CREATE INDEX `messages_in_order` ON `messages` (farm_id,serial);--> statement-breakpoint
 CREATE TABLE `people` (
 	`id` text PRIMARY KEY NOT NULL,
 	`farm_id` text NOT NULL,
@@ -136,6 +138,7 @@ CREATE TABLE `photos` (
 );
 --> statement-breakpoint
 CREATE INDEX `photos_by_farm` ON `photos` (`farm_id`,`deleted`,`date`,`type`);--> statement-breakpoint
+CREATE INDEX `photos_by_subject` ON `photos` (body ->> 'subjectId',farm_id,deleted);--> statement-breakpoint
 CREATE TABLE `plots` (
 	`id` text PRIMARY KEY NOT NULL,
 	`farm_id` text NOT NULL,
@@ -226,6 +229,7 @@ CREATE TABLE `trap_counts` (
 );
 --> statement-breakpoint
 CREATE INDEX `trap_counts_by_farm` ON `trap_counts` (`farm_id`,`deleted`,`date`,`type`);--> statement-breakpoint
+CREATE INDEX `trap_counts_by_trap` ON `trap_counts` (body ->> 'trapId',date,updated_at);--> statement-breakpoint
 CREATE TABLE `traps` (
 	`id` text PRIMARY KEY NOT NULL,
 	`farm_id` text NOT NULL,

@@ -1,7 +1,64 @@
+import { highestSeverity, type Incident } from '@notebook/domain/incidents/incident';
+import type { Day } from '@notebook/domain/values/day';
+import { and, between, count, desc, eq, gte, or, sql } from 'drizzle-orm';
+
 import type { Database } from '../../services/databases';
+import { bodyField, selectRows } from '../readRows';
+import { incidents } from '../tables/rows';
+
+// An incident of a closed campaign is read-only, so it would stay "open" for ever. The first line
+// repeats the condition of the index `incidents_open`, which SQLite would not use otherwise.
+const isOpen = sql`(
+  incidents.deleted = 0 AND incidents.body ->> 'status' = 'open'
+  AND NOT EXISTS (
+    SELECT 1 FROM campaigns
+    WHERE campaigns.farm_id = incidents.farm_id AND campaigns.deleted = 0
+      AND campaigns.body ->> 'status' = 'closed'
+      AND incidents.date BETWEEN campaigns.body ->> 'start' AND campaigns.body ->> 'end'))`;
 
 /** By farm: of one farm, or of all. */
 export function countOpenIncidents(db: Database, farmId?: string): Map<string, number> {
-  void [db, farmId];
-  return new Map();
+  const counts = db
+    .select({ farmId: incidents.farmId, open: count() })
+    .from(incidents)
+    .where(and(isOpen, farmId === undefined ? undefined : eq(incidents.farmId, farmId)))
+    .groupBy(incidents.farmId)
+    .all();
+  return new Map(counts.map((farm) => [farm.farmId, farm.open]));
+}
+
+export type SevereIncident = Pick<Incident, 'id' | 'farmId' | 'date' | 'kind' | 'description'> & {
+  plotName: string;
+};
+
+/** The open ones of all farms, newest first. */
+export function readSevereIncidents(db: Database): SevereIncident[] {
+  return db.all<SevereIncident>(sql`
+    SELECT incidents.id, incidents.farm_id AS farmId, incidents.date,
+           incidents.body ->> 'kind' AS kind,
+           incidents.body ->> 'description' AS description,
+           coalesce(plots.body ->> 'name', '') AS plotName
+    FROM incidents LEFT JOIN plots ON plots.id = incidents.body ->> 'plotId'
+    WHERE ${isOpen} AND incidents.body ->> 'severity' = ${highestSeverity}
+    ORDER BY incidents.date DESC`);
+}
+
+/** Those of the period, and any from outside it that are still open. */
+export function readIncidents(db: Database, farmId: string, start: Day, end: Day): Incident[] {
+  const where = and(eq(incidents.farmId, farmId), or(between(incidents.date, start, end), isOpen));
+  return selectRows(db, 'incidents', { where });
+}
+
+/** The incident that answers a trap's count: one that is still open, or was opened since. */
+export function readIncidentOfTrap(
+  db: Database,
+  { farmId, trapId, date }: { farmId: string; trapId: string; date: Day },
+): Incident | null {
+  const where = and(
+    eq(incidents.farmId, farmId),
+    eq(bodyField(incidents, 'trapId'), trapId),
+    or(gte(incidents.date, date), isOpen),
+  );
+  const orderBy = [desc(incidents.date)];
+  return selectRows(db, 'incidents', { where, orderBy, limit: 1 })[0] ?? null;
 }

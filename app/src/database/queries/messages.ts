@@ -1,11 +1,65 @@
-import type { Database } from '../../services/databases';
+import { type Message, readMarkerIdOf } from '@notebook/domain/messages/message';
+import type { Reader } from '@notebook/domain/messages/receipts';
+import { groupBy } from '@notebook/domain/values/groupBy';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
-/** By farm: of one farm, or of all. Alerts count among the messages too. */
-export function countUnread(
-  db: Database,
-  userId: string,
-  farmId?: string,
-): Map<string, { messages: number; alerts: number }> {
-  void [db, userId, farmId];
-  return new Map();
+import type { Database } from '../../services/databases';
+import type { Notebook } from '../notebook';
+import { bodyField, readRow, selectRows } from '../readRows';
+import { saveRow } from '../saveRow';
+import { messages } from '../tables/rows';
+
+/** Alerts count among the messages too. */
+export type Unread = { messages: number; alerts: number; latestText: string };
+
+/** By farm: of one farm, or of all. A farm with nothing unread is left out. */
+export function countUnread(db: Database, userId: string, farmId?: string): Map<string, Unread> {
+  // With `max`, SQLite takes the other bare columns from the row that holds the maximum.
+  const farms = db.all<Unread & { farmId: string }>(sql`
+    SELECT farms.id AS farmId, count(*) AS messages, sum(messages.body ->> 'isAlert') AS alerts,
+           messages.body ->> 'text' AS latestText, max(messages.serial)
+    FROM farms
+    LEFT JOIN read_markers AS marker ON marker.id = farms.id || '-' || ${userId}
+    CROSS JOIN messages ON messages.farm_id = farms.id
+      AND messages.serial > coalesce(marker.body ->> 'upToSerial', 0)
+    WHERE NOT messages.deleted AND messages.author_id <> ${userId}
+      ${sql`AND farms.id = ${farmId}`.if(farmId !== undefined)}
+    GROUP BY farms.id`);
+
+  return new Map(farms.map((farm) => [farm.farmId, farm]));
+}
+
+/** Newest first, in the server's order and not the senders' clocks'. The unsent are the newest. */
+export function readThread(db: Database, farmId: string, limit: number): Message[] {
+  const orderBy = [sql`${messages.serial} DESC NULLS FIRST`, sql`rowid DESC`];
+  return selectRows(db, 'messages', { where: eq(messages.farmId, farmId), orderBy, limit });
+}
+
+/** Of all farms, newest first. */
+export function readAlertsSentBy(db: Database, userId: string, limit: number): Message[] {
+  const where = and(eq(messages.authorId, userId), bodyField(messages, 'isAlert'));
+  const orderBy = [desc(bodyField(messages, 'sentAt'))];
+  return selectRows(db, 'messages', { where, orderBy, limit });
+}
+
+/** By farm: of one farm, or of all. */
+export function readReaders(db: Database, farmId?: string): Map<string, Reader[]> {
+  const readers = db.all<Reader & { farmId: string }>(sql`
+    SELECT members.farm_id AS farmId, user_id AS userId, display_name AS displayName,
+           coalesce(marker.body ->> 'upToSerial', 0) AS upToSerial
+    FROM members
+    LEFT JOIN read_markers AS marker ON marker.id = members.farm_id || '-' || user_id
+    WHERE role <> 'former' ${sql`AND members.farm_id = ${farmId}`.if(farmId !== undefined)}`);
+
+  return groupBy(readers, (reader) => reader.farmId);
+}
+
+/** The marker only ever moves on, so looking at a thread again saves nothing. */
+export function markRead(notebook: Notebook, farmId: string, upToSerial: number): void {
+  const id = readMarkerIdOf(farmId, notebook.userId);
+  const marker = readRow(notebook.db, 'read_markers', id);
+  if (upToSerial <= (marker?.upToSerial ?? 0)) return;
+
+  const edit = { farmId, id, baseRevision: marker?.revision, body: { upToSerial } };
+  saveRow(notebook, 'read_markers', edit);
 }

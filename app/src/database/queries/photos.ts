@@ -1,9 +1,9 @@
 import type { Photo, PhotoBody } from '@notebook/domain/photos/photo';
-import { and, asc, eq } from 'drizzle-orm';
+import { and, asc, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import type { Notebook } from '../notebook';
-import { bodyField, selectRows } from '../readRows';
+import { selectRows } from '../readRows';
 import { deleteRow, saveRow } from '../saveRow';
 import { photos } from '../tables/rows';
 
@@ -20,7 +20,7 @@ export const noPhotoEdits: PhotoEdits = { added: [], removedIds: [] };
 export function readPhotos(db: Database, farmId: string, subjectId: string | undefined): Photo[] {
   if (subjectId === undefined) return [];
 
-  const where = and(eq(photos.farmId, farmId), eq(bodyField(photos, 'subjectId'), subjectId));
+  const where = and(eq(photos.farmId, farmId), sql`${photos.body} ->> 'subjectId' = ${subjectId}`);
   return selectRows(db, 'photos', { where, orderBy: [asc(photos.updatedAt)] });
 }
 

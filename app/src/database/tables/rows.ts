@@ -1,9 +1,10 @@
 import type { SyncState } from '@notebook/domain/rows/saved';
 import type { TableName } from '@notebook/domain/rows/tables';
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, type IndexBuilder, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** Every synced table has these columns, and holds each row as the screens should show it. */
-function rowTable(name: TableName) {
+function rowTable(name: TableName, ...ownIndexes: IndexBuilder[]) {
   return sqliteTable(
     name,
     {
@@ -20,7 +21,10 @@ function rowTable(name: TableName) {
       type: text('type'),
       body: text('body', { mode: 'json' }).$type<object>().notNull(),
     },
-    (table) => [index(`${name}_by_farm`).on(table.farmId, table.deleted, table.date, table.type)],
+    (table) => [
+      index(`${name}_by_farm`).on(table.farmId, table.deleted, table.date, table.type),
+      ...ownIndexes,
+    ],
   );
 }
 
@@ -30,11 +34,25 @@ export const campaigns = rowTable('campaigns');
 export const people = rowTable('people');
 export const machines = rowTable('machines');
 export const records = rowTable('records');
-export const photos = rowTable('photos');
-export const incidents = rowTable('incidents');
+export const photos = rowTable(
+  'photos',
+  index('photos_by_subject').on(sql`body ->> 'subjectId'`, sql`farm_id`, sql`deleted`),
+);
+export const incidents = rowTable(
+  'incidents',
+  index('incidents_open')
+    .on(sql`farm_id`)
+    .where(sql`deleted = 0 AND body ->> 'status' = 'open'`),
+);
 export const traps = rowTable('traps');
-export const trapCounts = rowTable('trap_counts');
-export const messages = rowTable('messages');
+export const trapCounts = rowTable(
+  'trap_counts',
+  index('trap_counts_by_trap').on(sql`body ->> 'trapId'`, sql`date`, sql`updated_at`),
+);
+export const messages = rowTable(
+  'messages',
+  index('messages_in_order').on(sql`farm_id`, sql`serial`),
+);
 export const readMarkers = rowTable('read_markers');
 export const recommendations = rowTable('recommendations');
 export const signatures = rowTable('signatures');

@@ -1,0 +1,63 @@
+import { aCampaign, aPlot } from '../../../../test/support/builders';
+import { anIncident } from '../../../../test/support/fieldBuilders';
+import { databaseWith } from '../../../../test/support/pulledRows';
+import {
+  countOpenIncidents,
+  readIncidentOfTrap,
+  readIncidents,
+  readSevereIncidents,
+} from './incidents';
+
+test('open incidents are counted farm by farm', () => {
+  const db = databaseWith({
+    incidents: [anIncident(), anIncident(), anIncident({ farmId: 'other' })],
+  });
+
+  expect(Object.fromEntries(countOpenIncidents(db))).toEqual({ farm: 2, other: 1 });
+});
+
+test.each([{ status: 'treated' }, { status: 'closed' }, { deleted: true }])(
+  'an incident with %j is not open',
+  (fields) => {
+    expect(countOpenIncidents(databaseWith({ incidents: [anIncident(fields)] })).size).toBe(0);
+  },
+);
+
+test('an incident of a closed campaign no longer counts as open', () => {
+  const db = databaseWith({
+    campaigns: [aCampaign({ year: 2026, status: 'closed' })],
+    incidents: [anIncident({ date: '2026-06-10' }), anIncident({ date: '2027-06-10' })],
+  });
+
+  expect(countOpenIncidents(db, 'farm').get('farm')).toBe(1);
+});
+
+test('severe incidents come with the name of their plot', () => {
+  const db = databaseWith({
+    plots: [aPlot({ name: 'North' })],
+    incidents: [anIncident({ id: 'severe', severity: 3 }), anIncident({ severity: 2 })],
+  });
+
+  expect(readSevereIncidents(db)).toMatchObject([{ id: 'severe', plotName: 'North' }]);
+});
+
+test('a campaign’s list carries over only what is still open from earlier ones', () => {
+  const db = databaseWith({
+    incidents: [
+      anIncident({ id: 'still-open', date: '2026-12-20' }),
+      anIncident({ date: '2026-12-20', status: 'treated' }),
+    ],
+  });
+
+  expect(readIncidents(db, 'farm', '2027-01-01', '2027-12-31')).toMatchObject([
+    { id: 'still-open' },
+  ]);
+});
+
+test('an incident that was treated before a count does not answer it', () => {
+  const db = databaseWith({
+    incidents: [anIncident({ trapId: 'trap', date: '2027-06-01', status: 'treated' })],
+  });
+
+  expect(readIncidentOfTrap(db, { farmId: 'farm', trapId: 'trap', date: '2027-06-10' })).toBeNull();
+});

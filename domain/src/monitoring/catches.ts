@@ -1,0 +1,40 @@
+import Big from 'big.js';
+
+import { addDays, type Day, daysBetween } from '../values/day';
+import { type Decimal, toDecimal } from '../values/decimal';
+import type { TrapCountBody } from './trap';
+
+/** Traps are read every week or two, so an older count no longer says what is flying now. */
+const daysACountHolds = 21;
+
+/** A count, with the one that last emptied the trap. */
+export type Reading<Count = TrapCountBody> = { count: Count; previous: Count | null };
+
+export function isOverThreshold({ count, threshold }: TrapCountBody): boolean {
+  return count > threshold;
+}
+
+export function oldestCurrentDay(today: Day): Day {
+  return addDays(today, -daysACountHolds);
+}
+
+export function readingsOf<Count>(newestFirst: Count[]): Reading<Count>[] {
+  return newestFirst.map((count, index) => ({ count, previous: newestFirst[index + 1] ?? null }));
+}
+
+/**
+ * All the catches over all the days that the traps hung. A trap's first count is left out, since
+ * nothing says how long it had been catching.
+ */
+export function catchesPerTrapAndDay(readings: Reading[]): Decimal | null {
+  const timed = readings.filter((reading) => daysCatching(reading) > 0);
+  if (timed.length === 0) return null;
+
+  const catches = timed.reduce((total, { count }) => total + count.count, 0);
+  const trapDays = timed.reduce((total, reading) => total + daysCatching(reading), 0);
+  return toDecimal(new Big(catches).div(trapDays));
+}
+
+function daysCatching({ count, previous }: Reading): number {
+  return previous === null ? 0 : daysBetween(previous.date, count.date);
+}
