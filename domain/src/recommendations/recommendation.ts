@@ -26,3 +26,8 @@ export const recommendationShape = mixShape
 
 export type RecommendationBody = typeof recommendationShape.infer;
 export type Recommendation = Saved<RecommendationBody>;
+
+/** Derived, so that two phones that confirm one recommendation make one treatment and not two. */
+export function treatmentIdOf(recommendationId: string): string {
+  return `${recommendationId}-applied`;
+}

@@ -5,11 +5,12 @@ import { toDecimal } from '../values/decimal';
 import type { Recommendation } from './recommendation';
 import type { Signature, SignatureBody, Signer } from './signature';
 
-type Advice = { signatures: Signature[]; recommendations: Recommendation[] };
+type Signable = Pick<Treatment, 'id' | 'date' | 'plotIds' | 'lines' | 'recommendationId'>;
+export type Advice = { signatures: Signature[]; recommendations: Recommendation[] };
 type SignedFacts = Pick<SignatureBody, 'plotIds' | 'lines'>;
 
 /** A treatment is signed only while it matches a signature, or the recommendation that it cites. */
-export function signerOf(treatment: Treatment, advice: Advice): Signer | null {
+export function signerOf(treatment: Signable, advice: Advice): Signer | null {
   const signature = advice.signatures.find(
     (candidate) =>
       candidate.treatmentId === treatment.id &&

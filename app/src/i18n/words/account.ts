@@ -41,9 +41,9 @@ const en = {
   signOutOthers: 'Sign out other phones',
   othersSignedOut: 'Only this phone is signed in now.',
   delete: 'Delete account',
-  deleteForGood: 'Delete my account for good',
+  deleteMine: 'Delete my account',
   deleteOwnFarms:
-    'The farms that you own are deleted with their plots, records, photos and messages, for their advisors too. So is anything on this phone that has not been sent.',
+    'The farms that you own are deleted with their plots, records, photos and messages, for their advisors too. For 30 days you can get them back by signing in again. Anything on this phone that has not been sent is lost.',
   deleteOthersFarms:
     'What you wrote for other people’s farms stays in their notebooks, with your name.',
   deleteDuty: 'The law asks you to keep your records for at least three years.',
@@ -94,9 +94,9 @@ const es: typeof en = {
   signOutOthers: 'Cerrar sesión en otros móviles',
   othersSignedOut: 'Ahora solo este móvil tiene la sesión abierta.',
   delete: 'Eliminar la cuenta',
-  deleteForGood: 'Eliminar mi cuenta para siempre',
+  deleteMine: 'Eliminar mi cuenta',
   deleteOwnFarms:
-    'Tus explotaciones se eliminan con sus parcelas, registros, fotos y mensajes, también para sus asesores. Lo que este móvil tenga sin enviar también se elimina.',
+    'Tus explotaciones se eliminan con sus parcelas, registros, fotos y mensajes, también para sus asesores. Durante 30 días puedes recuperarlas iniciando sesión de nuevo. Lo que este móvil tenga sin enviar se pierde.',
   deleteOthersFarms:
     'Lo que anotaste en explotaciones de otras personas se queda en sus cuadernos, con tu nombre.',
   deleteDuty: 'La ley obliga a conservar los registros al menos tres años.',

@@ -11,7 +11,7 @@ export function describePlanting(planting: Planting, { language, format }: Words
 }
 
 /** The plots' names, or how many there are when the names would not fit a line. */
-export function namePlots(plots: Plot[], { t }: Words): string {
+export function namePlots(plots: Pick<Plot, 'name'>[], { t }: Words): string {
   if (plots.length > mostNamesInALine) return t('plots.count', { count: plots.length });
   return plots.map((plot) => plot.name).join(', ');
 }

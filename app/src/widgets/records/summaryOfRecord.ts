@@ -2,7 +2,7 @@ import { perHectare } from '@notebook/domain/records/perHectare';
 import { type ByRecordType, forRecord, type RecordBody } from '@notebook/domain/records/record';
 
 import type { Words } from '../../i18n/useWords';
-import { treatmentSummary } from '../treatments/treatmentSummary';
+import { treatmentSummary } from '../treatments/treatmentWords';
 import {
   describeAmount,
   describeDressing,

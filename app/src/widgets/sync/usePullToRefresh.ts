@@ -1,4 +1,17 @@
-/** Props for a `List`. */
+import { useState } from 'react';
+
+import { useSync } from '../../sync/SyncProvider';
+
+/** Props for a `List`. Only a sync that the user asked for shows the spinner. */
 export function usePullToRefresh(): { refreshing: boolean; onRefresh(): void } {
-  return { refreshing: false, onRefresh: () => undefined };
+  const { syncNow } = useSync();
+  const [refreshing, setRefreshing] = useState(false);
+
+  async function onRefresh(): Promise<void> {
+    setRefreshing(true);
+    await syncNow();
+    setRefreshing(false);
+  }
+
+  return { refreshing, onRefresh };
 }

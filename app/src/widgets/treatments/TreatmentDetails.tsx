@@ -1,8 +1,27 @@
+import { signerOf } from '@notebook/domain/recommendations/signerOf';
+import type { Treatment } from '@notebook/domain/treatments/treatment';
 import type { ReactNode } from 'react';
 
-import type { Treatment } from '@notebook/domain/treatments/treatment';
+import { readAdviceOn } from '../../database/queries/advice';
+import { useLiveQuery } from '../../database/useLiveQuery';
+import { RowGroup } from '../../ui/Card';
+import { ProductRow } from './ProductRow';
+import { SignedNotice } from './SignedNotice';
+import { TankLoads } from './TankLoads';
 
-export function TreatmentDetails(props: { treatment: Treatment }): ReactNode {
-  void props;
-  return null;
+export function TreatmentDetails({ treatment }: { treatment: Treatment }): ReactNode {
+  const { id, farmId, recommendationId } = treatment;
+  const signer = signerOf(treatment, useLiveQuery(readAdviceOn, { id, farmId, recommendationId }));
+
+  return (
+    <>
+      <RowGroup>
+        {treatment.lines.map((line, index) => (
+          <ProductRow key={index} line={line} />
+        ))}
+      </RowGroup>
+      {signer && <SignedNotice signer={signer} />}
+      <TankLoads mix={treatment} machineId={treatment.machineId} />
+    </>
+  );
 }

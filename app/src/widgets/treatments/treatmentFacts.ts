@@ -1,11 +1,74 @@
-import type { TreatmentBody } from '@notebook/domain/treatments/treatment';
+import { cropName } from '@notebook/domain/crops/crops';
+import { stageLabel } from '@notebook/domain/crops/stages';
+import { perHectare } from '@notebook/domain/records/perHectare';
+import type { ProductLine } from '@notebook/domain/treatments/productLine';
+import type { Mix, TreatmentBody } from '@notebook/domain/treatments/treatment';
 
 import type { Words } from '../../i18n/useWords';
 import type { Fact } from '../../ui/Facts';
+import { safetyText } from '../catalogue/limitWords';
+import { type FarmNames, nameIn } from '../records/farmNames';
+import { describeAmount, describeDose } from './treatmentWords';
 
-export function treatmentFacts({ lines }: TreatmentBody, { format }: Words): Fact[] {
-  return lines.map((line) => ({
-    label: line.productName,
-    value: format.exact(line.doseValue, line.doseUnit),
+/** Every field that only a treatment has, so that two versions of one can be compared. */
+export function treatmentFacts(treatment: TreatmentBody, words: Words, names: FarmNames): Fact[] {
+  const products = treatment.lines.map((line, index) => ({
+    label: words.t('treatments.productNumber', { number: index + 1 }),
+    value: describeLine(line, words),
   }));
+  return [...products, ...applicationFacts(treatment, words, names)];
+}
+
+/** Those that `TreatmentDetails` does not show. */
+export function applicationFacts(treatment: TreatmentBody, words: Words, names: FarmNames): Fact[] {
+  const { t, format, language } = words;
+  const { crop, sky, windSpeed, temperatureC, stageCode, justification, efficacy } = treatment;
+  const stage =
+    stageCode && [stageCode, stageLabel(crop, stageCode, language)].filter(Boolean).join(' · ');
+
+  const facts = [
+    ...mixFacts(treatment, words),
+    { label: t('terms.applicator'), value: nameIn(names.people, treatment.applicatorId) },
+    { label: t('terms.machine'), value: nameIn(names.machines, treatment.machineId) },
+    { label: t('treatments.startTime'), value: treatment.startTime },
+    { label: t('treatments.sky'), value: sky && t(`treatments.skies.${sky}`) },
+    { label: t('treatments.wind'), value: windSpeed && format.exact(windSpeed, 'm/s') },
+    { label: t('treatments.temperature'), value: temperatureC && format.exact(temperatureC, '°C') },
+    { label: t('terms.stage'), value: stage },
+    {
+      label: t('terms.justification'),
+      value: justification && t(`terms.justifications.${justification}`),
+    },
+    { label: t('terms.efficacy'), value: efficacy && t(`terms.efficacies.${efficacy}`) },
+  ];
+  return facts.map(({ label, value }) => ({ label, value: value ?? '' }));
+}
+
+export function mixFacts(
+  { crop, areaHa, tankVolumeL }: Mix,
+  { t, format, language }: Words,
+): Fact[] {
+  const spray = tankVolumeL && [
+    format.rounded(tankVolumeL, 'l'),
+    format.rounded(perHectare(tankVolumeL, areaHa), 'l/ha'),
+  ];
+  return [
+    { label: t('terms.crop'), value: cropName(crop, language) },
+    { label: t('treatments.area'), value: format.exact(areaHa, 'ha') },
+    { label: t('treatments.spray'), value: spray?.join(' · ') ?? '' },
+  ];
+}
+
+function describeLine(line: ProductLine, words: Words): string {
+  const { t } = words;
+  const parts = [
+    line.productName,
+    line.regNo,
+    line.pest,
+    describeDose(line, words),
+    describeAmount(line.totalProduct, line.totalMeasure, words),
+    t('treatments.safetyIs', { interval: safetyText(line.safetyDays, words) }),
+    line.origin.kind === 'outside' && t(`terms.outsideReasons.${line.origin.reason}`),
+  ];
+  return parts.filter(Boolean).join(' · ');
 }

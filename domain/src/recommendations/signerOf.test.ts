@@ -1,0 +1,44 @@
+import { aTreatment } from '../../../test/support/builders';
+import { signerOf } from './signerOf';
+import { signatureOf, signerFrom } from './signing';
+
+const advisor = { displayName: 'Advisor', taxId: '12345678Z', ropoNumber: '123' };
+const signer = signerFrom(advisor, '2027-06-01');
+const edited = (fields) => aTreatment({ id: 'job', recommendationId: 'advice', ...fields });
+const { plotIds, lines } = edited({});
+
+const recommendation = {
+  id: 'advice',
+  from: '2027-06-01',
+  until: '2027-06-07',
+  plotIds,
+  lines,
+  signer,
+};
+const signed = { signatures: [signatureOf(edited({}), signer)], recommendations: [] };
+const recommended = { signatures: [], recommendations: [recommendation] };
+
+describe.each([
+  ['signed', signed],
+  ['recommended', recommended],
+])('a treatment that was %s', (_, advice) => {
+  test('stays signed when its efficacy is added', () => {
+    expect(signerOf(edited({ efficacy: 'good' }), advice)).toBe(signer);
+  });
+
+  test.each([
+    ['dose', { line: { doseValue: '1.6' } }],
+    ['plots', { plotIds: ['north', 'south'] }],
+    ['week', { date: '2027-06-08' }],
+  ])('is unsigned after a change of %s', (_, fields) => {
+    expect(signerOf(edited(fields), advice)).toBeNull();
+  });
+});
+
+test("any day of a recommendation's window counts as signed", () => {
+  expect(signerOf(edited({ date: '2027-06-07' }), recommended)).toBe(signer);
+});
+
+test('an advisor with no ROPO number cannot sign', () => {
+  expect(signerFrom({ ...advisor, ropoNumber: '' }, '2027-06-01')).toBeNull();
+});

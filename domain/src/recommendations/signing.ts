@@ -1,0 +1,26 @@
+import type { Profile } from '../api/account';
+import type { TreatmentBody } from '../treatments/treatment';
+import type { Day } from '../values/day';
+import type { SignatureBody, Signer } from './signature';
+
+type Advisor = Pick<Profile, 'displayName' | 'taxId' | 'ropoNumber'>;
+
+/** Null until the profile has the NIF and ROPO number that the notebook prints beside a signature. */
+export function signerFrom({ displayName, taxId, ropoNumber }: Advisor, today: Day): Signer | null {
+  if (taxId === '' || ropoNumber === '') return null;
+  return { name: displayName, taxId, ropoNumber, signedOn: today };
+}
+
+export function signatureOf(
+  treatment: TreatmentBody & { id: string },
+  signer: Signer,
+): SignatureBody {
+  const { id, date, plotIds } = treatment;
+  const lines = treatment.lines.map(({ regNo, productName, doseValue, doseUnit }) => ({
+    regNo,
+    productName,
+    doseValue,
+    doseUnit,
+  }));
+  return { treatmentId: id, signer, date, plotIds, lines };
+}

@@ -1,0 +1,10 @@
+import Big from 'big.js';
+
+import { areaOn } from '../../farms/plot';
+import type { Block } from '../findings';
+import type { Job, Surroundings } from '../surroundings';
+
+export function areaTooLarge({ areaHa }: Job, { plots, date }: Surroundings): Block | null {
+  const plotsHa = areaOn(plots, date);
+  return new Big(areaHa).gt(plotsHa) ? { code: 'area-too-large', areaHa, plotsHa } : null;
+}

@@ -1,0 +1,24 @@
+import Big from 'big.js';
+
+import { copiedUseOf } from '../copiedUse';
+import { type Block, namedProduct } from '../findings';
+import type { ProductLine } from '../productLine';
+
+export function doseOutOfRange(line: ProductLine): Block | null {
+  const use = copiedUseOf(line);
+  if (use === null) return null;
+
+  const { doseMin, doseMax, unit } = use;
+  const isTooLow = doseMin !== null && new Big(line.doseValue).lt(doseMin);
+  const isTooHigh = doseMax !== null && new Big(line.doseValue).gt(doseMax);
+  if (!isTooLow && !isTooHigh) return null;
+
+  const range = { doseMin, doseMax, unit };
+  return {
+    code: 'dose-out-of-range',
+    product: namedProduct(line),
+    doseValue: line.doseValue,
+    range,
+    isTooHigh,
+  };
+}

@@ -1,0 +1,37 @@
+import { aProductLine, aUse } from '../../../test/support/builders';
+import { productShape } from '../catalogue/release';
+import { renewCopy, successorOf } from './copiedUse';
+
+function productWith(...uses) {
+  return productShape.assert({ regNo: 'ES-00000', name: 'Sample', status: 'authorised', uses });
+}
+
+test('a renewed line takes the limits of the later catalogue', () => {
+  const later = productWith(aUse({ doseMax: 1.5, safetyDays: 35 }));
+
+  expect(renewCopy(aProductLine(), later, '2027-07-02')).toMatchObject({
+    doseValue: '1.5',
+    safetyDays: 35,
+    origin: { catalogueVersion: '2027-07-02', use: { doseMax: 1.5 } },
+  });
+});
+
+test('a renewed line keeps the interval read on the label while the register has none', () => {
+  const line = aProductLine({ use: { safetyDays: null }, safetyDays: 30 });
+
+  expect(renewCopy(line, productWith(aUse({ safetyDays: null })), '2027-07-02').safetyDays).toBe(
+    30,
+  );
+});
+
+test('of two uses for one pest, the unchanged one succeeds itself', () => {
+  const inFruit = aUse({ safetyDays: 30 });
+
+  expect(successorOf(inFruit, productWith(aUse({ safetyDays: 3 }), inFruit))).toEqual(inFruit);
+});
+
+test('of two uses for one pest that both changed, neither is guessed', () => {
+  const later = productWith(aUse({ safetyDays: 3 }), aUse({ safetyDays: 35 }));
+
+  expect(successorOf(aUse({ safetyDays: 30 }), later)).toBeNull();
+});

@@ -1,0 +1,55 @@
+import type { Day } from '../values/day';
+import type { Decimal } from '../values/decimal';
+import type { NamedProduct } from './applications';
+import type { AuthorisedUse } from '../catalogue/release';
+
+type DoseRange = Pick<AuthorisedUse, 'doseMin' | 'doseMax' | 'unit'>;
+export type NamedPlot = { id: string; name: string };
+
+/** Stops a treatment from being saved. */
+export type Block =
+  | { code: 'campaign-closed'; year: number }
+  | { code: 'different-crops'; crops: string[] }
+  | { code: 'area-too-large'; areaHa: Decimal; plotsHa: Decimal }
+  | { code: 'product-withdrawn'; product: NamedProduct }
+  | { code: 'use-withdrawn'; product: NamedProduct }
+  | { code: 'product-expired'; product: NamedProduct; expiry: Day }
+  | {
+      code: 'dose-out-of-range';
+      product: NamedProduct;
+      doseValue: Decimal;
+      range: DoseRange;
+      isTooHigh: boolean;
+    }
+  | { code: 'not-for-this-crop'; product: NamedProduct; plots: NamedPlot[] }
+  | { code: 'not-for-organic'; product: NamedProduct; plots: NamedPlot[] }
+  | { code: 'too-many-applications'; product: NamedProduct; plots: NamedPlot[]; maxApps: number };
+
+/** Must be confirmed before a treatment is saved. */
+export type Warning =
+  | { code: 'makes-harvest-early'; product: NamedProduct; day: Day; safeFrom: Day }
+  | { code: 'makes-grazing-early'; product: NamedProduct; day: Day; safeFrom: Day }
+  | { code: 'animals-on-plot'; plots: NamedPlot[] }
+  | { code: 'applications-too-close'; product: NamedProduct; day: Day; minIntervalDays: number }
+  | {
+      code: 'over-cap-per-hectare';
+      product: NamedProduct;
+      cap: Decimal;
+      perHa: Decimal;
+      unit: string;
+    }
+  | { code: 'split-dose-repeated'; product: NamedProduct }
+  | { code: 'strong-wind'; windSpeed: Decimal }
+  | { code: 'same-treatment' };
+
+export type TreatmentFinding = Block | Warning;
+
+// A finding holds no more than it reports, so that two can be compared.
+
+export function namedProduct({ regNo, productName }: NamedProduct): NamedProduct {
+  return { regNo, productName };
+}
+
+export function namedPlots(plots: NamedPlot[]): NamedPlot[] {
+  return plots.map(({ id, name }) => ({ id, name }));
+}

@@ -1,0 +1,63 @@
+import { type CampaignBody, campaignAround, campaignOn } from '../farms/campaign';
+import type { Plot } from '../farms/plot';
+import type { Grazing } from '../records/grazing';
+import type { Harvest } from '../records/harvest';
+import { type FieldRecord, recordsOfType } from '../records/record';
+import type { FarmNotebook } from '../rows/farmNotebook';
+import type { Day } from '../values/day';
+import { groupBy } from '../values/groupBy';
+import type { Treatment, TreatmentBody } from './treatment';
+
+/** What the rules judge: a treatment, saved or not, or a recommendation on its first day. */
+export type Job = Pick<TreatmentBody, 'date' | 'plotIds' | 'areaHa' | 'lines' | 'windSpeed'>;
+
+/** A farm's rows by plot, so that judging each of its treatments does not read them all again. */
+export type FarmHistory = {
+  plots: Map<string, Plot>;
+  campaigns: CampaignBody[];
+  visits: Map<string, { record: FieldRecord }[]>;
+};
+
+/** A job's day, plots and campaign, and what else was done on those plots. */
+export type Surroundings = {
+  date: Day;
+  plots: Plot[];
+  campaign: CampaignBody;
+  treatments: Treatment[];
+  harvests: Harvest[];
+  grazings: Grazing[];
+};
+
+const typesThatMatter = ['treatment', 'harvest', 'grazing'];
+
+export function historyOf(
+  farm: Pick<FarmNotebook, 'plots' | 'campaigns' | 'records'>,
+): FarmHistory {
+  const visits = farm.records
+    .filter((record) => typesThatMatter.includes(record.type))
+    .flatMap((record) => record.plotIds.map((plotId) => ({ plotId, record })));
+
+  return {
+    plots: new Map(farm.plots.map((plot) => [plot.id, plot])),
+    campaigns: farm.campaigns,
+    visits: groupBy(visits, (visit) => visit.plotId),
+  };
+}
+
+/** A job with an `id` is already saved, and is no part of its own surroundings. */
+export function surroundingsOf(
+  { id, date, plotIds }: Pick<Job, 'date' | 'plotIds'> & { id?: string },
+  history: FarmHistory,
+): Surroundings {
+  const visits = plotIds.flatMap((plotId) => history.visits.get(plotId) ?? []);
+  const records = [...new Set(visits.map((visit) => visit.record))];
+
+  return {
+    date,
+    plots: plotIds.flatMap((plotId) => history.plots.get(plotId) ?? []),
+    campaign: campaignOn(history.campaigns, date) ?? campaignAround(history.campaigns, date),
+    treatments: recordsOfType(records, 'treatment').filter((other) => other.id !== id),
+    harvests: recordsOfType(records, 'harvest'),
+    grazings: recordsOfType(records, 'grazing'),
+  };
+}
