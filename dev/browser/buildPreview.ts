@@ -21,8 +21,9 @@ export async function buildPreview(): Promise<string> {
   }
 
   console.log('Building the preview…');
-  // Unminified code builds sooner, and its stack traces can be read.
-  await exportExpoProject(project, ['--platform', 'web', '--no-minify']);
+  // Unminified code builds sooner, and its stack traces can be read. Metro's cache leaves few
+  // files to compile, so more workers would spend their time starting Babel.
+  await exportExpoProject(project, ['--platform', 'web', '--no-minify', '--max-workers', '1']);
   writeFileSync(fingerprintFile, fingerprint);
   return output;
 }

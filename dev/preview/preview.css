@@ -11,6 +11,11 @@
   }
 }
 
+/* React Navigation asks for the desktop's own typeface, which can be far wider than a phone's. */
+#root h1 {
+  font-family: -apple-system, Roboto, 'Segoe UI', sans-serif !important;
+}
+
 video {
   position: absolute;
   width: 100%;

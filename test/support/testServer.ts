@@ -20,9 +20,12 @@ import { rateLimits } from '../../server/src/rateLimits';
 
 const cleanUps = [];
 
-afterEach(async () => {
+/** Stops the servers and removes the folders that the test has made so far. */
+export async function cleanUp() {
   while (cleanUps.length > 0) await cleanUps.pop()();
-});
+}
+
+afterEach(cleanUp);
 
 /** The last one registered runs first. */
 export function afterThisTest(cleanUp: () => unknown) {

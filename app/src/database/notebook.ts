@@ -39,6 +39,11 @@ export function announceChange({ activity }: Notebook): void {
   activity.setState(({ version }) => ({ version: version + 1 }));
 }
 
+/** The same, for a write to the outbox: it also starts a sync. */
+export function announceSave({ activity }: Notebook): void {
+  activity.setState(({ version, saves }) => ({ version: version + 1, saves: saves + 1 }));
+}
+
 export const NotebookContext = createContext<Notebook | null>(null);
 
 export function useNotebook(): Notebook {

@@ -1,9 +1,9 @@
-import { type Bookkeeping, bodyOf } from '@notebook/domain/rows/saved';
-import { type BodyOf, bodyShapes, type RowOf, type TableName } from '@notebook/domain/rows/tables';
+import { bodyOf, type Bookkeeping } from '@notebook/domain/rows/saved';
+import { bodyShapes, type BodyOf, type RowOf, type TableName } from '@notebook/domain/rows/tables';
 
-import type { Notebook } from './notebook';
+import { announceSave, type Notebook } from './notebook';
+import { showRow } from './showRow';
 import { outbox } from './tables/outbox';
-import { rowTables } from './tables/rows';
 import { inTransaction } from './transaction';
 
 export type Edit<Body> = {
@@ -54,31 +54,15 @@ function writeChange(
   const { db, userId } = notebook;
   const { farmId, id = notebook.randomId(), baseRevision = null, deleted } = edit;
   const body = bodyShapes[table].assert(edit.body);
-  const change = {
-    farmId,
-    revision: notebook.randomId(),
-    updatedAt: notebook.clock.now().toISOString(),
-    body,
-    deleted,
-  };
-  const shown = { ...change, ...listColumnsOf(body), syncState: 'local' as const };
+  const change = { farmId, table, rowId: id, baseRevision, body, deleted, editorId: userId };
+  const stamp = { revision: notebook.randomId(), updatedAt: notebook.clock.now().toISOString() };
 
   inTransaction(db, () => {
     db.insert(outbox)
-      .values({ ...change, table, rowId: id, baseRevision, editorId: userId })
+      .values({ ...change, ...stamp })
       .run();
-    db.insert(rowTables[table])
-      .values({ ...shown, id, authorId: userId })
-      .onConflictDoUpdate({ target: rowTables[table].id, set: shown })
-      .run();
+    showRow(db, change);
   });
-  notebook.activity.setState(({ version, saves }) => ({ version: version + 1, saves: saves + 1 }));
+  announceSave(notebook);
   return id;
-}
-
-function listColumnsOf(body: object): { date: string | null; type: string | null } {
-  return {
-    date: 'date' in body ? String(body.date) : null,
-    type: 'type' in body ? String(body.type) : null,
-  };
 }

@@ -1,5 +1,59 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
 
-export function SyncProvider(props: { children: ReactNode }): ReactNode {
-  return props.children;
+import { useAccountStore } from '../api/account';
+import { useApi } from '../api/signedIn';
+import { useNotebook } from '../database/notebook';
+import { useServices } from '../services/services';
+import type { SyncStatus } from './status';
+import { createSyncer, type Syncer } from './syncer';
+
+const SyncerContext = createContext<Syncer | null>(null);
+
+/** Keeps the account's notebook in sync for as long as it is mounted. */
+export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
+  const { network, photoFiles, push } = useServices();
+  const notebook = useNotebook();
+  const api = useApi();
+  const account = useAccountStore();
+  const [syncer] = useState(() => createSyncer({ notebook, api, photoFiles }));
+
+  useEffect(() => {
+    const sync = () => void syncer.syncNow();
+    const foreground = AppState.addEventListener('change', (state) => {
+      if (state === 'active') sync();
+    });
+    const stops = [
+      syncer.start(),
+      () => foreground.remove(),
+      network.onReconnect(sync),
+      push.onReceived(sync),
+      account.subscribe((now, before) => {
+        if (before.needsSignIn && !now.needsSignIn) sync();
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [syncer, network, push, account]);
+
+  return <SyncerContext value={syncer}>{children}</SyncerContext>;
+}
+
+export function useSync(): Syncer {
+  const syncer = use(SyncerContext);
+  if (syncer === null) throw new Error('useSync needs a SyncProvider around it');
+  return syncer;
+}
+
+/** One part of the status, so that a screen is not drawn again at every step of a sync. */
+export function useSyncStatus<Part>(pick: (status: SyncStatus) => Part): Part {
+  return useStore(useSync().status, pick);
+}
+
+/** That farm is synced before the others. */
+export function useFarmOnScreen(farmId: string | undefined): void {
+  const { putFirst } = useSync();
+  useEffect(() => {
+    if (farmId !== undefined) putFirst(farmId);
+  }, [putFirst, farmId]);
 }

@@ -47,6 +47,15 @@ export async function tap(name: string | RegExp) {
   await fire(control, 'press');
 }
 
+/** Two taps with no redraw between them. */
+export async function doubleTap(label: string) {
+  const control = await findOnTop(label, () => screen.queryAllByLabelText(label));
+  await act(async () => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+}
+
 /** Getting into a field is a tap, unless the screen put the focus there. Keystrokes are not. */
 export async function fill(label: string | RegExp, text: string) {
   const field = await findOnTop(label, () =>

@@ -7,6 +7,34 @@ CREATE TABLE `drafts` (
 	`base_revision` text
 );
 --> statement-breakpoint
+CREATE TABLE `farm_syncs` (
+	`farm_id` text PRIMARY KEY NOT NULL,
+	`cursor` text,
+	`lost_name` text,
+	`advisors_need_review` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `last_sync` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`finished_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `log` (
+	`number` integer NOT NULL,
+	`farm_id` text NOT NULL,
+	`revision` text NOT NULL,
+	`base_revision` text,
+	`table_name` text NOT NULL,
+	`row_id` text NOT NULL,
+	`body` text NOT NULL,
+	`deleted` integer NOT NULL,
+	`updated_at` text NOT NULL,
+	`editor_id` text NOT NULL,
+	`serial` integer,
+	PRIMARY KEY(`farm_id`, `number`)
+);
+--> statement-breakpoint
+CREATE INDEX `log_by_row` ON `log` (`row_id`);--> statement-breakpoint
 CREATE TABLE `members` (
 	`farm_id` text NOT NULL,
 	`user_id` text NOT NULL,
@@ -25,10 +53,12 @@ CREATE TABLE `outbox` (
 	`body` text NOT NULL,
 	`deleted` integer NOT NULL,
 	`updated_at` text NOT NULL,
-	`editor_id` text NOT NULL
+	`editor_id` text NOT NULL,
+	`serial` integer,
+	`obstacle` text
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `outbox_revision_unique` ON `outbox` (`revision`);--> statement-breakpoint
+CREATE UNIQUE INDEX `outbox_by_revision` ON `outbox` (`revision`);--> statement-breakpoint
 CREATE INDEX `outbox_by_farm` ON `outbox` (`farm_id`);--> statement-breakpoint
 CREATE INDEX `outbox_by_row` ON `outbox` (`row_id`);--> statement-breakpoint
 CREATE TABLE `campaigns` (
@@ -40,6 +70,7 @@ CREATE TABLE `campaigns` (
 	`updated_at` text NOT NULL,
 	`sync_state` text NOT NULL,
 	`deleted` integer NOT NULL,
+	`entry_number` integer,
 	`date` text,
 	`type` text,
 	`body` text NOT NULL
@@ -55,6 +86,7 @@ CREATE TABLE `farms` (
 	`updated_at` text NOT NULL,
 	`sync_state` text NOT NULL,
 	`deleted` integer NOT NULL,
+	`entry_number` integer,
 	`date` text,
 	`type` text,
 	`body` text NOT NULL
@@ -70,6 +102,7 @@ CREATE TABLE `incidents` (
 	`updated_at` text NOT NULL,
 	`sync_state` text NOT NULL,
 	`deleted` integer NOT NULL,
+	`entry_number` integer,
 	`date` text,
 	`type` text,
 	`body` text NOT NULL
@@ -86,6 +119,7 @@ CREATE TABLE `machines` (
 	`updated_at` text NOT NULL,
 	`sync_state` text NOT NULL,
 	`deleted` integer NOT NULL,
+	`entry_number` integer,
 	`date` text,
 	`type` text,
 	`body` text NOT NULL
@@ -101,6 +135,7 @@ CREATE TABLE `messages` (
 	`updated_at` text NOT NULL,
 	`sync_state` text NOT NULL,
 	`deleted` integer NOT NULL,
+	`entry_number` integer,
 	`date` text,
 	`type` text,
 	`body` text NOT NULL
@@ -117,6 +152,7 @@ CREATE TABLE `people` (
 	`updated_at` text NOT NULL,
 	`sync_state` text NOT NULL,
 	`deleted` integer NOT NULL,
+	`entry_number` integer,
 	`date` text,
 	`type` text,
 	`body` text NOT NULL
@@ -132,6 +168,7 @@ CREATE TABLE `photos` (
 	`updated_at` text NOT NULL,
 	`sync_state` text NOT NULL,
 	`deleted` integer NOT NULL,
+	`entry_number` integer,
 	`date` text,
 	`type` text,
 	`body` text NOT NULL
@@ -148,6 +185,7 @@ CREATE TABLE `plots` (
 	`updated_at` text NOT NULL,
 	`sync_state` text NOT NULL,
 	`deleted` integer NOT NULL,
+	`entry_number` integer,
 	`date` text,
 	`type` text,
 	`body` text NOT NULL
@@ -163,6 +201,7 @@ CREATE TABLE `read_markers` (
 	`updated_at` text NOT NULL,
 	`sync_state` text NOT NULL,
 	`deleted` integer NOT NULL,
+	`entry_number` integer,
 	`date` text,
 	`type` text,
 	`body` text NOT NULL
@@ -178,6 +217,7 @@ CREATE TABLE `recommendations` (
 	`updated_at` text NOT NULL,
 	`sync_state` text NOT NULL,
 	`deleted` integer NOT NULL,
+	`entry_number` integer,
 	`date` text,
 	`type` text,
 	`body` text NOT NULL
@@ -193,6 +233,7 @@ CREATE TABLE `records` (
 	`updated_at` text NOT NULL,
 	`sync_state` text NOT NULL,
 	`deleted` integer NOT NULL,
+	`entry_number` integer,
 	`date` text,
 	`type` text,
 	`body` text NOT NULL
@@ -208,6 +249,7 @@ CREATE TABLE `signatures` (
 	`updated_at` text NOT NULL,
 	`sync_state` text NOT NULL,
 	`deleted` integer NOT NULL,
+	`entry_number` integer,
 	`date` text,
 	`type` text,
 	`body` text NOT NULL
@@ -223,6 +265,7 @@ CREATE TABLE `trap_counts` (
 	`updated_at` text NOT NULL,
 	`sync_state` text NOT NULL,
 	`deleted` integer NOT NULL,
+	`entry_number` integer,
 	`date` text,
 	`type` text,
 	`body` text NOT NULL
@@ -239,9 +282,26 @@ CREATE TABLE `traps` (
 	`updated_at` text NOT NULL,
 	`sync_state` text NOT NULL,
 	`deleted` integer NOT NULL,
+	`entry_number` integer,
 	`date` text,
 	`type` text,
 	`body` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `traps_by_farm` ON `traps` (`farm_id`,`deleted`,`date`,`type`);
+CREATE INDEX `traps_by_farm` ON `traps` (`farm_id`,`deleted`,`date`,`type`);--> statement-breakpoint
+CREATE TABLE `seen_changes` (
+	`key` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `support_requests` (
+	`position` integer PRIMARY KEY NOT NULL,
+	`request` text NOT NULL,
+	`written_at` text NOT NULL,
+	`is_sent` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `unsent_photos` (
+	`farm_id` text NOT NULL,
+	`sha256` text NOT NULL,
+	PRIMARY KEY(`farm_id`, `sha256`)
+);

@@ -1,20 +1,27 @@
-import type { TableName } from '@notebook/domain/rows/tables';
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { LogEntry, RefusalReason } from '@notebook/domain/api/sync';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+
+import { changeColumns } from './changeColumns';
+
+/** Why a change waits for the user. "Unclaimed" is another person's, which a restore undid. */
+export type Obstacle =
+  | { kind: 'conflict'; current: LogEntry | null }
+  | { kind: 'refused'; reason: RefusalReason }
+  | { kind: 'unclaimed' };
 
 /** This phone's changes, in the order made. One leaves only when a pull brings it back. */
 export const outbox = sqliteTable(
   'outbox',
   {
     position: integer('position').primaryKey({ autoIncrement: true }),
-    farmId: text('farm_id').notNull(),
-    revision: text('revision').notNull().unique(),
-    baseRevision: text('base_revision'),
-    table: text('table_name').$type<TableName>().notNull(),
-    rowId: text('row_id').notNull(),
-    body: text('body', { mode: 'json' }).$type<object>().notNull(),
-    deleted: integer('deleted', { mode: 'boolean' }).notNull(),
-    updatedAt: text('updated_at').notNull(),
-    editorId: text('editor_id').notNull(),
+    ...changeColumns,
+    obstacle: text('obstacle', { mode: 'json' }).$type<Obstacle>(),
   },
-  (table) => [index('outbox_by_farm').on(table.farmId), index('outbox_by_row').on(table.rowId)],
+  (table) => [
+    uniqueIndex('outbox_by_revision').on(table.revision),
+    index('outbox_by_farm').on(table.farmId),
+    index('outbox_by_row').on(table.rowId),
+  ],
 );
+
+export type OutboxChange = typeof outbox.$inferSelect;

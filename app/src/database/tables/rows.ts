@@ -16,6 +16,8 @@ function rowTable(name: TableName, ...ownIndexes: IndexBuilder[]) {
       updatedAt: text('updated_at').notNull(),
       syncState: text('sync_state').$type<SyncState>().notNull(),
       deleted: integer('deleted', { mode: 'boolean' }).notNull(),
+      /** Its place in the log, while the row is the only copy of the entry that created it. */
+      entryNumber: integer('entry_number'),
       // Copies of the body's `date` and `type` where it has them, for lists to sort and filter by.
       date: text('date'),
       type: text('type'),

@@ -42,7 +42,7 @@ export function DeleteAccountScreen({ navigation }: ScreenPropsOf<'DeleteAccount
         <Button
           kind="main"
           danger
-          label={t('account.deleteForGood')}
+          label={t('account.deleteMine')}
           disabled={typed.trim().toLowerCase() !== email}
           busy={deletion.isPending}
           onPress={deletion.mutate}

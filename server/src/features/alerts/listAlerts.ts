@@ -1,16 +1,16 @@
 import { mostAlertsListed, type SentAlert } from '@notebook/domain/api/alerts';
 import { readMarkerIdOf } from '@notebook/domain/messages/message';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, desc, eq, isNull, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
-import { preparedOnce } from '../../database/preparedOnce';
 import { farmStates, members } from '../../database/tables/farmStates';
 import { alerts, queuedMail } from '../../database/tables/queues';
 import { messages } from '../../database/tables/rows';
 import { users } from '../../database/tables/users';
 import { findRow } from '../sync/rows';
 
-const recipientsByAlert = preparedOnce((db) =>
+const recipientsByAlert = preparedOnce((db: Database) =>
   db
     .select({ userId: users.id, displayName: users.displayName, mail: queuedMail.state })
     .from(queuedMail)

@@ -1,10 +1,10 @@
 import type { User } from '@notebook/domain/api/account';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { addDays } from 'date-fns/addDays';
 import { and, eq, lte, ne, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 
 import type { Database } from '../../database/openDatabase';
-import { preparedOnce } from '../../database/preparedOnce';
 import { signIns } from '../../database/tables/signIns';
 import { users } from '../../database/tables/users';
 import type { Services } from '../../services';
@@ -12,7 +12,7 @@ import { issueToken } from './tokens';
 
 const lifetimeDays = 180;
 
-const userBySignIn = preparedOnce((db) =>
+const userBySignIn = preparedOnce((db: Database) =>
   db
     .select({ user: users })
     .from(signIns)

@@ -1,13 +1,13 @@
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
-import { preparedOnce } from '../../database/preparedOnce';
 import { farmStates, purgedFarms } from '../../database/tables/farmStates';
 import { setRole } from './members';
 
 export type FarmState = typeof farmStates.$inferSelect;
 
-const stateById = preparedOnce((db) =>
+const stateById = preparedOnce((db: Database) =>
   db
     .select()
     .from(farmStates)

@@ -1,15 +1,15 @@
 import type { ListedFarm } from '@notebook/domain/api/sync';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
-import { preparedOnce } from '../../database/preparedOnce';
 import { farmStates, members } from '../../database/tables/farmStates';
 import { log } from '../../database/tables/log';
 import { missingPhotosOf } from '../photos/missingPhotos';
 import { cursorOf } from '../sync/cursors';
 import { membersOf } from './members';
 
-const farmsByUser = preparedOnce((db) =>
+const farmsByUser = preparedOnce((db: Database) =>
   db
     .select({
       id: farmStates.id,

@@ -1,14 +1,14 @@
 import type { Member } from '@notebook/domain/farms/member';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
-import { preparedOnce } from '../../database/preparedOnce';
 import { members } from '../../database/tables/farmStates';
 import { users } from '../../database/tables/users';
 
 export type ActiveRole = Exclude<Member['role'], 'former'>;
 
-const membersByFarm = preparedOnce((db) =>
+const membersByFarm = preparedOnce((db: Database) =>
   db
     .select({
       userId: members.userId,

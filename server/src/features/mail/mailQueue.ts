@@ -1,6 +1,7 @@
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, lte, sql } from 'drizzle-orm';
 
-import { preparedOnce } from '../../database/preparedOnce';
+import type { Database } from '../../database/openDatabase';
 import { queuedMail } from '../../database/tables/queues';
 import type { Services } from '../../services';
 import type { JobContext } from '../jobs/job';
@@ -12,7 +13,7 @@ type NewMail = Omit<typeof queuedMail.$inferInsert, 'dueAt'>;
 /** Mail hosts allow one account only a few connections. */
 const mostMailAtOnce = 3;
 
-const nextDueMail = preparedOnce((db) =>
+const nextDueMail = preparedOnce((db: Database) =>
   db
     .select()
     .from(queuedMail)

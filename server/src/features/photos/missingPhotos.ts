@@ -1,8 +1,8 @@
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, sql } from 'drizzle-orm';
 import { existsSync } from 'node:fs';
 
 import type { Database } from '../../database/openDatabase';
-import { preparedOnce } from '../../database/preparedOnce';
 import { missingPhotos } from '../../database/tables/missingPhotos';
 import type { Services } from '../../services';
 import type { StoredRow } from '../sync/rows';
@@ -10,7 +10,7 @@ import { photoPathOf } from './photoFiles';
 
 type PhotoRow = Pick<StoredRow<'photos'>, 'id' | 'farmId' | 'body' | 'deleted'>;
 
-const missingByFarm = preparedOnce((db) =>
+const missingByFarm = preparedOnce((db: Database) =>
   db
     .selectDistinct({ sha256: missingPhotos.sha256 })
     .from(missingPhotos)

@@ -1,6 +1,7 @@
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, lte, notExists, sql } from 'drizzle-orm';
 
-import { preparedOnce } from '../../database/preparedOnce';
+import type { Database } from '../../database/openDatabase';
 import { queuedPushes } from '../../database/tables/queues';
 import { signIns } from '../../database/tables/signIns';
 import type { PushMessage, PushTicket, Services } from '../../services';
@@ -12,7 +13,7 @@ type QueuedPush = typeof queuedPushes.$inferSelect;
 
 const mostPushesAtOnce = 500;
 
-const statements = preparedOnce((db) => {
+const statements = preparedOnce((db: Database) => {
   const signInWithThatToken = db
     .select()
     .from(signIns)

@@ -10,6 +10,7 @@ import type { FindPestCode } from './pestCodes';
 import { readTerms, type Terms } from './readTerms';
 import type { RegisterProduct, RegisterUse } from './registerFile';
 import { note, noteUnknowns, type Report } from './report';
+import { remembered } from './text/remembered';
 import { sentencesOf, type Sentence } from './text/sentences';
 
 export type Reading = { findPestCode: FindPestCode; report: Report };
@@ -66,15 +67,9 @@ function termsReaderFor({ DATOSPRODUCTO }: RegisterProduct) {
   return (row: RegisterUse, crop: string): Terms[] => {
     const { Agente, CodigoAgente, MetodoAplicacion, ...words } = row;
     const conditions = row.CondicionamientoEspecifico;
-    const use = once(sentencesRead, conditions, () => sentencesOf(conditions));
-    return once(termsRead, Object.values(words).join('\0'), () =>
+    const use = remembered(sentencesRead, conditions, () => sentencesOf(conditions));
+    return remembered(termsRead, Object.values(words).join('\0'), () =>
       readTerms(row, { crop, use, product }),
     );
   };
-}
-
-function once<Value>(known: Map<string, Value>, key: string, read: () => Value): Value {
-  const value = known.get(key) ?? read();
-  known.set(key, value);
-  return value;
 }

@@ -1,7 +1,7 @@
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
-import { preparedOnce } from '../../database/preparedOnce';
 import { log } from '../../database/tables/log';
 import { ApiError } from '../../http/errors';
 import { wasPurged } from '../farms/farmStates';
@@ -10,7 +10,7 @@ export type LogPosition = { number: number; token: string };
 
 const startOfLog: LogPosition = { number: 0, token: '' };
 
-const positionByNumber = preparedOnce((db) =>
+const positionByNumber = preparedOnce((db: Database) =>
   db
     .select({ number: log.number, token: log.token })
     .from(log)

@@ -1,11 +1,11 @@
 import type { LogEntry } from '@notebook/domain/api/sync';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
-import { preparedOnce } from '../../database/preparedOnce';
 import { log } from '../../database/tables/log';
 
-const statements = preparedOnce((db) => {
+const statements = preparedOnce((db: Database) => {
   const value = sql.placeholder;
   const isOfFarm = eq(log.farmId, value('farmId'));
 

@@ -1,5 +1,6 @@
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
+
 import type { Database } from '../../database/openDatabase';
-import { preparedOnce } from '../../database/preparedOnce';
 import type { FarmState } from '../farms/farmStates';
 import { cursorOf, type LogPosition } from './cursors';
 
@@ -8,7 +9,7 @@ export const mostEntriesPerPage = 500;
 const charactersThatFillAPage = 1_000_000;
 
 // Plain SQL, because Drizzle cannot stop reading a result halfway.
-const entriesAfter = preparedOnce((db) =>
+const entriesAfter = preparedOnce((db: Database) =>
   db.$client.prepare<[farmId: string, number: number], LogPosition & { entry: string }>(
     `SELECT number, token, entry FROM log WHERE farm_id = ? AND number > ?
      ORDER BY number LIMIT ${mostEntriesPerPage}`,

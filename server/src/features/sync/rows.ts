@@ -1,8 +1,8 @@
-import { type BodyOf, type TableName, tableNames } from '@notebook/domain/rows/tables';
+import { tableNames, type BodyOf, type TableName } from '@notebook/domain/rows/tables';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
-import { preparedOnce } from '../../database/preparedOnce';
 import { rowTables } from '../../database/tables/rows';
 
 type AnyRow = (typeof rowTables)[TableName]['$inferSelect'];
@@ -48,7 +48,7 @@ function prepareForTable(db: Database, tableName: TableName) {
   };
 }
 
-const statements = preparedOnce((db) => {
+const statements = preparedOnce((db: Database) => {
   const entries = tableNames.map((table) => [table, prepareForTable(db, table)]);
   return Object.fromEntries(entries) as Record<TableName, ReturnType<typeof prepareForTable>>;
 });

@@ -2,6 +2,7 @@ import type { Setting } from '@notebook/domain/catalogue/release';
 
 import { covers, overlaps } from './cropNames';
 import { spanOf, subjectsOf } from './mentions';
+import { remembered } from './remembered';
 import type { Sentence } from './sentences';
 
 /** The conditions of a use and of its product, and the crop that they are being read for. */
@@ -20,7 +21,15 @@ export type Figure = {
 
 const onlySometimes = /\b(si|cuando|caso de)\b/;
 
+/** A product's conditions would otherwise be searched again for each of its hundreds of uses. */
+const searches = new WeakMap<Sentence[], Map<RegExp, Figure[]>>();
+
 export function figuresIn(sentences: Sentence[], pattern: RegExp): Figure[] {
+  const found = remembered(searches, sentences, () => new Map<RegExp, Figure[]>());
+  return remembered(found, pattern, () => findFigures(sentences, pattern));
+}
+
+function findFigures(sentences: Sentence[], pattern: RegExp): Figure[] {
   return sentences.flatMap(({ text, setting, settingMentions, cropMentions }) => {
     const matches = [...text.matchAll(pattern)];
     if (matches.length === 0) return [];

@@ -1,0 +1,47 @@
+import {
+  createMemoryPreferences,
+  createMemoryTokenStore,
+} from '../../../test/support/phone/storage';
+import { createAccountStore } from './account';
+import { credentialsOf, keepSignIn } from './credentials';
+
+/** The farmer signed in, and then the advisor did on the same phone. */
+async function phoneThatChangedHands() {
+  const account = createAccountStore({ preferences: createMemoryPreferences() });
+  const stores = { account, tokenStore: createMemoryTokenStore() };
+  await keepSignIn(stores, { user: { id: 'farmer' }, token: 'farmer-token' });
+  await keepSignIn(stores, { user: { id: 'advisor' }, token: 'advisor-token' });
+  return stores;
+}
+
+test('one account never gets the token of another', async () => {
+  const stores = await phoneThatChangedHands();
+
+  await expect(credentialsOf('farmer', stores).token()).rejects.toMatchObject({
+    code: 'signed-out',
+  });
+});
+
+test('a late renewal for the last account does not replace the present token', async () => {
+  const stores = await phoneThatChangedHands();
+
+  await credentialsOf('farmer', stores).onRenewed('farmer-token', 'newer');
+
+  expect(await credentialsOf('advisor', stores).token()).toBe('advisor-token');
+});
+
+test('a late refusal of an older token does not ask for sign-in', async () => {
+  const stores = await phoneThatChangedHands();
+
+  await credentialsOf('advisor', stores).onRefused('older');
+
+  expect(stores.account.getState().needsSignIn).toBe(false);
+});
+
+test('a refusal of the present token asks for sign-in', async () => {
+  const stores = await phoneThatChangedHands();
+
+  await credentialsOf('advisor', stores).onRefused('advisor-token');
+
+  expect(stores.account.getState().needsSignIn).toBe(true);
+});

@@ -1,0 +1,23 @@
+import { eq } from 'drizzle-orm';
+
+import type { Database } from '../../services/databases';
+import { farmSyncs, type FarmSync } from '../tables/farmSyncs';
+
+export function readFarmSync(db: Database, farmId: string): FarmSync | null {
+  return db.select().from(farmSyncs).where(eq(farmSyncs.farmId, farmId)).all()[0] ?? null;
+}
+
+export function isFarmLost(db: Database, farmId: string): boolean {
+  return typeof readFarmSync(db, farmId)?.lostName === 'string';
+}
+
+export function readFarmSyncs(db: Database): FarmSync[] {
+  return db.select().from(farmSyncs).all();
+}
+
+export function writeFarmSync(db: Database, farmId: string, changes: Partial<FarmSync>): void {
+  db.insert(farmSyncs)
+    .values({ farmId, ...changes })
+    .onConflictDoUpdate({ target: farmSyncs.farmId, set: changes })
+    .run();
+}

@@ -1,0 +1,71 @@
+import { anIrrigation } from '../../../../test/support/builders';
+import { openFarm, rowsOn } from '../../../../test/support/phone/app';
+import { fill, see, tap } from '../../../../test/support/phone/gestures';
+
+async function editNorth(rows = {}) {
+  const phone = await openFarm(rows);
+  await tap('Soft wheat · 2.5 ha');
+  await tap('Edit plot');
+  return phone;
+}
+
+test.each(['0', '10001'])('an area of %s ha is refused', async (area) => {
+  await editNorth();
+
+  await fill('Area', area);
+  await tap('Save');
+
+  expect(await see('The area must be over 0 and at most 10,000 ha.')).toBeOnTheScreen();
+});
+
+test('an area that reads two ways is saved as the user says', async () => {
+  const phone = await editNorth();
+
+  await fill('Area', '1.500');
+  await tap('1.5 ha');
+  await tap('Save');
+
+  expect(rowsOn(phone, 'plots')[0].plantings).toMatchObject([{ areaHa: '1.5' }]);
+});
+
+test('a cadastral reference with the wrong control letters is refused', async () => {
+  await editNorth();
+
+  await fill('Cadastral reference', '13077A018000390000AA');
+  await tap('Save');
+
+  expect(await see(/the last two letters must match/)).toBeOnTheScreen();
+});
+
+test('changing the crop starts a planting, and keeps the one before', async () => {
+  const phone = await editNorth();
+
+  await tap('Change crop');
+  await tap('Crop');
+  await fill('Search', 'barley');
+  await tap('Barley');
+  await tap('Save');
+
+  expect(rowsOn(phone, 'plots')[0].plantings).toMatchObject([
+    { crop: 'soft-wheat' },
+    { crop: 'barley', from: '2027-06-15' },
+  ]);
+});
+
+test('a plot with no records is deleted', async () => {
+  const phone = await editNorth();
+
+  await tap('Delete plot');
+  await tap('Delete plot');
+
+  expect(rowsOn(phone, 'plots')).toEqual([]);
+});
+
+test('a plot with records is archived', async () => {
+  const phone = await editNorth({ records: [anIrrigation()] });
+
+  await tap('Archive plot');
+  await tap('Archive plot');
+
+  expect(rowsOn(phone, 'plots')).toMatchObject([{ archived: true }]);
+});

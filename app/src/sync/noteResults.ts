@@ -1,0 +1,59 @@
+import type { ChangeResult } from '@notebook/domain/api/sync';
+import { photoShape } from '@notebook/domain/photos/photo';
+
+import { showRow } from '../database/showRow';
+import type { Obstacle, OutboxChange } from '../database/tables/outbox';
+import type { Database } from '../services/databases';
+import { readFollowers, removeChange, saysTheSame, updateChange } from './outboxChanges';
+import { noteUnsentPhoto } from './uploadPhotos';
+
+/** Writes down the server's answers. Gives the revisions that have a new base, to be sent again. */
+export function noteResults(
+  db: Database,
+  batch: OutboxChange[],
+  results: ChangeResult[],
+): string[] {
+  const sent = new Map(batch.map((change) => [change.revision, change]));
+  const rebased: string[] = [];
+
+  for (const result of results) {
+    const change = sent.get(result.revision);
+    // The answer to a change that has since been given another base is out of date.
+    if (change === undefined || rebased.includes(change.revision)) continue;
+
+    if (result.outcome === 'applied') noteApplied(db, change);
+    else rebased.push(...noteObstacle(db, change, obstacleIn(result)));
+  }
+  return rebased;
+}
+
+/** The change stays in the outbox, since a restore may yet undo it before a pull brings it back. */
+function noteApplied(db: Database, change: OutboxChange): void {
+  if (change.table === 'photos' && !change.deleted) {
+    noteUnsentPhoto(db, { farmId: change.farmId, sha256: photoShape.assert(change.body).sha256 });
+  }
+  if (change.obstacle === null) return;
+
+  updateChange(db, change, { obstacle: null });
+  showRow(db, change);
+}
+
+function noteObstacle(db: Database, change: OutboxChange, obstacle: Obstacle): string[] {
+  const followers = readFollowers(db, change).filter(
+    ({ editorId }) => editorId === change.editorId,
+  );
+  const current = obstacle.kind === 'conflict' ? obstacle.current : null;
+
+  if (followers.length === 0) updateChange(db, change, { obstacle });
+  else if (current && saysTheSame(change, current)) removeChange(db, change, current.revision);
+  else removeChange(db, change);
+
+  showRow(db, change);
+  return followers.map(({ revision }) => revision);
+}
+
+function obstacleIn(result: Exclude<ChangeResult, { outcome: 'applied' }>): Obstacle {
+  return result.outcome === 'conflict'
+    ? { kind: 'conflict', current: result.current }
+    : { kind: 'refused', reason: result.reason };
+}

@@ -1,0 +1,55 @@
+import type { LogEntry } from '@notebook/domain/api/sync';
+import { readMarkerShape } from '@notebook/domain/messages/message';
+import { eq } from 'drizzle-orm';
+
+import type { Notebook } from '../database/notebook';
+import { showRow } from '../database/showRow';
+import { outbox, type OutboxChange } from '../database/tables/outbox';
+import { inTransaction } from '../database/transaction';
+import { readSentVersions } from '../database/versions';
+import type { Database } from '../services/databases';
+import { removeChange, saysTheSame, updateChange } from './outboxChanges';
+
+/** After a pull: settles what needs no decision, and marks what is left of other people's. */
+export function settleOutbox(notebook: Notebook, farmId: string): void {
+  const { db, userId } = notebook;
+  const changes = db.select().from(outbox).where(eq(outbox.farmId, farmId)).all();
+
+  inTransaction(db, () => {
+    for (const change of changes) {
+      if (change.editorId !== userId) markUnclaimed(db, change);
+      else if (change.obstacle?.kind === 'conflict')
+        settleIfHarmless(db, change, change.obstacle.current);
+    }
+  });
+}
+
+function markUnclaimed(db: Database, change: OutboxChange): void {
+  if (change.obstacle !== null) return;
+
+  if (change.table === 'read_markers') removeChange(db, change);
+  else updateChange(db, change, { obstacle: { kind: 'unclaimed' } });
+  showRow(db, change);
+}
+
+function settleIfHarmless(db: Database, change: OutboxChange, current: LogEntry | null): void {
+  // A change gives way only to a version that this phone holds, and could replay after a restore.
+  const isHeld = current?.revision === readSentVersions(db, change).at(-1)?.revision;
+  if (!isHeld) return;
+
+  if (current !== null && isCoveredBy(change, current)) {
+    removeChange(db, change, current.revision);
+  } else if (change.table === 'read_markers') {
+    updateChange(db, change, { baseRevision: current?.revision ?? null, obstacle: null });
+  }
+  showRow(db, change);
+}
+
+/** Of one user's two phones, the one that has read further is right. */
+function isCoveredBy(change: OutboxChange, current: LogEntry): boolean {
+  if (change.table !== 'read_markers') return saysTheSame(change, current);
+  return (
+    readMarkerShape.assert(change.body).upToSerial <=
+    readMarkerShape.assert(current.body).upToSerial
+  );
+}

@@ -1,0 +1,96 @@
+import { farmListShape, type ListedFarm } from '@notebook/domain/api/sync';
+
+import { ApiError } from '../api/client';
+import { readFarmSyncs } from '../database/queries/farmSyncs';
+import { outbox } from '../database/tables/outbox';
+import type { Database } from '../services/databases';
+import type { SyncContext } from './context';
+import { saveFarmList } from './saveFarmList';
+import { syncFarm, type DueFarm } from './syncFarm';
+import { uploadPhotos } from './uploadPhotos';
+
+/** A few at once, so that a slow link's round trips overlap. */
+const farmsAtOnce = 3;
+
+export async function syncAllFarms(context: SyncContext): Promise<void> {
+  const { notebook, api, status } = context;
+  const { farms, catalogueVersion } = await api.json(
+    { method: 'GET', path: '/farms' },
+    farmListShape,
+  );
+  const cursors = new Map(readFarmSyncs(notebook.db).map(({ farmId, cursor }) => [farmId, cursor]));
+  const newIds = new Set(farms.filter(({ id }) => !cursors.get(id)).map(({ id }) => id));
+  const total = newIds.size;
+
+  function reportProgress(): void {
+    status.setState({ download: newIds.size === 0 ? null : { done: total - newIds.size, total } });
+  }
+
+  status.setState({ catalogueVersion });
+  reportProgress();
+  saveFarmList(context, farms);
+
+  const failures = await syncEach(context, findDueFarms(notebook.db, farms, cursors), (farmId) => {
+    if (newIds.delete(farmId)) reportProgress();
+  });
+  if (!failures.some(isOfEveryFarm)) await uploadPhotos(context);
+  if (failures.length > 0) throw failures.find(isOfEveryFarm) ?? failures[0];
+}
+
+/** A farm that is here but not in the list is synced anyway, and the answer decides its fate. */
+function findDueFarms(
+  db: Database,
+  listed: ListedFarm[],
+  cursors: Map<string, string | null>,
+): DueFarm[] {
+  const latest = new Map(listed.map(({ id, cursor }) => [id, cursor]));
+  const withChanges = db
+    .selectDistinct({ id: outbox.farmId })
+    .from(outbox)
+    .all()
+    .map(({ id }) => id);
+  const differing = [...latest.keys(), ...cursors.keys()].filter(
+    (farmId) => (latest.get(farmId) ?? null) !== (cursors.get(farmId) ?? null),
+  );
+
+  return [...new Set([...withChanges, ...differing])].map((farmId) => ({
+    farmId,
+    latestCursor: latest.get(farmId),
+  }));
+}
+
+/** Answers with what went wrong. A fault in one farm does not hold up the others. */
+async function syncEach(
+  context: SyncContext,
+  queue: DueFarm[],
+  onSynced: (farmId: string) => void,
+): Promise<unknown[]> {
+  const failures: unknown[] = [];
+
+  function takeNext(): DueFarm | undefined {
+    if (failures.some(isOfEveryFarm)) return undefined;
+    const onScreen = queue.findIndex(
+      ({ farmId }) => farmId === context.status.getState().farmOnScreen,
+    );
+    return queue.splice(Math.max(onScreen, 0), 1)[0];
+  }
+
+  async function work(): Promise<void> {
+    for (let farm = takeNext(); farm !== undefined; farm = takeNext()) {
+      try {
+        await syncFarm(context, farm);
+        onSynced(farm.farmId);
+      } catch (error) {
+        failures.push(error);
+      }
+    }
+  }
+
+  await Promise.all(Array.from({ length: farmsAtOnce }, work));
+  return failures;
+}
+
+function isOfEveryFarm(error: unknown): boolean {
+  const codes = ['offline', 'signed-out', 'update-needed', 'too-many-requests'];
+  return error instanceof ApiError && codes.includes(error.code);
+}

@@ -1,0 +1,107 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { type Api, ApiError } from '../api/client';
+import { readLastSync, writeLastSync } from '../database/queries/lastSync';
+import type { SyncServices } from './context';
+import { createRedraws } from './redraws';
+import { failureOf, type SyncFailure, type SyncStatus } from './status';
+import { syncAllFarms } from './syncAllFarms';
+
+export type Syncer = {
+  status: StoreApi<SyncStatus>;
+  /** Ends once a sync that began after the call has. It never rejects: see `status.failure`. */
+  syncNow(): Promise<void>;
+  putFirst(farmId: string): void;
+  /** Syncs now and after every save, until the function that it returns is called. */
+  start(): () => void;
+};
+
+const firstRetryMs = 5000;
+const slowestRetryMs = 300_000;
+
+/** Runs one sync at a time, and tries again ever more slowly while they fail. */
+export function createSyncer(services: SyncServices): Syncer {
+  const { notebook } = services;
+  const status = createStatus(readLastSync(notebook.db));
+  const redraws = createRedraws(notebook);
+  const api = stoppable(services.api, () => isStopped);
+
+  let isStopped = false;
+  let latest = Promise.resolve();
+  let isQueued = false;
+  let retryMs = firstRetryMs;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  function syncNow(): Promise<void> {
+    if (!isQueued) latest = latest.then(syncOnce);
+    isQueued = true;
+    return latest;
+  }
+
+  async function syncOnce(): Promise<void> {
+    isQueued = false;
+    if (isStopped) return;
+
+    clearTimeout(retry);
+    status.setState({ isSyncing: true });
+    const failure = await syncAndNoteTime().then(() => null, failureOf);
+    if (isStopped) return;
+
+    redraws.flush();
+    status.setState({ isSyncing: false, download: null, failure });
+    planRetry(failure);
+  }
+
+  async function syncAndNoteTime(): Promise<void> {
+    await syncAllFarms({ ...services, api, status, redraws });
+    const lastSyncedAt = notebook.clock.now().toISOString();
+    writeLastSync(notebook.db, lastSyncedAt);
+    status.setState({ lastSyncedAt });
+  }
+
+  function planRetry(failure: SyncFailure | null): void {
+    const mayPass = failure === 'offline' || failure === 'failed';
+    if (mayPass) retry = setTimeout(syncNow, retryMs);
+    retryMs = mayPass ? Math.min(retryMs * 2, slowestRetryMs) : firstRetryMs;
+  }
+
+  function start(): () => void {
+    isStopped = false;
+    void syncNow();
+    const stopListening = notebook.activity.subscribe((now, before) => {
+      if (now.saves !== before.saves) void syncNow();
+    });
+
+    return () => {
+      isStopped = true;
+      stopListening();
+      clearTimeout(retry);
+      redraws.flush();
+    };
+  }
+
+  return { status, syncNow, start, putFirst: (farmOnScreen) => status.setState({ farmOnScreen }) };
+}
+
+function createStatus(lastSyncedAt: string | null): StoreApi<SyncStatus> {
+  return createStore<SyncStatus>(() => ({
+    isSyncing: false,
+    failure: null,
+    download: null,
+    lastSyncedAt,
+    catalogueVersion: null,
+    farmOnScreen: null,
+  }));
+}
+
+/** A reply that comes after a sign-out must not be written: the account may have been erased. */
+function stoppable(api: Api, isStopped: () => boolean): Api {
+  return {
+    ...api,
+    async json(call, shape) {
+      const reply = await api.json(call, shape);
+      if (isStopped()) throw new ApiError('offline', 'Sync was stopped');
+      return reply;
+    },
+  };
+}
