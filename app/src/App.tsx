@@ -16,7 +16,8 @@ import { darkTheme, lightTheme } from './ui/theme';
 
 // Only the few screens that need the server use queries. Nothing is kept once such a screen
 // closes, so one account never sees another's, and a failure is shown at once, not retried.
-const queryOptions = { queries: { retry: false, gcTime: 0 }, mutations: { gcTime: 0 } };
+const atOnce = { retry: false, gcTime: 0, networkMode: 'always' } as const;
+const queryOptions = { queries: atOnce, mutations: atOnce };
 
 export function App({ services }: { services: Services }): ReactNode {
   const [account] = useState(() => createAccountStore(services));

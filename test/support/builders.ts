@@ -155,6 +155,7 @@ export function aTreatment({ line = {}, ...fields } = {}) {
     machineId: null,
     startTime: null,
     stageCode: null,
+    drainedOn: null,
     sky: null,
     temperatureC: null,
     windSpeed: null,
@@ -184,6 +185,7 @@ export function aFertiliser(fields = {}) {
     ammoniacalNitrogen: null,
     solublePhosphorus: null,
     method: 'broadcast',
+    waterM3Ha: null,
     areaHa: '2.5',
     supplier: '',
     supplierCode: '',
@@ -220,6 +222,7 @@ export function aHarvest(fields = {}) {
     buyerRegisterNumber: '',
     deliveryNote: '',
     mown: false,
+    declarations: [],
     ...fields,
   });
 }

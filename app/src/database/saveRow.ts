@@ -1,10 +1,14 @@
 import { bodyOf, type Bookkeeping } from '@notebook/domain/rows/saved';
 import { bodyShapes, type BodyOf, type RowOf, type TableName } from '@notebook/domain/rows/tables';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
+import { sql } from 'drizzle-orm';
 
+import type { Database } from '../services/databases';
 import { announceSave, type Notebook } from './notebook';
 import { showRow } from './showRow';
 import { outbox } from './tables/outbox';
 import { inTransaction } from './transaction';
+import { writeRow } from './writeRow';
 
 export type Edit<Body> = {
   farmId: string;
@@ -54,15 +58,50 @@ function writeChange(
   const { db, userId } = notebook;
   const { farmId, id = notebook.randomId(), baseRevision = null, deleted } = edit;
   const body = bodyShapes[table].assert(edit.body);
-  const change = { farmId, table, rowId: id, baseRevision, body, deleted, editorId: userId };
-  const stamp = { revision: notebook.randomId(), updatedAt: notebook.clock.now().toISOString() };
+  const revision = notebook.randomId();
+  const updatedAt = notebook.clock.now().toISOString();
+  const change = {
+    farmId,
+    table,
+    rowId: id,
+    revision,
+    baseRevision,
+    body,
+    deleted,
+    updatedAt,
+    editorId: userId,
+  };
 
   inTransaction(db, () => {
-    db.insert(outbox)
-      .values({ ...change, ...stamp })
-      .run();
-    showRow(db, change);
+    addToOutbox(db).run(change);
+    // A row with a fresh id has no earlier versions to look up.
+    if (edit.id === undefined)
+      writeRow(db, change, {
+        serial: null,
+        authorId: userId,
+        syncState: 'local',
+        entryNumber: null,
+      });
+    else showRow(db, change);
   });
   announceSave(notebook);
   return id;
 }
+
+const addToOutbox = preparedOnce((db: Database) => {
+  const value = sql.placeholder;
+  return db
+    .insert(outbox)
+    .values({
+      farmId: value('farmId'),
+      table: value('table'),
+      rowId: value('rowId'),
+      revision: value('revision'),
+      baseRevision: value('baseRevision'),
+      body: value('body'),
+      deleted: value('deleted'),
+      updatedAt: value('updatedAt'),
+      editorId: value('editorId'),
+    })
+    .prepare();
+});

@@ -3,14 +3,9 @@ import { eq } from 'drizzle-orm';
 
 import type { Database } from '../services/databases';
 import type { OutboxChange } from './tables/outbox';
-import { rowTables, type RowTable } from './tables/rows';
-import {
-  moveEntriesToLog,
-  readSentVersions,
-  readUnsentVersions,
-  type RowKey,
-  type Version,
-} from './versions';
+import { rowTables } from './tables/rows';
+import { moveEntriesToLog, readSentVersions, readUnsentVersions, type RowKey } from './versions';
+import { writeRow } from './writeRow';
 
 /** Makes a row show its last outbox change, or else its last log entry, or else go. */
 export function showRow(db: Database, key: RowKey): void {
@@ -26,22 +21,12 @@ export function showRow(db: Database, key: RowKey): void {
     return;
   }
 
-  const row = {
-    ...columnsOf(last),
+  writeRow(db, last, {
     serial: first.serial,
     authorId: first.editorId,
     syncState: syncStateOf(unsent),
-  };
-  db.insert(table).values(row).onConflictDoUpdate({ target: table.id, set: row }).run();
-}
-
-type VersionColumns = Omit<RowTable['$inferInsert'], 'authorId' | 'syncState'>;
-
-export function columnsOf(version: Version): VersionColumns {
-  const { rowId: id, farmId, revision, updatedAt, deleted, body } = version;
-  const date = 'date' in body ? String(body.date) : null;
-  const type = 'type' in body ? String(body.type) : null;
-  return { id, farmId, revision, updatedAt, deleted, body, date, type };
+    entryNumber: null,
+  });
 }
 
 function syncStateOf(unsent: OutboxChange[]): SyncState {

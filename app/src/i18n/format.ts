@@ -10,6 +10,8 @@ export type Format = {
   day(day: Day): string;
   /** "22 de junio", "22 June" */
   dayAndMonth(day: Day): string;
+  /** "22 jun" */
+  shortDay(day: Day): string;
   /** "1 jun 2027, 10:30" */
   instant(instant: string): string;
   /** With every digit, as a dose needs. */
@@ -33,6 +35,7 @@ export function createFormat(language: Language): Format {
   return {
     day: (day) => formatDate(startOf(day), 'd MMM yyyy', options),
     dayAndMonth: (day) => formatDate(startOf(day), dayAndMonthPatterns[language], options),
+    shortDay: (day) => formatDate(startOf(day), 'd MMM', options),
     instant: (instant) => formatDate(new Date(instant), 'd MMM yyyy, HH:mm', options),
     exact,
     rounded: (value, unit) => exact(roundForDisplay(value), unit),

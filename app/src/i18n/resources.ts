@@ -2,8 +2,10 @@ import type { Language } from '@notebook/domain/values/language';
 
 import { account } from './words/account';
 import { advisors } from './words/advisors';
+import { assistant } from './words/assistant';
 import { campaigns } from './words/campaigns';
 import { catalogue } from './words/catalogue';
+import { changes } from './words/changes';
 import { checks } from './words/checks';
 import { common } from './words/common';
 import { crew } from './words/crew';
@@ -33,8 +35,10 @@ import { workList } from './words/workList';
 const subjects = {
   account,
   advisors,
+  assistant,
   campaigns,
   catalogue,
+  changes,
   checks,
   common,
   crew,

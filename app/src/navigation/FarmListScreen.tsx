@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useUser } from '../api/signedIn';
+import { MyChangesNotice } from '../features/catalogue/MyChangesNotice';
 import { FarmList } from '../features/farms/FarmList';
 import { WorkListEntry } from '../features/work-list/WorkListEntry';
 import { useWords } from '../i18n/useWords';
@@ -44,6 +45,7 @@ export function FarmListScreen(): ReactNode {
           <>
             <SyncNotices />
             <CatalogueBanner />
+            <MyChangesNotice />
             <UnfinishedDrafts farmId={null} />
             {isAdvisor && farmCount > 0 && <AdvisorTools />}
           </>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { DeletedFarms } from '../features/advisors/DeletedFarms';
 import { InviteSettings } from '../features/advisors/InviteSettings';
 import { CatalogueSettings } from '../features/catalogue/CatalogueSettings';
 import { AlertSettings } from '../features/messages/AlertSettings';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactNode {
       <CatalogueSettings />
       <AlertSettings />
       <InviteSettings />
+      <DeletedFarms />
       <AccountSettings />
     </Screen>
   );

@@ -5,6 +5,6 @@ export type SyncRoutes = {
   LinkFarm: undefined;
   DeleteFarm: { farmId: string };
   NeedsAttention: undefined;
-  Conflict: { table: TableName; rowId: string };
-  RowHistory: { table: TableName; rowId: string };
+  Conflict: { revision: string };
+  RowHistory: { farmId: string; table: TableName; rowId: string };
 };

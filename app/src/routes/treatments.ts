@@ -1,14 +1,17 @@
+import type { RecordFormParameters } from './records';
+
 export type TreatmentRoutes = {
-  Treatment: {
-    farmId: string;
-    plotIds?: string[];
+  Treatment: RecordFormParameters & {
     incidentId?: string;
-    recordId?: string;
-    repeatOf?: string;
-    details?: boolean;
+    recommendationId?: string;
+    /** Opens that recommendation on its first dose. */
+    adjusts?: boolean;
+    /** Starts with a product from outside the catalogue. */
+    outside?: boolean;
   };
-  OutsideTreatment: { farmId: string; plotIds?: string[] };
+  /** With no farm, for every client that grows a crop. */
   Recommend: { farmId?: string };
   Recommendation: { recommendationId: string };
+  Recommendations: { farmId: string };
   SignTreatments: { farmId?: string };
 };

@@ -9,6 +9,7 @@ import { farmSyncs } from '../database/tables/farmSyncs';
 import { log } from '../database/tables/log';
 import { members } from '../database/tables/members';
 import { outbox } from '../database/tables/outbox';
+import { breaches, farmReviews } from '../database/tables/reviews';
 import { rowTables } from '../database/tables/rows';
 import { unsentPhotos } from '../database/tables/unsentPhotos';
 import { inTransaction } from '../database/transaction';
@@ -24,7 +25,14 @@ export function loseFarm(
   const sentPhotos = readPhotosOnlyOf(db, farmId);
 
   inTransaction(db, () => {
-    for (const table of [...Object.values(rowTables), log, members, unsentPhotos]) {
+    for (const table of [
+      ...Object.values(rowTables),
+      log,
+      members,
+      unsentPhotos,
+      farmReviews,
+      breaches,
+    ]) {
       db.delete(table).where(eq(table.farmId, farmId)).run();
     }
     writeFarmSync(db, farmId, { cursor: null, lostName, advisorsNeedReview: false });

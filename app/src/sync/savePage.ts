@@ -1,14 +1,12 @@
 import type { LogEntry, LogPage } from '@notebook/domain/api/sync';
-import { tableNames } from '@notebook/domain/rows/tables';
-import { preparedOnce } from '@notebook/domain/values/preparedOnce';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { isAmong } from '../database/isAmong';
 import { writeFarmSync } from '../database/queries/farmSyncs';
-import { columnsOf, showRow } from '../database/showRow';
+import { showRow } from '../database/showRow';
 import { log } from '../database/tables/log';
 import { outbox } from '../database/tables/outbox';
-import { rowTables, type RowTable } from '../database/tables/rows';
+import { writeRow } from '../database/writeRow';
 import type { Database } from '../services/databases';
 import { regainFarm } from './lostFarms';
 
@@ -19,7 +17,8 @@ export function savePage(db: Database, farmId: string, { entries, cursor }: LogP
   for (const entry of entries) {
     const isAllThereIs = entry.baseRevision === null && !unsentRowIds.has(entry.rowId);
     if (isAllThereIs) {
-      storeAsRow(db, farmId, entry);
+      const { serial, authorId, number: entryNumber } = entry;
+      writeRow(db, { ...entry, farmId }, { serial, authorId, entryNumber, syncState: 'synced' });
     } else {
       db.insert(log)
         .values({ ...entry, farmId })
@@ -42,42 +41,4 @@ function takeOutOfOutbox(db: Database, farmId: string, entries: LogEntry[]): Set
 
   const left = db.select({ rowId: outbox.rowId }).from(outbox).where(isOfFarm).all();
   return new Set(left.map(({ rowId }) => rowId));
-}
-
-function storeAsRow(db: Database, farmId: string, entry: LogEntry): void {
-  const { serial, authorId, number } = entry;
-  rowWriters(db)
-    .get(entry.table)
-    ?.run({ ...columnsOf({ ...entry, farmId }), serial, authorId, number });
-}
-
-const rowWriters = preparedOnce(
-  (db: Database) => new Map(tableNames.map((name) => [name, prepareWriter(db, rowTables[name])])),
-);
-
-function prepareWriter(db: Database, table: RowTable) {
-  const value = sql.placeholder;
-  const row = {
-    farmId: value('farmId'),
-    revision: value('revision'),
-    serial: value('serial'),
-    authorId: value('authorId'),
-    updatedAt: value('updatedAt'),
-    syncState: 'synced' as const,
-    deleted: value('deleted'),
-    date: value('date'),
-    type: value('type'),
-    body: value('body'),
-    entryNumber: value('number'),
-  };
-  const asInserted = Object.entries(getTableColumns(table)).map(([key, { name }]) => [
-    key,
-    sql.raw(`excluded.${name}`),
-  ]);
-
-  return db
-    .insert(table)
-    .values({ id: value('id'), ...row })
-    .onConflictDoUpdate({ target: table.id, set: Object.fromEntries(asInserted) })
-    .prepare();
 }

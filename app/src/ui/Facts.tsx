@@ -8,6 +8,9 @@ import { space } from './theme';
 /** One field of a row in people's words. An empty value is one that was left out. */
 export type Fact = { label: string; value: string };
 
+/** A paragraph in bold is hard to read. */
+const mostInBold = 60;
+
 export function Facts({ facts }: { facts: Fact[] }): ReactNode {
   const known = facts.filter((fact) => fact.value !== '');
 
@@ -18,7 +21,7 @@ export function Facts({ facts }: { facts: Fact[] }): ReactNode {
           <Text tone="neutral" style={styles.words}>
             {fact.label}
           </Text>
-          <Text kind="strong" style={styles.words}>
+          <Text kind={fact.value.length > mostInBold ? 'body' : 'strong'} style={styles.words}>
             {fact.value}
           </Text>
         </View>

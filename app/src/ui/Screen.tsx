@@ -9,6 +9,8 @@ import { type HeaderAction, useHeader } from './useHeader';
 export type ScreenProps = {
   title: string;
   headerActions?: HeaderAction[];
+  /** Under the header, and not scrolling with the content. */
+  subheader?: ReactNode;
   /** Docked under the content and above the keyboard: the screen's main action. */
   footer?: ReactNode;
   /** A tab bar, drawn edge to edge at the very bottom. */
@@ -35,6 +37,7 @@ export function Screen(props: ScreenProps): ReactNode {
         keyboardVerticalOffset={headerHeight}
         style={styles.fill}
       >
+        {props.subheader}
         <View style={[styles.fill, { backgroundColor: colors.background }]}>
           {scrolls ? (
             <ScrollView

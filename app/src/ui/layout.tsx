@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { space } from './theme';
 
@@ -17,7 +17,23 @@ export function Wrap({ gap = 'small', padded = false, children }: Props): ReactN
   );
 }
 
+/** Short fields in equal columns, or one under another where the text is set large. */
+export function SideBySide({ children }: { children: ReactNode }): ReactNode {
+  const flexBasis = 90 * useWindowDimensions().fontScale;
+
+  return (
+    <View style={styles.columns}>
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.column, { flexBasis }]}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.medium },
+  column: { flexGrow: 1 },
   padded: { padding: space.large },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
 });

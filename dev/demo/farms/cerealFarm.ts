@@ -101,6 +101,7 @@ function treatGrainStore(book: FarmBook): Job {
   });
   return treatStore({
     target: 'store',
+    targetCode: 1,
     description: 'Nave de grano, Carretera de Ejemplo, km 12',
     amountTreated: '900',
     pest: 'Insectos de almacén',

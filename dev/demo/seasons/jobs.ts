@@ -26,6 +26,7 @@ export function spray(recipe: Recipe, changes: Changes<'treatment'> = {}): Job {
     machineId: block.machineId,
     startTime: '08:30',
     stageCode: null,
+    drainedOn: null,
     sky: 'sunny',
     temperatureC: '16',
     windSpeed: '1.5',
@@ -47,6 +48,7 @@ export function fertilise(id: string, dose: Decimal, changes: Changes<'fertilise
     kind: 'top-dressing',
     dose,
     method: 'broadcast',
+    waterM3Ha: null,
     areaHa: areaOn(block.plots, date),
     supplier: 'Suministros de Ejemplo, S.L.',
     supplierCode: 'B00000018',
@@ -58,8 +60,13 @@ export function fertilise(id: string, dose: Decimal, changes: Changes<'fertilise
   });
 }
 
-export function planFertiliser(fields: Fields<'fertiliser-plan'>): Job {
-  return (block, date) => ({ ...envelope(block, date), type: 'fertiliser-plan', ...fields });
+export function planFertiliser(fields: Omit<Fields<'fertiliser-plan'>, 'madeWithTool'>): Job {
+  return (block, date) => ({
+    ...envelope(block, date),
+    type: 'fertiliser-plan',
+    madeWithTool: false,
+    ...fields,
+  });
 }
 
 export function irrigate(m3PerHa: number, durationMin: number): Job {
@@ -108,6 +115,7 @@ export function harvest(kgPerHa: number, buyer: string, changes: Changes<'harves
     buyerRegisterNumber: '00.000000/J',
     deliveryNote: documentNumber('V', block, date),
     mown: false,
+    declarations: [],
     ...changes,
   });
 }
@@ -144,6 +152,8 @@ export function sowTreatedSeed(kgPerHa: number): Job {
   return (block, date) => ({
     ...envelope(block, date),
     type: 'treated-seed',
+    totalProduct: null,
+    totalMeasure: 'l',
     areaHa: areaOn(block.plots, date),
     seedKg: overBlock(kgPerHa, block, date),
     treatedAt: 'bought-in-spain',

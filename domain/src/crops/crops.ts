@@ -60,6 +60,10 @@ export function lineageOf(id: string): string[] {
   return parent ? [id, ...lineageOf(parent)] : [id];
 }
 
+export function isRice(id: string): boolean {
+  return lineageOf(id).includes('rice');
+}
+
 export function isWoody(id: string): boolean {
   return lineageOf(id).includes('woody-plants');
 }

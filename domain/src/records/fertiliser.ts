@@ -50,6 +50,8 @@ const fieldsShape = envelopeShape.merge({
   ammoniacalNitrogen: decimalShape.or('null'),
   solublePhosphorus: decimalShape.or('null'),
   method: type.enumerated(...fertiliserMethods),
+  /** The water that carried a fertigation. */
+  waterM3Ha: positiveDecimalShape.or('null'),
   areaHa: positiveDecimalShape,
   supplier: shortTextShape,
   /** The supplier's REGA, NIF or NIMA. */
@@ -71,6 +73,10 @@ export const fertiliserShape = fieldsShape.narrow((body, context) => {
   if (overHundred !== undefined) return refuse(context, 'not-a-percentage', overHundred);
   return body.density !== null || !needsDensity(body) || refuse(context, 'required', 'density');
 });
+
+export function isFertigation(method: FertiliserBody['method'] | null): boolean {
+  return method === 'drip-fertigation' || method === 'sprinkler-fertigation';
+}
 
 export function needsDensity(units: Pick<FertiliserBody, 'doseUnit' | 'compositionUnit'>): boolean {
   const isDoseByWeight = units.doseUnit === 'kg/ha' || units.doseUnit === 't/ha';

@@ -13,6 +13,7 @@ export const fertiliserPlanShape = envelopeShape.merge({
   n: decimalShape,
   p: decimalShape,
   k: decimalShape,
+  madeWithTool: 'boolean',
 });
 
 export type FertiliserPlanBody = typeof fertiliserPlanShape.infer;

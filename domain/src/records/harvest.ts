@@ -1,8 +1,17 @@
+import { type } from 'arktype';
+
 import { taxIdShape } from '../farms/identifiers';
 import type { Saved } from '../rows/saved';
 import { positiveDecimalShape } from '../values/decimal';
 import { shortTextShape } from '../values/text';
 import { envelopeShape } from './envelope';
+
+export const harvestDeclarations = [
+  'for-seed',
+  'for-planting',
+  'left-unharvested',
+  'left-on-ground',
+] as const;
 
 export const harvestShape = envelopeShape.merge({
   type: "'harvest'",
@@ -16,6 +25,10 @@ export const harvestShape = envelopeShape.merge({
   deliveryNote: shortTextShape,
   /** Forage that was mown, which SIEX tells apart from a harvest. */
   mown: 'boolean',
+  declarations: type
+    .enumerated(...harvestDeclarations)
+    .array()
+    .atMostLength(harvestDeclarations.length),
 });
 
 export type HarvestBody = typeof harvestShape.infer;

@@ -17,6 +17,8 @@ export const storeTreatmentShape = envelopeShape.merge({
   target: type.enumerated(...storeTargets),
   /** The produce; the store's kind and address; or the vehicle's kind, model and plate. */
   description: nameShape,
+  /** The produce's code in SIEX's list, or the building's number in the REA. */
+  targetCode: '(1 <= number.integer <= 9999999999) | null',
   /** Tonnes of produce, or m³ of a store or vehicle. */
   amountTreated: positiveDecimalShape,
   pest: nameShape,

@@ -22,9 +22,16 @@ export const treatedSeedShape = envelopeShape.merge({
   productName: nameShape,
   regNo: shortTextShape,
   substance: shortTextShape,
+  /** Known for seed that was treated to order, and not for seed that was bought treated. */
+  totalProduct: positiveDecimalShape.or('null'),
+  totalMeasure: "'l' | 'kg'",
   lot: shortTextShape,
   efficacy: type.enumerated(...efficacies, null),
 });
 
 export type TreatedSeedBody = typeof treatedSeedShape.infer;
 export type TreatedSeed = Saved<TreatedSeedBody>;
+
+export function isTreatedToOrder(treatedAt: TreatedSeedBody['treatedAt'] | null): boolean {
+  return treatedAt === 'on-farm' || treatedAt === 'seed-centre';
+}

@@ -34,6 +34,8 @@ export const productLineShape = type({
   substances: type('string <= 500').array().atMostLength(20),
   /** As the register writes it, which is where a copper product's share of the metal is. */
   'formulation?': 'string <= 500',
+  /** An emergency authorisation's code in SIEX's list of them. */
+  'authorisationCode?': '(1 <= number.integer <= 99999) | null',
   pest: type('string.trim').to('0 < string <= 500'),
   pestCode: pestCodeShape.or('null'),
   doseValue: positiveDecimalShape,

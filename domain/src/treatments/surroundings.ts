@@ -28,7 +28,7 @@ export type Surroundings = {
   grazings: Grazing[];
 };
 
-const typesThatMatter = ['treatment', 'harvest', 'grazing'];
+export const typesThatMatter = ['treatment', 'harvest', 'grazing'];
 
 export function historyOf(
   farm: Pick<FarmNotebook, 'plots' | 'campaigns' | 'records'>,

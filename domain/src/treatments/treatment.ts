@@ -3,7 +3,7 @@ import { type } from 'arktype';
 import { envelopeShape } from '../records/envelope';
 import { stageCodeShape } from '../records/phenology';
 import type { Saved } from '../rows/saved';
-import { timeShape } from '../values/day';
+import { dayShape, timeShape } from '../values/day';
 import { decimalShape, positiveDecimalShape, signedDecimalShape } from '../values/decimal';
 import { idShape } from '../values/id';
 import { nameShape } from '../values/text';
@@ -42,6 +42,8 @@ export const treatmentShape = envelopeShape.merge(mixShape).merge({
   machineId: idShape.or('null'),
   startTime: timeShape.or('null'),
   stageCode: stageCodeShape.or('null'),
+  /** The day that a rice field was drained for it. */
+  drainedOn: dayShape.or('null'),
   sky: type.enumerated(...skies, null),
   temperatureC: signedDecimalShape.or('null'),
   /** Metres a second. */

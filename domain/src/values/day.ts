@@ -59,3 +59,8 @@ export function latestDay(days: Day[]): Day | null {
 function calendarParts(day: Day): [year: number, monthIndex: number, dayOfMonth: number] {
   return [yearOf(day), Number(day.slice(5, 7)) - 1, Number(day.slice(8, 10))];
 }
+
+/** `01/06/2027`, as official papers write it. */
+export function spanishDate(day: Day): string {
+  return day.split('-').reverse().join('/');
+}

@@ -1,9 +1,10 @@
+import { isDay } from '@notebook/domain/values/day';
 import { readFile } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { isDay } from '@notebook/domain/values/day';
 
 import { downloadRegister, ministryExportUrl } from '../external/downloadRegister';
+import { createHistoryReader } from '../features/catalogue-history/history';
 import { releaseFolderOf, releasePath } from '../features/catalogue/releaseFiles';
 import { importRegister } from '../features/register/importRegister';
 import { findDay, parseRegister } from '../features/register/registerFile';
@@ -34,6 +35,9 @@ async function importCatalogue(): Promise<void> {
   console.log(
     `Wrote ${release.products.length} products and ${uses.length} uses to ${releasePath(folder, version)}`,
   );
+
+  // The server would do it at the next visit to the history page, with that visitor waiting.
+  await createHistoryReader()(folder);
 }
 
 function fetchRegister(file: string | undefined): Promise<Uint8Array> {

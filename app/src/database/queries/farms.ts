@@ -9,8 +9,10 @@ import { byName } from '@notebook/domain/values/text';
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
+import { isAmong } from '../isAmong';
 import { readFarmRows, readRow, selectRows } from '../readRows';
 import { members } from '../tables/members';
+import { plots } from '../tables/rows';
 
 export function readFarms(db: Database): Farm[] {
   return selectRows(db, 'farms').sort(byName);
@@ -19,6 +21,11 @@ export function readFarms(db: Database): Farm[] {
 /** Archived ones too. */
 export function readPlots(db: Database, farmId: string): Plot[] {
   return readFarmRows(db, 'plots', farmId).sort(byName);
+}
+
+export function readCitedPlots(db: Database, citing: { plotIds: string[] }[]): Plot[] {
+  const ids = new Set(citing.flatMap(({ plotIds }) => plotIds));
+  return selectRows(db, 'plots', { where: isAmong(plots.id, [...ids]) }).sort(byName);
 }
 
 export function readActivePlots(db: Database, farmId: string): Plot[] {

@@ -1,10 +1,12 @@
 import { highestSeverity, type Incident } from '@notebook/domain/incidents/incident';
+import type { Treatment } from '@notebook/domain/treatments/treatment';
 import type { Day } from '@notebook/domain/values/day';
 import { and, between, count, desc, eq, gte, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { bodyField, selectRows } from '../readRows';
 import { incidents } from '../tables/rows';
+import { readRecord } from './records';
 
 // An incident of a closed campaign is read-only, so it would stay "open" for ever. The first line
 // repeats the condition of the index `incidents_open`, which SQLite would not use otherwise.
@@ -61,4 +63,8 @@ export function readIncidentOfTrap(
   );
   const orderBy = [desc(incidents.date)];
   return selectRows(db, 'incidents', { where, orderBy, limit: 1 })[0] ?? null;
+}
+
+export function readTreatmentsOf(db: Database, treatmentIds: string[]): Treatment[] {
+  return treatmentIds.flatMap((id) => readRecord(db, 'treatment', id) ?? []);
 }

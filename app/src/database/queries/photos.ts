@@ -1,4 +1,5 @@
 import type { Photo, PhotoBody } from '@notebook/domain/photos/photo';
+import type { RowOf } from '@notebook/domain/rows/tables';
 import { and, asc, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
@@ -6,6 +7,7 @@ import type { Notebook } from '../notebook';
 import { selectRows } from '../readRows';
 import { deleteRow, saveRow } from '../saveRow';
 import { photos } from '../tables/rows';
+import { inTransaction } from '../transaction';
 
 export type PhotoSubject = { farmId: string } & Pick<PhotoBody, 'subjectTable' | 'subjectId'>;
 
@@ -13,15 +15,29 @@ export type PhotoSubject = { farmId: string } & Pick<PhotoBody, 'subjectTable' |
 export type PhotoEdits = {
   added: Pick<PhotoBody, 'sha256' | 'width' | 'height'>[];
   removedIds: string[];
+  /** The camera or the gallery is open. */
+  isPicking: boolean;
 };
 
-export const noPhotoEdits: PhotoEdits = { added: [], removedIds: [] };
+export const noPhotoEdits: PhotoEdits = { added: [], removedIds: [], isPicking: false };
 
 export function readPhotos(db: Database, farmId: string, subjectId: string | undefined): Photo[] {
   if (subjectId === undefined) return [];
 
   const where = and(eq(photos.farmId, farmId), sql`${photos.body} ->> 'subjectId' = ${subjectId}`);
   return selectRows(db, 'photos', { where, orderBy: [asc(photos.updatedAt)] });
+}
+
+export function deleteWithPhotos<Table extends PhotoBody['subjectTable']>(
+  notebook: Notebook,
+  table: Table,
+  row: RowOf<Table>,
+): void {
+  inTransaction(notebook.db, () => {
+    for (const photo of readPhotos(notebook.db, row.farmId, row.id))
+      deleteRow(notebook, 'photos', photo);
+    deleteRow(notebook, table, row);
+  });
 }
 
 export function savePhotoEdits(

@@ -1,13 +1,29 @@
-import { type RecordOf, recordsOfType, type RecordType } from '@notebook/domain/records/record';
+import { recordsOfType, type RecordOf, type RecordType } from '@notebook/domain/records/record';
 import type { Day } from '@notebook/domain/values/day';
-import { and, asc, desc, eq, gte, lte } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
-import { selectRows } from '../readRows';
+import { readRow, selectRows } from '../readRows';
 import { records } from '../tables/rows';
 
 /** Both ends count, and either may be left open. A campaign is one. */
 export type Period = { start?: Day; end?: Day };
+
+/** A condition on records. Ids are unique, so finding one in the text spares parsing every body. */
+export function citesAnyOf(plotIds: string[]): SQL {
+  return sql`EXISTS (
+    SELECT 1 FROM json_each(${JSON.stringify(plotIds)})
+    WHERE instr(${records.body}, json_quote(value)))`;
+}
+
+export function readRecord<Type extends RecordType>(
+  db: Database,
+  type: Type,
+  id: string | undefined,
+): RecordOf<Type> | null {
+  const record = readRow(db, 'records', id);
+  return recordsOfType(record ? [record] : [], type)[0] ?? null;
+}
 
 /** Oldest first. */
 export function readRecordsOfType<Type extends RecordType>(

@@ -1,5 +1,99 @@
+import type { Member } from '@notebook/domain/farms/member';
 import type { ReactNode } from 'react';
 
-export function AdvisorsScreen(): ReactNode {
-  return null;
+import { readFarmSync } from '../../database/queries/farmSyncs';
+import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import { Button, IconButton } from '../../ui/Button';
+import { RowGroup } from '../../ui/Card';
+import { Column } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { useOverlays } from '../../ui/Overlays';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { EmptyState } from '../../ui/states';
+import { FailureNotice } from '../../widgets/FailureNotice';
+import { useMembers } from '../../widgets/farms/useMembers';
+import { GoneScreen } from '../../widgets/GoneScreen';
+import { InviteCode } from './InviteCode';
+import { useFarmCall, useGiveUpFarm } from './useFarmCall';
+
+export function AdvisorsScreen({ route }: ScreenPropsOf<'Advisors'>): ReactNode {
+  const { farmId } = route.params;
+  const { t } = useWords();
+  const { confirm } = useOverlays();
+  const farm = useRow('farms', farmId);
+  const { members, isOwner } = useMembers(farmId);
+  const needsReview = useLiveQuery(readFarmSync, farmId)?.advisorsNeedReview;
+  const call = useFarmCall();
+  const leaving = useGiveUpFarm(farmId);
+  if (farm === null) return <GoneScreen />;
+
+  const advisors = members.filter(({ role }) => role === 'advisor');
+  const owner = members.find(({ role }) => role === 'owner');
+  const confirmReviewed = () =>
+    call.mutate({ method: 'POST', path: `/farms/${farmId}/advisors-reviewed` });
+
+  async function askToUnlink({ userId, displayName: name }: Member): Promise<void> {
+    const question = { title: t('advisors.unlinkTitle', { name }), text: t('advisors.unlinkText') };
+    if (await confirm({ ...question, agreeLabel: t('advisors.unlink'), danger: true })) {
+      call.mutate({ method: 'DELETE', path: `/farms/${farmId}/advisors/${userId}` });
+    }
+  }
+
+  async function askToLeave(): Promise<void> {
+    const title = t('advisors.leave');
+    if (await confirm({ title, text: t('advisors.leaveText'), agreeLabel: title, danger: true })) {
+      leaving.mutate({ method: 'POST', path: `/farms/${farmId}/leave` });
+    }
+  }
+
+  return (
+    <Screen title={t('farms.advisors')}>
+      {needsReview && (
+        <Notice
+          tone="warning"
+          text={t('sync.reviewAdvisors', farm)}
+          actions={[{ label: t('advisors.reviewed'), onPress: confirmReviewed }]}
+        />
+      )}
+      <FailureNotice error={call.error ?? leaving.error} />
+      {advisors.length === 0 && (
+        <EmptyState icon="account-tie" title={t('advisors.none')} text={t('advisors.noneText')} />
+      )}
+      <RowGroup>
+        {!isOwner && owner && (
+          <Row icon="account" title={owner.displayName} subtitle={t('advisors.owner')} />
+        )}
+        {advisors.map((advisor) => (
+          <Row
+            key={advisor.userId}
+            icon="account-tie"
+            title={advisor.displayName}
+            subtitle={t('terms.roles.advisor')}
+            end={
+              isOwner && (
+                <IconButton
+                  icon="link-off"
+                  label={t('advisors.unlink')}
+                  disabled={call.isPending}
+                  onPress={() => askToUnlink(advisor)}
+                />
+              )
+            }
+          />
+        ))}
+      </RowGroup>
+      {isOwner ? (
+        // A code is spent by a link and cancelled by an unlink, so either takes it off the screen.
+        <Column key={advisors.length}>
+          <InviteCode farm={farm} kind="advisor" />
+          <InviteCode farm={farm} kind="hand-over" />
+        </Column>
+      ) : (
+        <Button danger label={t('advisors.leave')} busy={leaving.isPending} onPress={askToLeave} />
+      )}
+    </Screen>
+  );
 }

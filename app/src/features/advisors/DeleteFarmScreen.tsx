@@ -1,5 +1,55 @@
-import type { ReactNode } from 'react';
+import { foldText } from '@notebook/domain/values/text';
+import { useState, type ReactNode } from 'react';
 
-export function DeleteFarmScreen(): ReactNode {
-  return null;
+import { useRow } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import { Button } from '../../ui/Button';
+import { TextField } from '../../ui/fields/TextField';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { FailureNotice } from '../../widgets/FailureNotice';
+import { useCampaign } from '../../widgets/farms/useCampaign';
+import { GoneScreen } from '../../widgets/GoneScreen';
+import { useGiveUpFarm } from './useFarmCall';
+
+export function DeleteFarmScreen({ route, navigation }: ScreenPropsOf<'DeleteFarm'>): ReactNode {
+  const { farmId } = route.params;
+  const { t } = useWords();
+  const farm = useRow('farms', farmId);
+  const campaign = useCampaign(farmId);
+  const deleting = useGiveUpFarm(farmId);
+  const [typedName, setTypedName] = useState('');
+  if (farm === null) return <GoneScreen />;
+
+  const exportFirst = () => navigation.navigate('Export', { farmId, campaignId: campaign.id });
+  const footer = (
+    <Button
+      kind="main"
+      danger
+      label={t('advisors.deleteNow')}
+      disabled={foldText(typedName) !== foldText(farm.name)}
+      busy={deleting.isPending}
+      onPress={() => deleting.mutate({ method: 'DELETE', path: `/farms/${farmId}` })}
+    />
+  );
+
+  return (
+    <Screen title={t('farms.delete')} footer={footer}>
+      <Text>{t('advisors.deleteText', farm)}</Text>
+      <Notice
+        tone="warning"
+        text={t('account.deleteDuty')}
+        actions={[{ label: t('advisors.exportFirst'), onPress: exportFirst }]}
+      />
+      <TextField
+        label={t('advisors.typeName')}
+        autoCorrect={false}
+        value={typedName}
+        onChange={setTypedName}
+      />
+      <FailureNotice error={deleting.error} />
+    </Screen>
+  );
 }

@@ -1,5 +1,79 @@
-import type { ReactNode } from 'react';
+import { yearOf } from '@notebook/domain/values/day';
+import { sql } from 'drizzle-orm';
+import { useState, type ReactNode } from 'react';
+import { ProgressBar } from 'react-native-paper';
 
-export function ExportManyScreen(): ReactNode {
-  return null;
+import { readFarms } from '../../database/queries/farms';
+import { useLiveQuery } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import type { Database } from '../../services/databases';
+import { Button } from '../../ui/Button';
+import { RowGroup } from '../../ui/Card';
+import { ChoiceField } from '../../ui/fields/ChoiceField';
+import { optionsOf } from '../../ui/fields/options';
+import { Notice } from '../../ui/Notice';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { FarmsField } from '../../widgets/farms/FarmsField';
+import { useToday } from '../../widgets/useToday';
+import type { ExportFormat } from './exportFiles';
+import { FormatField } from './FormatField';
+import { useExportMany } from './useExportMany';
+
+export function ExportManyScreen({ navigation }: ScreenPropsOf<'ExportMany'>): ReactNode {
+  const { t } = useWords();
+  const all = useLiveQuery(readFarms);
+  const years = useLiveQuery(readCampaignYears);
+  const [farmIds, setFarmIds] = useState(all.map(({ id }) => id));
+  const [year, setYear] = useState(yearOf(useToday()));
+  const [format, setFormat] = useState<ExportFormat>('pdf');
+  const { mutate, isPending, isError, data: remarks, doneCount } = useExportMany();
+
+  const progress = { done: doneCount, total: farmIds.length };
+  const start = () => mutate({ farms: all.filter(({ id }) => farmIds.includes(id)), year, format });
+
+  return (
+    <Screen
+      title={t('exporting.many')}
+      subheader={isPending && <ProgressBar progress={progress.done / progress.total} />}
+      footer={
+        <Button
+          kind="main"
+          icon="share-variant-outline"
+          label={isPending ? t('exporting.progress', progress) : t('exporting.share')}
+          busy={isPending}
+          disabled={farmIds.length === 0}
+          onPress={start}
+        />
+      }
+    >
+      {isError && <Notice tone="error" text={t('exporting.failed')} />}
+      <RowGroup>
+        {remarks?.map(({ farm, text }) => (
+          <Row
+            key={farm.id}
+            icon="alert-outline"
+            title={farm.name}
+            subtitle={text}
+            onPress={() => navigation.navigate('FarmHome', { farmId: farm.id })}
+          />
+        ))}
+      </RowGroup>
+      <ChoiceField
+        label={t('exporting.campaign')}
+        options={optionsOf(years, String)}
+        value={year}
+        onChange={setYear}
+      />
+      <FormatField value={format} onChange={setFormat} />
+      <FarmsField label={t('farms.title')} value={farmIds} onChange={setFarmIds} />
+    </Screen>
+  );
+}
+
+function readCampaignYears(db: Database): number[] {
+  return db
+    .values<[number]>(sql`SELECT DISTINCT body ->> 'year' FROM campaigns ORDER BY 1 DESC`)
+    .flat();
 }

@@ -1,5 +1,119 @@
-import type { ReactNode } from 'react';
+import type { RecordType } from '@notebook/domain/records/record';
+import type { CampaignBook } from '@notebook/domain/rows/campaignBook';
+import type { LeftOut } from '@notebook/domain/siex/buildSiex';
+import { useMutation } from '@tanstack/react-query';
+import { useMemo, useState, type ReactNode } from 'react';
 
-export function ExportScreen(): ReactNode {
-  return null;
+import { useNotebook } from '../../database/notebook';
+import { readCampaignBook } from '../../database/queries/campaignBooks';
+import { readCampaigns } from '../../database/queries/farms';
+import { useLiveQuery } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import { useServices } from '../../services/services';
+import type { SharedFile } from '../../services/sharing';
+import { Button } from '../../ui/Button';
+import { ChoiceField } from '../../ui/fields/ChoiceField';
+import { optionsOf } from '../../ui/fields/options';
+import { SelectField } from '../../ui/fields/SelectField';
+import { Column } from '../../ui/layout';
+import { List } from '../../ui/List';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { CheckOffer } from '../../widgets/findings/CheckOffer';
+import { GoneScreen } from '../../widgets/GoneScreen';
+import {
+  csvFile,
+  fileStemOf,
+  pdfFile,
+  registersIn,
+  siexFile,
+  zipFile,
+  type ExportFormat,
+} from './exportFiles';
+import { FormatField } from './FormatField';
+import { readCopyState, readSiex } from './readExportState';
+import { LeftOutRow, SiexSummary } from './SiexSummary';
+
+export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): ReactNode {
+  const { farmId, campaignId } = route.params;
+  const { t } = useWords();
+  const notebook = useNotebook();
+  const { shareSheet, printer } = useServices();
+  const [format, setFormat] = useState<ExportFormat>('pdf');
+  const [register, setRegister] = useState<RecordType | 'all'>('treatment');
+
+  const campaigns = useLiveQuery(readCampaigns, farmId);
+  const book = useLiveQuery(readCampaignBook, farmId, campaignId);
+  const siex = useMemo(
+    () => (book && format === 'siex' ? readSiex(notebook.db, book) : null),
+    [notebook, book, format],
+  );
+
+  function makeFile(source: CampaignBook): SharedFile | Promise<SharedFile> {
+    if (siex?.json) return siexFile(source, siex.json);
+    if (format === 'pdf') return pdfFile(source, readCopyState(notebook, farmId), printer);
+    if (register !== 'all') return csvFile(source, register);
+    return zipFile(
+      fileStemOf(source),
+      registersIn(source).map((type) => csvFile(source, type)),
+    );
+  }
+
+  const sharing = useMutation({
+    mutationFn: async (source: CampaignBook) => shareSheet.shareFile(await makeFile(source)),
+  });
+  if (book === null) return <GoneScreen />;
+
+  const registers = optionsOf([...registersIn(book), 'all' as const], (type) =>
+    type === 'all' ? t('exporting.allRegisters') : t(`terms.recordTypes.${type}`),
+  );
+  const footer = (
+    <Button
+      kind="main"
+      icon="share-variant-outline"
+      label={t('exporting.share')}
+      busy={sharing.isPending}
+      disabled={siex?.json === null}
+      onPress={() => sharing.mutate(book)}
+    />
+  );
+
+  return (
+    <Screen title={t('farms.export')} scrolls={false} footer={footer}>
+      <List
+        data={siex ? mendableFirst(siex.leftOut) : []}
+        keyExtractor={({ record }) => record.id}
+        renderItem={({ item }) => <LeftOutRow {...item} />}
+        ListHeaderComponent={
+          <Column padded>
+            {sharing.isError && <Notice tone="error" text={t('exporting.failed')} />}
+            <ChoiceField
+              label={t('exporting.campaign')}
+              options={campaigns.map(({ id, year }) => ({ value: id, label: String(year) }))}
+              value={campaignId}
+              onChange={(id) => navigation.setParams({ campaignId: id })}
+            />
+            <FormatField value={format} onChange={setFormat} />
+            {format === 'csv' && (
+              <SelectField
+                label={t('exporting.register')}
+                options={registers}
+                value={register}
+                onChange={setRegister}
+              />
+            )}
+            <CheckOffer farmId={farmId} campaignId={campaignId} />
+            {siex && <SiexSummary farmId={farmId} siex={siex} />}
+          </Column>
+        }
+      />
+    </Screen>
+  );
+}
+
+function mendableFirst(leftOut: LeftOut[]): LeftOut[] {
+  return [...leftOut].sort(
+    (one, other) => Number(one.lacks.includes('noBlock')) - Number(other.lacks.includes('noBlock')),
+  );
 }

@@ -15,7 +15,7 @@ export function FarmMenu({ farm, campaignId }: { farm: Farm; campaignId: string 
   const { t } = useWords();
   const { navigate } = useNavigation();
   const farmId = farm.id;
-  const { isOwner, members } = useMembers(farmId);
+  const { isOwner, mayAdvise, members } = useMembers(farmId);
   const advisors = members.filter((member) => member.role === 'advisor');
 
   return (
@@ -49,6 +49,18 @@ export function FarmMenu({ farm, campaignId }: { farm: Farm; campaignId: string 
             subtitle={advisors.map((advisor) => advisor.displayName).join(', ')}
             onPress={() => navigate('Advisors', { farmId })}
           />
+          <Row
+            icon="clipboard-text-outline"
+            title={t('recommendations.all')}
+            onPress={() => navigate('Recommendations', { farmId })}
+          />
+          {mayAdvise && (
+            <Row
+              icon="draw-pen"
+              title={t('recommendations.toSign')}
+              onPress={() => navigate('SignTreatments', { farmId })}
+            />
+          )}
         </RowGroup>
         {isOwner && (
           <Button

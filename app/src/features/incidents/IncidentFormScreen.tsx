@@ -1,5 +1,115 @@
-import type { ReactNode } from 'react';
+import {
+  incidentKinds,
+  incidentShape,
+  severities,
+  type IncidentBody,
+} from '@notebook/domain/incidents/incident';
+import { bodyOf } from '@notebook/domain/rows/saved';
+import type { Day } from '@notebook/domain/values/day';
+import { useState, type ReactNode } from 'react';
 
-export function IncidentFormScreen(): ReactNode {
-  return null;
+import { useNotebook } from '../../database/notebook';
+import { noPhotoEdits, savePhotoEdits, type PhotoEdits } from '../../database/queries/photos';
+import { readTrapCounts } from '../../database/queries/traps';
+import { readRow } from '../../database/readRows';
+import { saveRow } from '../../database/saveRow';
+import { useRow } from '../../database/useLiveQuery';
+import { useWords, type Words } from '../../i18n/useWords';
+import type { FieldRoutes } from '../../routes/field';
+import type { ScreenPropsOf } from '../../routes/routes';
+import type { Database } from '../../services/databases';
+import { ChoiceField } from '../../ui/fields/ChoiceField';
+import { DayField } from '../../ui/fields/DayField';
+import { optionsOf } from '../../ui/fields/options';
+import { TextField } from '../../ui/fields/TextField';
+import { useCampaignGuard } from '../../widgets/farms/useCampaignGuard';
+import { FormScreen } from '../../widgets/forms/FormScreen';
+import { useForm } from '../../widgets/forms/useForm';
+import { PhotoField } from '../../widgets/photos/PhotoField';
+import { PlotField } from '../../widgets/plots/PlotFields';
+import { startingPlotIds } from '../../widgets/plots/startingPlotIds';
+import { describeCatch } from '../../widgets/traps/describeCatch';
+import { useToday } from '../../widgets/useToday';
+
+type Values = Omit<IncidentBody, 'plotId' | 'kind' | 'severity'> & {
+  [Name in 'plotId' | 'kind' | 'severity']: IncidentBody[Name] | null;
+} & { photos: PhotoEdits };
+
+export function IncidentFormScreen({ route }: ScreenPropsOf<'IncidentForm'>): ReactNode {
+  const { farmId, incidentId } = route.params;
+  const words = useWords();
+  const { t } = words;
+  const notebook = useNotebook();
+  const today = useToday();
+  const incident = useRow('incidents', incidentId);
+  const isDayOpen = useCampaignGuard(farmId);
+  const [blank] = useState(() => startIncident(notebook.db, route.params, today, words));
+
+  const form = useForm<Values, IncidentBody>({
+    title: t(incidentId ? 'incidents.edit' : 'incidents.new'),
+    farmId,
+    editing: incident,
+    initial: incident ? { ...bodyOf(incident), photos: noPhotoEdits } : blank,
+    shape: ({ photos, ...body }) => incidentShape(body),
+    ask: async (body) => ((await isDayOpen(body.date)) ? body : null),
+    save(body, baseRevision) {
+      const subjectId = saveRow(notebook, 'incidents', {
+        farmId,
+        id: incidentId,
+        baseRevision,
+        body,
+      });
+      savePhotoEdits(
+        notebook,
+        { farmId, subjectTable: 'incidents', subjectId },
+        form.values.photos,
+      );
+    },
+  });
+
+  return (
+    <FormScreen form={form}>
+      <PlotField farmId={farmId} day={form.values.date} {...form.field('plotId')} />
+      <ChoiceField
+        label={t('incidents.kind')}
+        options={optionsOf(incidentKinds, (kind) => t(`incidents.kinds.${kind}`))}
+        {...form.field('kind')}
+      />
+      <ChoiceField
+        label={t('incidents.severity')}
+        options={optionsOf(severities, (severity) => t(`incidents.severity${severity}`))}
+        {...form.field('severity')}
+      />
+      <TextField multiline label={t('incidents.description')} {...form.field('description')} />
+      <PhotoField farmId={farmId} subjectId={incidentId} {...form.field('photos')} />
+      <DayField label={t('common.date')} {...form.field('date')} />
+    </FormScreen>
+  );
+}
+
+function startIncident(
+  db: Database,
+  { farmId, trapId }: FieldRoutes['IncidentForm'],
+  today: Day,
+  words: Words,
+): Values {
+  const [plotId = null] = startingPlotIds(db, farmId);
+  const blank: Values = {
+    date: today,
+    plotId,
+    kind: null,
+    severity: null,
+    description: '',
+    status: 'open',
+    treatmentIds: [],
+    trapId: null,
+    photos: noPhotoEdits,
+  };
+
+  const trap = readRow(db, 'traps', trapId);
+  const [count] = trap ? readTrapCounts(db, trap.id, { limit: 1 }) : [];
+  if (!trap || !count) return blank;
+
+  const description = `${trap.pest}. ${describeCatch({ ...trap, ...count }, words)}`;
+  return { ...blank, plotId: trap.plotId, trapId: trap.id, kind: 'pest', description };
 }

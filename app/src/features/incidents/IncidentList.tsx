@@ -1,8 +1,90 @@
+import { byUrgency, type Incident } from '@notebook/domain/incidents/incident';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useNotebook } from '../../database/notebook';
+import { readIncidents } from '../../database/queries/incidents';
+import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import { useServices } from '../../services/services';
+import { AddButton, addButtonClearance } from '../../ui/AddButton';
+import { Button } from '../../ui/Button';
+import { Column } from '../../ui/layout';
+import { List } from '../../ui/List';
+import { Row } from '../../ui/Row';
+import { EmptyState } from '../../ui/states';
+import { Text } from '../../ui/Text';
 import type { ShownCampaign } from '../../widgets/farms/useCampaign';
+import { joinParts } from '../../widgets/records/recordWords';
+import { usePullToRefresh } from '../../widgets/sync/usePullToRefresh';
+import { IncidentTags, kindIcons } from './IncidentTags';
+import { textOfCampaign } from './incidentText';
 
-export function IncidentList(props: { farmId: string; campaign: ShownCampaign }): ReactNode {
-  void props;
-  return null;
+export function IncidentList({
+  farmId,
+  campaign,
+}: {
+  farmId: string;
+  campaign: ShownCampaign;
+}): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const { navigate } = useNavigation();
+  const { shareSheet } = useServices();
+  const { db } = useNotebook();
+  const found = useLiveQuery(readIncidents, farmId, campaign.start, campaign.end);
+  const share = () => shareSheet.shareText(textOfCampaign(db, farmId, campaign, words));
+
+  return (
+    <>
+      <List
+        {...usePullToRefresh()}
+        data={[...found].sort(byUrgency)}
+        keyExtractor={(incident) => incident.id}
+        renderItem={({ item }) => <IncidentRow incident={item} />}
+        contentContainerStyle={{ paddingBottom: addButtonClearance }}
+        ListHeaderComponent={
+          found.length > 0 ? (
+            <Column padded>
+              <Button
+                icon="share-variant-outline"
+                label={t('incidents.shareAll')}
+                onPress={share}
+              />
+            </Column>
+          ) : null
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="bug-check-outline"
+            title={t('incidents.emptyTitle', { year: campaign.year })}
+            text={t('incidents.emptyText')}
+          />
+        }
+      />
+      <AddButton
+        label={t('incidents.new')}
+        disabled={campaign.status === 'closed'}
+        onPress={() => navigate('IncidentForm', { farmId })}
+      />
+    </>
+  );
+}
+
+function IncidentRow({ incident }: { incident: Incident }): ReactNode {
+  const { t, format } = useWords();
+  const { navigate } = useNavigation();
+  const plot = useRow('plots', incident.plotId);
+
+  return (
+    <Row
+      icon={kindIcons[incident.kind]}
+      title={joinParts(t(`incidents.kinds.${incident.kind}`), plot?.name ?? '')}
+      subtitle={format.day(incident.date)}
+      onPress={() => navigate('Incident', { incidentId: incident.id })}
+    >
+      <Text numberOfLines={2}>{incident.description}</Text>
+      <IncidentTags incident={incident} />
+    </Row>
+  );
 }

@@ -1,5 +1,131 @@
+import { plantingOn } from '@notebook/domain/farms/plot';
+import type { Incident } from '@notebook/domain/incidents/incident';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-export function IncidentScreen(): ReactNode {
-  return null;
+import { useNotebook } from '../../database/notebook';
+import { readTreatmentsOf } from '../../database/queries/incidents';
+import { deleteWithPhotos } from '../../database/queries/photos';
+import { updateRow } from '../../database/saveRow';
+import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import { useServices } from '../../services/services';
+import { Button } from '../../ui/Button';
+import { Card, RowGroup } from '../../ui/Card';
+import { Column, SideBySide } from '../../ui/layout';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { useIsClosed } from '../../widgets/farms/useIsClosed';
+import { GoneScreen } from '../../widgets/GoneScreen';
+import { PhotoGallery } from '../../widgets/photos/PhotoGallery';
+import { describePlanting } from '../../widgets/plots/plotWords';
+import { RecordRow } from '../../widgets/records/RecordRow';
+import { joinParts } from '../../widgets/records/recordWords';
+import { DeleteButton } from '../../widgets/rows/DeleteButton';
+import { HistoryRow } from '../../widgets/sync/HistoryRow';
+import { RowSyncNotice } from '../../widgets/sync/RowSyncNotice';
+import { IncidentTags } from './IncidentTags';
+import { textOfIncident } from './incidentText';
+
+export function IncidentScreen({ route }: ScreenPropsOf<'Incident'>): ReactNode {
+  const incident = useRow('incidents', route.params.incidentId);
+  return incident ? <IncidentDetail incident={incident} /> : <GoneScreen />;
+}
+
+function IncidentDetail({ incident }: { incident: Incident }): ReactNode {
+  const { id: incidentId, farmId, plotId, kind, date } = incident;
+  const words = useWords();
+  const { t, format } = words;
+  const { navigate } = useNavigation();
+  const { shareSheet } = useServices();
+  const { db } = useNotebook();
+  const plot = useRow('plots', plotId);
+  const treatments = useLiveQuery(readTreatmentsOf, incident.treatmentIds);
+  const isClosed = useIsClosed(farmId, date);
+
+  const share = () => shareSheet.shareText(textOfIncident(db, incident, words));
+  const treat = () => navigate('Treatment', { farmId, plotIds: [plotId], incidentId });
+
+  return (
+    <Screen
+      title={t('incidents.one')}
+      footer={
+        <Button
+          kind="main"
+          icon="spray"
+          label={t('incidents.treat')}
+          disabled={isClosed}
+          onPress={treat}
+        />
+      }
+    >
+      <RowSyncNotice table="incidents" rowId={incidentId} />
+      <Card>
+        <Column gap="tiny">
+          <Text kind="title">{joinParts(t(`incidents.kinds.${kind}`), plot?.name ?? '')}</Text>
+          <Text tone="neutral">
+            {joinParts(
+              format.day(date),
+              plot ? describePlanting(plantingOn(plot, date), words) : '',
+            )}
+          </Text>
+        </Column>
+        <IncidentTags incident={incident} />
+        <Text>{incident.description}</Text>
+        <PhotoGallery farmId={farmId} subjectId={incidentId} />
+      </Card>
+      <SideBySide>
+        <Button icon="share-variant-outline" label={t('common.share')} onPress={share} />
+        <Button
+          icon="pencil-outline"
+          label={t('common.edit')}
+          disabled={isClosed}
+          onPress={() => navigate('IncidentForm', { farmId, incidentId })}
+        />
+      </SideBySide>
+      {treatments.length > 0 && (
+        <Section title={t('incidents.treatments')}>
+          <RowGroup>
+            {treatments.map((treatment) => (
+              <RecordRow dated key={treatment.id} record={treatment} plots={[]} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      <HistoryRow table="incidents" row={incident} />
+      <ClosingButtons incident={incident} disabled={isClosed} />
+    </Screen>
+  );
+}
+
+function ClosingButtons({
+  incident,
+  disabled,
+}: {
+  incident: Incident;
+  disabled: boolean;
+}): ReactNode {
+  const { t } = useWords();
+  const notebook = useNotebook();
+  const isOver = incident.status === 'closed';
+
+  return (
+    <>
+      <Button
+        label={t(isOver ? 'incidents.reopen' : 'incidents.close')}
+        disabled={disabled}
+        onPress={() =>
+          updateRow(notebook, 'incidents', incident, { status: isOver ? 'open' : 'closed' })
+        }
+      />
+      <DeleteButton
+        title={t('incidents.deleteTitle')}
+        text={t('incidents.deleteText')}
+        disabled={disabled}
+        onDelete={() => deleteWithPhotos(notebook, 'incidents', incident)}
+      />
+    </>
+  );
 }

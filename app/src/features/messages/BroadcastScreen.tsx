@@ -1,5 +1,57 @@
+import { messageShape } from '@notebook/domain/messages/message';
 import type { ReactNode } from 'react';
 
-export function BroadcastScreen(): ReactNode {
-  return null;
+import { useNotebook } from '../../database/notebook';
+import { saveRow } from '../../database/saveRow';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import { RowGroup } from '../../ui/Card';
+import { SwitchField } from '../../ui/fields/SwitchField';
+import { TextField } from '../../ui/fields/TextField';
+import { useOverlays } from '../../ui/Overlays';
+import { Row } from '../../ui/Row';
+import { FarmsField } from '../../widgets/farms/FarmsField';
+import { FormScreen } from '../../widgets/forms/FormScreen';
+import { useForm } from '../../widgets/forms/useForm';
+
+const formShape = messageShape.omit('sentAt').merge({ farmIds: 'string[] > 0' });
+const blank: typeof formShape.infer = { farmIds: [], text: '', isAlert: true };
+
+/** One message, which goes into the thread of each chosen farm. */
+export function BroadcastScreen({ navigation }: ScreenPropsOf<'Broadcast'>): ReactNode {
+  const { t } = useWords();
+  const notebook = useNotebook();
+  const { toast } = useOverlays();
+
+  const form = useForm({
+    title: t('messages.toMany'),
+    farmId: null,
+    initial: blank,
+    shape: formShape,
+    save({ farmIds, ...message }) {
+      const body = { ...message, sentAt: notebook.clock.now().toISOString() };
+      for (const farmId of farmIds) saveRow(notebook, 'messages', { farmId, body });
+      toast(t('messages.sentTo', { count: farmIds.length }));
+    },
+  });
+
+  return (
+    <FormScreen form={form} saveLabel={t('messages.send')}>
+      <FarmsField label={t('messages.to')} {...form.field('farmIds')} />
+      <TextField multiline label={t('messages.message')} {...form.field('text')} />
+      <SwitchField
+        label={t('messages.asAlert')}
+        hint={t('messages.alertHint')}
+        {...form.field('isAlert')}
+      />
+      <RowGroup>
+        <Row
+          icon="bell-check-outline"
+          title={t('messages.sentAlerts')}
+          subtitle={t('messages.sentAlertsHint')}
+          onPress={() => navigation.navigate('SentAlerts')}
+        />
+      </RowGroup>
+    </FormScreen>
+  );
 }

@@ -1,6 +1,80 @@
-import type { ReactNode } from 'react';
+import type { Message } from '@notebook/domain/messages/message';
+import { receiptsOf } from '@notebook/domain/messages/receipts';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 
-export function MessageThread(props: { farmId: string }): ReactNode {
-  void props;
-  return null;
+import { useNotebook } from '../../database/notebook';
+import { markRead, readReaders, readThread } from '../../database/queries/messages';
+import { useLiveQuery } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import { EmptyState } from '../../ui/states';
+import { space } from '../../ui/theme';
+import { useMembers } from '../../widgets/farms/useMembers';
+import { Composer } from './Composer';
+import { MessageBubble } from './MessageBubble';
+import { useFailedMail } from './useFailedMail';
+
+const messagesPerPage = 40;
+
+export function MessageThread({ farmId }: { farmId: string }): ReactNode {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  const notebook = useNotebook();
+  const isFocused = useIsFocused();
+  const { nameOf } = useMembers(farmId);
+  const [limit, setLimit] = useState(messagesPerPage);
+  const [sentCount, setSentCount] = useState(0);
+
+  const thread = useLiveQuery(readThread, farmId, limit);
+  const readers = useLiveQuery(readReaders, farmId).get(farmId) ?? [];
+  const isOwn = ({ authorId }: Message) => authorId === notebook.userId;
+  const failedMail = useFailedMail(
+    thread.filter((message) => message.isAlert && isOwn(message)),
+    farmId,
+  );
+  const newestSerial = thread.find((message) => !isOwn(message))?.serial ?? 0;
+
+  useEffect(() => {
+    if (isFocused) markRead(notebook, farmId, newestSerial);
+  }, [notebook, farmId, newestSerial, isFocused]);
+
+  const invite = { label: t('advisors.invite'), onPress: () => navigate('Advisors', { farmId }) };
+
+  return (
+    <>
+      {thread.length === 0 ? (
+        <ScrollView>
+          <EmptyState
+            icon="message-outline"
+            title={t('messages.emptyTitle')}
+            text={t('messages.emptyText')}
+            action={readers.length > 1 ? undefined : invite}
+          />
+        </ScrollView>
+      ) : (
+        <FlatList
+          inverted
+          data={thread}
+          contentContainerStyle={styles.thread}
+          onEndReached={() => setLimit(thread.length + messagesPerPage)}
+          renderItem={({ item }) => (
+            <MessageBubble
+              message={item}
+              sender={isOwn(item) ? null : nameOf(item.authorId)}
+              receipts={receiptsOf(item, readers)}
+              failedMail={failedMail.get(item.id) ?? []}
+            />
+          )}
+        />
+      )}
+      <Composer
+        key={`${farmId} ${sentCount}`}
+        farmId={farmId}
+        onSent={() => setSentCount(sentCount + 1)}
+      />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({ thread: { gap: space.small, padding: space.large } });

@@ -1,5 +1,62 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { eq } from 'drizzle-orm';
+import { useEffect, type ReactNode } from 'react';
 
+import { useApi } from '../../api/signedIn';
+import { useNotebook } from '../../database/notebook';
+import { readRow } from '../../database/readRows';
+import { members } from '../../database/tables/members';
+import { useLiveQuery } from '../../database/useLiveQuery';
+import type { Database } from '../../services/databases';
+import { useServices } from '../../services/services';
+import { useSync, useSyncStatus } from '../../sync/SyncProvider';
+import { registerForPush, useAskForAlerts } from './pushToken';
+
+/** Keeps the server's push token fresh, and opens the place that a tapped push is about. */
 export function PushListener(): ReactNode {
+  const { push } = useServices();
+  const { navigate } = useNavigation();
+  const { db } = useNotebook();
+  const { syncNow } = useSync();
+  usePushToken();
+
+  useEffect(
+    () =>
+      push.onTapped(async ({ farmId, recommendationId }) => {
+        const syncing = syncNow();
+        if (recommendationId !== undefined || readRow(db, 'farms', farmId) === null) await syncing;
+
+        navigate(
+          'FarmHome',
+          { farmId, tab: recommendationId ? 'records' : 'messages' },
+          { pop: true },
+        );
+        if (recommendationId && readRow(db, 'recommendations', recommendationId))
+          navigate('Recommendation', { recommendationId });
+      }),
+    [push, navigate, db, syncNow],
+  );
+
   return null;
+}
+
+function usePushToken(): void {
+  const { push } = useServices();
+  const api = useApi();
+  const askForAlerts = useAskForAlerts();
+  const sharesAFarm = useLiveQuery(hasAdvisedFarm);
+  // A token belongs to a sign-in, so it is sent whenever the server starts answering this phone.
+  const isAnswered = useSyncStatus(({ failure }) => failure === null);
+
+  useEffect(() => {
+    if (isAnswered) registerForPush(push, api, { mayAsk: false }).catch(() => undefined);
+  }, [push, api, isAnswered]);
+
+  useEffect(() => {
+    if (sharesAFarm) askForAlerts();
+  }, [sharesAFarm, askForAlerts]);
+}
+
+function hasAdvisedFarm(db: Database): boolean {
+  return db.select().from(members).where(eq(members.role, 'advisor')).limit(1).all().length > 0;
 }

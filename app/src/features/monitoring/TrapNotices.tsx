@@ -1,6 +1,58 @@
+import { groupBy } from '@notebook/domain/values/groupBy';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-export function TrapNotices(props: { farmId: string }): ReactNode {
-  void props;
-  return null;
+import { readIncidentOfTrap } from '../../database/queries/incidents';
+import { readTrapsOverThreshold, type TrapOverThreshold } from '../../database/queries/traps';
+import { useLiveQuery } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import { Notice } from '../../ui/Notice';
+import { describeCatch } from '../../widgets/traps/describeCatch';
+import { useToday } from '../../widgets/useToday';
+
+/** The counts that call for action, of a farm or of one trap: the highest for each plot and pest. */
+export function TrapNotices({ farmId, trapId }: { farmId: string; trapId?: string }): ReactNode {
+  const over = useLiveQuery(readTrapsOverThreshold, useToday(), farmId)
+    .filter((trap) => trapId === undefined || trap.trapId === trapId)
+    .sort((one, other) => other.count - one.count);
+
+  return [...groupBy(over, ({ plotId, pest }) => `${plotId} ${pest}`)].map(
+    ([key, [highest]]) =>
+      highest && <TrapNotice key={key} trap={highest} linksToTrap={trapId === undefined} />,
+  );
+}
+
+function TrapNotice({
+  trap,
+  linksToTrap,
+}: {
+  trap: TrapOverThreshold;
+  linksToTrap: boolean;
+}): ReactNode {
+  const { farmId, trapId } = trap;
+  const words = useWords();
+  const { t } = words;
+  const { navigate } = useNavigation();
+  const incident = useLiveQuery(readIncidentOfTrap, trap);
+
+  const seeTrap = { label: t('monitoring.seeTrap'), onPress: () => navigate('Trap', { trapId }) };
+  const answer = incident
+    ? {
+        label: t('monitoring.seeIncident'),
+        onPress: () => navigate('Incident', { incidentId: incident.id }),
+      }
+    : {
+        label: t('monitoring.openIncident'),
+        onPress: () => navigate('IncidentForm', { farmId, trapId }),
+      };
+
+  return (
+    <Notice
+      tone="error"
+      icon="trending-up"
+      title={t('monitoring.overTitle', { pest: trap.pest, plot: trap.plotName })}
+      text={describeCatch(trap, words)}
+      actions={linksToTrap ? [seeTrap, answer] : [answer]}
+    />
+  );
 }

@@ -1,5 +1,113 @@
+import {
+  catchesPerTrapAndDay,
+  readingsOf,
+  type Reading,
+} from '@notebook/domain/monitoring/catches';
+import type { TrapCount } from '@notebook/domain/monitoring/trap';
 import type { ReactNode } from 'react';
 
-export function TrapScreen(): ReactNode {
-  return null;
+import { useNotebook } from '../../database/notebook';
+import { readTrapCounts } from '../../database/queries/traps';
+import { deleteRow } from '../../database/saveRow';
+import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import { Button, IconButton } from '../../ui/Button';
+import { Column } from '../../ui/layout';
+import { List } from '../../ui/List';
+import { useOverlays } from '../../ui/Overlays';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { EmptyState } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { GoneScreen } from '../../widgets/GoneScreen';
+import { joinParts } from '../../widgets/records/recordWords';
+import { OverThresholdTag } from './OverThresholdTag';
+import { TrapChart } from './TrapChart';
+import { TrapNotices } from './TrapNotices';
+
+export function TrapScreen({ route, navigation }: ScreenPropsOf<'Trap'>): ReactNode {
+  const { trapId } = route.params;
+  const { t } = useWords();
+  const trap = useRow('traps', trapId);
+  const plot = useRow('plots', trap?.plotId);
+  const counts = useLiveQuery(readTrapCounts, trapId);
+  if (trap === null) return <GoneScreen />;
+
+  const place = { farmId: trap.farmId, trapId };
+
+  return (
+    <Screen
+      title={trap.name}
+      scrolls={false}
+      headerActions={[
+        {
+          icon: 'pencil-outline',
+          label: t('monitoring.edit'),
+          onPress: () => navigation.navigate('TrapForm', place),
+        },
+      ]}
+      footer={
+        <Button
+          kind="main"
+          icon="plus"
+          label={t('monitoring.addCount')}
+          onPress={() => navigation.navigate('TrapRound', place)}
+        />
+      }
+    >
+      <List
+        data={readingsOf(counts)}
+        keyExtractor={({ count }) => count.id}
+        renderItem={({ item }) => <CountRow reading={item} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="chart-line"
+            title={t('monitoring.noCounts')}
+            text={t('monitoring.noCountsText')}
+          />
+        }
+        ListHeaderComponent={
+          <Column padded>
+            <Text kind="title">{joinParts(trap.pest, plot?.name ?? '')}</Text>
+            <TrapChart newestFirst={counts} threshold={trap.threshold} />
+            <TrapNotices {...place} />
+          </Column>
+        }
+      />
+    </Screen>
+  );
+}
+
+function CountRow({ reading }: { reading: Reading<TrapCount> }): ReactNode {
+  const { t, format } = useWords();
+  const notebook = useNotebook();
+  const { confirm } = useOverlays();
+  const { count } = reading;
+  const rate = catchesPerTrapAndDay([reading]);
+  const catches = t('monitoring.catchCount', { count: count.count });
+  const deletion = t('monitoring.deleteCount', { day: format.day(count.date) });
+
+  async function askToDelete(): Promise<void> {
+    const agreed = await confirm({
+      title: deletion,
+      text: catches,
+      agreeLabel: t('common.delete'),
+      danger: true,
+    });
+    if (agreed) deleteRow(notebook, 'trap_counts', count);
+  }
+
+  return (
+    <Row
+      title={catches}
+      subtitle={joinParts(
+        format.day(count.date),
+        rate ? t('monitoring.perDay', { rate: format.rounded(rate) }) : '',
+      )}
+      end={<IconButton icon="delete-outline" label={deletion} onPress={askToDelete} />}
+    >
+      <OverThresholdTag count={count} />
+    </Row>
+  );
 }

@@ -1,5 +1,94 @@
-import type { ReactNode } from 'react';
+import { mostBytesPerPlotList, plotListShape } from '@notebook/domain/api/plotLists';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
 
-export function PlotImportScreen(): ReactNode {
-  return null;
+import { ApiError } from '../../api/client';
+import { failureText } from '../../api/failureText';
+import { useApi } from '../../api/signedIn';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import { useServices } from '../../services/services';
+import { pageTimeLimitMs } from '../../sync/context';
+import { Button } from '../../ui/Button';
+import { TextField } from '../../ui/fields/TextField';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { ImportPreview } from './ImportPreview';
+import { ImportProblems } from './ImportProblems';
+
+export function PlotImportScreen({ route }: ScreenPropsOf<'PlotImport'>): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const api = useApi();
+  const { documentPicker } = useServices();
+  const [pasted, setPasted] = useState('');
+
+  async function pickFile(): Promise<Uint8Array | undefined> {
+    const file = await documentPicker.pick();
+    if (file && file.size > mostBytesPerPlotList) throw new ApiError('too-large', file.name);
+    return file?.read();
+  }
+
+  const {
+    mutate,
+    reset,
+    isPending,
+    variables,
+    error,
+    data: list,
+  } = useMutation({
+    async mutationFn(source: 'file' | 'pasted') {
+      const bytes = source === 'file' ? await pickFile() : new TextEncoder().encode(pasted);
+      const file = bytes && { bytes, mimeType: 'application/octet-stream' };
+      return (
+        file &&
+        api.json(
+          { method: 'POST', path: '/plot-lists', file, timeLimitMs: pageTimeLimitMs },
+          plotListShape,
+        )
+      );
+    },
+  });
+
+  if (list?.plots.length)
+    return <ImportPreview farmId={route.params.farmId} list={list} onAnother={reset} />;
+
+  const isTooLarge = error instanceof ApiError && error.code === 'too-large';
+  const footer = (
+    <Button
+      kind="main"
+      label={t('plotImport.read')}
+      disabled={pasted.trim() === ''}
+      busy={isPending && variables === 'pasted'}
+      onPress={() => mutate('pasted')}
+    />
+  );
+
+  return (
+    <Screen title={t('plots.import')} footer={footer}>
+      {error && (
+        <Notice
+          tone="error"
+          text={isTooLarge ? t('plotImport.tooLarge') : failureText(error, words)}
+        />
+      )}
+      {list && <ImportProblems problems={list.problems} />}
+      <Text>{t('plotImport.intro')}</Text>
+      <Button
+        icon="file-table-outline"
+        label={t('plotImport.chooseFile')}
+        busy={isPending && variables === 'file'}
+        onPress={() => mutate('file')}
+      />
+      <TextField
+        multiline
+        autoCorrect={false}
+        label={t('plotImport.paste')}
+        placeholder={t('plotImport.example')}
+        value={pasted}
+        onChange={setPasted}
+      />
+    </Screen>
+  );
 }

@@ -1,5 +1,143 @@
-import type { ReactNode } from 'react';
+import {
+  treatmentIdOf,
+  type Recommendation,
+} from '@notebook/domain/recommendations/recommendation';
+import { longTextShape } from '@notebook/domain/values/text';
+import { type } from 'arktype';
+import { useState, type ReactNode } from 'react';
 
-export function RecommendationScreen(): ReactNode {
-  return null;
+import { useNotebook } from '../../database/notebook';
+import { readPlots } from '../../database/queries/farms';
+import { readLatestRecords } from '../../database/queries/records';
+import { deleteRow, updateRow } from '../../database/saveRow';
+import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import { Button } from '../../ui/Button';
+import { RowGroup } from '../../ui/Card';
+import { Facts } from '../../ui/Facts';
+import { TextField } from '../../ui/fields/TextField';
+import { SideBySide } from '../../ui/layout';
+import { Screen } from '../../ui/Screen';
+import { Sheet } from '../../ui/Sheet';
+import { SheetForm } from '../../widgets/forms/SheetForm';
+import { GoneScreen } from '../../widgets/GoneScreen';
+import { RecordRow } from '../../widgets/records/RecordRow';
+import { DeleteButton } from '../../widgets/rows/DeleteButton';
+import { RowSyncNotice } from '../../widgets/sync/RowSyncNotice';
+import { ProductRow } from '../../widgets/treatments/ProductRow';
+import { SignedNotice } from '../../widgets/treatments/SignedNotice';
+import { TankLoads } from '../../widgets/treatments/TankLoads';
+import { recommendationFacts } from '../../widgets/treatments/treatmentFacts';
+import { StateTag } from './StateTag';
+
+export function RecommendationScreen({
+  route,
+  navigation,
+}: ScreenPropsOf<'Recommendation'>): ReactNode {
+  const { recommendationId } = route.params;
+  const words = useWords();
+  const { t } = words;
+  const recommendation = useRow('recommendations', recommendationId);
+  const farmId = recommendation?.farmId ?? '';
+  const plots = useLiveQuery(readPlots, farmId);
+  const [lastTreatment] = useLiveQuery(readLatestRecords<'treatment'>, farmId, 'treatment', 1);
+  const applied = useRow('records', treatmentIdOf(recommendationId));
+  if (recommendation === null) return <GoneScreen />;
+
+  const isOpen = recommendation.state === 'open';
+  const apply = (adjusts: boolean) =>
+    navigation.replace('Treatment', { farmId, recommendationId, adjusts });
+
+  return (
+    <Screen
+      title={t('records.recommendation')}
+      footer={
+        isOpen && (
+          <Button
+            kind="main"
+            icon="check"
+            label={t('recommendations.confirm')}
+            onPress={() => apply(false)}
+          />
+        )
+      }
+    >
+      <RowSyncNotice table="recommendations" rowId={recommendationId} />
+      <StateTag recommendation={recommendation} />
+      <RowGroup>
+        {recommendation.lines.map((line, index) => (
+          <ProductRow key={index} line={line} />
+        ))}
+        {applied && <RecordRow dated record={applied} plots={plots} />}
+      </RowGroup>
+      <TankLoads mix={recommendation} machineId={lastTreatment?.machineId ?? null} />
+      <Facts facts={recommendationFacts(recommendation, words, plots)} />
+      <SignedNotice signer={recommendation.signer} />
+      {isOpen && (
+        <>
+          <SideBySide>
+            <Button label={t('recommendations.adjust')} onPress={() => apply(true)} />
+            <DeclineButton recommendation={recommendation} />
+          </SideBySide>
+          <WithdrawButton recommendation={recommendation} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function DeclineButton({ recommendation }: { recommendation: Recommendation }): ReactNode {
+  const { t } = useWords();
+  const notebook = useNotebook();
+  const [isOpen, setOpen] = useState(false);
+  const label = t('recommendations.decline');
+
+  return (
+    <>
+      <Button label={label} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Sheet title={label} onClose={() => setOpen(false)}>
+          <SheetForm
+            initial={{ declinedBecause: '' }}
+            shape={declineShape}
+            submitLabel={label}
+            onValid={(answer) =>
+              updateRow(notebook, 'recommendations', recommendation, {
+                ...answer,
+                state: 'declined',
+              })
+            }
+          >
+            {(form) => (
+              <TextField
+                multiline
+                label={t('recommendations.declinedBecause')}
+                {...form.field('declinedBecause')}
+              />
+            )}
+          </SheetForm>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const declineShape = type({ declinedBecause: longTextShape });
+
+/** Only for the advisor who wrote it. */
+function WithdrawButton({ recommendation }: { recommendation: Recommendation }): ReactNode {
+  const { t } = useWords();
+  const notebook = useNotebook();
+  const label = t('recommendations.withdraw');
+  if (recommendation.authorId !== notebook.userId) return null;
+
+  return (
+    <DeleteButton
+      label={label}
+      title={label}
+      text={t('recommendations.withdrawText')}
+      onDelete={() => deleteRow(notebook, 'recommendations', recommendation)}
+    />
+  );
 }

@@ -1,5 +1,156 @@
-import type { ReactNode } from 'react';
+import { signatureOf } from '@notebook/domain/recommendations/signing';
+import { eq } from 'drizzle-orm';
+import { useState, type ReactNode } from 'react';
 
-export function SignTreatmentsScreen(): ReactNode {
-  return null;
+import { useNotebook } from '../../database/notebook';
+import { readCitedPlots } from '../../database/queries/farms';
+import { readTreatmentsOf } from '../../database/queries/incidents';
+import { readBreachesOf } from '../../database/queries/reviews';
+import { saveRow } from '../../database/saveRow';
+import { farmReviews } from '../../database/tables/reviews';
+import { inTransaction } from '../../database/transaction';
+import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import type { Database } from '../../services/databases';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { toggled } from '../../ui/fields/options';
+import { Column } from '../../ui/layout';
+import { List } from '../../ui/List';
+import { Notice } from '../../ui/Notice';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { EmptyState } from '../../ui/states';
+import { Tag } from '../../ui/Tag';
+import { describeBreach } from '../../widgets/findings/describeBreach';
+import { useSaveOnce } from '../../widgets/forms/useSaveOnce';
+import { namePlots } from '../../widgets/plots/plotWords';
+import { joinParts } from '../../widgets/records/recordWords';
+import { summaryOfRecord } from '../../widgets/records/summaryOfRecord';
+import { CannotSignNotice } from '../../widgets/treatments/CannotSignNotice';
+import { useSigner } from '../../widgets/treatments/useSigner';
+
+export function SignTreatmentsScreen({
+  route,
+  navigation,
+}: ScreenPropsOf<'SignTreatments'>): ReactNode {
+  const { t } = useWords();
+  const notebook = useNotebook();
+  const saveOnce = useSaveOnce();
+  const signer = useSigner();
+  const ids = useLiveQuery(readUnsignedIds, route.params.farmId);
+  const [chosen, setChosen] = useState<string[]>([]);
+  const isAll = chosen.length >= ids.length;
+
+  function sign(): boolean {
+    if (signer === null) return false;
+    inTransaction(notebook.db, () => {
+      for (const treatment of readTreatmentsOf(notebook.db, chosen)) {
+        saveRow(notebook, 'signatures', {
+          farmId: treatment.farmId,
+          body: signatureOf(treatment, signer),
+        });
+      }
+    });
+    navigation.goBack();
+    return true;
+  }
+
+  const header = (
+    <Column padded gap="medium">
+      {signer ? (
+        <Notice icon="draw-pen" text={t('recommendations.signingAs', signer)} />
+      ) : (
+        <CannotSignNotice />
+      )}
+      {ids.length > 1 && (
+        <Chip
+          role="checkbox"
+          icon="checkbox-multiple-outline"
+          label={t('recommendations.selectAll', { total: ids.length })}
+          selected={isAll}
+          onPress={() => setChosen(isAll ? [] : ids)}
+        />
+      )}
+    </Column>
+  );
+  const footer = (
+    <Button
+      kind="main"
+      icon="draw-pen"
+      label={t('recommendations.sign', { count: chosen.length })}
+      disabled={signer === null || chosen.length === 0}
+      onPress={() => saveOnce(sign)}
+    />
+  );
+
+  return (
+    <Screen title={t('recommendations.toSign')} scrolls={false} footer={footer}>
+      <List
+        data={ids}
+        extraData={chosen}
+        keyExtractor={String}
+        renderItem={({ item }) => (
+          <TreatmentTickBox
+            id={item}
+            checked={chosen.includes(item)}
+            onPress={() => setChosen(toggled(chosen, item))}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState
+            icon="check-all"
+            title={t('recommendations.allSigned')}
+            text={t('recommendations.allSignedText')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function readUnsignedIds(db: Database, farmId: string | undefined): string[] {
+  const where = farmId === undefined ? undefined : eq(farmReviews.farmId, farmId);
+  return db
+    .select({ ids: farmReviews.unsignedIds })
+    .from(farmReviews)
+    .where(where)
+    .all()
+    .flatMap(({ ids }) => ids);
+}
+
+/** Shows all that the signature covers, and any breach, so that nothing is signed unseen. */
+function TreatmentTickBox({
+  id,
+  ...tick
+}: {
+  id: string;
+  checked: boolean;
+  onPress(): void;
+}): ReactNode {
+  const words = useWords();
+  const treatment = useRow('records', id);
+  const farm = useRow('farms', treatment?.farmId);
+  const plots = useLiveQuery(readCitedPlots, [{ plotIds: treatment?.plotIds ?? [] }]);
+  const found = useLiveQuery(readBreachesOf, farm?.id ?? '', id);
+  if (treatment === null || farm === null) return null;
+
+  return (
+    <Row
+      {...tick}
+      title={summaryOfRecord(treatment, words)}
+      subtitle={joinParts(words.format.day(treatment.date), farm.name, namePlots(plots, words))}
+    >
+      {found.map((breach, index) => (
+        <Tag
+          key={index}
+          tone="error"
+          icon="alert-octagon-outline"
+          label={describeBreach(breach, plots, words).title}
+        />
+      ))}
+    </Row>
+  );
 }

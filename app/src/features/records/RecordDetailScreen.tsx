@@ -1,5 +1,103 @@
+import type { Grazing } from '@notebook/domain/records/grazing';
+import type { FieldRecord } from '@notebook/domain/records/record';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-export function RecordDetailScreen(): ReactNode {
-  return null;
+import { useNotebook } from '../../database/notebook';
+import { deleteWithPhotos } from '../../database/queries/photos';
+import { updateRow } from '../../database/saveRow';
+import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import { Button } from '../../ui/Button';
+import { RowGroup } from '../../ui/Card';
+import { Facts } from '../../ui/Facts';
+import { SideBySide } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { recordLooks } from '../../ui/recordLooks';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { useIsClosed } from '../../widgets/farms/useIsClosed';
+import { RecordFindings } from '../../widgets/findings/RecordFindings';
+import { GoneScreen } from '../../widgets/GoneScreen';
+import { PhotoGallery } from '../../widgets/photos/PhotoGallery';
+import { factsOfRecord } from '../../widgets/records/factsOfRecord';
+import { readFarmNames } from '../../widgets/records/farmNames';
+import { summaryOfRecord } from '../../widgets/records/summaryOfRecord';
+import { useOpenRecordForm } from '../../widgets/records/useOpenRecordForm';
+import { DeleteButton } from '../../widgets/rows/DeleteButton';
+import { HistoryRow } from '../../widgets/sync/HistoryRow';
+import { RowSyncNotice } from '../../widgets/sync/RowSyncNotice';
+import { SyncMark } from '../../widgets/sync/SyncMark';
+import { TreatmentDetails } from '../../widgets/treatments/TreatmentDetails';
+import { useToday } from '../../widgets/useToday';
+
+export function RecordDetailScreen({ route }: ScreenPropsOf<'RecordDetail'>): ReactNode {
+  const record = useRow('records', route.params.recordId);
+  return record ? <RecordDetail record={record} /> : <GoneScreen />;
+}
+
+function RecordDetail({ record }: { record: FieldRecord }): ReactNode {
+  const { id, farmId, type } = record;
+  const words = useWords();
+  const { t, format } = words;
+  const navigation = useNavigation();
+  const notebook = useNotebook();
+  const openForm = useOpenRecordForm();
+  const names = useLiveQuery(readFarmNames, farmId);
+  const isClosed = useIsClosed(farmId, record.date);
+  const isTodayClosed = useIsClosed(farmId, useToday());
+  const summary = summaryOfRecord(record, words);
+
+  function repeat(): void {
+    // Saving the copy then ends on the list that it shows in, and not on this older record.
+    navigation.goBack();
+    openForm(type, { farmId, repeatOf: id });
+  }
+
+  const footer = (
+    <SideBySide>
+      <Button
+        icon="pencil-outline"
+        label={t('common.edit')}
+        disabled={isClosed}
+        onPress={() => openForm(type, { farmId, recordId: id })}
+      />
+      <Button icon="repeat" label={t('records.repeat')} disabled={isTodayClosed} onPress={repeat} />
+    </SideBySide>
+  );
+
+  return (
+    <Screen title={t(`terms.recordTypes.${type}`)} footer={footer}>
+      <RowGroup>
+        <Row {...recordLooks[type]} title={summary} subtitle={format.day(record.date)}>
+          <SyncMark state={record.syncState} />
+        </Row>
+      </RowGroup>
+      {isClosed && <Notice icon="lock-outline" text={t('campaigns.closedRow')} />}
+      <RowSyncNotice table="records" rowId={id} />
+      <RecordFindings farmId={farmId} recordId={id} />
+      {record.type === 'treatment' && <TreatmentDetails treatment={record} />}
+      {record.type === 'grazing' && !isClosed && <EndGrazingButton grazing={record} />}
+      <Facts facts={factsOfRecord(record, words, names)} />
+      <PhotoGallery farmId={farmId} subjectId={id} />
+      <HistoryRow table="records" row={record} />
+      <DeleteButton
+        title={t('records.deleteTitle')}
+        text={t('records.deleteText', { summary, day: format.day(record.date) })}
+        disabled={isClosed}
+        onDelete={() => deleteWithPhotos(notebook, 'records', record)}
+      />
+    </Screen>
+  );
+}
+
+function EndGrazingButton({ grazing }: { grazing: Grazing }): ReactNode {
+  const { t } = useWords();
+  const notebook = useNotebook();
+  const today = useToday();
+  if (grazing.endDate !== null || today < grazing.date) return null;
+
+  const end = () => updateRow(notebook, 'records', grazing, { endDate: today });
+  return <Button icon="gate" label={t('records.endGrazing')} onPress={end} />;
 }

@@ -3,7 +3,8 @@ import type { FieldRecord, RecordType } from '@notebook/domain/records/record';
 import type { Day } from '@notebook/domain/values/day';
 import { and, between, desc, eq, sql } from 'drizzle-orm';
 
-import { readPlots } from '../../database/queries/farms';
+import { readCitedPlots } from '../../database/queries/farms';
+import { citesAnyOf } from '../../database/queries/records';
 import { selectRows } from '../../database/readRows';
 import { records } from '../../database/tables/rows';
 import type { Database } from '../../services/databases';
@@ -23,11 +24,9 @@ export function readTimeline(
     eq(records.farmId, farmId),
     between(records.date, start, end),
     type && eq(records.type, type),
-    plotId === undefined ? undefined : sql`instr(${records.body}, ${JSON.stringify(plotId)})`,
+    plotId === undefined ? undefined : citesAnyOf([plotId]),
   );
   const orderBy = [desc(records.date), sql`rowid DESC`];
-  return {
-    records: selectRows(db, 'records', { where, orderBy, limit }),
-    plots: readPlots(db, farmId),
-  };
+  const page = selectRows(db, 'records', { where, orderBy, limit });
+  return { records: page, plots: readCitedPlots(db, page) };
 }

@@ -1,5 +1,100 @@
-import type { ReactNode } from 'react';
+import type { LogEntry } from '@notebook/domain/api/sync';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 
-export function ConflictScreen(): ReactNode {
-  return null;
+import { useNotebook } from '../../database/notebook';
+import { readStuckChanges } from '../../database/queries/outbox';
+import type { OutboxChange } from '../../database/tables/outbox';
+import { useLiveQuery } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import { discardChanges, keepOverServers } from '../../sync/decisions';
+import { Button } from '../../ui/Button';
+import { Facts } from '../../ui/Facts';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { useSaveOnce } from '../../widgets/forms/useSaveOnce';
+import { GoneScreen } from '../../widgets/GoneScreen';
+import { readFarmNames } from '../../widgets/records/farmNames';
+import { fact } from '../../widgets/records/recordWords';
+import { factsOfVersion, pairFacts } from '../../widgets/rows/factsOfVersion';
+import { headlineOf } from '../../widgets/rows/headlineOf';
+import { VersionCard } from './VersionCard';
+
+export function ConflictScreen({ route }: ScreenPropsOf<'Conflict'>): ReactNode {
+  const { t } = useWords();
+  const change = useLiveQuery(readStuckChanges).find(
+    ({ revision }) => revision === route.params.revision,
+  );
+  if (change?.obstacle?.kind !== 'conflict') return <GoneScreen title={t('sync.nothingStuck')} />;
+
+  // A newer version from the server starts the choice afresh.
+  return (
+    <Choice
+      key={change.obstacle.current?.revision}
+      mine={change}
+      theirs={change.obstacle.current}
+    />
+  );
+}
+
+function Choice({ mine, theirs }: { mine: OutboxChange; theirs: LogEntry | null }): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const navigation = useNavigation();
+  const notebook = useNotebook();
+  const saveOnce = useSaveOnce();
+  const names = useLiveQuery(readFarmNames, mine.farmId);
+  const [keepsMine, setKeepsMine] = useState(theirs === null || mine.updatedAt >= theirs.updatedAt);
+
+  const pairs = pairFacts(
+    factsOfVersion(mine, words, names),
+    theirs ? factsOfVersion(theirs, words, names) : [],
+  );
+  const different = pairs.filter(({ one, other }) => one !== other);
+  const same = pairs
+    .filter(({ one, other }) => one === other)
+    .map(({ label, one }) => fact(label, one));
+
+  function keep(): boolean {
+    if (keepsMine) keepOverServers(notebook, mine, theirs);
+    else discardChanges(notebook, [mine]);
+    navigation.goBack();
+    return true;
+  }
+
+  return (
+    <Screen
+      title={t('sync.conflictTitle')}
+      footer={<Button kind="main" label={t('sync.keep')} onPress={() => saveOnce(keep)} />}
+    >
+      <Notice
+        icon="call-split"
+        title={headlineOf(mine, words).subtitle || undefined}
+        text={t('sync.conflictText')}
+      />
+      <VersionCard
+        title={t('sync.mine')}
+        farmId={mine.farmId}
+        version={mine}
+        differences={different.map(({ label, one }) => fact(label, one))}
+        selected={keepsMine}
+        onPress={() => setKeepsMine(true)}
+      />
+      <VersionCard
+        title={t('sync.theirs')}
+        farmId={mine.farmId}
+        version={theirs}
+        differences={different.map(({ label, other }) => fact(label, other))}
+        selected={!keepsMine}
+        onPress={() => setKeepsMine(false)}
+      />
+      {theirs && (
+        <Section title={t('sync.same')}>
+          <Facts facts={same} />
+        </Section>
+      )}
+    </Screen>
+  );
 }

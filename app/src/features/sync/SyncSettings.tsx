@@ -1,5 +1,30 @@
 import type { ReactNode } from 'react';
 
+import { useWords } from '../../i18n/useWords';
+import { useSync, useSyncStatus } from '../../sync/SyncProvider';
+import { Button } from '../../ui/Button';
+import { Facts } from '../../ui/Facts';
+import { Section } from '../../ui/Section';
+import { fact } from '../../widgets/records/recordWords';
+import { SyncNotices } from '../../widgets/sync/SyncNotices';
+import { useSyncSummary } from '../../widgets/sync/SyncStatus';
+
 export function SyncSettings(): ReactNode {
-  return null;
+  const { t, format } = useWords();
+  const { syncNow } = useSync();
+  const { isSyncing, lastSyncedAt } = useSyncStatus((status) => status);
+  const { label } = useSyncSummary();
+
+  return (
+    <Section title={t('sync.title')}>
+      <SyncNotices />
+      <Facts
+        facts={[
+          fact(t('sync.state'), label),
+          fact(t('sync.lastSync'), lastSyncedAt ? format.instant(lastSyncedAt) : t('sync.never')),
+        ]}
+      />
+      <Button icon="sync" label={t('sync.syncNow')} busy={isSyncing} onPress={syncNow} />
+    </Section>
+  );
 }

@@ -1,5 +1,32 @@
 import type { ReactNode } from 'react';
 
-export function TreatmentScreen(): ReactNode {
-  return null;
+import { readRecord } from '../../database/queries/records';
+import { useLiveQuery } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import { useDraft } from '../../widgets/forms/useDraft';
+import { MixStep } from '../../widgets/mix/MixStep';
+import { useAssistant } from '../../widgets/mix/useAssistant';
+import { useToday } from '../../widgets/useToday';
+import { ApplicationStep } from './ApplicationStep';
+import { startTreatment } from './treatmentDraft';
+
+export function TreatmentScreen({ route }: ScreenPropsOf<'Treatment'>): ReactNode {
+  const parameters = route.params;
+  const { farmId, recordId, repeatOf } = parameters;
+  const { t } = useWords();
+  const saved = useLiveQuery(readRecord<'treatment'>, 'treatment', recordId);
+  const initial = useLiveQuery(startTreatment, parameters, useToday());
+
+  const newTitle = t(repeatOf ? 'treatments.repeat' : 'treatments.new');
+  const draft = useDraft({
+    title: recordId ? t('treatments.edit') : newTitle,
+    farmId,
+    editing: saved,
+    initial,
+  });
+  const assistant = useAssistant(draft, { farmId, saved });
+
+  if (assistant.step !== 'review') return <MixStep key={assistant.step} assistant={assistant} />;
+  return <ApplicationStep assistant={assistant} draft={draft} parameters={parameters} />;
 }

@@ -1,5 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useUser } from '../../api/signedIn';
+import { useLiveQuery } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import type { IconName } from '../../ui/Icon';
+import { List, ListHeading } from '../../ui/List';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { EmptyState } from '../../ui/states';
+import { useMyChanges } from '../../widgets/catalogue/useMyChanges';
+import { joinParts } from '../../widgets/records/recordWords';
+import { usePullToRefresh } from '../../widgets/sync/usePullToRefresh';
+import { describeCatch } from '../../widgets/traps/describeCatch';
+import { useToday } from '../../widgets/useToday';
+import { readWorkList } from './readWorkList';
+
+type Job = { icon: IconName; title: string; subtitle: string; onPress(): void };
+
 export function WorkListScreen(): ReactNode {
-  return null;
+  const { t } = useWords();
+  const sections = useJobsByHeading().filter(([, jobs]) => jobs.length > 0);
+
+  return (
+    <Screen title={t('workList.title')} scrolls={false}>
+      <List
+        {...usePullToRefresh()}
+        data={sections.flatMap(([heading, jobs]) => [heading, ...jobs])}
+        getItemType={(item) => typeof item}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? <ListHeading title={item} /> : <Row {...item} />
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="check-all"
+            title={t('workList.emptyTitle')}
+            text={t('workList.emptyText')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function useJobsByHeading(): [string, Job[]][] {
+  const words = useWords();
+  const { t, format } = words;
+  const { navigate } = useNavigation();
+  const work = useLiveQuery(readWorkList, useUser().id, useToday());
+  const { unseenCount } = useMyChanges();
+  const on = (farmId: string, place = '') => joinParts(work.farmNames.get(farmId) ?? '', place);
+
+  const incidentJobs = work.incidents.map(({ id, farmId, plotName, description }): Job => ({
+    icon: 'alert-outline',
+    title: on(farmId, plotName),
+    subtitle: shorten(description),
+    onPress: () => navigate('Incident', { incidentId: id }),
+  }));
+  const trapJobs = work.traps.map((trap): Job => ({
+    icon: 'trending-up',
+    title: on(trap.farmId, trap.pest),
+    subtitle: describeCatch(trap, words),
+    onPress: () => navigate('Trap', { trapId: trap.trapId }),
+  }));
+  const breachJobs = work.breaches.map(({ farmId, campaignId, year, count }): Job => ({
+    icon: 'alert-octagon-outline',
+    title: on(farmId),
+    subtitle: joinParts(t('checks.breachCount', { count }), t('campaigns.named', { year })),
+    onPress: () => navigate('NotebookCheck', { farmId, campaignId }),
+  }));
+  const messageJobs = work.unread.map(({ farmId, latestText }): Job => ({
+    icon: 'message-outline',
+    title: on(farmId),
+    subtitle: shorten(latestText),
+    onPress: () => navigate('FarmHome', { farmId, tab: 'messages' }),
+  }));
+  const overdueJobs = work.overdue.map(({ id, farmId, productName, until }): Job => ({
+    icon: 'clock-alert-outline',
+    title: on(farmId, productName),
+    subtitle: t('recommendations.overdue', { day: format.dayAndMonth(until) }),
+    onPress: () => navigate('Recommendation', { recommendationId: id }),
+  }));
+  const signing: Job = {
+    icon: 'draw-pen',
+    title: t('workList.unsigned', { count: work.unsignedCount }),
+    subtitle: t('workList.unsignedHint'),
+    onPress: () => navigate('SignTreatments', {}),
+  };
+  const changes: Job = {
+    icon: 'book-sync-outline',
+    title: t('changes.count', { count: unseenCount }),
+    subtitle: t('changes.hint'),
+    onPress: () => navigate('MyChanges'),
+  };
+
+  return [
+    [t('workList.incidents'), incidentJobs],
+    [t('workList.traps'), trapJobs],
+    [t('workList.breaches'), breachJobs],
+    [t('workList.messages'), messageJobs],
+    [t('workList.overdue'), overdueJobs],
+    [t('catalogue.title'), unseenCount > 0 ? [changes] : []],
+    [t('recommendations.toSign'), work.unsignedCount > 0 ? [signing] : []],
+  ];
+}
+
+function shorten(text: string): string {
+  return text.length > 100 ? `${text.slice(0, 100)}…` : text;
 }

@@ -19,6 +19,7 @@ const en = {
   missingText:
     'Campaign {{year}} can run from {{start}} to {{end}}. You can change its dates later.',
   missingAgree: 'Use that campaign',
+  closedRow: 'This is in a closed campaign, so it is read-only.',
 };
 
 const es: typeof en = {
@@ -45,6 +46,7 @@ const es: typeof en = {
   missingText:
     'La campaña {{year}} puede ir del {{start}} al {{end}}. Podrás cambiar sus fechas después.',
   missingAgree: 'Usar esa campaña',
+  closedRow: 'Pertenece a una campaña cerrada, así que es de solo lectura.',
 };
 
 export const campaigns = { en, es };

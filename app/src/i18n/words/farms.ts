@@ -43,6 +43,9 @@ const en = {
   reaHint: 'From the regional register of farms. The SIEX file needs it.',
   regaCode: 'REGA code',
   regaHint: 'Only for a farm with livestock.',
+  all: 'All',
+  count_one: '1 farm',
+  count_other: '{{count}} farms',
 };
 
 const es: typeof en = {
@@ -96,6 +99,9 @@ const es: typeof en = {
   reaHint: 'El del registro autonómico de explotaciones. Lo pide el fichero SIEX.',
   regaCode: 'Código REGA',
   regaHint: 'Solo si la explotación tiene ganado.',
+  all: 'Todas',
+  count_one: '1 explotación',
+  count_other: '{{count}} explotaciones',
 };
 
 export const farms = { en, es };

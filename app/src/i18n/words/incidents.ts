@@ -1,5 +1,60 @@
-const en = {};
+const en = {
+  one: 'Incident',
+  new: 'New incident',
+  edit: 'Edit incident',
+  emptyTitle: 'No incidents in campaign {{year}}',
+  emptyText: 'Tap + when you see a pest, a disease or damage. Your advisor sees it too.',
+  kind: 'Type',
+  kinds: { pest: 'Pest', disease: 'Disease', weed: 'Weed', damage: 'Damage', other: 'Other' },
+  severity: 'Severity',
+  severity1: 'Mild',
+  severity2: 'Moderate',
+  severity3: 'Severe',
+  description: 'Description',
+  status: 'Status',
+  statuses: { open: 'Open', treated: 'Treated', closed: 'Closed' },
+  treat: 'Treat',
+  treatments: 'Treatments',
+  close: 'Close incident',
+  reopen: 'Reopen incident',
+  shareAll: 'Share the campaign’s incidents',
+  sharedTitle: 'Incidents at {{farm}}, campaign {{year}}',
+  treatedWith: 'Treated on {{day}}: {{products}}',
+  deleteTitle: 'Delete this incident?',
+  deleteText: 'It goes for everyone on this farm, with its photos. Its treatments stay.',
+};
 
-const es: typeof en = {};
+const es: typeof en = {
+  one: 'Incidencia',
+  new: 'Nueva incidencia',
+  edit: 'Editar la incidencia',
+  emptyTitle: 'Sin incidencias en la campaña {{year}}',
+  emptyText: 'Pulsa + cuando veas una plaga, una enfermedad o un daño. Tu asesor también la verá.',
+  kind: 'Tipo',
+  kinds: {
+    pest: 'Plaga',
+    disease: 'Enfermedad',
+    weed: 'Mala hierba',
+    damage: 'Daño',
+    other: 'Otra',
+  },
+  severity: 'Gravedad',
+  severity1: 'Leve',
+  severity2: 'Moderada',
+  severity3: 'Grave',
+  description: 'Descripción',
+  status: 'Estado',
+  statuses: { open: 'Abierta', treated: 'Tratada', closed: 'Cerrada' },
+  treat: 'Tratar',
+  treatments: 'Tratamientos',
+  close: 'Cerrar la incidencia',
+  reopen: 'Reabrir la incidencia',
+  shareAll: 'Compartir las incidencias de la campaña',
+  sharedTitle: 'Incidencias de {{farm}}, campaña {{year}}',
+  treatedWith: 'Tratada el {{day}}: {{products}}',
+  deleteTitle: '¿Eliminar esta incidencia?',
+  deleteText:
+    'Desaparece para todos en esta explotación, con sus fotos. Sus tratamientos se conservan.',
+};
 
 export const incidents = { en, es };

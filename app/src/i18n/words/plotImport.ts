@@ -1,5 +1,51 @@
-const en = {};
+const en = {
+  intro:
+    'Bring in the list that you already have, such as the one from your CAP claim. It needs a name or SIGPAC reference, the area and the crop. You see it before anything is saved.',
+  chooseFile: 'Choose an Excel or CSV file',
+  paste: 'Or paste the cells',
+  example: 'Name;Area;Crop\nNorth;2.5;wheat',
+  read: 'Read the list',
+  tooLarge: 'A list can have up to 5,000 plots and 5 MB. Split it, and import each part.',
+  fresh_one: '1 new plot',
+  fresh_other: '{{count}} new plots',
+  known: 'Already on the farm',
+  knownCount_one: '1 is already on the farm, and stays as it is.',
+  knownCount_other: '{{count}} are already on the farm, and stay as they are.',
+  nothingSaved: 'Nothing is saved yet.',
+  problems_one: '1 row cannot be imported',
+  problems_other: '{{count}} rows cannot be imported',
+  row: 'Row {{row}}: {{message}}',
+  cropFor: 'Crop for “{{text}}” ({{plots}})',
+  cropForBlank: 'Crop for those with none ({{plots}})',
+  chooseCrops: 'Choose the crops that the app did not recognise.',
+  import_one: 'Import 1 plot',
+  import_other: 'Import {{count}} plots',
+  another: 'Choose another list',
+};
 
-const es: typeof en = {};
+const es: typeof en = {
+  intro:
+    'Trae la lista que ya tienes, como la de tu solicitud de la PAC. Necesita un nombre o la referencia SIGPAC, la superficie y el cultivo. La verás antes de guardar nada.',
+  chooseFile: 'Elegir un archivo Excel o CSV',
+  paste: 'O pega las celdas',
+  example: 'Nombre;Superficie;Cultivo\nCañada;2,5;olivo',
+  read: 'Leer la lista',
+  tooLarge: 'Una lista puede tener hasta 5.000 parcelas y 5 MB. Divídela e importa cada parte.',
+  fresh_one: '1 parcela nueva',
+  fresh_other: '{{count}} parcelas nuevas',
+  known: 'Ya está en la explotación',
+  knownCount_one: '1 ya está en la explotación y se queda como está.',
+  knownCount_other: '{{count}} ya están en la explotación y se quedan como están.',
+  nothingSaved: 'Aún no se ha guardado nada.',
+  problems_one: '1 fila no se puede importar',
+  problems_other: '{{count}} filas no se pueden importar',
+  row: 'Fila {{row}}: {{message}}',
+  cropFor: 'Cultivo para «{{text}}» ({{plots}})',
+  cropForBlank: 'Cultivo para las que no lo indican ({{plots}})',
+  chooseCrops: 'Elige los cultivos que la aplicación no ha reconocido.',
+  import_one: 'Importar 1 parcela',
+  import_other: 'Importar {{count}} parcelas',
+  another: 'Elegir otra lista',
+};
 
 export const plotImport = { en, es };

@@ -117,6 +117,15 @@ const en = {
   },
   ownAnimals: 'The farm’s own animals',
   regaCode: 'The herd’s REGA code',
+  systemHint: 'Left empty, it is the plot’s own.',
+  fertigationWater: 'Water of the fertigation',
+  declarations: 'Also true of this harvest',
+  declarationNames: {
+    'for-seed': 'Seed for sowing',
+    'for-planting': 'Plants for planting',
+    'left-unharvested': 'Part left for wildlife',
+    'left-on-ground': 'Cuttings left on the ground',
+  },
 };
 
 const es: typeof en = {
@@ -229,6 +238,15 @@ const es: typeof en = {
   },
   ownAnimals: 'Ganado propio',
   regaCode: 'Código REGA del ganado',
+  systemHint: 'Si se deja vacío, es el de la parcela.',
+  fertigationWater: 'Agua de la fertirrigación',
+  declarations: 'Además, en esta cosecha',
+  declarationNames: {
+    'for-seed': 'Semilla para siembra',
+    'for-planting': 'Plantas para plantar',
+    'left-unharvested': 'Parte sin cosechar por medio ambiente',
+    'left-on-ground': 'Restos segados en el suelo',
+  },
 };
 
 export const recordFields = { en, es };

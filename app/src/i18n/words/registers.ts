@@ -68,6 +68,10 @@ const en = {
   expectedYield: 'Expected yield',
   previousCrop: 'Previous crop',
   needs: 'The crop’s needs (kg/ha)',
+  madeWithTool: 'Made with a planning tool',
+  targetCode: 'SIEX code',
+  targetCodeHint:
+    'Only for the SIEX file: the produce’s code, or the building’s number in the REA.',
 };
 
 const es: typeof en = {
@@ -138,6 +142,10 @@ const es: typeof en = {
   expectedYield: 'Rendimiento esperado',
   previousCrop: 'Cultivo anterior',
   needs: 'Necesidades del cultivo (kg/ha)',
+  madeWithTool: 'Hecho con una herramienta de cálculo',
+  targetCode: 'Código SIEX',
+  targetCodeHint:
+    'Solo para el fichero SIEX: el código del producto vegetal, o el número del edificio en el REA.',
 };
 
 export const registers = { en, es };

@@ -43,6 +43,8 @@ const en = {
     substances: 'Active substance',
     livestockDays: 'Days that livestock stay out',
   },
+  drainedOn: 'Field drained on',
+  authorisationCode: 'The authorisation’s SIEX code',
 };
 
 const es: typeof en = {
@@ -91,6 +93,8 @@ const es: typeof en = {
     substances: 'Sustancia activa',
     livestockDays: 'Días que el ganado debe quedar fuera',
   },
+  drainedOn: 'Fecha de seca',
+  authorisationCode: 'Código SIEX de la autorización',
 };
 
 export const treatments = { en, es };

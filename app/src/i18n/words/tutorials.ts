@@ -1,5 +1,119 @@
-const en = {};
+// Each step is also a caption of its video. After a change, run `npm run tutorials`.
 
-const es: typeof en = {};
+const en = {
+  'first-farm': {
+    title: 'Your first farm',
+    steps: [
+      'Tap “Add farm”.',
+      'Give it a name and the holder’s NIF, and save.',
+      'Open it and add a plot: its name, crop and area.',
+      'That is all you need to start recording.',
+    ],
+  },
+  treatment: {
+    title: 'Recording a treatment',
+    steps: [
+      'In your farm, tap + and then “Treatment”.',
+      'Tick the plots that you treated.',
+      'Find the product. Only those for your crop are listed.',
+      'Type the dose. The app checks it and works out the total.',
+      'Look over the applicator and the machine, and save.',
+    ],
+  },
+  'incidents-and-traps': {
+    title: 'Incidents and traps',
+    steps: [
+      'Seen a problem? Open “Incidents” and tap +.',
+      'Say where it is, what it is and how bad, and save.',
+      'For traps, tap “Traps” and then “Count the traps”.',
+      'Type one number for each trap.',
+      'A trap’s chart shows when it passes its threshold.',
+    ],
+  },
+  offline: {
+    title: 'Working with no signal',
+    steps: [
+      'With no signal, record as you always do.',
+      'It is saved on the phone, marked “Not sent yet”.',
+      'When the signal is back, it is sent by itself.',
+    ],
+  },
+  advisor: {
+    title: 'Linking an advisor',
+    steps: [
+      'In your farm, open “Farm” and then “Advisors”.',
+      'Tap “Invite an advisor” and send them the code.',
+      'Your advisor enters the code on their own phone.',
+      'Your farm is now in their list. You can unlink them at any time.',
+    ],
+  },
+  export: {
+    title: 'Exporting the notebook',
+    steps: [
+      'Tap “Check” to see what an inspector would find.',
+      'Go back and tap “Export”.',
+      'Choose the campaign, and PDF, CSV or the SIEX file.',
+      'Tap “Export and share” to send or keep the file.',
+    ],
+  },
+};
+
+const es: typeof en = {
+  'first-farm': {
+    title: 'Tu primera explotación',
+    steps: [
+      'Pulsa «Añadir explotación».',
+      'Ponle nombre y el NIF del titular, y guarda.',
+      'Ábrela y añade una parcela: nombre, cultivo y superficie.',
+      'No necesitas más para empezar a anotar.',
+    ],
+  },
+  treatment: {
+    title: 'Anotar un tratamiento',
+    steps: [
+      'En tu explotación, pulsa + y luego «Tratamiento».',
+      'Marca las parcelas que has tratado.',
+      'Busca el producto. Solo salen los de tu cultivo.',
+      'Escribe la dosis. La aplicación la comprueba y calcula el total.',
+      'Repasa el aplicador y el equipo, y guarda.',
+    ],
+  },
+  'incidents-and-traps': {
+    title: 'Incidencias y trampas',
+    steps: [
+      '¿Has visto un problema? Abre «Incidencias» y pulsa +.',
+      'Indica dónde está, qué es y su gravedad, y guarda.',
+      'Para las trampas, pulsa «Trampas» y «Contar las trampas».',
+      'Escribe un número por cada trampa.',
+      'El gráfico de cada trampa muestra cuándo supera su umbral.',
+    ],
+  },
+  offline: {
+    title: 'Trabajar sin cobertura',
+    steps: [
+      'Sin cobertura, anota como siempre.',
+      'Se guarda en el teléfono, con la marca «Sin enviar».',
+      'Cuando vuelve la cobertura, se envía solo.',
+    ],
+  },
+  advisor: {
+    title: 'Vincular a un asesor',
+    steps: [
+      'En tu explotación, abre «Explotación» y luego «Asesores».',
+      'Pulsa «Invitar a un asesor» y envíale el código.',
+      'Tu asesor introduce el código en su teléfono.',
+      'Tu explotación ya está en su lista. Puedes desvincularlo cuando quieras.',
+    ],
+  },
+  export: {
+    title: 'Exportar el cuaderno',
+    steps: [
+      'Pulsa «Revisar» para ver lo que encontraría un inspector.',
+      'Vuelve atrás y pulsa «Exportar».',
+      'Elige la campaña, y PDF, CSV o el fichero SIEX.',
+      'Pulsa «Exportar y compartir» para enviar o guardar el archivo.',
+    ],
+  },
+};
 
 export const tutorials = { en, es };

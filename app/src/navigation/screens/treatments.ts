@@ -1,14 +1,14 @@
-import { TreatmentScreen } from '../../features/treatments/TreatmentScreen';
-import { OutsideTreatmentScreen } from '../../features/treatments/OutsideTreatmentScreen';
-import { RecommendScreen } from '../../features/recommendations/RecommendScreen';
 import { RecommendationScreen } from '../../features/recommendations/RecommendationScreen';
+import { RecommendationsScreen } from '../../features/recommendations/RecommendationsScreen';
+import { RecommendScreen } from '../../features/recommendations/RecommendScreen';
 import { SignTreatmentsScreen } from '../../features/recommendations/SignTreatmentsScreen';
-import type { TreatmentRoutes } from '../../routes/treatments';
+import { TreatmentScreen } from '../../features/treatments/TreatmentScreen';
 import type { ScreensOf } from '../../routes/routes';
+import type { TreatmentRoutes } from '../../routes/treatments';
 
 export const treatmentScreens: ScreensOf<TreatmentRoutes> = {
   Treatment: TreatmentScreen,
-  OutsideTreatment: OutsideTreatmentScreen,
+  Recommendations: RecommendationsScreen,
   Recommend: RecommendScreen,
   Recommendation: RecommendationScreen,
   SignTreatments: SignTreatmentsScreen,

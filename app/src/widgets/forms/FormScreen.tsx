@@ -1,4 +1,5 @@
-import { type ReactNode, useRef } from 'react';
+import { useIsMutating } from '@tanstack/react-query';
+import { useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { useWords } from '../../i18n/useWords';
@@ -6,26 +7,35 @@ import { Button } from '../../ui/Button';
 import { ErrorScroller } from '../../ui/fields/ErrorScroller';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { photoPickingKey } from '../photos/usePhotoPicking';
 import type { Draft } from './useDraft';
 import type { Form } from './useForm';
 
 type Props<Values> = { form: Form<Values>; saveLabel?: string; children: ReactNode };
 
 export function FormScreen<Values>({ form, saveLabel, children }: Props<Values>): ReactNode {
-  const { t } = useWords();
   const scrollRef = useRef<ScrollView>(null);
 
   return (
     <Screen
       title={form.title}
       scrollRef={scrollRef}
-      footer={<Button kind="main" label={saveLabel ?? t('common.save')} onPress={form.submit} />}
+      footer={<SaveButton label={saveLabel} onPress={form.submit} />}
     >
       <ErrorScroller scrollRef={scrollRef} refusals={form.refusals}>
         <RestoredNotice draft={form} />
         {children}
       </ErrorScroller>
     </Screen>
+  );
+}
+
+/** It waits while a photo is being compressed, which would otherwise be left out. */
+export function SaveButton({ label, onPress }: { label?: string; onPress(): void }): ReactNode {
+  const { t } = useWords();
+  const isAddingPhotos = useIsMutating({ mutationKey: photoPickingKey }) > 0;
+  return (
+    <Button kind="main" label={label ?? t('common.save')} busy={isAddingPhotos} onPress={onPress} />
   );
 }
 

@@ -11,12 +11,19 @@ import type { Fields, ValuesOf } from './values';
 type Props<Parsed> = {
   initial: ValuesOf<NoInfer<Parsed>>;
   shape: (values: unknown) => Parsed | ArkErrors;
+  submitLabel?: string;
   onValid(parsed: Parsed): void;
   children(form: Fields<ValuesOf<Parsed>>): ReactNode;
 };
 
 /** Two or three fields and "Add", for the inside of a `Sheet`. */
-export function SheetForm<Parsed>({ initial, shape, onValid, children }: Props<Parsed>): ReactNode {
+export function SheetForm<Parsed>({
+  initial,
+  shape,
+  submitLabel,
+  onValid,
+  children,
+}: Props<Parsed>): ReactNode {
   const { t } = useWords();
   const form = useShortForm({ initial, shape, send: async (parsed) => onValid(parsed) });
 
@@ -24,7 +31,7 @@ export function SheetForm<Parsed>({ initial, shape, onValid, children }: Props<P
     <Column padded>
       {children(form)}
       {form.failure && <Notice tone="error" text={t('common.saveFailed')} />}
-      <Button kind="main" label={t('common.add')} onPress={form.submit} />
+      <Button kind="main" label={submitLabel ?? t('common.add')} onPress={form.submit} />
     </Column>
   );
 }

@@ -15,6 +15,7 @@ export type DraftOptions<Values> = {
 };
 
 export type Draft<Values> = {
+  title: string;
   values: Values;
   /** The revision that the form was opened on, whatever a pull has brought since. */
   baseRevision: string | null;
@@ -24,6 +25,7 @@ export type Draft<Values> = {
   startAgain(): void;
   /** Saves and drops the draft in one transaction, so that a kill cannot leave both or neither. */
   finish(save: () => void): void;
+  isFinished(): boolean;
 };
 
 /** A form's values, written to the database as they change, under the route that shows them. */
@@ -46,6 +48,7 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
   });
   // One tap may update twice before the next render.
   const latest = useRef(state);
+  const isFinished = useRef(false);
 
   function show(next: typeof state): void {
     latest.current = next;
@@ -57,7 +60,12 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
 
   return {
     ...state,
+    title,
+    isFinished: () => isFinished.current,
     update(changes) {
+      // A photo may finish compressing after Save, and must not bring the draft back.
+      if (isFinished.current) return;
+
       const { baseRevision } = latest.current;
       const values = { ...latest.current.values, ...changes };
       show({ ...latest.current, values });
@@ -79,6 +87,7 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
         save();
         removeDraft(notebook.db, key);
       });
+      isFinished.current = true;
     },
   };
 }

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ArkErrors, type } from 'arktype';
+import { type, type ArkErrors } from 'arktype';
 import { useState } from 'react';
 
 import { useWords } from '../../i18n/useWords';
-import { type FieldErrors, fieldErrorsOf } from './fieldErrors';
-import { type Draft, type DraftOptions, useDraft } from './useDraft';
+import { fieldErrorsOf, type FieldErrors } from './fieldErrors';
+import { useDraft, type Draft, type DraftOptions } from './useDraft';
 import { useSaveOnce } from './useSaveOnce';
 import { bindFields, type Fields } from './values';
 
-type FormOptions<Values, Parsed> = DraftOptions<Values> & {
-  shape: (values: unknown) => Parsed | ArkErrors;
+type FormOptions<Values, Parsed> = {
+  shape: (values: Values) => Parsed | ArkErrors;
   /** Errors that the shape cannot see, because they depend on other rows. */
   check?(parsed: Parsed): FieldErrors;
   /** Asks what must be asked first. Answers with what to save, or null to stay on the form. */
@@ -20,7 +20,6 @@ type FormOptions<Values, Parsed> = DraftOptions<Values> & {
 
 export type Form<Values> = Draft<Values> &
   Fields<Values> & {
-    title: string;
     /** How often Save was refused. Errors show from the first time on. */
     refusals: number;
     submit(): Promise<void>;
@@ -28,11 +27,18 @@ export type Form<Values> = Draft<Values> &
 
 /** A draft that is parsed by a shape of `domain`, saved, and left. */
 export function useForm<Values extends object, Parsed>(
-  options: FormOptions<Values, Parsed>,
+  options: DraftOptions<Values> & FormOptions<NoInfer<Values>, Parsed>,
+): Form<Values> {
+  return useDraftForm(useDraft(options), options);
+}
+
+/** The same, for a screen that needs the draft's values to say how they are saved. */
+export function useDraftForm<Values extends object, Parsed>(
+  draft: Draft<Values>,
+  options: FormOptions<NoInfer<Values>, Parsed>,
 ): Form<Values> {
   const words = useWords();
   const navigation = useNavigation();
-  const draft = useDraft(options);
   const saveOnce = useSaveOnce();
   const [refusals, setRefusals] = useState(0);
 
@@ -61,7 +67,6 @@ export function useForm<Values extends object, Parsed>(
   return {
     ...draft,
     ...bindFields(draft.values, draft.update, refusals > 0 ? parse().errors : {}),
-    title: options.title,
     refusals,
     submit: () => saveOnce(trySaving),
   };

@@ -14,8 +14,8 @@ type ConfirmWarnings = (
 ) => Promise<Confirmation[] | null>;
 
 /**
- * Asks about each warning that was not confirmed earlier. Answers with all that is now confirmed,
- * or with null when the user goes back to the form.
+ * Asks about each warning. Answers with all that is now confirmed, or with null when the user goes
+ * back to the form.
  */
 export function useWarnings(): ConfirmWarnings {
   const { t } = useWords();
@@ -24,18 +24,19 @@ export function useWarnings(): ConfirmWarnings {
   const user = useUser();
 
   return async (warnings, earlier) => {
-    const confirmations = [...earlier];
+    const confirmations = new Map(
+      earlier.map((confirmation) => [confirmation.warning, confirmation]),
+    );
     for (const { code, title, text } of warnings) {
-      if (earlier.some(({ warning }) => warning === code)) continue;
       if (!(await confirm({ title, text, agreeLabel: t('records.saveAnyway') }))) return null;
 
-      confirmations.push({
+      confirmations.set(code, {
         warning: code,
         userId: user.id,
         userName: user.displayName,
         confirmedAt: clock.now().toISOString(),
       });
     }
-    return confirmations;
+    return [...confirmations.values()];
   };
 }

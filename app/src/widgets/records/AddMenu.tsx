@@ -1,9 +1,8 @@
-import { everydayTypes, type RecordType, registerTypes } from '@notebook/domain/records/record';
+import { everydayTypes, registerTypes, type RecordType } from '@notebook/domain/records/record';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 
-import { useUser } from '../../api/signedIn';
 import { useWords } from '../../i18n/useWords';
 import { AddButton } from '../../ui/AddButton';
 import { recordLooks } from '../../ui/recordLooks';
@@ -25,10 +24,8 @@ export function AddMenu({ farmId, campaign, plotIds }: Props): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
   const openForm = useOpenRecordForm();
-  const user = useUser();
-  const { members } = useMembers(farmId);
+  const { mayAdvise } = useMembers(farmId);
   const [page, setPage] = useState<'everyday' | 'more' | null>(null);
-  const isAdvisor = members.some(({ userId, role }) => userId === user.id && role === 'advisor');
 
   function closeAnd(go: () => void): () => void {
     return () => {
@@ -55,7 +52,7 @@ export function AddMenu({ farmId, campaign, plotIds }: Props): ReactNode {
       />
       {page === 'everyday' && (
         <Sheet title={t('records.addTitle')} onClose={() => setPage(null)}>
-          {isAdvisor && (
+          {mayAdvise && (
             <Row
               icon="clipboard-text-outline"
               title={t('records.recommendation')}
@@ -78,7 +75,7 @@ export function AddMenu({ farmId, campaign, plotIds }: Props): ReactNode {
             icon="book-off-outline"
             accent={recordLooks.treatment.accent}
             title={t('records.outsideTreatment')}
-            onPress={closeAnd(() => navigate('OutsideTreatment', { farmId, plotIds }))}
+            onPress={closeAnd(() => navigate('Treatment', { farmId, plotIds, outside: true }))}
           />
           {registerTypes.map(rowOf)}
         </Sheet>

@@ -13,13 +13,18 @@ import { SyncMark } from '../sync/SyncMark';
 import { joinParts } from './recordWords';
 import { summaryOfRecord } from './summaryOfRecord';
 
-type Props = { record: FieldRecord; plots: Plot[] };
+type Props = {
+  record: FieldRecord;
+  plots: Plot[];
+  /** For a list with no day headings. */
+  dated?: boolean;
+};
 
-export function RecordRow({ record, plots }: Props): ReactNode {
+export function RecordRow({ record, plots, dated }: Props): ReactNode {
   const words = useWords();
   const { t } = words;
   const { navigate } = useNavigation();
-  const place = namePlots(plotsOf(record, plots), words);
+  const place = dated ? words.format.day(record.date) : namePlots(plotsOf(record, plots), words);
   const isOutsideCatalogue =
     record.type === 'treatment' && record.lines.some(({ origin }) => origin.kind === 'outside');
 

@@ -1,9 +1,10 @@
-import { type Confirmation, plotsOf } from '@notebook/domain/records/envelope';
-import { type ByRecordType, forRecord, type RecordBody } from '@notebook/domain/records/record';
+import { plotsOf, type Confirmation } from '@notebook/domain/records/envelope';
+import { forRecord, type ByRecordType, type RecordBody } from '@notebook/domain/records/record';
 
 import type { Words } from '../../i18n/useWords';
 import type { Fact } from '../../ui/Facts';
-import { treatmentFacts } from '../treatments/treatmentFacts';
+import { findingTitle } from '../treatments/findingWords';
+import { applicationFacts } from '../treatments/treatmentFacts';
 import type { FarmNames } from './farmNames';
 import {
   fertiliserFacts,
@@ -23,7 +24,7 @@ import {
 } from './registerFacts';
 
 const ownFacts: ByRecordType<Fact[], [Words, FarmNames]> = {
-  treatment: treatmentFacts,
+  treatment: applicationFacts,
   fertiliser: fertiliserFacts,
   phenology: phenologyFacts,
   work: workFacts,
@@ -37,7 +38,7 @@ const ownFacts: ByRecordType<Fact[], [Words, FarmNames]> = {
   'fertiliser-plan': fertiliserPlanFacts,
 };
 
-/** Every field of a record, those left out too, so that two versions of it can be compared. */
+/** Every field of a record but a treatment's products. One that was left out has an empty value. */
 export function factsOfRecord(body: RecordBody, words: Words, names: FarmNames): Fact[] {
   const { t, format } = words;
   const plotNames = plotsOf(body, names.plots).map((plot) => plot.name);
@@ -51,11 +52,12 @@ export function factsOfRecord(body: RecordBody, words: Words, names: FarmNames):
   ];
 }
 
-function describeConfirmations(confirmations: Confirmation[], { t, format }: Words): string {
+function describeConfirmations(confirmations: Confirmation[], words: Words): string {
+  const { t, format } = words;
   const titles: Partial<Record<string, string>> = t('records.warnings', { returnObjects: true });
   const lines = confirmations.map(({ warning, userName, confirmedAt }) =>
     t('records.confirmation', {
-      warning: titles[warning] ?? t('records.otherWarning'),
+      warning: titles[warning] ?? findingTitle(warning, words) ?? t('records.otherWarning'),
       name: userName || t('common.someone'),
       when: format.instant(confirmedAt),
     }),

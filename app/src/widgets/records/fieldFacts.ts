@@ -1,7 +1,7 @@
 import { findFertiliserMaterial } from '@notebook/domain/codes/fertiliserMaterials';
 import { areaOn } from '@notebook/domain/farms/plot';
 import { plotsOf } from '@notebook/domain/records/envelope';
-import { type FertiliserBody, nutrientForms } from '@notebook/domain/records/fertiliser';
+import { nutrientForms, type FertiliserBody } from '@notebook/domain/records/fertiliser';
 import type { GrazingBody } from '@notebook/domain/records/grazing';
 import type { HarvestBody } from '@notebook/domain/records/harvest';
 import type { IrrigationBody } from '@notebook/domain/records/irrigation';
@@ -11,7 +11,7 @@ import type { WorkBody } from '@notebook/domain/records/work';
 
 import type { Words } from '../../i18n/useWords';
 import type { Fact } from '../../ui/Facts';
-import { type FarmNames, nameIn } from './farmNames';
+import { nameIn, type FarmNames } from './farmNames';
 import {
   describeAmount,
   describeDressing,
@@ -20,6 +20,7 @@ import {
   describePerHectare,
   describeTask,
   fact,
+  yesOrNo,
 } from './recordWords';
 
 export function fertiliserFacts(body: FertiliserBody, words: Words, names: FarmNames): Fact[] {
@@ -102,7 +103,7 @@ export function grazingFacts(body: GrazingBody, words: Words): Fact[] {
     fact(t('recordFields.endDate'), end),
     fact(t('recordFields.species'), t(`recordFields.speciesNames.${body.species}`)),
     fact(t('recordFields.headCount'), describeAmount(body.headCount, undefined, words)),
-    fact(t('recordFields.ownAnimals'), t(body.ownAnimals ? 'common.yes' : 'common.no')),
+    fact(t('recordFields.ownAnimals'), yesOrNo(body.ownAnimals, words)),
     fact(t('recordFields.regaCode'), body.regaCode),
   ];
 }

@@ -74,3 +74,7 @@ export function describeDuration(minutes: number | null): string {
   const parts = [hours > 0 && `${hours}\u00a0h`, minutes % 60 > 0 && `${minutes % 60}\u00a0min`];
   return parts.filter(Boolean).join(' ');
 }
+
+export function yesOrNo(answer: boolean, { t }: Words): string {
+  return t(answer ? 'common.yes' : 'common.no');
+}

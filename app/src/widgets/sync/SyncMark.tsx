@@ -1,8 +1,16 @@
+import type { SyncState } from '@notebook/domain/rows/saved';
 import type { ReactNode } from 'react';
 
-import type { SyncState } from '@notebook/domain/rows/saved';
+import { useWords } from '../../i18n/useWords';
+import { Tag } from '../../ui/Tag';
 
-export function SyncMark(props: { state: SyncState }): ReactNode {
-  void props;
-  return null;
+const looks = {
+  local: { icon: 'cloud-upload-outline', tone: 'neutral' },
+  synced: { icon: 'cloud-check-outline', tone: 'good' },
+  conflict: { icon: 'call-split', tone: 'error' },
+} as const;
+
+export function SyncMark({ state }: { state: SyncState }): ReactNode {
+  const { t } = useWords();
+  return <Tag {...looks[state]} label={t(`sync.states.${state}`)} />;
 }

@@ -1,6 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-export function SyncNotices(props: { farmId?: string }): ReactNode {
-  void props;
-  return null;
+import { useAccount } from '../../api/account';
+import { useNotebook } from '../../database/notebook';
+import { readFarmSyncs } from '../../database/queries/farmSyncs';
+import { countStuckChanges } from '../../database/queries/outbox';
+import type { FarmSync } from '../../database/tables/farmSyncs';
+import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import { forgetLostFarm } from '../../sync/lostFarms';
+import { useSyncStatus } from '../../sync/SyncProvider';
+import { Notice } from '../../ui/Notice';
+
+/** What sync needs from the user: in one farm, or in all. */
+export function SyncNotices({ farmId }: { farmId?: string }): ReactNode {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  const { needsSignIn } = useAccount();
+  const failure = useSyncStatus((status) => status.failure);
+  const count = useLiveQuery(countStuckChanges, farmId);
+  const noteworthy = useLiveQuery(readFarmSyncs)
+    .filter((farm) => farm.lostName !== null || farm.advisorsNeedReview)
+    .filter((farm) => farmId === undefined || farm.farmId === farmId);
+
+  return (
+    <>
+      {needsSignIn && (
+        <Notice
+          tone="warning"
+          text={t('sync.signedOut')}
+          actions={[{ label: t('account.signIn'), onPress: () => navigate('SignIn') }]}
+        />
+      )}
+      {failure === 'update-needed' && (
+        <Notice tone="warning" text={t('common.errors.updateNeeded')} />
+      )}
+      {failure === 'failed' && <Notice tone="error" text={t('sync.phoneFailed')} />}
+      {count > 0 && (
+        <Notice
+          tone="error"
+          title={t('sync.attention')}
+          text={t('sync.stuck', { count })}
+          actions={[{ label: t('sync.review'), onPress: () => navigate('NeedsAttention') }]}
+        />
+      )}
+      {noteworthy.map((farm) => (
+        <FarmNotice key={farm.farmId} {...farm} />
+      ))}
+    </>
+  );
+}
+
+function FarmNotice({ farmId, lostName }: FarmSync): ReactNode {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  const notebook = useNotebook();
+  const name = useRow('farms', farmId)?.name ?? (lostName || t('sync.aFarm'));
+
+  if (lostName === null) {
+    const review = { label: t('farms.advisors'), onPress: () => navigate('Advisors', { farmId }) };
+    return <Notice tone="warning" text={t('sync.reviewAdvisors', { name })} actions={[review]} />;
+  }
+
+  const dismiss = { label: t('common.dismiss'), onPress: () => forgetLostFarm(notebook, farmId) };
+  const hasWorkKept = countStuckChanges(notebook.db, farmId) > 0;
+  return (
+    <Notice
+      icon="link-off"
+      title={t('common.errors.noAccess')}
+      text={t('sync.lostText', { name })}
+      actions={hasWorkKept ? [] : [dismiss]}
+    />
+  );
 }

@@ -1,6 +1,33 @@
 import type { ReactNode } from 'react';
 
-export function SyncStatus(props: { farmId?: string }): ReactNode {
-  void props;
-  return null;
+import { countUnsent } from '../../database/queries/outbox';
+import { useLiveQuery } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import { useFarmOnScreen, useSync, useSyncStatus } from '../../sync/SyncProvider';
+import { HeaderBarButton } from '../../ui/HeaderBar';
+import type { IconName } from '../../ui/Icon';
+
+/** In the header. A tap syncs. */
+export function SyncStatus({ farmId }: { farmId?: string }): ReactNode {
+  const { syncNow } = useSync();
+  useFarmOnScreen(farmId);
+  return <HeaderBarButton {...useSyncSummary(farmId)} onPress={syncNow} />;
+}
+
+/** Of one farm, or of all. */
+export function useSyncSummary(farmId?: string): { icon: IconName; label: string } {
+  const { t } = useWords();
+  const count = useLiveQuery(countUnsent, farmId);
+  const { download, failure, isSyncing } = useSyncStatus((status) => status);
+
+  if (download && farmId === undefined)
+    return { icon: 'cloud-download-outline', label: t('sync.downloading', download) };
+  if (count > 0) return { icon: 'cloud-upload-outline', label: t('sync.waiting', { count }) };
+  if (isSyncing) return { icon: 'sync', label: t('sync.syncing') };
+  if (failure)
+    return {
+      icon: 'cloud-off-outline',
+      label: t(failure === 'offline' ? 'sync.offline' : 'sync.notSynced'),
+    };
+  return { icon: 'cloud-check-outline', label: t('sync.upToDate') };
 }

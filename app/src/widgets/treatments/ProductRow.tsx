@@ -7,7 +7,7 @@ import { Row } from '../../ui/Row';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { IntervalTags } from './IntervalTags';
-import { describeAmount, describeDose, describeProduct } from './treatmentWords';
+import { describeProductAmount, describeDose, describeProduct } from './treatmentWords';
 
 type Props = { line: ProductLine; onPress?(): void };
 
@@ -20,7 +20,9 @@ export function ProductRow({ line, onPress }: Props): ReactNode {
     <Row title={line.productName} subtitle={describeProduct(line, words)} onPress={onPress}>
       <Text kind="small">{line.pest}</Text>
       <Wrap gap="medium">
-        <Text kind="headline">{describeAmount(line.totalProduct, line.totalMeasure, words)}</Text>
+        <Text kind="headline">
+          {describeProductAmount(line.totalProduct, line.totalMeasure, words)}
+        </Text>
         <Text tone="neutral">{describeDose(line, words)}</Text>
       </Wrap>
       <Wrap gap="tiny">

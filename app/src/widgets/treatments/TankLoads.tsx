@@ -7,7 +7,7 @@ import { useWords } from '../../i18n/useWords';
 import { Facts } from '../../ui/Facts';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { describeAmount } from './treatmentWords';
+import { describeProductAmount } from './treatmentWords';
 
 type Props = { mix: Pick<Mix, 'tankVolumeL' | 'lines'>; machineId: string | null };
 
@@ -40,7 +40,7 @@ function Load({ name, load }: { name: string; load: TankLoad }): ReactNode {
   };
   const products = load.products.map(({ line, amount }) => ({
     label: line.productName,
-    value: describeAmount(amount, line.totalMeasure, words),
+    value: describeProductAmount(amount, line.totalMeasure, words),
   }));
 
   return (

@@ -1,5 +1,8 @@
 import { cropName } from '@notebook/domain/crops/crops';
 import { stageLabel } from '@notebook/domain/crops/stages';
+import type { Plot } from '@notebook/domain/farms/plot';
+import type { RecommendationBody } from '@notebook/domain/recommendations/recommendation';
+import { plotsOf } from '@notebook/domain/records/envelope';
 import { perHectare } from '@notebook/domain/records/perHectare';
 import type { ProductLine } from '@notebook/domain/treatments/productLine';
 import type { Mix, TreatmentBody } from '@notebook/domain/treatments/treatment';
@@ -7,16 +10,16 @@ import type { Mix, TreatmentBody } from '@notebook/domain/treatments/treatment';
 import type { Words } from '../../i18n/useWords';
 import type { Fact } from '../../ui/Facts';
 import { safetyText } from '../catalogue/limitWords';
-import { type FarmNames, nameIn } from '../records/farmNames';
-import { describeAmount, describeDose } from './treatmentWords';
+import { nameIn, type FarmNames } from '../records/farmNames';
+import { fact } from '../records/recordWords';
+import { describeDose, describeProductAmount } from './treatmentWords';
 
-/** Every field that only a treatment has, so that two versions of one can be compared. */
-export function treatmentFacts(treatment: TreatmentBody, words: Words, names: FarmNames): Fact[] {
-  const products = treatment.lines.map((line, index) => ({
+/** Each product on one line, so that two versions of a mix can be compared. */
+export function lineFacts({ lines }: Mix, words: Words): Fact[] {
+  return lines.map((line, index) => ({
     label: words.t('treatments.productNumber', { number: index + 1 }),
     value: describeLine(line, words),
   }));
-  return [...products, ...applicationFacts(treatment, words, names)];
 }
 
 /** Those that `TreatmentDetails` does not show. */
@@ -66,9 +69,29 @@ function describeLine(line: ProductLine, words: Words): string {
     line.regNo,
     line.pest,
     describeDose(line, words),
-    describeAmount(line.totalProduct, line.totalMeasure, words),
+    describeProductAmount(line.totalProduct, line.totalMeasure, words),
     t('treatments.safetyIs', { interval: safetyText(line.safetyDays, words) }),
     line.origin.kind === 'outside' && t(`terms.outsideReasons.${line.origin.reason}`),
   ];
   return parts.filter(Boolean).join(' · ');
+}
+
+export function recommendationFacts(
+  advice: RecommendationBody,
+  words: Words,
+  plots: Plot[],
+): Fact[] {
+  const { t, format } = words;
+  return [
+    fact(t('recommendations.window'), `${format.day(advice.from)} – ${format.day(advice.until)}`),
+    fact(
+      t('terms.plots'),
+      plotsOf(advice, plots)
+        .map(({ name }) => name)
+        .join(', '),
+    ),
+    ...mixFacts(advice, words),
+    fact(t('recommendations.reason'), advice.reason),
+    fact(t('recommendations.declinedBecause'), advice.declinedBecause),
+  ];
 }

@@ -20,7 +20,11 @@ export function describeDose(
 }
 
 /** "3.75 l", or "876 g" */
-export function describeAmount(amount: Decimal, measure: Measure, { t, format }: Words): string {
+export function describeProductAmount(
+  amount: Decimal,
+  measure: Measure,
+  { t, format }: Words,
+): string {
   const { value, unit } = inHandyUnit(amount, measure);
   return format.rounded(value, unit === 'units' ? t('catalogue.units') : unit);
 }

@@ -1,10 +1,10 @@
 import Big from 'big.js';
 
-import { copiedUseOf } from '../copiedUse';
-import { type Block, namedProduct } from '../findings';
-import type { ProductLine } from '../productLine';
+import type { Decimal } from '../../values/decimal';
+import { copiedUseOf, type ChosenUse } from '../copiedUse';
+import { namedProduct, type Block } from '../findings';
 
-export function doseOutOfRange(line: ProductLine): Block | null {
+export function doseOutOfRange(line: ChosenUse & { doseValue: Decimal }): Block | null {
   const use = copiedUseOf(line);
   if (use === null) return null;
 

@@ -1,10 +1,10 @@
 import { join } from 'node:path';
 import { deserialize } from 'node:v8';
 
+import { runScript } from '../jobs/runScript';
 import type { DownloadBuilder } from './catalogue';
-import { runScript } from './runScript';
 
 const script = join(__dirname, 'buildDownloadScript.ts');
 
 export const buildInChildProcess: DownloadBuilder = async (folder, version, signal) =>
-  deserialize(await runScript(script, [folder, version], signal));
+  deserialize(await runScript(script, [folder, version], { signal }));

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { useWords } from '../../i18n/useWords';
+import { Notice } from '../../ui/Notice';
+import { useMyChanges } from '../../widgets/catalogue/useMyChanges';
+
+export function MyChangesNotice(): ReactNode {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  const count = useMyChanges().unseenCount;
+  if (count === 0) return null;
+
+  return (
+    <Notice
+      tone="warning"
+      icon="book-sync-outline"
+      title={t('changes.count', { count })}
+      text={t('changes.hint')}
+      actions={[{ label: t('changes.title'), onPress: () => navigate('MyChanges') }]}
+    />
+  );
+}

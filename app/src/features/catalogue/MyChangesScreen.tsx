@@ -1,0 +1,79 @@
+import { describeChange, describeChangedUse } from '@notebook/domain/catalogue/describeChange';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { announceChange, useNotebook } from '../../database/notebook';
+import { seenChanges } from '../../database/tables/seenChanges';
+import { useWords } from '../../i18n/useWords';
+import { Column } from '../../ui/layout';
+import { List } from '../../ui/List';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { EmptyState } from '../../ui/states';
+import { Tag } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
+import { useMyChanges, type MyChange } from '../../widgets/catalogue/useMyChanges';
+import { joinParts } from '../../widgets/records/recordWords';
+
+export function MyChangesScreen(): ReactNode {
+  const { t } = useWords();
+  const notebook = useNotebook();
+  const { changes, unseenCount } = useMyChanges();
+
+  useEffect(() => {
+    if (unseenCount === 0) return;
+    notebook.db
+      .insert(seenChanges)
+      .values(changes.map(({ key }) => ({ key })))
+      .onConflictDoNothing()
+      .run();
+    announceChange(notebook);
+  }, [notebook, changes, unseenCount]);
+
+  return (
+    <Screen title={t('changes.title')} scrolls={false}>
+      <List
+        data={changes}
+        renderItem={({ item }) => <ChangeRow change={item} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="book-check-outline"
+            title={t('changes.emptyTitle')}
+            text={t('changes.emptyText')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function ChangeRow({ change }: { change: MyChange }): ReactNode {
+  const { t, format, language } = useWords();
+  const isWithdrawn = change.kind === 'withdrawn';
+
+  return (
+    <Row
+      title={change.name}
+      subtitle={joinParts(t('treatments.regNo', change), format.day(change.version))}
+    >
+      <Column gap="small">
+        <Tag
+          tone={isWithdrawn ? 'error' : 'warning'}
+          icon={isWithdrawn ? 'cancel' : 'swap-horizontal'}
+          label={describeChange(change, language)}
+        />
+        {change.uses
+          .map((changed) => describeChangedUse(changed, language))
+          .map(({ target, lines }, index) => (
+            <View key={index}>
+              <Text kind="label">{target}</Text>
+              <Text kind="small">{lines.join('\n')}</Text>
+            </View>
+          ))}
+        <Text kind="small" tone="neutral">
+          {t('changes.usedOn', { farms: change.farmNames.join(', ') })}
+        </Text>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import { useWords } from '../../i18n/useWords';
+import { ChoiceField } from '../../ui/fields/ChoiceField';
+import { optionsOf } from '../../ui/fields/options';
+import type { BoundField } from '../../widgets/forms/values';
+import { exportFormats, type ExportFormat } from './exportFiles';
+
+export function FormatField(field: BoundField<ExportFormat>): ReactNode {
+  const { t } = useWords();
+
+  return (
+    <ChoiceField
+      label={t('exporting.format')}
+      hint={t(`exporting.formatHints.${field.value}`)}
+      options={optionsOf(exportFormats, (format) => t(`exporting.formats.${format}`))}
+      {...field}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import type { LeftOut, SiexExport } from '@notebook/domain/siex/buildSiex';
+import type { Lack } from '@notebook/domain/siex/part';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { useWords, type Words } from '../../i18n/useWords';
+import { Notice } from '../../ui/Notice';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { headlineOf } from '../../widgets/rows/headlineOf';
+import { useOpenRow } from '../../widgets/rows/useOpenRow';
+
+export function SiexSummary({ farmId, siex }: { farmId: string; siex: SiexExport }): ReactNode {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  const count = siex.leftOut.length;
+
+  if (siex.json === null) {
+    const fix = {
+      label: t('farms.details'),
+      onPress: () => navigate('FarmForm', { farmId, details: true }),
+    };
+    return <Notice tone="error" text={t('exporting.farmLacks')} actions={[fix]} />;
+  }
+  return (
+    <Notice
+      tone={count > 0 ? 'neutral' : 'good'}
+      title={t('exporting.included', { count: siex.includedCount })}
+      text={count > 0 ? t('exporting.leftOut', { count }) : t('exporting.noneLeftOut')}
+    />
+  );
+}
+
+export function LeftOutRow({ record, lacks }: LeftOut): ReactNode {
+  const words = useWords();
+  const { editRow } = useOpenRow();
+  const canBeMended = !lacks.includes('noBlock');
+  const edit = () => editRow({ farmId: record.farmId, table: 'records', rowId: record.id });
+
+  return (
+    <Row
+      {...headlineOf({ table: 'records', body: record }, words)}
+      onPress={canBeMended ? edit : undefined}
+    >
+      <Text kind="small" tone={canBeMended ? 'warning' : 'neutral'}>
+        {describeLacks(lacks, words)}
+      </Text>
+    </Row>
+  );
+}
+
+function describeLacks(lacks: Lack[], { t }: Words): string {
+  const list = lacks.map((lack) => t(`exporting.lacks.${lack}`)).join(', ');
+  return lacks.includes('noBlock') ? list : t('exporting.needs', { list });
+}

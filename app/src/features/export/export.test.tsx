@@ -1,0 +1,74 @@
+import { unzipSync } from 'fflate';
+
+import {
+  aFarm,
+  aHarvest,
+  anIrrigation,
+  aPlot,
+  aTreatment,
+} from '../../../../test/support/builders';
+import { launch, openFarm, rowsOn, seed } from '../../../../test/support/phone/app';
+import { see, tap } from '../../../../test/support/phone/gestures';
+import {
+  clientFarms,
+  launchOnFarm,
+  linkedPhones,
+  sharedFileOf,
+  syncUnseen,
+} from '../../../../test/support/phone/journeys';
+import { openNotebook } from '../../database/notebook';
+import { deleteRow } from '../../database/saveRow';
+
+const readyForSiex = () => ({
+  farms: [aFarm({ reaCode: 'ES370000000001', province: 37 })],
+  plots: [aPlot({ sigpacRef: '37:70:0:0:503:51:1' })],
+});
+
+test('a PDF made offline says that the phone has unsent work', async () => {
+  const { farmer } = await linkedPhones();
+  farmer.network.goOffline();
+  seed(farmer, { records: [aTreatment()] });
+  await launchOnFarm(farmer);
+
+  await tap('Export');
+  await tap('Export and share');
+
+  expect((await sharedFileOf(farmer)).name).toBe('la-vega-2027-cuaderno.pdf');
+  expect(farmer.printer.printToPdf.mock.lastCall[0]).toMatch(
+    /Última sincronización.*15 jun 2027.*sin enviar al servidor, incluidos aquí: 1/,
+  );
+});
+
+test('a record that cannot go in the SIEX file is listed with what it lacks', async () => {
+  await openFarm({ ...readyForSiex(), records: [anIrrigation()] });
+
+  await tap('Export');
+  await tap('SIEX file');
+
+  expect(await see('Needs: the irrigation system')).toBeOnTheScreen();
+});
+
+test('a deleted record goes in the SIEX file as a deletion', async () => {
+  const { farmer } = await linkedPhones({ ...readyForSiex(), records: [aHarvest()] });
+  deleteRow(openNotebook(farmer, farmer.user.id), 'records', rowsOn(farmer, 'records')[0]);
+  await syncUnseen(farmer);
+  await launchOnFarm(farmer);
+
+  for (const name of ['Export', 'SIEX file', 'Export and share']) await tap(name);
+
+  const [notebook] = JSON.parse((await sharedFileOf(farmer)).content).CUADERNO;
+  expect(notebook.ActividadesExplotacion.Cosecha).toMatchObject([{ Borrar: true }]);
+});
+
+test('an advisor exports every client’s notebook in one ZIP file', async () => {
+  const { advisor } = await linkedPhones(clientFarms([{}, {}]));
+  launch(advisor);
+
+  await tap('Export');
+  await tap('Export and share');
+
+  expect(Object.keys(unzipSync((await sharedFileOf(advisor)).content))).toEqual([
+    'client-1-2027-cuaderno.pdf',
+    'client-2-2027-cuaderno.pdf',
+  ]);
+});

@@ -1,0 +1,66 @@
+import { campaignIdOf } from '@notebook/domain/farms/campaign';
+import type { Farm } from '@notebook/domain/farms/farm';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useNotebook } from '../../database/notebook';
+import { readCampaignBook } from '../../database/queries/campaignBooks';
+import { useWords } from '../../i18n/useWords';
+import { useServices } from '../../services/services';
+import type { SharedFile } from '../../services/sharing';
+import { csvFile, pdfFile, registersIn, siexFile, zipFile, type ExportFormat } from './exportFiles';
+import { readCopyState, readSiex } from './readExportState';
+
+export type ExportOrder = { farms: Farm[]; year: number; format: ExportFormat };
+
+/** A farm whose export is missing or incomplete, and why. */
+export type ExportRemark = { farm: Farm; text: string };
+
+type ExportMany = UseMutationResult<ExportRemark[], Error, ExportOrder> & { doneCount: number };
+
+/** Exports farm after farm into one ZIP file, and shares it. */
+export function useExportMany(): ExportMany {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const notebook = useNotebook();
+  const { shareSheet, printer } = useServices();
+  const [doneCount, setDoneCount] = useState(0);
+
+  async function exportFarm(
+    farm: Farm,
+    { year, format }: ExportOrder,
+  ): Promise<{ files: SharedFile[]; text?: string }> {
+    const book = readCampaignBook(notebook.db, farm.id, campaignIdOf(farm.id, year));
+    if (book === null) return { files: [], text: t('exporting.noCampaign', { year }) };
+    if (format === 'pdf')
+      return { files: [await pdfFile(book, readCopyState(notebook, farm.id), printer)] };
+    if (format === 'csv') return { files: registersIn(book).map((type) => csvFile(book, type)) };
+
+    const { json, leftOut } = readSiex(notebook.db, book);
+    const count = leftOut.filter(({ lacks }) => !lacks.includes('noBlock')).length;
+    if (json === null) return { files: [], text: t('exporting.farmLacks') };
+    return {
+      files: [siexFile(book, json)],
+      text: count > 0 ? t('exporting.incomplete', { count }) : undefined,
+    };
+  }
+
+  async function exportAll(order: ExportOrder): Promise<ExportRemark[]> {
+    const results = [];
+    for (const farm of order.farms) {
+      setDoneCount(results.length);
+      // Lets the progress be drawn, and a tap on Back be heard.
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      if (!navigation.isFocused()) return [];
+      results.push({ farm, ...(await exportFarm(farm, order)) });
+    }
+
+    const files = results.flatMap((result) => result.files);
+    if (files.length > 0)
+      await shareSheet.shareFile(zipFile(`cuadernos-${order.year}-${order.format}`, files));
+    return results.flatMap(({ farm, text }) => (text ? { farm, text } : []));
+  }
+
+  return { ...useMutation({ mutationFn: exportAll }), doneCount };
+}

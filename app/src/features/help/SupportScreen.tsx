@@ -1,0 +1,71 @@
+import { supportRequestShape } from '@notebook/domain/api/support';
+import type { ReactNode } from 'react';
+
+import { useUser } from '../../api/signedIn';
+import { announceChange, useNotebook } from '../../database/notebook';
+import { supportRequests } from '../../database/tables/supportRequests';
+import { useLiveQuery } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import { useServices } from '../../services/services';
+import { RowGroup } from '../../ui/Card';
+import { TextField } from '../../ui/fields/TextField';
+import { useOverlays } from '../../ui/Overlays';
+import { Row } from '../../ui/Row';
+import { Tag } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
+import { useCatalogue } from '../../widgets/catalogue/useCatalogue';
+import { FormScreen } from '../../widgets/forms/FormScreen';
+import { useForm } from '../../widgets/forms/useForm';
+import { SyncMark } from '../../widgets/sync/SyncMark';
+import { readSupportRequests } from './SupportSender';
+
+const formShape = supportRequestShape.pick('subject', 'text');
+
+export function SupportScreen(): ReactNode {
+  const { t, format } = useWords();
+  const notebook = useNotebook();
+  const { appVersion } = useServices();
+  const { toast } = useOverlays();
+  const { email } = useUser();
+  const catalogueVersion = useCatalogue()?.info.version ?? null;
+  const earlier = useLiveQuery(readSupportRequests);
+
+  const form = useForm({
+    title: t('help.support'),
+    farmId: null,
+    initial: { subject: '', text: '' },
+    shape: formShape,
+    save(written) {
+      const request = { ...written, id: notebook.randomId(), appVersion, catalogueVersion };
+      notebook.db
+        .insert(supportRequests)
+        .values({ request, writtenAt: notebook.clock.now().toISOString(), isSent: false })
+        .run();
+      announceChange(notebook);
+      toast(t('help.queued'));
+    },
+  });
+
+  return (
+    <FormScreen form={form} saveLabel={t('messages.send')}>
+      <Text>{t('help.supportText', { email })}</Text>
+      <TextField label={t('help.subject')} {...form.field('subject')} />
+      <TextField multiline label={t('help.question')} {...form.field('text')} />
+      <RowGroup>
+        {earlier.map(({ request, writtenAt, isSent }) => (
+          <Row
+            key={request.id}
+            title={request.subject || request.text.slice(0, 60)}
+            subtitle={format.instant(writtenAt)}
+          >
+            {isSent ? (
+              <Tag tone="good" icon="check" label={t('help.sent')} />
+            ) : (
+              <SyncMark state="local" />
+            )}
+          </Row>
+        ))}
+      </RowGroup>
+    </FormScreen>
+  );
+}

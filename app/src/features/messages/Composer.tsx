@@ -1,0 +1,79 @@
+import { longTextLimit } from '@notebook/domain/values/text';
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { useNotebook } from '../../database/notebook';
+import { saveRow } from '../../database/saveRow';
+import { useWords } from '../../i18n/useWords';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { useFieldBox } from '../../ui/fields/FieldFrame';
+import { SideBySide } from '../../ui/layout';
+import { space, typeScale, useColors } from '../../ui/theme';
+import { useDraft } from '../../widgets/forms/useDraft';
+import { useSaveOnce } from '../../widgets/forms/useSaveOnce';
+
+export function Composer({ farmId, onSent }: { farmId: string; onSent(): void }): ReactNode {
+  const { t } = useWords();
+  const colors = useColors();
+  const notebook = useNotebook();
+  const saveOnce = useSaveOnce();
+  const draft = useDraft({
+    title: t('messages.message'),
+    farmId,
+    initial: { text: '', isAlert: false },
+  });
+  const { text, isAlert } = draft.values;
+  const box = useFieldBox({ hasError: false });
+
+  function send(): boolean {
+    const body = { ...draft.values, sentAt: notebook.clock.now().toISOString() };
+    draft.finish(() => saveRow(notebook, 'messages', { farmId, body }));
+    onSent();
+    return true;
+  }
+
+  return (
+    <View
+      style={[
+        styles.composer,
+        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+      ]}
+    >
+      <TextInput
+        multiline
+        aria-label={t('messages.message')}
+        placeholder={t('messages.write')}
+        placeholderTextColor={colors.onSurfaceVariant}
+        maxLength={longTextLimit}
+        value={text}
+        onChangeText={(typed) =>
+          typed === '' ? draft.startAgain() : draft.update({ text: typed })
+        }
+        style={[box, styles.input, { color: colors.onSurface }]}
+      />
+      {text.trim() !== '' && (
+        <SideBySide>
+          <Chip
+            role="checkbox"
+            icon="bell-outline"
+            label={t('messages.asAlert')}
+            selected={isAlert}
+            onPress={() => draft.update({ isAlert: !isAlert })}
+          />
+          <Button icon="send" label={t('messages.send')} onPress={() => saveOnce(send)} />
+        </SideBySide>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: {
+    gap: space.small,
+    paddingHorizontal: space.large,
+    paddingVertical: space.small,
+    borderTopWidth: 1,
+  },
+  input: { maxHeight: 120, paddingVertical: space.medium, fontSize: typeScale.body.fontSize },
+});

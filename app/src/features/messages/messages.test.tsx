@@ -1,0 +1,72 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { aMessage } from '../../../../test/support/fieldBuilders';
+import { launch, openFarm, rowsOn, seed } from '../../../../test/support/phone/app';
+import { fill, see, shownText, tap } from '../../../../test/support/phone/gestures';
+import { launchOnFarm, linkedPhones, syncUnseen } from '../../../../test/support/phone/journeys';
+
+async function afterAnAlert(beforeSending = () => undefined) {
+  const phones = await linkedPhones();
+  beforeSending(phones);
+  seed(phones.advisor, { messages: [aMessage({ isAlert: true })] });
+  await syncUnseen(phones.advisor);
+  await phones.server.runJobs();
+  return phones;
+}
+
+test('with push denied, the alert still shows on the Farm list', async () => {
+  const { farmer } = await afterAnAlert();
+  farmer.push.getToken.mockResolvedValue('denied');
+
+  launch(farmer);
+
+  expect(await see('1 unread alert')).toBeOnTheScreen();
+});
+
+test('tapping a push opens its thread', async () => {
+  const { farmer } = await afterAnAlert();
+  launch(farmer);
+  await see('La Vega');
+
+  farmer.push.tap({ farmId: 'farm' });
+
+  expect(await see('Mildew risk')).toBeOnTheScreen();
+});
+
+test('the sender sees that a message was read', async () => {
+  const { farmer, advisor } = await afterAnAlert();
+  await launchOnFarm(farmer);
+  await tap('Messages');
+  await waitFor(() =>
+    expect(rowsOn(farmer, 'read_markers')).toMatchObject([{ syncState: 'synced' }]),
+  );
+
+  await launchOnFarm(advisor);
+  await tap('Messages');
+
+  expect(await see(/Read by Farmer/)).toBeOnTheScreen();
+});
+
+test('the sender sees whose e-mail failed', async () => {
+  const { advisor } = await afterAnAlert(({ server }) => {
+    server.mailer.send = async () => ({ outcome: 'refused', reason: 'No such mailbox' });
+    server.settings.log.stream.write = () => undefined;
+  });
+  launch(advisor);
+
+  await tap('Notify');
+  await tap('Alerts sent');
+
+  expect(await see('The e-mail did not reach Farmer')).toBeOnTheScreen();
+});
+
+test('a message written offline waits in the thread', async () => {
+  const phone = await openFarm();
+  phone.network.goOffline();
+  await tap('Messages');
+
+  await fill('Message', 'Back on Friday');
+  await tap('Send');
+
+  expect(shownText()).toMatch(/Back on Friday.*Not sent yet/);
+});

@@ -1,0 +1,69 @@
+import { trapShape, type TrapBody } from '@notebook/domain/monitoring/trap';
+import { bodyOf } from '@notebook/domain/rows/saved';
+import type { ReactNode } from 'react';
+
+import { useNotebook } from '../../database/notebook';
+import { readTraps } from '../../database/queries/traps';
+import { saveRow } from '../../database/saveRow';
+import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes/routes';
+import { CountField } from '../../ui/fields/CountField';
+import { SwitchField } from '../../ui/fields/SwitchField';
+import { TextField } from '../../ui/fields/TextField';
+import { PestField } from '../../widgets/crops/PestField';
+import { FormScreen } from '../../widgets/forms/FormScreen';
+import { useForm } from '../../widgets/forms/useForm';
+import type { ValuesOf } from '../../widgets/forms/values';
+import { PlotField } from '../../widgets/plots/PlotFields';
+import { startingPlotIds } from '../../widgets/plots/startingPlotIds';
+import { useToday } from '../../widgets/useToday';
+
+export function TrapFormScreen({ route }: ScreenPropsOf<'TrapForm'>): ReactNode {
+  const { farmId, trapId } = route.params;
+  const { t } = useWords();
+  const notebook = useNotebook();
+  const trap = useRow('traps', trapId);
+  const others = useLiveQuery(readTraps, farmId);
+  const [plotId = ''] = useLiveQuery(startingPlotIds, farmId);
+  // Traps are hung in sets, for one pest.
+  const { pest = '', threshold = null } = others.at(-1) ?? {};
+
+  const form = useForm<ValuesOf<TrapBody>, TrapBody>({
+    title: t(trapId ? 'monitoring.edit' : 'monitoring.add'),
+    farmId,
+    editing: trap,
+    initial: trap
+      ? bodyOf(trap)
+      : {
+          plotId,
+          name: `${t('monitoring.trap')} ${others.length + 1}`,
+          pest,
+          threshold,
+          archived: false,
+        },
+    shape: trapShape,
+    save: (body, baseRevision) =>
+      saveRow(notebook, 'traps', { farmId, id: trapId, baseRevision, body }),
+  });
+
+  return (
+    <FormScreen form={form}>
+      <PlotField farmId={farmId} day={useToday()} {...form.field('plotId')} />
+      <TextField label={t('monitoring.name')} {...form.field('name')} />
+      <PestField {...form.field('pest')} onPick={(picked) => form.update({ pest: picked.pest })} />
+      <CountField
+        label={t('monitoring.threshold')}
+        hint={t('monitoring.thresholdHint')}
+        {...form.field('threshold')}
+      />
+      {trap && (
+        <SwitchField
+          label={t('monitoring.takenDown')}
+          hint={t('monitoring.takenDownHint')}
+          {...form.field('archived')}
+        />
+      )}
+    </FormScreen>
+  );
+}

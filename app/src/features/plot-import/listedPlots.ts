@@ -1,0 +1,46 @@
+import type { ListedPlot } from '@notebook/domain/api/plotLists';
+import type { Plot, PlotBody } from '@notebook/domain/farms/plot';
+import type { Day } from '@notebook/domain/values/day';
+import { groupBy } from '@notebook/domain/values/groupBy';
+import { foldText } from '@notebook/domain/values/text';
+
+/** Those that the farm lacks. Two alike in the list and one on the farm leave one to add. */
+export function findFreshPlots(listed: ListedPlot[], existing: Plot[]): ListedPlot[] {
+  const keyOf = ({ name, sigpacRef }: ListedPlot | Plot) => `${foldText(name)} ${sigpacRef}`;
+  const unmatched = groupBy(existing, keyOf);
+  return listed.filter((plot) => unmatched.get(keyOf(plot))?.pop() === undefined);
+}
+
+export function plotFrom(listed: ListedPlot, from: Day): PlotBody {
+  const {
+    row,
+    cropText,
+    crop,
+    variety,
+    areaHa,
+    irrigated,
+    irrigationSystem,
+    cover,
+    organic,
+    ...land
+  } = listed;
+  const planting = {
+    from,
+    crop: crop ?? '',
+    otherCropName: '',
+    variety,
+    areaHa,
+    irrigated,
+    irrigationSystem,
+    cover,
+    organic,
+  };
+  return {
+    ...land,
+    protectedZone: 'no',
+    waterPoint: 'none',
+    waterPointDistanceM: null,
+    archived: false,
+    plantings: [planting],
+  };
+}

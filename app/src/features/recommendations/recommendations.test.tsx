@@ -1,0 +1,104 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { aTreatment, saved } from '../../../../test/support/builders';
+import { launch, rowsOn, seed } from '../../../../test/support/phone/app';
+import { fill, see, tap } from '../../../../test/support/phone/gestures';
+import {
+  clientFarms,
+  launchOnFarm,
+  linkedPhones,
+  startRecord,
+  syncUnseen,
+} from '../../../../test/support/phone/journeys';
+import { newRecommendation } from '../../../../test/support/serverFarm';
+
+async function openRecommendation(rows = {}) {
+  const { farmer, advisor } = await linkedPhones(rows);
+  seed(advisor, { recommendations: [saved(newRecommendation().body)] });
+  await syncUnseen(advisor);
+
+  await launchOnFarm(farmer);
+  await tap('Advisor recommends');
+  return farmer;
+}
+
+async function chooseProduct() {
+  await tap('Sample 25 EC');
+  await fill('Dose', '1.5');
+  await tap('Next');
+}
+
+test('a recommendation alerts the farmer, and is no treatment yet', async () => {
+  const { server, farmer, advisor } = await linkedPhones();
+  await launchOnFarm(advisor);
+
+  await startRecord('Recommendation');
+  await chooseProduct();
+  await tap('Send');
+
+  await waitFor(() => expect(server.mailer.sent).toMatchObject([{ to: farmer.user.email }]));
+  expect(rowsOn(advisor, 'records')).toEqual([]);
+});
+
+test('one for every client with a crop is scaled to each, and says which plots are left out', async () => {
+  const { advisor } = await linkedPhones(
+    clientFarms([{ areaHa: '2' }, { areaHa: '10' }, { organic: true }, { crop: 'barley' }]),
+  );
+  launch(advisor);
+
+  await tap('Recommend');
+  await tap('Soft wheat');
+  await chooseProduct();
+  expect(await see('Left out: North. Not allowed on organic plots')).toBeOnTheScreen();
+  await tap('Send');
+
+  expect(rowsOn(advisor, 'recommendations')).toMatchObject([
+    { farmId: 'client-1', lines: [{ totalProduct: '3' }] },
+    { farmId: 'client-2', lines: [{ totalProduct: '15' }] },
+  ]);
+});
+
+test('confirmed as it is, it makes a signed treatment', async () => {
+  await openRecommendation();
+
+  for (const name of ['I have applied it', 'Save', 'Sample 25 EC · 1.5 l/ha']) await tap(name);
+
+  expect(await see('Recorded by Farmer')).toBeOnTheScreen();
+  expect(await see('Signed by Advisor')).toBeOnTheScreen();
+});
+
+test('adjusted, it is no longer signed', async () => {
+  await openRecommendation();
+
+  await tap('Adjust');
+  await fill('Dose', '1.2');
+  await tap('Next');
+
+  expect(await see('Adjusted, so not signed')).toBeOnTheScreen();
+});
+
+test('confirming runs the checks again', async () => {
+  const farmer = await openRecommendation({
+    records: [aTreatment({ date: '2027-03-01' }), aTreatment()],
+  });
+
+  await tap('I have applied it');
+  await tap('Save');
+
+  expect(await see('No applications left')).toBeOnTheScreen();
+  expect(rowsOn(farmer, 'recommendations')).toMatchObject([{ state: 'open' }]);
+});
+
+test('declining keeps the reason', async () => {
+  const farmer = await openRecommendation();
+
+  await tap('Decline');
+  await fill('Why it was declined', 'It is raining');
+  await tap('Decline');
+
+  await waitFor(() =>
+    expect(rowsOn(farmer, 'recommendations')).toMatchObject([
+      { state: 'declined', declinedBecause: 'It is raining', syncState: 'synced' },
+    ]),
+  );
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+
+import { useWords } from '../../i18n/useWords';
+import { DayField } from '../../ui/fields/DayField';
+import type { NumberEntry } from '../../ui/fields/numberEntry';
+import { NumberField } from '../../ui/fields/NumberField';
+import { TextField } from '../../ui/fields/TextField';
+import { FormScreen } from '../../widgets/forms/FormScreen';
+import type { BoundField } from '../../widgets/forms/values';
+import { PhotoField } from '../../widgets/photos/PhotoField';
+import { PlotsField } from '../../widgets/plots/PlotFields';
+import { dateLabelOf } from '../../widgets/records/recordWords';
+import type { Frame, RecordForm } from './useRecordForm';
+
+type Props<Own> = { form: RecordForm<Own>; children: ReactNode };
+
+/** What every record's form has around its own fields: date, plots, photos, notes and Save. */
+export function RecordFrame<Own>({ form, children }: Props<Own>): ReactNode {
+  const words = useWords();
+  const { farmId, recordId, type, shared } = form.frame;
+
+  return (
+    <FormScreen form={form}>
+      <DayField label={dateLabelOf(type, words)} {...shared.field('date')} />
+      <PlotsField farmId={farmId} day={form.values.date} {...shared.field('plotIds')} />
+      {children}
+      <PhotoField farmId={farmId} subjectId={recordId} {...shared.field('photos')} />
+      <TextField multiline label={words.t('common.notes')} {...shared.field('notes')} />
+    </FormScreen>
+  );
+}
+
+/** Left empty, it is the whole of the chosen plots. */
+export function AreaField({
+  frame,
+  error,
+  ...field
+}: BoundField<NumberEntry> & { frame: Frame }): ReactNode {
+  const { t, format } = useWords();
+  if (frame.plots.length === 0) return null;
+
+  const hint = t('recordFields.areaHint', { area: format.exact(frame.wholeAreaHa, 'ha') });
+  return (
+    <NumberField label={t('recordFields.area')} unit="ha" hint={hint} error={error} {...field} />
+  );
+}

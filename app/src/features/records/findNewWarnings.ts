@@ -1,0 +1,56 @@
+import { checkIntervals } from '@notebook/domain/records/checkIntervals';
+import type { FieldRecord, RecordBody } from '@notebook/domain/records/record';
+import { findSameJob } from '@notebook/domain/records/sameJob';
+import isEqual from 'fast-deep-equal';
+
+import { readRecordsOfType } from '../../database/queries/records';
+import { readSurroundings } from '../../database/queries/surroundings';
+import type { Words } from '../../i18n/useWords';
+import type { Database } from '../../services/databases';
+import type { Warning } from '../../widgets/forms/useWarnings';
+import { describeInterval } from '../../widgets/records/describeInterval';
+import { summaryOfRecord } from '../../widgets/records/summaryOfRecord';
+
+type Saving = { farmId: string; body: RecordBody; edited: FieldRecord | null };
+
+/** An edit is asked only about what it brings about, and not again about what was confirmed. */
+export function findNewWarnings(db: Database, saving: Saving, words: Words): Warning[] {
+  const { edited } = saving;
+  const before = edited ? findWarnings(db, { ...saving, body: edited }, words) : [];
+  const confirmed = before.filter(({ code }) =>
+    edited?.confirmations.some(({ warning }) => warning === code),
+  );
+
+  return findWarnings(db, saving, words).filter(
+    (warning) => !confirmed.some((old) => isEqual(old, warning)),
+  );
+}
+
+function findWarnings(db: Database, { farmId, body, edited }: Saving, words: Words): Warning[] {
+  const { t, format } = words;
+  const sameDay = readRecordsOfType(db, farmId, body.type, { start: body.date, end: body.date });
+  const twin = findSameJob(
+    body,
+    sameDay.filter(({ id }) => id !== edited?.id),
+  );
+  const warnings = findIntervalWarnings(db, farmId, body, words);
+  if (twin === null) return warnings;
+
+  const text = t('records.sameJobText', {
+    day: format.day(twin.date),
+    summary: summaryOfRecord(twin, words),
+  });
+  return [...warnings, { code: 'same-job', title: t('records.warnings.same-job'), text }];
+}
+
+function findIntervalWarnings(
+  db: Database,
+  farmId: string,
+  body: RecordBody,
+  words: Words,
+): Warning[] {
+  if (body.type !== 'harvest' && body.type !== 'grazing') return [];
+
+  const { treatments, plots } = readSurroundings(db, farmId, body);
+  return checkIntervals(body, treatments).map((finding) => describeInterval(finding, plots, words));
+}

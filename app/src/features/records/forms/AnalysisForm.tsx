@@ -1,0 +1,56 @@
+import {
+  analysedMaterials,
+  analysisKinds,
+  analysisShape,
+  type AnalysisBody,
+} from '@notebook/domain/records/analysis';
+import type { ReactNode } from 'react';
+
+import { useWords } from '../../../i18n/useWords';
+import type { RecordFormParameters } from '../../../routes/records';
+import { ChoiceField } from '../../../ui/fields/ChoiceField';
+import { optionsOf } from '../../../ui/fields/options';
+import { CodeField, TextField } from '../../../ui/fields/TextField';
+import { RecordFrame } from '../RecordFrame';
+import { useRecordForm, type OwnValues } from '../useRecordForm';
+
+export function AnalysisForm(parameters: RecordFormParameters): ReactNode {
+  const { t } = useWords();
+  const form = useRecordForm(parameters, {
+    type: 'analysis',
+    shape: analysisShape,
+    notRepeated: { reportNumber: '', results: '' },
+    blank: (last): OwnValues<AnalysisBody, 'material' | 'kind'> => ({
+      material: null,
+      kind: null,
+      reportNumber: '',
+      results: '',
+      laboratory: last?.laboratory ?? '',
+      laboratoryAddress: last?.laboratoryAddress ?? '',
+    }),
+  });
+
+  return (
+    <RecordFrame form={form}>
+      <ChoiceField
+        label={t('registers.material')}
+        options={optionsOf(analysedMaterials, (material) => t(`registers.materials.${material}`))}
+        {...form.field('material')}
+      />
+      <ChoiceField
+        label={t('registers.analysisKind')}
+        options={optionsOf(analysisKinds, (kind) => t(`registers.analysisKinds.${kind}`))}
+        {...form.field('kind')}
+      />
+      <TextField label={t('registers.laboratory')} {...form.field('laboratory')} />
+      <TextField label={t('registers.laboratoryAddress')} {...form.field('laboratoryAddress')} />
+      <CodeField label={t('registers.reportNumber')} {...form.field('reportNumber')} />
+      <TextField
+        multiline
+        label={t('registers.results')}
+        hint={t('registers.resultsHint')}
+        {...form.field('results')}
+      />
+    </RecordFrame>
+  );
+}

@@ -1,0 +1,106 @@
+import { commonFertilisers, type Composition } from '@notebook/domain/codes/commonFertilisers';
+import type { FertiliserBody } from '@notebook/domain/records/fertiliser';
+import { readGrade } from '@notebook/domain/records/nutrients';
+import { useState, type ReactNode } from 'react';
+
+import { readLatestRecords } from '../../../database/queries/records';
+import { useLiveQuery } from '../../../database/useLiveQuery';
+import { useWords } from '../../../i18n/useWords';
+import { Button } from '../../../ui/Button';
+import { optionsOf } from '../../../ui/fields/options';
+import { OptionSheet } from '../../../ui/fields/OptionSheet';
+import { PickBox } from '../../../ui/fields/PickBox';
+import { Text } from '../../../ui/Text';
+import type { ValuesOf } from '../../../widgets/forms/values';
+
+export type FertiliserChoice = ValuesOf<Composition> & { product: string };
+
+export const noFertiliser: FertiliserChoice = {
+  product: '',
+  materialClass: null,
+  doseUnit: 'kg/ha',
+  n: null,
+  p: null,
+  k: null,
+  compositionUnit: '%',
+  density: null,
+  organicNitrogen: null,
+  ureicNitrogen: null,
+  nitricNitrogen: null,
+  ammoniacalNitrogen: null,
+  solublePhosphorus: null,
+};
+
+const recordsLookedAt = 20;
+
+type Props = {
+  farmId: string;
+  value: string;
+  error?: string;
+  onPick(choice: FertiliserChoice): void;
+};
+
+/** The farm's own fertilisers, then common ones. Each brings its composition with it. */
+export function FertiliserField({ farmId, value, error, onPick }: Props): ReactNode {
+  const { t, language } = useWords();
+  const [isOpen, setOpen] = useState(false);
+  const used = useLiveQuery(readLatestRecords<'fertiliser'>, farmId, 'fertiliser', recordsLookedAt);
+  const known = [
+    ...used.map(choiceIn),
+    ...commonFertilisers.map(({ name, composition }) => ({
+      product: name[language],
+      ...composition,
+    })),
+  ];
+  const label = t('recordFields.fertiliser');
+
+  function pick(product: string): void {
+    setOpen(false);
+    onPick(
+      known.find((choice) => choice.product === product) ?? {
+        ...noFertiliser,
+        ...readGrade(product),
+        product,
+      },
+    );
+  }
+
+  function offerTyped(name: string): ReactNode {
+    if (name.trim() === '')
+      return (
+        <Text kind="small" tone="neutral">
+          {t('recordFields.fertiliserSearchHint')}
+        </Text>
+      );
+    return (
+      <Button label={t('recordFields.typedFertiliser', { name })} onPress={() => pick(name)} />
+    );
+  }
+
+  return (
+    <>
+      <PickBox
+        label={label}
+        error={error}
+        icon="chevron-down"
+        text={value || null}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={label}
+          options={optionsOf([...new Set(known.map(({ product }) => product))], String)}
+          value={value}
+          onPick={pick}
+          onClose={() => setOpen(false)}
+          renderFooter={offerTyped}
+        />
+      )}
+    </>
+  );
+}
+
+function choiceIn(record: FertiliserBody): FertiliserChoice {
+  const fields = Object.entries(record).filter(([name]) => name in noFertiliser);
+  return { ...noFertiliser, ...Object.fromEntries(fields) };
+}

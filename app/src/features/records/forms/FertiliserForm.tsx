@@ -1,0 +1,170 @@
+import { fertiliserMaterials } from '@notebook/domain/codes/fertiliserMaterials';
+import {
+  compositionUnits,
+  fertiliserKinds,
+  fertiliserMethods,
+  fertiliserShape,
+  fertiliserUnits,
+  isFertigation,
+  needsDensity,
+  nutrientForms,
+  type FertiliserBody,
+} from '@notebook/domain/records/fertiliser';
+import { nutrientsPerHectare } from '@notebook/domain/records/nutrients';
+import type { ReactNode } from 'react';
+
+import { useWords, type Words } from '../../../i18n/useWords';
+import type { RecordFormParameters } from '../../../routes/records';
+import { ChoiceField } from '../../../ui/fields/ChoiceField';
+import { FieldFrame } from '../../../ui/fields/FieldFrame';
+import { numberIn, type NumberEntry } from '../../../ui/fields/numberEntry';
+import { NumberField } from '../../../ui/fields/NumberField';
+import { optionsOf } from '../../../ui/fields/options';
+import { SelectField } from '../../../ui/fields/SelectField';
+import { CodeField, TextField } from '../../../ui/fields/TextField';
+import { Figure } from '../../../ui/Figure';
+import { SideBySide } from '../../../ui/layout';
+import { MoreDetails } from '../../../ui/MoreDetails';
+import { MachineField, PersonField } from '../../../widgets/crew/CrewFields';
+import { amountIn } from '../../../widgets/mix/finishMix';
+import { describeNutrients } from '../../../widgets/records/recordWords';
+import { AreaField, RecordFrame } from '../RecordFrame';
+import { needsDetails, useRecordForm, type OwnValues, type RecordForm } from '../useRecordForm';
+import { FertiliserField, noFertiliser } from './FertiliserField';
+
+type Values = OwnValues<FertiliserBody, 'method'>;
+
+export function FertiliserForm(parameters: RecordFormParameters): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const form = useRecordForm(parameters, {
+    type: 'fertiliser',
+    shape: fertiliserShape,
+    notRepeated: { deliveryNote: '' },
+    blank: (last): Values => ({
+      ...noFertiliser,
+      dose: null,
+      kind: null,
+      waterM3Ha: null,
+      areaHa: null,
+      supplier: '',
+      supplierCode: '',
+      deliveryNote: '',
+      contractorNumber: '',
+      method: last?.method ?? null,
+      operatorId: last?.operatorId ?? null,
+      machineId: last?.machineId ?? null,
+    }),
+  });
+  const { values } = form;
+  const unit = t(`recordFields.units.${values.compositionUnit}`);
+
+  return (
+    <RecordFrame form={form}>
+      <FertiliserField farmId={parameters.farmId} {...form.field('product')} onPick={form.update} />
+      <NumberField
+        label={t('recordFields.dose')}
+        unit={t(`recordFields.units.${values.doseUnit}`)}
+        {...form.field('dose')}
+      />
+      <ChoiceField
+        label={t('recordFields.unit')}
+        options={optionsOf(fertiliserUnits, (value) => t(`recordFields.units.${value}`))}
+        {...form.field('doseUnit')}
+      />
+      <FieldFrame
+        label={t('recordFields.compositionIn', { unit })}
+        hint={t('recordFields.compositionHint')}
+      >
+        <SideBySide>
+          <NumberField label="N" {...form.field('n')} />
+          <NumberField label="P₂O₅" {...form.field('p')} />
+          <NumberField label="K₂O" {...form.field('k')} />
+        </SideBySide>
+      </FieldFrame>
+      {(needsDensity(values) || values.compositionUnit !== '%' || values.density !== null) && (
+        <NumberField
+          label={t('recordFields.density')}
+          unit="kg/l"
+          hint={t('recordFields.densityHint')}
+          {...form.field('density')}
+        />
+      )}
+      <Figure label={t('recordFields.supplied')} value={describeSupplied(values, words)} />
+      <SelectField
+        label={t('recordFields.method')}
+        options={optionsOf(fertiliserMethods, (method) => t(`recordFields.methods.${method}`))}
+        {...form.field('method')}
+      />
+      <ChoiceField
+        label={t('recordFields.kind')}
+        options={optionsOf(fertiliserKinds, (kind) => t(`recordFields.kinds.${kind}`))}
+        {...form.optional('kind')}
+      />
+      <MoreDetails
+        needed={needsDetails(form, 'product', 'dose', 'n', 'p', 'k', 'density', 'method')}
+      >
+        <FertiliserDetails form={form} />
+      </MoreDetails>
+    </RecordFrame>
+  );
+}
+
+function describeSupplied(values: Values, words: Words): string {
+  const dose = numberIn(values.dose);
+  const share = (entry: NumberEntry) => numberIn(entry) ?? '0';
+  const grade = { n: share(values.n), p: share(values.p), k: share(values.k) };
+  const supplied =
+    dose && nutrientsPerHectare({ ...values, ...grade, dose, density: amountIn(values.density) });
+  return supplied ? describeNutrients(supplied, words) : '';
+}
+
+function FertiliserDetails({ form }: { form: RecordForm<Values> }): ReactNode {
+  const { t, language } = useWords();
+  const { farmId } = form.frame;
+  const unit = t(`recordFields.units.${form.values.compositionUnit}`);
+
+  return (
+    <>
+      <SelectField
+        label={t('recordFields.materialClass')}
+        options={fertiliserMaterials.map(({ code, name }) => ({
+          value: code,
+          label: name[language],
+        }))}
+        {...form.optional('materialClass')}
+      />
+      {isFertigation(form.values.method) && (
+        <NumberField
+          label={t('recordFields.fertigationWater')}
+          unit="m³/ha"
+          {...form.field('waterM3Ha')}
+        />
+      )}
+      <AreaField frame={form.frame} {...form.field('areaHa')} />
+      <ChoiceField
+        label={t('recordFields.compositionUnit')}
+        options={optionsOf(compositionUnits, (value) => t(`recordFields.units.${value}`))}
+        {...form.field('compositionUnit')}
+      />
+      {nutrientForms.map((name) => (
+        <NumberField
+          key={name}
+          label={t(`recordFields.${name}`)}
+          unit={unit}
+          {...form.field(name)}
+        />
+      ))}
+      <TextField label={t('recordFields.supplier')} {...form.field('supplier')} />
+      <CodeField label={t('recordFields.supplierCode')} {...form.field('supplierCode')} />
+      <CodeField label={t('recordFields.deliveryNote')} {...form.field('deliveryNote')} />
+      <PersonField
+        farmId={farmId}
+        label={t('recordFields.operator')}
+        {...form.field('operatorId')}
+      />
+      <MachineField farmId={farmId} {...form.field('machineId')} />
+      <CodeField label={t('recordFields.contractorNumber')} {...form.field('contractorNumber')} />
+    </>
+  );
+}

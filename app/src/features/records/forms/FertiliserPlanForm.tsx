@@ -1,0 +1,54 @@
+import {
+  fertiliserPlanShape,
+  type FertiliserPlanBody,
+} from '@notebook/domain/records/fertiliserPlan';
+import type { ReactNode } from 'react';
+
+import { useWords } from '../../../i18n/useWords';
+import type { RecordFormParameters } from '../../../routes/records';
+import { FieldFrame } from '../../../ui/fields/FieldFrame';
+import { NumberField } from '../../../ui/fields/NumberField';
+import { SwitchField } from '../../../ui/fields/SwitchField';
+import { SideBySide } from '../../../ui/layout';
+import { CropField } from '../../../widgets/crops/CropField';
+import { RecordFrame } from '../RecordFrame';
+import { useRecordForm, type OwnValues } from '../useRecordForm';
+
+export function FertiliserPlanForm(parameters: RecordFormParameters): ReactNode {
+  const { t } = useWords();
+  const form = useRecordForm(parameters, {
+    type: 'fertiliser-plan',
+    shape: fertiliserPlanShape,
+    blank: (): OwnValues<FertiliserPlanBody> => ({
+      expectedYieldKgHa: null,
+      previousCrop: '',
+      n: null,
+      p: null,
+      k: null,
+      madeWithTool: false,
+    }),
+  });
+
+  return (
+    <RecordFrame form={form}>
+      <NumberField
+        label={t('registers.expectedYield')}
+        unit="kg/ha"
+        {...form.field('expectedYieldKgHa')}
+      />
+      <CropField
+        label={t('registers.previousCrop')}
+        farmId={parameters.farmId}
+        {...form.field('previousCrop')}
+      />
+      <FieldFrame label={t('registers.needs')}>
+        <SideBySide>
+          <NumberField label="N" {...form.field('n')} />
+          <NumberField label="P₂O₅" {...form.field('p')} />
+          <NumberField label="K₂O" {...form.field('k')} />
+        </SideBySide>
+      </FieldFrame>
+      <SwitchField label={t('registers.madeWithTool')} {...form.field('madeWithTool')} />
+    </RecordFrame>
+  );
+}

@@ -1,0 +1,72 @@
+import {
+  intensityUnits,
+  nonChemicalMeasures,
+  nonChemicalShape,
+  type NonChemicalBody,
+} from '@notebook/domain/records/nonChemical';
+import type { ReactNode } from 'react';
+
+import { useWords } from '../../../i18n/useWords';
+import type { RecordFormParameters } from '../../../routes/records';
+import { ChoiceField } from '../../../ui/fields/ChoiceField';
+import { NumberField } from '../../../ui/fields/NumberField';
+import { optionsOf } from '../../../ui/fields/options';
+import { SelectField } from '../../../ui/fields/SelectField';
+import { MoreDetails } from '../../../ui/MoreDetails';
+import { MachineField, PersonField } from '../../../widgets/crew/CrewFields';
+import { PestField } from '../../../widgets/crops/PestField';
+import { OutcomeFields } from '../../../widgets/treatments/OutcomeFields';
+import { AreaField, RecordFrame } from '../RecordFrame';
+import { needsDetails, useRecordForm, type OwnValues } from '../useRecordForm';
+
+export function NonChemicalForm(parameters: RecordFormParameters): ReactNode {
+  const { t } = useWords();
+  const form = useRecordForm(parameters, {
+    type: 'non-chemical',
+    shape: nonChemicalShape,
+    notRepeated: { efficacy: null },
+    blank: (last): OwnValues<NonChemicalBody, 'measure'> => ({
+      measure: null,
+      pest: '',
+      pestCode: null,
+      areaHa: null,
+      intensity: null,
+      intensityUnit: 'units/ha',
+      applicatorId: last?.applicatorId ?? null,
+      machineId: null,
+      justification: null,
+      efficacy: null,
+    }),
+  });
+  const unitText = (unit: NonChemicalBody['intensityUnit']) => t(`recordFields.units.${unit}`);
+
+  return (
+    <RecordFrame form={form}>
+      <SelectField
+        label={t('registers.measure')}
+        options={optionsOf(nonChemicalMeasures, (measure) => t(`registers.measures.${measure}`))}
+        {...form.field('measure')}
+      />
+      <PestField {...form.field('pest')} onPick={form.update} />
+      <NumberField
+        label={t('registers.intensity')}
+        unit={unitText(form.values.intensityUnit)}
+        {...form.field('intensity')}
+      />
+      <ChoiceField
+        label={t('recordFields.unit')}
+        options={optionsOf(intensityUnits, unitText)}
+        {...form.field('intensityUnit')}
+      />
+      <MoreDetails needed={needsDetails(form, 'measure', 'pest', 'intensity')}>
+        <AreaField frame={form.frame} {...form.field('areaHa')} />
+        <PersonField farmId={parameters.farmId} {...form.field('applicatorId')} />
+        <MachineField farmId={parameters.farmId} {...form.field('machineId')} />
+        <OutcomeFields
+          justification={form.optional('justification')}
+          efficacy={form.optional('efficacy')}
+        />
+      </MoreDetails>
+    </RecordFrame>
+  );
+}

@@ -1,0 +1,95 @@
+import {
+  storeTargets,
+  storeTreatmentShape,
+  type StoreTreatmentBody,
+} from '@notebook/domain/records/storeTreatment';
+import type { ReactNode } from 'react';
+
+import { useWords } from '../../../i18n/useWords';
+import type { RecordFormParameters } from '../../../routes/records';
+import { ChoiceField } from '../../../ui/fields/ChoiceField';
+import { CountField } from '../../../ui/fields/CountField';
+import { NumberField } from '../../../ui/fields/NumberField';
+import { optionsOf } from '../../../ui/fields/options';
+import { CodeField, TextField } from '../../../ui/fields/TextField';
+import { MoreDetails } from '../../../ui/MoreDetails';
+import { MachineField, PersonField } from '../../../widgets/crew/CrewFields';
+import { PestField } from '../../../widgets/crops/PestField';
+import { MeasureField } from '../../../widgets/treatments/MeasureField';
+import { OutcomeFields } from '../../../widgets/treatments/OutcomeFields';
+import { RecordFrame } from '../RecordFrame';
+import { useRecordForm, type OwnValues } from '../useRecordForm';
+
+export function StoreTreatmentForm(parameters: RecordFormParameters): ReactNode {
+  const { t } = useWords();
+  const form = useRecordForm(
+    { plotIds: [], ...parameters },
+    {
+      type: 'store-treatment',
+      shape: storeTreatmentShape,
+      notRepeated: { efficacy: null },
+      blank: (last): OwnValues<StoreTreatmentBody, 'totalMeasure'> => ({
+        target: 'produce',
+        description: '',
+        targetCode: null,
+        amountTreated: null,
+        pest: '',
+        pestCode: null,
+        productName: '',
+        regNo: '',
+        totalProduct: null,
+        totalMeasure: null,
+        applicatorId: last?.applicatorId ?? null,
+        machineId: null,
+        justification: null,
+        efficacy: null,
+      }),
+    },
+  );
+  const { target, totalMeasure } = form.values;
+
+  return (
+    <RecordFrame form={form}>
+      <ChoiceField
+        label={t('registers.target')}
+        options={optionsOf(storeTargets, (value) => t(`registers.targets.${value}`))}
+        {...form.field('target')}
+      />
+      <TextField
+        label={t('registers.description')}
+        hint={t(`registers.descriptionHints.${target}`)}
+        {...form.field('description')}
+      />
+      <NumberField
+        label={t('registers.amountTreated')}
+        unit={t(`registers.targetUnits.${target}`)}
+        {...form.field('amountTreated')}
+      />
+      <PestField {...form.field('pest')} onPick={form.update} />
+      <TextField label={t('registers.product')} {...form.field('productName')} />
+      <CodeField label={t('registers.regNo')} {...form.field('regNo')} />
+      <NumberField
+        label={t('registers.totalProduct')}
+        unit={totalMeasure ?? undefined}
+        {...form.field('totalProduct')}
+      />
+      <MeasureField {...form.field('totalMeasure')} />
+      <PersonField farmId={parameters.farmId} {...form.field('applicatorId')} />
+      <MoreDetails needed={parameters.details || form.hasErrorIn('targetCode')}>
+        {target !== 'vehicle' && (
+          <CountField
+            label={t('registers.targetCode')}
+            hint={t('registers.targetCodeHint')}
+            maxLength={10}
+            {...form.field('targetCode')}
+          />
+        )}
+        <MachineField farmId={parameters.farmId} {...form.field('machineId')} />
+        <OutcomeFields
+          justification={form.optional('justification')}
+          efficacy={form.optional('efficacy')}
+        />
+      </MoreDetails>
+    </RecordFrame>
+  );
+}

@@ -1,0 +1,71 @@
+import {
+  isTreatedToOrder,
+  seedTreatmentPlaces,
+  treatedSeedShape,
+  type TreatedSeedBody,
+} from '@notebook/domain/records/treatedSeed';
+import type { ReactNode } from 'react';
+
+import { useWords } from '../../../i18n/useWords';
+import type { RecordFormParameters } from '../../../routes/records';
+import { ChoiceField } from '../../../ui/fields/ChoiceField';
+import { NumberField } from '../../../ui/fields/NumberField';
+import { optionsOf } from '../../../ui/fields/options';
+import { CodeField, TextField } from '../../../ui/fields/TextField';
+import { MoreDetails } from '../../../ui/MoreDetails';
+import { MeasureField } from '../../../widgets/treatments/MeasureField';
+import { EfficacyField } from '../../../widgets/treatments/OutcomeFields';
+import { AreaField, RecordFrame } from '../RecordFrame';
+import { needsDetails, useRecordForm, type OwnValues } from '../useRecordForm';
+
+export function TreatedSeedForm(parameters: RecordFormParameters): ReactNode {
+  const { t } = useWords();
+  const form = useRecordForm(parameters, {
+    type: 'treated-seed',
+    shape: treatedSeedShape,
+    notRepeated: { efficacy: null },
+    blank: (): OwnValues<TreatedSeedBody, 'treatedAt'> => ({
+      areaHa: null,
+      seedKg: null,
+      treatedAt: null,
+      productName: '',
+      regNo: '',
+      substance: '',
+      totalProduct: null,
+      totalMeasure: 'l',
+      lot: '',
+      efficacy: null,
+    }),
+  });
+
+  return (
+    <RecordFrame form={form}>
+      <NumberField label={t('registers.seed')} unit="kg" {...form.field('seedKg')} />
+      <ChoiceField
+        label={t('registers.treatedAt')}
+        options={optionsOf(seedTreatmentPlaces, (place) => t(`registers.treatmentPlaces.${place}`))}
+        {...form.field('treatedAt')}
+      />
+      <TextField label={t('registers.product')} {...form.field('productName')} />
+      <CodeField label={t('registers.regNo')} {...form.field('regNo')} />
+      <CodeField label={t('recordFields.lot')} {...form.field('lot')} />
+      <MoreDetails
+        needed={needsDetails(form, 'seedKg', 'treatedAt', 'productName', 'regNo', 'lot')}
+      >
+        <TextField label={t('registers.substance')} {...form.field('substance')} />
+        {isTreatedToOrder(form.values.treatedAt) && (
+          <>
+            <NumberField
+              label={t('registers.totalProduct')}
+              unit={form.values.totalMeasure}
+              {...form.field('totalProduct')}
+            />
+            <MeasureField {...form.field('totalMeasure')} />
+          </>
+        )}
+        <AreaField frame={form.frame} {...form.field('areaHa')} />
+        <EfficacyField {...form.optional('efficacy')} />
+      </MoreDetails>
+    </RecordFrame>
+  );
+}

@@ -1,0 +1,44 @@
+import { workShape, workTasks, type WorkBody } from '@notebook/domain/records/work';
+import type { ReactNode } from 'react';
+
+import { useWords } from '../../../i18n/useWords';
+import type { RecordFormParameters } from '../../../routes/records';
+import { CountField } from '../../../ui/fields/CountField';
+import { NumberField } from '../../../ui/fields/NumberField';
+import { optionsOf } from '../../../ui/fields/options';
+import { SelectField } from '../../../ui/fields/SelectField';
+import { TextField } from '../../../ui/fields/TextField';
+import { SideBySide } from '../../../ui/layout';
+import { RecordFrame } from '../RecordFrame';
+import { useRecordForm, type OwnValues } from '../useRecordForm';
+
+export function WorkForm(parameters: RecordFormParameters): ReactNode {
+  const { t } = useWords();
+  const form = useRecordForm(parameters, {
+    type: 'work',
+    shape: workShape,
+    blank: (): OwnValues<WorkBody, 'task'> => ({
+      task: null,
+      otherTask: '',
+      hours: null,
+      workers: null,
+    }),
+  });
+
+  return (
+    <RecordFrame form={form}>
+      <SelectField
+        label={t('recordFields.task')}
+        options={optionsOf(workTasks, (task) => t(`recordFields.tasks.${task}`))}
+        {...form.field('task')}
+      />
+      {form.values.task === 'other' && (
+        <TextField label={t('recordFields.otherTask')} {...form.field('otherTask')} />
+      )}
+      <SideBySide>
+        <NumberField label={t('recordFields.hours')} unit="h" {...form.field('hours')} />
+        <CountField label={t('recordFields.workers')} {...form.field('workers')} />
+      </SideBySide>
+    </RecordFrame>
+  );
+}

@@ -1,0 +1,52 @@
+import { useNotebook } from '../../database/notebook';
+import { isFarmLost } from '../../database/queries/farmSyncs';
+import type { OutboxChange } from '../../database/tables/outbox';
+import { useWords, type Words } from '../../i18n/useWords';
+import type { Database } from '../../services/databases';
+import { useServices } from '../../services/services';
+import { adoptChanges, discardChanges } from '../../sync/decisions';
+import { useOverlays } from '../../ui/Overlays';
+import { readFarmNames } from '../../widgets/records/farmNames';
+import { joinParts } from '../../widgets/records/recordWords';
+import { factsOfVersion } from '../../widgets/rows/factsOfVersion';
+import { headlineOf } from '../../widgets/rows/headlineOf';
+
+type Decisions = Record<'share' | 'adopt' | 'discard', () => unknown> & { canAdopt: boolean };
+
+/** What can be done with some stuck changes. */
+export function useDecisions(changes: OutboxChange[]): Decisions {
+  const words = useWords();
+  const { t } = words;
+  const notebook = useNotebook();
+  const { shareSheet } = useServices();
+  const { confirm } = useOverlays();
+  const unclaimed = changes.filter(
+    ({ obstacle, farmId }) => obstacle?.kind === 'unclaimed' && !isFarmLost(notebook.db, farmId),
+  );
+
+  return {
+    canAdopt: unclaimed.length > 0,
+    adopt: () => adoptChanges(notebook, unclaimed),
+    share: () =>
+      shareSheet.shareText(
+        changes.map((change) => textOf(notebook.db, change, words)).join('\n\n'),
+      ),
+    async discard() {
+      const question = {
+        title: t('sync.discardTitle', { count: changes.length }),
+        text: t('sync.discardText'),
+      };
+      if (await confirm({ ...question, agreeLabel: t('common.discard'), danger: true }))
+        discardChanges(notebook, changes);
+    },
+  };
+}
+
+function textOf(db: Database, change: OutboxChange, words: Words): string {
+  const { title, subtitle } = headlineOf(change, words);
+  const facts = factsOfVersion(change, words, readFarmNames(db, change.farmId)).filter(
+    ({ value }) => value !== '',
+  );
+  const heading = joinParts(change.deleted ? words.t('sync.deletion') : '', title, subtitle);
+  return [heading, ...facts.map(({ label, value }) => `${label}: ${value}`)].join('\n');
+}

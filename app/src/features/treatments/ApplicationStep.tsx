@@ -1,0 +1,103 @@
+import { isRice } from '@notebook/domain/crops/crops';
+import { skies } from '@notebook/domain/treatments/treatment';
+import type { ReactNode } from 'react';
+
+import { useWords } from '../../i18n/useWords';
+import { ChoiceField } from '../../ui/fields/ChoiceField';
+import { DayField, TimeField } from '../../ui/fields/DayField';
+import { NumberField } from '../../ui/fields/NumberField';
+import { optionsOf } from '../../ui/fields/options';
+import { TextField } from '../../ui/fields/TextField';
+import { SideBySide } from '../../ui/layout';
+import { MoreDetails } from '../../ui/MoreDetails';
+import { MachineField, PersonField } from '../../widgets/crew/CrewFields';
+import { StageField } from '../../widgets/crops/StageField';
+import { SaveButton } from '../../widgets/forms/FormScreen';
+import type { Draft } from '../../widgets/forms/useDraft';
+import type { Form } from '../../widgets/forms/useForm';
+import { MixReview } from '../../widgets/mix/MixReview';
+import { StepScreen } from '../../widgets/mix/StepScreen';
+import type { Assistant } from '../../widgets/mix/useAssistant';
+import { useMixGuard } from '../../widgets/mix/useMixGuard';
+import { PhotoField } from '../../widgets/photos/PhotoField';
+import { FindingNotice } from '../../widgets/treatments/FindingNotice';
+import { OutcomeFields } from '../../widgets/treatments/OutcomeFields';
+import { TankLoads } from '../../widgets/treatments/TankLoads';
+import { SignatureField } from './SignatureField';
+import type { TreatmentDraft, TreatmentParameters } from './treatmentDraft';
+import { useTreatmentForm } from './useTreatmentForm';
+
+type Props = {
+  assistant: Assistant;
+  draft: Draft<TreatmentDraft>;
+  parameters: TreatmentParameters;
+};
+
+/** The last step, and the only one of an edit, a repeat or a recommendation that is confirmed. */
+export function ApplicationStep({ assistant, draft, parameters }: Props): ReactNode {
+  const { farmId, recordId, details } = parameters;
+  const { t } = useWords();
+  const { mix, values, growing } = assistant;
+  const form = useTreatmentForm(draft, assistant, parameters);
+  const blocks = mix ? assistant.judge({ ...values, ...mix, windSpeed: null }).blocks : [];
+  const save = useMixGuard(assistant, blocks, form.submit);
+
+  return (
+    <StepScreen
+      assistant={assistant}
+      refusals={form.refusals}
+      footer={<SaveButton onPress={save} />}
+    >
+      {blocks.map((block, index) => (
+        <FindingNotice key={index} tone="error" finding={block} />
+      ))}
+      <DayField label={t('common.date')} {...form.field('date')} />
+      <MixReview assistant={assistant} />
+      <PersonField farmId={farmId} {...form.field('applicatorId')} />
+      <MachineField farmId={farmId} {...form.field('machineId')} />
+      {mix && <TankLoads mix={mix} machineId={values.machineId} />}
+      <WeatherFields form={form} />
+      <SignatureField form={form} farmId={farmId} mix={mix} />
+      <MoreDetails needed={details}>
+        <OutcomeFields
+          justification={form.optional('justification')}
+          efficacy={form.optional('efficacy')}
+        />
+        <TimeField label={t('treatments.startTime')} {...form.optional('startTime')} />
+        <StageField crop={growing.crop} {...form.optional('stageCode')} />
+        {isRice(growing.crop) && (
+          <DayField label={t('treatments.drainedOn')} {...form.optional('drainedOn')} />
+        )}
+      </MoreDetails>
+      <PhotoField farmId={farmId} subjectId={recordId} {...form.field('photos')} />
+      <TextField multiline label={t('common.notes')} {...form.field('notes')} />
+    </StepScreen>
+  );
+}
+
+function WeatherFields({ form }: { form: Form<TreatmentDraft> }): ReactNode {
+  const { t } = useWords();
+
+  return (
+    <>
+      <ChoiceField
+        label={t('treatments.sky')}
+        options={optionsOf(skies, (sky) => t(`treatments.skies.${sky}`))}
+        {...form.optional('sky')}
+      />
+      <SideBySide>
+        <NumberField
+          label={t('treatments.wind')}
+          unit="m/s"
+          hint={t('treatments.windHint')}
+          {...form.field('windSpeed')}
+        />
+        <NumberField
+          label={t('treatments.temperature')}
+          unit="°C"
+          {...form.field('temperatureC')}
+        />
+      </SideBySide>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { signerOf } from '@notebook/domain/recommendations/signerOf';
+import type { Mix } from '@notebook/domain/treatments/treatment';
+import type { ReactNode } from 'react';
+
+import { useRow } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import { SwitchField } from '../../ui/fields/SwitchField';
+import { Notice } from '../../ui/Notice';
+import { useMembers } from '../../widgets/farms/useMembers';
+import type { Form } from '../../widgets/forms/useForm';
+import { CannotSignNotice } from '../../widgets/treatments/CannotSignNotice';
+import { SignedNotice } from '../../widgets/treatments/SignedNotice';
+import { useSigner } from '../../widgets/treatments/useSigner';
+import type { TreatmentDraft } from './treatmentDraft';
+
+type Props = { form: Form<TreatmentDraft>; farmId: string; mix: Mix | null };
+
+/** An advisor may sign. Whoever follows a recommendation sees whether its signature still holds. */
+export function SignatureField({ form, farmId, mix }: Props): ReactNode {
+  const { t } = useWords();
+  const { mayAdvise } = useMembers(farmId);
+  const canSign = useSigner() !== null;
+  const followed = useRow('recommendations', form.values.recommendationId);
+  const signer =
+    followed &&
+    mix &&
+    signerOf({ ...form.values, ...mix, id: '' }, { signatures: [], recommendations: [followed] });
+
+  if (signer) return <SignedNotice signer={signer} />;
+  return (
+    <>
+      {followed && (
+        <Notice
+          title={t('treatments.adjusted')}
+          text={t('treatments.adjustedText', followed.signer)}
+        />
+      )}
+      {mayAdvise && canSign && (
+        <SwitchField label={t('treatments.sign')} {...form.field('signs')} />
+      )}
+      {mayAdvise && !canSign && <CannotSignNotice />}
+    </>
+  );
+}

@@ -1,0 +1,236 @@
+import { screen } from '@testing-library/react-native';
+
+import { aMachine, aPlot, aTreatment } from '../../../../test/support/builders';
+import { aProduct } from '../../../../test/support/catalogue';
+import { openFarm, rowsOn } from '../../../../test/support/phone/app';
+import { fill, goBack, see, shownText, tap } from '../../../../test/support/phone/gestures';
+import {
+  advisorProfile,
+  launchOnFarm,
+  openFarmWithCatalogue,
+  startRecord,
+  threePlots,
+  typeDose,
+} from '../../../../test/support/phone/journeys';
+import { wordsIn } from '../../i18n/useWords';
+
+async function finish() {
+  await tap('Next');
+  await tap('Save');
+  await see('Saved in campaign 2027');
+}
+
+async function editLatest() {
+  await tap(/^Sample 25 EC · /);
+  await tap('Edit');
+}
+
+test('reads decimal commas in Spanish', async () => {
+  await openFarmWithCatalogue({}, { language: 'es' });
+  await tap(wordsIn.es.t('records.add'));
+  await tap('Tratamiento');
+  await tap('Sample 25 EC');
+
+  await fill('Dosis', '1,5');
+
+  expect(await see('3,75 l')).toBeOnTheScreen();
+});
+
+test('shows what goes in each tank', async () => {
+  await openFarmWithCatalogue({
+    products: [aProduct({ measure: 'kg', use: { unit: '%', doseMin: 0.2, doseMax: 0.4 } })],
+    plots: [aPlot({ planting: { areaHa: '7.3' } })],
+    machines: [aMachine({ tankCapacityL: '2000' })],
+  });
+
+  await typeDose('0.3');
+  await fill('Spray per hectare', '800');
+  await tap('Next');
+  await tap('Boom sprayer');
+
+  expect(shownText()).toMatch(/17.52.kg.*2 full tanks.*6.kg.*Last tank.*1,840.l.*5.52.kg/);
+});
+
+test('asks no spray volume for dispensers', async () => {
+  await openFarmWithCatalogue({
+    products: [aProduct({ use: { unit: 'units/ha', doseMin: 500, doseMax: 500 } })],
+    plots: [aPlot({ planting: { areaHa: '2' } })],
+  });
+
+  await typeDose('500');
+
+  expect(await see('1,000 units')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Spray per hectare')).toBeNull();
+});
+
+test('picks 40 plots of one crop in one tap', async () => {
+  const plots = Array.from({ length: 40 }, (_, index) =>
+    aPlot({ id: `plot-${index}`, planting: { areaHa: '0.35' } }),
+  );
+  const phone = await openFarmWithCatalogue({ plots });
+
+  await startRecord('Treatment');
+  await tap('Soft wheat: all 40');
+  await tap('Next');
+  await tap('Sample 25 EC');
+  await fill('Dose', '1.5');
+  await finish();
+
+  expect(rowsOn(phone, 'records')).toMatchObject([
+    { areaHa: '14', lines: [{ totalProduct: '21' }] },
+  ]);
+});
+
+test('refuses plots with different crops, and says why', async () => {
+  await openFarmWithCatalogue({
+    plots: [aPlot(), aPlot({ id: 'hill', name: 'Hill', planting: { crop: 'barley' } })],
+  });
+  await startRecord('Treatment');
+
+  for (const name of ['North', 'Hill', 'Next']) await tap(name);
+
+  expect(await see('These plots have different crops')).toBeOnTheScreen();
+});
+
+test('blocks an area larger than the plots', async () => {
+  await openFarmWithCatalogue();
+  await typeDose('1.5');
+
+  await fill('Treated area', '3');
+  await tap('Next');
+
+  expect(await see('The area is larger than the plots')).toBeOnTheScreen();
+});
+
+test('blocks a third application where two are allowed, before asking for a dose', async () => {
+  await openFarmWithCatalogue({ records: [aTreatment({ date: '2027-03-01' }), aTreatment()] });
+  await startRecord('Treatment');
+
+  await tap('Sample 25 EC');
+
+  expect(await see('No applications left')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Next')).toBeNull();
+});
+
+test('an edit does not count against itself', async () => {
+  const phone = await openFarmWithCatalogue({
+    records: [aTreatment({ date: '2027-03-01' }), aTreatment()],
+  });
+  await editLatest();
+
+  await tap('Sample 25 EC');
+  await fill('Dose', '1.8');
+  await finish();
+
+  expect(
+    rowsOn(phone, 'records')
+      .map(({ lines }) => lines[0].doseValue)
+      .sort(),
+  ).toEqual(['1.5', '1.8']);
+});
+
+describe('after a later catalogue lowers the dose', () => {
+  const rows = () => ({
+    products: [aProduct({ use: { doseMax: 1.5 } })],
+    records: [aTreatment({ line: { doseValue: '2', totalProduct: '5' } })],
+  });
+
+  test('the old record still takes its efficacy', async () => {
+    const phone = await openFarmWithCatalogue(rows());
+    await editLatest();
+
+    for (const name of ['More details', 'Good', 'Save']) await tap(name);
+
+    expect(rowsOn(phone, 'records')).toMatchObject([
+      { efficacy: 'good', lines: [{ origin: { use: { doseMax: 2 } } }] },
+    ]);
+  });
+
+  test('repeating it is blocked', async () => {
+    const phone = await openFarmWithCatalogue(rows());
+
+    for (const name of [/^Sample 25 EC · /, 'Repeat', 'Save']) await tap(name);
+
+    expect(await see('Dose outside authorised range')).toBeOnTheScreen();
+    expect(rowsOn(phone, 'records')).toHaveLength(1);
+  });
+});
+
+test('asks for a safety interval that the register does not give, showing its words', async () => {
+  const use = { safetyDays: null, label: { safetyInterval: 'HASTA BBCH 69' } };
+  const phone = await openFarmWithCatalogue({ products: [aProduct({ use })] });
+  await typeDose('1.5');
+
+  await tap('Next');
+  expect(await see(/label says: “HASTA BBCH 69”/)).toBeOnTheScreen();
+  await tap('The label gives none');
+  await finish();
+
+  expect(rowsOn(phone, 'records')).toMatchObject([{ lines: [{ safetyDays: null }] }]);
+});
+
+test('keeps who confirmed a warning', async () => {
+  const phone = await openFarmWithCatalogue();
+  await typeDose('1.5');
+  await tap('Next');
+
+  await fill('Wind', '5');
+  await tap('Save');
+  await tap('Save anyway');
+
+  expect(rowsOn(phone, 'records')[0].confirmations).toMatchObject([
+    { warning: 'strong-wind', userId: phone.user.id },
+  ]);
+});
+
+test('going back takes one step, and keeps what was chosen', async () => {
+  await openFarmWithCatalogue({ plots: threePlots() });
+  await startRecord('Treatment');
+  await tap('South');
+  await tap('Next');
+
+  await goBack();
+
+  expect(await see('Step 1 of 5 · Plots')).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: /South/ })).toBeChecked();
+});
+
+test('offers the draft back after the app is killed', async () => {
+  const phone = await openFarmWithCatalogue();
+  await typeDose('1.5');
+
+  await launchOnFarm(phone);
+  await tap('Continue');
+
+  expect(await see('3.75 l')).toBeOnTheScreen();
+});
+
+test('a treatment outside the catalogue says so, and starts its safety interval', async () => {
+  await openFarm();
+  await startRecord('More');
+  await tap('Treatment outside the catalogue');
+
+  await tap('Emergency authorisation');
+  await fill('Product name', 'Rescue 5');
+  await tap('Pest');
+  await fill('Search', 'Locust swarm');
+  await tap('Use “Locust swarm”');
+  await tap('Next');
+  await tap('Unit of the dose');
+  await tap('l/ha');
+  await fill('Dose', '1');
+  await fill('Safety interval', '10');
+  await finish();
+
+  expect(await see('Outside the catalogue')).toBeOnTheScreen();
+  expect(await see('Harvest from 25 June')).toBeOnTheScreen();
+});
+
+test('an advisor signs in the last step', async () => {
+  await openFarmWithCatalogue({}, advisorProfile);
+  await typeDose('1.5');
+
+  for (const name of ['Next', 'Sign as advisor', 'Save', /^Sample 25 EC · /]) await tap(name);
+
+  expect(await see('Signed by Advisor')).toBeOnTheScreen();
+});

@@ -1,0 +1,73 @@
+import { treatmentIdOf } from '@notebook/domain/recommendations/recommendation';
+import { signatureOf } from '@notebook/domain/recommendations/signing';
+import { treatmentShape, type TreatmentBody } from '@notebook/domain/treatments/treatment';
+
+import { useNotebook, type Notebook } from '../../database/notebook';
+import { readRow } from '../../database/readRows';
+import { saveRow, updateRow } from '../../database/saveRow';
+import { useWords } from '../../i18n/useWords';
+import { useCampaignGuard } from '../../widgets/farms/useCampaignGuard';
+import type { Draft } from '../../widgets/forms/useDraft';
+import { useDraftForm, type Form } from '../../widgets/forms/useForm';
+import { useWarnings } from '../../widgets/forms/useWarnings';
+import type { Assistant } from '../../widgets/mix/useAssistant';
+import { useSaveRecord } from '../../widgets/records/useSaveRecord';
+import { describeFinding } from '../../widgets/treatments/findingWords';
+import { useSigner } from '../../widgets/treatments/useSigner';
+import type { TreatmentDraft, TreatmentParameters } from './treatmentDraft';
+
+const bodyShape = treatmentShape.onUndeclaredKey('delete');
+
+/** The last step's fields, and the saving of the treatment with all that follows from it. */
+export function useTreatmentForm(
+  draft: Draft<TreatmentDraft>,
+  assistant: Assistant,
+  parameters: TreatmentParameters,
+): Form<TreatmentDraft> {
+  const { farmId, recordId, recommendationId } = parameters;
+  const words = useWords();
+  const notebook = useNotebook();
+  const signer = useSigner();
+  const isDayOpen = useCampaignGuard(farmId);
+  const confirmWarnings = useWarnings();
+  const saveRecord = useSaveRecord();
+
+  return useDraftForm<TreatmentDraft, TreatmentBody>(draft, {
+    shape: (values) => bodyShape({ ...values, ...assistant.mix }),
+
+    async ask(body) {
+      if (!(await isDayOpen(body.date))) return null;
+      const warnings = assistant
+        .judge(body)
+        .warnings.map((warning) => describeFinding(warning, words));
+      const confirmations = await confirmWarnings(warnings, body.confirmations);
+      return confirmations && { ...body, confirmations };
+    },
+
+    save(body, baseRevision) {
+      const { photos, signs } = draft.values;
+      const knownId = recordId ?? (recommendationId && treatmentIdOf(recommendationId));
+      const id = saveRecord({ farmId, id: knownId, baseRevision, body, photos });
+
+      if (signs && signer)
+        saveRow(notebook, 'signatures', { farmId, body: signatureOf({ ...body, id }, signer) });
+      markAnswered(notebook, parameters, id);
+    },
+  });
+}
+
+/** The incident or the recommendation that the treatment was made for. */
+function markAnswered(
+  notebook: Notebook,
+  { incidentId, recommendationId }: TreatmentParameters,
+  treatmentId: string,
+): void {
+  const incident = readRow(notebook.db, 'incidents', incidentId);
+  const recommendation = readRow(notebook.db, 'recommendations', recommendationId);
+
+  if (incident) {
+    const treatmentIds = [...incident.treatmentIds, treatmentId];
+    updateRow(notebook, 'incidents', incident, { status: 'treated', treatmentIds });
+  }
+  if (recommendation) updateRow(notebook, 'recommendations', recommendation, { state: 'applied' });
+}

@@ -1,0 +1,51 @@
+import { isClosedOn } from '@notebook/domain/farms/campaign';
+import type { TableName } from '@notebook/domain/rows/tables';
+import { useNavigation } from '@react-navigation/native';
+
+import { useNotebook } from '../../database/notebook';
+import { readCampaigns } from '../../database/queries/farms';
+import { readRow } from '../../database/readRows';
+import type { RowKey } from '../../database/versions';
+import { useOpenRecordForm } from '../records/useOpenRecordForm';
+
+type Place = RowKey & { farmId: string };
+
+/** For lists that hold rows of any table. */
+export function useOpenRow(): { viewRow(place: Place): void; editRow(place: Place): void } {
+  const { navigate } = useNavigation();
+  const { db } = useNotebook();
+  const openRecordForm = useOpenRecordForm();
+
+  function viewRow(place: Place): void {
+    const { farmId, table, rowId } = place;
+    if (table === 'records') navigate('RecordDetail', { recordId: rowId });
+    else if (table === 'plots') navigate('PlotPage', { farmId, plotId: rowId });
+    else editRow(place);
+  }
+
+  function editRecord({ farmId, rowId: recordId }: Place): void {
+    const record = readRow(db, 'records', recordId);
+    const isEditable = record !== null && !isClosedOn(readCampaigns(db, farmId), record.date);
+    // One that the server refused must be editable even so, to be moved out of a closed campaign.
+    if (isEditable || record?.syncState === 'local')
+      openRecordForm(record.type, { farmId, recordId, details: true });
+    else navigate('RecordDetail', { recordId });
+  }
+
+  function editRow(place: Place): void {
+    const { farmId, table, rowId } = place;
+    const forms: Partial<Record<TableName, () => void>> = {
+      records: () => editRecord(place),
+      farms: () => navigate('FarmForm', { farmId, details: true }),
+      plots: () => navigate('PlotForm', { farmId, plotId: rowId, details: true }),
+      people: () => navigate('PersonForm', { farmId, personId: rowId }),
+      machines: () => navigate('MachineForm', { farmId, machineId: rowId }),
+      incidents: () => navigate('IncidentForm', { farmId, incidentId: rowId }),
+      traps: () => navigate('TrapForm', { farmId, trapId: rowId }),
+    };
+    const open = forms[table] ?? (() => navigate('FarmHome', { farmId }));
+    open();
+  }
+
+  return { viewRow, editRow };
+}

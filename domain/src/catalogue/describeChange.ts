@@ -1,0 +1,130 @@
+import { cropName } from '../crops/crops';
+import { spanishDate } from '../values/day';
+import { toDecimal } from '../values/decimal';
+import { writeDecimal, type Language } from '../values/language';
+import type { ChangedUse, Limits } from './changedUses';
+import { isExtension, type ProductChange } from './changes';
+import type { SafetyDays } from './release';
+
+// The app and the server's history page tell a change in the same words.
+
+const en = {
+  kinds: {
+    added: 'New product',
+    withdrawn: 'Withdrawn',
+    restored: 'Authorised again',
+    changed: 'Uses changed',
+    extended: 'Extended',
+    expiry: 'Expiry changed',
+  },
+  settings: { 'open-air': 'open air', greenhouse: 'greenhouse' },
+  limits: {
+    dose: 'Dose',
+    maxPerHa: 'Most per hectare',
+    safetyDays: 'Safety interval (days)',
+    grazingDays: 'Livestock out (days)',
+    maxApps: 'Applications',
+    minIntervalDays: 'Days between applications',
+    exceptCrops: 'Except',
+  },
+  newUse: 'New use',
+  removedUse: 'Use removed',
+  notApplicable: 'not applicable',
+  notGiven: 'not given',
+};
+
+const es: typeof en = {
+  kinds: {
+    added: 'Producto nuevo',
+    withdrawn: 'Cancelado',
+    restored: 'Autorizado de nuevo',
+    changed: 'Usos modificados',
+    extended: 'Prorrogado',
+    expiry: 'Caducidad modificada',
+  },
+  settings: { 'open-air': 'aire libre', greenhouse: 'invernadero' },
+  limits: {
+    dose: 'Dosis',
+    maxPerHa: 'Máximo por hectárea',
+    safetyDays: 'Plazo de seguridad (días)',
+    grazingDays: 'Ganado fuera (días)',
+    maxApps: 'Aplicaciones',
+    minIntervalDays: 'Días entre aplicaciones',
+    exceptCrops: 'Excepto',
+  },
+  newUse: 'Uso nuevo',
+  removedUse: 'Uso retirado',
+  notApplicable: 'no procede',
+  notGiven: 'sin dato',
+};
+
+const wording = { en, es };
+
+export type ChangeKind = keyof typeof en.kinds;
+
+export function kindOfChange({ kind, expiry }: ProductChange): ChangeKind {
+  if (expiry === null) return kind;
+  return isExtension(expiry) ? 'extended' : 'expiry';
+}
+
+export function nameOfKind(kind: ChangeKind, language: Language): string {
+  return wording[language].kinds[kind];
+}
+
+/** "Withdrawn", or "Extended: 31/01/2027 → 31/01/2028" */
+export function describeChange(change: ProductChange, language: Language): string {
+  const name = nameOfKind(kindOfChange(change), language);
+  if (change.expiry === null) return name;
+
+  const days = [change.expiry.before, change.expiry.after].map((day) =>
+    day ? spanishDate(day) : wording[language].notGiven,
+  );
+  return `${name}: ${days.join(' → ')}`;
+}
+
+/** The crop and pest, and a line for each limit that differs, such as "Applications: 3 → 2". */
+export function describeChangedUse(
+  { crop, pest, setting, before, after }: ChangedUse,
+  language: Language,
+): { target: string; lines: string[] } {
+  const words = wording[language];
+  const target = [cropName(crop, language), pest, setting && words.settings[setting]]
+    .filter(Boolean)
+    .join(' · ');
+  if (after === null) return { target, lines: [words.removedUse] };
+
+  const now = limitTexts(after, language);
+  if (before === null) {
+    const given = [...now].filter(([, text]) => text !== words.notGiven);
+    return { target, lines: [words.newUse, ...given.map(([name, text]) => `${name}: ${text}`)] };
+  }
+
+  const differing = [...limitTexts(before, language)].filter(
+    ([name, text]) => text !== now.get(name),
+  );
+  return { target, lines: differing.map(([name, text]) => `${name}: ${text} → ${now.get(name)}`) };
+}
+
+function limitTexts(limits: Limits, language: Language): Map<string, string> {
+  const words = wording[language];
+  const write = (value: SafetyDays) => {
+    if (value === null) return words.notGiven;
+    return value === 'not-applicable'
+      ? words.notApplicable
+      : writeDecimal(toDecimal(value), language);
+  };
+  const range = [...new Set([limits.doseMin, limits.doseMax])]
+    .filter((end) => end !== null)
+    .map(write)
+    .join('–');
+  const figures = ['safetyDays', 'maxApps', 'minIntervalDays', 'maxPerHa', 'grazingDays'] as const;
+
+  return new Map([
+    [words.limits.dose, range ? `${range} ${limits.unit ?? ''}`.trim() : words.notGiven],
+    ...figures.map((name) => [words.limits[name], write(limits[name])] as const),
+    [
+      words.limits.exceptCrops,
+      limits.exceptCrops.map((crop) => cropName(crop, language)).join(', ') || words.notGiven,
+    ],
+  ]);
+}

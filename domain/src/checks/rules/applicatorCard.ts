@@ -1,0 +1,25 @@
+import { recordsOfType } from '../../records/record';
+import type { CampaignBook } from '../../rows/campaignBook';
+import type { Treatment } from '../../treatments/treatment';
+import { addYears } from '../../values/day';
+import { limitBreach, type Breach } from '../findings';
+
+/** Royal Decree 1311/2012, article 20. */
+const yearsACardLasts = 10;
+
+/** A person with no card on record is a gap, and not a breach. */
+export function applicatorCard({ records, people }: CampaignBook): Breach[] {
+  const cardsById = new Map(people.map(({ id, cards }) => [id, cards]));
+
+  function lacksValidCard({ applicatorId, date }: Treatment): boolean {
+    const cards = cardsById.get(applicatorId ?? '') ?? [];
+    return (
+      cards.length > 0 &&
+      !cards.some(({ expiry }) => date <= expiry && addYears(expiry, -yearsACardLasts) <= date)
+    );
+  }
+
+  return recordsOfType(records, 'treatment')
+    .filter(lacksValidCard)
+    .map((treatment) => limitBreach('records', treatment, { code: 'card-not-valid' }));
+}

@@ -1,0 +1,10 @@
+import type { CampaignBook } from '../../rows/campaignBook';
+import { findGaps, type Gap } from '../findings';
+
+export function farmDetails({ farm }: CampaignBook): Gap[] {
+  return findGaps('farm', [farm], {
+    holderName: ({ holderName }) => holderName === '',
+    taxId: ({ holderTaxId }) => holderTaxId === '',
+    address: ({ address, town, province }) => address === '' || town === '' || province === null,
+  });
+}

@@ -1,0 +1,19 @@
+import { recordsOfType } from '../../records/record';
+import type { CampaignBook } from '../../rows/campaignBook';
+import { findGaps, type Gap } from '../findings';
+
+export function globalGapDetails(book: CampaignBook): Gap[] {
+  const { records } = book;
+
+  return [
+    ...findGaps('treatment', recordsOfType(records, 'treatment'), {
+      substance: ({ lines }) => lines.some(({ substances }) => substances.length === 0),
+      weather: ({ sky }) => sky === null,
+      signature: (treatment) => book.signerOf(treatment) === null,
+    }),
+    ...findGaps('fertiliser', recordsOfType(records, 'fertiliser'), {
+      operatorId: ({ operatorId }) => operatorId === null,
+    }),
+    ...findGaps('harvest', recordsOfType(records, 'harvest'), { lot: ({ lot }) => lot === '' }),
+  ];
+}

@@ -1,0 +1,12 @@
+import type { CampaignBook } from '../../rows/campaignBook';
+import { toDecimal } from '../../values/decimal';
+import { limitBreach, type Breach } from '../findings';
+import { manureNitrogenByPlot, mostManureNitrogen } from '../plotRecords';
+
+export function nitrateZoneManure(book: CampaignBook): Breach[] {
+  return [...manureNitrogenByPlot(book)]
+    .filter(([plot, kilos]) => plot.nitrateZone && kilos.round(6).gt(mostManureNitrogen))
+    .map(([plot, kilos]) =>
+      limitBreach('plots', plot, { code: 'too-much-manure', kgPerHa: toDecimal(kilos) }),
+    );
+}

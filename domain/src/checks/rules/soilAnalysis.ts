@@ -1,0 +1,16 @@
+import { recordsOfType } from '../../records/record';
+import type { CampaignBook } from '../../rows/campaignBook';
+import { addYears } from '../../values/day';
+import { findGaps, type Gap } from '../findings';
+import { isCitedByNone } from '../plotRecords';
+
+/** Royal Decree 1201/2002. */
+const yearsBetweenAnalyses = 5;
+
+export function soilAnalysis({ allRecords, plots, campaign }: CampaignBook): Gap[] {
+  const since = addYears(campaign.start, -yearsBetweenAnalyses);
+  const analyses = recordsOfType(allRecords, 'analysis').filter(
+    ({ material, date }) => material === 'soil' && since <= date && date <= campaign.end,
+  );
+  return findGaps('plot', plots, { soilAnalysis: isCitedByNone(analyses) });
+}

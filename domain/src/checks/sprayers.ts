@@ -1,0 +1,30 @@
+import { recordsOfType } from '../records/record';
+import type { CampaignBook } from '../rows/campaignBook';
+import type { Treatment } from '../treatments/treatment';
+import { addYears } from '../values/day';
+
+/** The treatments made with a sprayer that was neither that new, nor inspected that recently. */
+export function treatmentsWithOverdueSprayer(
+  { records, machines }: CampaignBook,
+  years: { whenNew: number; afterInspection: number },
+): Treatment[] {
+  const periodsById = new Map(
+    machines
+      .filter(({ handHeld }) => !handHeld)
+      .map(({ id, boughtOn, inspections }) => {
+        const periods = inspections.map((from) => ({
+          from,
+          until: addYears(from, years.afterInspection),
+        }));
+        if (boughtOn !== null)
+          periods.push({ from: boughtOn, until: addYears(boughtOn, years.whenNew) });
+        return [id, periods];
+      }),
+  );
+
+  return recordsOfType(records, 'treatment').filter(({ machineId, date }) => {
+    // A sprayer with no dates on record is a gap, and not a breach.
+    const periods = periodsById.get(machineId ?? '') ?? [];
+    return periods.length > 0 && !periods.some(({ from, until }) => from <= date && date <= until);
+  });
+}

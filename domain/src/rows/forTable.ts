@@ -1,0 +1,17 @@
+import type { BodyOf, TableName } from './tables';
+
+type Bodies = { [Table in TableName]: BodyOf<Table> };
+
+/** One function for each table, so that the compiler asks for a new table's. */
+export type ByTable<Result, Rest extends unknown[]> = {
+  [Table in TableName]: (body: Bodies[Table], ...rest: Rest) => Result;
+};
+
+/** Calls the function for a stored body's table. The body passed its shape when it was saved. */
+export function forTable<Table extends TableName, Result, Rest extends unknown[]>(
+  functions: ByTable<Result, Rest>,
+  { table, body }: { table: Table; body: object },
+  ...rest: Rest
+): Result {
+  return functions[table](body as Bodies[Table], ...rest);
+}

@@ -1,0 +1,89 @@
+import { findProvince } from '../codes/provinces';
+import { isInCampaign } from '../farms/campaign';
+import type { Farm } from '../farms/farm';
+import type { FieldRecord } from '../records/record';
+import type { CampaignBook } from '../rows/campaignBook';
+import { groupBy } from '../values/groupBy';
+import type { Lack } from './part';
+import { translateRecord, type Translation } from './translateRecord';
+
+export type LeftOut = { record: FieldRecord; lacks: Lack[] };
+
+export type SiexExport = {
+  /** JSON of schema 3.11.4. Null while the farm lacks its NIF, its REA code or its province. */
+  json: string | null;
+  includedCount: number;
+  leftOut: LeftOut[];
+};
+
+/** `formerVersions` are the states that records had before an edit or a deletion, oldest first. */
+export function buildSiex(book: CampaignBook, formerVersions: FieldRecord[]): SiexExport {
+  const translated = book.records.map((record) => ({ record, ...translateRecord(record, book) }));
+  const included = translated.filter(({ lacks }) => lacks.length === 0);
+  const withdrawn = withdrawals(
+    book,
+    formerVersions,
+    included.map(({ record }) => record),
+  );
+
+  // What still exists comes last, and so replaces the withdrawal of the same id.
+  const all = [...withdrawn, ...included];
+  const activities = [...new Map(all.flatMap((one) => [...one.activities])).values()];
+  const parcels = [...new Map(all.flatMap((one) => [...one.parcels])).values()];
+  const blocks = [...groupBy(activities, ({ block }) => block)].map(([block, items]) => [
+    block,
+    items.map(({ fields }) => fields),
+  ]);
+
+  const header = headerOf(book.farm);
+  const notebook = {
+    ...header,
+    DatosExplotacion: { AltaDGC: parcels },
+    ActividadesExplotacion: Object.fromEntries(blocks),
+  };
+  return {
+    json: header && JSON.stringify({ CUADERNO: [notebook] }),
+    includedCount: included.length,
+    leftOut: translated
+      .filter(({ lacks }) => lacks.length > 0)
+      .map(({ record, lacks }) => ({ record, lacks })),
+  };
+}
+
+/** All that an earlier export may have held of records that are now deleted, or are in this one. */
+function withdrawals(
+  book: CampaignBook,
+  formerVersions: FieldRecord[],
+  included: FieldRecord[],
+): Translation[] {
+  const existing = new Set(book.allRecords.map(({ id }) => id));
+  const replaced = new Set(included.map(({ id }) => id));
+
+  return formerVersions
+    .filter(
+      ({ id, date }) =>
+        replaced.has(id) || (!existing.has(id) && isInCampaign(book.campaign, date)),
+    )
+    .map((version) => translateRecord(version, book))
+    .filter(({ lacks }) => lacks.length === 0)
+    .map((former) => ({
+      ...former,
+      activities: new Map(
+        [...former.activities].map(([id, { block, fields }]) => [
+          id,
+          { block, fields: { ...fields, Borrar: true } },
+        ]),
+      ),
+    }));
+}
+
+function headerOf({ holderTaxId, reaCode, province }: Farm): object | null {
+  const region = findProvince(province)?.regionCode;
+  if (holderTaxId === '' || reaCode === '' || region === undefined) return null;
+  return {
+    CAExplotacion: region,
+    IdTitular: holderTaxId,
+    UnidadGestora: holderTaxId,
+    CodigoRea: reaCode,
+  };
+}

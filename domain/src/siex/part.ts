@@ -1,0 +1,99 @@
+import { plantingOn, type Planting, type Plot } from '../farms/plot';
+import { splitByArea } from '../records/perHectare';
+import type { FieldRecord } from '../records/record';
+import { bySerial, type CampaignBook } from '../rows/campaignBook';
+import { sum, type Decimal } from '../values/decimal';
+import { groupBy } from '../values/groupBy';
+import { foldText } from '../values/text';
+import { siexNumber } from './values';
+
+export type Lack =
+  | 'unsent'
+  | 'noBlock'
+  | 'sigpacRef'
+  | 'cropCode'
+  | 'pestCode'
+  | 'justification'
+  | 'efficacy'
+  | 'applicator'
+  | 'machine'
+  | 'regNo'
+  | 'authorisationCode'
+  | 'drainedOn'
+  | 'unit'
+  | 'amount'
+  | 'kind'
+  | 'materialClass'
+  | 'density'
+  | 'fertigation'
+  | 'irrigationSystem'
+  | 'endDate'
+  | 'regaCode'
+  | 'lot'
+  | 'targetCode';
+
+/** A piece of land with one crop, which SIEX calls a DGC. */
+export type Parcel = { id: number; plot: Plot; planting: Planting };
+
+/** SIEX takes one crop and variety an activity, so a record on several is written in parts. */
+export type Part = {
+  id: number;
+  book: CampaignBook;
+  parcels: Parcel[];
+  /** What falls to these parcels of an amount of the whole record. */
+  shareOf(amount: Decimal): Decimal;
+  /** The `DGCs` list, with each one's share of the area worked where the record has one. */
+  dgcs(areaHa?: Decimal): object[];
+  /** Passes a value on. One that is missing is noted, and keeps the record out of the file. */
+  need<Value>(value: Value | null | undefined | false, lack: Lack): Value | undefined;
+};
+
+/** One item of one of the file's lists. */
+export type Activity = { block: string; fields: object };
+
+const partsPerSerial = 1000;
+
+/** At most ten digits, and the same on every phone. */
+function idOf(serial: number | null, index: number): number {
+  return (serial ?? 0) * partsPerSerial + index + 1;
+}
+
+export function partsOf(record: FieldRecord, book: CampaignBook, lacks: Set<Lack>): Part[] {
+  // What is treated in a store has no parcels, wherever it grew.
+  const plots = record.type === 'store-treatment' ? [] : book.plotsOf(record).sort(bySerial);
+  const all = plots.map((plot) => parcelOf(plot, plantingOn(plot, record.date)));
+  const groups = [
+    ...groupBy(all, ({ planting }) => `${planting.crop} ${foldText(planting.variety)}`).values(),
+  ];
+
+  return (groups.length > 0 ? groups : [[]]).map((parcels: Parcel[], index) => {
+    const own = new Set(parcels.map(({ plot }) => plot));
+    const isOwn = plots.map((plot) => own.has(plot));
+    const sharesOf = (amount: Decimal) =>
+      splitByArea(amount, plots, record.date).filter((_, place) => isOwn[place]);
+
+    return {
+      id: idOf(record.serial, index),
+      book,
+      parcels,
+      shareOf: (amount) => sum(sharesOf(amount)),
+      dgcs(areaHa) {
+        if (parcels.length === 0) lacks.add('sigpacRef');
+        const areas = areaHa ? sharesOf(areaHa).map((area) => siexNumber(area)) : [];
+        return parcels.map(({ id }, place) => ({
+          CodigoDGCAjena: id,
+          Superficie: areas[place] || undefined,
+        }));
+      },
+      need(value, lack) {
+        if (value !== null && value !== undefined && value !== false && value !== '') return value;
+        lacks.add(lack);
+        return undefined;
+      },
+    };
+  });
+}
+
+function parcelOf(plot: Plot, planting: Planting): Parcel {
+  return { id: idOf(plot.serial, plot.plantings.indexOf(planting)), plot, planting };
+}

@@ -1,0 +1,3 @@
+import { writeMissingComparisons } from './comparisons';
+
+writeMissingComparisons(process.argv[2] ?? '', console.error);

@@ -1,0 +1,35 @@
+const en = {
+  title: 'Changes to the product catalogue',
+  otherLanguage: 'Español',
+  product: 'Product or number',
+  crop: 'Crop',
+  search: 'Search',
+  since: (day: string) => `Compared with the release of ${day}`,
+  noChanges: 'No changes.',
+  noHistory: 'There is no history yet: it starts with this server’s second release.',
+  uses: (count: number) => (count === 1 ? 'See 1 use' : `See ${count} uses`),
+  moreUses: (count: number) => `And ${count} more. Search by crop to see them.`,
+  seeAll: (count: number) => `See all ${count} products`,
+  allReleases: 'All releases',
+  source:
+    'Source: Registro de Productos Fitosanitarios, Ministerio de Agricultura, Pesca y Alimentación (MAPA), in the releases of the dates shown. The figures are read from its text by a program. The product’s label prevails.',
+};
+
+const es: typeof en = {
+  title: 'Cambios en el catálogo de productos',
+  otherLanguage: 'English',
+  product: 'Producto o número',
+  crop: 'Cultivo',
+  search: 'Buscar',
+  since: (day) => `Frente a la versión del ${day}`,
+  noChanges: 'Sin cambios.',
+  noHistory: 'Aún no hay historial: empieza con la segunda versión de este servidor.',
+  uses: (count) => (count === 1 ? 'Ver 1 uso' : `Ver ${count} usos`),
+  moreUses: (count) => `Y ${count} más. Busca por cultivo para verlos.`,
+  seeAll: (count) => `Ver los ${count} productos`,
+  allReleases: 'Todas las versiones',
+  source:
+    'Fuente: Registro de Productos Fitosanitarios, Ministerio de Agricultura, Pesca y Alimentación (MAPA), en las versiones de las fechas indicadas. Un programa lee las cifras de su texto. Prevalece la etiqueta del producto.',
+};
+
+export const historyWording = { en, es };

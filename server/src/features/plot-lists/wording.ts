@@ -1,0 +1,57 @@
+const en = {
+  unreadable: 'This file cannot be read. Save it as .xlsx or .csv, with no password.',
+  noHeadings: 'No list of plots was found. It needs columns such as Name, Area and Crop.',
+  fields: {
+    name: 'name',
+    areaHa: 'area',
+    sigpacAreaHa: 'SIGPAC area',
+    sigpacRef: 'SIGPAC reference',
+    cadastralRef: 'cadastral reference',
+    crop: 'crop',
+    variety: 'variety',
+    irrigation: 'dry or irrigated',
+    cover: 'open air or covered',
+    organic: 'organic',
+    nitrateZone: 'nitrate zone',
+  },
+  missing: (field: string) => `The ${field} is missing.`,
+  wrong: (field: string, text: string) => `“${text}” is not valid for: ${field}.`,
+  ambiguous: (text: string, readings: string[]) =>
+    `“${text}” can be ${readings.join(' or ')}. Write it with two or four decimals.`,
+  areaRange: (text: string) => `The area “${text}” must be over 0 and at most 10,000 ha.`,
+  strayCells:
+    'This row has more cells than there are headings. A decimal comma may have split a number.',
+  otherSheet: (name: string) =>
+    `The sheet “${name}” also lists plots. Import it as a file of its own.`,
+};
+
+const es: typeof en = {
+  unreadable: 'No se puede leer este archivo. Guárdalo como .xlsx o .csv, sin contraseña.',
+  noHeadings:
+    'No se ha encontrado una lista de parcelas. Necesita columnas como Nombre, Superficie y Cultivo.',
+  fields: {
+    name: 'nombre',
+    areaHa: 'superficie',
+    sigpacAreaHa: 'superficie SIGPAC',
+    sigpacRef: 'referencia SIGPAC',
+    cadastralRef: 'referencia catastral',
+    crop: 'cultivo',
+    variety: 'variedad',
+    irrigation: 'secano o regadío',
+    cover: 'aire libre o protegido',
+    organic: 'ecológico',
+    nitrateZone: 'zona vulnerable',
+  },
+  missing: (field) => `Falta un dato: ${field}.`,
+  wrong: (field, text) => `«${text}» no vale como ${field}.`,
+  ambiguous: (text, readings) =>
+    `«${text}» puede ser ${readings.join(' o ').replace('.', ',')}. Escríbelo con dos o cuatro decimales.`,
+  areaRange: (text) => `La superficie «${text}» debe ser mayor que 0 y de 10.000 ha como máximo.`,
+  strayCells:
+    'Esta fila tiene más celdas que encabezados. Puede que una coma decimal haya partido un número.',
+  otherSheet: (name) =>
+    `La hoja «${name}» también tiene parcelas. Impórtala como un archivo aparte.`,
+};
+
+export type PlotListWords = typeof en;
+export const plotListWording = { en, es };
