@@ -1,3 +1,5 @@
+import { runInThisContext } from 'node:vm';
+
 // Jest lays nothing out, so the list is told that it has a tall screen to fill.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const screen = () => ({ x: 0, y: 0, width: 400, height: 2000 });
@@ -13,6 +15,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// The server shares these globals with the app, and Expo's decoder reads only UTF-8.
+globalThis.TextDecoder = runInThisContext('TextDecoder');
 
 // The app talks to a real server, so its updates arrive outside `act`, as they do on a phone.
 beforeEach(() => {

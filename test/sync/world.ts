@@ -62,8 +62,12 @@ export async function createWorld() {
       ledger.noteReplaced(markOf(rejected));
   }
 
-  async function afterRestore() {
+  function noteRestore() {
     ledger.noteRestore([...serversEntries(), ...phones.flatMap(heldBy)].map(markOf));
+  }
+
+  async function afterRestore() {
+    noteRestore();
     for (const phone of phones) await phone.signIn();
   }
 
@@ -85,10 +89,12 @@ export async function createWorld() {
     decide({ phone, pick }) {
       for (const change of readStuckChanges(phone.db)) decide(phone, change, pick % 2 === 0);
     },
-    sync({ phone, pick, fault }) {
+    async sync({ phone, pick, fault }) {
       if (phone === advisor && isUnlinked()) ledger.noteHandedIn(serversEntries().map(markOf));
       const act = () => events[fault.event]({ phone, pick });
-      return phone.sync(fault && { ...fault, act });
+      await phone.sync(fault && { ...fault, act });
+      // A "no access" that was already on its way counts as having come before the restore.
+      if (fault?.event === 'restore') noteRestore();
     },
     unlink: () => unlinkAdvisor(server.db, 'farm', advisor.user.id),
     relink: () =>

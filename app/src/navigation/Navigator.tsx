@@ -40,6 +40,8 @@ export function Navigator({ screens, children }: Props): ReactNode {
           },
           headerShadowVisible: false,
           headerBackButtonDisplayMode: 'minimal',
+          // Its jump over several screens would pass the assistant's steps by.
+          headerBackButtonMenuEnabled: false,
           headerBackTitle: t('common.back'),
           // A screen that is covered does not read the database again until it is back in sight.
           freezeOnBlur: true,

@@ -1,5 +1,5 @@
 import { bodyOf } from '@notebook/domain/rows/saved';
-import { cleanup, render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { createAccountStore } from '../../../app/src/api/account';
 import { keepSignIn } from '../../../app/src/api/credentials';
@@ -40,7 +40,7 @@ export function rowsOn(phone, table) {
 
 /** Starts the app, after killing whichever one was running. */
 export function launch(phone) {
-  cleanup();
+  if (!screen.isDetached) screen.unmount();
   render(<App services={phone} />);
 }
 

@@ -2,7 +2,7 @@ import { startOf } from '@notebook/domain/values/day';
 import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 // Only a failing test waits this long.
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 3_000 });
 
 let taps = 0;
 
@@ -75,7 +75,9 @@ export async function pickDay(label: string, day: string) {
 export async function goBack() {
   taps += 1;
   const top = screen.UNSAFE_root.findAll((node) => node.props.onDismissed !== undefined).at(-1);
-  await act(async () => top.props.onDismissed({ nativeEvent: { dismissCount: 1 } }));
+  const { preventNativeDismiss, onNativeDismissCancelled, onDismissed } = top.props;
+  const report = preventNativeDismiss ? onNativeDismissCancelled : onDismissed;
+  await act(async () => report({ nativeEvent: { dismissCount: 1 } }));
 }
 
 export async function countTaps(job: () => Promise<void>) {

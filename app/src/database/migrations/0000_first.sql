@@ -61,6 +61,21 @@ CREATE TABLE `outbox` (
 CREATE UNIQUE INDEX `outbox_by_revision` ON `outbox` (`revision`);--> statement-breakpoint
 CREATE INDEX `outbox_by_farm` ON `outbox` (`farm_id`);--> statement-breakpoint
 CREATE INDEX `outbox_by_row` ON `outbox` (`row_id`);--> statement-breakpoint
+CREATE TABLE `breaches` (
+	`farm_id` text NOT NULL,
+	`campaign_id` text NOT NULL,
+	`row_id` text NOT NULL,
+	`breach` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `breaches_by_farm` ON `breaches` (`farm_id`,`campaign_id`);--> statement-breakpoint
+CREATE TABLE `farm_reviews` (
+	`farm_id` text PRIMARY KEY NOT NULL,
+	`stamp` text NOT NULL,
+	`unsigned_ids` text NOT NULL,
+	`used_products` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `campaigns` (
 	`id` text PRIMARY KEY NOT NULL,
 	`farm_id` text NOT NULL,
