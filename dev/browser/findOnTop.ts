@@ -2,7 +2,7 @@ import type { Locator, Page } from 'playwright-core';
 
 export type Name = string | RegExp;
 
-const patienceMilliseconds = 20_000;
+const patienceMilliseconds = 7_000;
 
 const controlRoles = ['button', 'checkbox', 'radio', 'switch', 'tab', 'link', 'menuitem'];
 const controls = ['button', 'a', ...controlRoles.map((role) => `[role=${role}]`)].join();

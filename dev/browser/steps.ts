@@ -1,7 +1,10 @@
 import type { Role } from '@notebook/domain/api/account';
 import { cropName } from '@notebook/domain/crops/crops';
+import { registerTypes, type RecordType } from '@notebook/domain/records/record';
 
+import { demoAccounts } from '../demoAccounts';
 import type { Driver } from './driver';
+import type { Name } from './findOnTop';
 
 /** Ends on the farm list, or for a new address on the welcome screen. */
 export async function signIn(app: Driver, email: string): Promise<void> {
@@ -49,4 +52,24 @@ export async function addOlivePlot(app: Driver, name: string): Promise<void> {
   await app.tap(olive);
   await app.fill(app.t('plots.area'), '3');
   await app.tap(app.t('common.save'));
+}
+
+export async function tapEach(app: Driver, ...names: Name[]): Promise<void> {
+  for (const name of names) await app.tap(name);
+}
+
+/** From the sign-in screen to the home of one of the demo's farms. */
+export async function openDemoFarm(
+  app: Driver,
+  name = 'Cortijo Los Olivos',
+  role: Role = 'farmer',
+): Promise<void> {
+  await signIn(app, demoAccounts[role]);
+  await app.tap(name);
+}
+
+/** From Farm home, to the form of a new record. */
+export async function openRecordForm(app: Driver, type: RecordType): Promise<void> {
+  const more = registerTypes.some((rare) => rare === type) ? [app.t('records.more')] : [];
+  await tapEach(app, app.t('records.add'), ...more, app.t(`terms.recordTypes.${type}`));
 }

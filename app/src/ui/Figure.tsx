@@ -5,7 +5,7 @@ import type { Fact } from './Facts';
 import { Text } from './Text';
 import { radius, space, useTone } from './theme';
 
-/** A result that follows the typing, large enough to read at arm's length. Empty shows a dash. */
+/** A result that follows the typing, large enough to read at arm's length. */
 export function Figure({ label, value }: Fact): ReactNode {
   const { backgroundColor } = useTone('good');
 
@@ -15,7 +15,7 @@ export function Figure({ label, value }: Fact): ReactNode {
         {label}
       </Text>
       <Text kind={value.length > 12 ? 'title' : 'figure'} tone="good">
-        {value || '–'}
+        {value || '…'}
       </Text>
     </View>
   );

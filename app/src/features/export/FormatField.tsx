@@ -13,7 +13,7 @@ export function FormatField(field: BoundField<ExportFormat>): ReactNode {
     <ChoiceField
       label={t('exporting.format')}
       hint={t(`exporting.formatHints.${field.value}`)}
-      options={optionsOf(exportFormats, (format) => t(`exporting.formats.${format}`))}
+      options={optionsOf(exportFormats, (format) => format.toUpperCase())}
       {...field}
     />
   );

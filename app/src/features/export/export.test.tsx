@@ -43,7 +43,7 @@ test('a record that cannot go in the SIEX file is listed with what it lacks', as
   await openFarm({ ...readyForSiex(), records: [anIrrigation()] });
 
   await tap('Export');
-  await tap('SIEX file');
+  await tap('SIEX');
 
   expect(await see('Needs: the irrigation system')).toBeOnTheScreen();
 });
@@ -54,7 +54,7 @@ test('a deleted record goes in the SIEX file as a deletion', async () => {
   await syncUnseen(farmer);
   await launchOnFarm(farmer);
 
-  for (const name of ['Export', 'SIEX file', 'Export and share']) await tap(name);
+  for (const name of ['Export', 'SIEX', 'Export and share']) await tap(name);
 
   const [notebook] = JSON.parse((await sharedFileOf(farmer)).content).CUADERNO;
   expect(notebook.ActividadesExplotacion.Cosecha).toMatchObject([{ Borrar: true }]);

@@ -38,7 +38,7 @@ export function TrapChart({ newestFirst, threshold }: Props): ReactNode {
 
   const points = counts.map((count, index) => ({
     value: count.count,
-    spacing: (positions[index + 1] ?? width - labelWidth) - (positions[index] ?? 0),
+    spacing: (positions[index + 1] ?? width - labelWidth / 2) - (positions[index] ?? 0),
     dataPointColor: isOverThreshold(count) ? colors.error : colors.primary,
     dataPointRadius: isOverThreshold(count) ? 7 : 4,
   }));
@@ -67,7 +67,7 @@ export function TrapChart({ newestFirst, threshold }: Props): ReactNode {
           rulesColor={colors.outlineVariant}
           showReferenceLine1
           referenceLine1Position={threshold}
-          referenceLine1Config={{ color: colors.error, thickness: 2, dashWidth: 6, dashGap: 5 }}
+          referenceLine1Config={{ color: colors.error, thickness: 2 }}
         />
         {/* The chart's own labels are as wide as the gap to the next point, which may be a day. */}
         <View style={styles.days}>
@@ -88,11 +88,7 @@ export function TrapChart({ newestFirst, threshold }: Props): ReactNode {
         </View>
       </View>
       <Wrap gap="tiny">
-        <Tag
-          tone="error"
-          icon="dots-horizontal"
-          label={t('monitoring.thresholdIs', { threshold })}
-        />
+        <Tag tone="error" icon="minus" label={t('monitoring.thresholdIs', { threshold })} />
         <Tag tone="error" icon="circle" label={t('monitoring.overThreshold')} />
       </Wrap>
     </Card>

@@ -15,6 +15,7 @@ import { TextField } from '../../ui/fields/TextField';
 import { SideBySide } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { useOverlays } from '../../ui/Overlays';
+import { Text } from '../../ui/Text';
 import type { Draft } from '../../widgets/forms/useDraft';
 import { useDraftForm } from '../../widgets/forms/useForm';
 import { MixReview } from '../../widgets/mix/MixReview';
@@ -88,6 +89,11 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
       {verdict?.warnings.map((warning, index) => (
         <FindingNotice key={index} tone="warning" finding={warning} />
       ))}
+      {farmId === null && (
+        <Text kind="small" tone="neutral">
+          {t('recommendations.perHectare')}
+        </Text>
+      )}
       <MixReview assistant={assistant} />
       <SideBySide>
         <DayField label={t('recommendations.from')} {...form.field('date')} />

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 
 import { useWords } from '../../i18n/useWords';
 import { Row } from '../../ui/Row';
-import { treatmentSummary } from '../../widgets/treatments/treatmentWords';
 import { StateTag } from './StateTag';
 
 export function RecommendationRow({
@@ -18,8 +17,8 @@ export function RecommendationRow({
   return (
     <Row
       icon="clipboard-text-outline"
-      title={words.t('recommendations.by', recommendation.signer)}
-      subtitle={treatmentSummary(recommendation, words)}
+      title={recommendation.lines.map(({ productName }) => productName).join(' + ')}
+      subtitle={words.t('recommendations.by', recommendation.signer)}
       onPress={() => navigate('Recommendation', { recommendationId: recommendation.id })}
     >
       <StateTag recommendation={recommendation} />

@@ -71,8 +71,8 @@ export function RecommendationScreen({
         ))}
         {applied && <RecordRow dated record={applied} plots={plots} />}
       </RowGroup>
-      <TankLoads mix={recommendation} machineId={lastTreatment?.machineId ?? null} />
       <Facts facts={recommendationFacts(recommendation, words, plots)} />
+      <TankLoads mix={recommendation} machineId={lastTreatment?.machineId ?? null} />
       <SignedNotice signer={recommendation.signer} />
       {isOpen && (
         <>

@@ -18,7 +18,7 @@ async function openRecommendation(rows = {}) {
   await syncUnseen(advisor);
 
   await launchOnFarm(farmer);
-  await tap('Advisor recommends');
+  await tap('Recommended by Advisor');
   return farmer;
 }
 

@@ -1,3 +1,4 @@
+import { plotsOf } from '@notebook/domain/records/envelope';
 import type { Grazing } from '@notebook/domain/records/grazing';
 import type { FieldRecord } from '@notebook/domain/records/record';
 import { useNavigation } from '@react-navigation/native';
@@ -21,6 +22,7 @@ import { useIsClosed } from '../../widgets/farms/useIsClosed';
 import { RecordFindings } from '../../widgets/findings/RecordFindings';
 import { GoneScreen } from '../../widgets/GoneScreen';
 import { PhotoGallery } from '../../widgets/photos/PhotoGallery';
+import { namePlots } from '../../widgets/plots/plotWords';
 import { factsOfRecord } from '../../widgets/records/factsOfRecord';
 import { readFarmNames } from '../../widgets/records/farmNames';
 import { summaryOfRecord } from '../../widgets/records/summaryOfRecord';
@@ -70,7 +72,11 @@ function RecordDetail({ record }: { record: FieldRecord }): ReactNode {
   return (
     <Screen title={t(`terms.recordTypes.${type}`)} footer={footer}>
       <RowGroup>
-        <Row {...recordLooks[type]} title={summary} subtitle={format.day(record.date)}>
+        <Row
+          {...recordLooks[type]}
+          title={type === 'treatment' ? namePlots(plotsOf(record, names.plots), words) : summary}
+          subtitle={format.day(record.date)}
+        >
           <SyncMark state={record.syncState} />
         </Row>
       </RowGroup>

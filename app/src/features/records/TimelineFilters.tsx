@@ -1,14 +1,15 @@
 import { recordTypes } from '@notebook/domain/records/record';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { readPlots } from '../../database/queries/farms';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import { Chip } from '../../ui/Chip';
-import { type Option, optionsOf } from '../../ui/fields/options';
+import { optionsOf, type Option } from '../../ui/fields/options';
 import { OptionSheet } from '../../ui/fields/OptionSheet';
 import { Wrap } from '../../ui/layout';
+import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import type { TimelineFilter } from './readTimeline';
 
@@ -27,15 +28,18 @@ export function TimelineFilters({ farmId, filter, onChange }: Props): ReactNode 
   return (
     <View style={styles.filters}>
       <Wrap>
+        <Text kind="title" role="heading" style={styles.title}>
+          {t('farms.tabs.records')}
+        </Text>
         <Chip
           icon="filter-variant"
-          label={filter.type ? t(`terms.recordTypes.${filter.type}`) : t('records.allTypes')}
+          label={filter.type ? t(`terms.recordTypes.${filter.type}`) : t('records.type')}
           selected={filter.type !== undefined}
           onPress={() => setOpen('type')}
         />
         <Chip
           icon="filter-variant"
-          label={plot?.name ?? t('records.allPlots')}
+          label={plot?.name ?? t('terms.plot')}
           selected={plot !== null}
           onPress={() => setOpen('plotId')}
         />
@@ -91,4 +95,7 @@ function FilterSheet<Value extends string>(props: SheetProps<Value>): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ filters: { paddingHorizontal: space.large } });
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: space.large },
+  title: { flexGrow: 1 },
+});

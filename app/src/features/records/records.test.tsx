@@ -121,8 +121,8 @@ test('a record is deleted only after a question', async () => {
 });
 
 test.each([
-  ['type', 'All types', 'Harvest'],
-  ['plot', 'All plots', 'South'],
+  ['type', 'Type', 'Harvest'],
+  ['plot', 'Plot', 'South'],
 ])('the timeline filters by %s', async (_, chip, choice) => {
   await openFarm({
     plots: threePlots(),
@@ -158,7 +158,7 @@ test.each([
     { texts: { 'Seed sown': '400', Product: 'Dressing' }, taps: ['Bought treated in Spain'] },
   ],
   [
-    'Produce, store or vehicle treatment',
+    'Store treatment',
     'Wheat · Fumigant',
     {
       texts: {

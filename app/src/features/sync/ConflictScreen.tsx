@@ -71,7 +71,7 @@ function Choice({ mine, theirs }: { mine: OutboxChange; theirs: LogEntry | null 
     >
       <Notice
         icon="call-split"
-        title={headlineOf(mine, words).subtitle || undefined}
+        title={headlineOf(mine, words).title}
         text={t('sync.conflictText')}
       />
       <VersionCard

@@ -1,7 +1,6 @@
 const en = {
   campaign: 'Campaign',
   format: 'Format',
-  formats: { pdf: 'PDF notebook', csv: 'CSV', siex: 'SIEX file' },
   formatHints: {
     pdf: 'The whole notebook in the ministry’s layout, in Spanish, to print or show.',
     csv: 'A register for Excel, with a row for each plot and product.',
@@ -53,7 +52,6 @@ const en = {
 const es: typeof en = {
   campaign: 'Campaña',
   format: 'Formato',
-  formats: { pdf: 'Cuaderno en PDF', csv: 'CSV', siex: 'Fichero SIEX' },
   formatHints: {
     pdf: 'El cuaderno completo con el modelo del ministerio, para imprimir o enseñar.',
     csv: 'Un registro para Excel, con una fila por parcela y producto.',
@@ -85,7 +83,7 @@ const es: typeof en = {
     justification: 'la justificación',
     efficacy: 'la eficacia',
     applicator: 'un aplicador con número ROPO',
-    machine: 'un equipo manual o con número de registro',
+    machine: 'una máquina manual o con número de registro',
     regNo: 'un número de registro de hasta 10 caracteres',
     authorisationCode: 'el código de la autorización excepcional',
     drainedOn: 'la fecha de seca del arrozal',

@@ -49,7 +49,7 @@ const es: typeof en = {
   treatments: 'Tratamientos',
   close: 'Cerrar la incidencia',
   reopen: 'Reabrir la incidencia',
-  shareAll: 'Compartir las incidencias de la campaña',
+  shareAll: 'Compartir las de la campaña',
   sharedTitle: 'Incidencias de {{farm}}, campaña {{year}}',
   treatedWith: 'Tratada el {{day}}: {{products}}',
   deleteTitle: '¿Eliminar esta incidencia?',

@@ -1,7 +1,7 @@
 const en = {
   all: 'Recommendations',
   new: 'New recommendation',
-  by: '{{name}} recommends',
+  by: 'Recommended by {{name}}',
   see: 'See recommendation',
   window: 'When',
   from: 'Apply from',
@@ -32,12 +32,14 @@ const en = {
   signingAs: 'You sign as {{name}}, NIF {{taxId}}, ROPO {{ropoNumber}}.',
   allSigned: 'Nothing to sign',
   allSignedText: 'Unsigned treatments of open campaigns show here.',
+  sign_zero: 'Sign',
+  perHectare: 'These amounts are for one hectare. Each farm gets its own.',
 };
 
 const es: typeof en = {
   all: 'Recomendaciones',
   new: 'Nueva recomendación',
-  by: '{{name}} recomienda',
+  by: 'Lo recomienda {{name}}',
   see: 'Ver la recomendación',
   window: 'Cuándo',
   from: 'Aplicar desde',
@@ -68,6 +70,8 @@ const es: typeof en = {
   signingAs: 'Firmas como {{name}}, NIF {{taxId}}, ROPO {{ropoNumber}}.',
   allSigned: 'Nada por firmar',
   allSignedText: 'Aquí aparecen los tratamientos sin firma de las campañas abiertas.',
+  sign_zero: 'Firmar',
+  perHectare: 'Estas cantidades son para una hectárea. Cada explotación recibe las suyas.',
 };
 
 export const recommendations = { en, es };

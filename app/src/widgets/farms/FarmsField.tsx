@@ -39,7 +39,9 @@ export function FarmsField({ label, value, onChange, error }: FieldProps<string[
       label: cropName(crop, language),
       farmIds: [...new Set(areas.map(({ farmId }) => farmId))],
     })),
-  ].sort((one, other) => other.farmIds.length - one.farmIds.length);
+  ]
+    .filter(({ farmIds }) => farmIds.length > 1)
+    .sort((one, other) => other.farmIds.length - one.farmIds.length);
 
   function chipOf({ label: name, farmIds }: Choice): ReactNode {
     const isWhole = farmIds.every((id) => value.includes(id));

@@ -1,15 +1,17 @@
 import { doseUnits } from '@notebook/domain/catalogue/doseUnit';
 import type { AuthorisedUse, SafetyDays } from '@notebook/domain/catalogue/release';
 import { copiedUseOf } from '@notebook/domain/treatments/copiedUse';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { useWords, type Words } from '../../i18n/useWords';
+import { useWords } from '../../i18n/useWords';
 import { Chip } from '../../ui/Chip';
 import { CountField } from '../../ui/fields/CountField';
 import { NumberField } from '../../ui/fields/NumberField';
 import { optionsOf } from '../../ui/fields/options';
 import { SelectField } from '../../ui/fields/SelectField';
 import { Column, Wrap } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
 import { doseRangeText, doseUnitText } from '../catalogue/limitWords';
 import { bindFields } from '../forms/values';
 import { MeasureField } from '../treatments/MeasureField';
@@ -24,6 +26,7 @@ export function DoseFields({ line, errors, update }: Props): ReactNode {
   const { t } = words;
   const { field } = bindFields(line, update, errors);
   const copied = copiedUseOf(line);
+  const [asksForMeasure] = useState(copied === null || line.totalMeasure === null);
 
   return (
     <>
@@ -38,19 +41,32 @@ export function DoseFields({ line, errors, update }: Props): ReactNode {
         autoFocus
         label={t('treatments.dose')}
         unit={line.doseUnit ? doseUnitText(line.doseUnit, words) : undefined}
-        hint={copied ? describeAllowedDose(copied, words) : undefined}
+
         {...field('doseValue')}
       />
-      {line.doseUnit === '%' && <MeasureField {...field('totalMeasure')} />}
+      {copied && <AllowedDose use={copied} />}
+      {line.doseUnit === '%' && asksForMeasure && <MeasureField {...field('totalMeasure')} />}
     </>
   );
 }
 
-function describeAllowedDose(use: AuthorisedUse, words: Words): string {
+function AllowedDose({ use }: { use: AuthorisedUse }): ReactNode {
+  const words = useWords();
   const isKnown = use.unit !== null && (use.doseMin ?? use.doseMax) !== null;
-  return isKnown
-    ? words.t('assistant.allowed', { range: doseRangeText(use, words) })
-    : words.t('assistant.doseUnknown');
+  if (!isKnown)
+    return (
+      <Notice
+        tone="warning"
+        title={words.t('assistant.doseUnknown')}
+        text={use.label.dose || use.label.conditions}
+      />
+    );
+
+  return (
+    <Text kind="strong" tone="good">
+      {words.t('assistant.allowed', { range: doseRangeText(use, words) })}
+    </Text>
+  );
 }
 
 /** Asked only where the register gives none that can be used. */

@@ -67,6 +67,7 @@ export function FertiliserForm(parameters: RecordFormParameters): ReactNode {
         unit={t(`recordFields.units.${values.doseUnit}`)}
         {...form.field('dose')}
       />
+      <Figure label={t('recordFields.supplied')} value={describeSupplied(values, words)} />
       <ChoiceField
         label={t('recordFields.unit')}
         options={optionsOf(fertiliserUnits, (value) => t(`recordFields.units.${value}`))}
@@ -90,7 +91,7 @@ export function FertiliserForm(parameters: RecordFormParameters): ReactNode {
           {...form.field('density')}
         />
       )}
-      <Figure label={t('recordFields.supplied')} value={describeSupplied(values, words)} />
+
       <SelectField
         label={t('recordFields.method')}
         options={optionsOf(fertiliserMethods, (method) => t(`recordFields.methods.${method}`))}

@@ -1,0 +1,73 @@
+import type { LogPage } from '@notebook/domain/api/sync';
+import { plotShape } from '@notebook/domain/farms/plot';
+import { randomUUID } from 'node:crypto';
+
+import type { Driver } from '../../browser/driver';
+import { openDemoFarm, tapEach } from '../../browser/steps';
+import { demoAccounts } from '../../demoAccounts';
+import { visit, type Tour } from '../tour';
+
+/** The advisor, on another phone, changes the area of a plot. */
+async function editElsewhere({ server }: Driver, plotName: string): Promise<void> {
+  async function call(path: string, body?: object, token = '') {
+    const headers = { 'content-type': 'application/json', authorization: `Bearer ${token}` };
+    const reply = await fetch(server.url + path, {
+      method: body ? 'POST' : 'GET',
+      headers,
+      body: JSON.stringify(body),
+    });
+    return reply.json();
+  }
+
+  const email = demoAccounts.advisor;
+  await call('/auth/request-code', { email });
+  const { token } = await call('/auth/verify', { email, code: server.inbox.lastCodeFor(email) });
+  const { entries }: LogPage = await call('/farms/demo-olive/changes', undefined, token);
+
+  const changes = entries
+    .filter(({ table, body }) => table === 'plots' && plotShape.assert(body).name === plotName)
+    .map((entry) => {
+      const plot = plotShape.assert(entry.body);
+      const body = { ...plot, plantings: [{ ...plot.plantings[0], areaHa: '7.1' }] };
+      return {
+        ...entry,
+        revision: randomUUID(),
+        baseRevision: entry.revision,
+        updatedAt: new Date().toISOString(),
+        body,
+      };
+    });
+  await call('/farms/demo-olive/changes', { cursor: null, changes }, token);
+}
+
+export const tour: Tour = async (app) => {
+  const { t, shot, tap, back } = app;
+  await openDemoFarm(app);
+  await app.setOffline(true);
+  await tapEach(app, 'El Llano', t('plots.edit'));
+  await app.fill(t('plots.area'), '7.6');
+  await tap(t('common.save'));
+  await back();
+  await tapEach(
+    app,
+    `${t('terms.recordTypes.treatment')} · La Umbría`,
+    t('common.edit'),
+    t('common.moreDetails'),
+    t('terms.efficacies.good'),
+    t('common.save'),
+  );
+  await visit(app, t('sync.history'), 'history');
+  await back();
+
+  await editElsewhere(app, 'El Llano');
+  await app.setOffline(false);
+  await app.see(t('sync.attention'));
+  await tap(t('sync.review'));
+  await shot('needs-attention');
+  await visit(app, t('sync.conflictTitle'), 'conflict');
+  await back();
+
+  await tapEach(app, t('farms.tabs.farm'), t('farms.advisors'));
+  await visit(app, t('advisors.invite'), 'advisors');
+  await visit(app, t('farms.delete'), 'delete-farm');
+};
