@@ -121,7 +121,7 @@ const exporting: Script = {
   scenes: [
     (app) => app.tap(app.t('farms.check')),
     (app) => app.back().then(() => app.tap(app.t('farms.export'))),
-    (app) => tapEach(app, app.t('exporting.formats.csv'), app.t('exporting.formats.pdf')),
+    (app) => tapEach(app, 'CSV', 'PDF'),
     (app) => app.see(app.t('exporting.share')),
   ],
 };

@@ -21,7 +21,7 @@ function createServices(environment: Environment): Services {
     db: openDatabase(dataDir),
     clock: { now: () => new Date() },
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
-    pushSender: createExpoPushSender(environment.EXPO_ACCESS_TOKEN),
+    pushSender: createExpoPushSender({ accessToken: environment.EXPO_ACCESS_TOKEN }),
     catalogue: createCatalogue({
       folders: [releaseFolderOf(dataDir)],
       build: buildInChildProcess,

@@ -43,7 +43,11 @@ const usualTimeLimitMs = 30_000;
 const notModified = 304;
 
 /** Without credentials it can make only the calls of signing in. */
-export function createApi(network: Network, serverUrl: string, credentials?: Credentials): Api {
+export function createApi(
+  network: Pick<Network, 'fetch'>,
+  serverUrl: string,
+  credentials?: Credentials,
+): Api {
   async function fetchOrRefuse(call: Call, signal: AbortSignal): Promise<Response> {
     const token = await credentials?.token();
     const response = await network.fetch(serverUrl + call.path, {

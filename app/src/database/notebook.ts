@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { Database } from '../services/databases';
+import type { Database, Databases } from '../services/databases';
 import type { Clock, Services } from '../services/services';
 import { migrate } from './migrate';
 
@@ -22,7 +22,11 @@ export type Notebook = {
 };
 
 export function openNotebook(
-  { databases, clock, randomId }: Pick<Services, 'databases' | 'clock' | 'randomId'>,
+  {
+    databases,
+    clock,
+    randomId,
+  }: Pick<Services, 'clock' | 'randomId'> & { databases: Pick<Databases, 'open'> },
   userId: string,
 ): Notebook {
   const db = databases.open(notebookFileOf(userId));

@@ -23,7 +23,7 @@ export function selectRows<Table extends TableName>(
 
   // A body was checked against its table's shape when it was saved, here or by the server.
   return stored.map(
-    ({ body, deleted, entryNumber, date, type, ...bookkeeping }) =>
+    ({ body, deleted, entryNumber, date, type, safeFrom, ...bookkeeping }) =>
       ({ ...body, ...bookkeeping }) as RowOf<Table>,
   );
 }

@@ -1,4 +1,6 @@
+import { endOfSafetyInterval } from '@notebook/domain/records/safetyInterval';
 import { tableNames } from '@notebook/domain/rows/tables';
+import type { TreatmentBody } from '@notebook/domain/treatments/treatment';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteInsertValue } from 'drizzle-orm/sqlite-core';
@@ -15,9 +17,11 @@ export function writeRow(db: Database, version: Omit<Version, 'serial'>, standin
   const date = 'date' in body ? String(body.date) : null;
   const type = 'type' in body ? String(body.type) : null;
 
+  const safeFrom = type === 'treatment' ? endOfSafetyInterval(body as TreatmentBody) : null;
+
   writers(db)
     .get(table)
-    ?.run({ id, farmId, revision, updatedAt, deleted, body, date, type, ...standing });
+    ?.run({ id, farmId, revision, updatedAt, deleted, body, date, type, safeFrom, ...standing });
 }
 
 const writers = preparedOnce(

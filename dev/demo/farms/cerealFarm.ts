@@ -3,12 +3,19 @@ import type { Day } from '@notebook/domain/values/day';
 import type { Decimal } from '@notebook/domain/values/decimal';
 
 import { signTreatments } from '../advice';
-import { type DemoFarm, FarmBook } from '../farmBook';
+import { FarmBook, type DemoFarm } from '../farmBook';
 import { addMachine, addPerson, addPlot, planting } from '../holdings';
 import { addIncident } from '../scouting';
 import { barleySeason, wheatSeason } from '../seasons/cereal';
-import { type Block, type Job, treatStore, work } from '../seasons/jobs';
-import { addCampaigns, addSeason, addSeasons, campaignOf, campaignYearOf } from '../seasons/season';
+import { treatStore, work, type Block } from '../seasons/jobs';
+import {
+  addCampaigns,
+  addSeason,
+  addSeasons,
+  campaignOf,
+  campaignYearOf,
+  type Season,
+} from '../seasons/season';
 import { demoFarmer } from '../users';
 
 type Sown = { crop: string; variety: string };
@@ -60,7 +67,7 @@ export function cerealFarm(today: Day): DemoFarm {
   addSeason(book, nowWheat, wheatSeason, year);
   addSeason(book, nowBarley, barleySeason, year);
   addSeasons(book, { ...crew, plots: [fallow] }, [['03-16', work('tillage', 1)]]);
-  addSeasons(book, nowWheat, [['05-22', treatGrainStore(book)]]);
+  addSeasons(book, nowWheat, grainStoreSeason(book));
 
   addIncident(book, small, {
     date: book.daysAgo(12),
@@ -93,17 +100,13 @@ function addRotation(
   });
 }
 
-function treatGrainStore(book: FarmBook): Job {
+function grainStoreSeason(book: FarmBook): Season {
   const knapsack = addMachine(book, 'Mochila 16 l', {
     handHeld: true,
     tankCapacityL: '16',
     inspections: [],
   });
-  return treatStore({
-    target: 'store',
-    targetCode: 1,
-    description: 'Nave de grano, Carretera de Ejemplo, km 12',
-    amountTreated: '900',
+  const insecticide = {
     pest: 'Insectos de almacén',
     pestCode: { list: 'pests', code: 33 },
     productName: 'Ejemplo Granero 2,5 EC',
@@ -113,5 +116,29 @@ function treatGrainStore(book: FarmBook): Job {
     machineId: knapsack.id,
     justification: 'monitoring',
     efficacy: 'good',
-  });
+  } as const;
+  const barn = 'Nave de grano, Carretera de Ejemplo, km 12';
+
+  return [
+    [
+      '05-28',
+      treatStore({
+        ...insecticide,
+        target: 'store',
+        targetCode: 1,
+        description: barn,
+        amountTreated: '900',
+      }),
+    ],
+    [
+      '07-06',
+      treatStore({
+        ...insecticide,
+        target: 'produce',
+        targetCode: 529,
+        description: 'Trigo',
+        amountTreated: '50',
+      }),
+    ],
+  ];
 }

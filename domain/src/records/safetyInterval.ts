@@ -42,18 +42,6 @@ export function endOfSafetyInterval(treatment: Applied): Day | null {
   return longestWait([treatment], 'safetyDays')?.safeFrom ?? null;
 }
 
-/** By plot, the first safe day of harvest, for the plots that must still wait on that day. */
-export function harvestDaysAfter(day: Day, treatments: Applied[]): Map<string, Day> {
-  const harvestDays = new Map<string, Day>();
-  for (const treatment of treatments.filter(({ date }) => date <= day)) {
-    const safeFrom = endOfSafetyInterval(treatment) ?? day;
-    for (const plotId of treatment.plotIds) {
-      if (safeFrom > (harvestDays.get(plotId) ?? day)) harvestDays.set(plotId, safeFrom);
-    }
-  }
-  return harvestDays;
-}
-
 function unknownIntervalsOf<Cause extends Applied>(treatment: Cause): UnknownInterval<Cause>[] {
   return treatment.lines
     .filter((line) => line.safetyDays === null)

@@ -11,9 +11,11 @@ import type { PushFailure, PushMessage, PushReceipt, PushSender, PushTicket } fr
 
 const requestErrorShape = type({ 'code?': 'string', 'statusCode?': 'number' });
 
-/** The access token is needed only where the Expo project has enhanced push security on. */
-export function createExpoPushSender(accessToken?: string): PushSender {
-  const expo = new Expo({ accessToken });
+type ExpoClientOptions = ConstructorParameters<typeof Expo>[0];
+
+/** An `accessToken` is needed only where the Expo project has enhanced push security on. */
+export function createExpoPushSender(options: ExpoClientOptions): PushSender {
+  const expo = new Expo(options);
 
   return {
     send(messages) {

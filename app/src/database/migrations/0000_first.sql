@@ -88,6 +88,7 @@ CREATE TABLE `campaigns` (
 	`entry_number` integer,
 	`date` text,
 	`type` text,
+	`safe_from` text,
 	`body` text NOT NULL
 );
 --> statement-breakpoint
@@ -104,6 +105,7 @@ CREATE TABLE `farms` (
 	`entry_number` integer,
 	`date` text,
 	`type` text,
+	`safe_from` text,
 	`body` text NOT NULL
 );
 --> statement-breakpoint
@@ -120,6 +122,7 @@ CREATE TABLE `incidents` (
 	`entry_number` integer,
 	`date` text,
 	`type` text,
+	`safe_from` text,
 	`body` text NOT NULL
 );
 --> statement-breakpoint
@@ -137,6 +140,7 @@ CREATE TABLE `machines` (
 	`entry_number` integer,
 	`date` text,
 	`type` text,
+	`safe_from` text,
 	`body` text NOT NULL
 );
 --> statement-breakpoint
@@ -153,6 +157,7 @@ CREATE TABLE `messages` (
 	`entry_number` integer,
 	`date` text,
 	`type` text,
+	`safe_from` text,
 	`body` text NOT NULL
 );
 --> statement-breakpoint
@@ -170,6 +175,7 @@ CREATE TABLE `people` (
 	`entry_number` integer,
 	`date` text,
 	`type` text,
+	`safe_from` text,
 	`body` text NOT NULL
 );
 --> statement-breakpoint
@@ -186,6 +192,7 @@ CREATE TABLE `photos` (
 	`entry_number` integer,
 	`date` text,
 	`type` text,
+	`safe_from` text,
 	`body` text NOT NULL
 );
 --> statement-breakpoint
@@ -203,6 +210,7 @@ CREATE TABLE `plots` (
 	`entry_number` integer,
 	`date` text,
 	`type` text,
+	`safe_from` text,
 	`body` text NOT NULL
 );
 --> statement-breakpoint
@@ -219,6 +227,7 @@ CREATE TABLE `read_markers` (
 	`entry_number` integer,
 	`date` text,
 	`type` text,
+	`safe_from` text,
 	`body` text NOT NULL
 );
 --> statement-breakpoint
@@ -235,6 +244,7 @@ CREATE TABLE `recommendations` (
 	`entry_number` integer,
 	`date` text,
 	`type` text,
+	`safe_from` text,
 	`body` text NOT NULL
 );
 --> statement-breakpoint
@@ -251,10 +261,12 @@ CREATE TABLE `records` (
 	`entry_number` integer,
 	`date` text,
 	`type` text,
+	`safe_from` text,
 	`body` text NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `records_by_farm` ON `records` (`farm_id`,`deleted`,`date`,`type`);--> statement-breakpoint
+CREATE INDEX `records_by_safe_day` ON `records` (farm_id,safe_from) WHERE safe_from IS NOT NULL;--> statement-breakpoint
 CREATE TABLE `signatures` (
 	`id` text PRIMARY KEY NOT NULL,
 	`farm_id` text NOT NULL,
@@ -267,6 +279,7 @@ CREATE TABLE `signatures` (
 	`entry_number` integer,
 	`date` text,
 	`type` text,
+	`safe_from` text,
 	`body` text NOT NULL
 );
 --> statement-breakpoint
@@ -283,6 +296,7 @@ CREATE TABLE `trap_counts` (
 	`entry_number` integer,
 	`date` text,
 	`type` text,
+	`safe_from` text,
 	`body` text NOT NULL
 );
 --> statement-breakpoint
@@ -300,6 +314,7 @@ CREATE TABLE `traps` (
 	`entry_number` integer,
 	`date` text,
 	`type` text,
+	`safe_from` text,
 	`body` text NOT NULL
 );
 --> statement-breakpoint

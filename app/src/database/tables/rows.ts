@@ -21,6 +21,8 @@ function rowTable(name: TableName, ...ownIndexes: IndexBuilder[]) {
       // Copies of the body's `date` and `type` where it has them, for lists to sort and filter by.
       date: text('date'),
       type: text('type'),
+      /** When a treatment's safety intervals end, so that Farm home need not open every one. */
+      safeFrom: text('safe_from'),
       body: text('body', { mode: 'json' }).$type<object>().notNull(),
     },
     (table) => [
@@ -35,7 +37,12 @@ export const plots = rowTable('plots');
 export const campaigns = rowTable('campaigns');
 export const people = rowTable('people');
 export const machines = rowTable('machines');
-export const records = rowTable('records');
+export const records = rowTable(
+  'records',
+  index('records_by_safe_day')
+    .on(sql`farm_id`, sql`safe_from`)
+    .where(sql`safe_from IS NOT NULL`),
+);
 export const photos = rowTable(
   'photos',
   index('photos_by_subject').on(sql`body ->> 'subjectId'`, sql`farm_id`, sql`deleted`),

@@ -1,18 +1,18 @@
-import { areaOn, plantingOn } from '@notebook/domain/farms/plot';
+import { plantingOn } from '@notebook/domain/farms/plot';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { readActivePlots } from '../../database/queries/farms';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import { Section } from '../../ui/Section';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { radius, space, useColors } from '../../ui/theme';
-import { HarvestFromTag, useHarvestDays } from '../../widgets/plots/HarvestFromTag';
+import { HarvestFromTag } from '../../widgets/plots/HarvestFromTag';
 import { describePlanting } from '../../widgets/plots/plotWords';
 import { useToday } from '../../widgets/useToday';
+import { readPlotStrip } from './readPlotStrip';
 
 /** The plots side by side, so that sixty take no more height than one. Those that must wait lead. */
 export function PlotStrip({
@@ -27,16 +27,12 @@ export function PlotStrip({
   const colors = useColors();
   const { navigate } = useNavigation();
   const today = useToday();
-  const plots = useLiveQuery(readActivePlots, farmId);
-  const harvestDays = useHarvestDays(farmId);
-  const waitingFirst = [...plots].sort(
-    (one, other) => Number(harvestDays.has(other.id)) - Number(harvestDays.has(one.id)),
-  );
+  const { plotCount, areaHa, cards } = useLiveQuery(readPlotStrip, farmId, today);
   const look = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
 
   return (
     <Section
-      title={`${t('plots.count', { count: plots.length })} · ${format.rounded(areaOn(plots, today), 'ha')}`}
+      title={`${t('plots.count', { count: plotCount })} · ${format.rounded(areaHa, 'ha')}`}
       action={{
         label: t('plots.seeAll'),
         onPress: () => navigate('PlotList', { farmId, campaignId }),
@@ -44,23 +40,24 @@ export function PlotStrip({
     >
       <FlatList
         horizontal
-        data={waitingFirst}
+        data={cards}
+        keyExtractor={({ plot }) => plot.id}
         initialNumToRender={4}
         showsHorizontalScrollIndicator={false}
         style={styles.strip}
         contentContainerStyle={styles.cards}
-        renderItem={({ item }) => (
+        renderItem={({ item: { plot, harvestDay } }) => (
           <Tappable
-            onPress={() => navigate('PlotPage', { farmId, plotId: item.id, campaignId })}
+            onPress={() => navigate('PlotPage', { farmId, plotId: plot.id, campaignId })}
             style={[styles.card, look]}
           >
             <Text kind="strong" numberOfLines={1}>
-              {item.name}
+              {plot.name}
             </Text>
             <Text kind="small" tone="neutral">
-              {describePlanting(plantingOn(item, today), words)}
+              {describePlanting(plantingOn(plot, today), words)}
             </Text>
-            <HarvestFromTag day={harvestDays.get(item.id)} />
+            <HarvestFromTag day={harvestDay} />
           </Tappable>
         )}
       />

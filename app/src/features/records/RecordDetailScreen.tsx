@@ -24,7 +24,7 @@ import { GoneScreen } from '../../widgets/GoneScreen';
 import { PhotoGallery } from '../../widgets/photos/PhotoGallery';
 import { namePlots } from '../../widgets/plots/plotWords';
 import { factsOfRecord } from '../../widgets/records/factsOfRecord';
-import { readFarmNames } from '../../widgets/records/farmNames';
+import { readNamesCitedBy } from '../../widgets/records/farmNames';
 import { summaryOfRecord } from '../../widgets/records/summaryOfRecord';
 import { useOpenRecordForm } from '../../widgets/records/useOpenRecordForm';
 import { DeleteButton } from '../../widgets/rows/DeleteButton';
@@ -46,7 +46,7 @@ function RecordDetail({ record }: { record: FieldRecord }): ReactNode {
   const navigation = useNavigation();
   const notebook = useNotebook();
   const openForm = useOpenRecordForm();
-  const names = useLiveQuery(readFarmNames, farmId);
+  const names = useLiveQuery(readNamesCitedBy, { farmId, plotIds: record.plotIds });
   const isClosed = useIsClosed(farmId, record.date);
   const isTodayClosed = useIsClosed(farmId, useToday());
   const summary = summaryOfRecord(record, words);
@@ -82,7 +82,7 @@ function RecordDetail({ record }: { record: FieldRecord }): ReactNode {
       </RowGroup>
       {isClosed && <Notice icon="lock-outline" text={t('campaigns.closedRow')} />}
       <RowSyncNotice table="records" rowId={id} />
-      <RecordFindings farmId={farmId} recordId={id} />
+      <RecordFindings record={record} plots={names.plots} />
       {record.type === 'treatment' && <TreatmentDetails treatment={record} />}
       {record.type === 'grazing' && !isClosed && <EndGrazingButton grazing={record} />}
       <Facts facts={factsOfRecord(record, words, names)} />

@@ -1,6 +1,7 @@
+import type { Plot } from '@notebook/domain/farms/plot';
+import type { FieldRecord } from '@notebook/domain/records/record';
 import type { ReactNode } from 'react';
 
-import { readPlots } from '../../database/queries/farms';
 import { readBreachesOf } from '../../database/queries/reviews';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
@@ -8,16 +9,15 @@ import { Notice } from '../../ui/Notice';
 import { describeBreach } from './describeBreach';
 
 export function RecordFindings({
-  farmId,
-  recordId,
+  record,
+  plots,
 }: {
-  farmId: string;
-  recordId: string;
+  record: FieldRecord;
+  plots: Plot[];
 }): ReactNode {
   const words = useWords();
-  const plots = useLiveQuery(readPlots, farmId);
 
-  return useLiveQuery(readBreachesOf, farmId, recordId).map((breach, index) => {
+  return useLiveQuery(readBreachesOf, record.farmId, record.id).map((breach, index) => {
     const { title, text } = describeBreach(breach, plots, words);
     return <Notice key={index} tone="error" title={title} text={text} />;
   });

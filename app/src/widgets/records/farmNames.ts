@@ -1,6 +1,7 @@
+import type { FieldRecord } from '@notebook/domain/records/record';
 import type { FarmNotebook } from '@notebook/domain/rows/farmNotebook';
 
-import { readMachines, readPeople, readPlots } from '../../database/queries/farms';
+import { readCitedPlots, readMachines, readPeople, readPlots } from '../../database/queries/farms';
 import type { Database } from '../../services/databases';
 
 /** The rows that a record cites by id. */
@@ -11,6 +12,18 @@ export function readFarmNames(db: Database, farmId: string): FarmNames {
     plots: readPlots(db, farmId),
     people: readPeople(db, farmId),
     machines: readMachines(db, farmId),
+  };
+}
+
+/** The same for one record, which spares a large farm's other plots. */
+export function readNamesCitedBy(
+  db: Database,
+  record: Pick<FieldRecord, 'farmId' | 'plotIds'>,
+): FarmNames {
+  return {
+    plots: readCitedPlots(db, [record]),
+    people: readPeople(db, record.farmId),
+    machines: readMachines(db, record.farmId),
   };
 }
 

@@ -12,8 +12,7 @@ async function startWithPhotoRow() {
   const farm = await startServerWithFarm();
   const photo = newPhoto();
   await farm.owner.push(photo.change);
-  const missing = async () =>
-    (await farm.owner.get('/farms/farm/missing-photos')).body.missingPhotos;
+  const missing = async () => (await farm.owner.get('/farms')).body.farms[0].missingPhotos;
   return { ...farm, photo, missing };
 }
 

@@ -1,4 +1,4 @@
-import { type MissingPhotos, mostBytesPerPhoto } from '@notebook/domain/api/photos';
+import { mostBytesPerPhoto } from '@notebook/domain/api/photos';
 import { sha256Shape } from '@notebook/domain/photos/photo';
 import { idShape } from '@notebook/domain/values/id';
 import { type } from 'arktype';
@@ -8,11 +8,10 @@ import { readFile } from 'node:fs/promises';
 
 import { ApiError } from '../../http/errors';
 import { parse } from '../../http/parse';
-import { done, type FarmRoute } from '../../http/route';
+import { done } from '../../http/route';
 import { takeBodiesAsBytes } from '../../http/takeBodiesAsBytes';
 import type { Services } from '../../services';
 import { requireMember } from '../farms/access';
-import { missingPhotosOf } from './missingPhotos';
 import { imageTypeOf, photoPathOf } from './photoFiles';
 import { storePhoto } from './storePhoto';
 
@@ -42,10 +41,5 @@ export function photoRoutes(server: FastifyInstance, services: Services): void {
 
     const bytes = await readFile(path);
     return reply.header('content-type', imageTypeOf(bytes)).send(bytes);
-  });
-
-  server.get<FarmRoute>('/farms/:farmId/missing-photos', (request): MissingPhotos => {
-    const { farm } = requireMember(db, request.user, request.params.farmId);
-    return { missingPhotos: missingPhotosOf(db, farm.id) };
   });
 }

@@ -41,7 +41,7 @@ function readLimits(row: RegisterUse, conditions: Conditions) {
   const safetyDays = readSafetyDays(row['Plazo Seguridad'], conditions);
   const maxApps = readMaxApps(row.Aplicaciones, conditions);
   const isRepeated = maxApps !== 1;
-  const splitDose = isRepeated && isSplitDose(row.Aplicaciones, conditions);
+  const splitDose = isRepeated && isSplitDose(row.Aplicaciones, conditions, dose);
 
   return {
     ...narrowDose(dose, conditions),

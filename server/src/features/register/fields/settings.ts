@@ -3,8 +3,11 @@ import { findCrop } from '@notebook/domain/crops/crops';
 import { foldText } from '@notebook/domain/values/text';
 
 import type { RegisterUse } from '../registerFile';
+import { cropsIn } from '../text/cropMentions';
+import { overlaps } from '../text/cropNames';
 import { figuresIn, holdsFor, ownFiguresFor, type Figure, type Wording } from '../text/figures';
-import { toSentence } from '../text/sentences';
+import { remembered } from '../text/remembered';
+import { toSentence, type Sentence } from '../text/sentences';
 import { onlySettingIn, settingList } from '../text/settingMentions';
 
 /** F is the field, G a greenhouse and I indoors. */
@@ -39,8 +42,34 @@ export function readSettings(row: RegisterUse, wording: Wording): Setting[] {
   );
   return (
     confinedBy(ownFiguresFor(wording.crop, own)) ??
-    confinedBy(productMentions(wording)) ?? [...settings]
+    (isLeftOutOfGreenhouses(wording) ? ['open-air'] : confinedBy(productMentions(wording))) ?? [
+      ...settings,
+    ]
   );
+}
+
+const allButSome = /todos los usos[^,]* aire libre, excepto/;
+/** Fewer crops than this are a remark on those crops, and no list of where the product may go. */
+const shortestList = 6;
+const cropsBySentence = new Map<string, string[]>();
+
+/** The product says which of its crops may be in a greenhouse, and this is not one of them. */
+function isLeftOutOfGreenhouses({ crop, product }: Wording): boolean {
+  const cropsOf = ({ text }: Sentence) => remembered(cropsBySentence, text, () => cropsIn(text));
+  const isOnlyAbout = (setting: Setting) => (sentence: Sentence) =>
+    (onlySettingIn(sentence.text) ?? sentence.setting) === setting;
+  const hasListFor = (setting: Setting) =>
+    product
+      .filter(isOnlyAbout(setting))
+      .some((sentence) => cropsOf(sentence).length >= shortestList);
+
+  const listsThem = settings.every(hasListFor) || product.some(({ text }) => allButSome.test(text));
+  const aboutGreenhouses = product.filter(
+    (sentence) =>
+      isOnlyAbout('greenhouse')(sentence) ||
+      sentence.settingMentions.some(({ subject }) => subject !== 'open-air'),
+  );
+  return listsThem && !overlaps(aboutGreenhouses.flatMap(cropsOf), crop);
 }
 
 /** Where the product lists its crops for each setting, those lists settle it. */

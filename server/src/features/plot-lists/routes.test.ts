@@ -1,0 +1,135 @@
+import writeWorkbook from 'write-excel-file/universal';
+
+import { startTestServer } from '../../../../test/support/testServer';
+
+async function post(file) {
+  const user = await (await startTestServer()).signIn('advisor@example.com');
+  return user.post('/plot-lists', Buffer.from(file));
+}
+
+const read = async (file) => (await post(file)).body;
+const ravine = { name: 'Cañada', areaHa: '2.5', crop: 'barley' };
+
+test.each([
+  ['commas and English headings', 'Name,Area,Crop\nCañada,2.5,barley'],
+  ['semicolons and a decimal comma', 'Parcela;Superficie (ha);Cultivo\r\nCañada;2,50;CEBADA\r\n'],
+  ['Windows-1252', Buffer.from('Nombre;Sup.;Especie\nCañada;2,5;cebada', 'latin1')],
+  ['UTF-16 and tabs', Buffer.from('\uFEFFFinca\tHas\tCultivo\nCañada\t2,5 ha\tcebada', 'utf16le')],
+  [
+    'titles, empty rows, a total and a footnote',
+    'Mis parcelas, 2027\n\nNombre;Ha;Cultivo\n;;\nCañada;2,5;cebada\nTotal;2,5;\n(1) Según SIGPAC',
+  ],
+  ['square metres', 'Nombre;Superficie (m²);Cultivo\nCañada;25.000;cebada'],
+  ['a SIEX crop code', 'Nombre;Superficie;Cód. Producto\nCañada;2,5;5'],
+  ['no headings', 'Cañada;2,50;cebada'],
+])('reads a list with %s', async (_, file) => {
+  expect(await read(file)).toMatchObject({ plots: [ravine], problems: [] });
+});
+
+test('reads a regional workbook, with SIGPAC in seven columns and no names', async () => {
+  const headings = [
+    'Nº DE ORDEN',
+    'Código Provincia',
+    'Término municipal (código y nombre)',
+    'Código Agregado',
+    'Zona',
+    'Nº de Polígono',
+    'Nº de Parcela',
+    'Nº de Recinto',
+    'Uso SIGPAC',
+    'Superficie SIGPAC (ha)',
+    'Superficie Cultivada (ha)',
+    'Especie/ Variedad',
+    'Secano/ Regadío',
+    'Cultivo principal/ secundario',
+    'Parcela ubicada en zona nitratos',
+  ];
+  const plot = [
+    1,
+    37,
+    '70-VILLA',
+    0,
+    0,
+    503,
+    51,
+    1,
+    'TA',
+    2.2,
+    2.125,
+    'CEBADA.PLANET',
+    'Regadío',
+    'Principal',
+    'SI',
+  ];
+  const sheets = [
+    { sheet: 'Portada', data: [['Cuaderno']] },
+    { sheet: '2.1', data: [['DATOS DE LAS PARCELAS'], headings, plot] },
+  ];
+
+  const { plots } = await read(await (await writeWorkbook(sheets).toBlob()).arrayBuffer());
+
+  expect(plots).toMatchObject([
+    {
+      name: '503-51-1',
+      sigpacRef: '37:70:0:0:503:51:1',
+      landUse: 'TA',
+      sigpacAreaHa: '2.2',
+      areaHa: '2.125',
+      crop: 'barley',
+      variety: 'PLANET',
+      irrigated: true,
+      nitrateZone: true,
+    },
+  ]);
+});
+
+test('two rows may share one SIGPAC reference', async () => {
+  const { plots } = await read(
+    'SIGPAC;Superficie;Cultivo\n37/70/0/0/503/51/1;1;trigo\n37/70/0/0/503/51/1;2;trigo',
+  );
+
+  expect(plots.map(({ sigpacRef }) => sigpacRef)).toEqual([
+    '37:70:0:0:503:51:1',
+    '37:70:0:0:503:51:1',
+  ]);
+});
+
+test('2,125 is read as the rest of its column is written', async () => {
+  const { plots } = await read('Nombre;Superficie;Cultivo\nA;2,125;trigo\nB;0,5;trigo');
+
+  expect(plots[0].areaHa).toBe('2.125');
+});
+
+test('an unknown crop keeps its word, for the user to choose', async () => {
+  expect((await read('Name;Area;Crop\nA;2;moon beans')).plots).toMatchObject([
+    { crop: null, cropText: 'moon beans' },
+  ]);
+});
+
+test.each([
+  ['an area with two readings', 'Name;Area;Crop\nA;1.500;wheat', /“1.500” can be 1.5 or 1500/],
+  ['no area', 'Name;Area;Crop\nA;;wheat', /area is missing/],
+  ['an area of zero', 'Name;Area;Crop\nA;0;wheat', /over 0/],
+  ['a decimal comma that split a cell', 'Name,Area,Crop\nA,2,5,wheat', /more cells/],
+])('a row with %s is a problem that names its row', async (_, file, message) => {
+  expect(await read(file)).toEqual({
+    plots: [],
+    problems: [{ row: 2, message: expect.stringMatching(message) }],
+  });
+});
+
+test.each([
+  ['a PDF', '%PDF-1.7'],
+  ['a broken workbook', 'PK\x03\x04 and no more'],
+])('%s is a problem of the whole file', async (_, file) => {
+  expect((await read(file)).problems).toEqual([
+    { row: 0, message: expect.stringMatching(/Save it as/) },
+  ]);
+});
+
+test.each([
+  ['5,001 plots', `Name;Area;Crop\n${'A;1;wheat\n'.repeat(5001)}`],
+  ['over 5 MB', 'x'.repeat(5_000_001)],
+])('a list of %s is refused', async (_, file) => {
+  expect((await post(file)).status).toBe(413);
+});

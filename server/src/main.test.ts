@@ -1,0 +1,56 @@
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+
+import { anIrrigation } from '../../test/support/builders';
+import { serveForReal, spawnServer } from '../../test/support/realServer';
+import { creationOf, startServerWithFarm } from '../../test/support/serverFarm';
+import { startTestServer } from '../../test/support/testServer';
+
+test('names every setting that is missing', async () => {
+  const child = spawnServer({ PORT: '4000' });
+
+  const complaint = await text(child.stderr);
+
+  expect(complaint.match(/\w+(?= is missing)/g)).toEqual([
+    'DATA_DIR',
+    'SMTP_URL',
+    'MAIL_FROM',
+    'SUPPORT_EMAIL',
+    'SESSION_SECRET',
+  ]);
+});
+
+test('answers /health, and stops cleanly when told to', async () => {
+  const { child, url } = await serveForReal(await startTestServer());
+  expect((await fetch(`${url}/health`)).status).toBe(200);
+
+  child.kill('SIGTERM');
+
+  expect(await once(child, 'exit')).toEqual([0, null]);
+});
+
+test('killed in the middle of writes, it loses nothing that it had confirmed', async () => {
+  const { server, owner } = await startServerWithFarm();
+  const { child, url } = await serveForReal(server);
+  const headers = { authorization: `Bearer ${owner.token}`, 'content-type': 'application/json' };
+  const confirmed = [];
+
+  async function writeUntilItDies() {
+    for (;;) {
+      const changes = Array.from({ length: 10 }, () => creationOf('records', anIrrigation()));
+      const reply = await fetch(`${url}/farms/farm/changes`, {
+        method: 'POST',
+        headers,
+        body: JSON.stringify({ cursor: null, changes }),
+      });
+      confirmed.push(...(await reply.json()).results.map(({ revision }) => revision));
+      if (confirmed.length >= 200) child.kill('SIGKILL');
+    }
+  }
+  await Promise.allSettled([once(child, 'exit'), ...Array.from({ length: 8 }, writeUntilItDies)]);
+  await server.restart();
+
+  const { entries } = await owner.pull();
+  expect(confirmed.length).toBeGreaterThanOrEqual(200);
+  expect(entries.map(({ revision }) => revision)).toEqual(expect.arrayContaining(confirmed));
+});

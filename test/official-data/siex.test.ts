@@ -1,0 +1,102 @@
+import { campaignBookOf } from '@notebook/domain/rows/campaignBook';
+import { buildSiex } from '@notebook/domain/siex/buildSiex';
+import Ajv from 'ajv';
+import { ensureString } from 'ensure-string';
+import { readFileSync } from 'node:fs';
+
+import { demoFarms } from '../../dev/demo/demoFarms';
+import { officialFile } from './officialData';
+import { officialTable, siexCatalogue } from './officialTables';
+
+const files = demoFarms('2027-08-31')
+  .flatMap((farm) =>
+    farm.campaigns.map((campaign) => buildSiex(campaignBookOf(farm, campaign), []).json),
+  )
+  .filter((json) => json !== null)
+  .map((json) => JSON.parse(json));
+
+/** Every value of a field, at any depth of any file. */
+function valuesOf(field) {
+  const values = [];
+  JSON.stringify(files, (key, value) => (key === field && values.push(value), value));
+  return [...new Set(values.flat())];
+}
+
+test('the demo farms’ files pass the official schema', () => {
+  const text = ensureString(readFileSync(officialFile('data', 'siex', 'cue-schema-3.11.4.json')));
+  // The schema repeats its ids, which a strict validator refuses.
+  const validate = new Ajv({ strict: false }).compile(
+    JSON.parse(text, (key, value) => (key === '$id' ? undefined : value)),
+  );
+
+  expect(files.flatMap((file) => (validate(file) ? [] : validate.errors))).toEqual([]);
+});
+
+test('between them they have every block that the app writes', () => {
+  const blocks = new Set(valuesOf('ActividadesExplotacion').flatMap(Object.keys));
+
+  expect([...blocks].sort()).toEqual([
+    'Analitica',
+    'Cosecha',
+    'Fertilizacion',
+    'LaboresCulturales',
+    'Pastoreo',
+    'PlanAbonado',
+    'Riego',
+    'TratamFito',
+    'TratamientosEdifInstalaciones',
+    'TratamientosPostCosecha',
+    'UsoSemillaTratada',
+  ]);
+});
+
+test.each(
+  Object.entries({
+    Cultivo: 'PRODUCTOS',
+    CultivoPrecedente: 'PRODUCTOS',
+    Producto: 'PRODUCTOS',
+    ProductoVegetal: 'PROD_VEGETAL',
+    SistCultivo: 'SIST_CULTIVO',
+    SistemaExplotacion: 'SIST_EXPLOTACION',
+    TipoPlaga: 'PLAGAS',
+    TipoEnfermedad: 'ENFERMEDADES',
+    TipoMalaHierba: 'MALAS_HIERBAS',
+    JustAct: 'JUSTIFICACION_ACTUACION',
+    Eficacia: 'EFICACIA_TRATAMIENTO',
+    TipoProducto: 'TIPO_PRODFITO',
+    TipoMedida: 'TIPO_MEDIDA_FITOSANITARIA',
+    EstadoFenologico: 'EST_FENOLOGICO',
+    Tratamiento: 'TIPO_TRATAMIENTO',
+    Unidad: 'UNIDADES_MEDIDA',
+    UnidadMedida: 'UNIDADES_MEDIDA',
+    UnidadDosisN: 'UNIDADES_MEDIDA',
+    Material: 'MAT_FERTI',
+    TipoMacroN: 'MACRONUTRIENTES',
+    TipoFertilizacion: 'TIPO_FERITILIZACION',
+    MetodoFertilizacion: 'METODO_APLICACION_FERTILIZANTE',
+    TipoBPF: 'BUENAS_PRACTICAS_AMBITOS',
+    SistemaRiego: 'SIST_RIEGO',
+    IdOrigenAgua: 'ORIGEN_AGUA_RIEGO',
+    Especie: 'ESPECIE_ANIMAL',
+    TipoLabor: 'TIPO_LABOR',
+    MaterialAnalizado: 'MATERIAL_ANALIZADO',
+    TipoAnalisis: 'TIPO_ANALISIS',
+  }),
+)('every %s is a live code of %s', (field, name) => {
+  const catalogue = siexCatalogue(name);
+
+  expect(valuesOf(field)).not.toEqual([]);
+  expect(valuesOf(field).filter((code) => catalogue.row(code).length === 0)).toEqual([]);
+});
+
+test('every parcel is in a municipality that SIGPAC has', () => {
+  const municipalities = officialTable('siex', 'catalogues', 'MUNICIPIO_SIGPAC.csv').map((row) =>
+    Object.values(row).slice(0, 2).join(':'),
+  );
+
+  const unknown = valuesOf('AltaDGC').filter(
+    ({ Provincia, Municipio }) => !municipalities.includes(`${Provincia}:${Municipio}`),
+  );
+
+  expect(unknown).toEqual([]);
+});

@@ -1,0 +1,24 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+import { gunzipSync } from 'node:zlib';
+
+import { afterThisTest } from './testServer';
+
+/** Plays an outside service on loopback. `answer` gets each request, and gives `{status, body}`. */
+export async function startLocalService(answer) {
+  const requests = [];
+  const server = createServer(async (incoming, reply) => {
+    const bytes = await buffer(incoming);
+    const isZipped = incoming.headers['content-encoding'] === 'gzip';
+    const request = { url: incoming.url, text: String(isZipped ? gunzipSync(bytes) : bytes) };
+    requests.push(request);
+
+    const { status = 200, body = {} } = answer(request);
+    reply.writeHead(status, { connection: 'close' }).end(JSON.stringify(body));
+  });
+
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  afterThisTest(() => once(server.close(), 'close'));
+  return { url: `http://127.0.0.1:${server.address().port}`, requests };
+}
