@@ -19,118 +19,109 @@ export type Script = {
   scenes: ((app: Driver) => Promise<unknown>)[];
 };
 
-const begin = (app: Driver) => openDemoFarm(app);
-
-const firstFarm: Script = {
-  begin: (app) => signUp(app, 'farmer'),
-  scenes: [
-    (app) => app.see(app.t('farms.emptyTitle')),
-    (app) => addFarm(app, 'La Vega'),
-    (app) => app.tap('La Vega').then(() => addOlivePlot(app, 'El Cerro')),
-    (app) => app.see('El Cerro'),
-  ],
-};
-
-const treatment: Script = {
-  begin,
-  scenes: [
-    (app) => openRecordForm(app, 'treatment'),
-    (app) => tapEach(app, 'El Llano', app.t('common.next')),
-    async (app) => {
-      await app.fill(app.t('assistant.search'), 'cobre');
-      await tapEach(app, 'Muestra Cobre 50 WP');
-    },
-    async (app) => {
-      await app.fill(app.t('treatments.dose'), writeDecimal('0.3', app.language));
-      await app.tap(app.t('common.next'));
-    },
-    (app) => app.scroll(420).then(() => app.tap(app.t('common.save'))),
-  ],
-};
-
-const incidentsAndTraps: Script = {
-  begin,
-  scenes: [
-    (app) => tapEach(app, app.t('farms.tabs.incidents'), app.t('incidents.new')),
-    async (app) => {
-      await tapEach(app, 'El Llano', app.t('incidents.kinds.pest'), app.t('incidents.severity2'));
-      await app.fill(
-        app.t('incidents.description'),
-        { es: 'Aceituna picada', en: 'Stung olives' }[app.language],
-      );
-      await app.tap(app.t('common.save'));
-    },
-    (app) =>
-      tapEach(
-        app,
-        app.t('farms.tabs.records'),
-        app.t('farms.monitoring'),
-        app.t('monitoring.round'),
-      ),
-    async (app) => {
-      await app.fill(app.t('monitoring.catches'), '6');
-      await app.tap(app.t('monitoring.next'));
-      await app.fill(app.t('monitoring.catches'), '27');
-      await app.tap(app.t('common.save'));
-    },
-    (app) => app.tap('Mosquero 2'),
-  ],
-};
-
-const offline: Script = {
-  begin: (app) => openDemoFarm(app, 'Finca La Campiña').then(() => app.setOffline(true)),
-  scenes: [
-    async (app) => {
-      await openRecordForm(app, 'work');
-      await tapEach(
-        app,
-        'El Ruedo',
-        app.t('recordFields.task'),
-        app.t('recordFields.tasks.weeding'),
-        app.t('common.save'),
-      );
-    },
-    (app) => app.see(app.t('sync.states.local')).then(() => app.scroll(200)),
-    (app) => app.setOffline(false).then(() => app.see(app.t('sync.upToDate'))),
-  ],
-};
-
-const advisor: Script = {
-  async begin(app) {
-    await signUp(app, 'farmer');
-    await addFarm(app, 'La Vega');
-    await app.tap('La Vega');
-  },
-  scenes: [
-    (app) => tapEach(app, app.t('farms.tabs.farm'), app.t('farms.advisors')),
-    (app) => app.tap(app.t('advisors.invite')),
-    async (app) => {
-      const code = await app.page.getByText(/^\w{4}-\w{4}-\w{4}$/).innerText();
-      await app.reinstall();
-      await signIn(app, demoAccounts.advisor);
-      await app.tap(app.t('farms.link'));
-      await app.fill(app.t('advisors.codes.advisor'), code);
-      await app.tap(app.t('advisors.link'));
-    },
-    (app) => app.scroll(560),
-  ],
-};
-
-const exporting: Script = {
-  begin: (app) => openDemoFarm(app, 'Viña Las Lomas', 'advisor'),
-  scenes: [
-    (app) => app.tap(app.t('farms.check')),
-    (app) => app.back().then(() => app.tap(app.t('farms.export'))),
-    (app) => tapEach(app, 'CSV', 'PDF'),
-    (app) => app.see(app.t('exporting.share')),
-  ],
-};
-
 export const scripts: Record<TutorialId, Script> = {
-  'first-farm': firstFarm,
-  treatment,
-  'incidents-and-traps': incidentsAndTraps,
-  offline,
-  advisor,
-  export: exporting,
+  'first-farm': {
+    begin: (app) => signUp(app, 'farmer'),
+    scenes: [
+      (app) => app.see(app.t('farms.emptyTitle')),
+      (app) => addFarm(app, 'La Vega'),
+      (app) => app.tap('La Vega').then(() => addOlivePlot(app, 'El Cerro')),
+      (app) => app.see('El Cerro'),
+    ],
+  },
+
+  treatment: {
+    begin: (app) => openDemoFarm(app),
+    scenes: [
+      (app) => openRecordForm(app, 'treatment'),
+      (app) => tapEach(app, 'El Llano', app.t('common.next')),
+      async (app) => {
+        await app.fill(app.t('assistant.search'), 'cobre');
+        await tapEach(app, 'Muestra Cobre 50 WP');
+      },
+      async (app) => {
+        await app.fill(app.t('treatments.dose'), writeDecimal('0.3', app.language));
+        await app.tap(app.t('common.next'));
+      },
+      (app) => app.scroll(420).then(() => app.tap(app.t('common.save'))),
+    ],
+  },
+
+  'incidents-and-traps': {
+    begin: (app) => openDemoFarm(app),
+    scenes: [
+      (app) => tapEach(app, app.t('farms.tabs.incidents'), app.t('incidents.new')),
+      async (app) => {
+        await tapEach(app, 'El Llano', app.t('incidents.kinds.pest'), app.t('incidents.severity2'));
+        await app.fill(
+          app.t('incidents.description'),
+          { es: 'Aceituna picada', en: 'Stung olives' }[app.language],
+        );
+        await app.tap(app.t('common.save'));
+      },
+      (app) =>
+        tapEach(
+          app,
+          app.t('farms.tabs.records'),
+          app.t('farms.monitoring'),
+          app.t('monitoring.round'),
+        ),
+      async (app) => {
+        await app.fill(app.t('monitoring.catches'), '6');
+        await app.tap(app.t('monitoring.next'));
+        await app.fill(app.t('monitoring.catches'), '27');
+        await app.tap(app.t('common.save'));
+      },
+      (app) => app.tap('Mosquero 2'),
+    ],
+  },
+
+  offline: {
+    begin: (app) => openDemoFarm(app, 'Finca La Campiña').then(() => app.setOffline(true)),
+    scenes: [
+      async (app) => {
+        await openRecordForm(app, 'work');
+        await tapEach(
+          app,
+          'El Ruedo',
+          app.t('recordFields.task'),
+          app.t('recordFields.tasks.weeding'),
+          app.t('common.save'),
+        );
+      },
+      (app) => app.see(app.t('sync.states.local')).then(() => app.scroll(200)),
+      (app) => app.setOffline(false).then(() => app.see(app.t('sync.upToDate'))),
+    ],
+  },
+
+  advisor: {
+    async begin(app) {
+      await signUp(app, 'farmer');
+      await addFarm(app, 'La Vega');
+      await app.tap('La Vega');
+    },
+    scenes: [
+      (app) => tapEach(app, app.t('farms.tabs.farm'), app.t('farms.advisors')),
+      (app) => app.tap(app.t('advisors.invite')),
+      async (app) => {
+        const code = await app.page.getByText(/^\w{4}-\w{4}-\w{4}$/).innerText();
+        await app.reinstall();
+        await signIn(app, demoAccounts.advisor);
+        await app.tap(app.t('farms.link'));
+        await app.fill(app.t('advisors.codes.advisor'), code);
+        await app.tap(app.t('advisors.link'));
+      },
+      (app) => app.scroll(560),
+    ],
+  },
+
+  export: {
+    begin: (app) => openDemoFarm(app, 'Viña Las Lomas', 'advisor'),
+    scenes: [
+      (app) => app.tap(app.t('farms.check')),
+      (app) => app.back().then(() => app.tap(app.t('farms.export'))),
+      (app) => tapEach(app, 'CSV', 'PDF'),
+      (app) => app.see(app.t('exporting.share')),
+    ],
+  },
 };

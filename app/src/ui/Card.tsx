@@ -11,11 +11,12 @@ export function Card({ children }: { children: ReactNode }): ReactNode {
 
 /** A white panel of rows, with a line between each two. */
 export function RowGroup({ children }: { children: ReactNode }): ReactNode {
+  const panel = usePanel();
   const rows = Children.toArray(children).filter(isValidElement);
   if (rows.length === 0) return null;
 
   return (
-    <View style={usePanel()}>
+    <View style={panel}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}

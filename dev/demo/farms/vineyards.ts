@@ -40,7 +40,8 @@ export function organicVineyard(today: Day): DemoFarm {
     plantings: [planting('wine-grape', 'Garnacha tinta', '1.35', { organic: true })],
   });
 
-  addSeasons(book, { plots: [young, old], personId, machineId }, organicVineSeason);
+  const handToolId = addMachine(book, 'Motoazada', { handHeld: true, inspections: [] }).id;
+  addSeasons(book, { plots: [young, old], personId, machineId, handToolId }, organicVineSeason);
   const trap = { name: 'Delta 1', pest: 'Polilla del racimo', threshold: 15 };
   addTrap(book, young, trap, [11, 7, 4, 2, 0, 0]);
   addIncident(book, old, {

@@ -9,7 +9,12 @@ import { type Decimal, toDecimal } from '@notebook/domain/values/decimal';
 import { mixOf, type Recipe } from '../mixes';
 
 /** Plots of one crop that are worked together, with who and what works them. */
-export type Block = { plots: [Plot, ...Plot[]]; personId: string | null; machineId: string | null };
+export type Block = {
+  plots: [Plot, ...Plot[]];
+  personId: string | null;
+  machineId: string | null;
+  handToolId?: string;
+};
 
 /** One piece of work, which can be done on any block on any day. */
 export type Job = (block: Block, date: Day) => RecordBody;
@@ -142,7 +147,7 @@ export function controlWithoutChemicals(fields: Control): Job {
     areaHa: areaOn(block.plots, date),
     intensityUnit: 'units/ha',
     applicatorId: block.personId,
-    machineId: null,
+    machineId: block.handToolId ?? null,
     justification: 'monitoring',
     efficacy: 'good',
   });

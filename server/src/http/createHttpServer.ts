@@ -36,7 +36,7 @@ export async function createHttpServer(settings: Settings): Promise<FastifyInsta
     // There are no cookies, so another site can embed only what is public anyway.
     crossOriginResourcePolicy: { policy: 'cross-origin' },
   });
-  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await server.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await server.register(staticFiles, { serve: false });
 
   const { requestsPerClientPerMinute, requestsPerUserPerMinute } = settings.rateLimits;

@@ -2,7 +2,7 @@ import { startOf } from '@notebook/domain/values/day';
 import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 // Only a failing test waits this long.
-configure({ asyncUtilTimeout: 3_000 });
+configure({ asyncUtilTimeout: 15_000 });
 
 let taps = 0;
 

@@ -63,6 +63,6 @@ test('a treatment has what Regulation 2023/564 asks for, split by area', () => {
     'Superficie tratada (ha)': '2,5',
     'Cantidad por ha': '1,5',
     'Cantidad total': '3,75',
-    Unidad: 'l',
+    Unidad: 'L',
   });
 });

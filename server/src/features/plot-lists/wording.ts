@@ -14,14 +14,14 @@ const en = {
     organic: 'organic',
     nitrateZone: 'nitrate zone',
   },
-  missing: (field: string) => `The ${field} is missing.`,
-  wrong: (field: string, text: string) => `“${text}” is not valid for: ${field}.`,
-  ambiguous: (text: string, readings: string[]) =>
+  missing: (field: string): string => `The ${field} is missing.`,
+  wrong: (field: string, text: string): string => `“${text}” is not valid for: ${field}.`,
+  ambiguous: (text: string, readings: string[]): string =>
     `“${text}” can be ${readings.join(' or ')}. Write it with two or four decimals.`,
-  areaRange: (text: string) => `The area “${text}” must be over 0 and at most 10,000 ha.`,
+  areaRange: (text: string): string => `The area “${text}” must be over 0 and at most 10,000 ha.`,
   strayCells:
     'This row has more cells than there are headings. A decimal comma may have split a number.',
-  otherSheet: (name: string) =>
+  otherSheet: (name: string): string =>
     `The sheet “${name}” also lists plots. Import it as a file of its own.`,
 };
 
@@ -42,14 +42,15 @@ const es: typeof en = {
     organic: 'ecológico',
     nitrateZone: 'zona vulnerable',
   },
-  missing: (field) => `Falta un dato: ${field}.`,
-  wrong: (field, text) => `«${text}» no vale como ${field}.`,
-  ambiguous: (text, readings) =>
+  missing: (field: string): string => `Falta un dato: ${field}.`,
+  wrong: (field: string, text: string): string => `«${text}» no vale como ${field}.`,
+  ambiguous: (text: string, readings: string[]): string =>
     `«${text}» puede ser ${readings.join(' o ').replace('.', ',')}. Escríbelo con dos o cuatro decimales.`,
-  areaRange: (text) => `La superficie «${text}» debe ser mayor que 0 y de 10.000 ha como máximo.`,
+  areaRange: (text: string): string =>
+    `La superficie «${text}» debe ser mayor que 0 y de 10.000 ha como máximo.`,
   strayCells:
     'Esta fila tiene más celdas que encabezados. Puede que una coma decimal haya partido un número.',
-  otherSheet: (name) =>
+  otherSheet: (name: string): string =>
     `La hoja «${name}» también tiene parcelas. Impórtala como un archivo aparte.`,
 };
 

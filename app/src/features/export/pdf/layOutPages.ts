@@ -50,6 +50,11 @@ function heightOf(strips: Strip[]): number {
   return strips.reduce((total, { height }) => total + height, 0);
 }
 
+/** So that no page starts with the remarks on the last row of the one before. */
+function keptTogether(strips: Strip[]): Strip {
+  return { html: strips.map(({ html }) => html).join(''), height: heightOf(strips) };
+}
+
 function stripsOf({
   title,
   remark,
@@ -71,10 +76,11 @@ function stripsOf({
   return {
     top: [...intro, ...heads],
     again: [titleStrip(`${title} (continuación)`), ...heads],
-    rows: rows.flatMap(({ cells, note }) => [
-      ...rowStrips(printed(cells), widths),
-      ...(note ? rowStrips([`Observaciones: ${note}`], [paper.width], 'note') : []),
-    ]),
+    rows: rows.flatMap(({ cells, note }) => {
+      const remarks = note ? rowStrips([`Observaciones: ${note}`], [paper.width], 'note') : [];
+      const strips = [...rowStrips(printed(cells), widths), ...remarks];
+      return [keptTogether(strips.slice(0, 2)), ...strips.slice(2)];
+    }),
   };
 }
 

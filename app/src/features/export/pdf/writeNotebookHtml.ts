@@ -43,11 +43,13 @@ export type CopyState = {
 export function writeNotebookHtml(book: CampaignBook, copy: CopyState): string {
   const { farm, campaign } = book;
   const pages = layOutPages(openingOf(copy), chaptersOf(book));
-  const holder = escapeHtml(joinParts(farm.name, farm.holderName, farm.holderTaxId));
+  const holder = escapeHtml(joinParts(farm.holderName, farm.name));
+  const taxId = farm.holderTaxId && `NIF <b>${escapeHtml(farm.holderTaxId)}</b>`;
+  const header = `<span>Titular / Explotación: <b>${holder}</b></span><span>${joinParts(taxId, `AÑO <b>${campaign.year}</b>`)}</span>`;
 
   const sheets = pages.map(
     (content, index) => `<section>
-      <header><span>Explotación / Titular: <b>${holder}</b></span><span>AÑO <b>${campaign.year}</b></span></header>
+      <header>${header}</header>
       <main>${content}</main>
       <footer><span>Generado el ${spanish.format.instant(copy.madeAt)}</span><span>Página ${index + 1} de ${pages.length}</span></footer>
     </section>`,
@@ -99,8 +101,13 @@ function chaptersOf(book: CampaignBook): Register[][] {
   return [
     holdingRegisters(book),
     plotRegisters(book),
-    [treatmentRegister(layout), nonChemicalRegister(layout), ...advice, ...otherTreatments],
-    fieldWork.map((register) => register(layout)),
+    [
+      treatmentRegister(layout),
+      nonChemicalRegister(layout),
+      ...advice,
+      ...otherTreatments,
+      ...fieldWork.map((register) => register(layout)),
+    ],
     [...book.farm.schemes.flatMap((scheme) => annexes[scheme](layout)), papersToKeep],
   ];
 }

@@ -17,6 +17,9 @@ import { exact, rounded, spanish, tableOf, type Register, type RegisterColumn } 
 
 const { t } = spanish;
 
+/** Alone in a cell, a small l would pass for a one. */
+const measureSigns = { l: 'L', kg: 'kg', units: t('catalogue.units') };
+
 export type LineEntry = Entry<Treatment> & { line: ProductLine };
 
 export function lineEntriesOf(layout: Layout): LineEntry[] {
@@ -30,7 +33,8 @@ type Controlled = { record: { justification: Justification | null; efficacy: Eff
 export const reasonColumn: RegisterColumn<Controlled> = [
   'Justificación de la actuación',
   24,
-  ({ record }) => record.justification && t(`terms.justifications.${record.justification}`),
+  ({ record }): string | null =>
+    record.justification && t(`terms.justifications.${record.justification}`),
 ];
 const efficacyColumn: RegisterColumn<Controlled> = [
   'Eficacia',
@@ -69,11 +73,7 @@ export function treatmentRegister(layout: Layout): Register {
       ({ line, record }) => rounded(perHectare(line.totalProduct, record.areaHa)),
     ],
     ['Cantidad total', 14, ({ line, shareOf }) => rounded(shareOf(line.totalProduct))],
-    [
-      'Unidad',
-      11,
-      ({ line }) => (line.totalMeasure === 'units' ? t('catalogue.units') : line.totalMeasure),
-    ],
+    ['Unidad', 11, ({ line }) => measureSigns[line.totalMeasure]],
     efficacyColumn,
     [
       'Caldo (l)',
@@ -164,7 +164,7 @@ export function treatedSeedRegister(layout: Layout): Register {
       null,
       ({ record, shareOf }) => exact(record.totalProduct && shareOf(record.totalProduct)),
     ],
-    ['Unidad', null, ({ record }) => record.totalProduct && record.totalMeasure],
+    ['Unidad', null, ({ record }) => record.totalProduct && measureSigns[record.totalMeasure]],
   ];
   return tableOf(
     '3.2 Registro de uso de semilla tratada',
@@ -205,7 +205,7 @@ export function storeRegister(layout: Layout, target: keyof typeof storeHeads = 
     ['Nombre comercial', 30, ({ productName }) => productName],
     ['Nº registro', 15, ({ regNo }) => regNo],
     ['Cantidad utilizada', 14, ({ totalProduct }) => exact(totalProduct)],
-    ['Unidad', 11, ({ totalMeasure }) => totalMeasure],
+    ['Unidad', 11, ({ totalMeasure }) => measureSigns[totalMeasure]],
     ...layout.crew<StoreTreatment>((record) => record),
     ['Eficacia', 12, (record) => efficacyColumn[2]({ record })],
   ];
