@@ -6,10 +6,12 @@ import Big from 'big.js';
 import type { Cell } from './readSheets';
 
 const squareMetres = /\bm2\b/;
+const scientificNotation = /^\d([.,]\d{1,15})?e[+-]\d\d?$/i;
 
 function readingsIn(cell: Cell): Decimal[] {
   // A spreadsheet's 0.1 + 0.2 has noise in its last digits.
   if (typeof cell === 'number') return [toDecimal(cell.toPrecision(12))];
+  if (scientificNotation.test(cell)) return readingsIn(Number(cell.replace(',', '.')));
   return cell.length > 30
     ? []
     : readTypedNumber(cell.normalize('NFKC').replace(/\s*(has?|m2)\.?\s*$/i, ''));

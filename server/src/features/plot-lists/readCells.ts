@@ -4,8 +4,13 @@ import { foldText } from '@notebook/domain/values/text';
 
 // Each reads one cell as people fill it in, and gives undefined for what it does not understand.
 
+/** Without the full stop that people leave after "Secano." or "Sec.". */
+function wordIn(text: string): string {
+  return foldText(text.normalize('NFKC')).replace(/\.$/, '');
+}
+
 function firstMatch<Value>(text: string, choices: [RegExp, Value][]): Value | undefined {
-  return choices.find(([pattern]) => pattern.test(foldText(text)))?.[1];
+  return choices.find(([pattern]) => pattern.test(wordIn(text)))?.[1];
 }
 
 const yes = /^(si|s|x|yes|y|true|verdadero|1)$/;
@@ -25,7 +30,7 @@ export function readIrrigation(
   heading: string,
 ): Pick<Planting, 'irrigated' | 'irrigationSystem'> | undefined {
   // Under "Regadío" alone, S may be "sí" or "secano".
-  if (foldText(text) === 's' && !/secano|s\W+r|sistema/.test(heading)) return undefined;
+  if (wordIn(text) === 's' && !/secano|s\W+r|sistema/.test(heading)) return undefined;
 
   const answer = firstMatch<IrrigationSystem | boolean>(text, [
     [/^(s|sec|secano|dry|rain-?fed)$/, false],
@@ -43,7 +48,7 @@ export function readIrrigation(
 }
 
 export function readCover(text: string, heading: string): Cover | undefined {
-  if (/^(invernadero|greenhouse)/.test(heading) && yes.test(foldText(text))) return 'greenhouse';
+  if (/^(invernadero|greenhouse)/.test(heading) && yes.test(wordIn(text))) return 'greenhouse';
   return firstMatch<Cover>(text, [
     [/^al$|aire|open/, 'open-air'],
     [no, 'open-air'],
@@ -54,7 +59,8 @@ export function readCover(text: string, heading: string): Cover | undefined {
 }
 
 /** By name or SIEX code, or both, as in "5 - CEBADA". Where it can mean several, the commonest. */
-export function readCrop(text: string): string | null {
+export function readCrop(cell: string): string | null {
+  const text = wordIn(cell);
   const spellings = [
     text,
     text.replace(/^\d+\W+/, ''),

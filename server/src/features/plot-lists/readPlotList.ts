@@ -33,7 +33,7 @@ export function readPlotList(sheets: Sheet[], words: PlotListWords): PlotList {
 function tidy(cell: Cell | undefined): string {
   return String(cell ?? '')
     .normalize('NFC')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 }
 
@@ -41,6 +41,7 @@ function readRows(allRows: Cell[][], columns: Columns, words: PlotListWords): Pl
   const rows = [...allRows.entries()]
     .slice(columns.start)
     .filter(([, cells]) => isPlotRow(cells, columns));
+  if (rows.length === 0) return { plots: [], problems: [{ row: 0, message: words.noRows }] };
   if (rows.length > mostPlotsPerList)
     throw new ApiError('too-large', `A list may have ${mostPlotsPerList} plots at most.`);
 

@@ -22,8 +22,16 @@ test.each([
   ['square metres', 'Nombre;Superficie (m²);Cultivo\nCañada;25.000;cebada'],
   ['a SIEX crop code', 'Nombre;Superficie;Cód. Producto\nCañada;2,5;5'],
   ['no headings', 'Cañada;2,50;cebada'],
+  ['full stops after words', 'Nombre;Ha;Cultivo;Secano/Regadío\nCañada;2,5;Cebada.;Secano.'],
+  ['scientific notation', 'Nombre;Ha;Cultivo\nCañada;2,50E+00;cebada'],
 ])('reads a list with %s', async (_, file) => {
   expect(await read(file)).toMatchObject({ plots: [ravine], problems: [] });
+});
+
+test('says so when a list has only its headings', async () => {
+  expect((await read('Nombre;Superficie;Cultivo\n')).problems).toEqual([
+    { row: 0, message: expect.stringMatching(/no plots|ninguna parcela/) },
+  ]);
 });
 
 test('reads a regional workbook, with SIGPAC in seven columns and no names', async () => {

@@ -1,6 +1,7 @@
 const en = {
   unreadable: 'This file cannot be read. Save it as .xlsx or .csv, with no password.',
   noHeadings: 'No list of plots was found. It needs columns such as Name, Area and Crop.',
+  noRows: 'This list has headings, but no plots under them.',
   fields: {
     name: 'name',
     areaHa: 'area',
@@ -29,6 +30,7 @@ const es: typeof en = {
   unreadable: 'No se puede leer este archivo. Guárdalo como .xlsx o .csv, sin contraseña.',
   noHeadings:
     'No se ha encontrado una lista de parcelas. Necesita columnas como Nombre, Superficie y Cultivo.',
+  noRows: 'Esta lista tiene encabezados, pero ninguna parcela debajo.',
   fields: {
     name: 'nombre',
     areaHa: 'superficie',
