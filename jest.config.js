@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Days are the phone's own, so the tests run where local midnight is not UTC midnight.
 process.env.TZ = 'Europe/Madrid';
 
@@ -36,6 +38,8 @@ function phoneProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest would leave one of two cores idle, and fill the memory of a machine with very many.
+  maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {

@@ -23,3 +23,10 @@ globalThis.TextDecoder = runInThisContext('TextDecoder');
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// A chart goes on fading in after its screen has gone. Its frames must end before the test file does.
+afterAll(async () => {
+  const lastFrame = new Promise(requestAnimationFrame);
+  globalThis.requestAnimationFrame = () => 0;
+  await lastFrame;
+});
