@@ -21,7 +21,7 @@ export async function seedDemo(services: Services): Promise<void> {
 }
 
 /** Each row is pushed as its author, and passes the same checks as one from a phone. */
-export function storeFarm(services: Services, { farm, members, rows }: DemoFarm): void {
+function storeFarm(services: Services, { farm, members, rows }: DemoFarm): void {
   const { db } = services;
   db.transaction(() => {
     const authors = demoUsers

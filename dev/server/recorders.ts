@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Mail, Mailer, PushMessage, PushSender } from '../../server/src/services';
 
-export type MailRecorder = Mailer & { sent: Mail[]; lastCodeFor(email: string): string };
-export type PushRecorder = PushSender & { sent: PushMessage[] };
+type MailRecorder = Mailer & { sent: Mail[]; lastCodeFor(email: string): string };
+type PushRecorder = PushSender & { sent: PushMessage[] };
 
 const leadingCode = new RegExp(`^\\d{${signInCodeLength}}\\b`);
 

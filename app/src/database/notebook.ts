@@ -34,7 +34,7 @@ export function openNotebook(
   return { db, userId, clock, randomId, activity: createStore(() => ({ version: 0, saves: 0 })) };
 }
 
-export function notebookFileOf(userId: string): string {
+function notebookFileOf(userId: string): string {
   return `notebook-${userId}.db`;
 }
 

@@ -7,7 +7,7 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, space, typeScale, useColors } from './theme';
 
-export type Tab<Name> = { name: Name; label: string; icon: IconName; count?: number };
+type Tab<Name> = { name: Name; label: string; icon: IconName; count?: number };
 
 type Props<Name> = { tabs: Tab<Name>[]; current: Name; onChange(name: Name): void };
 

@@ -97,7 +97,7 @@ function buildTheme(base: typeof MD3LightTheme, colors: typeof lightColors) {
 export const lightTheme = buildTheme(MD3LightTheme, lightColors);
 export const darkTheme = buildTheme(MD3DarkTheme, darkColors);
 
-export type Colors = typeof lightTheme.colors;
+type Colors = typeof lightTheme.colors;
 
 export function useColors(): Colors {
   return useTheme<typeof lightTheme>().colors;

@@ -20,7 +20,7 @@ export const mostAlertsListed = 500;
 const mailStateShape = type("'waiting' | 'sent' | 'failed'");
 export type MailState = typeof mailStateShape.infer;
 
-export const sentAlertShape = type({
+const sentAlertShape = type({
   farmId: 'string',
   messageId: 'string',
   recipients: type({

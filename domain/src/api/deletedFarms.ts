@@ -6,7 +6,7 @@ import { idShape } from '../values/id';
 /** How long after `DELETE /farms/:id` the owner may still `POST /farms/:id/undelete`. */
 export const daysToUndoDeletion = 30;
 
-export const deletedFarmShape = type({
+const deletedFarmShape = type({
   id: idShape,
   name: 'string',
   deletedAt: instantShape,

@@ -12,7 +12,7 @@ export const mostBytesPerPush = 4_000_000;
 export const cursorShape = type('0 < string <= 60');
 
 /** One save. The body is checked apart, so that a bad one is refused alone and not with its batch. */
-export const changeShape = type({
+const changeShape = type({
   revision: idShape,
   /** The revision that the form was opened on, or null for a new row. */
   baseRevision: idShape.or('null'),
@@ -28,7 +28,7 @@ export const changeShape = type({
 export type Change = typeof changeShape.infer;
 
 /** A change that the server applied. */
-export const logEntryShape = changeShape.merge({
+const logEntryShape = changeShape.merge({
   number: 'number.integer',
   serial: 'number.integer',
   /** Who made this change. */
@@ -38,7 +38,7 @@ export const logEntryShape = changeShape.merge({
 });
 export type LogEntry = typeof logEntryShape.infer;
 
-export const listedFarmShape = type({
+const listedFarmShape = type({
   id: idShape,
   cursor: cursorShape,
   members: memberShape.array(),
@@ -67,7 +67,7 @@ export type PushRequest = typeof pushRequestShape.infer;
 export const refusalReasons = ['campaign-closed', 'invalid', 'not-allowed'] as const;
 export type RefusalReason = (typeof refusalReasons)[number];
 
-export const changeResultShape = type.or(
+const changeResultShape = type.or(
   { revision: 'string', outcome: "'applied'" },
   { revision: 'string', outcome: "'conflict'", current: logEntryShape.or('null') },
   {

@@ -33,7 +33,7 @@ export const products = sqliteTable('products', {
   searchText: text('search_text').notNull(),
 });
 
-export type ProductFacts = Omit<Product, keyof typeof products.$inferSelect | 'uses'>;
+type ProductFacts = Omit<Product, keyof typeof products.$inferSelect | 'uses'>;
 
 export const productDetails = sqliteTable('product_details', {
   productId: integer('product_id').primaryKey(),
@@ -57,14 +57,14 @@ export const targets = sqliteTable('targets', {
   value: text('value', { mode: 'json' }).$type<Target>().notNull(),
 });
 
-export type Figures = Omit<AuthorisedUse, keyof Scope | keyof Target | 'label'>;
+type Figures = Omit<AuthorisedUse, keyof Scope | keyof Target | 'label'>;
 
 export const figures = sqliteTable('figures', {
   id: integer('id').primaryKey(),
   value: text('value', { mode: 'json' }).$type<Figures>().notNull(),
 });
 
-export type Wording = Omit<AuthorisedUse['label'], 'crop'>;
+type Wording = Omit<AuthorisedUse['label'], 'crop'>;
 
 export const wordings = sqliteTable('wordings', {
   id: integer('id').primaryKey(),

@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 
 import { authorisedUseShape, settings, type AuthorisedUse, type Setting } from './release';
 
-export const limitNames = [
+const limitNames = [
   'doseMin',
   'doseMax',
   'unit',

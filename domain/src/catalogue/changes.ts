@@ -6,7 +6,7 @@ import type { Product, Release } from './release';
 
 const expiryShape = dayShape.or('null');
 
-export const productChangeShape = type({
+const productChangeShape = type({
   regNo: 'string',
   name: 'string',
   /** `changed` is a product that was and is authorised: only it has `expiry` or `uses`. */
@@ -17,7 +17,7 @@ export const productChangeShape = type({
   uses: changedUseShape.array(),
 });
 export type ProductChange = typeof productChangeShape.infer;
-export type ExpiryChange = NonNullable<ProductChange['expiry']>;
+type ExpiryChange = NonNullable<ProductChange['expiry']>;
 
 export const releaseChangesShape = type({
   version: dayShape,

@@ -5,7 +5,7 @@ export type Measure = (typeof measures)[number];
 /** What a dose is multiplied by: hectares, litres of spray, tonnes of seed or produce, or m³. */
 export type DoseBasis = 'area' | 'spray' | 'weight' | 'volume';
 
-export type DoseUnitFacts = {
+type DoseUnitFacts = {
   basis: DoseBasis;
   /** Null where the unit says neither litres nor kilos, and the product's formulation does. */
   measure: Measure | null;

@@ -6,7 +6,7 @@ import { type CatalogueDatabase, changes, productDetails, products } from './cat
 import { compareProducts, type ProductChange } from './changes';
 import { readCatalogueInfo, readWholeProduct } from './readCatalogue';
 
-export const daysChangesAreKept = 90;
+const daysChangesAreKept = 90;
 
 /** A change, with the release that brought it to this phone. */
 export type NotedChange = ProductChange & { id: number; version: Day };

@@ -12,7 +12,7 @@ export type Scope = Pick<AuthorisedUse, 'crop' | 'exceptCrops' | 'setting' | 'or
 export type Availability = 'authorised' | 'withdrawn' | 'expired';
 
 /** In law a greenhouse is closed and can be walked into, so nets and low covers are open air. */
-export function settingOf(cover: Cover): Setting {
+function settingOf(cover: Cover): Setting {
   return cover === 'greenhouse' ? 'greenhouse' : 'open-air';
 }
 

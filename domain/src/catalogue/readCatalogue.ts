@@ -17,7 +17,7 @@ import { appliesTo, type Growing } from './offers';
 import type { AuthorisedUse, Product } from './release';
 
 export type CatalogueInfo = typeof info.$inferSelect;
-export type ProductWithoutUses = Omit<Product, 'uses'>;
+type ProductWithoutUses = Omit<Product, 'uses'>;
 
 /** Throws if the database is not a catalogue. */
 export function readCatalogueInfo(db: CatalogueDatabase): CatalogueInfo {

@@ -13,7 +13,7 @@ const mostSearchWords = 20;
 const { regNo, name, otherNames, substances, status, expiry, withdrawnOn } = products;
 const offerColumns = { regNo, name, otherNames, substances, status, expiry, withdrawnOn };
 
-export type ProductSearch = Growing & { day: Day; text: string };
+type ProductSearch = Growing & { day: Day; text: string };
 export type ProductOffer = Pick<Product, keyof typeof offerColumns> & {
   availability: Availability;
 };

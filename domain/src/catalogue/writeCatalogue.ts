@@ -7,7 +7,7 @@ import type { AuthorisedUse, Product, Release } from './release';
 import { searchTextOf } from './searchText';
 
 /** Gives a short hash of a text. */
-export type Fingerprinter = (text: string) => string;
+type Fingerprinter = (text: string) => string;
 
 type PartRow<Table extends SQLiteTable> = Omit<Table['$inferInsert'], 'id'>;
 type StoreOnce = <Table extends SQLiteTable>(table: Table, row: PartRow<Table>) => number;

@@ -19,7 +19,7 @@ export type Composition = Pick<
   | 'solublePhosphorus'
 >;
 
-export type CommonFertiliser = { id: string; name: Translated; composition: Composition };
+type CommonFertiliser = { id: string; name: Translated; composition: Composition };
 
 type Grade = [n: Decimal, p: Decimal, k: Decimal];
 

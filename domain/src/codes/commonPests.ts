@@ -2,7 +2,7 @@ import type { PestCode } from '../catalogue/release';
 import type { Translated } from '../values/language';
 import { matchesSearch } from '../values/text';
 
-export type CommonPest = {
+type CommonPest = {
   code: PestCode;
   name: Translated;
   /** Empty for a group that has none, such as all weeds. */

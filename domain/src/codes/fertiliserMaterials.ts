@@ -1,9 +1,9 @@
 import type { Translated } from '../values/language';
 
 /** `manure` takes in slurry. `mineral` takes in organo-mineral products, for their mineral part. */
-export type MaterialOrigin = 'manure' | 'sludge' | 'mineral' | 'other';
+type MaterialOrigin = 'manure' | 'sludge' | 'mineral' | 'other';
 
-export type FertiliserMaterial = { code: number; name: Translated; origin: MaterialOrigin };
+type FertiliserMaterial = { code: number; name: Translated; origin: MaterialOrigin };
 
 const table: [code: number, origin: MaterialOrigin, es: string, en: string][] = [
   [14, 'mineral', 'Abono inorgánico (mineral)', 'Mineral fertiliser'],

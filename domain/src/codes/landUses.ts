@@ -1,6 +1,6 @@
 import type { Translated } from '../values/language';
 
-export type LandUse = { code: string; name: Translated };
+type LandUse = { code: string; name: Translated };
 
 const table: [code: string, es: string, en: string][] = [
   ['TA', 'Tierras arables', 'Arable land'],
@@ -39,7 +39,3 @@ const table: [code: string, es: string, en: string][] = [
 
 /** SIGPAC's land uses, the commonest on farms first. */
 export const landUses: LandUse[] = table.map(([code, es, en]) => ({ code, name: { es, en } }));
-
-export function findLandUse(code: string | null): LandUse | null {
-  return landUses.find((landUse) => landUse.code === code) ?? null;
-}

@@ -1,5 +1,5 @@
 /** `number` is the province's at the INE, and `regionCode` that of its autonomous community. */
-export type Province = { number: number; name: string; regionCode: string };
+type Province = { number: number; name: string; regionCode: string };
 
 // prettier-ignore
 const namesByRegion: Record<string, Record<number, string>> = {

@@ -6,7 +6,7 @@ import { cucurbits, leafyVegetables, solanaceousFruit } from './scales/vegetable
 import { citrus, olive, pomeFruit, stoneFruit, vine } from './scales/woody';
 
 /** A growth stage, by its two-digit BBCH code. */
-export type Stage = { code: string; label: Translated };
+type Stage = { code: string; label: Translated };
 
 const scales: Record<ScaleId, Scale> = {
   general,

@@ -6,7 +6,6 @@ import { nameShape } from '../values/text';
 import { ropoNumberShape, taxIdShape } from './identifiers';
 
 export const cardLevels = ['basic', 'qualified', 'fumigator', 'pilot'] as const;
-export type CardLevel = (typeof cardLevels)[number];
 
 /** An applicator's licence. Expired ones stay, since they cover the treatments of their time. */
 export const cardShape = type({ level: type.enumerated(...cardLevels), expiry: dayShape });

@@ -2,7 +2,7 @@ import { type } from 'arktype';
 
 import { refuse } from '../values/problems';
 
-export type SigpacParts = {
+type SigpacParts = {
   province: number;
   municipality: number;
   aggregate: number;

@@ -8,7 +8,7 @@ import { longTextShape } from '../values/text';
 export const incidentKinds = ['pest', 'disease', 'weed', 'damage', 'other'] as const;
 export const severities = [1, 2, 3] as const;
 export const highestSeverity = 3;
-export const incidentStatuses = ['open', 'treated', 'closed'] as const;
+const incidentStatuses = ['open', 'treated', 'closed'] as const;
 
 export const incidentShape = type({
   date: dayShape,

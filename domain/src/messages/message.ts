@@ -20,8 +20,6 @@ export type Message = Saved<MessageBody>;
  */
 export const readMarkerShape = type({ upToSerial: 'number.integer >= 0' });
 
-export type ReadMarker = Saved<typeof readMarkerShape.infer>;
-
 export function readMarkerIdOf(farmId: string, userId: string): string {
   return `${farmId}-${userId}`;
 }

@@ -4,7 +4,7 @@ import type { Saved } from '../rows/saved';
 import { idShape } from '../values/id';
 
 export const mostPhotos = 6;
-export const longestPhotoSide = 1600;
+const longestPhotoSide = 1600;
 
 export const sha256Shape = type(/^[0-9a-f]{64}$/);
 
@@ -21,7 +21,7 @@ export const photoShape = type({
 export type PhotoBody = typeof photoShape.infer;
 export type Photo = Saved<PhotoBody>;
 
-export type PhotoSize = { width: number; height: number };
+type PhotoSize = { width: number; height: number };
 
 /** Shrinks to the longest side allowed, and never enlarges. */
 export function fitPhotoSize({ width, height }: PhotoSize): PhotoSize {

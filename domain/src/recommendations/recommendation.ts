@@ -8,7 +8,7 @@ import { refuse } from '../values/problems';
 import { longTextShape } from '../values/text';
 import { signerShape } from './signature';
 
-export const recommendationStates = ['open', 'applied', 'declined'] as const;
+const recommendationStates = ['open', 'applied', 'declined'] as const;
 
 export const recommendationShape = mixShape
   .merge({

@@ -4,13 +4,13 @@ import { dayShape, instantShape } from '../values/day';
 import { idShape } from '../values/id';
 import { longTextShape, nameShape, shortTextShape } from '../values/text';
 
-export const mostPlotsPerRecord = 5000;
+const mostPlotsPerRecord = 5000;
 
 export const optionalPlotIdsShape = idShape.array().atMostLength(mostPlotsPerRecord);
 export const plotIdsShape = optionalPlotIdsShape.atLeastLength(1);
 
 /** Someone saw a warning and saved all the same. */
-export const confirmationShape = type({
+const confirmationShape = type({
   /** The code of the rule's finding, such as `harvest-too-early`. */
   warning: nameShape,
   userId: idShape,

@@ -1,6 +1,5 @@
 import { type } from 'arktype';
 
-import type { Saved } from '../rows/saved';
 import { shortTextShape } from '../values/text';
 import { envelopeShape } from './envelope';
 
@@ -15,4 +14,3 @@ export const phenologyShape = envelopeShape.merge({
 });
 
 export type PhenologyBody = typeof phenologyShape.infer;
-export type Phenology = Saved<PhenologyBody>;

@@ -29,7 +29,7 @@ export function goesInTank(doseUnit: DoseUnit): boolean {
   return basis === 'spray' || (basis === 'area' && measure !== 'units');
 }
 
-export type ShownAmount = { value: Decimal; unit: Measure | 'ml' | 'g' };
+type ShownAmount = { value: Decimal; unit: Measure | 'ml' | 'g' };
 
 const thousandths = { l: 'ml', kg: 'g' } as const;
 

@@ -8,7 +8,7 @@ import type { Treatment } from './treatment';
 export type NamedProduct = Pick<ProductLine, 'regNo' | 'productName'>;
 
 /** A number typed from a label may read `25.509`, and an emergency product may have only a name. */
-export function isSameProduct(one: NamedProduct, other: NamedProduct): boolean {
+function isSameProduct(one: NamedProduct, other: NamedProduct): boolean {
   if (one.regNo === '' || other.regNo === '') {
     return foldText(one.productName) === foldText(other.productName);
   }

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 
-export const shortTextLimit = 200;
+const shortTextLimit = 200;
 export const longTextLimit = 5000;
 
 /** Text that may be left out is the empty string, never null. */

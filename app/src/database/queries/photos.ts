@@ -9,7 +9,7 @@ import { deleteRow, saveRow } from '../saveRow';
 import { photos } from '../tables/rows';
 import { inTransaction } from '../transaction';
 
-export type PhotoSubject = { farmId: string } & Pick<PhotoBody, 'subjectTable' | 'subjectId'>;
+type PhotoSubject = { farmId: string } & Pick<PhotoBody, 'subjectTable' | 'subjectId'>;
 
 /** What a form did to its photos. Not the whole list, which would drop any that a pull brought. */
 export type PhotoEdits = {

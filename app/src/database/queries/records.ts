@@ -7,7 +7,7 @@ import { readRow, selectRows } from '../readRows';
 import { records } from '../tables/rows';
 
 /** Both ends count, and either may be left open. A campaign is one. */
-export type Period = { start?: Day; end?: Day };
+type Period = { start?: Day; end?: Day };
 
 /** A condition on records. Ids are unique, so finding one in the text spares parsing every body. */
 export function citesAnyOf(plotIds: string[]): SQL {

@@ -12,10 +12,10 @@ import type { SharedFile } from '../../services/sharing';
 import { csvFile, pdfFile, registersIn, siexFile, zipFile, type ExportFormat } from './exportFiles';
 import { readCopyState, readSiex } from './readExportState';
 
-export type ExportOrder = { farms: Farm[]; year: number; format: ExportFormat };
+type ExportOrder = { farms: Farm[]; year: number; format: ExportFormat };
 
 /** A farm whose export is missing or incomplete, and why. */
-export type ExportRemark = { farm: Farm; text: string };
+type ExportRemark = { farm: Farm; text: string };
 
 type ExportMany = UseMutationResult<ExportRemark[], Error, ExportOrder> & { doneCount: number };
 

@@ -7,7 +7,7 @@ import { useApi } from '../../api/signedIn';
 import type { Push } from '../../services/push';
 import { useServices } from '../../services/services';
 
-export type PushState = 'on' | 'denied' | 'unavailable';
+type PushState = 'on' | 'denied' | 'unavailable';
 
 /** Tells the server where this phone's pushes go, or that it takes none. */
 export async function registerForPush(

@@ -16,7 +16,7 @@ import type { Database } from '../../services/databases';
 import { finishMix } from '../../widgets/mix/finishMix';
 import type { Assistant } from '../../widgets/mix/useAssistant';
 
-export type GrownCrop = { growing: Growing; plotsByFarm: Map<string, Plot[]> };
+type GrownCrop = { growing: Growing; plotsByFarm: Map<string, Plot[]> };
 
 /** What all the farms on this phone grow on a day, the commonest first. */
 export function readGrownCrops(db: Database, day: Day): GrownCrop[] {

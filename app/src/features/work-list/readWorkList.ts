@@ -7,10 +7,10 @@ import { readTrapsOverThreshold, type TrapOverThreshold } from '../../database/q
 import type { Database } from '../../services/databases';
 
 type OfFarm = { farmId: string };
-export type OverdueRecommendation = OfFarm & { id: string; until: Day; productName: string };
-export type BreachCount = OfFarm & { campaignId: string; year: number; count: number };
+type OverdueRecommendation = OfFarm & { id: string; until: Day; productName: string };
+type BreachCount = OfFarm & { campaignId: string; year: number; count: number };
 
-export type WorkList = {
+type WorkList = {
   farmNames: Map<string, string>;
   incidents: SevereIncident[];
   traps: TrapOverThreshold[];

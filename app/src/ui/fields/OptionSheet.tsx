@@ -14,7 +14,7 @@ import { SearchField } from './SearchField';
 
 export const mostWithoutSearch = 9;
 
-export type OptionListProps<Value> = {
+type OptionListProps<Value> = {
   /** All of them, or a function that finds them for a search, best first. */
   options: Option<Value>[] | ((search: string) => Option<Value>[]);
   value: Value | null;

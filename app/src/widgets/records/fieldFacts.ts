@@ -36,6 +36,7 @@ export function fertiliserFacts(body: FertiliserBody, words: Words, names: FarmN
     fact(t('recordFields.supplied'), supplied && describeNutrients(supplied, words)),
     fact(t('recordFields.method'), t(`recordFields.methods.${body.method}`)),
     fact(t('recordFields.area'), format.exact(body.areaHa, 'ha')),
+    fact(t('recordFields.fertigationWater'), describeAmount(body.waterM3Ha, 'm³/ha', words)),
     fact(t('recordFields.kind'), body.kind && t(`recordFields.kinds.${body.kind}`)),
     fact(t('recordFields.materialClass'), material && material.name[language]),
     fact(t('recordFields.density'), describeAmount(body.density, 'kg/l', words)),
@@ -92,6 +93,10 @@ export function harvestFacts(body: HarvestBody, words: Words, names: FarmNames):
     fact(t('recordFields.buyerRegisterNumber'), body.buyerRegisterNumber),
     fact(t('recordFields.deliveryNote'), body.deliveryNote),
     fact(t('recordFields.mown'), body.mown ? t('common.yes') : null),
+    fact(
+      t('recordFields.declarations'),
+      body.declarations.map((name) => t(`recordFields.declarationNames.${name}`)).join(', '),
+    ),
   ];
 }
 

@@ -34,6 +34,7 @@ export function storeTreatmentFacts(
   return [
     fact(t('registers.target'), t(`registers.targets.${body.target}`)),
     fact(t('registers.description'), body.description),
+    fact(t('registers.targetCode'), body.targetCode === null ? null : String(body.targetCode)),
     fact(t('registers.amountTreated'), format.exact(body.amountTreated, unit)),
     fact(t('terms.pest'), body.pest),
     fact(t('registers.product'), body.productName),
@@ -56,7 +57,8 @@ function controlFacts(
   ];
 }
 
-export function treatedSeedFacts(body: TreatedSeedBody, { t, format }: Words): Fact[] {
+export function treatedSeedFacts(body: TreatedSeedBody, words: Words): Fact[] {
+  const { t, format } = words;
   return [
     fact(t('registers.seed'), format.exact(body.seedKg, 'kg')),
     fact(t('recordFields.area'), format.exact(body.areaHa, 'ha')),
@@ -64,6 +66,7 @@ export function treatedSeedFacts(body: TreatedSeedBody, { t, format }: Words): F
     fact(t('registers.product'), body.productName),
     fact(t('registers.regNo'), body.regNo),
     fact(t('registers.substance'), body.substance),
+    fact(t('registers.totalProduct'), describeAmount(body.totalProduct, body.totalMeasure, words)),
     fact(t('recordFields.lot'), body.lot),
     fact(t('terms.efficacy'), body.efficacy && t(`terms.efficacies.${body.efficacy}`)),
   ];
@@ -86,5 +89,6 @@ export function fertiliserPlanFacts(body: FertiliserPlanBody, words: Words): Fac
     fact(t('registers.expectedYield'), format.exact(body.expectedYieldKgHa, 'kg/ha')),
     fact(t('registers.previousCrop'), cropName(body.previousCrop, language)),
     fact(t('registers.needs'), describeNutrients(body, words)),
+    fact(t('registers.madeWithTool'), body.madeWithTool ? t('common.yes') : null),
   ];
 }

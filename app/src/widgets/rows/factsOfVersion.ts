@@ -59,7 +59,7 @@ export function factsOfVersion(
   return forTable(factsByTable, version, words, names);
 }
 
-export type FactPair = { label: string; one: string; other: string };
+type FactPair = { label: string; one: string; other: string };
 
 /** Matches two versions' facts by label. */
 export function pairFacts(ones: Fact[], others: Fact[]): FactPair[] {

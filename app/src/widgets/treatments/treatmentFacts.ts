@@ -34,6 +34,10 @@ export function applicationFacts(treatment: TreatmentBody, words: Words, names: 
     { label: t('terms.applicator'), value: nameIn(names.people, treatment.applicatorId) },
     { label: t('terms.machine'), value: nameIn(names.machines, treatment.machineId) },
     { label: t('treatments.startTime'), value: treatment.startTime },
+    {
+      label: t('treatments.drainedOn'),
+      value: treatment.drainedOn && format.day(treatment.drainedOn),
+    },
     { label: t('treatments.sky'), value: sky && t(`treatments.skies.${sky}`) },
     { label: t('treatments.wind'), value: windSpeed && format.exact(windSpeed, 'm/s') },
     { label: t('treatments.temperature'), value: temperatureC && format.exact(temperatureC, '°C') },
@@ -47,10 +51,7 @@ export function applicationFacts(treatment: TreatmentBody, words: Words, names: 
   return facts.map(({ label, value }) => ({ label, value: value ?? '' }));
 }
 
-export function mixFacts(
-  { crop, areaHa, tankVolumeL }: Mix,
-  { t, format, language }: Words,
-): Fact[] {
+function mixFacts({ crop, areaHa, tankVolumeL }: Mix, { t, format, language }: Words): Fact[] {
   const spray = tankVolumeL && [
     format.rounded(tankVolumeL, 'l'),
     format.rounded(perHectare(tankVolumeL, areaHa), 'l/ha'),
@@ -72,6 +73,7 @@ function describeLine(line: ProductLine, words: Words): string {
     describeProductAmount(line.totalProduct, line.totalMeasure, words),
     t('treatments.safetyIs', { interval: safetyText(line.safetyDays, words) }),
     line.origin.kind === 'outside' && t(`terms.outsideReasons.${line.origin.reason}`),
+    line.authorisationCode,
   ];
   return parts.filter(Boolean).join(' · ');
 }

@@ -7,7 +7,7 @@ import { dirname, join } from 'node:path';
 import { listReleases, readRelease, releaseStamp } from '../catalogue/releaseFiles';
 
 /** A release and the one before it. */
-export type ReleasePair = { folder: string; previous: Day; version: Day };
+type ReleasePair = { folder: string; previous: Day; version: Day };
 
 /** Newest first. */
 export function listPairs(folder: string): ReleasePair[] {

@@ -4,7 +4,7 @@ import SQLite from 'better-sqlite3';
 import { type BetterSQLite3Database, drizzle } from 'drizzle-orm/better-sqlite3';
 import { createHash } from 'node:crypto';
 
-export type BuiltCatalogue = BetterSQLite3Database & { $client: SQLite.Database };
+type BuiltCatalogue = BetterSQLite3Database & { $client: SQLite.Database };
 
 /** The database that phones get, in memory. */
 export function buildCatalogueDatabase(release: Release): BuiltCatalogue {

@@ -13,7 +13,7 @@ import type { PlotListWords } from './wording';
 /** A row's problem, in the user's words. */
 export class RowProblem extends Error {}
 
-export type RowReader = {
+type RowReader = {
   words: PlotListWords;
   textOf(heading: Heading): string;
   headingOf(heading: Heading): string;

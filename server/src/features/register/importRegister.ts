@@ -9,7 +9,7 @@ import type { RegisterProduct } from './registerFile';
 import type { Report } from './report';
 import { keepVanishedProducts } from './vanishedProducts';
 
-export type ImportOptions = {
+type ImportOptions = {
   folder: string;
   version: Day;
   siexFolder?: string;

@@ -9,7 +9,7 @@ const optionalText = text.default(null);
 const dose = type('number | null').pipe((value) => value ?? 0);
 
 /** A column that limits a use must be there: read as blank, it would lift the limit unnoticed. */
-export const registerUseShape = type({
+const registerUseShape = type({
   Cultivo: text,
   CodigoAgente: optionalText,
   Agente: text,

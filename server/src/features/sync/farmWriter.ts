@@ -9,7 +9,7 @@ import { appendToLog } from './log';
 import { type StoredRow, writeRow } from './rows';
 import { giveSerial } from './serials';
 
-export type FarmWriter = {
+type FarmWriter = {
   write(change: Change, current: StoredRow<TableName> | null): void;
   saveCounters(): void;
 };

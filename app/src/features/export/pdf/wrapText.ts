@@ -14,7 +14,7 @@ const widths = new Map(
   ),
 );
 
-export function widthOf(text: string): number {
+function widthOf(text: string): number {
   let total = 0;
   for (const character of text) total += widths.get(character) ?? 0.95;
   return total;

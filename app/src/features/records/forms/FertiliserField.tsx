@@ -13,7 +13,7 @@ import { PickBox } from '../../../ui/fields/PickBox';
 import { Text } from '../../../ui/Text';
 import type { ValuesOf } from '../../../widgets/forms/values';
 
-export type FertiliserChoice = ValuesOf<Composition> & { product: string };
+type FertiliserChoice = ValuesOf<Composition> & { product: string };
 
 export const noFertiliser: FertiliserChoice = {
   product: '',

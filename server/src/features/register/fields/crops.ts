@@ -5,7 +5,7 @@ import { covers } from '../text/cropNames';
 import type { Wording } from '../text/figures';
 import type { Sentence } from '../text/sentences';
 
-export type CropScope = { crop: string; exceptCrops: string[] };
+type CropScope = { crop: string; exceptCrops: string[] };
 
 const filler = String.raw`(?:[ :]+(?:en|para|el|la|los|las|uso|de|cultivos?|tipo|sobre|autorizado|hojas)\b)*[ :]*`;
 const leavingOut = new RegExp(

@@ -2,7 +2,7 @@ import { doseUnits, type DoseUnit } from '@notebook/domain/catalogue/doseUnit';
 import { foldText } from '@notebook/domain/values/text';
 
 /** Our unit, and what to multiply the register's figure by. */
-export type UnitReading = { unit: DoseUnit; scale: number };
+type UnitReading = { unit: DoseUnit; scale: number };
 
 const respellings: [RegExp, string][] = [
   [/\(.*\)|(de )?semillas?|[ .]/g, ''],
