@@ -8,6 +8,8 @@ import type { Browser } from 'playwright-core';
 import type { Still } from './film';
 
 const size = { width: 360, height: 720 };
+/** The caption is at the top, where a player's controls do not cover it. */
+const captionHeight = 80;
 
 /** H.264 in the form that every phone plays, able to start before it has all arrived. */
 const encoding =
@@ -46,10 +48,10 @@ function captionedPage({ picture, caption, finger }: Still): string {
     <style>
       body { margin: 0; overflow: hidden; background: #1d1c17 }
       img { display: block; width: ${size.width}px }
-      p { display: grid; place-items: center; height: 80px; margin: 0 12px; color: white; font: 500 19px/23px Roboto, sans-serif; text-align: center }
+      p { display: grid; place-items: center; height: ${captionHeight}px; margin: 0 12px; color: white; font: 500 19px/23px Roboto, sans-serif; text-align: center }
       i { position: absolute; width: 56px; height: 56px; margin: -32px; border: 4px solid #f57c00; border-radius: 50%; background: #ffb74d44 }
     </style>
+    <p>${escapeHtml(caption)}</p>
     <img src="data:image/jpeg;base64,${picture.toString('base64')}">
-    ${finger ? `<i style="left:${finger.x}px;top:${finger.y}px"></i>` : ''}
-    <p>${escapeHtml(caption)}</p>`;
+    ${finger ? `<i style="left:${finger.x}px;top:${captionHeight + finger.y}px"></i>` : ''}`;
 }

@@ -15,7 +15,7 @@ export function Figure({ label, value }: Fact): ReactNode {
         {label}
       </Text>
       <Text kind={value.length > 12 ? 'title' : 'figure'} tone="good">
-        {value || '…'}
+        {value || '–'}
       </Text>
     </View>
   );

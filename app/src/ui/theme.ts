@@ -85,6 +85,7 @@ export const accents = {
   gold: '#96660A',
   plum: '#84447D',
   teal: '#11726B',
+  red: '#B3261E',
 };
 export const onAccent = '#FFFFFF';
 

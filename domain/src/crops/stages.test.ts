@@ -1,5 +1,5 @@
 import { crops } from './crops';
-import { stageLabel, stagesOf } from './stages';
+import { stageLabel, stagesOf, translateStage } from './stages';
 
 test('every crop has two-digit stages in rising order', () => {
   for (const crop of crops) {
@@ -20,4 +20,10 @@ test('almond grows by the scale of stone fruit, though it is not in that group',
 
 test('an unknown crop gets the general scale', () => {
   expect(stagesOf('yuzu')).toEqual(stagesOf('all-plants'));
+});
+
+test('a stage recorded in English is read in Spanish', () => {
+  const recorded = { stageCode: '81', stageLabel: 'Colour starts to turn' };
+
+  expect(translateStage(recorded, 'es')).toBe('Inicio del envero');
 });

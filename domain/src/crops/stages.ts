@@ -35,3 +35,17 @@ export function stagesOf(cropId: string): Stage[] {
 export function stageLabel(cropId: string, code: string, language: Language): string | null {
   return stagesOf(cropId).find((stage) => stage.code === code)?.label[language] ?? null;
 }
+
+/** A recorded stage's label, for a reader whose language may not be its author's. */
+export function translateStage(
+  recorded: { stageCode: string; stageLabel: string },
+  language: Language,
+): string {
+  for (const scale of Object.values(scales)) {
+    for (const [code, es, en] of scale) {
+      if (code === recorded.stageCode && [es, en].includes(recorded.stageLabel))
+        return { es, en }[language];
+    }
+  }
+  return recorded.stageLabel;
+}

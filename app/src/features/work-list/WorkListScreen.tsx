@@ -9,6 +9,7 @@ import { List, ListHeading } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
+import { accents } from '../../ui/theme';
 import { useMyChanges } from '../../widgets/catalogue/useMyChanges';
 import { joinParts } from '../../widgets/records/recordWords';
 import { usePullToRefresh } from '../../widgets/sync/usePullToRefresh';
@@ -16,7 +17,7 @@ import { describeCatch } from '../../widgets/traps/describeCatch';
 import { useToday } from '../../widgets/useToday';
 import { readWorkList } from './readWorkList';
 
-type Job = { icon: IconName; title: string; subtitle: string; onPress(): void };
+type Job = { icon: IconName; accent?: string; title: string; subtitle: string; onPress(): void };
 
 export function WorkListScreen(): ReactNode {
   const { t } = useWords();
@@ -53,18 +54,21 @@ function useJobsByHeading(): [string, Job[]][] {
 
   const incidentJobs = work.incidents.map(({ id, farmId, plotName, description }): Job => ({
     icon: 'alert-outline',
+    accent: accents.red,
     title: on(farmId, plotName),
     subtitle: shorten(description),
     onPress: () => navigate('Incident', { incidentId: id }),
   }));
   const trapJobs = work.traps.map((trap): Job => ({
     icon: 'trending-up',
+    accent: accents.red,
     title: on(trap.farmId, trap.pest),
     subtitle: describeCatch(trap, words),
     onPress: () => navigate('Trap', { trapId: trap.trapId }),
   }));
   const breachJobs = work.breaches.map(({ farmId, campaignId, year, count }): Job => ({
     icon: 'alert-octagon-outline',
+    accent: accents.gold,
     title: on(farmId),
     subtitle: joinParts(t('checks.breachCount', { count }), t('campaigns.named', { year })),
     onPress: () => navigate('NotebookCheck', { farmId, campaignId }),
@@ -77,6 +81,7 @@ function useJobsByHeading(): [string, Job[]][] {
   }));
   const overdueJobs = work.overdue.map(({ id, farmId, productName, until }): Job => ({
     icon: 'clock-alert-outline',
+    accent: accents.gold,
     title: on(farmId, productName),
     subtitle: t('recommendations.overdue', { day: format.dayAndMonth(until) }),
     onPress: () => navigate('Recommendation', { recommendationId: id }),

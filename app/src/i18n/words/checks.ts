@@ -2,8 +2,7 @@ const en = {
   title: 'Notebook check',
   open: 'See the check',
   clean: 'Nothing found',
-  scope:
-    'By the law and this farm’s schemes, on what the notebook holds. It is no official inspection.',
+  scope: 'Checked against the law and this farm’s schemes. This is not an official inspection.',
   breachCount_one: '1 breach',
   breachCount_other: '{{count}} breaches',
   gapCount_one: '1 detail missing',
@@ -103,7 +102,7 @@ const es: typeof en = {
   open: 'Ver la revisión',
   clean: 'No se ha encontrado nada',
   scope:
-    'Según la ley y las certificaciones de la explotación, con lo anotado. No es una inspección oficial.',
+    'Revisado según la ley y las certificaciones de la explotación. No es una inspección oficial.',
   breachCount_one: '1 incumplimiento',
   breachCount_other: '{{count}} incumplimientos',
   gapCount_one: 'Falta 1 dato',

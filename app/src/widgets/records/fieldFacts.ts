@@ -1,4 +1,5 @@
 import { findFertiliserMaterial } from '@notebook/domain/codes/fertiliserMaterials';
+import { translateStage } from '@notebook/domain/crops/stages';
 import { areaOn } from '@notebook/domain/farms/plot';
 import { plotsOf } from '@notebook/domain/records/envelope';
 import { nutrientForms, type FertiliserBody } from '@notebook/domain/records/fertiliser';
@@ -52,8 +53,8 @@ export function fertiliserFacts(body: FertiliserBody, words: Words, names: FarmN
   ];
 }
 
-export function phenologyFacts(body: PhenologyBody, { t }: Words): Fact[] {
-  return [fact(t('terms.stage'), body.stageLabel), fact('BBCH', body.stageCode)];
+export function phenologyFacts(body: PhenologyBody, { t, language }: Words): Fact[] {
+  return [fact(t('terms.stage'), translateStage(body, language)), fact('BBCH', body.stageCode)];
 }
 
 export function workFacts(body: WorkBody, words: Words): Fact[] {

@@ -1,5 +1,6 @@
+import { translateStage } from '@notebook/domain/crops/stages';
 import { perHectare } from '@notebook/domain/records/perHectare';
-import { type ByRecordType, forRecord, type RecordBody } from '@notebook/domain/records/record';
+import { forRecord, type ByRecordType, type RecordBody } from '@notebook/domain/records/record';
 
 import type { Words } from '../../i18n/useWords';
 import { treatmentSummary } from '../treatments/treatmentWords';
@@ -15,7 +16,8 @@ import {
 const summaries: ByRecordType<string, [Words]> = {
   treatment: treatmentSummary,
   fertiliser: (body, words) => joinParts(body.product, describeDressing(body, words)),
-  phenology: ({ stageCode, stageLabel }) => joinParts(stageLabel, `BBCH\u00a0${stageCode}`),
+  phenology: (stage, { language }) =>
+    joinParts(translateStage(stage, language), `BBCH\u00a0${stage.stageCode}`),
   work: (body, words) =>
     joinParts(describeTask(body, words), describeAmount(body.hours, 'h', words)),
   irrigation: ({ m3, areaHa }, { format }) =>

@@ -1,6 +1,7 @@
 import { kilosPerHectareByPlot } from '@notebook/domain/checks/plotRecords';
 import { findFertiliserMaterial } from '@notebook/domain/codes/fertiliserMaterials';
 import { cropName } from '@notebook/domain/crops/crops';
+import { translateStage } from '@notebook/domain/crops/stages';
 import { areaOn, plantingOn, type Plot } from '@notebook/domain/farms/plot';
 import { nutrientForms, type Fertiliser } from '@notebook/domain/records/fertiliser';
 import type { FertiliserPlan } from '@notebook/domain/records/fertiliserPlan';
@@ -185,5 +186,5 @@ export const workRegister = registerOf('work', 'Labores culturales', [
 
 export const phenologyRegister = registerOf('phenology', 'Fenología', [
   ['BBCH', 10, ({ record }) => record.stageCode],
-  ['Estado', 56, ({ record }) => record.stageLabel],
+  ['Estado', 56, ({ record }) => translateStage(record, 'es')],
 ]);
