@@ -43,8 +43,23 @@ export function compareUses(before: AuthorisedUse[], after: AuthorisedUse[]): Ch
   }
 
   for (const use of after) targetOf(use).after.push(use);
-  for (const use of before) targetOf(use).before.push(use);
+  for (const use of withPestsRespelled(before, after)) targetOf(use).before.push(use);
   return [...targets.values()].flatMap(compareTarget);
+}
+
+/** The ministry corrects Latin names. A pest that keeps its code and common name is the same pest. */
+function withPestsRespelled(before: AuthorisedUse[], after: AuthorisedUse[]): AuthorisedUse[] {
+  const identityOf = ({ pest, pestCode }: AuthorisedUse) =>
+    [pestCode?.list, pestCode?.code, pest.split(',')[0]].join();
+  const oldNames = new Set(before.map(({ pest }) => pest));
+  const newNames = new Set(after.map(({ pest }) => pest));
+  const newlyNamed = after.filter(({ pest, pestCode }) => pestCode && !oldNames.has(pest));
+
+  return before.map((use) => {
+    if (newNames.has(use.pest)) return use;
+    const successor = newlyNamed.find((other) => identityOf(other) === identityOf(use));
+    return { ...use, pest: successor?.pest ?? use.pest };
+  });
 }
 
 function compareTarget({ crop, pest, before, after }: Target): ChangedUse[] {

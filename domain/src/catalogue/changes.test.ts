@@ -91,3 +91,29 @@ test('the changes survive being stored as JSON', () => {
 
   expect(releaseChangesShape.assert(JSON.parse(JSON.stringify(changes)))).toEqual(changes);
 });
+
+test('a correction to a pest’s Latin name is no change', () => {
+  const use = { ...aphids, pestCode: { list: 'pests', code: 72 } };
+
+  expect(
+    changedUses(
+      [{ ...use, pest: 'Pulgones, Afididae' }],
+      [{ ...use, pest: 'Pulgones, Aphididae' }],
+    ),
+  ).toEqual([]);
+});
+
+test('another species under the same common name is a change', () => {
+  const cottonAphid = {
+    ...aphids,
+    pest: 'Pulgones, Aphis gossypii',
+    pestCode: { list: 'pests', code: 1 },
+  };
+  const beanAphid = {
+    ...aphids,
+    pest: 'Pulgones, Aphis fabae',
+    pestCode: { list: 'pests', code: 2 },
+  };
+
+  expect(changedUses([cottonAphid], [beanAphid])).toHaveLength(2);
+});

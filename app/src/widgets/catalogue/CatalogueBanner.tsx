@@ -10,8 +10,13 @@ import { useCatalogue, useCatalogueState } from './useCatalogue';
 
 const mostDaysOld = 30;
 
+type Props = {
+  /** One line, to leave room for search results above the keyboard. */
+  brief?: boolean;
+};
+
 /** Says when the phone's catalogue cannot be relied on: it is missing, old, or only a sample. */
-export function CatalogueBanner(): ReactNode {
+export function CatalogueBanner({ brief = false }: Props): ReactNode {
   const { t } = useWords();
   const today = useToday();
   const catalogue = useCatalogue();
@@ -20,12 +25,15 @@ export function CatalogueBanner(): ReactNode {
 
   // From the release's date: a fresh download of an old release is still old.
   const daysOld = daysBetween(catalogue.info.version, today);
+  const isOld = daysOld > mostDaysOld;
+  const age = t('catalogue.oldTitle', { days: daysOld });
   return (
     <>
-      {daysOld > mostDaysOld && (
+      {isOld && brief && <Notice tone="warning" text={age} />}
+      {isOld && !brief && (
         <Notice
           tone="warning"
-          title={t('catalogue.oldTitle', { days: daysOld })}
+          title={age}
           text={t('catalogue.oldText')}
           actions={[{ label: t('catalogue.update'), ...askedUpdate }]}
         />

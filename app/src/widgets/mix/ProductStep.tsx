@@ -59,7 +59,7 @@ export function ProductStep({ assistant }: { assistant: Assistant }): ReactNode 
         ListHeaderComponent={
           <Column padded gap="medium">
             <SearchField autoFocus label={t('assistant.search')} value={text} onChange={setText} />
-            <CatalogueBanner />
+            <CatalogueBanner brief={text !== ''} />
             {growing.organic && (
               <Notice tone="good" icon="leaf" text={t('assistant.organicOnly')} />
             )}

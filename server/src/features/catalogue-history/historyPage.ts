@@ -55,14 +55,15 @@ function releaseSection(
     .map((kind) => ({ kind, changes: products.filter((change) => kindOfChange(change) === kind) }))
     .filter(({ changes }) => changes.length > 0);
   const counts = groups.map(
-    ({ kind, changes }) => `${nameOfKind(kind, language)}: <b>${changes.length}</b>`,
+    ({ kind, changes }) =>
+      `<span class="${kind}">${nameOfKind(kind, language)}: <b>${changes.length}</b></span>`,
   );
   const listed = groups
     .flatMap(({ changes }) => changes)
     .slice(0, query.release ? undefined : productsInSight);
 
   return `<h2>${spanishDate(version)}<br><small>${words.since(spanishDate(previousVersion))}</small></h2>
-    <p>${counts.join(' · ') || words.noChanges}</p>
+    <p class="counts">${counts.join(' ') || words.noChanges}</p>
     ${listed.map((change) => productCard(change, language)).join('')}
     ${listed.length < products.length ? link({ ...query, release: version }, words.seeAll(products.length)) : ''}`;
 }

@@ -1,6 +1,6 @@
 export const historyStyle = `
   * { box-sizing: border-box; margin: 0 }
-  body { background: #faf7f0; color: #1d1c17; font: 17px/1.35 system-ui, Roboto, sans-serif; overflow-wrap: anywhere }
+  body { background: #faf7f0; color: #1d1c17; font: 17px/1.35 Roboto, system-ui, sans-serif; overflow-wrap: anywhere }
   header { background: #1b5e20; color: white }
   header div, main { display: grid; gap: 12px; max-width: 720px; margin: auto; padding: 16px }
   header a { color: white }
@@ -15,6 +15,8 @@ export const historyStyle = `
   button { grid-column: span 2; border: 0; background: #1b5e20; color: white; font-weight: 600 }
   article { padding: 12px 16px; border: 1px solid #e0dacb; border-radius: 14px; background: white }
   details p { padding: 8px 0; border-top: 1px solid #e0dacb; font-size: 15px }
+  .counts { display: flex; flex-wrap: wrap; gap: 6px }
+  .counts span { padding: 4px 10px; border-radius: 8px; background: #efeadd; font-size: 15px }
   .withdrawn { color: #a31515 }
   .changed, .expiry { color: #7a4100 }
   .added, .restored, .extended { color: #1b5e20 }
