@@ -1,11 +1,11 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { markRead } from '../../app/src/database/queries/messages';
 import { countUnsent, readStuckChanges } from '../../app/src/database/queries/outbox';
 import { updateRow } from '../../app/src/database/saveRow';
-import { keepOverServers } from '../../app/src/sync/decisions';
-import { unlinkAdvisor } from '../../server/src/features/farms/members';
+import { adoptChanges, keepOverServers } from '../../app/src/sync/decisions';
+import { findMember, unlinkAdvisor } from '../../server/src/features/farms/members';
 import { aCampaign, anIrrigation, aTreatment, saved } from '../support/builders';
 import { aMessage } from '../support/fieldBuilders';
 import { newPhoto } from '../support/serverFarm';
@@ -169,4 +169,17 @@ test('of one user’s two phones, the one that has read further decides', async 
   for (const phone of [farmer, tablet, tablet, farmer]) await phone.sync();
 
   expect(farmer.rows('read_markers')).toMatchObject([{ upToSerial: 9 }]);
+});
+
+test('an advisor cannot become the owner of a farm that the server lost', async () => {
+  const { server, farmer, advisor } = await startSharedFarm();
+  await server.restart(() => rmSync(server.dataDir, { recursive: true }));
+  for (const phone of [advisor, farmer]) await phone.signIn();
+
+  await advisor.sync();
+  adoptChanges(advisor.notebook, readStuckChanges(advisor.db));
+  await advisor.sync();
+  await farmer.sync();
+
+  expect(findMember(server.db, 'farm', farmer.user.id)).toMatchObject({ role: 'owner' });
 });

@@ -24,8 +24,8 @@ export async function syncFarm(context: SyncContext, farm: DueFarm): Promise<voi
       case 'farm-deleted':
         return loseFarm(context, farm.farmId);
       case 'farm-unknown':
-        // A restore lost the farm. The copy here stays until the owner's phone makes it again.
-        break;
+        // A restore lost the farm. Whoever makes it again owns it, so the copy here waits for the owner.
+        return;
       default:
         throw error;
     }
