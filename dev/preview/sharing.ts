@@ -40,7 +40,8 @@ async function offerToDownload(file: File): Promise<void> {
   const link = Object.assign(document.createElement('a'), { href, download: file.name });
 
   const action = { label: words.download, run: () => link.click() };
-  await showSheet({ title: file.name, content: createExcerpt(await file.text()), action });
+  const text = /^text\/|json/.test(file.type) ? await file.text() : '';
+  await showSheet({ title: file.name, content: createExcerpt(text), action });
   URL.revokeObjectURL(href);
 }
 

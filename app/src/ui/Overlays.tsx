@@ -78,6 +78,6 @@ export function useCoversScreen(): void {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // Clear of the tab bar and the "+", so that the next record need not wait for it.
-  toast: { bottom: 150, pointerEvents: 'none' },
+  // Above the tab bar and beside the "+", so that the next record need not wait for it.
+  toast: { bottom: 80, paddingRight: 80, pointerEvents: 'none' },
 });

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { ApiError } from '../../api/client';
 import { failureText } from '../../api/failureText';
-import { useApi } from '../../api/signedIn';
+import { useApi, useUser } from '../../api/signedIn';
 import { useWords, type Words } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
 import { useSync } from '../../sync/SyncProvider';
@@ -23,6 +23,7 @@ export function LinkFarmScreen({ navigation }: ScreenPropsOf<'LinkFarm'>): React
   const api = useApi();
   const { syncNow } = useSync();
   const { toast } = useOverlays();
+  const isAdvisor = useUser().role === 'advisor';
 
   const form = useShortForm({
     initial: { code: '' },
@@ -60,6 +61,13 @@ export function LinkFarmScreen({ navigation }: ScreenPropsOf<'LinkFarm'>): React
         {...field}
         error={form.failure ? describeRefusal(form.failure, words) : field.error}
       />
+      {isAdvisor && (
+        <Button
+          kind="plain"
+          label={t('advisors.noCode')}
+          onPress={() => navigation.replace('FarmForm', {})}
+        />
+      )}
     </Screen>
   );
 }

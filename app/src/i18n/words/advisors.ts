@@ -35,6 +35,7 @@ const en = {
   deletedFarms: 'Deleted farms',
   undoUntil: 'Until {{day}}',
   undo: 'Bring back',
+  noCode: 'No code? Create their farm',
 };
 
 const es: typeof en = {
@@ -75,6 +76,7 @@ const es: typeof en = {
   deletedFarms: 'Explotaciones eliminadas',
   undoUntil: 'Hasta el {{day}}',
   undo: 'Recuperar',
+  noCode: '¿Sin código? Crea su explotación',
 };
 
 export const advisors = { en, es };
