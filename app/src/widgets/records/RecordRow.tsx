@@ -15,7 +15,7 @@ import { summaryOfRecord } from './summaryOfRecord';
 
 type Props = {
   record: FieldRecord;
-  plots: Plot[];
+  plots: Pick<Plot, 'id' | 'name'>[];
   /** For a list with no day headings. */
   dated?: boolean;
 };
