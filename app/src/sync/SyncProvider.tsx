@@ -9,6 +9,9 @@ import { useServices } from '../services/services';
 import type { SyncStatus } from './status';
 import { createSyncer, type Syncer } from './syncer';
 
+/** A plain message sends no push, and should still reach someone who is waiting for it. */
+const checkEveryMs = 60_000;
+
 const SyncerContext = createContext<Syncer | null>(null);
 
 /** Keeps the account's notebook in sync for as long as it is mounted. */
@@ -21,12 +24,13 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
 
   useEffect(() => {
     const sync = () => void syncer.syncNow();
-    const foreground = AppState.addEventListener('change', (state) => {
-      if (state === 'active') sync();
-    });
+    const syncIfInSight = (state = AppState.currentState) => state === 'active' && sync();
+    const foreground = AppState.addEventListener('change', syncIfInSight);
+    const timer = setInterval(() => syncIfInSight(), checkEveryMs);
     const stops = [
       syncer.start(),
       () => foreground.remove(),
+      () => clearInterval(timer),
       network.onReconnect(sync),
       push.onReceived(sync),
       account.subscribe((now, before) => {
