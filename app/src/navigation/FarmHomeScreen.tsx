@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useUser } from '../api/signedIn';
-import { readPlots } from '../database/queries/farms';
+import { hasAnyPlot } from '../database/queries/farms';
 import { countOpenIncidents } from '../database/queries/incidents';
 import { countUnread } from '../database/queries/messages';
 import { useLiveQuery, useRow } from '../database/useLiveQuery';
@@ -23,7 +23,7 @@ export function FarmHomeScreen({ route, navigation }: ScreenPropsOf<'FarmHome'>)
   const { farmId, campaignId, tab = 'records' } = route.params;
   const { t } = useWords();
   const farm = useRow('farms', farmId);
-  const hasPlots = useLiveQuery(readPlots, farmId).length > 0;
+  const hasPlots = useLiveQuery(hasAnyPlot, farmId);
   const openIncidents = useLiveQuery(countOpenIncidents, farmId).get(farmId);
   const unread = useLiveQuery(countUnread, useUser().id, farmId).get(farmId);
   const campaign = useCampaign(farmId, campaignId);

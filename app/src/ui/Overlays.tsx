@@ -1,8 +1,9 @@
-import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
+import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
-import { type Question, QuestionDialog } from './QuestionDialog';
+import { QuestionDialog, type Question } from './QuestionDialog';
+import { radius, space } from './theme';
 
 type OverlayControls = {
   /** True when the user agrees. */
@@ -56,7 +57,8 @@ export function Overlays({ children }: { children: ReactNode }): ReactNode {
           visible
           duration={4000}
           onDismiss={() => setToast(null)}
-          wrapperStyle={styles.toast}
+          wrapperStyle={styles.toastPlace}
+          style={styles.toast}
         >
           {toast}
         </Snackbar>
@@ -79,5 +81,6 @@ export function useCoversScreen(): void {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   // Above the tab bar and beside the "+", so that the next record need not wait for it.
-  toast: { bottom: 80, paddingRight: 80, pointerEvents: 'none' },
+  toastPlace: { bottom: 80, pointerEvents: 'none' },
+  toast: { marginLeft: space.large, marginRight: 88, borderRadius: radius.large },
 });

@@ -66,3 +66,7 @@ export function readFarmNotebook(db: Database, farmId: string): FarmNotebook | n
     signatures: readFarmRows(db, 'signatures', farmId),
   };
 }
+
+export function hasAnyPlot(db: Database, farmId: string): boolean {
+  return selectRows(db, 'plots', { where: eq(plots.farmId, farmId), limit: 1 }).length > 0;
+}
