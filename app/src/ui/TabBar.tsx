@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, space, typeScale, useColors } from './theme';
+import { useIsKeyboardOpen } from './useIsKeyboardOpen';
 
 type Tab<Name> = { name: Name; label: string; icon: IconName; count?: number };
 
@@ -13,6 +14,9 @@ type Props<Name> = { tabs: Tab<Name>[]; current: Name; onChange(name: Name): voi
 
 export function TabBar<Name extends string>({ tabs, current, onChange }: Props<Name>): ReactNode {
   const colors = useColors();
+  // On a small phone, tabs and keyboard together would leave no room for the messages.
+  if (useIsKeyboardOpen()) return null;
+
   return (
     <View role="tablist" style={[styles.bar, { borderColor: colors.outlineVariant }]}>
       {tabs.map(({ name, label, icon, count = 0 }) => {

@@ -1,4 +1,5 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { aMessage } from '../../../../test/support/fieldBuilders';
 import { launch, openFarm, rowsOn, seed } from '../../../../test/support/phone/app';
@@ -69,4 +70,13 @@ test('a message written offline waits in the thread', async () => {
   await tap('Send');
 
   expect(shownText()).toMatch(/Back on Friday.*Not sent yet/);
+});
+
+test('the tabs give their room to the thread while the keyboard is open', async () => {
+  await openFarm();
+  await tap('Messages');
+
+  DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 360, height: 280 } });
+
+  await waitFor(() => expect(screen.queryAllByRole('tab')).toEqual([]));
 });
