@@ -88,8 +88,9 @@ export const scripts: Record<TutorialId, Script> = {
           app.t('recordFields.tasks.weeding'),
           app.t('common.save'),
         );
+        await app.scroll(200);
       },
-      (app) => app.see(app.t('sync.states.local')).then(() => app.scroll(200)),
+      (app) => app.see(app.t('sync.states.local')),
       (app) => app.setOffline(false).then(() => app.see(app.t('sync.upToDate'))),
     ],
   },

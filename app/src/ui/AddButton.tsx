@@ -21,7 +21,10 @@ export function AddButton({ label, onPress, disabled }: Action): ReactNode {
       disabled={disabled}
       onPress={() => onPress()}
       color={colors.onPrimary}
-      style={[styles.button, !disabled && { backgroundColor: colors.primary }]}
+      style={[
+        styles.button,
+        { backgroundColor: disabled ? colors.surfaceVariant : colors.primary },
+      ]}
     />
   );
 }

@@ -1,6 +1,5 @@
 import { leafPicture } from '../../browser/driver';
 import { openDemoFarm, tapEach } from '../../browser/steps';
-import { demoAdvisor } from '../../demo/users';
 import { visit, type Tour } from '../tour';
 
 export const tour: Tour = async (app) => {
@@ -12,7 +11,6 @@ export const tour: Tour = async (app) => {
   await visit(app, t('monitoring.round'), 'round');
   await visit(app, t('monitoring.add'), 'trap-form');
   await back();
-  await visit(app, t('recommendations.by', { name: demoAdvisor.displayName }), 'recommendation');
 
   await tapEach(
     app,

@@ -1,0 +1,16 @@
+import { openDemoFarm, tapEach } from '../../browser/steps';
+import { demoAdvisor } from '../../demo/users';
+import { visit, type Tour } from '../tour';
+
+export const tour: Tour = async (app) => {
+  const { t, shot, tap } = app;
+  await openDemoFarm(app);
+  await tap(t('recommendations.by', { name: demoAdvisor.displayName }));
+  await shot('open');
+  await tap(t('recommendations.decline'));
+  await shot('decline');
+  await tap(t('common.close'));
+  await visit(app, t('recommendations.confirm'), 'confirm');
+  await tapEach(app, t('farms.tabs.farm'), t('recommendations.all'));
+  await shot('list');
+};
