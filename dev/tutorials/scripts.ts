@@ -19,7 +19,7 @@ export type Script = {
   scenes: ((app: Driver) => Promise<unknown>)[];
 };
 
-export const scripts: Record<TutorialId, Script> = {
+const scripts: Record<TutorialId, Script> = {
   'first-farm': {
     begin: (app) => signUp(app, 'farmer'),
     scenes: [
@@ -126,3 +126,7 @@ export const scripts: Record<TutorialId, Script> = {
     ],
   },
 };
+
+export function scriptOf(id: TutorialId): Script {
+  return scripts[id];
+}

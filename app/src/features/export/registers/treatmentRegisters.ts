@@ -33,7 +33,7 @@ type Controlled = { record: { justification: Justification | null; efficacy: Eff
 export const reasonColumn: RegisterColumn<Controlled> = [
   'Justificación de la actuación',
   24,
-  ({ record }): string | null =>
+  ({ record }: Controlled): string | null =>
     record.justification && t(`terms.justifications.${record.justification}`),
 ];
 const efficacyColumn: RegisterColumn<Controlled> = [
