@@ -10,7 +10,7 @@ export type Redraws = {
 };
 
 /** Every live query reads again at a redraw, so a long sync asks for one a second at most. */
-export function createRedraws(notebook: Notebook): Redraws {
+export function createRedraws(notebook: Notebook, isStopped: () => boolean): Redraws {
   let timer: ReturnType<typeof setTimeout> | null = null;
 
   function flush(): void {
@@ -23,7 +23,7 @@ export function createRedraws(notebook: Notebook): Redraws {
   return {
     flush,
     request() {
-      timer ??= setTimeout(flush, pauseMs);
+      if (!isStopped()) timer ??= setTimeout(flush, pauseMs);
     },
   };
 }

@@ -23,7 +23,7 @@ const slowestRetryMs = 300_000;
 export function createSyncer(services: SyncServices): Syncer {
   const { notebook } = services;
   const status = createStatus(readLastSync(notebook.db));
-  const redraws = createRedraws(notebook);
+  const redraws = createRedraws(notebook, () => isStopped);
   const api = stoppable(services.api, () => isStopped);
 
   let isStopped = false;
