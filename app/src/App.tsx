@@ -1,27 +1,23 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { AccountContext, createAccountStore } from './api/account';
+import { createQueryClient } from './api/createQueryClient';
 import { SignInScreen } from './features/sign-in/SignInScreen';
 import { LanguageContext, languageFor } from './i18n/useWords';
 import { Navigator } from './navigation/Navigator';
 import { Session } from './navigation/Session';
-import { type Services, ServicesContext } from './services/services';
+import { ServicesContext, type Services } from './services/services';
 import { darkTheme, lightTheme } from './ui/theme';
-
-// Only the few screens that need the server use queries. Nothing is kept once such a screen
-// closes, so one account never sees another's, and a failure is shown at once, not retried.
-const atOnce = { retry: false, gcTime: 0, networkMode: 'always' } as const;
-const queryOptions = { queries: atOnce, mutations: atOnce };
 
 export function App({ services }: { services: Services }): ReactNode {
   const [account] = useState(() => createAccountStore(services));
-  const [queries] = useState(() => new QueryClient({ defaultOptions: queryOptions }));
+  const [queries] = useState(createQueryClient);
   const { user, chosenLanguage } = useStore(account);
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
 
