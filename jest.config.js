@@ -40,7 +40,8 @@ module.exports = {
   testTimeout: 60_000,
   // Jest would leave one of two cores idle, and fill the memory of a machine with very many.
   maxWorkers: Math.min(availableParallelism(), 4),
-  workerIdleMemoryLimit: '1500MB',
+  // Jest gives a worker half a second to exit, and one with a large heap can take longer.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       ...shared,
