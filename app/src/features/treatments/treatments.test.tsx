@@ -205,7 +205,7 @@ test('offers the draft back after the app is killed', async () => {
   expect(await see('3.75 l')).toBeOnTheScreen();
 });
 
-test('a treatment outside the catalogue says so, and starts its safety interval', async () => {
+async function startOutsideDose(unit) {
   await openFarm();
   await startRecord('More');
   await tap('Treatment outside the catalogue');
@@ -217,7 +217,21 @@ test('a treatment outside the catalogue says so, and starts its safety interval'
   await tap('Use “Locust swarm”');
   await tap('Next');
   await tap('Unit of the dose');
-  await tap('l/ha');
+  await tap(unit);
+}
+
+test('a dose by the tonne asks how many tonnes were treated', async () => {
+  await startOutsideDose('l/t');
+
+  await fill('Dose', '2');
+  await fill('Amount treated', '3');
+
+  expect(await see('6 l')).toBeOnTheScreen();
+});
+
+test('a treatment outside the catalogue says so, and starts its safety interval', async () => {
+  await startOutsideDose('l/ha');
+
   await fill('Dose', '1');
   await fill('Safety interval', '10');
   await finish();

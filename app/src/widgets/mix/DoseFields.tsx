@@ -15,7 +15,7 @@ import { Text } from '../../ui/Text';
 import { doseRangeText, doseUnitText } from '../catalogue/limitWords';
 import { bindFields } from '../forms/values';
 import { MeasureField } from '../treatments/MeasureField';
-import type { DoseErrors } from './doseErrors';
+import { quantityUnitOf, type DoseErrors } from './doseErrors';
 import type { LineDraft } from './mixDraft';
 
 type Props = { line: LineDraft; errors: DoseErrors; update(changes: Partial<LineDraft>): void };
@@ -27,6 +27,7 @@ export function DoseFields({ line, errors, update }: Props): ReactNode {
   const { field } = bindFields(line, update, errors);
   const copied = copiedUseOf(line);
   const [asksForMeasure] = useState(copied === null || line.totalMeasure === null);
+  const quantityUnit = quantityUnitOf(line);
 
   return (
     <>
@@ -45,6 +46,13 @@ export function DoseFields({ line, errors, update }: Props): ReactNode {
         {...field('doseValue')}
       />
       {copied && <AllowedDose use={copied} />}
+      {quantityUnit && (
+        <NumberField
+          label={t('registers.amountTreated')}
+          unit={quantityUnit}
+          {...field('quantity')}
+        />
+      )}
       {line.doseUnit === '%' && asksForMeasure && <MeasureField {...field('totalMeasure')} />}
     </>
   );

@@ -65,7 +65,7 @@ export function asksForSpray({ doseUnit }: LineDraft): boolean {
 }
 
 /** For a dose that goes by the tonne or the cubic metre. */
-function quantityUnitOf({ doseUnit }: LineDraft): string | undefined {
+export function quantityUnitOf({ doseUnit }: LineDraft): string | undefined {
   const units: Partial<Record<DoseBasis, string>> = { weight: 't', volume: 'm³' };
   return doseUnit === null ? undefined : units[doseUnitFacts[doseUnit].basis];
 }
