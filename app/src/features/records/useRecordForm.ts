@@ -1,5 +1,5 @@
 import { areaOn, type Plot } from '@notebook/domain/farms/plot';
-import { plotsOf, type Envelope } from '@notebook/domain/records/envelope';
+import type { Envelope } from '@notebook/domain/records/envelope';
 import type { RecordBody, RecordOf, RecordType } from '@notebook/domain/records/record';
 import { bodyOf } from '@notebook/domain/rows/saved';
 import type { Day } from '@notebook/domain/values/day';
@@ -9,7 +9,7 @@ import Big from 'big.js';
 import { useState } from 'react';
 
 import { useNotebook } from '../../database/notebook';
-import { readPlots } from '../../database/queries/farms';
+import { readCitedPlots } from '../../database/queries/farms';
 import { noPhotoEdits, type PhotoEdits } from '../../database/queries/photos';
 import { readLatestRecords } from '../../database/queries/records';
 import { readRow } from '../../database/readRows';
@@ -75,7 +75,7 @@ export function useRecordForm<Type extends RecordType, Own extends object>(
     editing: edited,
     initial,
   });
-  const plots = plotsOf(draft.values, useLiveQuery(readPlots, farmId));
+  const plots = useLiveQuery(readCitedPlots, [{ plotIds: draft.values.plotIds }]);
   const wholeAreaHa = areaOn(plots, draft.values.date);
 
   const form = useDraftForm(draft, {

@@ -1,7 +1,6 @@
 import { areaOn, plantingOn } from '@notebook/domain/farms/plot';
-import { plotsOf } from '@notebook/domain/records/envelope';
 
-import { readPlots } from '../../database/queries/farms';
+import { readCitedPlots } from '../../database/queries/farms';
 import { readLatestRecords } from '../../database/queries/records';
 import type { Database } from '../../services/databases';
 import { startingPlotIds } from '../plots/startingPlotIds';
@@ -17,7 +16,7 @@ export function choosePlots(
   mix: MixDraft,
   plotIds: string[],
 ): Pick<MixDraft, 'plotIds' | 'areaHa' | 'spray'> {
-  const chosen = plotsOf({ plotIds }, readPlots(db, farmId));
+  const chosen = readCitedPlots(db, [{ plotIds }]);
   const crops = chosen.map((plot) => plantingOn(plot, mix.date).crop);
   const last = readLatestRecords(db, farmId, 'treatment', treatmentsLookedAt).find(
     (treatment) => treatment.tankVolumeL !== null && crops.includes(treatment.crop),
