@@ -1,5 +1,6 @@
 import { authorisedUseShape } from '@notebook/domain/catalogue/release';
 import { calendarYearCampaign, campaignIdOf } from '@notebook/domain/farms/campaign';
+import { blankFarm } from '@notebook/domain/farms/farm';
 import { randomUUID } from 'node:crypto';
 
 // Each builder gives a valid saved row, so that a test names only the values that matter to it.
@@ -23,20 +24,9 @@ export function aFarm({ id = 'farm', ...fields } = {}) {
   return saved({
     id,
     farmId: id,
+    ...blankFarm(new Date('2027-01-01T08:00:00.000Z')),
     name: 'La Vega',
     holderTaxId: '12345678Z',
-    registryNo: '',
-    schemes: ['national'],
-    holderName: '',
-    address: '',
-    town: '',
-    postalCode: '',
-    province: null,
-    phone: '',
-    email: '',
-    reaCode: '',
-    regaCode: '',
-    createdAt: '2027-01-01T08:00:00.000Z',
     ...fields,
   });
 }

@@ -1,4 +1,4 @@
-import type { PushData } from '@notebook/domain/api/alerts';
+import { alertChannelId, type PushData } from '@notebook/domain/api/alerts';
 import { type } from 'arktype';
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
@@ -46,7 +46,7 @@ async function getToken({ mayAsk }: { mayAsk: boolean }): ReturnType<Push['getTo
 }
 
 async function createAlertChannel(): Promise<void> {
-  await Notifications.setNotificationChannelAsync('alerts', {
+  await Notifications.setNotificationChannelAsync(alertChannelId, {
     name: phoneLanguages()[0] === 'en' ? 'Alerts' : 'Avisos',
     importance: Notifications.AndroidImportance.HIGH,
   });

@@ -32,3 +32,9 @@ const collator = new Intl.Collator('es', { numeric: true });
 export function byName(one: { name: string }, other: { name: string }): number {
   return collator.compare(one.name, other.name);
 }
+
+export function shorten(text: string, mostCharacters: number): string {
+  const characters = [...text];
+  if (characters.length <= mostCharacters) return text;
+  return `${characters.slice(0, mostCharacters).join('')}…`;
+}

@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { listOffers } from '../features/catalogue/listOffers';
 import { releaseFolderOf } from '../features/catalogue/releaseFiles';
+import { runCommand } from './runCommand';
 
 const usage = 'npm run catalogue:search -- --crop NAME [--greenhouse] [--organic] [--date DAY]';
 
@@ -23,9 +24,4 @@ function search(): void {
   else console.log(lines.join('\n'));
 }
 
-try {
-  search();
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+runCommand(search);

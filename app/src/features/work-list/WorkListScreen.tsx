@@ -1,3 +1,4 @@
+import { shorten } from '@notebook/domain/values/text';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
@@ -16,6 +17,8 @@ import { usePullToRefresh } from '../../widgets/sync/usePullToRefresh';
 import { describeCatch } from '../../widgets/traps/describeCatch';
 import { useToday } from '../../widgets/useToday';
 import { readWorkList } from './readWorkList';
+
+const longestExcerpt = 100;
 
 type Job = { icon: IconName; accent?: string; title: string; subtitle: string; onPress(): void };
 
@@ -56,7 +59,7 @@ function useJobsByHeading(): [string, Job[]][] {
     icon: 'alert-outline',
     accent: accents.red,
     title: on(farmId, plotName),
-    subtitle: shorten(description),
+    subtitle: shorten(description, longestExcerpt),
     onPress: () => navigate('Incident', { incidentId: id }),
   }));
   const trapJobs = work.traps.map((trap): Job => ({
@@ -76,7 +79,7 @@ function useJobsByHeading(): [string, Job[]][] {
   const messageJobs = work.unread.map(({ farmId, latestText }): Job => ({
     icon: 'message-outline',
     title: on(farmId),
-    subtitle: shorten(latestText),
+    subtitle: shorten(latestText, longestExcerpt),
     onPress: () => navigate('FarmHome', { farmId, tab: 'messages' }),
   }));
   const overdueJobs = work.overdue.map(({ id, farmId, productName, until }): Job => ({
@@ -108,8 +111,4 @@ function useJobsByHeading(): [string, Job[]][] {
     [t('catalogue.title'), unseenCount > 0 ? [changes] : []],
     [t('recommendations.toSign'), work.unsignedCount > 0 ? [signing] : []],
   ];
-}
-
-function shorten(text: string): string {
-  return text.length > 100 ? `${text.slice(0, 100)}…` : text;
 }

@@ -3,6 +3,7 @@ import type { PushData } from '@notebook/domain/api/alerts';
 import type { MessageBody } from '@notebook/domain/messages/message';
 import type { RecommendationBody } from '@notebook/domain/recommendations/recommendation';
 import type { Language } from '@notebook/domain/values/language';
+import { shorten } from '@notebook/domain/values/text';
 import { and, eq, ne } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
@@ -16,7 +17,7 @@ import { farmNameOf } from '../farms/farmNameOf';
 import { queueMail } from '../mail/mailQueue';
 import { writeMail } from '../mail/writeMail';
 import { queuePushes } from '../push/pushQueue';
-import { type Origin, type Wording, wordMessage, wordRecommendation } from './wording';
+import { wordMessage, wordRecommendation, type Origin, type Wording } from './wording';
 
 type Notice = { wording: Record<Language, Wording>; data: PushData; alertId?: number };
 
@@ -91,10 +92,4 @@ function otherMembers(db: Database, { farm, user }: Access): User[] {
 
 function originOf(db: Database, { farm, user }: Access): Origin {
   return { senderName: user.displayName || user.email, farmName: farmNameOf(db, farm.id) };
-}
-
-function shorten(text: string, mostCharacters: number): string {
-  const characters = [...text];
-  if (characters.length <= mostCharacters) return text;
-  return `${characters.slice(0, mostCharacters).join('')}…`;
 }
