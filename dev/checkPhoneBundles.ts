@@ -10,7 +10,7 @@ const project = join(root, 'app');
 const entryPoint = '/app/index.ts';
 const notForPhones = [
   /^\/(dev|test|server|bench)\//,
-  /^\/(app|domain)\/src\/.*\.test\.tsx?$/,
+  /^\/(app|catalogue|domain)\/src\/.*\.test\.tsx?$/,
   /\/node_modules\/(sql\.js|better-sqlite3|idb-keyval|react-native-web|react-dom)\//,
 ];
 

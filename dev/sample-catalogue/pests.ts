@@ -1,4 +1,4 @@
-import type { Target } from '@notebook/domain/catalogue/catalogueTables';
+import type { Target } from '@notebook/catalogue/tables';
 import type { PestCode } from '@notebook/domain/catalogue/release';
 
 function target(pest: string, list: PestCode['list'], code: number): Target {

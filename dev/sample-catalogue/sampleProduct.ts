@@ -1,4 +1,4 @@
-import type { Target } from '@notebook/domain/catalogue/catalogueTables';
+import type { Target } from '@notebook/catalogue/tables';
 import type { DoseUnit } from '@notebook/domain/catalogue/doseUnit';
 import {
   type AuthorisedUse,

@@ -1,5 +1,5 @@
+import { searchProducts } from '@notebook/catalogue/searchProducts';
 import { compareReleases } from '@notebook/domain/catalogue/changes';
-import { searchProducts } from '@notebook/domain/catalogue/searchProducts';
 import { findCrop } from '@notebook/domain/crops/crops';
 
 import { buildCatalogueDatabase } from '../../server/src/features/catalogue/catalogueDatabase';

@@ -1,4 +1,4 @@
-import { searchProducts } from '@notebook/domain/catalogue/searchProducts';
+import { searchProducts } from '@notebook/catalogue/searchProducts';
 import { cropsCalled } from '@notebook/domain/crops/crops';
 
 import { buildCatalogueDatabase } from '../../server/src/features/catalogue/catalogueDatabase';

@@ -1,4 +1,4 @@
-import type { CatalogueInfo } from '@notebook/domain/catalogue/readCatalogue';
+import type { CatalogueInfo } from '@notebook/catalogue/readCatalogue';
 import { toDecimal } from '@notebook/domain/values/decimal';
 import type { ReactNode } from 'react';
 

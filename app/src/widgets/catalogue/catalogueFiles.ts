@@ -1,11 +1,7 @@
-import { catalogueFormat } from '@notebook/domain/catalogue/catalogueTables';
+import { compareProduct, findAlteredProducts, noteChanges } from '@notebook/catalogue/notedChanges';
+import { type CatalogueInfo, readCatalogueInfo } from '@notebook/catalogue/readCatalogue';
+import { catalogueFormat } from '@notebook/catalogue/tables';
 import type { ProductChange } from '@notebook/domain/catalogue/changes';
-import {
-  compareProduct,
-  findAlteredProducts,
-  noteChanges,
-} from '@notebook/domain/catalogue/notedChanges';
-import { type CatalogueInfo, readCatalogueInfo } from '@notebook/domain/catalogue/readCatalogue';
 import { sql } from 'drizzle-orm';
 
 import { ApiError } from '../../api/client';

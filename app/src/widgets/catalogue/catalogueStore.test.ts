@@ -1,4 +1,4 @@
-import { info } from '@notebook/domain/catalogue/catalogueTables';
+import { info } from '@notebook/catalogue/tables';
 
 import { buildCatalogueDatabase } from '../../../../server/src/features/catalogue/catalogueDatabase';
 import {

@@ -1,8 +1,8 @@
 import {
   narrowToCrops,
-  readNotedChanges,
   type NotedChange,
-} from '@notebook/domain/catalogue/notedChanges';
+  readNotedChanges,
+} from '@notebook/catalogue/notedChanges';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import { sql } from 'drizzle-orm';
 import { useMemo } from 'react';

@@ -1,6 +1,6 @@
-import { readProduct } from '@notebook/domain/catalogue/readCatalogue';
+import { readProduct } from '@notebook/catalogue/readCatalogue';
 import { applicationsByPlot } from '@notebook/domain/treatments/applications';
-import { copiedUseOf, type ChosenUse } from '@notebook/domain/treatments/copiedUse';
+import { type ChosenUse, copiedUseOf } from '@notebook/domain/treatments/copiedUse';
 import type { Surroundings } from '@notebook/domain/treatments/surroundings';
 import type { ReactNode } from 'react';
 

@@ -1,6 +1,6 @@
-import { searchProducts, type ProductOffer } from '@notebook/domain/catalogue/searchProducts';
+import { type ProductOffer, searchProducts } from '@notebook/catalogue/searchProducts';
 import { cropName } from '@notebook/domain/crops/crops';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { readLatestRecords } from '../../database/queries/records';
 import { useLiveQuery } from '../../database/useLiveQuery';

@@ -1,9 +1,9 @@
+import { readProduct, readUses } from '@notebook/catalogue/readCatalogue';
 import type { Growing } from '@notebook/domain/catalogue/offers';
-import { readProduct, readUses } from '@notebook/domain/catalogue/readCatalogue';
 import { copyUse } from '@notebook/domain/treatments/copiedUse';
 
 import type { OpenCatalogue } from '../catalogue/catalogueFiles';
-import { startLine, type LineDraft } from './mixDraft';
+import { type LineDraft, startLine } from './mixDraft';
 
 /** A new line for each use of the product that is open to the plots. */
 export function readLineChoices(

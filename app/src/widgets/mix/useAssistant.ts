@@ -1,5 +1,5 @@
-import { growingOf, type Growing } from '@notebook/domain/catalogue/offers';
-import { readWholeProduct } from '@notebook/domain/catalogue/readCatalogue';
+import { readWholeProduct } from '@notebook/catalogue/readCatalogue';
+import { type Growing, growingOf } from '@notebook/domain/catalogue/offers';
 import { plantingOn } from '@notebook/domain/farms/plot';
 import {
   checkChosenUse,
@@ -20,7 +20,7 @@ import { useCatalogue } from '../catalogue/useCatalogue';
 import type { Draft } from '../forms/useDraft';
 import { finishMix } from './finishMix';
 import type { LineDraft, MixDraft } from './mixDraft';
-import { useSteps, type Steps } from './useSteps';
+import { type Steps, useSteps } from './useSteps';
 
 type Options = {
   /** Null for a recommendation to many farms, which is checked farm by farm in its last step. */

@@ -1,6 +1,7 @@
-import { readCatalogueInfo } from '@notebook/domain/catalogue/readCatalogue';
-import type { Day } from '@notebook/domain/values/day';
 import { constants, gzipSync } from 'node:zlib';
+
+import { readCatalogueInfo } from '@notebook/catalogue/readCatalogue';
+import type { Day } from '@notebook/domain/values/day';
 
 import type { CatalogueDownload } from '../../services';
 import { buildCatalogueDatabase } from './catalogueDatabase';

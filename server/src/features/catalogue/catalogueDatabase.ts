@@ -1,8 +1,9 @@
+import { createHash } from 'node:crypto';
+
+import { writeCatalogue } from '@notebook/catalogue/writeCatalogue';
 import type { Release } from '@notebook/domain/catalogue/release';
-import { writeCatalogue } from '@notebook/domain/catalogue/writeCatalogue';
 import SQLite from 'better-sqlite3';
 import { type BetterSQLite3Database, drizzle } from 'drizzle-orm/better-sqlite3';
-import { createHash } from 'node:crypto';
 
 type BuiltCatalogue = BetterSQLite3Database & { $client: SQLite.Database };
 

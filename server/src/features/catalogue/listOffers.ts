@@ -1,4 +1,4 @@
-import { searchProducts } from '@notebook/domain/catalogue/searchProducts';
+import { searchProducts } from '@notebook/catalogue/searchProducts';
 import { type Crop, cropsCalled, findCrop, searchCrops } from '@notebook/domain/crops/crops';
 import { type Day, isDay } from '@notebook/domain/values/day';
 

@@ -1,7 +1,8 @@
-import { readCatalogueInfo, readProduct } from '@notebook/domain/catalogue/readCatalogue';
+import { gunzipSync } from 'node:zlib';
+
+import { readCatalogueInfo, readProduct } from '@notebook/catalogue/readCatalogue';
 import SQLite from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
-import { gunzipSync } from 'node:zlib';
 
 import { aProduct, aRelease, publishRelease } from '../../../../test/support/catalogue';
 import { startTestServer } from '../../../../test/support/testServer';

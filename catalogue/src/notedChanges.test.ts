@@ -1,6 +1,6 @@
-import { buildCatalogueDatabase } from '../../../server/src/features/catalogue/catalogueDatabase';
-import { aUse } from '../../../test/support/builders';
-import { aProduct, aRelease } from '../../../test/support/catalogue';
+import { buildCatalogueDatabase } from '../../server/src/features/catalogue/catalogueDatabase';
+import { aUse } from '../../test/support/builders';
+import { aProduct, aRelease } from '../../test/support/catalogue';
 import {
   compareProduct,
   findAlteredProducts,

@@ -1,10 +1,10 @@
+import { compareProducts, type ProductChange } from '@notebook/domain/catalogue/changes';
+import { lineageOf } from '@notebook/domain/crops/crops';
+import { addDays, type Day } from '@notebook/domain/values/day';
 import { desc, eq, gte } from 'drizzle-orm';
 
-import { lineageOf } from '../crops/crops';
-import { addDays, type Day } from '../values/day';
-import { type CatalogueDatabase, changes, productDetails, products } from './catalogueTables';
-import { compareProducts, type ProductChange } from './changes';
 import { readCatalogueInfo, readWholeProduct } from './readCatalogue';
+import { type CatalogueDatabase, changes, productDetails, products } from './tables';
 
 const daysChangesAreKept = 90;
 

@@ -1,10 +1,10 @@
+import type { AuthorisedUse, Product, Release } from '@notebook/domain/catalogue/release';
 import { sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import * as tables from './catalogueTables';
-import type { CatalogueDatabase } from './catalogueTables';
-import type { AuthorisedUse, Product, Release } from './release';
 import { searchTextOf } from './searchText';
+import type { CatalogueDatabase } from './tables';
+import * as tables from './tables';
 
 /** Gives a short hash of a text. */
 type Fingerprinter = (text: string) => string;

@@ -1,5 +1,5 @@
-import { aUse } from '../../../test/support/builders';
-import { aProduct, openCatalogue } from '../../../test/support/catalogue';
+import { aUse } from '../../test/support/builders';
+import { aProduct, openCatalogue } from '../../test/support/catalogue';
 import { searchProducts } from './searchProducts';
 
 const wheatField = { crop: 'soft-wheat', setting: 'open-air', organic: false, day: '2027-06-01' };

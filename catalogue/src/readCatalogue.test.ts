@@ -1,8 +1,8 @@
-import { sampleRelease } from '../../../dev/sample-catalogue/sampleRelease';
-import { aUse } from '../../../test/support/builders';
-import { aProduct, openCatalogue } from '../../../test/support/catalogue';
-import { wordings } from './catalogueTables';
+import { sampleRelease } from '../../dev/sample-catalogue/sampleRelease';
+import { aUse } from '../../test/support/builders';
+import { aProduct, openCatalogue } from '../../test/support/catalogue';
 import { readCatalogueInfo, readProduct, readUses, readWholeProduct } from './readCatalogue';
+import { wordings } from './tables';
 
 test('every product reads back as it was written', () => {
   const { products } = sampleRelease('2027-05-28');

@@ -1,6 +1,8 @@
+import { appliesTo, type Growing } from '@notebook/domain/catalogue/offers';
+import type { AuthorisedUse, Product } from '@notebook/domain/catalogue/release';
+import { lineageOf } from '@notebook/domain/crops/crops';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
-import { lineageOf } from '../crops/crops';
 import {
   type CatalogueDatabase,
   cropLabels,
@@ -12,9 +14,7 @@ import {
   targets,
   uses,
   wordings,
-} from './catalogueTables';
-import { appliesTo, type Growing } from './offers';
-import type { AuthorisedUse, Product } from './release';
+} from './tables';
 
 export type CatalogueInfo = typeof info.$inferSelect;
 type ProductWithoutUses = Omit<Product, 'uses'>;

@@ -1,5 +1,5 @@
-import { foldText } from '../values/text';
-import type { Product } from './release';
+import type { Product } from '@notebook/domain/catalogue/release';
+import { foldText } from '@notebook/domain/values/text';
 
 /** Labels print one number as `25509` or `25.509`, and people leave the dash out of `ES-00448`. */
 export function searchTextOf({ name, otherNames, regNo, substances }: Product): string {

@@ -1,8 +1,7 @@
+import type { ProductChange } from '@notebook/domain/catalogue/changes';
+import type { Scope } from '@notebook/domain/catalogue/offers';
+import type { AuthorisedUse, Product, Setting } from '@notebook/domain/catalogue/release';
 import { type BaseSQLiteDatabase, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-
-import type { ProductChange } from './changes';
-import type { Scope } from './offers';
-import type { AuthorisedUse, Product, Setting } from './release';
 
 /** One release as a SQLite file, which the server builds and the phone searches as it arrives. */
 export type CatalogueDatabase = BaseSQLiteDatabase<'sync', unknown>;

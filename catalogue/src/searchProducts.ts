@@ -1,11 +1,11 @@
+import { type Availability, availabilityOn, type Growing } from '@notebook/domain/catalogue/offers';
+import type { Product } from '@notebook/domain/catalogue/release';
+import type { Day } from '@notebook/domain/values/day';
 import { and, inArray, sql } from 'drizzle-orm';
 
-import type { Day } from '../values/day';
-import { type CatalogueDatabase, offers, products } from './catalogueTables';
-import { type Availability, availabilityOn, type Growing } from './offers';
 import { readScopeIds } from './readCatalogue';
-import type { Product } from './release';
 import { searchWordsOf } from './searchText';
+import { type CatalogueDatabase, offers, products } from './tables';
 
 /** Each word is a condition of the query, and SQLite refuses a query of a thousand. */
 const mostSearchWords = 20;
