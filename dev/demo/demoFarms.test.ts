@@ -1,8 +1,8 @@
 import { campaignOn } from '@notebook/domain/farms/campaign';
 import { signerOf } from '@notebook/domain/recommendations/signerOf';
 import { recordsOfType } from '@notebook/domain/records/record';
-import { bodyOf } from '@notebook/domain/rows/saved';
 import { bodyShapes } from '@notebook/domain/rows/tables';
+import { bodyOf } from '@notebook/domain/values/saved';
 
 import { demoFarms } from './demoFarms';
 import { largeFarm } from './largeFarm';

@@ -1,11 +1,12 @@
+import { createHash } from 'node:crypto';
+
 import type { User } from '@notebook/domain/api/account';
 import type { FarmBody } from '@notebook/domain/farms/farm';
 import type { Member } from '@notebook/domain/farms/member';
-import type { FarmNotebook } from '@notebook/domain/rows/farmNotebook';
-import type { Bookkeeping } from '@notebook/domain/rows/saved';
+import type { FarmNotebook } from '@notebook/domain/notebook/farmNotebook';
 import type { BodyOf, RowOf, TableName } from '@notebook/domain/rows/tables';
 import { addDays, type Day } from '@notebook/domain/values/day';
-import { createHash } from 'node:crypto';
+import type { Bookkeeping } from '@notebook/domain/values/saved';
 
 import { demoAdvisor } from './users';
 

@@ -1,8 +1,8 @@
 import { doseUnitFacts } from '@notebook/domain/catalogue/doseUnit';
 import { lineageOf } from '@notebook/domain/crops/crops';
-import { areaOn, type Plot, plantingOn } from '@notebook/domain/farms/plot';
-import type { ProductLine } from '@notebook/domain/treatments/productLine';
-import type { Mix } from '@notebook/domain/treatments/treatment';
+import { areaOn, plantingOn, type Plot } from '@notebook/domain/farms/plot';
+import type { ProductLine } from '@notebook/domain/records/productLine';
+import type { Mix } from '@notebook/domain/records/treatment';
 import { type Day, dayOf } from '@notebook/domain/values/day';
 import { type Decimal, toDecimal } from '@notebook/domain/values/decimal';
 import Big from 'big.js';

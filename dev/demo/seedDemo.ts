@@ -1,6 +1,6 @@
 import type { Change } from '@notebook/domain/api/sync';
-import { bodyOf } from '@notebook/domain/rows/saved';
 import { dayOf } from '@notebook/domain/values/day';
+import { bodyOf } from '@notebook/domain/values/saved';
 
 import { findOrCreateUser } from '../../server/src/features/account/users';
 import { findFarmState, wasPurged } from '../../server/src/features/farms/farmStates';

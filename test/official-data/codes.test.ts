@@ -1,8 +1,8 @@
-import { commonPests } from '@notebook/domain/codes/commonPests';
+import { commonPests } from '@notebook/domain/catalogue/commonPests';
 import { fertiliserMaterials } from '@notebook/domain/codes/fertiliserMaterials';
 import { landUses } from '@notebook/domain/codes/landUses';
 import { provinces } from '@notebook/domain/codes/provinces';
-import * as siex from '@notebook/domain/codes/siexCodes';
+import * as siex from '@notebook/domain/siex/siexCodes';
 import { foldText } from '@notebook/domain/values/text';
 
 import { officialTable, shareAWord, siexCatalogue } from './officialTables';

@@ -1,4 +1,4 @@
-import { bodyOf } from '@notebook/domain/rows/saved';
+import { bodyOf } from '@notebook/domain/values/saved';
 
 import { migrate } from '../../app/src/database/migrate';
 import { rowTables } from '../../app/src/database/tables/rows';

@@ -1,5 +1,6 @@
-import { bodyOf } from '@notebook/domain/rows/saved';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
+
+import { bodyOf } from '@notebook/domain/values/saved';
 
 import { linkAdvisor } from '../../server/src/features/farms/members';
 import { aCampaign, aFarm, aProductLine, saved } from './builders';

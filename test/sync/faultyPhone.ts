@@ -1,7 +1,8 @@
-import { bodyOf } from '@notebook/domain/rows/saved';
+import { randomUUID } from 'node:crypto';
+
+import { bodyOf } from '@notebook/domain/values/saved';
 import Sqlite from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
-import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand';
 
 import { ApiError, createApi } from '../../app/src/api/client';

@@ -1,5 +1,6 @@
-import { bodyOf } from '@notebook/domain/rows/saved';
 import { rmSync } from 'node:fs';
+
+import { bodyOf } from '@notebook/domain/values/saved';
 
 import { readStuckChanges } from '../../app/src/database/queries/outbox';
 import { deleteRow, saveRow, updateRow } from '../../app/src/database/saveRow';

@@ -1,6 +1,6 @@
-import { bodyOf, type Bookkeeping } from '@notebook/domain/rows/saved';
-import { bodyShapes, type BodyOf, type RowOf, type TableName } from '@notebook/domain/rows/tables';
+import { type BodyOf, bodyShapes, type RowOf, type TableName } from '@notebook/domain/rows/tables';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
+import { bodyOf, type Bookkeeping } from '@notebook/domain/values/saved';
 import { sql } from 'drizzle-orm';
 
 import type { Database } from '../services/databases';

@@ -1,4 +1,4 @@
-import type { SyncState } from '@notebook/domain/rows/saved';
+import type { SyncState } from '@notebook/domain/values/saved';
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '../services/databases';

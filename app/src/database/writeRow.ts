@@ -1,12 +1,12 @@
 import { endOfSafetyInterval } from '@notebook/domain/records/safetyInterval';
+import type { TreatmentBody } from '@notebook/domain/records/treatment';
 import { tableNames } from '@notebook/domain/rows/tables';
-import type { TreatmentBody } from '@notebook/domain/treatments/treatment';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteInsertValue } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '../services/databases';
-import { rowTables, type RowTable } from './tables/rows';
+import { type RowTable, rowTables } from './tables/rows';
 import type { Version } from './versions';
 
 type Standing = Pick<RowTable['$inferSelect'], 'serial' | 'authorId' | 'syncState' | 'entryNumber'>;

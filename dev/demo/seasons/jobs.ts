@@ -1,6 +1,6 @@
-import { commonFertilisers } from '@notebook/domain/codes/commonFertilisers';
 import { stageLabel } from '@notebook/domain/crops/stages';
-import { areaOn, type Plot, plantingOn } from '@notebook/domain/farms/plot';
+import { areaOn, plantingOn, type Plot } from '@notebook/domain/farms/plot';
+import { commonFertilisers } from '@notebook/domain/records/commonFertilisers';
 import type { Envelope } from '@notebook/domain/records/envelope';
 import type { RecordBody, RecordBodyOf, RecordType } from '@notebook/domain/records/record';
 import { addDays, type Day } from '@notebook/domain/values/day';

@@ -1,5 +1,6 @@
 import { aPlanting, aUse } from '../../../test/support/builders';
-import { appliesTo, availabilityOn, growingOf } from './offers';
+import { growingOf } from '../farms/growing';
+import { appliesTo, availabilityOn } from './offers';
 
 const growing = (...plantings) => growingOf(plantings.map(aPlanting));
 

@@ -1,5 +1,4 @@
 import { lineageOf } from '../crops/crops';
-import type { Cover, Planting } from '../farms/plot';
 import type { Day } from '../values/day';
 import type { AuthorisedUse, Product, Setting } from './release';
 
@@ -10,25 +9,6 @@ export type Growing = { crop: string; setting: Setting | 'mixed'; organic: boole
 export type Scope = Pick<AuthorisedUse, 'crop' | 'exceptCrops' | 'setting' | 'organic'>;
 
 export type Availability = 'authorised' | 'withdrawn' | 'expired';
-
-/** In law a greenhouse is closed and can be walked into, so nets and low covers are open air. */
-function settingOf(cover: Cover): Setting {
-  return cover === 'greenhouse' ? 'greenhouse' : 'open-air';
-}
-
-/** For plantings of one crop: a use applies to the result only if it applies to each of them. */
-export function growingOf(plantings: Planting[]): Growing {
-  const [first] = plantings;
-  if (first === undefined) throw new Error('growingOf needs at least one planting');
-
-  const setting = settingOf(first.cover);
-  const isShared = plantings.every((planting) => settingOf(planting.cover) === setting);
-  return {
-    crop: first.crop,
-    setting: isShared ? setting : 'mixed',
-    organic: plantings.some((planting) => planting.organic),
-  };
-}
 
 export function appliesTo(scope: Scope, growing: Growing): boolean {
   const lineage = lineageOf(growing.crop);

@@ -11,8 +11,8 @@ import {
   aPlot,
   aTreatment,
 } from '../../../test/support/builders';
+import { campaignBookOf } from '../notebook/campaignBook';
 import { signatureOf } from '../recommendations/signing';
-import { campaignBookOf } from '../rows/campaignBook';
 import { checkNotebook } from './checkNotebook';
 
 function namesFound({ schemes = [], farm, ...rows }) {

@@ -1,5 +1,5 @@
 import type { Scheme } from '../farms/farm';
-import type { CampaignBook } from '../rows/campaignBook';
+import type { CampaignBook } from '../notebook/campaignBook';
 import type { Breach, Finding } from './findings';
 import { applicatorCard } from './rules/applicatorCard';
 import { buyers } from './rules/buyers';

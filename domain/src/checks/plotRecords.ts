@@ -2,10 +2,10 @@ import Big from 'big.js';
 
 import { findFertiliserMaterial } from '../codes/fertiliserMaterials';
 import { areaOn, type Plot } from '../farms/plot';
+import type { CampaignBook } from '../notebook/campaignBook';
 import type { Occasion } from '../records/envelope';
 import { nutrientsPerHectare } from '../records/nutrients';
 import { recordsOfType } from '../records/record';
-import type { CampaignBook } from '../rows/campaignBook';
 import type { Decimal } from '../values/decimal';
 
 /** A test for plots that none of these records cites. */

@@ -1,6 +1,6 @@
+import type { CampaignBook } from '../notebook/campaignBook';
 import { recordsOfType } from '../records/record';
-import type { CampaignBook } from '../rows/campaignBook';
-import type { Treatment } from '../treatments/treatment';
+import type { Treatment } from '../records/treatment';
 import { addYears } from '../values/day';
 
 /** The treatments made with a sprayer that was neither that new, nor inspected that recently. */

@@ -1,9 +1,9 @@
+import { findCommonPest, searchCommonPests } from '../catalogue/commonPests';
+import { commonFertilisers } from '../records/commonFertilisers';
+import { siexStageCode } from '../siex/siexCodes';
 import { sum } from '../values/decimal';
-import { commonFertilisers } from './commonFertilisers';
-import { findCommonPest, searchCommonPests } from './commonPests';
 import { findFertiliserMaterial } from './fertiliserMaterials';
 import { findProvince, provinces } from './provinces';
-import { siexStageCode } from './siexCodes';
 
 test('there are 52 provinces, each with its own number', () => {
   expect(new Set(provinces.map((province) => province.number)).size).toBe(52);

@@ -1,4 +1,3 @@
-import type { Planting } from '../farms/plot';
 import type { Language } from '../values/language';
 import { foldText } from '../values/text';
 import { allPlants } from './table/allPlants';
@@ -48,7 +47,7 @@ export function cropName(id: string, language: Language): string {
 }
 
 export function plantingName(
-  planting: Pick<Planting, 'crop' | 'otherCropName'>,
+  planting: { crop: string; otherCropName: string },
   language: Language,
 ): string {
   return planting.otherCropName || cropName(planting.crop, language);

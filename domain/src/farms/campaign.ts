@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 
-import type { Saved } from '../rows/saved';
 import { addDays, addYears, type Day, dayShape, yearOf } from '../values/day';
 import { refuse } from '../values/problems';
+import type { Saved } from '../values/saved';
 
 export const campaignShape = type({
   year: '1990 <= number.integer <= 2100',

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
-import type { Saved } from '../rows/saved';
 import { instantShape } from '../values/day';
+import type { Saved } from '../values/saved';
 import { nameShape, shortTextShape } from '../values/text';
 import { registerCodeShape, taxIdShape } from './identifiers';
 

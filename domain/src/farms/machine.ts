@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 
-import type { Saved } from '../rows/saved';
 import { dayShape } from '../values/day';
 import { positiveDecimalShape } from '../values/decimal';
+import type { Saved } from '../values/saved';
 import { nameShape } from '../values/text';
 import { machineNumberShape } from './identifiers';
 

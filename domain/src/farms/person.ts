@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
-import type { Saved } from '../rows/saved';
 import { dayShape } from '../values/day';
+import type { Saved } from '../values/saved';
 import { nameShape } from '../values/text';
 import { ropoNumberShape, taxIdShape } from './identifiers';
 

@@ -1,5 +1,5 @@
 import { aPlanting, aPlot } from '../../../test/support/builders';
-import { bodyOf } from '../rows/saved';
+import { bodyOf } from '../values/saved';
 import { plantingOn, plotAreaShape, plotShape } from './plot';
 
 const wheat = aPlanting({ from: '2026-01-01', crop: 'soft-wheat' });

@@ -1,9 +1,9 @@
 import { type } from 'arktype';
 
-import type { Saved } from '../rows/saved';
 import { type Day, dayShape } from '../values/day';
 import { type Decimal, decimalShape, signedDecimalShape, sum } from '../values/decimal';
 import { refuse } from '../values/problems';
+import type { Saved } from '../values/saved';
 import { nameShape, shortTextShape } from '../values/text';
 import { cadastralReferenceShape } from './identifiers';
 import { sigpacReferenceShape } from './sigpac';

@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 
-import type { Saved } from '../rows/saved';
 import { dayShape } from '../values/day';
 import { idShape } from '../values/id';
+import type { Saved } from '../values/saved';
 import { longTextShape } from '../values/text';
 
 export const incidentKinds = ['pest', 'disease', 'weed', 'damage', 'other'] as const;

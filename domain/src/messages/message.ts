@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
-import type { Saved } from '../rows/saved';
 import { instantShape } from '../values/day';
+import type { Saved } from '../values/saved';
 import { longTextShape } from '../values/text';
 
 /** The sender is the row's author. */

@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 
-import type { Saved } from '../rows/saved';
 import { dayShape } from '../values/day';
 import { idShape } from '../values/id';
+import type { Saved } from '../values/saved';
 import { nameShape } from '../values/text';
 
 const catchesShape = type('0 <= number.integer <= 999999');

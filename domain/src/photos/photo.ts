@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
-import type { Saved } from '../rows/saved';
 import { idShape } from '../values/id';
+import type { Saved } from '../values/saved';
 
 export const mostPhotos = 6;
 const longestPhotoSide = 1600;

@@ -1,10 +1,10 @@
 import { type } from 'arktype';
 
 import { plotIdsShape } from '../records/envelope';
-import type { Saved } from '../rows/saved';
-import { mixShape } from '../treatments/treatment';
+import { mixShape } from '../records/treatment';
 import { dayShape } from '../values/day';
 import { refuse } from '../values/problems';
+import type { Saved } from '../values/saved';
 import { longTextShape } from '../values/text';
 import { signerShape } from './signature';
 

@@ -2,11 +2,11 @@ import { type } from 'arktype';
 
 import { ropoNumberShape, taxIdShape } from '../farms/identifiers';
 import { plotIdsShape } from '../records/envelope';
-import type { Saved } from '../rows/saved';
-import { productLineShape } from '../treatments/productLine';
-import { mostLinesPerMix } from '../treatments/treatment';
+import { productLineShape } from '../records/productLine';
+import { mostLinesPerMix } from '../records/treatment';
 import { dayShape } from '../values/day';
 import { idShape } from '../values/id';
+import type { Saved } from '../values/saved';
 import { nameShape } from '../values/text';
 
 /** The advisor as their profile stood on the day they signed. */

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-import type { Treatment } from '../treatments/treatment';
+import type { Treatment } from '../records/treatment';
 import { toDecimal } from '../values/decimal';
 import type { Recommendation } from './recommendation';
 import type { Signature, SignatureBody, Signer } from './signature';

@@ -1,9 +1,8 @@
-import type { Profile } from '../api/account';
-import type { TreatmentBody } from '../treatments/treatment';
+import type { TreatmentBody } from '../records/treatment';
 import type { Day } from '../values/day';
 import type { SignatureBody, Signer } from './signature';
 
-type Advisor = Pick<Profile, 'displayName' | 'taxId' | 'ropoNumber'>;
+type Advisor = { displayName: string; taxId: string; ropoNumber: string };
 
 /** Null until the profile has the NIF and ROPO number that the notebook prints beside a signature. */
 export function signerFrom({ displayName, taxId, ropoNumber }: Advisor, today: Day): Signer | null {

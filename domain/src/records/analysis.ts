@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 
-import type { Saved } from '../rows/saved';
+import type { Saved } from '../values/saved';
 import { longTextShape, nameShape, shortTextShape } from '../values/text';
 import { envelopeShape } from './envelope';
 

@@ -1,10 +1,10 @@
 import Big from 'big.js';
 
-import type { ProductLine } from '../treatments/productLine';
-import type { Mix } from '../treatments/treatment';
 import { type Decimal, sum, toDecimal } from '../values/decimal';
 import { foldText } from '../values/text';
 import { perHectare } from './perHectare';
+import type { ProductLine } from './productLine';
+import type { Mix } from './treatment';
 
 function namesCopper(text: string): boolean {
   return /cobre|copper|cupr|bordel|bordeaux/.test(foldText(text));

@@ -1,9 +1,9 @@
 import { type } from 'arktype';
 
-import type { Saved } from '../rows/saved';
 import { decimalShape, positiveDecimalShape } from '../values/decimal';
 import { idShape } from '../values/id';
 import { refuse } from '../values/problems';
+import type { Saved } from '../values/saved';
 import { nameShape, shortTextShape } from '../values/text';
 import { envelopeShape } from './envelope';
 

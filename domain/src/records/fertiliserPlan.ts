@@ -1,5 +1,5 @@
-import type { Saved } from '../rows/saved';
 import { decimalShape, positiveDecimalShape } from '../values/decimal';
+import type { Saved } from '../values/saved';
 import { nameShape } from '../values/text';
 import { envelopeShape } from './envelope';
 

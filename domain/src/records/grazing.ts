@@ -1,9 +1,9 @@
 import { type } from 'arktype';
 
 import { registerCodeShape } from '../farms/identifiers';
-import type { Saved } from '../rows/saved';
 import { dayShape } from '../values/day';
 import { refuse } from '../values/problems';
+import type { Saved } from '../values/saved';
 import { envelopeShape } from './envelope';
 
 export const grazingSpecies = ['cattle', 'sheep', 'goats', 'pigs', 'horses'] as const;

@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 
 import { taxIdShape } from '../farms/identifiers';
-import type { Saved } from '../rows/saved';
 import { positiveDecimalShape } from '../values/decimal';
+import type { Saved } from '../values/saved';
 import { shortTextShape } from '../values/text';
 import { envelopeShape } from './envelope';
 

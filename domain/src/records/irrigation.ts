@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 
 import { irrigationSystems } from '../farms/plot';
-import type { Saved } from '../rows/saved';
 import { decimalShape, positiveDecimalShape } from '../values/decimal';
+import type { Saved } from '../values/saved';
 import { envelopeShape } from './envelope';
 
 export const waterSources = [

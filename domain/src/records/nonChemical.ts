@@ -1,12 +1,12 @@
 import { type } from 'arktype';
 
 import { pestCodeShape } from '../catalogue/release';
-import type { Saved } from '../rows/saved';
-import { efficacies, justifications } from '../treatments/treatment';
 import { positiveDecimalShape } from '../values/decimal';
 import { idShape } from '../values/id';
+import type { Saved } from '../values/saved';
 import { nameShape } from '../values/text';
 import { envelopeShape } from './envelope';
+import { efficacies, justifications } from './treatment';
 
 export const nonChemicalMeasures = [
   'natural-enemies',

@@ -1,7 +1,6 @@
 import { type } from 'arktype';
 
-import type { Saved } from '../rows/saved';
-import { treatmentShape } from '../treatments/treatment';
+import type { Saved } from '../values/saved';
 import { analysisShape } from './analysis';
 import { fertiliserShape } from './fertiliser';
 import { fertiliserPlanShape } from './fertiliserPlan';
@@ -12,6 +11,7 @@ import { nonChemicalShape } from './nonChemical';
 import { phenologyShape } from './phenology';
 import { storeTreatmentShape } from './storeTreatment';
 import { treatedSeedShape } from './treatedSeed';
+import { treatmentShape } from './treatment';
 import { workShape } from './work';
 
 export const recordShape = type.or(

@@ -1,6 +1,6 @@
-import type { ProductLine } from '../treatments/productLine';
 import { addYears, type Day } from '../values/day';
 import type { Occasion } from './envelope';
+import type { ProductLine } from './productLine';
 import { type Applied, longestWait, treatmentsBefore, type Wait } from './waits';
 
 export type EarlyHarvest<Cause extends Applied = Applied> = Wait<Cause> & {

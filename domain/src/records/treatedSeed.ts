@@ -1,10 +1,10 @@
 import { type } from 'arktype';
 
-import type { Saved } from '../rows/saved';
-import { efficacies } from '../treatments/treatment';
 import { positiveDecimalShape } from '../values/decimal';
+import type { Saved } from '../values/saved';
 import { nameShape, shortTextShape } from '../values/text';
 import { envelopeShape } from './envelope';
+import { efficacies } from './treatment';
 
 export const seedTreatmentPlaces = [
   'on-farm',

@@ -1,7 +1,7 @@
-import type { ProductLine } from '../treatments/productLine';
-import type { TreatmentBody } from '../treatments/treatment';
 import { addDays, type Day } from '../values/day';
 import { type Occasion, sharesPlot } from './envelope';
+import type { ProductLine } from './productLine';
+import type { TreatmentBody } from './treatment';
 
 /** What the interval rules need of a treatment, so that they can judge one that is not yet saved. */
 export type Applied = Pick<TreatmentBody, 'date' | 'plotIds' | 'lines'>;

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
-import type { Saved } from '../rows/saved';
 import { positiveDecimalShape } from '../values/decimal';
+import type { Saved } from '../values/saved';
 import { shortTextShape } from '../values/text';
 import { envelopeShape } from './envelope';
 

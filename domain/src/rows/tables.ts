@@ -10,7 +10,7 @@ import { photoShape } from '../photos/photo';
 import { recommendationShape } from '../recommendations/recommendation';
 import { signatureShape } from '../recommendations/signature';
 import { recordShape } from '../records/record';
-import type { Saved } from './saved';
+import type { Saved } from '../values/saved';
 
 /** Every synced table, with the shape of its rows' bodies. */
 export const bodyShapes = {

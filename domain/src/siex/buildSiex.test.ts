@@ -10,7 +10,7 @@ import {
   aPlot,
   aTreatment,
 } from '../../../test/support/builders';
-import { campaignBookOf } from '../rows/campaignBook';
+import { campaignBookOf } from '../notebook/campaignBook';
 import { buildSiex } from './buildSiex';
 
 const sigpacRef = '37:70:0:0:503:51:1';

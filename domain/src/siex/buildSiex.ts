@@ -1,8 +1,8 @@
 import { findProvince } from '../codes/provinces';
 import { isInCampaign } from '../farms/campaign';
 import type { Farm } from '../farms/farm';
+import type { CampaignBook } from '../notebook/campaignBook';
 import type { FieldRecord } from '../records/record';
-import type { CampaignBook } from '../rows/campaignBook';
 import { groupBy } from '../values/groupBy';
 import type { Lack } from './part';
 import { translateRecord, type Translation } from './translateRecord';

@@ -1,20 +1,20 @@
 import Big from 'big.js';
 
 import { findFertiliserMaterial } from '../codes/fertiliserMaterials';
+import { findCrop } from '../crops/crops';
+import { registerCodeShape, taxIdShape } from '../farms/identifiers';
+import { type Fertiliser, isFertigation, nutrientForms } from '../records/fertiliser';
+import type { FertiliserPlan } from '../records/fertiliserPlan';
+import { nutrientsPerHectare } from '../records/nutrients';
+import { spanishDate } from '../values/day';
+import type { Activity, Part } from './part';
 import {
   fertiliserKindCodes,
   fertiliserMethodCodes,
   irrigationSystemCodes,
   nutrientCodes,
   unitCodes,
-} from '../codes/siexCodes';
-import { findCrop } from '../crops/crops';
-import { registerCodeShape, taxIdShape } from '../farms/identifiers';
-import { isFertigation, nutrientForms, type Fertiliser } from '../records/fertiliser';
-import type { FertiliserPlan } from '../records/fertiliserPlan';
-import { nutrientsPerHectare } from '../records/nutrients';
-import { spanishDate } from '../values/day';
-import type { Activity, Part } from './part';
+} from './siexCodes';
 import { fitting, oneDay, siexNumber, siexText } from './values';
 
 /** SIEX's list of good practices has a code for declaring none. */

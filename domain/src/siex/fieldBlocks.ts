@@ -1,3 +1,10 @@
+import type { Analysis } from '../records/analysis';
+import type { Grazing } from '../records/grazing';
+import type { Harvest } from '../records/harvest';
+import type { Irrigation } from '../records/irrigation';
+import type { Work } from '../records/work';
+import { spanishDate } from '../values/day';
+import type { Activity, Part } from './part';
 import {
   analysedMaterialCodes,
   analysisKindCodes,
@@ -6,14 +13,7 @@ import {
   unitCodes,
   waterSourceCodes,
   workTaskCodes,
-} from '../codes/siexCodes';
-import type { Analysis } from '../records/analysis';
-import type { Grazing } from '../records/grazing';
-import type { Harvest } from '../records/harvest';
-import type { Irrigation } from '../records/irrigation';
-import type { Work } from '../records/work';
-import { spanishDate } from '../values/day';
-import type { Activity, Part } from './part';
+} from './siexCodes';
 import { fitting, oneDay, siexNumber, siexText } from './values';
 
 export function irrigationActivity(

@@ -1,8 +1,8 @@
-import { plantingOn, type Planting, type Plot } from '../farms/plot';
+import { type Planting, plantingOn, type Plot } from '../farms/plot';
+import { bySerial, type CampaignBook } from '../notebook/campaignBook';
 import { splitByArea } from '../records/perHectare';
 import type { FieldRecord } from '../records/record';
-import { bySerial, type CampaignBook } from '../rows/campaignBook';
-import { sum, type Decimal } from '../values/decimal';
+import { type Decimal, sum } from '../values/decimal';
 import { groupBy } from '../values/groupBy';
 import { foldText } from '../values/text';
 import { siexNumber } from './values';

@@ -1,10 +1,10 @@
 import type { PestCode } from '../catalogue/release';
-import { efficacyCodes, justificationCodes, productTypeCodes, unitCodes } from '../codes/siexCodes';
 import type { Machine } from '../farms/machine';
-import type { TreatmentBody } from '../treatments/treatment';
+import type { TreatmentBody } from '../records/treatment';
 import type { Decimal } from '../values/decimal';
 import { groupBy } from '../values/groupBy';
 import type { Part } from './part';
+import { efficacyCodes, justificationCodes, productTypeCodes, unitCodes } from './siexCodes';
 import { fitting, siexNumber, siexText } from './values';
 
 // The parts that the blocks of treatments and of non-chemical measures share.

@@ -1,8 +1,7 @@
-import { coverCodes } from '../codes/siexCodes';
 import { findCrop } from '../crops/crops';
 import { splitSigpacReference } from '../farms/sigpac';
+import type { CampaignBook } from '../notebook/campaignBook';
 import type { FieldRecord } from '../records/record';
-import type { CampaignBook } from '../rows/campaignBook';
 import { spanishDate } from '../values/day';
 import { fertiliserActivity, fertiliserPlanActivity } from './fertiliserBlocks';
 import {
@@ -12,7 +11,8 @@ import {
   irrigationActivity,
   workActivity,
 } from './fieldBlocks';
-import { partsOf, type Activity, type Lack, type Parcel, type Part } from './part';
+import { type Activity, type Lack, type Parcel, type Part, partsOf } from './part';
+import { coverCodes } from './siexCodes';
 import {
   nonChemicalActivity,
   storeTreatmentActivity,

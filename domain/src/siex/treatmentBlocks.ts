@@ -1,5 +1,18 @@
 import Big from 'big.js';
 
+import { findCrop, isRice } from '../crops/crops';
+import type { NonChemical } from '../records/nonChemical';
+import { perHectare } from '../records/perHectare';
+import type { ProductLine } from '../records/productLine';
+import type { StoreTreatment } from '../records/storeTreatment';
+import { isTreatedToOrder, type TreatedSeed } from '../records/treatedSeed';
+import type { Treatment } from '../records/treatment';
+import { copiedUseOf } from '../treatments/copiedUse';
+import { spanishDate } from '../values/day';
+import type { Decimal } from '../values/decimal';
+import { foldText } from '../values/text';
+import type { Activity, Part } from './part';
+import { controlFields, productByQuantity } from './pestControl';
 import {
   efficacyCodes,
   nonChemicalMeasureCodes,
@@ -7,20 +20,7 @@ import {
   seedTreatmentPlaceCodes,
   siexStageCode,
   unitCodes,
-} from '../codes/siexCodes';
-import { findCrop, isRice } from '../crops/crops';
-import type { NonChemical } from '../records/nonChemical';
-import { perHectare } from '../records/perHectare';
-import type { StoreTreatment } from '../records/storeTreatment';
-import { isTreatedToOrder, type TreatedSeed } from '../records/treatedSeed';
-import { copiedUseOf } from '../treatments/copiedUse';
-import type { ProductLine } from '../treatments/productLine';
-import type { Treatment } from '../treatments/treatment';
-import { spanishDate } from '../values/day';
-import type { Decimal } from '../values/decimal';
-import { foldText } from '../values/text';
-import type { Activity, Part } from './part';
-import { controlFields, productByQuantity } from './pestControl';
+} from './siexCodes';
 import { fitting, oneDay, siexNumber, siexText } from './values';
 
 export function treatmentActivity(record: Treatment, part: Part): Activity {

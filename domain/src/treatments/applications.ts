@@ -1,9 +1,9 @@
 import { isInCampaign } from '../farms/campaign';
 import type { Plot } from '../farms/plot';
+import type { ProductLine } from '../records/productLine';
+import type { Treatment } from '../records/treatment';
 import { foldText } from '../values/text';
-import type { ProductLine } from './productLine';
 import type { Surroundings } from './surroundings';
-import type { Treatment } from './treatment';
 
 export type NamedProduct = Pick<ProductLine, 'regNo' | 'productName'>;
 

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import type { Product } from '../catalogue/release';
+import type { Treatment } from '../records/treatment';
 import { areaTooLarge } from './blocks/areaTooLarge';
 import { closedCampaign } from './blocks/closedCampaign';
 import { differentCrops } from './blocks/differentCrops';
@@ -13,7 +14,6 @@ import { withdrawn } from './blocks/withdrawn';
 import type { ChosenUse } from './copiedUse';
 import type { Block, TreatmentFinding, Warning } from './findings';
 import { type FarmHistory, type Job, type Surroundings, surroundingsOf } from './surroundings';
-import type { Treatment } from './treatment';
 import { animalsOnPlot } from './warnings/animalsOnPlot';
 import { applicationsTooClose } from './warnings/applicationsTooClose';
 import { makesGrazingEarly } from './warnings/makesGrazingEarly';

@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
 
 import type { AuthorisedUse, Product } from '../catalogue/release';
+import type { ProductLine } from '../records/productLine';
 import type { Day } from '../values/day';
-import type { ProductLine } from './productLine';
 
 /** The part of a line that is known once its product and pest are chosen, before any dose. */
 export type ChosenUse = Omit<

@@ -1,12 +1,12 @@
-import { type CampaignBody, campaignAround, campaignOn } from '../farms/campaign';
+import { campaignAround, type CampaignBody, campaignOn } from '../farms/campaign';
 import type { Plot } from '../farms/plot';
+import type { FarmNotebook } from '../notebook/farmNotebook';
 import type { Grazing } from '../records/grazing';
 import type { Harvest } from '../records/harvest';
 import { type FieldRecord, recordsOfType } from '../records/record';
-import type { FarmNotebook } from '../rows/farmNotebook';
+import type { Treatment, TreatmentBody } from '../records/treatment';
 import type { Day } from '../values/day';
 import { groupBy } from '../values/groupBy';
-import type { Treatment, TreatmentBody } from './treatment';
 
 /** What the rules judge: a treatment, saved or not, or a recommendation on its first day. */
 export type Job = Pick<TreatmentBody, 'date' | 'plotIds' | 'areaHa' | 'lines' | 'windSpeed'>;

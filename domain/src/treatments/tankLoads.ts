@@ -1,9 +1,9 @@
 import Big from 'big.js';
 
+import type { ProductLine } from '../records/productLine';
+import type { Mix } from '../records/treatment';
 import { type Decimal, toDecimal } from '../values/decimal';
 import { goesInTank } from './amounts';
-import type { ProductLine } from './productLine';
-import type { Mix } from './treatment';
 
 export type TankLoad = {
   /** How many loads are mixed just like this one. */

@@ -1,4 +1,4 @@
-import { bodyOf } from '@notebook/domain/rows/saved';
+import { bodyOf } from '@notebook/domain/values/saved';
 import { render, screen } from '@testing-library/react-native';
 
 import { createAccountStore } from '../../../app/src/api/account';

@@ -1,5 +1,5 @@
 import type { Advice } from '@notebook/domain/recommendations/signerOf';
-import type { Treatment } from '@notebook/domain/treatments/treatment';
+import type { Treatment } from '@notebook/domain/records/treatment';
 import { and, eq } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';

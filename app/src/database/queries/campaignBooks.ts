@@ -1,6 +1,6 @@
 import { checkNotebook } from '@notebook/domain/checks/checkNotebook';
 import type { Finding } from '@notebook/domain/checks/findings';
-import { campaignBookOf, type CampaignBook } from '@notebook/domain/rows/campaignBook';
+import { type CampaignBook, campaignBookOf } from '@notebook/domain/notebook/campaignBook';
 
 import type { Database } from '../../services/databases';
 import { readRow } from '../readRows';

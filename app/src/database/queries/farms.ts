@@ -4,7 +4,7 @@ import type { Machine } from '@notebook/domain/farms/machine';
 import type { Member } from '@notebook/domain/farms/member';
 import type { Person } from '@notebook/domain/farms/person';
 import type { Plot } from '@notebook/domain/farms/plot';
-import type { FarmNotebook } from '@notebook/domain/rows/farmNotebook';
+import type { FarmNotebook } from '@notebook/domain/notebook/farmNotebook';
 import { byName } from '@notebook/domain/values/text';
 import { eq } from 'drizzle-orm';
 

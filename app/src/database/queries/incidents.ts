@@ -1,5 +1,5 @@
 import { highestSeverity, type Incident } from '@notebook/domain/incidents/incident';
-import type { Treatment } from '@notebook/domain/treatments/treatment';
+import type { Treatment } from '@notebook/domain/records/treatment';
 import type { Day } from '@notebook/domain/values/day';
 import { and, between, count, desc, eq, gte, or, sql } from 'drizzle-orm';
 

@@ -1,8 +1,8 @@
 import { checkNotebook, isBreach } from '@notebook/domain/checks/checkNotebook';
 import type { Breach } from '@notebook/domain/checks/findings';
+import { type CampaignBook, campaignBookOf } from '@notebook/domain/notebook/campaignBook';
 import { recordsOfType } from '@notebook/domain/records/record';
-import { campaignBookOf, type CampaignBook } from '@notebook/domain/rows/campaignBook';
-import type { Mix } from '@notebook/domain/treatments/treatment';
+import type { Mix } from '@notebook/domain/records/treatment';
 import type { Day } from '@notebook/domain/values/day';
 import { and, eq, sql } from 'drizzle-orm';
 

@@ -1,5 +1,5 @@
-import type { SyncState } from '@notebook/domain/rows/saved';
 import type { TableName } from '@notebook/domain/rows/tables';
+import type { SyncState } from '@notebook/domain/values/saved';
 import { sql } from 'drizzle-orm';
 import { index, type IndexBuilder, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 

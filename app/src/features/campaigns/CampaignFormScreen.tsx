@@ -1,12 +1,12 @@
 import {
-  type CampaignBody,
   campaignAround,
+  type CampaignBody,
   campaignIdOf,
   campaignShape,
   overlappingCampaign,
 } from '@notebook/domain/farms/campaign';
-import { bodyOf } from '@notebook/domain/rows/saved';
 import { addDays } from '@notebook/domain/values/day';
+import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
 import { useNotebook } from '../../database/notebook';

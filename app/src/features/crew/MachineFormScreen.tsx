@@ -4,8 +4,8 @@ import {
   machineRegisters,
   machineShape,
 } from '@notebook/domain/farms/machine';
-import { bodyOf } from '@notebook/domain/rows/saved';
 import type { Day } from '@notebook/domain/values/day';
+import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
 import { useNotebook } from '../../database/notebook';

@@ -1,5 +1,5 @@
 import { blankPerson, personShape } from '@notebook/domain/farms/person';
-import { bodyOf } from '@notebook/domain/rows/saved';
+import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
 import { useNotebook } from '../../database/notebook';

@@ -1,8 +1,8 @@
+import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import type { RecordType } from '@notebook/domain/records/record';
-import type { CampaignBook } from '@notebook/domain/rows/campaignBook';
 import type { LeftOut } from '@notebook/domain/siex/buildSiex';
 import { useMutation } from '@tanstack/react-query';
-import { useMemo, useState, type ReactNode } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { useNotebook } from '../../database/notebook';
 import { readCampaignBook } from '../../database/queries/campaignBooks';
@@ -24,12 +24,12 @@ import { CheckOffer } from '../../widgets/findings/CheckOffer';
 import { GoneScreen } from '../../widgets/GoneScreen';
 import {
   csvFile,
+  type ExportFormat,
   fileStemOf,
   pdfFile,
   registersIn,
   siexFile,
   zipFile,
-  type ExportFormat,
 } from './exportFiles';
 import { FormatField } from './FormatField';
 import { readCopyState, readSiex } from './readExportState';

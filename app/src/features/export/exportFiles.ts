@@ -1,10 +1,10 @@
-import { recordTypes, type RecordType } from '@notebook/domain/records/record';
-import type { CampaignBook } from '@notebook/domain/rows/campaignBook';
+import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
+import { type RecordType, recordTypes } from '@notebook/domain/records/record';
 import { foldText } from '@notebook/domain/values/text';
 import { strToU8, zipSync } from 'fflate';
 
 import type { Printer, SharedFile } from '../../services/sharing';
-import { writeNotebookHtml, type CopyState } from './pdf/writeNotebookHtml';
+import { type CopyState, writeNotebookHtml } from './pdf/writeNotebookHtml';
 import { spanish } from './registers/register';
 import { writeCsv } from './writeCsv';
 

@@ -1,5 +1,5 @@
-import { recordShape, type FieldRecord } from '@notebook/domain/records/record';
-import type { CampaignBook } from '@notebook/domain/rows/campaignBook';
+import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
+import { type FieldRecord, recordShape } from '@notebook/domain/records/record';
 import { buildSiex, type SiexExport } from '@notebook/domain/siex/buildSiex';
 import { and, eq, notInArray } from 'drizzle-orm';
 

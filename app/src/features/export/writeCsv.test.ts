@@ -1,4 +1,4 @@
-import { campaignBookOf } from '@notebook/domain/rows/campaignBook';
+import { campaignBookOf } from '@notebook/domain/notebook/campaignBook';
 
 import {
   aCampaign,

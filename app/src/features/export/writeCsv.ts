@@ -1,5 +1,5 @@
+import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import type { RecordType } from '@notebook/domain/records/record';
-import type { CampaignBook } from '@notebook/domain/rows/campaignBook';
 import Papa from 'papaparse';
 
 import {
@@ -12,7 +12,7 @@ import {
   phenologyRegister,
   workRegister,
 } from './registers/fieldRegisters';
-import { spreadsheetLayout, type Layout } from './registers/layouts';
+import { type Layout, spreadsheetLayout } from './registers/layouts';
 import type { Register } from './registers/register';
 import {
   nonChemicalRegister,

@@ -1,8 +1,8 @@
 import { provinces } from '@notebook/domain/codes/provinces';
 import { calendarYearCampaign } from '@notebook/domain/farms/campaign';
 import { blankFarm, type FarmBody, farmShape, schemes } from '@notebook/domain/farms/farm';
-import { bodyOf } from '@notebook/domain/rows/saved';
 import { dayOf, yearOf } from '@notebook/domain/values/day';
+import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
 import { useUser } from '../../api/signedIn';

@@ -1,15 +1,15 @@
 import {
+  type IncidentBody,
   incidentKinds,
   incidentShape,
   severities,
-  type IncidentBody,
 } from '@notebook/domain/incidents/incident';
-import { bodyOf } from '@notebook/domain/rows/saved';
 import type { Day } from '@notebook/domain/values/day';
-import { useState, type ReactNode } from 'react';
+import { bodyOf } from '@notebook/domain/values/saved';
+import { type ReactNode, useState } from 'react';
 
 import { useNotebook } from '../../database/notebook';
-import { noPhotoEdits, savePhotoEdits, type PhotoEdits } from '../../database/queries/photos';
+import { noPhotoEdits, type PhotoEdits, savePhotoEdits } from '../../database/queries/photos';
 import { readTrapCounts } from '../../database/queries/traps';
 import { readRow } from '../../database/readRows';
 import { saveRow } from '../../database/saveRow';

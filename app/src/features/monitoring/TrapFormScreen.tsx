@@ -1,5 +1,5 @@
-import { trapShape, type TrapBody } from '@notebook/domain/monitoring/trap';
-import { bodyOf } from '@notebook/domain/rows/saved';
+import { type TrapBody, trapShape } from '@notebook/domain/monitoring/trap';
+import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
 import { useNotebook } from '../../database/notebook';

@@ -1,7 +1,7 @@
 import type { Finding } from '@notebook/domain/checks/findings';
 import { fertiliserKinds } from '@notebook/domain/records/fertiliser';
-import { efficacies, justifications } from '@notebook/domain/treatments/treatment';
-import { useState, type ReactNode } from 'react';
+import { efficacies, justifications } from '@notebook/domain/records/treatment';
+import { type ReactNode, useState } from 'react';
 
 import { useNotebook } from '../../database/notebook';
 import { readRow } from '../../database/readRows';

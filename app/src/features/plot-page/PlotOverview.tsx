@@ -1,11 +1,11 @@
 import { plantingOn } from '@notebook/domain/farms/plot';
-import type { PlotTotals } from '@notebook/domain/records/plotTotals';
+import type { PlotTotals } from '@notebook/domain/notebook/plotTotals';
 import { recordsOfType } from '@notebook/domain/records/record';
 import type { ReactNode } from 'react';
 
 import { useWords, type Words } from '../../i18n/useWords';
 import { Card } from '../../ui/Card';
-import { Facts, type Fact } from '../../ui/Facts';
+import { type Fact, Facts } from '../../ui/Facts';
 import { Column } from '../../ui/layout';
 import { recordLooks } from '../../ui/recordLooks';
 import { Section } from '../../ui/Section';

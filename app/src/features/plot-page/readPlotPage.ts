@@ -1,5 +1,5 @@
 import type { Plot } from '@notebook/domain/farms/plot';
-import { totalsOfPlot, type PlotTotals } from '@notebook/domain/records/plotTotals';
+import { type PlotTotals, totalsOfPlot } from '@notebook/domain/notebook/plotTotals';
 import type { FieldRecord } from '@notebook/domain/records/record';
 import type { Day } from '@notebook/domain/values/day';
 import { and, asc, between, eq } from 'drizzle-orm';

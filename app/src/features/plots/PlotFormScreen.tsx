@@ -1,6 +1,6 @@
 import { lastPlanting, plantingsEndingIn } from '@notebook/domain/farms/plantings';
 import { plantingShape, plotShape } from '@notebook/domain/farms/plot';
-import { bodyOf } from '@notebook/domain/rows/saved';
+import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
 import { useNotebook } from '../../database/notebook';

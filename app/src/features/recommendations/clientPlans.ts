@@ -1,10 +1,11 @@
-import { growingOf, type Growing } from '@notebook/domain/catalogue/offers';
+import type { Growing } from '@notebook/domain/catalogue/offers';
+import { growingOf } from '@notebook/domain/farms/growing';
 import { areaOn, plantingOn, type Plot } from '@notebook/domain/farms/plot';
 import { sharesPlot } from '@notebook/domain/records/envelope';
+import type { Mix } from '@notebook/domain/records/treatment';
 import type { Verdict } from '@notebook/domain/treatments/checkTreatment';
 import type { Block, TreatmentFinding } from '@notebook/domain/treatments/findings';
 import type { Surroundings } from '@notebook/domain/treatments/surroundings';
-import type { Mix } from '@notebook/domain/treatments/treatment';
 import type { Day } from '@notebook/domain/values/day';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import { byName } from '@notebook/domain/values/text';

@@ -1,5 +1,5 @@
 import { isRice } from '@notebook/domain/crops/crops';
-import { skies } from '@notebook/domain/treatments/treatment';
+import { skies } from '@notebook/domain/records/treatment';
 import type { ReactNode } from 'react';
 
 import { useWords } from '../../i18n/useWords';

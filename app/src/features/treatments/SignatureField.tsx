@@ -1,5 +1,5 @@
 import { signerOf } from '@notebook/domain/recommendations/signerOf';
-import type { Mix } from '@notebook/domain/treatments/treatment';
+import type { Mix } from '@notebook/domain/records/treatment';
 import type { ReactNode } from 'react';
 
 import { useRow } from '../../database/useLiveQuery';

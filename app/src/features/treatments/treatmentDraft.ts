@@ -1,6 +1,6 @@
-import { bodyOf } from '@notebook/domain/rows/saved';
-import type { Mix, TreatmentBody } from '@notebook/domain/treatments/treatment';
+import type { Mix, TreatmentBody } from '@notebook/domain/records/treatment';
 import type { Day } from '@notebook/domain/values/day';
+import { bodyOf } from '@notebook/domain/values/saved';
 
 import { noPhotoEdits, type PhotoEdits } from '../../database/queries/photos';
 import { readLatestRecords, readRecord } from '../../database/queries/records';

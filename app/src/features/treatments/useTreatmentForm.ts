@@ -1,14 +1,14 @@
 import { treatmentIdOf } from '@notebook/domain/recommendations/recommendation';
 import { signatureOf } from '@notebook/domain/recommendations/signing';
-import { treatmentShape, type TreatmentBody } from '@notebook/domain/treatments/treatment';
+import { type TreatmentBody, treatmentShape } from '@notebook/domain/records/treatment';
 
-import { useNotebook, type Notebook } from '../../database/notebook';
+import { type Notebook, useNotebook } from '../../database/notebook';
 import { readRow } from '../../database/readRows';
 import { saveRow, updateRow } from '../../database/saveRow';
 import { useWords } from '../../i18n/useWords';
 import { useCampaignGuard } from '../../widgets/farms/useCampaignGuard';
 import type { Draft } from '../../widgets/forms/useDraft';
-import { useDraftForm, type Form } from '../../widgets/forms/useForm';
+import { type Form, useDraftForm } from '../../widgets/forms/useForm';
 import { useWarnings } from '../../widgets/forms/useWarnings';
 import type { Assistant } from '../../widgets/mix/useAssistant';
 import { useSaveRecord } from '../../widgets/records/useSaveRecord';

@@ -1,5 +1,5 @@
+import { commonPests, searchCommonPests } from '@notebook/domain/catalogue/commonPests';
 import type { PestCode } from '@notebook/domain/catalogue/release';
-import { commonPests, searchCommonPests } from '@notebook/domain/codes/commonPests';
 import { type ReactNode, useState } from 'react';
 
 import { useWords } from '../../i18n/useWords';

@@ -1,5 +1,5 @@
 import { cropName } from '@notebook/domain/crops/crops';
-import { mostLinesPerMix } from '@notebook/domain/treatments/treatment';
+import { mostLinesPerMix } from '@notebook/domain/records/treatment';
 import type { ReactNode } from 'react';
 
 import { useWords } from '../../i18n/useWords';

@@ -1,6 +1,6 @@
-import { outsideReasons, productLineShape } from '@notebook/domain/treatments/productLine';
+import { outsideReasons, productLineShape } from '@notebook/domain/records/productLine';
 import { type } from 'arktype';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
@@ -13,7 +13,7 @@ import { PestField } from '../crops/PestField';
 import { fieldErrorsOf } from '../forms/fieldErrors';
 import { bindFields } from '../forms/values';
 import { outsideLine } from './lineChoices';
-import { withLine, type LineDraft } from './mixDraft';
+import { type LineDraft, withLine } from './mixDraft';
 import { StepScreen } from './StepScreen';
 import type { Assistant } from './useAssistant';
 

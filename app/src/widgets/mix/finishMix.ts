@@ -1,15 +1,15 @@
 import { doseUnitFacts } from '@notebook/domain/catalogue/doseUnit';
 import { perHectare } from '@notebook/domain/records/perHectare';
+import type { ProductLine } from '@notebook/domain/records/productLine';
+import type { Mix } from '@notebook/domain/records/treatment';
 import { goesInTank, sprayVolumeOf, totalProductOf } from '@notebook/domain/treatments/amounts';
-import type { ProductLine } from '@notebook/domain/treatments/productLine';
-import type { Mix } from '@notebook/domain/treatments/treatment';
 import {
+  type Decimal,
   positiveDecimalShape,
   roundForDisplay,
-  type Decimal,
 } from '@notebook/domain/values/decimal';
 
-import { numberIn, type NumberEntry } from '../../ui/fields/numberEntry';
+import { type NumberEntry, numberIn } from '../../ui/fields/numberEntry';
 import type { LineDraft, MixDraft } from './mixDraft';
 
 /** Null for anything but a number above zero. */

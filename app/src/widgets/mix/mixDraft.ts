@@ -1,8 +1,8 @@
 import type { DoseUnit, Measure } from '@notebook/domain/catalogue/doseUnit';
 import type { Occasion } from '@notebook/domain/records/envelope';
+import type { Mix } from '@notebook/domain/records/treatment';
 import { treatedQuantityOf } from '@notebook/domain/treatments/amounts';
-import { copiedUseOf, type ChosenUse } from '@notebook/domain/treatments/copiedUse';
-import type { Mix } from '@notebook/domain/treatments/treatment';
+import { type ChosenUse, copiedUseOf } from '@notebook/domain/treatments/copiedUse';
 import type { Day } from '@notebook/domain/values/day';
 
 import type { NumberEntry } from '../../ui/fields/numberEntry';

@@ -1,6 +1,8 @@
 import { readWholeProduct } from '@notebook/catalogue/readCatalogue';
-import { type Growing, growingOf } from '@notebook/domain/catalogue/offers';
+import type { Growing } from '@notebook/domain/catalogue/offers';
+import { growingOf } from '@notebook/domain/farms/growing';
 import { plantingOn } from '@notebook/domain/farms/plot';
+import type { Mix, Treatment } from '@notebook/domain/records/treatment';
 import {
   checkChosenUse,
   checkTreatment,
@@ -10,7 +12,6 @@ import {
 import { renewCopy } from '@notebook/domain/treatments/copiedUse';
 import type { Block } from '@notebook/domain/treatments/findings';
 import type { Job, Surroundings } from '@notebook/domain/treatments/surroundings';
-import type { Mix, Treatment } from '@notebook/domain/treatments/treatment';
 import { useMemo } from 'react';
 
 import { readSurroundings } from '../../database/queries/surroundings';

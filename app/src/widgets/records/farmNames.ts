@@ -1,5 +1,5 @@
+import type { FarmNotebook } from '@notebook/domain/notebook/farmNotebook';
 import type { FieldRecord } from '@notebook/domain/records/record';
-import type { FarmNotebook } from '@notebook/domain/rows/farmNotebook';
 
 import { readCitedPlots, readMachines, readPeople, readPlots } from '../../database/queries/farms';
 import type { Database } from '../../services/databases';

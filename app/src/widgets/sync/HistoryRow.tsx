@@ -1,5 +1,5 @@
-import type { Bookkeeping } from '@notebook/domain/rows/saved';
 import type { TableName } from '@notebook/domain/rows/tables';
+import type { Bookkeeping } from '@notebook/domain/values/saved';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 

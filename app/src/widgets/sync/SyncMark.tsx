@@ -1,4 +1,4 @@
-import type { SyncState } from '@notebook/domain/rows/saved';
+import type { SyncState } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
 import { useWords } from '../../i18n/useWords';

@@ -1,4 +1,4 @@
-import type { ProductLine } from '@notebook/domain/treatments/productLine';
+import type { ProductLine } from '@notebook/domain/records/productLine';
 import type { ReactNode } from 'react';
 
 import { useWords } from '../../i18n/useWords';

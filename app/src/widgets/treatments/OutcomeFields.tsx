@@ -1,9 +1,9 @@
 import {
   efficacies,
-  justifications,
   type Efficacy,
   type Justification,
-} from '@notebook/domain/treatments/treatment';
+  justifications,
+} from '@notebook/domain/records/treatment';
 import type { ReactNode } from 'react';
 
 import { useWords } from '../../i18n/useWords';

@@ -1,4 +1,4 @@
-import type { ProductLine } from '@notebook/domain/treatments/productLine';
+import type { ProductLine } from '@notebook/domain/records/productLine';
 import type { ReactNode } from 'react';
 
 import { useWords } from '../../i18n/useWords';
@@ -7,7 +7,7 @@ import { Row } from '../../ui/Row';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { IntervalTags } from './IntervalTags';
-import { describeProductAmount, describeDose, describeProduct } from './treatmentWords';
+import { describeDose, describeProduct, describeProductAmount } from './treatmentWords';
 
 type Props = { line: ProductLine; onPress?(): void };
 

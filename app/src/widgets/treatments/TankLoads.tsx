@@ -1,5 +1,5 @@
+import type { Mix } from '@notebook/domain/records/treatment';
 import { type TankLoad, tankLoadsOf } from '@notebook/domain/treatments/tankLoads';
-import type { Mix } from '@notebook/domain/treatments/treatment';
 import type { ReactNode } from 'react';
 
 import { useRow } from '../../database/useLiveQuery';

@@ -1,5 +1,5 @@
 import { signerOf } from '@notebook/domain/recommendations/signerOf';
-import type { Treatment } from '@notebook/domain/treatments/treatment';
+import type { Treatment } from '@notebook/domain/records/treatment';
 import type { ReactNode } from 'react';
 
 import { readAdviceOn } from '../../database/queries/advice';

@@ -4,13 +4,13 @@ import type { Plot } from '@notebook/domain/farms/plot';
 import type { RecommendationBody } from '@notebook/domain/recommendations/recommendation';
 import { plotsOf } from '@notebook/domain/records/envelope';
 import { perHectare } from '@notebook/domain/records/perHectare';
-import type { ProductLine } from '@notebook/domain/treatments/productLine';
-import type { Mix, TreatmentBody } from '@notebook/domain/treatments/treatment';
+import type { ProductLine } from '@notebook/domain/records/productLine';
+import type { Mix, TreatmentBody } from '@notebook/domain/records/treatment';
 
 import type { Words } from '../../i18n/useWords';
 import type { Fact } from '../../ui/Facts';
 import { safetyText } from '../catalogue/limitWords';
-import { nameIn, type FarmNames } from '../records/farmNames';
+import { type FarmNames, nameIn } from '../records/farmNames';
 import { fact } from '../records/recordWords';
 import { describeDose, describeProductAmount } from './treatmentWords';
 

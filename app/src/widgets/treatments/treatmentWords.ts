@@ -1,7 +1,7 @@
 import type { Measure } from '@notebook/domain/catalogue/doseUnit';
+import type { ProductLine } from '@notebook/domain/records/productLine';
+import type { Mix } from '@notebook/domain/records/treatment';
 import { inHandyUnit } from '@notebook/domain/treatments/amounts';
-import type { ProductLine } from '@notebook/domain/treatments/productLine';
-import type { Mix } from '@notebook/domain/treatments/treatment';
 import type { Decimal } from '@notebook/domain/values/decimal';
 
 import type { Words } from '../../i18n/useWords';

@@ -1,8 +1,8 @@
+import type { CampaignBook } from '../../notebook/campaignBook';
 import { recordsOfType } from '../../records/record';
-import type { CampaignBook } from '../../rows/campaignBook';
-import type { Treatment } from '../../treatments/treatment';
+import type { Treatment } from '../../records/treatment';
 import { addYears } from '../../values/day';
-import { limitBreach, type Breach } from '../findings';
+import { type Breach, limitBreach } from '../findings';
 
 /** Royal Decree 1311/2012, article 20. */
 const yearsACardLasts = 10;

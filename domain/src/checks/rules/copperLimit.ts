@@ -1,12 +1,12 @@
 import type Big from 'big.js';
 
 import type { Plot } from '../../farms/plot';
+import type { CampaignBook } from '../../notebook/campaignBook';
 import { copperPerHectare } from '../../records/copper';
 import { recordsOfType } from '../../records/record';
-import type { CampaignBook } from '../../rows/campaignBook';
 import { addYears } from '../../values/day';
 import { toDecimal } from '../../values/decimal';
-import { limitBreach, type Breach } from '../findings';
+import { type Breach, limitBreach } from '../findings';
 import { kilosPerHectareByPlot } from '../plotRecords';
 
 // Regulation 2018/1981.

@@ -1,5 +1,5 @@
+import type { CampaignBook } from '../../notebook/campaignBook';
 import { recordsOfType } from '../../records/record';
-import type { CampaignBook } from '../../rows/campaignBook';
 import { findGaps, type Gap } from '../findings';
 
 /** Of the people and sprayers that made the campaign's treatments. */

@@ -1,4 +1,4 @@
-import type { CampaignBook } from '../../rows/campaignBook';
+import type { CampaignBook } from '../../notebook/campaignBook';
 import { findGaps, type Gap } from '../findings';
 
 export function farmDetails({ farm }: CampaignBook): Gap[] {

@@ -1,7 +1,7 @@
 import { findFertiliserMaterial } from '../../codes/fertiliserMaterials';
+import type { CampaignBook } from '../../notebook/campaignBook';
 import { nutrientForms } from '../../records/fertiliser';
 import { recordsOfType } from '../../records/record';
-import type { CampaignBook } from '../../rows/campaignBook';
 import { findGaps, type Gap } from '../findings';
 
 export function fertiliserDetails({ records }: CampaignBook): Gap[] {

@@ -1,6 +1,6 @@
+import type { CampaignBook } from '../../notebook/campaignBook';
 import { checkIntervals } from '../../records/checkIntervals';
 import { recordsOfType } from '../../records/record';
-import type { CampaignBook } from '../../rows/campaignBook';
 import { historyOf, surroundingsOf } from '../../treatments/surroundings';
 import type { Breach } from '../findings';
 

@@ -1,5 +1,5 @@
+import type { CampaignBook } from '../../notebook/campaignBook';
 import { recordsOfType } from '../../records/record';
-import type { CampaignBook } from '../../rows/campaignBook';
 import { checkSavedTreatment } from '../../treatments/checkTreatment';
 import type { TreatmentFinding } from '../../treatments/findings';
 import { historyOf } from '../../treatments/surroundings';

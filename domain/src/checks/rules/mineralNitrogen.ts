@@ -1,8 +1,8 @@
 import { findFertiliserMaterial } from '../../codes/fertiliserMaterials';
 import { plantingOn } from '../../farms/plot';
+import type { CampaignBook } from '../../notebook/campaignBook';
 import { recordsOfType } from '../../records/record';
-import type { CampaignBook } from '../../rows/campaignBook';
-import { limitBreach, type Breach } from '../findings';
+import { type Breach, limitBreach } from '../findings';
 
 export function mineralNitrogen(book: CampaignBook): Breach[] {
   return recordsOfType(book.records, 'fertiliser')

@@ -1,6 +1,6 @@
-import type { CampaignBook } from '../../rows/campaignBook';
+import type { CampaignBook } from '../../notebook/campaignBook';
 import { toDecimal } from '../../values/decimal';
-import { limitBreach, type Breach } from '../findings';
+import { type Breach, limitBreach } from '../findings';
 import { manureNitrogenByPlot, mostManureNitrogen } from '../plotRecords';
 
 export function nitrateZoneManure(book: CampaignBook): Breach[] {

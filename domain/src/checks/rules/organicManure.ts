@@ -1,10 +1,10 @@
 import Big from 'big.js';
 
 import { areaOn, plantingOn } from '../../farms/plot';
+import type { CampaignBook } from '../../notebook/campaignBook';
 import { perHectare } from '../../records/perHectare';
-import type { CampaignBook } from '../../rows/campaignBook';
 import { sum, toDecimal } from '../../values/decimal';
-import { limitBreach, type Breach } from '../findings';
+import { type Breach, limitBreach } from '../findings';
 import { manureNitrogenByPlot, mostManureNitrogen } from '../plotRecords';
 
 /** Over the farm's whole organic area, and not plot by plot. */

@@ -1,7 +1,7 @@
+import type { CampaignBook } from '../../notebook/campaignBook';
 import { recordsOfType } from '../../records/record';
-import type { CampaignBook } from '../../rows/campaignBook';
-import type { Treatment } from '../../treatments/treatment';
-import { findGaps, limitBreach, type Finding } from '../findings';
+import type { Treatment } from '../../records/treatment';
+import { findGaps, type Finding, limitBreach } from '../findings';
 
 /** An inspector will ask for the papers of any such product. Off its label, none would do. */
 export function outsideCatalogue({ records }: CampaignBook): Finding[] {

@@ -1,6 +1,6 @@
 import { isWoody } from '../../crops/crops';
 import { lastPlanting } from '../../farms/plantings';
-import type { CampaignBook } from '../../rows/campaignBook';
+import type { CampaignBook } from '../../notebook/campaignBook';
 import { findGaps, type Gap } from '../findings';
 
 export function plotDetails({ plots, farm }: CampaignBook): Gap[] {

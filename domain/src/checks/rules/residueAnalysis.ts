@@ -1,7 +1,7 @@
 import { plantingOn } from '../../farms/plot';
+import type { CampaignBook } from '../../notebook/campaignBook';
 import type { Occasion } from '../../records/envelope';
 import { recordsOfType } from '../../records/record';
-import type { CampaignBook } from '../../rows/campaignBook';
 import { findGaps, type Gap } from '../findings';
 
 /** A sample of one plot stands for the others with its crop. */

@@ -1,5 +1,5 @@
+import type { CampaignBook } from '../../notebook/campaignBook';
 import { recordsOfType } from '../../records/record';
-import type { CampaignBook } from '../../rows/campaignBook';
 import { addYears } from '../../values/day';
 import { findGaps, type Gap } from '../findings';
 import { isCitedByNone } from '../plotRecords';

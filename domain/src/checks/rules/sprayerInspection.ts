@@ -1,5 +1,5 @@
-import type { CampaignBook } from '../../rows/campaignBook';
-import { limitBreach, type Breach } from '../findings';
+import type { CampaignBook } from '../../notebook/campaignBook';
+import { type Breach, limitBreach } from '../findings';
 import { treatmentsWithOverdueSprayer } from '../sprayers';
 
 /** Royal Decree 1702/2011, articles 3 and 5. */

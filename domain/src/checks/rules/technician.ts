@@ -1,4 +1,4 @@
-import type { CampaignBook } from '../../rows/campaignBook';
+import type { CampaignBook } from '../../notebook/campaignBook';
 import { findGaps, type Gap } from '../findings';
 
 /** An advisor who keeps the farm for a client is its owner, and shows only by signing. */

@@ -1,6 +1,6 @@
 import { plantingOn } from '../../farms/plot';
+import type { CampaignBook } from '../../notebook/campaignBook';
 import { recordsOfType } from '../../records/record';
-import type { CampaignBook } from '../../rows/campaignBook';
 import { findGaps, type Gap } from '../findings';
 import { isCitedByNone } from '../plotRecords';
 

@@ -1,4 +1,5 @@
-import { appliesTo, growingOf } from '../../catalogue/offers';
+import { appliesTo } from '../../catalogue/offers';
+import { growingOf } from '../../farms/growing';
 import { plantingOn } from '../../farms/plot';
 import { type ChosenUse, copiedUseOf } from '../copiedUse';
 import { type Block, namedPlots, namedProduct } from '../findings';

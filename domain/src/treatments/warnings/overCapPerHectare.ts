@@ -1,10 +1,10 @@
 import Big from 'big.js';
 
 import { perHectare } from '../../records/perHectare';
+import type { ProductLine } from '../../records/productLine';
 import { toDecimal } from '../../values/decimal';
 import { copiedUseOf } from '../copiedUse';
 import { namedProduct, type Warning } from '../findings';
-import type { ProductLine } from '../productLine';
 import type { Job } from '../surroundings';
 
 /** A concentration within its range still passes the cap if enough water is sprayed. */

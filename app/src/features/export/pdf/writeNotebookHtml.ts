@@ -1,5 +1,5 @@
+import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import { storeTargets } from '@notebook/domain/records/storeTreatment';
-import type { CampaignBook } from '@notebook/domain/rows/campaignBook';
 import escapeHtml from 'escape-html';
 
 import { joinParts } from '../../../widgets/records/recordWords';
@@ -21,7 +21,7 @@ import {
   workRegister,
 } from '../registers/fieldRegisters';
 import { printedLayout } from '../registers/layouts';
-import { spanish, tableOf, type Register } from '../registers/register';
+import { type Register, spanish, tableOf } from '../registers/register';
 import {
   advisedRegister,
   nonChemicalRegister,
@@ -29,7 +29,7 @@ import {
   treatedSeedRegister,
   treatmentRegister,
 } from '../registers/treatmentRegisters';
-import { layOutPages, textStrip, type Strip } from './layOutPages';
+import { layOutPages, type Strip, textStrip } from './layOutPages';
 import { pageStyle } from './pageStyle';
 
 /** How far this phone's copy can be trusted to be the whole notebook. Times are instants. */

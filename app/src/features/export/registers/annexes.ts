@@ -6,20 +6,20 @@ import { copperPerHectare } from '@notebook/domain/records/copper';
 import type { Fertiliser } from '@notebook/domain/records/fertiliser';
 import { recordsOfType } from '@notebook/domain/records/record';
 import { endOfSafetyInterval } from '@notebook/domain/records/safetyInterval';
+import type { Treatment } from '@notebook/domain/records/treatment';
 import { historyOf, surroundingsOf } from '@notebook/domain/treatments/surroundings';
-import type { Treatment } from '@notebook/domain/treatments/treatment';
 import { spanishDate } from '@notebook/domain/values/day';
 
 import { safetyText } from '../../../widgets/catalogue/limitWords';
 import { yesOrNo } from '../../../widgets/records/recordWords';
-import { numbered, type Entry, type Layout } from './layouts';
-import { exact, rounded, spanish, tableOf, type Register, type RegisterColumn } from './register';
+import { type Entry, type Layout, numbered } from './layouts';
+import { exact, type Register, type RegisterColumn, rounded, spanish, tableOf } from './register';
 import {
   describeSigner,
   describeWeather,
   lineEntriesOf,
-  reasonColumn,
   type LineEntry,
+  reasonColumn,
 } from './treatmentRegisters';
 
 const productColumns: RegisterColumn<LineEntry>[] = [

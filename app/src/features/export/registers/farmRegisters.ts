@@ -2,14 +2,14 @@ import { findProvince } from '@notebook/domain/codes/provinces';
 import { plantingName } from '@notebook/domain/crops/crops';
 import type { Cover, IrrigationSystem } from '@notebook/domain/farms/plot';
 import { splitSigpacReference } from '@notebook/domain/farms/sigpac';
+import { type CampaignBook, plantingsIn } from '@notebook/domain/notebook/campaignBook';
 import type { Signer } from '@notebook/domain/recommendations/signature';
 import { recordsOfType } from '@notebook/domain/records/record';
-import { plantingsIn, type CampaignBook } from '@notebook/domain/rows/campaignBook';
 import { latestDay, spanishDate } from '@notebook/domain/values/day';
 
 import { yesOrNo } from '../../../widgets/records/recordWords';
 import { numbered } from './layouts';
-import { exact, spanish, tableOf, type Register, type RegisterColumn } from './register';
+import { exact, type Register, type RegisterColumn, spanish, tableOf } from './register';
 
 const { t } = spanish;
 

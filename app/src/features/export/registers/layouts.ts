@@ -1,16 +1,16 @@
 import { findCrop, plantingName } from '@notebook/domain/crops/crops';
-import { plantingOn, type Planting, type Plot } from '@notebook/domain/farms/plot';
+import { type Planting, plantingOn, type Plot } from '@notebook/domain/farms/plot';
+import { bySerial, type CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import { splitByArea } from '@notebook/domain/records/perHectare';
 import {
-  recordsOfType,
   type FieldRecord,
   type RecordOf,
+  recordsOfType,
   type RecordType,
 } from '@notebook/domain/records/record';
-import { bySerial, type CampaignBook } from '@notebook/domain/rows/campaignBook';
-import type { Bookkeeping } from '@notebook/domain/rows/saved';
 import { spanishDate } from '@notebook/domain/values/day';
 import type { Decimal } from '@notebook/domain/values/decimal';
+import type { Bookkeeping } from '@notebook/domain/values/saved';
 
 import { exact, type RegisterColumn } from './register';
 

@@ -2,18 +2,18 @@ import { areaOn } from '@notebook/domain/farms/plot';
 import type { Signer } from '@notebook/domain/recommendations/signature';
 import type { NonChemical } from '@notebook/domain/records/nonChemical';
 import { perHectare } from '@notebook/domain/records/perHectare';
+import type { ProductLine } from '@notebook/domain/records/productLine';
 import { recordsOfType } from '@notebook/domain/records/record';
 import type { StoreTreatment } from '@notebook/domain/records/storeTreatment';
 import type { TreatedSeed } from '@notebook/domain/records/treatedSeed';
-import type { ProductLine } from '@notebook/domain/treatments/productLine';
-import type { Efficacy, Justification, Treatment } from '@notebook/domain/treatments/treatment';
+import type { Efficacy, Justification, Treatment } from '@notebook/domain/records/treatment';
 import { spanishDate } from '@notebook/domain/values/day';
 
 import { doseUnitText, safetyText } from '../../../widgets/catalogue/limitWords';
 import { describeAmount, joinParts } from '../../../widgets/records/recordWords';
 import { describeDose } from '../../../widgets/treatments/treatmentWords';
-import { notesOf, type Entry, type Layout } from './layouts';
-import { exact, rounded, spanish, tableOf, type Register, type RegisterColumn } from './register';
+import { type Entry, type Layout, notesOf } from './layouts';
+import { exact, type Register, type RegisterColumn, rounded, spanish, tableOf } from './register';
 
 const { t } = spanish;
 

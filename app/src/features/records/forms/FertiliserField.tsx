@@ -1,7 +1,7 @@
-import { commonFertilisers, type Composition } from '@notebook/domain/codes/commonFertilisers';
+import { commonFertilisers, type Composition } from '@notebook/domain/records/commonFertilisers';
 import type { FertiliserBody } from '@notebook/domain/records/fertiliser';
 import { readGrade } from '@notebook/domain/records/nutrients';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { readLatestRecords } from '../../../database/queries/records';
 import { useLiveQuery } from '../../../database/useLiveQuery';

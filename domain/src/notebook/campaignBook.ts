@@ -1,13 +1,13 @@
-import { isInCampaign, type CampaignBody } from '../farms/campaign';
-import { plantingOn, type Planting, type Plot, type PlotBody } from '../farms/plot';
+import { type CampaignBody, isInCampaign } from '../farms/campaign';
+import { type Planting, plantingOn, type Plot, type PlotBody } from '../farms/plot';
 import type { Signer } from '../recommendations/signature';
 import { signerOf } from '../recommendations/signerOf';
 import type { Envelope } from '../records/envelope';
 import type { FieldRecord } from '../records/record';
-import type { Treatment } from '../treatments/treatment';
+import type { Treatment } from '../records/treatment';
 import { groupBy } from '../values/groupBy';
+import type { Bookkeeping } from '../values/saved';
 import type { FarmNotebook } from './farmNotebook';
-import type { Bookkeeping } from './saved';
 
 /** One campaign of a farm's notebook: what a check judges, and an export holds. */
 export type CampaignBook = Omit<FarmNotebook, 'records' | 'plots'> & {

@@ -1,6 +1,6 @@
-import type { PestCode } from '../catalogue/release';
 import type { Translated } from '../values/language';
 import { matchesSearch } from '../values/text';
+import type { PestCode } from './release';
 
 type CommonPest = {
   code: PestCode;

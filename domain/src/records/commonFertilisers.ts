@@ -1,6 +1,6 @@
-import type { FertiliserBody } from '../records/fertiliser';
 import type { Decimal } from '../values/decimal';
 import type { Translated } from '../values/language';
+import type { FertiliserBody } from './fertiliser';
 
 /** The fields of a fertiliser record that follow from the product. */
 export type Composition = Pick<

@@ -1,15 +1,15 @@
 import Big from 'big.js';
 
 import { areaOn, plantingOn, type Plot } from '../farms/plot';
-import type { ProductLine } from '../treatments/productLine';
-import type { Treatment } from '../treatments/treatment';
+import { copperPerHectare } from '../records/copper';
+import { type Occasion, plotsOf } from '../records/envelope';
+import { type Nutrients, nutrientsPerHectare } from '../records/nutrients';
+import { perHectare } from '../records/perHectare';
+import type { ProductLine } from '../records/productLine';
+import { type FieldRecord, recordsOfType } from '../records/record';
+import type { Treatment } from '../records/treatment';
 import { type Decimal, sum, toDecimal } from '../values/decimal';
 import { foldText } from '../values/text';
-import { copperPerHectare } from './copper';
-import { type Occasion, plotsOf } from './envelope';
-import { type Nutrients, nutrientsPerHectare } from './nutrients';
-import { perHectare } from './perHectare';
-import { type FieldRecord, recordsOfType } from './record';
 
 export type Applications = {
   regNo: string;

@@ -1,12 +1,12 @@
 import { type } from 'arktype';
 
-import { envelopeShape } from '../records/envelope';
-import { stageCodeShape } from '../records/phenology';
-import type { Saved } from '../rows/saved';
 import { dayShape, timeShape } from '../values/day';
 import { decimalShape, positiveDecimalShape, signedDecimalShape } from '../values/decimal';
 import { idShape } from '../values/id';
+import type { Saved } from '../values/saved';
 import { nameShape } from '../values/text';
+import { envelopeShape } from './envelope';
+import { stageCodeShape } from './phenology';
 import { productLineShape } from './productLine';
 
 export const mostLinesPerMix = 10;

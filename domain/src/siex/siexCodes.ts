@@ -4,10 +4,10 @@ import type { FertiliserBody } from '../records/fertiliser';
 import type { GrazingBody } from '../records/grazing';
 import type { IrrigationBody } from '../records/irrigation';
 import type { NonChemicalBody } from '../records/nonChemical';
+import type { OutsideReason } from '../records/productLine';
 import type { TreatedSeedBody } from '../records/treatedSeed';
+import type { Efficacy, Justification } from '../records/treatment';
 import type { WorkBody } from '../records/work';
-import type { OutsideReason } from '../treatments/productLine';
-import type { Efficacy, Justification } from '../treatments/treatment';
 
 export const coverCodes: Record<Cover, number> = {
   'open-air': 1,
