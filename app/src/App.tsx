@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,9 +10,9 @@ import { AccountContext, createAccountStore } from './api/account';
 import { createQueryClient } from './api/createQueryClient';
 import { SignInScreen } from './features/sign-in/SignInScreen';
 import { LanguageContext, languageFor } from './i18n/useWords';
-import { Navigator } from './navigation/Navigator';
-import { Session } from './navigation/Session';
-import { ServicesContext, type Services } from './services/services';
+import { type Services, ServicesContext } from './services/services';
+import { Navigator } from './shell/Navigator';
+import { Session } from './shell/Session';
 import { darkTheme, lightTheme } from './ui/theme';
 
 export function App({ services }: { services: Services }): ReactNode {

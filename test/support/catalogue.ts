@@ -1,9 +1,6 @@
 import { productShape, releaseShape } from '@notebook/domain/catalogue/release';
 
-import {
-  openStoredCatalogue,
-  storeCatalogue,
-} from '../../app/src/widgets/catalogue/catalogueFiles';
+import { openStoredCatalogue, storeCatalogue } from '../../app/src/catalogue/catalogueFiles';
 import { buildCatalogueDatabase } from '../../server/src/features/catalogue/catalogueDatabase';
 import { releaseFolderOf, writeRelease } from '../../server/src/features/catalogue/releaseFiles';
 import { aUse } from './builders';

@@ -22,3 +22,6 @@ export type FarmNotebook = {
   recommendations: Recommendation[];
   signatures: Signature[];
 };
+
+/** The rows that a record cites by id. */
+export type FarmNames = Pick<FarmNotebook, 'plots' | 'people' | 'machines'>;

@@ -7,6 +7,9 @@ export type ByTable<Result, Rest extends unknown[]> = {
   [Table in TableName]: (body: Bodies[Table], ...rest: Rest) => Result;
 };
 
+/** A body from the log or the outbox, which hold those of every table. */
+export type TableBody = { table: TableName; body: object };
+
 /** Calls the function for a stored body's table. The body passed its shape when it was saved. */
 export function forTable<Table extends TableName, Result, Rest extends unknown[]>(
   functions: ByTable<Result, Rest>,

@@ -1,6 +1,9 @@
 import type { Member } from '@notebook/domain/farms/member';
 import type { ReactNode } from 'react';
 
+import { FailureNotice } from '../../components/FailureNotice';
+import { useMembers } from '../../components/farms/useMembers';
+import { GoneScreen } from '../../components/GoneScreen';
 import { readFarmSync } from '../../database/queries/farmSyncs';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
@@ -13,9 +16,6 @@ import { useOverlays } from '../../ui/Overlays';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
-import { FailureNotice } from '../../widgets/FailureNotice';
-import { useMembers } from '../../widgets/farms/useMembers';
-import { GoneScreen } from '../../widgets/GoneScreen';
 import { InviteCode } from './InviteCode';
 import { useFarmCall, useGiveUpFarm } from './useFarmCall';
 

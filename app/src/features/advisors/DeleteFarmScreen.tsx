@@ -1,6 +1,9 @@
 import { foldText } from '@notebook/domain/values/text';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { FailureNotice } from '../../components/FailureNotice';
+import { useCampaign } from '../../components/farms/useCampaign';
+import { GoneScreen } from '../../components/GoneScreen';
 import { useRow } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
@@ -9,9 +12,6 @@ import { TextField } from '../../ui/fields/TextField';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { FailureNotice } from '../../widgets/FailureNotice';
-import { useCampaign } from '../../widgets/farms/useCampaign';
-import { GoneScreen } from '../../widgets/GoneScreen';
 import { useGiveUpFarm } from './useFarmCall';
 
 export function DeleteFarmScreen({ route, navigation }: ScreenPropsOf<'DeleteFarm'>): ReactNode {

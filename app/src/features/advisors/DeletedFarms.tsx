@@ -4,12 +4,12 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { useApi } from '../../api/signedIn';
+import { FailureNotice } from '../../components/FailureNotice';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
-import { FailureNotice } from '../../widgets/FailureNotice';
 import { useFarmCall } from './useFarmCall';
 
 /** The farms that the user deleted and can still bring back. */

@@ -1,17 +1,17 @@
-import { inviteShape, type InviteKind } from '@notebook/domain/api/invites';
+import { type InviteKind, inviteShape } from '@notebook/domain/api/invites';
 import type { Farm } from '@notebook/domain/farms/farm';
 import { dayOf } from '@notebook/domain/values/day';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { useApi } from '../../api/signedIn';
+import { FailureNotice } from '../../components/FailureNotice';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import { useSync } from '../../sync/SyncProvider';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { FailureNotice } from '../../widgets/FailureNotice';
 
 type Props = { farm: Farm; kind: InviteKind };
 

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { ApiError } from '../../api/client';
 import { failureText } from '../../api/failureText';
 import { useApi, useUser } from '../../api/signedIn';
+import { useShortForm } from '../../forms/useShortForm';
 import { useWords, type Words } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
 import { useSync } from '../../sync/SyncProvider';
@@ -13,7 +14,6 @@ import { Button } from '../../ui/Button';
 import { CodeField } from '../../ui/fields/TextField';
 import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
-import { useShortForm } from '../../widgets/forms/useShortForm';
 
 const formShape = type({ code: nameShape.to('string <= 60') });
 

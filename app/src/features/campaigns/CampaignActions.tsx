@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useMembers } from '../../components/farms/useMembers';
 import { useNotebook } from '../../database/notebook';
 import { updateRow } from '../../database/saveRow';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { space } from '../../ui/theme';
-import { useMembers } from '../../widgets/farms/useMembers';
 
 export function CampaignActions({ campaign }: { campaign: Campaign }): ReactNode {
   const { t } = useWords();

@@ -13,15 +13,15 @@ import { useNotebook } from '../../database/notebook';
 import { readCampaigns } from '../../database/queries/farms';
 import { saveRow } from '../../database/saveRow';
 import { useLiveQuery } from '../../database/useLiveQuery';
+import type { FieldErrors } from '../../forms/fieldErrors';
+import { FormScreen } from '../../forms/FormScreen';
+import { useForm } from '../../forms/useForm';
+import type { ValuesOf } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
+import { useToday } from '../../services/useToday';
 import { CountField } from '../../ui/fields/CountField';
 import { DayField } from '../../ui/fields/DayField';
-import type { FieldErrors } from '../../widgets/forms/fieldErrors';
-import { FormScreen } from '../../widgets/forms/FormScreen';
-import { useForm } from '../../widgets/forms/useForm';
-import type { ValuesOf } from '../../widgets/forms/values';
-import { useToday } from '../../widgets/useToday';
 import { coverStrandedDays } from './coverStrandedDays';
 
 export function CampaignFormScreen({ route }: ScreenPropsOf<'CampaignForm'>): ReactNode {

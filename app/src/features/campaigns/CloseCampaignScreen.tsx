@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 
+import { CheckOffer } from '../../components/findings/CheckOffer';
+import { GoneScreen } from '../../components/GoneScreen';
 import { useNotebook } from '../../database/notebook';
 import { updateRow } from '../../database/saveRow';
 import { useRow } from '../../database/useLiveQuery';
+import { useSaveOnce } from '../../forms/useSaveOnce';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
-import { CheckOffer } from '../../widgets/findings/CheckOffer';
-import { useSaveOnce } from '../../widgets/forms/useSaveOnce';
-import { GoneScreen } from '../../widgets/GoneScreen';
 
 export function CloseCampaignScreen({
   route,

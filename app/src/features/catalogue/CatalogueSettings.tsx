@@ -2,13 +2,13 @@ import type { CatalogueInfo } from '@notebook/catalogue/readCatalogue';
 import { toDecimal } from '@notebook/domain/values/decimal';
 import type { ReactNode } from 'react';
 
+import { useAskedUpdate } from '../../catalogue/useAskedUpdate';
+import { useCatalogue } from '../../catalogue/useCatalogue';
+import { CatalogueBanner } from '../../components/catalogue/CatalogueBanner';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { Facts } from '../../ui/Facts';
 import { Section } from '../../ui/Section';
-import { CatalogueBanner } from '../../widgets/catalogue/CatalogueBanner';
-import { useAskedUpdate } from '../../widgets/catalogue/useAskedUpdate';
-import { useCatalogue } from '../../widgets/catalogue/useCatalogue';
 
 export function CatalogueSettings(): ReactNode {
   const { t } = useWords();

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useMyChanges } from '../../catalogue/useMyChanges';
 import { useWords } from '../../i18n/useWords';
 import { Notice } from '../../ui/Notice';
-import { useMyChanges } from '../../widgets/catalogue/useMyChanges';
 
 export function MyChangesNotice(): ReactNode {
   const { t } = useWords();

@@ -1,9 +1,11 @@
 import { describeChange, describeChangedUse } from '@notebook/domain/catalogue/describeChange';
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
+import { type MyChange, useMyChanges } from '../../catalogue/useMyChanges';
 import { announceChange, useNotebook } from '../../database/notebook';
 import { seenChanges } from '../../database/tables/seenChanges';
+import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
@@ -12,8 +14,6 @@ import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
-import { useMyChanges, type MyChange } from '../../widgets/catalogue/useMyChanges';
-import { joinParts } from '../../widgets/records/recordWords';
 
 export function MyChangesScreen(): ReactNode {
   const { t } = useWords();

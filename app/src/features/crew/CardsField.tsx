@@ -1,6 +1,8 @@
 import { type Card, cardLevels, cardShape } from '@notebook/domain/farms/person';
 import { type ReactNode, useState } from 'react';
 
+import { SheetForm } from '../../forms/SheetForm';
+import type { BoundField } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
 import { Button, IconButton } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
@@ -10,8 +12,6 @@ import { FieldFrame } from '../../ui/fields/FieldFrame';
 import { optionsOf, toggled } from '../../ui/fields/options';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
-import { SheetForm } from '../../widgets/forms/SheetForm';
-import type { BoundField } from '../../widgets/forms/values';
 
 export function CardsField({ value: cards, onChange, error }: BoundField<Card[]>): ReactNode {
   const { t, format } = useWords();

@@ -11,6 +11,9 @@ import type { ReactNode } from 'react';
 import { useNotebook } from '../../database/notebook';
 import { saveRow } from '../../database/saveRow';
 import { useRow } from '../../database/useLiveQuery';
+import { FormScreen } from '../../forms/FormScreen';
+import { useForm } from '../../forms/useForm';
+import type { BoundField, ValuesOf } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
 import { IconButton } from '../../ui/Button';
@@ -23,9 +26,6 @@ import { SwitchField } from '../../ui/fields/SwitchField';
 import { CodeField, TextField } from '../../ui/fields/TextField';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
-import { FormScreen } from '../../widgets/forms/FormScreen';
-import { useForm } from '../../widgets/forms/useForm';
-import type { BoundField, ValuesOf } from '../../widgets/forms/values';
 import { DeleteUncitedButton } from './DeleteUncitedButton';
 
 export function MachineFormScreen({ route }: ScreenPropsOf<'MachineForm'>): ReactNode {

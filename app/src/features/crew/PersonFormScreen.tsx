@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { useNotebook } from '../../database/notebook';
 import { saveRow } from '../../database/saveRow';
 import { useRow } from '../../database/useLiveQuery';
+import { FormScreen } from '../../forms/FormScreen';
+import { useForm } from '../../forms/useForm';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
 import { CodeField, TextField } from '../../ui/fields/TextField';
-import { FormScreen } from '../../widgets/forms/FormScreen';
-import { useForm } from '../../widgets/forms/useForm';
 import { CardsField } from './CardsField';
 import { DeleteUncitedButton } from './DeleteUncitedButton';
 

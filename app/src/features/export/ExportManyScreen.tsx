@@ -1,13 +1,15 @@
 import { yearOf } from '@notebook/domain/values/day';
 import { sql } from 'drizzle-orm';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ProgressBar } from 'react-native-paper';
 
+import { FarmsField } from '../../components/farms/FarmsField';
 import { readFarms } from '../../database/queries/farms';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
 import type { Database } from '../../services/databases';
+import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
@@ -15,8 +17,6 @@ import { optionsOf } from '../../ui/fields/options';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
-import { FarmsField } from '../../widgets/farms/FarmsField';
-import { useToday } from '../../widgets/useToday';
 import type { ExportFormat } from './exportFiles';
 import { FormatField } from './FormatField';
 import { useExportMany } from './useExportMany';

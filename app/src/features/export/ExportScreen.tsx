@@ -4,6 +4,8 @@ import type { LeftOut } from '@notebook/domain/siex/buildSiex';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useMemo, useState } from 'react';
 
+import { CheckOffer } from '../../components/findings/CheckOffer';
+import { GoneScreen } from '../../components/GoneScreen';
 import { useNotebook } from '../../database/notebook';
 import { readCampaignBook } from '../../database/queries/campaignBooks';
 import { readCampaigns } from '../../database/queries/farms';
@@ -20,8 +22,6 @@ import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { CheckOffer } from '../../widgets/findings/CheckOffer';
-import { GoneScreen } from '../../widgets/GoneScreen';
 import {
   csvFile,
   type ExportFormat,

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
+import type { BoundField } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
 import { optionsOf } from '../../ui/fields/options';
-import type { BoundField } from '../../widgets/forms/values';
-import { exportFormats, type ExportFormat } from './exportFiles';
+import { type ExportFormat, exportFormats } from './exportFiles';
 
 export function FormatField(field: BoundField<ExportFormat>): ReactNode {
   const { t } = useWords();

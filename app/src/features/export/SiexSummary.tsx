@@ -3,12 +3,12 @@ import type { Lack } from '@notebook/domain/siex/part';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useOpenRow } from '../../components/rows/useOpenRow';
+import { headlineOf } from '../../describe/headlineOf';
 import { useWords, type Words } from '../../i18n/useWords';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { headlineOf } from '../../widgets/rows/headlineOf';
-import { useOpenRow } from '../../widgets/rows/useOpenRow';
 
 export function SiexSummary({ farmId, siex }: { farmId: string; siex: SiexExport }): ReactNode {
   const { t } = useWords();

@@ -3,10 +3,10 @@ import { type RecordType, recordTypes } from '@notebook/domain/records/record';
 import { foldText } from '@notebook/domain/values/text';
 import { strToU8, zipSync } from 'fflate';
 
+import { type CopyState, writeNotebookHtml } from '../../reports/pdf/writeNotebookHtml';
+import { spanish } from '../../reports/tables/reportTable';
+import { writeCsv } from '../../reports/writeCsv';
 import type { Printer, SharedFile } from '../../services/sharing';
-import { type CopyState, writeNotebookHtml } from './pdf/writeNotebookHtml';
-import { spanish } from './registers/register';
-import { writeCsv } from './writeCsv';
 
 export const exportFormats = ['pdf', 'csv', 'siex'] as const;
 export type ExportFormat = (typeof exportFormats)[number];

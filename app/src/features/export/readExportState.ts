@@ -8,8 +8,8 @@ import { readLastSync } from '../../database/queries/lastSync';
 import { countStuckChanges, countUnsent } from '../../database/queries/outbox';
 import { log } from '../../database/tables/log';
 import { outbox } from '../../database/tables/outbox';
+import type { CopyState } from '../../reports/pdf/writeNotebookHtml';
 import type { Database } from '../../services/databases';
-import type { CopyState } from './pdf/writeNotebookHtml';
 
 export function readCopyState({ db, clock }: Notebook, farmId: string): CopyState {
   return {

@@ -10,6 +10,8 @@ import { type Notebook, useNotebook } from '../../database/notebook';
 import { saveCampaign } from '../../database/queries/campaigns';
 import { saveRow } from '../../database/saveRow';
 import { useRow } from '../../database/useLiveQuery';
+import { FormScreen } from '../../forms/FormScreen';
+import { useForm } from '../../forms/useForm';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
 import { ManyChoicesField } from '../../ui/fields/ChoiceField';
@@ -17,8 +19,6 @@ import { optionsOf } from '../../ui/fields/options';
 import { SelectField } from '../../ui/fields/SelectField';
 import { CodeField, TextField } from '../../ui/fields/TextField';
 import { MoreDetails } from '../../ui/MoreDetails';
-import { FormScreen } from '../../widgets/forms/FormScreen';
-import { useForm } from '../../widgets/forms/useForm';
 
 const provinceOptions = provinces.map(({ number, name }) => ({ value: number, label: name }));
 

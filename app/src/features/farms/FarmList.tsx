@@ -4,15 +4,15 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { useUser } from '../../api/signedIn';
+import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords, type Words } from '../../i18n/useWords';
+import { useToday } from '../../services/useToday';
 import { mostWithoutSearch } from '../../ui/fields/OptionSheet';
 import { SearchField } from '../../ui/fields/SearchField';
 import { Column } from '../../ui/layout';
 import { List, ListHeading } from '../../ui/List';
 import { EmptyState } from '../../ui/states';
-import { usePullToRefresh } from '../../widgets/sync/usePullToRefresh';
-import { useToday } from '../../widgets/useToday';
 import { FarmRow } from './FarmRow';
 import { type FarmSummary, readFarmSummaries } from './readFarmSummaries';
 

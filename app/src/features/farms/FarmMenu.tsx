@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
+import { useMembers } from '../../components/farms/useMembers';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { Column } from '../../ui/layout';
 import { Row } from '../../ui/Row';
-import { useMembers } from '../../widgets/farms/useMembers';
 
 /** What is set up once and seldom changed. */
 export function FarmMenu({ farm, campaignId }: { farm: Farm; campaignId: string }): ReactNode {

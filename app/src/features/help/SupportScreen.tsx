@@ -2,9 +2,13 @@ import { supportRequestShape } from '@notebook/domain/api/support';
 import type { ReactNode } from 'react';
 
 import { useUser } from '../../api/signedIn';
+import { useCatalogue } from '../../catalogue/useCatalogue';
+import { SyncMark } from '../../components/sync/SyncMark';
 import { announceChange, useNotebook } from '../../database/notebook';
 import { supportRequests } from '../../database/tables/supportRequests';
 import { useLiveQuery } from '../../database/useLiveQuery';
+import { FormScreen } from '../../forms/FormScreen';
+import { useForm } from '../../forms/useForm';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import { RowGroup } from '../../ui/Card';
@@ -13,10 +17,6 @@ import { useOverlays } from '../../ui/Overlays';
 import { Row } from '../../ui/Row';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
-import { useCatalogue } from '../../widgets/catalogue/useCatalogue';
-import { FormScreen } from '../../widgets/forms/FormScreen';
-import { useForm } from '../../widgets/forms/useForm';
-import { SyncMark } from '../../widgets/sync/SyncMark';
 import { readSupportRequests } from './SupportSender';
 
 const formShape = supportRequestShape.pick('subject', 'text');

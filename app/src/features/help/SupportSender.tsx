@@ -1,13 +1,13 @@
 import { doneShape } from '@notebook/domain/api/account';
 import { desc, eq } from 'drizzle-orm';
-import { useCallback, type ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 
 import { useApi } from '../../api/signedIn';
 import { announceChange, useNotebook } from '../../database/notebook';
 import { supportRequests } from '../../database/tables/supportRequests';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import type { Database } from '../../services/databases';
-import { useOnChanceOfSignal } from '../../widgets/useOnChanceOfSignal';
+import { useOnChanceOfSignal } from '../../services/useOnChanceOfSignal';
 
 /** Newest first. */
 export function readSupportRequests(db: Database): (typeof supportRequests.$inferSelect)[] {

@@ -8,28 +8,28 @@ import type { Day } from '@notebook/domain/values/day';
 import { bodyOf } from '@notebook/domain/values/saved';
 import { type ReactNode, useState } from 'react';
 
+import { PhotoField } from '../../components/photos/PhotoField';
+import { PlotField } from '../../components/plots/PlotFields';
 import { useNotebook } from '../../database/notebook';
 import { noPhotoEdits, type PhotoEdits, savePhotoEdits } from '../../database/queries/photos';
 import { readTrapCounts } from '../../database/queries/traps';
 import { readRow } from '../../database/readRows';
 import { saveRow } from '../../database/saveRow';
 import { useRow } from '../../database/useLiveQuery';
+import { describeCatch } from '../../describe/describeCatch';
+import { FormScreen } from '../../forms/FormScreen';
+import { startingPlotIds } from '../../forms/startingPlotIds';
+import { useCampaignGuard } from '../../forms/useCampaignGuard';
+import { useForm } from '../../forms/useForm';
 import { useWords, type Words } from '../../i18n/useWords';
 import type { FieldRoutes } from '../../routes/field';
 import type { ScreenPropsOf } from '../../routes/routes';
 import type { Database } from '../../services/databases';
+import { useToday } from '../../services/useToday';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
 import { DayField } from '../../ui/fields/DayField';
 import { optionsOf } from '../../ui/fields/options';
 import { TextField } from '../../ui/fields/TextField';
-import { useCampaignGuard } from '../../widgets/farms/useCampaignGuard';
-import { FormScreen } from '../../widgets/forms/FormScreen';
-import { useForm } from '../../widgets/forms/useForm';
-import { PhotoField } from '../../widgets/photos/PhotoField';
-import { PlotField } from '../../widgets/plots/PlotFields';
-import { startingPlotIds } from '../../widgets/plots/startingPlotIds';
-import { describeCatch } from '../../widgets/traps/describeCatch';
-import { useToday } from '../../widgets/useToday';
 
 type Values = Omit<IncidentBody, 'plotId' | 'kind' | 'severity'> & {
   [Name in 'plotId' | 'kind' | 'severity']: IncidentBody[Name] | null;

@@ -2,9 +2,12 @@ import { byUrgency, type Incident } from '@notebook/domain/incidents/incident';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import type { ShownCampaign } from '../../components/farms/useCampaign';
+import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { useNotebook } from '../../database/notebook';
 import { readIncidents } from '../../database/queries/incidents';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import { AddButton, addButtonClearance } from '../../ui/AddButton';
@@ -14,9 +17,6 @@ import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
-import type { ShownCampaign } from '../../widgets/farms/useCampaign';
-import { joinParts } from '../../widgets/records/recordWords';
-import { usePullToRefresh } from '../../widgets/sync/usePullToRefresh';
 import { IncidentTags, kindIcons } from './IncidentTags';
 import { textOfCampaign } from './incidentText';
 

@@ -1,11 +1,11 @@
 import type { Incident } from '@notebook/domain/incidents/incident';
 import type { ReactNode } from 'react';
 
+import { SyncMark } from '../../components/sync/SyncMark';
 import { useWords } from '../../i18n/useWords';
 import type { IconName } from '../../ui/Icon';
 import { Wrap } from '../../ui/layout';
 import { Tag } from '../../ui/Tag';
-import { SyncMark } from '../../widgets/sync/SyncMark';
 
 const severityLooks = {
   1: { icon: 'signal-cellular-1', tone: 'neutral' },

@@ -5,10 +5,10 @@ import { byUrgency, type Incident } from '@notebook/domain/incidents/incident';
 
 import { readIncidents, readTreatmentsOf } from '../../database/queries/incidents';
 import { readRow } from '../../database/readRows';
+import { joinParts } from '../../describe/recordWords';
+import { treatmentSummary } from '../../describe/treatmentWords';
 import type { Words } from '../../i18n/useWords';
 import type { Database } from '../../services/databases';
-import { joinParts } from '../../widgets/records/recordWords';
-import { treatmentSummary } from '../../widgets/treatments/treatmentWords';
 
 // Plain lines for a chat or an e-mail. WhatsApp shows what stands between asterisks in bold.
 

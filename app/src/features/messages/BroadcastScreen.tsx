@@ -1,8 +1,11 @@
 import { messageShape } from '@notebook/domain/messages/message';
 import type { ReactNode } from 'react';
 
+import { FarmsField } from '../../components/farms/FarmsField';
 import { useNotebook } from '../../database/notebook';
 import { saveRow } from '../../database/saveRow';
+import { FormScreen } from '../../forms/FormScreen';
+import { useForm } from '../../forms/useForm';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
 import { RowGroup } from '../../ui/Card';
@@ -10,9 +13,6 @@ import { SwitchField } from '../../ui/fields/SwitchField';
 import { TextField } from '../../ui/fields/TextField';
 import { useOverlays } from '../../ui/Overlays';
 import { Row } from '../../ui/Row';
-import { FarmsField } from '../../widgets/farms/FarmsField';
-import { FormScreen } from '../../widgets/forms/FormScreen';
-import { useForm } from '../../widgets/forms/useForm';
 
 const formShape = messageShape.omit('sentAt').merge({ farmIds: 'string[] > 0' });
 const blank: typeof formShape.infer = { farmIds: [], text: '', isAlert: true };

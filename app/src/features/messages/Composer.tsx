@@ -4,14 +4,14 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useNotebook } from '../../database/notebook';
 import { saveRow } from '../../database/saveRow';
+import { useDraft } from '../../forms/useDraft';
+import { useSaveOnce } from '../../forms/useSaveOnce';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { useFieldBox } from '../../ui/fields/FieldFrame';
 import { SideBySide } from '../../ui/layout';
 import { space, typeScale, useColors } from '../../ui/theme';
-import { useDraft } from '../../widgets/forms/useDraft';
-import { useSaveOnce } from '../../widgets/forms/useSaveOnce';
 
 export function Composer({ farmId, onSent }: { farmId: string; onSent(): void }): ReactNode {
   const { t } = useWords();

@@ -3,12 +3,12 @@ import type { Receipt } from '@notebook/domain/messages/receipts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SyncMark } from '../../components/sync/SyncMark';
+import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { radius, space, useColors } from '../../ui/theme';
-import { joinParts } from '../../widgets/records/recordWords';
-import { SyncMark } from '../../widgets/sync/SyncMark';
 
 type Props = {
   message: Message;

@@ -1,16 +1,16 @@
 import type { Message } from '@notebook/domain/messages/message';
 import { receiptsOf } from '@notebook/domain/messages/receipts';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 
+import { useMembers } from '../../components/farms/useMembers';
 import { useNotebook } from '../../database/notebook';
 import { markRead, readReaders, readThread } from '../../database/queries/messages';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import { EmptyState } from '../../ui/states';
 import { space } from '../../ui/theme';
-import { useMembers } from '../../widgets/farms/useMembers';
 import { Composer } from './Composer';
 import { MessageBubble } from './MessageBubble';
 import { useFailedMail } from './useFailedMail';

@@ -4,6 +4,7 @@ import { groupBy } from '@notebook/domain/values/groupBy';
 import type { ReactNode } from 'react';
 
 import { useUser } from '../../api/signedIn';
+import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { readAlertsSentBy, readReaders } from '../../database/queries/messages';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
@@ -12,7 +13,6 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
-import { usePullToRefresh } from '../../widgets/sync/usePullToRefresh';
 import { FailedMailTag } from './MessageBubble';
 import { useFailedMail } from './useFailedMail';
 

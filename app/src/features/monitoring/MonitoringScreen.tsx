@@ -3,10 +3,13 @@ import { groupBy } from '@notebook/domain/values/groupBy';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { useLiveQuery } from '../../database/useLiveQuery';
+import { fact, joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
-import { Button, type Action } from '../../ui/Button';
+import { useToday } from '../../services/useToday';
+import { type Action, Button } from '../../ui/Button';
 import { Facts } from '../../ui/Facts';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
@@ -16,9 +19,6 @@ import { Section } from '../../ui/Section';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
-import { fact, joinParts } from '../../widgets/records/recordWords';
-import { usePullToRefresh } from '../../widgets/sync/usePullToRefresh';
-import { useToday } from '../../widgets/useToday';
 import { OverThresholdTag } from './OverThresholdTag';
 import { readTrapReadings, type TrapReading } from './readTrapReadings';
 

@@ -2,22 +2,22 @@ import { type TrapBody, trapShape } from '@notebook/domain/monitoring/trap';
 import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
+import { PestField } from '../../components/crops/PestField';
+import { PlotField } from '../../components/plots/PlotFields';
 import { useNotebook } from '../../database/notebook';
 import { readTraps } from '../../database/queries/traps';
 import { saveRow } from '../../database/saveRow';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { FormScreen } from '../../forms/FormScreen';
+import { startingPlotIds } from '../../forms/startingPlotIds';
+import { useForm } from '../../forms/useForm';
+import type { ValuesOf } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
+import { useToday } from '../../services/useToday';
 import { CountField } from '../../ui/fields/CountField';
 import { SwitchField } from '../../ui/fields/SwitchField';
 import { TextField } from '../../ui/fields/TextField';
-import { PestField } from '../../widgets/crops/PestField';
-import { FormScreen } from '../../widgets/forms/FormScreen';
-import { useForm } from '../../widgets/forms/useForm';
-import type { ValuesOf } from '../../widgets/forms/values';
-import { PlotField } from '../../widgets/plots/PlotFields';
-import { startingPlotIds } from '../../widgets/plots/startingPlotIds';
-import { useToday } from '../../widgets/useToday';
 
 export function TrapFormScreen({ route }: ScreenPropsOf<'TrapForm'>): ReactNode {
   const { farmId, trapId } = route.params;

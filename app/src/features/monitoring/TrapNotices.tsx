@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { readIncidentOfTrap } from '../../database/queries/incidents';
 import { readTrapsOverThreshold, type TrapOverThreshold } from '../../database/queries/traps';
 import { useLiveQuery } from '../../database/useLiveQuery';
+import { describeCatch } from '../../describe/describeCatch';
 import { useWords } from '../../i18n/useWords';
+import { useToday } from '../../services/useToday';
 import { Notice } from '../../ui/Notice';
-import { describeCatch } from '../../widgets/traps/describeCatch';
-import { useToday } from '../../widgets/useToday';
 
 /** The counts that call for action, of a farm or of one trap: the highest for each plot and pest. */
 export function TrapNotices({ farmId, trapId }: { farmId: string; trapId?: string }): ReactNode {

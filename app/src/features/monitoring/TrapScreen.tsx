@@ -1,15 +1,17 @@
 import {
   catchesPerTrapAndDay,
-  readingsOf,
   type Reading,
+  readingsOf,
 } from '@notebook/domain/monitoring/catches';
 import type { TrapCount } from '@notebook/domain/monitoring/trap';
 import type { ReactNode } from 'react';
 
+import { GoneScreen } from '../../components/GoneScreen';
 import { useNotebook } from '../../database/notebook';
 import { readTrapCounts } from '../../database/queries/traps';
 import { deleteRow } from '../../database/saveRow';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
 import { Button, IconButton } from '../../ui/Button';
@@ -20,8 +22,6 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
-import { GoneScreen } from '../../widgets/GoneScreen';
-import { joinParts } from '../../widgets/records/recordWords';
 import { OverThresholdTag } from './OverThresholdTag';
 import { TrapChart } from './TrapChart';
 import { TrapNotices } from './TrapNotices';

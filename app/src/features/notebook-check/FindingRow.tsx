@@ -5,14 +5,14 @@ import type { TableName } from '@notebook/domain/rows/tables';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useOpenRecordForm } from '../../components/records/useOpenRecordForm';
+import { useOpenRow } from '../../components/rows/useOpenRow';
 import { useRow } from '../../database/useLiveQuery';
+import { describeBreach } from '../../describe/describeBreach';
+import { headlineOf } from '../../describe/headlineOf';
 import { useWords } from '../../i18n/useWords';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { describeBreach } from '../../widgets/findings/describeBreach';
-import { useOpenRecordForm } from '../../widgets/records/useOpenRecordForm';
-import { headlineOf } from '../../widgets/rows/headlineOf';
-import { useOpenRow } from '../../widgets/rows/useOpenRow';
 
 const tablesBySubject: Record<GapSubject, TableName> = {
   farm: 'farms',

@@ -3,20 +3,20 @@ import { fertiliserKinds } from '@notebook/domain/records/fertiliser';
 import { efficacies, justifications } from '@notebook/domain/records/treatment';
 import { type ReactNode, useState } from 'react';
 
+import { MachineField, PersonField } from '../../components/crew/CrewFields';
+import { useOpenRecordForm } from '../../components/records/useOpenRecordForm';
 import { useNotebook } from '../../database/notebook';
 import { readRow } from '../../database/readRows';
 import { updateRow } from '../../database/saveRow';
 import { inTransaction } from '../../database/transaction';
+import { useSaveOnce } from '../../forms/useSaveOnce';
+import type { BoundField } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
 import { optionsOf } from '../../ui/fields/options';
 import { Column } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
-import { MachineField, PersonField } from '../../widgets/crew/CrewFields';
-import { useSaveOnce } from '../../widgets/forms/useSaveOnce';
-import type { BoundField } from '../../widgets/forms/values';
-import { useOpenRecordForm } from '../../widgets/records/useOpenRecordForm';
 import { recordsThatFill } from './FindingRow';
 
 /** The details that are one field of a record, and often the same for many. */

@@ -1,11 +1,14 @@
 import type { Finding } from '@notebook/domain/checks/findings';
 import { groupBy } from '@notebook/domain/values/groupBy';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCampaign } from '../../components/farms/useCampaign';
+import { CheckSummary } from '../../components/findings/CheckOffer';
 import { checkCampaign } from '../../database/queries/campaignBooks';
 import { readPlots } from '../../database/queries/farms';
 import { useLiveQuery } from '../../database/useLiveQuery';
+import { describeBreach } from '../../describe/describeBreach';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
 import { Button } from '../../ui/Button';
@@ -15,9 +18,6 @@ import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space, useTone } from '../../ui/theme';
-import { useCampaign } from '../../widgets/farms/useCampaign';
-import { CheckSummary } from '../../widgets/findings/CheckOffer';
-import { describeBreach } from '../../widgets/findings/describeBreach';
 import { FindingRow } from './FindingRow';
 import { FixAllButton } from './FixAllButton';
 

@@ -3,7 +3,12 @@ import type { PlotTotals } from '@notebook/domain/notebook/plotTotals';
 import { recordsOfType } from '@notebook/domain/records/record';
 import type { ReactNode } from 'react';
 
+import { HarvestFromTag, useHarvestDays } from '../../components/plots/HarvestFromTag';
+import { describeGrowing, describePlanting } from '../../describe/plotWords';
+import { fact, joinParts } from '../../describe/recordWords';
+import { summaryOfRecord } from '../../describe/summaryOfRecord';
 import { useWords, type Words } from '../../i18n/useWords';
+import { useToday } from '../../services/useToday';
 import { Card } from '../../ui/Card';
 import { type Fact, Facts } from '../../ui/Facts';
 import { Column } from '../../ui/layout';
@@ -11,11 +16,6 @@ import { recordLooks } from '../../ui/recordLooks';
 import { Section } from '../../ui/Section';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
-import { HarvestFromTag, useHarvestDays } from '../../widgets/plots/HarvestFromTag';
-import { describeGrowing, describePlanting } from '../../widgets/plots/plotWords';
-import { fact, joinParts } from '../../widgets/records/recordWords';
-import { summaryOfRecord } from '../../widgets/records/summaryOfRecord';
-import { useToday } from '../../widgets/useToday';
 import type { PlotPage } from './readPlotPage';
 
 export function PlotOverview({

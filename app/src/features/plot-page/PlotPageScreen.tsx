@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { useCampaign } from '../../components/farms/useCampaign';
+import { GoneScreen } from '../../components/GoneScreen';
+import { AddMenu } from '../../components/records/AddMenu';
+import { RecordRow } from '../../components/records/RecordRow';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
@@ -7,10 +11,6 @@ import { addButtonClearance } from '../../ui/AddButton';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
-import { useCampaign } from '../../widgets/farms/useCampaign';
-import { GoneScreen } from '../../widgets/GoneScreen';
-import { AddMenu } from '../../widgets/records/AddMenu';
-import { RecordRow } from '../../widgets/records/RecordRow';
 import { PlotOverview } from './PlotOverview';
 import { readPlotPage } from './readPlotPage';
 

@@ -3,19 +3,19 @@ import { lastPlanting } from '@notebook/domain/farms/plantings';
 import { type Planting, plantingShape, type Plot } from '@notebook/domain/farms/plot';
 import type { ReactNode } from 'react';
 
+import { GoneScreen } from '../../components/GoneScreen';
 import { useNotebook } from '../../database/notebook';
 import { updateRow } from '../../database/saveRow';
 import { useRow } from '../../database/useLiveQuery';
+import { FormScreen } from '../../forms/FormScreen';
+import { useCampaignGuard } from '../../forms/useCampaignGuard';
+import { useForm } from '../../forms/useForm';
+import type { ValuesOf } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
+import { useToday } from '../../services/useToday';
 import { DayField } from '../../ui/fields/DayField';
 import { Notice } from '../../ui/Notice';
-import { useCampaignGuard } from '../../widgets/farms/useCampaignGuard';
-import { FormScreen } from '../../widgets/forms/FormScreen';
-import { useForm } from '../../widgets/forms/useForm';
-import type { ValuesOf } from '../../widgets/forms/values';
-import { GoneScreen } from '../../widgets/GoneScreen';
-import { useToday } from '../../widgets/useToday';
 import { PlantingFields } from './PlantingFields';
 
 export function ChangeCropScreen({ route }: ScreenPropsOf<'ChangeCrop'>): ReactNode {

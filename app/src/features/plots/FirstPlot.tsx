@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
+import { UnfinishedDrafts } from '../../forms/UnfinishedDrafts';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/layout';
 import { EmptyState } from '../../ui/states';
-import { UnfinishedDrafts } from '../../widgets/forms/UnfinishedDrafts';
 
 /** Stands in for the records and incidents of a farm that has no plot to make them on. */
 export function FirstPlot({ farmId }: { farmId: string }): ReactNode {

@@ -2,6 +2,7 @@ import { landUses } from '@notebook/domain/codes/landUses';
 import { type PlotBody, protectedZoneExtents, waterPointPlaces } from '@notebook/domain/farms/plot';
 import type { ReactNode } from 'react';
 
+import type { Fields, ValuesOf } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
 import { NumberField } from '../../ui/fields/NumberField';
@@ -9,7 +10,6 @@ import { optionsOf } from '../../ui/fields/options';
 import { SelectField } from '../../ui/fields/SelectField';
 import { SwitchField } from '../../ui/fields/SwitchField';
 import { CodeField } from '../../ui/fields/TextField';
-import type { Fields, ValuesOf } from '../../widgets/forms/values';
 
 type Props = Pick<Fields<ValuesOf<Omit<PlotBody, 'plantings'>>>, 'field' | 'optional'>;
 

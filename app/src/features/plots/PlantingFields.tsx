@@ -2,6 +2,8 @@ import { cropGroups } from '@notebook/domain/crops/crops';
 import { covers, irrigationSystems, type Planting } from '@notebook/domain/farms/plot';
 import { type ReactNode, useState } from 'react';
 
+import { CropField } from '../../components/crops/CropField';
+import type { Fields, ValuesOf } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
@@ -10,8 +12,6 @@ import { optionsOf } from '../../ui/fields/options';
 import { SelectField } from '../../ui/fields/SelectField';
 import { SwitchField } from '../../ui/fields/SwitchField';
 import { TextField } from '../../ui/fields/TextField';
-import { CropField } from '../../widgets/crops/CropField';
-import type { Fields, ValuesOf } from '../../widgets/forms/values';
 
 type Props = { farmId: string; field: Fields<ValuesOf<Planting>>['field']; cropHint?: string };
 

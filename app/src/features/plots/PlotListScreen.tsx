@@ -2,10 +2,13 @@ import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
 import { matchesSearch } from '@notebook/domain/values/text';
 import { type ReactNode, useState } from 'react';
 
+import { HarvestFromTag, useHarvestDays } from '../../components/plots/HarvestFromTag';
 import { readPlots } from '../../database/queries/farms';
 import { useLiveQuery } from '../../database/useLiveQuery';
+import { describePlanting } from '../../describe/plotWords';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
+import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { mostWithoutSearch } from '../../ui/fields/OptionSheet';
 import { SearchField } from '../../ui/fields/SearchField';
@@ -15,9 +18,6 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
-import { HarvestFromTag, useHarvestDays } from '../../widgets/plots/HarvestFromTag';
-import { describePlanting } from '../../widgets/plots/plotWords';
-import { useToday } from '../../widgets/useToday';
 
 export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>): ReactNode {
   const { farmId, campaignId } = route.params;

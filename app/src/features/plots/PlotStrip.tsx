@@ -3,15 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { HarvestFromTag } from '../../components/plots/HarvestFromTag';
 import { useLiveQuery } from '../../database/useLiveQuery';
+import { describePlanting } from '../../describe/plotWords';
 import { useWords } from '../../i18n/useWords';
+import { useToday } from '../../services/useToday';
 import { Section } from '../../ui/Section';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { radius, space, useColors } from '../../ui/theme';
-import { HarvestFromTag } from '../../widgets/plots/HarvestFromTag';
-import { describePlanting } from '../../widgets/plots/plotWords';
-import { useToday } from '../../widgets/useToday';
 import { readPlotStrip } from './readPlotStrip';
 
 /** The plots side by side, so that sixty take no more height than one. Those that must wait lead. */

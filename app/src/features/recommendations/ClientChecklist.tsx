@@ -1,16 +1,16 @@
 import { groupBy } from '@notebook/domain/values/groupBy';
 import type { ReactNode } from 'react';
 
+import { describeFinding } from '../../describe/findingWords';
+import { namePlots } from '../../describe/plotWords';
+import { joinParts } from '../../describe/recordWords';
+import type { BoundField } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
 import { RowGroup } from '../../ui/Card';
 import { toggled } from '../../ui/fields/options';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Tag } from '../../ui/Tag';
-import type { BoundField } from '../../widgets/forms/values';
-import { namePlots } from '../../widgets/plots/plotWords';
-import { joinParts } from '../../widgets/records/recordWords';
-import { describeFinding } from '../../widgets/treatments/findingWords';
 import type { ClientPlan } from './clientPlans';
 
 /** `value` holds the farms that are unticked. */

@@ -2,17 +2,17 @@ import type { Growing } from '@notebook/domain/catalogue/offers';
 import { cropName } from '@notebook/domain/crops/crops';
 import type { ReactNode } from 'react';
 
+import { StepScreen } from '../../assistant/StepScreen';
+import type { Assistant } from '../../assistant/useAssistant';
 import { useLiveQuery } from '../../database/useLiveQuery';
+import { joinParts } from '../../describe/recordWords';
+import type { Draft } from '../../forms/useDraft';
 import { useWords } from '../../i18n/useWords';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
-import type { Draft } from '../../widgets/forms/useDraft';
-import { StepScreen } from '../../widgets/mix/StepScreen';
-import type { Assistant } from '../../widgets/mix/useAssistant';
-import { joinParts } from '../../widgets/records/recordWords';
 import { readGrownCrops } from './clientPlans';
 import type { RecommendationDraft } from './recommendationDraft';
 

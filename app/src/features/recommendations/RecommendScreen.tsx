@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { MixStep } from '../../assistant/MixStep';
+import { useAssistant } from '../../assistant/useAssistant';
 import { useLiveQuery } from '../../database/useLiveQuery';
+import { useDraft } from '../../forms/useDraft';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
-import { useDraft } from '../../widgets/forms/useDraft';
-import { MixStep } from '../../widgets/mix/MixStep';
-import { useAssistant } from '../../widgets/mix/useAssistant';
-import { useToday } from '../../widgets/useToday';
+import { useToday } from '../../services/useToday';
 import { AdviceStep } from './AdviceStep';
 import { CropStep } from './CropStep';
 import { startRecommendation } from './recommendationDraft';

@@ -1,16 +1,25 @@
 import {
-  treatmentIdOf,
   type Recommendation,
+  treatmentIdOf,
 } from '@notebook/domain/recommendations/recommendation';
 import { longTextShape } from '@notebook/domain/values/text';
 import { type } from 'arktype';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { GoneScreen } from '../../components/GoneScreen';
+import { RecordRow } from '../../components/records/RecordRow';
+import { DeleteButton } from '../../components/rows/DeleteButton';
+import { RowSyncNotice } from '../../components/sync/RowSyncNotice';
+import { ProductRow } from '../../components/treatments/ProductRow';
+import { SignedNotice } from '../../components/treatments/SignedNotice';
+import { TankLoads } from '../../components/treatments/TankLoads';
 import { useNotebook } from '../../database/notebook';
 import { readPlots } from '../../database/queries/farms';
 import { readLatestRecords } from '../../database/queries/records';
 import { deleteRow, updateRow } from '../../database/saveRow';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { recommendationFacts } from '../../describe/treatmentFacts';
+import { SheetForm } from '../../forms/SheetForm';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
 import { Button } from '../../ui/Button';
@@ -20,15 +29,6 @@ import { TextField } from '../../ui/fields/TextField';
 import { SideBySide } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
-import { SheetForm } from '../../widgets/forms/SheetForm';
-import { GoneScreen } from '../../widgets/GoneScreen';
-import { RecordRow } from '../../widgets/records/RecordRow';
-import { DeleteButton } from '../../widgets/rows/DeleteButton';
-import { RowSyncNotice } from '../../widgets/sync/RowSyncNotice';
-import { ProductRow } from '../../widgets/treatments/ProductRow';
-import { SignedNotice } from '../../widgets/treatments/SignedNotice';
-import { TankLoads } from '../../widgets/treatments/TankLoads';
-import { recommendationFacts } from '../../widgets/treatments/treatmentFacts';
 import { StateTag } from './StateTag';
 
 export function RecommendationScreen({

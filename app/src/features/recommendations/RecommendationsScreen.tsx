@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { readFarmRows } from '../../database/readRows';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
@@ -7,7 +8,6 @@ import type { ScreenPropsOf } from '../../routes/routes';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
-import { usePullToRefresh } from '../../widgets/sync/usePullToRefresh';
 import { RecommendationRow } from './RecommendationRow';
 
 export function RecommendationsScreen({ route }: ScreenPropsOf<'Recommendations'>): ReactNode {

@@ -1,7 +1,9 @@
 import { signatureOf } from '@notebook/domain/recommendations/signing';
 import { eq } from 'drizzle-orm';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { CannotSignNotice } from '../../components/treatments/CannotSignNotice';
+import { useSigner } from '../../components/treatments/useSigner';
 import { useNotebook } from '../../database/notebook';
 import { readCitedPlots } from '../../database/queries/farms';
 import { readTreatmentsOf } from '../../database/queries/incidents';
@@ -10,6 +12,11 @@ import { saveRow } from '../../database/saveRow';
 import { farmReviews } from '../../database/tables/reviews';
 import { inTransaction } from '../../database/transaction';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { describeBreach } from '../../describe/describeBreach';
+import { namePlots } from '../../describe/plotWords';
+import { joinParts } from '../../describe/recordWords';
+import { summaryOfRecord } from '../../describe/summaryOfRecord';
+import { useSaveOnce } from '../../forms/useSaveOnce';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
 import type { Database } from '../../services/databases';
@@ -23,13 +30,6 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
-import { describeBreach } from '../../widgets/findings/describeBreach';
-import { useSaveOnce } from '../../widgets/forms/useSaveOnce';
-import { namePlots } from '../../widgets/plots/plotWords';
-import { joinParts } from '../../widgets/records/recordWords';
-import { summaryOfRecord } from '../../widgets/records/summaryOfRecord';
-import { CannotSignNotice } from '../../widgets/treatments/CannotSignNotice';
-import { useSigner } from '../../widgets/treatments/useSigner';
 
 export function SignTreatmentsScreen({
   route,

@@ -2,8 +2,8 @@ import type { Recommendation } from '@notebook/domain/recommendations/recommenda
 import type { ReactNode } from 'react';
 
 import { useWords } from '../../i18n/useWords';
+import { useToday } from '../../services/useToday';
 import { Tag } from '../../ui/Tag';
-import { useToday } from '../../widgets/useToday';
 
 export function StateTag({
   recommendation: { state, until },

@@ -11,11 +11,11 @@ import { groupBy } from '@notebook/domain/values/groupBy';
 import { byName } from '@notebook/domain/values/text';
 import isEqual from 'fast-deep-equal';
 
+import { finishMix } from '../../assistant/finishMix';
+import type { Assistant } from '../../assistant/useAssistant';
 import { readSurroundings } from '../../database/queries/surroundings';
 import { readRow, selectRows } from '../../database/readRows';
 import type { Database } from '../../services/databases';
-import { finishMix } from '../../widgets/mix/finishMix';
-import type { Assistant } from '../../widgets/mix/useAssistant';
 
 type GrownCrop = { growing: Growing; plotsByFarm: Map<string, Plot[]> };
 

@@ -2,9 +2,9 @@ import type { Growing } from '@notebook/domain/catalogue/offers';
 import { addDays, type Day } from '@notebook/domain/values/day';
 import { toDecimal } from '@notebook/domain/values/decimal';
 
+import { startOnPlots } from '../../assistant/choosePlots';
+import { blankMix, type MixDraft } from '../../assistant/mixDraft';
 import type { Database } from '../../services/databases';
-import { startOnPlots } from '../../widgets/mix/choosePlots';
-import { blankMix, type MixDraft } from '../../widgets/mix/mixDraft';
 
 export type RecommendationDraft = MixDraft & {
   /** The mix's `date` is the first day. */

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
+import { PhotoField } from '../../components/photos/PhotoField';
+import { PlotsField } from '../../components/plots/PlotFields';
+import { dateLabelOf } from '../../describe/recordWords';
+import { FormScreen } from '../../forms/FormScreen';
+import type { BoundField } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
 import { DayField } from '../../ui/fields/DayField';
 import type { NumberEntry } from '../../ui/fields/numberEntry';
 import { NumberField } from '../../ui/fields/NumberField';
 import { TextField } from '../../ui/fields/TextField';
-import { FormScreen } from '../../widgets/forms/FormScreen';
-import type { BoundField } from '../../widgets/forms/values';
-import { PhotoField } from '../../widgets/photos/PhotoField';
-import { PlotsField } from '../../widgets/plots/PlotFields';
-import { dateLabelOf } from '../../widgets/records/recordWords';
 import type { Frame, RecordForm } from './useRecordForm';
 
 type Props<Own> = { form: RecordForm<Own>; children: ReactNode };

@@ -4,15 +4,15 @@ import { groupBy } from '@notebook/domain/values/groupBy';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { ShownCampaign } from '../../components/farms/useCampaign';
+import { RecordRow } from '../../components/records/RecordRow';
+import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
+import { useToday } from '../../services/useToday';
 import { addButtonClearance } from '../../ui/AddButton';
 import { List, ListHeading } from '../../ui/List';
 import { EmptyState } from '../../ui/states';
-import type { ShownCampaign } from '../../widgets/farms/useCampaign';
-import { RecordRow } from '../../widgets/records/RecordRow';
-import { usePullToRefresh } from '../../widgets/sync/usePullToRefresh';
-import { useToday } from '../../widgets/useToday';
 import { readTimeline, recordsPerPage, type TimelineFilter } from './readTimeline';
 import { TimelineFilters } from './TimelineFilters';
 

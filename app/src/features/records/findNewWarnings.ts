@@ -5,11 +5,11 @@ import isEqual from 'fast-deep-equal';
 
 import { readRecordsOfType } from '../../database/queries/records';
 import { readSurroundings } from '../../database/queries/surroundings';
+import { describeInterval } from '../../describe/describeInterval';
+import { summaryOfRecord } from '../../describe/summaryOfRecord';
+import type { Warning } from '../../forms/useWarnings';
 import type { Words } from '../../i18n/useWords';
 import type { Database } from '../../services/databases';
-import type { Warning } from '../../widgets/forms/useWarnings';
-import { describeInterval } from '../../widgets/records/describeInterval';
-import { summaryOfRecord } from '../../widgets/records/summaryOfRecord';
 
 type Saving = { farmId: string; body: RecordBody; edited: FieldRecord | null };
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { ProfileFields, useProfileForm } from '../../components/account/ProfileFields';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
-import { ProfileFields, useProfileForm } from '../../widgets/account/ProfileFields';
 
 export function ProfileScreen({ navigation }: ScreenPropsOf<'Profile'>): ReactNode {
   const { t } = useWords();

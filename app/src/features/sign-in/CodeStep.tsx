@@ -11,6 +11,7 @@ import { useAccountStore } from '../../api/account';
 import { createApi } from '../../api/client';
 import { keepSignIn } from '../../api/credentials';
 import { useServerUrl } from '../../api/signedIn';
+import { useShortForm } from '../../forms/useShortForm';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
@@ -19,7 +20,6 @@ import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { useShortForm } from '../../widgets/forms/useShortForm';
 import { SignInFailure } from './SignInFailure';
 import { useRequestCode } from './useRequestCode';
 

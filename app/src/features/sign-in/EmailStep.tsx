@@ -7,6 +7,7 @@ import { Image, StyleSheet } from 'react-native';
 import appIcon from '../../../assets/icon.png';
 import { useAccount, useAccountStore } from '../../api/account';
 import { useServerUrl } from '../../api/signedIn';
+import { useShortForm } from '../../forms/useShortForm';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
@@ -16,7 +17,6 @@ import { MoreDetails } from '../../ui/MoreDetails';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { radius, space } from '../../ui/theme';
-import { useShortForm } from '../../widgets/forms/useShortForm';
 import { SignInFailure } from './SignInFailure';
 import { useRequestCode } from './useRequestCode';
 

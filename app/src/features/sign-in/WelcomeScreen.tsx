@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { useSignOut } from '../../api/signedIn';
+import { ProfileFields, useProfileForm } from '../../components/account/ProfileFields';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { ProfileFields, useProfileForm } from '../../widgets/account/ProfileFields';
 
 /** First use: the name that records will carry, and the role. */
 export function WelcomeScreen(): ReactNode {

@@ -1,11 +1,17 @@
 import type { LogEntry } from '@notebook/domain/api/sync';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { GoneScreen } from '../../components/GoneScreen';
 import { useNotebook } from '../../database/notebook';
+import { readFarmNames } from '../../database/queries/farmNames';
 import { readStuckChanges } from '../../database/queries/outbox';
 import type { OutboxChange } from '../../database/tables/outbox';
 import { useLiveQuery } from '../../database/useLiveQuery';
+import { factsOfVersion, pairFacts } from '../../describe/factsOfVersion';
+import { headlineOf } from '../../describe/headlineOf';
+import { fact } from '../../describe/recordWords';
+import { useSaveOnce } from '../../forms/useSaveOnce';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
 import { discardChanges, keepOverServers } from '../../sync/decisions';
@@ -14,12 +20,6 @@ import { Facts } from '../../ui/Facts';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
-import { useSaveOnce } from '../../widgets/forms/useSaveOnce';
-import { GoneScreen } from '../../widgets/GoneScreen';
-import { readFarmNames } from '../../widgets/records/farmNames';
-import { fact } from '../../widgets/records/recordWords';
-import { factsOfVersion, pairFacts } from '../../widgets/rows/factsOfVersion';
-import { headlineOf } from '../../widgets/rows/headlineOf';
 import { VersionCard } from './VersionCard';
 
 export function ConflictScreen({ route }: ScreenPropsOf<'Conflict'>): ReactNode {

@@ -2,10 +2,14 @@ import { groupBy } from '@notebook/domain/values/groupBy';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useOpenRow } from '../../components/rows/useOpenRow';
+import { describeObstacle } from '../../components/sync/RowSyncNotice';
+import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { isFarmLost, readFarmSync } from '../../database/queries/farmSyncs';
 import { readStuckChanges } from '../../database/queries/outbox';
 import type { OutboxChange } from '../../database/tables/outbox';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { headlineOf } from '../../describe/headlineOf';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
@@ -16,10 +20,6 @@ import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
-import { headlineOf } from '../../widgets/rows/headlineOf';
-import { useOpenRow } from '../../widgets/rows/useOpenRow';
-import { describeObstacle } from '../../widgets/sync/RowSyncNotice';
-import { usePullToRefresh } from '../../widgets/sync/usePullToRefresh';
 import { useDecisions } from './useDecisions';
 
 export function NeedsAttentionScreen(): ReactNode {

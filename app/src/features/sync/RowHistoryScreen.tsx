@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 
+import { useMembers } from '../../components/farms/useMembers';
+import { SyncMark } from '../../components/sync/SyncMark';
+import { readFarmNames } from '../../database/queries/farmNames';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { readSentVersions, readUnsentVersions, type Version } from '../../database/versions';
+import { factsOfVersion, pairFacts } from '../../describe/factsOfVersion';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { useMembers } from '../../widgets/farms/useMembers';
-import { readFarmNames } from '../../widgets/records/farmNames';
-import { factsOfVersion, pairFacts } from '../../widgets/rows/factsOfVersion';
-import { SyncMark } from '../../widgets/sync/SyncMark';
 
 export function RowHistoryScreen({ route }: ScreenPropsOf<'RowHistory'>): ReactNode {
   const { t } = useWords();

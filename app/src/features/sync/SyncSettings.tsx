@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { SyncNotices } from '../../components/sync/SyncNotices';
+import { useSyncSummary } from '../../components/sync/SyncStatus';
+import { fact } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
 import { useSync, useSyncStatus } from '../../sync/SyncProvider';
 import { Button } from '../../ui/Button';
 import { Facts } from '../../ui/Facts';
 import { Section } from '../../ui/Section';
-import { fact } from '../../widgets/records/recordWords';
-import { SyncNotices } from '../../widgets/sync/SyncNotices';
-import { useSyncSummary } from '../../widgets/sync/SyncStatus';
 
 export function SyncSettings(): ReactNode {
   const { t, format } = useWords();

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useMembers } from '../../components/farms/useMembers';
 import type { Version } from '../../database/versions';
+import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
 import type { Fact } from '../../ui/Facts';
 import { Icon } from '../../ui/Icon';
@@ -10,8 +12,6 @@ import { Tag } from '../../ui/Tag';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { radius, space, useColors } from '../../ui/theme';
-import { useMembers } from '../../widgets/farms/useMembers';
-import { joinParts } from '../../widgets/records/recordWords';
 
 type Props = {
   title: string;

@@ -1,15 +1,15 @@
 import { useNotebook } from '../../database/notebook';
+import { readFarmNames } from '../../database/queries/farmNames';
 import { isFarmLost } from '../../database/queries/farmSyncs';
 import type { OutboxChange } from '../../database/tables/outbox';
+import { factsOfVersion } from '../../describe/factsOfVersion';
+import { headlineOf } from '../../describe/headlineOf';
+import { joinParts } from '../../describe/recordWords';
 import { useWords, type Words } from '../../i18n/useWords';
 import type { Database } from '../../services/databases';
 import { useServices } from '../../services/services';
 import { adoptChanges, discardChanges } from '../../sync/decisions';
 import { useOverlays } from '../../ui/Overlays';
-import { readFarmNames } from '../../widgets/records/farmNames';
-import { joinParts } from '../../widgets/records/recordWords';
-import { factsOfVersion } from '../../widgets/rows/factsOfVersion';
-import { headlineOf } from '../../widgets/rows/headlineOf';
 
 type Decisions = Record<'share' | 'adopt' | 'discard', () => unknown> & { canAdopt: boolean };
 

@@ -2,15 +2,15 @@ import { signerOf } from '@notebook/domain/recommendations/signerOf';
 import type { Mix } from '@notebook/domain/records/treatment';
 import type { ReactNode } from 'react';
 
+import { useMembers } from '../../components/farms/useMembers';
+import { CannotSignNotice } from '../../components/treatments/CannotSignNotice';
+import { SignedNotice } from '../../components/treatments/SignedNotice';
+import { useSigner } from '../../components/treatments/useSigner';
 import { useRow } from '../../database/useLiveQuery';
+import type { Form } from '../../forms/useForm';
 import { useWords } from '../../i18n/useWords';
 import { SwitchField } from '../../ui/fields/SwitchField';
 import { Notice } from '../../ui/Notice';
-import { useMembers } from '../../widgets/farms/useMembers';
-import type { Form } from '../../widgets/forms/useForm';
-import { CannotSignNotice } from '../../widgets/treatments/CannotSignNotice';
-import { SignedNotice } from '../../widgets/treatments/SignedNotice';
-import { useSigner } from '../../widgets/treatments/useSigner';
 import type { TreatmentDraft } from './treatmentDraft';
 
 type Props = { form: Form<TreatmentDraft>; farmId: string; mix: Mix | null };

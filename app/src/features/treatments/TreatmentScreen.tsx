@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { MixStep } from '../../assistant/MixStep';
+import { useAssistant } from '../../assistant/useAssistant';
 import { readRecord } from '../../database/queries/records';
 import { useLiveQuery } from '../../database/useLiveQuery';
+import { useDraft } from '../../forms/useDraft';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes/routes';
-import { useDraft } from '../../widgets/forms/useDraft';
-import { MixStep } from '../../widgets/mix/MixStep';
-import { useAssistant } from '../../widgets/mix/useAssistant';
-import { useToday } from '../../widgets/useToday';
+import { useToday } from '../../services/useToday';
 import { ApplicationStep } from './ApplicationStep';
 import { startTreatment } from './treatmentDraft';
 

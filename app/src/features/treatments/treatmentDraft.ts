@@ -2,15 +2,15 @@ import type { Mix, TreatmentBody } from '@notebook/domain/records/treatment';
 import type { Day } from '@notebook/domain/values/day';
 import { bodyOf } from '@notebook/domain/values/saved';
 
+import { startOnPlots } from '../../assistant/choosePlots';
+import { outsideLine } from '../../assistant/lineChoices';
+import { blankMix, draftOfMix, type MixDraft, type Step } from '../../assistant/mixDraft';
 import { noPhotoEdits, type PhotoEdits } from '../../database/queries/photos';
 import { readLatestRecords, readRecord } from '../../database/queries/records';
 import { readRow } from '../../database/readRows';
+import type { ValuesOf } from '../../forms/values';
 import type { TreatmentRoutes } from '../../routes/treatments';
 import type { Database } from '../../services/databases';
-import type { ValuesOf } from '../../widgets/forms/values';
-import { startOnPlots } from '../../widgets/mix/choosePlots';
-import { outsideLine } from '../../widgets/mix/lineChoices';
-import { blankMix, draftOfMix, type MixDraft, type Step } from '../../widgets/mix/mixDraft';
 
 export type TreatmentParameters = TreatmentRoutes['Treatment'];
 

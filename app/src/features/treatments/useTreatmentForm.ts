@@ -2,18 +2,18 @@ import { treatmentIdOf } from '@notebook/domain/recommendations/recommendation';
 import { signatureOf } from '@notebook/domain/recommendations/signing';
 import { type TreatmentBody, treatmentShape } from '@notebook/domain/records/treatment';
 
+import type { Assistant } from '../../assistant/useAssistant';
+import { useSigner } from '../../components/treatments/useSigner';
 import { type Notebook, useNotebook } from '../../database/notebook';
 import { readRow } from '../../database/readRows';
 import { saveRow, updateRow } from '../../database/saveRow';
+import { describeFinding } from '../../describe/findingWords';
+import { useCampaignGuard } from '../../forms/useCampaignGuard';
+import type { Draft } from '../../forms/useDraft';
+import { type Form, useDraftForm } from '../../forms/useForm';
+import { useSaveRecord } from '../../forms/useSaveRecord';
+import { useWarnings } from '../../forms/useWarnings';
 import { useWords } from '../../i18n/useWords';
-import { useCampaignGuard } from '../../widgets/farms/useCampaignGuard';
-import type { Draft } from '../../widgets/forms/useDraft';
-import { type Form, useDraftForm } from '../../widgets/forms/useForm';
-import { useWarnings } from '../../widgets/forms/useWarnings';
-import type { Assistant } from '../../widgets/mix/useAssistant';
-import { useSaveRecord } from '../../widgets/records/useSaveRecord';
-import { describeFinding } from '../../widgets/treatments/findingWords';
-import { useSigner } from '../../widgets/treatments/useSigner';
 import type { TreatmentDraft, TreatmentParameters } from './treatmentDraft';
 
 const bodyShape = treatmentShape.onUndeclaredKey('delete');

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useUser } from '../../api/signedIn';
+import { useMyChanges } from '../../catalogue/useMyChanges';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
+import { useToday } from '../../services/useToday';
 import { RowGroup } from '../../ui/Card';
 import { Row } from '../../ui/Row';
-import { useMyChanges } from '../../widgets/catalogue/useMyChanges';
-import { useToday } from '../../widgets/useToday';
 import { countWork, readWorkList } from './readWorkList';
 
 export function WorkListEntry(): ReactNode {

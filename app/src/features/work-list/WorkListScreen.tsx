@@ -3,19 +3,19 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useUser } from '../../api/signedIn';
+import { useMyChanges } from '../../catalogue/useMyChanges';
+import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { useLiveQuery } from '../../database/useLiveQuery';
+import { describeCatch } from '../../describe/describeCatch';
+import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
+import { useToday } from '../../services/useToday';
 import type { IconName } from '../../ui/Icon';
 import { List, ListHeading } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { accents } from '../../ui/theme';
-import { useMyChanges } from '../../widgets/catalogue/useMyChanges';
-import { joinParts } from '../../widgets/records/recordWords';
-import { usePullToRefresh } from '../../widgets/sync/usePullToRefresh';
-import { describeCatch } from '../../widgets/traps/describeCatch';
-import { useToday } from '../../widgets/useToday';
 import { readWorkList } from './readWorkList';
 
 const longestExcerpt = 100;

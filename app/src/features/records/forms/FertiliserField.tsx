@@ -5,13 +5,13 @@ import { type ReactNode, useState } from 'react';
 
 import { readLatestRecords } from '../../../database/queries/records';
 import { useLiveQuery } from '../../../database/useLiveQuery';
+import type { ValuesOf } from '../../../forms/values';
 import { useWords } from '../../../i18n/useWords';
 import { Button } from '../../../ui/Button';
 import { optionsOf } from '../../../ui/fields/options';
 import { OptionSheet } from '../../../ui/fields/OptionSheet';
 import { PickBox } from '../../../ui/fields/PickBox';
 import { Text } from '../../../ui/Text';
-import type { ValuesOf } from '../../../widgets/forms/values';
 
 type FertiliserChoice = ValuesOf<Composition> & { product: string };
 

@@ -1,6 +1,7 @@
 import { fertiliserMaterials } from '@notebook/domain/codes/fertiliserMaterials';
 import {
   compositionUnits,
+  type FertiliserBody,
   fertiliserKinds,
   fertiliserMethods,
   fertiliserShape,
@@ -8,16 +9,18 @@ import {
   isFertigation,
   needsDensity,
   nutrientForms,
-  type FertiliserBody,
 } from '@notebook/domain/records/fertiliser';
 import { nutrientsPerHectare } from '@notebook/domain/records/nutrients';
 import type { ReactNode } from 'react';
 
+import { amountIn } from '../../../assistant/finishMix';
+import { MachineField, PersonField } from '../../../components/crew/CrewFields';
+import { describeNutrients } from '../../../describe/recordWords';
 import { useWords, type Words } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes/records';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
 import { FieldFrame } from '../../../ui/fields/FieldFrame';
-import { numberIn, type NumberEntry } from '../../../ui/fields/numberEntry';
+import { type NumberEntry, numberIn } from '../../../ui/fields/numberEntry';
 import { NumberField } from '../../../ui/fields/NumberField';
 import { optionsOf } from '../../../ui/fields/options';
 import { SelectField } from '../../../ui/fields/SelectField';
@@ -25,11 +28,8 @@ import { CodeField, TextField } from '../../../ui/fields/TextField';
 import { Figure } from '../../../ui/Figure';
 import { SideBySide } from '../../../ui/layout';
 import { MoreDetails } from '../../../ui/MoreDetails';
-import { MachineField, PersonField } from '../../../widgets/crew/CrewFields';
-import { amountIn } from '../../../widgets/mix/finishMix';
-import { describeNutrients } from '../../../widgets/records/recordWords';
 import { AreaField, RecordFrame } from '../RecordFrame';
-import { needsDetails, useRecordForm, type OwnValues, type RecordForm } from '../useRecordForm';
+import { needsDetails, type OwnValues, type RecordForm, useRecordForm } from '../useRecordForm';
 import { FertiliserField, noFertiliser } from './FertiliserField';
 
 type Values = OwnValues<FertiliserBody, 'method'>;

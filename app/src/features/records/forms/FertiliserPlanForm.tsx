@@ -1,18 +1,18 @@
 import {
-  fertiliserPlanShape,
   type FertiliserPlanBody,
+  fertiliserPlanShape,
 } from '@notebook/domain/records/fertiliserPlan';
 import type { ReactNode } from 'react';
 
+import { CropField } from '../../../components/crops/CropField';
 import { useWords } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes/records';
 import { FieldFrame } from '../../../ui/fields/FieldFrame';
 import { NumberField } from '../../../ui/fields/NumberField';
 import { SwitchField } from '../../../ui/fields/SwitchField';
 import { SideBySide } from '../../../ui/layout';
-import { CropField } from '../../../widgets/crops/CropField';
 import { RecordFrame } from '../RecordFrame';
-import { useRecordForm, type OwnValues } from '../useRecordForm';
+import { type OwnValues, useRecordForm } from '../useRecordForm';
 
 export function FertiliserPlanForm(parameters: RecordFormParameters): ReactNode {
   const { t } = useWords();

@@ -1,12 +1,13 @@
 import {
+  type HarvestBody,
   harvestDeclarations,
   harvestShape,
-  type HarvestBody,
 } from '@notebook/domain/records/harvest';
 import type { ReactNode } from 'react';
 
 import { readLatestRecords } from '../../../database/queries/records';
 import { useLiveQuery } from '../../../database/useLiveQuery';
+import { describePerHectare } from '../../../describe/recordWords';
 import { useWords } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes/records';
 import { Chip } from '../../../ui/Chip';
@@ -19,9 +20,8 @@ import { CodeField, TextField } from '../../../ui/fields/TextField';
 import { Figure } from '../../../ui/Figure';
 import { Wrap } from '../../../ui/layout';
 import { MoreDetails } from '../../../ui/MoreDetails';
-import { describePerHectare } from '../../../widgets/records/recordWords';
 import { RecordFrame } from '../RecordFrame';
-import { needsDetails, useRecordForm, type OwnValues } from '../useRecordForm';
+import { needsDetails, type OwnValues, useRecordForm } from '../useRecordForm';
 
 export function HarvestForm(parameters: RecordFormParameters): ReactNode {
   const words = useWords();

@@ -1,11 +1,12 @@
 import { irrigationSystems } from '@notebook/domain/farms/plot';
 import {
+  type IrrigationBody,
   irrigationShape,
   waterSources,
-  type IrrigationBody,
 } from '@notebook/domain/records/irrigation';
 import type { ReactNode } from 'react';
 
+import { describePerHectare } from '../../../describe/recordWords';
 import { useWords } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes/records';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
@@ -17,9 +18,8 @@ import { SelectField } from '../../../ui/fields/SelectField';
 import { Figure } from '../../../ui/Figure';
 import { SideBySide } from '../../../ui/layout';
 import { MoreDetails } from '../../../ui/MoreDetails';
-import { describePerHectare } from '../../../widgets/records/recordWords';
 import { AreaField, RecordFrame } from '../RecordFrame';
-import { needsDetails, useRecordForm, type OwnValues } from '../useRecordForm';
+import { needsDetails, type OwnValues, useRecordForm } from '../useRecordForm';
 
 export function IrrigationForm(parameters: RecordFormParameters): ReactNode {
   const words = useWords();

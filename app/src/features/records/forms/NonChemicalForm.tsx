@@ -1,11 +1,14 @@
 import {
   intensityUnits,
+  type NonChemicalBody,
   nonChemicalMeasures,
   nonChemicalShape,
-  type NonChemicalBody,
 } from '@notebook/domain/records/nonChemical';
 import type { ReactNode } from 'react';
 
+import { MachineField, PersonField } from '../../../components/crew/CrewFields';
+import { PestField } from '../../../components/crops/PestField';
+import { OutcomeFields } from '../../../components/treatments/OutcomeFields';
 import { useWords } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes/records';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
@@ -13,11 +16,8 @@ import { NumberField } from '../../../ui/fields/NumberField';
 import { optionsOf } from '../../../ui/fields/options';
 import { SelectField } from '../../../ui/fields/SelectField';
 import { MoreDetails } from '../../../ui/MoreDetails';
-import { MachineField, PersonField } from '../../../widgets/crew/CrewFields';
-import { PestField } from '../../../widgets/crops/PestField';
-import { OutcomeFields } from '../../../widgets/treatments/OutcomeFields';
 import { AreaField, RecordFrame } from '../RecordFrame';
-import { needsDetails, useRecordForm, type OwnValues } from '../useRecordForm';
+import { needsDetails, type OwnValues, useRecordForm } from '../useRecordForm';
 
 export function NonChemicalForm(parameters: RecordFormParameters): ReactNode {
   const { t } = useWords();

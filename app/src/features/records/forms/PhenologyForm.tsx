@@ -1,21 +1,21 @@
 import { findCrop } from '@notebook/domain/crops/crops';
 import { stageLabel, stagesOf } from '@notebook/domain/crops/stages';
 import { plantingOn } from '@notebook/domain/farms/plot';
-import { sharesPlot, type Occasion } from '@notebook/domain/records/envelope';
-import { phenologyShape, type PhenologyBody } from '@notebook/domain/records/phenology';
+import { type Occasion, sharesPlot } from '@notebook/domain/records/envelope';
+import { type PhenologyBody, phenologyShape } from '@notebook/domain/records/phenology';
 import type { ReactNode } from 'react';
 
+import { StageField } from '../../../components/crops/StageField';
 import { readLatestRecords } from '../../../database/queries/records';
 import { useLiveQuery } from '../../../database/useLiveQuery';
+import type { BoundField } from '../../../forms/values';
 import { useWords } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes/records';
 import { RowGroup } from '../../../ui/Card';
 import { Notice } from '../../../ui/Notice';
 import { Row } from '../../../ui/Row';
-import { StageField } from '../../../widgets/crops/StageField';
-import type { BoundField } from '../../../widgets/forms/values';
 import { RecordFrame } from '../RecordFrame';
-import { useRecordForm, type OwnValues } from '../useRecordForm';
+import { type OwnValues, useRecordForm } from '../useRecordForm';
 
 const stagesInSight = 4;
 const observationsLookedAt = 50;

@@ -1,10 +1,14 @@
 import {
   storeTargets,
-  storeTreatmentShape,
   type StoreTreatmentBody,
+  storeTreatmentShape,
 } from '@notebook/domain/records/storeTreatment';
 import type { ReactNode } from 'react';
 
+import { MachineField, PersonField } from '../../../components/crew/CrewFields';
+import { PestField } from '../../../components/crops/PestField';
+import { MeasureField } from '../../../components/treatments/MeasureField';
+import { OutcomeFields } from '../../../components/treatments/OutcomeFields';
 import { useWords } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes/records';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
@@ -13,12 +17,8 @@ import { NumberField } from '../../../ui/fields/NumberField';
 import { optionsOf } from '../../../ui/fields/options';
 import { CodeField, TextField } from '../../../ui/fields/TextField';
 import { MoreDetails } from '../../../ui/MoreDetails';
-import { MachineField, PersonField } from '../../../widgets/crew/CrewFields';
-import { PestField } from '../../../widgets/crops/PestField';
-import { MeasureField } from '../../../widgets/treatments/MeasureField';
-import { OutcomeFields } from '../../../widgets/treatments/OutcomeFields';
 import { RecordFrame } from '../RecordFrame';
-import { useRecordForm, type OwnValues } from '../useRecordForm';
+import { type OwnValues, useRecordForm } from '../useRecordForm';
 
 export function StoreTreatmentForm(parameters: RecordFormParameters): ReactNode {
   const { t } = useWords();

@@ -1,11 +1,13 @@
 import {
   isTreatedToOrder,
   seedTreatmentPlaces,
-  treatedSeedShape,
   type TreatedSeedBody,
+  treatedSeedShape,
 } from '@notebook/domain/records/treatedSeed';
 import type { ReactNode } from 'react';
 
+import { MeasureField } from '../../../components/treatments/MeasureField';
+import { EfficacyField } from '../../../components/treatments/OutcomeFields';
 import { useWords } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes/records';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
@@ -13,10 +15,8 @@ import { NumberField } from '../../../ui/fields/NumberField';
 import { optionsOf } from '../../../ui/fields/options';
 import { CodeField, TextField } from '../../../ui/fields/TextField';
 import { MoreDetails } from '../../../ui/MoreDetails';
-import { MeasureField } from '../../../widgets/treatments/MeasureField';
-import { EfficacyField } from '../../../widgets/treatments/OutcomeFields';
 import { AreaField, RecordFrame } from '../RecordFrame';
-import { needsDetails, useRecordForm, type OwnValues } from '../useRecordForm';
+import { needsDetails, type OwnValues, useRecordForm } from '../useRecordForm';
 
 export function TreatedSeedForm(parameters: RecordFormParameters): ReactNode {
   const { t } = useWords();

@@ -1,0 +1,119 @@
+import { doseUnits } from '@notebook/domain/catalogue/doseUnit';
+import type { AuthorisedUse, SafetyDays } from '@notebook/domain/catalogue/release';
+import { copiedUseOf } from '@notebook/domain/treatments/copiedUse';
+import { type ReactNode, useState } from 'react';
+
+import { MeasureField } from '../components/treatments/MeasureField';
+import { doseRangeText, doseUnitText } from '../describe/limitWords';
+import { bindFields } from '../forms/values';
+import { useWords } from '../i18n/useWords';
+import { Chip } from '../ui/Chip';
+import { CountField } from '../ui/fields/CountField';
+import { NumberField } from '../ui/fields/NumberField';
+import { optionsOf } from '../ui/fields/options';
+import { SelectField } from '../ui/fields/SelectField';
+import { Column, Wrap } from '../ui/layout';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { type DoseErrors, quantityUnitOf } from './doseErrors';
+import type { LineDraft } from './mixDraft';
+
+type Props = { line: LineDraft; errors: DoseErrors; update(changes: Partial<LineDraft>): void };
+
+/** The dose, and whatever of its unit the register leaves unsaid. */
+export function DoseFields({ line, errors, update }: Props): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const { field } = bindFields(line, update, errors);
+  const copied = copiedUseOf(line);
+  const [asksForMeasure] = useState(copied === null || line.totalMeasure === null);
+  const quantityUnit = quantityUnitOf(line);
+
+  return (
+    <>
+      {!copied?.unit && (
+        <SelectField
+          label={t('assistant.doseUnit')}
+          options={optionsOf(doseUnits, (unit) => doseUnitText(unit, words))}
+          {...field('doseUnit')}
+        />
+      )}
+      <NumberField
+        autoFocus
+        label={t('treatments.dose')}
+        unit={line.doseUnit ? doseUnitText(line.doseUnit, words) : undefined}
+
+        {...field('doseValue')}
+      />
+      {copied && <AllowedDose use={copied} />}
+      {quantityUnit && (
+        <NumberField
+          label={t('registers.amountTreated')}
+          unit={quantityUnit}
+          {...field('quantity')}
+        />
+      )}
+      {line.doseUnit === '%' && asksForMeasure && <MeasureField {...field('totalMeasure')} />}
+    </>
+  );
+}
+
+function AllowedDose({ use }: { use: AuthorisedUse }): ReactNode {
+  const words = useWords();
+  const isKnown = use.unit !== null && (use.doseMin ?? use.doseMax) !== null;
+  if (!isKnown)
+    return (
+      <Notice
+        tone="warning"
+        title={words.t('assistant.doseUnknown')}
+        text={use.label.dose || use.label.conditions}
+      />
+    );
+
+  return (
+    <Text kind="strong" tone="good">
+      {words.t('assistant.allowed', { range: doseRangeText(use, words) })}
+    </Text>
+  );
+}
+
+/** Asked only where the register gives none that can be used. */
+export function SafetyIntervalField({ line, errors, update }: Props): ReactNode {
+  const { t } = useWords();
+  const copied = copiedUseOf(line);
+  if (copied !== null && copied.safetyDays !== null) return null;
+
+  const labelWords = copied?.label.safetyInterval;
+  const hint = labelWords
+    ? t('records.labelSays', { words: labelWords })
+    : t('assistant.intervalUnknown');
+  const answer = (safetyDays: SafetyDays, labelGivesNoInterval = false) =>
+    update({ safetyDays, labelGivesNoInterval });
+
+  return (
+    <Column gap="small">
+      <CountField
+        label={t('treatments.safetyInterval')}
+        unit={t('assistant.days')}
+        hint={copied ? hint : undefined}
+        error={errors.safetyDays}
+        value={typeof line.safetyDays === 'number' ? line.safetyDays : null}
+        onChange={(days) => answer(days)}
+      />
+      <Wrap>
+        <Chip
+          role="radio"
+          label={t('catalogue.notApplicable')}
+          selected={line.safetyDays === 'not-applicable'}
+          onPress={() => answer('not-applicable')}
+        />
+        <Chip
+          role="radio"
+          label={t('assistant.labelGivesNone')}
+          selected={line.labelGivesNoInterval}
+          onPress={() => answer(null, true)}
+        />
+      </Wrap>
+    </Column>
+  );
+}

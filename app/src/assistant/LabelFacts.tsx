@@ -1,0 +1,81 @@
+import { readProduct } from '@notebook/catalogue/readCatalogue';
+import { applicationsByPlot } from '@notebook/domain/treatments/applications';
+import { type ChosenUse, copiedUseOf } from '@notebook/domain/treatments/copiedUse';
+import type { Surroundings } from '@notebook/domain/treatments/surroundings';
+import type { ReactNode } from 'react';
+
+import { useCatalogue } from '../catalogue/useCatalogue';
+import { safetyText } from '../describe/limitWords';
+import { describeAmount, fact } from '../describe/recordWords';
+import { useWords } from '../i18n/useWords';
+import { useServices } from '../services/services';
+import { Button } from '../ui/Button';
+import { Facts } from '../ui/Facts';
+import { Section } from '../ui/Section';
+
+const labelFields = [
+  'conditions',
+  'dose',
+  'safetyInterval',
+  'applications',
+  'interval',
+  'sprayVolume',
+  'stage',
+  'method',
+  'crop',
+] as const;
+
+/** A use's limits as they were read, and then the register's own words, which have the last say. */
+export function LabelFacts({ line, around }: { line: ChosenUse; around: Surroundings }): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const copied = copiedUseOf(line);
+  if (copied === null) return null;
+
+  const made = Math.max(0, ...applicationsByPlot(line, around).map(({ count }) => count));
+  const most = copied.maxApps;
+  const limits = [
+    fact(t('treatments.safetyInterval'), safetyText(line.safetyDays, words)),
+    fact(
+      t('assistant.applications'),
+      most === null
+        ? t('catalogue.seeLabel')
+        : t('assistant.applicationNumber', { number: made + 1, most }),
+    ),
+    fact(t('treatments.outside.livestockDays'), describeAmount(line.grazingDays, undefined, words)),
+  ];
+
+  return (
+    <>
+      <Facts facts={limits} />
+      <Section title={t('assistant.label')}>
+        <Facts
+          facts={labelFields.map((name) =>
+            fact(t(`assistant.labelFields.${name}`), copied.label[name]),
+          )}
+        />
+        <ProductConditions regNo={line.regNo} />
+      </Section>
+    </>
+  );
+}
+
+function ProductConditions({ regNo }: { regNo: string }): ReactNode {
+  const { t } = useWords();
+  const { links } = useServices();
+  const catalogue = useCatalogue();
+  const { conditions, sheetUrl } = (catalogue && readProduct(catalogue.db, regNo)) ?? {};
+
+  return (
+    <>
+      <Facts facts={[fact(t('assistant.generalConditions'), conditions ?? null)]} />
+      {sheetUrl && (
+        <Button
+          icon="open-in-new"
+          label={t('assistant.sheet')}
+          onPress={() => links.openInBrowser(sheetUrl)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { copiedUseOf } from '@notebook/domain/treatments/copiedUse';
+import { matchesSearch } from '@notebook/domain/values/text';
+import { type ReactNode, useState } from 'react';
+
+import { useCatalogue } from '../catalogue/useCatalogue';
+import { IntervalTags } from '../components/treatments/IntervalTags';
+import { doseRangeText } from '../describe/limitWords';
+import { joinParts } from '../describe/recordWords';
+import { useWords } from '../i18n/useWords';
+import { mostWithoutSearch } from '../ui/fields/OptionSheet';
+import { SearchField } from '../ui/fields/SearchField';
+import { Column } from '../ui/layout';
+import { List } from '../ui/List';
+import { Row } from '../ui/Row';
+import { EmptyState } from '../ui/states';
+import { Text } from '../ui/Text';
+import { readLineChoices } from './lineChoices';
+import { type LineDraft, withLine } from './mixDraft';
+import { StepScreen } from './StepScreen';
+import type { Assistant } from './useAssistant';
+
+export function PestStep({ assistant }: { assistant: Assistant }): ReactNode {
+  const { t } = useWords();
+  const { values, growing, goTo } = assistant;
+  const catalogue = useCatalogue();
+  const [search, setSearch] = useState('');
+  const choices = catalogue ? readLineChoices(catalogue, values.regNo, growing) : [];
+  const hasTwin = (line: LineDraft) =>
+    choices.some((other) => other !== line && other.pest === line.pest);
+
+  return (
+    <StepScreen assistant={assistant} scrolls={false}>
+      <List
+        data={choices.filter(({ pest }) => matchesSearch(pest, search))}
+        renderItem={({ item }) => (
+          <UseRow
+            line={item}
+            showsConditions={hasTwin(item)}
+            onPress={() => goTo('dose', withLine(values, item))}
+          />
+        )}
+        ListEmptyComponent={<EmptyState icon="magnify" title={t('common.nothingFound')} />}
+        ListHeaderComponent={
+          <Column padded gap="medium">
+            <Text kind="title">
+              {t('assistant.pestQuestion', { product: choices[0]?.productName ?? values.regNo })}
+            </Text>
+            {choices.length > mostWithoutSearch && (
+              <SearchField label={t('assistant.searchPests')} value={search} onChange={setSearch} />
+            )}
+          </Column>
+        }
+      />
+    </StepScreen>
+  );
+}
+
+type UseProps = {
+  line: LineDraft;
+  /** Two uses against one pest can be told apart only by the label's words. */
+  showsConditions: boolean;
+  onPress(): void;
+};
+
+function UseRow({ line, showsConditions, onPress }: UseProps): ReactNode {
+  const words = useWords();
+  const copied = copiedUseOf(line);
+  if (copied === null) return null;
+
+  const { maxApps, label } = copied;
+  const applications =
+    maxApps === null ? '' : words.t('assistant.mostApplications', { most: maxApps });
+
+  return (
+    <Row
+      title={line.pest}
+      subtitle={joinParts(doseRangeText(copied, words), applications)}
+      onPress={onPress}
+    >
+      {showsConditions && (
+        <Text kind="small">{joinParts(label.crop, label.method, label.conditions)}</Text>
+      )}
+      <IntervalTags {...line} />
+    </Row>
+  );
+}

@@ -1,0 +1,59 @@
+import { type ReactNode, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { RestoredNotice } from '../forms/FormScreen';
+import { useWords } from '../i18n/useWords';
+import { ErrorScroller } from '../ui/fields/ErrorScroller';
+import { HeaderProgress } from '../ui/HeaderProgress';
+import { Screen, type ScreenProps } from '../ui/Screen';
+import type { Step } from './mixDraft';
+import type { Assistant } from './useAssistant';
+
+const numbers: Record<Step, number> = {
+  plots: 1,
+  product: 2,
+  outside: 2,
+  pest: 3,
+  dose: 4,
+  review: 5,
+};
+
+type Props = Pick<ScreenProps, 'footer' | 'scrolls' | 'children'> & {
+  assistant: Assistant;
+  /** How often the step's button was refused, which brings its first error into sight. */
+  refusals?: number;
+};
+
+export function StepScreen({
+  assistant,
+  refusals = 0,
+  scrolls = true,
+  footer,
+  children,
+}: Props): ReactNode {
+  const { t } = useWords();
+  const scrollRef = useRef<ScrollView>(null);
+  const { step, title, draft, leave } = assistant;
+  const number = numbers[step];
+  const label = t('assistant.step', { number, name: t(`assistant.steps.${step}`) });
+
+  return (
+    <Screen
+      title={title}
+      headerActions={[{ icon: 'close', label: t('common.close'), onPress: leave }]}
+      subheader={<HeaderProgress label={label} done={number} total={numbers.review} />}
+      scrolls={scrolls}
+      scrollRef={scrollRef}
+      footer={footer}
+    >
+      {scrolls ? (
+        <ErrorScroller scrollRef={scrollRef} refusals={refusals}>
+          <RestoredNotice draft={draft} />
+          {children}
+        </ErrorScroller>
+      ) : (
+        children
+      )}
+    </Screen>
+  );
+}

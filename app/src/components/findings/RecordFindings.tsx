@@ -1,0 +1,24 @@
+import type { Plot } from '@notebook/domain/farms/plot';
+import type { FieldRecord } from '@notebook/domain/records/record';
+import type { ReactNode } from 'react';
+
+import { readBreachesOf } from '../../database/queries/reviews';
+import { useLiveQuery } from '../../database/useLiveQuery';
+import { describeBreach } from '../../describe/describeBreach';
+import { useWords } from '../../i18n/useWords';
+import { Notice } from '../../ui/Notice';
+
+export function RecordFindings({
+  record,
+  plots,
+}: {
+  record: FieldRecord;
+  plots: Plot[];
+}): ReactNode {
+  const words = useWords();
+
+  return useLiveQuery(readBreachesOf, record.farmId, record.id).map((breach, index) => {
+    const { title, text } = describeBreach(breach, plots, words);
+    return <Notice key={index} tone="error" title={title} text={text} />;
+  });
+}

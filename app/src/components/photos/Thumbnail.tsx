@@ -1,0 +1,79 @@
+import { useQuery } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { useApi } from '../../api/signedIn';
+import { useWords } from '../../i18n/useWords';
+import { useServices } from '../../services/services';
+import { downloadPhoto, type PhotoFile } from '../../sync/downloadPhoto';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Column } from '../../ui/layout';
+import { Sheet } from '../../ui/Sheet';
+import { FailedState, LoadingState } from '../../ui/states';
+import { Tappable } from '../../ui/Tappable';
+import { radius, useColors } from '../../ui/theme';
+
+type Props = { photo: PhotoFile; number: number; onRemove?(): void };
+
+/** Fetches the file when it is first looked at, and opens it large. */
+export function Thumbnail({ photo, number, onRemove }: Props): ReactNode {
+  const { t } = useWords();
+  const api = useApi();
+  const { photoFiles, shareSheet } = useServices();
+  const backgroundColor = useColors().surfaceVariant;
+  const [isOpen, setOpen] = useState(false);
+  const label = t('photos.numbered', { number });
+  const file = useQuery({
+    queryKey: ['photo', photo],
+    queryFn: () => downloadPhoto({ api, photoFiles }, photo),
+  });
+  const uri = file.data;
+
+  async function share(): Promise<void> {
+    const content = await photoFiles.read(photo.sha256);
+    await shareSheet.shareFile({ name: `${label}.jpg`, mimeType: 'image/jpeg', content });
+  }
+
+  return (
+    <>
+      <Tappable
+        aria-label={label}
+        onPress={() => setOpen(true)}
+        style={[styles.thumbnail, { backgroundColor }]}
+      >
+        {uri && <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />}
+        {!uri && <Icon name={file.isError ? 'cloud-off-outline' : 'cloud-download-outline'} />}
+      </Tappable>
+      {isOpen && (
+        <Sheet tall title={label} onClose={() => setOpen(false)}>
+          <View style={styles.fill}>
+            {uri && <Image source={{ uri }} resizeMode="contain" style={styles.fill} />}
+            {file.isPending && <LoadingState />}
+            {file.isError && <FailedState text={t('photos.notHere')} onRetry={file.refetch} />}
+          </View>
+          <Column padded gap="small">
+            {uri && (
+              <Button icon="share-variant-outline" label={t('photos.share')} onPress={share} />
+            )}
+            {onRemove && (
+              <Button kind="plain" danger label={t('photos.remove')} onPress={onRemove} />
+            )}
+          </Column>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  thumbnail: {
+    width: 100,
+    height: 100,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.small,
+  },
+});

@@ -1,0 +1,21 @@
+import type { Day } from '@notebook/domain/values/day';
+import type { ReactNode } from 'react';
+
+import { readHarvestDays } from '../../database/queries/harvestDays';
+import { useLiveQuery } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import { useToday } from '../../services/useToday';
+import { Tag } from '../../ui/Tag';
+
+/** By plot, the first safe day of harvest, for those where it is still to come. */
+export function useHarvestDays(farmId: string): Map<string, Day> {
+  return useLiveQuery(readHarvestDays, farmId, useToday());
+}
+
+export function HarvestFromTag({ day }: { day: Day | undefined }): ReactNode {
+  const { t, format } = useWords();
+  if (day === undefined) return null;
+
+  const label = t('records.harvestFrom', { day: format.dayAndMonth(day) });
+  return <Tag tone="warning" icon="timer-sand" label={label} />;
+}

@@ -1,0 +1,86 @@
+import { areaOn, plantingOn, type Plot } from '@notebook/domain/farms/plot';
+import type { Day } from '@notebook/domain/values/day';
+import { type ReactNode, useState } from 'react';
+
+import { readPlots } from '../../database/queries/farms';
+import { useLiveQuery } from '../../database/useLiveQuery';
+import { describePlanting, namePlots } from '../../describe/plotWords';
+import { useWords } from '../../i18n/useWords';
+import { Button } from '../../ui/Button';
+import { ChoiceField, ManyChoicesField } from '../../ui/fields/ChoiceField';
+import type { FieldProps, PickProps } from '../../ui/fields/FieldFrame';
+import { PickBox } from '../../ui/fields/PickBox';
+import { SelectField } from '../../ui/fields/SelectField';
+import { Column } from '../../ui/layout';
+import { Sheet } from '../../ui/Sheet';
+import { PlotChecklist } from './PlotChecklist';
+
+const mostAsChips = 6;
+
+type Place = { farmId: string; day: Day };
+
+/** A farm's plots to choose from. An archived one shows only on a row that already cites it. */
+export function usePlotChoices(farmId: string, chosenIds: (string | null)[]): Plot[] {
+  return useLiveQuery(readPlots, farmId).filter(
+    (plot) => !plot.archived || chosenIds.includes(plot.id),
+  );
+}
+
+export function PlotsField({
+  farmId,
+  day,
+  ...field
+}: Omit<FieldProps<string[]>, 'label'> & Place): ReactNode {
+  const words = useWords();
+  const [isOpen, setOpen] = useState(false);
+  const plots = usePlotChoices(farmId, field.value);
+  const chosen = plots.filter((plot) => field.value.includes(plot.id));
+  const label = words.t('terms.plots');
+
+  if (plots.length <= mostAsChips) {
+    return (
+      <ManyChoicesField
+        {...field}
+        label={label}
+        options={plots.map((plot) => ({ value: plot.id, label: plot.name }))}
+      />
+    );
+  }
+
+  const summary = `${namePlots(chosen, words)} · ${words.format.rounded(areaOn(chosen, day), 'ha')}`;
+  return (
+    <>
+      <PickBox
+        label={label}
+        error={field.error}
+        icon="chevron-down"
+        text={chosen.length > 0 ? summary : null}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Sheet tall title={label} onClose={() => setOpen(false)}>
+          <PlotChecklist plots={plots} day={day} value={field.value} onChange={field.onChange} />
+          <Column padded>
+            <Button kind="main" label={words.t('common.done')} onPress={() => setOpen(false)} />
+          </Column>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function PlotField({
+  farmId,
+  day,
+  ...field
+}: Omit<PickProps<string>, 'label'> & Place): ReactNode {
+  const words = useWords();
+  const options = usePlotChoices(farmId, [field.value]).map((plot) => ({
+    value: plot.id,
+    label: plot.name,
+    detail: describePlanting(plantingOn(plot, day), words),
+  }));
+  const Field = options.length <= mostAsChips ? ChoiceField : SelectField;
+
+  return <Field {...field} label={words.t('terms.plot')} options={options} />;
+}

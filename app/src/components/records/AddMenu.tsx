@@ -1,0 +1,85 @@
+import { everydayTypes, type RecordType, registerTypes } from '@notebook/domain/records/record';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { Divider } from 'react-native-paper';
+
+import { useWords } from '../../i18n/useWords';
+import { AddButton } from '../../ui/AddButton';
+import { recordLooks } from '../../ui/recordLooks';
+import { Row } from '../../ui/Row';
+import { Sheet } from '../../ui/Sheet';
+import type { ShownCampaign } from '../farms/useCampaign';
+import { useMembers } from '../farms/useMembers';
+import { useOpenRecordForm } from './useOpenRecordForm';
+
+type Props = {
+  farmId: string;
+  campaign: ShownCampaign;
+  /** The plots that the form opens on. */
+  plotIds?: string[];
+};
+
+/** The "+", and the record types that it offers. */
+export function AddMenu({ farmId, campaign, plotIds }: Props): ReactNode {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  const openForm = useOpenRecordForm();
+  const { mayAdvise } = useMembers(farmId);
+  const [page, setPage] = useState<'everyday' | 'more' | null>(null);
+
+  function closeAnd(go: () => void): () => void {
+    return () => {
+      setPage(null);
+      go();
+    };
+  }
+
+  const rowOf = (type: RecordType) => (
+    <Row
+      key={type}
+      {...recordLooks[type]}
+      title={t(`terms.recordTypes.${type}`)}
+      onPress={closeAnd(() => openForm(type, { farmId, plotIds }))}
+    />
+  );
+
+  return (
+    <>
+      <AddButton
+        label={t('records.add')}
+        disabled={campaign.status === 'closed'}
+        onPress={() => setPage('everyday')}
+      />
+      {page === 'everyday' && (
+        <Sheet title={t('records.addTitle')} onClose={() => setPage(null)}>
+          {mayAdvise && (
+            <Row
+              icon="clipboard-text-outline"
+              title={t('records.recommendation')}
+              onPress={closeAnd(() => navigate('Recommend', { farmId }))}
+            />
+          )}
+          {everydayTypes.map(rowOf)}
+          <Divider />
+          <Row
+            icon="dots-horizontal"
+            title={t('records.more')}
+            subtitle={t('records.moreHint')}
+            onPress={() => setPage('more')}
+          />
+        </Sheet>
+      )}
+      {page === 'more' && (
+        <Sheet title={t('records.moreTitle')} onClose={() => setPage(null)}>
+          <Row
+            icon="book-off-outline"
+            accent={recordLooks.treatment.accent}
+            title={t('records.outsideTreatment')}
+            onPress={closeAnd(() => navigate('Treatment', { farmId, plotIds, outside: true }))}
+          />
+          {registerTypes.map(rowOf)}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type { Plot } from '@notebook/domain/farms/plot';
+import { plotsOf } from '@notebook/domain/records/envelope';
+import type { FieldRecord } from '@notebook/domain/records/record';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { namePlots } from '../../describe/plotWords';
+import { joinParts } from '../../describe/recordWords';
+import { summaryOfRecord } from '../../describe/summaryOfRecord';
+import { useWords } from '../../i18n/useWords';
+import { recordLooks } from '../../ui/recordLooks';
+import { Row } from '../../ui/Row';
+import { Tag } from '../../ui/Tag';
+import { SyncMark } from '../sync/SyncMark';
+
+type Props = {
+  record: FieldRecord;
+  plots: Pick<Plot, 'id' | 'name'>[];
+  /** For a list with no day headings. */
+  dated?: boolean;
+};
+
+export function RecordRow({ record, plots, dated }: Props): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const { navigate } = useNavigation();
+  const place = dated ? words.format.day(record.date) : namePlots(plotsOf(record, plots), words);
+  const isOutsideCatalogue =
+    record.type === 'treatment' && record.lines.some(({ origin }) => origin.kind === 'outside');
+
+  return (
+    <Row
+      {...recordLooks[record.type]}
+      title={summaryOfRecord(record, words)}
+      subtitle={joinParts(t(`terms.recordTypes.${record.type}`), place)}
+      onPress={() => navigate('RecordDetail', { recordId: record.id })}
+    >
+      {isOutsideCatalogue && (
+        <Tag tone="warning" icon="book-off-outline" label={t('terms.outsideCatalogue')} />
+      )}
+      {record.type === 'grazing' && record.endDate === null && (
+        <Tag tone="good" icon="progress-clock" label={t('records.stillGrazing')} />
+      )}
+      {record.syncState !== 'synced' && <SyncMark state={record.syncState} />}
+    </Row>
+  );
+}

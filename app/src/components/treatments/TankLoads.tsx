@@ -1,0 +1,54 @@
+import type { Mix } from '@notebook/domain/records/treatment';
+import { type TankLoad, tankLoadsOf } from '@notebook/domain/treatments/tankLoads';
+import type { ReactNode } from 'react';
+
+import { useRow } from '../../database/useLiveQuery';
+import { describeProductAmount } from '../../describe/treatmentWords';
+import { useWords } from '../../i18n/useWords';
+import { Facts } from '../../ui/Facts';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+
+type Props = { mix: Pick<Mix, 'tankVolumeL' | 'lines'>; machineId: string | null };
+
+/** What to pour into each tank. Nothing shows unless the machine has a capacity. */
+export function TankLoads({ mix, machineId }: Props): ReactNode {
+  const { t } = useWords();
+  const machine = useRow('machines', machineId);
+  const loads = tankLoadsOf(mix, machine?.tankCapacityL ?? null);
+  if (loads.length === 0) return null;
+
+  const partLoadName = t(loads.length === 1 ? 'treatments.onlyLoad' : 'treatments.lastLoad');
+  return (
+    <Section title={t('treatments.tankLoads')}>
+      {loads.map((load) => (
+        <Load
+          key={load.volumeL}
+          name={load.isFull ? t('treatments.fullLoads', { count: load.count }) : partLoadName}
+          load={load}
+        />
+      ))}
+    </Section>
+  );
+}
+
+function Load({ name, load }: { name: string; load: TankLoad }): ReactNode {
+  const words = useWords();
+  const spray = {
+    label: words.t('treatments.spray'),
+    value: words.format.rounded(load.volumeL, 'l'),
+  };
+  const products = load.products.map(({ line, amount }) => ({
+    label: line.productName,
+    value: describeProductAmount(amount, line.totalMeasure, words),
+  }));
+
+  return (
+    <>
+      <Text kind="label" tone="neutral">
+        {name}
+      </Text>
+      <Facts facts={[spray, ...products]} />
+    </>
+  );
+}

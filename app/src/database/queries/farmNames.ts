@@ -1,0 +1,25 @@
+import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
+import type { FieldRecord } from '@notebook/domain/records/record';
+
+import type { Database } from '../../services/databases';
+import { readCitedPlots, readMachines, readPeople, readPlots } from './farms';
+
+export function readFarmNames(db: Database, farmId: string): FarmNames {
+  return {
+    plots: readPlots(db, farmId),
+    people: readPeople(db, farmId),
+    machines: readMachines(db, farmId),
+  };
+}
+
+/** Reads only the plots that one record cites, since a large farm has hundreds. */
+export function readNamesCitedBy(
+  db: Database,
+  record: Pick<FieldRecord, 'farmId' | 'plotIds'>,
+): FarmNames {
+  return {
+    plots: readCitedPlots(db, [record]),
+    people: readPeople(db, record.farmId),
+    machines: readMachines(db, record.farmId),
+  };
+}

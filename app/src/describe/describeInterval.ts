@@ -1,0 +1,44 @@
+import type { Plot } from '@notebook/domain/farms/plot';
+import type { IntervalFinding } from '@notebook/domain/records/checkIntervals';
+import { plotsOf } from '@notebook/domain/records/envelope';
+
+import type { Words } from '../i18n/useWords';
+import type { FindingWords } from './findingWords';
+import { namePlots } from './plotWords';
+
+/** Names the treatment, and the day from which it is safe. */
+export function describeInterval(
+  finding: IntervalFinding,
+  plots: Plot[],
+  words: Words,
+): FindingWords {
+  const { t, format } = words;
+  const { code, treatment } = finding;
+  const lines = 'line' in finding ? [finding.line] : treatment.lines;
+  const applied = t('records.applied', {
+    product: lines.map(({ productName }) => productName).join(' + '),
+    day: format.day(treatment.date),
+    plots: namePlots(plotsOf(treatment, plots), words),
+  });
+
+  return {
+    code,
+    title: t(`records.warnings.${code}`),
+    text: `${applied} ${adviceOn(finding, words)}`.trim(),
+  };
+}
+
+function adviceOn(finding: IntervalFinding, { t, format }: Words): string {
+  switch (finding.code) {
+    case 'harvest-too-early':
+      return t('records.safeToHarvest', { day: format.day(finding.safeFrom) });
+    case 'grazing-too-early':
+      return t('records.safeToGraze', { day: format.day(finding.safeFrom) });
+    case 'safety-interval-unknown':
+      return finding.labelWords
+        ? t('records.labelSays', { words: finding.labelWords })
+        : t('records.labelSilent');
+    case 'treated-while-grazing':
+      return '';
+  }
+}

@@ -1,0 +1,69 @@
+import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
+import { type ByTable, forTable, type TableBody } from '@notebook/domain/rows/forTable';
+
+import type { Words } from '../i18n/useWords';
+import type { Fact } from '../ui/Facts';
+import { factsOfRecord } from './factsOfRecord';
+import { fact, nameIn, yesOrNo } from './recordWords';
+import { campaignFacts, farmFacts, machineFacts, personFacts, plotFacts } from './setUpFacts';
+import { lineFacts, recommendationFacts } from './treatmentFacts';
+
+const factsByTable: ByTable<Fact[], [Words, FarmNames]> = {
+  farms: farmFacts,
+  plots: plotFacts,
+  campaigns: campaignFacts,
+  people: personFacts,
+  machines: machineFacts,
+  records: (record, words, names) => [
+    ...(record.type === 'treatment' ? lineFacts(record, words) : []),
+    ...factsOfRecord(record, words, names),
+  ],
+  photos: () => [],
+  incidents: (incident, { t, format }, names) => [
+    fact(t('common.date'), format.day(incident.date)),
+    fact(t('terms.plot'), nameIn(names.plots, incident.plotId)),
+    fact(t('incidents.kind'), t(`incidents.kinds.${incident.kind}`)),
+    fact(t('incidents.severity'), t(`incidents.severity${incident.severity}`)),
+    fact(t('incidents.status'), t(`incidents.statuses.${incident.status}`)),
+    fact(t('incidents.description'), incident.description),
+    fact(t('incidents.treatments'), String(incident.treatmentIds.length)),
+  ],
+  traps: (trap, words, names) => [
+    fact(words.t('monitoring.name'), trap.name),
+    fact(words.t('terms.plot'), nameIn(names.plots, trap.plotId)),
+    fact(words.t('terms.pest'), trap.pest),
+    fact(words.t('monitoring.threshold'), String(trap.threshold)),
+    fact(words.t('monitoring.takenDown'), yesOrNo(trap.archived, words)),
+  ],
+  trap_counts: ({ date, count }, { t, format }) => [
+    fact(t('common.date'), format.day(date)),
+    fact(t('monitoring.catches'), String(count)),
+  ],
+  messages: ({ text }, { t }) => [fact(t('messages.message'), text)],
+  read_markers: () => [],
+  recommendations: (advice, words, names) => [
+    ...lineFacts(advice, words),
+    ...recommendationFacts(advice, words, names.plots),
+    fact(words.t('incidents.status'), words.t(`recommendations.states.${advice.state}`)),
+  ],
+  signatures: () => [],
+};
+
+/** Every field in people's words, so that two versions of a row of any table can be compared. */
+export function factsOfVersion(version: TableBody, words: Words, names: FarmNames): Fact[] {
+  return forTable(factsByTable, version, words, names);
+}
+
+type FactPair = { label: string; one: string; other: string };
+
+/** Matches two versions' facts by label. */
+export function pairFacts(ones: Fact[], others: Fact[]): FactPair[] {
+  const valueIn = (facts: Fact[], label: string) =>
+    facts.find((found) => found.label === label)?.value ?? '';
+  const labels = new Set([...ones, ...others].map(({ label }) => label));
+  return [...labels].map((label) => ({
+    label,
+    one: valueIn(ones, label),
+    other: valueIn(others, label),
+  }));
+}

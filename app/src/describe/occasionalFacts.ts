@@ -1,0 +1,94 @@
+import { cropName } from '@notebook/domain/crops/crops';
+import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
+import type { AnalysisBody } from '@notebook/domain/records/analysis';
+import type { FertiliserPlanBody } from '@notebook/domain/records/fertiliserPlan';
+import type { NonChemicalBody } from '@notebook/domain/records/nonChemical';
+import type { StoreTreatmentBody } from '@notebook/domain/records/storeTreatment';
+import type { TreatedSeedBody } from '@notebook/domain/records/treatedSeed';
+
+import type { Words } from '../i18n/useWords';
+import type { Fact } from '../ui/Facts';
+import { describeAmount, describeNutrients, fact, nameIn } from './recordWords';
+
+export function nonChemicalFacts(body: NonChemicalBody, words: Words, names: FarmNames): Fact[] {
+  const { t, format } = words;
+  const unit = t(`recordFields.units.${body.intensityUnit}`);
+
+  return [
+    fact(t('registers.measure'), t(`registers.measures.${body.measure}`)),
+    fact(t('terms.pest'), body.pest),
+    fact(t('registers.intensity'), describeAmount(body.intensity, unit, words)),
+    fact(t('recordFields.area'), format.exact(body.areaHa, 'ha')),
+    ...controlFacts(body, words, names),
+  ];
+}
+
+export function storeTreatmentFacts(
+  body: StoreTreatmentBody,
+  words: Words,
+  names: FarmNames,
+): Fact[] {
+  const { t, format } = words;
+  const unit = t(`registers.targetUnits.${body.target}`);
+
+  return [
+    fact(t('registers.target'), t(`registers.targets.${body.target}`)),
+    fact(t('registers.description'), body.description),
+    fact(t('registers.targetCode'), body.targetCode === null ? null : String(body.targetCode)),
+    fact(t('registers.amountTreated'), format.exact(body.amountTreated, unit)),
+    fact(t('terms.pest'), body.pest),
+    fact(t('registers.product'), body.productName),
+    fact(t('registers.regNo'), body.regNo),
+    fact(t('registers.totalProduct'), format.exact(body.totalProduct, body.totalMeasure)),
+    ...controlFacts(body, words, names),
+  ];
+}
+
+function controlFacts(
+  { applicatorId, machineId, justification, efficacy }: NonChemicalBody | StoreTreatmentBody,
+  { t }: Words,
+  names: FarmNames,
+): Fact[] {
+  return [
+    fact(t('terms.applicator'), nameIn(names.people, applicatorId)),
+    fact(t('terms.machine'), nameIn(names.machines, machineId)),
+    fact(t('terms.justification'), justification && t(`terms.justifications.${justification}`)),
+    fact(t('terms.efficacy'), efficacy && t(`terms.efficacies.${efficacy}`)),
+  ];
+}
+
+export function treatedSeedFacts(body: TreatedSeedBody, words: Words): Fact[] {
+  const { t, format } = words;
+  return [
+    fact(t('registers.seed'), format.exact(body.seedKg, 'kg')),
+    fact(t('recordFields.area'), format.exact(body.areaHa, 'ha')),
+    fact(t('registers.treatedAt'), t(`registers.treatmentPlaces.${body.treatedAt}`)),
+    fact(t('registers.product'), body.productName),
+    fact(t('registers.regNo'), body.regNo),
+    fact(t('registers.substance'), body.substance),
+    fact(t('registers.totalProduct'), describeAmount(body.totalProduct, body.totalMeasure, words)),
+    fact(t('recordFields.lot'), body.lot),
+    fact(t('terms.efficacy'), body.efficacy && t(`terms.efficacies.${body.efficacy}`)),
+  ];
+}
+
+export function analysisFacts(body: AnalysisBody, { t }: Words): Fact[] {
+  return [
+    fact(t('registers.material'), t(`registers.materials.${body.material}`)),
+    fact(t('registers.analysisKind'), t(`registers.analysisKinds.${body.kind}`)),
+    fact(t('registers.laboratory'), body.laboratory),
+    fact(t('registers.laboratoryAddress'), body.laboratoryAddress),
+    fact(t('registers.reportNumber'), body.reportNumber),
+    fact(t('registers.results'), body.results),
+  ];
+}
+
+export function fertiliserPlanFacts(body: FertiliserPlanBody, words: Words): Fact[] {
+  const { t, format, language } = words;
+  return [
+    fact(t('registers.expectedYield'), format.exact(body.expectedYieldKgHa, 'kg/ha')),
+    fact(t('registers.previousCrop'), cropName(body.previousCrop, language)),
+    fact(t('registers.needs'), describeNutrients(body, words)),
+    fact(t('registers.madeWithTool'), body.madeWithTool ? t('common.yes') : null),
+  ];
+}

@@ -1,0 +1,43 @@
+import { translateStage } from '@notebook/domain/crops/stages';
+import { perHectare } from '@notebook/domain/records/perHectare';
+import { type ByRecordType, forRecord, type RecordBody } from '@notebook/domain/records/record';
+
+import type { Words } from '../i18n/useWords';
+import {
+  describeAmount,
+  describeDressing,
+  describeHerd,
+  describeNutrients,
+  describeTask,
+  joinParts,
+} from './recordWords';
+import { treatmentSummary } from './treatmentWords';
+
+const summaries: ByRecordType<string, [Words]> = {
+  treatment: treatmentSummary,
+  fertiliser: (body, words) => joinParts(body.product, describeDressing(body, words)),
+  phenology: (stage, { language }) =>
+    joinParts(translateStage(stage, language), `BBCH\u00a0${stage.stageCode}`),
+  work: (body, words) =>
+    joinParts(describeTask(body, words), describeAmount(body.hours, 'h', words)),
+  irrigation: ({ m3, areaHa }, { format }) =>
+    joinParts(format.exact(m3, 'm³'), format.rounded(perHectare(m3, areaHa), 'm³/ha')),
+  harvest: ({ kg, buyer }, { format }) => joinParts(format.exact(kg, 'kg'), buyer),
+  grazing: (body, words) =>
+    joinParts(
+      describeHerd(body, words),
+      body.endDate ? words.t('records.until', { day: words.format.day(body.endDate) }) : '',
+    ),
+  'non-chemical': ({ measure, pest }, { t }) => joinParts(t(`registers.measures.${measure}`), pest),
+  'treated-seed': ({ productName, seedKg }, { t, format }) =>
+    joinParts(productName, t('registers.seedAmount', { amount: format.exact(seedKg, 'kg') })),
+  'store-treatment': ({ description, productName }) => joinParts(description, productName),
+  analysis: ({ material, kind }, { t }) =>
+    joinParts(t(`registers.analysisKinds.${kind}`), t(`registers.materials.${material}`)),
+  'fertiliser-plan': (needs, words) => `${describeNutrients(needs, words)} (kg/ha)`,
+};
+
+/** One line that tells a record from its neighbours. Its type, date and plots are not in it. */
+export function summaryOfRecord(body: RecordBody, words: Words): string {
+  return forRecord(summaries, body, words);
+}

@@ -1,0 +1,36 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { announceChange, useNotebook } from '../database/notebook';
+import { readDrafts, removeDraft } from '../database/queries/drafts';
+import { useLiveQuery } from '../database/useLiveQuery';
+import { useWords } from '../i18n/useWords';
+import { Notice } from '../ui/Notice';
+
+/** Offers back the forms that were left, or that were open when the app was killed. */
+export function UnfinishedDrafts({ farmId }: { farmId: string | null }): ReactNode {
+  const { t } = useWords();
+  const notebook = useNotebook();
+  const navigation = useNavigation();
+  const drafts = useLiveQuery(readDrafts, farmId);
+
+  function discard(key: string): void {
+    removeDraft(notebook.db, key);
+    announceChange(notebook);
+  }
+
+  return drafts.map(({ key, title, route }) => (
+    <Notice
+      key={key}
+      icon="pencil-outline"
+      text={t('common.unfinished', { title })}
+      actions={[
+        { label: t('common.discard'), onPress: () => discard(key) },
+        {
+          label: t('common.continue'),
+          onPress: () => navigation.dispatch(CommonActions.navigate(route.name, route.params)),
+        },
+      ]}
+    />
+  ));
+}

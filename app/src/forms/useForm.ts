@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ArkErrors, type } from 'arktype';
+import { useState } from 'react';
+
+import { useWords } from '../i18n/useWords';
+import { type FieldErrors, fieldErrorsOf } from './fieldErrors';
+import { type Draft, type DraftOptions, useDraft } from './useDraft';
+import { useSaveOnce } from './useSaveOnce';
+import { bindFields, type Fields } from './values';
+
+type FormOptions<Values, Parsed> = {
+  shape: (values: Values) => Parsed | ArkErrors;
+  /** Errors that the shape cannot see, because they depend on other rows. */
+  check?(parsed: Parsed): FieldErrors;
+  /** Asks what must be asked first. Answers with what to save, or null to stay on the form. */
+  ask?(parsed: Parsed): Promise<Parsed | null>;
+  /** Runs in one transaction. */
+  save(parsed: Parsed, baseRevision: string | null): void;
+};
+
+export type Form<Values> = Draft<Values> &
+  Fields<Values> & {
+    /** How often Save was refused. Errors show from the first time on. */
+    refusals: number;
+    submit(): Promise<void>;
+  };
+
+/** A draft that is parsed by a shape of `domain`, saved, and left. */
+export function useForm<Values extends object, Parsed>(
+  options: DraftOptions<Values> & FormOptions<NoInfer<Values>, Parsed>,
+): Form<Values> {
+  return useDraftForm(useDraft(options), options);
+}
+
+/** The same, for a screen that needs the draft's values to say how they are saved. */
+export function useDraftForm<Values extends object, Parsed>(
+  draft: Draft<Values>,
+  options: FormOptions<NoInfer<Values>, Parsed>,
+): Form<Values> {
+  const words = useWords();
+  const navigation = useNavigation();
+  const saveOnce = useSaveOnce();
+  const [refusals, setRefusals] = useState(0);
+
+  function parse(): { parsed: Parsed | null; errors: FieldErrors } {
+    const parsed = options.shape(draft.values);
+    if (parsed instanceof type.errors)
+      return { parsed: null, errors: fieldErrorsOf(parsed, words) };
+    return { parsed, errors: options.check?.(parsed) ?? {} };
+  }
+
+  async function trySaving(): Promise<boolean> {
+    const { parsed, errors } = parse();
+    if (parsed === null || Object.values(errors).some(Boolean)) {
+      setRefusals(refusals + 1);
+      return false;
+    }
+
+    const agreed = options.ask ? await options.ask(parsed) : parsed;
+    if (agreed === null) return false;
+
+    draft.finish(() => options.save(agreed, draft.baseRevision));
+    navigation.goBack();
+    return true;
+  }
+
+  return {
+    ...draft,
+    ...bindFields(draft.values, draft.update, refusals > 0 ? parse().errors : {}),
+    refusals,
+    submit: () => saveOnce(trySaving),
+  };
+}

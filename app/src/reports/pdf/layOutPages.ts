@@ -1,0 +1,134 @@
+import escapeHtml from 'escape-html';
+
+import type { Register } from '../tables/reportTable';
+import { paper } from './pageStyle';
+import { wrapText } from './wrapText';
+
+/** A piece of a page, and the millimetres that it takes. */
+export type Strip = { html: string; height: number };
+
+/** A longer cell, such as a page of remarks, goes on in another row. */
+const mostLinesInARow = 20;
+const boldness = 1.08;
+
+/** Each chapter starts a page. A table that runs over repeats its title and its heads. */
+export function layOutPages(opening: Strip[], chapters: Register[][]): string[] {
+  const pages: Strip[][] = [];
+  let page: Strip[] = [];
+  let room = 0;
+
+  function place(strips: Strip[]): void {
+    page.push(...strips);
+    room -= heightOf(strips);
+  }
+
+  function startPage(strips: Strip[]): void {
+    page = [];
+    room = paper.height;
+    pages.push(page);
+    place(strips);
+  }
+
+  for (const chapter of chapters.filter((registers) => registers.length > 0)) {
+    startPage(pages.length === 0 ? opening : []);
+
+    for (const register of chapter) {
+      const { top, again, rows } = stripsOf(register);
+      if (heightOf([...top, ...rows.slice(0, 2)]) > room) startPage([]);
+      place(top);
+
+      for (const row of rows) {
+        if (row.height > room) startPage(again);
+        place([row]);
+      }
+    }
+  }
+  return pages.map((strips) => strips.map(({ html }) => html).join(''));
+}
+
+function heightOf(strips: Strip[]): number {
+  return strips.reduce((total, { height }) => total + height, 0);
+}
+
+/** So that no page starts with the remarks on the last row of the one before. */
+function keptTogether(strips: Strip[]): Strip {
+  return { html: strips.map(({ html }) => html).join(''), height: heightOf(strips) };
+}
+
+function stripsOf({
+  title,
+  remark,
+  columns,
+  rows,
+}: Register): Record<'top' | 'again' | 'rows', Strip[]> {
+  const intro = [titleStrip(title), ...(remark ? [textStrip(remark)] : [])];
+  if (rows.length === 0)
+    return { top: remark ? intro : [...intro, textStrip('Sin anotaciones.')], again: [], rows: [] };
+
+  const printed = <Item>(items: Item[]) => items.filter((_, index) => columns[index]?.width);
+  const widths = fitColumns(printed(columns));
+  const heads = rowStrips(
+    printed(columns).map(({ head }) => head),
+    widths,
+    'head',
+  );
+
+  return {
+    top: [...intro, ...heads],
+    again: [titleStrip(`${title} (continuación)`), ...heads],
+    rows: rows.flatMap(({ cells, note }) => {
+      const remarks = note ? rowStrips([`Observaciones: ${note}`], [paper.width], 'note') : [];
+      const strips = [...rowStrips(printed(cells), widths), ...remarks];
+      return [keptTogether(strips.slice(0, 2)), ...strips.slice(2)];
+    }),
+  };
+}
+
+/** Too many columns take the room from the wide ones, so that a date or a head is never broken. */
+function fitColumns(columns: Register['columns']): number[] {
+  const narrow = 17;
+  const wanted = columns.map(({ width }) => width ?? 0);
+  const total = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
+  const spare = paper.width - total(wanted);
+  const give = wanted.map((width) => (spare >= 0 ? width : Math.max(0, width - narrow)));
+
+  return wanted.map((width, index) => width + (spare * (give[index] ?? 0)) / total(give));
+}
+
+function titleStrip(title: string): Strip {
+  if (title === '') return { html: '<p> </p>', height: paper.lineHeight };
+  return { html: `<h2>${escapeHtml(title)}</h2>`, height: paper.titleHeight };
+}
+
+export function textStrip(text: string, look = ''): Strip {
+  const lines = wrapText(text, paper.width / paper.fontSize / boldness);
+  const height = lines.length * paper.lineHeight + 1;
+  return {
+    html: `<p class="${look}" style="height:${height}mm">${escapeHtml(lines.join('\n'))}</p>`,
+    height,
+  };
+}
+
+function rowStrips(cells: string[], widths: number[], look = ''): Strip[] {
+  const letterSize = paper.fontSize * (look === 'head' ? boldness : 1);
+  const wrapped = widths.map((width, index) => ({
+    width,
+    lines: wrapText(cells[index] ?? '', (width - 2 * paper.cellPadding) / letterSize),
+  }));
+  const lineCount = Math.max(...wrapped.map(({ lines }) => lines.length));
+  const strips = [];
+
+  for (let first = 0; first < lineCount; first += mostLinesInARow) {
+    const height =
+      Math.min(mostLinesInARow, lineCount - first) * paper.lineHeight + 2 * paper.cellPadding;
+    const html = wrapped.map(
+      ({ width, lines }) =>
+        `<p style="width:${width.toFixed(2)}mm">${escapeHtml(lines.slice(first, first + mostLinesInARow).join('\n'))}</p>`,
+    );
+    strips.push({
+      html: `<div role="row" class="${look}" style="height:${height.toFixed(2)}mm">${html.join('')}</div>`,
+      height,
+    });
+  }
+  return strips;
+}

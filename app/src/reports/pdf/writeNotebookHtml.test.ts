@@ -1,0 +1,70 @@
+import { campaignBookOf } from '@notebook/domain/notebook/campaignBook';
+
+import {
+  aCampaign,
+  aFarm,
+  aNotebook,
+  aPlanting,
+  aPlot,
+  aTreatment,
+} from '../../../../test/support/builders';
+import { writeNotebookHtml } from './writeNotebookHtml';
+
+const synced = {
+  madeAt: '2027-06-15T08:00:00Z',
+  lastSyncedAt: '2027-06-15T08:00:00Z',
+  unsentCount: 0,
+  stuckCount: 0,
+};
+
+function htmlOf(rows, { campaign = aCampaign(), ...copy } = {}) {
+  return writeNotebookHtml(campaignBookOf(aNotebook(rows), campaign), { ...synced, ...copy });
+}
+
+test('changing wheat to barley in 2027 leaves the notebook of 2026 as it was', () => {
+  const wheat = aPlot();
+  const rotated = {
+    ...wheat,
+    plantings: [...wheat.plantings, aPlanting({ from: '2027-01-01', crop: 'barley' })],
+  };
+  const records = [aTreatment({ date: '2026-05-01' })];
+  const campaign = aCampaign({ year: 2026 });
+
+  expect(htmlOf({ records, plots: [rotated] }, { campaign })).toBe(
+    htmlOf({ records, plots: [wheat] }, { campaign }),
+  );
+});
+
+test('every page of a long register has the holder, the table’s heads and its own number', () => {
+  const pages = htmlOf({ records: Array.from({ length: 100 }, () => aTreatment()) }).split(
+    '<section>',
+  );
+
+  const withTreatments = pages.filter((page) => page.includes('ES-00000'));
+
+  expect(withTreatments.length).toBeGreaterThan(1);
+  for (const page of withTreatments)
+    expect(page).toMatch(
+      new RegExp(`12345678Z.*2027.*Nº registro.*Página ${pages.indexOf(page)} de`, 's'),
+    );
+});
+
+test('a user’s text stays text', () => {
+  expect(
+    htmlOf({ farm: aFarm({ name: '<script>' }), records: [aTreatment({ notes: '<script>' })] }),
+  ).not.toContain('<script>');
+});
+
+test('says so when the phone has conflicts', () => {
+  expect(htmlOf({}, { stuckCount: 2 })).toMatch(/en conflicto[^<]*: 2/);
+});
+
+test('has an annex for each of the farm’s schemes, and no other', () => {
+  const html = htmlOf({ farm: aFarm({ schemes: ['organic', 'global-gap'] }) });
+
+  expect(
+    [/Anexo de producción ecológica/, /Anexo GlobalG.A.P./, /Anexo de producción integrada/].map(
+      (title) => title.test(html),
+    ),
+  ).toEqual([true, true, false]);
+});

@@ -1,0 +1,62 @@
+import { campaignBookOf } from '@notebook/domain/notebook/campaignBook';
+
+import { aCampaign, aHarvest, aNotebook, aPlot, aTreatment } from '../../../test/support/builders';
+import { rowsOfCsv } from '../../../test/support/csv';
+import { writeCsv } from './writeCsv';
+
+const csvOf = (type, rows) => writeCsv(campaignBookOf(aNotebook(rows), aCampaign()), type);
+
+test('starts with the mark that tells Excel it is UTF-8', () => {
+  expect(csvOf('treatment', {})).toMatch(/^\uFEFFExplotación;/);
+});
+
+test('semicolons, quotes and line breaks come back intact', () => {
+  const csv = csvOf('harvest', {
+    plots: [aPlot({ name: 'Peña; "Alta"' })],
+    records: [aHarvest({ notes: 'One\nTwo' })],
+  });
+
+  expect(rowsOfCsv(csv)).toMatchObject([{ Parcela: 'Peña; "Alta"', Observaciones: 'One\nTwo' }]);
+});
+
+test.each(['=1+1', '@SUM(1)', '=1\n+1'])('a buyer named %j is marked as text', (buyer) => {
+  expect(rowsOfCsv(csvOf('harvest', { records: [aHarvest({ buyer })] }))).toMatchObject([
+    { Cliente: `'${buyer}` },
+  ]);
+});
+
+test('a dose of 0.004 % keeps its digits', () => {
+  const line = { doseValue: '0.004', doseUnit: '%', totalProduct: '0.0004' };
+
+  expect(rowsOfCsv(csvOf('treatment', { records: [aTreatment({ line })] }))).toMatchObject([
+    { Dosis: '0,004', 'Cantidad total': '0,0004', 'Cantidad por ha': '0,00016' },
+  ]);
+});
+
+test('a treatment has what Regulation 2023/564 asks for, split by area', () => {
+  const plots = [
+    aPlot({ sigpacRef: '37:70:0:0:503:51:1' }),
+    aPlot({ id: 'south', planting: { areaHa: '7.5' } }),
+  ];
+  const treatment = aTreatment({
+    plotIds: ['north', 'south'],
+    areaHa: '10',
+    startTime: '08:30',
+    stageCode: '65',
+    line: { totalProduct: '15' },
+  });
+
+  const [north] = rowsOfCsv(csvOf('treatment', { plots, records: [treatment] }));
+
+  expect(north).toMatchObject({
+    Fecha: '01/06/2027',
+    Hora: '08:30',
+    'Referencia SIGPAC': '37:70:0:0:503:51:1',
+    'Código EPPO': 'TRZAX',
+    BBCH: '65',
+    'Superficie tratada (ha)': '2,5',
+    'Cantidad por ha': '1,5',
+    'Cantidad total': '3,75',
+    Unidad: 'L',
+  });
+});

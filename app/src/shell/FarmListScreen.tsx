@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { useUser } from '../api/signedIn';
+import { CatalogueBanner } from '../components/catalogue/CatalogueBanner';
+import { SyncNotices } from '../components/sync/SyncNotices';
+import { SyncStatus } from '../components/sync/SyncStatus';
+import { MyChangesNotice } from '../features/catalogue/MyChangesNotice';
+import { FarmList } from '../features/farms/FarmList';
+import { WorkListEntry } from '../features/work-list/WorkListEntry';
+import { UnfinishedDrafts } from '../forms/UnfinishedDrafts';
+import { useWords } from '../i18n/useWords';
+import { Button } from '../ui/Button';
+import { HeaderBar } from '../ui/HeaderBar';
+import { Screen } from '../ui/Screen';
+import { Shortcuts } from '../ui/Shortcuts';
+
+export function FarmListScreen(): ReactNode {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+  const isAdvisor = useUser().role === 'advisor';
+  const add = {
+    label: isAdvisor ? t('farms.addClient') : t('farms.add'),
+    onPress: () => navigate('FarmForm', {}),
+  };
+  const link = { label: t('farms.link'), onPress: () => navigate('LinkFarm') };
+  const [first, second] = isAdvisor ? ([link, add] as const) : ([add, link] as const);
+
+  return (
+    <Screen
+      title={t('farms.title')}
+      scrolls={false}
+      headerActions={[
+        { icon: 'help-circle-outline', label: t('farms.help'), onPress: () => navigate('Help') },
+        { icon: 'cog-outline', label: t('account.settings'), onPress: () => navigate('Settings') },
+      ]}
+      footer={<Button kind="main" icon="plus" {...first} />}
+    >
+      <HeaderBar>
+        <SyncStatus />
+      </HeaderBar>
+      <FarmList
+        footer={<Button kind="plain" {...second} />}
+        renderHeader={(farmCount) => (
+          <>
+            <SyncNotices />
+            <CatalogueBanner />
+            <MyChangesNotice />
+            <UnfinishedDrafts farmId={null} />
+            {isAdvisor && farmCount > 0 && <AdvisorTools />}
+          </>
+        )}
+      />
+    </Screen>
+  );
+}
+
+/** The jobs that span all of an advisor's farms. */
+function AdvisorTools(): ReactNode {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+
+  return (
+    <>
+      <WorkListEntry />
+      <Shortcuts
+        actions={[
+          {
+            icon: 'bullhorn-outline',
+            label: t('farms.writeToMany'),
+            onPress: () => navigate('Broadcast'),
+          },
+          {
+            icon: 'clipboard-edit-outline',
+            label: t('farms.recommend'),
+            onPress: () => navigate('Recommend', {}),
+          },
+          {
+            icon: 'export-variant',
+            label: t('farms.export'),
+            onPress: () => navigate('ExportMany'),
+          },
+        ]}
+      />
+    </>
+  );
+}

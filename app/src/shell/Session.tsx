@@ -1,0 +1,71 @@
+import type { User } from '@notebook/domain/api/account';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+
+import { useAccountStore } from '../api/account';
+import { createApi } from '../api/client';
+import { credentialsOf } from '../api/credentials';
+import { SignedInContext, useServerUrl, useUpdateProfile, useUser } from '../api/signedIn';
+import { CatalogueProvider } from '../catalogue/CatalogueProvider';
+import { NotebookContext, openNotebook } from '../database/notebook';
+import { SupportSender } from '../features/help/SupportSender';
+import { PushListener } from '../features/messages/PushListener';
+import { WelcomeScreen } from '../features/sign-in/WelcomeScreen';
+import { useWords } from '../i18n/useWords';
+import { FindingsKeeper } from '../review/FindingsKeeper';
+import { useServices } from '../services/services';
+import { SyncProvider } from '../sync/SyncProvider';
+import { Overlays } from '../ui/Overlays';
+import { Navigator } from './Navigator';
+import { screens } from './screens/index';
+
+/** Everything that lives as long as one account is signed in. */
+export function Session({ user }: { user: User }): ReactNode {
+  const services = useServices();
+  const account = useAccountStore();
+  const serverUrl = useServerUrl();
+  const [notebook] = useState(() => openNotebook(services, user.id));
+  const [api] = useState(() =>
+    createApi(services.network, serverUrl, credentialsOf(user.id, { ...services, account })),
+  );
+  const signedIn = useMemo(() => ({ user, api }), [user, api]);
+
+  return (
+    <SignedInContext value={signedIn}>
+      <NotebookContext value={notebook}>
+        <SyncProvider>
+          <CatalogueProvider>
+            <Overlays>
+              {user.role === null ? (
+                <Navigator screens={{ Welcome: WelcomeScreen }} />
+              ) : (
+                <OpenNotebook />
+              )}
+            </Overlays>
+          </CatalogueProvider>
+        </SyncProvider>
+      </NotebookContext>
+    </SignedInContext>
+  );
+}
+
+function OpenNotebook(): ReactNode {
+  useLanguageOnServer();
+  return (
+    <Navigator screens={screens}>
+      <PushListener />
+      <SupportSender />
+      <FindingsKeeper />
+    </Navigator>
+  );
+}
+
+/** The server writes alerts in the user's language. Offline, it is told at the next start. */
+function useLanguageOnServer(): void {
+  const { language } = useWords();
+  const isKnown = useUser().language === language;
+  const updateProfile = useUpdateProfile();
+
+  useEffect(() => {
+    if (!isKnown) updateProfile({ language }).catch(() => undefined);
+  }, [isKnown, language, updateProfile]);
+}
