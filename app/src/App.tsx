@@ -32,7 +32,7 @@ export function App({ services }: { services: Services }): ReactNode {
                 {user ? (
                   <Session key={user.id} user={user} />
                 ) : (
-                  <Navigator screens={{ SignIn: SignInScreen }} />
+                  <Navigator firstScreen="SignIn" screens={{ SignIn: SignInScreen }} />
                 )}
               </PaperProvider>
             </SafeAreaProvider>

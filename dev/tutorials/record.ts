@@ -1,10 +1,11 @@
-import { languages, type Language } from '@notebook/domain/values/language';
 import { mkdirSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
+
+import { type Language, languages } from '@notebook/domain/values/language';
 import type { Browser } from 'playwright-core';
 
 import { wordsIn } from '../../app/src/i18n/useWords';
-import { tutorialIds, type TutorialId } from '../../app/src/routes/catalogue';
+import { type TutorialId, tutorialIds } from '../../app/src/routes';
 import { tutorialsFolder } from '../../server/src/features/tutorials/routes';
 import { screens } from '../browser/browserPhone';
 import { buildPreview } from '../browser/buildPreview';

@@ -1,6 +1,6 @@
 import { writeDecimal } from '@notebook/domain/values/language';
 
-import type { TutorialId } from '../../app/src/routes/catalogue';
+import type { TutorialId } from '../../app/src/routes';
 import type { Driver } from '../browser/driver';
 import {
   addFarm,

@@ -13,7 +13,7 @@ import { IncidentList } from '../features/incidents/IncidentList';
 import { MessageThread } from '../features/messages/MessageThread';
 import { FirstPlot } from '../features/plots/FirstPlot';
 import { useWords } from '../i18n/useWords';
-import type { ScreenPropsOf } from '../routes/routes';
+import type { ScreenPropsOf } from '../routes';
 import { HeaderBar, HeaderBarButton } from '../ui/HeaderBar';
 import { Screen } from '../ui/Screen';
 import { TabBar } from '../ui/TabBar';

@@ -3,20 +3,21 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 
 import { useWords } from '../i18n/useWords';
-import type { Routes, ScreensOf } from '../routes/routes';
+import type { Routes } from '../routes';
 import { typeScale, useColors } from '../ui/theme';
 import { CrashBoundary } from './CrashBoundary';
+import type { Screens } from './screens';
 
 const Stack = createNativeStackNavigator();
 
 type Props = {
-  /** The first of them is the one that opens. */
-  screens: Partial<ScreensOf<Routes>>;
+  screens: Partial<Screens>;
+  firstScreen: keyof Routes;
   /** What needs to navigate without being a screen. */
   children?: ReactNode;
 };
 
-export function Navigator({ screens, children }: Props): ReactNode {
+export function Navigator({ screens, firstScreen, children }: Props): ReactNode {
   const { t } = useWords();
   const { header, onHeader, background } = useColors();
   const colors = {
@@ -30,6 +31,7 @@ export function Navigator({ screens, children }: Props): ReactNode {
   return (
     <NavigationContainer theme={{ ...DefaultTheme, colors }}>
       <Stack.Navigator
+        initialRouteName={firstScreen}
         screenLayout={(screen) => <CrashBoundary>{screen.children}</CrashBoundary>}
         screenOptions={{
           title: '',

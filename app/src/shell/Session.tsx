@@ -16,7 +16,7 @@ import { useServices } from '../services/services';
 import { SyncProvider } from '../sync/SyncProvider';
 import { Overlays } from '../ui/Overlays';
 import { Navigator } from './Navigator';
-import { screens } from './screens/index';
+import { screens } from './screens';
 
 /** Everything that lives as long as one account is signed in. */
 export function Session({ user }: { user: User }): ReactNode {
@@ -36,7 +36,7 @@ export function Session({ user }: { user: User }): ReactNode {
           <CatalogueProvider>
             <Overlays>
               {user.role === null ? (
-                <Navigator screens={{ Welcome: WelcomeScreen }} />
+                <Navigator firstScreen="Welcome" screens={{ Welcome: WelcomeScreen }} />
               ) : (
                 <OpenNotebook />
               )}
@@ -51,7 +51,7 @@ export function Session({ user }: { user: User }): ReactNode {
 function OpenNotebook(): ReactNode {
   useLanguageOnServer();
   return (
-    <Navigator screens={screens}>
+    <Navigator firstScreen="FarmList" screens={screens}>
       <PushListener />
       <SupportSender />
       <FindingsKeeper />

@@ -7,7 +7,7 @@ import { GoneScreen } from '../../components/GoneScreen';
 import { readFarmSync } from '../../database/queries/farmSyncs';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { Button, IconButton } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { Column } from '../../ui/layout';

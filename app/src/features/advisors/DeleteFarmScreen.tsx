@@ -6,7 +6,7 @@ import { useCampaign } from '../../components/farms/useCampaign';
 import { GoneScreen } from '../../components/GoneScreen';
 import { useRow } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/fields/TextField';
 import { Notice } from '../../ui/Notice';

@@ -8,7 +8,7 @@ import { failureText } from '../../api/failureText';
 import { useApi, useUser } from '../../api/signedIn';
 import { useShortForm } from '../../forms/useShortForm';
 import { useWords, type Words } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { useSync } from '../../sync/SyncProvider';
 import { Button } from '../../ui/Button';
 import { CodeField } from '../../ui/fields/TextField';

@@ -18,7 +18,7 @@ import { FormScreen } from '../../forms/FormScreen';
 import { useForm } from '../../forms/useForm';
 import type { ValuesOf } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
 import { CountField } from '../../ui/fields/CountField';
 import { DayField } from '../../ui/fields/DayField';

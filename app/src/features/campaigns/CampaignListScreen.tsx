@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { readCampaigns } from '../../database/queries/farms';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { Wrap } from '../../ui/layout';

@@ -7,7 +7,7 @@ import { updateRow } from '../../database/saveRow';
 import { useRow } from '../../database/useLiveQuery';
 import { useSaveOnce } from '../../forms/useSaveOnce';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { readMachines, readPeople } from '../../database/queries/farms';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords, type Words } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { Row } from '../../ui/Row';

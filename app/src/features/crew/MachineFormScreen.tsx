@@ -15,7 +15,7 @@ import { FormScreen } from '../../forms/FormScreen';
 import { useForm } from '../../forms/useForm';
 import type { BoundField, ValuesOf } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { IconButton } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { ChoiceField } from '../../ui/fields/ChoiceField';

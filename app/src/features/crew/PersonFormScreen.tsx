@@ -8,7 +8,7 @@ import { useRow } from '../../database/useLiveQuery';
 import { FormScreen } from '../../forms/FormScreen';
 import { useForm } from '../../forms/useForm';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { CodeField, TextField } from '../../ui/fields/TextField';
 import { CardsField } from './CardsField';
 import { DeleteUncitedButton } from './DeleteUncitedButton';

@@ -7,7 +7,7 @@ import { FarmsField } from '../../components/farms/FarmsField';
 import { readFarms } from '../../database/queries/farms';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import type { Database } from '../../services/databases';
 import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';

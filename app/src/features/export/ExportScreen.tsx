@@ -11,7 +11,7 @@ import { readCampaignBook } from '../../database/queries/campaignBooks';
 import { readCampaigns } from '../../database/queries/farms';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { useServices } from '../../services/services';
 import type { SharedFile } from '../../services/sharing';
 import { Button } from '../../ui/Button';

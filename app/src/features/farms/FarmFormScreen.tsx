@@ -13,7 +13,7 @@ import { useRow } from '../../database/useLiveQuery';
 import { FormScreen } from '../../forms/FormScreen';
 import { useForm } from '../../forms/useForm';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { ManyChoicesField } from '../../ui/fields/ChoiceField';
 import { optionsOf } from '../../ui/fields/options';
 import { SelectField } from '../../ui/fields/SelectField';

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useServerUrl } from '../../api/signedIn';
 import { useWords } from '../../i18n/useWords';
-import { tutorialIds } from '../../routes/catalogue';
-import type { ScreenPropsOf } from '../../routes/routes';
+import { type ScreenPropsOf, tutorialIds } from '../../routes';
 import { useServices } from '../../services/services';
 import { RowGroup } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';

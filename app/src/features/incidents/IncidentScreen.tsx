@@ -18,7 +18,7 @@ import { useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { describePlanting } from '../../describe/plotWords';
 import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
 import { Card, RowGroup } from '../../ui/Card';

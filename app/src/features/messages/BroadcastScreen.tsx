@@ -7,7 +7,7 @@ import { saveRow } from '../../database/saveRow';
 import { FormScreen } from '../../forms/FormScreen';
 import { useForm } from '../../forms/useForm';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { RowGroup } from '../../ui/Card';
 import { SwitchField } from '../../ui/fields/SwitchField';
 import { TextField } from '../../ui/fields/TextField';

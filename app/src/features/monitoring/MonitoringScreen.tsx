@@ -7,7 +7,7 @@ import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { fact, joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
 import { type Action, Button } from '../../ui/Button';
 import { Facts } from '../../ui/Facts';

@@ -13,7 +13,7 @@ import { startingPlotIds } from '../../forms/startingPlotIds';
 import { useForm } from '../../forms/useForm';
 import type { ValuesOf } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
 import { CountField } from '../../ui/fields/CountField';
 import { SwitchField } from '../../ui/fields/SwitchField';

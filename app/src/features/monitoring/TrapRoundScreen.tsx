@@ -11,7 +11,7 @@ import { joinParts } from '../../describe/recordWords';
 import { RestoredNotice, SaveButton } from '../../forms/FormScreen';
 import { useForm } from '../../forms/useForm';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { CountField } from '../../ui/fields/CountField';

@@ -13,7 +13,7 @@ import { deleteRow } from '../../database/saveRow';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { Button, IconButton } from '../../ui/Button';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';

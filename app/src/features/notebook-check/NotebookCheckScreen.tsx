@@ -10,7 +10,7 @@ import { readPlots } from '../../database/queries/farms';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { describeBreach } from '../../describe/describeBreach';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Column } from '../../ui/layout';

@@ -1,12 +1,12 @@
 import { mostBytesPerPlotList, plotListShape } from '@notebook/domain/api/plotLists';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { ApiError } from '../../api/client';
 import { failureText } from '../../api/failureText';
 import { useApi } from '../../api/signedIn';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { useServices } from '../../services/services';
 import { pageTimeLimitMs } from '../../sync/context';
 import { Button } from '../../ui/Button';

@@ -6,7 +6,7 @@ import { AddMenu } from '../../components/records/AddMenu';
 import { RecordRow } from '../../components/records/RecordRow';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { addButtonClearance } from '../../ui/AddButton';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';

@@ -12,7 +12,7 @@ import { useCampaignGuard } from '../../forms/useCampaignGuard';
 import { useForm } from '../../forms/useForm';
 import type { ValuesOf } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
 import { DayField } from '../../ui/fields/DayField';
 import { Notice } from '../../ui/Notice';

@@ -11,7 +11,7 @@ import { FormScreen } from '../../forms/FormScreen';
 import { useForm } from '../../forms/useForm';
 import type { ValuesOf } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { Button } from '../../ui/Button';
 import { CodeField, TextField } from '../../ui/fields/TextField';
 import { MoreDetails } from '../../ui/MoreDetails';

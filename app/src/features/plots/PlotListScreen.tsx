@@ -7,7 +7,7 @@ import { readPlots } from '../../database/queries/farms';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { describePlanting } from '../../describe/plotWords';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { mostWithoutSearch } from '../../ui/fields/OptionSheet';

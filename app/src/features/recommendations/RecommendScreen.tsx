@@ -5,7 +5,7 @@ import { useAssistant } from '../../assistant/useAssistant';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useDraft } from '../../forms/useDraft';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
 import { AdviceStep } from './AdviceStep';
 import { CropStep } from './CropStep';

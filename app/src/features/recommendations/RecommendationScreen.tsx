@@ -21,7 +21,7 @@ import { useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { recommendationFacts } from '../../describe/treatmentFacts';
 import { SheetForm } from '../../forms/SheetForm';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { Facts } from '../../ui/Facts';

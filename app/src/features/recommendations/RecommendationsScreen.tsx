@@ -4,7 +4,7 @@ import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { readFarmRows } from '../../database/readRows';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';

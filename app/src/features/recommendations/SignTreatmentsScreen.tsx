@@ -18,7 +18,7 @@ import { joinParts } from '../../describe/recordWords';
 import { summaryOfRecord } from '../../describe/summaryOfRecord';
 import { useSaveOnce } from '../../forms/useSaveOnce';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import type { Database } from '../../services/databases';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';

@@ -23,7 +23,7 @@ import { factsOfRecord } from '../../describe/factsOfRecord';
 import { namePlots } from '../../describe/plotWords';
 import { summaryOfRecord } from '../../describe/summaryOfRecord';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';

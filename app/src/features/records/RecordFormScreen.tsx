@@ -1,8 +1,7 @@
 import type { RecordType } from '@notebook/domain/records/record';
 import type { ComponentType, ReactNode } from 'react';
 
-import type { RecordFormParameters } from '../../routes/records';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { RecordFormParameters, ScreenPropsOf } from '../../routes';
 import { AnalysisForm } from './forms/AnalysisForm';
 import { FertiliserForm } from './forms/FertiliserForm';
 import { FertiliserPlanForm } from './forms/FertiliserPlanForm';

@@ -22,7 +22,7 @@ import { useSaveRecord } from '../../forms/useSaveRecord';
 import { useWarnings } from '../../forms/useWarnings';
 import type { Fields, ValuesOf } from '../../forms/values';
 import { useWords, type Words } from '../../i18n/useWords';
-import type { RecordFormParameters } from '../../routes/records';
+import type { RecordFormParameters } from '../../routes';
 import type { Database } from '../../services/databases';
 import { useToday } from '../../services/useToday';
 import { findNewWarnings } from './findNewWarnings';

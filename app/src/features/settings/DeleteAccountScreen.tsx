@@ -8,7 +8,7 @@ import { failureText } from '../../api/failureText';
 import { useApi, useUser } from '../../api/signedIn';
 import { useNotebook } from '../../database/notebook';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/fields/TextField';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ProfileFields, useProfileForm } from '../../components/account/ProfileFields';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 

@@ -13,7 +13,7 @@ import { headlineOf } from '../../describe/headlineOf';
 import { fact } from '../../describe/recordWords';
 import { useSaveOnce } from '../../forms/useSaveOnce';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { discardChanges, keepOverServers } from '../../sync/decisions';
 import { Button } from '../../ui/Button';
 import { Facts } from '../../ui/Facts';

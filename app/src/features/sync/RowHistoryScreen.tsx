@@ -7,7 +7,7 @@ import { useLiveQuery } from '../../database/useLiveQuery';
 import { readSentVersions, readUnsentVersions, type Version } from '../../database/versions';
 import { factsOfVersion, pairFacts } from '../../describe/factsOfVersion';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';

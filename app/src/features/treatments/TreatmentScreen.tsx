@@ -6,7 +6,7 @@ import { readRecord } from '../../database/queries/records';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useDraft } from '../../forms/useDraft';
 import { useWords } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes/routes';
+import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
 import { ApplicationStep } from './ApplicationStep';
 import { startTreatment } from './treatmentDraft';

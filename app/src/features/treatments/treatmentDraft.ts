@@ -9,10 +9,10 @@ import { noPhotoEdits, type PhotoEdits } from '../../database/queries/photos';
 import { readLatestRecords, readRecord } from '../../database/queries/records';
 import { readRow } from '../../database/readRows';
 import type { ValuesOf } from '../../forms/values';
-import type { TreatmentRoutes } from '../../routes/treatments';
+import type { Routes } from '../../routes';
 import type { Database } from '../../services/databases';
 
-export type TreatmentParameters = TreatmentRoutes['Treatment'];
+export type TreatmentParameters = Routes['Treatment'];
 
 type Details = ValuesOf<Omit<TreatmentBody, keyof Mix | keyof MixDraft>>;
 export type TreatmentDraft = MixDraft & Details & { photos: PhotoEdits; signs: boolean };

@@ -1,18 +1,18 @@
 import {
   analysedMaterials,
+  type AnalysisBody,
   analysisKinds,
   analysisShape,
-  type AnalysisBody,
 } from '@notebook/domain/records/analysis';
 import type { ReactNode } from 'react';
 
 import { useWords } from '../../../i18n/useWords';
-import type { RecordFormParameters } from '../../../routes/records';
+import type { RecordFormParameters } from '../../../routes';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
 import { optionsOf } from '../../../ui/fields/options';
 import { CodeField, TextField } from '../../../ui/fields/TextField';
 import { RecordFrame } from '../RecordFrame';
-import { useRecordForm, type OwnValues } from '../useRecordForm';
+import { type OwnValues, useRecordForm } from '../useRecordForm';
 
 export function AnalysisForm(parameters: RecordFormParameters): ReactNode {
   const { t } = useWords();

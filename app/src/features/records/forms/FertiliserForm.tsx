@@ -17,7 +17,7 @@ import { amountIn } from '../../../assistant/finishMix';
 import { MachineField, PersonField } from '../../../components/crew/CrewFields';
 import { describeNutrients } from '../../../describe/recordWords';
 import { useWords, type Words } from '../../../i18n/useWords';
-import type { RecordFormParameters } from '../../../routes/records';
+import type { RecordFormParameters } from '../../../routes';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
 import { FieldFrame } from '../../../ui/fields/FieldFrame';
 import { type NumberEntry, numberIn } from '../../../ui/fields/numberEntry';

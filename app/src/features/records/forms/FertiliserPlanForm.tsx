@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 
 import { CropField } from '../../../components/crops/CropField';
 import { useWords } from '../../../i18n/useWords';
-import type { RecordFormParameters } from '../../../routes/records';
+import type { RecordFormParameters } from '../../../routes';
 import { FieldFrame } from '../../../ui/fields/FieldFrame';
 import { NumberField } from '../../../ui/fields/NumberField';
 import { SwitchField } from '../../../ui/fields/SwitchField';

@@ -1,9 +1,9 @@
-import { grazingShape, grazingSpecies, type GrazingBody } from '@notebook/domain/records/grazing';
+import { type GrazingBody, grazingShape, grazingSpecies } from '@notebook/domain/records/grazing';
 import type { ReactNode } from 'react';
 
 import { useRow } from '../../../database/useLiveQuery';
 import { useWords } from '../../../i18n/useWords';
-import type { RecordFormParameters } from '../../../routes/records';
+import type { RecordFormParameters } from '../../../routes';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
 import { CountField } from '../../../ui/fields/CountField';
 import { DayField } from '../../../ui/fields/DayField';
@@ -12,7 +12,7 @@ import { SwitchField } from '../../../ui/fields/SwitchField';
 import { CodeField } from '../../../ui/fields/TextField';
 import { MoreDetails } from '../../../ui/MoreDetails';
 import { RecordFrame } from '../RecordFrame';
-import { needsDetails, useRecordForm, type OwnValues } from '../useRecordForm';
+import { needsDetails, type OwnValues, useRecordForm } from '../useRecordForm';
 
 export function GrazingForm(parameters: RecordFormParameters): ReactNode {
   const { t } = useWords();

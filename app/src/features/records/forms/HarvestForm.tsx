@@ -9,7 +9,7 @@ import { readLatestRecords } from '../../../database/queries/records';
 import { useLiveQuery } from '../../../database/useLiveQuery';
 import { describePerHectare } from '../../../describe/recordWords';
 import { useWords } from '../../../i18n/useWords';
-import type { RecordFormParameters } from '../../../routes/records';
+import type { RecordFormParameters } from '../../../routes';
 import { Chip } from '../../../ui/Chip';
 import { ManyChoicesField } from '../../../ui/fields/ChoiceField';
 import { numberIn } from '../../../ui/fields/numberEntry';

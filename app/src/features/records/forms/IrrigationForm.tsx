@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 
 import { describePerHectare } from '../../../describe/recordWords';
 import { useWords } from '../../../i18n/useWords';
-import type { RecordFormParameters } from '../../../routes/records';
+import type { RecordFormParameters } from '../../../routes';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
 import { CountField } from '../../../ui/fields/CountField';
 import { numberIn } from '../../../ui/fields/numberEntry';

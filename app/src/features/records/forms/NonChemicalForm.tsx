@@ -10,7 +10,7 @@ import { MachineField, PersonField } from '../../../components/crew/CrewFields';
 import { PestField } from '../../../components/crops/PestField';
 import { OutcomeFields } from '../../../components/treatments/OutcomeFields';
 import { useWords } from '../../../i18n/useWords';
-import type { RecordFormParameters } from '../../../routes/records';
+import type { RecordFormParameters } from '../../../routes';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
 import { NumberField } from '../../../ui/fields/NumberField';
 import { optionsOf } from '../../../ui/fields/options';

@@ -10,7 +10,7 @@ import { readLatestRecords } from '../../../database/queries/records';
 import { useLiveQuery } from '../../../database/useLiveQuery';
 import type { BoundField } from '../../../forms/values';
 import { useWords } from '../../../i18n/useWords';
-import type { RecordFormParameters } from '../../../routes/records';
+import type { RecordFormParameters } from '../../../routes';
 import { RowGroup } from '../../../ui/Card';
 import { Notice } from '../../../ui/Notice';
 import { Row } from '../../../ui/Row';

@@ -10,7 +10,7 @@ import { PestField } from '../../../components/crops/PestField';
 import { MeasureField } from '../../../components/treatments/MeasureField';
 import { OutcomeFields } from '../../../components/treatments/OutcomeFields';
 import { useWords } from '../../../i18n/useWords';
-import type { RecordFormParameters } from '../../../routes/records';
+import type { RecordFormParameters } from '../../../routes';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
 import { CountField } from '../../../ui/fields/CountField';
 import { NumberField } from '../../../ui/fields/NumberField';

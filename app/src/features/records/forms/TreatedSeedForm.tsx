@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { MeasureField } from '../../../components/treatments/MeasureField';
 import { EfficacyField } from '../../../components/treatments/OutcomeFields';
 import { useWords } from '../../../i18n/useWords';
-import type { RecordFormParameters } from '../../../routes/records';
+import type { RecordFormParameters } from '../../../routes';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
 import { NumberField } from '../../../ui/fields/NumberField';
 import { optionsOf } from '../../../ui/fields/options';

@@ -1,8 +1,8 @@
-import { workShape, workTasks, type WorkBody } from '@notebook/domain/records/work';
+import { type WorkBody, workShape, workTasks } from '@notebook/domain/records/work';
 import type { ReactNode } from 'react';
 
 import { useWords } from '../../../i18n/useWords';
-import type { RecordFormParameters } from '../../../routes/records';
+import type { RecordFormParameters } from '../../../routes';
 import { CountField } from '../../../ui/fields/CountField';
 import { NumberField } from '../../../ui/fields/NumberField';
 import { optionsOf } from '../../../ui/fields/options';
@@ -10,7 +10,7 @@ import { SelectField } from '../../../ui/fields/SelectField';
 import { TextField } from '../../../ui/fields/TextField';
 import { SideBySide } from '../../../ui/layout';
 import { RecordFrame } from '../RecordFrame';
-import { useRecordForm, type OwnValues } from '../useRecordForm';
+import { type OwnValues, useRecordForm } from '../useRecordForm';
 
 export function WorkForm(parameters: RecordFormParameters): ReactNode {
   const { t } = useWords();

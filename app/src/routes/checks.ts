@@ -1,4 +1,0 @@
-export type CheckRoutes = {
-  NotebookCheck: { farmId: string; campaignId: string };
-  WorkList: undefined;
-};

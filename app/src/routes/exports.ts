@@ -1,4 +1,0 @@
-export type ExportRoutes = {
-  Export: { farmId: string; campaignId: string };
-  ExportMany: undefined;
-};

@@ -1,0 +1,117 @@
+import type { ComponentType } from 'react';
+
+import { AdvisorsScreen } from '../features/advisors/AdvisorsScreen';
+import { DeleteFarmScreen } from '../features/advisors/DeleteFarmScreen';
+import { LinkFarmScreen } from '../features/advisors/LinkFarmScreen';
+import { CampaignFormScreen } from '../features/campaigns/CampaignFormScreen';
+import { CampaignListScreen } from '../features/campaigns/CampaignListScreen';
+import { CloseCampaignScreen } from '../features/campaigns/CloseCampaignScreen';
+import { MyChangesScreen } from '../features/catalogue/MyChangesScreen';
+import { CrewScreen } from '../features/crew/CrewScreen';
+import { MachineFormScreen } from '../features/crew/MachineFormScreen';
+import { PersonFormScreen } from '../features/crew/PersonFormScreen';
+import { ExportManyScreen } from '../features/export/ExportManyScreen';
+import { ExportScreen } from '../features/export/ExportScreen';
+import { FarmFormScreen } from '../features/farms/FarmFormScreen';
+import { HelpScreen } from '../features/help/HelpScreen';
+import { RulesScreen } from '../features/help/RulesScreen';
+import { SupportScreen } from '../features/help/SupportScreen';
+import { TutorialScreen } from '../features/help/TutorialScreen';
+import { IncidentFormScreen } from '../features/incidents/IncidentFormScreen';
+import { IncidentScreen } from '../features/incidents/IncidentScreen';
+import { BroadcastScreen } from '../features/messages/BroadcastScreen';
+import { SentAlertsScreen } from '../features/messages/SentAlertsScreen';
+import { MonitoringScreen } from '../features/monitoring/MonitoringScreen';
+import { TrapFormScreen } from '../features/monitoring/TrapFormScreen';
+import { TrapRoundScreen } from '../features/monitoring/TrapRoundScreen';
+import { TrapScreen } from '../features/monitoring/TrapScreen';
+import { NotebookCheckScreen } from '../features/notebook-check/NotebookCheckScreen';
+import { PlotImportScreen } from '../features/plot-import/PlotImportScreen';
+import { PlotPageScreen } from '../features/plot-page/PlotPageScreen';
+import { ChangeCropScreen } from '../features/plots/ChangeCropScreen';
+import { PlotFormScreen } from '../features/plots/PlotFormScreen';
+import { PlotListScreen } from '../features/plots/PlotListScreen';
+import { RecommendationScreen } from '../features/recommendations/RecommendationScreen';
+import { RecommendationsScreen } from '../features/recommendations/RecommendationsScreen';
+import { RecommendScreen } from '../features/recommendations/RecommendScreen';
+import { SignTreatmentsScreen } from '../features/recommendations/SignTreatmentsScreen';
+import { RecordDetailScreen } from '../features/records/RecordDetailScreen';
+import { RecordFormScreen } from '../features/records/RecordFormScreen';
+import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
+import { ProfileScreen } from '../features/settings/ProfileScreen';
+import { SignInScreen } from '../features/sign-in/SignInScreen';
+import { WelcomeScreen } from '../features/sign-in/WelcomeScreen';
+import { ConflictScreen } from '../features/sync/ConflictScreen';
+import { NeedsAttentionScreen } from '../features/sync/NeedsAttentionScreen';
+import { RowHistoryScreen } from '../features/sync/RowHistoryScreen';
+import { TreatmentScreen } from '../features/treatments/TreatmentScreen';
+import { WorkListScreen } from '../features/work-list/WorkListScreen';
+import type { Routes, ScreenPropsOf } from '../routes';
+import { FarmHomeScreen } from './FarmHomeScreen';
+import { FarmListScreen } from './FarmListScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+export type Screens = { [Name in keyof Routes]: ComponentType<ScreenPropsOf<Name>> };
+
+export const screens: Screens = {
+  SignIn: SignInScreen,
+  Welcome: WelcomeScreen,
+  Settings: SettingsScreen,
+  Profile: ProfileScreen,
+  DeleteAccount: DeleteAccountScreen,
+
+  FarmList: FarmListScreen,
+  FarmHome: FarmHomeScreen,
+  FarmForm: FarmFormScreen,
+  DeleteFarm: DeleteFarmScreen,
+  Advisors: AdvisorsScreen,
+  LinkFarm: LinkFarmScreen,
+
+  PlotList: PlotListScreen,
+  PlotPage: PlotPageScreen,
+  PlotForm: PlotFormScreen,
+  ChangeCrop: ChangeCropScreen,
+  PlotImport: PlotImportScreen,
+
+  CampaignList: CampaignListScreen,
+  CampaignForm: CampaignFormScreen,
+  CloseCampaign: CloseCampaignScreen,
+
+  Crew: CrewScreen,
+  PersonForm: PersonFormScreen,
+  MachineForm: MachineFormScreen,
+
+  RecordForm: RecordFormScreen,
+  RecordDetail: RecordDetailScreen,
+  Treatment: TreatmentScreen,
+
+  Recommend: RecommendScreen,
+  Recommendation: RecommendationScreen,
+  Recommendations: RecommendationsScreen,
+  SignTreatments: SignTreatmentsScreen,
+
+  Incident: IncidentScreen,
+  IncidentForm: IncidentFormScreen,
+  Monitoring: MonitoringScreen,
+  Trap: TrapScreen,
+  TrapForm: TrapFormScreen,
+  TrapRound: TrapRoundScreen,
+
+  WorkList: WorkListScreen,
+  Broadcast: BroadcastScreen,
+  SentAlerts: SentAlertsScreen,
+  MyChanges: MyChangesScreen,
+
+  NotebookCheck: NotebookCheckScreen,
+  Export: ExportScreen,
+  ExportMany: ExportManyScreen,
+
+  NeedsAttention: NeedsAttentionScreen,
+  Conflict: ConflictScreen,
+  RowHistory: RowHistoryScreen,
+
+  Help: HelpScreen,
+  Tutorial: TutorialScreen,
+  Support: SupportScreen,
+  Rules: RulesScreen,
+};
