@@ -26,10 +26,10 @@ export type RecordFormParameters = InFarm & {
 };
 
 /** The tabs inside Farm home. */
-export type FarmTabs = {
+export type FarmTabRoutes = {
   Records: undefined;
   Incidents: undefined;
-  Messages: undefined;
+  Messages: InFarm;
   Farm: undefined;
 };
 
@@ -45,7 +45,7 @@ export type Routes = {
   DeleteAccount: undefined;
 
   FarmList: undefined;
-  FarmHome: InFarm & { campaignId?: string; screen?: keyof FarmTabs };
+  FarmHome: InFarm & { campaignId?: string; screen?: keyof FarmTabRoutes };
   FarmForm: { farmId?: string; details?: boolean };
   DeleteFarm: InFarm;
   Advisors: InFarm;

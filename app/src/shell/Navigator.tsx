@@ -50,7 +50,7 @@ export function Navigator({ screens, firstScreen, children }: Props): ReactNode 
         }}
       >
         {Object.entries(screens).map(([name, screen]) => (
-          // `ScreensOf` has already matched each screen with its route's parameters.
+          // `Screens` has already matched each screen with its route's parameters.
           <Stack.Screen key={name} name={name} component={screen as ComponentType} />
         ))}
       </Stack.Navigator>

@@ -13,8 +13,8 @@ export type ScreenProps = {
   subheader?: ReactNode;
   /** Docked under the content and above the keyboard: the screen's main action. */
   footer?: ReactNode;
-  /** A tab bar, drawn edge to edge at the very bottom. */
-  tabs?: ReactNode;
+  /** The content ends in a tab bar, whose colour then runs on under the home bar. */
+  hasTabs?: boolean;
   /** False for a screen whose content scrolls by itself, such as a list. */
   scrolls?: boolean;
   scrollRef?: Ref<ScrollView>;
@@ -22,11 +22,11 @@ export type ScreenProps = {
 };
 
 export function Screen(props: ScreenProps): ReactNode {
-  const { title, headerActions, footer, tabs, scrolls = true, scrollRef, children } = props;
+  const { title, headerActions, footer, hasTabs, scrolls = true, scrollRef, children } = props;
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const headerHeight = use(HeaderHeightContext) ?? 0;
-  const ground = footer || tabs ? colors.surface : colors.background;
+  const ground = footer || hasTabs ? colors.surface : colors.background;
   useHeader(title, headerActions);
 
   return (
@@ -54,7 +54,6 @@ export function Screen(props: ScreenProps): ReactNode {
         {footer && (
           <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>{footer}</View>
         )}
-        {tabs}
       </KeyboardAvoidingView>
     </View>
   );

@@ -37,7 +37,9 @@ export function CampaignListScreen({
           <Row
             title={t('campaigns.named', { year: campaign.year })}
             subtitle={`${format.day(campaign.start)} – ${format.day(campaign.end)}`}
-            onPress={() => navigation.popTo('FarmHome', { farmId, campaignId: campaign.id })}
+            onPress={() =>
+              navigation.popTo('FarmHome', { farmId, campaignId: campaign.id, screen: 'Records' })
+            }
           >
             <Wrap gap="tiny">
               {campaign.id === campaignId && (

@@ -25,7 +25,7 @@ export function CloseCampaignScreen({
 
   const close = () => {
     updateRow(notebook, 'campaigns', campaign, { status: 'closed' });
-    navigation.popTo('FarmHome', { farmId, campaignId });
+    navigation.popTo('FarmHome', { farmId, campaignId, screen: 'Records' });
     return true;
   };
 

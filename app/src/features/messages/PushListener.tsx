@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { eq } from 'drizzle-orm';
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { useApi } from '../../api/signedIn';
 import { useNotebook } from '../../database/notebook';
@@ -28,7 +28,7 @@ export function PushListener(): ReactNode {
 
         navigate(
           'FarmHome',
-          { farmId, tab: recommendationId ? 'records' : 'messages' },
+          { farmId, screen: recommendationId ? 'Records' : 'Messages' },
           { pop: true },
         );
         if (recommendationId && readRow(db, 'recommendations', recommendationId))

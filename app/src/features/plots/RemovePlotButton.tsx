@@ -35,7 +35,9 @@ export function RemovePlotButton({ plot, finish }: Props): ReactNode {
         ? updateRow(notebook, 'plots', plot, { archived: true })
         : deleteRow(notebook, 'plots', plot),
     );
-    navigation.dispatch(StackActions.popTo('FarmHome', { farmId: plot.farmId }, { merge: true }));
+    navigation.dispatch(
+      StackActions.popTo('FarmHome', { farmId: plot.farmId, screen: 'Records' }, { merge: true }),
+    );
   }
 
   if (plot.archived) return <Button kind="plain" label={t('plots.restore')} onPress={restore} />;

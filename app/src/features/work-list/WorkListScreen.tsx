@@ -80,7 +80,7 @@ function useJobsByHeading(): [string, Job[]][] {
     icon: 'message-outline',
     title: on(farmId),
     subtitle: shorten(latestText, longestExcerpt),
-    onPress: () => navigate('FarmHome', { farmId, tab: 'messages' }),
+    onPress: () => navigate('FarmHome', { farmId, screen: 'Messages' }),
   }));
   const overdueJobs = work.overdue.map(({ id, farmId, productName, until }): Job => ({
     icon: 'clock-alert-outline',

@@ -1,0 +1,71 @@
+import type { Farm } from '@notebook/domain/farms/farm';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import { useUser } from '../api/signedIn';
+import type { ShownCampaign } from '../components/farms/useCampaign';
+import { hasAnyPlot } from '../database/queries/farms';
+import { countOpenIncidents } from '../database/queries/incidents';
+import { countUnread } from '../database/queries/messages';
+import { useLiveQuery } from '../database/useLiveQuery';
+import { FarmMenu } from '../features/farms/FarmMenu';
+import { IncidentList } from '../features/incidents/IncidentList';
+import { MessageThread } from '../features/messages/MessageThread';
+import { FirstPlot } from '../features/plots/FirstPlot';
+import { useWords } from '../i18n/useWords';
+import type { FarmTabRoutes } from '../routes';
+import { tabOptions, useTabBarOptions } from '../ui/tabs';
+import { RecordsTab } from './RecordsTab';
+
+const Tabs = createBottomTabNavigator<FarmTabRoutes>();
+
+type Props = { farm: Farm; campaign: ShownCampaign };
+
+export function FarmTabs({ farm, campaign }: Props): ReactNode {
+  const farmId = farm.id;
+  const { t } = useWords();
+  const hasPlots = useLiveQuery(hasAnyPlot, farmId);
+  const openIncidents = useLiveQuery(countOpenIncidents, farmId).get(farmId);
+  const unread = useLiveQuery(countUnread, useUser().id, farmId).get(farmId);
+  const firstPlot = <FirstPlot farmId={farmId} />;
+
+  return (
+    // `Screen` already keeps clear of the home bar.
+    <Tabs.Navigator
+      backBehavior="none"
+      safeAreaInsets={{ bottom: 0 }}
+      screenOptions={useTabBarOptions()}
+    >
+      <Tabs.Screen
+        name="Records"
+        options={tabOptions({ icon: 'notebook-outline', label: t('farms.tabs.records') })}
+      >
+        {() => (hasPlots ? <RecordsTab farmId={farmId} campaign={campaign} /> : firstPlot)}
+      </Tabs.Screen>
+      <Tabs.Screen
+        name="Incidents"
+        options={tabOptions({
+          icon: 'alert-outline',
+          label: t('farms.tabs.incidents'),
+          count: openIncidents,
+        })}
+      >
+        {() => (hasPlots ? <IncidentList farmId={farmId} campaign={campaign} /> : firstPlot)}
+      </Tabs.Screen>
+      <Tabs.Screen
+        name="Messages"
+        initialParams={{ farmId }}
+        options={tabOptions({
+          icon: 'message-outline',
+          label: t('farms.tabs.messages'),
+          count: unread?.messages,
+        })}
+      >
+        {() => <MessageThread farmId={farmId} />}
+      </Tabs.Screen>
+      <Tabs.Screen name="Farm" options={tabOptions({ icon: 'barn', label: t('farms.tabs.farm') })}>
+        {() => <FarmMenu farm={farm} campaignId={campaign.id} />}
+      </Tabs.Screen>
+    </Tabs.Navigator>
+  );
+}
