@@ -1,6 +1,6 @@
 import type { Role } from '@notebook/domain/api/account';
 import { cropName } from '@notebook/domain/crops/crops';
-import { registerTypes, type RecordType } from '@notebook/domain/records/record';
+import { occasionalTypes, type RecordType } from '@notebook/domain/records/record';
 
 import { demoAccounts } from '../demoAccounts';
 import type { Driver } from './driver';
@@ -70,6 +70,6 @@ export async function openDemoFarm(
 
 /** From Farm home, to the form of a new record. */
 export async function openRecordForm(app: Driver, type: RecordType): Promise<void> {
-  const more = registerTypes.some((rare) => rare === type) ? [app.t('records.more')] : [];
+  const more = occasionalTypes.some((rare) => rare === type) ? [app.t('records.more')] : [];
   await tapEach(app, app.t('records.add'), ...more, app.t(`terms.recordTypes.${type}`));
 }

@@ -7,9 +7,9 @@ import { dayOf } from '@notebook/domain/values/day';
 
 import {
   csvFile,
+  csvTypesIn,
   fileStemOf,
   pdfFile,
-  registersIn,
   siexFile,
 } from '../../app/src/features/export/exportFiles';
 import type { Printer } from '../../app/src/services/sharing';
@@ -43,7 +43,7 @@ async function exportDemo(target: string): Promise<void> {
       const { json, includedCount } = buildSiex(book, []);
       const files = [
         await pdfFile(book, copy, printer),
-        ...registersIn(book).map((type) => csvFile(book, type)),
+        ...csvTypesIn(book).map((type) => csvFile(book, type)),
         ...(json ? [siexFile(book, json)] : []),
       ];
 

@@ -15,7 +15,7 @@ const losingThePushReply = { kind: 'lost reply', steps: 1 };
 
 function setDose(phone, doseValue) {
   const [treatment] = phone.rows('records');
-  updateRow(phone.notebook, 'records', treatment, {
+  updateRow(phone.local, 'records', treatment, {
     lines: [{ ...treatment.lines[0], doseValue }],
   });
 }
@@ -68,7 +68,7 @@ test('after the choice, every phone has the chosen version', async () => {
   const { farmer, advisor } = await farmWithConflict();
   const [change] = readStuckChanges(advisor.db);
 
-  keepOverServers(advisor.notebook, change, change.obstacle.current);
+  keepOverServers(advisor.local, change, change.obstacle.current);
   await advisor.sync();
   await farmer.sync();
 
@@ -163,8 +163,8 @@ test('of one user’s two phones, the one that has read further decides', async 
   const { server, farmer } = await startSharedFarm();
   const tablet = await createFaultyPhone(server, farmer.user.email);
   await tablet.sync();
-  markRead(farmer.notebook, 'farm', 5);
-  markRead(tablet.notebook, 'farm', 9);
+  markRead(farmer.local, 'farm', 5);
+  markRead(tablet.local, 'farm', 9);
 
   for (const phone of [farmer, tablet, tablet, farmer]) await phone.sync();
 
@@ -177,7 +177,7 @@ test('an advisor cannot become the owner of a farm that the server lost', async 
   for (const phone of [advisor, farmer]) await phone.signIn();
 
   await advisor.sync();
-  adoptChanges(advisor.notebook, readStuckChanges(advisor.db));
+  adoptChanges(advisor.local, readStuckChanges(advisor.db));
   await advisor.sync();
   await farmer.sync();
 

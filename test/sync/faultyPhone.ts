@@ -6,7 +6,7 @@ import { drizzle } from 'drizzle-orm/better-sqlite3';
 import { createStore } from 'zustand';
 
 import { ApiError, createApi } from '../../app/src/api/client';
-import { openNotebook } from '../../app/src/database/notebook';
+import { openLocalData } from '../../app/src/database/localData';
 import { selectRows } from '../../app/src/database/readRows';
 import { saveRow } from '../../app/src/database/saveRow';
 import { failureOf } from '../../app/src/sync/status';
@@ -59,7 +59,7 @@ export async function createFaultyPhone(server, email, profile = {}) {
   const user = await signIn();
   const db = drizzle(new Sqlite(':memory:'), { logger: { logQuery } });
   const clock = { now: () => new Date(server.clock.now().getTime() + clockErrorMs) };
-  const notebook = openNotebook(
+  const local = openLocalData(
     { databases: { open: () => db }, clock, randomId: randomUUID },
     user.id,
   );
@@ -72,18 +72,18 @@ export async function createFaultyPhone(server, email, profile = {}) {
   return {
     user,
     db,
-    notebook,
+    local,
     photoFiles,
     signIn,
     setClockError: (milliseconds) => (clockErrorMs = milliseconds),
     save: (table, row) =>
-      saveRow(notebook, table, { id: row.id, farmId: row.farmId, body: bodyOf(row) }),
+      saveRow(local, table, { id: row.id, farmId: row.farmId, body: bodyOf(row) }),
     rows: (table) => selectRows(db, table),
 
     /** Answers with the failure, or null. The fault strikes after that many `steps`. */
     async sync(plannedFault = null) {
       const context = {
-        notebook,
+        local,
         api,
         photoFiles,
         status: createStore(() => ({})),

@@ -40,7 +40,7 @@ export async function createWorld() {
     saves += 1;
     const body = bodyOf(anIrrigation({ notes: `save ${saves}` }));
     const id = seen?.id ?? `record-${saves}`;
-    saveRow(phone.notebook, 'records', { farmId: 'farm', id, baseRevision: seen?.revision, body });
+    saveRow(phone.local, 'records', { farmId: 'farm', id, baseRevision: seen?.revision, body });
     ledger.noteSave(markOf({ id, body }));
     if (seen) ledger.noteReplaced(markOf({ id, body: seen }));
   }
@@ -48,16 +48,16 @@ export async function createWorld() {
   function setStatus(phone, status) {
     const [campaign] = phone.rows('campaigns');
     if (campaign && campaign.status !== status)
-      updateRow(phone.notebook, 'campaigns', campaign, { status });
+      updateRow(phone.local, 'campaigns', campaign, { status });
   }
 
   function decide(phone, change, keepsOwn) {
     const { kind, current } = change.obstacle ?? {};
-    if (kind === 'unclaimed' && keepsOwn) adoptChanges(phone.notebook, [change]);
+    if (kind === 'unclaimed' && keepsOwn) adoptChanges(phone.local, [change]);
     if (kind !== 'conflict') return;
 
-    if (keepsOwn) keepOverServers(phone.notebook, change, current);
-    else discardChanges(phone.notebook, [change]);
+    if (keepsOwn) keepOverServers(phone.local, change, current);
+    else discardChanges(phone.local, [change]);
     const [chosen, rejected] = keepsOwn ? [change, current] : [current, change];
     if (rejected && markOf(rejected) !== (chosen && markOf(chosen)))
       ledger.noteReplaced(markOf(rejected));
@@ -80,7 +80,7 @@ export async function createWorld() {
     delete({ phone, pick }) {
       const record = recordOn(phone, pick);
       if (record === undefined) return;
-      deleteRow(phone.notebook, 'records', record);
+      deleteRow(phone.local, 'records', record);
       ledger.noteSave(markOf({ id: record.id, deleted: true }));
       ledger.noteReplaced(markOf({ id: record.id, body: record }));
     },
@@ -116,7 +116,7 @@ export async function createWorld() {
         await events.sync({ phone });
         events.decide({ phone, pick: 0 });
         discardChanges(
-          phone.notebook,
+          phone.local,
           readStuckChanges(phone.db).filter(({ table }) => table === 'campaigns'),
         );
         await events.sync({ phone });

@@ -48,7 +48,7 @@ export function DoseFields({ line, errors, update }: Props): ReactNode {
       {copied && <AllowedDose use={copied} />}
       {quantityUnit && (
         <NumberField
-          label={t('registers.amountTreated')}
+          label={t('occasional.amountTreated')}
           unit={quantityUnit}
           {...field('quantity')}
         />

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { PlotChecklist } from '../components/plots/PlotChecklist';
 import { usePlotChoices } from '../components/plots/PlotFields';
 import { FindingNotice } from '../components/treatments/FindingNotice';
-import { useNotebook } from '../database/notebook';
+import { useLocalData } from '../database/localData';
 import { useWords } from '../i18n/useWords';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -20,7 +20,7 @@ export function PlotsStep({
   farmId: string;
 }): ReactNode {
   const { t } = useWords();
-  const { db } = useNotebook();
+  const { db } = useLocalData();
   const { values, around, draft } = assistant;
   const plots = usePlotChoices(farmId, values.plotIds);
   const [wasRefused, setRefused] = useState(false);

@@ -4,8 +4,8 @@ import { bodyOf, type Bookkeeping } from '@notebook/domain/values/saved';
 import { sql } from 'drizzle-orm';
 
 import type { Database } from '../services/databases';
-import { announceSave, type Notebook } from './notebook';
-import { showRow } from './showRow';
+import { announceSave, type LocalData } from './localData';
+import { rebuildRow } from './rebuildRow';
 import { outbox } from './tables/outbox';
 import { inTransaction } from './transaction';
 import { writeRow } from './writeRow';
@@ -21,29 +21,29 @@ export type Edit<Body> = {
 
 /** Writes the row and its change in one transaction, and never waits for the network. */
 export function saveRow<Table extends TableName>(
-  notebook: Notebook,
+  local: LocalData,
   table: Table,
   edit: Edit<BodyOf<Table>>,
 ): string {
-  return writeChange(notebook, table, { ...edit, deleted: false });
+  return writeChange(local, table, { ...edit, deleted: false });
 }
 
 /** For a change made with one tap, where the row on screen is the one being changed. */
 export function updateRow<Table extends TableName>(
-  notebook: Notebook,
+  local: LocalData,
   table: Table,
   row: RowOf<Table>,
   changes: Partial<BodyOf<Table>>,
 ): void {
-  writeChange(notebook, table, { ...editOf({ ...row, ...changes }), deleted: false });
+  writeChange(local, table, { ...editOf({ ...row, ...changes }), deleted: false });
 }
 
 export function deleteRow<Table extends TableName>(
-  notebook: Notebook,
+  local: LocalData,
   table: Table,
   row: RowOf<Table>,
 ): void {
-  writeChange(notebook, table, { ...editOf(row), deleted: true });
+  writeChange(local, table, { ...editOf(row), deleted: true });
 }
 
 function editOf(row: Bookkeeping): Edit<object> {
@@ -51,15 +51,15 @@ function editOf(row: Bookkeeping): Edit<object> {
 }
 
 function writeChange(
-  notebook: Notebook,
+  local: LocalData,
   table: TableName,
   edit: Edit<object> & { deleted: boolean },
 ): string {
-  const { db, userId } = notebook;
-  const { farmId, id = notebook.randomId(), baseRevision = null, deleted } = edit;
+  const { db, userId } = local;
+  const { farmId, id = local.randomId(), baseRevision = null, deleted } = edit;
   const body = bodyShapes[table].assert(edit.body);
-  const revision = notebook.randomId();
-  const updatedAt = notebook.clock.now().toISOString();
+  const revision = local.randomId();
+  const updatedAt = local.clock.now().toISOString();
   const change = {
     farmId,
     table,
@@ -82,9 +82,9 @@ function writeChange(
         syncState: 'local',
         entryNumber: null,
       });
-    else showRow(db, change);
+    else rebuildRow(db, change);
   });
-  announceSave(notebook);
+  announceSave(local);
   return id;
 }
 

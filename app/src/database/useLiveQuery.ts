@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { Database } from '../services/databases';
-import { useNotebook } from './notebook';
+import { useLocalData } from './localData';
 import { readRow } from './readRows';
 
 /**
@@ -14,7 +14,7 @@ export function useLiveQuery<Parameters extends unknown[], Result>(
   read: (db: Database, ...parameters: Parameters) => Result,
   ...parameters: Parameters
 ): Result {
-  const { db, activity } = useNotebook();
+  const { db, activity } = useLocalData();
   const version = useStore(activity, (state) => state.version);
   const content = JSON.stringify(parameters);
 

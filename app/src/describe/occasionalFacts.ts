@@ -15,9 +15,9 @@ export function nonChemicalFacts(body: NonChemicalBody, words: Words, names: Far
   const unit = t(`recordFields.units.${body.intensityUnit}`);
 
   return [
-    fact(t('registers.measure'), t(`registers.measures.${body.measure}`)),
+    fact(t('occasional.measure'), t(`occasional.measures.${body.measure}`)),
     fact(t('terms.pest'), body.pest),
-    fact(t('registers.intensity'), describeAmount(body.intensity, unit, words)),
+    fact(t('occasional.intensity'), describeAmount(body.intensity, unit, words)),
     fact(t('recordFields.area'), format.exact(body.areaHa, 'ha')),
     ...controlFacts(body, words, names),
   ];
@@ -29,17 +29,17 @@ export function storeTreatmentFacts(
   names: FarmNames,
 ): Fact[] {
   const { t, format } = words;
-  const unit = t(`registers.targetUnits.${body.target}`);
+  const unit = t(`occasional.targetUnits.${body.target}`);
 
   return [
-    fact(t('registers.target'), t(`registers.targets.${body.target}`)),
-    fact(t('registers.description'), body.description),
-    fact(t('registers.targetCode'), body.targetCode === null ? null : String(body.targetCode)),
-    fact(t('registers.amountTreated'), format.exact(body.amountTreated, unit)),
+    fact(t('occasional.target'), t(`occasional.targets.${body.target}`)),
+    fact(t('occasional.description'), body.description),
+    fact(t('occasional.targetCode'), body.targetCode === null ? null : String(body.targetCode)),
+    fact(t('occasional.amountTreated'), format.exact(body.amountTreated, unit)),
     fact(t('terms.pest'), body.pest),
-    fact(t('registers.product'), body.productName),
-    fact(t('registers.regNo'), body.regNo),
-    fact(t('registers.totalProduct'), format.exact(body.totalProduct, body.totalMeasure)),
+    fact(t('occasional.product'), body.productName),
+    fact(t('occasional.regNo'), body.regNo),
+    fact(t('occasional.totalProduct'), format.exact(body.totalProduct, body.totalMeasure)),
     ...controlFacts(body, words, names),
   ];
 }
@@ -60,13 +60,13 @@ function controlFacts(
 export function treatedSeedFacts(body: TreatedSeedBody, words: Words): Fact[] {
   const { t, format } = words;
   return [
-    fact(t('registers.seed'), format.exact(body.seedKg, 'kg')),
+    fact(t('occasional.seed'), format.exact(body.seedKg, 'kg')),
     fact(t('recordFields.area'), format.exact(body.areaHa, 'ha')),
-    fact(t('registers.treatedAt'), t(`registers.treatmentPlaces.${body.treatedAt}`)),
-    fact(t('registers.product'), body.productName),
-    fact(t('registers.regNo'), body.regNo),
-    fact(t('registers.substance'), body.substance),
-    fact(t('registers.totalProduct'), describeAmount(body.totalProduct, body.totalMeasure, words)),
+    fact(t('occasional.treatedAt'), t(`occasional.treatmentPlaces.${body.treatedAt}`)),
+    fact(t('occasional.product'), body.productName),
+    fact(t('occasional.regNo'), body.regNo),
+    fact(t('occasional.substance'), body.substance),
+    fact(t('occasional.totalProduct'), describeAmount(body.totalProduct, body.totalMeasure, words)),
     fact(t('recordFields.lot'), body.lot),
     fact(t('terms.efficacy'), body.efficacy && t(`terms.efficacies.${body.efficacy}`)),
   ];
@@ -74,21 +74,21 @@ export function treatedSeedFacts(body: TreatedSeedBody, words: Words): Fact[] {
 
 export function analysisFacts(body: AnalysisBody, { t }: Words): Fact[] {
   return [
-    fact(t('registers.material'), t(`registers.materials.${body.material}`)),
-    fact(t('registers.analysisKind'), t(`registers.analysisKinds.${body.kind}`)),
-    fact(t('registers.laboratory'), body.laboratory),
-    fact(t('registers.laboratoryAddress'), body.laboratoryAddress),
-    fact(t('registers.reportNumber'), body.reportNumber),
-    fact(t('registers.results'), body.results),
+    fact(t('occasional.material'), t(`occasional.materials.${body.material}`)),
+    fact(t('occasional.analysisKind'), t(`occasional.analysisKinds.${body.kind}`)),
+    fact(t('occasional.laboratory'), body.laboratory),
+    fact(t('occasional.laboratoryAddress'), body.laboratoryAddress),
+    fact(t('occasional.reportNumber'), body.reportNumber),
+    fact(t('occasional.results'), body.results),
   ];
 }
 
 export function fertiliserPlanFacts(body: FertiliserPlanBody, words: Words): Fact[] {
   const { t, format, language } = words;
   return [
-    fact(t('registers.expectedYield'), format.exact(body.expectedYieldKgHa, 'kg/ha')),
-    fact(t('registers.previousCrop'), cropName(body.previousCrop, language)),
-    fact(t('registers.needs'), describeNutrients(body, words)),
-    fact(t('registers.madeWithTool'), body.madeWithTool ? t('common.yes') : null),
+    fact(t('occasional.expectedYield'), format.exact(body.expectedYieldKgHa, 'kg/ha')),
+    fact(t('occasional.previousCrop'), cropName(body.previousCrop, language)),
+    fact(t('occasional.needs'), describeNutrients(body, words)),
+    fact(t('occasional.madeWithTool'), body.madeWithTool ? t('common.yes') : null),
   ];
 }

@@ -15,8 +15,8 @@ export function fact(label: string, value: string | null): Fact {
 
 export function dateLabelOf(type: RecordType, { t }: Words): string {
   if (type === 'grazing') return t('recordFields.startDate');
-  if (type === 'treated-seed') return t('registers.sownOn');
-  if (type === 'fertiliser-plan') return t('registers.plannedOn');
+  if (type === 'treated-seed') return t('occasional.sownOn');
+  if (type === 'fertiliser-plan') return t('occasional.plannedOn');
   return t('common.date');
 }
 

@@ -28,12 +28,13 @@ const summaries: ByRecordType<string, [Words]> = {
       describeHerd(body, words),
       body.endDate ? words.t('records.until', { day: words.format.day(body.endDate) }) : '',
     ),
-  'non-chemical': ({ measure, pest }, { t }) => joinParts(t(`registers.measures.${measure}`), pest),
+  'non-chemical': ({ measure, pest }, { t }) =>
+    joinParts(t(`occasional.measures.${measure}`), pest),
   'treated-seed': ({ productName, seedKg }, { t, format }) =>
-    joinParts(productName, t('registers.seedAmount', { amount: format.exact(seedKg, 'kg') })),
+    joinParts(productName, t('occasional.seedAmount', { amount: format.exact(seedKg, 'kg') })),
   'store-treatment': ({ description, productName }) => joinParts(description, productName),
   analysis: ({ material, kind }, { t }) =>
-    joinParts(t(`registers.analysisKinds.${kind}`), t(`registers.materials.${material}`)),
+    joinParts(t(`occasional.analysisKinds.${kind}`), t(`occasional.materials.${material}`)),
   'fertiliser-plan': (needs, words) => `${describeNutrients(needs, words)} (kg/ha)`,
 };
 

@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { announceChange, useNotebook } from '../database/notebook';
+import { announceChange, useLocalData } from '../database/localData';
 import { readDrafts, removeDraft } from '../database/queries/drafts';
 import { useLiveQuery } from '../database/useLiveQuery';
 import { useWords } from '../i18n/useWords';
@@ -10,13 +10,13 @@ import { Notice } from '../ui/Notice';
 /** Offers back the forms that were left, or that were open when the app was killed. */
 export function UnfinishedDrafts({ farmId }: { farmId: string | null }): ReactNode {
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const navigation = useNavigation();
   const drafts = useLiveQuery(readDrafts, farmId);
 
   function discard(key: string): void {
-    removeDraft(notebook.db, key);
-    announceChange(notebook);
+    removeDraft(local.db, key);
+    announceChange(local);
   }
 
   return drafts.map(({ key, title, route }) => (

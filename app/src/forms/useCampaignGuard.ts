@@ -1,7 +1,7 @@
 import { campaignAround, campaignOn, isClosedOn } from '@notebook/domain/farms/campaign';
 import type { Day } from '@notebook/domain/values/day';
 
-import { useNotebook } from '../database/notebook';
+import { useLocalData } from '../database/localData';
 import { saveCampaign } from '../database/queries/campaigns';
 import { readCampaigns } from '../database/queries/farms';
 import { useWords } from '../i18n/useWords';
@@ -13,11 +13,11 @@ import { useOverlays } from '../ui/Overlays';
  */
 export function useCampaignGuard(farmId: string): (day: Day) => Promise<boolean> {
   const { t, format } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const { confirm } = useOverlays();
 
   return async (day) => {
-    const campaigns = readCampaigns(notebook.db, farmId);
+    const campaigns = readCampaigns(local.db, farmId);
     const existing = campaignOn(campaigns, day);
     const campaign = existing ?? campaignAround(campaigns, day);
     const words = {
@@ -37,7 +37,7 @@ export function useCampaignGuard(farmId: string): (day: Day) => Promise<boolean>
       text: t('campaigns.missingText', words),
       agreeLabel: t('campaigns.missingAgree'),
     });
-    if (agreed) saveCampaign(notebook, farmId, campaign);
+    if (agreed) saveCampaign(local, farmId, campaign);
     return agreed;
   };
 }

@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
-import { announceChange, useNotebook } from '../database/notebook';
+import { announceChange, useLocalData } from '../database/localData';
 import { readDraft, removeDraft, writeDraft } from '../database/queries/drafts';
 import { inTransaction } from '../database/transaction';
 
@@ -31,13 +31,13 @@ export type Draft<Values> = {
 /** A form's values, written to the database as they change, under the route that shows them. */
 export function useDraft<Values extends object>(options: DraftOptions<Values>): Draft<Values> {
   const { title, farmId, editing, initial } = options;
-  const notebook = useNotebook();
+  const local = useLocalData();
   const { name, params } = useRoute();
   const key = JSON.stringify([name, params]);
   const fresh = { values: initial, baseRevision: editing?.revision ?? null, isRestored: false };
 
   const [state, setState] = useState(() => {
-    const stored = readDraft(notebook.db, key);
+    const stored = readDraft(local.db, key);
     if (stored === null) return fresh;
     // Over the initial values, since a newer app may have fields that the draft lacks.
     return {
@@ -56,7 +56,7 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
   }
 
   // Other screens hear of the draft on leaving, and not at each keystroke.
-  useEffect(() => () => announceChange(notebook), [notebook]);
+  useEffect(() => () => announceChange(local), [local]);
 
   return {
     ...state,
@@ -69,7 +69,7 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
       const { baseRevision } = latest.current;
       const values = { ...latest.current.values, ...changes };
       show({ ...latest.current, values });
-      writeDraft(notebook.db, {
+      writeDraft(local.db, {
         key,
         route: { name, params },
         farmId,
@@ -79,13 +79,13 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
       });
     },
     startAgain() {
-      removeDraft(notebook.db, key);
+      removeDraft(local.db, key);
       show(fresh);
     },
     finish(save) {
-      inTransaction(notebook.db, () => {
+      inTransaction(local.db, () => {
         save();
-        removeDraft(notebook.db, key);
+        removeDraft(local.db, key);
       });
       isFinished.current = true;
     },

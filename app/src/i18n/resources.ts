@@ -15,6 +15,7 @@ import { help } from './words/help';
 import { incidents } from './words/incidents';
 import { messages } from './words/messages';
 import { monitoring } from './words/monitoring';
+import { occasional } from './words/occasional';
 import { photos } from './words/photos';
 import { plotImport } from './words/plotImport';
 import { plotPage } from './words/plotPage';
@@ -23,7 +24,6 @@ import { problems } from './words/problems';
 import { recommendations } from './words/recommendations';
 import { recordFields } from './words/recordFields';
 import { records } from './words/records';
-import { registers } from './words/registers';
 import { rules } from './words/rules';
 import { sync } from './words/sync';
 import { terms } from './words/terms';
@@ -56,7 +56,7 @@ const subjects = {
   recommendations,
   recordFields,
   records,
-  registers,
+  occasional,
   rules,
   sync,
   terms,

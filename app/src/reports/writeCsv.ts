@@ -3,37 +3,37 @@ import type { RecordType } from '@notebook/domain/records/record';
 import Papa from 'papaparse';
 
 import {
-  analysisRegister,
-  fertiliserPlanRegister,
-  fertiliserRegister,
-  grazingRegister,
-  harvestRegister,
-  irrigationRegister,
-  phenologyRegister,
-  workRegister,
+  analysisTable,
+  fertiliserPlanTable,
+  fertiliserTable,
+  grazingTable,
+  harvestTable,
+  irrigationTable,
+  phenologyTable,
+  workTable,
 } from './tables/fieldTables';
 import { type Layout, spreadsheetLayout } from './tables/layouts';
-import type { Register } from './tables/reportTable';
+import type { ReportTable } from './tables/reportTable';
 import {
-  nonChemicalRegister,
-  storeRegister,
-  treatedSeedRegister,
-  treatmentRegister,
+  nonChemicalTable,
+  storeTable,
+  treatedSeedTable,
+  treatmentTable,
 } from './tables/treatmentTables';
 
-const registers: Record<RecordType, (layout: Layout) => Register> = {
-  treatment: treatmentRegister,
-  fertiliser: fertiliserRegister,
-  phenology: phenologyRegister,
-  work: workRegister,
-  irrigation: irrigationRegister,
-  harvest: harvestRegister,
-  grazing: grazingRegister,
-  'non-chemical': nonChemicalRegister,
-  'treated-seed': treatedSeedRegister,
-  'store-treatment': storeRegister,
-  analysis: analysisRegister,
-  'fertiliser-plan': fertiliserPlanRegister,
+const tables: Record<RecordType, (layout: Layout) => ReportTable> = {
+  treatment: treatmentTable,
+  fertiliser: fertiliserTable,
+  phenology: phenologyTable,
+  work: workTable,
+  irrigation: irrigationTable,
+  harvest: harvestTable,
+  grazing: grazingTable,
+  'non-chemical': nonChemicalTable,
+  'treated-seed': treatedSeedTable,
+  'store-treatment': storeTable,
+  analysis: analysisTable,
+  'fertiliser-plan': fertiliserPlanTable,
 };
 
 /** Without it, Excel takes the file for Windows-1252. */
@@ -43,7 +43,7 @@ const formula = /^[=+\-@\t\r]/;
 
 /** With semicolons and decimal commas, as Spanish Excel expects. */
 export function writeCsv(book: CampaignBook, type: RecordType): string {
-  const { columns, rows } = registers[type](spreadsheetLayout(book));
+  const { columns, rows } = tables[type](spreadsheetLayout(book));
   const table = [
     [...columns.map(({ head }) => head), 'Observaciones'],
     ...rows.map(({ cells, note }) => [...cells, note]),

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { announceChange, useNotebook } from '../database/notebook';
+import { announceChange, useLocalData } from '../database/localData';
 import { readStaleFarms, reviewFarm, type StaleFarm } from '../database/queries/reviews';
 import { useServices } from '../services/services';
 import { useToday } from '../services/useToday';
@@ -12,10 +12,10 @@ const restMs = 700;
 
 /** Reviews each farm again after it changes, one at a time and off the path of a save. */
 export function FindingsKeeper(): ReactNode {
-  const notebook = useNotebook();
+  const local = useLocalData();
   const { appVersion } = useServices();
   const today = useToday();
-  const version = useStore(notebook.activity, (activity) => activity.version);
+  const version = useStore(local.activity, (activity) => activity.version);
   const isDownloading = useSyncStatus(({ download }) => download !== null);
 
   useEffect(() => {
@@ -23,14 +23,14 @@ export function FindingsKeeper(): ReactNode {
 
     function reviewInTurn([farm, ...others]: StaleFarm[]): void {
       if (farm === undefined) return;
-      reviewFarm(notebook.db, farm, today);
+      reviewFarm(local.db, farm, today);
       if (others.length > 0) timer = setTimeout(() => reviewInTurn(others), 20);
-      else announceChange(notebook);
+      else announceChange(local);
     }
 
-    let timer = setTimeout(() => reviewInTurn(readStaleFarms(notebook.db, appVersion)), restMs);
+    let timer = setTimeout(() => reviewInTurn(readStaleFarms(local.db, appVersion)), restMs);
     return () => clearTimeout(timer);
-  }, [notebook, appVersion, today, version, isDownloading]);
+  }, [local, appVersion, today, version, isDownloading]);
 
   return null;
 }

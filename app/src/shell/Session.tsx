@@ -6,7 +6,7 @@ import { createApi } from '../api/client';
 import { credentialsOf } from '../api/credentials';
 import { SignedInContext, useServerUrl, useUpdateProfile, useUser } from '../api/signedIn';
 import { CatalogueProvider } from '../catalogue/CatalogueProvider';
-import { NotebookContext, openNotebook } from '../database/notebook';
+import { LocalDataContext, openLocalData } from '../database/localData';
 import { SupportSender } from '../features/help/SupportSender';
 import { PushListener } from '../features/messages/PushListener';
 import { WelcomeScreen } from '../features/sign-in/WelcomeScreen';
@@ -23,7 +23,7 @@ export function Session({ user }: { user: User }): ReactNode {
   const services = useServices();
   const account = useAccountStore();
   const serverUrl = useServerUrl();
-  const [notebook] = useState(() => openNotebook(services, user.id));
+  const [local] = useState(() => openLocalData(services, user.id));
   const [api] = useState(() =>
     createApi(services.network, serverUrl, credentialsOf(user.id, { ...services, account })),
   );
@@ -31,7 +31,7 @@ export function Session({ user }: { user: User }): ReactNode {
 
   return (
     <SignedInContext value={signedIn}>
-      <NotebookContext value={notebook}>
+      <LocalDataContext value={local}>
         <SyncProvider>
           <CatalogueProvider>
             <Overlays>
@@ -43,7 +43,7 @@ export function Session({ user }: { user: User }): ReactNode {
             </Overlays>
           </CatalogueProvider>
         </SyncProvider>
-      </NotebookContext>
+      </LocalDataContext>
     </SignedInContext>
   );
 }

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { useAccountStore } from '../api/account';
 import { useApi } from '../api/signedIn';
-import { useNotebook } from '../database/notebook';
+import { useLocalData } from '../database/localData';
 import { useServices } from '../services/services';
 import type { SyncStatus } from './status';
 import { createSyncer, type Syncer } from './syncer';
@@ -17,10 +17,10 @@ const SyncerContext = createContext<Syncer | null>(null);
 /** Keeps the account's notebook in sync for as long as it is mounted. */
 export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
   const { network, photoFiles, push } = useServices();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const api = useApi();
   const account = useAccountStore();
-  const [syncer] = useState(() => createSyncer({ notebook, api, photoFiles }));
+  const [syncer] = useState(() => createSyncer({ local, api, photoFiles }));
 
   useEffect(() => {
     const sync = () => void syncer.syncNow();

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand';
 
 import type { Api } from '../api/client';
-import type { Notebook } from '../database/notebook';
+import type { LocalData } from '../database/localData';
 import type { PhotoFiles } from '../services/photos';
 import type { Redraws } from './redraws';
 import type { SyncStatus } from './status';
@@ -9,7 +9,7 @@ import type { SyncStatus } from './status';
 /** For a batch of changes or a page of the log, over a poor mobile link. */
 export const pageTimeLimitMs = 120_000;
 
-export type SyncServices = { notebook: Notebook; api: Api; photoFiles: PhotoFiles };
+export type SyncServices = { local: LocalData; api: Api; photoFiles: PhotoFiles };
 
 /** What every step of a sync is handed. */
 export type SyncContext = SyncServices & {

@@ -1,8 +1,8 @@
 import type { LogEntry } from '@notebook/domain/api/sync';
 
-import { announceSave, type Notebook } from '../database/notebook';
+import { announceSave, type LocalData } from '../database/localData';
 import { isFarmLost } from '../database/queries/farmSyncs';
-import { showRow } from '../database/showRow';
+import { rebuildRow } from '../database/rebuildRow';
 import type { OutboxChange } from '../database/tables/outbox';
 import { inTransaction } from '../database/transaction';
 import { removeChange, updateChange } from './outboxChanges';
@@ -11,40 +11,36 @@ import { removeChange, updateChange } from './outboxChanges';
 
 /** Puts the change on top of the server's version that the user saw beside it. */
 export function keepOverServers(
-  notebook: Notebook,
+  local: LocalData,
   change: OutboxChange,
   seen: LogEntry | null,
 ): void {
-  sendAgain(notebook, [change], { baseRevision: seen?.revision ?? null });
+  sendAgain(local, [change], { baseRevision: seen?.revision ?? null });
 }
 
 /** Sends other people's changes, which a restore undid, as this user's own. */
-export function adoptChanges(notebook: Notebook, changes: OutboxChange[]): void {
-  sendAgain(notebook, changes, { editorId: notebook.userId });
+export function adoptChanges(local: LocalData, changes: OutboxChange[]): void {
+  sendAgain(local, changes, { editorId: local.userId });
 }
 
-export function discardChanges(notebook: Notebook, changes: OutboxChange[]): void {
-  const { db } = notebook;
+export function discardChanges(local: LocalData, changes: OutboxChange[]): void {
+  const { db } = local;
   inTransaction(db, () => {
     for (const change of changes) {
       removeChange(db, change);
-      if (!isFarmLost(db, change.farmId)) showRow(db, change);
+      if (!isFarmLost(db, change.farmId)) rebuildRow(db, change);
     }
   });
-  announceSave(notebook);
+  announceSave(local);
 }
 
-function sendAgain(
-  notebook: Notebook,
-  changes: OutboxChange[],
-  edits: Partial<OutboxChange>,
-): void {
-  const { db } = notebook;
+function sendAgain(local: LocalData, changes: OutboxChange[], edits: Partial<OutboxChange>): void {
+  const { db } = local;
   inTransaction(db, () => {
     for (const change of changes) {
       updateChange(db, change, { ...edits, obstacle: null });
-      showRow(db, change);
+      rebuildRow(db, change);
     }
   });
-  announceSave(notebook);
+  announceSave(local);
 }

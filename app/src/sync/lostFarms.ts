@@ -1,10 +1,10 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
-import { announceChange, type Notebook } from '../database/notebook';
+import { announceChange, type LocalData } from '../database/localData';
 import { isFarmLost, readFarmSync, writeFarmSync } from '../database/queries/farmSyncs';
 import { countStuckChanges } from '../database/queries/outbox';
 import { readRow } from '../database/readRows';
-import { showRow } from '../database/showRow';
+import { rebuildRow } from '../database/rebuildRow';
 import { farmSyncs } from '../database/tables/farmSyncs';
 import { log } from '../database/tables/log';
 import { members } from '../database/tables/members';
@@ -18,7 +18,7 @@ import type { SyncServices } from './context';
 
 /** Drops the phone's copy of a farm. What has not been sent stays, out of the farm's screens. */
 export function loseFarm(
-  { notebook: { db }, photoFiles }: Omit<SyncServices, 'api'>,
+  { local: { db }, photoFiles }: Omit<SyncServices, 'api'>,
   farmId: string,
 ): void {
   const lostName = readRow(db, 'farms', farmId)?.name ?? readFarmSync(db, farmId)?.lostName ?? '';
@@ -45,13 +45,13 @@ export function regainFarm(db: Database, farmId: string): void {
   if (!isFarmLost(db, farmId)) return;
 
   for (const change of db.select().from(outbox).where(eq(outbox.farmId, farmId)).all())
-    showRow(db, change);
+    rebuildRow(db, change);
   writeFarmSync(db, farmId, { lostName: null });
 }
 
 /** Stops mentioning a lost farm, unless some work on it is still kept. */
-export function forgetLostFarm(notebook: Notebook, farmId: string): void {
-  const { db } = notebook;
+export function forgetLostFarm(local: LocalData, farmId: string): void {
+  const { db } = local;
   if (countStuckChanges(db, farmId) === 0) {
     db.delete(outbox)
       .where(and(eq(outbox.farmId, farmId), eq(outbox.table, 'read_markers')))
@@ -60,7 +60,7 @@ export function forgetLostFarm(notebook: Notebook, farmId: string): void {
       .where(and(eq(farmSyncs.farmId, farmId), isNotNull(farmSyncs.lostName)))
       .run();
   }
-  announceChange(notebook);
+  announceChange(local);
 }
 
 /** The files that the server has, and that nothing else on this phone names. */

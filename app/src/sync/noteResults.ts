@@ -1,7 +1,7 @@
 import type { ChangeResult } from '@notebook/domain/api/sync';
 import { photoShape } from '@notebook/domain/photos/photo';
 
-import { showRow } from '../database/showRow';
+import { rebuildRow } from '../database/rebuildRow';
 import type { Obstacle, OutboxChange } from '../database/tables/outbox';
 import type { Database } from '../services/databases';
 import { readFollowers, removeChange, saysTheSame, updateChange } from './outboxChanges';
@@ -35,7 +35,7 @@ function noteApplied(db: Database, change: OutboxChange): void {
   if (change.obstacle === null) return;
 
   updateChange(db, change, { obstacle: null });
-  showRow(db, change);
+  rebuildRow(db, change);
 }
 
 function noteObstacle(db: Database, change: OutboxChange, obstacle: Obstacle): string[] {
@@ -48,7 +48,7 @@ function noteObstacle(db: Database, change: OutboxChange, obstacle: Obstacle): s
   else if (current && saysTheSame(change, current)) removeChange(db, change, current.revision);
   else removeChange(db, change);
 
-  showRow(db, change);
+  rebuildRow(db, change);
   return followers.map(({ revision }) => revision);
 }
 

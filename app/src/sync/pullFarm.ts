@@ -6,10 +6,10 @@ import { pageTimeLimitMs, type SyncContext } from './context';
 import { savePage } from './savePage';
 
 export async function pullFarm(
-  { notebook, api, redraws }: SyncContext,
+  { local, api, redraws }: SyncContext,
   farmId: string,
 ): Promise<void> {
-  const { db } = notebook;
+  const { db } = local;
   let cursor = readFarmSync(db, farmId)?.cursor;
   let isMore = true;
 

@@ -1,13 +1,13 @@
 import {
+  type Change,
   mostChangesPerPush,
   pushReplyShape,
-  type Change,
   type PushRequest,
 } from '@notebook/domain/api/sync';
 import { and, eq, sql } from 'drizzle-orm';
 
 import { isAmong } from '../database/isAmong';
-import type { Notebook } from '../database/notebook';
+import type { LocalData } from '../database/localData';
 import { readFarmSync } from '../database/queries/farmSyncs';
 import { outbox, type OutboxChange } from '../database/tables/outbox';
 import { inTransaction } from '../database/transaction';
@@ -20,10 +20,10 @@ const charactersThatFillABatch = 500_000;
 
 /** Sends all of this user's changes, in the order made. Answers whether any was applied. */
 export async function pushFarm(context: SyncContext, farmId: string): Promise<boolean> {
-  const { notebook, api, redraws } = context;
-  const { db } = notebook;
+  const { local, api, redraws } = context;
+  const { db } = local;
   let isAnyApplied = false;
-  let waiting = readOwnRevisions(notebook, farmId);
+  let waiting = readOwnRevisions(local, farmId);
 
   while (waiting.length > 0) {
     const { batch, rest } = takeBatch(db, waiting);
@@ -47,7 +47,7 @@ export async function pushFarm(context: SyncContext, farmId: string): Promise<bo
   return isAnyApplied;
 }
 
-function readOwnRevisions({ db, userId }: Notebook, farmId: string): string[] {
+function readOwnRevisions({ db, userId }: LocalData, farmId: string): string[] {
   return db
     .select({ revision: outbox.revision })
     .from(outbox)

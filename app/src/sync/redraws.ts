@@ -1,4 +1,4 @@
-import { announceChange, type Notebook } from '../database/notebook';
+import { announceChange, type LocalData } from '../database/localData';
 
 const pauseMs = 1000;
 
@@ -10,14 +10,14 @@ export type Redraws = {
 };
 
 /** Every live query reads again at a redraw, so a long sync asks for one a second at most. */
-export function createRedraws(notebook: Notebook, isStopped: () => boolean): Redraws {
+export function createRedraws(local: LocalData, isStopped: () => boolean): Redraws {
   let timer: ReturnType<typeof setTimeout> | null = null;
 
   function flush(): void {
     if (timer === null) return;
     clearTimeout(timer);
     timer = null;
-    announceChange(notebook);
+    announceChange(local);
   }
 
   return {

@@ -11,10 +11,10 @@ import { noteUnsentPhoto } from './uploadPhotos';
 
 /** Keeps what the list says beside the cursors. It writes only where something differs. */
 export function saveFarmList(
-  { notebook, photoFiles, redraws }: SyncContext,
+  { local, photoFiles, redraws }: SyncContext,
   farms: ListedFarm[],
 ): void {
-  const { db } = notebook;
+  const { db } = local;
   const knownMembers = groupBy(
     db
       .select()

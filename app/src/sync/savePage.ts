@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 
 import { isAmong } from '../database/isAmong';
 import { writeFarmSync } from '../database/queries/farmSyncs';
-import { showRow } from '../database/showRow';
+import { rebuildRow } from '../database/rebuildRow';
 import { log } from '../database/tables/log';
 import { outbox } from '../database/tables/outbox';
 import { writeRow } from '../database/writeRow';
@@ -23,7 +23,7 @@ export function savePage(db: Database, farmId: string, { entries, cursor }: LogP
       db.insert(log)
         .values({ ...entry, farmId })
         .run();
-      showRow(db, entry);
+      rebuildRow(db, entry);
     }
   }
 

@@ -2,8 +2,8 @@ import type { LogEntry } from '@notebook/domain/api/sync';
 import { readMarkerShape } from '@notebook/domain/messages/message';
 import { eq } from 'drizzle-orm';
 
-import type { Notebook } from '../database/notebook';
-import { showRow } from '../database/showRow';
+import type { LocalData } from '../database/localData';
+import { rebuildRow } from '../database/rebuildRow';
 import { outbox, type OutboxChange } from '../database/tables/outbox';
 import { inTransaction } from '../database/transaction';
 import { readSentVersions } from '../database/versions';
@@ -11,8 +11,8 @@ import type { Database } from '../services/databases';
 import { removeChange, saysTheSame, updateChange } from './outboxChanges';
 
 /** After a pull: settles what needs no decision, and marks what is left of other people's. */
-export function settleOutbox(notebook: Notebook, farmId: string): void {
-  const { db, userId } = notebook;
+export function settleOutbox(local: LocalData, farmId: string): void {
+  const { db, userId } = local;
   const changes = db.select().from(outbox).where(eq(outbox.farmId, farmId)).all();
 
   inTransaction(db, () => {
@@ -29,7 +29,7 @@ function markUnclaimed(db: Database, change: OutboxChange): void {
 
   if (change.table === 'read_markers') removeChange(db, change);
   else updateChange(db, change, { obstacle: { kind: 'unclaimed' } });
-  showRow(db, change);
+  rebuildRow(db, change);
 }
 
 function settleIfHarmless(db: Database, change: OutboxChange, current: LogEntry | null): void {
@@ -42,7 +42,7 @@ function settleIfHarmless(db: Database, change: OutboxChange, current: LogEntry 
   } else if (change.table === 'read_markers') {
     updateChange(db, change, { baseRevision: current?.revision ?? null, obstacle: null });
   }
-  showRow(db, change);
+  rebuildRow(db, change);
 }
 
 /** Of one user's two phones, the one that has read further is right. */

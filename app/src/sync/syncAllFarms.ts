@@ -6,19 +6,19 @@ import { outbox } from '../database/tables/outbox';
 import type { Database } from '../services/databases';
 import type { SyncContext } from './context';
 import { saveFarmList } from './saveFarmList';
-import { syncFarm, type DueFarm } from './syncFarm';
+import { type DueFarm, syncFarm } from './syncFarm';
 import { uploadPhotos } from './uploadPhotos';
 
 /** A few at once, so that a slow link's round trips overlap. */
 const farmsAtOnce = 3;
 
 export async function syncAllFarms(context: SyncContext): Promise<void> {
-  const { notebook, api, status } = context;
+  const { local, api, status } = context;
   const { farms, catalogueVersion } = await api.json(
     { method: 'GET', path: '/farms' },
     farmListShape,
   );
-  const cursors = new Map(readFarmSyncs(notebook.db).map(({ farmId, cursor }) => [farmId, cursor]));
+  const cursors = new Map(readFarmSyncs(local.db).map(({ farmId, cursor }) => [farmId, cursor]));
   const newIds = new Set(farms.filter(({ id }) => !cursors.get(id)).map(({ id }) => id));
   const total = newIds.size;
 
@@ -30,7 +30,7 @@ export async function syncAllFarms(context: SyncContext): Promise<void> {
   reportProgress();
   saveFarmList(context, farms);
 
-  const failures = await syncEach(context, findDueFarms(notebook.db, farms, cursors), (farmId) => {
+  const failures = await syncEach(context, findDueFarms(local.db, farms, cursors), (farmId) => {
     if (newIds.delete(farmId)) reportProgress();
   });
   if (!failures.some(isOfEveryFarm)) await uploadPhotos(context);

@@ -12,13 +12,13 @@ export type DueFarm = { farmId: string; latestCursor?: string };
 
 /** Only the server's own error codes act on local data. Every other failure is passed on. */
 export async function syncFarm(context: SyncContext, farm: DueFarm): Promise<void> {
-  const { notebook, redraws } = context;
+  const { local, redraws } = context;
   try {
     await exchange(context, farm);
   } catch (error) {
     switch (error instanceof ApiError ? error.code : null) {
       case 'cursor-unknown':
-        replayLog(notebook.db, farm.farmId);
+        replayLog(local.db, farm.farmId);
         return syncFarm(context, farm);
       case 'no-access':
       case 'farm-deleted':
@@ -33,12 +33,12 @@ export async function syncFarm(context: SyncContext, farm: DueFarm): Promise<voi
     redraws.request();
   }
 
-  if (!isFarmLost(notebook.db, farm.farmId)) settleOutbox(notebook, farm.farmId);
+  if (!isFarmLost(local.db, farm.farmId)) settleOutbox(local, farm.farmId);
 }
 
 async function exchange(context: SyncContext, { farmId, latestCursor }: DueFarm): Promise<void> {
   const isListed = latestCursor !== undefined;
-  const isBehind = isListed && latestCursor !== readFarmSync(context.notebook.db, farmId)?.cursor;
+  const isBehind = isListed && latestCursor !== readFarmSync(context.local.db, farmId)?.cursor;
 
   // Pulling first spares sending again what a lost reply or a restore left in the outbox.
   if (isBehind) await pullFarm(context, farmId);

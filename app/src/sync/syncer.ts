@@ -21,9 +21,9 @@ const slowestRetryMs = 300_000;
 
 /** Runs one sync at a time, and tries again ever more slowly while they fail. */
 export function createSyncer(services: SyncServices): Syncer {
-  const { notebook } = services;
-  const status = createStatus(readLastSync(notebook.db));
-  const redraws = createRedraws(notebook, () => isStopped);
+  const { local } = services;
+  const status = createStatus(readLastSync(local.db));
+  const redraws = createRedraws(local, () => isStopped);
   const api = stoppable(services.api, () => isStopped);
 
   let isStopped = false;
@@ -54,8 +54,8 @@ export function createSyncer(services: SyncServices): Syncer {
 
   async function syncAndNoteTime(): Promise<void> {
     await syncAllFarms({ ...services, api, status, redraws });
-    const lastSyncedAt = notebook.clock.now().toISOString();
-    writeLastSync(notebook.db, lastSyncedAt);
+    const lastSyncedAt = local.clock.now().toISOString();
+    writeLastSync(local.db, lastSyncedAt);
     status.setState({ lastSyncedAt });
   }
 
@@ -68,7 +68,7 @@ export function createSyncer(services: SyncServices): Syncer {
   function start(): () => void {
     isStopped = false;
     void syncNow();
-    const stopListening = notebook.activity.subscribe((now, before) => {
+    const stopListening = local.activity.subscribe((now, before) => {
       if (now.saves !== before.saves) void syncNow();
     });
 

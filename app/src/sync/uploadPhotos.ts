@@ -5,7 +5,7 @@ import { ApiError } from '../api/client';
 import { unsentPhotos } from '../database/tables/unsentPhotos';
 import type { Database } from '../services/databases';
 import type { SyncContext } from './context';
-import { photoPathOf, photoTimeLimitMs, type PhotoFile } from './downloadPhoto';
+import { type PhotoFile, photoPathOf, photoTimeLimitMs } from './downloadPhoto';
 
 export function noteUnsentPhoto(db: Database, photo: PhotoFile): void {
   db.insert(unsentPhotos).values(photo).onConflictDoNothing().run();
@@ -13,7 +13,7 @@ export function noteUnsentPhoto(db: Database, photo: PhotoFile): void {
 
 /** One at a time, so that a link that drops keeps those that got through. */
 export async function uploadPhotos(context: SyncContext): Promise<void> {
-  const { db } = context.notebook;
+  const { db } = context.local;
 
   for (const photo of db.select().from(unsentPhotos).all()) {
     if (context.photoFiles.uriOf(photo.sha256) !== null) await upload(context, photo);

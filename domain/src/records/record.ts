@@ -48,7 +48,7 @@ export const everydayTypes = [
 ] as const satisfies RecordType[];
 
 /** The official notebook's other registers, which most farms need a few times a year. */
-export const registerTypes = [
+export const occasionalTypes = [
   'non-chemical',
   'treated-seed',
   'store-treatment',
@@ -56,7 +56,7 @@ export const registerTypes = [
   'fertiliser-plan',
 ] as const satisfies RecordType[];
 
-export const recordTypes = [...everydayTypes, ...registerTypes];
+export const recordTypes = [...everydayTypes, ...occasionalTypes];
 
 type Bodies = { [Type in RecordType]: RecordBodyOf<Type> };
 

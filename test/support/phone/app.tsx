@@ -4,7 +4,7 @@ import { render, screen } from '@testing-library/react-native';
 import { createAccountStore } from '../../../app/src/api/account';
 import { keepSignIn } from '../../../app/src/api/credentials';
 import { App } from '../../../app/src/App';
-import { openNotebook } from '../../../app/src/database/notebook';
+import { openLocalData } from '../../../app/src/database/localData';
 import { selectRows } from '../../../app/src/database/readRows';
 import { saveRow } from '../../../app/src/database/saveRow';
 import { aCampaign, aFarm, aPlot } from '../builders';
@@ -27,15 +27,15 @@ export async function signedInPhone({
 
 /** Saves rows, given by table, as this phone's user would have. Call it before `launch`. */
 export function seed(phone, rowsByTable) {
-  const notebook = openNotebook(phone, phone.user.id);
+  const local = openLocalData(phone, phone.user.id);
   for (const [table, rows] of Object.entries(rowsByTable)) {
     for (const row of rows)
-      saveRow(notebook, table, { id: row.id, farmId: row.farmId, body: bodyOf(row) });
+      saveRow(local, table, { id: row.id, farmId: row.farmId, body: bodyOf(row) });
   }
 }
 
 export function rowsOn(phone, table) {
-  return selectRows(openNotebook(phone, phone.user.id).db, table);
+  return selectRows(openLocalData(phone, phone.user.id).db, table);
 }
 
 /** Starts the app, after killing whichever one was running. */

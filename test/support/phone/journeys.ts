@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { createAccountStore } from '../../../app/src/api/account';
 import { createApi } from '../../../app/src/api/client';
 import { credentialsOf } from '../../../app/src/api/credentials';
-import { openNotebook } from '../../../app/src/database/notebook';
+import { openLocalData } from '../../../app/src/database/localData';
 import { createSyncer } from '../../../app/src/sync/syncer';
 import { linkAdvisor } from '../../../server/src/features/farms/members';
 import { aCampaign, aFarm, aPlot } from '../builders';
@@ -48,7 +48,7 @@ export async function syncUnseen(phone) {
     account: createAccountStore(phone),
   });
   const api = createApi(phone.network, phone.server.url, credentials);
-  const syncer = createSyncer({ ...phone, api, notebook: openNotebook(phone, phone.user.id) });
+  const syncer = createSyncer({ ...phone, api, local: openLocalData(phone, phone.user.id) });
   await syncer.syncNow();
   expect(syncer.status.getState().failure).toBeNull();
 }

@@ -3,7 +3,7 @@ import { blankPerson, personShape } from '@notebook/domain/farms/person';
 import type { ReactNode } from 'react';
 
 import { useUser } from '../../api/signedIn';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { readMachines, readPeople } from '../../database/queries/farms';
 import { saveRow } from '../../database/saveRow';
 import { useLiveQuery } from '../../database/useLiveQuery';
@@ -19,7 +19,7 @@ type Props = BoundField<string | null> & { farmId: string; label?: string };
 
 export function PersonField({ farmId, label, ...field }: Props): ReactNode {
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const user = useUser();
   const people = useLiveQuery(readPeople, farmId);
   // A farm's first applicator is, as a rule, the farmer.
@@ -37,7 +37,7 @@ export function PersonField({ farmId, label, ...field }: Props): ReactNode {
         <SheetForm
           initial={initial}
           shape={personShape}
-          onValid={(body) => onAdded(saveRow(notebook, 'people', { farmId, body }))}
+          onValid={(body) => onAdded(saveRow(local, 'people', { farmId, body }))}
         >
           {(form) => (
             <>
@@ -61,7 +61,7 @@ export function PersonField({ farmId, label, ...field }: Props): ReactNode {
 
 export function MachineField({ farmId, label, ...field }: Props): ReactNode {
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const machines = useLiveQuery(readMachines, farmId);
 
   return (
@@ -75,7 +75,7 @@ export function MachineField({ farmId, label, ...field }: Props): ReactNode {
         <SheetForm
           initial={blankMachine}
           shape={machineShape}
-          onValid={(body) => onAdded(saveRow(notebook, 'machines', { farmId, body }))}
+          onValid={(body) => onAdded(saveRow(local, 'machines', { farmId, body }))}
         >
           {(form) => (
             <>

@@ -1,4 +1,4 @@
-import { everydayTypes, type RecordType, registerTypes } from '@notebook/domain/records/record';
+import { everydayTypes, occasionalTypes, type RecordType } from '@notebook/domain/records/record';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { Divider } from 'react-native-paper';
@@ -77,7 +77,7 @@ export function AddMenu({ farmId, campaign, plotIds }: Props): ReactNode {
             title={t('records.outsideTreatment')}
             onPress={closeAnd(() => navigate('Treatment', { farmId, plotIds, outside: true }))}
           />
-          {registerTypes.map(rowOf)}
+          {occasionalTypes.map(rowOf)}
         </Sheet>
       )}
     </>

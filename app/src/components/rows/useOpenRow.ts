@@ -2,7 +2,7 @@ import { isClosedOn } from '@notebook/domain/farms/campaign';
 import type { TableName } from '@notebook/domain/rows/tables';
 import { useNavigation } from '@react-navigation/native';
 
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { readCampaigns } from '../../database/queries/farms';
 import { readRow } from '../../database/readRows';
 import type { RowKey } from '../../database/versions';
@@ -13,7 +13,7 @@ type Place = RowKey & { farmId: string };
 /** For lists that hold rows of any table. */
 export function useOpenRow(): { viewRow(place: Place): void; editRow(place: Place): void } {
   const { navigate } = useNavigation();
-  const { db } = useNotebook();
+  const { db } = useLocalData();
   const openRecordForm = useOpenRecordForm();
 
   function viewRow(place: Place): void {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useAccount } from '../../api/account';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { readFarmSyncs } from '../../database/queries/farmSyncs';
 import { countStuckChanges } from '../../database/queries/outbox';
 import type { FarmSync } from '../../database/tables/farmSyncs';
@@ -54,7 +54,7 @@ export function SyncNotices({ farmId }: { farmId?: string }): ReactNode {
 function FarmNotice({ farmId, lostName }: FarmSync): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const name = useRow('farms', farmId)?.name ?? (lostName || t('sync.aFarm'));
 
   if (lostName === null) {
@@ -62,8 +62,8 @@ function FarmNotice({ farmId, lostName }: FarmSync): ReactNode {
     return <Notice tone="warning" text={t('sync.reviewAdvisors', { name })} actions={[review]} />;
   }
 
-  const dismiss = { label: t('common.dismiss'), onPress: () => forgetLostFarm(notebook, farmId) };
-  const hasWorkKept = countStuckChanges(notebook.db, farmId) > 0;
+  const dismiss = { label: t('common.dismiss'), onPress: () => forgetLostFarm(local, farmId) };
+  const hasWorkKept = countStuckChanges(local.db, farmId) > 0;
   return (
     <Notice
       icon="link-off"

@@ -4,7 +4,7 @@ import { groupBy } from '@notebook/domain/values/groupBy';
 import { and, desc, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
-import type { Notebook } from '../notebook';
+import type { LocalData } from '../localData';
 import { bodyField, readRow, selectRows } from '../readRows';
 import { saveRow } from '../saveRow';
 import { messages } from '../tables/rows';
@@ -55,11 +55,11 @@ export function readReaders(db: Database, farmId?: string): Map<string, Reader[]
 }
 
 /** The marker only ever moves on, so looking at a thread again saves nothing. */
-export function markRead(notebook: Notebook, farmId: string, upToSerial: number): void {
-  const id = readMarkerIdOf(farmId, notebook.userId);
-  const marker = readRow(notebook.db, 'read_markers', id);
+export function markRead(local: LocalData, farmId: string, upToSerial: number): void {
+  const id = readMarkerIdOf(farmId, local.userId);
+  const marker = readRow(local.db, 'read_markers', id);
   if (upToSerial <= (marker?.upToSerial ?? 0)) return;
 
   const edit = { farmId, id, baseRevision: marker?.revision, body: { upToSerial } };
-  saveRow(notebook, 'read_markers', edit);
+  saveRow(local, 'read_markers', edit);
 }

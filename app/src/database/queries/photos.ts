@@ -3,7 +3,7 @@ import type { RowOf } from '@notebook/domain/rows/tables';
 import { and, asc, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
-import type { Notebook } from '../notebook';
+import type { LocalData } from '../localData';
 import { selectRows } from '../readRows';
 import { deleteRow, saveRow } from '../saveRow';
 import { photos } from '../tables/rows';
@@ -29,26 +29,25 @@ export function readPhotos(db: Database, farmId: string, subjectId: string | und
 }
 
 export function deleteWithPhotos<Table extends PhotoBody['subjectTable']>(
-  notebook: Notebook,
+  local: LocalData,
   table: Table,
   row: RowOf<Table>,
 ): void {
-  inTransaction(notebook.db, () => {
-    for (const photo of readPhotos(notebook.db, row.farmId, row.id))
-      deleteRow(notebook, 'photos', photo);
-    deleteRow(notebook, table, row);
+  inTransaction(local.db, () => {
+    for (const photo of readPhotos(local.db, row.farmId, row.id)) deleteRow(local, 'photos', photo);
+    deleteRow(local, table, row);
   });
 }
 
 export function savePhotoEdits(
-  notebook: Notebook,
+  local: LocalData,
   { farmId, ...subject }: PhotoSubject,
   edits: PhotoEdits,
 ): void {
-  for (const photo of readPhotos(notebook.db, farmId, subject.subjectId)) {
-    if (edits.removedIds.includes(photo.id)) deleteRow(notebook, 'photos', photo);
+  for (const photo of readPhotos(local.db, farmId, subject.subjectId)) {
+    if (edits.removedIds.includes(photo.id)) deleteRow(local, 'photos', photo);
   }
   for (const photo of edits.added) {
-    saveRow(notebook, 'photos', { farmId, body: { ...subject, ...photo } });
+    saveRow(local, 'photos', { farmId, body: { ...subject, ...photo } });
   }
 }

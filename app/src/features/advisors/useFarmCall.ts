@@ -4,7 +4,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { Call } from '../../api/client';
 import { useApi } from '../../api/signedIn';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { useServices } from '../../services/services';
 import { forgetLostFarm, loseFarm } from '../../sync/lostFarms';
 import { useSync } from '../../sync/SyncProvider';
@@ -30,12 +30,12 @@ export function useFarmCall(afterwards?: () => void): UseMutationResult<void, Er
 /** The same, for a call after which the farm is no longer this user's. */
 export function useGiveUpFarm(farmId: string): UseMutationResult<void, Error, Call> {
   const navigation = useNavigation();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const { photoFiles } = useServices();
 
   return useFarmCall(() => {
     navigation.dispatch(StackActions.popToTop());
-    loseFarm({ notebook, photoFiles }, farmId);
-    forgetLostFarm(notebook, farmId);
+    loseFarm({ local, photoFiles }, farmId);
+    forgetLostFarm(local, farmId);
   });
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useMembers } from '../../components/farms/useMembers';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { updateRow } from '../../database/saveRow';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
@@ -12,7 +12,7 @@ import { space } from '../../ui/theme';
 
 export function CampaignActions({ campaign }: { campaign: Campaign }): ReactNode {
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const { navigate } = useNavigation();
   const { isOwner } = useMembers(campaign.farmId);
   const place = { farmId: campaign.farmId, campaignId: campaign.id };
@@ -33,7 +33,7 @@ export function CampaignActions({ campaign }: { campaign: Campaign }): ReactNode
           icon="lock-open-variant-outline"
           label={t('campaigns.reopen')}
           disabled={!isOwner}
-          onPress={() => updateRow(notebook, 'campaigns', campaign, { status: 'open' })}
+          onPress={() => updateRow(local, 'campaigns', campaign, { status: 'open' })}
         />
       ) : (
         <Button

@@ -9,7 +9,7 @@ import { addDays } from '@notebook/domain/values/day';
 import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { readCampaigns } from '../../database/queries/farms';
 import { saveRow } from '../../database/saveRow';
 import { useLiveQuery } from '../../database/useLiveQuery';
@@ -27,7 +27,7 @@ import { coverStrandedDays } from './coverStrandedDays';
 export function CampaignFormScreen({ route }: ScreenPropsOf<'CampaignForm'>): ReactNode {
   const { farmId, campaignId } = route.params;
   const { t, format } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const today = useToday();
   const campaigns = useLiveQuery(readCampaigns, farmId);
   const edited = campaigns.find((campaign) => campaign.id === campaignId);
@@ -58,13 +58,13 @@ export function CampaignFormScreen({ route }: ScreenPropsOf<'CampaignForm'>): Re
     shape: campaignShape,
     check,
     save(body, baseRevision) {
-      saveRow(notebook, 'campaigns', {
+      saveRow(local, 'campaigns', {
         farmId,
         id: campaignIdOf(farmId, body.year),
         baseRevision,
         body,
       });
-      coverStrandedDays(notebook, farmId);
+      coverStrandedDays(local, farmId);
     },
   });
 

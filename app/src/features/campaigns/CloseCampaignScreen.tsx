@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { CheckOffer } from '../../components/findings/CheckOffer';
 import { GoneScreen } from '../../components/GoneScreen';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { updateRow } from '../../database/saveRow';
 import { useRow } from '../../database/useLiveQuery';
 import { useSaveOnce } from '../../forms/useSaveOnce';
@@ -18,13 +18,13 @@ export function CloseCampaignScreen({
 }: ScreenPropsOf<'CloseCampaign'>): ReactNode {
   const { farmId, campaignId } = route.params;
   const { t, format } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const saveOnce = useSaveOnce();
   const campaign = useRow('campaigns', campaignId);
   if (campaign === null) return <GoneScreen />;
 
   const close = () => {
-    updateRow(notebook, 'campaigns', campaign, { status: 'closed' });
+    updateRow(local, 'campaigns', campaign, { status: 'closed' });
     navigation.popTo('FarmHome', { farmId, campaignId, screen: 'Records' });
     return true;
   };

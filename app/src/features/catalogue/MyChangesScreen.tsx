@@ -3,7 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { type MyChange, useMyChanges } from '../../catalogue/useMyChanges';
-import { announceChange, useNotebook } from '../../database/notebook';
+import { announceChange, useLocalData } from '../../database/localData';
 import { seenChanges } from '../../database/tables/seenChanges';
 import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
@@ -17,18 +17,18 @@ import { Text } from '../../ui/Text';
 
 export function MyChangesScreen(): ReactNode {
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const { changes, unseenCount } = useMyChanges();
 
   useEffect(() => {
     if (unseenCount === 0) return;
-    notebook.db
+    local.db
       .insert(seenChanges)
       .values(changes.map(({ key }) => ({ key })))
       .onConflictDoNothing()
       .run();
-    announceChange(notebook);
-  }, [notebook, changes, unseenCount]);
+    announceChange(local);
+  }, [local, changes, unseenCount]);
 
   return (
     <Screen title={t('changes.title')} scrolls={false}>

@@ -3,7 +3,7 @@ import type { Person } from '@notebook/domain/farms/person';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { isCited } from '../../database/queries/citations';
 import { deleteRow } from '../../database/saveRow';
 import { useWords } from '../../i18n/useWords';
@@ -18,13 +18,13 @@ type Props = {
 
 export function DeleteUncitedButton({ table, row, finish }: Props): ReactNode {
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const navigation = useNavigation();
   const { confirm } = useOverlays();
   const { name } = row;
 
   async function askToDelete(): Promise<void> {
-    const question = isCited(notebook.db, row.farmId, row.id)
+    const question = isCited(local.db, row.farmId, row.id)
       ? { title: t('crew.citedTitle', { name }), text: t('crew.citedText') }
       : {
           title: t('crew.deleteQuestion', { name }),
@@ -34,7 +34,7 @@ export function DeleteUncitedButton({ table, row, finish }: Props): ReactNode {
         };
     if (!(await confirm(question))) return;
 
-    finish(() => deleteRow(notebook, table, row));
+    finish(() => deleteRow(local, table, row));
     navigation.goBack();
   }
 

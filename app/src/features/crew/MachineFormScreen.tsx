@@ -8,7 +8,7 @@ import type { Day } from '@notebook/domain/values/day';
 import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { saveRow } from '../../database/saveRow';
 import { useRow } from '../../database/useLiveQuery';
 import { FormScreen } from '../../forms/FormScreen';
@@ -31,7 +31,7 @@ import { DeleteUncitedButton } from './DeleteUncitedButton';
 export function MachineFormScreen({ route }: ScreenPropsOf<'MachineForm'>): ReactNode {
   const { farmId, machineId } = route.params;
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const machine = useRow('machines', machineId);
 
   const form = useForm<ValuesOf<MachineBody>, MachineBody>({
@@ -41,7 +41,7 @@ export function MachineFormScreen({ route }: ScreenPropsOf<'MachineForm'>): Reac
     initial: machine ? bodyOf(machine) : blankMachine,
     shape: machineShape,
     save: (body, baseRevision) =>
-      saveRow(notebook, 'machines', { farmId, id: machineId, baseRevision, body }),
+      saveRow(local, 'machines', { farmId, id: machineId, baseRevision, body }),
   });
 
   return (

@@ -2,7 +2,7 @@ import { blankPerson, personShape } from '@notebook/domain/farms/person';
 import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { saveRow } from '../../database/saveRow';
 import { useRow } from '../../database/useLiveQuery';
 import { FormScreen } from '../../forms/FormScreen';
@@ -16,7 +16,7 @@ import { DeleteUncitedButton } from './DeleteUncitedButton';
 export function PersonFormScreen({ route }: ScreenPropsOf<'PersonForm'>): ReactNode {
   const { farmId, personId } = route.params;
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const person = useRow('people', personId);
 
   const form = useForm({
@@ -26,7 +26,7 @@ export function PersonFormScreen({ route }: ScreenPropsOf<'PersonForm'>): ReactN
     initial: person ? bodyOf(person) : blankPerson,
     shape: personShape,
     save: (body, baseRevision) =>
-      saveRow(notebook, 'people', { farmId, id: personId, baseRevision, body }),
+      saveRow(local, 'people', { farmId, id: personId, baseRevision, body }),
   });
 
   return (

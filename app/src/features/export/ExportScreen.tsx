@@ -6,7 +6,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 
 import { CheckOffer } from '../../components/findings/CheckOffer';
 import { GoneScreen } from '../../components/GoneScreen';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { readCampaignBook } from '../../database/queries/campaignBooks';
 import { readCampaigns } from '../../database/queries/farms';
 import { useLiveQuery } from '../../database/useLiveQuery';
@@ -24,10 +24,10 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import {
   csvFile,
+  csvTypesIn,
   type ExportFormat,
   fileStemOf,
   pdfFile,
-  registersIn,
   siexFile,
   zipFile,
 } from './exportFiles';
@@ -38,25 +38,25 @@ import { LeftOutRow, SiexSummary } from './SiexSummary';
 export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): ReactNode {
   const { farmId, campaignId } = route.params;
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const { shareSheet, printer } = useServices();
   const [format, setFormat] = useState<ExportFormat>('pdf');
-  const [register, setRegister] = useState<RecordType | 'all'>('treatment');
+  const [csvType, setCsvType] = useState<RecordType | 'all'>('treatment');
 
   const campaigns = useLiveQuery(readCampaigns, farmId);
   const book = useLiveQuery(readCampaignBook, farmId, campaignId);
   const siex = useMemo(
-    () => (book && format === 'siex' ? readSiex(notebook.db, book) : null),
-    [notebook, book, format],
+    () => (book && format === 'siex' ? readSiex(local.db, book) : null),
+    [local, book, format],
   );
 
   function makeFile(source: CampaignBook): SharedFile | Promise<SharedFile> {
     if (siex?.json) return siexFile(source, siex.json);
-    if (format === 'pdf') return pdfFile(source, readCopyState(notebook, farmId), printer);
-    if (register !== 'all') return csvFile(source, register);
+    if (format === 'pdf') return pdfFile(source, readCopyState(local, farmId), printer);
+    if (csvType !== 'all') return csvFile(source, csvType);
     return zipFile(
       fileStemOf(source),
-      registersIn(source).map((type) => csvFile(source, type)),
+      csvTypesIn(source).map((type) => csvFile(source, type)),
     );
   }
 
@@ -65,7 +65,7 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
   });
   if (book === null) return <GoneScreen />;
 
-  const registers = optionsOf([...registersIn(book), 'all' as const], (type) =>
+  const csvTypes = optionsOf([...csvTypesIn(book), 'all' as const], (type) =>
     type === 'all' ? t('exporting.allRegisters') : t(`terms.recordTypes.${type}`),
   );
   const footer = (
@@ -98,9 +98,9 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
             {format === 'csv' && (
               <SelectField
                 label={t('exporting.register')}
-                options={registers}
-                value={register}
-                onChange={setRegister}
+                options={csvTypes}
+                value={csvType}
+                onChange={setCsvType}
               />
             )}
             <CheckOffer farmId={farmId} campaignId={campaignId} />

@@ -16,7 +16,7 @@ import {
   sharedFileOf,
   syncUnseen,
 } from '../../../../test/support/phone/journeys';
-import { openNotebook } from '../../database/notebook';
+import { openLocalData } from '../../database/localData';
 import { deleteRow } from '../../database/saveRow';
 
 const readyForSiex = () => ({
@@ -50,14 +50,14 @@ test('a record that cannot go in the SIEX file is listed with what it lacks', as
 
 test('a deleted record goes in the SIEX file as a deletion', async () => {
   const { farmer } = await linkedPhones({ ...readyForSiex(), records: [aHarvest()] });
-  deleteRow(openNotebook(farmer, farmer.user.id), 'records', rowsOn(farmer, 'records')[0]);
+  deleteRow(openLocalData(farmer, farmer.user.id), 'records', rowsOn(farmer, 'records')[0]);
   await syncUnseen(farmer);
   await launchOnFarm(farmer);
 
   for (const name of ['Export', 'SIEX', 'Export and share']) await tap(name);
 
-  const [notebook] = JSON.parse((await sharedFileOf(farmer)).content).CUADERNO;
-  expect(notebook.ActividadesExplotacion.Cosecha).toMatchObject([{ Borrar: true }]);
+  const [local] = JSON.parse((await sharedFileOf(farmer)).content).CUADERNO;
+  expect(local.ActividadesExplotacion.Cosecha).toMatchObject([{ Borrar: true }]);
 });
 
 test('an advisor exports every client’s notebook in one ZIP file', async () => {

@@ -22,17 +22,17 @@ function slugOf(text: string): string {
     .replace(/^-|-$/g, '');
 }
 
-/** The treatment register always, and each other one that has a record. */
-export function registersIn({ records }: CampaignBook): RecordType[] {
+/** The treatment table always, and each other one that has a record. */
+export function csvTypesIn({ records }: CampaignBook): RecordType[] {
   return recordTypes.filter(
     (type) => type === 'treatment' || records.some((record) => record.type === type),
   );
 }
 
 export function csvFile(book: CampaignBook, type: RecordType): SharedFile {
-  const register = slugOf(spanish.t(`terms.recordTypes.${type}`));
+  const table = slugOf(spanish.t(`terms.recordTypes.${type}`));
   return {
-    name: `${fileStemOf(book)}-${register}.csv`,
+    name: `${fileStemOf(book)}-${table}.csv`,
     mimeType: 'text/csv',
     content: writeCsv(book, type),
   };

@@ -3,7 +3,7 @@ import { type FieldRecord, recordShape } from '@notebook/domain/records/record';
 import { buildSiex, type SiexExport } from '@notebook/domain/siex/buildSiex';
 import { and, eq, notInArray } from 'drizzle-orm';
 
-import type { Notebook } from '../../database/notebook';
+import type { LocalData } from '../../database/localData';
 import { readLastSync } from '../../database/queries/lastSync';
 import { countStuckChanges, countUnsent } from '../../database/queries/outbox';
 import { log } from '../../database/tables/log';
@@ -11,7 +11,7 @@ import { outbox } from '../../database/tables/outbox';
 import type { CopyState } from '../../reports/pdf/writeNotebookHtml';
 import type { Database } from '../../services/databases';
 
-export function readCopyState({ db, clock }: Notebook, farmId: string): CopyState {
+export function readCopyState({ db, clock }: LocalData, farmId: string): CopyState {
   return {
     madeAt: clock.now().toISOString(),
     lastSyncedAt: readLastSync(db),

@@ -4,12 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { readCampaignBook } from '../../database/queries/campaignBooks';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import type { SharedFile } from '../../services/sharing';
-import { csvFile, pdfFile, registersIn, siexFile, zipFile, type ExportFormat } from './exportFiles';
+import { csvFile, csvTypesIn, type ExportFormat, pdfFile, siexFile, zipFile } from './exportFiles';
 import { readCopyState, readSiex } from './readExportState';
 
 type ExportOrder = { farms: Farm[]; year: number; format: ExportFormat };
@@ -23,7 +23,7 @@ type ExportMany = UseMutationResult<ExportRemark[], Error, ExportOrder> & { done
 export function useExportMany(): ExportMany {
   const { t } = useWords();
   const navigation = useNavigation();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const { shareSheet, printer } = useServices();
   const [doneCount, setDoneCount] = useState(0);
 
@@ -31,13 +31,13 @@ export function useExportMany(): ExportMany {
     farm: Farm,
     { year, format }: ExportOrder,
   ): Promise<{ files: SharedFile[]; text?: string }> {
-    const book = readCampaignBook(notebook.db, farm.id, campaignIdOf(farm.id, year));
+    const book = readCampaignBook(local.db, farm.id, campaignIdOf(farm.id, year));
     if (book === null) return { files: [], text: t('exporting.noCampaign', { year }) };
     if (format === 'pdf')
-      return { files: [await pdfFile(book, readCopyState(notebook, farm.id), printer)] };
-    if (format === 'csv') return { files: registersIn(book).map((type) => csvFile(book, type)) };
+      return { files: [await pdfFile(book, readCopyState(local, farm.id), printer)] };
+    if (format === 'csv') return { files: csvTypesIn(book).map((type) => csvFile(book, type)) };
 
-    const { json, leftOut } = readSiex(notebook.db, book);
+    const { json, leftOut } = readSiex(local.db, book);
     const count = leftOut.filter(({ lacks }) => !lacks.includes('noBlock')).length;
     if (json === null) return { files: [], text: t('exporting.farmLacks') };
     return {

@@ -6,7 +6,7 @@ import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
 import { useUser } from '../../api/signedIn';
-import { type Notebook, useNotebook } from '../../database/notebook';
+import { type LocalData, useLocalData } from '../../database/localData';
 import { saveCampaign } from '../../database/queries/campaigns';
 import { saveRow } from '../../database/saveRow';
 import { useRow } from '../../database/useLiveQuery';
@@ -25,7 +25,7 @@ const provinceOptions = provinces.map(({ number, name }) => ({ value: number, la
 export function FarmFormScreen({ route }: ScreenPropsOf<'FarmForm'>): ReactNode {
   const { farmId, details } = route.params;
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const user = useUser();
   const farm = useRow('farms', farmId);
   const holderName = user.role === 'farmer' ? user.displayName : '';
@@ -34,11 +34,11 @@ export function FarmFormScreen({ route }: ScreenPropsOf<'FarmForm'>): ReactNode 
     title: farm ? t('farms.details') : t('farms.new'),
     farmId: farmId ?? null,
     editing: farm,
-    initial: farm ? bodyOf(farm) : { ...blankFarm(notebook.clock.now()), holderName },
+    initial: farm ? bodyOf(farm) : { ...blankFarm(local.clock.now()), holderName },
     shape: farmShape,
     save(body, baseRevision) {
-      if (farmId === undefined) createFarm(notebook, body);
-      else saveRow(notebook, 'farms', { farmId, id: farmId, baseRevision, body });
+      if (farmId === undefined) createFarm(local, body);
+      else saveRow(local, 'farms', { farmId, id: farmId, baseRevision, body });
     },
   });
 
@@ -101,8 +101,8 @@ export function FarmFormScreen({ route }: ScreenPropsOf<'FarmForm'>): ReactNode 
   );
 }
 
-function createFarm(notebook: Notebook, body: FarmBody): void {
-  const farmId = notebook.randomId();
-  saveRow(notebook, 'farms', { farmId, id: farmId, body });
-  saveCampaign(notebook, farmId, calendarYearCampaign(yearOf(dayOf(notebook.clock.now()))));
+function createFarm(local: LocalData, body: FarmBody): void {
+  const farmId = local.randomId();
+  saveRow(local, 'farms', { farmId, id: farmId, body });
+  saveCampaign(local, farmId, calendarYearCampaign(yearOf(dayOf(local.clock.now()))));
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useUser } from '../../api/signedIn';
 import { useCatalogue } from '../../catalogue/useCatalogue';
 import { SyncMark } from '../../components/sync/SyncMark';
-import { announceChange, useNotebook } from '../../database/notebook';
+import { announceChange, useLocalData } from '../../database/localData';
 import { supportRequests } from '../../database/tables/supportRequests';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { FormScreen } from '../../forms/FormScreen';
@@ -23,7 +23,7 @@ const formShape = supportRequestShape.pick('subject', 'text');
 
 export function SupportScreen(): ReactNode {
   const { t, format } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const { appVersion } = useServices();
   const { toast } = useOverlays();
   const { email } = useUser();
@@ -36,12 +36,12 @@ export function SupportScreen(): ReactNode {
     initial: { subject: '', text: '' },
     shape: formShape,
     save(written) {
-      const request = { ...written, id: notebook.randomId(), appVersion, catalogueVersion };
-      notebook.db
+      const request = { ...written, id: local.randomId(), appVersion, catalogueVersion };
+      local.db
         .insert(supportRequests)
-        .values({ request, writtenAt: notebook.clock.now().toISOString(), isSent: false })
+        .values({ request, writtenAt: local.clock.now().toISOString(), isSent: false })
         .run();
-      announceChange(notebook);
+      announceChange(local);
       toast(t('help.queued'));
     },
   });

@@ -3,7 +3,7 @@ import { desc, eq } from 'drizzle-orm';
 import { type ReactNode, useCallback } from 'react';
 
 import { useApi } from '../../api/signedIn';
-import { announceChange, useNotebook } from '../../database/notebook';
+import { announceChange, useLocalData } from '../../database/localData';
 import { supportRequests } from '../../database/tables/supportRequests';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import type { Database } from '../../services/databases';
@@ -16,14 +16,12 @@ export function readSupportRequests(db: Database): (typeof supportRequests.$infe
 
 /** Sends what was written to support, oldest first, whenever there may be a signal. */
 export function SupportSender(): ReactNode {
-  const notebook = useNotebook();
+  const local = useLocalData();
   const api = useApi();
   const position = useLiveQuery(readSupportRequests).findLast(({ isSent }) => !isSent)?.position;
 
   const sendOldest = useCallback(async () => {
-    const waiting = readSupportRequests(notebook.db).find(
-      (request) => request.position === position,
-    );
+    const waiting = readSupportRequests(local.db).find((request) => request.position === position);
     if (waiting === undefined) return;
 
     const reply = await api
@@ -31,13 +29,13 @@ export function SupportSender(): ReactNode {
       .catch(() => null);
     if (reply === null) return;
 
-    notebook.db
+    local.db
       .update(supportRequests)
       .set({ isSent: true })
       .where(eq(supportRequests.position, waiting.position))
       .run();
-    announceChange(notebook);
-  }, [notebook, api, position]);
+    announceChange(local);
+  }, [local, api, position]);
 
   useOnChanceOfSignal(sendOldest);
   return null;

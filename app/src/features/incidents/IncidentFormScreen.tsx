@@ -10,7 +10,7 @@ import { type ReactNode, useState } from 'react';
 
 import { PhotoField } from '../../components/photos/PhotoField';
 import { PlotField } from '../../components/plots/PlotFields';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { noPhotoEdits, type PhotoEdits, savePhotoEdits } from '../../database/queries/photos';
 import { readTrapCounts } from '../../database/queries/traps';
 import { readRow } from '../../database/readRows';
@@ -22,7 +22,7 @@ import { startingPlotIds } from '../../forms/startingPlotIds';
 import { useCampaignGuard } from '../../forms/useCampaignGuard';
 import { useForm } from '../../forms/useForm';
 import { useWords, type Words } from '../../i18n/useWords';
-import type { ScreenPropsOf } from '../../routes';
+import type { Routes, ScreenPropsOf } from '../../routes';
 import type { Database } from '../../services/databases';
 import { useToday } from '../../services/useToday';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
@@ -38,11 +38,11 @@ export function IncidentFormScreen({ route }: ScreenPropsOf<'IncidentForm'>): Re
   const { farmId, incidentId } = route.params;
   const words = useWords();
   const { t } = words;
-  const notebook = useNotebook();
+  const local = useLocalData();
   const today = useToday();
   const incident = useRow('incidents', incidentId);
   const isDayOpen = useCampaignGuard(farmId);
-  const [blank] = useState(() => startIncident(notebook.db, route.params, today, words));
+  const [blank] = useState(() => startIncident(local.db, route.params, today, words));
 
   const form = useForm<Values, IncidentBody>({
     title: t(incidentId ? 'incidents.edit' : 'incidents.new'),
@@ -52,17 +52,13 @@ export function IncidentFormScreen({ route }: ScreenPropsOf<'IncidentForm'>): Re
     shape: ({ photos, ...body }) => incidentShape(body),
     ask: async (body) => ((await isDayOpen(body.date)) ? body : null),
     save(body, baseRevision) {
-      const subjectId = saveRow(notebook, 'incidents', {
+      const subjectId = saveRow(local, 'incidents', {
         farmId,
         id: incidentId,
         baseRevision,
         body,
       });
-      savePhotoEdits(
-        notebook,
-        { farmId, subjectTable: 'incidents', subjectId },
-        form.values.photos,
-      );
+      savePhotoEdits(local, { farmId, subjectTable: 'incidents', subjectId }, form.values.photos);
     },
   });
 
@@ -88,7 +84,7 @@ export function IncidentFormScreen({ route }: ScreenPropsOf<'IncidentForm'>): Re
 
 function startIncident(
   db: Database,
-  { farmId, trapId }: FieldRoutes['IncidentForm'],
+  { farmId, trapId }: Routes['IncidentForm'],
   today: Day,
   words: Words,
 ): Values {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import type { ShownCampaign } from '../../components/farms/useCampaign';
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { readIncidents } from '../../database/queries/incidents';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
@@ -31,7 +31,7 @@ export function IncidentList({
   const { t } = words;
   const { navigate } = useNavigation();
   const { shareSheet } = useServices();
-  const { db } = useNotebook();
+  const { db } = useLocalData();
   const found = useLiveQuery(readIncidents, farmId, campaign.start, campaign.end);
   const share = () => shareSheet.shareText(textOfCampaign(db, farmId, campaign, words));
 

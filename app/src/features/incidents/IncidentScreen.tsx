@@ -10,7 +10,7 @@ import { RecordRow } from '../../components/records/RecordRow';
 import { DeleteButton } from '../../components/rows/DeleteButton';
 import { HistoryRow } from '../../components/sync/HistoryRow';
 import { RowSyncNotice } from '../../components/sync/RowSyncNotice';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { readTreatmentsOf } from '../../database/queries/incidents';
 import { deleteWithPhotos } from '../../database/queries/photos';
 import { updateRow } from '../../database/saveRow';
@@ -40,7 +40,7 @@ function IncidentDetail({ incident }: { incident: Incident }): ReactNode {
   const { t, format } = words;
   const { navigate } = useNavigation();
   const { shareSheet } = useServices();
-  const { db } = useNotebook();
+  const { db } = useLocalData();
   const plot = useRow('plots', plotId);
   const treatments = useLiveQuery(readTreatmentsOf, incident.treatmentIds);
   const isClosed = useIsClosed(farmId, date);
@@ -108,7 +108,7 @@ function ClosingButtons({
   disabled: boolean;
 }): ReactNode {
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const isOver = incident.status === 'closed';
 
   return (
@@ -117,14 +117,14 @@ function ClosingButtons({
         label={t(isOver ? 'incidents.reopen' : 'incidents.close')}
         disabled={disabled}
         onPress={() =>
-          updateRow(notebook, 'incidents', incident, { status: isOver ? 'open' : 'closed' })
+          updateRow(local, 'incidents', incident, { status: isOver ? 'open' : 'closed' })
         }
       />
       <DeleteButton
         title={t('incidents.deleteTitle')}
         text={t('incidents.deleteText')}
         disabled={disabled}
-        onDelete={() => deleteWithPhotos(notebook, 'incidents', incident)}
+        onDelete={() => deleteWithPhotos(local, 'incidents', incident)}
       />
     </>
   );

@@ -2,7 +2,7 @@ import { messageShape } from '@notebook/domain/messages/message';
 import type { ReactNode } from 'react';
 
 import { FarmsField } from '../../components/farms/FarmsField';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { saveRow } from '../../database/saveRow';
 import { FormScreen } from '../../forms/FormScreen';
 import { useForm } from '../../forms/useForm';
@@ -20,7 +20,7 @@ const blank: typeof formShape.infer = { farmIds: [], text: '', isAlert: true };
 /** One message, which goes into the thread of each chosen farm. */
 export function BroadcastScreen({ navigation }: ScreenPropsOf<'Broadcast'>): ReactNode {
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const { toast } = useOverlays();
 
   const form = useForm({
@@ -29,8 +29,8 @@ export function BroadcastScreen({ navigation }: ScreenPropsOf<'Broadcast'>): Rea
     initial: blank,
     shape: formShape,
     save({ farmIds, ...message }) {
-      const body = { ...message, sentAt: notebook.clock.now().toISOString() };
-      for (const farmId of farmIds) saveRow(notebook, 'messages', { farmId, body });
+      const body = { ...message, sentAt: local.clock.now().toISOString() };
+      for (const farmId of farmIds) saveRow(local, 'messages', { farmId, body });
       toast(t('messages.sentTo', { count: farmIds.length }));
     },
   });

@@ -2,7 +2,7 @@ import { longTextLimit } from '@notebook/domain/values/text';
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { saveRow } from '../../database/saveRow';
 import { useDraft } from '../../forms/useDraft';
 import { useSaveOnce } from '../../forms/useSaveOnce';
@@ -16,7 +16,7 @@ import { space, typeScale, useColors } from '../../ui/theme';
 export function Composer({ farmId, onSent }: { farmId: string; onSent(): void }): ReactNode {
   const { t } = useWords();
   const colors = useColors();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const saveOnce = useSaveOnce();
   const draft = useDraft({
     title: t('messages.message'),
@@ -27,8 +27,8 @@ export function Composer({ farmId, onSent }: { farmId: string; onSent(): void })
   const box = useFieldBox({ hasError: false });
 
   function send(): boolean {
-    const body = { ...draft.values, sentAt: notebook.clock.now().toISOString() };
-    draft.finish(() => saveRow(notebook, 'messages', { farmId, body }));
+    const body = { ...draft.values, sentAt: local.clock.now().toISOString() };
+    draft.finish(() => saveRow(local, 'messages', { farmId, body }));
     onSent();
     return true;
   }

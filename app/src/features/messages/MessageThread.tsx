@@ -5,7 +5,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 
 import { useMembers } from '../../components/farms/useMembers';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { markRead, readReaders, readThread } from '../../database/queries/messages';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
@@ -20,7 +20,7 @@ const messagesPerPage = 40;
 export function MessageThread({ farmId }: { farmId: string }): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const isFocused = useIsFocused();
   const { nameOf } = useMembers(farmId);
   const [limit, setLimit] = useState(messagesPerPage);
@@ -28,7 +28,7 @@ export function MessageThread({ farmId }: { farmId: string }): ReactNode {
 
   const thread = useLiveQuery(readThread, farmId, limit);
   const readers = useLiveQuery(readReaders, farmId).get(farmId) ?? [];
-  const isOwn = ({ authorId }: Message) => authorId === notebook.userId;
+  const isOwn = ({ authorId }: Message) => authorId === local.userId;
   const failedMail = useFailedMail(
     thread.filter((message) => message.isAlert && isOwn(message)),
     farmId,
@@ -36,8 +36,8 @@ export function MessageThread({ farmId }: { farmId: string }): ReactNode {
   const newestSerial = thread.find((message) => !isOwn(message))?.serial ?? 0;
 
   useEffect(() => {
-    if (isFocused) markRead(notebook, farmId, newestSerial);
-  }, [notebook, farmId, newestSerial, isFocused]);
+    if (isFocused) markRead(local, farmId, newestSerial);
+  }, [local, farmId, newestSerial, isFocused]);
 
   const invite = { label: t('advisors.invite'), onPress: () => navigate('Advisors', { farmId }) };
 

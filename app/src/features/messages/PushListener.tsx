@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { type ReactNode, useEffect } from 'react';
 
 import { useApi } from '../../api/signedIn';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { readRow } from '../../database/readRows';
 import { members } from '../../database/tables/members';
 import { useLiveQuery } from '../../database/useLiveQuery';
@@ -16,7 +16,7 @@ import { registerForPush, useAskForAlerts } from './pushToken';
 export function PushListener(): ReactNode {
   const { push } = useServices();
   const { navigate } = useNavigation();
-  const { db } = useNotebook();
+  const { db } = useLocalData();
   const { syncNow } = useSync();
   usePushToken();
 

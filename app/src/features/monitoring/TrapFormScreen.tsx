@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { PestField } from '../../components/crops/PestField';
 import { PlotField } from '../../components/plots/PlotFields';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { readTraps } from '../../database/queries/traps';
 import { saveRow } from '../../database/saveRow';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
@@ -22,7 +22,7 @@ import { TextField } from '../../ui/fields/TextField';
 export function TrapFormScreen({ route }: ScreenPropsOf<'TrapForm'>): ReactNode {
   const { farmId, trapId } = route.params;
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const trap = useRow('traps', trapId);
   const others = useLiveQuery(readTraps, farmId);
   const [plotId = ''] = useLiveQuery(startingPlotIds, farmId);
@@ -44,7 +44,7 @@ export function TrapFormScreen({ route }: ScreenPropsOf<'TrapForm'>): ReactNode 
         },
     shape: trapShape,
     save: (body, baseRevision) =>
-      saveRow(notebook, 'traps', { farmId, id: trapId, baseRevision, body }),
+      saveRow(local, 'traps', { farmId, id: trapId, baseRevision, body }),
   });
 
   return (

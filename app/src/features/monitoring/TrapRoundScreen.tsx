@@ -3,7 +3,7 @@ import type { Day } from '@notebook/domain/values/day';
 import type { ReactNode } from 'react';
 
 import { GoneScreen } from '../../components/GoneScreen';
-import { type Notebook, useNotebook } from '../../database/notebook';
+import { type LocalData, useLocalData } from '../../database/localData';
 import { readTrapCounts } from '../../database/queries/traps';
 import { saveRow } from '../../database/saveRow';
 import { useLiveQuery } from '../../database/useLiveQuery';
@@ -28,7 +28,7 @@ type Round = { date: Day; position: number; catchesByTrap: Record<string, number
 export function TrapRoundScreen({ route }: ScreenPropsOf<'TrapRound'>): ReactNode {
   const { farmId, trapId } = route.params;
   const { t, format } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const stops = useLiveQuery(readTrapReadings, farmId).filter(({ trap }) =>
     trapId ? trap.id === trapId : !trap.archived,
   );
@@ -38,7 +38,7 @@ export function TrapRoundScreen({ route }: ScreenPropsOf<'TrapRound'>): ReactNod
     farmId,
     initial: { date: useToday(), position: 0, catchesByTrap: {} },
     shape: (round) => round,
-    save: (round) => stops.forEach(({ trap }) => saveCount(notebook, trap, round)),
+    save: (round) => stops.forEach(({ trap }) => saveCount(local, trap, round)),
   });
 
   const { catchesByTrap } = form.values;
@@ -113,17 +113,17 @@ export function TrapRoundScreen({ route }: ScreenPropsOf<'TrapRound'>): ReactNod
 
 /** A second count of a trap on one day corrects the first. */
 function saveCount(
-  notebook: Notebook,
+  local: LocalData,
   { id: trapId, farmId, threshold }: Trap,
   { date, catchesByTrap }: Round,
 ): void {
   const count = catchesByTrap[trapId] ?? null;
   if (count === null) return;
 
-  const sameDay = readTrapCounts(notebook.db, trapId, { until: date, limit: 1 }).find(
+  const sameDay = readTrapCounts(local.db, trapId, { until: date, limit: 1 }).find(
     (earlier) => earlier.date === date,
   );
-  saveRow(notebook, 'trap_counts', {
+  saveRow(local, 'trap_counts', {
     farmId,
     id: sameDay?.id,
     baseRevision: sameDay?.revision,

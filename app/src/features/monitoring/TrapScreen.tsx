@@ -7,7 +7,7 @@ import type { TrapCount } from '@notebook/domain/monitoring/trap';
 import type { ReactNode } from 'react';
 
 import { GoneScreen } from '../../components/GoneScreen';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { readTrapCounts } from '../../database/queries/traps';
 import { deleteRow } from '../../database/saveRow';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
@@ -81,7 +81,7 @@ export function TrapScreen({ route, navigation }: ScreenPropsOf<'Trap'>): ReactN
 
 function CountRow({ reading }: { reading: Reading<TrapCount> }): ReactNode {
   const { t, format } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const { confirm } = useOverlays();
   const { count } = reading;
   const rate = catchesPerTrapAndDay([reading]);
@@ -95,7 +95,7 @@ function CountRow({ reading }: { reading: Reading<TrapCount> }): ReactNode {
       agreeLabel: t('common.delete'),
       danger: true,
     });
-    if (agreed) deleteRow(notebook, 'trap_counts', count);
+    if (agreed) deleteRow(local, 'trap_counts', count);
   }
 
   return (

@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 
 import { MachineField, PersonField } from '../../components/crew/CrewFields';
 import { useOpenRecordForm } from '../../components/records/useOpenRecordForm';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { readRow } from '../../database/readRows';
 import { updateRow } from '../../database/saveRow';
 import { inTransaction } from '../../database/transaction';
@@ -74,14 +74,14 @@ type SheetProps = { farmId: string; detail: SharedDetail; recordIds: string[]; o
 
 function FixAllSheet({ farmId, detail, recordIds, onClose }: SheetProps): ReactNode {
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const saveOnce = useSaveOnce();
   const [value, onChange] = useState<string | null>(null);
 
   function applyToAll(): boolean {
-    inTransaction(notebook.db, () => {
-      for (const record of recordIds.flatMap((id) => readRow(notebook.db, 'records', id) ?? [])) {
-        updateRow(notebook, 'records', record, { [detail]: value });
+    inTransaction(local.db, () => {
+      for (const record of recordIds.flatMap((id) => readRow(local.db, 'records', id) ?? [])) {
+        updateRow(local, 'records', record, { [detail]: value });
       }
     });
     onClose();

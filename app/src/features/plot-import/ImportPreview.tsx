@@ -7,7 +7,7 @@ import { type ReactNode, useState } from 'react';
 
 import { CropField } from '../../components/crops/CropField';
 import { useCampaign } from '../../components/farms/useCampaign';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { readPlots } from '../../database/queries/farms';
 import { saveRow } from '../../database/saveRow';
 import { inTransaction } from '../../database/transaction';
@@ -34,7 +34,7 @@ type CropGroup = { cropText: string; crop: string | null; count: number };
 export function ImportPreview({ farmId, list, onAnother }: Props): ReactNode {
   const { t, format, language } = useWords();
   const navigation = useNavigation();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const saveOnce = useSaveOnce();
   const { start } = useCampaign(farmId);
   const [chosenCrops, setChosenCrops] = useState(new Map<string, string>());
@@ -55,8 +55,8 @@ export function ImportPreview({ farmId, list, onAnother }: Props): ReactNode {
   const knownCount = listed.length - fresh.length;
 
   function save(): boolean {
-    inTransaction(notebook.db, () =>
-      fresh.forEach((plot) => saveRow(notebook, 'plots', { farmId, body: plotFrom(plot, start) })),
+    inTransaction(local.db, () =>
+      fresh.forEach((plot) => saveRow(local, 'plots', { farmId, body: plotFrom(plot, start) })),
     );
     navigation.goBack();
     return true;

@@ -4,7 +4,7 @@ import { type Planting, plantingShape, type Plot } from '@notebook/domain/farms/
 import type { ReactNode } from 'react';
 
 import { GoneScreen } from '../../components/GoneScreen';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { updateRow } from '../../database/saveRow';
 import { useRow } from '../../database/useLiveQuery';
 import { FormScreen } from '../../forms/FormScreen';
@@ -25,7 +25,7 @@ export function ChangeCropScreen({ route }: ScreenPropsOf<'ChangeCrop'>): ReactN
 
 function NextPlantingForm({ plot }: { plot: Plot }): ReactNode {
   const { t, format, language } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const mayBeSavedOn = useCampaignGuard(plot.farmId);
   const present = lastPlanting(plot);
 
@@ -40,7 +40,7 @@ function NextPlantingForm({ plot }: { plot: Plot }): ReactNode {
         : { from: t('plots.mustStartAfter', { day: format.day(present.from) }) },
     ask: async (planting) => ((await mayBeSavedOn(planting.from)) ? planting : null),
     save: (planting) =>
-      updateRow(notebook, 'plots', plot, { plantings: [...plot.plantings, planting] }),
+      updateRow(local, 'plots', plot, { plantings: [...plot.plantings, planting] }),
   });
 
   return (

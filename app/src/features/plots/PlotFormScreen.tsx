@@ -4,7 +4,7 @@ import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
 import { useCampaign } from '../../components/farms/useCampaign';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { saveRow } from '../../database/saveRow';
 import { useRow } from '../../database/useLiveQuery';
 import { FormScreen } from '../../forms/FormScreen';
@@ -51,7 +51,7 @@ const blank: Omit<ValuesOf<Parsed>, 'from' | 'organic'> = {
 export function PlotFormScreen({ route, navigation }: ScreenPropsOf<'PlotForm'>): ReactNode {
   const { farmId, plotId, details } = route.params;
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const farm = useRow('farms', farmId);
   const plot = useRow('plots', plotId);
   const campaign = useCampaign(farmId);
@@ -68,7 +68,7 @@ export function PlotFormScreen({ route, navigation }: ScreenPropsOf<'PlotForm'>)
     save(parsed, baseRevision) {
       const plantings = plantingsEndingIn(parsed.earlier, plantingPart.assert(parsed));
       const body = { ...landPart.assert(parsed), plantings };
-      saveRow(notebook, 'plots', { farmId, id: plotId, baseRevision, body });
+      saveRow(local, 'plots', { farmId, id: plotId, baseRevision, body });
     },
   });
 

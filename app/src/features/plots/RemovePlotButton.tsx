@@ -2,7 +2,7 @@ import type { Plot } from '@notebook/domain/farms/plot';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { isCited } from '../../database/queries/citations';
 import { deleteRow, updateRow } from '../../database/saveRow';
 import { useLiveQuery } from '../../database/useLiveQuery';
@@ -15,14 +15,14 @@ type Props = { plot: Plot; finish(save: () => void): void };
 /** A plot with records is archived, never deleted, so that the notebook can still name it. */
 export function RemovePlotButton({ plot, finish }: Props): ReactNode {
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const navigation = useNavigation();
   const { confirm } = useOverlays();
   const hasRecords = useLiveQuery(isCited, plot.farmId, plot.id);
   const label = hasRecords ? t('plots.archive') : t('plots.delete');
 
   function restore(): void {
-    finish(() => updateRow(notebook, 'plots', plot, { archived: false }));
+    finish(() => updateRow(local, 'plots', plot, { archived: false }));
     navigation.goBack();
   }
 
@@ -32,8 +32,8 @@ export function RemovePlotButton({ plot, finish }: Props): ReactNode {
 
     finish(() =>
       hasRecords
-        ? updateRow(notebook, 'plots', plot, { archived: true })
-        : deleteRow(notebook, 'plots', plot),
+        ? updateRow(local, 'plots', plot, { archived: true })
+        : deleteRow(local, 'plots', plot),
     );
     navigation.dispatch(
       StackActions.popTo('FarmHome', { farmId: plot.farmId, screen: 'Records' }, { merge: true }),

@@ -12,7 +12,7 @@ import { useMixGuard } from '../../assistant/useMixGuard';
 import { CannotSignNotice } from '../../components/treatments/CannotSignNotice';
 import { FindingNotice } from '../../components/treatments/FindingNotice';
 import { useSigner } from '../../components/treatments/useSigner';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { saveRow } from '../../database/saveRow';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import type { Draft } from '../../forms/useDraft';
@@ -38,7 +38,7 @@ type Props = { assistant: Assistant; draft: Draft<RecommendationDraft> };
 /** The last step of a recommendation: when and why and, for many farms, who gets it. */
 export function AdviceStep({ assistant, draft }: Props): ReactNode {
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const { toast } = useOverlays();
   const signer = useSigner();
   const { farmId, mix, around } = assistant;
@@ -64,7 +64,7 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
           state: 'open',
           declinedBecause: '',
         });
-        saveRow(notebook, 'recommendations', { farmId: plan.farmId, body });
+        saveRow(local, 'recommendations', { farmId: plan.farmId, body });
       }
       toast(t('recommendations.sent', { count: chosen.length }));
     },

@@ -13,7 +13,7 @@ import { RowSyncNotice } from '../../components/sync/RowSyncNotice';
 import { ProductRow } from '../../components/treatments/ProductRow';
 import { SignedNotice } from '../../components/treatments/SignedNotice';
 import { TankLoads } from '../../components/treatments/TankLoads';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { readPlots } from '../../database/queries/farms';
 import { readLatestRecords } from '../../database/queries/records';
 import { deleteRow, updateRow } from '../../database/saveRow';
@@ -89,7 +89,7 @@ export function RecommendationScreen({
 
 function DeclineButton({ recommendation }: { recommendation: Recommendation }): ReactNode {
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const [isOpen, setOpen] = useState(false);
   const label = t('recommendations.decline');
 
@@ -103,7 +103,7 @@ function DeclineButton({ recommendation }: { recommendation: Recommendation }): 
             shape={declineShape}
             submitLabel={label}
             onValid={(answer) =>
-              updateRow(notebook, 'recommendations', recommendation, {
+              updateRow(local, 'recommendations', recommendation, {
                 ...answer,
                 state: 'declined',
               })
@@ -128,16 +128,16 @@ const declineShape = type({ declinedBecause: longTextShape });
 /** Only for the advisor who wrote it. */
 function WithdrawButton({ recommendation }: { recommendation: Recommendation }): ReactNode {
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const label = t('recommendations.withdraw');
-  if (recommendation.authorId !== notebook.userId) return null;
+  if (recommendation.authorId !== local.userId) return null;
 
   return (
     <DeleteButton
       label={label}
       title={label}
       text={t('recommendations.withdrawText')}
-      onDelete={() => deleteRow(notebook, 'recommendations', recommendation)}
+      onDelete={() => deleteRow(local, 'recommendations', recommendation)}
     />
   );
 }

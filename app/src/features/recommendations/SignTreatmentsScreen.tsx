@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { CannotSignNotice } from '../../components/treatments/CannotSignNotice';
 import { useSigner } from '../../components/treatments/useSigner';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { readCitedPlots } from '../../database/queries/farms';
 import { readTreatmentsOf } from '../../database/queries/incidents';
 import { readBreachesOf } from '../../database/queries/reviews';
@@ -36,7 +36,7 @@ export function SignTreatmentsScreen({
   navigation,
 }: ScreenPropsOf<'SignTreatments'>): ReactNode {
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const saveOnce = useSaveOnce();
   const signer = useSigner();
   const ids = useLiveQuery(readUnsignedIds, route.params.farmId);
@@ -45,9 +45,9 @@ export function SignTreatmentsScreen({
 
   function sign(): boolean {
     if (signer === null) return false;
-    inTransaction(notebook.db, () => {
-      for (const treatment of readTreatmentsOf(notebook.db, chosen)) {
-        saveRow(notebook, 'signatures', {
+    inTransaction(local.db, () => {
+      for (const treatment of readTreatmentsOf(local.db, chosen)) {
+        saveRow(local, 'signatures', {
           farmId: treatment.farmId,
           body: signatureOf(treatment, signer),
         });

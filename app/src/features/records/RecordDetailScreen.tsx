@@ -14,7 +14,7 @@ import { HistoryRow } from '../../components/sync/HistoryRow';
 import { RowSyncNotice } from '../../components/sync/RowSyncNotice';
 import { SyncMark } from '../../components/sync/SyncMark';
 import { TreatmentDetails } from '../../components/treatments/TreatmentDetails';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { readNamesCitedBy } from '../../database/queries/farmNames';
 import { deleteWithPhotos } from '../../database/queries/photos';
 import { updateRow } from '../../database/saveRow';
@@ -44,7 +44,7 @@ function RecordDetail({ record }: { record: FieldRecord }): ReactNode {
   const words = useWords();
   const { t, format } = words;
   const navigation = useNavigation();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const openForm = useOpenRecordForm();
   const names = useLiveQuery(readNamesCitedBy, { farmId, plotIds: record.plotIds });
   const isClosed = useIsClosed(farmId, record.date);
@@ -92,7 +92,7 @@ function RecordDetail({ record }: { record: FieldRecord }): ReactNode {
         title={t('records.deleteTitle')}
         text={t('records.deleteText', { summary, day: format.day(record.date) })}
         disabled={isClosed}
-        onDelete={() => deleteWithPhotos(notebook, 'records', record)}
+        onDelete={() => deleteWithPhotos(local, 'records', record)}
       />
     </Screen>
   );
@@ -100,10 +100,10 @@ function RecordDetail({ record }: { record: FieldRecord }): ReactNode {
 
 function EndGrazingButton({ grazing }: { grazing: Grazing }): ReactNode {
   const { t } = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const today = useToday();
   if (grazing.endDate !== null || today < grazing.date) return null;
 
-  const end = () => updateRow(notebook, 'records', grazing, { endDate: today });
+  const end = () => updateRow(local, 'records', grazing, { endDate: today });
   return <Button icon="gate" label={t('records.endGrazing')} onPress={end} />;
 }

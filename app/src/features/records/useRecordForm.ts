@@ -8,7 +8,7 @@ import type { ArkErrors } from 'arktype';
 import Big from 'big.js';
 import { useState } from 'react';
 
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { readCitedPlots } from '../../database/queries/farms';
 import { noPhotoEdits, type PhotoEdits } from '../../database/queries/photos';
 import { readLatestRecords } from '../../database/queries/records';
@@ -61,7 +61,7 @@ export function useRecordForm<Type extends RecordType, Own extends object>(
   const { farmId, recordId } = parameters;
   const recordType: RecordType = options.type;
   const words = useWords();
-  const { db } = useNotebook();
+  const { db } = useLocalData();
   const today = useToday();
   const edited = useRow('records', recordId);
   const isDayOpen = useCampaignGuard(farmId);

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { failureText } from '../../api/failureText';
 import { useApi, useSignOut } from '../../api/signedIn';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { countUnsent } from '../../database/queries/outbox';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
@@ -20,7 +20,7 @@ export function AccountSettings(): ReactNode {
   const { t } = words;
   const navigation = useNavigation();
   const { appVersion } = useServices();
-  const { db } = useNotebook();
+  const { db } = useLocalData();
   const { confirm } = useOverlays();
   const api = useApi();
   const signOut = useMutation({ mutationFn: useSignOut() });

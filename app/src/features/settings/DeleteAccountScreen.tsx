@@ -6,7 +6,8 @@ import { useAccountStore } from '../../api/account';
 import { forgetSignIn } from '../../api/credentials';
 import { failureText } from '../../api/failureText';
 import { useApi, useUser } from '../../api/signedIn';
-import { useNotebook } from '../../database/notebook';
+import { eraseLocalData } from '../../database/eraseLocalData';
+import { useLocalData } from '../../database/localData';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useServices } from '../../services/services';
@@ -15,13 +16,12 @@ import { TextField } from '../../ui/fields/TextField';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { eraseNotebook } from './eraseNotebook';
 
 export function DeleteAccountScreen({ navigation }: ScreenPropsOf<'DeleteAccount'>): ReactNode {
   const words = useWords();
   const { t } = words;
   const { tokenStore, photoFiles } = useServices();
-  const { db } = useNotebook();
+  const { db } = useLocalData();
   const { email } = useUser();
   const account = useAccountStore();
   const api = useApi();
@@ -31,7 +31,7 @@ export function DeleteAccountScreen({ navigation }: ScreenPropsOf<'DeleteAccount
     async mutationFn() {
       await api.json({ method: 'DELETE', path: '/me' }, doneShape);
       await forgetSignIn({ account, tokenStore });
-      eraseNotebook(db, photoFiles);
+      eraseLocalData(db, photoFiles);
     },
   });
 

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { GoneScreen } from '../../components/GoneScreen';
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { readFarmNames } from '../../database/queries/farmNames';
 import { readStuckChanges } from '../../database/queries/outbox';
 import type { OutboxChange } from '../../database/tables/outbox';
@@ -43,7 +43,7 @@ function Choice({ mine, theirs }: { mine: OutboxChange; theirs: LogEntry | null 
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const saveOnce = useSaveOnce();
   const names = useLiveQuery(readFarmNames, mine.farmId);
   const [keepsMine, setKeepsMine] = useState(theirs === null || mine.updatedAt >= theirs.updatedAt);
@@ -58,8 +58,8 @@ function Choice({ mine, theirs }: { mine: OutboxChange; theirs: LogEntry | null 
     .map(({ label, one }) => fact(label, one));
 
   function keep(): boolean {
-    if (keepsMine) keepOverServers(notebook, mine, theirs);
-    else discardChanges(notebook, [mine]);
+    if (keepsMine) keepOverServers(local, mine, theirs);
+    else discardChanges(local, [mine]);
     navigation.goBack();
     return true;
   }

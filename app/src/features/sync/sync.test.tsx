@@ -4,11 +4,11 @@ import { aCampaign, anIrrigation } from '../../../../test/support/builders';
 import { launch, rowsOn, seed } from '../../../../test/support/phone/app';
 import { fill, see, shownText, tap } from '../../../../test/support/phone/gestures';
 import { launchOnFarm, linkedPhones, syncUnseen } from '../../../../test/support/phone/journeys';
-import { openNotebook } from '../../database/notebook';
+import { openLocalData } from '../../database/localData';
 import { updateRow } from '../../database/saveRow';
 
 function editRecord(phone, changes) {
-  updateRow(openNotebook(phone, phone.user.id), 'records', rowsOn(phone, 'records')[0], changes);
+  updateRow(openLocalData(phone, phone.user.id), 'records', rowsOn(phone, 'records')[0], changes);
 }
 
 async function openConflict() {

@@ -1,4 +1,4 @@
-import { useNotebook } from '../../database/notebook';
+import { useLocalData } from '../../database/localData';
 import { readFarmNames } from '../../database/queries/farmNames';
 import { isFarmLost } from '../../database/queries/farmSyncs';
 import type { OutboxChange } from '../../database/tables/outbox';
@@ -17,27 +17,25 @@ type Decisions = Record<'share' | 'adopt' | 'discard', () => unknown> & { canAdo
 export function useDecisions(changes: OutboxChange[]): Decisions {
   const words = useWords();
   const { t } = words;
-  const notebook = useNotebook();
+  const local = useLocalData();
   const { shareSheet } = useServices();
   const { confirm } = useOverlays();
   const unclaimed = changes.filter(
-    ({ obstacle, farmId }) => obstacle?.kind === 'unclaimed' && !isFarmLost(notebook.db, farmId),
+    ({ obstacle, farmId }) => obstacle?.kind === 'unclaimed' && !isFarmLost(local.db, farmId),
   );
 
   return {
     canAdopt: unclaimed.length > 0,
-    adopt: () => adoptChanges(notebook, unclaimed),
+    adopt: () => adoptChanges(local, unclaimed),
     share: () =>
-      shareSheet.shareText(
-        changes.map((change) => textOf(notebook.db, change, words)).join('\n\n'),
-      ),
+      shareSheet.shareText(changes.map((change) => textOf(local.db, change, words)).join('\n\n')),
     async discard() {
       const question = {
         title: t('sync.discardTitle', { count: changes.length }),
         text: t('sync.discardText'),
       };
       if (await confirm({ ...question, agreeLabel: t('common.discard'), danger: true }))
-        discardChanges(notebook, changes);
+        discardChanges(local, changes);
     },
   };
 }

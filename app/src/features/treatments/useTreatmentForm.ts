@@ -4,7 +4,7 @@ import { type TreatmentBody, treatmentShape } from '@notebook/domain/records/tre
 
 import type { Assistant } from '../../assistant/useAssistant';
 import { useSigner } from '../../components/treatments/useSigner';
-import { type Notebook, useNotebook } from '../../database/notebook';
+import { type LocalData, useLocalData } from '../../database/localData';
 import { readRow } from '../../database/readRows';
 import { saveRow, updateRow } from '../../database/saveRow';
 import { describeFinding } from '../../describe/findingWords';
@@ -26,7 +26,7 @@ export function useTreatmentForm(
 ): Form<TreatmentDraft> {
   const { farmId, recordId, recommendationId } = parameters;
   const words = useWords();
-  const notebook = useNotebook();
+  const local = useLocalData();
   const signer = useSigner();
   const isDayOpen = useCampaignGuard(farmId);
   const confirmWarnings = useWarnings();
@@ -50,24 +50,24 @@ export function useTreatmentForm(
       const id = saveRecord({ farmId, id: knownId, baseRevision, body, photos });
 
       if (signs && signer)
-        saveRow(notebook, 'signatures', { farmId, body: signatureOf({ ...body, id }, signer) });
-      markAnswered(notebook, parameters, id);
+        saveRow(local, 'signatures', { farmId, body: signatureOf({ ...body, id }, signer) });
+      markAnswered(local, parameters, id);
     },
   });
 }
 
 /** The incident or the recommendation that the treatment was made for. */
 function markAnswered(
-  notebook: Notebook,
+  local: LocalData,
   { incidentId, recommendationId }: TreatmentParameters,
   treatmentId: string,
 ): void {
-  const incident = readRow(notebook.db, 'incidents', incidentId);
-  const recommendation = readRow(notebook.db, 'recommendations', recommendationId);
+  const incident = readRow(local.db, 'incidents', incidentId);
+  const recommendation = readRow(local.db, 'recommendations', recommendationId);
 
   if (incident) {
     const treatmentIds = [...incident.treatmentIds, treatmentId];
-    updateRow(notebook, 'incidents', incident, { status: 'treated', treatmentIds });
+    updateRow(local, 'incidents', incident, { status: 'treated', treatmentIds });
   }
-  if (recommendation) updateRow(notebook, 'recommendations', recommendation, { state: 'applied' });
+  if (recommendation) updateRow(local, 'recommendations', recommendation, { state: 'applied' });
 }

@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 
-import type { Register } from '../tables/reportTable';
+import type { ReportTable } from '../tables/reportTable';
 import { paper } from './pageStyle';
 import { wrapText } from './wrapText';
 
@@ -12,7 +12,7 @@ const mostLinesInARow = 20;
 const boldness = 1.08;
 
 /** Each chapter starts a page. A table that runs over repeats its title and its heads. */
-export function layOutPages(opening: Strip[], chapters: Register[][]): string[] {
+export function layOutPages(opening: Strip[], chapters: ReportTable[][]): string[] {
   const pages: Strip[][] = [];
   let page: Strip[] = [];
   let room = 0;
@@ -29,11 +29,11 @@ export function layOutPages(opening: Strip[], chapters: Register[][]): string[] 
     place(strips);
   }
 
-  for (const chapter of chapters.filter((registers) => registers.length > 0)) {
+  for (const chapter of chapters.filter((tables) => tables.length > 0)) {
     startPage(pages.length === 0 ? opening : []);
 
-    for (const register of chapter) {
-      const { top, again, rows } = stripsOf(register);
+    for (const table of chapter) {
+      const { top, again, rows } = stripsOf(table);
       if (heightOf([...top, ...rows.slice(0, 2)]) > room) startPage([]);
       place(top);
 
@@ -60,7 +60,7 @@ function stripsOf({
   remark,
   columns,
   rows,
-}: Register): Record<'top' | 'again' | 'rows', Strip[]> {
+}: ReportTable): Record<'top' | 'again' | 'rows', Strip[]> {
   const intro = [titleStrip(title), ...(remark ? [textStrip(remark)] : [])];
   if (rows.length === 0)
     return { top: remark ? intro : [...intro, textStrip('Sin anotaciones.')], again: [], rows: [] };
@@ -85,7 +85,7 @@ function stripsOf({
 }
 
 /** Too many columns take the room from the wide ones, so that a date or a head is never broken. */
-function fitColumns(columns: Register['columns']): number[] {
+function fitColumns(columns: ReportTable['columns']): number[] {
   const narrow = 17;
   const wanted = columns.map(({ width }) => width ?? 0);
   const total = (values: number[]) => values.reduce((sum, value) => sum + value, 0);

@@ -4,25 +4,25 @@ import escapeHtml from 'escape-html';
 
 import { joinParts } from '../../describe/recordWords';
 import { annexes } from '../tables/annexes';
-import { advisorsOf, holdingRegisters, plotRegisters, roomToSign } from '../tables/farmTables';
+import { advisorsOf, holdingTables, plotTables, roomToSign } from '../tables/farmTables';
 import {
-  analysisRegister,
-  fertiliserPlanRegister,
-  fertiliserRegister,
-  grazingRegister,
-  harvestRegister,
-  irrigationRegister,
-  phenologyRegister,
-  workRegister,
+  analysisTable,
+  fertiliserPlanTable,
+  fertiliserTable,
+  grazingTable,
+  harvestTable,
+  irrigationTable,
+  phenologyTable,
+  workTable,
 } from '../tables/fieldTables';
 import { printedLayout } from '../tables/layouts';
-import { type Register, spanish, tableOf } from '../tables/reportTable';
+import { type ReportTable, spanish, tableOf } from '../tables/reportTable';
 import {
-  advisedRegister,
-  nonChemicalRegister,
-  storeRegister,
-  treatedSeedRegister,
-  treatmentRegister,
+  advisedTable,
+  nonChemicalTable,
+  storeTable,
+  treatedSeedTable,
+  treatmentTable,
 } from '../tables/treatmentTables';
 import { layOutPages, type Strip, textStrip } from './layOutPages';
 import { pageStyle } from './pageStyle';
@@ -72,36 +72,36 @@ function openingOf({ lastSyncedAt, unsentCount, stuckCount }: CopyState): Strip[
   ];
 }
 
-function chaptersOf(book: CampaignBook): Register[][] {
+function chaptersOf(book: CampaignBook): ReportTable[][] {
   const layout = printedLayout(book);
-  const advice = advisorsOf(book).length > 0 ? [advisedRegister(layout), validationBoxes] : [];
+  const advice = advisorsOf(book).length > 0 ? [advisedTable(layout), validationBoxes] : [];
   const otherTreatments = [
-    treatedSeedRegister(layout),
-    ...storeTargets.map((target) => storeRegister(layout, target)),
-  ].map((register) => ({
-    ...register,
-    remark: `Aplica tratamiento: ${register.rows.length > 0 ? 'SÍ' : 'NO'}`,
+    treatedSeedTable(layout),
+    ...storeTargets.map((target) => storeTable(layout, target)),
+  ].map((table) => ({
+    ...table,
+    remark: `Aplica tratamiento: ${table.rows.length > 0 ? 'SÍ' : 'NO'}`,
   }));
   const fieldWork = [
-    analysisRegister,
-    harvestRegister,
-    fertiliserRegister,
-    fertiliserPlanRegister,
-    irrigationRegister,
-    grazingRegister,
-    workRegister,
-    phenologyRegister,
+    analysisTable,
+    harvestTable,
+    fertiliserTable,
+    fertiliserPlanTable,
+    irrigationTable,
+    grazingTable,
+    workTable,
+    phenologyTable,
   ];
 
   return [
-    holdingRegisters(book),
-    plotRegisters(book),
+    holdingTables(book),
+    plotTables(book),
     [
-      treatmentRegister(layout),
-      nonChemicalRegister(layout),
+      treatmentTable(layout),
+      nonChemicalTable(layout),
       ...advice,
       ...otherTreatments,
-      ...fieldWork.map((register) => register(layout)),
+      ...fieldWork.map((table) => table(layout)),
     ],
     [...book.farm.schemes.flatMap((scheme) => annexes[scheme](layout)), papersToKeep],
   ];
@@ -111,8 +111,16 @@ const validationBoxes = tableOf(
   '',
   [roomToSign],
   [
-    ['Validación intermedia: firma del asesor, nº de inscripción ROPO y fecha', 1, String],
-    ['Validación final: firma del asesor, nº de inscripción ROPO y fecha', 1, String],
+    {
+      head: 'Validación intermedia: firma del asesor, nº de inscripción ROPO y fecha',
+      width: 1,
+      cell: String,
+    },
+    {
+      head: 'Validación final: firma del asesor, nº de inscripción ROPO y fecha',
+      width: 1,
+      cell: String,
+    },
   ],
 );
 
@@ -127,5 +135,5 @@ const papersToKeep = tableOf(
     'Documentos del asesoramiento recibido',
     'Albaranes o facturas de venta de la cosecha',
   ],
-  [['Documento', 1, String]],
+  [{ head: 'Documento', width: 1, cell: String }],
 );

@@ -15,8 +15,8 @@ import { yesOrNo } from '../../describe/recordWords';
 import { type Entry, type Layout, numbered } from './layouts';
 import {
   exact,
-  type Register,
-  type RegisterColumn,
+  type ReportColumn,
+  type ReportTable,
   rounded,
   spanish,
   tableOf,
@@ -29,14 +29,14 @@ import {
   reasonColumn,
 } from './treatmentTables';
 
-const productColumns: RegisterColumn<LineEntry>[] = [
-  ['Nombre comercial', 26, ({ line }) => line.productName],
-  ['Sustancia activa', 26, ({ line }) => line.substances.join(' + ')],
-  ['Plaga', 28, ({ line }) => line.pest],
+const productColumns: ReportColumn<LineEntry>[] = [
+  { head: 'Nombre comercial', width: 26, cell: ({ line }) => line.productName },
+  { head: 'Sustancia activa', width: 26, cell: ({ line }) => line.substances.join(' + ') },
+  { head: 'Plaga', width: 28, cell: ({ line }) => line.pest },
   reasonColumn,
 ];
 
-function organicAnnex(layout: Layout): Register[] {
+function organicAnnex(layout: Layout): ReportTable[] {
   const { book } = layout;
   const treatments = recordsOfType(book.records, 'treatment');
   const copper = kilosPerHectareByPlot(book, treatments, copperPerHectare);
@@ -44,12 +44,24 @@ function organicAnnex(layout: Layout): Register[] {
   const manure = manureNitrogenByPlot(book);
 
   const totals = tableOf('Anexo de producción ecológica: cobre y estiércol', numbered(book.plots), [
-    ['Id. parcela', 12, ({ number }) => exact(number)],
-    ['Parcela', 40, ({ name }) => name],
-    ['Ecológica', 14, (plot) => yesOrNo(plantingOn(plot, book.campaign.end).organic, spanish)],
-    ['Cobre en la campaña (kg/ha)', 28, (plot) => rounded(copper.get(plot) ?? '0')],
-    ['Cobre anotado en 7 años (kg/ha)', 30, (plot) => rounded(copperInSevenYears.get(plot) ?? '0')],
-    ['N de estiércol (kg/ha)', 26, (plot) => rounded(manure.get(plot) ?? '0')],
+    { head: 'Id. parcela', width: 12, cell: ({ number }) => exact(number) },
+    { head: 'Parcela', width: 40, cell: ({ name }) => name },
+    {
+      head: 'Ecológica',
+      width: 14,
+      cell: (plot) => yesOrNo(plantingOn(plot, book.campaign.end).organic, spanish),
+    },
+    {
+      head: 'Cobre en la campaña (kg/ha)',
+      width: 28,
+      cell: (plot) => rounded(copper.get(plot) ?? '0'),
+    },
+    {
+      head: 'Cobre anotado en 7 años (kg/ha)',
+      width: 30,
+      cell: (plot) => rounded(copperInSevenYears.get(plot) ?? '0'),
+    },
+    { head: 'N de estiércol (kg/ha)', width: 26, cell: (plot) => rounded(manure.get(plot) ?? '0') },
   ]);
   return [
     tableOf('Anexo de producción ecológica: insumos y su motivo', lineEntriesOf(layout), [
@@ -64,25 +76,29 @@ function organicAnnex(layout: Layout): Register[] {
   ];
 }
 
-function integratedAnnex(layout: Layout): Register[] {
-  const register = tableOf(
+function integratedAnnex(layout: Layout): ReportTable[] {
+  const table = tableOf(
     'Anexo de producción integrada: justificación de los tratamientos',
     lineEntriesOf(layout),
     [
       ...layout.place,
       ...productColumns,
-      ['Técnico responsable', 50, ({ record }) => describeSigner(layout.book.signerOf(record))],
+      {
+        head: 'Técnico responsable',
+        width: 50,
+        cell: ({ record }) => describeSigner(layout.book.signerOf(record)),
+      },
     ],
   );
   return [
     {
-      ...register,
+      ...table,
       remark: 'Equipos en el apartado 1.3, análisis en el 4, compradores en el 5 y agua en el 8.',
     },
   ];
 }
 
-function globalGapAnnex(layout: Layout): Register[] {
+function globalGapAnnex(layout: Layout): ReportTable[] {
   const { book } = layout;
   const history = historyOf({ ...book, records: recordsOfType(book.allRecords, 'harvest') });
 
@@ -98,15 +114,24 @@ function globalGapAnnex(layout: Layout): Register[] {
       ...layout.place,
       ...productColumns,
       ...layout.crew<LineEntry>(({ record }) => record),
-      ['Autorizado por', 20, ({ record }) => book.signerOf(record)?.name ?? ''],
-      ['Tiempo', 20, ({ record }) => describeWeather(record)],
-      ['Plazo de seguridad', 17, ({ line }) => safetyText(line.safetyDays, spanish)],
-      [
-        'Cosecha desde',
-        17,
-        ({ record, line }) => spanishDate(endOfSafetyInterval({ ...record, lines: [line] }) ?? ''),
-      ],
-      ['Siguiente cosecha', 17, ({ record }) => nextHarvest(record)],
+      {
+        head: 'Autorizado por',
+        width: 20,
+        cell: ({ record }) => book.signerOf(record)?.name ?? '',
+      },
+      { head: 'Tiempo', width: 20, cell: ({ record }) => describeWeather(record) },
+      {
+        head: 'Plazo de seguridad',
+        width: 17,
+        cell: ({ line }) => safetyText(line.safetyDays, spanish),
+      },
+      {
+        head: 'Cosecha desde',
+        width: 17,
+        cell: ({ record, line }) =>
+          spanishDate(endOfSafetyInterval({ ...record, lines: [line] }) ?? ''),
+      },
+      { head: 'Siguiente cosecha', width: 17, cell: ({ record }) => nextHarvest(record) },
     ],
   );
   const dressings = tableOf(
@@ -114,7 +139,7 @@ function globalGapAnnex(layout: Layout): Register[] {
     layout.entriesOf('fertiliser'),
     [
       ...layout.place,
-      ['Abono o producto', 50, ({ record }) => record.product],
+      { head: 'Abono o producto', width: 50, cell: ({ record }) => record.product },
       ...layout.crew<Entry<Fertiliser>>(({ record }) => ({
         ...record,
         applicatorId: record.operatorId,
@@ -124,7 +149,7 @@ function globalGapAnnex(layout: Layout): Register[] {
   return [treatments, dressings];
 }
 
-export const annexes: Record<Scheme, (layout: Layout) => Register[]> = {
+export const annexes: Record<Scheme, (layout: Layout) => ReportTable[]> = {
   national: () => [],
   organic: organicAnnex,
   integrated: integratedAnnex,

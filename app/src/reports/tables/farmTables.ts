@@ -9,7 +9,7 @@ import { latestDay, spanishDate } from '@notebook/domain/values/day';
 
 import { yesOrNo } from '../../describe/recordWords';
 import { numbered } from './layouts';
-import { exact, type Register, type RegisterColumn, spanish, tableOf } from './reportTable';
+import { exact, type ReportColumn, type ReportTable, spanish, tableOf } from './reportTable';
 
 const { t } = spanish;
 
@@ -47,7 +47,7 @@ function pestManagementOf(
 }
 
 /** Section 1 of the official notebook. */
-export function holdingRegisters(book: CampaignBook): Register[] {
+export function holdingTables(book: CampaignBook): ReportTable[] {
   const { farm, campaign } = book;
 
   return [
@@ -55,66 +55,90 @@ export function holdingRegisters(book: CampaignBook): Register[] {
       '1.1 Datos generales de la explotación',
       [farm],
       [
-        ['Explotación', 40, ({ name }) => name],
-        ['Titular: nombre y apellidos o razón social', 50, ({ holderName }) => holderName],
-        ['NIF', 18, ({ holderTaxId }) => holderTaxId],
-        ['Nº de registro de explotaciones', 26, ({ registryNo }) => registryNo],
-        ['Código REA', 24, ({ reaCode }) => reaCode],
-        ['Código REGA', 24, ({ regaCode }) => regaCode],
-        ['Periodo', 34, () => `${spanishDate(campaign.start)} a ${spanishDate(campaign.end)}`],
+        { head: 'Explotación', width: 40, cell: ({ name }) => name },
+        {
+          head: 'Titular: nombre y apellidos o razón social',
+          width: 50,
+          cell: ({ holderName }) => holderName,
+        },
+        { head: 'NIF', width: 18, cell: ({ holderTaxId }) => holderTaxId },
+        {
+          head: 'Nº de registro de explotaciones',
+          width: 26,
+          cell: ({ registryNo }) => registryNo,
+        },
+        { head: 'Código REA', width: 24, cell: ({ reaCode }) => reaCode },
+        { head: 'Código REGA', width: 24, cell: ({ regaCode }) => regaCode },
+        {
+          head: 'Periodo',
+          width: 34,
+          cell: () => `${spanishDate(campaign.start)} a ${spanishDate(campaign.end)}`,
+        },
       ],
     ),
     tableOf(
       '',
       [farm],
       [
-        ['Dirección', 40, ({ address }) => address],
-        ['Localidad', 24, ({ town }) => town],
-        ['C. postal', 13, ({ postalCode }) => postalCode],
-        ['Provincia', 20, ({ province }) => findProvince(province)?.name ?? ''],
-        ['Teléfono', 18, ({ phone }) => phone],
-        ['Correo electrónico', 38, ({ email }) => email],
-        ['Firma del titular o representante, y fecha', 55, () => roomToSign],
+        { head: 'Dirección', width: 40, cell: ({ address }) => address },
+        { head: 'Localidad', width: 24, cell: ({ town }) => town },
+        { head: 'C. postal', width: 13, cell: ({ postalCode }) => postalCode },
+        {
+          head: 'Provincia',
+          width: 20,
+          cell: ({ province }) => findProvince(province)?.name ?? '',
+        },
+        { head: 'Teléfono', width: 18, cell: ({ phone }) => phone },
+        { head: 'Correo electrónico', width: 38, cell: ({ email }) => email },
+        { head: 'Firma del titular o representante, y fecha', width: 55, cell: () => roomToSign },
       ],
     ),
     tableOf('1.2 Personas o empresas que intervienen en los tratamientos', numbered(book.people), [
-      ['Nº de orden', 12, ({ number }) => exact(number)],
-      ['Nombre y apellidos o empresa', 55, ({ name }) => name],
-      ['NIF', 18, ({ taxId }) => taxId],
-      ['Nº inscripción ROPO', 24, ({ ropoNumber }) => ropoNumber],
-      [
-        'Tipo de carné y validez',
-        45,
-        ({ cards }) =>
+      { head: 'Nº de orden', width: 12, cell: ({ number }) => exact(number) },
+      { head: 'Nombre y apellidos o empresa', width: 55, cell: ({ name }) => name },
+      { head: 'NIF', width: 18, cell: ({ taxId }) => taxId },
+      { head: 'Nº inscripción ROPO', width: 24, cell: ({ ropoNumber }) => ropoNumber },
+      {
+        head: 'Tipo de carné y validez',
+        width: 45,
+        cell: ({ cards }) =>
           cards
             .map(
               ({ level, expiry }) =>
                 `${t(`crew.cardLevels.${level}`)}, hasta el ${spanishDate(expiry)}`,
             )
             .join('\n'),
-      ],
+      },
     ]),
     tableOf('1.3 Equipos de aplicación', numbered(book.machines), [
-      ['Nº de orden', 12, ({ number }) => exact(number)],
-      [
-        'Descripción del equipo',
-        55,
-        ({ name, handHeld }) => (handHeld ? `${name} (manual)` : name),
-      ],
-      ['Nº inscripción ROMA o REGANIP', 32, ({ registerNumber }) => registerNumber],
-      ['Fecha de adquisición', 24, ({ boughtOn }) => boughtOn && spanishDate(boughtOn)],
-      [
-        'Fecha de la última inspección',
-        31,
-        ({ inspections }) =>
+      { head: 'Nº de orden', width: 12, cell: ({ number }) => exact(number) },
+      {
+        head: 'Descripción del equipo',
+        width: 55,
+        cell: ({ name, handHeld }) => (handHeld ? `${name} (manual)` : name),
+      },
+      {
+        head: 'Nº inscripción ROMA o REGANIP',
+        width: 32,
+        cell: ({ registerNumber }) => registerNumber,
+      },
+      {
+        head: 'Fecha de adquisición',
+        width: 24,
+        cell: ({ boughtOn }) => boughtOn && spanishDate(boughtOn),
+      },
+      {
+        head: 'Fecha de la última inspección',
+        width: 31,
+        cell: ({ inspections }) =>
           spanishDate(latestDay(inspections.filter((day) => day <= campaign.end)) ?? ''),
-      ],
+      },
     ]),
     tableOf('1.4 Asesor, agrupación o entidad de asesoramiento', advisorsOf(book), [
-      ['Nombre o razón social', 67, ({ name }) => name],
-      ['NIF', 18, ({ taxId }) => taxId],
-      ['Nº de identificación (ROPO)', 32, ({ ropoNumber }) => ropoNumber],
-      ['Tipo de explotación', 37, () => pestManagementOf(book)],
+      { head: 'Nombre o razón social', width: 67, cell: ({ name }) => name },
+      { head: 'NIF', width: 18, cell: ({ taxId }) => taxId },
+      { head: 'Nº de identificación (ROPO)', width: 32, cell: ({ ropoNumber }) => ropoNumber },
+      { head: 'Tipo de explotación', width: 37, cell: () => pestManagementOf(book) },
     ]),
   ];
 }
@@ -148,49 +172,65 @@ const legend =
   'SEC secano, ASP aspersión, LOC localizado, GRA gravedad. AL aire libre, M malla, BP bajo plástico, INV invernadero. AE ecológica, PI integrada, CP certificación privada, AS asistida de asesor.';
 
 /** Section 2: a row for each crop that each plot had in the campaign. */
-export function plotRegisters(book: CampaignBook): Register[] {
+export function plotTables(book: CampaignBook): ReportTable[] {
   const rows = numbered(book.plots).flatMap((plot) =>
     plantingsIn(plot, book.campaign).map((planting) => ({ ...plot, ...planting })),
   );
-  type Column = RegisterColumn<(typeof rows)[number]>;
+  type Column = ReportColumn<(typeof rows)[number]>;
   const identity: Column[] = [
-    ['Nº de orden', 10, ({ number }) => exact(number)],
-    ['Parcela', 30, ({ name }) => name],
+    { head: 'Nº de orden', width: 10, cell: ({ number }) => exact(number) },
+    { head: 'Parcela', width: 30, cell: ({ name }) => name },
   ];
   const crop: Column[] = [
-    ['Especie', 24, (row) => plantingName(row, 'es')],
-    ['Variedad', 20, ({ variety }) => variety],
+    { head: 'Especie', width: 24, cell: (row) => plantingName(row, 'es') },
+    { head: 'Variedad', width: 20, cell: ({ variety }) => variety },
   ];
 
   const agronomic = tableOf('2.1 Datos identificativos y agronómicos de las parcelas', rows, [
     ...identity,
-    ...sigpacHeads.map(([part, head]): Column => [
+    ...sigpacHeads.map(([part, head]): Column => ({
       head,
-      11,
-      ({ sigpacRef }) => exact(splitSigpacReference(sigpacRef)?.[part]),
-    ]),
-    ['Uso SIGPAC', 13, ({ landUse }) => landUse],
-    ['Superficie SIGPAC (ha)', 16, ({ sigpacAreaHa }) => exact(sigpacAreaHa)],
-    ['Superficie cultivada (ha)', 16, ({ areaHa }) => exact(areaHa)],
+      width: 11,
+      cell: ({ sigpacRef }) => exact(splitSigpacReference(sigpacRef)?.[part]),
+    })),
+    { head: 'Uso SIGPAC', width: 13, cell: ({ landUse }) => landUse },
+    { head: 'Superficie SIGPAC (ha)', width: 16, cell: ({ sigpacAreaHa }) => exact(sigpacAreaHa) },
+    { head: 'Superficie cultivada (ha)', width: 16, cell: ({ areaHa }) => exact(areaHa) },
     ...crop,
-    [
-      'Secano o regadío',
-      13,
-      ({ irrigated, irrigationSystem }) =>
+    {
+      head: 'Secano o regadío',
+      width: 13,
+      cell: ({ irrigated, irrigationSystem }) =>
         !irrigated ? 'SEC' : irrigationSystem ? wateringCodes[irrigationSystem] : 'Regadío',
-    ],
-    ['Aire libre o protegido', 15, ({ cover }) => coverLetters[cover]],
-    ['GIP', 8, ({ organic }) => pestManagementOf(book, organic)],
+    },
+    { head: 'Aire libre o protegido', width: 15, cell: ({ cover }) => coverLetters[cover] },
+    { head: 'GIP', width: 8, cell: ({ organic }) => pestManagementOf(book, organic) },
   ]);
 
   const environmental = tableOf('2.2 Datos medioambientales de las parcelas', rows, [
     ...identity,
     ...crop,
-    ['Referencia catastral', 32, ({ cadastralRef }) => cadastralRef],
-    ['Captación de agua de consumo', 24, ({ waterPoint }) => t(`plots.waterPoints.${waterPoint}`)],
-    ['Distancia (m)', 14, ({ waterPointDistanceM }) => exact(waterPointDistanceM)],
-    ['En zona específica', 18, ({ protectedZone }) => t(`plots.protectedZones.${protectedZone}`)],
-    ['Zona vulnerable a nitratos', 20, ({ nitrateZone }) => yesOrNo(nitrateZone, spanish)],
+    { head: 'Referencia catastral', width: 32, cell: ({ cadastralRef }) => cadastralRef },
+    {
+      head: 'Captación de agua de consumo',
+      width: 24,
+      cell: ({ waterPoint }) => t(`plots.waterPoints.${waterPoint}`),
+    },
+    {
+      head: 'Distancia (m)',
+      width: 14,
+      cell: ({ waterPointDistanceM }) => exact(waterPointDistanceM),
+    },
+    {
+      head: 'En zona específica',
+      width: 18,
+      cell: ({ protectedZone }) => t(`plots.protectedZones.${protectedZone}`),
+    },
+    {
+      head: 'Zona vulnerable a nitratos',
+      width: 20,
+      cell: ({ nitrateZone }) => yesOrNo(nitrateZone, spanish),
+    },
   ]);
   return [{ ...agronomic, remark: legend }, environmental];
 }

@@ -17,8 +17,8 @@ import { describeTask, joinParts, nameIn, yesOrNo } from '../../describe/recordW
 import { type Entry, type Layout, notesOf } from './layouts';
 import {
   exact,
-  type Register,
-  type RegisterColumn,
+  type ReportColumn,
+  type ReportTable,
   rounded,
   spanish,
   tableOf,
@@ -26,35 +26,47 @@ import {
 
 const { t } = spanish;
 
-function registerOf<Type extends RecordType>(
+function recordTable<Type extends RecordType>(
   type: Type,
   title: string,
-  columns: RegisterColumn<Entry<RecordOf<Type>>>[],
-): (layout: Layout) => Register {
+  columns: ReportColumn<Entry<RecordOf<Type>>>[],
+): (layout: Layout) => ReportTable {
   return (layout) => tableOf(title, layout.entriesOf(type), [...layout.place, ...columns], notesOf);
 }
 
-export const analysisRegister = registerOf('analysis', '4 Registro de análisis', [
-  ['Material analizado', 16, ({ record }) => t(`registers.materials.${record.material}`)],
-  ['Tipo de análisis', 20, ({ record }) => t(`registers.analysisKinds.${record.kind}`)],
-  ['Nº boletín', 16, ({ record }) => record.reportNumber],
-  [
-    'Laboratorio (nombre y dirección)',
-    45,
-    ({ record }) => joinParts(record.laboratory, record.laboratoryAddress),
-  ],
-  ['Sustancias activas detectadas o resultados', 60, ({ record }) => record.results],
+export const analysisTable = recordTable('analysis', '4 Registro de análisis', [
+  {
+    head: 'Material analizado',
+    width: 16,
+    cell: ({ record }) => t(`occasional.materials.${record.material}`),
+  },
+  {
+    head: 'Tipo de análisis',
+    width: 20,
+    cell: ({ record }) => t(`occasional.analysisKinds.${record.kind}`),
+  },
+  { head: 'Nº boletín', width: 16, cell: ({ record }) => record.reportNumber },
+  {
+    head: 'Laboratorio (nombre y dirección)',
+    width: 45,
+    cell: ({ record }) => joinParts(record.laboratory, record.laboratoryAddress),
+  },
+  {
+    head: 'Sustancias activas detectadas o resultados',
+    width: 60,
+    cell: ({ record }) => record.results,
+  },
 ]);
 
-export const harvestRegister = registerOf('harvest', '5 Registro de cosecha', [
-  ['Cosecha o siega', 13, ({ record }) => (record.mown ? 'Siega' : 'Cosecha')],
-  ['Cantidad (kg)', 15, ({ record, shareOf }) => exact(shareOf(record.kg))],
-  ['Nº de albarán o factura', 20, ({ record }) => record.deliveryNote],
-  ['Nº de lote', 20, ({ record }) => record.lot],
-  ['Cliente', 34, ({ record }) => record.buyer],
-  ['NIF del cliente', 17, ({ record }) => record.buyerTaxId],
-  ['Dirección', 34, ({ record }) => record.buyerAddress],
-  ['Nº de RGSEAA', 19, ({ record }) => record.buyerRegisterNumber],
+export const harvestTable = recordTable('harvest', '5 Registro de cosecha', [
+  { head: 'Cosecha o siega', width: 13, cell: ({ record }) => (record.mown ? 'Siega' : 'Cosecha') },
+  { head: 'Cantidad (kg)', width: 15, cell: ({ record, shareOf }) => exact(shareOf(record.kg)) },
+  { head: 'Nº de albarán o factura', width: 20, cell: ({ record }) => record.deliveryNote },
+  { head: 'Nº de lote', width: 20, cell: ({ record }) => record.lot },
+  { head: 'Cliente', width: 34, cell: ({ record }) => record.buyer },
+  { head: 'NIF del cliente', width: 17, cell: ({ record }) => record.buyerTaxId },
+  { head: 'Dirección', width: 34, cell: ({ record }) => record.buyerAddress },
+  { head: 'Nº de RGSEAA', width: 19, cell: ({ record }) => record.buyerRegisterNumber },
 ]);
 
 const nutrientNames = [
@@ -63,56 +75,63 @@ const nutrientNames = [
   ['k', 'K₂O'],
 ] as const;
 
-export function fertiliserRegister(layout: Layout): Register {
-  type Column = RegisterColumn<Entry<Fertiliser> & { supplied: Nutrients | null }>;
+export function fertiliserTable(layout: Layout): ReportTable {
+  type Column = ReportColumn<Entry<Fertiliser> & { supplied: Nutrients | null }>;
   const entries = layout
     .entriesOf('fertiliser')
     .map((entry) => ({ ...entry, supplied: nutrientsPerHectare(entry.record) }));
 
   const columns: Column[] = [
     ...layout.place,
-    ['Sup. (ha)', 10, ({ record, shareOf }) => exact(shareOf(record.areaHa))],
-    ['Abono o producto', 28, ({ record }) => record.product],
-    [
-      'Clase de material',
-      20,
-      ({ record }) => findFertiliserMaterial(record.materialClass)?.name.es ?? '',
-    ],
-    ['Nº de albarán', 15, ({ record }) => record.deliveryNote],
-    [
-      'Riqueza N / P₂O₅ / K₂O',
-      22,
-      ({ record }) =>
+    { head: 'Sup. (ha)', width: 10, cell: ({ record, shareOf }) => exact(shareOf(record.areaHa)) },
+    { head: 'Abono o producto', width: 28, cell: ({ record }) => record.product },
+    {
+      head: 'Clase de material',
+      width: 20,
+      cell: ({ record }) => findFertiliserMaterial(record.materialClass)?.name.es ?? '',
+    },
+    { head: 'Nº de albarán', width: 15, cell: ({ record }) => record.deliveryNote },
+    {
+      head: 'Riqueza N / P₂O₅ / K₂O',
+      width: 22,
+      cell: ({ record }) =>
         `${[record.n, record.p, record.k].map(exact).join(' / ')} ${t(`recordFields.units.${record.compositionUnit}`)}`,
-    ],
-    ['Dosis', 10, ({ record }) => exact(record.dose)],
-    ['Unidad', 11, ({ record }) => t(`recordFields.units.${record.doseUnit}`)],
-    ...nutrientNames.map(([key, name]): Column => [
-      `${name} (kg/ha)`,
-      12,
-      ({ supplied }) => rounded(supplied?.[key]),
-    ]),
-    ['Tipo', 15, ({ record }) => record.kind && t(`recordFields.kinds.${record.kind}`)],
-    ['Método', 20, ({ record }) => t(`recordFields.methods.${record.method}`)],
-    ['Proveedor', 22, ({ record }) => joinParts(record.supplier, record.supplierCode)],
-    ...nutrientForms.map((form): Column => [
-      t(`recordFields.${form}`),
-      null,
-      ({ record }) => exact(record[form]),
-    ]),
-    ['Operario', null, ({ record }) => nameIn(layout.book.people, record.operatorId)],
-    ['Equipo', null, ({ record }) => nameIn(layout.book.machines, record.machineId)],
-    ['Nº REGFER', null, ({ record }) => record.contractorNumber],
+    },
+    { head: 'Dosis', width: 10, cell: ({ record }) => exact(record.dose) },
+    { head: 'Unidad', width: 11, cell: ({ record }) => t(`recordFields.units.${record.doseUnit}`) },
+    ...nutrientNames.map(([key, name]): Column => ({
+      head: `${name} (kg/ha)`,
+      width: 12,
+      cell: ({ supplied }) => rounded(supplied?.[key]),
+    })),
+    {
+      head: 'Tipo',
+      width: 15,
+      cell: ({ record }) => record.kind && t(`recordFields.kinds.${record.kind}`),
+    },
+    { head: 'Método', width: 20, cell: ({ record }) => t(`recordFields.methods.${record.method}`) },
+    {
+      head: 'Proveedor',
+      width: 22,
+      cell: ({ record }) => joinParts(record.supplier, record.supplierCode),
+    },
+    ...nutrientForms.map((form): Column => ({
+      head: t(`recordFields.${form}`),
+      cell: ({ record }) => exact(record[form]),
+    })),
+    { head: 'Operario', cell: ({ record }) => nameIn(layout.book.people, record.operatorId) },
+    { head: 'Equipo', cell: ({ record }) => nameIn(layout.book.machines, record.machineId) },
+    { head: 'Nº REGFER', cell: ({ record }) => record.contractorNumber },
   ];
   return tableOf('6 Registro de fertilización', entries, columns, notesOf);
 }
 
-export function fertiliserPlanRegister(layout: Layout): Register {
+export function fertiliserPlanTable(layout: Layout): ReportTable {
   const { book } = layout;
   const dressings = recordsOfType(book.records, 'fertiliser');
 
   const nutrientColumns = nutrientNames.flatMap(
-    ([key, name]): RegisterColumn<Entry<FertiliserPlan>>[] => {
+    ([key, name]): ReportColumn<Entry<FertiliserPlan>>[] => {
       const rates = kilosPerHectareByPlot(
         book,
         dressings,
@@ -125,24 +144,36 @@ export function fertiliserPlanRegister(layout: Layout): Register {
         );
 
       return [
-        [`${name} recomendado (kg/ha)`, 20, ({ record }) => exact(record[key])],
-        [
-          `${name} aportado (kg/ha)`,
-          16,
-          (entry) => (entry.plots.length > 0 ? rounded(meanRate(entry)) : ''),
-        ],
+        {
+          head: `${name} recomendado (kg/ha)`,
+          width: 20,
+          cell: ({ record }) => exact(record[key]),
+        },
+        {
+          head: `${name} aportado (kg/ha)`,
+          width: 16,
+          cell: (entry) => (entry.plots.length > 0 ? rounded(meanRate(entry)) : ''),
+        },
       ];
     },
   );
 
-  return registerOf('fertiliser-plan', '7.1 Plan de abonado', [
-    ['Producción esperada (kg/ha)', 18, ({ record }) => exact(record.expectedYieldKgHa)],
-    ['Cultivo precedente', 22, ({ record }) => cropName(record.previousCrop, 'es')],
+  return recordTable('fertiliser-plan', '7.1 Plan de abonado', [
+    {
+      head: 'Producción esperada (kg/ha)',
+      width: 18,
+      cell: ({ record }) => exact(record.expectedYieldKgHa),
+    },
+    {
+      head: 'Cultivo precedente',
+      width: 22,
+      cell: ({ record }) => cropName(record.previousCrop, 'es'),
+    },
     ...nutrientColumns,
   ])(layout);
 }
 
-export function irrigationRegister(layout: Layout): Register {
+export function irrigationTable(layout: Layout): ReportTable {
   const soFar = new Map<Plot, Big>();
   const entries = layout.entriesOf('irrigation').map((entry) => {
     const rate = perHectare(entry.record.m3, entry.record.areaHa);
@@ -161,36 +192,64 @@ export function irrigationRegister(layout: Layout): Register {
     return [...new Set(systems)].map((system) => t(`terms.irrigationSystems.${system}`)).join(', ');
   }
 
-  const columns: RegisterColumn<(typeof entries)[number]>[] = [
+  const columns: ReportColumn<(typeof entries)[number]>[] = [
     ...layout.place,
-    ['Superficie regada (ha)', 15, ({ record, shareOf }) => exact(shareOf(record.areaHa))],
-    ['Sistema de riego', 24, systemOf],
-    ['Origen del agua', 18, ({ record }) => t(`recordFields.sources.${record.source}`)],
-    ['Volumen (m³)', 15, ({ record, shareOf }) => exact(shareOf(record.m3))],
-    ['Volumen (m³/ha)', 15, ({ rate }) => rounded(rate)],
-    ['Acumulado (m³/ha)', 20, ({ totals }) => totals.join(' / ')],
-    ['N nítrico (mg/l)', 13, ({ record }) => exact(record.nitricNitrogen)],
-    ['P₂O₅ soluble (mg/l)', 13, ({ record }) => exact(record.solublePhosphorus)],
-    ['Duración (min)', null, ({ record }) => exact(record.durationMin)],
+    {
+      head: 'Superficie regada (ha)',
+      width: 15,
+      cell: ({ record, shareOf }) => exact(shareOf(record.areaHa)),
+    },
+    { head: 'Sistema de riego', width: 24, cell: systemOf },
+    {
+      head: 'Origen del agua',
+      width: 18,
+      cell: ({ record }) => t(`recordFields.sources.${record.source}`),
+    },
+    { head: 'Volumen (m³)', width: 15, cell: ({ record, shareOf }) => exact(shareOf(record.m3)) },
+    { head: 'Volumen (m³/ha)', width: 15, cell: ({ rate }) => rounded(rate) },
+    { head: 'Acumulado (m³/ha)', width: 20, cell: ({ totals }) => totals.join(' / ') },
+    { head: 'N nítrico (mg/l)', width: 13, cell: ({ record }) => exact(record.nitricNitrogen) },
+    {
+      head: 'P₂O₅ soluble (mg/l)',
+      width: 13,
+      cell: ({ record }) => exact(record.solublePhosphorus),
+    },
+    { head: 'Duración (min)', cell: ({ record }) => exact(record.durationMin) },
   ];
   return tableOf('8 Riego', entries, columns, notesOf);
 }
 
-export const grazingRegister = registerOf('grazing', '9.1 Pastoreo', [
-  ['Fecha de fin', 16, ({ record }) => (record.endDate ? spanishDate(record.endDate) : 'En curso')],
-  ['Especie animal', 18, ({ record }) => t(`recordFields.speciesNames.${record.species}`)],
-  ['REGA', 22, ({ record }) => record.regaCode],
-  ['Nº de animales', 14, ({ record }) => exact(record.headCount)],
-  ['Animales propios', 14, ({ record }) => yesOrNo(record.ownAnimals, spanish)],
+export const grazingTable = recordTable('grazing', '9.1 Pastoreo', [
+  {
+    head: 'Fecha de fin',
+    width: 16,
+    cell: ({ record }) => (record.endDate ? spanishDate(record.endDate) : 'En curso'),
+  },
+  {
+    head: 'Especie animal',
+    width: 18,
+    cell: ({ record }) => t(`recordFields.speciesNames.${record.species}`),
+  },
+  { head: 'REGA', width: 22, cell: ({ record }) => record.regaCode },
+  { head: 'Nº de animales', width: 14, cell: ({ record }) => exact(record.headCount) },
+  {
+    head: 'Animales propios',
+    width: 14,
+    cell: ({ record }) => yesOrNo(record.ownAnimals, spanish),
+  },
 ]);
 
-export const workRegister = registerOf('work', 'Labores culturales', [
-  ['Labor', 40, ({ record }) => describeTask(record, spanish)],
-  ['Horas', 12, ({ record, shareOf }) => exact(record.hours && shareOf(record.hours))],
-  ['Trabajadores', 14, ({ record }) => exact(record.workers)],
+export const workTable = recordTable('work', 'Labores culturales', [
+  { head: 'Labor', width: 40, cell: ({ record }) => describeTask(record, spanish) },
+  {
+    head: 'Horas',
+    width: 12,
+    cell: ({ record, shareOf }) => exact(record.hours && shareOf(record.hours)),
+  },
+  { head: 'Trabajadores', width: 14, cell: ({ record }) => exact(record.workers) },
 ]);
 
-export const phenologyRegister = registerOf('phenology', 'Fenología', [
-  ['BBCH', 10, ({ record }) => record.stageCode],
-  ['Estado', 56, ({ record }) => translateStage(record, 'es')],
+export const phenologyTable = recordTable('phenology', 'Fenología', [
+  { head: 'BBCH', width: 10, cell: ({ record }) => record.stageCode },
+  { head: 'Estado', width: 56, cell: ({ record }) => translateStage(record, 'es') },
 ]);

@@ -12,9 +12,9 @@ import { spanishDate } from '@notebook/domain/values/day';
 import type { Decimal } from '@notebook/domain/values/decimal';
 import type { Bookkeeping } from '@notebook/domain/values/saved';
 
-import { exact, type RegisterColumn } from './reportTable';
+import { exact, type ReportColumn } from './reportTable';
 
-/** A row of a register: a record on all its plots, or on one of them with that one's share. */
+/** A row of a table: a record on all its plots, or on one of them with that one's share. */
 export type Entry<Cited extends FieldRecord = FieldRecord> = {
   record: Cited;
   plots: Plot[];
@@ -26,10 +26,10 @@ export type Layout = {
   book: CampaignBook;
   entriesOf<Type extends RecordType>(type: Type): Entry<RecordOf<Type>>[];
   /** The date, the plots and their crop. */
-  place: RegisterColumn<Entry>[];
+  place: ReportColumn<Entry>[];
   crew<Row>(
     idsOf: (row: Row) => { applicatorId: string | null; machineId: string | null },
-  ): RegisterColumn<Row>[];
+  ): ReportColumn<Row>[];
 };
 
 /** By the order in which they were added, so that a new one changes no other's number. */
@@ -50,11 +50,15 @@ function ofPlantings(
       .join(', ');
 }
 
-const dateColumn: RegisterColumn<Entry> = ['Fecha', 16, ({ record }) => spanishDate(record.date)];
-const cropColumns: RegisterColumn<Entry>[] = [
-  ['Especie', 18, ofPlantings((planting) => plantingName(planting, 'es'))],
-  ['Código EPPO', null, ofPlantings(({ crop }) => findCrop(crop)?.eppoCode)],
-  ['Variedad', 17, ofPlantings(({ variety }) => variety)],
+const dateColumn: ReportColumn<Entry> = {
+  head: 'Fecha',
+  width: 16,
+  cell: ({ record }) => spanishDate(record.date),
+};
+const cropColumns: ReportColumn<Entry>[] = [
+  { head: 'Especie', width: 18, cell: ofPlantings((planting) => plantingName(planting, 'es')) },
+  { head: 'Código EPPO', cell: ofPlantings(({ crop }) => findCrop(crop)?.eppoCode) },
+  { head: 'Variedad', width: 17, cell: ofPlantings(({ variety }) => variety) },
 ];
 
 /** A row a record. Plots, people and machines are cited by their order numbers. */
@@ -77,10 +81,18 @@ export function printedLayout(book: CampaignBook): Layout {
         plots: book.plotsOf(record),
         shareOf: (amount) => amount,
       })),
-    place: [['Id. parcelas', 14, citePlots], ...cropColumns, dateColumn],
+    place: [{ head: 'Id. parcelas', width: 14, cell: citePlots }, ...cropColumns, dateColumn],
     crew: (idsOf) => [
-      ['Aplicador', 14, (row) => exact(people.get(idsOf(row).applicatorId)?.number)],
-      ['Equipo', 11, (row) => exact(machines.get(idsOf(row).machineId)?.number)],
+      {
+        head: 'Aplicador',
+        width: 14,
+        cell: (row) => exact(people.get(idsOf(row).applicatorId)?.number),
+      },
+      {
+        head: 'Equipo',
+        width: 11,
+        cell: (row) => exact(machines.get(idsOf(row).machineId)?.number),
+      },
     ],
   };
 }
@@ -96,26 +108,24 @@ export function spreadsheetLayout(book: CampaignBook): Layout {
         onEachPlot(record, book.plotsOf(record)),
       ),
     place: [
-      ['Explotación', null, () => book.farm.name],
-      ['NIF del titular', null, () => book.farm.holderTaxId],
+      { head: 'Explotación', cell: () => book.farm.name },
+      { head: 'NIF del titular', cell: () => book.farm.holderTaxId },
       dateColumn,
-      ['Parcela', null, ({ plots }) => plots[0]?.name ?? ''],
-      ['Referencia SIGPAC', null, ({ plots }) => plots[0]?.sigpacRef ?? ''],
+      { head: 'Parcela', cell: ({ plots }) => plots[0]?.name ?? '' },
+      { head: 'Referencia SIGPAC', cell: ({ plots }) => plots[0]?.sigpacRef ?? '' },
       ...cropColumns,
     ],
     crew: (idsOf) => [
-      ['Aplicador', null, (row) => people.get(idsOf(row).applicatorId)?.name ?? ''],
-      [
-        'Nº ROPO del aplicador',
-        null,
-        (row) => people.get(idsOf(row).applicatorId)?.ropoNumber ?? '',
-      ],
-      ['Equipo', null, (row) => machines.get(idsOf(row).machineId)?.name ?? ''],
-      [
-        'Nº ROMA o REGANIP',
-        null,
-        (row) => machines.get(idsOf(row).machineId)?.registerNumber ?? '',
-      ],
+      { head: 'Aplicador', cell: (row) => people.get(idsOf(row).applicatorId)?.name ?? '' },
+      {
+        head: 'Nº ROPO del aplicador',
+        cell: (row) => people.get(idsOf(row).applicatorId)?.ropoNumber ?? '',
+      },
+      { head: 'Equipo', cell: (row) => machines.get(idsOf(row).machineId)?.name ?? '' },
+      {
+        head: 'Nº ROMA o REGANIP',
+        cell: (row) => machines.get(idsOf(row).machineId)?.registerNumber ?? '',
+      },
     ],
   };
 }

@@ -7,32 +7,32 @@ import { wordsIn } from '../../i18n/useWords';
 /** The notebook is handed to a Spanish inspector, whatever the app's language. */
 export const spanish = wordsIn.es;
 
-/** `width` is its share of a printed page. A column with none goes only in the CSV. */
-export type RegisterColumn<Row> = [
-  head: string,
-  width: number | null,
-  cell: (row: Row) => string | null,
-];
+export type ReportColumn<Row> = {
+  head: string;
+  /** The column's share of a printed page. A column with no width goes only in the CSV. */
+  width?: number;
+  cell: (row: Row) => string | null;
+};
 
 /** One table of the notebook, as text. */
-export type Register = {
+export type ReportTable = {
   title: string;
   remark?: string;
-  columns: { head: string; width: number | null }[];
+  columns: { head: string; width?: number }[];
   rows: { cells: string[]; note: string }[];
 };
 
 export function tableOf<Row>(
   title: string,
   rows: Row[],
-  columns: RegisterColumn<Row>[],
+  columns: ReportColumn<Row>[],
   noteOf?: (row: Row) => string,
-): Register {
+): ReportTable {
   return {
     title,
-    columns: columns.map(([head, width]) => ({ head, width })),
+    columns: columns.map(({ head, width }) => ({ head, width })),
     rows: rows.map((row) => ({
-      cells: columns.map(([, , cell]) => cell(row) ?? ''),
+      cells: columns.map(({ cell }) => cell(row) ?? ''),
       note: noteOf?.(row) ?? '',
     })),
   };

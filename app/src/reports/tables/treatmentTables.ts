@@ -15,8 +15,8 @@ import { describeDose } from '../../describe/treatmentWords';
 import { type Entry, type Layout, notesOf } from './layouts';
 import {
   exact,
-  type Register,
-  type RegisterColumn,
+  type ReportColumn,
+  type ReportTable,
   rounded,
   spanish,
   tableOf,
@@ -37,17 +37,17 @@ export function lineEntriesOf(layout: Layout): LineEntry[] {
 
 type Controlled = { record: { justification: Justification | null; efficacy: Efficacy | null } };
 
-export const reasonColumn: RegisterColumn<Controlled> = [
-  'Justificación de la actuación',
-  24,
-  ({ record }: Controlled): string | null =>
+export const reasonColumn: ReportColumn<Controlled> = {
+  head: 'Justificación de la actuación',
+  width: 24,
+  cell: ({ record }: Controlled): string | null =>
     record.justification && t(`terms.justifications.${record.justification}`),
-];
-const efficacyColumn: RegisterColumn<Controlled> = [
-  'Eficacia',
-  12,
-  ({ record }) => record.efficacy && t(`terms.efficacies.${record.efficacy}`),
-];
+};
+const efficacyColumn: ReportColumn<Controlled> = {
+  head: 'Eficacia',
+  width: 12,
+  cell: ({ record }) => record.efficacy && t(`terms.efficacies.${record.efficacy}`),
+};
 
 export function describeSigner(signer: Signer | null): string {
   return signer ? `${signer.name}, ROPO ${signer.ropoNumber}, ${spanishDate(signer.signedOn)}` : '';
@@ -61,36 +61,47 @@ export function describeWeather({ sky, windSpeed, temperatureC }: Treatment): st
   );
 }
 
-export function treatmentRegister(layout: Layout): Register {
-  const columns: RegisterColumn<LineEntry>[] = [
+export function treatmentTable(layout: Layout): ReportTable {
+  const columns: ReportColumn<LineEntry>[] = [
     ...layout.place,
-    ['Hora', 9, ({ record }) => record.startTime],
-    ['BBCH', 10, ({ record }) => record.stageCode],
-    ['Superficie tratada (ha)', 15, ({ record, shareOf }) => exact(shareOf(record.areaHa))],
-    ['Problema fitosanitario', 26, ({ line }) => line.pest],
+    { head: 'Hora', width: 9, cell: ({ record }) => record.startTime },
+    { head: 'BBCH', width: 10, cell: ({ record }) => record.stageCode },
+    {
+      head: 'Superficie tratada (ha)',
+      width: 15,
+      cell: ({ record, shareOf }) => exact(shareOf(record.areaHa)),
+    },
+    { head: 'Problema fitosanitario', width: 26, cell: ({ line }) => line.pest },
     ...layout.crew<LineEntry>(({ record }) => record),
-    ['Nombre comercial', 24, ({ line }) => line.productName],
-    ['Sustancia activa', 23, ({ line }) => line.substances.join(' + ')],
-    ['Nº registro', 15, ({ line }) => line.regNo],
-    ['Dosis', 10, ({ line }) => exact(line.doseValue)],
-    ['Unidad de dosis', 12, ({ line }) => doseUnitText(line.doseUnit, spanish)],
-    [
-      'Cantidad por ha',
-      14,
-      ({ line, record }) => rounded(perHectare(line.totalProduct, record.areaHa)),
-    ],
-    ['Cantidad total', 14, ({ line, shareOf }) => rounded(shareOf(line.totalProduct))],
-    ['Unidad', 11, ({ line }) => measureSigns[line.totalMeasure]],
+    { head: 'Nombre comercial', width: 24, cell: ({ line }) => line.productName },
+    { head: 'Sustancia activa', width: 23, cell: ({ line }) => line.substances.join(' + ') },
+    { head: 'Nº registro', width: 15, cell: ({ line }) => line.regNo },
+    { head: 'Dosis', width: 10, cell: ({ line }) => exact(line.doseValue) },
+    {
+      head: 'Unidad de dosis',
+      width: 12,
+      cell: ({ line }) => doseUnitText(line.doseUnit, spanish),
+    },
+    {
+      head: 'Cantidad por ha',
+      width: 14,
+      cell: ({ line, record }) => rounded(perHectare(line.totalProduct, record.areaHa)),
+    },
+    {
+      head: 'Cantidad total',
+      width: 14,
+      cell: ({ line, shareOf }) => rounded(shareOf(line.totalProduct)),
+    },
+    { head: 'Unidad', width: 11, cell: ({ line }) => measureSigns[line.totalMeasure] },
     efficacyColumn,
-    [
-      'Caldo (l)',
-      null,
-      ({ record, shareOf }) => rounded(record.tankVolumeL && shareOf(record.tankVolumeL)),
-    ],
-    ['Plazo de seguridad', null, ({ line }) => safetyText(line.safetyDays, spanish)],
-    ['Justificación de la actuación', null, reasonColumn[2]],
-    ['Asesor', null, ({ record }) => describeSigner(layout.book.signerOf(record))],
-    ['Tiempo', null, ({ record }) => describeWeather(record)],
+    {
+      head: 'Caldo (l)',
+      cell: ({ record, shareOf }) => rounded(record.tankVolumeL && shareOf(record.tankVolumeL)),
+    },
+    { head: 'Plazo de seguridad', cell: ({ line }) => safetyText(line.safetyDays, spanish) },
+    { head: 'Justificación de la actuación', cell: reasonColumn.cell },
+    { head: 'Asesor', cell: ({ record }) => describeSigner(layout.book.signerOf(record)) },
+    { head: 'Tiempo', cell: ({ record }) => describeWeather(record) },
   ];
   return tableOf(
     '3.1 Registro de actuaciones fitosanitarias de la parcela',
@@ -109,42 +120,54 @@ function remarksOn({ record, line }: LineEntry): string {
   return joinParts(outside, line === record.lines.at(-1) ? record.notes : '');
 }
 
-export function advisedRegister(layout: Layout): Register {
+export function advisedTable(layout: Layout): ReportTable {
   return tableOf(
     '3.1 bis Actuaciones objeto de asesoramiento: alternativas químicas',
     lineEntriesOf(layout),
     [
       ...layout.place,
-      ['Superficie cultivada (ha)', 15, ({ plots, record }) => exact(areaOn(plots, record.date))],
-      ['Superficie tratada (ha)', 15, ({ record }) => exact(record.areaHa)],
-      ['Plaga', 30, ({ line }) => line.pest],
+      {
+        head: 'Superficie cultivada (ha)',
+        width: 15,
+        cell: ({ plots, record }) => exact(areaOn(plots, record.date)),
+      },
+      { head: 'Superficie tratada (ha)', width: 15, cell: ({ record }) => exact(record.areaHa) },
+      { head: 'Plaga', width: 30, cell: ({ line }) => line.pest },
       reasonColumn,
-      ['Nombre comercial', 26, ({ line }) => line.productName],
-      ['Nº registro', 15, ({ line }) => line.regNo],
-      ['Dosis utilizada', 16, ({ line }) => describeDose(line, spanish)],
+      { head: 'Nombre comercial', width: 26, cell: ({ line }) => line.productName },
+      { head: 'Nº registro', width: 15, cell: ({ line }) => line.regNo },
+      { head: 'Dosis utilizada', width: 16, cell: ({ line }) => describeDose(line, spanish) },
       efficacyColumn,
-      [
-        'Validación del asesor',
-        40,
-        ({ record }) => describeSigner(layout.book.signerOf(record)) || 'Sin firma',
-      ],
+      {
+        head: 'Validación del asesor',
+        width: 40,
+        cell: ({ record }) => describeSigner(layout.book.signerOf(record)) || 'Sin firma',
+      },
     ],
   );
 }
 
-export function nonChemicalRegister(layout: Layout): Register {
-  const columns: RegisterColumn<Entry<NonChemical>>[] = [
+export function nonChemicalTable(layout: Layout): ReportTable {
+  const columns: ReportColumn<Entry<NonChemical>>[] = [
     ...layout.place,
-    ['Superficie tratada (ha)', 15, ({ record, shareOf }) => exact(shareOf(record.areaHa))],
-    ['Plaga', 28, ({ record }) => record.pest],
+    {
+      head: 'Superficie tratada (ha)',
+      width: 15,
+      cell: ({ record, shareOf }) => exact(shareOf(record.areaHa)),
+    },
+    { head: 'Plaga', width: 28, cell: ({ record }) => record.pest },
     reasonColumn,
-    ['Tipo de medida', 30, ({ record }) => t(`registers.measures.${record.measure}`)],
-    ['Intensidad', 15, ({ record }) => exact(record.intensity)],
-    [
-      'Unidad',
-      15,
-      ({ record }) => record.intensity && t(`recordFields.units.${record.intensityUnit}`),
-    ],
+    {
+      head: 'Tipo de medida',
+      width: 30,
+      cell: ({ record }) => t(`occasional.measures.${record.measure}`),
+    },
+    { head: 'Intensidad', width: 15, cell: ({ record }) => exact(record.intensity) },
+    {
+      head: 'Unidad',
+      width: 15,
+      cell: ({ record }) => record.intensity && t(`recordFields.units.${record.intensityUnit}`),
+    },
     ...layout.crew<Entry<NonChemical>>(({ record }) => record),
     efficacyColumn,
   ];
@@ -156,22 +179,36 @@ export function nonChemicalRegister(layout: Layout): Register {
   );
 }
 
-export function treatedSeedRegister(layout: Layout): Register {
-  const columns: RegisterColumn<Entry<TreatedSeed>>[] = [
+export function treatedSeedTable(layout: Layout): ReportTable {
+  const columns: ReportColumn<Entry<TreatedSeed>>[] = [
     ...layout.place,
-    ['Superficie sembrada (ha)', 16, ({ record, shareOf }) => exact(shareOf(record.areaHa))],
-    ['Cantidad de semilla (kg)', 16, ({ record, shareOf }) => exact(shareOf(record.seedKg))],
-    ['Nombre comercial', 26, ({ record }) => record.productName],
-    ['Materia activa', 24, ({ record }) => record.substance],
-    ['Nº registro', 15, ({ record }) => record.regNo],
-    ['Lote', 15, ({ record }) => record.lot],
-    ['Origen', 28, ({ record }) => t(`registers.treatmentPlaces.${record.treatedAt}`)],
-    [
-      'Cantidad de producto',
-      null,
-      ({ record, shareOf }) => exact(record.totalProduct && shareOf(record.totalProduct)),
-    ],
-    ['Unidad', null, ({ record }) => record.totalProduct && measureSigns[record.totalMeasure]],
+    {
+      head: 'Superficie sembrada (ha)',
+      width: 16,
+      cell: ({ record, shareOf }) => exact(shareOf(record.areaHa)),
+    },
+    {
+      head: 'Cantidad de semilla (kg)',
+      width: 16,
+      cell: ({ record, shareOf }) => exact(shareOf(record.seedKg)),
+    },
+    { head: 'Nombre comercial', width: 26, cell: ({ record }) => record.productName },
+    { head: 'Materia activa', width: 24, cell: ({ record }) => record.substance },
+    { head: 'Nº registro', width: 15, cell: ({ record }) => record.regNo },
+    { head: 'Lote', width: 15, cell: ({ record }) => record.lot },
+    {
+      head: 'Origen',
+      width: 28,
+      cell: ({ record }) => t(`occasional.treatmentPlaces.${record.treatedAt}`),
+    },
+    {
+      head: 'Cantidad de producto',
+      cell: ({ record, shareOf }) => exact(record.totalProduct && shareOf(record.totalProduct)),
+    },
+    {
+      head: 'Unidad',
+      cell: ({ record }) => record.totalProduct && measureSigns[record.totalMeasure],
+    },
   ];
   return tableOf(
     '3.2 Registro de uso de semilla tratada',
@@ -197,24 +234,32 @@ const storeHeads = {
   ],
 } as const;
 
-export function storeRegister(layout: Layout, target: keyof typeof storeHeads = 'all'): Register {
+export function storeTable(layout: Layout, target: keyof typeof storeHeads = 'all'): ReportTable {
   const [title, subject] = storeHeads[target];
   const records = recordsOfType(layout.book.records, 'store-treatment').filter(
     (record) => target === 'all' || record.target === target,
   );
 
-  const columns: RegisterColumn<StoreTreatment>[] = [
-    ['Fecha', 14, ({ date }) => spanishDate(date)],
-    [subject, 45, ({ description }) => description],
-    ['Problemática fitosanitaria', 32, ({ pest }) => pest],
-    ['Cantidad o volumen tratado', 18, ({ amountTreated }) => exact(amountTreated)],
-    ['Unidad tratada', 11, (record) => t(`registers.targetUnits.${record.target}`)],
-    ['Nombre comercial', 30, ({ productName }) => productName],
-    ['Nº registro', 15, ({ regNo }) => regNo],
-    ['Cantidad utilizada', 14, ({ totalProduct }) => exact(totalProduct)],
-    ['Unidad', 11, ({ totalMeasure }) => measureSigns[totalMeasure]],
+  const columns: ReportColumn<StoreTreatment>[] = [
+    { head: 'Fecha', width: 14, cell: ({ date }) => spanishDate(date) },
+    { head: subject, width: 45, cell: ({ description }) => description },
+    { head: 'Problemática fitosanitaria', width: 32, cell: ({ pest }) => pest },
+    {
+      head: 'Cantidad o volumen tratado',
+      width: 18,
+      cell: ({ amountTreated }) => exact(amountTreated),
+    },
+    {
+      head: 'Unidad tratada',
+      width: 11,
+      cell: (record) => t(`occasional.targetUnits.${record.target}`),
+    },
+    { head: 'Nombre comercial', width: 30, cell: ({ productName }) => productName },
+    { head: 'Nº registro', width: 15, cell: ({ regNo }) => regNo },
+    { head: 'Cantidad utilizada', width: 14, cell: ({ totalProduct }) => exact(totalProduct) },
+    { head: 'Unidad', width: 11, cell: ({ totalMeasure }) => measureSigns[totalMeasure] },
     ...layout.crew<StoreTreatment>((record) => record),
-    ['Eficacia', 12, (record) => efficacyColumn[2]({ record })],
+    { head: 'Eficacia', width: 12, cell: (record) => efficacyColumn.cell({ record }) },
   ];
   return tableOf(title, records, columns, ({ notes }) => notes);
 }

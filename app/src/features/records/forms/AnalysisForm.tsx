@@ -33,22 +33,22 @@ export function AnalysisForm(parameters: RecordFormParameters): ReactNode {
   return (
     <RecordFrame form={form}>
       <ChoiceField
-        label={t('registers.material')}
-        options={optionsOf(analysedMaterials, (material) => t(`registers.materials.${material}`))}
+        label={t('occasional.material')}
+        options={optionsOf(analysedMaterials, (material) => t(`occasional.materials.${material}`))}
         {...form.field('material')}
       />
       <ChoiceField
-        label={t('registers.analysisKind')}
-        options={optionsOf(analysisKinds, (kind) => t(`registers.analysisKinds.${kind}`))}
+        label={t('occasional.analysisKind')}
+        options={optionsOf(analysisKinds, (kind) => t(`occasional.analysisKinds.${kind}`))}
         {...form.field('kind')}
       />
-      <TextField label={t('registers.laboratory')} {...form.field('laboratory')} />
-      <TextField label={t('registers.laboratoryAddress')} {...form.field('laboratoryAddress')} />
-      <CodeField label={t('registers.reportNumber')} {...form.field('reportNumber')} />
+      <TextField label={t('occasional.laboratory')} {...form.field('laboratory')} />
+      <TextField label={t('occasional.laboratoryAddress')} {...form.field('laboratoryAddress')} />
+      <CodeField label={t('occasional.reportNumber')} {...form.field('reportNumber')} />
       <TextField
         multiline
-        label={t('registers.results')}
-        hint={t('registers.resultsHint')}
+        label={t('occasional.results')}
+        hint={t('occasional.resultsHint')}
         {...form.field('results')}
       />
     </RecordFrame>

@@ -32,23 +32,23 @@ export function FertiliserPlanForm(parameters: RecordFormParameters): ReactNode 
   return (
     <RecordFrame form={form}>
       <NumberField
-        label={t('registers.expectedYield')}
+        label={t('occasional.expectedYield')}
         unit="kg/ha"
         {...form.field('expectedYieldKgHa')}
       />
       <CropField
-        label={t('registers.previousCrop')}
+        label={t('occasional.previousCrop')}
         farmId={parameters.farmId}
         {...form.field('previousCrop')}
       />
-      <FieldFrame label={t('registers.needs')}>
+      <FieldFrame label={t('occasional.needs')}>
         <SideBySide>
           <NumberField label="N" {...form.field('n')} />
           <NumberField label="P₂O₅" {...form.field('p')} />
           <NumberField label="K₂O" {...form.field('k')} />
         </SideBySide>
       </FieldFrame>
-      <SwitchField label={t('registers.madeWithTool')} {...form.field('madeWithTool')} />
+      <SwitchField label={t('occasional.madeWithTool')} {...form.field('madeWithTool')} />
     </RecordFrame>
   );
 }

@@ -43,13 +43,13 @@ export function NonChemicalForm(parameters: RecordFormParameters): ReactNode {
   return (
     <RecordFrame form={form}>
       <SelectField
-        label={t('registers.measure')}
-        options={optionsOf(nonChemicalMeasures, (measure) => t(`registers.measures.${measure}`))}
+        label={t('occasional.measure')}
+        options={optionsOf(nonChemicalMeasures, (measure) => t(`occasional.measures.${measure}`))}
         {...form.field('measure')}
       />
       <PestField {...form.field('pest')} onPick={form.update} />
       <NumberField
-        label={t('registers.intensity')}
+        label={t('occasional.intensity')}
         unit={unitText(form.values.intensityUnit)}
         {...form.field('intensity')}
       />

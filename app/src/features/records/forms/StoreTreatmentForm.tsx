@@ -51,25 +51,25 @@ export function StoreTreatmentForm(parameters: RecordFormParameters): ReactNode 
   return (
     <RecordFrame form={form}>
       <ChoiceField
-        label={t('registers.target')}
-        options={optionsOf(storeTargets, (value) => t(`registers.targets.${value}`))}
+        label={t('occasional.target')}
+        options={optionsOf(storeTargets, (value) => t(`occasional.targets.${value}`))}
         {...form.field('target')}
       />
       <TextField
-        label={t('registers.description')}
-        hint={t(`registers.descriptionHints.${target}`)}
+        label={t('occasional.description')}
+        hint={t(`occasional.descriptionHints.${target}`)}
         {...form.field('description')}
       />
       <NumberField
-        label={t('registers.amountTreated')}
-        unit={t(`registers.targetUnits.${target}`)}
+        label={t('occasional.amountTreated')}
+        unit={t(`occasional.targetUnits.${target}`)}
         {...form.field('amountTreated')}
       />
       <PestField {...form.field('pest')} onPick={form.update} />
-      <TextField label={t('registers.product')} {...form.field('productName')} />
-      <CodeField label={t('registers.regNo')} {...form.field('regNo')} />
+      <TextField label={t('occasional.product')} {...form.field('productName')} />
+      <CodeField label={t('occasional.regNo')} {...form.field('regNo')} />
       <NumberField
-        label={t('registers.totalProduct')}
+        label={t('occasional.totalProduct')}
         unit={totalMeasure ?? undefined}
         {...form.field('totalProduct')}
       />
@@ -78,8 +78,8 @@ export function StoreTreatmentForm(parameters: RecordFormParameters): ReactNode 
       <MoreDetails needed={parameters.details || form.hasErrorIn('targetCode')}>
         {target !== 'vehicle' && (
           <CountField
-            label={t('registers.targetCode')}
-            hint={t('registers.targetCodeHint')}
+            label={t('occasional.targetCode')}
+            hint={t('occasional.targetCodeHint')}
             maxLength={10}
             {...form.field('targetCode')}
           />

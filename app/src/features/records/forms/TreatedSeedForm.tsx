@@ -40,23 +40,25 @@ export function TreatedSeedForm(parameters: RecordFormParameters): ReactNode {
 
   return (
     <RecordFrame form={form}>
-      <NumberField label={t('registers.seed')} unit="kg" {...form.field('seedKg')} />
+      <NumberField label={t('occasional.seed')} unit="kg" {...form.field('seedKg')} />
       <ChoiceField
-        label={t('registers.treatedAt')}
-        options={optionsOf(seedTreatmentPlaces, (place) => t(`registers.treatmentPlaces.${place}`))}
+        label={t('occasional.treatedAt')}
+        options={optionsOf(seedTreatmentPlaces, (place) =>
+          t(`occasional.treatmentPlaces.${place}`),
+        )}
         {...form.field('treatedAt')}
       />
-      <TextField label={t('registers.product')} {...form.field('productName')} />
-      <CodeField label={t('registers.regNo')} {...form.field('regNo')} />
+      <TextField label={t('occasional.product')} {...form.field('productName')} />
+      <CodeField label={t('occasional.regNo')} {...form.field('regNo')} />
       <CodeField label={t('recordFields.lot')} {...form.field('lot')} />
       <MoreDetails
         needed={needsDetails(form, 'seedKg', 'treatedAt', 'productName', 'regNo', 'lot')}
       >
-        <TextField label={t('registers.substance')} {...form.field('substance')} />
+        <TextField label={t('occasional.substance')} {...form.field('substance')} />
         {isTreatedToOrder(form.values.treatedAt) && (
           <>
             <NumberField
-              label={t('registers.totalProduct')}
+              label={t('occasional.totalProduct')}
               unit={form.values.totalMeasure}
               {...form.field('totalProduct')}
             />

@@ -7,8 +7,8 @@ import { rowTables } from './tables/rows';
 import { moveEntriesToLog, readSentVersions, readUnsentVersions, type RowKey } from './versions';
 import { writeRow } from './writeRow';
 
-/** Makes a row show its last outbox change, or else its last log entry, or else go. */
-export function showRow(db: Database, key: RowKey): void {
+/** Rebuilds the row that screens read. An unsent change wins over the server's version. */
+export function rebuildRow(db: Database, key: RowKey): void {
   const table = rowTables[key.table];
   moveEntriesToLog(db, key.table, eq(table.id, key.rowId));
 

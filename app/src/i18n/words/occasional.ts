@@ -148,4 +148,4 @@ const es: typeof en = {
     'Solo para el fichero SIEX: el código del producto vegetal, o el número del edificio en el REA.',
 };
 
-export const registers = { en, es };
+export const occasional = { en, es };

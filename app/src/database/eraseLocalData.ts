@@ -1,13 +1,13 @@
 import { sql } from 'drizzle-orm';
 
-import { bodyField } from '../../database/readRows';
-import { photos } from '../../database/tables/rows';
-import { inTransaction } from '../../database/transaction';
-import type { Database } from '../../services/databases';
-import type { PhotoFiles } from '../../services/photos';
+import type { Database } from '../services/databases';
+import type { PhotoFiles } from '../services/photos';
+import { bodyField } from './readRows';
+import { photos } from './tables/rows';
+import { inTransaction } from './transaction';
 
 /** Empties the tables and leaves the file, which screens that are still closing may yet read. */
-export function eraseNotebook(db: Database, photoFiles: PhotoFiles): void {
+export function eraseLocalData(db: Database, photoFiles: PhotoFiles): void {
   const files = db
     .select({ sha256: bodyField<string>(photos, 'sha256') })
     .from(photos)

@@ -13,7 +13,7 @@ export type Activity = {
 };
 
 /** One account's database, with what a save needs. */
-export type Notebook = {
+export type LocalData = {
   db: Database;
   userId: string;
   clock: Clock;
@@ -21,37 +21,37 @@ export type Notebook = {
   activity: StoreApi<Activity>;
 };
 
-export function openNotebook(
+export function openLocalData(
   {
     databases,
     clock,
     randomId,
   }: Pick<Services, 'clock' | 'randomId'> & { databases: Pick<Databases, 'open'> },
   userId: string,
-): Notebook {
-  const db = databases.open(notebookFileOf(userId));
+): LocalData {
+  const db = databases.open(databaseFileOf(userId));
   migrate(db);
   return { db, userId, clock, randomId, activity: createStore(() => ({ version: 0, saves: 0 })) };
 }
 
-function notebookFileOf(userId: string): string {
+function databaseFileOf(userId: string): string {
   return `notebook-${userId}.db`;
 }
 
 /** Call it after writing to the database other than through `saveRow`. */
-export function announceChange({ activity }: Notebook): void {
+export function announceChange({ activity }: LocalData): void {
   activity.setState(({ version }) => ({ version: version + 1 }));
 }
 
 /** The same, for a write to the outbox: it also starts a sync. */
-export function announceSave({ activity }: Notebook): void {
+export function announceSave({ activity }: LocalData): void {
   activity.setState(({ version, saves }) => ({ version: version + 1, saves: saves + 1 }));
 }
 
-export const NotebookContext = createContext<Notebook | null>(null);
+export const LocalDataContext = createContext<LocalData | null>(null);
 
-export function useNotebook(): Notebook {
-  const notebook = use(NotebookContext);
-  if (notebook === null) throw new Error('No notebook is open');
-  return notebook;
+export function useLocalData(): LocalData {
+  const local = use(LocalDataContext);
+  if (local === null) throw new Error('useLocalData needs a Session around it');
+  return local;
 }
