@@ -1,44 +1,8 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
-const { readdirSync } = require('node:fs');
 const typescript = require('typescript-eslint');
 
-/** Each layer may import those after it in the list, and none before it. */
-function layers(root, folders) {
-  return folders.slice(1).map((folder, index) => ({
-    target: `${root}/${folder}`,
-    from: folders.slice(0, index + 1).map((higher) => `${root}/${higher}`),
-  }));
-}
-
-/** The app's features meet only in `navigation`. */
-const separateFeatures = readdirSync('./app/src/features').map((feature) => ({
-  target: `./app/src/features/${feature}`,
-  from: './app/src/features',
-  except: [`./${feature}`],
-}));
-
-const importZones = [
-  ...separateFeatures,
-  { target: './domain', from: ['./app', './server'] },
-  { target: './app', from: './server' },
-  { target: './server', from: './app' },
-  { target: ['./domain', './app', './server'], from: ['./dev', './test', './bench'] },
-  ...layers('./app/src', [
-    'navigation',
-    'features',
-    'widgets',
-    'sync',
-    'database',
-    'api',
-    'ui',
-    'i18n',
-    'services',
-  ]),
-  ...layers('./server/src', ['commands', 'features', 'http', 'database']),
-  { target: ['./app/src/!(device)/**', './app/src/*.{ts,tsx}'], from: './app/src/device' },
-  { target: './server/src/!(external|commands)/**', from: './server/src/external' },
-];
+const { importZones } = require('./eslint.layout');
 
 const missingFromHermes = 'Tests would pass, but the phone has no such thing.';
 
@@ -72,7 +36,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['app/**/*.{ts,tsx}', 'domain/**/*.ts'],
+    files: ['app/**/*.{ts,tsx}', 'catalogue/**/*.ts', 'domain/**/*.ts'],
     ignores: ['**/*.test.{ts,tsx}', 'app/app.config.ts'],
     rules: {
       'import/no-nodejs-modules': 'error',
