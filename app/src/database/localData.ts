@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Database, Databases } from '../services/databases';
 import type { Clock, Services } from '../services/services';
+import { fillStoredBodies } from './fillStoredBodies';
 import { migrate } from './migrate';
 
 export type Activity = {
@@ -31,6 +32,7 @@ export function openLocalData(
 ): LocalData {
   const db = databases.open(databaseFileOf(userId));
   migrate(db);
+  fillStoredBodies(db);
   return { db, userId, clock, randomId, activity: createStore(() => ({ version: 0, saves: 0 })) };
 }
 

@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 
 import { memberShape } from '../farms/member';
+import { withDefaults } from '../rows/defaults';
 import { tableNames } from '../rows/tables';
 import { instantShape } from '../values/day';
 import { idShape } from '../values/id';
@@ -27,15 +28,17 @@ const changeShape = type({
 });
 export type Change = typeof changeShape.infer;
 
-/** A change that the server applied. */
-const logEntryShape = changeShape.merge({
-  number: 'number.integer',
-  serial: 'number.integer',
-  /** Who made this change. */
-  editorId: 'string',
-  /** Who created the row. */
-  authorId: 'string',
-});
+/** A change that the server applied. A server older than the app sends bodies that lack fields. */
+const logEntryShape = changeShape
+  .merge({
+    number: 'number.integer',
+    serial: 'number.integer',
+    /** Who made this change. */
+    editorId: 'string',
+    /** Who created the row. */
+    authorId: 'string',
+  })
+  .pipe((entry) => ({ ...entry, body: withDefaults(entry.table, entry.body) }));
 export type LogEntry = typeof logEntryShape.infer;
 
 const listedFarmShape = type({

@@ -4,6 +4,8 @@ import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { fillStoredBodies } from './fillStoredBodies';
+
 /** One synchronous connection: whatever runs inside `db.transaction` is part of it. */
 export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
 
@@ -20,5 +22,6 @@ export function openDatabase(dataDir: string): Database {
 
   const db = drizzle(connection);
   migrate(db, { migrationsFolder: join(__dirname, 'migrations') });
+  fillStoredBodies(connection);
   return db;
 }

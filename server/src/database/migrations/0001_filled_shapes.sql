@@ -1,0 +1,3 @@
+CREATE TABLE `filled_shapes` (
+	`fingerprint` text NOT NULL
+);
