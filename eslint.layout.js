@@ -86,7 +86,49 @@ const app = [
 ];
 
 const server = [
-  ...layers('./server/src', ['commands', 'external', 'features', 'http', 'database']),
+  ...layers('./server/src', [
+    'commands',
+    'features',
+    'queues',
+    'register',
+    'processes',
+    'http',
+    'database',
+    'external',
+  ]),
+  ...layers('./server/src/features', [
+    'backup',
+    'account',
+    'auth',
+    'farms',
+    'invites',
+    'sync',
+    'alerts',
+    'photos',
+    'catalogue-history',
+    'catalogue',
+    'plot-lists',
+    'support',
+    'tutorials',
+    'health',
+  ]),
+  {
+    target: foldersIn('./server/src').map((folder) => `./server/src/${folder}`),
+    from: ['./server/src/main.ts', './server/src/createServer.ts'],
+  },
+  {
+    target: ['./server/src/database', './server/src/external'],
+    from: './server/src/services.ts',
+    message: 'The services are made of these folders.',
+  },
+  {
+    target: foldersIn('./server/src')
+      .filter((folder) => !['commands', 'external'].includes(folder))
+      .map((folder) => `./server/src/${folder}`),
+    from: './server/src/external',
+    except: ['./mailer.ts', './pushSender.ts'],
+    message: 'Only an entry point chooses who is called outside the server.',
+  },
 ];
 
 module.exports = { importZones: [...workspaces, ...domain, ...app, ...server] };

@@ -2,9 +2,9 @@ import type { Change } from '@notebook/domain/api/sync';
 import { dayOf } from '@notebook/domain/values/day';
 import { bodyOf } from '@notebook/domain/values/saved';
 
-import { findOrCreateUser } from '../../server/src/features/account/users';
-import { findFarmState, wasPurged } from '../../server/src/features/farms/farmStates';
-import { linkAdvisor } from '../../server/src/features/farms/members';
+import { findFarmState, wasPurged } from '../../server/src/database/queries/farmStates';
+import { linkAdvisor } from '../../server/src/database/queries/members';
+import { findOrCreateUser } from '../../server/src/database/queries/users';
 import { pushChanges } from '../../server/src/features/sync/pushChanges';
 import type { Services } from '../../server/src/services';
 import { demoFarms } from './demoFarms';

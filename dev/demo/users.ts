@@ -1,6 +1,6 @@
 import type { Profile, User } from '@notebook/domain/api/account';
 
-import { userIdOf } from '../../server/src/features/account/users';
+import { userIdOf } from '../../server/src/database/queries/users';
 import { demoAccounts } from '../demoAccounts';
 
 function user(email: string, displayName: string, taxId: string): User & Profile {

@@ -1,6 +1,7 @@
 import escapeHtml from 'escape-html';
 
-import type { Mail, PushMessage } from '../../server/src/services';
+import type { Mail } from '../../server/src/external/mailer';
+import type { PushMessage } from '../../server/src/external/pushSender';
 
 type Item = { to: string; title: string; body: string };
 

@@ -1,7 +1,9 @@
-import { signInCodeLength } from '@notebook/domain/api/account';
 import { randomUUID } from 'node:crypto';
 
-import type { Mail, Mailer, PushMessage, PushSender } from '../../server/src/services';
+import { signInCodeLength } from '@notebook/domain/api/account';
+
+import type { Mail, Mailer } from '../../server/src/external/mailer';
+import type { PushMessage, PushSender } from '../../server/src/external/pushSender';
 
 type MailRecorder = Mailer & { sent: Mail[]; lastCodeFor(email: string): string };
 type PushRecorder = PushSender & { sent: PushMessage[] };

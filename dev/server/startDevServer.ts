@@ -4,11 +4,13 @@ import { dayOf } from '@notebook/domain/values/day';
 
 import { createServer } from '../../server/src/createServer';
 import { openDatabase } from '../../server/src/database/openDatabase';
+import type { Mail } from '../../server/src/external/mailer';
+import type { PushMessage } from '../../server/src/external/pushSender';
 import { buildInChildProcess } from '../../server/src/features/catalogue/buildInChildProcess';
 import { createCatalogue } from '../../server/src/features/catalogue/catalogue';
 import { releaseFolderOf } from '../../server/src/features/catalogue/releaseFiles';
 import { rateLimits } from '../../server/src/rateLimits';
-import type { Mail, PushMessage, Services, Settings } from '../../server/src/services';
+import type { Services, Settings } from '../../server/src/services';
 import { seedDemo } from '../demo/seedDemo';
 import { installSampleCatalogue } from '../sample-catalogue/install';
 import { inboxPage } from './inboxPage';

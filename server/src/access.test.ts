@@ -1,6 +1,6 @@
 import { newPhoto, startServerWithFarm } from '../../test/support/serverFarm';
 import { startTestServer } from '../../test/support/testServer';
-import { linkAdvisor, unlinkAdvisor } from './features/farms/members';
+import { linkAdvisor, unlinkAdvisor } from './database/queries/members';
 
 const photo = newPhoto();
 const farmOwnerOnly = [403, 403, 403, 200];

@@ -4,18 +4,23 @@ import { accountRoutes } from './features/account/routes';
 import { alertRoutes } from './features/alerts/routes';
 import { authenticate } from './features/auth/authenticate';
 import { authRoutes } from './features/auth/routes';
+import { forgetExpiredSignInCodes } from './features/auth/signInCodes';
+import { forgetExpiredSignIns } from './features/auth/signIns';
 import { catalogueHistoryRoutes } from './features/catalogue-history/routes';
 import { catalogueRoutes } from './features/catalogue/routes';
+import { purgeDeletedFarms } from './features/farms/deletion';
 import { farmRoutes } from './features/farms/routes';
 import { healthRoutes } from './features/health/routes';
 import { inviteRoutes } from './features/invites/routes';
-import { startJobs } from './features/jobs/startJobs';
 import { photoRoutes } from './features/photos/routes';
 import { plotListRoutes } from './features/plot-lists/routes';
 import { supportRoutes } from './features/support/routes';
 import { syncRoutes } from './features/sync/routes';
 import { tutorialRoutes } from './features/tutorials/routes';
 import { createHttpServer } from './http/createHttpServer';
+import { forgetLapsedAttempts } from './http/hourlyLimits';
+import type { Job } from './queues/job';
+import { startJobs } from './queues/startJobs';
 import type { Services } from './services';
 
 type Routes = (server: FastifyInstance, services: Services) => void;
@@ -36,9 +41,16 @@ const features: Routes[] = [
   plotListRoutes,
 ];
 
+const tidyingJobs: Job[] = [
+  purgeDeletedFarms,
+  forgetLapsedAttempts,
+  forgetExpiredSignInCodes,
+  forgetExpiredSignIns,
+];
+
 export async function createServer(services: Services): Promise<FastifyInstance> {
   const server = await createHttpServer(services.settings);
-  startJobs(server, services);
+  startJobs(server, services, tidyingJobs);
 
   // Before the body is read, so that a stranger's upload costs nothing.
   server.addHook('preParsing', (request, reply) => authenticate(services, request, reply));

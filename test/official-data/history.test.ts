@@ -1,8 +1,9 @@
-import { describeChangedUse } from '@notebook/domain/catalogue/describeChange';
 import { readFileSync } from 'node:fs';
 
+import { describeChangedUse } from '@notebook/domain/catalogue/describeChange';
+
 import { createHistoryReader } from '../../server/src/features/catalogue-history/history';
-import { parseRegister } from '../../server/src/features/register/registerFile';
+import { parseRegister } from '../../server/src/register/registerFile';
 import { allReleasesFolder, registerFiles } from './officialData';
 
 let history;

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { readUses } from '../../server/src/features/register/readUses';
-import { parseRegister } from '../../server/src/features/register/registerFile';
+import { readUses } from '../../server/src/register/readUses';
+import { parseRegister } from '../../server/src/register/registerFile';
 import { officialCases, registerFiles } from './officialData';
 
 const { products } = parseRegister(readFileSync(registerFiles().at(-1)));

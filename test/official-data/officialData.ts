@@ -3,7 +3,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { releaseFolderOf, releasePath } from '../../server/src/features/catalogue/releaseFiles';
-import { findDay } from '../../server/src/features/register/registerFile';
+import { findDay } from '../../server/src/register/registerFile';
 
 const importCommand = path.join(__dirname, '../../server/src/commands/importCatalogue.ts');
 

@@ -2,7 +2,7 @@ import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
 import { bodyOf } from '@notebook/domain/values/saved';
 
-import { linkAdvisor } from '../../server/src/features/farms/members';
+import { linkAdvisor } from '../../server/src/database/queries/members';
 import { aCampaign, aFarm, aProductLine, saved } from './builders';
 import { startTestServer } from './testServer';
 

@@ -1,15 +1,16 @@
-import type { Profile } from '@notebook/domain/api/account';
-import type { Duration } from 'date-fns';
-import { milliseconds } from 'date-fns/milliseconds';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 
+import type { Profile } from '@notebook/domain/api/account';
+import type { Duration } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
+
 import { createMailRecorder, createPushRecorder } from '../../dev/server/recorders';
 import { createServer } from '../../server/src/createServer';
 import { openDatabase } from '../../server/src/database/openDatabase';
-import { findOrCreateUser } from '../../server/src/features/account/users';
+import { findOrCreateUser } from '../../server/src/database/queries/users';
 import { startSignIn } from '../../server/src/features/auth/signIns';
 import { backUp } from '../../server/src/features/backup/backUp';
 import { restore } from '../../server/src/features/backup/restore';

@@ -5,7 +5,7 @@ import { markRead } from '../../app/src/database/queries/messages';
 import { countUnsent, readStuckChanges } from '../../app/src/database/queries/outbox';
 import { updateRow } from '../../app/src/database/saveRow';
 import { adoptChanges, keepOverServers } from '../../app/src/sync/decisions';
-import { findMember, unlinkAdvisor } from '../../server/src/features/farms/members';
+import { findMember, unlinkAdvisor } from '../../server/src/database/queries/members';
 import { aCampaign, anIrrigation, aTreatment, saved } from '../support/builders';
 import { aMessage } from '../support/fieldBuilders';
 import { newPhoto } from '../support/serverFarm';

@@ -11,7 +11,7 @@ import { selectRows } from '../../app/src/database/readRows';
 import { saveRow } from '../../app/src/database/saveRow';
 import { failureOf } from '../../app/src/sync/status';
 import { syncAllFarms } from '../../app/src/sync/syncAllFarms';
-import { linkAdvisor } from '../../server/src/features/farms/members';
+import { linkAdvisor } from '../../server/src/database/queries/members';
 import { aCampaign, aFarm, aPlot } from '../support/builders';
 import { createMemoryPhotoFiles } from '../support/phone/storage';
 import { startTestServer } from '../support/testServer';

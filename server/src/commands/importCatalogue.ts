@@ -1,14 +1,15 @@
-import { isDay } from '@notebook/domain/values/day';
 import { readFile } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { isDay } from '@notebook/domain/values/day';
+
 import { downloadRegister, ministryExportUrl } from '../external/downloadRegister';
 import { createHistoryReader } from '../features/catalogue-history/history';
+import { importRegister } from '../features/catalogue/importRegister';
 import { releaseFolderOf, releasePath } from '../features/catalogue/releaseFiles';
-import { importRegister } from '../features/register/importRegister';
-import { findDay, parseRegister } from '../features/register/registerFile';
-import { describeReport } from '../features/register/report';
+import { findDay, parseRegister } from '../register/registerFile';
+import { describeReport } from '../register/report';
 
 const productsBetweenUpdates = 500;
 

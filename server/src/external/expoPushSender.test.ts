@@ -1,5 +1,5 @@
 import { startLocalService } from '../../../test/support/localServer';
-import { runScript } from '../features/jobs/runScript';
+import { runScript } from '../processes/runScript';
 
 const aPush = (to = 'ExponentPushToken[one]') => ({
   to,

@@ -7,7 +7,7 @@ import {
   type ExpoPushTicket,
 } from 'expo-server-sdk';
 
-import type { PushFailure, PushMessage, PushReceipt, PushSender, PushTicket } from '../services';
+import type { PushFailure, PushMessage, PushReceipt, PushSender, PushTicket } from './pushSender';
 
 const requestErrorShape = type({ 'code?': 'string', 'statusCode?': 'number' });
 

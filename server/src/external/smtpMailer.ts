@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import { createTransport } from 'nodemailer';
 
-import type { Mailer, MailResult } from '../services';
+import type { Mailer, MailResult } from './mailer';
 
 const loopbackHosts = ['localhost', '127.0.0.1', '[::1]'];
 /** Someone who signs in is waiting for the answer. */

@@ -5,7 +5,7 @@ import { createApi } from '../../../app/src/api/client';
 import { credentialsOf } from '../../../app/src/api/credentials';
 import { openLocalData } from '../../../app/src/database/localData';
 import { createSyncer } from '../../../app/src/sync/syncer';
-import { linkAdvisor } from '../../../server/src/features/farms/members';
+import { linkAdvisor } from '../../../server/src/database/queries/members';
 import { aCampaign, aFarm, aPlot } from '../builders';
 import { aProduct, aRelease, installCatalogue } from '../catalogue';
 import { launch, openFarm, seed, signedInPhone } from './app';

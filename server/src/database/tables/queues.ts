@@ -1,7 +1,8 @@
 import type { MailState } from '@notebook/domain/api/alerts';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Mail, PushMessage } from '../../services';
+import type { Mail } from '../../external/mailer';
+import type { PushMessage } from '../../external/pushSender';
 import { farmStates, ofOneFarm } from './farmStates';
 import { signIns } from './signIns';
 import { users } from './users';

@@ -1,10 +1,10 @@
 import type { User } from '@notebook/domain/api/account';
 import { eq } from 'drizzle-orm';
 
+import { membershipsOf, unlinkAdvisor } from '../../database/queries/members';
 import { users } from '../../database/tables/users';
 import type { Services } from '../../services';
 import { deleteFarm } from '../farms/deletion';
-import { membershipsOf, unlinkAdvisor } from '../farms/members';
 
 /** What they wrote for others is part of those farms' notebooks, so it stays, with their name. */
 export function deleteAccount(services: Services, user: User): void {

@@ -2,12 +2,12 @@ import { profileShape, type User } from '@notebook/domain/api/account';
 import { pushTokenRequestShape } from '@notebook/domain/api/alerts';
 import type { FastifyInstance } from 'fastify';
 
+import { setPushToken } from '../../database/queries/pushTokens';
+import { updateProfile } from '../../database/queries/users';
 import { parse } from '../../http/parse';
 import { done } from '../../http/route';
 import type { Services } from '../../services';
-import { setPushToken } from '../auth/signIns';
 import { deleteAccount } from './deleteAccount';
-import { updateProfile } from './users';
 
 const profileEditsShape = profileShape.partial().onUndeclaredKey('reject');
 

@@ -4,11 +4,11 @@ import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, desc, eq, isNull, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
+import { findRow } from '../../database/queries/rows';
 import { farmStates, members } from '../../database/tables/farmStates';
 import { alerts, queuedMail } from '../../database/tables/queues';
 import { messages } from '../../database/tables/rows';
 import { users } from '../../database/tables/users';
-import { findRow } from '../sync/rows';
 
 const recipientsByAlert = preparedOnce((db: Database) =>
   db

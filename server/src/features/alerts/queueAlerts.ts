@@ -7,17 +7,17 @@ import { shorten } from '@notebook/domain/values/text';
 import { and, eq, ne } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
+import { farmNameOf } from '../../database/queries/farmNameOf';
 import { members } from '../../database/tables/farmStates';
 import { alerts } from '../../database/tables/queues';
 import { users } from '../../database/tables/users';
+import type { Access } from '../../http/access';
 import { countAttempt, isUnderLimit } from '../../http/hourlyLimits';
+import { queueMail } from '../../queues/mailQueue';
+import { queuePushes } from '../../queues/pushQueue';
+import { writeMail } from '../../queues/writeMail';
 import type { Services } from '../../services';
-import type { Access } from '../farms/access';
-import { farmNameOf } from '../farms/farmNameOf';
-import { queueMail } from '../mail/mailQueue';
-import { writeMail } from '../mail/writeMail';
-import { queuePushes } from '../push/pushQueue';
-import { wordMessage, wordRecommendation, type Origin, type Wording } from './wording';
+import { type Origin, type Wording, wordMessage, wordRecommendation } from './wording';
 
 type Notice = { wording: Record<Language, Wording>; data: PushData; alertId?: number };
 

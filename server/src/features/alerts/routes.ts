@@ -1,9 +1,9 @@
 import { type AlertList, alertQueryShape } from '@notebook/domain/api/alerts';
 import type { FastifyInstance } from 'fastify';
 
+import { requireMember } from '../../http/access';
 import { parse } from '../../http/parse';
 import type { Services } from '../../services';
-import { requireMember } from '../farms/access';
 import { listAlerts } from './listAlerts';
 
 export function alertRoutes(server: FastifyInstance, { db }: Services): void {

@@ -3,7 +3,7 @@ import type { RecommendationBody } from '@notebook/domain/recommendations/recomm
 import { type Day, startOf } from '@notebook/domain/values/day';
 import type { Language } from '@notebook/domain/values/language';
 
-import { appName } from '../mail/writeMail';
+import { appName } from '../../queues/writeMail';
 
 export type Wording = { title: string; body: string; footer: string };
 export type Origin = { senderName: string; farmName: string };

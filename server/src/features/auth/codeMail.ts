@@ -1,7 +1,7 @@
 import type { Language } from '@notebook/domain/values/language';
 
-import type { Mail } from '../../services';
-import { appName, writeMail } from '../mail/writeMail';
+import type { Mail } from '../../external/mailer';
+import { appName, writeMail } from '../../queues/writeMail';
 import { codeLifetimeMinutes } from './signInCodes';
 
 const wording = {

@@ -5,13 +5,13 @@ import {
 } from '@notebook/domain/api/account';
 import type { FastifyInstance } from 'fastify';
 
+import { findOrCreateUser } from '../../database/queries/users';
 import { clientOf } from '../../http/clientOf';
 import { ApiError } from '../../http/errors';
 import { countAttempt, requireUnderLimit } from '../../http/hourlyLimits';
 import { parse } from '../../http/parse';
 import { done, publicRoute } from '../../http/route';
 import type { Services } from '../../services';
-import { findOrCreateUser } from '../account/users';
 import { codeMail } from './codeMail';
 import { createSignInCode, spendSignInCode } from './signInCodes';
 import { endOtherSignIns, endSignIn, startSignIn } from './signIns';

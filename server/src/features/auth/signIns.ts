@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import type { User } from '@notebook/domain/api/account';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { addDays } from 'date-fns/addDays';
 import { and, eq, lte, ne, sql } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
 
 import type { Database } from '../../database/openDatabase';
 import { signIns } from '../../database/tables/signIns';
@@ -52,16 +53,4 @@ export function endOtherSignIns(db: Database, userId: string, keptSignInId: stri
   db.delete(signIns)
     .where(and(eq(signIns.userId, userId), ne(signIns.id, keptSignInId)))
     .run();
-}
-
-/** A phone that signed out with no signal left its token behind, so the token moves. */
-export function setPushToken(db: Database, signInId: string, pushToken: string | null): void {
-  db.transaction(() => {
-    if (pushToken !== null) forgetPushToken(db, pushToken);
-    db.update(signIns).set({ pushToken }).where(eq(signIns.id, signInId)).run();
-  });
-}
-
-export function forgetPushToken(db: Database, pushToken: string): void {
-  db.update(signIns).set({ pushToken: null }).where(eq(signIns.pushToken, pushToken)).run();
 }

@@ -1,11 +1,11 @@
 import { isNotNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
+import { liveRowsOf } from '../../database/queries/rows';
 import { farmStates } from '../../database/tables/farmStates';
 import { invites } from '../../database/tables/invites';
 import { signInCodes, signIns } from '../../database/tables/signIns';
 import { trackPhotoFile } from '../photos/missingPhotos';
-import { liveRowsOf } from '../sync/rows';
 import { serialsSkippedByRestore } from '../sync/serials';
 
 /** A restored database cannot know what happened after its backup, so it assumes the worst. */

@@ -2,7 +2,7 @@ import { constants, existsSync } from 'node:fs';
 import { cp } from 'node:fs/promises';
 
 import { releaseFolderOf } from '../catalogue/releaseFiles';
-import { farmsFolderOf } from '../farms/farmFolders';
+import { farmsFolderOf } from '../photos/farmFolders';
 import { partialFileSuffix } from '../photos/photoFiles';
 
 /** Copies photos and catalogue releases. A backup is laid out just as the data folder is. */

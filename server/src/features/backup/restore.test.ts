@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { newMessage, newPhoto, startServerWithFarm } from '../../../../test/support/serverFarm';
 import { temporaryFolder } from '../../../../test/support/testServer';
-import { farmsFolderOf } from '../farms/farmFolders';
+import { farmsFolderOf } from '../photos/farmFolders';
 import { backUp, snapshotFileName } from './backUp';
 import { restore } from './restore';
 

@@ -1,9 +1,10 @@
-import type { ReleaseChanges } from '@notebook/domain/catalogue/changes';
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { runScript } from '../jobs/runScript';
+import type { ReleaseChanges } from '@notebook/domain/catalogue/changes';
+
+import { runScript } from '../../processes/runScript';
 import { comparisonPath, listPairs } from './comparisons';
 
 const script = join(__dirname, 'compareScript.ts');

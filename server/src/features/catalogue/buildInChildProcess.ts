@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { deserialize } from 'node:v8';
 
-import { runScript } from '../jobs/runScript';
+import { runScript } from '../../processes/runScript';
 import type { DownloadBuilder } from './catalogue';
 
 const script = join(__dirname, 'buildDownloadScript.ts');

@@ -1,7 +1,7 @@
-import type { Day } from '@notebook/domain/values/day';
-import type { FastifyInstance } from 'fastify';
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
+
+import type { FastifyInstance } from 'fastify';
 
 import { ApiError } from '../../http/errors';
 import { publicRoute } from '../../http/route';
@@ -31,8 +31,4 @@ export function catalogueRoutes(server: FastifyInstance, { catalogue }: Services
     if (!request.headers['accept-encoding']?.includes('gzip')) return unzip(gzipped);
     return reply.header('content-encoding', 'gzip').send(gzipped);
   });
-}
-
-export function latestCatalogueVersion({ catalogue }: Services): Day | null {
-  return catalogue.latestVersion();
 }

@@ -1,16 +1,17 @@
+import { rm } from 'node:fs/promises';
+
 import { daysToUndoDeletion, type DeletedFarm } from '@notebook/domain/api/deletedFarms';
 import { addDays } from 'date-fns/addDays';
 import { subDays } from 'date-fns/subDays';
 import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
-import { rm } from 'node:fs/promises';
 
+import { farmNameOf } from '../../database/queries/farmNameOf';
+import { type FarmState, findFarmState, updateFarmState } from '../../database/queries/farmStates';
 import { farmStates, members, purgedFarms } from '../../database/tables/farmStates';
 import { ApiError } from '../../http/errors';
 import type { Clock, Services } from '../../services';
 import { cancelInvites } from '../invites/invites';
-import { farmFolderOf } from './farmFolders';
-import { farmNameOf } from './farmNameOf';
-import { type FarmState, findFarmState, updateFarmState } from './farmStates';
+import { farmFolderOf } from '../photos/farmFolders';
 
 /** Deleting a farm again does not move the day of its purge. */
 export function deleteFarm({ db, clock }: Services, farmId: string): void {

@@ -3,11 +3,11 @@ import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
+import { membersOf } from '../../database/queries/members';
 import { farmStates, members } from '../../database/tables/farmStates';
 import { log } from '../../database/tables/log';
 import { missingPhotosOf } from '../photos/missingPhotos';
 import { cursorOf } from '../sync/cursors';
-import { membersOf } from './members';
 
 const farmsByUser = preparedOnce((db: Database) =>
   db

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 
 import { newMessage, newPhoto, startServerWithFarm } from '../../../../test/support/serverFarm';
-import { farmFolderOf } from './farmFolders';
+import { farmFolderOf } from '../photos/farmFolders';
 
 function tablesThatMention(db, text) {
   const read = (query) => db.$client.prepare(query).all();

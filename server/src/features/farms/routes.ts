@@ -2,25 +2,24 @@ import type { DeletedFarmList } from '@notebook/domain/api/deletedFarms';
 import type { FarmList } from '@notebook/domain/api/sync';
 import type { FastifyInstance } from 'fastify';
 
+import { updateFarmState } from '../../database/queries/farmStates';
+import { unlinkAdvisor } from '../../database/queries/members';
+import { requireMember, requireOwner, requireOwnerEvenIfDeleted } from '../../http/access';
 import { ApiError } from '../../http/errors';
 import { done, type FarmRoute } from '../../http/route';
 import type { Services } from '../../services';
-import { latestCatalogueVersion } from '../catalogue/routes';
 import { cancelInvites } from '../invites/invites';
-import { requireMember, requireOwner, requireOwnerEvenIfDeleted } from './access';
 import { deleteFarm, listDeletedFarms, undeleteFarm } from './deletion';
-import { updateFarmState } from './farmStates';
 import { listFarms } from './listFarms';
-import { unlinkAdvisor } from './members';
 
 type AdvisorRoute = { Params: { farmId: string; userId: string } };
 
 export function farmRoutes(server: FastifyInstance, services: Services): void {
-  const { db } = services;
+  const { db, catalogue } = services;
 
   server.get('/farms', (request): FarmList => {
     const farms = listFarms(db, request.user.id);
-    return { farms, catalogueVersion: latestCatalogueVersion(services) };
+    return { farms, catalogueVersion: catalogue.latestVersion() };
   });
 
   server.delete<FarmRoute>('/farms/:farmId', (request) => {

@@ -2,12 +2,12 @@ import type { AcceptReply } from '@notebook/domain/api/invites';
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
+import { farmNameOf } from '../../database/queries/farmNameOf';
+import { findFarmState } from '../../database/queries/farmStates';
+import { findMember, linkAdvisor, membersOf, setRole } from '../../database/queries/members';
 import { invites } from '../../database/tables/invites';
 import { ApiError } from '../../http/errors';
 import type { Services } from '../../services';
-import { farmNameOf } from '../farms/farmNameOf';
-import { findFarmState } from '../farms/farmStates';
-import { findMember, linkAdvisor, membersOf, setRole } from '../farms/members';
 import { cancelInvites, type StoredInvite } from './invites';
 
 const roleGivenBy = { advisor: 'advisor', 'hand-over': 'owner' } as const;

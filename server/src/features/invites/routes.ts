@@ -7,12 +7,12 @@ import {
 } from '@notebook/domain/api/invites';
 import type { FastifyInstance } from 'fastify';
 
+import { requireOwner } from '../../http/access';
 import { ApiError } from '../../http/errors';
 import { countAttempt, requireUnderLimit } from '../../http/hourlyLimits';
 import { parse } from '../../http/parse';
 import type { FarmRoute } from '../../http/route';
 import type { Services } from '../../services';
-import { requireOwner } from '../farms/access';
 import { acceptInvite } from './acceptInvite';
 import { findOrCreateInvite, listInvites } from './invites';
 

@@ -1,11 +1,12 @@
-import { preparedOnce } from '@notebook/domain/values/preparedOnce';
-import { and, eq, sql } from 'drizzle-orm';
 import { existsSync } from 'node:fs';
 
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
+import { and, eq, sql } from 'drizzle-orm';
+
 import type { Database } from '../../database/openDatabase';
+import type { StoredRow } from '../../database/queries/rows';
 import { missingPhotos } from '../../database/tables/missingPhotos';
 import type { Services } from '../../services';
-import type { StoredRow } from '../sync/rows';
 import { photoPathOf } from './photoFiles';
 
 type PhotoRow = Pick<StoredRow<'photos'>, 'id' | 'farmId' | 'body' | 'deleted'>;

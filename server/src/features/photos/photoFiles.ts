@@ -1,9 +1,10 @@
-import { filetypemime } from 'magic-bytes.js';
 import { randomUUID } from 'node:crypto';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
-import { farmFolderOf } from '../farms/farmFolders';
+import { filetypemime } from 'magic-bytes.js';
+
+import { farmFolderOf } from './farmFolders';
 
 /** SVG is left out: it can hold scripts. */
 const imageTypes = ['image/jpeg', 'image/png', 'image/webp'];

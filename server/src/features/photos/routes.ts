@@ -1,17 +1,18 @@
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+
 import { mostBytesPerPhoto } from '@notebook/domain/api/photos';
 import { sha256Shape } from '@notebook/domain/photos/photo';
 import { idShape } from '@notebook/domain/values/id';
 import { type } from 'arktype';
 import type { FastifyInstance } from 'fastify';
-import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 
+import { requireMember } from '../../http/access';
 import { ApiError } from '../../http/errors';
 import { parse } from '../../http/parse';
 import { done } from '../../http/route';
 import { takeBodiesAsBytes } from '../../http/takeBodiesAsBytes';
 import type { Services } from '../../services';
-import { requireMember } from '../farms/access';
 import { imageTypeOf, photoPathOf } from './photoFiles';
 import { storePhoto } from './storePhoto';
 

@@ -1,8 +1,9 @@
-import { ensureString } from 'ensure-string';
 import { join } from 'node:path';
+
+import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
 
-import { runScript } from '../jobs/runScript';
+import { runScript } from '../../processes/runScript';
 import { findColumns, mostTitleRows } from './findColumns';
 
 /** A spreadsheet's number is exact, and text has yet to be read. */

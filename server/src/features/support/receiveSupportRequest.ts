@@ -2,10 +2,11 @@ import type { User } from '@notebook/domain/api/account';
 import type { SupportRequest } from '@notebook/domain/api/support';
 
 import { supportRequests } from '../../database/tables/supportRequests';
+import type { Mail } from '../../external/mailer';
 import { countAttempt, requireUnderLimit } from '../../http/hourlyLimits';
-import type { Mail, Services } from '../../services';
-import { queueMail } from '../mail/mailQueue';
-import { writeMail } from '../mail/writeMail';
+import { queueMail } from '../../queues/mailQueue';
+import { writeMail } from '../../queues/writeMail';
+import type { Services } from '../../services';
 
 const labels = {
   es: {

@@ -2,9 +2,9 @@ import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
+import { wasPurged } from '../../database/queries/farmStates';
 import { log } from '../../database/tables/log';
 import { ApiError } from '../../http/errors';
-import { wasPurged } from '../farms/farmStates';
 
 export type LogPosition = { number: number; token: string };
 

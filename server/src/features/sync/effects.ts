@@ -1,8 +1,8 @@
 import type { TableName } from '@notebook/domain/rows/tables';
 
+import type { Access } from '../../http/access';
 import type { Services } from '../../services';
 import { alertOfMessage, alertOfRecommendation } from '../alerts/queueAlerts';
-import type { Access } from '../farms/access';
 import { trackPhotoFile } from '../photos/missingPhotos';
 import type { Edit } from './rules/rule';
 

@@ -1,12 +1,13 @@
-import type { Change, LogEntry } from '@notebook/domain/api/sync';
-import type { TableName } from '@notebook/domain/rows/tables';
 import { randomBytes } from 'node:crypto';
 
+import type { Change, LogEntry } from '@notebook/domain/api/sync';
+import type { TableName } from '@notebook/domain/rows/tables';
+
 import type { Database } from '../../database/openDatabase';
-import type { Access } from '../farms/access';
-import { updateFarmState } from '../farms/farmStates';
-import { appendToLog } from './log';
-import { type StoredRow, writeRow } from './rows';
+import { updateFarmState } from '../../database/queries/farmStates';
+import { appendToLog } from '../../database/queries/log';
+import { type StoredRow, writeRow } from '../../database/queries/rows';
+import type { Access } from '../../http/access';
 import { giveSerial } from './serials';
 
 type FarmWriter = {

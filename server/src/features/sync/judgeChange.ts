@@ -2,10 +2,10 @@ import type { Change, ChangeResult } from '@notebook/domain/api/sync';
 import type { TableName } from '@notebook/domain/rows/tables';
 import { type } from 'arktype';
 
+import { findLogEntry } from '../../database/queries/log';
+import { findRow } from '../../database/queries/rows';
 import { summarise } from '../../http/parse';
 import { checkBody } from './checkBody';
-import { findLogEntry } from './log';
-import { findRow } from './rows';
 import { checkRules } from './rules/checkRules';
 import { type Edit, type EditContext, invalid, notAllowed, type Refusal } from './rules/rule';
 

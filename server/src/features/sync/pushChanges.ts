@@ -3,16 +3,16 @@ import type { Change, ChangeResult, PushRequest } from '@notebook/domain/api/syn
 import { type } from 'arktype';
 
 import type { Database } from '../../database/openDatabase';
+import { createFarm, findFarmState, wasPurged } from '../../database/queries/farmStates';
+import { liveRowsOf } from '../../database/queries/rows';
+import { type Access, requireMember } from '../../http/access';
 import { summarise } from '../../http/parse';
 import type { Services } from '../../services';
-import { type Access, requireMember } from '../farms/access';
-import { createFarm, findFarmState, wasPurged } from '../farms/farmStates';
 import { checkBody } from './checkBody';
 import { requireKnownCursor } from './cursors';
 import { runEffect } from './effects';
 import { createFarmWriter } from './farmWriter';
 import { judgeChange, refused } from './judgeChange';
-import { liveRowsOf } from './rows';
 import { invalid, type Refusal } from './rules/rule';
 
 /** Answers each change on its own, in order, and commits all that were applied at once. */

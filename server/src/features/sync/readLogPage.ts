@@ -1,7 +1,7 @@
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 
 import type { Database } from '../../database/openDatabase';
-import type { FarmState } from '../farms/farmStates';
+import type { FarmState } from '../../database/queries/farmStates';
 import { cursorOf, type LogPosition } from './cursors';
 
 /** A phone saves a page in one transaction, during which its screen waits. */

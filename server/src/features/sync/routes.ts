@@ -7,10 +7,10 @@ import {
 import { type } from 'arktype';
 import type { FastifyInstance } from 'fastify';
 
+import { requireMember } from '../../http/access';
 import { parse } from '../../http/parse';
 import type { FarmRoute } from '../../http/route';
 import type { Services } from '../../services';
-import { requireMember } from '../farms/access';
 import { requireKnownCursor } from './cursors';
 import { pushChanges } from './pushChanges';
 import { readLogPage } from './readLogPage';

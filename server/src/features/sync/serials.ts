@@ -1,5 +1,5 @@
 import type { Database } from '../../database/openDatabase';
-import { isSerialTaken } from './log';
+import { isSerialTaken } from '../../database/queries/log';
 
 /** More rows than a farm adds between a backup and its restore. */
 export const serialsSkippedByRestore = 50_000;

@@ -1,8 +1,9 @@
-import type { RecommendationBody } from '@notebook/domain/recommendations/recommendation';
-import type { TableName } from '@notebook/domain/rows/tables';
 import { isDeepStrictEqual } from 'node:util';
 
-import type { Access } from '../../farms/access';
+import type { RecommendationBody } from '@notebook/domain/recommendations/recommendation';
+import type { TableName } from '@notebook/domain/rows/tables';
+
+import type { Access } from '../../../http/access';
 import { type Edit, notAllowed, type Refusal } from './rule';
 
 export function onlyItsAuthorEdits({ current }: Edit<TableName>, { user }: Access): Refusal | null {

@@ -11,7 +11,7 @@ import {
   newSignature,
   startServerWithFarm,
 } from '../../../../../test/support/serverFarm';
-import { linkAdvisor } from '../../farms/members';
+import { linkAdvisor } from '../../../database/queries/members';
 
 async function answerTo(member, change) {
   const [result] = await member.push(change);

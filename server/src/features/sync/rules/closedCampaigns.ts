@@ -1,7 +1,7 @@
 import { isClosedOn } from '@notebook/domain/farms/campaign';
 import type { Day } from '@notebook/domain/values/day';
 
-import { findRow } from '../rows';
+import { findRow } from '../../../database/queries/rows';
 import { type Edit, type EditContext, notAllowed, type Refusal } from './rule';
 
 export function onlyTheOwnerReopens(

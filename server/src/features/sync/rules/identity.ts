@@ -1,7 +1,7 @@
 import { campaignIdOf } from '@notebook/domain/farms/campaign';
 import { readMarkerIdOf } from '@notebook/domain/messages/message';
 
-import type { Access } from '../../farms/access';
+import type { Access } from '../../../http/access';
 import { type Edit, notAllowed, type Refusal } from './rule';
 
 export function isTheFarmsOwnRow(

@@ -3,8 +3,8 @@ import type { CampaignBody } from '@notebook/domain/farms/campaign';
 import type { BodyOf, TableName } from '@notebook/domain/rows/tables';
 
 import type { Database } from '../../../database/openDatabase';
-import type { Access } from '../../farms/access';
-import type { StoredRow } from '../rows';
+import type { StoredRow } from '../../../database/queries/rows';
+import type { Access } from '../../../http/access';
 
 export type Refusal = { reason: RefusalReason; detail: string };
 

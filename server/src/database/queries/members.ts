@@ -1,0 +1,60 @@
+import type { Member } from '@notebook/domain/farms/member';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { Database } from '../openDatabase';
+import { members } from '../tables/farmStates';
+import { users } from '../tables/users';
+
+export type ActiveRole = Exclude<Member['role'], 'former'>;
+
+const membersByFarm = preparedOnce((db: Database) =>
+  db
+    .select({
+      userId: members.userId,
+      displayName: sql<string>`coalesce(${members.nameOnLeaving}, ${users.displayName}, '')`,
+      role: members.role,
+    })
+    .from(members)
+    .leftJoin(users, eq(users.id, members.userId))
+    .where(eq(members.farmId, sql.placeholder('farmId')))
+    .prepare(),
+);
+
+export function membersOf(db: Database, farmId: string): Member[] {
+  return membersByFarm(db).all({ farmId });
+}
+
+export function findMember(db: Database, farmId: string, userId: string): Member | null {
+  return membersOf(db, farmId).find((member) => member.userId === userId) ?? null;
+}
+
+export function membershipsOf(db: Database, userId: string): (typeof members.$inferSelect)[] {
+  return db.select().from(members).where(eq(members.userId, userId)).all();
+}
+
+export function setRole(db: Database, farmId: string, userId: string, role: ActiveRole): void {
+  db.insert(members)
+    .values({ farmId, userId, role })
+    .onConflictDoUpdate({
+      target: [members.farmId, members.userId],
+      set: { role, nameOnLeaving: null },
+    })
+    .run();
+}
+
+export function linkAdvisor(db: Database, farmId: string, userId: string): void {
+  setRole(db, farmId, userId, 'advisor');
+}
+
+/** False when that person was not an advisor of the farm. */
+export function unlinkAdvisor(db: Database, farmId: string, userId: string): boolean {
+  const member = findMember(db, farmId, userId);
+  if (member?.role !== 'advisor') return false;
+
+  db.update(members)
+    .set({ role: 'former', nameOnLeaving: member.displayName })
+    .where(and(eq(members.farmId, farmId), eq(members.userId, userId)))
+    .run();
+  return true;
+}

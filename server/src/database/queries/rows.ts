@@ -1,0 +1,75 @@
+import { type BodyOf, type TableName, tableNames } from '@notebook/domain/rows/tables';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { Database } from '../openDatabase';
+import { rowTables } from '../tables/rows';
+
+type AnyRow = (typeof rowTables)[TableName]['$inferSelect'];
+
+/** A body is stored only after it has passed its table's shape. */
+export type StoredRow<Table extends TableName> = AnyRow & { body: BodyOf<Table> };
+
+function prepareForTable(db: Database, tableName: TableName) {
+  const table = rowTables[tableName];
+  const value = sql.placeholder;
+
+  return {
+    byId: db
+      .select()
+      .from(table)
+      .where(eq(table.id, value('id')))
+      .prepare(),
+    byFarm: db
+      .select()
+      .from(table)
+      .where(and(eq(table.farmId, value('farmId')), eq(table.deleted, false)))
+      .prepare(),
+    write: db
+      .insert(table)
+      .values({
+        id: value('id'),
+        farmId: value('farmId'),
+        revision: value('revision'),
+        serial: value('serial'),
+        authorId: value('authorId'),
+        deleted: value('deleted'),
+        body: value('body'),
+      })
+      .onConflictDoUpdate({
+        target: table.id,
+        set: {
+          revision: sql`excluded.revision`,
+          deleted: sql`excluded.deleted`,
+          body: sql`excluded.body`,
+        },
+      })
+      .prepare(),
+  };
+}
+
+const statements = preparedOnce((db: Database) => {
+  const entries = tableNames.map((table) => [table, prepareForTable(db, table)]);
+  return Object.fromEntries(entries) as Record<TableName, ReturnType<typeof prepareForTable>>;
+});
+
+/** It finds deleted rows too, and those of any farm. */
+export function findRow<Table extends TableName>(
+  db: Database,
+  table: Table,
+  id: string,
+): StoredRow<Table> | null {
+  return (statements(db)[table].byId.get({ id }) ?? null) as StoredRow<Table> | null;
+}
+
+export function liveRowsOf<Table extends TableName>(
+  db: Database,
+  table: Table,
+  farmId: string,
+): StoredRow<Table>[] {
+  return statements(db)[table].byFarm.all({ farmId }) as StoredRow<Table>[];
+}
+
+export function writeRow(db: Database, table: TableName, row: AnyRow): void {
+  statements(db)[table].write.run(row);
+}

@@ -1,0 +1,47 @@
+import { aRegisterProduct, registerBytes } from '../../../../test/support/register';
+import { temporaryFolder } from '../../../../test/support/testServer';
+import { parseRegister } from '../../register/registerFile';
+import { importRegister } from './importRegister';
+import { listReleases } from './releaseFiles';
+
+const tenProducts = Array.from({ length: 10 }, (_, index) =>
+  aRegisterProduct({ Num_Registro: `1000${index}` }),
+);
+
+function importAs(folder, version, products) {
+  return importRegister(parseRegister(registerBytes(products)).products, { folder, version })
+    .release;
+}
+
+test('the web service’s wrapped answer reads as a browser’s download does', () => {
+  const bare = registerBytes(tenProducts);
+  const wrapped = JSON.stringify(
+    JSON.stringify({ Contenido: bare.toString(), Fecha: '18/12/2026' }),
+  );
+
+  expect(parseRegister(Buffer.from(wrapped))).toEqual({
+    ...parseRegister(bare),
+    date: '2026-12-18',
+  });
+});
+
+test('a truncated file is refused', () => {
+  expect(() => parseRegister(registerBytes(tenProducts).subarray(0, 900))).toThrow(/cut short/);
+});
+
+test('a file that loses a fifth of the products is refused, and changes nothing', () => {
+  const folder = temporaryFolder();
+  importAs(folder, '2026-12-11', tenProducts);
+
+  expect(() => importAs(folder, '2026-12-18', tenProducts.slice(2))).toThrow(/A fifth or more/);
+  expect(listReleases(folder)).toEqual(['2026-12-11']);
+});
+
+test('a product that vanishes stays, as withdrawn', () => {
+  const folder = temporaryFolder();
+  importAs(folder, '2026-12-11', tenProducts);
+
+  const { products } = importAs(folder, '2026-12-18', tenProducts.slice(1));
+
+  expect(products.find(({ regNo }) => regNo === '10000').status).toBe('withdrawn');
+});

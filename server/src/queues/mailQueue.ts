@@ -1,0 +1,54 @@
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
+import { and, eq, lte, sql } from 'drizzle-orm';
+
+import type { Database } from '../database/openDatabase';
+import { queuedMail } from '../database/tables/queues';
+import type { Services } from '../services';
+import type { JobContext } from './job';
+import { nextRetry } from './retries';
+
+type QueuedMail = typeof queuedMail.$inferSelect;
+type NewMail = Omit<typeof queuedMail.$inferInsert, 'dueAt'>;
+
+/** Mail hosts allow one account only a few connections. */
+const mostMailAtOnce = 3;
+
+const nextDueMail = preparedOnce((db: Database) =>
+  db
+    .select()
+    .from(queuedMail)
+    .where(and(eq(queuedMail.state, 'waiting'), lte(queuedMail.dueAt, sql.placeholder('now'))))
+    .orderBy(queuedMail.dueAt)
+    .limit(mostMailAtOnce)
+    .prepare(),
+);
+
+export function queueMail({ db, clock }: Services, newMail: NewMail): void {
+  db.insert(queuedMail)
+    .values({ ...newMail, dueAt: clock.now() })
+    .run();
+}
+
+export async function sendDueMail(services: Services, context: JobContext): Promise<void> {
+  while (!context.stopping.aborted) {
+    const due = nextDueMail(services.db).all({ now: services.clock.now().getTime() });
+    if (due.length === 0) return;
+    await Promise.all(due.map((queued) => send(services, context, queued)));
+  }
+}
+
+async function send({ db, clock, mailer }: Services, { log }: JobContext, queued: QueuedMail) {
+  const update = (edits: Partial<QueuedMail>) =>
+    db.update(queuedMail).set(edits).where(eq(queuedMail.id, queued.id)).run();
+
+  const result = await mailer.send(queued.mail);
+  if (result.outcome === 'sent') {
+    update({ state: 'sent' });
+    return;
+  }
+
+  const retry = result.outcome === 'failed' ? nextRetry(queued, clock.now()) : null;
+  if (retry === null)
+    log.warn({ mailId: queued.id, reason: result.reason }, 'Gave up on an e-mail');
+  update(retry ?? { state: 'failed' });
+}

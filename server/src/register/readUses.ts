@@ -1,0 +1,75 @@
+import type { AuthorisedUse } from '@notebook/domain/catalogue/release';
+import { cropByRegisterName } from '@notebook/domain/crops/crops';
+import { isNoFarmedCrop } from '@notebook/domain/crops/noFarmedCrop';
+
+import { isAmateurProduct, isAmateurUse } from './fields/amateurUse';
+import { readLabel } from './fields/label';
+import { readOrganic } from './fields/organic';
+import { mergeUses } from './mergeUses';
+import type { FindPestCode } from './pestCodes';
+import { readTerms, type Terms } from './readTerms';
+import type { RegisterProduct, RegisterUse } from './registerFile';
+import { note, noteUnknowns, type Report } from './report';
+import { remembered } from './text/remembered';
+import { type Sentence, sentencesOf } from './text/sentences';
+
+export type Reading = { findPestCode: FindPestCode; report: Report };
+
+const unnamedCrop = '?';
+
+export function readUses(
+  product: RegisterProduct,
+  { findPestCode, report }: Reading,
+): AuthorisedUse[] {
+  const termsOf = termsReaderFor(product);
+
+  const uses = farmRows(product, report).flatMap((row) => {
+    const terms = termsOf(row, cropOf(row, report));
+    if (terms.length === 0) note(report, 'propagation');
+
+    const shared = {
+      pest: row.Agente,
+      pestCode: findPestCode(row),
+      organic: readOrganic(product, row),
+      label: readLabel(row),
+    };
+    return terms.map((own) => ({ ...own, ...shared }));
+  });
+
+  const merged = mergeUses(uses);
+  for (const use of merged) noteUnknowns(report, use);
+  return merged;
+}
+
+function farmRows(product: RegisterProduct, report: Report): RegisterUse[] {
+  const isForGardens = isAmateurProduct(product.DATOSPRODUCTO.Condicionamiento);
+
+  return (product.USOS ?? []).filter((row) => {
+    const isLeftOut = isAmateurUse(row) || (isForGardens && row.TipoUsuario === '');
+    if (isLeftOut) note(report, 'amateur');
+    return !isLeftOut;
+  });
+}
+
+/** Stores, seed and roadsides keep the register's name. No plot has that, so none is offered them. */
+function cropOf({ Cultivo: name }: RegisterUse, report: Report): string {
+  const crop = cropByRegisterName(name);
+  if (crop === null && !isNoFarmedCrop(name)) note(report, 'crop', name);
+  return crop?.id ?? (name || unnamedCrop);
+}
+
+/** Most rows repeat another's words for a different pest, and those are read once. */
+function termsReaderFor({ DATOSPRODUCTO }: RegisterProduct) {
+  const product = sentencesOf(DATOSPRODUCTO.Condicionamiento);
+  const sentencesRead = new Map<string, Sentence[]>();
+  const termsRead = new Map<string, Terms[]>();
+
+  return (row: RegisterUse, crop: string): Terms[] => {
+    const { Agente, CodigoAgente, MetodoAplicacion, ...words } = row;
+    const conditions = row.CondicionamientoEspecifico;
+    const use = remembered(sentencesRead, conditions, () => sentencesOf(conditions));
+    return remembered(termsRead, Object.values(words).join('\0'), () =>
+      readTerms(row, { crop, use, product }),
+    );
+  };
+}

@@ -1,0 +1,66 @@
+import { type Crop, crops, lineageOf } from '@notebook/domain/crops/crops';
+import { foldText } from '@notebook/domain/values/text';
+
+/** Loose words that labels use for several of the register's crops or groups. */
+const looseNames: [string, string[]][] = [
+  ['aceitunas', ['olive']],
+  ['uvas', ['vine']],
+  ['vina', ['vine']],
+  ['vinedo', ['vine']],
+  ['pastos', ['grassland']],
+  ['cereales', ['winter-cereals', 'summer-cereals', 'rice']],
+  ['frutales', ['fruit-crops']],
+  ['hortalizas', ['vegetables']],
+  ['ornamentales', ['flowers', 'forest-and-shrubs']],
+  ['solanaceas', ['solanaceous-vegetables']],
+  ['brasicas', ['brassicas']],
+  ['hierbas aromaticas', ['herbs']],
+  ['leguminosas', ['pulses', 'green-legumes', 'forage-legumes']],
+  ['judias', ['dry-bean', 'green-bean', 'fodder-bean']],
+  ['habas', ['dry-broad-bean', 'green-broad-bean', 'field-bean']],
+  ['guisantes', ['dry-pea', 'green-pea', 'fodder-pea']],
+  ['lentejas', ['lentil', 'green-lentil']],
+  ['garbanzos', ['chickpea', 'green-chickpea']],
+];
+
+export const connectors = ['de', 'del', 'para'];
+const connector = new RegExp(` (${connectors.join('|')})(?= )`, 'g');
+
+/** By stem. Later entries win: "trigo" is the register's group before it is soft wheat's synonym. */
+export const cropsByStem = new Map([
+  ...indexBy((crop) => crop.synonyms),
+  ...indexBy((crop) => [crop.name.es]),
+  ...indexBy((crop) => crop.registerNames),
+  ...looseNames.map(([name, ids]) => [stemOf(name), ids] as const),
+]);
+
+export const beginningsOfStems = new Set([...cropsByStem.keys()].flatMap(beginningsOf));
+
+/** The same for "olivo de almazara" and "olivos para almazara". */
+export function stemOf(foldedName: string): string {
+  return foldedName.replace(connector, '').replace(/(?<=\w{3})(es|e|s)\b/g, '');
+}
+
+export function beginningsOf(stem: string): string[] {
+  return stem.split(' ').map((_, index, words) => words.slice(0, index + 1).join(' '));
+}
+
+/** The crop is one of those named, or in one of them. */
+export function covers(named: string[], crop: string): boolean {
+  return lineageOf(crop).some((id) => named.includes(id));
+}
+
+/** Also true for a group of which only a member is named. */
+export function overlaps(named: string[], crop: string): boolean {
+  return covers(named, crop) || named.some((id) => covers([crop], id));
+}
+
+function indexBy(namesOf: (crop: Crop) => string[]): Map<string, string[]> {
+  const index = new Map<string, string[]>();
+  for (const crop of crops) {
+    for (const stem of namesOf(crop).map(foldText).map(stemOf)) {
+      index.set(stem, [...(index.get(stem) ?? []), crop.id]);
+    }
+  }
+  return index;
+}
