@@ -1,0 +1,9 @@
+import { findProvince, provinces } from './provinces';
+
+test('there are 52 provinces, each with its own number', () => {
+  expect(new Set(provinces.map((province) => province.number)).size).toBe(52);
+});
+
+test("Valladolid's region has the INE's code, not the cadastre's", () => {
+  expect(findProvince(47)).toEqual({ number: 47, name: 'Valladolid', regionCode: '07' });
+});
