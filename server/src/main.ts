@@ -38,7 +38,10 @@ function createServices(environment: Environment): Services {
   };
 }
 
-/** It keeps listening, because Ctrl-C under npm arrives twice and the second would be a kill. */
+/**
+ * Resolves on the first stop signal. The handlers stay, because Ctrl-C under npm arrives twice and
+ * an unhandled second one would kill the process.
+ */
 function stopSignal(): Promise<string> {
   return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 }

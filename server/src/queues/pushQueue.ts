@@ -13,6 +13,7 @@ import { nextRetry } from './retries';
 type QueuedPush = typeof queuedPushes.$inferSelect;
 
 const mostPushesAtOnce = 500;
+const pushTokenField: keyof PushMessage = 'to';
 
 const statements = preparedOnce((db: Database) => {
   const signInWithThatToken = db
@@ -21,12 +22,15 @@ const statements = preparedOnce((db: Database) => {
     .where(
       and(
         eq(signIns.id, queuedPushes.signInId),
-        eq(signIns.pushToken, sql`${queuedPushes.message} ->> 'to'`),
+        eq(signIns.pushToken, sql`${queuedPushes.message} ->> ${pushTokenField}`),
       ),
     );
 
   return {
-    /** While a push waits for its retry, someone else may sign in on that phone. */
+    /**
+     * Drops pushes whose phone's token has left the sign-in that they were queued for, since
+     * someone else may be using that phone.
+     */
     dropStale: db.delete(queuedPushes).where(notExists(signInWithThatToken)).prepare(),
     nextDue: db
       .select()
@@ -37,7 +41,7 @@ const statements = preparedOnce((db: Database) => {
   };
 });
 
-/** One for each of the user's phones that takes pushes. */
+/** Queues one push for each of the user's phones that has a push token. */
 export function queuePushes(
   { db, clock }: Services,
   userId: string,

@@ -7,7 +7,7 @@ export const appName: Translated = { es: 'Cuaderno de Campo', en: 'Crop Field No
 
 type Draft = { to: string; language: Language; subject: string; paragraphs: string[] };
 
-/** All that it is given is plain text, and stays so in the HTML and the subject line. */
+/** Builds a mail from plain text, escaped so that it cannot add HTML or a header line. */
 export function writeMail({ to, language, subject, paragraphs }: Draft): Mail {
   const html = `<!doctype html>
 <html lang="${language}">

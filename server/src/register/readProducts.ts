@@ -52,7 +52,10 @@ function readStatus(column: string, report: Report): Product['status'] {
   return status === 'vigente' ? 'authorised' : 'withdrawn';
 }
 
-/** An expiry that was read as none would keep the product on offer for ever. */
+/**
+ * Throws on a date that cannot be read: taken as blank, an expiry date would keep the product on
+ * offer for ever.
+ */
 function readDay(column: string, regNo: string): Day | null {
   const day = findDay(column);
   if (day === null && column !== '') {

@@ -51,14 +51,19 @@ function farmRows(product: RegisterProduct, report: Report): RegisterUse[] {
   });
 }
 
-/** Stores, seed and roadsides keep the register's name. No plot has that, so none is offered them. */
+/**
+ * The crop's id. A use that is for no farmed crop (stores, seed, roadsides) keeps the register's
+ * name instead, which matches no plot.
+ */
 function cropOf({ Cultivo: name }: RegisterUse, report: Report): string {
   const crop = cropByRegisterName(name);
   if (crop === null && !isNoFarmedCrop(name)) note(report, 'crop', name);
   return crop?.id ?? (name || unnamedCrop);
 }
 
-/** Most rows repeat another's words for a different pest, and those are read once. */
+/**
+ * Reads the terms of a product's rows through a cache, since most rows differ only in their pest.
+ */
 function termsReaderFor({ DATOSPRODUCTO }: RegisterProduct) {
   const product = sentencesOf(DATOSPRODUCTO.Condicionamiento);
   const sentencesRead = new Map<string, Sentence[]>();

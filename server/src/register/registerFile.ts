@@ -4,7 +4,9 @@ import { type Day, isDay } from '@notebook/domain/values/day';
 import { type } from 'arktype';
 import { ensureString } from 'ensure-string';
 
-/** A live file has nulls, stray spaces and bare carriage returns. */
+/**
+ * A text column, cleaned of the nulls, stray spaces and carriage returns in the ministry's file.
+ */
 const text = type('string | null').pipe((value) => (value ?? '').replace(/\r\n?/g, '\n').trim());
 const optionalText = text.default(null);
 const dose = type('number | null').pipe((value) => value ?? 0);

@@ -3,7 +3,10 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../openDatabase';
 import { signIns } from '../tables/signIns';
 
-/** A phone that signed out with no signal left its token behind, so the token moves. */
+/**
+ * Gives a phone's push token to this sign-in and takes it from any other. A sign-out made offline
+ * never reaches the server, so an older sign-in may still hold the token.
+ */
 export function setPushToken(db: Database, signInId: string, pushToken: string | null): void {
   db.transaction(() => {
     if (pushToken !== null) forgetPushToken(db, pushToken);

@@ -53,7 +53,7 @@ const statements = preparedOnce((db: Database) => {
   return Object.fromEntries(entries) as Record<TableName, ReturnType<typeof prepareForTable>>;
 });
 
-/** It finds deleted rows too, and those of any farm. */
+/** Finds a row by its id alone, so the row may be deleted or belong to any farm. */
 export function findRow<Table extends TableName>(
   db: Database,
   table: Table,

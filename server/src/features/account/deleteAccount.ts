@@ -6,7 +6,10 @@ import { users } from '../../database/tables/users';
 import type { Services } from '../../services';
 import { deleteFarm } from '../farms/deletion';
 
-/** What they wrote for others is part of those farms' notebooks, so it stays, with their name. */
+/**
+ * Deletes the account and the farms that it owns. What the user wrote in other farms is part of
+ * those notebooks, so it stays under their name.
+ */
 export function deleteAccount(services: Services, user: User): void {
   const { db } = services;
 

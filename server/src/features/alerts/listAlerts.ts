@@ -19,7 +19,7 @@ const recipientsByAlert = preparedOnce((db: Database) =>
     .prepare(),
 );
 
-/** Those that the user sent, on one farm or on all that they can still open. */
+/** The alerts that a user sent, on one farm or on every farm that they can still open. */
 export function listAlerts(db: Database, senderId: string, onlyFarmId?: string): SentAlert[] {
   return sentBy(db, senderId, onlyFarmId).map(({ alert: { id, farmId, messageId }, serial }) => {
     const recipients = recipientsByAlert(db)

@@ -15,7 +15,10 @@ type FarmWriter = {
   saveCounters(): void;
 };
 
-/** Lives for one transaction, in which it alone numbers the farm's entries and rows. */
+/**
+ * Writes changes to a farm's log and rows. It counts entries and serials in memory, so use one
+ * writer for one transaction and call `saveCounters` at its end.
+ */
 export function createFarmWriter(db: Database, { farm, user }: Access): FarmWriter {
   const farmId = farm.id;
   // A backup holds all of a transaction or none of it, so its entries can share a token.

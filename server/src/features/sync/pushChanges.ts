@@ -34,7 +34,10 @@ export function pushChanges(
   });
 }
 
-/** A farm exists only together with its own row, so a bad one holds back the rest of its push. */
+/**
+ * Creates the farm when a push carries the first version of its own row. If that row is invalid,
+ * the refusal is the answer to the whole push.
+ */
 function createFarmIfNew(
   db: Database,
   user: User,

@@ -16,7 +16,10 @@ export function isAmateurUse(row: RegisterUse): boolean {
   );
 }
 
-/** A garden product whose rows leave the kind of user blank, and whose conditions give it away. */
+/**
+ * Whether the conditions show a product to be for home gardens. Its rows may leave the kind of user
+ * blank.
+ */
 export function isAmateurProduct(conditions: string): boolean {
   if (audienceOf(foldText(conditions)) !== 'amateur' || conditions.includes('tractor'))
     return false;

@@ -41,7 +41,10 @@ function isLimit({ before, after }: Figure): boolean {
   return !partOfSeason.test(after) && !notALimit.test(before);
 }
 
-/** Unknown for a programme in steps, whose counts may or may not add up. */
+/**
+ * The season's number of applications. Null for a programme in steps, whose counts may or may not
+ * add up.
+ */
 function totalOf(figures: Figure[]): number | null {
   if (figures.some(({ sentence }) => addsUp.test(sentence))) return null;
   const counts = figures.map(({ groups }) => groups.count ?? groups.times ?? groups.listed ?? '1');

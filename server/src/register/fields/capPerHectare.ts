@@ -33,7 +33,10 @@ export function readMaxPerHa(conditions: Conditions, splitDose: boolean): number
   return splitDose ? highest(caps) : lowest(caps);
 }
 
-/** Product in one application, and not water, copper or a season's total. */
+/**
+ * Whether a figure is an amount of product in one application, and not water, copper or a season's
+ * total.
+ */
 export function isProductAmount(figure: Figure): boolean {
   const { before, after, groups } = figure;
   if (perSeason.test(after) || seasonTotal.test(before) || ofSomethingElse.test(after))

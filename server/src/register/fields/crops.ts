@@ -46,7 +46,10 @@ export function readCrops({ crop, use, product }: Wording): CropScope[] {
   }));
 }
 
-/** On a whole group, a use for nurseries would otherwise be offered for every field of it. */
+/**
+ * Spots a use that is only for nurseries, so that it is not offered for every field of a crop
+ * group.
+ */
 function isForPropagation(crop: string, text: string): boolean {
   if (seedCropsOnly.test(text)) return true;
   const isFieldGroup = findCrop(crop)?.plantable === false && !covers(grownInNurseries, crop);

@@ -29,7 +29,10 @@ export function readDose(min: number, max: number, unitColumn: string): Dose {
   return { doseMin: min > 0 ? scaled(min) : null, doseMax: scaled(top), unit: reading.unit };
 }
 
-/** The columns span both settings. The conditions may give this one a range of its own. */
+/**
+ * Narrows the dose to the range that the conditions give for this setting, if any. The dose columns
+ * cover greenhouse and open air together.
+ */
 export function narrowDose(dose: Dose, conditions: Conditions): Dose {
   const ranges = figuresForSetting(conditions, statedDose)
     .filter((figure) => afterItsName.test(figure.before) && isProductAmount(figure))

@@ -45,7 +45,10 @@ const annex: Entry[] = [
   },
 ];
 
-/** Allowed only beside a product that is itself allowed, which their row does not say. */
+/**
+ * Adjuvants are organic only when mixed with an organic product, and the register does not say what
+ * they are mixed with.
+ */
 const adjuvants = /etoxilado|alquil|latex|metil oleato|esteres metilicos|^ceras|acido citrico/;
 
 /** The first five branches of the pest tree are weeds, ferns, algae, mosses and liverworts. */

@@ -24,7 +24,10 @@ const only = new RegExp(
 const never = new RegExp(
   String.raw`\bno (se )?(aplicar|utilizar|usar|tratar|incluye|autoriza\w*)${filler}`,
 );
-/** "In greenhouses the interval will be 10 days" makes an exception. It confines nothing. */
+/**
+ * Marks a sentence that names a setting without limiting the use to it, such as "In greenhouses the
+ * interval will be 10 days".
+ */
 const proviso = /\b(sera|seran|ps|plazo de seguridad|caso de|incluye|incluido|tambien|excepto)\b/;
 /** Stock warnings, which are printed whether or not the use in hand is for greenhouses. */
 const stockWarning = /han sido (solicitados|evaluados)|efluentes|no resulta seguro|no deben/;
@@ -49,7 +52,10 @@ export function readSettings(row: RegisterUse, wording: Wording): Setting[] {
 }
 
 const allButSome = /todos los usos[^,]* aire libre, excepto/;
-/** Fewer crops than this are a remark on those crops, and no list of where the product may go. */
+/**
+ * The fewest crops that count as the full list of those allowed in a setting. Fewer are only a
+ * remark about those crops.
+ */
 const shortestList = 6;
 const cropsBySentence = new Map<string, string[]>();
 

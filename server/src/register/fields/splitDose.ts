@@ -4,7 +4,7 @@ import type { Conditions } from '../text/figures';
 import { numberPattern, readNumber } from '../text/numbers';
 import type { Dose } from './dose';
 
-/** `1-(3)` and `1 o 2`. */
+/** A count of applications that allows a split dose, such as `1-(3)` or `1 o 2`. */
 const eitherCount = /^1 ?(- ?\(\d|o \d)|fraccion/;
 const splitting =
   /fraccion(ad|ar|an|am|es)|\b(dividi|reparti)\w+ (\w+ ){0,4}(dosis|en (dos|tres|\d))|dosis (dividida|partida)|\bsplit|en dos tratamientos separados/;

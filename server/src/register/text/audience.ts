@@ -1,4 +1,4 @@
-/** Text for both is for professionals. */
+/** Who a passage of the conditions is written for. One written for both counts as professional. */
 export type Audience = 'professional' | 'amateur';
 
 const amateurs =

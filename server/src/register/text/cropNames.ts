@@ -26,7 +26,10 @@ const looseNames: [string, string[]][] = [
 export const connectors = ['de', 'del', 'para'];
 const connector = new RegExp(` (${connectors.join('|')})(?= )`, 'g');
 
-/** By stem. Later entries win: "trigo" is the register's group before it is soft wheat's synonym. */
+/**
+ * The crops that a name means, keyed by the name's stem. Later entries win, so "trigo" means the
+ * register's wheat group and not only soft wheat.
+ */
 export const cropsByStem = new Map([
   ...indexBy((crop) => crop.synonyms),
   ...indexBy((crop) => [crop.name.es]),
@@ -36,7 +39,10 @@ export const cropsByStem = new Map([
 
 export const beginningsOfStems = new Set([...cropsByStem.keys()].flatMap(beginningsOf));
 
-/** The same for "olivo de almazara" and "olivos para almazara". */
+/**
+ * Reduces a name to a key that its variants share, as "olivo de almazara" and "olivos para
+ * almazara" do.
+ */
 export function stemOf(foldedName: string): string {
   return foldedName.replace(connector, '').replace(/(?<=\w{3})(es|e|s)\b/g, '');
 }
@@ -45,12 +51,12 @@ export function beginningsOf(stem: string): string[] {
   return stem.split(' ').map((_, index, words) => words.slice(0, index + 1).join(' '));
 }
 
-/** The crop is one of those named, or in one of them. */
+/** Whether the crop is one of those named, or belongs to a group that is named. */
 export function covers(named: string[], crop: string): boolean {
   return lineageOf(crop).some((id) => named.includes(id));
 }
 
-/** Also true for a group of which only a member is named. */
+/** Like `covers`, but also true when `crop` is a group and one of its members is named. */
 export function overlaps(named: string[], crop: string): boolean {
   return covers(named, crop) || named.some((id) => covers([crop], id));
 }

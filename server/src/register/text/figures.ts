@@ -21,7 +21,7 @@ export type Figure = {
 
 const onlySometimes = /\b(si|cuando|caso de)\b/;
 
-/** A product's conditions would otherwise be searched again for each of its hundreds of uses. */
+/** Caches each search, because a product's conditions are shared by its hundreds of uses. */
 const searches = new WeakMap<Sentence[], Map<RegExp, Figure[]>>();
 
 export function figuresIn(sentences: Sentence[], pattern: RegExp): Figure[] {
@@ -73,7 +73,10 @@ export function statedFigures(
   return preferring(forCrop, (figure) => figure.setting === setting);
 }
 
-/** Where one row serves both settings, the figures that its conditions give for this one alone. */
+/**
+ * The figures that the conditions give for one setting only, when a row of the register covers both
+ * greenhouse and open air.
+ */
 export function figuresForSetting(conditions: Conditions, pattern: RegExp): Figure[] {
   const { use, crop, setting, servesBothSettings } = conditions;
   if (!servesBothSettings) return [];

@@ -7,9 +7,9 @@ import type { Mention } from './mentions';
 import { onlySettingIn, settingMentions } from './settingMentions';
 
 export type Sentence = {
-  /** Folded. */
+  /** The sentence after `foldText`: in lower case, without accents. */
   text: string;
-  /** That of the heading which it stands under, such as "En invernadero:". */
+  /** The setting named by the heading above the sentence, such as "En invernadero:". */
   setting: Setting | null;
   settingMentions: Mention<Setting | null>[];
   cropMentions: Mention<string[]>[];
@@ -58,7 +58,10 @@ export function tidy(text: string): string {
     .replace(listOfFigures, (list) => list.replaceAll('\n', '; '));
 }
 
-/** A heading holds to the end of its line or, if it has a line to itself, of its paragraph. */
+/**
+ * A heading applies until the end of its line. One alone on a line covers the rest of the
+ * paragraph.
+ */
 function readParagraph(paragraph: string): Scoped[] {
   const sentences: Scoped[] = [];
   let paragraphScope = noScope;

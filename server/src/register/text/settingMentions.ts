@@ -20,7 +20,7 @@ export function settingMentions(text: string): Mention<Setting | null>[] {
   }));
 }
 
-/** Null where the text names both, or neither. */
+/** The one setting that the text names. Null if it names both, or neither. */
 export function onlySettingIn(text: string): Setting | null {
   if (openAir.test(text) === greenhouse.test(text)) return null;
   return openAir.test(text) ? 'open-air' : 'greenhouse';
