@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { signInCodeLength } from '@notebook/domain/api/account';
 
 import type { Mail, Mailer } from '../../server/src/external/mailer';

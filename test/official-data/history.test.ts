@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-
 import { describeChangedUse } from '@notebook/domain/catalogue/describeChange';
 
 import { createHistoryReader } from '../../server/src/features/catalogue-history/history';

@@ -1,5 +1,4 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-
 import { bodyOf } from '@notebook/domain/values/saved';
 
 import { linkAdvisor } from '../../server/src/database/queries/members';

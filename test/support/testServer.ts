@@ -2,7 +2,6 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
-
 import type { Profile } from '@notebook/domain/api/account';
 import type { Duration } from 'date-fns';
 import { milliseconds } from 'date-fns/milliseconds';

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { bodyOf } from '@notebook/domain/values/saved';
 import Sqlite from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';

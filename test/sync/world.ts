@@ -1,5 +1,4 @@
 import { rmSync } from 'node:fs';
-
 import { bodyOf } from '@notebook/domain/values/saved';
 
 import { readStuckChanges } from '../../app/src/database/queries/outbox';

@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-
 import { isDay } from '@notebook/domain/values/day';
 
 import { downloadRegister, ministryExportUrl } from '../external/downloadRegister';

@@ -1,6 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-
 import type { PestCode, Release } from '@notebook/domain/catalogue/release';
 import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';

@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-
 import { doseUnitFacts } from '@notebook/domain/catalogue/doseUnit';
 import type { AuthorisedUse } from '@notebook/domain/catalogue/release';
 

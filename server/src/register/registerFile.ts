@@ -1,5 +1,4 @@
 import { gunzipSync } from 'node:zlib';
-
 import { type Day, isDay } from '@notebook/domain/values/day';
 import { type } from 'arktype';
 import { ensureString } from 'ensure-string';

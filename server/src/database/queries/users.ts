@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-
 import type { Profile, User } from '@notebook/domain/api/account';
 import { eq } from 'drizzle-orm';
 

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import type { User } from '@notebook/domain/api/account';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { addDays } from 'date-fns/addDays';

@@ -1,5 +1,4 @@
 import { constants, gzipSync } from 'node:zlib';
-
 import { readCatalogueInfo } from '@notebook/catalogue/readCatalogue';
 import type { Day } from '@notebook/domain/values/day';
 

@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-
 import { writeCatalogue } from '@notebook/catalogue/writeCatalogue';
 import type { Release } from '@notebook/domain/catalogue/release';
 import SQLite from 'better-sqlite3';

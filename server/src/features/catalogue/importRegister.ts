@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-
 import { type Release, releaseShape } from '@notebook/domain/catalogue/release';
 import type { Day } from '@notebook/domain/values/day';
 

@@ -1,5 +1,4 @@
 import { gunzipSync } from 'node:zlib';
-
 import { readCatalogueInfo, readProduct } from '@notebook/catalogue/readCatalogue';
 import SQLite from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';

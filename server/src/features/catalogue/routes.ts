@@ -1,6 +1,5 @@
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
-
 import type { FastifyInstance } from 'fastify';
 
 import { ApiError } from '../../http/errors';

@@ -1,5 +1,4 @@
 import { rm } from 'node:fs/promises';
-
 import { daysToUndoDeletion, type DeletedFarm } from '@notebook/domain/api/deletedFarms';
 import { addDays } from 'date-fns/addDays';
 import { subDays } from 'date-fns/subDays';

@@ -1,5 +1,4 @@
 import { existsSync } from 'node:fs';
-
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, sql } from 'drizzle-orm';
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-
 import { filetypemime } from 'magic-bytes.js';
 
 import { farmFolderOf } from './farmFolders';

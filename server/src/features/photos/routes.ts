@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-
 import { mostBytesPerPhoto } from '@notebook/domain/api/photos';
 import { sha256Shape } from '@notebook/domain/photos/photo';
 import { idShape } from '@notebook/domain/values/id';

@@ -1,5 +1,4 @@
 import { join } from 'node:path';
-
 import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
 

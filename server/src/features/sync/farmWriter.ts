@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-
 import type { Change, LogEntry } from '@notebook/domain/api/sync';
 import type { TableName } from '@notebook/domain/rows/tables';
 

@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-
 import type { RecommendationBody } from '@notebook/domain/recommendations/recommendation';
 import type { TableName } from '@notebook/domain/rows/tables';
 
