@@ -1,4 +1,4 @@
-import type { Role } from '@notebook/domain/api/account';
+import type { AccountType } from '@notebook/domain/access/accountType';
 import { cropName } from '@notebook/domain/crops/crops';
 import { occasionalTypes, type RecordType } from '@notebook/domain/records/record';
 
@@ -26,7 +26,7 @@ export async function enterCode(app: Driver, email: string): Promise<void> {
 }
 
 /** Makes an account with no farms, and ends on its farm list. */
-export async function signUp(app: Driver, role: Role): Promise<void> {
+export async function signUp(app: Driver, role: AccountType): Promise<void> {
   await signIn(app, `new-${role}@example.com`);
   await app.fill(app.t('account.yourName'), 'Cuenta de ejemplo');
   await app.tap(app.t(`terms.roles.${role}`));
@@ -62,7 +62,7 @@ export async function tapEach(app: Driver, ...names: Name[]): Promise<void> {
 export async function openDemoFarm(
   app: Driver,
   name = 'Cortijo Los Olivos',
-  role: Role = 'farmer',
+  role: AccountType = 'farmer',
 ): Promise<void> {
   await signIn(app, demoAccounts[role]);
   await app.tap(name);

@@ -1,19 +1,21 @@
-import { newPhoto, startServerWithFarm } from '../../test/support/serverFarm';
+import type { ActiveRole } from '@notebook/domain/farms/member';
+
+import { newMessage, newPhoto, startServerWithFarm } from '../../test/support/serverFarm';
 import { startTestServer } from '../../test/support/testServer';
-import { linkAdvisor, unlinkAdvisor } from './database/queries/members';
+import { linkAdvisor, setRole, unlinkAdvisor } from './database/queries/members';
 
 const photo = newPhoto();
-const farmOwnerOnly = [403, 403, 403, 200];
-const farmMembers = [403, 403, 200, 200];
-const anyoneSignedIn = [200, 200, 200, 200];
+const farmOwnerOnly = [403, 403, 200];
+const farmMembers = [403, 200, 200];
+const anyoneSignedIn = [200, 200, 200];
 
-/** The status for a stranger, a former advisor, an advisor and the owner. */
+/** The status for an outsider, an advisor and the owner. */
 const routes = [
   ['GET', '/farms/:farmId/changes', farmMembers],
   ['POST', '/farms/:farmId/changes', farmMembers, { cursor: null, changes: [] }],
   ['GET', '/farms/:farmId/photos/:sha256', farmMembers],
   ['PUT', '/farms/:farmId/photos/:sha256', farmMembers, photo.bytes],
-  ['POST', '/farms/:farmId/leave', [403, 403, 200, 409]],
+  ['POST', '/farms/:farmId/leave', [403, 200, 409]],
   ['POST', '/farms/:farmId/invites', farmOwnerOnly],
   ['DELETE', '/farms/:farmId/advisors/:userId', farmOwnerOnly],
   ['POST', '/farms/:farmId/advisors-reviewed', farmOwnerOnly],
@@ -23,7 +25,7 @@ const routes = [
   ['GET', '/farms', anyoneSignedIn],
   ['GET', '/deleted-farms', anyoneSignedIn],
   ['GET', '/invites', anyoneSignedIn],
-  ['POST', '/invites/accept', [400, 400, 400, 400], { code: 'WRONG' }],
+  ['POST', '/invites/accept', [400, 400, 400], { code: 'WRONG' }],
   ['GET', '/me', anyoneSignedIn],
   ['PATCH', '/me', anyoneSignedIn, { language: 'es' }],
   ['DELETE', '/me', anyoneSignedIn],
@@ -39,13 +41,17 @@ const routes = [
   ['POST', '/plot-lists', anyoneSignedIn, Buffer.from('North;2;wheat')],
 ];
 
+function giveUnknownRole(server, caller) {
+  setRole(server.db, 'farm', caller.user.id, 'inspector' as ActiveRole);
+}
+
 test.each(routes)('%s %s answers each kind of user as it should', async (...row) => {
-  const [method, pattern, statuses, body] = row;
+  const [method, pattern, [ofOutsider, ofAdvisor, ofOwner], body] = row;
   const { server, signIn, owner, advisor } = await startServerWithFarm();
-  const [stranger, former] = [
-    await signIn('stranger@example.com'),
-    await signIn('former@example.com'),
-  ];
+  const stranger = await signIn('stranger@example.com');
+  const former = await signIn('former@example.com');
+  const unknown = await signIn('unknown@example.com', { role: 'advisor' });
+  giveUnknownRole(server, unknown);
   linkAdvisor(server.db, 'farm', former.user.id);
   unlinkAdvisor(server.db, 'farm', former.user.id);
   await owner.push(photo.change);
@@ -56,10 +62,10 @@ test.each(routes)('%s %s answers each kind of user as it should', async (...row)
     .replace(':userId', advisor.user.id);
 
   const answered = [];
-  for (const caller of [server.anonymous, stranger, former, advisor, owner])
+  for (const caller of [server.anonymous, stranger, former, unknown, advisor, owner])
     answered.push((await caller[method.toLowerCase()](url, body)).status);
 
-  expect(answered).toEqual([401, ...statuses]);
+  expect(answered).toEqual([401, ofOutsider, ofOutsider, ofOutsider, ofAdvisor, ofOwner]);
 });
 
 test('the table above has every route that is not public', async () => {
@@ -76,4 +82,59 @@ test('the table above has every route that is not public', async () => {
   const methods = server.printRoutes().match(/\b(GET|POST|PUT|PATCH|DELETE)\b/g);
 
   expect(methods).toHaveLength(routes.length + publicRoutes.length);
+});
+
+test('an advisor who is denied an action is not told to drop the farm', async () => {
+  const { advisor } = await startServerWithFarm();
+
+  const reply = await advisor.post('/farms/farm/invites', { kind: 'hand-over' });
+
+  expect(reply.body.error.code).toBe('owner-only');
+});
+
+describe('a member whose role is not in the table of permissions', () => {
+  test('is listed neither the farm, its codes nor their own earlier alerts', async () => {
+    const { server, owner } = await startServerWithFarm();
+    await owner.post('/farms/farm/invites');
+    await owner.push(newMessage({ isAlert: true }));
+    const countListed = async () => [
+      (await owner.get('/farms')).body.farms.length,
+      (await owner.get('/invites')).body.invites.length,
+      (await owner.get('/alerts')).body.alerts.length,
+    ];
+    expect(await countListed()).toEqual([1, 1, 1]);
+
+    giveUnknownRole(server, owner);
+
+    expect(await countListed()).toEqual([0, 0, 0]);
+  });
+
+  test('is not listed the farm once it is deleted', async () => {
+    const { server, owner, advisor } = await startServerWithFarm();
+    giveUnknownRole(server, advisor);
+
+    await owner.delete('/farms/farm');
+
+    expect((await advisor.get('/deleted-farms')).body.farms).toEqual([]);
+  });
+
+  test('gets no alert by mail or push', async () => {
+    const { server, owner, advisor } = await startServerWithFarm();
+    await advisor.put('/me/push-token', { token: 'phone' });
+    giveUnknownRole(server, advisor);
+
+    await owner.push(newMessage({ isAlert: true }));
+    await server.runJobs();
+
+    expect([...server.mailer.sent, ...server.pushSender.sent]).toEqual([]);
+  });
+
+  test('does not take the farm along when deleting their account', async () => {
+    const { server, owner, advisor } = await startServerWithFarm();
+    giveUnknownRole(server, advisor);
+
+    await advisor.delete('/me');
+
+    expect((await owner.get('/farms')).body.farms).toMatchObject([{ id: 'farm' }]);
+  });
 });

@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 
+import { accountTypes } from '../access/accountType';
 import { ropoNumberShape, taxIdShape } from '../farms/identifiers';
 import { idShape } from '../values/id';
 import { languages } from '../values/language';
@@ -27,13 +28,10 @@ export const verifyRequestShape = type({
   code: type('string <= 40').pipe((typed) => typed.replace(/[\s-]/g, '')),
 });
 
-export const roles = ['farmer', 'advisor'] as const;
-export type Role = (typeof roles)[number];
-
 /** What a user may change about themselves. `PATCH /me` takes any of these. */
 export const profileShape = type({
   displayName: nameShape,
-  role: type.enumerated(...roles),
+  role: type.enumerated(...accountTypes),
   language: type.enumerated(...languages),
   taxId: taxIdShape,
   ropoNumber: ropoNumberShape,
@@ -45,7 +43,7 @@ export const userShape = profileShape.merge({
   id: idShape,
   email: 'string',
   displayName: 'string',
-  role: type.enumerated(...roles, null),
+  role: type.enumerated(...accountTypes, null),
 });
 export type User = typeof userShape.infer;
 

@@ -8,3 +8,15 @@ export const memberShape = type({
 });
 
 export type Member = typeof memberShape.infer;
+
+/** A user's part in one farm. To learn what it allows, ask `can`. */
+export type Role = Member['role'];
+export type ActiveRole = Exclude<Role, 'former'>;
+
+export function ownerAmong(members: Member[]): Member | null {
+  return members.find(({ role }) => role === 'owner') ?? null;
+}
+
+export function advisorsAmong(members: Member[]): Member[] {
+  return members.filter(({ role }) => role === 'advisor');
+}

@@ -1,37 +1,50 @@
+import { can } from '@notebook/domain/access/can';
+import type { Action } from '@notebook/domain/access/permissions';
 import type { User } from '@notebook/domain/api/account';
+import type { Role } from '@notebook/domain/farms/member';
 
 import type { Database } from '../database/openDatabase';
 import { type FarmState, findFarmState, wasPurged } from '../database/queries/farmStates';
-import { type ActiveRole, findMember } from '../database/queries/members';
+import { findMember } from '../database/queries/members';
 import { ApiError } from './errors';
 
-/** Proof that a user may work on a farm, and as what. */
-export type Access = { farm: FarmState; user: User; role: ActiveRole };
+/** Proof that a user may read a farm, and in which role. */
+export type Access = { farm: FarmState; user: User; role: Role };
 
-export function requireMember(db: Database, user: User, farmId: string): Access {
-  const access = requireMemberEvenIfDeleted(db, user, farmId);
+export function requireAccess(db: Database, user: User, farmId: string, action: Action): Access {
+  const access = requireReader(db, user, farmId);
   if (access.farm.deletedAt !== null) throw new ApiError('farm-deleted');
+
+  requirePermission(access, action);
   return access;
 }
 
-export function requireOwner(db: Database, user: User, farmId: string): FarmState {
-  return ownedFarm(requireMember(db, user, farmId));
+export function requireAccessEvenIfDeleted(
+  db: Database,
+  user: User,
+  farmId: string,
+  action: Action,
+): Access {
+  const access = requireReader(db, user, farmId);
+  requirePermission(access, action);
+  return access;
 }
 
-export function requireOwnerEvenIfDeleted(db: Database, user: User, farmId: string): FarmState {
-  return ownedFarm(requireMemberEvenIfDeleted(db, user, farmId));
+/** It never answers `no-access`, which would make a phone drop a farm that it may still read. */
+export function requirePermission(access: Access, action: Action): void {
+  if (!allows(access, action)) throw new ApiError('owner-only');
 }
 
-function requireMemberEvenIfDeleted(db: Database, user: User, farmId: string): Access {
+/** `can`, for the user who made the request. */
+export function allows({ role, user }: Access, action: Action, { isOwnRow = false } = {}): boolean {
+  return can(role, action, { accountType: user.role, isOwnRow });
+}
+
+function requireReader(db: Database, user: User, farmId: string): Access {
   const farm = findFarmState(db, farmId);
   if (farm === null) throw new ApiError(wasPurged(db, farmId) ? 'farm-deleted' : 'farm-unknown');
 
   const member = findMember(db, farmId, user.id);
-  if (member === null || member.role === 'former') throw new ApiError('no-access');
+  if (member === null || !can(member.role, 'read')) throw new ApiError('no-access');
   return { farm, user, role: member.role };
-}
-
-function ownedFarm({ farm, role }: Access): FarmState {
-  if (role !== 'owner') throw new ApiError('owner-only');
-  return farm;
 }

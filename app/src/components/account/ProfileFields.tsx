@@ -1,4 +1,5 @@
-import { type Profile, profileShape, type Role, roles } from '@notebook/domain/api/account';
+import { type AccountType, accountTypes } from '@notebook/domain/access/accountType';
+import { type Profile, profileShape } from '@notebook/domain/api/account';
 import type { ReactNode } from 'react';
 
 import { failureText } from '../../api/failureText';
@@ -10,7 +11,7 @@ import { optionsOf } from '../../ui/fields/options';
 import { CodeField, TextField } from '../../ui/fields/TextField';
 import { Notice } from '../../ui/Notice';
 
-type ProfileForm = ShortForm<Omit<Profile, 'role'> & { role: Role | null }>;
+type ProfileForm = ShortForm<Omit<Profile, 'role'> & { role: AccountType | null }>;
 
 export function useProfileForm(onSaved?: () => void): ProfileForm {
   const { language } = useWords();
@@ -41,7 +42,7 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactNode {
       <ChoiceField
         label={t('account.role')}
         hint={t(`account.roleHints.${role ?? 'none'}`)}
-        options={optionsOf(roles, (value) => t(`terms.roles.${value}`))}
+        options={optionsOf(accountTypes, (value) => t(`terms.roles.${value}`))}
         {...form.field('role')}
       />
       {role === 'advisor' && (

@@ -1,12 +1,12 @@
-import type { Member } from '@notebook/domain/farms/member';
+import { can, rolesThatCan } from '@notebook/domain/access/can';
+import type { Action } from '@notebook/domain/access/permissions';
+import type { ActiveRole, Member } from '@notebook/domain/farms/member';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../openDatabase';
 import { members } from '../tables/farmStates';
 import { users } from '../tables/users';
-
-export type ActiveRole = Exclude<Member['role'], 'former'>;
 
 const membersByFarm = preparedOnce((db: Database) =>
   db
@@ -20,6 +20,11 @@ const membersByFarm = preparedOnce((db: Database) =>
     .where(eq(members.farmId, sql.placeholder('farmId')))
     .prepare(),
 );
+
+/** A condition for a query that joins `members`. */
+export function memberCan(action: Action): SQL {
+  return inArray(members.role, rolesThatCan(action));
+}
 
 export function membersOf(db: Database, farmId: string): Member[] {
   return membersByFarm(db).all({ farmId });
@@ -47,10 +52,10 @@ export function linkAdvisor(db: Database, farmId: string, userId: string): void 
   setRole(db, farmId, userId, 'advisor');
 }
 
-/** False when that person was not an advisor of the farm. */
+/** False when there was no link to end: the person is the owner, a stranger or has left already. */
 export function unlinkAdvisor(db: Database, farmId: string, userId: string): boolean {
   const member = findMember(db, farmId, userId);
-  if (member?.role !== 'advisor') return false;
+  if (member === null || !can(member.role, 'leave')) return false;
 
   db.update(members)
     .set({ role: 'former', nameOnLeaving: member.displayName })

@@ -1,4 +1,4 @@
-import type { Member } from '@notebook/domain/farms/member';
+import type { Role } from '@notebook/domain/farms/member';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** What only the server knows of a farm. Purging this row takes everything of the farm with it. */
@@ -23,7 +23,7 @@ export const members = sqliteTable(
     ...ofOneFarm,
     /** Not a foreign key: the row outlives a deleted account. */
     userId: text('user_id').notNull(),
-    role: text('role').$type<Member['role']>().notNull(),
+    role: text('role').$type<Role>().notNull(),
     /** The name that stays on the records of someone who has left. */
     nameOnLeaving: text('name_on_leaving'),
   },

@@ -1,3 +1,4 @@
+import { can } from '@notebook/domain/access/can';
 import type { User } from '@notebook/domain/api/account';
 import { eq } from 'drizzle-orm';
 
@@ -15,7 +16,7 @@ export function deleteAccount(services: Services, user: User): void {
 
   db.transaction(() => {
     for (const { farmId, role } of membershipsOf(db, user.id)) {
-      if (role === 'owner') deleteFarm(services, farmId);
+      if (can(role, 'delete-farm')) deleteFarm(services, farmId);
       else unlinkAdvisor(db, farmId, user.id);
     }
     db.delete(users).where(eq(users.id, user.id)).run();

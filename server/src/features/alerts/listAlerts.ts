@@ -1,9 +1,10 @@
 import { mostAlertsListed, type SentAlert } from '@notebook/domain/api/alerts';
 import { readMarkerIdOf } from '@notebook/domain/messages/message';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
-import { and, desc, eq, isNull, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
+import { memberCan } from '../../database/queries/members';
 import { findRow } from '../../database/queries/rows';
 import { farmStates, members } from '../../database/tables/farmStates';
 import { alerts, queuedMail } from '../../database/tables/queues';
@@ -44,7 +45,7 @@ function sentBy(db: Database, senderId: string, onlyFarmId?: string) {
         eq(alerts.senderId, senderId),
         onlyFarmId === undefined ? undefined : eq(alerts.farmId, onlyFarmId),
         eq(messages.deleted, false),
-        ne(members.role, 'former'),
+        memberCan('read'),
         isNull(farmStates.deletedAt),
       ),
     )

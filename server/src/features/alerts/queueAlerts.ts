@@ -8,6 +8,7 @@ import { and, eq, ne } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
 import { farmNameOf } from '../../database/queries/farmNameOf';
+import { memberCan } from '../../database/queries/members';
 import { members } from '../../database/tables/farmStates';
 import { alerts } from '../../database/tables/queues';
 import { users } from '../../database/tables/users';
@@ -59,7 +60,7 @@ function notifyOthers(
   sender: Access,
   { wording, data, alertId }: Notice,
 ): void {
-  for (const { id: userId, email, language } of otherMembers(services.db, sender)) {
+  for (const { id: userId, email, language } of recipientsOf(services.db, sender)) {
     const { title, body, footer } = wording[language];
     const mail = writeMail({ to: email, language, subject: title, paragraphs: [body, footer] });
     const addressed = { mail, userId, alertId, farmId: sender.farm.id };
@@ -80,12 +81,12 @@ function notifyOthers(
   }
 }
 
-function otherMembers(db: Database, { farm, user }: Access): User[] {
+function recipientsOf(db: Database, { farm, user }: Access): User[] {
   return db
     .select({ other: users })
     .from(members)
     .innerJoin(users, eq(users.id, members.userId))
-    .where(and(eq(members.farmId, farm.id), ne(members.role, 'former'), ne(users.id, user.id)))
+    .where(and(eq(members.farmId, farm.id), memberCan('get-alerts'), ne(users.id, user.id)))
     .all()
     .map(({ other }) => other);
 }

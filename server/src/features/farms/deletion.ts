@@ -6,6 +6,7 @@ import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
 
 import { farmNameOf } from '../../database/queries/farmNameOf';
 import { type FarmState, findFarmState, updateFarmState } from '../../database/queries/farmStates';
+import { memberCan } from '../../database/queries/members';
 import { farmStates, members, purgedFarms } from '../../database/tables/farmStates';
 import { ApiError } from '../../http/errors';
 import type { Clock, Services } from '../../services';
@@ -28,7 +29,7 @@ export function undeleteFarm({ db, clock }: Services, farm: FarmState): void {
   updateFarmState(db, farm.id, { deletedAt: null });
 }
 
-export function listDeletedFarms({ db, clock }: Services, ownerId: string): DeletedFarm[] {
+export function listDeletedFarms({ db, clock }: Services, userId: string): DeletedFarm[] {
   return db
     .select({
       id: farmStates.id,
@@ -38,8 +39,8 @@ export function listDeletedFarms({ db, clock }: Services, ownerId: string): Dele
     .innerJoin(farmStates, eq(farmStates.id, members.farmId))
     .where(
       and(
-        eq(members.userId, ownerId),
-        eq(members.role, 'owner'),
+        eq(members.userId, userId),
+        memberCan('delete-farm'),
         gt(farmStates.deletedAt, startOfUndoPeriod(clock)),
       ),
     )

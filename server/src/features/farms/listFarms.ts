@@ -1,9 +1,10 @@
+import { can } from '@notebook/domain/access/can';
 import type { ListedFarm } from '@notebook/domain/api/sync';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
-import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
-import { membersOf } from '../../database/queries/members';
+import { memberCan, membersOf } from '../../database/queries/members';
 import { farmStates, members } from '../../database/tables/farmStates';
 import { log } from '../../database/tables/log';
 import { missingPhotosOf } from '../photos/missingPhotos';
@@ -24,7 +25,7 @@ const farmsByUser = preparedOnce((db: Database) =>
     .where(
       and(
         eq(members.userId, sql.placeholder('userId')),
-        ne(members.role, 'former'),
+        memberCan('read'),
         isNull(farmStates.deletedAt),
       ),
     )
@@ -38,7 +39,7 @@ export function listFarms(db: Database, userId: string): ListedFarm[] {
       id: farm.id,
       cursor: cursorOf(farm),
       members: membersOf(db, farm.id),
-      advisorsNeedReview: farm.advisorsNeedReview && farm.role === 'owner',
+      advisorsNeedReview: farm.advisorsNeedReview && can(farm.role, 'unlink'),
       missingPhotos: missingPhotosOf(db, farm.id),
     }));
 }

@@ -1,4 +1,5 @@
 import type { AcceptReply } from '@notebook/domain/api/invites';
+import { ownerAmong } from '@notebook/domain/farms/member';
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
@@ -39,7 +40,7 @@ function isRepeat(db: Database, { farmId, kind, usedBy }: StoredInvite, userId: 
 }
 
 function spendInvite(db: Database, { code, farmId, kind }: StoredInvite, userId: string): void {
-  if (findMember(db, farmId, userId)?.role === 'owner') throw new ApiError('own-farm');
+  if (ownerAmong(membersOf(db, farmId))?.userId === userId) throw new ApiError('own-farm');
 
   db.update(invites).set({ usedBy: userId }).where(eq(invites.code, code)).run();
   if (kind === 'hand-over') handOver(db, farmId, userId);
@@ -47,9 +48,8 @@ function spendInvite(db: Database, { code, farmId, kind }: StoredInvite, userId:
 }
 
 function handOver(db: Database, farmId: string, newOwnerId: string): void {
-  for (const { userId, role } of membersOf(db, farmId)) {
-    if (role === 'owner') linkAdvisor(db, farmId, userId);
-  }
+  const oldOwner = ownerAmong(membersOf(db, farmId));
+  if (oldOwner !== null) linkAdvisor(db, farmId, oldOwner.userId);
   setRole(db, farmId, newOwnerId, 'owner');
   // Who else gets in is now the new owner's choice.
   cancelInvites(db, farmId);

@@ -1,3 +1,6 @@
+import { randomInt } from 'node:crypto';
+import { can } from '@notebook/domain/access/can';
+import type { Action } from '@notebook/domain/access/permissions';
 import {
   type Invite,
   inviteAlphabet,
@@ -7,7 +10,6 @@ import {
 } from '@notebook/domain/api/invites';
 import { addDays } from 'date-fns/addDays';
 import { and, desc, eq, gt, isNull } from 'drizzle-orm';
-import { randomInt } from 'node:crypto';
 
 import type { Database } from '../../database/openDatabase';
 import { members } from '../../database/tables/farmStates';
@@ -15,6 +17,12 @@ import { invites } from '../../database/tables/invites';
 import type { Services } from '../../services';
 
 export type StoredInvite = typeof invites.$inferSelect;
+
+/** What a member must be allowed to do to make or see each kind of code. */
+export const actionOfInvite: Record<InviteKind, Action> = {
+  advisor: 'invite',
+  'hand-over': 'hand-over',
+};
 
 export function findOrCreateInvite(
   { db, clock }: Services,
@@ -35,14 +43,15 @@ export function findOrCreateInvite(
   return toInvite(db.insert(invites).values(created).returning().get());
 }
 
-export function listInvites({ db, clock }: Services, ownerId: string): Invite[] {
+export function listInvites({ db, clock }: Services, userId: string): Invite[] {
   return db
-    .select({ invite: invites })
+    .select({ invite: invites, role: members.role })
     .from(members)
     .innerJoin(invites, eq(invites.farmId, members.farmId))
-    .where(and(eq(members.userId, ownerId), eq(members.role, 'owner'), isUsableAt(clock.now())))
+    .where(and(eq(members.userId, userId), isUsableAt(clock.now())))
     .orderBy(desc(invites.expiresAt))
     .all()
+    .filter(({ invite, role }) => can(role, actionOfInvite[invite.kind]))
     .map(({ invite }) => toInvite(invite));
 }
 

@@ -7,20 +7,21 @@ import {
 } from '@notebook/domain/api/invites';
 import type { FastifyInstance } from 'fastify';
 
-import { requireOwner } from '../../http/access';
+import { requireAccess, requirePermission } from '../../http/access';
 import { ApiError } from '../../http/errors';
 import { countAttempt, requireUnderLimit } from '../../http/hourlyLimits';
 import { parse } from '../../http/parse';
 import type { FarmRoute } from '../../http/route';
 import type { Services } from '../../services';
 import { acceptInvite } from './acceptInvite';
-import { findOrCreateInvite, listInvites } from './invites';
+import { actionOfInvite, findOrCreateInvite, listInvites } from './invites';
 
 export function inviteRoutes(server: FastifyInstance, services: Services): void {
   server.post<FarmRoute>('/farms/:farmId/invites', (request): Invite => {
-    const farm = requireOwner(services.db, request.user, request.params.farmId);
+    const access = requireAccess(services.db, request.user, request.params.farmId, 'invite');
     const { kind } = parse(inviteRequestShape, request.body ?? {});
-    return findOrCreateInvite(services, farm.id, kind);
+    requirePermission(access, actionOfInvite[kind]);
+    return findOrCreateInvite(services, access.farm.id, kind);
   });
 
   server.get('/invites', (request): InviteList => {

@@ -6,7 +6,7 @@ import { idShape } from '@notebook/domain/values/id';
 import { type } from 'arktype';
 import type { FastifyInstance } from 'fastify';
 
-import { requireMember } from '../../http/access';
+import { requireAccess } from '../../http/access';
 import { ApiError } from '../../http/errors';
 import { parse } from '../../http/parse';
 import { done } from '../../http/route';
@@ -26,7 +26,7 @@ export function photoRoutes(server: FastifyInstance, services: Services): void {
     { bodyLimit: mostBytesPerPhoto },
     async (request) => {
       const photo = parse(photoParamsShape, request.params);
-      requireMember(db, request.user, photo.farmId);
+      requireAccess(db, request.user, photo.farmId, 'upload-photo');
       await storePhoto(services, photo, request.body ?? Buffer.alloc(0));
       return done;
     },
@@ -34,7 +34,7 @@ export function photoRoutes(server: FastifyInstance, services: Services): void {
 
   server.get('/farms/:farmId/photos/:sha256', async (request, reply) => {
     const { farmId, sha256 } = parse(photoParamsShape, request.params);
-    requireMember(db, request.user, farmId);
+    requireAccess(db, request.user, farmId, 'read');
 
     const path = photoPathOf(dataDir, farmId, sha256);
     if (!existsSync(path)) throw new ApiError('not-found', 'That photo has not arrived.');

@@ -5,7 +5,7 @@ import { type } from 'arktype';
 import type { Database } from '../../database/openDatabase';
 import { createFarm, findFarmState, wasPurged } from '../../database/queries/farmStates';
 import { liveRowsOf } from '../../database/queries/rows';
-import { type Access, requireMember } from '../../http/access';
+import { type Access, requireAccess } from '../../http/access';
 import { summarise } from '../../http/parse';
 import type { Services } from '../../services';
 import { checkBody } from './checkBody';
@@ -30,7 +30,8 @@ export function pushChanges(
     const refusal = createFarmIfNew(db, user, farmId, changes);
     if (refusal !== null) return changes.map((change) => refused(change, refusal));
 
-    return applyChanges(services, requireMember(db, user, farmId), changes);
+    // Whether the user may write is judged for each change, so that a refusal blocks no other.
+    return applyChanges(services, requireAccess(db, user, farmId, 'read'), changes);
   });
 }
 

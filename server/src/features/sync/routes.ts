@@ -7,7 +7,7 @@ import {
 import { type } from 'arktype';
 import type { FastifyInstance } from 'fastify';
 
-import { requireMember } from '../../http/access';
+import { requireAccess } from '../../http/access';
 import { parse } from '../../http/parse';
 import type { FarmRoute } from '../../http/route';
 import type { Services } from '../../services';
@@ -34,7 +34,7 @@ export function syncRoutes(server: FastifyInstance, services: Services): void {
   server.get<FarmRoute>('/farms/:farmId/changes', (request, reply) => {
     const { after = null } = parse(pullQueryShape, request.query);
     const position = requireKnownCursor(db, request.params.farmId, after);
-    const { farm } = requireMember(db, request.user, request.params.farmId);
+    const { farm } = requireAccess(db, request.user, request.params.farmId, 'read');
     return reply.type('application/json').send(readLogPage(db, farm, position));
   });
 }

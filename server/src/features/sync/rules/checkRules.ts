@@ -1,10 +1,11 @@
 import type { TableName } from '@notebook/domain/rows/tables';
 
-import { onlyAdvisorsSign, onlyItsAdvisorRecommends, onlyItsAuthorEdits } from './authorship';
+import { onlyAdvisorsSign, onlyItsAdvisorRecommends, roleMayWrite } from './authorship';
 import {
-  onlyTheOwnerReopens,
   photoIsNotOfClosedRecord,
   recordIsNotClosed,
+  roleMayClose,
+  roleMayReopen,
 } from './closedCampaigns';
 import { hasItsYearsId, isOwnMarker, isTheFarmsOwnRow } from './identity';
 import type { Edit, EditContext, Refusal, Rule } from './rule';
@@ -13,7 +14,7 @@ import type { Edit, EditContext, Refusal, Rule } from './rule';
 const rulesByTable: { [Table in TableName]: Rule<Table>[] } = {
   farms: [isTheFarmsOwnRow],
   plots: [],
-  campaigns: [hasItsYearsId, onlyTheOwnerReopens],
+  campaigns: [hasItsYearsId, roleMayReopen, roleMayClose],
   people: [],
   machines: [],
   records: [recordIsNotClosed],
@@ -21,10 +22,10 @@ const rulesByTable: { [Table in TableName]: Rule<Table>[] } = {
   incidents: [],
   traps: [],
   trap_counts: [],
-  messages: [onlyItsAuthorEdits],
+  messages: [],
   read_markers: [isOwnMarker],
   recommendations: [onlyItsAdvisorRecommends],
-  signatures: [onlyAdvisorsSign, onlyItsAuthorEdits],
+  signatures: [onlyAdvisorsSign],
 };
 
 export function checkRules<Table extends TableName>(
@@ -32,6 +33,9 @@ export function checkRules<Table extends TableName>(
   edit: Edit<Table>,
   context: EditContext,
 ): Refusal | null {
+  const roleRefusal = roleMayWrite(table, edit, context);
+  if (roleRefusal !== null) return roleRefusal;
+
   for (const rule of rulesByTable[table]) {
     const refusal = rule(edit, context);
     if (refusal !== null) return refusal;

@@ -2,16 +2,19 @@ import { isClosedOn } from '@notebook/domain/farms/campaign';
 import type { Day } from '@notebook/domain/values/day';
 
 import { findRow } from '../../../database/queries/rows';
+import { type Access, allows } from '../../../http/access';
 import { type Edit, type EditContext, notAllowed, type Refusal } from './rule';
 
-export function onlyTheOwnerReopens(
-  { current }: Edit<'campaigns'>,
-  { role }: EditContext,
-): Refusal | null {
+export function roleMayClose({ body, deleted }: Edit<'campaigns'>, access: Access): Refusal | null {
+  if (deleted || body.status === 'open' || allows(access, 'close-campaign')) return null;
+  return notAllowed('Your role may not close a campaign.');
+}
+
+export function roleMayReopen({ current }: Edit<'campaigns'>, access: Access): Refusal | null {
   // Moving or deleting a closed campaign frees its records just as reopening does.
   const isClosed = current !== null && !current.deleted && current.body.status === 'closed';
-  if (!isClosed || role === 'owner') return null;
-  return notAllowed('Only the owner may change a closed campaign.');
+  if (!isClosed || allows(access, 'reopen-campaign')) return null;
+  return notAllowed('Your role may not change a closed campaign.');
 }
 
 /** By its old date and its new one, so that a record can be moved neither in nor out. */
