@@ -1,3 +1,5 @@
+import { can } from '@notebook/domain/access/can';
+import type { Action } from '@notebook/domain/access/permissions';
 import type { Member } from '@notebook/domain/farms/member';
 
 import { useUser } from '../../api/signedIn';
@@ -7,8 +9,8 @@ import { useWords } from '../../i18n/useWords';
 
 type Members = {
   members: Member[];
-  isOwner: boolean; /** May recommend and sign: a linked advisor, or one who keeps the farm for a client. */
-  mayAdvise: boolean;
+  /** Whether the user may do that on this farm. For a write, it answers for a row of their own. */
+  may(action: Action): boolean;
   nameOf(userId: string): string;
 };
 
@@ -17,12 +19,12 @@ export function useMembers(farmId: string): Members {
   const user = useUser();
   const members = useLiveQuery(readMembers, farmId);
   const memberFor = (userId: string) => members.find((member) => member.userId === userId);
+  // The server lists the members, so a farm with none was made here and has not been sent yet.
+  const role = members.length === 0 ? 'owner' : (memberFor(user.id)?.role ?? null);
 
   return {
     members,
-    // The server lists the members, so a farm with none was made here and has not been sent yet.
-    isOwner: members.length === 0 || memberFor(user.id)?.role === 'owner',
-    mayAdvise: user.role === 'advisor' || memberFor(user.id)?.role === 'advisor',
+    may: (action) => can(role, action, { accountType: user.role, isOwnRow: true }),
     nameOf: (userId) =>
       userId === user.id ? user.displayName : memberFor(userId)?.displayName || t('common.someone'),
   };

@@ -24,7 +24,7 @@ export function AddMenu({ farmId, campaign, plotIds }: Props): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
   const openForm = useOpenRecordForm();
-  const { mayAdvise } = useMembers(farmId);
+  const { may } = useMembers(farmId);
   const [page, setPage] = useState<'everyday' | 'more' | null>(null);
 
   function closeAnd(go: () => void): () => void {
@@ -47,12 +47,12 @@ export function AddMenu({ farmId, campaign, plotIds }: Props): ReactNode {
     <>
       <AddButton
         label={t('records.add')}
-        disabled={campaign.status === 'closed'}
+        disabled={campaign.status === 'closed' || !may('write:records')}
         onPress={() => setPage('everyday')}
       />
       {page === 'everyday' && (
         <Sheet title={t('records.addTitle')} onClose={() => setPage(null)}>
-          {mayAdvise && (
+          {may('recommend') && (
             <Row
               icon="clipboard-text-outline"
               title={t('records.recommendation')}

@@ -1,3 +1,4 @@
+import { rolesThatCan } from '@notebook/domain/access/can';
 import { type Message, readMarkerIdOf } from '@notebook/domain/messages/message';
 import type { Reader } from '@notebook/domain/messages/receipts';
 import { groupBy } from '@notebook/domain/values/groupBy';
@@ -49,7 +50,7 @@ export function readReaders(db: Database, farmId?: string): Map<string, Reader[]
            coalesce(marker.body ->> 'upToSerial', 0) AS upToSerial
     FROM members
     LEFT JOIN read_markers AS marker ON marker.id = members.farm_id || '-' || user_id
-    WHERE role <> 'former' ${sql`AND members.farm_id = ${farmId}`.if(farmId !== undefined)}`);
+    WHERE role IN ${rolesThatCan('get-alerts')} ${sql`AND members.farm_id = ${farmId}`.if(farmId !== undefined)}`);
 
   return groupBy(readers, (reader) => reader.farmId);
 }

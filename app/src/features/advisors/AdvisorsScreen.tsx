@@ -1,6 +1,7 @@
-import type { Member } from '@notebook/domain/farms/member';
+import { advisorsAmong, type Member, ownerAmong } from '@notebook/domain/farms/member';
 import type { ReactNode } from 'react';
 
+import { useUser } from '../../api/signedIn';
 import { FailureNotice } from '../../components/FailureNotice';
 import { useMembers } from '../../components/farms/useMembers';
 import { GoneScreen } from '../../components/GoneScreen';
@@ -24,14 +25,15 @@ export function AdvisorsScreen({ route }: ScreenPropsOf<'Advisors'>): ReactNode 
   const { t } = useWords();
   const { confirm } = useOverlays();
   const farm = useRow('farms', farmId);
-  const { members, isOwner } = useMembers(farmId);
+  const { members, may } = useMembers(farmId);
   const needsReview = useLiveQuery(readFarmSync, farmId)?.advisorsNeedReview;
+  const user = useUser();
   const call = useFarmCall();
   const leaving = useGiveUpFarm(farmId);
   if (farm === null) return <GoneScreen />;
 
-  const advisors = members.filter(({ role }) => role === 'advisor');
-  const owner = members.find(({ role }) => role === 'owner');
+  const advisors = advisorsAmong(members);
+  const owner = ownerAmong(members);
   const confirmReviewed = () =>
     call.mutate({ method: 'POST', path: `/farms/${farmId}/advisors-reviewed` });
 
@@ -63,7 +65,7 @@ export function AdvisorsScreen({ route }: ScreenPropsOf<'Advisors'>): ReactNode 
         <EmptyState icon="account-tie" title={t('advisors.none')} text={t('advisors.noneText')} />
       )}
       <RowGroup>
-        {!isOwner && owner && (
+        {owner && owner.userId !== user.id && (
           <Row icon="account" title={owner.displayName} subtitle={t('advisors.owner')} />
         )}
         {advisors.map((advisor) => (
@@ -73,7 +75,7 @@ export function AdvisorsScreen({ route }: ScreenPropsOf<'Advisors'>): ReactNode 
             title={advisor.displayName}
             subtitle={t('terms.roles.advisor')}
             end={
-              isOwner && (
+              may('unlink') && (
                 <IconButton
                   icon="link-off"
                   label={t('advisors.unlink')}
@@ -85,13 +87,14 @@ export function AdvisorsScreen({ route }: ScreenPropsOf<'Advisors'>): ReactNode 
           />
         ))}
       </RowGroup>
-      {isOwner ? (
+      {may('invite') && (
         // A code is spent by a link and cancelled by an unlink, so either takes it off the screen.
         <Column key={advisors.length}>
           <InviteCode farm={farm} kind="advisor" />
-          <InviteCode farm={farm} kind="hand-over" />
+          {may('hand-over') && <InviteCode farm={farm} kind="hand-over" />}
         </Column>
-      ) : (
+      )}
+      {may('leave') && (
         <Button danger label={t('advisors.leave')} busy={leaving.isPending} onPress={askToLeave} />
       )}
     </Screen>

@@ -1,9 +1,10 @@
+import { rolesThatCan } from '@notebook/domain/access/can';
 import { inviteListShape } from '@notebook/domain/api/invites';
 import type { Farm } from '@notebook/domain/farms/farm';
 import { byName } from '@notebook/domain/values/text';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { and, eq, ne, notInArray } from 'drizzle-orm';
+import { and, eq, notInArray } from 'drizzle-orm';
 import type { ReactNode } from 'react';
 
 import { useApi, useUser } from '../../api/signedIn';
@@ -56,6 +57,6 @@ function readOwnFarms(db: Database, userId: string): Farm[] {
   const advised = db
     .select({ id: members.farmId })
     .from(members)
-    .where(and(eq(members.userId, userId), ne(members.role, 'owner')));
+    .where(and(eq(members.userId, userId), notInArray(members.role, rolesThatCan('invite'))));
   return selectRows(db, 'farms', { where: notInArray(farms.id, advised) }).sort(byName);
 }

@@ -14,7 +14,7 @@ export function CampaignActions({ campaign }: { campaign: Campaign }): ReactNode
   const { t } = useWords();
   const local = useLocalData();
   const { navigate } = useNavigation();
-  const { isOwner } = useMembers(campaign.farmId);
+  const { may } = useMembers(campaign.farmId);
   const place = { farmId: campaign.farmId, campaignId: campaign.id };
   const isClosed = campaign.status === 'closed';
 
@@ -32,7 +32,7 @@ export function CampaignActions({ campaign }: { campaign: Campaign }): ReactNode
           kind="plain"
           icon="lock-open-variant-outline"
           label={t('campaigns.reopen')}
-          disabled={!isOwner}
+          disabled={!may('reopen-campaign')}
           onPress={() => updateRow(local, 'campaigns', campaign, { status: 'open' })}
         />
       ) : (
@@ -40,6 +40,7 @@ export function CampaignActions({ campaign }: { campaign: Campaign }): ReactNode
           kind="plain"
           icon="lock-outline"
           label={t('campaigns.close')}
+          disabled={!may('close-campaign')}
           onPress={() => navigate('CloseCampaign', place)}
         />
       )}

@@ -1,4 +1,5 @@
 import type { Farm } from '@notebook/domain/farms/farm';
+import { advisorsAmong } from '@notebook/domain/farms/member';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
@@ -15,8 +16,8 @@ export function FarmMenu({ farm, campaignId }: { farm: Farm; campaignId: string 
   const { t } = useWords();
   const { navigate } = useNavigation();
   const farmId = farm.id;
-  const { isOwner, mayAdvise, members } = useMembers(farmId);
-  const advisors = members.filter((member) => member.role === 'advisor');
+  const { may, members } = useMembers(farmId);
+  const advisors = advisorsAmong(members);
 
   return (
     <ScrollView>
@@ -54,7 +55,7 @@ export function FarmMenu({ farm, campaignId }: { farm: Farm; campaignId: string 
             title={t('recommendations.all')}
             onPress={() => navigate('Recommendations', { farmId })}
           />
-          {mayAdvise && (
+          {may('sign') && (
             <Row
               icon="draw-pen"
               title={t('recommendations.toSign')}
@@ -62,7 +63,7 @@ export function FarmMenu({ farm, campaignId }: { farm: Farm; campaignId: string 
             />
           )}
         </RowGroup>
-        {isOwner && (
+        {may('delete-farm') && (
           <Button
             kind="plain"
             danger

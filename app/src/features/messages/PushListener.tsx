@@ -1,8 +1,9 @@
+import { rolesThatCan } from '@notebook/domain/access/can';
 import { useNavigation } from '@react-navigation/native';
-import { eq } from 'drizzle-orm';
+import { and, inArray, ne } from 'drizzle-orm';
 import { type ReactNode, useEffect } from 'react';
 
-import { useApi } from '../../api/signedIn';
+import { useApi, useUser } from '../../api/signedIn';
 import { useLocalData } from '../../database/localData';
 import { readRow } from '../../database/readRows';
 import { members } from '../../database/tables/members';
@@ -44,7 +45,7 @@ function usePushToken(): void {
   const { push } = useServices();
   const api = useApi();
   const askForAlerts = useAskForAlerts();
-  const sharesAFarm = useLiveQuery(hasAdvisedFarm);
+  const sharesAFarm = useLiveQuery(hasSharedFarm, useUser().id);
   // A token belongs to a sign-in, so it is sent whenever the server starts answering this phone.
   const isAnswered = useSyncStatus(({ failure }) => failure === null);
 
@@ -57,6 +58,10 @@ function usePushToken(): void {
   }, [sharesAFarm, askForAlerts]);
 }
 
-function hasAdvisedFarm(db: Database): boolean {
-  return db.select().from(members).where(eq(members.role, 'advisor')).limit(1).all().length > 0;
+function hasSharedFarm(db: Database, userId: string): boolean {
+  const isOtherMember = and(
+    ne(members.userId, userId),
+    inArray(members.role, rolesThatCan('get-alerts')),
+  );
+  return db.select().from(members).where(isOtherMember).limit(1).all().length > 0;
 }

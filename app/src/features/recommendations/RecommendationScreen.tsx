@@ -6,6 +6,7 @@ import { longTextShape } from '@notebook/domain/values/text';
 import { type } from 'arktype';
 import { type ReactNode, useState } from 'react';
 
+import { useMembers } from '../../components/farms/useMembers';
 import { GoneScreen } from '../../components/GoneScreen';
 import { RecordRow } from '../../components/records/RecordRow';
 import { DeleteButton } from '../../components/rows/DeleteButton';
@@ -129,8 +130,9 @@ const declineShape = type({ declinedBecause: longTextShape });
 function WithdrawButton({ recommendation }: { recommendation: Recommendation }): ReactNode {
   const { t } = useWords();
   const local = useLocalData();
+  const { may } = useMembers(recommendation.farmId);
   const label = t('recommendations.withdraw');
-  if (recommendation.authorId !== local.userId) return null;
+  if (recommendation.authorId !== local.userId || !may('recommend')) return null;
 
   return (
     <DeleteButton

@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { aTreatment, saved } from '../../../../test/support/builders';
 import { launch, rowsOn, seed } from '../../../../test/support/phone/app';
@@ -101,4 +101,18 @@ test('declining keeps the reason', async () => {
       { state: 'declined', declinedBecause: 'It is raining', syncState: 'synced' },
     ]),
   );
+});
+
+test.each([
+  ['is offered to its advisor', 'advisor', true],
+  ["is not offered to an author who now owns the farm with a farmer's account", 'farmer', false],
+])('withdrawing a recommendation %s', async (_title, author, isOffered) => {
+  const phone = (await linkedPhones())[author];
+  seed(phone, { recommendations: [saved(newRecommendation().body)] });
+  await launchOnFarm(phone);
+
+  await tap('Recommended by Advisor');
+  await see('Adjust');
+
+  expect(screen.queryByText('Withdraw recommendation') !== null).toBe(isOffered);
 });

@@ -18,7 +18,7 @@ type Props = { form: Form<TreatmentDraft>; farmId: string; mix: Mix | null };
 /** An advisor may sign. Whoever follows a recommendation sees whether its signature still holds. */
 export function SignatureField({ form, farmId, mix }: Props): ReactNode {
   const { t } = useWords();
-  const { mayAdvise } = useMembers(farmId);
+  const { may } = useMembers(farmId);
   const canSign = useSigner() !== null;
   const followed = useRow('recommendations', form.values.recommendationId);
   const signer =
@@ -35,10 +35,10 @@ export function SignatureField({ form, farmId, mix }: Props): ReactNode {
           text={t('treatments.adjustedText', followed.signer)}
         />
       )}
-      {mayAdvise && canSign && (
+      {may('sign') && canSign && (
         <SwitchField label={t('treatments.sign')} {...form.field('signs')} />
       )}
-      {mayAdvise && !canSign && <CannotSignNotice />}
+      {may('sign') && !canSign && <CannotSignNotice />}
     </>
   );
 }

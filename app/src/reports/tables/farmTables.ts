@@ -1,5 +1,6 @@
 import { findProvince } from '@notebook/domain/codes/provinces';
 import { plantingName } from '@notebook/domain/crops/crops';
+import { advisorsAmong } from '@notebook/domain/farms/member';
 import type { Cover, IrrigationSystem } from '@notebook/domain/farms/plot';
 import { splitSigpacReference } from '@notebook/domain/farms/sigpac';
 import { type CampaignBook, plantingsIn } from '@notebook/domain/notebook/campaignBook';
@@ -25,9 +26,8 @@ function signersOf(book: CampaignBook): Signer[] {
 
 export function advisorsOf(book: CampaignBook): Pick<Signer, 'name' | 'taxId' | 'ropoNumber'>[] {
   const signers = signersOf(book);
-  const linked = book.members.filter(
-    ({ role, displayName }) =>
-      role === 'advisor' && !signers.some(({ name }) => name === displayName),
+  const linked = advisorsAmong(book.members).filter(
+    ({ displayName }) => !signers.some(({ name }) => name === displayName),
   );
   return [
     ...signers,
@@ -43,7 +43,7 @@ function pestManagementOf(
   if (isOrganic) return 'AE';
   if (farm.schemes.includes('integrated')) return 'PI';
   if (farm.schemes.includes('global-gap')) return 'CP';
-  return members.some(({ role }) => role === 'advisor') ? 'AS' : '';
+  return advisorsAmong(members).length > 0 ? 'AS' : '';
 }
 
 /** Section 1 of the official notebook. */
