@@ -27,7 +27,7 @@ export function DoseStep({
 }): ReactNode {
   const words = useWords();
   const { t } = words;
-  const { values, draft, farmId, goTo } = assistant;
+  const { values, draft, purpose, goTo } = assistant;
   const [refusals, setRefusals] = useState(0);
 
   const blocks = assistant.blocksOfUse(line);
@@ -72,7 +72,11 @@ export function DoseStep({
         <>
           <DoseFields line={line} errors={errors} update={update} />
           <Figure
-            label={t(farmId === null ? 'assistant.totalPerHectare' : 'treatments.total')}
+            label={t(
+              purpose.kind === 'recommendation-to-many'
+                ? 'assistant.totalPerHectare'
+                : 'treatments.total',
+            )}
             value={
               finished
                 ? describeProductAmount(finished.totalProduct, finished.totalMeasure, words)

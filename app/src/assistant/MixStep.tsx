@@ -9,11 +9,11 @@ import type { Assistant } from './useAssistant';
 
 /** Every step but the last, which a treatment and a recommendation each have their own of. */
 export function MixStep({ assistant }: { assistant: Assistant }): ReactNode {
-  const { step, values, farmId } = assistant;
+  const { step, values, purpose } = assistant;
   const line = values.lines[values.lineIndex];
 
-  if (step === 'plots' && farmId !== null)
-    return <PlotsStep assistant={assistant} farmId={farmId} />;
+  if (step === 'plots' && purpose.kind !== 'recommendation-to-many')
+    return <PlotsStep assistant={assistant} farmId={purpose.farmId} />;
   if (step === 'outside') return <OutsideStep assistant={assistant} />;
   if (step === 'pest') return <PestStep assistant={assistant} />;
   if (step === 'dose' && line) return <DoseStep assistant={assistant} line={line} />;

@@ -8,6 +8,7 @@ import { readLatestRecords } from '../database/queries/records';
 import { useLiveQuery } from '../database/useLiveQuery';
 import { describeProduct } from '../describe/treatmentWords';
 import { useWords } from '../i18n/useWords';
+import type { Database } from '../services/databases';
 import { Button } from '../ui/Button';
 import { SearchField } from '../ui/fields/SearchField';
 import { Column, Wrap } from '../ui/layout';
@@ -20,21 +21,16 @@ import { Text } from '../ui/Text';
 import { outsideLine, readLineChoices } from './lineChoices';
 import { withLine } from './mixDraft';
 import { StepScreen } from './StepScreen';
-import type { Assistant } from './useAssistant';
+import type { Assistant, Purpose } from './useAssistant';
 
 const recentTreatments = 12;
 
 export function ProductStep({ assistant }: { assistant: Assistant }): ReactNode {
   const { t, language } = useWords();
-  const { values, growing, farmId, goTo } = assistant;
+  const { values, growing, purpose, goTo } = assistant;
   const catalogue = useCatalogue();
   const [text, setText] = useState('');
-  const recent = useLiveQuery(
-    readLatestRecords<'treatment'>,
-    farmId ?? '',
-    'treatment',
-    recentTreatments,
-  ).flatMap(({ lines }) => lines.map(({ regNo }) => regNo));
+  const recent = useLiveQuery(readRecentProducts, purpose);
 
   const offers = catalogue
     ? searchProducts(catalogue.db, { ...growing, day: values.date, text })
@@ -88,6 +84,12 @@ export function ProductStep({ assistant }: { assistant: Assistant }): ReactNode 
       />
     </StepScreen>
   );
+}
+
+function readRecentProducts(db: Database, purpose: Purpose): string[] {
+  if (purpose.kind === 'recommendation-to-many') return [];
+  const latest = readLatestRecords(db, purpose.farmId, 'treatment', recentTreatments);
+  return latest.flatMap(({ lines }) => lines.map(({ regNo }) => regNo));
 }
 
 type OfferProps = { offer: ProductOffer; isRecent: boolean; onPress(): void };

@@ -2,6 +2,7 @@ import { readWholeProduct } from '@notebook/catalogue/readCatalogue';
 import type { Growing } from '@notebook/domain/catalogue/offers';
 import { growingOf } from '@notebook/domain/farms/growing';
 import { plantingOn } from '@notebook/domain/farms/plot';
+import type { Occasion } from '@notebook/domain/records/envelope';
 import type { Mix, Treatment } from '@notebook/domain/records/treatment';
 import {
   checkChosenUse,
@@ -11,7 +12,12 @@ import {
 } from '@notebook/domain/treatments/checkTreatment';
 import { renewCopy } from '@notebook/domain/treatments/copiedUse';
 import type { Block } from '@notebook/domain/treatments/findings';
-import type { Job, Surroundings } from '@notebook/domain/treatments/surroundings';
+import {
+  historyOf,
+  type Job,
+  type Surroundings,
+  surroundingsOf,
+} from '@notebook/domain/treatments/surroundings';
 import { useMemo } from 'react';
 
 import { useCatalogue } from '../catalogue/useCatalogue';
@@ -23,19 +29,18 @@ import { finishMix } from './finishMix';
 import type { LineDraft, MixDraft } from './mixDraft';
 import { type Steps, useSteps } from './useSteps';
 
-type Options = {
-  /** Null for a recommendation to many farms, which is checked farm by farm in its last step. */
-  farmId: string | null;
-  /** For that recommendation, which has no plots to say it. */
-  growing?: Growing;
-  /** The treatment being edited. */
-  saved?: Treatment | null;
-};
+/** What the assistant is making. */
+export type Purpose =
+  /** `saved` is the treatment being edited. */
+  | { kind: 'treatment'; farmId: string; saved: Treatment | null }
+  | { kind: 'recommendation'; farmId: string }
+  /** It has a crop in place of plots, once that is chosen, and its last step checks it farm by farm. */
+  | { kind: 'recommendation-to-many'; growing: Growing | undefined };
 
 /** What the steps share, whether they make a treatment or a recommendation. */
 export type Assistant = Steps & {
   title: string;
-  farmId: string | null;
+  purpose: Purpose;
   draft: Draft<MixDraft>;
   values: MixDraft;
   around: Surroundings;
@@ -49,24 +54,21 @@ export type Assistant = Steps & {
 const noVerdict: Verdict = { blocks: [], warnings: [] };
 const anyCrop: Growing = { crop: 'all-plants', setting: 'mixed', organic: false };
 
-export function useAssistant(
-  draft: Draft<MixDraft>,
-  { farmId, saved = null, ...options }: Options,
-): Assistant {
+export function useAssistant(draft: Draft<MixDraft>, purpose: Purpose): Assistant {
   const { date, plotIds } = draft.values;
-  const around = useLiveQuery(readSurroundings, farmId ?? '', { id: saved?.id, date, plotIds });
+  const saved = purpose.kind === 'treatment' ? purpose.saved : null;
+  const around = useLiveQuery(readAround, purpose, { id: saved?.id, date, plotIds });
   const excused = useLiveQuery(readOwnVerdict, saved);
   // A saved treatment answers to the copies that it keeps, and anything else to today's labels.
   const { lines, products } = useTodaysLabels(draft.values.lines, { isWanted: saved === null });
 
   const values = { ...draft.values, lines };
-  const plantings = around.plots.map((plot) => plantingOn(plot, date));
-  const growing = plantings.length > 0 ? growingOf(plantings) : (options.growing ?? anyCrop);
+  const growing = growingFor(purpose, around);
 
   return {
     ...useSteps(draft),
     title: draft.title,
-    farmId,
+    purpose,
     draft,
     values,
     around,
@@ -81,6 +83,16 @@ export function useAssistant(
       };
     },
   };
+}
+
+function readAround(db: Database, purpose: Purpose, job: Occasion & { id?: string }): Surroundings {
+  if (purpose.kind !== 'recommendation-to-many') return readSurroundings(db, purpose.farmId, job);
+  return surroundingsOf(job, historyOf({ plots: [], campaigns: [], records: [] }));
+}
+
+function growingFor(purpose: Purpose, { plots, date }: Surroundings): Growing {
+  if (purpose.kind === 'recommendation-to-many') return purpose.growing ?? anyCrop;
+  return plots.length > 0 ? growingOf(plots.map((plot) => plantingOn(plot, date))) : anyCrop;
 }
 
 function readOwnVerdict(db: Database, saved: Treatment | null): Verdict {

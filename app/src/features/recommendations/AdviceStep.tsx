@@ -41,17 +41,18 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
   const local = useLocalData();
   const { toast } = useOverlays();
   const signer = useSigner();
-  const { farmId, mix, around } = assistant;
+  const { purpose, mix, around } = assistant;
+  const isToMany = purpose.kind === 'recommendation-to-many';
   const { growing, date, skippedFarmIds } = draft.values;
 
   const verdict =
-    farmId && mix ? assistant.judge({ ...draft.values, ...mix, windSpeed: null }) : null;
+    !isToMany && mix ? assistant.judge({ ...draft.values, ...mix, windSpeed: null }) : null;
   const plans = useLiveQuery(readClients, growing, date).map((client) =>
     planFor(client, assistant),
   );
-  const chosen = farmId
-    ? [{ farmId, mix, plots: around.plots }]
-    : plans.filter((plan) => plan.mix && !skippedFarmIds.includes(plan.farmId));
+  const chosen = isToMany
+    ? plans.filter((plan) => plan.mix && !skippedFarmIds.includes(plan.farmId))
+    : [{ farmId: purpose.farmId, mix, plots: around.plots }];
 
   const form = useDraftForm(draft, {
     shape: fieldsShape,
@@ -89,7 +90,7 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
       {verdict?.warnings.map((warning, index) => (
         <FindingNotice key={index} tone="warning" finding={warning} />
       ))}
-      {farmId === null && (
+      {isToMany && (
         <Text kind="small" tone="neutral">
           {t('recommendations.perHectare')}
         </Text>
@@ -100,7 +101,7 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
         <DayField label={t('recommendations.until')} {...form.field('until')} />
       </SideBySide>
       <TextField multiline label={t('recommendations.reason')} {...form.field('reason')} />
-      {farmId === null && <ClientChecklist plans={plans} {...form.field('skippedFarmIds')} />}
+      {isToMany && <ClientChecklist plans={plans} {...form.field('skippedFarmIds')} />}
       {chosen.length === 0 && <Notice tone="warning" text={t('recommendations.nobody')} />}
     </StepScreen>
   );

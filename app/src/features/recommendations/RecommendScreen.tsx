@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { MixStep } from '../../assistant/MixStep';
 import { useAssistant } from '../../assistant/useAssistant';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { useDraft } from '../../forms/useDraft';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
@@ -14,9 +14,14 @@ import { startRecommendation } from './recommendationDraft';
 export function RecommendScreen({ route }: ScreenPropsOf<'Recommend'>): ReactNode {
   const { farmId = null } = route.params;
   const { t } = useWords();
-  const initial = useLiveQuery(startRecommendation, farmId, useToday());
+  const initial = useFarmQuery(startRecommendation, farmId, useToday());
   const draft = useDraft({ title: t('recommendations.new'), farmId, initial });
-  const assistant = useAssistant(draft, { farmId, growing: draft.values.growing });
+  const assistant = useAssistant(
+    draft,
+    farmId === null
+      ? { kind: 'recommendation-to-many', growing: draft.values.growing }
+      : { kind: 'recommendation', farmId },
+  );
 
   if (assistant.step === 'review') return <AdviceStep assistant={assistant} draft={draft} />;
   if (assistant.step === 'plots' && farmId === null)

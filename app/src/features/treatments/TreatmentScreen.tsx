@@ -25,7 +25,7 @@ export function TreatmentScreen({ route }: ScreenPropsOf<'Treatment'>): ReactNod
     editing: saved,
     initial,
   });
-  const assistant = useAssistant(draft, { farmId, saved });
+  const assistant = useAssistant(draft, { kind: 'treatment', farmId, saved });
 
   if (assistant.step !== 'review') return <MixStep key={assistant.step} assistant={assistant} />;
   return <ApplicationStep assistant={assistant} draft={draft} parameters={parameters} />;
