@@ -1,3 +1,4 @@
+import type { Logger } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/sql-js';
 import { createStore, del, entries, set } from 'idb-keyval';
 import type { Database as SqlJsDatabase } from 'sql.js';
@@ -5,7 +6,7 @@ import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 import type { Database, Databases } from '../../app/src/services/databases';
 
-type Connection = { db: Database; close(): void };
+type Connection = { open(logger?: Logger): Database; close(): void };
 
 /** SQLite in memory, copied to IndexedDB after each change so that it outlasts a reload. */
 export async function loadDatabases(): Promise<Databases> {
@@ -25,12 +26,12 @@ export async function loadDatabases(): Promise<Databases> {
   }
 
   return {
-    open(name) {
+    open(name, logger) {
       const connection =
         connections.get(name) ??
         connect(new sqlJs.Database(files.get(name)), (bytes) => void save(name, bytes));
       connections.set(name, connection);
-      return connection.db;
+      return connection.open(logger);
     },
     write(name, bytes) {
       close(name);
@@ -55,7 +56,7 @@ function connect(sqlite: SqlJsDatabase, onChanged: (bytes: Uint8Array) => void):
   }
 
   // Transactions are synchronous, so a timer never fires inside one.
-  function logQuery(query: string): void {
+  function copyAfter(query: string): void {
     if (/^\s*select\b/i.test(query)) return;
     window.clearTimeout(pendingCopy);
     pendingCopy = window.setTimeout(copy);
@@ -63,7 +64,13 @@ function connect(sqlite: SqlJsDatabase, onChanged: (bytes: Uint8Array) => void):
 
   enforceForeignKeys(sqlite);
   return {
-    db: drizzle(sqlite, { logger: { logQuery } }),
+    open(logger) {
+      function logQuery(query: string, parameters: unknown[]): void {
+        copyAfter(query);
+        logger?.logQuery(query, parameters);
+      }
+      return drizzle(sqlite, { logger: { logQuery } });
+    },
     close() {
       window.clearTimeout(pendingCopy);
       sqlite.close();

@@ -1,7 +1,7 @@
 import { bodyOf } from '@notebook/domain/values/saved';
 
 import { migrate } from '../../app/src/database/migrate';
-import { rowTables } from '../../app/src/database/tables/rows';
+import { writeRows } from '../../app/src/database/writeRows';
 import { createMemoryDatabases } from './phone/storage';
 
 /** A phone's database that holds these rows, given by table, with their own serials and authors. */
@@ -9,8 +9,8 @@ export function databaseWith(rowsByTable) {
   const db = createMemoryDatabases().open('notebook');
   migrate(db);
   for (const [table, rows] of Object.entries(rowsByTable)) {
-    const stored = rows.map((row) => ({ deleted: false, ...row, body: bodyOf(row) }));
-    db.insert(rowTables[table]).values(stored).run();
+    for (const row of rows)
+      writeRows(db, { table, farmId: row.farmId }, [{ deleted: false, ...row, body: bodyOf(row) }]);
   }
   return db;
 }

@@ -1,13 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { bodyOf } from '@notebook/domain/values/saved';
 import Sqlite from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
+import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand';
 
 import { ApiError, createApi } from '../../app/src/api/client';
 import { openLocalData } from '../../app/src/database/localData';
 import { selectRows } from '../../app/src/database/readRows';
 import { saveRow } from '../../app/src/database/saveRow';
+import { createRedraws } from '../../app/src/sync/redraws';
 import { failureOf } from '../../app/src/sync/status';
 import { syncAllFarms } from '../../app/src/sync/syncAllFarms';
 import { linkAdvisor } from '../../server/src/database/queries/members';
@@ -86,7 +87,7 @@ export async function createFaultyPhone(server, email, profile = {}) {
         api,
         photoFiles,
         status: createStore(() => ({})),
-        redraws: { request() {} },
+        redraws: createRedraws(local, () => true),
       };
       fault = plannedFault && { ...plannedFault };
       try {

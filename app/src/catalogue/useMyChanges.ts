@@ -3,15 +3,12 @@ import {
   type NotedChange,
   readNotedChanges,
 } from '@notebook/catalogue/notedChanges';
-import { groupBy } from '@notebook/domain/values/groupBy';
-import { sql } from 'drizzle-orm';
 import { useMemo } from 'react';
 
-import { isAmong } from '../database/isAmong';
-import type { UsedProduct } from '../database/tables/reviews';
-import { seenChanges } from '../database/tables/seenChanges';
+import { readProductUses } from '../database/queries/productUses';
+import { readSeenKeys } from '../database/queries/seenChanges';
 import { useLiveQuery } from '../database/useLiveQuery';
-import type { Database } from '../services/databases';
+import { useToday } from '../services/useToday';
 import { useCatalogue } from './useCatalogue';
 
 export type MyChange = NotedChange & { key: string; farmNames: string[]; isSeen: boolean };
@@ -21,8 +18,9 @@ export function useMyChanges(): { changes: MyChange[]; unseenCount: number } {
   const catalogue = useCatalogue();
   const noted = useMemo(() => (catalogue ? readNotedChanges(catalogue.db) : []), [catalogue]);
   const usesByProduct = useLiveQuery(
-    readUsesOf,
+    readProductUses,
     noted.map(({ regNo }) => regNo),
+    useToday(),
   );
   const seen = useLiveQuery(readSeenKeys);
 
@@ -45,26 +43,4 @@ export function useMyChanges(): { changes: MyChange[]; unseenCount: number } {
       : [];
   });
   return { changes, unseenCount: changes.filter(({ isSeen }) => !isSeen).length };
-}
-
-type FarmsUse = UsedProduct & { farmName: string };
-
-function readUsesOf(db: Database, regNos: string[]): Map<string, FarmsUse[]> {
-  if (regNos.length === 0) return new Map();
-
-  const uses = db.all<FarmsUse>(sql`
-    SELECT used.value ->> 'regNo' AS regNo, used.value ->> 'crop' AS crop, farms.body ->> 'name' AS farmName
-    FROM farm_reviews JOIN farms ON farms.id = farm_reviews.farm_id, json_each(used_products) AS used
-    WHERE ${isAmong(sql`regNo`, regNos)}`);
-  return groupBy(uses, ({ regNo }) => regNo);
-}
-
-function readSeenKeys(db: Database): Set<string> {
-  return new Set(
-    db
-      .select()
-      .from(seenChanges)
-      .all()
-      .map(({ key }) => key),
-  );
 }

@@ -19,7 +19,7 @@ function makeOld(phone, moreSql = '') {
     UPDATE log SET body = json_remove(body, '$.trapId');
     UPDATE outbox SET body = json_remove(body, '$.trapId'),
                       obstacle = json_remove(obstacle, '$.current.body.trapId');
-    UPDATE filled_shapes SET fingerprint = 'of older shapes';
+    UPDATE derivations SET version = 'of older shapes';
     ${moreSql}`);
 }
 

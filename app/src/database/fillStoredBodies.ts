@@ -3,11 +3,10 @@ import { type TableName, tableNames } from '@notebook/domain/rows/tables';
 import { eq, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '../services/databases';
-import { filledShapes } from './tables/filledShapes';
+import { deriveOnce } from './deriveOnce';
 import { log } from './tables/log';
 import { outbox } from './tables/outbox';
 import { type RowTable, rowTables } from './tables/rows';
-import { inTransaction } from './transaction';
 
 type BodyHolder = RowTable | typeof log | typeof outbox;
 type StoredBody = { place: number; table: TableName; json: string };
@@ -17,17 +16,11 @@ const bodiesAtOnce = 500;
 
 /** Gives stored bodies the defaults of new fields, once after the shapes have changed. */
 export function fillStoredBodies(db: Database): void {
-  const [filled] = db.select().from(filledShapes).all();
-  if (filled?.fingerprint === shapesFingerprint) return;
-
-  inTransaction(db, () => {
+  deriveOnce(db, { name: 'defaults', version: shapesFingerprint }, () => {
     for (const table of tableNames) fillBodiesIn(db, rowTables[table], table);
     fillBodiesIn(db, log, log.table);
     fillBodiesIn(db, outbox, outbox.table);
     fillConflicts(db);
-
-    db.delete(filledShapes).run();
-    db.insert(filledShapes).values({ fingerprint: shapesFingerprint }).run();
   });
 }
 

@@ -3,15 +3,11 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Database, Databases } from '../services/databases';
 import type { Clock, Services } from '../services/services';
+import { ChangeTracker } from './ChangeTracker';
 import { fillStoredBodies } from './fillStoredBodies';
 import { migrate } from './migrate';
-
-export type Activity = {
-  /** Goes up whenever the database changes, which makes live queries read again. */
-  version: number;
-  /** Goes up when this user saves a row, which starts a sync. */
-  saves: number;
-};
+import { inTransaction } from './transaction';
+import { updateCitations } from './writeCitations';
 
 /** One account's database, with what a save needs. */
 export type LocalData = {
@@ -19,7 +15,9 @@ export type LocalData = {
   userId: string;
   clock: Clock;
   randomId(): string;
-  activity: StoreApi<Activity>;
+  changes: ChangeTracker;
+  /** Counts this user's writes to the outbox, each of which starts a sync. */
+  saves: StoreApi<number>;
 };
 
 export function openLocalData(
@@ -30,24 +28,25 @@ export function openLocalData(
   }: Pick<Services, 'clock' | 'randomId'> & { databases: Pick<Databases, 'open'> },
   userId: string,
 ): LocalData {
-  const db = databases.open(databaseFileOf(userId));
+  const changes = new ChangeTracker();
+  const db = databases.open(databaseFileOf(userId), changes);
   migrate(db);
   fillStoredBodies(db);
-  return { db, userId, clock, randomId, activity: createStore(() => ({ version: 0, saves: 0 })) };
+  updateCitations(db);
+  return { db, userId, clock, randomId, changes, saves: createStore(() => 0) };
 }
 
 function databaseFileOf(userId: string): string {
   return `notebook-${userId}.db`;
 }
 
-/** Call it after writing to the database other than through `saveRow`. */
-export function announceChange({ activity }: LocalData): void {
-  activity.setState(({ version }) => ({ version: version + 1 }));
+/** A transaction that writes to one farm only, so that other farms' live queries need not read again. */
+export function changeFarm({ db, changes }: LocalData, farmId: string, work: () => void): void {
+  changes.within({ farmId }, () => inTransaction(db, work));
 }
 
-/** The same, for a write to the outbox: it also starts a sync. */
-export function announceSave({ activity }: LocalData): void {
-  activity.setState(({ version, saves }) => ({ version: version + 1, saves: saves + 1 }));
+export function announceSave({ saves }: LocalData): void {
+  saves.setState((count) => count + 1);
 }
 
 export const LocalDataContext = createContext<LocalData | null>(null);

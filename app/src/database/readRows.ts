@@ -1,8 +1,10 @@
 import type { RowOf, TableName } from '@notebook/domain/rows/tables';
+import type { Bookkeeping } from '@notebook/domain/values/saved';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../services/databases';
-import { type RowTable, rowTables } from './tables/rows';
+import { isAmong } from './isAmong';
+import { rowTables } from './tables/rows';
 
 type Query = { where?: SQL; orderBy?: SQL[]; limit?: number };
 
@@ -13,8 +15,9 @@ export function selectRows<Table extends TableName>(
   { where, orderBy = [], limit = -1 }: Query = {},
 ): RowOf<Table>[] {
   const table = rowTables[name];
-  const stored = db
-    .select()
+  const { id, farmId, revision, serial, authorId, updatedAt, syncState } = table;
+  const stored: (Bookkeeping & { body: object })[] = db
+    .select({ id, farmId, revision, serial, authorId, updatedAt, syncState, body: table.body })
     .from(table)
     .where(and(eq(table.deleted, false), where))
     .orderBy(...orderBy)
@@ -22,10 +25,7 @@ export function selectRows<Table extends TableName>(
     .all();
 
   // A body was checked against its table's shape when it was saved, here or by the server.
-  return stored.map(
-    ({ body, deleted, entryNumber, date, type, safeFrom, ...bookkeeping }) =>
-      ({ ...body, ...bookkeeping }) as RowOf<Table>,
-  );
+  return stored.map(({ body, ...bookkeeping }) => ({ ...body, ...bookkeeping }) as RowOf<Table>);
 }
 
 export function readRow<Table extends TableName>(
@@ -37,6 +37,15 @@ export function readRow<Table extends TableName>(
   return selectRows(db, name, { where: eq(rowTables[name].id, id) })[0] ?? null;
 }
 
+/** In no set order, and without any that are deleted or not on this phone. */
+export function readRows<Table extends TableName>(
+  db: Database,
+  name: Table,
+  ids: string[],
+): RowOf<Table>[] {
+  return ids.length === 0 ? [] : selectRows(db, name, { where: isAmong(rowTables[name].id, ids) });
+}
+
 /** Oldest first, for rows that have a date. */
 export function readFarmRows<Table extends TableName>(
   db: Database,
@@ -45,9 +54,4 @@ export function readFarmRows<Table extends TableName>(
 ): RowOf<Table>[] {
   const table = rowTables[name];
   return selectRows(db, name, { where: eq(table.farmId, farmId), orderBy: [sql`${table.date}`] });
-}
-
-/** One field of a table's bodies, for use in a query. */
-export function bodyField<Value>(table: RowTable, field: string): SQL<Value> {
-  return sql`json_extract(${table.body}, ${`$.${field}`})`;
 }

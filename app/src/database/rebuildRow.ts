@@ -1,32 +1,25 @@
 import type { SyncState } from '@notebook/domain/values/saved';
-import { eq } from 'drizzle-orm';
 
 import type { Database } from '../services/databases';
+import { keepFirstEntry, readSentVersions } from './log';
 import type { OutboxChange } from './tables/outbox';
-import { rowTables } from './tables/rows';
-import { moveEntriesToLog, readSentVersions, readUnsentVersions, type RowKey } from './versions';
-import { writeRow } from './writeRow';
+import { readUnsentVersions, type RowKey } from './versions';
+import { removeRow, writeRows } from './writeRows';
 
 /** Rebuilds the row that screens read. An unsent change wins over the server's version. */
-export function rebuildRow(db: Database, key: RowKey): void {
-  const table = rowTables[key.table];
-  moveEntriesToLog(db, key.table, eq(table.id, key.rowId));
-
+export function rebuildRow(db: Database, key: RowKey & { farmId: string }): void {
+  keepFirstEntry(db, key);
   const sent = readSentVersions(db, key);
   const unsent = readUnsentVersions(db, key);
   const first = sent[0] ?? unsent[0];
   const last = unsent.at(-1) ?? sent.at(-1);
-  if (first === undefined || last === undefined) {
-    db.delete(table).where(eq(table.id, key.rowId)).run();
-    return;
-  }
+  if (first === undefined || last === undefined) return removeRow(db, key, key.rowId);
 
-  writeRow(db, last, {
-    serial: first.serial,
-    authorId: first.editorId,
-    syncState: syncStateOf(unsent),
-    entryNumber: null,
-  });
+  const { revision, updatedAt, deleted, body } = last;
+  const origin = { id: key.rowId, serial: first.serial, authorId: first.editorId };
+  writeRows(db, key, [
+    { ...origin, revision, updatedAt, deleted, body, syncState: syncStateOf(unsent) },
+  ]);
 }
 
 function syncStateOf(unsent: OutboxChange[]): SyncState {

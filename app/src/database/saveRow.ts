@@ -4,11 +4,10 @@ import { bodyOf, type Bookkeeping } from '@notebook/domain/values/saved';
 import { sql } from 'drizzle-orm';
 
 import type { Database } from '../services/databases';
-import { announceSave, type LocalData } from './localData';
+import { announceSave, changeFarm, type LocalData } from './localData';
 import { rebuildRow } from './rebuildRow';
 import { outbox } from './tables/outbox';
-import { inTransaction } from './transaction';
-import { writeRow } from './writeRow';
+import { writeRows } from './writeRows';
 
 export type Edit<Body> = {
   farmId: string;
@@ -72,17 +71,22 @@ function writeChange(
     editorId: userId,
   };
 
-  inTransaction(db, () => {
+  changeFarm(local, farmId, () => {
     addToOutbox(db).run(change);
+    if (edit.id !== undefined) return rebuildRow(db, change);
     // A row with a fresh id has no earlier versions to look up.
-    if (edit.id === undefined)
-      writeRow(db, change, {
+    writeRows(db, change, [
+      {
+        id,
+        revision,
+        updatedAt,
+        deleted,
+        body,
         serial: null,
         authorId: userId,
         syncState: 'local',
-        entryNumber: null,
-      });
-    else rebuildRow(db, change);
+      },
+    ]);
   });
   announceSave(local);
   return id;

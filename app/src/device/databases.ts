@@ -2,17 +2,15 @@ import { drizzle } from 'drizzle-orm/expo-sqlite';
 import { File, Paths } from 'expo-file-system';
 import { openDatabaseSync, SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 
-import type { Database, Databases } from '../services/databases';
+import type { Databases } from '../services/databases';
 import { deleteIfPresent, openFolder, writeWhole } from './files';
-
-type Connection = Database & { $client: SQLiteDatabase };
 
 export function createDatabases(): Databases {
   const folder = openFolder(Paths.document, 'databases');
-  const connections = new Map<string, Connection>();
+  const connections = new Map<string, SQLiteDatabase>();
 
   function close(name: string): void {
-    connections.get(name)?.$client.closeSync();
+    connections.get(name)?.closeSync();
     connections.delete(name);
     // A log that a killed app left would be played into the next file of this name.
     deleteIfPresent(new File(folder, `${name}-wal`));
@@ -20,10 +18,10 @@ export function createDatabases(): Databases {
   }
 
   return {
-    open(name) {
+    open(name, logger) {
       const connection = connections.get(name) ?? connect(name, folder.uri);
       connections.set(name, connection);
-      return connection;
+      return drizzle(connection, { logger });
     },
     async write(name, bytes) {
       close(name);
@@ -36,7 +34,7 @@ export function createDatabases(): Databases {
   };
 }
 
-function connect(name: string, folderUri: string): Connection {
+function connect(name: string, folderUri: string): SQLiteDatabase {
   const { databasePath, options, nativeDatabase } = openDatabaseSync(
     name,
     // A shared connection is counted, and closing it may leave the file open.
@@ -45,7 +43,7 @@ function connect(name: string, folderUri: string): Connection {
   );
   const sqlite = new StatementReusingDatabase(databasePath, options, nativeDatabase);
   sqlite.execSync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON');
-  return drizzle(sqlite);
+  return sqlite;
 }
 
 /**

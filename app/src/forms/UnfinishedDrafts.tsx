@@ -1,9 +1,9 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { announceChange, useLocalData } from '../database/localData';
+import { useLocalData } from '../database/localData';
 import { readDrafts, removeDraft } from '../database/queries/drafts';
-import { useLiveQuery } from '../database/useLiveQuery';
+import { useFarmQuery } from '../database/useLiveQuery';
 import { useWords } from '../i18n/useWords';
 import { Notice } from '../ui/Notice';
 
@@ -12,12 +12,7 @@ export function UnfinishedDrafts({ farmId }: { farmId: string | null }): ReactNo
   const { t } = useWords();
   const local = useLocalData();
   const navigation = useNavigation();
-  const drafts = useLiveQuery(readDrafts, farmId);
-
-  function discard(key: string): void {
-    removeDraft(local.db, key);
-    announceChange(local);
-  }
+  const drafts = useFarmQuery(readDrafts, farmId);
 
   return drafts.map(({ key, title, route }) => (
     <Notice
@@ -25,7 +20,7 @@ export function UnfinishedDrafts({ farmId }: { farmId: string | null }): ReactNo
       icon="pencil-outline"
       text={t('common.unfinished', { title })}
       actions={[
-        { label: t('common.discard'), onPress: () => discard(key) },
+        { label: t('common.discard'), onPress: () => removeDraft(local.db, key) },
         {
           label: t('common.continue'),
           onPress: () => navigation.dispatch(CommonActions.navigate(route.name, route.params)),

@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
-import { announceChange, useLocalData } from '../database/localData';
+import { useLocalData } from '../database/localData';
 import { readDraft, removeDraft, writeDraft } from '../database/queries/drafts';
 import { inTransaction } from '../database/transaction';
 
@@ -54,9 +54,6 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
     latest.current = next;
     setState(next);
   }
-
-  // Other screens hear of the draft on leaving, and not at each keystroke.
-  useEffect(() => () => announceChange(local), [local]);
 
   return {
     ...state,

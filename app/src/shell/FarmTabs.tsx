@@ -7,7 +7,7 @@ import type { ShownCampaign } from '../components/farms/useCampaign';
 import { hasAnyPlot } from '../database/queries/farms';
 import { countOpenIncidents } from '../database/queries/incidents';
 import { countUnread } from '../database/queries/messages';
-import { useLiveQuery } from '../database/useLiveQuery';
+import { useFarmQuery, useLiveQuery } from '../database/useLiveQuery';
 import { FarmMenu } from '../features/farms/FarmMenu';
 import { IncidentList } from '../features/incidents/IncidentList';
 import { MessageThread } from '../features/messages/MessageThread';
@@ -24,8 +24,8 @@ type Props = { farm: Farm; campaign: ShownCampaign };
 export function FarmTabs({ farm, campaign }: Props): ReactNode {
   const farmId = farm.id;
   const { t } = useWords();
-  const hasPlots = useLiveQuery(hasAnyPlot, farmId);
-  const openIncidents = useLiveQuery(countOpenIncidents, farmId).get(farmId);
+  const hasPlots = useFarmQuery(hasAnyPlot, farmId);
+  const openIncidents = useFarmQuery(countOpenIncidents, farmId).get(farmId);
   const unread = useLiveQuery(countUnread, useUser().id, farmId).get(farmId);
   const firstPlot = <FirstPlot farmId={farmId} />;
 

@@ -45,7 +45,6 @@ export function Navigator({ screens, firstScreen, children }: Props): ReactNode 
           // Its jump over several screens would pass the assistant's steps by.
           headerBackButtonMenuEnabled: false,
           headerBackTitle: t('common.back'),
-          // A screen that is covered does not read the database again until it is back in sight.
           freezeOnBlur: true,
         }}
       >

@@ -5,7 +5,7 @@ import { isFarmLost } from '../database/queries/farmSyncs';
 import { rebuildRow } from '../database/rebuildRow';
 import type { OutboxChange } from '../database/tables/outbox';
 import { inTransaction } from '../database/transaction';
-import { removeChange, updateChange } from './outboxChanges';
+import { removeChange, updateChange } from '../database/writeOutbox';
 
 // What the user can decide about a change that is stuck.
 

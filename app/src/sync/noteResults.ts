@@ -1,11 +1,12 @@
 import type { ChangeResult } from '@notebook/domain/api/sync';
 import { photoShape } from '@notebook/domain/photos/photo';
 
+import { noteUnsentPhoto } from '../database/queries/unsentPhotos';
 import { rebuildRow } from '../database/rebuildRow';
 import type { Obstacle, OutboxChange } from '../database/tables/outbox';
+import { readFollowers, removeChange, updateChange } from '../database/writeOutbox';
 import type { Database } from '../services/databases';
-import { readFollowers, removeChange, saysTheSame, updateChange } from './outboxChanges';
-import { noteUnsentPhoto } from './uploadPhotos';
+import { saysTheSame } from './saysTheSame';
 
 /** Writes down the server's answers. Gives the revisions that have a new base, to be sent again. */
 export function noteResults(

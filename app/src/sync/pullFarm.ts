@@ -1,28 +1,17 @@
 import { logPageShape } from '@notebook/domain/api/sync';
 
-import { readFarmSync } from '../database/queries/farmSyncs';
-import { inTransaction } from '../database/transaction';
 import { pageTimeLimitMs, type SyncContext } from './context';
 import { savePage } from './savePage';
 
+/** Stores the log after a cursor, and answers with the cursor at its end. */
 export async function pullFarm(
-  { local, api, redraws }: SyncContext,
+  context: SyncContext,
   farmId: string,
-): Promise<void> {
-  const { db } = local;
-  let cursor = readFarmSync(db, farmId)?.cursor;
-  let isMore = true;
-
-  while (isMore) {
-    const path = `/farms/${farmId}/changes${cursor ? `?after=${cursor}` : ''}`;
-    const page = await api.json(
-      { method: 'GET', path, timeLimitMs: pageTimeLimitMs },
-      logPageShape,
-    );
-
-    inTransaction(db, () => savePage(db, farmId, page));
-    redraws.request();
-    cursor = page.cursor;
-    isMore = page.more;
-  }
+  after: string | null,
+): Promise<string> {
+  const { local, api, redraws } = context;
+  const path = `/farms/${farmId}/changes${after ? `?after=${after}` : ''}`;
+  const page = await api.json({ method: 'GET', path, timeLimitMs: pageTimeLimitMs }, logPageShape);
+  redraws.write(farmId, () => savePage(local.db, farmId, page));
+  return page.more ? pullFarm(context, farmId, page.cursor) : page.cursor;
 }

@@ -1,15 +1,16 @@
-import { announceChange, type LocalData } from '../database/localData';
+import type { LocalData } from '../database/localData';
+import { inTransaction } from '../database/transaction';
 
 const pauseMs = 1000;
 
 export type Redraws = {
-  /** Says that the database has changed. */
-  request(): void;
-  /** Tells the screens now, if there is anything to tell. */
+  /** Writes to one farm, or with null to any, in a transaction. The screens hear of it later. */
+  write<Result>(farmId: string | null, work: () => Result): Result;
+  /** Tells the screens now. */
   flush(): void;
 };
 
-/** Every live query reads again at a redraw, so a long sync asks for one a second at most. */
+/** A first sync writes hundreds of pages, so it redraws the screens once a second at most. */
 export function createRedraws(local: LocalData, isStopped: () => boolean): Redraws {
   let timer: ReturnType<typeof setTimeout> | null = null;
 
@@ -17,13 +18,14 @@ export function createRedraws(local: LocalData, isStopped: () => boolean): Redra
     if (timer === null) return;
     clearTimeout(timer);
     timer = null;
-    announceChange(local);
+    local.changes.announce();
   }
 
   return {
     flush,
-    request() {
+    write(farmId, work) {
       if (!isStopped()) timer ??= setTimeout(flush, pauseMs);
+      return local.changes.within({ farmId, isQuiet: true }, () => inTransaction(local.db, work));
     },
   };
 }

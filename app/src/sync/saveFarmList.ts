@@ -1,48 +1,34 @@
 import type { ListedFarm } from '@notebook/domain/api/sync';
-import { groupBy } from '@notebook/domain/values/groupBy';
-import { eq, sql } from 'drizzle-orm';
 import isEqual from 'fast-deep-equal';
 
-import { readFarmSyncs, writeFarmSync } from '../database/queries/farmSyncs';
-import { members } from '../database/tables/members';
-import { inTransaction } from '../database/transaction';
+import { writeFarmSync } from '../database/queries/farmSyncs';
+import { readMembersByFarm, replaceMembers } from '../database/queries/members';
+import { noteUnsentPhoto } from '../database/queries/unsentPhotos';
+import type { FarmSync } from '../database/tables/farmSyncs';
 import type { SyncContext } from './context';
-import { noteUnsentPhoto } from './uploadPhotos';
 
-/** Keeps what the list says beside the cursors. It writes only where something differs. */
+/** Keeps each farm's members, and what the server asks of it. It writes only what differs. */
 export function saveFarmList(
-  { local, photoFiles, redraws }: SyncContext,
+  { local: { db }, photoFiles, redraws }: SyncContext,
   farms: ListedFarm[],
+  known: FarmSync[],
 ): void {
-  const { db } = local;
-  const knownMembers = groupBy(
-    db
-      .select()
-      .from(members)
-      .orderBy(sql`rowid`)
-      .all(),
-    ({ farmId }) => farmId,
-  );
-  const toReview = readFarmSyncs(db)
-    .filter((farm) => farm.advisorsNeedReview)
-    .map(({ farmId }) => farmId);
+  const knownMembers = readMembersByFarm(db);
+  const toReview = known.filter((farm) => farm.advisorsNeedReview).map(({ farmId }) => farmId);
 
-  inTransaction(db, () => {
-    for (const { id: farmId, advisorsNeedReview, ...farm } of farms) {
-      for (const sha256 of farm.missingPhotos) {
+  redraws.write(null, () => {
+    for (const { id: farmId, advisorsNeedReview, members, missingPhotos } of farms) {
+      for (const sha256 of missingPhotos) {
         if (photoFiles.uriOf(sha256) !== null) noteUnsentPhoto(db, { farmId, sha256 });
       }
 
-      const listed = farm.members.map((member) => ({ farmId, ...member }));
+      const listed = members.map((member) => ({ farmId, ...member }));
       const isKnown =
         isEqual(listed, knownMembers.get(farmId)) &&
         advisorsNeedReview === toReview.includes(farmId);
       if (isKnown) continue;
-
-      db.delete(members).where(eq(members.farmId, farmId)).run();
-      db.insert(members).values(listed).run();
+      replaceMembers(db, farmId, members);
       writeFarmSync(db, farmId, { advisorsNeedReview });
-      redraws.request();
     }
   });
 }

@@ -1,27 +1,22 @@
 import type { LogEntry } from '@notebook/domain/api/sync';
 import { readMarkerShape } from '@notebook/domain/messages/message';
-import { eq } from 'drizzle-orm';
 
 import type { LocalData } from '../database/localData';
+import { readSentVersions } from '../database/log';
+import { readOutbox } from '../database/queries/outbox';
 import { rebuildRow } from '../database/rebuildRow';
-import { outbox, type OutboxChange } from '../database/tables/outbox';
-import { inTransaction } from '../database/transaction';
-import { readSentVersions } from '../database/versions';
+import type { OutboxChange } from '../database/tables/outbox';
+import { removeChange, updateChange } from '../database/writeOutbox';
 import type { Database } from '../services/databases';
-import { removeChange, saysTheSame, updateChange } from './outboxChanges';
+import { saysTheSame } from './saysTheSame';
 
 /** After a pull: settles what needs no decision, and marks what is left of other people's. */
-export function settleOutbox(local: LocalData, farmId: string): void {
-  const { db, userId } = local;
-  const changes = db.select().from(outbox).where(eq(outbox.farmId, farmId)).all();
-
-  inTransaction(db, () => {
-    for (const change of changes) {
-      if (change.editorId !== userId) markUnclaimed(db, change);
-      else if (change.obstacle?.kind === 'conflict')
-        settleIfHarmless(db, change, change.obstacle.current);
-    }
-  });
+export function settleOutbox({ db, userId }: LocalData, farmId: string): void {
+  for (const change of readOutbox(db, farmId)) {
+    if (change.editorId !== userId) markUnclaimed(db, change);
+    else if (change.obstacle?.kind === 'conflict')
+      settleIfHarmless(db, change, change.obstacle.current);
+  }
 }
 
 function markUnclaimed(db: Database, change: OutboxChange): void {

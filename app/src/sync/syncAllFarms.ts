@@ -2,7 +2,7 @@ import { farmListShape, type ListedFarm } from '@notebook/domain/api/sync';
 
 import { ApiError } from '../api/client';
 import { readFarmSyncs } from '../database/queries/farmSyncs';
-import { outbox } from '../database/tables/outbox';
+import { readFarmsWithChanges } from '../database/queries/outbox';
 import type { Database } from '../services/databases';
 import type { SyncContext } from './context';
 import { saveFarmList } from './saveFarmList';
@@ -18,7 +18,8 @@ export async function syncAllFarms(context: SyncContext): Promise<void> {
     { method: 'GET', path: '/farms' },
     farmListShape,
   );
-  const cursors = new Map(readFarmSyncs(local.db).map(({ farmId, cursor }) => [farmId, cursor]));
+  const known = readFarmSyncs(local.db);
+  const cursors = new Map(known.map(({ farmId, cursor }) => [farmId, cursor]));
   const newIds = new Set(farms.filter(({ id }) => !cursors.get(id)).map(({ id }) => id));
   const total = newIds.size;
 
@@ -28,7 +29,7 @@ export async function syncAllFarms(context: SyncContext): Promise<void> {
 
   status.setState({ catalogueVersion });
   reportProgress();
-  saveFarmList(context, farms);
+  saveFarmList(context, farms, known);
 
   const failures = await syncEach(context, findDueFarms(local.db, farms, cursors), (farmId) => {
     if (newIds.delete(farmId)) reportProgress();
@@ -44,17 +45,13 @@ function findDueFarms(
   cursors: Map<string, string | null>,
 ): DueFarm[] {
   const latest = new Map(listed.map(({ id, cursor }) => [id, cursor]));
-  const withChanges = db
-    .selectDistinct({ id: outbox.farmId })
-    .from(outbox)
-    .all()
-    .map(({ id }) => id);
   const differing = [...latest.keys(), ...cursors.keys()].filter(
     (farmId) => (latest.get(farmId) ?? null) !== (cursors.get(farmId) ?? null),
   );
 
-  return [...new Set([...withChanges, ...differing])].map((farmId) => ({
+  return [...new Set([...readFarmsWithChanges(db), ...differing])].map((farmId) => ({
     farmId,
+    cursor: cursors.get(farmId) ?? null,
     latestCursor: latest.get(farmId),
   }));
 }

@@ -1,5 +1,4 @@
 import { ApiError } from '../api/client';
-import { isFarmLost, readFarmSync } from '../database/queries/farmSyncs';
 import type { SyncContext } from './context';
 import { loseFarm } from './lostFarms';
 import { pullFarm } from './pullFarm';
@@ -7,8 +6,13 @@ import { pushFarm } from './pushFarm';
 import { replayLog } from './replayLog';
 import { settleOutbox } from './settleOutbox';
 
-/** `latestCursor` is what the server's list gave, and is missing for a farm that was not in it. */
-export type DueFarm = { farmId: string; latestCursor?: string };
+export type DueFarm = {
+  farmId: string;
+  /** How far this phone has pulled. */
+  cursor: string | null;
+  /** The end of the server's log. It is missing for a farm that the server did not list. */
+  latestCursor?: string;
+};
 
 /** Only the server's own error codes act on local data. Every other failure is passed on. */
 export async function syncFarm(context: SyncContext, farm: DueFarm): Promise<void> {
@@ -18,8 +22,8 @@ export async function syncFarm(context: SyncContext, farm: DueFarm): Promise<voi
   } catch (error) {
     switch (error instanceof ApiError ? error.code : null) {
       case 'cursor-unknown':
-        replayLog(local.db, farm.farmId);
-        return syncFarm(context, farm);
+        redraws.write(farm.farmId, () => replayLog(local.db, farm.farmId));
+        return syncFarm(context, { ...farm, cursor: null });
       case 'no-access':
       case 'farm-deleted':
         return loseFarm(context, farm.farmId);
@@ -29,19 +33,18 @@ export async function syncFarm(context: SyncContext, farm: DueFarm): Promise<voi
       default:
         throw error;
     }
-  } finally {
-    redraws.request();
   }
 
-  if (!isFarmLost(local.db, farm.farmId)) settleOutbox(local, farm.farmId);
+  redraws.write(farm.farmId, () => settleOutbox(local, farm.farmId));
 }
 
-async function exchange(context: SyncContext, { farmId, latestCursor }: DueFarm): Promise<void> {
+async function exchange(context: SyncContext, farm: DueFarm): Promise<void> {
+  const { farmId, latestCursor } = farm;
   const isListed = latestCursor !== undefined;
-  const isBehind = isListed && latestCursor !== readFarmSync(context.local.db, farmId)?.cursor;
+  const isBehind = isListed && latestCursor !== farm.cursor;
 
   // Pulling first spares sending again what a lost reply or a restore left in the outbox.
-  if (isBehind) await pullFarm(context, farmId);
-  const isAnyApplied = await pushFarm(context, farmId);
-  if (isAnyApplied || !isListed) await pullFarm(context, farmId);
+  const cursor = isBehind ? await pullFarm(context, farmId, farm.cursor) : farm.cursor;
+  const isAnyApplied = await pushFarm(context, farmId, cursor);
+  if (isAnyApplied || !isListed) await pullFarm(context, farmId, cursor);
 }

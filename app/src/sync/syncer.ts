@@ -68,10 +68,7 @@ export function createSyncer(services: SyncServices): Syncer {
   function start(): () => void {
     isStopped = false;
     void syncNow();
-    const stopListening = local.activity.subscribe((now, before) => {
-      if (now.saves !== before.saves) void syncNow();
-    });
-
+    const stopListening = local.saves.subscribe(() => void syncNow());
     return () => {
       isStopped = true;
       stopListening();

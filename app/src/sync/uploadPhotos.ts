@@ -1,27 +1,18 @@
 import { doneShape } from '@notebook/domain/api/account';
-import { and, eq } from 'drizzle-orm';
 
 import { ApiError } from '../api/client';
-import { unsentPhotos } from '../database/tables/unsentPhotos';
-import type { Database } from '../services/databases';
+import { readUnsentPhotos, removeUnsentPhoto } from '../database/queries/unsentPhotos';
 import type { SyncContext } from './context';
 import { type PhotoFile, photoPathOf, photoTimeLimitMs } from './downloadPhoto';
-
-export function noteUnsentPhoto(db: Database, photo: PhotoFile): void {
-  db.insert(unsentPhotos).values(photo).onConflictDoNothing().run();
-}
 
 /** One at a time, so that a link that drops keeps those that got through. */
 export async function uploadPhotos(context: SyncContext): Promise<void> {
   const { db } = context.local;
 
-  for (const photo of db.select().from(unsentPhotos).all()) {
+  for (const photo of readUnsentPhotos(db)) {
     if (context.photoFiles.uriOf(photo.sha256) !== null) await upload(context, photo);
 
-    db.delete(unsentPhotos)
-      .where(and(eq(unsentPhotos.farmId, photo.farmId), eq(unsentPhotos.sha256, photo.sha256)))
-      .run();
-    context.redraws.request();
+    context.redraws.write(photo.farmId, () => removeUnsentPhoto(db, photo));
   }
 }
 

@@ -1,7 +1,8 @@
-import type { Scheme } from '../farms/farm';
+import type { Farm, Scheme } from '../farms/farm';
 import type { CampaignBook } from '../notebook/campaignBook';
-import type { Breach, Finding } from './findings';
+import type { Breach, Finding, Gap } from './findings';
 import { applicatorCard } from './rules/applicatorCard';
+import { appliedOutsideLabel } from './rules/appliedOutsideLabel';
 import { buyers } from './rules/buyers';
 import { copperLimit } from './rules/copperLimit';
 import { crewDetails } from './rules/crewDetails';
@@ -25,44 +26,60 @@ import { treatmentReason } from './rules/treatmentReason';
 import { waterRecorded } from './rules/waterRecorded';
 import { yearlySprayerCheck } from './rules/yearlySprayerCheck';
 
-type Rule = (book: CampaignBook) => Finding[];
+type Rule<Found> = (book: CampaignBook) => Found[];
 
-const law: Rule[] = [
-  labelLimits,
-  intervals,
-  outsideCatalogue,
-  applicatorCard,
-  sprayerInspection,
-  copperLimit,
-  nitrateZoneManure,
-  farmDetails,
-  plotDetails,
-  crewDetails,
-  treatmentDetails,
-  fertiliserDetails,
-  fertiliserPlan,
-];
+/** Rules for breaches go by the table that they report on, so that part of a farm can be judged. */
+type Rules = Partial<Record<Breach['table'], Rule<Breach>[]>> & { gaps?: Rule<Gap>[] };
 
-const rulesByScheme: Record<Scheme, Rule[]> = {
-  national: [],
-  organic: [mineralNitrogen, organicManure, treatmentReason],
-  integrated: [
-    technician,
-    treatmentReason,
-    yearlySprayerCheck,
-    soilAnalysis,
-    residueAnalysis,
-    waterRecorded,
-    buyers,
+const law: Rules = {
+  records: [labelLimits, intervals, appliedOutsideLabel, applicatorCard, sprayerInspection],
+  plots: [copperLimit, nitrateZoneManure],
+  gaps: [
+    outsideCatalogue,
+    farmDetails,
+    plotDetails,
+    crewDetails,
+    treatmentDetails,
+    fertiliserDetails,
+    fertiliserPlan,
   ],
-  'global-gap': [treatmentReason, globalGapDetails, waterRecorded],
+};
+
+const rulesByScheme: Record<Scheme, Rules> = {
+  national: {},
+  organic: { records: [mineralNitrogen], farms: [organicManure], gaps: [treatmentReason] },
+  integrated: {
+    records: [yearlySprayerCheck],
+    gaps: [technician, treatmentReason, soilAnalysis, residueAnalysis, waterRecorded, buyers],
+  },
+  'global-gap': { gaps: [treatmentReason, globalGapDetails, waterRecorded] },
 };
 
 /** What an inspector would find, by the law and by each of the farm's schemes. Breaches come first. */
 export function checkNotebook(book: CampaignBook): Finding[] {
-  const rules = new Set([...law, ...book.farm.schemes.flatMap((scheme) => rulesByScheme[scheme])]);
-  const findings = [...rules].flatMap((rule) => rule(book));
-  return [...findings.filter(isBreach), ...findings.filter((finding) => !isBreach(finding))];
+  return [
+    ...findBreaches(book, 'records'),
+    ...findBreaches(book, 'plots'),
+    ...findBreaches(book, 'farms'),
+    ...rulesOf(book.farm, ({ gaps }) => gaps).flatMap((rule) => rule(book)),
+  ];
+}
+
+export function findBreaches(book: CampaignBook, table: Breach['table']): Breach[] {
+  return rulesOf(book.farm, (rules) => rules[table]).flatMap((rule) => rule(book));
+}
+
+export function hasRulesOn(farm: Farm, table: Breach['table']): boolean {
+  return rulesOf(farm, (rules) => rules[table]).length > 0;
+}
+
+/** A rule that two of the farm's schemes share is listed once. */
+function rulesOf<Found>(
+  farm: Farm,
+  pick: (rules: Rules) => Rule<Found>[] | undefined,
+): Rule<Found>[] {
+  const inForce = [law, ...farm.schemes.map((scheme) => rulesByScheme[scheme])];
+  return [...new Set(inForce.flatMap((rules) => pick(rules) ?? []))];
 }
 
 export function isBreach(finding: Finding): finding is Breach {

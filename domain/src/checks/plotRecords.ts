@@ -1,9 +1,9 @@
 import Big from 'big.js';
 
-import { findFertiliserMaterial } from '../codes/fertiliserMaterials';
 import { areaOn, type Plot } from '../farms/plot';
 import type { CampaignBook } from '../notebook/campaignBook';
 import type { Occasion } from '../records/envelope';
+import { isManure } from '../records/fertiliser';
 import { nutrientsPerHectare } from '../records/nutrients';
 import { recordsOfType } from '../records/record';
 import type { Decimal } from '../values/decimal';
@@ -36,8 +36,6 @@ export function kilosPerHectareByPlot<Job extends Occasion & { areaHa: Decimal }
 export const mostManureNitrogen = 170;
 
 export function manureNitrogenByPlot(book: CampaignBook): Map<Plot, Big> {
-  const manures = recordsOfType(book.records, 'fertiliser').filter(
-    ({ materialClass }) => findFertiliserMaterial(materialClass)?.origin === 'manure',
-  );
+  const manures = recordsOfType(book.records, 'fertiliser').filter(isManure);
   return kilosPerHectareByPlot(book, manures, (manure) => nutrientsPerHectare(manure)?.n ?? null);
 }

@@ -10,7 +10,7 @@ function namesCopper(text: string): boolean {
   return /cobre|copper|cupr|bordel|bordeaux/.test(foldText(text));
 }
 
-function isCopper(line: ProductLine): boolean {
+export function isCopper(line: ProductLine): boolean {
   // A product from outside the catalogue may have nothing but its name.
   const names = line.substances.length > 0 ? line.substances : [line.productName];
   return [...names, line.formulation ?? ''].some(namesCopper);

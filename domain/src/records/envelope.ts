@@ -42,3 +42,8 @@ export function plotsOf<Cited extends { id: string }>(record: OnPlots, plots: Ci
   const cited = new Set(record.plotIds);
   return plots.filter((plot) => cited.has(plot.id));
 }
+
+/** Every plot that any of the records cites, once. */
+export function plotIdsIn(records: OnPlots[]): string[] {
+  return [...new Set(records.flatMap(({ plotIds }) => plotIds))];
+}

@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 
+import { findFertiliserMaterial } from '../codes/fertiliserMaterials';
 import { decimalShape, positiveDecimalShape } from '../values/decimal';
 import { idShape } from '../values/id';
 import { refuse } from '../values/problems';
@@ -81,4 +82,8 @@ export function isFertigation(method: FertiliserBody['method'] | null): boolean 
 export function needsDensity(units: Pick<FertiliserBody, 'doseUnit' | 'compositionUnit'>): boolean {
   const isDoseByWeight = units.doseUnit === 'kg/ha' || units.doseUnit === 't/ha';
   return isDoseByWeight !== (units.compositionUnit === '%');
+}
+
+export function isManure({ materialClass }: FertiliserBody): boolean {
+  return findFertiliserMaterial(materialClass)?.origin === 'manure';
 }

@@ -1,3 +1,4 @@
+import type { Day } from '../values/day';
 import type { BodyOf, TableName } from './tables';
 
 type Bodies = { [Table in TableName]: BodyOf<Table> };
@@ -17,4 +18,12 @@ export function forTable<Table extends TableName, Result, Rest extends unknown[]
   ...rest: Rest
 ): Result {
   return functions[table](body as Bodies[Table], ...rest);
+}
+
+/** A body's day and its record type, for the tables whose bodies have them. */
+export function dateAndTypeOf(body: object): { date: Day | null; type: string | null } {
+  return {
+    date: 'date' in body ? String(body.date) : null,
+    type: 'type' in body ? String(body.type) : null,
+  };
 }

@@ -1,7 +1,7 @@
+import type { AuthorisedUse } from '../catalogue/release';
+import type { NamedProduct } from '../records/sameProduct';
 import type { Day } from '../values/day';
 import type { Decimal } from '../values/decimal';
-import type { NamedProduct } from './applications';
-import type { AuthorisedUse } from '../catalogue/release';
 
 type DoseRange = Pick<AuthorisedUse, 'doseMin' | 'doseMax' | 'unit'>;
 export type NamedPlot = { id: string; name: string };

@@ -1,4 +1,3 @@
-import { bodyOf } from '@notebook/domain/values/saved';
 import { render, screen } from '@testing-library/react-native';
 
 import { createAccountStore } from '../../../app/src/api/account';
@@ -6,8 +5,8 @@ import { keepSignIn } from '../../../app/src/api/credentials';
 import { App } from '../../../app/src/App';
 import { openLocalData } from '../../../app/src/database/localData';
 import { selectRows } from '../../../app/src/database/readRows';
-import { saveRow } from '../../../app/src/database/saveRow';
 import { aCampaign, aFarm, aPlot } from '../builders';
+import { saveRows } from '../localData';
 import { startTestServer } from '../testServer';
 import { tap } from './gestures';
 import { createTestPhone } from './testPhone';
@@ -27,11 +26,7 @@ export async function signedInPhone({
 
 /** Saves rows, given by table, as this phone's user would have. Call it before `launch`. */
 export function seed(phone, rowsByTable) {
-  const local = openLocalData(phone, phone.user.id);
-  for (const [table, rows] of Object.entries(rowsByTable)) {
-    for (const row of rows)
-      saveRow(local, table, { id: row.id, farmId: row.farmId, body: bodyOf(row) });
-  }
+  saveRows(openLocalData(phone, phone.user.id), rowsByTable);
 }
 
 export function rowsOn(phone, table) {

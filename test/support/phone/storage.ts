@@ -7,16 +7,16 @@ export function createMemoryDatabases() {
   const written = new Map();
 
   return {
-    open(name) {
-      if (!open.has(name)) open.set(name, drizzle(new Sqlite(written.get(name) ?? ':memory:')));
-      return open.get(name);
+    open(name, logger?) {
+      if (!open.has(name)) open.set(name, new Sqlite(written.get(name) ?? ':memory:'));
+      return drizzle(open.get(name), { logger });
     },
     async write(name, bytes) {
       this.remove(name);
       written.set(name, Buffer.from(bytes));
     },
     remove(name) {
-      open.get(name)?.$client.close();
+      open.get(name)?.close();
       open.delete(name);
       written.delete(name);
     },

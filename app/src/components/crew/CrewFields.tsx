@@ -6,7 +6,7 @@ import { useUser } from '../../api/signedIn';
 import { useLocalData } from '../../database/localData';
 import { readMachines, readPeople } from '../../database/queries/farms';
 import { saveRow } from '../../database/saveRow';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { SheetForm } from '../../forms/SheetForm';
 import type { BoundField } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
@@ -21,7 +21,7 @@ export function PersonField({ farmId, label, ...field }: Props): ReactNode {
   const { t } = useWords();
   const local = useLocalData();
   const user = useUser();
-  const people = useLiveQuery(readPeople, farmId);
+  const people = useFarmQuery(readPeople, farmId);
   // A farm's first applicator is, as a rule, the farmer.
   const isFarmer = people.length === 0 && user.role === 'farmer';
   const initial = { ...blankPerson, name: isFarmer ? user.displayName : '' };
@@ -62,7 +62,7 @@ export function PersonField({ farmId, label, ...field }: Props): ReactNode {
 export function MachineField({ farmId, label, ...field }: Props): ReactNode {
   const { t } = useWords();
   const local = useLocalData();
-  const machines = useLiveQuery(readMachines, farmId);
+  const machines = useFarmQuery(readMachines, farmId);
 
   return (
     <ListedField

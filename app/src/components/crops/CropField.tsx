@@ -2,7 +2,7 @@ import { cropName, searchCrops } from '@notebook/domain/crops/crops';
 import { type ReactNode, useState } from 'react';
 
 import { readPlots } from '../../database/queries/farms';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import type { PickProps } from '../../ui/fields/FieldFrame';
@@ -20,7 +20,7 @@ type Props = PickProps<string> & {
 export function CropField({ farmId, value, onChange, onOther, ...box }: Props): ReactNode {
   const { t, language } = useWords();
   const [isOpen, setOpen] = useState(false);
-  const grown = useLiveQuery(readPlots, farmId).flatMap((plot) =>
+  const grown = useFarmQuery(readPlots, farmId).flatMap((plot) =>
     plot.plantings.map(({ crop }) => crop),
   );
 

@@ -7,7 +7,7 @@ import {
 import { yearOf } from '@notebook/domain/values/day';
 
 import { readCampaigns } from '../../database/queries/farms';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { useToday } from '../../services/useToday';
 
 export type ShownCampaign = CampaignBody & { id: string };
@@ -15,7 +15,7 @@ export type ShownCampaign = CampaignBody & { id: string };
 /** The campaign that the user chose, or else today's, or else the newest. */
 export function useCampaign(farmId: string, chosenId?: string): ShownCampaign {
   const today = useToday();
-  const campaigns = useLiveQuery(readCampaigns, farmId);
+  const campaigns = useFarmQuery(readCampaigns, farmId);
   const chosen = campaigns.find((campaign) => campaign.id === chosenId);
   // A farm has none only while its first sync is under way.
   const thisYear = {

@@ -3,8 +3,8 @@ import type { Action } from '@notebook/domain/access/permissions';
 import type { Member } from '@notebook/domain/farms/member';
 
 import { useUser } from '../../api/signedIn';
-import { readMembers } from '../../database/queries/farms';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { readMembers } from '../../database/queries/members';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 
 type Members = {
@@ -17,7 +17,7 @@ type Members = {
 export function useMembers(farmId: string): Members {
   const { t } = useWords();
   const user = useUser();
-  const members = useLiveQuery(readMembers, farmId);
+  const members = useFarmQuery(readMembers, farmId);
   const memberFor = (userId: string) => members.find((member) => member.userId === userId);
   // The server lists the members, so a farm with none was made here and has not been sent yet.
   const role = members.length === 0 ? 'owner' : (memberFor(user.id)?.role ?? null);

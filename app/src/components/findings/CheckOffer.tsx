@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { checkCampaign } from '../../database/queries/campaignBooks';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
 import type { Action } from '../../ui/Button';
@@ -14,7 +14,7 @@ import { Notice } from '../../ui/Notice';
 export function CheckOffer(place: { farmId: string; campaignId: string }): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
-  const findings = useLiveQuery(checkCampaign, place.farmId, place.campaignId);
+  const findings = useFarmQuery(checkCampaign, place.farmId, place.campaignId);
 
   return (
     <CheckSummary

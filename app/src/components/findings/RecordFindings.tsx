@@ -2,10 +2,10 @@ import type { Plot } from '@notebook/domain/farms/plot';
 import type { FieldRecord } from '@notebook/domain/records/record';
 import type { ReactNode } from 'react';
 
-import { readBreachesOf } from '../../database/queries/reviews';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { describeBreach } from '../../describe/describeBreach';
 import { useWords } from '../../i18n/useWords';
+import { readBreachesOf } from '../../review/partialBooks';
 import { Notice } from '../../ui/Notice';
 
 export function RecordFindings({
@@ -17,7 +17,7 @@ export function RecordFindings({
 }): ReactNode {
   const words = useWords();
 
-  return useLiveQuery(readBreachesOf, record.farmId, record.id).map((breach, index) => {
+  return useFarmQuery(readBreachesOf, record.farmId, record.id).map((breach, index) => {
     const { title, text } = describeBreach(breach, plots, words);
     return <Notice key={index} tone="error" title={title} text={text} />;
   });

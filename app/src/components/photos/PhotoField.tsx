@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { type PhotoEdits, readPhotos } from '../../database/queries/photos';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { usePhotoPicking } from '../../forms/usePhotoPicking';
 import type { BoundField } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
@@ -19,7 +19,7 @@ type Props = BoundField<PhotoEdits> & { farmId: string; subjectId: string | unde
 export function PhotoField({ farmId, subjectId, value, onChange }: Props): ReactNode {
   const { t } = useWords();
   const { links } = useServices();
-  const kept = useLiveQuery(readPhotos, farmId, subjectId).filter(
+  const kept = useFarmQuery(readPhotos, farmId, subjectId).filter(
     ({ id }) => !value.removedIds.includes(id),
   );
   const room = mostPhotos - kept.length - value.added.length;

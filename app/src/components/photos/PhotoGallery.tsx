@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { readPhotos } from '../../database/queries/photos';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { Wrap } from '../../ui/layout';
 import { Thumbnail } from './Thumbnail';
 
@@ -12,7 +12,7 @@ export function PhotoGallery({
   farmId: string;
   subjectId: string;
 }): ReactNode {
-  const photos = useLiveQuery(readPhotos, farmId, subjectId);
+  const photos = useFarmQuery(readPhotos, farmId, subjectId);
   if (photos.length === 0) return null;
 
   return (

@@ -2,14 +2,14 @@ import type { Day } from '@notebook/domain/values/day';
 import type { ReactNode } from 'react';
 
 import { readHarvestDays } from '../../database/queries/harvestDays';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
 import { Tag } from '../../ui/Tag';
 
 /** By plot, the first safe day of harvest, for those where it is still to come. */
 export function useHarvestDays(farmId: string): Map<string, Day> {
-  return useLiveQuery(readHarvestDays, farmId, useToday());
+  return useFarmQuery(readHarvestDays, farmId, useToday());
 }
 
 export function HarvestFromTag({ day }: { day: Day | undefined }): ReactNode {

@@ -3,7 +3,7 @@ import type { Day } from '@notebook/domain/values/day';
 import { type ReactNode, useState } from 'react';
 
 import { readPlots } from '../../database/queries/farms';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { describePlanting, namePlots } from '../../describe/plotWords';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
@@ -21,7 +21,7 @@ type Place = { farmId: string; day: Day };
 
 /** A farm's plots to choose from. An archived one shows only on a row that already cites it. */
 export function usePlotChoices(farmId: string, chosenIds: (string | null)[]): Plot[] {
-  return useLiveQuery(readPlots, farmId).filter(
+  return useFarmQuery(readPlots, farmId).filter(
     (plot) => !plot.archived || chosenIds.includes(plot.id),
   );
 }

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useAccount } from '../../api/account';
+import { forgetLostFarm } from '../../database/dropFarm';
 import { useLocalData } from '../../database/localData';
 import { readFarmSyncs } from '../../database/queries/farmSyncs';
 import { countStuckChanges } from '../../database/queries/outbox';
 import type { FarmSync } from '../../database/tables/farmSyncs';
-import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { useFarmQuery, useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
-import { forgetLostFarm } from '../../sync/lostFarms';
 import { useSyncStatus } from '../../sync/SyncProvider';
 import { Notice } from '../../ui/Notice';
 
@@ -18,7 +18,7 @@ export function SyncNotices({ farmId }: { farmId?: string }): ReactNode {
   const { navigate } = useNavigation();
   const { needsSignIn } = useAccount();
   const failure = useSyncStatus((status) => status.failure);
-  const count = useLiveQuery(countStuckChanges, farmId);
+  const count = useFarmQuery(countStuckChanges, farmId);
   const noteworthy = useLiveQuery(readFarmSyncs)
     .filter((farm) => farm.lostName !== null || farm.advisorsNeedReview)
     .filter((farm) => farmId === undefined || farm.farmId === farmId);
@@ -62,7 +62,7 @@ function FarmNotice({ farmId, lostName }: FarmSync): ReactNode {
     return <Notice tone="warning" text={t('sync.reviewAdvisors', { name })} actions={[review]} />;
   }
 
-  const dismiss = { label: t('common.dismiss'), onPress: () => forgetLostFarm(local, farmId) };
+  const dismiss = { label: t('common.dismiss'), onPress: () => forgetLostFarm(local.db, farmId) };
   const hasWorkKept = countStuckChanges(local.db, farmId) > 0;
   return (
     <Notice

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { countUnsent } from '../../database/queries/outbox';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import { useFarmOnScreen, useSync, useSyncStatus } from '../../sync/SyncProvider';
 import { HeaderBarButton } from '../../ui/HeaderBar';
@@ -17,7 +17,7 @@ export function SyncStatus({ farmId }: { farmId?: string }): ReactNode {
 /** Of one farm, or of all. */
 export function useSyncSummary(farmId?: string): { icon: IconName; label: string } {
   const { t } = useWords();
-  const count = useLiveQuery(countUnsent, farmId);
+  const count = useFarmQuery(countUnsent, farmId);
   const { download, failure, isSyncing } = useSyncStatus((status) => status);
 
   if (download && farmId === undefined)

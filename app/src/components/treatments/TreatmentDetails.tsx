@@ -3,7 +3,7 @@ import type { Treatment } from '@notebook/domain/records/treatment';
 import type { ReactNode } from 'react';
 
 import { readAdviceOn } from '../../database/queries/advice';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { RowGroup } from '../../ui/Card';
 import { ProductRow } from './ProductRow';
 import { SignedNotice } from './SignedNotice';
@@ -11,7 +11,10 @@ import { TankLoads } from './TankLoads';
 
 export function TreatmentDetails({ treatment }: { treatment: Treatment }): ReactNode {
   const { id, farmId, recommendationId } = treatment;
-  const signer = signerOf(treatment, useLiveQuery(readAdviceOn, { id, farmId, recommendationId }));
+  const signer = signerOf(
+    treatment,
+    useFarmQuery(readAdviceOn, farmId, [{ id, recommendationId }]),
+  );
 
   return (
     <>

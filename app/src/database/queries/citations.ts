@@ -1,16 +1,46 @@
-import { and, eq, sql } from 'drizzle-orm';
+import type { RecordType } from '@notebook/domain/records/record';
+import type { Day } from '@notebook/domain/values/day';
+import { and, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
-import { selectRows } from '../readRows';
-import { rowTables } from '../tables/rows';
+import { isAmong } from '../isAmong';
+import { citations } from '../tables/citations';
+import type { RowTable } from '../tables/rows';
 
-const citingTables = ['records', 'incidents', 'traps', 'recommendations'] as const;
+/** The rows that cite any of some ids. Both days count, and either may be left open. */
+export type Citing = {
+  farmId: string;
+  anyOf: string[];
+  /** The rows must also cite one of these. */
+  andAnyOf?: string[];
+  start?: Day;
+  end?: Day;
+  types?: readonly RecordType[];
+};
 
-/** Whether any row names this plot, person or machine, in whichever of its fields. */
+/** A query of those rows' ids. */
+export function citingIds({ farmId, anyOf, andAnyOf, start, end, types }: Citing): SQL {
+  const where = and(
+    isAmong(citations.citedId, anyOf),
+    eq(citations.farmId, farmId),
+    start === undefined ? undefined : gte(citations.date, start),
+    end === undefined ? undefined : lte(citations.date, end),
+    types && isAmong(citations.type, types),
+    andAnyOf &&
+      sql`EXISTS (
+        SELECT 1 FROM citations AS other
+        WHERE ${isAmong(sql`other.cited_id`, andAnyOf)} AND other.farm_id = citations.farm_id
+          AND other.date = citations.date AND other.row_id = citations.row_id)`,
+  );
+  return sql`SELECT ${citations.rowId} FROM ${citations} WHERE ${where}`;
+}
+
+/** A condition on a table's rows. Add none on their farm or date, or SQLite may go by those. */
+export function cites(table: RowTable, citing: Citing): SQL {
+  return sql`${table.id} IN (${citingIds(citing)})`;
+}
+
+/** Whether any live row names this plot, person or machine. */
 export function isCited(db: Database, farmId: string, id: string): boolean {
-  return citingTables.some((name) => {
-    const table = rowTables[name];
-    const where = and(eq(table.farmId, farmId), sql`instr(${table.body}, ${JSON.stringify(id)})`);
-    return selectRows(db, name, { where, limit: 1 }).length > 0;
-  });
+  return db.values(sql`${citingIds({ farmId, anyOf: [id] })} LIMIT 1`).length > 0;
 }

@@ -5,14 +5,17 @@ import type { Member } from '@notebook/domain/farms/member';
 import type { Person } from '@notebook/domain/farms/person';
 import type { Plot } from '@notebook/domain/farms/plot';
 import type { FarmNotebook } from '@notebook/domain/notebook/farmNotebook';
+import { plotIdsIn } from '@notebook/domain/records/envelope';
 import { byName } from '@notebook/domain/values/text';
-import { eq } from 'drizzle-orm';
+import { and, desc, eq, not } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
+import { bodyField } from '../bodyField';
 import { isAmong } from '../isAmong';
-import { readFarmRows, readRow, selectRows } from '../readRows';
+import { readFarmRows, readRow, readRows, selectRows } from '../readRows';
 import { members } from '../tables/members';
-import { plots } from '../tables/rows';
+import { farms, plots } from '../tables/rows';
+import { readMembers } from './members';
 
 export function readFarms(db: Database): Farm[] {
   return selectRows(db, 'farms').sort(byName);
@@ -24,8 +27,7 @@ export function readPlots(db: Database, farmId: string): Plot[] {
 }
 
 export function readCitedPlots(db: Database, citing: { plotIds: string[] }[]): Plot[] {
-  const ids = new Set(citing.flatMap(({ plotIds }) => plotIds));
-  return selectRows(db, 'plots', { where: isAmong(plots.id, [...ids]) }).sort(byName);
+  return readRows(db, 'plots', plotIdsIn(citing)).sort(byName);
 }
 
 export function readActivePlots(db: Database, farmId: string): Plot[] {
@@ -43,10 +45,6 @@ export function readPeople(db: Database, farmId: string): Person[] {
 
 export function readMachines(db: Database, farmId: string): Machine[] {
   return readFarmRows(db, 'machines', farmId).sort(byName);
-}
-
-export function readMembers(db: Database, farmId: string): Member[] {
-  return db.select().from(members).where(eq(members.farmId, farmId)).all();
 }
 
 /** Every record that the farm has, so it is for checks and exports and never for a screen's reads. */
@@ -69,4 +67,45 @@ export function readFarmNotebook(db: Database, farmId: string): FarmNotebook | n
 
 export function hasAnyPlot(db: Database, farmId: string): boolean {
   return selectRows(db, 'plots', { where: eq(plots.farmId, farmId), limit: 1 }).length > 0;
+}
+
+type FarmHeading = Pick<Farm, 'id' | 'name' | 'holderName'> & { role: Member['role'] | null };
+
+/** Every farm's name, with the user's role in it. A farm that is yet to be sent has no roles. */
+export function readFarmHeadings(db: Database, userId: string): FarmHeading[] {
+  return db
+    .select({
+      id: farms.id,
+      name: bodyField(farms, 'name'),
+      holderName: bodyField(farms, 'holderName'),
+      role: members.role,
+    })
+    .from(farms)
+    .leftJoin(members, and(eq(members.farmId, farms.id), eq(members.userId, userId)))
+    .where(eq(farms.deleted, false))
+    .all()
+    .sort(byName);
+}
+
+export function readPlotNames(db: Database, plotIds: string[]): Pick<Plot, 'id' | 'name'>[] {
+  return db
+    .select({ id: plots.id, name: bodyField(plots, 'name') })
+    .from(plots)
+    .where(isAmong(plots.id, plotIds))
+    .all()
+    .sort(byName);
+}
+
+/** The first few of a large farm's plots in use: those that lead, then the others by name. */
+export function readFirstPlots(
+  db: Database,
+  farmId: string,
+  { leadingIds, limit }: { leadingIds: string[]; limit: number },
+): Plot[] {
+  const leads = (plot: Plot) => Number(leadingIds.includes(plot.id));
+  return selectRows(db, 'plots', {
+    where: and(eq(plots.farmId, farmId), not(bodyField(plots, 'archived'))),
+    orderBy: [desc(isAmong(plots.id, leadingIds)), bodyField(plots, 'name')],
+    limit,
+  }).sort((one, other) => leads(other) - leads(one) || byName(one, other));
 }

@@ -2,13 +2,13 @@ import type { Day } from '@notebook/domain/values/day';
 import { and, eq, gt, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
-import { bodyField } from '../readRows';
+import { bodyField } from '../bodyField';
 import { records } from '../tables/rows';
 
 export function readHarvestDays(db: Database, farmId: string, today: Day): Map<string, Day> {
   const waiting = db
     .select({
-      plotIds: bodyField<string>(records, 'plotIds'),
+      plotIds: bodyField(records, 'plotIds'),
       safeFrom: sql<Day>`${records.safeFrom}`,
     })
     .from(records)

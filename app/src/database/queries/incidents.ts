@@ -4,19 +4,20 @@ import type { Day } from '@notebook/domain/values/day';
 import { and, between, count, desc, eq, gte, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
-import { bodyField, selectRows } from '../readRows';
-import { incidents } from '../tables/rows';
+import { bodyField } from '../bodyField';
+import { selectRows } from '../readRows';
+import { campaigns, incidents, plots } from '../tables/rows';
 import { readRecord } from './records';
 
 // An incident of a closed campaign is read-only, so it would stay "open" for ever. The first line
 // repeats the condition of the index `incidents_open`, which SQLite would not use otherwise.
 const isOpen = sql`(
-  incidents.deleted = 0 AND incidents.body ->> 'status' = 'open'
+  incidents.deleted = 0 AND ${bodyField(incidents, 'status')} = 'open'
   AND NOT EXISTS (
     SELECT 1 FROM campaigns
     WHERE campaigns.farm_id = incidents.farm_id AND campaigns.deleted = 0
-      AND campaigns.body ->> 'status' = 'closed'
-      AND incidents.date BETWEEN campaigns.body ->> 'start' AND campaigns.body ->> 'end'))`;
+      AND ${bodyField(campaigns, 'status')} = 'closed'
+      AND incidents.date BETWEEN ${bodyField(campaigns, 'start')} AND ${bodyField(campaigns, 'end')}))`;
 
 /** By farm: of one farm, or of all. */
 export function countOpenIncidents(db: Database, farmId?: string): Map<string, number> {
@@ -37,11 +38,11 @@ export type SevereIncident = Pick<Incident, 'id' | 'farmId' | 'date' | 'kind' | 
 export function readSevereIncidents(db: Database): SevereIncident[] {
   return db.all<SevereIncident>(sql`
     SELECT incidents.id, incidents.farm_id AS farmId, incidents.date,
-           incidents.body ->> 'kind' AS kind,
-           incidents.body ->> 'description' AS description,
-           coalesce(plots.body ->> 'name', '') AS plotName
-    FROM incidents LEFT JOIN plots ON plots.id = incidents.body ->> 'plotId'
-    WHERE ${isOpen} AND incidents.body ->> 'severity' = ${highestSeverity}
+           ${bodyField(incidents, 'kind')} AS kind,
+           ${bodyField(incidents, 'description')} AS description,
+           coalesce(${bodyField(plots, 'name')}, '') AS plotName
+    FROM incidents LEFT JOIN plots ON plots.id = ${bodyField(incidents, 'plotId')}
+    WHERE ${isOpen} AND ${bodyField(incidents, 'severity')} = ${highestSeverity}
     ORDER BY incidents.date DESC`);
 }
 

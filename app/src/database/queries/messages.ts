@@ -5,10 +5,11 @@ import { groupBy } from '@notebook/domain/values/groupBy';
 import { and, desc, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
+import { bodyField } from '../bodyField';
 import type { LocalData } from '../localData';
-import { bodyField, readRow, selectRows } from '../readRows';
+import { readRow, selectRows } from '../readRows';
 import { saveRow } from '../saveRow';
-import { messages } from '../tables/rows';
+import { messages, readMarkers } from '../tables/rows';
 
 /** Alerts count among the messages too. */
 export type Unread = { messages: number; alerts: number; latestText: string };
@@ -17,12 +18,12 @@ export type Unread = { messages: number; alerts: number; latestText: string };
 export function countUnread(db: Database, userId: string, farmId?: string): Map<string, Unread> {
   // With `max`, SQLite takes the other bare columns from the row that holds the maximum.
   const farms = db.all<Unread & { farmId: string }>(sql`
-    SELECT farms.id AS farmId, count(*) AS messages, sum(messages.body ->> 'isAlert') AS alerts,
-           messages.body ->> 'text' AS latestText, max(messages.serial)
+    SELECT farms.id AS farmId, count(*) AS messages, sum(${bodyField(messages, 'isAlert')}) AS alerts,
+           ${bodyField(messages, 'text')} AS latestText, max(messages.serial)
     FROM farms
-    LEFT JOIN read_markers AS marker ON marker.id = farms.id || '-' || ${userId}
+    LEFT JOIN read_markers ON read_markers.id = farms.id || '-' || ${userId}
     CROSS JOIN messages ON messages.farm_id = farms.id
-      AND messages.serial > coalesce(marker.body ->> 'upToSerial', 0)
+      AND messages.serial > coalesce(${bodyField(readMarkers, 'upToSerial')}, 0)
     WHERE NOT messages.deleted AND messages.author_id <> ${userId}
       ${sql`AND farms.id = ${farmId}`.if(farmId !== undefined)}
     GROUP BY farms.id`);
@@ -47,10 +48,11 @@ export function readAlertsSentBy(db: Database, userId: string, limit: number): M
 export function readReaders(db: Database, farmId?: string): Map<string, Reader[]> {
   const readers = db.all<Reader & { farmId: string }>(sql`
     SELECT members.farm_id AS farmId, user_id AS userId, display_name AS displayName,
-           coalesce(marker.body ->> 'upToSerial', 0) AS upToSerial
+           coalesce(${bodyField(readMarkers, 'upToSerial')}, 0) AS upToSerial
     FROM members
-    LEFT JOIN read_markers AS marker ON marker.id = members.farm_id || '-' || user_id
-    WHERE role IN ${rolesThatCan('get-alerts')} ${sql`AND members.farm_id = ${farmId}`.if(farmId !== undefined)}`);
+    LEFT JOIN read_markers ON read_markers.id = members.farm_id || '-' || user_id
+    WHERE role IN ${rolesThatCan('get-alerts')}
+      ${sql`AND members.farm_id = ${farmId}`.if(farmId !== undefined)}`);
 
   return groupBy(readers, (reader) => reader.farmId);
 }

@@ -1,10 +1,11 @@
 import type { Photo, PhotoBody } from '@notebook/domain/photos/photo';
 import type { RowOf } from '@notebook/domain/rows/tables';
-import { and, asc, eq, sql } from 'drizzle-orm';
+import { and, asc, eq } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
+import { bodyField } from '../bodyField';
 import type { LocalData } from '../localData';
-import { selectRows } from '../readRows';
+import { readRows, selectRows } from '../readRows';
 import { deleteRow, saveRow } from '../saveRow';
 import { photos } from '../tables/rows';
 import { inTransaction } from '../transaction';
@@ -24,7 +25,7 @@ export const noPhotoEdits: PhotoEdits = { added: [], removedIds: [], isPicking: 
 export function readPhotos(db: Database, farmId: string, subjectId: string | undefined): Photo[] {
   if (subjectId === undefined) return [];
 
-  const where = and(eq(photos.farmId, farmId), sql`${photos.body} ->> 'subjectId' = ${subjectId}`);
+  const where = and(eq(photos.farmId, farmId), eq(bodyField(photos, 'subjectId'), subjectId));
   return selectRows(db, 'photos', { where, orderBy: [asc(photos.updatedAt)] });
 }
 
@@ -44,9 +45,8 @@ export function savePhotoEdits(
   { farmId, ...subject }: PhotoSubject,
   edits: PhotoEdits,
 ): void {
-  for (const photo of readPhotos(local.db, farmId, subject.subjectId)) {
-    if (edits.removedIds.includes(photo.id)) deleteRow(local, 'photos', photo);
-  }
+  for (const photo of readRows(local.db, 'photos', edits.removedIds))
+    deleteRow(local, 'photos', photo);
   for (const photo of edits.added) {
     saveRow(local, 'photos', { farmId, body: { ...subject, ...photo } });
   }

@@ -1,20 +1,19 @@
-import { recordsOfType, type RecordOf, type RecordType } from '@notebook/domain/records/record';
+import {
+  type FieldRecord,
+  type RecordOf,
+  recordsOfType,
+  type RecordType,
+} from '@notebook/domain/records/record';
 import type { Day } from '@notebook/domain/values/day';
-import { and, asc, desc, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, lte, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { readRow, selectRows } from '../readRows';
 import { records } from '../tables/rows';
+import { cites, type Citing } from './citations';
 
 /** Both ends count, and either may be left open. A campaign is one. */
 type Period = { start?: Day; end?: Day };
-
-/** A condition on records. Ids are unique, so finding one in the text spares parsing every body. */
-export function citesAnyOf(plotIds: string[]): SQL {
-  return sql`EXISTS (
-    SELECT 1 FROM json_each(${JSON.stringify(plotIds)})
-    WHERE instr(${records.body}, json_quote(value)))`;
-}
 
 export function readRecord<Type extends RecordType>(
   db: Database,
@@ -51,4 +50,17 @@ export function readLatestRecords<Type extends RecordType>(
   const where = and(eq(records.farmId, farmId), eq(records.type, type));
   const orderBy = [desc(records.date), desc(records.updatedAt)];
   return recordsOfType(selectRows(db, 'records', { where, orderBy, limit }), type);
+}
+
+/** Oldest first. */
+export function readRecordsCiting(db: Database, citing: Citing): FieldRecord[] {
+  return selectRows(db, 'records', { where: cites(records, citing), orderBy: [asc(records.date)] });
+}
+
+/** Each day on which the farm has a record or an incident. */
+export function readBusyDays(db: Database, farmId: string): Day[] {
+  const days = db.values<[Day]>(sql`
+    SELECT date FROM records WHERE farm_id = ${farmId} AND NOT deleted
+    UNION SELECT date FROM incidents WHERE farm_id = ${farmId} AND NOT deleted`);
+  return days.flat();
 }

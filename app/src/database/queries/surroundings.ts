@@ -1,19 +1,19 @@
-import type { Occasion } from '@notebook/domain/records/envelope';
+import { type Occasion, plotIdsIn } from '@notebook/domain/records/envelope';
+import { type FieldRecord, recordsOfType, type RecordType } from '@notebook/domain/records/record';
+import { citedIdsOfProduct, limitedMaterials } from '@notebook/domain/rows/citations';
 import {
   historyOf,
-  surroundingsOf,
-  typesThatMatter,
   type Surroundings,
+  surroundingsOf,
 } from '@notebook/domain/treatments/surroundings';
 import { addYears } from '@notebook/domain/values/day';
-import { and, asc, eq, gte } from 'drizzle-orm';
+import { and, asc, gt, or } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
-import { isAmong } from '../isAmong';
 import { selectRows } from '../readRows';
 import { records } from '../tables/rows';
+import { cites } from './citations';
 import { readCampaigns, readCitedPlots } from './farms';
-import { citesAnyOf } from './records';
 
 /** No label's interval is longer. */
 const yearsThatMatter = 3;
@@ -24,11 +24,15 @@ export function readSurroundings(
   farmId: string,
   job: Occasion & { id?: string },
 ): Surroundings {
-  const where = and(
-    eq(records.farmId, farmId),
-    gte(records.date, addYears(job.date, -yearsThatMatter)),
-    isAmong(records.type, typesThatMatter),
-    citesAnyOf(job.plotIds),
+  const onPlots = { farmId, anyOf: job.plotIds };
+  const where = or(
+    cites(records, {
+      ...onPlots,
+      types: ['treatment', 'grazing'],
+      start: addYears(job.date, -yearsThatMatter),
+    }),
+    // A treatment cannot make an earlier harvest early.
+    cites(records, { ...onPlots, types: ['harvest'], start: job.date }),
   );
   const history = historyOf({
     plots: readCitedPlots(db, [job]),
@@ -36,4 +40,46 @@ export function readSurroundings(
     records: selectRows(db, 'records', { where, orderBy: [asc(records.date)] }),
   });
   return surroundingsOf(job, history);
+}
+
+/**
+ * The treatments that can put these records in breach: those with a product of one of their
+ * treatments, those whose wait reaches one of their harvests, and any on land that they graze.
+ */
+export function readTreatmentsBearingOn(
+  db: Database,
+  farmId: string,
+  judged: FieldRecord[],
+): FieldRecord[] {
+  const [firstDay = ''] = judged.map(({ date }) => date).sort();
+  const recent = {
+    farmId,
+    types: ['treatment'],
+    start: addYears(firstDay, -yearsThatMatter),
+  } as const;
+  const onPlotsOf = (type: RecordType) => ({
+    ...recent,
+    anyOf: plotIdsIn(recordsOfType(judged, type)),
+  });
+  const products = recordsOfType(judged, 'treatment').flatMap(({ lines }) =>
+    lines.flatMap(citedIdsOfProduct),
+  );
+
+  const where = or(
+    cites(records, { ...onPlotsOf('treatment'), andAnyOf: products }),
+    and(cites(records, onPlotsOf('harvest')), gt(records.safeFrom, firstDay)),
+    cites(records, onPlotsOf('grazing')),
+  );
+  return selectRows(db, 'records', { where });
+}
+
+/** The records with copper or manure on these plots. */
+export function readLimitedRecords(db: Database, farmId: string, plotIds: string[]): FieldRecord[] {
+  const where = cites(records, {
+    farmId,
+    anyOf: plotIds,
+    types: ['treatment', 'fertiliser'],
+    andAnyOf: Object.values(limitedMaterials),
+  });
+  return selectRows(db, 'records', { where });
 }

@@ -2,11 +2,13 @@ import { oldestCurrentDay } from '@notebook/domain/monitoring/catches';
 import type { Trap, TrapCount, TrapCountBody } from '@notebook/domain/monitoring/trap';
 import type { Day } from '@notebook/domain/values/day';
 import { byName } from '@notebook/domain/values/text';
-import { and, desc, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, lte, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '../../services/databases';
+import { bodyField } from '../bodyField';
 import { readFarmRows, selectRows } from '../readRows';
-import { trapCounts } from '../tables/rows';
+import { plots, trapCounts, traps } from '../tables/rows';
 
 /** Those taken down too. */
 export function readTraps(db: Database, farmId: string): Trap[] {
@@ -20,7 +22,7 @@ export function readTrapCounts(
   { until, limit }: { until?: Day; limit?: number } = {},
 ): TrapCount[] {
   const where = and(
-    sql`${trapCounts.body} ->> 'trapId' = ${trapId}`,
+    eq(bodyField(trapCounts, 'trapId'), trapId),
     until === undefined ? undefined : lte(trapCounts.date, until),
   );
   const orderBy = [desc(trapCounts.date), desc(trapCounts.updatedAt)];
@@ -36,24 +38,26 @@ export function readTrapsOverThreshold(
   today: Day,
   farmId?: string,
 ): TrapOverThreshold[] {
+  const latest = alias(trapCounts, 'latest');
   // The unary plus drops the column's text affinity, which would rule out `trap_counts_by_trap`.
   return db.all<TrapOverThreshold>(sql`
     SELECT traps.id AS trapId, traps.farm_id AS farmId,
-           traps.body ->> 'plotId' AS plotId,
-           traps.body ->> 'name' AS name,
-           traps.body ->> 'pest' AS pest,
-           coalesce(plots.body ->> 'name', '') AS plotName,
+           ${bodyField(traps, 'plotId')} AS plotId,
+           ${bodyField(traps, 'name')} AS name,
+           ${bodyField(traps, 'pest')} AS pest,
+           coalesce(${bodyField(plots, 'name')}, '') AS plotName,
            latest.date,
-           latest.body ->> 'count' AS count,
-           latest.body ->> 'threshold' AS threshold
+           ${bodyField(latest, 'count')} AS count,
+           ${bodyField(latest, 'threshold')} AS threshold
     FROM traps
     CROSS JOIN trap_counts AS latest ON latest.rowid = (
       SELECT rowid FROM trap_counts
-      WHERE body ->> 'trapId' = +traps.id AND deleted = 0 AND date >= ${oldestCurrentDay(today)}
+      WHERE ${bodyField(trapCounts, 'trapId')} = +traps.id
+        AND deleted = 0 AND date >= ${oldestCurrentDay(today)}
       ORDER BY date DESC, updated_at DESC LIMIT 1)
-    LEFT JOIN plots ON plots.id = traps.body ->> 'plotId'
-    WHERE traps.deleted = 0 AND NOT traps.body ->> 'archived'
-      AND latest.body ->> 'count' > latest.body ->> 'threshold'
+    LEFT JOIN plots ON plots.id = ${bodyField(traps, 'plotId')}
+    WHERE traps.deleted = 0 AND NOT ${bodyField(traps, 'archived')}
+      AND ${bodyField(latest, 'count')} > ${bodyField(latest, 'threshold')}
       ${sql`AND traps.farm_id = ${farmId}`.if(farmId !== undefined)}
     ORDER BY latest.date DESC, name`);
 }

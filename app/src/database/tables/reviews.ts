@@ -1,27 +1,31 @@
-import type { Breach } from '@notebook/domain/checks/findings';
-import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-// What takes a farm's whole notebook to work out, kept so that lists need not.
-
-export type UsedProduct = { regNo: string; crop: string };
-
-export const farmReviews = sqliteTable('farm_reviews', {
-  farmId: text('farm_id').primaryKey(),
-  /** The state of the farm that was reviewed. */
-  stamp: text('stamp').notNull(),
-  /** The treatments of open campaigns that no advisor has signed. */
-  unsignedIds: text('unsigned_ids', { mode: 'json' }).$type<string[]>().notNull(),
-  /** In this campaign or the last, or named by an open recommendation. */
-  usedProducts: text('used_products', { mode: 'json' }).$type<UsedProduct[]>().notNull(),
-});
-
-export const breaches = sqliteTable(
-  'breaches',
+/** What lists across farms need to know of a row in an open campaign. A row in order has none. */
+export const reviews = sqliteTable(
+  'reviews',
   {
     farmId: text('farm_id').notNull(),
     campaignId: text('campaign_id').notNull(),
+    /** A record or a plot, or the campaign itself for the limits of a whole farm. */
     rowId: text('row_id').notNull(),
-    breach: text('breach', { mode: 'json' }).$type<Breach>().notNull(),
+    breachCount: integer('breach_count').notNull(),
+    isUnsigned: integer('is_unsigned', { mode: 'boolean' }).notNull(),
   },
-  (table) => [index('breaches_by_farm').on(table.farmId, table.campaignId)],
+  (table) => [primaryKey({ columns: [table.farmId, table.rowId, table.campaignId] })],
+);
+
+export type Review = Omit<typeof reviews.$inferSelect, 'farmId'>;
+
+export type ReviewedTable = 'farms' | 'campaigns' | 'plots' | 'records';
+
+/** The rows whose review a change may have outdated. A farm stands for all of its rows. */
+export const reviewQueue = sqliteTable(
+  'review_queue',
+  {
+    position: integer('position').primaryKey(),
+    farmId: text('farm_id').notNull(),
+    table: text('table_name').$type<ReviewedTable>().notNull(),
+    rowId: text('row_id').notNull(),
+  },
+  (table) => [uniqueIndex('review_queue_by_row').on(table.farmId, table.table, table.rowId)],
 );

@@ -1,10 +1,15 @@
-import type { TableName } from '@notebook/domain/rows/tables';
+import type { IncidentBody } from '@notebook/domain/incidents/incident';
+import type { TrapCountBody } from '@notebook/domain/monitoring/trap';
+import type { PhotoBody } from '@notebook/domain/photos/photo';
+import type { BodyOf, TableName } from '@notebook/domain/rows/tables';
 import type { SyncState } from '@notebook/domain/values/saved';
 import { sql } from 'drizzle-orm';
 import { index, type IndexBuilder, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { jsonField } from '../bodyField';
+
 /** Every synced table has these columns, and holds each row as the screens should show it. */
-function rowTable(name: TableName, ...ownIndexes: IndexBuilder[]) {
+function rowTable<Body extends object>(name: TableName, ...ownIndexes: IndexBuilder[]) {
   return sqliteTable(
     name,
     {
@@ -16,14 +21,14 @@ function rowTable(name: TableName, ...ownIndexes: IndexBuilder[]) {
       updatedAt: text('updated_at').notNull(),
       syncState: text('sync_state').$type<SyncState>().notNull(),
       deleted: integer('deleted', { mode: 'boolean' }).notNull(),
-      /** Its place in the log, while the row is the only copy of the entry that created it. */
+      /** Set while the row doubles as a log entry. Only `database/log.ts` uses it. */
       entryNumber: integer('entry_number'),
       // Copies of the body's `date` and `type` where it has them, for lists to sort and filter by.
       date: text('date'),
       type: text('type'),
       /** When a treatment's safety intervals end, so that Farm home need not open every one. */
       safeFrom: text('safe_from'),
-      body: text('body', { mode: 'json' }).$type<object>().notNull(),
+      body: text('body', { mode: 'json' }).$type<Body>().notNull(),
     },
     (table) => [
       index(`${name}_by_farm`).on(table.farmId, table.deleted, table.date, table.type),
@@ -32,41 +37,49 @@ function rowTable(name: TableName, ...ownIndexes: IndexBuilder[]) {
   );
 }
 
-export const farms = rowTable('farms');
-export const plots = rowTable('plots');
-export const campaigns = rowTable('campaigns');
-export const people = rowTable('people');
-export const machines = rowTable('machines');
-export const records = rowTable(
+export const farms = rowTable<BodyOf<'farms'>>('farms');
+export const plots = rowTable<BodyOf<'plots'>>('plots');
+export const campaigns = rowTable<BodyOf<'campaigns'>>('campaigns');
+export const people = rowTable<BodyOf<'people'>>('people');
+export const machines = rowTable<BodyOf<'machines'>>('machines');
+export const records = rowTable<BodyOf<'records'>>(
   'records',
   index('records_by_safe_day')
     .on(sql`farm_id`, sql`safe_from`)
     .where(sql`safe_from IS NOT NULL`),
 );
-export const photos = rowTable(
+export const photos = rowTable<BodyOf<'photos'>>(
   'photos',
-  index('photos_by_subject').on(sql`body ->> 'subjectId'`, sql`farm_id`, sql`deleted`),
+  index('photos_by_subject').on(
+    jsonField<PhotoBody>(sql`body`, 'subjectId'),
+    sql`farm_id`,
+    sql`deleted`,
+  ),
 );
-export const incidents = rowTable(
+export const incidents = rowTable<BodyOf<'incidents'>>(
   'incidents',
   index('incidents_open')
     .on(sql`farm_id`)
-    .where(sql`deleted = 0 AND body ->> 'status' = 'open'`),
+    .where(sql`deleted = 0 AND ${jsonField<IncidentBody>(sql`body`, 'status')} = 'open'`),
 );
-export const traps = rowTable('traps');
-export const trapCounts = rowTable(
+export const traps = rowTable<BodyOf<'traps'>>('traps');
+export const trapCounts = rowTable<BodyOf<'trap_counts'>>(
   'trap_counts',
-  index('trap_counts_by_trap').on(sql`body ->> 'trapId'`, sql`date`, sql`updated_at`),
+  index('trap_counts_by_trap').on(
+    jsonField<TrapCountBody>(sql`body`, 'trapId'),
+    sql`date`,
+    sql`updated_at`,
+  ),
 );
-export const messages = rowTable(
+export const messages = rowTable<BodyOf<'messages'>>(
   'messages',
   index('messages_in_order').on(sql`farm_id`, sql`serial`),
 );
-export const readMarkers = rowTable('read_markers');
-export const recommendations = rowTable('recommendations');
-export const signatures = rowTable('signatures');
+export const readMarkers = rowTable<BodyOf<'read_markers'>>('read_markers');
+export const recommendations = rowTable<BodyOf<'recommendations'>>('recommendations');
+export const signatures = rowTable<BodyOf<'signatures'>>('signatures');
 
-export type RowTable = ReturnType<typeof rowTable>;
+export type RowTable = ReturnType<typeof rowTable<object>>;
 
 export const rowTables: Record<TableName, RowTable> = {
   farms,

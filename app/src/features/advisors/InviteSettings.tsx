@@ -1,19 +1,13 @@
-import { rolesThatCan } from '@notebook/domain/access/can';
 import { inviteListShape } from '@notebook/domain/api/invites';
 import type { Farm } from '@notebook/domain/farms/farm';
-import { byName } from '@notebook/domain/values/text';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { and, eq, notInArray } from 'drizzle-orm';
 import type { ReactNode } from 'react';
 
 import { useApi, useUser } from '../../api/signedIn';
-import { selectRows } from '../../database/readRows';
-import { members } from '../../database/tables/members';
-import { farms } from '../../database/tables/rows';
+import { readOwnFarms } from '../../database/queries/members';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
-import type { Database } from '../../services/databases';
 import { RowGroup } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
@@ -51,12 +45,4 @@ export function InviteSettings(): ReactNode {
       </RowGroup>
     </Section>
   );
-}
-
-function readOwnFarms(db: Database, userId: string): Farm[] {
-  const advised = db
-    .select({ id: members.farmId })
-    .from(members)
-    .where(and(eq(members.userId, userId), notInArray(members.role, rolesThatCan('invite'))));
-  return selectRows(db, 'farms', { where: notInArray(farms.id, advised) }).sort(byName);
 }

@@ -12,7 +12,7 @@ import type { ReactNode } from 'react';
 import { useLocalData } from '../../database/localData';
 import { readCampaigns } from '../../database/queries/farms';
 import { saveRow } from '../../database/saveRow';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import type { FieldErrors } from '../../forms/fieldErrors';
 import { FormScreen } from '../../forms/FormScreen';
 import { useForm } from '../../forms/useForm';
@@ -29,7 +29,7 @@ export function CampaignFormScreen({ route }: ScreenPropsOf<'CampaignForm'>): Re
   const { t, format } = useWords();
   const local = useLocalData();
   const today = useToday();
-  const campaigns = useLiveQuery(readCampaigns, farmId);
+  const campaigns = useFarmQuery(readCampaigns, farmId);
   const edited = campaigns.find((campaign) => campaign.id === campaignId);
   const others = campaigns.filter((campaign) => campaign !== edited);
   const [newest] = campaigns;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { readCampaigns } from '../../database/queries/farms';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { Button } from '../../ui/Button';
@@ -18,7 +18,7 @@ export function CampaignListScreen({
 }: ScreenPropsOf<'CampaignList'>): ReactNode {
   const { farmId, campaignId } = route.params;
   const { t, format } = useWords();
-  const campaigns = useLiveQuery(readCampaigns, farmId);
+  const campaigns = useFarmQuery(readCampaigns, farmId);
 
   return (
     <Screen

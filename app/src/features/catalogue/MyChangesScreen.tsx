@@ -3,8 +3,8 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { type MyChange, useMyChanges } from '../../catalogue/useMyChanges';
-import { announceChange, useLocalData } from '../../database/localData';
-import { seenChanges } from '../../database/tables/seenChanges';
+import { useLocalData } from '../../database/localData';
+import { markSeen } from '../../database/queries/seenChanges';
 import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
 import { Column } from '../../ui/layout';
@@ -22,12 +22,10 @@ export function MyChangesScreen(): ReactNode {
 
   useEffect(() => {
     if (unseenCount === 0) return;
-    local.db
-      .insert(seenChanges)
-      .values(changes.map(({ key }) => ({ key })))
-      .onConflictDoNothing()
-      .run();
-    announceChange(local);
+    markSeen(
+      local.db,
+      changes.map(({ key }) => key),
+    );
   }, [local, changes, unseenCount]);
 
   return (

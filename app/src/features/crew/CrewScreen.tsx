@@ -2,7 +2,7 @@ import type { Machine } from '@notebook/domain/farms/machine';
 import type { ReactNode } from 'react';
 
 import { readMachines, readPeople } from '../../database/queries/farms';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords, type Words } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { Button } from '../../ui/Button';
@@ -16,8 +16,8 @@ export function CrewScreen({ route, navigation: { navigate } }: ScreenPropsOf<'C
   const { farmId } = route.params;
   const words = useWords();
   const { t } = words;
-  const people = useLiveQuery(readPeople, farmId);
-  const machines = useLiveQuery(readMachines, farmId);
+  const people = useFarmQuery(readPeople, farmId);
+  const machines = useFarmQuery(readMachines, farmId);
 
   return (
     <Screen title={t('crew.title')}>

@@ -1,14 +1,13 @@
 import { yearOf } from '@notebook/domain/values/day';
-import { sql } from 'drizzle-orm';
 import { type ReactNode, useState } from 'react';
 import { ProgressBar } from 'react-native-paper';
 
 import { FarmsField } from '../../components/farms/FarmsField';
+import { readCampaignYears } from '../../database/queries/campaigns';
 import { readFarms } from '../../database/queries/farms';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
-import type { Database } from '../../services/databases';
 import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
@@ -70,10 +69,4 @@ export function ExportManyScreen({ navigation }: ScreenPropsOf<'ExportMany'>): R
       <FarmsField label={t('farms.title')} value={farmIds} onChange={setFarmIds} />
     </Screen>
   );
-}
-
-function readCampaignYears(db: Database): number[] {
-  return db
-    .values<[number]>(sql`SELECT DISTINCT body ->> 'year' FROM campaigns ORDER BY 1 DESC`)
-    .flat();
 }

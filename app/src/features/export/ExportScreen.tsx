@@ -9,7 +9,7 @@ import { GoneScreen } from '../../components/GoneScreen';
 import { useLocalData } from '../../database/localData';
 import { readCampaignBook } from '../../database/queries/campaignBooks';
 import { readCampaigns } from '../../database/queries/farms';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useServices } from '../../services/services';
@@ -43,8 +43,8 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
   const [format, setFormat] = useState<ExportFormat>('pdf');
   const [csvType, setCsvType] = useState<RecordType | 'all'>('treatment');
 
-  const campaigns = useLiveQuery(readCampaigns, farmId);
-  const book = useLiveQuery(readCampaignBook, farmId, campaignId);
+  const campaigns = useFarmQuery(readCampaigns, farmId);
+  const book = useFarmQuery(readCampaignBook, farmId, campaignId);
   const siex = useMemo(
     () => (book && format === 'siex' ? readSiex(local.db, book) : null),
     [local, book, format],

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useUser } from '../../api/signedIn';
 import { useCatalogue } from '../../catalogue/useCatalogue';
 import { SyncMark } from '../../components/sync/SyncMark';
-import { announceChange, useLocalData } from '../../database/localData';
-import { supportRequests } from '../../database/tables/supportRequests';
+import { useLocalData } from '../../database/localData';
+import { addSupportRequest, readSupportRequests } from '../../database/queries/supportRequests';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { FormScreen } from '../../forms/FormScreen';
 import { useForm } from '../../forms/useForm';
@@ -17,7 +17,6 @@ import { useOverlays } from '../../ui/Overlays';
 import { Row } from '../../ui/Row';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
-import { readSupportRequests } from './SupportSender';
 
 const formShape = supportRequestShape.pick('subject', 'text');
 
@@ -37,11 +36,7 @@ export function SupportScreen(): ReactNode {
     shape: formShape,
     save(written) {
       const request = { ...written, id: local.randomId(), appVersion, catalogueVersion };
-      local.db
-        .insert(supportRequests)
-        .values({ request, writtenAt: local.clock.now().toISOString(), isSent: false })
-        .run();
-      announceChange(local);
+      addSupportRequest(local.db, request, local.clock.now().toISOString());
       toast(t('help.queued'));
     },
   });

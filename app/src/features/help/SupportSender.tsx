@@ -1,18 +1,14 @@
 import { doneShape } from '@notebook/domain/api/account';
-import { desc, eq } from 'drizzle-orm';
 import { type ReactNode, useCallback } from 'react';
 
 import { useApi } from '../../api/signedIn';
-import { announceChange, useLocalData } from '../../database/localData';
-import { supportRequests } from '../../database/tables/supportRequests';
+import { useLocalData } from '../../database/localData';
+import {
+  markSupportRequestSent,
+  readSupportRequests,
+} from '../../database/queries/supportRequests';
 import { useLiveQuery } from '../../database/useLiveQuery';
-import type { Database } from '../../services/databases';
 import { useOnChanceOfSignal } from '../../services/useOnChanceOfSignal';
-
-/** Newest first. */
-export function readSupportRequests(db: Database): (typeof supportRequests.$inferSelect)[] {
-  return db.select().from(supportRequests).orderBy(desc(supportRequests.position)).all();
-}
 
 /** Sends what was written to support, oldest first, whenever there may be a signal. */
 export function SupportSender(): ReactNode {
@@ -29,12 +25,7 @@ export function SupportSender(): ReactNode {
       .catch(() => null);
     if (reply === null) return;
 
-    local.db
-      .update(supportRequests)
-      .set({ isSent: true })
-      .where(eq(supportRequests.position, waiting.position))
-      .run();
-    announceChange(local);
+    markSupportRequestSent(local.db, waiting.position);
   }, [local, api, position]);
 
   useOnChanceOfSignal(sendOldest);

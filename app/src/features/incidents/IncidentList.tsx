@@ -6,7 +6,7 @@ import type { ShownCampaign } from '../../components/farms/useCampaign';
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { useLocalData } from '../../database/localData';
 import { readIncidents } from '../../database/queries/incidents';
-import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { useFarmQuery, useRow } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
@@ -32,7 +32,7 @@ export function IncidentList({
   const { navigate } = useNavigation();
   const { shareSheet } = useServices();
   const { db } = useLocalData();
-  const found = useLiveQuery(readIncidents, farmId, campaign.start, campaign.end);
+  const found = useFarmQuery(readIncidents, farmId, campaign.start, campaign.end);
   const share = () => shareSheet.shareText(textOfCampaign(db, farmId, campaign, words));
 
   return (

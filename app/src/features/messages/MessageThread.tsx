@@ -7,7 +7,7 @@ import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { useMembers } from '../../components/farms/useMembers';
 import { useLocalData } from '../../database/localData';
 import { markRead, readReaders, readThread } from '../../database/queries/messages';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import { EmptyState } from '../../ui/states';
 import { space } from '../../ui/theme';
@@ -26,8 +26,8 @@ export function MessageThread({ farmId }: { farmId: string }): ReactNode {
   const [limit, setLimit] = useState(messagesPerPage);
   const [sentCount, setSentCount] = useState(0);
 
-  const thread = useLiveQuery(readThread, farmId, limit);
-  const readers = useLiveQuery(readReaders, farmId).get(farmId) ?? [];
+  const thread = useFarmQuery(readThread, farmId, limit);
+  const readers = useFarmQuery(readReaders, farmId).get(farmId) ?? [];
   const isOwn = ({ authorId }: Message) => authorId === local.userId;
   const failedMail = useFailedMail(
     thread.filter((message) => message.isAlert && isOwn(message)),

@@ -1,14 +1,11 @@
-import { rolesThatCan } from '@notebook/domain/access/can';
 import { useNavigation } from '@react-navigation/native';
-import { and, inArray, ne } from 'drizzle-orm';
 import { type ReactNode, useEffect } from 'react';
 
 import { useApi, useUser } from '../../api/signedIn';
 import { useLocalData } from '../../database/localData';
+import { hasSharedFarm } from '../../database/queries/members';
 import { readRow } from '../../database/readRows';
-import { members } from '../../database/tables/members';
 import { useLiveQuery } from '../../database/useLiveQuery';
-import type { Database } from '../../services/databases';
 import { useServices } from '../../services/services';
 import { useSync, useSyncStatus } from '../../sync/SyncProvider';
 import { registerForPush, useAskForAlerts } from './pushToken';
@@ -56,12 +53,4 @@ function usePushToken(): void {
   useEffect(() => {
     if (sharesAFarm) askForAlerts();
   }, [sharesAFarm, askForAlerts]);
-}
-
-function hasSharedFarm(db: Database, userId: string): boolean {
-  const isOtherMember = and(
-    ne(members.userId, userId),
-    inArray(members.role, rolesThatCan('get-alerts')),
-  );
-  return db.select().from(members).where(isOtherMember).limit(1).all().length > 0;
 }

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { fact, joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
@@ -25,7 +25,7 @@ import { readTrapReadings, type TrapReading } from './readTrapReadings';
 export function MonitoringScreen({ route, navigation }: ScreenPropsOf<'Monitoring'>): ReactNode {
   const { farmId } = route.params;
   const { t } = useWords();
-  const readings = useLiveQuery(readTrapReadings, farmId);
+  const readings = useFarmQuery(readTrapReadings, farmId);
   const standing = readings.filter(({ trap }) => !trap.archived);
 
   const add: Action = {

@@ -7,7 +7,7 @@ import { PlotField } from '../../components/plots/PlotFields';
 import { useLocalData } from '../../database/localData';
 import { readTraps } from '../../database/queries/traps';
 import { saveRow } from '../../database/saveRow';
-import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { useFarmQuery, useRow } from '../../database/useLiveQuery';
 import { FormScreen } from '../../forms/FormScreen';
 import { startingPlotIds } from '../../forms/startingPlotIds';
 import { useForm } from '../../forms/useForm';
@@ -24,8 +24,8 @@ export function TrapFormScreen({ route }: ScreenPropsOf<'TrapForm'>): ReactNode 
   const { t } = useWords();
   const local = useLocalData();
   const trap = useRow('traps', trapId);
-  const others = useLiveQuery(readTraps, farmId);
-  const [plotId = ''] = useLiveQuery(startingPlotIds, farmId);
+  const others = useFarmQuery(readTraps, farmId);
+  const [plotId = ''] = useFarmQuery(startingPlotIds, farmId);
   // Traps are hung in sets, for one pest.
   const { pest = '', threshold = null } = others.at(-1) ?? {};
 

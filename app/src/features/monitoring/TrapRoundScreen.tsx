@@ -6,7 +6,7 @@ import { GoneScreen } from '../../components/GoneScreen';
 import { type LocalData, useLocalData } from '../../database/localData';
 import { readTrapCounts } from '../../database/queries/traps';
 import { saveRow } from '../../database/saveRow';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
 import { RestoredNotice, SaveButton } from '../../forms/FormScreen';
 import { useForm } from '../../forms/useForm';
@@ -29,7 +29,7 @@ export function TrapRoundScreen({ route }: ScreenPropsOf<'TrapRound'>): ReactNod
   const { farmId, trapId } = route.params;
   const { t, format } = useWords();
   const local = useLocalData();
-  const stops = useLiveQuery(readTrapReadings, farmId).filter(({ trap }) =>
+  const stops = useFarmQuery(readTrapReadings, farmId).filter(({ trap }) =>
     trapId ? trap.id === trapId : !trap.archived,
   );
 

@@ -7,7 +7,7 @@ import { useCampaign } from '../../components/farms/useCampaign';
 import { CheckSummary } from '../../components/findings/CheckOffer';
 import { checkCampaign } from '../../database/queries/campaignBooks';
 import { readPlots } from '../../database/queries/farms';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { describeBreach } from '../../describe/describeBreach';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
@@ -30,8 +30,8 @@ export function NotebookCheckScreen({ route }: ScreenPropsOf<'NotebookCheck'>): 
   const { farmId, campaignId } = route.params;
   const { t } = useWords();
   const campaign = useCampaign(farmId, campaignId);
-  const findings = useLiveQuery(checkCampaign, farmId, campaignId);
-  const plots = useLiveQuery(readPlots, farmId);
+  const findings = useFarmQuery(checkCampaign, farmId, campaignId);
+  const plots = useFarmQuery(readPlots, farmId);
   const [unfolded, setUnfolded] = useState<string[]>([]);
   const isFolded = (group: Group) =>
     group.findings.length > rowsInSight && !unfolded.includes(group.key);

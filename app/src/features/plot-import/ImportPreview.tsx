@@ -11,7 +11,7 @@ import { useLocalData } from '../../database/localData';
 import { readPlots } from '../../database/queries/farms';
 import { saveRow } from '../../database/saveRow';
 import { inTransaction } from '../../database/transaction';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
 import { useSaveOnce } from '../../forms/useSaveOnce';
 import { useWords } from '../../i18n/useWords';
@@ -43,7 +43,7 @@ export function ImportPreview({ farmId, list, onAnother }: Props): ReactNode {
     ...plot,
     crop: chosenCrops.get(plot.cropText) ?? plot.crop,
   }));
-  const fresh = findFreshPlots(listed, useLiveQuery(readPlots, farmId));
+  const fresh = findFreshPlots(listed, useFarmQuery(readPlots, farmId));
   const groups = [...groupBy(fresh, ({ cropText }) => cropText)].map(
     ([cropText, plots]): CropGroup => ({
       cropText,

@@ -2,12 +2,10 @@ import type { Plot } from '@notebook/domain/farms/plot';
 import { type PlotTotals, totalsOfPlot } from '@notebook/domain/notebook/plotTotals';
 import type { FieldRecord } from '@notebook/domain/records/record';
 import type { Day } from '@notebook/domain/values/day';
-import { and, asc, between, eq } from 'drizzle-orm';
 
 import { readCitedPlots } from '../../database/queries/farms';
-import { citesAnyOf } from '../../database/queries/records';
-import { readRow, selectRows } from '../../database/readRows';
-import { records } from '../../database/tables/rows';
+import { readRecordsCiting } from '../../database/queries/records';
+import { readRow } from '../../database/readRows';
 import type { Database } from '../../services/databases';
 
 export type PlotPage = {
@@ -22,12 +20,7 @@ export function readPlotPage(db: Database, plotId: string, start: Day, end: Day)
   const plot = readRow(db, 'plots', plotId);
   if (plot === null) return null;
 
-  const where = and(
-    eq(records.farmId, plot.farmId),
-    between(records.date, start, end),
-    citesAnyOf([plotId]),
-  );
-  const oldestFirst = selectRows(db, 'records', { where, orderBy: [asc(records.date)] });
+  const oldestFirst = readRecordsCiting(db, { farmId: plot.farmId, anyOf: [plotId], start, end });
   const plots = readCitedPlots(db, oldestFirst);
   return {
     plot,

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { HarvestFromTag, useHarvestDays } from '../../components/plots/HarvestFromTag';
 import { readPlots } from '../../database/queries/farms';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { describePlanting } from '../../describe/plotWords';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
@@ -25,7 +25,7 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
   const { t } = words;
   const today = useToday();
   const [search, setSearch] = useState('');
-  const plots = useLiveQuery(readPlots, farmId);
+  const plots = useFarmQuery(readPlots, farmId);
   const harvestDays = useHarvestDays(farmId);
   const describe = (plot: Plot) => describePlanting(plantingOn(plot, today), words);
   const found = plots

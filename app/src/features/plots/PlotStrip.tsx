@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { HarvestFromTag } from '../../components/plots/HarvestFromTag';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { HarvestFromTag, useHarvestDays } from '../../components/plots/HarvestFromTag';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { describePlanting } from '../../describe/plotWords';
 import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
@@ -27,7 +27,9 @@ export function PlotStrip({
   const colors = useColors();
   const { navigate } = useNavigation();
   const today = useToday();
-  const { plotCount, areaHa, cards } = useLiveQuery(readPlotStrip, farmId, today);
+  const harvestDays = useHarvestDays(farmId);
+  const waitingIds = [...harvestDays.keys()].sort();
+  const { plotCount, areaHa, plots } = useFarmQuery(readPlotStrip, farmId, today, waitingIds);
   const look = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
 
   return (
@@ -40,13 +42,14 @@ export function PlotStrip({
     >
       <FlatList
         horizontal
-        data={cards}
-        keyExtractor={({ plot }) => plot.id}
+        data={plots}
+        extraData={harvestDays}
+        keyExtractor={(plot) => plot.id}
         initialNumToRender={4}
         showsHorizontalScrollIndicator={false}
         style={styles.strip}
         contentContainerStyle={styles.cards}
-        renderItem={({ item: { plot, harvestDay } }) => (
+        renderItem={({ item: plot }) => (
           <Tappable
             onPress={() => navigate('PlotPage', { farmId, plotId: plot.id, campaignId })}
             style={[styles.card, look]}
@@ -57,7 +60,7 @@ export function PlotStrip({
             <Text kind="small" tone="neutral">
               {describePlanting(plantingOn(plot, today), words)}
             </Text>
-            <HarvestFromTag day={harvestDay} />
+            <HarvestFromTag day={harvestDays.get(plot.id)} />
           </Tappable>
         )}
       />

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useLocalData } from '../../database/localData';
 import { isCited } from '../../database/queries/citations';
 import { deleteRow, updateRow } from '../../database/saveRow';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { useOverlays } from '../../ui/Overlays';
@@ -18,7 +18,7 @@ export function RemovePlotButton({ plot, finish }: Props): ReactNode {
   const local = useLocalData();
   const navigation = useNavigation();
   const { confirm } = useOverlays();
-  const hasRecords = useLiveQuery(isCited, plot.farmId, plot.id);
+  const hasRecords = useFarmQuery(isCited, plot.farmId, plot.id);
   const label = hasRecords ? t('plots.archive') : t('plots.delete');
 
   function restore(): void {

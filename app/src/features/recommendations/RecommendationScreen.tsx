@@ -18,7 +18,7 @@ import { useLocalData } from '../../database/localData';
 import { readPlots } from '../../database/queries/farms';
 import { readLatestRecords } from '../../database/queries/records';
 import { deleteRow, updateRow } from '../../database/saveRow';
-import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { useFarmQuery, useRow } from '../../database/useLiveQuery';
 import { recommendationFacts } from '../../describe/treatmentFacts';
 import { SheetForm } from '../../forms/SheetForm';
 import { useWords } from '../../i18n/useWords';
@@ -41,8 +41,8 @@ export function RecommendationScreen({
   const { t } = words;
   const recommendation = useRow('recommendations', recommendationId);
   const farmId = recommendation?.farmId ?? '';
-  const plots = useLiveQuery(readPlots, farmId);
-  const [lastTreatment] = useLiveQuery(readLatestRecords<'treatment'>, farmId, 'treatment', 1);
+  const plots = useFarmQuery(readPlots, farmId);
+  const [lastTreatment] = useFarmQuery(readLatestRecords<'treatment'>, farmId, 'treatment', 1);
   const applied = useRow('records', treatmentIdOf(recommendationId));
   if (recommendation === null) return <GoneScreen />;
 

@@ -1,5 +1,4 @@
 import { signatureOf } from '@notebook/domain/recommendations/signing';
-import { eq } from 'drizzle-orm';
 import { type ReactNode, useState } from 'react';
 
 import { CannotSignNotice } from '../../components/treatments/CannotSignNotice';
@@ -7,19 +6,18 @@ import { useSigner } from '../../components/treatments/useSigner';
 import { useLocalData } from '../../database/localData';
 import { readCitedPlots } from '../../database/queries/farms';
 import { readTreatmentsOf } from '../../database/queries/incidents';
-import { readBreachesOf } from '../../database/queries/reviews';
+import { readUnsignedIds } from '../../database/queries/reviews';
 import { saveRow } from '../../database/saveRow';
-import { farmReviews } from '../../database/tables/reviews';
 import { inTransaction } from '../../database/transaction';
-import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { useFarmQuery, useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { describeBreach } from '../../describe/describeBreach';
 import { namePlots } from '../../describe/plotWords';
 import { joinParts } from '../../describe/recordWords';
 import { summaryOfRecord } from '../../describe/summaryOfRecord';
 import { useSaveOnce } from '../../forms/useSaveOnce';
 import { useWords } from '../../i18n/useWords';
+import { readBreachesOf } from '../../review/partialBooks';
 import type { ScreenPropsOf } from '../../routes';
-import type { Database } from '../../services/databases';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { toggled } from '../../ui/fields/options';
@@ -39,7 +37,7 @@ export function SignTreatmentsScreen({
   const local = useLocalData();
   const saveOnce = useSaveOnce();
   const signer = useSigner();
-  const ids = useLiveQuery(readUnsignedIds, route.params.farmId);
+  const ids = useFarmQuery(readUnsignedIds, route.params.farmId);
   const [chosen, setChosen] = useState<string[]>([]);
   const isAll = chosen.length >= ids.length;
 
@@ -109,16 +107,6 @@ export function SignTreatmentsScreen({
       />
     </Screen>
   );
-}
-
-function readUnsignedIds(db: Database, farmId: string | undefined): string[] {
-  const where = farmId === undefined ? undefined : eq(farmReviews.farmId, farmId);
-  return db
-    .select({ ids: farmReviews.unsignedIds })
-    .from(farmReviews)
-    .where(where)
-    .all()
-    .flatMap(({ ids }) => ids);
 }
 
 /** Shows all that the signature covers, and any breach, so that nothing is signed unseen. */

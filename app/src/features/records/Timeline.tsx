@@ -1,3 +1,4 @@
+import { plotIdsIn } from '@notebook/domain/records/envelope';
 import type { FieldRecord } from '@notebook/domain/records/record';
 import { addDays, type Day } from '@notebook/domain/values/day';
 import { groupBy } from '@notebook/domain/values/groupBy';
@@ -7,13 +8,14 @@ import { StyleSheet } from 'react-native';
 import type { ShownCampaign } from '../../components/farms/useCampaign';
 import { RecordRow } from '../../components/records/RecordRow';
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { readPlotNames } from '../../database/queries/farms';
+import { readTimeline, recordsPerPage, type TimelineFilter } from '../../database/queries/timeline';
+import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
 import { addButtonClearance } from '../../ui/AddButton';
 import { List, ListHeading } from '../../ui/List';
 import { EmptyState } from '../../ui/states';
-import { readTimeline, recordsPerPage, type TimelineFilter } from './readTimeline';
 import { TimelineFilters } from './TimelineFilters';
 
 type Props = { farmId: string; campaign: ShownCampaign; header: ReactNode };
@@ -23,7 +25,8 @@ export function Timeline({ farmId, campaign, header }: Props): ReactNode {
   const [filter, setFilter] = useState<TimelineFilter>({});
   const [limit, setLimit] = useState(recordsPerPage);
   const { start, end } = campaign;
-  const { records, plots } = useLiveQuery(readTimeline, { farmId, start, end, limit, ...filter });
+  const records = useFarmQuery(readTimeline, farmId, { start, end, limit, ...filter });
+  const plots = useLiveQuery(readPlotNames, plotIdsIn(records).sort());
   const isFiltered = filter.type !== undefined || filter.plotId !== undefined;
 
   function changeFilter(next: TimelineFilter): void {

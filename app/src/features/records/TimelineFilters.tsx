@@ -1,17 +1,17 @@
 import { recordTypes } from '@notebook/domain/records/record';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { readPlots } from '../../database/queries/farms';
-import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import type { TimelineFilter } from '../../database/queries/timeline';
+import { useFarmQuery, useRow } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import { Chip } from '../../ui/Chip';
-import { optionsOf, type Option } from '../../ui/fields/options';
+import { type Option, optionsOf } from '../../ui/fields/options';
 import { OptionSheet } from '../../ui/fields/OptionSheet';
 import { Wrap } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import type { TimelineFilter } from './readTimeline';
 
 type Props = { farmId: string; filter: TimelineFilter; onChange(filter: TimelineFilter): void };
 
@@ -65,7 +65,7 @@ type Choice<Value> = { value: Value | undefined; onPick(value: Value | undefined
 
 function PlotSheet({ farmId, ...choice }: Choice<string> & { farmId: string }): ReactNode {
   const { t } = useWords();
-  const plots = useLiveQuery(readPlots, farmId);
+  const plots = useFarmQuery(readPlots, farmId);
   return (
     <FilterSheet
       {...choice}

@@ -7,7 +7,7 @@ import { useLocalData } from '../../database/localData';
 import { readFarmNames } from '../../database/queries/farmNames';
 import { readStuckChanges } from '../../database/queries/outbox';
 import type { OutboxChange } from '../../database/tables/outbox';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
 import { factsOfVersion, pairFacts } from '../../describe/factsOfVersion';
 import { headlineOf } from '../../describe/headlineOf';
 import { fact } from '../../describe/recordWords';
@@ -45,7 +45,7 @@ function Choice({ mine, theirs }: { mine: OutboxChange; theirs: LogEntry | null 
   const navigation = useNavigation();
   const local = useLocalData();
   const saveOnce = useSaveOnce();
-  const names = useLiveQuery(readFarmNames, mine.farmId);
+  const names = useFarmQuery(readFarmNames, mine.farmId);
   const [keepsMine, setKeepsMine] = useState(theirs === null || mine.updatedAt >= theirs.updatedAt);
 
   const pairs = pairFacts(

@@ -8,7 +8,7 @@ import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { isFarmLost, readFarmSync } from '../../database/queries/farmSyncs';
 import { readStuckChanges } from '../../database/queries/outbox';
 import type { OutboxChange } from '../../database/tables/outbox';
-import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { useFarmQuery, useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { headlineOf } from '../../describe/headlineOf';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
@@ -50,7 +50,7 @@ export function NeedsAttentionScreen(): ReactNode {
 
 function FarmHeading({ farmId, changes }: { farmId: string; changes: OutboxChange[] }): ReactNode {
   const { t } = useWords();
-  const lostName = useLiveQuery(readFarmSync, farmId)?.lostName;
+  const lostName = useFarmQuery(readFarmSync, farmId)?.lostName;
   const name = useRow('farms', farmId)?.name ?? (lostName || t('sync.aFarm'));
   const { share, adopt, discard, canAdopt } = useDecisions(changes);
 
@@ -76,7 +76,7 @@ function StuckChange({ change }: { change: OutboxChange }): ReactNode {
   const { navigate } = useNavigation();
   const { editRow } = useOpenRow();
   const { share, adopt, discard, canAdopt } = useDecisions([change]);
-  const obstacle = useLiveQuery(isFarmLost, change.farmId) ? null : change.obstacle;
+  const obstacle = useFarmQuery(isFarmLost, change.farmId) ? null : change.obstacle;
 
   return (
     <Row {...headlineOf(change, words)}>

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 
 import { useMembers } from '../../components/farms/useMembers';
 import { SyncMark } from '../../components/sync/SyncMark';
+import { readSentVersions } from '../../database/log';
 import { readFarmNames } from '../../database/queries/farmNames';
-import { useLiveQuery } from '../../database/useLiveQuery';
-import { readSentVersions, readUnsentVersions, type Version } from '../../database/versions';
+import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
+import { readUnsentVersions, type Version } from '../../database/versions';
 import { factsOfVersion, pairFacts } from '../../describe/factsOfVersion';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
@@ -34,7 +35,7 @@ type Props = { version: Version; previous: Version | undefined; isSent: boolean 
 function ChangeCard({ version, previous, isSent }: Props): ReactNode {
   const words = useWords();
   const { t, format } = words;
-  const names = useLiveQuery(readFarmNames, version.farmId);
+  const names = useFarmQuery(readFarmNames, version.farmId);
   const name = useMembers(version.farmId).nameOf(version.editorId);
   const pairs = pairFacts(
     factsOfVersion(previous ?? version, words, names),

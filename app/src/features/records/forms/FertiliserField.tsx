@@ -4,7 +4,7 @@ import { readGrade } from '@notebook/domain/records/nutrients';
 import { type ReactNode, useState } from 'react';
 
 import { readLatestRecords } from '../../../database/queries/records';
-import { useLiveQuery } from '../../../database/useLiveQuery';
+import { useFarmQuery } from '../../../database/useLiveQuery';
 import type { ValuesOf } from '../../../forms/values';
 import { useWords } from '../../../i18n/useWords';
 import { Button } from '../../../ui/Button';
@@ -44,7 +44,7 @@ type Props = {
 export function FertiliserField({ farmId, value, error, onPick }: Props): ReactNode {
   const { t, language } = useWords();
   const [isOpen, setOpen] = useState(false);
-  const used = useLiveQuery(readLatestRecords<'fertiliser'>, farmId, 'fertiliser', recordsLookedAt);
+  const used = useFarmQuery(readLatestRecords<'fertiliser'>, farmId, 'fertiliser', recordsLookedAt);
   const known = [
     ...used.map(choiceIn),
     ...commonFertilisers.map(({ name, composition }) => ({

@@ -6,7 +6,7 @@ import {
 import type { ReactNode } from 'react';
 
 import { readLatestRecords } from '../../../database/queries/records';
-import { useLiveQuery } from '../../../database/useLiveQuery';
+import { useFarmQuery } from '../../../database/useLiveQuery';
 import { describePerHectare } from '../../../describe/recordWords';
 import { useWords } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes';
@@ -86,7 +86,7 @@ function RecentBuyers({
   farmId: string;
   onPick(buyer: Buyer): void;
 }): ReactNode {
-  const sales = useLiveQuery(readLatestRecords<'harvest'>, farmId, 'harvest', 10).filter(
+  const sales = useFarmQuery(readLatestRecords<'harvest'>, farmId, 'harvest', 10).filter(
     ({ buyer }) => buyer !== '',
   );
   const latestToEach = sales.filter(

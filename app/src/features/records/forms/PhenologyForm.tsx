@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 
 import { StageField } from '../../../components/crops/StageField';
 import { readLatestRecords } from '../../../database/queries/records';
-import { useLiveQuery } from '../../../database/useLiveQuery';
+import { useFarmQuery } from '../../../database/useLiveQuery';
 import type { BoundField } from '../../../forms/values';
 import { useWords } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes';
@@ -71,7 +71,7 @@ function NextStages({
   onChange,
 }: Omit<Props, 'value'> & { value: string | null }): ReactNode {
   const { t, format, language } = useWords();
-  const last = useLiveQuery(
+  const last = useFarmQuery(
     readLatestRecords<'phenology'>,
     farmId,
     'phenology',

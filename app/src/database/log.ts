@@ -1,0 +1,118 @@
+import type { LogEntry } from '@notebook/domain/api/sync';
+import type { FieldRecord, RecordBody } from '@notebook/domain/records/record';
+import { type TableName, tableNames } from '@notebook/domain/rows/tables';
+import { groupBy } from '@notebook/domain/values/groupBy';
+import { and, eq, isNotNull, notInArray, type SQL, sql } from 'drizzle-orm';
+
+import type { Database } from '../services/databases';
+import { log } from './tables/log';
+import { outbox } from './tables/outbox';
+import { rowTables } from './tables/rows';
+import type { RowKey, Version } from './versions';
+import { type StoredRow, writeRows } from './writeRows';
+
+// The phone's copy of each farm's log. Most rows are never edited, so the entry that created a row
+// is stored only as that row, with its `entryNumber`. That spares a first sync writing each twice.
+
+/** Stores pulled entries, and answers with those whose rows must now be rebuilt. */
+export function addToLog(
+  db: Database,
+  farmId: string,
+  entries: LogEntry[],
+  unsentRowIds: Set<string>,
+): LogEntry[] {
+  const isOnlyVersion = (entry: LogEntry) =>
+    entry.baseRevision === null && !unsentRowIds.has(entry.rowId);
+
+  for (const [table, created] of groupBy(entries.filter(isOnlyVersion), (entry) => entry.table)) {
+    const rows = created.map(
+      ({ rowId, revision, serial, authorId, updatedAt, deleted, body, number }): StoredRow => ({
+        id: rowId,
+        revision,
+        serial,
+        authorId,
+        updatedAt,
+        deleted,
+        body,
+        syncState: 'synced',
+        entryNumber: number,
+      }),
+    );
+    writeRows(db, { table, farmId }, rows);
+  }
+
+  const others = entries.filter((entry) => !isOnlyVersion(entry));
+  for (const entry of others)
+    db.insert(log)
+      .values({ ...entry, farmId })
+      .run();
+  return others;
+}
+
+/** Call it before writing over a row, which may hold the only copy of its first entry. */
+export function keepFirstEntry(db: Database, { table, rowId }: RowKey): void {
+  moveEntriesToLog(db, table, eq(rowTables[table].id, rowId));
+}
+
+/** What the server has applied to a row, oldest first. */
+export function readSentVersions(db: Database, { table, rowId }: RowKey): Version[] {
+  const [row] = db.select().from(rowTables[table]).where(eq(rowTables[table].id, rowId)).all();
+  if (row !== undefined && row.entryNumber !== null) {
+    return [{ ...row, table, rowId, baseRevision: null, editorId: row.authorId }];
+  }
+
+  const isOfRow = and(eq(log.rowId, rowId), eq(log.table, table));
+  return db.select().from(log).where(isOfRow).orderBy(log.number).all();
+}
+
+/** Every version of the records that were edited or deleted, oldest first. */
+export function readFormerRecords(db: Database, farmId: string): FieldRecord[] {
+  // Until the server has a deletion, it may yet be refused or overruled.
+  const hasNoUnsentChange = notInArray(log.rowId, db.select({ rowId: outbox.rowId }).from(outbox));
+  const { rowId: id, revision, serial, editorId: authorId, updatedAt } = log;
+  return db
+    .select({ id, revision, serial, authorId, updatedAt, body: log.body })
+    .from(log)
+    .where(and(eq(log.farmId, farmId), eq(log.table, 'records'), hasNoUnsentChange))
+    .orderBy(log.number)
+    .all()
+    .map(({ body, ...entry }) => ({
+      ...(body as RecordBody),
+      ...entry,
+      farmId,
+      syncState: 'synced',
+    }));
+}
+
+/** Makes every entry an unsent change again, in order, before those that already wait. */
+export function moveLogToOutbox(db: Database, farmId: string): void {
+  for (const name of tableNames) {
+    const table = rowTables[name];
+    moveEntriesToLog(db, name, eq(table.farmId, farmId));
+    db.update(table)
+      .set({ syncState: 'local' })
+      .where(and(eq(table.farmId, farmId), eq(table.syncState, 'synced')))
+      .run();
+  }
+
+  const columns = sql.raw(
+    'farm_id, revision, base_revision, table_name, row_id, body, deleted, updated_at, editor_id, serial',
+  );
+  const front = sql`(SELECT coalesce(min(position), 0) FROM outbox)`;
+  db.run(sql`
+    INSERT INTO outbox (position, ${columns})
+    SELECT ${front} - row_number() OVER (ORDER BY number DESC), ${columns}
+    FROM log WHERE farm_id = ${farmId}`);
+  db.delete(log).where(eq(log.farmId, farmId)).run();
+}
+
+function moveEntriesToLog(db: Database, name: TableName, where: SQL): void {
+  const table = rowTables[name];
+  const holdsEntry = and(where, isNotNull(table.entryNumber));
+  db.run(sql`
+    INSERT INTO log
+      (number, farm_id, revision, table_name, row_id, body, deleted, updated_at, editor_id, serial)
+    SELECT entry_number, farm_id, revision, ${name}, id, body, deleted, updated_at, author_id, serial
+    FROM ${table} WHERE ${holdsEntry}`);
+  db.update(table).set({ entryNumber: null }).where(holdsEntry).run();
+}

@@ -1,3 +1,0 @@
-CREATE TABLE `filled_shapes` (
-	`fingerprint` text NOT NULL
-);

@@ -1,0 +1,48 @@
+import { rolesThatCan } from '@notebook/domain/access/can';
+import type { Farm } from '@notebook/domain/farms/farm';
+import type { Member } from '@notebook/domain/farms/member';
+import { groupBy } from '@notebook/domain/values/groupBy';
+import { byName } from '@notebook/domain/values/text';
+import { and, eq, inArray, ne, notInArray, sql } from 'drizzle-orm';
+
+import type { Database } from '../../services/databases';
+import { selectRows } from '../readRows';
+import { members } from '../tables/members';
+import { farms } from '../tables/rows';
+
+export function readMembers(db: Database, farmId: string): Member[] {
+  return db.select().from(members).where(eq(members.farmId, farmId)).all();
+}
+
+export function readOwnFarms(db: Database, userId: string): Farm[] {
+  const advised = db
+    .select({ id: members.farmId })
+    .from(members)
+    .where(and(eq(members.userId, userId), notInArray(members.role, rolesThatCan('invite'))));
+  return selectRows(db, 'farms', { where: notInArray(farms.id, advised) }).sort(byName);
+}
+
+export function hasSharedFarm(db: Database, userId: string): boolean {
+  const isOtherMember = and(
+    ne(members.userId, userId),
+    inArray(members.role, rolesThatCan('get-alerts')),
+  );
+  return db.select().from(members).where(isOtherMember).limit(1).all().length > 0;
+}
+
+/** In the order that the server listed them. */
+export function readMembersByFarm(db: Database): Map<string, (typeof members.$inferSelect)[]> {
+  const all = db
+    .select()
+    .from(members)
+    .orderBy(sql`rowid`)
+    .all();
+  return groupBy(all, ({ farmId }) => farmId);
+}
+
+export function replaceMembers(db: Database, farmId: string, listed: Member[]): void {
+  db.delete(members).where(eq(members.farmId, farmId)).run();
+  db.insert(members)
+    .values(listed.map((member) => ({ farmId, ...member })))
+    .run();
+}

@@ -1,0 +1,20 @@
+import { aCampaign, aFarm, aTreatment } from '../../../../test/support/builders';
+import { localDataWith } from '../../../../test/support/localData';
+import { readProductUses } from './productUses';
+
+const campaigns = [2025, 2026, 2027].map((year) => aCampaign({ year }));
+
+function usesAfter(treatment) {
+  const { db } = localDataWith({ farms: [aFarm()], campaigns, records: [treatment] });
+  return readProductUses(db, ['ES-00000'], '2027-06-15').get('ES-00000');
+}
+
+test('a product of last campaign is in use', () => {
+  expect(usesAfter(aTreatment({ date: '2026-01-01' }))).toEqual([
+    { regNo: 'ES-00000', crop: 'soft-wheat', farmName: 'La Vega' },
+  ]);
+});
+
+test('a product of the campaign before last is not', () => {
+  expect(usesAfter(aTreatment({ date: '2025-12-31' }))).toBeUndefined();
+});

@@ -1,0 +1,131 @@
+import type { SignatureBody } from '@notebook/domain/recommendations/signature';
+import { plotIdsIn } from '@notebook/domain/records/envelope';
+import type { RecordBody, RecordType } from '@notebook/domain/records/record';
+import { hasLimitedMaterial } from '@notebook/domain/rows/citations';
+import type { Day } from '@notebook/domain/values/day';
+import { and, eq, gte, type SQL, sql } from 'drizzle-orm';
+
+import type { Database } from '../services/databases';
+import { isAmong } from './isAmong';
+import { type Citing, citingIds } from './queries/citations';
+import { type ReviewedTable, reviewQueue } from './tables/reviews';
+import { records } from './tables/rows';
+import type { FarmTable } from './versions';
+
+/** The types of record that can be in breach of a rule. */
+const judgedTypes: RecordType[] = ['treatment', 'fertiliser', 'harvest', 'grazing'];
+
+export type QueuedRow = typeof reviewQueue.$inferSelect;
+
+/** Queues all that these rows bear on. They are the old and the new versions of what changed. */
+export function queueAffectedRows(
+  db: Database,
+  { table, farmId }: FarmTable,
+  rows: { id: string; body: object }[],
+): void {
+  if (rows.length === 0) return;
+  const ids = rows.map(({ id }) => id);
+
+  switch (table) {
+    case 'farms':
+    case 'campaigns':
+      return queueIds(db, farmId, 'farms', [farmId]);
+    case 'plots':
+      queueCiting(db, { farmId, anyOf: ids, types: judgedTypes });
+      return queueLimits(db, farmId, ids);
+    case 'people':
+    case 'machines':
+    case 'recommendations':
+      return queueCiting(db, { farmId, anyOf: ids, types: ['treatment'] });
+    case 'signatures':
+      return queueIds(
+        db,
+        farmId,
+        'records',
+        rows.map(({ body }) => (body as SignatureBody).treatmentId),
+      );
+    case 'records':
+      return queueAroundRecords(db, farmId, rows as ChangedRecord[]);
+  }
+}
+
+type ChangedRecord = { id: string; body: RecordBody };
+
+/** A record is judged by the treatments before it, and a stay of animals also by those during it. */
+function queueAroundRecords(db: Database, farmId: string, changed: ChangedRecord[]): void {
+  const judged = changed.filter(({ body }) => judgedTypes.includes(body.type));
+  const bodies = judged.map(({ body }) => body);
+  queueIds(
+    db,
+    farmId,
+    'records',
+    judged.map(({ id }) => id),
+  );
+
+  const treatments = bodies.filter(({ type }) => type === 'treatment');
+  const [start] = treatments.map(({ date }) => date).sort();
+  if (start !== undefined) {
+    const onPlots = { farmId, anyOf: plotIdsIn(treatments) };
+    queueCiting(db, { ...onPlots, types: ['treatment', 'harvest'], start });
+    queueCiting(db, { ...onPlots, types: ['grazing'] });
+  }
+  queueLimits(db, farmId, plotIdsIn(bodies.filter(hasLimitedMaterial)));
+}
+
+/** Queues the limits of copper and manure on these plots, and the whole farm's in each campaign. */
+export function queueLimits(db: Database, farmId: string, plotIds: string[]): void {
+  if (plotIds.length === 0) return;
+  queueIds(db, farmId, 'plots', plotIds);
+  queue(db, farmId, 'campaigns', sql`SELECT id FROM campaigns WHERE farm_id = ${farmId}`);
+}
+
+/** Queues a farm's plots, and its records from a day on. */
+export function queueWholeFarm(db: Database, farmId: string, start: Day): void {
+  const isJudged = and(
+    eq(records.farmId, farmId),
+    eq(records.deleted, false),
+    gte(records.date, start),
+    isAmong(records.type, judgedTypes),
+  );
+  queue(db, farmId, 'records', sql`SELECT id FROM records WHERE ${isJudged} ORDER BY date DESC`);
+  queue(db, farmId, 'plots', sql`SELECT id FROM plots WHERE farm_id = ${farmId}`);
+  queue(db, farmId, 'campaigns', sql`SELECT id FROM campaigns WHERE farm_id = ${farmId}`);
+}
+
+export function queueEveryFarm(db: Database): void {
+  db.run(sql`
+    INSERT OR IGNORE INTO review_queue (farm_id, table_name, row_id)
+    SELECT id, 'farms', id FROM farms`);
+}
+
+/** The rows that have waited longest. */
+export function readQueue(db: Database, limit: number): QueuedRow[] {
+  return db.select().from(reviewQueue).orderBy(reviewQueue.position).limit(limit).all();
+}
+
+export function removeFromQueue(db: Database, { farmId, table }: QueuedRow, ids: string[]): void {
+  db.delete(reviewQueue)
+    .where(
+      and(
+        eq(reviewQueue.farmId, farmId),
+        eq(reviewQueue.table, table),
+        isAmong(reviewQueue.rowId, ids),
+      ),
+    )
+    .run();
+}
+
+function queueCiting(db: Database, citing: Citing): void {
+  queue(db, citing.farmId, 'records', citingIds(citing));
+}
+
+function queueIds(db: Database, farmId: string, table: ReviewedTable, ids: string[]): void {
+  if (ids.length > 0)
+    queue(db, farmId, table, sql`SELECT value FROM json_each(${JSON.stringify(ids)})`);
+}
+
+function queue(db: Database, farmId: string, table: ReviewedTable, ids: SQL): void {
+  db.run(sql`
+    INSERT OR IGNORE INTO review_queue (farm_id, table_name, row_id)
+    SELECT ${farmId}, ${table}, * FROM (${ids})`);
+}

@@ -1,0 +1,54 @@
+import type { LogEntry } from '@notebook/domain/api/sync';
+import { and, eq, isNull } from 'drizzle-orm';
+
+import { outbox, type OutboxChange } from '../database/tables/outbox';
+import { readUnsentVersions } from '../database/versions';
+import type { Database } from '../services/databases';
+import { isAmong } from './isAmong';
+
+export function updateChange(
+  db: Database,
+  change: OutboxChange,
+  edits: Partial<OutboxChange>,
+): void {
+  db.update(outbox).set(edits).where(eq(outbox.revision, change.revision)).run();
+}
+
+/** The changes that were made on top of this one. */
+export function readFollowers(db: Database, change: OutboxChange): OutboxChange[] {
+  return readUnsentVersions(db, change).filter((other) => other.baseRevision === change.revision);
+}
+
+/** The changes that were made on top of it stay, on another base: each holds the whole row. */
+export function removeChange(
+  db: Database,
+  change: OutboxChange,
+  baseRevision = change.baseRevision,
+): void {
+  for (const follower of readFollowers(db, change)) {
+    updateChange(db, follower, { baseRevision, serial: follower.serial ?? change.serial });
+  }
+  db.delete(outbox).where(eq(outbox.revision, change.revision)).run();
+}
+
+/** Removes the changes that a pull brought back. Answers with the rows that still have one. */
+export function takeOutOfOutbox(db: Database, farmId: string, entries: LogEntry[]): Set<string> {
+  const isOfFarm = eq(outbox.farmId, farmId);
+  const revisions = entries.map(({ revision }) => revision);
+  db.delete(outbox)
+    .where(and(isOfFarm, isAmong(outbox.revision, revisions)))
+    .run();
+
+  const left = db.select({ rowId: outbox.rowId }).from(outbox).where(isOfFarm).all();
+  return new Set(left.map(({ rowId }) => rowId));
+}
+
+/** Makes the change that created a farm this user's to send. */
+export function assignFarmCreation(db: Database, farmId: string, editorId: string): void {
+  const isCreation = and(
+    eq(outbox.table, 'farms'),
+    eq(outbox.rowId, farmId),
+    isNull(outbox.baseRevision),
+  );
+  db.update(outbox).set({ editorId }).where(isCreation).run();
+}

@@ -1,0 +1,86 @@
+import { endOfSafetyInterval } from '@notebook/domain/records/safetyInterval';
+import type { TreatmentBody } from '@notebook/domain/records/treatment';
+import { dateAndTypeOf } from '@notebook/domain/rows/forTable';
+import { type TableName, tableNames } from '@notebook/domain/rows/tables';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import type { SQLiteInsertValue } from 'drizzle-orm/sqlite-core';
+
+import type { Database } from '../services/databases';
+import { isAmong } from './isAmong';
+import { queueAffectedRows } from './reviewQueue';
+import { type RowTable, rowTables } from './tables/rows';
+import type { FarmTable } from './versions';
+import { addCitations, removeCitations } from './writeCitations';
+
+/** A row without the columns that are copied from its body. */
+export type StoredRow = Omit<RowTable['$inferInsert'], 'farmId' | 'date' | 'type' | 'safeFrom'>;
+
+/** The one way into the synced tables, so that the citations and the review's queue keep up. */
+export function writeRows(db: Database, place: FarmTable, rows: StoredRow[]): void {
+  const former = readStoredRows(
+    db,
+    place.table,
+    rows.map(({ id }) => id),
+  );
+  for (const row of rows) writers(db).get(place.table)?.run(columnsOf(place.farmId, row));
+
+  // A row that only changes its sync state keeps its revision, and bears on nothing else.
+  followChange(db, place, withOtherRevisions(former, rows), withOtherRevisions(rows, former));
+}
+
+export function removeRow(db: Database, place: FarmTable, id: string): void {
+  const table = rowTables[place.table];
+  const former = readStoredRows(db, place.table, [id]);
+  db.delete(table).where(eq(table.id, id)).run();
+  followChange(db, place, former, []);
+}
+
+function followChange(
+  db: Database,
+  place: FarmTable,
+  before: StoredRow[],
+  after: StoredRow[],
+): void {
+  removeCitations(db, place, before);
+  addCitations(
+    db,
+    place,
+    after.filter(({ deleted }) => !deleted),
+  );
+  queueAffectedRows(db, place, [...before, ...after]);
+}
+
+function readStoredRows(db: Database, name: TableName, ids: string[]): StoredRow[] {
+  return db.select().from(rowTables[name]).where(isAmong(rowTables[name].id, ids)).all();
+}
+
+function withOtherRevisions(rows: StoredRow[], others: StoredRow[]): StoredRow[] {
+  const revisions = new Set(others.map(({ revision }) => revision));
+  return rows.filter(({ revision }) => !revisions.has(revision));
+}
+
+function columnsOf(farmId: string, row: StoredRow): RowTable['$inferInsert'] {
+  const { date, type } = dateAndTypeOf(row.body);
+  const safeFrom = type === 'treatment' ? endOfSafetyInterval(row.body as TreatmentBody) : null;
+  return { farmId, date, type, safeFrom, entryNumber: null, ...row };
+}
+
+// A first sync writes 50,000 rows, so the statements are kept.
+const writers = preparedOnce(
+  (db: Database) => new Map(tableNames.map((name) => [name, prepareWriter(db, rowTables[name])])),
+);
+
+function prepareWriter(db: Database, table: RowTable) {
+  const columns = Object.entries(getTableColumns(table));
+  const values = Object.fromEntries(columns.map(([key]) => [key, sql.placeholder(key)]));
+  const set = Object.fromEntries(
+    columns.map(([key, { name }]) => [key, sql.raw(`excluded.${name}`)]),
+  );
+
+  return db
+    .insert(table)
+    .values(values as SQLiteInsertValue<RowTable>)
+    .onConflictDoUpdate({ target: table.id, set })
+    .prepare();
+}

@@ -1,0 +1,87 @@
+import { findBreaches } from '@notebook/domain/checks/checkNotebook';
+import type { Breach } from '@notebook/domain/checks/findings';
+import { type Campaign, campaignOn } from '@notebook/domain/farms/campaign';
+import { type CampaignBook, campaignBookOf } from '@notebook/domain/notebook/campaignBook';
+import type { FarmNotebook } from '@notebook/domain/notebook/farmNotebook';
+import { plotIdsIn } from '@notebook/domain/records/envelope';
+import { type FieldRecord, recordsOfType } from '@notebook/domain/records/record';
+import { limitedMaterials } from '@notebook/domain/rows/citations';
+import { groupBy } from '@notebook/domain/values/groupBy';
+
+import { readAdviceOn } from '../database/queries/advice';
+import { readCampaigns, readMachines, readPeople } from '../database/queries/farms';
+import { readRecordsCiting } from '../database/queries/records';
+import { readLimitedRecords, readTreatmentsBearingOn } from '../database/queries/surroundings';
+import { readFarmRows, readRow, readRows } from '../database/readRows';
+import type { Database } from '../services/databases';
+
+// The notebook check reads a whole farm. These read only what the verdict on a few rows depends on.
+
+/** A farm with its short lists, and as yet no plots or records. */
+export function readFarmFrame(db: Database, farmId: string): FarmNotebook | null {
+  const farm = readRow(db, 'farms', farmId);
+  if (farm === null) return null;
+  return {
+    farm,
+    campaigns: readCampaigns(db, farmId),
+    people: readPeople(db, farmId),
+    machines: readMachines(db, farmId),
+    members: [],
+    plots: [],
+    records: [],
+    recommendations: [],
+    signatures: [],
+  };
+}
+
+export type PartialBook = CampaignBook & { campaign: Campaign };
+
+/** A book for each campaign of these records, in which only they are to be judged. */
+export function readBooksOfRecords(
+  db: Database,
+  frame: FarmNotebook,
+  judged: FieldRecord[],
+): PartialBook[] {
+  if (judged.length === 0) return [];
+  const farmId = frame.farm.id;
+  const others = readTreatmentsBearingOn(db, farmId, judged).filter(
+    (other) => !judged.some(({ id }) => id === other.id),
+  );
+  const notebook = {
+    ...frame,
+    ...readAdviceOn(db, farmId, recordsOfType(judged, 'treatment')),
+    plots: readRows(db, 'plots', plotIdsIn(judged)),
+    records: [...judged, ...others],
+  };
+  return [...groupBy(judged, ({ date }) => campaignOn(frame.campaigns, date))].flatMap(
+    ([campaign, records]) =>
+      campaign ? { ...campaignBookOf(notebook, campaign), campaign, records } : [],
+  );
+}
+
+/** A book for each open campaign, with what counts towards these plots' limits. */
+export function readBooksOfPlots(
+  db: Database,
+  frame: FarmNotebook,
+  plotIds: string[],
+): PartialBook[] {
+  const records = readLimitedRecords(db, frame.farm.id, plotIds);
+  const notebook = { ...frame, records, plots: readRows(db, 'plots', plotIdsIn(records)) };
+  return frame.campaigns
+    .filter(({ status }) => status === 'open')
+    .map((campaign) => ({ ...campaignBookOf(notebook, campaign), campaign }));
+}
+
+/** A campaign with what counts towards the whole farm's limit of manure. */
+export function readBookOfFarm(db: Database, frame: FarmNotebook, campaign: Campaign): PartialBook {
+  const { farmId, start, end } = campaign;
+  const records = readRecordsCiting(db, { farmId, anyOf: [limitedMaterials.manure], start, end });
+  const plots = records.length === 0 ? [] : readFarmRows(db, 'plots', farmId);
+  return { ...campaignBookOf({ ...frame, records, plots }, campaign), campaign };
+}
+
+export function readBreachesOf(db: Database, farmId: string, recordId: string): Breach[] {
+  const frame = readFarmFrame(db, farmId);
+  const books = frame ? readBooksOfRecords(db, frame, readRows(db, 'records', [recordId])) : [];
+  return books.flatMap((book) => findBreaches(book, 'records'));
+}

@@ -1,0 +1,160 @@
+import { findBreaches, hasRulesOn } from '@notebook/domain/checks/checkNotebook';
+import type { Breach } from '@notebook/domain/checks/findings';
+import { isClosedOn } from '@notebook/domain/farms/campaign';
+import type { FarmNotebook } from '@notebook/domain/notebook/farmNotebook';
+import { plotIdsIn } from '@notebook/domain/records/envelope';
+import type { FieldRecord } from '@notebook/domain/records/record';
+import { hasLimitedMaterial } from '@notebook/domain/rows/citations';
+
+import { deriveOnce } from '../database/deriveOnce';
+import { changeFarm, type LocalData } from '../database/localData';
+import { removeReviews, replaceReviews } from '../database/queries/reviews';
+import { readRows } from '../database/readRows';
+import {
+  type QueuedRow,
+  queueEveryFarm,
+  queueLimits,
+  queueWholeFarm,
+  readQueue,
+  removeFromQueue,
+} from '../database/reviewQueue';
+import type { Review, ReviewedTable } from '../database/tables/reviews';
+import type { Database } from '../services/databases';
+import {
+  readBookOfFarm,
+  readBooksOfPlots,
+  readBooksOfRecords,
+  readFarmFrame,
+} from './partialBooks';
+
+/** A step ends before the screen would stutter: it takes this many rows, on about this many plots. */
+const mostRowsInAStep = 10;
+const mostPlotsInAStep = 40;
+
+type Outcome = { ids: string[]; reviews: Review[] };
+
+/** Each call of the result reviews a few of the queued rows, or answers false if there are none. */
+export function createReviewer(local: LocalData, appVersion: string): () => boolean {
+  const { db, changes } = local;
+  const readQueued = changes.remember(null, () => readQueue(db, mostRowsInAStep));
+  const frames = new Map<string, () => FarmNotebook | null>();
+
+  function frameOf(farmId: string): FarmNotebook | null {
+    const read = frames.get(farmId) ?? changes.remember(farmId, () => readFarmFrame(db, farmId));
+    frames.set(farmId, read);
+    return read();
+  }
+
+  let hasBegun = false;
+  return () => {
+    // A newer app may have other rules.
+    if (!hasBegun)
+      deriveOnce(db, { name: 'reviews', version: appVersion }, () => queueEveryFarm(db));
+    hasBegun = true;
+
+    const [first, ...others] = readQueued();
+    if (first !== undefined) reviewStep(local, frameOf(first.farmId), [first, ...others]);
+    return first !== undefined;
+  };
+}
+
+/** Takes the first queued row, and those after it of its farm and table. A lost farm has no frame. */
+function reviewStep(
+  local: LocalData,
+  frame: FarmNotebook | null,
+  queued: [QueuedRow, ...QueuedRow[]],
+): void {
+  const { db } = local;
+  const [first] = queued;
+  const { farmId, table } = first;
+  const alike = queued
+    .filter((row) => row.farmId === farmId && row.table === table)
+    .map(({ rowId }) => rowId);
+  changeFarm(local, farmId, () => {
+    const { ids, reviews } = frame ? review(db, frame, table, alike) : { ids: alike, reviews: [] };
+    replaceReviews(db, farmId, ids, reviews);
+    removeFromQueue(db, first, ids);
+  });
+}
+
+function review(db: Database, frame: FarmNotebook, table: ReviewedTable, ids: string[]): Outcome {
+  switch (table) {
+    case 'farms':
+      startOver(db, frame);
+      return { ids, reviews: [] };
+    case 'campaigns':
+      return { ids, reviews: reviewCampaigns(db, frame, ids) };
+    case 'plots':
+      return { ids, reviews: reviewPlots(db, frame, ids) };
+    case 'records':
+      return reviewRecords(db, frame, ids);
+  }
+}
+
+function startOver(db: Database, { farm, campaigns }: FarmNotebook): void {
+  removeReviews(db, farm.id);
+  const [start] = campaigns
+    .filter(({ status }) => status === 'open')
+    .map((open) => open.start)
+    .sort();
+  if (start !== undefined) queueWholeFarm(db, farm.id, start);
+}
+
+function reviewCampaigns(db: Database, frame: FarmNotebook, ids: string[]): Review[] {
+  if (!hasRulesOn(frame.farm, 'farms')) return [];
+  return frame.campaigns
+    .filter(({ id, status }) => ids.includes(id) && status === 'open')
+    .map((campaign) => ({
+      campaignId: campaign.id,
+      rowId: campaign.id,
+      breachCount: findBreaches(readBookOfFarm(db, frame, campaign), 'farms').length,
+      isUnsigned: false,
+    }));
+}
+
+function reviewPlots(db: Database, frame: FarmNotebook, ids: string[]): Review[] {
+  return readBooksOfPlots(db, frame, ids).flatMap((book) => {
+    const breaches = findBreaches(book, 'plots');
+    return ids.map((rowId) => ({
+      campaignId: book.campaign.id,
+      rowId,
+      breachCount: countOn(rowId, breaches),
+      isUnsigned: false,
+    }));
+  });
+}
+
+function reviewRecords(db: Database, frame: FarmNotebook, ids: string[]): Outcome {
+  const queued = readRows(db, 'records', ids);
+  const open = queued.filter(({ date }) => !isClosedOn(frame.campaigns, date));
+  const judged = takeStep(open);
+  const leftIds = open.slice(judged.length).map(({ id }) => id);
+
+  const reviews = readBooksOfRecords(db, frame, judged).flatMap((book) => {
+    const breaches = findBreaches(book, 'records');
+    return book.records.map((record) => ({
+      campaignId: book.campaign.id,
+      rowId: record.id,
+      breachCount: countOn(record.id, breaches),
+      isUnsigned: record.type === 'treatment' && book.signerOf(record) === null,
+    }));
+  });
+  // A corrected area of one plot changes every other plot's part of the jobs that they shared.
+  queueLimits(db, frame.farm.id, plotIdsIn(queued.filter(hasLimitedMaterial)));
+  return { ids: ids.filter((id) => !leftIds.includes(id)), reviews };
+}
+
+function takeStep(records: FieldRecord[]): FieldRecord[] {
+  const taken: FieldRecord[] = [];
+  let plotCount = 0;
+  for (const record of records) {
+    if (plotCount >= mostPlotsInAStep) break;
+    taken.push(record);
+    plotCount += record.plotIds.length;
+  }
+  return taken;
+}
+
+function countOn(rowId: string, breaches: Breach[]): number {
+  return breaches.filter((breach) => breach.rowId === rowId).length;
+}

@@ -1,0 +1,27 @@
+import type { LocalData } from '../database/localData';
+import { createReviewer } from './reviewer';
+
+/** Long enough for the screen after a save to have been drawn. */
+const restMs = 700;
+
+/** Between two steps, so that taps and scrolling get their turn. */
+const pauseMs = 10;
+
+/** Works through the queue off the path of a save, until the function that it returns is called. */
+export function startReviewing(local: LocalData, appVersion: string): () => void {
+  const { db, changes } = local;
+  const reviewNext = createReviewer(local, appVersion);
+  let timer: ReturnType<typeof setTimeout> | null = setTimeout(step, restMs);
+
+  function step(): void {
+    timer = reviewNext() ? setTimeout(step, pauseMs) : null;
+  }
+
+  const stopListening = changes.subscribe(() => {
+    timer ??= setTimeout(step, restMs);
+  });
+  return () => {
+    stopListening();
+    if (timer !== null) clearTimeout(timer);
+  };
+}

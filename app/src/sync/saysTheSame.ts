@@ -1,0 +1,10 @@
+import type { LogEntry } from '@notebook/domain/api/sync';
+import isEqual from 'fast-deep-equal';
+
+import type { OutboxChange } from '../database/tables/outbox';
+
+export function saysTheSame(change: OutboxChange, current: LogEntry): boolean {
+  return (
+    change.deleted === current.deleted && (change.deleted || isEqual(change.body, current.body))
+  );
+}

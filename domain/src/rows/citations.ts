@@ -1,0 +1,78 @@
+import { isCopper } from '../records/copper';
+import { isManure } from '../records/fertiliser';
+import { type ByRecordType, forRecord, type RecordBody } from '../records/record';
+import { bareNumber, type NamedProduct } from '../records/sameProduct';
+import { foldText } from '../values/text';
+import { type ByTable, forTable, type TableBody } from './forTable';
+
+/** Raise it with any change to what a row cites, and each phone builds its index again. */
+export const citationsVersion = 1;
+
+/** Cited by the records that count towards a plot's limits, whatever their product. */
+export const limitedMaterials = { copper: 'material:copper', manure: 'material:manure' };
+
+export function citedIdOfNumber(regNo: string): string {
+  return `product:${bareNumber(regNo)}`;
+}
+
+/** By name too, since a product with no number is told from others by its name. */
+export function citedIdsOfProduct({ regNo, productName }: NamedProduct): string[] {
+  const name = `product-name:${foldText(productName)}`;
+  return regNo === '' ? [name] : [name, citedIdOfNumber(regNo)];
+}
+
+type Cited = (string | null)[];
+
+const nothing = (): Cited => [];
+
+const byRecordType: ByRecordType<Cited> = {
+  treatment: ({ applicatorId, machineId, recommendationId, lines }) => [
+    applicatorId,
+    machineId,
+    recommendationId,
+    ...lines.flatMap(citedIdsOfProduct),
+    lines.some(isCopper) ? limitedMaterials.copper : null,
+  ],
+  fertiliser: (body) => [
+    body.operatorId,
+    body.machineId,
+    isManure(body) ? limitedMaterials.manure : null,
+  ],
+  phenology: nothing,
+  work: nothing,
+  irrigation: nothing,
+  harvest: nothing,
+  grazing: nothing,
+  'non-chemical': ({ applicatorId, machineId }) => [applicatorId, machineId],
+  'treated-seed': citedIdsOfProduct,
+  'store-treatment': (body) => [body.applicatorId, body.machineId, ...citedIdsOfProduct(body)],
+  analysis: nothing,
+  'fertiliser-plan': nothing,
+};
+
+const byTable: ByTable<Cited, []> = {
+  farms: nothing,
+  plots: nothing,
+  campaigns: nothing,
+  people: nothing,
+  machines: nothing,
+  records: (record) => [...record.plotIds, ...forRecord(byRecordType, record)],
+  photos: nothing,
+  incidents: ({ plotId }) => [plotId],
+  traps: ({ plotId }) => [plotId],
+  trap_counts: nothing,
+  messages: nothing,
+  read_markers: nothing,
+  recommendations: ({ plotIds, lines }) => [...plotIds, ...lines.flatMap(citedIdsOfProduct)],
+  signatures: ({ treatmentId }) => [treatmentId],
+};
+
+/** The ids of the rows that a body names, and one made-up id for each product or limited material. */
+export function citedIdsOf(row: TableBody): string[] {
+  return forTable(byTable, row).filter((id) => id !== null);
+}
+
+export function hasLimitedMaterial(body: RecordBody): boolean {
+  if (body.type === 'treatment') return body.lines.some(isCopper);
+  return body.type === 'fertiliser' && isManure(body);
+}
