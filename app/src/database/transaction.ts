@@ -2,19 +2,43 @@ import { sql } from 'drizzle-orm';
 
 import type { Database } from '../services/databases';
 
+/** `lostTo` is the error after which SQLite undid the whole transaction, outer calls included. */
+type Transaction = { lostTo?: unknown };
+
+const openTransactions = new WeakMap<Database, Transaction>();
+
 /**
  * All of `work` or none of it. Savepoints let one such call hold others. `work` must not be async:
  * a write after an `await` would fall outside.
  */
 export function inTransaction<Result>(db: Database, work: () => Result): Result {
   db.run(sql`SAVEPOINT work`);
+  const outer = openTransactions.get(db);
+  const transaction = outer ?? {};
+  openTransactions.set(db, transaction);
+
   try {
     const result = work();
+    if (transaction.lostTo) throw transaction.lostTo;
     db.run(sql`RELEASE work`);
     return result;
   } catch (error) {
+    if (!rollBack(db)) transaction.lostTo = error;
+    // The outer work may catch the error and go on. Without this, its writes would be committed.
+    if (outer?.lostTo) db.run(sql`SAVEPOINT work`);
+    throw error;
+  } finally {
+    if (outer === undefined) openTransactions.delete(db);
+  }
+}
+
+/** False when the savepoint is gone, because SQLite rolled back by itself, as on a full disk. */
+function rollBack(db: Database): boolean {
+  try {
     db.run(sql`ROLLBACK TO work`);
     db.run(sql`RELEASE work`);
-    throw error;
+    return true;
+  } catch {
+    return false;
   }
 }
