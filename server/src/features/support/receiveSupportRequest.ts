@@ -1,5 +1,5 @@
 import type { User } from '@notebook/domain/api/account';
-import type { SupportRequest } from '@notebook/domain/api/support';
+import { errorAsText, type SupportRequest } from '@notebook/domain/api/support';
 
 import { supportRequests } from '../../database/tables/supportRequests';
 import type { Mail } from '../../external/mailer';
@@ -15,6 +15,7 @@ const labels = {
     app: 'Aplicación',
     catalogue: 'Catálogo',
     none: 'ninguno',
+    errors: 'Últimos errores del móvil:',
   },
   en: {
     request: 'Support request',
@@ -22,6 +23,7 @@ const labels = {
     app: 'App',
     catalogue: 'Catalogue',
     none: 'none',
+    errors: 'The phone’s last errors:',
   },
 };
 
@@ -33,7 +35,8 @@ export function receiveSupportRequest(
   const { db, clock, settings } = services;
 
   db.transaction(() => {
-    const stored = { ...request, userId: user.id, receivedAt: clock.now() };
+    const { errors, ...question } = request;
+    const stored = { ...question, userId: user.id, receivedAt: clock.now() };
     const isNew = db.insert(supportRequests).values(stored).onConflictDoNothing().run().changes > 0;
     if (!isNew) return;
 
@@ -59,6 +62,7 @@ function supportMail(
   ];
   const subject = `${label.request}: ${request.subject || displayName}`;
   const paragraphs = [request.text, details.join('\n')];
+  if (request.errors?.length) paragraphs.push(label.errors, ...request.errors.map(errorAsText));
 
   return { ...writeMail({ to, language, subject, paragraphs }), replyTo: email };
 }

@@ -25,6 +25,47 @@ test('mails a request to support, with the versions and the user as reply-to', a
   expect(mail[0].text).toMatch(/How do I export\?.*1\.2\.0.*2027-05-28/s);
 });
 
+const anError = {
+  at: '2027-06-01T08:00:00.000Z',
+  appVersion: '1.1.0',
+  place: 'sync',
+  kind: 'ApiError',
+  code: 'server-down',
+  request: 'GET /farms 502',
+  frames: ['<anonymous> main.jsbundle:1:2345'],
+  count: 3,
+};
+
+test('mails the phone’s errors as text', async () => {
+  const { ask, mail } = await startSupport();
+
+  await ask({ errors: [anError] });
+
+  expect(mail[0].text).toContain(
+    '2027-06-01T08:00:00.000Z · 1.1.0 · ×3\nsync · ApiError · server-down · GET /farms 502',
+  );
+  expect(mail[0].html).toContain('&lt;anonymous&gt; main.jsbundle:1:2345');
+});
+
+test.each([
+  ['more than twenty errors', Array(21).fill(anError)],
+  ['more than eight frames', [{ ...anError, frames: Array(9).fill('save') }]],
+  ['a frame of over 100 characters', [{ ...anError, frames: ['x'.repeat(101)] }]],
+])('refuses %s', async (_, errors) => {
+  const { ask } = await startSupport();
+
+  expect((await ask({ errors })).status).toBe(400);
+});
+
+test('takes the longest question with the longest list of errors', async () => {
+  const { ask } = await startSupport();
+  const long = 'x'.repeat(100);
+  const texts = { appVersion: long, place: long, kind: long, code: long, request: long };
+  const errors = Array(20).fill({ ...anError, ...texts, frames: Array(8).fill(long) });
+
+  expect((await ask({ text: '€'.repeat(5000), errors })).status).toBe(200);
+});
+
 test('stores and mails a resent request once', async () => {
   const { ask, stored, mail } = await startSupport();
 
