@@ -63,6 +63,7 @@ const app = [
     'review',
     'sync',
     'database',
+    'errors',
     'api',
     'ui',
     'i18n',

@@ -21,6 +21,11 @@ export async function createBrowserStandIns(): Promise<Services> {
     defaultServerUrl: serverUrl(),
     phoneLanguages: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
     randomId: () => crypto.randomUUID(),
+    onUncaughtError(listener) {
+      const report = (event: ErrorEvent) => listener(event.error);
+      window.addEventListener('error', report);
+      return () => window.removeEventListener('error', report);
+    },
     clock: { now: () => new Date() },
     network: {
       fetch: (url, init) => fetch(url, init),
@@ -29,6 +34,8 @@ export async function createBrowserStandIns(): Promise<Services> {
         return () => window.removeEventListener('online', listener);
       },
     },
+    // A browser does not say how much of the disk is free.
+    disk: { freeBytes: () => Number.MAX_SAFE_INTEGER },
     databases,
     tokenStore: {
       read: async () => localStorage.getItem(tokenKey),

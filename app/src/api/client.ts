@@ -4,11 +4,21 @@ import { type ArkErrors, type } from 'arktype';
 
 import type { Network } from '../services/services';
 
-/** "Offline" is all that did not come from our server: no signal, a time-out, a captive portal. */
+/**
+ * What goes wrong without our server saying so. None of these may act on local data.
+ * - offline: no signal, a time-out, or a network that answers in the server's place.
+ * - server-down: the proxy in front of the server says that it failed.
+ * - wrong-reply: an answer that this app cannot read.
+ */
+type LinkCode = 'offline' | 'server-down' | 'wrong-reply';
+
+export type FailedRequest = Pick<Call, 'method' | 'path'> & { status: number };
+
 export class ApiError extends Error {
   constructor(
-    readonly code: ErrorCode | 'offline',
+    readonly code: ErrorCode | LinkCode,
     message: string,
+    readonly request?: FailedRequest,
   ) {
     super(message);
   }
@@ -27,7 +37,6 @@ export type Call = {
 
 export type Api = {
   serverUrl: string;
-  /** A reply that does not have the shape is not our server's. */
   json<Reply>(call: Call, shape: (data: unknown) => Reply | ArkErrors): Promise<Reply>;
   /** Null when the call's `etag` is still the server's. */
   bytes(call: Call): Promise<Uint8Array | null>;
@@ -41,6 +50,12 @@ export type Credentials = {
 
 const usualTimeLimitMs = 30_000;
 const notModified = 304;
+/** Those of a captive portal's or a filter's page, and of a request that stalled on its way. */
+const blockedLinkStatuses = [401, 403, 407, 408, 511];
+
+const parseJson = type('string.json.parse');
+
+type BodyReader<Body> = (response: Response) => Promise<Body>;
 
 /** Without credentials it can make only the calls of signing in. */
 export function createApi(
@@ -48,53 +63,71 @@ export function createApi(
   serverUrl: string,
   credentials?: Credentials,
 ): Api {
-  async function fetchOrRefuse(call: Call, signal: AbortSignal): Promise<Response> {
-    const token = await credentials?.token();
-    const response = await network.fetch(serverUrl + call.path, {
-      ...requestFor(call, token),
-      signal,
-    });
-
-    if (!response.ok && response.status !== notModified) {
-      const { error } = errorReplyShape.assert(await response.json());
-      if (token && error.code === 'signed-out') await credentials?.onRefused(token);
-      throw new ApiError(error.code, error.message);
-    }
-
-    const renewed = response.headers.get(renewedTokenHeader);
-    if (token && renewed) await credentials?.onRenewed(token, renewed);
-    return response;
-  }
-
   /** The time limit covers reading the body too, which is where a weak signal stalls. */
-  async function send<Reply>(
-    call: Call,
-    read: (response: Response) => Promise<Reply>,
-  ): Promise<Reply> {
+  async function exchange<Body>(call: Call, init: RequestInit, read: BodyReader<Body>) {
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), call.timeLimitMs ?? usualTimeLimitMs);
     try {
-      return await read(await fetchOrRefuse(call, controller.signal));
+      const { signal } = controller;
+      const response = await network.fetch(serverUrl + call.path, { ...init, signal });
+      return response.ok || response.status === notModified
+        ? { response, body: await read(response) }
+        : { response, refusal: await response.text() };
     } catch (error) {
-      throw error instanceof ApiError ? error : new ApiError('offline', String(error));
+      throw new ApiError('offline', String(error));
     } finally {
       clearTimeout(timer);
     }
   }
 
+  async function send<Body>(call: Call, read: BodyReader<Body>) {
+    const token = await credentials?.token();
+    const answer = await exchange(call, requestFor(call, token), read);
+    const { status, headers } = answer.response;
+    const request = { method: call.method, path: call.path, status };
+
+    if (answer.refusal !== undefined) {
+      const error = refusalOf(request, answer.refusal);
+      if (token && error.code === 'signed-out') await credentials?.onRefused(token);
+      throw error;
+    }
+
+    const renewed = headers.get(renewedTokenHeader);
+    if (token && renewed) await credentials?.onRenewed(token, renewed);
+    return { request, headers, body: answer.body };
+  }
+
   return {
     serverUrl,
-    bytes: (call) =>
-      send(call, async (response) =>
+    async bytes(call) {
+      const { request, headers, body } = await send(call, async (response) =>
         response.status === notModified ? null : new Uint8Array(await response.arrayBuffer()),
-      ),
-    json: (call, shape) =>
-      send(call, async (response) => {
-        const reply = shape(await response.json());
-        if (reply instanceof type.errors) throw new ApiError('offline', reply.summary);
-        return reply;
-      }),
+      );
+      if (body !== null && headers.get('content-type')?.includes('json'))
+        throw new ApiError('wrong-reply', 'The reply is not a file', request);
+      return body;
+    },
+    async json(call, shape) {
+      const { request, body } = await send(call, (response) => response.text());
+      const data = parseJson(body);
+      if (data instanceof type.errors) throw new ApiError('offline', 'The reply is not JSON');
+
+      const reply = shape(data);
+      if (reply instanceof type.errors) throw new ApiError('wrong-reply', reply.summary, request);
+      return reply;
+    },
   };
+}
+
+function refusalOf(request: FailedRequest, text: string): ApiError {
+  const data = parseJson(text);
+  if (errorReplyShape.allows(data))
+    return new ApiError(data.error.code, data.error.message, request);
+
+  const { status } = request;
+  if (data instanceof type.errors && blockedLinkStatuses.includes(status))
+    return new ApiError('offline', 'The network let nothing through');
+  return new ApiError(status >= 500 ? 'server-down' : 'wrong-reply', `HTTP ${status}`, request);
 }
 
 function requestFor({ method, body, file, etag }: Call, token: string | undefined): RequestInit {

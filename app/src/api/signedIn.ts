@@ -1,10 +1,9 @@
-import { doneShape, type Profile, type User, userShape } from '@notebook/domain/api/account';
+import { type Profile, type User, userShape } from '@notebook/domain/api/account';
 import { createContext, use, useCallback } from 'react';
 
 import { useServices } from '../services/services';
 import { useAccount, useAccountStore } from './account';
 import type { Api } from './client';
-import { forgetSignIn } from './credentials';
 
 type SignedIn = { user: User; api: Api };
 
@@ -41,18 +40,4 @@ export function useUpdateProfile(): (changes: Partial<Profile>) => Promise<void>
     },
     [api, account],
   );
-}
-
-/** Works with no signal too: the token then leaves the phone without the server being told. */
-export function useSignOut(): () => Promise<void> {
-  const api = useApi();
-  const account = useAccountStore();
-  const { tokenStore } = useServices();
-
-  return async () => {
-    await api
-      .json({ method: 'POST', path: '/auth/sign-out', timeLimitMs: 5000 }, doneShape)
-      .catch(() => undefined);
-    await forgetSignIn({ account, tokenStore });
-  };
 }

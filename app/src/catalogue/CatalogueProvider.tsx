@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { useApi } from '../api/signedIn';
+import { useErrorLog } from '../errors/useErrorLog';
 import { useServices } from '../services/services';
 import { useOnChanceOfSignal } from '../services/useOnChanceOfSignal';
 import { createCatalogueStore } from './catalogueStore';
@@ -10,7 +11,8 @@ import { CatalogueContext } from './useCatalogue';
 export function CatalogueProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const api = useApi();
-  const [store] = useState(() => createCatalogueStore(services, api));
+  const errorLog = useErrorLog();
+  const [store] = useState(() => createCatalogueStore(services, api, errorLog));
   useOnChanceOfSignal(store.getState().updateIfDue);
 
   return <CatalogueContext value={store}>{children}</CatalogueContext>;

@@ -19,17 +19,13 @@ const firstFile = 'catalogue-a.db';
 const secondFile = 'catalogue-b.db';
 const fileInUseKey = 'catalogue-file';
 
-/** Null when there is none, or none that this version of the app can read. */
+/** Null when there is none. Throws for one that this version of the app cannot read. */
 export function openStoredCatalogue({
   databases,
   preferences,
 }: CatalogueStorage): OpenCatalogue | null {
   const file = preferences.getItem(fileInUseKey);
-  try {
-    return file === null ? null : openFile(databases, file);
-  } catch {
-    return null;
-  }
+  return file === null ? null : openFile(databases, file);
 }
 
 /** Throws, and changes nothing, unless the bytes are a whole catalogue. */

@@ -7,6 +7,7 @@ import {
   installCatalogue,
   publishRelease,
 } from '../../../test/support/catalogue';
+import { createTestDisk } from '../../../test/support/phone/disk';
 import { createTestNetwork } from '../../../test/support/phone/network';
 import {
   createMemoryDatabases,
@@ -14,6 +15,7 @@ import {
 } from '../../../test/support/phone/storage';
 import { startTestServer } from '../../../test/support/testServer';
 import { createApi } from '../api/client';
+import { createErrorLog } from '../errors/errorLog';
 import { createCatalogueStore } from './catalogueStore';
 
 const older = aRelease({ version: '2027-05-28' });
@@ -25,12 +27,14 @@ async function setUp({ onPhone = older, onServer = newer } = {}) {
   const phone = {
     databases: createMemoryDatabases(),
     preferences: createMemoryPreferences(),
+    disk: createTestDisk(),
     clock: server.clock,
   };
   await installCatalogue(phone, onPhone);
   await publishRelease(server, onServer);
 
-  const startApp = () => createCatalogueStore(phone, createApi(network, server.url));
+  const startApp = () =>
+    createCatalogueStore(phone, createApi(network, server.url), createErrorLog(phone));
   const store = startApp();
   return {
     ...phone,

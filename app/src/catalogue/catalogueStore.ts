@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { type Api, ApiError } from '../api/client';
+import type { ErrorLog } from '../errors/errorLog';
 import type { Clock } from '../services/services';
 import {
   type CatalogueStorage,
@@ -32,16 +33,13 @@ const downloadTimeLimitMs = 10 * 60_000;
 export function createCatalogueStore(
   phone: CatalogueStorage & { clock: Clock },
   api: Api,
+  { attempt, note }: ErrorLog,
 ): CatalogueStore {
   let running: Promise<UpdateOutcome> | null = null;
   let answeredAt = 0;
 
-  const stored = openStoredCatalogue(phone);
-  // Not right after a swap, when a screen may still be reading the old file.
-  removeSpareFile(phone, stored);
-
   const store = createStore<CatalogueState>(() => ({
-    catalogue: stored,
+    catalogue: null,
     isUpdating: false,
     lastOutcome: null,
     update,
@@ -50,6 +48,13 @@ export function createCatalogueStore(
       if (Math.abs(phone.clock.now().getTime() - answeredAt) >= restMs) await update();
     },
   }));
+
+  attempt('catalogue', () => {
+    const catalogue = openStoredCatalogue(phone);
+    store.setState({ catalogue });
+    // Not right after a swap, when a screen may still be reading the old file.
+    removeSpareFile(phone, catalogue);
+  });
 
   function update(): Promise<UpdateOutcome> {
     store.setState({ isUpdating: true });
@@ -70,7 +75,8 @@ export function createCatalogueStore(
 
   function finish(outcome: UpdateOutcome): UpdateOutcome {
     running = null;
-    if (!isOffline(outcome)) answeredAt = phone.clock.now().getTime();
+    if (outcome.kind === 'failed') note('catalogue', outcome.error);
+    if (!isUnanswered(outcome)) answeredAt = phone.clock.now().getTime();
     store.setState({ isUpdating: false, lastOutcome: outcome });
     return outcome;
   }
@@ -88,10 +94,10 @@ function downloadIfChanged(api: Api, current: OpenCatalogue | null): Promise<Uin
   });
 }
 
-function isOffline(outcome: UpdateOutcome): boolean {
+function isUnanswered(outcome: UpdateOutcome): boolean {
   return (
     outcome.kind === 'failed' &&
     outcome.error instanceof ApiError &&
-    outcome.error.code === 'offline'
+    ['offline', 'server-down', 'wrong-reply'].includes(outcome.error.code)
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { failureText } from '../api/failureText';
+import { failureText } from '../errors/failureText';
 import { useWords } from '../i18n/useWords';
 import { Notice } from '../ui/Notice';
 

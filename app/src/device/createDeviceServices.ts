@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import type { Services } from '../services/services';
@@ -17,6 +18,7 @@ import { printer } from './printer';
 import { createPush } from './push';
 import { shareSheet } from './shareSheet';
 import { tokenStore } from './tokenStore';
+import { onUncaughtError } from './uncaughtErrors';
 import { VideoPlayer } from './VideoPlayer';
 
 export function createDeviceServices(): Services {
@@ -25,8 +27,10 @@ export function createDeviceServices(): Services {
     defaultServerUrl: Constants.expoConfig?.extra?.serverUrl ?? '',
     phoneLanguages,
     randomId: randomUUID,
+    onUncaughtError,
     clock: { now: () => new Date() },
     network,
+    disk: { freeBytes: () => Paths.availableDiskSpace },
     databases: createDatabases(),
     tokenStore,
     preferences,

@@ -1,12 +1,12 @@
 import { drizzle } from 'drizzle-orm/expo-sqlite';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseSync, SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 
 import type { Databases } from '../services/databases';
-import { deleteIfPresent, openFolder, writeWhole } from './files';
+import { deleteIfPresent, writeWhole } from './files';
 
 export function createDatabases(): Databases {
-  const folder = openFolder(Paths.document, 'databases');
+  const folder = new Directory(Paths.document, 'databases');
   const connections = new Map<string, SQLiteDatabase>();
 
   function close(name: string): void {
@@ -19,7 +19,7 @@ export function createDatabases(): Databases {
 
   return {
     open(name, logger) {
-      const connection = connections.get(name) ?? connect(name, folder.uri);
+      const connection = connections.get(name) ?? connect(name, folder);
       connections.set(name, connection);
       return drizzle(connection, { logger });
     },
@@ -34,12 +34,13 @@ export function createDatabases(): Databases {
   };
 }
 
-function connect(name: string, folderUri: string): SQLiteDatabase {
+function connect(name: string, folder: Directory): SQLiteDatabase {
+  folder.create({ idempotent: true });
   const { databasePath, options, nativeDatabase } = openDatabaseSync(
     name,
     // A shared connection is counted, and closing it may leave the file open.
     { useNewConnection: true },
-    folderUri,
+    folder.uri,
   );
   const sqlite = new StatementReusingDatabase(databasePath, options, nativeDatabase);
   sqlite.execSync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON');

@@ -1,15 +1,17 @@
-import { Directory, File } from 'expo-file-system';
-
-export function openFolder(parent: Directory, name: string): Directory {
-  const folder = new Directory(parent, name);
-  folder.create({ idempotent: true });
-  return folder;
-}
+import { File } from 'expo-file-system';
 
 /** The file takes its name only once it is whole, so a kill or a full disk leaves no half of it. */
 export function writeWhole(file: File, bytes: Uint8Array): void {
+  file.parentDirectory.create({ idempotent: true });
   const partial = new File(`${file.uri}.partial`);
-  partial.write(bytes);
+  try {
+    partial.write(bytes);
+    // Android makes one `FileChannel.write`, which stops without an error where the disk ends.
+    if (partial.size !== bytes.length) throw new Error('No space left on device');
+  } catch (error) {
+    deleteIfPresent(partial);
+    throw error;
+  }
   partial.moveSync(file, { overwrite: true });
 }
 

@@ -1,12 +1,12 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import { hexOf } from '../services/hexOf';
 import type { PhotoFiles } from '../services/photos';
-import { deleteIfPresent, openFolder, writeWhole } from './files';
+import { deleteIfPresent, writeWhole } from './files';
 
 export function createPhotoFiles(): PhotoFiles {
-  const folder = openFolder(Paths.document, 'photos');
+  const folder = new Directory(Paths.document, 'photos');
   const fileOf = (sha256: string) => new File(folder, `${sha256}.jpg`);
 
   return {

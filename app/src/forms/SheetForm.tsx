@@ -1,6 +1,7 @@
 import type { ArkErrors } from 'arktype';
 import type { ReactNode } from 'react';
 
+import { failureText } from '../errors/failureText';
 import { useWords } from '../i18n/useWords';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/layout';
@@ -24,13 +25,14 @@ export function SheetForm<Parsed>({
   onValid,
   children,
 }: Props<Parsed>): ReactNode {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const form = useShortForm({ initial, shape, send: async (parsed) => onValid(parsed) });
 
   return (
     <Column padded>
       {children(form)}
-      {form.failure && <Notice tone="error" text={t('common.saveFailed')} />}
+      {form.failure && <Notice tone="error" text={failureText(form.failure, words)} />}
       <Button kind="main" label={submitLabel ?? t('common.add')} onPress={form.submit} />
     </Column>
   );

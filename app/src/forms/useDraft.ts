@@ -1,9 +1,10 @@
 import { useRoute } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
-import { useLocalData } from '../database/localData';
+import { type LocalData, useLocalData } from '../database/localData';
 import { readDraft, removeDraft, writeDraft } from '../database/queries/drafts';
 import { inTransaction } from '../database/transaction';
+import { useErrorLog } from '../errors/useErrorLog';
 
 export type DraftOptions<Values> = {
   /** Names the draft where it is offered back. */
@@ -28,12 +29,19 @@ export type Draft<Values> = {
   isFinished(): boolean;
 };
 
+/** What a draft's write waits under while the phone is full. */
+export function draftWriteKey({ userId }: LocalData, key: string): string {
+  return `draft ${userId} ${key}`;
+}
+
 /** A form's values, written to the database as they change, under the route that shows them. */
 export function useDraft<Values extends object>(options: DraftOptions<Values>): Draft<Values> {
   const { title, farmId, editing, initial } = options;
   const local = useLocalData();
+  const { room, writeOrWait } = useErrorLog();
   const { name, params } = useRoute();
   const key = JSON.stringify([name, params]);
+  const writeKey = draftWriteKey(local, key);
   const fresh = { values: initial, baseRevision: editing?.revision ?? null, isRestored: false };
 
   const [state, setState] = useState(() => {
@@ -55,6 +63,10 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
     setState(next);
   }
 
+  function store(write: () => void): void {
+    writeOrWait(`draft ${name}`, writeKey, write);
+  }
+
   return {
     ...state,
     title,
@@ -66,17 +78,11 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
       const { baseRevision } = latest.current;
       const values = { ...latest.current.values, ...changes };
       show({ ...latest.current, values });
-      writeDraft(local.db, {
-        key,
-        route: { name, params },
-        farmId,
-        title,
-        values,
-        baseRevision,
-      });
+      const draft = { key, route: { name, params }, farmId, title, values, baseRevision };
+      store(() => writeDraft(local.db, draft));
     },
     startAgain() {
-      removeDraft(local.db, key);
+      store(() => removeDraft(local.db, key));
       show(fresh);
     },
     finish(save) {
@@ -84,6 +90,7 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
         save();
         removeDraft(local.db, key);
       });
+      room.waiting.delete(writeKey);
       isFinished.current = true;
     },
   };

@@ -1,25 +1,24 @@
 import { useRef } from 'react';
 
-import { useWords } from '../i18n/useWords';
-import { useOverlays } from '../ui/Overlays';
+import { useErrorLog } from '../errors/useErrorLog';
+import { useAttempt } from './useAttempt';
 
 /**
  * Guards a screen's Save: a double tap saves once, and a failure is shown. `save` answers whether
  * it saved, since after a refusal or a "Cancel" the button must work again.
  */
 export function useSaveOnce(): (save: () => boolean | Promise<boolean>) => Promise<void> {
-  const { t } = useWords();
-  const { confirm } = useOverlays();
+  const { room } = useErrorLog();
+  const attempt = useAttempt();
   const isSpent = useRef(false);
 
   return async (save) => {
     if (isSpent.current) return;
     isSpent.current = true;
-    try {
-      isSpent.current = await save();
-    } catch {
-      isSpent.current = false;
-      await confirm({ title: t('common.failed'), text: t('common.saveFailed') });
-    }
+
+    let isSaved = false;
+    await attempt(async () => (isSaved = await save()));
+    isSpent.current = isSaved;
+    if (isSaved) room.regain();
   };
 }

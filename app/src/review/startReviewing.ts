@@ -7,14 +7,25 @@ const restMs = 700;
 /** Between two steps, so that taps and scrolling get their turn. */
 const pauseMs = 10;
 
+const retryMs = 60_000;
+
 /** Works through the queue off the path of a save, until the function that it returns is called. */
-export function startReviewing(local: LocalData, appVersion: string): () => void {
-  const { db, changes } = local;
+export function startReviewing(
+  local: LocalData,
+  appVersion: string,
+  onError: (error: unknown) => void,
+): () => void {
+  const { changes } = local;
   const reviewNext = createReviewer(local, appVersion);
   let timer: ReturnType<typeof setTimeout> | null = setTimeout(step, restMs);
 
   function step(): void {
-    timer = reviewNext() ? setTimeout(step, pauseMs) : null;
+    try {
+      timer = reviewNext() ? setTimeout(step, pauseMs) : null;
+    } catch (error) {
+      timer = setTimeout(step, retryMs);
+      onError(error);
+    }
   }
 
   const stopListening = changes.subscribe(() => {

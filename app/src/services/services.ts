@@ -5,7 +5,7 @@ import type { DatePicker, VideoPlayer } from './nativeViews';
 import type { Camera, PhotoFiles } from './photos';
 import type { Push } from './push';
 import type { DocumentPicker, Links, Printer, ShareSheet } from './sharing';
-import type { Preferences, TokenStore } from './storage';
+import type { Disk, Preferences, TokenStore } from './storage';
 
 export type Clock = { now(): Date };
 
@@ -22,8 +22,11 @@ export type Services = {
   /** The phone's language codes, the preferred one first. */
   phoneLanguages(): string[];
   randomId(): string;
+  /** Hears what nothing caught, just before the app closes. Answers with how to stop. */
+  onUncaughtError(listener: (error: unknown) => void): () => void;
   clock: Clock;
   network: Network;
+  disk: Disk;
   databases: Databases;
   tokenStore: TokenStore;
   preferences: Preferences;

@@ -11,3 +11,5 @@ export type Preferences = {
   setItem(key: string, value: string): void;
   removeItem(key: string): void;
 };
+
+export type Disk = { freeBytes(): number };

@@ -18,15 +18,21 @@ export function FarmHomeScreen({ route, navigation }: ScreenPropsOf<'FarmHome'>)
   if (farm === null) return <GoneScreen title={t('common.errors.noAccess')} />;
 
   return (
-    <Screen title={farm.name} scrolls={false} hasTabs>
-      <HeaderBar>
-        <HeaderBarButton
-          icon={campaign.status === 'closed' ? 'lock-outline' : 'calendar-range'}
-          label={t('campaigns.named', { year: campaign.year })}
-          onPress={() => navigation.navigate('CampaignList', { farmId, campaignId: campaign.id })}
-        />
-        <SyncStatus farmId={farmId} />
-      </HeaderBar>
+    <Screen
+      title={farm.name}
+      scrolls={false}
+      hasTabs
+      subheader={
+        <HeaderBar>
+          <HeaderBarButton
+            icon={campaign.status === 'closed' ? 'lock-outline' : 'calendar-range'}
+            label={t('campaigns.named', { year: campaign.year })}
+            onPress={() => navigation.navigate('CampaignList', { farmId, campaignId: campaign.id })}
+          />
+          <SyncStatus farmId={farmId} />
+        </HeaderBar>
+      }
+    >
       <FarmTabs key={farmId} farm={farm} campaign={campaign} />
     </Screen>
   );

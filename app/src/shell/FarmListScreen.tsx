@@ -34,11 +34,13 @@ export function FarmListScreen(): ReactNode {
         { icon: 'help-circle-outline', label: t('farms.help'), onPress: () => navigate('Help') },
         { icon: 'cog-outline', label: t('account.settings'), onPress: () => navigate('Settings') },
       ]}
+      subheader={
+        <HeaderBar>
+          <SyncStatus />
+        </HeaderBar>
+      }
       footer={<Button kind="main" icon="plus" {...first} />}
     >
-      <HeaderBar>
-        <SyncStatus />
-      </HeaderBar>
       <FarmList
         footer={<Button kind="plain" {...second} />}
         renderHeader={(farmCount) => (

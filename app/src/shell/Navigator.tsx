@@ -32,7 +32,9 @@ export function Navigator({ screens, firstScreen, children }: Props): ReactNode 
     <NavigationContainer theme={{ ...DefaultTheme, colors }}>
       <Stack.Navigator
         initialRouteName={firstScreen}
-        screenLayout={(screen) => <CrashBoundary>{screen.children}</CrashBoundary>}
+        screenLayout={(screen) => (
+          <CrashBoundary name={screen.route.name}>{screen.children}</CrashBoundary>
+        )}
         screenOptions={{
           title: '',
           headerTintColor: onHeader,

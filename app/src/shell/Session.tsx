@@ -7,6 +7,7 @@ import { credentialsOf } from '../api/credentials';
 import { SignedInContext, useServerUrl, useUpdateProfile, useUser } from '../api/signedIn';
 import { CatalogueProvider } from '../catalogue/CatalogueProvider';
 import { LocalDataContext, openLocalData } from '../database/localData';
+import { useErrorLog } from '../errors/useErrorLog';
 import { SupportSender } from '../features/help/SupportSender';
 import { PushListener } from '../features/messages/PushListener';
 import { WelcomeScreen } from '../features/sign-in/WelcomeScreen';
@@ -64,8 +65,9 @@ function useLanguageOnServer(): void {
   const { language } = useWords();
   const isKnown = useUser().language === language;
   const updateProfile = useUpdateProfile();
+  const { note } = useErrorLog();
 
   useEffect(() => {
-    if (!isKnown) updateProfile({ language }).catch(() => undefined);
-  }, [isKnown, language, updateProfile]);
+    if (!isKnown) updateProfile({ language }).catch((error) => note('language', error));
+  }, [isKnown, language, updateProfile, note]);
 }

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useAccountStore } from '../api/account';
 import { useApi } from '../api/signedIn';
 import { useLocalData } from '../database/localData';
+import { useErrorLog } from '../errors/useErrorLog';
 import { useServices } from '../services/services';
 import type { SyncStatus } from './status';
 import { createSyncer, type Syncer } from './syncer';
@@ -20,7 +21,10 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
   const local = useLocalData();
   const api = useApi();
   const account = useAccountStore();
-  const [syncer] = useState(() => createSyncer({ local, api, photoFiles }));
+  const { note } = useErrorLog();
+  const [syncer] = useState(() =>
+    createSyncer({ local, api, photoFiles }, (error) => note('sync', error)),
+  );
 
   useEffect(() => {
     const sync = () => void syncer.syncNow();

@@ -1,7 +1,9 @@
 import { ApiError } from '../api/client';
+import { saysDiskIsFull } from '../errors/causes';
 
-/** "Failed" is a fault of the phone itself, such as a full disk. */
-export type SyncFailure = 'offline' | 'signed-out' | 'update-needed' | 'failed';
+/** "Server" is any answer that is no use. "Failed" is any fault of the phone but a full disk. */
+export type SyncFailure =
+  'offline' | 'signed-out' | 'update-needed' | 'server' | 'phone-full' | 'failed';
 
 export type SyncStatus = {
   isSyncing: boolean;
@@ -16,6 +18,8 @@ export type SyncStatus = {
 };
 
 export function failureOf(error: unknown): SyncFailure {
-  if (!(error instanceof ApiError)) return 'failed';
-  return error.code === 'signed-out' || error.code === 'update-needed' ? error.code : 'offline';
+  if (!(error instanceof ApiError)) return saysDiskIsFull(error) ? 'phone-full' : 'failed';
+
+  const { code } = error;
+  return code === 'offline' || code === 'signed-out' || code === 'update-needed' ? code : 'server';
 }

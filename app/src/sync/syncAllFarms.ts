@@ -88,6 +88,6 @@ async function syncEach(
 }
 
 function isOfEveryFarm(error: unknown): boolean {
-  const codes = ['offline', 'signed-out', 'update-needed', 'too-many-requests'];
+  const codes = ['offline', 'server-down', 'signed-out', 'update-needed', 'too-many-requests'];
   return error instanceof ApiError && codes.includes(error.code);
 }

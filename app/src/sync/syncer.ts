@@ -20,7 +20,7 @@ const firstRetryMs = 5000;
 const slowestRetryMs = 300_000;
 
 /** Runs one sync at a time, and tries again ever more slowly while they fail. */
-export function createSyncer(services: SyncServices): Syncer {
+export function createSyncer(services: SyncServices, onError?: (error: unknown) => void): Syncer {
   const { local } = services;
   const status = createStatus(readLastSync(local.db));
   const redraws = createRedraws(local, () => isStopped);
@@ -44,12 +44,17 @@ export function createSyncer(services: SyncServices): Syncer {
 
     clearTimeout(retry);
     status.setState({ isSyncing: true });
-    const failure = await syncAndNoteTime().then(() => null, failureOf);
+    const failure = await syncAndNoteTime().then(() => null, report);
     if (isStopped) return;
 
     redraws.flush();
     status.setState({ isSyncing: false, download: null, failure });
     planRetry(failure);
+  }
+
+  function report(error: unknown): SyncFailure {
+    if (!isStopped) onError?.(error);
+    return failureOf(error);
   }
 
   async function syncAndNoteTime(): Promise<void> {
@@ -60,7 +65,7 @@ export function createSyncer(services: SyncServices): Syncer {
   }
 
   function planRetry(failure: SyncFailure | null): void {
-    const mayPass = failure === 'offline' || failure === 'failed';
+    const mayPass = failure !== null && failure !== 'signed-out' && failure !== 'update-needed';
     if (mayPass) retry = setTimeout(syncNow, retryMs);
     retryMs = mayPass ? Math.min(retryMs * 2, slowestRetryMs) : firstRetryMs;
   }

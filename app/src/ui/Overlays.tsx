@@ -1,15 +1,15 @@
-import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { createContext, type ReactNode, use, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
-import { QuestionDialog, type Question } from './QuestionDialog';
+import { type Question, QuestionDialog } from './QuestionDialog';
 import { radius, space } from './theme';
 
 type OverlayControls = {
   /** True when the user agrees. */
   confirm(question: Question): Promise<boolean>;
-  /** A few words that leave by themselves. */
-  toast(text: string): void;
+  /** A few words that leave by themselves. Null takes them back. */
+  toast(text: string | null): void;
   /** Hides the screen from screen readers until the function that it returns is called. */
   cover(): () => void;
 };

@@ -1,5 +1,5 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
-import { type ReactNode, type Ref, use } from 'react';
+import { createContext, type ReactNode, type Ref, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,11 +21,15 @@ export type ScreenProps = {
   children: ReactNode;
 };
 
+/** A notice for every screen to show under its header, where no keyboard or scrolling hides it. */
+export const ScreenNoticeContext = createContext<ReactNode>(null);
+
 export function Screen(props: ScreenProps): ReactNode {
   const { title, headerActions, footer, hasTabs, scrolls = true, scrollRef, children } = props;
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const headerHeight = use(HeaderHeightContext) ?? 0;
+  const notice = use(ScreenNoticeContext);
   const ground = footer || hasTabs ? colors.surface : colors.background;
   useHeader(title, headerActions);
 
@@ -39,6 +43,7 @@ export function Screen(props: ScreenProps): ReactNode {
       >
         {props.subheader}
         <View style={[styles.fill, { backgroundColor: colors.background }]}>
+          {notice && <View style={styles.notice}>{notice}</View>}
           {scrolls ? (
             <ScrollView
               ref={scrollRef}
@@ -61,6 +66,7 @@ export function Screen(props: ScreenProps): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  notice: { paddingHorizontal: space.large, paddingVertical: space.small },
   content: { flexGrow: 1, gap: space.large, padding: space.large },
   footer: {
     gap: space.small,

@@ -2,6 +2,7 @@ import { fitPhotoSize } from '@notebook/domain/photos/photo';
 import { randomUUID } from 'node:crypto';
 import { View } from 'react-native';
 
+import { createTestDisk } from './disk';
 import { createTestNetwork } from './network';
 import {
   createMemoryDatabases,
@@ -20,8 +21,10 @@ export function createTestPhone(server, { language = 'en' } = {}) {
     defaultServerUrl: server.url,
     phoneLanguages: () => [language],
     randomId: randomUUID,
+    onUncaughtError: jest.fn(() => () => {}),
     clock: server.clock,
     network: createTestNetwork(),
+    disk: createTestDisk(),
     databases: createMemoryDatabases(),
     tokenStore: createMemoryTokenStore(),
     preferences: createMemoryPreferences(),

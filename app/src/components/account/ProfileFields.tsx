@@ -2,8 +2,8 @@ import { type AccountType, accountTypes } from '@notebook/domain/access/accountT
 import { type Profile, profileShape } from '@notebook/domain/api/account';
 import type { ReactNode } from 'react';
 
-import { failureText } from '../../api/failureText';
 import { useUpdateProfile, useUser } from '../../api/signedIn';
+import { failureText } from '../../errors/failureText';
 import { type ShortForm, useShortForm } from '../../forms/useShortForm';
 import { useWords } from '../../i18n/useWords';
 import { ChoiceField } from '../../ui/fields/ChoiceField';

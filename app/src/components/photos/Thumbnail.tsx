@@ -2,8 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
+import { ApiError } from '../../api/client';
 import { useApi } from '../../api/signedIn';
-import { useWords } from '../../i18n/useWords';
+import { failureText } from '../../errors/failureText';
+import { useAttempt } from '../../forms/useAttempt';
+import { useWords, type Words } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import { downloadPhoto, type PhotoFile } from '../../sync/downloadPhoto';
 import { Button } from '../../ui/Button';
@@ -18,9 +21,11 @@ type Props = { photo: PhotoFile; number: number; onRemove?(): void };
 
 /** Fetches the file when it is first looked at, and opens it large. */
 export function Thumbnail({ photo, number, onRemove }: Props): ReactNode {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const api = useApi();
   const { photoFiles, shareSheet } = useServices();
+  const attempt = useAttempt();
   const backgroundColor = useColors().surfaceVariant;
   const [isOpen, setOpen] = useState(false);
   const label = t('photos.numbered', { number });
@@ -50,11 +55,17 @@ export function Thumbnail({ photo, number, onRemove }: Props): ReactNode {
           <View style={styles.fill}>
             {uri && <Image source={{ uri }} resizeMode="contain" style={styles.fill} />}
             {file.isPending && <LoadingState />}
-            {file.isError && <FailedState text={t('photos.notHere')} onRetry={file.refetch} />}
+            {file.isError && (
+              <FailedState text={whyMissing(file.error, words)} onRetry={file.refetch} />
+            )}
           </View>
           <Column padded gap="small">
             {uri && (
-              <Button icon="share-variant-outline" label={t('photos.share')} onPress={share} />
+              <Button
+                icon="share-variant-outline"
+                label={t('photos.share')}
+                onPress={() => attempt(share)}
+              />
             )}
             {onRemove && (
               <Button kind="plain" danger label={t('photos.remove')} onPress={onRemove} />
@@ -64,6 +75,11 @@ export function Thumbnail({ photo, number, onRemove }: Props): ReactNode {
       )}
     </>
   );
+}
+
+function whyMissing(error: Error, words: Words): string {
+  const isOnItsWay = error instanceof ApiError && ['offline', 'not-found'].includes(error.code);
+  return isOnItsWay ? words.t('photos.notHere') : failureText(error, words);
 }
 
 const styles = StyleSheet.create({

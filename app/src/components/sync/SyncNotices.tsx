@@ -8,6 +8,7 @@ import { readFarmSyncs } from '../../database/queries/farmSyncs';
 import { countStuckChanges } from '../../database/queries/outbox';
 import type { FarmSync } from '../../database/tables/farmSyncs';
 import { useFarmQuery, useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import { useSyncStatus } from '../../sync/SyncProvider';
 import { Notice } from '../../ui/Notice';
@@ -55,6 +56,7 @@ function FarmNotice({ farmId, lostName }: FarmSync): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
   const local = useLocalData();
+  const attempt = useAttempt();
   const name = useRow('farms', farmId)?.name ?? (lostName || t('sync.aFarm'));
 
   if (lostName === null) {
@@ -62,7 +64,10 @@ function FarmNotice({ farmId, lostName }: FarmSync): ReactNode {
     return <Notice tone="warning" text={t('sync.reviewAdvisors', { name })} actions={[review]} />;
   }
 
-  const dismiss = { label: t('common.dismiss'), onPress: () => forgetLostFarm(local.db, farmId) };
+  const dismiss = {
+    label: t('common.dismiss'),
+    onPress: () => attempt(() => forgetLostFarm(local.db, farmId)),
+  };
   const hasWorkKept = countStuckChanges(local.db, farmId) > 0;
   return (
     <Notice

@@ -24,10 +24,8 @@ export function useSyncSummary(farmId?: string): { icon: IconName; label: string
     return { icon: 'cloud-download-outline', label: t('sync.downloading', download) };
   if (count > 0) return { icon: 'cloud-upload-outline', label: t('sync.waiting', { count }) };
   if (isSyncing) return { icon: 'sync', label: t('sync.syncing') };
-  if (failure)
-    return {
-      icon: 'cloud-off-outline',
-      label: t(failure === 'offline' ? 'sync.offline' : 'sync.notSynced'),
-    };
+  if (failure === 'offline') return { icon: 'cloud-off-outline', label: t('sync.offline') };
+  if (failure === 'server') return { icon: 'cloud-alert-outline', label: t('sync.serverFault') };
+  if (failure) return { icon: 'cloud-alert-outline', label: t('sync.notSynced') };
   return { icon: 'cloud-check-outline', label: t('sync.upToDate') };
 }

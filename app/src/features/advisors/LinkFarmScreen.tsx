@@ -4,8 +4,8 @@ import { type } from 'arktype';
 import type { ReactNode } from 'react';
 
 import { ApiError } from '../../api/client';
-import { failureText } from '../../api/failureText';
 import { useApi, useUser } from '../../api/signedIn';
+import { failureText } from '../../errors/failureText';
 import { useShortForm } from '../../forms/useShortForm';
 import { useWords, type Words } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMembers } from '../../components/farms/useMembers';
 import { useLocalData } from '../../database/localData';
 import { updateRow } from '../../database/saveRow';
+import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { space } from '../../ui/theme';
@@ -15,6 +16,7 @@ export function CampaignActions({ campaign }: { campaign: Campaign }): ReactNode
   const local = useLocalData();
   const { navigate } = useNavigation();
   const { may } = useMembers(campaign.farmId);
+  const attempt = useAttempt();
   const place = { farmId: campaign.farmId, campaignId: campaign.id };
   const isClosed = campaign.status === 'closed';
 
@@ -33,7 +35,7 @@ export function CampaignActions({ campaign }: { campaign: Campaign }): ReactNode
           icon="lock-open-variant-outline"
           label={t('campaigns.reopen')}
           disabled={!may('reopen-campaign')}
-          onPress={() => updateRow(local, 'campaigns', campaign, { status: 'open' })}
+          onPress={() => attempt(() => updateRow(local, 'campaigns', campaign, { status: 'open' }))}
         />
       ) : (
         <Button

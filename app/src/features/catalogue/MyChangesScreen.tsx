@@ -6,6 +6,7 @@ import { type MyChange, useMyChanges } from '../../catalogue/useMyChanges';
 import { useLocalData } from '../../database/localData';
 import { markSeen } from '../../database/queries/seenChanges';
 import { joinParts } from '../../describe/recordWords';
+import { useErrorLog } from '../../errors/useErrorLog';
 import { useWords } from '../../i18n/useWords';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
@@ -18,15 +19,15 @@ import { Text } from '../../ui/Text';
 export function MyChangesScreen(): ReactNode {
   const { t } = useWords();
   const local = useLocalData();
-  const { changes, unseenCount } = useMyChanges();
+  const errorLog = useErrorLog();
+  const { changes } = useMyChanges();
+  // As text, so that a write that fails is not tried again at every redraw.
+  const unseenKeys = changes.flatMap(({ key, isSeen }) => (isSeen ? [] : key)).join('\n');
 
   useEffect(() => {
-    if (unseenCount === 0) return;
-    markSeen(
-      local.db,
-      changes.map(({ key }) => key),
-    );
-  }, [local, changes, unseenCount]);
+    if (unseenKeys === '') return;
+    errorLog.attempt('seen changes', () => markSeen(local.db, unseenKeys.split('\n')));
+  }, [local, errorLog, unseenKeys]);
 
   return (
     <Screen title={t('changes.title')} scrolls={false}>

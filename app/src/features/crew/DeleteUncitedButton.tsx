@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useLocalData } from '../../database/localData';
 import { isCited } from '../../database/queries/citations';
 import { deleteRow } from '../../database/saveRow';
+import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { useOverlays } from '../../ui/Overlays';
@@ -21,6 +22,7 @@ export function DeleteUncitedButton({ table, row, finish }: Props): ReactNode {
   const local = useLocalData();
   const navigation = useNavigation();
   const { confirm } = useOverlays();
+  const attempt = useAttempt();
   const { name } = row;
 
   async function askToDelete(): Promise<void> {
@@ -38,5 +40,7 @@ export function DeleteUncitedButton({ table, row, finish }: Props): ReactNode {
     navigation.goBack();
   }
 
-  return <Button kind="plain" danger label={t('common.delete')} onPress={askToDelete} />;
+  return (
+    <Button kind="plain" danger label={t('common.delete')} onPress={() => attempt(askToDelete)} />
+  );
 }

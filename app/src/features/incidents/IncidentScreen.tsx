@@ -17,6 +17,7 @@ import { updateRow } from '../../database/saveRow';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { describePlanting } from '../../describe/plotWords';
 import { joinParts } from '../../describe/recordWords';
+import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useServices } from '../../services/services';
@@ -109,16 +110,16 @@ function ClosingButtons({
 }): ReactNode {
   const { t } = useWords();
   const local = useLocalData();
+  const attempt = useAttempt();
   const isOver = incident.status === 'closed';
+  const status = isOver ? 'open' : 'closed';
 
   return (
     <>
       <Button
         label={t(isOver ? 'incidents.reopen' : 'incidents.close')}
         disabled={disabled}
-        onPress={() =>
-          updateRow(local, 'incidents', incident, { status: isOver ? 'open' : 'closed' })
-        }
+        onPress={() => attempt(() => updateRow(local, 'incidents', incident, { status }))}
       />
       <DeleteButton
         title={t('incidents.deleteTitle')}

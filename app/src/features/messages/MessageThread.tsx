@@ -8,6 +8,7 @@ import { useMembers } from '../../components/farms/useMembers';
 import { useLocalData } from '../../database/localData';
 import { markRead, readReaders, readThread } from '../../database/queries/messages';
 import { useFarmQuery } from '../../database/useLiveQuery';
+import { useErrorLog } from '../../errors/useErrorLog';
 import { useWords } from '../../i18n/useWords';
 import { EmptyState } from '../../ui/states';
 import { space } from '../../ui/theme';
@@ -21,6 +22,7 @@ export function MessageThread({ farmId }: { farmId: string }): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
   const local = useLocalData();
+  const errorLog = useErrorLog();
   const isFocused = useIsFocused();
   const { nameOf } = useMembers(farmId);
   const [limit, setLimit] = useState(messagesPerPage);
@@ -36,8 +38,8 @@ export function MessageThread({ farmId }: { farmId: string }): ReactNode {
   const newestSerial = thread.find((message) => !isOwn(message))?.serial ?? 0;
 
   useEffect(() => {
-    if (isFocused) markRead(local, farmId, newestSerial);
-  }, [local, farmId, newestSerial, isFocused]);
+    if (isFocused) errorLog.attempt('read marker', () => markRead(local, farmId, newestSerial));
+  }, [local, errorLog, farmId, newestSerial, isFocused]);
 
   const invite = { label: t('advisors.invite'), onPress: () => navigate('Advisors', { farmId }) };
 

@@ -6,6 +6,7 @@ import { useLocalData } from '../../database/localData';
 import { hasSharedFarm } from '../../database/queries/members';
 import { readRow } from '../../database/readRows';
 import { useLiveQuery } from '../../database/useLiveQuery';
+import { useErrorLog } from '../../errors/useErrorLog';
 import { useServices } from '../../services/services';
 import { useSync, useSyncStatus } from '../../sync/SyncProvider';
 import { registerForPush, useAskForAlerts } from './pushToken';
@@ -41,14 +42,16 @@ export function PushListener(): ReactNode {
 function usePushToken(): void {
   const { push } = useServices();
   const api = useApi();
+  const { note } = useErrorLog();
   const askForAlerts = useAskForAlerts();
   const sharesAFarm = useLiveQuery(hasSharedFarm, useUser().id);
   // A token belongs to a sign-in, so it is sent whenever the server starts answering this phone.
   const isAnswered = useSyncStatus(({ failure }) => failure === null);
 
   useEffect(() => {
-    if (isAnswered) registerForPush(push, api, { mayAsk: false }).catch(() => undefined);
-  }, [push, api, isAnswered]);
+    if (isAnswered)
+      registerForPush(push, api, { mayAsk: false }).catch((error) => note('push', error));
+  }, [push, api, note, isAnswered]);
 
   useEffect(() => {
     if (sharesAFarm) askForAlerts();

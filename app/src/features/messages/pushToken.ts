@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 
 import type { Api } from '../../api/client';
 import { useApi } from '../../api/signedIn';
+import { useErrorLog } from '../../errors/useErrorLog';
 import type { Push } from '../../services/push';
 import { useServices } from '../../services/services';
 
@@ -29,11 +30,12 @@ const askedKey = 'asked-for-alerts';
 export function useAskForAlerts(): () => void {
   const { push, preferences } = useServices();
   const api = useApi();
+  const errorLog = useErrorLog();
 
   return useCallback(() => {
     if (preferences.getItem(askedKey) !== null) return;
-    preferences.setItem(askedKey, 'yes');
+    errorLog.writeOrWait('preferences', askedKey, () => preferences.setItem(askedKey, 'yes'));
     // With no signal, the token is sent when there is some. E-mail and the app show alerts anyway.
-    registerForPush(push, api, { mayAsk: true }).catch(() => undefined);
-  }, [push, preferences, api]);
+    registerForPush(push, api, { mayAsk: true }).catch((error) => errorLog.note('push', error));
+  }, [push, preferences, api, errorLog]);
 }

@@ -12,6 +12,7 @@ import { readTrapCounts } from '../../database/queries/traps';
 import { deleteRow } from '../../database/saveRow';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
+import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { Button, IconButton } from '../../ui/Button';
@@ -83,6 +84,7 @@ function CountRow({ reading }: { reading: Reading<TrapCount> }): ReactNode {
   const { t, format } = useWords();
   const local = useLocalData();
   const { confirm } = useOverlays();
+  const attempt = useAttempt();
   const { count } = reading;
   const rate = catchesPerTrapAndDay([reading]);
   const catches = t('monitoring.catchCount', { count: count.count });
@@ -95,7 +97,7 @@ function CountRow({ reading }: { reading: Reading<TrapCount> }): ReactNode {
       agreeLabel: t('common.delete'),
       danger: true,
     });
-    if (agreed) deleteRow(local, 'trap_counts', count);
+    if (agreed) await attempt(() => deleteRow(local, 'trap_counts', count));
   }
 
   return (

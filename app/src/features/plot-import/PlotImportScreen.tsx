@@ -3,8 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
 import { ApiError } from '../../api/client';
-import { failureText } from '../../api/failureText';
 import { useApi } from '../../api/signedIn';
+import { failureText } from '../../errors/failureText';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useServices } from '../../services/services';

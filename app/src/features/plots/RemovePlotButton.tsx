@@ -6,6 +6,7 @@ import { useLocalData } from '../../database/localData';
 import { isCited } from '../../database/queries/citations';
 import { deleteRow, updateRow } from '../../database/saveRow';
 import { useFarmQuery } from '../../database/useLiveQuery';
+import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { useOverlays } from '../../ui/Overlays';
@@ -18,6 +19,7 @@ export function RemovePlotButton({ plot, finish }: Props): ReactNode {
   const local = useLocalData();
   const navigation = useNavigation();
   const { confirm } = useOverlays();
+  const attempt = useAttempt();
   const hasRecords = useFarmQuery(isCited, plot.farmId, plot.id);
   const label = hasRecords ? t('plots.archive') : t('plots.delete');
 
@@ -40,6 +42,7 @@ export function RemovePlotButton({ plot, finish }: Props): ReactNode {
     );
   }
 
-  if (plot.archived) return <Button kind="plain" label={t('plots.restore')} onPress={restore} />;
-  return <Button kind="plain" danger label={label} onPress={remove} />;
+  if (plot.archived)
+    return <Button kind="plain" label={t('plots.restore')} onPress={() => attempt(restore)} />;
+  return <Button kind="plain" danger label={label} onPress={() => attempt(remove)} />;
 }

@@ -22,6 +22,7 @@ import { useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { factsOfRecord } from '../../describe/factsOfRecord';
 import { namePlots } from '../../describe/plotWords';
 import { summaryOfRecord } from '../../describe/summaryOfRecord';
+import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
@@ -102,8 +103,9 @@ function EndGrazingButton({ grazing }: { grazing: Grazing }): ReactNode {
   const { t } = useWords();
   const local = useLocalData();
   const today = useToday();
+  const attempt = useAttempt();
   if (grazing.endDate !== null || today < grazing.date) return null;
 
-  const end = () => updateRow(local, 'records', grazing, { endDate: today });
+  const end = () => attempt(() => updateRow(local, 'records', grazing, { endDate: today }));
   return <Button icon="gate" label={t('records.endGrazing')} onPress={end} />;
 }

@@ -3,10 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { failureText } from '../../api/failureText';
-import { useApi, useSignOut } from '../../api/signedIn';
+import { useApi } from '../../api/signedIn';
+import { useSignOut } from '../../components/account/useSignOut';
 import { useLocalData } from '../../database/localData';
 import { countUnsent } from '../../database/queries/outbox';
+import { failureText } from '../../errors/failureText';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';

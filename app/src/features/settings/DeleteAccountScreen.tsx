@@ -4,10 +4,11 @@ import { type ReactNode, useState } from 'react';
 
 import { useAccountStore } from '../../api/account';
 import { forgetSignIn } from '../../api/credentials';
-import { failureText } from '../../api/failureText';
 import { useApi, useUser } from '../../api/signedIn';
 import { eraseLocalData } from '../../database/eraseLocalData';
 import { useLocalData } from '../../database/localData';
+import { failureText } from '../../errors/failureText';
+import { useErrorLog } from '../../errors/useErrorLog';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useServices } from '../../services/services';
@@ -22,16 +23,18 @@ export function DeleteAccountScreen({ navigation }: ScreenPropsOf<'DeleteAccount
   const { t } = words;
   const { tokenStore, photoFiles } = useServices();
   const { db } = useLocalData();
-  const { email } = useUser();
+  const { id, email } = useUser();
   const account = useAccountStore();
   const api = useApi();
+  const errorLog = useErrorLog();
   const [typed, setTyped] = useState('');
 
   const deletion = useMutation({
     async mutationFn() {
       await api.json({ method: 'DELETE', path: '/me' }, doneShape);
+      errorLog.erase();
       await forgetSignIn({ account, tokenStore });
-      eraseLocalData(db, photoFiles);
+      errorLog.writeOrWait('erasing', `erase ${id}`, () => eraseLocalData(db, photoFiles));
     },
   });
 

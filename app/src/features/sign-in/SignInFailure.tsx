@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ApiError } from '../../api/client';
-import { failureText } from '../../api/failureText';
+import { failureText } from '../../errors/failureText';
 import { useWords } from '../../i18n/useWords';
 import { Notice } from '../../ui/Notice';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { useSignOut } from '../../api/signedIn';
 import { ProfileFields, useProfileForm } from '../../components/account/ProfileFields';
+import { useSignOut } from '../../components/account/useSignOut';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';

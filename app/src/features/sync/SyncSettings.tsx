@@ -7,17 +7,19 @@ import { useWords } from '../../i18n/useWords';
 import { useSync, useSyncStatus } from '../../sync/SyncProvider';
 import { Button } from '../../ui/Button';
 import { Facts } from '../../ui/Facts';
+import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 
 export function SyncSettings(): ReactNode {
   const { t, format } = useWords();
   const { syncNow } = useSync();
-  const { isSyncing, lastSyncedAt } = useSyncStatus((status) => status);
+  const { isSyncing, lastSyncedAt, failure } = useSyncStatus((status) => status);
   const { label } = useSyncSummary();
 
   return (
     <Section title={t('sync.title')}>
       <SyncNotices />
+      {failure === 'server' && <Notice tone="warning" text={t('sync.serverFaultText')} />}
       <Facts
         facts={[
           fact(t('sync.state'), label),

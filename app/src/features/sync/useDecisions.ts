@@ -5,6 +5,7 @@ import type { OutboxChange } from '../../database/tables/outbox';
 import { factsOfVersion } from '../../describe/factsOfVersion';
 import { headlineOf } from '../../describe/headlineOf';
 import { joinParts } from '../../describe/recordWords';
+import { useAttempt } from '../../forms/useAttempt';
 import { useWords, type Words } from '../../i18n/useWords';
 import type { Database } from '../../services/databases';
 import { useServices } from '../../services/services';
@@ -20,13 +21,14 @@ export function useDecisions(changes: OutboxChange[]): Decisions {
   const local = useLocalData();
   const { shareSheet } = useServices();
   const { confirm } = useOverlays();
+  const attempt = useAttempt();
   const unclaimed = changes.filter(
     ({ obstacle, farmId }) => obstacle?.kind === 'unclaimed' && !isFarmLost(local.db, farmId),
   );
 
   return {
     canAdopt: unclaimed.length > 0,
-    adopt: () => adoptChanges(local, unclaimed),
+    adopt: () => attempt(() => adoptChanges(local, unclaimed)),
     share: () =>
       shareSheet.shareText(changes.map((change) => textOf(local.db, change, words)).join('\n\n')),
     async discard() {
@@ -35,7 +37,7 @@ export function useDecisions(changes: OutboxChange[]): Decisions {
         text: t('sync.discardText'),
       };
       if (await confirm({ ...question, agreeLabel: t('common.discard'), danger: true }))
-        discardChanges(local, changes);
+        await attempt(() => discardChanges(local, changes));
     },
   };
 }

@@ -8,7 +8,6 @@ const en = {
   updated: 'Catalogue updated',
   unchanged: 'The server has no newer catalogue',
   notUpdated: 'The catalogue was not updated',
-  notStored: 'It could not be stored. Check that the phone has free space, and try again.',
   serverHasNone: 'The server has none to send. Tell whoever runs it.',
   download: 'Download',
   downloading: 'Downloading the product catalogue…',
@@ -33,8 +32,6 @@ const es: typeof en = {
   updated: 'Catálogo actualizado',
   unchanged: 'El servidor no tiene un catálogo más reciente',
   notUpdated: 'El catálogo no se ha actualizado',
-  notStored:
-    'No se ha podido guardar. Comprueba que el móvil tiene espacio libre y vuelve a intentarlo.',
   serverHasNone: 'El servidor no tiene ninguno. Avisa a quien lo administra.',
   download: 'Descargar',
   downloading: 'Descargando el catálogo de productos…',

@@ -36,8 +36,6 @@ const en = {
   whichNumber: '“{{text}}” can be read two ways. Which do you mean?',
   chooseReading: 'Choose below which number you mean.',
   digitsOnly: 'Type a whole number, in digits only.',
-  saveFailed:
-    'It could not be saved. What you typed is still here: check that the phone has free space, and try again.',
   draftRestored: 'This is what you had not saved yet.',
   startAgain: 'Start again',
   unfinished: 'Not saved yet: {{title}}',
@@ -45,9 +43,19 @@ const en = {
   goneText: 'It was deleted, or you no longer have access to its farm.',
   crashed: 'This screen has failed',
   crashedText: 'All that you saved is safe on this phone.',
+  crashedFullText:
+    'The phone is full. Delete some videos or other apps, and try again. All that you saved is safe.',
+  notOpened: 'The notebook could not be opened',
+  phoneFull: 'The phone is full',
+  phoneFullText: 'To go on saving, delete some videos or other apps.',
   someone: 'Another user',
   errors: {
     offline: 'This needs a connection. Check your signal and try again.',
+    serverDown: 'The server is not working just now. Try again later.',
+    wrongReply:
+      'The app cannot read the server’s answer. Try again later, or tell whoever runs the server.',
+    phoneFull: 'The phone is full. Delete some videos or other apps, and try again.',
+    phone: 'Something failed on this phone. Try again, and if it goes on, write to support.',
     signedOut: 'Sign in again to do this.',
     tooManyRequests: 'Too many tries. Wait a while and try again.',
     updateNeeded: 'Update the app to go on using this server.',
@@ -94,8 +102,6 @@ const es: typeof en = {
   whichNumber: '«{{text}}» se puede leer de dos formas. ¿Cuál quieres decir?',
   chooseReading: 'Elige abajo qué número quieres decir.',
   digitsOnly: 'Escribe un número entero, solo con cifras.',
-  saveFailed:
-    'No se ha podido guardar. Lo escrito sigue aquí: comprueba que el móvil tiene espacio libre y vuelve a intentarlo.',
   draftRestored: 'Esto es lo que tenías sin guardar.',
   startAgain: 'Empezar de nuevo',
   unfinished: 'Sin guardar: {{title}}',
@@ -103,9 +109,19 @@ const es: typeof en = {
   goneText: 'Se ha eliminado, o ya no tienes acceso a su explotación.',
   crashed: 'Esta pantalla ha fallado',
   crashedText: 'Todo lo que guardaste sigue a salvo en este móvil.',
+  crashedFullText:
+    'El móvil está lleno. Borra vídeos u otras aplicaciones y vuelve a intentarlo. Todo lo que guardaste sigue a salvo.',
+  notOpened: 'No se ha podido abrir el cuaderno',
+  phoneFull: 'El móvil está lleno',
+  phoneFullText: 'Para seguir guardando, borra vídeos u otras aplicaciones.',
   someone: 'Otro usuario',
   errors: {
     offline: 'Para esto hace falta conexión. Comprueba la cobertura y vuelve a intentarlo.',
+    serverDown: 'El servidor no funciona en este momento. Inténtalo más tarde.',
+    wrongReply:
+      'La aplicación no entiende la respuesta del servidor. Inténtalo más tarde o avisa a quien lo gestiona.',
+    phoneFull: 'El móvil está lleno. Borra vídeos u otras aplicaciones y vuelve a intentarlo.',
+    phone: 'Algo ha fallado en este móvil. Vuelve a intentarlo y, si se repite, escribe a soporte.',
     signedOut: 'Vuelve a iniciar sesión para hacerlo.',
     tooManyRequests: 'Demasiados intentos. Espera un rato y vuelve a probar.',
     updateNeeded: 'Actualiza la aplicación para seguir usando este servidor.',

@@ -9,7 +9,7 @@ const en = {
   register: 'Register',
   allRegisters: 'All of them, in a ZIP file',
   share: 'Export and share',
-  failed: 'The file could not be made. Check that the phone has free space, and try again.',
+  failed: 'The file could not be made. Try again.',
   many: 'Export notebooks',
   progress: 'Exporting: {{done}} of {{total}}',
   noCampaign: 'Not exported: it has no campaign {{year}}.',
@@ -60,8 +60,7 @@ const es: typeof en = {
   register: 'Registro',
   allRegisters: 'Todos, en un archivo ZIP',
   share: 'Exportar y compartir',
-  failed:
-    'No se ha podido crear el archivo. Comprueba que hay espacio libre y vuelve a intentarlo.',
+  failed: 'No se ha podido crear el archivo. Vuelve a intentarlo.',
   many: 'Exportar cuadernos',
   progress: 'Exportando: {{done}} de {{total}}',
   noCampaign: 'No exportada: no tiene campaña {{year}}.',

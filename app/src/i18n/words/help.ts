@@ -7,6 +7,8 @@ const en = {
   supportText: 'Ask about the app, or about a new rule. The answer comes to {{email}}.',
   subject: 'Subject',
   question: 'Your question',
+  errorsGoToo: 'The app’s last errors go with your question. They hold nothing from your notebook.',
+  seeErrors: 'See the errors',
   queued: 'It is sent as soon as there is signal',
   sent: 'Sent',
   history: 'History of catalogue changes',
@@ -22,6 +24,9 @@ const es: typeof en = {
     'Pregunta por la aplicación o por una norma nueva. La respuesta llegará a {{email}}.',
   subject: 'Asunto',
   question: 'Tu consulta',
+  errorsGoToo:
+    'Con tu consulta se envían los últimos errores de la aplicación. No contienen nada de tu cuaderno.',
+  seeErrors: 'Ver los errores',
   queued: 'Se envía en cuanto haya cobertura',
   sent: 'Enviada',
   history: 'Historial de cambios del catálogo',

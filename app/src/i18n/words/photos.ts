@@ -8,7 +8,7 @@ const en = {
   remove: 'Remove photo',
   denied: 'The app may use neither the camera nor the gallery. Allow it in the phone’s settings.',
   openSettings: 'Open settings',
-  failed: 'The photo could not be added. Check that the phone has free space, and try again.',
+  failed: 'The photo could not be added. Try again.',
   notHere:
     'This photo is not on your phone yet. It needs a connection, here and on the phone that took it.',
 };
@@ -24,7 +24,7 @@ const es: typeof en = {
   denied:
     'La aplicación no puede usar la cámara ni la galería. Permítelo en los ajustes del teléfono.',
   openSettings: 'Abrir los ajustes',
-  failed: 'No se ha podido añadir la foto. Comprueba que hay espacio libre y vuelve a intentarlo.',
+  failed: 'No se ha podido añadir la foto. Vuelve a intentarlo.',
   notHere:
     'Esta foto aún no está en tu teléfono. Hace falta conexión, aquí y en el teléfono que la hizo.',
 };

@@ -5,6 +5,9 @@ const en = {
   waiting_other: '{{count}} waiting to send',
   upToDate: 'Up to date',
   offline: 'No connection',
+  serverFault: 'Server fault',
+  serverFaultText:
+    'The server is not working properly. Your work is safe on this phone, and the app keeps trying.',
   notSynced: 'Not synced',
   syncing: 'Syncing…',
   downloading: 'Downloading farms: {{done}} of {{total}}',
@@ -14,7 +17,7 @@ const en = {
   syncNow: 'Sync now',
   signedOut:
     'Sign in again to send your work. It is all safe on this phone, and you can go on recording.',
-  phoneFailed: 'The last sync could not be stored. Check that the phone has free space.',
+  phoneFailed: 'Something on this phone stopped the last sync. If it goes on, write to support.',
   lostText: '{{name}} was deleted, or you were unlinked from it. Its copy has left this phone.',
   aFarm: 'A farm',
   reviewAdvisors: 'The server was restored from a backup. Check who the advisors of {{name}} are.',
@@ -64,6 +67,9 @@ const es: typeof en = {
   waiting_other: '{{count}} por enviar',
   upToDate: 'Al día',
   offline: 'Sin conexión',
+  serverFault: 'Fallo del servidor',
+  serverFaultText:
+    'El servidor no funciona bien. Tu trabajo está a salvo en este móvil y la aplicación lo sigue intentando.',
   notSynced: 'Sin sincronizar',
   syncing: 'Sincronizando…',
   downloading: 'Descargando explotaciones: {{done}} de {{total}}',
@@ -74,7 +80,7 @@ const es: typeof en = {
   signedOut:
     'Vuelve a entrar para enviar tu trabajo. Todo está a salvo en este teléfono y puedes seguir anotando.',
   phoneFailed:
-    'No se pudo guardar la última sincronización. Comprueba que el teléfono tiene espacio libre.',
+    'Algo en este móvil ha impedido la última sincronización. Si se repite, escribe a soporte.',
   lostText:
     '{{name}} se ha eliminado, o te han desvinculado. Su copia ya no está en este teléfono.',
   aFarm: 'Una explotación',

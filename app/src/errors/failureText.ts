@@ -1,11 +1,19 @@
+import { ApiError } from '../api/client';
 import type { Words } from '../i18n/useWords';
-import { ApiError } from './client';
+import { saysDiskIsFull } from './causes';
 
-/** What to tell the user about a failed call, where a screen has nothing more particular to say. */
+/** What to tell the user about a failure, where a screen has nothing more particular to say. */
 export function failureText(error: unknown, { t }: Words): string {
-  switch (error instanceof ApiError ? error.code : null) {
+  if (!(error instanceof ApiError))
+    return t(saysDiskIsFull(error) ? 'common.errors.phoneFull' : 'common.errors.phone');
+
+  switch (error.code) {
     case 'offline':
       return t('common.errors.offline');
+    case 'server-down':
+      return t('common.errors.serverDown');
+    case 'wrong-reply':
+      return t('common.errors.wrongReply');
     case 'signed-out':
       return t('common.errors.signedOut');
     case 'too-many-requests':
