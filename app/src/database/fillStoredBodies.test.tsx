@@ -23,8 +23,14 @@ function makeOld(phone, moreSql = '') {
     ${moreSql}`);
 }
 
-function serveOldBodies(server) {
-  server.db.$client.exec(`UPDATE log SET entry = json_remove(entry, '$.body.trapId')`);
+/** The replies of a server with other shapes, whose incidents have no `trapId`. */
+function receiveOldBodies({ network }) {
+  const fetch = network.fetch.bind(network);
+  network.fetch = async (url, init) => {
+    const response = await fetch(url, init);
+    const text = (await response.text()).replace(/,"trapId":null|,"shapes":"\w+"/g, '');
+    return new response.constructor(text, response);
+  };
 }
 
 test('SQL sees a new field’s default in rows, log, outbox and conflicts', async () => {
@@ -79,10 +85,10 @@ test('opening the database again with the same shapes writes nothing', async () 
 });
 
 test('a body pulled from an older server gets the default', async () => {
-  const { server, farmer, advisor } = await linkedPhones();
+  const { farmer, advisor } = await linkedPhones();
   seed(advisor, { incidents: [anIncident()] });
   await syncUnseen(advisor);
-  serveOldBodies(server);
+  receiveOldBodies(farmer);
 
   await syncUnseen(farmer);
 
@@ -90,11 +96,11 @@ test('a body pulled from an older server gets the default', async () => {
 });
 
 test('two versions that differ only by a default are no conflict', async () => {
-  const { server, farmer, advisor } = await linkedPhones({ incidents: [anIncident()] });
+  const { farmer, advisor } = await linkedPhones({ incidents: [anIncident()] });
   closeIncident(farmer);
   closeIncident(advisor);
   await syncUnseen(advisor);
-  serveOldBodies(server);
+  receiveOldBodies(farmer);
 
   await syncUnseen(farmer);
 

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
 import { memberShape } from '../farms/member';
-import { withDefaults } from '../rows/defaults';
+import { shapesFingerprint, withDefaults } from '../rows/defaults';
 import { tableNames } from '../rows/tables';
 import { instantShape } from '../values/day';
 import { idShape } from '../values/id';
@@ -28,18 +28,21 @@ const changeShape = type({
 });
 export type Change = typeof changeShape.infer;
 
-/** A change that the server applied. A server older than the app sends bodies that lack fields. */
-const logEntryShape = changeShape
-  .merge({
-    number: 'number.integer',
-    serial: 'number.integer',
-    /** Who made this change. */
-    editorId: 'string',
-    /** Who created the row. */
-    authorId: 'string',
-  })
-  .pipe((entry) => ({ ...entry, body: withDefaults(entry.table, entry.body) }));
+/** A change that the server applied. */
+const logEntryShape = changeShape.merge({
+  number: 'number.integer',
+  serial: 'number.integer',
+  /** Who made this change. */
+  editorId: 'string',
+  /** Who created the row. */
+  authorId: 'string',
+});
 export type LogEntry = typeof logEntryShape.infer;
+
+/** A server that is older than the app sends bodies that lack its newest fields. */
+function fillEntry(entry: LogEntry): LogEntry {
+  return { ...entry, body: withDefaults(entry.table, entry.body) };
+}
 
 const listedFarmShape = type({
   id: idShape,
@@ -72,7 +75,7 @@ export type RefusalReason = (typeof refusalReasons)[number];
 
 const changeResultShape = type.or(
   { revision: 'string', outcome: "'applied'" },
-  { revision: 'string', outcome: "'conflict'", current: logEntryShape.or('null') },
+  { revision: 'string', outcome: "'conflict'", current: logEntryShape.pipe(fillEntry).or('null') },
   {
     revision: 'string',
     outcome: "'refused'",
@@ -90,5 +93,9 @@ export const logPageShape = type({
   entries: logEntryShape.array(),
   cursor: cursorShape,
   more: 'boolean',
-});
+  /** The fingerprint of the server's shapes. If it is the app's, a first sync is spared the filling. */
+  'shapes?': 'string',
+}).pipe((page) =>
+  page.shapes === shapesFingerprint ? page : { ...page, entries: page.entries.map(fillEntry) },
+);
 export type LogPage = typeof logPageShape.infer;

@@ -1,3 +1,5 @@
+import { shapesFingerprint } from '@notebook/domain/rows/defaults';
+
 import { editOf, newRecommendation, startServerWithFarm } from '../../../test/support/serverFarm';
 
 const useOf = ({ body }) => body.lines[0].origin.use;
@@ -41,4 +43,10 @@ test('a pushed body that lacks a new field is stored with its default', async ()
   await advisor.push(recommendation);
 
   expect(useOf((await advisor.pull()).entries.at(-1)).splitDose).toBe(false);
+});
+
+test('a page of the log says which shapes its bodies have', async () => {
+  const { owner } = await startServerWithFarm();
+
+  expect((await owner.pull()).shapes).toBe(shapesFingerprint);
 });

@@ -1,3 +1,4 @@
+import { shapesFingerprint } from '@notebook/domain/rows/defaults';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 
 import type { Database } from '../../database/openDatabase';
@@ -30,5 +31,5 @@ export function readLogPage(db: Database, farm: FarmState, after: LogPosition): 
   }
 
   const more = end.number < farm.lastNumber;
-  return `{"cursor":"${cursorOf(end)}","more":${more},"entries":[${entries.join(',')}]}`;
+  return `{"cursor":"${cursorOf(end)}","more":${more},"shapes":"${shapesFingerprint}","entries":[${entries.join(',')}]}`;
 }
