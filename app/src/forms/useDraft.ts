@@ -1,10 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
-import { type LocalData, useLocalData } from '../database/localData';
-import { readDraft, removeDraft, writeDraft } from '../database/queries/drafts';
-import { inTransaction } from '../database/transaction';
-import { useErrorLog } from '../errors/useErrorLog';
+import { useDraftStore } from './useDraftStore';
 
 export type DraftOptions<Values> = {
   /** Names the draft where it is offered back. */
@@ -29,23 +26,16 @@ export type Draft<Values> = {
   isFinished(): boolean;
 };
 
-/** What a draft's write waits under while the phone is full. */
-export function draftWriteKey({ userId }: LocalData, key: string): string {
-  return `draft ${userId} ${key}`;
-}
-
 /** A form's values, written to the database as they change, under the route that shows them. */
 export function useDraft<Values extends object>(options: DraftOptions<Values>): Draft<Values> {
   const { title, farmId, editing, initial } = options;
-  const local = useLocalData();
-  const { room, writeOrWait } = useErrorLog();
+  const store = useDraftStore();
   const { name, params } = useRoute();
   const key = JSON.stringify([name, params]);
-  const writeKey = draftWriteKey(local, key);
   const fresh = { values: initial, baseRevision: editing?.revision ?? null, isRestored: false };
 
   const [state, setState] = useState(() => {
-    const stored = readDraft(local.db, key);
+    const stored = store.read(key);
     if (stored === null) return fresh;
     // Over the initial values, since a newer app may have fields that the draft lacks.
     return {
@@ -63,10 +53,6 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
     setState(next);
   }
 
-  function store(write: () => void): void {
-    writeOrWait(`draft ${name}`, writeKey, write);
-  }
-
   return {
     ...state,
     title,
@@ -78,19 +64,14 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
       const { baseRevision } = latest.current;
       const values = { ...latest.current.values, ...changes };
       show({ ...latest.current, values });
-      const draft = { key, route: { name, params }, farmId, title, values, baseRevision };
-      store(() => writeDraft(local.db, draft));
+      store.keep(key, { key, route: { name, params }, farmId, title, values, baseRevision });
     },
     startAgain() {
-      store(() => removeDraft(local.db, key));
+      store.keep(key, null);
       show(fresh);
     },
     finish(save) {
-      inTransaction(local.db, () => {
-        save();
-        removeDraft(local.db, key);
-      });
-      room.waiting.delete(writeKey);
+      store.finish(key, save);
       isFinished.current = true;
     },
   };

@@ -60,6 +60,15 @@ test('the notice goes by itself, and a form that was left meanwhile is offered b
   expect(screen.queryByText(notice)).toBeNull();
 });
 
+test('a form that is opened again on a full phone still has what was typed', async () => {
+  await typeOnFullPhone();
+  await goBack();
+
+  await tap('Write to support');
+
+  expect(screen.getByDisplayValue('How do I export?')).toBeOnTheScreen();
+});
+
 test('a save that fails at its last write does not also say that it worked', async () => {
   const phone = await openSupport();
   await fill('Your question', 'How do I export?');

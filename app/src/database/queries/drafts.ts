@@ -3,7 +3,7 @@ import { eq, isNull } from 'drizzle-orm';
 import type { Database } from '../../services/databases';
 import { drafts } from '../tables/drafts';
 
-type StoredDraft = typeof drafts.$inferSelect;
+export type StoredDraft = typeof drafts.$inferSelect;
 
 export function readDraft(db: Database, key: string): StoredDraft | null {
   return db.select().from(drafts).where(eq(drafts.key, key)).all()[0] ?? null;
