@@ -32,7 +32,9 @@ export function updateCitations(db: Database): void {
       const table = rowTables[name];
       for (const { farmId } of db.selectDistinct({ farmId: table.farmId }).from(table).all()) {
         const isLive = and(eq(table.farmId, farmId), eq(table.deleted, false));
-        const rows = db.select({ id: table.id, body: table.body }).from(table).where(isLive).all();
+        // One damaged body must not keep the whole notebook from opening.
+        const where = and(isLive, sql`json_valid(${table.body})`);
+        const rows = db.select({ id: table.id, body: table.body }).from(table).where(where).all();
         addCitations(db, { table: name, farmId }, rows);
       }
     }
