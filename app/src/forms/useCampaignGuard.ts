@@ -4,6 +4,7 @@ import type { Day } from '@notebook/domain/values/day';
 import { useLocalData } from '../database/localData';
 import { saveCampaign } from '../database/queries/campaigns';
 import { readCampaigns } from '../database/queries/farms';
+import { useFarmQuery } from '../database/useLiveQuery';
 import { useWords } from '../i18n/useWords';
 import { useOverlays } from '../ui/Overlays';
 
@@ -14,10 +15,10 @@ import { useOverlays } from '../ui/Overlays';
 export function useCampaignGuard(farmId: string): (day: Day) => Promise<boolean> {
   const { t, format } = useWords();
   const local = useLocalData();
+  const campaigns = useFarmQuery(readCampaigns, farmId);
   const { confirm } = useOverlays();
 
   return async (day) => {
-    const campaigns = readCampaigns(local.db, farmId);
     const existing = campaignOn(campaigns, day);
     const campaign = existing ?? campaignAround(campaigns, day);
     const words = {

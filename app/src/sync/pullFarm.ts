@@ -1,6 +1,7 @@
 import { logPageShape } from '@notebook/domain/api/sync';
 
 import { pageTimeLimitMs, type SyncContext } from './context';
+import { regainFarm } from './lostFarms';
 import { savePage } from './savePage';
 
 /** Stores the log after a cursor, and answers with the cursor at its end. */
@@ -12,6 +13,10 @@ export async function pullFarm(
   const { local, api, redraws } = context;
   const path = `/farms/${farmId}/changes${after ? `?after=${after}` : ''}`;
   const page = await api.json({ method: 'GET', path, timeLimitMs: pageTimeLimitMs }, logPageShape);
-  redraws.write(farmId, () => savePage(local.db, farmId, page));
+  redraws.write(farmId, () => {
+    savePage(local.db, farmId, page);
+    // A lost farm has no cursor, so it comes back with its first page.
+    if (after === null) regainFarm(local.db, farmId);
+  });
   return page.more ? pullFarm(context, farmId, page.cursor) : page.cursor;
 }

@@ -5,7 +5,6 @@ import { writeFarmSync } from '../database/queries/farmSyncs';
 import { rebuildRow } from '../database/rebuildRow';
 import { takeOutOfOutbox } from '../database/writeOutbox';
 import type { Database } from '../services/databases';
-import { regainFarm } from './lostFarms';
 
 /** Keeps every entry, even that of a row which goes on showing a change from the outbox. */
 export function savePage(db: Database, farmId: string, { entries, cursor }: LogPage): void {
@@ -13,6 +12,5 @@ export function savePage(db: Database, farmId: string, { entries, cursor }: LogP
 
   for (const entry of addToLog(db, farmId, entries, unsentRowIds))
     rebuildRow(db, { ...entry, farmId });
-  regainFarm(db, farmId);
   writeFarmSync(db, farmId, { cursor });
 }

@@ -50,7 +50,8 @@ const badgeSize = 22;
 
 const styles = StyleSheet.create({
   bar: { height: 68, paddingTop: 2, borderTopWidth: 1 },
-  label: { ...typeScale.caption, marginTop: 2 },
+  // "Explotación" needs the room of the tab's own padding on a 360-point screen.
+  label: { ...typeScale.caption, marginTop: 2, marginHorizontal: -5, maxWidth: 200 },
   pill: {
     width: 56,
     height: 32,

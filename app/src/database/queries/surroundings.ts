@@ -1,5 +1,6 @@
 import { type Occasion, plotIdsIn } from '@notebook/domain/records/envelope';
 import { type FieldRecord, recordsOfType, type RecordType } from '@notebook/domain/records/record';
+import type { Treatment } from '@notebook/domain/records/treatment';
 import { citedIdsOfProduct, limitedMaterials } from '@notebook/domain/rows/citations';
 import {
   historyOf,
@@ -14,6 +15,7 @@ import { selectRows } from '../readRows';
 import { records } from '../tables/rows';
 import { cites } from './citations';
 import { readCampaigns, readCitedPlots } from './farms';
+import { readRecordsCiting } from './records';
 
 /** No label's interval is longer. */
 const yearsThatMatter = 3;
@@ -40,6 +42,13 @@ export function readSurroundings(
     records: selectRows(db, 'records', { where, orderBy: [asc(records.date)] }),
   });
   return surroundingsOf(job, history);
+}
+
+/** Oldest first: the treatments on a job's plots whose waits could still be running, and later ones. */
+export function readTreatmentsAround(db: Database, farmId: string, job: Occasion): Treatment[] {
+  const start = addYears(job.date, -yearsThatMatter);
+  const citing = { farmId, anyOf: job.plotIds, types: ['treatment'], start } as const;
+  return recordsOfType(readRecordsCiting(db, citing), 'treatment');
 }
 
 /**

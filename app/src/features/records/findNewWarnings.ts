@@ -3,8 +3,9 @@ import type { FieldRecord, RecordBody } from '@notebook/domain/records/record';
 import { findSameJob } from '@notebook/domain/records/sameJob';
 import isEqual from 'fast-deep-equal';
 
+import { readCitedPlots } from '../../database/queries/farms';
 import { readRecordsOfType } from '../../database/queries/records';
-import { readSurroundings } from '../../database/queries/surroundings';
+import { readTreatmentsAround } from '../../database/queries/surroundings';
 import { describeInterval } from '../../describe/describeInterval';
 import { summaryOfRecord } from '../../describe/summaryOfRecord';
 import type { Warning } from '../../forms/useWarnings';
@@ -51,6 +52,7 @@ function findIntervalWarnings(
 ): Warning[] {
   if (body.type !== 'harvest' && body.type !== 'grazing') return [];
 
-  const { treatments, plots } = readSurroundings(db, farmId, body);
-  return checkIntervals(body, treatments).map((finding) => describeInterval(finding, plots, words));
+  const findings = checkIntervals(body, readTreatmentsAround(db, farmId, body));
+  const plots = findings.length === 0 ? [] : readCitedPlots(db, [body]);
+  return findings.map((finding) => describeInterval(finding, plots, words));
 }
