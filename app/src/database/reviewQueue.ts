@@ -103,7 +103,11 @@ export function readQueue(db: Database, limit: number): QueuedRow[] {
   return db.select().from(reviewQueue).orderBy(reviewQueue.position).limit(limit).all();
 }
 
-export function removeFromQueue(db: Database, { farmId, table }: QueuedRow, ids: string[]): void {
+export function removeFromQueue(
+  db: Database,
+  { farmId, table }: Pick<QueuedRow, 'farmId' | 'table'>,
+  ids: string[],
+): void {
   db.delete(reviewQueue)
     .where(
       and(
@@ -124,8 +128,10 @@ function queueIds(db: Database, farmId: string, table: ReviewedTable, ids: strin
     queue(db, farmId, table, sql`SELECT value FROM json_each(${JSON.stringify(ids)})`);
 }
 
+/** It adds nothing to a farm that is queued whole, as each is during its first sync. */
 function queue(db: Database, farmId: string, table: ReviewedTable, ids: SQL): void {
   db.run(sql`
     INSERT OR IGNORE INTO review_queue (farm_id, table_name, row_id)
-    SELECT ${farmId}, ${table}, * FROM (${ids})`);
+    SELECT ${farmId}, ${table}, * FROM (${ids})
+    WHERE NOT EXISTS (SELECT 1 FROM review_queue WHERE farm_id = ${farmId} AND table_name = 'farms')`);
 }

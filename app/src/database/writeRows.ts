@@ -7,7 +7,6 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteInsertValue } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '../services/databases';
-import { isAmong } from './isAmong';
 import { queueAffectedRows } from './reviewQueue';
 import { type RowTable, rowTables } from './tables/rows';
 import type { FarmTable } from './versions';
@@ -23,7 +22,7 @@ export function writeRows(db: Database, place: FarmTable, rows: StoredRow[]): vo
     place.table,
     rows.map(({ id }) => id),
   );
-  for (const row of rows) writers(db).get(place.table)?.run(columnsOf(place.farmId, row));
+  for (const row of rows) statements(db).get(place.table)?.write.run(columnsOf(place.farmId, row));
 
   // A row that only changes its sync state keeps its revision, and bears on nothing else.
   followChange(db, place, withOtherRevisions(former, rows), withOtherRevisions(rows, former));
@@ -52,7 +51,11 @@ function followChange(
 }
 
 function readStoredRows(db: Database, name: TableName, ids: string[]): StoredRow[] {
-  return db.select().from(rowTables[name]).where(isAmong(rowTables[name].id, ids)).all();
+  return (
+    statements(db)
+      .get(name)
+      ?.read.all({ ids: JSON.stringify(ids) }) ?? []
+  );
 }
 
 function withOtherRevisions(rows: StoredRow[], others: StoredRow[]): StoredRow[] {
@@ -67,9 +70,20 @@ function columnsOf(farmId: string, row: StoredRow): RowTable['$inferInsert'] {
 }
 
 // A first sync writes 50,000 rows, so the statements are kept.
-const writers = preparedOnce(
-  (db: Database) => new Map(tableNames.map((name) => [name, prepareWriter(db, rowTables[name])])),
+const statements = preparedOnce(
+  (db: Database) =>
+    new Map(
+      tableNames.map((name) => [
+        name,
+        { read: prepareReader(db, rowTables[name]), write: prepareWriter(db, rowTables[name]) },
+      ]),
+    ),
 );
+
+function prepareReader(db: Database, table: RowTable) {
+  const isWanted = sql`${table.id} IN (SELECT value FROM json_each(${sql.placeholder('ids')}))`;
+  return db.select().from(table).where(isWanted).prepare();
+}
 
 function prepareWriter(db: Database, table: RowTable) {
   const columns = Object.entries(getTableColumns(table));

@@ -93,6 +93,7 @@ function review(db: Database, frame: FarmNotebook, table: ReviewedTable, ids: st
 
 function startOver(db: Database, { farm, campaigns }: FarmNotebook): void {
   removeReviews(db, farm.id);
+  removeFromQueue(db, { farmId: farm.id, table: 'farms' }, [farm.id]);
   const [start] = campaigns
     .filter(({ status }) => status === 'open')
     .map((open) => open.start)

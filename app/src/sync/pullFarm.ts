@@ -1,4 +1,4 @@
-import { logPageShape } from '@notebook/domain/api/sync';
+import { fillPage, logPageShape } from '@notebook/domain/api/sync';
 
 import { pageTimeLimitMs, type SyncContext } from './context';
 import { regainFarm } from './lostFarms';
@@ -14,7 +14,7 @@ export async function pullFarm(
   const path = `/farms/${farmId}/changes${after ? `?after=${after}` : ''}`;
   const page = await api.json({ method: 'GET', path, timeLimitMs: pageTimeLimitMs }, logPageShape);
   redraws.write(farmId, () => {
-    savePage(local.db, farmId, page);
+    savePage(local.db, farmId, fillPage(page));
     // A lost farm has no cursor, so it comes back with its first page.
     if (after === null) regainFarm(local.db, farmId);
   });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 import { radius, typeScale, useColors } from './theme';
 
 /** Our look for React Navigation's tab bar, whose own labels are too small to read outdoors. */
@@ -19,7 +20,6 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
       styles.bar,
       { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
     ],
-    tabBarLabelStyle: styles.label,
     tabBarIconStyle: styles.pill,
     tabBarBadgeStyle: [styles.badge, { backgroundColor: colors.error, color: colors.onError }],
   };
@@ -30,6 +30,16 @@ type Tab = { label: string; icon: IconName; count?: number };
 export function tabOptions({ label, icon, count = 0 }: Tab): BottomTabNavigationOptions {
   return {
     title: label,
+    tabBarLabel: ({ focused }) => (
+      <Text
+        kind="caption"
+        tone={focused ? 'good' : 'neutral'}
+        maxFontSizeMultiplier={1}
+        numberOfLines={1}
+      >
+        {label}
+      </Text>
+    ),
     tabBarAccessibilityLabel: count > 0 ? `${label}, ${count}` : label,
     tabBarBadge: count > 0 ? count : undefined,
     tabBarIcon: ({ focused, color }) => <TabIcon icon={icon} color={color} isCurrent={focused} />,
@@ -50,8 +60,6 @@ const badgeSize = 22;
 
 const styles = StyleSheet.create({
   bar: { height: 68, paddingTop: 2, borderTopWidth: 1 },
-  // "Explotación" needs the room of the tab's own padding on a 360-point screen.
-  label: { ...typeScale.caption, marginTop: 2, marginHorizontal: -5, maxWidth: 200 },
   pill: {
     width: 56,
     height: 32,

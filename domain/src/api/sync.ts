@@ -95,7 +95,12 @@ export const logPageShape = type({
   more: 'boolean',
   /** The fingerprint of the server's shapes. If it is the app's, a first sync is spared the filling. */
   'shapes?': 'string',
-}).pipe((page) =>
-  page.shapes === shapesFingerprint ? page : { ...page, entries: page.entries.map(fillEntry) },
-);
+});
 export type LogPage = typeof logPageShape.infer;
+
+/** It is no `pipe` of the shape, for which ArkType would copy every page whole. */
+export function fillPage(page: LogPage): LogPage {
+  return page.shapes === shapesFingerprint
+    ? page
+    : { ...page, entries: page.entries.map(fillEntry) };
+}

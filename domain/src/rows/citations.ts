@@ -11,8 +11,10 @@ export const citationsVersion = 1;
 /** Cited by the records that count towards a plot's limits, whatever their product. */
 export const limitedMaterials = { copper: 'material:copper', manure: 'material:manure' };
 
+export const productPrefix = 'product:';
+
 export function citedIdOfNumber(regNo: string): string {
-  return `product:${bareNumber(regNo)}`;
+  return `${productPrefix}${bareNumber(regNo)}`;
 }
 
 /** By name too, since a product with no number is told from others by its name. */

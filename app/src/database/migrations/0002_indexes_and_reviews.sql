@@ -4,7 +4,7 @@ CREATE TABLE `citations` (
 	`date` text NOT NULL,
 	`row_id` text NOT NULL,
 	`type` text,
-	PRIMARY KEY(`cited_id`, `farm_id`, `date`, `row_id`)
+	PRIMARY KEY(`farm_id`, `cited_id`, `date`, `row_id`)
 ) WITHOUT ROWID;
 --> statement-breakpoint
 CREATE TABLE `derivations` (

@@ -15,5 +15,6 @@ export const citations = sqliteTable(
     /** Null unless the citing row is a record. */
     type: text('type'),
   },
-  (table) => [primaryKey({ columns: [table.citedId, table.farmId, table.date, table.rowId] })],
+  // The farm leads, so that a page of a sync writes to one part of the file.
+  (table) => [primaryKey({ columns: [table.farmId, table.citedId, table.date, table.rowId] })],
 );
