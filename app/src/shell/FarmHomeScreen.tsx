@@ -33,7 +33,7 @@ export function FarmHomeScreen({ route, navigation }: ScreenPropsOf<'FarmHome'>)
         </HeaderBar>
       }
     >
-      <FarmTabs key={farmId} farm={farm} campaign={campaign} />
+      <FarmTabs farm={farm} campaign={campaign} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { Farm } from '@notebook/domain/farms/farm';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useUser } from '../api/signedIn';
@@ -36,36 +37,48 @@ export function FarmTabs({ farm, campaign }: Props): ReactNode {
       safeAreaInsets={{ bottom: 0 }}
       screenOptions={useTabBarOptions()}
     >
-      <Tabs.Screen
-        name="Records"
-        options={tabOptions({ icon: 'notebook-outline', label: t('farms.tabs.records') })}
-      >
-        {() => (hasPlots ? <RecordsTab farmId={farmId} campaign={campaign} /> : firstPlot)}
-      </Tabs.Screen>
-      <Tabs.Screen
-        name="Incidents"
-        options={tabOptions({
-          icon: 'alert-outline',
-          label: t('farms.tabs.incidents'),
-          count: openIncidents,
-        })}
-      >
-        {() => (hasPlots ? <IncidentList farmId={farmId} campaign={campaign} /> : firstPlot)}
-      </Tabs.Screen>
-      <Tabs.Screen
-        name="Messages"
-        initialParams={{ farmId }}
-        options={tabOptions({
-          icon: 'message-outline',
-          label: t('farms.tabs.messages'),
-          count: unread?.messages,
-        })}
-      >
-        {() => <MessageThread farmId={farmId} />}
-      </Tabs.Screen>
-      <Tabs.Screen name="Farm" options={tabOptions({ icon: 'barn', label: t('farms.tabs.farm') })}>
-        {() => <FarmMenu farm={farm} campaignId={campaign.id} />}
-      </Tabs.Screen>
+      {/* A push may swap the farm. A React key would leave the old farm in the tabs' routes. */}
+      <Tabs.Group navigationKey={farmId}>
+        <Tabs.Screen
+          name="Records"
+          options={tabOptions({ icon: 'notebook-outline', label: t('farms.tabs.records') })}
+        >
+          {() => (hasPlots ? <RecordsTab farmId={farmId} campaign={campaign} /> : firstPlot)}
+        </Tabs.Screen>
+        <Tabs.Screen
+          name="Incidents"
+          options={tabOptions({
+            icon: 'alert-outline',
+            label: t('farms.tabs.incidents'),
+            count: openIncidents,
+          })}
+        >
+          {() => (hasPlots ? <IncidentList farmId={farmId} campaign={campaign} /> : firstPlot)}
+        </Tabs.Screen>
+        <Tabs.Screen
+          name="Messages"
+          initialParams={{ farmId }}
+          options={tabOptions({
+            icon: 'message-outline',
+            label: t('farms.tabs.messages'),
+            count: unread?.messages,
+          })}
+        >
+          {() => <MessagesTab farmId={farmId} />}
+        </Tabs.Screen>
+        <Tabs.Screen
+          name="Farm"
+          options={tabOptions({ icon: 'barn', label: t('farms.tabs.farm') })}
+        >
+          {() => <FarmMenu farm={farm} campaignId={campaign.id} />}
+        </Tabs.Screen>
+      </Tabs.Group>
     </Tabs.Navigator>
   );
+}
+
+/** The thread starts afresh at each visit, since its draft can be discarded from another tab. */
+function MessagesTab({ farmId }: { farmId: string }): ReactNode {
+  const isCurrent = useNavigationState(({ routes, index }) => routes[index]?.name === 'Messages');
+  return isCurrent && <MessageThread farmId={farmId} />;
 }

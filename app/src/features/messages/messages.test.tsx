@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
+import { aCampaign, aFarm, aPlot } from '../../../../test/support/builders';
 import { aMessage } from '../../../../test/support/fieldBuilders';
 import { launch, openFarm, rowsOn, seed } from '../../../../test/support/phone/app';
 import { fill, see, shownText, tap } from '../../../../test/support/phone/gestures';
@@ -79,4 +80,49 @@ test('the tabs give their room to the thread while the keyboard is open', async 
   DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 360, height: 280 } });
 
   await waitFor(() => expect(screen.queryAllByRole('tab')).toEqual([]));
+});
+
+test('a discarded draft is gone from the thread', async () => {
+  await openFarm();
+  await tap('Messages');
+  await fill('Message', 'Back on Friday');
+  await tap('Records');
+
+  await tap('Discard');
+  await tap('Messages');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+});
+
+async function openFirstOfTwoFarms() {
+  const phone = await openFarm();
+  const farmId = 'other';
+  seed(phone, {
+    farms: [aFarm({ id: farmId, farmId, name: 'El Soto' })],
+    campaigns: [aCampaign({ id: 'other-campaign', farmId })],
+    plots: [aPlot({ id: 'other-plot', farmId })],
+    messages: [aMessage({ farmId })],
+  });
+  return phone;
+}
+
+test('a push opens its thread while another farm is open', async () => {
+  const phone = await openFirstOfTwoFarms();
+  await tap('Incidents');
+
+  phone.push.tap({ farmId: 'other' });
+
+  expect(await see('Mildew risk')).toBeOnTheScreen();
+});
+
+test('a draft stays with its farm when a push opens another', async () => {
+  const phone = await openFirstOfTwoFarms();
+  await tap('Messages');
+  await fill('Message', 'Back on Friday');
+
+  phone.push.tap({ farmId: 'other', recommendationId: 'withdrawn' });
+  await waitFor(() => screen.UNSAFE_getAllByProps({ title: 'El Soto' }));
+  await tap('Messages');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 });
