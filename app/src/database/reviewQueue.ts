@@ -119,6 +119,14 @@ export function removeFromQueue(
     .run();
 }
 
+/** Moves a farm's queued rows behind those of every other farm. */
+export function postponeFarm(db: Database, farmId: string): void {
+  db.run(sql`
+    UPDATE review_queue
+    SET position = position + (SELECT max(position) - min(position) + 1 FROM review_queue)
+    WHERE farm_id = ${farmId}`);
+}
+
 function queueCiting(db: Database, citing: Citing): void {
   queue(db, citing.farmId, 'records', citingIds(citing));
 }

@@ -24,8 +24,7 @@ export function writeRows(db: Database, place: FarmTable, rows: StoredRow[]): vo
   );
   for (const row of rows) statements(db).get(place.table)?.write.run(columnsOf(place.farmId, row));
 
-  // A row that only changes its sync state keeps its revision, and bears on nothing else.
-  followChange(db, place, withOtherRevisions(former, rows), withOtherRevisions(rows, former));
+  followChange(db, place, differingFrom(former, rows), differingFrom(rows, former));
 }
 
 export function removeRow(db: Database, place: FarmTable, id: string): void {
@@ -58,9 +57,14 @@ function readStoredRows(db: Database, name: TableName, ids: string[]): StoredRow
   );
 }
 
-function withOtherRevisions(rows: StoredRow[], others: StoredRow[]): StoredRow[] {
-  const revisions = new Set(others.map(({ revision }) => revision));
-  return rows.filter(({ revision }) => !revisions.has(revision));
+function differingFrom(rows: StoredRow[], others: StoredRow[]): StoredRow[] {
+  const states = new Set(others.map(judgedStateOf));
+  return rows.filter((row) => !states.has(judgedStateOf(row)));
+}
+
+/** Being sent changes no verdict, except that serials put one day's treatments in order. */
+function judgedStateOf({ revision, serial, body }: StoredRow): string {
+  return dateAndTypeOf(body).type === 'treatment' ? `${revision} ${serial}` : revision;
 }
 
 function columnsOf(farmId: string, row: StoredRow): RowTable['$inferInsert'] {

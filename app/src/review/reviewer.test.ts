@@ -2,6 +2,7 @@ import { checkNotebook, isBreach } from '@notebook/domain/checks/checkNotebook';
 import { fertiliserMaterials } from '@notebook/domain/codes/fertiliserMaterials';
 import { signatureOf } from '@notebook/domain/recommendations/signing';
 import { recordsOfType } from '@notebook/domain/records/record';
+import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 
 import {
@@ -20,10 +21,12 @@ import { aMessage } from '../../../test/support/fieldBuilders';
 import { localDataWith, saveRows } from '../../../test/support/localData';
 import { readCampaignBook } from '../database/queries/campaignBooks';
 import { readCampaigns } from '../database/queries/farms';
+import { readOutbox } from '../database/queries/outbox';
 import { countBreaches, readUnsignedIds } from '../database/queries/reviews';
 import { readRow } from '../database/readRows';
 import { readQueue } from '../database/reviewQueue';
 import { deleteRow, saveRow } from '../database/saveRow';
+import { savePage } from '../sync/savePage';
 import { createReviewer } from './reviewer';
 
 const setUp = {
@@ -72,6 +75,54 @@ test('a newer app reviews every farm again', () => {
   const { local } = reviewedFarm();
 
   expect([createReviewer(local, '1')(), createReviewer(local, '2')()]).toEqual([false, true]);
+});
+
+test('treatments of one day are reviewed again once the server has put them in order', () => {
+  const both = aTreatment({ id: 'both', plotIds: ['north', 'south'] });
+  const { local, reviewNext } = reviewedFarm({
+    records: [
+      both,
+      ...['north', 'south'].map((id) => aTreatment({ id: `on-${id}`, plotIds: [id] })),
+    ],
+  });
+  // Until they are sent, the last one to be edited counts as the latest.
+  local.clock.now = () => new Date('2027-06-15T09:00:00Z');
+  saveRows(local, { records: [both] });
+  reviewAll(reviewNext);
+
+  const entries = readOutbox(local.db, 'farm').map((change, index) => ({
+    ...change,
+    authorId: change.editorId,
+    number: index + 1,
+    serial: index + 1,
+  }));
+  savePage(local.db, 'farm', {
+    entries: entries.filter(({ table }) => table === 'records').slice(0, 3),
+    cursor: 'cursor',
+  });
+  reviewAll(reviewNext);
+
+  expect(countBreaches(local.db).map(({ year, count }) => [year, count])).toEqual(
+    wholeCheckOf(local.db).breaches,
+  );
+});
+
+test('a record that cannot be read does not hold up the review of other farms', () => {
+  const { local, reviewNext } = reviewedFarm();
+  const farmId = 'other';
+  saveRows(local, { records: [aHarvest({ id: 'damaged' })] });
+  local.db.run(sql`UPDATE records SET body = '{' WHERE id = 'damaged'`);
+  saveRows(local, {
+    farms: [aFarm({ id: farmId, farmId })],
+    campaigns: [aCampaign({ id: 'other-campaign', farmId })],
+    plots: [aPlot({ id: 'other-plot', farmId })],
+    records: [aTreatment({ id: 'sound', farmId, plotIds: ['other-plot'] })],
+  });
+
+  expect(reviewNext).toThrow('JSON');
+  expect(() => reviewAll(reviewNext)).toThrow('JSON');
+
+  expect(readUnsignedIds(local.db, farmId)).toEqual(['sound']);
 });
 
 const plotId = fc.constantFrom('north', 'south', 'east');

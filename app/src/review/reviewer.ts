@@ -11,6 +11,7 @@ import { changeFarm, type LocalData } from '../database/localData';
 import { removeReviews, replaceReviews } from '../database/queries/reviews';
 import { readRows } from '../database/readRows';
 import {
+  postponeFarm,
   type QueuedRow,
   queueEveryFarm,
   queueLimits,
@@ -53,8 +54,15 @@ export function createReviewer(local: LocalData, appVersion: string): () => bool
     hasBegun = true;
 
     const [first, ...others] = readQueued();
-    if (first !== undefined) reviewStep(local, frameOf(first.farmId), [first, ...others]);
-    return first !== undefined;
+    if (first === undefined) return false;
+    try {
+      reviewStep(local, frameOf(first.farmId), [first, ...others]);
+      return true;
+    } catch (error) {
+      // The step may fail at every try, and must not hold up the other farms.
+      postponeFarm(db, first.farmId);
+      throw error;
+    }
   };
 }
 
