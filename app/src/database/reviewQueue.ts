@@ -15,6 +15,9 @@ import type { FarmTable } from './versions';
 /** The types of record that can be in breach of a rule. */
 const judgedTypes: RecordType[] = ['treatment', 'fertiliser', 'harvest', 'grazing'];
 
+/** With more changes at once, as in a first sync, it is quicker to queue the whole farm. */
+const mostRecordsTraced = 50;
+
 export type QueuedRow = typeof reviewQueue.$inferSelect;
 
 /** Queues all that these rows bear on. They are the old and the new versions of what changed. */
@@ -54,6 +57,8 @@ type ChangedRecord = { id: string; body: RecordBody };
 /** A record is judged by the treatments before it, and a stay of animals also by those during it. */
 function queueAroundRecords(db: Database, farmId: string, changed: ChangedRecord[]): void {
   const judged = changed.filter(({ body }) => judgedTypes.includes(body.type));
+  if (judged.length > mostRecordsTraced) return queueIds(db, farmId, 'farms', [farmId]);
+
   const bodies = judged.map(({ body }) => body);
   queueIds(
     db,
@@ -79,7 +84,7 @@ export function queueLimits(db: Database, farmId: string, plotIds: string[]): vo
   queue(db, farmId, 'campaigns', sql`SELECT id FROM campaigns WHERE farm_id = ${farmId}`);
 }
 
-/** Queues a farm's plots, and its records from a day on. */
+/** Queues a farm's plots, its records from a day on, and any other that has a review. */
 export function queueWholeFarm(db: Database, farmId: string, start: Day): void {
   const isJudged = and(
     eq(records.farmId, farmId),
@@ -88,6 +93,12 @@ export function queueWholeFarm(db: Database, farmId: string, start: Day): void {
     isAmong(records.type, judgedTypes),
   );
   queue(db, farmId, 'records', sql`SELECT id FROM records WHERE ${isJudged} ORDER BY date DESC`);
+  queue(
+    db,
+    farmId,
+    'records',
+    sql`SELECT id FROM reviews JOIN records ON id = row_id WHERE reviews.farm_id = ${farmId}`,
+  );
   queue(db, farmId, 'plots', sql`SELECT id FROM plots WHERE farm_id = ${farmId}`);
   queue(db, farmId, 'campaigns', sql`SELECT id FROM campaigns WHERE farm_id = ${farmId}`);
 }
@@ -136,10 +147,8 @@ function queueIds(db: Database, farmId: string, table: ReviewedTable, ids: strin
     queue(db, farmId, table, sql`SELECT value FROM json_each(${JSON.stringify(ids)})`);
 }
 
-/** It adds nothing to a farm that is queued whole, as each is during its first sync. */
 function queue(db: Database, farmId: string, table: ReviewedTable, ids: SQL): void {
   db.run(sql`
     INSERT OR IGNORE INTO review_queue (farm_id, table_name, row_id)
-    SELECT ${farmId}, ${table}, * FROM (${ids})
-    WHERE NOT EXISTS (SELECT 1 FROM review_queue WHERE farm_id = ${farmId} AND table_name = 'farms')`);
+    SELECT ${farmId}, ${table}, * FROM (${ids})`);
 }

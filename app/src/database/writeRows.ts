@@ -67,10 +67,30 @@ function judgedStateOf({ revision, serial, body }: StoredRow): string {
   return dateAndTypeOf(body).type === 'treatment' ? `${revision} ${serial}` : revision;
 }
 
-function columnsOf(farmId: string, row: StoredRow): RowTable['$inferInsert'] {
+/** As SQLite takes them. Drizzle's own conversion would be a tenth of a first sync. */
+function columnsOf(
+  farmId: string,
+  row: StoredRow,
+): Record<keyof RowTable['$inferSelect'], string | number | null> {
+  const { id, revision, serial = null, authorId, updatedAt, syncState, entryNumber = null } = row;
   const { date, type } = dateAndTypeOf(row.body);
   const safeFrom = type === 'treatment' ? endOfSafetyInterval(row.body as TreatmentBody) : null;
-  return { farmId, date, type, safeFrom, entryNumber: null, ...row };
+  const [deleted, body] = [Number(row.deleted), JSON.stringify(row.body)];
+  return {
+    id,
+    farmId,
+    revision,
+    serial,
+    authorId,
+    updatedAt,
+    syncState,
+    deleted,
+    entryNumber,
+    date,
+    type,
+    safeFrom,
+    body,
+  };
 }
 
 // A first sync writes 50,000 rows, so the statements are kept.
@@ -91,7 +111,7 @@ function prepareReader(db: Database, table: RowTable) {
 
 function prepareWriter(db: Database, table: RowTable) {
   const columns = Object.entries(getTableColumns(table));
-  const values = Object.fromEntries(columns.map(([key]) => [key, sql.placeholder(key)]));
+  const values = Object.fromEntries(columns.map(([key]) => [key, sql`${sql.placeholder(key)}`]));
   const set = Object.fromEntries(
     columns.map(([key, { name }]) => [key, sql.raw(`excluded.${name}`)]),
   );

@@ -8,7 +8,7 @@ import { hasLimitedMaterial } from '@notebook/domain/rows/citations';
 
 import { deriveOnce } from '../database/deriveOnce';
 import { changeFarm, type LocalData } from '../database/localData';
-import { removeReviews, replaceReviews } from '../database/queries/reviews';
+import { keepReviewsOf, replaceReviews } from '../database/queries/reviews';
 import { readRows } from '../database/readRows';
 import {
   postponeFarm,
@@ -100,12 +100,13 @@ function review(db: Database, frame: FarmNotebook, table: ReviewedTable, ids: st
 }
 
 function startOver(db: Database, { farm, campaigns }: FarmNotebook): void {
-  removeReviews(db, farm.id);
-  removeFromQueue(db, { farmId: farm.id, table: 'farms' }, [farm.id]);
-  const [start] = campaigns
-    .filter(({ status }) => status === 'open')
-    .map((open) => open.start)
-    .sort();
+  const open = campaigns.filter(({ status }) => status === 'open');
+  keepReviewsOf(
+    db,
+    farm.id,
+    open.map(({ id }) => id),
+  );
+  const [start] = open.map((campaign) => campaign.start).sort();
   if (start !== undefined) queueWholeFarm(db, farm.id, start);
 }
 

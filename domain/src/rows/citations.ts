@@ -1,8 +1,7 @@
 import { isCopper } from '../records/copper';
 import { isManure } from '../records/fertiliser';
 import { type ByRecordType, forRecord, type RecordBody } from '../records/record';
-import { bareNumber, type NamedProduct } from '../records/sameProduct';
-import { foldText } from '../values/text';
+import { bareNumber } from '../records/sameProduct';
 import { type ByTable, forTable, type TableBody } from './forTable';
 
 /** Raise it with any change to what a row cites, and each phone builds its index again. */
@@ -13,14 +12,9 @@ export const limitedMaterials = { copper: 'material:copper', manure: 'material:m
 
 export const productPrefix = 'product:';
 
-export function citedIdOfNumber(regNo: string): string {
+/** All the products that have no number share one id. */
+export function citedIdOfProduct({ regNo }: { regNo: string }): string {
   return `${productPrefix}${bareNumber(regNo)}`;
-}
-
-/** By name too, since a product with no number is told from others by its name. */
-export function citedIdsOfProduct({ regNo, productName }: NamedProduct): string[] {
-  const name = `product-name:${foldText(productName)}`;
-  return regNo === '' ? [name] : [name, citedIdOfNumber(regNo)];
 }
 
 type Cited = (string | null)[];
@@ -32,7 +26,7 @@ const byRecordType: ByRecordType<Cited> = {
     applicatorId,
     machineId,
     recommendationId,
-    ...lines.flatMap(citedIdsOfProduct),
+    ...lines.map(citedIdOfProduct),
     lines.some(isCopper) ? limitedMaterials.copper : null,
   ],
   fertiliser: (body) => [
@@ -46,8 +40,8 @@ const byRecordType: ByRecordType<Cited> = {
   harvest: nothing,
   grazing: nothing,
   'non-chemical': ({ applicatorId, machineId }) => [applicatorId, machineId],
-  'treated-seed': citedIdsOfProduct,
-  'store-treatment': (body) => [body.applicatorId, body.machineId, ...citedIdsOfProduct(body)],
+  'treated-seed': (body) => [citedIdOfProduct(body)],
+  'store-treatment': (body) => [body.applicatorId, body.machineId, citedIdOfProduct(body)],
   analysis: nothing,
   'fertiliser-plan': nothing,
 };
@@ -65,7 +59,7 @@ const byTable: ByTable<Cited, []> = {
   trap_counts: nothing,
   messages: nothing,
   read_markers: nothing,
-  recommendations: ({ plotIds, lines }) => [...plotIds, ...lines.flatMap(citedIdsOfProduct)],
+  recommendations: ({ plotIds, lines }) => [...plotIds, ...lines.map(citedIdOfProduct)],
   signatures: ({ treatmentId }) => [treatmentId],
 };
 

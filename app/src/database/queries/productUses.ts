@@ -1,4 +1,4 @@
-import { citedIdOfNumber, productPrefix } from '@notebook/domain/rows/citations';
+import { citedIdOfProduct, productPrefix } from '@notebook/domain/rows/citations';
 import type { Day } from '@notebook/domain/values/day';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import { sql } from 'drizzle-orm';
@@ -21,7 +21,7 @@ export function readProductUses(
 ): Map<string, ProductUse[]> {
   if (regNos.length === 0) return new Map();
 
-  const wanted = new Map(regNos.map((regNo) => [citedIdOfNumber(regNo), regNo]));
+  const wanted = new Map(regNos.map((regNo) => [citedIdOfProduct({ regNo }), regNo]));
   const start = bodyField(campaigns, 'start');
   const startOfLastCampaign = sql`(
     SELECT ${start} FROM campaigns

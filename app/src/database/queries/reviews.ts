@@ -1,4 +1,4 @@
-import { and, count, desc, eq, sql } from 'drizzle-orm';
+import { and, count, desc, eq, not, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { bodyField } from '../bodyField';
@@ -23,8 +23,11 @@ export function replaceReviews(
     .run();
 }
 
-export function removeReviews(db: Database, farmId: string): void {
-  db.delete(reviews).where(eq(reviews.farmId, farmId)).run();
+/** Removes the reviews of the farm's other campaigns. */
+export function keepReviewsOf(db: Database, farmId: string, campaignIds: string[]): void {
+  db.delete(reviews)
+    .where(and(eq(reviews.farmId, farmId), not(isAmong(reviews.campaignId, campaignIds))))
+    .run();
 }
 
 export type BreachCount = { farmId: string; campaignId: string; year: number; count: number };

@@ -1,7 +1,7 @@
 import { type Occasion, plotIdsIn } from '@notebook/domain/records/envelope';
 import { type FieldRecord, recordsOfType, type RecordType } from '@notebook/domain/records/record';
 import type { Treatment } from '@notebook/domain/records/treatment';
-import { citedIdsOfProduct, limitedMaterials } from '@notebook/domain/rows/citations';
+import { citedIdOfProduct, limitedMaterials } from '@notebook/domain/rows/citations';
 import {
   historyOf,
   type Surroundings,
@@ -70,9 +70,11 @@ export function readTreatmentsBearingOn(
     ...recent,
     anyOf: plotIdsIn(recordsOfType(judged, type)),
   });
-  const products = recordsOfType(judged, 'treatment').flatMap(({ lines }) =>
-    lines.flatMap(citedIdsOfProduct),
-  );
+  const lines = recordsOfType(judged, 'treatment').flatMap((treatment) => treatment.lines);
+  // A product with no number goes by its name, and so may be any other.
+  const products = lines.some(({ regNo }) => regNo === '')
+    ? undefined
+    : [...lines, { regNo: '' }].map(citedIdOfProduct);
 
   const where = or(
     cites(records, { ...onPlotsOf('treatment'), andAnyOf: products }),
