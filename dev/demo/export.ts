@@ -1,9 +1,8 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import { campaignBookOf } from '@notebook/domain/notebook/campaignBook';
 import { buildSiex } from '@notebook/domain/siex/buildSiex';
 import { dayOf } from '@notebook/domain/values/day';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 import {
   csvFile,

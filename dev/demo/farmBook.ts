@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import type { User } from '@notebook/domain/api/account';
 import type { FarmBody } from '@notebook/domain/farms/farm';
 import type { Member } from '@notebook/domain/farms/member';
@@ -7,6 +5,7 @@ import type { FarmNotebook } from '@notebook/domain/notebook/farmNotebook';
 import type { BodyOf, RowOf, TableName } from '@notebook/domain/rows/tables';
 import { addDays, type Day } from '@notebook/domain/values/day';
 import type { Bookkeeping } from '@notebook/domain/values/saved';
+import { createHash } from 'node:crypto';
 
 import { demoAdvisor } from './users';
 

@@ -1,7 +1,6 @@
+import { type Language, languages } from '@notebook/domain/values/language';
 import { mkdirSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
-
-import { type Language, languages } from '@notebook/domain/values/language';
 import type { Browser } from 'playwright-core';
 
 import { wordsIn } from '../../app/src/i18n/useWords';

@@ -1,9 +1,8 @@
-import { readFileSync } from 'node:fs';
-
 import { campaignBookOf } from '@notebook/domain/notebook/campaignBook';
 import { buildSiex } from '@notebook/domain/siex/buildSiex';
 import Ajv from 'ajv';
 import { ensureString } from 'ensure-string';
+import { readFileSync } from 'node:fs';
 
 import { demoFarms } from '../../dev/demo/demoFarms';
 import { officialFile } from './officialData';

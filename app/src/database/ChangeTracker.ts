@@ -1,4 +1,4 @@
-import { Logger } from 'drizzle-orm';
+import type { Logger } from 'drizzle-orm';
 
 type WriteScope = {
   /** The one farm that the writes are to. With null they may be to any. */

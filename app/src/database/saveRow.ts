@@ -1,4 +1,4 @@
-import { type BodyOf, bodyShapes, type RowOf, type TableName } from '@notebook/domain/rows/tables';
+import { assertBody, type BodyOf, type RowOf, type TableName } from '@notebook/domain/rows/tables';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { bodyOf, type Bookkeeping } from '@notebook/domain/values/saved';
 import { sql } from 'drizzle-orm';
@@ -56,7 +56,7 @@ function writeChange(
 ): string {
   const { db, userId } = local;
   const { farmId, id = local.randomId(), baseRevision = null, deleted } = edit;
-  const body = bodyShapes[table].assert(edit.body);
+  const body = assertBody(table, edit.body);
   const revision = local.randomId();
   const updatedAt = local.clock.now().toISOString();
   const change = {

@@ -14,21 +14,22 @@ import { treatedSeedShape } from './treatedSeed';
 import { treatmentShape } from './treatment';
 import { workShape } from './work';
 
-export const recordShape = type.or(
-  treatmentShape,
-  fertiliserShape,
-  phenologyShape,
-  workShape,
-  irrigationShape,
-  harvestShape,
-  grazingShape,
-  nonChemicalShape,
-  treatedSeedShape,
-  storeTreatmentShape,
-  analysisShape,
-  fertiliserPlanShape,
-);
+export const shapesByRecordType = {
+  treatment: treatmentShape,
+  fertiliser: fertiliserShape,
+  phenology: phenologyShape,
+  work: workShape,
+  irrigation: irrigationShape,
+  harvest: harvestShape,
+  grazing: grazingShape,
+  'non-chemical': nonChemicalShape,
+  'treated-seed': treatedSeedShape,
+  'store-treatment': storeTreatmentShape,
+  analysis: analysisShape,
+  'fertiliser-plan': fertiliserPlanShape,
+};
 
+export const recordShape = type.or(...Object.values(shapesByRecordType));
 export type RecordBody = typeof recordShape.infer;
 export type RecordType = RecordBody['type'];
 export type FieldRecord = Saved<RecordBody>;

@@ -9,7 +9,7 @@ import { trapCountShape, trapShape } from '../monitoring/trap';
 import { photoShape } from '../photos/photo';
 import { recommendationShape } from '../recommendations/recommendation';
 import { signatureShape } from '../recommendations/signature';
-import { recordShape } from '../records/record';
+import { type RecordBody, recordShape, shapesByRecordType } from '../records/record';
 import type { Saved } from '../values/saved';
 
 /** Every synced table, with the shape of its rows' bodies. */
@@ -35,3 +35,10 @@ export const tableNames = Object.keys(bodyShapes) as TableName[];
 
 export type BodyOf<Table extends TableName> = (typeof bodyShapes)[Table]['infer'];
 export type RowOf<Table extends TableName> = Saved<BodyOf<Table>>;
+
+/** Throws unless the body is valid. A record takes its own type's shape, which compiles far sooner. */
+export function assertBody(table: TableName, body: object): object {
+  const shape =
+    table === 'records' ? shapesByRecordType[(body as RecordBody).type] : bodyShapes[table];
+  return shape.assert(body);
+}

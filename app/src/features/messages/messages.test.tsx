@@ -1,5 +1,6 @@
+import { BottomTabBar } from '@react-navigation/bottom-tabs';
 import { screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, StyleSheet } from 'react-native';
 
 import { aCampaign, aFarm, aPlot } from '../../../../test/support/builders';
 import { aMessage } from '../../../../test/support/fieldBuilders';
@@ -77,10 +78,17 @@ test('the tabs give their room to the thread while the keyboard is open', async 
   await openFarm();
   await tap('Messages');
 
-  DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 360, height: 280 } });
+  // iOS says that it will show, and Android that it did.
+  for (const event of ['keyboardWillShow', 'keyboardDidShow'])
+    DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 360, height: 280 } });
 
-  await waitFor(() => expect(screen.queryAllByRole('tab')).toEqual([]));
+  await waitFor(() => expect(isOutOfTheFlow(screen.UNSAFE_getByType(BottomTabBar))).toBe(true));
 });
+
+function isOutOfTheFlow(component) {
+  const view = component.find(({ type }) => type === 'View');
+  return StyleSheet.flatten(view.props.style).position === 'absolute';
+}
 
 test('a discarded draft is gone from the thread', async () => {
   await openFarm();
