@@ -1,4 +1,4 @@
-import { campaignOn } from '@notebook/domain/farms/campaign';
+import { campaignOn } from '@notebook/domain/farms/calendar';
 import { signerOf } from '@notebook/domain/recommendations/signerOf';
 import { recordsOfType } from '@notebook/domain/records/record';
 import { bodyShapes } from '@notebook/domain/rows/tables';
@@ -21,16 +21,14 @@ describe.each(['2027-01-07', '2027-08-31', '2027-09-01', '2028-02-29'])('on %s',
   });
 
   test('every record is in a campaign, and none is in the future', () => {
-    for (const { records, campaigns } of farms) {
-      expect(records.filter(({ date }) => date > today || !campaignOn(campaigns, date))).toEqual(
-        [],
-      );
+    for (const { records, calendar } of farms) {
+      expect(records.filter(({ date }) => date > today || !campaignOn(calendar, date))).toEqual([]);
     }
   });
 
   test("no farm's current campaign is empty", () => {
-    for (const { records, campaigns } of farms) {
-      expect(campaignOn(campaigns, records.at(-1).date)).toBe(campaignOn(campaigns, today));
+    for (const { records, calendar } of farms) {
+      expect(campaignOn(calendar, records.at(-1).date)).toBe(campaignOn(calendar, today));
     }
   });
 

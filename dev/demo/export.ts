@@ -38,7 +38,7 @@ async function exportDemo(target: string): Promise<void> {
 
   mkdirSync(target, { recursive: true });
   for (const farm of demoFarms(dayOf(now))) {
-    for (const book of farm.campaigns.map((campaign) => campaignBookOf(farm, campaign))) {
+    for (const book of farm.calendar.campaigns.map((campaign) => campaignBookOf(farm, campaign))) {
       const { json, includedCount } = buildSiex(book, []);
       const files = [
         await pdfFile(book, copy, printer),

@@ -1,4 +1,5 @@
 import type { User } from '@notebook/domain/api/account';
+import { calendarOf } from '@notebook/domain/farms/calendar';
 import type { FarmBody } from '@notebook/domain/farms/farm';
 import type { Member } from '@notebook/domain/farms/member';
 import type { FarmNotebook } from '@notebook/domain/notebook/farmNotebook';
@@ -70,7 +71,7 @@ export class FarmBook {
     return {
       farm: this.farm,
       members: [member(this.owner, 'owner'), ...advisors],
-      campaigns: this.rowsOf('campaigns'),
+      calendar: calendarOf(this.id, this.rowsOf('campaigns')),
       plots: this.rowsOf('plots'),
       people: this.rowsOf('people'),
       machines: this.rowsOf('machines'),

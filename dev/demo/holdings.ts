@@ -1,6 +1,6 @@
 import type { Machine, MachineBody } from '@notebook/domain/farms/machine';
 import type { Person, PersonBody } from '@notebook/domain/farms/person';
-import type { Planting, Plot, PlotBody } from '@notebook/domain/farms/plot';
+import type { Planting, Plot, PlotBody, PlotEntry } from '@notebook/domain/farms/plot';
 import type { Decimal } from '@notebook/domain/values/decimal';
 
 import type { FarmBook } from './farmBook';
@@ -12,7 +12,7 @@ export function planting(
   variety: string,
   areaHa: Decimal,
   fields: Partial<Planting> = {},
-): Planting {
+): PlotEntry {
   return {
     from: '2015-01-01',
     crop,
@@ -23,6 +23,10 @@ export function planting(
     irrigationSystem: null,
     cover: 'open-air',
     organic: false,
+    cycleDay: null,
+    continues: false,
+    land: null,
+    number: null,
     ...fields,
   };
 }
@@ -40,6 +44,8 @@ export function addPlot(book: FarmBook, fields: PlotFields): Plot {
     waterPoint: 'none',
     waterPointDistanceM: null,
     archived: false,
+    heldSince: null,
+    firstPlantedOn: null,
     ...fields,
   });
 }

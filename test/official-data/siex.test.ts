@@ -10,7 +10,7 @@ import { officialTable, siexCatalogue } from './officialTables';
 
 const files = demoFarms('2027-08-31')
   .flatMap((farm) =>
-    farm.campaigns.map((campaign) => buildSiex(campaignBookOf(farm, campaign), []).json),
+    farm.calendar.campaigns.map((campaign) => buildSiex(campaignBookOf(farm, campaign), []).json),
   )
   .filter((json) => json !== null)
   .map((json) => JSON.parse(json));

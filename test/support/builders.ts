@@ -1,5 +1,6 @@
 import { authorisedUseShape } from '@notebook/domain/catalogue/release';
-import { calendarYearCampaign, campaignIdOf } from '@notebook/domain/farms/campaign';
+import { calendarOf, firstCampaign } from '@notebook/domain/farms/calendar';
+import { campaignIdOf } from '@notebook/domain/farms/campaign';
 import { blankFarm } from '@notebook/domain/farms/farm';
 import { randomUUID } from 'node:crypto';
 
@@ -35,7 +36,7 @@ export function aCampaign({ farmId = 'farm', year = 2027, ...fields } = {}) {
   return saved({
     id: campaignIdOf(farmId, year),
     farmId,
-    ...calendarYearCampaign(year),
+    ...firstCampaign(`${year}-01-01`, 1),
     ...fields,
   });
 }
@@ -51,6 +52,10 @@ export function aPlanting(fields = {}) {
     irrigationSystem: null,
     cover: 'open-air',
     organic: false,
+    cycleDay: null,
+    continues: false,
+    land: null,
+    number: null,
     ...fields,
   };
 }
@@ -68,6 +73,8 @@ export function aPlot({ planting = {}, ...fields } = {}) {
     waterPoint: 'none',
     waterPointDistanceM: null,
     archived: false,
+    heldSince: null,
+    firstPlantedOn: null,
     plantings: [aPlanting(planting)],
     ...fields,
   });
@@ -229,11 +236,11 @@ export function aGrazing(fields = {}) {
   });
 }
 
-export function aNotebook(fields = {}) {
+export function aNotebook({ campaigns = [aCampaign()], ...fields } = {}) {
   return {
     farm: aFarm(),
     members: [{ userId: 'farmer', displayName: 'Farmer', role: 'owner' }],
-    campaigns: [aCampaign()],
+    calendar: calendarOf('farm', campaigns),
     plots: [aPlot()],
     people: [],
     machines: [],

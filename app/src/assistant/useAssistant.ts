@@ -1,5 +1,6 @@
 import { readWholeProduct } from '@notebook/catalogue/readCatalogue';
 import type { Growing } from '@notebook/domain/catalogue/offers';
+import { calendarOf } from '@notebook/domain/farms/calendar';
 import { growingOf } from '@notebook/domain/farms/growing';
 import { plantingOn } from '@notebook/domain/farms/plot';
 import type { Occasion } from '@notebook/domain/records/envelope';
@@ -87,7 +88,10 @@ export function useAssistant(draft: Draft<MixDraft>, purpose: Purpose): Assistan
 
 function readAround(db: Database, purpose: Purpose, job: Occasion & { id?: string }): Surroundings {
   if (purpose.kind !== 'recommendation-to-many') return readSurroundings(db, purpose.farmId, job);
-  return surroundingsOf(job, historyOf({ plots: [], campaigns: [], records: [] }));
+  return surroundingsOf(
+    job,
+    historyOf({ plots: [], calendar: calendarOf('any-farm', []), records: [] }),
+  );
 }
 
 function growingFor(purpose: Purpose, { plots, date }: Surroundings): Growing {

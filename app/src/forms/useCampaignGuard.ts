@@ -1,9 +1,8 @@
-import { campaignAround, campaignOn, isClosedOn } from '@notebook/domain/farms/campaign';
+import { campaignOn } from '@notebook/domain/farms/calendar';
 import type { Day } from '@notebook/domain/values/day';
 
 import { useLocalData } from '../database/localData';
-import { saveCampaign } from '../database/queries/campaigns';
-import { readCampaigns } from '../database/queries/farms';
+import { readCalendar, saveCampaign } from '../database/queries/campaigns';
 import { useFarmQuery } from '../database/useLiveQuery';
 import { useWords } from '../i18n/useWords';
 import { useOverlays } from '../ui/Overlays';
@@ -15,12 +14,11 @@ import { useOverlays } from '../ui/Overlays';
 export function useCampaignGuard(farmId: string): (day: Day) => Promise<boolean> {
   const { t, format } = useWords();
   const local = useLocalData();
-  const campaigns = useFarmQuery(readCampaigns, farmId);
+  const calendar = useFarmQuery(readCalendar, farmId);
   const { confirm } = useOverlays();
 
   return async (day) => {
-    const existing = campaignOn(campaigns, day);
-    const campaign = existing ?? campaignAround(campaigns, day);
+    const campaign = campaignOn(calendar, day);
     const words = {
       day: format.day(day),
       year: campaign.year,
@@ -28,10 +26,10 @@ export function useCampaignGuard(farmId: string): (day: Day) => Promise<boolean>
       end: format.day(campaign.end),
     };
 
-    if (campaign.status === 'closed' || isClosedOn(campaigns, day)) {
+    if (campaign.status === 'closed') {
       return confirm({ title: t('campaigns.closedTitle', words), text: t('campaigns.closedText') });
     }
-    if (existing !== null) return true;
+    if (calendar.campaigns.includes(campaign)) return true;
 
     const agreed = await confirm({
       title: t('campaigns.missingTitle', words),

@@ -1,8 +1,8 @@
-import { campaignOn } from '@notebook/domain/farms/campaign';
+import { campaignOn } from '@notebook/domain/farms/calendar';
 import type { RecordBody } from '@notebook/domain/records/record';
 
 import { useLocalData } from '../database/localData';
-import { readCampaigns } from '../database/queries/farms';
+import { readCalendar } from '../database/queries/campaigns';
 import { type PhotoEdits, savePhotoEdits } from '../database/queries/photos';
 import { type Edit, saveRow } from '../database/saveRow';
 import { useWords } from '../i18n/useWords';
@@ -23,7 +23,7 @@ export function useSaveRecord(): (edit: RecordEdit) => string {
 
     toast(
       t('records.savedIn', {
-        year: campaignOn(readCampaigns(local.db, farmId), body.date)?.year,
+        year: campaignOn(readCalendar(local.db, farmId), body.date).year,
       }),
     );
     return id;

@@ -1,15 +1,17 @@
 import { findBreaches } from '@notebook/domain/checks/checkNotebook';
 import type { Breach } from '@notebook/domain/checks/findings';
-import { type Campaign, campaignOn } from '@notebook/domain/farms/campaign';
+import { campaignOn } from '@notebook/domain/farms/calendar';
+import type { Campaign } from '@notebook/domain/farms/campaign';
 import { type CampaignBook, campaignBookOf } from '@notebook/domain/notebook/campaignBook';
 import type { FarmNotebook } from '@notebook/domain/notebook/farmNotebook';
 import { plotIdsIn } from '@notebook/domain/records/envelope';
 import { type FieldRecord, recordsOfType } from '@notebook/domain/records/record';
 import { limitedMaterials } from '@notebook/domain/rows/citations';
-import { groupBy } from '@notebook/domain/values/groupBy';
+import { isWithin } from '@notebook/domain/values/period';
 
 import { readAdviceOn } from '../database/queries/advice';
-import { readCampaigns, readMachines, readPeople } from '../database/queries/farms';
+import { readCalendar } from '../database/queries/campaigns';
+import { readMachines, readPeople } from '../database/queries/farms';
 import { readRecordsCiting } from '../database/queries/records';
 import { readLimitedRecords, readTreatmentsBearingOn } from '../database/queries/surroundings';
 import { readFarmRows, readRow, readRows } from '../database/readRows';
@@ -23,7 +25,7 @@ export function readFarmFrame(db: Database, farmId: string): FarmNotebook | null
   if (farm === null) return null;
   return {
     farm,
-    campaigns: readCampaigns(db, farmId),
+    calendar: readCalendar(db, farmId),
     people: readPeople(db, farmId),
     machines: readMachines(db, farmId),
     members: [],
@@ -53,9 +55,13 @@ export function readBooksOfRecords(
     plots: readRows(db, 'plots', plotIdsIn(judged)),
     records: [...judged, ...others],
   };
-  return [...groupBy(judged, ({ date }) => campaignOn(frame.campaigns, date))].flatMap(
-    ([campaign, records]) =>
-      campaign ? { ...campaignBookOf(notebook, campaign), campaign, records } : [],
+  const campaigns = judged.map(({ date }) => campaignOn(frame.calendar, date));
+  return [...new Map(campaigns.map((campaign) => [campaign.id, campaign])).values()].map(
+    (campaign) => ({
+      ...campaignBookOf(notebook, campaign),
+      campaign,
+      records: judged.filter(({ date }) => isWithin(campaign, date)),
+    }),
   );
 }
 
@@ -67,7 +73,7 @@ export function readBooksOfPlots(
 ): PartialBook[] {
   const records = readLimitedRecords(db, frame.farm.id, plotIds);
   const notebook = { ...frame, records, plots: readRows(db, 'plots', plotIdsIn(records)) };
-  return frame.campaigns
+  return frame.calendar.campaigns
     .filter(({ status }) => status === 'open')
     .map((campaign) => ({ ...campaignBookOf(notebook, campaign), campaign }));
 }

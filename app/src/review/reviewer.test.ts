@@ -20,7 +20,7 @@ import {
 import { aMessage } from '../../../test/support/fieldBuilders';
 import { localDataWith, saveRows } from '../../../test/support/localData';
 import { readCampaignBook } from '../database/queries/campaignBooks';
-import { readCampaigns } from '../database/queries/farms';
+import { readCalendar } from '../database/queries/campaigns';
 import { readOutbox } from '../database/queries/outbox';
 import { countBreaches, readUnsignedIds } from '../database/queries/reviews';
 import { readRow } from '../database/readRows';
@@ -183,7 +183,9 @@ function play(local, { kind, table, row, id }) {
 }
 
 function wholeCheckOf(db) {
-  const open = readCampaigns(db, 'farm').filter(({ status }) => status === 'open');
+  const open = readCalendar(db, 'farm')
+    .campaigns.filter(({ status }) => status === 'open')
+    .reverse();
   const books = open.map(({ id }) => readCampaignBook(db, 'farm', id));
   return {
     breaches: books

@@ -1,6 +1,6 @@
 import { findBreaches, hasRulesOn } from '@notebook/domain/checks/checkNotebook';
 import type { Breach } from '@notebook/domain/checks/findings';
-import { isClosedOn } from '@notebook/domain/farms/campaign';
+import { isClosedOn } from '@notebook/domain/farms/calendar';
 import type { FarmNotebook } from '@notebook/domain/notebook/farmNotebook';
 import { plotIdsIn } from '@notebook/domain/records/envelope';
 import type { FieldRecord } from '@notebook/domain/records/record';
@@ -99,8 +99,8 @@ function review(db: Database, frame: FarmNotebook, table: ReviewedTable, ids: st
   }
 }
 
-function startOver(db: Database, { farm, campaigns }: FarmNotebook): void {
-  const open = campaigns.filter(({ status }) => status === 'open');
+function startOver(db: Database, { farm, calendar }: FarmNotebook): void {
+  const open = calendar.campaigns.filter(({ status }) => status === 'open');
   keepReviewsOf(
     db,
     farm.id,
@@ -112,7 +112,7 @@ function startOver(db: Database, { farm, campaigns }: FarmNotebook): void {
 
 function reviewCampaigns(db: Database, frame: FarmNotebook, ids: string[]): Review[] {
   if (!hasRulesOn(frame.farm, 'farms')) return [];
-  return frame.campaigns
+  return frame.calendar.campaigns
     .filter(({ id, status }) => ids.includes(id) && status === 'open')
     .map((campaign) => ({
       campaignId: campaign.id,
@@ -136,7 +136,7 @@ function reviewPlots(db: Database, frame: FarmNotebook, ids: string[]): Review[]
 
 function reviewRecords(db: Database, frame: FarmNotebook, ids: string[]): Outcome {
   const queued = readRows(db, 'records', ids);
-  const open = queued.filter(({ date }) => !isClosedOn(frame.campaigns, date));
+  const open = queued.filter(({ date }) => !isClosedOn(frame.calendar, date));
   const judged = takeStep(open);
   const leftIds = open.slice(judged.length).map(({ id }) => id);
 

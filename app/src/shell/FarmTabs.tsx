@@ -1,10 +1,10 @@
+import type { Campaign } from '@notebook/domain/farms/campaign';
 import type { Farm } from '@notebook/domain/farms/farm';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useUser } from '../api/signedIn';
-import type { ShownCampaign } from '../components/farms/useCampaign';
 import { hasAnyPlot } from '../database/queries/farms';
 import { countOpenIncidents } from '../database/queries/incidents';
 import { countUnread } from '../database/queries/messages';
@@ -20,7 +20,7 @@ import { RecordsTab } from './RecordsTab';
 
 const Tabs = createBottomTabNavigator<FarmTabRoutes>();
 
-type Props = { farm: Farm; campaign: ShownCampaign };
+type Props = { farm: Farm; campaign: Campaign };
 
 export function FarmTabs({ farm, campaign }: Props): ReactNode {
   const farmId = farm.id;

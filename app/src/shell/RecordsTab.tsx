@@ -1,7 +1,7 @@
+import type { Campaign } from '@notebook/domain/farms/campaign';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type { ShownCampaign } from '../components/farms/useCampaign';
 import { AddMenu } from '../components/records/AddMenu';
 import { SyncNotices } from '../components/sync/SyncNotices';
 import { TrapNotices } from '../features/monitoring/TrapNotices';
@@ -14,7 +14,7 @@ import { Column } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { Shortcuts } from '../ui/Shortcuts';
 
-type Props = { farmId: string; campaign: ShownCampaign };
+type Props = { farmId: string; campaign: Campaign };
 
 export function RecordsTab(props: Props): ReactNode {
   return (

@@ -8,7 +8,7 @@ export const mostBytesPerPlotList = 5_000_000;
 
 const listedPlotShape = plotShape
   .pick('name', 'cadastralRef', 'sigpacRef', 'landUse', 'sigpacAreaHa', 'nitrateZone')
-  .merge(plantingShape.omit('from', 'otherCropName'))
+  .merge(plantingShape.omit('from', 'otherCropName', 'cycleDay'))
   .merge({
     /** Null where the list's own word for it, `cropText`, names no crop that the app knows. */
     crop: 'string | null',

@@ -1,11 +1,13 @@
-import { type CampaignBody, isInCampaign } from '../farms/campaign';
+import type { CampaignBody } from '../farms/campaign';
 import { type Planting, plantingOn, type Plot, type PlotBody } from '../farms/plot';
+import { isHeldIn, plotUntil } from '../farms/plotStates';
 import type { Signer } from '../recommendations/signature';
 import { signerOf } from '../recommendations/signerOf';
-import type { Envelope } from '../records/envelope';
+import { type Envelope, plotIdsIn } from '../records/envelope';
 import type { FieldRecord } from '../records/record';
 import type { Treatment } from '../records/treatment';
 import { groupBy } from '../values/groupBy';
+import { isWithin } from '../values/period';
 import type { Bookkeeping } from '../values/saved';
 import type { FarmNotebook } from './farmNotebook';
 
@@ -14,24 +16,31 @@ export type CampaignBook = Omit<FarmNotebook, 'records' | 'plots'> & {
   campaign: CampaignBody;
   /** The campaign's own, oldest first. */
   records: FieldRecord[];
-  /** Of every campaign, oldest first. */
+  /** Of every campaign, oldest first. A closed one knows of none after its last day. */
   allRecords: FieldRecord[];
-  /** Those in use, and any archived one that the campaign's records cite. */
+  /** Of every record that is not deleted, whenever it is dated. */
+  liveIds: Set<string>;
+  /** Those that the farm had in the campaign, and any other that its records cite. */
   plots: Plot[];
   plotsOf(record: Pick<Envelope, 'plotIds'>): Plot[];
   signerOf(treatment: Treatment): Signer | null;
 };
 
 export function campaignBookOf(notebook: FarmNotebook, campaign: CampaignBody): CampaignBook {
+  const isClosed = campaign.status === 'closed';
+  const plots = isClosed
+    ? notebook.plots.map((plot) => plotUntil(plot, campaign.end))
+    : notebook.plots;
   // By serial within a day, so that every phone lists them alike.
-  const allRecords = [...notebook.records].sort((one, other) =>
-    one.date === other.date ? bySerial(one, other) : one.date < other.date ? -1 : 1,
-  );
-  const records = allRecords.filter(({ date }) => isInCampaign(campaign, date));
-  const cited = new Set(records.flatMap(({ plotIds }) => plotIds));
-  const isInUse = (plot: Plot) => !plot.archived && plot.plantings[0].from <= campaign.end;
+  const allRecords = notebook.records
+    .filter(({ date }) => !isClosed || date <= campaign.end)
+    .sort((one, other) =>
+      one.date === other.date ? bySerial(one, other) : one.date < other.date ? -1 : 1,
+    );
+  const records = allRecords.filter(({ date }) => isWithin(campaign, date));
 
-  const plotsById = new Map(notebook.plots.map((plot) => [plot.id, plot]));
+  const cited = new Set(plotIdsIn(records));
+  const plotsById = new Map(plots.map((plot) => [plot.id, plot]));
   const signatures = groupBy(notebook.signatures, ({ treatmentId }) => treatmentId);
   const recommendations = groupBy(notebook.recommendations, ({ id }): string | null => id);
 
@@ -40,7 +49,8 @@ export function campaignBookOf(notebook: FarmNotebook, campaign: CampaignBody): 
     campaign,
     records,
     allRecords,
-    plots: notebook.plots.filter((plot) => cited.has(plot.id) || isInUse(plot)),
+    liveIds: new Set(notebook.records.map(({ id }) => id)),
+    plots: plots.filter((plot) => cited.has(plot.id) || isHeldIn(plot, campaign)),
     plotsOf: ({ plotIds }) => plotIds.flatMap((id) => plotsById.get(id) ?? []),
     signerOf: (treatment) =>
       signerOf(treatment, {
@@ -59,6 +69,6 @@ export function bySerial(one: Bookkeeping, other: Bookkeeping): number {
 export function plantingsIn(plot: PlotBody, campaign: CampaignBody): Planting[] {
   const first = plantingOn(plot, campaign.start);
   return plot.plantings.filter(
-    (planting) => planting === first || isInCampaign(campaign, planting.from),
+    (planting) => planting === first || isWithin(campaign, planting.from),
   );
 }

@@ -1,4 +1,4 @@
-import type { Campaign } from '../farms/campaign';
+import type { Calendar } from '../farms/calendar';
 import type { Farm } from '../farms/farm';
 import type { Machine } from '../farms/machine';
 import type { Member } from '../farms/member';
@@ -12,7 +12,7 @@ import type { FieldRecord } from '../records/record';
 export type FarmNotebook = {
   farm: Farm;
   members: Member[];
-  campaigns: Campaign[];
+  calendar: Calendar;
   /** Archived ones too, since records cite them. */
   plots: Plot[];
   people: Person[];

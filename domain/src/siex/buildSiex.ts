@@ -1,9 +1,9 @@
 import { findProvince } from '../codes/provinces';
-import { isInCampaign } from '../farms/campaign';
 import type { Farm } from '../farms/farm';
 import type { CampaignBook } from '../notebook/campaignBook';
 import type { FieldRecord } from '../records/record';
 import { groupBy } from '../values/groupBy';
+import { isWithin } from '../values/period';
 import type { Lack } from './part';
 import { translateRecord, type Translation } from './translateRecord';
 
@@ -56,13 +56,12 @@ function withdrawals(
   formerVersions: FieldRecord[],
   included: FieldRecord[],
 ): Translation[] {
-  const existing = new Set(book.allRecords.map(({ id }) => id));
   const replaced = new Set(included.map(({ id }) => id));
 
   return formerVersions
     .filter(
       ({ id, date }) =>
-        replaced.has(id) || (!existing.has(id) && isInCampaign(book.campaign, date)),
+        replaced.has(id) || (!book.liveIds.has(id) && isWithin(book.campaign, date)),
     )
     .map((version) => translateRecord(version, book))
     .filter(({ lacks }) => lacks.length === 0)

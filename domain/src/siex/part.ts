@@ -1,4 +1,4 @@
-import { type Planting, plantingOn, type Plot } from '../farms/plot';
+import { type Planting, plantingOn, type Plot, type PlotEntry } from '../farms/plot';
 import { bySerial, type CampaignBook } from '../notebook/campaignBook';
 import { splitByArea } from '../records/perHectare';
 import type { FieldRecord } from '../records/record';
@@ -94,6 +94,10 @@ export function partsOf(record: FieldRecord, book: CampaignBook, lacks: Set<Lack
   });
 }
 
-function parcelOf(plot: Plot, planting: Planting): Parcel {
-  return { id: idOf(plot.serial, plot.plantings.indexOf(planting)), plot, planting };
+function parcelOf(plot: Plot, planting: PlotEntry): Parcel {
+  return {
+    id: idOf(plot.serial, planting.number ?? plot.plantings.indexOf(planting)),
+    plot,
+    planting,
+  };
 }

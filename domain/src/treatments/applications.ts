@@ -1,7 +1,7 @@
-import { isInCampaign } from '../farms/campaign';
 import type { Plot } from '../farms/plot';
 import { isSameProduct, type NamedProduct } from '../records/sameProduct';
 import type { Treatment } from '../records/treatment';
+import { isWithin } from '../values/period';
 import type { Surroundings } from './surroundings';
 
 export function treatmentsWith(product: NamedProduct, treatments: Treatment[]): Treatment[] {
@@ -13,7 +13,7 @@ export function applicationsByPlot(
   product: NamedProduct,
   { plots, campaign, treatments }: Surroundings,
 ): { plot: Plot; count: number }[] {
-  const ofCampaign = treatments.filter(({ date }) => isInCampaign(campaign, date));
+  const ofCampaign = treatments.filter(({ date }) => isWithin(campaign, date));
   const applications = treatmentsWith(product, ofCampaign);
 
   return plots.map((plot) => ({

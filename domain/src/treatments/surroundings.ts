@@ -1,4 +1,5 @@
-import { campaignAround, type CampaignBody, campaignOn } from '../farms/campaign';
+import { type Calendar, campaignOn } from '../farms/calendar';
+import type { CampaignBody } from '../farms/campaign';
 import type { Plot } from '../farms/plot';
 import type { FarmNotebook } from '../notebook/farmNotebook';
 import type { Grazing } from '../records/grazing';
@@ -14,7 +15,7 @@ export type Job = Pick<TreatmentBody, 'date' | 'plotIds' | 'areaHa' | 'lines' | 
 /** A farm's rows by plot, so that judging each of its treatments does not read them all again. */
 export type FarmHistory = {
   plots: Map<string, Plot>;
-  campaigns: CampaignBody[];
+  calendar: Calendar;
   visits: Map<string, { record: FieldRecord }[]>;
 };
 
@@ -30,16 +31,14 @@ export type Surroundings = {
 
 export const typesThatMatter = ['treatment', 'harvest', 'grazing'];
 
-export function historyOf(
-  farm: Pick<FarmNotebook, 'plots' | 'campaigns' | 'records'>,
-): FarmHistory {
+export function historyOf(farm: Pick<FarmNotebook, 'plots' | 'calendar' | 'records'>): FarmHistory {
   const visits = farm.records
     .filter((record) => typesThatMatter.includes(record.type))
     .flatMap((record) => record.plotIds.map((plotId) => ({ plotId, record })));
 
   return {
     plots: new Map(farm.plots.map((plot) => [plot.id, plot])),
-    campaigns: farm.campaigns,
+    calendar: farm.calendar,
     visits: groupBy(visits, (visit) => visit.plotId),
   };
 }
@@ -55,7 +54,7 @@ export function surroundingsOf(
   return {
     date,
     plots: plotIds.flatMap((plotId) => history.plots.get(plotId) ?? []),
-    campaign: campaignOn(history.campaigns, date) ?? campaignAround(history.campaigns, date),
+    campaign: campaignOn(history.calendar, date),
     treatments: recordsOfType(records, 'treatment').filter((other) => other.id !== id),
     harvests: recordsOfType(records, 'harvest'),
     grazings: recordsOfType(records, 'grazing'),

@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 import { addDays as addDaysToDate } from 'date-fns/addDays';
+import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { addYears as addYearsToDate } from 'date-fns/addYears';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
@@ -12,6 +13,11 @@ export type Day = string;
 
 export const dayShape = type('string').narrow(
   (text, context) => isDay(text) || refuse(context, 'not-a-day'),
+);
+
+/** `MM-DD`, of a day that every year has. */
+export const dayOfYearShape = type('string').narrow(
+  (text, context) => isDay(`2001-${text}`) || refuse(context, 'not-a-day'),
 );
 
 /** `HH:MM` on the phone's own clock. */
@@ -41,6 +47,10 @@ export function yearOf(day: Day): number {
 
 export function addDays(day: Day, days: number): Day {
   return dayOf(addDaysToDate(startOf(day), days));
+}
+
+export function addMonths(day: Day, months: number): Day {
+  return dayOf(addMonthsToDate(startOf(day), months));
 }
 
 export function addYears(day: Day, years: number): Day {

@@ -1,27 +1,14 @@
-import {
-  calendarYearCampaign,
-  type CampaignBody,
-  campaignIdOf,
-  campaignOn,
-} from '@notebook/domain/farms/campaign';
-import { yearOf } from '@notebook/domain/values/day';
+import { campaignOn, findCampaign } from '@notebook/domain/farms/calendar';
+import type { Campaign } from '@notebook/domain/farms/campaign';
 
-import { readCampaigns } from '../../database/queries/farms';
+import { readCalendar } from '../../database/queries/campaigns';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useToday } from '../../services/useToday';
 
-export type ShownCampaign = CampaignBody & { id: string };
-
-/** The campaign that the user chose, or else today's, or else the newest. */
-export function useCampaign(farmId: string, chosenId?: string): ShownCampaign {
+/** The campaign that the user chose, or else today's. */
+export function useCampaign(farmId: string, chosenId?: string): Campaign {
   const today = useToday();
-  const campaigns = useFarmQuery(readCampaigns, farmId);
-  const chosen = campaigns.find((campaign) => campaign.id === chosenId);
-  // A farm has none only while its first sync is under way.
-  const thisYear = {
-    id: campaignIdOf(farmId, yearOf(today)),
-    ...calendarYearCampaign(yearOf(today)),
-  };
-
-  return chosen ?? campaignOn(campaigns, today) ?? campaigns[0] ?? thisYear;
+  const calendar = useFarmQuery(readCalendar, farmId);
+  const chosen = chosenId === undefined ? null : findCampaign(calendar, chosenId);
+  return chosen ?? campaignOn(calendar, today);
 }

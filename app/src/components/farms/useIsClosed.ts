@@ -1,10 +1,10 @@
-import { isClosedOn } from '@notebook/domain/farms/campaign';
+import { isClosedOn } from '@notebook/domain/farms/calendar';
 import type { Day } from '@notebook/domain/values/day';
 
-import { readCampaigns } from '../../database/queries/farms';
+import { readCalendar } from '../../database/queries/campaigns';
 import { useFarmQuery } from '../../database/useLiveQuery';
 
 /** What falls in a closed campaign is read-only. */
 export function useIsClosed(farmId: string, day: Day): boolean {
-  return isClosedOn(useFarmQuery(readCampaigns, farmId), day);
+  return isClosedOn(useFarmQuery(readCalendar, farmId), day);
 }

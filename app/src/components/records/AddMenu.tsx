@@ -1,3 +1,4 @@
+import type { Campaign } from '@notebook/domain/farms/campaign';
 import { everydayTypes, occasionalTypes, type RecordType } from '@notebook/domain/records/record';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
@@ -8,13 +9,12 @@ import { AddButton } from '../../ui/AddButton';
 import { recordLooks } from '../../ui/recordLooks';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
-import type { ShownCampaign } from '../farms/useCampaign';
 import { useMembers } from '../farms/useMembers';
 import { useOpenRecordForm } from './useOpenRecordForm';
 
 type Props = {
   farmId: string;
-  campaign: ShownCampaign;
+  campaign: Campaign;
   /** The plots that the form opens on. */
   plotIds?: string[];
 };

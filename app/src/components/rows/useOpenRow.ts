@@ -1,9 +1,9 @@
-import { isClosedOn } from '@notebook/domain/farms/campaign';
+import { isClosedOn } from '@notebook/domain/farms/calendar';
 import type { TableName } from '@notebook/domain/rows/tables';
 import { useNavigation } from '@react-navigation/native';
 
 import { useLocalData } from '../../database/localData';
-import { readCampaigns } from '../../database/queries/farms';
+import { readCalendar } from '../../database/queries/campaigns';
 import { readRow } from '../../database/readRows';
 import type { RowKey } from '../../database/versions';
 import { useOpenRecordForm } from '../records/useOpenRecordForm';
@@ -25,7 +25,7 @@ export function useOpenRow(): { viewRow(place: Place): void; editRow(place: Plac
 
   function editRecord({ farmId, rowId: recordId }: Place): void {
     const record = readRow(db, 'records', recordId);
-    const isEditable = record !== null && !isClosedOn(readCampaigns(db, farmId), record.date);
+    const isEditable = record !== null && !isClosedOn(readCalendar(db, farmId), record.date);
     // One that the server refused must be editable even so, to be moved out of a closed campaign.
     if (isEditable || record?.syncState === 'local')
       openRecordForm(record.type, { farmId, recordId, details: true });

@@ -1,9 +1,9 @@
 import { checkNotebook } from '@notebook/domain/checks/checkNotebook';
 import type { Finding } from '@notebook/domain/checks/findings';
+import { findCampaign } from '@notebook/domain/farms/calendar';
 import { type CampaignBook, campaignBookOf } from '@notebook/domain/notebook/campaignBook';
 
 import type { Database } from '../../services/databases';
-import { readRow } from '../readRows';
 import { readFarmNotebook } from './farms';
 
 /** Reads the farm's every record. Null for a farm or a campaign that is not on this phone. */
@@ -13,7 +13,7 @@ export function readCampaignBook(
   campaignId: string,
 ): CampaignBook | null {
   const notebook = readFarmNotebook(db, farmId);
-  const campaign = readRow(db, 'campaigns', campaignId);
+  const campaign = notebook && findCampaign(notebook.calendar, campaignId);
   return notebook && campaign && campaignBookOf(notebook, campaign);
 }
 

@@ -1,18 +1,32 @@
+import { type Calendar, calendarOf } from '@notebook/domain/farms/calendar';
 import { type CampaignBody, campaignIdOf } from '@notebook/domain/farms/campaign';
 import { desc, eq } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { bodyField } from '../bodyField';
 import type { LocalData } from '../localData';
-import { readRow } from '../readRows';
+import { readFarmRows } from '../readRows';
 import { saveRow } from '../saveRow';
 import { campaigns } from '../tables/rows';
 
-/** Makes the campaign of that year, or changes it as it now stands. */
-export function saveCampaign(local: LocalData, farmId: string, body: CampaignBody): void {
-  const id = campaignIdOf(farmId, body.year);
-  const baseRevision = readRow(local.db, 'campaigns', id)?.revision;
-  saveRow(local, 'campaigns', { farmId, id, baseRevision, body });
+export function readCalendar(db: Database, farmId: string): Calendar {
+  return calendarOf(farmId, readFarmRows(db, 'campaigns', farmId));
+}
+
+/** Makes the campaign of that year, or changes it as it now stands, even if it was deleted. */
+export function saveCampaign(
+  local: LocalData,
+  farmId: string,
+  { year, start, end, status }: CampaignBody,
+): void {
+  const id = campaignIdOf(farmId, year);
+  const [stored] = local.db.select().from(campaigns).where(eq(campaigns.id, id)).all();
+  saveRow(local, 'campaigns', {
+    farmId,
+    id,
+    baseRevision: stored?.revision,
+    body: { year, start, end, status },
+  });
 }
 
 /** Of all farms, newest first. */

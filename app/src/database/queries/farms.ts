@@ -1,4 +1,3 @@
-import type { Campaign } from '@notebook/domain/farms/campaign';
 import type { Farm } from '@notebook/domain/farms/farm';
 import type { Machine } from '@notebook/domain/farms/machine';
 import type { Member } from '@notebook/domain/farms/member';
@@ -15,6 +14,7 @@ import { isAmong } from '../isAmong';
 import { readFarmRows, readRow, readRows, selectRows } from '../readRows';
 import { members } from '../tables/members';
 import { farms, plots } from '../tables/rows';
+import { readCalendar } from './campaigns';
 import { readMembers } from './members';
 
 export function readFarms(db: Database): Farm[] {
@@ -34,11 +34,6 @@ export function readActivePlots(db: Database, farmId: string): Plot[] {
   return readPlots(db, farmId).filter((plot) => !plot.archived);
 }
 
-/** Newest first. */
-export function readCampaigns(db: Database, farmId: string): Campaign[] {
-  return readFarmRows(db, 'campaigns', farmId).sort((one, other) => other.year - one.year);
-}
-
 export function readPeople(db: Database, farmId: string): Person[] {
   return readFarmRows(db, 'people', farmId).sort(byName);
 }
@@ -55,7 +50,7 @@ export function readFarmNotebook(db: Database, farmId: string): FarmNotebook | n
   return {
     farm,
     members: readMembers(db, farmId),
-    campaigns: readCampaigns(db, farmId),
+    calendar: readCalendar(db, farmId),
     plots: readPlots(db, farmId),
     people: readPeople(db, farmId),
     machines: readMachines(db, farmId),

@@ -13,8 +13,9 @@ import { and, asc, gt, or } from 'drizzle-orm';
 import type { Database } from '../../services/databases';
 import { selectRows } from '../readRows';
 import { records } from '../tables/rows';
+import { readCalendar } from './campaigns';
 import { cites } from './citations';
-import { readCampaigns, readCitedPlots } from './farms';
+import { readCitedPlots } from './farms';
 import { readRecordsCiting } from './records';
 
 /** No label's interval is longer. */
@@ -38,7 +39,7 @@ export function readSurroundings(
   );
   const history = historyOf({
     plots: readCitedPlots(db, [job]),
-    campaigns: readCampaigns(db, farmId),
+    calendar: readCalendar(db, farmId),
     records: selectRows(db, 'records', { where, orderBy: [asc(records.date)] }),
   });
   return surroundingsOf(job, history);

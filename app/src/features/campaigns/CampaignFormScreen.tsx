@@ -1,17 +1,11 @@
-import {
-  campaignAround,
-  type CampaignBody,
-  campaignIdOf,
-  campaignShape,
-  overlappingCampaign,
-} from '@notebook/domain/farms/campaign';
+import { campaignOn } from '@notebook/domain/farms/calendar';
+import { type CampaignBody, campaignShape } from '@notebook/domain/farms/campaign';
 import { addDays } from '@notebook/domain/values/day';
-import { bodyOf } from '@notebook/domain/values/saved';
+import { overlaps } from '@notebook/domain/values/period';
 import type { ReactNode } from 'react';
 
 import { useLocalData } from '../../database/localData';
-import { readCampaigns } from '../../database/queries/farms';
-import { saveRow } from '../../database/saveRow';
+import { readCalendar, saveCampaign } from '../../database/queries/campaigns';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import type { FieldErrors } from '../../forms/fieldErrors';
 import { FormScreen } from '../../forms/FormScreen';
@@ -22,24 +16,24 @@ import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
 import { CountField } from '../../ui/fields/CountField';
 import { DayField } from '../../ui/fields/DayField';
-import { coverStrandedDays } from './coverStrandedDays';
 
 export function CampaignFormScreen({ route }: ScreenPropsOf<'CampaignForm'>): ReactNode {
   const { farmId, campaignId } = route.params;
   const { t, format } = useWords();
   const local = useLocalData();
   const today = useToday();
-  const campaigns = useFarmQuery(readCampaigns, farmId);
+  const calendar = useFarmQuery(readCalendar, farmId);
+  const { campaigns } = calendar;
   const edited = campaigns.find((campaign) => campaign.id === campaignId);
   const others = campaigns.filter((campaign) => campaign !== edited);
-  const [newest] = campaigns;
+  const newest = campaigns.at(-1);
 
   function check(body: CampaignBody): FieldErrors {
     if (others.some(({ year }) => year === body.year))
       return { year: t('campaigns.yearTaken', { year: body.year }) };
 
-    const other = overlappingCampaign(others, body);
-    if (other === null) return {};
+    const other = others.find((campaign) => overlaps(campaign, body));
+    if (other === undefined) return {};
     const text = t('campaigns.overlaps', {
       year: other.year,
       start: format.day(other.start),
@@ -51,21 +45,10 @@ export function CampaignFormScreen({ route }: ScreenPropsOf<'CampaignForm'>): Re
   const form = useForm<ValuesOf<CampaignBody>, CampaignBody>({
     title: edited ? t('campaigns.named', { year: edited.year }) : t('campaigns.new'),
     farmId,
-    editing: edited,
-    initial: edited
-      ? bodyOf(edited)
-      : campaignAround(campaigns, newest ? addDays(newest.end, 1) : today),
+    initial: edited ? edited : campaignOn(calendar, newest ? addDays(newest.end, 1) : today),
     shape: campaignShape,
     check,
-    save(body, baseRevision) {
-      saveRow(local, 'campaigns', {
-        farmId,
-        id: campaignIdOf(farmId, body.year),
-        baseRevision,
-        body,
-      });
-      coverStrandedDays(local, farmId);
-    },
+    save: (body) => saveCampaign(local, farmId, body),
   });
 
   return (

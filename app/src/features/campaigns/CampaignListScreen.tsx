@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { readCampaigns } from '../../database/queries/farms';
+import { readCalendar } from '../../database/queries/campaigns';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
@@ -18,7 +18,7 @@ export function CampaignListScreen({
 }: ScreenPropsOf<'CampaignList'>): ReactNode {
   const { farmId, campaignId } = route.params;
   const { t, format } = useWords();
-  const campaigns = useFarmQuery(readCampaigns, farmId);
+  const campaigns = [...useFarmQuery(readCalendar, farmId).campaigns].reverse();
 
   return (
     <Screen

@@ -8,7 +8,7 @@ import { CheckOffer } from '../../components/findings/CheckOffer';
 import { GoneScreen } from '../../components/GoneScreen';
 import { useLocalData } from '../../database/localData';
 import { readCampaignBook } from '../../database/queries/campaignBooks';
-import { readCampaigns } from '../../database/queries/farms';
+import { readCalendar } from '../../database/queries/campaigns';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
@@ -43,7 +43,7 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
   const [format, setFormat] = useState<ExportFormat>('pdf');
   const [csvType, setCsvType] = useState<RecordType | 'all'>('treatment');
 
-  const campaigns = useFarmQuery(readCampaigns, farmId);
+  const campaigns = [...useFarmQuery(readCalendar, farmId).campaigns].reverse();
   const book = useFarmQuery(readCampaignBook, farmId, campaignId);
   const siex = useMemo(
     () => (book && format === 'siex' ? readSiex(local.db, book) : null),

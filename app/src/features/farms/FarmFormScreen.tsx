@@ -1,7 +1,7 @@
 import { provinces } from '@notebook/domain/codes/provinces';
-import { calendarYearCampaign } from '@notebook/domain/farms/campaign';
+import { firstCampaign } from '@notebook/domain/farms/calendar';
 import { blankFarm, type FarmBody, farmShape, schemes } from '@notebook/domain/farms/farm';
-import { dayOf, yearOf } from '@notebook/domain/values/day';
+import { dayOf } from '@notebook/domain/values/day';
 import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
@@ -104,5 +104,5 @@ export function FarmFormScreen({ route }: ScreenPropsOf<'FarmForm'>): ReactNode 
 function createFarm(local: LocalData, body: FarmBody): void {
   const farmId = local.randomId();
   saveRow(local, 'farms', { farmId, id: farmId, body });
-  saveCampaign(local, farmId, calendarYearCampaign(yearOf(dayOf(local.clock.now()))));
+  saveCampaign(local, farmId, firstCampaign(dayOf(local.clock.now()), 1));
 }

@@ -1,8 +1,8 @@
+import type { Campaign } from '@notebook/domain/farms/campaign';
 import { byUrgency, type Incident } from '@notebook/domain/incidents/incident';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type { ShownCampaign } from '../../components/farms/useCampaign';
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { useLocalData } from '../../database/localData';
 import { readIncidents } from '../../database/queries/incidents';
@@ -25,7 +25,7 @@ export function IncidentList({
   campaign,
 }: {
   farmId: string;
-  campaign: ShownCampaign;
+  campaign: Campaign;
 }): ReactNode {
   const words = useWords();
   const { t } = words;

@@ -1,5 +1,6 @@
 import type { ListedPlot } from '@notebook/domain/api/plotLists';
 import type { Plot, PlotBody } from '@notebook/domain/farms/plot';
+import { newPlot } from '@notebook/domain/farms/plotStates';
 import type { Day } from '@notebook/domain/values/day';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import { foldText } from '@notebook/domain/values/text';
@@ -12,35 +13,13 @@ export function findFreshPlots(listed: ListedPlot[], existing: Plot[]): ListedPl
 }
 
 export function plotFrom(listed: ListedPlot, from: Day): PlotBody {
-  const {
-    row,
-    cropText,
-    crop,
-    variety,
-    areaHa,
-    irrigated,
-    irrigationSystem,
-    cover,
-    organic,
-    ...land
-  } = listed;
-  const planting = {
-    from,
-    crop: crop ?? '',
+  const unlisted = {
     otherCropName: '',
-    variety,
-    areaHa,
-    irrigated,
-    irrigationSystem,
-    cover,
-    organic,
-  };
-  return {
-    ...land,
+    cycleDay: null,
     protectedZone: 'no',
     waterPoint: 'none',
     waterPointDistanceM: null,
     archived: false,
-    plantings: [planting],
-  };
+  } as const;
+  return newPlot(listed.name, { ...listed, ...unlisted, crop: listed.crop ?? '' }, from);
 }

@@ -1,6 +1,7 @@
 import { plantingName } from '@notebook/domain/crops/crops';
 import { lastPlanting } from '@notebook/domain/farms/plantings';
 import { type Planting, plantingShape, type Plot } from '@notebook/domain/farms/plot';
+import { startPlanting } from '@notebook/domain/farms/plotChanges';
 import type { ReactNode } from 'react';
 
 import { GoneScreen } from '../../components/GoneScreen';
@@ -40,7 +41,7 @@ function NextPlantingForm({ plot }: { plot: Plot }): ReactNode {
         : { from: t('plots.mustStartAfter', { day: format.day(present.from) }) },
     ask: async (planting) => ((await mayBeSavedOn(planting.from)) ? planting : null),
     save: (planting) =>
-      updateRow(local, 'plots', plot, { plantings: [...plot.plantings, planting] }),
+      updateRow(local, 'plots', plot, startPlanting(plot, planting.from, planting, [])),
   });
 
   return (

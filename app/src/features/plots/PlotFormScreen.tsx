@@ -1,6 +1,9 @@
-import { lastPlanting, plantingsEndingIn } from '@notebook/domain/farms/plantings';
-import { plantingShape, plotShape } from '@notebook/domain/farms/plot';
+import { lastPlanting } from '@notebook/domain/farms/plantings';
+import { landShape, plantingShape } from '@notebook/domain/farms/plot';
+import { correctPlot } from '@notebook/domain/farms/plotChanges';
+import { newPlot } from '@notebook/domain/farms/plotStates';
 import { bodyOf } from '@notebook/domain/values/saved';
+import { nameShape } from '@notebook/domain/values/text';
 import type { ReactNode } from 'react';
 
 import { useCampaign } from '../../components/farms/useCampaign';
@@ -20,10 +23,7 @@ import { PlantingFields } from './PlantingFields';
 import { RemovePlotButton } from './RemovePlotButton';
 
 // One form holds the plot's own fields and those of its latest planting, side by side.
-const landShape = plotShape.omit('plantings');
-const formShape = landShape.merge(plantingShape).merge({ earlier: plantingShape.array() });
-const landPart = landShape.onUndeclaredKey('delete');
-const plantingPart = plantingShape.onUndeclaredKey('delete');
+const formShape = landShape.merge(plantingShape).merge({ name: nameShape });
 
 type Parsed = typeof formShape.infer;
 
@@ -45,7 +45,7 @@ const blank: Omit<ValuesOf<Parsed>, 'from' | 'organic'> = {
   irrigated: false,
   irrigationSystem: null,
   cover: 'open-air',
-  earlier: [],
+  cycleDay: null,
 };
 
 export function PlotFormScreen({ route, navigation }: ScreenPropsOf<'PlotForm'>): ReactNode {
@@ -62,12 +62,14 @@ export function PlotFormScreen({ route, navigation }: ScreenPropsOf<'PlotForm'>)
     farmId,
     editing: plot,
     initial: plot
-      ? { ...bodyOf(plot), ...lastPlanting(plot), earlier: plot.plantings.slice(0, -1) }
+      ? { ...bodyOf(plot), ...lastPlanting(plot) }
       : { ...blank, from: campaign.start, organic },
     shape: formShape,
     save(parsed, baseRevision) {
-      const plantings = plantingsEndingIn(parsed.earlier, plantingPart.assert(parsed));
-      const body = { ...landPart.assert(parsed), plantings };
+      const { name, from } = parsed;
+      const body = plot
+        ? { ...correctPlot(bodyOf(plot), from, parsed, []), name }
+        : newPlot(name, parsed, from);
       saveRow(local, 'plots', { farmId, id: plotId, baseRevision, body });
     },
   });

@@ -1,3 +1,4 @@
+import type { Campaign } from '@notebook/domain/farms/campaign';
 import { plotIdsIn } from '@notebook/domain/records/envelope';
 import type { FieldRecord } from '@notebook/domain/records/record';
 import { addDays, type Day } from '@notebook/domain/values/day';
@@ -5,7 +6,6 @@ import { groupBy } from '@notebook/domain/values/groupBy';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ShownCampaign } from '../../components/farms/useCampaign';
 import { RecordRow } from '../../components/records/RecordRow';
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { readPlotNames } from '../../database/queries/farms';
@@ -18,7 +18,7 @@ import { List, ListHeading } from '../../ui/List';
 import { EmptyState } from '../../ui/states';
 import { TimelineFilters } from './TimelineFilters';
 
-type Props = { farmId: string; campaign: ShownCampaign; header: ReactNode };
+type Props = { farmId: string; campaign: Campaign; header: ReactNode };
 
 export function Timeline({ farmId, campaign, header }: Props): ReactNode {
   const { t } = useWords();

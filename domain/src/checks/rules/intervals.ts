@@ -5,8 +5,8 @@ import { historyOf, surroundingsOf } from '../../treatments/surroundings';
 import type { Breach } from '../findings';
 
 /** An interval that is not known is a gap of its treatment, and no breach of the harvest. */
-export function intervals({ plots, campaigns, records, allRecords }: CampaignBook): Breach[] {
-  const history = historyOf({ plots, campaigns, records: recordsOfType(allRecords, 'treatment') });
+export function intervals({ plots, calendar, records, allRecords }: CampaignBook): Breach[] {
+  const history = historyOf({ plots, calendar, records: recordsOfType(allRecords, 'treatment') });
 
   return [...recordsOfType(records, 'harvest'), ...recordsOfType(records, 'grazing')].flatMap(
     (record) =>

@@ -20,8 +20,8 @@ const breaches: TreatmentFinding['code'][] = [
 ];
 
 /** The assistant's own rules again, since two offline phones may each have kept within them. */
-export function labelLimits({ plots, campaigns, records, allRecords }: CampaignBook): Breach[] {
-  const history = historyOf({ plots, campaigns, records: recordsOfType(allRecords, 'treatment') });
+export function labelLimits({ plots, calendar, records, allRecords }: CampaignBook): Breach[] {
+  const history = historyOf({ plots, calendar, records: recordsOfType(allRecords, 'treatment') });
 
   return recordsOfType(records, 'treatment').flatMap((treatment) => {
     const { blocks, warnings } = checkSavedTreatment(treatment, history);

@@ -1,5 +1,6 @@
 import type { User } from '@notebook/domain/api/account';
 import type { Change, ChangeResult, PushRequest } from '@notebook/domain/api/sync';
+import { calendarOf } from '@notebook/domain/farms/calendar';
 import { type } from 'arktype';
 
 import type { Database } from '../../database/openDatabase';
@@ -64,8 +65,12 @@ function createFarmIfNew(
 
 function applyChanges(services: Services, access: Access, changes: Change[]): ChangeResult[] {
   const { db } = services;
-  const readCampaigns = () => liveRowsOf(db, 'campaigns', access.farm.id).map((row) => row.body);
-  const context = { ...access, db, campaigns: readCampaigns() };
+  const readCalendar = () =>
+    calendarOf(
+      access.farm.id,
+      liveRowsOf(db, 'campaigns', access.farm.id).map((row) => row.body),
+    );
+  const context = { ...access, db, calendar: readCalendar() };
   const writer = createFarmWriter(db, access);
   const results: ChangeResult[] = [];
 
@@ -77,7 +82,7 @@ function applyChanges(services: Services, access: Access, changes: Change[]): Ch
     writer.write({ ...change, body: edit.body }, edit.current);
     const isReplay = edit.current === null && change.serial !== null;
     runEffect(change.table, edit, { services, access, isReplay });
-    if (change.table === 'campaigns') context.campaigns = readCampaigns();
+    if (change.table === 'campaigns') context.calendar = readCalendar();
   }
 
   writer.saveCounters();

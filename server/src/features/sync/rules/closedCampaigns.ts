@@ -1,4 +1,4 @@
-import { isClosedOn } from '@notebook/domain/farms/campaign';
+import { isClosedOn } from '@notebook/domain/farms/calendar';
 import type { Day } from '@notebook/domain/values/day';
 
 import { findRow } from '../../../database/queries/rows';
@@ -36,7 +36,7 @@ export function photoIsNotOfClosedRecord(
   return refuseFor(body) ?? (current && refuseFor(current.body));
 }
 
-function refuseClosedDay(day: Day | undefined, { campaigns }: EditContext): Refusal | null {
-  if (day === undefined || !isClosedOn(campaigns, day)) return null;
+function refuseClosedDay(day: Day | undefined, { calendar }: EditContext): Refusal | null {
+  if (day === undefined || !isClosedOn(calendar, day)) return null;
   return { reason: 'campaign-closed', detail: `${day} is in a closed campaign.` };
 }

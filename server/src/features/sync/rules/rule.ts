@@ -1,5 +1,5 @@
 import type { RefusalReason } from '@notebook/domain/api/sync';
-import type { CampaignBody } from '@notebook/domain/farms/campaign';
+import type { Calendar } from '@notebook/domain/farms/calendar';
 import type { BodyOf, TableName } from '@notebook/domain/rows/tables';
 
 import type { Database } from '../../../database/openDatabase';
@@ -16,7 +16,7 @@ export type Edit<Table extends TableName> = {
   current: StoredRow<Table> | null;
 };
 
-export type EditContext = Access & { db: Database; campaigns: CampaignBody[] };
+export type EditContext = Access & { db: Database; calendar: Calendar };
 
 export type Rule<Table extends TableName> = (
   edit: Edit<Table>,

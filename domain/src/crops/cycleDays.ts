@@ -1,0 +1,52 @@
+import { lineageOf } from './crops';
+
+// The days are our own choice: each falls between one harvest and the work for the next.
+
+// prettier-ignore
+const autumnSown = [
+  'winter-cereals', 'rapeseed', 'camelina', 'vetch', 'bitter-vetch', 'one-flowered-vetch',
+  'fodder-pea', 'dry-pea', 'grass-pea', 'lentil', 'lupin', 'fodder-lupin', 'dry-broad-bean',
+  'green-broad-bean', 'green-pea', 'fodder-bean', 'field-bean', 'annual-ryegrass', 'garlic',
+  'green-garlic', 'strawberry',
+];
+
+// prettier-ignore
+const deciduous = [
+  'vine', 'stone-fruit', 'pome-fruit', 'tree-nuts', 'fig', 'persimmon', 'pomegranate', 'kiwi',
+];
+
+// prettier-ignore
+const perennial = [
+  'woody-plants', 'pasture', 'meadow', 'perennial-ryegrass', 'fescue', 'cocksfoot', 'turf',
+  'alfalfa', 'sainfoin', 'clover', 'trefoil', 'sulla', 'lavender', 'sugar-cane', 'asparagus',
+  'artichoke', 'rhubarb', 'hop',
+];
+
+function isAmong(crop: string, groups: string[]): boolean {
+  return lineageOf(crop).some((id) => groups.includes(id));
+}
+
+export function isVegetable(crop: string): boolean {
+  return isAmong(crop, ['vegetables']);
+}
+
+export function isAnnual(crop: string): boolean {
+  return !isAmong(crop, perennial);
+}
+
+/** The `MM-DD` on which a crop that stays on its plot starts a new cycle each year. */
+export function usualCycleDay(
+  crop: string,
+  { isInGreenhouse }: { isInGreenhouse: boolean },
+): string {
+  if ((isInGreenhouse && isVegetable(crop)) || isAmong(crop, ['artichoke'])) return '07-01';
+  if (isAmong(crop, autumnSown)) return '09-01';
+  if (isAmong(crop, ['olive', 'citrus'])) return '03-01';
+  return isAmong(crop, deciduous) ? '12-01' : '01-01';
+}
+
+/** The last `MM-DD` on which the fruit picked is the year before's. Null where none hangs on. */
+export function lastDayOfLateHarvest(crop: string): string | null {
+  if (isAmong(crop, ['olive'])) return '04-30';
+  return isAmong(crop, ['citrus']) ? '07-31' : null;
+}

@@ -1,0 +1,161 @@
+import isEqual from 'fast-deep-equal';
+
+import { addDays, type Day, latestDay } from '../values/day';
+import type { Period } from '../values/period';
+import { pick } from '../values/pick';
+import { heldSinceOf, type PlotBody } from './plot';
+import {
+  factNames,
+  lastingFacts,
+  type PlotFacts,
+  type PlotState,
+  stateOn,
+  statesOf,
+  withStates,
+} from './plotStates';
+
+// Every edit of a plot's history. `closed` is always the closed campaigns whose notebook has the plot.
+
+export type PlotChanges = Partial<PlotFacts>;
+
+/** The facts in which the second differs from the first. */
+export function changesBetween(before: PlotFacts, after: PlotChanges): PlotChanges {
+  return pick(
+    after,
+    factNames.filter((name) => name in after && before[name] !== after[name]),
+  );
+}
+
+/** "It was always so": the day's facts are put right for as long as they held, up to a closed campaign. */
+export function correctPlot<Edited extends PlotBody>(
+  plot: Edited,
+  day: Day,
+  changes: PlotChanges,
+  closed: Period[],
+): Edited {
+  const lastClosedDay = latestDay(closed.map(({ end }) => end).filter((end) => end < day));
+  const bounds = [lastClosedDay && addDays(lastClosedDay, 1), nextClosedDay(closed, day)];
+  return withTidyStates(plot, spread(statesOf(plot), day, changes, bounds), closed);
+}
+
+/** "From this day it is so": a change that starts no cycle, and holds until the fact next changes. */
+export function changePlotFrom<Edited extends PlotBody>(
+  plot: Edited,
+  day: Day,
+  changes: PlotChanges,
+  closed: Period[],
+): Edited {
+  const bounds = [day, nextClosedDay(closed, day)];
+  return withTidyStates(plot, spread(statesOf(plot), day, changes, bounds), closed);
+}
+
+/** A sowing or planting, which starts a cycle. It takes the place of any other of that day. */
+export function startPlanting<Edited extends PlotBody>(
+  plot: Edited,
+  day: Day,
+  changes: PlotChanges,
+  closed: Period[],
+): Edited {
+  const states = splitAt(statesOf(plot), day).map((state, index) =>
+    index > 0 && state.from === day ? { ...state, continues: false } : state,
+  );
+  const held = day < heldSinceOf(plot) ? { ...plot, heldSince: day } : plot;
+  return withTidyStates(held, spread(states, day, changes, [day]), closed);
+}
+
+/** Takes back the planting or the dated change that starts on a day. What came before it goes on. */
+export function takeBackChange<Edited extends PlotBody>(
+  plot: Edited,
+  day: Day,
+  closed: Period[],
+): Edited {
+  const states = statesOf(plot).map((state, index) =>
+    index > 0 && state.from === day ? { ...state, continues: true } : state,
+  );
+  const { facts } = stateOn(plot, addDays(day, -1));
+  return withTidyStates(plot, spread(states, day, facts, [day]), closed);
+}
+
+function nextClosedDay(closed: Period[], day: Day): Day | null {
+  return (
+    closed
+      .map(({ start }) => start)
+      .filter((start) => start > day)
+      .sort()[0] ?? null
+  );
+}
+
+/**
+ * Changes each fact in the day's state, and in its neighbours for as long as they agree with it.
+ * A change never passes one of the `bounds`, and a fact of the crop never passes a sowing.
+ */
+function spread(
+  given: PlotState[],
+  day: Day,
+  changes: PlotChanges,
+  bounds: (Day | null)[],
+): PlotState[] {
+  let states = bounds.filter((bound) => bound !== null).reduce(splitAt, given);
+  const at = indexOn(states, day);
+
+  for (const name of factNames.filter((fact) => fact in changes)) {
+    const startsRun = states.map(
+      ({ from, continues, facts }, index) =>
+        index === 0 ||
+        bounds.includes(from) ||
+        facts[name] !== states[index - 1]?.facts[name] ||
+        !(continues || lastingFacts.includes(name)),
+    );
+    const first = startsRun.lastIndexOf(true, at);
+    const end = [...startsRun, true].indexOf(true, at + 1);
+    states = states.map((state, index) =>
+      first <= index && index < end
+        ? { ...state, facts: { ...state.facts, [name]: changes[name] } }
+        : state,
+    );
+  }
+  return states;
+}
+
+function indexOn(states: PlotState[], day: Day): number {
+  return states.findLastIndex(({ from }, index) => index === 0 || from <= day);
+}
+
+/** Makes a state start on that day, with the facts that already held. */
+function splitAt(states: PlotState[], day: Day): PlotState[] {
+  const at = indexOn(states, day);
+  return states.flatMap((state, index) =>
+    index === at && (index === 0 || state.from !== day)
+      ? [state, { ...state, from: day, continues: true }]
+      : state,
+  );
+}
+
+/** Drops the states that change nothing, and gives a number of its own to each that is new. */
+function withTidyStates<Edited extends PlotBody>(
+  plot: Edited,
+  states: PlotState[],
+  closed: Period[],
+): Edited {
+  const needed = states.filter((state, index) => {
+    const previous = states[index - 1];
+    // A closed campaign's SIEX file may hold its number.
+    const mayLoseNumber =
+      state.number === previous?.number || closed.every(({ end }) => end < state.from);
+    return !(state.continues && isEqual(state.facts, previous?.facts) && mayLoseNumber);
+  });
+
+  // Of the parts of a state that was split, the one that did not change keeps its number.
+  const keepers = statesOf(plot).flatMap((old) => {
+    const parts = needed.filter(({ number }) => number === old.number);
+    const unchanged = parts.filter(
+      ({ facts, continues }, index) => isEqual(facts, old.facts) && (index === 0 || continues),
+    );
+    return unchanged.length > 0 ? unchanged : parts.slice(0, 1);
+  });
+  let lastNumber = Math.max(...states.map(({ number }) => number));
+  return withStates(
+    plot,
+    needed.map((state) => (keepers.includes(state) ? state : { ...state, number: ++lastNumber })),
+  );
+}

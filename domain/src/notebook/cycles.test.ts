@@ -1,0 +1,81 @@
+import { aPlot } from '../../../test/support/builders';
+import { changePlotFrom, startPlanting } from '../farms/plotChanges';
+import { cycleOfRecord, cycleOn, cyclesIn } from './cycles';
+
+const plotOf = (crop, fields = {}) => aPlot({ planting: { crop, from: '2027-01-01', ...fields } });
+const sown = (plot, day, crop) => startPlanting(plot, day, { crop }, []);
+const inWords = ({ start, end }) => `${start} to ${end}`;
+
+test.each([
+  ['soft-wheat', {}, '2026-09-01 to 2027-08-31'],
+  ['tomato', { cover: 'greenhouse' }, '2026-07-01 to 2027-06-30'],
+  ['strawberry', { cover: 'greenhouse' }, '2026-09-01 to 2027-08-31'],
+  ['oil-olive', {}, '2026-03-01 to 2027-02-28'],
+  ['wine-grape', {}, '2026-12-01 to 2027-11-30'],
+  ['sunflower', {}, '2027-01-01 to 2027-12-31'],
+  ['soft-wheat', { cycleDay: '10-15' }, '2026-10-15 to 2027-10-14'],
+])('%s %j with no known start is on 8 January in the cycle from %s', (crop, fields, expected) => {
+  expect(inWords(cycleOn(plotOf(crop, fields), '2027-01-08'))).toBe(expected);
+});
+
+test('sowing the same crop again starts a cycle', () => {
+  const plot = sown(plotOf('lettuce'), '2027-05-15', 'lettuce');
+
+  expect(inWords(cycleOn(plot, '2027-05-01'))).toBe('2027-01-01 to 2027-05-14');
+});
+
+test('an annual crop with a known start is not split within eleven months', () => {
+  const plot = sown(plotOf('barley'), '2027-10-01', 'lettuce');
+
+  expect(cycleOn(plot, '2028-01-20').start).toBe('2027-10-01');
+});
+
+test('the start that the user gave the first crop counts as a sowing', () => {
+  const plot = { ...plotOf('lettuce'), firstPlantedOn: '2026-11-20' };
+
+  expect(cycleOn(plot, '2027-01-08').start).toBe('2026-11-20');
+});
+
+test('a young orchard starts its second cycle on its group’s day', () => {
+  const plot = sown(plotOf('barley'), '2027-10-01', 'oil-olive');
+
+  expect(cycleOn(plot, '2028-04-01').start).toBe('2028-03-01');
+});
+
+test('a dated change of area starts no cycle', () => {
+  const plot = changePlotFrom(plotOf('soft-wheat'), '2027-03-01', { areaHa: '2' }, []);
+
+  expect(cycleOn(plot, '2027-04-01').start).toBe('2026-09-01');
+});
+
+test.each([
+  ['oil-olive', '2027-04-30', '2026-03-01'],
+  ['oil-olive', '2027-05-01', '2027-03-01'],
+  ['orange', '2027-07-31', '2026-03-01'],
+])('%s picked on %s is the yield of the cycle from %s', (crop, date, start) => {
+  expect(cycleOfRecord(plotOf(crop), { type: 'harvest', date }).start).toBe(start);
+});
+
+test('October’s fertiliser plan is for the wheat sown in November', () => {
+  const plot = sown(plotOf('barley'), '2027-11-10', 'soft-wheat');
+
+  expect(cycleOfRecord(plot, { type: 'fertiliser-plan', date: '2027-10-01' }).start).toBe(
+    '2027-11-10',
+  );
+});
+
+test('a plan made just after planting is not for the crop that follows', () => {
+  const plot = sown(sown(plotOf('lettuce'), '2027-03-01', 'lettuce'), '2027-05-15', 'lettuce');
+
+  expect(cycleOfRecord(plot, { type: 'fertiliser-plan', date: '2027-03-05' }).start).toBe(
+    '2027-03-01',
+  );
+});
+
+test('wheat that was sown in November and left as wheat still has a cycle each year', () => {
+  const plot = sown(plotOf('barley'), '2027-11-10', 'soft-wheat');
+
+  expect(
+    cyclesIn(plot, { start: '2027-11-10', end: '2029-09-01' }).map(({ start }) => start),
+  ).toEqual(['2027-11-10', '2028-10-10', '2029-09-01']);
+});

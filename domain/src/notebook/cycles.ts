@@ -1,0 +1,94 @@
+import { isAnnual, lastDayOfLateHarvest, usualCycleDay } from '../crops/cycleDays';
+import { plantedOn, type Planting, plantingOn, type PlotBody } from '../farms/plot';
+import type { RecordBody } from '../records/record';
+import { addDays, addMonths, type Day, daysBetween, yearOf } from '../values/day';
+import type { Period } from '../values/period';
+
+/** One season's worth of a planting. A plot's cycles follow one another with no gap. */
+export type Cycle = Period & {
+  /** It starts with a sowing or planting, and not on its crop's day of the year. */
+  isSown: boolean;
+};
+
+const monthsAnAnnualIsWhole = 11;
+
+/** A plan is written ahead of the crop that it is for. */
+const monthsPlannedAhead = { ofSowing: 3, ofNewYear: 2 };
+
+export function cycleDayOf({ crop, cover, cycleDay }: Omit<Planting, 'from'>): string {
+  return cycleDay ?? usualCycleDay(crop, { isInGreenhouse: cover === 'greenhouse' });
+}
+
+export function cycleOn(plot: PlotBody, day: Day): Cycle {
+  const sowings = sowingsOf(plot);
+  const starts = [...sowings, ...yearlyStartsAround(plot, day)].sort();
+  // No cycle lasts three years, so there is always a start on each side.
+  const start = starts.findLast((candidate) => candidate <= day) ?? day;
+  const next = starts.find((candidate) => candidate > day) ?? addDays(day, 1);
+  return { start, end: addDays(next, -1), isSown: sowings.includes(start) };
+}
+
+/** Oldest first: every cycle that has a day in the period. */
+export function cyclesIn(plot: PlotBody, { start, end }: Period): Cycle[] {
+  const cycle = cycleOn(plot, start);
+  return cycle.end >= end
+    ? [cycle]
+    : [cycle, ...cyclesIn(plot, { start: addDays(cycle.end, 1), end })];
+}
+
+/** The cycle that a record counts towards on one of its plots. */
+export function cycleOfRecord(
+  plot: PlotBody,
+  { type, date }: Pick<RecordBody, 'type' | 'date'>,
+): Cycle {
+  if (type === 'harvest') return cycleOfHarvest(plot, date);
+  return type === 'fertiliser-plan' ? cycleOfPlan(plot, date) : cycleOn(plot, date);
+}
+
+function cycleOfHarvest(plot: PlotBody, day: Day): Cycle {
+  const cycle = cycleOn(plot, day);
+  const lastLateDay = lastDayOfLateHarvest(plantingOn(plot, day).crop);
+  const isLate =
+    !cycle.isSown && lastLateDay !== null && day <= `${yearOf(cycle.start)}-${lastLateDay}`;
+  return isLate ? cycleOn(plot, addDays(cycle.start, -1)) : cycle;
+}
+
+function cycleOfPlan(plot: PlotBody, day: Day): Cycle {
+  const cycle = cycleOn(plot, day);
+  const next = cycleOn(plot, addDays(cycle.end, 1));
+  const months = next.isSown ? monthsPlannedAhead.ofSowing : monthsPlannedAhead.ofNewYear;
+  const isNearerToNext = daysBetween(day, next.start) < daysBetween(cycle.start, day);
+  const isForNext = next.start <= addMonths(day, months) && (isNearerToNext || !cycle.isSown);
+  return isForNext ? next : cycle;
+}
+
+function sowingsOf({ plantings: [, ...later], firstPlantedOn }: PlotBody): Day[] {
+  const days = later.filter(({ continues }) => !continues).map(({ from }) => from);
+  const isFirst = firstPlantedOn !== null && days.every((day) => firstPlantedOn < day);
+  return isFirst ? [firstPlantedOn, ...days] : days;
+}
+
+function yearlyStartsAround(plot: PlotBody, day: Day): Day[] {
+  const cycleDays = new Map(plot.plantings.map((entry) => [entry, cycleDayOf(entry)]));
+  const years = [-3, -2, -1, 0, 1, 2, 3].map((offset) => yearOf(day) + offset);
+  return [...new Set(cycleDays.values())].flatMap((cycleDay) =>
+    years
+      .map((year) => `${year}-${cycleDay}`)
+      .filter((start) => cycleDays.get(plantingOn(plot, start)) === cycleDay)
+      .map((start) => putOffForYoungAnnual(plot, start))
+      .filter((start) => start !== null),
+  );
+}
+
+/**
+ * A start that would split a young annual is dropped. Late in the crop's year it is only put off, or
+ * wheat sown in November would have one cycle for two harvests.
+ */
+function putOffForYoungAnnual(plot: PlotBody, start: Day): Day | null {
+  const sown = plantedOn(plot, start);
+  if (sown === null || start < sown || !isAnnual(plantingOn(plot, start).crop)) return start;
+
+  const grown = addMonths(sown, monthsAnAnnualIsWhole);
+  if (start >= grown) return start;
+  return start > addMonths(sown, 6) && plantedOn(plot, grown) === sown ? grown : null;
+}
