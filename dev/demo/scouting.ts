@@ -12,6 +12,7 @@ export function addIncident(book: FarmBook, plot: Plot, sighting: Sighting): voi
     plotId: plot.id,
     status: 'open',
     treatmentIds: [],
+    closedOn: null,
     trapId: null,
     ...sighting,
   };

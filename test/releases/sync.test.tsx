@@ -159,6 +159,8 @@ describe('with the upgraded server', () => {
       [advisor, 'signatures', 'signature-2027'],
     ];
 
+    // Closed, 2026 would keep the plot.
+    change(farmer, updateRow, 'campaigns', 'la-vega-2026', { status: 'open' });
     for (const [phone, ...row] of deletions) change(phone, deleteRow, ...row);
     for (const phone of [farmer, advisor]) await syncUnseen(phone);
 

@@ -9,6 +9,7 @@ export function anIncident(fields = {}) {
     description: 'Aphids on the ears',
     status: 'open',
     treatmentIds: [],
+    closedOn: null,
     trapId: null,
     ...fields,
   });

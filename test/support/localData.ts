@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { openLocalData } from '../../app/src/database/localData';
 import { readRow } from '../../app/src/database/readRows';
 import { saveRow } from '../../app/src/database/saveRow';
+import { ClosedCampaignError } from '../../app/src/errors/ClosedCampaignError';
 import { createMemoryDatabases } from './phone/storage';
 
 /** A phone's database with no app or server around it, holding these rows as its user saved them. */
@@ -14,12 +15,24 @@ export function localDataWith(rowsByTable = {}, databases = createMemoryDatabase
   return local;
 }
 
-/** Saving a row's id again edits that row. */
+/** Saving a row's id again edits that row. A campaign is closed last, once it holds its rows. */
 export function saveRows(local, rowsByTable) {
-  for (const [table, rows] of Object.entries(rowsByTable)) {
-    for (const row of rows) {
-      const baseRevision = readRow(local.db, table, row.id)?.revision;
-      saveRow(local, table, { id: row.id, farmId: row.farmId, baseRevision, body: bodyOf(row) });
-    }
+  const saves = Object.entries(rowsByTable).flatMap(([table, rows]) =>
+    rows.map((row) => ({ table, row, closes: table === 'campaigns' && row.status === 'closed' })),
+  );
+  for (const { table, row } of saves.sort((one, other) => one.closes - other.closes)) {
+    const baseRevision = readRow(local.db, table, row.id)?.revision;
+    saveRow(local, table, { id: row.id, farmId: row.farmId, baseRevision, body: bodyOf(row) });
+  }
+}
+
+/** For random histories, which try to save into closed campaigns too. Answers whether it saved. */
+export function unlessClosed(save) {
+  try {
+    save();
+    return true;
+  } catch (error) {
+    if (error instanceof ClosedCampaignError) return false;
+    throw error;
   }
 }

@@ -77,8 +77,9 @@ test('after the choice, every phone has the chosen version', async () => {
 });
 
 test('a refused record holds up no other, and stays with its reason', async () => {
-  const { farmer } = await startSharedFarm();
-  farmer.save('campaigns', aCampaign({ year: 2026, status: 'closed' }));
+  const { farmer, advisor } = await startSharedFarm();
+  advisor.save('campaigns', aCampaign({ year: 2026, status: 'closed' }));
+  await advisor.sync();
   for (const date of ['2027-06-01', '2026-06-02', '2027-06-03'])
     farmer.save('records', anIrrigation({ date }));
 

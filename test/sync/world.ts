@@ -1,5 +1,5 @@
-import { rmSync } from 'node:fs';
 import { bodyOf } from '@notebook/domain/values/saved';
+import { rmSync } from 'node:fs';
 
 import { readStuckChanges } from '../../app/src/database/queries/outbox';
 import { deleteRow, saveRow, updateRow } from '../../app/src/database/saveRow';
@@ -11,6 +11,7 @@ import { findFarmState } from '../../server/src/database/queries/farmStates';
 import { findMember, linkAdvisor, unlinkAdvisor } from '../../server/src/database/queries/members';
 import { log as serverLog } from '../../server/src/database/tables/log';
 import { anIrrigation } from '../support/builders';
+import { unlessClosed } from '../support/localData';
 import { createFaultyPhone, startSharedFarm } from './faultyPhone';
 import { createLedger, markOf } from './ledger';
 
@@ -39,7 +40,8 @@ export async function createWorld() {
     saves += 1;
     const body = bodyOf(anIrrigation({ notes: `save ${saves}` }));
     const id = seen?.id ?? `record-${saves}`;
-    saveRow(phone.local, 'records', { farmId: 'farm', id, baseRevision: seen?.revision, body });
+    const edit = { farmId: 'farm', id, baseRevision: seen?.revision, body };
+    if (!unlessClosed(() => saveRow(phone.local, 'records', edit))) return;
     ledger.noteSave(markOf({ id, body }));
     if (seen) ledger.noteReplaced(markOf({ id, body: seen }));
   }
@@ -79,7 +81,7 @@ export async function createWorld() {
     delete({ phone, pick }) {
       const record = recordOn(phone, pick);
       if (record === undefined) return;
-      deleteRow(phone.local, 'records', record);
+      if (!unlessClosed(() => deleteRow(phone.local, 'records', record))) return;
       ledger.noteSave(markOf({ id: record.id, deleted: true }));
       ledger.noteReplaced(markOf({ id: record.id, body: record }));
     },

@@ -100,8 +100,8 @@ export function moveLogToOutbox(db: Database, farmId: string): void {
   );
   const front = sql`(SELECT coalesce(min(position), 0) FROM outbox)`;
   db.run(sql`
-    INSERT INTO outbox (position, ${columns})
-    SELECT ${front} - row_number() OVER (ORDER BY number DESC), ${columns}
+    INSERT INTO outbox (position, replayed, ${columns})
+    SELECT ${front} - row_number() OVER (ORDER BY number DESC), 1, ${columns}
     FROM log WHERE farm_id = ${farmId}`);
   db.delete(log).where(eq(log.farmId, farmId)).run();
 }

@@ -3,11 +3,13 @@ import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { bodyOf, type Bookkeeping } from '@notebook/domain/values/saved';
 import { sql } from 'drizzle-orm';
 
+import { ClosedCampaignError } from '../errors/ClosedCampaignError';
 import type { Database } from '../services/databases';
+import { readCampaignRefusing } from './closedCampaigns';
 import { announceSave, changeFarm, type LocalData } from './localData';
 import { rebuildRow } from './rebuildRow';
 import { outbox } from './tables/outbox';
-import { writeRows } from './writeRows';
+import { writeNewRow } from './writeRows';
 
 export type Edit<Body> = {
   farmId: string;
@@ -18,7 +20,10 @@ export type Edit<Body> = {
   body: Body;
 };
 
-/** Writes the row and its change in one transaction, and never waits for the network. */
+/**
+ * Writes the row and its change in one transaction, and never waits for the network. Like `updateRow`
+ * and `deleteRow`, it throws a `ClosedCampaignError` rather than change a closed campaign.
+ */
 export function saveRow<Table extends TableName>(
   local: LocalData,
   table: Table,
@@ -57,6 +62,9 @@ function writeChange(
   const { db, userId } = local;
   const { farmId, id = local.randomId(), baseRevision = null, deleted } = edit;
   const body = assertBody(table, edit.body);
+  const closed = readCampaignRefusing(db, farmId, { table, rowId: id }, deleted ? null : body);
+  if (closed !== null) throw new ClosedCampaignError(closed);
+
   const revision = local.randomId();
   const updatedAt = local.clock.now().toISOString();
   const change = {
@@ -75,18 +83,8 @@ function writeChange(
     addToOutbox(db).run(change);
     if (edit.id !== undefined) return rebuildRow(db, change);
     // A row with a fresh id has no earlier versions to look up.
-    writeRows(db, change, [
-      {
-        id,
-        revision,
-        updatedAt,
-        deleted,
-        body,
-        serial: null,
-        authorId: userId,
-        syncState: 'local',
-      },
-    ]);
+    const row = { id, revision, updatedAt, deleted, body, serial: null, authorId: userId };
+    writeNewRow(db, change, { ...row, syncState: 'local' });
   });
   announceSave(local);
   return id;

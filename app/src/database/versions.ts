@@ -10,7 +10,7 @@ export type RowKey = { table: TableName; rowId: string };
 export type FarmTable = { table: TableName; farmId: string };
 
 /** One state of a row, sent or not. */
-export type Version = Omit<OutboxChange, 'position' | 'obstacle'>;
+export type Version = Omit<OutboxChange, 'position' | 'obstacle' | 'replayed'>;
 
 /** Oldest first. */
 export function readUnsentVersions(db: Database, { table, rowId }: RowKey): OutboxChange[] {

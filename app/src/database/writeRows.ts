@@ -22,6 +22,15 @@ export function writeRows(db: Database, place: FarmTable, rows: StoredRow[]): vo
     place.table,
     rows.map(({ id }) => id),
   );
+  writeOver(db, place, former, rows);
+}
+
+/** The same for a row with a fresh id, which has no former self to read. */
+export function writeNewRow(db: Database, place: FarmTable, row: StoredRow): void {
+  writeOver(db, place, [], [row]);
+}
+
+function writeOver(db: Database, place: FarmTable, former: StoredRow[], rows: StoredRow[]): void {
   for (const row of rows) statements(db).get(place.table)?.write.run(columnsOf(place.farmId, row));
 
   followChange(db, place, differingFrom(former, rows), differingFrom(rows, former));

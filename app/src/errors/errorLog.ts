@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { ApiError } from '../api/client';
 import type { Services } from '../services/services';
 import type { Preferences } from '../services/storage';
+import { ClosedCampaignError } from './ClosedCampaignError';
 import { createRoom, type Room } from './room';
 import { safeFactsOf } from './safeFactsOf';
 
@@ -74,8 +75,9 @@ export function createErrorLog({ appVersion, clock, disk, preferences }: Phone):
   return { noted, room, note, attempt, writeOrWait, erase };
 }
 
-/** No signal and an ended sign-in are states that the app shows, not faults. */
+/** No signal, an ended sign-in and a closed campaign are states that the app shows, not faults. */
 function isEveryday(error: unknown): boolean {
+  if (error instanceof ClosedCampaignError) return true;
   return error instanceof ApiError && (error.code === 'offline' || error.code === 'signed-out');
 }
 

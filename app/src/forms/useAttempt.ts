@@ -1,6 +1,7 @@
 import { NavigationRouteContext } from '@react-navigation/native';
 import { use } from 'react';
 
+import { ClosedCampaignError } from '../errors/ClosedCampaignError';
 import { failureText } from '../errors/failureText';
 import { useErrorLog } from '../errors/useErrorLog';
 import { useWords } from '../i18n/useWords';
@@ -21,7 +22,11 @@ export function useAttempt(): (action: () => unknown) => Promise<void> {
       note(`tap ${screen}`, error);
       // A save says "Saved" inside its transaction, and a full disk may fail only the commit.
       toast(null);
-      void confirm({ title: words.t('common.failed'), text: failureText(error, words) });
+      const title =
+        error instanceof ClosedCampaignError
+          ? words.t('campaigns.closedTitle', { year: error.year })
+          : words.t('common.failed');
+      void confirm({ title, text: failureText(error, words) });
     }
   };
 }

@@ -7,6 +7,7 @@ import { campaigns } from './words/campaigns';
 import { catalogue } from './words/catalogue';
 import { changes } from './words/changes';
 import { checks } from './words/checks';
+import { closed } from './words/closed';
 import { common } from './words/common';
 import { crew } from './words/crew';
 import { exporting } from './words/exporting';
@@ -37,6 +38,7 @@ const subjects = {
   advisors,
   assistant,
   campaigns,
+  closed,
   catalogue,
   changes,
   checks,

@@ -18,7 +18,7 @@ import {
   aTreatment,
 } from '../../../test/support/builders';
 import { aMessage } from '../../../test/support/fieldBuilders';
-import { localDataWith, saveRows } from '../../../test/support/localData';
+import { localDataWith, saveRows, unlessClosed } from '../../../test/support/localData';
 import { readCampaignBook } from '../database/queries/campaignBooks';
 import { readCalendar } from '../database/queries/campaigns';
 import { readOutbox } from '../database/queries/outbox';
@@ -204,7 +204,7 @@ test('reviewing only what each change affects agrees with checking the whole far
   const agrees = fc.property(fc.array(step, { minLength: 8, maxLength: 20 }), (steps) => {
     const { local, reviewNext } = reviewedFarm();
     for (const next of steps) {
-      play(local, next);
+      unlessClosed(() => play(local, next));
       reviewAll(reviewNext);
 
       expect({

@@ -25,11 +25,13 @@ const changeShape = type({
   updatedAt: instantShape,
   /** Sent for a row that has one, so that it keeps it when replayed after a restore. */
   serial: '(1 <= number.integer <= 9999999) | null = null',
+  /** This very change was pulled from the farm's log, before the server answered `cursor-unknown`. */
+  'replayed?': 'boolean',
 });
 export type Change = typeof changeShape.infer;
 
 /** A change that the server applied. */
-const logEntryShape = changeShape.merge({
+const logEntryShape = changeShape.omit('replayed').merge({
   number: 'number.integer',
   serial: 'number.integer',
   /** Who made this change. */

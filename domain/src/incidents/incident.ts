@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 
-import { dayShape } from '../values/day';
+import { type Day, dayShape } from '../values/day';
 import { idShape } from '../values/id';
 import type { Saved } from '../values/saved';
 import { longTextShape } from '../values/text';
@@ -20,10 +20,29 @@ export const incidentShape = type({
   treatmentIds: idShape.array().atMostLength(100),
   /** The trap whose count it was opened from. */
   trapId: idShape.or('null').default(null),
+  /** The day that someone closed it. Null counts as its own `date`. */
+  closedOn: dayShape.or('null').default(null),
 });
 
 export type IncidentBody = typeof incidentShape.infer;
 export type Incident = Saved<IncidentBody>;
+
+/** The incident as it stood at the end of a day, before whatever was later done about it. */
+export function incidentUntil<Known extends IncidentBody>(
+  incident: Known,
+  day: Day,
+  dayOfTreatment: (treatmentId: string) => Day | undefined,
+): Known {
+  const treatmentIds = incident.treatmentIds.filter((id) => {
+    const treatedOn = dayOfTreatment(id);
+    return treatedOn !== undefined && treatedOn <= day;
+  });
+  const wasClosed = incident.status === 'closed' && (incident.closedOn ?? incident.date) <= day;
+  if (wasClosed) return { ...incident, treatmentIds };
+
+  const status = treatmentIds.length > 0 ? 'treated' : 'open';
+  return { ...incident, treatmentIds, status, closedOn: null };
+}
 
 /** What is open first, the most severe leading. The rest is history, so it goes by date. */
 export function byUrgency(one: IncidentBody, other: IncidentBody): number {

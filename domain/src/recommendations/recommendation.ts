@@ -31,3 +31,8 @@ export type Recommendation = Saved<RecommendationBody>;
 export function treatmentIdOf(recommendationId: string): string {
   return `${recommendationId}-applied`;
 }
+
+/** What the advisor wrote and signed, without the farm's answer to it. */
+export function adviceIn({ state, declinedBecause, ...advice }: RecommendationBody): object {
+  return advice;
+}

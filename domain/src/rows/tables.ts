@@ -37,7 +37,7 @@ export type BodyOf<Table extends TableName> = (typeof bodyShapes)[Table]['infer'
 export type RowOf<Table extends TableName> = Saved<BodyOf<Table>>;
 
 /** Throws unless the body is valid. A record takes its own type's shape, which compiles far sooner. */
-export function assertBody(table: TableName, body: object): object {
+export function assertBody(table: TableName, body: object): BodyOf<TableName> {
   const shape =
     table === 'records' ? shapesByRecordType[(body as RecordBody).type] : bodyShapes[table];
   return shape.assert(body);

@@ -1,36 +1,39 @@
-import type { FieldRecord, RecordType } from '@notebook/domain/records/record';
-import type { Day } from '@notebook/domain/values/day';
-import { and, between, eq, sql } from 'drizzle-orm';
+import type { RecordType } from '@notebook/domain/records/record';
+import { type CampaignSpan, partsIn, type RecordPart } from '@notebook/domain/records/recordParts';
+import { and, eq, lte, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { selectRows } from '../readRows';
 import { records } from '../tables/rows';
 import { cites } from './citations';
+import { reaches } from './stays';
 
 export const recordsPerPage = 30;
 
 export type TimelineFilter = { type?: RecordType; plotId?: string };
 
-type Page = TimelineFilter & { start: Day; end: Day; limit: number };
+type Page = TimelineFilter & { campaign: CampaignSpan; limit: number };
 
 /** Newest first. */
 export function readTimeline(
   db: Database,
   farmId: string,
-  { start, end, type, plotId, limit }: Page,
-): FieldRecord[] {
+  { campaign, type, plotId, limit }: Page,
+): RecordPart[] {
+  const { start, end } = campaign;
   const matches =
     plotId === undefined
       ? and(
           eq(records.farmId, farmId),
           eq(records.deleted, false),
-          between(records.date, start, end),
+          lte(records.date, end),
           type && eq(records.type, type),
         )
-      : cites(records, { farmId, anyOf: [plotId], start, end, types: type && [type] });
+      : cites(records, { farmId, anyOf: [plotId], end, types: type && [type] });
   const newestFirst = sql`date DESC, rowid DESC`;
   // The page is chosen in the index, or SQLite would load every body of a busy day to sort it.
   const where = sql`rowid IN (
-    SELECT rowid FROM records WHERE ${matches} ORDER BY ${newestFirst} LIMIT ${limit})`;
-  return selectRows(db, 'records', { where, orderBy: [newestFirst] });
+    SELECT rowid FROM records WHERE ${matches} AND ${reaches(start)}
+    ORDER BY ${newestFirst} LIMIT ${limit})`;
+  return partsIn(campaign, selectRows(db, 'records', { where, orderBy: [newestFirst] }));
 }

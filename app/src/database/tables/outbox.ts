@@ -16,6 +16,8 @@ export const outbox = sqliteTable(
     position: integer('position').primaryKey({ autoIncrement: true }),
     ...changeColumns,
     obstacle: text('obstacle', { mode: 'json' }).$type<Obstacle>(),
+    /** It came back from the log after a restore. */
+    replayed: integer('replayed', { mode: 'boolean' }).notNull().default(false),
   },
   (table) => [
     uniqueIndex('outbox_by_revision').on(table.revision),

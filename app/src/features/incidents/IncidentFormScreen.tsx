@@ -97,6 +97,7 @@ function startIncident(
     description: '',
     status: 'open',
     treatmentIds: [],
+    closedOn: null,
     trapId: null,
     photos: noPhotoEdits,
   };

@@ -24,8 +24,7 @@ export function Timeline({ farmId, campaign, header }: Props): ReactNode {
   const { t } = useWords();
   const [filter, setFilter] = useState<TimelineFilter>({});
   const [limit, setLimit] = useState(recordsPerPage);
-  const { start, end } = campaign;
-  const records = useFarmQuery(readTimeline, farmId, { start, end, limit, ...filter });
+  const records = useFarmQuery(readTimeline, farmId, { campaign, limit, ...filter });
   const plots = useLiveQuery(readPlotNames, plotIdsIn(records).sort());
   const isFiltered = filter.type !== undefined || filter.plotId !== undefined;
 

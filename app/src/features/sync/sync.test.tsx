@@ -58,7 +58,9 @@ test('a record’s history says who changed what', async () => {
 });
 
 test('a record that a closed campaign refused waits with its reason, until it is discarded', async () => {
-  const { advisor } = await linkedPhones({ campaigns: [aCampaign({ status: 'closed' })] });
+  const { farmer, advisor } = await linkedPhones();
+  seed(farmer, { campaigns: [aCampaign({ status: 'closed' })] });
+  await syncUnseen(farmer);
   seed(advisor, { records: [anIrrigation()] });
   launch(advisor);
 

@@ -1,4 +1,5 @@
 import { type BodyOf, type TableName, tableNames } from '@notebook/domain/rows/tables';
+import type { Period } from '@notebook/domain/values/period';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, sql } from 'drizzle-orm';
 
@@ -68,6 +69,18 @@ export function liveRowsOf<Table extends TableName>(
   farmId: string,
 ): StoredRow<Table>[] {
   return statements(db)[table].byFarm.all({ farmId }) as StoredRow<Table>[];
+}
+
+export function liveRowsIn<Table extends 'records' | 'trap_counts'>(
+  db: Database,
+  name: Table,
+  farmId: string,
+  { start, end }: Period,
+): StoredRow<Table>[] {
+  const table: (typeof rowTables)[TableName] = rowTables[name];
+  const isInPeriod = sql`${table.body} ->> 'date' BETWEEN ${start} AND ${end}`;
+  const where = and(eq(table.farmId, farmId), eq(table.deleted, false), isInPeriod);
+  return db.select().from(table).where(where).all() as StoredRow<Table>[];
 }
 
 export function writeRow(db: Database, table: TableName, row: AnyRow): void {

@@ -9,6 +9,8 @@ export const farmStates = sqliteTable('farm_states', {
   nextSerial: integer('next_serial').notNull().default(1),
   deletedAt: integer('deleted_at', { mode: 'timestamp_ms' }),
   advisorsNeedReview: integer('advisors_need_review', { mode: 'boolean' }).notNull().default(false),
+  /** It was restored from a backup, or made again by a phone. Only such a farm takes replayed changes. */
+  hasLostHistory: integer('has_lost_history', { mode: 'boolean' }).notNull().default(false),
 });
 
 export const ofOneFarm = {

@@ -16,9 +16,9 @@ export function allowForLostTime(db: Database, dataDir: string, now: Date): void
     db.delete(signInCodes).run();
     db.delete(invites).run();
 
-    // Serials were given out, and advisors may have been unlinked.
+    // Changes were applied and given serials, and advisors may have been unlinked.
     const nextSerial = sql`${farmStates.nextSerial} + ${serialsSkippedByRestore}`;
-    db.update(farmStates).set({ nextSerial, advisorsNeedReview: true }).run();
+    db.update(farmStates).set({ nextSerial, hasLostHistory: true, advisorsNeedReview: true }).run();
 
     // A deletion may have been undone, so its owner gets the whole period again.
     db.update(farmStates).set({ deletedAt: now }).where(isNotNull(farmStates.deletedAt)).run();

@@ -6,26 +6,22 @@ import { alertOfMessage, alertOfRecommendation } from '../alerts/queueAlerts';
 import { trackPhotoFile } from '../photos/missingPhotos';
 import type { Edit } from './rules/rule';
 
-type EffectContext = {
-  services: Services;
-  access: Access;
-  /** The row was applied once before, and a restore lost it. Its alerts went out then. */
-  isReplay: boolean;
-};
+type EffectContext = { services: Services; access: Access };
 
 type Effect<Table extends TableName> = (edit: Edit<Table>, context: EffectContext) => void;
 
+// A replayed change's alerts went out when it was first applied.
 const effectsByTable: { [Table in TableName]?: Effect<Table> } = {
   photos({ rowId, body, deleted }, { services, access }) {
     trackPhotoFile(services, { id: rowId, farmId: access.farm.id, body, deleted });
   },
 
-  messages({ rowId, body, deleted, current }, { services, access, isReplay }) {
+  messages({ rowId, body, deleted, current, isReplay }, { services, access }) {
     const becomesAlert = body.isAlert && !current?.body.isAlert;
     if (becomesAlert && !deleted && !isReplay) alertOfMessage(services, access, rowId, body);
   },
 
-  recommendations({ rowId, body, deleted, current }, { services, access, isReplay }) {
+  recommendations({ rowId, body, deleted, current, isReplay }, { services, access }) {
     const isNewAndOpen = current === null && body.state === 'open';
     if (isNewAndOpen && !deleted && !isReplay) alertOfRecommendation(services, access, rowId, body);
   },

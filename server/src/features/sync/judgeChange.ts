@@ -32,7 +32,8 @@ export function judgeChange(change: Change, context: EditContext): Judgement {
     return { result: { revision, outcome: 'conflict', current: lastEntry } };
   }
 
-  const edit = { rowId, body, deleted, current };
+  const isReplay = change.replayed === true && farm.hasLostHistory;
+  const edit = { rowId, body, deleted, current, isReplay };
   const refusal = checkRules(table, edit, context);
   return refusal === null ? { result: applied, edit } : { result: refused(change, refusal) };
 }

@@ -1,11 +1,14 @@
 import type { User } from '@notebook/domain/api/account';
 import type { Change, ChangeResult, PushRequest } from '@notebook/domain/api/sync';
-import { calendarOf } from '@notebook/domain/farms/calendar';
 import { type } from 'arktype';
 
 import type { Database } from '../../database/openDatabase';
-import { createFarm, findFarmState, wasPurged } from '../../database/queries/farmStates';
-import { liveRowsOf } from '../../database/queries/rows';
+import {
+  createFarm,
+  findFarmState,
+  updateFarmState,
+  wasPurged,
+} from '../../database/queries/farmStates';
 import { type Access, requireAccess } from '../../http/access';
 import { summarise } from '../../http/parse';
 import type { Services } from '../../services';
@@ -14,6 +17,7 @@ import { requireKnownCursor } from './cursors';
 import { runEffect } from './effects';
 import { createFarmWriter } from './farmWriter';
 import { judgeChange, refused } from './judgeChange';
+import { lookupsOf } from './lookupsOf';
 import { invalid, type Refusal } from './rules/rule';
 
 /** Answers each change on its own, in order, and commits all that were applied at once. */
@@ -60,17 +64,13 @@ function createFarmIfNew(
   if (body instanceof type.errors) return invalid(`In the farm's own row, ${summarise(body)}`);
 
   createFarm(db, farmId, user.id);
+  if (ownRow.replayed) updateFarmState(db, farmId, { hasLostHistory: true });
   return null;
 }
 
 function applyChanges(services: Services, access: Access, changes: Change[]): ChangeResult[] {
   const { db } = services;
-  const readCalendar = () =>
-    calendarOf(
-      access.farm.id,
-      liveRowsOf(db, 'campaigns', access.farm.id).map((row) => row.body),
-    );
-  const context = { ...access, db, calendar: readCalendar() };
+  const context = { ...access, db, lookups: lookupsOf(db, access.farm.id) };
   const writer = createFarmWriter(db, access);
   const results: ChangeResult[] = [];
 
@@ -80,9 +80,9 @@ function applyChanges(services: Services, access: Access, changes: Change[]): Ch
     if (edit === undefined) continue;
 
     writer.write({ ...change, body: edit.body }, edit.current);
-    const isReplay = edit.current === null && change.serial !== null;
-    runEffect(change.table, edit, { services, access, isReplay });
-    if (change.table === 'campaigns') context.calendar = readCalendar();
+    runEffect(change.table, edit, { services, access });
+    if (change.table === 'campaigns' || edit.isReplay)
+      context.lookups = lookupsOf(db, access.farm.id);
   }
 
   writer.saveCounters();

@@ -1,6 +1,6 @@
-import { isDeepStrictEqual } from 'node:util';
-import type { RecommendationBody } from '@notebook/domain/recommendations/recommendation';
+import { adviceIn } from '@notebook/domain/recommendations/recommendation';
 import type { TableName } from '@notebook/domain/rows/tables';
+import { isDeepStrictEqual } from 'node:util';
 
 import { type Access, allows } from '../../../http/access';
 import { type Edit, notAllowed, type Refusal } from './rule';
@@ -35,8 +35,4 @@ export function onlyItsAdvisorRecommends(
   const changesOnlyState =
     deleted === current.deleted && isDeepStrictEqual(adviceIn(body), adviceIn(current.body));
   return changesOnlyState ? null : notAllowed('Only its advisor may change more than its state.');
-}
-
-function adviceIn({ state, declinedBecause, ...advice }: RecommendationBody) {
-  return advice;
 }

@@ -1,12 +1,7 @@
 import type { TableName } from '@notebook/domain/rows/tables';
 
 import { onlyAdvisorsSign, onlyItsAdvisorRecommends, roleMayWrite } from './authorship';
-import {
-  photoIsNotOfClosedRecord,
-  recordIsNotClosed,
-  roleMayClose,
-  roleMayReopen,
-} from './closedCampaigns';
+import { keepsClosedCampaigns, roleMayClose, roleMayReopen } from './closedCampaigns';
 import { hasItsYearsId, isOwnMarker, isTheFarmsOwnRow } from './identity';
 import type { Edit, EditContext, Refusal, Rule } from './rule';
 
@@ -17,8 +12,8 @@ const rulesByTable: { [Table in TableName]: Rule<Table>[] } = {
   campaigns: [hasItsYearsId, roleMayReopen, roleMayClose],
   people: [],
   machines: [],
-  records: [recordIsNotClosed],
-  photos: [photoIsNotOfClosedRecord],
+  records: [],
+  photos: [],
   incidents: [],
   traps: [],
   trap_counts: [],
@@ -40,5 +35,5 @@ export function checkRules<Table extends TableName>(
     const refusal = rule(edit, context);
     if (refusal !== null) return refusal;
   }
-  return null;
+  return keepsClosedCampaigns(table, edit, context);
 }

@@ -1,7 +1,6 @@
-import { isClosedOn } from '@notebook/domain/farms/calendar';
-import type { Day } from '@notebook/domain/values/day';
+import { closedCampaignRefusing } from '@notebook/domain/rows/closedCampaigns';
+import type { TableName } from '@notebook/domain/rows/tables';
 
-import { findRow } from '../../../database/queries/rows';
 import { type Access, allows } from '../../../http/access';
 import { type Edit, type EditContext, notAllowed, type Refusal } from './rule';
 
@@ -17,26 +16,16 @@ export function roleMayReopen({ current }: Edit<'campaigns'>, access: Access): R
   return notAllowed('Your role may not change a closed campaign.');
 }
 
-/** By its old date and its new one, so that a record can be moved neither in nor out. */
-export function recordIsNotClosed(
-  { body, current }: Edit<'records'>,
-  context: EditContext,
+export function keepsClosedCampaigns<Table extends TableName>(
+  table: Table,
+  { rowId, body, deleted, current, isReplay }: Edit<Table>,
+  { lookups }: EditContext,
 ): Refusal | null {
-  return refuseClosedDay(body.date, context) ?? refuseClosedDay(current?.body.date, context);
-}
+  // It was judged when first sent: by that day's rules, and in an order that a replay cannot keep.
+  if (isReplay) return null;
 
-export function photoIsNotOfClosedRecord(
-  { body, current }: Edit<'photos'>,
-  context: EditContext,
-): Refusal | null {
-  const refuseFor = ({ subjectId }: typeof body) => {
-    const record = findRow(context.db, 'records', subjectId);
-    return record?.farmId === context.farm.id ? refuseClosedDay(record.body.date, context) : null;
-  };
-  return refuseFor(body) ?? (current && refuseFor(current.body));
-}
-
-function refuseClosedDay(day: Day | undefined, { calendar }: EditContext): Refusal | null {
-  if (day === undefined || !isClosedOn(calendar, day)) return null;
-  return { reason: 'campaign-closed', detail: `${day} is in a closed campaign.` };
+  const before = current === null || current.deleted ? null : current.body;
+  const edit = { rowId, before, after: deleted ? null : body };
+  const closed = closedCampaignRefusing<TableName>(table, edit, lookups);
+  return closed && { reason: 'campaign-closed', detail: `Campaign ${closed.year} is closed.` };
 }

@@ -1,5 +1,5 @@
 import type { RefusalReason } from '@notebook/domain/api/sync';
-import type { Calendar } from '@notebook/domain/farms/calendar';
+import type { FarmLookups } from '@notebook/domain/rows/closedCampaigns';
 import type { BodyOf, TableName } from '@notebook/domain/rows/tables';
 
 import type { Database } from '../../../database/openDatabase';
@@ -14,9 +14,11 @@ export type Edit<Table extends TableName> = {
   body: BodyOf<Table>;
   deleted: boolean;
   current: StoredRow<Table> | null;
+  /** The server applied this change once before, and a restore lost it. */
+  isReplay: boolean;
 };
 
-export type EditContext = Access & { db: Database; calendar: Calendar };
+export type EditContext = Access & { db: Database; lookups: FarmLookups };
 
 export type Rule<Table extends TableName> = (
   edit: Edit<Table>,

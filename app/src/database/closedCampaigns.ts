@@ -1,0 +1,71 @@
+import { calendarOf } from '@notebook/domain/farms/calendar';
+import type { Campaign } from '@notebook/domain/farms/campaign';
+import { recordTypes } from '@notebook/domain/records/record';
+import { closedCampaignRefusing } from '@notebook/domain/rows/closedCampaigns';
+import type { BodyOf, TableName } from '@notebook/domain/rows/tables';
+import type { Period } from '@notebook/domain/values/period';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
+import { and, between, eq, sql } from 'drizzle-orm';
+
+import type { Database } from '../services/databases';
+import { bodyField } from './bodyField';
+import { readSentVersions } from './log';
+import { citingIds } from './queries/citations';
+import { campaigns, trapCounts } from './tables/rows';
+import { readUnsentVersions, type RowKey } from './versions';
+
+/** The closed campaign that would change if the row got that body, or with null were deleted. */
+export function readCampaignRefusing(
+  db: Database,
+  farmId: string,
+  { table, rowId }: RowKey,
+  after: BodyOf<TableName> | null,
+): Campaign | null {
+  const stored = campaignsOfFarm(db)
+    .all({ farmId })
+    .map(({ body }) => body);
+  if (stored.every(({ status }) => status === 'open')) return null;
+
+  const edit = { rowId, before: readStandingBody(db, table, rowId), after };
+  return closedCampaignRefusing(table, edit, {
+    calendar: calendarOf(farmId, stored),
+    dayOf: (subjectTable, id) => readStandingBody(db, subjectTable, id)?.date,
+    isCitedIn: (period, id) => isCitedIn(db, farmId, period, id),
+  });
+}
+
+/**
+ * The row as the server has it or will have it. A change that the server turned down is in nobody's
+ * notebook, so it can be edited out of a closed campaign.
+ */
+function readStandingBody<Table extends TableName>(
+  db: Database,
+  table: Table,
+  rowId: string,
+): BodyOf<Table> | null {
+  const onItsWay = readUnsentVersions(db, { table, rowId }).findLast(
+    ({ obstacle }) => obstacle === null || obstacle.kind === 'unclaimed',
+  );
+  const version = onItsWay ?? readSentVersions(db, { table, rowId }).at(-1);
+  return version === undefined || version.deleted ? null : (version.body as BodyOf<Table>);
+}
+
+function isCitedIn(db: Database, farmId: string, { start, end }: Period, id: string): boolean {
+  const records = citingIds({ farmId, anyOf: [id], start, end, types: recordTypes });
+  const isItsCount = and(
+    eq(bodyField(trapCounts, 'trapId'), id),
+    between(trapCounts.date, start, end),
+    eq(trapCounts.deleted, false),
+  );
+  const citing = sql`${records} UNION ALL SELECT id FROM trap_counts WHERE ${isItsCount} LIMIT 1`;
+  return db.values(citing).length > 0;
+}
+
+// Every save reads these.
+const campaignsOfFarm = preparedOnce((db: Database) =>
+  db
+    .select({ body: campaigns.body })
+    .from(campaigns)
+    .where(and(eq(campaigns.farmId, sql.placeholder('farmId')), eq(campaigns.deleted, false)))
+    .prepare(),
+);

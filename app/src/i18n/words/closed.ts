@@ -1,0 +1,19 @@
+const en = {
+  refusal:
+    'This would change campaign {{year}}, which is closed. Only the farm’s owner can reopen it.',
+  day: 'Campaign {{year}} is closed. Choose a day outside it.',
+  incidentCarriesOn:
+    'It was reported in campaign {{year}}, which is closed. You can still treat it or close it.',
+  trap: 'Campaign {{year}} is closed and has counts of this trap. For another plot or pest, take it down and add a new one.',
+};
+
+const es: typeof en = {
+  refusal:
+    'Esto cambiaría la campaña {{year}}, que está cerrada. Solo el titular de la explotación puede reabrirla.',
+  day: 'La campaña {{year}} está cerrada. Elige un día fuera de ella.',
+  incidentCarriesOn:
+    'Se anotó en la campaña {{year}}, que está cerrada. Aún puedes tratarla o cerrarla.',
+  trap: 'La campaña {{year}} está cerrada y tiene conteos de esta trampa. Para otra parcela o plaga, retírala y añade una nueva.',
+};
+
+export const closed = { en, es };

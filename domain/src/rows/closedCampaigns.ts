@@ -1,0 +1,106 @@
+import isEqual from 'fast-deep-equal';
+
+import { type Calendar, calendarOf } from '../farms/calendar';
+import type { Campaign } from '../farms/campaign';
+import { closedCampaignChangedBy } from '../farms/closedPlots';
+import { incidentUntil } from '../incidents/incident';
+import type { PhotoBody } from '../photos/photo';
+import { adviceIn } from '../recommendations/recommendation';
+import { partIn } from '../records/recordParts';
+import type { Day } from '../values/day';
+import { isWithin, type Period } from '../values/period';
+import type { BodyOf, TableName } from './tables';
+
+/** Null stands for no row, or a deleted one. */
+export type RowEdit<Body> = { rowId: string; before: Body | null; after: Body | null };
+
+/** What the rule must know of a farm's other rows. The phone and the server each answer from theirs. */
+export type FarmLookups = {
+  calendar: Calendar;
+  /** Of a live record or incident. */
+  dayOf(table: PhotoBody['subjectTable'], id: string): Day | undefined;
+  /** Whether a live record or trap count of the period names that row. */
+  isCitedIn(period: Period, id: string): boolean;
+};
+
+/** The closed campaign that an edit would change, and for which it must be refused. */
+export function closedCampaignRefusing<Table extends TableName>(
+  table: Table,
+  edit: RowEdit<Bodies[Table]>,
+  farm: FarmLookups,
+): Campaign | null {
+  const changes = rulesByTable[table];
+  return (
+    farm.calendar.campaigns.find(
+      (campaign) =>
+        campaign.status === 'closed' &&
+        changes(edit, campaign, { ...farm, isCited: () => farm.isCitedIn(campaign, edit.rowId) }),
+    ) ?? null
+  );
+}
+
+type Bodies = { [Table in TableName]: BodyOf<Table> };
+
+/** `isCited` is of the edited row, in the campaign at hand. */
+type Around = FarmLookups & { isCited(): boolean };
+
+/** Whether the edit changes what a closed campaign shows. */
+type Rule<Body> = (edit: RowEdit<Body>, campaign: Campaign, around: Around) => boolean;
+
+/** The rule that what a campaign shows of a row must stay. Null is nothing shown. */
+function keeps<Body>(
+  shown: (body: Body, campaign: Campaign, around: Around) => object | null,
+): Rule<Body> {
+  return ({ before, after }, campaign, around) =>
+    !isEqual(before && shown(before, campaign, around), after && shown(after, campaign, around));
+}
+
+function wholeOnItsDay(body: { date: Day }, campaign: Campaign): object | null {
+  return isWithin(campaign, body.date) ? body : null;
+}
+
+const isFree = () => false;
+
+/** A corrected name, NIF or licence may show in a closed notebook. */
+const staysWhileCited: Rule<object> = ({ before, after }, _campaign, { isCited }) =>
+  before !== null && after === null && isCited();
+
+const rulesByTable: { [Table in TableName]: Rule<Bodies[Table]> } = {
+  farms: isFree,
+  plots: (edit, campaign, { isCited }) =>
+    closedCampaignChangedBy(edit, [campaign], isCited) !== null,
+
+  campaigns({ rowId, after }, campaign, { calendar }) {
+    const isReopening = rowId === campaign.id && after?.status === 'open';
+    const others = calendar.campaigns.filter(({ id }) => id !== rowId);
+    const edited = calendarOf(calendar.farmId, after ? [...others, after] : others);
+    return !isReopening && !edited.campaigns.some((kept) => isEqual(kept, campaign));
+  },
+
+  people: staysWhileCited,
+  machines: staysWhileCited,
+  records: keeps((record, campaign) => partIn(campaign, record)),
+
+  photos: keeps((photo, campaign, { dayOf }) => {
+    const day = dayOf(photo.subjectTable, photo.subjectId);
+    return day !== undefined && isWithin(campaign, day) ? photo : null;
+  }),
+
+  incidents: keeps((incident, campaign, { dayOf }) =>
+    wholeOnItsDay(
+      incidentUntil(incident, campaign.end, (id) => dayOf('records', id)),
+      campaign,
+    ),
+  ),
+
+  traps: keeps(({ plotId, pest }, _campaign, { isCited }) => (isCited() ? { plotId, pest } : null)),
+  trap_counts: keeps(wholeOnItsDay),
+  messages: isFree,
+  read_markers: isFree,
+
+  recommendations: keeps((recommendation, campaign, { isCited }) =>
+    isWithin(campaign, recommendation.from) || isCited() ? adviceIn(recommendation) : null,
+  ),
+
+  signatures: keeps(wholeOnItsDay),
+};
