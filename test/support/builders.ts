@@ -194,6 +194,19 @@ export function aFertiliser(fields = {}) {
   });
 }
 
+export function aFertiliserPlan(fields = {}) {
+  return aRecord({
+    type: 'fertiliser-plan',
+    expectedYieldKgHa: '5000',
+    previousCrop: 'sunflower',
+    n: '120',
+    p: '60',
+    k: '40',
+    madeWithTool: false,
+    ...fields,
+  });
+}
+
 export function anIrrigation(fields = {}) {
   return aRecord({
     type: 'irrigation',

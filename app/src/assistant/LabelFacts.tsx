@@ -1,5 +1,5 @@
 import { readProduct } from '@notebook/catalogue/readCatalogue';
-import { applicationsByPlot } from '@notebook/domain/treatments/applications';
+import { allowancesOf } from '@notebook/domain/treatments/applications';
 import { type ChosenUse, copiedUseOf } from '@notebook/domain/treatments/copiedUse';
 import type { Surroundings } from '@notebook/domain/treatments/surroundings';
 import type { ReactNode } from 'react';
@@ -32,15 +32,18 @@ export function LabelFacts({ line, around }: { line: ChosenUse; around: Surround
   const copied = copiedUseOf(line);
   if (copied === null) return null;
 
-  const made = Math.max(0, ...applicationsByPlot(line, around).map(({ count }) => count));
-  const most = copied.maxApps;
+  const [tightest] = allowancesOf(line, around);
   const limits = [
     fact(t('treatments.safetyInterval'), safetyText(line.safetyDays, words)),
     fact(
       t('assistant.applications'),
-      most === null
+      tightest === undefined
         ? t('catalogue.seeLabel')
-        : t('assistant.applicationNumber', { number: made + 1, most }),
+        : t('assistant.applicationNumber', {
+            number: tightest.used + 1,
+            most: tightest.most,
+            per: t(`assistant.countedPer.${tightest.per}`),
+          }),
     ),
     fact(t('treatments.outside.livestockDays'), describeAmount(line.grazingDays, undefined, words)),
   ];

@@ -1,3 +1,4 @@
+import { countWordingOf } from '@notebook/domain/catalogue/countWording';
 import { copiedUseOf } from '@notebook/domain/treatments/copiedUse';
 import { matchesSearch } from '@notebook/domain/values/text';
 import { type ReactNode, useState } from 'react';
@@ -68,8 +69,10 @@ function UseRow({ line, showsConditions, onPress }: UseProps): ReactNode {
   if (copied === null) return null;
 
   const { maxApps, label } = copied;
+  const isYearly = countWordingOf(copied).mostInYear === maxApps;
+  const per = words.t(`assistant.countedPer.${isYearly ? 'year' : 'cycle'}`);
   const applications =
-    maxApps === null ? '' : words.t('assistant.mostApplications', { most: maxApps });
+    maxApps === null ? '' : words.t('assistant.mostApplications', { most: maxApps, per });
 
   return (
     <Row

@@ -1,3 +1,7 @@
+import { plantingName } from '@notebook/domain/crops/crops';
+import { campaignOn } from '@notebook/domain/farms/calendar';
+import { plantingOn } from '@notebook/domain/farms/plot';
+import { dayOfCrop } from '@notebook/domain/notebook/cycles';
 import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
 import { type Confirmation, plotsOf } from '@notebook/domain/records/envelope';
 import { type ByRecordType, forRecord, type RecordBody } from '@notebook/domain/records/record';
@@ -46,10 +50,19 @@ export function factsOfRecord(body: RecordBody, words: Words, names: FarmNames):
   return [
     { label: dateLabelOf(body.type, words), value: format.day(body.date) },
     { label: t('terms.plots'), value: plotNames.join(', ') },
+    { label: t('terms.crop'), value: nameCrops(body, words, names) },
     ...forRecord(ownFacts, body, words, names),
     { label: t('common.notes'), value: body.notes },
     { label: t('records.confirmed'), value: describeConfirmations(body.confirmations, words) },
   ];
+}
+
+function nameCrops(body: RecordBody, { language }: Words, { plots, calendar }: FarmNames): string {
+  const campaign = campaignOn(calendar, body.date);
+  const crops = plotsOf(body, plots).map((plot) =>
+    plantingName(plantingOn(plot, dayOfCrop(plot, body, campaign)), language),
+  );
+  return [...new Set(crops)].join(', ');
 }
 
 function describeConfirmations(confirmations: Confirmation[], words: Words): string {

@@ -33,7 +33,7 @@ export function findingTitle(code: string, { language }: Words): string | null {
 }
 
 function figuresOf(finding: TreatmentFinding, words: Words): Record<string, string | number> {
-  const { format, language } = words;
+  const { t, format, language } = words;
   switch (finding.code) {
     case 'campaign-closed':
       return { year: finding.year };
@@ -46,6 +46,8 @@ function figuresOf(finding: TreatmentFinding, words: Words): Record<string, stri
     case 'dose-out-of-range':
       return { range: doseRangeText(finding.range, words) };
     case 'too-many-applications':
+      return { maxApps: finding.maxApps, per: t(`assistant.countedPer.${finding.per}`) };
+    case 'too-many-in-campaign':
       return { maxApps: finding.maxApps };
     case 'applications-too-close':
       return { interval: safetyText(finding.minIntervalDays, words) };

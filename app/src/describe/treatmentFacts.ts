@@ -51,13 +51,12 @@ export function applicationFacts(treatment: TreatmentBody, words: Words, names: 
   return facts.map(({ label, value }) => ({ label, value: value ?? '' }));
 }
 
-function mixFacts({ crop, areaHa, tankVolumeL }: Mix, { t, format, language }: Words): Fact[] {
+function mixFacts({ areaHa, tankVolumeL }: Mix, { t, format }: Words): Fact[] {
   const spray = tankVolumeL && [
     format.rounded(tankVolumeL, 'l'),
     format.rounded(perHectare(tankVolumeL, areaHa), 'l/ha'),
   ];
   return [
-    { label: t('terms.crop'), value: cropName(crop, language) },
     { label: t('treatments.area'), value: format.exact(areaHa, 'ha') },
     { label: t('treatments.spray'), value: spray?.join(' · ') ?? '' },
   ];
@@ -92,6 +91,7 @@ export function recommendationFacts(
         .map(({ name }) => name)
         .join(', '),
     ),
+    fact(t('terms.crop'), cropName(advice.crop, words.language)),
     ...mixFacts(advice, words),
     fact(t('recommendations.reason'), advice.reason),
     fact(t('recommendations.declinedBecause'), advice.declinedBecause),

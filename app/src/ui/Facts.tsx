@@ -17,16 +17,22 @@ export function Facts({ facts }: { facts: Fact[] }): ReactNode {
   return (
     <RowGroup>
       {known.map((fact, index) => (
-        <View key={index} accessible style={styles.fact}>
-          <Text tone="neutral" style={styles.words}>
-            {fact.label}
-          </Text>
-          <Text kind={fact.value.length > mostInBold ? 'body' : 'strong'} style={styles.words}>
-            {fact.value}
-          </Text>
-        </View>
+        <FactRow key={index} fact={fact} />
       ))}
     </RowGroup>
+  );
+}
+
+export function FactRow({ fact }: { fact: Fact }): ReactNode {
+  return (
+    <View accessible style={styles.fact}>
+      <Text tone="neutral" style={styles.words}>
+        {fact.label}
+      </Text>
+      <Text kind={fact.value.length > mostInBold ? 'body' : 'strong'} style={styles.words}>
+        {fact.value}
+      </Text>
+    </View>
   );
 }
 

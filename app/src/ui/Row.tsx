@@ -15,6 +15,8 @@ type Props = {
   end?: ReactNode;
   /** Makes the row a tick box. */
   checked?: boolean;
+  /** For a row that folds what is under it. */
+  expanded?: boolean;
   disabled?: boolean;
   onPress?(): void;
   /** Under the subtitle: tags, as a rule. */
@@ -55,6 +57,7 @@ export function Row(props: Props): ReactNode {
     <Tappable
       role={isTickBox ? 'checkbox' : 'button'}
       aria-checked={checked}
+      aria-expanded={props.expanded}
       disabled={disabled}
       onPress={() => onPress()}
       style={style}

@@ -44,6 +44,13 @@ export function statesIn(plot: PlotBody, { start, end }: Period): PlotState[] {
   return [{ ...stateOn(plot, start), from: start }, ...later];
 }
 
+/** Those in which the farm had the plot. For one that only a record brings into the period, all of them. */
+export function statesInUse(plot: PlotBody, period: Period): PlotState[] {
+  const states = statesIn(plot, period);
+  const inUse = states.filter(({ facts }) => !facts.archived);
+  return inUse.length > 0 ? inUse : states;
+}
+
 /** Whether the farm had the plot in use at some time in the period. */
 export function isHeldIn(plot: PlotBody, period: Period): boolean {
   return (

@@ -1,6 +1,6 @@
 import type { CampaignBody } from '../farms/campaign';
-import { type Planting, plantingOn, type Plot, type PlotBody } from '../farms/plot';
-import { isHeldIn, plotUntil } from '../farms/plotStates';
+import type { Plot } from '../farms/plot';
+import { isHeldIn } from '../farms/plotStates';
 import type { Signer } from '../recommendations/signature';
 import { signerOf } from '../recommendations/signerOf';
 import { type Envelope, plotIdsIn } from '../records/envelope';
@@ -10,6 +10,7 @@ import { groupBy } from '../values/groupBy';
 import { isWithin } from '../values/period';
 import type { Bookkeeping } from '../values/saved';
 import type { FarmNotebook } from './farmNotebook';
+import { lastDayKnownIn, type Ledger, ledgerOf, plotAsKnownIn } from './ledger';
 
 /** One campaign of a farm's notebook: what a check judges, and an export holds. */
 export type CampaignBook = Omit<FarmNotebook, 'records' | 'plots'> & {
@@ -23,24 +24,23 @@ export type CampaignBook = Omit<FarmNotebook, 'records' | 'plots'> & {
   /** Those that the farm had in the campaign, and any other that its records cite. */
   plots: Plot[];
   plotsOf(record: Pick<Envelope, 'plotIds'>): Plot[];
+  /** Of all its records, since a crop cycle reaches across campaigns. */
+  ledger: Ledger;
   signerOf(treatment: Treatment): Signer | null;
 };
 
 export function campaignBookOf(notebook: FarmNotebook, campaign: CampaignBody): CampaignBook {
-  const isClosed = campaign.status === 'closed';
-  const plots = isClosed
-    ? notebook.plots.map((plot) => plotUntil(plot, campaign.end))
-    : notebook.plots;
+  const plots = notebook.plots.map((plot) => plotAsKnownIn(campaign, plot));
   // By serial within a day, so that every phone lists them alike.
   const allRecords = notebook.records
-    .filter(({ date }) => !isClosed || date <= campaign.end)
+    .filter(({ date }) => date <= lastDayKnownIn(campaign))
     .sort((one, other) =>
       one.date === other.date ? bySerial(one, other) : one.date < other.date ? -1 : 1,
     );
   const records = allRecords.filter(({ date }) => isWithin(campaign, date));
 
   const cited = new Set(plotIdsIn(records));
-  const plotsById = new Map(plots.map((plot) => [plot.id, plot]));
+  const ledger = ledgerOf(plots, allRecords);
   const signatures = groupBy(notebook.signatures, ({ treatmentId }) => treatmentId);
   const recommendations = groupBy(notebook.recommendations, ({ id }): string | null => id);
 
@@ -51,7 +51,8 @@ export function campaignBookOf(notebook: FarmNotebook, campaign: CampaignBody): 
     allRecords,
     liveIds: new Set(notebook.records.map(({ id }) => id)),
     plots: plots.filter((plot) => cited.has(plot.id) || isHeldIn(plot, campaign)),
-    plotsOf: ({ plotIds }) => plotIds.flatMap((id) => plotsById.get(id) ?? []),
+    plotsOf: ledger.plotsOf,
+    ledger,
     signerOf: (treatment) =>
       signerOf(treatment, {
         signatures: signatures.get(treatment.id) ?? [],
@@ -63,12 +64,4 @@ export function campaignBookOf(notebook: FarmNotebook, campaign: CampaignBody): 
 /** In the order that the server took them. Unsent rows come last. */
 export function bySerial(one: Bookkeeping, other: Bookkeeping): number {
   return (one.serial ?? Number.MAX_SAFE_INTEGER) - (other.serial ?? Number.MAX_SAFE_INTEGER);
-}
-
-/** What grew on the plot at some time in the campaign. */
-export function plantingsIn(plot: PlotBody, campaign: CampaignBody): Planting[] {
-  const first = plantingOn(plot, campaign.start);
-  return plot.plantings.filter(
-    (planting) => planting === first || isWithin(campaign, planting.from),
-  );
 }

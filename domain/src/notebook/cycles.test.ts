@@ -30,6 +30,12 @@ test('an annual crop with a known start is not split within eleven months', () =
   expect(cycleOn(plot, '2028-01-20').start).toBe('2027-10-01');
 });
 
+test('barley sown in March and left as barley has another cycle by the next spring', () => {
+  const plot = sown(plotOf('sunflower'), '2027-03-15', 'barley');
+
+  expect(inWords(cycleOn(plot, '2028-04-10'))).toBe('2028-02-15 to 2028-08-31');
+});
+
 test('the start that the user gave the first crop counts as a sowing', () => {
   const plot = { ...plotOf('lettuce'), firstPlantedOn: '2026-11-20' };
 

@@ -2,7 +2,7 @@ import { isAnnual, lastDayOfLateHarvest, usualCycleDay } from '../crops/cycleDay
 import { plantedOn, type Planting, plantingOn, type PlotBody } from '../farms/plot';
 import type { RecordBody } from '../records/record';
 import { addDays, addMonths, type Day, daysBetween, yearOf } from '../values/day';
-import type { Period } from '../values/period';
+import { isWithin, type Period } from '../values/period';
 
 /** One season's worth of a planting. A plot's cycles follow one another with no gap. */
 export type Cycle = Period & {
@@ -10,7 +10,12 @@ export type Cycle = Period & {
   isSown: boolean;
 };
 
+type Dated = Pick<RecordBody, 'type' | 'date'>;
+
 const monthsAnAnnualIsWhole = 11;
+
+/** A crop sown this shortly before its group's day is only early, and has the whole year that follows. */
+const monthsSownEarly = 3;
 
 /** A plan is written ahead of the crop that it is for. */
 const monthsPlannedAhead = { ofSowing: 3, ofNewYear: 2 };
@@ -19,7 +24,17 @@ export function cycleDayOf({ crop, cover, cycleDay }: Omit<Planting, 'from'>): s
   return cycleDay ?? usualCycleDay(crop, { isInGreenhouse: cover === 'greenhouse' });
 }
 
+/** A check asks for the cycle of every record, and a plot is never changed in place. */
+const knownCycles = new WeakMap<PlotBody, Cycle[]>();
+
 export function cycleOn(plot: PlotBody, day: Day): Cycle {
+  const known = knownCycles.get(plot) ?? [];
+  const cycle = known.find((other) => isWithin(other, day)) ?? workOutCycle(plot, day);
+  if (!known.includes(cycle)) knownCycles.set(plot, [...known, cycle]);
+  return cycle;
+}
+
+function workOutCycle(plot: PlotBody, day: Day): Cycle {
   const sowings = sowingsOf(plot);
   const starts = [...sowings, ...yearlyStartsAround(plot, day)].sort();
   // No cycle lasts three years, so there is always a start on each side.
@@ -37,12 +52,28 @@ export function cyclesIn(plot: PlotBody, { start, end }: Period): Cycle[] {
 }
 
 /** The cycle that a record counts towards on one of its plots. */
-export function cycleOfRecord(
-  plot: PlotBody,
-  { type, date }: Pick<RecordBody, 'type' | 'date'>,
-): Cycle {
+export function cycleOfRecord(plot: PlotBody, { type, date }: Dated): Cycle {
   if (type === 'harvest') return cycleOfHarvest(plot, date);
   return type === 'fertiliser-plan' ? cycleOfPlan(plot, date) : cycleOn(plot, date);
+}
+
+export function cyclesOfRecords(plot: PlotBody, records: Dated[]): Cycle[] {
+  const cycles = records.map((record) => cycleOfRecord(plot, record));
+  return [...new Map(cycles.map((cycle) => [cycle.start, cycle])).values()];
+}
+
+export function countsTowards(cycle: Cycle, plot: PlotBody, record: Dated): boolean {
+  return cycleOfRecord(plot, record).start === cycle.start;
+}
+
+/**
+ * The day on which to read a plot for a record: its own, or for a plan written ahead the first of the
+ * crop that it is for. It is never in a later campaign, which could still change once this one is closed.
+ */
+export function dayOfCrop(plot: PlotBody, record: Dated, campaign: Period): Day {
+  if (record.type !== 'fertiliser-plan') return record.date;
+  const { start } = cycleOfRecord(plot, record);
+  return record.date < start && start <= campaign.end ? start : record.date;
 }
 
 function cycleOfHarvest(plot: PlotBody, day: Day): Cycle {
@@ -81,8 +112,8 @@ function yearlyStartsAround(plot: PlotBody, day: Day): Day[] {
 }
 
 /**
- * A start that would split a young annual is dropped. Late in the crop's year it is only put off, or
- * wheat sown in November would have one cycle for two harvests.
+ * A start that would split a young annual is put off, or dropped if the crop was only early. Were it
+ * always dropped, barley sown in March would have one cycle for two harvests.
  */
 function putOffForYoungAnnual(plot: PlotBody, start: Day): Day | null {
   const sown = plantedOn(plot, start);
@@ -90,5 +121,5 @@ function putOffForYoungAnnual(plot: PlotBody, start: Day): Day | null {
 
   const grown = addMonths(sown, monthsAnAnnualIsWhole);
   if (start >= grown) return start;
-  return start > addMonths(sown, 6) && plantedOn(plot, grown) === sown ? grown : null;
+  return start > addMonths(sown, monthsSownEarly) && plantedOn(plot, grown) === sown ? grown : null;
 }

@@ -23,5 +23,5 @@ export type FarmNotebook = {
   signatures: Signature[];
 };
 
-/** The rows that a record cites by id. */
-export type FarmNames = Pick<FarmNotebook, 'plots' | 'people' | 'machines'>;
+/** The rows that a record cites by id, and the calendar that places it. */
+export type FarmNames = Pick<FarmNotebook, 'plots' | 'people' | 'machines' | 'calendar'>;

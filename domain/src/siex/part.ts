@@ -1,9 +1,20 @@
-import { type Planting, plantingOn, type Plot, type PlotEntry } from '../farms/plot';
+import {
+  heldSinceOf,
+  type Land,
+  landOn,
+  plantedOn,
+  type Planting,
+  plantingOn,
+  type Plot,
+} from '../farms/plot';
 import { bySerial, type CampaignBook } from '../notebook/campaignBook';
-import { splitByArea } from '../records/perHectare';
+import { dayOfCrop } from '../notebook/cycles';
+import { type PlotPart, plotPartsOf } from '../notebook/plotParts';
 import type { FieldRecord } from '../records/record';
+import type { Day } from '../values/day';
 import { type Decimal, sum } from '../values/decimal';
 import { groupBy } from '../values/groupBy';
+import type { Period } from '../values/period';
 import { foldText } from '../values/text';
 import { siexNumber } from './values';
 
@@ -33,7 +44,7 @@ export type Lack =
   | 'targetCode';
 
 /** A piece of land with one crop, which SIEX calls a DGC. */
-export type Parcel = { id: number; plot: Plot; planting: Planting };
+export type Parcel = PlotPart & { id: number; planting: Planting; land: Land; since: Day };
 
 /** SIEX takes one crop and variety an activity, so a record on several is written in parts. */
 export type Part = {
@@ -60,17 +71,16 @@ function idOf(serial: number | null, index: number): number {
 
 export function partsOf(record: FieldRecord, book: CampaignBook, lacks: Set<Lack>): Part[] {
   // What is treated in a store has no parcels, wherever it grew.
-  const plots = record.type === 'store-treatment' ? [] : book.plotsOf(record).sort(bySerial);
-  const all = plots.map((plot) => parcelOf(plot, plantingOn(plot, record.date)));
+  const plots = record.type === 'store-treatment' ? [] : book.plotsOf(record);
+  const all = plotPartsOf(record, plots)
+    .sort((one, other) => bySerial(one.plot, other.plot))
+    .map((part) => parcelOf(part, dayOfCrop(part.plot, record, book.campaign), book.campaign));
   const groups = [
     ...groupBy(all, ({ planting }) => `${planting.crop} ${foldText(planting.variety)}`).values(),
   ];
 
   return (groups.length > 0 ? groups : [[]]).map((parcels: Parcel[], index) => {
-    const own = new Set(parcels.map(({ plot }) => plot));
-    const isOwn = plots.map((plot) => own.has(plot));
-    const sharesOf = (amount: Decimal) =>
-      splitByArea(amount, plots, record.date).filter((_, place) => isOwn[place]);
+    const sharesOf = (amount: Decimal) => parcels.map((parcel) => parcel.shareOf(amount));
 
     return {
       id: idOf(record.serial, index),
@@ -94,10 +104,24 @@ export function partsOf(record: FieldRecord, book: CampaignBook, lacks: Set<Lack
   });
 }
 
-function parcelOf(plot: Plot, planting: PlotEntry): Parcel {
+function parcelOf(part: PlotPart, day: Day, campaign: Period): Parcel {
+  const { plot } = part;
+  const planting = plantingOn(plot, day);
   return {
+    ...part,
     id: idOf(plot.serial, planting.number ?? plot.plantings.indexOf(planting)),
-    plot,
     planting,
+    land: landOn(plot, day),
+    since: startOfCrop(plot, day, campaign),
   };
+}
+
+/**
+ * Not the entry's own day, which a correction in another campaign can move. A plot's first crop also
+ * holds the work done before its sowing, so it starts no later than the campaign.
+ */
+function startOfCrop(plot: Plot, day: Day, campaign: Period): Day {
+  const sown = plantedOn(plot, day);
+  if (sown !== null && sown !== plot.firstPlantedOn) return sown;
+  return heldSinceOf(plot) < campaign.start ? heldSinceOf(plot) : campaign.start;
 }

@@ -74,13 +74,13 @@ function activityOf(record: FieldRecord, part: Part): Activity | null {
 /** The code that every crop has for "no variety given". The app does not carry SIEX's 89,000. */
 const varietyNotGiven = 0;
 
-function declareParcel({ id, plot, planting }: Parcel, { need }: Part): object {
-  const place = need(splitSigpacReference(plot.sigpacRef), 'sigpacRef');
+function declareParcel({ id, plot, planting, land, since }: Parcel, { need }: Part): object {
+  const place = need(splitSigpacReference(land.sigpacRef), 'sigpacRef');
   need(plot.serial, 'unsent');
 
   return {
     CodigoDGCAjena: id,
-    ReferenciaCatastral: plot.cadastralRef || undefined,
+    ReferenciaCatastral: land.cadastralRef || undefined,
     Provincia: String(place?.province).padStart(2, '0'),
     Municipio: String(place?.municipality).padStart(3, '0'),
     Agregado: place?.aggregate,
@@ -89,7 +89,7 @@ function declareParcel({ id, plot, planting }: Parcel, { need }: Part): object {
     Parcela: place?.parcel,
     Recinto: place?.enclosure,
     Superficie: siexNumber(planting.areaHa) || undefined,
-    FechaInicio: spanishDate(planting.from),
+    FechaInicio: spanishDate(since),
     Cultivo: need(findCrop(planting.crop)?.siexCode, 'cropCode'),
     Variedad: varietyNotGiven,
     SistemaExplotacion: planting.irrigated ? 'R' : 'S',

@@ -22,6 +22,7 @@ import { overCapPerHectare } from './warnings/overCapPerHectare';
 import { sameTreatment } from './warnings/sameTreatment';
 import { splitDoseRepeated } from './warnings/splitDoseRepeated';
 import { strongWind } from './warnings/strongWind';
+import { tooManyInCampaign } from './warnings/tooManyInCampaign';
 
 export type Verdict = { blocks: Block[]; warnings: Warning[] };
 
@@ -44,6 +45,7 @@ export function checkTreatment(job: Job, around: Surroundings, products: Product
     strongWind(job),
     ...job.lines.flatMap((line) => [
       applicationsTooClose(line, around),
+      tooManyInCampaign(line, around),
       overCapPerHectare(line, job),
       splitDoseRepeated(line, around),
     ]),

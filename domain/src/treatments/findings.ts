@@ -2,6 +2,7 @@ import type { AuthorisedUse } from '../catalogue/release';
 import type { NamedProduct } from '../records/sameProduct';
 import type { Day } from '../values/day';
 import type { Decimal } from '../values/decimal';
+import type { CountedPer } from './applications';
 
 type DoseRange = Pick<AuthorisedUse, 'doseMin' | 'doseMax' | 'unit'>;
 export type NamedPlot = { id: string; name: string };
@@ -23,7 +24,13 @@ export type Block =
     }
   | { code: 'not-for-this-crop'; product: NamedProduct; plots: NamedPlot[] }
   | { code: 'not-for-organic'; product: NamedProduct; plots: NamedPlot[] }
-  | { code: 'too-many-applications'; product: NamedProduct; plots: NamedPlot[]; maxApps: number };
+  | {
+      code: 'too-many-applications';
+      product: NamedProduct;
+      plots: NamedPlot[];
+      maxApps: number;
+      per: CountedPer;
+    };
 
 /** Must be confirmed before a treatment is saved. */
 export type Warning =
@@ -38,6 +45,7 @@ export type Warning =
       perHa: Decimal;
       unit: string;
     }
+  | { code: 'too-many-in-campaign'; product: NamedProduct; plots: NamedPlot[]; maxApps: number }
   | { code: 'split-dose-repeated'; product: NamedProduct }
   | { code: 'strong-wind'; windSpeed: Decimal }
   | { code: 'same-treatment' };

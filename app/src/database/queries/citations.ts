@@ -40,7 +40,11 @@ export function cites(table: RowTable, citing: Citing): SQL {
   return sql`${table.id} IN (${citingIds(citing)})`;
 }
 
+export function hasCiting(db: Database, citing: Citing): boolean {
+  return db.values(sql`${citingIds(citing)} LIMIT 1`).length > 0;
+}
+
 /** Whether any live row names this plot, person or machine. */
 export function isCited(db: Database, farmId: string, id: string): boolean {
-  return db.values(sql`${citingIds({ farmId, anyOf: [id] })} LIMIT 1`).length > 0;
+  return hasCiting(db, { farmId, anyOf: [id] });
 }

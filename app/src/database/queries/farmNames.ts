@@ -2,6 +2,7 @@ import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
 import type { FieldRecord } from '@notebook/domain/records/record';
 
 import type { Database } from '../../services/databases';
+import { readCalendar } from './campaigns';
 import { readCitedPlots, readMachines, readPeople, readPlots } from './farms';
 
 export function readFarmNames(db: Database, farmId: string): FarmNames {
@@ -9,6 +10,7 @@ export function readFarmNames(db: Database, farmId: string): FarmNames {
     plots: readPlots(db, farmId),
     people: readPeople(db, farmId),
     machines: readMachines(db, farmId),
+    calendar: readCalendar(db, farmId),
   };
 }
 
@@ -21,5 +23,6 @@ export function readNamesCitedBy(
     plots: readCitedPlots(db, [record]),
     people: readPeople(db, record.farmId),
     machines: readMachines(db, record.farmId),
+    calendar: readCalendar(db, record.farmId),
   };
 }

@@ -1,12 +1,15 @@
-import type { ReactNode } from 'react';
+import { landOn } from '@notebook/domain/farms/plot';
+import { type ReactNode, useState } from 'react';
 
 import { useCampaign } from '../../components/farms/useCampaign';
 import { GoneScreen } from '../../components/GoneScreen';
 import { AddMenu } from '../../components/records/AddMenu';
 import { RecordRow } from '../../components/records/RecordRow';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { readTimeline, recordsPerPage } from '../../database/queries/timeline';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
+import { useToday } from '../../services/useToday';
 import { addButtonClearance } from '../../ui/AddButton';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
@@ -18,7 +21,9 @@ export function PlotPageScreen({ route, navigation }: ScreenPropsOf<'PlotPage'>)
   const { farmId, plotId, campaignId } = route.params;
   const { t } = useWords();
   const campaign = useCampaign(farmId, campaignId);
-  const page = useLiveQuery(readPlotPage, plotId, campaign.start, campaign.end);
+  const page = useFarmQuery(readPlotPage, farmId, { plotId, campaign }, useToday());
+  const [limit, setLimit] = useState(recordsPerPage);
+  const records = useFarmQuery(readTimeline, farmId, { plotId, campaign, limit });
   if (page === null) return <GoneScreen />;
 
   const edit = () => navigation.navigate('PlotForm', { farmId, plotId });
@@ -30,11 +35,13 @@ export function PlotPageScreen({ route, navigation }: ScreenPropsOf<'PlotPage'>)
       headerActions={[{ icon: 'pencil-outline', label: t('plots.edit'), onPress: edit }]}
     >
       <List
-        data={page.records}
+        data={records}
         keyExtractor={(record) => record.id}
-        renderItem={({ item }) => <RecordRow dated record={item} plots={page.plots} />}
+        renderItem={({ item }) => <RecordRow dated record={item} plots={[page.plot]} />}
+        onEndReached={() => setLimit(records.length + recordsPerPage)}
+        onEndReachedThreshold={1}
         contentContainerStyle={{ paddingBottom: addButtonClearance }}
-        ListHeaderComponent={<PlotOverview page={page} year={campaign.year} />}
+        ListHeaderComponent={<PlotOverview page={page} campaign={campaign} />}
         ListEmptyComponent={
           <EmptyState
             icon="notebook-edit-outline"
@@ -43,7 +50,9 @@ export function PlotPageScreen({ route, navigation }: ScreenPropsOf<'PlotPage'>)
           />
         }
       />
-      {!page.plot.archived && <AddMenu farmId={farmId} campaign={campaign} plotIds={[plotId]} />}
+      {!landOn(page.plot, page.day).archived && (
+        <AddMenu farmId={farmId} campaign={campaign} plotIds={[plotId]} />
+      )}
     </Screen>
   );
 }

@@ -1,31 +1,127 @@
-import type { Plot } from '@notebook/domain/farms/plot';
-import { type PlotTotals, totalsOfPlot } from '@notebook/domain/notebook/plotTotals';
+import type { CampaignBody } from '@notebook/domain/farms/campaign';
+import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
+import { type Cycle, cycleOn, cyclesIn } from '@notebook/domain/notebook/cycles';
+import {
+  lastDayKnownIn,
+  type Ledger,
+  ledgerOf,
+  plotAsKnownIn,
+} from '@notebook/domain/notebook/ledger';
+import {
+  harvestOfCycle,
+  type HarvestTotals,
+  inputsOfCycle,
+  type InputTotals,
+} from '@notebook/domain/notebook/totals';
 import type { FieldRecord } from '@notebook/domain/records/record';
-import type { Day } from '@notebook/domain/values/day';
+import { addDays, type Day, daysBetween } from '@notebook/domain/values/day';
+import { groupBy } from '@notebook/domain/values/groupBy';
+import { isWithin, type Period, sharedDays } from '@notebook/domain/values/period';
 
+import { type Citing, hasCiting } from '../../database/queries/citations';
 import { readCitedPlots } from '../../database/queries/farms';
 import { readRecordsCiting } from '../../database/queries/records';
+import { readTimeline } from '../../database/queries/timeline';
 import { readRow } from '../../database/readRows';
 import type { Database } from '../../services/databases';
 
-export type PlotPage = {
-  plot: Plot;
-  plots: Plot[];
-  totals: PlotTotals;
-  /** The period's records on the plot, newest first. */
-  records: FieldRecord[];
+export type PlotInCampaign = { plotId: string; campaign: CampaignBody };
+
+export type ListedCycle = HarvestTotals & {
+  cycle: Cycle;
+  /** It stands for its crop in the campaign, so its totals show with no tap. */
+  leads: boolean;
 };
 
-export function readPlotPage(db: Database, plotId: string, start: Day, end: Day): PlotPage | null {
-  const plot = readRow(db, 'plots', plotId);
-  if (plot === null) return null;
+export type PlotPage = {
+  plot: Plot;
+  /** The day on which the plot is described: today, or the campaign's last of its main crop. */
+  day: Day;
+  stage: FieldRecord | null;
+  /** Newest first: the campaign's, and a few before them. */
+  cycles: ListedCycle[];
+};
 
-  const oldestFirst = readRecordsCiting(db, { farmId: plot.farmId, anyOf: [plotId], start, end });
-  const plots = readCitedPlots(db, oldestFirst);
-  return {
-    plot,
-    plots,
-    totals: totalsOfPlot(plot, plots, oldestFirst),
-    records: oldestFirst.reverse(),
-  };
+const earlierCyclesShown = 4;
+const inputTypes = ['treatment', 'fertiliser', 'irrigation'] as const;
+
+/** Of the cycles it reads only the harvests. The rest waits until one is opened. */
+export function readPlotPage(
+  db: Database,
+  farmId: string,
+  { plotId, campaign }: PlotInCampaign,
+  today: Day,
+): PlotPage | null {
+  const stored = readRow(db, 'plots', plotId);
+  if (stored === null) return null;
+
+  const plot = plotAsKnownIn(campaign, stored);
+  const isUnderWay = campaign.status === 'open' && isWithin(campaign, today);
+  const ranked = isUnderWay
+    ? cyclesIn(plot, { start: campaign.start, end: today }).reverse()
+    : longestFirst(plot, campaign);
+  const byCrop = groupBy(ranked, ({ start }) => plantingOn(plot, start).crop);
+  const leadingStarts = [...byCrop.values()].map(([first]) => first?.start);
+  const [main = campaign] = ranked;
+
+  const candidates = withEarlierCycles(plot, cyclesIn(plot, campaign), earlierCyclesShown);
+  const onPlot = { farmId, anyOf: [plotId] };
+  const known = { start: candidates[0]?.start ?? campaign.start, end: lastDayKnownIn(campaign) };
+  const harvests = readLedger(db, { ...onPlot, ...known, types: ['harvest'] });
+  const cycles = candidates
+    .map((cycle) => ({
+      cycle,
+      leads: leadingStarts.includes(cycle.start),
+      ...harvestOfCycle(harvests, plot, cycle),
+    }))
+    .filter(
+      ({ cycle, harvestKg }) =>
+        cycle.start === main.start ||
+        Number(harvestKg) > 0 ||
+        hasCiting(db, { ...onPlot, ...sharedDays(cycle, known), types: inputTypes }),
+    );
+
+  const days = { ...campaign, ...sharedDays(main, { ...known, end: campaign.end }) };
+  const [stage = null] = readTimeline(db, farmId, {
+    plotId,
+    type: 'phenology',
+    campaign: days,
+    limit: 1,
+  });
+  return { plot, day: isUnderWay ? today : days.end, stage, cycles: cycles.reverse() };
+}
+
+/** Null for no cycle, which is how a folded one reads nothing. */
+export function readCycleInputs(
+  db: Database,
+  farmId: string,
+  { plotId, campaign }: PlotInCampaign,
+  cycle: Cycle | null,
+): InputTotals | null {
+  const stored = cycle && readRow(db, 'plots', plotId);
+  if (cycle === null || stored === null) return null;
+
+  const known = sharedDays(cycle, { ...cycle, end: lastDayKnownIn(campaign) });
+  const ledger = readLedger(db, { farmId, anyOf: [plotId], ...known, types: inputTypes });
+  return inputsOfCycle(ledger, plotAsKnownIn(campaign, stored), cycle);
+}
+
+function readLedger(db: Database, citing: Citing): Ledger {
+  const records = readRecordsCiting(db, citing);
+  return ledgerOf(readCitedPlots(db, records), records);
+}
+
+/** By their days in the campaign. */
+function longestFirst(plot: Plot, campaign: Period): Cycle[] {
+  function daysOf(cycle: Cycle): number {
+    const { start, end } = sharedDays(cycle, campaign);
+    return daysBetween(start, end);
+  }
+  return cyclesIn(plot, campaign).sort((one, other) => daysOf(other) - daysOf(one));
+}
+
+function withEarlierCycles(plot: Plot, cycles: Cycle[], count: number): Cycle[] {
+  const [first] = cycles;
+  if (count === 0 || first === undefined) return cycles;
+  return withEarlierCycles(plot, [cycleOn(plot, addDays(first.start, -1)), ...cycles], count - 1);
 }

@@ -136,7 +136,7 @@ test.each([
   expect(screen.queryByText(/^750 m³/)).toBeNull();
 });
 
-test('a plot’s page adds up its campaign', async () => {
+test('a plot’s page adds up its crop cycle', async () => {
   await openFarm({ records: [aTreatment(), aFertiliser(), anIrrigation()] });
 
   await tap('North');

@@ -31,8 +31,9 @@ const en = {
   days: 'days',
   labelGivesNone: 'The label gives none',
   applications: 'Applications',
-  mostApplications: 'At most {{most}} a campaign',
-  applicationNumber: 'No. {{number}} of {{most}} at most',
+  mostApplications: 'At most {{most}} {{per}}',
+  applicationNumber: 'No. {{number}} of {{most}} {{per}}',
+  countedPer: { cycle: 'per crop cycle', year: 'per year' },
   label: 'What the label says',
   labelFields: {
     crop: 'Crop',
@@ -85,8 +86,9 @@ const es: typeof en = {
   days: 'días',
   labelGivesNone: 'La etiqueta no lo indica',
   applications: 'Aplicaciones',
-  mostApplications: 'Máximo {{most}} por campaña',
-  applicationNumber: 'N.º {{number}} de {{most}} como máximo',
+  mostApplications: 'Máximo {{most}} {{per}}',
+  applicationNumber: 'N.º {{number}} de {{most}} {{per}}',
+  countedPer: { cycle: 'por ciclo de cultivo', year: 'al año' },
   label: 'Lo que dice la etiqueta',
   labelFields: {
     crop: 'Cultivo',

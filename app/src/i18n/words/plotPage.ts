@@ -3,10 +3,15 @@ const en = {
   nitrogen: 'Nitrogen',
   copper: 'Copper',
   atLeast: 'At least {{amount}}',
-  applications: 'Applications used',
-  usedOf: '{{used}} of {{maxApps}}',
-  earlierCrops: 'Earlier crops',
-  from: 'From {{day}}',
+  cycles_one: 'Crop cycle',
+  cycles_other: 'Crop cycles',
+  untilClosing: 'Closed campaign: totals to {{day}}',
+  applications_one: '1 application',
+  applications_other: '{{count}} applications',
+  applicationsOf_one: '{{used}} of 1 application',
+  applicationsOf_other: '{{used}} of {{count}} applications',
+  yields: 'Yield, in kg/ha',
+  records: 'Records of {{year}}',
 };
 
 const es: typeof en = {
@@ -14,10 +19,15 @@ const es: typeof en = {
   nitrogen: 'Nitrógeno',
   copper: 'Cobre',
   atLeast: 'Al menos {{amount}}',
-  applications: 'Aplicaciones hechas',
-  usedOf: '{{used}} de {{maxApps}}',
-  earlierCrops: 'Cultivos anteriores',
-  from: 'Desde el {{day}}',
+  cycles_one: 'Ciclo de cultivo',
+  cycles_other: 'Ciclos de cultivo',
+  untilClosing: 'Campaña cerrada: totales hasta el {{day}}',
+  applications_one: '1 aplicación',
+  applications_other: '{{count}} aplicaciones',
+  applicationsOf_one: '{{used}} de 1 aplicación',
+  applicationsOf_other: '{{used}} de {{count}} aplicaciones',
+  yields: 'Rendimiento, en kg/ha',
+  records: 'Registros de {{year}}',
 };
 
 export const plotPage = { en, es };

@@ -39,7 +39,7 @@ const en: Record<TreatmentFinding['code'], { title: string; text: string }> = {
   },
   'too-many-applications': {
     title: 'No applications left',
-    text: '{{product}} allows {{maxApps}} a campaign, already reached on {{plots}}.',
+    text: '{{product}} allows {{maxApps}} {{per}}, already reached on {{plots}}.',
   },
   'makes-harvest-early': {
     title: 'A harvest falls within the safety interval',
@@ -61,9 +61,13 @@ const en: Record<TreatmentFinding['code'], { title: string; text: string }> = {
     title: 'Over the label’s limit per hectare',
     text: '{{product}} comes to {{perHa}}, and its label allows {{cap}}. Lower the dose or the spray volume.',
   },
+  'too-many-in-campaign': {
+    title: 'An earlier crop used up the applications',
+    text: '{{product}} allows {{maxApps}}, already reached this campaign on {{plots}}. Its label does not say that a new crop starts the count again.',
+  },
   'split-dose-repeated': {
     title: 'The dose must be split',
-    text: '{{product}} was already applied in this campaign. Its label allows one full dose, or several smaller ones.',
+    text: '{{product}} was already applied in this crop cycle. Its label allows one full dose, or several smaller ones.',
   },
   'strong-wind': {
     title: 'Too much wind',
@@ -114,7 +118,7 @@ const es: typeof en = {
   },
   'too-many-applications': {
     title: 'No quedan aplicaciones',
-    text: '{{product}} admite {{maxApps}} por campaña, y en {{plots}} ya se ha llegado al límite.',
+    text: '{{product}} admite {{maxApps}} {{per}}, y en {{plots}} ya se ha llegado al límite.',
   },
   'makes-harvest-early': {
     title: 'Una cosecha cae dentro del plazo de seguridad',
@@ -136,9 +140,13 @@ const es: typeof en = {
     title: 'Supera el máximo por hectárea',
     text: '{{product}} sale a {{perHa}}, y su etiqueta admite {{cap}}. Baja la dosis o el volumen de caldo.',
   },
+  'too-many-in-campaign': {
+    title: 'Aplicaciones agotadas con el cultivo anterior',
+    text: '{{product}} admite {{maxApps}}, y en {{plots}} ya se ha llegado al límite en esta campaña. Su etiqueta no dice que con otro cultivo se cuente de nuevo.',
+  },
   'split-dose-repeated': {
     title: 'La dosis debe fraccionarse',
-    text: '{{product}} ya se aplicó en esta campaña. Su etiqueta admite una dosis completa, o varias menores.',
+    text: '{{product}} ya se aplicó en este ciclo de cultivo. Su etiqueta admite una dosis completa, o varias menores.',
   },
   'strong-wind': {
     title: 'Demasiado viento',

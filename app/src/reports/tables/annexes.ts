@@ -1,8 +1,6 @@
-import { kilosPerHectareByPlot, manureNitrogenByPlot } from '@notebook/domain/checks/plotRecords';
-import { copperByPlot } from '@notebook/domain/checks/rules/copperLimit';
 import type { Scheme } from '@notebook/domain/farms/farm';
-import { plantingOn } from '@notebook/domain/farms/plot';
-import { copperPerHectare } from '@notebook/domain/records/copper';
+import { statesInUse } from '@notebook/domain/farms/plotStates';
+import { copperIn, manureNitrogenIn, sevenYearsTo } from '@notebook/domain/notebook/totals';
 import type { Fertiliser } from '@notebook/domain/records/fertiliser';
 import { recordsOfType } from '@notebook/domain/records/record';
 import { endOfSafetyInterval } from '@notebook/domain/records/safetyInterval';
@@ -38,10 +36,7 @@ const productColumns: ReportColumn<LineEntry>[] = [
 
 function organicAnnex(layout: Layout): ReportTable[] {
   const { book } = layout;
-  const treatments = recordsOfType(book.records, 'treatment');
-  const copper = kilosPerHectareByPlot(book, treatments, copperPerHectare);
-  const copperInSevenYears = copperByPlot(book);
-  const manure = manureNitrogenByPlot(book);
+  const { ledger, campaign } = book;
 
   const totals = tableOf('Anexo de producción ecológica: cobre y estiércol', numbered(book.plots), [
     { head: 'Id. parcela', width: 12, cell: ({ number }) => exact(number) },
@@ -49,19 +44,27 @@ function organicAnnex(layout: Layout): ReportTable[] {
     {
       head: 'Ecológica',
       width: 14,
-      cell: (plot) => yesOrNo(plantingOn(plot, book.campaign.end).organic, spanish),
+      cell: (plot) =>
+        yesOrNo(
+          statesInUse(plot, campaign).some(({ facts }) => facts.organic),
+          spanish,
+        ),
     },
     {
       head: 'Cobre en la campaña (kg/ha)',
       width: 28,
-      cell: (plot) => rounded(copper.get(plot) ?? '0'),
+      cell: (plot) => rounded(copperIn(ledger, plot, campaign)),
     },
     {
       head: 'Cobre anotado en 7 años (kg/ha)',
       width: 30,
-      cell: (plot) => rounded(copperInSevenYears.get(plot) ?? '0'),
+      cell: (plot) => rounded(copperIn(ledger, plot, sevenYearsTo(campaign.end))),
     },
-    { head: 'N de estiércol (kg/ha)', width: 26, cell: (plot) => rounded(manure.get(plot) ?? '0') },
+    {
+      head: 'N de estiércol (kg/ha)',
+      width: 26,
+      cell: (plot) => rounded(manureNitrogenIn(ledger, plot, campaign)),
+    },
   ]);
   return [
     tableOf('Anexo de producción ecológica: insumos y su motivo', lineEntriesOf(layout), [
@@ -100,7 +103,7 @@ function integratedAnnex(layout: Layout): ReportTable[] {
 
 function globalGapAnnex(layout: Layout): ReportTable[] {
   const { book } = layout;
-  const history = historyOf({ ...book, records: recordsOfType(book.allRecords, 'harvest') });
+  const history = historyOf({ ...book, records: recordsOfType(book.records, 'harvest') });
 
   function nextHarvest(treatment: Treatment): string {
     const days = surroundingsOf(treatment, history).harvests.map(({ date }) => date);
@@ -131,7 +134,11 @@ function globalGapAnnex(layout: Layout): ReportTable[] {
         cell: ({ record, line }) =>
           spanishDate(endOfSafetyInterval({ ...record, lines: [line] }) ?? ''),
       },
-      { head: 'Siguiente cosecha', width: 17, cell: ({ record }) => nextHarvest(record) },
+      {
+        head: 'Siguiente cosecha de la campaña',
+        width: 17,
+        cell: ({ record }) => nextHarvest(record),
+      },
     ],
   );
   const dressings = tableOf(

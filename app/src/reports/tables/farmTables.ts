@@ -2,14 +2,15 @@ import { findProvince } from '@notebook/domain/codes/provinces';
 import { plantingName } from '@notebook/domain/crops/crops';
 import { advisorsAmong } from '@notebook/domain/farms/member';
 import type { Cover, IrrigationSystem } from '@notebook/domain/farms/plot';
+import { type PlotFacts, type PlotState, statesInUse } from '@notebook/domain/farms/plotStates';
 import { splitSigpacReference } from '@notebook/domain/farms/sigpac';
-import { type CampaignBook, plantingsIn } from '@notebook/domain/notebook/campaignBook';
+import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import type { Signer } from '@notebook/domain/recommendations/signature';
 import { recordsOfType } from '@notebook/domain/records/record';
 import { latestDay, spanishDate } from '@notebook/domain/values/day';
 
 import { yesOrNo } from '../../describe/recordWords';
-import { numbered } from './layouts';
+import { crewOf, numbered } from './layouts';
 import { exact, type ReportColumn, type ReportTable, spanish, tableOf } from './reportTable';
 
 const { t } = spanish;
@@ -49,6 +50,7 @@ function pestManagementOf(
 /** Section 1 of the official notebook. */
 export function holdingTables(book: CampaignBook): ReportTable[] {
   const { farm, campaign } = book;
+  const { people, machines } = crewOf(book);
 
   return [
     tableOf(
@@ -93,7 +95,7 @@ export function holdingTables(book: CampaignBook): ReportTable[] {
         { head: 'Firma del titular o representante, y fecha', width: 55, cell: () => roomToSign },
       ],
     ),
-    tableOf('1.2 Personas o empresas que intervienen en los tratamientos', numbered(book.people), [
+    tableOf('1.2 Personas o empresas que intervienen en los tratamientos', numbered(people), [
       { head: 'Nº de orden', width: 12, cell: ({ number }) => exact(number) },
       { head: 'Nombre y apellidos o empresa', width: 55, cell: ({ name }) => name },
       { head: 'NIF', width: 18, cell: ({ taxId }) => taxId },
@@ -110,7 +112,7 @@ export function holdingTables(book: CampaignBook): ReportTable[] {
             .join('\n'),
       },
     ]),
-    tableOf('1.3 Equipos de aplicación', numbered(book.machines), [
+    tableOf('1.3 Equipos de aplicación', numbered(machines), [
       { head: 'Nº de orden', width: 12, cell: ({ number }) => exact(number) },
       {
         head: 'Descripción del equipo',
@@ -171,23 +173,42 @@ const sigpacHeads = [
 const legend =
   'SEC secano, ASP aspersión, LOC localizado, GRA gravedad. AL aire libre, M malla, BP bajo plástico, INV invernadero. AE ecológica, PI integrada, CP certificación privada, AS asistida de asesor.';
 
-/** Section 2: a row for each crop that each plot had in the campaign. */
-export function plotTables(book: CampaignBook): ReportTable[] {
-  const rows = numbered(book.plots).flatMap((plot) =>
-    plantingsIn(plot, book.campaign).map((planting) => ({ ...plot, ...planting })),
+type Column = ReportColumn<PlotFacts>;
+
+/** A row for each plot, and another from each sowing or change that these columns show. */
+function plotTable(
+  { plots, campaign }: CampaignBook,
+  title: string,
+  columns: Column[],
+): ReportTable {
+  const cellsOf = ({ facts }: PlotState) => columns.map(({ cell }) => cell(facts)).join('\n');
+  const rows = numbered(plots).flatMap((plot) =>
+    statesInUse(plot, campaign)
+      .filter((state, index, states) => {
+        const previous = states[index - 1];
+        return !previous || !state.continues || cellsOf(state) !== cellsOf(previous);
+      })
+      .map(({ from, facts }, index) => ({
+        ...facts,
+        number: plot.number,
+        name: index === 0 ? plot.name : `${plot.name}\ndesde ${spanishDate(from)}`,
+      })),
   );
-  type Column = ReportColumn<(typeof rows)[number]>;
-  const identity: Column[] = [
+  return tableOf<(typeof rows)[number]>(title, rows, [
     { head: 'Nº de orden', width: 10, cell: ({ number }) => exact(number) },
     { head: 'Parcela', width: 30, cell: ({ name }) => name },
-  ];
+    ...columns,
+  ]);
+}
+
+/** Section 2 of the official notebook. */
+export function plotTables(book: CampaignBook): ReportTable[] {
   const crop: Column[] = [
     { head: 'Especie', width: 24, cell: (row) => plantingName(row, 'es') },
     { head: 'Variedad', width: 20, cell: ({ variety }) => variety },
   ];
 
-  const agronomic = tableOf('2.1 Datos identificativos y agronómicos de las parcelas', rows, [
-    ...identity,
+  const agronomic = plotTable(book, '2.1 Datos identificativos y agronómicos de las parcelas', [
     ...sigpacHeads.map(([part, head]): Column => ({
       head,
       width: 11,
@@ -207,8 +228,7 @@ export function plotTables(book: CampaignBook): ReportTable[] {
     { head: 'GIP', width: 8, cell: ({ organic }) => pestManagementOf(book, organic) },
   ]);
 
-  const environmental = tableOf('2.2 Datos medioambientales de las parcelas', rows, [
-    ...identity,
+  const environmental = plotTable(book, '2.2 Datos medioambientales de las parcelas', [
     ...crop,
     { head: 'Referencia catastral', width: 32, cell: ({ cadastralRef }) => cadastralRef },
     {

@@ -1,8 +1,11 @@
-import { kilosPerHectareByPlot } from '@notebook/domain/checks/plotRecords';
 import { findFertiliserMaterial } from '@notebook/domain/codes/fertiliserMaterials';
 import { cropName } from '@notebook/domain/crops/crops';
 import { translateStage } from '@notebook/domain/crops/stages';
-import { areaOn, plantingOn, type Plot } from '@notebook/domain/farms/plot';
+import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
+import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
+import { cycleOfRecord, cyclesIn, dayOfCrop } from '@notebook/domain/notebook/cycles';
+import { meanPerHectare, runningTotals, totalPerHectare } from '@notebook/domain/notebook/totals';
+import { plotIdsIn } from '@notebook/domain/records/envelope';
 import { type Fertiliser, nutrientForms } from '@notebook/domain/records/fertiliser';
 import type { FertiliserPlan } from '@notebook/domain/records/fertiliserPlan';
 import type { Irrigation } from '@notebook/domain/records/irrigation';
@@ -10,8 +13,7 @@ import { type Nutrients, nutrientsPerHectare } from '@notebook/domain/records/nu
 import { perHectare } from '@notebook/domain/records/perHectare';
 import { type RecordOf, recordsOfType, type RecordType } from '@notebook/domain/records/record';
 import { spanishDate } from '@notebook/domain/values/day';
-import { sum, toDecimal } from '@notebook/domain/values/decimal';
-import Big from 'big.js';
+import type { Decimal } from '@notebook/domain/values/decimal';
 
 import { describeTask, joinParts, nameIn, yesOrNo } from '../../describe/recordWords';
 import { type Entry, type Layout, notesOf } from './layouts';
@@ -127,35 +129,27 @@ export function fertiliserTable(layout: Layout): ReportTable {
 }
 
 export function fertiliserPlanTable(layout: Layout): ReportTable {
-  const { book } = layout;
-  const dressings = recordsOfType(book.records, 'fertiliser');
+  const { ledger } = layout.book;
+
+  /** What the plan's crop has been given, on all its plots together. */
+  function supplied({ plots, record }: Entry<FertiliserPlan>, nutrient: keyof Nutrients): string {
+    if (plots.length === 0) return '';
+    const totals = plots.map((plot) => {
+      const records = ledger.recordsOfCycle(plot, cycleOfRecord(plot, record));
+      const { areaHa } = plantingOn(plot, dayOfCrop(plot, record, layout.book.campaign));
+      return {
+        rate: totalPerHectare(ledger, recordsOfType(records, 'fertiliser'), nutrient),
+        areaHa,
+      };
+    });
+    return rounded(meanPerHectare(totals));
+  }
 
   const nutrientColumns = nutrientNames.flatMap(
-    ([key, name]): ReportColumn<Entry<FertiliserPlan>>[] => {
-      const rates = kilosPerHectareByPlot(
-        book,
-        dressings,
-        (dressing) => nutrientsPerHectare(dressing)?.[key] ?? null,
-      );
-      const meanRate = ({ plots, record: { date } }: Entry) =>
-        perHectare(
-          sum(plots.map((plot) => toDecimal(rates.get(plot)?.times(areaOn([plot], date)) ?? 0))),
-          areaOn(plots, date),
-        );
-
-      return [
-        {
-          head: `${name} recomendado (kg/ha)`,
-          width: 20,
-          cell: ({ record }) => exact(record[key]),
-        },
-        {
-          head: `${name} aportado (kg/ha)`,
-          width: 16,
-          cell: (entry) => (entry.plots.length > 0 ? rounded(meanRate(entry)) : ''),
-        },
-      ];
-    },
+    ([key, name]): ReportColumn<Entry<FertiliserPlan>>[] => [
+      { head: `${name} recomendado (kg/ha)`, width: 20, cell: ({ record }) => exact(record[key]) },
+      { head: `${name} aportado (kg/ha)`, width: 16, cell: (entry) => supplied(entry, key) },
+    ],
   );
 
   return recordTable('fertiliser-plan', '7.1 Plan de abonado', [
@@ -173,16 +167,23 @@ export function fertiliserPlanTable(layout: Layout): ReportTable {
   ])(layout);
 }
 
+/** By irrigation, the water that the plot's crop cycle had been given by the end of it. */
+function waterSoFar({ ledger, campaign }: CampaignBook, plot: Plot): Map<string, Decimal> {
+  const totals = cyclesIn(plot, campaign).flatMap((cycle) => {
+    const irrigations = recordsOfType(ledger.recordsOfCycle(plot, cycle), 'irrigation');
+    return [...runningTotals(ledger, irrigations, 'water')];
+  });
+  return new Map(totals);
+}
+
 export function irrigationTable(layout: Layout): ReportTable {
-  const soFar = new Map<Plot, Big>();
+  const { book } = layout;
+  const watered = book.plotsOf({ plotIds: plotIdsIn(recordsOfType(book.records, 'irrigation')) });
+  const soFar = new Map(watered.map((plot) => [plot.id, waterSoFar(book, plot)]));
   const entries = layout.entriesOf('irrigation').map((entry) => {
-    const rate = perHectare(entry.record.m3, entry.record.areaHa);
-    for (const plot of entry.plots) soFar.set(plot, new Big(rate).plus(soFar.get(plot) ?? 0));
-    return {
-      ...entry,
-      rate,
-      totals: [...new Set(entry.plots.map((plot) => rounded(soFar.get(plot))))],
-    };
+    const { record, plots } = entry;
+    const totals = plots.map((plot) => rounded(soFar.get(plot.id)?.get(record.id)));
+    return { ...entry, rate: perHectare(record.m3, record.areaHa), totals: [...new Set(totals)] };
   });
 
   function systemOf({ record, plots }: Entry<Irrigation>): string {

@@ -1,13 +1,15 @@
 import { findCrop, plantingName } from '@notebook/domain/crops/crops';
-import { type Planting, plantingOn, type Plot } from '@notebook/domain/farms/plot';
+import { landOn, type Planting, plantingOn, type Plot } from '@notebook/domain/farms/plot';
 import { bySerial, type CampaignBook } from '@notebook/domain/notebook/campaignBook';
-import { splitByArea } from '@notebook/domain/records/perHectare';
+import { dayOfCrop } from '@notebook/domain/notebook/cycles';
+import { plotPartsOf } from '@notebook/domain/notebook/plotParts';
 import {
   type FieldRecord,
   type RecordOf,
   recordsOfType,
   type RecordType,
 } from '@notebook/domain/records/record';
+import { citedIdsOf } from '@notebook/domain/rows/citations';
 import { spanishDate } from '@notebook/domain/values/day';
 import type { Decimal } from '@notebook/domain/values/decimal';
 import type { Bookkeeping } from '@notebook/domain/values/saved';
@@ -37,17 +39,21 @@ export function numbered<Row extends Bookkeeping>(rows: Row[]): (Row & { number:
   return [...rows].sort(bySerial).map((row, index) => ({ ...row, number: index + 1 }));
 }
 
-function byId<Row extends Bookkeeping>(rows: Row[]): Map<string | null, Row & { number: number }> {
-  return new Map(numbered(rows).map((row) => [row.id, row]));
+/** Only those that the campaign's records cite, so that adding or deleting another changes no past notebook. */
+export function crewOf({
+  records,
+  people,
+  machines,
+}: CampaignBook): Pick<CampaignBook, 'people' | 'machines'> {
+  const cited = new Set(records.flatMap((body) => citedIdsOf({ table: 'records', body })));
+  return {
+    people: people.filter(({ id }) => cited.has(id)),
+    machines: machines.filter(({ id }) => cited.has(id)),
+  };
 }
 
-function ofPlantings(
-  read: (planting: Planting) => string | null | undefined,
-): (entry: Entry) => string {
-  return ({ plots, record }) =>
-    [...new Set(plots.map((plot) => read(plantingOn(plot, record.date))))]
-      .filter(Boolean)
-      .join(', ');
+function byId<Row extends Bookkeeping>(rows: Row[]): Map<string | null, Row & { number: number }> {
+  return new Map(numbered(rows).map((row) => [row.id, row]));
 }
 
 const dateColumn: ReportColumn<Entry> = {
@@ -55,15 +61,26 @@ const dateColumn: ReportColumn<Entry> = {
   width: 16,
   cell: ({ record }) => spanishDate(record.date),
 };
-const cropColumns: ReportColumn<Entry>[] = [
-  { head: 'Especie', width: 18, cell: ofPlantings((planting) => plantingName(planting, 'es')) },
-  { head: 'Código EPPO', cell: ofPlantings(({ crop }) => findCrop(crop)?.eppoCode) },
-  { head: 'Variedad', width: 17, cell: ofPlantings(({ variety }) => variety) },
-];
+
+function cropColumns({ campaign }: CampaignBook): ReportColumn<Entry>[] {
+  function ofPlantings(read: (planting: Planting) => string | null | undefined) {
+    return ({ plots, record }: Entry) => {
+      const plantings = plots.map((plot) => plantingOn(plot, dayOfCrop(plot, record, campaign)));
+      return [...new Set(plantings.map(read))].filter(Boolean).join(', ');
+    };
+  }
+
+  return [
+    { head: 'Especie', width: 18, cell: ofPlantings((planting) => plantingName(planting, 'es')) },
+    { head: 'Código EPPO', cell: ofPlantings(({ crop }) => findCrop(crop)?.eppoCode) },
+    { head: 'Variedad', width: 17, cell: ofPlantings(({ variety }) => variety) },
+  ];
+}
 
 /** A row a record. Plots, people and machines are cited by their order numbers. */
 export function printedLayout(book: CampaignBook): Layout {
-  const [plots, people, machines] = [byId(book.plots), byId(book.people), byId(book.machines)];
+  const crew = crewOf(book);
+  const [plots, people, machines] = [byId(book.plots), byId(crew.people), byId(crew.machines)];
 
   function citePlots(entry: Entry): string {
     if (entry.plots.length > 1 && entry.plots.length === plots.size) return 'TODAS';
@@ -81,7 +98,7 @@ export function printedLayout(book: CampaignBook): Layout {
         plots: book.plotsOf(record),
         shareOf: (amount) => amount,
       })),
-    place: [{ head: 'Id. parcelas', width: 14, cell: citePlots }, ...cropColumns, dateColumn],
+    place: [{ head: 'Id. parcelas', width: 14, cell: citePlots }, ...cropColumns(book), dateColumn],
     crew: (idsOf) => [
       {
         head: 'Aplicador',
@@ -112,8 +129,12 @@ export function spreadsheetLayout(book: CampaignBook): Layout {
       { head: 'NIF del titular', cell: () => book.farm.holderTaxId },
       dateColumn,
       { head: 'Parcela', cell: ({ plots }) => plots[0]?.name ?? '' },
-      { head: 'Referencia SIGPAC', cell: ({ plots }) => plots[0]?.sigpacRef ?? '' },
-      ...cropColumns,
+      {
+        head: 'Referencia SIGPAC',
+        cell: ({ plots: [plot], record }) =>
+          plot ? landOn(plot, dayOfCrop(plot, record, book.campaign)).sigpacRef : '',
+      },
+      ...cropColumns(book),
     ],
     crew: (idsOf) => [
       { head: 'Aplicador', cell: (row) => people.get(idsOf(row).applicatorId)?.name ?? '' },
@@ -131,16 +152,11 @@ export function spreadsheetLayout(book: CampaignBook): Layout {
 }
 
 function onEachPlot<Cited extends FieldRecord>(record: Cited, plots: Plot[]): Entry<Cited>[] {
-  if (plots.length <= 1) return [{ record, plots, shareOf: (amount) => amount }];
-
-  const splits = new Map<Decimal, Decimal[]>();
-  return plots.map((plot, index) => ({
+  if (plots.length === 0) return [{ record, plots, shareOf: (amount) => amount }];
+  return plotPartsOf(record, plots).map(({ plot, shareOf }) => ({
     record,
     plots: [plot],
-    shareOf(amount) {
-      if (!splits.has(amount)) splits.set(amount, splitByArea(amount, plots, record.date));
-      return splits.get(amount)?.[index] ?? '0';
-    },
+    shareOf,
   }));
 }
 

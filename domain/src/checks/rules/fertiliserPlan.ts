@@ -1,22 +1,39 @@
-import { areaOn, plantingOn } from '../../farms/plot';
+import { areaOn, type Plot } from '../../farms/plot';
+import { statesInUse } from '../../farms/plotStates';
 import type { CampaignBook } from '../../notebook/campaignBook';
+import { type Cycle, cyclesIn } from '../../notebook/cycles';
 import { recordsOfType } from '../../records/record';
+import { isWithin } from '../../values/period';
 import { findGaps, type Gap } from '../findings';
-import { isCitedByNone } from '../plotRecords';
 
 // Royal Decree 1051/2022, article 4.
 const dutyFrom = '2026-09-01';
 const mostExemptDryHectares = 10;
 
-export function fertiliserPlan({ records, plots, campaign }: CampaignBook): Gap[] {
-  const isDry = plots.every((plot) => !plantingOn(plot, campaign.end).irrigated);
-  if (isDry && Number(areaOn(plots, campaign.end)) <= mostExemptDryHectares) return [];
+/** Each crop cycle that was fertilised in the campaign needs a plan, whichever campaign holds that. */
+export function fertiliserPlan(book: CampaignBook): Gap[] {
+  const { plots, ledger, campaign } = book;
+  if (isExempt(book)) return [];
 
-  const isUnfertilised = isCitedByNone(
-    recordsOfType(records, 'fertiliser').filter(({ date }) => date >= dutyFrom),
-  );
-  const fertilised = plots.filter((plot) => !isUnfertilised(plot));
-  return findGaps('plot', fertilised, {
-    fertiliserPlan: isCitedByNone(recordsOfType(records, 'fertiliser-plan')),
+  function lacksPlan(plot: Plot, cycle: Cycle): boolean {
+    const records = ledger.recordsOfCycle(plot, cycle);
+    const dressing = recordsOfType(records, 'fertiliser').find(
+      ({ date }) => date >= dutyFrom && isWithin(campaign, date),
+    );
+    if (dressing === undefined) return false;
+
+    // A dressing ahead of a sowing follows the plan that is already written for the next crop.
+    const earlier = ledger.recordsIn(plot, { start: cycle.start, end: dressing.date });
+    return recordsOfType([...records, ...earlier], 'fertiliser-plan').length === 0;
+  }
+
+  return findGaps('plot', plots, {
+    fertiliserPlan: (plot) => cyclesIn(plot, campaign).some((cycle) => lacksPlan(plot, cycle)),
   });
+}
+
+function isExempt({ plots, campaign }: CampaignBook): boolean {
+  const states = plots.flatMap((plot) => statesInUse(plot, campaign));
+  const isDry = states.every(({ facts }) => !facts.irrigated);
+  return isDry && Number(areaOn(plots, campaign.end)) <= mostExemptDryHectares;
 }

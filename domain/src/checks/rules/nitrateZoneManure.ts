@@ -1,12 +1,20 @@
+import { landOn } from '../../farms/plot';
 import type { CampaignBook } from '../../notebook/campaignBook';
-import { toDecimal } from '../../values/decimal';
+import { manureNitrogenIn } from '../../notebook/totals';
 import { type Breach, limitBreach } from '../findings';
-import { manureNitrogenByPlot, mostManureNitrogen } from '../plotRecords';
+import { isOver, mostManureNitrogen } from '../limits';
 
-export function nitrateZoneManure(book: CampaignBook): Breach[] {
-  return [...manureNitrogenByPlot(book)]
-    .filter(([plot, kilos]) => plot.nitrateZone && kilos.round(6).gt(mostManureNitrogen))
-    .map(([plot, kilos]) =>
-      limitBreach('plots', plot, { code: 'too-much-manure', kgPerHa: toDecimal(kilos) }),
+/** The limit is for a year, however many crops it has. */
+export function nitrateZoneManure({ plots, ledger, campaign }: CampaignBook): Breach[] {
+  return plots.flatMap((plot) => {
+    const kgPerHa = manureNitrogenIn(
+      ledger,
+      plot,
+      campaign,
+      (day) => landOn(plot, day).nitrateZone,
     );
+    return isOver(mostManureNitrogen, kgPerHa)
+      ? limitBreach('plots', plot, { code: 'too-much-manure', kgPerHa })
+      : [];
+  });
 }

@@ -1,26 +1,22 @@
-import Big from 'big.js';
-
-import { areaOn, plantingOn } from '../../farms/plot';
+import { plantingOn } from '../../farms/plot';
+import { statesInUse } from '../../farms/plotStates';
 import type { CampaignBook } from '../../notebook/campaignBook';
-import { perHectare } from '../../records/perHectare';
-import { sum, toDecimal } from '../../values/decimal';
+import { manureNitrogenIn, meanPerHectare } from '../../notebook/totals';
 import { type Breach, limitBreach } from '../findings';
-import { manureNitrogenByPlot, mostManureNitrogen } from '../plotRecords';
+import { isOver, mostManureNitrogen } from '../limits';
 
-/** Over the farm's whole organic area, and not plot by plot. */
-export function organicManure(book: CampaignBook): Breach[] {
-  const { end } = book.campaign;
-  const organic = book.plots.filter((plot) => plantingOn(plot, end).organic);
+/** For a year over the farm's whole organic area, and not plot by plot. */
+export function organicManure({ farm, plots, ledger, campaign }: CampaignBook): Breach[] {
+  const organic = plots.flatMap((plot) => {
+    const state = statesInUse(plot, campaign).findLast(({ facts }) => facts.organic);
+    if (state === undefined) return [];
+    const rate = manureNitrogenIn(ledger, plot, campaign, (day) => plantingOn(plot, day).organic);
+    return { rate, areaHa: state.facts.areaHa };
+  });
   if (organic.length === 0) return [];
 
-  const rates = manureNitrogenByPlot(book);
-  const kilos = sum(
-    organic.map((plot) => toDecimal(rates.get(plot)?.times(areaOn([plot], end)) ?? 0)),
-  );
-  const kgPerHa = perHectare(kilos, areaOn(organic, end));
-
-  const isOver = new Big(kgPerHa).round(6).gt(mostManureNitrogen);
-  return isOver
-    ? [limitBreach('farms', book.farm, { code: 'too-much-organic-manure', kgPerHa })]
+  const kgPerHa = meanPerHectare(organic);
+  return isOver(mostManureNitrogen, kgPerHa)
+    ? [limitBreach('farms', farm, { code: 'too-much-organic-manure', kgPerHa })]
     : [];
 }

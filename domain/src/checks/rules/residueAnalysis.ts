@@ -1,20 +1,34 @@
-import { plantingOn } from '../../farms/plot';
+import { plantingOn, type Plot } from '../../farms/plot';
 import type { CampaignBook } from '../../notebook/campaignBook';
-import type { Occasion } from '../../records/envelope';
+import { countsTowards, cycleOfRecord } from '../../notebook/cycles';
+import type { Harvest } from '../../records/harvest';
 import { recordsOfType } from '../../records/record';
+import { groupBy } from '../../values/groupBy';
 import { findGaps, type Gap } from '../findings';
 
-/** A sample of one plot stands for the others with its crop. */
-export function residueAnalysis(book: CampaignBook): Gap[] {
-  const cropsIn = (record: Occasion) =>
-    book.plotsOf(record).map((plot) => plantingOn(plot, record.date).crop);
-  const samples = recordsOfType(book.records, 'analysis').filter(({ kind }) => kind === 'residues');
-  const sampled = new Set(samples.flatMap(cropsIn));
+/** Each crop cycle that is harvested needs a sample. One of another plot with its crop will do. */
+export function residueAnalysis({ plots, allRecords, ledger, campaign }: CampaignBook): Gap[] {
+  const samples = recordsOfType(allRecords, 'analysis')
+    .filter(({ kind }) => kind === 'residues')
+    .flatMap((sample) =>
+      ledger
+        .plotsOf(sample)
+        .map((plot) => ({ date: sample.date, crop: plantingOn(plot, sample.date).crop })),
+    );
+  const samplesByCrop = groupBy(samples, ({ crop }) => crop);
 
-  const unsampled = recordsOfType(book.records, 'harvest').filter(
-    (harvest) => !cropsIn(harvest).some((crop) => sampled.has(crop)),
-  );
-  return findGaps('plot', [...new Set(unsampled.flatMap(book.plotsOf))], {
-    residueAnalysis: () => true,
+  function isSampled(plot: Plot, harvest: Harvest): boolean {
+    const cycle = cycleOfRecord(plot, harvest);
+    // A sample is of the fruit that a harvest of its day would pick.
+    return (samplesByCrop.get(plantingOn(plot, harvest.date).crop) ?? []).some(({ date }) =>
+      countsTowards(cycle, plot, { type: 'harvest', date }),
+    );
+  }
+
+  return findGaps('plot', plots, {
+    residueAnalysis: (plot) =>
+      recordsOfType(ledger.recordsIn(plot, campaign), 'harvest').some(
+        (harvest) => !isSampled(plot, harvest),
+      ),
   });
 }

@@ -1,8 +1,8 @@
 import type { CampaignBook } from '../../notebook/campaignBook';
+import { plotIdsIn } from '../../records/envelope';
 import { recordsOfType } from '../../records/record';
 import { addYears } from '../../values/day';
 import { findGaps, type Gap } from '../findings';
-import { isCitedByNone } from '../plotRecords';
 
 /** Royal Decree 1201/2002. */
 const yearsBetweenAnalyses = 5;
@@ -12,5 +12,6 @@ export function soilAnalysis({ allRecords, plots, campaign }: CampaignBook): Gap
   const analyses = recordsOfType(allRecords, 'analysis').filter(
     ({ material, date }) => material === 'soil' && since <= date && date <= campaign.end,
   );
-  return findGaps('plot', plots, { soilAnalysis: isCitedByNone(analyses) });
+  const analysed = new Set(plotIdsIn(analyses));
+  return findGaps('plot', plots, { soilAnalysis: ({ id }) => !analysed.has(id) });
 }

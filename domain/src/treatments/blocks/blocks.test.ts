@@ -85,7 +85,7 @@ describe('with two applications allowed', () => {
   });
 
   test.each([
-    ['another campaign', { date: '2026-04-01' }],
+    ['another cycle', { date: '2026-04-01' }],
     ['another plot', { plotIds: ['south'] }],
     ['another product', { line: { regNo: '25509' } }],
   ])('one of %s does not count', (_, fields) => {

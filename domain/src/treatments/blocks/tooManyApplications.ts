@@ -1,15 +1,13 @@
-import { applicationsByPlot } from '../applications';
-import { type ChosenUse, copiedUseOf } from '../copiedUse';
+import { allowancesOf, leftOf } from '../applications';
+import type { ChosenUse } from '../copiedUse';
 import { type Block, namedPlots, namedProduct } from '../findings';
 import type { Surroundings } from '../surroundings';
 
 export function tooManyApplications(line: ChosenUse, around: Surroundings): Block | null {
-  const maxApps = copiedUseOf(line)?.maxApps ?? null;
-  if (maxApps === null) return null;
+  const spent = allowancesOf(line, around).filter((allowance) => leftOf(allowance) === 0);
+  if (spent[0] === undefined) return null;
 
-  const spent = applicationsByPlot(line, around).filter(({ count }) => count >= maxApps);
-  if (spent.length === 0) return null;
-
-  const plots = namedPlots(spent.map(({ plot }) => plot));
-  return { code: 'too-many-applications', product: namedProduct(line), plots, maxApps };
+  const { per, most: maxApps } = spent[0];
+  const plots = namedPlots(spent.filter((other) => other.per === per).map(({ plot }) => plot));
+  return { code: 'too-many-applications', product: namedProduct(line), plots, maxApps, per };
 }

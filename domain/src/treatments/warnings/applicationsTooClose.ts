@@ -1,5 +1,5 @@
+import { treatmentsWith } from '../../notebook/applications';
 import { addDays } from '../../values/day';
-import { treatmentsWith } from '../applications';
 import { type ChosenUse, copiedUseOf } from '../copiedUse';
 import { namedProduct, type Warning } from '../findings';
 import type { Surroundings } from '../surroundings';

@@ -1,4 +1,4 @@
-import { treatmentsWith } from '../applications';
+import { treatmentsWith } from '../../notebook/applications';
 import type { Warning } from '../findings';
 import type { Job, Surroundings } from '../surroundings';
 

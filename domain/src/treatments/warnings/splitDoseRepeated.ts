@@ -1,4 +1,5 @@
-import { applicationsByPlot } from '../applications';
+import { cycleOn } from '../../notebook/cycles';
+import { applicationsOn } from '../applications';
 import { type ChosenUse, copiedUseOf } from '../copiedUse';
 import { namedProduct, type Warning } from '../findings';
 import type { Surroundings } from '../surroundings';
@@ -7,6 +8,8 @@ import type { Surroundings } from '../surroundings';
 export function splitDoseRepeated(line: ChosenUse, around: Surroundings): Warning | null {
   if (!copiedUseOf(line)?.splitDose) return null;
 
-  const isRepeated = applicationsByPlot(line, around).some(({ count }) => count > 0);
+  const isRepeated = around.plots.some(
+    (plot) => applicationsOn(plot, cycleOn(plot, around.date), line, around).length > 0,
+  );
   return isRepeated ? { code: 'split-dose-repeated', product: namedProduct(line) } : null;
 }

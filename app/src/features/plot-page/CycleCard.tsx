@@ -1,0 +1,87 @@
+import { plantingName } from '@notebook/domain/crops/crops';
+import type { CampaignBody } from '@notebook/domain/farms/campaign';
+import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
+import { lastDayKnownIn } from '@notebook/domain/notebook/ledger';
+import type { InputTotals } from '@notebook/domain/notebook/totals';
+import { type ReactNode, useState } from 'react';
+
+import { useFarmQuery } from '../../database/useLiveQuery';
+import { fact, joinParts } from '../../describe/recordWords';
+import { useWords, type Words } from '../../i18n/useWords';
+import { RowGroup } from '../../ui/Card';
+import { type Fact, FactRow } from '../../ui/Facts';
+import { Icon } from '../../ui/Icon';
+import { recordLooks } from '../../ui/recordLooks';
+import { Row } from '../../ui/Row';
+import { Tag } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
+import { type ListedCycle, readCycleInputs } from './readPlotPage';
+
+type Props = { plot: Plot; campaign: CampaignBody; listed: ListedCycle };
+
+/** A cycle's crop, days and harvest, which opens on what it was given. */
+export function CycleCard({ plot, campaign, listed }: Props): ReactNode {
+  const words = useWords();
+  const { t, format, language } = words;
+  const { cycle, leads, harvestKg, yieldKgHa } = listed;
+  const [isOpen = leads, setOpen] = useState<boolean>();
+  const inputs = useFarmQuery(
+    readCycleInputs,
+    plot.farmId,
+    { plotId: plot.id, campaign },
+    isOpen ? cycle : null,
+  );
+
+  const harvest =
+    Number(harvestKg) > 0 &&
+    joinParts(format.rounded(harvestKg, 'kg'), format.rounded(yieldKgHa, 'kg/ha'));
+
+  return (
+    <RowGroup>
+      <Row
+        title={plantingName(plantingOn(plot, cycle.start), language)}
+        subtitle={`${format.day(cycle.start)} – ${format.day(cycle.end)}`}
+        end={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />}
+        expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+      >
+        {cycle.end > lastDayKnownIn(campaign) && (
+          <Text kind="small" tone="neutral">
+            {t('plotPage.untilClosing', { day: format.day(campaign.end) })}
+          </Text>
+        )}
+        {harvest && <Tag tone="good" icon={recordLooks.harvest.icon} label={harvest} />}
+      </Row>
+      {inputs &&
+        inputFacts(inputs, words).map((input, index) => <FactRow key={index} fact={input} />)}
+    </RowGroup>
+  );
+}
+
+/** Copper and water are left out of a crop that had none. */
+function inputFacts(inputs: InputTotals, { t, format }: Words): Fact[] {
+  const { nutrients, copperKgHa, hasUnknownCopper, waterM3Ha, applications } = inputs;
+  const copper = format.rounded(copperKgHa, 'kg/ha');
+
+  return [
+    fact(t('plotPage.nitrogen'), format.rounded(nutrients.n, 'kg/ha')),
+    fact(
+      'P₂O₅ · K₂O',
+      joinParts(format.rounded(nutrients.p), format.rounded(nutrients.k, 'kg/ha')),
+    ),
+    (hasUnknownCopper || Number(copperKgHa) > 0) &&
+      fact(
+        t('plotPage.copper'),
+        hasUnknownCopper ? t('plotPage.atLeast', { amount: copper }) : copper,
+      ),
+    Number(waterM3Ha) > 0 && fact(t('recordFields.water'), format.rounded(waterM3Ha, 'm³/ha')),
+    ...applications.map(({ productName, count, maxApps }) =>
+      fact(
+        productName,
+        maxApps === null
+          ? t('plotPage.applications', { count })
+          : t('plotPage.applicationsOf', { used: count, count: maxApps }),
+      ),
+    ),
+  ].filter((input) => input !== false);
+}
