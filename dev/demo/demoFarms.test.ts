@@ -2,6 +2,7 @@ import { campaignOn } from '@notebook/domain/farms/calendar';
 import { signerOf } from '@notebook/domain/recommendations/signerOf';
 import { recordsOfType } from '@notebook/domain/records/record';
 import { bodyShapes } from '@notebook/domain/rows/tables';
+import { isWithin } from '@notebook/domain/values/period';
 import { bodyOf } from '@notebook/domain/values/saved';
 
 import { demoFarms } from './demoFarms';
@@ -20,9 +21,11 @@ describe.each(['2027-01-07', '2027-08-31', '2027-09-01', '2028-02-29'])('on %s',
     farms.forEach(expectValidRows);
   });
 
-  test('every record is in a campaign, and none is in the future', () => {
-    for (const { records, calendar } of farms) {
-      expect(records.filter(({ date }) => date > today || !campaignOn(calendar, date))).toEqual([]);
+  test('every record is in exactly one stored campaign, and none is in the future', () => {
+    for (const { records, rows } of farms) {
+      const stored = rows.filter(({ table }) => table === 'campaigns');
+      const countOn = (day) => stored.filter(({ row }) => isWithin(row, day)).length;
+      expect(records.filter(({ date }) => date > today || countOn(date) !== 1)).toEqual([]);
     }
   });
 

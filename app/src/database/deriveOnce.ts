@@ -8,13 +8,13 @@ import { inTransaction } from './transaction';
 export function deriveOnce(
   db: Database,
   derivation: { name: string; version: string },
-  derive: () => void,
+  derive: (lastVersion: string | undefined) => void,
 ): void {
   const [last] = db.select().from(derivations).where(eq(derivations.name, derivation.name)).all();
   if (last?.version === derivation.version) return;
 
   inTransaction(db, () => {
-    derive();
+    derive(last?.version);
     db.insert(derivations)
       .values(derivation)
       .onConflictDoUpdate({ target: derivations.name, set: derivation })

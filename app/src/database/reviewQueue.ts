@@ -32,7 +32,7 @@ export function queueAffectedRows(
   switch (table) {
     case 'farms':
     case 'campaigns':
-      return queueIds(db, farmId, 'farms', [farmId]);
+      return queueFarm(db, farmId);
     case 'plots':
       queueCiting(db, { farmId, anyOf: ids, types: judgedTypes });
       return queueLimits(db, farmId, ids);
@@ -57,7 +57,7 @@ type ChangedRecord = { id: string; body: RecordBody };
 /** A record is judged by the treatments before it, and a stay of animals also by those during it. */
 function queueAroundRecords(db: Database, farmId: string, changed: ChangedRecord[]): void {
   const judged = changed.filter(({ body }) => judgedTypes.includes(body.type));
-  if (judged.length > mostRecordsTraced) return queueIds(db, farmId, 'farms', [farmId]);
+  if (judged.length > mostRecordsTraced) return queueFarm(db, farmId);
 
   const bodies = judged.map(({ body }) => body);
   queueIds(
@@ -81,7 +81,7 @@ function queueAroundRecords(db: Database, farmId: string, changed: ChangedRecord
 export function queueLimits(db: Database, farmId: string, plotIds: string[]): void {
   if (plotIds.length === 0) return;
   queueIds(db, farmId, 'plots', plotIds);
-  queue(db, farmId, 'campaigns', sql`SELECT id FROM campaigns WHERE farm_id = ${farmId}`);
+  queueIds(db, farmId, 'campaigns', [farmId]);
 }
 
 /** Queues a farm's plots, its records from a day on, and any other that has a review. */
@@ -100,7 +100,11 @@ export function queueWholeFarm(db: Database, farmId: string, start: Day): void {
     sql`SELECT id FROM reviews JOIN records ON id = row_id WHERE reviews.farm_id = ${farmId}`,
   );
   queue(db, farmId, 'plots', sql`SELECT id FROM plots WHERE farm_id = ${farmId}`);
-  queue(db, farmId, 'campaigns', sql`SELECT id FROM campaigns WHERE farm_id = ${farmId}`);
+  queueIds(db, farmId, 'campaigns', [farmId]);
+}
+
+export function queueFarm(db: Database, farmId: string): void {
+  queueIds(db, farmId, 'farms', [farmId]);
 }
 
 export function queueEveryFarm(db: Database): void {

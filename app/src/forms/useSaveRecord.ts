@@ -1,31 +1,30 @@
 import { campaignOn } from '@notebook/domain/farms/calendar';
-import type { RecordBody } from '@notebook/domain/records/record';
 
 import { useLocalData } from '../database/localData';
 import { readCalendar } from '../database/queries/campaigns';
-import { type PhotoEdits, savePhotoEdits } from '../database/queries/photos';
-import { type Edit, saveRow } from '../database/saveRow';
+import { type RecordEdit, saveRecord } from '../database/saveRecord';
 import { useWords } from '../i18n/useWords';
 import { useOverlays } from '../ui/Overlays';
+import { useAutumnStartOffer } from './useAutumnStartOffer';
+import { useTurnScreens } from './useTurnScreens';
 
-type RecordEdit = Edit<RecordBody> & { photos: PhotoEdits };
-
-/** Saves a record with its photos. It names the campaign, which may not be the one on screen. */
+/** Saves a record, names its campaign, and turns to it any screen underneath that would not list it. */
 export function useSaveRecord(): (edit: RecordEdit) => string {
   const { t } = useWords();
   const local = useLocalData();
   const { toast } = useOverlays();
+  const turnScreens = useTurnScreens();
+  const offerAutumnStart = useAutumnStartOffer();
 
-  return ({ photos, ...edit }) => {
+  return (edit) => {
     const { farmId, body } = edit;
-    const id = saveRow(local, 'records', edit);
-    savePhotoEdits(local, { farmId, subjectTable: 'records', subjectId: id }, photos);
+    const id = saveRecord(local, edit);
 
-    toast(
-      t('records.savedIn', {
-        year: campaignOn(readCalendar(local.db, farmId), body.date).year,
-      }),
-    );
+    const calendar = readCalendar(local.db, farmId);
+    const campaign = campaignOn(calendar, body.date);
+    turnScreens(calendar, () => campaign);
+    toast(t('records.savedIn', { year: campaign.year }));
+    void offerAutumnStart(calendar, body.date);
     return id;
   };
 }

@@ -12,6 +12,8 @@ export type Format = {
   dayAndMonth(day: Day): string;
   /** "22 jun" */
   shortDay(day: Day): string;
+  /** "Enero" for 1, as it stands alone in a list. */
+  month(month: number): string;
   /** "1 jun 2027, 10:30" */
   instant(instant: string): string;
   /** With every digit, as a dose needs. */
@@ -36,6 +38,10 @@ export function createFormat(language: Language): Format {
     day: (day) => formatDate(startOf(day), 'd MMM yyyy', options),
     dayAndMonth: (day) => formatDate(startOf(day), dayAndMonthPatterns[language], options),
     shortDay: (day) => formatDate(startOf(day), 'd MMM', options),
+    month(month) {
+      const name = formatDate(new Date(2001, month - 1), 'LLLL', options);
+      return name.charAt(0).toUpperCase() + name.slice(1);
+    },
     instant: (instant) => formatDate(new Date(instant), 'd MMM yyyy, HH:mm', options),
     exact,
     rounded: (value, unit) => exact(roundForDisplay(value), unit),

@@ -65,17 +65,16 @@ export function readBooksOfRecords(
   );
 }
 
-/** A book for each open campaign, with what counts towards these plots' limits. */
+/** A book for each of these campaigns, with what counts towards these plots' limits. */
 export function readBooksOfPlots(
   db: Database,
   frame: FarmNotebook,
   plotIds: string[],
+  campaigns: Campaign[],
 ): PartialBook[] {
   const records = readLimitedRecords(db, frame.farm.id, plotIds);
   const notebook = { ...frame, records, plots: readRows(db, 'plots', plotIdsIn(records)) };
-  return frame.calendar.campaigns
-    .filter(({ status }) => status === 'open')
-    .map((campaign) => ({ ...campaignBookOf(notebook, campaign), campaign }));
+  return campaigns.map((campaign) => ({ ...campaignBookOf(notebook, campaign), campaign }));
 }
 
 /** A campaign with what counts towards the whole farm's limit of manure. */

@@ -20,7 +20,7 @@ import {
 import { aMessage } from '../../../test/support/fieldBuilders';
 import { localDataWith, saveRows, unlessClosed } from '../../../test/support/localData';
 import { readCampaignBook } from '../database/queries/campaignBooks';
-import { readCalendar } from '../database/queries/campaigns';
+import { readCampaignsInUse } from '../database/queries/campaigns';
 import { readOutbox } from '../database/queries/outbox';
 import { countBreaches, readUnsignedIds } from '../database/queries/reviews';
 import { readRow } from '../database/readRows';
@@ -31,7 +31,8 @@ import { createReviewer } from './reviewer';
 
 const setUp = {
   farms: [aFarm()],
-  campaigns: [aCampaign({ year: 2026 }), aCampaign()],
+  // 2026 has no row until a test saves one.
+  campaigns: [aCampaign()],
   plots: ['north', 'south', 'east'].map((id) => aPlot({ id, nitrateZone: true })),
   people: [aPerson()],
   machines: [aMachine()],
@@ -125,6 +126,21 @@ test('a record that cannot be read does not hold up the review of other farms', 
   expect(readUnsignedIds(local.db, farmId)).toEqual(['sound']);
 });
 
+test('a new year that has no row yet inherits a plot’s excess of copper', () => {
+  // 80 kg of copper on 2.5 ha is 32 kg/ha, and seven years allow 28.
+  const line = { regNo: '11111', formulation: 'Cobre 50%', totalProduct: '160' };
+  const { local, reviewNext } = reviewedFarm({
+    farms: [aFarm({ schemes: ['organic'] })],
+    plots: [aPlot({ id: 'north', planting: { organic: true } })],
+    records: [aTreatment({ plotIds: ['north'], line })],
+  });
+
+  local.clock.now = () => new Date('2028-01-01T12:00:00Z');
+  reviewAll(reviewNext);
+
+  expect(countBreaches(local.db)[0]).toMatchObject({ year: 2028, count: 1 });
+});
+
 const plotId = fc.constantFrom('north', 'south', 'east');
 const occasion = {
   id: fc.constantFrom('a', 'b', 'c', 'd', 'e'),
@@ -183,9 +199,9 @@ function play(local, { kind, table, row, id }) {
 }
 
 function wholeCheckOf(db) {
-  const open = readCalendar(db, 'farm')
-    .campaigns.filter(({ status }) => status === 'open')
-    .reverse();
+  const open = readCampaignsInUse(db, 'farm', '2027-06-15').filter(
+    ({ status }) => status === 'open',
+  );
   const books = open.map(({ id }) => readCampaignBook(db, 'farm', id));
   return {
     breaches: books

@@ -1,19 +1,24 @@
 import { findBreaches, hasRulesOn } from '@notebook/domain/checks/checkNotebook';
 import type { Breach } from '@notebook/domain/checks/findings';
-import { isClosedOn } from '@notebook/domain/farms/calendar';
+import { campaignOn, isClosedOn } from '@notebook/domain/farms/calendar';
+import type { Campaign } from '@notebook/domain/farms/campaign';
 import type { FarmNotebook } from '@notebook/domain/notebook/farmNotebook';
 import { plotIdsIn } from '@notebook/domain/records/envelope';
 import type { FieldRecord } from '@notebook/domain/records/record';
 import { hasLimitedMaterial } from '@notebook/domain/rows/citations';
+import { type Day, dayOf } from '@notebook/domain/values/day';
+import { isWithin } from '@notebook/domain/values/period';
 
 import { deriveOnce } from '../database/deriveOnce';
 import { changeFarm, type LocalData } from '../database/localData';
+import { readCampaignsInUse, readEveryCalendar } from '../database/queries/campaigns';
 import { keepReviewsOf, replaceReviews } from '../database/queries/reviews';
 import { readRows } from '../database/readRows';
 import {
   postponeFarm,
   type QueuedRow,
   queueEveryFarm,
+  queueFarm,
   queueLimits,
   queueWholeFarm,
   readQueue,
@@ -46,12 +51,11 @@ export function createReviewer(local: LocalData, appVersion: string): () => bool
     return read();
   }
 
-  let hasBegun = false;
+  let lastDay: Day | null = null;
   return () => {
-    // A newer app may have other rules.
-    if (!hasBegun)
-      deriveOnce(db, { name: 'reviews', version: appVersion }, () => queueEveryFarm(db));
-    hasBegun = true;
+    const today = dayOf(local.clock.now());
+    if (today !== lastDay) queueOutdatedFarms(db, appVersion, today);
+    lastDay = today;
 
     const [first, ...others] = readQueued();
     if (first === undefined) return false;
@@ -64,6 +68,17 @@ export function createReviewer(local: LocalData, appVersion: string): () => bool
       throw error;
     }
   };
+}
+
+function queueOutdatedFarms(db: Database, appVersion: string, today: Day): void {
+  // A newer app may have other rules.
+  deriveOnce(db, { name: 'reviews', version: appVersion }, () => queueEveryFarm(db));
+  // A campaign begins with nobody saving anything, and inherits the copper of earlier years.
+  deriveOnce(db, { name: 'reviewed day', version: today }, (lastDay = today) => {
+    for (const calendar of readEveryCalendar(db)) {
+      if (!isWithin(campaignOn(calendar, today), lastDay)) queueFarm(db, calendar.farmId);
+    }
+  });
 }
 
 /** Takes the first queued row, and those after it of its farm and table. A lost farm has no frame. */
@@ -79,51 +94,67 @@ function reviewStep(
     .filter((row) => row.farmId === farmId && row.table === table)
     .map(({ rowId }) => rowId);
   changeFarm(local, farmId, () => {
-    const { ids, reviews } = frame ? review(db, frame, table, alike) : { ids: alike, reviews: [] };
+    const { ids, reviews } = frame
+      ? review(local, frame, table, alike)
+      : { ids: alike, reviews: [] };
     replaceReviews(db, farmId, ids, reviews);
     removeFromQueue(db, first, ids);
   });
 }
 
-function review(db: Database, frame: FarmNotebook, table: ReviewedTable, ids: string[]): Outcome {
+function review(
+  { db, clock }: LocalData,
+  frame: FarmNotebook,
+  table: ReviewedTable,
+  ids: string[],
+): Outcome {
+  const readOpenCampaigns = () =>
+    readCampaignsInUse(db, frame.farm.id, dayOf(clock.now())).filter(
+      ({ status }) => status === 'open',
+    );
+
   switch (table) {
     case 'farms':
-      startOver(db, frame);
+      startOver(db, frame.farm.id, readOpenCampaigns());
       return { ids, reviews: [] };
     case 'campaigns':
-      return { ids, reviews: reviewCampaigns(db, frame, ids) };
+      return {
+        ids,
+        reviews: hasRulesOn(frame.farm, 'farms') ? reviewFarm(db, frame, readOpenCampaigns()) : [],
+      };
     case 'plots':
-      return { ids, reviews: reviewPlots(db, frame, ids) };
+      return { ids, reviews: reviewPlots(db, frame, ids, readOpenCampaigns()) };
     case 'records':
       return reviewRecords(db, frame, ids);
   }
 }
 
-function startOver(db: Database, { farm, calendar }: FarmNotebook): void {
-  const open = calendar.campaigns.filter(({ status }) => status === 'open');
+function startOver(db: Database, farmId: string, open: Campaign[]): void {
   keepReviewsOf(
     db,
-    farm.id,
+    farmId,
     open.map(({ id }) => id),
   );
   const [start] = open.map((campaign) => campaign.start).sort();
-  if (start !== undefined) queueWholeFarm(db, farm.id, start);
+  if (start !== undefined) queueWholeFarm(db, farmId, start);
 }
 
-function reviewCampaigns(db: Database, frame: FarmNotebook, ids: string[]): Review[] {
-  if (!hasRulesOn(frame.farm, 'farms')) return [];
-  return frame.calendar.campaigns
-    .filter(({ id, status }) => ids.includes(id) && status === 'open')
-    .map((campaign) => ({
-      campaignId: campaign.id,
-      rowId: campaign.id,
-      breachCount: findBreaches(readBookOfFarm(db, frame, campaign), 'farms').length,
-      isUnsigned: false,
-    }));
+function reviewFarm(db: Database, frame: FarmNotebook, campaigns: Campaign[]): Review[] {
+  return campaigns.map((campaign) => ({
+    campaignId: campaign.id,
+    rowId: frame.farm.id,
+    breachCount: findBreaches(readBookOfFarm(db, frame, campaign), 'farms').length,
+    isUnsigned: false,
+  }));
 }
 
-function reviewPlots(db: Database, frame: FarmNotebook, ids: string[]): Review[] {
-  return readBooksOfPlots(db, frame, ids).flatMap((book) => {
+function reviewPlots(
+  db: Database,
+  frame: FarmNotebook,
+  ids: string[],
+  campaigns: Campaign[],
+): Review[] {
+  return readBooksOfPlots(db, frame, ids, campaigns).flatMap((book) => {
     const breaches = findBreaches(book, 'plots');
     return ids.map((rowId) => ({
       campaignId: book.campaign.id,

@@ -68,3 +68,13 @@ test.each([
 ])('a farm made in January whose year starts in month %i has %s', (month, expected) => {
   expect(inWords(firstCampaign('2027-01-08', month))).toBe(expected);
 });
+
+describe('beside a campaign 2025 that the first release dated 2029', () => {
+  const calendar = calendarWith({}, { year: 2025, start: '2029-01-01', end: '2029-12-31' });
+
+  test.each([2026, 2027, 2028, 2030])('%i keeps its own campaign', (year) => {
+    expect(inWords(campaignOn(calendar, `${year}-06-01`))).toBe(
+      `${year}: ${year}-01-01 to ${year}-12-31`,
+    );
+  });
+});

@@ -1,6 +1,6 @@
 import { addDays, addMonths, addYears, type Day, yearOf } from '../values/day';
 import { isWithin, type Period } from '../values/period';
-import { type Campaign, type CampaignBody, campaignIdOf } from './campaign';
+import { type Campaign, type CampaignBody, campaignIdOf, yearOfCampaign } from './campaign';
 
 /**
  * A farm's campaigns, oldest first, with no gap or overlap between them. It goes on before the first
@@ -55,7 +55,13 @@ export function campaignOfYear(calendar: Calendar, year: number): Campaign | nul
 }
 
 export function findCampaign(calendar: Calendar, campaignId: string): Campaign | null {
-  return campaignOfYear(calendar, Number(campaignId.slice(-4)));
+  return campaignOfYear(calendar, yearOfCampaign(campaignId));
+}
+
+/** The campaign that the user chose, or else today's. */
+export function chosenCampaign(calendar: Calendar, id: string | undefined, today: Day): Campaign {
+  const chosen = id === undefined ? null : findCampaign(calendar, id);
+  return chosen ?? campaignOn(calendar, today);
 }
 
 /** The twelve months around a day that start with that month, named after the year with most of them. */
@@ -78,7 +84,7 @@ function campaignAfter(last: Campaign, others: Campaign[]): Campaign {
   const start = addDays(last.end, 1);
   const end = addDays(addYears(start, 1), -1);
   return campaignOf(last.farmId, {
-    year: freeYear(last.year, 1, others),
+    year: freeYear(latestYearOf(last), 1, others),
     start,
     end,
     status: 'open',
@@ -88,10 +94,15 @@ function campaignAfter(last: Campaign, others: Campaign[]): Campaign {
 function campaignBefore(next: Campaign, others: Campaign[]): Campaign {
   const days = { start: addYears(next.start, -1), end: addDays(next.start, -1) };
   return campaignOf(next.farmId, {
-    year: freeYear(next.year, -1, others),
+    year: freeYear(Math.min(next.year, yearOf(next.end)), -1, others),
     ...days,
     status: 'open',
   });
+}
+
+/** Its year, or that of its dates if it was named after an earlier one. */
+function latestYearOf({ year, start }: Campaign): number {
+  return Math.max(year, yearOf(start));
 }
 
 /** The first release let a campaign be given any year, whatever its dates. */
@@ -127,7 +138,7 @@ function withoutGaps(campaigns: Campaign[]): Campaign[] {
     }
 
     const eve = addDays(next.start, -1);
-    while (last.end < eve && freeYear(last.year, 1, campaigns) < next.year) {
+    while (last.end < eve && campaignAfter(last, campaigns).year < latestYearOf(next)) {
       filled.push(last);
       last = campaignAfter(last, campaigns);
     }

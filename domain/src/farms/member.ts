@@ -20,3 +20,9 @@ export function ownerAmong(members: Member[]): Member | null {
 export function advisorsAmong(members: Member[]): Member[] {
   return members.filter(({ role }) => role === 'advisor');
 }
+
+/** The server lists the members, so a farm with none was made on this phone and is not sent yet. */
+export function roleAmong(members: Member[], userId: string): Member['role'] | null {
+  if (members.length === 0) return 'owner';
+  return members.find((member) => member.userId === userId)?.role ?? null;
+}

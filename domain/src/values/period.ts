@@ -18,3 +18,7 @@ export function sharedDays(one: Period, other: Period): Period {
 export function overlaps(one: Period, other: Period): boolean {
   return one.start <= other.end && other.start <= one.end;
 }
+
+export function isSamePeriod(one: Period, other: Period): boolean {
+  return one.start === other.start && one.end === other.end;
+}

@@ -1,4 +1,4 @@
-import { campaignOn, findCampaign } from '@notebook/domain/farms/calendar';
+import { chosenCampaign } from '@notebook/domain/farms/calendar';
 import type { Campaign } from '@notebook/domain/farms/campaign';
 
 import { readCalendar } from '../../database/queries/campaigns';
@@ -7,8 +7,5 @@ import { useToday } from '../../services/useToday';
 
 /** The campaign that the user chose, or else today's. */
 export function useCampaign(farmId: string, chosenId?: string): Campaign {
-  const today = useToday();
-  const calendar = useFarmQuery(readCalendar, farmId);
-  const chosen = chosenId === undefined ? null : findCampaign(calendar, chosenId);
-  return chosen ?? campaignOn(calendar, today);
+  return chosenCampaign(useFarmQuery(readCalendar, farmId), chosenId, useToday());
 }

@@ -1,6 +1,6 @@
 import { can } from '@notebook/domain/access/can';
 import type { Action } from '@notebook/domain/access/permissions';
-import type { Member } from '@notebook/domain/farms/member';
+import { type Member, roleAmong } from '@notebook/domain/farms/member';
 
 import { useUser } from '../../api/signedIn';
 import { readMembers } from '../../database/queries/members';
@@ -19,8 +19,7 @@ export function useMembers(farmId: string): Members {
   const user = useUser();
   const members = useFarmQuery(readMembers, farmId);
   const memberFor = (userId: string) => members.find((member) => member.userId === userId);
-  // The server lists the members, so a farm with none was made here and has not been sent yet.
-  const role = members.length === 0 ? 'owner' : (memberFor(user.id)?.role ?? null);
+  const role = roleAmong(members, user.id);
 
   return {
     members,

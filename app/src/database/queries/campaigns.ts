@@ -1,42 +1,52 @@
-import { type Calendar, calendarOf } from '@notebook/domain/farms/calendar';
-import { type CampaignBody, campaignIdOf } from '@notebook/domain/farms/campaign';
-import { desc, eq } from 'drizzle-orm';
+import { type Calendar, calendarOf, campaignOn } from '@notebook/domain/farms/calendar';
+import type { Campaign } from '@notebook/domain/farms/campaign';
+import { addDays, type Day } from '@notebook/domain/values/day';
+import { groupBy } from '@notebook/domain/values/groupBy';
+import { sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
-import { bodyField } from '../bodyField';
-import type { LocalData } from '../localData';
-import { readFarmRows } from '../readRows';
-import { saveRow } from '../saveRow';
-import { campaigns } from '../tables/rows';
+import { readFarmRows, selectRows } from '../readRows';
 
 export function readCalendar(db: Database, farmId: string): Calendar {
   return calendarOf(farmId, readFarmRows(db, 'campaigns', farmId));
 }
 
-/** Makes the campaign of that year, or changes it as it now stands, even if it was deleted. */
-export function saveCampaign(
-  local: LocalData,
-  farmId: string,
-  { year, start, end, status }: CampaignBody,
-): void {
-  const id = campaignIdOf(farmId, year);
-  const [stored] = local.db.select().from(campaigns).where(eq(campaigns.id, id)).all();
-  saveRow(local, 'campaigns', {
-    farmId,
-    id,
-    baseRevision: stored?.revision,
-    body: { year, start, end, status },
-  });
+export function readEveryCalendar(db: Database): Calendar[] {
+  const byFarm = groupBy(selectRows(db, 'campaigns'), ({ farmId }) => farmId);
+  return selectRows(db, 'farms').map(({ id }) => calendarOf(id, byFarm.get(id) ?? []));
+}
+
+/** Newest first: today's campaign, each that has a row, and each that holds anything. */
+export function readCampaignsInUse(db: Database, farmId: string, today: Day): Campaign[] {
+  const stored = readFarmRows(db, 'campaigns', farmId);
+  const calendar = calendarOf(farmId, stored);
+  const inUse = calendar.campaigns.filter(({ year }) => stored.some((row) => row.year === year));
+  inUse.push(campaignOn(calendar, today));
+
+  let day = readFirstBusyDay(db, farmId);
+  while (day !== null) {
+    const campaign = campaignOn(calendar, day);
+    inUse.push(campaign);
+    day = readFirstBusyDay(db, farmId, addDays(campaign.end, 1));
+  }
+
+  const distinct = new Map(inUse.map((campaign) => [campaign.id, campaign]));
+  return [...distinct.values()].sort((one, other) => other.start.localeCompare(one.start));
+}
+
+/** The first day with a record, an incident or a trap count, of all or from a day on. */
+export function readFirstBusyDay(db: Database, farmId: string, from: Day = ''): Day | null {
+  const matches = sql`farm_id = ${farmId} AND deleted = 0 AND date >= ${from}`;
+  const [first] = db.all<{ day: Day | null }>(sql`
+    SELECT min(day) AS day FROM (
+      SELECT min(date) AS day FROM records WHERE ${matches}
+      UNION ALL SELECT min(date) FROM incidents WHERE ${matches}
+      UNION ALL SELECT min(date) FROM trap_counts WHERE ${matches})`);
+  return first?.day ?? null;
 }
 
 /** Of all farms, newest first. */
-export function readCampaignYears(db: Database): number[] {
-  const year = bodyField(campaigns, 'year');
-  return db
-    .selectDistinct({ year })
-    .from(campaigns)
-    .where(eq(campaigns.deleted, false))
-    .orderBy(desc(year))
-    .all()
-    .map((campaign) => campaign.year);
+export function readCampaignYears(db: Database, today: Day): number[] {
+  const inUse = selectRows(db, 'farms').flatMap(({ id }) => readCampaignsInUse(db, id, today));
+  return [...new Set(inUse.map(({ year }) => year))].sort((one, other) => other - one);
 }

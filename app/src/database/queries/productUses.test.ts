@@ -2,7 +2,8 @@ import { aCampaign, aFarm, aTreatment } from '../../../../test/support/builders'
 import { localDataWith } from '../../../../test/support/localData';
 import { readProductUses } from './productUses';
 
-const campaigns = [2025, 2026, 2027].map((year) => aCampaign({ year }));
+// The campaigns before it have no rows, and count all the same.
+const campaigns = [aCampaign()];
 
 function usesAfter(treatment) {
   const { db } = localDataWith({ farms: [aFarm()], campaigns, records: [treatment] });

@@ -1,12 +1,14 @@
+import { campaignOn } from '@notebook/domain/farms/calendar';
 import { citedIdOfProduct, productPrefix } from '@notebook/domain/rows/citations';
-import type { Day } from '@notebook/domain/values/day';
+import { addDays, type Day } from '@notebook/domain/values/day';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import { sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { bodyField } from '../bodyField';
 import { isAmong } from '../isAmong';
-import { campaigns, farms, recommendations, records } from '../tables/rows';
+import { farms, recommendations, records } from '../tables/rows';
+import { readEveryCalendar } from './campaigns';
 
 export type ProductUse = { crop: string; farmName: string };
 
@@ -22,22 +24,24 @@ export function readProductUses(
   if (regNos.length === 0) return new Map();
 
   const wanted = new Map(regNos.map((regNo) => [citedIdOfProduct({ regNo }), regNo]));
-  const start = bodyField(campaigns, 'start');
-  const startOfLastCampaign = sql`(
-    SELECT ${start} FROM campaigns
-    WHERE campaigns.farm_id = farms.id AND NOT campaigns.deleted AND ${start} <= ${today}
-    ORDER BY 1 DESC LIMIT 1 OFFSET 1)`;
+  const startsByFarm = Object.fromEntries(
+    readEveryCalendar(db).map((calendar) => {
+      const last = campaignOn(calendar, addDays(campaignOn(calendar, today).start, -1));
+      return [calendar.farmId, last.start];
+    }),
+  );
   // Walking each farm's products is quicker than looking up each of hundreds, hence the unary plus.
   const uses = db.all<ProductUse & { citedId: string }>(sql`
     SELECT DISTINCT cited_id AS citedId, ${bodyField(farms, 'name')} AS farmName,
       coalesce(${bodyField(records, 'crop')}, ${bodyField(recommendations, 'crop')}) AS crop
-    FROM farms
+    FROM json_each(${JSON.stringify(startsByFarm)}) AS starts
+    CROSS JOIN farms ON farms.id = starts.key
     CROSS JOIN citations ON citations.farm_id = farms.id
       AND cited_id BETWEEN ${productPrefix} AND ${`${productPrefix}~`}
       AND ${isAmong(sql`+cited_id`, [...wanted.keys()])}
     LEFT JOIN records ON records.id = citations.row_id
     LEFT JOIN recommendations ON recommendations.id = citations.row_id
-    WHERE records.date >= coalesce(${startOfLastCampaign}, '')
+    WHERE records.date >= starts.value
       OR ${bodyField(recommendations, 'state')} = 'open'`);
   return groupBy(uses, ({ citedId }) => wanted.get(citedId) ?? '');
 }

@@ -5,7 +5,7 @@ import {
   type RecordType,
 } from '@notebook/domain/records/record';
 import type { Day } from '@notebook/domain/values/day';
-import { and, asc, desc, eq, gte, lte, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, lte } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { readRow, selectRows } from '../readRows';
@@ -55,12 +55,4 @@ export function readLatestRecords<Type extends RecordType>(
 /** Oldest first. */
 export function readRecordsCiting(db: Database, citing: Citing): FieldRecord[] {
   return selectRows(db, 'records', { where: cites(records, citing), orderBy: [asc(records.date)] });
-}
-
-/** Each day on which the farm has a record or an incident. */
-export function readBusyDays(db: Database, farmId: string): Day[] {
-  const days = db.values<[Day]>(sql`
-    SELECT date FROM records WHERE farm_id = ${farmId} AND NOT deleted
-    UNION SELECT date FROM incidents WHERE farm_id = ${farmId} AND NOT deleted`);
-  return days.flat();
 }

@@ -1,10 +1,10 @@
+import { yearOfCampaign } from '@notebook/domain/farms/campaign';
 import { and, count, desc, eq, not, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
-import { bodyField } from '../bodyField';
 import { isAmong } from '../isAmong';
 import { type Review, reviews } from '../tables/reviews';
-import { campaigns, records } from '../tables/rows';
+import { records } from '../tables/rows';
 
 /** Puts the new reviews of these rows in the place of their old ones. */
 export function replaceReviews(
@@ -34,12 +34,12 @@ export type BreachCount = { farmId: string; campaignId: string; year: number; co
 
 /** By campaign, of all farms. A closed one has no reviews, since it can no longer be mended. */
 export function countBreaches(db: Database): BreachCount[] {
-  return db.all<BreachCount>(sql`
-    SELECT reviews.farm_id AS farmId, campaign_id AS campaignId,
-      ${bodyField(campaigns, 'year')} AS year, sum(breach_count) AS count
-    FROM reviews JOIN campaigns ON campaigns.id = campaign_id
-    WHERE breach_count > 0
-    GROUP BY campaign_id ORDER BY year DESC, count DESC`);
+  const counts = db.all<Omit<BreachCount, 'year'>>(sql`
+    SELECT farm_id AS farmId, campaign_id AS campaignId, sum(breach_count) AS count
+    FROM reviews WHERE breach_count > 0 GROUP BY campaign_id`);
+  return counts
+    .map((counted) => ({ ...counted, year: yearOfCampaign(counted.campaignId) }))
+    .sort((one, other) => other.year - one.year || other.count - one.count);
 }
 
 export function countUnsigned(db: Database): number {

@@ -6,7 +6,7 @@ export const reviews = sqliteTable(
   {
     farmId: text('farm_id').notNull(),
     campaignId: text('campaign_id').notNull(),
-    /** A record or a plot, or the campaign itself for the limits of a whole farm. */
+    /** A record or a plot, or the farm itself for the limits of the whole of it. */
     rowId: text('row_id').notNull(),
     breachCount: integer('breach_count').notNull(),
     isUnsigned: integer('is_unsigned', { mode: 'boolean' }).notNull(),
@@ -18,7 +18,10 @@ export type Review = Omit<typeof reviews.$inferSelect, 'farmId'>;
 
 export type ReviewedTable = 'farms' | 'campaigns' | 'plots' | 'records';
 
-/** The rows whose review a change may have outdated. A farm stands for all of its rows. */
+/**
+ * The rows whose review a change may have outdated. A farm's id stands for all of its rows or,
+ * under `campaigns`, for its own limits in each campaign.
+ */
 export const reviewQueue = sqliteTable(
   'review_queue',
   {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useMembers } from '../../components/farms/useMembers';
 import { useLocalData } from '../../database/localData';
-import { saveCampaign } from '../../database/queries/campaigns';
+import { reopenCampaign } from '../../database/saveCampaigns';
 import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
@@ -35,9 +35,7 @@ export function CampaignActions({ campaign }: { campaign: Campaign }): ReactNode
           icon="lock-open-variant-outline"
           label={t('campaigns.reopen')}
           disabled={!may('reopen-campaign')}
-          onPress={() =>
-            attempt(() => saveCampaign(local, campaign.farmId, { ...campaign, status: 'open' }))
-          }
+          onPress={() => attempt(() => reopenCampaign(local, campaign))}
         />
       ) : (
         <Button

@@ -1,9 +1,11 @@
+import { isMisnamed } from '@notebook/domain/farms/campaign';
 import type { ReactNode } from 'react';
 
-import { readCalendar } from '../../database/queries/campaigns';
+import { readCampaignsInUse } from '../../database/queries/campaigns';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
+import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { Wrap } from '../../ui/layout';
@@ -18,7 +20,7 @@ export function CampaignListScreen({
 }: ScreenPropsOf<'CampaignList'>): ReactNode {
   const { farmId, campaignId } = route.params;
   const { t, format } = useWords();
-  const campaigns = [...useFarmQuery(readCalendar, farmId).campaigns].reverse();
+  const campaigns = useFarmQuery(readCampaignsInUse, farmId, useToday());
 
   return (
     <Screen
@@ -47,6 +49,9 @@ export function CampaignListScreen({
               )}
               {campaign.status === 'closed' && (
                 <Tag icon="lock-outline" label={t('campaigns.closed')} />
+              )}
+              {isMisnamed(campaign) && (
+                <Tag tone="warning" icon="alert-outline" label={t('campaigns.misnamed')} />
               )}
             </Wrap>
           </Row>

@@ -1,37 +1,79 @@
+import { findCampaign } from '@notebook/domain/farms/calendar';
+import type { Campaign } from '@notebook/domain/farms/campaign';
+import { advisorsAmong } from '@notebook/domain/farms/member';
+import type { FieldRecord } from '@notebook/domain/records/record';
 import type { ReactNode } from 'react';
 
+import { useMembers } from '../../components/farms/useMembers';
 import { CheckOffer } from '../../components/findings/CheckOffer';
 import { GoneScreen } from '../../components/GoneScreen';
 import { useLocalData } from '../../database/localData';
-import { updateRow } from '../../database/saveRow';
-import { useRow } from '../../database/useLiveQuery';
+import { readCalendar, readCampaignsInUse } from '../../database/queries/campaigns';
+import { closeCampaign } from '../../database/saveCampaigns';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { useSaveOnce } from '../../forms/useSaveOnce';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
+import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
+import { Column } from '../../ui/layout';
+import { List } from '../../ui/List';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { EmptyState } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { TreatmentRow, UnratedRow } from './LooseEndRows';
+import { type LooseEnds, readLooseEnds } from './readLooseEnds';
+
+type Item = { lacks: keyof LooseEnds; record: FieldRecord | null };
 
 export function CloseCampaignScreen({
   route,
   navigation,
 }: ScreenPropsOf<'CloseCampaign'>): ReactNode {
   const { farmId, campaignId } = route.params;
-  const { t, format } = useWords();
+  const { t } = useWords();
   const local = useLocalData();
   const saveOnce = useSaveOnce();
-  const campaign = useRow('campaigns', campaignId);
+  const { may, members } = useMembers(farmId);
+  const campaign = findCampaign(useFarmQuery(readCalendar, farmId), campaignId);
+  const looseEnds = useFarmQuery(readLooseEnds, farmId, campaignId);
   if (campaign === null) return <GoneScreen />;
 
   const close = () => {
-    updateRow(local, 'campaigns', campaign, { status: 'closed' });
+    closeCampaign(local, campaign);
     navigation.popTo('FarmHome', { farmId, campaignId, screen: 'Records' });
     return true;
   };
 
+  function getSigned(): void {
+    if (may('sign')) navigation.navigate('SignTreatments', { farmId });
+    else if (advisorsAmong(members).length === 0) navigation.navigate('Advisors', { farmId });
+    else navigation.popTo('FarmHome', { farmId, campaignId, screen: 'Messages' });
+  }
+
+  const hints = {
+    efficacy: t('campaigns.tapToRate'),
+    signature: t(may('sign') ? 'campaigns.tapToSign' : 'campaigns.tapToAsk'),
+  };
+
+  function renderItem({ item: { lacks, record } }: { item: Item }) {
+    if (record === null)
+      return (
+        <Column padded gap="tiny">
+          <Text kind="strong" tone="warning" role="heading">
+            {t(`campaigns.lacks.${lacks}`, { count: looseEnds[lacks].length })}
+          </Text>
+          <Text kind="small">{hints[lacks]}</Text>
+        </Column>
+      );
+    if (lacks === 'efficacy') return <UnratedRow recordId={record.id} />;
+    return <TreatmentRow record={record} onPress={getSigned} />;
+  }
+
   return (
     <Screen
       title={t('campaigns.named', { year: campaign.year })}
+      scrolls={false}
       footer={
         <Button
           kind="main"
@@ -41,12 +83,42 @@ export function CloseCampaignScreen({
         />
       }
     >
-      <EmptyState
-        icon="lock-outline"
-        title={`${format.day(campaign.start)} – ${format.day(campaign.end)}`}
-        text={t('campaigns.closeText')}
+      <List
+        data={[...itemsOf(looseEnds, 'efficacy'), ...itemsOf(looseEnds, 'signature')]}
+        keyExtractor={({ lacks, record }) => `${lacks} ${record?.id}`}
+        getItemType={({ lacks, record }) => (record ? lacks : 'heading')}
+        renderItem={renderItem}
+        ListHeaderComponent={<Overview campaign={campaign} />}
       />
-      <CheckOffer farmId={farmId} campaignId={campaignId} />
     </Screen>
+  );
+}
+
+/** A group's heading, which has no record, and its rows. */
+function itemsOf(looseEnds: LooseEnds, lacks: keyof LooseEnds): Item[] {
+  const records = looseEnds[lacks];
+  return records.length === 0 ? [] : [null, ...records].map((record) => ({ lacks, record }));
+}
+
+function Overview({ campaign }: { campaign: Campaign }): ReactNode {
+  const { id, farmId, start, end } = campaign;
+  const { t, format } = useWords();
+  const earlier = useFarmQuery(readCampaignsInUse, farmId, useToday()).findLast(
+    (other) => other.status === 'open' && other.start < start,
+  );
+
+  return (
+    <Column padded gap="medium">
+      <Text kind="title">{`${format.day(start)} – ${format.day(end)}`}</Text>
+      <Text>{t('campaigns.closeText')}</Text>
+      {earlier && (
+        <Notice
+          tone="warning"
+          title={t('campaigns.earlierOpenTitle', { year: earlier.year })}
+          text={t('campaigns.earlierOpenText')}
+        />
+      )}
+      <CheckOffer farmId={farmId} campaignId={id} />
+    </Column>
   );
 }

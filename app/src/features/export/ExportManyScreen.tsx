@@ -23,9 +23,12 @@ import { useExportMany } from './useExportMany';
 export function ExportManyScreen({ navigation }: ScreenPropsOf<'ExportMany'>): ReactNode {
   const { t } = useWords();
   const all = useLiveQuery(readFarms);
-  const years = useLiveQuery(readCampaignYears);
+  const today = useToday();
+  const years = useLiveQuery(readCampaignYears, today);
   const [farmIds, setFarmIds] = useState(all.map(({ id }) => id));
-  const [year, setYear] = useState(yearOf(useToday()));
+  const [year, setYear] = useState(
+    years.find((listed) => listed <= yearOf(today)) ?? Math.min(...years),
+  );
   const [format, setFormat] = useState<ExportFormat>('pdf');
   const { mutate, isPending, isError, data: remarks, doneCount } = useExportMany();
 

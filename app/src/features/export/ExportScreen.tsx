@@ -8,12 +8,13 @@ import { CheckOffer } from '../../components/findings/CheckOffer';
 import { GoneScreen } from '../../components/GoneScreen';
 import { useLocalData } from '../../database/localData';
 import { readCampaignBook } from '../../database/queries/campaignBooks';
-import { readCalendar } from '../../database/queries/campaigns';
+import { readCampaignsInUse } from '../../database/queries/campaigns';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useServices } from '../../services/services';
 import type { SharedFile } from '../../services/sharing';
+import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
 import { optionsOf } from '../../ui/fields/options';
@@ -43,7 +44,7 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
   const [format, setFormat] = useState<ExportFormat>('pdf');
   const [csvType, setCsvType] = useState<RecordType | 'all'>('treatment');
 
-  const campaigns = [...useFarmQuery(readCalendar, farmId).campaigns].reverse();
+  const campaigns = useFarmQuery(readCampaignsInUse, farmId, useToday());
   const book = useFarmQuery(readCampaignBook, farmId, campaignId);
   const siex = useMemo(
     () => (book && format === 'siex' ? readSiex(local.db, book) : null),

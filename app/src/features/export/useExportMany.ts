@@ -1,4 +1,3 @@
-import { campaignIdOf } from '@notebook/domain/farms/campaign';
 import type { Farm } from '@notebook/domain/farms/farm';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
@@ -6,9 +5,11 @@ import { useState } from 'react';
 
 import { useLocalData } from '../../database/localData';
 import { readCampaignBook } from '../../database/queries/campaignBooks';
+import { readCampaignsInUse } from '../../database/queries/campaigns';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import type { SharedFile } from '../../services/sharing';
+import { useToday } from '../../services/useToday';
 import { csvFile, csvTypesIn, type ExportFormat, pdfFile, siexFile, zipFile } from './exportFiles';
 import { readCopyState, readSiex } from './readExportState';
 
@@ -24,6 +25,7 @@ export function useExportMany(): ExportMany {
   const { t } = useWords();
   const navigation = useNavigation();
   const local = useLocalData();
+  const today = useToday();
   const { shareSheet, printer } = useServices();
   const [doneCount, setDoneCount] = useState(0);
 
@@ -31,7 +33,10 @@ export function useExportMany(): ExportMany {
     farm: Farm,
     { year, format }: ExportOrder,
   ): Promise<{ files: SharedFile[]; text?: string }> {
-    const book = readCampaignBook(local.db, farm.id, campaignIdOf(farm.id, year));
+    const campaign = readCampaignsInUse(local.db, farm.id, today).find(
+      (used) => used.year === year,
+    );
+    const book = campaign ? readCampaignBook(local.db, farm.id, campaign.id) : null;
     if (book === null) return { files: [], text: t('exporting.noCampaign', { year }) };
     if (format === 'pdf')
       return { files: [await pdfFile(book, readCopyState(local, farm.id), printer)] };

@@ -1,13 +1,10 @@
 import { provinces } from '@notebook/domain/codes/provinces';
-import { firstCampaign } from '@notebook/domain/farms/calendar';
-import { blankFarm, type FarmBody, farmShape, schemes } from '@notebook/domain/farms/farm';
-import { dayOf } from '@notebook/domain/values/day';
+import { blankFarm, farmShape, schemes } from '@notebook/domain/farms/farm';
 import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
 import { useUser } from '../../api/signedIn';
-import { type LocalData, useLocalData } from '../../database/localData';
-import { saveCampaign } from '../../database/queries/campaigns';
+import { useLocalData } from '../../database/localData';
 import { saveRow } from '../../database/saveRow';
 import { useRow } from '../../database/useLiveQuery';
 import { FormScreen } from '../../forms/FormScreen';
@@ -19,12 +16,14 @@ import { optionsOf } from '../../ui/fields/options';
 import { SelectField } from '../../ui/fields/SelectField';
 import { CodeField, TextField } from '../../ui/fields/TextField';
 import { MoreDetails } from '../../ui/MoreDetails';
+import { createFarm } from './createFarm';
 
 const provinceOptions = provinces.map(({ number, name }) => ({ value: number, label: name }));
+const months = Array.from({ length: 12 }, (_, index) => index + 1);
 
 export function FarmFormScreen({ route }: ScreenPropsOf<'FarmForm'>): ReactNode {
   const { farmId, details } = route.params;
-  const { t } = useWords();
+  const { t, format } = useWords();
   const local = useLocalData();
   const user = useUser();
   const farm = useRow('farms', farmId);
@@ -34,10 +33,13 @@ export function FarmFormScreen({ route }: ScreenPropsOf<'FarmForm'>): ReactNode 
     title: farm ? t('farms.details') : t('farms.new'),
     farmId: farmId ?? null,
     editing: farm,
-    initial: farm ? bodyOf(farm) : { ...blankFarm(local.clock.now()), holderName },
-    shape: farmShape,
+    initial: {
+      ...(farm ? bodyOf(farm) : { ...blankFarm(local.clock.now()), holderName }),
+      startMonth: 1,
+    },
+    shape: ({ startMonth, ...body }) => farmShape(body),
     save(body, baseRevision) {
-      if (farmId === undefined) createFarm(local, body);
+      if (farmId === undefined) createFarm(local, body, form.values.startMonth);
       else saveRow(local, 'farms', { farmId, id: farmId, baseRevision, body });
     },
   });
@@ -57,6 +59,14 @@ export function FarmFormScreen({ route }: ScreenPropsOf<'FarmForm'>): ReactNode 
         options={optionsOf(schemes, (scheme) => t(`terms.schemes.${scheme}`))}
         {...form.field('schemes')}
       />
+      {!farm && (
+        <SelectField
+          label={t('campaigns.startMonth')}
+          hint={t('campaigns.startMonthHint')}
+          options={optionsOf(months, format.month)}
+          {...form.field('startMonth')}
+        />
+      )}
       <MoreDetails needed={details || form.hasErrorOutside('name', 'holderTaxId', 'registryNo')}>
         <TextField
           label={t('farms.holderName')}
@@ -99,10 +109,4 @@ export function FarmFormScreen({ route }: ScreenPropsOf<'FarmForm'>): ReactNode 
       </MoreDetails>
     </FormScreen>
   );
-}
-
-function createFarm(local: LocalData, body: FarmBody): void {
-  const farmId = local.randomId();
-  saveRow(local, 'farms', { farmId, id: farmId, body });
-  saveCampaign(local, farmId, firstCampaign(dayOf(local.clock.now()), 1));
 }

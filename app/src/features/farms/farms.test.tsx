@@ -26,6 +26,18 @@ test('a new farm starts with this year’s campaign', async () => {
   expect(rowsOn(phone, 'campaigns')).toMatchObject([{ start: '2027-01-01', end: '2027-12-31' }]);
 });
 
+test('a new farm whose year starts in September gets that campaign', async () => {
+  const phone = await startNewFarm();
+
+  await tap('The farm’s year starts in');
+  await tap('September');
+  await tap('Save');
+
+  expect(rowsOn(phone, 'campaigns')).toMatchObject([
+    { year: 2027, start: '2026-09-01', end: '2027-08-31' },
+  ]);
+});
+
 test('a NIF with the wrong control letter is refused', async () => {
   await startNewFarm();
 

@@ -8,17 +8,47 @@ const en = {
   shown: 'On screen',
   closed: 'Closed',
   yearTaken: 'This farm already has a campaign {{year}}.',
-  overlaps: 'It overlaps campaign {{year}}, which runs from {{start}} to {{end}}.',
-  strandedHint: 'Records that fall outside the new dates go to the campaign before or after.',
+  refusals: {
+    closed: 'Campaign {{year}} is closed. Reopen it to change its dates.',
+    'closed-neighbour':
+      'That would change campaign {{year}}, which is closed. It must be reopened first.',
+    'swallows-neighbour': 'That leaves no room for campaign {{year}}.',
+    'outside-its-year': 'Campaign {{year}} must include some day of {{year}}.',
+    'no-room': 'The campaigns around {{year}} leave no days for it.',
+  },
+  willEnd: 'Campaign {{year}} will end on {{day}}',
+  willStart: 'Campaign {{year}} will start on {{day}}',
+  recordsFollow: 'Each record goes to the campaign of its date.',
+  misnamed: 'Wrong year',
+  misnamedText:
+    'These dates are not in {{year}}. Delete this campaign, and any records in it go to the campaign of their date.',
+  delete: 'Delete campaign',
+  deleteTitle: 'Delete campaign {{year}}?',
+  deleteText: 'No record is deleted.',
+  startMonth: 'The farm’s year starts in',
+  startMonthHint: 'With winter cereals, it is usually September.',
+  lacks: {
+    efficacy_one: '{{count}} treatment has no efficacy',
+    efficacy_other: '{{count}} treatments have no efficacy',
+    signature_one: '{{count}} treatment is not signed',
+    signature_other: '{{count}} treatments are not signed',
+  },
+  tapToRate: 'Tap to say how well it worked. After closing, you cannot.',
+  tapToSign: 'Tap to sign. After closing, you cannot.',
+  tapToAsk: 'Tap to ask your advisor to sign before you close.',
+  earlierOpenTitle: 'Campaign {{year}} is still open',
+  earlierOpenText:
+    'Close it first: a change to its records can still change this campaign’s totals.',
   close: 'Close campaign',
   closeText: 'Its records become read-only for everyone. Only the farm’s owner can reopen it.',
   reopen: 'Reopen campaign',
   closedTitle: 'Campaign {{year}} is closed',
   closedText: 'Its records are read-only. Only the farm’s owner can reopen it.',
-  missingTitle: 'No campaign covers {{day}}',
-  missingText:
-    'Campaign {{year}} can run from {{start}} to {{end}}. You can change its dates later.',
-  missingAgree: 'Use that campaign',
+  autumnTitle: 'Does your year start in autumn?',
+  autumnText:
+    'The record is saved in campaign {{earlier}}. To have it in {{year}}, that campaign can run from {{start}} to {{end}}.',
+  autumnAgree: 'Start in September',
+  autumnDecline: 'Keep January',
   closedRow: 'This is in a closed campaign, so it is read-only.',
 };
 
@@ -32,9 +62,37 @@ const es: typeof en = {
   shown: 'En pantalla',
   closed: 'Cerrada',
   yearTaken: 'Esta explotación ya tiene una campaña {{year}}.',
-  overlaps: 'Se solapa con la campaña {{year}}, que va del {{start}} al {{end}}.',
-  strandedHint:
-    'Los registros que queden fuera de las nuevas fechas pasan a la campaña anterior o a la siguiente.',
+  refusals: {
+    closed: 'La campaña {{year}} está cerrada. Reábrela para cambiar sus fechas.',
+    'closed-neighbour':
+      'Eso cambiaría la campaña {{year}}, que está cerrada. Antes hay que reabrirla.',
+    'swallows-neighbour': 'Así no queda sitio para la campaña {{year}}.',
+    'outside-its-year': 'La campaña {{year}} debe incluir algún día de {{year}}.',
+    'no-room': 'Las campañas vecinas no dejan ningún día para la de {{year}}.',
+  },
+  willEnd: 'La campaña {{year}} terminará el {{day}}',
+  willStart: 'La campaña {{year}} empezará el {{day}}',
+  recordsFollow: 'Cada registro pasa a la campaña de su fecha.',
+  misnamed: 'Año equivocado',
+  misnamedText:
+    'Estas fechas no son de {{year}}. Elimina esta campaña y, si tiene registros, pasarán a la campaña de su fecha.',
+  delete: 'Eliminar campaña',
+  deleteTitle: '¿Eliminar la campaña {{year}}?',
+  deleteText: 'No se elimina ningún registro.',
+  startMonth: 'La campaña empieza en',
+  startMonthHint: 'Con cereal de invierno, suele ser septiembre.',
+  lacks: {
+    efficacy_one: '{{count}} tratamiento sin eficacia anotada',
+    efficacy_other: '{{count}} tratamientos sin eficacia anotada',
+    signature_one: '{{count}} tratamiento sin firmar',
+    signature_other: '{{count}} tratamientos sin firmar',
+  },
+  tapToRate: 'Toca para anotarla. Después de cerrar no podrás.',
+  tapToSign: 'Toca para firmar. Después de cerrar no podrás.',
+  tapToAsk: 'Toca para pedir la firma a tu asesor antes de cerrar.',
+  earlierOpenTitle: 'La campaña {{year}} sigue abierta',
+  earlierOpenText:
+    'Ciérrala antes: un cambio en sus registros aún puede cambiar los totales de esta.',
   close: 'Cerrar campaña',
   closeText:
     'Nadie podrá modificar sus registros. Solo el titular de la explotación puede reabrirla.',
@@ -42,10 +100,11 @@ const es: typeof en = {
   closedTitle: 'La campaña {{year}} está cerrada',
   closedText:
     'Sus registros no se pueden modificar. Solo el titular de la explotación puede reabrirla.',
-  missingTitle: 'Ninguna campaña incluye el {{day}}',
-  missingText:
-    'La campaña {{year}} puede ir del {{start}} al {{end}}. Podrás cambiar sus fechas después.',
-  missingAgree: 'Usar esa campaña',
+  autumnTitle: '¿Tu campaña empieza en otoño?',
+  autumnText:
+    'El registro se ha guardado en la campaña {{earlier}}. Para tenerlo en la de {{year}}, esta puede ir del {{start}} al {{end}}.',
+  autumnAgree: 'Empezar en septiembre',
+  autumnDecline: 'Mantener enero',
   closedRow: 'Pertenece a una campaña cerrada, así que es de solo lectura.',
 };
 

@@ -1,0 +1,23 @@
+import { hasAdvisor } from '@notebook/domain/checks/rules/technician';
+import { treatmentDetails } from '@notebook/domain/checks/rules/treatmentDetails';
+import { type FieldRecord, recordsOfType } from '@notebook/domain/records/record';
+
+import { readCampaignBook } from '../../database/queries/campaignBooks';
+import type { Database } from '../../services/databases';
+
+/** The treatments that lack something which cannot be added once their campaign is closed. */
+export type LooseEnds = Record<'efficacy' | 'signature', FieldRecord[]>;
+
+export function readLooseEnds(db: Database, farmId: string, campaignId: string): LooseEnds {
+  const book = readCampaignBook(db, farmId, campaignId);
+  if (book === null) return { efficacy: [], signature: [] };
+
+  const gaps = treatmentDetails(book).filter(({ detail }) => detail === 'efficacy');
+  const unrated = new Set(gaps.map(({ rowId }) => rowId));
+  const expectsSignatures = hasAdvisor(book) || book.farm.schemes.includes('global-gap');
+  const toSign = expectsSignatures ? recordsOfType(book.records, 'treatment') : [];
+  return {
+    efficacy: book.records.filter(({ id }) => unrated.has(id)),
+    signature: toSign.filter((treatment) => book.signerOf(treatment) === null),
+  };
+}
