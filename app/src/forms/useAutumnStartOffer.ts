@@ -33,7 +33,12 @@ export function useAutumnStartOffer(): (calendar: Calendar, day: Day) => Promise
       declineLabel: t('campaigns.autumnDecline'),
     });
     // A farm with two campaigns is not asked again.
-    if (!agreed) return saveCampaignDates(local, { farmId: earlier.farmId, body: earlier });
+    if (!agreed)
+      return saveCampaignDates(local, {
+        farmId: earlier.farmId,
+        baseRevision: null,
+        body: earlier,
+      });
 
     startYearInAutumn(local, moved.farmId, day);
     turnScreens(calendar, () => moved);

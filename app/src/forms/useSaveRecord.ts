@@ -1,4 +1,5 @@
-import { campaignOn } from '@notebook/domain/farms/calendar';
+import { campaignOn, firstOpenDay } from '@notebook/domain/farms/calendar';
+import { partIn } from '@notebook/domain/records/recordParts';
 
 import { useLocalData } from '../database/localData';
 import { readCalendar } from '../database/queries/campaigns';
@@ -21,8 +22,9 @@ export function useSaveRecord(): (edit: RecordEdit) => string {
     const id = saveRecord(local, edit);
 
     const calendar = readCalendar(local.db, farmId);
-    const campaign = campaignOn(calendar, body.date);
-    turnScreens(calendar, () => campaign);
+    // A stay of animals may have begun in a closed campaign.
+    const campaign = campaignOn(calendar, firstOpenDay(calendar, body.date));
+    turnScreens(calendar, (shown) => (partIn(shown, body) ? shown : campaign));
     toast(t('records.savedIn', { year: campaign.year }));
     void offerAutumnStart(calendar, body.date);
     return id;

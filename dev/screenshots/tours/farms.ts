@@ -1,5 +1,5 @@
 import { openDemoFarm } from '../../browser/steps';
-import { visit, type Tour } from '../tour';
+import { type Tour, visit } from '../tour';
 
 export const tour: Tour = async (app) => {
   const { t, shot, tap, back } = app;
@@ -31,8 +31,6 @@ export const tour: Tour = async (app) => {
 
   await tap(t('campaigns.title'));
   await shot('campaigns');
-  await visit(app, t('campaigns.new'), 'campaign-form');
-  await visit(app, t('campaigns.close'), 'close-campaign');
   await back();
 
   await tap(t('crew.title'));

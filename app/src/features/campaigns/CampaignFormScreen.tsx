@@ -67,7 +67,7 @@ export function CampaignFormScreen({ route }: ScreenPropsOf<'CampaignForm'>): Re
 
   return (
     <FormScreen form={form}>
-      {edited && isMisnamed(edited) && (
+      {row && isMisnamed(row) && (
         <Notice tone="warning" text={t('campaigns.misnamedText', { year })} />
       )}
       {!edited && (
