@@ -25,6 +25,7 @@ const factsByTable: ByTable<Fact[], [Words, FarmNames]> = {
     fact(t('incidents.kind'), t(`incidents.kinds.${incident.kind}`)),
     fact(t('incidents.severity'), t(`incidents.severity${incident.severity}`)),
     fact(t('incidents.status'), t(`incidents.statuses.${incident.status}`)),
+    fact(t('incidents.closedOn'), incident.closedOn ? format.day(incident.closedOn) : ''),
     fact(t('incidents.description'), incident.description),
     fact(t('incidents.treatments'), String(incident.treatmentIds.length)),
   ],

@@ -27,6 +27,13 @@ export const incidentShape = type({
 export type IncidentBody = typeof incidentShape.infer;
 export type Incident = Saved<IncidentBody>;
 
+/** The incident once it is closed on that day, or if it was closed, reopened. */
+export function closedOrReopened(incident: IncidentBody, day: Day): IncidentBody {
+  return incident.status === 'closed'
+    ? { ...incident, status: 'open', closedOn: null }
+    : { ...incident, status: 'closed', closedOn: day };
+}
+
 /** The incident as it stood at the end of a day, before whatever was later done about it. */
 export function incidentUntil<Known extends IncidentBody>(
   incident: Known,

@@ -1,6 +1,6 @@
 import type { Plot } from '@notebook/domain/farms/plot';
 import { plotsOf } from '@notebook/domain/records/envelope';
-import type { FieldRecord } from '@notebook/domain/records/record';
+import type { RecordPart } from '@notebook/domain/records/recordParts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
@@ -14,7 +14,7 @@ import { Tag } from '../../ui/Tag';
 import { SyncMark } from '../sync/SyncMark';
 
 type Props = {
-  record: FieldRecord;
+  record: RecordPart;
   plots: Pick<Plot, 'id' | 'name'>[];
   /** For a list with no day headings. */
   dated?: boolean;
@@ -37,6 +37,12 @@ export function RecordRow({ record, plots, dated }: Props): ReactNode {
     >
       {isOutsideCatalogue && (
         <Tag tone="warning" icon="book-off-outline" label={t('terms.outsideCatalogue')} />
+      )}
+      {record.carriedFrom && (
+        <Tag
+          icon="history"
+          label={t('records.grazingSince', { day: words.format.day(record.carriedFrom) })}
+        />
       )}
       {record.type === 'grazing' && record.endDate === null && (
         <Tag tone="good" icon="progress-clock" label={t('records.stillGrazing')} />

@@ -1,4 +1,4 @@
-import { aCampaign, aPlot } from '../../../../test/support/builders';
+import { aCampaign, aPlot, aTreatment } from '../../../../test/support/builders';
 import { anIncident } from '../../../../test/support/fieldBuilders';
 import { databaseWith } from '../../../../test/support/pulledRows';
 import {
@@ -23,13 +23,13 @@ test.each([{ status: 'treated' }, { status: 'closed' }, { deleted: true }])(
   },
 );
 
-test('an incident of a closed campaign no longer counts as open', () => {
+test('an open incident of a closed campaign still counts', () => {
   const db = databaseWith({
     campaigns: [aCampaign({ year: 2026, status: 'closed' })],
     incidents: [anIncident({ date: '2026-06-10' }), anIncident({ date: '2027-06-10' })],
   });
 
-  expect(countOpenIncidents(db, 'farm').get('farm')).toBe(1);
+  expect(countOpenIncidents(db, 'farm').get('farm')).toBe(2);
 });
 
 test('severe incidents come with the name of their plot', () => {
@@ -49,9 +49,7 @@ test('a campaign’s list carries over only what is still open from earlier ones
     ],
   });
 
-  expect(readIncidents(db, 'farm', '2027-01-01', '2027-12-31')).toMatchObject([
-    { id: 'still-open' },
-  ]);
+  expect(readIncidents(db, 'farm', aCampaign())).toMatchObject([{ id: 'still-open' }]);
 });
 
 test('an incident that was treated before a count does not answer it', () => {
@@ -60,4 +58,27 @@ test('an incident that was treated before a count does not answer it', () => {
   });
 
   expect(readIncidentOfTrap(db, { farmId: 'farm', trapId: 'trap', date: '2027-06-10' })).toBeNull();
+});
+
+describe.each([
+  ['treated', { treatmentIds: ['january'] }],
+  ['closed', { closedOn: '2027-01-08' }],
+])('an incident of closed 2026 that is %s in January', (status, answer) => {
+  const closed2026 = aCampaign({ year: 2026, status: 'closed' });
+  const listedIn = (campaign) => {
+    const db = databaseWith({
+      records: [aTreatment({ id: 'january', date: '2027-01-08' })],
+      incidents: [anIncident({ date: '2026-12-20', status, ...answer })],
+    });
+    return readIncidents(db, 'farm', campaign);
+  };
+
+  test('is still open in 2026’s list', () => {
+    expect(listedIn(closed2026)).toMatchObject([{ status: 'open', treatmentIds: [] }]);
+  });
+
+  test('stays in 2027’s list, and goes no further', () => {
+    expect(listedIn(aCampaign())).toMatchObject([{ status }]);
+    expect(listedIn(aCampaign({ year: 2028 }))).toEqual([]);
+  });
 });

@@ -1,4 +1,5 @@
-import { highestSeverity, type Incident } from '@notebook/domain/incidents/incident';
+import type { CampaignBody } from '@notebook/domain/farms/campaign';
+import { highestSeverity, type Incident, incidentUntil } from '@notebook/domain/incidents/incident';
 import type { Treatment } from '@notebook/domain/records/treatment';
 import type { Day } from '@notebook/domain/values/day';
 import { and, between, count, desc, eq, gte, or, sql } from 'drizzle-orm';
@@ -6,18 +7,11 @@ import { and, between, count, desc, eq, gte, or, sql } from 'drizzle-orm';
 import type { Database } from '../../services/databases';
 import { bodyField } from '../bodyField';
 import { selectRows } from '../readRows';
-import { campaigns, incidents, plots } from '../tables/rows';
+import { incidents, plots } from '../tables/rows';
 import { readRecord } from './records';
 
-// An incident of a closed campaign is read-only, so it would stay "open" for ever. The first line
-// repeats the condition of the index `incidents_open`, which SQLite would not use otherwise.
-const isOpen = sql`(
-  incidents.deleted = 0 AND ${bodyField(incidents, 'status')} = 'open'
-  AND NOT EXISTS (
-    SELECT 1 FROM campaigns
-    WHERE campaigns.farm_id = incidents.farm_id AND campaigns.deleted = 0
-      AND ${bodyField(campaigns, 'status')} = 'closed'
-      AND incidents.date BETWEEN ${bodyField(campaigns, 'start')} AND ${bodyField(campaigns, 'end')}))`;
+// It repeats the condition of the index `incidents_open`, which SQLite would not use otherwise.
+const isOpen = sql`(incidents.deleted = 0 AND ${bodyField(incidents, 'status')} = 'open')`;
 
 /** By farm: of one farm, or of all. */
 export function countOpenIncidents(db: Database, farmId?: string): Map<string, number> {
@@ -46,9 +40,29 @@ export function readSevereIncidents(db: Database): SevereIncident[] {
     ORDER BY incidents.date DESC`);
 }
 
-/** Those of the period, and any from outside it that are still open. */
-export function readIncidents(db: Database, farmId: string, start: Day, end: Day): Incident[] {
-  const where = and(eq(incidents.farmId, farmId), or(between(incidents.date, start, end), isOpen));
+/**
+ * An open campaign has its own, any other that is still open, and those that were answered in it.
+ * A closed one has only its own, as they stood on its last day.
+ */
+export function readIncidents(
+  db: Database,
+  farmId: string,
+  { start, end, status }: CampaignBody,
+): Incident[] {
+  const isOfFarm = eq(incidents.farmId, farmId);
+  const isItsOwn = between(incidents.date, start, end);
+  if (status === 'closed') {
+    return selectRows(db, 'incidents', { where: and(isOfFarm, isItsOwn) }).map((incident) =>
+      incidentUntil(incident, end, (id) => readRecord(db, 'treatment', id)?.date),
+    );
+  }
+
+  const wasClosedInIt = between(bodyField(incidents, 'closedOn'), start, end);
+  const wasTreatedInIt = sql`EXISTS (
+    SELECT 1 FROM json_each(${bodyField(incidents, 'treatmentIds')}) AS treatment
+    CROSS JOIN records ON records.id = treatment.value
+    WHERE records.deleted = 0 AND records.date BETWEEN ${start} AND ${end})`;
+  const where = and(isOfFarm, or(isItsOwn, isOpen, wasClosedInIt, wasTreatedInIt));
   return selectRows(db, 'incidents', { where });
 }
 

@@ -11,16 +11,15 @@ import { type ReactNode, useState } from 'react';
 import { PhotoField } from '../../components/photos/PhotoField';
 import { PlotField } from '../../components/plots/PlotFields';
 import { useLocalData } from '../../database/localData';
-import { noPhotoEdits, type PhotoEdits, savePhotoEdits } from '../../database/queries/photos';
+import { noPhotoEdits, type PhotoEdits } from '../../database/queries/photos';
 import { readTrapCounts } from '../../database/queries/traps';
 import { readRow } from '../../database/readRows';
-import { saveRow } from '../../database/saveRow';
 import { useRow } from '../../database/useLiveQuery';
 import { describeCatch } from '../../describe/describeCatch';
 import { FormScreen } from '../../forms/FormScreen';
 import { startingPlotIds } from '../../forms/startingPlotIds';
 import { useCampaignGuard } from '../../forms/useCampaignGuard';
-import { useForm } from '../../forms/useForm';
+import { type Form, useForm } from '../../forms/useForm';
 import { useWords, type Words } from '../../i18n/useWords';
 import type { Routes, ScreenPropsOf } from '../../routes';
 import type { Database } from '../../services/databases';
@@ -29,6 +28,7 @@ import { ChoiceField } from '../../ui/fields/ChoiceField';
 import { DayField } from '../../ui/fields/DayField';
 import { optionsOf } from '../../ui/fields/options';
 import { TextField } from '../../ui/fields/TextField';
+import { saveIncident } from './saveIncident';
 
 type Values = Omit<IncidentBody, 'plotId' | 'kind' | 'severity'> & {
   [Name in 'plotId' | 'kind' | 'severity']: IncidentBody[Name] | null;
@@ -44,22 +44,21 @@ export function IncidentFormScreen({ route }: ScreenPropsOf<'IncidentForm'>): Re
   const isDayOpen = useCampaignGuard(farmId);
   const [blank] = useState(() => startIncident(local.db, route.params, today, words));
 
-  const form = useForm<Values, IncidentBody>({
+  const form: Form<Values> = useForm<Values, IncidentBody>({
     title: t(incidentId ? 'incidents.edit' : 'incidents.new'),
     farmId,
     editing: incident,
     initial: incident ? { ...bodyOf(incident), photos: noPhotoEdits } : blank,
     shape: ({ photos, ...body }) => incidentShape(body),
     ask: async (body) => ((await isDayOpen(body.date)) ? body : null),
-    save(body, baseRevision) {
-      const subjectId = saveRow(local, 'incidents', {
+    save: (body, baseRevision) =>
+      saveIncident(local, {
         farmId,
         id: incidentId,
         baseRevision,
         body,
-      });
-      savePhotoEdits(local, { farmId, subjectTable: 'incidents', subjectId }, form.values.photos);
-    },
+        photos: form.values.photos,
+      }),
   });
 
   return (

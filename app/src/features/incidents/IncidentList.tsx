@@ -32,7 +32,7 @@ export function IncidentList({
   const { navigate } = useNavigation();
   const { shareSheet } = useServices();
   const { db } = useLocalData();
-  const found = useFarmQuery(readIncidents, farmId, campaign.start, campaign.end);
+  const found = useFarmQuery(readIncidents, farmId, campaign);
   const share = () => shareSheet.shareText(textOfCampaign(db, farmId, campaign, words));
 
   return (

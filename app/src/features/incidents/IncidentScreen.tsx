@@ -1,29 +1,34 @@
 import { plantingOn } from '@notebook/domain/farms/plot';
-import type { Incident } from '@notebook/domain/incidents/incident';
+import { closedOrReopened, type Incident } from '@notebook/domain/incidents/incident';
+import { bodyOf } from '@notebook/domain/values/saved';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useIsClosed } from '../../components/farms/useIsClosed';
+import { useLockingCampaign } from '../../components/farms/useLockingCampaign';
 import { GoneScreen } from '../../components/GoneScreen';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { RecordRow } from '../../components/records/RecordRow';
 import { DeleteButton } from '../../components/rows/DeleteButton';
 import { HistoryRow } from '../../components/sync/HistoryRow';
 import { RowSyncNotice } from '../../components/sync/RowSyncNotice';
+import { readCampaignRefusing } from '../../database/closedCampaigns';
 import { useLocalData } from '../../database/localData';
 import { readTreatmentsOf } from '../../database/queries/incidents';
 import { deleteWithPhotos } from '../../database/queries/photos';
 import { updateRow } from '../../database/saveRow';
-import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { useFarmQuery, useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { describePlanting } from '../../describe/plotWords';
 import { joinParts } from '../../describe/recordWords';
 import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useServices } from '../../services/services';
+import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { Card, RowGroup } from '../../ui/Card';
 import { Column, SideBySide } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
@@ -41,12 +46,23 @@ function IncidentDetail({ incident }: { incident: Incident }): ReactNode {
   const { t, format } = words;
   const { navigate } = useNavigation();
   const { shareSheet } = useServices();
-  const { db } = useLocalData();
+  const local = useLocalData();
+  const attempt = useAttempt();
+  const today = useToday();
   const plot = useRow('plots', plotId);
   const treatments = useLiveQuery(readTreatmentsOf, incident.treatmentIds);
-  const isClosed = useIsClosed(farmId, date);
+  const locking = useLockingCampaign('incidents', incident);
+  const isTodayClosed = useIsClosed(farmId, today);
+  const toggled = closedOrReopened(bodyOf(incident), today);
+  const isStatusLocked =
+    useFarmQuery(
+      readCampaignRefusing,
+      farmId,
+      { table: 'incidents', rowId: incidentId },
+      toggled,
+    ) !== null;
 
-  const share = () => shareSheet.shareText(textOfIncident(db, incident, words));
+  const share = () => shareSheet.shareText(textOfIncident(local.db, incident, words));
   const treat = () => navigate('Treatment', { farmId, plotIds: [plotId], incidentId });
 
   return (
@@ -57,7 +73,7 @@ function IncidentDetail({ incident }: { incident: Incident }): ReactNode {
           kind="main"
           icon="spray"
           label={t('incidents.treat')}
-          disabled={isClosed}
+          disabled={isTodayClosed || isStatusLocked}
           onPress={treat}
         />
       }
@@ -77,12 +93,22 @@ function IncidentDetail({ incident }: { incident: Incident }): ReactNode {
         <Text>{incident.description}</Text>
         <PhotoGallery farmId={farmId} subjectId={incidentId} />
       </Card>
+      {locking && (
+        <Notice
+          icon="lock-outline"
+          text={
+            isStatusLocked
+              ? t('campaigns.closedRow')
+              : t('closed.incidentCarriesOn', { year: locking.year })
+          }
+        />
+      )}
       <SideBySide>
         <Button icon="share-variant-outline" label={t('common.share')} onPress={share} />
         <Button
           icon="pencil-outline"
           label={t('common.edit')}
-          disabled={isClosed}
+          disabled={locking !== null}
           onPress={() => navigate('IncidentForm', { farmId, incidentId })}
         />
       </SideBySide>
@@ -96,37 +122,17 @@ function IncidentDetail({ incident }: { incident: Incident }): ReactNode {
         </Section>
       )}
       <HistoryRow table="incidents" row={incident} />
-      <ClosingButtons incident={incident} disabled={isClosed} />
-    </Screen>
-  );
-}
-
-function ClosingButtons({
-  incident,
-  disabled,
-}: {
-  incident: Incident;
-  disabled: boolean;
-}): ReactNode {
-  const { t } = useWords();
-  const local = useLocalData();
-  const attempt = useAttempt();
-  const isOver = incident.status === 'closed';
-  const status = isOver ? 'open' : 'closed';
-
-  return (
-    <>
       <Button
-        label={t(isOver ? 'incidents.reopen' : 'incidents.close')}
-        disabled={disabled}
-        onPress={() => attempt(() => updateRow(local, 'incidents', incident, { status }))}
+        label={t(incident.status === 'closed' ? 'incidents.reopen' : 'incidents.close')}
+        disabled={isStatusLocked}
+        onPress={() => attempt(() => updateRow(local, 'incidents', incident, toggled))}
       />
       <DeleteButton
         title={t('incidents.deleteTitle')}
         text={t('incidents.deleteText')}
-        disabled={disabled}
+        disabled={locking !== null}
         onDelete={() => deleteWithPhotos(local, 'incidents', incident)}
       />
-    </>
+    </Screen>
   );
 }

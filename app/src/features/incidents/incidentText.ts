@@ -27,7 +27,7 @@ export function textOfCampaign(
     farm: readRow(db, 'farms', farmId)?.name,
     year: campaign.year,
   });
-  const found = readIncidents(db, farmId, campaign.start, campaign.end).sort(byUrgency);
+  const found = readIncidents(db, farmId, campaign).sort(byUrgency);
   return [title, ...found.map((incident) => paragraphOf(db, incident, words))].join('\n\n');
 }
 

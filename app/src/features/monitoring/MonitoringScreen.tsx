@@ -3,6 +3,7 @@ import { groupBy } from '@notebook/domain/values/groupBy';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useIsClosed } from '../../components/farms/useIsClosed';
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { fact, joinParts } from '../../describe/recordWords';
@@ -27,6 +28,7 @@ export function MonitoringScreen({ route, navigation }: ScreenPropsOf<'Monitorin
   const { t } = useWords();
   const readings = useFarmQuery(readTrapReadings, farmId);
   const standing = readings.filter(({ trap }) => !trap.archived);
+  const isTodayClosed = useIsClosed(farmId, useToday());
 
   const add: Action = {
     icon: 'plus',
@@ -36,6 +38,7 @@ export function MonitoringScreen({ route, navigation }: ScreenPropsOf<'Monitorin
   const round: Action = {
     icon: 'counter',
     label: t('monitoring.round'),
+    disabled: isTodayClosed,
     onPress: () => navigation.navigate('TrapRound', { farmId }),
   };
 

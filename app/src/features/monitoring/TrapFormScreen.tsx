@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { PestField } from '../../components/crops/PestField';
 import { PlotField } from '../../components/plots/PlotFields';
+import { readCampaignRefusing } from '../../database/closedCampaigns';
 import { useLocalData } from '../../database/localData';
 import { readTraps } from '../../database/queries/traps';
 import { saveRow } from '../../database/saveRow';
@@ -43,6 +44,12 @@ export function TrapFormScreen({ route }: ScreenPropsOf<'TrapForm'>): ReactNode 
           archived: false,
         },
     shape: trapShape,
+    check(body) {
+      const closed =
+        trap && readCampaignRefusing(local.db, farmId, { table: 'traps', rowId: trap.id }, body);
+      const changed = body.pest === trap?.pest ? 'plotId' : 'pest';
+      return closed ? { [changed]: t('closed.trap', { year: closed.year }) } : {};
+    },
     save: (body, baseRevision) =>
       saveRow(local, 'traps', { farmId, id: trapId, baseRevision, body }),
   });

@@ -2,6 +2,7 @@ import { groupBy } from '@notebook/domain/values/groupBy';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useIsClosed } from '../../components/farms/useIsClosed';
 import { readIncidentOfTrap } from '../../database/queries/incidents';
 import { readTrapsOverThreshold, type TrapOverThreshold } from '../../database/queries/traps';
 import { useLiveQuery } from '../../database/useLiveQuery';
@@ -34,6 +35,7 @@ function TrapNotice({
   const { t } = words;
   const { navigate } = useNavigation();
   const incident = useLiveQuery(readIncidentOfTrap, trap);
+  const isTodayClosed = useIsClosed(farmId, useToday());
 
   const seeTrap = { label: t('monitoring.seeTrap'), onPress: () => navigate('Trap', { trapId }) };
   const answer = incident
@@ -43,6 +45,7 @@ function TrapNotice({
       }
     : {
         label: t('monitoring.openIncident'),
+        disabled: isTodayClosed,
         onPress: () => navigate('IncidentForm', { farmId, trapId }),
       };
 

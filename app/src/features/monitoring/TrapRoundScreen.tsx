@@ -1,11 +1,10 @@
-import type { Trap } from '@notebook/domain/monitoring/trap';
+import { campaignOn } from '@notebook/domain/farms/calendar';
 import type { Day } from '@notebook/domain/values/day';
 import type { ReactNode } from 'react';
 
 import { GoneScreen } from '../../components/GoneScreen';
-import { type LocalData, useLocalData } from '../../database/localData';
-import { readTrapCounts } from '../../database/queries/traps';
-import { saveRow } from '../../database/saveRow';
+import { useLocalData } from '../../database/localData';
+import { readCalendar } from '../../database/queries/campaigns';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
 import { RestoredNotice, SaveButton } from '../../forms/FormScreen';
@@ -21,6 +20,7 @@ import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { readTrapReadings } from './readTrapReadings';
+import { saveTrapCount } from './saveTrapCount';
 
 type Round = { date: Day; position: number; catchesByTrap: Record<string, number | null> };
 
@@ -38,8 +38,14 @@ export function TrapRoundScreen({ route }: ScreenPropsOf<'TrapRound'>): ReactNod
     farmId,
     initial: { date: useToday(), position: 0, catchesByTrap: {} },
     shape: (round) => round,
-    save: (round) => stops.forEach(({ trap }) => saveCount(local, trap, round)),
+    save({ date, catchesByTrap }) {
+      for (const { trap } of stops) {
+        const count = catchesByTrap[trap.id] ?? null;
+        if (count !== null) saveTrapCount(local, trap, { date, count });
+      }
+    },
   });
+  const { year, status } = campaignOn(useFarmQuery(readCalendar, farmId), form.values.date);
 
   const { catchesByTrap } = form.values;
   const position = Math.min(form.values.position, stops.length - 1);
@@ -99,7 +105,11 @@ export function TrapRoundScreen({ route }: ScreenPropsOf<'TrapRound'>): ReactNod
           form.update({ catchesByTrap: { ...catchesByTrap, [trap.id]: catches } })
         }
       />
-      <DayField label={t('common.date')} {...form.field('date')} />
+      <DayField
+        label={t('common.date')}
+        {...form.field('date')}
+        error={status === 'closed' ? t('closed.day', { year }) : undefined}
+      />
       {position > 0 && (
         <Button
           kind="plain"
@@ -109,24 +119,4 @@ export function TrapRoundScreen({ route }: ScreenPropsOf<'TrapRound'>): ReactNod
       )}
     </Screen>
   );
-}
-
-/** A second count of a trap on one day corrects the first. */
-function saveCount(
-  local: LocalData,
-  { id: trapId, farmId, threshold }: Trap,
-  { date, catchesByTrap }: Round,
-): void {
-  const count = catchesByTrap[trapId] ?? null;
-  if (count === null) return;
-
-  const sameDay = readTrapCounts(local.db, trapId, { until: date, limit: 1 }).find(
-    (earlier) => earlier.date === date,
-  );
-  saveRow(local, 'trap_counts', {
-    farmId,
-    id: sameDay?.id,
-    baseRevision: sameDay?.revision,
-    body: { trapId, date, count, threshold },
-  });
 }

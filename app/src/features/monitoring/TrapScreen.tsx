@@ -6,6 +6,8 @@ import {
 import type { TrapCount } from '@notebook/domain/monitoring/trap';
 import type { ReactNode } from 'react';
 
+import { useIsClosed } from '../../components/farms/useIsClosed';
+import { useLockingCampaign } from '../../components/farms/useLockingCampaign';
 import { GoneScreen } from '../../components/GoneScreen';
 import { useLocalData } from '../../database/localData';
 import { readTrapCounts } from '../../database/queries/traps';
@@ -15,6 +17,7 @@ import { joinParts } from '../../describe/recordWords';
 import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
+import { useToday } from '../../services/useToday';
 import { Button, IconButton } from '../../ui/Button';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
@@ -33,6 +36,7 @@ export function TrapScreen({ route, navigation }: ScreenPropsOf<'Trap'>): ReactN
   const trap = useRow('traps', trapId);
   const plot = useRow('plots', trap?.plotId);
   const counts = useLiveQuery(readTrapCounts, trapId);
+  const isTodayClosed = useIsClosed(trap?.farmId ?? '', useToday());
   if (trap === null) return <GoneScreen />;
 
   const place = { farmId: trap.farmId, trapId };
@@ -53,6 +57,7 @@ export function TrapScreen({ route, navigation }: ScreenPropsOf<'Trap'>): ReactN
           kind="main"
           icon="plus"
           label={t('monitoring.addCount')}
+          disabled={isTodayClosed}
           onPress={() => navigation.navigate('TrapRound', place)}
         />
       }
@@ -86,6 +91,7 @@ function CountRow({ reading }: { reading: Reading<TrapCount> }): ReactNode {
   const { confirm } = useOverlays();
   const attempt = useAttempt();
   const { count } = reading;
+  const isLocked = useLockingCampaign('trap_counts', count) !== null;
   const rate = catchesPerTrapAndDay([reading]);
   const catches = t('monitoring.catchCount', { count: count.count });
   const deletion = t('monitoring.deleteCount', { day: format.day(count.date) });
@@ -107,7 +113,14 @@ function CountRow({ reading }: { reading: Reading<TrapCount> }): ReactNode {
         format.day(count.date),
         rate ? t('monitoring.perDay', { rate: format.rounded(rate) }) : '',
       )}
-      end={<IconButton icon="delete-outline" label={deletion} onPress={askToDelete} />}
+      end={
+        <IconButton
+          icon="delete-outline"
+          label={deletion}
+          disabled={isLocked}
+          onPress={askToDelete}
+        />
+      }
     >
       <OverThresholdTag count={count} />
     </Row>

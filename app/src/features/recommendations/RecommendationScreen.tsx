@@ -6,6 +6,8 @@ import { longTextShape } from '@notebook/domain/values/text';
 import { type } from 'arktype';
 import { type ReactNode, useState } from 'react';
 
+import { useIsClosed } from '../../components/farms/useIsClosed';
+import { useLockingCampaign } from '../../components/farms/useLockingCampaign';
 import { useMembers } from '../../components/farms/useMembers';
 import { GoneScreen } from '../../components/GoneScreen';
 import { RecordRow } from '../../components/records/RecordRow';
@@ -23,6 +25,7 @@ import { recommendationFacts } from '../../describe/treatmentFacts';
 import { SheetForm } from '../../forms/SheetForm';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
+import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { Facts } from '../../ui/Facts';
@@ -44,6 +47,7 @@ export function RecommendationScreen({
   const plots = useFarmQuery(readPlots, farmId);
   const [lastTreatment] = useFarmQuery(readLatestRecords<'treatment'>, farmId, 'treatment', 1);
   const applied = useRow('records', treatmentIdOf(recommendationId));
+  const isTodayClosed = useIsClosed(farmId, useToday());
   if (recommendation === null) return <GoneScreen />;
 
   const isOpen = recommendation.state === 'open';
@@ -59,6 +63,7 @@ export function RecommendationScreen({
             kind="main"
             icon="check"
             label={t('recommendations.confirm')}
+            disabled={isTodayClosed}
             onPress={() => apply(false)}
           />
         )
@@ -78,7 +83,11 @@ export function RecommendationScreen({
       {isOpen && (
         <>
           <SideBySide>
-            <Button label={t('recommendations.adjust')} onPress={() => apply(true)} />
+            <Button
+              label={t('recommendations.adjust')}
+              disabled={isTodayClosed}
+              onPress={() => apply(true)}
+            />
             <DeclineButton recommendation={recommendation} />
           </SideBySide>
           <WithdrawButton recommendation={recommendation} />
@@ -131,6 +140,7 @@ function WithdrawButton({ recommendation }: { recommendation: Recommendation }):
   const { t } = useWords();
   const local = useLocalData();
   const { may } = useMembers(recommendation.farmId);
+  const isLocked = useLockingCampaign('recommendations', recommendation) !== null;
   const label = t('recommendations.withdraw');
   if (recommendation.authorId !== local.userId || !may('recommend')) return null;
 
@@ -139,6 +149,7 @@ function WithdrawButton({ recommendation }: { recommendation: Recommendation }):
       label={label}
       title={label}
       text={t('recommendations.withdrawText')}
+      disabled={isLocked}
       onDelete={() => deleteRow(local, 'recommendations', recommendation)}
     />
   );

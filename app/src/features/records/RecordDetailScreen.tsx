@@ -1,10 +1,10 @@
 import { plotsOf } from '@notebook/domain/records/envelope';
-import type { Grazing } from '@notebook/domain/records/grazing';
 import type { FieldRecord } from '@notebook/domain/records/record';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useIsClosed } from '../../components/farms/useIsClosed';
+import { useLockingCampaign } from '../../components/farms/useLockingCampaign';
 import { RecordFindings } from '../../components/findings/RecordFindings';
 import { GoneScreen } from '../../components/GoneScreen';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
@@ -17,12 +17,10 @@ import { TreatmentDetails } from '../../components/treatments/TreatmentDetails';
 import { useLocalData } from '../../database/localData';
 import { readNamesCitedBy } from '../../database/queries/farmNames';
 import { deleteWithPhotos } from '../../database/queries/photos';
-import { updateRow } from '../../database/saveRow';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { factsOfRecord } from '../../describe/factsOfRecord';
 import { namePlots } from '../../describe/plotWords';
 import { summaryOfRecord } from '../../describe/summaryOfRecord';
-import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
@@ -34,6 +32,7 @@ import { Notice } from '../../ui/Notice';
 import { recordLooks } from '../../ui/recordLooks';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import { GrazingExit } from './GrazingExit';
 
 export function RecordDetailScreen({ route }: ScreenPropsOf<'RecordDetail'>): ReactNode {
   const record = useRow('records', route.params.recordId);
@@ -48,7 +47,7 @@ function RecordDetail({ record }: { record: FieldRecord }): ReactNode {
   const local = useLocalData();
   const openForm = useOpenRecordForm();
   const names = useLiveQuery(readNamesCitedBy, { farmId, plotIds: record.plotIds });
-  const isClosed = useIsClosed(farmId, record.date);
+  const isLocked = useLockingCampaign('records', record) !== null;
   const isTodayClosed = useIsClosed(farmId, useToday());
   const summary = summaryOfRecord(record, words);
 
@@ -63,7 +62,7 @@ function RecordDetail({ record }: { record: FieldRecord }): ReactNode {
       <Button
         icon="pencil-outline"
         label={t('common.edit')}
-        disabled={isClosed}
+        disabled={isLocked}
         onPress={() => openForm(type, { farmId, recordId: id })}
       />
       <Button icon="repeat" label={t('records.repeat')} disabled={isTodayClosed} onPress={repeat} />
@@ -81,31 +80,23 @@ function RecordDetail({ record }: { record: FieldRecord }): ReactNode {
           <SyncMark state={record.syncState} />
         </Row>
       </RowGroup>
-      {isClosed && <Notice icon="lock-outline" text={t('campaigns.closedRow')} />}
+      {record.type === 'grazing' ? (
+        <GrazingExit grazing={record} />
+      ) : (
+        isLocked && <Notice icon="lock-outline" text={t('campaigns.closedRow')} />
+      )}
       <RowSyncNotice table="records" rowId={id} />
       <RecordFindings record={record} plots={names.plots} />
       {record.type === 'treatment' && <TreatmentDetails treatment={record} />}
-      {record.type === 'grazing' && !isClosed && <EndGrazingButton grazing={record} />}
       <Facts facts={factsOfRecord(record, words, names)} />
       <PhotoGallery farmId={farmId} subjectId={id} />
       <HistoryRow table="records" row={record} />
       <DeleteButton
         title={t('records.deleteTitle')}
         text={t('records.deleteText', { summary, day: format.day(record.date) })}
-        disabled={isClosed}
+        disabled={isLocked}
         onDelete={() => deleteWithPhotos(local, 'records', record)}
       />
     </Screen>
   );
-}
-
-function EndGrazingButton({ grazing }: { grazing: Grazing }): ReactNode {
-  const { t } = useWords();
-  const local = useLocalData();
-  const today = useToday();
-  const attempt = useAttempt();
-  if (grazing.endDate !== null || today < grazing.date) return null;
-
-  const end = () => attempt(() => updateRow(local, 'records', grazing, { endDate: today }));
-  return <Button icon="gate" label={t('records.endGrazing')} onPress={end} />;
 }

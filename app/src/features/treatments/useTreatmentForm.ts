@@ -4,9 +4,8 @@ import { type TreatmentBody, treatmentShape } from '@notebook/domain/records/tre
 
 import type { Assistant } from '../../assistant/useAssistant';
 import { useSigner } from '../../components/treatments/useSigner';
-import { type LocalData, useLocalData } from '../../database/localData';
-import { readRow } from '../../database/readRows';
-import { saveRow, updateRow } from '../../database/saveRow';
+import { useLocalData } from '../../database/localData';
+import { saveRow } from '../../database/saveRow';
 import { describeFinding } from '../../describe/findingWords';
 import { useCampaignGuard } from '../../forms/useCampaignGuard';
 import type { Draft } from '../../forms/useDraft';
@@ -14,6 +13,7 @@ import { type Form, useDraftForm } from '../../forms/useForm';
 import { useSaveRecord } from '../../forms/useSaveRecord';
 import { useWarnings } from '../../forms/useWarnings';
 import { useWords } from '../../i18n/useWords';
+import { markAnswered } from './markAnswered';
 import type { TreatmentDraft, TreatmentParameters } from './treatmentDraft';
 
 const bodyShape = treatmentShape.onUndeclaredKey('delete');
@@ -54,20 +54,4 @@ export function useTreatmentForm(
       markAnswered(local, parameters, id);
     },
   });
-}
-
-/** The incident or the recommendation that the treatment was made for. */
-function markAnswered(
-  local: LocalData,
-  { incidentId, recommendationId }: TreatmentParameters,
-  treatmentId: string,
-): void {
-  const incident = readRow(local.db, 'incidents', incidentId);
-  const recommendation = readRow(local.db, 'recommendations', recommendationId);
-
-  if (incident) {
-    const treatmentIds = [...incident.treatmentIds, treatmentId];
-    updateRow(local, 'incidents', incident, { status: 'treated', treatmentIds });
-  }
-  if (recommendation) updateRow(local, 'recommendations', recommendation, { state: 'applied' });
 }

@@ -3,7 +3,9 @@ const en = {
     'This would change campaign {{year}}, which is closed. Only the farm’s owner can reopen it.',
   day: 'Campaign {{year}} is closed. Choose a day outside it.',
   incidentCarriesOn:
-    'It was reported in campaign {{year}}, which is closed. You can still treat it or close it.',
+    'It was reported in campaign {{year}}, which is closed. Only its treatments and status can change.',
+  stayCarriesOn:
+    'Part of this stay is in campaign {{year}}, which is closed. Only the day they leave can change.',
   trap: 'Campaign {{year}} is closed and has counts of this trap. For another plot or pest, take it down and add a new one.',
 };
 
@@ -12,7 +14,9 @@ const es: typeof en = {
     'Esto cambiaría la campaña {{year}}, que está cerrada. Solo el titular de la explotación puede reabrirla.',
   day: 'La campaña {{year}} está cerrada. Elige un día fuera de ella.',
   incidentCarriesOn:
-    'Se anotó en la campaña {{year}}, que está cerrada. Aún puedes tratarla o cerrarla.',
+    'Se anotó en la campaña {{year}}, que está cerrada. Solo pueden cambiar sus tratamientos y su estado.',
+  stayCarriesOn:
+    'Parte de esta estancia es de la campaña {{year}}, que está cerrada. Solo se puede cambiar la salida.',
   trap: 'La campaña {{year}} está cerrada y tiene conteos de esta trampa. Para otra parcela o plaga, retírala y añade una nueva.',
 };
 
