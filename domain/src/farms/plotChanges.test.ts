@@ -1,6 +1,12 @@
 import { aCampaign, aPlot } from '../../../test/support/builders';
 import { plotShape } from './plot';
-import { changePlotFrom, correctPlot, startPlanting, takeBackChange } from './plotChanges';
+import {
+  changePlotFrom,
+  correctPlot,
+  moveChange,
+  startPlanting,
+  takeBackChange,
+} from './plotChanges';
 import { isHeldIn, stateOn, statesOf } from './plotStates';
 
 const closed2026 = aCampaign({ year: 2026, status: 'closed' });
@@ -83,4 +89,64 @@ test('a plot that is given up was still held in the years before', () => {
     true,
     false,
   ]);
+});
+
+test('a crop entered late takes over a variety that was filled in for the crop before', () => {
+  const named = correctPlot(wheat, '2027-06-01', { variety: 'Artur Nick' }, [closed2026]);
+  const plot = startPlanting(named, '2026-11-10', { crop: 'barley', variety: 'Planet' }, []);
+
+  expect(overTheYears(plot, 'variety')).toEqual(['', 'Planet', 'Planet']);
+});
+
+test('a removed planting takes its variety with it', () => {
+  const named = changePlotFrom(rotated, '2028-01-01', { variety: 'Planet' }, []);
+
+  expect(takeBackChange(named, '2027-11-10', [])).toEqual(wheat);
+});
+
+test('a crop from before the first one’s known sowing ends at that sowing', () => {
+  const sown = { ...wheat, firstPlantedOn: '2026-11-10' };
+  const plot = startPlanting(sown, '2026-04-01', { crop: 'sunflower' }, []);
+
+  expect(plot).toMatchObject({
+    firstPlantedOn: '2026-04-01',
+    plantings: [
+      { crop: 'sunflower' },
+      { crop: 'soft-wheat', from: '2026-11-10', continues: false },
+    ],
+  });
+});
+
+test('a moved planting keeps its number, and the change that it passes keeps its day', () => {
+  const shrunk = changePlotFrom(rotated, '2027-10-15', { areaHa: '2' }, []);
+  const plot = moveChange(shrunk, '2027-11-10', '2027-10-01', []);
+
+  expect(statesOf(plot)).toMatchObject([
+    { facts: { crop: 'soft-wheat', areaHa: '2.5' } },
+    { from: '2027-10-01', number: 1, facts: { crop: 'barley', areaHa: '2.5' } },
+    { from: '2027-10-15', number: 2, facts: { crop: 'barley', areaHa: '2' } },
+  ]);
+});
+
+test('a moved change still ends where it was undone', () => {
+  const larger = changePlotFrom(wheat, '2027-07-01', { areaHa: '3' }, []);
+  const undone = changePlotFrom(larger, '2028-01-01', { areaHa: '2.5' }, []);
+  const plot = moveChange(undone, '2027-07-01', '2027-03-01', []);
+
+  expect(overTheYears(plot, 'areaHa')).toEqual(['2.5', '3', '2.5']);
+});
+
+test('a change that is moved to the day of a sowing joins it', () => {
+  const shrunk = changePlotFrom(rotated, '2027-10-15', { areaHa: '2' }, []);
+
+  expect(moveChange(shrunk, '2027-10-15', '2027-11-10', [])).toEqual(
+    startPlanting(wheat, '2027-11-10', { crop: 'barley', areaHa: '2' }, []),
+  );
+});
+
+test('a planting that is moved earlier does not get the variety of the crop before', () => {
+  const named = changePlotFrom(rotated, '2027-01-01', { variety: 'Artur Nick' }, []);
+  const plot = moveChange(named, '2027-11-10', '2026-11-10', []);
+
+  expect(overTheYears(plot, 'variety')).toEqual(['', '', '']);
 });

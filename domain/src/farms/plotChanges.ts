@@ -5,6 +5,7 @@ import type { Period } from '../values/period';
 import { pick } from '../values/pick';
 import { heldSinceOf, type PlotBody } from './plot';
 import {
+  cropFacts,
   factNames,
   lastingFacts,
   type PlotFacts,
@@ -33,8 +34,17 @@ export function correctPlot<Edited extends PlotBody>(
   changes: PlotChanges,
   closed: Period[],
 ): Edited {
-  const lastClosedDay = latestDay(closed.map(({ end }) => end).filter((end) => end < day));
-  const bounds = [lastClosedDay && addDays(lastClosedDay, 1), nextClosedDay(closed, day)];
+  return withTidyStates(plot, spread(statesOf(plot), day, changes, boundsOf(closed, day)), closed);
+}
+
+/** The same for the planting or dated change that holds on the day, leaving what came before it. */
+export function correctChange<Edited extends PlotBody>(
+  plot: Edited,
+  day: Day,
+  changes: PlotChanges,
+  closed: Period[],
+): Edited {
+  const bounds = [...boundsOf(closed, day), lastChangeOn(plot, day)];
   return withTidyStates(plot, spread(statesOf(plot), day, changes, bounds), closed);
 }
 
@@ -56,11 +66,14 @@ export function startPlanting<Edited extends PlotBody>(
   changes: PlotChanges,
   closed: Period[],
 ): Edited {
-  const states = splitAt(statesOf(plot), day).map((state, index) =>
-    index > 0 && state.from === day ? { ...state, continues: false } : state,
-  );
-  const held = day < heldSinceOf(plot) ? { ...plot, heldSince: day } : plot;
-  return withTidyStates(held, spread(states, day, changes, [day]), closed);
+  const { firstPlantedOn } = plot;
+  const isFirst = firstPlantedOn !== null && day <= firstPlantedOn;
+  // Before the first crop's known sowing, it is that crop which needs an entry of its own.
+  const sown =
+    day === firstPlantedOn ? statesOf(plot) : sowOn(plot, isFirst ? firstPlantedOn : day);
+  const states = withOneCrop(spread(sown, day, changes, isFirst ? [] : [day]), day);
+  const dated = isFirst ? { ...plot, firstPlantedOn: day } : plot;
+  return withTidyStates(heldBy(dated, day), states, closed);
 }
 
 /** Takes back the planting or the dated change that starts on a day. What came before it goes on. */
@@ -73,7 +86,79 @@ export function takeBackChange<Edited extends PlotBody>(
     index > 0 && state.from === day ? { ...state, continues: true } : state,
   );
   const { facts } = stateOn(plot, addDays(day, -1));
-  return withTidyStates(plot, spread(states, day, facts, [day]), closed);
+  const undone = spread(states, day, facts, [day]);
+  const wasSown = lastChangeOn(plot, day) === day && !stateOn(plot, day).continues;
+  return withTidyStates(plot, wasSown ? withOneCrop(undone, day) : undone, closed);
+}
+
+/** Gives another day to the planting or the dated change that starts on one. The others keep theirs. */
+export function moveChange<Edited extends PlotBody>(
+  plot: Edited,
+  day: Day,
+  newDay: Day,
+  closed: Period[],
+): Edited {
+  const isPassed = (from: Day) => from !== day && from > day !== from > newDay;
+  const steps = statesOf(plot)
+    .slice(1)
+    .map((state) => {
+      const { from, continues, facts } = state;
+      const changed = changesBetween(stateOn(plot, addDays(from, -1)).facts, facts);
+      // A change that has come under another planting says nothing about that crop.
+      const namesCrop = (name: keyof PlotFacts) =>
+        !continues || (name in changed && (stateOn(plot, day).continues || !isPassed(from)));
+      const own = factNames.filter((name) =>
+        cropFacts.includes(name) ? namesCrop(name) : name in changed,
+      );
+      return { ...state, from: from === day ? newDay : from, facts: pick(facts, own) };
+    })
+    .sort(
+      (one, other) =>
+        one.from.localeCompare(other.from) || Number(one.continues) - Number(other.continues),
+    );
+
+  let last = stateOn(plot, plot.plantings[0].from);
+  const earlier: PlotState[] = [];
+  for (const step of steps) {
+    const joinsLast = earlier.length > 0 && last.from === step.from;
+    if (!joinsLast) earlier.push(last);
+    last = { ...(joinsLast ? last : step), facts: { ...last.facts, ...step.facts } };
+  }
+  const held = stateOn(plot, day).continues ? plot : heldBy(plot, newDay);
+  return withTidyStates(held, [...earlier, last], closed);
+}
+
+/** When the planting or dated change that holds on a day began. Null for the plot's first state. */
+export function lastChangeOn({ plantings: [, ...later] }: PlotBody, day: Day): Day | null {
+  return later.findLast(({ from }) => from <= day)?.from ?? null;
+}
+
+/** A farm that sowed a plot on a day had it by then. */
+function heldBy<Held extends PlotBody>(plot: Held, day: Day): Held {
+  return day < heldSinceOf(plot) ? { ...plot, heldSince: day } : plot;
+}
+
+function sowOn(plot: PlotBody, day: Day): PlotState[] {
+  return splitAt(statesOf(plot), day).map((state, index) =>
+    index > 0 && state.from === day ? { ...state, continues: false } : state,
+  );
+}
+
+/** The day's crop goes on until the next sowing, over any correction that was made to another. */
+function withOneCrop(states: PlotState[], day: Day): PlotState[] {
+  const at = indexOn(states, day);
+  const next = states.findIndex(({ continues }, index) => index > at && !continues);
+  return states.map((state, index) =>
+    index > at && (next === -1 || index < next)
+      ? { ...state, facts: { ...state.facts, ...pick((states[at] ?? state).facts, cropFacts) } }
+      : state,
+  );
+}
+
+/** Where the open days around a day start, and where they are over. */
+function boundsOf(closed: Period[], day: Day): (Day | null)[] {
+  const lastClosedDay = latestDay(closed.map(({ end }) => end).filter((end) => end < day));
+  return [lastClosedDay && addDays(lastClosedDay, 1), nextClosedDay(closed, day)];
 }
 
 function nextClosedDay(closed: Period[], day: Day): Day | null {

@@ -28,6 +28,9 @@ export const factNames: (keyof PlotFacts)[] = [...plantingFields, ...landFields]
 /** The facts that stay with the land when its crop changes. */
 export const lastingFacts: (keyof PlotFacts)[] = [...landFields, 'areaHa', 'organic'];
 
+/** The facts that say which crop it is. Only a planting changes them: anything else corrects them. */
+export const cropFacts: (keyof PlotFacts)[] = ['crop', 'otherCropName', 'variety', 'cycleDay'];
+
 export function statesOf(plot: PlotBody): PlotState[] {
   return plot.plantings.map((entry) => stateOf(plot, entry));
 }

@@ -20,7 +20,11 @@ const monthsSownEarly = 3;
 /** A plan is written ahead of the crop that it is for. */
 const monthsPlannedAhead = { ofSowing: 3, ofNewYear: 2 };
 
-export function cycleDayOf({ crop, cover, cycleDay }: Omit<Planting, 'from'>): string {
+export function cycleDayOf({
+  crop,
+  cover,
+  cycleDay,
+}: Pick<Planting, 'crop' | 'cover' | 'cycleDay'>): string {
   return cycleDay ?? usualCycleDay(crop, { isInGreenhouse: cover === 'greenhouse' });
 }
 
