@@ -1,5 +1,6 @@
 import type { RecordType } from '@notebook/domain/records/record';
 import type { TableName } from '@notebook/domain/rows/tables';
+import type { Day } from '@notebook/domain/values/day';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export const tutorialIds = [
@@ -53,9 +54,14 @@ export type Routes = {
 
   PlotList: InCampaign;
   PlotPage: InFarm & { plotId: string; campaignId?: string };
-  PlotForm: InFarm & { plotId?: string; details?: boolean };
-  ChangeCrop: InFarm & { plotId: string };
-  PlotImport: InFarm;
+  /** A new plot, like an imported one, starts in `campaignId`, or else in today's campaign. */
+  PlotForm: InFarm & { plotId?: string; campaignId?: string; details?: boolean };
+  /** `plotId` is the plot that starts ticked. */
+  ChangeCrop: InFarm & { plotId?: string };
+  PlotHistory: InFarm & { plotId: string };
+  /** The planting or dated change that holds on `day`. */
+  PlotEntryForm: InFarm & { plotId: string; day: Day };
+  PlotImport: InFarm & { campaignId?: string };
 
   CampaignList: InCampaign;
   CampaignForm: InFarm & { campaignId?: string };

@@ -22,7 +22,7 @@ export function PlotsStep({
   const { t } = useWords();
   const { db } = useLocalData();
   const { values, around, draft } = assistant;
-  const plots = usePlotChoices(farmId, values.plotIds);
+  const plots = usePlotChoices(farmId, values.date, values.plotIds);
   const [wasRefused, setRefused] = useState(false);
   const mixedCrops = differentCrops(around);
 

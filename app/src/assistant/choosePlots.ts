@@ -44,7 +44,7 @@ export function startOnPlots(
   mix: MixDraft,
   given?: string[],
 ): MixDraft {
-  const plotIds = startingPlotIds(db, farmId, given);
+  const plotIds = startingPlotIds(db, farmId, mix.date, given);
   if (plotIds.length === 0) return mix;
   return { ...mix, ...choosePlots(db, farmId, mix, plotIds), trail: [stepAfterPlots(mix)] };
 }

@@ -1,8 +1,6 @@
-import { lastPlanting } from '@notebook/domain/farms/plantings';
 import { type ByTable, forTable, type TableBody } from '@notebook/domain/rows/forTable';
 
 import type { Words } from '../i18n/useWords';
-import { describePlanting } from './plotWords';
 import { joinParts } from './recordWords';
 import { summaryOfRecord } from './summaryOfRecord';
 import { treatmentSummary } from './treatmentWords';
@@ -15,7 +13,7 @@ function headline(title: string, ...details: string[]): Headline {
 
 const headlines: ByTable<Headline, [Words]> = {
   farms: ({ name }, { t }) => headline(name, t('farms.details')),
-  plots: (plot, words) => headline(plot.name, describePlanting(lastPlanting(plot), words)),
+  plots: ({ name }, { t }) => headline(name, t('terms.plot')),
   campaigns: ({ year }, { t }) => headline(t('campaigns.named', { year })),
   people: ({ name }, { t }) => headline(name, t('crew.person')),
   machines: ({ name }, { t }) => headline(name, t('terms.machine')),

@@ -1,5 +1,7 @@
 import { plantingName } from '@notebook/domain/crops/crops';
-import type { Planting, Plot } from '@notebook/domain/farms/plot';
+import { type Planting, plantingOn, type Plot, type PlotBody } from '@notebook/domain/farms/plot';
+import { statesIn } from '@notebook/domain/farms/plotStates';
+import type { Period } from '@notebook/domain/values/period';
 
 import type { Words } from '../i18n/useWords';
 import { joinParts } from './recordWords';
@@ -9,6 +11,16 @@ const mostNamesInALine = 3;
 /** "Trigo blando · 2,5 ha" */
 export function describePlanting(planting: Planting, { language, format }: Words): string {
   return `${plantingName(planting, language)} · ${format.rounded(planting.areaHa, 'ha')}`;
+}
+
+/** "Trigo blando, Cebada · 2,5 ha": each crop of the period, and the area at its end. */
+export function describePlotIn(
+  plot: PlotBody,
+  period: Period,
+  { language, format }: Words,
+): string {
+  const crops = new Set(statesIn(plot, period).map(({ facts }) => plantingName(facts, language)));
+  return `${[...crops].join(', ')} · ${format.rounded(plantingOn(plot, period.end).areaHa, 'ha')}`;
 }
 
 /** The plots' names, or how many there are when the names would not fit a line. */

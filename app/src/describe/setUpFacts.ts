@@ -3,11 +3,13 @@ import type { CampaignBody } from '@notebook/domain/farms/campaign';
 import type { FarmBody } from '@notebook/domain/farms/farm';
 import type { MachineBody } from '@notebook/domain/farms/machine';
 import type { PersonBody } from '@notebook/domain/farms/person';
-import type { PlotBody } from '@notebook/domain/farms/plot';
+import { heldSinceOf, type PlotBody } from '@notebook/domain/farms/plot';
+import { historyOfPlot } from '@notebook/domain/farms/plotHistory';
+import { stateOn } from '@notebook/domain/farms/plotStates';
 
 import type { Words } from '../i18n/useWords';
 import type { Fact } from '../ui/Facts';
-import { describeGrowing, describePlanting } from './plotWords';
+import { describeEntry, describePlotFacts } from './plotChangeWords';
 import { describeAmount, fact, joinParts, yesOrNo } from './recordWords';
 
 // The rows that a farm is set up with, field by field.
@@ -33,26 +35,23 @@ export function farmFacts(farm: FarmBody, { t }: Words): Fact[] {
   ];
 }
 
+/** The plot as it first was, and then all that has changed since. */
 export function plotFacts(plot: PlotBody, words: Words): Fact[] {
   const { t, format } = words;
-  const texts = ['name', 'cadastralRef', 'sigpacRef', 'landUse'] as const;
-  const plantings = plot.plantings.map((planting) =>
-    joinParts(
-      format.day(planting.from),
-      describePlanting(planting, words),
-      describeGrowing(planting, words),
-    ),
-  );
+  const { facts } = stateOn(plot, plot.plantings[0].from);
+  const later = historyOfPlot(plot)
+    .slice(1)
+    .map((entry) => {
+      const { title, details } = describeEntry(entry, words);
+      return joinParts(format.day(entry.from), title, ...details);
+    });
 
   return [
-    ...texts.map((field) => fact(t(`plots.${field}`), plot[field])),
-    fact(t('terms.crop'), plantings.join('\n')),
-    fact(t('plots.sigpacArea'), describeAmount(plot.sigpacAreaHa, 'ha', words)),
-    fact(t('plots.nitrateZone'), yesOrNo(plot.nitrateZone, words)),
-    fact(t('plots.protectedZone'), t(`plots.protectedZones.${plot.protectedZone}`)),
-    fact(t('plots.waterPoint'), t(`plots.waterPoints.${plot.waterPoint}`)),
-    fact(t('plots.waterPointDistance'), describeAmount(plot.waterPointDistanceM, 'm', words)),
-    fact(t('plots.archived'), yesOrNo(plot.archived, words)),
+    fact(t('plots.name'), plot.name),
+    ...describePlotFacts(facts, words),
+    fact(t('plots.plantedOn'), plot.firstPlantedOn && format.day(plot.firstPlantedOn)),
+    fact(t('plots.heldSince'), format.day(heldSinceOf(plot))),
+    fact(t('plotHistory.title'), later.join('\n')),
   ];
 }
 

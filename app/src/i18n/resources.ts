@@ -18,6 +18,7 @@ import { messages } from './words/messages';
 import { monitoring } from './words/monitoring';
 import { occasional } from './words/occasional';
 import { photos } from './words/photos';
+import { plotHistory } from './words/plotHistory';
 import { plotImport } from './words/plotImport';
 import { plotPage } from './words/plotPage';
 import { plots } from './words/plots';
@@ -51,6 +52,7 @@ const subjects = {
   messages,
   monitoring,
   photos,
+  plotHistory,
   plotImport,
   plotPage,
   plots,

@@ -44,7 +44,7 @@ function Overview({ farmId, campaign }: Props): ReactNode {
       <UnfinishedDrafts farmId={farmId} />
       <OpenRecommendations farmId={farmId} />
       <TrapNotices farmId={farmId} />
-      <PlotStrip {...place} />
+      <PlotStrip campaign={campaign} />
       <Shortcuts
         actions={[
           {

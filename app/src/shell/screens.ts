@@ -29,7 +29,9 @@ import { NotebookCheckScreen } from '../features/notebook-check/NotebookCheckScr
 import { PlotImportScreen } from '../features/plot-import/PlotImportScreen';
 import { PlotPageScreen } from '../features/plot-page/PlotPageScreen';
 import { ChangeCropScreen } from '../features/plots/ChangeCropScreen';
+import { PlotEntryFormScreen } from '../features/plots/PlotEntryFormScreen';
 import { PlotFormScreen } from '../features/plots/PlotFormScreen';
+import { PlotHistoryScreen } from '../features/plots/PlotHistoryScreen';
 import { PlotListScreen } from '../features/plots/PlotListScreen';
 import { RecommendationScreen } from '../features/recommendations/RecommendationScreen';
 import { RecommendationsScreen } from '../features/recommendations/RecommendationsScreen';
@@ -71,6 +73,8 @@ export const screens: Screens = {
   PlotPage: PlotPageScreen,
   PlotForm: PlotFormScreen,
   ChangeCrop: ChangeCropScreen,
+  PlotHistory: PlotHistoryScreen,
+  PlotEntryForm: PlotEntryFormScreen,
   PlotImport: PlotImportScreen,
 
   CampaignList: CampaignListScreen,

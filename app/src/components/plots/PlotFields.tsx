@@ -1,4 +1,4 @@
-import { areaOn, plantingOn, type Plot } from '@notebook/domain/farms/plot';
+import { areaOn, landOn, plantingOn, type Plot } from '@notebook/domain/farms/plot';
 import type { Day } from '@notebook/domain/values/day';
 import { type ReactNode, useState } from 'react';
 
@@ -19,10 +19,10 @@ const mostAsChips = 6;
 
 type Place = { farmId: string; day: Day };
 
-/** A farm's plots to choose from. An archived one shows only on a row that already cites it. */
-export function usePlotChoices(farmId: string, chosenIds: (string | null)[]): Plot[] {
+/** A farm's plots to choose from. One archived on the day shows only on a row that already cites it. */
+export function usePlotChoices(farmId: string, day: Day, chosenIds: (string | null)[]): Plot[] {
   return useFarmQuery(readPlots, farmId).filter(
-    (plot) => !plot.archived || chosenIds.includes(plot.id),
+    (plot) => !landOn(plot, day).archived || chosenIds.includes(plot.id),
   );
 }
 
@@ -33,7 +33,7 @@ export function PlotsField({
 }: Omit<FieldProps<string[]>, 'label'> & Place): ReactNode {
   const words = useWords();
   const [isOpen, setOpen] = useState(false);
-  const plots = usePlotChoices(farmId, field.value);
+  const plots = usePlotChoices(farmId, day, field.value);
   const chosen = plots.filter((plot) => field.value.includes(plot.id));
   const label = words.t('terms.plots');
 
@@ -75,7 +75,7 @@ export function PlotField({
   ...field
 }: Omit<PickProps<string>, 'label'> & Place): ReactNode {
   const words = useWords();
-  const options = usePlotChoices(farmId, [field.value]).map((plot) => ({
+  const options = usePlotChoices(farmId, day, [field.value]).map((plot) => ({
     value: plot.id,
     label: plot.name,
     detail: describePlanting(plantingOn(plot, day), words),

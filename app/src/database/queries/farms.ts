@@ -2,11 +2,12 @@ import type { Farm } from '@notebook/domain/farms/farm';
 import type { Machine } from '@notebook/domain/farms/machine';
 import type { Member } from '@notebook/domain/farms/member';
 import type { Person } from '@notebook/domain/farms/person';
-import type { Plot } from '@notebook/domain/farms/plot';
+import { landOn, type Plot } from '@notebook/domain/farms/plot';
 import type { FarmNotebook } from '@notebook/domain/notebook/farmNotebook';
 import { plotIdsIn } from '@notebook/domain/records/envelope';
+import type { Day } from '@notebook/domain/values/day';
 import { byName } from '@notebook/domain/values/text';
-import { and, desc, eq, not } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { bodyField } from '../bodyField';
@@ -30,8 +31,9 @@ export function readCitedPlots(db: Database, citing: { plotIds: string[] }[]): P
   return readRows(db, 'plots', plotIdsIn(citing)).sort(byName);
 }
 
-export function readActivePlots(db: Database, farmId: string): Plot[] {
-  return readPlots(db, farmId).filter((plot) => !plot.archived);
+/** Those that are not archived on the day. One that was added later is among them, for work entered late. */
+export function readActivePlots(db: Database, farmId: string, day: Day): Plot[] {
+  return readPlots(db, farmId).filter((plot) => !landOn(plot, day).archived);
 }
 
 export function readPeople(db: Database, farmId: string): Person[] {
@@ -89,18 +91,4 @@ export function readPlotNames(db: Database, plotIds: string[]): Pick<Plot, 'id' 
     .where(isAmong(plots.id, plotIds))
     .all()
     .sort(byName);
-}
-
-/** The first few of a large farm's plots in use: those that lead, then the others by name. */
-export function readFirstPlots(
-  db: Database,
-  farmId: string,
-  { leadingIds, limit }: { leadingIds: string[]; limit: number },
-): Plot[] {
-  const leads = (plot: Plot) => Number(leadingIds.includes(plot.id));
-  return selectRows(db, 'plots', {
-    where: and(eq(plots.farmId, farmId), not(bodyField(plots, 'archived'))),
-    orderBy: [desc(isAmong(plots.id, leadingIds)), bodyField(plots, 'name')],
-    limit,
-  }).sort((one, other) => leads(other) - leads(one) || byName(one, other));
 }

@@ -87,7 +87,7 @@ function startIncident(
   today: Day,
   words: Words,
 ): Values {
-  const [plotId = null] = startingPlotIds(db, farmId);
+  const [plotId = null] = startingPlotIds(db, farmId, today);
   const blank: Values = {
     date: today,
     plotId,

@@ -26,7 +26,7 @@ export function TrapFormScreen({ route }: ScreenPropsOf<'TrapForm'>): ReactNode 
   const local = useLocalData();
   const trap = useRow('traps', trapId);
   const others = useFarmQuery(readTraps, farmId);
-  const [plotId = ''] = useFarmQuery(startingPlotIds, farmId);
+  const [plotId = ''] = useFarmQuery(startingPlotIds, farmId, useToday());
   // Traps are hung in sets, for one pest.
   const { pest = '', threshold = null } = others.at(-1) ?? {};
 

@@ -6,11 +6,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { CropField } from '../../components/crops/CropField';
-import { useCampaign } from '../../components/farms/useCampaign';
-import { useLocalData } from '../../database/localData';
+import { useAddPlots } from '../../components/plots/useAddPlots';
 import { readPlots } from '../../database/queries/farms';
-import { saveRow } from '../../database/saveRow';
-import { inTransaction } from '../../database/transaction';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
 import { useSaveOnce } from '../../forms/useSaveOnce';
@@ -26,17 +23,16 @@ import { Text } from '../../ui/Text';
 import { ImportProblems } from './ImportProblems';
 import { findFreshPlots, plotFrom } from './listedPlots';
 
-type Props = { farmId: string; list: PlotList; onAnother(): void };
+type Props = { farmId: string; campaignId?: string; list: PlotList; onAnother(): void };
 
 /** The plots that the list gives one word for. */
 type CropGroup = { cropText: string; crop: string | null; count: number };
 
-export function ImportPreview({ farmId, list, onAnother }: Props): ReactNode {
+export function ImportPreview({ farmId, campaignId, list, onAnother }: Props): ReactNode {
   const { t, format, language } = useWords();
   const navigation = useNavigation();
-  const local = useLocalData();
   const saveOnce = useSaveOnce();
-  const { start } = useCampaign(farmId);
+  const addPlots = useAddPlots(farmId, campaignId);
   const [chosenCrops, setChosenCrops] = useState(new Map<string, string>());
 
   const listed = list.plots.map((plot) => ({
@@ -55,9 +51,7 @@ export function ImportPreview({ farmId, list, onAnother }: Props): ReactNode {
   const knownCount = listed.length - fresh.length;
 
   function save(): boolean {
-    inTransaction(local.db, () =>
-      fresh.forEach((plot) => saveRow(local, 'plots', { farmId, body: plotFrom(plot, start) })),
-    );
+    addPlots(fresh.map(plotFrom));
     navigation.goBack();
     return true;
   }

@@ -51,8 +51,7 @@ export function PlotImportScreen({ route }: ScreenPropsOf<'PlotImport'>): ReactN
     },
   });
 
-  if (list?.plots.length)
-    return <ImportPreview farmId={route.params.farmId} list={list} onAnother={reset} />;
+  if (list?.plots.length) return <ImportPreview {...route.params} list={list} onAnother={reset} />;
 
   const isTooLarge = error instanceof ApiError && error.code === 'too-large';
   const footer = (

@@ -1,57 +1,123 @@
-import { plantingName } from '@notebook/domain/crops/crops';
-import { lastPlanting } from '@notebook/domain/farms/plantings';
-import { type Planting, plantingShape, type Plot } from '@notebook/domain/farms/plot';
-import { startPlanting } from '@notebook/domain/farms/plotChanges';
-import type { ReactNode } from 'react';
+import { plantedOn, plantingOn, plantingShape } from '@notebook/domain/farms/plot';
+import { changesBetween } from '@notebook/domain/farms/plotChanges';
+import { stateOn } from '@notebook/domain/farms/plotStates';
+import { plotIdsShape } from '@notebook/domain/records/envelope';
+import { pick } from '@notebook/domain/values/pick';
+import { type } from 'arktype';
+import { type ReactNode, useState } from 'react';
 
-import { GoneScreen } from '../../components/GoneScreen';
+import { PlotsField } from '../../components/plots/PlotFields';
 import { useLocalData } from '../../database/localData';
-import { updateRow } from '../../database/saveRow';
-import { useRow } from '../../database/useLiveQuery';
+import type { AgreedPlotsEdit } from '../../database/plots/savePlots';
+import { readCitedPlots } from '../../database/queries/farms';
+import { useLiveQuery } from '../../database/useLiveQuery';
+import { namePlots } from '../../describe/plotWords';
 import { FormScreen } from '../../forms/FormScreen';
-import { useCampaignGuard } from '../../forms/useCampaignGuard';
-import { useForm } from '../../forms/useForm';
+import { startingPlotIds } from '../../forms/startingPlotIds';
+import { useDraft } from '../../forms/useDraft';
+import { useDraftForm } from '../../forms/useForm';
 import type { ValuesOf } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
 import { DayField } from '../../ui/fields/DayField';
-import { Notice } from '../../ui/Notice';
-import { PlantingFields } from './PlantingFields';
+import { TextField } from '../../ui/fields/TextField';
+import { useOverlays } from '../../ui/Overlays';
+import { CropOrOther, PlantingFields } from './PlantingFields';
+import { blankFacts } from './plotFacts';
+import { usePlotEditing } from './usePlotEditing';
+
+/** What each plot keeps through a rotation. With only one plot ticked, the form can change them too. */
+const keptFacts = ['areaHa', 'irrigated', 'irrigationSystem', 'organic', 'cover'] as const;
+const sharedFacts = ['crop', 'otherCropName', 'variety'] as const;
+
+const oneShape = plantingShape.omit('cycleDay').merge({ plotIds: plotIdsShape });
+const manyShape = oneShape.omit(...keptFacts);
+
+type Shown = ValuesOf<typeof oneShape.infer>;
+
+/** A kept fact is undefined until it is typed, and meanwhile is the plot's own on the day. */
+type Values = typeof manyShape.infer & Partial<Shown>;
 
 export function ChangeCropScreen({ route }: ScreenPropsOf<'ChangeCrop'>): ReactNode {
-  const plot = useRow('plots', route.params.plotId);
-  return plot ? <NextPlantingForm plot={plot} /> : <GoneScreen />;
-}
+  const { farmId, plotId } = route.params;
+  const words = useWords();
+  const { t } = words;
+  const { db } = useLocalData();
+  const { confirm } = useOverlays();
+  const editing = usePlotEditing();
+  const today = useToday();
 
-function NextPlantingForm({ plot }: { plot: Plot }): ReactNode {
-  const { t, format, language } = useWords();
-  const local = useLocalData();
-  const mayBeSavedOn = useCampaignGuard(plot.farmId);
-  const present = lastPlanting(plot);
-
-  const form = useForm<ValuesOf<Planting>, Planting>({
+  const [firstIds] = useState(() =>
+    startingPlotIds(db, farmId, today, plotId ? [plotId] : undefined),
+  );
+  const draft = useDraft<Values>({
     title: t('plots.changeCrop'),
-    farmId: plot.farmId,
-    initial: { ...present, from: useToday(), crop: '', otherCropName: '', variety: '' },
-    shape: plantingShape,
-    check: ({ from }) =>
-      from > present.from
-        ? {}
-        : { from: t('plots.mustStartAfter', { day: format.day(present.from) }) },
-    ask: async (planting) => ((await mayBeSavedOn(planting.from)) ? planting : null),
-    save: (planting) =>
-      updateRow(local, 'plots', plot, startPlanting(plot, planting.from, planting, [])),
+    farmId,
+    initial: { plotIds: firstIds, from: today, crop: '', otherCropName: '', variety: '' },
   });
+  const { plotIds, from } = draft.values;
+  const plots = useLiveQuery(readCitedPlots, [{ plotIds }]);
+  const [only] = plots.length === 1 ? plots : [];
+
+  async function mayReplace(): Promise<boolean> {
+    const taken = plots.filter((plot) => plantedOn(plot, from) === from);
+    if (taken.length === 0) return true;
+    return confirm({
+      title: t('plots.replaceTitle'),
+      text: t('plots.replaceText', { plots: namePlots(taken, words) }),
+      agreeLabel: t('plots.replace'),
+    });
+  }
+
+  const form = useDraftForm<Shown, AgreedPlotsEdit>(
+    { ...draft, values: withKeptFacts(draft.values, only ? plantingOn(only, from) : blankFacts) },
+    {
+      shape(values) {
+        const parsed = (only ? oneShape : manyShape)({
+          ...values,
+          plotIds: plots.map(({ id }) => id),
+        });
+        if (parsed instanceof type.errors) return parsed;
+
+        const own = only && changesBetween(stateOn(only, from).facts, parsed);
+        const changes = { ...own, ...pick(parsed, sharedFacts) };
+        return { farmId, plotIds: parsed.plotIds, edit: { kind: 'planting', from, changes } };
+      },
+      ask: async (request) => ((await mayReplace()) ? editing.agreeOn(request) : null),
+      save: (agreed) => editing.save(agreed),
+    },
+  );
+
+  function choosePlots(chosen: string[]): void {
+    form.update({
+      plotIds: chosen,
+      ...Object.fromEntries(keptFacts.map((name) => [name, undefined])),
+    });
+  }
 
   return (
     <FormScreen form={form}>
-      <Notice
-        title={plot.name}
-        text={t('plots.changeCropText', { crop: plantingName(present, language) })}
+      <PlotsField farmId={farmId} day={from} {...form.field('plotIds')} onChange={choosePlots} />
+      <DayField
+        label={t('plots.plantedFrom')}
+        hint={t('plots.plantedFromHint')}
+        {...form.field('from')}
       />
-      <DayField label={t('plots.plantedFrom')} {...form.field('from')} />
-      <PlantingFields farmId={plot.farmId} field={form.field} />
+      {only ? (
+        <PlantingFields farmId={farmId} field={form.field} />
+      ) : (
+        <>
+          <CropOrOther farmId={farmId} field={form.field} cropHint={t('plots.eachKeepsItsOwn')} />
+          <TextField label={t('plots.variety')} {...form.field('variety')} />
+        </>
+      )}
+      {editing.sheet}
     </FormScreen>
   );
+}
+
+function withKeptFacts(values: Values, planting: Pick<Shown, (typeof keptFacts)[number]>): Shown {
+  const untyped = keptFacts.filter((name) => values[name] === undefined);
+  return { ...values, ...pick(planting, untyped) };
 }

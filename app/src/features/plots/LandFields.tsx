@@ -1,5 +1,5 @@
 import { landUses } from '@notebook/domain/codes/landUses';
-import { type PlotBody, protectedZoneExtents, waterPointPlaces } from '@notebook/domain/farms/plot';
+import { type Land, protectedZoneExtents, waterPointPlaces } from '@notebook/domain/farms/plot';
 import type { ReactNode } from 'react';
 
 import type { Fields, ValuesOf } from '../../forms/values';
@@ -11,7 +11,7 @@ import { SelectField } from '../../ui/fields/SelectField';
 import { SwitchField } from '../../ui/fields/SwitchField';
 import { CodeField } from '../../ui/fields/TextField';
 
-type Props = Pick<Fields<ValuesOf<Omit<PlotBody, 'plantings'>>>, 'field' | 'optional'>;
+type Props = Pick<Fields<ValuesOf<Land>>, 'field' | 'optional'>;
 
 /** What the official notebook asks about the land itself. */
 export function LandFields({ field, optional }: Props): ReactNode {

@@ -13,7 +13,11 @@ import { SelectField } from '../../ui/fields/SelectField';
 import { SwitchField } from '../../ui/fields/SwitchField';
 import { TextField } from '../../ui/fields/TextField';
 
-type Props = { farmId: string; field: Fields<ValuesOf<Planting>>['field']; cropHint?: string };
+type Props = {
+  farmId: string;
+  field: Fields<ValuesOf<Omit<Planting, 'from' | 'cycleDay'>>>['field'];
+  cropHint?: string;
+};
 
 export function PlantingFields(props: Props): ReactNode {
   const { field } = props;
@@ -42,7 +46,7 @@ export function PlantingFields(props: Props): ReactNode {
   );
 }
 
-function CropOrOther({ farmId, field, cropHint }: Props): ReactNode {
+export function CropOrOther({ farmId, field, cropHint }: Props): ReactNode {
   const { t, language } = useWords();
   const [wasOtherChosen, setOtherChosen] = useState(false);
   const crop = field('crop');

@@ -1,11 +1,13 @@
-import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
+import { plantingName } from '@notebook/domain/crops/crops';
+import type { Plot } from '@notebook/domain/farms/plot';
+import { isWithin } from '@notebook/domain/values/period';
 import { matchesSearch } from '@notebook/domain/values/text';
 import { type ReactNode, useState } from 'react';
 
-import { HarvestFromTag, useHarvestDays } from '../../components/plots/HarvestFromTag';
-import { readPlots } from '../../database/queries/farms';
+import { useCampaign } from '../../components/farms/useCampaign';
+import { HarvestFromTag } from '../../components/plots/HarvestFromTag';
 import { useFarmQuery } from '../../database/useLiveQuery';
-import { describePlanting } from '../../describe/plotWords';
+import { describePlotIn } from '../../describe/plotWords';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
@@ -18,6 +20,9 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
+import { daysShownOf } from './daysShown';
+import { readPlotLines } from './readPlotLines';
+import { useHarvestDaysIn } from './useHarvestDaysIn';
 
 export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>): ReactNode {
   const { farmId, campaignId } = route.params;
@@ -25,12 +30,15 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
   const { t } = words;
   const today = useToday();
   const [search, setSearch] = useState('');
-  const plots = useFarmQuery(readPlots, farmId);
-  const harvestDays = useHarvestDays(farmId);
-  const describe = (plot: Plot) => describePlanting(plantingOn(plot, today), words);
-  const found = plots
-    .filter((plot) => matchesSearch(`${plot.name} ${describe(plot)} ${plot.sigpacRef}`, search))
-    .sort((one, other) => Number(one.archived) - Number(other.archived));
+  const campaign = useCampaign(farmId, campaignId);
+  const plots = useFarmQuery(readPlotLines, farmId, { campaign, today });
+  const harvestDays = useHarvestDaysIn(campaign);
+  const describe = (plot: Plot) => describePlotIn(plot, daysShownOf(campaign, today), words);
+  const found = plots.filter(({ plot, sigpacRef }) =>
+    matchesSearch(`${plot.name} ${describe(plot)} ${sigpacRef}`, search),
+  );
+  // Today's campaign is left out, so that a draft begun on Farm home is found from here too.
+  const newPlotsGoIn = isWithin(campaign, today) ? { farmId } : { farmId, campaignId };
 
   return (
     <Screen
@@ -41,19 +49,26 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
           kind="main"
           icon="plus"
           label={t('plots.add')}
-          onPress={() => navigation.navigate('PlotForm', { farmId })}
+          onPress={() => navigation.navigate('PlotForm', newPlotsGoIn)}
         />
       }
     >
       <List
         data={found}
-        keyExtractor={(plot) => plot.id}
+        keyExtractor={({ plot }) => plot.id}
         ListHeaderComponent={
           <Column padded gap="medium">
+            {plots.length > 0 && (
+              <Button
+                icon="autorenew"
+                label={t('plots.changeCrop')}
+                onPress={() => navigation.navigate('ChangeCrop', { farmId })}
+              />
+            )}
             <Button
               icon="table-arrow-down"
               label={t('plots.import')}
-              onPress={() => navigation.navigate('PlotImport', { farmId })}
+              onPress={() => navigation.navigate('PlotImport', newPlotsGoIn)}
             />
             {plots.length > mostWithoutSearch && (
               <SearchField label={t('plots.search')} value={search} onChange={setSearch} />
@@ -71,14 +86,26 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
             />
           )
         }
-        renderItem={({ item }) => (
+        renderItem={({ item: { plot, standing, nextPlanting } }) => (
           <Row
-            title={item.name}
-            subtitle={describe(item)}
-            onPress={() => navigation.navigate('PlotPage', { farmId, plotId: item.id, campaignId })}
+            title={plot.name}
+            subtitle={describe(plot)}
+            onPress={() => navigation.navigate('PlotPage', { farmId, plotId: plot.id, campaignId })}
           >
-            {item.archived && <Tag icon="archive-outline" label={t('plots.archived')} />}
-            <HarvestFromTag day={harvestDays.get(item.id)} />
+            {standing === 'archived' && <Tag icon="archive-outline" label={t('plots.archived')} />}
+            {standing === 'added-later' && (
+              <Tag icon="calendar-plus" label={t('plots.addedLater')} />
+            )}
+            {nextPlanting && (
+              <Tag
+                icon="calendar-arrow-right"
+                label={t('plotHistory.next', {
+                  crop: plantingName(nextPlanting, words.language),
+                  day: words.format.day(nextPlanting.from),
+                })}
+              />
+            )}
+            <HarvestFromTag day={harvestDays.get(plot.id)} />
           </Row>
         )}
       />

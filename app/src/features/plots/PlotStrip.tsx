@@ -1,35 +1,37 @@
-import { plantingOn } from '@notebook/domain/farms/plot';
+import type { Campaign } from '@notebook/domain/farms/campaign';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { HarvestFromTag, useHarvestDays } from '../../components/plots/HarvestFromTag';
+import { HarvestFromTag } from '../../components/plots/HarvestFromTag';
 import { useFarmQuery } from '../../database/useLiveQuery';
-import { describePlanting } from '../../describe/plotWords';
+import { describePlotIn } from '../../describe/plotWords';
 import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
 import { Section } from '../../ui/Section';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { radius, space, useColors } from '../../ui/theme';
+import { daysShownOf } from './daysShown';
 import { readPlotStrip } from './readPlotStrip';
+import { useHarvestDaysIn } from './useHarvestDaysIn';
 
 /** The plots side by side, so that sixty take no more height than one. Those that must wait lead. */
-export function PlotStrip({
-  farmId,
-  campaignId,
-}: {
-  farmId: string;
-  campaignId: string;
-}): ReactNode {
+export function PlotStrip({ campaign }: { campaign: Campaign }): ReactNode {
+  const { farmId, id: campaignId } = campaign;
   const words = useWords();
   const { t, format } = words;
   const colors = useColors();
   const { navigate } = useNavigation();
   const today = useToday();
-  const harvestDays = useHarvestDays(farmId);
+  const harvestDays = useHarvestDaysIn(campaign);
   const waitingIds = [...harvestDays.keys()].sort();
-  const { plotCount, areaHa, plots } = useFarmQuery(readPlotStrip, farmId, today, waitingIds);
+  const { plotCount, areaHa, plots } = useFarmQuery(
+    readPlotStrip,
+    farmId,
+    { campaign, today },
+    waitingIds,
+  );
   const look = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
 
   return (
@@ -58,7 +60,7 @@ export function PlotStrip({
               {plot.name}
             </Text>
             <Text kind="small" tone="neutral">
-              {describePlanting(plantingOn(plot, today), words)}
+              {describePlotIn(plot, daysShownOf(campaign, today), words)}
             </Text>
             <HarvestFromTag day={harvestDays.get(plot.id)} />
           </Tappable>

@@ -1,27 +1,40 @@
+import type { CampaignBody } from '@notebook/domain/farms/campaign';
 import type { Plot } from '@notebook/domain/farms/plot';
 import type { Day } from '@notebook/domain/values/day';
 import { type Decimal, toDecimal } from '@notebook/domain/values/decimal';
+import { byName } from '@notebook/domain/values/text';
 
-import { readCropAreas } from '../../database/queries/cropAreas';
-import { readFirstPlots } from '../../database/queries/farms';
+import { readFirstPlots } from '../../database/plots/plotsInTime';
+import { readCitedPlots } from '../../database/queries/farms';
 import type { Database } from '../../services/databases';
+import { isUnderWay } from './daysShown';
 
 /** Nobody swipes through more. "See all" has the rest. */
 const mostCards = 60;
 
 type PlotCards = { plotCount: number; areaHa: Decimal; plots: Plot[] };
 
-/** The plots that must wait for their harvest come first. */
+/** The plots in use today, or all that another campaign had. Those that must wait for harvest lead. */
 export function readPlotStrip(
   db: Database,
   farmId: string,
-  today: Day,
+  { campaign, today }: { campaign: CampaignBody; today: Day },
   waitingIds: string[],
 ): PlotCards {
-  const crops = readCropAreas(db, today, farmId).get(farmId) ?? [];
+  const day = isUnderWay(campaign, today) ? today : null;
+  const first = readFirstPlots(db, farmId, {
+    campaign,
+    day,
+    leadingIds: waitingIds,
+    limit: mostCards,
+  });
+  const leads = (plot: Plot) => Number(waitingIds.includes(plot.id));
+
   return {
-    plotCount: crops.reduce((total, crop) => total + crop.plotCount, 0),
-    areaHa: toDecimal(crops.reduce((total, crop) => total + crop.roughAreaHa, 0)),
-    plots: readFirstPlots(db, farmId, { leadingIds: waitingIds, limit: mostCards }),
+    plotCount: first.plotCount,
+    areaHa: toDecimal(first.roughAreaHa),
+    plots: readCitedPlots(db, [first]).sort(
+      (one, other) => leads(other) - leads(one) || byName(one, other),
+    ),
   };
 }

@@ -1,6 +1,6 @@
 import type { Growing } from '@notebook/domain/catalogue/offers';
 import { growingOf } from '@notebook/domain/farms/growing';
-import { areaOn, plantingOn, type Plot } from '@notebook/domain/farms/plot';
+import { areaOn, landOn, plantingOn, type Plot } from '@notebook/domain/farms/plot';
 import { sharesPlot } from '@notebook/domain/records/envelope';
 import type { Mix } from '@notebook/domain/records/treatment';
 import type { Verdict } from '@notebook/domain/treatments/checkTreatment';
@@ -22,7 +22,7 @@ type GrownCrop = { growing: Growing; plotsByFarm: Map<string, Plot[]> };
 /** What all the farms on this phone grow on a day, the commonest first. */
 export function readGrownCrops(db: Database, day: Day): GrownCrop[] {
   const grown = selectRows(db, 'plots')
-    .filter((plot) => !plot.archived)
+    .filter((plot) => !landOn(plot, day).archived)
     // Every product is offered, and organic plots are left out later of those not allowed on them.
     .map((plot) => ({ plot, growing: { ...growingOf([plantingOn(plot, day)]), organic: false } }));
 

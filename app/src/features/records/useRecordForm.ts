@@ -109,7 +109,11 @@ function startRecord<Type extends RecordType, Own>(
 ): Own & Shared {
   const [last] = readLatestRecords(db, farmId, options.type, 1);
   const fresh = { date: today, notes: '', confirmations: [], photos: noPhotoEdits };
-  const blank = { ...options.blank(last), ...fresh, plotIds: startingPlotIds(db, farmId, plotIds) };
+  const blank = {
+    ...options.blank(last),
+    ...fresh,
+    plotIds: startingPlotIds(db, farmId, today, plotIds),
+  };
 
   const source = readRow(db, 'records', recordId ?? repeatOf);
   if (source === null) return blank;

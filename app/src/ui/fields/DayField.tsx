@@ -1,10 +1,11 @@
-import { type Day, dayOf, startOf } from '@notebook/domain/values/day';
+import { type Day, dayOf, startOf, yearOf } from '@notebook/domain/values/day';
 import { lightFormat } from 'date-fns/lightFormat';
 import { type ReactNode, useState } from 'react';
 
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
-import type { PickProps } from './FieldFrame';
+import { useToday } from '../../services/useToday';
+import type { FieldProps, PickProps } from './FieldFrame';
 import { PickBox } from './PickBox';
 
 type Clearable = { onClear?(): void };
@@ -18,6 +19,25 @@ export function DayField({ value, onChange, ...field }: PickProps<Day> & Clearab
       text={value ? format.day(value) : null}
       value={value ? startOf(value) : null}
       onChange={(moment) => onChange(dayOf(moment))}
+    />
+  );
+}
+
+/** A day that comes every year, as `MM-DD`. */
+export function DayOfYearField({
+  value,
+  onChange,
+  ...field
+}: FieldProps<string> & Clearable): ReactNode {
+  const { format } = useWords();
+  const day = `${yearOf(useToday())}-${value}`;
+  return (
+    <MomentField
+      {...field}
+      mode="date"
+      text={format.dayAndMonth(day)}
+      value={startOf(day)}
+      onChange={(moment) => onChange(lightFormat(moment, 'MM-dd').replace('02-29', '03-01'))}
     />
   );
 }

@@ -1,0 +1,92 @@
+import type { Land, PlotEntry } from '@notebook/domain/farms/plot';
+import { recordTypes } from '@notebook/domain/records/record';
+import type { Day } from '@notebook/domain/values/day';
+import type { Period } from '@notebook/domain/values/period';
+import { type SQL, sql } from 'drizzle-orm';
+
+import type { Database } from '../../services/databases';
+import { bodyField, jsonField } from '../bodyField';
+import { isAmong } from '../isAmong';
+import { citations } from '../tables/citations';
+import { plots } from '../tables/rows';
+
+// `stateOn` and `isHeldIn` in SQL, so that thousands of plots are not all parsed to draw one list.
+
+const entries = sql`json_each(${bodyField(plots, 'plantings')}) AS entry`;
+
+function entryField(field: keyof PlotEntry): SQL {
+  return jsonField<PlotEntry>(sql`entry.value`, field);
+}
+
+const isArchived = sql`coalesce(
+  ${jsonField<Land>(entryField('land'), 'archived')}, ${bodyField(plots, 'archived')})`;
+
+function startOfEntry(index: SQL): SQL {
+  return jsonField<PlotEntry>(sql`${bodyField(plots, 'plantings')} -> (${index})`, 'from');
+}
+
+function startsBy(day: Day): SQL {
+  return sql`(entry.key = 0 OR ${entryField('from')} <= ${day})`;
+}
+
+/** A query of each plot's `id`, `farm_id`, `name`, `crop`, `otherCropName`, `areaHa` and `archived` on a day. */
+export function plotsOn(day: Day, where: SQL = sql`TRUE`): SQL {
+  // With `max`, SQLite takes the other bare columns from the row that holds the maximum.
+  return sql`
+    SELECT plots.id, plots.farm_id, ${bodyField(plots, 'name')} AS name,
+           ${entryField('crop')} AS crop, ${entryField('otherCropName')} AS otherCropName,
+           ${entryField('areaHa')} AS areaHa, ${isArchived} AS archived, max(entry.key)
+    FROM plots, ${entries}
+    WHERE NOT plots.deleted AND ${startsBy(day)} AND ${where}
+    GROUP BY plots.rowid`;
+}
+
+/** Every plot that the campaign's notebook has. */
+export function readPlotIdsIn(db: Database, farmId: string, campaign: Period): Set<string> {
+  const ids = sql`SELECT id FROM plots WHERE farm_id = ${farmId} AND ${isInNotebookOf(campaign)}`;
+  return new Set(db.values<[string]>(ids).flat());
+}
+
+type FirstPlots = {
+  campaign: Period;
+  /** Only the plots in use on this day. Null for all of the notebook's, with their last area. */
+  day: Day | null;
+  leadingIds: string[];
+  limit: number;
+};
+
+/** The first few of a large farm's plots, those that lead and then by name, with the size of them all. */
+export function readFirstPlots(
+  db: Database,
+  farmId: string,
+  { campaign, day, leadingIds, limit }: FirstPlots,
+): { plotIds: string[]; plotCount: number; roughAreaHa: number } {
+  const isOfCampaign = day === null ? isInNotebookOf(campaign) : isHeldBy(campaign.end);
+  const first = db.all<{ id: string; plotCount: number; roughAreaHa: number }>(sql`
+    SELECT id, count(*) OVER () AS plotCount, total(areaHa) OVER () AS roughAreaHa
+    FROM (${plotsOn(day ?? campaign.end, sql`plots.farm_id = ${farmId} AND ${isOfCampaign}`)})
+    ${sql`WHERE NOT archived`.if(day !== null)}
+    ORDER BY ${isAmong(sql`id`, leadingIds)} DESC, name
+    LIMIT ${limit}`);
+
+  const { plotCount = 0, roughAreaHa = 0 } = first[0] ?? {};
+  return { plotIds: first.map(({ id }) => id), plotCount, roughAreaHa };
+}
+
+/** A condition on `plots`: the farm had added it by that day. */
+function isHeldBy(day: Day): SQL {
+  return sql`coalesce(${bodyField(plots, 'heldSince')}, ${startOfEntry(sql`0`)}) <= ${day}`;
+}
+
+/** A condition on `plots`: it was in use at some time in the campaign, or has a record in it. */
+function isInNotebookOf({ start, end }: Period): SQL {
+  const nextStart = startOfEntry(sql`entry.key + 1`);
+  const isInUse = sql`EXISTS (
+    SELECT 1 FROM ${entries}
+    WHERE ${startsBy(end)} AND coalesce(${nextStart} > ${start}, TRUE) AND NOT ${isArchived})`;
+  const hasRecords = sql`EXISTS (
+    SELECT 1 FROM citations
+    WHERE cited_id = plots.id AND citations.farm_id = plots.farm_id
+      AND citations.date BETWEEN ${start} AND ${end} AND ${isAmong(citations.type, recordTypes)})`;
+  return sql`((${isHeldBy(end)} AND ${isInUse}) OR ${hasRecords})`;
+}

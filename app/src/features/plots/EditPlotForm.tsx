@@ -1,0 +1,125 @@
+import { firstOpenDay } from '@notebook/domain/farms/calendar';
+import { plantedOn, type Plot, type PlotBody } from '@notebook/domain/farms/plot';
+import { changesBetween } from '@notebook/domain/farms/plotChanges';
+import { datedChangesIn, type DetailsEdit } from '@notebook/domain/farms/plotEdits';
+import { stateOn } from '@notebook/domain/farms/plotStates';
+import { type Day, dayShape } from '@notebook/domain/values/day';
+import { nameShape } from '@notebook/domain/values/text';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type } from 'arktype';
+import type { ReactNode } from 'react';
+
+import { useLocalData } from '../../database/localData';
+import { hasRecords, readClosedCampaignsOf } from '../../database/plots/planPlotEdit';
+import { readPlotVersion } from '../../database/plots/plotVersions';
+import type { AgreedPlotsEdit } from '../../database/plots/savePlots';
+import { readCalendar } from '../../database/queries/campaigns';
+import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
+import { describePlotChanges } from '../../describe/plotChangeWords';
+import { FormScreen } from '../../forms/FormScreen';
+import { useDraft } from '../../forms/useDraft';
+import { useDraftForm } from '../../forms/useForm';
+import type { ValuesOf } from '../../forms/values';
+import { useWords } from '../../i18n/useWords';
+import { useToday } from '../../services/useToday';
+import { Button } from '../../ui/Button';
+import { TextField } from '../../ui/fields/TextField';
+import { ClosedCampaignsLine } from './ClosedCampaignsLine';
+import { PlotFactFields } from './PlotFactFields';
+import { factsShape } from './plotFacts';
+import { RemovePlotButton } from './RemovePlotButton';
+import { usePlotEditing } from './usePlotEditing';
+import { WhenSheet } from './WhenSheet';
+
+const formShape = factsShape.merge({
+  name: nameShape,
+  firstPlantedOn: dayShape.or('null'),
+  /** The day whose facts the form was opened on. */
+  from: dayShape,
+});
+
+type Parsed = typeof formShape.infer;
+
+/** Edits the plot as it is today, or on the first open day after it. */
+export function EditPlotForm({ plot, details }: { plot: Plot; details?: boolean }): ReactNode {
+  const { farmId, id: plotId, name, firstPlantedOn } = plot;
+  const words = useWords();
+  const { t } = words;
+  const { db } = useLocalData();
+  const navigation = useNavigation();
+  const editing = usePlotEditing();
+  const calendar = useFarmQuery(readCalendar, farmId);
+  const closed = useFarmQuery(readClosedCampaignsOf, farmId, plotId);
+  const openDay = firstOpenDay(calendar, useToday());
+
+  const draft = useDraft<ValuesOf<Parsed>>({
+    title: t('plots.edit'),
+    farmId,
+    editing: plot,
+    initial: { ...stateOn(plot, openDay).facts, name, firstPlantedOn, from: openDay },
+  });
+  const opened = useLiveQuery(readPlotVersion, plotId, draft.baseRevision) ?? plot;
+  // A draft that has outlived its crop still edits that crop.
+  const { from } = draft.values;
+  const day = plantedOn(opened, from) === plantedOn(opened, openDay) ? openDay : from;
+
+  /** A plot with no records has no past to keep. */
+  async function askWhen(edit: DetailsEdit): Promise<{ from?: Day } | null> {
+    const changes = describePlotChanges(
+      stateOn(plot, day).facts,
+      datedChangesIn(plot, edit),
+      words,
+    );
+    if (changes.length === 0 || !hasRecords(db, plot)) return {};
+    return editing.askInSheet((onAnswer) => (
+      <WhenSheet changes={changes} day={day} onAnswer={onAnswer} />
+    ));
+  }
+
+  const form = useDraftForm<ValuesOf<Parsed>, AgreedPlotsEdit<DetailsEdit>>(draft, {
+    shape(values) {
+      const parsed = formShape(values);
+      if (parsed instanceof type.errors) return parsed;
+      return { farmId, plotIds: [plotId], edit: editBetween(opened, parsed, day) };
+    },
+    async ask(request) {
+      const when = await askWhen(request.edit);
+      return when && editing.agreeOn({ ...request, edit: { ...request.edit, ...when } });
+    },
+    save: editing.save,
+  });
+  const mayDateCrop = closed.length === 0 && plantedOn(plot, day) === firstPlantedOn;
+
+  return (
+    <FormScreen form={form}>
+      <TextField label={t('plots.name')} {...form.field('name')} />
+      <Button
+        icon="autorenew"
+        label={t('plots.changeCrop')}
+        onPress={() => navigation.dispatch(StackActions.replace('ChangeCrop', { farmId, plotId }))}
+      />
+      <ClosedCampaignsLine closed={closed} day={day} />
+      <PlotFactFields
+        farmId={farmId}
+        form={form}
+        cropHint={t('plots.correctionHint')}
+        details={details}
+        plantedOn={mayDateCrop ? form.optional('firstPlantedOn') : undefined}
+      />
+      <RemovePlotButton plot={plot} day={openDay} finish={form.finish} />
+      {editing.sheet}
+    </FormScreen>
+  );
+}
+
+/** Only what the user changed, so that an old form does not undo what was saved since. */
+function editBetween(opened: PlotBody, parsed: Parsed, day: Day): DetailsEdit {
+  const { name, firstPlantedOn, from } = parsed;
+  return {
+    kind: 'details',
+    day,
+    changes: changesBetween(stateOn(opened, from).facts, parsed),
+    name: name === opened.name ? undefined : name,
+    firstPlantedOn: firstPlantedOn === opened.firstPlantedOn ? undefined : firstPlantedOn,
+  };
+}

@@ -1,0 +1,54 @@
+import type { PlotFacts } from '@notebook/domain/farms/plotStates';
+import { cycleDayOf } from '@notebook/domain/notebook/cycles';
+import type { Day } from '@notebook/domain/values/day';
+import type { ReactNode } from 'react';
+
+import type { BoundField, Fields, ValuesOf } from '../../forms/values';
+import { useWords } from '../../i18n/useWords';
+import { DayField, DayOfYearField } from '../../ui/fields/DayField';
+import { CodeField } from '../../ui/fields/TextField';
+import { MoreDetails } from '../../ui/MoreDetails';
+import { LandFields } from './LandFields';
+import { PlantingFields } from './PlantingFields';
+
+type Props = {
+  farmId: string;
+  form: Fields<ValuesOf<PlotFacts>>;
+  cropHint?: string;
+  /** Opens "More details". */
+  details?: boolean;
+  /** The first crop's sowing day, where this form may set it. */
+  plantedOn?: BoundField<Day | null> & { onClear(): void };
+};
+
+/** All that a plot has on a day: its crop in sight, and the land under "More details". */
+export function PlotFactFields({ farmId, form, cropHint, details, plantedOn }: Props): ReactNode {
+  const { t } = useWords();
+  const { field, optional } = form;
+  const crop = field('crop').value;
+  const cycleDay = optional('cycleDay');
+
+  return (
+    <>
+      <PlantingFields farmId={farmId} field={field} cropHint={cropHint} />
+      <CodeField label={t('plots.cadastralRef')} {...field('cadastralRef')} />
+      <MoreDetails
+        needed={details || form.hasErrorIn('sigpacRef', 'sigpacAreaHa', 'waterPointDistanceM')}
+      >
+        <LandFields field={field} optional={optional} />
+        {plantedOn && (
+          <DayField label={t('plots.plantedOn')} hint={t('plots.plantedOnHint')} {...plantedOn} />
+        )}
+        {crop !== '' && (
+          <DayOfYearField
+            {...cycleDay}
+            label={t('plots.cycleDay')}
+            hint={t('plots.cycleDayHint')}
+            value={cycleDayOf({ crop, cover: field('cover').value, cycleDay: cycleDay.value })}
+            onClear={cycleDay.value === null ? undefined : cycleDay.onClear}
+          />
+        )}
+      </MoreDetails>
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import type { PlotEdit } from '@notebook/domain/farms/plotEdits';
+import type { ReactNode } from 'react';
+
+import { useLocalData } from '../../database/localData';
+import { planPlotEdit, type PlotsEdit } from '../../database/plots/planPlotEdit';
+import { type AgreedPlotsEdit, savePlotEdit } from '../../database/plots/savePlots';
+import { useWords } from '../../i18n/useWords';
+import { useOverlays } from '../../ui/Overlays';
+import { CarrySheet } from './CarrySheet';
+import { type AskInSheet, useSheetQuestion } from './useSheetQuestion';
+
+export type PlotEditing = {
+  /** The open question, for the screen to draw. */
+  sheet: ReactNode;
+  askInSheet: AskInSheet;
+  /** Says why an edit is refused, or offers to carry records along. Null is to save nothing. */
+  agreeOn<Edit extends PlotEdit>(request: PlotsEdit<Edit>): Promise<AgreedPlotsEdit<Edit> | null>;
+  save(agreed: AgreedPlotsEdit, baseRevision?: string | null): void;
+};
+
+/** What every edit of a plot asks first, and tells afterwards. */
+export function usePlotEditing(): PlotEditing {
+  const { t } = useWords();
+  const local = useLocalData();
+  const { confirm, toast } = useOverlays();
+  const { sheet, askInSheet } = useSheetQuestion();
+
+  return {
+    sheet,
+    askInSheet,
+    async agreeOn(request) {
+      const { refusal, followers } = planPlotEdit(local.db, request);
+      if (refusal !== null) {
+        const title =
+          refusal.code === 'closed-campaign'
+            ? t('campaigns.closedTitle', { year: refusal.year })
+            : t('plotHistory.refusedTitle');
+        const { code, plotName } = refusal;
+        await confirm({ title, text: t(`plotHistory.refusals.${code}`, { plotName }) });
+        return null;
+      }
+
+      const offered = followers.flatMap(({ record, carried }) =>
+        carried ? { record, carried } : [],
+      );
+      if (offered.length === 0) return request;
+
+      const carriesRecords = await askInSheet<boolean>((onAnswer) => (
+        <CarrySheet offered={offered} onAnswer={onAnswer} />
+      ));
+      return carriesRecords === null ? null : { ...request, carriesRecords };
+    },
+    save(agreed, baseRevision) {
+      const { followers } = savePlotEdit(local, { ...agreed, baseRevision });
+      const count = followers.filter(({ crop }) => crop !== null).length;
+      if (count > 0) toast(t('plotHistory.followed', { count }));
+    },
+  };
+}
