@@ -38,7 +38,7 @@ export function readCampaignRefusing(
  * The row as the server has it or will have it. A change that the server turned down is in nobody's
  * notebook, so it can be edited out of a closed campaign.
  */
-function readStandingBody<Table extends TableName>(
+export function readStandingBody<Table extends TableName>(
   db: Database,
   table: Table,
   rowId: string,

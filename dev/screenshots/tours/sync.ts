@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import type { Driver } from '../../browser/driver';
 import { openDemoFarm, tapEach } from '../../browser/steps';
 import { demoAccounts } from '../../demoAccounts';
-import { visit, type Tour } from '../tour';
+import { type Tour, visit } from '../tour';
 
 /** The advisor, on another phone, changes the area of a plot. */
 async function editElsewhere({ server }: Driver, plotName: string): Promise<void> {
@@ -46,7 +46,7 @@ export const tour: Tour = async (app) => {
   await app.setOffline(true);
   await tapEach(app, 'El Llano', t('plots.edit'));
   await app.fill(t('plots.area'), '7.6');
-  await tap(t('common.save'));
+  await tapEach(app, t('common.save'), t('plotHistory.always'), t('plotHistory.leave'));
   await back();
   await tapEach(
     app,

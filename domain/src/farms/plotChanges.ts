@@ -128,6 +128,21 @@ export function moveChange<Edited extends PlotBody>(
   return withTidyStates(held, [...earlier, last], closed);
 }
 
+/** The plot as it is from a day on, and before that as another version of it has it. */
+export function withPastOf<Edited extends PlotBody>(
+  plot: Edited,
+  day: Day,
+  past: PlotBody,
+  closed: Period[],
+): Edited {
+  const isPast = ({ from }: PlotState, index: number) => index === 0 || from < day;
+  const states = [
+    ...statesOf(past).filter(isPast),
+    ...splitAt(statesOf(plot), day).filter((state, index) => !isPast(state, index)),
+  ];
+  return withTidyStates({ ...plot, ...past, name: plot.name }, states, closed);
+}
+
 /** When the planting or dated change that holds on a day began. Null for the plot's first state. */
 export function lastChangeOn({ plantings: [, ...later] }: PlotBody, day: Day): Day | null {
   return later.findLast(({ from }) => from <= day)?.from ?? null;

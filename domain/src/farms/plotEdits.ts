@@ -14,6 +14,7 @@ import {
   type PlotChanges,
   startPlanting,
   takeBackChange,
+  withPastOf,
 } from './plotChanges';
 import { cropFacts, factNames, type PlotFacts, stateOn, statesOf, withStates } from './plotStates';
 
@@ -77,6 +78,25 @@ export function editPlot<Edited extends PlotBody>(
   if (closed !== null) return { plot, refusal: { code: 'closed-campaign', year: closed.year } };
   if (landsOnPlanting(before, edit)) return { plot, refusal: { code: 'day-has-planting' } };
   return { plot, refusal: isFirstCropLate(plot) ? { code: 'first-crop-too-late' } : null };
+}
+
+/**
+ * A phone may have edited or added a plot while another closed a campaign, and been refused. This keeps
+ * what it did to the open years. `accepted` is the plot as the server has it, if at all.
+ */
+export function sparingClosed<Edited extends PlotBody>(
+  plot: Edited,
+  accepted: PlotBody | null,
+  campaigns: CampaignBody[],
+  isCitedIn: IsCitedIn,
+): Edited {
+  const changed = closedCampaignChangedBy({ before: accepted, after: plot }, campaigns, isCitedIn);
+  if (changed === null) return plot;
+
+  const day = afterAllClosed(campaigns, changed.end);
+  return accepted === null
+    ? withStates({ ...plot, heldSince: day }, statesOf(plot))
+    : withPastOf(plot, day, accepted, closedCampaignsOf(accepted, campaigns, isCitedIn));
 }
 
 /** That day, or the first that no closed campaign reaches. */

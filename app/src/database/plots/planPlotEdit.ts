@@ -2,7 +2,12 @@ import { type Calendar, isClosedOn } from '@notebook/domain/farms/calendar';
 import type { Campaign } from '@notebook/domain/farms/campaign';
 import { closedCampaignsOf } from '@notebook/domain/farms/closedPlots';
 import type { Plot } from '@notebook/domain/farms/plot';
-import { editPlot, type PlotEdit, type PlotRefusal } from '@notebook/domain/farms/plotEdits';
+import {
+  editPlot,
+  type PlotEdit,
+  type PlotRefusal,
+  sparingClosed,
+} from '@notebook/domain/farms/plotEdits';
 import { carryAlong, cropToFollow, daysThatDiffer } from '@notebook/domain/notebook/followPlots';
 import { type FieldRecord, type RecordBody, recordTypes } from '@notebook/domain/records/record';
 import type { Day } from '@notebook/domain/values/day';
@@ -12,6 +17,7 @@ import { sql } from 'drizzle-orm';
 import isEqual from 'fast-deep-equal';
 
 import type { Database } from '../../services/databases';
+import { readStandingBody } from '../closedCampaigns';
 import { readCalendar } from '../queries/campaigns';
 import { citingIds } from '../queries/citations';
 import { readCitedPlots } from '../queries/farms';
@@ -44,9 +50,11 @@ export function planPlotEdit(db: Database, { farmId, plotIds, edit }: PlotsEdit)
   const changedDays: Day[] = [];
 
   for (const before of readCitedPlots(db, [{ plotIds }])) {
-    const { plot, refusal } = editPlot(before, edit, calendar.campaigns, (period) =>
-      hasRecords(db, before, period),
-    );
+    const isCitedIn = (period: Period) => hasRecords(db, before, period);
+    const accepted =
+      before.syncState === 'synced' ? before : readStandingBody(db, 'plots', before.id);
+    const acceptable = sparingClosed(before, accepted, calendar.campaigns, isCitedIn);
+    const { plot, refusal } = editPlot(acceptable, edit, calendar.campaigns, isCitedIn);
     if (refusal)
       return { refusal: { ...refusal, plotName: before.name }, plots: [], followers: [] };
     if (!isEqual(plot, before)) plots.push(plot);

@@ -89,7 +89,7 @@ describe('with 6 l on plots of 2.5 and 1.5 ha, in closed 2026 and again in 2027'
   });
 
   test('a rotation dated in 2026 is refused', () => {
-    expect(() => farmWith(rows).rotate('2026-11-10', 'barley')).toThrow('closed-campaign');
+    expect(() => farmWith(rows).rotate('2026-11-10', 'barley')).toThrow('Campaign 2026 is closed');
   });
 });
 

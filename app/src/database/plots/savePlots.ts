@@ -6,6 +6,7 @@ import { newPlot, type PlotFacts } from '@notebook/domain/farms/plotStates';
 import { type Day, dayOf } from '@notebook/domain/values/day';
 import { bodyOf } from '@notebook/domain/values/saved';
 
+import { ClosedCampaignError } from '../../errors/ClosedCampaignError';
 import type { Database } from '../../services/databases';
 import { changeFarm, type LocalData } from '../localData';
 import { readCalendar } from '../queries/campaigns';
@@ -47,7 +48,7 @@ export type AgreedPlotsEdit<Edit = PlotEdit> = PlotsEdit<Edit> & {
 };
 
 export class PlotRefusedError extends Error {
-  constructor(readonly code: PlotRefusal['code'] | 'plot-in-use') {
+  constructor(code: PlotRefusal['code'] | 'plot-in-use') {
     super(`The change to the plot is refused: ${code}`);
   }
 }
@@ -56,6 +57,7 @@ export class PlotRefusedError extends Error {
 export function savePlotEdit(local: LocalData, agreed: AgreedPlotsEdit): PlotPlan {
   const { farmId, carriesRecords = false } = agreed;
   const plan = planPlotEdit(local.db, agreed);
+  if (plan.refusal?.code === 'closed-campaign') throw new ClosedCampaignError(plan.refusal);
   if (plan.refusal) throw new PlotRefusedError(plan.refusal.code);
 
   changeFarm(local, farmId, () => {
