@@ -173,7 +173,8 @@ describe('a draft is saved as it was typed:', () => {
     const saved = [
       { id: 'north', plantings: [wheat, { crop: 'sunflower', from: '2027-10-01' }] },
       { name: 'Orchard', plantings: [{ crop: 'almond', areaHa: '0.8' }] },
-      { id: 'south', plantings: [wheat, { crop: 'barley', variety: 'Two-row' }] },
+      // Its barley was sown in 2026, which is closed.
+      { id: 'south', plantings: [wheat, { variety: '' }, { crop: 'barley', variety: 'Two-row' }] },
     ];
     await expectSaved(phone, 'plots', saved, 'name');
   });

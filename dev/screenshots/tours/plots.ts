@@ -5,7 +5,7 @@ import { openDemoFarm, tapEach } from '../../browser/steps';
 import { type Tour, visit } from '../tour';
 
 export const tour: Tour = async (app) => {
-  const { t, language, shot, tap, back } = app;
+  const { t, language, shot, tap } = app;
   const sunflower = cropName('sunflower', language);
   await openDemoFarm(app, 'Finca La Campiña');
 
