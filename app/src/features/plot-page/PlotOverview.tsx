@@ -1,6 +1,7 @@
 import type { CampaignBody } from '@notebook/domain/farms/campaign';
 import { plantingOn } from '@notebook/domain/farms/plot';
 import { isWithin } from '@notebook/domain/values/period';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { HarvestFromTag, useHarvestDays } from '../../components/plots/HarvestFromTag';
@@ -9,6 +10,7 @@ import { joinParts } from '../../describe/recordWords';
 import { summaryOfRecord } from '../../describe/summaryOfRecord';
 import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
 import { recordLooks } from '../../ui/recordLooks';
@@ -24,6 +26,7 @@ type Props = { page: PlotPage; campaign: CampaignBody };
 export function PlotOverview({ page: { plot, day, stage, cycles }, campaign }: Props): ReactNode {
   const words = useWords();
   const { t, format } = words;
+  const { navigate } = useNavigation();
   const planting = plantingOn(plot, day);
   const harvestDay = useHarvestDays(plot.farmId).get(plot.id);
   const isPresent = isWithin(campaign, useToday());
@@ -43,6 +46,11 @@ export function PlotOverview({ page: { plot, day, stage, cycles }, campaign }: P
           />
         )}
         {isPresent && <HarvestFromTag day={harvestDay} />}
+        <Button
+          icon="history"
+          label={t('plotHistory.title')}
+          onPress={() => navigate('PlotHistory', { farmId: plot.farmId, plotId: plot.id })}
+        />
       </Card>
       <Section title={t('plotPage.cycles', { count: cycles.length })}>
         {cycles.map((listed) => (

@@ -32,14 +32,7 @@ export function PlotPageScreen({ route, navigation }: ScreenPropsOf<'PlotPage'>)
     <Screen
       title={page.plot.name}
       scrolls={false}
-      headerActions={[
-        {
-          icon: 'history',
-          label: t('plotHistory.title'),
-          onPress: () => navigation.navigate('PlotHistory', { farmId, plotId }),
-        },
-        { icon: 'pencil-outline', label: t('plots.edit'), onPress: edit },
-      ]}
+      headerActions={[{ icon: 'pencil-outline', label: t('plots.edit'), onPress: edit }]}
     >
       <List
         data={records}
