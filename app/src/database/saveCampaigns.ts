@@ -136,8 +136,9 @@ export function storeCampaign(
   const live = stored?.deleted ? undefined : stored;
   if (live?.body.status === status && isSamePeriod(live.body, body)) return;
 
-  // A campaign that is made again follows its deletion, which no form has seen.
-  const base = live && baseRevision !== undefined ? baseRevision : stored?.revision;
+  // A new campaign that was once deleted has the same id, and so follows on from its deletion.
+  const followsStored = baseRevision === undefined || (baseRevision === null && !live);
+  const base = followsStored ? stored?.revision : baseRevision;
   saveRow(local, 'campaigns', { farmId, id, baseRevision: base, body });
 }
 

@@ -21,6 +21,8 @@ export function useAutumnStartOffer(): (calendar: Calendar, day: Day) => Promise
     if (moved === null) return;
 
     const earlier = campaignOn(calendar, day);
+    // The question says where the record went, and the toast would cover its buttons.
+    toast(null);
     const agreed = await confirm({
       title: t('campaigns.autumnTitle'),
       text: t('campaigns.autumnText', {

@@ -1,4 +1,4 @@
-import { addDays, type Day } from '../values/day';
+import { addDays, type Day, yearOf } from '../values/day';
 import { isSamePeriod, isWithin } from '../values/period';
 import { type Calendar, campaignOfYear, campaignOn, firstCampaign } from './calendar';
 import { type Campaign, type CampaignDates, isMisnamed } from './campaign';
@@ -22,7 +22,8 @@ export function planMove(
   if (current.status === 'closed') return { code: 'closed', field: 'start', year };
 
   const campaign = { ...current, start, end };
-  if (isMisnamed(campaign)) return { code: 'outside-its-year', field: 'start', year };
+  if (isMisnamed(campaign))
+    return { code: 'outside-its-year', field: yearOf(end) < year ? 'end' : 'start', year };
 
   const previous = campaignOn(calendar, addDays(current.start, -1));
   const next = campaignOn(calendar, addDays(current.end, 1));

@@ -76,7 +76,7 @@ export function CampaignFormScreen({ route }: ScreenPropsOf<'CampaignForm'>): Re
       <DayField label={t('campaigns.start')} {...form.field('start')} />
       <DayField label={t('campaigns.end')} {...form.field('end')} />
       <NeighbourNotice calendar={calendar} {...form.values} />
-      {edited && <DeleteCampaignButton calendar={calendar} campaign={edited} />}
+      {edited && <DeleteCampaignButton calendar={calendar} campaign={edited} draft={form} />}
     </FormScreen>
   );
 }

@@ -7,13 +7,14 @@ import { useLocalData } from '../../database/localData';
 import { readCalendar } from '../../database/queries/campaigns';
 import { deleteCampaign, isDeletable } from '../../database/saveCampaigns';
 import { useFarmQuery } from '../../database/useLiveQuery';
+import type { Draft } from '../../forms/useDraft';
 import { useTurnScreens } from '../../forms/useTurnScreens';
 import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
 
-type Props = { calendar: Calendar; campaign: Campaign };
+type Props = { calendar: Calendar; campaign: Campaign; draft: Pick<Draft<unknown>, 'finish'> };
 
-export function DeleteCampaignButton({ calendar, campaign }: Props): ReactNode {
+export function DeleteCampaignButton({ calendar, campaign, draft }: Props): ReactNode {
   const { t } = useWords();
   const local = useLocalData();
   const today = useToday();
@@ -22,7 +23,7 @@ export function DeleteCampaignButton({ calendar, campaign }: Props): ReactNode {
   if (!mayDelete) return null;
 
   function remove(): void {
-    deleteCampaign(local, campaign);
+    draft.finish(() => deleteCampaign(local, campaign));
     const current = campaignOn(readCalendar(local.db, campaign.farmId), today);
     turnScreens(calendar, (shown) => (shown.id === campaign.id ? current : shown));
   }

@@ -52,12 +52,16 @@ test('a new campaign’s dates follow its year, and it can be deleted while empt
   await tap('Save');
   await tap('1 Jan 2025 – 31 Dec 2025');
 
-  for (const name of ['Campaign 2025', 'Edit', 'Delete campaign', 'Delete campaign'])
-    await tap(name);
+  await tap('Campaign 2025');
+  await tap('Edit');
+  await pickDay('End', '2025-08-31');
+  await tap('Delete campaign');
+  await tap('Delete campaign');
   expect(shownText()).not.toMatch('2025');
 
   await goBack();
-  expect(await see('No records in campaign 2027')).toBeOnTheScreen();
+  await see('No records in campaign 2027');
+  expect(shownText()).not.toMatch('2025');
 });
 
 test('the form says how the neighbour will move, and one save moves both', async () => {
