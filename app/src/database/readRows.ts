@@ -6,20 +6,20 @@ import type { Database } from '../services/databases';
 import { isAmong } from './isAmong';
 import { rowTables } from './tables/rows';
 
-type Query = { where?: SQL; orderBy?: SQL[]; limit?: number };
+type Query = { where?: SQL; orderBy?: SQL[]; limit?: number; deleted?: boolean };
 
-/** The rows that are not deleted, each as its body and its bookkeeping in one object. */
+/** The live rows, or else the deleted ones, each as its body and its bookkeeping in one object. */
 export function selectRows<Table extends TableName>(
   db: Database,
   name: Table,
-  { where, orderBy = [], limit = -1 }: Query = {},
+  { where, orderBy = [], limit = -1, deleted = false }: Query = {},
 ): RowOf<Table>[] {
   const table = rowTables[name];
   const { id, farmId, revision, serial, authorId, updatedAt, syncState } = table;
   const stored: (Bookkeeping & { body: object })[] = db
     .select({ id, farmId, revision, serial, authorId, updatedAt, syncState, body: table.body })
     .from(table)
-    .where(and(eq(table.deleted, false), where))
+    .where(and(eq(table.deleted, deleted), where))
     .orderBy(...orderBy)
     .limit(limit)
     .all();
@@ -44,6 +44,14 @@ export function readRows<Table extends TableName>(
   ids: string[],
 ): RowOf<Table>[] {
   return ids.length === 0 ? [] : selectRows(db, name, { where: isAmong(rowTables[name].id, ids) });
+}
+
+export function readDeletedRows<Table extends TableName>(
+  db: Database,
+  name: Table,
+  farmId: string,
+): RowOf<Table>[] {
+  return selectRows(db, name, { where: eq(rowTables[name].farmId, farmId), deleted: true });
 }
 
 /** Oldest first, for rows that have a date. */

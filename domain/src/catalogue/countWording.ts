@@ -19,9 +19,8 @@ const numberWords: Partial<Record<string, number>> = { un: 1, una: 1, dos: 2, tr
 
 /** Most of the register's "año" and "ciclo" are of something else: "kg/ha y año", "trigo de ciclo largo". */
 export function countWordingOf({ label, maxApps }: AuthorisedUse): CountWording {
-  const text = foldText(
-    `${label.applications.replace('/', ' aplicaciones/')}. ${label.conditions}`,
-  );
+  const countInWords = label.applications.replace(/\d(?= ?(\/|al |por |cada ))/, '$& aplicaciones');
+  const text = foldText(`${countInWords}. ${label.conditions}`);
   const stated = [...text.matchAll(yearlyCount)].map(
     ([, before = '', after]) => numberWords[before] ?? Number(after ?? before),
   );

@@ -10,6 +10,7 @@ import {
   aPlot,
   aTreatment,
 } from '../../../test/support/builders';
+import { changePlotFrom, startPlanting } from '../farms/plotChanges';
 import { campaignBookOf } from '../notebook/campaignBook';
 import { buildSiex } from './buildSiex';
 
@@ -132,4 +133,30 @@ test.each([
 
   expect(lacks).toEqual([lack]);
   expect(file.ActividadesExplotacion).toEqual({});
+});
+
+test('a parcel has the reference of the record’s day, and starts with its crop', () => {
+  const sown = startPlanting(north, '2027-03-01', { crop: 'barley' }, []);
+  const plots = [changePlotFrom(sown, '2027-07-01', { sigpacRef: '37:70:0:0:503:51:2' }, [])];
+  const records = ['2027-02-01', '2027-06-01', '2027-07-01'].map((date) => aHarvest({ date }));
+
+  expect(exportOf(records, [], { plots }).file.DatosExplotacion.AltaDGC).toMatchObject([
+    { Recinto: 1, FechaInicio: '01/01/2026' },
+    { Recinto: 1, FechaInicio: '01/03/2027' },
+    { Recinto: 2, FechaInicio: '01/03/2027' },
+  ]);
+});
+
+test('a record that was moved to the next campaign and deleted there adds nothing to this one', () => {
+  const first = aHarvest();
+
+  expect(exportOf([], [first, { ...first, date: '2028-01-05' }]).Cosecha).toBeUndefined();
+});
+
+test('a record that was moved here from the next campaign takes no later sowing with it', () => {
+  const record = aHarvest();
+  const former = [{ ...record, date: '2028-06-01' }];
+  const plots = [startPlanting(north, '2028-03-01', { crop: 'barley' }, []), south];
+
+  expect(exportOf([record], former, { plots })).toEqual(exportOf([record], former));
 });

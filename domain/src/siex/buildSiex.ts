@@ -20,11 +20,7 @@ export type SiexExport = {
 export function buildSiex(book: CampaignBook, formerVersions: FieldRecord[]): SiexExport {
   const translated = book.records.map((record) => ({ record, ...translateRecord(record, book) }));
   const included = translated.filter(({ lacks }) => lacks.length === 0);
-  const withdrawn = withdrawals(
-    book,
-    formerVersions,
-    included.map(({ record }) => record),
-  );
+  const withdrawn = withdrawals(book, formerVersions, included);
 
   // What still exists comes last, and so replaces the withdrawal of the same id.
   const all = [...withdrawn, ...included];
@@ -50,21 +46,29 @@ export function buildSiex(book: CampaignBook, formerVersions: FieldRecord[]): Si
   };
 }
 
-/** All that an earlier export may have held of records that are now deleted, or are in this one. */
+/**
+ * All that an earlier export may have held of records that are in this one, or were deleted in its
+ * campaign. A version whose every part is replaced is left out, and so declares no parcel.
+ */
 function withdrawals(
   book: CampaignBook,
   formerVersions: FieldRecord[],
-  included: FieldRecord[],
+  included: (Translation & { record: FieldRecord })[],
 ): Translation[] {
-  const replaced = new Set(included.map(({ id }) => id));
+  const lastVersions = new Map(formerVersions.map((version) => [version.id, version]));
+  const deleted = [...lastVersions.values()].filter(
+    ({ id, date }) => !book.liveIds.has(id) && isWithin(book.campaign, date),
+  );
+  const recordIds = new Set(
+    [...included.map(({ record }) => record), ...deleted].map(({ id }) => id),
+  );
+  const keptIds = new Set(included.flatMap(({ activities }) => [...activities.keys()]));
 
   return formerVersions
-    .filter(
-      ({ id, date }) =>
-        replaced.has(id) || (!book.liveIds.has(id) && isWithin(book.campaign, date)),
-    )
+    .filter(({ id }) => recordIds.has(id))
     .map((version) => translateRecord(version, book))
     .filter(({ lacks }) => lacks.length === 0)
+    .filter(({ activities }) => [...activities.keys()].some((id) => !keptIds.has(id)))
     .map((former) => ({
       ...former,
       activities: new Map(
