@@ -17,6 +17,6 @@ export const tour: Tour = async (app) => {
   await app.fill(app.t('recordFields.harvested'), '92000');
   await tap(app.t('common.save'));
   await shot('rotation');
-  await app.scroll(500);
+  await app.scroll(620);
   await shot('yields');
 };

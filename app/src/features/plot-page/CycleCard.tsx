@@ -4,6 +4,7 @@ import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
 import { lastDayKnownIn } from '@notebook/domain/notebook/ledger';
 import type { InputTotals } from '@notebook/domain/notebook/totals';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { fact, joinParts } from '../../describe/recordWords';
@@ -15,6 +16,7 @@ import { recordLooks } from '../../ui/recordLooks';
 import { Row } from '../../ui/Row';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
 import { type ListedCycle, readCycleInputs } from './readPlotPage';
 
 type Props = { plot: Plot; campaign: CampaignBody; listed: ListedCycle };
@@ -32,6 +34,7 @@ export function CycleCard({ plot, campaign, listed }: Props): ReactNode {
     isOpen ? cycle : null,
   );
 
+  const applications = inputs?.applications ?? [];
   const harvest =
     Number(harvestKg) > 0 &&
     joinParts(format.rounded(harvestKg, 'kg'), format.rounded(yieldKgHa, 'kg/ha'));
@@ -54,13 +57,27 @@ export function CycleCard({ plot, campaign, listed }: Props): ReactNode {
       </Row>
       {inputs &&
         inputFacts(inputs, words).map((input, index) => <FactRow key={index} fact={input} />)}
+      {applications.length > 0 && (
+        <Text kind="label" style={styles.subheading}>
+          {t('plotPage.applications')}
+        </Text>
+      )}
+      {applications.map(({ regNo, productName, count, maxApps }) => (
+        <FactRow
+          key={`${regNo} ${productName}`}
+          fact={fact(
+            productName,
+            maxApps === null ? String(count) : t('plotPage.usedOf', { used: count, maxApps }),
+          )}
+        />
+      ))}
     </RowGroup>
   );
 }
 
 /** Copper and water are left out of a crop that had none. */
 function inputFacts(inputs: InputTotals, { t, format }: Words): Fact[] {
-  const { nutrients, copperKgHa, hasUnknownCopper, waterM3Ha, applications } = inputs;
+  const { nutrients, copperKgHa, hasUnknownCopper, waterM3Ha } = inputs;
   const copper = format.rounded(copperKgHa, 'kg/ha');
 
   return [
@@ -75,13 +92,13 @@ function inputFacts(inputs: InputTotals, { t, format }: Words): Fact[] {
         hasUnknownCopper ? t('plotPage.atLeast', { amount: copper }) : copper,
       ),
     Number(waterM3Ha) > 0 && fact(t('recordFields.water'), format.rounded(waterM3Ha, 'm³/ha')),
-    ...applications.map(({ productName, count, maxApps }) =>
-      fact(
-        productName,
-        maxApps === null
-          ? t('plotPage.applications', { count })
-          : t('plotPage.applicationsOf', { used: count, count: maxApps }),
-      ),
-    ),
   ].filter((input) => input !== false);
 }
+
+const styles = StyleSheet.create({
+  subheading: {
+    paddingHorizontal: space.large,
+    paddingTop: space.large,
+    paddingBottom: space.small,
+  },
+});

@@ -64,26 +64,28 @@ export function YieldChart({
     <Section title={t('plotPage.yields')}>
       <Card>
         <View accessible aria-label={inWords.join('. ')}>
-          <BarChart
-            data={bars}
-            width={width}
-            height={110}
-            maxValue={headroom * Math.max(...bars.map(({ value }) => value))}
-            barWidth={barWidth}
-            barBorderTopLeftRadius={radius.small}
-            barBorderTopRightRadius={radius.small}
-            initialSpacing={gap / 2}
-            spacing={gap}
-            endSpacing={0}
-            disablePress
-            disableScroll
-            hideRules
-            hideYAxisText
-            yAxisLabelWidth={0}
-            yAxisThickness={0}
-            xAxisColor={colors.outline}
-            xAxisLabelsHeight={0}
-          />
+          <View style={{ marginLeft: gap / 2 }}>
+            <BarChart
+              data={bars}
+              width={width - gap / 2}
+              height={110}
+              maxValue={headroom * Math.max(...bars.map(({ value }) => value))}
+              barWidth={barWidth}
+              barBorderTopLeftRadius={radius.small}
+              barBorderTopRightRadius={radius.small}
+              initialSpacing={0}
+              spacing={gap}
+              endSpacing={0}
+              disablePress
+              disableScroll
+              hideRules
+              hideYAxisText
+              yAxisLabelWidth={0}
+              yAxisThickness={0}
+              xAxisThickness={0}
+              xAxisLabelsHeight={0}
+            />
+          </View>
           {/* The chart's own labels have one line, and cut what does not fit. */}
           <View style={styles.columns}>
             {columns.map(({ season, crop, kilos }, index) => (
