@@ -102,13 +102,13 @@ test('blocks an area larger than the plots', async () => {
   expect(await see('The area is larger than the plots')).toBeOnTheScreen();
 });
 
-test('blocks a third application where two are allowed, before asking for a dose', async () => {
-  await openFarmWithCatalogue({ records: [aTreatment({ date: '2027-03-01' }), aTreatment()] });
+test('blocks a cycle’s third application where two are allowed, before asking for a dose', async () => {
+  await openFarmWithCatalogue({ records: [aTreatment({ date: '2026-11-14' }), aTreatment()] });
   await startRecord('Treatment');
 
   await tap('Sample 25 EC');
 
-  expect(await see('No applications left')).toBeOnTheScreen();
+  expect(await see(/allows 2 per crop cycle, already reached on North/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Next')).toBeNull();
 });
 
