@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { addDays, type Day, latestDay } from '../values/day';
-import type { Period } from '../values/period';
+import { isWithin, type Period } from '../values/period';
 import { pick } from '../values/pick';
 import { heldSinceOf, type PlotBody } from './plot';
 import {
@@ -98,34 +98,26 @@ export function moveChange<Edited extends PlotBody>(
   newDay: Day,
   closed: Period[],
 ): Edited {
-  const isPassed = (from: Day) => from !== day && from > day !== from > newDay;
+  const isPlanting = !stateOn(plot, day).continues;
+  const passed = day < newDay ? { start: day, end: newDay } : { start: newDay, end: day };
+
   const steps = statesOf(plot)
     .slice(1)
-    .map((state) => {
+    .map((state): Step => {
       const { from, continues, facts } = state;
-      const changed = changesBetween(stateOn(plot, addDays(from, -1)).facts, facts);
+      const before = stateOn(plot, addDays(from, -1)).facts;
+      const crop = pick(facts, cropFacts);
       // A change that has come under another planting says nothing about that crop.
-      const namesCrop = (name: keyof PlotFacts) =>
-        !continues || (name in changed && (stateOn(plot, day).continues || !isPassed(from)));
-      const own = factNames.filter((name) =>
-        cropFacts.includes(name) ? namesCrop(name) : name in changed,
-      );
-      return { ...state, from: from === day ? newDay : from, facts: pick(facts, own) };
-    })
-    .sort(
-      (one, other) =>
-        one.from.localeCompare(other.from) || Number(one.continues) - Number(other.continues),
-    );
+      const ignored = isPlanting && isWithin(passed, from) ? crop : {};
+      const changes = {
+        ...changesBetween({ ...before, ...ignored }, facts),
+        ...(!continues && crop),
+      };
+      return { ...state, from: from === day ? newDay : from, facts: changes };
+    });
 
-  let last = stateOn(plot, plot.plantings[0].from);
-  const earlier: PlotState[] = [];
-  for (const step of steps) {
-    const joinsLast = earlier.length > 0 && last.from === step.from;
-    if (!joinsLast) earlier.push(last);
-    last = { ...(joinsLast ? last : step), facts: { ...last.facts, ...step.facts } };
-  }
-  const held = stateOn(plot, day).continues ? plot : heldBy(plot, newDay);
-  return withTidyStates(held, [...earlier, last], closed);
+  const states = statesAfter(stateOn(plot, plot.plantings[0].from), steps);
+  return withTidyStates(isPlanting ? heldBy(plot, newDay) : plot, states, closed);
 }
 
 /** The plot as it is from a day on, and before that as another version of it has it. */
@@ -146,6 +138,26 @@ export function withPastOf<Edited extends PlotBody>(
 /** When the planting or dated change that holds on a day began. Null for the plot's first state. */
 export function lastChangeOn({ plantings: [, ...later] }: PlotBody, day: Day): Day | null {
   return later.findLast(({ from }) => from <= day)?.from ?? null;
+}
+
+/** A state with only the facts that it brings. */
+type Step = Omit<PlotState, 'facts'> & { facts: PlotChanges };
+
+/** Takes the steps in order of their days. Those of one day make one state, a sowing if either is. */
+function statesAfter(first: PlotState, steps: Step[]): PlotState[] {
+  const inOrder = [...steps].sort(
+    (one, other) =>
+      one.from.localeCompare(other.from) || Number(one.continues) - Number(other.continues),
+  );
+  const earlier: PlotState[] = [];
+  let last = first;
+
+  for (const step of inOrder) {
+    const joinsLast = last !== first && last.from === step.from;
+    if (!joinsLast) earlier.push(last);
+    last = { ...(joinsLast ? last : step), facts: { ...last.facts, ...step.facts } };
+  }
+  return [...earlier, last];
 }
 
 /** A farm that sowed a plot on a day had it by then. */
