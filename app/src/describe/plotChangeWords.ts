@@ -71,12 +71,11 @@ export function describeEntry(
 
   if (isPlanting) {
     return {
-      title: joinParts(
-        plantingName(facts, language),
+      title: joinParts(plantingName(facts, language), format.exact(facts.areaHa, 'ha')),
+      details: [
         facts.variety,
-        format.exact(facts.areaHa, 'ha'),
-      ),
-      details: detailsBeside(['crop', 'otherCropName', 'variety', 'areaHa']),
+        ...detailsBeside(['crop', 'otherCropName', 'variety', 'areaHa']),
+      ].filter((detail) => detail !== ''),
     };
   }
   if (facts.archived === before?.archived)

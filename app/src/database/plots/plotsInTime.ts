@@ -12,33 +12,39 @@ import { plots } from '../tables/rows';
 
 // `stateOn` and `isHeldIn` in SQL, so that thousands of plots are not all parsed to draw one list.
 
-const entries = sql`json_each(${bodyField(plots, 'plantings')}) AS entry`;
+const entries = sql`json_each(${plots.body}, '$.plantings') AS entry`;
 
 function entryField(field: keyof PlotEntry): SQL {
   return jsonField<PlotEntry>(sql`entry.value`, field);
 }
 
-const isArchived = sql`coalesce(
-  ${jsonField<Land>(entryField('land'), 'archived')}, ${bodyField(plots, 'archived')})`;
+/** `latest` is the plot's own `archived`, which holds for an entry with no land of its own. */
+function isArchived(latest: SQL): SQL {
+  return sql`coalesce(${jsonField<Land>(entryField('land'), 'archived')}, ${latest})`;
+}
 
 function startOfEntry(index: SQL): SQL {
-  return jsonField<PlotEntry>(sql`${bodyField(plots, 'plantings')} -> (${index})`, 'from');
+  return sql`json_extract(${plots.body}, '$.plantings[' || (${index}) || '].from')`;
 }
 
 function startsBy(day: Day): SQL {
-  return sql`(entry.key = 0 OR ${entryField('from')} <= ${day})`;
+  return sql`(entry.key = 0 OR ${startOfEntry(sql`entry.key`)} <= ${day})`;
 }
 
 /** A query of each plot's `id`, `farm_id`, `name`, `crop`, `otherCropName`, `areaHa` and `archived` on a day. */
 export function plotsOn(day: Day, where: SQL = sql`TRUE`): SQL {
   // With `max`, SQLite takes the other bare columns from the row that holds the maximum.
   return sql`
-    SELECT plots.id, plots.farm_id, ${bodyField(plots, 'name')} AS name,
-           ${entryField('crop')} AS crop, ${entryField('otherCropName')} AS otherCropName,
-           ${entryField('areaHa')} AS areaHa, ${isArchived} AS archived, max(entry.key)
-    FROM plots, ${entries}
-    WHERE NOT plots.deleted AND ${startsBy(day)} AND ${where}
-    GROUP BY plots.rowid`;
+    SELECT id, farm_id, name, ${entryField('crop')} AS crop,
+           ${entryField('otherCropName')} AS otherCropName, ${entryField('areaHa')} AS areaHa,
+           ${isArchived(sql`latest`)} AS archived
+    FROM (
+      SELECT plots.id, plots.farm_id, ${bodyField(plots, 'name')} AS name,
+             ${bodyField(plots, 'archived')} AS latest, entry.value, max(entry.key)
+      FROM plots, ${entries}
+      WHERE NOT plots.deleted AND ${startsBy(day)} AND ${where}
+      GROUP BY plots.rowid
+    ) AS entry`;
 }
 
 /** Every plot that the campaign's notebook has. */
@@ -83,7 +89,7 @@ function isInNotebookOf({ start, end }: Period): SQL {
   const nextStart = startOfEntry(sql`entry.key + 1`);
   const isInUse = sql`EXISTS (
     SELECT 1 FROM ${entries}
-    WHERE ${startsBy(end)} AND coalesce(${nextStart} > ${start}, TRUE) AND NOT ${isArchived})`;
+    WHERE ${startsBy(end)} AND coalesce(${nextStart} > ${start}, TRUE) AND NOT ${isArchived(bodyField(plots, 'archived'))})`;
   const hasRecords = sql`EXISTS (
     SELECT 1 FROM citations
     WHERE cited_id = plots.id AND citations.farm_id = plots.farm_id

@@ -1,5 +1,6 @@
 import type { FieldRecord, RecordBody } from '@notebook/domain/records/record';
 import type { ReactNode } from 'react';
+import { Divider } from 'react-native-paper';
 
 import { describeCarried } from '../../describe/plotChangeWords';
 import { joinParts } from '../../describe/recordWords';
@@ -40,6 +41,7 @@ export function CarrySheet({ offered, onAnswer }: Props): ReactNode {
           </Row>
         )}
       />
+      <Divider />
       <Column padded gap="small">
         <Button
           kind="main"

@@ -46,7 +46,6 @@ function EntryForm({ plot, day }: { plot: Plot; day: Day }): ReactNode {
   const { confirm } = useOverlays();
   const attempt = useAttempt();
   const editing = usePlotEditing();
-  const closed = useFarmQuery(readClosedCampaignsOf, farmId, plot.id);
 
   const latest = entryOn(plot, day);
   const draft = useDraft<Values>({
@@ -57,6 +56,9 @@ function EntryForm({ plot, day }: { plot: Plot; day: Day }): ReactNode {
   });
   const entry = entryOn(useLiveQuery(readPlotVersion, plot.id, draft.baseRevision) ?? plot, day);
   const isFirst = entry.before === null;
+  const closed = useFarmQuery(readClosedCampaignsOf, farmId, plot.id).filter(
+    ({ end }) => isFirst || entry.from <= end,
+  );
   const isStartOpen = isFirst
     ? closed.length === 0
     : !closed.some((year) => isWithin(year, entry.from));

@@ -44,11 +44,12 @@ test('changing the crop starts a planting, and keeps the one before', async () =
   await tap('Crop');
   await fill('Search', 'barley');
   await tap('Barley');
+  await fill('Area', '2');
   await tap('Save');
 
   expect(rowsOn(phone, 'plots')[0].plantings).toMatchObject([
-    { crop: 'soft-wheat' },
-    { crop: 'barley', from: '2027-06-15' },
+    { crop: 'soft-wheat', areaHa: '2.5' },
+    { crop: 'barley', areaHa: '2', from: '2027-06-15' },
   ]);
 });
 

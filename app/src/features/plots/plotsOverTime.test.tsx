@@ -1,4 +1,4 @@
-import { startPlanting } from '@notebook/domain/farms/plotChanges';
+import { changePlotFrom, startPlanting } from '@notebook/domain/farms/plotChanges';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { aCampaign, aFertiliser, aPlot } from '../../../../test/support/builders';
@@ -80,6 +80,37 @@ test('many plots change crop at once from the plot list, which then shows the pl
 
   await see('Barley from 10 Nov 2027');
   expect(screen.getAllByText('Barley from 10 Nov 2027')).toHaveLength(2);
+});
+
+test('last year’s home and list show last year’s crop', async () => {
+  await openFarm({
+    campaigns: [aCampaign({ year: 2026 }), aCampaign()],
+    plots: [startPlanting(aPlot(), '2027-02-01', { crop: 'barley' }, [])],
+  });
+
+  await tapEach('Farm', 'Campaigns', 'Campaign 2026');
+  await see('Soft wheat · 2.5 ha');
+  await tap('See all');
+
+  await see('Import plots');
+  expect(await see('Soft wheat · 2.5 ha')).toBeOnTheScreen();
+});
+
+test('a plot that was given up is offered for work from before then', async () => {
+  const south = changePlotFrom(
+    aPlot({ id: 'south', name: 'South' }),
+    '2027-03-01',
+    { archived: true },
+    [],
+  );
+  await openFarm({ plots: [aPlot(), south] });
+
+  await tapEach('Add record', 'Irrigation');
+  await see('Save');
+  expect(screen.queryByText('South')).toBeNull();
+  await pickDay('Date', '2027-02-28');
+
+  expect(await see('South')).toBeOnTheScreen();
 });
 
 describe('with barley planned for the autumn', () => {

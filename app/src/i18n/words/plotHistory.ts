@@ -70,7 +70,7 @@ const es: typeof en = {
   alwaysText: 'Corrige un error, también en lo ya anotado.',
   fromADay: 'Cambia desde un día',
   fromADayText: 'Lo anterior se queda como está.',
-  carryTitle: '¿Ajustar también los registros?',
+  carryTitle: '¿Ajustar los registros?',
   carryText_one:
     '1 registro cubría toda su superficie. Sus dosis, kilos y metros cúbicos se quedan como los anotaste.',
   carryText_other:
