@@ -116,7 +116,7 @@ function figuresOf(record: RecordBody, words: Words): Fact[] {
 }
 
 function describeDifferences(before: Fact[], after: Fact[], { t }: Words): string[] {
-  const blank = t('plotHistory.blank');
+  const blank = t('sync.empty');
   return after.flatMap(({ label, value }, index) => {
     const old = before[index]?.value;
     return old === value ? [] : `${label}: ${old || blank} → ${value || blank}`;

@@ -1,7 +1,9 @@
 import type { LogEntry } from '@notebook/domain/api/sync';
 
 import { announceSave, type LocalData } from '../database/localData';
+import { followPlotsBack } from '../database/plots/followers';
 import { isFarmLost } from '../database/queries/farmSyncs';
+import { readRows } from '../database/readRows';
 import { rebuildRow } from '../database/rebuildRow';
 import type { OutboxChange } from '../database/tables/outbox';
 import { inTransaction } from '../database/transaction';
@@ -25,11 +27,17 @@ export function adoptChanges(local: LocalData, changes: OutboxChange[]): void {
 
 export function discardChanges(local: LocalData, changes: OutboxChange[]): void {
   const { db } = local;
+  const plots = readRows(
+    db,
+    'plots',
+    changes.map(({ rowId }) => rowId),
+  );
   inTransaction(db, () => {
     for (const change of changes) {
       removeChange(db, change);
       if (!isFarmLost(db, change.farmId)) rebuildRow(db, change);
     }
+    followPlotsBack(local, plots);
   });
   announceSave(local);
 }

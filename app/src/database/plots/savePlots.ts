@@ -11,8 +11,9 @@ import type { Database } from '../../services/databases';
 import { changeFarm, type LocalData } from '../localData';
 import { readCalendar } from '../queries/campaigns';
 import { isCited } from '../queries/citations';
-import { deleteRow, saveRow, updateRow } from '../saveRow';
+import { deleteRow, saveRow } from '../saveRow';
 import { inTransaction } from '../transaction';
+import { saveFollower } from './followers';
 import { planPlotEdit, type PlotPlan, type PlotsEdit, readClosedCampaignsOf } from './planPlotEdit';
 
 export type NewPlot = { name: string; facts: PlotFacts; firstPlantedOn?: Day | null };
@@ -65,10 +66,7 @@ export function savePlotEdit(local: LocalData, agreed: AgreedPlotsEdit): PlotPla
       const baseRevision = agreed.baseRevision ?? plot.revision;
       saveRow(local, 'plots', { farmId, id: plot.id, baseRevision, body: bodyOf(plot) });
     }
-    for (const { record, crop, carried } of plan.followers) {
-      const changes = { ...(carriesRecords && carried), ...(crop !== null && { crop }) };
-      if (Object.keys(changes).length > 0) updateRow(local, 'records', record, changes);
-    }
+    for (const follower of plan.followers) saveFollower(local, follower, carriesRecords);
   });
   return plan;
 }

@@ -1,0 +1,84 @@
+import { isClosedOn } from '@notebook/domain/farms/calendar';
+import { areaOn, type Plot } from '@notebook/domain/farms/plot';
+import { carryAlong, cropToFollow, daysThatDiffer } from '@notebook/domain/notebook/followPlots';
+import type { FieldRecord, RecordBody } from '@notebook/domain/records/record';
+import type { Decimal } from '@notebook/domain/values/decimal';
+import { groupBy } from '@notebook/domain/values/groupBy';
+import { bodyOf } from '@notebook/domain/values/saved';
+import Big from 'big.js';
+
+import type { Database } from '../../services/databases';
+import type { LocalData } from '../localData';
+import { readCalendar } from '../queries/campaigns';
+import { readCitedPlots } from '../queries/farms';
+import { readRecordsCiting } from '../queries/records';
+import { readRow } from '../readRows';
+import { updateRow } from '../saveRow';
+
+export type EditedPlot = { before: Plot; after: Plot };
+
+/** An open record that an edit of its plots bears on. */
+export type Follower = {
+  record: FieldRecord;
+  /** The crop that a treatment takes. Null where it keeps its own. */
+  crop: string | null;
+  /** The record on its plots' new area, should the user want that. Null where there is none to offer. */
+  carried: RecordBody | null;
+  /** Of all its plots, before the edit. */
+  wholeAreaHa: Decimal;
+};
+
+export function findFollowers(db: Database, farmId: string, edited: EditedPlot[]): Follower[] {
+  const [start] = edited.flatMap(({ before, after }) => daysThatDiffer(before, after)).sort();
+  if (start === undefined) return [];
+
+  const calendar = readCalendar(db, farmId);
+  const citing = { farmId, anyOf: edited.map(({ after }) => after.id), start };
+  const records = readRecordsCiting(db, citing).filter(({ date }) => !isClosedOn(calendar, date));
+  const unedited = readCitedPlots(db, records).map((plot) => ({ before: plot, after: plot }));
+  const byId = new Map([...unedited, ...edited].map((plot) => [plot.after.id, plot]));
+
+  return records
+    .filter(({ plotIds }) => plotIds.every((id) => byId.has(id)))
+    .map((record) => {
+      const cited = record.plotIds.flatMap((id) => byId.get(id) ?? []);
+      const plots = {
+        before: cited.map(({ before }) => before),
+        after: cited.map(({ after }) => after),
+      };
+      return {
+        record,
+        crop: cropToFollow(record, plots),
+        carried: carryAlong(bodyOf(record), plots),
+        wholeAreaHa: areaOn(plots.before, record.date),
+      };
+    })
+    .filter(({ crop, carried }) => crop !== null || carried !== null);
+}
+
+export function saveFollower(
+  local: LocalData,
+  { record, crop, carried }: Follower,
+  isCarried: boolean,
+): void {
+  const changes = { ...(isCarried && carried), ...(crop !== null && { crop }) };
+  if (Object.keys(changes).length > 0) updateRow(local, 'records', record, changes);
+}
+
+/**
+ * The server may have taken the records that followed an edit, and not the edit itself. Once that is
+ * discarded, they follow the plot back. `discarded` are the plots as the phone showed them until then.
+ */
+export function followPlotsBack(local: LocalData, discarded: Plot[]): void {
+  const edited = discarded.flatMap((before) => {
+    const after = readRow(local.db, 'plots', before.id);
+    return after ? { before, after } : [];
+  });
+
+  for (const [farmId, plots] of groupBy(edited, ({ after }) => after.farmId)) {
+    for (const follower of findFollowers(local.db, farmId, plots)) {
+      const { record, wholeAreaHa } = follower;
+      saveFollower(local, follower, 'areaHa' in record && new Big(record.areaHa).eq(wholeAreaHa));
+    }
+  }
+}
