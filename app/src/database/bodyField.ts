@@ -21,3 +21,15 @@ export function jsonField<Json>(json: SQLWrapper, field: FieldOf<Json>): SQL {
   // The name is written out, since SQLite would not match a bound one with an index on the field.
   return sql`${json} ->> ${sql.raw(`'${field}'`)}`;
 }
+
+type ItemOf<List> = List extends (infer Item)[] ? Item : never;
+
+/** A field of one item of a list in the bodies. It takes one path, so the list is not parsed again. */
+export function itemField<Body, List extends FieldOf<Body>>(
+  table: TableOf<Body>,
+  list: List,
+  index: SQL,
+  field: FieldOf<ItemOf<ValueOf<Body, List>>>,
+): SQL {
+  return sql`${table.body} ->> (${`$.${list}[`} || (${index}) || ${`].${field}`})`;
+}

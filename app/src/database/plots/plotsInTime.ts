@@ -5,7 +5,7 @@ import type { Period } from '@notebook/domain/values/period';
 import { type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
-import { bodyField, jsonField } from '../bodyField';
+import { bodyField, itemField, jsonField } from '../bodyField';
 import { isAmong } from '../isAmong';
 import { citations } from '../tables/citations';
 import { plots } from '../tables/rows';
@@ -24,7 +24,7 @@ function isArchived(latest: SQL): SQL {
 }
 
 function startOfEntry(index: SQL): SQL {
-  return sql`json_extract(${plots.body}, '$.plantings[' || (${index}) || '].from')`;
+  return itemField(plots, 'plantings', index, 'from');
 }
 
 function startsBy(day: Day): SQL {
