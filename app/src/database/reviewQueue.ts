@@ -3,11 +3,12 @@ import { plotIdsIn } from '@notebook/domain/records/envelope';
 import type { RecordBody, RecordType } from '@notebook/domain/records/record';
 import { hasLimitedMaterial } from '@notebook/domain/rows/citations';
 import type { Day } from '@notebook/domain/values/day';
-import { and, eq, gte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../services/databases';
 import { isAmong } from './isAmong';
 import { type Citing, citingIds } from './queries/citations';
+import { reaches } from './queries/stays';
 import { type ReviewedTable, reviewQueue } from './tables/reviews';
 import { records } from './tables/rows';
 import type { FarmTable } from './versions';
@@ -89,7 +90,7 @@ export function queueWholeFarm(db: Database, farmId: string, start: Day): void {
   const isJudged = and(
     eq(records.farmId, farmId),
     eq(records.deleted, false),
-    gte(records.date, start),
+    reaches(start),
     isAmong(records.type, judgedTypes),
   );
   queue(db, farmId, 'records', sql`SELECT id FROM records WHERE ${isJudged} ORDER BY date DESC`);

@@ -5,9 +5,10 @@ import type { Campaign } from '@notebook/domain/farms/campaign';
 import { type CampaignBook, campaignBookOf } from '@notebook/domain/notebook/campaignBook';
 import type { FarmNotebook } from '@notebook/domain/notebook/farmNotebook';
 import { plotIdsIn } from '@notebook/domain/records/envelope';
+import { isGrazingOn } from '@notebook/domain/records/grazingInterval';
 import { type FieldRecord, recordsOfType } from '@notebook/domain/records/record';
+import { partsIn } from '@notebook/domain/records/recordParts';
 import { limitedMaterials } from '@notebook/domain/rows/citations';
-import { isWithin } from '@notebook/domain/values/period';
 
 import { readAdviceOn } from '../database/queries/advice';
 import { readCalendar } from '../database/queries/campaigns';
@@ -55,12 +56,17 @@ export function readBooksOfRecords(
     plots: readRows(db, 'plots', plotIdsIn(judged)),
     records: [...judged, ...others],
   };
-  const campaigns = judged.map(({ date }) => campaignOn(frame.calendar, date));
+  // A stay is also judged in each later campaign that treats its land.
+  const stays = recordsOfType(judged, 'grazing');
+  const duringStays = notebook.records.filter(({ date }) =>
+    stays.some((stay) => isGrazingOn(stay, date)),
+  );
+  const campaigns = [...judged, ...duringStays].map(({ date }) => campaignOn(frame.calendar, date));
   return [...new Map(campaigns.map((campaign) => [campaign.id, campaign])).values()].map(
     (campaign) => ({
       ...campaignBookOf(notebook, campaign),
       campaign,
-      records: judged.filter(({ date }) => isWithin(campaign, date)),
+      records: partsIn(campaign, judged),
     }),
   );
 }

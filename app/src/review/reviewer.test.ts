@@ -141,6 +141,15 @@ test('a new year that has no row yet inherits a plot’s excess of copper', () =
   expect(countBreaches(local.db)[0]).toMatchObject({ year: 2028, count: 1 });
 });
 
+test('a treatment among animals that went in before closing is a breach of the open campaign', () => {
+  const { local } = reviewedFarm({
+    campaigns: [aCampaign({ year: 2026, status: 'closed' }), aCampaign()],
+    records: [aGrazing({ date: '2026-11-15' }), aTreatment()],
+  });
+
+  expect(countBreaches(local.db)).toMatchObject([{ year: 2027, count: 1 }]);
+});
+
 const plotId = fc.constantFrom('north', 'south', 'east');
 const occasion = {
   id: fc.constantFrom('a', 'b', 'c', 'd', 'e'),

@@ -167,11 +167,15 @@ function reviewPlots(
 
 function reviewRecords(db: Database, frame: FarmNotebook, ids: string[]): Outcome {
   const queued = readRows(db, 'records', ids);
-  const open = queued.filter(({ date }) => !isClosedOn(frame.calendar, date));
+  // A stay may go on into an open campaign.
+  const open = queued.filter(
+    ({ type, date }) => type === 'grazing' || !isClosedOn(frame.calendar, date),
+  );
   const judged = takeStep(open);
   const leftIds = open.slice(judged.length).map(({ id }) => id);
 
   const reviews = readBooksOfRecords(db, frame, judged).flatMap((book) => {
+    if (book.campaign.status === 'closed') return [];
     const breaches = findBreaches(book, 'records');
     return book.records.map((record) => ({
       campaignId: book.campaign.id,

@@ -5,9 +5,9 @@ import type { Signer } from '../recommendations/signature';
 import { signerOf } from '../recommendations/signerOf';
 import { type Envelope, plotIdsIn } from '../records/envelope';
 import type { FieldRecord } from '../records/record';
+import { partsIn, type RecordPart } from '../records/recordParts';
 import type { Treatment } from '../records/treatment';
 import { groupBy } from '../values/groupBy';
-import { isWithin } from '../values/period';
 import type { Bookkeeping } from '../values/saved';
 import type { FarmNotebook } from './farmNotebook';
 import { lastDayKnownIn, type Ledger, ledgerOf, plotAsKnownIn } from './ledger';
@@ -15,8 +15,8 @@ import { lastDayKnownIn, type Ledger, ledgerOf, plotAsKnownIn } from './ledger';
 /** One campaign of a farm's notebook: what a check judges, and an export holds. */
 export type CampaignBook = Omit<FarmNotebook, 'records' | 'plots'> & {
   campaign: CampaignBody;
-  /** The campaign's own, oldest first. */
-  records: FieldRecord[];
+  /** The campaign's own, oldest first, with its part of each stay of animals that touches it. */
+  records: RecordPart[];
   /** Of every campaign, oldest first. A closed one knows of none after its last day. */
   allRecords: FieldRecord[];
   /** Of every record that is not deleted, whenever it is dated. */
@@ -37,7 +37,7 @@ export function campaignBookOf(notebook: FarmNotebook, campaign: CampaignBody): 
     .sort((one, other) =>
       one.date === other.date ? bySerial(one, other) : one.date < other.date ? -1 : 1,
     );
-  const records = allRecords.filter(({ date }) => isWithin(campaign, date));
+  const records = partsIn(campaign, allRecords);
 
   const cited = new Set(plotIdsIn(records));
   const ledger = ledgerOf(plots, allRecords);

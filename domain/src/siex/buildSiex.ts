@@ -3,9 +3,9 @@ import type { Farm } from '../farms/farm';
 import type { CampaignBook } from '../notebook/campaignBook';
 import type { FieldRecord } from '../records/record';
 import { groupBy } from '../values/groupBy';
-import { isWithin } from '../values/period';
 import type { Lack } from './part';
-import { translateRecord, type Translation } from './translateRecord';
+import { translateRecord } from './translateRecord';
+import { withdrawals } from './withdrawals';
 
 export type LeftOut = { record: FieldRecord; lacks: Lack[] };
 
@@ -44,40 +44,6 @@ export function buildSiex(book: CampaignBook, formerVersions: FieldRecord[]): Si
       .filter(({ lacks }) => lacks.length > 0)
       .map(({ record, lacks }) => ({ record, lacks })),
   };
-}
-
-/**
- * All that an earlier export may have held of records that are in this one, or were deleted in its
- * campaign. A version whose every part is replaced is left out, and so declares no parcel.
- */
-function withdrawals(
-  book: CampaignBook,
-  formerVersions: FieldRecord[],
-  included: (Translation & { record: FieldRecord })[],
-): Translation[] {
-  const lastVersions = new Map(formerVersions.map((version) => [version.id, version]));
-  const deleted = [...lastVersions.values()].filter(
-    ({ id, date }) => !book.liveIds.has(id) && isWithin(book.campaign, date),
-  );
-  const recordIds = new Set(
-    [...included.map(({ record }) => record), ...deleted].map(({ id }) => id),
-  );
-  const keptIds = new Set(included.flatMap(({ activities }) => [...activities.keys()]));
-
-  return formerVersions
-    .filter(({ id }) => recordIds.has(id))
-    .map((version) => translateRecord(version, book))
-    .filter(({ lacks }) => lacks.length === 0)
-    .filter(({ activities }) => [...activities.keys()].some((id) => !keptIds.has(id)))
-    .map((former) => ({
-      ...former,
-      activities: new Map(
-        [...former.activities].map(([id, { block, fields }]) => [
-          id,
-          { block, fields: { ...fields, Borrar: true } },
-        ]),
-      ),
-    }));
 }
 
 function headerOf({ holderTaxId, reaCode, province }: Farm): object | null {

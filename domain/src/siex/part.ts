@@ -10,7 +10,7 @@ import {
 import { bySerial, type CampaignBook } from '../notebook/campaignBook';
 import { dayOfCrop } from '../notebook/cycles';
 import { type PlotPart, plotPartsOf } from '../notebook/plotParts';
-import type { FieldRecord } from '../records/record';
+import type { RecordPart } from '../records/recordParts';
 import type { Day } from '../values/day';
 import { type Decimal, sum } from '../values/decimal';
 import { groupBy } from '../values/groupBy';
@@ -39,6 +39,7 @@ export type Lack =
   | 'fertigation'
   | 'irrigationSystem'
   | 'endDate'
+  | 'fewerCrops'
   | 'regaCode'
   | 'lot'
   | 'targetCode';
@@ -69,7 +70,15 @@ function idOf(serial: number | null, index: number): number {
   return (serial ?? 0) * partsPerSerial + index + 1;
 }
 
-export function partsOf(record: FieldRecord, book: CampaignBook, lacks: Set<Lack>): Part[] {
+const partsPerCarriedStay = 50;
+const yearsThatFitInASerial = 18;
+
+/** Each later campaign of a stay has a range of ids, so that its file replaces no other year's part. */
+function firstIndexOf({ carriedFrom }: RecordPart, year: number): number {
+  return carriedFrom ? partsPerCarriedStay * (1 + (year % yearsThatFitInASerial)) : 0;
+}
+
+export function partsOf(record: RecordPart, book: CampaignBook, lacks: Set<Lack>): Part[] {
   // What is treated in a store has no parcels, wherever it grew.
   const plots = record.type === 'store-treatment' ? [] : book.plotsOf(record);
   const all = plotPartsOf(record, plots)
@@ -78,12 +87,13 @@ export function partsOf(record: FieldRecord, book: CampaignBook, lacks: Set<Lack
   const groups = [
     ...groupBy(all, ({ planting }) => `${planting.crop} ${foldText(planting.variety)}`).values(),
   ];
+  if (record.carriedFrom && groups.length > partsPerCarriedStay) lacks.add('fewerCrops');
 
   return (groups.length > 0 ? groups : [[]]).map((parcels: Parcel[], index) => {
     const sharesOf = (amount: Decimal) => parcels.map((parcel) => parcel.shareOf(amount));
 
     return {
-      id: idOf(record.serial, index),
+      id: idOf(record.serial, firstIndexOf(record, book.campaign.year) + index),
       book,
       parcels,
       shareOf: (amount) => sum(sharesOf(amount)),

@@ -2,6 +2,7 @@ import { findCrop } from '../crops/crops';
 import { splitSigpacReference } from '../farms/sigpac';
 import type { CampaignBook } from '../notebook/campaignBook';
 import type { FieldRecord } from '../records/record';
+import type { RecordPart } from '../records/recordParts';
 import { spanishDate } from '../values/day';
 import { fertiliserActivity, fertiliserPlanActivity } from './fertiliserBlocks';
 import {
@@ -29,7 +30,7 @@ export type Translation = {
   lacks: Lack[];
 };
 
-export function translateRecord(record: FieldRecord, book: CampaignBook): Translation {
+export function translateRecord(record: RecordPart, book: CampaignBook): Translation {
   const lacks = new Set<Lack>(record.syncState === 'synced' ? [] : ['unsent']);
   const activities = new Map<number, Activity>();
   const parcels = new Map<number, object>();

@@ -1,8 +1,12 @@
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
+import type { RecordBody } from '@notebook/domain/records/record';
+import { type CampaignSpan, partIn, type RecordPart } from '@notebook/domain/records/recordParts';
 import { buildSiex, type SiexExport } from '@notebook/domain/siex/buildSiex';
+import { bodyOf } from '@notebook/domain/values/saved';
+import isEqual from 'fast-deep-equal';
 
 import type { LocalData } from '../../database/localData';
-import { readFormerRecords } from '../../database/log';
+import { readFormerRecords, readSentVersions } from '../../database/log';
 import { readLastSync } from '../../database/queries/lastSync';
 import { countStuckChanges, countUnsent } from '../../database/queries/outbox';
 import { readDeletedRows } from '../../database/readRows';
@@ -23,5 +27,17 @@ export function readSiex(db: Database, book: CampaignBook): SiexExport {
   // A record is withdrawn in full, with a crew that may have been deleted after it.
   const people = [...book.people, ...readDeletedRows(db, 'people', farmId)];
   const machines = [...book.machines, ...readDeletedRows(db, 'machines', farmId)];
-  return buildSiex({ ...book, people, machines }, readFormerRecords(db, farmId));
+  const records = book.records.map((part): RecordPart =>
+    isSent(db, book.campaign, part) ? { ...part, syncState: 'synced' } : part,
+  );
+  return buildSiex({ ...book, people, machines, records }, readFormerRecords(db, farmId));
+}
+
+/** An unsent change to a stay's later days leaves this campaign's part as the server has it. */
+function isSent(db: Database, campaign: CampaignSpan, part: RecordPart): boolean {
+  if (part.syncState === 'synced') return true;
+  const sent = readSentVersions(db, { table: 'records', rowId: part.id }).at(-1);
+  return (
+    sent?.deleted === false && isEqual(partIn(campaign, sent.body as RecordBody), bodyOf(part))
+  );
 }
