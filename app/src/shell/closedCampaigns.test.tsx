@@ -91,7 +91,10 @@ test('an open incident of a closed campaign is treated from the open one', async
 
 test('a recommendation of a closed campaign is applied in the open one, and not in its own', async () => {
   const advice = saved({ ...newRecommendation().body, from: date, until: '2026-12-31' });
-  const phone = await openFarmWithCatalogue({ campaigns, recommendations: [advice] });
+  const { farmer: phone, advisor } = await linkedPhones();
+  seed(advisor, { recommendations: [advice], campaigns: [closed2026] });
+  for (const each of [advisor, phone]) await syncUnseen(each);
+  await launchOnFarm(phone);
   for (const name of [/^Sample 25 EC/, 'I have applied it']) await tap(name);
 
   await pickDay('Date', '2026-12-20');
