@@ -109,7 +109,7 @@ test('a recommendation of a closed campaign is applied in the open one, and not 
 
 test('sheep that went in before closing show in the new year, and leave on one of its days', async () => {
   const phone = await openFarm({ campaigns, records: [aGrazing({ date, species: 'sheep' })] });
-  for (const name of ['Since 15 Nov 2026', 'They left earlier']) await tap(name);
+  for (const name of ['Since 15 Nov 2026', 'Left earlier']) await tap(name);
 
   await pickDay('Animals out', '2026-12-20');
   await tap('Save');

@@ -81,7 +81,7 @@ test('a save that fails at its last write does not also say that it worked', asy
 });
 
 test.each([
-  ['ending a grazing', { records: [aGrazing({ endDate: null })] }, [/^Grazing/, 'They left today']],
+  ['ending a grazing', { records: [aGrazing({ endDate: null })] }, [/^Grazing/, 'Left today']],
   [
     'reopening a campaign',
     { campaigns: [aCampaign({ status: 'closed' })] },

@@ -1,6 +1,6 @@
 import type { RecordType } from '@notebook/domain/records/record';
 import { type CampaignSpan, partsIn, type RecordPart } from '@notebook/domain/records/recordParts';
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, lte, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { selectRows } from '../readRows';
@@ -29,7 +29,12 @@ export function readTimeline(
           lte(records.date, end),
           type && eq(records.type, type),
         )
-      : cites(records, { farmId, anyOf: [plotId], end, types: type && [type] });
+      : or(
+          cites(records, { farmId, anyOf: [plotId], start, end, types: type && [type] }),
+          cites(records, { farmId, anyOf: [plotId], end: start, types: ['grazing'] }).if(
+            (type ?? 'grazing') === 'grazing',
+          ),
+        );
   const newestFirst = sql`date DESC, rowid DESC`;
   // The page is chosen in the index, or SQLite would load every body of a busy day to sort it.
   const where = sql`rowid IN (

@@ -26,9 +26,10 @@ export function GrazingExit({ grazing }: { grazing: Grazing }): ReactNode {
   const attempt = useAttempt();
   const locking = useLockingCampaign('records', grazing);
   const isTodayClosed = useIsClosed(farmId, today);
+  const endsInClosed = useIsClosed(farmId, addDays(endDate ?? today, 1));
   const [isAsking, setAsking] = useState(false);
 
-  if (locking && (endDate ?? today) <= locking.end)
+  if (locking && endsInClosed)
     return <Notice icon="lock-outline" text={t('campaigns.closedRow')} />;
   // Where nothing is locked, a day of leaving is corrected with "Edit".
   if (today < date || (endDate !== null && !locking)) return null;

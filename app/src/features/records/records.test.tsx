@@ -86,7 +86,7 @@ test('an open grazing is ended in one tap', async () => {
   const phone = await openFarm({ records: [aGrazing()] });
 
   await tap('Still grazing');
-  await tap('They left today');
+  await tap('Left today');
 
   expect(rowsOn(phone, 'records')).toMatchObject([{ endDate: '2027-06-15' }]);
 });

@@ -1,0 +1,22 @@
+import { aCampaign, aGrazing, anIrrigation } from '../../../../test/support/builders';
+import { databaseWith } from '../../../../test/support/pulledRows';
+import { readTimeline } from './timeline';
+
+const records = [
+  aGrazing({ id: 'still-there', date: '2026-11-15' }),
+  aGrazing({ id: 'gone', date: '2026-11-15', endDate: '2026-12-31' }),
+  aGrazing({ id: 'elsewhere', date: '2026-10-01', endDate: '2027-01-01', plotIds: ['south'] }),
+  anIrrigation({ id: 'last-year', date: '2026-12-31' }),
+  anIrrigation({ id: 'this-year' }),
+];
+
+test.each([
+  [{}, ['this-year', 'still-there', 'elsewhere']],
+  [{ type: 'grazing' }, ['still-there', 'elsewhere']],
+  [{ plotId: 'north' }, ['this-year', 'still-there']],
+  [{ plotId: 'north', type: 'irrigation' }, ['this-year']],
+])('2027’s timeline, filtered by %j, has of 2026 only the stays that reach it', (filter, ids) => {
+  const page = { campaign: aCampaign(), limit: 30, ...filter };
+
+  expect(readTimeline(databaseWith({ records }), 'farm', page).map(({ id }) => id)).toEqual(ids);
+});
