@@ -9,10 +9,10 @@ import { and, between, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../services/databases';
 import { bodyField } from './bodyField';
-import { readSentVersions } from './log';
 import { citingIds } from './queries/citations';
+import { readStandingBody } from './standingRows';
 import { campaigns, trapCounts } from './tables/rows';
-import { readUnsentVersions, type RowKey } from './versions';
+import type { RowKey } from './versions';
 
 /** The closed campaign that would change if the row got that body, or with null were deleted. */
 export function readCampaignRefusing(
@@ -32,22 +32,6 @@ export function readCampaignRefusing(
     dayOf: (subjectTable, id) => readStandingBody(db, subjectTable, id)?.date,
     isCitedIn: (period, id) => isCitedIn(db, farmId, period, id),
   });
-}
-
-/**
- * The row as the server has it or will have it. A change that the server turned down is in nobody's
- * notebook, so it can be edited out of a closed campaign.
- */
-export function readStandingBody<Table extends TableName>(
-  db: Database,
-  table: Table,
-  rowId: string,
-): BodyOf<Table> | null {
-  const onItsWay = readUnsentVersions(db, { table, rowId }).findLast(
-    ({ obstacle }) => obstacle === null || obstacle.kind === 'unclaimed',
-  );
-  const version = onItsWay ?? readSentVersions(db, { table, rowId }).at(-1);
-  return version === undefined || version.deleted ? null : (version.body as BodyOf<Table>);
 }
 
 function isCitedIn(db: Database, farmId: string, { start, end }: Period, id: string): boolean {

@@ -13,7 +13,7 @@ import {
   type DatesRefusal,
   planMove,
 } from '@notebook/domain/farms/campaignChanges';
-import { roleAmong } from '@notebook/domain/farms/member';
+import { advisorsAmong, roleAmong } from '@notebook/domain/farms/member';
 import { type Day, dayOf } from '@notebook/domain/values/day';
 import { isSamePeriod, isWithin } from '@notebook/domain/values/period';
 import { eq } from 'drizzle-orm';
@@ -71,10 +71,17 @@ function saveStatus(local: LocalData, key: CampaignKey, status: Campaign['status
   const others = readOtherOpenCampaigns(local, campaign).filter(
     ({ id }) => readRow(db, 'campaigns', id) !== null,
   );
+  const closedWith = status === 'closed' ? readClosedWith(db, key.farmId) : null;
   changeFarm(local, key.farmId, () => {
     for (const other of others) storeCampaign(local, other);
-    storeCampaign(local, { ...campaign, status });
+    storeCampaign(local, { ...campaign, status, closedWith });
   });
+}
+
+function readClosedWith(db: Database, farmId: string): Campaign['closedWith'] {
+  const farm = readRow(db, 'farms', farmId);
+  const advisorIds = advisorsAmong(readMembers(db, farmId)).map(({ userId }) => userId);
+  return farm && { schemes: farm.schemes, advisorIds };
 }
 
 /** A misnamed campaign may go with records in it, since the year of their dates takes them. */
@@ -127,11 +134,11 @@ export function startYearInAutumn(local: LocalData, farmId: string, day: Day): v
  */
 export function storeCampaign(
   local: LocalData,
-  { farmId, year, start, end, status }: CampaignBody & CampaignKey,
+  { farmId, year, start, end, status, closedWith }: CampaignBody & CampaignKey,
   baseRevision?: string | null,
 ): void {
   const id = campaignIdOf(farmId, year);
-  const body = { year, start, end, status };
+  const body = { year, start, end, status, closedWith };
   const [stored] = local.db.select().from(campaigns).where(eq(campaigns.id, id)).all();
   const live = stored?.deleted ? undefined : stored;
   if (live?.body.status === status && isSamePeriod(live.body, body)) return;

@@ -1,4 +1,4 @@
-import { changePlotFrom } from '@notebook/domain/farms/plotChanges';
+import { changePlotFrom, startPlanting } from '@notebook/domain/farms/plotChanges';
 import { campaignBookOf } from '@notebook/domain/notebook/campaignBook';
 
 import { barleyThenLettuce } from '../../../test/support/barleyThenLettuce';
@@ -46,6 +46,24 @@ describe('a fertiliser plan', () => {
 
     expect(cellsOf(table, supplied)).toEqual([kilos]);
   });
+
+  test.each([
+    ['open', 'Girasol | 60'],
+    ['closed', 'Trigo blando | 30'],
+  ])(
+    'of December for a March sowing, in a campaign that is %s, is all of one crop',
+    (status, row) => {
+      const plots = [startPlanting(aPlot(), '2027-03-01', { crop: 'sunflower' }, [])];
+      const records = [
+        aFertiliser({ date: '2026-11-05' }),
+        aFertiliserPlan({ date: '2026-12-15' }),
+        aFertiliser({ date: '2027-03-02', dose: '400' }),
+      ];
+      const table = fertiliserPlanTable(printed({ plots, records }, { year: 2026, status }));
+
+      expect(cellsOf(table, 'Especie', supplied)).toEqual([row]);
+    },
+  );
 
   test('for unequal plots has their mean by area, and in a spreadsheet each one’s own', () => {
     const book = bookOf({

@@ -1,4 +1,4 @@
-import { type CampaignBody, campaignIdOf } from '@notebook/domain/farms/campaign';
+import { type CampaignBody, campaignIdOf, openCampaign } from '@notebook/domain/farms/campaign';
 import type { RecordBody } from '@notebook/domain/records/record';
 import { type Day, yearOf } from '@notebook/domain/values/day';
 
@@ -16,7 +16,7 @@ export function campaignYearOf(day: Day): number {
 }
 
 export function campaignOf(year: number): CampaignBody {
-  return { year, start: `${year - 1}-${firstDay}`, end: `${year}-08-31`, status: 'open' };
+  return openCampaign({ year, start: `${year - 1}-${firstDay}`, end: `${year}-08-31` });
 }
 
 export function dayInCampaign(year: number, monthAndDay: string): Day {

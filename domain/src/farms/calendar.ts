@@ -1,6 +1,12 @@
 import { addDays, addMonths, addYears, type Day, yearOf } from '../values/day';
 import { isWithin, type Period } from '../values/period';
-import { type Campaign, type CampaignBody, campaignIdOf, yearOfCampaign } from './campaign';
+import {
+  type Campaign,
+  type CampaignBody,
+  campaignIdOf,
+  openCampaign,
+  yearOfCampaign,
+} from './campaign';
 
 /**
  * A farm's campaigns, oldest first, with no gap or overlap between them. It goes on before the first
@@ -68,36 +74,26 @@ export function chosenCampaign(calendar: Calendar, id: string | undefined, today
 export function firstCampaign(day: Day, month: number): CampaignBody {
   const thisYears = addMonths(`${yearOf(day)}-01-01`, month - 1);
   const start = thisYears <= day ? thisYears : addYears(thisYears, -1);
-  return {
-    year: yearOf(addMonths(start, 6)),
-    start,
-    end: addDays(addYears(start, 1), -1),
-    status: 'open',
-  };
+  const end = addDays(addYears(start, 1), -1);
+  return openCampaign({ year: yearOf(addMonths(start, 6)), start, end });
 }
 
-function campaignOf(farmId: string, { year, start, end, status }: CampaignBody): Campaign {
-  return { id: campaignIdOf(farmId, year), farmId, year, start, end, status };
+function campaignOf(farmId: string, body: CampaignBody): Campaign {
+  const { year, start, end, status, closedWith } = body;
+  return { id: campaignIdOf(farmId, year), farmId, year, start, end, status, closedWith };
 }
 
 function campaignAfter(last: Campaign, others: Campaign[]): Campaign {
   const start = addDays(last.end, 1);
   const end = addDays(addYears(start, 1), -1);
-  return campaignOf(last.farmId, {
-    year: freeYear(latestYearOf(last), 1, others),
-    start,
-    end,
-    status: 'open',
-  });
+  const year = freeYear(latestYearOf(last), 1, others);
+  return campaignOf(last.farmId, openCampaign({ year, start, end }));
 }
 
 function campaignBefore(next: Campaign, others: Campaign[]): Campaign {
   const days = { start: addYears(next.start, -1), end: addDays(next.start, -1) };
-  return campaignOf(next.farmId, {
-    year: freeYear(Math.min(next.year, yearOf(next.end)), -1, others),
-    ...days,
-    status: 'open',
-  });
+  const year = freeYear(Math.min(next.year, yearOf(next.end)), -1, others);
+  return campaignOf(next.farmId, openCampaign({ year, ...days }));
 }
 
 /** Its year, or that of its dates if it was named after an earlier one. */

@@ -1,15 +1,21 @@
 import { type } from 'arktype';
 
-import { dayShape, yearOf } from '../values/day';
+import { type Day, dayShape, yearOf } from '../values/day';
 import { refuse } from '../values/problems';
+import { farmShape } from './farm';
 
 export const campaignYearShape = type('1990 <= number.integer <= 2100');
+
+/** What a notebook shows of its farm that is not dated, and may change afterwards. */
+const closedWithShape = farmShape.pick('schemes').merge({ advisorIds: 'string[]' });
 
 export const campaignShape = type({
   year: campaignYearShape,
   start: dayShape,
   end: dayShape,
   status: "'open' | 'closed'",
+  /** Null while it is open, and where the first release closed it. */
+  closedWith: closedWithShape.or('null').default(null),
 }).narrow(
   (campaign, context) =>
     campaign.start <= campaign.end || refuse(context, 'ends-before-start', 'end'),
@@ -17,10 +23,14 @@ export const campaignShape = type({
 
 export type CampaignBody = typeof campaignShape.infer;
 
-export type CampaignDates = Omit<CampaignBody, 'status'>;
+export type CampaignDates = Pick<CampaignBody, 'year' | 'start' | 'end'>;
 
 /** A campaign of a farm's calendar, which may have no row yet. */
 export type Campaign = CampaignBody & { id: string; farmId: string };
+
+export function openCampaign({ year, start, end }: CampaignDates): CampaignBody {
+  return { year, start, end, status: 'open', closedWith: null };
+}
 
 /** Derived, so that two offline phones make the same campaign and not two. */
 export function campaignIdOf(farmId: string, year: number): string {
@@ -34,4 +44,9 @@ export function yearOfCampaign(campaignId: string): number {
 /** It has no day in the year that it is named after, as the first release allowed. */
 export function isMisnamed({ year, start, end }: CampaignDates): boolean {
   return year < yearOf(start) || year > yearOf(end);
+}
+
+/** A closed campaign knows of nothing after its last day, so its totals stop there. */
+export function lastDayKnownIn({ status, end }: CampaignBody): Day {
+  return status === 'closed' ? end : '9999-12-31';
 }

@@ -21,6 +21,14 @@ export function advisorsAmong(members: Member[]): Member[] {
   return members.filter(({ role }) => role === 'advisor');
 }
 
+/** The members as they were while the farm had just these advisors. */
+export function withAdvisors(members: Member[], advisorIds: string[]): Member[] {
+  return members.flatMap((member): Member[] => {
+    if (advisorIds.includes(member.userId)) return [{ ...member, role: 'advisor' }];
+    return member.role === 'advisor' ? [] : [member];
+  });
+}
+
 /** The server lists the members, so a farm with none was made on this phone and is not sent yet. */
 export function roleAmong(members: Member[], userId: string): Member['role'] | null {
   if (members.length === 0) return 'owner';

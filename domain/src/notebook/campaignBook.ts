@@ -1,4 +1,5 @@
-import type { CampaignBody } from '../farms/campaign';
+import { type CampaignBody, lastDayKnownIn } from '../farms/campaign';
+import { withAdvisors } from '../farms/member';
 import type { Plot } from '../farms/plot';
 import { isHeldIn } from '../farms/plotStates';
 import type { Signer } from '../recommendations/signature';
@@ -10,7 +11,7 @@ import type { Treatment } from '../records/treatment';
 import { groupBy } from '../values/groupBy';
 import type { Bookkeeping } from '../values/saved';
 import type { FarmNotebook } from './farmNotebook';
-import { lastDayKnownIn, type Ledger, ledgerOf, plotAsKnownIn } from './ledger';
+import { type Ledger, ledgerOf, plotAsKnownIn } from './ledger';
 
 /** One campaign of a farm's notebook: what a check judges, and an export holds. */
 export type CampaignBook = Omit<FarmNotebook, 'records' | 'plots'> & {
@@ -46,6 +47,7 @@ export function campaignBookOf(notebook: FarmNotebook, campaign: CampaignBody): 
 
   return {
     ...notebook,
+    ...farmAsKnownIn(campaign, notebook),
     campaign,
     records,
     allRecords,
@@ -58,6 +60,21 @@ export function campaignBookOf(notebook: FarmNotebook, campaign: CampaignBody): 
         signatures: signatures.get(treatment.id) ?? [],
         recommendations: recommendations.get(treatment.recommendationId) ?? [],
       }),
+  };
+}
+
+/** A closed campaign keeps the schemes and advisors that it was closed with, and knows no later advice. */
+function farmAsKnownIn(
+  campaign: CampaignBody,
+  { farm, members, signatures, recommendations }: FarmNotebook,
+): Pick<FarmNotebook, 'farm' | 'members' | 'signatures' | 'recommendations'> {
+  const kept = campaign.status === 'closed' ? campaign.closedWith : null;
+  const lastDay = lastDayKnownIn(campaign);
+  return {
+    farm: kept ? { ...farm, schemes: kept.schemes } : farm,
+    members: kept ? withAdvisors(members, kept.advisorIds) : members,
+    signatures: signatures.filter(({ date }) => date <= lastDay),
+    recommendations: recommendations.filter(({ from }) => from <= lastDay),
   };
 }
 

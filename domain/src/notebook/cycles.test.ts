@@ -70,6 +70,15 @@ test('October’s fertiliser plan is for the wheat sown in November', () => {
   );
 });
 
+test.each([
+  ['soft-wheat', '2027-08-20', 'barley', '2027-11-10'],
+  ['sunflower', '2027-12-15', 'maize', '2028-03-01'],
+])('after %s, a plan of %s passes the yearly day to reach the %s of %s', (old, date, crop, day) => {
+  const plot = sown(plotOf(old), day, crop);
+
+  expect(cycleOfRecord(plot, { type: 'fertiliser-plan', date }).start).toBe(day);
+});
+
 test('a plan made just after planting is not for the crop that follows', () => {
   const plot = sown(sown(plotOf('lettuce'), '2027-03-01', 'lettuce'), '2027-05-15', 'lettuce');
 

@@ -1,4 +1,5 @@
 import { isAnnual, lastDayOfLateHarvest, usualCycleDay } from '../crops/cycleDays';
+import { type CampaignBody, lastDayKnownIn } from '../farms/campaign';
 import { plantedOn, type Planting, plantingOn, type PlotBody } from '../farms/plot';
 import type { RecordBody } from '../records/record';
 import { addDays, addMonths, type Day, daysBetween, yearOf } from '../values/day';
@@ -72,12 +73,12 @@ export function countsTowards(cycle: Cycle, plot: PlotBody, record: Dated): bool
 
 /**
  * The day on which to read a plot for a record: its own, or for a plan written ahead the first of the
- * crop that it is for. It is never in a later campaign, which could still change once this one is closed.
+ * crop that it is for. A closed campaign reads no day after its last, since that could still change.
  */
-export function dayOfCrop(plot: PlotBody, record: Dated, campaign: Period): Day {
+export function dayOfCrop(plot: PlotBody, record: Dated, campaign: CampaignBody): Day {
   if (record.type !== 'fertiliser-plan') return record.date;
   const { start } = cycleOfRecord(plot, record);
-  return record.date < start && start <= campaign.end ? start : record.date;
+  return record.date < start && start <= lastDayKnownIn(campaign) ? start : record.date;
 }
 
 function cycleOfHarvest(plot: PlotBody, day: Day): Cycle {
@@ -88,13 +89,18 @@ function cycleOfHarvest(plot: PlotBody, day: Day): Cycle {
   return isLate ? cycleOn(plot, addDays(cycle.start, -1)) : cycle;
 }
 
+/** A sowing comes before the old crop's yearly day, which would give the plan to the stubble. */
 function cycleOfPlan(plot: PlotBody, day: Day): Cycle {
   const cycle = cycleOn(plot, day);
-  const next = cycleOn(plot, addDays(cycle.end, 1));
-  const months = next.isSown ? monthsPlannedAhead.ofSowing : monthsPlannedAhead.ofNewYear;
+  const startingWithin = (months: number) =>
+    cyclesIn(plot, { start: day, end: addMonths(day, months) }).slice(1);
+  const next =
+    startingWithin(monthsPlannedAhead.ofSowing).find(({ isSown }) => isSown) ??
+    startingWithin(monthsPlannedAhead.ofNewYear)[0];
+  if (next === undefined) return cycle;
+
   const isNearerToNext = daysBetween(day, next.start) < daysBetween(cycle.start, day);
-  const isForNext = next.start <= addMonths(day, months) && (isNearerToNext || !cycle.isSown);
-  return isForNext ? next : cycle;
+  return isNearerToNext || !cycle.isSown ? next : cycle;
 }
 
 function sowingsOf({ plantings: [, ...later], firstPlantedOn }: PlotBody): Day[] {

@@ -3,7 +3,6 @@ import type { Plot } from '../farms/plot';
 import { plotUntil } from '../farms/plotStates';
 import type { Envelope } from '../records/envelope';
 import type { FieldRecord } from '../records/record';
-import type { Day } from '../values/day';
 import type { Decimal } from '../values/decimal';
 import { isWithin, type Period } from '../values/period';
 import { countsTowards, type Cycle } from './cycles';
@@ -42,11 +41,6 @@ export function ledgerOf(plots: Plot[], records: FieldRecord[]): Ledger {
       return rates[figure] ?? '0';
     },
   };
-}
-
-/** A closed campaign knows of nothing after its last day, so its totals stop there. */
-export function lastDayKnownIn({ status, end }: CampaignBody): Day {
-  return status === 'closed' ? end : '9999-12-31';
 }
 
 export function plotAsKnownIn(campaign: CampaignBody, plot: Plot): Plot {

@@ -13,11 +13,11 @@ import { sql } from 'drizzle-orm';
 import isEqual from 'fast-deep-equal';
 
 import type { Database } from '../../services/databases';
-import { readStandingBody } from '../closedCampaigns';
 import { readCalendar } from '../queries/campaigns';
 import { citingIds } from '../queries/citations';
 import { readCitedPlots } from '../queries/farms';
 import { readRow } from '../readRows';
+import { readStandingBody } from '../standingRows';
 import { type EditedPlot, findFollowers, type Follower } from './followers';
 
 /** One edit, made to each of some plots. */

@@ -1,7 +1,6 @@
 import { plantingName } from '@notebook/domain/crops/crops';
-import type { CampaignBody } from '@notebook/domain/farms/campaign';
+import { type CampaignBody, lastDayKnownIn } from '@notebook/domain/farms/campaign';
 import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
-import { lastDayKnownIn } from '@notebook/domain/notebook/ledger';
 import type { InputTotals } from '@notebook/domain/notebook/totals';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';

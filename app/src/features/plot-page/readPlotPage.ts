@@ -1,12 +1,7 @@
-import type { CampaignBody } from '@notebook/domain/farms/campaign';
+import { type CampaignBody, lastDayKnownIn } from '@notebook/domain/farms/campaign';
 import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
 import { type Cycle, cycleOn, cyclesIn } from '@notebook/domain/notebook/cycles';
-import {
-  lastDayKnownIn,
-  type Ledger,
-  ledgerOf,
-  plotAsKnownIn,
-} from '@notebook/domain/notebook/ledger';
+import { type Ledger, ledgerOf, plotAsKnownIn } from '@notebook/domain/notebook/ledger';
 import {
   harvestOfCycle,
   type HarvestTotals,

@@ -37,7 +37,7 @@ export type CopyState = {
 
 export function writeNotebookHtml(book: CampaignBook, copy: CopyState): string {
   const { farm, campaign } = book;
-  const pages = layOutPages(openingOf(copy), chaptersOf(book));
+  const pages = layOutPages(openingOf(copy, book), chaptersOf(book));
   const holder = escapeHtml(joinParts(farm.holderName, farm.name));
   const taxId = farm.holderTaxId && `NIF <b>${escapeHtml(farm.holderTaxId)}</b>`;
   const header = `<span>Titular / Explotación: <b>${holder}</b></span><span>${joinParts(taxId, `AÑO <b>${campaign.year}</b>`)}</span>`;
@@ -54,15 +54,21 @@ export function writeNotebookHtml(book: CampaignBook, copy: CopyState): string {
     </head><body>${sheets.join('')}</body></html>`;
 }
 
-function openingOf({ lastSyncedAt, unsentCount, stuckCount }: CopyState): Strip[] {
+function openingOf(
+  { lastSyncedAt, unsentCount, stuckCount }: CopyState,
+  { campaign }: CampaignBook,
+): Strip[] {
   const synced = lastSyncedAt
     ? `Última sincronización de este teléfono: ${spanish.format.instant(lastSyncedAt)}.`
     : 'Este teléfono no se ha sincronizado nunca.';
+  const leavesOutStuck = campaign.status === 'closed' && stuckCount > 0;
+  const included = leavesOutStuck ? '' : ', incluidos aquí';
+  const shownVersion = leavesOutStuck ? 'del servidor' : 'de este teléfono';
   const warnings = [
     unsentCount > 0 &&
-      `Cambios de este teléfono aún sin enviar al servidor, incluidos aquí: ${unsentCount}.`,
+      `Cambios de este teléfono aún sin enviar al servidor${included}: ${unsentCount}.`,
     stuckCount > 0 &&
-      `Cambios en conflicto o rechazados, de los que se muestra la versión de este teléfono: ${stuckCount}.`,
+      `Cambios en conflicto o rechazados, de los que se muestra la versión ${shownVersion}: ${stuckCount}.`,
   ];
 
   return [
