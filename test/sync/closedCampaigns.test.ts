@@ -46,10 +46,15 @@ describe('with 2026 closed, phone and server alike', () => {
   const aSignature = (id) => saved({ id, ...signatureOf(treatment, advice.signer) });
   const rows = {
     farms: [aFarm()],
-    plots: [aPlot(), aPlot({ id: 'idle' })],
+    plots: [aPlot(), aPlot({ id: 'idle' }), aPlot({ id: 'stubble', archived: true })],
     people: [aPerson()],
     machines: [aMachine()],
-    records: [treatment, aTreatment({ id: 'later' }), aGrazing({ id: 'sheep', date })],
+    records: [
+      treatment,
+      aTreatment({ id: 'later' }),
+      aGrazing({ id: 'sheep', date }),
+      aGrazing({ id: 'goats', plotIds: ['stubble'], date: '2025-11-15', endDate: '2026-02-01' }),
+    ],
     signatures: [aSignature('signature')],
     incidents: [
       anIncident({ id: 'open', date }),
@@ -107,6 +112,10 @@ describe('with 2026 closed, phone and server alike', () => {
     ['a new signature', ['signatures', aSignature('another')]],
     ['deleting a signature', ['signatures', 'signature']],
     ['withdrawing a recommendation', ['recommendations', 'advice']],
+    [
+      'correcting a plot that only an earlier stay brings in',
+      ['plots', 'stubble', { plantings: [aPlanting({ areaHa: '1' })] }],
+    ],
     ['correcting an area', ['plots', 'north', { plantings: [aPlanting({ areaHa: '1' })] }]],
     ['deleting a plot with no records', ['plots', 'idle']],
     ['deleting the applicator', ['people', 'applicator']],

@@ -1,6 +1,5 @@
 import { calendarOf } from '@notebook/domain/farms/calendar';
 import type { Campaign } from '@notebook/domain/farms/campaign';
-import { recordTypes } from '@notebook/domain/records/record';
 import { closedCampaignRefusing } from '@notebook/domain/rows/closedCampaigns';
 import type { BodyOf, TableName } from '@notebook/domain/rows/tables';
 import type { Period } from '@notebook/domain/values/period';
@@ -9,7 +8,7 @@ import { and, between, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../services/databases';
 import { bodyField } from './bodyField';
-import { citingIds } from './queries/citations';
+import { hasRecordsIn } from './queries/citations';
 import { readStandingBody } from './standingRows';
 import { campaigns, trapCounts } from './tables/rows';
 import type { RowKey } from './versions';
@@ -35,14 +34,13 @@ export function readCampaignRefusing(
 }
 
 function isCitedIn(db: Database, farmId: string, { start, end }: Period, id: string): boolean {
-  const records = citingIds({ farmId, anyOf: [id], start, end, types: recordTypes });
   const isItsCount = and(
     eq(bodyField(trapCounts, 'trapId'), id),
     between(trapCounts.date, start, end),
     eq(trapCounts.deleted, false),
   );
-  const citing = sql`${records} UNION ALL SELECT id FROM trap_counts WHERE ${isItsCount} LIMIT 1`;
-  return db.values(citing).length > 0;
+  const counts = sql`SELECT id FROM trap_counts WHERE ${isItsCount} LIMIT 1`;
+  return hasRecordsIn(db, { id, farmId }, { start, end }) || db.values(counts).length > 0;
 }
 
 // Every save reads these.

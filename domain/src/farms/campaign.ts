@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 
 import { type Day, dayShape, yearOf } from '../values/day';
+import { isWithin } from '../values/period';
 import { refuse } from '../values/problems';
 import { farmShape } from './farm';
 
@@ -49,4 +50,8 @@ export function isMisnamed({ year, start, end }: CampaignDates): boolean {
 /** A closed campaign knows of nothing after its last day, so its totals stop there. */
 export function lastDayKnownIn({ status, end }: CampaignBody): Day {
   return status === 'closed' ? end : '9999-12-31';
+}
+
+export function isUnderWay(campaign: CampaignBody, today: Day): boolean {
+  return campaign.status === 'open' && isWithin(campaign, today);
 }

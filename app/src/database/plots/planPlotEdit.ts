@@ -9,12 +9,11 @@ import {
 } from '@notebook/domain/farms/plotEdits';
 import { recordTypes } from '@notebook/domain/records/record';
 import type { Period } from '@notebook/domain/values/period';
-import { sql } from 'drizzle-orm';
 import isEqual from 'fast-deep-equal';
 
 import type { Database } from '../../services/databases';
 import { readCalendar } from '../queries/campaigns';
-import { citingIds } from '../queries/citations';
+import { hasCiting, hasRecordsIn } from '../queries/citations';
 import { readCitedPlots } from '../queries/farms';
 import { readRow } from '../readRows';
 import { readStandingBody } from '../standingRows';
@@ -36,7 +35,7 @@ export function planPlotEdit(db: Database, { farmId, plotIds, edit }: PlotsEdit)
   const edited: EditedPlot[] = [];
 
   for (const before of readCitedPlots(db, [{ plotIds }])) {
-    const isCitedIn = (period: Period) => hasRecords(db, before, period);
+    const isCitedIn = (period: Period) => hasRecordsIn(db, before, period);
     const accepted =
       before.syncState === 'synced' ? before : readStandingBody(db, 'plots', before.id);
     const acceptable = sparingClosed(before, accepted, calendar.campaigns, isCitedIn);
@@ -50,22 +49,13 @@ export function planPlotEdit(db: Database, { farmId, plotIds, edit }: PlotsEdit)
   return { refusal: null, plots, followers: findFollowers(db, farmId, edited) };
 }
 
-type PlotKey = Pick<Plot, 'id' | 'farmId'>;
-
-export function hasRecords(db: Database, { id, farmId }: PlotKey, period?: Period): boolean {
-  const citing = {
-    farmId,
-    anyOf: [id],
-    types: recordTypes,
-    start: period?.start,
-    end: period?.end,
-  };
-  return db.values(sql`${citingIds(citing)} LIMIT 1`).length > 0;
+export function hasRecords(db: Database, { id, farmId }: Plot): boolean {
+  return hasCiting(db, { farmId, anyOf: [id], types: recordTypes });
 }
 
 /** The closed campaigns whose notebook has the plot, oldest first. */
 export function readClosedCampaignsOf(db: Database, farmId: string, plotId: string): Campaign[] {
   const plot = readRow(db, 'plots', plotId);
   const { campaigns } = readCalendar(db, farmId);
-  return plot ? closedCampaignsOf(plot, campaigns, (period) => hasRecords(db, plot, period)) : [];
+  return plot ? closedCampaignsOf(plot, campaigns, (period) => hasRecordsIn(db, plot, period)) : [];
 }

@@ -1,5 +1,4 @@
 import type { Land, PlotEntry } from '@notebook/domain/farms/plot';
-import { recordTypes } from '@notebook/domain/records/record';
 import type { Day } from '@notebook/domain/values/day';
 import type { Period } from '@notebook/domain/values/period';
 import { type SQL, sql } from 'drizzle-orm';
@@ -7,7 +6,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../services/databases';
 import { bodyField, itemField, jsonField } from '../bodyField';
 import { isAmong } from '../isAmong';
-import { citations } from '../tables/citations';
+import { citedByRecordIn } from '../queries/citations';
 import { plots } from '../tables/rows';
 
 // `stateOn` and `isHeldIn` in SQL, so that thousands of plots are not all parsed to draw one list.
@@ -90,9 +89,5 @@ function isInNotebookOf({ start, end }: Period): SQL {
   const isInUse = sql`EXISTS (
     SELECT 1 FROM ${entries}
     WHERE ${startsBy(end)} AND coalesce(${nextStart} > ${start}, TRUE) AND NOT ${isArchived(bodyField(plots, 'archived'))})`;
-  const hasRecords = sql`EXISTS (
-    SELECT 1 FROM citations
-    WHERE cited_id = plots.id AND citations.farm_id = plots.farm_id
-      AND citations.date BETWEEN ${start} AND ${end} AND ${isAmong(citations.type, recordTypes)})`;
-  return sql`((${isHeldBy(end)} AND ${isInUse}) OR ${hasRecords})`;
+  return sql`((${isHeldBy(end)} AND ${isInUse}) OR ${citedByRecordIn({ start, end }, plots)})`;
 }

@@ -1,11 +1,13 @@
 import type { RecordType } from '@notebook/domain/records/record';
 import type { Day } from '@notebook/domain/values/day';
-import { and, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
+import type { Period } from '@notebook/domain/values/period';
+import { and, eq, gte, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { isAmong } from '../isAmong';
 import { citations } from '../tables/citations';
 import type { RowTable } from '../tables/rows';
+import { reaches } from './stays';
 
 /** The rows that cite any of some ids. Both days count, and either may be left open. */
 export type Citing = {
@@ -47,4 +49,24 @@ export function hasCiting(db: Database, citing: Citing): boolean {
 /** Whether any live row names this plot, person or machine. */
 export function isCited(db: Database, farmId: string, id: string): boolean {
   return hasCiting(db, { farmId, anyOf: [id] });
+}
+
+/** A condition: a record of the period cites that row, be it a stay that began earlier. */
+export function citedByRecordIn(
+  { start, end }: Period,
+  { id, farmId }: Record<'id' | 'farmId', string | SQLWrapper>,
+): SQL {
+  // `CROSS` makes SQLite start from the index of citations.
+  return sql`EXISTS (
+    SELECT 1 FROM citations CROSS JOIN records ON records.id = citations.row_id
+    WHERE cited_id = ${id} AND citations.farm_id = ${farmId} AND citations.date <= ${end}
+      AND (citations.date >= ${start} OR citations.type = 'grazing') AND ${reaches(start)})`;
+}
+
+export function hasRecordsIn(
+  db: Database,
+  row: { id: string; farmId: string },
+  period: Period,
+): boolean {
+  return db.values(sql`SELECT 1 WHERE ${citedByRecordIn(period, row)}`).length > 0;
 }

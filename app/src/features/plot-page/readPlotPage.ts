@@ -1,4 +1,4 @@
-import { type CampaignBody, lastDayKnownIn } from '@notebook/domain/farms/campaign';
+import { type CampaignBody, isUnderWay, lastDayKnownIn } from '@notebook/domain/farms/campaign';
 import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
 import { type Cycle, cycleOn, cyclesIn } from '@notebook/domain/notebook/cycles';
 import { type Ledger, ledgerOf, plotAsKnownIn } from '@notebook/domain/notebook/ledger';
@@ -11,7 +11,7 @@ import {
 import type { FieldRecord } from '@notebook/domain/records/record';
 import { addDays, type Day, daysBetween } from '@notebook/domain/values/day';
 import { groupBy } from '@notebook/domain/values/groupBy';
-import { isWithin, type Period, sharedDays } from '@notebook/domain/values/period';
+import { type Period, sharedDays } from '@notebook/domain/values/period';
 
 import { type Citing, hasCiting } from '../../database/queries/citations';
 import { readCitedPlots } from '../../database/queries/farms';
@@ -51,8 +51,8 @@ export function readPlotPage(
   if (stored === null) return null;
 
   const plot = plotAsKnownIn(campaign, stored);
-  const isUnderWay = campaign.status === 'open' && isWithin(campaign, today);
-  const ranked = isUnderWay
+  const isCurrent = isUnderWay(campaign, today);
+  const ranked = isCurrent
     ? cyclesIn(plot, { start: campaign.start, end: today }).reverse()
     : longestFirst(plot, campaign);
   const byCrop = groupBy(ranked, ({ start }) => plantingOn(plot, start).crop);
@@ -83,7 +83,7 @@ export function readPlotPage(
     campaign: days,
     limit: 1,
   });
-  return { plot, day: isUnderWay ? today : days.end, stage, cycles: cycles.reverse() };
+  return { plot, day: isCurrent ? today : days.end, stage, cycles: cycles.reverse() };
 }
 
 /** Null for no cycle, which is how a folded one reads nothing. */

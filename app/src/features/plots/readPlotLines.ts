@@ -1,11 +1,11 @@
-import type { CampaignBody } from '@notebook/domain/farms/campaign';
+import { type CampaignBody, isUnderWay } from '@notebook/domain/farms/campaign';
 import { landOn, type Planting, type Plot, type PlotEntry } from '@notebook/domain/farms/plot';
 import type { Day } from '@notebook/domain/values/day';
 
 import { readPlotIdsIn } from '../../database/plots/plotsInTime';
 import { readPlots } from '../../database/queries/farms';
 import type { Database } from '../../services/databases';
-import { daysShownOf, isUnderWay } from './daysShown';
+import { daysShownOf } from './daysShown';
 
 const standings = ['in-use', 'added-later', 'archived'] as const;
 

@@ -1,6 +1,6 @@
 import { changePlotFrom, startPlanting } from '@notebook/domain/farms/plotChanges';
 
-import { aCampaign, anIrrigation, aPlot } from '../../../../test/support/builders';
+import { aCampaign, aGrazing, anIrrigation, aPlot } from '../../../../test/support/builders';
 import { databaseWith } from '../../../../test/support/pulledRows';
 import { readCropAreas } from '../../database/queries/cropAreas';
 import { readPlotLines } from './readPlotLines';
@@ -61,4 +61,15 @@ test('a farm grows its crop on a plot until the day that it gives it up', () => 
       .find(({ crop }) => crop === 'soft-wheat').roughAreaHa;
 
   expect(['2027-12-31', '2028-01-01'].map(wheatOn)).toEqual([28, 24]);
+});
+
+test('a plot that was given up is in a year that its animals stayed into, as in that year’s PDF', () => {
+  const grazed = databaseWith({
+    plots: [aPlot({ archived: true })],
+    records: [aGrazing({ date: '2024-11-15', endDate: '2025-02-01' })],
+  });
+  const countIn = (year) =>
+    readPlotStrip(grazed, 'farm', { campaign: aCampaign({ year }), today }, []).plotCount;
+
+  expect([2025, 2026].map(countIn)).toEqual([1, 0]);
 });

@@ -1,4 +1,4 @@
-import type { CampaignBody } from '@notebook/domain/farms/campaign';
+import { type CampaignBody, isUnderWay } from '@notebook/domain/farms/campaign';
 import type { Plot } from '@notebook/domain/farms/plot';
 import type { Day } from '@notebook/domain/values/day';
 import { type Decimal, toDecimal } from '@notebook/domain/values/decimal';
@@ -7,7 +7,6 @@ import { byName } from '@notebook/domain/values/text';
 import { readFirstPlots } from '../../database/plots/plotsInTime';
 import { readCitedPlots } from '../../database/queries/farms';
 import type { Database } from '../../services/databases';
-import { isUnderWay } from './daysShown';
 
 /** Nobody swipes through more. "See all" has the rest. */
 const mostCards = 60;

@@ -78,7 +78,11 @@ export function liveRowsIn<Table extends 'records' | 'trap_counts'>(
   { start, end }: Period,
 ): StoredRow<Table>[] {
   const table: (typeof rowTables)[TableName] = rowTables[name];
-  const isInPeriod = sql`${table.body} ->> 'date' BETWEEN ${start} AND ${end}`;
+  const firstDay = sql`${table.body} ->> 'date'`;
+  // A stay of animals is in every period that it touches.
+  const lastDay = sql`iif(${table.body} ->> 'type' = 'grazing',
+    coalesce(${table.body} ->> 'endDate', ${end}), ${firstDay})`;
+  const isInPeriod = sql`${firstDay} <= ${end} AND ${lastDay} >= ${start}`;
   const where = and(eq(table.farmId, farmId), eq(table.deleted, false), isInPeriod);
   return db.select().from(table).where(where).all() as StoredRow<Table>[];
 }
