@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import type { Period } from '../values/period';
 import type { CampaignBody } from './campaign';
 import { plantedOn, type PlotBody } from './plot';
-import { isHeldIn, statesIn } from './plotStates';
+import { isHeldIn, plotUntil, statesIn } from './plotStates';
 
 /** Whether a live record of the period cites the plot. */
 export type IsCitedIn = (period: Period) => boolean;
@@ -19,6 +19,11 @@ export function closedCampaignsOf<Closed extends CampaignBody>(
   );
 }
 
+/** Whether the first crop's sowing can be dated: none of the plot's closed campaigns may show it. */
+export function isFirstSowingOpen({ firstPlantedOn }: PlotBody, closed: Period[]): boolean {
+  return closed.every(({ end }) => firstPlantedOn !== null && end < firstPlantedOn);
+}
+
 /** A closed campaign whose notebook the edit would change. Null stands for no plot, or a deleted one. */
 export function closedCampaignChangedBy<Closed extends CampaignBody>(
   edit: { before: PlotBody | null; after: PlotBody | null },
@@ -32,7 +37,7 @@ export function closedCampaignChangedBy<Closed extends CampaignBody>(
       from,
       number,
       facts,
-      plantedOn: plantedOn(plot, from),
+      plantedOn: plantedOn(plotUntil(plot, campaign.end), from),
     }));
   }
 

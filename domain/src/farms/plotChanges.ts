@@ -68,6 +68,13 @@ export function startPlanting<Edited extends PlotBody>(
 ): Edited {
   const { firstPlantedOn } = plot;
   const isFirst = firstPlantedOn !== null && day <= firstPlantedOn;
+  if (isFirst && closed.some(({ end }) => end < day)) {
+    // A closed campaign shows the first entry, so that stays and only its sowing moves out.
+    const undated = { ...plot, firstPlantedOn: null };
+    const parted = withTidyStates(undated, sowOn(plot, firstPlantedOn), closed);
+    return startPlanting(parted, day, changes, closed);
+  }
+
   // Before the first crop's known sowing, it is that crop which needs an entry of its own.
   const sown =
     day === firstPlantedOn ? statesOf(plot) : sowOn(plot, isFirst ? firstPlantedOn : day);

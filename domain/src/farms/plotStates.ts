@@ -88,7 +88,9 @@ export function withStates<Changed extends PlotBody>(plot: Changed, states: Plot
 /** The plot as it was known on a day, without what came later. */
 export function plotUntil<Known extends PlotBody>(plot: Known, day: Day): Known {
   const states = statesOf(plot).filter(({ from }, index) => index === 0 || from <= day);
-  return states.length === plot.plantings.length ? plot : withStates(plot, states);
+  const isSownLater = plot.firstPlantedOn !== null && plot.firstPlantedOn > day;
+  const known = isSownLater ? { ...plot, firstPlantedOn: null } : plot;
+  return states.length === plot.plantings.length ? known : withStates(known, states);
 }
 
 function stateOf(plot: PlotBody, entry: PlotEntry): PlotState {

@@ -4,6 +4,7 @@ import { campaignBookOf } from '@notebook/domain/notebook/campaignBook';
 
 import { aCampaign, aFarm, aPlot, aTreatment } from '../../../../test/support/builders';
 import { localDataWith } from '../../../../test/support/localData';
+import { ClosedCampaignError } from '../../errors/ClosedCampaignError';
 import { readFarmNotebook } from '../queries/farms';
 import { readOutbox } from '../queries/outbox';
 import { readRow } from '../readRows';
@@ -244,4 +245,30 @@ test('an edit that changes nothing sends nothing', () => {
   farm.correct({});
 
   expect(readOutbox(farm.local.db, 'farm')).toEqual(unsent);
+});
+
+describe('a plot of closed 2026 whose first sowing is in March 2027', () => {
+  const sownInMarch = () =>
+    farmWith({ ...afterClosing, plots: [aPlot({ firstPlantedOn: '2027-03-01' })] });
+  const cropsOf = (farm) =>
+    historyOfPlot(farm.plot()).map(({ start, facts }) => `${facts.crop} ${start}`);
+
+  test.each([
+    ['2027-01-08', ['soft-wheat null', 'barley 2027-01-08', 'soft-wheat 2027-03-01']],
+    ['2027-03-01', ['soft-wheat null', 'barley 2027-03-01']],
+  ])('can change crop from %s', (day, crops) => {
+    const farm = sownInMarch();
+    farm.rotate(day, 'barley');
+
+    expect(cropsOf(farm)).toEqual(crops);
+  });
+
+  test('can have that sowing re-dated, but not into 2026', () => {
+    const farm = sownInMarch();
+    const sowOn = (start) => farm.save({ kind: 'entry', day: today, changes: {}, start });
+    sowOn('2027-02-01');
+
+    expect(cropsOf(farm)).toEqual(['soft-wheat 2027-02-01']);
+    expect(() => sowOn('2026-12-01')).toThrow(ClosedCampaignError);
+  });
 });

@@ -1,4 +1,5 @@
 import { firstOpenDay } from '@notebook/domain/farms/calendar';
+import { isFirstSowingOpen } from '@notebook/domain/farms/closedPlots';
 import { plantedOn, type Plot, type PlotBody } from '@notebook/domain/farms/plot';
 import { changesBetween } from '@notebook/domain/farms/plotChanges';
 import { datedChangesIn, type DetailsEdit } from '@notebook/domain/farms/plotEdits';
@@ -88,7 +89,7 @@ export function EditPlotForm({ plot, details }: { plot: Plot; details?: boolean 
     },
     save: editing.save,
   });
-  const mayDateCrop = closed.length === 0 && plantedOn(plot, day) === firstPlantedOn;
+  const mayDateCrop = isFirstSowingOpen(plot, closed) && plantedOn(plot, day) === firstPlantedOn;
 
   return (
     <FormScreen form={form}>

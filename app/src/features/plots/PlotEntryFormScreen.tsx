@@ -1,3 +1,4 @@
+import { isFirstSowingOpen } from '@notebook/domain/farms/closedPlots';
 import type { Plot } from '@notebook/domain/farms/plot';
 import { changesBetween } from '@notebook/domain/farms/plotChanges';
 import { entryOn } from '@notebook/domain/farms/plotHistory';
@@ -60,7 +61,7 @@ function EntryForm({ plot, day }: { plot: Plot; day: Day }): ReactNode {
     ({ end }) => isFirst || entry.from <= end,
   );
   const isStartOpen = isFirst
-    ? closed.length === 0
+    ? isFirstSowingOpen(plot, closed)
     : !closed.some((year) => isWithin(year, entry.from));
   const removeLabel = entry.isPlanting
     ? t('plotHistory.removePlanting')
