@@ -159,6 +159,7 @@ export function aTreatment({ line = {}, ...fields } = {}) {
     justification: null,
     efficacy: null,
     recommendationId: null,
+    incidentId: null,
     ...fields,
   });
 }

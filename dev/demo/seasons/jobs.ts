@@ -38,6 +38,7 @@ export function spray(recipe: Recipe, changes: Changes<'treatment'> = {}): Job {
     justification: 'monitoring',
     efficacy: 'good',
     recommendationId: null,
+    incidentId: null,
     ...changes,
   });
 }

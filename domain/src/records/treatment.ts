@@ -51,6 +51,8 @@ export const treatmentShape = envelopeShape.merge(mixShape).merge({
   justification: type.enumerated(...justifications, null),
   efficacy: type.enumerated(...efficacies, null),
   recommendationId: idShape.or('null'),
+  /** The incident that it answers. */
+  incidentId: idShape.or('null').default(null),
 });
 
 export type TreatmentBody = typeof treatmentShape.infer;

@@ -50,6 +50,7 @@ export function startTreatment(
     ...startOnPlots(db, parameters.farmId, mix, parameters.plotIds),
     ...blank,
     justification,
+    incidentId: parameters.incidentId ?? null,
   };
 }
 
@@ -67,4 +68,5 @@ const blankDetails: Details = {
   justification: null,
   efficacy: null,
   recommendationId: null,
+  incidentId: null,
 };

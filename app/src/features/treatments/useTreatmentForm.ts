@@ -13,7 +13,6 @@ import { type Form, useDraftForm } from '../../forms/useForm';
 import { useSaveRecord } from '../../forms/useSaveRecord';
 import { useWarnings } from '../../forms/useWarnings';
 import { useWords } from '../../i18n/useWords';
-import { markAnswered } from './markAnswered';
 import type { TreatmentDraft, TreatmentParameters } from './treatmentDraft';
 
 const bodyShape = treatmentShape.onUndeclaredKey('delete');
@@ -51,7 +50,6 @@ export function useTreatmentForm(
 
       if (signs && signer)
         saveRow(local, 'signatures', { farmId, body: signatureOf({ ...body, id }, signer) });
-      markAnswered(local, parameters, id);
     },
   });
 }
