@@ -32,6 +32,7 @@ const domain = layers('./domain/src', [
   'api',
   'siex',
   'checks',
+  'slips',
   'treatments',
   'notebook',
   'access',

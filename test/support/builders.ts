@@ -137,7 +137,7 @@ export function aProductLine({ use = {}, ...fields } = {}) {
   };
 }
 
-function aRecord(fields) {
+export function aRecord(fields) {
   return saved({ date: '2027-06-01', plotIds: ['north'], notes: '', confirmations: [], ...fields });
 }
 

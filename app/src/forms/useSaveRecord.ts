@@ -7,6 +7,7 @@ import { type RecordEdit, saveRecord } from '../database/saveRecord';
 import { useWords } from '../i18n/useWords';
 import { useOverlays } from '../ui/Overlays';
 import { useAutumnStartOffer } from './useAutumnStartOffer';
+import { useLateDay } from './useLateDay';
 import { useTurnScreens } from './useTurnScreens';
 
 /** Saves a record, names its campaign, and turns to it any screen underneath that would not list it. */
@@ -16,10 +17,12 @@ export function useSaveRecord(): (edit: RecordEdit) => string {
   const { toast } = useOverlays();
   const turnScreens = useTurnScreens();
   const offerAutumnStart = useAutumnStartOffer();
+  const { noteEntry } = useLateDay();
 
   return (edit) => {
     const { farmId, body } = edit;
     const id = saveRecord(local, edit);
+    if (!edit.baseRevision) noteEntry(body.date);
 
     const calendar = readCalendar(local.db, farmId);
     // A stay of animals may have begun in a closed campaign.

@@ -1,3 +1,4 @@
+import { standingConfirmations } from '@notebook/domain/records/confirmations';
 import type { Confirmation } from '@notebook/domain/records/envelope';
 
 import { useUser } from '../api/signedIn';
@@ -8,14 +9,21 @@ import { useOverlays } from '../ui/Overlays';
 /** A rule's finding, in people's words. */
 export type Warning = { code: string; title: string; text: string };
 
+export type Warnings = {
+  /** Every warning that the record raises as it is about to be saved. */
+  applying: { code: string }[];
+  /** Those of them that the user has yet to confirm. */
+  toAsk: Warning[];
+};
+
 type ConfirmWarnings = (
-  warnings: Warning[],
+  warnings: Warnings,
   earlier: Confirmation[],
 ) => Promise<Confirmation[] | null>;
 
 /**
- * Asks about each warning. Answers with all that is now confirmed, or with null when the user goes
- * back to the form.
+ * Asks about each new warning. Answers with the confirmations of those that apply, or with null when
+ * the user goes back to the form.
  */
 export function useWarnings(): ConfirmWarnings {
   const { t } = useWords();
@@ -23,20 +31,18 @@ export function useWarnings(): ConfirmWarnings {
   const { clock } = useServices();
   const user = useUser();
 
-  return async (warnings, earlier) => {
-    const confirmations = new Map(
-      earlier.map((confirmation) => [confirmation.warning, confirmation]),
-    );
-    for (const { code, title, text } of warnings) {
+  return async ({ applying, toAsk }, earlier) => {
+    const confirmations = [...earlier];
+    for (const { code, title, text } of toAsk) {
       if (!(await confirm({ title, text, agreeLabel: t('records.saveAnyway') }))) return null;
 
-      confirmations.set(code, {
+      confirmations.push({
         warning: code,
         userId: user.id,
         userName: user.displayName,
         confirmedAt: clock.now().toISOString(),
       });
     }
-    return [...confirmations.values()];
+    return standingConfirmations(confirmations, applying);
   };
 }

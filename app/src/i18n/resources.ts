@@ -27,6 +27,7 @@ import { recommendations } from './words/recommendations';
 import { recordFields } from './words/recordFields';
 import { records } from './words/records';
 import { rules } from './words/rules';
+import { slips } from './words/slips';
 import { sync } from './words/sync';
 import { terms } from './words/terms';
 import { treatmentFindings } from './words/treatmentFindings';
@@ -62,6 +63,7 @@ const subjects = {
   records,
   occasional,
   rules,
+  slips,
   sync,
   terms,
   treatmentFindings,

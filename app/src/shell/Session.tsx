@@ -11,6 +11,7 @@ import { useErrorLog } from '../errors/useErrorLog';
 import { SupportSender } from '../features/help/SupportSender';
 import { PushListener } from '../features/messages/PushListener';
 import { WelcomeScreen } from '../features/sign-in/WelcomeScreen';
+import { createLastEntry, LastEntryContext } from '../forms/useLateDay';
 import { useWords } from '../i18n/useWords';
 import { FindingsKeeper } from '../review/FindingsKeeper';
 import { useServices } from '../services/services';
@@ -51,12 +52,16 @@ export function Session({ user }: { user: User }): ReactNode {
 
 function OpenNotebook(): ReactNode {
   useLanguageOnServer();
+  const [lastEntry] = useState(createLastEntry);
+
   return (
-    <Navigator firstScreen="FarmList" screens={screens}>
-      <PushListener />
-      <SupportSender />
-      <FindingsKeeper />
-    </Navigator>
+    <LastEntryContext value={lastEntry}>
+      <Navigator firstScreen="FarmList" screens={screens}>
+        <PushListener />
+        <SupportSender />
+        <FindingsKeeper />
+      </Navigator>
+    </LastEntryContext>
   );
 }
 

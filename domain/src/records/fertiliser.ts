@@ -10,6 +10,12 @@ import { envelopeShape } from './envelope';
 
 export const fertiliserKinds = ['base-dressing', 'top-dressing', 'amendment'] as const;
 export const fertiliserUnits = ['kg/ha', 'l/ha', 't/ha', 'm3/ha'] as const;
+export const fertiliserUnitFacts = {
+  'kg/ha': { isByWeight: true, kilosOrLitres: 1 },
+  'l/ha': { isByWeight: false, kilosOrLitres: 1 },
+  't/ha': { isByWeight: true, kilosOrLitres: 1000 },
+  'm3/ha': { isByWeight: false, kilosOrLitres: 1000 },
+};
 export const compositionUnits = ['%', 'kg/m3'] as const;
 export const fertiliserMethods = [
   'broadcast',
@@ -80,8 +86,7 @@ export function isFertigation(method: FertiliserBody['method'] | null): boolean 
 }
 
 export function needsDensity(units: Pick<FertiliserBody, 'doseUnit' | 'compositionUnit'>): boolean {
-  const isDoseByWeight = units.doseUnit === 'kg/ha' || units.doseUnit === 't/ha';
-  return isDoseByWeight !== (units.compositionUnit === '%');
+  return fertiliserUnitFacts[units.doseUnit].isByWeight !== (units.compositionUnit === '%');
 }
 
 export function isManure({ materialClass }: FertiliserBody): boolean {

@@ -1,15 +1,13 @@
 import Big from 'big.js';
 
 import { type Decimal, toDecimal } from '../values/decimal';
-import { type FertiliserBody, needsDensity } from './fertiliser';
+import { type FertiliserBody, fertiliserUnitFacts, needsDensity } from './fertiliser';
 
 /** N, P₂O₅ and K₂O. */
 export type Nutrients = { n: Decimal; p: Decimal; k: Decimal };
 
 type Dressing = Nutrients &
   Pick<FertiliserBody, 'dose' | 'doseUnit' | 'compositionUnit' | 'density'>;
-
-const kilosOrLitresIn = { 'kg/ha': 1, 'l/ha': 1, 't/ha': 1000, 'm3/ha': 1000 };
 
 /** In kilos. Null where weight and volume meet and the density is not known. */
 export function nutrientsPerHectare(dressing: Dressing): Nutrients | null {
@@ -25,7 +23,7 @@ function amountInCompositionUnits(dressing: Dressing): Big | null {
   const density = needsDensity(dressing) ? dressing.density : '1';
   if (density === null) return null;
 
-  const dose = new Big(dressing.dose).times(kilosOrLitresIn[dressing.doseUnit]);
+  const dose = new Big(dressing.dose).times(fertiliserUnitFacts[dressing.doseUnit].kilosOrLitres);
   return dressing.compositionUnit === '%'
     ? dose.times(density).div(100)
     : dose.div(density).div(1000);

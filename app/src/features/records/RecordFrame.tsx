@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { PhotoField } from '../../components/photos/PhotoField';
 import { PlotsField } from '../../components/plots/PlotFields';
 import { dateLabelOf } from '../../describe/recordWords';
+import { EntryDayField } from '../../forms/EntryDayField';
 import { FormScreen } from '../../forms/FormScreen';
 import type { BoundField } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
-import { DayField } from '../../ui/fields/DayField';
 import type { NumberEntry } from '../../ui/fields/numberEntry';
 import { NumberField } from '../../ui/fields/NumberField';
 import { TextField } from '../../ui/fields/TextField';
@@ -21,7 +21,11 @@ export function RecordFrame<Own>({ form, children }: Props<Own>): ReactNode {
 
   return (
     <FormScreen form={form}>
-      <DayField label={dateLabelOf(type, words)} {...shared.field('date')} />
+      <EntryDayField
+        isEdit={recordId !== undefined}
+        label={dateLabelOf(type, words)}
+        {...shared.field('date')}
+      />
       <PlotsField farmId={farmId} day={form.values.date} {...shared.field('plotIds')} />
       {children}
       <PhotoField farmId={farmId} subjectId={recordId} {...shared.field('photos')} />

@@ -8,23 +8,23 @@ import { readRecordsOfType } from '../../database/queries/records';
 import { readTreatmentsAround } from '../../database/queries/surroundings';
 import { describeInterval } from '../../describe/describeInterval';
 import { summaryOfRecord } from '../../describe/summaryOfRecord';
-import type { Warning } from '../../forms/useWarnings';
+import type { Warning, Warnings } from '../../forms/useWarnings';
 import type { Words } from '../../i18n/useWords';
 import type { Database } from '../../services/databases';
 
 type Saving = { farmId: string; body: RecordBody; edited: FieldRecord | null };
 
 /** An edit is asked only about what it brings about, and not again about what was confirmed. */
-export function findNewWarnings(db: Database, saving: Saving, words: Words): Warning[] {
+export function findNewWarnings(db: Database, saving: Saving, words: Words): Warnings {
   const { edited } = saving;
   const before = edited ? findWarnings(db, { ...saving, body: edited }, words) : [];
   const confirmed = before.filter(({ code }) =>
     edited?.confirmations.some(({ warning }) => warning === code),
   );
 
-  return findWarnings(db, saving, words).filter(
-    (warning) => !confirmed.some((old) => isEqual(old, warning)),
-  );
+  const applying = findWarnings(db, saving, words);
+  const toAsk = applying.filter((warning) => !confirmed.some((old) => isEqual(old, warning)));
+  return { applying, toAsk };
 }
 
 function findWarnings(db: Database, { farmId, body, edited }: Saving, words: Words): Warning[] {

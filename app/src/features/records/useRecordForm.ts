@@ -1,6 +1,7 @@
 import { areaOn, type Plot } from '@notebook/domain/farms/plot';
 import type { Envelope } from '@notebook/domain/records/envelope';
 import type { RecordBody, RecordOf, RecordType } from '@notebook/domain/records/record';
+import { slipsInRecord } from '@notebook/domain/slips/slipsInRecord';
 import type { Day } from '@notebook/domain/values/day';
 import type { Decimal } from '@notebook/domain/values/decimal';
 import { bodyOf } from '@notebook/domain/values/saved';
@@ -19,6 +20,7 @@ import { useCampaignGuard } from '../../forms/useCampaignGuard';
 import { useDraft } from '../../forms/useDraft';
 import { type Form, useDraftForm } from '../../forms/useForm';
 import { useSaveRecord } from '../../forms/useSaveRecord';
+import { useSlips } from '../../forms/useSlips';
 import { useWarnings } from '../../forms/useWarnings';
 import type { Fields, ValuesOf } from '../../forms/values';
 import { useWords, type Words } from '../../i18n/useWords';
@@ -65,6 +67,7 @@ export function useRecordForm<Type extends RecordType, Own extends object>(
   const today = useToday();
   const edited = useRow('records', recordId);
   const isDayOpen = useCampaignGuard(farmId);
+  const confirmSlips = useSlips();
   const confirmWarnings = useWarnings();
   const saveRecord = useSaveRecord();
 
@@ -85,6 +88,7 @@ export function useRecordForm<Type extends RecordType, Own extends object>(
     check: (body) => ({ areaHa: areaErrorOf(body, wholeAreaHa, words) }),
     async ask(body) {
       if (!(await isDayOpen(body.date))) return null;
+      if (!(await confirmSlips(slipsInRecord(body, { today, plots, edited })))) return null;
       const confirmations = await confirmWarnings(
         findNewWarnings(db, { farmId, body, edited }, words),
         body.confirmations,

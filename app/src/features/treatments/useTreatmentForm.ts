@@ -1,6 +1,7 @@
 import { treatmentIdOf } from '@notebook/domain/recommendations/recommendation';
 import { signatureOf } from '@notebook/domain/recommendations/signing';
 import { type TreatmentBody, treatmentShape } from '@notebook/domain/records/treatment';
+import { checkTreatment } from '@notebook/domain/treatments/checkTreatment';
 
 import type { Assistant } from '../../assistant/useAssistant';
 import { useSigner } from '../../components/treatments/useSigner';
@@ -36,10 +37,11 @@ export function useTreatmentForm(
 
     async ask(body) {
       if (!(await isDayOpen(body.date))) return null;
-      const warnings = assistant
+      const applying = checkTreatment(body, assistant.around).warnings;
+      const toAsk = assistant
         .judge(body)
         .warnings.map((warning) => describeFinding(warning, words));
-      const confirmations = await confirmWarnings(warnings, body.confirmations);
+      const confirmations = await confirmWarnings({ applying, toAsk }, body.confirmations);
       return confirmations && { ...body, confirmations };
     },
 

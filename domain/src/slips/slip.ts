@@ -1,0 +1,25 @@
+import isEqual from 'fast-deep-equal';
+
+import type { Day } from '../values/day';
+import type { Decimal } from '../values/decimal';
+import type { Quantity } from './bounds';
+
+/**
+ * What looks like a slip of the finger. A form asks about it, and saves if the user insists. It breaks
+ * no rule, so the answer is not kept among a record's confirmations.
+ */
+export type Slip =
+  | { code: 'future-day'; day: Day }
+  | { code: 'absurd-figure'; quantity: Quantity; value: Decimal; unit: string }
+  | { code: 'plot-out-of-scale'; areaHa: Decimal; largestHa: Decimal }
+  | { code: 'plot-name-taken'; name: string };
+
+/** For the day of anything that has already happened: a job, an incident, a count. */
+export function slipsInDay(day: Day, today: Day): Slip[] {
+  return day > today ? [{ code: 'future-day', day }] : [];
+}
+
+/** An edit is not asked again about what it left as it was. */
+export function slipsAdded(before: Slip[], after: Slip[]): Slip[] {
+  return after.filter((slip) => !before.some((old) => isEqual(old, slip)));
+}
