@@ -1,4 +1,4 @@
-import { aCampaign, aFarm, anIrrigation, aPlot } from '../../../test/support/builders';
+import { aCampaign, aFarm, aGrazing, anIrrigation, aPlot } from '../../../test/support/builders';
 import { anIncident } from '../../../test/support/fieldBuilders';
 import { localDataWith } from '../../../test/support/localData';
 import { readCampaignBook } from './queries/campaignBooks';
@@ -227,4 +227,18 @@ describe('starting the year in September', () => {
   ])('is not offered for %s', (_, campaigns, days, now) => {
     expect(offerOn(campaigns, days, now)).toBeNull();
   });
+});
+
+test.each([
+  ['left in January', '2026-01-20', [2027, 2026, 2025]],
+  ['are still there', null, [2027, 2026, 2025]],
+  ['left on New Year’s Eve', '2025-12-31', [2027, 2025]],
+])('the list has each campaign that holds part of a stay whose animals %s', (_, endDate, years) => {
+  const { db } = localDataWith({
+    farms: [aFarm()],
+    campaigns: [aCampaign()],
+    records: [aGrazing({ date: '2025-11-15', endDate })],
+  });
+
+  expect(readCampaignYears(db, today)).toEqual(years);
 });

@@ -1,4 +1,9 @@
-import { type Calendar, calendarOf, campaignOn } from '@notebook/domain/farms/calendar';
+import {
+  type Calendar,
+  calendarOf,
+  campaignOn,
+  campaignsIn,
+} from '@notebook/domain/farms/calendar';
 import type { Campaign } from '@notebook/domain/farms/campaign';
 import { addDays, type Day } from '@notebook/domain/values/day';
 import { groupBy } from '@notebook/domain/values/groupBy';
@@ -6,6 +11,7 @@ import { sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { readFarmRows, selectRows } from '../readRows';
+import { readStayPeriods } from './stays';
 
 export function readCalendar(db: Database, farmId: string): Calendar {
   return calendarOf(farmId, readFarmRows(db, 'campaigns', farmId));
@@ -22,6 +28,7 @@ export function readCampaignsInUse(db: Database, farmId: string, today: Day): Ca
   const calendar = calendarOf(farmId, stored);
   const inUse = calendar.campaigns.filter(({ year }) => stored.some((row) => row.year === year));
   inUse.push(campaignOn(calendar, today));
+  for (const stay of readStayPeriods(db, farmId, today)) inUse.push(...campaignsIn(calendar, stay));
 
   let day = readFirstBusyDay(db, farmId);
   while (day !== null) {
