@@ -36,20 +36,39 @@ function phoneProject(platform) {
   };
 }
 
+const nodeProject = {
+  ...shared,
+  displayName: 'node',
+  testMatch: ['<rootDir>/**/*.test.ts'],
+  testPathIgnorePatterns: [...shared.testPathIgnorePatterns, '<rootDir>/test/seasons/'],
+  transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { platform: 'web', isServer: true } }] },
+};
+
+const seasonsProject = {
+  ...shared,
+  displayName: 'seasons',
+  testMatch: ['<rootDir>/test/seasons/*.test.ts'],
+  transform: nodeProject.transform,
+  // Looking a global up in Jest's sandbox is slow, and Drizzle does it for each part of each query.
+  sandboxInjectedGlobals: [
+    'Object',
+    'Array',
+    'Math',
+    'JSON',
+    'Number',
+    'String',
+    'Date',
+    'Map',
+    'Set',
+    'Symbol',
+  ],
+};
+
 module.exports = {
   testTimeout: 60_000,
   // Jest would leave one of two cores idle, and fill the memory of a machine with very many.
   maxWorkers: Math.min(availableParallelism(), 4),
   // Jest gives a worker half a second to exit, and one with a large heap can take longer.
   workerIdleMemoryLimit: '400MB',
-  projects: [
-    {
-      ...shared,
-      displayName: 'node',
-      testMatch: ['<rootDir>/**/*.test.ts'],
-      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { platform: 'web', isServer: true } }] },
-    },
-    phoneProject('ios'),
-    phoneProject('android'),
-  ],
+  projects: [nodeProject, seasonsProject, phoneProject('ios'), phoneProject('android')],
 };

@@ -1,0 +1,88 @@
+import { bodyOf } from '@notebook/domain/values/saved';
+
+import { blankFacts } from '../../app/src/features/plots/plotFacts';
+import {
+  aFertiliser,
+  aFertiliserPlan,
+  aGrazing,
+  aHarvest,
+  anIrrigation,
+  aTreatment,
+} from '../support/builders';
+import { isoDay } from './ledger/days';
+import { labels } from './ledger/labels';
+import { nitrogenInATonne, quantityOf } from './ledger/totals';
+
+// What the forms would save for the ledger's records and plots, with all that SIEX asks for.
+
+const builders = {
+  treatment: (record, crew) =>
+    aTreatment({
+      ...crew,
+      crop: record.crop,
+      areaHa: String(record.areaHa),
+      efficacy: 'good',
+      justification: 'threshold',
+      line: lineOf(record),
+    }),
+  fertiliser: ({ amount, areaHa }) =>
+    aFertiliser({
+      kind: 'base-dressing',
+      materialClass: 8,
+      dose: String(amount),
+      doseUnit: 't/ha',
+      n: String(nitrogenInATonne / 10),
+      p: '0',
+      k: '0',
+      areaHa: String(areaHa),
+    }),
+  'fertiliser-plan': ({ amount }) => aFertiliserPlan({ n: String(amount) }),
+  irrigation: ({ amount, areaHa }) =>
+    anIrrigation({ m3: String(amount), areaHa: String(areaHa), system: 'drip' }),
+  harvest: ({ amount }) => aHarvest({ kg: String(amount) }),
+  grazing: ({ amount, lastDay }) =>
+    aGrazing({ headCount: amount, endDate: lastDay === null ? null : isoDay(lastDay) }),
+};
+
+function lineOf(treatment) {
+  const { most, isYearly } = labels[treatment.product];
+  return {
+    regNo: treatment.product,
+    productName: treatment.product,
+    doseValue: String(treatment.amount),
+    totalProduct: String(quantityOf(treatment)),
+    use: {
+      crop: 'all-plants',
+      pestCode: { list: 'pests', code: 93 },
+      maxApps: most,
+      label: { applications: isYearly ? `${most} al año` : '' },
+    },
+  };
+}
+
+/** Its mark goes in its notes, by which the screens and files name it. */
+export function recordBodyOf(record, { plotIds, crew }) {
+  const body = bodyOf(builders[record.type](record, crew));
+  return { ...body, date: isoDay(record.day), plotIds, notes: String(record.mark) };
+}
+
+export const sigpacRefOf = (enclosure) => `37:70:0:0:503:51:${enclosure}`;
+
+export function plotChangeOf(fact, value) {
+  if (fact === 'enclosure') return { sigpacRef: sigpacRefOf(value) };
+  return { [fact]: fact === 'areaHa' ? String(value) : value };
+}
+
+export function newPlotOf({ name, crop, areaHa, enclosure, sownOn = null }) {
+  return {
+    name,
+    firstPlantedOn: sownOn === null ? null : isoDay(sownOn),
+    facts: {
+      ...blankFacts,
+      crop,
+      areaHa: String(areaHa),
+      sigpacRef: sigpacRefOf(enclosure),
+      nitrateZone: true,
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { closedCampaigns } from './campaigns';
+import { hasDay } from './days';
+import { datedFacts, lastSowing, plotsIn } from './plots';
+import { recordsIn } from './records';
+
+/** A closed campaign knows of nothing after its last day. */
+export function asKnownIn(ledger, { end, isClosed }) {
+  if (!isClosed) return ledger;
+  return {
+    ...ledger,
+    records: ledger.records.filter(({ day }) => day <= end),
+    plots: ledger.plots.map((plot) => ({
+      ...plot,
+      knownUntil: end,
+      sowings: plot.sowings.filter((day) => day <= end),
+    })),
+  };
+}
+
+/** Whether a campaign that is closed holds anything else in the second ledger. */
+export function changesClosedCampaign(before, after) {
+  return closedCampaigns(before).some(
+    (campaign) => !isDeepStrictEqual(contentsOf(before, campaign), contentsOf(after, campaign)),
+  );
+}
+
+function contentsOf(ledger, campaign) {
+  const isInIt = (day) => hasDay(campaign, day);
+  return {
+    records: recordsIn(ledger, campaign),
+    sightings: ledger.sightings.filter(isInIt),
+    plots: plotsIn(ledger, campaign).map((plot) => ({
+      name: plot.name,
+      sowings: [lastSowing(plot, campaign.start), ...plot.sowings.filter(isInIt)],
+      facts: datedFacts.map((fact) => plot[fact].slice(campaign.start, campaign.end + 1)),
+    })),
+  };
+}

@@ -1,0 +1,68 @@
+import { calendarYearOf, dayAt, monthsAfter } from './days';
+import { factOn, lastSowing } from './plots';
+
+/** `month` is the one on whose first day a crop that stays starts another cycle. */
+export const cropRules = {
+  'soft-wheat': { month: 9, isAnnual: true },
+  barley: { month: 9, isAnnual: true },
+  lettuce: { month: 1, isAnnual: true },
+  tomato: { month: 1, isAnnual: true },
+  'oil-olive': { month: 3, isAnnual: false },
+};
+
+const years = Array.from({ length: 17 }, (_, index) => 2017 + index);
+const yearlyDays = years.flatMap((year) =>
+  [1, 3, 9].map((month) => ({ month, day: dayAt(year, month, 1) })),
+);
+
+const startsByPlot = new WeakMap();
+
+function cycleStarts(plot) {
+  if (!startsByPlot.has(plot)) {
+    const yearly = yearlyDays
+      .filter(({ month, day }) => cropRules[factOn(plot, 'crop', day)].month === month)
+      .flatMap(({ day }) => sparingYoungAnnual(plot, day));
+    const starts = [...plot.sowings, ...yearly].sort((one, other) => one - other);
+    startsByPlot.set(plot, starts);
+  }
+  return startsByPlot.get(plot);
+}
+
+/** A yearly day in an annual's first three months is skipped, and a later one waits for the eleventh. */
+function sparingYoungAnnual(plot, day) {
+  const sown = lastSowing(plot, day);
+  if (sown === null || !cropRules[factOn(plot, 'crop', day)].isAnnual) return [day];
+  if (day <= monthsAfter(sown, 3)) return [];
+
+  const start = Math.max(day, monthsAfter(sown, 11));
+  return lastSowing(plot, start) === sown ? [start] : [];
+}
+
+export function cycleAround(plot, day) {
+  const starts = cycleStarts(plot);
+  const next = starts.findIndex((start) => start > day);
+  const start = starts[next - 1];
+  return { start, end: starts[next] - 1, isSown: plot.sowings.includes(start) };
+}
+
+/** That of the record's day, except for late olives and for a plan that is written ahead. */
+export function cycleCounting(plot, { type, day }) {
+  const cycle = cycleAround(plot, day);
+
+  if (type === 'harvest' && factOn(plot, 'crop', day) === 'oil-olive' && !cycle.isSown) {
+    const isLate = day <= dayAt(calendarYearOf(cycle.start), 4, 30);
+    return isLate ? cycleAround(plot, cycle.start - 1) : cycle;
+  }
+  return type === 'fertiliser-plan' ? cyclePlanned(plot, day) : cycle;
+}
+
+/** A plan is for a sowing within three months, or else a yearly day within two, unless the last sowing is nearer. */
+function cyclePlanned(plot, day) {
+  const cycle = cycleAround(plot, day);
+  const firstWithin = (months, days) =>
+    days.find((other) => day < other && other <= monthsAfter(day, months));
+  const next = firstWithin(3, plot.sowings) ?? firstWithin(2, cycleStarts(plot));
+
+  if (next === undefined || (cycle.isSown && day - cycle.start <= next - day)) return cycle;
+  return cycleAround(plot, next);
+}

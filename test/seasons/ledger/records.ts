@@ -1,0 +1,34 @@
+// A record is { mark, type, day, plotNames }, with `amount`, `areaHa` or `product` if its type has
+// them. A stay of animals has a `lastDay`, which is null until they leave. Marks count up from 1.
+
+export const inOrder = (one, other) => one.day - other.day || one.mark - other.mark;
+
+/** Oldest first, with each stay of animals clipped to the campaign. */
+export function recordsIn({ records }, { start, end, isClosed }) {
+  function clipped(stay) {
+    const goesOn = stay.lastDay === null && !isClosed;
+    const lastDay = goesOn ? null : Math.min(stay.lastDay ?? end, end);
+    return { ...stay, day: Math.max(stay.day, start), lastDay };
+  }
+
+  return records
+    .filter(({ day, lastDay = day }) => day <= end && start <= (lastDay ?? end))
+    .map((record) => (record.type === 'grazing' ? clipped(record) : record));
+}
+
+export function recordsOn({ records }, plot, type) {
+  return records.filter((record) => record.type === type && record.plotNames.includes(plot.name));
+}
+
+export function withoutRecord(ledger, { mark }) {
+  return { ...ledger, records: ledger.records.filter((record) => record.mark !== mark) };
+}
+
+/** It takes the place of any with the same mark. */
+export function withRecord(ledger, record) {
+  return {
+    ...ledger,
+    records: [...withoutRecord(ledger, record).records, record].sort(inOrder),
+    lastMark: Math.max(ledger.lastMark, record.mark),
+  };
+}

@@ -1,0 +1,90 @@
+import { findCrop } from '@notebook/domain/crops/crops';
+import { groupBy } from '@notebook/domain/values/groupBy';
+
+import { asKnownIn } from '../ledger/closing';
+import { printedDay } from '../ledger/days';
+import { addUp, factOn, plotsNamed } from '../ledger/plots';
+import { recordsIn } from '../ledger/records';
+import { dayDescribed, fractionOn } from '../ledger/totals';
+
+export const output = 'siex';
+
+/** An id in the file is a row's serial, followed by three digits for its part. */
+const serialIn = (id) => Math.floor(id / 1000);
+
+const idOf = (activity) => activity[Object.keys(activity).find((key) => key.startsWith('IdAjena'))];
+
+/** The SIEX file has each record on the ledger's parcels, in parts that add up to it. */
+export function check({ ledger: whole, campaigns, viewOf }) {
+  for (const campaign of campaigns) {
+    const ledger = asKnownIn(whole, campaign);
+    const { plots, records } = viewOf(campaign).book();
+    const { DatosExplotacion, ActividadesExplotacion } = viewOf(campaign).siex();
+    const standing = Object.values(ActividadesExplotacion)
+      .flat()
+      .filter(({ Borrar }) => !Borrar);
+
+    const filed = [...groupBy(standing, (activity) => serialIn(idOf(activity)))].map(
+      ([serial, parts]) => [
+        records.find((record) => record.serial === serial)?.notes,
+        figuresFiled(parts, { plots, parcels: DatosExplotacion.AltaDGC }),
+      ],
+    );
+    // SIEX takes no stay until it has an end.
+    const entered = recordsIn(ledger, campaign)
+      .filter(({ lastDay }) => lastDay !== null)
+      .map((record) => [record.mark, figuresOf(ledger, record)]);
+    expect(Object.fromEntries(filed)).toEqual(Object.fromEntries(entered));
+  }
+}
+
+function figuresFiled(parts, { plots, parcels }) {
+  const areaOf = ({ DGCs }) => addUp(DGCs.map(({ Superficie = 0 }) => Superficie));
+
+  function quantityIn(part) {
+    const { Cantidad, Dosis = 0 } =
+      part.ProductosFito?.[0] ?? part.AplicacionMaterialFertilizante ?? part;
+    return Cantidad ?? Dosis * areaOf(part);
+  }
+
+  const places = parts
+    .flatMap(({ DGCs }) => DGCs)
+    .map(({ CodigoDGCAjena: id, Superficie: workedHa = 0 }) => {
+      const { Cultivo, Superficie, Recinto } = parcels.find((one) => one.CodigoDGCAjena === id);
+      const { name } = plots.find(({ serial }) => serial === serialIn(id));
+      return [name, { crop: Cultivo, areaHa: Superficie, enclosure: Recinto, workedHa }];
+    });
+
+  return {
+    day: parts[0].FechaInicio ?? parts[0].FechaGeneracion,
+    lastDay: parts[0].FechaFin ?? parts[0].FechaGeneracion,
+    areaHa: addUp(parts.map(areaOf)),
+    quantity: addUp(parts.map(quantityIn)),
+    plots: Object.fromEntries(places),
+  };
+}
+
+function figuresOf(ledger, record) {
+  const { type, day, lastDay = day, amount, areaHa = 0 } = record;
+  const quantities = {
+    treatment: amount * areaHa,
+    fertiliser: amount * areaHa,
+    irrigation: amount,
+    harvest: amount,
+  };
+
+  const places = plotsNamed(ledger, record.plotNames).map((plot) => {
+    const fact = (name) => factOn(plot, name, dayDescribed(plot, record));
+    const workedHa = expect.closeTo(areaHa * fractionOn(ledger, record, [plot]), 1);
+    const crop = findCrop(fact('crop')).siexCode;
+    return [plot.name, { crop, areaHa: fact('areaHa'), enclosure: fact('enclosure'), workedHa }];
+  });
+
+  return {
+    day: printedDay(day),
+    lastDay: printedDay(lastDay),
+    areaHa: expect.closeTo(areaHa, 6),
+    quantity: expect.closeTo(quantities[type] ?? 0, 6),
+    plots: Object.fromEntries(places),
+  };
+}

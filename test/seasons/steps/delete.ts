@@ -1,0 +1,20 @@
+import { deleteWithPhotos } from '../../../app/src/database/queries/photos';
+import { anyPick, picked } from '../choices';
+import { withoutRecord } from '../ledger/records';
+
+export const step = {
+  weight: 1,
+  mostMoves: 3,
+  choices: { pick: anyPick },
+  move(ledger, { pick }) {
+    const record = picked(ledger.records, pick);
+    if (record === undefined) return null;
+
+    return {
+      after: withoutRecord(ledger, record),
+      save: (phone) => deleteWithPhotos(phone.local, 'records', phone.rowOf(record)),
+      days: [record.day],
+      plotName: record.plotNames[0],
+    };
+  },
+};
