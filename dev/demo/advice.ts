@@ -9,7 +9,7 @@ import { mixOf, type Recipe } from './mixes';
 import type { Block } from './seasons/jobs';
 import { demoAdvisor } from './users';
 
-type Advice = Pick<RecommendationBody, 'from' | 'until' | 'reason' | 'state'>;
+type Advice = Pick<RecommendationBody, 'from' | 'until' | 'reason'>;
 
 /** Gives the recommendation's id. */
 export function recommend(
@@ -18,11 +18,12 @@ export function recommend(
   recipe: Recipe,
   advice: Advice,
 ): string {
-  const body = {
+  const body: RecommendationBody = {
     ...mixOf(recipe, plots, advice.from),
     ...advice,
     plotIds: plots.map((plot) => plot.id),
     signer: advisorOn(advice.from),
+    state: 'open',
     declinedBecause: '',
   };
   return book.add('recommendations', body, { author: demoAdvisor, day: advice.from }).id;

@@ -7,7 +7,8 @@ import type { FarmBook } from './farmBook';
 type Sighting = Partial<IncidentBody> &
   Pick<IncidentBody, 'date' | 'kind' | 'severity' | 'description'>;
 
-export function addIncident(book: FarmBook, plot: Plot, sighting: Sighting): void {
+/** Gives the incident's id. */
+export function addIncident(book: FarmBook, plot: Plot, sighting: Sighting): string {
   const body: IncidentBody = {
     plotId: plot.id,
     status: 'open',
@@ -16,7 +17,7 @@ export function addIncident(book: FarmBook, plot: Plot, sighting: Sighting): voi
     trapId: null,
     ...sighting,
   };
-  book.add('incidents', body, { day: sighting.date });
+  return book.add('incidents', body, { day: sighting.date }).id;
 }
 
 type TrapFields = Pick<TrapBody, 'name' | 'pest' | 'threshold'>;

@@ -8,9 +8,13 @@ import { createMemoryDatabases } from './phone/storage';
 export function databaseWith(rowsByTable) {
   const db = createMemoryDatabases().open('notebook');
   migrate(db);
+  pullRows(db, rowsByTable);
+  return db;
+}
+
+export function pullRows(db, rowsByTable) {
   for (const [table, rows] of Object.entries(rowsByTable)) {
     for (const row of rows)
       writeRows(db, { table, farmId: row.farmId }, [{ deleted: false, ...row, body: bodyOf(row) }]);
   }
-  return db;
 }

@@ -4,6 +4,7 @@ import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Database } from '../services/databases';
 import { bodyField, jsonField } from './bodyField';
 import { countStuckChanges } from './queries/outbox';
+import { answers } from './tables/answers';
 import { citations } from './tables/citations';
 import { farmSyncs } from './tables/farmSyncs';
 import { log } from './tables/log';
@@ -15,7 +16,7 @@ import { unsentPhotos } from './tables/unsentPhotos';
 
 /** Removes the phone's copy of a farm, except for its outbox. */
 export function dropFarm(db: Database, farmId: string): void {
-  const derived = [citations, reviews, reviewQueue];
+  const derived = [answers, citations, reviews, reviewQueue];
   for (const table of [...Object.values(rowTables), log, members, unsentPhotos, ...derived]) {
     db.delete(table).where(eq(table.farmId, farmId)).run();
   }

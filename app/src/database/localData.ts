@@ -7,6 +7,7 @@ import { ChangeTracker } from './ChangeTracker';
 import { fillStoredBodies } from './fillStoredBodies';
 import { migrate } from './migrate';
 import { inTransaction } from './transaction';
+import { updateAnswers } from './writeAnswers';
 import { updateCitations } from './writeCitations';
 
 /** One account's database, with what a save needs. */
@@ -33,6 +34,7 @@ export function openLocalData(
   migrate(db);
   fillStoredBodies(db);
   updateCitations(db);
+  updateAnswers(db);
   return { db, userId, clock, randomId, changes, saves: createStore(() => 0) };
 }
 

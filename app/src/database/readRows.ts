@@ -6,9 +6,9 @@ import type { Database } from '../services/databases';
 import { isAmong } from './isAmong';
 import { rowTables } from './tables/rows';
 
-type Query = { where?: SQL; orderBy?: SQL[]; limit?: number; deleted?: boolean };
+type Query = { where?: SQL; orderBy?: SQL[]; limit?: number; deleted?: boolean | 'either' };
 
-/** The live rows, or else the deleted ones, each as its body and its bookkeeping in one object. */
+/** The live rows, unless `deleted` asks for others, each as its body and its bookkeeping in one object. */
 export function selectRows<Table extends TableName>(
   db: Database,
   name: Table,
@@ -19,7 +19,7 @@ export function selectRows<Table extends TableName>(
   const stored: (Bookkeeping & { body: object })[] = db
     .select({ id, farmId, revision, serial, authorId, updatedAt, syncState, body: table.body })
     .from(table)
-    .where(and(eq(table.deleted, deleted), where))
+    .where(and(deleted === 'either' ? undefined : eq(table.deleted, deleted), where))
     .orderBy(...orderBy)
     .limit(limit)
     .all();
@@ -44,6 +44,10 @@ export function readRows<Table extends TableName>(
   ids: string[],
 ): RowOf<Table>[] {
   return ids.length === 0 ? [] : selectRows(db, name, { where: isAmong(rowTables[name].id, ids) });
+}
+
+export function isDeleted(db: Database, name: TableName, id: string): boolean {
+  return selectRows(db, name, { where: eq(rowTables[name].id, id), deleted: true }).length > 0;
 }
 
 export function readDeletedRows<Table extends TableName>(

@@ -22,6 +22,7 @@ import type { Database } from '../services/databases';
 import { changeFarm, type LocalData } from './localData';
 import { readCalendar, readCampaignsInUse, readFirstBusyDay } from './queries/campaigns';
 import { readMembers } from './queries/members';
+import { readTraps } from './queries/traps';
 import { readRow } from './readRows';
 import { deleteRow, type Edit, saveRow } from './saveRow';
 import { campaigns } from './tables/rows';
@@ -81,7 +82,10 @@ function saveStatus(local: LocalData, key: CampaignKey, status: Campaign['status
 function readClosedWith(db: Database, farmId: string): Campaign['closedWith'] {
   const farm = readRow(db, 'farms', farmId);
   const advisorIds = advisorsAmong(readMembers(db, farmId)).map(({ userId }) => userId);
-  return farm && { schemes: farm.schemes, advisorIds };
+  const thresholds = readTraps(db, farmId)
+    .map(({ id, threshold }) => ({ trapId: id, threshold }))
+    .sort((one, other) => (one.trapId < other.trapId ? -1 : 1));
+  return farm && { schemes: farm.schemes, advisorIds, thresholds };
 }
 
 /** A misnamed campaign may go with records in it, since the year of their dates takes them. */

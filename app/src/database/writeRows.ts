@@ -10,12 +10,13 @@ import type { Database } from '../services/databases';
 import { queueAffectedRows } from './reviewQueue';
 import { type RowTable, rowTables } from './tables/rows';
 import type { FarmTable } from './versions';
+import { followAnswers } from './writeAnswers';
 import { addCitations, removeCitations } from './writeCitations';
 
 /** A row without the columns that are copied from its body. */
 export type StoredRow = Omit<RowTable['$inferInsert'], 'farmId' | 'date' | 'type' | 'safeFrom'>;
 
-/** The one way into the synced tables, so that the citations and the review's queue keep up. */
+/** The one way into the synced tables, so that their indexes and the review's queue keep up. */
 export function writeRows(db: Database, place: FarmTable, rows: StoredRow[]): void {
   const former = readStoredRows(
     db,
@@ -55,6 +56,7 @@ function followChange(
     place,
     after.filter(({ deleted }) => !deleted),
   );
+  followAnswers(db, place, { before, after });
   queueAffectedRows(db, place, [...before, ...after]);
 }
 

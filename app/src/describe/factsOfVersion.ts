@@ -8,6 +8,7 @@ import { fact, nameIn, yesOrNo } from './recordWords';
 import { campaignFacts, farmFacts, machineFacts, personFacts, plotFacts } from './setUpFacts';
 import { lineFacts, recommendationFacts } from './treatmentFacts';
 
+// A version holds only a decision. Whether it is treated or applied follows from other rows.
 const factsByTable: ByTable<Fact[], [Words, FarmNames]> = {
   farms: farmFacts,
   plots: plotFacts,
@@ -24,10 +25,13 @@ const factsByTable: ByTable<Fact[], [Words, FarmNames]> = {
     fact(t('terms.plot'), nameIn(names.plots, incident.plotId)),
     fact(t('incidents.kind'), t(`incidents.kinds.${incident.kind}`)),
     fact(t('incidents.severity'), t(`incidents.severity${incident.severity}`)),
-    fact(t('incidents.status'), t(`incidents.statuses.${incident.status}`)),
+    fact(
+      t('incidents.status'),
+      t(incident.status === 'closed' ? 'incidents.statuses.closed' : 'incidents.notClosed'),
+    ),
     fact(t('incidents.closedOn'), incident.closedOn ? format.day(incident.closedOn) : ''),
     fact(t('incidents.description'), incident.description),
-    fact(t('incidents.treatments'), String(incident.treatmentIds.length)),
+    fact(t('incidents.treatments'), String(incident.treatmentIds.length || '')),
   ],
   traps: (trap, words, names) => [
     fact(words.t('monitoring.name'), trap.name),
@@ -45,7 +49,14 @@ const factsByTable: ByTable<Fact[], [Words, FarmNames]> = {
   recommendations: (advice, words, names) => [
     ...lineFacts(advice, words),
     ...recommendationFacts(advice, words, names.plots),
-    fact(words.t('incidents.status'), words.t(`recommendations.states.${advice.state}`)),
+    fact(
+      words.t('incidents.status'),
+      words.t(
+        advice.state === 'declined'
+          ? 'recommendations.states.declined'
+          : 'recommendations.notDeclined',
+      ),
+    ),
   ],
   signatures: () => [],
 };

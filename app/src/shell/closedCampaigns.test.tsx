@@ -79,14 +79,9 @@ test('an open incident of a closed campaign is treated from the open one', async
   await fill('Dose', '1.5');
   for (const name of ['Next', 'Save', 'Close incident']) await tap(name);
 
-  expect(rowsOn(phone, 'incidents')).toMatchObject([
-    {
-      date,
-      status: 'closed',
-      closedOn: '2027-06-15',
-      treatmentIds: [rowsOn(phone, 'records')[0].id],
-    },
-  ]);
+  const [incident] = rowsOn(phone, 'incidents');
+  expect(incident).toMatchObject({ date, status: 'closed', closedOn: '2027-06-15' });
+  expect(rowsOn(phone, 'records')).toMatchObject([{ incidentId: incident.id }]);
 });
 
 test('a recommendation of a closed campaign is applied in the open one, and not in its own', async () => {

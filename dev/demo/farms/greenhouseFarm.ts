@@ -51,7 +51,6 @@ export function greenhouseFarm(today: Day): DemoFarm {
     from: book.daysAgo(8),
     until: book.daysAgo(2),
     reason: 'Las capturas de tuta superan el umbral y hay daño en fruto.',
-    state: 'open',
   });
   signTreatments(book, book.daysAgo(60));
   addCampaigns(book, 'open');

@@ -95,18 +95,20 @@ function addLeafSpot(book: FarmBook, treated: Block, waiting: Block): void {
     from: book.daysAgo(7),
     until: book.daysAgo(1),
     reason: 'Repilo visible en las ramas bajas tras las lluvias.',
-    state: 'applied',
   });
-  const job = spray(copper, { recommendationId, justification: 'advisor', efficacy: null });
-  const treatment = book.add('records', job(treated, book.daysAgo(4)));
-  addIncident(book, treated.plots[0], {
+  const incidentId = addIncident(book, treated.plots[0], {
     date: book.daysAgo(9),
     kind: 'disease',
     severity: 2,
     description: 'Manchas de repilo en las ramas bajas, junto al arroyo.',
-    status: 'treated',
-    treatmentIds: [treatment.id],
   });
+  const job = spray(copper, {
+    recommendationId,
+    incidentId,
+    justification: 'advisor',
+    efficacy: null,
+  });
+  book.add('records', job(treated, book.daysAgo(4)));
   addIncident(book, waiting.plots[0], {
     date: book.daysAgo(2),
     kind: 'disease',
@@ -117,7 +119,6 @@ function addLeafSpot(book: FarmBook, treated: Block, waiting: Block): void {
     from: book.daysAgo(1),
     until: book.daysAgo(-9),
     reason: 'El repilo ha pasado a esta parcela. Tratar antes de que vuelva a llover.',
-    state: 'open',
   });
   // prettier-ignore
   addThread(book, [

@@ -8,7 +8,12 @@ import { farmShape } from './farm';
 export const campaignYearShape = type('1990 <= number.integer <= 2100');
 
 /** What a notebook shows of its farm that is not dated, and may change afterwards. */
-const closedWithShape = farmShape.pick('schemes').merge({ advisorIds: 'string[]' });
+const closedWithShape = farmShape.pick('schemes').merge({
+  advisorIds: 'string[]',
+  thresholds: type({ trapId: 'string', threshold: 'number.integer >= 0' })
+    .array()
+    .default(() => []),
+});
 
 export const campaignShape = type({
   year: campaignYearShape,

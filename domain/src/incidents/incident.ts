@@ -2,6 +2,7 @@ import { type } from 'arktype';
 
 import { type Day, dayShape } from '../values/day';
 import { idShape } from '../values/id';
+import { isWithin, type Period } from '../values/period';
 import type { Saved } from '../values/saved';
 import { longTextShape } from '../values/text';
 
@@ -16,7 +17,9 @@ export const incidentShape = type({
   kind: type.enumerated(...incidentKinds),
   severity: type.enumerated(...severities),
   description: longTextShape.to('string > 0'),
+  /** Only `closed` counts as stored. `withAnswers` tells the other two apart. */
   status: type.enumerated(...incidentStatuses),
+  /** Only the first release stored any. A treatment now cites its incident. */
   treatmentIds: idShape.array().atMostLength(100),
   /** The trap whose count it was opened from. */
   trapId: idShape.or('null').default(null),
@@ -34,21 +37,28 @@ export function closedOrReopened(incident: IncidentBody, day: Day): IncidentBody
     : { ...incident, status: 'closed', closedOn: day };
 }
 
-/** The incident as it stood at the end of a day, before whatever was later done about it. */
-export function incidentUntil<Known extends IncidentBody>(
-  incident: Known,
-  day: Day,
-  dayOfTreatment: (treatmentId: string) => Day | undefined,
-): Known {
-  const treatmentIds = incident.treatmentIds.filter((id) => {
-    const treatedOn = dayOfTreatment(id);
-    return treatedOn !== undefined && treatedOn <= day;
-  });
-  const wasClosed = incident.status === 'closed' && (incident.closedOn ?? incident.date) <= day;
-  if (wasClosed) return { ...incident, treatmentIds };
+/** A live treatment that was made for an incident or a recommendation. */
+export type Answer = { treatmentId: string; date: Day };
 
-  const status = treatmentIds.length > 0 ? 'treated' : 'open';
-  return { ...incident, treatmentIds, status, closedOn: null };
+/** The incident as it is shown, with the status and treatments that follow from its answers. */
+export function withAnswers<Known extends IncidentBody>(incident: Known, answers: Answer[]): Known {
+  const treatmentIds = answers.map(({ treatmentId }) => treatmentId);
+  if (incident.status === 'closed') return { ...incident, treatmentIds };
+  return { ...incident, treatmentIds, status: answers.length > 0 ? 'treated' : 'open' };
+}
+
+/** The incident as its campaign left it, without what was done about it in any other. */
+export function incidentAtEndOf<Known extends IncidentBody>(
+  campaign: Period,
+  incident: Known,
+  answers: Answer[],
+): Known {
+  const { status, closedOn, date } = incident;
+  const wasClosed = status === 'closed' && (closedOn ?? date) <= campaign.end;
+  return withAnswers(
+    wasClosed ? incident : { ...incident, status: 'open', closedOn: null },
+    answers.filter((answer) => isWithin(campaign, answer.date)),
+  );
 }
 
 /** What is open first, the most severe leading. The rest is history, so it goes by date. */

@@ -1,5 +1,5 @@
 import { aTrapCount } from '../../../test/support/fieldBuilders';
-import { catchesPerTrapAndDay, isOverThreshold, readingsOf } from './catches';
+import { catchesPerTrapAndDay, chartedCounts, isOverThreshold, readingsOf } from './catches';
 
 function reading(count, { from, to }) {
   return { count: aTrapCount({ count, date: to }), previous: from && aTrapCount({ date: from }) };
@@ -41,4 +41,19 @@ test('a first count gives no figure per day', () => {
 
 test('a second count on the same day gives no figure per day', () => {
   expect(catchesPerTrapAndDay([reading(4, { from: '2027-06-08', to: '2027-06-08' })])).toBeNull();
+});
+
+describe('a chart', () => {
+  const june = [aTrapCount({ date: '2027-06-10' }), aTrapCount({ date: '2027-06-03' })];
+
+  test.each([
+    ['a count with a future date', [aTrapCount({ date: '2028-06-10' }), ...june]],
+    ['last year’s flight', [...june, aTrapCount({ date: '2026-10-01' })]],
+    [
+      'counts that its line did not judge',
+      [...june, aTrapCount({ date: '2027-05-27', threshold: 200 })],
+    ],
+  ])('leaves out %s', (_what, newestFirst) => {
+    expect(chartedCounts(newestFirst, '2027-06-15')).toEqual([june[1], june[0]]);
+  });
 });

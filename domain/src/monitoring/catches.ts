@@ -7,6 +7,9 @@ import type { TrapCountBody } from './trap';
 /** Traps are read every week or two, so an older count no longer says what is flying now. */
 const daysACountHolds = 21;
 
+/** A longer pause is a winter, which would squeeze the present flight into a chart's corner. */
+const longestPauseDays = 90;
+
 /** A count, with the one that last emptied the trap. */
 export type Reading<Count = TrapCountBody> = { count: Count; previous: Count | null };
 
@@ -20,6 +23,17 @@ export function oldestCurrentDay(today: Day): Day {
 
 export function readingsOf<Count>(newestFirst: Count[]): Reading<Count>[] {
   return newestFirst.map((count, index) => ({ count, previous: newestFirst[index + 1] ?? null }));
+}
+
+/** The latest season up to today, oldest first. It goes back only as far as one threshold judges it. */
+export function chartedCounts(newestFirst: TrapCountBody[], today: Day): TrapCountBody[] {
+  const made = newestFirst.filter(({ date }) => date <= today);
+  const first = readingsOf(made).findIndex(
+    (reading) =>
+      reading.previous?.threshold !== reading.count.threshold ||
+      daysCatching(reading) > longestPauseDays,
+  );
+  return made.slice(0, first + 1).reverse();
 }
 
 /**

@@ -23,7 +23,7 @@ export const trapCountShape = type({
   trapId: idShape,
   date: dayShape,
   count: catchesShape,
-  /** The trap's threshold on that day. */
+  /** The trap's when it was counted. `withThresholdInForce` gives the one that judges it. */
   threshold: catchesShape,
 });
 

@@ -17,6 +17,7 @@ export const recommendationShape = mixShape
     until: dayShape,
     reason: longTextShape,
     signer: signerShape,
+    /** Only `declined` counts as stored. `stateOf` tells the other two apart. */
     state: type.enumerated(...recommendationStates),
     declinedBecause: longTextShape,
   })
@@ -27,9 +28,27 @@ export const recommendationShape = mixShape
 export type RecommendationBody = typeof recommendationShape.infer;
 export type Recommendation = Saved<RecommendationBody>;
 
-/** Derived, so that two phones that confirm one recommendation make one treatment and not two. */
-export function treatmentIdOf(recommendationId: string): string {
-  return `${recommendationId}-applied`;
+/** A treatment is a fact, and so outweighs another phone's declining. */
+export function stateOf(
+  { state }: RecommendationBody,
+  { hasTreatment }: { hasTreatment: boolean },
+): RecommendationBody['state'] {
+  if (hasTreatment) return 'applied';
+  return state === 'declined' ? 'declined' : 'open';
+}
+
+/**
+ * Derived, so that two phones that confirm one recommendation make one treatment and not two. A
+ * deleted treatment keeps its id, with its author, history and signatures.
+ */
+export function treatmentIdOf(
+  recommendationId: string,
+  isDeleted: (treatmentId: string) => boolean,
+): string {
+  const first = `${recommendationId}-applied`;
+  let id = first;
+  for (let time = 2; isDeleted(id); time += 1) id = `${first}-${time}`;
+  return id;
 }
 
 /** What the advisor wrote and signed, without the farm's answer to it. */

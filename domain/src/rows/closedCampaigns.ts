@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { type Calendar, calendarOf } from '../farms/calendar';
 import type { Campaign } from '../farms/campaign';
 import { closedCampaignChangedBy } from '../farms/closedPlots';
-import { incidentUntil } from '../incidents/incident';
+import { incidentAtEndOf } from '../incidents/incident';
 import type { PhotoBody } from '../photos/photo';
 import { adviceIn } from '../recommendations/recommendation';
 import { partIn } from '../records/recordParts';
@@ -86,12 +86,14 @@ const rulesByTable: { [Table in TableName]: Rule<Bodies[Table]> } = {
     return day !== undefined && isWithin(campaign, day) ? photo : null;
   }),
 
-  incidents: keeps((incident, campaign, { dayOf }) =>
-    wholeOnItsDay(
-      incidentUntil(incident, campaign.end, (id) => dayOf('records', id)),
-      campaign,
-    ),
-  ),
+  // The treatments that cite an incident are kept as records, and no edit of it can change them.
+  incidents: keeps((incident, campaign, { dayOf }) => {
+    const listed = incident.treatmentIds.flatMap((treatmentId) => {
+      const date = dayOf('records', treatmentId);
+      return date === undefined ? [] : { treatmentId, date };
+    });
+    return wholeOnItsDay(incidentAtEndOf(campaign, incident, listed), campaign);
+  }),
 
   traps: keeps(({ plotId, pest }, _campaign, { isCited }) => (isCited() ? { plotId, pest } : null)),
   trap_counts: keeps(wholeOnItsDay),

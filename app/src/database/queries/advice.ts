@@ -1,17 +1,23 @@
-import type { Recommendation } from '@notebook/domain/recommendations/recommendation';
+import { type Recommendation, stateOf } from '@notebook/domain/recommendations/recommendation';
 import type { Advice } from '@notebook/domain/recommendations/signerOf';
 import type { ProductLine } from '@notebook/domain/records/productLine';
 import type { Treatment } from '@notebook/domain/records/treatment';
 import type { Day } from '@notebook/domain/values/day';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { bodyField, jsonField } from '../bodyField';
-import { readRows, selectRows } from '../readRows';
+import { isAmong } from '../isAmong';
+import { selectRows } from '../readRows';
 import { recommendations, signatures } from '../tables/rows';
+import { isAnswered, readAnswers } from './answers';
 import { cites } from './citations';
 
 type Signable = Pick<Treatment, 'id' | 'recommendationId'>;
+
+/** The condition under which `stateOf` gives `open`. */
+export const isOpenRecommendation = sql`(
+  NOT ${isAnswered(recommendations)} AND ${bodyField(recommendations, 'state')} <> 'declined')`;
 
 /** The rows that could make these treatments signed ones. */
 export function readAdviceOn(db: Database, farmId: string, treatments: Signable[]): Advice {
@@ -20,19 +26,44 @@ export function readAdviceOn(db: Database, farmId: string, treatments: Signable[
     signatures: selectRows(db, 'signatures', {
       where: cites(signatures, { farmId, anyOf: treatments.map(({ id }) => id) }),
     }),
-    recommendations: readRows(db, 'recommendations', followedIds),
+    recommendations: readFollowed(db, followedIds),
   };
 }
 
-export function readOpenRecommendations(db: Database, farmId: string): Recommendation[] {
-  const where = and(
-    eq(recommendations.farmId, farmId),
-    eq(bodyField(recommendations, 'state'), 'open'),
-  );
+/** Withdrawn ones too: one phone may follow a recommendation while another withdraws it. */
+export function readFollowed(db: Database, ids: string[]): Recommendation[] {
+  if (ids.length === 0) return [];
+  const where = isAmong(recommendations.id, ids);
+  return selectRows(db, 'recommendations', { where, deleted: 'either' });
+}
+
+/** A farm's, or those that meet a condition, in their present states and by their last days. */
+export function readRecommendations(
+  db: Database,
+  farmId: string,
+  condition?: SQL,
+): Recommendation[] {
+  // A withdrawn one stays for as long as a treatment follows it.
+  const isShown = or(eq(recommendations.deleted, false), isAnswered(recommendations));
+  const answers = readAnswers(db, farmId);
   return selectRows(db, 'recommendations', {
-    where,
+    where: and(eq(recommendations.farmId, farmId), isShown, condition),
     orderBy: [bodyField(recommendations, 'until')],
-  });
+    deleted: 'either',
+  }).map((stored) => ({
+    ...stored,
+    state: stateOf(stored, { hasTreatment: answers.has(stored.id) }),
+  }));
+}
+
+export function readRecommendation(db: Database, id: string): Recommendation | null {
+  const [stored] = readFollowed(db, [id]);
+  if (stored === undefined) return null;
+  return readRecommendations(db, stored.farmId, eq(recommendations.id, id))[0] ?? null;
+}
+
+export function readOpenRecommendations(db: Database, farmId: string): Recommendation[] {
+  return readRecommendations(db, farmId, isOpenRecommendation);
 }
 
 export type OverdueRecommendation = Pick<Recommendation, 'id' | 'farmId' | 'until'> & {
@@ -46,6 +77,6 @@ export function readOverdueRecommendations(db: Database, today: Day): OverdueRec
     SELECT id, farm_id AS farmId, ${bodyField(recommendations, 'until')} AS until,
       ${jsonField<ProductLine>(firstLine, 'productName')} AS productName
     FROM recommendations
-    WHERE deleted = 0 AND ${bodyField(recommendations, 'state')} = 'open' AND until < ${today}
+    WHERE deleted = 0 AND ${isOpenRecommendation} AND until < ${today}
     ORDER BY until`);
 }

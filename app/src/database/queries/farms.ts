@@ -15,6 +15,7 @@ import { isAmong } from '../isAmong';
 import { readFarmRows, readRow, readRows, selectRows } from '../readRows';
 import { members } from '../tables/members';
 import { farms, plots } from '../tables/rows';
+import { readRecommendations } from './advice';
 import { readCalendar } from './campaigns';
 import { readMembers } from './members';
 
@@ -57,7 +58,7 @@ export function readFarmNotebook(db: Database, farmId: string): FarmNotebook | n
     people: readPeople(db, farmId),
     machines: readMachines(db, farmId),
     records: readFarmRows(db, 'records', farmId),
-    recommendations: readFarmRows(db, 'recommendations', farmId),
+    recommendations: readRecommendations(db, farmId),
     signatures: readFarmRows(db, 'signatures', farmId),
   };
 }

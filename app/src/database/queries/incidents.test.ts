@@ -3,7 +3,7 @@ import { anIncident } from '../../../../test/support/fieldBuilders';
 import { databaseWith } from '../../../../test/support/pulledRows';
 import {
   countOpenIncidents,
-  readIncidentOfTrap,
+  readIncidentIdOfTrap,
   readIncidents,
   readSevereIncidents,
 } from './incidents';
@@ -16,7 +16,7 @@ test('open incidents are counted farm by farm', () => {
   expect(Object.fromEntries(countOpenIncidents(db))).toEqual({ farm: 2, other: 1 });
 });
 
-test.each([{ status: 'treated' }, { status: 'closed' }, { deleted: true }])(
+test.each([{ status: 'closed' }, { deleted: true }])(
   'an incident with %j is not open',
   (fields) => {
     expect(countOpenIncidents(databaseWith({ incidents: [anIncident(fields)] })).size).toBe(0);
@@ -45,8 +45,9 @@ test('a campaign’s list carries over only what is still open from earlier ones
   const db = databaseWith({
     incidents: [
       anIncident({ id: 'still-open', date: '2026-12-20' }),
-      anIncident({ date: '2026-12-20', status: 'treated' }),
+      anIncident({ id: 'treated', date: '2026-12-20' }),
     ],
+    records: [aTreatment({ date: '2026-12-21', incidentId: 'treated' })],
   });
 
   expect(readIncidents(db, 'farm', aCampaign())).toMatchObject([{ id: 'still-open' }]);
@@ -54,31 +55,38 @@ test('a campaign’s list carries over only what is still open from earlier ones
 
 test('an incident that was treated before a count does not answer it', () => {
   const db = databaseWith({
-    incidents: [anIncident({ trapId: 'trap', date: '2027-06-01', status: 'treated' })],
+    incidents: [anIncident({ id: 'flies', trapId: 'trap', date: '2027-06-01' })],
+    records: [aTreatment({ date: '2027-06-02', incidentId: 'flies' })],
   });
 
-  expect(readIncidentOfTrap(db, { farmId: 'farm', trapId: 'trap', date: '2027-06-10' })).toBeNull();
+  expect(
+    readIncidentIdOfTrap(db, { farmId: 'farm', trapId: 'trap', date: '2027-06-10' }),
+  ).toBeNull();
 });
 
 describe.each([
-  ['treated', { treatmentIds: ['january'] }],
-  ['closed', { closedOn: '2027-01-08' }],
-])('an incident of closed 2026 that is %s in January', (status, answer) => {
-  const closed2026 = aCampaign({ year: 2026, status: 'closed' });
-  const listedIn = (campaign) => {
-    const db = databaseWith({
-      records: [aTreatment({ id: 'january', date: '2027-01-08' })],
-      incidents: [anIncident({ date: '2026-12-20', status, ...answer })],
+  ['treated', { incidentId: 'aphids' }, {}],
+  ['treated', {}, { status: 'treated', treatmentIds: ['january'] }],
+  ['closed', {}, { status: 'closed', closedOn: '2027-01-08' }],
+])(
+  'an incident of closed 2026 that is %s in January, by %j and %j',
+  (status, treatment, incident) => {
+    const closed2026 = aCampaign({ year: 2026, status: 'closed' });
+    const listedIn = (campaign) => {
+      const db = databaseWith({
+        records: [aTreatment({ id: 'january', date: '2027-01-08', ...treatment })],
+        incidents: [anIncident({ id: 'aphids', date: '2026-12-20', ...incident })],
+      });
+      return readIncidents(db, 'farm', campaign);
+    };
+
+    test('is still open in 2026’s list', () => {
+      expect(listedIn(closed2026)).toMatchObject([{ status: 'open', treatmentIds: [] }]);
     });
-    return readIncidents(db, 'farm', campaign);
-  };
 
-  test('is still open in 2026’s list', () => {
-    expect(listedIn(closed2026)).toMatchObject([{ status: 'open', treatmentIds: [] }]);
-  });
-
-  test('stays in 2027’s list, and goes no further', () => {
-    expect(listedIn(aCampaign())).toMatchObject([{ status }]);
-    expect(listedIn(aCampaign({ year: 2028 }))).toEqual([]);
-  });
-});
+    test('stays in 2027’s list, and goes no further', () => {
+      expect(listedIn(aCampaign())).toMatchObject([{ status }]);
+      expect(listedIn(aCampaign({ year: 2028 }))).toEqual([]);
+    });
+  },
+);

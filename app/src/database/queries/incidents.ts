@@ -1,17 +1,26 @@
 import type { CampaignBody } from '@notebook/domain/farms/campaign';
-import { highestSeverity, type Incident, incidentUntil } from '@notebook/domain/incidents/incident';
+import {
+  highestSeverity,
+  type Incident,
+  incidentAtEndOf,
+  withAnswers,
+} from '@notebook/domain/incidents/incident';
 import type { Treatment } from '@notebook/domain/records/treatment';
 import type { Day } from '@notebook/domain/values/day';
 import { and, between, count, desc, eq, gte, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { bodyField } from '../bodyField';
-import { selectRows } from '../readRows';
+import { readRow, selectRows } from '../readRows';
 import { incidents, plots } from '../tables/rows';
+import { isAnswered, readAnswers } from './answers';
 import { readRecord } from './records';
 
-// It repeats the condition of the index `incidents_open`, which SQLite would not use otherwise.
-const isOpen = sql`(incidents.deleted = 0 AND ${bodyField(incidents, 'status')} = 'open')`;
+// It repeats the condition of the index `incidents_not_closed`, which SQLite would not use otherwise.
+const isNotClosed = sql`incidents.deleted = 0 AND ${bodyField(incidents, 'status')} <> 'closed'`;
+
+/** The condition under which `withAnswers` gives `open`. */
+const isOpen = sql`(${isNotClosed} AND NOT ${isAnswered(incidents)})`;
 
 /** By farm: of one farm, or of all. */
 export function countOpenIncidents(db: Database, farmId?: string): Map<string, number> {
@@ -51,33 +60,39 @@ export function readIncidents(
 ): Incident[] {
   const isOfFarm = eq(incidents.farmId, farmId);
   const isItsOwn = between(incidents.date, start, end);
+  const answers = readAnswers(db, farmId);
   if (status === 'closed') {
     return selectRows(db, 'incidents', { where: and(isOfFarm, isItsOwn) }).map((incident) =>
-      incidentUntil(incident, end, (id) => readRecord(db, 'treatment', id)?.date),
+      incidentAtEndOf({ start, end }, incident, answers.get(incident.id) ?? []),
     );
   }
 
   const wasClosedInIt = between(bodyField(incidents, 'closedOn'), start, end);
-  const wasTreatedInIt = sql`EXISTS (
-    SELECT 1 FROM json_each(${bodyField(incidents, 'treatmentIds')}) AS treatment
-    CROSS JOIN records ON records.id = treatment.value
-    WHERE records.deleted = 0 AND records.date BETWEEN ${start} AND ${end})`;
+  const wasTreatedInIt = isAnswered(incidents, { start, end });
   const where = and(isOfFarm, or(isItsOwn, isOpen, wasClosedInIt, wasTreatedInIt));
-  return selectRows(db, 'incidents', { where });
+  return selectRows(db, 'incidents', { where }).map((incident) =>
+    withAnswers(incident, answers.get(incident.id) ?? []),
+  );
 }
 
-/** The incident that answers a trap's count: one that is still open, or was opened since. */
-export function readIncidentOfTrap(
+/** As it is shown today. To change one, start from its stored row. */
+export function readIncident(db: Database, id: string): Incident | null {
+  const stored = readRow(db, 'incidents', id);
+  return stored && withAnswers(stored, readAnswers(db, stored.farmId).get(id) ?? []);
+}
+
+/** The id of the incident that answers a trap's count: one that is still open, or was opened since. */
+export function readIncidentIdOfTrap(
   db: Database,
   { farmId, trapId, date }: { farmId: string; trapId: string; date: Day },
-): Incident | null {
+): string | null {
   const where = and(
     eq(incidents.farmId, farmId),
     eq(bodyField(incidents, 'trapId'), trapId),
     or(gte(incidents.date, date), isOpen),
   );
   const orderBy = [desc(incidents.date)];
-  return selectRows(db, 'incidents', { where, orderBy, limit: 1 })[0] ?? null;
+  return selectRows(db, 'incidents', { where, orderBy, limit: 1 })[0]?.id ?? null;
 }
 
 export function readTreatmentsOf(db: Database, treatmentIds: string[]): Treatment[] {

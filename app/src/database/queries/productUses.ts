@@ -8,6 +8,7 @@ import type { Database } from '../../services/databases';
 import { bodyField } from '../bodyField';
 import { isAmong } from '../isAmong';
 import { farms, recommendations, records } from '../tables/rows';
+import { isOpenRecommendation } from './advice';
 import { readEveryCalendar } from './campaigns';
 
 export type ProductUse = { crop: string; farmName: string };
@@ -42,6 +43,6 @@ export function readProductUses(
     LEFT JOIN records ON records.id = citations.row_id
     LEFT JOIN recommendations ON recommendations.id = citations.row_id
     WHERE records.date >= starts.value
-      OR ${bodyField(recommendations, 'state')} = 'open'`);
+      OR (recommendations.id IS NOT NULL AND ${isOpenRecommendation})`);
   return groupBy(uses, ({ citedId }) => wanted.get(citedId) ?? '');
 }

@@ -58,9 +58,9 @@ export const photos = rowTable<BodyOf<'photos'>>(
 );
 export const incidents = rowTable<BodyOf<'incidents'>>(
   'incidents',
-  index('incidents_open')
+  index('incidents_not_closed')
     .on(sql`farm_id`)
-    .where(sql`deleted = 0 AND ${jsonField<IncidentBody>(sql`body`, 'status')} = 'open'`),
+    .where(sql`deleted = 0 AND ${jsonField<IncidentBody>(sql`body`, 'status')} <> 'closed'`),
 );
 export const traps = rowTable<BodyOf<'traps'>>('traps');
 export const trapCounts = rowTable<BodyOf<'trap_counts'>>(

@@ -12,7 +12,7 @@ import { PhotoField } from '../../components/photos/PhotoField';
 import { PlotField } from '../../components/plots/PlotFields';
 import { useLocalData } from '../../database/localData';
 import { noPhotoEdits, type PhotoEdits } from '../../database/queries/photos';
-import { readTrapCounts } from '../../database/queries/traps';
+import { readJudgedCounts } from '../../database/queries/traps';
 import { readRow } from '../../database/readRows';
 import { useRow } from '../../database/useLiveQuery';
 import { describeCatch } from '../../describe/describeCatch';
@@ -102,7 +102,7 @@ function startIncident(
   };
 
   const trap = readRow(db, 'traps', trapId);
-  const [count] = trap ? readTrapCounts(db, trap.id, { limit: 1 }) : [];
+  const [count] = trap ? readJudgedCounts(db, trap.id, { until: today, limit: 1 }) : [];
   if (!trap || !count) return blank;
 
   const description = `${trap.pest}. ${describeCatch({ ...trap, ...count }, words)}`;

@@ -14,7 +14,7 @@ import { HistoryRow } from '../../components/sync/HistoryRow';
 import { RowSyncNotice } from '../../components/sync/RowSyncNotice';
 import { readCampaignRefusing } from '../../database/closedCampaigns';
 import { useLocalData } from '../../database/localData';
-import { readTreatmentsOf } from '../../database/queries/incidents';
+import { readIncident, readTreatmentsOf } from '../../database/queries/incidents';
 import { deleteWithPhotos } from '../../database/queries/photos';
 import { updateRow } from '../../database/saveRow';
 import { useFarmQuery, useLiveQuery, useRow } from '../../database/useLiveQuery';
@@ -36,11 +36,16 @@ import { IncidentTags } from './IncidentTags';
 import { textOfIncident } from './incidentText';
 
 export function IncidentScreen({ route }: ScreenPropsOf<'Incident'>): ReactNode {
-  const incident = useRow('incidents', route.params.incidentId);
-  return incident ? <IncidentDetail incident={incident} /> : <GoneScreen />;
+  const stored = useRow('incidents', route.params.incidentId);
+  const incident = useLiveQuery(readIncident, route.params.incidentId);
+  return stored && incident ? (
+    <IncidentDetail incident={incident} stored={stored} />
+  ) : (
+    <GoneScreen />
+  );
 }
 
-function IncidentDetail({ incident }: { incident: Incident }): ReactNode {
+function IncidentDetail({ incident, stored }: Record<'incident' | 'stored', Incident>): ReactNode {
   const { id: incidentId, farmId, plotId, kind, date } = incident;
   const words = useWords();
   const { t, format } = words;
@@ -53,7 +58,7 @@ function IncidentDetail({ incident }: { incident: Incident }): ReactNode {
   const treatments = useLiveQuery(readTreatmentsOf, incident.treatmentIds);
   const locking = useLockingCampaign('incidents', incident);
   const isTodayClosed = useIsClosed(farmId, today);
-  const toggled = closedOrReopened(bodyOf(incident), today);
+  const toggled = closedOrReopened(bodyOf(stored), today);
   const isStatusLocked =
     useFarmQuery(
       readCampaignRefusing,
@@ -125,13 +130,13 @@ function IncidentDetail({ incident }: { incident: Incident }): ReactNode {
       <Button
         label={t(incident.status === 'closed' ? 'incidents.reopen' : 'incidents.close')}
         disabled={isStatusLocked}
-        onPress={() => attempt(() => updateRow(local, 'incidents', incident, toggled))}
+        onPress={() => attempt(() => updateRow(local, 'incidents', stored, toggled))}
       />
       <DeleteButton
         title={t('incidents.deleteTitle')}
         text={t('incidents.deleteText')}
         disabled={locking !== null}
-        onDelete={() => deleteWithPhotos(local, 'incidents', incident)}
+        onDelete={() => deleteWithPhotos(local, 'incidents', stored)}
       />
     </Screen>
   );

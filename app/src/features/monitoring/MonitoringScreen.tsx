@@ -26,9 +26,10 @@ import { readTrapReadings, type TrapReading } from './readTrapReadings';
 export function MonitoringScreen({ route, navigation }: ScreenPropsOf<'Monitoring'>): ReactNode {
   const { farmId } = route.params;
   const { t } = useWords();
-  const readings = useFarmQuery(readTrapReadings, farmId);
+  const today = useToday();
+  const readings = useFarmQuery(readTrapReadings, farmId, today);
   const standing = readings.filter(({ trap }) => !trap.archived);
-  const isTodayClosed = useIsClosed(farmId, useToday());
+  const isTodayClosed = useIsClosed(farmId, today);
 
   const add: Action = {
     icon: 'plus',

@@ -1,7 +1,7 @@
-import { isOverThreshold, readingsOf } from '@notebook/domain/monitoring/catches';
+import { isOverThreshold } from '@notebook/domain/monitoring/catches';
 import { countAxis, labelledIndexes } from '@notebook/domain/monitoring/chartScale';
 import type { TrapCountBody } from '@notebook/domain/monitoring/trap';
-import { daysBetween, type Day } from '@notebook/domain/values/day';
+import { type Day, daysBetween } from '@notebook/domain/values/day';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
@@ -15,18 +15,14 @@ import { space, typeScale, useColors } from '../../ui/theme';
 
 const axisWidth = 40;
 const labelWidth = 56;
-/** A longer pause is a winter, which would squeeze the present flight into a corner. */
-const longestPauseDays = 90;
 
-type Props = { newestFirst: TrapCountBody[]; threshold: number };
-
-/** The latest season's counts over their real dates, with the threshold as a line. */
-export function TrapChart({ newestFirst, threshold }: Props): ReactNode {
+/** Counts of one threshold, oldest first, over their real dates and with that threshold as a line. */
+export function TrapChart({ counts }: { counts: TrapCountBody[] }): ReactNode {
   const { t, format } = useWords();
   const colors = useColors();
   const width = useWindowDimensions().width - 4 * space.large - axisWidth;
-  const counts = latestSeason(newestFirst).reverse();
-  if (counts.length === 0) return null;
+  const threshold = counts[0]?.threshold;
+  if (threshold === undefined) return null;
 
   const positions = positionsOf(
     counts.map(({ date }) => date),
@@ -93,14 +89,6 @@ export function TrapChart({ newestFirst, threshold }: Props): ReactNode {
       </Wrap>
     </Card>
   );
-}
-
-function latestSeason(newestFirst: TrapCountBody[]): TrapCountBody[] {
-  const first = readingsOf(newestFirst).findIndex(
-    ({ count, previous }) =>
-      previous === null || daysBetween(previous.date, count.date) > longestPauseDays,
-  );
-  return newestFirst.slice(0, first + 1);
 }
 
 function positionsOf(days: Day[], width: number): number[] {

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useIsClosed } from '../../components/farms/useIsClosed';
-import { readIncidentOfTrap } from '../../database/queries/incidents';
+import { readIncidentIdOfTrap } from '../../database/queries/incidents';
 import { readTrapsOverThreshold, type TrapOverThreshold } from '../../database/queries/traps';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { describeCatch } from '../../describe/describeCatch';
@@ -34,14 +34,14 @@ function TrapNotice({
   const words = useWords();
   const { t } = words;
   const { navigate } = useNavigation();
-  const incident = useLiveQuery(readIncidentOfTrap, trap);
+  const incidentId = useLiveQuery(readIncidentIdOfTrap, trap);
   const isTodayClosed = useIsClosed(farmId, useToday());
 
   const seeTrap = { label: t('monitoring.seeTrap'), onPress: () => navigate('Trap', { trapId }) };
-  const answer = incident
+  const answer = incidentId
     ? {
         label: t('monitoring.seeIncident'),
-        onPress: () => navigate('Incident', { incidentId: incident.id }),
+        onPress: () => navigate('Incident', { incidentId }),
       }
     : {
         label: t('monitoring.openIncident'),

@@ -29,7 +29,7 @@ export function TrapRoundScreen({ route }: ScreenPropsOf<'TrapRound'>): ReactNod
   const { farmId, trapId } = route.params;
   const { t, format } = useWords();
   const local = useLocalData();
-  const stops = useFarmQuery(readTrapReadings, farmId).filter(({ trap }) =>
+  const stops = useFarmQuery(readTrapReadings, farmId, useToday()).filter(({ trap }) =>
     trapId ? trap.id === trapId : !trap.archived,
   );
 

@@ -1,5 +1,6 @@
 import {
   catchesPerTrapAndDay,
+  chartedCounts,
   type Reading,
   readingsOf,
 } from '@notebook/domain/monitoring/catches';
@@ -10,7 +11,7 @@ import { useIsClosed } from '../../components/farms/useIsClosed';
 import { useLockingCampaign } from '../../components/farms/useLockingCampaign';
 import { GoneScreen } from '../../components/GoneScreen';
 import { useLocalData } from '../../database/localData';
-import { readTrapCounts } from '../../database/queries/traps';
+import { readJudgedCounts } from '../../database/queries/traps';
 import { deleteRow } from '../../database/saveRow';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
@@ -25,7 +26,9 @@ import { useOverlays } from '../../ui/Overlays';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
+import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
+import { DeleteTrapButton } from './DeleteTrapButton';
 import { OverThresholdTag } from './OverThresholdTag';
 import { TrapChart } from './TrapChart';
 import { TrapNotices } from './TrapNotices';
@@ -35,8 +38,9 @@ export function TrapScreen({ route, navigation }: ScreenPropsOf<'Trap'>): ReactN
   const { t } = useWords();
   const trap = useRow('traps', trapId);
   const plot = useRow('plots', trap?.plotId);
-  const counts = useLiveQuery(readTrapCounts, trapId);
-  const isTodayClosed = useIsClosed(trap?.farmId ?? '', useToday());
+  const counts = useLiveQuery(readJudgedCounts, trapId);
+  const today = useToday();
+  const isTodayClosed = useIsClosed(trap?.farmId ?? '', today);
   if (trap === null) return <GoneScreen />;
 
   const place = { farmId: trap.farmId, trapId };
@@ -73,10 +77,11 @@ export function TrapScreen({ route, navigation }: ScreenPropsOf<'Trap'>): ReactN
             text={t('monitoring.noCountsText')}
           />
         }
+        ListFooterComponent={<DeleteTrapButton trap={trap} counts={counts.length} />}
         ListHeaderComponent={
           <Column padded>
             <Text kind="title">{joinParts(trap.pest, plot?.name ?? '')}</Text>
-            <TrapChart newestFirst={counts} threshold={trap.threshold} />
+            <TrapChart counts={chartedCounts(counts, today)} />
             <TrapNotices {...place} />
           </Column>
         }
@@ -92,6 +97,7 @@ function CountRow({ reading }: { reading: Reading<TrapCount> }): ReactNode {
   const attempt = useAttempt();
   const { count } = reading;
   const isLocked = useLockingCampaign('trap_counts', count) !== null;
+  const isFuture = count.date > useToday();
   const rate = catchesPerTrapAndDay([reading]);
   const catches = t('monitoring.catchCount', { count: count.count });
   const deletion = t('monitoring.deleteCount', { day: format.day(count.date) });
@@ -122,7 +128,11 @@ function CountRow({ reading }: { reading: Reading<TrapCount> }): ReactNode {
         />
       }
     >
-      <OverThresholdTag count={count} />
+      {isFuture ? (
+        <Tag tone="warning" icon="clock-outline" label={t('monitoring.futureDate')} />
+      ) : (
+        <OverThresholdTag count={count} />
+      )}
     </Row>
   );
 }

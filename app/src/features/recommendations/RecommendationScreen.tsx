@@ -1,7 +1,4 @@
-import {
-  type Recommendation,
-  treatmentIdOf,
-} from '@notebook/domain/recommendations/recommendation';
+import type { Recommendation } from '@notebook/domain/recommendations/recommendation';
 import { longTextShape } from '@notebook/domain/values/text';
 import { type } from 'arktype';
 import { type ReactNode, useState } from 'react';
@@ -17,10 +14,11 @@ import { ProductRow } from '../../components/treatments/ProductRow';
 import { SignedNotice } from '../../components/treatments/SignedNotice';
 import { TankLoads } from '../../components/treatments/TankLoads';
 import { useLocalData } from '../../database/localData';
+import { readRecommendation } from '../../database/queries/advice';
 import { readPlots } from '../../database/queries/farms';
-import { readLatestRecords } from '../../database/queries/records';
+import { readLatestRecords, readRecordsCiting } from '../../database/queries/records';
 import { deleteRow, updateRow } from '../../database/saveRow';
-import { useFarmQuery, useRow } from '../../database/useLiveQuery';
+import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
 import { recommendationFacts } from '../../describe/treatmentFacts';
 import { SheetForm } from '../../forms/SheetForm';
 import { useWords } from '../../i18n/useWords';
@@ -42,11 +40,11 @@ export function RecommendationScreen({
   const { recommendationId } = route.params;
   const words = useWords();
   const { t } = words;
-  const recommendation = useRow('recommendations', recommendationId);
+  const recommendation = useLiveQuery(readRecommendation, recommendationId);
   const farmId = recommendation?.farmId ?? '';
   const plots = useFarmQuery(readPlots, farmId);
   const [lastTreatment] = useFarmQuery(readLatestRecords<'treatment'>, farmId, 'treatment', 1);
-  const applied = useRow('records', treatmentIdOf(recommendationId));
+  const treatments = useLiveQuery(readRecordsCiting, { farmId, anyOf: [recommendationId] });
   const isTodayClosed = useIsClosed(farmId, useToday());
   if (recommendation === null) return <GoneScreen />;
 
@@ -75,7 +73,9 @@ export function RecommendationScreen({
         {recommendation.lines.map((line, index) => (
           <ProductRow key={index} line={line} />
         ))}
-        {applied && <RecordRow dated record={applied} plots={plots} />}
+        {treatments.map((treatment) => (
+          <RecordRow dated key={treatment.id} record={treatment} plots={plots} />
+        ))}
       </RowGroup>
       <Facts facts={recommendationFacts(recommendation, words, plots)} />
       <TankLoads mix={recommendation} machineId={lastTreatment?.machineId ?? null} />

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
-import { readFarmRows } from '../../database/readRows';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { readRecommendations } from '../../database/queries/advice';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { List } from '../../ui/List';
@@ -12,7 +12,7 @@ import { RecommendationRow } from './RecommendationRow';
 
 export function RecommendationsScreen({ route }: ScreenPropsOf<'Recommendations'>): ReactNode {
   const { t } = useWords();
-  const all = useLiveQuery(readFarmRows<'recommendations'>, 'recommendations', route.params.farmId);
+  const all = useFarmQuery(readRecommendations, route.params.farmId);
 
   return (
     <Screen title={t('recommendations.all')} scrolls={false}>

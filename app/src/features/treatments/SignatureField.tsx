@@ -6,7 +6,8 @@ import { useMembers } from '../../components/farms/useMembers';
 import { CannotSignNotice } from '../../components/treatments/CannotSignNotice';
 import { SignedNotice } from '../../components/treatments/SignedNotice';
 import { useSigner } from '../../components/treatments/useSigner';
-import { useRow } from '../../database/useLiveQuery';
+import { readFollowed } from '../../database/queries/advice';
+import { useLiveQuery } from '../../database/useLiveQuery';
 import type { Form } from '../../forms/useForm';
 import { useWords } from '../../i18n/useWords';
 import { SwitchField } from '../../ui/fields/SwitchField';
@@ -20,7 +21,8 @@ export function SignatureField({ form, farmId, mix }: Props): ReactNode {
   const { t } = useWords();
   const { may } = useMembers(farmId);
   const canSign = useSigner() !== null;
-  const followed = useRow('recommendations', form.values.recommendationId);
+  const { recommendationId } = form.values;
+  const [followed] = useLiveQuery(readFollowed, recommendationId ? [recommendationId] : []);
   const signer =
     followed &&
     mix &&

@@ -1,4 +1,3 @@
-import { treatmentIdOf } from '@notebook/domain/recommendations/recommendation';
 import { signatureOf } from '@notebook/domain/recommendations/signing';
 import { type TreatmentBody, treatmentShape } from '@notebook/domain/records/treatment';
 import { checkTreatment } from '@notebook/domain/treatments/checkTreatment';
@@ -24,7 +23,7 @@ export function useTreatmentForm(
   assistant: Assistant,
   parameters: TreatmentParameters,
 ): Form<TreatmentDraft> {
-  const { farmId, recordId, recommendationId } = parameters;
+  const { farmId, recordId } = parameters;
   const words = useWords();
   const local = useLocalData();
   const signer = useSigner();
@@ -47,8 +46,7 @@ export function useTreatmentForm(
 
     save(body, baseRevision) {
       const { photos, signs } = draft.values;
-      const knownId = recordId ?? (recommendationId && treatmentIdOf(recommendationId));
-      const id = saveRecord({ farmId, id: knownId, baseRevision, body, photos });
+      const id = saveRecord({ farmId, id: recordId, baseRevision, body, photos });
 
       if (signs && signer)
         saveRow(local, 'signatures', { farmId, body: signatureOf({ ...body, id }, signer) });

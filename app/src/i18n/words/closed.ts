@@ -7,6 +7,8 @@ const en = {
   stayCarriesOn:
     'Part of this stay is in campaign {{year}}, which is closed. Only the day they leave can change.',
   trap: 'Campaign {{year}} is closed and has counts of this trap. For another plot or pest, take it down and add a new one.',
+  trapStays:
+    'Campaign {{year}} is closed and has counts of this trap. You can take it down, under “Edit trap”.',
 };
 
 const es: typeof en = {
@@ -18,6 +20,8 @@ const es: typeof en = {
   stayCarriesOn:
     'Parte de esta estancia es de la campaña {{year}}, que está cerrada. Solo se puede cambiar la salida.',
   trap: 'La campaña {{year}} está cerrada y tiene conteos de esta trampa. Para otra parcela o plaga, retírala y añade una nueva.',
+  trapStays:
+    'La campaña {{year}} está cerrada y tiene conteos de esta trampa. Puedes retirarla en «Editar la trampa».',
 };
 
 export const closed = { en, es };

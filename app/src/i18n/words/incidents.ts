@@ -23,6 +23,7 @@ const en = {
   treatedWith: 'Treated on {{day}}: {{products}}',
   deleteTitle: 'Delete this incident?',
   deleteText: 'It goes for everyone on this farm, with its photos. Its treatments stay.',
+  notClosed: 'Not closed',
 };
 
 const es: typeof en = {
@@ -57,6 +58,7 @@ const es: typeof en = {
   deleteTitle: '¿Eliminar esta incidencia?',
   deleteText:
     'Desaparece para todos en esta explotación, con sus fotos. Sus tratamientos se conservan.',
+  notClosed: 'Sin cerrar',
 };
 
 export const incidents = { en, es };

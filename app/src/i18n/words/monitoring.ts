@@ -36,6 +36,19 @@ const en = {
   openIncident: 'Open an incident',
   seeIncident: 'See the incident',
   deleteCount: 'Delete the count of {{day}}',
+  futureDate: 'Future date',
+  emptyCount: 'Enter the catches, or 0 if there are none.',
+  emptyRound: 'Enter the catches of at least one trap.',
+  recountTitle: 'Already counted on {{day}}',
+  recountText: 'A trap has one count a day, so the new one replaces the earlier.',
+  recountLine: '{{name}}: from {{before}} to {{after}}',
+  replace: 'Replace',
+  delete: 'Delete trap',
+  deleteTitle: 'Delete {{name}}?',
+  deleteText_one: 'Its count is deleted too. To keep it, take the trap down instead.',
+  deleteText_other:
+    'Its {{count}} counts are deleted too. To keep them, take the trap down instead.',
+  deleteUncounted: 'It has no counts.',
 };
 
 const es: typeof en = {
@@ -76,6 +89,19 @@ const es: typeof en = {
   openIncident: 'Abrir incidencia',
   seeIncident: 'Ver la incidencia',
   deleteCount: 'Eliminar el conteo del {{day}}',
+  futureDate: 'Fecha futura',
+  emptyCount: 'Anota las capturas, o 0 si no hay ninguna.',
+  emptyRound: 'Anota las capturas de al menos una trampa.',
+  recountTitle: 'Ya hay un conteo del {{day}}',
+  recountText: 'Cada trampa tiene un conteo al día, así que el nuevo sustituye al anterior.',
+  recountLine: '{{name}}: de {{before}} a {{after}}',
+  replace: 'Sustituir',
+  delete: 'Eliminar la trampa',
+  deleteTitle: '¿Eliminar {{name}}?',
+  deleteText_one: 'También se elimina su conteo. Para conservarlo, marca la trampa como retirada.',
+  deleteText_other:
+    'También se eliminan sus {{count}} conteos. Para conservarlos, marca la trampa como retirada.',
+  deleteUncounted: 'No tiene conteos.',
 };
 
 export const monitoring = { en, es };

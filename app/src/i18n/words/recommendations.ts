@@ -33,6 +33,7 @@ const en = {
   allSignedText: 'Unsigned treatments of open campaigns show here.',
   sign_zero: 'Sign',
   perHectare: 'These amounts are for one hectare. Each farm gets its own.',
+  notDeclined: 'Not declined',
 };
 
 const es: typeof en = {
@@ -70,6 +71,7 @@ const es: typeof en = {
   allSignedText: 'Aquí aparecen los tratamientos sin firma de las campañas abiertas.',
   sign_zero: 'Firmar',
   perHectare: 'Estas cantidades son para una hectárea. Cada explotación recibe las suyas.',
+  notDeclined: 'Sin rechazar',
 };
 
 export const recommendations = { en, es };

@@ -1,3 +1,4 @@
+import { stateOf } from '@notebook/domain/recommendations/recommendation';
 import type { TableName } from '@notebook/domain/rows/tables';
 
 import type { Access } from '../../http/access';
@@ -22,7 +23,7 @@ const effectsByTable: { [Table in TableName]?: Effect<Table> } = {
   },
 
   recommendations({ rowId, body, deleted, current, isReplay }, { services, access }) {
-    const isNewAndOpen = current === null && body.state === 'open';
+    const isNewAndOpen = current === null && stateOf(body, { hasTreatment: false }) === 'open';
     if (isNewAndOpen && !deleted && !isReplay) alertOfRecommendation(services, access, rowId, body);
   },
 };
