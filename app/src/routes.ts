@@ -56,8 +56,11 @@ export type Routes = {
   PlotPage: InFarm & { plotId: string; campaignId?: string };
   /** A new plot, like an imported one, starts in `campaignId`, or else in today's campaign. */
   PlotForm: InFarm & { plotId?: string; campaignId?: string; details?: boolean };
-  /** `plotId` is the plot that starts ticked. */
-  ChangeCrop: InFarm & { plotId?: string };
+  /** `plotId` is the plot that starts ticked, and `sown` what its own form had been given. */
+  ChangeCrop: InFarm & {
+    plotId?: string;
+    sown?: Record<'crop' | 'otherCropName' | 'variety', string>;
+  };
   PlotHistory: InFarm & { plotId: string };
   /** The planting or dated change that holds on `day`. */
   PlotEntryForm: InFarm & { plotId: string; day: Day };

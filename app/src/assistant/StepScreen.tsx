@@ -1,7 +1,7 @@
 import { type ReactNode, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { RestoredNotice } from '../forms/FormScreen';
+import { DraftNotice } from '../forms/DraftNotice';
 import { useWords } from '../i18n/useWords';
 import { ErrorScroller } from '../ui/fields/ErrorScroller';
 import { HeaderProgress } from '../ui/HeaderProgress';
@@ -48,7 +48,7 @@ export function StepScreen({
     >
       {scrolls ? (
         <ErrorScroller scrollRef={scrollRef} refusals={refusals}>
-          <RestoredNotice draft={draft} />
+          <DraftNotice draft={draft} />
           {children}
         </ErrorScroller>
       ) : (

@@ -8,7 +8,7 @@ import type { Database } from '../services/databases';
 import { log } from './tables/log';
 import { outbox } from './tables/outbox';
 import { rowTables } from './tables/rows';
-import type { RowKey, Version } from './versions';
+import { readUnsentVersions, type RowKey, type Version } from './versions';
 import { type StoredRow, writeRows } from './writeRows';
 
 // The phone's copy of each farm's log. Most rows are never edited, so the entry that created a row
@@ -63,6 +63,13 @@ export function readSentVersions(db: Database, { table, rowId }: RowKey): Versio
 
   const isOfRow = and(eq(log.rowId, rowId), eq(log.table, table));
   return db.select().from(log).where(isOfRow).orderBy(log.number).all();
+}
+
+/** Who has changed a row after that revision, sent or not. With no such revision, whoever has. */
+export function readEditorsSince(db: Database, key: RowKey, revision: string | null): string[] {
+  const versions = [...readSentVersions(db, key), ...readUnsentVersions(db, key)];
+  const position = versions.findIndex((version) => version.revision === revision);
+  return versions.slice(position + 1).map(({ editorId }) => editorId);
 }
 
 /** Every version of the records that were edited or deleted, oldest first. */

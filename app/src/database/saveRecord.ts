@@ -22,5 +22,10 @@ export function saveRecord(local: LocalData, { photos, ...edit }: RecordEdit): s
 /** A recommendation's treatment has a derived id. Any other record gets a random one. */
 function idOfNew(db: Database, body: RecordBody): string | undefined {
   if (body.type !== 'treatment' || body.recommendationId === null) return undefined;
-  return treatmentIdOf(body.recommendationId, (id) => isDeleted(db, 'records', id));
+  return readTreatmentIdOf(db, body.recommendationId);
+}
+
+/** The id that a recommendation's treatment has, or will have. */
+export function readTreatmentIdOf(db: Database, recommendationId: string): string {
+  return treatmentIdOf(recommendationId, (id) => isDeleted(db, 'records', id));
 }

@@ -7,6 +7,7 @@ import { ClosedCampaignError } from '../errors/ClosedCampaignError';
 import type { Database } from '../services/databases';
 import { readCampaignRefusing } from './closedCampaigns';
 import { announceSave, changeFarm, type LocalData } from './localData';
+import { removeDraftsOfRow } from './queries/drafts';
 import { rebuildRow } from './rebuildRow';
 import { outbox } from './tables/outbox';
 import { writeNewRow } from './writeRows';
@@ -42,12 +43,16 @@ export function updateRow<Table extends TableName>(
   writeChange(local, table, { ...editOf({ ...row, ...changes }), deleted: false });
 }
 
+/** Any unfinished edit of the row goes with it. */
 export function deleteRow<Table extends TableName>(
   local: LocalData,
   table: Table,
   row: RowOf<Table>,
 ): void {
-  writeChange(local, table, { ...editOf(row), deleted: true });
+  changeFarm(local, row.farmId, () => {
+    writeChange(local, table, { ...editOf(row), deleted: true });
+    removeDraftsOfRow(local.db, table, row.id);
+  });
 }
 
 function editOf(row: Bookkeeping): Edit<object> {

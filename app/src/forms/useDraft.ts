@@ -1,78 +1,128 @@
 import { useRoute } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
+import { useLocalData } from '../database/localData';
+import { type DraftSubject, nameOfSubject, type StoredDraft } from '../database/queries/drafts';
+import { readRow } from '../database/readRows';
+import { useLiveQuery, useRow } from '../database/useLiveQuery';
+import type { Database } from '../services/databases';
+import { useToday } from '../services/useToday';
+import { type ChosenRows, readGoneRows, rowsChosenIn } from './chosenRows';
+import { type DraftState, restoreDraft, type SlightValues, startDraft, workIn } from './draftState';
 import { useDraftStore } from './useDraftStore';
 
-export type DraftOptions<Values> = {
+export type DraftOptions<Values> = SlightValues<keyof NoInfer<Values> & string> & {
   /** Names the draft where it is offered back. */
   title: string;
   farmId: string | null;
-  /** The row being edited, if there is one. */
-  editing?: { revision: string } | null;
+  subject: DraftSubject;
   initial: Values;
+  /** In place of `initial` under a restored draft, whose own values say what part of the row it edits. */
+  initialFor?(restored: NoInfer<Values>): NoInfer<Values>;
 };
 
-export type Draft<Values> = {
+export type Draft<Values> = Omit<DraftState<Values>, 'baseValues'> & {
   title: string;
-  values: Values;
-  /** The revision that the form was opened on, whatever a pull has brought since. */
-  baseRevision: string | null;
-  /** The values were left by an earlier visit. */
-  isRestored: boolean;
+  subject: DraftSubject;
+  /** The row's revision as it now stands, which may be later than `baseRevision`. */
+  revision: string | null;
+  /** What the form cannot be saved without, and is no longer there. */
+  gone: 'farm' | 'row' | ChosenRows | null;
+  /** An unfinished entry of the same kind, until something is typed in this one. */
+  earlier: StoredDraft | null;
   update(changes: Partial<Values>): void;
   startAgain(): void;
   /** Saves and drops the draft in one transaction, so that a kill cannot leave both or neither. */
-  finish(save: () => void): void;
+  finish(save?: () => void): void;
   isFinished(): boolean;
 };
 
-/** A form's values, written to the database as they change, under the route that shows them. */
-export function useDraft<Values extends object>(options: DraftOptions<Values>): Draft<Values> {
-  const { title, farmId, editing, initial } = options;
-  const store = useDraftStore();
-  const { name, params } = useRoute();
-  const key = JSON.stringify([name, params]);
-  const fresh = { values: initial, baseRevision: editing?.revision ?? null, isRestored: false };
+type DraftParameters = { draftKey?: string };
 
+/** The route that opens this very draft. */
+export function routeToDraft({ key, route }: StoredDraft): [string, DraftParameters] {
+  return [route.name, { ...route.params, draftKey: key }];
+}
+
+/** A form's values, written to the database as they change, under what they edit. */
+export function useDraft<Values extends object>(options: DraftOptions<Values>): Draft<Values> {
+  const { title, farmId, subject, initial, position } = options;
+  const firstChoices = subject.id === undefined ? options.firstChoices : undefined;
+  const store = useDraftStore();
+  const { randomId } = useLocalData();
+  const today = useToday();
+  const { name, params } = useRoute();
+  const revision = useLiveQuery(readRevision, subject);
+  const fresh = startDraft({ values: initial, revision });
+
+  const [{ key, restored, earlier }] = useState(() => {
+    const { draftKey }: DraftParameters = params ?? {};
+    const left = store.read(farmId);
+    const last = left.findLast((draft) => draft.subject === nameOfSubject(subject));
+    const own = left.find((draft) => draft.key === draftKey) ?? (firstChoices ? null : last);
+    return { key: own?.key ?? randomId(), restored: own, earlier: own ? null : last };
+  });
   const [state, setState] = useState(() => {
-    const stored = store.read(key);
-    if (stored === null) return fresh;
-    // Over the initial values, since a newer app may have fields that the draft lacks.
-    return {
-      values: { ...initial, ...stored.values },
-      baseRevision: stored.baseRevision,
-      isRestored: true,
-    };
+    if (!restored) return fresh;
+    const values = options.initialFor?.({ ...initial, ...restored.values }) ?? initial;
+    return restoreDraft(restored, { values, revision });
   });
   // One tap may update twice before the next render.
   const latest = useRef(state);
   const isFinished = useRef(false);
+  const [isLeaving, setLeaving] = useState(false);
+  const gone = useGone(options, state, revision);
+  const isTyped = workIn(state, { position, firstChoices }) === 'typed';
 
-  function show(next: typeof state): void {
+  function keep(next: DraftState<Values>): void {
     latest.current = next;
     setState(next);
+
+    const { origin, ...contents } = next;
+    const work = workIn(next, { position, firstChoices });
+    const place = { key, farmId, subject: nameOfSubject(subject), route: { name, params } };
+    const keptUntil = work === 'typed' ? null : today;
+    store.keep(key, work === 'none' ? null : { ...place, ...contents, title, keptUntil });
   }
 
   return {
     ...state,
     title,
+    subject,
+    revision,
+    // A form that has just deleted its own row is still in sight as it slides away.
+    gone: isLeaving ? null : gone,
+    earlier: isTyped ? null : (earlier ?? null),
     isFinished: () => isFinished.current,
     update(changes) {
       // A photo may finish compressing after Save, and must not bring the draft back.
       if (isFinished.current) return;
-
-      const { baseRevision } = latest.current;
-      const values = { ...latest.current.values, ...changes };
-      show({ ...latest.current, values });
-      store.keep(key, { key, route: { name, params }, farmId, title, values, baseRevision });
+      keep({ ...latest.current, values: { ...latest.current.values, ...changes } });
     },
-    startAgain() {
-      store.keep(key, null);
-      show(fresh);
-    },
+    startAgain: () => keep(fresh),
     finish(save) {
       store.finish(key, save);
       isFinished.current = true;
+      setLeaving(true);
     },
   };
+}
+
+function readRevision(db: Database, subject: DraftSubject): string | null {
+  if (subject.id === undefined) return null;
+  return readRow(db, subject.table, subject.id)?.revision ?? null;
+}
+
+function useGone<Values extends object>(
+  { farmId, subject, initial }: DraftOptions<Values>,
+  { values, baseRevision }: DraftState<Values>,
+  revision: string | null,
+): Draft<Values>['gone'] {
+  const farm = useRow('farms', farmId);
+  const chosen = rowsChosenIn(values, revision === null ? {} : initial);
+  const [goneRows = null] = useLiveQuery(readGoneRows, chosen);
+  const needsRow = subject.mayLackRow ? baseRevision !== null : subject.id !== undefined;
+
+  if (farmId !== null && farm === null) return 'farm';
+  return needsRow && revision === null ? 'row' : goneRows;
 }

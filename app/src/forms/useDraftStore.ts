@@ -1,11 +1,14 @@
+import { dayOf } from '@notebook/domain/values/day';
+
 import { useLocalData } from '../database/localData';
-import { readDraft, removeDraft, type StoredDraft, writeDraft } from '../database/queries/drafts';
+import { readDrafts, removeDraft, type StoredDraft, writeDraft } from '../database/queries/drafts';
 import { inTransaction } from '../database/transaction';
 import { useErrorLog } from '../errors/useErrorLog';
 import type { Database } from '../services/databases';
 
 type DraftStore = {
-  read(key: string): StoredDraft | null;
+  /** Oldest first. */
+  read(farmId: string | null): StoredDraft[];
   /** Null removes the draft. It never throws: on a full phone, the write waits for room. */
   keep(key: string, draft: StoredDraft | null): void;
   /** Removes the draft in one transaction with `save`, or throws and keeps it. */
@@ -24,22 +27,25 @@ function unwrittenIn(db: Database): Unwritten {
 }
 
 export function useDraftStore(): DraftStore {
-  const { db, userId } = useLocalData();
+  const { db, userId, clock } = useLocalData();
   const { writeOrWait } = useErrorLog();
   const unwritten = unwrittenIn(db);
+  const today = () => dayOf(clock.now());
 
   function writeAll(): void {
     for (const [key, draft] of unwritten) {
-      if (draft === null) removeDraft(db, key);
+      if (draft === null) removeDraft(db, key, today());
       else writeDraft(db, draft);
       unwritten.delete(key);
     }
   }
 
   return {
-    read(key) {
-      const waiting = unwritten.get(key);
-      return waiting === undefined ? readDraft(db, key) : waiting;
+    read(farmId) {
+      const written = readDrafts(db, farmId, today()).filter(({ key }) => !unwritten.has(key));
+      return [...written, ...unwritten.values()]
+        .filter((draft) => draft !== null)
+        .filter((draft) => draft.farmId === farmId);
     },
     keep(key, draft) {
       unwritten.set(key, draft);
@@ -48,7 +54,7 @@ export function useDraftStore(): DraftStore {
     finish(key, save) {
       inTransaction(db, () => {
         save?.();
-        removeDraft(db, key);
+        removeDraft(db, key, today());
       });
       unwritten.delete(key);
     },

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useWords } from '../i18n/useWords';
 import { type FieldErrors, fieldErrorsOf } from './fieldErrors';
 import { type Draft, type DraftOptions, useDraft } from './useDraft';
+import { useDraftGuard } from './useDraftGuard';
 import { useSaveOnce } from './useSaveOnce';
 import { bindFields, type Fields } from './values';
 
@@ -40,6 +41,7 @@ export function useDraftForm<Values extends object, Parsed>(
   const words = useWords();
   const navigation = useNavigation();
   const saveOnce = useSaveOnce();
+  const guard = useDraftGuard(draft);
   const [refusals, setRefusals] = useState(0);
 
   function parse(): { parsed: Parsed | null; errors: FieldErrors } {
@@ -50,6 +52,8 @@ export function useDraftForm<Values extends object, Parsed>(
   }
 
   async function trySaving(): Promise<boolean> {
+    if (await guard.isAnythingGone()) return false;
+
     const { parsed, errors } = parse();
     if (parsed === null || Object.values(errors).some(Boolean)) {
       setRefusals(refusals + 1);
@@ -59,7 +63,10 @@ export function useDraftForm<Values extends object, Parsed>(
     const agreed = options.ask ? await options.ask(parsed) : parsed;
     if (agreed === null) return false;
 
-    draft.finish(() => options.save(agreed, draft.baseRevision));
+    const base = await guard.agreeOnBase();
+    if (base === null || (await guard.isAnythingGone())) return false;
+
+    draft.finish(() => options.save(agreed, base.baseRevision));
     navigation.goBack();
     return true;
   }

@@ -10,6 +10,7 @@ import { checks } from './words/checks';
 import { closed } from './words/closed';
 import { common } from './words/common';
 import { crew } from './words/crew';
+import { drafts } from './words/drafts';
 import { exporting } from './words/exporting';
 import { farms } from './words/farms';
 import { help } from './words/help';
@@ -46,6 +47,7 @@ const subjects = {
   checks,
   common,
   crew,
+  drafts,
   exporting,
   farms,
   help,

@@ -1,20 +1,36 @@
-import { eq, isNull } from 'drizzle-orm';
+import type { TableName } from '@notebook/domain/rows/tables';
+import type { Day } from '@notebook/domain/values/day';
+import { and, eq, gte, isNull, lt, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { drafts } from '../tables/drafts';
 
 export type StoredDraft = typeof drafts.$inferSelect;
 
-export function readDraft(db: Database, key: string): StoredDraft | null {
-  return db.select().from(drafts).where(eq(drafts.key, key)).all()[0] ?? null;
+/** What a form edits, by whichever route it was reached. */
+export type DraftSubject = {
+  /** Tells apart the forms of one table or row: a record's type, or the day of a plot's planting. */
+  part?: string;
+  /** The id is known before its row is first saved, as a campaign's is. */
+  mayLackRow?: boolean;
+} & (
+  | { table: TableName; /** Left out for a new row. */ id?: string }
+  | { table: 'support_requests'; id?: undefined }
+);
+
+/** Such as "records/new/harvest". It is stored, so a change needs a migration. */
+export function nameOfSubject({ table, id = 'new', part = '' }: DraftSubject): string {
+  return `${table}/${id}/${part}`;
 }
 
-/** A farm's drafts, or with null those of no farm, such as a new farm's own. */
-export function readDrafts(db: Database, farmId: string | null): StoredDraft[] {
+/** A farm's drafts, or with null those of no farm, such as a new farm's own. Oldest first. */
+export function readDrafts(db: Database, farmId: string | null, today: Day): StoredDraft[] {
+  const isOfFarm = farmId === null ? isNull(drafts.farmId) : eq(drafts.farmId, farmId);
   return db
     .select()
     .from(drafts)
-    .where(farmId === null ? isNull(drafts.farmId) : eq(drafts.farmId, farmId))
+    .where(and(isOfFarm, or(isNull(drafts.keptUntil), gte(drafts.keptUntil, today))))
+    .orderBy(sql`rowid`)
     .all();
 }
 
@@ -22,6 +38,15 @@ export function writeDraft(db: Database, draft: StoredDraft): void {
   db.insert(drafts).values(draft).onConflictDoUpdate({ target: drafts.key, set: draft }).run();
 }
 
-export function removeDraft(db: Database, key: string): void {
-  db.delete(drafts).where(eq(drafts.key, key)).run();
+/** Any drafts that have lapsed go with it. */
+export function removeDraft(db: Database, key: string, today: Day): void {
+  db.delete(drafts)
+    .where(or(eq(drafts.key, key), lt(drafts.keptUntil, today)))
+    .run();
+}
+
+export function removeDraftsOfRow(db: Database, table: TableName, id: string): void {
+  db.delete(drafts)
+    .where(sql`instr(${drafts.subject}, ${nameOfSubject({ table, id })}) = 1`)
+    .run();
 }

@@ -53,7 +53,7 @@ export function CampaignFormScreen({ route }: ScreenPropsOf<'CampaignForm'>): Re
   const form = useForm<ValuesOf<CampaignDates>, CampaignDates>({
     title: edited ? t('campaigns.named', { year }) : t('campaigns.new'),
     farmId,
-    editing: row,
+    subject: { table: 'campaigns', id: campaignId, mayLackRow: true },
     initial: { year, start, end },
     shape: (values) => campaignShape({ ...values, status: 'open' }),
     check,

@@ -37,7 +37,7 @@ export function MachineFormScreen({ route }: ScreenPropsOf<'MachineForm'>): Reac
   const form = useForm<ValuesOf<MachineBody>, MachineBody>({
     title: machine ? t('terms.machine') : t('crew.addMachine'),
     farmId,
-    editing: machine,
+    subject: { table: 'machines', id: machineId },
     initial: machine ? bodyOf(machine) : blankMachine,
     shape: machineShape,
     save: (body, baseRevision) =>

@@ -22,7 +22,7 @@ export function PersonFormScreen({ route }: ScreenPropsOf<'PersonForm'>): ReactN
   const form = useForm({
     title: person ? t('crew.person') : t('crew.addPerson'),
     farmId,
-    editing: person,
+    subject: { table: 'people', id: personId },
     initial: person ? bodyOf(person) : blankPerson,
     shape: personShape,
     save: (body, baseRevision) =>

@@ -32,7 +32,7 @@ export function FarmFormScreen({ route }: ScreenPropsOf<'FarmForm'>): ReactNode 
   const form = useForm({
     title: farm ? t('farms.details') : t('farms.new'),
     farmId: farmId ?? null,
-    editing: farm,
+    subject: { table: 'farms', id: farmId },
     initial: {
       ...(farm ? bodyOf(farm) : { ...blankFarm(local.clock.now()), holderName }),
       startMonth: 1,

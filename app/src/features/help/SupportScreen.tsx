@@ -36,6 +36,7 @@ export function SupportScreen(): ReactNode {
   const form = useForm({
     title: t('help.support'),
     farmId: null,
+    subject: { table: 'support_requests' },
     initial: { subject: '', text: '' },
     shape: formShape,
     save(written) {

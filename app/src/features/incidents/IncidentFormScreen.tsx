@@ -47,7 +47,8 @@ export function IncidentFormScreen({ route }: ScreenPropsOf<'IncidentForm'>): Re
   const form: Form<Values> = useForm<Values, IncidentBody>({
     title: t(incidentId ? 'incidents.edit' : 'incidents.new'),
     farmId,
-    editing: incident,
+    subject: { table: 'incidents', id: incidentId },
+    firstChoices: ['date', 'plotId'],
     initial: incident ? { ...bodyOf(incident), photos: noPhotoEdits } : blank,
     shape: ({ photos, ...body }) => incidentShape(body),
     ask: async (body) => ((await isDayOpen(body.date)) ? body : null),

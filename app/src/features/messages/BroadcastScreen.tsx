@@ -26,6 +26,7 @@ export function BroadcastScreen({ navigation }: ScreenPropsOf<'Broadcast'>): Rea
   const form = useForm({
     title: t('messages.toMany'),
     farmId: null,
+    subject: { table: 'messages' },
     initial: blank,
     shape: formShape,
     save({ farmIds, ...message }) {

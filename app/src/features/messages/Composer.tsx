@@ -21,6 +21,7 @@ export function Composer({ farmId, onSent }: { farmId: string; onSent(): void })
   const draft = useDraft({
     title: t('messages.message'),
     farmId,
+    subject: { table: 'messages' },
     initial: { text: '', isAlert: false },
   });
   const { text, isAlert } = draft.values;

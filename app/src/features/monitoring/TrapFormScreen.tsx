@@ -33,7 +33,8 @@ export function TrapFormScreen({ route }: ScreenPropsOf<'TrapForm'>): ReactNode 
   const form = useForm<ValuesOf<TrapBody>, TrapBody>({
     title: t(trapId ? 'monitoring.edit' : 'monitoring.add'),
     farmId,
-    editing: trap,
+    subject: { table: 'traps', id: trapId },
+    firstChoices: ['plotId'],
     initial: trap
       ? bodyOf(trap)
       : {

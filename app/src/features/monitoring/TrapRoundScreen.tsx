@@ -7,7 +7,8 @@ import { useLocalData } from '../../database/localData';
 import { readCalendar } from '../../database/queries/campaigns';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
-import { RestoredNotice, SaveButton } from '../../forms/FormScreen';
+import { DraftNotice } from '../../forms/DraftNotice';
+import { SaveButton } from '../../forms/FormScreen';
 import { useForm } from '../../forms/useForm';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
@@ -36,6 +37,9 @@ export function TrapRoundScreen({ route }: ScreenPropsOf<'TrapRound'>): ReactNod
   const form = useForm<Round, Round>({
     title: t(trapId ? 'monitoring.addCount' : 'monitoring.round'),
     farmId,
+    subject: { table: 'trap_counts', part: trapId },
+    position: ['position'],
+    firstChoices: ['date'],
     initial: { date: useToday(), position: 0, catchesByTrap: {} },
     shape: (round) => round,
     save({ date, catchesByTrap }) {
@@ -77,7 +81,7 @@ export function TrapRoundScreen({ route }: ScreenPropsOf<'TrapRound'>): ReactNod
         />
       }
     >
-      <RestoredNotice draft={form} />
+      <DraftNotice draft={form} />
       <Column gap="tiny">
         <Text kind="headline">{trap.name}</Text>
         <Text tone="neutral">

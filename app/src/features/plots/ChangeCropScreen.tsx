@@ -40,7 +40,7 @@ type Shown = ValuesOf<typeof oneShape.infer>;
 type Values = typeof manyShape.infer & Partial<Shown>;
 
 export function ChangeCropScreen({ route }: ScreenPropsOf<'ChangeCrop'>): ReactNode {
-  const { farmId, plotId } = route.params;
+  const { farmId, plotId, sown } = route.params;
   const words = useWords();
   const { t } = words;
   const { db } = useLocalData();
@@ -54,7 +54,9 @@ export function ChangeCropScreen({ route }: ScreenPropsOf<'ChangeCrop'>): ReactN
   const draft = useDraft<Values>({
     title: t('plots.changeCrop'),
     farmId,
-    initial: { plotIds: firstIds, from: today, crop: '', otherCropName: '', variety: '' },
+    subject: { table: 'plots', part: 'planting' },
+    firstChoices: ['from', 'plotIds'],
+    initial: { plotIds: firstIds, from: today, crop: '', otherCropName: '', variety: '', ...sown },
   });
   const { plotIds, from } = draft.values;
   const plots = useLiveQuery(readCitedPlots, [{ plotIds }]);

@@ -5,6 +5,7 @@ import { changesBetween } from '@notebook/domain/farms/plotChanges';
 import { datedChangesIn, type DetailsEdit } from '@notebook/domain/farms/plotEdits';
 import { stateOn } from '@notebook/domain/farms/plotStates';
 import { type Day, dayShape } from '@notebook/domain/values/day';
+import { pick } from '@notebook/domain/values/pick';
 import { nameShape } from '@notebook/domain/values/text';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type } from 'arktype';
@@ -53,16 +54,31 @@ export function EditPlotForm({ plot, details }: { plot: Plot; details?: boolean 
   const closed = useFarmQuery(readClosedCampaignsOf, farmId, plotId);
   const openDay = firstOpenDay(calendar, useToday());
 
+  const valuesOn = (from: Day) => ({ ...stateOn(plot, from).facts, name, firstPlantedOn, from });
   const draft = useDraft<ValuesOf<Parsed>>({
     title: t('plots.edit'),
     farmId,
-    editing: plot,
-    initial: { ...stateOn(plot, openDay).facts, name, firstPlantedOn, from: openDay },
+    subject: { table: 'plots', id: plotId },
+    initial: valuesOn(openDay),
+    initialFor: ({ from }) => valuesOn(from),
   });
   const opened = useLiveQuery(readPlotVersion, plotId, draft.baseRevision) ?? plot;
   // A draft that has outlived its crop still edits that crop.
   const { from } = draft.values;
   const day = plantedOn(opened, from) === plantedOn(opened, openDay) ? openDay : from;
+
+  /** A crop that was chosen here was meant as the next one, so it leaves the draft for that form. */
+  function changeCrop(): void {
+    const present = stateOn(opened, from).facts;
+    const { crop, otherCropName, variety } = draft.values;
+    const isOtherCrop = crop !== present.crop || otherCropName !== present.otherCropName;
+    const sown = isOtherCrop
+      ? { crop, otherCropName, variety: variety === present.variety ? '' : variety }
+      : undefined;
+
+    if (sown) draft.update(pick(present, ['crop', 'otherCropName', 'variety']));
+    navigation.dispatch(StackActions.replace('ChangeCrop', { farmId, plotId, sown }));
+  }
 
   /** A plot with no records has no past to keep. */
   async function askWhen(edit: DetailsEdit): Promise<{ from?: Day } | null> {
@@ -94,11 +110,7 @@ export function EditPlotForm({ plot, details }: { plot: Plot; details?: boolean 
   return (
     <FormScreen form={form}>
       <TextField label={t('plots.name')} {...form.field('name')} />
-      <Button
-        icon="autorenew"
-        label={t('plots.changeCrop')}
-        onPress={() => navigation.dispatch(StackActions.replace('ChangeCrop', { farmId, plotId }))}
-      />
+      <Button icon="autorenew" label={t('plots.changeCrop')} onPress={changeCrop} />
       <ClosedCampaignsLine closed={closed} day={day} />
       <PlotFactFields
         farmId={farmId}

@@ -25,6 +25,7 @@ export function NewPlotForm({ farmId, campaignId }: Routes['PlotForm']): ReactNo
   const form = useForm<ValuesOf<Parsed>, Parsed>({
     title: t('plots.new'),
     farmId,
+    subject: { table: 'plots' },
     initial: { ...blankFacts, organic, name: '', firstPlantedOn: null },
     shape: formShape,
     save: ({ name, firstPlantedOn, ...facts }) => addPlots([{ name, firstPlantedOn, facts }]),

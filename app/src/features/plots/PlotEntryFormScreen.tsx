@@ -52,7 +52,7 @@ function EntryForm({ plot, day }: { plot: Plot; day: Day }): ReactNode {
   const draft = useDraft<Values>({
     title: latest.isPlanting ? t('plotHistory.editPlanting') : t('plotHistory.editChange'),
     farmId,
-    editing: plot,
+    subject: { table: 'plots', id: plot.id, part: day },
     initial: { ...latest.facts, start: latest.start },
   });
   const entry = entryOn(useLiveQuery(readPlotVersion, plot.id, draft.baseRevision) ?? plot, day);

@@ -1,6 +1,5 @@
 import { plantingName } from '@notebook/domain/crops/crops';
 import type { Plot } from '@notebook/domain/farms/plot';
-import { isWithin } from '@notebook/domain/values/period';
 import { matchesSearch } from '@notebook/domain/values/text';
 import { type ReactNode, useState } from 'react';
 
@@ -37,8 +36,6 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
   const found = plots.filter(({ plot, sigpacRef }) =>
     matchesSearch(`${plot.name} ${describe(plot)} ${sigpacRef}`, search),
   );
-  // Today's campaign is left out, so that a draft begun on Farm home is found from here too.
-  const newPlotsGoIn = isWithin(campaign, today) ? { farmId } : { farmId, campaignId };
 
   return (
     <Screen
@@ -49,7 +46,7 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
           kind="main"
           icon="plus"
           label={t('plots.add')}
-          onPress={() => navigation.navigate('PlotForm', newPlotsGoIn)}
+          onPress={() => navigation.navigate('PlotForm', route.params)}
         />
       }
     >
@@ -68,7 +65,7 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
             <Button
               icon="table-arrow-down"
               label={t('plots.import')}
-              onPress={() => navigation.navigate('PlotImport', newPlotsGoIn)}
+              onPress={() => navigation.navigate('PlotImport', route.params)}
             />
             {plots.length > mostWithoutSearch && (
               <SearchField label={t('plots.search')} value={search} onChange={setSearch} />

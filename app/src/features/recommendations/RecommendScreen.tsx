@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { MixStep } from '../../assistant/MixStep';
+import { slightMixValues } from '../../assistant/slightMixValues';
 import { useAssistant } from '../../assistant/useAssistant';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useDraft } from '../../forms/useDraft';
@@ -15,7 +16,13 @@ export function RecommendScreen({ route }: ScreenPropsOf<'Recommend'>): ReactNod
   const { farmId = null } = route.params;
   const { t } = useWords();
   const initial = useFarmQuery(startRecommendation, farmId, useToday());
-  const draft = useDraft({ title: t('recommendations.new'), farmId, initial });
+  const draft = useDraft({
+    title: t('recommendations.new'),
+    farmId,
+    subject: { table: 'recommendations' },
+    ...slightMixValues,
+    initial,
+  });
   const assistant = useAssistant(
     draft,
     farmId === null

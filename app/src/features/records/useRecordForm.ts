@@ -75,7 +75,8 @@ export function useRecordForm<Type extends RecordType, Own extends object>(
   const draft = useDraft({
     title: words.t(`terms.recordTypes.${recordType}`),
     farmId,
-    editing: edited,
+    subject: { table: 'records', id: recordId, part: recordType },
+    firstChoices: ['date', 'plotIds'],
     initial,
   });
   const plots = useLiveQuery(readCitedPlots, [{ plotIds: draft.values.plotIds }]);

@@ -1,15 +1,19 @@
 import type { ReactNode } from 'react';
 
 import { MixStep } from '../../assistant/MixStep';
+import { slightMixValues } from '../../assistant/slightMixValues';
 import { useAssistant } from '../../assistant/useAssistant';
+import type { DraftSubject } from '../../database/queries/drafts';
 import { readRecord } from '../../database/queries/records';
+import { readTreatmentIdOf } from '../../database/saveRecord';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useDraft } from '../../forms/useDraft';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
+import type { Database } from '../../services/databases';
 import { useToday } from '../../services/useToday';
 import { ApplicationStep } from './ApplicationStep';
-import { startTreatment } from './treatmentDraft';
+import { startTreatment, type TreatmentParameters } from './treatmentDraft';
 
 export function TreatmentScreen({ route }: ScreenPropsOf<'Treatment'>): ReactNode {
   const parameters = route.params;
@@ -22,11 +26,21 @@ export function TreatmentScreen({ route }: ScreenPropsOf<'Treatment'>): ReactNod
   const draft = useDraft({
     title: recordId ? t('treatments.edit') : newTitle,
     farmId,
-    editing: saved,
+    subject: useLiveQuery(readSubject, parameters),
+    ...slightMixValues,
     initial,
   });
   const assistant = useAssistant(draft, { kind: 'treatment', farmId, saved });
 
   if (assistant.step !== 'review') return <MixStep key={assistant.step} assistant={assistant} />;
   return <ApplicationStep assistant={assistant} draft={draft} parameters={parameters} />;
+}
+
+/** A recommendation has one treatment, whether it is adjusted or applied as written. */
+function readSubject(
+  db: Database,
+  { recordId, recommendationId }: TreatmentParameters,
+): DraftSubject {
+  const id = recordId ?? (recommendationId && readTreatmentIdOf(db, recommendationId));
+  return { table: 'records', id, part: 'treatment', mayLackRow: recordId === undefined };
 }
