@@ -1,5 +1,4 @@
 import { findFertiliserMaterial } from '@notebook/domain/codes/fertiliserMaterials';
-import { translateStage } from '@notebook/domain/crops/stages';
 import { areaOn } from '@notebook/domain/farms/plot';
 import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
 import { plotsOf } from '@notebook/domain/records/envelope';
@@ -8,7 +7,7 @@ import type { GrazingBody } from '@notebook/domain/records/grazing';
 import type { HarvestBody } from '@notebook/domain/records/harvest';
 import type { IrrigationBody } from '@notebook/domain/records/irrigation';
 import { nutrientsPerHectare } from '@notebook/domain/records/nutrients';
-import type { PhenologyBody } from '@notebook/domain/records/phenology';
+import { nameStage, type PhenologyBody } from '@notebook/domain/records/phenology';
 import type { WorkBody } from '@notebook/domain/records/work';
 
 import type { Words } from '../i18n/useWords';
@@ -54,8 +53,12 @@ export function fertiliserFacts(body: FertiliserBody, words: Words, names: FarmN
   ];
 }
 
-export function phenologyFacts(body: PhenologyBody, { t, language }: Words): Fact[] {
-  return [fact(t('terms.stage'), translateStage(body, language)), fact('BBCH', body.stageCode)];
+export function phenologyFacts(
+  body: PhenologyBody,
+  { t, language }: Words,
+  { plots }: FarmNames,
+): Fact[] {
+  return [fact(t('terms.stage'), nameStage(body, plots, language)), fact('BBCH', body.stageCode)];
 }
 
 export function workFacts(body: WorkBody, words: Words): Fact[] {

@@ -1,5 +1,6 @@
-import { translateStage } from '@notebook/domain/crops/stages';
+import type { PlotCrops } from '@notebook/domain/farms/plot';
 import { perHectare } from '@notebook/domain/records/perHectare';
+import { nameStage } from '@notebook/domain/records/phenology';
 import { type ByRecordType, forRecord, type RecordBody } from '@notebook/domain/records/record';
 
 import type { Words } from '../i18n/useWords';
@@ -13,11 +14,11 @@ import {
 } from './recordWords';
 import { treatmentSummary } from './treatmentWords';
 
-const summaries: ByRecordType<string, [Words]> = {
+const summaries: ByRecordType<string, [Words, PlotCrops[]]> = {
   treatment: treatmentSummary,
   fertiliser: (body, words) => joinParts(body.product, describeDressing(body, words)),
-  phenology: (stage, { language }) =>
-    joinParts(translateStage(stage, language), `BBCH\u00a0${stage.stageCode}`),
+  phenology: (stage, { language }, plots) =>
+    joinParts(nameStage(stage, plots, language), `BBCH\u00a0${stage.stageCode}`),
   work: (body, words) =>
     joinParts(describeTask(body, words), describeAmount(body.hours, 'h', words)),
   irrigation: ({ m3, areaHa }, { format }) =>
@@ -38,7 +39,10 @@ const summaries: ByRecordType<string, [Words]> = {
   'fertiliser-plan': (needs, words) => `${describeNutrients(needs, words)} (kg/ha)`,
 };
 
-/** One line that tells a record from its neighbours. Its type, date and plots are not in it. */
-export function summaryOfRecord(body: RecordBody, words: Words): string {
-  return forRecord(summaries, body, words);
+/**
+ * One line that tells a record from its neighbours. Its type, date and plots are not in it, but a
+ * stage is named by its plots' crop.
+ */
+export function summaryOfRecord(body: RecordBody, words: Words, plots: PlotCrops[] = []): string {
+  return forRecord(summaries, body, words, plots);
 }

@@ -12,16 +12,24 @@ type Props = {
   title?: string;
   /** Opens it: a field inside is in error, or the notebook check sent the user here. */
   needed?: boolean;
+  /** Opens it too, but lets it be folded: it holds values that a change elsewhere could outdate. */
+  hasValues?: boolean;
   children: ReactNode;
 };
 
 /** Folds away what the law wants but the user need not know in the field. */
-export function MoreDetails({ title, needed = false, children }: Props): ReactNode {
+export function MoreDetails({
+  title,
+  needed = false,
+  hasValues = false,
+  children,
+}: Props): ReactNode {
   const { t } = useWords();
   const colors = useColors();
-  const [isOpen, setOpen] = useState(needed);
+  const [chosen, setOpen] = useState<boolean | null>(null);
+  const isOpen = chosen ?? false;
   // Remembered, so that it does not fold under the user's fingers when the error is mended.
-  if (needed && !isOpen) setOpen(true);
+  if ((needed && !isOpen) || (hasValues && chosen === null)) setOpen(true);
 
   return (
     <Column>

@@ -92,9 +92,10 @@ export const plotShape = landShape.merge({
 
 export type PlotBody = typeof plotShape.infer;
 export type Plot = Saved<PlotBody>;
+export type PlotCrops = Pick<Plot, 'id' | 'plantings'>;
 
 /** The first planting also answers for earlier days, since old work can be entered on a new plot. */
-export function plantingOn(plot: PlotBody, day: Day): PlotEntry {
+export function plantingOn(plot: Pick<PlotBody, 'plantings'>, day: Day): PlotEntry {
   return plot.plantings.findLast((planting) => planting.from <= day) ?? plot.plantings[0];
 }
 

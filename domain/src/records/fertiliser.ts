@@ -27,14 +27,15 @@ export const fertiliserMethods = [
   'foliar',
 ] as const;
 
-/** The fields that break N and P₂O₅ down, as the law asks. */
-export const nutrientForms = [
+export const nitrogenForms = [
   'organicNitrogen',
   'ureicNitrogen',
   'nitricNitrogen',
   'ammoniacalNitrogen',
-  'solublePhosphorus',
 ] as const;
+
+/** The fields that break N and P₂O₅ down, as the law asks. */
+export const nutrientForms = [...nitrogenForms, 'solublePhosphorus'] as const;
 
 const fieldsShape = envelopeShape.merge({
   type: "'fertiliser'",
@@ -89,6 +90,6 @@ export function needsDensity(units: Pick<FertiliserBody, 'doseUnit' | 'compositi
   return fertiliserUnitFacts[units.doseUnit].isByWeight !== (units.compositionUnit === '%');
 }
 
-export function isManure({ materialClass }: FertiliserBody): boolean {
+export function isManure({ materialClass }: Pick<FertiliserBody, 'materialClass'>): boolean {
   return findFertiliserMaterial(materialClass)?.origin === 'manure';
 }

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { type Decimal, toDecimal } from '../values/decimal';
+import { type Decimal, sum, toDecimal } from '../values/decimal';
 import { type FertiliserBody, fertiliserUnitFacts, needsDensity } from './fertiliser';
 
 /** N, P₂O₅ and K₂O. */
@@ -8,6 +8,9 @@ export type Nutrients = { n: Decimal; p: Decimal; k: Decimal };
 
 type Dressing = Nutrients &
   Pick<FertiliserBody, 'dose' | 'doseUnit' | 'compositionUnit' | 'density'>;
+
+/** Pure dipotassium phosphite, 0-45-60. */
+const richestPercent = 105;
 
 /** In kilos. Null where weight and volume meet and the density is not known. */
 export function nutrientsPerHectare(dressing: Dressing): Nutrients | null {
@@ -27,6 +30,15 @@ function amountInCompositionUnits(dressing: Dressing): Big | null {
   return dressing.compositionUnit === '%'
     ? dose.times(density).div(100)
     : dose.div(density).div(1000);
+}
+
+/**
+ * The sum of N, P₂O₅ and K₂O where it is more than any product holds, or else null. The oxides weigh
+ * more than what they stand for, so the purest phosphites and phosphates come to about 100 %.
+ */
+export function impossibleRichness({ n, p, k, compositionUnit }: Dressing): Decimal | null {
+  const total = sum([n, p, k]);
+  return compositionUnit === '%' && Number(total) > richestPercent ? total : null;
 }
 
 const richness = String.raw`(\d{1,2}(?:[.,]\d{1,2})?)`;

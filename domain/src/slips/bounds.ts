@@ -16,6 +16,8 @@ const bounds = {
   interval: { most: 400 },
   /** Tonnes or m³ a hectare. A heavy dressing of manure or slurry is a hundred. */
   dressing: { most: 500 },
+  /** The same. Even in pellets, manure goes by the hundred kilos. */
+  manure: { least: 0.1, most: 500 },
   /** Kilos of N, P₂O₅ or K₂O a hectare. A hundred tonnes of poultry manure hold 2,500 of N. */
   nutrient: { most: 3000 },
   /** Kilos a litre. */

@@ -3,7 +3,7 @@ import Big from 'big.js';
 import { doseUnitFacts } from '../catalogue/doseUnit';
 import { areaOn, plantingOn, type Plot } from '../farms/plot';
 import { type Occasion, plotsOf } from '../records/envelope';
-import { type FertiliserBody, fertiliserUnitFacts } from '../records/fertiliser';
+import { type FertiliserBody, fertiliserUnitFacts, isManure } from '../records/fertiliser';
 import type { HarvestBody } from '../records/harvest';
 import type { NonChemicalBody } from '../records/nonChemical';
 import { type Nutrients, nutrientsPerHectare } from '../records/nutrients';
@@ -83,7 +83,7 @@ function figuresOfFertiliser(body: FertiliserBody): Figure[] {
   const supplied = nutrientsPerHectare(body);
 
   return [
-    figure('dressing', thousands, isByWeight ? 't/ha' : 'm³/ha'),
+    figure(isManure(body) ? 'manure' : 'dressing', thousands, isByWeight ? 't/ha' : 'm³/ha'),
     figure('density', body.density, 'kg/l'),
     ...(supplied ? [richestOf(supplied)] : []),
     figure('water', body.waterM3Ha, 'm³/ha'),

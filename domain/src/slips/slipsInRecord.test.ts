@@ -46,6 +46,7 @@ test.each([
   ['700 ', aTreatment({ line: { origin: outside, safetyDays: 700 } })],
   ['20000 t/ha', aFertiliser({ dose: '20000', doseUnit: 't/ha' })],
   ['138000 kg N/ha', aFertiliser({ dose: '300', doseUnit: 't/ha', n: '46' })],
+  ['0.02 t/ha', aFertiliser({ dose: '20', materialClass: 5 })],
   ['132 kg/l', aFertiliser({ doseUnit: 'l/ha', density: '132' })],
   ['480000 m³/ha', anIrrigation({ m3: '1200000' })],
   ['4800000 kg/ha', aHarvest({ kg: '12000000' })],

@@ -1,4 +1,4 @@
-import type { Day } from '@notebook/domain/values/day';
+import { addYears, type Day } from '@notebook/domain/values/day';
 import type { ReactNode } from 'react';
 
 import { readHarvestDays } from '../../database/queries/harvestDays';
@@ -14,8 +14,12 @@ export function useHarvestDays(farmId: string): Map<string, Day> {
 
 export function HarvestFromTag({ day }: { day: Day | undefined }): ReactNode {
   const { t, format } = useWords();
+  const today = useToday();
   if (day === undefined) return null;
 
-  const label = t('records.harvestFrom', { day: format.dayAndMonth(day) });
+  const needsYear = day >= addYears(today, 1);
+  const label = t('records.harvestFrom', {
+    day: needsYear ? format.day(day) : format.dayAndMonth(day),
+  });
   return <Tag tone="warning" icon="timer-sand" label={label} />;
 }

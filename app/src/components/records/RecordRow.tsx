@@ -1,9 +1,9 @@
-import type { Plot } from '@notebook/domain/farms/plot';
 import { plotsOf } from '@notebook/domain/records/envelope';
 import type { RecordPart } from '@notebook/domain/records/recordParts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import type { PlotLabel } from '../../database/queries/farms';
 import { namePlots } from '../../describe/plotWords';
 import { joinParts } from '../../describe/recordWords';
 import { summaryOfRecord } from '../../describe/summaryOfRecord';
@@ -15,7 +15,7 @@ import { SyncMark } from '../sync/SyncMark';
 
 type Props = {
   record: RecordPart;
-  plots: Pick<Plot, 'id' | 'name'>[];
+  plots: PlotLabel[];
   /** For a list with no day headings. */
   dated?: boolean;
 };
@@ -24,14 +24,16 @@ export function RecordRow({ record, plots, dated }: Props): ReactNode {
   const words = useWords();
   const { t } = words;
   const { navigate } = useNavigation();
-  const place = dated ? words.format.day(record.date) : namePlots(plotsOf(record, plots), words);
+  const own = plotsOf(record, plots);
+  const place = dated ? words.format.day(record.date) : namePlots(own, words);
+  const crops = own.flatMap(({ id, plantings }) => (plantings ? [{ id, plantings }] : []));
   const isOutsideCatalogue =
     record.type === 'treatment' && record.lines.some(({ origin }) => origin.kind === 'outside');
 
   return (
     <Row
       {...recordLooks[record.type]}
-      title={summaryOfRecord(record, words)}
+      title={summaryOfRecord(record, words, crops)}
       subtitle={joinParts(t(`terms.recordTypes.${record.type}`), place)}
       onPress={() => navigate('RecordDetail', { recordId: record.id })}
     >

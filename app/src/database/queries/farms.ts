@@ -7,7 +7,7 @@ import type { FarmNotebook } from '@notebook/domain/notebook/farmNotebook';
 import { plotIdsIn } from '@notebook/domain/records/envelope';
 import type { Day } from '@notebook/domain/values/day';
 import { byName } from '@notebook/domain/values/text';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { bodyField } from '../bodyField';
@@ -85,9 +85,21 @@ export function readFarmHeadings(db: Database, userId: string): FarmHeading[] {
     .sort(byName);
 }
 
-export function readPlotNames(db: Database, plotIds: string[]): Pick<Plot, 'id' | 'name'>[] {
+export type PlotLabel = Pick<Plot, 'id' | 'name'> & { plantings: Plot['plantings'] | null };
+
+/** Parsing every plot's crops would slow a long list, so it is done only for those that need them. */
+export function readPlotNames(
+  db: Database,
+  plotIds: string[],
+  needCrops: string[] = [],
+): PlotLabel[] {
+  const plantings = sql`iif(${isAmong(plots.id, needCrops)}, ${bodyField(plots, 'plantings')}, NULL)`;
   return db
-    .select({ id: plots.id, name: bodyField(plots, 'name') })
+    .select({
+      id: plots.id,
+      name: bodyField(plots, 'name'),
+      plantings: plantings.mapWith(JSON.parse),
+    })
     .from(plots)
     .where(isAmong(plots.id, plotIds))
     .all()

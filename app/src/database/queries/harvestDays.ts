@@ -5,6 +5,7 @@ import type { Database } from '../../services/databases';
 import { bodyField } from '../bodyField';
 import { records } from '../tables/rows';
 
+/** A treatment dated ahead counts too: whether planned or misdated, its interval has not run out. */
 export function readHarvestDays(db: Database, farmId: string, today: Day): Map<string, Day> {
   const waiting = db
     .select({
@@ -12,15 +13,7 @@ export function readHarvestDays(db: Database, farmId: string, today: Day): Map<s
       safeFrom: sql<Day>`${records.safeFrom}`,
     })
     .from(records)
-    // The unary plus keeps SQLite from choosing the index by date, which holds every record.
-    .where(
-      and(
-        eq(records.farmId, farmId),
-        gt(records.safeFrom, today),
-        sql`+date <= ${today}`,
-        sql`NOT deleted`,
-      ),
-    )
+    .where(and(eq(records.farmId, farmId), gt(records.safeFrom, today), sql`NOT deleted`))
     .orderBy(records.safeFrom)
     .all();
 

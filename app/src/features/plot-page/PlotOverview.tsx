@@ -42,7 +42,7 @@ export function PlotOverview({ page: { plot, day, stage, cycles }, campaign }: P
           <Tag
             tone="good"
             icon={recordLooks.phenology.icon}
-            label={joinParts(summaryOfRecord(stage, words), format.day(stage.date))}
+            label={joinParts(summaryOfRecord(stage, words, [plot]), format.day(stage.date))}
           />
         )}
         {isPresent && <HarvestFromTag day={harvestDay} />}

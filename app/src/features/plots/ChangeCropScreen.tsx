@@ -1,5 +1,6 @@
 import { plantedOn, plantingOn, plantingShape } from '@notebook/domain/farms/plot';
 import { changesBetween } from '@notebook/domain/farms/plotChanges';
+import type { PlotEdit } from '@notebook/domain/farms/plotEdits';
 import { stateOn } from '@notebook/domain/farms/plotStates';
 import { plotIdsShape } from '@notebook/domain/records/envelope';
 import { pick } from '@notebook/domain/values/pick';
@@ -24,8 +25,9 @@ import { DayField } from '../../ui/fields/DayField';
 import { TextField } from '../../ui/fields/TextField';
 import { useOverlays } from '../../ui/Overlays';
 import { CropOrOther, PlantingFields } from './PlantingFields';
-import { blankFacts } from './plotFacts';
+import { blankFacts, withoutHiddenFacts } from './plotFacts';
 import { usePlotEditing } from './usePlotEditing';
+import { usePlotSlips } from './usePlotSlips';
 
 /** What each plot keeps through a rotation. With only one plot ticked, the form can change them too. */
 const keptFacts = ['areaHa', 'irrigated', 'irrigationSystem', 'organic', 'cover'] as const;
@@ -45,6 +47,7 @@ export function ChangeCropScreen({ route }: ScreenPropsOf<'ChangeCrop'>): ReactN
   const { t } = words;
   const { db } = useLocalData();
   const { confirm } = useOverlays();
+  const confirmSlips = usePlotSlips(farmId);
   const editing = usePlotEditing();
   const today = useToday();
 
@@ -72,12 +75,12 @@ export function ChangeCropScreen({ route }: ScreenPropsOf<'ChangeCrop'>): ReactN
     });
   }
 
-  const form = useDraftForm<Shown, AgreedPlotsEdit>(
+  const form = useDraftForm<Shown, AgreedPlotsEdit<PlotEdit & { kind: 'planting' }>>(
     { ...draft, values: withKeptFacts(draft.values, only ? plantingOn(only, from) : blankFacts) },
     {
       shape(values) {
         const parsed = (only ? oneShape : manyShape)({
-          ...values,
+          ...withoutHiddenFacts(values),
           plotIds: plots.map(({ id }) => id),
         });
         if (parsed instanceof type.errors) return parsed;
@@ -86,7 +89,10 @@ export function ChangeCropScreen({ route }: ScreenPropsOf<'ChangeCrop'>): ReactN
         const changes = { ...own, ...pick(parsed, sharedFacts) };
         return { farmId, plotIds: parsed.plotIds, edit: { kind: 'planting', from, changes } };
       },
-      ask: async (request) => ((await mayReplace()) ? editing.agreeOn(request) : null),
+      async ask(request) {
+        const isMeant = (await confirmSlips(request.edit.changes)) && (await mayReplace());
+        return isMeant ? editing.agreeOn(request) : null;
+      },
       save: (agreed) => editing.save(agreed),
     },
   );

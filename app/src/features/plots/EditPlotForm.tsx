@@ -28,9 +28,10 @@ import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/fields/TextField';
 import { ClosedCampaignsLine } from './ClosedCampaignsLine';
 import { PlotFactFields } from './PlotFactFields';
-import { factsShape } from './plotFacts';
+import { factsShape, withoutHiddenFacts } from './plotFacts';
 import { RemovePlotButton } from './RemovePlotButton';
 import { usePlotEditing } from './usePlotEditing';
+import { usePlotSlips } from './usePlotSlips';
 import { WhenSheet } from './WhenSheet';
 
 const formShape = factsShape.merge({
@@ -49,6 +50,7 @@ export function EditPlotForm({ plot, details }: { plot: Plot; details?: boolean 
   const { t } = words;
   const { db } = useLocalData();
   const navigation = useNavigation();
+  const confirmSlips = usePlotSlips(farmId);
   const editing = usePlotEditing();
   const calendar = useFarmQuery(readCalendar, farmId);
   const closed = useFarmQuery(readClosedCampaignsOf, farmId, plotId);
@@ -95,11 +97,14 @@ export function EditPlotForm({ plot, details }: { plot: Plot; details?: boolean 
 
   const form = useDraftForm<ValuesOf<Parsed>, AgreedPlotsEdit<DetailsEdit>>(draft, {
     shape(values) {
-      const parsed = formShape(values);
+      const parsed = formShape(withoutHiddenFacts(values));
       if (parsed instanceof type.errors) return parsed;
       return { farmId, plotIds: [plotId], edit: editBetween(opened, parsed, day) };
     },
     async ask(request) {
+      const typed = { id: plotId, name: request.edit.name, ...request.edit.changes };
+      if (!(await confirmSlips(typed))) return null;
+
       const when = await askWhen(request.edit);
       return when && editing.agreeOn({ ...request, edit: { ...request.edit, ...when } });
     },

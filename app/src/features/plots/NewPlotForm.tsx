@@ -11,7 +11,8 @@ import { useWords } from '../../i18n/useWords';
 import type { Routes } from '../../routes';
 import { TextField } from '../../ui/fields/TextField';
 import { PlotFactFields } from './PlotFactFields';
-import { blankFacts, factsShape } from './plotFacts';
+import { blankFacts, factsShape, withoutHiddenFacts } from './plotFacts';
+import { usePlotSlips } from './usePlotSlips';
 
 const formShape = factsShape.merge({ name: nameShape, firstPlantedOn: dayShape.or('null') });
 
@@ -20,6 +21,7 @@ type Parsed = typeof formShape.infer;
 export function NewPlotForm({ farmId, campaignId }: Routes['PlotForm']): ReactNode {
   const { t } = useWords();
   const addPlots = useAddPlots(farmId, campaignId);
+  const confirmSlips = usePlotSlips(farmId);
   const organic = useRow('farms', farmId)?.schemes.includes('organic') ?? false;
 
   const form = useForm<ValuesOf<Parsed>, Parsed>({
@@ -27,7 +29,8 @@ export function NewPlotForm({ farmId, campaignId }: Routes['PlotForm']): ReactNo
     farmId,
     subject: { table: 'plots' },
     initial: { ...blankFacts, organic, name: '', firstPlantedOn: null },
-    shape: formShape,
+    shape: (values) => formShape(withoutHiddenFacts(values)),
+    ask: async (plot) => ((await confirmSlips(plot)) ? plot : null),
     save: ({ name, firstPlantedOn, ...facts }) => addPlots([{ name, firstPlantedOn, facts }]),
   });
 

@@ -1,6 +1,7 @@
 import { isFirstSowingOpen } from '@notebook/domain/farms/closedPlots';
 import type { Plot } from '@notebook/domain/farms/plot';
 import { changesBetween } from '@notebook/domain/farms/plotChanges';
+import type { PlotEdit } from '@notebook/domain/farms/plotEdits';
 import { entryOn } from '@notebook/domain/farms/plotHistory';
 import { type Day, dayShape } from '@notebook/domain/values/day';
 import { isWithin } from '@notebook/domain/values/period';
@@ -26,8 +27,9 @@ import { useOverlays } from '../../ui/Overlays';
 import { Text } from '../../ui/Text';
 import { ClosedCampaignsLine } from './ClosedCampaignsLine';
 import { PlotFactFields } from './PlotFactFields';
-import { factsShape } from './plotFacts';
+import { factsShape, withoutHiddenFacts } from './plotFacts';
 import { usePlotEditing } from './usePlotEditing';
+import { usePlotSlips } from './usePlotSlips';
 
 const formShape = factsShape.merge({ start: dayShape.or('null') });
 
@@ -46,6 +48,7 @@ function EntryForm({ plot, day }: { plot: Plot; day: Day }): ReactNode {
   const navigation = useNavigation();
   const { confirm } = useOverlays();
   const attempt = useAttempt();
+  const confirmSlips = usePlotSlips(farmId);
   const editing = usePlotEditing();
 
   const latest = entryOn(plot, day);
@@ -67,9 +70,9 @@ function EntryForm({ plot, day }: { plot: Plot; day: Day }): ReactNode {
     ? t('plotHistory.removePlanting')
     : t('plotHistory.removeChange');
 
-  const form = useDraftForm<Values, AgreedPlotsEdit>(draft, {
+  const form = useDraftForm<Values, AgreedPlotsEdit<PlotEdit & { kind: 'entry' }>>(draft, {
     shape(values) {
-      const parsed = formShape(values);
+      const parsed = formShape(withoutHiddenFacts(values));
       if (parsed instanceof type.errors) return parsed;
 
       const start = parsed.start === entry.start ? undefined : parsed.start;
@@ -78,7 +81,8 @@ function EntryForm({ plot, day }: { plot: Plot; day: Day }): ReactNode {
         edit: { kind: 'entry', day, start, changes: changesBetween(entry.facts, parsed) },
       };
     },
-    ask: editing.agreeOn,
+    ask: async (request) =>
+      (await confirmSlips(request.edit.changes)) ? editing.agreeOn(request) : null,
     save: editing.save,
   });
 

@@ -25,3 +25,15 @@ export const blankFacts: ValuesOf<PlotFacts> = {
   organic: false,
   cycleDay: null,
 };
+
+/** A value whose field is hidden is never saved. */
+export function withoutHiddenFacts<Values extends Partial<ValuesOf<PlotFacts>>>(
+  values: Values,
+): Values {
+  const { irrigated, waterPoint } = values;
+  return {
+    ...values,
+    ...(irrigated === false && { irrigationSystem: null }),
+    ...(waterPoint !== undefined && waterPoint !== 'nearby' && { waterPointDistanceM: null }),
+  };
+}

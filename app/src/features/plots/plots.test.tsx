@@ -1,4 +1,4 @@
-import { anIrrigation } from '../../../../test/support/builders';
+import { anIrrigation, aPlot } from '../../../../test/support/builders';
 import { openFarm, rowsOn } from '../../../../test/support/phone/app';
 import { fill, see, tap } from '../../../../test/support/phone/gestures';
 
@@ -26,6 +26,19 @@ test('an area that reads two ways is saved as the user says', async () => {
   await tap('Save');
 
   expect(rowsOn(phone, 'plots')[0].plantings).toMatchObject([{ areaHa: '1.5' }]);
+});
+
+test('another plot’s name and a thousandfold area are saved only after a question', async () => {
+  const south = aPlot({ id: 'south', name: 'South', planting: { areaHa: '4' } });
+  const phone = await editNorth({ plots: [aPlot(), south] });
+
+  await fill('Plot name', 'south');
+  await fill('Area', '2500');
+  await tap('Save');
+  await see(/already has a plot called “South”.*would have 2,500.ha.*has 4.ha/s);
+  await tap('Yes, save it');
+
+  expect(rowsOn(phone, 'plots')[0].plantings).toMatchObject([{ areaHa: '2500' }]);
 });
 
 test('a cadastral reference with the wrong control letters is refused', async () => {

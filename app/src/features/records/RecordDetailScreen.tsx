@@ -32,6 +32,7 @@ import { Notice } from '../../ui/Notice';
 import { recordLooks } from '../../ui/recordLooks';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import { readStandingConfirmations } from './findNewWarnings';
 import { GrazingExit } from './GrazingExit';
 
 export function RecordDetailScreen({ route }: ScreenPropsOf<'RecordDetail'>): ReactNode {
@@ -49,7 +50,10 @@ function RecordDetail({ record }: { record: FieldRecord }): ReactNode {
   const names = useLiveQuery(readNamesCitedBy, { farmId, plotIds: record.plotIds });
   const isLocked = useLockingCampaign('records', record) !== null;
   const isTodayClosed = useIsClosed(farmId, useToday());
-  const summary = summaryOfRecord(record, words);
+  const summary = summaryOfRecord(record, words, names.plots);
+  const standing = useLiveQuery(readStandingConfirmations, record);
+  // What a closed campaign shows does not follow later rows.
+  const confirmations = isLocked ? record.confirmations : standing;
 
   function repeat(): void {
     // Saving the copy then ends on the list that it shows in, and not on this older record.
@@ -88,7 +92,7 @@ function RecordDetail({ record }: { record: FieldRecord }): ReactNode {
       <RowSyncNotice table="records" rowId={id} />
       <RecordFindings record={record} plots={names.plots} />
       {record.type === 'treatment' && <TreatmentDetails treatment={record} />}
-      <Facts facts={factsOfRecord(record, words, names)} />
+      <Facts facts={factsOfRecord({ ...record, confirmations }, words, names)} />
       <PhotoGallery farmId={farmId} subjectId={id} />
       <HistoryRow table="records" row={record} />
       <DeleteButton

@@ -1,4 +1,6 @@
-import type { ReactNode } from 'react';
+import type { Decimal } from '@notebook/domain/values/decimal';
+import { writeUngroupedDecimal } from '@notebook/domain/values/language';
+import { type ReactNode, useState } from 'react';
 
 import { PhotoField } from '../../components/photos/PhotoField';
 import { PlotsField } from '../../components/plots/PlotFields';
@@ -10,14 +12,15 @@ import { useWords } from '../../i18n/useWords';
 import type { NumberEntry } from '../../ui/fields/numberEntry';
 import { NumberField } from '../../ui/fields/NumberField';
 import { TextField } from '../../ui/fields/TextField';
-import type { Frame, RecordForm } from './useRecordForm';
+import { typedAreaIn } from './model/area';
+import type { RecordForm } from './useRecordForm';
 
 type Props<Own> = { form: RecordForm<Own>; children: ReactNode };
 
-/** What every record's form has around its own fields: date, plots, photos, notes and Save. */
+/** What every record's form has around its own fields: date, plots, area, photos, notes and Save. */
 export function RecordFrame<Own>({ form, children }: Props<Own>): ReactNode {
   const words = useWords();
-  const { farmId, recordId, type, shared } = form.frame;
+  const { farmId, recordId, type, shared, plots, wholeAreaHa } = form.frame;
 
   return (
     <FormScreen form={form}>
@@ -27,6 +30,13 @@ export function RecordFrame<Own>({ form, children }: Props<Own>): ReactNode {
         {...shared.field('date')}
       />
       <PlotsField farmId={farmId} day={form.values.date} {...shared.field('plotIds')} />
+      {form.values.areaHa !== undefined && plots.length > 0 && (
+        <AreaField
+          wholeHa={wholeAreaHa}
+          {...shared.field('areaHa')}
+          value={typedAreaIn(form.values)}
+        />
+      )}
       {children}
       <PhotoField farmId={farmId} subjectId={recordId} {...shared.field('photos')} />
       <TextField multiline label={words.t('common.notes')} {...shared.field('notes')} />
@@ -34,17 +44,33 @@ export function RecordFrame<Own>({ form, children }: Props<Own>): ReactNode {
   );
 }
 
-/** Left empty, it is the whole of the chosen plots. */
-export function AreaField({
-  frame,
+/** With no value of its own, it shows the whole of the chosen plots. */
+function AreaField({
+  wholeHa,
+  value,
   error,
-  ...field
-}: BoundField<NumberEntry> & { frame: Frame }): ReactNode {
-  const { t, format } = useWords();
-  if (frame.plots.length === 0) return null;
+  onChange,
+}: BoundField<NumberEntry> & { wholeHa: Decimal }): ReactNode {
+  const { t, format, language } = useWords();
+  // A field that has just been emptied must not fill itself under the user's fingers.
+  const [isEmptied, setEmptied] = useState(false);
+  const isPart = value !== null && value !== wholeHa && error === undefined;
 
-  const hint = t('recordFields.areaHint', { area: format.exact(frame.wholeAreaHa, 'ha') });
+  function change(entry: NumberEntry): void {
+    setEmptied(entry === null);
+    onChange(entry);
+  }
+
   return (
-    <NumberField label={t('recordFields.area')} unit="ha" hint={hint} error={error} {...field} />
+    <NumberField
+      label={t('recordFields.area')}
+      unit="ha"
+      placeholder={writeUngroupedDecimal(wholeHa, language)}
+      hint={isPart ? t('recordFields.wholeArea', { area: format.exact(wholeHa, 'ha') }) : undefined}
+      error={error}
+      value={value ?? (isEmptied ? null : wholeHa)}
+      onChange={change}
+      onEndEditing={() => setEmptied(false)}
+    />
   );
 }

@@ -25,7 +25,8 @@ export function Timeline({ farmId, campaign, header }: Props): ReactNode {
   const [filter, setFilter] = useState<TimelineFilter>({});
   const [limit, setLimit] = useState(recordsPerPage);
   const records = useFarmQuery(readTimeline, farmId, { campaign, limit, ...filter });
-  const plots = useLiveQuery(readPlotNames, plotIdsIn(records).sort());
+  const stages = records.filter(({ type }) => type === 'phenology');
+  const plots = useLiveQuery(readPlotNames, plotIdsIn(records).sort(), plotIdsIn(stages).sort());
   const isFiltered = filter.type !== undefined || filter.plotId !== undefined;
 
   function changeFilter(next: TimelineFilter): void {

@@ -1,11 +1,14 @@
-import { checkIntervals } from '@notebook/domain/records/checkIntervals';
+import { checkIntervals, type IntervalFinding } from '@notebook/domain/records/checkIntervals';
+import { standingConfirmations } from '@notebook/domain/records/confirmations';
+import type { Confirmation } from '@notebook/domain/records/envelope';
 import type { FieldRecord, RecordBody } from '@notebook/domain/records/record';
 import { findSameJob } from '@notebook/domain/records/sameJob';
+import { checkTreatment } from '@notebook/domain/treatments/checkTreatment';
 import isEqual from 'fast-deep-equal';
 
 import { readCitedPlots } from '../../database/queries/farms';
 import { readRecordsOfType } from '../../database/queries/records';
-import { readTreatmentsAround } from '../../database/queries/surroundings';
+import { readSurroundings, readTreatmentsAround } from '../../database/queries/surroundings';
 import { describeInterval } from '../../describe/describeInterval';
 import { summaryOfRecord } from '../../describe/summaryOfRecord';
 import type { Warning, Warnings } from '../../forms/useWarnings';
@@ -13,6 +16,7 @@ import type { Words } from '../../i18n/useWords';
 import type { Database } from '../../services/databases';
 
 type Saving = { farmId: string; body: RecordBody; edited: FieldRecord | null };
+type SameJob = { code: 'same-job'; twin: FieldRecord };
 
 /** An edit is asked only about what it brings about, and not again about what was confirmed. */
 export function findNewWarnings(db: Database, saving: Saving, words: Words): Warnings {
@@ -27,32 +31,52 @@ export function findNewWarnings(db: Database, saving: Saving, words: Words): War
   return { applying, toAsk };
 }
 
-function findWarnings(db: Database, { farmId, body, edited }: Saving, words: Words): Warning[] {
-  const { t, format } = words;
+/** Correcting or deleting another record can end a warning that this one confirmed. */
+export function readStandingConfirmations(db: Database, record: FieldRecord): Confirmation[] {
+  const { farmId, confirmations } = record;
+  if (confirmations.length === 0) return [];
+
+  if (record.type === 'treatment') {
+    const { warnings } = checkTreatment(record, readSurroundings(db, farmId, record));
+    return standingConfirmations(confirmations, warnings);
+  }
+  return standingConfirmations(
+    confirmations,
+    readFindings(db, { farmId, body: record, edited: record }),
+  );
+}
+
+function findWarnings(db: Database, saving: Saving, words: Words): Warning[] {
+  const findings = readFindings(db, saving);
+  const namesPlots = findings.some(({ code }) => code !== 'same-job');
+  const plots = namesPlots ? readCitedPlots(db, [saving.body]) : [];
+
+  return findings.map((finding) =>
+    finding.code === 'same-job'
+      ? describeSameJob(finding, words)
+      : describeInterval(finding, plots, words),
+  );
+}
+
+function readFindings(
+  db: Database,
+  { farmId, body, edited }: Saving,
+): (IntervalFinding | SameJob)[] {
   const sameDay = readRecordsOfType(db, farmId, body.type, { start: body.date, end: body.date });
   const twin = findSameJob(
     body,
     sameDay.filter(({ id }) => id !== edited?.id),
   );
-  const warnings = findIntervalWarnings(db, farmId, body, words);
-  if (twin === null) return warnings;
+  const mustWait = body.type === 'harvest' || body.type === 'grazing';
+  const findings = mustWait ? checkIntervals(body, readTreatmentsAround(db, farmId, body)) : [];
+  return twin === null ? findings : [...findings, { code: 'same-job', twin }];
+}
 
+function describeSameJob({ code, twin }: SameJob, words: Words): Warning {
+  const { t, format } = words;
   const text = t('records.sameJobText', {
     day: format.day(twin.date),
     summary: summaryOfRecord(twin, words),
   });
-  return [...warnings, { code: 'same-job', title: t('records.warnings.same-job'), text }];
-}
-
-function findIntervalWarnings(
-  db: Database,
-  farmId: string,
-  body: RecordBody,
-  words: Words,
-): Warning[] {
-  if (body.type !== 'harvest' && body.type !== 'grazing') return [];
-
-  const findings = checkIntervals(body, readTreatmentsAround(db, farmId, body));
-  const plots = findings.length === 0 ? [] : readCitedPlots(db, [body]);
-  return findings.map((finding) => describeInterval(finding, plots, words));
+  return { code, title: t('records.warnings.same-job'), text };
 }

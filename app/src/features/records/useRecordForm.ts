@@ -1,17 +1,12 @@
 import { areaOn, type Plot } from '@notebook/domain/farms/plot';
-import type { Envelope } from '@notebook/domain/records/envelope';
-import type { RecordBody, RecordOf, RecordType } from '@notebook/domain/records/record';
+import type { RecordType } from '@notebook/domain/records/record';
 import { slipsInRecord } from '@notebook/domain/slips/slipsInRecord';
 import type { Day } from '@notebook/domain/values/day';
 import type { Decimal } from '@notebook/domain/values/decimal';
-import { bodyOf } from '@notebook/domain/values/saved';
-import type { ArkErrors } from 'arktype';
-import Big from 'big.js';
 import { useState } from 'react';
 
 import { useLocalData } from '../../database/localData';
 import { readCitedPlots } from '../../database/queries/farms';
-import { noPhotoEdits, type PhotoEdits } from '../../database/queries/photos';
 import { readLatestRecords } from '../../database/queries/records';
 import { readRow } from '../../database/readRows';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
@@ -22,46 +17,38 @@ import { type Form, useDraftForm } from '../../forms/useForm';
 import { useSaveRecord } from '../../forms/useSaveRecord';
 import { useSlips } from '../../forms/useSlips';
 import { useWarnings } from '../../forms/useWarnings';
-import type { Fields, ValuesOf } from '../../forms/values';
-import { useWords, type Words } from '../../i18n/useWords';
+import type { Fields } from '../../forms/values';
+import { useWords } from '../../i18n/useWords';
 import type { RecordFormParameters } from '../../routes';
 import type { Database } from '../../services/databases';
 import { useToday } from '../../services/useToday';
 import { findNewWarnings } from './findNewWarnings';
-
-type Shared = Envelope & { photos: PhotoEdits };
-
-/** A type's own fields as its form holds them. Those named in `Unchosen` start with no choice. */
-export type OwnValues<Body, Unchosen extends keyof Body = never> = ValuesOf<
-  Omit<Body, keyof Envelope | 'type' | Unchosen>
-> & { [Name in Unchosen]: Body[Name] | null };
+import type { RecordModel, SharedValues } from './model/recordModel';
+import {
+  bodyFrom,
+  followChanges,
+  type Opening,
+  refusalsOf,
+  startValues,
+} from './model/recordValues';
 
 /** What `RecordFrame` shows, and what a type's own fields may need to know of it. */
-export type Frame = RecordFormParameters & {
+type Frame = RecordFormParameters & {
   type: RecordType;
-  shared: Fields<Shared>;
+  shared: Fields<SharedValues>;
   plots: Plot[];
   /** Of the chosen plots. */
   wholeAreaHa: Decimal;
 };
 
-export type RecordForm<Own> = Form<Own & Shared> & { frame: Frame };
-
-type Options<Type extends RecordType, Own> = {
-  type: Type;
-  shape: (values: unknown) => RecordBody | ArkErrors;
-  /** A new record's own fields, given the farm's latest of the type to take defaults from. */
-  blank(last: RecordOf<Type> | undefined): Own;
-  /** What "Repeat" must not copy. */
-  notRepeated?: Partial<Own>;
-};
+export type RecordForm<Own> = Form<Own & SharedValues> & { frame: Frame };
 
 export function useRecordForm<Type extends RecordType, Own extends object>(
   parameters: RecordFormParameters,
-  options: Options<Type, Own>,
+  model: RecordModel<Type, Own>,
 ): RecordForm<Own> {
   const { farmId, recordId } = parameters;
-  const recordType: RecordType = options.type;
+  const recordType: RecordType = model.type;
   const words = useWords();
   const { db } = useLocalData();
   const today = useToday();
@@ -71,7 +58,9 @@ export function useRecordForm<Type extends RecordType, Own extends object>(
   const confirmWarnings = useWarnings();
   const saveRecord = useSaveRecord();
 
-  const [initial] = useState(() => startRecord(db, parameters, options, today));
+  const [initial] = useState(() =>
+    startValues(model, readOpening(db, model.type, parameters, today)),
+  );
   const draft = useDraft({
     title: words.t(`terms.recordTypes.${recordType}`),
     farmId,
@@ -82,11 +71,13 @@ export function useRecordForm<Type extends RecordType, Own extends object>(
   const plots = useLiveQuery(readCitedPlots, [{ plotIds: draft.values.plotIds }]);
   const wholeAreaHa = areaOn(plots, draft.values.date);
 
-  const form = useDraftForm(draft, {
-    // An area that is left empty is the whole of the plots. A type with no area ignores it.
-    shape: ({ photos, ...values }) =>
-      options.shape({ ...values, ...wholeAreaFor(values, wholeAreaHa), type: options.type }),
-    check: (body) => ({ areaHa: areaErrorOf(body, wholeAreaHa, words) }),
+  const update: typeof draft.update = (changes) =>
+    draft.update(followChanges(model, draft.values, changes));
+  const following = { ...draft, update };
+
+  const form = useDraftForm(following, {
+    shape: (values) => bodyFrom(model, values, { plots, language: words.language }),
+    check: (body) => refusalsOf(body, plots, words),
     async ask(body) {
       if (!(await isDayOpen(body.date))) return null;
       if (!(await confirmSlips(slipsInRecord(body, { today, plots, edited })))) return null;
@@ -102,42 +93,25 @@ export function useRecordForm<Type extends RecordType, Own extends object>(
 
   return {
     ...form,
-    frame: { ...parameters, type: options.type, shared: form, plots, wholeAreaHa },
+    frame: { ...parameters, type: recordType, shared: form, plots, wholeAreaHa },
   };
 }
 
-function startRecord<Type extends RecordType, Own>(
+function readOpening<Type extends RecordType>(
   db: Database,
+  type: Type,
   { farmId, plotIds, recordId, repeatOf }: RecordFormParameters,
-  options: Options<Type, Own>,
   today: Day,
-): Own & Shared {
-  const [last] = readLatestRecords(db, farmId, options.type, 1);
-  const fresh = { date: today, notes: '', confirmations: [], photos: noPhotoEdits };
-  const blank = {
-    ...options.blank(last),
-    ...fresh,
+): Opening<Type> {
+  const record = readRow(db, 'records', recordId ?? repeatOf);
+  const action = repeatOf ? 'repeat' : 'edit';
+  return {
+    today,
+    farm: readRow(db, 'farms', farmId),
     plotIds: startingPlotIds(db, farmId, today, plotIds),
+    last: readLatestRecords(db, farmId, type, 1)[0],
+    source: record ? { action, record, plots: readCitedPlots(db, [record]) } : undefined,
   };
-
-  const source = readRow(db, 'records', recordId ?? repeatOf);
-  if (source === null) return blank;
-  return { ...blank, ...bodyOf(source), ...(repeatOf ? { ...fresh, ...options.notRepeated } : {}) };
-}
-
-function wholeAreaFor(values: object, wholeAreaHa: Decimal): { areaHa?: Decimal } {
-  return 'areaHa' in values && values.areaHa === null ? { areaHa: wholeAreaHa } : {};
-}
-
-function areaErrorOf(
-  body: RecordBody,
-  wholeAreaHa: Decimal,
-  { t, format }: Words,
-): string | undefined {
-  const isTooLarge = 'areaHa' in body && new Big(body.areaHa).gt(wholeAreaHa);
-  return isTooLarge
-    ? t('recordFields.areaTooLarge', { area: format.exact(wholeAreaHa, 'ha') })
-    : undefined;
 }
 
 /** Whether "More details" must be open: it was asked for, or a field other than these is in error. */
@@ -146,6 +120,11 @@ export function needsDetails<Own>(
   ...inSight: (keyof Own & string)[]
 ): boolean {
   const hasHiddenError =
-    form.frame.plots.length > 0 && form.hasErrorOutside('date', 'notes', ...inSight);
+    form.frame.plots.length > 0 && form.hasErrorOutside('date', 'areaHa', 'notes', ...inSight);
   return form.frame.details === true || hasHiddenError;
+}
+
+/** Whether any of these fields holds something. */
+export function holdsAny<Own>({ values }: RecordForm<Own>, ...names: (keyof Own)[]): boolean {
+  return names.some((name) => Boolean(values[name]));
 }

@@ -1,6 +1,5 @@
 import { findFertiliserMaterial } from '@notebook/domain/codes/fertiliserMaterials';
 import { cropName } from '@notebook/domain/crops/crops';
-import { translateStage } from '@notebook/domain/crops/stages';
 import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import { cycleOfRecord, cyclesIn, dayOfCrop } from '@notebook/domain/notebook/cycles';
@@ -11,6 +10,7 @@ import type { FertiliserPlan } from '@notebook/domain/records/fertiliserPlan';
 import type { Irrigation } from '@notebook/domain/records/irrigation';
 import { type Nutrients, nutrientsPerHectare } from '@notebook/domain/records/nutrients';
 import { perHectare } from '@notebook/domain/records/perHectare';
+import { nameStage } from '@notebook/domain/records/phenology';
 import { type RecordOf, recordsOfType, type RecordType } from '@notebook/domain/records/record';
 import { spanishDate } from '@notebook/domain/values/day';
 import type { Decimal } from '@notebook/domain/values/decimal';
@@ -252,5 +252,5 @@ export const workTable = recordTable('work', 'Labores culturales', [
 
 export const phenologyTable = recordTable('phenology', 'Fenología', [
   { head: 'BBCH', width: 10, cell: ({ record }) => record.stageCode },
-  { head: 'Estado', width: 56, cell: ({ record }) => translateStage(record, 'es') },
+  { head: 'Estado', width: 56, cell: ({ record, plots }) => nameStage(record, plots, 'es') },
 ]);

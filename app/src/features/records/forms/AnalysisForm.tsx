@@ -1,9 +1,4 @@
-import {
-  analysedMaterials,
-  type AnalysisBody,
-  analysisKinds,
-  analysisShape,
-} from '@notebook/domain/records/analysis';
+import { analysedMaterials, analysisKinds } from '@notebook/domain/records/analysis';
 import type { ReactNode } from 'react';
 
 import { useWords } from '../../../i18n/useWords';
@@ -11,24 +6,13 @@ import type { RecordFormParameters } from '../../../routes';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
 import { optionsOf } from '../../../ui/fields/options';
 import { CodeField, TextField } from '../../../ui/fields/TextField';
+import { analysisModel } from '../model/occasionalModels';
 import { RecordFrame } from '../RecordFrame';
-import { type OwnValues, useRecordForm } from '../useRecordForm';
+import { useRecordForm } from '../useRecordForm';
 
 export function AnalysisForm(parameters: RecordFormParameters): ReactNode {
   const { t } = useWords();
-  const form = useRecordForm(parameters, {
-    type: 'analysis',
-    shape: analysisShape,
-    notRepeated: { reportNumber: '', results: '' },
-    blank: (last): OwnValues<AnalysisBody, 'material' | 'kind'> => ({
-      material: null,
-      kind: null,
-      reportNumber: '',
-      results: '',
-      laboratory: last?.laboratory ?? '',
-      laboratoryAddress: last?.laboratoryAddress ?? '',
-    }),
-  });
+  const form = useRecordForm(parameters, analysisModel);
 
   return (
     <RecordFrame form={form}>

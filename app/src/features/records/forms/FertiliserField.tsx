@@ -1,35 +1,16 @@
-import { commonFertilisers, type Composition } from '@notebook/domain/records/commonFertilisers';
+import { commonFertilisers } from '@notebook/domain/records/commonFertilisers';
 import type { FertiliserBody } from '@notebook/domain/records/fertiliser';
-import { readGrade } from '@notebook/domain/records/nutrients';
 import { type ReactNode, useState } from 'react';
 
 import { readLatestRecords } from '../../../database/queries/records';
 import { useFarmQuery } from '../../../database/useLiveQuery';
-import type { ValuesOf } from '../../../forms/values';
 import { useWords } from '../../../i18n/useWords';
 import { Button } from '../../../ui/Button';
 import { optionsOf } from '../../../ui/fields/options';
 import { OptionSheet } from '../../../ui/fields/OptionSheet';
 import { PickBox } from '../../../ui/fields/PickBox';
 import { Text } from '../../../ui/Text';
-
-type FertiliserChoice = ValuesOf<Composition> & { product: string };
-
-export const noFertiliser: FertiliserChoice = {
-  product: '',
-  materialClass: null,
-  doseUnit: 'kg/ha',
-  n: null,
-  p: null,
-  k: null,
-  compositionUnit: '%',
-  density: null,
-  organicNitrogen: null,
-  ureicNitrogen: null,
-  nitricNitrogen: null,
-  ammoniacalNitrogen: null,
-  solublePhosphorus: null,
-};
+import { type FertiliserChoice, noFertiliser, typedFertiliser } from '../model/fertiliserModel';
 
 const recordsLookedAt = 20;
 
@@ -37,7 +18,7 @@ type Props = {
   farmId: string;
   value: string;
   error?: string;
-  onPick(choice: FertiliserChoice): void;
+  onPick(choice: Partial<FertiliserChoice>): void;
 };
 
 /** The farm's own fertilisers, then common ones. Each brings its composition with it. */
@@ -56,13 +37,7 @@ export function FertiliserField({ farmId, value, error, onPick }: Props): ReactN
 
   function pick(product: string): void {
     setOpen(false);
-    onPick(
-      known.find((choice) => choice.product === product) ?? {
-        ...noFertiliser,
-        ...readGrade(product),
-        product,
-      },
-    );
+    onPick(known.find((choice) => choice.product === product) ?? typedFertiliser(product, value));
   }
 
   function offerTyped(name: string): ReactNode {

@@ -1,12 +1,11 @@
 import { fertiliserMaterials } from '@notebook/domain/codes/fertiliserMaterials';
 import {
   compositionUnits,
-  type FertiliserBody,
   fertiliserKinds,
   fertiliserMethods,
-  fertiliserShape,
   fertiliserUnits,
   isFertigation,
+  isManure,
   needsDensity,
   nutrientForms,
 } from '@notebook/domain/records/fertiliser';
@@ -28,34 +27,15 @@ import { CodeField, TextField } from '../../../ui/fields/TextField';
 import { Figure } from '../../../ui/Figure';
 import { SideBySide } from '../../../ui/layout';
 import { MoreDetails } from '../../../ui/MoreDetails';
-import { AreaField, RecordFrame } from '../RecordFrame';
-import { needsDetails, type OwnValues, type RecordForm, useRecordForm } from '../useRecordForm';
-import { FertiliserField, noFertiliser } from './FertiliserField';
-
-type Values = OwnValues<FertiliserBody, 'method'>;
+import { fertiliserModel, type FertiliserValues } from '../model/fertiliserModel';
+import { RecordFrame } from '../RecordFrame';
+import { holdsAny, needsDetails, type RecordForm, useRecordForm } from '../useRecordForm';
+import { FertiliserField } from './FertiliserField';
 
 export function FertiliserForm(parameters: RecordFormParameters): ReactNode {
   const words = useWords();
   const { t } = words;
-  const form = useRecordForm(parameters, {
-    type: 'fertiliser',
-    shape: fertiliserShape,
-    notRepeated: { deliveryNote: '' },
-    blank: (last): Values => ({
-      ...noFertiliser,
-      dose: null,
-      kind: null,
-      waterM3Ha: null,
-      areaHa: null,
-      supplier: '',
-      supplierCode: '',
-      deliveryNote: '',
-      contractorNumber: '',
-      method: last?.method ?? null,
-      operatorId: last?.operatorId ?? null,
-      machineId: last?.machineId ?? null,
-    }),
-  });
+  const form = useRecordForm(parameters, fertiliserModel);
   const { values } = form;
   const unit = t(`recordFields.units.${values.compositionUnit}`);
 
@@ -78,11 +58,20 @@ export function FertiliserForm(parameters: RecordFormParameters): ReactNode {
         hint={t('recordFields.compositionHint')}
       >
         <SideBySide>
-          <NumberField label="N" {...form.field('n')} />
-          <NumberField label="P₂O₅" {...form.field('p')} />
-          <NumberField label="K₂O" {...form.field('k')} />
+          <NumberField
+            label="N"
+            placeholder={isManure(values) ? undefined : '0'}
+            {...form.field('n')}
+          />
+          <NumberField label="P₂O₅" placeholder="0" {...form.field('p')} />
+          <NumberField label="K₂O" placeholder="0" {...form.field('k')} />
         </SideBySide>
       </FieldFrame>
+      <ChoiceField
+        label={t('recordFields.compositionUnit')}
+        options={optionsOf(compositionUnits, (value) => t(`recordFields.units.${value}`))}
+        {...form.field('compositionUnit')}
+      />
       {(needsDensity(values) || values.compositionUnit !== '%' || values.density !== null) && (
         <NumberField
           label={t('recordFields.density')}
@@ -103,7 +92,18 @@ export function FertiliserForm(parameters: RecordFormParameters): ReactNode {
         {...form.optional('kind')}
       />
       <MoreDetails
-        needed={needsDetails(form, 'product', 'dose', 'n', 'p', 'k', 'density', 'method')}
+        needed={needsDetails(
+          form,
+          'product',
+          'dose',
+          'n',
+          'p',
+          'k',
+          'compositionUnit',
+          'density',
+          'method',
+        )}
+        hasValues={holdsAny(form, 'waterM3Ha', 'supplier', 'supplierCode', 'contractorNumber')}
       >
         <FertiliserDetails form={form} />
       </MoreDetails>
@@ -111,7 +111,7 @@ export function FertiliserForm(parameters: RecordFormParameters): ReactNode {
   );
 }
 
-function describeSupplied(values: Values, words: Words): string {
+function describeSupplied(values: FertiliserValues, words: Words): string {
   const dose = numberIn(values.dose);
   const share = (entry: NumberEntry) => numberIn(entry) ?? '0';
   const grade = { n: share(values.n), p: share(values.p), k: share(values.k) };
@@ -120,7 +120,7 @@ function describeSupplied(values: Values, words: Words): string {
   return supplied ? describeNutrients(supplied, words) : '';
 }
 
-function FertiliserDetails({ form }: { form: RecordForm<Values> }): ReactNode {
+function FertiliserDetails({ form }: { form: RecordForm<FertiliserValues> }): ReactNode {
   const { t, language } = useWords();
   const { farmId } = form.frame;
   const unit = t(`recordFields.units.${form.values.compositionUnit}`);
@@ -142,12 +142,6 @@ function FertiliserDetails({ form }: { form: RecordForm<Values> }): ReactNode {
           {...form.field('waterM3Ha')}
         />
       )}
-      <AreaField frame={form.frame} {...form.field('areaHa')} />
-      <ChoiceField
-        label={t('recordFields.compositionUnit')}
-        options={optionsOf(compositionUnits, (value) => t(`recordFields.units.${value}`))}
-        {...form.field('compositionUnit')}
-      />
       {nutrientForms.map((name) => (
         <NumberField
           key={name}

@@ -1,7 +1,3 @@
-import {
-  type FertiliserPlanBody,
-  fertiliserPlanShape,
-} from '@notebook/domain/records/fertiliserPlan';
 import type { ReactNode } from 'react';
 
 import { CropField } from '../../../components/crops/CropField';
@@ -11,23 +7,13 @@ import { FieldFrame } from '../../../ui/fields/FieldFrame';
 import { NumberField } from '../../../ui/fields/NumberField';
 import { SwitchField } from '../../../ui/fields/SwitchField';
 import { SideBySide } from '../../../ui/layout';
+import { fertiliserPlanModel } from '../model/occasionalModels';
 import { RecordFrame } from '../RecordFrame';
-import { type OwnValues, useRecordForm } from '../useRecordForm';
+import { useRecordForm } from '../useRecordForm';
 
 export function FertiliserPlanForm(parameters: RecordFormParameters): ReactNode {
   const { t } = useWords();
-  const form = useRecordForm(parameters, {
-    type: 'fertiliser-plan',
-    shape: fertiliserPlanShape,
-    blank: (): OwnValues<FertiliserPlanBody> => ({
-      expectedYieldKgHa: null,
-      previousCrop: '',
-      n: null,
-      p: null,
-      k: null,
-      madeWithTool: false,
-    }),
-  });
+  const form = useRecordForm(parameters, fertiliserPlanModel);
 
   return (
     <RecordFrame form={form}>
@@ -43,9 +29,9 @@ export function FertiliserPlanForm(parameters: RecordFormParameters): ReactNode 
       />
       <FieldFrame label={t('occasional.needs')}>
         <SideBySide>
-          <NumberField label="N" {...form.field('n')} />
-          <NumberField label="P₂O₅" {...form.field('p')} />
-          <NumberField label="K₂O" {...form.field('k')} />
+          <NumberField label="N" placeholder="0" {...form.field('n')} />
+          <NumberField label="P₂O₅" placeholder="0" {...form.field('p')} />
+          <NumberField label="K₂O" placeholder="0" {...form.field('k')} />
         </SideBySide>
       </FieldFrame>
       <SwitchField label={t('occasional.madeWithTool')} {...form.field('madeWithTool')} />

@@ -1,7 +1,6 @@
-import { type GrazingBody, grazingShape, grazingSpecies } from '@notebook/domain/records/grazing';
+import { grazingSpecies } from '@notebook/domain/records/grazing';
 import type { ReactNode } from 'react';
 
-import { useRow } from '../../../database/useLiveQuery';
 import { useWords } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
@@ -11,24 +10,13 @@ import { optionsOf } from '../../../ui/fields/options';
 import { SwitchField } from '../../../ui/fields/SwitchField';
 import { CodeField } from '../../../ui/fields/TextField';
 import { MoreDetails } from '../../../ui/MoreDetails';
+import { grazingModel } from '../model/everydayModels';
 import { RecordFrame } from '../RecordFrame';
-import { needsDetails, type OwnValues, useRecordForm } from '../useRecordForm';
+import { needsDetails, useRecordForm } from '../useRecordForm';
 
 export function GrazingForm(parameters: RecordFormParameters): ReactNode {
   const { t } = useWords();
-  const farm = useRow('farms', parameters.farmId);
-  const form = useRecordForm(parameters, {
-    type: 'grazing',
-    shape: grazingShape,
-    notRepeated: { endDate: null },
-    blank: (last): OwnValues<GrazingBody> => ({
-      endDate: null,
-      headCount: null,
-      species: last?.species ?? 'cattle',
-      regaCode: last?.regaCode ?? farm?.regaCode ?? '',
-      ownAnimals: last?.ownAnimals ?? true,
-    }),
-  });
+  const form = useRecordForm(parameters, grazingModel);
 
   return (
     <RecordFrame form={form}>
@@ -43,7 +31,10 @@ export function GrazingForm(parameters: RecordFormParameters): ReactNode {
         hint={t('recordFields.endDateHint')}
         {...form.optional('endDate')}
       />
-      <MoreDetails needed={needsDetails(form, 'headCount', 'endDate')}>
+      <MoreDetails
+        needed={needsDetails(form, 'headCount', 'endDate')}
+        hasValues={!form.values.ownAnimals}
+      >
         <SwitchField label={t('recordFields.ownAnimals')} {...form.field('ownAnimals')} />
         <CodeField label={t('recordFields.regaCode')} {...form.field('regaCode')} />
       </MoreDetails>

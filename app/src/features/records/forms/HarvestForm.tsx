@@ -1,8 +1,4 @@
-import {
-  type HarvestBody,
-  harvestDeclarations,
-  harvestShape,
-} from '@notebook/domain/records/harvest';
+import { type HarvestBody, harvestDeclarations } from '@notebook/domain/records/harvest';
 import type { ReactNode } from 'react';
 
 import { readLatestRecords } from '../../../database/queries/records';
@@ -20,34 +16,23 @@ import { CodeField, TextField } from '../../../ui/fields/TextField';
 import { Figure } from '../../../ui/Figure';
 import { Wrap } from '../../../ui/layout';
 import { MoreDetails } from '../../../ui/MoreDetails';
+import { harvestModel } from '../model/everydayModels';
 import { RecordFrame } from '../RecordFrame';
-import { needsDetails, type OwnValues, useRecordForm } from '../useRecordForm';
+import { holdsAny, needsDetails, useRecordForm } from '../useRecordForm';
 
 export function HarvestForm(parameters: RecordFormParameters): ReactNode {
   const words = useWords();
   const { t } = words;
-  const form = useRecordForm(parameters, {
-    type: 'harvest',
-    shape: harvestShape,
-    notRepeated: { lot: '', deliveryNote: '' },
-    blank: (): OwnValues<HarvestBody> => ({
-      kg: null,
-      lot: '',
-      buyer: '',
-      buyerTaxId: '',
-      buyerAddress: '',
-      buyerRegisterNumber: '',
-      deliveryNote: '',
-      mown: false,
-      declarations: [],
-    }),
-  });
+  const form = useRecordForm(parameters, harvestModel);
   const yieldText = describePerHectare(
     numberIn(form.values.kg),
     form.frame.wholeAreaHa,
     'kg',
     words,
   );
+  const hasDetails =
+    holdsAny(form, 'buyerTaxId', 'buyerAddress', 'buyerRegisterNumber', 'mown') ||
+    form.values.declarations.length > 0;
 
   return (
     <RecordFrame form={form}>
@@ -56,7 +41,7 @@ export function HarvestForm(parameters: RecordFormParameters): ReactNode {
       <CodeField label={t('recordFields.lot')} {...form.field('lot')} />
       <TextField label={t('recordFields.buyer')} {...form.field('buyer')} />
       {form.values.buyer === '' && <RecentBuyers farmId={parameters.farmId} onPick={form.update} />}
-      <MoreDetails needed={needsDetails(form, 'kg', 'lot', 'buyer')}>
+      <MoreDetails needed={needsDetails(form, 'kg', 'lot', 'buyer')} hasValues={hasDetails}>
         <CodeField label={t('recordFields.buyerTaxId')} {...form.field('buyerTaxId')} />
         <TextField label={t('recordFields.buyerAddress')} {...form.field('buyerAddress')} />
         <CodeField

@@ -1,9 +1,5 @@
 import { irrigationSystems } from '@notebook/domain/farms/plot';
-import {
-  type IrrigationBody,
-  irrigationShape,
-  waterSources,
-} from '@notebook/domain/records/irrigation';
+import { waterSources } from '@notebook/domain/records/irrigation';
 import type { ReactNode } from 'react';
 
 import { describePerHectare } from '../../../describe/recordWords';
@@ -18,27 +14,17 @@ import { SelectField } from '../../../ui/fields/SelectField';
 import { Figure } from '../../../ui/Figure';
 import { SideBySide } from '../../../ui/layout';
 import { MoreDetails } from '../../../ui/MoreDetails';
-import { AreaField, RecordFrame } from '../RecordFrame';
-import { needsDetails, type OwnValues, useRecordForm } from '../useRecordForm';
+import { areaIn } from '../model/area';
+import { irrigationModel } from '../model/everydayModels';
+import { RecordFrame } from '../RecordFrame';
+import { holdsAny, needsDetails, useRecordForm } from '../useRecordForm';
 
 export function IrrigationForm(parameters: RecordFormParameters): ReactNode {
   const words = useWords();
   const { t } = words;
-  const form = useRecordForm(parameters, {
-    type: 'irrigation',
-    shape: irrigationShape,
-    blank: (last): OwnValues<IrrigationBody, 'source'> => ({
-      m3: null,
-      durationMin: null,
-      areaHa: null,
-      source: last?.source ?? null,
-      system: null,
-      nitricNitrogen: last?.nitricNitrogen ?? null,
-      solublePhosphorus: last?.solublePhosphorus ?? null,
-    }),
-  });
+  const form = useRecordForm(parameters, irrigationModel);
   const { values, frame } = form;
-  const areaHa = numberIn(values.areaHa) ?? frame.wholeAreaHa;
+  const areaHa = numberIn(areaIn(values, frame.plots)) ?? '0';
 
   return (
     <RecordFrame form={form}>
@@ -55,14 +41,16 @@ export function IrrigationForm(parameters: RecordFormParameters): ReactNode {
         options={optionsOf(waterSources, (source) => t(`recordFields.sources.${source}`))}
         {...form.field('source')}
       />
-      <MoreDetails needed={needsDetails(form, 'm3', 'durationMin', 'source')}>
+      <MoreDetails
+        needed={needsDetails(form, 'm3', 'durationMin', 'source')}
+        hasValues={holdsAny(form, 'system', 'nitricNitrogen', 'solublePhosphorus')}
+      >
         <SelectField
           label={t('plots.irrigationSystem')}
           hint={t('recordFields.systemHint')}
           options={optionsOf(irrigationSystems, (system) => t(`terms.irrigationSystems.${system}`))}
           {...form.optional('system')}
         />
-        <AreaField frame={frame} {...form.field('areaHa')} />
         <NumberField
           label={t('recordFields.waterNitrogen')}
           unit="mg/l"

@@ -2,7 +2,6 @@ import {
   intensityUnits,
   type NonChemicalBody,
   nonChemicalMeasures,
-  nonChemicalShape,
 } from '@notebook/domain/records/nonChemical';
 import type { ReactNode } from 'react';
 
@@ -16,28 +15,13 @@ import { NumberField } from '../../../ui/fields/NumberField';
 import { optionsOf } from '../../../ui/fields/options';
 import { SelectField } from '../../../ui/fields/SelectField';
 import { MoreDetails } from '../../../ui/MoreDetails';
-import { AreaField, RecordFrame } from '../RecordFrame';
-import { needsDetails, type OwnValues, useRecordForm } from '../useRecordForm';
+import { nonChemicalModel } from '../model/occasionalModels';
+import { RecordFrame } from '../RecordFrame';
+import { needsDetails, useRecordForm } from '../useRecordForm';
 
 export function NonChemicalForm(parameters: RecordFormParameters): ReactNode {
   const { t } = useWords();
-  const form = useRecordForm(parameters, {
-    type: 'non-chemical',
-    shape: nonChemicalShape,
-    notRepeated: { efficacy: null },
-    blank: (last): OwnValues<NonChemicalBody, 'measure'> => ({
-      measure: null,
-      pest: '',
-      pestCode: null,
-      areaHa: null,
-      intensity: null,
-      intensityUnit: 'units/ha',
-      applicatorId: last?.applicatorId ?? null,
-      machineId: null,
-      justification: null,
-      efficacy: null,
-    }),
-  });
+  const form = useRecordForm(parameters, nonChemicalModel);
   const unitText = (unit: NonChemicalBody['intensityUnit']) => t(`recordFields.units.${unit}`);
 
   return (
@@ -59,7 +43,6 @@ export function NonChemicalForm(parameters: RecordFormParameters): ReactNode {
         {...form.field('intensityUnit')}
       />
       <MoreDetails needed={needsDetails(form, 'measure', 'pest', 'intensity')}>
-        <AreaField frame={form.frame} {...form.field('areaHa')} />
         <PersonField farmId={parameters.farmId} {...form.field('applicatorId')} />
         <MachineField farmId={parameters.farmId} {...form.field('machineId')} />
         <OutcomeFields

@@ -1,8 +1,6 @@
-import { findCrop } from '@notebook/domain/crops/crops';
-import { stageLabel, stagesOf } from '@notebook/domain/crops/stages';
-import { plantingOn } from '@notebook/domain/farms/plot';
+import { stagesOf } from '@notebook/domain/crops/stages';
 import { type Occasion, sharesPlot } from '@notebook/domain/records/envelope';
-import { type PhenologyBody, phenologyShape } from '@notebook/domain/records/phenology';
+import { cropForStages } from '@notebook/domain/records/phenology';
 import type { ReactNode } from 'react';
 
 import { StageField } from '../../../components/crops/StageField';
@@ -14,25 +12,18 @@ import type { RecordFormParameters } from '../../../routes';
 import { RowGroup } from '../../../ui/Card';
 import { Notice } from '../../../ui/Notice';
 import { Row } from '../../../ui/Row';
+import { phenologyModel } from '../model/everydayModels';
 import { RecordFrame } from '../RecordFrame';
-import { type OwnValues, useRecordForm } from '../useRecordForm';
+import { useRecordForm } from '../useRecordForm';
 
 const stagesInSight = 4;
 const observationsLookedAt = 50;
 
 export function PhenologyForm(parameters: RecordFormParameters): ReactNode {
-  const { t, language } = useWords();
-  const form = useRecordForm(parameters, {
-    type: 'phenology',
-    shape: phenologyShape,
-    blank: (): OwnValues<PhenologyBody, 'stageCode'> => ({ stageCode: null, stageLabel: '' }),
-  });
-  const { value, error } = form.field('stageCode');
-  const crop = cropForStages(
-    form.frame.plots.map((plot) => plantingOn(plot, form.values.date).crop),
-  );
-  const choose = (stageCode: string) =>
-    form.update({ stageCode, stageLabel: stageLabel(crop, stageCode, language) ?? '' });
+  const { t } = useWords();
+  const form = useRecordForm(parameters, phenologyModel);
+  const stage = form.field('stageCode');
+  const crop = cropForStages(form.frame.plots, form.values.date);
 
   return (
     <RecordFrame form={form}>
@@ -40,24 +31,12 @@ export function PhenologyForm(parameters: RecordFormParameters): ReactNode {
         <Notice text={t('recordFields.choosePlotsFirst')} />
       ) : (
         <>
-          <StageField crop={crop} value={value} error={error} onChange={choose} />
-          <NextStages
-            farmId={parameters.farmId}
-            occasion={form.values}
-            crop={crop}
-            value={value}
-            onChange={choose}
-          />
+          <StageField crop={crop} {...stage} />
+          <NextStages farmId={parameters.farmId} occasion={form.values} crop={crop} {...stage} />
         </>
       )}
     </RecordFrame>
   );
-}
-
-/** Crops with different scales share only the general one. */
-function cropForStages(crops: string[]): string {
-  const scales = new Set(crops.map((crop) => findCrop(crop)?.scale));
-  return (scales.size === 1 && crops[0]) || 'all-plants';
 }
 
 type Props = BoundField<string> & { farmId: string; occasion: Occasion; crop: string };

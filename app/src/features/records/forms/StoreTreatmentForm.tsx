@@ -1,8 +1,4 @@
-import {
-  storeTargets,
-  type StoreTreatmentBody,
-  storeTreatmentShape,
-} from '@notebook/domain/records/storeTreatment';
+import { storeTargets } from '@notebook/domain/records/storeTreatment';
 import type { ReactNode } from 'react';
 
 import { MachineField, PersonField } from '../../../components/crew/CrewFields';
@@ -17,35 +13,13 @@ import { NumberField } from '../../../ui/fields/NumberField';
 import { optionsOf } from '../../../ui/fields/options';
 import { CodeField, TextField } from '../../../ui/fields/TextField';
 import { MoreDetails } from '../../../ui/MoreDetails';
+import { storeTreatmentModel } from '../model/occasionalModels';
 import { RecordFrame } from '../RecordFrame';
-import { type OwnValues, useRecordForm } from '../useRecordForm';
+import { holdsAny, useRecordForm } from '../useRecordForm';
 
 export function StoreTreatmentForm(parameters: RecordFormParameters): ReactNode {
   const { t } = useWords();
-  const form = useRecordForm(
-    { plotIds: [], ...parameters },
-    {
-      type: 'store-treatment',
-      shape: storeTreatmentShape,
-      notRepeated: { efficacy: null },
-      blank: (last): OwnValues<StoreTreatmentBody, 'totalMeasure'> => ({
-        target: 'produce',
-        description: '',
-        targetCode: null,
-        amountTreated: null,
-        pest: '',
-        pestCode: null,
-        productName: '',
-        regNo: '',
-        totalProduct: null,
-        totalMeasure: null,
-        applicatorId: last?.applicatorId ?? null,
-        machineId: null,
-        justification: null,
-        efficacy: null,
-      }),
-    },
-  );
+  const form = useRecordForm({ plotIds: [], ...parameters }, storeTreatmentModel);
   const { target, totalMeasure } = form.values;
 
   return (
@@ -75,7 +49,10 @@ export function StoreTreatmentForm(parameters: RecordFormParameters): ReactNode 
       />
       <MeasureField {...form.field('totalMeasure')} />
       <PersonField farmId={parameters.farmId} {...form.field('applicatorId')} />
-      <MoreDetails needed={parameters.details || form.hasErrorIn('targetCode')}>
+      <MoreDetails
+        needed={parameters.details || form.hasErrorIn('targetCode')}
+        hasValues={holdsAny(form, 'targetCode')}
+      >
         {target !== 'vehicle' && (
           <CountField
             label={t('occasional.targetCode')}

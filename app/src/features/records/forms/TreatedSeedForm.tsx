@@ -1,9 +1,4 @@
-import {
-  isTreatedToOrder,
-  seedTreatmentPlaces,
-  type TreatedSeedBody,
-  treatedSeedShape,
-} from '@notebook/domain/records/treatedSeed';
+import { isTreatedToOrder, seedTreatmentPlaces } from '@notebook/domain/records/treatedSeed';
 import type { ReactNode } from 'react';
 
 import { MeasureField } from '../../../components/treatments/MeasureField';
@@ -15,28 +10,13 @@ import { NumberField } from '../../../ui/fields/NumberField';
 import { optionsOf } from '../../../ui/fields/options';
 import { CodeField, TextField } from '../../../ui/fields/TextField';
 import { MoreDetails } from '../../../ui/MoreDetails';
-import { AreaField, RecordFrame } from '../RecordFrame';
-import { needsDetails, type OwnValues, useRecordForm } from '../useRecordForm';
+import { treatedSeedModel } from '../model/occasionalModels';
+import { RecordFrame } from '../RecordFrame';
+import { holdsAny, needsDetails, useRecordForm } from '../useRecordForm';
 
 export function TreatedSeedForm(parameters: RecordFormParameters): ReactNode {
   const { t } = useWords();
-  const form = useRecordForm(parameters, {
-    type: 'treated-seed',
-    shape: treatedSeedShape,
-    notRepeated: { efficacy: null },
-    blank: (): OwnValues<TreatedSeedBody, 'treatedAt'> => ({
-      areaHa: null,
-      seedKg: null,
-      treatedAt: null,
-      productName: '',
-      regNo: '',
-      substance: '',
-      totalProduct: null,
-      totalMeasure: 'l',
-      lot: '',
-      efficacy: null,
-    }),
-  });
+  const form = useRecordForm(parameters, treatedSeedModel);
 
   return (
     <RecordFrame form={form}>
@@ -53,6 +33,7 @@ export function TreatedSeedForm(parameters: RecordFormParameters): ReactNode {
       <CodeField label={t('recordFields.lot')} {...form.field('lot')} />
       <MoreDetails
         needed={needsDetails(form, 'seedKg', 'treatedAt', 'productName', 'regNo', 'lot')}
+        hasValues={holdsAny(form, 'substance', 'totalProduct')}
       >
         <TextField label={t('occasional.substance')} {...form.field('substance')} />
         {isTreatedToOrder(form.values.treatedAt) && (
@@ -65,7 +46,6 @@ export function TreatedSeedForm(parameters: RecordFormParameters): ReactNode {
             <MeasureField {...form.field('totalMeasure')} />
           </>
         )}
-        <AreaField frame={form.frame} {...form.field('areaHa')} />
         <EfficacyField {...form.optional('efficacy')} />
       </MoreDetails>
     </RecordFrame>

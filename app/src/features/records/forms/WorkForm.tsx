@@ -1,4 +1,4 @@
-import { type WorkBody, workShape, workTasks } from '@notebook/domain/records/work';
+import { workTasks } from '@notebook/domain/records/work';
 import type { ReactNode } from 'react';
 
 import { useWords } from '../../../i18n/useWords';
@@ -9,21 +9,13 @@ import { optionsOf } from '../../../ui/fields/options';
 import { SelectField } from '../../../ui/fields/SelectField';
 import { TextField } from '../../../ui/fields/TextField';
 import { SideBySide } from '../../../ui/layout';
+import { workModel } from '../model/everydayModels';
 import { RecordFrame } from '../RecordFrame';
-import { type OwnValues, useRecordForm } from '../useRecordForm';
+import { useRecordForm } from '../useRecordForm';
 
 export function WorkForm(parameters: RecordFormParameters): ReactNode {
   const { t } = useWords();
-  const form = useRecordForm(parameters, {
-    type: 'work',
-    shape: workShape,
-    blank: (): OwnValues<WorkBody, 'task'> => ({
-      task: null,
-      otherTask: '',
-      hours: null,
-      workers: null,
-    }),
-  });
+  const form = useRecordForm(parameters, workModel);
 
   return (
     <RecordFrame form={form}>

@@ -1,0 +1,33 @@
+import type { Farm } from '@notebook/domain/farms/farm';
+import type { Plot } from '@notebook/domain/farms/plot';
+import type { Envelope } from '@notebook/domain/records/envelope';
+import type { RecordOf, RecordType } from '@notebook/domain/records/record';
+import type { Language } from '@notebook/domain/values/language';
+
+import type { PhotoEdits } from '../../../database/queries/photos';
+import type { ValuesOf } from '../../../forms/values';
+import type { AreaValues } from './area';
+
+/** What every record's form holds. */
+export type SharedValues = Envelope & AreaValues & { photos: PhotoEdits };
+
+/** A type's own fields as its form holds them. Those named in `Unchosen` start with no choice. */
+export type OwnValues<Body, Unchosen extends keyof Body = never> = ValuesOf<
+  Omit<Body, keyof Envelope | 'type' | Unchosen>
+> & { [Name in Unchosen]: Body[Name] | null };
+
+/** What a body depends on beside the form's values. `plots` are the chosen ones. */
+export type FormSetting = { plots: Plot[]; language: Language };
+
+/** How one type's form starts, changes and ends, with no screen. */
+export type RecordModel<Type extends RecordType, Own> = {
+  type: Type;
+  /** A new record's own fields, given the farm's latest of the type to take defaults from. */
+  blank(last: RecordOf<Type> | undefined, farm: Farm | null): Own;
+  /** What "Repeat" must not copy. */
+  notRepeated?: Partial<Own>;
+  /** What must change along with some changes, so that no value takes on another meaning. */
+  follow?(values: Own, changes: Partial<Own>): Partial<Own>;
+  /** What is saved in place of the values held: what is derived, and a blank for each hidden field. */
+  settle?(values: Own & SharedValues, setting: FormSetting): Partial<Own>;
+};

@@ -1,0 +1,32 @@
+import type { RecordType } from '@notebook/domain/records/record';
+
+import {
+  grazingModel,
+  harvestModel,
+  irrigationModel,
+  phenologyModel,
+  workModel,
+} from './everydayModels';
+import { fertiliserModel } from './fertiliserModel';
+import {
+  analysisModel,
+  fertiliserPlanModel,
+  nonChemicalModel,
+  storeTreatmentModel,
+  treatedSeedModel,
+} from './occasionalModels';
+
+/** Every type but the treatment, which has the assistant. */
+export const recordModels = {
+  fertiliser: fertiliserModel,
+  phenology: phenologyModel,
+  work: workModel,
+  irrigation: irrigationModel,
+  harvest: harvestModel,
+  grazing: grazingModel,
+  'non-chemical': nonChemicalModel,
+  'treated-seed': treatedSeedModel,
+  'store-treatment': storeTreatmentModel,
+  analysis: analysisModel,
+  'fertiliser-plan': fertiliserPlanModel,
+} satisfies { [Type in Exclude<RecordType, 'treatment'>]: { type: Type } };
