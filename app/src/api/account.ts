@@ -10,6 +10,8 @@ export type Account = {
   user: User | null;
   /** The server no longer takes the token. The notebook stays open, and sending waits. */
   needsSignIn: boolean;
+  /** Where a sign-in code was sent, since reading the mail may kill the app. Never the code. */
+  awaitedCode: { email: string; expiresAt: string } | null;
   /** Null follows the address that the app was built with. */
   chosenServerUrl: string | null;
   /** Null follows the phone. */
@@ -23,6 +25,7 @@ export function createAccountStore({ preferences }: Pick<Services, 'preferences'
   const nobody: Account = {
     user: null,
     needsSignIn: false,
+    awaitedCode: null,
     chosenServerUrl: null,
     chosenLanguage: null,
   };

@@ -23,13 +23,13 @@ export async function keepSignIn(
   { user, token }: VerifyReply,
 ): Promise<void> {
   await writeToken(tokenStore, user.id, token);
-  account.setState({ user, needsSignIn: false });
+  account.setState({ user, needsSignIn: false, awaitedCode: null });
 }
 
 /** The account's database stays, with any unsent work, for its next sign-in. */
 export async function forgetSignIn({ account, tokenStore }: Stores): Promise<void> {
   await tokenStore.clear();
-  account.setState({ user: null, needsSignIn: false });
+  account.setState({ user: null, needsSignIn: false, awaitedCode: null });
 }
 
 export function credentialsOf(userId: string, { account, tokenStore }: Stores): Credentials {

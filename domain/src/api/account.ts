@@ -8,6 +8,7 @@ import { refuse } from '../values/problems';
 import { nameShape } from '../values/text';
 
 export const signInCodeLength = 8;
+export const codeLifetimeMinutes = 10;
 
 /** One address only: with `a@x,b@y`, a mail server would send the code to both. */
 export const emailShape = type('string <= 254')

@@ -22,7 +22,7 @@ import { useRequestCode } from './useRequestCode';
 
 const shape = type({ email: emailShape, serverUrl: serverUrlShape });
 
-export function EmailStep({ onSent }: { onSent(email: string): void }): ReactNode {
+export function EmailStep(): ReactNode {
   const { t } = useWords();
   const { defaultServerUrl } = useServices();
   const account = useAccountStore();
@@ -35,7 +35,6 @@ export function EmailStep({ onSent }: { onSent(email: string): void }): ReactNod
     async send({ email, serverUrl }) {
       await requestCode(serverUrl, email);
       account.setState({ chosenServerUrl: serverUrl === defaultServerUrl ? null : serverUrl });
-      onSent(email);
     },
   });
 

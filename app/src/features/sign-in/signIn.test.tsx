@@ -1,7 +1,10 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { launch, signedInPhone } from '../../../../test/support/phone/app';
 import { fill, see, tap } from '../../../../test/support/phone/gestures';
 import { createTestPhone } from '../../../../test/support/phone/testPhone';
 import { startTestServer } from '../../../../test/support/testServer';
+import { createAccountStore } from '../../api/account';
 
 async function launchFresh(options?) {
   const phone = createTestPhone(await startTestServer(), options);
@@ -31,6 +34,48 @@ test('a wrong code is named as the cause', async () => {
   await tap('Continue');
 
   expect(await see('That code is wrong or has expired.')).toBeOnTheScreen();
+});
+
+describe('after a restart on the code step', () => {
+  async function reachCodeStep() {
+    const phone = await launchFresh();
+    await askForCode();
+    await see('Check your e-mail');
+    return phone;
+  }
+
+  test('the mailed code signs in, though the phone never kept it', async () => {
+    const phone = await reachCodeStep();
+    const code = phone.server.mailer.lastCodeFor('farmer@example.com');
+    await fill('Code', code);
+    expect(phone.preferences.getItem('account')).not.toContain(code);
+
+    launch(phone);
+    await fill('Code', code);
+    await tap('Continue');
+
+    await waitFor(() =>
+      expect(createAccountStore(phone).getState()).toMatchObject({
+        user: { email: 'farmer@example.com' },
+        awaitedCode: null,
+      }),
+    );
+  });
+
+  test('the step lapses with the last code that was sent', async () => {
+    const phone = await reachCodeStep();
+    phone.clock.advance({ minutes: 5 });
+    await tap('Send another code');
+    await see('A new code is on its way.');
+
+    phone.clock.advance({ minutes: 9 });
+    launch(phone);
+    await see('Check your e-mail');
+    phone.clock.advance({ minutes: 1 });
+    launch(phone);
+
+    expect(await see('Sign in')).toBeOnTheScreen();
+  });
 });
 
 test('two addresses in one field are refused', async () => {

@@ -1,8 +1,8 @@
+import { codeLifetimeMinutes } from '@notebook/domain/api/account';
 import type { Language } from '@notebook/domain/values/language';
 
 import type { Mail } from '../../external/mailer';
 import { appName, writeMail } from '../../queues/writeMail';
-import { codeLifetimeMinutes } from './signInCodes';
 
 const wording = {
   es: (code: string) => ({

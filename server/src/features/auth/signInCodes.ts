@@ -1,4 +1,4 @@
-import { signInCodeLength } from '@notebook/domain/api/account';
+import { codeLifetimeMinutes, signInCodeLength } from '@notebook/domain/api/account';
 import type { Language } from '@notebook/domain/values/language';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, gt, lte } from 'drizzle-orm';
@@ -6,8 +6,6 @@ import { createHmac, randomInt } from 'node:crypto';
 
 import { signInCodes } from '../../database/tables/signIns';
 import type { Services } from '../../services';
-
-export const codeLifetimeMinutes = 10;
 
 /** It replaces the address's earlier code, so a guess never has more than one to hit. */
 export function createSignInCode(services: Services, email: string, language: Language): string {
