@@ -1,6 +1,6 @@
 import type { LogEntry } from '@notebook/domain/api/sync';
-import type { FieldRecord, RecordBody } from '@notebook/domain/records/record';
-import { type TableName, tableNames } from '@notebook/domain/rows/tables';
+import type { FieldRecord } from '@notebook/domain/records/record';
+import { type RowOf, type TableName, tableNames } from '@notebook/domain/rows/tables';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import { and, eq, isNotNull, notInArray, type SQL, sql } from 'drizzle-orm';
 
@@ -76,19 +76,32 @@ export function readEditorsSince(db: Database, key: RowKey, revision: string | n
 export function readFormerRecords(db: Database, farmId: string): FieldRecord[] {
   // Until the server has a deletion, it may yet be refused or overruled.
   const hasNoUnsentChange = notInArray(log.rowId, db.select({ rowId: outbox.rowId }).from(outbox));
+  return readLoggedRows(db, 'records', farmId, hasNoUnsentChange);
+}
+
+/** Oldest first, each entry as the row that it made. */
+export function readLoggedRows<Table extends TableName>(
+  db: Database,
+  table: Table,
+  farmId: string,
+  where: SQL,
+): RowOf<Table>[] {
   const { rowId: id, revision, serial, editorId: authorId, updatedAt } = log;
   return db
     .select({ id, revision, serial, authorId, updatedAt, body: log.body })
     .from(log)
-    .where(and(eq(log.farmId, farmId), eq(log.table, 'records'), hasNoUnsentChange))
+    .where(and(eq(log.farmId, farmId), eq(log.table, table), where))
     .orderBy(log.number)
     .all()
-    .map(({ body, ...entry }) => ({
-      ...(body as RecordBody),
-      ...entry,
-      farmId,
-      syncState: 'synced',
-    }));
+    .map(
+      ({ body, ...entry }) =>
+        ({
+          ...body,
+          ...entry,
+          farmId,
+          syncState: 'synced',
+        }) as RowOf<Table>,
+    );
 }
 
 /** Makes every entry an unsent change again, in order, before those that already wait. */

@@ -1,6 +1,8 @@
 import { findProvince } from '../codes/provinces';
 import type { Farm } from '../farms/farm';
+import type { Plot } from '../farms/plot';
 import type { CampaignBook } from '../notebook/campaignBook';
+import { plotAsKnownIn } from '../notebook/ledger';
 import type { FieldRecord } from '../records/record';
 import { groupBy } from '../values/groupBy';
 import type { Lack } from './part';
@@ -16,11 +18,18 @@ export type SiexExport = {
   leftOut: LeftOut[];
 };
 
-/** `formerVersions` are the states that records had before an edit or a deletion, oldest first. */
-export function buildSiex(book: CampaignBook, formerVersions: FieldRecord[]): SiexExport {
+/**
+ * `formerVersions` are the states that records had before an edit or a deletion, oldest first.
+ * `plotsAtClosing` are those that plots had when the campaign was closed, where they may since have changed.
+ */
+export function buildSiex(
+  book: CampaignBook,
+  formerVersions: FieldRecord[],
+  plotsAtClosing: Plot[] = [],
+): SiexExport {
   const translated = book.records.map((record) => ({ record, ...translateRecord(record, book) }));
   const included = translated.filter(({ lacks }) => lacks.length === 0);
-  const withdrawn = withdrawals(book, formerVersions, included);
+  const withdrawn = withdrawals(withPlots(book, plotsAtClosing), formerVersions, included);
 
   // What still exists comes last, and so replaces the withdrawal of the same id.
   const all = [...withdrawn, ...included];
@@ -43,6 +52,16 @@ export function buildSiex(book: CampaignBook, formerVersions: FieldRecord[]): Si
     leftOut: translated
       .filter(({ lacks }) => lacks.length > 0)
       .map(({ record, lacks }) => ({ record, lacks })),
+  };
+}
+
+/** A former version may name a plot or a day that the closed campaign lacks, and so does not lock. */
+function withPlots(book: CampaignBook, plots: Plot[]): CampaignBook {
+  const byId = new Map(plots.map((plot) => [plot.id, plotAsKnownIn(book.campaign, plot)]));
+  return {
+    ...book,
+    plotsOf: ({ plotIds }) =>
+      plotIds.flatMap((id) => byId.get(id) ?? book.plotsOf({ plotIds: [id] })),
   };
 }
 

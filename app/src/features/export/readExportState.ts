@@ -7,6 +7,7 @@ import isEqual from 'fast-deep-equal';
 
 import type { LocalData } from '../../database/localData';
 import { readFormerRecords, readSentVersions } from '../../database/log';
+import { readPlotsAtClosing } from '../../database/plots/plotVersions';
 import { readLastSync } from '../../database/queries/lastSync';
 import { countStuckChanges, countUnsent } from '../../database/queries/outbox';
 import { readDeletedRows } from '../../database/readRows';
@@ -30,7 +31,11 @@ export function readSiex(db: Database, book: CampaignBook): SiexExport {
   const records = book.records.map((part): RecordPart =>
     isSent(db, book.campaign, part) ? { ...part, syncState: 'synced' } : part,
   );
-  return buildSiex({ ...book, people, machines, records }, readFormerRecords(db, farmId));
+  return buildSiex(
+    { ...book, people, machines, records },
+    readFormerRecords(db, farmId),
+    readPlotsAtClosing(db, farmId, book.campaign),
+  );
 }
 
 /** An unsent change to a stay's later days leaves this campaign's part as the server has it. */
