@@ -69,6 +69,7 @@ export function addMachine(book: FarmBook, name: string, fields: Partial<Machine
     registerNumber: '',
     handHeld: false,
     tankCapacityL: null,
+    firstTankCapacityL: 'unchanged',
     boughtOn: book.daysAgo(2000),
     inspections: [book.daysAgo(300)],
     ...fields,

@@ -15,8 +15,8 @@ import { SelectField } from '../ui/fields/SelectField';
 import { Column, Wrap } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
-import { type DoseErrors, quantityUnitOf } from './doseErrors';
-import type { LineDraft } from './mixDraft';
+import { type LineDraft, quantityUnitOf } from './lineDraft';
+import type { DoseErrors } from './lineErrors';
 
 type Props = { line: LineDraft; errors: DoseErrors; update(changes: Partial<LineDraft>): void };
 

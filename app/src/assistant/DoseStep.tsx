@@ -1,4 +1,5 @@
 import { copiedUseOf } from '@notebook/domain/treatments/copiedUse';
+import type { Decimal } from '@notebook/domain/values/decimal';
 import { type ReactNode, useState } from 'react';
 
 import { FindingNotice } from '../components/treatments/FindingNotice';
@@ -9,52 +10,47 @@ import { Button } from '../ui/Button';
 import { Figure } from '../ui/Figure';
 import { Column } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { asksForSpray, doseErrorsOf } from './doseErrors';
 import { DoseFields, SafetyIntervalField } from './DoseFields';
 import { finishLine } from './finishMix';
 import { LabelFacts } from './LabelFacts';
-import { type LineDraft, withLine } from './mixDraft';
+import type { LineDraft } from './lineDraft';
+import { asksForSpray, doseErrorsOf, hasErrors } from './lineErrors';
 import { SpreadFields } from './SpreadFields';
 import { StepScreen } from './StepScreen';
 import type { Assistant } from './useAssistant';
 
-export function DoseStep({
-  assistant,
-  line,
-}: {
+type Props = {
   assistant: Assistant;
   line: LineDraft;
-}): ReactNode {
+  isRefused?: boolean;
+  tankCapacityL: Decimal | null;
+};
+
+export function DoseStep({ assistant, line, isRefused, tankCapacityL }: Props): ReactNode {
   const words = useWords();
   const { t } = words;
-  const { values, draft, purpose, goTo } = assistant;
-  const [refusals, setRefusals] = useState(0);
+  const { spread, purpose, move } = assistant;
+  const [refusals, setRefusals] = useState(isRefused ? 1 : 0);
 
   const blocks = assistant.blocksOfUse(line);
   const allErrors = doseErrorsOf(line, assistant, words);
-  const finished = finishLine(line, values);
+  const finished = finishLine(line, spread);
   // More digits cannot mend a dose that is too high, so that is said at once.
   const isTooHigh = Number(line.doseValue) > (copiedUseOf(line)?.doseMax ?? Infinity);
   const errors =
     refusals > 0 ? allErrors : { doseValue: isTooHigh ? allErrors.doseValue : undefined };
   const update = (changes: Partial<LineDraft>) =>
-    draft.update(withLine(values, { ...line, ...changes }));
+    move({ type: 'change-line', draft: { ...line, ...changes } });
 
   function next(): void {
-    if (Object.values(allErrors).some(Boolean)) setRefusals(refusals + 1);
-    else goTo('review');
+    if (hasErrors(allErrors)) setRefusals(refusals + 1);
+    else move({ type: 'next' });
   }
 
-  function remove(): void {
-    const lines = values.lines.filter((other) => other !== line);
-    draft.update({
-      lines,
-      lineIndex: 0,
-      trail: lines.length > 0 ? ['review'] : ['plots', 'product'],
-    });
-  }
-
-  const removal = { label: t('assistant.removeProduct'), onPress: remove };
+  const removal = {
+    label: t('assistant.removeProduct'),
+    onPress: () => move({ type: 'remove-line' }),
+  };
   const main = blocks.length > 0 ? removal : { label: t('common.next'), onPress: next };
 
   return (
@@ -85,7 +81,7 @@ export function DoseStep({
           />
           <SpreadFields assistant={assistant} errors={errors} asksForSpray={asksForSpray(line)} />
           <SafetyIntervalField line={line} errors={errors} update={update} />
-          {assistant.mix && <TankLoads mix={assistant.mix} machineId={values.machineId} />}
+          {assistant.mix && <TankLoads mix={assistant.mix} capacityL={tankCapacityL} />}
         </>
       )}
       <LabelFacts line={line} around={assistant.around} />

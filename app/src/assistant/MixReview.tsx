@@ -12,41 +12,40 @@ import { Column } from '../ui/layout';
 import { Row } from '../ui/Row';
 import { Tag } from '../ui/Tag';
 import { finishLine } from './finishMix';
+import { unfinishedStepOf } from './obstacles';
 import type { Assistant } from './useAssistant';
 
 /** The plots and the products, each a tap from its step. */
 export function MixReview({ assistant }: { assistant: Assistant }): ReactNode {
   const words = useWords();
-  const { t, format, language } = words;
-  const { values, around, growing, mix, goTo } = assistant;
+  const { t } = words;
+  const { values, spread, move } = assistant;
   const canAddMore = values.lines.length < mostLinesPerMix;
-
-  const spread = joinParts(
-    cropName(growing.crop, language),
-    mix ? format.exact(mix.areaHa, 'ha') : '',
-    mix?.tankVolumeL ? `${t('treatments.spray')} ${format.rounded(mix.tankVolumeL, 'l')}` : '',
-  );
 
   return (
     <Column gap="small">
       <RowGroup>
-        {around.plots.length > 0 && (
-          <Row
-            title={namePlots(around.plots, words)}
-            subtitle={spread}
-            onPress={() => goTo('plots')}
-          />
-        )}
-        {values.lines.map((line, lineIndex) => {
-          const finished = finishLine(line, values);
-          const open = () =>
-            goTo(line.origin.kind === 'outside' ? 'outside' : 'dose', { lineIndex });
+        <PlotsRow assistant={assistant} />
+        {values.lines.map((draft, line) => {
+          const finished = finishLine(draft, spread);
+          const isUnfinished = unfinishedStepOf(draft, assistant, words) !== null;
+          const open = () => move({ type: 'open-line', line });
 
-          return finished ? (
-            <ProductRow key={lineIndex} line={finished} onPress={open} />
+          return finished && !isUnfinished ? (
+            <ProductRow key={line} line={finished} onPress={open} />
           ) : (
-            <Row key={lineIndex} title={line.productName} onPress={open}>
-              <Tag tone="error" icon="alert-circle-outline" label={t('assistant.unfinishedLine')} />
+            <Row
+              key={line}
+              title={draft.productName || t('treatments.productNumber', { number: line + 1 })}
+              onPress={open}
+            >
+              {isUnfinished && (
+                <Tag
+                  tone="error"
+                  icon="alert-circle-outline"
+                  label={t('assistant.unfinishedLine')}
+                />
+              )}
             </Row>
           );
         })}
@@ -55,9 +54,35 @@ export function MixReview({ assistant }: { assistant: Assistant }): ReactNode {
         <Button
           icon="plus"
           label={t('assistant.addProduct')}
-          onPress={() => goTo('product', { lineIndex: values.lines.length })}
+          onPress={() => move({ type: 'add-line' })}
         />
       )}
     </Column>
   );
+}
+
+function PlotsRow({ assistant }: { assistant: Assistant }): ReactNode {
+  const words = useWords();
+  const { t, format, language } = words;
+  const { purpose, around, growing, wholeAreaHa, mix, move } = assistant;
+  const crop = cropName(growing.crop, language);
+  const open = () => move({ type: 'open-plots' });
+
+  if (purpose.kind === 'recommendation-to-many') return <Row title={crop} onPress={open} />;
+  if (wholeAreaHa === null) {
+    return (
+      <Row title={t('terms.plots')} onPress={open}>
+        <Tag tone="error" icon="alert-circle-outline" label={t('assistant.choosePlot')} />
+      </Row>
+    );
+  }
+
+  const whole = format.exact(wholeAreaHa, 'ha');
+  const part = mix ? format.exact(mix.areaHa, 'ha') : whole;
+  const subtitle = joinParts(
+    crop,
+    part === whole ? whole : t('assistant.partOfArea', { part, whole }),
+    mix?.tankVolumeL ? `${t('treatments.spray')} ${format.rounded(mix.tankVolumeL, 'l')}` : '',
+  );
+  return <Row title={namePlots(around.plots, words)} subtitle={subtitle} onPress={open} />;
 }

@@ -1,3 +1,4 @@
+import type { Decimal } from '@notebook/domain/values/decimal';
 import type { ReactNode } from 'react';
 
 import { DoseStep } from './DoseStep';
@@ -7,15 +8,30 @@ import { PlotsStep } from './PlotsStep';
 import { ProductStep } from './ProductStep';
 import type { Assistant } from './useAssistant';
 
-/** Every step but the last, which a treatment and a recommendation each have their own of. */
-export function MixStep({ assistant }: { assistant: Assistant }): ReactNode {
-  const { step, values, purpose } = assistant;
-  const line = values.lines[values.lineIndex];
+type Props = {
+  assistant: Assistant;
+  /** Of the treatment's sprayer, which splits the mix into loads. */
+  tankCapacityL?: Decimal | null;
+};
 
-  if (step === 'plots' && purpose.kind !== 'recommendation-to-many')
+/** Every step but the last, which a treatment and a recommendation each have their own of. */
+export function MixStep({ assistant, tankCapacityL = null }: Props): ReactNode {
+  const { step, values, purpose } = assistant;
+  const line = 'line' in step ? values.lines[step.line] : undefined;
+
+  if (step.name === 'plots' && purpose.kind !== 'recommendation-to-many')
     return <PlotsStep assistant={assistant} farmId={purpose.farmId} />;
-  if (step === 'outside') return <OutsideStep assistant={assistant} />;
-  if (step === 'pest') return <PestStep assistant={assistant} />;
-  if (step === 'dose' && line) return <DoseStep assistant={assistant} line={line} />;
+  if (step.name === 'pest') return <PestStep assistant={assistant} regNo={step.regNo} />;
+  if (step.name === 'outside' && line)
+    return <OutsideStep assistant={assistant} line={line} isRefused={step.isRefused} />;
+  if (step.name === 'dose' && line)
+    return (
+      <DoseStep
+        assistant={assistant}
+        line={line}
+        isRefused={step.isRefused}
+        tankCapacityL={tankCapacityL}
+      />
+    );
   return <ProductStep assistant={assistant} />;
 }

@@ -1,9 +1,7 @@
-import { outsideReasons, productLineShape } from '@notebook/domain/records/productLine';
-import { type } from 'arktype';
+import { outsideReasons } from '@notebook/domain/records/productLine';
 import { type ReactNode, useState } from 'react';
 
 import { PestField } from '../components/crops/PestField';
-import { fieldErrorsOf } from '../forms/fieldErrors';
 import { bindFields } from '../forms/values';
 import { useWords } from '../i18n/useWords';
 import { Button } from '../ui/Button';
@@ -12,38 +10,31 @@ import { CountField } from '../ui/fields/CountField';
 import { optionsOf } from '../ui/fields/options';
 import { CodeField, TextField } from '../ui/fields/TextField';
 import { Notice } from '../ui/Notice';
-import { outsideLine } from './lineChoices';
-import { type LineDraft, withLine } from './mixDraft';
+import { type LineDraft, withReason } from './lineDraft';
+import { hasErrors, outsideErrorsOf } from './lineErrors';
+import { OpeningFields } from './OpeningFields';
 import { StepScreen } from './StepScreen';
 import type { Assistant } from './useAssistant';
 
-const fieldsShape = productLineShape.pick(
-  'productName',
-  'regNo',
-  'substances',
-  'pest',
-  'grazingDays',
-  'authorisationCode',
-);
+type Props = { assistant: Assistant; line: LineDraft; isRefused?: boolean };
 
 /** Stands in for the product and pest steps, where the catalogue has neither. */
-export function OutsideStep({ assistant }: { assistant: Assistant }): ReactNode {
+export function OutsideStep({ assistant, line, isRefused }: Props): ReactNode {
   const words = useWords();
   const { t } = words;
-  const { values, draft, goTo } = assistant;
-  const [refusals, setRefusals] = useState(0);
-  const line = values.lines[values.lineIndex] ?? outsideLine('');
+  const { move } = assistant;
+  const [refusals, setRefusals] = useState(isRefused ? 1 : 0);
   const reason = line.origin.kind === 'outside' && !line.lacksReason ? line.origin.reason : null;
 
   const update = (changes: Partial<LineDraft>) =>
-    draft.update(withLine(values, { ...line, ...changes }));
-  const parsed = fieldsShape(line);
-  const errors = refusals > 0 && parsed instanceof type.errors ? fieldErrorsOf(parsed, words) : {};
+    move({ type: 'change-line', draft: { ...line, ...changes } });
+  const allErrors = outsideErrorsOf(line, words);
+  const errors = refusals > 0 ? allErrors : {};
   const { field } = bindFields(line, update, errors);
 
   function next(): void {
-    if (reason === null || parsed instanceof type.errors) setRefusals(refusals + 1);
-    else goTo('dose');
+    if (hasErrors(allErrors)) setRefusals(refusals + 1);
+    else move({ type: 'next' });
   }
 
   return (
@@ -58,14 +49,13 @@ export function OutsideStep({ assistant }: { assistant: Assistant }): ReactNode 
         title={t('treatments.outside.title')}
         text={t('treatments.outside.intro')}
       />
+      <OpeningFields assistant={assistant} />
       <ChoiceField
         label={t('treatments.outside.reason')}
         options={optionsOf(outsideReasons, (value) => t(`terms.outsideReasons.${value}`))}
         value={reason}
-        error={refusals > 0 && reason === null ? t('problems.required') : undefined}
-        onChange={(chosen) =>
-          update({ origin: { kind: 'outside', reason: chosen }, lacksReason: false })
-        }
+        error={errors.reason}
+        onChange={(chosen) => move({ type: 'change-line', draft: withReason(line, chosen) })}
       />
       <TextField label={t('treatments.outside.name')} {...field('productName')} />
       <CodeField label={t('treatments.outside.regNo')} {...field('regNo')} />
@@ -85,6 +75,12 @@ export function OutsideStep({ assistant }: { assistant: Assistant }): ReactNode 
           value={line.authorisationCode ?? null}
         />
       )}
+      <Button
+        kind="plain"
+        danger
+        label={t('assistant.removeProduct')}
+        onPress={() => move({ type: 'remove-line' })}
+      />
     </StepScreen>
   );
 }

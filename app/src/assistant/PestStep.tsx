@@ -16,16 +16,16 @@ import { Row } from '../ui/Row';
 import { EmptyState } from '../ui/states';
 import { Text } from '../ui/Text';
 import { readLineChoices } from './lineChoices';
-import { type LineDraft, withLine } from './mixDraft';
+import type { LineDraft } from './lineDraft';
 import { StepScreen } from './StepScreen';
 import type { Assistant } from './useAssistant';
 
-export function PestStep({ assistant }: { assistant: Assistant }): ReactNode {
+export function PestStep({ assistant, regNo }: { assistant: Assistant; regNo: string }): ReactNode {
   const { t } = useWords();
-  const { values, growing, goTo } = assistant;
+  const { growing, move } = assistant;
   const catalogue = useCatalogue();
   const [search, setSearch] = useState('');
-  const choices = catalogue ? readLineChoices(catalogue, values.regNo, growing) : [];
+  const choices = catalogue ? readLineChoices(catalogue, regNo, growing) : [];
   const hasTwin = (line: LineDraft) =>
     choices.some((other) => other !== line && other.pest === line.pest);
 
@@ -37,14 +37,14 @@ export function PestStep({ assistant }: { assistant: Assistant }): ReactNode {
           <UseRow
             line={item}
             showsConditions={hasTwin(item)}
-            onPress={() => goTo('dose', withLine(values, item))}
+            onPress={() => move({ type: 'choose-line', draft: item })}
           />
         )}
         ListEmptyComponent={<EmptyState icon="magnify" title={t('common.nothingFound')} />}
         ListHeaderComponent={
           <Column padded gap="medium">
             <Text kind="title">
-              {t('assistant.pestQuestion', { product: choices[0]?.productName ?? values.regNo })}
+              {t('assistant.pestQuestion', { product: choices[0]?.productName ?? regNo })}
             </Text>
             {choices.length > mostWithoutSearch && (
               <SearchField label={t('assistant.searchPests')} value={search} onChange={setSearch} />

@@ -4,11 +4,11 @@ import { type ReactNode, useState } from 'react';
 import { PlotChecklist } from '../components/plots/PlotChecklist';
 import { usePlotChoices } from '../components/plots/PlotFields';
 import { FindingNotice } from '../components/treatments/FindingNotice';
-import { useLocalData } from '../database/localData';
+import { DraftNotice } from '../forms/DraftNotice';
 import { useWords } from '../i18n/useWords';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { choosePlots, stepAfterPlots } from './choosePlots';
+import { OpeningFields } from './OpeningFields';
 import { StepScreen } from './StepScreen';
 import type { Assistant } from './useAssistant';
 
@@ -20,7 +20,6 @@ export function PlotsStep({
   farmId: string;
 }): ReactNode {
   const { t } = useWords();
-  const { db } = useLocalData();
   const { values, around, draft } = assistant;
   const plots = usePlotChoices(farmId, values.date, values.plotIds);
   const [wasRefused, setRefused] = useState(false);
@@ -28,7 +27,7 @@ export function PlotsStep({
 
   function next(): void {
     if (around.plots.length === 0 || mixedCrops) setRefused(true);
-    else assistant.goTo(stepAfterPlots(values));
+    else assistant.move({ type: 'next' });
   }
 
   const footer = (
@@ -47,7 +46,13 @@ export function PlotsStep({
         plots={plots}
         day={values.date}
         value={values.plotIds}
-        onChange={(plotIds) => draft.update(choosePlots(db, farmId, values, plotIds))}
+        onChange={(plotIds) => draft.update({ plotIds })}
+        header={
+          <>
+            <DraftNotice draft={draft} />
+            <OpeningFields assistant={assistant} />
+          </>
+        }
       />
     </StepScreen>
   );

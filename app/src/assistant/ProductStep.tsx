@@ -7,6 +7,7 @@ import { CatalogueBanner } from '../components/catalogue/CatalogueBanner';
 import { readLatestRecords } from '../database/queries/records';
 import { useLiveQuery } from '../database/useLiveQuery';
 import { describeProduct } from '../describe/treatmentWords';
+import { DraftNotice } from '../forms/DraftNotice';
 import { useWords } from '../i18n/useWords';
 import type { Database } from '../services/databases';
 import { Button } from '../ui/Button';
@@ -19,15 +20,16 @@ import { EmptyState } from '../ui/states';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 import { outsideLine, readLineChoices } from './lineChoices';
-import { withLine } from './mixDraft';
+import type { Purpose } from './mixFacts';
+import { OpeningFields } from './OpeningFields';
 import { StepScreen } from './StepScreen';
-import type { Assistant, Purpose } from './useAssistant';
+import type { Assistant } from './useAssistant';
 
 const recentTreatments = 12;
 
 export function ProductStep({ assistant }: { assistant: Assistant }): ReactNode {
   const { t, language } = useWords();
-  const { values, growing, purpose, goTo } = assistant;
+  const { values, growing, purpose, move } = assistant;
   const catalogue = useCatalogue();
   const [text, setText] = useState('');
   const recent = useLiveQuery(readRecentProducts, purpose);
@@ -40,8 +42,8 @@ export function ProductStep({ assistant }: { assistant: Assistant }): ReactNode 
 
   function choose(regNo: string): void {
     const [only, other] = catalogue ? readLineChoices(catalogue, regNo, growing) : [];
-    if (only && !other) goTo('dose', withLine(values, only));
-    else goTo('pest', { regNo });
+    if (only && !other) move({ type: 'choose-line', draft: only });
+    else move({ type: 'choose-product', regNo });
   }
 
   return (
@@ -54,6 +56,8 @@ export function ProductStep({ assistant }: { assistant: Assistant }): ReactNode 
         )}
         ListHeaderComponent={
           <Column padded gap="medium">
+            <DraftNotice draft={assistant.draft} />
+            <OpeningFields assistant={assistant} />
             <SearchField autoFocus label={t('assistant.search')} value={text} onChange={setText} />
             <CatalogueBanner brief={text !== ''} />
             {growing.organic && (
@@ -77,7 +81,7 @@ export function ProductStep({ assistant }: { assistant: Assistant }): ReactNode 
             <Button
               kind="plain"
               label={t('assistant.notListed')}
-              onPress={() => goTo('outside', withLine(values, outsideLine(text)))}
+              onPress={() => move({ type: 'choose-line', draft: outsideLine(text) })}
             />
           </Column>
         }

@@ -6,10 +6,10 @@ import { useWords } from '../i18n/useWords';
 import { ErrorScroller } from '../ui/fields/ErrorScroller';
 import { HeaderProgress } from '../ui/HeaderProgress';
 import { Screen, type ScreenProps } from '../ui/Screen';
-import type { Step } from './mixDraft';
+import type { Step } from './steps';
 import type { Assistant } from './useAssistant';
 
-const numbers: Record<Step, number> = {
+const numbers: Record<Step['name'], number> = {
   plots: 1,
   product: 2,
   outside: 2,
@@ -33,13 +33,13 @@ export function StepScreen({
 }: Props): ReactNode {
   const { t } = useWords();
   const scrollRef = useRef<ScrollView>(null);
-  const { step, title, draft, leave } = assistant;
-  const number = numbers[step];
-  const label = t('assistant.step', { number, name: t(`assistant.steps.${step}`) });
+  const { step, draft, leave } = assistant;
+  const number = numbers[step.name];
+  const label = t('assistant.step', { number, name: t(`assistant.steps.${step.name}`) });
 
   return (
     <Screen
-      title={title}
+      title={draft.title}
       headerActions={[{ icon: 'close', label: t('common.close'), onPress: leave }]}
       subheader={<HeaderProgress label={label} done={number} total={numbers.review} />}
       scrolls={scrolls}

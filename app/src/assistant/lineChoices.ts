@@ -3,7 +3,7 @@ import type { Growing } from '@notebook/domain/catalogue/offers';
 import { copyUse } from '@notebook/domain/treatments/copiedUse';
 
 import type { OpenCatalogue } from '../catalogue/catalogueFiles';
-import { type LineDraft, startLine } from './mixDraft';
+import { type LineDraft, startLine } from './lineDraft';
 
 /** A new line for each use of the product that is open to the plots. */
 export function readLineChoices(

@@ -7,6 +7,7 @@ import { plotsOf } from '@notebook/domain/records/envelope';
 import { perHectare } from '@notebook/domain/records/perHectare';
 import type { ProductLine } from '@notebook/domain/records/productLine';
 import type { Mix, TreatmentBody } from '@notebook/domain/records/treatment';
+import { tankCapacityOf } from '@notebook/domain/treatments/tankLoads';
 
 import type { Words } from '../i18n/useWords';
 import type { Fact } from '../ui/Facts';
@@ -28,11 +29,13 @@ export function applicationFacts(treatment: TreatmentBody, words: Words, names: 
   const { crop, sky, windSpeed, temperatureC, stageCode, justification, efficacy } = treatment;
   const stage =
     stageCode && [stageCode, stageLabel(crop, stageCode, language)].filter(Boolean).join(' · ');
+  const tankL = tankCapacityOf(treatment, null);
 
   const facts = [
     ...mixFacts(treatment, words),
     { label: t('terms.applicator'), value: nameIn(names.people, treatment.applicatorId) },
     { label: t('terms.machine'), value: nameIn(names.machines, treatment.machineId) },
+    { label: t('crew.tankCapacity'), value: tankL && format.exact(tankL, 'l') },
     { label: t('treatments.startTime'), value: treatment.startTime },
     {
       label: t('treatments.drainedOn'),

@@ -12,21 +12,26 @@ type Props = FieldProps<Day> & { isEdit?: boolean };
 
 /** The day that something was done or seen. After a late entry, a new one is offered the same day. */
 export function EntryDayField({ isEdit = false, ...field }: Props): ReactNode {
-  const { t, format } = useWords();
-  const { lateDay } = useLateDay();
-
   return (
     <Column gap="small">
       <DayField {...field} />
-      {!isEdit && lateDay !== null && lateDay !== field.value && (
-        <Wrap>
-          <Chip
-            icon="history"
-            label={t('records.useLateDay', { day: format.day(lateDay) })}
-            onPress={() => field.onChange(lateDay)}
-          />
-        </Wrap>
-      )}
+      {!isEdit && <LateDayOffer {...field} />}
     </Column>
+  );
+}
+
+export function LateDayOffer({ value, onChange }: Pick<Props, 'value' | 'onChange'>): ReactNode {
+  const { t, format } = useWords();
+  const { lateDay } = useLateDay();
+  if (lateDay === null || lateDay === value) return null;
+
+  return (
+    <Wrap>
+      <Chip
+        icon="history"
+        label={t('records.useLateDay', { day: format.day(lateDay) })}
+        onPress={() => onChange(lateDay)}
+      />
+    </Wrap>
   );
 }

@@ -19,6 +19,8 @@ export type DraftOptions<Values> = SlightValues<keyof NoInfer<Values> & string> 
   initial: Values;
   /** In place of `initial` under a restored draft, whose own values say what part of the row it edits. */
   initialFor?(restored: NoInfer<Values>): NoInfer<Values>;
+  /** Turns the values that an earlier release stored into today's. */
+  upgrade?(db: Database, stored: object): object;
 };
 
 export type Draft<Values> = Omit<DraftState<Values>, 'baseValues'> & {
@@ -49,7 +51,7 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
   const { title, farmId, subject, initial, position } = options;
   const firstChoices = subject.id === undefined ? options.firstChoices : undefined;
   const store = useDraftStore();
-  const { randomId } = useLocalData();
+  const { db, randomId } = useLocalData();
   const today = useToday();
   const { name, params } = useRoute();
   const revision = useLiveQuery(readRevision, subject);
@@ -64,8 +66,9 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
   });
   const [state, setState] = useState(() => {
     if (!restored) return fresh;
-    const values = options.initialFor?.({ ...initial, ...restored.values }) ?? initial;
-    return restoreDraft(restored, { values, revision });
+    const stored = options.upgrade?.(db, restored.values) ?? restored.values;
+    const values = options.initialFor?.({ ...initial, ...stored }) ?? initial;
+    return restoreDraft({ ...restored, values: stored }, { values, revision });
   });
   // One tap may update twice before the next render.
   const latest = useRef(state);

@@ -29,6 +29,7 @@ export function spray(recipe: Recipe, changes: Changes<'treatment'> = {}): Job {
     type: 'treatment',
     applicatorId: block.personId,
     machineId: block.machineId,
+    tankCapacityL: 'unrecorded',
     startTime: '08:30',
     stageCode: null,
     drainedOn: null,

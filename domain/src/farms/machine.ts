@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
 import { dayShape } from '../values/day';
-import { positiveDecimalShape } from '../values/decimal';
+import { type Decimal, positiveDecimalShape } from '../values/decimal';
 import type { Saved } from '../values/saved';
 import { nameShape } from '../values/text';
 import { machineNumberShape } from './identifiers';
@@ -15,6 +15,8 @@ export const machineShape = type({
   registerNumber: machineNumberShape,
   handHeld: 'boolean',
   tankCapacityL: positiveDecimalShape.or('null'),
+  /** What the tank held until its capacity was first changed, for treatments that recorded none. */
+  firstTankCapacityL: positiveDecimalShape.or("null | 'unchanged'").default('unchanged'),
   boughtOn: dayShape.or('null'),
   inspections: dayShape.array().atMostLength(100),
 });
@@ -28,6 +30,20 @@ export const blankMachine: MachineBody = {
   registerNumber: '',
   handHeld: false,
   tankCapacityL: null,
+  firstTankCapacityL: 'unchanged',
   boughtOn: null,
   inspections: [],
 };
+
+export function firstTankOf({ firstTankCapacityL, tankCapacityL }: MachineBody): Decimal | null {
+  return firstTankCapacityL === 'unchanged' ? tankCapacityL : firstTankCapacityL;
+}
+
+/** An edit of a machine, which remembers the first capacity of its tank once that changes. */
+export function keepingFirstTank(edited: MachineBody, before: MachineBody): MachineBody {
+  const isSameTank = edited.tankCapacityL === before.tankCapacityL;
+  return {
+    ...edited,
+    firstTankCapacityL: isSameTank ? before.firstTankCapacityL : firstTankOf(before),
+  };
+}

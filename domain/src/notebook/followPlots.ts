@@ -2,12 +2,11 @@ import Big from 'big.js';
 
 import { doseUnitFacts } from '../catalogue/doseUnit';
 import { areaOn, plantingOn, type PlotBody } from '../farms/plot';
-import { perHectare } from '../records/perHectare';
 import type { ProductLine } from '../records/productLine';
 import { type ByRecordType, forRecord, type RecordBody } from '../records/record';
-import type { TreatmentBody } from '../records/treatment';
+import { sprayRateOf, type TreatmentBody } from '../records/treatment';
 import type { Day } from '../values/day';
-import { type Decimal, roundForDisplay, toDecimal } from '../values/decimal';
+import { type Decimal, toDecimal } from '../values/decimal';
 
 // What an edit of plots does to the records that were made on them.
 
@@ -68,7 +67,7 @@ export function cropToFollow(record: RecordBody, { after }: EditedPlots): string
 /** The spray keeps the litres a hectare that the form shows, and each product its dose. */
 function treatmentOnArea(treatment: TreatmentBody, areaHa: Decimal): TreatmentBody {
   const oldVolume = treatment.tankVolumeL;
-  const rate = oldVolume && roundForDisplay(perHectare(oldVolume, treatment.areaHa));
+  const rate = sprayRateOf(treatment);
   const tankVolumeL = rate && toDecimal(new Big(rate).times(areaHa));
 
   function totalOf({ doseUnit, totalProduct }: ProductLine): Decimal {

@@ -1,11 +1,20 @@
 import { type } from 'arktype';
 
+import { isRice } from '../crops/crops';
+import { stagesOf } from '../crops/stages';
 import { dayShape, timeShape } from '../values/day';
-import { decimalShape, positiveDecimalShape, signedDecimalShape } from '../values/decimal';
+import {
+  type Decimal,
+  decimalShape,
+  positiveDecimalShape,
+  roundForDisplay,
+  signedDecimalShape,
+} from '../values/decimal';
 import { idShape } from '../values/id';
 import type { Saved } from '../values/saved';
 import { nameShape } from '../values/text';
 import { envelopeShape } from './envelope';
+import { perHectare } from './perHectare';
 import { stageCodeShape } from './phenology';
 import { productLineShape } from './productLine';
 
@@ -36,10 +45,20 @@ export const mixShape = type({
 });
 export type Mix = typeof mixShape.infer;
 
+/** Litres a hectare, rounded as a form shows them. */
+export function sprayRateOf({
+  tankVolumeL,
+  areaHa,
+}: Pick<Mix, 'tankVolumeL' | 'areaHa'>): Decimal | null {
+  return tankVolumeL && roundForDisplay(perHectare(tankVolumeL, areaHa));
+}
+
 export const treatmentShape = envelopeShape.merge(mixShape).merge({
   type: "'treatment'",
   applicatorId: idShape.or('null'),
   machineId: idShape.or('null'),
+  /** The machine's when it was chosen. The first release recorded none: read it with `tankCapacityOf`. */
+  tankCapacityL: positiveDecimalShape.or("null | 'unrecorded'").default('unrecorded'),
   startTime: timeShape.or('null'),
   stageCode: stageCodeShape.or('null'),
   /** The day that a rice field was drained for it. */
@@ -57,3 +76,13 @@ export const treatmentShape = envelopeShape.merge(mixShape).merge({
 
 export type TreatmentBody = typeof treatmentShape.infer;
 export type Treatment = Saved<TreatmentBody>;
+
+type CropDetails = Pick<TreatmentBody, 'stageCode' | 'drainedOn'>;
+
+/** Leaves out a stage that the crop's scale lacks, and a drained day anywhere but on rice. */
+export function detailsOnCrop({ stageCode, drainedOn }: CropDetails, crop: string): CropDetails {
+  return {
+    stageCode: stagesOf(crop).some(({ code }) => code === stageCode) ? stageCode : null,
+    drainedOn: isRice(crop) ? drainedOn : null,
+  };
+}

@@ -1,7 +1,8 @@
 import Big from 'big.js';
 
+import { firstTankOf, type MachineBody } from '../farms/machine';
 import type { ProductLine } from '../records/productLine';
-import type { Mix } from '../records/treatment';
+import type { Mix, TreatmentBody } from '../records/treatment';
 import { type Decimal, toDecimal } from '../values/decimal';
 import { goesInTank } from './amounts';
 
@@ -37,4 +38,12 @@ export function tankLoadsOf(
         amount: toDecimal(new Big(line.totalProduct).times(load.volumeL).div(tankVolumeL)),
       })),
     }));
+}
+
+/** The tank that a saved treatment was mixed in, whatever its machine holds now. */
+export function tankCapacityOf(
+  { tankCapacityL }: TreatmentBody,
+  machine: MachineBody | null,
+): Decimal | null {
+  return tankCapacityL === 'unrecorded' ? machine && firstTankOf(machine) : tankCapacityL;
 }

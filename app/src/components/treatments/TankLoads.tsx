@@ -1,21 +1,20 @@
 import type { Mix } from '@notebook/domain/records/treatment';
 import { type TankLoad, tankLoadsOf } from '@notebook/domain/treatments/tankLoads';
+import type { Decimal } from '@notebook/domain/values/decimal';
 import type { ReactNode } from 'react';
 
-import { useRow } from '../../database/useLiveQuery';
 import { describeProductAmount } from '../../describe/treatmentWords';
 import { useWords } from '../../i18n/useWords';
 import { Facts } from '../../ui/Facts';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 
-type Props = { mix: Pick<Mix, 'tankVolumeL' | 'lines'>; machineId: string | null };
+type Props = { mix: Pick<Mix, 'tankVolumeL' | 'lines'>; capacityL: Decimal | null };
 
 /** What to pour into each tank. Nothing shows unless the machine has a capacity. */
-export function TankLoads({ mix, machineId }: Props): ReactNode {
+export function TankLoads({ mix, capacityL }: Props): ReactNode {
   const { t } = useWords();
-  const machine = useRow('machines', machineId);
-  const loads = tankLoadsOf(mix, machine?.tankCapacityL ?? null);
+  const loads = tankLoadsOf(mix, capacityL);
   if (loads.length === 0) return null;
 
   const partLoadName = t(loads.length === 1 ? 'treatments.onlyLoad' : 'treatments.lastLoad');

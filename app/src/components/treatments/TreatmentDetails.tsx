@@ -1,9 +1,10 @@
 import { signerOf } from '@notebook/domain/recommendations/signerOf';
 import type { Treatment } from '@notebook/domain/records/treatment';
+import { tankCapacityOf } from '@notebook/domain/treatments/tankLoads';
 import type { ReactNode } from 'react';
 
 import { readAdviceOn } from '../../database/queries/advice';
-import { useFarmQuery } from '../../database/useLiveQuery';
+import { useFarmQuery, useRow } from '../../database/useLiveQuery';
 import { RowGroup } from '../../ui/Card';
 import { ProductRow } from './ProductRow';
 import { SignedNotice } from './SignedNotice';
@@ -11,6 +12,7 @@ import { TankLoads } from './TankLoads';
 
 export function TreatmentDetails({ treatment }: { treatment: Treatment }): ReactNode {
   const { id, farmId, recommendationId } = treatment;
+  const machine = useRow('machines', treatment.machineId);
   const signer = signerOf(
     treatment,
     useFarmQuery(readAdviceOn, farmId, [{ id, recommendationId }]),
@@ -24,7 +26,7 @@ export function TreatmentDetails({ treatment }: { treatment: Treatment }): React
         ))}
       </RowGroup>
       {signer && <SignedNotice signer={signer} />}
-      <TankLoads mix={treatment} machineId={treatment.machineId} />
+      <TankLoads mix={treatment} capacityL={tankCapacityOf(treatment, machine)} />
     </>
   );
 }

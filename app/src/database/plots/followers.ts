@@ -2,6 +2,7 @@ import { isClosedOn } from '@notebook/domain/farms/calendar';
 import { areaOn, type Plot } from '@notebook/domain/farms/plot';
 import { carryAlong, cropToFollow, daysThatDiffer } from '@notebook/domain/notebook/followPlots';
 import type { FieldRecord, RecordBody } from '@notebook/domain/records/record';
+import { detailsOnCrop } from '@notebook/domain/records/treatment';
 import type { Decimal } from '@notebook/domain/values/decimal';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import { bodyOf } from '@notebook/domain/values/saved';
@@ -61,8 +62,13 @@ export function saveFollower(
   { record, crop, carried }: Follower,
   isCarried: boolean,
 ): void {
-  const changes = { ...(isCarried && carried), ...(crop !== null && { crop }) };
-  if (Object.keys(changes).length > 0) updateRow(local, 'records', record, changes);
+  const changes = isCarried ? carried : null;
+  if (crop !== null && record.type === 'treatment') {
+    const ofCrop = { crop, ...detailsOnCrop(record, crop) };
+    updateRow(local, 'records', { ...record, ...changes }, ofCrop);
+  } else if (changes !== null) {
+    updateRow(local, 'records', record, changes);
+  }
 }
 
 /**

@@ -1,5 +1,6 @@
 import {
   blankMachine,
+  keepingFirstTank,
   type MachineBody,
   machineRegisters,
   machineShape,
@@ -41,7 +42,12 @@ export function MachineFormScreen({ route }: ScreenPropsOf<'MachineForm'>): Reac
     initial: machine ? bodyOf(machine) : blankMachine,
     shape: machineShape,
     save: (body, baseRevision) =>
-      saveRow(local, 'machines', { farmId, id: machineId, baseRevision, body }),
+      saveRow(local, 'machines', {
+        farmId,
+        id: machineId,
+        baseRevision,
+        body: machine ? keepingFirstTank(body, machine) : body,
+      }),
   });
 
   return (

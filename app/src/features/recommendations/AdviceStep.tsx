@@ -1,11 +1,7 @@
-import { recommendationShape } from '@notebook/domain/recommendations/recommendation';
-import { dayShape } from '@notebook/domain/values/day';
-import { refuse } from '@notebook/domain/values/problems';
-import { longTextShape } from '@notebook/domain/values/text';
-import { type } from 'arktype';
 import type { ReactNode } from 'react';
 
 import { MixReview } from '../../assistant/MixReview';
+import { verdictOn } from '../../assistant/mixView';
 import { StepScreen } from '../../assistant/StepScreen';
 import type { Assistant } from '../../assistant/useAssistant';
 import { useMixGuard } from '../../assistant/useMixGuard';
@@ -27,11 +23,12 @@ import { useOverlays } from '../../ui/Overlays';
 import { Text } from '../../ui/Text';
 import { ClientChecklist } from './ClientChecklist';
 import { planFor, readClients } from './clientPlans';
-import type { RecommendationDraft } from './recommendationDraft';
-
-const fieldsShape = type({ date: dayShape, until: dayShape, reason: longTextShape }).narrow(
-  ({ date, until }, context) => date <= until || refuse(context, 'ends-before-start', 'until'),
-);
+import {
+  lastDayOf,
+  parseTerms,
+  type RecommendationDraft,
+  recommendationOf,
+} from './recommendationDraft';
 
 type Props = { assistant: Assistant; draft: Draft<RecommendationDraft> };
 
@@ -45,8 +42,7 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
   const isToMany = purpose.kind === 'recommendation-to-many';
   const { growing, date, skippedFarmIds } = draft.values;
 
-  const verdict =
-    !isToMany && mix ? assistant.judge({ ...draft.values, ...mix, windSpeed: null }) : null;
+  const verdict = verdictOn(assistant);
   const plans = useLiveQuery(readClients, growing, date).map((client) =>
     planFor(client, assistant),
   );
@@ -55,22 +51,16 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
     : [{ farmId: purpose.farmId, mix, plots: around.plots }];
 
   const form = useDraftForm(draft, {
-    shape: fieldsShape,
-    save({ date: from, until, reason }) {
+    shape: parseTerms,
+    save(terms) {
       for (const plan of chosen) {
-        const advice = { plotIds: plan.plots.map(({ id }) => id), from, until, reason, signer };
-        const body = recommendationShape.assert({
-          ...plan.mix,
-          ...advice,
-          state: 'open',
-          declinedBecause: '',
-        });
+        const body = recommendationOf(plan, terms, signer);
         saveRow(local, 'recommendations', { farmId: plan.farmId, body });
       }
       toast(t('recommendations.sent', { count: chosen.length }));
     },
   });
-  const send = useMixGuard(assistant, verdict?.blocks ?? [], form.submit);
+  const send = useMixGuard(assistant, form.submit);
   const footer = (
     <Button
       kind="main"
@@ -84,10 +74,10 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
   return (
     <StepScreen assistant={assistant} refusals={form.refusals} footer={footer}>
       {signer === null && <CannotSignNotice />}
-      {verdict?.blocks.map((block, index) => (
+      {verdict.blocks.map((block, index) => (
         <FindingNotice key={index} tone="error" finding={block} />
       ))}
-      {verdict?.warnings.map((warning, index) => (
+      {verdict.warnings.map((warning, index) => (
         <FindingNotice key={index} tone="warning" finding={warning} />
       ))}
       {isToMany && (
@@ -98,7 +88,11 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
       <MixReview assistant={assistant} />
       <SideBySide>
         <DayField label={t('recommendations.from')} {...form.field('date')} />
-        <DayField label={t('recommendations.until')} {...form.field('until')} />
+        <DayField
+          label={t('recommendations.until')}
+          {...form.field('until')}
+          value={lastDayOf(form.values)}
+        />
       </SideBySide>
       <TextField multiline label={t('recommendations.reason')} {...form.field('reason')} />
       {isToMany && <ClientChecklist plans={plans} {...form.field('skippedFarmIds')} />}

@@ -2,10 +2,12 @@ import type { Growing } from '@notebook/domain/catalogue/offers';
 import { cropName } from '@notebook/domain/crops/crops';
 import type { ReactNode } from 'react';
 
+import { OpeningFields } from '../../assistant/OpeningFields';
 import { StepScreen } from '../../assistant/StepScreen';
 import type { Assistant } from '../../assistant/useAssistant';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
+import { DraftNotice } from '../../forms/DraftNotice';
 import type { Draft } from '../../forms/useDraft';
 import { useWords } from '../../i18n/useWords';
 import { Column } from '../../ui/layout';
@@ -25,7 +27,7 @@ export function CropStep({ assistant, draft }: Props): ReactNode {
 
   function choose(growing: Growing): void {
     draft.update({ growing });
-    assistant.goTo('product', { lines: [], lineIndex: 0 });
+    assistant.move({ type: 'next' });
   }
 
   return (
@@ -34,6 +36,8 @@ export function CropStep({ assistant, draft }: Props): ReactNode {
         data={grown}
         ListHeaderComponent={
           <Column padded>
+            <DraftNotice draft={draft} />
+            <OpeningFields assistant={assistant} />
             <Text kind="title">{t('recommendations.cropQuestion')}</Text>
           </Column>
         }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { mixDraftOptions } from '../../assistant/mixDraftOptions';
 import { MixStep } from '../../assistant/MixStep';
-import { slightMixValues } from '../../assistant/slightMixValues';
 import { useAssistant } from '../../assistant/useAssistant';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useDraft } from '../../forms/useDraft';
@@ -20,7 +20,7 @@ export function RecommendScreen({ route }: ScreenPropsOf<'Recommend'>): ReactNod
     title: t('recommendations.new'),
     farmId,
     subject: { table: 'recommendations' },
-    ...slightMixValues,
+    ...mixDraftOptions,
     initial,
   });
   const assistant = useAssistant(
@@ -30,8 +30,8 @@ export function RecommendScreen({ route }: ScreenPropsOf<'Recommend'>): ReactNod
       : { kind: 'recommendation', farmId },
   );
 
-  if (assistant.step === 'review') return <AdviceStep assistant={assistant} draft={draft} />;
-  if (assistant.step === 'plots' && farmId === null)
+  if (assistant.step.name === 'review') return <AdviceStep assistant={assistant} draft={draft} />;
+  if (assistant.step.name === 'plots' && farmId === null)
     return <CropStep assistant={assistant} draft={draft} />;
-  return <MixStep key={assistant.step} assistant={assistant} />;
+  return <MixStep assistant={assistant} />;
 }

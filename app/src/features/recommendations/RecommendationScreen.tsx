@@ -18,7 +18,7 @@ import { readRecommendation } from '../../database/queries/advice';
 import { readPlots } from '../../database/queries/farms';
 import { readLatestRecords, readRecordsCiting } from '../../database/queries/records';
 import { deleteRow, updateRow } from '../../database/saveRow';
-import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
+import { useFarmQuery, useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { recommendationFacts } from '../../describe/treatmentFacts';
 import { SheetForm } from '../../forms/SheetForm';
 import { useWords } from '../../i18n/useWords';
@@ -45,6 +45,7 @@ export function RecommendationScreen({
   const plots = useFarmQuery(readPlots, farmId);
   const [lastTreatment] = useFarmQuery(readLatestRecords<'treatment'>, farmId, 'treatment', 1);
   const treatments = useLiveQuery(readRecordsCiting, { farmId, anyOf: [recommendationId] });
+  const machine = useRow('machines', lastTreatment?.machineId);
   const isTodayClosed = useIsClosed(farmId, useToday());
   if (recommendation === null) return <GoneScreen />;
 
@@ -78,7 +79,7 @@ export function RecommendationScreen({
         ))}
       </RowGroup>
       <Facts facts={recommendationFacts(recommendation, words, plots)} />
-      <TankLoads mix={recommendation} machineId={lastTreatment?.machineId ?? null} />
+      <TankLoads mix={recommendation} capacityL={machine?.tankCapacityL ?? null} />
       <SignedNotice signer={recommendation.signer} />
       {isOpen && (
         <>

@@ -12,7 +12,7 @@ import { byName } from '@notebook/domain/values/text';
 import isEqual from 'fast-deep-equal';
 
 import { finishMix } from '../../assistant/finishMix';
-import type { Assistant } from '../../assistant/useAssistant';
+import type { MixView } from '../../assistant/mixView';
 import { readSurroundings } from '../../database/queries/surroundings';
 import { readRow, selectRows } from '../../database/readRows';
 import type { Database } from '../../services/databases';
@@ -64,10 +64,14 @@ export type ClientPlan = Omit<Client, 'around'> & {
 /** Checks the mix on each of a client's plots alone, and scales it to those that may have it. */
 export function planFor(
   { around, ...client }: Client,
-  { values, growing, judge }: Assistant,
+  { values, spread, growing, judge }: MixView,
 ): ClientPlan {
   function tryOn(plots: Plot[]): Verdict & { mix: Mix | null } {
-    const mix = finishMix({ ...values, areaHa: areaOn(plots, around.date) }, growing.crop);
+    const mix = finishMix(
+      values.lines,
+      { ...spread, areaHa: areaOn(plots, around.date) },
+      growing.crop,
+    );
     if (mix === null) return { mix, blocks: [], warnings: [] };
 
     const job = { ...mix, date: around.date, plotIds: plots.map(({ id }) => id), windSpeed: null };

@@ -1,14 +1,22 @@
 import type { Growing } from '@notebook/domain/catalogue/offers';
-import { addDays, type Day } from '@notebook/domain/values/day';
-import { toDecimal } from '@notebook/domain/values/decimal';
+import {
+  type RecommendationBody,
+  recommendationShape,
+} from '@notebook/domain/recommendations/recommendation';
+import type { Signer } from '@notebook/domain/recommendations/signature';
+import { addDays, type Day, dayShape } from '@notebook/domain/values/day';
+import { refuse } from '@notebook/domain/values/problems';
+import { longTextShape } from '@notebook/domain/values/text';
+import { type ArkErrors, type } from 'arktype';
 
-import { startOnPlots } from '../../assistant/choosePlots';
 import { blankMix, type MixDraft } from '../../assistant/mixDraft';
+import { readLastTreatments, startMix } from '../../assistant/startMix';
 import type { Database } from '../../services/databases';
+import type { ClientPlan } from './clientPlans';
 
 export type RecommendationDraft = MixDraft & {
-  /** The mix's `date` is the first day. */
-  until: Day;
+  /** The mix's `date` is the first day. Null while the last follows from it. */
+  until: Day | null;
   reason: string;
   /** For many farms: what their plots must grow, and the farms that the advisor has unticked. */
   growing?: Growing;
@@ -22,10 +30,40 @@ export function startRecommendation(
   farmId: string | null,
   today: Day,
 ): RecommendationDraft {
-  // For many farms the mix is written for one hectare, and scaled to each farm at the end.
   const mix =
     farmId === null
-      ? { ...blankMix(today), areaHa: toDecimal(1) }
-      : startOnPlots(db, farmId, blankMix(today));
-  return { ...mix, until: addDays(today, usualDays), reason: '', skippedFarmIds: [] };
+      ? blankMix(today)
+      : startMix(db, farmId, { date: today, lastTreatments: readLastTreatments(db, farmId) });
+  return { ...mix, until: null, reason: '', skippedFarmIds: [] };
+}
+
+export function lastDayOf({ date, until }: RecommendationDraft): Day {
+  return until ?? addDays(date, usualDays);
+}
+
+const termsShape = type({ date: dayShape, until: dayShape, reason: longTextShape }).narrow(
+  ({ date, until }, context) => date <= until || refuse(context, 'ends-before-start', 'until'),
+);
+type Terms = typeof termsShape.infer;
+
+/** When and why: what every farm's copy has in common. */
+export function parseTerms(values: RecommendationDraft): Terms | ArkErrors {
+  return termsShape({ ...values, until: lastDayOf(values) });
+}
+
+export function recommendationOf(
+  { mix, plots }: Pick<ClientPlan, 'mix' | 'plots'>,
+  { date, until, reason }: Terms,
+  signer: Signer | null,
+): RecommendationBody {
+  return recommendationShape.assert({
+    ...mix,
+    plotIds: plots.map(({ id }) => id),
+    from: date,
+    until,
+    reason,
+    signer,
+    state: 'open',
+    declinedBecause: '',
+  });
 }

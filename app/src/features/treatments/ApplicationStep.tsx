@@ -1,8 +1,10 @@
 import { isRice } from '@notebook/domain/crops/crops';
 import { skies } from '@notebook/domain/records/treatment';
+import type { Decimal } from '@notebook/domain/values/decimal';
 import type { ReactNode } from 'react';
 
 import { MixReview } from '../../assistant/MixReview';
+import { verdictOn } from '../../assistant/mixView';
 import { StepScreen } from '../../assistant/StepScreen';
 import type { Assistant } from '../../assistant/useAssistant';
 import { useMixGuard } from '../../assistant/useMixGuard';
@@ -12,10 +14,13 @@ import { PhotoField } from '../../components/photos/PhotoField';
 import { FindingNotice } from '../../components/treatments/FindingNotice';
 import { OutcomeFields } from '../../components/treatments/OutcomeFields';
 import { TankLoads } from '../../components/treatments/TankLoads';
+import { useRow } from '../../database/useLiveQuery';
+import { EntryDayField } from '../../forms/EntryDayField';
 import { SaveButton } from '../../forms/FormScreen';
 import type { Draft } from '../../forms/useDraft';
 import type { Form } from '../../forms/useForm';
 import { useWords } from '../../i18n/useWords';
+import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
 import { DayField, TimeField } from '../../ui/fields/DayField';
 import { NumberField } from '../../ui/fields/NumberField';
@@ -31,16 +36,17 @@ type Props = {
   assistant: Assistant;
   draft: Draft<TreatmentDraft>;
   parameters: TreatmentParameters;
+  tankCapacityL: Decimal | null;
 };
 
 /** The last step, and the only one of an edit, a repeat or a recommendation that is confirmed. */
-export function ApplicationStep({ assistant, draft, parameters }: Props): ReactNode {
+export function ApplicationStep({ assistant, draft, parameters, tankCapacityL }: Props): ReactNode {
   const { farmId, recordId, details } = parameters;
   const { t } = useWords();
-  const { mix, values, growing } = assistant;
+  const { mix, growing } = assistant;
   const form = useTreatmentForm(draft, assistant, parameters);
-  const blocks = mix ? assistant.judge({ ...values, ...mix, windSpeed: null }).blocks : [];
-  const save = useMixGuard(assistant, blocks, form.submit);
+  const { blocks } = verdictOn(assistant);
+  const save = useMixGuard(assistant, form.submit);
 
   return (
     <StepScreen
@@ -51,11 +57,16 @@ export function ApplicationStep({ assistant, draft, parameters }: Props): ReactN
       {blocks.map((block, index) => (
         <FindingNotice key={index} tone="error" finding={block} />
       ))}
-      <DayField label={t('common.date')} {...form.field('date')} />
+      <EntryDayField
+        label={t('common.date')}
+        isEdit={recordId !== undefined}
+        {...form.field('date')}
+      />
       <MixReview assistant={assistant} />
       <PersonField farmId={farmId} {...form.field('applicatorId')} />
       <MachineField farmId={farmId} {...form.field('machineId')} />
-      {mix && <TankLoads mix={mix} machineId={values.machineId} />}
+      {mix && <TankLoads mix={mix} capacityL={tankCapacityL} />}
+      {mix?.tankVolumeL && <TodaysTankOffer form={form} tankCapacityL={tankCapacityL} />}
       <WeatherFields form={form} />
       <SignatureField form={form} farmId={farmId} mix={mix} />
       <MoreDetails needed={details}>
@@ -72,6 +83,23 @@ export function ApplicationStep({ assistant, draft, parameters }: Props): ReactN
       <PhotoField farmId={farmId} subjectId={recordId} {...form.field('photos')} />
       <TextField multiline label={t('common.notes')} {...form.field('notes')} />
     </StepScreen>
+  );
+}
+
+type OfferProps = { form: Form<TreatmentDraft>; tankCapacityL: Decimal | null };
+
+/** For a treatment that was saved while its sprayer's capacity was blank or wrong. */
+function TodaysTankOffer({ form, tankCapacityL }: OfferProps): ReactNode {
+  const { t, format } = useWords();
+  const todays = useRow('machines', form.values.machineId)?.tankCapacityL;
+  if (!todays || todays === tankCapacityL) return null;
+
+  return (
+    <Button
+      kind="plain"
+      label={t('treatments.useTodaysTank', { capacity: format.exact(todays, 'l') })}
+      onPress={() => form.update({ usesTodaysTank: true })}
+    />
   );
 }
 

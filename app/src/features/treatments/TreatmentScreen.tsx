@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 
+import { mixDraftOptions } from '../../assistant/mixDraftOptions';
 import { MixStep } from '../../assistant/MixStep';
-import { slightMixValues } from '../../assistant/slightMixValues';
 import { useAssistant } from '../../assistant/useAssistant';
 import type { DraftSubject } from '../../database/queries/drafts';
 import { readRecord } from '../../database/queries/records';
 import { readTreatmentIdOf } from '../../database/saveRecord';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { useDraft } from '../../forms/useDraft';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import type { Database } from '../../services/databases';
 import { useToday } from '../../services/useToday';
 import { ApplicationStep } from './ApplicationStep';
-import { startTreatment, type TreatmentParameters } from './treatmentDraft';
+import { startTreatment, tankOf, type TreatmentParameters } from './treatmentDraft';
 
 export function TreatmentScreen({ route }: ScreenPropsOf<'Treatment'>): ReactNode {
   const parameters = route.params;
@@ -27,13 +27,23 @@ export function TreatmentScreen({ route }: ScreenPropsOf<'Treatment'>): ReactNod
     title: recordId ? t('treatments.edit') : newTitle,
     farmId,
     subject: useLiveQuery(readSubject, parameters),
-    ...slightMixValues,
+    ...mixDraftOptions,
     initial,
   });
   const assistant = useAssistant(draft, { kind: 'treatment', farmId, saved });
+  const machine = useRow('machines', draft.values.machineId);
+  const tankCapacityL = tankOf(draft.values, saved, machine);
 
-  if (assistant.step !== 'review') return <MixStep key={assistant.step} assistant={assistant} />;
-  return <ApplicationStep assistant={assistant} draft={draft} parameters={parameters} />;
+  if (assistant.step.name !== 'review')
+    return <MixStep assistant={assistant} tankCapacityL={tankCapacityL} />;
+  return (
+    <ApplicationStep
+      assistant={assistant}
+      draft={draft}
+      parameters={parameters}
+      tankCapacityL={tankCapacityL}
+    />
+  );
 }
 
 /** A recommendation has one treatment, whether it is adjusted or applied as written. */

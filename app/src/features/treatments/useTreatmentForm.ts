@@ -1,21 +1,24 @@
 import { signatureOf } from '@notebook/domain/recommendations/signing';
-import { type TreatmentBody, treatmentShape } from '@notebook/domain/records/treatment';
+import type { TreatmentBody } from '@notebook/domain/records/treatment';
+import { slipsInRecord } from '@notebook/domain/slips/slipsInRecord';
 import { checkTreatment } from '@notebook/domain/treatments/checkTreatment';
 
+import { editedBy } from '../../assistant/mixFacts';
 import type { Assistant } from '../../assistant/useAssistant';
 import { useSigner } from '../../components/treatments/useSigner';
 import { useLocalData } from '../../database/localData';
 import { saveRow } from '../../database/saveRow';
+import { useRow } from '../../database/useLiveQuery';
 import { describeFinding } from '../../describe/findingWords';
 import { useCampaignGuard } from '../../forms/useCampaignGuard';
 import type { Draft } from '../../forms/useDraft';
 import { type Form, useDraftForm } from '../../forms/useForm';
 import { useSaveRecord } from '../../forms/useSaveRecord';
+import { useSlips } from '../../forms/useSlips';
 import { useWarnings } from '../../forms/useWarnings';
 import { useWords } from '../../i18n/useWords';
-import type { TreatmentDraft, TreatmentParameters } from './treatmentDraft';
-
-const bodyShape = treatmentShape.onUndeclaredKey('delete');
+import { useToday } from '../../services/useToday';
+import { parseTreatment, type TreatmentDraft, type TreatmentParameters } from './treatmentDraft';
 
 /** The last step's fields, and the saving of the treatment with all that follows from it. */
 export function useTreatmentForm(
@@ -28,15 +31,22 @@ export function useTreatmentForm(
   const local = useLocalData();
   const signer = useSigner();
   const isDayOpen = useCampaignGuard(farmId);
+  const today = useToday();
+  const machine = useRow('machines', draft.values.machineId);
+  const confirmSlips = useSlips();
   const confirmWarnings = useWarnings();
   const saveRecord = useSaveRecord();
 
   return useDraftForm<TreatmentDraft, TreatmentBody>(draft, {
-    shape: (values) => bodyShape({ ...values, ...assistant.mix }),
+    shape: (values) => parseTreatment(values, assistant, machine),
 
     async ask(body) {
       if (!(await isDayOpen(body.date))) return null;
-      const applying = checkTreatment(body, assistant.around).warnings;
+      const { around, purpose } = assistant;
+      const slips = slipsInRecord(body, { today, plots: around.plots, edited: editedBy(purpose) });
+      if (!(await confirmSlips(slips))) return null;
+
+      const applying = checkTreatment(body, around).warnings;
       const toAsk = assistant
         .judge(body)
         .warnings.map((warning) => describeFinding(warning, words));

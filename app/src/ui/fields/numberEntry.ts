@@ -1,4 +1,4 @@
-import type { Decimal } from '@notebook/domain/values/decimal';
+import { type Decimal, positiveDecimalShape } from '@notebook/domain/values/decimal';
 import { readTypedNumber } from '@notebook/domain/values/typedNumber';
 
 /**
@@ -17,4 +17,10 @@ export function entryOf(typed: string): NumberEntry {
 /** The number so far, for totals that follow the typing. */
 export function numberIn(entry: NumberEntry): Decimal | null {
   return typeof entry === 'string' ? entry : null;
+}
+
+/** Null for anything but a number above zero. */
+export function amountIn(entry: NumberEntry): Decimal | null {
+  const number = numberIn(entry);
+  return positiveDecimalShape.allows(number) ? number : null;
 }

@@ -12,14 +12,13 @@ import {
 import { nutrientsPerHectare } from '@notebook/domain/records/nutrients';
 import type { ReactNode } from 'react';
 
-import { amountIn } from '../../../assistant/finishMix';
 import { MachineField, PersonField } from '../../../components/crew/CrewFields';
 import { describeNutrients } from '../../../describe/recordWords';
 import { useWords, type Words } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
 import { FieldFrame } from '../../../ui/fields/FieldFrame';
-import { type NumberEntry, numberIn } from '../../../ui/fields/numberEntry';
+import { amountIn, type NumberEntry, numberIn } from '../../../ui/fields/numberEntry';
 import { NumberField } from '../../../ui/fields/NumberField';
 import { optionsOf } from '../../../ui/fields/options';
 import { SelectField } from '../../../ui/fields/SelectField';

@@ -1,0 +1,67 @@
+import { readWholeProduct } from '@notebook/catalogue/readCatalogue';
+import type { Growing } from '@notebook/domain/catalogue/offers';
+import type { Product } from '@notebook/domain/catalogue/release';
+import { calendarOf } from '@notebook/domain/farms/calendar';
+import type { Occasion } from '@notebook/domain/records/envelope';
+import type { Treatment } from '@notebook/domain/records/treatment';
+import { checkTreatment, type Verdict } from '@notebook/domain/treatments/checkTreatment';
+import {
+  historyOf,
+  type Surroundings,
+  surroundingsOf,
+} from '@notebook/domain/treatments/surroundings';
+import type { Day } from '@notebook/domain/values/day';
+
+import type { OpenCatalogue } from '../catalogue/catalogueFiles';
+import { readSurroundings } from '../database/queries/surroundings';
+import type { Database } from '../services/databases';
+
+/** What the assistant is making. */
+export type Purpose =
+  /** `saved` is the treatment being edited. */
+  | { kind: 'treatment'; farmId: string; saved: Treatment | null }
+  | { kind: 'recommendation'; farmId: string }
+  /** It has a crop in place of plots, once that is chosen, and its last step checks it farm by farm. */
+  | { kind: 'recommendation-to-many'; growing: Growing | undefined };
+
+/** What the notebook and the catalogue say of a draft. */
+export type MixFacts = {
+  around: Surroundings;
+  /** What the treatment being edited already broke. */
+  excused: Verdict;
+  /** Null for a saved treatment, which answers to the copies that it keeps. */
+  labels: { products: Product[]; version: Day } | null;
+};
+
+export const noVerdict: Verdict = { blocks: [], warnings: [] };
+
+export function readAround(
+  db: Database,
+  purpose: Purpose,
+  { date, plotIds }: Occasion,
+): Surroundings {
+  const job = { id: editedBy(purpose)?.id, date, plotIds };
+  if (purpose.kind !== 'recommendation-to-many') return readSurroundings(db, purpose.farmId, job);
+  return surroundingsOf(
+    job,
+    historyOf({ plots: [], calendar: calendarOf('any-farm', []), records: [] }),
+  );
+}
+
+export function readExcused(db: Database, purpose: Purpose): Verdict {
+  const saved = editedBy(purpose);
+  return saved ? checkTreatment(saved, readSurroundings(db, saved.farmId, saved)) : noVerdict;
+}
+
+export function readTodaysLabels(
+  catalogue: OpenCatalogue | null,
+  regNos: string[],
+): MixFacts['labels'] {
+  if (catalogue === null) return null;
+  const products = regNos.flatMap((regNo) => readWholeProduct(catalogue.db, regNo) ?? []);
+  return { products, version: catalogue.info.version };
+}
+
+export function editedBy(purpose: Purpose): Treatment | null {
+  return purpose.kind === 'treatment' ? purpose.saved : null;
+}

@@ -1,0 +1,82 @@
+import { aMachine, aPlot, aTreatment, aUse } from '../../../../test/support/builders';
+import { aProduct } from '../../../../test/support/catalogue';
+import { rowsOn } from '../../../../test/support/phone/app';
+import { fill, goBack, pickDay, shownText, tap } from '../../../../test/support/phone/gestures';
+import { openFarmWithCatalogue, startRecord } from '../../../../test/support/phone/journeys';
+
+async function tapEach(...names) {
+  for (const name of names) await tap(name);
+}
+
+test('going back past a second product corrects the first', async () => {
+  const phone = await openFarmWithCatalogue({
+    products: [
+      aProduct({ uses: [aUse(), aUse({ pest: 'thrips' })] }),
+      aProduct({ regNo: 'ES-00001', name: 'Rust 10 SC', use: { pest: 'rust', safetyDays: 35 } }),
+    ],
+  });
+  await startRecord('Treatment');
+  await tapEach('Sample 25 EC', 'aphids');
+  await fill('Dose', '1.5');
+  await tapEach('Next', 'Add another product', 'Rust 10 SC');
+  await fill('Dose', '1');
+  await tap('Next');
+
+  await goBack();
+  await goBack();
+  await tap('thrips');
+  await fill('Dose', '2');
+  await tapEach('Next', 'Save');
+
+  expect(rowsOn(phone, 'records')[0].lines).toMatchObject([
+    { pest: 'thrips', doseValue: '2' },
+    { pest: 'rust', doseValue: '1', safetyDays: 35 },
+  ]);
+});
+
+test('a repeat left with no plot asks for one, and takes its area at the same spray rate', async () => {
+  const phone = await openFarmWithCatalogue({
+    plots: [aPlot(), aPlot({ id: 'hill', name: 'Hill', planting: { areaHa: '2' } })],
+    records: [aTreatment({ areaHa: '2.5', tankVolumeL: '500' })],
+  });
+  await tapEach(/^Sample 25 EC · /, 'Repeat', 'North', 'North');
+  await goBack();
+
+  await tap('Save');
+  expect(shownText()).toMatch('Step 1 of 5 · Plots');
+  await tapEach('Hill', 'Next', 'Save');
+
+  expect(rowsOn(phone, 'records')).toContainEqual(
+    expect.objectContaining({ plotIds: ['hill'], areaHa: '2', tankVolumeL: '400' }),
+  );
+});
+
+test('on a farm of one plot, last season’s application is judged by last season’s count', async () => {
+  const phone = await openFarmWithCatalogue({
+    records: [aTreatment({ date: '2027-03-01' }), aTreatment()],
+  });
+  await startRecord('Treatment');
+  expect(shownText()).toMatch('15 Jun 2027');
+
+  await pickDay('Date', '2026-05-10');
+  await tap('Sample 25 EC');
+  await fill('Dose', '1.5');
+  await tapEach('Next', 'Save');
+
+  expect(rowsOn(phone, 'records').map(({ date }) => date)).toContain('2026-05-10');
+});
+
+test('a treatment that recorded no tank keeps its loads when the sprayer’s capacity changes', async () => {
+  await openFarmWithCatalogue({
+    machines: [aMachine({ tankCapacityL: '200' })],
+    records: [aTreatment({ machineId: 'sprayer', tankVolumeL: '500' })],
+  });
+
+  await tapEach('Farm', 'People and machines', 'Boom sprayer');
+  await fill('Tank capacity', '100');
+  await tap('Save');
+  await goBack();
+  await tapEach('Records', /^Sample 25 EC · /);
+
+  expect(shownText()).toMatch('2 full tanks');
+});

@@ -1,0 +1,109 @@
+import { type } from 'arktype';
+
+import { readLineChoices } from '../../app/src/assistant/lineChoices';
+import {
+  editedBy,
+  readAround,
+  readExcused,
+  readTodaysLabels,
+} from '../../app/src/assistant/mixFacts';
+import { viewMix } from '../../app/src/assistant/mixView';
+import { obstacleTo } from '../../app/src/assistant/obstacles';
+import { afterMove } from '../../app/src/assistant/steps';
+import { readRow } from '../../app/src/database/readRows';
+import { planFor, readClients } from '../../app/src/features/recommendations/clientPlans';
+import {
+  parseTerms,
+  recommendationOf,
+  startRecommendation,
+} from '../../app/src/features/recommendations/recommendationDraft';
+import { parseTreatment, startTreatment } from '../../app/src/features/treatments/treatmentDraft';
+import { wordsIn } from '../../app/src/i18n/useWords';
+import { aProduct, openCatalogue } from './catalogue';
+
+/**
+ * The assistant with no screens, on `{ db, catalogue, today }`. `type` is what a field does, and `move`
+ * what a button does. It reads each fact once, so open another after changing the database.
+ */
+function openAssistant({ db, catalogue = null }, initial, purposeOf) {
+  const known = new Map();
+  function factsFor(purpose, { date, plotIds, lines }) {
+    const regNos = [...new Set(lines.map(({ regNo }) => regNo))];
+    const once = (key, read) => {
+      const text = JSON.stringify(key);
+      return known.get(text) ?? known.set(text, read()).get(text);
+    };
+    return {
+      around: once({ date, plotIds }, () => readAround(db, purpose, { date, plotIds })),
+      excused: once('excused', () => readExcused(db, purpose)),
+      labels: editedBy(purpose) ? null : once(regNos, () => readTodaysLabels(catalogue, regNos)),
+    };
+  }
+
+  const assistant = {
+    type(changes) {
+      const values = { ...assistant.values, ...changes };
+      const purpose = purposeOf(values);
+      Object.assign(assistant, {
+        values,
+        view: viewMix(values, purpose, factsFor(purpose, values)),
+      });
+    },
+    move: (move) => assistant.type(afterMove(assistant.values, move)),
+    typeInLine(changes) {
+      const { values, step } = assistant.view;
+      assistant.move({ type: 'change-line', draft: { ...values.lines[step.line], ...changes } });
+    },
+    usesOf: (regNo) => readLineChoices(catalogue, regNo, assistant.view.growing),
+    obstacle: () => obstacleTo(assistant.view, wordsIn.en),
+  };
+  assistant.type(initial);
+  return assistant;
+}
+
+export function catalogueOf(products = [aProduct()]) {
+  return { db: openCatalogue(products), info: { version: '2027-05-28' } };
+}
+
+/** `parameters` are those of the route. `body` is what Save would save. */
+export function openTreatment({ today = '2027-06-15', ...phone }, parameters = {}) {
+  const { db } = phone;
+  const { farmId = 'farm', recordId } = parameters;
+  const purpose = { kind: 'treatment', farmId, saved: readRow(db, 'records', recordId) };
+  const assistant = openAssistant(
+    phone,
+    startTreatment(db, { ...parameters, farmId }, today),
+    () => purpose,
+  );
+
+  assistant.body = () => {
+    const { values, view } = assistant;
+    return accepted(parseTreatment(values, view, readRow(db, 'machines', values.machineId)));
+  };
+  return assistant;
+}
+
+/** With no farm, it is for every client with a crop. `bodies` are what Send would save. */
+export function openRecommendation({ today = '2027-06-15', ...phone }, farmId = null) {
+  const assistant = openAssistant(
+    phone,
+    startRecommendation(phone.db, farmId, today),
+    ({ growing }) =>
+      farmId ? { kind: 'recommendation', farmId } : { kind: 'recommendation-to-many', growing },
+  );
+
+  assistant.bodies = (signer) => {
+    const { values, view } = assistant;
+    const plans = farmId
+      ? [{ mix: view.mix, plots: view.around.plots }]
+      : readClients(phone.db, values.growing, values.date)
+          .map((client) => planFor(client, view))
+          .filter(({ mix }) => mix !== null);
+    return plans.map((plan) => recommendationOf(plan, accepted(parseTerms(values)), signer));
+  };
+  return assistant;
+}
+
+function accepted(parsed) {
+  return parsed instanceof type.errors ? parsed.throw() : parsed;
+}
