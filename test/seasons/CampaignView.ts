@@ -3,7 +3,7 @@ import { checkNotebook } from '@notebook/domain/checks/checkNotebook';
 import { readCampaignBook } from '../../app/src/database/queries/campaignBooks';
 import { readIncidents } from '../../app/src/database/queries/incidents';
 import { readTimeline } from '../../app/src/database/queries/timeline';
-import { readTrapCounts } from '../../app/src/database/queries/traps';
+import { readJudgedCounts } from '../../app/src/database/queries/traps';
 import { csvTypesIn } from '../../app/src/features/export/exportFiles';
 import { readSiex } from '../../app/src/features/export/readExportState';
 import { readCycleInputs, readPlotPage } from '../../app/src/features/plot-page/readPlotPage';
@@ -47,7 +47,9 @@ export class CampaignView {
     const { start, end } = this.campaign;
     return this.once('sightings', (db, farmId) => [
       ...readIncidents(db, farmId, this.campaign),
-      ...readTrapCounts(db, this.phone.trapId, { until: end }).filter(({ date }) => date >= start),
+      ...readJudgedCounts(db, this.phone.trapId, { until: end }).filter(
+        ({ date }) => date >= start,
+      ),
     ]);
   }
 

@@ -95,6 +95,7 @@ describe('with 2026 closed, phone and server alike', () => {
     ['a new trap count', ['trap_counts', aTrapCount({ date })]],
     ['deleting a trap count', ['trap_counts', 'count']],
     ['moving a trap that was counted', ['traps', 'trap', { plotId: 'idle' }]],
+    ['deleting a trap that was counted', ['traps', 'trap']],
     ['a new incident', ['incidents', anIncident({ date })]],
     ['deleting an incident', ['incidents', 'open']],
     ['rewording an open incident', ['incidents', 'open', { description: 'Rust' }]],

@@ -49,7 +49,7 @@ test('an edit that was begun before closing cannot be finished with a new date',
   await pickDay('Date', '2028-01-08');
 
   seed(phone, { campaigns: [aCampaign({ status: 'closed' })] });
-  await tap('Save');
+  for (const name of ['Save', 'Yes, save it']) await tap(name);
 
   await see('Campaign 2027 is closed');
   expect(rowsOn(phone, 'records')).toMatchObject([{ date: '2027-06-01' }]);

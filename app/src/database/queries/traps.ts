@@ -45,6 +45,11 @@ export function readJudgedCounts(db: Database, trapId: string, limits: Limits = 
   );
 }
 
+export function readCountOn(db: Database, trapId: string, day: Day): TrapCount | null {
+  const [latest] = readTrapCounts(db, trapId, { until: day, limit: 1 });
+  return latest?.date === day ? latest : null;
+}
+
 function readClosedCampaigns(db: Database, where: SQL | undefined): RowOf<'campaigns'>[] {
   const isClosed = eq(bodyField(campaigns, 'status'), 'closed');
   return selectRows(db, 'campaigns', { where: and(isClosed, where) });

@@ -4,6 +4,7 @@ import {
   incidentShape,
   severities,
 } from '@notebook/domain/incidents/incident';
+import { slipsInDay } from '@notebook/domain/slips/slip';
 import type { Day } from '@notebook/domain/values/day';
 import { bodyOf } from '@notebook/domain/values/saved';
 import { type ReactNode, useState } from 'react';
@@ -16,16 +17,18 @@ import { readJudgedCounts } from '../../database/queries/traps';
 import { readRow } from '../../database/readRows';
 import { useRow } from '../../database/useLiveQuery';
 import { describeCatch } from '../../describe/describeCatch';
+import { EntryDayField } from '../../forms/EntryDayField';
 import { FormScreen } from '../../forms/FormScreen';
 import { startingPlotIds } from '../../forms/startingPlotIds';
 import { useCampaignGuard } from '../../forms/useCampaignGuard';
 import { type Form, useForm } from '../../forms/useForm';
+import { useLateDay } from '../../forms/useLateDay';
+import { useSlips } from '../../forms/useSlips';
 import { useWords, type Words } from '../../i18n/useWords';
 import type { Routes, ScreenPropsOf } from '../../routes';
 import type { Database } from '../../services/databases';
 import { useToday } from '../../services/useToday';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
-import { DayField } from '../../ui/fields/DayField';
 import { optionsOf } from '../../ui/fields/options';
 import { TextField } from '../../ui/fields/TextField';
 import { saveIncident } from './saveIncident';
@@ -42,6 +45,8 @@ export function IncidentFormScreen({ route }: ScreenPropsOf<'IncidentForm'>): Re
   const today = useToday();
   const incident = useRow('incidents', incidentId);
   const isDayOpen = useCampaignGuard(farmId);
+  const confirmSlips = useSlips();
+  const { noteEntry } = useLateDay();
   const [blank] = useState(() => startIncident(local.db, route.params, today, words));
 
   const form: Form<Values> = useForm<Values, IncidentBody>({
@@ -51,15 +56,15 @@ export function IncidentFormScreen({ route }: ScreenPropsOf<'IncidentForm'>): Re
     firstChoices: ['date', 'plotId'],
     initial: incident ? { ...bodyOf(incident), photos: noPhotoEdits } : blank,
     shape: ({ photos, ...body }) => incidentShape(body),
-    ask: async (body) => ((await isDayOpen(body.date)) ? body : null),
-    save: (body, baseRevision) =>
-      saveIncident(local, {
-        farmId,
-        id: incidentId,
-        baseRevision,
-        body,
-        photos: form.values.photos,
-      }),
+    async ask(body) {
+      const slips = body.date === incident?.date ? [] : slipsInDay(body.date, today);
+      return (await isDayOpen(body.date)) && (await confirmSlips(slips)) ? body : null;
+    },
+    save(body, baseRevision) {
+      const { photos } = form.values;
+      saveIncident(local, { farmId, id: incidentId, baseRevision, body, photos });
+      if (incidentId === undefined) noteEntry(body.date);
+    },
   });
 
   return (
@@ -77,7 +82,11 @@ export function IncidentFormScreen({ route }: ScreenPropsOf<'IncidentForm'>): Re
       />
       <TextField multiline label={t('incidents.description')} {...form.field('description')} />
       <PhotoField farmId={farmId} subjectId={incidentId} {...form.field('photos')} />
-      <DayField label={t('common.date')} {...form.field('date')} />
+      <EntryDayField
+        isEdit={incidentId !== undefined}
+        label={t('common.date')}
+        {...form.field('date')}
+      />
     </FormScreen>
   );
 }

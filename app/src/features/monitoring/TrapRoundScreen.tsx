@@ -8,20 +8,22 @@ import { readCalendar } from '../../database/queries/campaigns';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
 import { DraftNotice } from '../../forms/DraftNotice';
+import { EntryDayField } from '../../forms/EntryDayField';
 import { SaveButton } from '../../forms/FormScreen';
 import { useForm } from '../../forms/useForm';
+import { useLateDay } from '../../forms/useLateDay';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { CountField } from '../../ui/fields/CountField';
-import { DayField } from '../../ui/fields/DayField';
 import { HeaderProgress } from '../../ui/HeaderProgress';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { readTrapReadings } from './readTrapReadings';
 import { saveTrapCount } from './saveTrapCount';
+import { type Counted, useCountQuestions } from './useCountQuestions';
 
 type Round = { date: Day; position: number; catchesByTrap: Record<string, number | null> };
 
@@ -30,9 +32,17 @@ export function TrapRoundScreen({ route }: ScreenPropsOf<'TrapRound'>): ReactNod
   const { farmId, trapId } = route.params;
   const { t, format } = useWords();
   const local = useLocalData();
+  const askAboutCounts = useCountQuestions();
+  const { noteEntry } = useLateDay();
   const stops = useFarmQuery(readTrapReadings, farmId, useToday()).filter(({ trap }) =>
     trapId ? trap.id === trapId : !trap.archived,
   );
+
+  const countedIn = ({ catchesByTrap }: Round): Counted[] =>
+    stops.flatMap(({ trap }) => {
+      const count = catchesByTrap[trap.id] ?? null;
+      return count === null ? [] : { trap, count };
+    });
 
   const form = useForm<Round, Round>({
     title: t(trapId ? 'monitoring.addCount' : 'monitoring.round'),
@@ -42,11 +52,17 @@ export function TrapRoundScreen({ route }: ScreenPropsOf<'TrapRound'>): ReactNod
     firstChoices: ['date'],
     initial: { date: useToday(), position: 0, catchesByTrap: {} },
     shape: (round) => round,
-    save({ date, catchesByTrap }) {
-      for (const { trap } of stops) {
-        const count = catchesByTrap[trap.id] ?? null;
-        if (count !== null) saveTrapCount(local, trap, { date, count });
-      }
+    check(round) {
+      if (countedIn(round).length > 0) return {};
+      return {
+        catchesByTrap: t(stops.length > 1 ? 'monitoring.emptyRound' : 'monitoring.emptyCount'),
+      };
+    },
+    ask: async (round) => ((await askAboutCounts(round.date, countedIn(round))) ? round : null),
+    save(round) {
+      for (const { trap, count } of countedIn(round))
+        saveTrapCount(local, trap, { date: round.date, count });
+      noteEntry(round.date);
     },
   });
   const { year, status } = campaignOn(useFarmQuery(readCalendar, farmId), form.values.date);
@@ -103,13 +119,14 @@ export function TrapRoundScreen({ route }: ScreenPropsOf<'TrapRound'>): ReactNod
       <CountField
         autoFocus
         label={t('monitoring.catches')}
-        hint={trapId ? undefined : t('monitoring.skipHint')}
+        hint={stops.length > 1 ? t('monitoring.skipHint') : undefined}
+        error={form.field('catchesByTrap').error}
         value={catchesByTrap[trap.id] ?? null}
         onChange={(catches) =>
           form.update({ catchesByTrap: { ...catchesByTrap, [trap.id]: catches } })
         }
       />
-      <DayField
+      <EntryDayField
         label={t('common.date')}
         {...form.field('date')}
         error={status === 'closed' ? t('closed.day', { year }) : undefined}

@@ -2,7 +2,7 @@ import type { Trap } from '@notebook/domain/monitoring/trap';
 import type { Day } from '@notebook/domain/values/day';
 
 import type { LocalData } from '../../database/localData';
-import { readTrapCounts } from '../../database/queries/traps';
+import { readCountOn } from '../../database/queries/traps';
 import { saveRow } from '../../database/saveRow';
 
 /** A second count of a trap on one day corrects the first. */
@@ -11,9 +11,7 @@ export function saveTrapCount(
   { id: trapId, farmId, threshold }: Trap,
   { date, count }: { date: Day; count: number },
 ): void {
-  const sameDay = readTrapCounts(local.db, trapId, { until: date, limit: 1 }).find(
-    (earlier) => earlier.date === date,
-  );
+  const sameDay = readCountOn(local.db, trapId, date);
   saveRow(local, 'trap_counts', {
     farmId,
     id: sameDay?.id,
