@@ -33,11 +33,11 @@ export function FormScreen<Values extends object>({
   );
 }
 
+type SaveProps = { label?: string; disabled?: boolean; onPress(): void };
+
 /** It waits while a photo is being compressed, which would otherwise be left out. */
-export function SaveButton({ label, onPress }: { label?: string; onPress(): void }): ReactNode {
+export function SaveButton({ label, ...button }: SaveProps): ReactNode {
   const { t } = useWords();
   const isAddingPhotos = useIsMutating({ mutationKey: photoPickingKey }) > 0;
-  return (
-    <Button kind="main" label={label ?? t('common.save')} busy={isAddingPhotos} onPress={onPress} />
-  );
+  return <Button kind="main" label={label ?? t('common.save')} busy={isAddingPhotos} {...button} />;
 }

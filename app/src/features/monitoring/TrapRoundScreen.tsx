@@ -16,7 +16,7 @@ import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
-import { CountField } from '../../ui/fields/CountField';
+import { CountField, notACount } from '../../ui/fields/CountField';
 import { HeaderProgress } from '../../ui/HeaderProgress';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
@@ -74,15 +74,17 @@ export function TrapRoundScreen({ route }: ScreenPropsOf<'TrapRound'>): ReactNod
 
   const { trap, plotName, latest } = stop;
   const progress = { number: position + 1, total: stops.length };
+  const isUnreadable = catchesByTrap[trap.id] === notACount;
   const footer =
     progress.number < progress.total ? (
       <Button
         kind="main"
         label={t('monitoring.next')}
+        disabled={isUnreadable}
         onPress={() => form.update({ position: position + 1 })}
       />
     ) : (
-      <SaveButton onPress={form.submit} />
+      <SaveButton disabled={isUnreadable} onPress={form.submit} />
     );
 
   return (

@@ -2,11 +2,13 @@ import { aTrap, aTrapCount } from '../../../../test/support/fieldBuilders';
 import { openFarm, rowsOn } from '../../../../test/support/phone/app';
 import { fill, pickDay, see, tap } from '../../../../test/support/phone/gestures';
 
-test('a round takes one number a trap, and skips one left empty', async () => {
+test('a round takes one whole number a trap, and skips one left empty', async () => {
   const phone = await openFarm({ traps: ['a', 'b', 'c'].map((id) => aTrap({ id, name: id })) });
   await tap('Traps');
   await tap('Count the traps');
 
+  await fill('Catches', '7,5');
+  await tap('Next trap');
   await fill('Catches', '7');
   await tap('Next trap');
   await tap('Next trap');

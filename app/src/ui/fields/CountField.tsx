@@ -6,16 +6,21 @@ import { type InputOptions, TextField } from './TextField';
 
 type Props = FieldProps<number | null> & InputOptions;
 
-/** A whole number. Other text is turned away whole, since dropping the comma of `2,5` gives 25. */
+/** What the field holds while its text is no whole number. No count's shape takes it, so it is never saved. */
+export const notACount = -1;
+
+/** Other text stays as typed, with an error: turning away the comma of `1,5` would leave 15. */
 export function CountField({ value, onChange, error, ...field }: Props): ReactNode {
   const { t } = useWords();
-  const [turnedAway, setTurnedAway] = useState(false);
+  // A restored draft no longer has the text, and an empty field could not be emptied.
+  const [otherText, setOtherText] = useState('?');
 
   function type(typed: string): void {
     const digits = typed.trim();
-    const isWhole = /^\d*$/.test(digits);
-    setTurnedAway(!isWhole);
-    if (isWhole) onChange(digits === '' ? null : Number(digits));
+    if (/^\d*$/.test(digits)) return onChange(digits === '' ? null : Number(digits));
+
+    setOtherText(typed);
+    onChange(notACount);
   }
 
   return (
@@ -24,8 +29,8 @@ export function CountField({ value, onChange, error, ...field }: Props): ReactNo
       maxLength={6}
       selectTextOnFocus
       {...field}
-      error={turnedAway ? t('common.digitsOnly') : error}
-      value={value === null ? '' : String(value)}
+      error={value === notACount ? t('common.digitsOnly') : error}
+      value={value === notACount ? otherText : String(value ?? '')}
       onChange={type}
     />
   );

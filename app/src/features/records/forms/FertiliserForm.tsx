@@ -24,7 +24,7 @@ import { optionsOf } from '../../../ui/fields/options';
 import { SelectField } from '../../../ui/fields/SelectField';
 import { CodeField, TextField } from '../../../ui/fields/TextField';
 import { Figure } from '../../../ui/Figure';
-import { SideBySide } from '../../../ui/layout';
+import { Column, SideBySide } from '../../../ui/layout';
 import { MoreDetails } from '../../../ui/MoreDetails';
 import { fertiliserModel, type FertiliserValues } from '../model/fertiliserModel';
 import { RecordFrame } from '../RecordFrame';
@@ -36,7 +36,6 @@ export function FertiliserForm(parameters: RecordFormParameters): ReactNode {
   const { t } = words;
   const form = useRecordForm(parameters, fertiliserModel);
   const { values } = form;
-  const unit = t(`recordFields.units.${values.compositionUnit}`);
 
   return (
     <RecordFrame form={form}>
@@ -52,25 +51,7 @@ export function FertiliserForm(parameters: RecordFormParameters): ReactNode {
         options={optionsOf(fertiliserUnits, (value) => t(`recordFields.units.${value}`))}
         {...form.field('doseUnit')}
       />
-      <FieldFrame
-        label={t('recordFields.compositionIn', { unit })}
-        hint={t('recordFields.compositionHint')}
-      >
-        <SideBySide>
-          <NumberField
-            label="N"
-            placeholder={isManure(values) ? undefined : '0'}
-            {...form.field('n')}
-          />
-          <NumberField label="P₂O₅" placeholder="0" {...form.field('p')} />
-          <NumberField label="K₂O" placeholder="0" {...form.field('k')} />
-        </SideBySide>
-      </FieldFrame>
-      <ChoiceField
-        label={t('recordFields.compositionUnit')}
-        options={optionsOf(compositionUnits, (value) => t(`recordFields.units.${value}`))}
-        {...form.field('compositionUnit')}
-      />
+      <CompositionFields form={form} />
       {(needsDensity(values) || values.compositionUnit !== '%' || values.density !== null) && (
         <NumberField
           label={t('recordFields.density')}
@@ -117,6 +98,38 @@ function describeSupplied(values: FertiliserValues, words: Words): string {
   const supplied =
     dose && nutrientsPerHectare({ ...values, ...grade, dose, density: amountIn(values.density) });
   return supplied ? describeNutrients(supplied, words) : '';
+}
+
+function CompositionFields({ form }: { form: RecordForm<FertiliserValues> }): ReactNode {
+  const { t } = useWords();
+  // The unit's only error is that the three figures cannot be in it, so it is shown for them all.
+  const { error, ...unitField } = form.field('compositionUnit');
+  const unit = t(`recordFields.units.${unitField.value}`);
+
+  return (
+    <FieldFrame
+      label={t('recordFields.compositionIn', { unit })}
+      hint={t('recordFields.compositionHint')}
+      error={error}
+    >
+      <Column gap="medium">
+        <SideBySide>
+          <NumberField
+            label="N"
+            placeholder={isManure(form.values) ? undefined : '0'}
+            {...form.field('n')}
+          />
+          <NumberField label="P₂O₅" placeholder="0" {...form.field('p')} />
+          <NumberField label="K₂O" placeholder="0" {...form.field('k')} />
+        </SideBySide>
+        <ChoiceField
+          label={t('recordFields.compositionUnit')}
+          options={optionsOf(compositionUnits, (value) => t(`recordFields.units.${value}`))}
+          {...unitField}
+        />
+      </Column>
+    </FieldFrame>
+  );
 }
 
 function FertiliserDetails({ form }: { form: RecordForm<FertiliserValues> }): ReactNode {
