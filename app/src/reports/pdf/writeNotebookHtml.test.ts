@@ -8,6 +8,7 @@ import {
   aPlot,
   aTreatment,
 } from '../../../../test/support/builders';
+import { aStage } from '../../../../test/support/recordBuilders';
 import { writeNotebookHtml } from './writeNotebookHtml';
 
 const synced = {
@@ -33,6 +34,13 @@ test('changing wheat to barley in 2027 leaves the notebook of 2026 as it was', (
   expect(htmlOf({ records, plots: [rotated] }, { campaign })).toBe(
     htmlOf({ records, plots: [wheat] }, { campaign }),
   );
+});
+
+test('stage 55 on olives prints the olive’s label, though it was saved with wheat’s', () => {
+  const plots = [aPlot({ planting: { crop: 'oil-olive' } })];
+  const records = [aStage({ stageCode: '55', stageLabel: 'Media espiga fuera' })];
+
+  expect(htmlOf({ plots, records })).toContain('Racimos formados');
 });
 
 test('every page of a long register has the holder, the table’s heads and its own number', () => {
