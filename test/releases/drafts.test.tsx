@@ -44,6 +44,24 @@ test('all 36 of the farmer’s drafts are offered back', async () => {
   expect({ ofNoFarm, ofLaVega: countOffered() }).toEqual({ ofNoFarm: 2, ofLaVega: 34 });
 });
 
+test('two drafts of one row both stay, and the second to be saved asks first', async () => {
+  const edit = routeOf('FarmForm');
+  const phone = await oldPhone({ keepsDraft: (route) => isDeepStrictEqual(route, edit) });
+  phone.databases.open(`notebook-${phone.user.id}.db`).$client.exec(`
+    INSERT INTO drafts
+    SELECT json_set(key, '$[1].details', json('true')), farm_id,
+           json_set(route, '$.params.details', json('true')), title,
+           json_set(form_values, '$.registryNo', '37-0003'), base_revision
+    FROM drafts`);
+  launch(phone);
+
+  for (const name of ['La Vega', 'Farm', 'Farm details', 'Save']) await tap(name);
+  await expectSaved(phone, 'farms', [{ registryNo: '37-0003' }]);
+  for (const name of ['Records', 'Continue', 'Save', 'Replace it']) await tap(name);
+
+  await expectSaved(phone, 'farms', [{ registryNo: '37-0002' }]);
+});
+
 describe('a draft is saved as it was typed:', () => {
   test('a treatment at its second product’s dose', async () => {
     const phone = await continueDrafts([routeOf('Treatment')], { taps: ['Next', 'Save'] });
