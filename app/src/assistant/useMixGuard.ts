@@ -11,7 +11,8 @@ export function useMixGuard(assistant: Assistant, submit: () => unknown): () => 
 
   return () => {
     const obstacle = obstacleTo(assistant, words);
-    if (obstacle === null) return submit();
+    // With a plot or the farm gone, the form's own refusal names the cause.
+    if (obstacle === null || assistant.draft.gone !== null) return submit();
     if ('block' in obstacle) return confirm(describeFinding(obstacle.block, words));
 
     assistant.move({ type: 'mend', step: obstacle.step });

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { StoredDraft } from '../database/queries/drafts';
 import { useWords } from '../i18n/useWords';
@@ -17,7 +17,7 @@ export function DraftNotice<Values extends object>({ draft }: Props<Values>): Re
   if (gone)
     return <Notice tone="error" title={gone.title} text={gone.text} actions={[gone.wayOut]} />;
   if (draft.origin !== 'fresh') return <RestoredNotice draft={draft} />;
-  return draft.earlier && <EarlierNotice earlier={draft.earlier} onLeave={draft.startAgain} />;
+  return draft.earlier && <EarlierNotice earlier={draft.earlier} draft={draft} />;
 }
 
 function RestoredNotice<Values extends object>({ draft }: Props<Values>): ReactNode {
@@ -33,19 +33,26 @@ function RestoredNotice<Values extends object>({ draft }: Props<Values>): ReactN
   );
 }
 
-function EarlierNotice({ earlier, onLeave }: { earlier: StoredDraft; onLeave(): void }): ReactNode {
+function EarlierNotice<Values extends object>({
+  draft,
+  earlier,
+}: Props<Values> & { earlier: StoredDraft }): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation();
+  const words = useOccasionWords(t('drafts.earlier'), earlier.values);
+  // Later steps leave it out, but it does not go at a keystroke and move the field from under the thumb.
+  const [wasTyped] = useState(draft.isTyped);
+  if (wasTyped) return null;
 
   function open(): void {
-    onLeave();
+    if (!draft.isTyped) draft.startAgain();
     navigation.dispatch(StackActions.replace(...routeToDraft(earlier)));
   }
 
   return (
     <Notice
       icon="pencil-outline"
-      {...useOccasionWords(t('drafts.earlier'), earlier.values)}
+      {...words}
       actions={[{ label: t('drafts.openEarlier'), onPress: open }]}
     />
   );

@@ -1,11 +1,12 @@
 import { restoreDraft, workIn } from './draftState';
 
-const baseValues = { m3: '400', areaHa: '2', notes: '' };
+const baseValues = { m3: '400', areaHa: '2', step: 'review' };
 
 function restore({ typed, savedSince, ...stored }) {
   return restoreDraft(
     { values: { ...baseValues, ...typed }, baseValues, baseRevision: 'first', ...stored },
     { values: { ...baseValues, ...savedSince }, revision: 'second' },
+    { position: ['step'] },
   );
 }
 
@@ -31,6 +32,12 @@ describe('a draft whose row has changed', () => {
     const once = restore({ typed: { m3: '500' }, savedSince });
 
     expect(restore({ ...once, savedSince }).baseRevision).toBe('first');
+  });
+
+  test('opens on the form’s first step', () => {
+    const { values } = restore({ typed: { m3: '500', step: 'dose' }, savedSince: { areaHa: '3' } });
+
+    expect(values.step).toBe('review');
   });
 
   test('does not clash with the same change', () => {

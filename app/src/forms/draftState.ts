@@ -1,3 +1,4 @@
+import { pick } from '@notebook/domain/values/pick';
 import isEqual from 'fast-deep-equal';
 
 import type { StoredDraft } from '../database/queries/drafts';
@@ -34,6 +35,7 @@ export function startDraft<Values extends object>(base: Base<Values>): DraftStat
 export function restoreDraft<Values extends object>(
   stored: Pick<StoredDraft, 'values' | 'baseValues' | 'baseRevision'>,
   now: Base<Values>,
+  { position = [] }: SlightValues<keyof Values & string> = {},
 ): DraftState<Values> {
   const { baseValues, baseRevision } = stored;
   // Over the form's own values, since a newer app may have fields that the draft lacks.
@@ -45,7 +47,8 @@ export function restoreDraft<Values extends object>(
   const before = { ...now.values, ...baseValues };
   const typed = changesFrom(before, whole.values);
   const savedSince = changesFrom(before, now.values);
-  const values = { ...now.values, ...typed };
+  // The step that the user was on may be of a product that the row no longer has.
+  const values = { ...now.values, ...typed, ...pick(now.values, position) };
   const clashes = Object.keys(changesFrom(now.values, values)).some((name) => name in savedSince);
 
   return { ...(clashes ? whole : startDraft(now)), values, origin: 'merged' };

@@ -30,7 +30,9 @@ export type Draft<Values> = Omit<DraftState<Values>, 'baseValues'> & {
   revision: string | null;
   /** What the form cannot be saved without, and is no longer there. */
   gone: 'farm' | 'row' | ChosenRows | null;
-  /** An unfinished entry of the same kind, until something is typed in this one. */
+  /** It holds more of the user's work than a new entry's first choices. */
+  isTyped: boolean;
+  /** An unfinished entry of the same kind, which this one did not take over. */
   earlier: StoredDraft | null;
   update(changes: Partial<Values>): void;
   startAgain(): void;
@@ -68,14 +70,13 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
     if (!restored) return fresh;
     const stored = options.upgrade?.(db, restored.values) ?? restored.values;
     const values = options.initialFor?.({ ...initial, ...stored }) ?? initial;
-    return restoreDraft({ ...restored, values: stored }, { values, revision });
+    return restoreDraft({ ...restored, values: stored }, { values, revision }, { position });
   });
   // One tap may update twice before the next render.
   const latest = useRef(state);
   const isFinished = useRef(false);
   const [isLeaving, setLeaving] = useState(false);
   const gone = useGone(options, state, revision);
-  const isTyped = workIn(state, { position, firstChoices }) === 'typed';
 
   function keep(next: DraftState<Values>): void {
     latest.current = next;
@@ -95,7 +96,8 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
     revision,
     // A form that has just deleted its own row is still in sight as it slides away.
     gone: isLeaving ? null : gone,
-    earlier: isTyped ? null : (earlier ?? null),
+    isTyped: workIn(state, { position, firstChoices }) === 'typed',
+    earlier: earlier ?? null,
     isFinished: () => isFinished.current,
     update(changes) {
       // A photo may finish compressing after Save, and must not bring the draft back.

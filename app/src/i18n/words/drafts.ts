@@ -1,7 +1,7 @@
 const en = {
   unfinished: 'Not saved yet: {{title}}',
-  restored: 'This is what you had not saved yet.',
-  merged: 'This is what you had not saved yet, with what has changed since.',
+  restored: 'What you had not saved yet',
+  merged: 'What you had not saved yet, with what has changed since',
   startAgain: 'Start again',
   earlier: 'You left another unfinished',
   openEarlier: 'Go on with that one',
@@ -23,10 +23,10 @@ const en = {
 
 const es: typeof en = {
   unfinished: 'Sin guardar: {{title}}',
-  restored: 'Esto es lo que tenías sin guardar.',
-  merged: 'Esto es lo que tenías sin guardar, con lo que ha cambiado después.',
+  restored: 'Lo que tenías sin guardar',
+  merged: 'Lo que tenías sin guardar, con lo que ha cambiado después',
   startAgain: 'Empezar de nuevo',
-  earlier: 'Tienes otro sin terminar',
+  earlier: 'Tienes otro borrador a medias',
   openEarlier: 'Seguir con ese',
   replaceTitle: 'Entretanto guardaste otra versión',
   replaceText: 'Lo que ves en este formulario la sustituirá.',
