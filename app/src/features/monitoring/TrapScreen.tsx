@@ -98,7 +98,7 @@ function CountRow({ reading }: { reading: Reading<TrapCount> }): ReactNode {
   const { count } = reading;
   const isLocked = useLockingCampaign('trap_counts', count) !== null;
   const isFuture = count.date > useToday();
-  const rate = catchesPerTrapAndDay([reading]);
+  const rate = isFuture ? null : catchesPerTrapAndDay([reading]);
   const catches = t('monitoring.catchCount', { count: count.count });
   const deletion = t('monitoring.deleteCount', { day: format.day(count.date) });
 

@@ -29,9 +29,10 @@ export function useCountQuestions(): (date: Day, counted: Counted[]) => Promise<
     });
     if (replacements.length === 0) return true;
 
+    const reason = t('monitoring.recountText', { day: format.dayAndMonth(date) });
     return confirm({
-      title: t('monitoring.recountTitle', { day: format.dayAndMonth(date) }),
-      text: [t('monitoring.recountText'), replacements.join('\n')].join('\n\n'),
+      title: t('monitoring.recountTitle'),
+      text: [reason, replacements.join('\n')].join('\n\n'),
       agreeLabel: t('monitoring.replace'),
     });
   };
