@@ -24,6 +24,7 @@ export const tour: Tour = async (app) => {
   }
 
   await openRecordForm(app, 'harvest');
+  await tap('La Umbría');
   await fill(t('recordFields.harvested'), '9.500');
   await shot('which-number');
   await tapEach(app, '9500 kg', t('common.save'));
