@@ -1,6 +1,7 @@
 import { readMarkerIdOf } from '@notebook/domain/messages/message';
 import type { RecommendationBody } from '@notebook/domain/recommendations/recommendation';
-import type { Signer } from '@notebook/domain/recommendations/signature';
+import { type Signer, sprayRateToSign } from '@notebook/domain/recommendations/signature';
+import { signatureOf } from '@notebook/domain/recommendations/signing';
 import { recordsOfType } from '@notebook/domain/records/record';
 import { addDays, type Day } from '@notebook/domain/values/day';
 
@@ -18,11 +19,13 @@ export function recommend(
   recipe: Recipe,
   advice: Advice,
 ): string {
+  const mix = mixOf(recipe, plots, advice.from);
   const body: RecommendationBody = {
-    ...mixOf(recipe, plots, advice.from),
+    ...mix,
     ...advice,
     plotIds: plots.map((plot) => plot.id),
     signer: advisorOn(advice.from),
+    signedSprayRate: sprayRateToSign(mix),
     state: 'open',
     declinedBecause: '',
   };
@@ -34,15 +37,9 @@ export function signTreatments(book: FarmBook, before: Day): void {
   const unsigned = recordsOfType(book.rowsOf('records'), 'treatment').filter(
     (treatment) => treatment.date < before && treatment.recommendationId === null,
   );
-  for (const { id, date, plotIds, lines } of unsigned) {
-    const signer = advisorOn(addDays(date, 1));
-    const doses = lines.map(({ regNo, productName, doseValue, doseUnit }) => ({
-      regNo,
-      productName,
-      doseValue,
-      doseUnit,
-    }));
-    const body = { treatmentId: id, signer, date, plotIds, lines: doses };
+  for (const treatment of unsigned) {
+    const signer = advisorOn(addDays(treatment.date, 1));
+    const body = signatureOf(treatment, signer);
     book.add('signatures', body, { author: demoAdvisor, day: signer.signedOn });
   }
 }

@@ -1,16 +1,21 @@
 import { listReleases, readRelease } from '../../server/src/features/catalogue/releaseFiles';
+import { aPlot } from '../support/builders';
 import { publishRelease } from '../support/catalogue';
 import { openFarm, rowsOn, signedInPhone } from '../support/phone/app';
-import { fill, tap } from '../support/phone/gestures';
+import { fill, pickDay, see, tap } from '../support/phone/gestures';
 import { startRecord } from '../support/phone/journeys';
 import { startTestServer } from '../support/testServer';
 import { newestReleaseFolder } from './officialData';
 
-test('a real product is downloaded, found and recorded through the screens', async () => {
+async function openFarmInJanuary(rows = {}) {
   const folder = newestReleaseFolder();
   const server = await startTestServer({ now: '2027-01-07T09:00:00Z' });
   await publishRelease(server, readRelease(folder, listReleases(folder).at(-1)));
-  const phone = await openFarm({}, await signedInPhone({ server }));
+  return openFarm(rows, await signedInPhone({ server }));
+}
+
+test('a real product is downloaded, found and recorded through the screens', async () => {
+  const phone = await openFarmInJanuary();
 
   await startRecord('Treatment');
   await fill('Name, number or substance', 'ES-00652');
@@ -24,5 +29,23 @@ test('a real product is downloaded, found and recorded through the screens', asy
     {
       lines: [{ regNo: 'ES-00652', totalProduct: '3', origin: { catalogueVersion: '2026-12-18' } }],
     },
+  ]);
+});
+
+test('KERB FLO, which expired on 31 December, is entered in January for a day in December', async () => {
+  const phone = await openFarmInJanuary({ plots: [aPlot({ planting: { crop: 'rapeseed' } })] });
+  await startRecord('Treatment');
+  await fill('Name, number or substance', '17845');
+  await see('Expired on 31 Dec 2026');
+
+  await pickDay('Date', '2026-12-10');
+  await tap(/^No. 17845/);
+  await tap(/^Monocotiledóneas anuales/);
+  await fill('Dose', '1.75');
+  await tap('Next');
+  await tap('Save');
+
+  expect(rowsOn(phone, 'records')).toMatchObject([
+    { date: '2026-12-10', lines: [{ productName: 'KERB FLO', totalProduct: '4.375' }] },
   ]);
 });

@@ -1,5 +1,5 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { bodyOf } from '@notebook/domain/values/saved';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
 import { linkAdvisor } from '../../server/src/database/queries/members';
 import { aCampaign, aFarm, aProductLine, saved } from './builders';
@@ -39,7 +39,7 @@ const signer = { name: 'Advisor', taxId: '', ropoNumber: '', signedOn: '2027-06-
 
 export function newSignature() {
   const signed = { treatmentId: 'treatment', date: '2027-06-01', plotIds: ['north'], lines: [] };
-  return creationOf('signatures', saved({ ...signed, signer }));
+  return creationOf('signatures', saved({ ...signed, signer, signedSprayRate: null }));
 }
 
 export function newRecommendation() {
@@ -53,6 +53,7 @@ export function newRecommendation() {
     until: '2027-06-20',
     reason: 'Aphids over the threshold',
     signer,
+    signedSprayRate: null,
     state: 'open',
     declinedBecause: '',
   });

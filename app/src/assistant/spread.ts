@@ -1,7 +1,9 @@
+import type { Occasion } from '@notebook/domain/records/envelope';
 import { type Mix, sprayRateOf } from '@notebook/domain/records/treatment';
 import { sprayVolumeOf } from '@notebook/domain/treatments/amounts';
 import type { Decimal } from '@notebook/domain/values/decimal';
 import Big from 'big.js';
+import isEqual from 'fast-deep-equal';
 
 import { amountIn, type NumberEntry } from '../ui/fields/numberEntry';
 
@@ -13,8 +15,11 @@ export type Spread = { areaHa: NumberEntry; spray: Spray };
 
 /** A draft holds only what was typed, and what to go by until then. */
 export type SpreadDraft = {
-  /** Null while the area is that of the plots on the day. */
-  typedArea: { ha: NumberEntry } | null;
+  /**
+   * Null while the area is that of the plots on the day. A part of some plots that is repeated says
+   * nothing about others, so it holds `onlyOn` those.
+   */
+  typedArea: { ha: NumberEntry; onlyOn?: string[] } | null;
   typedSpray: Spray | null;
   /** Of the mix that is being edited, repeated or applied. */
   earlierSpread: Pick<Mix, 'areaHa' | 'tankVolumeL'> | null;
@@ -22,8 +27,15 @@ export type SpreadDraft = {
   usualRates: Partial<Record<string, Decimal | null>>;
 };
 
-export function spreadOf(draft: SpreadDraft, wholeAreaHa: Decimal | null, crop: string): Spread {
-  const areaHa = draft.typedArea ? draft.typedArea.ha : wholeAreaHa;
+export function spreadOf(
+  draft: SpreadDraft & Occasion,
+  wholeAreaHa: Decimal | null,
+  crop: string,
+): Spread {
+  const { typedArea, plotIds } = draft;
+  const holds =
+    typedArea && isEqual([...(typedArea.onlyOn ?? plotIds)].sort(), [...plotIds].sort());
+  const areaHa = holds ? typedArea.ha : wholeAreaHa;
   return { areaHa, spray: draft.typedSpray ?? untypedSpray(draft, amountIn(areaHa), crop) };
 }
 

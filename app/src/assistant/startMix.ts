@@ -2,6 +2,8 @@ import { areaOn } from '@notebook/domain/farms/plot';
 import type { Occasion } from '@notebook/domain/records/envelope';
 import { type Mix, sprayRateOf, type Treatment } from '@notebook/domain/records/treatment';
 import type { Day } from '@notebook/domain/values/day';
+import type { Decimal } from '@notebook/domain/values/decimal';
+import Big from 'big.js';
 
 import { readCitedPlots } from '../database/queries/farms';
 import { readLatestRecords } from '../database/queries/records';
@@ -42,15 +44,31 @@ export function startMix(
   return plotIds.length > 0 ? { ...mix, trail: [stepAfterPlots(lines)] } : mix;
 }
 
-/** A saved mix on its review, to be edited, repeated or applied on `date`. */
-export function reopenMix(db: Database, mix: Mix & Occasion, date: Day): MixDraft {
-  const { plotIds, areaHa, tankVolumeL } = mix;
+/** A saved mix on its review, with every figure as it was. */
+export function editMix(db: Database, mix: Mix & Occasion): MixDraft {
+  return { ...onReview(mix), typedArea: typedAreaOf(mix.areaHa, readWholeArea(db, mix)) };
+}
+
+/** A treatment that is repeated, or a recommendation that is applied, on `date`. */
+export function repeatMix(db: Database, mix: Mix & Occasion, date: Day): MixDraft {
+  const isPart = new Big(mix.areaHa).lt(readWholeArea(db, mix));
+  return {
+    ...onReview(mix),
+    date,
+    typedArea: isPart ? { ha: mix.areaHa, onlyOn: mix.plotIds } : null,
+  };
+}
+
+function onReview({ date, plotIds, areaHa, tankVolumeL, lines }: Mix & Occasion): MixDraft {
   return {
     ...blankMix(date),
     trail: [{ name: 'review' }],
     plotIds,
-    typedArea: typedAreaOf(areaHa, areaOn(readCitedPlots(db, [mix]), mix.date)),
     earlierSpread: { areaHa, tankVolumeL },
-    lines: mix.lines.map(draftOfLine),
+    lines: lines.map(draftOfLine),
   };
+}
+
+function readWholeArea(db: Database, occasion: Occasion): Decimal {
+  return areaOn(readCitedPlots(db, [occasion]), occasion.date);
 }

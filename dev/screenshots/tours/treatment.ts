@@ -1,7 +1,7 @@
 import { writeDecimal } from '@notebook/domain/values/language';
 
 import { openDemoFarm, tapEach } from '../../browser/steps';
-import { visit, type Tour } from '../tour';
+import { type Tour, visit } from '../tour';
 
 export const tour: Tour = async (app) => {
   const { t, shot, tap, fill } = app;
@@ -18,7 +18,10 @@ export const tour: Tour = async (app) => {
   await shot('dose-blocked');
   await fill(t('treatments.dose'), writeDecimal('0.3', app.language));
   await shot('dose');
-  await app.scroll(640);
+  await fill(t('treatments.area'), writeDecimal('0.5', app.language));
+  await app.scroll(200);
+  await shot('part-of-plot');
+  await app.scroll(440);
   await shot('label');
   await tap(t('common.next'));
   await shot('review');
@@ -35,4 +38,8 @@ export const tour: Tour = async (app) => {
     t('common.next'),
   );
   await shot('outside');
+  await tap(t('common.close'));
+
+  await tapEach(app, 'El Llano', t('records.add'), t('terms.recordTypes.treatment'));
+  await shot('plots-skipped');
 };

@@ -6,7 +6,7 @@ import { dayShape } from '../values/day';
 import { refuse } from '../values/problems';
 import type { Saved } from '../values/saved';
 import { longTextShape } from '../values/text';
-import { signerShape } from './signature';
+import { signedSprayRateShape, signerShape } from './signature';
 
 const recommendationStates = ['open', 'applied', 'declined'] as const;
 
@@ -17,6 +17,7 @@ export const recommendationShape = mixShape
     until: dayShape,
     reason: longTextShape,
     signer: signerShape,
+    signedSprayRate: signedSprayRateShape,
     /** Only `declined` counts as stored. `stateOf` tells the other two apart. */
     state: type.enumerated(...recommendationStates),
     declinedBecause: longTextShape,

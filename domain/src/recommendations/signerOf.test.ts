@@ -42,3 +42,26 @@ test("any day of a recommendation's window counts as signed", () => {
 test('an advisor with no ROPO number cannot sign', () => {
   expect(signerFrom({ ...advisor, ropoNumber: '' }, '2027-06-01')).toBeNull();
 });
+
+describe('with a dose that is a share of the spray, signed at 800 l/ha,', () => {
+  const sprayed = (areaHa, tankVolumeL) => edited({ areaHa, tankVolumeL, line: { doseUnit: '%' } });
+  const signature = signatureOf(sprayed('3.65', '2920'), signer);
+  const signerBy = (made, treatment) =>
+    signerOf(treatment, { signatures: [made], recommendations: [] });
+
+  test('a smaller area at that rate stays signed', () => {
+    expect(signerBy(signature, sprayed('2', '1600'))).toBe(signer);
+  });
+
+  test('the same litres on a smaller area are unsigned', () => {
+    expect(signerBy(signature, sprayed('2', '2920'))).toBeNull();
+  });
+
+  test('a signature that names no rate holds at any', () => {
+    expect(signerBy({ ...signature, signedSprayRate: null }, sprayed('2', '2920'))).toBe(signer);
+  });
+});
+
+test('with a dose by the hectare, more water leaves a treatment signed', () => {
+  expect(signerOf(edited({ tankVolumeL: '900' }), signed)).toBe(signer);
+});

@@ -3,11 +3,14 @@ import isEqual from 'fast-deep-equal';
 import type { Treatment } from '../records/treatment';
 import { toDecimal } from '../values/decimal';
 import type { Recommendation } from './recommendation';
-import type { Signature, SignatureBody, Signer } from './signature';
+import { type Signature, type SignatureBody, type Signer, sprayRateToSign } from './signature';
 
-type Signable = Pick<Treatment, 'id' | 'date' | 'plotIds' | 'lines' | 'recommendationId'>;
+type Signable = Pick<
+  Treatment,
+  'id' | 'date' | 'plotIds' | 'areaHa' | 'tankVolumeL' | 'lines' | 'recommendationId'
+>;
 export type Advice = { signatures: Signature[]; recommendations: Recommendation[] };
-type SignedFacts = Pick<SignatureBody, 'plotIds' | 'lines'>;
+type SignedFacts = Pick<SignatureBody, 'plotIds' | 'lines' | 'signedSprayRate'>;
 
 /** A treatment is signed only while it matches a signature, or the recommendation that it cites. */
 export function signerOf(treatment: Signable, advice: Advice): Signer | null {
@@ -27,11 +30,13 @@ export function signerOf(treatment: Signable, advice: Advice): Signer | null {
   return (signature ?? recommendation)?.signer ?? null;
 }
 
-function haveSameFacts(one: SignedFacts, other: SignedFacts): boolean {
-  return isEqual(inFixedOrder(one), inFixedOrder(other));
+function haveSameFacts(signed: SignedFacts, treatment: Signable): boolean {
+  const rate = signed.signedSprayRate;
+  if (rate && rate !== sprayRateToSign(treatment)) return false;
+  return isEqual(inFixedOrder(signed), inFixedOrder(treatment));
 }
 
-function inFixedOrder({ plotIds, lines }: SignedFacts): string[][] {
+function inFixedOrder({ plotIds, lines }: SignedFacts | Signable): string[][] {
   const doses = lines.map((line) =>
     [line.regNo, line.productName, toDecimal(line.doseValue), line.doseUnit].join(' '),
   );

@@ -1,6 +1,6 @@
 import type { TreatmentBody } from '../records/treatment';
 import type { Day } from '../values/day';
-import type { SignatureBody, Signer } from './signature';
+import { type SignatureBody, type Signer, sprayRateToSign } from './signature';
 
 type Advisor = { displayName: string; taxId: string; ropoNumber: string };
 
@@ -21,5 +21,12 @@ export function signatureOf(
     doseValue,
     doseUnit,
   }));
-  return { treatmentId: id, signer, date, plotIds, lines };
+  return {
+    treatmentId: id,
+    signer,
+    date,
+    plotIds,
+    lines,
+    signedSprayRate: sprayRateToSign(treatment),
+  };
 }

@@ -178,6 +178,16 @@ test('treatments follow a corrected crop', () => {
   expect(farm.record('job').crop).toBe('soft-wheat');
 });
 
+test('a treatment that was not on rice after all loses its drained day and rice’s stage', () => {
+  const farm = farmWith({
+    plots: [aPlot({ planting: { crop: 'rice' } })],
+    records: [aTreatment({ id: 'job', crop: 'rice', stageCode: '21', drainedOn: '2027-05-30' })],
+  });
+  farm.correct({ crop: 'olive' });
+
+  expect(farm.record('job')).toMatchObject({ stageCode: null, drainedOn: null });
+});
+
 test('treatments follow a rotation entered late from its day on, and go back when it is removed', () => {
   const farm = farmWith({
     records: [

@@ -3,7 +3,7 @@ import {
   type RecommendationBody,
   recommendationShape,
 } from '@notebook/domain/recommendations/recommendation';
-import type { Signer } from '@notebook/domain/recommendations/signature';
+import { type Signer, sprayRateToSign } from '@notebook/domain/recommendations/signature';
 import { addDays, type Day, dayShape } from '@notebook/domain/values/day';
 import { refuse } from '@notebook/domain/values/problems';
 import { longTextShape } from '@notebook/domain/values/text';
@@ -63,6 +63,7 @@ export function recommendationOf(
     until,
     reason,
     signer,
+    signedSprayRate: mix && sprayRateToSign(mix),
     state: 'open',
     declinedBecause: '',
   });

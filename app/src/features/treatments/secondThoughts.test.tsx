@@ -3,6 +3,7 @@ import { aProduct } from '../../../../test/support/catalogue';
 import { rowsOn } from '../../../../test/support/phone/app';
 import { fill, goBack, pickDay, shownText, tap } from '../../../../test/support/phone/gestures';
 import { openFarmWithCatalogue, startRecord } from '../../../../test/support/phone/journeys';
+import { wordsIn } from '../../i18n/useWords';
 
 async function tapEach(...names) {
   for (const name of names) await tap(name);
@@ -79,4 +80,23 @@ test('a treatment that recorded no tank keeps its loads when the sprayer’s cap
   await tapEach('Records', /^Sample 25 EC · /);
 
   expect(shownText()).toMatch('2 full tanks');
+});
+
+test('a slip in the weather is asked about, and a wind that is corrected leaves no confirmation', async () => {
+  const confirmation = {
+    warning: 'strong-wind',
+    userId: 'farmer',
+    userName: 'Farmer',
+    confirmedAt: '2027-06-01T08:00:00.000Z',
+  };
+  const phone = await openFarmWithCatalogue({
+    records: [aTreatment({ windSpeed: '5', confirmations: [confirmation] })],
+  });
+  await tapEach(/^Sample 25 EC · /, 'Edit');
+
+  await fill('Wind', '2');
+  await fill('Temperature', '350');
+  await tapEach('Save', wordsIn.en.t('slips.agree'));
+
+  expect(rowsOn(phone, 'records')).toMatchObject([{ windSpeed: '2', confirmations: [] }]);
 });

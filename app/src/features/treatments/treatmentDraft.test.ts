@@ -1,4 +1,6 @@
-import { openTreatment } from '../../../../test/support/assistant';
+import { signerOf } from '@notebook/domain/recommendations/signerOf';
+
+import { catalogueOf, openRecommendation, openTreatment } from '../../../../test/support/assistant';
 import {
   aFarm,
   aMachine,
@@ -7,6 +9,7 @@ import {
   aTreatment,
   saved,
 } from '../../../../test/support/builders';
+import { aProduct } from '../../../../test/support/catalogue';
 import { localDataWith } from '../../../../test/support/localData';
 import { newRecommendation } from '../../../../test/support/serverFarm';
 import { outsideLine } from '../../assistant/lineChoices';
@@ -107,6 +110,16 @@ test('a typed area is kept when another plot is ticked and unticked', () => {
   expect(form.view.spread.areaHa).toBe('0.5');
 });
 
+test('a part of one plot is repeated on the whole of another', () => {
+  const form = openTreatment(farmWith({ records: [{ ...copper, areaHa: '0.5' }] }), {
+    repeatOf: 'job',
+  });
+
+  form.type({ plotIds: ['south'] });
+
+  expect(form.body().areaHa).toBe('2');
+});
+
 test('a new treatment has the last spray rate of its own crop', () => {
   const form = openTreatment(farmWith({ records: [copper] }), { plotIds: ['south'] });
   const onWheat = form.view.spread.spray.litres;
@@ -204,4 +217,30 @@ describe('a product outside the catalogue', () => {
 
     expect(form.body().lines[0]).not.toHaveProperty('authorisationCode');
   });
+});
+
+test('a recommendation by the share of spray stays signed on less land, but not at another rate', () => {
+  const phone = {
+    ...farmWith(),
+    catalogue: catalogueOf([aProduct({ measure: 'kg', use: { unit: '%' } })]),
+  };
+  const { signer } = newRecommendation().body;
+  const advising = openRecommendation(phone, 'farm');
+  advising.type({ plotIds: ['north'], typedSpray: { per: 'hectare', litres: '800' } });
+  advising.move({ type: 'next' });
+  advising.move({ type: 'choose-line', draft: advising.usesOf('ES-00000')[0] });
+  advising.typeInLine({ doseValue: '1' });
+  const recommendations = [saved({ ...advising.bodies(signer)[0], id: 'advice' })];
+  const form = openTreatment(farmWith({ recommendations }), {
+    recommendationId: 'advice',
+    adjusts: true,
+  });
+
+  function signerAfter(changes) {
+    form.type(changes);
+    return signerOf(form.body(), { signatures: [], recommendations });
+  }
+
+  expect(signerAfter({ typedArea: { ha: '2' } })).toEqual(signer);
+  expect(signerAfter({ typedSpray: { per: 'job', litres: '2920' } })).toBeNull();
 });

@@ -16,7 +16,7 @@ import { outsideLine } from '../../assistant/lineChoices';
 import type { MixDraft } from '../../assistant/mixDraft';
 import { editedBy } from '../../assistant/mixFacts';
 import type { MixView } from '../../assistant/mixView';
-import { readLastTreatments, reopenMix, startMix } from '../../assistant/startMix';
+import { editMix, readLastTreatments, repeatMix, startMix } from '../../assistant/startMix';
 import type { Step } from '../../assistant/steps';
 import { noPhotoEdits, type PhotoEdits } from '../../database/queries/photos';
 import { readRecord } from '../../database/queries/records';
@@ -50,11 +50,11 @@ export function startTreatment(
 
   if (edited) {
     const { crop, areaHa, tankVolumeL, tankCapacityL, ...typed } = bodyOf(edited);
-    return { ...blank, ...typed, ...reopenMix(db, edited, edited.date) };
+    return { ...blank, ...typed, ...editMix(db, edited) };
   }
   if (repeated) {
     const { applicatorId, machineId, justification } = repeated;
-    return { ...blank, ...reopenMix(db, repeated, today), applicatorId, machineId, justification };
+    return { ...blank, ...repeatMix(db, repeated, today), applicatorId, machineId, justification };
   }
 
   const lastTreatments = readLastTreatments(db, farmId);
@@ -62,7 +62,7 @@ export function startTreatment(
   const usual = { ...blank, applicatorId, machineId };
 
   if (followed) {
-    const mix = reopenMix(db, { ...followed, date: followed.from }, today);
+    const mix = repeatMix(db, { ...followed, date: followed.from }, today);
     const trail: Step[] = parameters.adjusts
       ? [...mix.trail, { name: 'dose', line: 0 }]
       : mix.trail;

@@ -31,7 +31,8 @@ const en = {
   cannotSign: 'To sign, your profile needs your NIF and ROPO number.',
   openProfile: 'Open my profile',
   adjusted: 'Adjusted, so not signed',
-  adjustedText: 'The date, plots, products or doses differ from what {{name}} recommended.',
+  adjustedText:
+    'The date, plots, products, doses or spray per hectare differ from what {{name}} recommended.',
   outside: {
     title: 'Treatment outside the catalogue',
     intro:
@@ -80,7 +81,7 @@ const es: typeof en = {
   openProfile: 'Abrir mi perfil',
   adjusted: 'Con cambios: queda sin firmar',
   adjustedText:
-    'La fecha, las parcelas, los productos o las dosis no son los que recomendó {{name}}.',
+    'La fecha, las parcelas, los productos, las dosis o el caldo por hectárea no son los que recomendó {{name}}.',
   outside: {
     title: 'Tratamiento fuera del catálogo',
     intro:
