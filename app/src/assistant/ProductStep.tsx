@@ -56,7 +56,7 @@ export function ProductStep({ assistant }: { assistant: Assistant }): ReactNode 
         )}
         ListHeaderComponent={
           <Column padded gap="medium">
-            <DraftNotice draft={assistant.draft} />
+            {text === '' && <DraftNotice draft={assistant.draft} />}
             <OpeningFields assistant={assistant} />
             <SearchField autoFocus label={t('assistant.search')} value={text} onChange={setText} />
             <CatalogueBanner brief={text !== ''} />
