@@ -36,6 +36,12 @@ test('barley sown in March and left as barley has another cycle by the next spri
   expect(inWords(cycleOn(plot, '2028-04-10'))).toBe('2028-02-15 to 2028-08-31');
 });
 
+test('maize dated from September’s ploughing is one cycle until its harvest', () => {
+  const plot = sown(plotOf('barley'), '2027-09-01', 'grain-maize');
+
+  expect(inWords(cycleOn(plot, '2028-10-20'))).toBe('2027-09-01 to 2028-12-31');
+});
+
 test('the start that the user gave the first crop counts as a sowing', () => {
   const plot = { ...plotOf('lettuce'), firstPlantedOn: '2026-11-20' };
 

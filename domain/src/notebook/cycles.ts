@@ -16,7 +16,7 @@ type Dated = Pick<RecordBody, 'type' | 'date'>;
 const monthsAnAnnualIsWhole = 11;
 
 /** A crop sown this shortly before its group's day is only early, and has the whole year that follows. */
-const monthsSownEarly = 3;
+const monthsSownEarly = 5;
 
 /** A plan is written ahead of the crop that it is for. */
 const monthsPlannedAhead = { ofSowing: 3, ofNewYear: 2 };

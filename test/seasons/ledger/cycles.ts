@@ -28,11 +28,11 @@ function cycleStarts(plot) {
   return startsByPlot.get(plot);
 }
 
-/** A yearly day in an annual's first three months is skipped, and a later one waits for the eleventh. */
+/** A yearly day in an annual's first five months is skipped, and a later one waits for the eleventh. */
 function sparingYoungAnnual(plot, day) {
   const sown = lastSowing(plot, day);
   if (sown === null || !cropRules[factOn(plot, 'crop', day)].isAnnual) return [day];
-  if (day <= monthsAfter(sown, 3)) return [];
+  if (day <= monthsAfter(sown, 5)) return [];
 
   const start = Math.max(day, monthsAfter(sown, 11));
   return lastSowing(plot, start) === sown ? [start] : [];
