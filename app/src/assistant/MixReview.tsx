@@ -82,7 +82,7 @@ function PlotsRow({ assistant }: { assistant: Assistant }): ReactNode {
   const subtitle = joinParts(
     crop,
     part === whole ? whole : t('assistant.partOfArea', { part, whole }),
-    mix?.tankVolumeL ? `${t('treatments.spray')} ${format.rounded(mix.tankVolumeL, 'l')}` : '',
+    mix?.tankVolumeL ? `${t('treatments.spray')}\u00a0${format.rounded(mix.tankVolumeL, 'l')}` : '',
   );
   return <Row title={namePlots(around.plots, words)} subtitle={subtitle} onPress={open} />;
 }

@@ -1,8 +1,14 @@
+import { screen } from '@testing-library/react-native';
+
 import { aMachine, aPlot, aTreatment, aUse } from '../../../../test/support/builders';
 import { aProduct } from '../../../../test/support/catalogue';
 import { rowsOn } from '../../../../test/support/phone/app';
 import { fill, goBack, pickDay, shownText, tap } from '../../../../test/support/phone/gestures';
-import { openFarmWithCatalogue, startRecord } from '../../../../test/support/phone/journeys';
+import {
+  openFarmWithCatalogue,
+  startRecord,
+  typeDose,
+} from '../../../../test/support/phone/journeys';
 import { wordsIn } from '../../i18n/useWords';
 
 async function tapEach(...names) {
@@ -99,4 +105,17 @@ test('a slip in the weather is asked about, and a wind that is corrected leaves 
   await tapEach('Save', wordsIn.en.t('slips.agree'));
 
   expect(rowsOn(phone, 'records')).toMatchObject([{ windSpeed: '2', confirmations: [] }]);
+});
+
+test('after a late treatment, the next one’s first step offers that day', async () => {
+  await openFarmWithCatalogue();
+  await typeDose('1.5');
+  await tap('Next');
+  await pickDay('Date', '2027-05-10');
+  await tap('Save');
+
+  await startRecord('Treatment');
+  await tap(wordsIn.en.t('records.useLateDay', { day: '10 May 2027' }));
+
+  expect(screen.getByLabelText('Date')).toHaveAccessibilityValue({ text: '10 May 2027' });
 });
