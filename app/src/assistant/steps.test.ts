@@ -185,11 +185,14 @@ function expectStepsToKnowTheirLines({ trail, lines }) {
   expect(lost).toEqual([]);
 }
 
-function expectToSaveOrBeBlocked(form) {
+function expectAWayToTheEnd(form) {
   const isDone = () => form.view.step.name === 'review' && !form.obstacle()?.step;
   for (let taken = 0; taken < 40 && !isDone(); taken += 1) advance(form);
   expect(isDone()).toBe(true);
-  if (form.obstacle()?.block) return;
+}
+
+function expectToSaveOrSayWhy(form) {
+  if (form.obstacle() !== null) return;
 
   const doses = form.view.values.lines.map(({ productName, pest, doseValue }) => ({
     productName,
@@ -226,8 +229,10 @@ test.each([
 
       expectOnlyShownLineChanged(before, form.values);
       expectStepsToKnowTheirLines(form.values);
+      expectToSaveOrSayWhy(form);
     }
-    expectToSaveOrBeBlocked(form);
+    expectAWayToTheEnd(form);
+    expectToSaveOrSayWhy(form);
   });
   fc.assert(holds, { seed: 1, numRuns: 30 });
 });
