@@ -40,13 +40,16 @@ export function restoreDraft<Values extends object>(
   const { baseValues, baseRevision } = stored;
   // Over the form's own values, since a newer app may have fields that the draft lacks.
   const whole = { values: { ...now.values, ...stored.values }, baseValues, baseRevision };
-  const hasChanged = now.revision !== null && now.revision !== baseRevision;
-  if (!hasChanged || baseValues === null || baseRevision === null)
+  if (now.revision === null || baseValues === null || baseRevision === null)
     return { ...whole, origin: 'restored' };
 
   const before = { ...now.values, ...baseValues };
   const typed = changesFrom(before, whole.values);
   const savedSince = changesFrom(before, now.values);
+  // A plot's corrected area changes what the form shows of a record that is itself untouched.
+  if (now.revision === baseRevision && Object.keys(savedSince).length === 0)
+    return { ...whole, origin: 'restored' };
+
   // The step that the user was on may be of a product that the row no longer has.
   const values = { ...now.values, ...typed, ...pick(now.values, position) };
   const clashes = Object.keys(changesFrom(now.values, values)).some((name) => name in savedSince);

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { aCampaign, anIrrigation, aTreatment, saved } from '../../../test/support/builders';
+import { aCampaign, anIrrigation, aPlot, aTreatment, saved } from '../../../test/support/builders';
 import { openFarm, rowsOn, seed } from '../../../test/support/phone/app';
 import { fill, goBack, pickDay, see, shownText, tap } from '../../../test/support/phone/gestures';
 import {
@@ -94,6 +94,31 @@ describe('an unfinished edit', () => {
     await expectSent(phone, { m3: '900' });
   });
 
+  test('keeps its record’s area although the plot has grown since', async () => {
+    const phone = await continueEditAfter({ plots: [aPlot({ planting: { areaHa: '7.5' } })] });
+
+    await expectSent(phone, { m3: '900' });
+    expect(rowsOn(phone, 'records')).toMatchObject([{ areaHa: '2.5' }]);
+  });
+
+  test('starts again from a change that came while it was open', async () => {
+    const { farmer, advisor } = await linkedPhones({ records: [irrigation] });
+    await launchOnFarm(advisor);
+    await leaveEdit();
+    await tap('Edit');
+    seed(farmer, { records: [{ ...irrigation, notes: 'At night' }] });
+    await syncUnseen(farmer);
+    await act(async () => advisor.network.goOnline());
+    await expectSent(advisor, { notes: 'At night' });
+
+    await tap('Start again');
+    await fill('Water', '800');
+    await tap('Save');
+
+    await expectSent(advisor, { m3: '800' });
+    expect(rowsOn(advisor, 'records')).toMatchObject([{ notes: 'At night' }]);
+  });
+
   test('says that its campaign has been closed', async () => {
     await continueEditAfter({ campaigns: [aCampaign({ status: 'closed' })] });
 
@@ -162,19 +187,41 @@ test('following the plot form’s hint about a rotation keeps the wheat, and lea
   ]);
 });
 
-test('adjusting a recommendation and applying it are one draft', async () => {
-  const { farmer, advisor } = await linkedPhones();
-  seed(advisor, { recommendations: [saved(newRecommendation().body)] });
-  await syncUnseen(advisor);
-  await launchOnFarm(farmer);
-  await tapEach('Recommended by Advisor', 'Adjust');
-  await fill('Dose', '1.2');
-  await tapEach('Next', 'Close');
+describe('an unfinished adjustment of a recommendation', () => {
+  async function leaveAdjustment() {
+    const { farmer, advisor } = await linkedPhones();
+    seed(advisor, { recommendations: [saved(newRecommendation().body)] });
+    await syncUnseen(advisor);
+    await launchOnFarm(farmer);
+    await tapEach('Recommended by Advisor', 'Adjust');
+    await fill('Dose', '1.2');
+    await tapEach('Next', 'Close');
+    return { farmer, advisor };
+  }
 
-  await tapEach('Recommended by Advisor', 'I have applied it', 'Save');
+  test('is the draft that applying it opens', async () => {
+    const { farmer } = await leaveAdjustment();
 
-  expect(rowsOn(farmer, 'records')).toMatchObject([{ lines: [{ doseValue: '1.2' }] }]);
-  expect(await draftsOffered(farmer)).toBe(0);
+    await tapEach('Recommended by Advisor', 'I have applied it', 'Save');
+
+    expect(rowsOn(farmer, 'records')).toMatchObject([{ lines: [{ doseValue: '1.2' }] }]);
+    expect(await draftsOffered(farmer)).toBe(0);
+  });
+
+  test('starts again from the treatment that another phone has since made of it', async () => {
+    const { farmer, advisor } = await leaveAdjustment();
+    screen.unmount();
+    const [{ id }] = rowsOn(advisor, 'recommendations');
+    const applied = { recommendationId: id, date: '2027-05-10', notes: 'At dawn' };
+    seed(advisor, { records: [aTreatment({ id: `${id}-applied`, ...applied })] });
+    await syncUnseen(advisor);
+    await syncUnseen(farmer);
+
+    await launchOnFarm(farmer);
+    await tapEach('Continue', 'Start again', 'Save');
+
+    expect(rowsOn(farmer, 'records')).toMatchObject([applied]);
+  });
 });
 
 describe('a treatment that is about to be saved', () => {

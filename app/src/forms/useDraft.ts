@@ -16,6 +16,7 @@ export type DraftOptions<Values> = SlightValues<keyof NoInfer<Values> & string> 
   title: string;
   farmId: string | null;
   subject: DraftSubject;
+  /** From the row as it now stands, since "Start again" saves these over its present revision. */
   initial: Values;
   /** In place of `initial` under a restored draft, whose own values say what part of the row it edits. */
   initialFor?(restored: NoInfer<Values>): NoInfer<Values>;

@@ -3,7 +3,6 @@ import type { RecordType } from '@notebook/domain/records/record';
 import { slipsInRecord } from '@notebook/domain/slips/slipsInRecord';
 import type { Day } from '@notebook/domain/values/day';
 import type { Decimal } from '@notebook/domain/values/decimal';
-import { useState } from 'react';
 
 import { useLocalData } from '../../database/localData';
 import { readCitedPlots } from '../../database/queries/farms';
@@ -58,15 +57,13 @@ export function useRecordForm<Type extends RecordType, Own extends object>(
   const confirmWarnings = useWarnings();
   const saveRecord = useSaveRecord();
 
-  const [initial] = useState(() =>
-    startValues(model, readOpening(db, model.type, parameters, today)),
-  );
+  const opening = useLiveQuery(readOpening<Type>, model.type, parameters, today);
   const draft = useDraft({
     title: words.t(`terms.recordTypes.${recordType}`),
     farmId,
     subject: { table: 'records', id: recordId, part: recordType },
     firstChoices: ['date', 'plotIds'],
-    initial,
+    initial: startValues(model, opening),
   });
   const plots = useLiveQuery(readCitedPlots, [{ plotIds: draft.values.plotIds }]);
   const wholeAreaHa = areaOn(plots, draft.values.date);

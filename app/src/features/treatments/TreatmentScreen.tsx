@@ -16,17 +16,19 @@ import { ApplicationStep } from './ApplicationStep';
 import { startTreatment, tankOf, type TreatmentParameters } from './treatmentDraft';
 
 export function TreatmentScreen({ route }: ScreenPropsOf<'Treatment'>): ReactNode {
-  const parameters = route.params;
-  const { farmId, recordId, repeatOf } = parameters;
+  const { farmId, recordId, repeatOf } = route.params;
   const { t } = useWords();
-  const saved = useLiveQuery(readRecord<'treatment'>, 'treatment', recordId);
+  const subject = useLiveQuery(readSubject, route.params);
+  const saved = useLiveQuery(readRecord<'treatment'>, 'treatment', subject.id);
+  // Once another phone has applied the recommendation, this form edits that treatment.
+  const parameters = { ...route.params, recordId: recordId ?? saved?.id };
   const initial = useLiveQuery(startTreatment, parameters, useToday());
 
   const newTitle = t(repeatOf ? 'treatments.repeat' : 'treatments.new');
   const draft = useDraft({
     title: recordId ? t('treatments.edit') : newTitle,
     farmId,
-    subject: useLiveQuery(readSubject, parameters),
+    subject,
     ...mixDraftOptions,
     initial,
   });
