@@ -59,6 +59,7 @@ export function ProductStep({ assistant }: { assistant: Assistant }): ReactNode 
             {text === '' && <DraftNotice draft={assistant.draft} />}
             <OpeningFields assistant={assistant} />
             <SearchField autoFocus label={t('assistant.search')} value={text} onChange={setText} />
+            {text === '' && <ChosenProductButton assistant={assistant} />}
             <CatalogueBanner brief={text !== ''} />
             {growing.organic && (
               <Notice tone="good" icon="leaf" text={t('assistant.organicOnly')} />
@@ -87,6 +88,23 @@ export function ProductStep({ assistant }: { assistant: Assistant }): ReactNode 
         }
       />
     </StepScreen>
+  );
+}
+
+/** After going back. Choosing the product again would clear all that was typed for it. */
+function ChosenProductButton({ assistant }: { assistant: Assistant }): ReactNode {
+  const { t } = useWords();
+  const { step, values, move } = assistant;
+  if (step.name !== 'product') return null;
+
+  const product = values.lines[step.line]?.productName;
+  if (!product) return null;
+
+  return (
+    <Button
+      label={t('assistant.goOnWith', { product })}
+      onPress={() => move({ type: 'open-line', line: step.line })}
+    />
   );
 }
 

@@ -15,6 +15,18 @@ async function tapEach(...names) {
   for (const name of names) await tap(name);
 }
 
+test('going back as far as the search does not cost what was typed for the product', async () => {
+  const phone = await openFarmWithCatalogue();
+  await startRecord('Treatment');
+  await tap('Sample 25 EC');
+  await fill('Dose', '1.5');
+
+  await goBack();
+  await tapEach('Go on with Sample 25 EC', 'Next', 'Save');
+
+  expect(rowsOn(phone, 'records')[0].lines).toMatchObject([{ doseValue: '1.5' }]);
+});
+
 test('going back past a second product corrects the first', async () => {
   const phone = await openFarmWithCatalogue({
     products: [
