@@ -5,10 +5,10 @@ import { farmer } from './server';
  * One database for all the histories, which compiles each statement once. Its ids count up, so that
  * a seed always plays alike.
  */
-export function openPhoneData() {
-  let idCount = 0;
+export function openPhoneData(user = farmer) {
+  let idCount = user === farmer ? 0 : 1e9;
   const randomId = () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`;
-  const local = openLocalData({ databases: createMemoryDatabases(), randomId }, farmer.id);
+  const local = openLocalData({ databases: createMemoryDatabases(), randomId }, user.id);
 
   const client = local.db.$client;
   const compile = client.prepare.bind(client);

@@ -3,10 +3,8 @@ import fc from 'fast-check';
 import { addUp } from './ledger/plots';
 import { openPhoneData, thenUndone } from './phoneData';
 import { anyHistory, play, stepKinds } from './play';
+import { runsOf } from './runs';
 import { openServer } from './server';
-
-const numRuns = Number(process.env.SEASON_RUNS ?? 15);
-const seed = Number(process.env.SEASON_SEED ?? 1);
 
 test('a farm keeps its promises through three years of entering, correcting and closing', () => {
   const local = openPhoneData();
@@ -21,7 +19,7 @@ test('a farm keeps its promises through three years of entering, correcting and 
       fc.property(anyHistory, (history) =>
         thenUndone(local, () => play(history, { local, server, count })),
       ),
-      { numRuns, seed, includeErrorInReport: true },
+      runsOf(15),
     );
   } finally {
     local.db.$client.close();

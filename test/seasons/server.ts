@@ -11,16 +11,18 @@ import { pushChanges } from '../../server/src/features/sync/pushChanges';
 import { readLogPage } from '../../server/src/features/sync/readLogPage';
 
 export const farmer = { id: 'farmer', email: 'farmer@example.com', role: 'farmer', language: 'es' };
+export const advisor = { ...farmer, id: 'advisor', email: 'advisor@example.com', role: 'advisor' };
 
 /** The real server's rules and log, with no HTTP in between. Each history is another farm on it. */
 export function openServer() {
   const folder = mkdtempSync(join(tmpdir(), 'seasons-'));
   const db = openDatabase(folder);
   db.$client.pragma('synchronous = OFF');
-  db.insert(users).values(farmer).run();
+  db.insert(users).values([farmer, advisor]).run();
   const cursors = new Map();
 
   return {
+    db,
     /** The server must take whatever the phone let its user save. */
     sync({ local, farmId }) {
       const cursor = cursors.get(farmId) ?? null;

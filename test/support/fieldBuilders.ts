@@ -1,4 +1,4 @@
-import { saved } from './builders';
+import { aProductLine, saved } from './builders';
 
 export function anIncident(fields = {}) {
   return saved({
@@ -36,6 +36,24 @@ export function aMessage(fields = {}) {
     text: 'Mildew risk',
     isAlert: false,
     sentAt: '2027-06-14T08:00:00.000Z',
+    ...fields,
+  });
+}
+
+export function aRecommendation(fields = {}) {
+  return saved({
+    crop: 'soft-wheat',
+    areaHa: '2.5',
+    tankVolumeL: '500',
+    lines: [aProductLine()],
+    plotIds: ['north'],
+    from: '2027-06-15',
+    until: '2027-06-20',
+    reason: 'Aphids over the threshold',
+    signer: { name: 'Advisor', taxId: '', ropoNumber: '', signedOn: '2027-06-15' },
+    signedSprayRate: null,
+    state: 'open',
+    declinedBecause: '',
     ...fields,
   });
 }

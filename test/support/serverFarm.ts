@@ -2,7 +2,8 @@ import { bodyOf } from '@notebook/domain/values/saved';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
 import { linkAdvisor } from '../../server/src/database/queries/members';
-import { aCampaign, aFarm, aProductLine, saved } from './builders';
+import { aCampaign, aFarm, saved } from './builders';
+import { aRecommendation } from './fieldBuilders';
 import { startTestServer } from './testServer';
 
 // For tests that speak the sync protocol to the server directly, with no phone.
@@ -35,29 +36,14 @@ export function newMessage(fields = {}) {
   return creationOf('messages', saved({ ...usual, ...fields }));
 }
 
-const signer = { name: 'Advisor', taxId: '', ropoNumber: '', signedOn: '2027-06-15' };
-
 export function newSignature() {
+  const { signer } = aRecommendation();
   const signed = { treatmentId: 'treatment', date: '2027-06-01', plotIds: ['north'], lines: [] };
   return creationOf('signatures', saved({ ...signed, signer, signedSprayRate: null }));
 }
 
 export function newRecommendation() {
-  const recommendation = saved({
-    crop: 'soft-wheat',
-    areaHa: '2.5',
-    tankVolumeL: '500',
-    lines: [aProductLine()],
-    plotIds: ['north'],
-    from: '2027-06-15',
-    until: '2027-06-20',
-    reason: 'Aphids over the threshold',
-    signer,
-    signedSprayRate: null,
-    state: 'open',
-    declinedBecause: '',
-  });
-  return creationOf('recommendations', recommendation);
+  return creationOf('recommendations', aRecommendation());
 }
 
 /** A photo row, with bytes that start as a JPEG does. */
