@@ -12,6 +12,17 @@ import { rowsOn } from './states/rows';
 import { shownStates } from './states/shown';
 import { openTwoPhones } from './states/twoPhones';
 
+const runs = runsOf(12);
+jest.setTimeout(60_000 + 1000 * runs.numRuns);
+
+/** Too rare for the usual number of runs to draw. */
+const thresholdRaisedAfterClosing = {
+  moves: [
+    { kind: 'closeOrReopenLastYear', pick: 0 },
+    { kind: 'correctThreshold', by: 'advisor', pick: 0, threshold: 200 },
+  ],
+};
+
 /** The phones work apart for a while, and then both sync. */
 const anySpell = fc.record({
   moves: fc.array(anyMove, { maxLength: 10, size: 'max' }),
@@ -87,7 +98,7 @@ test('every state is what the live rows imply, on two phones that sync in either
         .asyncProperty(fc.noBias(fc.array(anySpell, { minLength: 1, maxLength: 4 })), play)
         .beforeEach(() => runOnAll('BEGIN'))
         .afterEach(() => runOnAll('ROLLBACK')),
-      runsOf(12),
+      { ...runs, examples: [[[thresholdRaisedAfterClosing]]] },
     );
   } finally {
     for (const { db } of phones) db.$client.close();
