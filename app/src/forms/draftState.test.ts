@@ -40,6 +40,20 @@ describe('a draft whose row has changed', () => {
     expect(values.step).toBe('review');
   });
 
+  test('does not turn a building’s code into that of produce', () => {
+    const before = { target: 'building', targetCode: null, amountTreated: '900' };
+    const values = { ...before, targetCode: 2 };
+    const produce = { target: 'produce', targetCode: null, amountTreated: '40' };
+
+    const restored = restoreDraft(
+      { values, baseValues: before, baseRevision: 'first' },
+      { values: produce, revision: 'second' },
+      { together: [['target', 'targetCode', 'amountTreated']] },
+    );
+
+    expect(restored).toMatchObject({ values, baseRevision: 'first' });
+  });
+
   test('does not clash with the same change', () => {
     const same = { m3: '500' };
 

@@ -23,6 +23,11 @@ export type SlightValues<Name extends string = string> = {
   firstChoices?: readonly Name[];
 };
 
+export type LinkedValues<Name extends string> = {
+  /** Sets that a merge takes as one value, since each gives the others their meaning: a dose and its unit. */
+  together?: readonly (readonly Name[])[];
+};
+
 export function startDraft<Values extends object>(base: Base<Values>): DraftState<Values> {
   const { values, revision } = base;
   return { values, baseValues: values, baseRevision: revision, origin: 'fresh' };
@@ -35,7 +40,10 @@ export function startDraft<Values extends object>(base: Base<Values>): DraftStat
 export function restoreDraft<Values extends object>(
   stored: Pick<StoredDraft, 'values' | 'baseValues' | 'baseRevision'>,
   now: Base<Values>,
-  { position = [] }: SlightValues<keyof Values & string> = {},
+  {
+    position = [],
+    together = [],
+  }: SlightValues<keyof Values & string> & LinkedValues<keyof Values & string> = {},
 ): DraftState<Values> {
   const { baseValues, baseRevision } = stored;
   // Over the form's own values, since a newer app may have fields that the draft lacks.
@@ -45,13 +53,21 @@ export function restoreDraft<Values extends object>(
 
   const before = { ...now.values, ...baseValues };
   const typed = changesFrom(before, whole.values);
+  const linked = together
+    .filter((names) => names.some((name) => name in typed))
+    .flatMap((names) => [...names]);
   const savedSince = changesFrom(before, now.values);
   // A plot's corrected area changes what the form shows of a record that is itself untouched.
   if (now.revision === baseRevision && Object.keys(savedSince).length === 0)
     return { ...whole, origin: 'restored' };
 
   // The step that the user was on may be of a product that the row no longer has.
-  const values = { ...now.values, ...typed, ...pick(now.values, position) };
+  const values = {
+    ...now.values,
+    ...typed,
+    ...pick(whole.values, linked),
+    ...pick(now.values, position),
+  };
   const clashes = Object.keys(changesFrom(now.values, values)).some((name) => name in savedSince);
 
   return { ...(clashes ? whole : startDraft(now)), values, origin: 'merged' };

@@ -8,21 +8,29 @@ import { useLiveQuery, useRow } from '../database/useLiveQuery';
 import type { Database } from '../services/databases';
 import { useToday } from '../services/useToday';
 import { type ChosenRows, readGoneRows, rowsChosenIn } from './chosenRows';
-import { type DraftState, restoreDraft, type SlightValues, startDraft, workIn } from './draftState';
+import {
+  type DraftState,
+  type LinkedValues,
+  restoreDraft,
+  type SlightValues,
+  startDraft,
+  workIn,
+} from './draftState';
 import { useDraftStore } from './useDraftStore';
 
-export type DraftOptions<Values> = SlightValues<keyof NoInfer<Values> & string> & {
-  /** Names the draft where it is offered back. */
-  title: string;
-  farmId: string | null;
-  subject: DraftSubject;
-  /** From the row as it now stands, since "Start again" saves these over its present revision. */
-  initial: Values;
-  /** In place of `initial` under a restored draft, whose own values say what part of the row it edits. */
-  initialFor?(restored: NoInfer<Values>): NoInfer<Values>;
-  /** Turns the values that an earlier release stored into today's. */
-  upgrade?(db: Database, stored: object): object;
-};
+export type DraftOptions<Values> = SlightValues<keyof NoInfer<Values> & string> &
+  LinkedValues<keyof NoInfer<Values> & string> & {
+    /** Names the draft where it is offered back. */
+    title: string;
+    farmId: string | null;
+    subject: DraftSubject;
+    /** From the row as it now stands, since "Start again" saves these over its present revision. */
+    initial: Values;
+    /** In place of `initial` under a restored draft, whose own values say what part of the row it edits. */
+    initialFor?(restored: NoInfer<Values>): NoInfer<Values>;
+    /** Turns the values that an earlier release stored into today's. */
+    upgrade?(db: Database, stored: object): object;
+  };
 
 export type Draft<Values> = Omit<DraftState<Values>, 'baseValues'> & {
   title: string;
@@ -71,7 +79,7 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
     if (!restored) return fresh;
     const stored = options.upgrade?.(db, restored.values) ?? restored.values;
     const values = options.initialFor?.({ ...initial, ...stored }) ?? initial;
-    return restoreDraft({ ...restored, values: stored }, { values, revision }, { position });
+    return restoreDraft({ ...restored, values: stored }, { values, revision }, options);
   });
   // One tap may update twice before the next render.
   const latest = useRef(state);

@@ -63,6 +63,7 @@ export function useRecordForm<Type extends RecordType, Own extends object>(
     farmId,
     subject: { table: 'records', id: recordId, part: recordType },
     firstChoices: ['date', 'plotIds'],
+    together: model.together,
     initial: startValues(model, opening),
   });
   const plots = useLiveQuery(readCitedPlots, [{ plotIds: draft.values.plotIds }]);

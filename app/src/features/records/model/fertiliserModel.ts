@@ -38,6 +38,7 @@ export const noFertiliser: FertiliserChoice = {
 export const fertiliserModel: RecordModel<'fertiliser', FertiliserValues> = {
   type: 'fertiliser',
   notRepeated: { deliveryNote: '' },
+  together: [['dose', ...(Object.keys(noFertiliser) as (keyof FertiliserChoice)[])]],
   blank: (last) => ({
     ...noFertiliser,
     dose: null,

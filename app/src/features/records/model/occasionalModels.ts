@@ -13,6 +13,10 @@ export const nonChemicalModel: RecordModel<
 > = {
   type: 'non-chemical',
   notRepeated: { efficacy: null },
+  together: [
+    ['intensity', 'intensityUnit'],
+    ['pest', 'pestCode'],
+  ],
   blank: (last) => ({
     measure: null,
     pest: '',
@@ -33,6 +37,7 @@ export const treatedSeedModel: RecordModel<
 > = {
   type: 'treated-seed',
   notRepeated: { efficacy: null },
+  together: [['totalProduct', 'totalMeasure']],
   blank: () => ({
     areaHa: null,
     seedKg: null,
@@ -55,6 +60,11 @@ export const storeTreatmentModel: RecordModel<
 > = {
   type: 'store-treatment',
   notRepeated: { efficacy: null },
+  together: [
+    ['target', 'targetCode', 'amountTreated'],
+    ['totalProduct', 'totalMeasure'],
+    ['pest', 'pestCode'],
+  ],
   blank: (last) => ({
     target: 'produce',
     description: '',

@@ -26,6 +26,8 @@ export type RecordModel<Type extends RecordType, Own> = {
   blank(last: RecordOf<Type> | undefined, farm: Farm | null): Own;
   /** What "Repeat" must not copy. */
   notRepeated?: Partial<Own>;
+  /** The values that a draft's merge must not part. */
+  together?: (keyof Own & string)[][];
   /** What must change along with some changes, so that no value takes on another meaning. */
   follow?(values: Own, changes: Partial<Own>): Partial<Own>;
   /** What is saved in place of the values held: what is derived, and a blank for each hidden field. */
