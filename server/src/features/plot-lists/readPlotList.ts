@@ -2,22 +2,25 @@ import { mostPlotsPerList, type PlotList } from '@notebook/domain/api/plotLists'
 import { foldText } from '@notebook/domain/values/text';
 
 import { ApiError } from '../../http/errors';
-import { findColumns, type Columns, type Heading } from './findColumns';
+import { type Columns, findColumns, type Heading } from './findColumns';
 import { areaReaderFor } from './readAreas';
 import { readCrop } from './readCells';
 import { readPlotRow, RowProblem } from './readPlotRow';
-import type { Cell, Sheet } from './readSheets';
+import { type Cell, readSheets } from './readSheets';
 import type { PlotListWords } from './wording';
 
 /** Reads the sheet that looks most like a list of plots. */
-export function readPlotList(sheets: Sheet[], words: PlotListWords): PlotList {
+export async function readPlotList(bytes: Buffer, words: PlotListWords): Promise<PlotList> {
+  const sheets = await readSheets(bytes);
+  if (sheets === null) return problemOfFile(words.unreadable);
+
   const [best, ...others] = sheets
     .flatMap((sheet) => {
       const columns = findColumns(sheet.rows);
       return columns ? { ...sheet, columns } : [];
     })
     .sort((one, other) => other.columns.places.size - one.columns.places.size);
-  if (best === undefined) return { plots: [], problems: [{ row: 0, message: words.noHeadings }] };
+  if (best === undefined) return problemOfFile(words.noHeadings);
 
   const list = readRows(best.rows, best.columns, words);
   const twins = others.filter(({ columns }) => columns.places.size === best.columns.places.size);
@@ -28,6 +31,10 @@ export function readPlotList(sheets: Sheet[], words: PlotListWords): PlotList {
       ...list.problems,
     ],
   };
+}
+
+export function problemOfFile(message: string): PlotList {
+  return { plots: [], problems: [{ row: 0, message }] };
 }
 
 function tidy(cell: Cell | undefined): string {
@@ -41,7 +48,7 @@ function readRows(allRows: Cell[][], columns: Columns, words: PlotListWords): Pl
   const rows = [...allRows.entries()]
     .slice(columns.start)
     .filter(([, cells]) => isPlotRow(cells, columns));
-  if (rows.length === 0) return { plots: [], problems: [{ row: 0, message: words.noRows }] };
+  if (rows.length === 0) return problemOfFile(words.noRows);
   if (rows.length > mostPlotsPerList)
     throw new ApiError('too-large', `A list may have ${mostPlotsPerList} plots at most.`);
 

@@ -137,7 +137,14 @@ test.each([
 
 test.each([
   ['5,001 plots', `Name;Area;Crop\n${'A;1;wheat\n'.repeat(5001)}`],
+  ['over 50,000 rows', `Name;Area;Crop${'\n'.repeat(50_000)}A;1;wheat`],
   ['over 5 MB', 'x'.repeat(5_000_001)],
 ])('a list of %s is refused', async (_, file) => {
   expect((await post(file)).status).toBe(413);
+});
+
+test('reads a list that a spreadsheet padded with a million empty rows', async () => {
+  const file = `Name;Area;Crop\r\nCañada;2,5;barley\r\n${';;\r\n'.repeat(1_000_000)}`;
+
+  expect(await read(file)).toMatchObject({ plots: [ravine], problems: [] });
 });

@@ -2,9 +2,13 @@ import { mostBytesPerPlotList, type PlotList } from '@notebook/domain/api/plotLi
 import type { FastifyInstance } from 'fastify';
 
 import { takeBodiesAsBytes } from '../../http/takeBodiesAsBytes';
+import { readInChildProcess } from './readInChildProcess';
 import { readPlotList } from './readPlotList';
-import { readSheets } from './readSheets';
+import { isWorkbook } from './readSheets';
 import { plotListWording } from './wording';
+
+/** Some hundreds of plots. A longer text would hold up other requests. */
+const mostBytesReadInPlace = 16_000;
 
 export function plotListRoutes(server: FastifyInstance): void {
   takeBodiesAsBytes(server);
@@ -12,12 +16,12 @@ export function plotListRoutes(server: FastifyInstance): void {
   server.post<{ Body: Buffer | undefined }>(
     '/plot-lists',
     { bodyLimit: mostBytesPerPlotList },
-    async (request): Promise<PlotList> => {
-      const words = plotListWording[request.user.language];
-      const sheets = await readSheets(request.body ?? Buffer.alloc(0));
-      return sheets
-        ? readPlotList(sheets, words)
-        : { plots: [], problems: [{ row: 0, message: words.unreadable }] };
+    ({ body = Buffer.alloc(0), user }): Promise<PlotList> => {
+      // Even a small workbook can unpack to gigabytes.
+      const isQuickToRead = body.length <= mostBytesReadInPlace && !isWorkbook(body);
+      return isQuickToRead
+        ? readPlotList(body, plotListWording[user.language])
+        : readInChildProcess(body, user.language);
     },
   );
 }
