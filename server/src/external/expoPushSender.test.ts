@@ -50,6 +50,7 @@ test('finds a failed ticket inside an HTTP 200', async () => {
 test.each([
   [429, 'failed'],
   [503, 'failed'],
+  [401, 'misconfigured'],
   [400, 'refused'],
 ])('HTTP %s counts as %s', async (status, outcome) => {
   const { sender } = await senderAgainst(() => ({ status }));

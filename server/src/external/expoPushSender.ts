@@ -63,8 +63,11 @@ async function sendChunk(expo: Expo, chunk: ExpoPushMessage[]): Promise<PushTick
 function failureOfRequest(statusCode: number | undefined): PushFailure {
   if (statusCode === undefined) return { outcome: 'failed', reason: 'No reply' };
 
+  const reason = `HTTP ${statusCode}`;
+  if (statusCode === 401 || statusCode === 403) return { outcome: 'misconfigured', reason };
+
   const isFinal = statusCode >= 400 && statusCode < 500 && statusCode !== 429;
-  return { outcome: isFinal ? 'refused' : 'failed', reason: `HTTP ${statusCode}` };
+  return { outcome: isFinal ? 'refused' : 'failed', reason };
 }
 
 function toTicket(ticket: ExpoPushTicket): PushTicket {
@@ -75,5 +78,6 @@ function toTicket(ticket: ExpoPushTicket): PushTicket {
 function toFailure({ details }: ExpoPushErrorReceipt): PushFailure {
   const reason = details?.error ?? 'unknown';
   if (reason === 'DeviceNotRegistered') return { outcome: 'unregistered', reason };
+  if (reason === 'InvalidCredentials') return { outcome: 'misconfigured', reason };
   return { outcome: reason === 'MessageRateExceeded' ? 'failed' : 'refused', reason };
 }

@@ -2,8 +2,11 @@ import type { PushData } from '@notebook/domain/api/alerts';
 
 export type PushMessage = { to: string; title: string; body: string; data: PushData };
 
-/** `unregistered` means that the phone no longer has the app. Only `failed` is worth a retry. */
-export type PushFailure = { outcome: 'unregistered' | 'refused' | 'failed'; reason: string };
+/** As for mail, and `unregistered` means that the phone no longer has the app. */
+export type PushFailure = {
+  outcome: 'unregistered' | 'refused' | 'failed' | 'misconfigured';
+  reason: string;
+};
 export type PushTicket = { outcome: 'accepted'; receiptId: string } | PushFailure;
 export type PushReceipt = { outcome: 'delivered' } | PushFailure;
 

@@ -1,13 +1,18 @@
 import { type } from 'arktype';
 import { createTransport } from 'nodemailer';
 
-import type { Mailer, MailResult } from './mailer';
+import type { Mailer, MailFailure } from './mailer';
 
 const loopbackHosts = ['localhost', '127.0.0.1', '[::1]'];
 /** Someone who signs in is waiting for the answer. */
 const timeoutMs = 15_000;
 
-const smtpErrorShape = type({ 'code?': 'string', 'responseCode?': 'number' });
+const smtpErrorShape = type({ 'code?': 'string', 'command?': 'string', 'responseCode?': 'number' });
+type SmtpError = typeof smtpErrorShape.infer;
+
+/** Every step before these is the same for all mail. */
+const commandsOfOneMail = ['RCPT TO', 'DATA'];
+const signInRequired = 530;
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport({
@@ -36,9 +41,15 @@ export function needsTls(smtpUrl: string): boolean {
 }
 
 /** The reason gets logged, so it leaves out the host's own words, which may quote the mail. */
-function toFailure(error: unknown): MailResult {
-  const { code = 'unknown', responseCode } = smtpErrorShape.allows(error) ? error : {};
-  if (responseCode === undefined) return { outcome: 'failed', reason: code };
+function toFailure(thrown: unknown): MailFailure {
+  const error = smtpErrorShape.allows(thrown) ? thrown : {};
+  const reason = [error.code ?? 'unknown', error.responseCode].filter(Boolean).join(' ');
+  return { outcome: outcomeOf(error), reason };
+}
 
-  return { outcome: responseCode >= 500 ? 'refused' : 'failed', reason: `${code} ${responseCode}` };
+function outcomeOf({ command = '', responseCode = 0 }: SmtpError): MailFailure['outcome'] {
+  if (responseCode < 500) return 'failed';
+
+  const isAboutThisMail = commandsOfOneMail.includes(command) && responseCode !== signInRequired;
+  return isAboutThisMail ? 'refused' : 'misconfigured';
 }

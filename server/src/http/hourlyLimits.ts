@@ -1,5 +1,5 @@
 import { subHours } from 'date-fns/subHours';
-import { and, count, eq, gt, lte } from 'drizzle-orm';
+import { and, count, desc, eq, gt, lte } from 'drizzle-orm';
 
 import { attempts } from '../database/tables/attempts';
 import type { RateLimits } from '../rateLimits';
@@ -44,6 +44,19 @@ export function countAttempt(
   subject: string,
 ): void {
   db.insert(attempts).values({ limitName, subject, madeAt: clock.now() }).run();
+}
+
+/** For an attempt that failed through the server's own fault. */
+export function forgiveLastAttempt(
+  { db }: Services,
+  limitName: HourlyLimit,
+  subject: string,
+): void {
+  db.delete(attempts)
+    .where(and(eq(attempts.limitName, limitName), eq(attempts.subject, subject)))
+    .orderBy(desc(attempts.madeAt))
+    .limit(1)
+    .run();
 }
 
 export function forgetLapsedAttempts({ db, clock }: Services): void {

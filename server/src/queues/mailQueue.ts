@@ -1,11 +1,11 @@
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/openDatabase';
 import { queuedMail } from '../database/tables/queues';
 import type { Services } from '../services';
 import type { JobContext } from './job';
-import { nextRetry } from './retries';
+import { nextRetry, postponement } from './retries';
 
 type QueuedMail = typeof queuedMail.$inferSelect;
 type NewMail = Omit<typeof queuedMail.$inferInsert, 'dueAt'>;
@@ -33,17 +33,40 @@ export async function sendDueMail(services: Services, context: JobContext): Prom
   while (!context.stopping.aborted) {
     const due = nextDueMail(services.db).all({ now: services.clock.now().getTime() });
     if (due.length === 0) return;
+
+    postpone(
+      services,
+      inArray(
+        queuedMail.id,
+        due.map(({ id }) => id),
+      ),
+    );
     await Promise.all(due.map((queued) => send(services, context, queued)));
   }
 }
 
-async function send({ db, clock, mailer }: Services, { log }: JobContext, queued: QueuedMail) {
+function postpone({ db, clock }: Services, which: SQL): void {
+  db.update(queuedMail)
+    .set(postponement(clock.now()))
+    .where(and(eq(queuedMail.state, 'waiting'), which))
+    .run();
+}
+
+async function send(services: Services, { log }: JobContext, queued: QueuedMail) {
+  const { db, clock, mailer } = services;
   const update = (edits: Partial<QueuedMail>) =>
     db.update(queuedMail).set(edits).where(eq(queuedMail.id, queued.id)).run();
 
   const result = await mailer.send(queued.mail);
   if (result.outcome === 'sent') {
     update({ state: 'sent' });
+    return;
+  }
+
+  if (result.outcome === 'misconfigured') {
+    log.error({ reason: result.reason }, 'Mail is waiting. Check SMTP_URL and MAIL_FROM.');
+    // The rest would fail alike, and many wrong passwords get an account locked.
+    postpone(services, lte(queuedMail.dueAt, clock.now()));
     return;
   }
 

@@ -1,5 +1,5 @@
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
-import { and, eq, lte, notExists, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, notExists, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/openDatabase';
 import { queuedPushes } from '../database/tables/queues';
@@ -8,7 +8,7 @@ import type { PushMessage, PushTicket } from '../external/pushSender';
 import type { Services } from '../services';
 import type { JobContext } from './job';
 import { awaitReceipt, giveUpOnPush } from './pushReceipts';
-import { nextRetry } from './retries';
+import { nextRetry, postponement } from './retries';
 
 type QueuedPush = typeof queuedPushes.$inferSelect;
 
@@ -64,6 +64,12 @@ export async function sendDuePushes(services: Services, context: JobContext): Pr
     const due = statements(db).nextDue.all({ now: clock.now().getTime() });
     if (due.length === 0) return;
 
+    const isBeingSent = inArray(
+      queuedPushes.id,
+      due.map(({ id }) => id),
+    );
+    db.update(queuedPushes).set(postponement(clock.now())).where(isBeingSent).run();
+
     const tickets = await pushSender.send(due.map((push) => push.message));
     db.transaction(() => {
       for (const [index, push] of due.entries()) {
@@ -77,6 +83,12 @@ export async function sendDuePushes(services: Services, context: JobContext): Pr
 function settle(services: Services, context: JobContext, push: QueuedPush, ticket: PushTicket) {
   const { db, clock } = services;
   const isThisPush = eq(queuedPushes.id, push.id);
+
+  if (ticket.outcome === 'misconfigured') {
+    const advice = "A push is waiting. Check EXPO_ACCESS_TOKEN and the project's push credentials.";
+    context.log.error({ reason: ticket.reason }, advice);
+    return;
+  }
 
   const retry = ticket.outcome === 'failed' ? nextRetry(push, clock.now()) : null;
   if (retry !== null) {

@@ -8,7 +8,7 @@ import type { FastifyInstance } from 'fastify';
 import { findOrCreateUser } from '../../database/queries/users';
 import { clientOf } from '../../http/clientOf';
 import { ApiError } from '../../http/errors';
-import { countAttempt, requireUnderLimit } from '../../http/hourlyLimits';
+import { countAttempt, forgiveLastAttempt, requireUnderLimit } from '../../http/hourlyLimits';
 import { parse } from '../../http/parse';
 import { done, publicRoute } from '../../http/route';
 import type { Services } from '../../services';
@@ -21,15 +21,20 @@ export function authRoutes(server: FastifyInstance, services: Services): void {
 
   server.post('/auth/request-code', publicRoute, async (request) => {
     const { email, language } = parse(codeRequestShape, request.body);
-    requireUnderLimit(services, 'codesPerClientPerHour', clientOf(request));
+    const client = clientOf(request);
+    requireUnderLimit(services, 'codesPerClientPerHour', client);
     requireUnderLimit(services, 'codesPerAddressPerHour', email);
-    countAttempt(services, 'codesPerClientPerHour', clientOf(request));
+    countAttempt(services, 'codesPerClientPerHour', client);
     countAttempt(services, 'codesPerAddressPerHour', email);
 
     const code = createSignInCode(services, email, language);
     const result = await mailer.send(codeMail(email, language, code));
     if (result.outcome === 'sent') return done;
 
+    if (result.outcome !== 'refused') {
+      forgiveLastAttempt(services, 'codesPerClientPerHour', client);
+      forgiveLastAttempt(services, 'codesPerAddressPerHour', email);
+    }
     request.log.warn({ reason: result.reason }, 'A sign-in code could not be mailed');
     throw new ApiError('mail-failed');
   });
