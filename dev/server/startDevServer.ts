@@ -4,6 +4,7 @@ import { dayOf } from '@notebook/domain/values/day';
 
 import { createServer } from '../../server/src/createServer';
 import { openDatabase } from '../../server/src/database/openDatabase';
+import { lockDataDir } from '../../server/src/disk/lockDataDir';
 import type { Mail } from '../../server/src/external/mailer';
 import type { PushMessage } from '../../server/src/external/pushSender';
 import { buildInChildProcess } from '../../server/src/features/catalogue/buildInChildProcess';
@@ -36,12 +37,14 @@ export const devSettings: Settings = {
 /** The real server, with an inbox page in place of mail and push, and demo data. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const { port, host, dataDir, printsCodes = true } = options;
+  const lock = lockDataDir(dataDir);
   const db = openDatabase(dataDir);
   const clock = { now: () => new Date() };
   const mailer = createMailRecorder(printsCodes ? printSignInCode : undefined);
   const pushSender = createPushRecorder();
   const catalogue = createCatalogue({
     folders: [releaseFolderOf(dataDir), installSampleCatalogue(dataDir, dayOf(clock.now()))],
+    clock,
     build: buildInChildProcess,
     onBroken: (error) => console.error(String(error)),
   });
@@ -75,6 +78,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       catalogue.close();
       await server.close();
       db.$client.close();
+      lock.release();
     },
   };
 }

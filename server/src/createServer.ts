@@ -8,6 +8,7 @@ import { forgetExpiredSignInCodes } from './features/auth/signInCodes';
 import { forgetExpiredSignIns } from './features/auth/signIns';
 import { catalogueHistoryRoutes } from './features/catalogue-history/routes';
 import { catalogueRoutes } from './features/catalogue/routes';
+import { warnOfOldCatalogue } from './features/catalogue/warnOfOldCatalogue';
 import { purgeDeletedFarms } from './features/farms/deletion';
 import { farmRoutes } from './features/farms/routes';
 import { healthRoutes } from './features/health/routes';
@@ -16,10 +17,11 @@ import { photoRoutes } from './features/photos/routes';
 import { plotListRoutes } from './features/plot-lists/routes';
 import { supportRoutes } from './features/support/routes';
 import { syncRoutes } from './features/sync/routes';
+import { removeAbandonedFiles } from './features/tidying/removeAbandonedFiles';
 import { tutorialRoutes } from './features/tutorials/routes';
 import { createHttpServer } from './http/createHttpServer';
 import { forgetLapsedAttempts } from './http/hourlyLimits';
-import type { Job } from './queues/job';
+import { daily, type Job } from './queues/job';
 import { startJobs } from './queues/startJobs';
 import type { Services } from './services';
 
@@ -48,9 +50,11 @@ const tidyingJobs: Job[] = [
   forgetExpiredSignIns,
 ];
 
+const dailyJobs: Job[] = [removeAbandonedFiles, warnOfOldCatalogue];
+
 export async function createServer(services: Services): Promise<FastifyInstance> {
   const server = await createHttpServer(services.settings);
-  startJobs(server, services, tidyingJobs);
+  startJobs(server, services, [...tidyingJobs, ...dailyJobs.map(daily)]);
 
   // Before the body is read, so that a stranger's upload costs nothing.
   server.addHook('preParsing', (request, reply) => authenticate(services, request, reply));

@@ -1,10 +1,14 @@
 import { once } from 'node:events';
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 
 import { anIrrigation } from '../../test/support/builders';
-import { serveForReal, spawnServer } from '../../test/support/realServer';
+import { environmentOf, serveForReal, spawnServer } from '../../test/support/realServer';
 import { creationOf, startServerWithFarm } from '../../test/support/serverFarm';
 import { startTestServer } from '../../test/support/testServer';
+import { databaseFileName } from './database/openDatabase';
+import { restore } from './features/backup/restore';
 
 test('names every setting that is missing', async () => {
   const child = spawnServer({ PORT: '4000' });
@@ -53,4 +57,28 @@ test('killed in the middle of writes, it loses nothing that it had confirmed', a
   const { entries } = await owner.pull();
   expect(confirmed.length).toBeGreaterThanOrEqual(200);
   expect(entries.map(({ revision }) => revision)).toEqual(expect.arrayContaining(confirmed));
+});
+
+test('a second server on the same folder is refused, and the first carries on', async () => {
+  const server = await startTestServer();
+  const { url } = await serveForReal(server);
+
+  const second = spawnServer(environmentOf(server));
+  const [firstWords] = await Promise.race([
+    once(second.stderr, 'data'),
+    once(second.stdout, 'data'),
+  ]);
+
+  expect(String(firstWords)).toMatch(/is in use/);
+  expect((await fetch(`${url}/health`)).status).toBe(200);
+});
+
+test('beside a running server a backup works, and a restore does not', async () => {
+  const server = await startTestServer();
+  await serveForReal(server);
+
+  const backup = await server.backUp();
+  rmSync(join(server.dataDir, databaseFileName));
+
+  await expect(restore(backup, server.dataDir, new Date())).rejects.toThrow('is in use');
 });

@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { runCommand } from './commands/runCommand';
 import { createServer } from './createServer';
 import { openDatabase } from './database/openDatabase';
+import { lockDataDir } from './disk/lockDataDir';
 import { createExpoPushSender } from './external/expoPushSender';
 import { createSmtpMailer } from './external/smtpMailer';
 import { buildInChildProcess } from './features/catalogue/buildInChildProcess';
@@ -16,14 +17,16 @@ const millisecondsToFinishRequests = 10_000;
 
 function createServices(environment: Environment): Services {
   const dataDir = environment.DATA_DIR;
+  const clock = { now: () => new Date() };
 
   return {
     db: openDatabase(dataDir),
-    clock: { now: () => new Date() },
+    clock,
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
     pushSender: createExpoPushSender({ accessToken: environment.EXPO_ACCESS_TOKEN }),
     catalogue: createCatalogue({
       folders: [releaseFolderOf(dataDir)],
+      clock,
       build: buildInChildProcess,
       onBroken: (error) => console.error(String(error)),
     }),
@@ -51,14 +54,14 @@ async function shutDown(server: FastifyInstance, { catalogue, db }: Services): P
     () => server.server.closeAllConnections(),
     millisecondsToFinishRequests,
   );
+  // First, or a job or a request that waits for a build would hold up the stop.
+  catalogue.close();
   await server.close();
   clearTimeout(cutOff);
-  catalogue.close();
   db.$client.close();
 }
 
-async function serve(): Promise<void> {
-  const environment = readEnvironment(process.env);
+async function serve(environment: Environment): Promise<void> {
   const services = createServices(environment);
   const server = await createServer(services);
   const stopped = stopSignal();
@@ -71,4 +74,8 @@ async function serve(): Promise<void> {
   }
 }
 
-runCommand(serve);
+runCommand(() => {
+  const environment = readEnvironment(process.env);
+  const lock = lockDataDir(environment.DATA_DIR);
+  return serve(environment).finally(lock.release);
+});

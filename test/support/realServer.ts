@@ -14,17 +14,22 @@ export function spawnServer(settings) {
   return child;
 }
 
-/** Stops a test server, and starts the real one on its data. */
-export async function serveForReal({ close, dataDir, settings }) {
-  await close();
-  const child = spawnServer({
+/** The settings that the real server needs, to run on a test server's data. */
+export function environmentOf({ dataDir, settings }) {
+  return {
     DATA_DIR: dataDir,
     PORT: '0',
     SMTP_URL: 'smtp://127.0.0.1',
     MAIL_FROM: 'notebook@example.com',
     SUPPORT_EMAIL: 'support@example.com',
     SESSION_SECRET: settings.sessionSecret,
-  });
+  };
+}
+
+/** Stops a test server, and starts the real one on its data. */
+export async function serveForReal(server) {
+  await server.close();
+  const child = spawnServer(environmentOf(server));
 
   const [firstLine] = await once(createInterface(child.stdout), 'line');
   return { child, url: /http:\/\/[\d.:]+/.exec(firstLine)[0] };

@@ -1,10 +1,10 @@
+import type { Profile } from '@notebook/domain/api/account';
+import type { Duration } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
-import type { Profile } from '@notebook/domain/api/account';
-import type { Duration } from 'date-fns';
-import { milliseconds } from 'date-fns/milliseconds';
 
 import { createMailRecorder, createPushRecorder } from '../../dev/server/recorders';
 import { createServer } from '../../server/src/createServer';
@@ -39,7 +39,7 @@ export function temporaryFolder() {
   return folder;
 }
 
-function createTestClock(start: string) {
+export function createTestClock(start: string) {
   let time = new Date(start).getTime();
   return {
     now: () => new Date(time),
@@ -96,13 +96,15 @@ export async function startTestServer({
   dataDir = temporaryFolder(),
   ...settings
 } = {}) {
+  const clock = createTestClock(now);
   const services = {
     db: openDatabase(dataDir),
-    clock: createTestClock(now),
+    clock,
     mailer: createMailRecorder(),
     pushSender: createPushRecorder(),
     catalogue: createCatalogue({
       folders: [releaseFolderOf(dataDir)],
+      clock,
       build: buildDownload,
       onBroken: (error) => console.error(error),
     }),

@@ -1,7 +1,7 @@
+import { isDay } from '@notebook/domain/values/day';
 import { readFile } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { isDay } from '@notebook/domain/values/day';
 
 import { downloadRegister, ministryExportUrl } from '../external/downloadRegister';
 import { createHistoryReader } from '../features/catalogue-history/history';
@@ -27,7 +27,13 @@ async function importCatalogue(): Promise<void> {
   }
 
   const folder = releaseFolderOf(resolve(process.env.DATA_DIR || '.dev-data'));
-  const options = { folder, version, siexFolder: values.siex, onProgress: showProgress };
+  const options = {
+    folder,
+    version,
+    siexFolder: values.siex,
+    onProgress: showProgress,
+    onBroken: showBroken,
+  };
   const { release, report } = importRegister(register.products, options);
 
   const uses = release.products.flatMap((product) => product.uses);
@@ -43,6 +49,10 @@ async function importCatalogue(): Promise<void> {
 function fetchRegister(file: string | undefined): Promise<Uint8Array> {
   console.log(file === undefined ? `Downloading ${ministryExportUrl}` : `Reading ${file}`);
   return file === undefined ? downloadRegister(ministryExportUrl) : readFile(file);
+}
+
+function showBroken(error: unknown): void {
+  console.error(`Passing over a release. ${String(error)}`);
 }
 
 function showProgress(done: number, total: number): void {

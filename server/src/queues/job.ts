@@ -1,3 +1,4 @@
+import { type Day, dayOf } from '@notebook/domain/values/day';
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { Services } from '../services';
@@ -36,5 +37,18 @@ export function createRunner(
       lastRun = lastRun.then(run);
     }
     return lastRun;
+  };
+}
+
+/** The job runs when the server starts, and then once a day. */
+export function daily(job: Job): Job {
+  let lastDay: Day | null = null;
+
+  return function dailyJob(services, context) {
+    const today = dayOf(services.clock.now());
+    if (today === lastDay) return;
+
+    lastDay = today;
+    return job(services, context);
   };
 }

@@ -24,5 +24,12 @@ export async function authenticate(
   request.user = user;
   request.signInId = signInId;
   reply.header('cache-control', 'no-store');
-  if (isDueForRenewal) reply.header(renewedTokenHeader, await renewSignIn(services, signInId));
+  if (!isDueForRenewal) return;
+
+  try {
+    reply.header(renewedTokenHeader, await renewSignIn(services, signInId));
+  } catch (error) {
+    // The token is still good, so a full disk need not stop a read. The next request tries again.
+    request.log.warn({ err: error }, 'A sign-in could not be renewed');
+  }
 }

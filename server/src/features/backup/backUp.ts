@@ -1,10 +1,10 @@
 import Sqlite from 'better-sqlite3';
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, rename } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { databaseFileName } from '../../database/openDatabase';
-import { partialFileSuffix } from '../photos/photoFiles';
+import { partialFileSuffix } from '../../disk/partialFiles';
 import { copyFiles } from './copyFiles';
 
 /** Not the live database's name, so that a backup cannot be served without being restored. */
@@ -22,9 +22,14 @@ export async function backUp(dataDir: string, folder: string): Promise<void> {
   // Rows go first, so that every photo stored by then is among the files. The snapshot gets its
   // name last, so that a backup that was cut short is never taken for a whole one.
   const snapshotPath = join(folder, snapshotFileName);
-  takeSnapshot(databasePath, snapshotPath + partialFileSuffix);
-  await copyFiles(dataDir, folder);
-  await rename(snapshotPath + partialFileSuffix, snapshotPath);
+  const partialPath = snapshotPath + partialFileSuffix;
+  try {
+    takeSnapshot(databasePath, partialPath);
+    await copyFiles(dataDir, folder);
+    await rename(partialPath, snapshotPath);
+  } finally {
+    await rm(partialPath, { force: true });
+  }
 }
 
 function takeSnapshot(databasePath: string, snapshotPath: string): void {

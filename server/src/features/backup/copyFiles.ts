@@ -1,9 +1,9 @@
 import { constants, existsSync } from 'node:fs';
 import { cp } from 'node:fs/promises';
 
+import { partialFileSuffix } from '../../disk/partialFiles';
 import { releaseFolderOf } from '../catalogue/releaseFiles';
 import { farmsFolderOf } from '../photos/farmFolders';
-import { partialFileSuffix } from '../photos/photoFiles';
 
 /** Copies photos and catalogue releases. A backup is laid out just as the data folder is. */
 export async function copyFiles(from: string, to: string): Promise<void> {

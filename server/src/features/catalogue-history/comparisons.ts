@@ -1,9 +1,10 @@
 import { compareReleases, type ReleaseChanges } from '@notebook/domain/catalogue/changes';
 import type { Day } from '@notebook/domain/values/day';
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, renameSync, writeFileSync } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 
+import { writeWholeFile } from '../../disk/partialFiles';
 import { listReleases, readRelease, releaseStamp } from '../catalogue/releaseFiles';
 
 /** A release and the one before it. */
@@ -19,12 +20,16 @@ export function listPairs(folder: string): ReleasePair[] {
     .reverse();
 }
 
+export function comparisonFolderOf(releaseFolder: string): string {
+  return `${releaseFolder}-changes`;
+}
+
 /** Its name follows both files, so a release that is imported again is compared again. */
 export function comparisonPath({ folder, previous, version }: ReleasePair): string {
   const stamp = createHash('sha256')
     .update(releaseStamp(folder, previous) + releaseStamp(folder, version))
     .digest('hex');
-  return join(`${folder}-changes`, `${version}-${stamp.slice(0, 12)}.json`);
+  return join(comparisonFolderOf(folder), `${version}-${stamp.slice(0, 12)}.json`);
 }
 
 /** Takes seconds on the real register, so the server has another process do it. */
@@ -32,11 +37,7 @@ export function writeMissingComparisons(folder: string, onBroken: (error: unknow
   for (const pair of listPairs(folder).filter(
     (candidate) => !existsSync(comparisonPath(candidate)),
   )) {
-    const path = comparisonPath(pair);
-    const unfinished = `${path}.${process.pid}.part`;
-    mkdirSync(dirname(path), { recursive: true });
-    writeFileSync(unfinished, JSON.stringify(compare(pair, onBroken)));
-    renameSync(unfinished, path);
+    writeWholeFile(comparisonPath(pair), JSON.stringify(compare(pair, onBroken)));
   }
 }
 

@@ -1,7 +1,7 @@
 import { rmSync, writeFileSync } from 'node:fs';
 
 import { aRelease } from '../../../../test/support/catalogue';
-import { temporaryFolder } from '../../../../test/support/testServer';
+import { createTestClock, temporaryFolder } from '../../../../test/support/testServer';
 import { buildDownload } from './buildDownload';
 import { buildInChildProcess } from './buildInChildProcess';
 import { createCatalogue } from './catalogue';
@@ -12,13 +12,14 @@ function setUp(...versions) {
   const sampleFolder = temporaryFolder();
   const build = jest.fn(buildDownload);
   const onBroken = jest.fn();
-  const catalogue = createCatalogue({ folders: [folder, sampleFolder], build, onBroken });
+  const clock = createTestClock('2027-06-15T08:00:00Z');
+  const catalogue = createCatalogue({ folders: [folder, sampleFolder], clock, build, onBroken });
   const dropIn = (version) => writeRelease(folder, aRelease({ version }));
   const dropInBroken = (version) => writeFileSync(releasePath(folder, version), '{"version":');
   const served = async () => (await catalogue.latest())?.version;
 
   versions.forEach(dropIn);
-  return { folder, sampleFolder, build, onBroken, catalogue, dropIn, dropInBroken, served };
+  return { clock, folder, sampleFolder, build, onBroken, catalogue, dropIn, dropInBroken, served };
 }
 
 test('serves a newer file as soon as it is dropped in', async () => {
@@ -54,6 +55,16 @@ test('passes over a broken newer file, and reports it once', async () => {
 
   expect([await served(), await served()]).toEqual(['2027-05-21', '2027-05-21']);
   expect(onBroken).toHaveBeenCalledTimes(1);
+});
+
+test('a build that was killed is tried again', async () => {
+  const { build, clock, served } = setUp('2027-05-21', '2027-05-28');
+  build.mockRejectedValueOnce(new Error('Killed'));
+  expect(await served()).toBe('2027-05-21');
+
+  clock.advance({ minutes: 5 });
+
+  expect(await served()).toBe('2027-05-28');
 });
 
 test('keeps the release that it serves when its file is overwritten with a broken one', async () => {

@@ -1,6 +1,7 @@
 import type { Day } from '@notebook/domain/values/day';
+import { addMinutes } from 'date-fns/addMinutes';
 
-import type { Catalogue, CatalogueDownload } from '../../services';
+import type { Catalogue, CatalogueDownload, Clock } from '../../services';
 import { listReleases, releaseStamp } from './releaseFiles';
 
 export type DownloadBuilder = (
@@ -12,14 +13,18 @@ export type DownloadBuilder = (
 type CatalogueOptions = {
   /** The first that holds any release is served. */
   folders: [string, ...string[]];
+  clock: Clock;
   build: DownloadBuilder;
   onBroken(error: unknown): void;
 };
 
+/** A build can fail with nothing wrong in its file, as when memory runs out. */
+const minutesBeforeRetry = 5;
+
 /** Looks at the folder whenever it is asked, so a file that is dropped in needs no restart. */
-export function createCatalogue({ folders, build, onBroken }: CatalogueOptions): Catalogue {
+export function createCatalogue({ folders, clock, build, onBroken }: CatalogueOptions): Catalogue {
   const closing = new AbortController();
-  const brokenStamps = new Set<string>();
+  const retryTimes = new Map<string, Date>();
   let served: { stamp: string; download: CatalogueDownload } | null = null;
   let lastRefresh = Promise.resolve();
 
@@ -29,12 +34,14 @@ export function createCatalogue({ folders, build, onBroken }: CatalogueOptions):
 
   async function tryToServe(folder: string, version: Day): Promise<void> {
     const stamp = releaseStamp(folder, version);
-    if (stamp === served?.stamp || brokenStamps.has(stamp) || closing.signal.aborted) return;
+    const retryAt = retryTimes.get(stamp);
+    const hasJustFailed = retryAt !== undefined && clock.now() < retryAt;
+    if (stamp === served?.stamp || hasJustFailed || closing.signal.aborted) return;
 
     try {
       served = { stamp, download: await build(folder, version, closing.signal) };
     } catch (error) {
-      brokenStamps.add(stamp);
+      retryTimes.set(stamp, addMinutes(clock.now(), minutesBeforeRetry));
       if (!closing.signal.aborted) onBroken(error);
     }
   }

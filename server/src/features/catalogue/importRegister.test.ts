@@ -1,8 +1,10 @@
+import { writeFileSync } from 'node:fs';
+
 import { aRegisterProduct, registerBytes } from '../../../../test/support/register';
 import { temporaryFolder } from '../../../../test/support/testServer';
 import { parseRegister } from '../../register/registerFile';
 import { importRegister } from './importRegister';
-import { listReleases } from './releaseFiles';
+import { listReleases, readRelease, releasePath } from './releaseFiles';
 
 const tenProducts = Array.from({ length: 10 }, (_, index) =>
   aRegisterProduct({ Num_Registro: `1000${index}` }),
@@ -44,4 +46,24 @@ test('a product that vanishes stays, as withdrawn', () => {
   const { products } = importAs(folder, '2026-12-18', tenProducts.slice(1));
 
   expect(products.find(({ regNo }) => regNo === '10000').status).toBe('withdrawn');
+});
+
+test('a corrupt newest release is passed over for the one before it', () => {
+  const folder = temporaryFolder();
+  importAs(folder, '2026-12-04', tenProducts);
+  writeFileSync(releasePath(folder, '2026-12-11'), '{"version":');
+
+  const { products } = importAs(folder, '2026-12-18', tenProducts.slice(1));
+
+  expect(products.find(({ regNo }) => regNo === '10000').status).toBe('withdrawn');
+});
+
+test('an older import passes its products on, past a corrupt release', () => {
+  const folder = temporaryFolder();
+  importAs(folder, '2026-12-18', tenProducts.slice(1));
+  writeFileSync(releasePath(folder, '2026-12-11'), '{"version":');
+
+  importAs(folder, '2026-12-04', tenProducts);
+
+  expect(readRelease(folder, '2026-12-18').products).toHaveLength(10);
 });

@@ -1,6 +1,6 @@
-import { isDeepStrictEqual } from 'node:util';
 import { type Release, releaseShape } from '@notebook/domain/catalogue/release';
 import type { Day } from '@notebook/domain/values/day';
+import { isDeepStrictEqual } from 'node:util';
 
 import { pestCodesFromRelease, pestCodesFromSiex } from '../../register/pestCodes';
 import { currentEntries, readProduct } from '../../register/readProducts';
@@ -13,6 +13,8 @@ type ImportOptions = {
   folder: string;
   version: Day;
   siexFolder?: string;
+  /** Hears of a stored release that cannot be read, which the import passes over. */
+  onBroken?(error: unknown): void;
   onProgress?(productsRead: number, products: number): void;
 };
 
@@ -21,14 +23,17 @@ const source =
 
 export function importRegister(
   entries: RegisterProduct[],
-  { folder, version, siexFolder, onProgress }: ImportOptions,
+  options: ImportOptions,
 ): { release: Release; report: Report } {
+  const { folder, version, siexFolder, onProgress } = options;
   const versions = listReleases(folder);
-  const previous = readIfAny(
-    folder,
-    versions.findLast((other) => other < version),
-  );
-  const nearest = previous ?? readIfAny(folder, versions[0]);
+  const previous = readFirstSound(versions.filter((other) => other < version).reverse(), options);
+  const nearest =
+    previous ??
+    readFirstSound(
+      versions.filter((other) => other >= version),
+      options,
+    );
 
   const report: Report = new Map();
   const findPestCode = siexFolder ? pestCodesFromSiex(siexFolder) : pestCodesFromRelease(nearest);
@@ -42,12 +47,25 @@ export function importRegister(
 
   const release = keepVanishedProducts(listed, previous);
   writeRelease(folder, release);
-  passOnVanishedProducts(folder, release);
+  passOnVanishedProducts(release, options);
   return { release, report };
 }
 
-function readIfAny(folder: string, version: Day | undefined): Release | null {
-  return version === undefined ? null : readRelease(folder, version);
+function readFirstSound(versions: Day[], options: ImportOptions): Release | null {
+  for (const version of versions) {
+    const release = readIfSound(version, options);
+    if (release !== null) return release;
+  }
+  return null;
+}
+
+function readIfSound(version: Day, { folder, onBroken }: ImportOptions): Release | null {
+  try {
+    return readRelease(folder, version);
+  } catch (error) {
+    onBroken?.(error);
+    return null;
+  }
 }
 
 function refuseLargeLoss(release: Release, nearest: Release): void {
@@ -68,10 +86,13 @@ function countUsable(release: Release): number {
 }
 
 /** Releases that are imported out of order end up as they would have in order. */
-function passOnVanishedProducts(folder: string, imported: Release): void {
+function passOnVanishedProducts(imported: Release, options: ImportOptions): void {
+  const { folder } = options;
   let previous = imported;
   for (const version of listReleases(folder).filter((later) => later > imported.version)) {
-    const stored = readRelease(folder, version);
+    const stored = readIfSound(version, options);
+    if (stored === null) continue;
+
     previous = keepVanishedProducts(stored, previous);
     if (isDeepStrictEqual(previous, stored)) return;
     writeRelease(folder, previous);

@@ -1,16 +1,10 @@
 import { type Release, releaseShape } from '@notebook/domain/catalogue/release';
 import { type Day, isDay } from '@notebook/domain/values/day';
 import { type } from 'arktype';
-import {
-  existsSync,
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  renameSync,
-  statSync,
-  writeFileSync,
-} from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
+
+import { writeWholeFile } from '../../disk/partialFiles';
 
 const mostProblemsShown = 5;
 
@@ -50,14 +44,8 @@ export function readRelease(folder: string, version: Day): Release {
   }
 }
 
-/** A server that is reading the folder sees the whole file or none of it. */
 export function writeRelease(folder: string, release: Release): void {
-  const path = releasePath(folder, release.version);
-  const unfinished = `${path}.${process.pid}.part`;
-
-  mkdirSync(folder, { recursive: true });
-  writeFileSync(unfinished, JSON.stringify(release), { flush: true });
-  renameSync(unfinished, path);
+  writeWholeFile(releasePath(folder, release.version), JSON.stringify(release));
 }
 
 function parseRelease(text: string, version: Day): Release {

@@ -1,10 +1,11 @@
-import { gunzipSync } from 'node:zlib';
 import { readCatalogueInfo, readProduct } from '@notebook/catalogue/readCatalogue';
 import SQLite from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
+import { gunzipSync } from 'node:zlib';
 
 import { aProduct, aRelease, publishRelease } from '../../../../test/support/catalogue';
-import { startTestServer } from '../../../../test/support/testServer';
+import { startTestServer, temporaryFolder } from '../../../../test/support/testServer';
+import { releaseFolderOf, writeRelease } from './releaseFiles';
 
 const open = (bytes) => drizzle(new SQLite(bytes));
 
@@ -62,4 +63,30 @@ test('a server with no release says so', async () => {
 
   expect(status).toBe(404);
   expect(body.error.message).toBe('This server has no catalogue yet.');
+});
+
+test('plain downloads share one unpacked copy', async () => {
+  const { server, download } = await startWithRelease();
+  const first = await download();
+
+  // A second unpacking would now fail.
+  (await server.services.catalogue.latest()).gzipped.fill(0);
+
+  expect((await download()).body).toEqual(first.body);
+});
+
+test('an old catalogue is logged once a day, and a fresh one is not', async () => {
+  const messages = [];
+  const dataDir = temporaryFolder();
+  writeRelease(releaseFolderOf(dataDir), aRelease({ version: '2027-06-11' }));
+  const stream = { write: (line) => messages.push(JSON.parse(line).msg) };
+  const server = await startTestServer({ dataDir, log: { level: 'warn', stream } });
+  await server.services.catalogue.latest();
+  await server.runJobs();
+
+  server.clock.set('2027-09-03T08:00:00Z');
+  await server.runJobs();
+  await server.runJobs();
+
+  expect(messages).toEqual([expect.stringMatching(/84 days old/)]);
 });

@@ -1,12 +1,19 @@
+import type { FastifyInstance } from 'fastify';
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
-import type { FastifyInstance } from 'fastify';
 
 import { ApiError } from '../../http/errors';
 import { publicRoute } from '../../http/route';
 import type { Services } from '../../services';
 
-const unzip = promisify(gunzip);
+const plainFiles = new WeakMap<Buffer, Promise<Buffer>>();
+
+/** All downloads of a release share one copy, which goes when the release does. */
+function unzipOnce(gzipped: Buffer): Promise<Buffer> {
+  const plain = plainFiles.get(gzipped) ?? promisify(gunzip)(gzipped);
+  plainFiles.set(gzipped, plain);
+  return plain;
+}
 
 export function catalogueRoutes(server: FastifyInstance, { catalogue }: Services): void {
   // Starts the first build now, so that the first phone need not wait for it.
@@ -27,7 +34,7 @@ export function catalogueRoutes(server: FastifyInstance, { catalogue }: Services
     if (request.headers['if-none-match']?.includes(etag)) return reply.status(304).send();
 
     reply.type('application/vnd.sqlite3');
-    if (!request.headers['accept-encoding']?.includes('gzip')) return unzip(gzipped);
+    if (!request.headers['accept-encoding']?.includes('gzip')) return unzipOnce(gzipped);
     return reply.header('content-encoding', 'gzip').send(gzipped);
   });
 }

@@ -1,15 +1,14 @@
+import { filetypemime } from 'magic-bytes.js';
 import { randomUUID } from 'node:crypto';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { filetypemime } from 'magic-bytes.js';
 
+import { partialFileSuffix } from '../../disk/partialFiles';
 import { farmFolderOf } from './farmFolders';
 
 /** SVG is left out: it can hold scripts. */
 const imageTypes = ['image/jpeg', 'image/png', 'image/webp'];
 const signatureLength = 64;
-
-export const partialFileSuffix = '.part';
 
 export function photoPathOf(dataDir: string, farmId: string, sha256: string): string {
   return join(farmFolderOf(dataDir, farmId), 'photos', sha256);

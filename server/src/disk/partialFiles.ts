@@ -1,0 +1,17 @@
+import { mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+
+export const partialFileSuffix = '.part';
+
+/** Whoever reads the folder meanwhile sees the whole file or none of it. */
+export function writeWholeFile(path: string, text: string): void {
+  const partialPath = `${path}.${process.pid}${partialFileSuffix}`;
+  mkdirSync(dirname(path), { recursive: true });
+
+  try {
+    writeFileSync(partialPath, text, { flush: true });
+    renameSync(partialPath, path);
+  } finally {
+    rmSync(partialPath, { force: true });
+  }
+}
