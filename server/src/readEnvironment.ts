@@ -11,7 +11,9 @@ const environmentShape = type({
   SESSION_SECRET: type.string.atLeastLength(shortestSecret),
   /** The server speaks plain HTTP, so by default only a proxy on the same machine reaches it. */
   HOST: "string = '127.0.0.1'",
-  TRUSTED_PROXIES: type.string.pipe((list) => list.split(/[\s,]+/).filter(Boolean)).default(''),
+  TRUSTED_PROXIES: type.string
+    .pipe((list) => list.split(/[\s,]+/).filter(Boolean))
+    .default('loopback'),
   'EXPO_ACCESS_TOKEN?': 'string',
 });
 

@@ -1,0 +1,22 @@
+import { environmentOf } from '../../test/support/realServer';
+import { startTestServer } from '../../test/support/testServer';
+import { readEnvironment } from './readEnvironment';
+
+const required = environmentOf({ dataDir: 'data', settings: { sessionSecret: 'x'.repeat(32) } });
+
+test.each([
+  ['two clients of a proxy on this machine are counted apart', '127.0.0.1', '192.0.2.2', 200],
+  ['the same holds over IPv6', '::1', '192.0.2.2', 200],
+  ['what a client told the proxy is not believed', '127.0.0.1', '192.0.2.2, 192.0.2.1', 429],
+  ['another machine’s forwarding header is not believed', '198.51.100.1', '192.0.2.2', 429],
+])('by default, %s', async (_, remoteAddress, secondClient, status) => {
+  const { server } = await startTestServer({
+    trustedProxies: readEnvironment(required).TRUSTED_PROXIES,
+    rateLimits: { requestsPerClientPerMinute: 1 },
+  });
+  const askFor = (client) =>
+    server.inject({ url: '/health', remoteAddress, headers: { 'x-forwarded-for': client } });
+  await askFor('192.0.2.1');
+
+  expect((await askFor(secondClient)).statusCode).toBe(status);
+});
