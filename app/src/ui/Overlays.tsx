@@ -41,11 +41,12 @@ export function Overlays({ children }: { children: ReactNode }): ReactNode {
     setOpen(null);
   }
 
+  // Fabric flattens a plain View until it is hidden, and would then re-parent the whole navigator.
   return (
     <OverlayContext value={controls}>
-      <View aria-hidden={open !== null} style={styles.fill}>
+      <View collapsable={false} aria-hidden={open !== null} style={styles.fill}>
         <Portal.Host>
-          <View aria-hidden={covers > 0} style={styles.fill}>
+          <View collapsable={false} aria-hidden={covers > 0} style={styles.fill}>
             {children}
           </View>
         </Portal.Host>
