@@ -123,6 +123,7 @@ function WeatherFields({ form }: { form: Form<TreatmentDraft> }): ReactNode {
         <NumberField
           label={t('treatments.temperature')}
           unit="°C"
+          mayBeNegative
           {...form.field('temperatureC')}
         />
       </SideBySide>

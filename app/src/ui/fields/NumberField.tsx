@@ -2,6 +2,7 @@ import type { Decimal } from '@notebook/domain/values/decimal';
 import { type Language, writeUngroupedDecimal } from '@notebook/domain/values/language';
 import { readTypedNumber } from '@notebook/domain/values/typedNumber';
 import { type ReactNode, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { useWords } from '../../i18n/useWords';
 import { Column } from '../layout';
@@ -10,9 +11,12 @@ import type { FieldProps } from './FieldFrame';
 import { entryOf, type NumberEntry } from './numberEntry';
 import { type InputOptions, TextField } from './TextField';
 
-type Props = FieldProps<NumberEntry> & InputOptions;
+type Props = FieldProps<NumberEntry> & InputOptions & { mayBeNegative?: boolean };
 
-export function NumberField({ value, onChange, ...field }: Props): ReactNode {
+// No number pad on iOS has a minus key.
+const signedKeyboard = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+export function NumberField({ value, onChange, mayBeNegative, ...field }: Props): ReactNode {
   const { t, language } = useWords();
   const [lastTyped, setLastTyped] = useState('');
   const text = textFor(value, lastTyped, language);
@@ -32,7 +36,7 @@ export function NumberField({ value, onChange, ...field }: Props): ReactNode {
   return (
     <Column gap="small">
       <TextField
-        keyboardType="decimal-pad"
+        keyboardType={mayBeNegative ? signedKeyboard : 'decimal-pad'}
         maxLength={20}
         selectTextOnFocus
         {...field}
