@@ -2,12 +2,13 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import type { PhotoEdits } from '../database/queries/photos';
-import type { PickedPicture, PickResult } from '../services/photos';
+import type { PickedPicture } from '../services/photos';
 import { useServices } from '../services/services';
 
 /** "Pending" is what was picked just before Android killed the app behind the camera. */
 type Source = 'camera' | 'gallery' | 'pending';
 type Options = { value: PhotoEdits; onChange(edits: PhotoEdits): void; room: number };
+type Picked = { pictures: PickedPicture[]; isCameraDenied?: boolean };
 
 export const photoPickingKey = ['photo-picking'];
 
@@ -15,14 +16,18 @@ export function usePhotoPicking({
   value,
   onChange,
   room,
-}: Options): UseMutationResult<'added' | 'denied', Error, Source> {
+}: Options): UseMutationResult<Picked, Error, Source> {
   const { camera, photoFiles } = useServices();
   const [wasKilledWhilePicking] = useState(value.isPicking);
 
-  async function pick(source: Source): Promise<PickResult> {
-    if (source === 'pending') return camera.takePending();
-    const taken = source === 'camera' ? await camera.takePicture() : 'denied';
-    return taken === 'denied' ? camera.pickFromGallery(room) : taken;
+  async function pick(source: Source): Promise<Picked> {
+    if (source === 'pending') return { pictures: await camera.takePending() };
+    if (source === 'gallery') return { pictures: await camera.pickFromGallery(room) };
+
+    const pictures = await camera.takePicture();
+    return pictures === 'denied'
+      ? { ...(await pick('gallery')), isCameraDenied: true }
+      : { pictures };
   }
 
   /** Out of the picker's cache at once, and one at a time, since each is tens of megabytes open. */
@@ -41,10 +46,10 @@ export function usePhotoPicking({
       // This also writes the draft, before the camera can cost the app its life.
       onChange({ ...value, isPicking: true });
       const picked = await pick(source);
-      const added = picked === 'denied' ? [] : await keep(picked);
+      const added = await keep(picked.pictures);
 
       onChange({ ...value, added: [...value.added, ...added], isPicking: false });
-      return picked === 'denied' ? ('denied' as const) : ('added' as const);
+      return picked;
     },
   });
 

@@ -1,14 +1,12 @@
 /** A picture where the camera or gallery left it: full size, and in a cache that may be emptied. */
 export type PickedPicture = { uri: string; width: number; height: number };
 
-/** No pictures when the user backs out. */
-export type PickResult = PickedPicture[] | 'denied';
-
 export type Jpeg = { bytes: Uint8Array; width: number; height: number };
 
+/** It gives no pictures when the user backs out. */
 export type Camera = {
-  takePicture(): Promise<PickResult>;
-  pickFromGallery(limit: number): Promise<PickResult>;
+  takePicture(): Promise<PickedPicture[] | 'denied'>;
+  pickFromGallery(limit: number): Promise<PickedPicture[]>;
   /** What was picked just before Android killed the app behind the camera. */
   takePending(): Promise<PickedPicture[]>;
   /** Upright, at the size that `fitPhotoSize` gives, and with no location tag. */

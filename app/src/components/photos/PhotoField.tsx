@@ -71,7 +71,7 @@ export function PhotoField({ farmId, subjectId, value, onChange }: Props): React
           {picking.isPending && <ActivityIndicator />}
         </Wrap>
       )}
-      {picking.data === 'denied' && (
+      {picking.data?.isCameraDenied && (
         <Notice
           tone="warning"
           text={t('photos.denied')}

@@ -81,10 +81,10 @@ describe('photos', () => {
     expect(phone.camera.pickFromGallery).toHaveBeenCalledWith(6);
   });
 
-  test('with both denied, the phone’s settings are offered', async () => {
+  test('a denied camera is explained, with a way to the phone’s settings', async () => {
     const phone = await openFarm();
     phone.camera.takePicture.mockResolvedValue('denied');
-    phone.camera.pickFromGallery.mockResolvedValue('denied');
+    phone.camera.pickFromGallery.mockResolvedValue([]);
     await startIncident();
 
     await tap('Take photo');

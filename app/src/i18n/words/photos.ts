@@ -6,7 +6,7 @@ const en = {
   full: '{{most}} photos at most. Remove one to add another.',
   share: 'Share photo',
   remove: 'Remove photo',
-  denied: 'The app may use neither the camera nor the gallery. Allow it in the phone’s settings.',
+  denied: 'The app may not use the camera. To take photos, allow it in the phone’s settings.',
   openSettings: 'Open settings',
   failed: 'The photo could not be added. Try again.',
   notHere:
@@ -22,7 +22,7 @@ const es: typeof en = {
   share: 'Compartir la foto',
   remove: 'Quitar la foto',
   denied:
-    'La aplicación no puede usar la cámara ni la galería. Permítelo en los ajustes del teléfono.',
+    'La aplicación no puede usar la cámara. Para hacer fotos, permítelo en los ajustes del teléfono.',
   openSettings: 'Abrir los ajustes',
   failed: 'No se ha podido añadir la foto. Vuelve a intentarlo.',
   notHere:
