@@ -32,6 +32,22 @@ export function inTransaction<Result>(db: Database, work: () => Result): Result 
   }
 }
 
+/**
+ * For frequent writes that must not hold the screen up. They reach the write-ahead log, so they
+ * outlast a killed app, but a power cut before the next ordinary commit may undo them.
+ */
+export function withoutDiskSync<Result>(db: Database, write: () => Result): Result {
+  // The transaction around it commits these writes, as durably as its own.
+  if (openTransactions.has(db)) return write();
+
+  db.run(sql`PRAGMA synchronous = NORMAL`);
+  try {
+    return write();
+  } finally {
+    db.run(sql`PRAGMA synchronous = FULL`);
+  }
+}
+
 /** False when the savepoint is gone, because SQLite rolled back by itself, as on a full disk. */
 function rollBack(db: Database): boolean {
   try {

@@ -44,6 +44,7 @@ export type Draft<Values> = Omit<DraftState<Values>, 'baseValues'> & {
   /** An unfinished entry of the same kind, which this one did not take over. */
   earlier: StoredDraft | null;
   update(changes: Partial<Values>): void;
+  /** Also after `finish`, for a form that stays on screen. */
   startAgain(): void;
   /** Saves and drops the draft in one transaction, so that a kill cannot leave both or neither. */
   finish(save?: () => void): void;
@@ -113,7 +114,11 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
       if (isFinished.current) return;
       keep({ ...latest.current, values: { ...latest.current.values, ...changes } });
     },
-    startAgain: () => keep(fresh),
+    startAgain() {
+      isFinished.current = false;
+      setLeaving(false);
+      keep(fresh);
+    },
     finish(save) {
       store.finish(key, save);
       isFinished.current = true;

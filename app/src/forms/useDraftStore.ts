@@ -2,7 +2,7 @@ import { dayOf } from '@notebook/domain/values/day';
 
 import { useLocalData } from '../database/localData';
 import { readDrafts, removeDraft, type StoredDraft, writeDraft } from '../database/queries/drafts';
-import { inTransaction } from '../database/transaction';
+import { inTransaction, withoutDiskSync } from '../database/transaction';
 import { useErrorLog } from '../errors/useErrorLog';
 import type { Database } from '../services/databases';
 
@@ -49,7 +49,7 @@ export function useDraftStore(): DraftStore {
     },
     keep(key, draft) {
       unwritten.set(key, draft);
-      writeOrWait('draft', `drafts ${userId}`, writeAll);
+      writeOrWait('draft', `drafts ${userId}`, () => withoutDiskSync(db, writeAll));
     },
     finish(key, save) {
       inTransaction(db, () => {

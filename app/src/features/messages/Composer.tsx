@@ -13,11 +13,10 @@ import { useFieldBox } from '../../ui/fields/FieldFrame';
 import { SideBySide } from '../../ui/layout';
 import { space, typeScale, useColors } from '../../ui/theme';
 
-export function Composer({ farmId, onSent }: { farmId: string; onSent(): void }): ReactNode {
+export function Composer({ farmId }: { farmId: string }): ReactNode {
   const { t } = useWords();
   const colors = useColors();
   const local = useLocalData();
-  const saveOnce = useSaveOnce();
   const draft = useDraft({
     title: t('messages.message'),
     farmId,
@@ -30,7 +29,7 @@ export function Composer({ farmId, onSent }: { farmId: string; onSent(): void })
   function send(): boolean {
     const body = { ...draft.values, sentAt: local.clock.now().toISOString() };
     draft.finish(() => saveRow(local, 'messages', { farmId, body }));
-    onSent();
+    draft.startAgain();
     return true;
   }
 
@@ -62,11 +61,18 @@ export function Composer({ farmId, onSent }: { farmId: string; onSent(): void })
             selected={isAlert}
             onPress={() => draft.update({ isAlert: !isAlert })}
           />
-          <Button icon="send" label={t('messages.send')} onPress={() => saveOnce(send)} />
+          <SendButton send={send} />
         </SideBySide>
       )}
     </View>
   );
+}
+
+/** It leaves with each message, so the next one has a new guard against a double tap. */
+function SendButton({ send }: { send(): boolean }): ReactNode {
+  const { t } = useWords();
+  const saveOnce = useSaveOnce();
+  return <Button icon="send" label={t('messages.send')} onPress={() => saveOnce(send)} />;
 }
 
 const styles = StyleSheet.create({

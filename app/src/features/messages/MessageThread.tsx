@@ -26,7 +26,6 @@ export function MessageThread({ farmId }: { farmId: string }): ReactNode {
   const isFocused = useIsFocused();
   const { nameOf } = useMembers(farmId);
   const [limit, setLimit] = useState(messagesPerPage);
-  const [sentCount, setSentCount] = useState(0);
 
   const thread = useFarmQuery(readThread, farmId, limit);
   const readers = useFarmQuery(readReaders, farmId).get(farmId) ?? [];
@@ -70,11 +69,7 @@ export function MessageThread({ farmId }: { farmId: string }): ReactNode {
           )}
         />
       )}
-      <Composer
-        key={`${farmId} ${sentCount}`}
-        farmId={farmId}
-        onSent={() => setSentCount(sentCount + 1)}
-      />
+      <Composer key={farmId} farmId={farmId} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { DeviceEventEmitter, StyleSheet } from 'react-native';
 import { aCampaign, aFarm, aPlot } from '../../../../test/support/builders';
 import { aMessage } from '../../../../test/support/fieldBuilders';
 import { launch, openFarm, rowsOn, seed } from '../../../../test/support/phone/app';
-import { fill, see, shownText, tap } from '../../../../test/support/phone/gestures';
+import { doubleTap, fill, see, shownText, tap } from '../../../../test/support/phone/gestures';
 import { launchOnFarm, linkedPhones, syncUnseen } from '../../../../test/support/phone/journeys';
 
 async function afterAnAlert(beforeSending = () => undefined) {
@@ -133,4 +133,37 @@ test('a draft stays with its farm when a push opens another', async () => {
   await tap('Messages');
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test('one field, and so its keyboard, stays while messages are sent, each once', async () => {
+  const phone = await openFarm();
+  await tap('Messages');
+  await fill('Message', 'Mildew');
+  const field = screen.getByLabelText('Message');
+
+  await doubleTap('Send');
+  await fill('Message', 'On the north plot');
+  await doubleTap('Send');
+
+  expect(screen.getByLabelText('Message') === field).toBe(true);
+  expect(field).toHaveDisplayValue('');
+  expect(rowsOn(phone, 'messages')).toHaveLength(2);
+});
+
+test('typing does not wait for the disk, and sending does', async () => {
+  const phone = await openFarm();
+  await tap('Messages');
+  const sqlite = phone.databases.open(`notebook-${phone.user.id}.db`).$client;
+  const prepare = sqlite.prepare.bind(sqlite);
+  const waitsForDisk = {};
+  jest.spyOn(sqlite, 'prepare').mockImplementation((text) => {
+    const [, table] = /^insert into "(\w+)"/.exec(text) ?? [];
+    if (table) waitsForDisk[table] = sqlite.pragma('synchronous', { simple: true }) === 2;
+    return prepare(text);
+  });
+
+  await fill('Message', 'Mildew');
+  await tap('Send');
+
+  expect(waitsForDisk).toMatchObject({ drafts: false, messages: true });
 });
