@@ -10,6 +10,7 @@ export const problems = [
   'not-a-time',
   'not-an-email',
   'not-a-server-address',
+  'not-https',
   'ends-before-start',
   'area-out-of-range',
   'wrong-tax-id',

@@ -1,4 +1,4 @@
-import { serverUrlShape } from './serverUrl';
+import { secureServerUrlShape, serverUrlShape } from './serverUrl';
 
 test.each([
   ['notebook.example.com', 'https://notebook.example.com'],
@@ -14,3 +14,14 @@ test.each(['', 'two words', 'ftp://example.com', 'farmer@example.com'])(
     expect(() => serverUrlShape.assert(typed)).toThrow('not-a-server-address');
   },
 );
+
+test.each(['http://example.com', ' HTTP://192.168.1.20:4000'])(
+  '%j is not a secure address',
+  (typed) => {
+    expect(() => secureServerUrlShape.assert(typed)).toThrow('not-https');
+  },
+);
+
+test('a bare host name is a secure address', () => {
+  expect(secureServerUrlShape.assert('example.com')).toBe('https://example.com');
+});

@@ -1,5 +1,9 @@
 import { emailShape } from '@notebook/domain/api/account';
-import { serverUrlShape } from '@notebook/domain/values/serverUrl';
+import {
+  isPlainHttp,
+  secureServerUrlShape,
+  serverUrlShape,
+} from '@notebook/domain/values/serverUrl';
 import { type } from 'arktype';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
@@ -21,6 +25,7 @@ import { SignInFailure } from './SignInFailure';
 import { useRequestCode } from './useRequestCode';
 
 const shape = type({ email: emailShape, serverUrl: serverUrlShape });
+const secureShape = type({ email: emailShape, serverUrl: secureServerUrlShape });
 
 export function EmailStep(): ReactNode {
   const { t } = useWords();
@@ -28,10 +33,13 @@ export function EmailStep(): ReactNode {
   const account = useAccountStore();
   const { user } = useAccount();
   const requestCode = useRequestCode();
+  const offeredUrl = useServerUrl();
+  // Either this build is for a dev server, or such an address has already answered on this phone.
+  const allowsPlainHttp = [defaultServerUrl, offeredUrl].some(isPlainHttp);
 
   const form = useShortForm({
-    initial: { email: user?.email ?? '', serverUrl: useServerUrl() },
-    shape,
+    initial: { email: user?.email ?? '', serverUrl: offeredUrl },
+    shape: allowsPlainHttp ? shape : secureShape,
     async send({ email, serverUrl }) {
       await requestCode(serverUrl, email);
       account.setState({ chosenServerUrl: serverUrl === defaultServerUrl ? null : serverUrl });

@@ -26,6 +26,17 @@ test('signing in with no signal fails, and says so', async () => {
   expect(await see('Sign-in failed, try again')).toBeOnTheScreen();
 });
 
+test('an http:// address is refused with its cause, in a build that is not for one', async () => {
+  const phone = createTestPhone(await startTestServer());
+  phone.network.goOffline();
+  launch({ ...phone, defaultServerUrl: '' });
+
+  await fill('Server address', 'http://notebook.example.com');
+  await askForCode();
+
+  expect(await see(/must start with https/)).toBeOnTheScreen();
+});
+
 test('a wrong code is named as the cause', async () => {
   await launchFresh();
   await askForCode();

@@ -11,6 +11,7 @@ const en: Record<Problem, string> = {
   'not-a-time': 'Choose a time.',
   'not-an-email': 'Type one e-mail address, such as name@example.com.',
   'not-a-server-address': 'Type the server’s address, such as notebook.example.com.',
+  'not-https': 'The address must start with https://. Phones block unencrypted connections.',
   'ends-before-start': 'The end cannot come before the start.',
   'area-out-of-range': 'The area must be over 0 and at most 10,000 ha.',
   'wrong-tax-id': 'This NIF does not match its control letter. Check each digit.',
@@ -32,6 +33,8 @@ const es: typeof en = {
   'not-a-time': 'Elige una hora.',
   'not-an-email': 'Escribe una sola dirección de correo, como nombre@example.com.',
   'not-a-server-address': 'Escribe la dirección del servidor, como cuaderno.example.com.',
+  'not-https':
+    'La dirección debe empezar por https://. El teléfono bloquea las conexiones sin cifrar.',
   'ends-before-start': 'El final no puede ser anterior al inicio.',
   'area-out-of-range': 'La superficie debe ser mayor que 0 y de 10.000 ha como máximo.',
   'wrong-tax-id': 'Este NIF no cuadra con su letra de control. Revisa cada cifra.',
