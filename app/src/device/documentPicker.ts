@@ -1,12 +1,17 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { DocumentPicker } from '../services/sharing';
 
 export const documentPicker: DocumentPicker = {
   async pick() {
-    // Apps label a CSV with many types, so a filter would grey out good files.
-    const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const result = await getDocumentAsync({
+      // Apps label a CSV with many types, so a filter would grey out good files.
+      type: '*/*',
+      // Expo Go on Android may not read the copy, while the original's `content:` URI is always open.
+      copyToCacheDirectory: Platform.OS !== 'android',
+    });
     const [picked] = result.assets ?? [];
     if (picked === undefined) return null;
 

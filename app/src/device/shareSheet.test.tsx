@@ -1,0 +1,26 @@
+import { shareAsync } from 'expo-sharing';
+import { readFileSync } from 'node:fs';
+import { basename } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import { shareSheet } from './shareSheet';
+
+jest.mock('expo-file-system', () =>
+  jest.requireActual('../../../test/support/device/expoFileSystem'),
+);
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+async function pathOfShared(name: string, content: string) {
+  await shareSheet.shareFile({ name, mimeType: 'text/csv', content });
+  return fileURLToPath(shareAsync.mock.lastCall[0]);
+}
+
+test('a shared file keeps its name, less what a file system refuses', async () => {
+  expect(basename(await pathOfShared('Viña 1/2 [norte].csv', ''))).toBe('Viña 1-2 -norte-.csv');
+});
+
+test('sharing under the same name again hands over the new content', async () => {
+  await pathOfShared('cuaderno.csv', 'Mildiu y botritis');
+
+  expect(readFileSync(await pathOfShared('cuaderno.csv', 'Oídio'), 'utf8')).toBe('Oídio');
+});
