@@ -10,6 +10,9 @@ export const offlineExpo = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
+/** Expo Go on an iPhone wants the name of the CLI's account, which the CLI asks Expo's servers for. */
+export const signedInExpo = { ...offlineExpo, EXPO_OFFLINE: '0' };
+
 /** Silent unless it fails, when the error holds what Metro said. */
 export async function exportExpoProject(folder: string, options: string[]): Promise<void> {
   await promisify(execFile)(process.execPath, [expoCli, 'export', ...options], {

@@ -4,13 +4,16 @@ import { connect } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as wait } from 'node:timers/promises';
+import { parseArgs } from 'node:util';
 
-import { expoCli, offlineExpo } from './expoCli';
+import { expoCli, offlineExpo, signedInExpo } from './expoCli';
 import { lanAddress } from './lanAddress';
 import { ports } from './ports';
 import { root } from './root';
 import { startDevServer } from './server/startDevServer';
 import { welcomeText } from './welcomeText';
+
+const { values: options } = parseArgs({ options: { iphone: { type: 'boolean' } } });
 
 async function isListening(port: number): Promise<boolean> {
   const socket = connect(port, '127.0.0.1');
@@ -41,7 +44,7 @@ async function runBundlers(phoneHost: string): Promise<void> {
     command: `${expoStart} --go --lan --port ${ports.metro}`,
     cwd: join(root, 'app'),
     env: {
-      ...offlineExpo,
+      ...(options.iphone ? signedInExpo : offlineExpo),
       REACT_NATIVE_PACKAGER_HOSTNAME: phoneHost,
       SERVER_URL: `http://${phoneHost}:${ports.server}`,
     },

@@ -23,7 +23,10 @@ async function phoneText(lan: string | null): Promise<string> {
   if (lan === null) return 'This computer is on no network, so there is no QR code for a phone.';
 
   const code = await qrCode.toString(expoGoUrl(lan), { type: 'terminal', small: true });
-  return `Scan this to open the app in Expo Go, on a phone on the same Wi-Fi:\n\n${code}`;
+  return `Scan this to open the app in Expo Go, on a phone on the same Wi-Fi.
+An iPhone needs "npx expo login" and "npm run dev -- --iphone": see docs/phone-builds.md.
+
+${code}`;
 }
 
 function expoGoUrl(host: string): string {
