@@ -4,6 +4,11 @@ import { version } from './package.json';
 
 const appId = process.env.APP_ID ?? 'org.cropfieldnotebook.app';
 
+const serverUrl = process.env.SERVER_URL;
+
+if (process.env.EAS_BUILD && serverUrl && !serverUrl.startsWith('https://'))
+  throw new Error('SERVER_URL must start with https://, since a release build blocks plain HTTP');
+
 const green = '#1B5E20';
 
 const spanish = {
@@ -65,13 +70,16 @@ const config: ExpoConfig = {
     ],
     ['expo-localization', { supportedLocales: ['es', 'en'] }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: green }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 280, backgroundColor: green },
     ],
+    './plugins/withDeviceTransfer',
+    './plugins/withHttp1',
+    './plugins/withLastingActivity',
   ],
-  extra: { serverUrl: process.env.SERVER_URL, eas: { projectId: process.env.EAS_PROJECT_ID } },
+  extra: { serverUrl, eas: { projectId: process.env.EAS_PROJECT_ID } },
 };
 
 export default config;
