@@ -14,7 +14,7 @@ import { rateLimits } from '../../server/src/rateLimits';
 import type { Services, Settings } from '../../server/src/services';
 import { seedDemo } from '../demo/seedDemo';
 import { installSampleCatalogue } from '../sample-catalogue/install';
-import { inboxPage } from './inboxPage';
+import { inboxRoute } from './inboxRoute';
 import { createMailRecorder, createPushRecorder, signInCodeIn } from './recorders';
 
 type DevServerOptions = { port: number; host: string; dataDir: string; printsCodes?: boolean };
@@ -66,10 +66,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     exposedHeaders: [renewedTokenHeader],
     maxAge: 3600,
   });
-  // It shows sign-in codes, so no other site's script may read it.
-  server.get('/dev/inbox', { config: { public: true, cors: false } }, (_request, reply) =>
-    reply.type('text/html; charset=utf-8').send(inboxPage(mailer.sent, pushSender.sent)),
-  );
+  inboxRoute(server, mailer.sent, pushSender.sent);
 
   return {
     url: await server.listen({ port, host }),
