@@ -23,7 +23,10 @@ import { darkTheme, lightTheme } from './ui/theme';
 export function App({ services }: { services: Services }): ReactNode {
   const [errorLog] = useState(() => createErrorLog(services));
   const [account] = useState(() =>
-    createAccountStore({ preferences: waitingForRoom(services.preferences, errorLog) }),
+    createAccountStore({
+      ...services,
+      preferences: waitingForRoom(services.preferences, errorLog),
+    }),
   );
   const [queries] = useState(() => createQueryClient(errorLog.note));
   const { user, chosenLanguage } = useStore(account);

@@ -1,10 +1,13 @@
-import type { User } from '@notebook/domain/api/account';
+import { firstReleaseServerId, type User } from '@notebook/domain/api/account';
 import type { Language } from '@notebook/domain/values/language';
 import { createContext, use } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { Services } from '../services/services';
+
+/** The server that a notebook belongs to. Any server can claim an id, so the address counts too. */
+export type Home = { serverUrl: string; serverId: string };
 
 export type Account = {
   user: User | null;
@@ -14,6 +17,10 @@ export type Account = {
   awaitedCode: { email: string; expiresAt: string } | null;
   /** Null follows the address that the app was built with. */
   chosenServerUrl: string | null;
+  /** By user id. Like its notebook, each outlasts a sign-out. */
+  homes: Record<string, Home>;
+  /** The first release kept no homes, so its notebooks belong to the server that it last used. */
+  firstReleaseHome: Home | null;
   /** Null follows the phone. */
   chosenLanguage: Language | null;
 };
@@ -21,17 +28,38 @@ export type Account = {
 export type AccountStore = StoreApi<Account>;
 
 /** Kept apart from the token, so that the notebook opens even when the keychain cannot be read. */
-export function createAccountStore({ preferences }: Pick<Services, 'preferences'>): AccountStore {
+export function createAccountStore({
+  preferences,
+  defaultServerUrl,
+}: Pick<Services, 'preferences' | 'defaultServerUrl'>): AccountStore {
   const nobody: Account = {
     user: null,
     needsSignIn: false,
     awaitedCode: null,
     chosenServerUrl: null,
+    homes: {},
+    firstReleaseHome: null,
     chosenLanguage: null,
   };
+
+  function fromFirstRelease(stored: unknown): Account {
+    const account = { ...nobody, ...(stored as Partial<Account>) };
+    const serverUrl = account.chosenServerUrl ?? defaultServerUrl;
+    return { ...account, firstReleaseHome: { serverUrl, serverId: firstReleaseServerId } };
+  }
+
   return createStore<Account>()(
-    persist(() => nobody, { name: 'account', storage: createJSONStorage(() => preferences) }),
+    persist(() => nobody, {
+      name: 'account',
+      storage: createJSONStorage(() => preferences),
+      version: 1,
+      migrate: fromFirstRelease,
+    }),
   );
+}
+
+export function homeOf({ homes, firstReleaseHome }: Account, userId: string): Home | null {
+  return homes[userId] ?? firstReleaseHome;
 }
 
 export const AccountContext = createContext<AccountStore | null>(null);

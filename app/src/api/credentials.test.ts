@@ -5,19 +5,21 @@ import {
 import { createAccountStore } from './account';
 import { credentialsOf, keepSignIn } from './credentials';
 
+const serverUrl = 'https://notebook.invalid';
+
 /** The farmer signed in, and then the advisor did on the same phone. */
 async function phoneThatChangedHands() {
   const account = createAccountStore({ preferences: createMemoryPreferences() });
   const stores = { account, tokenStore: createMemoryTokenStore() };
-  await keepSignIn(stores, { user: { id: 'farmer' }, token: 'farmer-token' });
-  await keepSignIn(stores, { user: { id: 'advisor' }, token: 'advisor-token' });
+  await keepSignIn(stores, { user: { id: 'farmer' }, token: 'farmer-token' }, serverUrl);
+  await keepSignIn(stores, { user: { id: 'advisor' }, token: 'advisor-token' }, serverUrl);
   return stores;
 }
 
 test('one account never gets the token of another', async () => {
   const stores = await phoneThatChangedHands();
 
-  await expect(credentialsOf('farmer', stores).token()).rejects.toMatchObject({
+  await expect(credentialsOf('farmer', stores, serverUrl).token()).rejects.toMatchObject({
     code: 'signed-out',
   });
 });
@@ -25,15 +27,15 @@ test('one account never gets the token of another', async () => {
 test('a late renewal for the last account does not replace the present token', async () => {
   const stores = await phoneThatChangedHands();
 
-  await credentialsOf('farmer', stores).onRenewed('farmer-token', 'newer');
+  await credentialsOf('farmer', stores, serverUrl).onRenewed('farmer-token', 'newer');
 
-  expect(await credentialsOf('advisor', stores).token()).toBe('advisor-token');
+  expect(await credentialsOf('advisor', stores, serverUrl).token()).toBe('advisor-token');
 });
 
 test('a late refusal of an older token does not ask for sign-in', async () => {
   const stores = await phoneThatChangedHands();
 
-  await credentialsOf('advisor', stores).onRefused('older');
+  await credentialsOf('advisor', stores, serverUrl).onRefused('older');
 
   expect(stores.account.getState().needsSignIn).toBe(false);
 });
@@ -41,7 +43,7 @@ test('a late refusal of an older token does not ask for sign-in', async () => {
 test('a refusal of the present token asks for sign-in', async () => {
   const stores = await phoneThatChangedHands();
 
-  await credentialsOf('advisor', stores).onRefused('advisor-token');
+  await credentialsOf('advisor', stores, serverUrl).onRefused('advisor-token');
 
   expect(stores.account.getState().needsSignIn).toBe(true);
 });

@@ -1,7 +1,7 @@
 import type { VerifyReply } from '@notebook/domain/api/account';
 
 import type { TokenStore } from '../services/storage';
-import type { AccountStore } from './account';
+import { type AccountStore, homeOf } from './account';
 import { ApiError, type Credentials } from './client';
 
 type Stores = { account: AccountStore; tokenStore: TokenStore };
@@ -18,12 +18,15 @@ function writeToken(tokenStore: TokenStore, userId: string, token: string): Prom
   return tokenStore.write(`${userId} ${token}`);
 }
 
+/** From now on the account's notebook belongs to that server, and sync sends it there. */
 export async function keepSignIn(
   { account, tokenStore }: Stores,
-  { user, token }: VerifyReply,
+  { user, token, serverId }: VerifyReply,
+  serverUrl: string,
 ): Promise<void> {
   await writeToken(tokenStore, user.id, token);
-  account.setState({ user, needsSignIn: false, awaitedCode: null });
+  const homes = { ...account.getState().homes, [user.id]: { serverUrl, serverId } };
+  account.setState({ user, homes, needsSignIn: false, awaitedCode: null });
 }
 
 /** The account's database stays, with any unsent work, for its next sign-in. */
@@ -32,7 +35,12 @@ export async function forgetSignIn({ account, tokenStore }: Stores): Promise<voi
   account.setState({ user: null, needsSignIn: false, awaitedCode: null });
 }
 
-export function credentialsOf(userId: string, { account, tokenStore }: Stores): Credentials {
+/** They give no token for any address but the notebook's own, so no request goes to another. */
+export function credentialsOf(
+  userId: string,
+  { account, tokenStore }: Stores,
+  serverUrl: string,
+): Credentials {
   async function isCurrent(token: string): Promise<boolean> {
     return token === (await readToken(tokenStore, userId));
   }
@@ -44,7 +52,8 @@ export function credentialsOf(userId: string, { account, tokenStore }: Stores): 
   return {
     async token() {
       const token = await readToken(tokenStore, userId);
-      if (token !== undefined) return token;
+      const isHome = homeOf(account.getState(), userId)?.serverUrl === serverUrl;
+      if (token !== undefined && isHome) return token;
 
       askForSignIn();
       throw new ApiError('signed-out', 'This phone has no token for the account');

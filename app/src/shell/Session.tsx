@@ -27,7 +27,11 @@ export function Session({ user }: { user: User }): ReactNode {
   const serverUrl = useServerUrl();
   const [local] = useState(() => openLocalData(services, user.id));
   const [api] = useState(() =>
-    createApi(services.network, serverUrl, credentialsOf(user.id, { ...services, account })),
+    createApi(
+      services.network,
+      serverUrl,
+      credentialsOf(user.id, { ...services, account }, serverUrl),
+    ),
   );
   const signedIn = useMemo(() => ({ user, api }), [user, api]);
 

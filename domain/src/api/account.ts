@@ -48,7 +48,10 @@ export const userShape = profileShape.merge({
 });
 export type User = typeof userShape.infer;
 
-export const verifyReplyShape = type({ token: 'string', user: userShape });
+/** A new database gets a random id. One that the first release made has this one, as do its backups. */
+export const firstReleaseServerId = 'first-release';
+
+export const verifyReplyShape = type({ token: 'string', user: userShape, serverId: 'string' });
 export type VerifyReply = typeof verifyReplyShape.infer;
 
 /** The reply of a call with nothing to return. An empty 200 could be a captive portal's. */

@@ -5,6 +5,7 @@ import { keepSignIn } from '../../../app/src/api/credentials';
 import { App } from '../../../app/src/App';
 import { openLocalData } from '../../../app/src/database/localData';
 import { selectRows } from '../../../app/src/database/readRows';
+import { serverIdOf } from '../../../server/src/database/queries/serverIdOf';
 import { aCampaign, aFarm, aPlot } from '../builders';
 import { saveRows } from '../localData';
 import { startTestServer } from '../testServer';
@@ -20,7 +21,8 @@ export async function signedInPhone({
 } = {}) {
   const phone = createTestPhone(server ?? (await startTestServer()), { language });
   const { token, user } = await phone.server.signIn(email, { language, ...profile });
-  await keepSignIn({ ...phone, account: createAccountStore(phone) }, { token, user });
+  const reply = { token, user, serverId: serverIdOf(phone.server.db) };
+  await keepSignIn({ ...phone, account: createAccountStore(phone) }, reply, phone.server.url);
   return { ...phone, user };
 }
 

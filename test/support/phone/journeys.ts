@@ -2,14 +2,14 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createAccountStore } from '../../../app/src/api/account';
 import { createApi } from '../../../app/src/api/client';
-import { credentialsOf } from '../../../app/src/api/credentials';
+import { credentialsOf, forgetSignIn } from '../../../app/src/api/credentials';
 import { openLocalData } from '../../../app/src/database/localData';
 import { createSyncer } from '../../../app/src/sync/syncer';
 import { linkAdvisor } from '../../../server/src/database/queries/members';
 import { aCampaign, aFarm, aPlot } from '../builders';
 import { aProduct, aRelease, installCatalogue } from '../catalogue';
 import { launch, openFarm, seed, signedInPhone } from './app';
-import { fill, tap } from './gestures';
+import { fill, see, tap } from './gestures';
 
 /** Farm home, on a phone that has these products in its catalogue. */
 export async function openFarmWithCatalogue(
@@ -43,10 +43,8 @@ export const advisorProfile = {
 
 /** One whole sync with no app running, as on a phone that the test is not looking at. */
 export async function syncUnseen(phone) {
-  const credentials = credentialsOf(phone.user.id, {
-    ...phone,
-    account: createAccountStore(phone),
-  });
+  const stores = { ...phone, account: createAccountStore(phone) };
+  const credentials = credentialsOf(phone.user.id, stores, phone.server.url);
   const api = createApi(phone.network, phone.server.url, credentials);
   const syncer = createSyncer({ ...phone, api, local: openLocalData(phone, phone.user.id) });
   await syncer.syncNow();
@@ -93,4 +91,17 @@ export const threePlots = () =>
 export async function sharedFileOf(phone) {
   await waitFor(() => expect(phone.shareSheet.shareFile).toHaveBeenCalled());
   return phone.shareSheet.shareFile.mock.lastCall[0];
+}
+
+export function signOutUnseen(phone) {
+  return forgetSignIn({ ...phone, account: createAccountStore(phone) });
+}
+
+/** From the sign-in screen, with the code that this server mails. */
+export async function signInAt(server, email: string) {
+  await fill('E-mail', email);
+  await tap('Sign in');
+  await see('Check your e-mail');
+  await fill('Code', server.mailer.lastCodeFor(email));
+  await tap('Continue');
 }

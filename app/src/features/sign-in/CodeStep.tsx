@@ -1,16 +1,20 @@
 import {
   signInCodeLength,
+  type VerifyReply,
   verifyReplyShape,
   verifyRequestShape,
 } from '@notebook/domain/api/account';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { type ReactNode, useState } from 'react';
 
-import { useAccountStore } from '../../api/account';
+import { homeOf, useAccountStore } from '../../api/account';
 import { createApi } from '../../api/client';
 import { keepSignIn } from '../../api/credentials';
 import { useServerUrl } from '../../api/signedIn';
+import { openLocalData } from '../../database/localData';
+import { isNotebookEmpty } from '../../database/queries/isNotebookEmpty';
 import { useShortForm } from '../../forms/useShortForm';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
@@ -20,6 +24,7 @@ import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { MoveStep } from './MoveStep';
 import { SignInFailure } from './SignInFailure';
 import { useRequestCode } from './useRequestCode';
 
@@ -27,12 +32,26 @@ type Props = { email: string; onOtherAddress(): void };
 
 export function CodeStep({ email, onOtherAddress }: Props): ReactNode {
   const { t } = useWords();
-  const { network, tokenStore } = useServices();
+  const services = useServices();
+  const { network, tokenStore } = services;
   const navigation = useNavigation();
   const account = useAccountStore();
   const serverUrl = useServerUrl();
   const requestCode = useRequestCode();
   const resend = useMutation({ mutationFn: () => requestCode(serverUrl, email) });
+  const [awaitingMove, setAwaitingMove] = useState<VerifyReply | null>(null);
+
+  function wouldMoveNotebook({ user, serverId }: VerifyReply): boolean {
+    if (isEqual(homeOf(account.getState(), user.id), { serverUrl, serverId })) return false;
+    return !isNotebookEmpty(openLocalData(services, user.id).db);
+  }
+
+  async function enter(reply: VerifyReply): Promise<void> {
+    const isSameAccount = account.getState().user?.id === reply.user.id;
+    await keepSignIn({ account, tokenStore }, reply, serverUrl);
+    // Any other account gets a navigator of its own.
+    if (isSameAccount) navigation.goBack();
+  }
 
   const form = useShortForm({
     initial: { email, code: '' },
@@ -42,12 +61,13 @@ export function CodeStep({ email, onOtherAddress }: Props): ReactNode {
         { method: 'POST', path: '/auth/verify', body },
         verifyReplyShape,
       );
-      const isSameAccount = account.getState().user?.id === reply.user.id;
-      await keepSignIn({ account, tokenStore }, reply);
-      // Any other account gets a navigator of its own.
-      if (isSameAccount) navigation.goBack();
+      if (wouldMoveNotebook(reply)) setAwaitingMove(reply);
+      else await enter(reply);
     },
   });
+
+  if (awaitingMove)
+    return <MoveStep userId={awaitingMove.user.id} onMove={() => enter(awaitingMove)} />;
 
   return (
     <Screen

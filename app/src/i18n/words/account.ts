@@ -39,6 +39,17 @@ const en = {
   signOutUnsent_other:
     '{{count}} changes have not been sent. They stay on this phone, and are sent when you sign in here again.',
   signOutOthers: 'Sign out other phones',
+  move: {
+    question: 'Move your notebook to this server?',
+    newAddress: 'The notebook on this phone belongs to another address.',
+    newServer: 'This server has lost its data, or another has taken its address.',
+    from: 'From',
+    to: 'To',
+    whatGoes:
+      'It will get your farms, with their NIF and photos, and your work on farms that you advise. Move it only if you trust who runs it.',
+    agree: 'Move the notebook',
+    decline: 'Do not move it',
+  },
   othersSignedOut: 'Only this phone is signed in now.',
   delete: 'Delete account',
   deleteMine: 'Delete my account',
@@ -92,6 +103,17 @@ const es: typeof en = {
   signOutUnsent_other:
     'Hay {{count}} cambios sin enviar. Se quedan en este móvil y se enviarán cuando vuelvas a iniciar sesión aquí.',
   signOutOthers: 'Cerrar sesión en otros móviles',
+  move: {
+    question: '¿Trasladar tu cuaderno a este servidor?',
+    newAddress: 'El cuaderno de este móvil pertenece a otra dirección.',
+    newServer: 'Este servidor ha perdido sus datos, u otro ocupa su dirección.',
+    from: 'De',
+    to: 'A',
+    whatGoes:
+      'Recibirá tus explotaciones, con su NIF y sus fotos, y tu trabajo en las que asesoras. Trasládalo solo si confías en quien lo gestiona.',
+    agree: 'Trasladar el cuaderno',
+    decline: 'No trasladarlo',
+  },
   othersSignedOut: 'Ahora solo este móvil tiene la sesión abierta.',
   delete: 'Eliminar la cuenta',
   deleteMine: 'Eliminar mi cuenta',

@@ -5,6 +5,7 @@ import {
 } from '@notebook/domain/api/account';
 import type { FastifyInstance } from 'fastify';
 
+import { serverIdOf } from '../../database/queries/serverIdOf';
 import { findOrCreateUser } from '../../database/queries/users';
 import { clientOf } from '../../http/clientOf';
 import { ApiError } from '../../http/errors';
@@ -50,7 +51,7 @@ export function authRoutes(server: FastifyInstance, services: Services): void {
     }
 
     const user = findOrCreateUser(db, email, { language: spent.language });
-    return { token: await startSignIn(services, user.id), user };
+    return { token: await startSignIn(services, user.id), user, serverId: serverIdOf(db) };
   });
 
   server.post('/auth/sign-out', (request) => {
