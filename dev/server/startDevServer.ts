@@ -10,6 +10,7 @@ import type { PushMessage } from '../../server/src/external/pushSender';
 import { buildInChildProcess } from '../../server/src/features/catalogue/buildInChildProcess';
 import { createCatalogue } from '../../server/src/features/catalogue/catalogue';
 import { releaseFolderOf } from '../../server/src/features/catalogue/releaseFiles';
+import { quotas } from '../../server/src/quotas';
 import { rateLimits } from '../../server/src/rateLimits';
 import type { Services, Settings } from '../../server/src/services';
 import { seedDemo } from '../demo/seedDemo';
@@ -31,6 +32,7 @@ export const devSettings: Settings = {
   trustedProxies: [],
   // A screenshot run signs the same demo accounts in again and again.
   rateLimits: { ...rateLimits, codesPerAddressPerHour: 1000, codesPerClientPerHour: 1000 },
+  quotas,
   log: { level: 'warn', stream: process.stderr },
 };
 

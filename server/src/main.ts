@@ -9,6 +9,7 @@ import { createSmtpMailer } from './external/smtpMailer';
 import { buildInChildProcess } from './features/catalogue/buildInChildProcess';
 import { createCatalogue } from './features/catalogue/catalogue';
 import { releaseFolderOf } from './features/catalogue/releaseFiles';
+import { bytesPerGigabyte } from './quotas';
 import { rateLimits } from './rateLimits';
 import { type Environment, readEnvironment } from './readEnvironment';
 import type { Services } from './services';
@@ -36,6 +37,11 @@ function createServices(environment: Environment): Services {
       supportEmail: environment.SUPPORT_EMAIL,
       trustedProxies: environment.TRUSTED_PROXIES,
       rateLimits,
+      quotas: {
+        farms: environment.QUOTA_FARMS,
+        changes: environment.QUOTA_CHANGES,
+        photoBytes: environment.QUOTA_PHOTO_GB * bytesPerGigabyte,
+      },
       log: { level: 'info', stream: process.stdout },
     },
   };

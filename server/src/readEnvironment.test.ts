@@ -20,3 +20,14 @@ test.each([
 
   expect((await askFor(secondClient)).statusCode).toBe(status);
 });
+
+test('a quota can be set, and the others keep their defaults', () => {
+  expect(readEnvironment({ ...required, QUOTA_FARMS: '50' })).toMatchObject({
+    QUOTA_FARMS: 50,
+    QUOTA_PHOTO_GB: 100,
+  });
+});
+
+test.each(['0', '5,000', 'none'])('a quota of “%s” is refused by name', (QUOTA_FARMS) => {
+  expect(() => readEnvironment({ ...required, QUOTA_FARMS })).toThrow('QUOTA_FARMS is not valid');
+});

@@ -1,6 +1,9 @@
 import { type } from 'arktype';
 
+import { bytesPerGigabyte, quotas } from './quotas';
+
 const shortestSecret = 32;
+const quotaShape = type('string.integer.parse').to('number >= 1');
 
 const environmentShape = type({
   DATA_DIR: 'string',
@@ -15,6 +18,9 @@ const environmentShape = type({
     .pipe((list) => list.split(/[\s,]+/).filter(Boolean))
     .default('loopback'),
   'EXPO_ACCESS_TOKEN?': 'string',
+  QUOTA_FARMS: quotaShape.default(String(quotas.farms)),
+  QUOTA_CHANGES: quotaShape.default(String(quotas.changes)),
+  QUOTA_PHOTO_GB: quotaShape.default(String(quotas.photoBytes / bytesPerGigabyte)),
 });
 
 export type Environment = typeof environmentShape.infer;
@@ -26,6 +32,9 @@ const meanings = {
   MAIL_FROM: 'the sender of all mail, such as "Notebook <notebook@example.com>"',
   SUPPORT_EMAIL: 'the one e-mail address that gets support requests',
   SESSION_SECRET: `at least ${shortestSecret} random characters, as from: openssl rand -hex 32`,
+  QUOTA_FARMS: 'a whole number of farms for each owner, at least 1',
+  QUOTA_CHANGES: 'a whole number of changes for each owner, at least 1',
+  QUOTA_PHOTO_GB: 'a whole number of gigabytes for each owner, at least 1',
 };
 
 /** Names every setting that is missing or wrong at once, and never shows a value. */

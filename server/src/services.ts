@@ -3,6 +3,7 @@ import type { Day } from '@notebook/domain/values/day';
 import type { Database } from './database/openDatabase';
 import type { Mailer } from './external/mailer';
 import type { PushSender } from './external/pushSender';
+import type { Quotas } from './quotas';
 import type { RateLimits } from './rateLimits';
 
 export type Clock = { now(): Date };
@@ -27,6 +28,7 @@ export type Settings = {
   /** The addresses whose `X-Forwarded-For` is believed. */
   trustedProxies: string[];
   rateLimits: RateLimits;
+  quotas: Quotas;
   log: { level: 'info' | 'warn' | 'error'; stream: { write(line: string): void } };
 };
 

@@ -9,6 +9,7 @@ import { users } from '../../server/src/database/tables/users';
 import { requireKnownCursor } from '../../server/src/features/sync/cursors';
 import { pushChanges } from '../../server/src/features/sync/pushChanges';
 import { readLogPage } from '../../server/src/features/sync/readLogPage';
+import { quotas } from '../../server/src/quotas';
 
 export const farmer = { id: 'farmer', email: 'farmer@example.com', role: 'farmer', language: 'es' };
 export const advisor = { ...farmer, id: 'advisor', email: 'advisor@example.com', role: 'advisor' };
@@ -27,7 +28,10 @@ export function openServer() {
     sync({ local, farmId }) {
       const cursor = cursors.get(farmId) ?? null;
       const changes = readOutbox(local.db, farmId);
-      const results = pushChanges({ db }, farmer, farmId, { cursor, changes });
+      const results = pushChanges({ db, settings: { quotas } }, farmer, farmId, {
+        cursor,
+        changes,
+      });
       expect(results.filter(({ outcome }) => outcome !== 'applied')).toEqual([]);
 
       const page = JSON.parse(

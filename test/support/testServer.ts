@@ -16,6 +16,7 @@ import { restore } from '../../server/src/features/backup/restore';
 import { buildDownload } from '../../server/src/features/catalogue/buildDownload';
 import { createCatalogue } from '../../server/src/features/catalogue/catalogue';
 import { releaseFolderOf } from '../../server/src/features/catalogue/releaseFiles';
+import { quotas } from '../../server/src/quotas';
 import { rateLimits } from '../../server/src/rateLimits';
 
 const cleanUps = [];
@@ -65,6 +66,7 @@ function testSettings(overrides) {
     log: { level: 'error', stream: { write: printError } },
     ...overrides,
     rateLimits: { ...rateLimits, ...overrides.rateLimits },
+    quotas: { ...quotas, ...overrides.quotas },
   };
 }
 

@@ -3,7 +3,7 @@ import { saysDiskIsFull } from '../errors/causes';
 
 /** "Server" is any answer that is no use. "Failed" is any fault of the phone but a full disk. */
 export type SyncFailure =
-  'offline' | 'signed-out' | 'update-needed' | 'server' | 'phone-full' | 'failed';
+  'offline' | 'signed-out' | 'update-needed' | 'over-quota' | 'server' | 'phone-full' | 'failed';
 
 export type SyncStatus = {
   isSyncing: boolean;
@@ -17,9 +17,10 @@ export type SyncStatus = {
   farmOnScreen: string | null;
 };
 
+const explainedCodes = ['offline', 'signed-out', 'update-needed', 'over-quota'] as const;
+
 export function failureOf(error: unknown): SyncFailure {
   if (!(error instanceof ApiError)) return saysDiskIsFull(error) ? 'phone-full' : 'failed';
 
-  const { code } = error;
-  return code === 'offline' || code === 'signed-out' || code === 'update-needed' ? code : 'server';
+  return explainedCodes.find((code) => code === error.code) ?? 'server';
 }

@@ -65,7 +65,8 @@ export function createSyncer(services: SyncServices, onError?: (error: unknown) 
   }
 
   function planRetry(failure: SyncFailure | null): void {
-    const mayPass = failure !== null && failure !== 'signed-out' && failure !== 'update-needed';
+    const mayPass =
+      failure !== null && !['signed-out', 'update-needed', 'over-quota'].includes(failure);
     if (mayPass) retry = setTimeout(syncNow, retryMs);
     retryMs = mayPass ? Math.min(retryMs * 2, slowestRetryMs) : firstRetryMs;
   }

@@ -8,12 +8,21 @@ import { type PhotoFile, photoPathOf, photoTimeLimitMs } from './downloadPhoto';
 /** One at a time, so that a link that drops keeps those that got through. */
 export async function uploadPhotos(context: SyncContext): Promise<void> {
   const { db } = context.local;
+  const fullFarms = new Set<string>();
 
   for (const photo of readUnsentPhotos(db)) {
-    if (context.photoFiles.uriOf(photo.sha256) !== null) await upload(context, photo);
+    if (fullFarms.has(photo.farmId)) continue;
 
-    context.redraws.write(photo.farmId, () => removeUnsentPhoto(db, photo));
+    try {
+      if (context.photoFiles.uriOf(photo.sha256) !== null) await upload(context, photo);
+      context.redraws.write(photo.farmId, () => removeUnsentPhoto(db, photo));
+    } catch (error) {
+      // One owner's quota must not hold up the photos of other farms.
+      if (!(error instanceof ApiError && error.code === 'over-quota')) throw error;
+      fullFarms.add(photo.farmId);
+    }
   }
+  if (fullFarms.size > 0) throw new ApiError('over-quota', 'Photos are waiting for room');
 }
 
 const finalRefusals: ApiError['code'][] = [

@@ -7,6 +7,7 @@ export const errorStatuses = {
   'signed-out': 401,
   'no-access': 403,
   'owner-only': 403,
+  'over-quota': 403,
   'not-found': 404,
   'farm-unknown': 404,
   'cursor-unknown': 409,

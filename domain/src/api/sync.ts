@@ -72,7 +72,7 @@ export const pushRequestShape = type({
 });
 export type PushRequest = typeof pushRequestShape.infer;
 
-export const refusalReasons = ['campaign-closed', 'invalid', 'not-allowed'] as const;
+export const refusalReasons = ['campaign-closed', 'invalid', 'not-allowed', 'over-quota'] as const;
 export type RefusalReason = (typeof refusalReasons)[number];
 
 const changeResultShape = type.or(

@@ -8,6 +8,7 @@ const usualMessages: Record<ErrorCode, string> = {
   'signed-out': 'Sign in first.',
   'no-access': 'No access to this farm.',
   'owner-only': "Only the farm's owner may do this.",
+  'over-quota': "The farm's owner has no room left on this server.",
   'not-found': 'There is nothing at this address.',
   'farm-unknown': 'This server has no such farm.',
   'cursor-unknown': 'This server did not give that cursor, or was restored since.',

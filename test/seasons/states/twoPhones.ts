@@ -7,6 +7,7 @@ import { linkAdvisor, membersOf } from '../../../server/src/database/queries/mem
 import { requireKnownCursor } from '../../../server/src/features/sync/cursors';
 import { pushChanges } from '../../../server/src/features/sync/pushChanges';
 import { readLogPage } from '../../../server/src/features/sync/readLogPage';
+import { quotas } from '../../../server/src/quotas';
 import { aCampaign, aFarm, aPlot } from '../../support/builders';
 import { anIncident, aRecommendation, aTrap, aTrapCount } from '../../support/fieldBuilders';
 import { saveRows } from '../../support/localData';
@@ -19,7 +20,11 @@ const farmId = 'farm';
 
 /** The two routes that a farm's sync calls, with no HTTP in between. */
 function apiOf({ db }, user, clock) {
-  const services = { db, clock, settings: { rateLimits: { alertsPerPairPerHour: Infinity } } };
+  const services = {
+    db,
+    clock,
+    settings: { quotas, rateLimits: { alertsPerPairPerHour: Infinity } },
+  };
   return {
     async json({ method, path, body }) {
       if (method === 'POST') return { results: pushChanges(services, user, farmId, body) };

@@ -36,6 +36,7 @@ export function SyncNotices({ farmId }: { farmId?: string }): ReactNode {
       {failure === 'update-needed' && (
         <Notice tone="warning" text={t('common.errors.updateNeeded')} />
       )}
+      {failure === 'over-quota' && <Notice tone="warning" text={t('sync.photosOverQuota')} />}
       {failure === 'failed' && <Notice tone="error" text={t('sync.phoneFailed')} />}
       {count > 0 && (
         <Notice

@@ -46,7 +46,7 @@ function usePushToken(): void {
   const askForAlerts = useAskForAlerts();
   const sharesAFarm = useLiveQuery(hasSharedFarm, useUser().id);
   // A token belongs to a sign-in, so it is sent whenever the server starts answering this phone.
-  const isAnswered = useSyncStatus(({ failure }) => failure === null);
+  const isAnswered = useSyncStatus(({ failure }) => failure === null || failure === 'over-quota');
 
   useEffect(() => {
     if (isAnswered)

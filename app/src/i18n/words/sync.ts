@@ -17,6 +17,8 @@ const en = {
   syncNow: 'Sync now',
   signedOut:
     'Sign in again to send your work. It is all safe on this phone, and you can go on recording.',
+  photosOverQuota:
+    'A farm’s owner has no room for more photos on this server. They stay on this phone until there is. Write to support.',
   phoneFailed: 'Something on this phone stopped the last sync. If it goes on, write to support.',
   lostText: '{{name}} was deleted, or you were unlinked from it. Its copy has left this phone.',
   aFarm: 'A farm',
@@ -32,6 +34,8 @@ const en = {
     'campaign-closed': 'Its campaign is closed. It is sent if the owner reopens it.',
     invalid: 'The server could not read it. Edit it, or update the app.',
     'not-allowed': 'You are not allowed to make this change.',
+    'over-quota':
+      'The owner’s account has reached its limit on this server. It is sent when there is room. Write to support.',
     unclaimed:
       'Made by someone else, and lost when the server was restored. It clears if their phone sends it again.',
     lost: 'No access to this farm. It is sent if you are linked again.',
@@ -79,6 +83,8 @@ const es: typeof en = {
   syncNow: 'Sincronizar ahora',
   signedOut:
     'Vuelve a entrar para enviar tu trabajo. Todo está a salvo en este teléfono y puedes seguir anotando.',
+  photosOverQuota:
+    'El titular de una explotación no tiene sitio para más fotos en este servidor. Se quedan en este móvil hasta que lo haya. Escribe a soporte.',
   phoneFailed:
     'Algo en este móvil ha impedido la última sincronización. Si se repite, escribe a soporte.',
   lostText:
@@ -97,6 +103,8 @@ const es: typeof en = {
     'campaign-closed': 'Su campaña está cerrada. Se enviará si el titular la reabre.',
     invalid: 'El servidor no ha podido leerlo. Edítalo o actualiza la aplicación.',
     'not-allowed': 'No tienes permiso para hacer este cambio.',
+    'over-quota':
+      'La cuenta del titular ha llegado a su límite en este servidor. Se enviará cuando haya sitio. Escribe a soporte.',
     unclaimed:
       'Lo hizo otra persona y se perdió al restaurar el servidor. Se resuelve solo si su teléfono lo reenvía.',
     lost: 'Sin acceso a esta explotación. Se enviará si vuelven a vincularte.',

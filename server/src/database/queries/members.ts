@@ -1,6 +1,6 @@
 import { can, rolesThatCan } from '@notebook/domain/access/can';
 import type { Action } from '@notebook/domain/access/permissions';
-import type { ActiveRole, Member } from '@notebook/domain/farms/member';
+import { type ActiveRole, type Member, ownerAmong } from '@notebook/domain/farms/member';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
@@ -32,6 +32,12 @@ export function membersOf(db: Database, farmId: string): Member[] {
 
 export function findMember(db: Database, farmId: string, userId: string): Member | null {
   return membersOf(db, farmId).find((member) => member.userId === userId) ?? null;
+}
+
+export function ownerIdOf(db: Database, farmId: string): string {
+  const owner = ownerAmong(membersOf(db, farmId));
+  if (owner === null) throw new Error(`Farm ${farmId} has no owner.`);
+  return owner.userId;
 }
 
 export function membershipsOf(db: Database, userId: string): (typeof members.$inferSelect)[] {

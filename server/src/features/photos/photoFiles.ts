@@ -10,8 +10,12 @@ import { farmFolderOf } from './farmFolders';
 const imageTypes = ['image/jpeg', 'image/png', 'image/webp'];
 const signatureLength = 64;
 
+export function photoFolderOf(dataDir: string, farmId: string): string {
+  return join(farmFolderOf(dataDir, farmId), 'photos');
+}
+
 export function photoPathOf(dataDir: string, farmId: string, sha256: string): string {
-  return join(farmFolderOf(dataDir, farmId), 'photos', sha256);
+  return join(photoFolderOf(dataDir, farmId), sha256);
 }
 
 /** Judged by the first bytes, since the sender's Content-Type is only a claim. */

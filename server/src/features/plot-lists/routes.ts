@@ -7,8 +7,8 @@ import { readPlotList } from './readPlotList';
 import { isWorkbook } from './readSheets';
 import { plotListWording } from './wording';
 
-/** Some hundreds of plots. A longer text would hold up other requests. */
-const mostBytesReadInPlace = 16_000;
+/** About a thousand plots. A longer text would hold up other requests. */
+const mostBytesReadInPlace = 64_000;
 
 export function plotListRoutes(server: FastifyInstance): void {
   takeBodiesAsBytes(server);

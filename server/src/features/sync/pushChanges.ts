@@ -2,17 +2,18 @@ import type { User } from '@notebook/domain/api/account';
 import type { Change, ChangeResult, PushRequest } from '@notebook/domain/api/sync';
 import { type } from 'arktype';
 
-import type { Database } from '../../database/openDatabase';
 import {
   createFarm,
   findFarmState,
   updateFarmState,
   wasPurged,
 } from '../../database/queries/farmStates';
+import { usageOf } from '../../database/queries/usage';
 import { type Access, requireAccess } from '../../http/access';
 import { summarise } from '../../http/parse';
 import type { Services } from '../../services';
 import { checkBody } from './checkBody';
+import { checkQuota, countChangesUsed } from './checkQuota';
 import { requireKnownCursor } from './cursors';
 import { runEffect } from './effects';
 import { createFarmWriter } from './farmWriter';
@@ -32,7 +33,7 @@ export function pushChanges(
   return db.transaction(() => {
     requireKnownCursor(db, farmId, cursor);
 
-    const refusal = createFarmIfNew(db, user, farmId, changes);
+    const refusal = createFarmIfNew(services, user, farmId, changes);
     if (refusal !== null) return changes.map((change) => refused(change, refusal));
 
     // Whether the user may write is judged for each change, so that a refusal blocks no other.
@@ -45,7 +46,7 @@ export function pushChanges(
  * the refusal is the answer to the whole push.
  */
 function createFarmIfNew(
-  db: Database,
+  { db, settings }: Services,
   user: User,
   farmId: string,
   changes: Change[],
@@ -63,22 +64,34 @@ function createFarmIfNew(
   const body = checkBody(ownRow);
   if (body instanceof type.errors) return invalid(`In the farm's own row, ${summarise(body)}`);
 
+  const usage = usageOf(db, user.id);
+  const isExempt = ownRow.replayed === true;
+  const overQuota =
+    checkQuota(settings.quotas, 'farms', { used: usage.farms, isExempt }) ??
+    checkQuota(settings.quotas, 'changes', { used: usage.changes, isExempt });
+  if (overQuota !== null) return overQuota;
+
   createFarm(db, farmId, user.id);
   if (ownRow.replayed) updateFarmState(db, farmId, { hasLostHistory: true });
   return null;
 }
 
 function applyChanges(services: Services, access: Access, changes: Change[]): ChangeResult[] {
-  const { db } = services;
+  const { db, settings } = services;
   const context = { ...access, db, lookups: lookupsOf(db, access.farm.id) };
   const writer = createFarmWriter(db, access);
   const results: ChangeResult[] = [];
+  let used = countChangesUsed(db, settings.quotas, access.farm.id);
 
   for (const change of changes) {
     const { result, edit } = judgeChange(change, context);
-    results.push(result);
-    if (edit === undefined) continue;
+    const overQuota =
+      edit &&
+      checkQuota(settings.quotas, 'changes', { used, isExempt: edit.deleted || edit.isReplay });
+    results.push(overQuota ? refused(change, overQuota) : result);
+    if (edit === undefined || overQuota) continue;
 
+    used += 1;
     writer.write({ ...change, body: edit.body }, edit.current);
     runEffect(change.table, edit, { services, access });
     if (change.table === 'campaigns' || edit.isReplay)
