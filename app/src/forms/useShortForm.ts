@@ -14,6 +14,7 @@ type Options<Values, Parsed> = {
 
 export type ShortForm<Values> = Fields<Values> & {
   values: Values;
+  refusals: number;
   isSending: boolean;
   failure: Error | null;
   submit(): void;
@@ -27,7 +28,7 @@ export function useShortForm<Values, Parsed>({
 }: Options<Values, Parsed>): ShortForm<Values> {
   const words = useWords();
   const [values, setValues] = useState(initial);
-  const [wasRefused, setRefused] = useState(false);
+  const [refusals, setRefusals] = useState(0);
   // A double tap is quicker than the render that would disable the button.
   const isUnderWay = useRef(false);
   const sending = useMutation({
@@ -37,15 +38,16 @@ export function useShortForm<Values, Parsed>({
     },
   });
   const parsed = shape(values);
-  const errors = wasRefused && parsed instanceof type.errors ? fieldErrorsOf(parsed, words) : {};
+  const errors = refusals > 0 && parsed instanceof type.errors ? fieldErrorsOf(parsed, words) : {};
 
   return {
     ...bindFields(values, (changes) => setValues((last) => ({ ...last, ...changes })), errors),
     values,
+    refusals,
     isSending: sending.isPending,
     failure: sending.error,
     submit() {
-      if (parsed instanceof type.errors) return setRefused(true);
+      if (parsed instanceof type.errors) return setRefusals(refusals + 1);
       if (isUnderWay.current) return;
       isUnderWay.current = true;
       sending.mutate(parsed);

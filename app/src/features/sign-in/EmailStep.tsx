@@ -5,8 +5,8 @@ import {
   serverUrlShape,
 } from '@notebook/domain/values/serverUrl';
 import { type } from 'arktype';
-import type { ReactNode } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { Image, type ScrollView, StyleSheet } from 'react-native';
 
 import appIcon from '../../../assets/icon.png';
 import { useAccount, useAccountStore } from '../../api/account';
@@ -15,6 +15,7 @@ import { useShortForm } from '../../forms/useShortForm';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
+import { ErrorScroller } from '../../ui/fields/ErrorScroller';
 import { TextField } from '../../ui/fields/TextField';
 import { Column } from '../../ui/layout';
 import { MoreDetails } from '../../ui/MoreDetails';
@@ -33,6 +34,7 @@ export function EmailStep(): ReactNode {
   const account = useAccountStore();
   const { user } = useAccount();
   const requestCode = useRequestCode();
+  const scrollRef = useRef<ScrollView>(null);
   const offeredUrl = useServerUrl();
   // Either this build is for a dev server, or such an address has already answered on this phone.
   const allowsPlainHttp = [defaultServerUrl, offeredUrl].some(isPlainHttp);
@@ -49,6 +51,7 @@ export function EmailStep(): ReactNode {
   return (
     <Screen
       title={t('common.appName')}
+      scrollRef={scrollRef}
       footer={
         <Button
           kind="main"
@@ -58,39 +61,41 @@ export function EmailStep(): ReactNode {
         />
       }
     >
-      <Column gap="small">
-        <Image source={appIcon} aria-hidden style={styles.icon} />
-        <Text kind="headline" role="heading">
-          {t('account.promise')}
-        </Text>
-        <Text tone="neutral">{t('account.howItWorks')}</Text>
-      </Column>
-      <TextField
-        label={t('account.email')}
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
-        onSubmitEditing={form.submit}
-        {...form.field('email')}
-      />
-      <SignInFailure failure={form.failure} />
-      {/* An open notebook and its token belong to one server: changing it takes signing out. */}
-      {user === null && (
-        <MoreDetails
-          title={t('account.server')}
-          needed={defaultServerUrl === '' || form.hasErrorIn('serverUrl')}
-        >
-          <TextField
-            label={t('account.serverAddress')}
-            hint={t('account.serverHint')}
-            keyboardType="url"
-            autoCapitalize="none"
-            autoCorrect={false}
-            {...form.field('serverUrl')}
-          />
-        </MoreDetails>
-      )}
+      <ErrorScroller scrollRef={scrollRef} refusals={form.refusals}>
+        <Column gap="small">
+          <Image source={appIcon} aria-hidden style={styles.icon} />
+          <Text kind="headline" role="heading">
+            {t('account.promise')}
+          </Text>
+          <Text tone="neutral">{t('account.howItWorks')}</Text>
+        </Column>
+        <TextField
+          label={t('account.email')}
+          keyboardType="email-address"
+          autoCapitalize="none"
+          autoComplete="email"
+          autoCorrect={false}
+          onSubmitEditing={form.submit}
+          {...form.field('email')}
+        />
+        <SignInFailure failure={form.failure} />
+        {/* An open notebook and its token belong to one server: changing it takes signing out. */}
+        {user === null && (
+          <MoreDetails
+            title={t('account.server')}
+            needed={defaultServerUrl === '' || form.hasErrorIn('serverUrl')}
+          >
+            <TextField
+              label={t('account.serverAddress')}
+              hint={t('account.serverHint')}
+              keyboardType="url"
+              autoCapitalize="none"
+              autoCorrect={false}
+              {...form.field('serverUrl')}
+            />
+          </MoreDetails>
+        )}
+      </ErrorScroller>
     </Screen>
   );
 }
