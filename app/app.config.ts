@@ -60,6 +60,8 @@ const config: ExpoConfig = {
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
+    // An app that is built with Xcode 27 does not start without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-image-picker',
       {

@@ -23,7 +23,7 @@ beforeAll(() => {
     cpSync(join(root, 'app', name), join(project, name), { recursive: true });
   symlinkSync(join(root, 'node_modules'), join(project, 'node_modules'), 'junction');
 
-  const prebuild = ['prebuild', '--no-install', '--platform', 'android', '--template', template];
+  const prebuild = ['prebuild', '--no-install', '--template', template];
   expo(prebuild);
   expo([...prebuild, '--no-clean']);
 }, 180_000);
@@ -49,6 +49,12 @@ test.each([
 
   expect(rules).toMatch(rule);
   expect(rules.match(/<include/g)).toHaveLength(1);
+});
+
+test('the iOS app has scenes, which Xcode 27 requires', () => {
+  const plist = readFileSync(join(project, 'ios/CuadernodeCampo/Info.plist'), 'utf8');
+
+  expect(plist).toContain('EXExpoAppSceneDelegate');
 });
 
 test('an EAS build refuses a server that it could not reach', () => {
