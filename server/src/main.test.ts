@@ -1,12 +1,15 @@
+import { execFile } from 'node:child_process';
 import { once } from 'node:events';
-import { rmSync } from 'node:fs';
+import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
+import { promisify } from 'node:util';
 
 import { anIrrigation } from '../../test/support/builders';
 import { environmentOf, serveForReal, spawnServer } from '../../test/support/realServer';
+import { aRegisterProduct, registerBytes } from '../../test/support/register';
 import { creationOf, startServerWithFarm } from '../../test/support/serverFarm';
-import { startTestServer } from '../../test/support/testServer';
+import { startTestServer, temporaryFolder } from '../../test/support/testServer';
 import { databaseFileName } from './database/openDatabase';
 import { restore } from './features/backup/restore';
 
@@ -81,4 +84,25 @@ test('beside a running server a backup works, and a restore does not', async () 
   rmSync(join(server.dataDir, databaseFileName));
 
   await expect(restore(backup, server.dataDir, new Date())).rejects.toThrow('is in use');
+});
+
+test('a running server takes up a catalogue that is imported beside it', async () => {
+  const server = await startTestServer();
+  const { url } = await serveForReal(server);
+  const register = join(temporaryFolder(), 'register.json');
+  writeFileSync(register, registerBytes([aRegisterProduct()]));
+  const command = [
+    join(__dirname, 'commands/importCatalogue.ts'),
+    '--register',
+    register,
+    '--date',
+    '2027-01-01',
+  ];
+
+  await promisify(execFile)(process.execPath, ['--require', 'tsx/cjs', ...command], {
+    env: { DATA_DIR: server.dataDir },
+  });
+
+  const { headers } = await fetch(`${url}/catalogue/latest`);
+  expect(headers.get('catalogue-version')).toBe('2027-01-01');
 });

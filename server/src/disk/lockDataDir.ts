@@ -1,9 +1,12 @@
+import { type } from 'arktype';
 import Sqlite from 'better-sqlite3';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 /** Lets one of two processes that start together win. */
 const millisecondsToWait = 1000;
+
+const busyErrorShape = type({ code: "'SQLITE_BUSY'" });
 
 /**
  * Keeps other servers and restores out of the folder. The lock is SQLite's own, on an empty file, so
@@ -18,7 +21,7 @@ export function lockDataDir(dataDir: string): { release(): void } {
     connection.exec('PRAGMA journal_mode = MEMORY; BEGIN EXCLUSIVE');
   } catch (cause) {
     connection.close();
-    if (!(cause instanceof Sqlite.SqliteError && cause.code === 'SQLITE_BUSY')) throw cause;
+    if (!busyErrorShape.allows(cause)) throw cause;
     throw new Error(`${dataDir} is in use by a server or a restore. Stop that first.`, { cause });
   }
   return { release: () => connection.close() };
