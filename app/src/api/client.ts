@@ -1,4 +1,4 @@
-import { type ErrorCode, errorReplyShape } from '@notebook/domain/api/errors';
+import { type ErrorCode, type ErrorReason, errorReplyShape } from '@notebook/domain/api/errors';
 import { protocolHeader, protocolVersion, renewedTokenHeader } from '@notebook/domain/api/protocol';
 import { type ArkErrors, type } from 'arktype';
 
@@ -19,6 +19,7 @@ export class ApiError extends Error {
     readonly code: ErrorCode | LinkCode,
     message: string,
     readonly request?: FailedRequest,
+    readonly reason?: ErrorReason,
   ) {
     super(message);
   }
@@ -122,7 +123,7 @@ export function createApi(
 function refusalOf(request: FailedRequest, text: string): ApiError {
   const data = parseJson(text);
   if (errorReplyShape.allows(data))
-    return new ApiError(data.error.code, data.error.message, request);
+    return new ApiError(data.error.code, data.error.message, request, data.error.reason);
 
   const { status } = request;
   if (data instanceof type.errors && blockedLinkStatuses.includes(status))

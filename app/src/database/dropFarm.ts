@@ -1,8 +1,6 @@
-import type { PhotoBody } from '@notebook/domain/photos/photo';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 
 import type { Database } from '../services/databases';
-import { bodyField, jsonField } from './bodyField';
 import { countStuckChanges } from './queries/outbox';
 import { answers } from './tables/answers';
 import { citations } from './tables/citations';
@@ -11,7 +9,7 @@ import { log } from './tables/log';
 import { members } from './tables/members';
 import { outbox } from './tables/outbox';
 import { reviewQueue, reviews } from './tables/reviews';
-import { photos, rowTables } from './tables/rows';
+import { rowTables } from './tables/rows';
 import { unsentPhotos } from './tables/unsentPhotos';
 
 /** Removes the phone's copy of a farm, except for its outbox. */
@@ -31,15 +29,4 @@ export function forgetLostFarm(db: Database, farmId: string): void {
   db.delete(farmSyncs)
     .where(and(eq(farmSyncs.farmId, farmId), isNotNull(farmSyncs.lostName)))
     .run();
-}
-
-/** The farm's photo files that the server has, and that nothing else on this phone names. */
-export function readPhotosOnlyOf(db: Database, farmId: string): string[] {
-  const sha256 = bodyField(photos, 'sha256');
-  const files = db.values<[string]>(sql`
-    SELECT ${sha256} FROM photos WHERE farm_id = ${farmId}
-    EXCEPT SELECT ${sha256} FROM photos WHERE farm_id <> ${farmId}
-    EXCEPT SELECT ${jsonField<PhotoBody>(outbox.body, 'sha256')} FROM outbox WHERE table_name = 'photos'
-    EXCEPT SELECT sha256 FROM unsent_photos`);
-  return files.flat();
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { createContext, use } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -31,6 +32,7 @@ export function openLocalData(
 ): LocalData {
   const changes = new ChangeTracker();
   const db = databases.open(databaseFileOf(userId), changes);
+  db.values(sql`PRAGMA secure_delete = ON`);
   migrate(db);
   fillStoredBodies(db);
   updateCitations(db);

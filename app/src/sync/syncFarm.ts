@@ -20,11 +20,14 @@ export async function syncFarm(context: SyncContext, farm: DueFarm): Promise<voi
   try {
     await exchange(context, farm);
   } catch (error) {
-    switch (error instanceof ApiError ? error.code : null) {
+    if (!(error instanceof ApiError)) throw error;
+
+    switch (error.code) {
       case 'cursor-unknown':
         redraws.write(farm.farmId, () => replayLog(local.db, farm.farmId));
         return syncFarm(context, { ...farm, cursor: null });
       case 'no-access':
+        return loseFarm(context, farm.farmId, { keepsDrafts: error.reason !== 'unlinked' });
       case 'farm-deleted':
         return loseFarm(context, farm.farmId);
       case 'farm-unknown':

@@ -28,6 +28,9 @@ export const errorReplyShape = type({
   error: {
     code: type.enumerated(...(Object.keys(errorStatuses) as ErrorCode[])),
     message: 'string',
+    /** With `no-access`: the link was ended, and not merely lost in a restore. */
+    'reason?': "'unlinked'",
   },
 });
 export type ErrorReply = typeof errorReplyShape.infer;
+export type ErrorReason = ErrorReply['error']['reason'];

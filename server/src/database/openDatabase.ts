@@ -19,9 +19,17 @@ export function openDatabase(dataDir: string): Database {
   // With WAL's usual setting, a power cut can undo a commit that a phone was already told of.
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  connection.pragma('secure_delete = ON');
 
   const db = drizzle(connection);
   migrate(db, { migrationsFolder: join(__dirname, 'migrations') });
   fillStoredBodies(connection);
+  wipeEarlierDeletions(connection);
   return db;
+}
+
+/** The first release left deleted text in the file. `user_version` says that it has been rewritten. */
+function wipeEarlierDeletions(connection: Sqlite.Database): void {
+  if (connection.pragma('user_version', { simple: true }) !== 0) return;
+  connection.exec('VACUUM; PRAGMA user_version = 1; PRAGMA wal_checkpoint(TRUNCATE)');
 }

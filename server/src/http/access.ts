@@ -45,6 +45,7 @@ function requireReader(db: Database, user: User, farmId: string): Access {
   if (farm === null) throw new ApiError(wasPurged(db, farmId) ? 'farm-deleted' : 'farm-unknown');
 
   const member = findMember(db, farmId, user.id);
-  if (member === null || !can(member.role, 'read')) throw new ApiError('no-access');
+  if (member === null) throw new ApiError('no-access');
+  if (!can(member.role, 'read')) throw new ApiError('no-access', undefined, 'unlinked');
   return { farm, user, role: member.role };
 }

@@ -1,4 +1,9 @@
-import { type ErrorCode, type ErrorReply, errorStatuses } from '@notebook/domain/api/errors';
+import {
+  type ErrorCode,
+  type ErrorReason,
+  type ErrorReply,
+  errorStatuses,
+} from '@notebook/domain/api/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 /** For whoever reads the reply. The app has its own words for each code. */
@@ -25,10 +30,12 @@ const usualMessages: Record<ErrorCode, string> = {
 /** Throw it anywhere under a route, and the client gets that code with its status. */
 export class ApiError extends Error {
   readonly code: ErrorCode;
+  readonly reason: ErrorReason;
 
-  constructor(code: ErrorCode, message = usualMessages[code]) {
+  constructor(code: ErrorCode, message = usualMessages[code], reason?: ErrorReason) {
     super(message);
     this.code = code;
+    this.reason = reason;
   }
 }
 
@@ -37,10 +44,10 @@ export function replyWithError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { code, message } = error instanceof ApiError ? error : toApiError(error, request);
+  const { code, message, reason } = error instanceof ApiError ? error : toApiError(error, request);
   if (code === 'server-error') request.log.error({ err: error }, error.message);
 
-  const body: ErrorReply = { error: { code, message } };
+  const body: ErrorReply = { error: { code, message, reason } };
   reply.status(errorStatuses[code]).type('application/json').send(body);
 }
 

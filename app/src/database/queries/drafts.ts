@@ -50,3 +50,7 @@ export function removeDraftsOfRow(db: Database, table: TableName, id: string): v
     .where(sql`instr(${drafts.subject}, ${nameOfSubject({ table, id })}) = 1`)
     .run();
 }
+
+export function removeDraftsOfFarm(db: Database, farmId: string): void {
+  db.delete(drafts).where(eq(drafts.farmId, farmId)).run();
+}

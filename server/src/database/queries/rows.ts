@@ -87,6 +87,13 @@ export function liveRowsIn<Table extends 'records' | 'trap_counts'>(
   return db.select().from(table).where(where).all() as StoredRow<Table>[];
 }
 
+export function hasLivePhoto(db: Database, farmId: string, sha256: string): boolean {
+  const { photos } = rowTables;
+  const namesFile = sql`${photos.body} ->> 'sha256' = ${sha256}`;
+  const where = and(eq(photos.farmId, farmId), eq(photos.deleted, false), namesFile);
+  return db.select({ id: photos.id }).from(photos).where(where).get() !== undefined;
+}
+
 export function writeRow(db: Database, table: TableName, row: AnyRow): void {
   statements(db)[table].write.run(row);
 }

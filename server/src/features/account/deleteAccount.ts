@@ -2,6 +2,7 @@ import { can } from '@notebook/domain/access/can';
 import type { User } from '@notebook/domain/api/account';
 import { eq } from 'drizzle-orm';
 
+import { emptyWriteAheadLog } from '../../database/emptyWriteAheadLog';
 import { membershipsOf, unlinkAdvisor } from '../../database/queries/members';
 import { users } from '../../database/tables/users';
 import type { Services } from '../../services';
@@ -21,4 +22,5 @@ export function deleteAccount(services: Services, user: User): void {
     }
     db.delete(users).where(eq(users.id, user.id)).run();
   });
+  emptyWriteAheadLog(db);
 }

@@ -4,6 +4,7 @@ import { aFarm } from '../../../../test/support/builders';
 import {
   creationOf,
   deletionOf,
+  editOf,
   newPhoto,
   startServerWithFarm,
 } from '../../../../test/support/serverFarm';
@@ -83,4 +84,36 @@ test("a path through one's own farm reaches no other farm's photo", async () => 
 
   expect((await stranger.get(`/farms/own/photos/${photo.sha256}`)).status).toBe(404);
   expect((await stranger.get(`/farms/own/photos/${detour}`)).status).toBe(400);
+});
+
+describe('a removed photo', () => {
+  async function startWithRemovedPhoto() {
+    const farm = await startWithPhotoRow();
+    const removal = deletionOf(farm.photo.change);
+    await farm.owner.put(farm.photo.url, farm.photo.bytes);
+    await farm.owner.push(removal);
+    return { ...farm, removal };
+  }
+
+  test('is not served', async () => {
+    const { advisor, photo } = await startWithRemovedPhoto();
+
+    expect((await advisor.get(photo.url)).status).toBe(404);
+  });
+
+  test('is served again when its row comes back, with no new upload', async () => {
+    const { owner, advisor, photo, removal } = await startWithRemovedPhoto();
+
+    await owner.push({ ...editOf(removal), deleted: false });
+
+    expect((await advisor.get(photo.url)).body.equals(photo.bytes)).toBe(true);
+  });
+
+  test('is served while another record has the same file', async () => {
+    const { owner, advisor, photo } = await startWithRemovedPhoto();
+
+    await owner.push({ ...newPhoto().change, body: { ...photo.change.body, subjectId: 'other' } });
+
+    expect((await advisor.get(photo.url)).status).toBe(200);
+  });
 });

@@ -1,11 +1,12 @@
-import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 import { mostBytesPerPhoto } from '@notebook/domain/api/photos';
 import { sha256Shape } from '@notebook/domain/photos/photo';
 import { idShape } from '@notebook/domain/values/id';
 import { type } from 'arktype';
 import type { FastifyInstance } from 'fastify';
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 
+import { hasLivePhoto } from '../../database/queries/rows';
 import { requireAccess } from '../../http/access';
 import { ApiError } from '../../http/errors';
 import { parse } from '../../http/parse';
@@ -35,6 +36,9 @@ export function photoRoutes(server: FastifyInstance, services: Services): void {
   server.get('/farms/:farmId/photos/:sha256', async (request, reply) => {
     const { farmId, sha256 } = parse(photoParamsShape, request.params);
     requireAccess(db, request.user, farmId, 'read');
+    // A removed photo's file stays until the farm is purged, since a conflict can bring its row back.
+    if (!hasLivePhoto(db, farmId, sha256))
+      throw new ApiError('not-found', 'No photo row of this farm names that file.');
 
     const path = photoPathOf(dataDir, farmId, sha256);
     if (!existsSync(path)) throw new ApiError('not-found', 'That photo has not arrived.');
