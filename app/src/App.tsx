@@ -6,7 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { AccountContext, createAccountStore } from './api/account';
+import { AccountContext, createAccountStore, useAccount } from './api/account';
 import { createQueryClient } from './api/createQueryClient';
 import { createErrorLog } from './errors/errorLog';
 import { ErrorLogContext } from './errors/useErrorLog';
@@ -15,6 +15,7 @@ import { SignInScreen } from './features/sign-in/SignInScreen';
 import { LanguageContext, languageFor } from './i18n/useWords';
 import { type Services, ServicesContext } from './services/services';
 import { AppBoundary } from './shell/CrashBoundary';
+import { DeletedSession } from './shell/DeletedSession';
 import { Navigator } from './shell/Navigator';
 import { PhoneFullNotice } from './shell/PhoneFullNotice';
 import { Session } from './shell/Session';
@@ -29,7 +30,7 @@ export function App({ services }: { services: Services }): ReactNode {
     }),
   );
   const [queries] = useState(() => createQueryClient(errorLog.note));
-  const { user, chosenLanguage } = useStore(account);
+  const { chosenLanguage } = useStore(account);
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
 
   useEffect(
@@ -48,11 +49,7 @@ export function App({ services }: { services: Services }): ReactNode {
                   <StatusBar style="light" />
                   <PhoneFullNotice>
                     <AppBoundary>
-                      {user ? (
-                        <Session key={user.id} user={user} />
-                      ) : (
-                        <Navigator firstScreen="SignIn" screens={{ SignIn: SignInScreen }} />
-                      )}
+                      <NotebookOrSignIn />
                     </AppBoundary>
                   </PhoneFullNotice>
                 </PaperProvider>
@@ -63,4 +60,12 @@ export function App({ services }: { services: Services }): ReactNode {
       </ErrorLogContext>
     </ServicesContext>
   );
+}
+
+function NotebookOrSignIn(): ReactNode {
+  const { user, revocation } = useAccount();
+
+  if (user === null) return <Navigator firstScreen="SignIn" screens={{ SignIn: SignInScreen }} />;
+  if (revocation === 'account-deleted') return <DeletedSession userId={user.id} />;
+  return <Session key={user.id} user={user} />;
 }

@@ -41,6 +41,7 @@ export type FarmTabRoutes = {
 export type Routes = {
   SignIn: undefined;
   Welcome: undefined;
+  AccountDeleted: undefined;
   Settings: undefined;
   Profile: undefined;
   DeleteAccount: undefined;

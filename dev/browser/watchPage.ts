@@ -14,7 +14,8 @@ export function watchPage(page: Page): PageWatch {
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   page.on('console', (message) => {
     const isFromBeingOffline = message.text().includes('ERR_INTERNET_DISCONNECTED');
-    if (message.type() !== 'error' || isFromBeingOffline) return;
+    const isFromEndedSignIn = message.text().includes('status of 401');
+    if (message.type() !== 'error' || isFromBeingOffline || isFromEndedSignIn) return;
     errors.push(`${message.text()} (${message.location().url})`);
   });
 

@@ -1,4 +1,5 @@
 import { firstReleaseServerId, type User } from '@notebook/domain/api/account';
+import type { Revocation } from '@notebook/domain/api/errors';
 import type { Language } from '@notebook/domain/values/language';
 import { createContext, use } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
@@ -13,6 +14,8 @@ export type Account = {
   user: User | null;
   /** The server no longer takes the token. The notebook stays open, and sending waits. */
   needsSignIn: boolean;
+  /** What another phone did to the last sign-in. A deleted account's `user` stays until it is erased. */
+  revocation: Revocation | null;
   /** Where a sign-in code was sent, since reading the mail may kill the app. Never the code. */
   awaitedCode: { email: string; expiresAt: string } | null;
   /** Null follows the address that the app was built with. */
@@ -35,6 +38,7 @@ export function createAccountStore({
   const nobody: Account = {
     user: null,
     needsSignIn: false,
+    revocation: null,
     awaitedCode: null,
     chosenServerUrl: null,
     homes: {},

@@ -83,7 +83,7 @@ test('our server’s 401 reports the token as refused', async () => {
 
   await callThrough(async () => refusal('signed-out', 401), credentials).catch(() => undefined);
 
-  expect(credentials.onRefused).toHaveBeenCalledWith('token');
+  expect(credentials.onRefused).toHaveBeenCalledWith('token', 'signed-out');
 });
 
 test('a proxy’s 401 leaves the token alone', async () => {

@@ -1,4 +1,10 @@
-import { type ErrorCode, type ErrorReason, errorReplyShape } from '@notebook/domain/api/errors';
+import {
+  type ErrorCode,
+  type ErrorReason,
+  errorReplyShape,
+  isTokenRefusal,
+  type TokenRefusal,
+} from '@notebook/domain/api/errors';
 import { protocolHeader, protocolVersion, renewedTokenHeader } from '@notebook/domain/api/protocol';
 import { type ArkErrors, type } from 'arktype';
 
@@ -46,7 +52,7 @@ export type Api = {
 export type Credentials = {
   token(): Promise<string>;
   onRenewed(usedToken: string, newToken: string): Promise<void>;
-  onRefused(usedToken: string): Promise<void>;
+  onRefused(usedToken: string, code: TokenRefusal): Promise<void>;
 };
 
 const usualTimeLimitMs = 30_000;
@@ -89,7 +95,7 @@ export function createApi(
 
     if (answer.refusal !== undefined) {
       const error = refusalOf(request, answer.refusal);
-      if (token && error.code === 'signed-out') await credentials?.onRefused(token);
+      if (token && isTokenRefusal(error.code)) await credentials?.onRefused(token, error.code);
       throw error;
     }
 

@@ -35,7 +35,7 @@ test('a late renewal for the last account does not replace the present token', a
 test('a late refusal of an older token does not ask for sign-in', async () => {
   const stores = await phoneThatChangedHands();
 
-  await credentialsOf('advisor', stores, serverUrl).onRefused('older');
+  await credentialsOf('advisor', stores, serverUrl).onRefused('older', 'signed-out');
 
   expect(stores.account.getState().needsSignIn).toBe(false);
 });
@@ -43,7 +43,15 @@ test('a late refusal of an older token does not ask for sign-in', async () => {
 test('a refusal of the present token asks for sign-in', async () => {
   const stores = await phoneThatChangedHands();
 
-  await credentialsOf('advisor', stores, serverUrl).onRefused('advisor-token');
+  await credentialsOf('advisor', stores, serverUrl).onRefused('advisor-token', 'signed-out');
 
   expect(stores.account.getState().needsSignIn).toBe(true);
+});
+
+test('late word that the last account was deleted does not touch the present one', async () => {
+  const stores = await phoneThatChangedHands();
+
+  await credentialsOf('farmer', stores, serverUrl).onRefused('farmer-token', 'account-deleted');
+
+  expect(stores.account.getState()).toMatchObject({ user: { id: 'advisor' }, revocation: null });
 });

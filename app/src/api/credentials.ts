@@ -1,7 +1,8 @@
 import type { VerifyReply } from '@notebook/domain/api/account';
+import type { Revocation } from '@notebook/domain/api/errors';
 
 import type { TokenStore } from '../services/storage';
-import { type AccountStore, homeOf } from './account';
+import { type Account, type AccountStore, homeOf } from './account';
 import { ApiError, type Credentials } from './client';
 
 type Stores = { account: AccountStore; tokenStore: TokenStore };
@@ -26,13 +27,16 @@ export async function keepSignIn(
 ): Promise<void> {
   await writeToken(tokenStore, user.id, token);
   const homes = { ...account.getState().homes, [user.id]: { serverUrl, serverId } };
-  account.setState({ user, homes, needsSignIn: false, awaitedCode: null });
+  account.setState({ user, homes, needsSignIn: false, revocation: null, awaitedCode: null });
 }
 
 /** The account's database stays, with any unsent work, for its next sign-in. */
-export async function forgetSignIn({ account, tokenStore }: Stores): Promise<void> {
+export async function forgetSignIn(
+  { account, tokenStore }: Stores,
+  revocation: Revocation | null = null,
+): Promise<void> {
   await tokenStore.clear();
-  account.setState({ user: null, needsSignIn: false, awaitedCode: null });
+  account.setState({ user: null, needsSignIn: false, revocation, awaitedCode: null });
 }
 
 /** They give no token for any address but the notebook's own, so no request goes to another. */
@@ -45,8 +49,8 @@ export function credentialsOf(
     return token === (await readToken(tokenStore, userId));
   }
 
-  function askForSignIn(): void {
-    if (account.getState().user?.id === userId) account.setState({ needsSignIn: true });
+  function noteIfSignedIn(news: Partial<Account>): void {
+    if (account.getState().user?.id === userId) account.setState(news);
   }
 
   return {
@@ -55,14 +59,23 @@ export function credentialsOf(
       const isHome = homeOf(account.getState(), userId)?.serverUrl === serverUrl;
       if (token !== undefined && isHome) return token;
 
-      askForSignIn();
+      noteIfSignedIn({ needsSignIn: true });
       throw new ApiError('signed-out', 'This phone has no token for the account');
     },
     async onRenewed(usedToken, newToken) {
       if (await isCurrent(usedToken)) await writeToken(tokenStore, userId, newToken);
     },
-    async onRefused(usedToken) {
-      if (await isCurrent(usedToken)) askForSignIn();
+    async onRefused(usedToken, code) {
+      if (!(await isCurrent(usedToken))) return;
+
+      switch (code) {
+        case 'signed-out':
+          return noteIfSignedIn({ needsSignIn: true });
+        case 'signed-out-elsewhere':
+          return forgetSignIn({ account, tokenStore }, code);
+        case 'account-deleted':
+          return noteIfSignedIn({ revocation: code });
+      }
     },
   };
 }

@@ -1,3 +1,4 @@
+import { isTokenRefusal } from '@notebook/domain/api/errors';
 import { mostErrors, type NotedError, notedErrorsShape } from '@notebook/domain/api/support';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -78,7 +79,7 @@ export function createErrorLog({ appVersion, clock, disk, preferences }: Phone):
 /** No signal, an ended sign-in and a closed campaign are states that the app shows, not faults. */
 function isEveryday(error: unknown): boolean {
   if (error instanceof ClosedCampaignError) return true;
-  return error instanceof ApiError && (error.code === 'offline' || error.code === 'signed-out');
+  return error instanceof ApiError && (error.code === 'offline' || isTokenRefusal(error.code));
 }
 
 function identityOf(error: Omit<NotedError, 'at' | 'count'>): string {

@@ -55,7 +55,8 @@ import { SettingsScreen } from './SettingsScreen';
 
 export type Screens = { [Name in keyof Routes]: ComponentType<ScreenPropsOf<Name>> };
 
-export const screens: Screens = {
+/** `AccountDeleted` erases the notebook, so an open one has no way to it. */
+export const screens: Omit<Screens, 'AccountDeleted'> = {
   SignIn: SignInScreen,
   Welcome: WelcomeScreen,
   Settings: SettingsScreen,

@@ -1,3 +1,5 @@
+import { isTokenRefusal } from '@notebook/domain/api/errors';
+
 import { ApiError } from '../api/client';
 import { saysDiskIsFull } from '../errors/causes';
 
@@ -17,10 +19,11 @@ export type SyncStatus = {
   farmOnScreen: string | null;
 };
 
-const explainedCodes = ['offline', 'signed-out', 'update-needed', 'over-quota'] as const;
+const explainedCodes = ['offline', 'update-needed', 'over-quota'] as const;
 
 export function failureOf(error: unknown): SyncFailure {
   if (!(error instanceof ApiError)) return saysDiskIsFull(error) ? 'phone-full' : 'failed';
 
+  if (isTokenRefusal(error.code)) return 'signed-out';
   return explainedCodes.find((code) => code === error.code) ?? 'server';
 }

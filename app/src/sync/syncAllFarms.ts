@@ -1,3 +1,4 @@
+import { isTokenRefusal } from '@notebook/domain/api/errors';
 import { farmListShape, type ListedFarm } from '@notebook/domain/api/sync';
 
 import { ApiError } from '../api/client';
@@ -88,6 +89,6 @@ async function syncEach(
 }
 
 function isOfEveryFarm(error: unknown): boolean {
-  const codes = ['offline', 'server-down', 'signed-out', 'update-needed', 'too-many-requests'];
-  return error instanceof ApiError && codes.includes(error.code);
+  const codes = ['offline', 'server-down', 'update-needed', 'too-many-requests'];
+  return error instanceof ApiError && (codes.includes(error.code) || isTokenRefusal(error.code));
 }

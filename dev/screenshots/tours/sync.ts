@@ -5,24 +5,13 @@ import { randomUUID } from 'node:crypto';
 import type { Driver } from '../../browser/driver';
 import { openDemoFarm, tapEach } from '../../browser/steps';
 import { demoAccounts } from '../../demoAccounts';
+import { signInElsewhere } from '../signInElsewhere';
 import { type Tour, visit } from '../tour';
 
 /** The advisor, on another phone, changes the area of a plot. */
 async function editElsewhere({ server }: Driver, plotName: string): Promise<void> {
-  async function call(path: string, body?: object, token = '') {
-    const headers = { 'content-type': 'application/json', authorization: `Bearer ${token}` };
-    const reply = await fetch(server.url + path, {
-      method: body ? 'POST' : 'GET',
-      headers,
-      body: JSON.stringify(body),
-    });
-    return reply.json();
-  }
-
-  const email = demoAccounts.advisor;
-  await call('/auth/request-code', { email });
-  const { token } = await call('/auth/verify', { email, code: server.inbox.lastCodeFor(email) });
-  const { entries }: LogPage = await call('/farms/demo-olive/changes', undefined, token);
+  const call = await signInElsewhere(server, demoAccounts.advisor);
+  const { entries }: LogPage = await (await call('GET', '/farms/demo-olive/changes')).json();
 
   const changes = entries
     .filter(({ table, body }) => table === 'plots' && plotShape.assert(body).name === plotName)
@@ -37,7 +26,7 @@ async function editElsewhere({ server }: Driver, plotName: string): Promise<void
         body,
       };
     });
-  await call('/farms/demo-olive/changes', { cursor: null, changes }, token);
+  await call('POST', '/farms/demo-olive/changes', { cursor: null, changes });
 }
 
 export const tour: Tour = async (app) => {

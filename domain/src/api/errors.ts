@@ -5,6 +5,8 @@ export const errorStatuses = {
   'invalid-request': 400,
   'wrong-code': 400,
   'signed-out': 401,
+  'signed-out-elsewhere': 401,
+  'account-deleted': 401,
   'no-access': 403,
   'owner-only': 403,
   'over-quota': 403,
@@ -22,6 +24,15 @@ export const errorStatuses = {
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;
+
+/** The user ended this sign-in from another phone. Plain `signed-out` says no such thing. */
+export type Revocation = Extract<ErrorCode, 'signed-out-elsewhere' | 'account-deleted'>;
+
+export type TokenRefusal = 'signed-out' | Revocation;
+
+export function isTokenRefusal(code: string): code is TokenRefusal {
+  return code === 'signed-out' || code === 'signed-out-elsewhere' || code === 'account-deleted';
+}
 
 /** The app acts only on this body. A proxy's 403 or a captive portal's page does not have it. */
 export const errorReplyShape = type({

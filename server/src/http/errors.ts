@@ -11,6 +11,8 @@ const usualMessages: Record<ErrorCode, string> = {
   'invalid-request': 'The request is malformed.',
   'wrong-code': 'The code is wrong, used or expired.',
   'signed-out': 'Sign in first.',
+  'signed-out-elsewhere': 'This sign-in was ended from another phone.',
+  'account-deleted': 'This account was deleted.',
   'no-access': 'No access to this farm.',
   'owner-only': "Only the farm's owner may do this.",
   'over-quota': "The farm's owner has no room left on this server.",

@@ -19,6 +19,7 @@ import { ErrorScroller } from '../../ui/fields/ErrorScroller';
 import { TextField } from '../../ui/fields/TextField';
 import { Column } from '../../ui/layout';
 import { MoreDetails } from '../../ui/MoreDetails';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { radius, space } from '../../ui/theme';
@@ -32,7 +33,7 @@ export function EmailStep(): ReactNode {
   const { t } = useWords();
   const { defaultServerUrl } = useServices();
   const account = useAccountStore();
-  const { user } = useAccount();
+  const { user, revocation } = useAccount();
   const requestCode = useRequestCode();
   const scrollRef = useRef<ScrollView>(null);
   const offeredUrl = useServerUrl();
@@ -63,7 +64,11 @@ export function EmailStep(): ReactNode {
     >
       <ErrorScroller scrollRef={scrollRef} refusals={form.refusals}>
         <Column gap="small">
-          <Image source={appIcon} aria-hidden style={styles.icon} />
+          {revocation ? (
+            <Notice tone="warning" text={t(`account.revocations.${revocation}`)} />
+          ) : (
+            <Image source={appIcon} aria-hidden style={styles.icon} />
+          )}
           <Text kind="headline" role="heading">
             {t('account.promise')}
           </Text>

@@ -74,7 +74,7 @@ test('a record that a closed campaign refused waits with its reason, until it is
 
 test('after the token ends, records wait and are sent at the next sign-in', async () => {
   const { server, farmer } = await linkedPhones();
-  await (await server.signIn(farmer.user.email)).post('/auth/sign-out-others');
+  server.clock.advance({ days: 181 });
   seed(farmer, { records: Array.from({ length: 5 }, () => anIrrigation()) });
   launch(farmer);
 

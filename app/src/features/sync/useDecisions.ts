@@ -1,16 +1,12 @@
 import { useLocalData } from '../../database/localData';
-import { readFarmNames } from '../../database/queries/farmNames';
 import { isFarmLost } from '../../database/queries/farmSyncs';
 import type { OutboxChange } from '../../database/tables/outbox';
-import { factsOfVersion } from '../../describe/factsOfVersion';
-import { headlineOf } from '../../describe/headlineOf';
-import { joinParts } from '../../describe/recordWords';
 import { useAttempt } from '../../forms/useAttempt';
-import { useWords, type Words } from '../../i18n/useWords';
-import type { Database } from '../../services/databases';
+import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import { adoptChanges, discardChanges } from '../../sync/decisions';
 import { useOverlays } from '../../ui/Overlays';
+import { textOfChange } from './textOfChange';
 
 type Decisions = Record<'share' | 'adopt' | 'discard', () => unknown> & { canAdopt: boolean };
 
@@ -30,7 +26,9 @@ export function useDecisions(changes: OutboxChange[]): Decisions {
     canAdopt: unclaimed.length > 0,
     adopt: () => attempt(() => adoptChanges(local, unclaimed)),
     share: () =>
-      shareSheet.shareText(changes.map((change) => textOf(local.db, change, words)).join('\n\n')),
+      shareSheet.shareText(
+        changes.map((change) => textOfChange(local.db, change, words)).join('\n\n'),
+      ),
     async discard() {
       const question = {
         title: t('sync.discardTitle', { count: changes.length }),
@@ -40,13 +38,4 @@ export function useDecisions(changes: OutboxChange[]): Decisions {
         await attempt(() => discardChanges(local, changes));
     },
   };
-}
-
-function textOf(db: Database, change: OutboxChange, words: Words): string {
-  const { title, subtitle } = headlineOf(change, words);
-  const facts = factsOfVersion(change, words, readFarmNames(db, change.farmId)).filter(
-    ({ value }) => value !== '',
-  );
-  const heading = joinParts(change.deleted ? words.t('sync.deletion') : '', title, subtitle);
-  return [heading, ...facts.map(({ label, value }) => `${label}: ${value}`)].join('\n');
 }

@@ -50,7 +50,24 @@ const en = {
     agree: 'Move the notebook',
     decline: 'Do not move it',
   },
-  othersSignedOut: 'Only this phone is signed in now.',
+  revocations: {
+    'signed-out-elsewhere':
+      'This phone was signed out from another. Sign in to open the notebook: unsent work is kept.',
+    'account-deleted': 'The account was deleted, and its notebook has been erased from this phone.',
+  },
+  deleted: {
+    title: 'This account was deleted',
+    unsent:
+      'This phone has work that was never sent. Share what you want to keep, and then erase the notebook.',
+    share: 'Share unsent work',
+    sharePhoto: 'Share photo {{number}}',
+    drafts: 'Forms that were never saved will go too: {{titles}}.',
+    erase: 'Erase this notebook',
+    question: 'Erase the notebook?',
+    forGood: 'What you have not shared will be lost for good.',
+    agree: 'Erase',
+  },
+  othersSignedOut: 'Only this phone is signed in now. The others lock when they next connect.',
   delete: 'Delete account',
   deleteMine: 'Delete my account',
   deleteOwnFarms:
@@ -114,7 +131,25 @@ const es: typeof en = {
     agree: 'Trasladar el cuaderno',
     decline: 'No trasladarlo',
   },
-  othersSignedOut: 'Ahora solo este móvil tiene la sesión abierta.',
+  revocations: {
+    'signed-out-elsewhere':
+      'Se cerró la sesión desde otro móvil. Entra para abrir el cuaderno: lo que no se envió sigue aquí.',
+    'account-deleted': 'La cuenta se eliminó, y su cuaderno se ha borrado de este móvil.',
+  },
+  deleted: {
+    title: 'Esta cuenta se ha eliminado',
+    unsent:
+      'En este móvil hay trabajo que no llegó a enviarse. Comparte lo que quieras conservar y después borra el cuaderno.',
+    share: 'Compartir lo no enviado',
+    sharePhoto: 'Compartir la foto {{number}}',
+    drafts: 'También se borrarán los formularios sin guardar: {{titles}}.',
+    erase: 'Borrar este cuaderno',
+    question: '¿Borrar el cuaderno?',
+    forGood: 'Lo que no hayas compartido se perderá para siempre.',
+    agree: 'Borrar',
+  },
+  othersSignedOut:
+    'Ahora solo este móvil tiene la sesión abierta. Los demás se bloquearán al conectarse.',
   delete: 'Eliminar la cuenta',
   deleteMine: 'Eliminar mi cuenta',
   deleteOwnFarms:

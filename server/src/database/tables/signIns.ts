@@ -1,3 +1,4 @@
+import type { Revocation } from '@notebook/domain/api/errors';
 import type { Language } from '@notebook/domain/values/language';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
@@ -25,3 +26,12 @@ export const signIns = sqliteTable(
   },
   (table) => [index('sign_ins_by_user').on(table.userId)],
 );
+
+/** Why a sign-in was ended from another phone, kept until its token expires. */
+export const revokedSignIns = sqliteTable('revoked_sign_ins', {
+  id: text('id').primaryKey(),
+  /** Null once the account is deleted. */
+  userId: text('user_id').references(() => users.id, { onDelete: 'set null' }),
+  revocation: text('revocation').$type<Revocation>().notNull(),
+  expiresAt: integer('expires_at', { mode: 'timestamp_ms' }).notNull(),
+});

@@ -6,6 +6,7 @@ import { emptyWriteAheadLog } from '../../database/emptyWriteAheadLog';
 import { membershipsOf, unlinkAdvisor } from '../../database/queries/members';
 import { users } from '../../database/tables/users';
 import type { Services } from '../../services';
+import { revokeForDeletion } from '../auth/signIns';
 import { deleteFarm } from '../farms/deletion';
 
 /**
@@ -20,6 +21,7 @@ export function deleteAccount(services: Services, user: User): void {
       if (can(role, 'delete-farm')) deleteFarm(services, farmId);
       else unlinkAdvisor(db, farmId, user.id);
     }
+    revokeForDeletion(db, user.id);
     db.delete(users).where(eq(users.id, user.id)).run();
   });
   emptyWriteAheadLog(db);

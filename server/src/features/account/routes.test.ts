@@ -27,7 +27,7 @@ describe('deleting an account', () => {
 
     await owner.delete('/me');
 
-    expect((await owner.get('/me')).body.error.code).toBe('signed-out');
+    expect((await owner.get('/me')).body.error.code).toBe('account-deleted');
     expect((await advisor.pull()).error.code).toBe('farm-deleted');
   });
 

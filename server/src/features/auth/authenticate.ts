@@ -4,7 +4,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { isPublic } from '../../http/createHttpServer';
 import { ApiError } from '../../http/errors';
 import type { Services } from '../../services';
-import { renewSignIn, userOfSignIn } from './signIns';
+import { renewSignIn, revocationOf, userOfSignIn } from './signIns';
 import { readToken } from './tokens';
 
 export async function authenticate(
@@ -19,7 +19,7 @@ export async function authenticate(
 
   const { signInId, isDueForRenewal } = await readToken(services, token);
   const user = userOfSignIn(services.db, signInId);
-  if (user === null) throw new ApiError('signed-out');
+  if (user === null) throw new ApiError(revocationOf(services.db, signInId) ?? 'signed-out');
 
   request.user = user;
   request.signInId = signInId;

@@ -15,7 +15,7 @@ import { done, publicRoute } from '../../http/route';
 import type { Services } from '../../services';
 import { codeMail } from './codeMail';
 import { createSignInCode, spendSignInCode } from './signInCodes';
-import { endOtherSignIns, endSignIn, startSignIn } from './signIns';
+import { endSignIn, revokeOtherSignIns, startSignIn } from './signIns';
 
 export function authRoutes(server: FastifyInstance, services: Services): void {
   const { db, mailer } = services;
@@ -60,7 +60,7 @@ export function authRoutes(server: FastifyInstance, services: Services): void {
   });
 
   server.post('/auth/sign-out-others', (request) => {
-    endOtherSignIns(db, request.user.id, request.signInId);
+    revokeOtherSignIns(db, request.user.id, request.signInId);
     return done;
   });
 }

@@ -1,0 +1,126 @@
+import { groupBy } from '@notebook/domain/values/groupBy';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useEffect } from 'react';
+
+import { useAccountStore } from '../../api/account';
+import { forgetSignIn } from '../../api/credentials';
+import { FailureNotice } from '../../components/FailureNotice';
+import { eraseLocalData } from '../../database/eraseLocalData';
+import { useLocalData } from '../../database/localData';
+import { readFarmSync } from '../../database/queries/farmSyncs';
+import { readUnsentWork, type UnsentWork } from '../../database/queries/unsentWork';
+import { readRow } from '../../database/readRows';
+import { useLiveQuery } from '../../database/useLiveQuery';
+import { useErrorLog } from '../../errors/useErrorLog';
+import { useAttempt } from '../../forms/useAttempt';
+import { useWords } from '../../i18n/useWords';
+import { useServices } from '../../services/services';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { Wrap } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { useOverlays } from '../../ui/Overlays';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { textOfChange } from './textOfChange';
+
+/** Erases the notebook of an account that was deleted elsewhere. Unsent work makes it wait for a yes. */
+export function AccountDeletedScreen(): ReactNode {
+  const { t } = useWords();
+  const { tokenStore, photoFiles } = useServices();
+  const { db } = useLocalData();
+  const { confirm } = useOverlays();
+  const account = useAccountStore();
+  const errorLog = useErrorLog();
+  const unsent = useLiveQuery(readUnsentWork);
+
+  const {
+    mutate: erase,
+    isPending,
+    error,
+  } = useMutation({
+    async mutationFn() {
+      errorLog.erase();
+      // The sign-in goes last, so that an app that is killed here comes back to finish.
+      eraseLocalData(db, photoFiles);
+      await forgetSignIn({ account, tokenStore }, 'account-deleted');
+    },
+  });
+
+  // Read afresh: a form that was open may have written its draft as it closed.
+  useEffect(() => {
+    if (readUnsentWork(db) === null) erase();
+  }, [db, erase]);
+
+  async function askToErase(): Promise<void> {
+    const question = { title: t('account.deleted.question'), text: t('account.deleted.forGood') };
+    if (await confirm({ ...question, agreeLabel: t('account.deleted.agree'), danger: true }))
+      erase();
+  }
+
+  return (
+    <Screen
+      title={t('common.appName')}
+      footer={
+        <Button danger label={t('account.deleted.erase')} busy={isPending} onPress={askToErase} />
+      }
+    >
+      <Text kind="headline" role="heading">
+        {t('account.deleted.title')}
+      </Text>
+      <FailureNotice error={error} />
+      {unsent && <UnsentWorkOffer {...unsent} />}
+    </Screen>
+  );
+}
+
+function UnsentWorkOffer({ changes, photos, draftTitles }: UnsentWork): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const { shareSheet, photoFiles } = useServices();
+  const { db } = useLocalData();
+  const attempt = useAttempt();
+
+  function shareChanges(): Promise<void> {
+    const parts = [...groupBy(changes, ({ farmId }) => farmId)].flatMap(([farmId, ofFarm]) => [
+      readRow(db, 'farms', farmId)?.name ?? (readFarmSync(db, farmId)?.lostName || t('sync.aFarm')),
+      ...ofFarm.map((change) => textOfChange(db, change, words)),
+    ]);
+    return shareSheet.shareText(parts.join('\n\n'));
+  }
+
+  async function sharePhoto(sha256: string): Promise<void> {
+    const content = await photoFiles.read(sha256);
+    await shareSheet.shareFile({ name: `${sha256}.jpg`, mimeType: 'image/jpeg', content });
+  }
+
+  return (
+    <>
+      <Text>{t('account.deleted.unsent')}</Text>
+      {changes.length > 0 && (
+        <Button
+          kind="main"
+          label={t('account.deleted.share')}
+          onPress={() => attempt(shareChanges)}
+        />
+      )}
+      <Wrap>
+        {photos
+          .filter((sha256) => photoFiles.uriOf(sha256) !== null)
+          .map((sha256, index) => (
+            <Chip
+              key={sha256}
+              label={t('account.deleted.sharePhoto', { number: index + 1 })}
+              onPress={() => attempt(() => sharePhoto(sha256))}
+            />
+          ))}
+      </Wrap>
+      {draftTitles.length > 0 && (
+        <Notice
+          tone="warning"
+          text={t('account.deleted.drafts', { titles: draftTitles.join(', ') })}
+        />
+      )}
+    </>
+  );
+}
