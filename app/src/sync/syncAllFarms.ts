@@ -6,6 +6,7 @@ import { readFarmSyncs } from '../database/queries/farmSyncs';
 import { readFarmsWithChanges } from '../database/queries/outbox';
 import type { Database } from '../services/databases';
 import type { SyncContext } from './context';
+import { repeatUnlinks } from './repeatUnlinks';
 import { saveFarmList } from './saveFarmList';
 import { type DueFarm, syncFarm } from './syncFarm';
 import { uploadPhotos } from './uploadPhotos';
@@ -15,10 +16,10 @@ const farmsAtOnce = 3;
 
 export async function syncAllFarms(context: SyncContext): Promise<void> {
   const { local, api, status } = context;
-  const { farms, catalogueVersion } = await api.json(
-    { method: 'GET', path: '/farms' },
-    farmListShape,
-  );
+  const listFarms = () => api.json({ method: 'GET', path: '/farms' }, farmListShape);
+  const firstList = await listFarms();
+  const isOutdated = await repeatUnlinks(context, firstList.farms);
+  const { farms, catalogueVersion } = isOutdated ? await listFarms() : firstList;
   const known = readFarmSyncs(local.db);
   const cursors = new Map(known.map(({ farmId, cursor }) => [farmId, cursor]));
   const newIds = new Set(farms.filter(({ id }) => !cursors.get(id)).map(({ id }) => id));

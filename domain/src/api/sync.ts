@@ -52,6 +52,8 @@ const listedFarmShape = type({
   members: memberShape.array(),
   /** True for the owner after a restore, which may have brought back an unlinked advisor. */
   advisorsNeedReview: 'boolean',
+  /** While that review is due: the advisors whose links come from the backup, and no later invite. */
+  'restoredAdvisorIds?': 'string[]',
   /** The SHA-256 of each photo file that the server lacks. A phone sends those that it holds. */
   missingPhotos: 'string[]',
 });

@@ -46,3 +46,10 @@ export function replaceMembers(db: Database, farmId: string, listed: Member[]): 
     .values(listed.map((member) => ({ farmId, ...member })))
     .run();
 }
+
+export function noteUnlink(db: Database, farmId: string, userId: string): void {
+  db.update(members)
+    .set({ role: 'former' })
+    .where(and(eq(members.farmId, farmId), eq(members.userId, userId)))
+    .run();
+}

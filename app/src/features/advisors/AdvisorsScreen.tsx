@@ -18,7 +18,7 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { InviteCode } from './InviteCode';
-import { useFarmCall, useGiveUpFarm } from './useFarmCall';
+import { useFarmCall, useGiveUpFarm, useUnlink } from './useFarmCall';
 
 export function AdvisorsScreen({ route }: ScreenPropsOf<'Advisors'>): ReactNode {
   const { farmId } = route.params;
@@ -29,6 +29,7 @@ export function AdvisorsScreen({ route }: ScreenPropsOf<'Advisors'>): ReactNode 
   const { members, may } = useMembers(farmId);
   const needsReview = useFarmQuery(readFarmSync, farmId)?.advisorsNeedReview;
   const call = useFarmCall();
+  const unlinking = useUnlink(farmId);
   const leaving = useGiveUpFarm(farmId);
   if (farm === null) return <GoneScreen />;
 
@@ -40,7 +41,7 @@ export function AdvisorsScreen({ route }: ScreenPropsOf<'Advisors'>): ReactNode 
   async function askToUnlink({ userId, displayName: name }: Member): Promise<void> {
     const question = { title: t('advisors.unlinkTitle', { name }), text: t('advisors.unlinkText') };
     if (await confirm({ ...question, agreeLabel: t('advisors.unlink'), danger: true })) {
-      call.mutate({ method: 'DELETE', path: `/farms/${farmId}/advisors/${userId}` });
+      unlinking.mutate(userId);
     }
   }
 
@@ -60,7 +61,7 @@ export function AdvisorsScreen({ route }: ScreenPropsOf<'Advisors'>): ReactNode 
           actions={[{ label: t('advisors.reviewed'), onPress: confirmReviewed }]}
         />
       )}
-      <FailureNotice error={call.error ?? leaving.error} />
+      <FailureNotice error={call.error ?? unlinking.error ?? leaving.error} />
       {advisors.length === 0 && (
         <EmptyState icon="account-tie" title={t('advisors.none')} text={t('advisors.noneText')} />
       )}
@@ -79,7 +80,7 @@ export function AdvisorsScreen({ route }: ScreenPropsOf<'Advisors'>): ReactNode 
                 <IconButton
                   icon="link-off"
                   label={t('advisors.unlink')}
-                  disabled={call.isPending}
+                  disabled={unlinking.isPending}
                   onPress={() => askToUnlink(advisor)}
                 />
               )

@@ -6,6 +6,7 @@ import type { Call } from '../../api/client';
 import { useApi } from '../../api/signedIn';
 import { forgetLostFarm } from '../../database/dropFarm';
 import { useLocalData } from '../../database/localData';
+import { noteUnlink } from '../../database/queries/members';
 import { useServices } from '../../services/services';
 import { loseFarm } from '../../sync/lostFarms';
 import { useSync } from '../../sync/SyncProvider';
@@ -14,21 +15,41 @@ import { useSync } from '../../sync/SyncProvider';
  * A call that changes who has a farm. What is unsent goes first, while it still can, and the phone
  * then catches up with the outcome.
  */
-export function useFarmCall(afterwards?: () => void): UseMutationResult<void, Error, Call> {
-  const api = useApi();
+function useBetweenSyncs<Input>(
+  send: (input: Input) => Promise<void>,
+): UseMutationResult<void, Error, Input> {
   const { syncNow } = useSync();
 
   return useMutation({
-    async mutationFn(call: Call) {
+    async mutationFn(input: Input) {
       await syncNow();
-      await api.json(call, doneShape);
-      afterwards?.();
+      await send(input);
       await syncNow();
     },
   });
 }
 
-/** The same, for a call after which the farm is no longer this user's. */
+export function useFarmCall(afterwards?: () => void): UseMutationResult<void, Error, Call> {
+  const api = useApi();
+
+  return useBetweenSyncs(async (call: Call) => {
+    await api.json(call, doneShape);
+    afterwards?.();
+  });
+}
+
+/** Takes the advisor's id. The phone notes the unlink at once, to repeat it if a restore undoes it. */
+export function useUnlink(farmId: string): UseMutationResult<void, Error, string> {
+  const api = useApi();
+  const { db } = useLocalData();
+
+  return useBetweenSyncs(async (userId: string) => {
+    await api.json({ method: 'DELETE', path: `/farms/${farmId}/advisors/${userId}` }, doneShape);
+    noteUnlink(db, farmId, userId);
+  });
+}
+
+/** For a call after which the farm is no longer this user's. */
 export function useGiveUpFarm(farmId: string): UseMutationResult<void, Error, Call> {
   const navigation = useNavigation();
   const local = useLocalData();

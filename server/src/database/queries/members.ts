@@ -44,12 +44,21 @@ export function membershipsOf(db: Database, userId: string): (typeof members.$in
   return db.select().from(members).where(eq(members.userId, userId)).all();
 }
 
+export function restoredAdvisorIdsOf(db: Database, farmId: string): string[] {
+  return db
+    .select()
+    .from(members)
+    .where(and(eq(members.farmId, farmId), eq(members.isFromBackup, true), memberCan('leave')))
+    .all()
+    .map(({ userId }) => userId);
+}
+
 export function setRole(db: Database, farmId: string, userId: string, role: ActiveRole): void {
   db.insert(members)
     .values({ farmId, userId, role })
     .onConflictDoUpdate({
       target: [members.farmId, members.userId],
-      set: { role, nameOnLeaving: null },
+      set: { role, nameOnLeaving: null, isFromBackup: false },
     })
     .run();
 }

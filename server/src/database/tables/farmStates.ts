@@ -28,6 +28,8 @@ export const members = sqliteTable(
     role: text('role').$type<Role>().notNull(),
     /** The name that stays on the records of someone who has left. */
     nameOnLeaving: text('name_on_leaving'),
+    /** The role came back in a restore, and may have ended since the backup. */
+    isFromBackup: integer('is_from_backup', { mode: 'boolean' }).notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.farmId, table.userId] }),

@@ -2,7 +2,7 @@ import { isNotNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
 import { liveRowsOf } from '../../database/queries/rows';
-import { farmStates } from '../../database/tables/farmStates';
+import { farmStates, members } from '../../database/tables/farmStates';
 import { invites } from '../../database/tables/invites';
 import { signInCodes, signIns } from '../../database/tables/signIns';
 import { trackPhotoFile } from '../photos/missingPhotos';
@@ -19,6 +19,7 @@ export function allowForLostTime(db: Database, dataDir: string, now: Date): void
     // Changes were applied and given serials, and advisors may have been unlinked.
     const nextSerial = sql`${farmStates.nextSerial} + ${serialsSkippedByRestore}`;
     db.update(farmStates).set({ nextSerial, hasLostHistory: true, advisorsNeedReview: true }).run();
+    db.update(members).set({ isFromBackup: true }).run();
 
     // A deletion may have been undone, so its owner gets the whole period again.
     db.update(farmStates).set({ deletedAt: now }).where(isNotNull(farmStates.deletedAt)).run();

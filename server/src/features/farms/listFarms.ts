@@ -4,7 +4,7 @@ import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
-import { memberCan, membersOf } from '../../database/queries/members';
+import { memberCan, membersOf, restoredAdvisorIdsOf } from '../../database/queries/members';
 import { farmStates, members } from '../../database/tables/farmStates';
 import { log } from '../../database/tables/log';
 import { missingPhotosOf } from '../photos/missingPhotos';
@@ -35,11 +35,15 @@ const farmsByUser = preparedOnce((db: Database) =>
 export function listFarms(db: Database, userId: string): ListedFarm[] {
   return farmsByUser(db)
     .all({ userId })
-    .map((farm) => ({
-      id: farm.id,
-      cursor: cursorOf(farm),
-      members: membersOf(db, farm.id),
-      advisorsNeedReview: farm.advisorsNeedReview && can(farm.role, 'unlink'),
-      missingPhotos: missingPhotosOf(db, farm.id),
-    }));
+    .map((farm) => {
+      const advisorsNeedReview = farm.advisorsNeedReview && can(farm.role, 'unlink');
+      return {
+        id: farm.id,
+        cursor: cursorOf(farm),
+        members: membersOf(db, farm.id),
+        advisorsNeedReview,
+        restoredAdvisorIds: advisorsNeedReview ? restoredAdvisorIdsOf(db, farm.id) : undefined,
+        missingPhotos: missingPhotosOf(db, farm.id),
+      };
+    });
 }
