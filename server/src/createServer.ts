@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
+import { rewriteAtNight } from './database/deletedText';
 import { accountRoutes } from './features/account/routes';
 import { alertRoutes } from './features/alerts/routes';
 import { authenticate } from './features/auth/authenticate';
@@ -48,6 +49,7 @@ const tidyingJobs: Job[] = [
   forgetLapsedAttempts,
   forgetExpiredSignInCodes,
   forgetExpiredSignIns,
+  rewriteAtNight,
 ];
 
 const dailyJobs: Job[] = [removeAbandonedFiles, warnOfOldCatalogue];

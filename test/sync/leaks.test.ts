@@ -57,6 +57,23 @@ describe('the server’s files', () => {
     expect(filesHolding(secret, server.dataDir)).toEqual([]);
   });
 
+  test('lose overnight what a deletion did not blank', async () => {
+    const { server, owner } = await startServerWithFarm();
+    server.clock.set('2027-06-16T02:00:00Z');
+    await server.runJobs();
+    server.db.$client.pragma('secure_delete = OFF');
+    await owner.push(newMessage({ text: secret }));
+    await owner.delete('/farms/farm');
+    server.clock.set('2027-08-01T12:00:00Z');
+    await server.runJobs();
+    expect(filesHolding(secret, server.dataDir)).not.toEqual([]);
+
+    server.clock.set('2027-08-02T02:00:30Z');
+    await server.runJobs();
+
+    expect(filesHolding(secret, server.dataDir)).toEqual([]);
+  });
+
   test('hold no profile of a deleted account', async () => {
     const { server, advisor } = await startServerWithFarm();
 
@@ -75,7 +92,7 @@ test.each([
   afterThisTest(() => sqlite.close());
   sqlite.pragma('journal_mode = WAL');
   const local = localDataWith(
-    { farms: [aFarm({ name: `La Vega`, holderName: secret })] },
+    { farms: [aFarm({ holderName: secret })] },
     { open: () => drizzle(sqlite) },
   );
   sqlite.exec('DELETE FROM outbox');

@@ -24,12 +24,5 @@ export function openDatabase(dataDir: string): Database {
   const db = drizzle(connection);
   migrate(db, { migrationsFolder: join(__dirname, 'migrations') });
   fillStoredBodies(connection);
-  wipeEarlierDeletions(connection);
   return db;
-}
-
-/** The first release left deleted text in the file. `user_version` says that it has been rewritten. */
-function wipeEarlierDeletions(connection: Sqlite.Database): void {
-  if (connection.pragma('user_version', { simple: true }) !== 0) return;
-  connection.exec('VACUUM; PRAGMA user_version = 1; PRAGMA wal_checkpoint(TRUNCATE)');
 }

@@ -2,7 +2,7 @@ import { can } from '@notebook/domain/access/can';
 import type { User } from '@notebook/domain/api/account';
 import { eq } from 'drizzle-orm';
 
-import { emptyWriteAheadLog } from '../../database/emptyWriteAheadLog';
+import { wipeDeletedText } from '../../database/deletedText';
 import { membershipsOf, unlinkAdvisor } from '../../database/queries/members';
 import { users } from '../../database/tables/users';
 import type { Services } from '../../services';
@@ -24,5 +24,5 @@ export function deleteAccount(services: Services, user: User): void {
     revokeForDeletion(db, user.id);
     db.delete(users).where(eq(users.id, user.id)).run();
   });
-  emptyWriteAheadLog(db);
+  wipeDeletedText(db);
 }

@@ -4,7 +4,7 @@ import { subDays } from 'date-fns/subDays';
 import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
 import { rm } from 'node:fs/promises';
 
-import { emptyWriteAheadLog } from '../../database/emptyWriteAheadLog';
+import { wipeDeletedText } from '../../database/deletedText';
 import { farmNameOf } from '../../database/queries/farmNameOf';
 import { type FarmState, findFarmState, updateFarmState } from '../../database/queries/farmStates';
 import { memberCan } from '../../database/queries/members';
@@ -69,7 +69,7 @@ export async function purgeDeletedFarms({ db, clock, dataDir }: Services): Promi
       db.delete(farmStates).where(eq(farmStates.id, id)).run();
       db.insert(purgedFarms).values({ id }).run();
     });
-    emptyWriteAheadLog(db);
+    wipeDeletedText(db);
   }
 }
 
