@@ -5,6 +5,7 @@ import { launch, rowsOn, seed, signedInPhone } from '../../../test/support/phone
 import { see, tap } from '../../../test/support/phone/gestures';
 import { signInAt, syncUnseen } from '../../../test/support/phone/journeys';
 import { newPhoto } from '../../../test/support/serverFarm';
+import { createAccountStore } from '../api/account';
 import { openLocalData } from '../database/localData';
 import { writeDraft } from '../database/queries/drafts';
 
@@ -64,6 +65,25 @@ describe('after "Delete account" on another phone', () => {
     await tap('Erase');
     await see(/its notebook has been erased/);
     expect(rowsOn(phone, 'records')).toEqual([]);
+  });
+
+  test('another account on the phone keeps its notebook, and a photo that both have', async () => {
+    const { phone, server, other } = await twoPhones();
+    const photo = newPhoto();
+    await phone.photoFiles.write(photo.bytes);
+    seed(phone, { photos: [saved(photo.change.body)] });
+    await syncUnseen(phone);
+    const neighbour = { ...phone, user: { id: 'neighbour' } };
+    seed(neighbour, { farms: [aFarm()], photos: [saved(photo.change.body)] });
+    const home = { serverUrl: server.url };
+    createAccountStore(phone).setState(({ homes }) => ({ homes: { ...homes, neighbour: home } }));
+    await other.delete('/me');
+
+    launch(phone);
+
+    await see(/its notebook has been erased/);
+    expect(rowsOn(neighbour, 'farms')).toHaveLength(1);
+    expect(phone.photoFiles.uriOf(photo.sha256)).not.toBeNull();
   });
 
   test('a draft alone also waits for a yes', async () => {

@@ -5,8 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useAccountStore } from '../../api/account';
 import { forgetSignIn } from '../../api/credentials';
 import { useApi, useUser } from '../../api/signedIn';
-import { eraseLocalData } from '../../database/eraseLocalData';
-import { useLocalData } from '../../database/localData';
+import { useEraseNotebook } from '../../components/account/useEraseNotebook';
 import { failureText } from '../../errors/failureText';
 import { useErrorLog } from '../../errors/useErrorLog';
 import { useWords } from '../../i18n/useWords';
@@ -21,8 +20,8 @@ import { Text } from '../../ui/Text';
 export function DeleteAccountScreen({ navigation }: ScreenPropsOf<'DeleteAccount'>): ReactNode {
   const words = useWords();
   const { t } = words;
-  const { tokenStore, photoFiles } = useServices();
-  const { db } = useLocalData();
+  const { tokenStore } = useServices();
+  const eraseNotebook = useEraseNotebook();
   const { id, email } = useUser();
   const account = useAccountStore();
   const api = useApi();
@@ -34,7 +33,7 @@ export function DeleteAccountScreen({ navigation }: ScreenPropsOf<'DeleteAccount
       await api.json({ method: 'DELETE', path: '/me' }, doneShape);
       errorLog.erase();
       await forgetSignIn({ account, tokenStore });
-      errorLog.writeOrWait('erasing', `erase ${id}`, () => eraseLocalData(db, photoFiles));
+      errorLog.writeOrWait('erasing', `erase ${id}`, eraseNotebook);
     },
   });
 

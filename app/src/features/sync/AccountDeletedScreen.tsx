@@ -4,8 +4,8 @@ import { type ReactNode, useEffect } from 'react';
 
 import { useAccountStore } from '../../api/account';
 import { forgetSignIn } from '../../api/credentials';
+import { useEraseNotebook } from '../../components/account/useEraseNotebook';
 import { FailureNotice } from '../../components/FailureNotice';
-import { eraseLocalData } from '../../database/eraseLocalData';
 import { useLocalData } from '../../database/localData';
 import { readFarmSync } from '../../database/queries/farmSyncs';
 import { readUnsentWork, type UnsentWork } from '../../database/queries/unsentWork';
@@ -27,11 +27,12 @@ import { textOfChange } from './textOfChange';
 /** Erases the notebook of an account that was deleted elsewhere. Unsent work makes it wait for a yes. */
 export function AccountDeletedScreen(): ReactNode {
   const { t } = useWords();
-  const { tokenStore, photoFiles } = useServices();
+  const { tokenStore } = useServices();
   const { db } = useLocalData();
   const { confirm } = useOverlays();
   const account = useAccountStore();
   const errorLog = useErrorLog();
+  const eraseNotebook = useEraseNotebook();
   const unsent = useLiveQuery(readUnsentWork);
 
   const {
@@ -42,7 +43,7 @@ export function AccountDeletedScreen(): ReactNode {
     async mutationFn() {
       errorLog.erase();
       // The sign-in goes last, so that an app that is killed here comes back to finish.
-      eraseLocalData(db, photoFiles);
+      eraseNotebook();
       await forgetSignIn({ account, tokenStore }, 'account-deleted');
     },
   });
