@@ -1,9 +1,10 @@
 import { addNetworkStateListener } from 'expo-network';
 
 import type { Network } from '../services/services';
+import { sendRequest } from './sendRequest';
 
 export const network: Network = {
-  fetch: (url, init) => fetch(url, init),
+  fetch: sendRequest,
   onReconnect(listener) {
     let lastLink = '';
 
