@@ -64,6 +64,15 @@ describe('a sign-in code', () => {
 
     expect((await requestCode()).body.error.code).toBe('mail-failed');
   });
+
+  test('still works after a later one could not be mailed', async () => {
+    const { requestCode, verify, mailer } = await startSigningIn();
+    await requestCode();
+    mailer.send = async () => ({ outcome: 'failed', reason: 'ETIMEDOUT' });
+    await requestCode();
+
+    expect((await verify()).status).toBe(200);
+  });
 });
 
 describe('limits', () => {

@@ -14,7 +14,7 @@ import { parse } from '../../http/parse';
 import { done, publicRoute } from '../../http/route';
 import type { Services } from '../../services';
 import { codeMail } from './codeMail';
-import { createSignInCode, spendSignInCode } from './signInCodes';
+import { keepSignInCode, newSignInCode, spendSignInCode } from './signInCodes';
 import { endSignIn, revokeOtherSignIns, startSignIn } from './signIns';
 
 export function authRoutes(server: FastifyInstance, services: Services): void {
@@ -28,9 +28,13 @@ export function authRoutes(server: FastifyInstance, services: Services): void {
     countAttempt(services, 'codesPerClientPerHour', client);
     countAttempt(services, 'codesPerAddressPerHour', email);
 
-    const code = createSignInCode(services, email, language);
+    const code = newSignInCode();
     const result = await mailer.send(codeMail(email, language, code));
-    if (result.outcome === 'sent') return done;
+    if (result.outcome === 'sent') {
+      // Only now, or a failed request would void the code that is already in the inbox.
+      keepSignInCode(services, email, language, code);
+      return done;
+    }
 
     if (result.outcome !== 'refused') {
       forgiveLastAttempt(services, 'codesPerClientPerHour', client);

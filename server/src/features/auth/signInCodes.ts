@@ -7,9 +7,17 @@ import { createHmac, randomInt } from 'node:crypto';
 import { signInCodes } from '../../database/tables/signIns';
 import type { Services } from '../../services';
 
+export function newSignInCode(): string {
+  return String(randomInt(10 ** signInCodeLength)).padStart(signInCodeLength, '0');
+}
+
 /** It replaces the address's earlier code, so a guess never has more than one to hit. */
-export function createSignInCode(services: Services, email: string, language: Language): string {
-  const code = String(randomInt(10 ** signInCodeLength)).padStart(signInCodeLength, '0');
+export function keepSignInCode(
+  services: Services,
+  email: string,
+  language: Language,
+  code: string,
+): void {
   const stored = {
     codeHash: hashOf(services, email, code),
     language,
@@ -21,7 +29,6 @@ export function createSignInCode(services: Services, email: string, language: La
     .values({ email, ...stored })
     .onConflictDoUpdate({ target: signInCodes.email, set: stored })
     .run();
-  return code;
 }
 
 /** Null for a code that is wrong, expired or already spent. */
