@@ -85,8 +85,9 @@ describe('requests for a sign-in code', () => {
 
 test.each([
   ['password', 535],
+  ['password', 454],
   ['sender', 553],
-])('an alert waits for as long as the mail host refuses our %s', async (step, code) => {
+])('an alert waits for as long as the mail host refuses our %s with %i', async (step, code) => {
   const { host, advisor, errors, waitHours } = await startWithMailHost({ [step]: code });
   await advisor.push(newAlert());
   await waitHours(4);

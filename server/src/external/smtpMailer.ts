@@ -47,7 +47,9 @@ function toFailure(thrown: unknown): MailFailure {
   return { outcome: outcomeOf(error), reason };
 }
 
-function outcomeOf({ command = '', responseCode = 0 }: SmtpError): MailFailure['outcome'] {
+function outcomeOf({ code, command = '', responseCode = 0 }: SmtpError): MailFailure['outcome'] {
+  // A host that has locked the account, as after many wrong passwords, may answer 454.
+  if (code === 'EAUTH') return 'misconfigured';
   if (responseCode < 500) return 'failed';
 
   const isAboutThisMail = commandsOfOneMail.includes(command) && responseCode !== signInRequired;
