@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { aCampaign, aFarm, anIrrigation, aPlot, saved } from '../../../test/support/builders';
 import { launch, rowsOn, seed, signedInPhone } from '../../../test/support/phone/app';
+import { fillPhone } from '../../../test/support/phone/disk';
 import { see, tap } from '../../../test/support/phone/gestures';
 import { signInAt, syncUnseen } from '../../../test/support/phone/journeys';
 import { newPhoto } from '../../../test/support/serverFarm';
@@ -84,6 +85,17 @@ describe('after "Delete account" on another phone', () => {
     await see(/its notebook has been erased/);
     expect(rowsOn(neighbour, 'farms')).toHaveLength(1);
     expect(phone.photoFiles.uriOf(photo.sha256)).not.toBeNull();
+  });
+
+  test('a full phone waits for a yes, since it may hold a draft that it could not write', async () => {
+    const { phone, other } = await twoPhones();
+    await other.delete('/me');
+    fillPhone(phone, { failingTables: [] });
+
+    launch(phone);
+
+    await tap('Erase this notebook');
+    expect(rowsOn(phone, 'farms')).toHaveLength(1);
   });
 
   test('a draft alone also waits for a yes', async () => {

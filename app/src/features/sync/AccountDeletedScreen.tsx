@@ -48,10 +48,11 @@ export function AccountDeletedScreen(): ReactNode {
     },
   });
 
-  // Read afresh: a form that was open may have written its draft as it closed.
+  // Read afresh: a form that was open may have written its draft as it closed. On a full phone,
+  // that draft is among the writes that wait for room.
   useEffect(() => {
-    if (readUnsentWork(db) === null) erase();
-  }, [db, erase]);
+    if (readUnsentWork(db) === null && errorLog.room.waiting.size === 0) erase();
+  }, [db, errorLog, erase]);
 
   async function askToErase(): Promise<void> {
     const question = { title: t('account.deleted.question'), text: t('account.deleted.forGood') };
