@@ -102,7 +102,6 @@ export const logPageShape = type({
 });
 export type LogPage = typeof logPageShape.infer;
 
-/** It is no `pipe` of the shape, for which ArkType would copy every page whole. */
 export function fillPage(page: LogPage): LogPage {
   return page.shapes === shapesFingerprint
     ? page
