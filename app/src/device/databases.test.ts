@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 import { handset, namesOfFiles } from '../../../test/support/device/handset';
 import { inTransaction, withoutDiskSync } from '../database/transaction';
+import { wipeDeletedText } from '../database/wipeDeletedText';
 import { createDatabases } from './databases';
 
 jest.mock('expo-file-system', () =>
@@ -82,6 +83,29 @@ test('repeating a query holds no more statements', () => {
   addNote(db, 'Oídio');
 
   expect(db.$client.heldStatements).toBe(held);
+});
+
+test('wiping deleted text does not fail when SQLite refuses to rewrite the file', () => {
+  const { db } = openNotes();
+  db.run(sql`BEGIN`);
+  addNote(db, 'Mildiu');
+  expect(() => db.run(sql`VACUUM`)).toThrow();
+
+  expect(() => wipeDeletedText(db)).not.toThrow();
+});
+
+test.each([
+  ['rewrites a small database', 1, true],
+  ['does not rewrite a large database', 20, false],
+])('wiping deleted text %s', (_what, megabytes, isRewritten) => {
+  const { db } = openNotes();
+  db.run(sql`INSERT INTO notes VALUES (zeroblob(${megabytes * 1_000_000}))`);
+  addNote(db, 'Mildiu'.repeat(10_000));
+  db.run(sql`DELETE FROM notes WHERE rowid = 2`);
+
+  wipeDeletedText(db);
+
+  expect(db.values(sql`PRAGMA freelist_count`)[0][0] === 0).toBe(isRewritten);
 });
 
 test('a removed database leaves no file', () => {
