@@ -7,6 +7,7 @@ import { eraseLocalData } from '../../app/src/database/eraseLocalData';
 import { writeDraft } from '../../app/src/database/queries/drafts';
 import { drafts } from '../../app/src/database/tables/drafts';
 import { loseFarm } from '../../app/src/sync/lostFarms';
+import { updateFarmState } from '../../server/src/database/queries/farmStates';
 import { linkAdvisor, unlinkAdvisor } from '../../server/src/database/queries/members';
 import { aFarm, saved } from '../support/builders';
 import { localDataWith } from '../support/localData';
@@ -138,6 +139,45 @@ test('a link that a restore lost takes no draft', async () => {
   await server.restore(backup);
   await advisor.signIn();
   await advisor.sync();
+  await advisor.sync();
+
+  expect(draftedFarmsOn(advisor)).toEqual(['farm']);
+  expect(advisor.photoFiles.uriOf(sha256)).not.toBeNull();
+});
+
+test('a second link that a restore lost takes no draft', async () => {
+  const { server, advisor } = await startSharedFarm();
+  await unlink(server, advisor);
+  const backup = await server.backUp();
+  linkAdvisor(server.db, 'farm', advisor.user.id);
+  await advisor.sync();
+  await startDraft(advisor, 'farm');
+
+  await server.restore(backup);
+  await advisor.signIn();
+  await advisor.sync();
+
+  expect(draftedFarmsOn(advisor)).toEqual(['farm']);
+});
+
+test('an unlink after a restore takes the farm’s drafts', async () => {
+  const { server, advisor } = await startSharedFarm();
+  await server.restore(await server.backUp());
+  await advisor.signIn();
+  await startDraft(advisor, 'farm');
+
+  await unlink(server, advisor);
+
+  expect(draftedFarmsOn(advisor)).toEqual([]);
+});
+
+test('a farm that was deleted elsewhere comes back with its drafts and their photos', async () => {
+  const { server, advisor } = await startSharedFarm();
+  const sha256 = await startDraft(advisor, 'farm');
+  updateFarmState(server.db, 'farm', { deletedAt: server.clock.now() });
+  await advisor.sync();
+
+  updateFarmState(server.db, 'farm', { deletedAt: null });
   await advisor.sync();
 
   expect(draftedFarmsOn(advisor)).toEqual(['farm']);

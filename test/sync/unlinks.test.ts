@@ -51,6 +51,34 @@ test('an advisor who is invited again after the restore stays', async () => {
   expect(advisorsRole()).toBe('advisor');
 });
 
+test('an advisor who was linked again before the backup stays, though the owner’s phone never heard', async () => {
+  const { server, farmer, advisor } = await startSharedFarm();
+  unlinkAdvisor(server.db, 'farm', advisor.user.id);
+  await farmer.sync();
+  linkAdvisor(server.db, 'farm', advisor.user.id);
+  await server.restore(await server.backUp());
+  await farmer.signIn();
+
+  await farmer.sync();
+
+  expect(findMember(server.db, 'farm', advisor.user.id).role).toBe('advisor');
+});
+
+test('the end of a second link is repeated too', async () => {
+  const { server, farmer, advisor } = await startSharedFarm();
+  unlinkAdvisor(server.db, 'farm', advisor.user.id);
+  linkAdvisor(server.db, 'farm', advisor.user.id);
+  const backup = await server.backUp();
+  unlinkAdvisor(server.db, 'farm', advisor.user.id);
+  await farmer.sync();
+  await server.restore(backup);
+  await farmer.signIn();
+
+  await farmer.sync();
+
+  expect(findMember(server.db, 'farm', advisor.user.id).role).toBe('former');
+});
+
 test('an advisor who was never unlinked stays', async () => {
   const { server, farmer, advisor } = await startSharedFarm();
   await server.restore(await server.backUp());

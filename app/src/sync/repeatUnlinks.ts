@@ -1,6 +1,7 @@
 import { can } from '@notebook/domain/access/can';
 import { doneShape } from '@notebook/domain/api/account';
 import type { ListedFarm } from '@notebook/domain/api/sync';
+import type { Member } from '@notebook/domain/farms/member';
 
 import { readMembers } from '../database/queries/members';
 import type { SyncContext } from './context';
@@ -13,13 +14,18 @@ export async function repeatUnlinks(
   { local, api }: SyncContext,
   farms: ListedFarm[],
 ): Promise<boolean> {
-  const paths = farms.flatMap(({ id, restoredAdvisorIds = [] }) => {
+  const paths = farms.flatMap(({ id, members, restoredAdvisorIds = [] }) => {
     if (restoredAdvisorIds.length === 0) return [];
     return readMembers(local.db, id)
       .filter(({ userId, role }) => restoredAdvisorIds.includes(userId) && !can(role, 'read'))
+      .filter((former) => !members.some((listed) => isLaterLink(listed, former)))
       .map(({ userId }) => `/farms/${id}/advisors/${userId}`);
   });
 
   for (const path of paths) await api.json({ method: 'DELETE', path }, doneShape);
   return paths.length > 0;
+}
+
+function isLaterLink(listed: Member, known: Member): boolean {
+  return listed.userId === known.userId && (listed.relinks ?? 0) > (known.relinks ?? 0);
 }

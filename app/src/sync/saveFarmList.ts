@@ -22,7 +22,7 @@ export function saveFarmList(
         if (photoFiles.uriOf(sha256) !== null) noteUnsentPhoto(db, { farmId, sha256 });
       }
 
-      const listed = members.map((member) => ({ farmId, ...member }));
+      const listed = members.map((member) => ({ farmId, relinks: 0, ...member }));
       const isKnown =
         isEqual(listed, knownMembers.get(farmId)) &&
         advisorsNeedReview === toReview.includes(farmId);

@@ -27,9 +27,8 @@ export async function syncFarm(context: SyncContext, farm: DueFarm): Promise<voi
         redraws.write(farm.farmId, () => replayLog(local.db, farm.farmId));
         return syncFarm(context, { ...farm, cursor: null });
       case 'no-access':
-        return loseFarm(context, farm.farmId, { keepsDrafts: error.reason !== 'unlinked' });
       case 'farm-deleted':
-        return loseFarm(context, farm.farmId);
+        return loseFarm(context, farm.farmId, { keepsDrafts: error.reason !== 'unlinked' });
       case 'farm-unknown':
         // A restore lost the farm. Whoever makes it again owns it, so the copy here waits for the owner.
         return;

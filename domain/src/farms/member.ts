@@ -5,6 +5,8 @@ export const memberShape = type({
   userId: 'string',
   displayName: 'string',
   role: "'owner' | 'advisor' | 'former'",
+  /** How often they were linked again after leaving, which tells one link from the next. */
+  'relinks?': 'number.integer',
 });
 
 export type Member = typeof memberShape.infer;

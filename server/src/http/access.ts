@@ -5,7 +5,7 @@ import type { Role } from '@notebook/domain/farms/member';
 
 import type { Database } from '../database/openDatabase';
 import { type FarmState, findFarmState, wasPurged } from '../database/queries/farmStates';
-import { findMember } from '../database/queries/members';
+import { findMember, isSurelyUnlinked } from '../database/queries/members';
 import { ApiError } from './errors';
 
 /** Proof that a user may read a farm, and in which role. */
@@ -45,7 +45,8 @@ function requireReader(db: Database, user: User, farmId: string): Access {
   if (farm === null) throw new ApiError(wasPurged(db, farmId) ? 'farm-deleted' : 'farm-unknown');
 
   const member = findMember(db, farmId, user.id);
-  if (member === null) throw new ApiError('no-access');
-  if (!can(member.role, 'read')) throw new ApiError('no-access', undefined, 'unlinked');
-  return { farm, user, role: member.role };
+  if (member !== null && can(member.role, 'read')) return { farm, user, role: member.role };
+
+  const reason = isSurelyUnlinked(db, farmId, user.id) ? 'unlinked' : undefined;
+  throw new ApiError('no-access', undefined, reason);
 }

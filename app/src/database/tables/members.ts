@@ -1,5 +1,5 @@
 import type { Member } from '@notebook/domain/farms/member';
-import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** Each farm's owner and advisors, as the server last listed them. */
 export const members = sqliteTable(
@@ -9,6 +9,7 @@ export const members = sqliteTable(
     userId: text('user_id').notNull(),
     displayName: text('display_name').notNull(),
     role: text('role').$type<Member['role']>().notNull(),
+    relinks: integer('relinks').notNull().default(0),
   },
   (table) => [primaryKey({ columns: [table.farmId, table.userId] })],
 );

@@ -14,6 +14,7 @@ const membersByFarm = preparedOnce((db: Database) =>
       userId: members.userId,
       displayName: sql<string>`coalesce(${members.nameOnLeaving}, ${users.displayName}, '')`,
       role: members.role,
+      relinks: members.relinks,
     })
     .from(members)
     .leftJoin(users, eq(users.id, members.userId))
@@ -53,12 +54,19 @@ export function restoredAdvisorIdsOf(db: Database, farmId: string): string[] {
     .map(({ userId }) => userId);
 }
 
+/** Someone whom a backup shows as unlinked may have been linked again since. */
+export function isSurelyUnlinked(db: Database, farmId: string, userId: string): boolean {
+  const member = db.select().from(members).where(isMember(farmId, userId)).get();
+  return member !== undefined && !can(member.role, 'read') && !member.isFromBackup;
+}
+
 export function setRole(db: Database, farmId: string, userId: string, role: ActiveRole): void {
+  const relinks = sql`${members.relinks} + (${members.role} = 'former')`;
   db.insert(members)
     .values({ farmId, userId, role })
     .onConflictDoUpdate({
       target: [members.farmId, members.userId],
-      set: { role, nameOnLeaving: null, isFromBackup: false },
+      set: { role, relinks, nameOnLeaving: null, isFromBackup: false },
     })
     .run();
 }
@@ -73,8 +81,12 @@ export function unlinkAdvisor(db: Database, farmId: string, userId: string): boo
   if (member === null || !can(member.role, 'leave')) return false;
 
   db.update(members)
-    .set({ role: 'former', nameOnLeaving: member.displayName })
-    .where(and(eq(members.farmId, farmId), eq(members.userId, userId)))
+    .set({ role: 'former', nameOnLeaving: member.displayName, isFromBackup: false })
+    .where(isMember(farmId, userId))
     .run();
   return true;
+}
+
+function isMember(farmId: string, userId: string): SQL | undefined {
+  return and(eq(members.farmId, farmId), eq(members.userId, userId));
 }

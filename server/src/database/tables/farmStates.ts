@@ -28,7 +28,8 @@ export const members = sqliteTable(
     role: text('role').$type<Role>().notNull(),
     /** The name that stays on the records of someone who has left. */
     nameOnLeaving: text('name_on_leaving'),
-    /** The role came back in a restore, and may have ended since the backup. */
+    relinks: integer('relinks').notNull().default(0),
+    /** The role came back in a restore, and may have changed since the backup. */
     isFromBackup: integer('is_from_backup', { mode: 'boolean' }).notNull().default(false),
   },
   (table) => [

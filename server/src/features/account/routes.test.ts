@@ -40,7 +40,7 @@ describe('deleting an account', () => {
 
     const { members } = (await owner.get('/farms')).body.farms[0];
     expect((await owner.pull()).entries.at(-1).authorId).toBe(userId);
-    expect(members).toContainEqual({ userId, displayName: 'advisor', role: 'former' });
+    expect(members).toContainEqual({ userId, displayName: 'advisor', role: 'former', relinks: 0 });
   });
 
   test('still lets the same address bring its farms back', async () => {

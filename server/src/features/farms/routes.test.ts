@@ -20,6 +20,7 @@ test('an advisor who leaves loses the farm, and keeps a name in it', async () =>
     userId: advisor.user.id,
     displayName: 'advisor',
     role: 'former',
+    relinks: 0,
   });
 });
 

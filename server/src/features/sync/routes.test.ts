@@ -96,7 +96,7 @@ describe('a new farm', () => {
 
     const { farms } = farmListShape.assert((await advisor.get('/farms')).body);
     expect(farms.find((farm) => farm.id === 'new').members).toEqual([
-      { userId: advisor.user.id, displayName: 'advisor', role: 'owner' },
+      { userId: advisor.user.id, displayName: 'advisor', role: 'owner', relinks: 0 },
     ]);
   });
 
