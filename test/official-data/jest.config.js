@@ -9,7 +9,7 @@ module.exports = {
   rootDir,
   testTimeout: 180_000,
   projects: everyday.projects
-    .filter((project) => project.displayName !== 'android')
+    .filter((project) => ['node', 'ios'].includes(project.displayName))
     .map((project) => ({
       ...project,
       rootDir,
