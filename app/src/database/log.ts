@@ -14,7 +14,7 @@ import { type StoredRow, writeRows } from './writeRows';
 // The phone's copy of each farm's log. Most rows are never edited, so the entry that created a row
 // is stored only as that row, with its `entryNumber`. That spares a first sync writing each twice.
 
-/** Stores pulled entries, and answers with those whose rows must now be rebuilt. */
+/** Stores pulled entries, and answers with one for each row that must now be rebuilt. */
 export function addToLog(
   db: Database,
   farmId: string,
@@ -46,7 +46,7 @@ export function addToLog(
     db.insert(log)
       .values({ ...entry, farmId })
       .run();
-  return others;
+  return [...new Map(others.map((entry) => [`${entry.table} ${entry.rowId}`, entry])).values()];
 }
 
 /** Call it before writing over a row, which may hold the only copy of its first entry. */

@@ -10,6 +10,7 @@ export function startingPlotIds(
   day: Day,
   given?: string[],
 ): string[] {
+  if (given) return given;
   const active = readActivePlots(db, farmId, day);
-  return given ?? (active.length === 1 ? active.map(({ id }) => id) : []);
+  return active.length === 1 ? active.map(({ id }) => id) : [];
 }
