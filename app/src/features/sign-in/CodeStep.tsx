@@ -22,10 +22,10 @@ import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/fields/TextField';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { MoveStep } from './MoveStep';
 import { SignInFailure } from './SignInFailure';
+import { SignInPage } from './SignInPage';
 import { useRequestCode } from './useRequestCode';
 
 type Props = { email: string; onOtherAddress(): void };
@@ -70,17 +70,7 @@ export function CodeStep({ email, onOtherAddress }: Props): ReactNode {
     return <MoveStep userId={awaitingMove.user.id} onMove={() => enter(awaitingMove)} />;
 
   return (
-    <Screen
-      title={t('common.appName')}
-      footer={
-        <Button
-          kind="main"
-          label={t('common.continue')}
-          busy={form.isSending}
-          onPress={form.submit}
-        />
-      }
-    >
+    <SignInPage main={{ label: t('common.continue'), busy: form.isSending, onPress: form.submit }}>
       <Column gap="small">
         <Text kind="headline" role="heading">
           {t('account.checkMail')}
@@ -106,6 +96,6 @@ export function CodeStep({ email, onOtherAddress }: Props): ReactNode {
         />
         <Button kind="plain" label={t('account.otherAddress')} onPress={onOtherAddress} />
       </Column>
-    </Screen>
+    </SignInPage>
   );
 }

@@ -14,16 +14,15 @@ import { useServerUrl } from '../../api/signedIn';
 import { useShortForm } from '../../forms/useShortForm';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
-import { Button } from '../../ui/Button';
 import { ErrorScroller } from '../../ui/fields/ErrorScroller';
 import { TextField } from '../../ui/fields/TextField';
 import { Column } from '../../ui/layout';
 import { MoreDetails } from '../../ui/MoreDetails';
 import { Notice } from '../../ui/Notice';
-import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { radius, space } from '../../ui/theme';
 import { SignInFailure } from './SignInFailure';
+import { SignInPage } from './SignInPage';
 import { useRequestCode } from './useRequestCode';
 
 const shape = type({ email: emailShape, serverUrl: serverUrlShape });
@@ -50,17 +49,9 @@ export function EmailStep(): ReactNode {
   });
 
   return (
-    <Screen
-      title={t('common.appName')}
+    <SignInPage
       scrollRef={scrollRef}
-      footer={
-        <Button
-          kind="main"
-          label={t('account.signIn')}
-          busy={form.isSending}
-          onPress={form.submit}
-        />
-      }
+      main={{ label: t('account.signIn'), busy: form.isSending, onPress: form.submit }}
     >
       <ErrorScroller scrollRef={scrollRef} refusals={form.refusals}>
         <Column gap="small">
@@ -101,7 +92,7 @@ export function EmailStep(): ReactNode {
           </MoreDetails>
         )}
       </ErrorScroller>
-    </Screen>
+    </SignInPage>
   );
 }
 

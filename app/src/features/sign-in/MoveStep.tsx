@@ -9,9 +9,9 @@ import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
 import { Facts } from '../../ui/Facts';
 import { Notice } from '../../ui/Notice';
-import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SignInFailure } from './SignInFailure';
+import { SignInPage } from './SignInPage';
 
 type Props = { userId: string; onMove(): Promise<void> };
 
@@ -36,16 +36,8 @@ export function MoveStep({ userId, onMove }: Props): ReactNode {
   }
 
   return (
-    <Screen
-      title={t('common.appName')}
-      footer={
-        <Button
-          kind="main"
-          label={t('account.move.agree')}
-          busy={move.isPending}
-          onPress={move.mutate}
-        />
-      }
+    <SignInPage
+      main={{ label: t('account.move.agree'), busy: move.isPending, onPress: move.mutate }}
     >
       <Text kind="headline" role="heading">
         {t('account.move.question')}
@@ -55,6 +47,6 @@ export function MoveStep({ userId, onMove }: Props): ReactNode {
       <Notice tone="warning" text={t('account.move.whatGoes')} />
       <SignInFailure failure={move.error} />
       <Button label={t('account.move.decline')} onPress={decline} />
-    </Screen>
+    </SignInPage>
   );
 }

@@ -4,8 +4,8 @@ import { ProfileFields, useProfileForm } from '../../components/account/ProfileF
 import { useSignOut } from '../../components/account/useSignOut';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
-import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { SignInPage } from './SignInPage';
 
 /** First use: the name that records will carry, and the role. */
 export function WelcomeScreen(): ReactNode {
@@ -14,22 +14,12 @@ export function WelcomeScreen(): ReactNode {
   const signOut = useSignOut();
 
   return (
-    <Screen
-      title={t('common.appName')}
-      footer={
-        <Button
-          kind="main"
-          label={t('account.start')}
-          busy={form.isSending}
-          onPress={form.submit}
-        />
-      }
-    >
+    <SignInPage main={{ label: t('account.start'), busy: form.isSending, onPress: form.submit }}>
       <Text kind="headline" role="heading">
         {t('account.welcome')}
       </Text>
       <ProfileFields form={form} />
       <Button kind="plain" label={t('account.otherAddress')} onPress={signOut} />
-    </Screen>
+    </SignInPage>
   );
 }
