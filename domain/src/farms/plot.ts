@@ -111,6 +111,10 @@ export function plantedOn(plot: PlotBody, day: Day): Day | null {
   return sowing?.from ?? plot.firstPlantedOn;
 }
 
+export function numberOfEntry(plot: PlotBody, entry: PlotEntry): number {
+  return entry.number ?? plot.plantings.indexOf(entry);
+}
+
 export function heldSinceOf(plot: PlotBody): Day {
   return plot.heldSince ?? plot.plantings[0].from;
 }

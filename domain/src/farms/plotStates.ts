@@ -7,6 +7,7 @@ import {
   heldSinceOf,
   type Land,
   landShape,
+  numberOfEntry,
   type Planting,
   plantingOn,
   plantingShape,
@@ -98,7 +99,7 @@ function stateOf(plot: PlotBody, entry: PlotEntry): PlotState {
   return {
     from,
     continues,
-    number: number ?? plot.plantings.indexOf(entry),
+    number: numberOfEntry(plot, entry),
     facts: { ...planting, ...landIn(land ?? plot) },
   };
 }

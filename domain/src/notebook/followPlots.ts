@@ -2,6 +2,7 @@ import Big from 'big.js';
 
 import { doseUnitFacts } from '../catalogue/doseUnit';
 import { areaOn, plantingOn, type PlotBody } from '../farms/plot';
+import { overArea } from '../records/perHectare';
 import type { ProductLine } from '../records/productLine';
 import { type ByRecordType, forRecord, type RecordBody } from '../records/record';
 import { sprayRateOf, type TreatmentBody } from '../records/treatment';
@@ -68,7 +69,7 @@ export function cropToFollow(record: RecordBody, { after }: EditedPlots): string
 function treatmentOnArea(treatment: TreatmentBody, areaHa: Decimal): TreatmentBody {
   const oldVolume = treatment.tankVolumeL;
   const rate = sprayRateOf(treatment);
-  const tankVolumeL = rate && toDecimal(new Big(rate).times(areaHa));
+  const tankVolumeL = rate && overArea(rate, areaHa);
 
   function totalOf({ doseUnit, totalProduct }: ProductLine): Decimal {
     const { basis } = doseUnitFacts[doseUnit];

@@ -2,6 +2,7 @@ import {
   heldSinceOf,
   type Land,
   landOn,
+  numberOfEntry,
   plantedOn,
   type Planting,
   plantingOn,
@@ -119,7 +120,7 @@ function parcelOf(part: PlotPart, day: Day, campaign: Period): Parcel {
   const planting = plantingOn(plot, day);
   return {
     ...part,
-    id: idOf(plot.serial, planting.number ?? plot.plantings.indexOf(planting)),
+    id: idOf(plot.serial, numberOfEntry(plot, planting)),
     planting,
     land: landOn(plot, day),
     since: startOfCrop(plot, day, campaign),

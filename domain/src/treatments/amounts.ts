@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
 import { type DoseUnit, doseUnitFacts, type Measure } from '../catalogue/doseUnit';
+import { overArea } from '../records/perHectare';
 import { type Decimal, toDecimal } from '../values/decimal';
 
 type Dose = { doseValue: Decimal; doseUnit: DoseUnit };
@@ -20,7 +21,7 @@ export function treatedQuantityOf(line: Dose & { totalProduct: Decimal }): Decim
 }
 
 export function sprayVolumeOf(litresPerHa: Decimal, areaHa: Decimal): Decimal {
-  return toDecimal(new Big(litresPerHa).times(areaHa));
+  return overArea(litresPerHa, areaHa);
 }
 
 /** Dispensers, seed dressings and fumigants never see the sprayer's tank. */

@@ -1,4 +1,5 @@
 import { addYears, type Day } from '@notebook/domain/values/day';
+import { isWithin, type Period } from '@notebook/domain/values/period';
 import type { ReactNode } from 'react';
 
 import { readHarvestDays } from '../../database/queries/harvestDays';
@@ -7,9 +8,16 @@ import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
 import { Tag } from '../../ui/Tag';
 
-/** By plot, the first safe day of harvest, for those where it is still to come. */
-export function useHarvestDays(farmId: string): Map<string, Day> {
-  return useFarmQuery(readHarvestDays, farmId, useToday());
+const none = new Map<string, Day>();
+
+/**
+ * By plot, the first safe day of harvest, for those where it is still to come. The waits are today's,
+ * so another year's campaign has none.
+ */
+export function useHarvestDays(farmId: string, campaign: Period): Map<string, Day> {
+  const today = useToday();
+  const days = useFarmQuery(readHarvestDays, farmId, today);
+  return isWithin(campaign, today) ? days : none;
 }
 
 export function HarvestFromTag({ day }: { day: Day | undefined }): ReactNode {

@@ -1,6 +1,5 @@
 import type { CampaignBody } from '@notebook/domain/farms/campaign';
 import { plantingOn } from '@notebook/domain/farms/plot';
-import { isWithin } from '@notebook/domain/values/period';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
@@ -9,7 +8,6 @@ import { describeGrowing, describePlanting } from '../../describe/plotWords';
 import { joinParts } from '../../describe/recordWords';
 import { summaryOfRecord } from '../../describe/summaryOfRecord';
 import { useWords } from '../../i18n/useWords';
-import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
@@ -28,8 +26,7 @@ export function PlotOverview({ page: { plot, day, stage, cycles }, campaign }: P
   const { t, format } = words;
   const { navigate } = useNavigation();
   const planting = plantingOn(plot, day);
-  const harvestDay = useHarvestDays(plot.farmId).get(plot.id);
-  const isPresent = isWithin(campaign, useToday());
+  const harvestDay = useHarvestDays(plot.farmId, campaign).get(plot.id);
 
   return (
     <Column padded>
@@ -45,7 +42,7 @@ export function PlotOverview({ page: { plot, day, stage, cycles }, campaign }: P
             label={joinParts(summaryOfRecord(stage, words, [plot]), format.day(stage.date))}
           />
         )}
-        {isPresent && <HarvestFromTag day={harvestDay} />}
+        <HarvestFromTag day={harvestDay} />
         <Button
           icon="history"
           label={t('plotHistory.title')}

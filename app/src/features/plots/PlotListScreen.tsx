@@ -4,7 +4,7 @@ import { matchesSearch } from '@notebook/domain/values/text';
 import { type ReactNode, useState } from 'react';
 
 import { useCampaign } from '../../components/farms/useCampaign';
-import { HarvestFromTag } from '../../components/plots/HarvestFromTag';
+import { HarvestFromTag, useHarvestDays } from '../../components/plots/HarvestFromTag';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { describePlotIn } from '../../describe/plotWords';
 import { useWords } from '../../i18n/useWords';
@@ -21,7 +21,6 @@ import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
 import { daysShownOf } from './daysShown';
 import { readPlotLines } from './readPlotLines';
-import { useHarvestDaysIn } from './useHarvestDaysIn';
 
 export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>): ReactNode {
   const { farmId, campaignId } = route.params;
@@ -31,7 +30,7 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
   const [search, setSearch] = useState('');
   const campaign = useCampaign(farmId, campaignId);
   const plots = useFarmQuery(readPlotLines, farmId, { campaign, today });
-  const harvestDays = useHarvestDaysIn(campaign);
+  const harvestDays = useHarvestDays(farmId, campaign);
   const describe = (plot: Plot) => describePlotIn(plot, daysShownOf(campaign, today), words);
   const found = plots.filter(({ plot, sigpacRef }) =>
     matchesSearch(`${plot.name} ${describe(plot)} ${sigpacRef}`, search),

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { HarvestFromTag } from '../../components/plots/HarvestFromTag';
+import { HarvestFromTag, useHarvestDays } from '../../components/plots/HarvestFromTag';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { describePlotIn } from '../../describe/plotWords';
 import { useWords } from '../../i18n/useWords';
@@ -14,7 +14,6 @@ import { Text } from '../../ui/Text';
 import { radius, space, useColors } from '../../ui/theme';
 import { daysShownOf } from './daysShown';
 import { readPlotStrip } from './readPlotStrip';
-import { useHarvestDaysIn } from './useHarvestDaysIn';
 
 /** The plots side by side, so that sixty take no more height than one. Those that must wait lead. */
 export function PlotStrip({ campaign }: { campaign: Campaign }): ReactNode {
@@ -24,7 +23,7 @@ export function PlotStrip({ campaign }: { campaign: Campaign }): ReactNode {
   const colors = useColors();
   const { navigate } = useNavigation();
   const today = useToday();
-  const harvestDays = useHarvestDaysIn(campaign);
+  const harvestDays = useHarvestDays(farmId, campaign);
   const waitingIds = [...harvestDays.keys()].sort();
   const { plotCount, areaHa, plots } = useFarmQuery(
     readPlotStrip,
