@@ -1,6 +1,7 @@
 import { firstReleaseServerId, type User } from '@notebook/domain/api/account';
 import type { Revocation } from '@notebook/domain/api/errors';
 import type { Language } from '@notebook/domain/values/language';
+import isEqual from 'fast-deep-equal';
 import { createContext, use } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -64,6 +65,19 @@ export function createAccountStore({
 
 export function homeOf({ homes, firstReleaseHome }: Account, userId: string): Home | null {
   return homes[userId] ?? firstReleaseHome;
+}
+
+/**
+ * Keeps the server's profile, but with the language that this phone last told it. Two phones in
+ * different languages would otherwise correct each other at every sync.
+ */
+export function keepProfile(account: AccountStore, heard: User, toldLanguage?: Language): void {
+  const known = account.getState().user;
+  // The reply may come after a sign-out.
+  if (known?.id !== heard.id) return;
+
+  const user = { ...heard, language: toldLanguage ?? known.language };
+  if (!isEqual(user, known)) account.setState({ user });
 }
 
 export const AccountContext = createContext<AccountStore | null>(null);

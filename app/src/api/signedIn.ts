@@ -2,7 +2,7 @@ import { type Profile, type User, userShape } from '@notebook/domain/api/account
 import { createContext, use, useCallback } from 'react';
 
 import { useServices } from '../services/services';
-import { useAccount, useAccountStore } from './account';
+import { keepProfile, useAccount, useAccountStore } from './account';
 import type { Api } from './client';
 
 type SignedIn = { user: User; api: Api };
@@ -35,8 +35,7 @@ export function useUpdateProfile(): (changes: Partial<Profile>) => Promise<void>
   return useCallback(
     async (changes) => {
       const user = await api.json({ method: 'PATCH', path: '/me', body: changes }, userShape);
-      // The reply may come after a sign-out.
-      if (account.getState().user?.id === user.id) account.setState({ user });
+      keepProfile(account, user, changes.language);
     },
     [api, account],
   );

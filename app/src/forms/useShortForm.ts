@@ -7,8 +7,9 @@ import { fieldErrorsOf } from './fieldErrors';
 import { bindFields, type Fields } from './values';
 
 type Options<Values, Parsed> = {
+  /** A field follows these until it is edited. */
   initial: Values;
-  shape: (values: unknown) => Parsed | ArkErrors;
+  shape: (values: Values) => Parsed | ArkErrors;
   send(parsed: Parsed): Promise<void>;
 };
 
@@ -27,7 +28,8 @@ export function useShortForm<Values, Parsed>({
   send,
 }: Options<Values, Parsed>): ShortForm<Values> {
   const words = useWords();
-  const [values, setValues] = useState(initial);
+  const [edits, setEdits] = useState<Partial<Values>>({});
+  const values = { ...initial, ...edits };
   const [refusals, setRefusals] = useState(0);
   // A double tap is quicker than the render that would disable the button.
   const isUnderWay = useRef(false);
@@ -41,7 +43,7 @@ export function useShortForm<Values, Parsed>({
   const errors = refusals > 0 && parsed instanceof type.errors ? fieldErrorsOf(parsed, words) : {};
 
   return {
-    ...bindFields(values, (changes) => setValues((last) => ({ ...last, ...changes })), errors),
+    ...bindFields(values, (changes) => setEdits((last) => ({ ...last, ...changes })), errors),
     values,
     refusals,
     isSending: sending.isPending,

@@ -5,6 +5,7 @@ import { useUser } from '../api/signedIn';
 import { CatalogueBanner } from '../components/catalogue/CatalogueBanner';
 import { SyncNotices } from '../components/sync/SyncNotices';
 import { SyncStatus } from '../components/sync/SyncStatus';
+import { NoFarms } from '../features/advisors/NoFarms';
 import { MyChangesNotice } from '../features/catalogue/MyChangesNotice';
 import { FarmList } from '../features/farms/FarmList';
 import { WorkListEntry } from '../features/work-list/WorkListEntry';
@@ -43,6 +44,7 @@ export function FarmListScreen(): ReactNode {
     >
       <FarmList
         footer={<Button kind="plain" {...second} />}
+        whenNone={<NoFarms />}
         renderHeader={(farmCount) => (
           <>
             <SyncNotices />

@@ -7,6 +7,7 @@ import { useApi } from '../api/signedIn';
 import { useLocalData } from '../database/localData';
 import { useErrorLog } from '../errors/useErrorLog';
 import { useServices } from '../services/services';
+import { followProfile } from './followProfile';
 import type { SyncStatus } from './status';
 import { createSyncer, type Syncer } from './syncer';
 
@@ -32,6 +33,7 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
     const foreground = AppState.addEventListener('change', syncIfInSight);
     const timer = setInterval(() => syncIfInSight(), checkEveryMs);
     const stops = [
+      followProfile(syncer.status, account),
       syncer.start(),
       () => foreground.remove(),
       () => clearInterval(timer),

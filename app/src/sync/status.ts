@@ -1,3 +1,4 @@
+import type { User } from '@notebook/domain/api/account';
 import { isTokenRefusal } from '@notebook/domain/api/errors';
 
 import { ApiError } from '../api/client';
@@ -14,8 +15,12 @@ export type SyncStatus = {
   /** How far along the farms are that this phone is getting for the first time. */
   download: { done: number; total: number } | null;
   lastSyncedAt: string | null;
+  /** A sync has ended, well or badly, since the app started. */
+  hasTried: boolean;
   /** The server's newest catalogue release, as the last sync heard. */
   catalogueVersion: string | null;
+  /** The profile on the server, as the last sync heard. */
+  user: User | undefined;
   farmOnScreen: string | null;
 };
 

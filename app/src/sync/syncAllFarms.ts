@@ -19,17 +19,19 @@ export async function syncAllFarms(context: SyncContext): Promise<void> {
   const listFarms = () => api.json({ method: 'GET', path: '/farms' }, farmListShape);
   const firstList = await listFarms();
   const isOutdated = await repeatUnlinks(context, firstList.farms);
-  const { farms, catalogueVersion } = isOutdated ? await listFarms() : firstList;
+  const { farms, catalogueVersion, user } = isOutdated ? await listFarms() : firstList;
   const known = readFarmSyncs(local.db);
   const cursors = new Map(known.map(({ farmId, cursor }) => [farmId, cursor]));
   const newIds = new Set(farms.filter(({ id }) => !cursors.get(id)).map(({ id }) => id));
   const total = newIds.size;
 
   function reportProgress(): void {
+    // The farms must be on screen by the time that the status stops saying that they are coming.
+    if (newIds.size === 0) context.redraws.flush();
     status.setState({ download: newIds.size === 0 ? null : { done: total - newIds.size, total } });
   }
 
-  status.setState({ catalogueVersion });
+  status.setState({ catalogueVersion, user });
   reportProgress();
   saveFarmList(context, farms, known);
 

@@ -48,7 +48,7 @@ export function createSyncer(services: SyncServices, onError?: (error: unknown) 
     if (isStopped) return;
 
     redraws.flush();
-    status.setState({ isSyncing: false, download: null, failure });
+    status.setState({ isSyncing: false, hasTried: true, download: null, failure });
     planRetry(failure);
   }
 
@@ -92,7 +92,9 @@ function createStatus(lastSyncedAt: string | null): StoreApi<SyncStatus> {
     failure: null,
     download: null,
     lastSyncedAt,
+    hasTried: false,
     catalogueVersion: null,
+    user: undefined,
     farmOnScreen: null,
   }));
 }

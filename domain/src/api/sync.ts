@@ -5,6 +5,7 @@ import { shapesFingerprint, withDefaults } from '../rows/defaults';
 import { tableNames } from '../rows/tables';
 import { instantShape } from '../values/day';
 import { idShape } from '../values/id';
+import { userShape } from './account';
 
 export const mostChangesPerPush = 500;
 export const mostBytesPerPush = 4_000_000;
@@ -64,6 +65,8 @@ export const farmListShape = type({
   farms: listedFarmShape.array(),
   /** The newest catalogue release, so that learning of one costs no request of its own. */
   catalogueVersion: 'string | null',
+  /** The profile, which another phone may have changed. */
+  'user?': userShape,
 });
 export type FarmList = typeof farmListShape.infer;
 

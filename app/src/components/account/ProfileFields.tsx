@@ -1,5 +1,5 @@
-import { type AccountType, accountTypes } from '@notebook/domain/access/accountType';
-import { type Profile, profileShape } from '@notebook/domain/api/account';
+import { accountTypes } from '@notebook/domain/access/accountType';
+import { profileShape, type User } from '@notebook/domain/api/account';
 import type { ReactNode } from 'react';
 
 import { useUpdateProfile, useUser } from '../../api/signedIn';
@@ -11,17 +11,28 @@ import { optionsOf } from '../../ui/fields/options';
 import { CodeField, TextField } from '../../ui/fields/TextField';
 import { Notice } from '../../ui/Notice';
 
-type ProfileForm = ShortForm<Omit<Profile, 'role'> & { role: AccountType | null }>;
+type ProfileValues = Pick<User, 'displayName' | 'role' | 'taxId' | 'ropoNumber'>;
+type ProfileForm = ShortForm<ProfileValues>;
 
+const formShape = profileShape.omit('language');
+
+/** It sends only what was changed, since another phone may have changed the rest. */
 export function useProfileForm(onSaved?: () => void): ProfileForm {
-  const { language } = useWords();
   const { displayName, role, taxId, ropoNumber } = useUser();
   const updateProfile = useUpdateProfile();
+  const initial = { displayName, role, taxId, ropoNumber };
 
   return useShortForm({
-    initial: { displayName, role, taxId, ropoNumber, language },
-    shape: profileShape,
-    send: (profile) => updateProfile(profile).then(onSaved),
+    initial,
+    // A farmer's form hides the two numbers, so it leaves them as they were.
+    shape: (values) =>
+      formShape(values.role === 'advisor' ? values : { ...values, taxId, ropoNumber }),
+    send(profile: typeof formShape.infer) {
+      const changed = Object.entries(profile).filter(
+        ([field, value]) => value !== initial[field as keyof ProfileValues],
+      );
+      return updateProfile(Object.fromEntries(changed)).then(onSaved);
+    },
   });
 }
 

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 
 import { countUnsent } from '../../database/queries/outbox';
 import { useFarmQuery } from '../../database/useLiveQuery';
-import { useWords } from '../../i18n/useWords';
+import { joinParts } from '../../describe/recordWords';
+import { useWords, type Words } from '../../i18n/useWords';
+import type { SyncFailure } from '../../sync/status';
 import { useFarmOnScreen, useSync, useSyncStatus } from '../../sync/SyncProvider';
 import { HeaderBarButton } from '../../ui/HeaderBar';
 import type { IconName } from '../../ui/Icon';
@@ -14,18 +16,29 @@ export function SyncStatus({ farmId }: { farmId?: string }): ReactNode {
   return <HeaderBarButton {...useSyncSummary(farmId)} onPress={syncNow} />;
 }
 
+type Summary = { icon: IconName; label: string };
+
 /** Of one farm, or of all. */
-export function useSyncSummary(farmId?: string): { icon: IconName; label: string } {
-  const { t } = useWords();
+export function useSyncSummary(farmId?: string): Summary {
+  const words = useWords();
+  const { t } = words;
   const count = useFarmQuery(countUnsent, farmId);
-  const { download, failure, isSyncing } = useSyncStatus((status) => status);
+  const { download, failure, isSyncing, hasTried } = useSyncStatus((status) => status);
+  const waiting = count > 0 ? t('sync.waiting', { count }) : '';
 
   if (download && farmId === undefined)
     return { icon: 'cloud-download-outline', label: t('sync.downloading', download) };
-  if (count > 0) return { icon: 'cloud-upload-outline', label: t('sync.waiting', { count }) };
-  if (isSyncing) return { icon: 'sync', label: t('sync.syncing') };
-  if (failure === 'offline') return { icon: 'cloud-off-outline', label: t('sync.offline') };
-  if (failure === 'server') return { icon: 'cloud-alert-outline', label: t('sync.serverFault') };
-  if (failure) return { icon: 'cloud-alert-outline', label: t('sync.notSynced') };
+  if (!waiting && (isSyncing || !hasTried)) return { icon: 'sync', label: t('sync.syncing') };
+  if (failure) {
+    const { icon, label } = summaryOfFailure(failure, words);
+    return { icon, label: joinParts(label, waiting) };
+  }
+  if (waiting) return { icon: 'cloud-upload-outline', label: waiting };
   return { icon: 'cloud-check-outline', label: t('sync.upToDate') };
+}
+
+function summaryOfFailure(failure: SyncFailure, { t }: Words): Summary {
+  if (failure === 'offline') return { icon: 'cloud-off-outline', label: t('sync.offline') };
+  const label = t(failure === 'server' ? 'sync.serverFault' : 'sync.notSynced');
+  return { icon: 'cloud-alert-outline', label };
 }

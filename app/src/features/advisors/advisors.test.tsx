@@ -22,7 +22,7 @@ async function deleteFarm(farmer) {
   await tap('Delete farm');
   await fill('Type the farm’s name to confirm', 'la vega');
   await tap('Delete this farm');
-  await see('Add your first farm');
+  await see('Deleted farms');
 }
 
 test('an unlinked advisor is told, and loses the farm', async () => {

@@ -8,11 +8,12 @@ import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords, type Words } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
+import { useSyncStatus } from '../../sync/SyncProvider';
 import { mostWithoutSearch } from '../../ui/fields/OptionSheet';
 import { SearchField } from '../../ui/fields/SearchField';
 import { Column } from '../../ui/layout';
 import { List, ListHeading } from '../../ui/List';
-import { EmptyState } from '../../ui/states';
+import { EmptyState, LoadingState } from '../../ui/states';
 import { FarmRow } from './FarmRow';
 import { type FarmSummary, readFarmSummaries } from './readFarmSummaries';
 
@@ -20,9 +21,11 @@ type Props = {
   /** Above the farms, and scrolling with them. */
   renderHeader(farmCount: number): ReactNode;
   footer: ReactNode;
+  /** Shown once the server has said that the account has no farms. */
+  whenNone: ReactNode;
 };
 
-export function FarmList({ renderHeader, footer }: Props): ReactNode {
+export function FarmList({ renderHeader, footer, whenNone }: Props): ReactNode {
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation();
@@ -53,11 +56,7 @@ export function FarmList({ renderHeader, footer }: Props): ReactNode {
         farms.length > 0 ? (
           <EmptyState icon="magnify" title={t('common.nothingFound')} />
         ) : (
-          <EmptyState
-            icon="barn"
-            title={t('farms.emptyTitle')}
-            text={t(user.role === 'advisor' ? 'farms.emptyAdvisorText' : 'farms.emptyText')}
-          />
+          <OnceFetched>{whenNone}</OnceFetched>
         )
       }
       renderItem={({ item }) =>
@@ -70,6 +69,22 @@ export function FarmList({ renderHeader, footer }: Props): ReactNode {
           />
         )
       }
+    />
+  );
+}
+
+/** An empty phone says nothing of the account until a sync has gone through. */
+function OnceFetched({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useWords();
+  const { hasTried, download, failure } = useSyncStatus((status) => status);
+
+  if (!hasTried || download) return <LoadingState text={t('farms.fetching')} />;
+  if (failure === null) return children;
+  return (
+    <EmptyState
+      icon="cloud-off-outline"
+      title={t('farms.notFetched')}
+      text={t('farms.notFetchedText')}
     />
   );
 }

@@ -20,7 +20,7 @@ export function farmRoutes(server: FastifyInstance, services: Services): void {
 
   server.get('/farms', (request): FarmList => {
     const farms = listFarms(db, request.user.id);
-    return { farms, catalogueVersion: catalogue.latestVersion() };
+    return { farms, catalogueVersion: catalogue.latestVersion(), user: request.user };
   });
 
   server.delete<FarmRoute>('/farms/:farmId', (request) => {
