@@ -1,7 +1,9 @@
 import type { Profile } from '@notebook/domain/api/account';
 import type { Duration } from 'date-fns';
 import { milliseconds } from 'date-fns/milliseconds';
+import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
+import { createServer as createListener } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
@@ -92,6 +94,21 @@ function createCaller(currentServer, token?: string) {
   };
 }
 
+/**
+ * Holds a free port until the test ends, and hands its connections to the server of the moment.
+ * A port that was let go for a restart could be given to another process meanwhile.
+ */
+async function holdAddress(currentServer) {
+  const listener = createListener({ noDelay: true }, (socket) => {
+    const { server } = currentServer();
+    if (server.listening) server.emit('connection', socket);
+    else socket.resetAndDestroy();
+  });
+  await once(listener.listen(0, '127.0.0.1'), 'listening');
+  afterThisTest(() => listener.close());
+  return `http://127.0.0.1:${listener.address().port}`;
+}
+
 /** The real server on a free loopback port. Options other than these two override its settings. */
 export async function startTestServer({
   now = '2027-06-15T08:00:00Z',
@@ -113,9 +130,18 @@ export async function startTestServer({
     dataDir,
     settings: testSettings(settings),
   };
-  let server = await createServer(services);
-  const url = await server.listen({ host: '127.0.0.1', port: 0 });
+  let server;
+  await start();
+  const url = await holdAddress(() => server);
   const callerWith = (token?: string) => createCaller(() => server, token);
+
+  async function start() {
+    // No test cuts the power, so none need wait for the disk.
+    services.db.$client.pragma('synchronous = OFF');
+    server = await createServer(services);
+    // Listening is what starts its jobs.
+    await server.listen({ host: '127.0.0.1', port: 0 });
+  }
 
   async function close() {
     const closing = server.close();
@@ -133,8 +159,7 @@ export async function startTestServer({
     await setImmediate();
     await whileStopped?.();
     services.db = openDatabase(dataDir);
-    server = await createServer(services);
-    await server.listen({ host: '127.0.0.1', port: Number(new URL(url).port) });
+    await start();
   }
 
   return {
