@@ -1,7 +1,6 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 
 import type { Database } from '../services/databases';
-import { countStuckChanges } from './queries/outbox';
 import { answers } from './tables/answers';
 import { citations } from './tables/citations';
 import { farmSyncs } from './tables/farmSyncs';
@@ -20,13 +19,13 @@ export function dropFarm(db: Database, farmId: string): void {
   }
 }
 
-/** Stops mentioning a lost farm, unless some work on it is still kept. */
-export function forgetLostFarm(db: Database, farmId: string): void {
-  if (countStuckChanges(db, farmId) > 0) return;
+export function dropOthersChanges(db: Database, farmId: string, userId: string): void {
   db.delete(outbox)
-    .where(and(eq(outbox.farmId, farmId), eq(outbox.table, 'read_markers')))
+    .where(and(eq(outbox.farmId, farmId), ne(outbox.editorId, userId)))
     .run();
-  db.delete(farmSyncs)
-    .where(and(eq(farmSyncs.farmId, farmId), isNotNull(farmSyncs.lostName)))
-    .run();
+}
+
+/** Removes what `dropFarm` leaves. */
+export function dropRestOfFarm(db: Database, farmId: string): void {
+  for (const table of [outbox, farmSyncs]) db.delete(table).where(eq(table.farmId, farmId)).run();
 }

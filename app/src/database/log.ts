@@ -22,7 +22,7 @@ export function addToLog(
   unsentRowIds: Set<string>,
 ): LogEntry[] {
   const isOnlyVersion = (entry: LogEntry) =>
-    entry.baseRevision === null && !unsentRowIds.has(entry.rowId);
+    entry.baseRevision === null && !entry.restoredBy && !unsentRowIds.has(entry.rowId);
 
   for (const [table, created] of groupBy(entries.filter(isOnlyVersion), (entry) => entry.table)) {
     const rows = created.map(

@@ -3,20 +3,16 @@ import type { RecordBody } from '@notebook/domain/records/record';
 
 import type { Database } from '../services/databases';
 import type { LocalData } from './localData';
-import { type PhotoEdits, savePhotoEdits } from './queries/photos';
+import type { PhotoEdits } from './queries/photos';
 import { isDeleted } from './readRows';
-import { type Edit, saveRow } from './saveRow';
-import { inTransaction } from './transaction';
+import { saveWithPhotos } from './savePhotos';
+import type { Edit } from './saveRow';
 
 export type RecordEdit = Edit<RecordBody> & { photos: PhotoEdits };
 
 /** Saves a record with its photos, and returns its id. */
-export function saveRecord(local: LocalData, { photos, ...edit }: RecordEdit): string {
-  return inTransaction(local.db, () => {
-    const id = saveRow(local, 'records', { ...edit, id: edit.id ?? idOfNew(local.db, edit.body) });
-    savePhotoEdits(local, { farmId: edit.farmId, subjectTable: 'records', subjectId: id }, photos);
-    return id;
-  });
+export function saveRecord(local: LocalData, edit: RecordEdit): string {
+  return saveWithPhotos(local, 'records', { ...edit, id: edit.id ?? idOfNew(local.db, edit.body) });
 }
 
 /** A recommendation's treatment has a derived id. Any other record gets a random one. */

@@ -10,7 +10,9 @@ export type RowKey = { table: TableName; rowId: string };
 export type FarmTable = { table: TableName; farmId: string };
 
 /** One state of a row, sent or not. */
-export type Version = Omit<OutboxChange, 'position' | 'obstacle' | 'replayed'>;
+export type Version = Omit<OutboxChange, 'position' | 'obstacle' | 'replayed'> & {
+  restoredBy?: string | null;
+};
 
 /** Oldest first. */
 export function readUnsentVersions(db: Database, { table, rowId }: RowKey): OutboxChange[] {

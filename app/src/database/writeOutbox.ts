@@ -1,5 +1,5 @@
 import type { LogEntry } from '@notebook/domain/api/sync';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import { outbox, type OutboxChange } from '../database/tables/outbox';
 import { readUnsentVersions } from '../database/versions';
@@ -31,13 +31,20 @@ export function removeChange(
   db.delete(outbox).where(eq(outbox.revision, change.revision)).run();
 }
 
-/** Removes the changes that a pull brought back. Answers with the rows that still have one. */
+/**
+ * Removes the changes that a pull brought back, and the earlier ones that those were made on, which
+ * another phone may have passed over. Answers with the rows that still have a change.
+ */
 export function takeOutOfOutbox(db: Database, farmId: string, entries: LogEntry[]): Set<string> {
   const isOfFarm = eq(outbox.farmId, farmId);
   const revisions = entries.map(({ revision }) => revision);
-  db.delete(outbox)
-    .where(and(isOfFarm, isAmong(outbox.revision, revisions)))
-    .run();
+  db.run(sql`
+    WITH RECURSIVE settled (revision, base_revision) AS (
+      SELECT revision, base_revision FROM outbox WHERE ${isAmong(outbox.revision, revisions)}
+      UNION
+      SELECT outbox.revision, outbox.base_revision
+      FROM settled JOIN outbox ON outbox.revision = settled.base_revision)
+    DELETE FROM outbox WHERE ${isOfFarm} AND revision IN (SELECT revision FROM settled)`);
 
   const left = db.select({ rowId: outbox.rowId }).from(outbox).where(isOfFarm).all();
   return new Set(left.map(({ rowId }) => rowId));

@@ -1,4 +1,5 @@
 import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
+import type { PhotoSubject } from '@notebook/domain/photos/photo';
 import { type ByTable, forTable, type TableBody } from '@notebook/domain/rows/forTable';
 
 import type { Words } from '../i18n/useWords';
@@ -18,6 +19,7 @@ const factsByTable: ByTable<Fact[], [Words, FarmNames]> = {
   records: (record, words, names) => [
     ...(record.type === 'treatment' ? lineFacts(record, words) : []),
     ...factsOfRecord(record, words, names),
+    removedPhotosFact(record, words),
   ],
   photos: () => [],
   incidents: (incident, { t, format }, names) => [
@@ -32,6 +34,7 @@ const factsByTable: ByTable<Fact[], [Words, FarmNames]> = {
     fact(t('incidents.closedOn'), incident.closedOn ? format.day(incident.closedOn) : ''),
     fact(t('incidents.description'), incident.description),
     fact(t('incidents.treatments'), String(incident.treatmentIds.length || '')),
+    removedPhotosFact(incident, { t }),
   ],
   traps: (trap, words, names) => [
     fact(words.t('monitoring.name'), trap.name),
@@ -60,6 +63,10 @@ const factsByTable: ByTable<Fact[], [Words, FarmNames]> = {
   ],
   signatures: () => [],
 };
+
+function removedPhotosFact({ removedPhotoIds }: PhotoSubject, { t }: Pick<Words, 't'>): Fact {
+  return fact(t('sync.removedPhotos'), String(removedPhotoIds?.length ?? ''));
+}
 
 /** Every field in people's words, so that two versions of a row of any table can be compared. */
 export function factsOfVersion(version: TableBody, words: Words, names: FarmNames): Fact[] {

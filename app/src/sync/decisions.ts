@@ -1,13 +1,17 @@
 import type { LogEntry } from '@notebook/domain/api/sync';
+import { holdsOwnWords } from '@notebook/domain/rows/tables';
 
 import { announceSave, type LocalData } from '../database/localData';
 import { followPlotsBack } from '../database/plots/followers';
 import { isFarmLost } from '../database/queries/farmSyncs';
 import { readRows } from '../database/readRows';
 import { rebuildRow } from '../database/rebuildRow';
+import { deleteOrphanedPhotos } from '../database/savePhotos';
 import type { OutboxChange } from '../database/tables/outbox';
 import { inTransaction } from '../database/transaction';
+import { readUnsentVersions } from '../database/versions';
 import { removeChange, updateChange } from '../database/writeOutbox';
+import type { Database } from '../services/databases';
 
 // What the user can decide about a change that is stuck.
 
@@ -17,12 +21,16 @@ export function keepOverServers(
   change: OutboxChange,
   seen: LogEntry | null,
 ): void {
-  sendAgain(local, [change], { baseRevision: seen?.revision ?? null });
+  sendAsOwn(local, [change], { baseRevision: seen?.revision ?? null });
 }
 
-/** Sends other people's changes, which a restore undid, as this user's own. */
+export function isAdoptable({ obstacle, table }: OutboxChange): boolean {
+  return obstacle?.kind === 'unclaimed' && !holdsOwnWords(table);
+}
+
+/** Sends other people's changes as this user's own, where the server would not take them as theirs. */
 export function adoptChanges(local: LocalData, changes: OutboxChange[]): void {
-  sendAgain(local, changes, { editorId: local.userId });
+  sendAsOwn(local, changes.filter(isAdoptable));
 }
 
 export function discardChanges(local: LocalData, changes: OutboxChange[]): void {
@@ -33,20 +41,32 @@ export function discardChanges(local: LocalData, changes: OutboxChange[]): void 
     changes.map(({ rowId }) => rowId),
   );
   inTransaction(db, () => {
-    for (const change of changes) {
+    for (const change of changes.flatMap((change) => withThoseHeldBack(db, change))) {
       removeChange(db, change);
-      if (!isFarmLost(db, change.farmId)) rebuildRow(db, change);
+      if (isFarmLost(db, change.farmId)) continue;
+      rebuildRow(db, change);
+      deleteOrphanedPhotos(local, change);
     }
     followPlotsBack(local, plots);
   });
   announceSave(local);
 }
 
-function sendAgain(local: LocalData, changes: OutboxChange[], edits: Partial<OutboxChange>): void {
+/** Left alone, they would send another person's words under this user's name. */
+function withThoseHeldBack(db: Database, change: OutboxChange): OutboxChange[] {
+  if (change.obstacle?.kind !== 'unclaimed') return [change];
+  return readUnsentVersions(db, change).filter(({ position }) => position >= change.position);
+}
+
+function sendAsOwn(
+  local: LocalData,
+  changes: OutboxChange[],
+  edits: Partial<OutboxChange> = {},
+): void {
   const { db } = local;
   inTransaction(db, () => {
     for (const change of changes) {
-      updateChange(db, change, { ...edits, obstacle: null });
+      updateChange(db, change, { ...edits, editorId: local.userId, obstacle: null });
       rebuildRow(db, change);
     }
   });

@@ -1,16 +1,18 @@
 import type { ChangeResult } from '@notebook/domain/api/sync';
 import { photoShape } from '@notebook/domain/photos/photo';
 
+import type { LocalData } from '../database/localData';
 import { noteUnsentPhoto } from '../database/queries/unsentPhotos';
 import { rebuildRow } from '../database/rebuildRow';
 import type { Obstacle, OutboxChange } from '../database/tables/outbox';
+import { readUnsentVersions } from '../database/versions';
 import { readFollowers, removeChange, updateChange } from '../database/writeOutbox';
 import type { Database } from '../services/databases';
 import { saysTheSame } from './saysTheSame';
 
 /** Writes down the server's answers. Gives the revisions that have a new base, to be sent again. */
 export function noteResults(
-  db: Database,
+  { db, userId }: LocalData,
   batch: OutboxChange[],
   results: ChangeResult[],
 ): string[] {
@@ -23,7 +25,10 @@ export function noteResults(
     if (change === undefined || rebased.includes(change.revision)) continue;
 
     if (result.outcome === 'applied') noteApplied(db, change);
-    else rebased.push(...noteObstacle(db, change, obstacleIn(result)));
+    else if (isLeftToItsEditor(change, result, userId))
+      updateChange(db, change, { obstacle: { kind: 'unclaimed' } });
+    else if (!followsUnclaimed(db, change))
+      rebased.push(...noteObstacle(db, change, obstacleIn(result)));
   }
   return rebased;
 }
@@ -39,10 +44,21 @@ function noteApplied(db: Database, change: OutboxChange): void {
   rebuildRow(db, change);
 }
 
-function noteObstacle(db: Database, change: OutboxChange, obstacle: Obstacle): string[] {
-  const followers = readFollowers(db, change).filter(
-    ({ editorId }) => editorId === change.editorId,
+function isLeftToItsEditor(change: OutboxChange, result: ChangeResult, userId: string): boolean {
+  return (
+    change.editorId !== userId && result.outcome === 'refused' && result.reason === 'not-allowed'
   );
+}
+
+/** Such a change lacks only its base, and goes once that is back. */
+function followsUnclaimed(db: Database, change: OutboxChange): boolean {
+  return readUnsentVersions(db, change).some(
+    ({ position, obstacle }) => position < change.position && obstacle?.kind === 'unclaimed',
+  );
+}
+
+function noteObstacle(db: Database, change: OutboxChange, obstacle: Obstacle): string[] {
+  const followers = readFollowers(db, change);
   const current = obstacle.kind === 'conflict' ? obstacle.current : null;
 
   if (followers.length === 0) updateChange(db, change, { obstacle });

@@ -5,7 +5,7 @@ import {
   type PushRequest,
 } from '@notebook/domain/api/sync';
 
-import { readChangesToSend, readRevisionsBy } from '../database/queries/outbox';
+import { readChangesToSend, readRevisionsToSend } from '../database/queries/outbox';
 import type { OutboxChange } from '../database/tables/outbox';
 import type { Database } from '../services/databases';
 import { pageTimeLimitMs, type SyncContext } from './context';
@@ -14,7 +14,7 @@ import { noteResults } from './noteResults';
 /** A batch must get through a weak signal within one request's time limit. */
 const charactersThatFillABatch = 500_000;
 
-/** Sends all of this user's changes, in the order made. Answers whether any was applied. */
+/** Sends a farm's outbox, in the order made. Answers whether any was applied. */
 export async function pushFarm(
   context: SyncContext,
   farmId: string,
@@ -23,7 +23,7 @@ export async function pushFarm(
   const { local, api, redraws } = context;
   const { db } = local;
   let isAnyApplied = false;
-  let waiting = readRevisionsBy(db, farmId, local.userId);
+  let waiting = readRevisionsToSend(db, farmId);
 
   while (waiting.length > 0) {
     const { batch, rest } = takeBatch(db, waiting);
@@ -39,7 +39,7 @@ export async function pushFarm(
     } as const;
     const { results } = await api.json(call, pushReplyShape);
 
-    const toSendAgain = redraws.write(farmId, () => noteResults(db, batch, results));
+    const toSendAgain = redraws.write(farmId, () => noteResults(local, batch, results));
     isAnyApplied ||= results.some(({ outcome }) => outcome === 'applied');
     waiting = [...new Set([...toSendAgain, ...rest])];
   }
@@ -61,5 +61,5 @@ function takeBatch(db: Database, waiting: string[]): { batch: OutboxChange[]; re
 }
 
 function asSent({ position, farmId, editorId, obstacle, ...change }: OutboxChange): Change {
-  return change;
+  return change.replayed ? { ...change, editorId } : change;
 }

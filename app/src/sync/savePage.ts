@@ -12,5 +12,5 @@ export function savePage(db: Database, farmId: string, { entries, cursor }: LogP
 
   for (const entry of addToLog(db, farmId, entries, unsentRowIds))
     rebuildRow(db, { ...entry, farmId });
-  writeFarmSync(db, farmId, { cursor });
+  writeFarmSync(db, farmId, { cursor, absence: null });
 }

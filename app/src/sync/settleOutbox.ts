@@ -6,24 +6,31 @@ import { readSentVersions } from '../database/log';
 import { readOutbox } from '../database/queries/outbox';
 import { rebuildRow } from '../database/rebuildRow';
 import type { OutboxChange } from '../database/tables/outbox';
+import { readUnsentVersions } from '../database/versions';
 import { removeChange, updateChange } from '../database/writeOutbox';
 import type { Database } from '../services/databases';
 import { saysTheSame } from './saysTheSame';
 
-/** After a pull: settles what needs no decision, and marks what is left of other people's. */
-export function settleOutbox({ db, userId }: LocalData, farmId: string): void {
-  for (const change of readOutbox(db, farmId)) {
-    if (change.editorId !== userId) markUnclaimed(db, change);
-    else if (change.obstacle?.kind === 'conflict')
-      settleIfHarmless(db, change, change.obstacle.current);
+/** After a pull: settles what needs no decision. */
+export function settleOutbox(local: LocalData, farmId: string): void {
+  for (const change of readOutbox(local.db, farmId)) {
+    if (change.obstacle?.kind === 'unclaimed') dropIfOvertaken(local, change);
+    if (change.obstacle?.kind === 'conflict')
+      settleIfHarmless(local.db, change, change.obstacle.current);
   }
 }
 
-function markUnclaimed(db: Database, change: OutboxChange): void {
-  if (change.obstacle !== null) return;
+/** The row went on without another person's change. Only their own phone can ask which to keep. */
+function dropIfOvertaken({ db, userId }: LocalData, change: OutboxChange): void {
+  const isOvertaken = readSentVersions(db, change).some(
+    ({ baseRevision }) => baseRevision === change.baseRevision,
+  );
+  if (!isOvertaken) return;
 
-  if (change.table === 'read_markers') removeChange(db, change);
-  else updateChange(db, change, { obstacle: { kind: 'unclaimed' } });
+  // Last first, so that a change of this user's is passed down from base to base.
+  for (const version of readUnsentVersions(db, change).reverse()) {
+    if (version.editorId !== userId) removeChange(db, version);
+  }
   rebuildRow(db, change);
 }
 

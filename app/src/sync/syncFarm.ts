@@ -1,4 +1,5 @@
 import { ApiError } from '../api/client';
+import { writeFarmSync } from '../database/queries/farmSyncs';
 import type { SyncContext } from './context';
 import { loseFarm } from './lostFarms';
 import { pullFarm } from './pullFarm';
@@ -27,11 +28,18 @@ export async function syncFarm(context: SyncContext, farm: DueFarm): Promise<voi
         redraws.write(farm.farmId, () => replayLog(local.db, farm.farmId));
         return syncFarm(context, { ...farm, cursor: null });
       case 'no-access':
+        return loseFarm(
+          context,
+          farm.farmId,
+          error.reason === 'unlinked' ? 'unlinked' : 'link-lost',
+        );
       case 'farm-deleted':
-        return loseFarm(context, farm.farmId, { keepsDrafts: error.reason !== 'unlinked' });
+        return loseFarm(context, farm.farmId, 'deleted');
       case 'farm-unknown':
         // A restore lost the farm. Whoever makes it again owns it, so the copy here waits for the owner.
-        return;
+        return redraws.write(farm.farmId, () =>
+          writeFarmSync(local.db, farm.farmId, { absence: 'awaits-owner' }),
+        );
       default:
         throw error;
     }

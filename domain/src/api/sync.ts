@@ -28,6 +28,8 @@ const changeShape = type({
   serial: '(1 <= number.integer <= 9999999) | null = null',
   /** This very change was pulled from the farm's log, before the server answered `cursor-unknown`. */
   'replayed?': 'boolean',
+  /** Who first made a replayed change, if not its sender. */
+  'editorId?': idShape,
 });
 export type Change = typeof changeShape.infer;
 
@@ -39,6 +41,8 @@ const logEntryShape = changeShape.omit('replayed').merge({
   editorId: 'string',
   /** Who created the row. */
   authorId: 'string',
+  /** Who sent it again after a restore, if not its editor. `editorId` then rests on their word. */
+  'restoredBy?': 'string',
 });
 export type LogEntry = typeof logEntryShape.infer;
 

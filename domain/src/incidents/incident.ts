@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 
+import { photoSubjectShape } from '../photos/photo';
 import { type Day, dayShape } from '../values/day';
 import { idShape } from '../values/id';
 import { isWithin, type Period } from '../values/period';
@@ -11,7 +12,7 @@ export const severities = [1, 2, 3] as const;
 export const highestSeverity = 3;
 const incidentStatuses = ['open', 'treated', 'closed'] as const;
 
-export const incidentShape = type({
+export const incidentShape = photoSubjectShape.merge({
   date: dayShape,
   plotId: idShape,
   kind: type.enumerated(...incidentKinds),

@@ -21,6 +21,21 @@ export const photoShape = type({
 export type PhotoBody = typeof photoShape.infer;
 export type Photo = Saved<PhotoBody>;
 
+/**
+ * An edit takes a photo off by naming it here, and leaves its row alone. So whichever version of a
+ * record wins a conflict shows its own photos. It is left out while there are none.
+ */
+export const photoSubjectShape = type({ 'removedPhotoIds?': idShape.array().atMostLength(1000) });
+export type PhotoSubject = typeof photoSubjectShape.infer;
+
+/** A photo hides with its record or incident, and comes back with it. */
+export function isPhotoShown(
+  photoId: string,
+  subject: { deleted: boolean; body: PhotoSubject } | null | undefined,
+): boolean {
+  return !subject?.deleted && !subject?.body.removedPhotoIds?.includes(photoId);
+}
+
 type PhotoSize = { width: number; height: number };
 
 /** Shrinks to the longest side allowed, and never enlarges. */

@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 
+import { photoSubjectShape } from '../photos/photo';
 import { dayShape, instantShape } from '../values/day';
 import { idShape } from '../values/id';
 import { longTextShape, nameShape, shortTextShape } from '../values/text';
@@ -20,7 +21,7 @@ const confirmationShape = type({
 export type Confirmation = typeof confirmationShape.infer;
 
 /** The fields that every type of record has. */
-export const envelopeShape = type({
+export const envelopeShape = photoSubjectShape.merge({
   date: dayShape,
   plotIds: plotIdsShape,
   notes: longTextShape,

@@ -42,3 +42,10 @@ export function assertBody(table: TableName, body: object): BodyOf<TableName> {
     table === 'records' ? shapesByRecordType[(body as RecordBody).type] : bodyShapes[table];
   return shape.assert(body);
 }
+
+const tablesOfOwnWords: TableName[] = ['messages', 'read_markers', 'recommendations', 'signatures'];
+
+/** A change to such a table speaks in its editor's name, so nobody else may ever send it. */
+export function holdsOwnWords(table: TableName): boolean {
+  return tablesOfOwnWords.includes(table);
+}

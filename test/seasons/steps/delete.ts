@@ -1,4 +1,4 @@
-import { deleteWithPhotos } from '../../../app/src/database/queries/photos';
+import { deleteRow } from '../../../app/src/database/saveRow';
 import { anyPick, picked } from '../choices';
 import { withoutRecord } from '../ledger/records';
 
@@ -12,7 +12,7 @@ export const step = {
 
     return {
       after: withoutRecord(ledger, record),
-      save: (phone) => deleteWithPhotos(phone.local, 'records', phone.rowOf(record)),
+      save: (phone) => deleteRow(phone.local, 'records', phone.rowOf(record)),
       days: [record.day],
       plotName: record.plotNames[0],
     };

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { noPhotoEdits } from '../../../app/src/database/queries/photos';
 import { readRow } from '../../../app/src/database/readRows';
-import { saveIncident } from '../../../app/src/features/incidents/saveIncident';
+import { saveWithPhotos } from '../../../app/src/database/savePhotos';
 import { saveTrapCount } from '../../../app/src/features/monitoring/saveTrapCount';
 import { anyPastDay, pastDay } from '../choices';
 import { isoDay } from '../ledger/days';
@@ -11,7 +11,7 @@ import { plotsNamed } from '../ledger/plots';
 function reportIncident({ local, farmId, plotIds }, date) {
   const report = { kind: 'pest', severity: 2, description: 'Mosca', status: 'open' };
   const body = { ...report, date, plotId: plotIds.get('Olivar'), treatmentIds: [] };
-  saveIncident(local, { farmId, body, photos: noPhotoEdits });
+  saveWithPhotos(local, 'incidents', { farmId, body, photos: noPhotoEdits });
 }
 
 function countTrap({ local, trapId }, date, count) {

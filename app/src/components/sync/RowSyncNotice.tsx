@@ -21,7 +21,8 @@ export function RowSyncNotice(row: RowKey): ReactNode {
           onPress: () => navigate('Conflict', { revision: stuck.revision }),
         }
       : { label: words.t('sync.review'), onPress: () => navigate('NeedsAttention') };
-  return <Notice tone="error" text={describeObstacle(stuck.obstacle, words)} actions={[action]} />;
+  const tone = stuck.obstacle?.kind === 'unclaimed' ? undefined : 'error';
+  return <Notice tone={tone} text={describeObstacle(stuck.obstacle, words)} actions={[action]} />;
 }
 
 /** A change with no obstacle of its own is stuck because its farm is lost. */

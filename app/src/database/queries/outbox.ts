@@ -1,43 +1,68 @@
 import type { PhotoBody } from '@notebook/domain/photos/photo';
-import { and, count, eq, isNotNull, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { jsonField } from '../bodyField';
 import { isAmong } from '../isAmong';
-import { outbox, type OutboxChange } from '../tables/outbox';
+import { type Obstacle, outbox, type OutboxChange } from '../tables/outbox';
+
+const isUnclaimed = sql`(${jsonField<Obstacle>(outbox.obstacle, 'kind')} IS 'unclaimed')`;
+const isOfLostFarm = sql`${outbox.farmId} IN (SELECT farm_id FROM farm_syncs WHERE lost_name NOTNULL)`;
+const isStuck = sql`(${isOfLostFarm} OR ${outbox.obstacle} NOTNULL AND NOT ${isUnclaimed})`;
+
+/** Having read a message is not work to send, nor is the history of a farm that the server withholds. */
+function isWork(farmId: string | undefined): SQL | undefined {
+  const isOfAbsentFarm = sql`${outbox.farmId} IN (SELECT farm_id FROM farm_syncs WHERE absence NOTNULL)`;
+  return and(
+    farmId === undefined ? undefined : eq(outbox.farmId, farmId),
+    ne(outbox.table, 'read_markers'),
+    sql`NOT (${outbox.replayed} AND ${isOfAbsentFarm})`,
+  );
+}
 
 /** Rows and photos that the server has not confirmed, in one farm or in all. */
 export function countUnsent(db: Database, farmId?: string): number {
   const inFarm = farmId === undefined ? sql`1` : sql`farm_id = ${farmId}`;
-  // A photo's row and its file count as one, and having read a message is not work to send.
+  // A photo's row and its file count as one.
   const [[unsent] = [0]] = db.values<[number]>(sql`
     SELECT count(*) FROM (
       SELECT iif(table_name = 'photos', ${jsonField<PhotoBody>(outbox.body, 'sha256')}, row_id)
-      FROM outbox WHERE ${inFarm} AND table_name <> 'read_markers'
+      FROM outbox WHERE ${isWork(farmId)} AND NOT ${isUnclaimed}
       UNION SELECT sha256 FROM unsent_photos WHERE ${inFarm})`);
   return unsent;
 }
 
 /** The changes that no sync will settle without the user: of one farm, or of all. */
 export function readStuckChanges(db: Database, farmId?: string): OutboxChange[] {
-  return db
-    .select()
-    .from(outbox)
-    .where(isStuck(farmId))
-    .orderBy(outbox.farmId, outbox.position)
-    .all();
+  return selectChanges(db, and(isWork(farmId), isStuck));
+}
+
+/** Those, and the ones that wait for another person's phone. */
+export function readChangesToReview(db: Database): OutboxChange[] {
+  return selectChanges(db, and(isWork(undefined), or(isStuck, isUnclaimed)));
+}
+
+function selectChanges(db: Database, where: SQL | undefined): OutboxChange[] {
+  return db.select().from(outbox).where(where).orderBy(outbox.farmId, outbox.position).all();
+}
+
+export function countChangesToReview(
+  db: Database,
+  farmId?: string,
+): { stuck: number; unclaimed: number } {
+  const [[stuck, unclaimed] = [0, 0]] = db.values<[number, number]>(sql`
+    SELECT count(*) FILTER (WHERE ${isStuck}), count(*) FILTER (WHERE ${isUnclaimed})
+    FROM outbox WHERE ${isWork(farmId)}`);
+  return { stuck, unclaimed };
 }
 
 export function countStuckChanges(db: Database, farmId?: string): number {
-  return db.select({ stuck: count() }).from(outbox).where(isStuck(farmId)).all()[0]?.stuck ?? 0;
+  return countChangesToReview(db, farmId).stuck;
 }
 
-function isStuck(farmId: string | undefined): SQL | undefined {
-  const isOfLostFarm = sql`${outbox.farmId} IN (SELECT farm_id FROM farm_syncs WHERE lost_name NOTNULL)`;
-  return and(
-    or(isNotNull(outbox.obstacle), isOfLostFarm),
-    ne(outbox.table, 'read_markers'),
-    farmId === undefined ? undefined : eq(outbox.farmId, farmId),
+export function hasReplayedChanges(db: Database, farmId: string): boolean {
+  return (
+    db.values(sql`SELECT 1 FROM outbox WHERE farm_id = ${farmId} AND replayed LIMIT 1`).length > 0
   );
 }
 
@@ -53,15 +78,15 @@ export function readOutbox(db: Database, farmId: string): OutboxChange[] {
   return db.select().from(outbox).where(eq(outbox.farmId, farmId)).all();
 }
 
-/** One user's changes to a farm, in the order made. */
-export function readRevisionsBy(db: Database, farmId: string, userId: string): string[] {
-  return db
-    .select({ revision: outbox.revision })
-    .from(outbox)
-    .where(and(eq(outbox.farmId, farmId), eq(outbox.editorId, userId)))
-    .orderBy(outbox.position)
-    .all()
-    .map(({ revision }) => revision);
+/** In the order made. An unclaimed change holds back the later ones of its row. */
+export function readRevisionsToSend(db: Database, farmId: string): string[] {
+  const revisions = db.values<[string]>(sql`
+    SELECT revision FROM (
+      SELECT revision, position,
+        max(${isUnclaimed}) OVER (PARTITION BY table_name, row_id ORDER BY position) AS is_held
+      FROM outbox WHERE farm_id = ${farmId})
+    WHERE NOT is_held ORDER BY position`);
+  return revisions.flat();
 }
 
 /** In the order made, each with the length of the bodies before it. */

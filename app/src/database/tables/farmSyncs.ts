@@ -1,9 +1,16 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+/**
+ * Why the server does not give this user a farm. A restore lost their link or, with "awaits-owner",
+ * the whole farm. Only in that last case does the phone go on showing its copy.
+ */
+export type Absence = 'unlinked' | 'deleted' | 'link-lost' | 'awaits-owner';
+
 /** Where each farm stands with the server. */
 export const farmSyncs = sqliteTable('farm_syncs', {
   farmId: text('farm_id').primaryKey(),
   cursor: text('cursor'),
+  absence: text('absence').$type<Absence>(),
   /** Set while the server refuses this user the farm, whose own row is then gone. */
   lostName: text('lost_name'),
   advisorsNeedReview: integer('advisors_need_review', { mode: 'boolean' }).notNull().default(false),

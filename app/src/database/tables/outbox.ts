@@ -3,7 +3,7 @@ import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqli
 
 import { changeColumns } from './changeColumns';
 
-/** Why a change waits for the user. "Unclaimed" is another person's, which a restore undid. */
+/** Why a change waits. "Unclaimed" is one that a restore undid, and only another person may send. */
 export type Obstacle =
   | { kind: 'conflict'; current: LogEntry | null }
   | { kind: 'refused'; reason: RefusalReason }

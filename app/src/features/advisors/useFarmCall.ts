@@ -4,11 +4,10 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { Call } from '../../api/client';
 import { useApi } from '../../api/signedIn';
-import { forgetLostFarm } from '../../database/dropFarm';
 import { useLocalData } from '../../database/localData';
 import { noteUnlink } from '../../database/queries/members';
 import { useServices } from '../../services/services';
-import { loseFarm } from '../../sync/lostFarms';
+import { forgetLostFarm, loseFarm } from '../../sync/lostFarms';
 import { useSync } from '../../sync/SyncProvider';
 
 /**
@@ -58,6 +57,6 @@ export function useGiveUpFarm(farmId: string): UseMutationResult<void, Error, Ca
   return useFarmCall(() => {
     navigation.dispatch(StackActions.popToTop());
     loseFarm({ local, photoFiles }, farmId);
-    forgetLostFarm(local.db, farmId);
+    forgetLostFarm({ local, photoFiles }, farmId);
   });
 }

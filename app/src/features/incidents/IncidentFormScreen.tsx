@@ -15,6 +15,7 @@ import { useLocalData } from '../../database/localData';
 import { noPhotoEdits, type PhotoEdits } from '../../database/queries/photos';
 import { readJudgedCounts } from '../../database/queries/traps';
 import { readRow } from '../../database/readRows';
+import { saveWithPhotos } from '../../database/savePhotos';
 import { useRow } from '../../database/useLiveQuery';
 import { describeCatch } from '../../describe/describeCatch';
 import { EntryDayField } from '../../forms/EntryDayField';
@@ -31,7 +32,6 @@ import { useToday } from '../../services/useToday';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
 import { optionsOf } from '../../ui/fields/options';
 import { TextField } from '../../ui/fields/TextField';
-import { saveIncident } from './saveIncident';
 
 type Values = Omit<IncidentBody, 'plotId' | 'kind' | 'severity'> & {
   [Name in 'plotId' | 'kind' | 'severity']: IncidentBody[Name] | null;
@@ -62,7 +62,7 @@ export function IncidentFormScreen({ route }: ScreenPropsOf<'IncidentForm'>): Re
     },
     save(body, baseRevision) {
       const { photos } = form.values;
-      saveIncident(local, { farmId, id: incidentId, baseRevision, body, photos });
+      saveWithPhotos(local, 'incidents', { farmId, id: incidentId, baseRevision, body, photos });
       if (incidentId === undefined) noteEntry(body.date);
     },
   });

@@ -15,8 +15,7 @@ import { RowSyncNotice } from '../../components/sync/RowSyncNotice';
 import { readCampaignRefusing } from '../../database/closedCampaigns';
 import { useLocalData } from '../../database/localData';
 import { readIncident, readTreatmentsOf } from '../../database/queries/incidents';
-import { deleteWithPhotos } from '../../database/queries/photos';
-import { updateRow } from '../../database/saveRow';
+import { deleteRow, updateRow } from '../../database/saveRow';
 import { useFarmQuery, useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { describePlanting } from '../../describe/plotWords';
 import { joinParts } from '../../describe/recordWords';
@@ -136,7 +135,7 @@ function IncidentDetail({ incident, stored }: Record<'incident' | 'stored', Inci
         title={t('incidents.deleteTitle')}
         text={t('incidents.deleteText')}
         disabled={locking !== null}
-        onDelete={() => deleteWithPhotos(local, 'incidents', stored)}
+        onDelete={() => deleteRow(local, 'incidents', stored)}
       />
     </Screen>
   );

@@ -16,7 +16,7 @@ import { SyncMark } from '../../components/sync/SyncMark';
 import { TreatmentDetails } from '../../components/treatments/TreatmentDetails';
 import { useLocalData } from '../../database/localData';
 import { readNamesCitedBy } from '../../database/queries/farmNames';
-import { deleteWithPhotos } from '../../database/queries/photos';
+import { deleteRow } from '../../database/saveRow';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { factsOfRecord } from '../../describe/factsOfRecord';
 import { namePlots } from '../../describe/plotWords';
@@ -99,7 +99,7 @@ function RecordDetail({ record }: { record: FieldRecord }): ReactNode {
         title={t('records.deleteTitle')}
         text={t('records.deleteText', { summary, day: format.day(record.date) })}
         disabled={isLocked}
-        onDelete={() => deleteWithPhotos(local, 'records', record)}
+        onDelete={() => deleteRow(local, 'records', record)}
       />
     </Screen>
   );

@@ -6,7 +6,7 @@ import { useOpenRow } from '../../components/rows/useOpenRow';
 import { describeObstacle } from '../../components/sync/RowSyncNotice';
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { isFarmLost, readFarmSync } from '../../database/queries/farmSyncs';
-import { readStuckChanges } from '../../database/queries/outbox';
+import { readChangesToReview } from '../../database/queries/outbox';
 import type { OutboxChange } from '../../database/tables/outbox';
 import { useFarmQuery, useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { headlineOf } from '../../describe/headlineOf';
@@ -24,7 +24,7 @@ import { useDecisions } from './useDecisions';
 
 export function NeedsAttentionScreen(): ReactNode {
   const { t } = useWords();
-  const byFarm = groupBy(useLiveQuery(readStuckChanges), ({ farmId }) => farmId);
+  const byFarm = groupBy(useLiveQuery(readChangesToReview), ({ farmId }) => farmId);
 
   return (
     <Screen title={t('sync.attention')} scrolls={false}>
@@ -82,7 +82,7 @@ function StuckChange({ change }: { change: OutboxChange }): ReactNode {
     <Row {...headlineOf(change, words)}>
       <Column gap="small">
         {change.deleted && <Tag icon="delete-outline" label={t('sync.deletion')} />}
-        <Text kind="small" tone="error">
+        <Text kind="small" tone={obstacle?.kind === 'unclaimed' ? 'neutral' : 'error'}>
           {describeObstacle(obstacle, words)}
         </Text>
         {obstacle?.kind === 'conflict' ? (

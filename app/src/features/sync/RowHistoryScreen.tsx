@@ -36,7 +36,8 @@ function ChangeCard({ version, previous, isSent }: Props): ReactNode {
   const words = useWords();
   const { t, format } = words;
   const names = useFarmQuery(readFarmNames, version.farmId);
-  const name = useMembers(version.farmId).nameOf(version.editorId);
+  const { nameOf } = useMembers(version.farmId);
+  const name = nameOf(version.editorId);
   const pairs = pairFacts(
     factsOfVersion(previous ?? version, words, names),
     factsOfVersion(version, words, names),
@@ -50,6 +51,11 @@ function ChangeCard({ version, previous, isSent }: Props): ReactNode {
         <Text kind="small" tone="neutral">
           {format.instant(version.updatedAt)}
         </Text>
+        {version.restoredBy && (
+          <Text kind="small" tone="neutral">
+            {t('sync.restoredBy', { name: nameOf(version.restoredBy) })}
+          </Text>
+        )}
         {!isSent && <SyncMark state="local" />}
       </Column>
       {pairs

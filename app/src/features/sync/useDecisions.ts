@@ -1,10 +1,9 @@
 import { useLocalData } from '../../database/localData';
-import { isFarmLost } from '../../database/queries/farmSyncs';
 import type { OutboxChange } from '../../database/tables/outbox';
 import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
-import { adoptChanges, discardChanges } from '../../sync/decisions';
+import { adoptChanges, discardChanges, isAdoptable } from '../../sync/decisions';
 import { useOverlays } from '../../ui/Overlays';
 import { textOfChange } from './textOfChange';
 
@@ -18,13 +17,10 @@ export function useDecisions(changes: OutboxChange[]): Decisions {
   const { shareSheet } = useServices();
   const { confirm } = useOverlays();
   const attempt = useAttempt();
-  const unclaimed = changes.filter(
-    ({ obstacle, farmId }) => obstacle?.kind === 'unclaimed' && !isFarmLost(local.db, farmId),
-  );
 
   return {
-    canAdopt: unclaimed.length > 0,
-    adopt: () => attempt(() => adoptChanges(local, unclaimed)),
+    canAdopt: changes.some(isAdoptable),
+    adopt: () => attempt(() => adoptChanges(local, changes)),
     share: () =>
       shareSheet.shareText(
         changes.map((change) => textOfChange(local.db, change, words)).join('\n\n'),

@@ -20,7 +20,24 @@ const en = {
   photosOverQuota:
     'A farm’s owner has no room for more photos on this server. They stay on this phone until there is. Write to support.',
   phoneFailed: 'Something on this phone stopped the last sync. If it goes on, write to support.',
-  lostText: '{{name}} was deleted, or you were unlinked from it. Its copy has left this phone.',
+  absences: {
+    unlinked: 'You are no longer linked to {{name}}.',
+    deleted: '{{name}} was deleted.',
+    'link-lost':
+      'The server was restored from a backup that lacks your link to {{name}}. Ask its owner for a new code.',
+    'awaits-owner':
+      'The server has lost {{name}}. Its owner’s phone will bring it back, and you will then need a new code. Your copy is safe here.',
+    unknown: 'The server no longer gives you {{name}}.',
+  },
+  copyLeft: 'Its copy has left this phone.',
+  historyKept: 'This phone keeps what the server lost, and sends it if you get the farm back.',
+  discardCopy: 'Discard the copy',
+  discardCopyTitle: 'Discard what this phone keeps of {{name}}?',
+  discardCopyText: 'It may be the only copy of the last entries before the restore.',
+  unclaimed_one:
+    'The server was restored. 1 entry by someone else is kept here until their phone sends it again.',
+  unclaimed_other:
+    'The server was restored. {{count}} entries by other people are kept here until their phones send them again.',
   aFarm: 'A farm',
   reviewAdvisors: 'The server was restored from a backup. Check who the advisors of {{name}} are.',
   review: 'Review',
@@ -62,6 +79,8 @@ const en = {
   created: 'Created by {{name}}',
   changed: 'Changed by {{name}}',
   deletedBy: 'Deleted by {{name}}',
+  restoredBy: 'Brought back by {{name}} after a restore',
+  removedPhotos: 'Photos removed',
 };
 
 const es: typeof en = {
@@ -87,8 +106,26 @@ const es: typeof en = {
     'El titular de una explotación no tiene sitio para más fotos en este servidor. Se quedan en este móvil hasta que lo haya. Escribe a soporte.',
   phoneFailed:
     'Algo en este móvil ha impedido la última sincronización. Si se repite, escribe a soporte.',
-  lostText:
-    '{{name}} se ha eliminado, o te han desvinculado. Su copia ya no está en este teléfono.',
+  absences: {
+    unlinked: 'Ya no tienes vínculo con {{name}}.',
+    deleted: '{{name}} se ha eliminado.',
+    'link-lost':
+      'El servidor se ha restaurado desde una copia que no tiene tu vínculo con {{name}}. Pide un código nuevo a su titular.',
+    'awaits-owner':
+      'El servidor ha perdido {{name}}. El teléfono de su titular la recuperará, y entonces necesitarás un código nuevo. Tu copia está a salvo aquí.',
+    unknown: 'El servidor ya no te da acceso a {{name}}.',
+  },
+  copyLeft: 'Su copia ya no está en este teléfono.',
+  historyKept:
+    'Este teléfono conserva lo que el servidor perdió, y lo enviará si recuperas la explotación.',
+  discardCopy: 'Descartar la copia',
+  discardCopyTitle: '¿Descartar lo que este teléfono conserva de {{name}}?',
+  discardCopyText:
+    'Puede ser la única copia de las últimas anotaciones anteriores a la restauración.',
+  unclaimed_one:
+    'El servidor se ha restaurado. 1 anotación de otra persona se conserva aquí hasta que su teléfono la reenvíe.',
+  unclaimed_other:
+    'El servidor se ha restaurado. {{count}} anotaciones de otras personas se conservan aquí hasta que sus teléfonos las reenvíen.',
   aFarm: 'Una explotación',
   reviewAdvisors:
     'El servidor se ha restaurado desde una copia. Comprueba quiénes son los asesores de {{name}}.',
@@ -131,6 +168,8 @@ const es: typeof en = {
   created: 'Creado por {{name}}',
   changed: 'Cambiado por {{name}}',
   deletedBy: 'Eliminado por {{name}}',
+  restoredBy: 'Recuperado por {{name}} tras una restauración',
+  removedPhotos: 'Fotos quitadas',
 };
 
 export const sync = { en, es };

@@ -1,3 +1,4 @@
+import { isPhotoShown } from '@notebook/domain/photos/photo';
 import { type BodyOf, type TableName, tableNames } from '@notebook/domain/rows/tables';
 import type { Period } from '@notebook/domain/values/period';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
@@ -87,11 +88,14 @@ export function liveRowsIn<Table extends 'records' | 'trap_counts'>(
   return db.select().from(table).where(where).all() as StoredRow<Table>[];
 }
 
-export function hasLivePhoto(db: Database, farmId: string, sha256: string): boolean {
+export function hasShownPhoto(db: Database, farmId: string, sha256: string): boolean {
   const { photos } = rowTables;
   const namesFile = sql`${photos.body} ->> 'sha256' = ${sha256}`;
   const where = and(eq(photos.farmId, farmId), eq(photos.deleted, false), namesFile);
-  return db.select({ id: photos.id }).from(photos).where(where).get() !== undefined;
+  const naming = db.select().from(photos).where(where).all() as StoredRow<'photos'>[];
+  return naming.some(({ id, body }) =>
+    isPhotoShown(id, findRow(db, body.subjectTable, body.subjectId)),
+  );
 }
 
 export function writeRow(db: Database, table: TableName, row: AnyRow): void {

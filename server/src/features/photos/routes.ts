@@ -6,7 +6,7 @@ import type { FastifyInstance } from 'fastify';
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 
-import { hasLivePhoto } from '../../database/queries/rows';
+import { hasShownPhoto } from '../../database/queries/rows';
 import { requireAccess } from '../../http/access';
 import { ApiError } from '../../http/errors';
 import { parse } from '../../http/parse';
@@ -36,8 +36,8 @@ export function photoRoutes(server: FastifyInstance, services: Services): void {
   server.get('/farms/:farmId/photos/:sha256', async (request, reply) => {
     const { farmId, sha256 } = parse(photoParamsShape, request.params);
     requireAccess(db, request.user, farmId, 'read');
-    // A removed photo's file stays until the farm is purged, since a conflict can bring its row back.
-    if (!hasLivePhoto(db, farmId, sha256))
+    // A removed photo's file stays until the farm is purged, since a conflict can bring it back.
+    if (!hasShownPhoto(db, farmId, sha256))
       throw new ApiError('not-found', 'No photo row of this farm names that file.');
 
     const path = photoPathOf(dataDir, farmId, sha256);

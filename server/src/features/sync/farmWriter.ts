@@ -1,16 +1,17 @@
-import { randomBytes } from 'node:crypto';
 import type { Change, LogEntry } from '@notebook/domain/api/sync';
 import type { TableName } from '@notebook/domain/rows/tables';
+import { randomBytes } from 'node:crypto';
 
 import type { Database } from '../../database/openDatabase';
 import { updateFarmState } from '../../database/queries/farmStates';
 import { appendToLog } from '../../database/queries/log';
-import { type StoredRow, writeRow } from '../../database/queries/rows';
+import { writeRow } from '../../database/queries/rows';
 import type { Access } from '../../http/access';
+import type { Edit } from './rules/rule';
 import { giveSerial } from './serials';
 
 type FarmWriter = {
-  write(change: Change, current: StoredRow<TableName> | null): void;
+  write(change: Change, edit: Edit<TableName>): void;
   saveCounters(): void;
 };
 
@@ -31,10 +32,10 @@ export function createFarmWriter(db: Database, { farm, user }: Access): FarmWrit
   }
 
   return {
-    write(change, current) {
-      const { table, rowId, revision, deleted, body } = change;
+    write(change, { body, current, editorId }) {
+      const { table, rowId, revision, deleted } = change;
       const serial = current?.serial ?? serialOfNewRow(change.serial);
-      const authorId = current?.authorId ?? user.id;
+      const authorId = current?.authorId ?? editorId;
       lastNumber += 1;
 
       // What differs between entries comes first, and what repeats stays together for gzip.
@@ -46,7 +47,8 @@ export function createFarmWriter(db: Database, { farm, user }: Access): FarmWrit
         updatedAt: change.updatedAt,
         baseRevision: change.baseRevision,
         deleted,
-        editorId: user.id,
+        editorId,
+        restoredBy: editorId === user.id ? undefined : user.id,
         authorId,
         table,
         body,

@@ -1,5 +1,6 @@
+import type { User } from '@notebook/domain/api/account';
 import type { Change, ChangeResult } from '@notebook/domain/api/sync';
-import type { TableName } from '@notebook/domain/rows/tables';
+import { holdsOwnWords, type TableName } from '@notebook/domain/rows/tables';
 import { type } from 'arktype';
 
 import { findLogEntry } from '../../database/queries/log';
@@ -13,7 +14,7 @@ import { type Edit, type EditContext, invalid, notAllowed, type Refusal } from '
 type Judgement = { result: ChangeResult; edit?: Edit<TableName> };
 
 export function judgeChange(change: Change, context: EditContext): Judgement {
-  const { db, farm } = context;
+  const { db, farm, user } = context;
   const { revision, table, rowId, deleted } = change;
   const applied: ChangeResult = { revision, outcome: 'applied' };
 
@@ -21,6 +22,12 @@ export function judgeChange(change: Change, context: EditContext): Judgement {
 
   const body = checkBody(change);
   if (body instanceof type.errors) return { result: refused(change, invalid(summarise(body))) };
+
+  const isReplay = change.replayed === true && farm.hasLostHistory;
+  const editorId = editorOf(change, user);
+  if (editorId !== user.id && (!isReplay || holdsOwnWords(table))) {
+    return { result: refused(change, notAllowed('Only its editor may send it again.')) };
+  }
 
   const current = findRow(db, table, rowId);
   if (current !== null && current.farmId !== farm.id) {
@@ -32,12 +39,15 @@ export function judgeChange(change: Change, context: EditContext): Judgement {
     return { result: { revision, outcome: 'conflict', current: lastEntry } };
   }
 
-  const isReplay = change.replayed === true && farm.hasLostHistory;
-  const edit = { rowId, body, deleted, current, isReplay };
+  const edit = { rowId, body, deleted, current, isReplay, editorId };
   const refusal = checkRules(table, edit, context);
   return refusal === null ? { result: applied, edit } : { result: refused(change, refusal) };
 }
 
 export function refused({ revision }: Change, refusal: Refusal): ChangeResult {
   return { revision, outcome: 'refused', ...refusal };
+}
+
+export function editorOf({ replayed, editorId }: Change, sender: User): string {
+  return replayed && editorId ? editorId : sender.id;
 }

@@ -17,7 +17,7 @@ import { checkQuota, countChangesUsed } from './checkQuota';
 import { requireKnownCursor } from './cursors';
 import { runEffect } from './effects';
 import { createFarmWriter } from './farmWriter';
-import { judgeChange, refused } from './judgeChange';
+import { editorOf, judgeChange, refused } from './judgeChange';
 import { lookupsOf } from './lookupsOf';
 import { invalid, type Refusal } from './rules/rule';
 
@@ -42,7 +42,7 @@ export function pushChanges(
 }
 
 /**
- * Creates the farm when a push carries the first version of its own row. If that row is invalid,
+ * Creates the farm when its maker pushes the first version of its own row. If that row is invalid,
  * the refusal is the answer to the whole push.
  */
 function createFarmIfNew(
@@ -55,7 +55,7 @@ function createFarmIfNew(
     ({ table, rowId, baseRevision, deleted }) =>
       table === 'farms' && rowId === farmId && baseRevision === null && !deleted,
   );
-  if (ownRow === undefined) return null;
+  if (ownRow === undefined || editorOf(ownRow, user) !== user.id) return null;
   if (findFarmState(db, farmId) !== null || wasPurged(db, farmId)) return null;
 
   // Some disks ignore case, and two farms would then share a folder of photos.
@@ -92,7 +92,7 @@ function applyChanges(services: Services, access: Access, changes: Change[]): Ch
     if (edit === undefined || overQuota) continue;
 
     used += 1;
-    writer.write({ ...change, body: edit.body }, edit.current);
+    writer.write(change, edit);
     runEffect(change.table, edit, { services, access });
     if (change.table === 'campaigns' || edit.isReplay)
       context.lookups = lookupsOf(db, access.farm.id);

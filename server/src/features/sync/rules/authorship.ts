@@ -7,10 +7,10 @@ import { type Edit, notAllowed, type Refusal } from './rule';
 
 export function roleMayWrite(
   table: TableName,
-  { current }: Edit<TableName>,
+  { current, editorId }: Edit<TableName>,
   access: Access,
 ): Refusal | null {
-  const isOwnRow = current === null || current.authorId === access.user.id;
+  const isOwnRow = (current?.authorId ?? editorId) === access.user.id;
   if (allows(access, `write:${table}`, { isOwnRow })) return null;
   return notAllowed(
     isOwnRow

@@ -16,6 +16,8 @@ export type Edit<Table extends TableName> = {
   current: StoredRow<Table> | null;
   /** The server applied this change once before, and a restore lost it. */
   isReplay: boolean;
+  /** The sender, unless they are replaying someone else's change. */
+  editorId: string;
 };
 
 export type EditContext = Access & { db: Database; lookups: FarmLookups };
