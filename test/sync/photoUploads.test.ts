@@ -1,7 +1,7 @@
 import { mostBytesPerPhoto } from '@notebook/domain/api/photos';
 
 import { countUnsent } from '../../app/src/database/queries/outbox';
-import { deleteRow } from '../../app/src/database/saveRow';
+import { updateRow } from '../../app/src/database/saveRow';
 import { missingPhotosOf } from '../../server/src/features/photos/missingPhotos';
 import { anIrrigation, saved } from '../support/builders';
 import { newPhoto } from '../support/serverFarm';
@@ -81,7 +81,7 @@ describe('a photo that a proxy finds too large', () => {
     await farmer.sync();
 
     const row = farmer.rows('photos').find(({ sha256 }) => sha256 === large);
-    deleteRow(farmer.local, 'photos', row);
+    updateRow(farmer.local, 'records', farmer.rows('records')[0], { removedPhotoIds: [row.id] });
     await farmer.sync();
 
     expect(countUnsent(farmer.db)).toBe(0);

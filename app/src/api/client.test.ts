@@ -36,7 +36,7 @@ test.each([
   ['a proxy’s 504', 'server-down', new Response('', { status: 504 })],
   ['JSON of another shape', 'wrong-reply', Response.json({ farms: 7 })],
   ['a code that we do not know', 'wrong-reply', refusal('forbidden', 403)],
-  ['a proxy’s 413', 'wrong-reply', new Response('<h1>Too large</h1>', { status: 413 })],
+  ['a proxy’s 413', 'too-large', new Response('<h1>Too large</h1>', { status: 413 })],
 ])('%s means %s', async (_, code, response) => {
   await expect(callThrough(async () => response)).rejects.toMatchObject({ code });
 });

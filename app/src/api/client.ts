@@ -57,6 +57,7 @@ export type Credentials = {
 
 const usualTimeLimitMs = 30_000;
 const notModified = 304;
+const contentTooLarge = 413;
 /** Those of a captive portal's or a filter's page, and of a request that stalled on its way. */
 const blockedLinkStatuses = [401, 403, 407, 408, 511];
 
@@ -132,6 +133,8 @@ function refusalOf(request: FailedRequest, text: string): ApiError {
     return new ApiError(data.error.code, data.error.message, request, data.error.reason);
 
   const { status } = request;
+  // A proxy says so in a page of its own. Believing it only puts off what was being sent.
+  if (status === contentTooLarge) return new ApiError('too-large', `HTTP ${status}`, request);
   if (data instanceof type.errors && blockedLinkStatuses.includes(status))
     return new ApiError('offline', 'The network let nothing through');
   return new ApiError(status >= 500 ? 'server-down' : 'wrong-reply', `HTTP ${status}`, request);

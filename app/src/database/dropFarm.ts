@@ -9,12 +9,11 @@ import { members } from './tables/members';
 import { outbox } from './tables/outbox';
 import { reviewQueue, reviews } from './tables/reviews';
 import { rowTables } from './tables/rows';
-import { unsentPhotos } from './tables/unsentPhotos';
 
-/** Removes the phone's copy of a farm, except for its outbox. */
+/** Removes the phone's copy of a farm, except for its outbox and its unsent photos. */
 export function dropFarm(db: Database, farmId: string): void {
   const derived = [answers, citations, reviews, reviewQueue];
-  for (const table of [...Object.values(rowTables), log, members, unsentPhotos, ...derived]) {
+  for (const table of [...Object.values(rowTables), log, members, ...derived]) {
     db.delete(table).where(eq(table.farmId, farmId)).run();
   }
 }

@@ -1,16 +1,19 @@
 import { dropFarm, dropOthersChanges, dropRestOfFarm } from '../database/dropFarm';
+import { keepCitedNames } from '../database/keepCitedNames';
 import { changeFarm } from '../database/localData';
 import { removeDraftsOfFarm } from '../database/queries/drafts';
 import { isFarmLost, readFarmSync, writeFarmSync } from '../database/queries/farmSyncs';
 import { readNamedPhotos } from '../database/queries/namedPhotos';
 import { countStuckChanges, readOutbox } from '../database/queries/outbox';
-import { readUnsentPhotos } from '../database/queries/unsentPhotos';
+import type { StuckWork } from '../database/queries/stuckWork';
+import { removeUnsentPhoto } from '../database/queries/unsentPhotos';
 import { readRow } from '../database/readRows';
 import { rebuildRow } from '../database/rebuildRow';
 import type { Absence } from '../database/tables/farmSyncs';
 import { wipeDeletedText } from '../database/wipeDeletedText';
 import type { Database } from '../services/databases';
 import type { SyncServices } from './context';
+import { discardChanges } from './decisions';
 
 type Phone = Omit<SyncServices, 'api'>;
 
@@ -27,11 +30,23 @@ export function loseFarm(phone: Phone, farmId: string, absence: Absence = 'unlin
 
   const lostName = farm?.name ?? known?.lostName ?? '';
   eraseFromFarm(phone, farmId, () => {
-    dropFarm(db, farmId);
     writeFarmSync(db, farmId, { cursor: null, absence, lostName, advisorsNeedReview: false });
-    if (absence !== 'unlinked') return;
-    removeDraftsOfFarm(db, farmId);
-    dropOthersChanges(db, farmId, userId);
+    if (absence === 'unlinked') {
+      removeDraftsOfFarm(db, farmId);
+      dropOthersChanges(db, farmId, userId);
+    }
+    keepCitedNames(db, farmId);
+    dropFarm(db, farmId);
+  });
+}
+
+/** Discards some of a lost farm's work, with the files and names that only it needed. */
+export function discardLostWork(phone: Phone, { farmId, changes, photos }: StuckWork): void {
+  const { db } = phone.local;
+  eraseFromFarm(phone, farmId, () => {
+    discardChanges(phone.local, changes);
+    for (const photo of photos) removeUnsentPhoto(db, photo);
+    keepCitedNames(db, farmId);
   });
 }
 
@@ -42,14 +57,13 @@ export function forgetLostFarm(phone: Phone, farmId: string): void {
     eraseFromFarm(phone, farmId, () => dropRestOfFarm(db, farmId));
 }
 
-/** Also removes the photo files that `erase` leaves unnamed, but none that was still to be sent. */
+/** Also removes the photo files that `erase` leaves unnamed. */
 function eraseFromFarm({ local, photoFiles }: Phone, farmId: string, erase: () => void): void {
   const { db } = local;
   const namedBefore = readNamedPhotos(db);
-  const unsent = readUnsentPhotos(db).map(({ sha256 }) => sha256);
   changeFarm(local, farmId, erase);
 
-  const kept = new Set([...readNamedPhotos(db), ...unsent]);
+  const kept = readNamedPhotos(db);
   for (const sha256 of namedBefore) {
     if (!kept.has(sha256)) photoFiles.remove(sha256);
   }
@@ -60,5 +74,5 @@ function eraseFromFarm({ local, photoFiles }: Phone, farmId: string, erase: () =
 export function regainFarm(db: Database, farmId: string): void {
   if (!isFarmLost(db, farmId)) return;
   for (const change of readOutbox(db, farmId)) rebuildRow(db, change);
-  writeFarmSync(db, farmId, { lostName: null });
+  writeFarmSync(db, farmId, { lostName: null, citedNames: null });
 }

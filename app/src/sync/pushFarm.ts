@@ -1,10 +1,12 @@
 import {
   type Change,
+  type ChangeResult,
   mostChangesPerPush,
   pushReplyShape,
   type PushRequest,
 } from '@notebook/domain/api/sync';
 
+import { type Api, ApiError } from '../api/client';
 import { readChangesToSend, readRevisionsToSend } from '../database/queries/outbox';
 import type { OutboxChange } from '../database/tables/outbox';
 import type { Database } from '../services/databases';
@@ -23,21 +25,16 @@ export async function pushFarm(
   const { local, api, redraws } = context;
   const { db } = local;
   let isAnyApplied = false;
+  let mostChanges = mostChangesPerPush;
   let waiting = readRevisionsToSend(db, farmId);
 
   while (waiting.length > 0) {
-    const { batch, rest } = takeBatch(db, waiting);
-    const body: PushRequest = {
-      cursor,
-      changes: batch.map(asSent),
-    };
-    const call = {
-      method: 'POST',
-      path: `/farms/${farmId}/changes`,
-      body,
-      timeLimitMs: pageTimeLimitMs,
-    } as const;
-    const { results } = await api.json(call, pushReplyShape);
+    const { batch, rest } = takeBatch(db, waiting, mostChanges);
+    const results = await send(api, farmId, { cursor, changes: batch.map(asSent) });
+    if (results === 'too-large') {
+      mostChanges = Math.ceil(batch.length / 2);
+      continue;
+    }
 
     const toSendAgain = redraws.write(farmId, () => noteResults(local, batch, results));
     isAnyApplied ||= results.some(({ outcome }) => outcome === 'applied');
@@ -46,8 +43,31 @@ export async function pushFarm(
   return isAnyApplied;
 }
 
-function takeBatch(db: Database, waiting: string[]): { batch: OutboxChange[]; rest: string[] } {
-  const candidates = readChangesToSend(db, waiting.slice(0, mostChangesPerPush));
+/** A proxy may take less than the server. A change that is too large by itself is refused alone. */
+async function send(
+  api: Api,
+  farmId: string,
+  body: PushRequest,
+): Promise<ChangeResult[] | 'too-large'> {
+  const path = `/farms/${farmId}/changes`;
+  try {
+    const call = { method: 'POST', path, body, timeLimitMs: pageTimeLimitMs } as const;
+    return (await api.json(call, pushReplyShape)).results;
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'too-large')) throw error;
+    if (body.changes.length > 1) return 'too-large';
+
+    const refusal = { outcome: 'refused', reason: 'too-large', detail: error.message } as const;
+    return body.changes.map(({ revision }) => ({ revision, ...refusal }));
+  }
+}
+
+function takeBatch(
+  db: Database,
+  waiting: string[],
+  mostChanges: number,
+): { batch: OutboxChange[]; rest: string[] } {
+  const candidates = readChangesToSend(db, waiting.slice(0, mostChanges));
   const size = candidates.filter(
     ({ charactersBefore }) => charactersBefore < charactersThatFillABatch,
   ).length;
@@ -56,7 +76,7 @@ function takeBatch(db: Database, waiting: string[]): { batch: OutboxChange[]; re
   const leftOver = changes.slice(size).map(({ revision }) => revision);
   return {
     batch: changes.slice(0, size),
-    rest: [...leftOver, ...waiting.slice(mostChangesPerPush)],
+    rest: [...leftOver, ...waiting.slice(mostChanges)],
   };
 }
 

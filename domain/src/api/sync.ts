@@ -81,7 +81,14 @@ export const pushRequestShape = type({
 });
 export type PushRequest = typeof pushRequestShape.infer;
 
-export const refusalReasons = ['campaign-closed', 'invalid', 'not-allowed', 'over-quota'] as const;
+/** The phone gives "too-large" itself, to a change that a proxy turned away. */
+export const refusalReasons = [
+  'campaign-closed',
+  'invalid',
+  'not-allowed',
+  'over-quota',
+  'too-large',
+] as const;
 export type RefusalReason = (typeof refusalReasons)[number];
 
 const changeResultShape = type.or(

@@ -16,6 +16,7 @@ import { Sheet } from '../../ui/Sheet';
 import { FailedState, LoadingState } from '../../ui/states';
 import { Tappable } from '../../ui/Tappable';
 import { radius, useColors } from '../../ui/theme';
+import { useSharePhoto } from './useSharePhoto';
 
 type Props = { photo: PhotoFile; number: number; onRemove?(): void };
 
@@ -24,7 +25,8 @@ export function Thumbnail({ photo, number, onRemove }: Props): ReactNode {
   const words = useWords();
   const { t } = words;
   const api = useApi();
-  const { photoFiles, shareSheet } = useServices();
+  const { photoFiles } = useServices();
+  const sharePhoto = useSharePhoto();
   const attempt = useAttempt();
   const backgroundColor = useColors().surfaceVariant;
   const [isOpen, setOpen] = useState(false);
@@ -34,11 +36,6 @@ export function Thumbnail({ photo, number, onRemove }: Props): ReactNode {
     queryFn: () => downloadPhoto({ api, photoFiles }, photo),
   });
   const uri = file.data;
-
-  async function share(): Promise<void> {
-    const content = await photoFiles.read(photo.sha256);
-    await shareSheet.shareFile({ name: `${label}.jpg`, mimeType: 'image/jpeg', content });
-  }
 
   return (
     <>
@@ -64,7 +61,7 @@ export function Thumbnail({ photo, number, onRemove }: Props): ReactNode {
               <Button
                 icon="share-variant-outline"
                 label={t('photos.share')}
-                onPress={() => attempt(share)}
+                onPress={() => attempt(() => sharePhoto(photo.sha256, number))}
               />
             )}
             {onRemove && (

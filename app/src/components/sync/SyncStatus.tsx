@@ -5,13 +5,14 @@ import { useFarmQuery } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
 import { useWords, type Words } from '../../i18n/useWords';
 import type { SyncFailure } from '../../sync/status';
-import { useFarmOnScreen, useSync, useSyncStatus } from '../../sync/SyncProvider';
+import { useFarmOnScreen, useSyncStatus } from '../../sync/SyncProvider';
 import { HeaderBarButton } from '../../ui/HeaderBar';
 import type { IconName } from '../../ui/Icon';
+import { useAskedSync } from './useAskedSync';
 
 /** In the header. A tap syncs. */
 export function SyncStatus({ farmId }: { farmId?: string }): ReactNode {
-  const { syncNow } = useSync();
+  const syncNow = useAskedSync();
   useFarmOnScreen(farmId);
   return <HeaderBarButton {...useSyncSummary(farmId)} onPress={syncNow} />;
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { useSync } from '../../sync/SyncProvider';
+import { useAskedSync } from './useAskedSync';
 
 /** Props for a `List`. Only a sync that the user asked for shows the spinner. */
 export function usePullToRefresh(): { refreshing: boolean; onRefresh(): void } {
-  const { syncNow } = useSync();
+  const syncNow = useAskedSync();
   const [refreshing, setRefreshing] = useState(false);
 
   async function onRefresh(): Promise<void> {

@@ -1,7 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { type Column, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
-import { farmSyncs, type FarmSync } from '../tables/farmSyncs';
+import { type FarmSync, farmSyncs } from '../tables/farmSyncs';
 
 export function readFarmSync(db: Database, farmId: string): FarmSync | null {
   return db.select().from(farmSyncs).where(eq(farmSyncs.farmId, farmId)).all()[0] ?? null;
@@ -9,6 +9,10 @@ export function readFarmSync(db: Database, farmId: string): FarmSync | null {
 
 export function isFarmLost(db: Database, farmId: string): boolean {
   return typeof readFarmSync(db, farmId)?.lostName === 'string';
+}
+
+export function isOfLostFarm(farmId: Column): SQL {
+  return sql`${farmId} IN (SELECT farm_id FROM farm_syncs WHERE lost_name NOTNULL)`;
 }
 
 export function readFarmSyncs(db: Database): FarmSync[] {

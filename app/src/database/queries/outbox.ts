@@ -5,10 +5,19 @@ import type { Database } from '../../services/databases';
 import { jsonField } from '../bodyField';
 import { isAmong } from '../isAmong';
 import { type Obstacle, outbox, type OutboxChange } from '../tables/outbox';
+import { isOfLostFarm } from './farmSyncs';
+import { isPhotoStuck, isPhotoWaiting } from './unsentPhotos';
 
 const isUnclaimed = sql`(${jsonField<Obstacle>(outbox.obstacle, 'kind')} IS 'unclaimed')`;
-const isOfLostFarm = sql`${outbox.farmId} IN (SELECT farm_id FROM farm_syncs WHERE lost_name NOTNULL)`;
-const isStuck = sql`(${isOfLostFarm} OR ${outbox.obstacle} NOTNULL AND NOT ${isUnclaimed})`;
+const isStuck = sql`(${isOfLostFarm(outbox.farmId)} OR ${outbox.obstacle} NOTNULL AND NOT ${isUnclaimed})`;
+
+/** Every count goes by this: a row is one however often it was saved, and so are a photo's row and file. */
+const pieceOfWork = sql`iif(table_name = 'photos', ${jsonField<PhotoBody>(outbox.body, 'sha256')}, row_id)`;
+
+/** The same, for a change in hand. */
+export function pieceOfWorkOf({ table, body, rowId }: OutboxChange): string {
+  return table === 'photos' ? (body as PhotoBody).sha256 : rowId;
+}
 
 /** Having read a message is not work to send, nor is the history of a farm that the server withholds. */
 function isWork(farmId: string | undefined): SQL | undefined {
@@ -22,13 +31,10 @@ function isWork(farmId: string | undefined): SQL | undefined {
 
 /** Rows and photos that the server has not confirmed, in one farm or in all. */
 export function countUnsent(db: Database, farmId?: string): number {
-  const inFarm = farmId === undefined ? sql`1` : sql`farm_id = ${farmId}`;
-  // A photo's row and its file count as one.
   const [[unsent] = [0]] = db.values<[number]>(sql`
     SELECT count(*) FROM (
-      SELECT iif(table_name = 'photos', ${jsonField<PhotoBody>(outbox.body, 'sha256')}, row_id)
-      FROM outbox WHERE ${isWork(farmId)} AND NOT ${isUnclaimed}
-      UNION SELECT sha256 FROM unsent_photos WHERE ${inFarm})`);
+      SELECT ${pieceOfWork} FROM outbox WHERE ${isWork(farmId)} AND NOT ${isUnclaimed}
+      UNION SELECT sha256 FROM unsent_photos WHERE ${isPhotoWaiting(farmId)})`);
   return unsent;
 }
 
@@ -51,8 +57,11 @@ export function countChangesToReview(
   farmId?: string,
 ): { stuck: number; unclaimed: number } {
   const [[stuck, unclaimed] = [0, 0]] = db.values<[number, number]>(sql`
-    SELECT count(*) FILTER (WHERE ${isStuck}), count(*) FILTER (WHERE ${isUnclaimed})
-    FROM outbox WHERE ${isWork(farmId)}`);
+    SELECT count(DISTINCT piece) FILTER (WHERE stuck), count(DISTINCT piece) FILTER (WHERE unclaimed)
+    FROM (
+      SELECT ${pieceOfWork} AS piece, ${isStuck} AS stuck, ${isUnclaimed} AS unclaimed
+      FROM outbox WHERE ${isWork(farmId)}
+      UNION ALL SELECT sha256, 1, 0 FROM unsent_photos WHERE ${isPhotoStuck(farmId)})`);
   return { stuck, unclaimed };
 }
 

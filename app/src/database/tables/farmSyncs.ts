@@ -6,6 +6,12 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
  */
 export type Absence = 'unlinked' | 'deleted' | 'link-lost' | 'awaits-owner';
 
+export type CitedName = {
+  table: 'plots' | 'people' | 'machines' | 'traps';
+  id: string;
+  name: string;
+};
+
 /** Where each farm stands with the server. */
 export const farmSyncs = sqliteTable('farm_syncs', {
   farmId: text('farm_id').primaryKey(),
@@ -13,6 +19,8 @@ export const farmSyncs = sqliteTable('farm_syncs', {
   absence: text('absence').$type<Absence>(),
   /** Set while the server refuses this user the farm, whose own row is then gone. */
   lostName: text('lost_name'),
+  /** What a lost farm's unsent changes cite, so that they still read whole. */
+  citedNames: text('cited_names', { mode: 'json' }).$type<CitedName[]>(),
   advisorsNeedReview: integer('advisors_need_review', { mode: 'boolean' }).notNull().default(false),
 });
 

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
+import { useStateWithPhotos } from '../../components/sync/useStateWithPhotos';
 import { useLocalData } from '../../database/localData';
 import { readIncidents } from '../../database/queries/incidents';
 import { useFarmQuery, useRow } from '../../database/useLiveQuery';
@@ -33,6 +34,7 @@ export function IncidentList({
   const { shareSheet } = useServices();
   const { db } = useLocalData();
   const found = useFarmQuery(readIncidents, farmId, campaign);
+  const withPhotos = useStateWithPhotos(farmId);
   const share = () => shareSheet.shareText(textOfCampaign(db, farmId, campaign, words));
 
   return (
@@ -41,7 +43,7 @@ export function IncidentList({
         {...usePullToRefresh()}
         data={[...found].sort(byUrgency)}
         keyExtractor={(incident) => incident.id}
-        renderItem={({ item }) => <IncidentRow incident={item} />}
+        renderItem={({ item }) => <IncidentRow incident={withPhotos(item)} />}
         contentContainerStyle={{ paddingBottom: addButtonClearance }}
         ListHeaderComponent={
           found.length > 0 ? (

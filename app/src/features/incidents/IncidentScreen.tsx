@@ -12,6 +12,7 @@ import { RecordRow } from '../../components/records/RecordRow';
 import { DeleteButton } from '../../components/rows/DeleteButton';
 import { HistoryRow } from '../../components/sync/HistoryRow';
 import { RowSyncNotice } from '../../components/sync/RowSyncNotice';
+import { useStateWithPhotos } from '../../components/sync/useStateWithPhotos';
 import { readCampaignRefusing } from '../../database/closedCampaigns';
 import { useLocalData } from '../../database/localData';
 import { readIncident, readTreatmentsOf } from '../../database/queries/incidents';
@@ -51,6 +52,7 @@ function IncidentDetail({ incident, stored }: Record<'incident' | 'stored', Inci
   const { navigate } = useNavigation();
   const { shareSheet } = useServices();
   const local = useLocalData();
+  const withPhotos = useStateWithPhotos(farmId);
   const attempt = useAttempt();
   const today = useToday();
   const plot = useRow('plots', plotId);
@@ -93,7 +95,7 @@ function IncidentDetail({ incident, stored }: Record<'incident' | 'stored', Inci
             )}
           </Text>
         </Column>
-        <IncidentTags incident={incident} />
+        <IncidentTags incident={withPhotos(incident)} />
         <Text>{incident.description}</Text>
         <PhotoGallery farmId={farmId} subjectId={incidentId} />
       </Card>

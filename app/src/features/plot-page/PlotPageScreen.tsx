@@ -5,6 +5,7 @@ import { useCampaign } from '../../components/farms/useCampaign';
 import { GoneScreen } from '../../components/GoneScreen';
 import { AddMenu } from '../../components/records/AddMenu';
 import { RecordRow } from '../../components/records/RecordRow';
+import { useStateWithPhotos } from '../../components/sync/useStateWithPhotos';
 import { readTimeline, recordsPerPage } from '../../database/queries/timeline';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
@@ -24,6 +25,7 @@ export function PlotPageScreen({ route, navigation }: ScreenPropsOf<'PlotPage'>)
   const page = useFarmQuery(readPlotPage, farmId, { plotId, campaign }, useToday());
   const [limit, setLimit] = useState(recordsPerPage);
   const records = useFarmQuery(readTimeline, farmId, { plotId, campaign, limit });
+  const withPhotos = useStateWithPhotos(farmId);
   if (page === null) return <GoneScreen />;
 
   const edit = () => navigation.navigate('PlotForm', { farmId, plotId });
@@ -37,7 +39,7 @@ export function PlotPageScreen({ route, navigation }: ScreenPropsOf<'PlotPage'>)
       <List
         data={records}
         keyExtractor={(record) => record.id}
-        renderItem={({ item }) => <RecordRow dated record={item} plots={[page.plot]} />}
+        renderItem={({ item }) => <RecordRow dated record={withPhotos(item)} plots={[page.plot]} />}
         onEndReached={() => setLimit(records.length + recordsPerPage)}
         onEndReachedThreshold={1}
         contentContainerStyle={{ paddingBottom: addButtonClearance }}

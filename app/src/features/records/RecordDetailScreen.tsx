@@ -13,6 +13,7 @@ import { DeleteButton } from '../../components/rows/DeleteButton';
 import { HistoryRow } from '../../components/sync/HistoryRow';
 import { RowSyncNotice } from '../../components/sync/RowSyncNotice';
 import { SyncMark } from '../../components/sync/SyncMark';
+import { useStateWithPhotos } from '../../components/sync/useStateWithPhotos';
 import { TreatmentDetails } from '../../components/treatments/TreatmentDetails';
 import { useLocalData } from '../../database/localData';
 import { readNamesCitedBy } from '../../database/queries/farmNames';
@@ -48,6 +49,7 @@ function RecordDetail({ record }: { record: FieldRecord }): ReactNode {
   const local = useLocalData();
   const openForm = useOpenRecordForm();
   const names = useLiveQuery(readNamesCitedBy, { farmId, plotIds: record.plotIds });
+  const withPhotos = useStateWithPhotos(farmId);
   const isLocked = useLockingCampaign('records', record) !== null;
   const isTodayClosed = useIsClosed(farmId, useToday());
   const summary = summaryOfRecord(record, words, names.plots);
@@ -81,7 +83,7 @@ function RecordDetail({ record }: { record: FieldRecord }): ReactNode {
           title={type === 'treatment' ? namePlots(plotsOf(record, names.plots), words) : summary}
           subtitle={format.day(record.date)}
         >
-          <SyncMark state={record.syncState} />
+          <SyncMark state={withPhotos(record).syncState} />
         </Row>
       </RowGroup>
       {record.type === 'grazing' ? (

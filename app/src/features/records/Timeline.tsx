@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 
 import { RecordRow } from '../../components/records/RecordRow';
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
+import { useStateWithPhotos } from '../../components/sync/useStateWithPhotos';
 import { readPlotNames } from '../../database/queries/farms';
 import { readTimeline, recordsPerPage, type TimelineFilter } from '../../database/queries/timeline';
 import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
@@ -27,6 +28,7 @@ export function Timeline({ farmId, campaign, header }: Props): ReactNode {
   const records = useFarmQuery(readTimeline, farmId, { campaign, limit, ...filter });
   const stages = records.filter(({ type }) => type === 'phenology');
   const plots = useLiveQuery(readPlotNames, plotIdsIn(records).sort(), plotIdsIn(stages).sort());
+  const withPhotos = useStateWithPhotos(farmId);
   const isFiltered = filter.type !== undefined || filter.plotId !== undefined;
 
   function changeFilter(next: TimelineFilter): void {
@@ -58,7 +60,7 @@ export function Timeline({ farmId, campaign, header }: Props): ReactNode {
         typeof item === 'string' ? (
           <DayHeading day={item} />
         ) : (
-          <RecordRow record={item} plots={plots} />
+          <RecordRow record={withPhotos(item)} plots={plots} />
         )
       }
       onEndReached={() => setLimit(records.length + recordsPerPage)}

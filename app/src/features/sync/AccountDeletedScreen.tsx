@@ -1,4 +1,3 @@
-import { groupBy } from '@notebook/domain/values/groupBy';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 
@@ -7,22 +6,17 @@ import { forgetSignIn } from '../../api/credentials';
 import { useEraseNotebook } from '../../components/account/useEraseNotebook';
 import { FailureNotice } from '../../components/FailureNotice';
 import { useLocalData } from '../../database/localData';
-import { readFarmSync } from '../../database/queries/farmSyncs';
 import { readUnsentWork, type UnsentWork } from '../../database/queries/unsentWork';
-import { readRow } from '../../database/readRows';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useErrorLog } from '../../errors/useErrorLog';
-import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
-import { Wrap } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { textOfChange } from './textOfChange';
+import { useShareWork } from './useShareWork';
 
 /** Erases the notebook of an account that was deleted elsewhere. Unsent work makes it wait for a yes. */
 export function AccountDeletedScreen(): ReactNode {
@@ -77,46 +71,15 @@ export function AccountDeletedScreen(): ReactNode {
 }
 
 function UnsentWorkOffer({ changes, photos, draftTitles }: UnsentWork): ReactNode {
-  const words = useWords();
-  const { t } = words;
-  const { shareSheet, photoFiles } = useServices();
-  const { db } = useLocalData();
-  const attempt = useAttempt();
-
-  function shareChanges(): Promise<void> {
-    const parts = [...groupBy(changes, ({ farmId }) => farmId)].flatMap(([farmId, ofFarm]) => [
-      readRow(db, 'farms', farmId)?.name ?? (readFarmSync(db, farmId)?.lostName || t('sync.aFarm')),
-      ...ofFarm.map((change) => textOfChange(db, change, words)),
-    ]);
-    return shareSheet.shareText(parts.join('\n\n'));
-  }
-
-  async function sharePhoto(sha256: string): Promise<void> {
-    const content = await photoFiles.read(sha256);
-    await shareSheet.shareFile({ name: `${sha256}.jpg`, mimeType: 'image/jpeg', content });
-  }
+  const { t } = useWords();
+  const share = useShareWork({ changes, photos });
 
   return (
     <>
       <Text>{t('account.deleted.unsent')}</Text>
-      {changes.length > 0 && (
-        <Button
-          kind="main"
-          label={t('account.deleted.share')}
-          onPress={() => attempt(shareChanges)}
-        />
+      {changes.length + photos.length > 0 && (
+        <Button kind="main" label={t('account.deleted.share')} onPress={share} />
       )}
-      <Wrap>
-        {photos
-          .filter((sha256) => photoFiles.uriOf(sha256) !== null)
-          .map((sha256, index) => (
-            <Chip
-              key={sha256}
-              label={t('account.deleted.sharePhoto', { number: index + 1 })}
-              onPress={() => attempt(() => sharePhoto(sha256))}
-            />
-          ))}
-      </Wrap>
       {draftTitles.length > 0 && (
         <Notice
           tone="warning"

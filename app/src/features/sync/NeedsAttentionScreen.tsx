@@ -1,14 +1,14 @@
-import { groupBy } from '@notebook/domain/values/groupBy';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useOpenRow } from '../../components/rows/useOpenRow';
 import { describeObstacle } from '../../components/sync/RowSyncNotice';
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
-import { isFarmLost, readFarmSync } from '../../database/queries/farmSyncs';
-import { readChangesToReview } from '../../database/queries/outbox';
+import { readFarmName } from '../../database/queries/farmNames';
+import { isFarmLost } from '../../database/queries/farmSyncs';
+import { piecesOf, readStuckWork, type StuckWork } from '../../database/queries/stuckWork';
 import type { OutboxChange } from '../../database/tables/outbox';
-import { useFarmQuery, useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
 import { headlineOf } from '../../describe/headlineOf';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
@@ -20,21 +20,25 @@ import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
+import { StuckPhoto } from './StuckPhoto';
 import { useDecisions } from './useDecisions';
+
+/** The key of a farm's own line, above its pieces of work. */
+const heading = '';
 
 export function NeedsAttentionScreen(): ReactNode {
   const { t } = useWords();
-  const byFarm = groupBy(useLiveQuery(readChangesToReview), ({ farmId }) => farmId);
+  const farms = useLiveQuery(readStuckWork);
 
   return (
     <Screen title={t('sync.attention')} scrolls={false}>
       <List
         {...usePullToRefresh()}
-        data={[...byFarm].flatMap(([farmId, changes]) => [{ farmId, changes }, ...changes])}
-        keyExtractor={(item) => ('changes' in item ? item.farmId : item.revision)}
-        getItemType={(item) => ('changes' in item ? 'farm' : 'change')}
+        data={farms.flatMap((work) => [{ ...work, key: heading }, ...piecesOf(work)])}
+        keyExtractor={({ farmId, key }) => `${farmId} ${key}`}
+        getItemType={({ key }) => (key === heading ? 'farm' : 'piece')}
         renderItem={({ item }) =>
-          'changes' in item ? <FarmHeading {...item} /> : <StuckChange change={item} />
+          item.key === heading ? <FarmHeading work={item} /> : <Piece work={item} />
         }
         ListEmptyComponent={
           <EmptyState
@@ -48,34 +52,41 @@ export function NeedsAttentionScreen(): ReactNode {
   );
 }
 
-function FarmHeading({ farmId, changes }: { farmId: string; changes: OutboxChange[] }): ReactNode {
+function FarmHeading({ work }: { work: StuckWork }): ReactNode {
   const { t } = useWords();
-  const lostName = useFarmQuery(readFarmSync, farmId)?.lostName;
-  const name = useRow('farms', farmId)?.name ?? (lostName || t('sync.aFarm'));
-  const { share, adopt, discard, canAdopt } = useDecisions(changes);
+  const name = useFarmQuery(readFarmName, work.farmId) || t('sync.aFarm');
+  const { share, adopt, discard, canAdopt, canDiscard } = useDecisions(work);
 
   return (
     <Column padded gap="small">
       <Text kind="title" role="heading">
         {name}
       </Text>
-      {changes.length > 1 && (
+      {piecesOf(work).length > 1 && (
         <Wrap>
           {canAdopt && <Chip label={t('sync.adoptAll')} onPress={adopt} />}
           <Chip label={t('sync.shareAll')} onPress={share} />
-          <Chip label={t('sync.discardAll')} onPress={discard} />
+          {canDiscard && <Chip label={t('sync.discardAll')} onPress={discard} />}
         </Wrap>
       )}
     </Column>
   );
 }
 
-function StuckChange({ change }: { change: OutboxChange }): ReactNode {
+function Piece({ work }: { work: StuckWork }): ReactNode {
+  const change = work.changes.at(-1);
+  const [photo] = work.photos;
+  if (change) return <StuckChange work={work} change={change} />;
+  return photo && <StuckPhoto work={work} photo={photo} />;
+}
+
+/** It shows a row's last change. A decision covers its earlier ones too. */
+function StuckChange({ work, change }: { work: StuckWork; change: OutboxChange }): ReactNode {
   const words = useWords();
   const { t } = words;
   const { navigate } = useNavigation();
   const { editRow } = useOpenRow();
-  const { share, adopt, discard, canAdopt } = useDecisions([change]);
+  const { share, adopt, discard, canAdopt } = useDecisions(work);
   const obstacle = useFarmQuery(isFarmLost, change.farmId) ? null : change.obstacle;
 
   return (

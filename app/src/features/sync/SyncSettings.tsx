@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 
 import { SyncNotices } from '../../components/sync/SyncNotices';
 import { useSyncSummary } from '../../components/sync/SyncStatus';
+import { useAskedSync } from '../../components/sync/useAskedSync';
 import { fact } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
-import { useSync, useSyncStatus } from '../../sync/SyncProvider';
+import { useSyncStatus } from '../../sync/SyncProvider';
 import { Button } from '../../ui/Button';
 import { Facts } from '../../ui/Facts';
 import { Notice } from '../../ui/Notice';
@@ -12,7 +13,7 @@ import { Section } from '../../ui/Section';
 
 export function SyncSettings(): ReactNode {
   const { t, format } = useWords();
-  const { syncNow } = useSync();
+  const syncNow = useAskedSync();
   const { isSyncing, lastSyncedAt, failure } = useSyncStatus((status) => status);
   const { label } = useSyncSummary();
 

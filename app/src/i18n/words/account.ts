@@ -60,7 +60,6 @@ const en = {
     unsent:
       'This phone has work that was never sent. Share what you want to keep, and then erase the notebook.',
     share: 'Share unsent work',
-    sharePhoto: 'Share photo {{number}}',
     drafts: 'Forms that were never saved will go too: {{titles}}.',
     erase: 'Erase this notebook',
     question: 'Erase the notebook?',
@@ -141,7 +140,6 @@ const es: typeof en = {
     unsent:
       'En este móvil hay trabajo que no llegó a enviarse. Comparte lo que quieras conservar y después borra el cuaderno.',
     share: 'Compartir lo no enviado',
-    sharePhoto: 'Compartir la foto {{number}}',
     drafts: 'También se borrarán los formularios sin guardar: {{titles}}.',
     erase: 'Borrar este cuaderno',
     question: '¿Borrar el cuaderno?',
