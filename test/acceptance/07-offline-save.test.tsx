@@ -11,7 +11,7 @@ test('an irrigation saved offline shows as unsent, and as synced after reconnect
   await fill('Water', '750');
   await tap('Well');
   await tap('Save');
-  expect(await see('No connection · 1 waiting to send')).toBeOnTheScreen();
+  expect(await see('No connection 1 waiting to send')).toBeOnTheScreen();
   await tap('750 m³ · 300 m³/ha');
   expect(await see('Not sent yet')).toBeOnTheScreen();
 

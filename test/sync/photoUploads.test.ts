@@ -88,6 +88,21 @@ describe('a photo that a proxy finds too large', () => {
   });
 });
 
+test('a photo that was waiting when its farm was deleted goes once the farm is back', async () => {
+  const { server, farmer, missing } = await takeThreePhotos();
+  const otherPhone = await server.signIn(farmer.user.email);
+  const proxy = addProxy(server, timeOut);
+  await farmer.sync();
+  await otherPhone.delete('/farms/farm');
+  expect([await farmer.sync(), countUnsent(farmer.db)]).toEqual([null, 3]);
+
+  proxy.limit = Infinity;
+  await otherPhone.post('/farms/farm/undelete');
+  await farmer.sync();
+
+  expect([missing(), countUnsent(farmer.db)]).toEqual([[], 0]);
+});
+
 test('a photo that the server itself refuses is still counted', async () => {
   const { farmer, large, missing } = await takeThreePhotos(mostBytesPerPhoto);
 

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { countUnsent } from '../../database/queries/outbox';
 import { useFarmQuery } from '../../database/useLiveQuery';
-import { joinParts } from '../../describe/recordWords';
 import { useWords, type Words } from '../../i18n/useWords';
 import type { SyncFailure } from '../../sync/status';
 import { useFarmOnScreen, useSyncStatus } from '../../sync/SyncProvider';
@@ -32,7 +31,8 @@ export function useSyncSummary(farmId?: string): Summary {
   if (!waiting && (isSyncing || !hasTried)) return { icon: 'sync', label: t('sync.syncing') };
   if (failure) {
     const { icon, label } = summaryOfFailure(failure, words);
-    return { icon, label: joinParts(label, waiting) };
+    // On two lines, it still fits beside the campaign.
+    return { icon, label: waiting ? `${label}\n${waiting}` : label };
   }
   if (waiting) return { icon: 'cloud-upload-outline', label: waiting };
   return { icon: 'cloud-check-outline', label: t('sync.upToDate') };

@@ -60,7 +60,7 @@ const es: typeof en = {
   link: 'Vincular con un código',
   fetching: 'Buscando tus explotaciones…',
   notFetched: 'No se han podido descargar tus explotaciones',
-  notFetchedText: 'Si ya tienes alguna, aparecerá al sincronizar. Puedes añadir una nueva ahora.',
+  notFetchedText: 'Las que tengas saldrán al sincronizar. Ya puedes añadir otra.',
   none: 'No tienes explotaciones',
   emptyTitle: 'Añade tu primera explotación',
   emptyText: 'Una explotación reúne tus parcelas y todo lo que anotas en ellas.',
