@@ -1,31 +1,51 @@
+import { bodyLeftBy } from '@notebook/domain/rows/deletedRows';
 import type { RowOf, TableName } from '@notebook/domain/rows/tables';
 import type { Bookkeeping } from '@notebook/domain/values/saved';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../services/databases';
 import { isAmong } from './isAmong';
+import { isShown } from './shownRows';
 import { rowTables } from './tables/rows';
 
 type Query = { where?: SQL; orderBy?: SQL[]; limit?: number; deleted?: boolean | 'either' };
 
-/** The live rows, unless `deleted` asks for others, each as its body and its bookkeeping in one object. */
+/** The rows that show, unless `deleted` asks for others, each as its body and its bookkeeping in one object. */
 export function selectRows<Table extends TableName>(
   db: Database,
   name: Table,
-  { where, orderBy = [], limit = -1, deleted = false }: Query = {},
+  { where, orderBy = [], limit = -1, deleted }: Query = {},
 ): RowOf<Table>[] {
   const table = rowTables[name];
   const { id, farmId, revision, serial, authorId, updatedAt, syncState } = table;
-  const stored: (Bookkeeping & { body: object })[] = db
-    .select({ id, farmId, revision, serial, authorId, updatedAt, syncState, body: table.body })
+  const stored: (Bookkeeping & { body: object; deleted: boolean })[] = db
+    .select({
+      id,
+      farmId,
+      revision,
+      serial,
+      authorId,
+      updatedAt,
+      syncState,
+      body: table.body,
+      deleted: table.deleted,
+    })
     .from(table)
-    .where(and(deleted === 'either' ? undefined : eq(table.deleted, deleted), where))
+    .where(and(isWanted(name, deleted), where))
     .orderBy(...orderBy)
     .limit(limit)
     .all();
 
   // A body was checked against its table's shape when it was saved, here or by the server.
-  return stored.map(({ body, ...bookkeeping }) => ({ ...body, ...bookkeeping }) as RowOf<Table>);
+  return stored.map(
+    ({ body, deleted, ...bookkeeping }) =>
+      ({ ...(bodyLeftBy(name, { body, deleted }) ?? body), ...bookkeeping }) as RowOf<Table>,
+  );
+}
+
+function isWanted(name: TableName, deleted: Query['deleted']): SQL | undefined {
+  if (deleted === undefined) return isShown(name);
+  return deleted === 'either' ? undefined : eq(rowTables[name].deleted, deleted);
 }
 
 export function readRow<Table extends TableName>(
@@ -37,7 +57,7 @@ export function readRow<Table extends TableName>(
   return selectRows(db, name, { where: eq(rowTables[name].id, id) })[0] ?? null;
 }
 
-/** In no set order, and without any that are deleted or not on this phone. */
+/** In no set order, and without any that are gone or not on this phone. */
 export function readRows<Table extends TableName>(
   db: Database,
   name: Table,
@@ -50,20 +70,17 @@ export function isDeleted(db: Database, name: TableName, id: string): boolean {
   return selectRows(db, name, { where: eq(rowTables[name].id, id), deleted: true }).length > 0;
 }
 
-export function readDeletedRows<Table extends TableName>(
-  db: Database,
-  name: Table,
-  farmId: string,
-): RowOf<Table>[] {
-  return selectRows(db, name, { where: eq(rowTables[name].farmId, farmId), deleted: true });
-}
-
 /** Oldest first, for rows that have a date. */
 export function readFarmRows<Table extends TableName>(
   db: Database,
   name: Table,
   farmId: string,
+  { deleted }: Pick<Query, 'deleted'> = {},
 ): RowOf<Table>[] {
   const table = rowTables[name];
-  return selectRows(db, name, { where: eq(table.farmId, farmId), orderBy: [sql`${table.date}`] });
+  return selectRows(db, name, {
+    where: eq(table.farmId, farmId),
+    orderBy: [sql`${table.date}`],
+    deleted,
+  });
 }

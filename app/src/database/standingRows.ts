@@ -1,3 +1,4 @@
+import { bodyLeftBy } from '@notebook/domain/rows/deletedRows';
 import type { BodyOf, RowOf, TableName } from '@notebook/domain/rows/tables';
 
 import type { Database } from '../services/databases';
@@ -41,5 +42,6 @@ function readStandingVersion(db: Database, key: RowKey): StoredRow | null {
     ({ obstacle }) => obstacle === null || obstacle.kind === 'unclaimed',
   );
   const row = rowAfter(readSentVersions(db, key), onTheirWay);
-  return row?.deleted === false ? row : null;
+  const body = row && bodyLeftBy(key.table, row);
+  return body && { ...row, body };
 }

@@ -3,6 +3,7 @@ import { campaignOn } from '@notebook/domain/farms/calendar';
 import { plantingOn } from '@notebook/domain/farms/plot';
 import { dayOfCrop } from '@notebook/domain/notebook/cycles';
 import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
+import { onItsCrop } from '@notebook/domain/notebook/followPlots';
 import { type Confirmation, plotsOf } from '@notebook/domain/records/envelope';
 import { type ByRecordType, forRecord, type RecordBody } from '@notebook/domain/records/record';
 
@@ -45,13 +46,13 @@ const ownFacts: ByRecordType<Fact[], [Words, FarmNames]> = {
 /** Every field of a record but a treatment's products. One that was left out has an empty value. */
 export function factsOfRecord(body: RecordBody, words: Words, names: FarmNames): Fact[] {
   const { t, format } = words;
-  const plotNames = plotsOf(body, names.plots).map((plot) => plot.name);
+  const plots = plotsOf(body, names.plots);
 
   return [
     { label: dateLabelOf(body.type, words), value: format.day(body.date) },
-    { label: t('terms.plots'), value: plotNames.join(', ') },
+    { label: t('terms.plots'), value: plots.map(({ name }) => name).join(', ') },
     { label: t('terms.crop'), value: nameCrops(body, words, names) },
-    ...forRecord(ownFacts, body, words, names),
+    ...forRecord(ownFacts, onItsCrop(body, plots), words, names),
     { label: t('common.notes'), value: body.notes },
     { label: t('records.confirmed'), value: describeConfirmations(body.confirmations, words) },
   ];

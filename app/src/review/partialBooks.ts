@@ -10,12 +10,13 @@ import { type FieldRecord, recordsOfType } from '@notebook/domain/records/record
 import { partsIn } from '@notebook/domain/records/recordParts';
 import { limitedMaterials } from '@notebook/domain/rows/citations';
 
+import { readPlotsIn } from '../database/plots/plotsInTime';
 import { readAdviceOn } from '../database/queries/advice';
 import { readCalendar } from '../database/queries/campaigns';
-import { readMachines, readPeople } from '../database/queries/farms';
+import { readEvenDeleted } from '../database/queries/farms';
 import { readRecordsCiting } from '../database/queries/records';
 import { readLimitedRecords, readTreatmentsBearingOn } from '../database/queries/surroundings';
-import { readFarmRows, readRow, readRows } from '../database/readRows';
+import { readRow, readRows } from '../database/readRows';
 import type { Database } from '../services/databases';
 
 // The notebook check reads a whole farm. These read only what the verdict on a few rows depends on.
@@ -27,8 +28,8 @@ export function readFarmFrame(db: Database, farmId: string): FarmNotebook | null
   return {
     farm,
     calendar: readCalendar(db, farmId),
-    people: readPeople(db, farmId),
-    machines: readMachines(db, farmId),
+    people: readEvenDeleted(db, 'people', farmId),
+    machines: readEvenDeleted(db, 'machines', farmId),
     members: [],
     plots: [],
     records: [],
@@ -87,8 +88,9 @@ export function readBooksOfPlots(
 export function readBookOfFarm(db: Database, frame: FarmNotebook, campaign: Campaign): PartialBook {
   const { farmId, start, end } = campaign;
   const records = readRecordsCiting(db, { farmId, anyOf: [limitedMaterials.manure], start, end });
-  const plots = records.length === 0 ? [] : readFarmRows(db, 'plots', farmId);
-  return { ...campaignBookOf({ ...frame, records, plots }, campaign), campaign };
+  const plots = records.length === 0 ? [] : readPlotsIn(db, farmId, campaign);
+  // An archived plot is in the campaign by any record, and not only by these.
+  return { ...campaignBookOf({ ...frame, records, plots }, campaign), campaign, plots };
 }
 
 export function readBreachesOf(db: Database, farmId: string, recordId: string): Breach[] {

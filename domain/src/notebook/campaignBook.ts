@@ -11,7 +11,8 @@ import type { Treatment } from '../records/treatment';
 import { groupBy } from '../values/groupBy';
 import type { Bookkeeping } from '../values/saved';
 import type { FarmNotebook } from './farmNotebook';
-import { type Ledger, ledgerOf, plotAsKnownIn } from './ledger';
+import { onItsCrop } from './followPlots';
+import { type Ledger, ledgerOf, plotAsKnownIn, plotFinder } from './ledger';
 
 /** One campaign of a farm's notebook: what a check judges, and an export holds. */
 export type CampaignBook = Omit<FarmNotebook, 'records' | 'plots'> & {
@@ -32,9 +33,11 @@ export type CampaignBook = Omit<FarmNotebook, 'records' | 'plots'> & {
 
 export function campaignBookOf(notebook: FarmNotebook, campaign: CampaignBody): CampaignBook {
   const plots = notebook.plots.map((plot) => plotAsKnownIn(campaign, plot));
+  const plotsOf = plotFinder(plots);
   // By serial within a day, so that every phone lists them alike.
   const allRecords = notebook.records
     .filter(({ date }) => date <= lastDayKnownIn(campaign))
+    .map((record) => onItsCrop(record, plotsOf(record)))
     .sort((one, other) =>
       one.date === other.date ? bySerial(one, other) : one.date < other.date ? -1 : 1,
     );
@@ -53,7 +56,7 @@ export function campaignBookOf(notebook: FarmNotebook, campaign: CampaignBody): 
     allRecords,
     liveIds: new Set(notebook.records.map(({ id }) => id)),
     plots: plots.filter((plot) => cited.has(plot.id) || isHeldIn(plot, campaign)),
-    plotsOf: ledger.plotsOf,
+    plotsOf,
     ledger,
     signerOf: (treatment) =>
       signerOf(treatment, {

@@ -13,7 +13,7 @@ export type FarmNotebook = {
   farm: Farm;
   members: Member[];
   calendar: Calendar;
-  /** Archived ones too, since records cite them. */
+  /** These three have archived and deleted ones too, since records cite them. */
   plots: Plot[];
   people: Person[];
   machines: Machine[];

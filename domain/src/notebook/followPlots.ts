@@ -5,7 +5,7 @@ import { areaOn, plantingOn, type PlotBody } from '../farms/plot';
 import { overArea } from '../records/perHectare';
 import type { ProductLine } from '../records/productLine';
 import { type ByRecordType, forRecord, type RecordBody } from '../records/record';
-import { sprayRateOf, type TreatmentBody } from '../records/treatment';
+import { detailsOnCrop, sprayRateOf, type TreatmentBody } from '../records/treatment';
 import type { Day } from '../values/day';
 import { type Decimal, toDecimal } from '../values/decimal';
 
@@ -58,11 +58,18 @@ export function carryAlong(record: RecordBody, { before, after }: EditedPlots): 
 }
 
 /** The crop that a treatment must now name. Null while one of its plots still has the one it names. */
-export function cropToFollow(record: RecordBody, { after }: EditedPlots): string | null {
+export function cropToFollow(record: RecordBody, plots: PlotBody[]): string | null {
   if (record.type !== 'treatment') return null;
 
-  const crops = after.map((plot) => plantingOn(plot, record.date).crop);
+  const crops = plots.map((plot) => plantingOn(plot, record.date).crop);
   return crops.includes(record.crop) ? null : (crops[0] ?? null);
+}
+
+/** The record as it reads. A correction does not reach a treatment that another phone had yet to send. */
+export function onItsCrop<Read extends RecordBody>(record: Read, plots: PlotBody[]): Read {
+  const crop = cropToFollow(record, plots);
+  if (crop === null || record.type !== 'treatment') return record;
+  return { ...record, crop, ...detailsOnCrop(record, crop) };
 }
 
 /** The spray keeps the litres a hectare that the form shows, and each product its dose. */

@@ -20,15 +20,13 @@ export type Ledger = {
 
 /** `plots` has every plot that the records cite. */
 export function ledgerOf(plots: Plot[], records: FieldRecord[]): Ledger {
-  const plotsById = new Map(plots.map((plot) => [plot.id, plot]));
   const recordsByPlotId = new Map(plots.map((plot): [string, FieldRecord[]] => [plot.id, []]));
   for (const record of records)
     for (const plotId of record.plotIds) recordsByPlotId.get(plotId)?.push(record);
   const ratesByRecordId = new Map<string, Figures>();
 
   const recordsOn = (plot: Plot) => recordsByPlotId.get(plot.id) ?? [];
-  const plotsOf: Ledger['plotsOf'] = ({ plotIds }) =>
-    plotIds.flatMap((id) => plotsById.get(id) ?? []);
+  const plotsOf = plotFinder(plots);
 
   return {
     plotsOf,
@@ -41,6 +39,11 @@ export function ledgerOf(plots: Plot[], records: FieldRecord[]): Ledger {
       return rates[figure] ?? '0';
     },
   };
+}
+
+export function plotFinder(plots: Plot[]): Ledger['plotsOf'] {
+  const plotsById = new Map(plots.map((plot) => [plot.id, plot]));
+  return ({ plotIds }) => plotIds.flatMap((id) => plotsById.get(id) ?? []);
 }
 
 export function plotAsKnownIn(campaign: CampaignBody, plot: Plot): Plot {

@@ -11,7 +11,7 @@ import type { Day } from '../values/day';
 import { isWithin, type Period } from '../values/period';
 import type { BodyOf, TableName } from './tables';
 
-/** Null stands for no row, or a deleted one. */
+/** `before` is what the row's last version left, by `bodyLeftBy`. A deletion's `after` is null. */
 export type RowEdit<Body> = { rowId: string; before: Body | null; after: Body | null };
 
 /** What the rule must know of a farm's other rows. The phone and the server each answer from theirs. */

@@ -26,7 +26,7 @@ const south = aPlot({
 function exportOf(records, formerVersions = [], fields = {}) {
   const notebook = aNotebook({
     farm: aFarm({ reaCode: 'ES370000000001', province: 37 }),
-    plots: [north, south],
+    plots: [north, south, aPlot({ id: 'paddy', sigpacRef, planting: { crop: 'rice' } })],
     people: [aPerson({ ropoNumber: '070000001SU' })],
     machines: [aMachine({ registerNumber: '370000000001' })],
     records,
@@ -113,7 +113,7 @@ test.each([
   ['efficacy', aFullTreatment({ efficacy: null })],
   ['pestCode', aFullTreatment({ line: { pestCode: null } })],
   ['applicator', aFullTreatment({ applicatorId: null })],
-  ['drainedOn', aFullTreatment({ crop: 'rice' })],
+  ['drainedOn', aFullTreatment({ crop: 'rice', plotIds: ['paddy'] })],
   [
     'authorisationCode',
     aFullTreatment({ line: { origin: { kind: 'outside', reason: 'emergency-authorisation' } } }),

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useUser } from '../../api/signedIn';
 import { useLocalData } from '../../database/localData';
-import { readMachines, readPeople } from '../../database/queries/farms';
+import { readArchivedIds, readMachines, readPeople } from '../../database/queries/farms';
 import { saveRow } from '../../database/saveRow';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { SheetForm } from '../../forms/SheetForm';
@@ -22,6 +22,7 @@ export function PersonField({ farmId, label, ...field }: Props): ReactNode {
   const local = useLocalData();
   const user = useUser();
   const people = useFarmQuery(readPeople, farmId);
+  const archivedIds = useFarmQuery(readArchivedIds, farmId, 'people');
   // A farm's first applicator is, as a rule, the farmer.
   const isFarmer = people.length === 0 && user.role === 'farmer';
   const initial = { ...blankPerson, name: isFarmer ? user.displayName : '' };
@@ -31,6 +32,7 @@ export function PersonField({ farmId, label, ...field }: Props): ReactNode {
       {...field}
       label={label ?? t('terms.applicator')}
       rows={people}
+      archivedIds={archivedIds}
       addLabel={t('crew.addPerson')}
     >
       {(onAdded) => (
@@ -63,12 +65,14 @@ export function MachineField({ farmId, label, ...field }: Props): ReactNode {
   const { t } = useWords();
   const local = useLocalData();
   const machines = useFarmQuery(readMachines, farmId);
+  const archivedIds = useFarmQuery(readArchivedIds, farmId, 'machines');
 
   return (
     <ListedField
       {...field}
       label={label ?? t('terms.machine')}
       rows={machines}
+      archivedIds={archivedIds}
       addLabel={t('crew.addMachine')}
     >
       {(onAdded) => (

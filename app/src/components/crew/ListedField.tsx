@@ -7,6 +7,8 @@ import { Sheet } from '../../ui/Sheet';
 
 type Props = FieldProps<string | null> & {
   rows: { id: string; name: string }[];
+  /** Of the rows. One of these is listed only where the form came with it. */
+  archivedIds: string[];
   addLabel: string;
   /** The form that adds a row, and hands back its id. */
   children(onAdded: (id: string) => void): ReactNode;
@@ -15,6 +17,7 @@ type Props = FieldProps<string | null> & {
 /** One of a farm's own short list, which can be added to without leaving the form. */
 export function ListedField({
   rows,
+  archivedIds,
   addLabel,
   value,
   onChange,
@@ -22,6 +25,10 @@ export function ListedField({
   ...frame
 }: Props): ReactNode {
   const [isAdding, setAdding] = useState(false);
+  const [firstValue] = useState(value);
+  const offered = rows.filter(
+    ({ id }) => !archivedIds.includes(id) || [firstValue, value].includes(id),
+  );
 
   function chooseAdded(id: string): void {
     setAdding(false);
@@ -31,7 +38,7 @@ export function ListedField({
   return (
     <FieldFrame {...frame}>
       <Wrap>
-        {rows.map(({ id, name }) => (
+        {offered.map(({ id, name }) => (
           <Chip
             key={id}
             role="radio"

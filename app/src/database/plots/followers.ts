@@ -49,7 +49,7 @@ export function findFollowers(db: Database, farmId: string, edited: EditedPlot[]
       };
       return {
         record,
-        crop: cropToFollow(record, plots),
+        crop: cropToFollow(record, plots.after),
         carried: carryAlong(bodyOf(record), plots),
         wholeAreaHa: areaOn(plots.before, record.date),
       };

@@ -1,5 +1,6 @@
 import { type CampaignBody, campaignIdOf } from '@notebook/domain/farms/campaign';
 import type { Plot, PlotBody } from '@notebook/domain/farms/plot';
+import { bodyLeftBy } from '@notebook/domain/rows/deletedRows';
 import { lt, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
@@ -17,7 +18,7 @@ export function readPlotVersion(
   const key = { table: 'plots', rowId: plotId } as const;
   const versions = [...readSentVersions(db, key), ...readUnsentVersions(db, key)];
   const opened = versions.find((version) => version.revision === revision);
-  return opened ? (opened.body as PlotBody) : null;
+  return opened ? bodyLeftBy('plots', opened) : null;
 }
 
 /**

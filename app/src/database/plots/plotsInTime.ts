@@ -1,4 +1,4 @@
-import type { Land, PlotEntry } from '@notebook/domain/farms/plot';
+import type { Land, Plot, PlotEntry } from '@notebook/domain/farms/plot';
 import type { Day } from '@notebook/domain/values/day';
 import type { Period } from '@notebook/domain/values/period';
 import { type SQL, sql } from 'drizzle-orm';
@@ -7,6 +7,7 @@ import type { Database } from '../../services/databases';
 import { bodyField, itemField, jsonField } from '../bodyField';
 import { isAmong } from '../isAmong';
 import { citedByRecordIn } from '../queries/citations';
+import { selectRows } from '../readRows';
 import { plots } from '../tables/rows';
 
 // `stateOn` and `isHeldIn` in SQL, so that thousands of plots are not all parsed to draw one list.
@@ -17,9 +18,12 @@ function entryField(field: keyof PlotEntry): SQL {
   return jsonField<PlotEntry>(sql`entry.value`, field);
 }
 
-/** `latest` is the plot's own `archived`, which holds for an entry with no land of its own. */
+/**
+ * `latest` is the plot's own `archived`, which holds for an entry with no land of its own.
+ * A deleted plot is archived on every day, as `bodyLeftBy` has it.
+ */
 function isArchived(latest: SQL): SQL {
-  return sql`coalesce(${jsonField<Land>(entryField('land'), 'archived')}, ${latest})`;
+  return sql`(deleted OR coalesce(${jsonField<Land>(entryField('land'), 'archived')}, ${latest}))`;
 }
 
 function startOfEntry(index: SQL): SQL {
@@ -38,10 +42,10 @@ export function plotsOn(day: Day, where: SQL = sql`TRUE`): SQL {
            ${entryField('otherCropName')} AS otherCropName, ${entryField('areaHa')} AS areaHa,
            ${isArchived(sql`latest`)} AS archived
     FROM (
-      SELECT plots.id, plots.farm_id, ${bodyField(plots, 'name')} AS name,
+      SELECT plots.id, plots.farm_id, plots.deleted, ${bodyField(plots, 'name')} AS name,
              ${bodyField(plots, 'archived')} AS latest, entry.value, max(entry.key)
       FROM plots, ${entries}
-      WHERE NOT plots.deleted AND ${startsBy(day)} AND ${where}
+      WHERE ${startsBy(day)} AND ${where}
       GROUP BY plots.rowid
     ) AS entry`;
 }
@@ -52,10 +56,17 @@ export function readPlotIdsIn(db: Database, farmId: string, campaign: Period): S
   return new Set(db.values<[string]>(ids).flat());
 }
 
+export function readPlotsIn(db: Database, farmId: string, campaign: Period): Plot[] {
+  return selectRows(db, 'plots', {
+    where: sql`farm_id = ${farmId} AND ${isInNotebookOf(campaign)}`,
+  });
+}
+
 type FirstPlots = {
   campaign: Period;
   /** Only the plots in use on this day. Null for all of the notebook's, with their last area. */
   day: Day | null;
+  /** These come first, and are listed even if archived. They then add nothing to the size. */
   leadingIds: string[];
   limit: number;
 };
@@ -67,11 +78,14 @@ export function readFirstPlots(
   { campaign, day, leadingIds, limit }: FirstPlots,
 ): { plotIds: string[]; plotCount: number; roughAreaHa: number } {
   const isOfCampaign = day === null ? isInNotebookOf(campaign) : isHeldBy(campaign.end);
+  const counts = day === null ? sql`TRUE` : sql`NOT archived`;
+  const leads = isAmong(sql`id`, leadingIds);
   const first = db.all<{ id: string; plotCount: number; roughAreaHa: number }>(sql`
-    SELECT id, count(*) OVER () AS plotCount, total(areaHa) OVER () AS roughAreaHa
+    SELECT id, count(*) FILTER (WHERE ${counts}) OVER () AS plotCount,
+           total(areaHa) FILTER (WHERE ${counts}) OVER () AS roughAreaHa
     FROM (${plotsOn(day ?? campaign.end, sql`plots.farm_id = ${farmId} AND ${isOfCampaign}`)})
-    ${sql`WHERE NOT archived`.if(day !== null)}
-    ORDER BY ${isAmong(sql`id`, leadingIds)} DESC, name
+    WHERE ${counts} OR ${leads}
+    ORDER BY ${leads} DESC, name
     LIMIT ${limit}`);
 
   const { plotCount = 0, roughAreaHa = 0 } = first[0] ?? {};

@@ -5,6 +5,7 @@ import type { Person } from '@notebook/domain/farms/person';
 import { landOn, type Plot } from '@notebook/domain/farms/plot';
 import type { FarmNotebook } from '@notebook/domain/notebook/farmNotebook';
 import { plotIdsIn } from '@notebook/domain/records/envelope';
+import type { RowOf } from '@notebook/domain/rows/tables';
 import type { Day } from '@notebook/domain/values/day';
 import { byName } from '@notebook/domain/values/text';
 import { and, eq, sql } from 'drizzle-orm';
@@ -13,8 +14,9 @@ import type { Database } from '../../services/databases';
 import { bodyField } from '../bodyField';
 import { isAmong } from '../isAmong';
 import { readFarmRows, readRow, readRows, selectRows } from '../readRows';
+import { isShown } from '../shownRows';
 import { members } from '../tables/members';
-import { farms, plots } from '../tables/rows';
+import { farms, plots, rowTables } from '../tables/rows';
 import { readRecommendations } from './advice';
 import { readCalendar } from './campaigns';
 import { readMembers } from './members';
@@ -45,6 +47,25 @@ export function readMachines(db: Database, farmId: string): Machine[] {
   return readFarmRows(db, 'machines', farmId).sort(byName);
 }
 
+/** Which of the people or machines that show were deleted, and stay only because a record names them. */
+export function readArchivedIds(
+  db: Database,
+  farmId: string,
+  table: 'people' | 'machines',
+): string[] {
+  const where = and(eq(rowTables[table].farmId, farmId), isShown(table));
+  return selectRows(db, table, { where, deleted: true }).map(({ id }) => id);
+}
+
+/** For a notebook, which shows only those that its records cite. Even a withdrawn record needs its names. */
+export function readEvenDeleted<Table extends 'plots' | 'people' | 'machines'>(
+  db: Database,
+  table: Table,
+  farmId: string,
+): RowOf<Table>[] {
+  return readFarmRows(db, table, farmId, { deleted: 'either' }).sort(byName);
+}
+
 /** Every record that the farm has, so it is for checks and exports and never for a screen's reads. */
 export function readFarmNotebook(db: Database, farmId: string): FarmNotebook | null {
   const farm = readRow(db, 'farms', farmId);
@@ -54,9 +75,9 @@ export function readFarmNotebook(db: Database, farmId: string): FarmNotebook | n
     farm,
     members: readMembers(db, farmId),
     calendar: readCalendar(db, farmId),
-    plots: readPlots(db, farmId),
-    people: readPeople(db, farmId),
-    machines: readMachines(db, farmId),
+    plots: readEvenDeleted(db, 'plots', farmId),
+    people: readEvenDeleted(db, 'people', farmId),
+    machines: readEvenDeleted(db, 'machines', farmId),
     records: readFarmRows(db, 'records', farmId),
     recommendations: readRecommendations(db, farmId),
     signatures: readFarmRows(db, 'signatures', farmId),
@@ -64,7 +85,12 @@ export function readFarmNotebook(db: Database, farmId: string): FarmNotebook | n
 }
 
 export function hasAnyPlot(db: Database, farmId: string): boolean {
-  return selectRows(db, 'plots', { where: eq(plots.farmId, farmId), limit: 1 }).length > 0;
+  const first = { where: eq(plots.farmId, farmId), limit: 1 };
+  // A live one settles it without the citations, which every record's save changes.
+  return (
+    selectRows(db, 'plots', { ...first, deleted: false }).length > 0 ||
+    selectRows(db, 'plots', first).length > 0
+  );
 }
 
 type FarmHeading = Pick<Farm, 'id' | 'name' | 'holderName'> & { role: Member['role'] | null };

@@ -1,7 +1,7 @@
 import type { Machine } from '@notebook/domain/farms/machine';
 import type { ReactNode } from 'react';
 
-import { readMachines, readPeople } from '../../database/queries/farms';
+import { readArchivedIds, readMachines, readPeople } from '../../database/queries/farms';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords, type Words } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
@@ -10,6 +10,7 @@ import { RowGroup } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 
 export function CrewScreen({ route, navigation: { navigate } }: ScreenPropsOf<'Crew'>): ReactNode {
@@ -18,6 +19,9 @@ export function CrewScreen({ route, navigation: { navigate } }: ScreenPropsOf<'C
   const { t } = words;
   const people = useFarmQuery(readPeople, farmId);
   const machines = useFarmQuery(readMachines, farmId);
+  const archivedPeople = useFarmQuery(readArchivedIds, farmId, 'people');
+  const archivedMachines = useFarmQuery(readArchivedIds, farmId, 'machines');
+  const archivedTag = <Tag icon="archive-outline" label={t('crew.archived')} />;
 
   return (
     <Screen title={t('crew.title')}>
@@ -31,7 +35,9 @@ export function CrewScreen({ route, navigation: { navigate } }: ScreenPropsOf<'C
               title={person.name}
               subtitle={person.ropoNumber && `ROPO ${person.ropoNumber}`}
               onPress={() => navigate('PersonForm', { farmId, personId: person.id })}
-            />
+            >
+              {archivedPeople.includes(person.id) && archivedTag}
+            </Row>
           ))}
         </RowGroup>
         <Button
@@ -50,7 +56,9 @@ export function CrewScreen({ route, navigation: { navigate } }: ScreenPropsOf<'C
               title={machine.name}
               subtitle={describeMachine(machine, words)}
               onPress={() => navigate('MachineForm', { farmId, machineId: machine.id })}
-            />
+            >
+              {archivedMachines.includes(machine.id) && archivedTag}
+            </Row>
           ))}
         </RowGroup>
         <Button

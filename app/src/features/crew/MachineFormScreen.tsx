@@ -10,8 +10,9 @@ import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
 import { useLocalData } from '../../database/localData';
+import { readArchivedIds } from '../../database/queries/farms';
 import { saveRow } from '../../database/saveRow';
-import { useRow } from '../../database/useLiveQuery';
+import { useFarmQuery, useRow } from '../../database/useLiveQuery';
 import { FormScreen } from '../../forms/FormScreen';
 import { useForm } from '../../forms/useForm';
 import type { BoundField, ValuesOf } from '../../forms/values';
@@ -25,6 +26,7 @@ import { NumberField } from '../../ui/fields/NumberField';
 import { optionsOf, toggled } from '../../ui/fields/options';
 import { SwitchField } from '../../ui/fields/SwitchField';
 import { CodeField, TextField } from '../../ui/fields/TextField';
+import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { DeleteUncitedButton } from './DeleteUncitedButton';
@@ -34,6 +36,9 @@ export function MachineFormScreen({ route }: ScreenPropsOf<'MachineForm'>): Reac
   const { t } = useWords();
   const local = useLocalData();
   const machine = useRow('machines', machineId);
+  const isArchived = useFarmQuery(readArchivedIds, farmId, 'machines').some(
+    (id) => id === machineId,
+  );
 
   const form = useForm<ValuesOf<MachineBody>, MachineBody>({
     title: machine ? t('terms.machine') : t('crew.addMachine'),
@@ -51,7 +56,8 @@ export function MachineFormScreen({ route }: ScreenPropsOf<'MachineForm'>): Reac
   });
 
   return (
-    <FormScreen form={form}>
+    <FormScreen form={form} saveLabel={isArchived ? t('crew.saveAndUse') : undefined}>
+      {isArchived && <Notice icon="archive-outline" text={t('crew.archivedText')} />}
       <TextField
         label={t('crew.machineName')}
         placeholder={t('crew.machineExample')}
@@ -73,7 +79,9 @@ export function MachineFormScreen({ route }: ScreenPropsOf<'MachineForm'>): Reac
       <CodeField label={t('crew.registerNumber')} {...form.field('registerNumber')} />
       <DayField label={t('crew.boughtOn')} {...form.optional('boughtOn')} />
       <InspectionsField {...form.field('inspections')} />
-      {machine && <DeleteUncitedButton table="machines" row={machine} finish={form.finish} />}
+      {machine && !isArchived && (
+        <DeleteUncitedButton table="machines" row={machine} finish={form.finish} />
+      )}
     </FormScreen>
   );
 }

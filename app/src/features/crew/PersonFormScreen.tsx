@@ -3,13 +3,15 @@ import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
 import { useLocalData } from '../../database/localData';
+import { readArchivedIds } from '../../database/queries/farms';
 import { saveRow } from '../../database/saveRow';
-import { useRow } from '../../database/useLiveQuery';
+import { useFarmQuery, useRow } from '../../database/useLiveQuery';
 import { FormScreen } from '../../forms/FormScreen';
 import { useForm } from '../../forms/useForm';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { CodeField, TextField } from '../../ui/fields/TextField';
+import { Notice } from '../../ui/Notice';
 import { CardsField } from './CardsField';
 import { DeleteUncitedButton } from './DeleteUncitedButton';
 
@@ -18,6 +20,7 @@ export function PersonFormScreen({ route }: ScreenPropsOf<'PersonForm'>): ReactN
   const { t } = useWords();
   const local = useLocalData();
   const person = useRow('people', personId);
+  const isArchived = useFarmQuery(readArchivedIds, farmId, 'people').some((id) => id === personId);
 
   const form = useForm({
     title: person ? t('crew.person') : t('crew.addPerson'),
@@ -30,7 +33,8 @@ export function PersonFormScreen({ route }: ScreenPropsOf<'PersonForm'>): ReactN
   });
 
   return (
-    <FormScreen form={form}>
+    <FormScreen form={form} saveLabel={isArchived ? t('crew.saveAndUse') : undefined}>
+      {isArchived && <Notice icon="archive-outline" text={t('crew.archivedText')} />}
       <TextField
         label={t('crew.personName')}
         autoFocus={!person}
@@ -40,7 +44,9 @@ export function PersonFormScreen({ route }: ScreenPropsOf<'PersonForm'>): ReactN
       <CodeField label={t('common.taxId')} {...form.field('taxId')} />
       <CodeField label={t('common.ropoNumber')} {...form.field('ropoNumber')} />
       <CardsField {...form.field('cards')} />
-      {person && <DeleteUncitedButton table="people" row={person} finish={form.finish} />}
+      {person && !isArchived && (
+        <DeleteUncitedButton table="people" row={person} finish={form.finish} />
+      )}
     </FormScreen>
   );
 }

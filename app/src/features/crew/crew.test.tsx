@@ -1,9 +1,13 @@
-import { aMachine, aPerson, aTreatment } from '../../../../test/support/builders';
-import { openFarm, rowsOn } from '../../../../test/support/phone/app';
-import { fill, pickDay, see, tap } from '../../../../test/support/phone/gestures';
+import { screen } from '@testing-library/react-native';
 
-async function openCrew(rows = {}) {
-  const phone = await openFarm(rows);
+import { aMachine, aPerson, aTreatment } from '../../../../test/support/builders';
+import { openFarm, rowsOn, seed, signedInPhone } from '../../../../test/support/phone/app';
+import { fill, pickDay, see, tap } from '../../../../test/support/phone/gestures';
+import { openLocalData } from '../../database/localData';
+import { deleteRow } from '../../database/saveRow';
+
+async function openCrew(rows = {}, given?) {
+  const phone = await openFarm(rows, given);
   await tap('Farm');
   await tap('People and machines');
   return phone;
@@ -42,4 +46,18 @@ test('a person whom a record names cannot be deleted', async () => {
   await tap('Delete');
 
   expect(await see('Tractor driver must stay')).toBeOnTheScreen();
+});
+
+test('a deleted person whom a record names is archived, and can be used again', async () => {
+  const records = [aTreatment({ applicatorId: 'applicator' })];
+  const phone = await signedInPhone();
+  seed(phone, { people: [aPerson()] });
+  deleteRow(openLocalData(phone, phone.user.id), 'people', rowsOn(phone, 'people')[0]);
+  await openCrew({ records }, phone);
+
+  await tap('Archived');
+  await tap('Save and use again');
+
+  expect(await see('Tractor driver')).toBeOnTheScreen();
+  expect(screen.queryByText('Archived')).toBeNull();
 });

@@ -10,7 +10,6 @@ import { readFormerRecords, readSentVersions } from '../../database/log';
 import { readPlotsAtClosing } from '../../database/plots/plotVersions';
 import { readLastSync } from '../../database/queries/lastSync';
 import { countStuckChanges, countUnsent } from '../../database/queries/outbox';
-import { readDeletedRows } from '../../database/readRows';
 import type { CopyState } from '../../reports/pdf/writeNotebookHtml';
 import type { Database } from '../../services/databases';
 
@@ -25,14 +24,11 @@ export function readCopyState({ db, clock }: LocalData, farmId: string): CopySta
 
 export function readSiex(db: Database, book: CampaignBook): SiexExport {
   const farmId = book.farm.id;
-  // A record is withdrawn in full, with a crew that may have been deleted after it.
-  const people = [...book.people, ...readDeletedRows(db, 'people', farmId)];
-  const machines = [...book.machines, ...readDeletedRows(db, 'machines', farmId)];
   const records = book.records.map((part): RecordPart =>
     isSent(db, book.campaign, part) ? { ...part, syncState: 'synced' } : part,
   );
   return buildSiex(
-    { ...book, people, machines, records },
+    { ...book, records },
     readFormerRecords(db, farmId),
     readPlotsAtClosing(db, farmId, book.campaign),
   );

@@ -4,8 +4,10 @@ import type { Day } from '@notebook/domain/values/day';
 import { type Decimal, toDecimal } from '@notebook/domain/values/decimal';
 import { byName } from '@notebook/domain/values/text';
 
+import { isAmong } from '../../database/isAmong';
 import { readFirstPlots } from '../../database/plots/plotsInTime';
-import { readCitedPlots } from '../../database/queries/farms';
+import { selectRows } from '../../database/readRows';
+import { plots } from '../../database/tables/rows';
 import type { Database } from '../../services/databases';
 
 /** Nobody swipes through more. "See all" has the rest. */
@@ -13,7 +15,7 @@ const mostCards = 60;
 
 type PlotCards = { plotCount: number; areaHa: Decimal; plots: Plot[] };
 
-/** The plots in use today, or all that another campaign had. Those that must wait for harvest lead. */
+/** The plots in use today, or all that another campaign had. Any that must wait for harvest leads, even if archived. */
 export function readPlotStrip(
   db: Database,
   farmId: string,
@@ -32,8 +34,9 @@ export function readPlotStrip(
   return {
     plotCount: first.plotCount,
     areaHa: toDecimal(first.roughAreaHa),
-    plots: readCitedPlots(db, [first]).sort(
-      (one, other) => leads(other) - leads(one) || byName(one, other),
-    ),
+    plots: selectRows(db, 'plots', {
+      where: isAmong(plots.id, first.plotIds),
+      deleted: 'either',
+    }).sort((one, other) => leads(other) - leads(one) || byName(one, other)),
   };
 }

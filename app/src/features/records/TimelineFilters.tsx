@@ -2,9 +2,9 @@ import { recordTypes } from '@notebook/domain/records/record';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { readPlots } from '../../database/queries/farms';
+import { readPlotNames, readPlots } from '../../database/queries/farms';
 import type { TimelineFilter } from '../../database/queries/timeline';
-import { useFarmQuery, useRow } from '../../database/useLiveQuery';
+import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import { Chip } from '../../ui/Chip';
 import { type Option, optionsOf } from '../../ui/fields/options';
@@ -18,7 +18,7 @@ type Props = { farmId: string; filter: TimelineFilter; onChange(filter: Timeline
 export function TimelineFilters({ farmId, filter, onChange }: Props): ReactNode {
   const { t } = useWords();
   const [open, setOpen] = useState<keyof TimelineFilter | null>(null);
-  const plot = useRow('plots', filter.plotId);
+  const [plot] = useLiveQuery(readPlotNames, filter.plotId ? [filter.plotId] : []);
 
   function pick(changes: TimelineFilter): void {
     setOpen(null);
@@ -40,7 +40,7 @@ export function TimelineFilters({ farmId, filter, onChange }: Props): ReactNode 
         <Chip
           icon="filter-variant"
           label={plot?.name ?? t('terms.plot')}
-          selected={plot !== null}
+          selected={plot !== undefined}
           onPress={() => setOpen('plotId')}
         />
       </Wrap>

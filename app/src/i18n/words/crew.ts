@@ -30,6 +30,9 @@ const en = {
   deleteText: 'No record names it.',
   citedTitle: '{{name}} must stay',
   citedText: 'Records name it, and an inspector will ask for its details.',
+  archived: 'Archived',
+  archivedText: 'This was deleted, but a record names it. It stays archived while any does.',
+  saveAndUse: 'Save and use again',
 };
 
 const es: typeof en = {
@@ -71,6 +74,10 @@ const es: typeof en = {
   deleteText: 'No figura en ningún registro.',
   citedTitle: '{{name}} debe quedarse',
   citedText: 'Figura en registros, y en una inspección pedirán sus datos.',
+  archived: 'Ficha archivada',
+  archivedText:
+    'Esta ficha se eliminó, pero figura en un registro. Queda archivada mientras figure en alguno.',
+  saveAndUse: 'Guardar y volver a usar',
 };
 
 export const crew = { en, es };

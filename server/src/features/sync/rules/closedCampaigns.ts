@@ -1,4 +1,5 @@
 import { closedCampaignRefusing } from '@notebook/domain/rows/closedCampaigns';
+import { bodyLeftBy } from '@notebook/domain/rows/deletedRows';
 import type { TableName } from '@notebook/domain/rows/tables';
 
 import { type Access, allows } from '../../../http/access';
@@ -24,7 +25,7 @@ export function keepsClosedCampaigns<Table extends TableName>(
   // It was judged when first sent: by that day's rules, and in an order that a replay cannot keep.
   if (isReplay) return null;
 
-  const before = current === null || current.deleted ? null : current.body;
+  const before = current && bodyLeftBy<TableName>(table, current);
   const edit = { rowId, before, after: deleted ? null : body };
   const closed = closedCampaignRefusing<TableName>(table, edit, lookups);
   return closed && { reason: 'campaign-closed', detail: `Campaign ${closed.year} is closed.` };
