@@ -1,10 +1,11 @@
 import { bodyLeftBy } from '@notebook/domain/rows/deletedRows';
 import type { RowOf, TableName } from '@notebook/domain/rows/tables';
 import type { Bookkeeping } from '@notebook/domain/values/saved';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../services/databases';
 import { isAmong } from './isAmong';
+import { oldestFirst } from './rowOrder';
 import { isShown } from './shownRows';
 import { rowTables } from './tables/rows';
 
@@ -70,7 +71,7 @@ export function isDeleted(db: Database, name: TableName, id: string): boolean {
   return selectRows(db, name, { where: eq(rowTables[name].id, id), deleted: true }).length > 0;
 }
 
-/** Oldest first, for rows that have a date. */
+/** Oldest first. Rows with no date come as they were added. */
 export function readFarmRows<Table extends TableName>(
   db: Database,
   name: Table,
@@ -80,7 +81,7 @@ export function readFarmRows<Table extends TableName>(
   const table = rowTables[name];
   return selectRows(db, name, {
     where: eq(table.farmId, farmId),
-    orderBy: [sql`${table.date}`],
+    orderBy: [oldestFirst(table)],
     deleted,
   });
 }

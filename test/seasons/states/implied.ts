@@ -58,7 +58,7 @@ const isSigned = (rows, { recommendationId, date }) =>
 function verdictsOn(rows, trap) {
   return rows.trap_counts
     .filter(({ trapId }) => trapId === trap.id)
-    .sort((one, other) => (other.date + other.updatedAt).localeCompare(one.date + one.updatedAt))
+    .sort((one, other) => other.date.localeCompare(one.date) || other.place - one.place)
     .map((counted) => {
       const atClosing = closedAround(rows, counted.date)?.closedWith.thresholds;
       const { threshold } = atClosing

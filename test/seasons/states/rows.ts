@@ -5,14 +5,21 @@ export function rowsOn({ db }) {
   const read = (table, deleted) =>
     db.$client
       .prepare(
-        `SELECT id, farm_id AS farmId, revision, updated_at AS updatedAt, body
+        `SELECT id, farm_id AS farmId, revision, coalesce(serial, 1e9 + rowid) AS place, body
         FROM ${table} WHERE deleted = ? ORDER BY id`,
       )
       .all(deleted)
       .map(({ body, ...row }) => ({ ...row, ...JSON.parse(body) }));
 
+  const live = Object.fromEntries(tables.map((table) => [table, read(table, 0)]));
+  // A trap that one phone counted while the other deleted it is only taken down.
+  const stillCounted = read('traps', 1)
+    .filter(({ id }) => live.trap_counts.some(({ trapId }) => trapId === id))
+    .map((trap) => ({ ...trap, archived: true }));
+
   return {
-    ...Object.fromEntries(tables.map((table) => [table, read(table, 0)])),
+    ...live,
+    traps: [...live.traps, ...stillCounted],
     withdrawn: read('recommendations', 1),
   };
 }

@@ -9,6 +9,7 @@ import type { Database } from '../../services/databases';
 import { bodyField, jsonField } from '../bodyField';
 import { isAmong } from '../isAmong';
 import { selectRows } from '../readRows';
+import { asAdded, oldestFirst } from '../rowOrder';
 import { recommendations, signatures } from '../tables/rows';
 import { isAnswered, readAnswers } from './answers';
 import { cites } from './citations';
@@ -25,6 +26,7 @@ export function readAdviceOn(db: Database, farmId: string, treatments: Signable[
   return {
     signatures: selectRows(db, 'signatures', {
       where: cites(signatures, { farmId, anyOf: treatments.map(({ id }) => id) }),
+      orderBy: [oldestFirst(signatures)],
     }),
     recommendations: readFollowed(db, followedIds),
   };
@@ -48,7 +50,7 @@ export function readRecommendations(
   const answers = readAnswers(db, farmId);
   return selectRows(db, 'recommendations', {
     where: and(eq(recommendations.farmId, farmId), isShown, condition),
-    orderBy: [bodyField(recommendations, 'until')],
+    orderBy: [bodyField(recommendations, 'until'), asAdded(recommendations)],
     deleted: 'either',
   }).map((stored) => ({
     ...stored,
@@ -78,5 +80,5 @@ export function readOverdueRecommendations(db: Database, today: Day): OverdueRec
       ${jsonField<ProductLine>(firstLine, 'productName')} AS productName
     FROM recommendations
     WHERE deleted = 0 AND ${isOpenRecommendation} AND until < ${today}
-    ORDER BY until`);
+    ORDER BY until, ${asAdded(recommendations)}`);
 }

@@ -7,11 +7,12 @@ import {
 } from '@notebook/domain/incidents/incident';
 import type { Treatment } from '@notebook/domain/records/treatment';
 import type { Day } from '@notebook/domain/values/day';
-import { and, between, count, desc, eq, gte, or, sql } from 'drizzle-orm';
+import { and, between, count, eq, gte, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { bodyField } from '../bodyField';
 import { readRow, selectRows } from '../readRows';
+import { newestFirst } from '../rowOrder';
 import { incidents, plots } from '../tables/rows';
 import { isAnswered, readAnswers } from './answers';
 import { readRecord } from './records';
@@ -46,7 +47,7 @@ export function readSevereIncidents(db: Database): SevereIncident[] {
            coalesce(${bodyField(plots, 'name')}, '') AS plotName
     FROM incidents LEFT JOIN plots ON plots.id = ${bodyField(incidents, 'plotId')}
     WHERE ${isOpen} AND ${bodyField(incidents, 'severity')} = ${highestSeverity}
-    ORDER BY incidents.date DESC`);
+    ORDER BY ${newestFirst(incidents)}`);
 }
 
 /**
@@ -60,17 +61,18 @@ export function readIncidents(
 ): Incident[] {
   const isOfFarm = eq(incidents.farmId, farmId);
   const isItsOwn = between(incidents.date, start, end);
+  const orderBy = [newestFirst(incidents)];
   const answers = readAnswers(db, farmId);
   if (status === 'closed') {
-    return selectRows(db, 'incidents', { where: and(isOfFarm, isItsOwn) }).map((incident) =>
-      incidentAtEndOf({ start, end }, incident, answers.get(incident.id) ?? []),
+    return selectRows(db, 'incidents', { where: and(isOfFarm, isItsOwn), orderBy }).map(
+      (incident) => incidentAtEndOf({ start, end }, incident, answers.get(incident.id) ?? []),
     );
   }
 
   const wasClosedInIt = between(bodyField(incidents, 'closedOn'), start, end);
   const wasTreatedInIt = isAnswered(incidents, { start, end });
   const where = and(isOfFarm, or(isItsOwn, isOpen, wasClosedInIt, wasTreatedInIt));
-  return selectRows(db, 'incidents', { where }).map((incident) =>
+  return selectRows(db, 'incidents', { where, orderBy }).map((incident) =>
     withAnswers(incident, answers.get(incident.id) ?? []),
   );
 }
@@ -91,7 +93,7 @@ export function readIncidentIdOfTrap(
     eq(bodyField(incidents, 'trapId'), trapId),
     or(gte(incidents.date, date), isOpen),
   );
-  const orderBy = [desc(incidents.date)];
+  const orderBy = [newestFirst(incidents)];
   return selectRows(db, 'incidents', { where, orderBy, limit: 1 })[0]?.id ?? null;
 }
 

@@ -4,11 +4,12 @@ import {
   type PhotoBody,
   type PhotoSubject,
 } from '@notebook/domain/photos/photo';
-import { and, asc, eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { bodyField } from '../bodyField';
 import { selectRows } from '../readRows';
+import { asAdded } from '../rowOrder';
 import { photos, rowTables } from '../tables/rows';
 
 /** What a form did to its photos. Not the whole list, which would drop any that a pull brought. */
@@ -25,7 +26,7 @@ export const noPhotoEdits: PhotoEdits = { added: [], removedIds: [], isPicking: 
 export function readPhotos(db: Database, farmId: string, subjectId: string | undefined): Photo[] {
   if (subjectId === undefined) return [];
   const where = and(eq(photos.farmId, farmId), eq(bodyField(photos, 'subjectId'), subjectId));
-  const taken = selectRows(db, 'photos', { where, orderBy: [asc(photos.updatedAt)] });
+  const taken = selectRows(db, 'photos', { where, orderBy: [asAdded(photos)] });
   const subject = taken[0] && readPhotoSubject(db, taken[0]);
   return taken.filter(({ id }) => isPhotoShown(id, subject));
 }

@@ -5,10 +5,11 @@ import {
   type RecordType,
 } from '@notebook/domain/records/record';
 import type { Day } from '@notebook/domain/values/day';
-import { and, asc, desc, eq, gte, lte } from 'drizzle-orm';
+import { and, eq, gte, lte } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { readRow, selectRows } from '../readRows';
+import { newestFirst, oldestFirst } from '../rowOrder';
 import { records } from '../tables/rows';
 import { cites, type Citing } from './citations';
 
@@ -37,7 +38,7 @@ export function readRecordsOfType<Type extends RecordType>(
     start === undefined ? undefined : gte(records.date, start),
     end === undefined ? undefined : lte(records.date, end),
   );
-  return recordsOfType(selectRows(db, 'records', { where, orderBy: [asc(records.date)] }), type);
+  return recordsOfType(selectRows(db, 'records', { where, orderBy: [oldestFirst(records)] }), type);
 }
 
 /** Newest first: where a form's defaults and recent choices come from. */
@@ -48,11 +49,14 @@ export function readLatestRecords<Type extends RecordType>(
   limit: number,
 ): RecordOf<Type>[] {
   const where = and(eq(records.farmId, farmId), eq(records.type, type));
-  const orderBy = [desc(records.date), desc(records.updatedAt)];
+  const orderBy = [newestFirst(records)];
   return recordsOfType(selectRows(db, 'records', { where, orderBy, limit }), type);
 }
 
 /** Oldest first. */
 export function readRecordsCiting(db: Database, citing: Citing): FieldRecord[] {
-  return selectRows(db, 'records', { where: cites(records, citing), orderBy: [asc(records.date)] });
+  return selectRows(db, 'records', {
+    where: cites(records, citing),
+    orderBy: [oldestFirst(records)],
+  });
 }

@@ -1,8 +1,9 @@
 import { yearOfCampaign } from '@notebook/domain/farms/campaign';
-import { and, count, desc, eq, not, sql } from 'drizzle-orm';
+import { and, count, eq, not, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { isAmong } from '../isAmong';
+import { newestFirst } from '../rowOrder';
 import { type Review, reviews } from '../tables/reviews';
 import { records } from '../tables/rows';
 
@@ -61,7 +62,7 @@ export function readUnsignedIds(db: Database, farmId: string | undefined): strin
         farmId === undefined ? undefined : eq(reviews.farmId, farmId),
       ),
     )
-    .orderBy(reviews.farmId, desc(records.date), desc(records.serial))
+    .orderBy(reviews.farmId, newestFirst(records))
     .all()
     .map(({ id }) => id);
 }

@@ -8,10 +8,11 @@ import {
   surroundingsOf,
 } from '@notebook/domain/treatments/surroundings';
 import { addYears } from '@notebook/domain/values/day';
-import { and, asc, gt, or } from 'drizzle-orm';
+import { and, gt, or } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { selectRows } from '../readRows';
+import { oldestFirst } from '../rowOrder';
 import { records } from '../tables/rows';
 import { readCalendar } from './campaigns';
 import { cites } from './citations';
@@ -40,7 +41,7 @@ export function readSurroundings(
   const history = historyOf({
     plots: readCitedPlots(db, [job]),
     calendar: readCalendar(db, farmId),
-    records: selectRows(db, 'records', { where, orderBy: [asc(records.date)] }),
+    records: selectRows(db, 'records', { where, orderBy: [oldestFirst(records)] }),
   });
   return surroundingsOf(job, history);
 }

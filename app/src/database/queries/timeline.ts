@@ -4,6 +4,7 @@ import { and, eq, lte, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { selectRows } from '../readRows';
+import { newestFirst } from '../rowOrder';
 import { records } from '../tables/rows';
 import { cites } from './citations';
 import { reaches } from './stays';
@@ -35,10 +36,10 @@ export function readTimeline(
             (type ?? 'grazing') === 'grazing',
           ),
         );
-  const newestFirst = sql`date DESC, rowid DESC`;
+  const order = newestFirst(records);
   // The page is chosen in the index, or SQLite would load every body of a busy day to sort it.
   const where = sql`rowid IN (
     SELECT rowid FROM records WHERE ${matches} AND ${reaches(start)}
-    ORDER BY ${newestFirst} LIMIT ${limit})`;
-  return partsIn(campaign, selectRows(db, 'records', { where, orderBy: [newestFirst] }));
+    ORDER BY ${order} LIMIT ${limit})`;
+  return partsIn(campaign, selectRows(db, 'records', { where, orderBy: [order] }));
 }

@@ -5,12 +5,13 @@ import type { RowOf } from '@notebook/domain/rows/tables';
 import type { Day } from '@notebook/domain/values/day';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import { byName } from '@notebook/domain/values/text';
-import { and, desc, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '../../services/databases';
 import { bodyField } from '../bodyField';
 import { readFarmRows, readRow, selectRows } from '../readRows';
+import { asAdded, newestFirst } from '../rowOrder';
 import { campaigns, plots, trapCounts, traps } from '../tables/rows';
 
 /** Those taken down too. */
@@ -30,7 +31,7 @@ export function readTrapCounts(
     eq(bodyField(trapCounts, 'trapId'), trapId),
     until === undefined ? undefined : lte(trapCounts.date, until),
   );
-  const orderBy = [desc(trapCounts.date), desc(trapCounts.updatedAt)];
+  const orderBy = [newestFirst(trapCounts)];
   return selectRows(db, 'trap_counts', { where, orderBy, limit });
 }
 
@@ -96,9 +97,9 @@ function readCurrentCounts(db: Database, today: Day, farmId?: string): CurrentCo
       SELECT rowid FROM trap_counts
       WHERE ${bodyField(trapCounts, 'trapId')} = +traps.id
         AND deleted = 0 AND date BETWEEN ${oldestCurrentDay(today)} AND ${today}
-      ORDER BY date DESC, updated_at DESC LIMIT 1)
+      ORDER BY ${newestFirst(trapCounts)} LIMIT 1)
     LEFT JOIN plots ON plots.id = ${bodyField(traps, 'plotId')}
     WHERE traps.deleted = 0 AND NOT ${bodyField(traps, 'archived')}
       ${sql`AND traps.farm_id = ${farmId}`.if(farmId !== undefined)}
-    ORDER BY latest.date DESC, name`);
+    ORDER BY latest.date DESC, name, ${asAdded(traps)}`);
 }
