@@ -1,4 +1,5 @@
 import type { Campaign } from '@notebook/domain/farms/campaign';
+import { landOn } from '@notebook/domain/farms/plot';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
@@ -9,6 +10,7 @@ import { describePlotIn } from '../../describe/plotWords';
 import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
 import { Section } from '../../ui/Section';
+import { Tag } from '../../ui/Tag';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { radius, space, useColors } from '../../ui/theme';
@@ -62,6 +64,9 @@ export function PlotStrip({ campaign }: { campaign: Campaign }): ReactNode {
               {describePlotIn(plot, daysShownOf(campaign, today), words)}
             </Text>
             <HarvestFromTag day={harvestDays.get(plot.id)} />
+            {harvestDays.has(plot.id) && landOn(plot, today).archived && (
+              <Tag icon="archive-outline" label={t('plots.archived')} />
+            )}
           </Tappable>
         )}
       />
