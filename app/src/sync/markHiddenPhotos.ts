@@ -1,16 +1,16 @@
 import { groupBy } from '@notebook/domain/values/groupBy';
 
 import { isFarmLost } from '../database/queries/farmSyncs';
-import {
-  readPhotosShowing,
-  readUnsentPhotos,
-  updateUnsentPhoto,
-} from '../database/queries/unsentPhotos';
+import { readPhotosShowing, updateUnsentPhoto } from '../database/queries/unsentPhotos';
+import type { UnsentPhoto } from '../database/tables/unsentPhotos';
 import type { SyncContext } from './context';
 
 /** A photo that was taken off its record, on any phone, must stop asking for attention. */
-export function markHiddenPhotos({ local: { db }, redraws }: SyncContext): void {
-  for (const [farmId, unsent] of groupBy(readUnsentPhotos(db), (photo) => photo.farmId)) {
+export function markHiddenPhotos(
+  { local: { db }, redraws }: SyncContext,
+  photos: UnsentPhoto[],
+): void {
+  for (const [farmId, unsent] of groupBy(photos, (photo) => photo.farmId)) {
     // A lost farm has no rows left to go by.
     if (isFarmLost(db, farmId)) continue;
 

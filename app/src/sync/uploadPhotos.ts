@@ -34,9 +34,10 @@ const restMs = 30 * 60_000;
 export async function uploadPhotos(context: SyncContext): Promise<void> {
   const { db, clock } = context.local;
   const fullFarms = new Set<string>();
-  markHiddenPhotos(context);
+  const photos = readUnsentPhotos(db);
+  markHiddenPhotos(context, photos);
 
-  for (const photo of readUnsentPhotos(db)) {
+  for (const photo of photos) {
     if (context.photoFiles.uriOf(photo.sha256) === null) {
       strikeOff(context, photo);
       continue;

@@ -109,5 +109,5 @@ test('a phone that has signed in opens its notebook with no signal', async () =>
 
   launch(phone);
 
-  expect(await see('Add your first farm')).toBeOnTheScreen();
+  expect(await see('Add farm')).toBeOnTheScreen();
 });
