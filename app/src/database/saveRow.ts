@@ -59,7 +59,7 @@ function editOf(row: Bookkeeping): Edit<object> {
   return { farmId: row.farmId, id: row.id, baseRevision: row.revision, body: bodyOf(row) };
 }
 
-function writeChange(
+export function writeChange(
   local: LocalData,
   table: TableName,
   edit: Edit<object> & { deleted: boolean },

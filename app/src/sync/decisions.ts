@@ -1,12 +1,15 @@
 import type { LogEntry } from '@notebook/domain/api/sync';
+import { isKeptWhileCited } from '@notebook/domain/rows/deletedRows';
 import { holdsOwnWords } from '@notebook/domain/rows/tables';
 
 import { announceSave, type LocalData } from '../database/localData';
+import { readSentVersions } from '../database/log';
 import { followPlotsBack } from '../database/plots/followers';
 import { isFarmLost } from '../database/queries/farmSyncs';
 import { readRows } from '../database/readRows';
 import { rebuildRow } from '../database/rebuildRow';
 import { deleteOrphanedPhotos } from '../database/savePhotos';
+import { writeChange } from '../database/saveRow';
 import type { OutboxChange } from '../database/tables/outbox';
 import { inTransaction } from '../database/transaction';
 import { readUnsentVersions } from '../database/versions';
@@ -24,8 +27,9 @@ export function keepOverServers(
   sendAsOwn(local, [change], { baseRevision: seen?.revision ?? null });
 }
 
+/** A campaign's change waits for its editor, whose role may allow what this user's does not. */
 export function isAdoptable({ obstacle, table }: OutboxChange): boolean {
-  return obstacle?.kind === 'unclaimed' && !holdsOwnWords(table);
+  return obstacle?.kind === 'unclaimed' && !holdsOwnWords(table) && table !== 'campaigns';
 }
 
 /** Sends other people's changes as this user's own, where the server would not take them as theirs. */
@@ -46,10 +50,26 @@ export function discardChanges(local: LocalData, changes: OutboxChange[]): void 
       if (isFarmLost(db, change.farmId)) continue;
       rebuildRow(db, change);
       deleteOrphanedPhotos(local, change);
+      keepForCitations(local, change);
     }
     followPlotsBack(local, plots);
   });
   announceSave(local);
+}
+
+/** The server may have taken records that cite a new plot which it refused. Deleted, it still has a name. */
+function keepForCitations(local: LocalData, change: OutboxChange): void {
+  const { table, farmId, rowId, body, baseRevision, deleted, obstacle } = change;
+  const isNew = baseRevision === null && !deleted;
+  const wasInClosedCampaign = obstacle?.kind === 'refused' && obstacle.reason === 'campaign-closed';
+  if (!isNew || !wasInClosedCampaign || !isKeptWhileCited(table)) return;
+
+  const versionsLeft = [
+    ...readSentVersions(local.db, change),
+    ...readUnsentVersions(local.db, change),
+  ];
+  if (versionsLeft.length === 0)
+    writeChange(local, table, { farmId, id: rowId, body, deleted: true });
 }
 
 /** Left alone, they would send another person's words under this user's name. */

@@ -10,7 +10,7 @@ import { readFollowers, removeChange, updateChange } from '../database/writeOutb
 import type { Database } from '../services/databases';
 import { saysTheSame } from './saysTheSame';
 
-/** Writes down the server's answers. Gives the revisions that have a new base, to be sent again. */
+/** Writes down the server's answers. Gives the revisions that now rest on a new base, to be sent again. */
 export function noteResults(
   { db, userId }: LocalData,
   batch: OutboxChange[],
@@ -21,7 +21,7 @@ export function noteResults(
 
   for (const result of results) {
     const change = sent.get(result.revision);
-    // The answer to a change that has since been given another base is out of date.
+    // The answer to a change that now rests on another base is out of date.
     if (change === undefined || rebased.includes(change.revision)) continue;
 
     if (result.outcome === 'applied') noteApplied(db, change);
@@ -33,11 +33,12 @@ export function noteResults(
   return rebased;
 }
 
-/** The change stays in the outbox, since a restore may yet undo it before a pull brings it back. */
+/** The change stays in the outbox, to be replayed if a restore undoes it before a pull brings it back. */
 function noteApplied(db: Database, change: OutboxChange): void {
   if (change.table === 'photos' && !change.deleted) {
     noteUnsentPhoto(db, { farmId: change.farmId, sha256: photoShape.assert(change.body).sha256 });
   }
+  if (!change.replayed) updateChange(db, change, { replayed: true });
   if (change.obstacle === null) return;
 
   updateChange(db, change, { obstacle: null });
@@ -66,7 +67,10 @@ function noteObstacle(db: Database, change: OutboxChange, obstacle: Obstacle): s
   else removeChange(db, change);
 
   rebuildRow(db, change);
-  return followers.map(({ revision }) => revision);
+  // The server judged the later ones on top of this one, even if it has been discarded since.
+  return readUnsentVersions(db, change)
+    .filter(({ position }) => position > change.position)
+    .map(({ revision }) => revision);
 }
 
 function obstacleIn(result: Exclude<ChangeResult, { outcome: 'applied' }>): Obstacle {

@@ -26,7 +26,7 @@ const changeShape = type({
   updatedAt: instantShape,
   /** Sent for a row that has one, so that it keeps it when replayed after a restore. */
   serial: '(1 <= number.integer <= 9999999) | null = null',
-  /** This very change was pulled from the farm's log, before the server answered `cursor-unknown`. */
+  /** The server has applied this very change before, and a restore may have lost it. */
   'replayed?': 'boolean',
   /** Who first made a replayed change, if not its sender. */
   'editorId?': idShape,

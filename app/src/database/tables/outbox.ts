@@ -16,7 +16,7 @@ export const outbox = sqliteTable(
     position: integer('position').primaryKey({ autoIncrement: true }),
     ...changeColumns,
     obstacle: text('obstacle', { mode: 'json' }).$type<Obstacle>(),
-    /** It came back from the log after a restore. */
+    /** The server has applied it once, and a restore may have undone that. */
     replayed: integer('replayed', { mode: 'boolean' }).notNull().default(false),
   },
   (table) => [
