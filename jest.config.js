@@ -40,14 +40,16 @@ const nodeProject = {
   ...shared,
   displayName: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
-  testPathIgnorePatterns: [...shared.testPathIgnorePatterns, '<rootDir>/test/seasons/'],
+  testPathIgnorePatterns: [
+    ...shared.testPathIgnorePatterns,
+    '<rootDir>/test/seasons/',
+    '<rootDir>/test/sync/faults',
+  ],
   transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { platform: 'web', isServer: true } }] },
 };
 
-const seasonsProject = {
+const randomHistories = {
   ...shared,
-  displayName: 'seasons',
-  testMatch: ['<rootDir>/test/seasons/*.test.ts'],
   transform: nodeProject.transform,
   // Looking a global up in Jest's sandbox is slow, and Drizzle does it for each part of each query.
   sandboxInjectedGlobals: [
@@ -70,5 +72,15 @@ module.exports = {
   maxWorkers: Math.min(availableParallelism(), 4),
   // Jest gives a worker half a second to exit, and one with a large heap can take longer.
   workerIdleMemoryLimit: '400MB',
-  projects: [nodeProject, seasonsProject, phoneProject('ios'), phoneProject('android')],
+  projects: [
+    nodeProject,
+    { ...randomHistories, displayName: 'seasons', testMatch: ['<rootDir>/test/seasons/*.test.ts'] },
+    {
+      ...randomHistories,
+      displayName: 'faults',
+      testMatch: ['<rootDir>/test/sync/faults.test.ts'],
+    },
+    phoneProject('ios'),
+    phoneProject('android'),
+  ],
 };

@@ -1,0 +1,69 @@
+import { isFarmLost } from '../../../app/src/database/queries/farmSyncs';
+import { readChangesToReview } from '../../../app/src/database/queries/outbox';
+import { readRow } from '../../../app/src/database/readRows';
+import { adoptChanges, discardChanges, keepOverServers } from '../../../app/src/sync/decisions';
+import { markOf } from './ledger';
+import { moveToOtherYear, rename } from './saves';
+import { marksOnServer, oneOf, unsentChanges } from './world';
+
+// What people choose under "Needs attention", each only where the screen offers it.
+
+/** Of a farm that it has lost, a phone offers only to share or discard. */
+export function stuckBy({ db }, ...kinds) {
+  if (isFarmLost(db, 'farm')) return [];
+  return readChangesToReview(db).filter(({ obstacle }) => kinds.includes(obstacle.kind));
+}
+
+export function discard(world, phone, changes) {
+  if (changes.length === 0) return;
+  // The answer to another person's words goes with them.
+  const answers = unsentChanges(phone).filter(({ baseRevision }) =>
+    changes.some(
+      ({ revision, obstacle }) => revision === baseRevision && obstacle?.kind === 'unclaimed',
+    ),
+  );
+  discardChanges(phone.local, changes);
+  const stillHeld = marksOnServer(world);
+  for (const change of [...changes, ...answers]) world.ledger.writeOff(markOf(change), stillHeld);
+}
+
+export function answerConflict(world, phone, mine, keepsMine) {
+  if (!keepsMine) return discard(world, phone, [mine]);
+
+  const theirs = mine.obstacle.current;
+  keepOverServers(phone.local, mine, theirs);
+  if (theirs) world.ledger.noteChoice(markOf(mine), markOf(theirs));
+}
+
+const justOne = (changes, pick) => changes.filter((change) => change === oneOf(changes, pick));
+
+export const choices = {
+  keepMine(world, { phone, pick }) {
+    const change = oneOf(stuckBy(phone, 'conflict'), pick);
+    if (change) answerConflict(world, phone, change, true);
+  },
+
+  keepServers(world, { phone, pick }) {
+    const change = oneOf(stuckBy(phone, 'conflict'), pick);
+    if (change) answerConflict(world, phone, change, false);
+  },
+
+  discard: (world, { phone, pick }) =>
+    discard(world, phone, justOne(stuckBy(phone, 'refused', 'unclaimed'), pick)),
+
+  discardAll: (world, { phone }) => discard(world, phone, readChangesToReview(phone.db)),
+
+  async editRefused(world, step) {
+    const { phone, pick } = step;
+    const { table, rowId } = oneOf(stuckBy(phone, 'refused'), pick) ?? {};
+    const seen = table && readRow(phone.db, table, rowId);
+    if (!seen) return;
+    if (table === 'records') await moveToOtherYear(world, step, seen);
+    if (['plots', 'people', 'machines'].includes(table)) rename(world, phone, table, seen);
+  },
+
+  saveAsMine: (_world, { phone, pick }) =>
+    adoptChanges(phone.local, justOne(stuckBy(phone, 'unclaimed'), pick)),
+
+  saveAllAsMine: (_world, { phone }) => adoptChanges(phone.local, stuckBy(phone, 'unclaimed')),
+};

@@ -1,0 +1,62 @@
+import { rmSync } from 'node:fs';
+
+import { findFarmState } from '../../../server/src/database/queries/farmStates';
+import {
+  findMember,
+  linkAdvisor,
+  unlinkAdvisor,
+} from '../../../server/src/database/queries/members';
+import { createFaultyPhone } from '../faultyPhone';
+import { marksAnywhere, serversFiles, serversLog, unsentChanges } from './world';
+
+// What happens around the notebook: to clocks, links, phones and the server.
+
+const mostPhones = 4;
+
+export function advisorsRole({ server, advisor }) {
+  return findMember(server.db, 'farm', advisor.user.id)?.role;
+}
+
+async function loseHistory(world, replaceData) {
+  world.ledger.noteAccepted(serversLog(world), serversFiles(world));
+  const unheard = world.phones.flatMap(unsentChanges).map(({ revision }) => revision);
+  world.ledger.noteConfirmed(
+    serversLog(world).filter(({ revision }) => !unheard.includes(revision)),
+  );
+  await replaceData();
+  world.ledger.noteStillHeld(marksAnywhere(world));
+  world.signedOut = new Set(world.phones);
+}
+
+export const mishaps = {
+  setClock: (_world, { phone, pick }) => phone.setClockError((pick - 2) * 86_400_000),
+
+  unlink: ({ server, advisor }) => unlinkAdvisor(server.db, 'farm', advisor.user.id),
+
+  relink(world) {
+    const { server, advisor, signedOut } = world;
+    const canLink = findFarmState(server.db, 'farm') !== null && !signedOut.has(advisor);
+    if (canLink && advisorsRole(world) !== 'advisor')
+      linkAdvisor(server.db, 'farm', advisor.user.id);
+  },
+
+  /** That phone's user signs in on another, which has no log. */
+  async addPhone({ server, phones }, { phone: { user } }) {
+    if (phones.length === mostPhones) return;
+    const phone = await createFaultyPhone(server, user.email, { role: user.role });
+    phones.push(phone);
+    await phone.sync();
+  },
+
+  async backUp(world) {
+    world.backup = await world.server.backUp();
+  },
+
+  restore: (world) => loseHistory(world, () => world.server.restore(world.backup)),
+
+  loseServer(world) {
+    const { server } = world;
+    const empty = () => rmSync(server.dataDir, { recursive: true });
+    return loseHistory(world, () => server.restart(empty));
+  },
+};
