@@ -1,12 +1,14 @@
 import { bodyOf } from '@notebook/domain/values/saved';
+import { cp } from 'node:fs/promises';
 
-import { readStuckChanges } from '../../app/src/database/queries/outbox';
+import { readOutbox, readStuckChanges } from '../../app/src/database/queries/outbox';
 import { noPhotoEdits, readPhotos } from '../../app/src/database/queries/photos';
 import { saveRecord } from '../../app/src/database/saveRecord';
 import { deleteRow } from '../../app/src/database/saveRow';
 import { discardChanges, keepOverServers } from '../../app/src/sync/decisions';
 import { aCampaign, anIrrigation } from '../support/builders';
 import { newPhoto } from '../support/serverFarm';
+import { temporaryFolder } from '../support/testServer';
 import { startSharedFarm } from './faultyPhone';
 
 const photosOn = ({ db }) => readPhotos(db, 'farm', 'record');
@@ -100,4 +102,21 @@ test('the photo of a refused record is not served once the record is discarded',
   await farm.farmer.sync();
 
   expect(await isServed()).toBe(false);
+});
+
+test('discarding the copy of someone else’s lost record leaves its photo to them', async () => {
+  const farm = await startSharedFarm();
+  const { server, farmer, advisor } = farm;
+  const copy = temporaryFolder();
+  await server.restart(() => cp(server.dataDir, copy, { recursive: true }));
+  await saveWithPhoto(farm, anIrrigation());
+  await advisor.sync();
+  await server.restart(() => cp(copy, server.dataDir, { recursive: true }));
+  await advisor.sync();
+
+  const records = readOutbox(advisor.db, 'farm').filter(({ table }) => table === 'records');
+  discardChanges(advisor.local, records);
+  for (const phone of [farmer, advisor, farmer]) await phone.sync();
+
+  expect([photosOn(farmer).length, photosOn(advisor).length]).toEqual([1, 1]);
 });

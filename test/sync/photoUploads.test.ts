@@ -1,7 +1,9 @@
 import { mostBytesPerPhoto } from '@notebook/domain/api/photos';
 
 import { countUnsent } from '../../app/src/database/queries/outbox';
+import { readStuckPhotos, readUnsentPhotos } from '../../app/src/database/queries/unsentPhotos';
 import { updateRow } from '../../app/src/database/saveRow';
+import { forgetLostFarm } from '../../app/src/sync/lostFarms';
 import { missingPhotosOf } from '../../server/src/features/photos/missingPhotos';
 import { anIrrigation, saved } from '../support/builders';
 import { newPhoto } from '../support/serverFarm';
@@ -27,7 +29,7 @@ function timeOut() {
 
 /** A record with three photos, of which the first is the large one. */
 async function takeThreePhotos(extraBytes = 5000) {
-  const { server, farmer } = await startSharedFarm();
+  const { server, farmer, advisor } = await startSharedFarm();
   farmer.save('records', anIrrigation({ id: 'record' }));
   const files = [];
   for (const extra of [extraBytes, 0, 0]) {
@@ -36,7 +38,18 @@ async function takeThreePhotos(extraBytes = 5000) {
     farmer.save('photos', saved({ ...change.body, sha256 }));
     files.push(sha256);
   }
-  return { server, farmer, large: files[0], missing: () => missingPhotosOf(server.db, 'farm') };
+  return {
+    server,
+    farmer,
+    advisor,
+    large: files[0],
+    missing: () => missingPhotosOf(server.db, 'farm'),
+  };
+}
+
+function removePhoto(phone, file) {
+  const row = phone.rows('photos').find(({ sha256 }) => sha256 === file);
+  updateRow(phone.local, 'records', phone.rows('records')[0], { removedPhotoIds: [row.id] });
 }
 
 describe('a photo that a proxy finds too large', () => {
@@ -80,8 +93,7 @@ describe('a photo that a proxy finds too large', () => {
     addProxy(server);
     await farmer.sync();
 
-    const row = farmer.rows('photos').find(({ sha256 }) => sha256 === large);
-    updateRow(farmer.local, 'records', farmer.rows('records')[0], { removedPhotoIds: [row.id] });
+    removePhoto(farmer, large);
     await farmer.sync();
 
     expect(countUnsent(farmer.db)).toBe(0);
@@ -101,6 +113,55 @@ test('a photo that was waiting when its farm was deleted goes once the farm is b
   await farmer.sync();
 
   expect([missing(), countUnsent(farmer.db)]).toEqual([[], 0]);
+});
+
+test('a removed photo that never went leaves the phone with its farm', async () => {
+  const { server, farmer, large } = await takeThreePhotos();
+  const otherPhone = await server.signIn(farmer.user.email);
+  addProxy(server);
+  removePhoto(farmer, large);
+  await farmer.sync();
+  await otherPhone.delete('/farms/farm');
+  await farmer.sync();
+
+  forgetLostFarm(farmer, 'farm');
+
+  expect([farmer.photoFiles.uriOf(large), readUnsentPhotos(farmer.db)]).toEqual([null, []]);
+});
+
+describe('a photo whose file is gone from the phone', () => {
+  async function loseFile() {
+    const { farmer, large } = await takeThreePhotos();
+    farmer.photoFiles.remove(large);
+    await farmer.sync();
+    return { farmer, gone: large };
+  }
+
+  test('asks for attention', async () => {
+    const { farmer, gone } = await loseFile();
+
+    expect(readStuckPhotos(farmer.db)).toMatchObject([{ sha256: gone, obstacle: 'unreadable' }]);
+  });
+
+  test('stops waiting once it is removed', async () => {
+    const { farmer, gone } = await loseFile();
+
+    removePhoto(farmer, gone);
+
+    expect([await farmer.sync(), countUnsent(farmer.db)]).toEqual([null, 0]);
+  });
+});
+
+test('a phone that brings back photos which it never opened has no file to send', async () => {
+  const { server, farmer, advisor } = await takeThreePhotos();
+  const backup = await server.backUp();
+  await farmer.sync();
+  await advisor.sync();
+  await server.restore(backup);
+
+  await advisor.signIn();
+
+  expect([await advisor.sync(), countUnsent(advisor.db)]).toEqual([null, 0]);
 });
 
 test('a photo that the server itself refuses is still counted', async () => {

@@ -9,6 +9,7 @@ import { members } from './tables/members';
 import { outbox } from './tables/outbox';
 import { reviewQueue, reviews } from './tables/reviews';
 import { rowTables } from './tables/rows';
+import { unsentPhotos } from './tables/unsentPhotos';
 
 /** Removes the phone's copy of a farm, except for its outbox and its unsent photos. */
 export function dropFarm(db: Database, farmId: string): void {
@@ -26,5 +27,6 @@ export function dropOthersChanges(db: Database, farmId: string, userId: string):
 
 /** Removes what `dropFarm` leaves. */
 export function dropRestOfFarm(db: Database, farmId: string): void {
-  for (const table of [outbox, farmSyncs]) db.delete(table).where(eq(table.farmId, farmId)).run();
+  for (const table of [outbox, unsentPhotos, farmSyncs])
+    db.delete(table).where(eq(table.farmId, farmId)).run();
 }

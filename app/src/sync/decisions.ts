@@ -44,12 +44,15 @@ export function discardChanges(local: LocalData, changes: OutboxChange[]): void 
     'plots',
     changes.map(({ rowId }) => rowId),
   );
+  const discarded = changes.flatMap((change) => withThoseHeldBack(db, change));
+  // Another phone may yet bring these rows back, so their photos must stay.
+  const onceSent = new Set(discarded.filter(({ replayed }) => replayed).map(({ rowId }) => rowId));
   inTransaction(db, () => {
-    for (const change of changes.flatMap((change) => withThoseHeldBack(db, change))) {
+    for (const change of discarded) {
       removeChange(db, change);
       if (isFarmLost(db, change.farmId)) continue;
       rebuildRow(db, change);
-      deleteOrphanedPhotos(local, change);
+      if (!onceSent.has(change.rowId)) deleteOrphanedPhotos(local, change);
       keepForCitations(local, change);
     }
     followPlotsBack(local, plots);

@@ -1,21 +1,22 @@
 import type { ChangeResult } from '@notebook/domain/api/sync';
 import { photoShape } from '@notebook/domain/photos/photo';
 
-import type { LocalData } from '../database/localData';
 import { noteUnsentPhoto } from '../database/queries/unsentPhotos';
 import { rebuildRow } from '../database/rebuildRow';
 import type { Obstacle, OutboxChange } from '../database/tables/outbox';
 import { readUnsentVersions } from '../database/versions';
 import { readFollowers, removeChange, updateChange } from '../database/writeOutbox';
 import type { Database } from '../services/databases';
+import type { SyncContext } from './context';
 import { saysTheSame } from './saysTheSame';
 
 /** Writes down the server's answers. Gives the revisions that now rest on a new base, to be sent again. */
 export function noteResults(
-  { db, userId }: LocalData,
+  context: SyncContext,
   batch: OutboxChange[],
   results: ChangeResult[],
 ): string[] {
+  const { db, userId } = context.local;
   const sent = new Map(batch.map((change) => [change.revision, change]));
   const rebased: string[] = [];
 
@@ -24,7 +25,7 @@ export function noteResults(
     // The answer to a change that now rests on another base is out of date.
     if (change === undefined || rebased.includes(change.revision)) continue;
 
-    if (result.outcome === 'applied') noteApplied(db, change);
+    if (result.outcome === 'applied') noteApplied(context, change);
     else if (isLeftToItsEditor(change, result, userId))
       updateChange(db, change, { obstacle: { kind: 'unclaimed' } });
     else if (!followsUnclaimed(db, change))
@@ -34,9 +35,11 @@ export function noteResults(
 }
 
 /** The change stays in the outbox, to be replayed if a restore undoes it before a pull brings it back. */
-function noteApplied(db: Database, change: OutboxChange): void {
+function noteApplied({ local: { db }, photoFiles }: SyncContext, change: OutboxChange): void {
   if (change.table === 'photos' && !change.deleted) {
-    noteUnsentPhoto(db, { farmId: change.farmId, sha256: photoShape.assert(change.body).sha256 });
+    const { sha256 } = photoShape.assert(change.body);
+    const isOnAnotherPhone = change.replayed && photoFiles.uriOf(sha256) === null;
+    if (!isOnAnotherPhone) noteUnsentPhoto(db, { farmId: change.farmId, sha256 });
   }
   if (!change.replayed) updateChange(db, change, { replayed: true });
   if (change.obstacle === null) return;

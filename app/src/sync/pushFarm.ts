@@ -36,7 +36,7 @@ export async function pushFarm(
       continue;
     }
 
-    const toSendAgain = redraws.write(farmId, () => noteResults(local, batch, results));
+    const toSendAgain = redraws.write(farmId, () => noteResults(context, batch, results));
     isAnyApplied ||= results.some(({ outcome }) => outcome === 'applied');
     waiting = [...new Set([...toSendAgain, ...rest])];
   }

@@ -38,7 +38,7 @@ export async function uploadPhotos(context: SyncContext): Promise<void> {
   markHiddenPhotos(context, photos);
 
   for (const photo of photos) {
-    if (context.photoFiles.uriOf(photo.sha256) === null) {
+    if (photo.hidden && context.photoFiles.uriOf(photo.sha256) === null) {
       strikeOff(context, photo);
       continue;
     }

@@ -48,7 +48,7 @@ export function StuckPhoto({ work, photo }: { work: StuckWork; photo: UnsentPhot
         <Wrap>
           {obstacle && <Chip label={t('common.tryAgain')} onPress={retry} />}
           {subject && <Chip label={t('sync.open')} onPress={() => open(subject.id)} />}
-          <Chip label={t('common.share')} onPress={share} />
+          {photo.obstacle !== 'unreadable' && <Chip label={t('common.share')} onPress={share} />}
           {canDiscard && <Chip label={t('common.discard')} onPress={discard} />}
         </Wrap>
       </Column>

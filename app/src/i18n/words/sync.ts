@@ -56,7 +56,7 @@ const en = {
       'The owner’s account has reached its limit on this server. It is sent when there is room. Write to support.',
     unclaimed:
       'Made by someone else, and lost when the server was restored. It clears if their phone sends it again.',
-    lost: 'No access to this farm. It is sent if you are linked again.',
+    lost: 'No access to this farm. It is sent if you get the farm back.',
   },
   deletion: 'Deletion',
   photo: 'Photo',
@@ -150,7 +150,7 @@ const es: typeof en = {
       'La cuenta del titular ha llegado a su límite en este servidor. Se enviará cuando haya sitio. Escribe a soporte.',
     unclaimed:
       'Lo hizo otra persona y se perdió al restaurar el servidor. Se resuelve solo si su teléfono lo reenvía.',
-    lost: 'Sin acceso a esta explotación. Se enviará si vuelven a vincularte.',
+    lost: 'Sin acceso a esta explotación. Se enviará si la recuperas.',
   },
   deletion: 'Eliminación',
   photo: 'Foto',
