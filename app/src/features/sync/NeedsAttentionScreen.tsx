@@ -1,6 +1,8 @@
+import type { MessageBody } from '@notebook/domain/messages/message';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useMembers } from '../../components/farms/useMembers';
 import { useOpenRow } from '../../components/rows/useOpenRow';
 import { describeObstacle } from '../../components/sync/RowSyncNotice';
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
@@ -10,6 +12,7 @@ import { piecesOf, readStuckWork, type StuckWork } from '../../database/queries/
 import type { OutboxChange } from '../../database/tables/outbox';
 import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
 import { headlineOf } from '../../describe/headlineOf';
+import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
@@ -34,7 +37,7 @@ export function NeedsAttentionScreen(): ReactNode {
     <Screen title={t('sync.attention')} scrolls={false}>
       <List
         {...usePullToRefresh()}
-        data={farms.flatMap((work) => [{ ...work, key: heading }, ...piecesOf(work)])}
+        data={farms.flatMap((work) => [{ ...work, key: heading }, ...piecesByUrgency(work)])}
         keyExtractor={({ farmId, key }) => `${farmId} ${key}`}
         getItemType={({ key }) => (key === heading ? 'farm' : 'piece')}
         renderItem={({ item }) =>
@@ -50,6 +53,13 @@ export function NeedsAttentionScreen(): ReactNode {
       />
     </Screen>
   );
+}
+
+/** What waits for another phone comes after what waits for the user. */
+function piecesByUrgency(work: StuckWork): ReturnType<typeof piecesOf> {
+  const pieces = piecesOf(work);
+  const needsUser = ({ changes }: StuckWork) => changes.at(-1)?.obstacle?.kind !== 'unclaimed';
+  return [...pieces.filter(needsUser), ...pieces.filter((piece) => !needsUser(piece))];
 }
 
 function FarmHeading({ work }: { work: StuckWork }): ReactNode {
@@ -88,12 +98,18 @@ function StuckChange({ work, change }: { work: StuckWork; change: OutboxChange }
   const { editRow } = useOpenRow();
   const { share, adopt, discard, canAdopt } = useDecisions(work);
   const obstacle = useFarmQuery(isFarmLost, change.farmId) ? null : change.obstacle;
+  const isUnclaimed = obstacle?.kind === 'unclaimed';
+  const editor = useMembers(change.farmId).nameOf(change.editorId);
+  const { title, subtitle } = headlineOf(change, words);
 
   return (
-    <Row {...headlineOf(change, words)}>
+    <Row title={title} subtitle={isUnclaimed ? joinParts(editor, subtitle) : subtitle}>
       <Column gap="small">
+        {change.table === 'messages' && (
+          <Text numberOfLines={3}>{(change.body as MessageBody).text}</Text>
+        )}
         {change.deleted && <Tag icon="delete-outline" label={t('sync.deletion')} />}
-        <Text kind="small" tone={obstacle?.kind === 'unclaimed' ? 'neutral' : 'error'}>
+        <Text kind="small" tone={isUnclaimed ? 'neutral' : 'error'}>
           {describeObstacle(obstacle, words)}
         </Text>
         {obstacle?.kind === 'conflict' ? (

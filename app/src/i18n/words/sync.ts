@@ -24,7 +24,7 @@ const en = {
     unlinked: 'You are no longer linked to {{name}}.',
     deleted: '{{name}} was deleted.',
     'link-lost':
-      'The server was restored from a backup that lacks your link to {{name}}. Ask its owner for a new code.',
+      'Your link to {{name}} was lost when the server was restored. Ask its owner for a new code.',
     'awaits-owner':
       'The server has lost {{name}}. Its owner’s phone will bring it back, and you will then need a new code. Your copy is safe here.',
     unknown: 'The server no longer gives you {{name}}.',
@@ -115,7 +115,7 @@ const es: typeof en = {
     unlinked: 'Ya no tienes vínculo con {{name}}.',
     deleted: '{{name}} se ha eliminado.',
     'link-lost':
-      'El servidor se ha restaurado desde una copia que no tiene tu vínculo con {{name}}. Pide un código nuevo a su titular.',
+      'Tu vínculo con {{name}} se perdió al restaurar el servidor. Pide un código nuevo a su titular.',
     'awaits-owner':
       'El servidor ha perdido {{name}}. El teléfono de su titular la recuperará, y entonces necesitarás un código nuevo. Tu copia está a salvo aquí.',
     unknown: 'El servidor ya no te da acceso a {{name}}.',
@@ -128,9 +128,9 @@ const es: typeof en = {
   discardCopyText:
     'Puede ser la única copia de las últimas anotaciones anteriores a la restauración.',
   unclaimed_one:
-    'El servidor se ha restaurado. 1 anotación de otra persona se conserva aquí hasta que su teléfono la reenvíe.',
+    'El servidor se ha restaurado. Aquí se conserva 1 anotación de otra persona hasta que su teléfono la reenvíe.',
   unclaimed_other:
-    'El servidor se ha restaurado. {{count}} anotaciones de otras personas se conservan aquí hasta que sus teléfonos las reenvíen.',
+    'El servidor se ha restaurado. Aquí se conservan {{count}} anotaciones de otras personas hasta que sus teléfonos las reenvíen.',
   aFarm: 'Una explotación',
   reviewAdvisors:
     'El servidor se ha restaurado desde una copia. Comprueba quiénes son los asesores de {{name}}.',
@@ -149,7 +149,7 @@ const es: typeof en = {
     'over-quota':
       'La cuenta del titular ha llegado a su límite en este servidor. Se enviará cuando haya sitio. Escribe a soporte.',
     unclaimed:
-      'Lo hizo otra persona y se perdió al restaurar el servidor. Se resuelve solo si su teléfono lo reenvía.',
+      'Lo hizo otra persona y se perdió al restaurar el servidor. Se resolverá cuando su teléfono lo reenvíe.',
     lost: 'Sin acceso a esta explotación. Se enviará si la recuperas.',
   },
   deletion: 'Eliminación',
