@@ -263,7 +263,8 @@ test('an advisor is told of a farm that the server lost, until its owner brings 
 
   await comeBack(advisor);
   expect(readFarmSync(advisor.db, 'farm').absence).toBe('awaits-owner');
-  expect([advisor.rows('plots').length, countUnsent(advisor.db)]).toEqual([1, 0]);
+  const farmCampaignAndPlot = 3;
+  expect(countUnsent(advisor.db)).toBe(farmCampaignAndPlot);
 
   await comeBack(farmer);
   linkAdvisor(server.db, 'farm', advisor.user.id);

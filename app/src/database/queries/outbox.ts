@@ -19,13 +19,12 @@ export function pieceOfWorkOf({ table, body, rowId }: OutboxChange): string {
   return table === 'photos' ? (body as PhotoBody).sha256 : rowId;
 }
 
-/** Having read a message is not work to send, nor is the history of a farm that the server withholds. */
+/** Having read a message is not work to send, nor is the history of a lost farm. */
 function isWork(farmId: string | undefined): SQL | undefined {
-  const isOfAbsentFarm = sql`${outbox.farmId} IN (SELECT farm_id FROM farm_syncs WHERE absence NOTNULL)`;
   return and(
     farmId === undefined ? undefined : eq(outbox.farmId, farmId),
     ne(outbox.table, 'read_markers'),
-    sql`NOT (${outbox.replayed} AND ${isOfAbsentFarm})`,
+    sql`NOT (${outbox.replayed} AND ${isOfLostFarm})`,
   );
 }
 
