@@ -6,12 +6,13 @@ import { recordsOfType } from '@notebook/domain/records/record';
 import { endOfSafetyInterval } from '@notebook/domain/records/safetyInterval';
 import type { Treatment } from '@notebook/domain/records/treatment';
 import { historyOf, surroundingsOf } from '@notebook/domain/treatments/surroundings';
-import { spanishDate } from '@notebook/domain/values/day';
 
 import { safetyText } from '../../describe/limitWords';
 import { yesOrNo } from '../../describe/recordWords';
 import { type Entry, type Layout, numbered } from './layouts';
 import {
+  type Cell,
+  dated,
   exact,
   type ReportColumn,
   type ReportTable,
@@ -105,9 +106,9 @@ function globalGapAnnex(layout: Layout): ReportTable[] {
   const { book } = layout;
   const history = historyOf({ ...book, records: recordsOfType(book.records, 'harvest') });
 
-  function nextHarvest(treatment: Treatment): string {
+  function nextHarvest(treatment: Treatment): Cell {
     const days = surroundingsOf(treatment, history).harvests.map(({ date }) => date);
-    return spanishDate(days.filter((day) => day >= treatment.date).sort()[0] ?? '');
+    return dated(days.filter((day) => day >= treatment.date).sort()[0]);
   }
 
   const treatments = tableOf(
@@ -131,8 +132,7 @@ function globalGapAnnex(layout: Layout): ReportTable[] {
       {
         head: 'Cosecha desde',
         width: 17,
-        cell: ({ record, line }) =>
-          spanishDate(endOfSafetyInterval({ ...record, lines: [line] }) ?? ''),
+        cell: ({ record, line }) => dated(endOfSafetyInterval({ ...record, lines: [line] })),
       },
       {
         head: 'Siguiente cosecha de la campaña',

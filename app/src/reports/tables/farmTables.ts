@@ -11,7 +11,15 @@ import { latestDay, spanishDate } from '@notebook/domain/values/day';
 
 import { yesOrNo } from '../../describe/recordWords';
 import { crewOf, numbered } from './layouts';
-import { exact, type ReportColumn, type ReportTable, spanish, tableOf } from './reportTable';
+import {
+  dated,
+  exact,
+  type ReportColumn,
+  type ReportTable,
+  spanish,
+  tableOf,
+  textOf,
+} from './reportTable';
 
 const { t } = spanish;
 
@@ -127,13 +135,13 @@ export function holdingTables(book: CampaignBook): ReportTable[] {
       {
         head: 'Fecha de adquisición',
         width: 24,
-        cell: ({ boughtOn }) => boughtOn && spanishDate(boughtOn),
+        cell: ({ boughtOn }) => dated(boughtOn),
       },
       {
         head: 'Fecha de la última inspección',
         width: 31,
         cell: ({ inspections }) =>
-          spanishDate(latestDay(inspections.filter((day) => day <= campaign.end)) ?? ''),
+          dated(latestDay(inspections.filter((day) => day <= campaign.end))),
       },
     ]),
     tableOf('1.4 Asesor, agrupación o entidad de asesoramiento', advisorsOf(book), [
@@ -181,7 +189,8 @@ function plotTable(
   title: string,
   columns: Column[],
 ): ReportTable {
-  const cellsOf = ({ facts }: PlotState) => columns.map(({ cell }) => cell(facts)).join('\n');
+  const cellsOf = ({ facts }: PlotState) =>
+    columns.map(({ cell }) => textOf(cell(facts))).join('\n');
   const rows = numbered(plots).flatMap((plot) =>
     statesInUse(plot, campaign)
       .filter((state, index, states) => {

@@ -12,18 +12,20 @@ import { type Nutrients, nutrientsPerHectare } from '@notebook/domain/records/nu
 import { perHectare } from '@notebook/domain/records/perHectare';
 import { nameStage } from '@notebook/domain/records/phenology';
 import { type RecordOf, recordsOfType, type RecordType } from '@notebook/domain/records/record';
-import { spanishDate } from '@notebook/domain/values/day';
 import type { Decimal } from '@notebook/domain/values/decimal';
 
 import { describeTask, joinParts, nameIn, yesOrNo } from '../../describe/recordWords';
 import { type Entry, type Layout, notesOf } from './layouts';
 import {
+  type Cell,
+  dated,
   exact,
   type ReportColumn,
   type ReportTable,
   rounded,
   spanish,
   tableOf,
+  textOf,
 } from './reportTable';
 
 const { t } = spanish;
@@ -97,7 +99,7 @@ export function fertiliserTable(layout: Layout): ReportTable {
       head: 'Riqueza N / P₂O₅ / K₂O',
       width: 22,
       cell: ({ record }) =>
-        `${[record.n, record.p, record.k].map(exact).join(' / ')} ${t(`recordFields.units.${record.compositionUnit}`)}`,
+        `${[record.n, record.p, record.k].map(exact).map(textOf).join(' / ')} ${t(`recordFields.units.${record.compositionUnit}`)}`,
     },
     { head: 'Dosis', width: 10, cell: ({ record }) => exact(record.dose) },
     { head: 'Unidad', width: 11, cell: ({ record }) => t(`recordFields.units.${record.doseUnit}`) },
@@ -132,7 +134,7 @@ export function fertiliserPlanTable(layout: Layout): ReportTable {
   const { ledger } = layout.book;
 
   /** What the plan's crop has been given, on all its plots together. */
-  function supplied({ plots, record }: Entry<FertiliserPlan>, nutrient: keyof Nutrients): string {
+  function supplied({ plots, record }: Entry<FertiliserPlan>, nutrient: keyof Nutrients): Cell {
     if (plots.length === 0) return '';
     const totals = plots.map((plot) => {
       const records = ledger.recordsOfCycle(plot, cycleOfRecord(plot, record));
@@ -176,6 +178,12 @@ function waterSoFar({ ledger, campaign }: CampaignBook, plot: Plot): Map<string,
   return new Map(totals);
 }
 
+/** The plots' figure where they agree, and otherwise each one's, as text. */
+function oneOrEach(figures: Cell[]): Cell {
+  const texts = [...new Set(figures.map(textOf))];
+  return texts.length > 1 ? texts.join(' / ') : (figures[0] ?? '');
+}
+
 export function irrigationTable(layout: Layout): ReportTable {
   const { book } = layout;
   const watered = book.plotsOf({ plotIds: plotIdsIn(recordsOfType(book.records, 'irrigation')) });
@@ -183,7 +191,7 @@ export function irrigationTable(layout: Layout): ReportTable {
   const entries = layout.entriesOf('irrigation').map((entry) => {
     const { record, plots } = entry;
     const totals = plots.map((plot) => rounded(soFar.get(plot.id)?.get(record.id)));
-    return { ...entry, rate: perHectare(record.m3, record.areaHa), totals: [...new Set(totals)] };
+    return { ...entry, rate: perHectare(record.m3, record.areaHa), totals };
   });
 
   function systemOf({ record, plots }: Entry<Irrigation>): string {
@@ -208,7 +216,7 @@ export function irrigationTable(layout: Layout): ReportTable {
     },
     { head: 'Volumen (m³)', width: 15, cell: ({ record, shareOf }) => exact(shareOf(record.m3)) },
     { head: 'Volumen (m³/ha)', width: 15, cell: ({ rate }) => rounded(rate) },
-    { head: 'Acumulado (m³/ha)', width: 20, cell: ({ totals }) => totals.join(' / ') },
+    { head: 'Acumulado (m³/ha)', width: 20, cell: ({ totals }) => oneOrEach(totals) },
     { head: 'N nítrico (mg/l)', width: 13, cell: ({ record }) => exact(record.nitricNitrogen) },
     {
       head: 'P₂O₅ soluble (mg/l)',
@@ -224,7 +232,7 @@ export const grazingTable = recordTable('grazing', '9.1 Pastoreo', [
   {
     head: 'Fecha de fin',
     width: 16,
-    cell: ({ record }) => (record.endDate ? spanishDate(record.endDate) : 'En curso'),
+    cell: ({ record }) => (record.endDate ? dated(record.endDate) : 'En curso'),
   },
   {
     head: 'Especie animal',

@@ -10,11 +10,10 @@ import {
   type RecordType,
 } from '@notebook/domain/records/record';
 import { citedIdsOf } from '@notebook/domain/rows/citations';
-import { spanishDate } from '@notebook/domain/values/day';
 import type { Decimal } from '@notebook/domain/values/decimal';
 import type { Bookkeeping } from '@notebook/domain/values/saved';
 
-import { exact, type ReportColumn } from './reportTable';
+import { dated, exact, type ReportColumn } from './reportTable';
 
 /** A row of a table: a record on all its plots, or on one of them with that one's share. */
 export type Entry<Cited extends FieldRecord = FieldRecord> = {
@@ -59,7 +58,7 @@ function byId<Row extends Bookkeeping>(rows: Row[]): Map<string | null, Row & { 
 const dateColumn: ReportColumn<Entry> = {
   head: 'Fecha',
   width: 16,
-  cell: ({ record }) => spanishDate(record.date),
+  cell: ({ record }) => dated(record.date),
 };
 
 function cropColumns({ campaign }: CampaignBook): ReportColumn<Entry>[] {

@@ -14,6 +14,7 @@ import { describeAmount, joinParts } from '../../describe/recordWords';
 import { describeDose } from '../../describe/treatmentWords';
 import { type Entry, type Layout, notesOf } from './layouts';
 import {
+  dated,
   exact,
   type ReportColumn,
   type ReportTable,
@@ -241,7 +242,7 @@ export function storeTable(layout: Layout, target: keyof typeof storeHeads = 'al
   );
 
   const columns: ReportColumn<StoreTreatment>[] = [
-    { head: 'Fecha', width: 14, cell: ({ date }) => spanishDate(date) },
+    { head: 'Fecha', width: 14, cell: ({ date }) => dated(date) },
     { head: subject, width: 45, cell: ({ description }) => description },
     { head: 'Problemática fitosanitaria', width: 32, cell: ({ pest }) => pest },
     {
