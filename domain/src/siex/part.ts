@@ -22,6 +22,8 @@ import { siexNumber } from './values';
 export type Lack =
   | 'unsent'
   | 'noBlock'
+  | 'unlistedPest'
+  | 'sowingDetails'
   | 'sigpacRef'
   | 'cropCode'
   | 'pestCode'
@@ -34,6 +36,7 @@ export type Lack =
   | 'drainedOn'
   | 'unit'
   | 'amount'
+  | 'smallerAmount'
   | 'kind'
   | 'materialClass'
   | 'density'
@@ -44,6 +47,14 @@ export type Lack =
   | 'regaCode'
   | 'lot'
   | 'targetCode';
+
+/** SIEX has no place for the record, or asks for what no form does. */
+const lacksBeyondMending: Lack[] = ['noBlock', 'unlistedPest', 'sowingDetails'];
+
+/** Whether the user can do anything to get the record into the file. */
+export function canBeMended(lacks: Lack[]): boolean {
+  return !lacks.some((lack) => lacksBeyondMending.includes(lack));
+}
 
 /** A piece of land with one crop, which SIEX calls a DGC. */
 export type Parcel = PlotPart & { id: number; planting: Planting; land: Land; since: Day };

@@ -1,6 +1,7 @@
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import type { RecordType } from '@notebook/domain/records/record';
 import type { LeftOut } from '@notebook/domain/siex/buildSiex';
+import { canBeMended } from '@notebook/domain/siex/part';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useMemo, useState } from 'react';
 
@@ -115,6 +116,6 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
 
 function mendableFirst(leftOut: LeftOut[]): LeftOut[] {
   return [...leftOut].sort(
-    (one, other) => Number(one.lacks.includes('noBlock')) - Number(other.lacks.includes('noBlock')),
+    (one, other) => Number(canBeMended(other.lacks)) - Number(canBeMended(one.lacks)),
   );
 }

@@ -1,5 +1,5 @@
 import type { LeftOut, SiexExport } from '@notebook/domain/siex/buildSiex';
-import type { Lack } from '@notebook/domain/siex/part';
+import { canBeMended, type Lack } from '@notebook/domain/siex/part';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
@@ -34,15 +34,15 @@ export function SiexSummary({ farmId, siex }: { farmId: string; siex: SiexExport
 export function LeftOutRow({ record, lacks }: LeftOut): ReactNode {
   const words = useWords();
   const { editRow } = useOpenRow();
-  const canBeMended = !lacks.includes('noBlock');
+  const isMendable = canBeMended(lacks);
   const edit = () => editRow({ farmId: record.farmId, table: 'records', rowId: record.id });
 
   return (
     <Row
       {...headlineOf({ table: 'records', body: record }, words)}
-      onPress={canBeMended ? edit : undefined}
+      onPress={isMendable ? edit : undefined}
     >
-      <Text kind="small" tone={canBeMended ? 'warning' : 'neutral'}>
+      <Text kind="small" tone={isMendable ? 'warning' : 'neutral'}>
         {describeLacks(lacks, words)}
       </Text>
     </Row>
@@ -51,5 +51,5 @@ export function LeftOutRow({ record, lacks }: LeftOut): ReactNode {
 
 function describeLacks(lacks: Lack[], { t }: Words): string {
   const list = lacks.map((lack) => t(`exporting.lacks.${lack}`)).join(', ');
-  return lacks.includes('noBlock') ? list : t('exporting.needs', { list });
+  return canBeMended(lacks) ? t('exporting.needs', { list }) : list;
 }

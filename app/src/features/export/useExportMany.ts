@@ -1,4 +1,5 @@
 import type { Farm } from '@notebook/domain/farms/farm';
+import { canBeMended } from '@notebook/domain/siex/part';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -43,7 +44,7 @@ export function useExportMany(): ExportMany {
     if (format === 'csv') return { files: csvTypesIn(book).map((type) => csvFile(book, type)) };
 
     const { json, leftOut } = readSiex(local.db, book);
-    const count = leftOut.filter(({ lacks }) => !lacks.includes('noBlock')).length;
+    const count = leftOut.filter(({ lacks }) => canBeMended(lacks)).length;
     if (json === null) return { files: [], text: t('exporting.farmLacks') };
     return {
       files: [siexFile(book, json)],

@@ -24,6 +24,9 @@ const en = {
   needs: 'Needs: {{list}}',
   lacks: {
     noBlock: 'SIEX has no place for this',
+    unlistedPest: 'SIEX does not take this kind of pest in a store or on produce',
+    sowingDetails:
+      'SIEX asks for the plants’ spacing or the day of flooding, which the app does not keep',
     unsent: 'to be synced',
     sigpacRef: 'the plot’s SIGPAC reference',
     cropCode: 'a crop from the list',
@@ -37,6 +40,7 @@ const en = {
     drainedOn: 'the day the rice field was drained',
     unit: 'a unit that SIEX has',
     amount: 'an amount of at least 0.01',
+    smallerAmount: 'a figure with fewer digits, or a split into smaller records',
     kind: 'the kind of dressing',
     materialClass: 'the class of material',
     density: 'the density',
@@ -76,6 +80,9 @@ const es: typeof en = {
   needs: 'Falta: {{list}}',
   lacks: {
     noBlock: 'SIEX no tiene apartado para esto',
+    unlistedPest: 'SIEX no admite este tipo de plaga en un local o en postcosecha',
+    sowingDetails:
+      'SIEX pide el marco de plantación o la fecha de inundación, que la aplicación no guarda',
     unsent: 'sincronizarlo',
     sigpacRef: 'la referencia SIGPAC de la parcela',
     cropCode: 'un cultivo de la lista',
@@ -89,6 +96,7 @@ const es: typeof en = {
     drainedOn: 'la fecha de seca del arrozal',
     unit: 'una unidad que exista en SIEX',
     amount: 'una cantidad de al menos 0,01',
+    smallerAmount: 'una cifra más corta, o dividirlo en registros menores',
     kind: 'el tipo de abonado',
     materialClass: 'la clase de material',
     density: 'la densidad',
