@@ -72,3 +72,16 @@ export function aStoreTreatment(fields = {}) {
     ...fields,
   });
 }
+
+export function anAnalysis(fields = {}) {
+  return aRecord({
+    type: 'analysis',
+    material: 'soil',
+    kind: 'nutrients',
+    reportNumber: '',
+    laboratory: 'The laboratory',
+    laboratoryAddress: '',
+    results: '',
+    ...fields,
+  });
+}

@@ -1,3 +1,4 @@
+import { crewJobTypes } from '@notebook/domain/checks/crewJobs';
 import type { SignatureBody } from '@notebook/domain/recommendations/signature';
 import { plotIdsIn } from '@notebook/domain/records/envelope';
 import type { RecordBody, RecordType } from '@notebook/domain/records/record';
@@ -14,7 +15,13 @@ import { records } from './tables/rows';
 import type { FarmTable } from './versions';
 
 /** The types of record that can be in breach of a rule. */
-const judgedTypes: RecordType[] = ['treatment', 'fertiliser', 'harvest', 'grazing'];
+const judgedTypes: RecordType[] = [
+  ...crewJobTypes,
+  'treated-seed',
+  'fertiliser',
+  'harvest',
+  'grazing',
+];
 
 /** With more changes at once, as in a first sync, it is quicker to queue the whole farm. */
 const mostRecordsTraced = 50;
@@ -39,6 +46,7 @@ export function queueAffectedRows(
       return queueLimits(db, farmId, ids);
     case 'people':
     case 'machines':
+      return queueCiting(db, { farmId, anyOf: ids, types: [...crewJobTypes] });
     case 'recommendations':
       return queueCiting(db, { farmId, anyOf: ids, types: ['treatment'] });
     case 'signatures':

@@ -12,9 +12,10 @@ export function describeBreach(breach: Breach, plots: Plot[], words: Words): Fin
   const { finding } = breach;
   const { code } = finding;
   const amount = 'kgPerHa' in finding ? words.format.rounded(finding.kgPerHa, 'kg/ha') : '';
+  const substances = 'substances' in finding ? finding.substances.join(', ') : '';
   return {
     code,
     title: words.t(`checks.limits.${code}.title`),
-    text: words.t(`checks.limits.${code}.text`, { amount }),
+    text: words.t(`checks.limits.${code}.text`, { amount, substances }),
   };
 }

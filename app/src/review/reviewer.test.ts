@@ -19,6 +19,7 @@ import {
 } from '../../../test/support/builders';
 import { aMessage } from '../../../test/support/fieldBuilders';
 import { localDataWith, saveRows, unlessClosed } from '../../../test/support/localData';
+import { aStoreTreatment, aTreatedSeed } from '../../../test/support/recordBuilders';
 import { readCampaignBook } from '../database/queries/campaignBooks';
 import { readCampaignsInUse } from '../database/queries/campaigns';
 import { readOutbox } from '../database/queries/outbox';
@@ -27,6 +28,7 @@ import { readRow } from '../database/readRows';
 import { readQueue } from '../database/reviewQueue';
 import { deleteRow, saveRow } from '../database/saveRow';
 import { savePage } from '../sync/savePage';
+import { readBreachesOf } from './partialBooks';
 import { createReviewer } from './reviewer';
 
 const setUp = {
@@ -150,6 +152,36 @@ test('a treatment among animals that went in before closing is a breach of the o
   expect(countBreaches(local.db)).toMatchObject([{ year: 2027, count: 1 }]);
 });
 
+const glyphosate = {
+  substances: ['Glifosato'],
+  origin: { kind: 'outside', reason: 'newer-than-catalogue' },
+};
+const madeOrganic = { plots: [aPlot({ planting: { organic: true } })] };
+const cardExpired = {
+  people: [aPerson({ cards: [{ level: 'fumigator', expiry: '2027-01-06' }] })],
+};
+
+describe.each([
+  ['glyphosate outside the catalogue', aTreatment({ line: glyphosate }), madeOrganic],
+  ['treated seed', aTreatedSeed({ substance: 'Tebuconazol' }), madeOrganic],
+  ['a store’s fumigation', aStoreTreatment({ applicatorId: 'applicator' }), cardExpired],
+])('%s that a later correction puts in breach', (_name, job, correction) => {
+  function corrected() {
+    const { local, reviewNext } = reviewedFarm({ records: [job] });
+    saveRows(local, correction);
+    reviewAll(reviewNext);
+    return local.db;
+  }
+
+  test('counts in the work list', () => {
+    expect(countBreaches(corrected())).toMatchObject([{ year: 2027, count: 1 }]);
+  });
+
+  test('has the breach for its own page', () => {
+    expect(readBreachesOf(corrected(), 'farm', job.id)).toMatchObject([{ rowId: job.id }]);
+  });
+});
+
 const plotId = fc.constantFrom('north', 'south', 'east');
 const occasion = {
   id: fc.constantFrom('a', 'b', 'c', 'd', 'e'),
@@ -159,6 +191,7 @@ const occasion = {
 const line = fc.constantFrom(
   { use: { maxApps: 1, grazingDays: 30 } },
   { use: { minIntervalDays: 20 } },
+  glyphosate,
   { regNo: '', origin: { kind: 'outside', reason: 'applied-outside-label' } },
   { regNo: '11111', productName: 'Cobre', formulation: 'Cobre 50%', totalProduct: '160' },
 );
@@ -172,6 +205,12 @@ const record = fc.oneof(
   },
   fc.record(occasion).map(aHarvest),
   fc.record(occasion).map(aGrazing),
+  fc.record(occasion).map((fields) => aTreatedSeed({ ...fields, substance: 'Tebuconazol' })),
+  fc
+    .record(occasion)
+    .map(({ id, date }) =>
+      aStoreTreatment({ id, date, applicatorId: 'applicator', machineId: 'sprayer' }),
+    ),
   fc
     .record(occasion)
     .map((fields) => aFertiliser({ ...fields, materialClass: slurry, dose: '2000' })),

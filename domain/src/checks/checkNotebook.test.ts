@@ -76,7 +76,7 @@ describe.each([
   ['no-yearly-check', withSprayer({ inspections: ['2026-05-31'] }), withSprayer({ inspections: ['2026-06-01'] }), integrated],
   ['farm technician', {}, { members: [{ role: 'advisor' }] }, integrated],
   ['plot soilAnalysis', { records: [anAnalysis({ date: '2021-12-31' })] }, { records: [anAnalysis({ date: '2023-01-01' })] }, integrated],
-  ['plot residueAnalysis', harvested(), { records: [aHarvest(), anAnalysis({ kind: 'residues' })] }, integrated],
+  ['plot residueAnalysis', harvested(), { records: [aHarvest(), anAnalysis({ material: 'produce', kind: 'residues' })] }, integrated],
   ['plot irrigation', {}, { records: [anIrrigation()] }, { ...integrated, ...irrigated }],
   ['harvest buyer', harvested(), harvested({ buyer: 'The mill' }), integrated],
   ['harvest lot', harvested(), harvested({ lot: 'L1' }), globalGap],

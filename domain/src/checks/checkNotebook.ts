@@ -4,6 +4,7 @@ import type { Breach, Finding, Gap } from './findings';
 import { applicatorCard } from './rules/applicatorCard';
 import { appliedOutsideLabel } from './rules/appliedOutsideLabel';
 import { buyers } from './rules/buyers';
+import { copperContent } from './rules/copperContent';
 import { copperLimit } from './rules/copperLimit';
 import { crewDetails } from './rules/crewDetails';
 import { farmDetails } from './rules/farmDetails';
@@ -14,7 +15,9 @@ import { intervals } from './rules/intervals';
 import { labelLimits } from './rules/labelLimits';
 import { mineralNitrogen } from './rules/mineralNitrogen';
 import { nitrateZoneManure } from './rules/nitrateZoneManure';
+import { organicInputs, organicSubstances } from './rules/organicInputs';
 import { organicManure } from './rules/organicManure';
+import { organicPlots } from './rules/organicPlots';
 import { outsideCatalogue } from './rules/outsideCatalogue';
 import { plotDetails } from './rules/plotDetails';
 import { residueAnalysis } from './rules/residueAnalysis';
@@ -40,14 +43,21 @@ const law: Rules = {
     plotDetails,
     crewDetails,
     treatmentDetails,
+    copperContent,
     fertiliserDetails,
     fertiliserPlan,
   ],
 };
 
+/** A plot that is marked as organic answers to these, whatever its farm's schemes. */
+const onOrganicPlots: Rules = {
+  records: [organicInputs, mineralNitrogen],
+  gaps: [organicSubstances],
+};
+
 const rulesByScheme: Record<Scheme, Rules> = {
   national: {},
-  organic: { records: [mineralNitrogen], farms: [organicManure], gaps: [treatmentReason] },
+  organic: { farms: [organicManure], gaps: [organicPlots, treatmentReason] },
   integrated: {
     records: [yearlySprayerCheck],
     gaps: [technician, treatmentReason, soilAnalysis, residueAnalysis, waterRecorded, buyers],
@@ -61,8 +71,14 @@ export function checkNotebook(book: CampaignBook): Finding[] {
     ...findBreaches(book, 'records'),
     ...findBreaches(book, 'plots'),
     ...findBreaches(book, 'farms'),
-    ...rulesOf(book.farm, ({ gaps }) => gaps).flatMap((rule) => rule(book)),
+    ...gapsIn(book),
   ];
+}
+
+/** A detail that two rules ask of one row is listed once. */
+function gapsIn(book: CampaignBook): Gap[] {
+  const found = rulesOf(book.farm, ({ gaps }) => gaps).flatMap((rule) => rule(book));
+  return [...new Map(found.map((gap) => [`${gap.rowId} ${gap.detail}`, gap])).values()];
 }
 
 export function findBreaches(book: CampaignBook, table: Breach['table']): Breach[] {
@@ -78,7 +94,7 @@ function rulesOf<Found>(
   farm: Farm,
   pick: (rules: Rules) => Rule<Found>[] | undefined,
 ): Rule<Found>[] {
-  const inForce = [law, ...farm.schemes.map((scheme) => rulesByScheme[scheme])];
+  const inForce = [law, onOrganicPlots, ...farm.schemes.map((scheme) => rulesByScheme[scheme])];
   return [...new Set(inForce.flatMap((rules) => pick(rules) ?? []))];
 }
 

@@ -11,6 +11,7 @@ export type LimitBreach =
         | 'no-yearly-check'
         | 'mineral-nitrogen';
     }
+  | { code: 'substance-not-organic'; substances: string[] }
   | { code: 'too-much-copper' | 'too-much-manure' | 'too-much-organic-manure'; kgPerHa: Decimal };
 
 /** A rule that was broken, and the row that it is reported on. */
@@ -21,7 +22,7 @@ export type Breach = { table: 'records' | 'plots' | 'farms'; rowId: string } & (
 );
 
 type DetailsBySubject = {
-  farm: 'holderName' | 'taxId' | 'address' | 'technician';
+  farm: 'holderName' | 'taxId' | 'address' | 'technician' | 'organicPlot';
   plot:
     | 'sigpacRef'
     | 'landUse'
@@ -42,6 +43,7 @@ type DetailsBySubject = {
     | 'safetyInterval'
     | 'catalogueUse'
     | 'substance'
+    | 'copperContent'
     | 'weather'
     | 'signature';
   fertiliser: 'kind' | 'materialClass' | 'nutrientForms' | 'supplier' | 'operatorId';

@@ -9,6 +9,7 @@ import {
   aNotebook,
   aPlot,
 } from '../../../test/support/builders';
+import { anAnalysis } from '../../../test/support/recordBuilders';
 import { changePlotFrom, startPlanting } from '../farms/plotChanges';
 import { campaignBookOf } from '../notebook/campaignBook';
 import { checkNotebook } from './checkNotebook';
@@ -21,7 +22,7 @@ function foundIn(year, rows) {
 }
 
 const irrigatedWheat = aPlot({ planting: { irrigated: true } });
-const aSample = (date) => ({ ...aHarvest({ date }), type: 'analysis', kind: 'residues' });
+const aSample = (date) => anAnalysis({ date, material: 'produce', kind: 'residues' });
 
 describe('the fertiliser plan', () => {
   const october = aFertiliserPlan({ date: '2026-10-15' });

@@ -1,13 +1,12 @@
 import type { CampaignBook } from '../notebook/campaignBook';
-import { recordsOfType } from '../records/record';
-import type { Treatment } from '../records/treatment';
 import { addYears } from '../values/day';
+import { type CrewJob, crewJobsIn } from './crewJobs';
 
 /** The treatments made with a sprayer that was neither that new, nor inspected that recently. */
 export function treatmentsWithOverdueSprayer(
   { records, machines }: CampaignBook,
   years: { whenNew: number; afterInspection: number },
-): Treatment[] {
+): CrewJob[] {
   const periodsById = new Map(
     machines
       .filter(({ handHeld }) => !handHeld)
@@ -22,7 +21,7 @@ export function treatmentsWithOverdueSprayer(
       }),
   );
 
-  return recordsOfType(records, 'treatment').filter(({ machineId, date }) => {
+  return crewJobsIn(records).filter(({ machineId, date }) => {
     // A sprayer with no dates on record is a gap, and not a breach.
     const periods = periodsById.get(machineId ?? '') ?? [];
     return periods.length > 0 && !periods.some(({ from, until }) => from <= date && date <= until);

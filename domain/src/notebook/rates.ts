@@ -30,7 +30,7 @@ export function ratesOf(record: RecordBody, plots: Plot[]): Figures {
 function amountsOf(record: RecordBody): Figures {
   switch (record.type) {
     case 'treatment':
-      return { copper: overArea(copperPerHectare(record) ?? '0', record.areaHa) };
+      return { copper: overArea(copperPerHectare(record), record.areaHa) };
     case 'fertiliser': {
       const rates = nutrientsPerHectare(record);
       if (rates === null) return {};

@@ -1,5 +1,5 @@
 import type { Plot } from '../farms/plot';
-import { copperPerHectare } from '../records/copper';
+import { isUnknownCopper } from '../records/copper';
 import { isManure } from '../records/fertiliser';
 import type { Nutrients } from '../records/nutrients';
 import { overArea, perHectare } from '../records/perHectare';
@@ -19,7 +19,7 @@ export type HarvestTotals = { harvestKg: Decimal; yieldKgHa: Decimal };
 export type InputTotals = {
   /** Kilos a hectare. */
   nutrients: Nutrients;
-  /** Leaves out the treatments whose copper content is not known. */
+  /** Leaves out the products whose copper content is not known. */
   copperKgHa: Decimal;
   hasUnknownCopper: boolean;
   waterM3Ha: Decimal;
@@ -34,7 +34,7 @@ export function inputsOfCycle(ledger: Ledger, plot: Plot, cycle: Cycle): InputTo
   return {
     nutrients: { n: totalOf('n'), p: totalOf('p'), k: totalOf('k') },
     copperKgHa: totalOf('copper'),
-    hasUnknownCopper: treatments.some((treatment) => copperPerHectare(treatment) === null),
+    hasUnknownCopper: treatments.some(({ lines }) => lines.some(isUnknownCopper)),
     waterM3Ha: totalOf('water'),
     applications: applicationsIn(treatments),
   };

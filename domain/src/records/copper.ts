@@ -5,6 +5,7 @@ import { foldText } from '../values/text';
 import { perHectare } from './perHectare';
 import type { ProductLine } from './productLine';
 import type { Mix } from './treatment';
+import { splitSubstances } from './typedSubstances';
 
 function namesCopper(text: string): boolean {
   return /cobre|copper|cupr|bordel|bordeaux/.test(foldText(text));
@@ -16,20 +17,24 @@ export function isCopper(line: ProductLine): boolean {
   return [...names, line.formulation ?? ''].some(namesCopper);
 }
 
-/** Kilos of the metal on each treated hectare. Null if a copper product's content is not known. */
-export function copperPerHectare({ lines, areaHa }: Pick<Mix, 'lines' | 'areaHa'>): Decimal | null {
-  const kilos = lines.filter(isCopper).map(kilosOfCopper);
-  const known = kilos.filter((amount) => amount !== null);
-  return known.length < kilos.length ? null : perHectare(sum(known), areaHa);
+export function isUnknownCopper(line: ProductLine): boolean {
+  return isCopper(line) && kilosOfCopper(line) === null;
+}
+
+/** Kilos of the metal on each treated hectare, from the products whose content is known. */
+export function copperPerHectare({ lines, areaHa }: Pick<Mix, 'lines' | 'areaHa'>): Decimal {
+  const kilos = lines.filter(isCopper).flatMap((line) => kilosOfCopper(line) ?? []);
+  return perHectare(sum(kilos), areaHa);
 }
 
 /**
  * The register writes "Folpet 30% + Oxicloruro de cobre 16% (expr. en Cu)". A copper salt's figure
- * is kilos of the metal in a hundred kilos of a solid, or in a hundred litres of a liquid.
+ * is kilos of the metal in a hundred kilos of a solid, or in a hundred litres of a liquid. Outside
+ * the catalogue, it is typed beside the substance.
  */
-function kilosOfCopper({ formulation = '', totalProduct }: ProductLine): Decimal | null {
-  const percentages = formulation
-    .split('+')
+function kilosOfCopper({ formulation, substances, totalProduct }: ProductLine): Decimal | null {
+  const parts = formulation ? formulation.split('+') : substances.flatMap(splitSubstances);
+  const percentages = parts
     .filter(namesCopper)
     .flatMap((salt) => /\d+([.,]\d+)?(?= *%)/.exec(salt)?.[0] ?? [])
     .map((figure) => toDecimal(figure.replace(',', '.')));

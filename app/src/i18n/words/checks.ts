@@ -31,6 +31,7 @@ const en = {
     taxId: 'NIF',
     address: 'full address',
     technician: 'responsible technician',
+    organicPlot: 'plot marked as organic',
     sigpacRef: 'SIGPAC reference',
     landUse: 'SIGPAC land use',
     variety: 'variety',
@@ -51,6 +52,7 @@ const en = {
     safetyInterval: 'known safety interval',
     catalogueUse: 'use in the catalogue: keep the label or the authorisation',
     substance: 'active substance',
+    copperContent: '% of copper beside its active substance',
     weather: 'weather',
     signature: 'advisor’s signature',
     kind: 'kind of dressing',
@@ -81,6 +83,10 @@ const en = {
     'mineral-nitrogen': {
       title: 'Mineral nitrogen on an organic plot',
       text: 'Organic farming allows none.',
+    },
+    'substance-not-organic': {
+      title: 'Substance not allowed on an organic plot',
+      text: 'Not on the organic list for this use: {{substances}}. See that it is written as on the label.',
     },
     'too-much-copper': {
       title: 'Too much copper',
@@ -131,6 +137,7 @@ const es: typeof en = {
     taxId: 'NIF',
     address: 'dirección completa',
     technician: 'técnico responsable',
+    organicPlot: 'parcela marcada como ecológica',
     sigpacRef: 'referencia SIGPAC',
     landUse: 'uso SIGPAC',
     variety: 'variedad',
@@ -151,6 +158,7 @@ const es: typeof en = {
     safetyInterval: 'plazo de seguridad conocido',
     catalogueUse: 'uso en el catálogo: guarda la etiqueta o la autorización',
     substance: 'sustancia activa',
+    copperContent: '% de cobre junto a la sustancia activa',
     weather: 'estado del tiempo',
     signature: 'firma del asesor',
     kind: 'tipo de abonado',
@@ -181,6 +189,10 @@ const es: typeof en = {
     'mineral-nitrogen': {
       title: 'Nitrógeno mineral en parcela ecológica',
       text: 'La producción ecológica no lo permite.',
+    },
+    'substance-not-organic': {
+      title: 'Sustancia no permitida en parcela ecológica',
+      text: 'No figura en la lista ecológica para este uso: {{substances}}. Comprueba que esté escrita como en la etiqueta.',
     },
     'too-much-copper': {
       title: 'Exceso de cobre',

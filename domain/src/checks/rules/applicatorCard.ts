@@ -1,7 +1,6 @@
 import type { CampaignBook } from '../../notebook/campaignBook';
-import { recordsOfType } from '../../records/record';
-import type { Treatment } from '../../records/treatment';
 import { addYears } from '../../values/day';
+import { type CrewJob, crewJobsIn } from '../crewJobs';
 import { type Breach, limitBreach } from '../findings';
 
 /** Royal Decree 1311/2012, article 20. */
@@ -11,7 +10,7 @@ const yearsACardLasts = 10;
 export function applicatorCard({ records, people }: CampaignBook): Breach[] {
   const cardsById = new Map(people.map(({ id, cards }) => [id, cards]));
 
-  function lacksValidCard({ applicatorId, date }: Treatment): boolean {
+  function lacksValidCard({ applicatorId, date }: CrewJob): boolean {
     const cards = cardsById.get(applicatorId ?? '') ?? [];
     return (
       cards.length > 0 &&
@@ -19,7 +18,7 @@ export function applicatorCard({ records, people }: CampaignBook): Breach[] {
     );
   }
 
-  return recordsOfType(records, 'treatment')
+  return crewJobsIn(records)
     .filter(lacksValidCard)
     .map((treatment) => limitBreach('records', treatment, { code: 'card-not-valid' }));
 }

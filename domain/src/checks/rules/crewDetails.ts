@@ -1,14 +1,11 @@
 import type { CampaignBook } from '../../notebook/campaignBook';
-import { recordsOfType } from '../../records/record';
+import { crewJobsIn } from '../crewJobs';
 import { findGaps, type Gap } from '../findings';
 
 /** Of the people and sprayers that made the campaign's treatments. */
 export function crewDetails({ records, people, machines }: CampaignBook): Gap[] {
   const cited = new Set(
-    recordsOfType(records, 'treatment').flatMap(({ applicatorId, machineId }) => [
-      applicatorId,
-      machineId,
-    ]),
+    crewJobsIn(records).flatMap(({ applicatorId, machineId }) => [applicatorId, machineId]),
   );
   const applicators = people.filter(({ id }) => cited.has(id));
   const sprayers = machines.filter(({ id, handHeld }) => cited.has(id) && !handHeld);

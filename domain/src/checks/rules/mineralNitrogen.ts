@@ -1,8 +1,8 @@
 import { findFertiliserMaterial } from '../../codes/fertiliserMaterials';
-import { plantingOn } from '../../farms/plot';
 import type { CampaignBook } from '../../notebook/campaignBook';
 import { recordsOfType } from '../../records/record';
 import { type Breach, limitBreach } from '../findings';
+import { isOnOrganicPlot } from './organicPlots';
 
 export function mineralNitrogen(book: CampaignBook): Breach[] {
   return recordsOfType(book.records, 'fertiliser')
@@ -10,6 +10,6 @@ export function mineralNitrogen(book: CampaignBook): Breach[] {
       ({ materialClass, n }) =>
         findFertiliserMaterial(materialClass)?.origin === 'mineral' && Number(n) > 0,
     )
-    .filter((record) => book.plotsOf(record).some((plot) => plantingOn(plot, record.date).organic))
+    .filter((record) => isOnOrganicPlot(book, record))
     .map((record) => limitBreach('records', record, { code: 'mineral-nitrogen' }));
 }

@@ -1,0 +1,62 @@
+import { doseUnitFacts } from '../../catalogue/doseUnit';
+import { organicVerdictOn, type Purpose } from '../../catalogue/organic';
+import { cropName } from '../../crops/crops';
+import type { CampaignBook } from '../../notebook/campaignBook';
+import { recordsOfType } from '../../records/record';
+import type { TreatedSeed } from '../../records/treatedSeed';
+import type { Treatment } from '../../records/treatment';
+import { substanceNamesIn } from '../../records/typedSubstances';
+import { type Breach, findGaps, type Gap, limitBreach } from '../findings';
+import { isOnOrganicPlot } from './organicPlots';
+
+// A use of the catalogue carries its own verdict. These rules judge what was typed from a label.
+
+type TypedProduct = { substances: string[]; purpose: Purpose };
+
+const seedDressing: Purpose = { crop: '', pest: '', againstWeeds: false, inDevice: false };
+
+/** An adjuvant is as organic as the rest of its tank, which answers for itself. */
+export function organicInputs(book: CampaignBook): Breach[] {
+  return inputsOnOrganicPlots(book).flatMap((record) => {
+    const substances = typedProductsOf(record).flatMap((product) =>
+      product.substances.filter(
+        (name) => organicVerdictOn(name, product.purpose) === 'not-allowed',
+      ),
+    );
+    return substances.length > 0
+      ? limitBreach('records', record, { code: 'substance-not-organic', substances })
+      : [];
+  });
+}
+
+/** A product cannot be judged until its substance is named. */
+export function organicSubstances(book: CampaignBook): Gap[] {
+  return findGaps('treatment', inputsOnOrganicPlots(book), {
+    substance: (record) =>
+      typedProductsOf(record).some(({ substances }) => substances.length === 0),
+  });
+}
+
+function inputsOnOrganicPlots(book: CampaignBook): (Treatment | TreatedSeed)[] {
+  const { records } = book;
+  return [...recordsOfType(records, 'treatment'), ...recordsOfType(records, 'treated-seed')].filter(
+    (record) => isOnOrganicPlot(book, record),
+  );
+}
+
+function typedProductsOf(record: Treatment | TreatedSeed): TypedProduct[] {
+  if (record.type === 'treated-seed') {
+    return [{ substances: substanceNamesIn(record.substance), purpose: seedDressing }];
+  }
+  return record.lines
+    .filter(({ origin }) => origin.kind === 'outside')
+    .map(({ substances, pest, pestCode, doseUnit }) => ({
+      substances: substances.flatMap(substanceNamesIn),
+      purpose: {
+        crop: cropName(record.crop, 'es'),
+        pest,
+        againstWeeds: pestCode?.list === 'weeds',
+        inDevice: doseUnitFacts[doseUnit].measure === 'units',
+      },
+    }));
+}

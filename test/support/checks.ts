@@ -1,0 +1,15 @@
+import { campaignBookOf } from '@notebook/domain/notebook/campaignBook';
+
+import { aCampaign, aNotebook } from './builders';
+
+/** The 2027 campaign of a farm with 2.5 ha of wheat, and these rows. */
+export function aBook(rows = {}) {
+  return campaignBookOf(aNotebook(rows), aCampaign());
+}
+
+/** What a rule finds in that book: each gap's detail, and each breach's code. */
+export function foundBy(rule, rows = {}) {
+  return rule(aBook(rows)).map((found) =>
+    found.kind === 'gap' ? found.detail : found.finding.code,
+  );
+}
