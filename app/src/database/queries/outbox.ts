@@ -24,7 +24,7 @@ function isWork(farmId: string | undefined): SQL | undefined {
   return and(
     farmId === undefined ? undefined : eq(outbox.farmId, farmId),
     ne(outbox.table, 'read_markers'),
-    sql`NOT (${outbox.replayed} AND ${isOfLostFarm})`,
+    sql`NOT (${outbox.replayed} AND ${isOfLostFarm(outbox.farmId)})`,
   );
 }
 
