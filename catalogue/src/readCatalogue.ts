@@ -1,6 +1,7 @@
 import { appliesTo, type Growing } from '@notebook/domain/catalogue/offers';
 import type { AuthorisedUse, Product } from '@notebook/domain/catalogue/release';
 import { lineageOf } from '@notebook/domain/crops/crops';
+import type { PestCodes } from '@notebook/domain/treatments/pestCodes';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
 import {
@@ -48,6 +49,13 @@ export function readUses(db: CatalogueDatabase, regNo: string, growing: Growing)
 export function readWholeProduct(db: CatalogueDatabase, regNo: string): Product | null {
   const product = readProduct(db, regNo);
   return product && { ...product, uses: readUsesWhere(db, eq(products.regNo, regNo)) };
+}
+
+export function readPestCodes(db: CatalogueDatabase): PestCodes {
+  const rows = db.select().from(targets).all();
+  return new Map(
+    rows.flatMap(({ value }) => (value.pestCode ? [[value.pest, value.pestCode]] : [])),
+  );
 }
 
 export function readScopeIds(db: CatalogueDatabase, growing: Growing): number[] {

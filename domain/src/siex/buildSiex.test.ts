@@ -111,7 +111,7 @@ test('a part that an edit removed is withdrawn', () => {
 test.each([
   ['unsent', aFullTreatment({ syncState: 'local', serial: null })],
   ['efficacy', aFullTreatment({ efficacy: null })],
-  ['pestCode', aFullTreatment({ line: { pestCode: null } })],
+  ['catalogueCode', aFullTreatment({ line: { pestCode: null } })],
   ['applicator', aFullTreatment({ applicatorId: null })],
   ['drainedOn', aFullTreatment({ crop: 'rice', plotIds: ['paddy'] })],
   [

@@ -27,6 +27,7 @@ export type Lack =
   | 'sigpacRef'
   | 'cropCode'
   | 'pestCode'
+  | 'catalogueCode'
   | 'justification'
   | 'efficacy'
   | 'applicator'

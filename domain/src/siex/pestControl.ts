@@ -1,5 +1,6 @@
 import type { PestCode } from '../catalogue/release';
 import type { Machine } from '../farms/machine';
+import type { ProductLine } from '../records/productLine';
 import type { TreatmentBody } from '../records/treatment';
 import type { Decimal } from '../values/decimal';
 import { groupBy } from '../values/groupBy';
@@ -23,10 +24,13 @@ const pestLists = {
 
 export function controlFields(
   record: Control,
-  targets: { pestCode: PestCode | null }[],
+  targets: { pestCode: PestCode | null; origin?: ProductLine['origin'] }[],
   { need, book }: Part,
 ): object {
-  const pestCodes = targets.flatMap(({ pestCode }) => need(pestCode, 'pestCode') ?? []);
+  const pestCodes = targets.flatMap(
+    ({ pestCode, origin }) =>
+      need(pestCode, origin?.kind === 'catalogue' ? 'catalogueCode' : 'pestCode') ?? [],
+  );
   const justification = need(record.justification, 'justification');
   const efficacy = need(record.efficacy, 'efficacy');
   const applicator = book.people.find(({ id }) => id === record.applicatorId);

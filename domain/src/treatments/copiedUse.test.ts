@@ -30,6 +30,13 @@ test('of two uses for one pest, the unchanged one succeeds itself', () => {
   expect(successorOf(inFruit, productWith(aUse({ safetyDays: 3 }), inFruit))).toEqual(inFruit);
 });
 
+test('a use that has only gained its SIEX code still succeeds itself', () => {
+  const pestCode = { list: 'pests', code: 93 };
+  const later = productWith(aUse({ safetyDays: 3, pestCode }), aUse({ safetyDays: 30, pestCode }));
+
+  expect(successorOf(aUse({ safetyDays: 30 }), later)).toMatchObject({ safetyDays: 30, pestCode });
+});
+
 test('of two uses for one pest that both changed, neither is guessed', () => {
   const later = productWith(aUse({ safetyDays: 3 }), aUse({ safetyDays: 35 }));
 

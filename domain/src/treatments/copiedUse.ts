@@ -36,7 +36,9 @@ export function copiedUseOf({ origin }: Pick<ProductLine, 'origin'>): Authorised
 /** The same use in a later catalogue. Null if it is gone, or could now be any of several. */
 export function successorOf(use: AuthorisedUse, { uses }: Product): AuthorisedUse | null {
   const candidates = uses.filter((other) => isEqual(identityOf(other), identityOf(use)));
-  const unchanged = candidates.find((other) => isEqual(other, use));
+  const unchanged = candidates.find((other) =>
+    isEqual(other, { ...use, pestCode: other.pestCode }),
+  );
   const [only = null] = candidates.length === 1 ? candidates : [];
   return unchanged ?? only;
 }

@@ -5,6 +5,7 @@ import { canBeMended } from '@notebook/domain/siex/part';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useMemo, useState } from 'react';
 
+import { usePestCodes } from '../../catalogue/usePestCodes';
 import { CheckOffer } from '../../components/findings/CheckOffer';
 import { GoneScreen } from '../../components/GoneScreen';
 import { useLocalData } from '../../database/localData';
@@ -47,9 +48,10 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
 
   const campaigns = useFarmQuery(readCampaignsInUse, farmId, useToday());
   const book = useFarmQuery(readCampaignBook, farmId, campaignId);
+  const pestCodes = usePestCodes();
   const siex = useMemo(
-    () => (book && format === 'siex' ? readSiex(local.db, book) : null),
-    [local, book, format],
+    () => (book && format === 'siex' ? readSiex(local.db, book, pestCodes) : null),
+    [local, book, format, pestCodes],
   );
 
   function makeFile(source: CampaignBook): SharedFile | Promise<SharedFile> {

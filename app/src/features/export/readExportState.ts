@@ -2,6 +2,7 @@ import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import type { RecordBody } from '@notebook/domain/records/record';
 import { type CampaignSpan, partIn, type RecordPart } from '@notebook/domain/records/recordParts';
 import { buildSiex, type SiexExport } from '@notebook/domain/siex/buildSiex';
+import { type PestCodes, withPestCodes } from '@notebook/domain/treatments/pestCodes';
 import { bodyOf } from '@notebook/domain/values/saved';
 import isEqual from 'fast-deep-equal';
 
@@ -22,14 +23,18 @@ export function readCopyState({ db, clock }: LocalData, farmId: string): CopySta
   };
 }
 
-export function readSiex(db: Database, book: CampaignBook): SiexExport {
+export function readSiex(
+  db: Database,
+  book: CampaignBook,
+  pestCodes: PestCodes = new Map(),
+): SiexExport {
   const farmId = book.farm.id;
   const records = book.records.map((part): RecordPart =>
     isSent(db, book.campaign, part) ? { ...part, syncState: 'synced' } : part,
   );
   return buildSiex(
-    { ...book, records },
-    readFormerRecords(db, farmId),
+    { ...book, records: records.map((record) => withPestCodes(record, pestCodes)) },
+    readFormerRecords(db, farmId).map((record) => withPestCodes(record, pestCodes)),
     readPlotsAtClosing(db, farmId, book.campaign),
   );
 }

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { usePestCodes } from '../../catalogue/usePestCodes';
 import { useLocalData } from '../../database/localData';
 import { readCampaignBook } from '../../database/queries/campaignBooks';
 import { readCampaignsInUse } from '../../database/queries/campaigns';
@@ -27,6 +28,7 @@ export function useExportMany(): ExportMany {
   const navigation = useNavigation();
   const local = useLocalData();
   const today = useToday();
+  const pestCodes = usePestCodes();
   const { shareSheet, printer } = useServices();
   const [doneCount, setDoneCount] = useState(0);
 
@@ -43,7 +45,7 @@ export function useExportMany(): ExportMany {
       return { files: [await pdfFile(book, readCopyState(local, farm.id), printer)] };
     if (format === 'csv') return { files: csvTypesIn(book).map((type) => csvFile(book, type)) };
 
-    const { json, leftOut } = readSiex(local.db, book);
+    const { json, leftOut } = readSiex(local.db, book, pestCodes);
     const count = leftOut.filter(({ lacks }) => canBeMended(lacks)).length;
     if (json === null) return { files: [], text: t('exporting.farmLacks') };
     return {
