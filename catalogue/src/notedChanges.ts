@@ -1,5 +1,5 @@
+import { touchesCrop } from '@notebook/domain/catalogue/changedUses';
 import { compareProducts, type ProductChange } from '@notebook/domain/catalogue/changes';
-import { lineageOf } from '@notebook/domain/crops/crops';
 import { addDays, type Day } from '@notebook/domain/values/day';
 import { desc, eq, gte } from 'drizzle-orm';
 
@@ -65,8 +65,7 @@ export function readNotedChanges(db: CatalogueDatabase): NotedChange[] {
 
 /** The part of a change that touches these crops, or null if no part does. */
 export function narrowToCrops(change: NotedChange, crops: string[]): NotedChange | null {
-  const lineages = new Set(crops.flatMap((crop) => lineageOf(crop)));
-  const uses = change.uses.filter((use) => lineages.has(use.crop));
+  const uses = change.uses.filter((use) => crops.some((crop) => touchesCrop(use, crop)));
 
   const isEmpty = change.kind === 'changed' && change.expiry === null && uses.length === 0;
   return isEmpty ? null : { ...change, uses };

@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 import isEqual from 'fast-deep-equal';
 
+import { lineageOf } from '../crops/crops';
 import { authorisedUseShape, settings, type AuthorisedUse, type Setting } from './release';
 
 const limitNames = [
@@ -28,6 +29,14 @@ export const changedUseShape = type({
   after: limitsShape.or('null'),
 });
 export type ChangedUse = typeof changedUseShape.infer;
+
+/** The use is or was on the crop, or on a group above it that does not leave it out. */
+export function touchesCrop({ crop, before, after }: ChangedUse, cropId: string): boolean {
+  const lineage = lineageOf(cropId);
+  const covers = (limits: Limits | null) =>
+    limits !== null && !limits.exceptCrops.some((id) => lineage.includes(id));
+  return lineage.includes(crop) && (covers(before) || covers(after));
+}
 
 type Target = { crop: string; pest: string; before: AuthorisedUse[]; after: AuthorisedUse[] };
 type Pair = Pick<ChangedUse, 'before' | 'after'>;

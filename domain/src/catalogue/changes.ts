@@ -17,7 +17,7 @@ const productChangeShape = type({
   uses: changedUseShape.array(),
 });
 export type ProductChange = typeof productChangeShape.infer;
-type ExpiryChange = NonNullable<ProductChange['expiry']>;
+export type ExpiryChange = NonNullable<ProductChange['expiry']>;
 
 export const releaseChangesShape = type({
   version: dayShape,

@@ -3,7 +3,7 @@ import { spanishDate } from '../values/day';
 import { toDecimal } from '../values/decimal';
 import { writeDecimal, type Language } from '../values/language';
 import type { ChangedUse, Limits } from './changedUses';
-import { isExtension, type ProductChange } from './changes';
+import { type ExpiryChange, isExtension, type ProductChange } from './changes';
 import type { SafetyDays } from './release';
 
 // The app and the server's history page tell a change in the same words.
@@ -62,8 +62,12 @@ const wording = { en, es };
 
 export type ChangeKind = keyof typeof en.kinds;
 
-export function kindOfChange({ kind, expiry }: ProductChange): ChangeKind {
-  if (expiry === null) return kind;
+/** What a change is filed under. Its uses come before its expiry: an extension must not hide a loss. */
+export function kindOfChange({ kind, expiry, uses }: ProductChange): ChangeKind {
+  return expiry === null || uses.length > 0 ? kind : kindOfExpiry(expiry);
+}
+
+function kindOfExpiry(expiry: ExpiryChange): ChangeKind {
   return isExtension(expiry) ? 'extended' : 'expiry';
 }
 
@@ -71,15 +75,26 @@ export function nameOfKind(kind: ChangeKind, language: Language): string {
   return wording[language].kinds[kind];
 }
 
-/** "Withdrawn", or "Extended: 31/01/2027 → 31/01/2028" */
-export function describeChange(change: ProductChange, language: Language): string {
-  const name = nameOfKind(kindOfChange(change), language);
-  if (change.expiry === null) return name;
+type Headline = { kind: ChangeKind; text: string };
 
-  const days = [change.expiry.before, change.expiry.after].map((day) =>
+/** "Uses changed", "Extended: 31/01/2027 → 31/01/2028", or both. */
+export function describeChange(
+  { kind, expiry, uses }: ProductChange,
+  language: Language,
+): Headline[] {
+  const ofKind = { kind, text: nameOfKind(kind, language) };
+  if (expiry === null) return [ofKind];
+
+  const ofExpiry = describeExpiry(expiry, language);
+  return uses.length > 0 ? [ofKind, ofExpiry] : [ofExpiry];
+}
+
+function describeExpiry(expiry: ExpiryChange, language: Language): Headline {
+  const kind = kindOfExpiry(expiry);
+  const days = [expiry.before, expiry.after].map((day) =>
     day ? spanishDate(day) : wording[language].notGiven,
   );
-  return `${name}: ${days.join(' → ')}`;
+  return { kind, text: `${nameOfKind(kind, language)}: ${days.join(' → ')}` };
 }
 
 /** The crop and pest, and a line for each limit that differs, such as "Applications: 3 → 2". */

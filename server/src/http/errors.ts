@@ -6,6 +6,9 @@ import {
 } from '@notebook/domain/api/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+import { errorPage } from './errorPage';
+import { htmlType, languageOf } from './webPage';
+
 /** For whoever reads the reply. The app has its own words for each code. */
 const usualMessages: Record<ErrorCode, string> = {
   'invalid-request': 'The request is malformed.',
@@ -49,8 +52,13 @@ export function replyWithError(
   const { code, message, reason } = error instanceof ApiError ? error : toApiError(error, request);
   if (code === 'server-error') request.log.error({ err: error }, error.message);
 
-  const body: ErrorReply = { error: { code, message, reason } };
-  reply.status(errorStatuses[code]).type('application/json').send(body);
+  reply.status(errorStatuses[code]);
+  if (request.headers.accept?.startsWith('text/html')) {
+    reply.type(htmlType).send(errorPage(code, languageOf(request)));
+  } else {
+    const body: ErrorReply = { error: { code, message, reason } };
+    reply.type('application/json').send(body);
+  }
 }
 
 function toApiError(

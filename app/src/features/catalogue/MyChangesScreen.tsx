@@ -56,11 +56,14 @@ function ChangeRow({ change }: { change: MyChange }): ReactNode {
       subtitle={joinParts(t('treatments.regNo', change), format.day(change.version))}
     >
       <Column gap="small">
-        <Tag
-          tone={isWithdrawn ? 'error' : 'warning'}
-          icon={isWithdrawn ? 'cancel' : 'swap-horizontal'}
-          label={describeChange(change, language)}
-        />
+        {describeChange(change, language).map(({ kind, text }) => (
+          <Tag
+            key={kind}
+            tone={isWithdrawn ? 'error' : 'warning'}
+            icon={isWithdrawn ? 'cancel' : 'swap-horizontal'}
+            label={text}
+          />
+        ))}
         {change.uses
           .map((changed) => describeChangedUse(changed, language))
           .map(({ target, lines }, index) => (

@@ -82,3 +82,18 @@ test('after an update, only changes to the products that the farm used are liste
   expect(await see('Safety interval (days): 21 → 35')).toBeOnTheScreen();
   expect(screen.queryByText('Never used')).toBeNull();
 });
+
+test('a product that lost a use is not shown as only extended', async () => {
+  const { server, farmer } = await linkedPhones({
+    products: [aProduct({ expiry: '2028-01-31' })],
+    records: [aTreatment()],
+  });
+  const products = [{ ...aProduct({ expiry: '2029-01-31' }), uses: [] }];
+  await publishRelease(server, aRelease({ version: '2027-06-11', products }));
+
+  launch(farmer);
+  await tap('What changed for me');
+
+  expect(await see('Uses changed')).toBeOnTheScreen();
+  expect(await see('Extended: 31/01/2028 → 31/01/2029')).toBeOnTheScreen();
+});

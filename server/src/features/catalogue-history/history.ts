@@ -4,13 +4,20 @@ import { join } from 'node:path';
 import type { ReleaseChanges } from '@notebook/domain/catalogue/changes';
 
 import { runScript } from '../../processes/runScript';
-import { comparisonPath, listPairs } from './comparisons';
+import { type Comparison, comparisonPath, listPairs, type ProductNames } from './comparisons';
 
 const script = join(__dirname, 'compareScript.ts');
 
-/** Gives each release's changes, newest first, and keeps them until the folder's releases change. */
-export function createHistoryReader(): (folder: string) => Promise<ReleaseChanges[]> {
-  let kept: { key: string; history: Promise<ReleaseChanges[]> } | null = null;
+export type History = {
+  /** Newest first. */
+  releases: ReleaseChanges[];
+  /** Every trade name that each product has had. */
+  namesByRegNo: Map<string, string[]>;
+};
+
+/** Gives a folder's history, and keeps it until the folder's releases change. */
+export function createHistoryReader(): (folder: string) => Promise<History> {
+  let kept: { key: string; history: Promise<History> } | null = null;
 
   return (folder) => {
     const paths = listPairs(folder).map(comparisonPath);
@@ -23,11 +30,24 @@ export function createHistoryReader(): (folder: string) => Promise<ReleaseChange
   };
 }
 
-async function readHistory(folder: string, paths: string[]): Promise<ReleaseChanges[]> {
+async function readHistory(folder: string, paths: string[]): Promise<History> {
   if (!paths.every((path) => existsSync(path))) await runScript(script, [folder]);
 
   const texts = await Promise.all(paths.map((path) => readFile(path, 'utf8')));
-  return texts
-    .map((text): ReleaseChanges | null => JSON.parse(text))
-    .filter((changes) => changes !== null);
+  const comparisons = texts
+    .map((text): Comparison | null => JSON.parse(text))
+    .filter((comparison) => comparison !== null);
+  return {
+    releases: comparisons.map(({ names, ...changes }) => changes),
+    namesByRegNo: gatherNames(comparisons.flatMap(({ names }) => names)),
+  };
+}
+
+function gatherNames(products: ProductNames[]): History['namesByRegNo'] {
+  const namesByRegNo = new Map<string, string[]>();
+  for (const { regNo, name, otherNames } of products) {
+    const known = namesByRegNo.get(regNo) ?? [];
+    namesByRegNo.set(regNo, [...new Set([...known, name, ...otherNames])]);
+  }
+  return namesByRegNo;
 }

@@ -6,38 +6,51 @@ import {
   nameOfKind,
   type ChangeKind,
 } from '@notebook/domain/catalogue/describeChange';
-import { spanishDate, type Day } from '@notebook/domain/values/day';
+import { spanishDate } from '@notebook/domain/values/day';
 import type { Language } from '@notebook/domain/values/language';
 import escapeHtml from 'escape-html';
 
-import type { HistorySearch } from './searchHistory';
+import { webPage } from '../../http/webPage';
+import type { History } from './history';
+import type { HistorySearch, SearchResult } from './searchHistory';
 import { historyStyle } from './style';
 import { historyWording } from './wording';
 
-export type HistoryQuery = HistorySearch & { language: Language; release?: Day };
+export type HistoryQuery = HistorySearch & { language: Language };
 
 const productsInSight = 5;
 const mostUsesListed = 40;
 /** What a farmer most needs to know comes first. */
 const kinds: ChangeKind[] = ['withdrawn', 'changed', 'expiry', 'added', 'restored', 'extended'];
 
-export function historyPage(history: ReleaseChanges[], query: HistoryQuery): string {
+export function historyPage(found: SearchResult, query: HistoryQuery): string {
   const { language, release } = query;
   const words = historyWording[language];
-  const shown = history.filter(({ version }) => release === undefined || version === release);
-  const field = (name: keyof HistorySearch) =>
+  const field = (name: 'product' | 'crop') =>
     `<label>${words[name]}<input type="search" name="${name}" maxlength="100" value="${escapeHtml(query[name])}"></label>`;
 
-  return `<!doctype html><html lang="${language}"><head><meta charset="utf-8">
-    <meta name="viewport" content="width=device-width, initial-scale=1">
-    <title>${words.title}</title><link rel="icon" href="data:,"><style>${historyStyle}</style></head><body>
-    <header><div><h1>${words.title}</h1>${link({ ...query, language: language === 'es' ? 'en' : 'es' }, words.otherLanguage)}</div></header>
-    <main>
+  return webPage({
+    language,
+    title: words.title,
+    underTitle: link({ ...query, language: language === 'es' ? 'en' : 'es' }, words.otherLanguage),
+    style: historyStyle,
+    main: `
       <form><input type="hidden" name="language" value="${language}">${field('product')}${field('crop')}<button>${words.search}</button></form>
       ${release ? link({ ...query, release: undefined }, words.allReleases) : ''}
-      ${shown.map((changes) => releaseSection(changes, query)).join('') || `<p>${words.noHistory}</p>`}
-      <small>${words.source}</small>
-    </main></body></html>`;
+      ${answer(found, query)}
+      <small>${words.source}</small>`,
+  });
+}
+
+function answer(found: SearchResult, query: HistoryQuery): string {
+  const words = historyWording[query.language];
+  if (found.namesByRegNo.size === 0) return `<p>${words.noHistory}</p>`;
+
+  if (found.unknown.length > 0) {
+    const sentences = found.unknown.map((name) => words.unknown[name](query[name] ?? ''));
+    return sentences.map((sentence) => `<article>${escapeHtml(sentence)}</article>`).join('');
+  }
+  return found.releases.map((changes) => releaseSection(changes, found, query)).join('');
 }
 
 function link({ language, product, crop, release }: HistoryQuery, text: string): string {
@@ -47,6 +60,7 @@ function link({ language, product, crop, release }: HistoryQuery, text: string):
 
 function releaseSection(
   { version, previousVersion, products }: ReleaseChanges,
+  history: History,
   query: HistoryQuery,
 ): string {
   const { language } = query;
@@ -64,12 +78,16 @@ function releaseSection(
 
   return `<h2>${spanishDate(version)}<br><small>${words.since(spanishDate(previousVersion))}</small></h2>
     <p class="counts">${counts.join(' ') || words.noChanges}</p>
-    ${listed.map((change) => productCard(change, language)).join('')}
+    ${listed.map((change) => productCard(change, history, language)).join('')}
     ${listed.length < products.length ? link({ ...query, release: version }, words.seeAll(products.length)) : ''}`;
 }
 
-function productCard(change: ProductChange, language: Language): string {
+function productCard(change: ProductChange, { namesByRegNo }: History, language: Language): string {
   const words = historyWording[language];
+  const otherNames = (namesByRegNo.get(change.regNo) ?? []).filter((name) => name !== change.name);
+  const headlines = describeChange(change, language).map(
+    ({ kind, text }) => `<p class="${kind}">${text}</p>`,
+  );
   const unlisted = change.uses.length - mostUsesListed;
   const uses = change.uses.slice(0, mostUsesListed).map((use) => {
     const { target, lines } = describeChangedUse(use, language);
@@ -78,5 +96,6 @@ function productCard(change: ProductChange, language: Language): string {
   const details = `<details><summary>${words.uses(change.uses.length)}</summary>${uses.join('')}${unlisted > 0 ? `<p>${words.moreUses(unlisted)}</p>` : ''}</details>`;
 
   return `<article><h3>${escapeHtml(change.name)} <small>${escapeHtml(change.regNo)}</small></h3>
-    <p class="${kindOfChange(change)}">${describeChange(change, language)}</p>${uses.length > 0 ? details : ''}</article>`;
+    ${otherNames.length > 0 ? `<small>${words.alsoCalled}: ${escapeHtml(otherNames.join(', '))}</small>` : ''}
+    ${headlines.join('')}${uses.length > 0 ? details : ''}</article>`;
 }

@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { parse } from '../../http/parse';
 import { publicRoute } from '../../http/route';
+import { htmlType, languageOf } from '../../http/webPage';
 import type { Services } from '../../services';
 import { createHistoryReader } from './history';
 import { historyPage, type HistoryQuery } from './historyPage';
@@ -21,9 +22,11 @@ export function catalogueHistoryRoutes(server: FastifyInstance, { catalogue }: S
   const readHistory = createHistoryReader();
 
   server.get('/catalogue/history', publicRoute, async (request, reply) => {
-    const browsersLanguage = request.headers['accept-language']?.startsWith('en') ? 'en' : 'es';
-    const query: HistoryQuery = { language: browsersLanguage, ...parse(queryShape, request.query) };
+    const query: HistoryQuery = {
+      language: languageOf(request),
+      ...parse(queryShape, request.query),
+    };
     const found = searchHistory(await readHistory(catalogue.releaseFolder()), query);
-    return reply.type('text/html; charset=utf-8').send(historyPage(found, query));
+    return reply.type(htmlType).send(historyPage(found, query));
   });
 }

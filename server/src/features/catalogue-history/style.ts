@@ -1,13 +1,6 @@
 export const historyStyle = `
-  * { box-sizing: border-box; margin: 0 }
-  body { background: #faf7f0; color: #1d1c17; font: 17px/1.35 Roboto, system-ui, sans-serif; overflow-wrap: anywhere }
-  header { background: #1b5e20; color: white }
-  header div, main { display: grid; gap: 12px; max-width: 720px; margin: auto; padding: 16px }
-  header a { color: white }
-  h1 { font-size: 22px }
   h2 { margin-top: 16px; font-size: 20px }
   h3 { font-size: 17px }
-  a, summary { padding: 12px 0; color: #1b5e20; font-weight: 600; cursor: pointer }
   small { color: #504d43; font-size: 15px; font-weight: 400 }
   form { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; align-items: end }
   input, button { width: 100%; min-height: 48px; padding: 0 12px; border-radius: 8px; font: inherit }

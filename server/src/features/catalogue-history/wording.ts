@@ -1,3 +1,5 @@
+import { spanishDate } from '@notebook/domain/values/day';
+
 const en = {
   title: 'Changes to the product catalogue',
   otherLanguage: 'Español',
@@ -6,6 +8,14 @@ const en = {
   search: 'Search',
   since: (day: string): string => `Compared with the release of ${day}`,
   noChanges: 'No changes.',
+  unknown: {
+    product: (text: string): string =>
+      `We know no product “${text}”. Try part of its trade name, or its registration number.`,
+    crop: (text: string): string =>
+      `We know no crop “${text}”. Try a name such as “olive”, or a group such as “cereals”.`,
+    release: (day: string): string => `The history has no release of ${spanishDate(day)}.`,
+  },
+  alsoCalled: 'Also',
   noHistory: 'There is no history yet: it starts with this server’s second release.',
   uses: (count: number): string => (count === 1 ? 'See 1 use' : `See ${count} uses`),
   moreUses: (count: number): string => `And ${count} more. Search by crop to see them.`,
@@ -23,6 +33,15 @@ const es: typeof en = {
   search: 'Buscar',
   since: (day: string): string => `Frente a la versión del ${day}`,
   noChanges: 'Sin cambios.',
+  unknown: {
+    product: (text: string): string =>
+      `No conocemos ningún producto «${text}». Prueba con parte de su nombre comercial, o con su número de registro.`,
+    crop: (text: string): string =>
+      `No conocemos ningún cultivo «${text}». Prueba con un nombre como «olivo», o un grupo como «cereales».`,
+    release: (day: string): string =>
+      `El historial no tiene ninguna versión del ${spanishDate(day)}.`,
+  },
+  alsoCalled: 'También',
   noHistory: 'Aún no hay historial: empieza con la segunda versión de este servidor.',
   uses: (count: number): string => (count === 1 ? 'Ver 1 uso' : `Ver ${count} usos`),
   moreUses: (count: number): string => `Y ${count} más. Busca por cultivo para verlos.`,
