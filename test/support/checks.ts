@@ -2,9 +2,9 @@ import { campaignBookOf } from '@notebook/domain/notebook/campaignBook';
 
 import { aCampaign, aNotebook } from './builders';
 
-/** The 2027 campaign of a farm with 2.5 ha of wheat, and these rows. */
-export function aBook(rows = {}) {
-  return campaignBookOf(aNotebook(rows), aCampaign());
+/** A campaign of a farm with 2.5 ha of wheat, and these rows. */
+export function aBook({ year = 2027, ...rows } = {}) {
+  return campaignBookOf(aNotebook(rows), aCampaign({ year }));
 }
 
 /** What a rule finds in that book: each gap's detail, and each breach's code. */

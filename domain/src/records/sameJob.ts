@@ -4,7 +4,7 @@ import { type ByRecordType, forRecord, type RecordBody } from './record';
 
 /** What tells one job from another of its type, on one day and plot. */
 const gists: ByRecordType<(string | number)[]> = {
-  treatment: ({ lines }) => lines.map((line) => line.productName).sort(),
+  treatment: ({ lines }) => lines.map((line) => foldText(line.productName)).sort(),
   fertiliser: ({ product }) => [product],
   phenology: ({ stageCode }) => [stageCode],
   work: ({ task, otherTask }) => [task, otherTask],
