@@ -9,16 +9,16 @@ export type Purpose = { crop: string; pest: string; againstWeeds: boolean; inDev
 type Entry = { substance: RegExp; allows(purpose: Purpose): boolean };
 
 const microOrganisms =
-  /bacillus|trichoderma|beauv[ae]ria|virus|pseudomonas|metarhizium|akanthomyces|lecanicillium|ampelom[iy]ces|aureobasidium|candida|coniothyrium|gliocl?adium|clonostachys|isaria|paecilomyces|purpureocillium|pythium|saccharomyces|streptomyces|metschnikowia|verticillium|cerevisane|^abe it/;
+  /bacillus|trichoderma|beauv[ae]ria|virus|pseudomonas|metarhizium|akanthomyces|lecanicillium|ampelom[iy]ces|aureobasidium|candida|coniothyrium|gliocl?adium|clonostachys|isaria|paecilomyces|purpureocillium|pythium|saccharomyces|streptomyces|metschnikowia|verticillium|cerevisane|^abe.it/;
 const copper =
   /(oxicloruro|oxido|tribasico) de cobre|hidroxido cuprico|oxido cuproso|caldo bordeles|cuprocalcico|^cobre$/;
 const minerals =
   /^azufre|polisulfuro de calcio|aceite de parafina|(hidrogeno|bi)carbonato|^caolin|silicato de aluminio|diatomeas|arena de cuarzo|fosfato ferrico|dioxido de carbono/;
 const ofPlantsOrAnimals =
-  /^spinosad|azadiractin|^piretrinas|extracto de ajo|lupinus albus|laminarin|cos-oga|maltodextrina|^eugenol|^geraniol|^timol|proteinas hidrolizadas|^repelente|^lecitina/;
+  /^spinosad|azadiractin|^piretrinas|extracto de ajo|lupinus albus|laminarin|cos-oga|maltodextrin|^eugenol|^geraniol|^timol|proteinas hidrolizadas|^repelente|grasa de ovino|^lecitina/;
 const oilsAndFattyAcids =
   /acidos grasos|acido (pelargonico|caprilico)|(^|\/)aceite de (citronela|clavo|colza|canola|menta|naranja)|arbol de(l)? te\b/;
-const pheromones = /dec(en|adien|atrien)|(do|tetra)decan-1|rescalure|lavandulilo|feromona/;
+const pheromones = /dec(en|adien|atrien)|(do|tetra)decan-1|rescalure|lavandul[iy]l|feromona/;
 
 const killingPlants = /malas hierbas|desec|defoliacion|defoliante|chupon|rebrote|sierpe/;
 

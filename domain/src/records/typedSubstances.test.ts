@@ -10,12 +10,14 @@ test.each([
   expect(substanceNamesIn(typed)).toEqual(['Folpet', 'azufre']);
 });
 
-test.each(['Glifosato 36% (sal isopropilamina) [SL] P/V', 'Glifosato 360 g/l', '35,5 % Glifosato'])(
-  'strength and formulation are left out of "%s"',
-  (typed) => {
-    expect(substanceNamesIn(typed)).toEqual(['Glifosato']);
-  },
-);
+test.each([
+  'Glifosato 36% (sal isopropilamina) [SL] P/V',
+  'Glifosato 360 g/l',
+  'Glifosato 360g/L',
+  '35,5 % Glifosato',
+])('strength and formulation are left out of "%s"', (typed) => {
+  expect(substanceNamesIn(typed)).toEqual(['Glifosato']);
+});
 
 test.each(['2,4-D', 'Lambda-cihalotrin', 'Bacillus subtilis, cepa QST 713'])(
   '"%s" stays whole',

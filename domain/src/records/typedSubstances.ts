@@ -1,7 +1,8 @@
 /** A comma also writes a decimal, "2,4-D" and a micro-organism's strain, and a slash a unit. */
-const separators = /[+;&]|,(?!\d| *(?:cepa|subsp|var)\b)|(?<!\b[gp])\/|\s(?:y|e|con|and|with|-)\s/i;
+const separators =
+  /[+;]|,(?!\d| *(?:cepa|aislado|subsp|var)\b)|(?<![\d\s]m?g|\bp)\/|\s(?:y|e|con|and|with|-)\s/i;
 const asides = /\([^)]*\)|\[[^\]]*\]/g;
-const strength = /\d+(?:[.,]\d+)? *(?:%|g\/(?:l|kg)\b)/i;
+const strength = /\d+(?:[.,]\d+)? *(?:%|m?g\/(?:l|kg|difusor|trampa)\b)/i;
 /** Nothing but a formulation's codes, such as "WG" or "P/P". */
 const onlyCodes = /^(?:\b[a-z]{1,2}\b|\W)*$/i;
 

@@ -20,6 +20,8 @@ test.each([
   'Azufre',
   'azufre 80% WG',
   'Cobre',
+  'Maltodextrin 59,8%',
+  'Grasa de ovino',
   'Oxicloruro de cobre 37,5% (expr. en Cu) [WG] P/P',
   'Azufre y spinosad',
   'Bacillus thuringiensis, cepa ABTS-351',
@@ -50,6 +52,12 @@ test('deltamethrin is allowed against olive fly in traps, and not as a spray', (
 
   expect(breachesOf(sprayed(['Deltametrina'], { pest, doseUnit: 'units/ha' }))).toEqual([]);
   expect(breachesOf(sprayed(['Deltametrina'], { pest }))).toEqual(['substance-not-organic']);
+});
+
+test('a pheromone is allowed in dispensers, as its label writes it', () => {
+  const records = sprayed(['(Z)-7-Tetradecenal 150mg/difusor'], { doseUnit: 'units/ha' });
+
+  expect(breachesOf(records)).toEqual([]);
 });
 
 test('a wetting agent is no breach by itself', () => {
