@@ -24,7 +24,7 @@ export function recommend(
     ...mix,
     ...advice,
     plotIds: plots.map((plot) => plot.id),
-    signer: advisorOn(advice.from),
+    signer: advisorOn(book, advice.from),
     signedSprayRate: sprayRateToSign(mix),
     state: 'open',
     declinedBecause: '',
@@ -38,7 +38,7 @@ export function signTreatments(book: FarmBook, before: Day): void {
     (treatment) => treatment.date < before && treatment.recommendationId === null,
   );
   for (const treatment of unsigned) {
-    const signer = advisorOn(addDays(treatment.date, 1));
+    const signer = advisorOn(book, addDays(treatment.date, 1));
     const body = signatureOf(treatment, signer);
     book.add('signatures', body, { author: demoAdvisor, day: signer.signedOn });
   }
@@ -59,7 +59,7 @@ export function addThread(book: FarmBook, thread: Said[]): void {
   }
 }
 
-function advisorOn(signedOn: Day): Signer {
+function advisorOn({ owner }: FarmBook, signedOn: Day): Signer {
   const { displayName, taxId, ropoNumber } = demoAdvisor;
-  return { name: displayName, taxId, ropoNumber, signedOn };
+  return { name: displayName, taxId, ropoNumber, signedOn, byOwner: owner.id === demoAdvisor.id };
 }

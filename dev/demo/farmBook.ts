@@ -110,8 +110,8 @@ function emptyFarm(owner: User, createdOn: Day): FarmBody {
   };
 }
 
-function member({ id, displayName }: User, role: Member['role']): Member {
-  return { userId: id, displayName, role };
+function member({ id, displayName, taxId, ropoNumber }: User, role: Member['role']): Member {
+  return { userId: id, displayName, role, ...(role === 'advisor' && { taxId, ropoNumber }) };
 }
 
 /** As long and as incompressible as a real id, so that sizes measured on these farms hold. */

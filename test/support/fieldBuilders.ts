@@ -50,7 +50,7 @@ export function aRecommendation(fields = {}) {
     from: '2027-06-15',
     until: '2027-06-20',
     reason: 'Aphids over the threshold',
-    signer: { name: 'Advisor', taxId: '', ropoNumber: '', signedOn: '2027-06-15' },
+    signer: { name: 'Advisor', taxId: '', ropoNumber: '', signedOn: '2027-06-15', byOwner: null },
     signedSprayRate: null,
     state: 'open',
     declinedBecause: '',

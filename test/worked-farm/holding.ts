@@ -17,11 +17,12 @@ export const farm = aFarm({
   createdAt: '2026-01-01T08:00:00.000Z',
 });
 
-export const advisor = { name: 'Elena Soto Marín', taxId: '54362315K', ropoNumber: '141234567AS' };
+export const advisorNumbers = { taxId: '54362315K', ropoNumber: '141234567AS' };
+export const advisor = { name: 'Elena Soto Marín', ...advisorNumbers };
 
 export const members = [
   { userId: 'farmer', displayName: 'Carmen Ruiz Ortega', role: 'owner' },
-  { userId: 'advisor', displayName: advisor.name, role: 'advisor' },
+  { userId: 'advisor', displayName: advisor.name, role: 'advisor', ...advisorNumbers },
 ];
 
 const wheat = { crop: 'soft-wheat', variety: 'Artur Nick' };

@@ -42,7 +42,7 @@ export const records2026 = [
     tankVolumeL: '10000',
     ...sprayed,
     startTime: '08:30',
-    stageCode: '07',
+    stageCode: '09',
     temperatureC: '14',
     windSpeed: '1.5',
     justification: 'regional-warning',

@@ -4,7 +4,7 @@ import { pick } from '@notebook/domain/values/pick';
 
 import { aCampaign, aNotebook, saved } from '../support/builders';
 import { aRecommendation } from '../support/fieldBuilders';
-import { advisor, farm, machines, members, people, plots } from './holding';
+import { advisor, advisorNumbers, farm, machines, members, people, plots } from './holding';
 import { records2026 } from './records2026';
 import { records2027 } from './records2027';
 
@@ -19,14 +19,21 @@ export function workedRecord(id) {
 }
 
 function signed(treatmentId, authorId, signedOn) {
-  return saved({ ...signatureOf(workedRecord(treatmentId), { ...advisor, signedOn }), authorId });
+  const signer = { ...advisor, signedOn, byOwner: authorId === 'farmer' };
+  return saved({ ...signatureOf(workedRecord(treatmentId), signer), authorId });
 }
 
 export const workedCampaigns = [
   aCampaign({
     year: 2026,
     status: 'closed',
-    closedWith: { schemes: farm.schemes, advisorIds: ['advisor'], thresholds: [] },
+    closedWith: {
+      schemes: farm.schemes,
+      ownerId: 'farmer',
+      advisorIds: ['advisor'],
+      advisorNumbers: [{ userId: 'advisor', ...advisorNumbers }],
+      thresholds: [],
+    },
   }),
   aCampaign({ year: 2027 }),
 ];
@@ -48,7 +55,7 @@ export const workedFarm = aNotebook({
       from: '2027-03-18',
       until: '2027-03-25',
       reason: 'Repilo tras las lluvias',
-      signer: { ...advisor, signedOn: '2027-03-18' },
+      signer: { ...advisor, signedOn: '2027-03-18', byOwner: false },
       signedSprayRate: '1000',
     }),
   ],

@@ -13,7 +13,7 @@ import {
   type DatesRefusal,
   planMove,
 } from '@notebook/domain/farms/campaignChanges';
-import { advisorsAmong, roleAmong } from '@notebook/domain/farms/member';
+import { advisorsAmong, ownerAmong, roleAmong } from '@notebook/domain/farms/member';
 import { type Day, dayOf } from '@notebook/domain/values/day';
 import { isSamePeriod, isWithin } from '@notebook/domain/values/period';
 import { eq } from 'drizzle-orm';
@@ -72,20 +72,33 @@ function saveStatus(local: LocalData, key: CampaignKey, status: Campaign['status
   const others = readOtherOpenCampaigns(local, campaign).filter(
     ({ id }) => readRow(db, 'campaigns', id) !== null,
   );
-  const closedWith = status === 'closed' ? readClosedWith(db, key.farmId) : null;
+  const closedWith = status === 'closed' ? readClosedWith(local, key.farmId) : null;
   changeFarm(local, key.farmId, () => {
     for (const other of others) storeCampaign(local, other);
     storeCampaign(local, { ...campaign, status, closedWith });
   });
 }
 
-function readClosedWith(db: Database, farmId: string): Campaign['closedWith'] {
+function readClosedWith({ db, userId }: LocalData, farmId: string): Campaign['closedWith'] {
   const farm = readRow(db, 'farms', farmId);
-  const advisorIds = advisorsAmong(readMembers(db, farmId)).map(({ userId }) => userId);
+  if (farm === null) return null;
+
+  const members = readMembers(db, farmId);
+  const advisors = advisorsAmong(members);
   const thresholds = readTraps(db, farmId)
     .map(({ id, threshold }) => ({ trapId: id, threshold }))
     .sort((one, other) => (one.trapId < other.trapId ? -1 : 1));
-  return farm && { schemes: farm.schemes, advisorIds, thresholds };
+  return {
+    schemes: farm.schemes,
+    ownerId: ownerAmong(members)?.userId ?? userId,
+    advisorIds: advisors.map((advisor) => advisor.userId),
+    advisorNumbers: advisors.map((advisor) => ({
+      userId: advisor.userId,
+      taxId: advisor.taxId ?? '',
+      ropoNumber: advisor.ropoNumber ?? '',
+    })),
+    thresholds,
+  };
 }
 
 /** A misnamed campaign may go with records in it, since the year of their dates takes them. */

@@ -34,7 +34,11 @@ const headlines: ByTable<Headline, [Words]> = {
   recommendations: (mix, words) =>
     headline(treatmentSummary(mix, words), words.t('records.recommendation')),
   signatures: ({ signer, date }, { t, format }) =>
-    headline(t('treatments.signedBy', signer), t('terms.recordTypes.treatment'), format.day(date)),
+    headline(
+      t(signer.byOwner ? 'treatments.signedByOwner' : 'treatments.signedBy', signer),
+      t('terms.recordTypes.treatment'),
+      format.day(date),
+    ),
 };
 
 /** What names a row of any table in a list. */

@@ -7,6 +7,9 @@ import { noteUnsentPhoto } from '../database/queries/unsentPhotos';
 import type { FarmSync } from '../database/tables/farmSyncs';
 import type { SyncContext } from './context';
 
+/** How a member's row holds what the server leaves out. */
+const leftUnsaid = { relinks: 0, taxId: '', ropoNumber: '' };
+
 /** Keeps each farm's members, and what the server asks of it. It writes only what differs. */
 export function saveFarmList(
   { local: { db }, photoFiles, redraws }: SyncContext,
@@ -22,7 +25,7 @@ export function saveFarmList(
         if (photoFiles.uriOf(sha256) !== null) noteUnsentPhoto(db, { farmId, sha256 });
       }
 
-      const listed = members.map((member) => ({ farmId, relinks: 0, ...member }));
+      const listed = members.map((member) => ({ farmId, ...leftUnsaid, ...member }));
       const isKnown =
         isEqual(listed, knownMembers.get(farmId)) &&
         advisorsNeedReview === toReview.includes(farmId);

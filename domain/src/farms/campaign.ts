@@ -4,12 +4,17 @@ import { type Day, dayShape, yearOf } from '../values/day';
 import { isWithin } from '../values/period';
 import { refuse } from '../values/problems';
 import { farmShape } from './farm';
+import { type Member, ownerAmong } from './member';
 
 export const campaignYearShape = type('1990 <= number.integer <= 2100');
 
 /** What a notebook shows of its farm that is not dated, and may change afterwards. */
 const closedWithShape = farmShape.pick('schemes').merge({
+  ownerId: 'string | null = null',
   advisorIds: 'string[]',
+  advisorNumbers: type({ userId: 'string', taxId: 'string', ropoNumber: 'string' })
+    .array()
+    .default(() => []),
   thresholds: type({ trapId: 'string', threshold: 'number.integer >= 0' })
     .array()
     .default(() => []),
@@ -55,6 +60,23 @@ export function isMisnamed({ year, start, end }: CampaignDates): boolean {
 /** A closed campaign knows of nothing after its last day, so its totals stop there. */
 export function lastDayKnownIn({ status, end }: CampaignBody): Day {
   return status === 'closed' ? end : '9999-12-31';
+}
+
+/** Whoever owned the farm at its closing, or else today. Null on a farm that is not sent yet. */
+export function ownerIdIn({ closedWith }: CampaignBody, members: Member[]): string | null {
+  return closedWith?.ownerId ?? ownerAmong(members)?.userId ?? null;
+}
+
+/** The members with just the advisors of a closing, and the numbers that those then had. */
+export function membersAt(
+  { advisorIds, advisorNumbers }: typeof closedWithShape.infer,
+  members: Member[],
+): Member[] {
+  return members.flatMap(({ taxId, ropoNumber, ...member }): Member[] => {
+    if (!advisorIds.includes(member.userId)) return member.role === 'advisor' ? [] : [member];
+    const numbers = advisorNumbers.find(({ userId }) => userId === member.userId);
+    return [{ ...member, ...numbers, role: 'advisor' }];
+  });
 }
 
 export function isUnderWay(campaign: CampaignBody, today: Day): boolean {

@@ -7,6 +7,9 @@ export const memberShape = type({
   role: "'owner' | 'advisor' | 'former'",
   /** How often they were linked again after leaving, which tells one link from the next. */
   'relinks?': 'number.integer',
+  /** These two are known only of a linked advisor, for section 1.4 of the notebook. */
+  'taxId?': 'string',
+  'ropoNumber?': 'string',
 });
 
 export type Member = typeof memberShape.infer;
@@ -21,14 +24,6 @@ export function ownerAmong(members: Member[]): Member | null {
 
 export function advisorsAmong(members: Member[]): Member[] {
   return members.filter(({ role }) => role === 'advisor');
-}
-
-/** The members as they were while the farm had just these advisors. */
-export function withAdvisors(members: Member[], advisorIds: string[]): Member[] {
-  return members.flatMap((member): Member[] => {
-    if (advisorIds.includes(member.userId)) return [{ ...member, role: 'advisor' }];
-    return member.role === 'advisor' ? [] : [member];
-  });
 }
 
 /** The server lists the members, so a farm with none was made on this phone and is not sent yet. */

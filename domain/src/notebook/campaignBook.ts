@@ -1,5 +1,4 @@
-import { type CampaignBody, lastDayKnownIn } from '../farms/campaign';
-import { withAdvisors } from '../farms/member';
+import { type CampaignBody, lastDayKnownIn, membersAt, ownerIdIn } from '../farms/campaign';
 import type { Plot } from '../farms/plot';
 import { isHeldIn } from '../farms/plotStates';
 import type { Signer } from '../recommendations/signature';
@@ -47,6 +46,7 @@ export function campaignBookOf(notebook: FarmNotebook, campaign: CampaignBody): 
   const ledger = ledgerOf(plots, allRecords);
   const signatures = groupBy(notebook.signatures, ({ treatmentId }) => treatmentId);
   const recommendations = groupBy(notebook.recommendations, ({ id }): string | null => id);
+  const ownerId = ownerIdIn(campaign, notebook.members);
 
   return {
     ...notebook,
@@ -59,10 +59,14 @@ export function campaignBookOf(notebook: FarmNotebook, campaign: CampaignBody): 
     plotsOf,
     ledger,
     signerOf: (treatment) =>
-      signerOf(treatment, {
-        signatures: signatures.get(treatment.id) ?? [],
-        recommendations: recommendations.get(treatment.recommendationId) ?? [],
-      }),
+      signerOf(
+        treatment,
+        {
+          signatures: signatures.get(treatment.id) ?? [],
+          recommendations: recommendations.get(treatment.recommendationId) ?? [],
+        },
+        ownerId,
+      ),
   };
 }
 
@@ -75,7 +79,7 @@ function farmAsKnownIn(
   const lastDay = lastDayKnownIn(campaign);
   return {
     farm: kept ? { ...farm, schemes: kept.schemes } : farm,
-    members: kept ? withAdvisors(members, kept.advisorIds) : members,
+    members: kept ? membersAt(kept, members) : members,
     signatures: signatures.filter(({ date }) => date <= lastDay),
     recommendations: recommendations.filter(({ from }) => from <= lastDay),
   };

@@ -17,6 +17,11 @@ export const signerShape = type({
   taxId: taxIdShape,
   ropoNumber: ropoNumberShape,
   signedOn: dayShape,
+  /**
+   * The account owned the farm that day, so the name may be anyone's. The first release kept
+   * none: read it with `signerIn`.
+   */
+  byOwner: 'boolean | null = null',
 });
 export type Signer = typeof signerShape.infer;
 

@@ -39,6 +39,13 @@ test("any day of a recommendation's window counts as signed", () => {
   expect(signerOf(edited({ date: '2027-06-07' }), recommended)).toBe(signer);
 });
 
+test('a linked advisor’s signature counts before an earlier one by the farm’s own account', () => {
+  const [own, linked] = [true, false].map((byOwner) => ({ ...signer, byOwner }));
+  const signatures = [own, linked].map((one) => signatureOf(edited({}), one));
+
+  expect(signerOf(edited({}), { signatures, recommendations: [] })).toBe(linked);
+});
+
 test('an advisor with no ROPO number cannot sign', () => {
   expect(signerFrom({ ...advisor, ropoNumber: '' }, '2027-06-01')).toBeNull();
 });

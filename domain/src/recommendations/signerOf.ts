@@ -12,22 +12,40 @@ type Signable = Pick<
 export type Advice = { signatures: Signature[]; recommendations: Recommendation[] };
 type SignedFacts = Pick<SignatureBody, 'plotIds' | 'lines' | 'signedSprayRate'>;
 
-/** A treatment is signed only while it matches a signature, or the recommendation that it cites. */
-export function signerOf(treatment: Signable, advice: Advice): Signer | null {
-  const signature = advice.signatures.find(
+/**
+ * A treatment is signed only while it matches a signature, or the recommendation that it cites. Of
+ * several, a linked advisor's counts before the owner's.
+ */
+export function signerOf(
+  treatment: Signable,
+  advice: Advice,
+  ownerId: string | null,
+): Signer | null {
+  const signatures = advice.signatures.filter(
     (candidate) =>
       candidate.treatmentId === treatment.id &&
       candidate.date === treatment.date &&
       haveSameFacts(candidate, treatment),
   );
-  const recommendation = advice.recommendations.find(
+  const recommendations = advice.recommendations.filter(
     (candidate) =>
       candidate.id === treatment.recommendationId &&
       candidate.from <= treatment.date &&
       treatment.date <= candidate.until &&
       haveSameFacts(candidate, treatment),
   );
-  return (signature ?? recommendation)?.signer ?? null;
+  const signers = [...signatures, ...recommendations].map((row) => signerIn(row, ownerId));
+  return signers.find(({ byOwner }) => !byOwner) ?? signers[0] ?? null;
+}
+
+/** A row that does not say whose account signed it goes by its author. `ownerId` is `ownerIdIn`'s. */
+export function signerIn(
+  { signer, authorId }: Signature | Recommendation,
+  ownerId: string | null,
+): Signer {
+  return signer.byOwner === null
+    ? { ...signer, byOwner: authorId === (ownerId ?? authorId) }
+    : signer;
 }
 
 function haveSameFacts(signed: SignedFacts, treatment: Signable): boolean {

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
 import { findCrop, isRice } from '../crops/crops';
+import type { Signer } from '../recommendations/signature';
 import type { NonChemical } from '../records/nonChemical';
 import { perHectare } from '../records/perHectare';
 import type { ProductLine } from '../records/productLine';
@@ -39,10 +40,19 @@ export function treatmentActivity(record: Treatment, part: Part): Activity {
       DGCs: part.dgcs(record.areaHa).map((parcel) => ({ ...parcel, ...stage })),
       ProductosFito: record.lines.map((line) => productOf(line, record.areaHa, part)),
       ...controlFields(record, record.lines, part),
-      AsesorValidacion: signer?.ropoNumber
-        ? { NumROPO: signer.ropoNumber, Fecha: spanishDate(signer.signedOn), Validacion: true }
-        : undefined,
+      AsesorValidacion: signer?.ropoNumber ? validationBy(signer) : undefined,
     },
+  };
+}
+
+function validationBy({ ropoNumber, signedOn, byOwner }: Signer): object {
+  return {
+    NumROPO: ropoNumber,
+    Fecha: spanishDate(signedOn),
+    Validacion: true,
+    Observaciones: byOwner
+      ? 'Firmado desde la cuenta de la explotación, no desde la de un asesor vinculado.'
+      : undefined,
   };
 }
 

@@ -6,14 +6,15 @@ import { Notice } from '../../ui/Notice';
 
 export function SignedNotice({ signer }: { signer: Signer }): ReactNode {
   const { t, format } = useWords();
-  const { name, ropoNumber, signedOn } = signer;
+  const { name, ropoNumber, signedOn, byOwner } = signer;
+  const details = { name, ropoNumber, day: format.day(signedOn) };
 
   return (
     <Notice
-      tone="good"
+      tone={byOwner ? 'neutral' : 'good'}
       icon="draw-pen"
-      title={t('treatments.signedBy', { name })}
-      text={t('treatments.signedOn', { ropoNumber, day: format.day(signedOn) })}
+      title={t(byOwner ? 'treatments.signedByOwner' : 'treatments.signedBy', details)}
+      text={t(byOwner ? 'treatments.signedAs' : 'treatments.signedOn', details)}
     />
   );
 }

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { readAdviceOn } from '../../database/queries/advice';
 import { useFarmQuery, useRow } from '../../database/useLiveQuery';
 import { RowGroup } from '../../ui/Card';
+import { useOwnerIdOn } from '../farms/useOwnerIdOn';
 import { ProductRow } from './ProductRow';
 import { SignedNotice } from './SignedNotice';
 import { TankLoads } from './TankLoads';
@@ -16,6 +17,7 @@ export function TreatmentDetails({ treatment }: { treatment: Treatment }): React
   const signer = signerOf(
     treatment,
     useFarmQuery(readAdviceOn, farmId, [{ id, recommendationId }]),
+    useOwnerIdOn(farmId, treatment.date),
   );
 
   return (

@@ -1,10 +1,9 @@
-import type { Signer } from '@notebook/domain/recommendations/signature';
-import { signerFrom } from '@notebook/domain/recommendations/signing';
+import { type SignerDetails, signerFrom } from '@notebook/domain/recommendations/signing';
 
 import { useUser } from '../../api/signedIn';
 import { useToday } from '../../services/useToday';
 
 /** This user as a signer today. Null until their profile has what a signature needs. */
-export function useSigner(): Signer | null {
+export function useSigner(): SignerDetails | null {
   return signerFrom(useUser(), useToday());
 }

@@ -49,7 +49,7 @@ export function replaceMembers(db: Database, farmId: string, listed: Member[]): 
 
 export function noteUnlink(db: Database, farmId: string, userId: string): void {
   db.update(members)
-    .set({ role: 'former' })
+    .set({ role: 'former', taxId: '', ropoNumber: '' })
     .where(and(eq(members.farmId, farmId), eq(members.userId, userId)))
     .run();
 }

@@ -10,6 +10,8 @@ export const members = sqliteTable(
     displayName: text('display_name').notNull(),
     role: text('role').$type<Member['role']>().notNull(),
     relinks: integer('relinks').notNull().default(0),
+    taxId: text('tax_id').notNull().default(''),
+    ropoNumber: text('ropo_number').notNull().default(''),
   },
   (table) => [primaryKey({ columns: [table.farmId, table.userId] })],
 );

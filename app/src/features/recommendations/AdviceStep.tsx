@@ -1,3 +1,4 @@
+import { signingOn } from '@notebook/domain/recommendations/signing';
 import type { ReactNode } from 'react';
 
 import { MixReview } from '../../assistant/MixReview';
@@ -9,6 +10,7 @@ import { CannotSignNotice } from '../../components/treatments/CannotSignNotice';
 import { FindingNotice } from '../../components/treatments/FindingNotice';
 import { useSigner } from '../../components/treatments/useSigner';
 import { useLocalData } from '../../database/localData';
+import { readMembers } from '../../database/queries/members';
 import { saveRow } from '../../database/saveRow';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import type { Draft } from '../../forms/useDraft';
@@ -54,7 +56,12 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
     shape: parseTerms,
     save(terms) {
       for (const plan of chosen) {
-        const body = recommendationOf(plan, terms, signer);
+        const members = readMembers(local.db, plan.farmId);
+        const body = recommendationOf(
+          plan,
+          terms,
+          signer && signingOn(signer, members, local.userId),
+        );
         saveRow(local, 'recommendations', { farmId: plan.farmId, body });
       }
       toast(t('recommendations.sent', { count: chosen.length }));

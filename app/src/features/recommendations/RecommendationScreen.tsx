@@ -1,4 +1,5 @@
 import type { Recommendation } from '@notebook/domain/recommendations/recommendation';
+import { signerIn } from '@notebook/domain/recommendations/signerOf';
 import { longTextShape } from '@notebook/domain/values/text';
 import { type } from 'arktype';
 import { type ReactNode, useState } from 'react';
@@ -6,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useIsClosed } from '../../components/farms/useIsClosed';
 import { useLockingCampaign } from '../../components/farms/useLockingCampaign';
 import { useMembers } from '../../components/farms/useMembers';
+import { useOwnerIdOn } from '../../components/farms/useOwnerIdOn';
 import { GoneScreen } from '../../components/GoneScreen';
 import { RecordRow } from '../../components/records/RecordRow';
 import { DeleteButton } from '../../components/rows/DeleteButton';
@@ -46,7 +48,9 @@ export function RecommendationScreen({
   const [lastTreatment] = useFarmQuery(readLatestRecords<'treatment'>, farmId, 'treatment', 1);
   const treatments = useLiveQuery(readRecordsCiting, { farmId, anyOf: [recommendationId] });
   const machine = useRow('machines', lastTreatment?.machineId);
-  const isTodayClosed = useIsClosed(farmId, useToday());
+  const today = useToday();
+  const isTodayClosed = useIsClosed(farmId, today);
+  const ownerId = useOwnerIdOn(farmId, recommendation?.from ?? today);
   if (recommendation === null) return <GoneScreen />;
 
   const isOpen = recommendation.state === 'open';
@@ -80,7 +84,7 @@ export function RecommendationScreen({
       </RowGroup>
       <Facts facts={recommendationFacts(recommendation, words, plots)} />
       <TankLoads mix={recommendation} capacityL={machine?.tankCapacityL ?? null} />
-      <SignedNotice signer={recommendation.signer} />
+      <SignedNotice signer={signerIn(recommendation, ownerId)} />
       {isOpen && (
         <>
           <SideBySide>

@@ -1,4 +1,4 @@
-import { signatureOf } from '@notebook/domain/recommendations/signing';
+import { signatureOf, signingOn } from '@notebook/domain/recommendations/signing';
 import { type ReactNode, useState } from 'react';
 
 import { CannotSignNotice } from '../../components/treatments/CannotSignNotice';
@@ -6,6 +6,7 @@ import { useSigner } from '../../components/treatments/useSigner';
 import { useLocalData } from '../../database/localData';
 import { readCitedPlots } from '../../database/queries/farms';
 import { readTreatmentsOf } from '../../database/queries/incidents';
+import { readMembers } from '../../database/queries/members';
 import { readUnsignedIds } from '../../database/queries/reviews';
 import { saveRow } from '../../database/saveRow';
 import { inTransaction } from '../../database/transaction';
@@ -45,9 +46,11 @@ export function SignTreatmentsScreen({
     if (signer === null) return false;
     inTransaction(local.db, () => {
       for (const treatment of readTreatmentsOf(local.db, chosen)) {
+        const { farmId } = treatment;
+        const members = readMembers(local.db, farmId);
         saveRow(local, 'signatures', {
-          farmId: treatment.farmId,
-          body: signatureOf(treatment, signer),
+          farmId,
+          body: signatureOf(treatment, signingOn(signer, members, local.userId)),
         });
       }
     });

@@ -4,9 +4,11 @@ import { aTreatment, saved } from '../../../../test/support/builders';
 import { launch, rowsOn, seed } from '../../../../test/support/phone/app';
 import { fill, see, tap } from '../../../../test/support/phone/gestures';
 import {
+  advisorProfile,
   clientFarms,
   launchOnFarm,
   linkedPhones,
+  openFarmWithCatalogue,
   startRecord,
   syncUnseen,
 } from '../../../../test/support/phone/journeys';
@@ -65,6 +67,17 @@ test('confirmed as it is, it makes a signed treatment', async () => {
 
   expect(await see('Recorded by Farmer')).toBeOnTheScreen();
   expect(await see('Signed by Advisor')).toBeOnTheScreen();
+});
+
+test('one from the farm’s own account says so in its row and on its page', async () => {
+  await openFarmWithCatalogue({}, advisorProfile);
+  await startRecord('Recommendation');
+  await chooseProduct();
+  await tap('Send');
+
+  await tap('From the farm’s own account, as Advisor');
+
+  expect(await see('Signed from the farm’s own account')).toBeOnTheScreen();
 });
 
 test('adjusted, it is no longer signed', async () => {

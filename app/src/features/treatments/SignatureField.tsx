@@ -3,6 +3,7 @@ import type { Mix } from '@notebook/domain/records/treatment';
 import type { ReactNode } from 'react';
 
 import { useMembers } from '../../components/farms/useMembers';
+import { useOwnerIdOn } from '../../components/farms/useOwnerIdOn';
 import { CannotSignNotice } from '../../components/treatments/CannotSignNotice';
 import { SignedNotice } from '../../components/treatments/SignedNotice';
 import { useSigner } from '../../components/treatments/useSigner';
@@ -23,20 +24,20 @@ export function SignatureField({ form, farmId, mix }: Props): ReactNode {
   const canSign = useSigner() !== null;
   const { recommendationId } = form.values;
   const [followed] = useLiveQuery(readFollowed, recommendationId ? [recommendationId] : []);
+  const ownerId = useOwnerIdOn(farmId, form.values.date);
   const signer =
     followed &&
     mix &&
-    signerOf({ ...form.values, ...mix, id: '' }, { signatures: [], recommendations: [followed] });
+    signerOf(
+      { ...form.values, ...mix, id: '' },
+      { signatures: [], recommendations: [followed] },
+      ownerId,
+    );
 
   if (signer) return <SignedNotice signer={signer} />;
   return (
     <>
-      {followed && (
-        <Notice
-          title={t('treatments.adjusted')}
-          text={t('treatments.adjustedText', followed.signer)}
-        />
-      )}
+      {followed && <Notice title={t('treatments.adjusted')} text={t('treatments.adjustedText')} />}
       {may('sign') && canSign && (
         <SwitchField label={t('treatments.sign')} {...form.field('signs')} />
       )}

@@ -240,11 +240,12 @@ test('a treatment outside the catalogue says so, and starts its safety interval'
   expect(await see('Harvest from 25 June')).toBeOnTheScreen();
 });
 
-test('an advisor signs in the last step', async () => {
+test('an advisor who keeps the farm signs in the last step, from its own account', async () => {
   await openFarmWithCatalogue({}, advisorProfile);
   await typeDose('1.5');
 
   for (const name of ['Next', 'Sign as advisor', 'Save', /^Sample 25 EC · /]) await tap(name);
 
-  expect(await see('Signed by Advisor')).toBeOnTheScreen();
+  expect(await see('Signed from the farm’s own account')).toBeOnTheScreen();
+  expect(await see(/^As Advisor · ROPO 010000001AS/)).toBeOnTheScreen();
 });

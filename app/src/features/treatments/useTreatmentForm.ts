@@ -1,10 +1,11 @@
-import { signatureOf } from '@notebook/domain/recommendations/signing';
+import { signatureOf, signingOn } from '@notebook/domain/recommendations/signing';
 import type { TreatmentBody } from '@notebook/domain/records/treatment';
 import { slipsInRecord } from '@notebook/domain/slips/slipsInRecord';
 import { checkTreatment } from '@notebook/domain/treatments/checkTreatment';
 
 import { editedBy } from '../../assistant/mixFacts';
 import type { Assistant } from '../../assistant/useAssistant';
+import { useMembers } from '../../components/farms/useMembers';
 import { useSigner } from '../../components/treatments/useSigner';
 import { useLocalData } from '../../database/localData';
 import { saveRow } from '../../database/saveRow';
@@ -29,7 +30,9 @@ export function useTreatmentForm(
   const { farmId, recordId } = parameters;
   const words = useWords();
   const local = useLocalData();
-  const signer = useSigner();
+  const details = useSigner();
+  const { members } = useMembers(farmId);
+  const signer = details && signingOn(details, members, local.userId);
   const isDayOpen = useCampaignGuard(farmId);
   const today = useToday();
   const machine = useRow('machines', draft.values.machineId);

@@ -23,7 +23,8 @@ const en = {
     farmer: 'You keep the notebook of your own farms.',
     advisor: 'You look after your clients’ farms, and recommend and sign treatments.',
   },
-  signingHint: 'The NIF and ROPO number are needed only for signing, and can be added later.',
+  signingHint:
+    'The NIF and ROPO number go in your clients’ notebooks and are needed for signing. They can be added later.',
   start: 'Start',
   settings: 'Settings',
   profile: 'Profile',
@@ -103,7 +104,8 @@ const es: typeof en = {
     farmer: 'Llevas el cuaderno de tus propias explotaciones.',
     advisor: 'Atiendes las explotaciones de tus clientes, y recomiendas y firmas tratamientos.',
   },
-  signingHint: 'El NIF y el n.º ROPO solo hacen falta para firmar, y se pueden añadir después.',
+  signingHint:
+    'El NIF y el n.º ROPO constan en el cuaderno de tus clientes y hacen falta para firmar. Se pueden añadir después.',
   start: 'Empezar',
   settings: 'Ajustes',
   profile: 'Perfil',

@@ -27,12 +27,14 @@ const en = {
   startTime: 'Start time',
   signedBy: 'Signed by {{name}}',
   signedOn: 'ROPO {{ropoNumber}} · {{day}}',
+  signedByOwner: 'Signed from the farm’s own account',
+  signedAs: 'As {{name}} · ROPO {{ropoNumber}} · {{day}}',
   sign: 'Sign as advisor',
   cannotSign: 'To sign, your profile needs your NIF and ROPO number.',
   openProfile: 'Open my profile',
   adjusted: 'Adjusted, so not signed',
   adjustedText:
-    'The date, plots, products, doses or spray per hectare differ from what {{name}} recommended.',
+    'The date, plots, products, doses or spray per hectare differ from what was recommended.',
   outside: {
     title: 'Treatment outside the catalogue',
     intro:
@@ -76,12 +78,14 @@ const es: typeof en = {
   startTime: 'Hora de inicio',
   signedBy: 'Firmado por {{name}}',
   signedOn: 'ROPO {{ropoNumber}} · {{day}}',
+  signedByOwner: 'Firmado desde la cuenta de la explotación',
+  signedAs: 'A nombre de {{name}} · ROPO {{ropoNumber}} · {{day}}',
   sign: 'Firmar como asesor',
   cannotSign: 'Para firmar, tu perfil necesita tu NIF y tu n.º ROPO.',
   openProfile: 'Abrir mi perfil',
   adjusted: 'Con cambios: queda sin firmar',
   adjustedText:
-    'La fecha, las parcelas, los productos, las dosis o el caldo por hectárea no son los que recomendó {{name}}.',
+    'La fecha, las parcelas, los productos, las dosis o el caldo por hectárea no son los recomendados.',
   outside: {
     title: 'Tratamiento fuera del catálogo',
     intro:

@@ -3,8 +3,9 @@ import { storeTargets } from '@notebook/domain/records/storeTreatment';
 import escapeHtml from 'escape-html';
 
 import { joinParts } from '../../describe/recordWords';
+import { advisorsOf } from '../tables/advisors';
 import { annexes } from '../tables/annexes';
-import { advisorsOf, holdingTables, plotTables, roomToSign } from '../tables/farmTables';
+import { holdingTables, plotTables, roomToSign } from '../tables/farmTables';
 import {
   analysisTable,
   fertiliserPlanTable,

@@ -9,6 +9,7 @@ import { historyOf, surroundingsOf } from '@notebook/domain/treatments/surroundi
 
 import { safetyText } from '../../describe/limitWords';
 import { yesOrNo } from '../../describe/recordWords';
+import { describeSigner, nameSigner } from './advisors';
 import { type Entry, type Layout, numbered } from './layouts';
 import {
   type Cell,
@@ -20,13 +21,7 @@ import {
   spanish,
   tableOf,
 } from './reportTable';
-import {
-  describeSigner,
-  describeWeather,
-  lineEntriesOf,
-  type LineEntry,
-  reasonColumn,
-} from './treatmentTables';
+import { describeWeather, lineEntriesOf, type LineEntry, reasonColumn } from './treatmentTables';
 
 const productColumns: ReportColumn<LineEntry>[] = [
   { head: 'Nombre comercial', width: 26, cell: ({ line }) => line.productName },
@@ -121,7 +116,7 @@ function globalGapAnnex(layout: Layout): ReportTable[] {
       {
         head: 'Autorizado por',
         width: 20,
-        cell: ({ record }) => book.signerOf(record)?.name ?? '',
+        cell: ({ record }) => nameSigner(book.signerOf(record)),
       },
       { head: 'Tiempo', width: 20, cell: ({ record }) => describeWeather(record) },
       {

@@ -5,11 +5,10 @@ import type { Cover, IrrigationSystem } from '@notebook/domain/farms/plot';
 import { type PlotFacts, type PlotState, statesInUse } from '@notebook/domain/farms/plotStates';
 import { splitSigpacReference } from '@notebook/domain/farms/sigpac';
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
-import type { Signer } from '@notebook/domain/recommendations/signature';
-import { recordsOfType } from '@notebook/domain/records/record';
 import { latestDay, spanishDate } from '@notebook/domain/values/day';
 
 import { yesOrNo } from '../../describe/recordWords';
+import { advisorTable } from './advisors';
 import { crewOf, numbered } from './layouts';
 import {
   dated,
@@ -25,24 +24,6 @@ const { t } = spanish;
 
 /** A cell with room to sign in. */
 export const roomToSign = '\n\n\n';
-
-function signersOf(book: CampaignBook): Signer[] {
-  const signers = recordsOfType(book.records, 'treatment').flatMap(
-    (treatment) => book.signerOf(treatment) ?? [],
-  );
-  return [...new Map(signers.map((signer) => [signer.name, signer])).values()];
-}
-
-export function advisorsOf(book: CampaignBook): Pick<Signer, 'name' | 'taxId' | 'ropoNumber'>[] {
-  const signers = signersOf(book);
-  const linked = advisorsAmong(book.members).filter(
-    ({ displayName }) => !signers.some(({ name }) => name === displayName),
-  );
-  return [
-    ...signers,
-    ...linked.map(({ displayName }) => ({ name: displayName, taxId: '', ropoNumber: '' })),
-  ];
-}
 
 /** The official notebook's code for how pests are managed. Empty where the app cannot know. */
 function pestManagementOf(
@@ -144,12 +125,7 @@ export function holdingTables(book: CampaignBook): ReportTable[] {
           dated(latestDay(inspections.filter((day) => day <= campaign.end))),
       },
     ]),
-    tableOf('1.4 Asesor, agrupación o entidad de asesoramiento', advisorsOf(book), [
-      { head: 'Nombre o razón social', width: 67, cell: ({ name }) => name },
-      { head: 'NIF', width: 18, cell: ({ taxId }) => taxId },
-      { head: 'Nº de identificación (ROPO)', width: 32, cell: ({ ropoNumber }) => ropoNumber },
-      { head: 'Tipo de explotación', width: 37, cell: () => pestManagementOf(book) },
-    ]),
+    advisorTable(book, pestManagementOf(book)),
   ];
 }
 

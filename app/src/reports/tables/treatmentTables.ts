@@ -1,5 +1,4 @@
 import { areaOn } from '@notebook/domain/farms/plot';
-import type { Signer } from '@notebook/domain/recommendations/signature';
 import type { NonChemical } from '@notebook/domain/records/nonChemical';
 import { perHectare } from '@notebook/domain/records/perHectare';
 import type { ProductLine } from '@notebook/domain/records/productLine';
@@ -7,11 +6,11 @@ import { recordsOfType } from '@notebook/domain/records/record';
 import type { StoreTreatment } from '@notebook/domain/records/storeTreatment';
 import type { TreatedSeed } from '@notebook/domain/records/treatedSeed';
 import type { Efficacy, Justification, Treatment } from '@notebook/domain/records/treatment';
-import { spanishDate } from '@notebook/domain/values/day';
 
 import { doseUnitText, safetyText } from '../../describe/limitWords';
 import { describeAmount, joinParts } from '../../describe/recordWords';
 import { describeDose } from '../../describe/treatmentWords';
+import { describeSigner } from './advisors';
 import { type Entry, type Layout, notesOf } from './layouts';
 import {
   dated,
@@ -49,10 +48,6 @@ const efficacyColumn: ReportColumn<Controlled> = {
   width: 12,
   cell: ({ record }) => record.efficacy && t(`terms.efficacies.${record.efficacy}`),
 };
-
-export function describeSigner(signer: Signer | null): string {
-  return signer ? `${signer.name}, ROPO ${signer.ropoNumber}, ${spanishDate(signer.signedOn)}` : '';
-}
 
 export function describeWeather({ sky, windSpeed, temperatureC }: Treatment): string {
   return joinParts(

@@ -15,6 +15,9 @@ const membersByFarm = preparedOnce((db: Database) =>
       displayName: sql<string>`coalesce(${members.nameOnLeaving}, ${users.displayName}, '')`,
       role: members.role,
       relinks: members.relinks,
+      accountType: users.role,
+      taxId: users.taxId,
+      ropoNumber: users.ropoNumber,
     })
     .from(members)
     .leftJoin(users, eq(users.id, members.userId))
@@ -27,8 +30,15 @@ export function memberCan(action: Action): SQL {
   return inArray(members.role, rolesThatCan(action));
 }
 
+/** A farmer's profile hides its NIF and ROPO number, so even a linked one gives none. */
 export function membersOf(db: Database, farmId: string): Member[] {
-  return membersByFarm(db).all({ farmId });
+  return membersByFarm(db)
+    .all({ farmId })
+    .map(({ accountType, taxId, ropoNumber, ...member }) =>
+      member.role === 'advisor' && accountType === 'advisor'
+        ? { ...member, taxId: taxId ?? '', ropoNumber: ropoNumber ?? '' }
+        : member,
+    );
 }
 
 export function findMember(db: Database, farmId: string, userId: string): Member | null {

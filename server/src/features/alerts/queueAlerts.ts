@@ -51,7 +51,8 @@ export function alertOfRecommendation(
   recommendationId: string,
   recommendation: RecommendationBody,
 ): void {
-  const wording = wordRecommendation(originOf(services.db, sender), recommendation);
+  const signer = { ...recommendation.signer, byOwner: sender.role === 'owner' };
+  const wording = wordRecommendation(originOf(services.db, sender), { ...recommendation, signer });
   notifyOthers(services, sender, { wording, data: { farmId: sender.farm.id, recommendationId } });
 }
 

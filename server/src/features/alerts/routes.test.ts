@@ -79,6 +79,18 @@ describe('an alert', () => {
     expect(pushSender.sent[0].body).toMatch(/^Sample 25 EC, 15\W+20 June 2027/);
   });
 
+  test('of the owner’s recommendation says that it is from the farm’s account', async () => {
+    const { owner, server, mailer } = await startAlerting();
+    await owner.patch('/me', { role: 'advisor', displayName: 'Elena' });
+
+    await owner.push(newRecommendation());
+    await server.runJobs();
+
+    expect(mailer.sent).toMatchObject([
+      { subject: 'Recommendation from the account of La Vega, as Elena' },
+    ]);
+  });
+
   test('keeps its text as text in the HTML', async () => {
     const { send, mailer } = await startAlerting();
 

@@ -31,7 +31,7 @@ export function wordMessage(
 /** It gives no dose: the app checks the advice again for the day on which it is applied. */
 export function wordRecommendation(
   { senderName, farmName }: Origin,
-  { lines, from, until, reason }: RecommendationBody,
+  { lines, from, until, reason, signer }: RecommendationBody,
 ): Record<Language, Wording> {
   const products = lines.map((line) => line.productName).join(' + ');
   const bodyIn = (language: Language) =>
@@ -39,12 +39,16 @@ export function wordRecommendation(
 
   return {
     es: {
-      title: `Recomendación de ${senderName} para ${farmName}`,
+      title: signer.byOwner
+        ? `Recomendación desde la cuenta de ${farmName}, a nombre de ${senderName}`
+        : `Recomendación de ${senderName} para ${farmName}`,
       body: bodyIn('es'),
       footer: `Abre ${appName.es} para ver las dosis y confirmarla, ajustarla o rechazarla.`,
     },
     en: {
-      title: `Recommendation from ${senderName} for ${farmName}`,
+      title: signer.byOwner
+        ? `Recommendation from the account of ${farmName}, as ${senderName}`
+        : `Recommendation from ${senderName} for ${farmName}`,
       body: bodyIn('en'),
       footer: `Open ${appName.en} to see the doses, and to confirm, adjust or decline it.`,
     },

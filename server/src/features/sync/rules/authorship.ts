@@ -1,4 +1,5 @@
-import { adviceIn } from '@notebook/domain/recommendations/recommendation';
+import { adviceIn, type RecommendationBody } from '@notebook/domain/recommendations/recommendation';
+import type { SignatureBody } from '@notebook/domain/recommendations/signature';
 import type { TableName } from '@notebook/domain/rows/tables';
 import { isDeepStrictEqual } from 'node:util';
 
@@ -35,4 +36,19 @@ export function onlyItsAdvisorRecommends(
   const changesOnlyState =
     deleted === current.deleted && isDeepStrictEqual(adviceIn(body), adviceIn(current.body));
   return changesOnlyState ? null : notAllowed('Only its advisor may change more than its state.');
+}
+
+/** What an advisor signed before taking the farm over stays as it is. */
+export function ownerSignsAsOwner(
+  { current, body, isReplay }: Edit<'signatures'> | Edit<'recommendations'>,
+  { role }: Access,
+): Refusal | null {
+  const isClaim = role === 'owner' && body.signer.byOwner === false && !isReplay;
+  if (!isClaim || (current && isDeepStrictEqual(signedIn(body), signedIn(current.body))))
+    return null;
+  return notAllowed("The farm's owner may not sign as a linked advisor.");
+}
+
+function signedIn(body: SignatureBody | RecommendationBody): object {
+  return 'state' in body ? adviceIn(body) : body;
 }

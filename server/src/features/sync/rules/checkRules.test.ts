@@ -18,6 +18,10 @@ async function answerTo(member, change) {
   return result.reason ?? result.outcome;
 }
 
+function saying({ body, ...change }, ofSigner) {
+  return { ...change, body: { ...body, signer: { ...body.signer, ...ofSigner } } };
+}
+
 const newRecord = (date) => creationOf('records', anIrrigation({ date }));
 
 describe('a closed campaign', () => {
@@ -116,9 +120,20 @@ describe('authorship', () => {
     expect(await answerTo(owner, makeChange())).toBe('applied');
   });
 
+  test.each([
+    ['signature', newSignature],
+    ['recommendation', newRecommendation],
+  ])('an owner’s %s may not say that it is a linked advisor’s', async (_what, makeChange) => {
+    const { owner } = await startServerWithFarm();
+    await owner.patch('/me', { role: 'advisor' });
+
+    expect(await answerTo(owner, saying(makeChange(), { byOwner: false }))).toBe('not-allowed');
+    expect(await answerTo(owner, saying(makeChange(), { byOwner: true }))).toBe('applied');
+  });
+
   test('the farmer may decline a recommendation, but not alter its advice', async () => {
     const { owner, advisor } = await startServerWithFarm();
-    const advice = newRecommendation();
+    const advice = saying(newRecommendation(), { byOwner: false });
     await advisor.push(advice);
     const declined = { state: 'declined', declinedBecause: 'Rain' };
 

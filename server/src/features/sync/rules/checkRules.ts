@@ -1,6 +1,11 @@
 import type { TableName } from '@notebook/domain/rows/tables';
 
-import { onlyAdvisorsSign, onlyItsAdvisorRecommends, roleMayWrite } from './authorship';
+import {
+  onlyAdvisorsSign,
+  onlyItsAdvisorRecommends,
+  ownerSignsAsOwner,
+  roleMayWrite,
+} from './authorship';
 import { keepsClosedCampaigns, roleMayClose, roleMayReopen } from './closedCampaigns';
 import { hasItsYearsId, isOwnMarker, isTheFarmsOwnRow } from './identity';
 import type { Edit, EditContext, Refusal, Rule } from './rule';
@@ -19,8 +24,8 @@ const rulesByTable: { [Table in TableName]: Rule<Table>[] } = {
   trap_counts: [],
   messages: [],
   read_markers: [isOwnMarker],
-  recommendations: [onlyItsAdvisorRecommends],
-  signatures: [onlyAdvisorsSign],
+  recommendations: [onlyItsAdvisorRecommends, ownerSignsAsOwner],
+  signatures: [onlyAdvisorsSign, ownerSignsAsOwner],
 };
 
 export function checkRules<Table extends TableName>(
