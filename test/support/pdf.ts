@@ -1,3 +1,5 @@
+import { writeNotebookHtml } from '../../app/src/reports/pdf/writeNotebookHtml';
+
 // Reads back the tables of the HTML that the PDF is printed from.
 
 const entities = { '&amp;': '&', '&lt;': '<', '&gt;': '>', '&quot;': '"', '&#39;': "'" };
@@ -32,4 +34,14 @@ export function tablesOfPdf(html) {
     else rows.push(Object.fromEntries(heads.map((head, index) => [head, cells[index]])));
   }
   return tables;
+}
+
+const madeAt = '2027-06-15T08:00:00Z';
+
+export function printedHtmlOf(book) {
+  return writeNotebookHtml(book, { madeAt, lastSyncedAt: madeAt, unsentCount: 0, stuckCount: 0 });
+}
+
+export function printedTablesOf(book) {
+  return tablesOfPdf(printedHtmlOf(book));
 }

@@ -3,10 +3,9 @@ import { signatureOf, signerFrom, signingOn } from '@notebook/domain/recommendat
 import { readCampaignBook } from '../../app/src/database/queries/campaignBooks';
 import { readMembers } from '../../app/src/database/queries/members';
 import { closeCampaign } from '../../app/src/database/saveCampaigns';
-import { writeNotebookHtml } from '../../app/src/reports/pdf/writeNotebookHtml';
 import { unlinkAdvisor } from '../../server/src/database/queries/members';
 import { aTreatment, saved } from '../support/builders';
-import { tablesOfPdf } from '../support/pdf';
+import { printedHtmlOf, tablesOfPdf } from '../support/pdf';
 import { startSharedFarm } from './faultyPhone';
 
 const elena = {
@@ -15,13 +14,12 @@ const elena = {
   taxId: '54362315K',
   ropoNumber: '141AS',
 };
-const copy = { madeAt: '2027-06-15T08:00:00Z', lastSyncedAt: null, unsentCount: 0, stuckCount: 0 };
 const ownAccount = /cuenta de la explotación/;
 
 async function start() {
   const { server, farmer, advisor } = await startSharedFarm();
   const accountOf = (phone) => server.signIn(phone.user.email);
-  const pdf = () => writeNotebookHtml(readCampaignBook(farmer.db, 'farm', 'farm-2027'), copy);
+  const pdf = () => printedHtmlOf(readCampaignBook(farmer.db, 'farm', 'farm-2027'));
 
   async function syncBoth() {
     for (const phone of [farmer, advisor, farmer]) await phone.sync();

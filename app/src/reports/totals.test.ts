@@ -13,7 +13,8 @@ import {
 } from '../../../test/support/builders';
 import { annexes } from './tables/annexes';
 import { plotTables } from './tables/farmTables';
-import { fertiliserPlanTable, irrigationTable } from './tables/fieldTables';
+import { fertiliserPlanTable } from './tables/fertiliserTables';
+import { irrigationTable } from './tables/fieldTables';
 import { printedLayout, spreadsheetLayout } from './tables/layouts';
 
 const bookOf = (rows, campaign = {}) => campaignBookOf(aNotebook(rows), aCampaign(campaign));

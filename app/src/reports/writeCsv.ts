@@ -2,10 +2,9 @@ import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import type { RecordType } from '@notebook/domain/records/record';
 import Papa from 'papaparse';
 
+import { fertiliserPlanTable, fertiliserTable } from './tables/fertiliserTables';
 import {
   analysisTable,
-  fertiliserPlanTable,
-  fertiliserTable,
   grazingTable,
   harvestTable,
   irrigationTable,
@@ -13,7 +12,7 @@ import {
   workTable,
 } from './tables/fieldTables';
 import { type Layout, spreadsheetLayout } from './tables/layouts';
-import type { ReportTable } from './tables/reportTable';
+import { type ReportTable, textOf } from './tables/reportTable';
 import {
   nonChemicalTable,
   storeTable,
@@ -46,7 +45,24 @@ export function writeCsv(book: CampaignBook, type: RecordType): string {
   const { columns, rows } = tables[type](spreadsheetLayout(book));
   const table = [
     [...columns.map(({ head }) => head), 'Observaciones'],
-    ...rows.map(({ cells, note }) => [...cells, note]),
+    ...(rows.length > 0 ? rows : [rowForNone(book, columns)]).map(({ cells, note }) => [
+      ...cells,
+      note,
+    ]),
   ];
   return `${byteOrderMark}${Papa.unparse(table, { delimiter: ';', escapeFormulae: formula })}\r\n`;
+}
+
+/** So that a register with no records still says whose it is. */
+function rowForNone(
+  book: CampaignBook,
+  columns: ReportTable['columns'],
+): { cells: string[]; note: string } {
+  const { holder } = spreadsheetLayout(book);
+  return {
+    cells: columns.map(({ head }) =>
+      textOf(holder.find((column) => column.head === head)?.cell(null) ?? ''),
+    ),
+    note: `Sin anotaciones en la campaña ${book.campaign.year}`,
+  };
 }

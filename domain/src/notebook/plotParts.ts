@@ -1,8 +1,8 @@
 import Big from 'big.js';
 
-import { areaOn, plantingOn, type Plot } from '../farms/plot';
+import { plantingOn, type Plot } from '../farms/plot';
 import type { Day } from '../values/day';
-import { type Decimal, toDecimal } from '../values/decimal';
+import { type Decimal, sum, toDecimal } from '../values/decimal';
 
 /** One plot's part of a record. */
 export type PlotPart = {
@@ -24,22 +24,36 @@ export function plotPartsOf({ date }: { date: Day }, plots: Plot[]): PlotPart[] 
   }));
 }
 
-/**
- * To two places, or to as many as the amount has. It is the running total that is rounded, so the
- * parts add up to the amount exactly.
- */
+const mostExactPlaces = 6;
+
+/** Where the parts must be rounded, it is their running total that is, so they add up to the amount. */
 function splitByArea(amount: Decimal, plots: Plot[], day: Day): Decimal[] {
-  const places = Math.max(2, amount.split('.')[1]?.length ?? 0);
-  const wholeArea = areaOn(plots, day);
+  const areas = plots.map((plot) => plantingOn(plot, day).areaHa);
+  const wholeArea = sum(areas);
+  const dueTo = (area: Big | Decimal) => new Big(amount).times(area).div(wholeArea);
+  const exact = areas.map((area) => toDecimal(dueTo(area)));
+  if (exact.every((part) => placesIn(part) <= mostExactPlaces)) return exact;
+
+  // An amount that may be an area has the places of the plots' own, so that no part passes its plot's.
+  const alike = Number(amount) <= Number(wholeArea) ? [amount, ...areas] : [amount];
+  const places = Math.max(2, ...alike.map(placesIn), ...exact.map(placesForThreeDigits));
   const parts: Decimal[] = [];
   let areaSoFar = new Big(0);
   let given = new Big(0);
 
-  for (const plot of plots) {
-    areaSoFar = areaSoFar.plus(plantingOn(plot, day).areaHa);
-    const due = areaSoFar.times(amount).div(wholeArea).round(places);
+  for (const area of areas) {
+    areaSoFar = areaSoFar.plus(area);
+    const due = dueTo(areaSoFar).round(places);
     parts.push(toDecimal(due.minus(given)));
     given = due;
   }
   return parts;
+}
+
+function placesIn(value: Decimal): number {
+  return value.split('.')[1]?.length ?? 0;
+}
+
+function placesForThreeDigits(value: Decimal): number {
+  return 2 - new Big(value).e;
 }

@@ -26,3 +26,11 @@ export const grazingShape = envelopeShape
 
 export type GrazingBody = typeof grazingShape.infer;
 export type Grazing = Saved<GrazingBody>;
+
+/** The farm's own animals need no code of their own. Empty where none is known. */
+export function regaCodeOf(
+  { regaCode, ownAnimals }: GrazingBody,
+  farm: { regaCode: string },
+): string {
+  return regaCode || (ownAnimals ? farm.regaCode : '');
+}

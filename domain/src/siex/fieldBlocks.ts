@@ -1,5 +1,5 @@
 import type { Analysis } from '../records/analysis';
-import type { Grazing } from '../records/grazing';
+import { type Grazing, regaCodeOf } from '../records/grazing';
 import type { Harvest } from '../records/harvest';
 import type { Irrigation } from '../records/irrigation';
 import type { Work } from '../records/work';
@@ -60,7 +60,7 @@ export function harvestActivity(record: Harvest, { id, shareOf, dgcs }: Part): A
 
 export function grazingActivity(record: Grazing, { id, need, dgcs, book }: Part): Activity {
   const endDate = need(record.endDate, 'endDate');
-  const regaCode = record.regaCode || (record.ownAnimals && book.farm.regaCode);
+  const regaCode = regaCodeOf(record, book.farm);
 
   return {
     block: 'Pastoreo',

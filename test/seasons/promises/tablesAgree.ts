@@ -66,7 +66,7 @@ export function check({ ledger: whole, campaigns, viewOf }) {
   for (const campaign of campaigns) {
     const ledger = asKnownIn(whole, campaign);
     const pdf = pdfRows(viewOf(campaign).pdf()).filter((row) => row.Observaciones);
-    const csv = csvRows(viewOf(campaign).csv());
+    const csv = csvRows(viewOf(campaign).csv()).filter((row) => row.Fecha);
     const records = recordsIn(ledger, campaign);
     expect([pdf.length, csv.length]).toEqual([
       records.length,
@@ -115,7 +115,8 @@ function cellsOf(record, plots, ledger) {
   };
 }
 
-const numbersIn = (cell) => cell.split('/').map((text) => Number(text.replace(',', '.')));
+const numbersIn = (cell) =>
+  cell.split('/').map((text) => Number(text.replace(/\(parc.*/, '').replace(',', '.')));
 
 /** The cells of a row that a model has, as text or as a list of numbers like the model's. */
 function readLike(model, row) {

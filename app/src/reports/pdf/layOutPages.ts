@@ -1,6 +1,7 @@
 import escapeHtml from 'escape-html';
 
 import type { ReportTable } from '../tables/reportTable';
+import { fitColumns } from './fitColumns';
 import { paper } from './pageStyle';
 import { wrapText } from './wrapText';
 
@@ -9,7 +10,6 @@ export type Strip = { html: string; height: number };
 
 /** A longer cell, such as a page of remarks, goes on in another row. */
 const mostLinesInARow = 20;
-const boldness = 1.08;
 
 /** Each chapter starts a page. A table that runs over repeats its title and its heads. */
 export function layOutPages(opening: Strip[], chapters: ReportTable[][]): string[] {
@@ -66,7 +66,10 @@ function stripsOf({
     return { top: remark ? intro : [...intro, textStrip('Sin anotaciones.')], again: [], rows: [] };
 
   const printed = <Item>(items: Item[]) => items.filter((_, index) => columns[index]?.width);
-  const widths = fitColumns(printed(columns));
+  const widths = fitColumns(
+    printed(columns),
+    rows.map(({ cells }) => printed(cells)),
+  );
   const heads = rowStrips(
     printed(columns).map(({ head }) => head),
     widths,
@@ -84,24 +87,13 @@ function stripsOf({
   };
 }
 
-/** Too many columns take the room from the wide ones, so that a date or a head is never broken. */
-function fitColumns(columns: ReportTable['columns']): number[] {
-  const narrow = 17;
-  const wanted = columns.map(({ width }) => width ?? 0);
-  const total = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
-  const spare = paper.width - total(wanted);
-  const give = wanted.map((width) => (spare >= 0 ? width : Math.max(0, width - narrow)));
-
-  return wanted.map((width, index) => width + (spare * (give[index] ?? 0)) / total(give));
-}
-
 function titleStrip(title: string): Strip {
   if (title === '') return { html: '<p> </p>', height: paper.lineHeight };
   return { html: `<h2>${escapeHtml(title)}</h2>`, height: paper.titleHeight };
 }
 
 export function textStrip(text: string, look = ''): Strip {
-  const lines = wrapText(text, paper.width / paper.fontSize / boldness);
+  const lines = wrapText(text, paper.width / paper.fontSize / paper.boldness);
   const height = lines.length * paper.lineHeight + 1;
   return {
     html: `<p class="${look}" style="height:${height}mm">${escapeHtml(lines.join('\n'))}</p>`,
@@ -110,7 +102,7 @@ export function textStrip(text: string, look = ''): Strip {
 }
 
 function rowStrips(cells: string[], widths: number[], look = ''): Strip[] {
-  const letterSize = paper.fontSize * (look === 'head' ? boldness : 1);
+  const letterSize = paper.fontSize * (look === 'head' ? paper.boldness : 1);
   const wrapped = widths.map((width, index) => ({
     width,
     lines: wrapText(cells[index] ?? '', (width - 2 * paper.cellPadding) / letterSize),

@@ -6,6 +6,8 @@ export const paper = {
   lineHeight: 3.1,
   cellPadding: 0.7,
   titleHeight: 9,
+  /** How many times wider bold letters are. */
+  boldness: 1.08,
 };
 
 export const pageStyle = `
@@ -29,7 +31,7 @@ export const pageStyle = `
   h2 { height: ${paper.titleHeight}mm; padding-top: 4mm; font-size: 3.3mm; line-height: 4mm }
   p { white-space: pre }
   .warning { color: #a31515; font-weight: bold }
-  [role=row] { display: flex; width: ${paper.width}mm; border: solid #888; border-width: 0 0 0.2mm 0.2mm }
+  [role=row] { display: flex; width: max-content; border: solid #888; border-width: 0 0 0.2mm 0.2mm }
   [role=row] p { flex: none; padding: ${paper.cellPadding}mm; border-right: 0.2mm solid #888 }
   [role=row].head { border-top-width: 0.2mm; background: #e0efdc; font-weight: bold }
   [role=row].note { background: #f6f5f0; font-style: italic }

@@ -14,19 +14,24 @@ const widths = new Map(
   ),
 );
 
-function widthOf(text: string): number {
+export function widthOf(text: string): number {
   let total = 0;
   for (const character of text) total += widths.get(character) ?? 0.95;
   return total;
+}
+
+/** The pieces that a line may break between. "27 %" is one. */
+export function wordsOf(text: string): string[] {
+  return text.split(/\r?\n|[ \t]+(?![% \t])/);
 }
 
 /** Breaks at spaces, and inside a word only when the word alone is too wide. */
 export function wrapText(text: string, ems: number): string[] {
   return text.split(/\r?\n/).flatMap((paragraph) => {
     if (widthOf(paragraph) <= ems) return paragraph;
-    const words = paragraph
-      .split(/[ \t]+/)
-      .flatMap((word) => (widthOf(word) <= ems ? word : fillLines([...word], '', ems)));
+    const words = wordsOf(paragraph).flatMap((word) =>
+      widthOf(word) <= ems ? word : fillLines([...word], '', ems),
+    );
     return fillLines(words, ' ', ems);
   });
 }

@@ -8,6 +8,7 @@ import {
   aPlot,
   aTreatment,
 } from '../../../../test/support/builders';
+import { tablesOfPdf } from '../../../../test/support/pdf';
 import { aStage } from '../../../../test/support/recordBuilders';
 import { writeNotebookHtml } from './writeNotebookHtml';
 
@@ -75,4 +76,52 @@ test('has an annex for each of the farm’s schemes, and no other', () => {
       (title) => title.test(html),
     ),
   ).toEqual([true, true, false]);
+});
+
+describe('the treatment register', () => {
+  const rowsOf = (fields, title = '3.1 Registro de actuaciones fitosanitarias de la parcela') =>
+    tablesOfPdf(htmlOf({ records: [aTreatment(fields)] }))[title];
+
+  test('breaks no long figure or number, even beside a word that must be broken', () => {
+    const line = {
+      productName: 'X'.repeat(80),
+      regNo: 'ES-01234/2027-AE',
+      doseValue: '0.0000125',
+      totalProduct: '123456.789',
+    };
+
+    expect(rowsOf({ areaHa: '1234.5678', line })).toMatchObject([
+      {
+        Fecha: '01/06/2027',
+        'Superficie tratada (ha)': '1234,5678',
+        'Nº registro': 'ES-01234/2027-AE',
+        Dosis: '0,0000125',
+        'Cantidad total': '123456,789',
+      },
+    ]);
+  });
+
+  test('names in Spanish a pest that was picked in English', () => {
+    const line = { pest: 'Aphids', pestCode: { list: 'pests', code: 93 } };
+
+    expect(rowsOf({ line })).toMatchObject([{ 'Problema fitosanitario': 'Pulgones' }]);
+  });
+
+  test('keeps the register’s own name for a pest', () => {
+    const line = { pest: 'Pulgones, Aphididae', pestCode: { list: 'pests', code: 93 } };
+
+    expect(rowsOf({ line })).toMatchObject([{ 'Problema fitosanitario': 'Pulgones, Aphididae' }]);
+  });
+
+  test('has the day that a rice field was drained', () => {
+    expect(rowsOf({ drainedOn: '2027-05-30' })).toMatchObject([
+      { Observaciones: 'Fecha de seca: 30/05/2027' },
+    ]);
+  });
+
+  test('is followed by the reasons on a farm with no advisor or scheme', () => {
+    expect(
+      rowsOf({ justification: 'threshold' }, '3.1 Justificación de las actuaciones'),
+    ).toMatchObject([{ 'Justificación de la actuación': expect.stringMatching(/umbral/i) }]);
+  });
 });

@@ -6,10 +6,9 @@ import { joinParts } from '../../describe/recordWords';
 import { advisorsOf } from '../tables/advisors';
 import { annexes } from '../tables/annexes';
 import { holdingTables, plotTables, roomToSign } from '../tables/farmTables';
+import { fertiliserPlanTable, printedFertiliserTables } from '../tables/fertiliserTables';
 import {
   analysisTable,
-  fertiliserPlanTable,
-  fertiliserTable,
   grazingTable,
   harvestTable,
   irrigationTable,
@@ -17,10 +16,11 @@ import {
   workTable,
 } from '../tables/fieldTables';
 import { printedLayout } from '../tables/layouts';
-import { type ReportTable, spanish, tableOf } from '../tables/reportTable';
+import { type ReportTable, spanish, tableOf, withRemark } from '../tables/reportTable';
 import {
   advisedTable,
   nonChemicalTable,
+  reasonTables,
   storeTable,
   treatedSeedTable,
   treatmentTable,
@@ -81,7 +81,7 @@ function openingOf(
 
 function chaptersOf(book: CampaignBook): ReportTable[][] {
   const layout = printedLayout(book);
-  const advice = advisorsOf(book).length > 0 ? [advisedTable(layout), validationBoxes] : [];
+  const isAdvised = advisorsOf(book).length > 0;
   const otherTreatments = [
     treatedSeedTable(layout),
     ...storeTargets.map((target) => storeTable(layout, target)),
@@ -92,7 +92,7 @@ function chaptersOf(book: CampaignBook): ReportTable[][] {
   const fieldWork = [
     analysisTable,
     harvestTable,
-    fertiliserTable,
+    printedFertiliserTables,
     fertiliserPlanTable,
     irrigationTable,
     grazingTable,
@@ -104,18 +104,22 @@ function chaptersOf(book: CampaignBook): ReportTable[][] {
     holdingTables(book),
     plotTables(book),
     [
-      treatmentTable(layout),
+      withRemark(
+        treatmentTable(layout),
+        'Parcelas, aplicadores y equipos se citan por su nº de orden en los apartados 2.1, 1.2 y 1.3.',
+      ),
+      ...(isAdvised ? [] : reasonTables(layout)),
       nonChemicalTable(layout),
-      ...advice,
+      ...(isAdvised ? [advisedTable(layout), validationBoxes] : []),
       ...otherTreatments,
-      ...fieldWork.map((table) => table(layout)),
+      ...fieldWork.flatMap((table) => table(layout)),
     ],
     [...book.farm.schemes.flatMap((scheme) => annexes[scheme](layout)), papersToKeep],
   ];
 }
 
 const validationBoxes = tableOf(
-  '',
+  '3.1 bis Firma del asesor en papel',
   [roomToSign],
   [
     {

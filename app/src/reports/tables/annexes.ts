@@ -1,4 +1,5 @@
 import type { Scheme } from '@notebook/domain/farms/farm';
+import { plantingOn } from '@notebook/domain/farms/plot';
 import { statesInUse } from '@notebook/domain/farms/plotStates';
 import { copperIn, manureNitrogenIn, sevenYearsTo } from '@notebook/domain/notebook/totals';
 import type { Fertiliser } from '@notebook/domain/records/fertiliser';
@@ -20,13 +21,15 @@ import {
   rounded,
   spanish,
   tableOf,
+  withRemark,
 } from './reportTable';
+import { fertiliserInSpanish, pestInSpanish } from './spanishNames';
 import { describeWeather, lineEntriesOf, type LineEntry, reasonColumn } from './treatmentTables';
 
 const productColumns: ReportColumn<LineEntry>[] = [
-  { head: 'Nombre comercial', width: 26, cell: ({ line }) => line.productName },
-  { head: 'Sustancia activa', width: 26, cell: ({ line }) => line.substances.join(' + ') },
-  { head: 'Plaga', width: 28, cell: ({ line }) => line.pest },
+  { head: 'Nombre comercial', width: 22, cell: ({ line }) => line.productName },
+  { head: 'Sustancia activa', width: 24, cell: ({ line }) => line.substances.join(' + ') },
+  { head: 'Plaga', width: 22, cell: ({ line }) => pestInSpanish(line) },
   reasonColumn,
 ];
 
@@ -62,11 +65,25 @@ function organicAnnex(layout: Layout): ReportTable[] {
       cell: (plot) => rounded(manureNitrogenIn(ledger, plot, campaign)),
     },
   ]);
-  return [
-    tableOf('Anexo de producción ecológica: insumos y su motivo', lineEntriesOf(layout), [
+  const inputs = tableOf(
+    'Anexo de producción ecológica: insumos y su motivo',
+    lineEntriesOf(layout),
+    [
       ...layout.place,
+      {
+        head: 'En parcela ecológica',
+        width: 14,
+        cell: ({ plots, record }) =>
+          yesOrNo(
+            plots.some((plot) => plantingOn(plot, record.date).organic),
+            spanish,
+          ),
+      },
       ...productColumns,
-    ]),
+    ],
+  );
+  return [
+    withRemark(inputs, 'Semilla tratada en el apartado 3.2, y abonos en el 6.'),
     {
       ...totals,
       remark:
@@ -115,7 +132,7 @@ function globalGapAnnex(layout: Layout): ReportTable[] {
       ...layout.crew<LineEntry>(({ record }) => record),
       {
         head: 'Autorizado por',
-        width: 20,
+        width: 34,
         cell: ({ record }) => nameSigner(book.signerOf(record)),
       },
       { head: 'Tiempo', width: 20, cell: ({ record }) => describeWeather(record) },
@@ -141,7 +158,7 @@ function globalGapAnnex(layout: Layout): ReportTable[] {
     layout.entriesOf('fertiliser'),
     [
       ...layout.place,
-      { head: 'Abono o producto', width: 50, cell: ({ record }) => record.product },
+      { head: 'Abono o producto', width: 50, cell: ({ record }) => fertiliserInSpanish(record) },
       ...layout.crew<Entry<Fertiliser>>(({ record }) => ({
         ...record,
         applicatorId: record.operatorId,

@@ -1,5 +1,5 @@
 import { findProvince } from '@notebook/domain/codes/provinces';
-import { plantingName } from '@notebook/domain/crops/crops';
+import { findCrop, plantingName } from '@notebook/domain/crops/crops';
 import { advisorsAmong } from '@notebook/domain/farms/member';
 import type { Cover, IrrigationSystem } from '@notebook/domain/farms/plot';
 import { type PlotFacts, type PlotState, statesInUse } from '@notebook/domain/farms/plotStates';
@@ -25,15 +25,17 @@ const { t } = spanish;
 /** A cell with room to sign in. */
 export const roomToSign = '\n\n\n';
 
-/** The official notebook's code for how pests are managed. Empty where the app cannot know. */
+/** The official notebook's codes for how pests are managed, the strictest first. None where the app cannot know. */
 function pestManagementOf(
   { farm, members }: CampaignBook,
   isOrganic = farm.schemes.includes('organic'),
-): string {
-  if (isOrganic) return 'AE';
-  if (farm.schemes.includes('integrated')) return 'PI';
-  if (farm.schemes.includes('global-gap')) return 'CP';
-  return advisorsAmong(members).length > 0 ? 'AS' : '';
+): string[] {
+  const certified = [
+    isOrganic && 'AE',
+    farm.schemes.includes('integrated') && 'PI',
+    farm.schemes.includes('global-gap') && 'CP',
+  ].filter((code) => code !== false);
+  return certified.length === 0 && advisorsAmong(members).length > 0 ? ['AS'] : certified;
 }
 
 /** Section 1 of the official notebook. */
@@ -111,7 +113,8 @@ export function holdingTables(book: CampaignBook): ReportTable[] {
       {
         head: 'Nº inscripción ROMA o REGANIP',
         width: 32,
-        cell: ({ registerNumber }) => registerNumber,
+        cell: ({ register, registerNumber }) =>
+          registerNumber && `${register.toUpperCase()} ${registerNumber}`,
       },
       {
         head: 'Fecha de adquisición',
@@ -125,7 +128,7 @@ export function holdingTables(book: CampaignBook): ReportTable[] {
           dated(latestDay(inspections.filter((day) => day <= campaign.end))),
       },
     ]),
-    advisorTable(book, pestManagementOf(book)),
+    advisorTable(book, pestManagementOf(book).join(', ')),
   ];
 }
 
@@ -203,6 +206,7 @@ export function plotTables(book: CampaignBook): ReportTable[] {
     { head: 'Superficie SIGPAC (ha)', width: 16, cell: ({ sigpacAreaHa }) => exact(sigpacAreaHa) },
     { head: 'Superficie cultivada (ha)', width: 16, cell: ({ areaHa }) => exact(areaHa) },
     ...crop,
+    { head: 'Código EPPO', width: 13, cell: (row) => findCrop(row.crop)?.eppoCode ?? '' },
     {
       head: 'Secano o regadío',
       width: 13,
@@ -210,7 +214,7 @@ export function plotTables(book: CampaignBook): ReportTable[] {
         !irrigated ? 'SEC' : irrigationSystem ? wateringCodes[irrigationSystem] : 'Regadío',
     },
     { head: 'Aire libre o protegido', width: 15, cell: ({ cover }) => coverLetters[cover] },
-    { head: 'GIP', width: 8, cell: ({ organic }) => pestManagementOf(book, organic) },
+    { head: 'GIP', width: 8, cell: ({ organic }) => pestManagementOf(book, organic)[0] ?? '' },
   ]);
 
   const environmental = plotTable(book, '2.2 Datos medioambientales de las parcelas', [

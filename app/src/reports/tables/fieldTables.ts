@@ -1,20 +1,17 @@
-import { findFertiliserMaterial } from '@notebook/domain/codes/fertiliserMaterials';
-import { cropName } from '@notebook/domain/crops/crops';
 import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
-import { cycleOfRecord, cyclesIn, dayOfCrop } from '@notebook/domain/notebook/cycles';
-import { meanPerHectare, runningTotals, totalPerHectare } from '@notebook/domain/notebook/totals';
+import { cyclesIn } from '@notebook/domain/notebook/cycles';
+import { runningTotals } from '@notebook/domain/notebook/totals';
 import { plotIdsIn } from '@notebook/domain/records/envelope';
-import { type Fertiliser, nutrientForms } from '@notebook/domain/records/fertiliser';
-import type { FertiliserPlan } from '@notebook/domain/records/fertiliserPlan';
+import { regaCodeOf } from '@notebook/domain/records/grazing';
 import type { Irrigation } from '@notebook/domain/records/irrigation';
-import { type Nutrients, nutrientsPerHectare } from '@notebook/domain/records/nutrients';
 import { perHectare } from '@notebook/domain/records/perHectare';
 import { nameStage } from '@notebook/domain/records/phenology';
 import { type RecordOf, recordsOfType, type RecordType } from '@notebook/domain/records/record';
 import type { Decimal } from '@notebook/domain/values/decimal';
+import { groupBy } from '@notebook/domain/values/groupBy';
 
-import { describeTask, joinParts, nameIn, yesOrNo } from '../../describe/recordWords';
+import { describeTask, joinParts, yesOrNo } from '../../describe/recordWords';
 import { type Entry, type Layout, notesOf } from './layouts';
 import {
   type Cell,
@@ -26,11 +23,12 @@ import {
   spanish,
   tableOf,
   textOf,
+  withRemark,
 } from './reportTable';
 
 const { t } = spanish;
 
-function recordTable<Type extends RecordType>(
+export function recordTable<Type extends RecordType>(
   type: Type,
   title: string,
   columns: ReportColumn<Entry<RecordOf<Type>>>[],
@@ -73,102 +71,6 @@ export const harvestTable = recordTable('harvest', '5 Registro de cosecha', [
   { head: 'Nº de RGSEAA', width: 19, cell: ({ record }) => record.buyerRegisterNumber },
 ]);
 
-const nutrientNames = [
-  ['n', 'N'],
-  ['p', 'P₂O₅'],
-  ['k', 'K₂O'],
-] as const;
-
-export function fertiliserTable(layout: Layout): ReportTable {
-  type Column = ReportColumn<Entry<Fertiliser> & { supplied: Nutrients | null }>;
-  const entries = layout
-    .entriesOf('fertiliser')
-    .map((entry) => ({ ...entry, supplied: nutrientsPerHectare(entry.record) }));
-
-  const columns: Column[] = [
-    ...layout.place,
-    { head: 'Sup. (ha)', width: 10, cell: ({ record, shareOf }) => exact(shareOf(record.areaHa)) },
-    { head: 'Abono o producto', width: 28, cell: ({ record }) => record.product },
-    {
-      head: 'Clase de material',
-      width: 20,
-      cell: ({ record }) => findFertiliserMaterial(record.materialClass)?.name.es ?? '',
-    },
-    { head: 'Nº de albarán', width: 15, cell: ({ record }) => record.deliveryNote },
-    {
-      head: 'Riqueza N / P₂O₅ / K₂O',
-      width: 22,
-      cell: ({ record }) =>
-        `${[record.n, record.p, record.k].map(exact).map(textOf).join(' / ')} ${t(`recordFields.units.${record.compositionUnit}`)}`,
-    },
-    { head: 'Dosis', width: 10, cell: ({ record }) => exact(record.dose) },
-    { head: 'Unidad', width: 11, cell: ({ record }) => t(`recordFields.units.${record.doseUnit}`) },
-    ...nutrientNames.map(([key, name]): Column => ({
-      head: `${name} (kg/ha)`,
-      width: 12,
-      cell: ({ supplied }) => rounded(supplied?.[key]),
-    })),
-    {
-      head: 'Tipo',
-      width: 15,
-      cell: ({ record }) => record.kind && t(`recordFields.kinds.${record.kind}`),
-    },
-    { head: 'Método', width: 20, cell: ({ record }) => t(`recordFields.methods.${record.method}`) },
-    {
-      head: 'Proveedor',
-      width: 22,
-      cell: ({ record }) => joinParts(record.supplier, record.supplierCode),
-    },
-    ...nutrientForms.map((form): Column => ({
-      head: t(`recordFields.${form}`),
-      cell: ({ record }) => exact(record[form]),
-    })),
-    { head: 'Operario', cell: ({ record }) => nameIn(layout.book.people, record.operatorId) },
-    { head: 'Equipo', cell: ({ record }) => nameIn(layout.book.machines, record.machineId) },
-    { head: 'Nº REGFER', cell: ({ record }) => record.contractorNumber },
-  ];
-  return tableOf('6 Registro de fertilización', entries, columns, notesOf);
-}
-
-export function fertiliserPlanTable(layout: Layout): ReportTable {
-  const { ledger } = layout.book;
-
-  /** What the plan's crop has been given, on all its plots together. */
-  function supplied({ plots, record }: Entry<FertiliserPlan>, nutrient: keyof Nutrients): Cell {
-    if (plots.length === 0) return '';
-    const totals = plots.map((plot) => {
-      const records = ledger.recordsOfCycle(plot, cycleOfRecord(plot, record));
-      const { areaHa } = plantingOn(plot, dayOfCrop(plot, record, layout.book.campaign));
-      return {
-        rate: totalPerHectare(ledger, recordsOfType(records, 'fertiliser'), nutrient),
-        areaHa,
-      };
-    });
-    return rounded(meanPerHectare(totals));
-  }
-
-  const nutrientColumns = nutrientNames.flatMap(
-    ([key, name]): ReportColumn<Entry<FertiliserPlan>>[] => [
-      { head: `${name} recomendado (kg/ha)`, width: 20, cell: ({ record }) => exact(record[key]) },
-      { head: `${name} aportado (kg/ha)`, width: 16, cell: (entry) => supplied(entry, key) },
-    ],
-  );
-
-  return recordTable('fertiliser-plan', '7.1 Plan de abonado', [
-    {
-      head: 'Producción esperada (kg/ha)',
-      width: 18,
-      cell: ({ record }) => exact(record.expectedYieldKgHa),
-    },
-    {
-      head: 'Cultivo precedente',
-      width: 22,
-      cell: ({ record }) => cropName(record.previousCrop, 'es'),
-    },
-    ...nutrientColumns,
-  ])(layout);
-}
-
 /** By irrigation, the water that the plot's crop cycle had been given by the end of it. */
 function waterSoFar({ ledger, campaign }: CampaignBook, plot: Plot): Map<string, Decimal> {
   const totals = cyclesIn(plot, campaign).flatMap((cycle) => {
@@ -178,10 +80,12 @@ function waterSoFar({ ledger, campaign }: CampaignBook, plot: Plot): Map<string,
   return new Map(totals);
 }
 
-/** The plots' figure where they agree, and otherwise each one's, as text. */
-function oneOrEach(figures: Cell[]): Cell {
-  const texts = [...new Set(figures.map(textOf))];
-  return texts.length > 1 ? texts.join(' / ') : (figures[0] ?? '');
+/** The plots' figure where they agree, and otherwise each figure with its plots, as text. */
+function oneOrEach(plots: Plot[], figureOf: (plot: Plot) => Cell, { citePlots }: Layout): Cell {
+  const alike = [...groupBy(plots, (plot) => textOf(figureOf(plot)))];
+  if (alike.length > 1)
+    return alike.map(([figure, same]) => `${figure} (parc.\u00a0${citePlots(same)})`).join(' / ');
+  return plots[0] ? figureOf(plots[0]) : '';
 }
 
 export function irrigationTable(layout: Layout): ReportTable {
@@ -190,8 +94,8 @@ export function irrigationTable(layout: Layout): ReportTable {
   const soFar = new Map(watered.map((plot) => [plot.id, waterSoFar(book, plot)]));
   const entries = layout.entriesOf('irrigation').map((entry) => {
     const { record, plots } = entry;
-    const totals = plots.map((plot) => rounded(soFar.get(plot.id)?.get(record.id)));
-    return { ...entry, rate: perHectare(record.m3, record.areaHa), totals };
+    const total = oneOrEach(plots, (plot) => rounded(soFar.get(plot.id)?.get(record.id)), layout);
+    return { ...entry, rate: perHectare(record.m3, record.areaHa), total };
   });
 
   function systemOf({ record, plots }: Entry<Irrigation>): string {
@@ -216,7 +120,7 @@ export function irrigationTable(layout: Layout): ReportTable {
     },
     { head: 'Volumen (m³)', width: 15, cell: ({ record, shareOf }) => exact(shareOf(record.m3)) },
     { head: 'Volumen (m³/ha)', width: 15, cell: ({ rate }) => rounded(rate) },
-    { head: 'Acumulado (m³/ha)', width: 20, cell: ({ totals }) => oneOrEach(totals) },
+    { head: 'Acumulado (m³/ha)', width: 30, cell: ({ total }) => total },
     { head: 'N nítrico (mg/l)', width: 13, cell: ({ record }) => exact(record.nitricNitrogen) },
     {
       head: 'P₂O₅ soluble (mg/l)',
@@ -225,28 +129,33 @@ export function irrigationTable(layout: Layout): ReportTable {
     },
     { head: 'Duración (min)', cell: ({ record }) => exact(record.durationMin) },
   ];
-  return tableOf('8 Riego', entries, columns, notesOf);
+  return withRemark(
+    tableOf('8 Riego', entries, columns, notesOf),
+    'El acumulado es el del ciclo del cultivo, sobre toda la parcela. No incluye el agua de fertirrigación, que está en el apartado 6 bis.',
+  );
 }
 
-export const grazingTable = recordTable('grazing', '9.1 Pastoreo', [
-  {
-    head: 'Fecha de fin',
-    width: 16,
-    cell: ({ record }) => (record.endDate ? dated(record.endDate) : 'En curso'),
-  },
-  {
-    head: 'Especie animal',
-    width: 18,
-    cell: ({ record }) => t(`recordFields.speciesNames.${record.species}`),
-  },
-  { head: 'REGA', width: 22, cell: ({ record }) => record.regaCode },
-  { head: 'Nº de animales', width: 14, cell: ({ record }) => exact(record.headCount) },
-  {
-    head: 'Animales propios',
-    width: 14,
-    cell: ({ record }) => yesOrNo(record.ownAnimals, spanish),
-  },
-]);
+export function grazingTable(layout: Layout): ReportTable {
+  return recordTable('grazing', '9.1 Pastoreo', [
+    {
+      head: 'Fecha de fin',
+      width: 16,
+      cell: ({ record }) => (record.endDate ? dated(record.endDate) : 'En curso'),
+    },
+    {
+      head: 'Especie animal',
+      width: 18,
+      cell: ({ record }) => t(`recordFields.speciesNames.${record.species}`),
+    },
+    { head: 'REGA', width: 22, cell: ({ record }) => regaCodeOf(record, layout.book.farm) },
+    { head: 'Nº de animales', width: 14, cell: ({ record }) => exact(record.headCount) },
+    {
+      head: 'Animales propios',
+      width: 14,
+      cell: ({ record }) => yesOrNo(record.ownAnimals, spanish),
+    },
+  ])(layout);
+}
 
 export const workTable = recordTable('work', 'Labores culturales', [
   { head: 'Labor', width: 40, cell: ({ record }) => describeTask(record, spanish) },

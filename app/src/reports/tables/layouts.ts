@@ -26,7 +26,10 @@ export type Entry<Cited extends FieldRecord = FieldRecord> = {
 export type Layout = {
   book: CampaignBook;
   entriesOf<Type extends RecordType>(type: Type): Entry<RecordOf<Type>>[];
-  /** The date, the plots and their crop. */
+  /** What names the farm in each row. A printed page has it in its header. */
+  holder: ReportColumn<unknown>[];
+  citePlots(plots: Plot[]): string;
+  /** The holder, the date, the plots and their crop. */
   place: ReportColumn<Entry>[];
   crew<Row>(
     idsOf: (row: Row) => { applicatorId: string | null; machineId: string | null },
@@ -55,7 +58,7 @@ function byId<Row extends Bookkeeping>(rows: Row[]): Map<string | null, Row & { 
   return new Map(numbered(rows).map((row) => [row.id, row]));
 }
 
-const dateColumn: ReportColumn<Entry> = {
+export const dateColumn: ReportColumn<Entry> = {
   head: 'Fecha',
   width: 16,
   cell: ({ record }) => dated(record.date),
@@ -81,9 +84,9 @@ export function printedLayout(book: CampaignBook): Layout {
   const crew = crewOf(book);
   const [plots, people, machines] = [byId(book.plots), byId(crew.people), byId(crew.machines)];
 
-  function citePlots(entry: Entry): string {
-    if (entry.plots.length > 1 && entry.plots.length === plots.size) return 'TODAS';
-    return entry.plots
+  function citePlots(cited: Plot[]): string {
+    if (cited.length > 1 && cited.length === plots.size) return 'TODAS';
+    return cited
       .map(({ id }) => plots.get(id)?.number ?? 0)
       .sort((one, other) => one - other)
       .join(', ');
@@ -97,7 +100,13 @@ export function printedLayout(book: CampaignBook): Layout {
         plots: book.plotsOf(record),
         shareOf: (amount) => amount,
       })),
-    place: [{ head: 'Id. parcelas', width: 14, cell: citePlots }, ...cropColumns(book), dateColumn],
+    holder: [],
+    citePlots,
+    place: [
+      { head: 'Id. parcelas', width: 14, cell: (entry) => citePlots(entry.plots) },
+      ...cropColumns(book),
+      dateColumn,
+    ],
     crew: (idsOf) => [
       {
         head: 'Aplicador',
@@ -116,6 +125,10 @@ export function printedLayout(book: CampaignBook): Layout {
 /** A row a plot, each complete in itself, so that a spreadsheet can filter and add them. */
 export function spreadsheetLayout(book: CampaignBook): Layout {
   const [people, machines] = [byId(book.people), byId(book.machines)];
+  const holder = [
+    { head: 'Explotación', cell: () => book.farm.name },
+    { head: 'NIF del titular', cell: () => book.farm.holderTaxId },
+  ];
 
   return {
     book,
@@ -123,9 +136,10 @@ export function spreadsheetLayout(book: CampaignBook): Layout {
       recordsOfType(book.records, type).flatMap((record) =>
         onEachPlot(record, book.plotsOf(record)),
       ),
+    holder,
+    citePlots: (plots) => plots.map(({ name }) => name).join(', '),
     place: [
-      { head: 'Explotación', cell: () => book.farm.name },
-      { head: 'NIF del titular', cell: () => book.farm.holderTaxId },
+      ...holder,
       dateColumn,
       { head: 'Parcela', cell: ({ plots }) => plots[0]?.name ?? '' },
       {

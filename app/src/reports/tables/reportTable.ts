@@ -63,3 +63,8 @@ export function rounded(value: Decimal | Big | null | undefined): Cell {
 export function dated(day: Day | null | undefined): Cell {
   return day ? { day } : '';
 }
+
+/** For a remark on how to read the rows, which a table with none does without. */
+export function withRemark(table: ReportTable, remark: string): ReportTable {
+  return table.rows.length > 0 ? { ...table, remark } : table;
+}

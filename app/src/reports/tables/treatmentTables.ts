@@ -6,6 +6,9 @@ import { recordsOfType } from '@notebook/domain/records/record';
 import type { StoreTreatment } from '@notebook/domain/records/storeTreatment';
 import type { TreatedSeed } from '@notebook/domain/records/treatedSeed';
 import type { Efficacy, Justification, Treatment } from '@notebook/domain/records/treatment';
+import { spanishDate } from '@notebook/domain/values/day';
+import { type Decimal, toDecimal } from '@notebook/domain/values/decimal';
+import Big from 'big.js';
 
 import { doseUnitText, safetyText } from '../../describe/limitWords';
 import { describeAmount, joinParts } from '../../describe/recordWords';
@@ -21,6 +24,7 @@ import {
   spanish,
   tableOf,
 } from './reportTable';
+import { pestInSpanish } from './spanishNames';
 
 const { t } = spanish;
 
@@ -35,7 +39,7 @@ export function lineEntriesOf(layout: Layout): LineEntry[] {
     .flatMap((entry) => entry.record.lines.map((line) => ({ ...entry, line })));
 }
 
-type Controlled = { record: { justification: Justification | null; efficacy: Efficacy | null } };
+type Controlled = { record: { justification: Justification | null } };
 
 export const reasonColumn: ReportColumn<Controlled> = {
   head: 'Justificación de la actuación',
@@ -43,7 +47,7 @@ export const reasonColumn: ReportColumn<Controlled> = {
   cell: ({ record }: Controlled): string | null =>
     record.justification && t(`terms.justifications.${record.justification}`),
 };
-const efficacyColumn: ReportColumn<Controlled> = {
+const efficacyColumn: ReportColumn<{ record: { efficacy: Efficacy | null } }> = {
   head: 'Eficacia',
   width: 12,
   cell: ({ record }) => record.efficacy && t(`terms.efficacies.${record.efficacy}`),
@@ -57,6 +61,11 @@ export function describeWeather({ sky, windSpeed, temperatureC }: Treatment): st
   );
 }
 
+/** A total is cut short before it is shared, and not after, so that its parts add up to it. */
+function toMillionths(total: Decimal): Decimal {
+  return toDecimal(new Big(total).round(6));
+}
+
 export function treatmentTable(layout: Layout): ReportTable {
   const columns: ReportColumn<LineEntry>[] = [
     ...layout.place,
@@ -67,7 +76,7 @@ export function treatmentTable(layout: Layout): ReportTable {
       width: 15,
       cell: ({ record, shareOf }) => exact(shareOf(record.areaHa)),
     },
-    { head: 'Problema fitosanitario', width: 26, cell: ({ line }) => line.pest },
+    { head: 'Problema fitosanitario', width: 26, cell: ({ line }) => pestInSpanish(line) },
     ...layout.crew<LineEntry>(({ record }) => record),
     { head: 'Nombre comercial', width: 24, cell: ({ line }) => line.productName },
     { head: 'Sustancia activa', width: 23, cell: ({ line }) => line.substances.join(' + ') },
@@ -86,13 +95,14 @@ export function treatmentTable(layout: Layout): ReportTable {
     {
       head: 'Cantidad total',
       width: 14,
-      cell: ({ line, shareOf }) => rounded(shareOf(line.totalProduct)),
+      cell: ({ line, shareOf }) => exact(shareOf(toMillionths(line.totalProduct))),
     },
     { head: 'Unidad', width: 11, cell: ({ line }) => measureSigns[line.totalMeasure] },
     efficacyColumn,
     {
       head: 'Caldo (l)',
-      cell: ({ record, shareOf }) => rounded(record.tankVolumeL && shareOf(record.tankVolumeL)),
+      cell: ({ record, shareOf }) =>
+        exact(record.tankVolumeL && shareOf(toMillionths(record.tankVolumeL))),
     },
     { head: 'Plazo de seguridad', cell: ({ line }) => safetyText(line.safetyDays, spanish) },
     { head: 'Justificación de la actuación', cell: reasonColumn.cell },
@@ -113,7 +123,20 @@ function remarksOn({ record, line }: LineEntry): string {
     line.origin.kind === 'outside'
       ? `${t('terms.outsideCatalogue')}: ${t(`terms.outsideReasons.${line.origin.reason}`)}`
       : '';
-  return joinParts(outside, line === record.lines.at(-1) ? record.notes : '');
+  const drained = record.drainedOn ? `Fecha de seca: ${spanishDate(record.drainedOn)}` : '';
+  return line === record.lines.at(-1) ? joinParts(outside, drained, record.notes) : outside;
+}
+
+/** For a farm with no advisor, whose notebook has the reasons nowhere else. */
+export function reasonTables(layout: Layout): ReportTable[] {
+  const reasoned = lineEntriesOf(layout).filter(({ record }) => record.justification);
+  const table = tableOf('3.1 Justificación de las actuaciones', reasoned, [
+    ...layout.place,
+    { head: 'Plaga', width: 40, cell: ({ line }) => pestInSpanish(line) },
+    { head: 'Nombre comercial', width: 30, cell: ({ line }) => line.productName },
+    reasonColumn,
+  ]);
+  return reasoned.length > 0 ? [table] : [];
 }
 
 export function advisedTable(layout: Layout): ReportTable {
@@ -128,7 +151,7 @@ export function advisedTable(layout: Layout): ReportTable {
         cell: ({ plots, record }) => exact(areaOn(plots, record.date)),
       },
       { head: 'Superficie tratada (ha)', width: 15, cell: ({ record }) => exact(record.areaHa) },
-      { head: 'Plaga', width: 30, cell: ({ line }) => line.pest },
+      { head: 'Plaga', width: 30, cell: ({ line }) => pestInSpanish(line) },
       reasonColumn,
       { head: 'Nombre comercial', width: 26, cell: ({ line }) => line.productName },
       { head: 'Nº registro', width: 15, cell: ({ line }) => line.regNo },
@@ -151,7 +174,7 @@ export function nonChemicalTable(layout: Layout): ReportTable {
       width: 15,
       cell: ({ record, shareOf }) => exact(shareOf(record.areaHa)),
     },
-    { head: 'Plaga', width: 28, cell: ({ record }) => record.pest },
+    { head: 'Plaga', width: 28, cell: ({ record }) => pestInSpanish(record) },
     reasonColumn,
     {
       head: 'Tipo de medida',
@@ -199,12 +222,21 @@ export function treatedSeedTable(layout: Layout): ReportTable {
     },
     {
       head: 'Cantidad de producto',
+      width: 15,
       cell: ({ record, shareOf }) => exact(record.totalProduct && shareOf(record.totalProduct)),
     },
     {
       head: 'Unidad',
+      width: 11,
       cell: ({ record }) => record.totalProduct && measureSigns[record.totalMeasure],
     },
+    {
+      head: 'Cantidad por t de semilla',
+      width: 15,
+      cell: ({ record: { totalProduct, seedKg } }) =>
+        rounded(totalProduct && new Big(totalProduct).times(1000).div(seedKg)),
+    },
+    efficacyColumn,
   ];
   return tableOf(
     '3.2 Registro de uso de semilla tratada',
@@ -237,9 +269,16 @@ export function storeTable(layout: Layout, target: keyof typeof storeHeads = 'al
   );
 
   const columns: ReportColumn<StoreTreatment>[] = [
+    ...layout.holder,
     { head: 'Fecha', width: 14, cell: ({ date }) => dated(date) },
     { head: subject, width: 45, cell: ({ description }) => description },
-    { head: 'Problemática fitosanitaria', width: 32, cell: ({ pest }) => pest },
+    {
+      head: 'Nº del local en el REA',
+      width: target === 'store' ? 15 : undefined,
+      cell: (record) => (record.target === 'store' ? String(record.targetCode ?? '') : ''),
+    },
+    { head: 'Problemática fitosanitaria', width: 32, cell: pestInSpanish },
+    { ...reasonColumn, cell: (record) => reasonColumn.cell({ record }) },
     {
       head: 'Cantidad o volumen tratado',
       width: 18,
@@ -254,6 +293,11 @@ export function storeTable(layout: Layout, target: keyof typeof storeHeads = 'al
     { head: 'Nº registro', width: 15, cell: ({ regNo }) => regNo },
     { head: 'Cantidad utilizada', width: 14, cell: ({ totalProduct }) => exact(totalProduct) },
     { head: 'Unidad', width: 11, cell: ({ totalMeasure }) => measureSigns[totalMeasure] },
+    {
+      head: 'Cantidad por unidad tratada',
+      width: 16,
+      cell: ({ totalProduct, amountTreated }) => rounded(new Big(totalProduct).div(amountTreated)),
+    },
     ...layout.crew<StoreTreatment>((record) => record),
     { head: 'Eficacia', width: 12, cell: (record) => efficacyColumn.cell({ record }) },
   ];
