@@ -70,7 +70,7 @@ describe.each([
       const book = readCampaignBook(db, farmId, 'farm-2027');
       expect(readRecommendations(db, farmId)).toMatchObject([{ state: 'applied' }]);
       expect(readAdviceOn(db, farmId, rows('records')).recommendations).toHaveLength(1);
-      expect(book.signerOf(book.records[0])).toEqual(advice.signer);
+      expect(book.signerOf(book.records[0])).toEqual({ ...advice.signer, byOwner: false });
       expect(writeNotebookHtml(book, copy)).toContain(advice.signer.ropoNumber);
     }
   });
