@@ -5,20 +5,26 @@ import { gunzipSync } from 'node:zlib';
 
 import { afterThisTest } from './testServer';
 
-/** Plays an outside service on loopback. `answer` gets each request, and gives `{status, body}`. */
+/**
+ * Plays an outside service on loopback. `answer` gets each request, and gives a `status` with a JSON
+ * `body` or plain `bytes`, or says that it `hangs`.
+ */
 export async function startLocalService(answer) {
   const requests = [];
   const server = createServer(async (incoming, reply) => {
-    const bytes = await buffer(incoming);
+    const received = await buffer(incoming);
     const isZipped = incoming.headers['content-encoding'] === 'gzip';
-    const request = { url: incoming.url, text: String(isZipped ? gunzipSync(bytes) : bytes) };
+    const request = { url: incoming.url, text: String(isZipped ? gunzipSync(received) : received) };
     requests.push(request);
 
-    const { status = 200, body = {} } = answer(request);
-    reply.writeHead(status, { connection: 'close' }).end(JSON.stringify(body));
+    const { status = 200, body = {}, bytes = JSON.stringify(body), hangs } = answer(request);
+    if (!hangs) reply.writeHead(status, { connection: 'close' }).end(bytes);
   });
 
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  afterThisTest(() => once(server.close(), 'close'));
+  afterThisTest(() => {
+    server.closeAllConnections();
+    return once(server.close(), 'close');
+  });
   return { url: `http://127.0.0.1:${server.address().port}`, requests };
 }

@@ -9,7 +9,7 @@ const headings = {
   dose: 'Uses with no dose that can be checked',
   safetyInterval: 'Uses with an unknown safety interval',
   applications: 'Uses with no known limit of applications',
-  pestCode: 'Uses with no SIEX pest code (--siex gives them)',
+  pestCode: "Uses with no SIEX pest code (FEGA's catalogues give them, by download or --siex)",
 };
 type Topic = keyof typeof headings;
 

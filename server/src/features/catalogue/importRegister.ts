@@ -2,17 +2,18 @@ import { type Release, releaseShape } from '@notebook/domain/catalogue/release';
 import type { Day } from '@notebook/domain/values/day';
 import { isDeepStrictEqual } from 'node:util';
 
-import { pestCodesFromRelease, pestCodesFromSiex } from '../../register/pestCodes';
+import { pestCodeFinder } from '../../register/pestCodes';
 import { currentEntries, readProduct } from '../../register/readProducts';
 import type { RegisterProduct } from '../../register/registerFile';
 import type { Report } from '../../register/report';
+import type { SiexCatalogues } from '../../register/siexCatalogues';
 import { listReleases, readRelease, writeRelease } from './releaseFiles';
 import { keepVanishedProducts } from './vanishedProducts';
 
 type ImportOptions = {
   folder: string;
   version: Day;
-  siexFolder?: string;
+  siexCatalogues?: SiexCatalogues;
   /** Hears of a stored release that cannot be read, which the import passes over. */
   onBroken?(error: unknown): void;
   onProgress?(productsRead: number, products: number): void;
@@ -25,7 +26,7 @@ export function importRegister(
   entries: RegisterProduct[],
   options: ImportOptions,
 ): { release: Release; report: Report } {
-  const { folder, version, siexFolder, onProgress } = options;
+  const { folder, version, siexCatalogues = {}, onProgress } = options;
   const versions = listReleases(folder);
   const previous = readFirstSound(versions.filter((other) => other < version).reverse(), options);
   const nearest =
@@ -36,7 +37,7 @@ export function importRegister(
     );
 
   const report: Report = new Map();
-  const findPestCode = siexFolder ? pestCodesFromSiex(siexFolder) : pestCodesFromRelease(nearest);
+  const findPestCode = pestCodeFinder(siexCatalogues, nearest);
   const products = currentEntries(entries, report).map((entry, index, all) => {
     onProgress?.(index + 1, all.length);
     return readProduct(entry, { findPestCode, report });
