@@ -10,6 +10,7 @@ import {
   fileStemOf,
   pdfFile,
   siexFile,
+  workbookFile,
 } from '../../app/src/features/export/exportFiles';
 import type { Printer } from '../../app/src/services/sharing';
 import { runCommand } from '../../server/src/commands/runCommand';
@@ -42,6 +43,7 @@ async function exportDemo(target: string): Promise<void> {
       const { json, includedCount } = buildSiex(book, []);
       const files = [
         await pdfFile(book, copy, printer),
+        await workbookFile(book),
         ...csvTypesIn(book).map((type) => csvFile(book, type)),
         ...(json ? [siexFile(book, json)] : []),
       ];

@@ -32,6 +32,7 @@ import {
   fileStemOf,
   pdfFile,
   siexFile,
+  workbookFile,
   zipFile,
 } from './exportFiles';
 import { FormatField } from './FormatField';
@@ -57,6 +58,7 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
   function makeFile(source: CampaignBook): SharedFile | Promise<SharedFile> {
     if (siex?.json) return siexFile(source, siex.json);
     if (format === 'pdf') return pdfFile(source, readCopyState(local, farmId), printer);
+    if (format === 'xlsx') return workbookFile(source);
     if (csvType !== 'all') return csvFile(source, csvType);
     return zipFile(
       fileStemOf(source),

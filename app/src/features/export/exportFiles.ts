@@ -1,3 +1,4 @@
+import type { Farm } from '@notebook/domain/farms/farm';
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import { type RecordType, recordTypes } from '@notebook/domain/records/record';
 import { foldText } from '@notebook/domain/values/text';
@@ -6,19 +7,21 @@ import { strToU8, zipSync } from 'fflate';
 import { type CopyState, writeNotebookHtml } from '../../reports/pdf/writeNotebookHtml';
 import { spanish } from '../../reports/tables/reportTable';
 import { writeCsv } from '../../reports/writeCsv';
+import { writeWorkbook } from '../../reports/writeWorkbook';
 import type { Printer, SharedFile } from '../../services/sharing';
 
-export const exportFormats = ['pdf', 'csv', 'siex'] as const;
+export const exportFormats = ['pdf', 'xlsx', 'csv', 'siex'] as const;
 export type ExportFormat = (typeof exportFormats)[number];
 
-/** Safe on any disk and in any mail program: "la-vega-2027". */
+/** Only letters, digits and hyphens, which any disk takes: "la-vega-2027". */
 export function fileStemOf({ farm, campaign }: CampaignBook): string {
   return slugOf(`${farm.name.slice(0, 60)} ${campaign.year}`);
 }
 
 function slugOf(text: string): string {
-  return foldText(text)
-    .replace(/[^a-z0-9]+/g, '-')
+  return foldText(text.normalize('NFKD'))
+    .normalize('NFC')
+    .replace(/[^\p{L}\p{N}]+/gu, '-')
     .replace(/^-|-$/g, '');
 }
 
@@ -47,17 +50,45 @@ export async function pdfFile(
   return { name: `${fileStemOf(book)}-cuaderno.pdf`, mimeType: 'application/pdf', content };
 }
 
+export async function workbookFile(book: CampaignBook): Promise<SharedFile> {
+  return {
+    name: `${fileStemOf(book)}-cuaderno.xlsx`,
+    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    content: await writeWorkbook(book),
+  };
+}
+
 export function siexFile(book: CampaignBook, json: string): SharedFile {
   return { name: `${fileStemOf(book)}-siex.json`, mimeType: 'application/json', content: json };
+}
+
+/** A folder for each farm, named with its holder, since two clients' farms may have one name. */
+export function zipOfFarms(
+  stem: string,
+  exported: { farm: Farm; files: SharedFile[] }[],
+): SharedFile {
+  const taken = new Set<string>();
+
+  function takeFolder({ holderName, name }: Farm): string {
+    const wanted = slugOf(`${holderName.slice(0, 40)} ${name.slice(0, 40)}`) || 'explotacion';
+    let folder = wanted;
+    for (let number = 2; taken.has(folder); number += 1) folder = `${wanted}-${number}`;
+    taken.add(folder);
+    return folder;
+  }
+
+  const inFolders = exported.flatMap(({ farm, files }) => {
+    const folder = takeFolder(farm);
+    return files.map((file) => ({ ...file, name: `${folder}/${file.name}` }));
+  });
+  return zipFile(stem, inFolders);
 }
 
 /** The share sheet takes one file at a time. */
 export function zipFile(stem: string, files: SharedFile[]): SharedFile {
   const entries: Record<string, Uint8Array> = {};
-  for (const [index, { name, content }] of files.entries()) {
-    // Two clients' farms may have one name.
-    const uniqueName = name in entries ? `${index + 1}-${name}` : name;
-    entries[uniqueName] = typeof content === 'string' ? strToU8(content) : content;
+  for (const { name, content } of files) {
+    entries[name] = typeof content === 'string' ? strToU8(content) : content;
   }
   // PDFs are compressed already, and compressing would hold up the screen.
   return {

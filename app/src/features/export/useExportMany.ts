@@ -12,7 +12,15 @@ import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import type { SharedFile } from '../../services/sharing';
 import { useToday } from '../../services/useToday';
-import { csvFile, csvTypesIn, type ExportFormat, pdfFile, siexFile, zipFile } from './exportFiles';
+import {
+  csvFile,
+  csvTypesIn,
+  type ExportFormat,
+  pdfFile,
+  siexFile,
+  workbookFile,
+  zipOfFarms,
+} from './exportFiles';
 import { readCopyState, readSiex } from './readExportState';
 
 type ExportOrder = { farms: Farm[]; year: number; format: ExportFormat };
@@ -43,6 +51,7 @@ export function useExportMany(): ExportMany {
     if (book === null) return { files: [], text: t('exporting.noCampaign', { year }) };
     if (format === 'pdf')
       return { files: [await pdfFile(book, readCopyState(local, farm.id), printer)] };
+    if (format === 'xlsx') return { files: [await workbookFile(book)] };
     if (format === 'csv') return { files: csvTypesIn(book).map((type) => csvFile(book, type)) };
 
     const { json, leftOut } = readSiex(local.db, book, pestCodes);
@@ -64,9 +73,8 @@ export function useExportMany(): ExportMany {
       results.push({ farm, ...(await exportFarm(farm, order)) });
     }
 
-    const files = results.flatMap((result) => result.files);
-    if (files.length > 0)
-      await shareSheet.shareFile(zipFile(`cuadernos-${order.year}-${order.format}`, files));
+    if (results.some(({ files }) => files.length > 0))
+      await shareSheet.shareFile(zipOfFarms(`cuadernos-${order.year}-${order.format}`, results));
     return results.flatMap(({ farm, text }) => (text ? { farm, text } : []));
   }
 

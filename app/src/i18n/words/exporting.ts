@@ -3,7 +3,8 @@ const en = {
   format: 'Format',
   formatHints: {
     pdf: 'The whole notebook in the ministry’s layout, in Spanish, to print or show.',
-    csv: 'A register for Excel, with a row for each plot and product.',
+    xlsx: 'An Excel workbook, with a sheet for each register and a row for each plot and product.',
+    csv: 'A register for another program to read. For Excel, choose XLSX.',
     siex: 'The administration’s JSON format. The app prepares it and does not submit it: ask your region how.',
   },
   register: 'Register',
@@ -60,7 +61,8 @@ const es: typeof en = {
   format: 'Formato',
   formatHints: {
     pdf: 'El cuaderno completo con el modelo del ministerio, para imprimir o enseñar.',
-    csv: 'Un registro para Excel, con una fila por parcela y producto.',
+    xlsx: 'Un libro de Excel, con una hoja por registro y una fila por parcela y producto.',
+    csv: 'Un registro para que lo lea otro programa. Para Excel, elige XLSX.',
     siex: 'El formato JSON de la administración. La aplicación lo prepara y no lo presenta: pregunta en tu comunidad.',
   },
   register: 'Registro',

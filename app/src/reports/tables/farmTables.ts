@@ -41,7 +41,6 @@ function pestManagementOf(
 /** Section 1 of the official notebook. */
 export function holdingTables(book: CampaignBook): ReportTable[] {
   const { farm, campaign } = book;
-  const { people, machines } = crewOf(book);
 
   return [
     tableOf(
@@ -86,6 +85,16 @@ export function holdingTables(book: CampaignBook): ReportTable[] {
         { head: 'Firma del titular o representante, y fecha', width: 55, cell: () => roomToSign },
       ],
     ),
+    ...crewTables(book),
+  ];
+}
+
+export function crewTables(
+  book: CampaignBook,
+): [people: ReportTable, machines: ReportTable, advisors: ReportTable] {
+  const { people, machines } = crewOf(book);
+
+  return [
     tableOf('1.2 Personas o empresas que intervienen en los tratamientos', numbered(people), [
       { head: 'Nº de orden', width: 12, cell: ({ number }) => exact(number) },
       { head: 'Nombre y apellidos o empresa', width: 55, cell: ({ name }) => name },
@@ -125,7 +134,7 @@ export function holdingTables(book: CampaignBook): ReportTable[] {
         head: 'Fecha de la última inspección',
         width: 31,
         cell: ({ inspections }) =>
-          dated(latestDay(inspections.filter((day) => day <= campaign.end))),
+          dated(latestDay(inspections.filter((day) => day <= book.campaign.end))),
       },
     ]),
     advisorTable(book, pestManagementOf(book).join(', ')),
@@ -190,7 +199,9 @@ function plotTable(
 }
 
 /** Section 2 of the official notebook. */
-export function plotTables(book: CampaignBook): ReportTable[] {
+export function plotTables(
+  book: CampaignBook,
+): [agronomic: ReportTable, environmental: ReportTable] {
   const crop: Column[] = [
     { head: 'Especie', width: 24, cell: (row) => plantingName(row, 'es') },
     { head: 'Variedad', width: 20, cell: ({ variety }) => variety },

@@ -1,0 +1,45 @@
+import { campaignBookOf } from '@notebook/domain/notebook/campaignBook';
+import { strFromU8, unzipSync } from 'fflate';
+
+import { aCampaign, aFarm, aNotebook } from '../../../../test/support/builders';
+import { siexFile, zipOfFarms } from './exportFiles';
+
+/** Each farm's file holds its place in the list. */
+function zipOf(...farms) {
+  const exported = farms.map(([holderName, name], index) => {
+    const farm = aFarm({ id: `farm-${index}`, holderName, name });
+    const book = campaignBookOf({ ...aNotebook(), farm }, aCampaign());
+    return { farm, files: [siexFile(book, String(index))] };
+  });
+  const files = Object.entries(unzipSync(zipOfFarms('all', exported).content));
+  return Object.fromEntries(files.map(([path, bytes]) => [path, strFromU8(bytes)]));
+}
+
+test('two clients’ farms of one name get a folder each, named with the holder', () => {
+  expect(zipOf(['Ana Peña', 'La Vega'], ['Mª Luz Gil', 'La Vega'])).toEqual({
+    'ana-pena-la-vega/la-vega-2027-siex.json': '0',
+    'ma-luz-gil-la-vega/la-vega-2027-siex.json': '1',
+  });
+});
+
+test('one holder’s farms whose names read alike are numbered, and none replaces another', () => {
+  expect(zipOf(['Ana', 'La Vega'], ['Ana', 'La Vega 2'], ['Ana', 'LA VEGA.'])).toEqual({
+    'ana-la-vega/la-vega-2027-siex.json': '0',
+    'ana-la-vega-2/la-vega-2-2027-siex.json': '1',
+    'ana-la-vega-3/la-vega-2027-siex.json': '2',
+  });
+});
+
+test('a name with no Latin letters keeps its own', () => {
+  expect(zipOf(['Иван', 'Поле'], ['王明', '农场'])).toEqual({
+    'иван-поле/поле-2027-siex.json': '0',
+    '王明-农场/农场-2027-siex.json': '1',
+  });
+});
+
+test('a name with no letters at all still makes a folder inside the ZIP file', () => {
+  expect(zipOf(['..', '../'], ['', '🌾'])).toEqual({
+    'explotacion/2027-siex.json': '0',
+    'explotacion-2/2027-siex.json': '1',
+  });
+});

@@ -1,0 +1,66 @@
+import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
+import { recordTypes } from '@notebook/domain/records/record';
+import writeXlsxFile, {
+  type CellObject,
+  type FileContent,
+  type Sheet,
+} from 'write-excel-file/universal-single-thread';
+
+import { crewTables, plotTables } from './tables/farmTables';
+import { registerTable } from './tables/registerTable';
+import { type Cell, type ReportTable, spanish } from './tables/reportTable';
+
+// In characters.
+const widestColumn = 45;
+const roomForFilterButton = 4;
+
+/** An XLSX file with the CSV's columns, in which a spreadsheet has no type to guess. */
+export async function writeWorkbook(book: CampaignBook): Promise<Uint8Array> {
+  const [agronomic, environmental] = plotTables(book);
+  const [people, machines, advisors] = crewTables(book);
+  const sheets = [
+    ...recordTypes.map((type) =>
+      sheetOf(spanish.t(`terms.recordTypes.${type}`), registerTable(book, type)),
+    ),
+    sheetOf('Parcelas', agronomic),
+    sheetOf('Datos medioambientales', environmental),
+    sheetOf('Personas', people),
+    sheetOf('Equipos', machines),
+    sheetOf('Asesores', advisors),
+  ];
+  // Not `toBlob`, since React Native cannot make a Blob from bytes.
+  return new Uint8Array(await writeXlsxFile(sheets).toArrayBuffer());
+}
+
+function sheetOf(name: string, { columns, rows }: ReportTable): Sheet<FileContent> {
+  const heads = columns.map(({ head }): CellObject => ({ value: head, fontWeight: 'bold' }));
+
+  function widthOf(head: string, index: number): number {
+    const longest = rows.reduce(
+      (most, { cells }) => Math.max(most, cells[index]?.length ?? 0),
+      head.length,
+    );
+    return Math.min(longest + roomForFilterButton, widestColumn);
+  }
+
+  return {
+    sheet: name,
+    data: [heads, ...rows.map(({ values }) => values.map(typedCell))],
+    columns: columns.map(({ head }, index) => ({ width: widthOf(head, index) })),
+    stickyRowsCount: 1,
+    autoFilter: {
+      from: { row: 1, column: 1 },
+      to: { row: rows.length + 1, column: columns.length },
+    },
+    orientation: 'landscape',
+  };
+}
+
+function typedCell(cell: Cell): CellObject | null {
+  if (cell === '') return null;
+  // The format "@" keeps it text even after someone edits the cell.
+  if (typeof cell === 'string') return { type: String, value: cell, format: '@' };
+  if ('figure' in cell) return { type: Number, value: Number(cell.figure) };
+  // The library counts days in UTC.
+  return { type: Date, value: new Date(`${cell.day}T00:00:00Z`), format: 'dd/mm/yyyy' };
+}
