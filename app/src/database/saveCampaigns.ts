@@ -21,6 +21,7 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../services/databases';
 import { changeFarm, type LocalData } from './localData';
 import { readCalendar, readCampaignsInUse, readFirstBusyDay } from './queries/campaigns';
+import { isFarmPartial } from './queries/farmSyncs';
 import { readMembers } from './queries/members';
 import { readTraps } from './queries/traps';
 import { readRow } from './readRows';
@@ -31,7 +32,7 @@ export type CampaignKey = Pick<Campaign, 'farmId' | 'year'>;
 
 /** Screens say why beforehand, so a user meets this only if a pull came in between. */
 export class CampaignRefusedError extends Error {
-  constructor(readonly code: DatesRefusal['code'] | 'in-use' | 'not-allowed') {
+  constructor(readonly code: DatesRefusal['code'] | 'in-use' | 'not-allowed' | 'partial-farm') {
     super(`The change to a campaign was refused: ${code}`);
   }
 }
@@ -54,6 +55,7 @@ export function saveCampaignDates(
 }
 
 export function closeCampaign(local: LocalData, key: CampaignKey): void {
+  if (isFarmPartial(local.db, key.farmId)) throw new CampaignRefusedError('partial-farm');
   saveStatus(local, key, 'closed');
 }
 

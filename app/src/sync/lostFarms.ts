@@ -30,7 +30,13 @@ export function loseFarm(phone: Phone, farmId: string, absence: Absence = 'unlin
 
   const lostName = farm?.name ?? known?.lostName ?? '';
   eraseFromFarm(phone, farmId, () => {
-    writeFarmSync(db, farmId, { cursor: null, absence, lostName, advisorsNeedReview: false });
+    writeFarmSync(db, farmId, {
+      cursor: null,
+      isPartial: true,
+      absence,
+      lostName,
+      advisorsNeedReview: false,
+    });
     if (absence === 'unlinked') {
       removeDraftsOfFarm(db, farmId);
       dropOthersChanges(db, farmId, userId);

@@ -11,6 +11,10 @@ export function isFarmLost(db: Database, farmId: string): boolean {
   return typeof readFarmSync(db, farmId)?.lostName === 'string';
 }
 
+export function isFarmPartial(db: Database, farmId: string): boolean {
+  return readFarmSync(db, farmId)?.isPartial ?? false;
+}
+
 export function isOfLostFarm(farmId: Column): SQL {
   return sql`${farmId} IN (SELECT farm_id FROM farm_syncs WHERE lost_name NOTNULL)`;
 }

@@ -47,6 +47,16 @@ export function readChangesToReview(db: Database): OutboxChange[] {
   return selectChanges(db, and(isWork(undefined), or(isStuck, isUnclaimed)));
 }
 
+export function areAllInOutbox(db: Database, entries: { revision: string }[]): boolean {
+  const revisions = entries.map(({ revision }) => revision);
+  const found = db
+    .select({ revision: outbox.revision })
+    .from(outbox)
+    .where(isAmong(outbox.revision, revisions))
+    .all();
+  return found.length === revisions.length;
+}
+
 function selectChanges(db: Database, where: SQL | undefined): OutboxChange[] {
   return db.select().from(outbox).where(where).orderBy(outbox.farmId, outbox.position).all();
 }

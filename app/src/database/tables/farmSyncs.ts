@@ -16,6 +16,8 @@ export type CitedName = {
 export const farmSyncs = sqliteTable('farm_syncs', {
   farmId: text('farm_id').primaryKey(),
   cursor: text('cursor'),
+  /** The phone holds only some of the farm's log, since a pull has not reached its last page. */
+  isPartial: integer('is_partial', { mode: 'boolean' }).notNull().default(false),
   absence: text('absence').$type<Absence>(),
   /** Set while the server refuses this user the farm, whose own row is then gone. */
   lostName: text('lost_name'),

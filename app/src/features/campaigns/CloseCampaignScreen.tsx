@@ -7,8 +7,10 @@ import type { ReactNode } from 'react';
 import { useMembers } from '../../components/farms/useMembers';
 import { CheckOffer } from '../../components/findings/CheckOffer';
 import { GoneScreen } from '../../components/GoneScreen';
+import { PartialFarmScreen } from '../../components/sync/PartialFarm';
 import { useLocalData } from '../../database/localData';
 import { readCalendar, readCampaignsInUse } from '../../database/queries/campaigns';
+import { isFarmPartial } from '../../database/queries/farmSyncs';
 import { closeCampaign } from '../../database/saveCampaigns';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useSaveOnce } from '../../forms/useSaveOnce';
@@ -37,7 +39,9 @@ export function CloseCampaignScreen({
   const { may, members } = useMembers(farmId);
   const campaign = findCampaign(useFarmQuery(readCalendar, farmId), campaignId);
   const looseEnds = useFarmQuery(readLooseEnds, farmId, campaignId);
+  const isPartial = useFarmQuery(isFarmPartial, farmId);
   if (campaign === null) return <GoneScreen />;
+  if (isPartial) return <PartialFarmScreen title={t('campaigns.close')} />;
 
   const close = () => {
     closeCampaign(local, campaign);

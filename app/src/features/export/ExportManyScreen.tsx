@@ -3,8 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { ProgressBar } from 'react-native-paper';
 
 import { FarmsField } from '../../components/farms/FarmsField';
+import { PartialNotice } from '../../components/sync/PartialFarm';
 import { readCampaignYears } from '../../database/queries/campaigns';
 import { readFarms } from '../../database/queries/farms';
+import { readFarmSyncs } from '../../database/queries/farmSyncs';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
@@ -32,6 +34,21 @@ export function ExportManyScreen({ navigation }: ScreenPropsOf<'ExportMany'>): R
   const [format, setFormat] = useState<ExportFormat>('pdf');
   const { mutate, isPending, isError, data: remarks, doneCount } = useExportMany();
 
+  const syncs = useLiveQuery(readFarmSyncs);
+  const partialIds = syncs.filter(({ isPartial }) => isPartial).map(({ farmId }) => farmId);
+  const partial = all.filter(({ id }) => farmIds.includes(id) && partialIds.includes(id));
+  const notBegun = syncs.filter(
+    ({ farmId, lostName }) => lostName === null && !all.some(({ id }) => id === farmId),
+  );
+  const downloading = [
+    partial.length > 0 &&
+      t('exporting.partialFarms', {
+        count: partial.length,
+        names: partial.map(({ name }) => name).join(', '),
+      }),
+    notBegun.length > 0 && t('exporting.absentFarms', { count: notBegun.length }),
+  ].filter(Boolean);
+
   const progress = { done: doneCount, total: farmIds.length };
   const start = () => mutate({ farms: all.filter(({ id }) => farmIds.includes(id)), year, format });
 
@@ -45,12 +62,13 @@ export function ExportManyScreen({ navigation }: ScreenPropsOf<'ExportMany'>): R
           icon="share-variant-outline"
           label={isPending ? t('exporting.progress', progress) : t('exporting.share')}
           busy={isPending}
-          disabled={farmIds.length === 0}
+          disabled={farmIds.length === 0 || partial.length > 0}
           onPress={start}
         />
       }
     >
       {isError && <Notice tone="error" text={t('exporting.failed')} />}
+      {downloading.length > 0 && <PartialNotice text={downloading.join(' ')} />}
       <RowGroup>
         {remarks?.map(({ farm, text }) => (
           <Row

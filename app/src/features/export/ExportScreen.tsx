@@ -8,9 +8,11 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { usePestCodes } from '../../catalogue/usePestCodes';
 import { CheckOffer } from '../../components/findings/CheckOffer';
 import { GoneScreen } from '../../components/GoneScreen';
+import { PartialFarmScreen } from '../../components/sync/PartialFarm';
 import { useLocalData } from '../../database/localData';
 import { readCampaignBook } from '../../database/queries/campaignBooks';
 import { readCampaignsInUse } from '../../database/queries/campaigns';
+import { isFarmPartial } from '../../database/queries/farmSyncs';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
@@ -36,6 +38,7 @@ import {
   zipFile,
 } from './exportFiles';
 import { FormatField } from './FormatField';
+import { NoCodesNotice } from './NoCodesNotice';
 import { readCopyState, readSiex } from './readExportState';
 import { LeftOutRow, SiexSummary } from './SiexSummary';
 
@@ -49,6 +52,7 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
 
   const campaigns = useFarmQuery(readCampaignsInUse, farmId, useToday());
   const book = useFarmQuery(readCampaignBook, farmId, campaignId);
+  const isPartial = useFarmQuery(isFarmPartial, farmId);
   const pestCodes = usePestCodes();
   const siex = useMemo(
     () => (book && format === 'siex' ? readSiex(local.db, book, pestCodes) : null),
@@ -70,6 +74,7 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
     mutationFn: async (source: CampaignBook) => shareSheet.shareFile(await makeFile(source)),
   });
   if (book === null) return <GoneScreen />;
+  if (isPartial) return <PartialFarmScreen title={t('farms.export')} />;
 
   const csvTypes = optionsOf([...csvTypesIn(book), 'all' as const], (type) =>
     type === 'all' ? t('exporting.allRegisters') : t(`terms.recordTypes.${type}`),
@@ -110,6 +115,7 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
               />
             )}
             <CheckOffer farmId={farmId} campaignId={campaignId} />
+            {siex && <NoCodesNotice leftOut={siex.leftOut} />}
             {siex && <SiexSummary farmId={farmId} siex={siex} />}
           </Column>
         }

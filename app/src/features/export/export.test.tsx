@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
 
 import {
@@ -17,6 +18,7 @@ import {
   syncUnseen,
 } from '../../../../test/support/phone/journeys';
 import { openLocalData } from '../../database/localData';
+import { writeFarmSync } from '../../database/queries/farmSyncs';
 import { deleteRow } from '../../database/saveRow';
 
 const readyForSiex = () => ({
@@ -89,4 +91,42 @@ test.each([
     `ana-la-vega/la-vega-2027-${ending}`,
     `luis-la-vega/la-vega-2027-${ending}`,
   ]);
+});
+
+test('a catalogue with no SIEX codes is named as the reason, and not the pest', async () => {
+  await openFarm({ ...readyForSiex(), records: [aTreatment()] });
+
+  await tap('Export');
+  await tap('SIEX');
+
+  expect(await see('The catalogue lacks SIEX codes')).toBeOnTheScreen();
+  expect(screen.queryByText(/a pest from the list/)).toBeNull();
+});
+
+describe('a phone that starts offline with part of a farm', () => {
+  async function launchWithPartOfFarm() {
+    const { advisor } = await linkedPhones(clientFarms([{}, {}]));
+    writeFarmSync(openLocalData(advisor, advisor.user.id).db, 'client-1', { isPartial: true });
+    advisor.network.goOffline();
+    launch(advisor);
+  }
+
+  test('does not export it', async () => {
+    await launchWithPartOfFarm();
+
+    await tap('Client 1');
+    await tap('Export');
+
+    expect(await see('The download has not finished')).toBeOnTheScreen();
+    expect(screen.queryByText('Export and share')).toBeNull();
+  });
+
+  test('does not export it among many', async () => {
+    await launchWithPartOfFarm();
+
+    await tap('Export');
+
+    expect(await see(/Only part of Client 1 is on this phone/)).toBeOnTheScreen();
+    expect(screen.getByText('Export and share')).toBeDisabled();
+  });
 });

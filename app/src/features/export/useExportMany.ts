@@ -8,6 +8,7 @@ import { usePestCodes } from '../../catalogue/usePestCodes';
 import { useLocalData } from '../../database/localData';
 import { readCampaignBook } from '../../database/queries/campaignBooks';
 import { readCampaignsInUse } from '../../database/queries/campaigns';
+import { isFarmPartial } from '../../database/queries/farmSyncs';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import type { SharedFile } from '../../services/sharing';
@@ -44,6 +45,9 @@ export function useExportMany(): ExportMany {
     farm: Farm,
     { year, format }: ExportOrder,
   ): Promise<{ files: SharedFile[]; text?: string }> {
+    // A pull may have begun since the export did.
+    if (isFarmPartial(local.db, farm.id)) return { files: [], text: t('exporting.partial') };
+
     const campaign = readCampaignsInUse(local.db, farm.id, today).find(
       (used) => used.year === year,
     );

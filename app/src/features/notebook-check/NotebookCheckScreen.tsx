@@ -5,8 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCampaign } from '../../components/farms/useCampaign';
 import { CheckSummary } from '../../components/findings/CheckOffer';
+import { PartialFarmScreen } from '../../components/sync/PartialFarm';
 import { checkCampaign } from '../../database/queries/campaignBooks';
 import { readPlots } from '../../database/queries/farms';
+import { isFarmPartial } from '../../database/queries/farmSyncs';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { describeBreach } from '../../describe/describeBreach';
 import { useWords } from '../../i18n/useWords';
@@ -33,6 +35,8 @@ export function NotebookCheckScreen({ route }: ScreenPropsOf<'NotebookCheck'>): 
   const findings = useFarmQuery(checkCampaign, farmId, campaignId);
   const plots = useFarmQuery(readPlots, farmId);
   const [unfolded, setUnfolded] = useState<string[]>([]);
+  if (useFarmQuery(isFarmPartial, farmId)) return <PartialFarmScreen title={t('checks.title')} />;
+
   const isFolded = (group: Group) =>
     group.findings.length > rowsInSight && !unfolded.includes(group.key);
 

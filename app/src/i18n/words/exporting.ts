@@ -13,6 +13,16 @@ const en = {
   failed: 'The file could not be made. Try again.',
   many: 'Export notebooks',
   progress: 'Exporting: {{done}} of {{total}}',
+  partial: 'Not exported: only part of it is on this phone.',
+  partialFarms_one: 'Only part of {{names}} is on this phone. Sync, or leave it out.',
+  partialFarms_other:
+    'Only part of these farms is on this phone: {{names}}. Sync, or leave them out.',
+  absentFarms_one: '1 more farm has not arrived yet, and is not in the list.',
+  absentFarms_other: '{{count}} more farms have not arrived yet, and are not in the list.',
+  noCodesTitle: 'The catalogue lacks SIEX codes',
+  noCodesText:
+    'You need not change any pest: the codes reach your treatments once the catalogue has them. If an update does not bring them, write to support.',
+  updateCatalogue: 'Update the catalogue',
   noCampaign: 'Not exported: it has no campaign {{year}}.',
   farmLacks: 'The SIEX file needs the holder’s NIF, the REA code and the province.',
   included_one: '1 record goes in the file',
@@ -71,6 +81,16 @@ const es: typeof en = {
   failed: 'No se ha podido crear el archivo. Vuelve a intentarlo.',
   many: 'Exportar cuadernos',
   progress: 'Exportando: {{done}} de {{total}}',
+  partial: 'No exportada: este teléfono solo tiene una parte.',
+  partialFarms_one: 'Este teléfono solo tiene una parte de {{names}}. Sincroniza o déjala fuera.',
+  partialFarms_other:
+    'Este teléfono solo tiene una parte de estas explotaciones: {{names}}. Sincroniza o déjalas fuera.',
+  absentFarms_one: 'Otra explotación aún no ha llegado y no está en la lista.',
+  absentFarms_other: 'Otras {{count}} explotaciones aún no han llegado y no están en la lista.',
+  noCodesTitle: 'Al catálogo le faltan códigos SIEX',
+  noCodesText:
+    'No tienes que cambiar ninguna plaga: los códigos llegan a tus tratamientos cuando el catálogo los trae. Si no llegan al actualizarlo, escribe a soporte.',
+  updateCatalogue: 'Actualizar el catálogo',
   noCampaign: 'No exportada: no tiene campaña {{year}}.',
   farmLacks: 'El fichero SIEX necesita el NIF del titular, el código REA y la provincia.',
   included_one: '1 registro va en el fichero',

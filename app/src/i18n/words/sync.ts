@@ -11,6 +11,9 @@ const en = {
   notSynced: 'Not synced',
   syncing: 'Syncing…',
   downloading: 'Downloading farms: {{done}} of {{total}}',
+  partialTitle: 'The download has not finished',
+  partialFarm:
+    'Only part of this farm is on this phone. Sync with a connection before you check, close or export a campaign.',
   state: 'State',
   lastSync: 'Last sync',
   never: 'Never',
@@ -101,6 +104,9 @@ const es: typeof en = {
   notSynced: 'Sin sincronizar',
   syncing: 'Sincronizando…',
   downloading: 'Descargando explotaciones: {{done}} de {{total}}',
+  partialTitle: 'La descarga no ha terminado',
+  partialFarm:
+    'Este teléfono solo tiene una parte de la explotación. Sincroniza con conexión antes de revisar, cerrar o exportar una campaña.',
   state: 'Estado',
   lastSync: 'Última vez',
   never: 'Nunca',

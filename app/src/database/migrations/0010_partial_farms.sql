@@ -1,0 +1,1 @@
+ALTER TABLE `farm_syncs` ADD `is_partial` integer DEFAULT false NOT NULL;
