@@ -1,7 +1,7 @@
 import { campaignBookOf } from '@notebook/domain/notebook/campaignBook';
 
 import { aCampaign } from '../support/builders';
-import { printedTablesOf } from '../support/pdf';
+import { printedHtmlOf, printedTablesOf } from '../support/pdf';
 import { columnsOf } from './columns';
 import { workedBook, workedFarm } from './workedFarm';
 
@@ -416,4 +416,8 @@ test('the GlobalG.A.P. annex has each dressing’s operator and machine', () => 
 
 test('the last table lists the seven kinds of paper to keep', () => {
   expect(printedIn(2027, 'Documentos').Documento).toHaveLength(7);
+});
+
+test('none of its short tables is split between two pages', () => {
+  expect(printedHtmlOf(workedBook(2026))).not.toContain('(continuación)');
 });

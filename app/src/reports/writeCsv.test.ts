@@ -60,3 +60,13 @@ test('a treatment has what Regulation 2023/564 asks for, split by area', () => {
     Unidad: 'L',
   });
 });
+
+test('0.02 kg/ha on 0.2, 0.3 and 2 ha is 0.004, 0.006 and 0.04 kg', () => {
+  const plots = ['0.2', '0.3', '2'].map((areaHa) => aPlot({ id: areaHa, planting: { areaHa } }));
+  const line = { doseValue: '0.02', doseUnit: 'kg/ha', totalProduct: '0.05', totalMeasure: 'kg' };
+  const records = [aTreatment({ plotIds: plots.map(({ id }) => id), line })];
+
+  const rows = rowsOfCsv(csvOf('treatment', { plots, records }));
+
+  expect(rows.map((row) => row['Cantidad total'])).toEqual(['0,004', '0,006', '0,04']);
+});

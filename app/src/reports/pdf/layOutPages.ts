@@ -11,7 +11,7 @@ export type Strip = { html: string; height: number };
 /** A longer cell, such as a page of remarks, goes on in another row. */
 const mostLinesInARow = 20;
 
-/** Each chapter starts a page. A table that runs over repeats its title and its heads. */
+/** Each chapter starts a page. A short table stays whole, and one that runs over repeats its heads. */
 export function layOutPages(opening: Strip[], chapters: ReportTable[][]): string[] {
   const pages: Strip[][] = [];
   let page: Strip[] = [];
@@ -34,7 +34,8 @@ export function layOutPages(opening: Strip[], chapters: ReportTable[][]): string
 
     for (const table of chapter) {
       const { top, again, rows } = stripsOf(table);
-      if (heightOf([...top, ...rows.slice(0, 2)]) > room) startPage([]);
+      const isShort = heightOf(rows) <= paper.height / 4;
+      if (heightOf([...top, ...(isShort ? rows : rows.slice(0, 2))]) > room) startPage([]);
       place(top);
 
       for (const row of rows) {
