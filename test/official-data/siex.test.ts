@@ -1,10 +1,16 @@
+import { findCrop } from '@notebook/domain/crops/crops';
 import { campaignBookOf } from '@notebook/domain/notebook/campaignBook';
 import { buildSiex } from '@notebook/domain/siex/buildSiex';
+import { forageCodes, produceCodes } from '@notebook/domain/siex/produceCodes';
 import Ajv from 'ajv';
 import { ensureString } from 'ensure-string';
+import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 
 import { demoFarms } from '../../dev/demo/demoFarms';
+import { anyFiles } from '../siex/anyFiles';
+import { faultsIn } from '../siex/descriptorRules';
+import { runsOf } from '../siex/runs';
 import { officialFile } from './officialData';
 import { officialTable, siexCatalogue } from './officialTables';
 
@@ -22,27 +28,55 @@ function valuesOf(field) {
   return [...new Set(values.flat())];
 }
 
-test('the demo farms’ files pass the official schema', () => {
-  const text = ensureString(readFileSync(officialFile('data', 'siex', 'cue-schema-3.11.4.json')));
-  // The schema repeats its ids, which a strict validator refuses.
-  const validate = new Ajv({ strict: false }).compile(
-    JSON.parse(text, (key, value) => (key === '$id' ? undefined : value)),
-  );
+const text = ensureString(readFileSync(officialFile('data', 'siex', 'cue-schema-3.11.4.json')));
+// The schema repeats its ids, which a strict validator refuses.
+const validate = new Ajv({ strict: false }).compile(
+  JSON.parse(text, (key, value) => (key === '$id' ? undefined : value)),
+);
 
-  expect(files.flatMap((file) => (validate(file) ? [] : validate.errors))).toEqual([]);
+const schemaErrorsIn = (file) => (validate(file) ? [] : validate.errors);
+
+test('the demo farms’ files pass the official schema and the Descriptor’s rules', () => {
+  expect(files.flatMap(schemaErrorsIn)).toEqual([]);
+  expect(files.flatMap(faultsIn)).toEqual([]);
 });
 
-test('between them they have every block that the app writes', () => {
+test('a file passes the official schema whatever was typed, edited or deleted', () => {
+  fc.assert(
+    fc.property(anyFiles, (generated) => {
+      expect(generated.flatMap(schemaErrorsIn)).toEqual([]);
+    }),
+    runsOf(200),
+  );
+});
+
+test('each produce that a sale may name is a live one of its crop', () => {
+  const official = officialTable('siex', 'catalogues', 'PROD_VEGETAL.csv')
+    .filter((row) => !row['Fecha de baja'])
+    .map((row) => `${row['Código SIEX']} ${row.Id}`);
+  // The list has sugar beet's produce under beet in general.
+  const cropCodeOf = (crop) => (crop === 'sugar-beet' ? 82 : findCrop(crop).siexCode);
+
+  const unknown = [...Object.entries(produceCodes), ...Object.entries(forageCodes)].filter(
+    ([crop, code]) => !official.includes(`${cropCodeOf(crop)} ${code}`),
+  );
+
+  expect(unknown).toEqual([]);
+});
+
+test('between them the demo farms have every block that the app writes', () => {
   const blocks = new Set(valuesOf('ActividadesExplotacion').flatMap(Object.keys));
 
   expect([...blocks].sort()).toEqual([
     'Analitica',
+    'ComercializacionVD',
     'Cosecha',
     'Fertilizacion',
     'LaboresCulturales',
     'Pastoreo',
     'PlanAbonado',
     'Riego',
+    'SiembraPlantacion',
     'TratamFito',
     'TratamientosEdifInstalaciones',
     'TratamientosPostCosecha',

@@ -1,12 +1,10 @@
 import type { LogEntry } from '@notebook/domain/api/sync';
-import type { FieldRecord } from '@notebook/domain/records/record';
-import { type RowOf, type TableName, tableNames } from '@notebook/domain/rows/tables';
+import { type SentRow, type TableName, tableNames } from '@notebook/domain/rows/tables';
 import { groupBy } from '@notebook/domain/values/groupBy';
-import { and, eq, isNotNull, notInArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../services/databases';
 import { log } from './tables/log';
-import { outbox } from './tables/outbox';
 import { rowTables } from './tables/rows';
 import { readUnsentVersions, type RowKey, type Version } from './versions';
 import { type StoredRow, writeRows } from './writeRows';
@@ -72,36 +70,46 @@ export function readEditorsSince(db: Database, key: RowKey, revision: string | n
   return versions.slice(position + 1).map(({ editorId }) => editorId);
 }
 
-/** Every version of the records that were edited or deleted, oldest first. */
-export function readFormerRecords(db: Database, farmId: string): FieldRecord[] {
-  // Until the server has a deletion, it may yet be refused or overruled.
-  const hasNoUnsentChange = notInArray(log.rowId, db.select({ rowId: outbox.rowId }).from(outbox));
-  return readLoggedRows(db, 'records', farmId, hasNoUnsentChange);
-}
-
-/** Oldest first, each entry as the row that it made. */
-export function readLoggedRows<Table extends TableName>(
+/** Every entry of some tables, oldest first, each as the row that it made or deleted. */
+export function readSentRows<Table extends TableName>(
   db: Database,
-  table: Table,
   farmId: string,
-  where: SQL,
-): RowOf<Table>[] {
-  const { rowId: id, revision, serial, editorId: authorId, updatedAt } = log;
-  return db
-    .select({ id, revision, serial, authorId, updatedAt, body: log.body })
-    .from(log)
-    .where(and(eq(log.farmId, farmId), eq(log.table, table), where))
-    .orderBy(log.number)
-    .all()
-    .map(
-      ({ body, ...entry }) =>
-        ({
-          ...body,
-          ...entry,
-          farmId,
-          syncState: 'synced',
-        }) as RowOf<Table>,
-    );
+  names: readonly Table[],
+): SentRow<Table>[] {
+  const entries = names.flatMap((name) => {
+    const table = rowTables[name];
+    const logged = db
+      .select()
+      .from(log)
+      .where(and(eq(log.farmId, farmId), eq(log.table, name)))
+      .all();
+    const neverEdited = db
+      .select()
+      .from(table)
+      .where(and(eq(table.farmId, farmId), isNotNull(table.entryNumber)))
+      .all();
+    return [
+      ...logged.map((entry) => ({ ...entry, id: entry.rowId, authorId: entry.editorId })),
+      ...neverEdited.map((row) => ({ ...row, table: name, number: row.entryNumber ?? 0 })),
+    ];
+  });
+
+  return entries
+    .sort((one, other) => one.number - other.number)
+    .map(({ table, deleted, body, id, revision, serial, authorId, updatedAt }) => {
+      const row = {
+        ...body,
+        id,
+        farmId,
+        revision,
+        serial,
+        authorId,
+        updatedAt,
+        syncState: 'synced',
+      };
+      // The server checked the body against its table's shape.
+      return { table, row, deleted } as SentRow<Table>;
+    });
 }
 
 /** Makes every entry an unsent change again, in order, before those that already wait. */

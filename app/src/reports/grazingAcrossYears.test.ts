@@ -26,9 +26,16 @@ const leftInJanuary = { ...stillThere, endDate: '2027-01-20' };
 const bookOf = (campaign, ...records) =>
   campaignBookOf(aNotebook({ farm, plots, records }), campaign);
 
+/** The farm's history, in which the stay had each of these versions. */
+const historyOf = (...stays) =>
+  Object.entries({ farms: [farm], plots, records: stays }).flatMap(([table, rows]) =>
+    rows.map(({ deleted = false, ...row }) => ({ table, row, deleted })),
+  );
+const deleted = (stay) => ({ ...stay, deleted: true });
+
 /** Each as its id, its days, and whether it is withdrawn. */
-function siexStays(book, ...formerVersions) {
-  const [file] = JSON.parse(buildSiex(book, formerVersions).json).CUADERNO;
+function siexStays(book, ...versions) {
+  const [file] = JSON.parse(buildSiex(book, historyOf(...versions)).json).CUADERNO;
   return (file.ActividadesExplotacion.Pastoreo ?? []).map((stay) =>
     [stay.IdAjenaPastoreo, stay.FechaInicio, stay.FechaFin, stay.Borrar ? 'Borrar' : '']
       .join(' ')
@@ -47,16 +54,18 @@ test.each([
 });
 
 test('the closed year’s files do not change when the animals leave', () => {
-  function filesOf(stay, formerVersions) {
+  function filesOf(stay, versions) {
     const book = bookOf(closed2026, stay);
     return [
       writeNotebookHtml(book, copy),
       writeCsv(book, 'grazing'),
-      buildSiex(book, formerVersions),
+      buildSiex(book, historyOf(...versions)),
     ];
   }
 
-  expect(filesOf(leftInJanuary, [stillThere, leftInJanuary])).toEqual(filesOf(stillThere, []));
+  expect(filesOf(leftInJanuary, [stillThere, leftInJanuary])).toEqual(
+    filesOf(stillThere, [stillThere]),
+  );
 });
 
 test('a treatment among the animals is a breach of its own year only', () => {
@@ -95,7 +104,7 @@ describe('in SIEX', () => {
   test('the new year’s file does not withdraw the old year’s part', () => {
     const former = [stillThere, { ...leftInJanuary, date: '2027-01-05' }];
 
-    expect(siexStays(bookOf(open2027, leftInJanuary), ...former)).toEqual([
+    expect(siexStays(bookOf(open2027, leftInJanuary), ...former, leftInJanuary)).toEqual([
       '7601 01/01/2027 20/01/2027',
     ]);
   });
@@ -103,22 +112,23 @@ describe('in SIEX', () => {
   test('a stay that is corrected to end in December is withdrawn from the new year', () => {
     const corrected = { ...stillThere, endDate: '2026-12-20' };
 
-    expect(siexStays(bookOf(open2027, corrected), leftInJanuary)).toEqual([
+    expect(siexStays(bookOf(open2027, corrected), leftInJanuary, corrected)).toEqual([
       '7601 01/01/2027 20/01/2027 Borrar',
     ]);
   });
 
   test('a deleted stay is withdrawn from both years', () => {
-    expect([open2026, open2027].flatMap((year) => siexStays(bookOf(year), leftInJanuary))).toEqual([
-      '7001 15/11/2026 31/12/2026 Borrar',
-      '7601 01/01/2027 20/01/2027 Borrar',
-    ]);
+    expect(
+      [open2026, open2027].flatMap((year) =>
+        siexStays(bookOf(year), leftInJanuary, deleted(leftInJanuary)),
+      ),
+    ).toEqual(['7001 15/11/2026 31/12/2026 Borrar', '7601 01/01/2027 20/01/2027 Borrar']);
   });
 
   test('a later closed year says nothing of a stay that once had no end', () => {
     const closed2028 = aCampaign({ year: 2028, status: 'closed' });
 
-    expect(siexStays(bookOf(closed2028, leftInJanuary), stillThere)).toEqual([]);
+    expect(siexStays(bookOf(closed2028, leftInJanuary), stillThere, leftInJanuary)).toEqual([]);
   });
 
   test('a closed year says nothing of a record that left it, and is deleted later', () => {
@@ -127,6 +137,6 @@ describe('in SIEX', () => {
       { ...leftInJanuary, date: '2027-01-05' },
     ];
 
-    expect(siexStays(bookOf(closed2026), ...versions)).toEqual([]);
+    expect(siexStays(bookOf(closed2026), ...versions, deleted(versions[1]))).toEqual([]);
   });
 });

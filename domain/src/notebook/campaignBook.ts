@@ -20,8 +20,6 @@ export type CampaignBook = Omit<FarmNotebook, 'records' | 'plots'> & {
   records: RecordPart[];
   /** Of every campaign, oldest first. A closed one knows of none after its last day. */
   allRecords: FieldRecord[];
-  /** Of every record that is not deleted, whenever it is dated. */
-  liveIds: Set<string>;
   /** Those that the farm had in the campaign, and any other that its records cite. */
   plots: Plot[];
   plotsOf(record: Pick<Envelope, 'plotIds'>): Plot[];
@@ -54,7 +52,6 @@ export function campaignBookOf(notebook: FarmNotebook, campaign: CampaignBody): 
     campaign,
     records,
     allRecords,
-    liveIds: new Set(notebook.records.map(({ id }) => id)),
     plots: plots.filter((plot) => cited.has(plot.id) || isHeldIn(plot, campaign)),
     plotsOf,
     ledger,

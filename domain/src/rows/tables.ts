@@ -36,6 +36,11 @@ export const tableNames = Object.keys(bodyShapes) as TableName[];
 export type BodyOf<Table extends TableName> = (typeof bodyShapes)[Table]['infer'];
 export type RowOf<Table extends TableName> = Saved<BodyOf<Table>>;
 
+/** One version of a row, as the server took it. A deletion has the body that it deleted. */
+export type SentRow<Table extends TableName> = {
+  [Name in Table]: { table: Name; row: RowOf<Name>; deleted: boolean };
+}[Table];
+
 /** Throws unless the body is valid. A record takes its own type's shape, which compiles far sooner. */
 export function assertBody(table: TableName, body: object): BodyOf<TableName> {
   const shape =

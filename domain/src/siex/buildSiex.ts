@@ -1,13 +1,14 @@
 import { findProvince } from '../codes/provinces';
 import type { Farm } from '../farms/farm';
-import type { Plot } from '../farms/plot';
 import type { CampaignBook } from '../notebook/campaignBook';
-import { plotAsKnownIn } from '../notebook/ledger';
 import type { FieldRecord } from '../records/record';
 import { groupBy } from '../values/groupBy';
-import type { Lack } from './part';
+import { formerTranslations } from './formerTranslations';
+import type { SentVersion } from './history';
+import type { Activity, Lack, Omission } from './part';
+import { idFields } from './siexCodes';
 import { translateRecord } from './translateRecord';
-import { withdrawals } from './withdrawals';
+import { declareParcels, withdrawnActivities } from './withdrawals';
 
 export type LeftOut = { record: FieldRecord; lacks: Lack[] };
 
@@ -16,35 +17,22 @@ export type SiexExport = {
   json: string | null;
   includedCount: number;
   leftOut: LeftOut[];
+  /** One for each record that is in the file without something of its own. */
+  omissions: Omission[];
 };
 
-/**
- * `formerVersions` are the states that records had before an edit or a deletion, oldest first.
- * `plotsAtClosing` are those that plots had when the campaign was closed, where they may since have changed.
- */
-export function buildSiex(
-  book: CampaignBook,
-  formerVersions: FieldRecord[],
-  plotsAtClosing: Plot[] = [],
-): SiexExport {
-  const translated = book.records.map((record) => ({ record, ...translateRecord(record, book) }));
+/** The history says what earlier files may have held. Which records go in does not depend on it. */
+export function buildSiex(book: CampaignBook, history: SentVersion[]): SiexExport {
+  const translated = book.records.map((record) => translateRecord(record, book));
   const included = translated.filter(({ lacks }) => lacks.length === 0);
-  const withdrawn = withdrawals(withPlots(book, plotsAtClosing), formerVersions, included);
+  const former = formerTranslations(book, history);
 
-  // What still exists comes last, and so replaces the withdrawal of the same id.
-  const all = [...withdrawn, ...included];
-  const activities = [...new Map(all.flatMap((one) => [...one.activities])).values()];
-  const parcels = [...new Map(all.flatMap((one) => [...one.parcels])).values()];
-  const blocks = [...groupBy(activities, ({ block }) => block)].map(([block, items]) => [
-    block,
-    items.map(({ fields }) => fields),
-  ]);
-
+  const standing = included.flatMap(({ activities }) => activities);
   const header = headerOf(book.farm);
   const notebook = {
     ...header,
-    DatosExplotacion: { AltaDGC: parcels },
-    ActividadesExplotacion: Object.fromEntries(blocks),
+    DatosExplotacion: { AltaDGC: declareParcels({ included, former }, book.campaign, history) },
+    ActividadesExplotacion: inBlocks([...withdrawnActivities(former, standing), ...standing]),
   };
   return {
     json: header && JSON.stringify({ CUADERNO: [notebook] }),
@@ -52,17 +40,17 @@ export function buildSiex(
     leftOut: translated
       .filter(({ lacks }) => lacks.length > 0)
       .map(({ record, lacks }) => ({ record, lacks })),
+    omissions: included.flatMap(({ omissions }) => omissions),
   };
 }
 
-/** A former version may name a plot or a day that the closed campaign lacks, and so does not lock. */
-function withPlots(book: CampaignBook, plots: Plot[]): CampaignBook {
-  const byId = new Map(plots.map((plot) => [plot.id, plotAsKnownIn(book.campaign, plot)]));
-  return {
-    ...book,
-    plotsOf: ({ plotIds }) =>
-      plotIds.flatMap((id) => byId.get(id) ?? book.plotsOf({ plotIds: [id] })),
-  };
+function inBlocks(activities: Activity[]): object {
+  return Object.fromEntries(
+    [...groupBy(activities, ({ block }) => block)].map(([block, items]) => [
+      block,
+      items.map(({ id, fields }) => ({ [idFields[block]]: id, ...fields })),
+    ]),
+  );
 }
 
 function headerOf({ holderTaxId, reaCode, province }: Farm): object | null {

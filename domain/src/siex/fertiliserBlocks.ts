@@ -3,7 +3,12 @@ import Big from 'big.js';
 import { findFertiliserMaterial } from '../codes/fertiliserMaterials';
 import { findCrop } from '../crops/crops';
 import { registerCodeShape, taxIdShape } from '../farms/identifiers';
-import { type Fertiliser, isFertigation, nutrientForms } from '../records/fertiliser';
+import {
+  type Fertiliser,
+  fertiliserUnitFacts,
+  isFertigation,
+  nutrientForms,
+} from '../records/fertiliser';
 import type { FertiliserPlan } from '../records/fertiliserPlan';
 import { nutrientsPerHectare } from '../records/nutrients';
 import { spanishDate } from '../values/day';
@@ -15,7 +20,7 @@ import {
   nutrientCodes,
   unitCodes,
 } from './siexCodes';
-import { fitting, oneDay, siexNumber, siexText } from './values';
+import { betterKept, fitting, oneDay, siexNumber, siexText } from './values';
 
 /** SIEX's list of good practices has a code for declaring none. */
 const noGoodPractice = 0;
@@ -25,8 +30,8 @@ export function fertiliserActivity(record: Fertiliser, part: Part): Activity {
 
   return {
     block: 'Fertilizacion',
+    id: part.id,
     fields: {
-      IdAjenaFerti: part.id,
       ...oneDay(record),
       DeclaraBuenasPracticas: false,
       BuenasPracticas: [{ TipoBPF: noGoodPractice }],
@@ -35,8 +40,8 @@ export function fertiliserActivity(record: Fertiliser, part: Part): Activity {
         AplicacionLodos: findFertiliserMaterial(record.materialClass)?.origin === 'sludge',
         TipoFertilizacion: kind && fertiliserKindCodes[kind],
         MetodoFertilizacion: fertiliserMethodCodes[record.method],
-        Dosis: part.need(siexNumber(record.dose) || null, 'amount'),
-        Unidad: unitCodes[record.doseUnit],
+        ...doseOf(record, part),
+        AlbaranFactura: fitting(record.deliveryNote, 50),
         EmpresaServicios: fitting(record.contractorNumber, 50),
       },
       Fertirrigacion: isFertigation(record.method) ? fertigationOf(record, part) : undefined,
@@ -45,7 +50,21 @@ export function fertiliserActivity(record: Fertiliser, part: Part): Activity {
   };
 }
 
-function materialOf(record: Fertiliser, { need }: Part): object {
+/** As it was typed, or in kilos or litres where two places would spoil it. */
+function doseOf({ dose, doseUnit }: Fertiliser, { amount }: Part): object {
+  const { isByWeight, kilosOrLitres } = fertiliserUnitFacts[doseUnit];
+  const kept = betterKept(
+    { value: new Big(dose), digits: 10, unit: unitCodes[doseUnit] },
+    {
+      value: new Big(dose).times(kilosOrLitres),
+      digits: 10,
+      unit: unitCodes[isByWeight ? 'kg/ha' : 'l/ha'],
+    },
+  );
+  return { Dosis: amount(kept), Unidad: kept.unit };
+}
+
+function materialOf(record: Fertiliser, { need, figure }: Part): object {
   // SIEX takes percentages only, and kilos a cubic metre are ten times the density times those.
   const divisor =
     record.compositionUnit === '%' ? 1 : new Big(need(record.density, 'density') ?? 1).times(10);
@@ -53,29 +72,31 @@ function materialOf(record: Fertiliser, { need }: Part): object {
     const share = record[name];
     return share === null
       ? []
-      : { TipoMacroN: nutrientCodes[name], Porcentaje: siexNumber(new Big(share).div(divisor), 3) };
+      : {
+          TipoMacroN: nutrientCodes[name],
+          Porcentaje: figure({ value: new Big(share).div(divisor), digits: 6, places: 3 }),
+        };
   });
+  const density = siexNumber({ value: record.density ?? '0' });
 
   return {
     Material: need(record.materialClass, 'materialClass'),
     EmpresaSuministradora: siexText(record.supplier, 150),
     ...supplierCodeOf(record.supplierCode),
     Macronutrientes: nutrients,
-    ...(record.density && {
-      Densidad: siexNumber(record.density),
-      UnidadesMedida: unitCodes['kg/l'],
-    }),
+    ...(density && { Densidad: density, UnidadesMedida: unitCodes['kg/l'] }),
   };
 }
 
 function supplierCodeOf(code: string): object {
   const [rega, taxId] = [registerCodeShape(code), taxIdShape(code)];
-  if (code === '') return {};
-  if (typeof rega === 'string') return { REGA: rega };
-  return typeof taxId === 'string' ? { NifEmpresa: taxId } : { NIMA: fitting(code, 50) };
+  if (typeof rega === 'string') return { REGA: fitting(rega, 14) };
+  return typeof taxId === 'string'
+    ? { NifEmpresa: fitting(taxId, 14) }
+    : { NIMA: fitting(code, 50) };
 }
 
-function fertigationOf(record: Fertiliser, { need, parcels }: Part): object {
+function fertigationOf(record: Fertiliser, { need, amount, figure, parcels }: Part): object {
   const system = need(parcels[0]?.planting.irrigationSystem, 'irrigationSystem');
   const water = need(record.waterM3Ha, 'fertigation');
   const nitric = need(Number(record.n) === 0 ? record.n : record.nitricNitrogen, 'fertigation');
@@ -83,11 +104,11 @@ function fertigationOf(record: Fertiliser, { need, parcels }: Part): object {
 
   return {
     SistemaRiego: system && irrigationSystemCodes[system],
-    Dosis: water && siexNumber(water),
+    Dosis: water && amount({ value: water, digits: 10 }),
     Unidad: unitCodes['m3/ha'],
-    DosisN: supplied && siexNumber(supplied.n),
+    DosisN: supplied && figure({ value: supplied.n, digits: 5 }),
     UnidadDosisN: unitCodes['kg/ha'],
-    DosisP: supplied && siexNumber(supplied.p),
+    DosisP: supplied && figure({ value: supplied.p, digits: 5 }),
     UnidadDosisP: unitCodes['kg/ha'],
   };
 }
@@ -95,12 +116,12 @@ function fertigationOf(record: Fertiliser, { need, parcels }: Part): object {
 export function fertiliserPlanActivity(record: FertiliserPlan, part: Part): Activity {
   return {
     block: 'PlanAbonado',
+    id: part.id,
     fields: {
-      IdAjenaPlan: part.id,
-      NecesidadUFN: siexNumber(record.n),
-      NecesidadUFP2O5: siexNumber(record.p),
-      NecesidadUFK2O: siexNumber(record.k),
-      ObjetivoProduccion: siexNumber(record.expectedYieldKgHa),
+      NecesidadUFN: part.figure({ value: record.n, digits: 10 }),
+      NecesidadUFP2O5: part.figure({ value: record.p, digits: 10 }),
+      NecesidadUFK2O: part.figure({ value: record.k, digits: 10 }),
+      ObjetivoProduccion: part.amount({ value: record.expectedYieldKgHa, digits: 10 }),
       CultivoPrecedente: part.need(findCrop(record.previousCrop)?.siexCode, 'cropCode'),
       Herramienta: record.madeWithTool,
       FechaGeneracion: spanishDate(record.date),

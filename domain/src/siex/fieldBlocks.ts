@@ -1,3 +1,5 @@
+import Big from 'big.js';
+
 import type { Analysis } from '../records/analysis';
 import { type Grazing, regaCodeOf } from '../records/grazing';
 import type { Harvest } from '../records/harvest';
@@ -14,40 +16,44 @@ import {
   waterSourceCodes,
   workTaskCodes,
 } from './siexCodes';
+import { sowingActivity } from './sowingBlock';
 import { fitting, oneDay, siexNumber, siexText } from './values';
 
 export function irrigationActivity(
   record: Irrigation,
-  { id, need, parcels, shareOf, dgcs }: Part,
+  { id, need, amount, parcels, shareOf, dgcs }: Part,
 ): Activity {
   const system = need(record.system ?? parcels[0]?.planting.irrigationSystem, 'irrigationSystem');
+  const m3 = new Big(shareOf(record.m3));
+  const water = m3.lt(1)
+    ? { value: m3.times(1000), unit: unitCodes.l }
+    : { value: m3, unit: unitCodes.m3 };
 
   return {
     block: 'Riego',
+    id,
     fields: {
-      IdAjenaRiego: id,
       ...oneDay(record),
       SistemaRiego: system && irrigationSystemCodes[system],
-      Cantidad: siexNumber(shareOf(record.m3)),
-      UnidadMedida: unitCodes.m3,
+      Cantidad: amount(water),
+      UnidadMedida: water.unit,
       OrigenAgua: [{ IdOrigenAgua: waterSourceCodes[record.source] }],
       DGCs: dgcs(record.areaHa),
     },
   };
 }
 
-export function harvestActivity(record: Harvest, { id, shareOf, dgcs }: Part): Activity {
+export function harvestActivity(record: Harvest, part: Part): Activity {
   const { declarations } = record;
 
   return {
     block: 'Cosecha',
+    id: part.id,
     fields: {
-      IdAjenaCosecha: id,
       CosechaSiega: record.mown ? 0 : 1,
       ...oneDay(record),
-      Cantidad: siexNumber(shareOf(record.kg)),
-      Unidad: unitCodes.kg,
-      DGCs: dgcs(),
+      ...weightOf(record, part),
+      DGCs: part.dgcs(),
       // An eco-scheme claim, which the app never makes for the farmer.
       GestionInsumos: false,
       SemillasSiembra: declarations.includes('for-seed'),
@@ -58,14 +64,24 @@ export function harvestActivity(record: Harvest, { id, shareOf, dgcs }: Part): A
   };
 }
 
+/** In kilos, or in tonnes where those have too many digits. */
+export function weightOf({ kg }: Harvest, { shareOf, amount }: Part): object {
+  const kilos = new Big(shareOf(kg));
+  const weight =
+    siexNumber({ value: kilos }) === undefined
+      ? { value: kilos.div(1000), unit: unitCodes.t }
+      : { value: kilos, unit: unitCodes.kg };
+  return { Cantidad: amount(weight), Unidad: weight.unit };
+}
+
 export function grazingActivity(record: Grazing, { id, need, dgcs, book }: Part): Activity {
   const endDate = need(record.endDate, 'endDate');
   const regaCode = regaCodeOf(record, book.farm);
 
   return {
     block: 'Pastoreo',
+    id,
     fields: {
-      IdAjenaPastoreo: id,
       FechaInicio: spanishDate(record.date),
       FechaFin: endDate && spanishDate(endDate),
       AnimalesPropios: record.ownAnimals,
@@ -82,11 +98,14 @@ export function grazingActivity(record: Grazing, { id, need, dgcs, book }: Part)
   };
 }
 
-export function workActivity(record: Work, { id, need, dgcs }: Part): Activity {
+export function workActivity(record: Work, part: Part): Activity {
+  if (record.task === 'sowing') return sowingActivity(record, part);
+
+  const { id, need, dgcs } = part;
   return {
     block: 'LaboresCulturales',
+    id,
     fields: {
-      IdAjenaLabor: id,
       ...oneDay(record),
       TipoLabor: need(workTaskCodes[record.task], 'noBlock'),
       DGCs: dgcs(),
@@ -97,8 +116,8 @@ export function workActivity(record: Work, { id, need, dgcs }: Part): Activity {
 export function analysisActivity(record: Analysis, { id, dgcs }: Part): Activity {
   return {
     block: 'Analitica',
+    id,
     fields: {
-      IdAjenaAna: id,
       MaterialAnalizado: analysedMaterialCodes[record.material],
       Fecha: spanishDate(record.date),
       Laboratorio: siexText(record.laboratory, 150),

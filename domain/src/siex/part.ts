@@ -1,23 +1,17 @@
-import {
-  heldSinceOf,
-  type Land,
-  landOn,
-  numberOfEntry,
-  plantedOn,
-  type Planting,
-  plantingOn,
-  type Plot,
-} from '../farms/plot';
+import Big from 'big.js';
+
+import { areaOn, plantingOn } from '../farms/plot';
 import { bySerial, type CampaignBook } from '../notebook/campaignBook';
 import { dayOfCrop } from '../notebook/cycles';
-import { type PlotPart, plotPartsOf } from '../notebook/plotParts';
+import { plotPartsOf } from '../notebook/plotParts';
 import type { RecordPart } from '../records/recordParts';
-import type { Day } from '../values/day';
 import { type Decimal, sum } from '../values/decimal';
 import { groupBy } from '../values/groupBy';
-import type { Period } from '../values/period';
 import { foldText } from '../values/text';
-import { siexNumber } from './values';
+import { idOfPart, mostPartsOf } from './ids';
+import { type Parcel, parcelOf, siexArea } from './parcels';
+import type { idFields } from './siexCodes';
+import { type SiexFigure, siexNumber } from './values';
 
 export type Lack =
   | 'unsent'
@@ -57,94 +51,86 @@ export function canBeMended(lacks: Lack[]): boolean {
   return !lacks.some((lack) => lacksBeyondMending.includes(lack));
 }
 
-/** A piece of land with one crop, which SIEX calls a DGC. */
-export type Parcel = PlotPart & { id: number; planting: Planting; land: Land; since: Day };
+/** What the file does not say of a record that is in it. */
+export type Omission = 'sale' | 'seed';
+
+/** All that a record's activities depend on. */
+export type Sources = Pick<
+  CampaignBook,
+  'campaign' | 'farm' | 'people' | 'machines' | 'records' | 'plotsOf' | 'signerOf'
+>;
 
 /** SIEX takes one crop and variety an activity, so a record on several is written in parts. */
-export type Part = {
+export type Part = Shortfalls & {
   id: number;
-  book: CampaignBook;
+  book: Sources;
   parcels: Parcel[];
   /** What falls to these parcels of an amount of the whole record. */
   shareOf(amount: Decimal): Decimal;
   /** The `DGCs` list, with each one's share of the area worked where the record has one. */
   dgcs(areaHa?: Decimal): object[];
-  /** Passes a value on. One that is missing is noted, and keeps the record out of the file. */
+};
+
+/** Gathers what one record is short of, while its parts are written. */
+type Shortfalls = {
+  /** With any of these, the record cannot go in the file. */
+  lacks: Set<Lack>;
+  omissions: Set<Omission>;
+  /** Passes a value on, and notes one that is missing. */
   need<Value>(value: Value | null | undefined | false, lack: Lack): Value | undefined;
+  /** Rounds a figure, and notes one with too many digits. */
+  figure(figure: SiexFigure): number | undefined;
+  /** The same for one that must not be rounded to 0. */
+  amount(figure: SiexFigure): number | undefined;
 };
 
 /** One item of one of the file's lists. */
-export type Activity = { block: string; fields: object };
+export type Activity = { block: keyof typeof idFields; id: number; fields: object };
 
-const partsPerSerial = 1000;
-
-/** At most ten digits, and the same on every phone. */
-function idOf(serial: number | null, index: number): number {
-  return (serial ?? 0) * partsPerSerial + index + 1;
+export function noShortfalls(): Shortfalls {
+  const lacks = new Set<Lack>();
+  const need: Shortfalls['need'] = (value, lack) => {
+    if (value !== null && value !== undefined && value !== false && value !== '') return value;
+    lacks.add(lack);
+    return undefined;
+  };
+  const figure = (given: SiexFigure) => need(siexNumber(given), 'smallerAmount');
+  const amount = (given: SiexFigure) => need(siexNumber(given) !== 0, 'amount') && figure(given);
+  return { lacks, omissions: new Set(), need, figure, amount };
 }
 
-const partsPerCarriedStay = 50;
-const yearsThatFitInASerial = 18;
-
-/** Each later campaign of a stay has a range of ids, so that its file replaces no other year's part. */
-function firstIndexOf({ carriedFrom }: RecordPart, year: number): number {
-  return carriedFrom ? partsPerCarriedStay * (1 + (year % yearsThatFitInASerial)) : 0;
-}
-
-export function partsOf(record: RecordPart, book: CampaignBook, lacks: Set<Lack>): Part[] {
+export function partsOf(record: RecordPart, book: Sources, shortfalls: Shortfalls): Part[] {
+  const { campaign } = book;
   // What is treated in a store has no parcels, wherever it grew.
-  const plots = record.type === 'store-treatment' ? [] : book.plotsOf(record);
+  const plots = record.type === 'store-treatment' ? [] : [...new Set(book.plotsOf(record))];
   const all = plotPartsOf(record, plots)
     .sort((one, other) => bySerial(one.plot, other.plot))
-    .map((part) => parcelOf(part, dayOfCrop(part.plot, record, book.campaign), book.campaign));
+    .map(({ plot, shareOf }) => ({
+      ...parcelOf(plot, plantingOn(plot, dayOfCrop(plot, record, campaign))),
+      shareOf,
+    }));
   const groups = [
     ...groupBy(all, ({ planting }) => `${planting.crop} ${foldText(planting.variety)}`).values(),
   ];
-  if (record.carriedFrom && groups.length > partsPerCarriedStay) lacks.add('fewerCrops');
+  shortfalls.need(groups.length <= mostPartsOf(record), 'fewerCrops');
 
-  return (groups.length > 0 ? groups : [[]]).map((parcels: Parcel[], index) => {
-    const sharesOf = (amount: Decimal) => parcels.map((parcel) => parcel.shareOf(amount));
+  return (groups.length > 0 ? groups : [all]).map((parcels, index) => ({
+    ...shortfalls,
+    id: idOfPart(record, campaign.year, index),
+    book,
+    parcels,
+    shareOf: (amount) => sum(parcels.map(({ shareOf }) => shareOf(amount))),
+    dgcs(areaHa) {
+      shortfalls.need(parcels.length > 0, 'sigpacRef');
+      if (areaHa === undefined) return parcels.map(({ id }) => ({ CodigoDGCAjena: id }));
 
-    return {
-      id: idOf(record.serial, firstIndexOf(record, book.campaign.year) + index),
-      book,
-      parcels,
-      shareOf: (amount) => sum(sharesOf(amount)),
-      dgcs(areaHa) {
-        if (parcels.length === 0) lacks.add('sigpacRef');
-        const areas = areaHa ? sharesOf(areaHa).map((area) => siexNumber(area)) : [];
-        return parcels.map(({ id }, place) => ({
-          CodigoDGCAjena: id,
-          Superficie: areas[place] || undefined,
-        }));
-      },
-      need(value, lack) {
-        if (value !== null && value !== undefined && value !== false && value !== '') return value;
-        lacks.add(lack);
-        return undefined;
-      },
-    };
-  });
-}
-
-function parcelOf(part: PlotPart, day: Day, campaign: Period): Parcel {
-  const { plot } = part;
-  const planting = plantingOn(plot, day);
-  return {
-    ...part,
-    id: idOf(plot.serial, numberOfEntry(plot, planting)),
-    planting,
-    land: landOn(plot, day),
-    since: startOfCrop(plot, day, campaign),
-  };
-}
-
-/**
- * Not the entry's own day, which a correction in another campaign can move. A plot's first crop also
- * holds the work done before its sowing, so it starts no later than the campaign.
- */
-function startOfCrop(plot: Plot, day: Day, campaign: Period): Day {
-  const sown = plantedOn(plot, day);
-  if (sown !== null && sown !== plot.firstPlantedOn) return sown;
-  return heldSinceOf(plot) < campaign.start ? heldSinceOf(plot) : campaign.start;
+      // A record that did not follow its plots' correction goes as entered, as it does in every file.
+      const exceedsPlots = new Big(areaHa).gt(areaOn(plots, record.date));
+      shortfalls.figure({ value: areaHa });
+      return parcels.map(({ id, planting, shareOf }) => ({
+        CodigoDGCAjena: id,
+        Superficie: siexArea(shareOf(areaHa), exceedsPlots ? areaHa : planting.areaHa),
+      }));
+    },
+  }));
 }

@@ -6,7 +6,7 @@ import type { Decimal } from '../values/decimal';
 import { groupBy } from '../values/groupBy';
 import type { Part } from './part';
 import { efficacyCodes, justificationCodes, productTypeCodes, unitCodes } from './siexCodes';
-import { fitting, siexNumber, siexText } from './values';
+import { fitting, siexText } from './values';
 
 // The parts that the blocks of treatments and of non-chemical measures share.
 
@@ -22,32 +22,45 @@ const pestLists = {
   regulators: ['ReguladoresOtros', 'TipoRegulador'],
 } as const;
 
-export function controlFields(
-  record: Control,
-  targets: { pestCode: PestCode | null; origin?: ProductLine['origin'] }[],
-  { need, book }: Part,
-): object {
-  const pestCodes = targets.flatMap(
-    ({ pestCode, origin }) =>
-      need(pestCode, origin?.kind === 'catalogue' ? 'catalogueCode' : 'pestCode') ?? [],
-  );
+/** A store has no list for rodents, which SIEX files among the regulators. */
+const listsByPlace: Record<'field' | 'produce' | 'store', PestCode['list'][]> = {
+  field: ['pests', 'diseases', 'weeds', 'regulators'],
+  produce: ['pests', 'diseases', 'regulators'],
+  store: ['pests', 'diseases'],
+};
+
+type Job = {
+  place: keyof typeof listsByPlace;
+  targets: { pestCode: PestCode | null; origin?: ProductLine['origin'] }[];
+  /** It is hung or let loose, and so is done by hand where the record names no machine. */
+  needsNoMachine?: boolean;
+};
+
+const bareHands = { IdEquipoAplicador: 'Aplicación manual' };
+
+export function controlFields(record: Control, job: Job, part: Part): object {
+  const { need, book } = part;
   const justification = need(record.justification, 'justification');
   const efficacy = need(record.efficacy, 'efficacy');
   const applicator = book.people.find(({ id }) => id === record.applicatorId);
   const machine = book.machines.find(({ id }) => id === record.machineId);
+  const equipment = need(
+    machine ? equipmentOf(machine) : job.needsNoMachine && bareHands,
+    'machine',
+  );
 
   return {
-    ProblematicaFito: Object.fromEntries(
-      [...groupBy(pestCodes, ({ list }) => list)].map(([list, found]) => {
-        const [group, field] = pestLists[list];
-        return [group, { [field]: [...new Set(found.map(({ code }) => code))] }];
-      }),
-    ),
+    ProblematicaFito: pestsOf(job, part),
     Justificaciones: [{ JustAct: justification && justificationCodes[justification] }],
     IdentificadorAplicador: [
       {
-        AplicadorEmpresa: { NumROPO: need(applicator?.ropoNumber, 'applicator') },
-        EquipoAplicador: need(machine && equipmentOf(machine), 'machine'),
+        AplicadorEmpresa: {
+          NumROPO: need(fitting(applicator?.ropoNumber ?? '', 14), 'applicator'),
+        },
+        EquipoAplicador: {
+          ...equipment,
+          AplicacionManual: job.place === 'field' ? (machine?.handHeld ?? true) : undefined,
+        },
       },
     ],
     Eficacia: efficacy && efficacyCodes[efficacy],
@@ -55,26 +68,41 @@ export function controlFields(
   };
 }
 
+function pestsOf({ place, targets }: Job, { need }: Part): object {
+  const pestCodes = targets.flatMap(({ pestCode, origin }) => {
+    const isCode = /^\d{1,3}$/.test(`${pestCode?.code}`);
+    return (
+      need(isCode && pestCode, origin?.kind === 'catalogue' ? 'catalogueCode' : 'pestCode') ?? []
+    );
+  });
+
+  return Object.fromEntries(
+    [...groupBy(pestCodes, ({ list }) => list)].map(([list, found]) => {
+      need(listsByPlace[place].includes(list), 'unlistedPest');
+      const [group, field] = pestLists[list];
+      return [group, { [field]: [...new Set(found.map(({ code }) => code))] }];
+    }),
+  );
+}
+
 /** Only what is hand-held may go by its name. Anything else is in a register. */
 function equipmentOf({ register, registerNumber, handHeld, name }: Machine): object | null {
-  if (registerNumber !== '')
-    return {
-      [register === 'roma' ? 'NumROMA' : 'NumREGANIP']: registerNumber,
-      AplicacionManual: handHeld,
-    };
-  return handHeld ? { IdEquipoAplicador: siexText(name, 50), AplicacionManual: true } : null;
+  const number = fitting(registerNumber, 12);
+  if (number) return { [register === 'roma' ? 'NumROMA' : 'NumREGANIP']: number };
+  const shortName = siexText(name, 50);
+  return handHeld && shortName ? { IdEquipoAplicador: shortName } : null;
 }
 
 type TypedProduct = { regNo: string; totalProduct: Decimal | null; totalMeasure: 'l' | 'kg' };
 
 export function productByQuantity(
   { regNo, totalProduct, totalMeasure }: TypedProduct,
-  { need }: Part,
+  { need, amount }: Part,
 ): object {
   return {
     TipoProducto: productTypeCodes.catalogue,
     NumRegistro: need(fitting(regNo, 10), 'regNo'),
-    Cantidad: need(siexNumber(totalProduct ?? '0') || null, 'amount'),
+    Cantidad: amount({ value: totalProduct ?? '0' }),
     Unidad: unitCodes[totalMeasure],
   };
 }

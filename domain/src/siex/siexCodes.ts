@@ -9,6 +9,23 @@ import type { TreatedSeedBody } from '../records/treatedSeed';
 import type { Efficacy, Justification } from '../records/treatment';
 import type { WorkBody } from '../records/work';
 
+/** What each block calls an activity's id. */
+export const idFields = {
+  Analitica: 'IdAjenaAna',
+  ComercializacionVD: 'IdAjenaVenta',
+  Cosecha: 'IdAjenaCosecha',
+  Fertilizacion: 'IdAjenaFerti',
+  LaboresCulturales: 'IdAjenaLabor',
+  Pastoreo: 'IdAjenaPastoreo',
+  PlanAbonado: 'IdAjenaPlan',
+  Riego: 'IdAjenaRiego',
+  SiembraPlantacion: 'IdAjenaSiembraPlant',
+  TratamFito: 'IdAjenaTratamFito',
+  TratamientosEdifInstalaciones: 'IdAjenaTratamEdif',
+  TratamientosPostCosecha: 'IdAjenaTratamPostco',
+  UsoSemillaTratada: 'IdAjenaSemillaTrat',
+};
+
 export const coverCodes: Record<Cover, number> = {
   'open-air': 1,
   net: 2,
@@ -108,7 +125,7 @@ export const nutrientCodes = {
   k: 9,
 } satisfies Partial<Record<keyof FertiliserBody, number>>;
 
-export const workTaskCodes: Record<WorkBody['task'], number | null> = {
+export const workTaskCodes: Record<Exclude<WorkBody['task'], 'sowing'>, number | null> = {
   tillage: 1,
   // SIEX means these two for flooded crops.
   levelling: 2,
@@ -124,7 +141,6 @@ export const workTaskCodes: Record<WorkBody['task'], number | null> = {
   rolling: 13,
   // Both of SIEX's codes for pruning, 7 and 12, read "green pruning".
   pruning: null,
-  sowing: null,
   other: null,
 };
 
@@ -161,6 +177,7 @@ export const unitCodes = {
   units: 11,
   'kg/l': 12,
   '%': 14,
+  'units/m²': 15,
   'units/ha': 16,
   'kg/ha': 17,
   'l/ha': 18,

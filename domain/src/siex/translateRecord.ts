@@ -1,9 +1,5 @@
-import { findCrop } from '../crops/crops';
-import { splitSigpacReference } from '../farms/sigpac';
-import type { CampaignBook } from '../notebook/campaignBook';
 import type { FieldRecord } from '../records/record';
 import type { RecordPart } from '../records/recordParts';
-import { spanishDate } from '../values/day';
 import { fertiliserActivity, fertiliserPlanActivity } from './fertiliserBlocks';
 import {
   analysisActivity,
@@ -12,38 +8,52 @@ import {
   irrigationActivity,
   workActivity,
 } from './fieldBlocks';
-import { type Activity, type Lack, type Parcel, type Part, partsOf } from './part';
-import { coverCodes } from './siexCodes';
+import { nonChemicalActivity } from './measureBlock';
+import { lacksOfParcel, type Parcel } from './parcels';
 import {
-  nonChemicalActivity,
-  storeTreatmentActivity,
-  treatedSeedActivity,
-  treatmentActivity,
-} from './treatmentBlocks';
-import { siexNumber } from './values';
+  type Activity,
+  canBeMended,
+  type Lack,
+  noShortfalls,
+  type Omission,
+  type Part,
+  partsOf,
+  type Sources,
+} from './part';
+import { saleActivities } from './saleBlock';
+import { storeTreatmentActivity, treatedSeedActivity, treatmentActivity } from './treatmentBlocks';
 
 export type Translation = {
-  /** By their ids, as are the parcels. */
-  activities: Map<number, Activity>;
-  parcels: Map<number, object>;
+  record: RecordPart;
+  activities: Activity[];
+  parcels: Parcel[];
   /** With any of these, the record cannot go in the file. */
   lacks: Lack[];
+  omissions: Omission[];
 };
 
-export function translateRecord(record: RecordPart, book: CampaignBook): Translation {
-  const lacks = new Set<Lack>(record.syncState === 'synced' ? [] : ['unsent']);
-  const activities = new Map<number, Activity>();
-  const parcels = new Map<number, object>();
+export function translateRecord(record: RecordPart, book: Sources): Translation {
+  const shortfalls = noShortfalls();
+  shortfalls.need(record.syncState === 'synced', 'unsent');
+  const parts = partsOf(record, book, shortfalls);
+  const activities = parts.flatMap(
+    (part) => part.need(activitiesOf(record, part), 'noBlock') ?? [],
+  );
+  const parcels = parts.flatMap((part) => part.parcels);
 
-  for (const part of partsOf(record, book, lacks)) {
-    const activity = part.need(activityOf(record, part), 'noBlock');
-    if (activity) activities.set(part.id, activity);
-    for (const parcel of part.parcels) parcels.set(parcel.id, declareParcel(parcel, part));
-  }
-  return { activities, parcels, lacks: lacks.has('noBlock') ? ['noBlock'] : [...lacks] };
+  const lacks = [...new Set([...shortfalls.lacks, ...parcels.flatMap(lacksOfParcel)])];
+  // Nothing else is worth asking for of a record that can never go in.
+  const lasting = lacks.find((lack) => !canBeMended([lack]));
+  return {
+    record,
+    activities,
+    parcels,
+    lacks: lasting ? [lasting] : lacks,
+    omissions: [...shortfalls.omissions],
+  };
 }
 
-function activityOf(record: FieldRecord, part: Part): Activity | null {
+function activitiesOf(record: FieldRecord, part: Part): Activity | Activity[] | null {
   switch (record.type) {
     case 'treatment':
       return treatmentActivity(record, part);
@@ -60,7 +70,7 @@ function activityOf(record: FieldRecord, part: Part): Activity | null {
     case 'irrigation':
       return irrigationActivity(record, part);
     case 'harvest':
-      return harvestActivity(record, part);
+      return [harvestActivity(record, part), ...saleActivities(record, part)];
     case 'grazing':
       return grazingActivity(record, part);
     case 'work':
@@ -70,30 +80,4 @@ function activityOf(record: FieldRecord, part: Part): Activity | null {
     case 'phenology':
       return null;
   }
-}
-
-/** The code that every crop has for "no variety given". The app does not carry SIEX's 89,000. */
-const varietyNotGiven = 0;
-
-function declareParcel({ id, plot, planting, land, since }: Parcel, { need }: Part): object {
-  const place = need(splitSigpacReference(land.sigpacRef), 'sigpacRef');
-  need(plot.serial, 'unsent');
-
-  return {
-    CodigoDGCAjena: id,
-    ReferenciaCatastral: land.cadastralRef || undefined,
-    Provincia: String(place?.province).padStart(2, '0'),
-    Municipio: String(place?.municipality).padStart(3, '0'),
-    Agregado: place?.aggregate,
-    Zona: place?.zone,
-    Poligono: place?.polygon,
-    Parcela: place?.parcel,
-    Recinto: place?.enclosure,
-    Superficie: siexNumber(planting.areaHa) || undefined,
-    FechaInicio: spanishDate(since),
-    Cultivo: need(findCrop(planting.crop)?.siexCode, 'cropCode'),
-    Variedad: varietyNotGiven,
-    SistemaExplotacion: planting.irrigated ? 'R' : 'S',
-    SistCultivo: coverCodes[planting.cover],
-  };
 }

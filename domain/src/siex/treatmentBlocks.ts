@@ -2,7 +2,6 @@ import Big from 'big.js';
 
 import { findCrop, isRice } from '../crops/crops';
 import type { Signer } from '../recommendations/signature';
-import type { NonChemical } from '../records/nonChemical';
 import { perHectare } from '../records/perHectare';
 import type { ProductLine } from '../records/productLine';
 import type { StoreTreatment } from '../records/storeTreatment';
@@ -16,38 +15,44 @@ import type { Activity, Part } from './part';
 import { controlFields, productByQuantity } from './pestControl';
 import {
   efficacyCodes,
-  nonChemicalMeasureCodes,
   productTypeCodes,
   seedTreatmentPlaceCodes,
   siexStageCode,
   unitCodes,
 } from './siexCodes';
-import { fitting, oneDay, siexNumber, siexText } from './values';
+import { betterKept, fitting, oneDay, siexText } from './values';
 
 export function treatmentActivity(record: Treatment, part: Part): Activity {
   const { startTime, stageCode } = record;
   const signer = part.book.signerOf(record);
-  const drainedOn = isRice(record.crop) ? part.need(record.drainedOn, 'drainedOn') : undefined;
+  const isOnRice = part.parcels.some(({ planting }) => isRice(planting.crop));
+  const drainedOn = isOnRice ? part.need(record.drainedOn, 'drainedOn') : undefined;
   const stage = stageCode === null ? {} : { EstadoFenologico: siexStageCode(stageCode) };
 
   return {
     block: 'TratamFito',
+    id: part.id,
     fields: {
-      IdAjenaTratamFito: part.id,
       ...oneDay(record),
       HoraTratamiento: startTime ? `${startTime}:00` : undefined,
       FechaSeca: drainedOn && spanishDate(drainedOn),
       DGCs: part.dgcs(record.areaHa).map((parcel) => ({ ...parcel, ...stage })),
       ProductosFito: record.lines.map((line) => productOf(line, record.areaHa, part)),
-      ...controlFields(record, record.lines, part),
-      AsesorValidacion: signer?.ropoNumber ? validationBy(signer) : undefined,
+      ...controlFields(
+        record,
+        { place: 'field', targets: record.lines, needsNoMachine: record.lines.every(isHung) },
+        part,
+      ),
+      AsesorValidacion: signer ? validationBy(signer) : undefined,
     },
   };
 }
 
-function validationBy({ ropoNumber, signedOn, byOwner }: Signer): object {
+function validationBy({ ropoNumber, signedOn, byOwner }: Signer): object | undefined {
+  const number = fitting(ropoNumber, 14);
+  if (number === undefined) return undefined;
   return {
-    NumROPO: ropoNumber,
+    NumROPO: number,
     Fecha: spanishDate(signedOn),
     Validacion: true,
     Observaciones: byOwner
@@ -60,30 +65,33 @@ function productOf(line: ProductLine, areaHa: Decimal, part: Part): object {
   const source = line.origin.kind === 'outside' ? line.origin.reason : 'catalogue';
   const isEmergency = source === 'emergency-authorisation';
   const regNo = fitting(line.regNo, 10);
+  const substance = isEmergency && {
+    MateriaActiva: part.need(line.authorisationCode, 'authorisationCode'),
+  };
 
   return {
     TipoProducto: productTypeCodes[source],
     NumRegistro: isEmergency ? regNo : part.need(regNo, 'regNo'),
-    MateriaActiva: isEmergency ? part.need(line.authorisationCode, 'authorisationCode') : undefined,
+    // The schema has it beside the product's number, and the Descriptor in a list of its own.
+    ...(substance && { ...substance, MateriaActivaFormulado: [substance] }),
     ...amountOf(line, areaHa, part),
   };
 }
 
 /** A dose a hectare or a quantity, never a concentration: whichever SIEX's few decimals keep better. */
-function amountOf(line: ProductLine, areaHa: Decimal, { need, shareOf }: Part): object {
+function amountOf(line: ProductLine, areaHa: Decimal, { need, amount, shareOf }: Part): object {
   const unit =
     line.totalMeasure === 'units' ? need(countedUnitOf(line), 'unit') : line.totalMeasure;
-  const dose = perHectare(line.totalProduct, areaHa);
-  const quantity = shareOf(line.totalProduct);
-  const errorOf = (value: Decimal, places: number) =>
-    Math.abs(siexNumber(value, places) / Number(value) - 1);
+  const dose = { value: perHectare(line.totalProduct, areaHa), places: 3 };
+  const quantity = { value: shareOf(line.totalProduct), places: 2 };
 
-  return errorOf(quantity, 2) < errorOf(dose, 3)
-    ? { Cantidad: siexNumber(quantity), Unidad: unit && unitCodes[unit] }
-    : {
-        Dosis: need(siexNumber(dose, 3) || null, 'amount'),
-        Unidad: unit && unitCodes[`${unit}/ha`],
-      };
+  return betterKept(dose, quantity) === dose
+    ? { Dosis: amount(dose), Unidad: unit && unitCodes[`${unit}/ha`] }
+    : { Cantidad: amount(quantity), Unidad: unit && unitCodes[unit] };
+}
+
+function isHung(line: ProductLine): boolean {
+  return line.totalMeasure === 'units' && countedUnitOf(line) !== 'tablets';
 }
 
 /** SIEX has no plain "units", so the register's own words must say what is counted. */
@@ -98,22 +106,6 @@ function countedUnitOf(line: ProductLine): 'dispensers' | 'traps' | 'tablets' | 
   return word === 'trampa' ? 'traps' : 'tablets';
 }
 
-export function nonChemicalActivity(record: NonChemical, part: Part): Activity {
-  const { intensity, intensityUnit, measure } = record;
-  const amount = intensity && { Cantidad: siexNumber(intensity), Unidad: unitCodes[intensityUnit] };
-
-  return {
-    block: 'TratamFito',
-    fields: {
-      IdAjenaTratamFito: part.id,
-      ...oneDay(record),
-      DGCs: part.dgcs(record.areaHa),
-      OtrasActuacionesFito: { TipoMedida: nonChemicalMeasureCodes[measure], ...amount },
-      ...controlFields(record, [record], part),
-    },
-  };
-}
-
 export function treatedSeedActivity(record: TreatedSeed, part: Part): Activity {
   const { need, parcels, shareOf } = part;
   const isToOrder = isTreatedToOrder(record.treatedAt);
@@ -122,45 +114,52 @@ export function treatedSeedActivity(record: TreatedSeed, part: Part): Activity {
 
   return {
     block: 'UsoSemillaTratada',
+    id: part.id,
     fields: {
-      IdAjenaSemillaTrat: part.id,
       Tratamiento: seedTreatmentPlaceCodes[record.treatedAt],
       Fecha: spanishDate(record.date),
       Producto: need(findCrop(parcels[0]?.planting.crop ?? '')?.siexCode, 'cropCode'),
       NumeroLote: isToOrder ? fitting(record.lot, 10) : need(fitting(record.lot, 10), 'lot'),
-      Cantidad: siexNumber(shareOf(record.seedKg)),
+      Cantidad: part.amount({ value: shareOf(record.seedKg) }),
       ProductosFito: isToOrder ? [productByQuantity({ ...record, totalProduct }, part)] : undefined,
+      DGCs: part.dgcs(record.areaHa),
       Eficacia: efficacy && efficacyCodes[efficacy],
       Observaciones: siexText(record.notes, 150),
     },
   };
 }
 
-export function storeTreatmentActivity(record: StoreTreatment, part: Part): Activity {
-  const { id, need } = part;
-  const code =
-    record.target === 'vehicle' ? need(null, 'noBlock') : need(record.targetCode, 'targetCode');
+const lastProduceCode = 9999;
+
+export function storeTreatmentActivity(record: StoreTreatment, part: Part): Activity | null {
+  if (record.target === 'vehicle') return null;
+
+  const { id, need, amount } = part;
+  const code = need(record.targetCode, 'targetCode');
   const shared = {
     FechaActuacion: spanishDate(record.date),
     ProductosFito: [productByQuantity(record, part)],
-    ...controlFields(record, [record], part),
+    ...controlFields(record, { place: record.target, targets: [record] }, part),
   };
 
   if (record.target === 'produce') {
-    const kilos = siexNumber(new Big(record.amountTreated).times(1000));
+    need(Number(code) <= lastProduceCode, 'targetCode');
+    const kilos = amount({ value: new Big(record.amountTreated).times(1000) });
     return {
       block: 'TratamientosPostCosecha',
-      fields: { IdAjenaTratamPostco: id, ProductoVegetal: code, Cantidad: kilos, ...shared },
+      id,
+      fields: { ProductoVegetal: code, Cantidad: kilos, ...shared },
     };
   }
 
   const building = {
     IdEdificacion: code,
-    Volumen: siexNumber(record.amountTreated),
+    Volumen: amount({ value: record.amountTreated }),
     Unidad: unitCodes.m3,
   };
   return {
     block: 'TratamientosEdifInstalaciones',
-    fields: { IdAjenaTratamEdif: id, Edificaciones: [building], ...shared },
+    id,
+    fields: { Edificaciones: [building], ...shared },
   };
 }

@@ -1,10 +1,25 @@
 import Big from 'big.js';
 
-import { spanishDate, type Day } from '../values/day';
+import { type Day, spanishDate } from '../values/day';
 import type { Decimal } from '../values/decimal';
 
-export function siexNumber(value: Decimal | Big, places = 2): number {
-  return new Big(value).round(places).toNumber();
+/** The Descriptor's `number(8,2)`, which most figures are, has 8 digits in all and 2 after the point. */
+export type SiexFigure = { value: Decimal | Big; digits?: number; places?: number };
+
+/** Undefined for one with too many digits. */
+export function siexNumber({ value, digits = 8, places = 2 }: SiexFigure): number | undefined {
+  const rounded = new Big(value).round(places).toNumber();
+  return rounded < 10 ** (digits - places) ? rounded : undefined;
+}
+
+/** Of two ways to write one amount, the first, unless SIEX's few digits keep the other better. */
+export function betterKept<Way extends SiexFigure>(usual: Way, other: Way): Way {
+  return errorOf(other) < errorOf(usual) ? other : usual;
+}
+
+function errorOf(figure: SiexFigure): number {
+  const written = siexNumber(figure);
+  return written ? Math.abs(written / Number(figure.value) - 1) : Infinity;
 }
 
 export function oneDay({ date }: { date: Day }): { FechaInicio: string; FechaFin: string } {
@@ -13,10 +28,19 @@ export function oneDay({ date }: { date: Day }): { FechaInicio: string; FechaFin
 
 /** For remarks and names, which are cut to SIEX's length. Empty text is left out. */
 export function siexText(text: string, length: number): string | undefined {
-  return [...text].slice(0, length).join('') || undefined;
+  return oneLine(oneLine(text).slice(0, length)) || undefined;
 }
 
 /** For a number of a register, which is never cut: one that is too long counts as missing. */
 export function fitting(code: string, length: number): string | undefined {
-  return code.length <= length ? code || undefined : undefined;
+  return oneLine(code).length <= length ? siexText(code, length) : undefined;
+}
+
+/** The schema allows no line break. Control characters go too, and half of an emoji that was cut. */
+function oneLine(text: string): string {
+  return [...text]
+    .filter((character) => !/^[\ud800-\udfff]$/.test(character))
+    .join('')
+    .replace(/[\s\u0000-\u001f\u007f-\u009f]+/g, ' ')
+    .trim();
 }

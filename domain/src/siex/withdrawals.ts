@@ -1,66 +1,70 @@
-import type { CampaignBook } from '../notebook/campaignBook';
-import type { FieldRecord } from '../records/record';
-import { partIn, partsIn, type RecordPart } from '../records/recordParts';
-import { isWithin } from '../values/period';
-import { translateRecord, type Translation } from './translateRecord';
+import type { Day } from '../values/day';
+import type { Period } from '../values/period';
+import { lastVersionsOf, type SentVersion } from './history';
+import { declareParcel, lacksOfParcel, type Parcel, parcelOf } from './parcels';
+import type { Activity } from './part';
+import type { Translation } from './translateRecord';
+
+/** What earlier files may have held and this one does not. An id counts only within its block. */
+export function withdrawnActivities(former: Translation[], standing: Activity[]): Activity[] {
+  const keyOf = ({ block, id }: Activity) => `${block} ${id}`;
+  const gone = new Map(
+    former.flatMap(({ activities }) => activities).map((activity) => [keyOf(activity), activity]),
+  );
+  for (const activity of standing) gone.delete(keyOf(activity));
+
+  return [...gone.values()]
+    .sort((one, other) => one.id - other.id)
+    .map((activity) => ({ ...activity, fields: { ...activity.fields, Borrar: true } }));
+}
+
+type FiledParcel = Parcel & { isGone?: true };
 
 /**
- * All that an earlier export may have held of records that are in this one, or were deleted in its
- * campaign. A version whose every part is replaced is left out, and so declares no parcel.
+ * The `AltaDGC` list. Another campaign's work may be on a parcel that only an earlier file of this one
+ * named, so it is withdrawn only once its plot no longer has it. Until then it is kept up to date.
  */
-export function withdrawals(
-  book: CampaignBook,
-  formerVersions: FieldRecord[],
-  included: (Translation & { record: FieldRecord })[],
-): Translation[] {
-  const includedIds = new Set(included.map(({ record }) => record.id));
-  const keptIds = new Set(included.flatMap(({ activities }) => [...activities.keys()]));
+export function declareParcels(
+  { included, former }: Record<'included' | 'former', Translation[]>,
+  campaign: Period,
+  history: SentVersion[],
+): object[] {
+  const plots = lastVersionsOf('plots', history);
+  const firstDays = firstDaysOfWork(history);
 
-  return [
-    ...formerFirstParts(book, formerVersions, includedIds),
-    ...formerCarriedParts(book, formerVersions, includedIds),
-  ]
-    .map((part) => translateRecord(part, book))
-    .filter(({ lacks }) => lacks.length === 0)
-    .filter(({ activities }) => [...activities.keys()].some((id) => !keptIds.has(id)))
-    .map((former) => ({
-      ...former,
-      activities: new Map(
-        [...former.activities].map(([id, { block, fields }]) => [
-          id,
-          { block, fields: { ...fields, Borrar: true } },
-        ]),
-      ),
-    }));
+  function asItStands(parcel: Parcel): FiledParcel {
+    const { row: plot, deleted } = plots.get(parcel.plot.id) ?? { row: parcel.plot };
+    const entries = deleted && !firstDays.has(plot.id) ? [] : plot.plantings;
+    const present = entries
+      .map((entry) => parcelOf(plot, entry))
+      .find(({ id }) => id === parcel.id);
+    return present && lacksOfParcel(present).length === 0 ? present : { ...parcel, isGone: true };
+  }
+
+  const parcelsIn = (all: Translation[]) => lastOfEach(all.flatMap(({ parcels }) => parcels));
+  return lastOfEach([...parcelsIn(former).map(asItStands), ...parcelsIn(included)]).map(
+    (parcel) => {
+      const firstDay = firstDays.get(parcel.plot.id);
+      const workedSince = firstDay && firstDay < campaign.start ? firstDay : campaign.start;
+      return { ...declareParcel(parcel, workedSince), Borrar: parcel.isGone };
+    },
+  );
 }
 
-/** A record's own ids go with its date, so only the campaign that has that date may withdraw them. */
-function formerFirstParts(
-  { campaign, records, liveIds }: CampaignBook,
-  formerVersions: FieldRecord[],
-  includedIds: Set<string>,
-): RecordPart[] {
-  const lastVersions = new Map(formerVersions.map((version) => [version.id, version]));
-  const deleted = [...lastVersions.values()].filter(
-    ({ id, date }) => !liveIds.has(id) && isWithin(campaign, date),
+/** In the order of their ids. */
+function lastOfEach(parcels: FiledParcel[]): FiledParcel[] {
+  return [...new Map(parcels.map((parcel) => [parcel.id, parcel])).values()].sort(
+    (one, other) => one.id - other.id,
   );
-  const replaced = records.filter(({ id, carriedFrom }) => includedIds.has(id) && !carriedFrom);
-  const recordIds = new Set([...replaced, ...deleted].map(({ id }) => id));
-
-  return formerVersions
-    .filter(({ id }) => recordIds.has(id))
-    .map((version) => (isWithin(campaign, version.date) && partIn(campaign, version)) || version);
 }
 
-/** The ids of a stay that began earlier are this campaign's alone. */
-function formerCarriedParts(
-  { campaign, records }: CampaignBook,
-  formerVersions: FieldRecord[],
-  includedIds: Set<string>,
-): RecordPart[] {
-  const leftOutIds = new Set(records.map(({ id }) => id).filter((id) => !includedIds.has(id)));
-  // Nearly every stay once had no end, which as a closed campaign's part would reach all later years.
-  return partsIn({ ...campaign, status: 'open' }, formerVersions).filter(
-    ({ id, carriedFrom }) => carriedFrom && !leftOutIds.has(id),
-  );
+/** The day of each plot's oldest record, in any campaign, by the plot's id. */
+function firstDaysOfWork(history: SentVersion[]): Map<string, Day> {
+  const firstDays = new Map<string, Day>();
+  for (const { row, deleted } of lastVersionsOf('records', history).values()) {
+    if (deleted) continue;
+    for (const plotId of row.plotIds)
+      if (row.date <= (firstDays.get(plotId) ?? row.date)) firstDays.set(plotId, row.date);
+  }
+  return firstDays;
 }

@@ -1,5 +1,6 @@
 import type { LeftOut, SiexExport } from '@notebook/domain/siex/buildSiex';
 import { canBeMended, type Lack } from '@notebook/domain/siex/part';
+import { groupBy } from '@notebook/domain/values/groupBy';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
@@ -11,7 +12,8 @@ import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 
 export function SiexSummary({ farmId, siex }: { farmId: string; siex: SiexExport }): ReactNode {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { navigate } = useNavigation();
   const count = siex.leftOut.length;
 
@@ -22,12 +24,22 @@ export function SiexSummary({ farmId, siex }: { farmId: string; siex: SiexExport
     };
     return <Notice tone="error" text={t('exporting.farmLacks')} actions={[fix]} />;
   }
+  const lines = [
+    ...describeOmissions(siex, words),
+    count > 0 ? t('exporting.leftOut', { count }) : t('exporting.noneLeftOut'),
+  ];
   return (
     <Notice
-      tone={count > 0 ? 'neutral' : 'good'}
+      tone={count > 0 || siex.omissions.length > 0 ? 'neutral' : 'good'}
       title={t('exporting.included', { count: siex.includedCount })}
-      text={count > 0 ? t('exporting.leftOut', { count }) : t('exporting.noneLeftOut')}
+      text={lines.join('\n\n')}
     />
+  );
+}
+
+export function describeOmissions({ omissions }: SiexExport, { t }: Words): string[] {
+  return [...groupBy(omissions, (omission) => omission)].map(([omission, { length }]) =>
+    t(`exporting.omissions.${omission}`, { count: length }),
   );
 }
 

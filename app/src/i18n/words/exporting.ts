@@ -32,6 +32,14 @@ const en = {
   noneLeftOut: 'None is left out.',
   incomplete_one: '1 record was left out for missing data.',
   incomplete_other: '{{count}} records were left out for missing data.',
+  omissions: {
+    sale_one: '1 harvest goes without its sale: the app cannot tell which SIEX produce was sold.',
+    sale_other:
+      '{{count}} harvests go without their sale: the app cannot tell which SIEX produce was sold.',
+    seed_one: '1 sowing goes with 0 kg of your own untreated seed, as its day has no treated seed.',
+    seed_other:
+      '{{count}} sowings go with 0 kg of your own untreated seed, as their days have no treated seed.',
+  },
   needs: 'Needs: {{list}}',
   lacks: {
     noBlock: 'SIEX has no place for this',
@@ -100,6 +108,14 @@ const es: typeof en = {
   noneLeftOut: 'No queda ninguno fuera.',
   incomplete_one: '1 registro ha quedado fuera por falta de datos.',
   incomplete_other: '{{count}} registros han quedado fuera por falta de datos.',
+  omissions: {
+    sale_one: '1 cosecha va sin su venta: la aplicación no sabe qué producto de SIEX se vendió.',
+    sale_other:
+      '{{count}} cosechas van sin su venta: la aplicación no sabe qué producto de SIEX se vendió.',
+    seed_one: '1 siembra va con 0 kg de semilla propia sin tratar: ese día no hay semilla tratada.',
+    seed_other:
+      '{{count}} siembras van con 0 kg de semilla propia sin tratar: esos días no hay semilla tratada.',
+  },
   needs: 'Falta: {{list}}',
   lacks: {
     noBlock: 'SIEX no tiene apartado para esto',

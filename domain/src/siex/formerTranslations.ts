@@ -1,0 +1,168 @@
+import isEqual from 'fast-deep-equal';
+
+import { calendarOf, campaignOfYear, campaignOn } from '../farms/calendar';
+import type { CampaignBody } from '../farms/campaign';
+import type { Farm } from '../farms/farm';
+import { stateOn } from '../farms/plotStates';
+import type { CampaignBook } from '../notebook/campaignBook';
+import { onItsCrop } from '../notebook/followPlots';
+import { plotAsKnownIn } from '../notebook/ledger';
+import type { FieldRecord } from '../records/record';
+import { partIn, type RecordPart } from '../records/recordParts';
+import { isKeptWhileCited } from '../rows/deletedRows';
+import type { RowOf } from '../rows/tables';
+import { isWithin } from '../values/period';
+import { type HistoryTable, lastVersionsOf, type SentVersion } from './history';
+import type { Sources } from './part';
+import { translateRecord, type Translation } from './translateRecord';
+
+// No phone knows which files were made or submitted. So the farm's history is played again, and before
+// each change the records that it touches are written as a file of that moment would have had them.
+
+/** The farm's rows at one moment of its history, by their ids. */
+type Moment = { [Table in HistoryTable]: Map<string, RowOf<Table>> };
+
+/** Oldest first: what earlier files may have held under the ids that this campaign answers for. */
+export function formerTranslations(book: CampaignBook, history: SentVersion[]): Translation[] {
+  const answersFor = responsibilityOf(book, history);
+  const moment: Moment = {
+    farms: new Map(),
+    campaigns: new Map(),
+    plots: new Map(),
+    people: new Map(),
+    machines: new Map(),
+    records: new Map(),
+  };
+
+  function play(change: SentVersion): Translation[] {
+    const touched = touchedBy(change, moment);
+    const held = touched.length > 0 ? translateAt(moment, touched, book, answersFor) : [];
+
+    const rows: Map<string, object> = moment[change.table];
+    if (change.deleted && !isKeptWhileCited(change.table)) rows.delete(change.row.id);
+    else rows.set(change.row.id, change.row);
+    return held;
+  }
+
+  return [
+    ...history.flatMap(play),
+    // The book does not say whether its campaign's dates or closing are unsent.
+    ...translateAt(
+      moment,
+      [...moment.records.values()].filter(reachesPastItsDay),
+      book,
+      answersFor,
+    ),
+    ...unsentChangesIn(book).flatMap(play),
+  ];
+}
+
+/** Whether the campaign's file must keep or withdraw a record's own ids, or else those of its carried part. */
+type Responsibility = (part: RecordPart) => boolean;
+
+/**
+ * A record's own ids go with its date, so they are the campaign's that it is in, or was deleted in. Those
+ * of a stay that began earlier are this campaign's alone. A record with an unsent change is left as it
+ * was filed, since the server may yet refuse the change.
+ */
+function responsibilityOf(
+  { campaign, records }: CampaignBook,
+  history: SentVersion[],
+): Responsibility {
+  const lastVersions = lastVersionsOf('records', history);
+  const sentIds = new Set(
+    records.filter(({ syncState }) => syncState === 'synced').map(({ id }) => id),
+  );
+
+  return ({ id, carriedFrom }) => {
+    const last = lastVersions.get(id);
+    if (last === undefined) return false;
+    const hasUnsentChange =
+      !last.deleted && partIn(campaign, last.row) !== null && !sentIds.has(id);
+    return !hasUnsentChange && (carriedFrom !== undefined || isWithin(campaign, last.row.date));
+  };
+}
+
+/** Unlike a record, these are filed as the phone has them. */
+function unsentChangesIn({ farm, plots, people, machines }: CampaignBook): SentVersion[] {
+  return [
+    { table: 'farms' as const, row: farm },
+    ...plots.map((row) => ({ table: 'plots' as const, row })),
+    ...people.map((row) => ({ table: 'people' as const, row })),
+    ...machines.map((row) => ({ table: 'machines' as const, row })),
+  ]
+    .filter(({ row }) => row.syncState !== 'synced')
+    .map((change) => ({ ...change, deleted: false }));
+}
+
+/** The records that the change may take an id from. */
+function touchedBy({ table, row }: SentVersion, moment: Moment): FieldRecord[] {
+  const recordsThat = (test: (record: FieldRecord) => boolean) =>
+    [...moment.records.values()].filter(test);
+
+  switch (table) {
+    case 'records':
+      return [moment.records.get(row.id) ?? []].flat();
+    case 'farms':
+    case 'campaigns':
+      return recordsThat(reachesPastItsDay);
+    case 'people':
+      return recordsThat((record) => 'applicatorId' in record && record.applicatorId === row.id);
+    case 'machines':
+      return recordsThat((record) => 'applicatorId' in record && record.machineId === row.id);
+    case 'plots': {
+      const before = moment.plots.get(row.id);
+      if (before === undefined) return [];
+      return recordsThat(
+        (record) =>
+          record.plotIds.includes(row.id) &&
+          (reachesPastItsDay(record) ||
+            !isEqual(stateOn(before, record.date), stateOn(row, record.date))),
+      );
+    }
+  }
+}
+
+/** A stay is clipped to each campaign and may go by the farm's REGA, and a plan may be for a later crop. */
+function reachesPastItsDay({ type }: FieldRecord): boolean {
+  return type === 'grazing' || type === 'fertiliser-plan';
+}
+
+function translateAt(
+  moment: Moment,
+  records: FieldRecord[],
+  book: CampaignBook,
+  answersFor: Responsibility,
+): Translation[] {
+  const calendar = calendarOf(book.farm.id, [...moment.campaigns.values()]);
+  const sameYear = campaignOfYear(calendar, book.campaign.year);
+
+  return records.flatMap((record) => {
+    const own = campaignOn(calendar, record.date);
+    const campaigns = sameYear && sameYear.year !== own.year ? [own, sameYear] : [own];
+    return campaigns.flatMap((campaign) => {
+      const part = partIn(campaign, record);
+      if (part === null || !answersFor(part)) return [];
+
+      const then = sourcesAt(moment, campaign, book.farm);
+      const translation = translateRecord(onItsCrop(part, then.plotsOf(part)), then);
+      return translation.lacks.length === 0 ? translation : [];
+    });
+  });
+}
+
+/** Without signatures and other records, which decide no id. */
+function sourcesAt(moment: Moment, campaign: CampaignBody, farm: Farm): Sources {
+  return {
+    campaign,
+    farm: moment.farms.get(farm.id) ?? farm,
+    people: [...moment.people.values()],
+    machines: [...moment.machines.values()],
+    records: [],
+    plotsOf: ({ plotIds }) =>
+      [...new Set(plotIds)]
+        .flatMap((id) => moment.plots.get(id) ?? [])
+        .map((plot) => plotAsKnownIn(campaign, plot)),
+    signerOf: () => null,
+  };
+}
