@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { aPlot } from '../../../test/support/builders';
 import { sum, toDecimal } from '../values/decimal';
-import { plotPartsOf } from './plotParts';
+import { plotPartsOf, splitInHundredths } from './plotParts';
 
 function shared(amount, areas) {
   const plots = areas.map((areaHa) => aPlot({ planting: { areaHa } }));
@@ -44,4 +44,12 @@ test('the parts of any area add up to it, and each is above zero and within its 
       );
     }),
   );
+});
+
+test('in hundredths, halves of 0.25 still add up to it', () => {
+  expect(splitInHundredths('0.25', ['1', '1'])).toEqual(['0.13', '0.12']);
+});
+
+test('in hundredths, a part of 0.004 is not lost', () => {
+  expect(splitInHundredths('0.05', ['0.2', '0.3', '2'])).toEqual(['0.004', '0.006', '0.04']);
 });

@@ -11,14 +11,22 @@ export type PlotPart = {
   shareOf(amount: Decimal): Decimal;
 };
 
+/** Gives each area its part of an amount. The parts add up to the amount. */
+type Split = (amount: Decimal, areas: Decimal[]) => Decimal[];
+
 /** A record is shared among all its plots by the areas that they had on its day. */
-export function plotPartsOf({ date }: { date: Day }, plots: Plot[]): PlotPart[] {
+export function plotPartsOf(
+  { date }: { date: Day },
+  plots: Plot[],
+  split: Split = splitExactly,
+): PlotPart[] {
+  const areas = plots.map((plot) => plantingOn(plot, date).areaHa);
   const splits = new Map<Decimal, Decimal[]>();
   return plots.map((plot, index) => ({
     plot,
     shareOf(amount) {
       if (plots.length === 1) return amount;
-      if (!splits.has(amount)) splits.set(amount, splitByArea(amount, plots, date));
+      if (!splits.has(amount)) splits.set(amount, split(amount, areas));
       return splits.get(amount)?.[index] ?? '0';
     },
   }));
@@ -26,28 +34,35 @@ export function plotPartsOf({ date }: { date: Day }, plots: Plot[]): PlotPart[] 
 
 const mostExactPlaces = 6;
 
-/** Where the parts must be rounded, it is their running total that is, so they add up to the amount. */
-function splitByArea(amount: Decimal, plots: Plot[], day: Day): Decimal[] {
-  const areas = plots.map((plot) => plantingOn(plot, day).areaHa);
-  const wholeArea = sum(areas);
-  const dueTo = (area: Big | Decimal) => new Big(amount).times(area).div(wholeArea);
-  const exact = areas.map((area) => toDecimal(dueTo(area)));
+function splitExactly(amount: Decimal, areas: Decimal[]): Decimal[] {
+  const exact = exactParts(amount, areas);
   if (exact.every((part) => placesIn(part) <= mostExactPlaces)) return exact;
 
   // An amount that may be an area has the places of the plots' own, so that no part passes its plot's.
-  const alike = Number(amount) <= Number(wholeArea) ? [amount, ...areas] : [amount];
+  const alike = Number(amount) <= Number(sum(areas)) ? [amount, ...areas] : [amount];
   const places = Math.max(2, ...alike.map(placesIn), ...exact.map(placesForThreeDigits));
-  const parts: Decimal[] = [];
-  let areaSoFar = new Big(0);
-  let given = new Big(0);
+  return roundedTogether(exact, places);
+}
 
-  for (const area of areas) {
-    areaSoFar = areaSoFar.plus(area);
-    const due = dueTo(areaSoFar).round(places);
-    parts.push(toDecimal(due.minus(given)));
-    given = due;
-  }
-  return parts;
+/** For a file that keeps two decimals. Parts that those would distort, under a tenth, stay exact. */
+export function splitInHundredths(amount: Decimal, areas: Decimal[]): Decimal[] {
+  const parts = splitExactly(amount, areas);
+  return parts.some((part) => Number(part) < 0.1) ? parts : roundedTogether(parts, 2);
+}
+
+function exactParts(amount: Decimal, areas: Decimal[]): Decimal[] {
+  const wholeArea = sum(areas);
+  return areas.map((area) => toDecimal(new Big(amount).times(area).div(wholeArea)));
+}
+
+/** It is their running total that is rounded, so the errors never add up. */
+function roundedTogether(parts: Decimal[], places: number): Decimal[] {
+  let soFar = new Big(0);
+  return parts.map((part) => {
+    const given = soFar.round(places);
+    soFar = soFar.plus(part);
+    return toDecimal(soFar.round(places).minus(given));
+  });
 }
 
 function placesIn(value: Decimal): number {

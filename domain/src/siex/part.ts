@@ -3,7 +3,7 @@ import Big from 'big.js';
 import { areaOn, plantingOn } from '../farms/plot';
 import { bySerial, type CampaignBook } from '../notebook/campaignBook';
 import { dayOfCrop } from '../notebook/cycles';
-import { plotPartsOf } from '../notebook/plotParts';
+import { plotPartsOf, splitInHundredths } from '../notebook/plotParts';
 import type { RecordPart } from '../records/recordParts';
 import { type Decimal, sum } from '../values/decimal';
 import { groupBy } from '../values/groupBy';
@@ -103,7 +103,7 @@ export function partsOf(record: RecordPart, book: Sources, shortfalls: Shortfall
   const { campaign } = book;
   // What is treated in a store has no parcels, wherever it grew.
   const plots = record.type === 'store-treatment' ? [] : [...new Set(book.plotsOf(record))];
-  const all = plotPartsOf(record, plots)
+  const all = plotPartsOf(record, plots, splitInHundredths)
     .sort((one, other) => bySerial(one.plot, other.plot))
     .map(({ plot, shareOf }) => ({
       ...parcelOf(plot, plantingOn(plot, dayOfCrop(plot, record, campaign))),
