@@ -1,3 +1,4 @@
+import type { AnalysisBody } from '@notebook/domain/records/analysis';
 import type { RecordType } from '@notebook/domain/records/record';
 import type { TableName } from '@notebook/domain/rows/tables';
 import type { Day } from '@notebook/domain/values/day';
@@ -16,15 +17,23 @@ export type TutorialId = (typeof tutorialIds)[number];
 type InFarm = { farmId: string };
 type InCampaign = { farmId: string; campaignId: string };
 
-export type RecordFormParameters = InFarm & {
-  /** The plots that a new record starts on. */
-  plotIds?: string[];
-  /** The record to edit. */
-  recordId?: string;
-  /** The record that a new one copies. */
-  repeatOf?: string;
-  details?: boolean;
-};
+/** A field that a form scrolls to and marks with `note`. `line` is its product's place in a mix. */
+export type WantedField = { name: string; note: string; line?: number };
+export type Wanting = { wanted?: WantedField[] };
+
+export type RecordPreset = { date: Day } & Partial<Pick<AnalysisBody, 'material' | 'kind'>>;
+
+export type RecordFormParameters = InFarm &
+  Wanting & {
+    /** The plots that a new record starts on. */
+    plotIds?: string[];
+    /** What else it starts with, in place of today and blanks. */
+    preset?: RecordPreset;
+    /** The record to edit. */
+    recordId?: string;
+    /** The record that a new one copies. */
+    repeatOf?: string;
+  };
 
 /** The tabs inside Farm home. */
 export type FarmTabRoutes = {
@@ -34,10 +43,7 @@ export type FarmTabRoutes = {
   Farm: undefined;
 };
 
-/**
- * Every screen's name and parameters. Features know each other only through these.
- * `details` opens a form with "More details" unfolded.
- */
+/** Every screen's name and parameters. Features know each other only through these. */
 export type Routes = {
   SignIn: undefined;
   Welcome: undefined;
@@ -48,7 +54,7 @@ export type Routes = {
 
   FarmList: undefined;
   FarmHome: InFarm & { campaignId?: string; screen?: keyof FarmTabRoutes };
-  FarmForm: { farmId?: string; details?: boolean };
+  FarmForm: Wanting & { farmId?: string };
   DeleteFarm: InFarm;
   Advisors: InFarm;
   LinkFarm: undefined;
@@ -56,7 +62,7 @@ export type Routes = {
   PlotList: InCampaign;
   PlotPage: InFarm & { plotId: string; campaignId?: string };
   /** A new plot, like an imported one, starts in `campaignId`, or else in today's campaign. */
-  PlotForm: InFarm & { plotId?: string; campaignId?: string; details?: boolean };
+  PlotForm: InFarm & { plotId?: string; campaignId?: string };
   /** `plotId` is the plot that starts ticked, and `sown` what its own form had been given. */
   ChangeCrop: InFarm & {
     plotId?: string;
@@ -64,7 +70,7 @@ export type Routes = {
   };
   PlotHistory: InFarm & { plotId: string };
   /** The planting or dated change that holds on `day`. */
-  PlotEntryForm: InFarm & { plotId: string; day: Day };
+  PlotEntryForm: InFarm & Wanting & { plotId: string; day: Day };
   PlotImport: InFarm & { campaignId?: string };
 
   CampaignList: InCampaign;
@@ -72,8 +78,8 @@ export type Routes = {
   CloseCampaign: InCampaign;
 
   Crew: InFarm;
-  PersonForm: InFarm & { personId?: string };
-  MachineForm: InFarm & { machineId?: string };
+  PersonForm: InFarm & Wanting & { personId?: string };
+  MachineForm: InFarm & Wanting & { machineId?: string };
 
   RecordForm: RecordFormParameters & { type: Exclude<RecordType, 'treatment'> };
   RecordDetail: { recordId: string };
@@ -106,7 +112,8 @@ export type Routes = {
   SentAlerts: undefined;
   MyChanges: undefined;
 
-  NotebookCheck: InCampaign;
+  /** `forSiex` lists all that the SIEX file lacks, and nothing else. */
+  NotebookCheck: InCampaign & { forSiex?: boolean };
   Export: InCampaign;
   ExportMany: undefined;
 

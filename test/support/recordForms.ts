@@ -20,11 +20,17 @@ export function throughForm(
   action,
   record,
   changes,
-  { plots = [aPlot()], today = '2027-06-15' } = {},
+  { plots = [aPlot()], today = '2027-06-15', preset } = {},
 ) {
   const model = recordModels[record.type];
   const source = action === 'new' ? undefined : { action, record, plots: plotsOf(record, plots) };
-  const opened = startValues(model, { today, farm: aFarm(), plotIds: [plots[0].id], source });
+  const opened = startValues(model, {
+    today,
+    farm: aFarm(),
+    plotIds: [plots[0].id],
+    preset,
+    source,
+  });
   const values = changes.reduce(
     (held, change) => ({ ...held, ...followChanges(model, held, change) }),
     opened,

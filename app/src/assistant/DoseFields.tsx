@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 
 import { MeasureField } from '../components/treatments/MeasureField';
 import { doseRangeText, doseUnitText } from '../describe/limitWords';
+import { useWanted } from '../forms/useWanted';
 import { bindFields } from '../forms/values';
 import { useWords } from '../i18n/useWords';
 import { Chip } from '../ui/Chip';
@@ -27,6 +28,7 @@ export function DoseFields({ line, errors, update }: Props): ReactNode {
   const { field } = bindFields(line, update, errors);
   const copied = copiedUseOf(line);
   const [asksForMeasure] = useState(copied === null || line.totalMeasure === null);
+  const isAnyWanted = useWanted().length > 0;
   const quantityUnit = quantityUnitOf(line);
 
   return (
@@ -39,10 +41,9 @@ export function DoseFields({ line, errors, update }: Props): ReactNode {
         />
       )}
       <NumberField
-        autoFocus
+        autoFocus={!isAnyWanted}
         label={t('treatments.dose')}
         unit={line.doseUnit ? doseUnitText(line.doseUnit, words) : undefined}
-
         {...field('doseValue')}
       />
       {copied && <AllowedDose use={copied} />}

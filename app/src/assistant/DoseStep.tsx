@@ -18,6 +18,7 @@ import { asksForSpray, doseErrorsOf, hasErrors } from './lineErrors';
 import { SpreadFields } from './SpreadFields';
 import { StepScreen } from './StepScreen';
 import type { Assistant } from './useAssistant';
+import { WantedLineFields } from './WantedLineFields';
 
 type Props = {
   assistant: Assistant;
@@ -66,6 +67,7 @@ export function DoseStep({ assistant, line, isRefused, tankCapacityL }: Props): 
       ))}
       {blocks.length === 0 && (
         <>
+          <WantedLineFields line={line} update={update} />
           <DoseFields line={line} errors={errors} update={update} />
           <Figure
             label={t(

@@ -1,4 +1,9 @@
-import { outsideReasons } from '@notebook/domain/records/productLine';
+import {
+  hasPapers,
+  lacksPapers,
+  outsideReasons,
+  withPapers,
+} from '@notebook/domain/records/productLine';
 import { type ReactNode, useState } from 'react';
 
 import { PestField } from '../components/crops/PestField';
@@ -8,6 +13,7 @@ import { Button } from '../ui/Button';
 import { ChoiceField } from '../ui/fields/ChoiceField';
 import { CountField } from '../ui/fields/CountField';
 import { optionsOf } from '../ui/fields/options';
+import { SwitchField } from '../ui/fields/SwitchField';
 import { CodeField, TextField } from '../ui/fields/TextField';
 import { Notice } from '../ui/Notice';
 import { type LineDraft, withReason } from './lineDraft';
@@ -15,6 +21,7 @@ import { hasErrors, outsideErrorsOf } from './lineErrors';
 import { OpeningFields } from './OpeningFields';
 import { StepScreen } from './StepScreen';
 import type { Assistant } from './useAssistant';
+import { SubstanceField } from './WantedLineFields';
 
 type Props = { assistant: Assistant; line: LineDraft; isRefused?: boolean };
 
@@ -22,7 +29,7 @@ type Props = { assistant: Assistant; line: LineDraft; isRefused?: boolean };
 export function OutsideStep({ assistant, line, isRefused }: Props): ReactNode {
   const words = useWords();
   const { t } = words;
-  const { move } = assistant;
+  const { move, purpose } = assistant;
   const [refusals, setRefusals] = useState(isRefused ? 1 : 0);
   const reason = line.origin.kind === 'outside' && !line.lacksReason ? line.origin.reason : null;
 
@@ -59,12 +66,7 @@ export function OutsideStep({ assistant, line, isRefused }: Props): ReactNode {
       />
       <TextField label={t('treatments.outside.name')} {...field('productName')} />
       <CodeField label={t('treatments.outside.regNo')} {...field('regNo')} />
-      <TextField
-        label={t('treatments.outside.substances')}
-        value={line.substances.join(' + ')}
-        error={errors.substances}
-        onChange={(text) => update({ substances: text === '' ? [] : [text] })}
-      />
+      <SubstanceField line={line} error={errors.substances} update={update} />
       <PestField value={line.pest} error={errors.pest} onPick={update} />
       <CountField label={t('treatments.outside.livestockDays')} {...field('grazingDays')} />
       {reason === 'emergency-authorisation' && (
@@ -73,6 +75,15 @@ export function OutsideStep({ assistant, line, isRefused }: Props): ReactNode {
           hint={t('crew.laterHint')}
           {...field('authorisationCode')}
           value={line.authorisationCode ?? null}
+        />
+      )}
+      {reason !== null && hasPapers(reason) && purpose.kind === 'treatment' && (
+        <SwitchField
+          fieldName="keepsPapers"
+          label={t('treatments.outside.keepsPapers')}
+          hint={t('treatments.outside.papersHint')}
+          value={!lacksPapers(line)}
+          onChange={(keeps) => update(withPapers(line, keeps))}
         />
       )}
       <Button

@@ -2,8 +2,10 @@ import { type ReactNode, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { DraftNotice } from '../forms/DraftNotice';
+import { useWanted } from '../forms/useWanted';
 import { useWords } from '../i18n/useWords';
-import { ErrorScroller } from '../ui/fields/ErrorScroller';
+import { FieldScroller } from '../ui/fields/FieldScroller';
+import { WantedContext } from '../ui/fields/WantedMark';
 import { HeaderProgress } from '../ui/HeaderProgress';
 import { Screen, type ScreenProps } from '../ui/Screen';
 import type { Step } from './steps';
@@ -34,6 +36,8 @@ export function StepScreen({
   const { t } = useWords();
   const scrollRef = useRef<ScrollView>(null);
   const { step, draft, leave } = assistant;
+  const line = 'line' in step ? step.line : undefined;
+  const wanted = useWanted().filter((field) => field.line === line);
   const number = numbers[step.name];
   const label = t('assistant.step', { number, name: t(`assistant.steps.${step.name}`) });
 
@@ -47,10 +51,10 @@ export function StepScreen({
       footer={footer}
     >
       {scrolls ? (
-        <ErrorScroller scrollRef={scrollRef} refusals={refusals}>
+        <FieldScroller scrollRef={scrollRef} refusals={refusals}>
           <DraftNotice draft={draft} />
-          {children}
-        </ErrorScroller>
+          <WantedContext value={wanted}>{children}</WantedContext>
+        </FieldScroller>
       ) : (
         children
       )}

@@ -1,3 +1,4 @@
+import type { WantedField } from '../routes';
 import type { LineDraft } from './lineDraft';
 
 /** `line` is the product's place in the mix. One past the end is a product yet to be chosen. */
@@ -86,6 +87,18 @@ export function shownStep({ trail, lines }: Progress): Step {
 
 export function stepAfterPlots([first]: LineDraft[]): Step {
   return first === undefined || first.doseValue === null ? stepOfLine(first, 0) : review;
+}
+
+/** What is copied from the label of a product outside the catalogue, a step before its dose. */
+const labelFields = ['regNo', 'substance', 'pest', 'authorisationCode', 'keepsPapers'];
+
+/** The review, and over it the step of the first product that has a wanted field. */
+export function trailTo(wanted: WantedField[], lines: LineDraft[]): Step[] {
+  const line = lines.findIndex((_, place) => wanted.some((field) => field.line === place));
+  if (line < 0) return [review];
+
+  const isOfLabel = wanted.some((field) => field.line === line && labelFields.includes(field.name));
+  return [review, isOfLabel ? stepOfLine(lines[line], line) : { name: 'dose', line }];
 }
 
 function stepOfLine(draft: LineDraft | undefined, line: number): Step {

@@ -75,7 +75,9 @@ function describeLine(line: ProductLine, words: Words): string {
     describeProductAmount(line.totalProduct, line.totalMeasure, words),
     t('treatments.safetyIs', { interval: safetyText(line.safetyDays, words) }),
     line.origin.kind === 'outside' && t(`terms.outsideReasons.${line.origin.reason}`),
+    line.origin.kind === 'outside' && line.origin.keepsPapers && t('treatments.outside.papersKept'),
     line.authorisationCode,
+    line.countedUnit && t(`assistant.countedUnits.${line.countedUnit}`),
   ];
   return parts.filter(Boolean).join(' · ');
 }

@@ -4,11 +4,13 @@ import type { ScrollView } from 'react-native';
 
 import { useWords } from '../i18n/useWords';
 import { Button } from '../ui/Button';
-import { ErrorScroller } from '../ui/fields/ErrorScroller';
+import { FieldScroller } from '../ui/fields/FieldScroller';
+import { WantedContext } from '../ui/fields/WantedMark';
 import { Screen } from '../ui/Screen';
 import { DraftNotice } from './DraftNotice';
 import type { Form } from './useForm';
 import { photoPickingKey } from './usePhotoPicking';
+import { useWanted } from './useWanted';
 
 type Props<Values> = { form: Form<Values>; saveLabel?: string; children: ReactNode };
 
@@ -18,6 +20,7 @@ export function FormScreen<Values extends object>({
   children,
 }: Props<Values>): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
+  const wanted = useWanted();
 
   return (
     <Screen
@@ -25,10 +28,10 @@ export function FormScreen<Values extends object>({
       scrollRef={scrollRef}
       footer={<SaveButton label={saveLabel} onPress={form.submit} />}
     >
-      <ErrorScroller scrollRef={scrollRef} refusals={form.refusals}>
+      <FieldScroller scrollRef={scrollRef} refusals={form.refusals}>
         <DraftNotice draft={form} />
-        {children}
-      </ErrorScroller>
+        <WantedContext value={wanted}>{children}</WantedContext>
+      </FieldScroller>
     </Screen>
   );
 }

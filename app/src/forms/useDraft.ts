@@ -5,6 +5,7 @@ import { useLocalData } from '../database/localData';
 import { type DraftSubject, nameOfSubject, type StoredDraft } from '../database/queries/drafts';
 import { readRow } from '../database/readRows';
 import { useLiveQuery, useRow } from '../database/useLiveQuery';
+import type { Wanting } from '../routes';
 import type { Database } from '../services/databases';
 import { useToday } from '../services/useToday';
 import { type ChosenRows, readGoneRows, rowsChosenIn } from './chosenRows';
@@ -28,6 +29,8 @@ export type DraftOptions<Values> = SlightValues<keyof NoInfer<Values> & string> 
     initial: Values;
     /** In place of `initial` under a restored draft, whose own values say what part of the row it edits. */
     initialFor?(restored: NoInfer<Values>): NoInfer<Values>;
+    /** The position to open on, wherever an earlier visit was left. */
+    openOn?(values: NoInfer<Values>): Partial<NoInfer<Values>>;
     /** Turns the values that an earlier release stored into today's. */
     upgrade?(db: Database, stored: object): object;
   };
@@ -53,9 +56,9 @@ export type Draft<Values> = Omit<DraftState<Values>, 'baseValues'> & {
 
 type DraftParameters = { draftKey?: string };
 
-/** The route that opens this very draft. */
-export function routeToDraft({ key, route }: StoredDraft): [string, DraftParameters] {
-  return [route.name, { ...route.params, draftKey: key }];
+/** The route that opens this very draft, where it was left. */
+export function routeToDraft({ key, route }: StoredDraft): [string, DraftParameters & Wanting] {
+  return [route.name, { ...route.params, draftKey: key, wanted: undefined }];
 }
 
 /** A form's values, written to the database as they change, under what they edit. */
@@ -77,10 +80,8 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
     return { key: own?.key ?? randomId(), restored: own, earlier: own ? null : last };
   });
   const [state, setState] = useState(() => {
-    if (!restored) return fresh;
-    const stored = options.upgrade?.(db, restored.values) ?? restored.values;
-    const values = options.initialFor?.({ ...initial, ...stored }) ?? initial;
-    return restoreDraft({ ...restored, values: stored }, { values, revision }, options);
+    const opened = restored ? reopen(db, restored, revision, options) : fresh;
+    return { ...opened, values: { ...opened.values, ...options.openOn?.(opened.values) } };
   });
   // One tap may update twice before the next render.
   const latest = useRef(state);
@@ -125,6 +126,17 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
       setLeaving(true);
     },
   };
+}
+
+function reopen<Values extends object>(
+  db: Database,
+  draft: StoredDraft,
+  revision: string | null,
+  options: DraftOptions<Values>,
+): DraftState<Values> {
+  const stored = options.upgrade?.(db, draft.values) ?? draft.values;
+  const values = options.initialFor?.({ ...options.initial, ...stored }) ?? options.initial;
+  return restoreDraft({ ...draft, values: stored }, { values, revision }, options);
 }
 
 function readRevision(db: Database, subject: DraftSubject): string | null {

@@ -1,5 +1,6 @@
 import type { Decimal } from '@notebook/domain/values/decimal';
 
+import type { FieldProps } from '../ui/fields/FieldFrame';
 import type { NumberEntry } from '../ui/fields/numberEntry';
 import type { FieldErrors } from './fieldErrors';
 
@@ -12,7 +13,7 @@ type Entry<Value> = Value extends Decimal
     ? Value | null
     : Value;
 
-export type BoundField<Value> = { value: Value; onChange: (value: Value) => void; error?: string };
+export type BoundField<Value> = Omit<FieldProps<Value>, 'label' | 'hint'>;
 
 export type Fields<Values> = {
   /** The props of one field: `<TextField label={…} {...form.field('name')} />`. */
@@ -35,6 +36,7 @@ export function bindFields<Values>(
   }
 
   const field: Fields<Values>['field'] = (name) => ({
+    fieldName: name,
     value: values[name],
     onChange: (value) => set(name, value),
     error: errors[name],

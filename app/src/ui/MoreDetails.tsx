@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWords } from '../i18n/useWords';
+import { WantedContext } from './fields/WantedMark';
 import { Icon } from './Icon';
 import { Column } from './layout';
 import { Tappable } from './Tappable';
@@ -10,7 +11,7 @@ import { useColors } from './theme';
 
 type Props = {
   title?: string;
-  /** Opens it: a field inside is in error, or the notebook check sent the user here. */
+  /** Opens it: a field inside is in error. */
   needed?: boolean;
   /** Opens it too, but lets it be folded: it holds values that a change elsewhere could outdate. */
   hasValues?: boolean;
@@ -26,7 +27,8 @@ export function MoreDetails({
 }: Props): ReactNode {
   const { t } = useWords();
   const colors = useColors();
-  const [chosen, setOpen] = useState<boolean | null>(null);
+  const isAnyWanted = use(WantedContext).length > 0;
+  const [chosen, setOpen] = useState(isAnyWanted ? true : null);
   const isOpen = chosen ?? false;
   // Remembered, so that it does not fold under the user's fingers when the error is mended.
   if ((needed && !isOpen) || (hasValues && chosen === null)) setOpen(true);

@@ -14,6 +14,8 @@ type Props = {
   onClose(): void;
   /** Takes the whole height, for content that has a keyboard or scrolls by itself. */
   tall?: boolean;
+  /** Its main action, which stays in sight under content that scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
@@ -21,7 +23,7 @@ type Props = {
  * A panel over the bottom of the screen, shown while it is mounted. It is drawn outside the
  * navigator, so its children take callbacks and cannot call `useNavigation`.
  */
-export function Sheet({ title, onClose, tall = false, children }: Props): ReactNode {
+export function Sheet({ title, onClose, tall = false, footer, children }: Props): ReactNode {
   const { t } = useWords();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
@@ -52,6 +54,7 @@ export function Sheet({ title, onClose, tall = false, children }: Props): ReactN
             ) : (
               <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
             )}
+            {footer && <View style={styles.footer}>{footer}</View>}
           </Modal>
         </View>
       </KeyboardAvoidingView>
@@ -67,6 +70,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.large,
     borderTopRightRadius: radius.large,
   },
+  footer: { paddingHorizontal: space.large, paddingVertical: space.medium },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

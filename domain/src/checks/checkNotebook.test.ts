@@ -47,6 +47,7 @@ test.each([
   'sigpacRef',
   'ropoNumber',
   'efficacy',
+  'papers',
   'copperContent',
   'nutrientForms',
   'fertiliserPlan',

@@ -1,6 +1,6 @@
 import type { Farm, Scheme } from '../farms/farm';
 import type { CampaignBook } from '../notebook/campaignBook';
-import type { Breach, Finding, Gap } from './findings';
+import { type Breach, distinctGaps, type Finding, type Gap } from './findings';
 import { applicatorCard } from './rules/applicatorCard';
 import { appliedOutsideLabel } from './rules/appliedOutsideLabel';
 import { buyers } from './rules/buyers';
@@ -71,14 +71,8 @@ export function checkNotebook(book: CampaignBook): Finding[] {
     ...findBreaches(book, 'records'),
     ...findBreaches(book, 'plots'),
     ...findBreaches(book, 'farms'),
-    ...gapsIn(book),
+    ...distinctGaps(rulesOf(book.farm, ({ gaps }) => gaps).flatMap((rule) => rule(book))),
   ];
-}
-
-/** A detail that two rules ask of one row is listed once. */
-function gapsIn(book: CampaignBook): Gap[] {
-  const found = rulesOf(book.farm, ({ gaps }) => gaps).flatMap((rule) => rule(book));
-  return [...new Map(found.map((gap) => [`${gap.rowId} ${gap.detail}`, gap])).values()];
 }
 
 export function findBreaches(book: CampaignBook, table: Breach['table']): Breach[] {

@@ -14,6 +14,8 @@ export const outsideReasons = [
 ] as const;
 export type OutsideReason = (typeof outsideReasons)[number];
 
+export const countedUnits = ['dispensers', 'traps', 'tablets'] as const;
+
 /** A copy of what the line was checked against, so that no later catalogue changes its verdict. */
 const catalogueOriginShape = type({
   kind: "'catalogue'",
@@ -25,6 +27,8 @@ const catalogueOriginShape = type({
 const outsideOriginShape = type({
   kind: "'outside'",
   reason: type.enumerated(...outsideReasons),
+  /** The user says that they keep its label or authorisation. */
+  'keepsPapers?': 'true',
 });
 
 /** One product of a tank mix. */
@@ -42,9 +46,29 @@ export const productLineShape = type({
   doseUnit: type.enumerated(...doseUnits),
   totalProduct: positiveDecimalShape,
   totalMeasure: type.enumerated(...measures),
+  /** What a dose in units counts, where the register's words do not say. */
+  'countedUnit?': type.enumerated(...countedUnits),
   /** The use's figure, or the one that the user read on the label where the register has none. */
   safetyDays: safetyDaysShape,
   grazingDays: '(0 <= number.integer <= 1000) | null',
   origin: catalogueOriginShape.or(outsideOriginShape),
 });
 export type ProductLine = typeof productLineShape.infer;
+
+/** No label or authorisation covers a use outside the label. */
+export function hasPapers(reason: OutsideReason): boolean {
+  return reason !== 'applied-outside-label';
+}
+
+export function lacksPapers({ origin }: Pick<ProductLine, 'origin'>): boolean {
+  return origin.kind === 'outside' && hasPapers(origin.reason) && !origin.keepsPapers;
+}
+
+export function withPapers<Line extends Pick<ProductLine, 'origin'>>(
+  line: Line,
+  keeps: boolean,
+): Line {
+  if (line.origin.kind !== 'outside') return line;
+  const { keepsPapers, ...origin } = line.origin;
+  return { ...line, origin: keeps ? { ...origin, keepsPapers: true } : origin };
+}

@@ -68,9 +68,13 @@ export function controlFields(record: Control, job: Job, part: Part): object {
   };
 }
 
+export function isPestCode(pestCode: PestCode | null): boolean {
+  return /^\d{1,3}$/.test(`${pestCode?.code}`);
+}
+
 function pestsOf({ place, targets }: Job, { need }: Part): object {
   const pestCodes = targets.flatMap(({ pestCode, origin }) => {
-    const isCode = /^\d{1,3}$/.test(`${pestCode?.code}`);
+    const isCode = isPestCode(pestCode);
     return (
       need(isCode && pestCode, origin?.kind === 'catalogue' ? 'catalogueCode' : 'pestCode') ?? []
     );

@@ -94,8 +94,9 @@ function isHung(line: ProductLine): boolean {
   return line.totalMeasure === 'units' && countedUnitOf(line) !== 'tablets';
 }
 
-/** SIEX has no plain "units", so the register's own words must say what is counted. */
-function countedUnitOf(line: ProductLine): 'dispensers' | 'traps' | 'tablets' | null {
+/** SIEX has no plain "units", so the user or the register's own words must say what is counted. */
+export function countedUnitOf(line: ProductLine): 'dispensers' | 'traps' | 'tablets' | null {
+  if (line.countedUnit) return line.countedUnit;
   const label = copiedUseOf(line)?.label;
   const [word] =
     /difusor|trampa|tableta|pastilla/.exec(

@@ -15,7 +15,7 @@ import { SwitchField } from '../../ui/fields/SwitchField';
 import { CodeField, TextField } from '../../ui/fields/TextField';
 import { ListedField } from './ListedField';
 
-type Props = BoundField<string | null> & { farmId: string; label?: string };
+type Props = BoundField<string | null> & { farmId: string; label?: string; hint?: string };
 
 export function PersonField({ farmId, label, ...field }: Props): ReactNode {
   const { t } = useWords();

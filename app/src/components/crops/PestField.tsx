@@ -38,6 +38,7 @@ export function PestField({ value, error, onPick }: Props): ReactNode {
   return (
     <>
       <PickBox
+        fieldName="pest"
         label={t('terms.pest')}
         error={error}
         icon="chevron-down"

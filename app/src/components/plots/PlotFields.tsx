@@ -52,6 +52,7 @@ export function PlotsField({
     <>
       <PickBox
         label={label}
+        fieldName={field.fieldName}
         error={field.error}
         icon="chevron-down"
         text={chosen.length > 0 ? summary : null}

@@ -28,7 +28,7 @@ export function useOpenRow(): { viewRow(place: Place): void; editRow(place: Plac
     const isEditable = record !== null && !isClosedOn(readCalendar(db, farmId), record.date);
     // One that the server refused must be editable even so, to be moved out of a closed campaign.
     if (isEditable || record?.syncState === 'local')
-      openRecordForm(record.type, { farmId, recordId, details: true });
+      openRecordForm(record.type, { farmId, recordId });
     else navigate('RecordDetail', { recordId });
   }
 
@@ -36,8 +36,8 @@ export function useOpenRow(): { viewRow(place: Place): void; editRow(place: Plac
     const { farmId, table, rowId } = place;
     const forms: Partial<Record<TableName, () => void>> = {
       records: () => editRecord(place),
-      farms: () => navigate('FarmForm', { farmId, details: true }),
-      plots: () => navigate('PlotForm', { farmId, plotId: rowId, details: true }),
+      farms: () => navigate('FarmForm', { farmId }),
+      plots: () => navigate('PlotForm', { farmId, plotId: rowId }),
       people: () => navigate('PersonForm', { farmId, personId: rowId }),
       machines: () => navigate('MachineForm', { farmId, machineId: rowId }),
       incidents: () => navigate('IncidentForm', { farmId, incidentId: rowId }),

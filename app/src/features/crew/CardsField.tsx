@@ -13,7 +13,7 @@ import { optionsOf, toggled } from '../../ui/fields/options';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 
-export function CardsField({ value: cards, onChange, error }: BoundField<Card[]>): ReactNode {
+export function CardsField({ value: cards, onChange, ...frame }: BoundField<Card[]>): ReactNode {
   const { t, format } = useWords();
   const [isAdding, setAdding] = useState(false);
   const levelName = (level: Card['level']) => t(`crew.cardLevels.${level}`);
@@ -24,7 +24,7 @@ export function CardsField({ value: cards, onChange, error }: BoundField<Card[]>
   }
 
   return (
-    <FieldFrame label={t('crew.cards')} error={error}>
+    <FieldFrame label={t('crew.cards')} {...frame}>
       <RowGroup>
         {cards.map((card, index) => (
           <Row

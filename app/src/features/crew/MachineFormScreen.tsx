@@ -26,6 +26,7 @@ import { NumberField } from '../../ui/fields/NumberField';
 import { optionsOf, toggled } from '../../ui/fields/options';
 import { SwitchField } from '../../ui/fields/SwitchField';
 import { CodeField, TextField } from '../../ui/fields/TextField';
+import { WantedMark } from '../../ui/fields/WantedMark';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
@@ -77,8 +78,10 @@ export function MachineFormScreen({ route }: ScreenPropsOf<'MachineForm'>): Reac
         {...form.field('register')}
       />
       <CodeField label={t('crew.registerNumber')} {...form.field('registerNumber')} />
-      <DayField label={t('crew.boughtOn')} {...form.optional('boughtOn')} />
-      <InspectionsField {...form.field('inspections')} />
+      <WantedMark fieldName="dates">
+        <DayField label={t('crew.boughtOn')} {...form.optional('boughtOn')} />
+        <InspectionsField {...form.field('inspections')} />
+      </WantedMark>
       {machine && !isArchived && (
         <DeleteUncitedButton table="machines" row={machine} finish={form.finish} />
       )}

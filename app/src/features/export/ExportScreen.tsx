@@ -79,6 +79,7 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
   const csvTypes = optionsOf([...csvTypesIn(book), 'all' as const], (type) =>
     type === 'all' ? t('exporting.allRegisters') : t(`terms.recordTypes.${type}`),
   );
+  const mend = () => navigation.navigate('NotebookCheck', { farmId, campaignId, forSiex: true });
   const footer = (
     <Button
       kind="main"
@@ -95,7 +96,7 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
       <List
         data={siex ? mendableFirst(siex.leftOut) : []}
         keyExtractor={({ record }) => record.id}
-        renderItem={({ item }) => <LeftOutRow {...item} />}
+        renderItem={({ item }) => <LeftOutRow {...item} onMend={mend} />}
         ListHeaderComponent={
           <Column padded>
             {sharing.isError && <Notice tone="error" text={t('exporting.failed')} />}
@@ -116,7 +117,7 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
             )}
             <CheckOffer farmId={farmId} campaignId={campaignId} />
             {siex && <NoCodesNotice leftOut={siex.leftOut} />}
-            {siex && <SiexSummary farmId={farmId} siex={siex} />}
+            {siex && <SiexSummary siex={siex} onMend={mend} />}
           </Column>
         }
       />

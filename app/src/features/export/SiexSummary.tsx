@@ -1,29 +1,25 @@
 import type { LeftOut, SiexExport } from '@notebook/domain/siex/buildSiex';
 import { canBeMended, type Lack } from '@notebook/domain/siex/part';
 import { groupBy } from '@notebook/domain/values/groupBy';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { useOpenRow } from '../../components/rows/useOpenRow';
 import { headlineOf } from '../../describe/headlineOf';
 import { useWords, type Words } from '../../i18n/useWords';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 
-export function SiexSummary({ farmId, siex }: { farmId: string; siex: SiexExport }): ReactNode {
+/** `onMend` opens the list of all that the file lacks. */
+type Mending = { onMend(): void };
+
+export function SiexSummary({ siex, onMend }: { siex: SiexExport } & Mending): ReactNode {
   const words = useWords();
   const { t } = words;
-  const { navigate } = useNavigation();
   const count = siex.leftOut.length;
+  const mend = { label: t('checks.siex.open'), onPress: onMend };
 
-  if (siex.json === null) {
-    const fix = {
-      label: t('farms.details'),
-      onPress: () => navigate('FarmForm', { farmId, details: true }),
-    };
-    return <Notice tone="error" text={t('exporting.farmLacks')} actions={[fix]} />;
-  }
+  if (siex.json === null)
+    return <Notice tone="error" text={t('exporting.farmLacks')} actions={[mend]} />;
   const lines = [
     ...describeOmissions(siex, words),
     count > 0 ? t('exporting.leftOut', { count }) : t('exporting.noneLeftOut'),
@@ -32,6 +28,7 @@ export function SiexSummary({ farmId, siex }: { farmId: string; siex: SiexExport
     <Notice
       tone={count > 0 || siex.omissions.length > 0 ? 'neutral' : 'good'}
       title={t('exporting.included', { count: siex.includedCount })}
+      actions={siex.leftOut.some(({ lacks }) => canBeMended(lacks)) ? [mend] : []}
       text={lines.join('\n\n')}
     />
   );
@@ -43,16 +40,14 @@ export function describeOmissions({ omissions }: SiexExport, { t }: Words): stri
   );
 }
 
-export function LeftOutRow({ record, lacks }: LeftOut): ReactNode {
+export function LeftOutRow({ record, lacks, onMend }: LeftOut & Mending): ReactNode {
   const words = useWords();
-  const { editRow } = useOpenRow();
   const isMendable = canBeMended(lacks);
-  const edit = () => editRow({ farmId: record.farmId, table: 'records', rowId: record.id });
 
   return (
     <Row
       {...headlineOf({ table: 'records', body: record }, words)}
-      onPress={isMendable ? edit : undefined}
+      onPress={isMendable ? onMend : undefined}
     >
       <Text kind="small" tone={isMendable ? 'warning' : 'neutral'}>
         {describeLacks(lacks, words)}

@@ -15,6 +15,7 @@ import { ManyChoicesField } from '../../ui/fields/ChoiceField';
 import { optionsOf } from '../../ui/fields/options';
 import { SelectField } from '../../ui/fields/SelectField';
 import { CodeField, TextField } from '../../ui/fields/TextField';
+import { WantedMark } from '../../ui/fields/WantedMark';
 import { MoreDetails } from '../../ui/MoreDetails';
 import { createFarm } from './createFarm';
 
@@ -22,7 +23,7 @@ const provinceOptions = provinces.map(({ number, name }) => ({ value: number, la
 const months = Array.from({ length: 12 }, (_, index) => index + 1);
 
 export function FarmFormScreen({ route }: ScreenPropsOf<'FarmForm'>): ReactNode {
-  const { farmId, details } = route.params;
+  const { farmId } = route.params;
   const { t, format } = useWords();
   const local = useLocalData();
   const user = useUser();
@@ -67,28 +68,30 @@ export function FarmFormScreen({ route }: ScreenPropsOf<'FarmForm'>): ReactNode 
           {...form.field('startMonth')}
         />
       )}
-      <MoreDetails needed={details || form.hasErrorOutside('name', 'holderTaxId', 'registryNo')}>
+      <MoreDetails needed={form.hasErrorOutside('name', 'holderTaxId', 'registryNo')}>
         <TextField
           label={t('farms.holderName')}
           autoCapitalize="words"
           {...form.field('holderName')}
         />
-        <TextField
-          label={t('farms.address')}
-          autoComplete="street-address"
-          {...form.field('address')}
-        />
-        <TextField label={t('farms.town')} autoCapitalize="words" {...form.field('town')} />
-        <TextField
-          label={t('farms.postalCode')}
-          keyboardType="number-pad"
-          {...form.field('postalCode')}
-        />
-        <SelectField
-          label={t('farms.province')}
-          options={provinceOptions}
-          {...form.optional('province')}
-        />
+        <WantedMark fieldName="fullAddress">
+          <TextField
+            label={t('farms.address')}
+            autoComplete="street-address"
+            {...form.field('address')}
+          />
+          <TextField label={t('farms.town')} autoCapitalize="words" {...form.field('town')} />
+          <TextField
+            label={t('farms.postalCode')}
+            keyboardType="number-pad"
+            {...form.field('postalCode')}
+          />
+          <SelectField
+            label={t('farms.province')}
+            options={provinceOptions}
+            {...form.optional('province')}
+          />
+        </WantedMark>
         <TextField label={t('farms.phone')} keyboardType="phone-pad" {...form.field('phone')} />
         <TextField
           label={t('farms.email')}

@@ -44,7 +44,7 @@ const formShape = factsShape.merge({
 type Parsed = typeof formShape.infer;
 
 /** Edits the plot as it is today, or on the first open day after it. */
-export function EditPlotForm({ plot, details }: { plot: Plot; details?: boolean }): ReactNode {
+export function EditPlotForm({ plot }: { plot: Plot }): ReactNode {
   const { farmId, id: plotId, name, firstPlantedOn } = plot;
   const words = useWords();
   const { t } = words;
@@ -121,7 +121,6 @@ export function EditPlotForm({ plot, details }: { plot: Plot; details?: boolean 
         farmId={farmId}
         form={form}
         cropHint={t('plots.correctionHint')}
-        details={details}
         plantedOn={mayDateCrop ? form.optional('firstPlantedOn') : undefined}
       />
       <RemovePlotButton plot={plot} day={openDay} finish={form.finish} />

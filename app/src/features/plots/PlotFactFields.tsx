@@ -15,14 +15,12 @@ type Props = {
   farmId: string;
   form: Fields<ValuesOf<PlotFacts>>;
   cropHint?: string;
-  /** Opens "More details". */
-  details?: boolean;
   /** The first crop's sowing day, where this form may set it. */
   plantedOn?: BoundField<Day | null> & { onClear(): void };
 };
 
 /** All that a plot has on a day: its crop in sight, and the land under "More details". */
-export function PlotFactFields({ farmId, form, cropHint, details, plantedOn }: Props): ReactNode {
+export function PlotFactFields({ farmId, form, cropHint, plantedOn }: Props): ReactNode {
   const { t } = useWords();
   const { field, optional } = form;
   const crop = field('crop').value;
@@ -32,9 +30,7 @@ export function PlotFactFields({ farmId, form, cropHint, details, plantedOn }: P
     <>
       <PlantingFields farmId={farmId} field={field} cropHint={cropHint} />
       <CodeField label={t('plots.cadastralRef')} {...field('cadastralRef')} />
-      <MoreDetails
-        needed={details || form.hasErrorIn('sigpacRef', 'sigpacAreaHa', 'waterPointDistanceM')}
-      >
+      <MoreDetails needed={form.hasErrorIn('sigpacRef', 'sigpacAreaHa', 'waterPointDistanceM')}>
         <LandFields field={field} optional={optional} />
         {plantedOn && (
           <DayField label={t('plots.plantedOn')} hint={t('plots.plantedOnHint')} {...plantedOn} />

@@ -7,9 +7,9 @@ import { EditPlotForm } from './EditPlotForm';
 import { NewPlotForm } from './NewPlotForm';
 
 export function PlotFormScreen({ route }: ScreenPropsOf<'PlotForm'>): ReactNode {
-  const { plotId, details } = route.params;
+  const { plotId } = route.params;
   const plot = useRow('plots', plotId);
 
   if (plotId === undefined) return <NewPlotForm {...route.params} />;
-  return plot ? <EditPlotForm plot={plot} details={details} /> : <GoneScreen />;
+  return plot ? <EditPlotForm plot={plot} /> : <GoneScreen />;
 }

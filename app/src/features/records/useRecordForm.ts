@@ -98,7 +98,7 @@ export function useRecordForm<Type extends RecordType, Own extends object>(
 function readOpening<Type extends RecordType>(
   db: Database,
   type: Type,
-  { farmId, plotIds, recordId, repeatOf }: RecordFormParameters,
+  { farmId, plotIds, preset, recordId, repeatOf }: RecordFormParameters,
   today: Day,
 ): Opening<Type> {
   const record = readRow(db, 'records', recordId ?? repeatOf);
@@ -107,19 +107,18 @@ function readOpening<Type extends RecordType>(
     today,
     farm: readRow(db, 'farms', farmId),
     plotIds: startingPlotIds(db, farmId, today, plotIds),
+    preset,
     last: readLatestRecords(db, farmId, type, 1)[0],
     source: record ? { action, record, plots: readCitedPlots(db, [record]) } : undefined,
   };
 }
 
-/** Whether "More details" must be open: it was asked for, or a field other than these is in error. */
+/** Whether "More details" must be open: a field other than these is in error. */
 export function needsDetails<Own>(
   form: RecordForm<Own>,
   ...inSight: (keyof Own & string)[]
 ): boolean {
-  const hasHiddenError =
-    form.frame.plots.length > 0 && form.hasErrorOutside('date', 'areaHa', 'notes', ...inSight);
-  return form.frame.details === true || hasHiddenError;
+  return form.frame.plots.length > 0 && form.hasErrorOutside('date', 'areaHa', 'notes', ...inSight);
 }
 
 /** Whether any of these fields holds something. */

@@ -14,7 +14,7 @@ import { useServerUrl } from '../../api/signedIn';
 import { useShortForm } from '../../forms/useShortForm';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
-import { ErrorScroller } from '../../ui/fields/ErrorScroller';
+import { FieldScroller } from '../../ui/fields/FieldScroller';
 import { TextField } from '../../ui/fields/TextField';
 import { Column } from '../../ui/layout';
 import { MoreDetails } from '../../ui/MoreDetails';
@@ -53,7 +53,7 @@ export function EmailStep(): ReactNode {
       scrollRef={scrollRef}
       main={{ label: t('account.signIn'), busy: form.isSending, onPress: form.submit }}
     >
-      <ErrorScroller scrollRef={scrollRef} refusals={form.refusals}>
+      <FieldScroller scrollRef={scrollRef} refusals={form.refusals}>
         <Column gap="small">
           {revocation ? (
             <Notice tone="warning" text={t(`account.revocations.${revocation}`)} />
@@ -91,7 +91,7 @@ export function EmailStep(): ReactNode {
             />
           </MoreDetails>
         )}
-      </ErrorScroller>
+      </FieldScroller>
     </SignInPage>
   );
 }

@@ -41,7 +41,7 @@ type Props = {
 
 /** The last step, and the only one of an edit, a repeat or a recommendation that is confirmed. */
 export function ApplicationStep({ assistant, draft, parameters, tankCapacityL }: Props): ReactNode {
-  const { farmId, recordId, details } = parameters;
+  const { farmId, recordId } = parameters;
   const { t } = useWords();
   const { mix, growing } = assistant;
   const form = useTreatmentForm(draft, assistant, parameters);
@@ -69,7 +69,7 @@ export function ApplicationStep({ assistant, draft, parameters, tankCapacityL }:
       {mix?.tankVolumeL && <TodaysTankOffer form={form} tankCapacityL={tankCapacityL} />}
       <WeatherFields form={form} />
       <SignatureField form={form} farmId={farmId} mix={mix} />
-      <MoreDetails needed={details}>
+      <MoreDetails>
         <OutcomeFields
           justification={form.optional('justification')}
           efficacy={form.optional('efficacy')}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { mixDraftOptions } from '../../assistant/mixDraftOptions';
 import { MixStep } from '../../assistant/MixStep';
+import { trailTo } from '../../assistant/steps';
 import { useAssistant } from '../../assistant/useAssistant';
 import type { DraftSubject } from '../../database/queries/drafts';
 import { readRecord } from '../../database/queries/records';
@@ -13,10 +14,15 @@ import type { ScreenPropsOf } from '../../routes';
 import type { Database } from '../../services/databases';
 import { useToday } from '../../services/useToday';
 import { ApplicationStep } from './ApplicationStep';
-import { startTreatment, tankOf, type TreatmentParameters } from './treatmentDraft';
+import {
+  startTreatment,
+  tankOf,
+  type TreatmentDraft,
+  type TreatmentParameters,
+} from './treatmentDraft';
 
 export function TreatmentScreen({ route }: ScreenPropsOf<'Treatment'>): ReactNode {
-  const { farmId, recordId, repeatOf } = route.params;
+  const { farmId, recordId, repeatOf, wanted } = route.params;
   const { t } = useWords();
   const subject = useLiveQuery(readSubject, route.params);
   const saved = useLiveQuery(readRecord<'treatment'>, 'treatment', subject.id);
@@ -25,12 +31,13 @@ export function TreatmentScreen({ route }: ScreenPropsOf<'Treatment'>): ReactNod
   const initial = useLiveQuery(startTreatment, parameters, useToday());
 
   const newTitle = t(repeatOf ? 'treatments.repeat' : 'treatments.new');
-  const draft = useDraft({
+  const draft = useDraft<TreatmentDraft>({
     title: recordId ? t('treatments.edit') : newTitle,
     farmId,
     subject,
     ...mixDraftOptions,
     initial,
+    openOn: wanted && (({ lines }) => ({ trail: trailTo(wanted, lines) })),
   });
   const assistant = useAssistant(draft, { kind: 'treatment', farmId, saved });
   const machine = useRow('machines', draft.values.machineId);

@@ -4,12 +4,14 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { radius, space, target, useColors } from '../theme';
-import { useErrorAnchor } from './ErrorScroller';
+import { useAnchor } from './FieldScroller';
+import { WantedMark } from './WantedMark';
 
-/** What every field takes. `form.field(name)` gives the last three. */
+/** What every field takes. `form.field(name)` gives the last four. */
 export type FieldProps<Value> = {
   label: string;
   hint?: string;
+  fieldName?: string;
   value: Value;
   onChange: (value: Value) => void;
   error?: string;
@@ -18,33 +20,41 @@ export type FieldProps<Value> = {
 /** For a field that starts empty, and cannot be emptied again once something is chosen. */
 export type PickProps<Value> = Omit<FieldProps<Value>, 'value'> & { value: Value | null };
 
-type Props = { label: string; hint?: string; error?: string; children: ReactNode };
+export type FrameProps = Omit<FieldProps<unknown>, 'value' | 'onChange'>;
 
 /** The label above a field, and its hint or error below. */
-export function FieldFrame({ label, hint, error, children }: Props): ReactNode {
+export function FieldFrame({
+  label,
+  hint,
+  fieldName,
+  error,
+  children,
+}: FrameProps & { children: ReactNode }): ReactNode {
   const colors = useColors();
-  const anchor = useErrorAnchor(error !== undefined);
+  const anchor = useAnchor('inError', error !== undefined);
 
   return (
-    <View ref={anchor} style={styles.frame}>
-      <Text kind="label" tone="neutral">
-        {label}
-      </Text>
-      {children}
-      {error !== undefined && (
-        <View accessible role="alert" aria-live="polite" style={styles.error}>
-          <Icon name="alert-circle-outline" size={20} color={colors.error} />
-          <Text kind="small" tone="error" style={styles.errorText}>
-            {error}
-          </Text>
-        </View>
-      )}
-      {hint !== undefined && (
-        <Text kind="small" tone="neutral">
-          {hint}
+    <WantedMark fieldName={fieldName}>
+      <View ref={anchor} style={styles.frame}>
+        <Text kind="label" tone="neutral">
+          {label}
         </Text>
-      )}
-    </View>
+        {children}
+        {error !== undefined && (
+          <View accessible role="alert" aria-live="polite" style={styles.error}>
+            <Icon name="alert-circle-outline" size={20} color={colors.error} />
+            <Text kind="small" tone="error" style={styles.errorText}>
+              {error}
+            </Text>
+          </View>
+        )}
+        {hint !== undefined && (
+          <Text kind="small" tone="neutral">
+            {hint}
+          </Text>
+        )}
+      </View>
+    </WantedMark>
   );
 }
 

@@ -6,12 +6,9 @@ import { IconButton } from '../Button';
 import { Icon, type IconName } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { FieldFrame, useFieldBox } from './FieldFrame';
+import { FieldFrame, type FrameProps, useFieldBox } from './FieldFrame';
 
-type Props = {
-  label: string;
-  hint?: string;
-  error?: string;
+type Props = FrameProps & {
   /** What is chosen, in words, or null for nothing yet. */
   text: string | null;
   icon: IconName;
@@ -20,12 +17,13 @@ type Props = {
 };
 
 /** A field that is chosen and not typed: it shows the choice, and opens a picker. */
-export function PickBox({ label, hint, error, text, icon, onPress, onClear }: Props): ReactNode {
+export function PickBox({ text, icon, onPress, onClear, ...frame }: Props): ReactNode {
+  const { label, error } = frame;
   const { t } = useWords();
   const box = useFieldBox({ hasError: error !== undefined });
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame {...frame}>
       <View style={styles.line}>
         <Tappable
           aria-label={label}

@@ -6,30 +6,39 @@ import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { space } from '../theme';
 import type { FieldProps } from './FieldFrame';
+import { WantedMark } from './WantedMark';
 
 /** The whole line is the target, not only the switch. */
-export function SwitchField({ label, hint, value, onChange }: FieldProps<boolean>): ReactNode {
+export function SwitchField({
+  label,
+  hint,
+  fieldName,
+  value,
+  onChange,
+}: FieldProps<boolean>): ReactNode {
   return (
-    <Tappable
-      role="switch"
-      aria-label={label}
-      aria-checked={value}
-      accessibilityHint={hint}
-      onPress={() => onChange(!value)}
-      style={styles.line}
-    >
-      <View style={styles.words}>
-        <Text>{label}</Text>
-        {hint !== undefined && (
-          <Text kind="small" tone="neutral">
-            {hint}
-          </Text>
-        )}
-      </View>
-      <View aria-hidden style={styles.picture}>
-        <Switch value={value} />
-      </View>
-    </Tappable>
+    <WantedMark fieldName={fieldName}>
+      <Tappable
+        role="switch"
+        aria-label={label}
+        aria-checked={value}
+        accessibilityHint={hint}
+        onPress={() => onChange(!value)}
+        style={styles.line}
+      >
+        <View style={styles.words}>
+          <Text>{label}</Text>
+          {hint !== undefined && (
+            <Text kind="small" tone="neutral">
+              {hint}
+            </Text>
+          )}
+        </View>
+        <View aria-hidden style={styles.picture}>
+          <Switch value={value} />
+        </View>
+      </Tappable>
+    </WantedMark>
   );
 }
 

@@ -14,6 +14,7 @@ type Props = FieldProps<string> & InputOptions;
 export function TextField({
   label,
   hint,
+  fieldName,
   error,
   value,
   onChange,
@@ -25,7 +26,7 @@ export function TextField({
   const box = useFieldBox({ hasError: error !== undefined, focused });
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} hint={hint} fieldName={fieldName} error={error}>
       <View style={box}>
         <TextInput
           aria-label={label}

@@ -3,8 +3,8 @@ import { statesInUse } from '../../farms/plotStates';
 import type { CampaignBook } from '../../notebook/campaignBook';
 import { type Cycle, cyclesIn } from '../../notebook/cycles';
 import { recordsOfType } from '../../records/record';
-import { isWithin } from '../../values/period';
-import { findGaps, type Gap } from '../findings';
+import { isWithin, sharedDays } from '../../values/period';
+import { findGaps, type Gap, type Missing } from '../findings';
 
 // Royal Decree 1051/2022, article 4.
 const dutyFrom = '2026-09-01';
@@ -15,7 +15,7 @@ export function fertiliserPlan(book: CampaignBook): Gap[] {
   const { plots, ledger, campaign } = book;
   if (isExempt(book)) return [];
 
-  function lacksPlan(plot: Plot, cycle: Cycle): boolean {
+  function lacksPlan(plot: Plot, cycle: Cycle): Missing {
     const records = ledger.recordsOfCycle(plot, cycle);
     const dressing = recordsOfType(records, 'fertiliser').find(
       ({ date }) => date >= dutyFrom && isWithin(campaign, date),
@@ -23,12 +23,19 @@ export function fertiliserPlan(book: CampaignBook): Gap[] {
     if (dressing === undefined) return false;
 
     // A dressing ahead of a sowing follows the plan that is already written for the next crop.
-    const earlier = ledger.recordsIn(plot, { start: cycle.start, end: dressing.date });
-    return recordsOfType([...records, ...earlier], 'fertiliser-plan').length === 0;
+    const untilDressing = { start: cycle.start, end: dressing.date };
+    const plans = recordsOfType(
+      [...records, ...ledger.recordsIn(plot, untilDressing)],
+      'fertiliser-plan',
+    );
+    return plans.length === 0 && { days: sharedDays(untilDressing, campaign) };
   }
 
   return findGaps('plot', plots, {
-    fertiliserPlan: (plot) => cyclesIn(plot, campaign).some((cycle) => lacksPlan(plot, cycle)),
+    fertiliserPlan: (plot) =>
+      cyclesIn(plot, campaign)
+        .map((cycle) => lacksPlan(plot, cycle))
+        .find(Boolean) ?? false,
   });
 }
 

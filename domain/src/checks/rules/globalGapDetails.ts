@@ -1,13 +1,13 @@
 import type { CampaignBook } from '../../notebook/campaignBook';
 import { recordsOfType } from '../../records/record';
-import { findGaps, type Gap } from '../findings';
+import { findGaps, type Gap, onLines } from '../findings';
 
 export function globalGapDetails(book: CampaignBook): Gap[] {
   const { records } = book;
 
   return [
     ...findGaps('treatment', recordsOfType(records, 'treatment'), {
-      substance: ({ lines }) => lines.some(({ substances }) => substances.length === 0),
+      substance: onLines(({ substances }) => substances.length === 0),
       weather: ({ sky }) => sky === null,
       signature: (treatment) => book.signerOf(treatment) === null,
     }),

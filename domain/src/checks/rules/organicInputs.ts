@@ -6,7 +6,7 @@ import { recordsOfType } from '../../records/record';
 import type { TreatedSeed } from '../../records/treatedSeed';
 import type { Treatment } from '../../records/treatment';
 import { substanceNamesIn } from '../../records/typedSubstances';
-import { type Breach, findGaps, type Gap, limitBreach } from '../findings';
+import { type Breach, findGaps, type Gap, limitBreach, onLines } from '../findings';
 import { isOnOrganicPlot } from './organicPlots';
 
 // A use of the catalogue carries its own verdict. These rules judge what was typed from a label.
@@ -31,9 +31,14 @@ export function organicInputs(book: CampaignBook): Breach[] {
 
 /** A product cannot be judged until its substance is named. */
 export function organicSubstances(book: CampaignBook): Gap[] {
+  const namesNone = (typed: string[]) => typed.flatMap(substanceNamesIn).length === 0;
+  const unnamedLines = onLines(
+    ({ origin, substances }) => origin.kind === 'outside' && namesNone(substances),
+  );
+
   return findGaps('treatment', inputsOnOrganicPlots(book), {
     substance: (record) =>
-      typedProductsOf(record).some(({ substances }) => substances.length === 0),
+      record.type === 'treatment' ? unnamedLines(record) : namesNone([record.substance]),
   });
 }
 

@@ -32,9 +32,10 @@ export function residueAnalysis({ plots, allRecords, ledger, campaign }: Campaig
   }
 
   return findGaps('plot', plots, {
-    residueAnalysis: (plot) =>
-      recordsOfType(ledger.recordsIn(plot, campaign), 'harvest').some(
-        (harvest) => !isSampled(plot, harvest),
-      ),
+    residueAnalysis(plot) {
+      const harvests = recordsOfType(ledger.recordsIn(plot, campaign), 'harvest');
+      const day = harvests.find((harvest) => !isSampled(plot, harvest))?.date;
+      return day !== undefined && { days: { start: day, end: day } };
+    },
   });
 }

@@ -1,8 +1,9 @@
 import type { CampaignBook } from '../../notebook/campaignBook';
 import { recordsOfType } from '../../records/record';
 import { goesInTank } from '../../treatments/amounts';
-import { findGaps, type Gap } from '../findings';
+import { findGaps, type Gap, onLines } from '../findings';
 
+/** An unknown safety interval is no gap: it is saved only as the answer that the label gives none. */
 export function treatmentDetails({ records }: CampaignBook): Gap[] {
   const inStores = recordsOfType(records, 'store-treatment');
 
@@ -13,8 +14,7 @@ export function treatmentDetails({ records }: CampaignBook): Gap[] {
       // Dispensers are hung by hand.
       machineId: ({ machineId, lines }) =>
         machineId === null && lines.some(({ doseUnit }) => goesInTank(doseUnit)),
-      regNo: ({ lines }) => lines.some(({ regNo }) => regNo === ''),
-      safetyInterval: ({ lines }) => lines.some(({ safetyDays }) => safetyDays === null),
+      regNo: onLines(({ regNo }) => regNo === ''),
     }),
     ...findGaps('treatment', inStores, {
       efficacy: ({ efficacy }) => efficacy === null,

@@ -1,23 +1,28 @@
 import { plantingOn, type Plot } from '../../farms/plot';
-import { statesInUse } from '../../farms/plotStates';
 import type { CampaignBook } from '../../notebook/campaignBook';
-import { type Cycle, cyclesIn, cyclesOfRecords } from '../../notebook/cycles';
+import { type Cycle, cycleOfRecord, cyclesIn } from '../../notebook/cycles';
 import { recordsOfType } from '../../records/record';
-import { findGaps, type Gap } from '../findings';
+import { overlaps, sharedDays } from '../../values/period';
+import { findGaps, type Gap, type Missing } from '../findings';
+import { onDaysWhen } from '../plotDays';
 
 /** Each irrigated crop that the campaign harvests needs water. Until a harvest, any of its cycles' will do. */
 export function waterRecorded({ plots, ledger, campaign }: CampaignBook): Gap[] {
-  function lacksWater(plot: Plot): boolean {
+  const whileIrrigated = onDaysWhen(campaign, ({ irrigated }) => irrigated);
+
+  function lacksWater(plot: Plot): Missing {
     const isDry = (cycle: Cycle) =>
       recordsOfType(ledger.recordsOfCycle(plot, cycle), 'irrigation').length === 0;
-    const harvested = recordsOfType(ledger.recordsIn(plot, campaign), 'harvest').filter(
-      ({ date }) => plantingOn(plot, date).irrigated,
+    const harvest = recordsOfType(ledger.recordsIn(plot, campaign), 'harvest').find(
+      (one) => plantingOn(plot, one.date).irrigated && isDry(cycleOfRecord(plot, one)),
     );
-    return cyclesOfRecords(plot, harvested).some(isDry) || cyclesIn(plot, campaign).every(isDry);
+    if (harvest === undefined) return cyclesIn(plot, campaign).every(isDry) && whileIrrigated(plot);
+
+    const cycle = cycleOfRecord(plot, harvest);
+    const growing = sharedDays(cycle, { start: cycle.start, end: harvest.date });
+    // Olives that are picked late may have grown wholly in the campaign before.
+    return { days: overlaps(growing, campaign) ? sharedDays(growing, campaign) : growing };
   }
 
-  const irrigated = plots.filter((plot) =>
-    statesInUse(plot, campaign).some(({ facts }) => facts.irrigated),
-  );
-  return findGaps('plot', irrigated, { irrigation: lacksWater });
+  return findGaps('plot', plots.filter(whileIrrigated), { irrigation: lacksWater });
 }

@@ -23,6 +23,7 @@ import { NumberField } from '../../../ui/fields/NumberField';
 import { optionsOf } from '../../../ui/fields/options';
 import { SelectField } from '../../../ui/fields/SelectField';
 import { CodeField, TextField } from '../../../ui/fields/TextField';
+import { WantedMark } from '../../../ui/fields/WantedMark';
 import { Figure } from '../../../ui/Figure';
 import { Column, SideBySide } from '../../../ui/layout';
 import { MoreDetails } from '../../../ui/MoreDetails';
@@ -154,14 +155,16 @@ function FertiliserDetails({ form }: { form: RecordForm<FertiliserValues> }): Re
           {...form.field('waterM3Ha')}
         />
       )}
-      {nutrientForms.map((name) => (
-        <NumberField
-          key={name}
-          label={t(`recordFields.${name}`)}
-          unit={unit}
-          {...form.field(name)}
-        />
-      ))}
+      <WantedMark fieldName="nutrientForms">
+        {nutrientForms.map((name) => (
+          <NumberField
+            key={name}
+            label={t(`recordFields.${name}`)}
+            unit={unit}
+            {...form.field(name)}
+          />
+        ))}
+      </WantedMark>
       <TextField label={t('recordFields.supplier')} {...form.field('supplier')} />
       <CodeField label={t('recordFields.supplierCode')} {...form.field('supplierCode')} />
       <CodeField label={t('recordFields.deliveryNote')} {...form.field('deliveryNote')} />

@@ -49,10 +49,7 @@ export function StoreTreatmentForm(parameters: RecordFormParameters): ReactNode 
       />
       <MeasureField {...form.field('totalMeasure')} />
       <PersonField farmId={parameters.farmId} {...form.field('applicatorId')} />
-      <MoreDetails
-        needed={parameters.details || form.hasErrorIn('targetCode')}
-        hasValues={holdsAny(form, 'targetCode')}
-      >
+      <MoreDetails needed={form.hasErrorIn('targetCode')} hasValues={holdsAny(form, 'targetCode')}>
         {target !== 'vehicle' && (
           <CountField
             label={t('occasional.targetCode')}

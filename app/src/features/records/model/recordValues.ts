@@ -16,6 +16,7 @@ import Big from 'big.js';
 import { noPhotoEdits } from '../../../database/queries/photos';
 import type { FieldErrors } from '../../../forms/fieldErrors';
 import type { Words } from '../../../i18n/useWords';
+import type { RecordPreset } from '../../../routes';
 import { areaIn, areaToEdit, areaToRepeat } from './area';
 import type { FormSetting, RecordModel, SharedValues } from './recordModel';
 
@@ -26,6 +27,7 @@ export type Opening<Type extends RecordType> = {
   farm: Farm | null;
   /** The plots that a new record starts on. */
   plotIds: string[];
+  preset?: RecordPreset;
   /** The farm's latest record of the type. */
   last?: RecordOf<Type>;
   /** The record to edit or repeat, with its plots. */
@@ -34,11 +36,11 @@ export type Opening<Type extends RecordType> = {
 
 export function startValues<Type extends RecordType, Own>(
   model: RecordModel<Type, Own>,
-  { today, farm, plotIds, last, source }: Opening<Type>,
+  { today, farm, plotIds, preset, last, source }: Opening<Type>,
 ): Own & SharedValues {
   const fresh = { date: today, notes: '', confirmations: [], photos: noPhotoEdits };
   const blank = { ...model.blank(last, farm), ...fresh, plotIds };
-  if (source === undefined) return blank;
+  if (source === undefined) return { ...blank, ...preset };
 
   const { action, record, plots } = source;
   const copy = { ...blank, ...bodyOf(record) };

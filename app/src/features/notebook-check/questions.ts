@@ -1,0 +1,119 @@
+import type { PestCode } from '@notebook/domain/catalogue/release';
+import type { Gap } from '@notebook/domain/checks/findings';
+import { lacksPapers, type ProductLine, withPapers } from '@notebook/domain/records/productLine';
+import type { FieldRecord } from '@notebook/domain/records/record';
+import { groupBy } from '@notebook/domain/values/groupBy';
+
+import type { LocalData } from '../../database/localData';
+import { readRow } from '../../database/readRows';
+import { updateRow } from '../../database/saveRow';
+import { inTransaction } from '../../database/transaction';
+import type { Database } from '../../services/databases';
+import type { Section } from './sections';
+
+/** The details that are often the same for many records. */
+const sharedDetails = [
+  'efficacy',
+  'justification',
+  'applicatorId',
+  'operatorId',
+  'machineId',
+  'kind',
+  'system',
+  'materialClass',
+  'papers',
+  'pestCode',
+] as const satisfies Gap['detail'][];
+
+/** One thing that "Fill in all at once" asks. `about` is the product or pest that its answer is true of. */
+export type Question = {
+  key: string;
+  detail: (typeof sharedDetails)[number];
+  about: string;
+  recordIds: string[];
+};
+
+export type Answer = string | number | true | PestCode;
+
+/** By the key of their question. */
+export type Answers = Partial<Record<string, Answer | null>>;
+
+/** None, unless one answer would do for several of the section's records. */
+export function questionsOf({ entries }: Section): Question[] {
+  const questions = sharedDetails.flatMap((detail) => {
+    const lacking = entries.flatMap(({ subject, findings }) => {
+      const gap = findings.find(
+        (found): found is Gap => found.kind === 'gap' && found.detail === detail,
+      );
+      if (gap === undefined || subject.table !== 'records') return [];
+      return topicsOf(subject.body, gap).map((about) => ({ about, id: gap.rowId }));
+    });
+    return [...groupBy(lacking, ({ about }) => about)].map(([about, records]) => ({
+      key: `${detail} ${about}`.trim(),
+      detail,
+      about,
+      recordIds: [...new Set(records.map(({ id }) => id))],
+    }));
+  });
+  return questions.some(({ recordIds }) => recordIds.length > 1) ? questions : [];
+}
+
+/** The records that the answers given so far would change. */
+export function answeredIds(questions: Question[], answers: Answers): string[] {
+  return [...new Set(given(questions, answers).flatMap(({ recordIds }) => recordIds))];
+}
+
+/** Saves each record once, with every answer that it lacked. */
+export function saveAnswers(local: LocalData, questions: Question[], answers: Answers): void {
+  const asked = given(questions, answers).flatMap((one) =>
+    one.recordIds.map((id) => ({ id, one })),
+  );
+
+  inTransaction(local.db, () => {
+    for (const [id, own] of groupBy(asked, ({ id }) => id)) {
+      const record = readRow(local.db, 'records', id);
+      if (record === null) continue;
+      const filled = own.reduce((held, { one }) => withAnswer(local.db, held, one), record);
+      updateRow(local, 'records', record, filled);
+    }
+  });
+}
+
+type Answered = Question & { answer: Answer };
+
+function given(questions: Question[], answers: Answers): Answered[] {
+  return questions.flatMap((question) => {
+    const answer = answers[question.key] ?? null;
+    return answer === null ? [] : { ...question, answer };
+  });
+}
+
+function topicsOf(record: FieldRecord, { detail, lines }: Gap): string[] {
+  if (record.type === 'treatment' && lines)
+    return record.lines
+      .filter((_, place) => lines.includes(place))
+      .map((line) => topicOf(line, detail));
+  if (detail === 'pestCode' && 'pest' in record) return [record.pest];
+  return [detail === 'materialClass' && 'product' in record ? record.product : ''];
+}
+
+function topicOf({ pest, productName }: ProductLine, detail: Gap['detail']): string {
+  return detail === 'pestCode' ? pest : productName;
+}
+
+function withAnswer(db: Database, record: FieldRecord, answered: Answered): FieldRecord {
+  const { detail, answer } = answered;
+  if (record.type !== 'treatment') return { ...record, [detail]: answer };
+
+  if (detail === 'papers' || detail === 'pestCode')
+    return { ...record, lines: record.lines.map((line) => lineWithAnswer(line, answered)) };
+  // As in the assistant, a treatment notes the tank of the machine that is chosen for it.
+  const machine = detail === 'machineId' ? readRow(db, 'machines', String(answer)) : null;
+  return { ...record, [detail]: answer, ...(machine && { tankCapacityL: machine.tankCapacityL }) };
+}
+
+function lineWithAnswer(line: ProductLine, { detail, about, answer }: Answered): ProductLine {
+  if (topicOf(line, detail) !== about) return line;
+  if (typeof answer === 'object') return { ...line, pestCode: line.pestCode ?? answer };
+  return lacksPapers(line) ? withPapers(line, true) : line;
+}
