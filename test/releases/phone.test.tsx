@@ -229,6 +229,8 @@ describe('an export', () => {
           DGCs: [{ CodigoDGCAjena: 3001 }, { CodigoDGCAjena: 4001 }],
           ProductosFito: [{ Dosis: 1.5 }, { Dosis: 0.5 }],
         },
+        // Pheromones hung by hand, which the first release left out.
+        { IdAjenaTratamFito: 22001 },
       ],
       Fertilizacion: [
         { IdAjenaFerti: 13001 },

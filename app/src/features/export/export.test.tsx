@@ -50,6 +50,16 @@ test('a record that cannot go in the SIEX file is listed with what it lacks', as
   expect(await see('Needs: the irrigation system')).toBeOnTheScreen();
 });
 
+test('a harvest that goes in the SIEX file without its sale is said to', async () => {
+  const forSeed = aHarvest({ buyer: 'Co-op', declarations: ['for-seed'] });
+  const { farmer } = await linkedPhones({ ...readyForSiex(), records: [forSeed] });
+  await launchOnFarm(farmer);
+
+  for (const name of ['Export', 'SIEX']) await tap(name);
+
+  expect(await see(/1 harvest goes without its sale/)).toBeOnTheScreen();
+});
+
 test('a deleted record goes in the SIEX file as a deletion', async () => {
   const { farmer } = await linkedPhones({ ...readyForSiex(), records: [aHarvest()] });
   deleteRow(openLocalData(farmer, farmer.user.id), 'records', rowsOn(farmer, 'records')[0]);

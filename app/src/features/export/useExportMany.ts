@@ -23,6 +23,7 @@ import {
   zipOfFarms,
 } from './exportFiles';
 import { readCopyState, readSiex } from './readExportState';
+import { describeOmissions } from './SiexSummary';
 
 type ExportOrder = { farms: Farm[]; year: number; format: ExportFormat };
 
@@ -33,7 +34,8 @@ type ExportMany = UseMutationResult<ExportRemark[], Error, ExportOrder> & { done
 
 /** Exports farm after farm into one ZIP file, and shares it. */
 export function useExportMany(): ExportMany {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const navigation = useNavigation();
   const local = useLocalData();
   const today = useToday();
@@ -58,12 +60,13 @@ export function useExportMany(): ExportMany {
     if (format === 'xlsx') return { files: [await workbookFile(book)] };
     if (format === 'csv') return { files: csvTypesIn(book).map((type) => csvFile(book, type)) };
 
-    const { json, leftOut } = readSiex(local.db, book, pestCodes);
-    const count = leftOut.filter(({ lacks }) => canBeMended(lacks)).length;
-    if (json === null) return { files: [], text: t('exporting.farmLacks') };
+    const siex = readSiex(local.db, book, pestCodes);
+    if (siex.json === null) return { files: [], text: t('exporting.farmLacks') };
+    const count = siex.leftOut.filter(({ lacks }) => canBeMended(lacks)).length;
+    const incomplete = count > 0 ? [t('exporting.incomplete', { count })] : [];
     return {
-      files: [siexFile(book, json)],
-      text: count > 0 ? t('exporting.incomplete', { count }) : undefined,
+      files: [siexFile(book, siex.json)],
+      text: [...incomplete, ...describeOmissions(siex, words)].join(' ') || undefined,
     };
   }
 
