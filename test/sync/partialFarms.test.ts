@@ -1,4 +1,8 @@
-import { isFarmPartial, readFarmSync } from '../../app/src/database/queries/farmSyncs';
+import {
+  isFarmPartial,
+  readFarmSync,
+  writeFarmSync,
+} from '../../app/src/database/queries/farmSyncs';
 import { closeCampaign } from '../../app/src/database/saveCampaigns';
 import { mostEntriesPerPage } from '../../server/src/features/sync/readLogPage';
 import { aPerson } from '../support/builders';
@@ -49,4 +53,13 @@ test('a whole copy stays whole when the pull after a restore is cut', async () =
 
   expect(readFarmSync(farmer.db, 'farm').cursor).toMatch(`${mostEntriesPerPage}.`);
   expect(isPartialOn(farmer)).toBe(false);
+});
+
+test('a partial farm is whole once the server’s log ends where the phone’s does', async () => {
+  const { advisor } = await startSharedFarm();
+  writeFarmSync(advisor.db, 'farm', { isPartial: true });
+
+  await advisor.sync();
+
+  expect(isPartialOn(advisor)).toBe(false);
 });

@@ -18,9 +18,15 @@ export function saveFarmList(
 ): void {
   const knownMembers = readMembersByFarm(db);
   const toReview = known.filter((farm) => farm.advisorsNeedReview).map(({ farmId }) => farmId);
+  const cutAt = new Map(
+    known.filter((farm) => farm.isPartial).map(({ farmId, cursor }) => [farmId, cursor]),
+  );
 
   redraws.write(null, () => {
-    for (const { id: farmId, advisorsNeedReview, members, missingPhotos } of farms) {
+    for (const { id: farmId, cursor, advisorsNeedReview, members, missingPhotos } of farms) {
+      // After a restore the log may end just where a pull was cut, and then no pull follows.
+      if (cutAt.get(farmId) === cursor) writeFarmSync(db, farmId, { isPartial: false });
+
       for (const sha256 of missingPhotos) {
         if (photoFiles.uriOf(sha256) !== null) noteUnsentPhoto(db, { farmId, sha256 });
       }
