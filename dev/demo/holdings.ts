@@ -45,6 +45,7 @@ export function addPlot(book: FarmBook, fields: PlotFields): Plot {
     waterPointDistanceM: null,
     archived: false,
     heldSince: null,
+    retiredNumber: null,
     firstPlantedOn: null,
     ...fields,
   });

@@ -207,3 +207,20 @@ test('a closed file withdraws the same after an edit of a plot that only a delet
   expect(atClosing).toContain('"Borrar":true');
   expect(JSON.stringify(farm.export(2026))).toBe(atClosing);
 });
+
+test('a closed file that withdraws a mistaken sowing leaves the next year’s sowing alone', () => {
+  const plots = [aPlot({ sigpacRef, planting: { from: '2026-01-01' } })];
+  const farm = farmWith(aHarvest({ date: '2026-07-01' }), plots);
+  farm.editPlot('north', { kind: 'planting', from: '2026-02-01', changes: { crop: 'barley' } });
+  farm.sync();
+  farm.editPlot('north', { kind: 'removal', from: '2026-02-01' });
+  farm.close(2026);
+  const atClosing = farm.export(2026);
+
+  farm.editPlot('north', { kind: 'planting', from: '2027-02-01', changes: { crop: 'oats' } });
+  farm.save('records', aHarvest({ date: '2027-07-01' }));
+  const { parcels } = new Register().receive(farm.export(2027), farm.export(2026));
+
+  expect(Object.values(parcels).map(({ FechaInicio }) => FechaInicio)).toContain('01/02/2027');
+  expect(farm.export(2026)).toEqual(atClosing);
+});

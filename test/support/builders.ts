@@ -74,6 +74,7 @@ export function aPlot({ planting = {}, ...fields } = {}) {
     waterPointDistanceM: null,
     archived: false,
     heldSince: null,
+    retiredNumber: null,
     firstPlantedOn: null,
     plantings: [aPlanting(planting)],
     ...fields,

@@ -85,6 +85,8 @@ export const plotShape = landShape.merge({
   heldSince: dayShape.or('null').default(null),
   /** When its first crop was sown or planted, if the user has said. */
   firstPlantedOn: dayShape.or('null').default(null),
+  /** The highest number of a removed entry, while none is above it. A SIEX file may withdraw it for ever. */
+  retiredNumber: '(0 <= number.integer <= 998) | null = null',
   plantings: type([entryShape, '...', entryShape.array()]).narrow(
     (plantings, context) => areInOrder(plantings) || refuse(context, 'plantings-out-of-order'),
   ),

@@ -71,8 +71,17 @@ test('a crop can start before the day that the plot was added', () => {
   expect(overTheYears(plot, 'crop')).toEqual(['soft-wheat', 'barley', 'barley']);
 });
 
-test('removing a planting leaves the plot as it was before', () => {
-  expect(takeBackChange(rotated, '2027-11-10', [])).toEqual(wheat);
+test('removing a planting leaves the plot as it was before, but for its retired number', () => {
+  expect(takeBackChange(rotated, '2027-11-10', [])).toEqual({ ...wheat, retiredNumber: 1 });
+});
+
+test('a removed planting’s number is not given to the next', () => {
+  const removed = takeBackChange(rotated, '2027-11-10', []);
+
+  expect(startPlanting(removed, '2028-11-10', { crop: 'oats' }, [])).toMatchObject({
+    retiredNumber: null,
+    plantings: [{}, { number: 2 }],
+  });
 });
 
 test('a planting keeps its number when another is put before it', () => {
@@ -101,7 +110,7 @@ test('a crop entered late takes over a variety that was filled in for the crop b
 test('a removed planting takes its variety with it', () => {
   const named = changePlotFrom(rotated, '2028-01-01', { variety: 'Planet' }, []);
 
-  expect(takeBackChange(named, '2027-11-10', [])).toEqual(wheat);
+  expect(takeBackChange(named, '2027-11-10', []).plantings).toEqual(wheat.plantings);
 });
 
 test('a crop from before the first one’s known sowing ends at that sowing', () => {
@@ -139,8 +148,8 @@ test('a moved change still ends where it was undone', () => {
 test('a change that is moved to the day of a sowing joins it', () => {
   const shrunk = changePlotFrom(rotated, '2027-10-15', { areaHa: '2' }, []);
 
-  expect(moveChange(shrunk, '2027-10-15', '2027-11-10', [])).toEqual(
-    startPlanting(wheat, '2027-11-10', { crop: 'barley', areaHa: '2' }, []),
+  expect(moveChange(shrunk, '2027-10-15', '2027-11-10', []).plantings).toEqual(
+    startPlanting(wheat, '2027-11-10', { crop: 'barley', areaHa: '2' }, []).plantings,
   );
 });
 

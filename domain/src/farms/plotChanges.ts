@@ -139,7 +139,8 @@ export function withPastOf<Edited extends PlotBody>(
     ...statesOf(past).filter(isPast),
     ...splitAt(statesOf(plot), day).filter((state, index) => !isPast(state, index)),
   ];
-  return withTidyStates({ ...plot, ...past, name: plot.name }, states, closed);
+  const retiredNumber = Math.max(plot.retiredNumber ?? 0, past.retiredNumber ?? 0);
+  return withTidyStates({ ...plot, ...past, name: plot.name, retiredNumber }, states, closed);
 }
 
 /** When the planting or dated change that holds on a day began. Null for the plot's first state. */
@@ -250,7 +251,7 @@ function splitAt(states: PlotState[], day: Day): PlotState[] {
   );
 }
 
-/** Drops the states that change nothing, and gives a number of its own to each that is new. */
+/** Drops the states that change nothing, and gives each new one a number that none has had. */
 function withTidyStates<Edited extends PlotBody>(
   plot: Edited,
   states: PlotState[],
@@ -272,9 +273,17 @@ function withTidyStates<Edited extends PlotBody>(
     );
     return unchanged.length > 0 ? unchanged : parts.slice(0, 1);
   });
-  let lastNumber = Math.max(...states.map(({ number }) => number));
-  return withStates(
-    plot,
-    needed.map((state) => (keepers.includes(state) ? state : { ...state, number: ++lastNumber })),
+  let lastNumber = Math.max(
+    highestNumberOf([...statesOf(plot), ...states]),
+    plot.retiredNumber ?? 0,
   );
+  const numbered = needed.map((state) =>
+    keepers.includes(state) ? state : { ...state, number: ++lastNumber },
+  );
+  const retiredNumber = lastNumber > highestNumberOf(numbered) ? lastNumber : null;
+  return withStates({ ...plot, retiredNumber }, numbered);
+}
+
+function highestNumberOf(states: PlotState[]): number {
+  return Math.max(...states.map(({ number }) => number));
 }

@@ -65,7 +65,14 @@ export function isHeldIn(plot: PlotBody, period: Period): boolean {
 export function newPlot(name: string, facts: PlotFacts, heldSince: Day): PlotBody {
   const land = landIn(facts);
   const first = entryOf({ from: heldSince, continues: false, number: 0, facts }, 0, land);
-  return { ...land, name, heldSince: null, firstPlantedOn: null, plantings: [first] };
+  return {
+    ...land,
+    name,
+    heldSince: null,
+    firstPlantedOn: null,
+    retiredNumber: null,
+    plantings: [first],
+  };
 }
 
 /** The plot with another history. The states are in order, and there is at least one. */
