@@ -115,9 +115,9 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
                 onChange={setCsvType}
               />
             )}
-            <CheckOffer farmId={farmId} campaignId={campaignId} />
-            {siex && <NoCodesNotice leftOut={siex.leftOut} />}
             {siex && <SiexSummary siex={siex} onMend={mend} />}
+            {siex && <NoCodesNotice leftOut={siex.leftOut} />}
+            <CheckOffer farmId={farmId} campaignId={campaignId} />
           </Column>
         }
       />

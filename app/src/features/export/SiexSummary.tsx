@@ -21,8 +21,8 @@ export function SiexSummary({ siex, onMend }: { siex: SiexExport } & Mending): R
   if (siex.json === null)
     return <Notice tone="error" text={t('exporting.farmLacks')} actions={[mend]} />;
   const lines = [
-    ...describeOmissions(siex, words),
     count > 0 ? t('exporting.leftOut', { count }) : t('exporting.noneLeftOut'),
+    ...describeOmissions(siex, words),
   ];
   return (
     <Notice

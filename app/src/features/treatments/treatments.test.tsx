@@ -247,5 +247,5 @@ test('an advisor who keeps the farm signs in the last step, from its own account
   for (const name of ['Next', 'Sign as advisor', 'Save', /^Sample 25 EC · /]) await tap(name);
 
   expect(await see('Signed from the farm’s own account')).toBeOnTheScreen();
-  expect(await see(/^As Advisor · ROPO 010000001AS/)).toBeOnTheScreen();
+  expect(await see(/^As Advisor\sROPO 010000001AS/)).toBeOnTheScreen();
 });
