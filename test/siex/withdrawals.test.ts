@@ -224,3 +224,15 @@ test('a closed file that withdraws a mistaken sowing leaves the next year’s so
   expect(Object.values(parcels).map(({ FechaInicio }) => FechaInicio)).toContain('01/02/2027');
   expect(farm.export(2026)).toEqual(atClosing);
 });
+
+test('a record that is deleted after a slip in its year is withdrawn by the file that held it', () => {
+  const farm = farmWith(aHarvest({ date: '2027-01-05' }));
+
+  const { activities } = registerAfter(farm, () => {
+    farm.edit('records', 'record', { date: '2025-01-05' });
+    farm.sync();
+    farm.delete('records', 'record');
+  });
+
+  expect(activities).toEqual({});
+});

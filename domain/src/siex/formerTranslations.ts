@@ -74,12 +74,18 @@ function responsibilityOf(
     records.filter(({ syncState }) => syncState === 'synced').map(({ id }) => id),
   );
 
-  return ({ id, carriedFrom }) => {
+  return ({ id, date, carriedFrom }) => {
     const last = lastVersions.get(id);
     if (last === undefined) return false;
     const hasUnsentChange =
       !last.deleted && partIn(campaign, last.row) !== null && !sentIds.has(id);
-    return !hasUnsentChange && (carriedFrom !== undefined || isWithin(campaign, last.row.date));
+    // A deletion may leave its campaign empty, with no file, so those that it was in before withdraw it too.
+    // A closed one does not, as it would go on doing so if the record came back.
+    const days =
+      last.deleted && campaign.status === 'open' ? [last.row.date, date] : [last.row.date];
+    return (
+      !hasUnsentChange && (carriedFrom !== undefined || days.some((day) => isWithin(campaign, day)))
+    );
   };
 }
 
