@@ -11,13 +11,16 @@ type Entry = { substance: RegExp; allows(purpose: Purpose): boolean };
 const microOrganisms =
   /bacillus|trichoderma|beauv[ae]ria|virus|pseudomonas|metarhizium|akanthomyces|lecanicillium|ampelom[iy]ces|aureobasidium|candida|coniothyrium|gliocl?adium|clonostachys|isaria|paecilomyces|purpureocillium|pythium|saccharomyces|streptomyces|metschnikowia|verticillium|cerevisane|^abe.it/;
 const copper =
-  /(oxicloruro|oxido|tribasico) de cobre|hidroxido cuprico|oxido cuproso|caldo bordeles|cuprocalcico|^cobre$/;
+  /(oxicloruro|oxido|tribasico) de cobre|cobre tribasico|hidroxido cuprico|oxido cuproso|caldo bordeles|cuprocalcico|^cobre$/;
 const minerals =
-  /^azufre|polisulfuro de calcio|aceite de parafina|(hidrogeno|bi)carbonato|^caolin|silicato de aluminio|diatomeas|arena de cuarzo|fosfato ferrico|dioxido de carbono/;
+  /^azufre|polisulfuro de calcio|aceite de parafina|(hidrogeno|bi)carbonato|^caolin|silicato de aluminio|diatomeas|kieselgur|arena de cuarzo|fosfato ferrico|dioxido de carbono/;
 const ofPlantsOrAnimals =
   /^spinosad|azadiractin|^piretrinas|extracto de ajo|lupinus albus|laminarin|cos-oga|maltodextrin|^eugenol|^geraniol|^timol|proteinas hidrolizadas|^repelente|grasa de ovino|^lecitina/;
 const oilsAndFattyAcids =
   /acidos grasos|acido (pelargonico|caprilico)|(^|\/)aceite de (citronela|clavo|colza|canola|menta|naranja)|arbol de(l)? te\b/;
+/** These need no registration, so they are met only outside the catalogue. */
+const basicSubstances =
+  /equisetum|cola de caballo|urtica|ortiga|salix|corteza de sauce|onobrychis|esparceta|allium (cepa|fistulosum)|(aceite|extracto) de cebolla|aceite de girasol|pepitas? de (uva|vitis)|semillas? de mostaza|quitosan|^(suero de )?leche|^vinagre|^cerveza|^sacarosa|^fructosa|^l.cisteina|^talco|^cloruro de sodio|hidroxido de (calcio|magnesio)|^cal apagada|peroxido de hidrogeno|carbon (vegetal )?arcilloso/;
 const pheromones = /dec(en|adien|atrien)|(do|tetra)decan-1|rescalure|lavandul[iy]l|feromona/;
 
 const killingPlants = /malas hierbas|desec|defoliacion|defoliante|chupon|rebrote|sierpe/;
@@ -28,10 +31,10 @@ const annex: Entry[] = [
     substance,
     allows: () => true,
   })),
-  {
-    substance: oilsAndFattyAcids,
-    allows: ({ againstWeeds, pest }) => !againstWeeds && !killingPlants.test(pest),
-  },
+  ...[oilsAndFattyAcids, basicSubstances].map((substance) => ({
+    substance,
+    allows: ({ againstWeeds, pest }: Purpose) => !againstWeeds && !killingPlants.test(pest),
+  })),
   { substance: pheromones, allows: ({ inDevice }) => inDevice },
   { substance: /fosfato diamonico/, allows: ({ inDevice }) => inDevice },
   {

@@ -22,6 +22,8 @@ test.each([
   'Cobre',
   'Maltodextrin 59,8%',
   'Grasa de ovino',
+  'Sulfato de cobre tribásico 19%',
+  'Kieselgur',
   'Oxicloruro de cobre 37,5% (expr. en Cu) [WG] P/P',
   'Azufre y spinosad',
   'Bacillus thuringiensis, cepa ABTS-351',
@@ -45,6 +47,25 @@ test('a fatty acid is allowed against aphids, and not against weeds', () => {
 
   expect(breachesOf(sprayed(['Ácido pelargónico']))).toEqual([]);
   expect(breachesOf(sprayed(['Ácido pelargónico'], weeds))).toEqual(['substance-not-organic']);
+});
+
+test.each([
+  'Equisetum arvense L.',
+  'Cola de caballo',
+  'Extracto de ortiga',
+  'Clorhidrato de quitosano',
+  'Suero de leche',
+  'Hidróxido de calcio',
+  'Talco E553b',
+  'Vinagre',
+])('the basic substance "%s", which no register lists, is allowed', (typed) => {
+  expect(breachesOf(sprayed([typed]))).toEqual([]);
+});
+
+test('a basic substance is not allowed against weeds', () => {
+  const records = sprayed(['Vinagre'], { pest: 'Malas hierbas' });
+
+  expect(breachesOf(records)).toEqual(['substance-not-organic']);
 });
 
 test('deltamethrin is allowed against olive fly in traps, and not as a spray', () => {
