@@ -33,6 +33,16 @@ test('outside the catalogue, the content is read beside the substance', () => {
   expect(onTwoHectares({ substances: ['Folpet 30%, oxicloruro de cobre 37,5 %'] })).toBe('1.875');
 });
 
+test.each([
+  'Cimoxanilo 4% oxicloruro de cobre 40%',
+  'Oxicloruro de cobre 40% cimoxanilo 4%',
+  '4% cimoxanilo 40% oxicloruro de cobre',
+  '40% oxicloruro de cobre 4% cimoxanilo',
+  'Oxicloruro (40% de cobre)',
+])('with no separator, the copper of "%s" keeps its own figure', (typed) => {
+  expect(onTwoHectares({ substances: [typed] })).toBe('2');
+});
+
 test('a product of unknown content takes nothing from the known one in its tank', () => {
   expect(onTwoHectares({ formulation: 'Cobre 50%' }, { productName: 'Caldo bordelés' })).toBe(
     '2.5',

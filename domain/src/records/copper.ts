@@ -36,9 +36,18 @@ function kilosOfCopper({ formulation, substances, totalProduct }: ProductLine): 
   const parts = formulation ? formulation.split('+') : substances.flatMap(splitSubstances);
   const percentages = parts
     .filter(namesCopper)
-    .flatMap((salt) => /\d+([.,]\d+)?(?= *%)/.exec(salt)?.[0] ?? [])
+    .flatMap((salt) => percentageOfCopper(salt) ?? [])
     .map((figure) => toDecimal(figure.replace(',', '.')));
 
   if (percentages.length === 0) return null;
   return toDecimal(new Big(totalProduct).times(sum(percentages)).div(100));
+}
+
+/** The figure beside the copper's name, in "Folpet 30% cobre 16%" as in "30% folpet 16% cobre". */
+function percentageOfCopper(text: string): string | undefined {
+  const namesAndFigures = text.split(/(\d+(?:[.,]\d+)?) *%/);
+  const place = namesAndFigures.findIndex(namesCopper);
+  const [before, after] = [namesAndFigures[place - 1], namesAndFigures[place + 1]];
+  const figuresLead = namesAndFigures[0]?.trim() === '';
+  return figuresLead ? before : (after ?? before);
 }
