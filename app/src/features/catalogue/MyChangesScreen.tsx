@@ -1,4 +1,8 @@
-import { describeChange, describeChangedUse } from '@notebook/domain/catalogue/describeChange';
+import {
+  type ChangeKind,
+  describeChange,
+  describeChangedUse,
+} from '@notebook/domain/catalogue/describeChange';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +12,7 @@ import { markSeen } from '../../database/queries/seenChanges';
 import { joinParts } from '../../describe/recordWords';
 import { useErrorLog } from '../../errors/useErrorLog';
 import { useWords } from '../../i18n/useWords';
+import type { IconName } from '../../ui/Icon';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
@@ -15,6 +20,16 @@ import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
+import type { Tone } from '../../ui/theme';
+
+const looks: Record<ChangeKind, { tone: Tone; icon: IconName }> = {
+  withdrawn: { tone: 'error', icon: 'cancel' },
+  changed: { tone: 'warning', icon: 'swap-horizontal' },
+  expiry: { tone: 'warning', icon: 'calendar-alert' },
+  extended: { tone: 'good', icon: 'calendar-check' },
+  added: { tone: 'good', icon: 'plus' },
+  restored: { tone: 'good', icon: 'restore' },
+};
 
 export function MyChangesScreen(): ReactNode {
   const { t } = useWords();
@@ -48,7 +63,6 @@ export function MyChangesScreen(): ReactNode {
 
 function ChangeRow({ change }: { change: MyChange }): ReactNode {
   const { t, format, language } = useWords();
-  const isWithdrawn = change.kind === 'withdrawn';
 
   return (
     <Row
@@ -57,12 +71,7 @@ function ChangeRow({ change }: { change: MyChange }): ReactNode {
     >
       <Column gap="small">
         {describeChange(change, language).map(({ kind, text }) => (
-          <Tag
-            key={kind}
-            tone={isWithdrawn ? 'error' : 'warning'}
-            icon={isWithdrawn ? 'cancel' : 'swap-horizontal'}
-            label={text}
-          />
+          <Tag key={kind} {...looks[kind]} label={text} />
         ))}
         {change.uses
           .map((changed) => describeChangedUse(changed, language))

@@ -144,7 +144,7 @@ const en = {
     },
     'substance-not-organic': {
       title: 'Substance not allowed on an organic plot',
-      text: 'Not on the organic list for this use: {{substances}}. See that it is written as on the label.',
+      text: 'Not on the organic list for this use: {{substances}}. Check the spelling against the label.',
     },
     'too-much-copper': {
       title: 'Too much copper',
@@ -309,7 +309,7 @@ const es: typeof en = {
     },
     'substance-not-organic': {
       title: 'Sustancia no permitida en parcela ecológica',
-      text: 'No figura en la lista ecológica para este uso: {{substances}}. Comprueba que esté escrita como en la etiqueta.',
+      text: 'La lista ecológica no admite para este uso: {{substances}}. Comprueba que lo has escrito como en la etiqueta.',
     },
     'too-much-copper': {
       title: 'Exceso de cobre',
