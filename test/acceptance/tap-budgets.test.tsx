@@ -90,7 +90,7 @@ test('confirming a recommendation takes 3, of a budget of 4', async () => {
   await openUsedFarm({ recommendations: [saved(newRecommendation().body)] });
 
   const taps = await countTaps(async () => {
-    await tap('Recommended by Advisor');
+    await tap('Apply by 20 June');
     await tap('I have applied it');
     await save();
   });

@@ -93,9 +93,13 @@ export class SyncedFarm {
     savePage(local.db, farmId, { entries, cursor: `${sentRowIds.length}.token` });
   }
 
-  exportWithNoSignal(year = 2027) {
+  summary(year = 2027) {
     const { db } = this.local;
-    return JSON.parse(readSiex(db, readCampaignBook(db, farmId, `${farmId}-${year}`)).json);
+    return readSiex(db, readCampaignBook(db, farmId, `${farmId}-${year}`));
+  }
+
+  exportWithNoSignal(year = 2027) {
+    return JSON.parse(this.summary(year).json);
   }
 
   export(year = 2027) {

@@ -90,6 +90,23 @@ test.each([
   expect(registerAfter(farm, () => farm.edit(...edit)).activities).toEqual({});
 });
 
+test('the summary counts a record that is withdrawn for what it has lost', () => {
+  const farm = farmWith(fumigation);
+  farm.sync();
+
+  farm.edit('records', 'record', { efficacy: null });
+  farm.sync();
+
+  expect(farm.summary().withdrawnCount).toBe(1);
+});
+
+test('the summary counts no record that was never complete', () => {
+  const farm = farmWith({ ...fumigation, efficacy: null });
+  farm.sync();
+
+  expect(farm.summary().withdrawnCount).toBe(0);
+});
+
 test('a record is withdrawn though its applicator and machine were deleted after it', () => {
   const farm = farmWith(fumigation);
 

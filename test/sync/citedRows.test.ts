@@ -348,7 +348,11 @@ test.each([
       if (isSentFirst) await syncInTurn(advisor, farmer);
       changePlot(farmer, { crop: corrected });
       await syncInTurn(farmer, advisor);
-      return { ...filesOf(advisor), page: pageOfSpraying(advisor) };
+      // Only a treatment that was sent first can have been filed, and so be withdrawn.
+      const { siex, ...files } = filesOf(advisor);
+      const { TratamFito = [] } = JSON.parse(siex).CUADERNO[0].ActividadesExplotacion;
+      const filed = TratamFito.filter(({ Borrar }) => !Borrar);
+      return { ...files, filed, page: pageOfSpraying(advisor) };
     }
 
     expect(await outcome({ isSentFirst: false })).toEqual(await outcome({ isSentFirst: true }));

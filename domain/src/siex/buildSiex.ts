@@ -17,6 +17,8 @@ export type SiexExport = {
   json: string | null;
   includedCount: number;
   leftOut: LeftOut[];
+  /** Those left out that an earlier file may have held, and that this one therefore deletes. */
+  withdrawnCount: number;
   /** One for each record that is in the file without something of its own. */
   omissions: Omission[];
 };
@@ -28,6 +30,9 @@ export function buildSiex(book: CampaignBook, history: SentVersion[]): SiexExpor
   const former = formerTranslations(book, history);
 
   const standing = included.flatMap(({ activities }) => activities);
+  const leftOut = translated.filter(({ lacks }) => lacks.length > 0);
+  const formerIds = new Set(former.map(({ record }) => record.id));
+
   const header = headerOf(book.farm);
   const notebook = {
     ...header,
@@ -37,9 +42,8 @@ export function buildSiex(book: CampaignBook, history: SentVersion[]): SiexExpor
   return {
     json: header && JSON.stringify({ CUADERNO: [notebook] }),
     includedCount: included.length,
-    leftOut: translated
-      .filter(({ lacks }) => lacks.length > 0)
-      .map(({ record, lacks }) => ({ record, lacks })),
+    leftOut: leftOut.map(({ record, lacks }) => ({ record, lacks })),
+    withdrawnCount: leftOut.filter(({ record }) => formerIds.has(record.id)).length,
     omissions: included.flatMap(({ omissions }) => omissions),
   };
 }

@@ -185,7 +185,7 @@ test('exporting many farms takes a campaign with no row, and skips a farm withou
 
   await see('Not exported: it has no campaign 2026.');
   expect(Object.keys(unzipSync((await sharedFileOf(advisor)).content))).toEqual([
-    'client-1-2026-cuaderno.pdf',
+    'client-1/client-1-2026-cuaderno.pdf',
   ]);
 });
 

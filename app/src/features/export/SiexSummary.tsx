@@ -34,10 +34,16 @@ export function SiexSummary({ siex, onMend }: { siex: SiexExport } & Mending): R
   );
 }
 
-export function describeOmissions({ omissions }: SiexExport, { t }: Words): string[] {
-  return [...groupBy(omissions, (omission) => omission)].map(([omission, { length }]) =>
-    t(`exporting.omissions.${omission}`, { count: length }),
-  );
+export function describeOmissions(
+  { omissions, withdrawnCount }: SiexExport,
+  { t }: Words,
+): string[] {
+  return [
+    ...(withdrawnCount > 0 ? [t('exporting.withdrawn', { count: withdrawnCount })] : []),
+    ...[...groupBy(omissions, (omission) => omission)].map(([omission, { length }]) =>
+      t(`exporting.omissions.${omission}`, { count: length }),
+    ),
+  ];
 }
 
 export function LeftOutRow({ record, lacks, onMend }: LeftOut & Mending): ReactNode {

@@ -30,6 +30,10 @@ const en = {
   leftOut_one: '1 is left out, and is listed below.',
   leftOut_other: '{{count}} are left out, and are listed below.',
   noneLeftOut: 'None is left out.',
+  withdrawn_one:
+    '1 of those left out could be in an earlier file. This one asks to delete it, until it can go in again.',
+  withdrawn_other:
+    '{{count}} of those left out could be in an earlier file. This one asks to delete them, until they can go in again.',
   incomplete_one: '1 record was left out for missing data.',
   incomplete_other: '{{count}} records were left out for missing data.',
   omissions: {
@@ -106,6 +110,10 @@ const es: typeof en = {
   leftOut_one: 'Queda fuera 1, que tienes más abajo.',
   leftOut_other: 'Quedan fuera {{count}}, que tienes más abajo.',
   noneLeftOut: 'No queda ninguno fuera.',
+  withdrawn_one:
+    '1 de los que quedan fuera pudo ir en un fichero anterior. Este pide borrarlo, hasta que pueda volver a entrar.',
+  withdrawn_other:
+    '{{count}} de los que quedan fuera pudieron ir en un fichero anterior. Este pide borrarlos, hasta que puedan volver a entrar.',
   incomplete_one: '1 registro ha quedado fuera por falta de datos.',
   incomplete_other: '{{count}} registros han quedado fuera por falta de datos.',
   omissions: {
