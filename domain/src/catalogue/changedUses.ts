@@ -88,7 +88,7 @@ function limitsIn(setting: Setting, uses: AuthorisedUse[]): Limits[] {
 }
 
 function limitsOf(use: AuthorisedUse): Limits {
-  const { crop, pest, pestCode, setting, splitDose, organic, label, ...limits } = use;
+  const limits = Object.fromEntries(limitNames.map((name) => [name, use[name]])) as Limits;
   return { ...limits, exceptCrops: [...limits.exceptCrops].sort() };
 }
 

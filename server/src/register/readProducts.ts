@@ -2,11 +2,15 @@ import type { Product } from '@notebook/domain/catalogue/release';
 import type { Day } from '@notebook/domain/values/day';
 import { foldText } from '@notebook/domain/values/text';
 
+import { readKinds } from './fields/kinds';
 import { readMeasure } from './fields/measure';
 import { tameHolder, tameSubstance } from './fields/names';
 import { type Reading, readUses } from './readUses';
 import { findDay, type RegisterProduct, substancesOf } from './registerFile';
 import { note, type Report } from './report';
+
+/** Raise it when the same words come to be read otherwise, so that no change is reported for that. */
+const readerVersion = 2;
 
 const sheetAddress =
   'https://servicio.mapa.gob.es/regfiweb/Productos/ExportFichaProductoPdfGet?idProducto=';
@@ -36,13 +40,16 @@ export function readProduct(entry: RegisterProduct, reading: Reading): Product {
     status: readStatus(facts.Estado, reading.report),
     expiry: readDay(facts.Fecha_Caducidad, regNo),
     withdrawnOn: readDay(facts.Fecha_Cancelacion, regNo),
+    saleUntil: findDay(facts.Fecha_LimiteVenta),
     otherNames: otherNamesOf(entry),
     substances: substancesOf(entry).map(tameSubstance),
+    kinds: readKinds(entry.USOS ?? []),
     formulation: tameSubstance(facts.Formulado),
     measure: readMeasure(facts.Formulado),
     sheetUrl: facts.IdProducto ? `${sheetAddress}${facts.IdProducto}` : null,
     conditions: facts.Condicionamiento,
     uses: readUses(entry, reading),
+    readerVersion,
   };
 }
 

@@ -44,6 +44,7 @@ const registerProductShape = type({
     Estado: text,
     Fecha_Caducidad: text,
     Fecha_Cancelacion: optionalText,
+    Fecha_LimiteVenta: optionalText,
     Condicionamiento: text,
   },
   'COMPOSICION?': type({ 'Nombre Sustancia': text }).array().or('null'),
