@@ -4,6 +4,7 @@ import type { Plot } from '@notebook/domain/farms/plot';
 import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
 import type { RecommendationBody } from '@notebook/domain/recommendations/recommendation';
 import { plotsOf } from '@notebook/domain/records/envelope';
+import { nameTargets } from '@notebook/domain/records/lineTargets';
 import { perHectare } from '@notebook/domain/records/perHectare';
 import type { ProductLine } from '@notebook/domain/records/productLine';
 import type { Mix, TreatmentBody } from '@notebook/domain/records/treatment';
@@ -70,7 +71,7 @@ function describeLine(line: ProductLine, words: Words): string {
   const parts = [
     line.productName,
     line.regNo,
-    line.pest,
+    nameTargets(line),
     describeDose(line, words),
     describeProductAmount(line.totalProduct, line.totalMeasure, words),
     t('treatments.safetyIs', { interval: safetyText(line.safetyDays, words) }),

@@ -1,3 +1,5 @@
+import { jointUse } from '../catalogue/jointUse';
+import { usesOf } from '../records/lineTargets';
 import { isSameProduct, type NamedProduct } from '../records/sameProduct';
 import type { Treatment } from '../records/treatment';
 
@@ -16,8 +18,8 @@ export function treatmentsWith(product: NamedProduct, treatments: Treatment[]): 
 export function applicationsIn(treatments: Treatment[]): Applications[] {
   const products: Applications[] = [];
   for (const line of treatments.flatMap(({ lines }) => lines)) {
-    const { regNo, productName, origin } = line;
-    const maxApps = origin.kind === 'catalogue' ? origin.use.maxApps : null;
+    const { regNo, productName } = line;
+    const maxApps = jointUse(usesOf(line))?.maxApps ?? null;
     const known = products.find((product) => isSameProduct(product, line));
     if (known) known.maxApps = maxApps ?? known.maxApps;
     else

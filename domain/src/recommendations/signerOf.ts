@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
+import { productKeyOf } from '../records/sameProduct';
 import type { Treatment } from '../records/treatment';
 import { toDecimal } from '../values/decimal';
 import type { Recommendation } from './recommendation';
@@ -56,7 +57,7 @@ function haveSameFacts(signed: SignedFacts, treatment: Signable): boolean {
 
 function inFixedOrder({ plotIds, lines }: SignedFacts | Signable): string[][] {
   const doses = lines.map((line) =>
-    [line.regNo, line.productName, toDecimal(line.doseValue), line.doseUnit].join(' '),
+    [productKeyOf(line), toDecimal(line.doseValue), line.doseUnit].join(' '),
   );
   return [[...plotIds].sort(), doses.sort()];
 }

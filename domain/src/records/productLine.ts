@@ -16,12 +16,20 @@ export type OutsideReason = (typeof outsideReasons)[number];
 
 export const countedUnits = ['dispensers', 'traps', 'tablets'] as const;
 
+export const mostTargetsPerLine = 20;
+
+const pestShape = type('string.trim').to('0 < string <= 500');
+const targetShape = type({ pest: pestShape, pestCode: pestCodeShape.or('null') });
+export type Target = typeof targetShape.infer;
+
 /** A copy of what the line was checked against, so that no later catalogue changes its verdict. */
 const catalogueOriginShape = type({
   kind: "'catalogue'",
   catalogueVersion: dayShape,
   expiry: dayShape.or('null'),
   use: authorisedUseShape,
+  /** One for each of the line's `otherTargets`. */
+  'otherUses?': authorisedUseShape.array().lessThanLength(mostTargetsPerLine),
 });
 
 const outsideOriginShape = type({
@@ -34,14 +42,17 @@ const outsideOriginShape = type({
 /** One product of a tank mix. */
 export const productLineShape = type({
   regNo: shortTextShape,
+  /** The name on the can, which may be any of the product's names. */
   productName: nameShape,
   substances: type('string <= 500').array().atMostLength(20),
   /** As the register writes it, which is where a copper product's share of the metal is. */
   'formulation?': 'string <= 500',
   /** An emergency authorisation's code in SIEX's list of them. */
   'authorisationCode?': '(1 <= number.integer <= 99999) | null',
-  pest: type('string.trim').to('0 < string <= 500'),
+  pest: pestShape,
   pestCode: pestCodeShape.or('null'),
+  /** What else the same dose is against. Read them all with `targetsOf`. */
+  'otherTargets?': targetShape.array().lessThanLength(mostTargetsPerLine),
   doseValue: positiveDecimalShape,
   doseUnit: type.enumerated(...doseUnits),
   totalProduct: positiveDecimalShape,

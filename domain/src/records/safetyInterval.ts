@@ -1,5 +1,7 @@
+import { jointUse } from '../catalogue/jointUse';
 import { addYears, type Day } from '../values/day';
 import type { Occasion } from './envelope';
+import { usesOf } from './lineTargets';
 import type { ProductLine } from './productLine';
 import { type Applied, longestWait, treatmentsBefore, type Wait } from './waits';
 
@@ -49,6 +51,6 @@ function unknownIntervalsOf<Cause extends Applied>(treatment: Cause): UnknownInt
       code: 'safety-interval-unknown',
       treatment,
       line,
-      labelWords: line.origin.kind === 'catalogue' ? line.origin.use.label.safetyInterval : '',
+      labelWords: jointUse(usesOf(line))?.label.safetyInterval ?? '',
     }));
 }

@@ -1,10 +1,11 @@
 import { foldText } from '../values/text';
 import { sharesPlot } from './envelope';
 import { type ByRecordType, forRecord, type RecordBody } from './record';
+import { productKeyOf } from './sameProduct';
 
 /** What tells one job from another of its type, on one day and plot. */
 const gists: ByRecordType<(string | number)[]> = {
-  treatment: ({ lines }) => lines.map((line) => foldText(line.productName)).sort(),
+  treatment: ({ lines }) => lines.map(productKeyOf).sort(),
   fertiliser: ({ product }) => [product],
   phenology: ({ stageCode }) => [stageCode],
   work: ({ task, otherTask }) => [task, otherTask],

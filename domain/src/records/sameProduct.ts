@@ -8,7 +8,12 @@ export function isSameProduct(one: NamedProduct, other: NamedProduct): boolean {
   if (one.regNo === '' || other.regNo === '') {
     return foldText(one.productName) === foldText(other.productName);
   }
-  return bareNumber(one.regNo) === bareNumber(other.regNo);
+  return productKeyOf(one) === productKeyOf(other);
+}
+
+/** The same under any of a product's names. People leave the `ES` out of `ES-00381`. */
+export function productKeyOf({ regNo, productName }: NamedProduct): string {
+  return regNo === '' ? foldText(productName) : bareNumber(regNo).replace(/^ES(?=0)/, '');
 }
 
 export function bareNumber(regNo: string): string {

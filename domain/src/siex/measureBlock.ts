@@ -30,7 +30,7 @@ export function nonChemicalActivity(record: NonChemical, part: Part): Activity {
         TipoMedida: nonChemicalMeasureCodes[record.measure],
         ...quantityOf(record, part),
       },
-      ...controlFields(record, { place: 'field', targets: [record], needsNoMachine }, part),
+      ...controlFields(record, { place: 'field', lines: [record], needsNoMachine }, part),
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { PestCode } from '../catalogue/release';
 import type { Machine } from '../farms/machine';
+import { type Targeted, targetsOf } from '../records/lineTargets';
 import type { ProductLine } from '../records/productLine';
 import type { TreatmentBody } from '../records/treatment';
 import type { Decimal } from '../values/decimal';
@@ -22,16 +23,18 @@ const pestLists = {
   regulators: ['ReguladoresOtros', 'TipoRegulador'],
 } as const;
 
+export type PestPlace = 'field' | 'produce' | 'store';
+
 /** A store has no list for rodents, which SIEX files among the regulators. */
-const listsByPlace: Record<'field' | 'produce' | 'store', PestCode['list'][]> = {
+export const listsByPlace: Record<PestPlace, PestCode['list'][]> = {
   field: ['pests', 'diseases', 'weeds', 'regulators'],
   produce: ['pests', 'diseases', 'regulators'],
   store: ['pests', 'diseases'],
 };
 
 type Job = {
-  place: keyof typeof listsByPlace;
-  targets: { pestCode: PestCode | null; origin?: ProductLine['origin'] }[];
+  place: PestPlace;
+  lines: (Targeted & { origin?: ProductLine['origin'] })[];
   /** It is hung or let loose, and so is done by hand where the record names no machine. */
   needsNoMachine?: boolean;
 };
@@ -72,11 +75,11 @@ export function isPestCode(pestCode: PestCode | null): boolean {
   return /^\d{1,3}$/.test(`${pestCode?.code}`);
 }
 
-function pestsOf({ place, targets }: Job, { need }: Part): object {
-  const pestCodes = targets.flatMap(({ pestCode, origin }) => {
-    const isCode = isPestCode(pestCode);
-    return (
-      need(isCode && pestCode, origin?.kind === 'catalogue' ? 'catalogueCode' : 'pestCode') ?? []
+function pestsOf({ place, lines }: Job, { need }: Part): object {
+  const pestCodes = lines.flatMap((line) => {
+    const lack = line.origin?.kind === 'catalogue' ? 'catalogueCode' : 'pestCode';
+    return targetsOf(line).flatMap(
+      ({ pestCode }) => need(isPestCode(pestCode) && pestCode, lack) ?? [],
     );
   });
 

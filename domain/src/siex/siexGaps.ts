@@ -5,6 +5,7 @@ import { type PlotFacts, stateOn } from '../farms/plotStates';
 import { splitSigpacReference } from '../farms/sigpac';
 import type { CampaignBook } from '../notebook/campaignBook';
 import { dayOfCrop } from '../notebook/cycles';
+import { targetsOf } from '../records/lineTargets';
 import type { ProductLine } from '../records/productLine';
 import type { FieldRecord, RecordType } from '../records/record';
 import { buildSiex } from './buildSiex';
@@ -32,7 +33,9 @@ export function siexGaps(book: CampaignBook): Gap[] {
 type Locate = (record: FieldRecord, book: CampaignBook) => Gap[];
 
 const nothingToFill: Locate = () => [];
-const uncodedPests = inRecord('pestCode', ({ pestCode }) => !isPestCode(pestCode));
+const uncodedPests = inRecord('pestCode', (line) =>
+  targetsOf(line).some(({ pestCode }) => !isPestCode(pestCode)),
+);
 
 const gapsByLack: Record<Lack, Locate> = {
   unsent: nothingToFill,

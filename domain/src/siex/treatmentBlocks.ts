@@ -40,7 +40,7 @@ export function treatmentActivity(record: Treatment, part: Part): Activity {
       ProductosFito: record.lines.map((line) => productOf(line, record.areaHa, part)),
       ...controlFields(
         record,
-        { place: 'field', targets: record.lines, needsNoMachine: record.lines.every(isHung) },
+        { place: 'field', lines: record.lines, needsNoMachine: record.lines.every(isHung) },
         part,
       ),
       AsesorValidacion: signer ? validationBy(signer) : undefined,
@@ -140,7 +140,7 @@ export function storeTreatmentActivity(record: StoreTreatment, part: Part): Acti
   const shared = {
     FechaActuacion: spanishDate(record.date),
     ProductosFito: [productByQuantity(record, part)],
-    ...controlFields(record, { place: record.target, targets: [record] }, part),
+    ...controlFields(record, { place: record.target, lines: [record] }, part),
   };
 
   if (record.target === 'produce') {

@@ -11,6 +11,7 @@ import { perHectare } from '../records/perHectare';
 import type { ProductLine } from '../records/productLine';
 import { type ByRecordType, forRecord, type RecordBody } from '../records/record';
 import type { StoreTreatmentBody } from '../records/storeTreatment';
+import { copiedUseOf } from '../treatments/copiedUse';
 import { type Decimal, toDecimal } from '../values/decimal';
 import type { Quantity } from './bounds';
 
@@ -63,7 +64,7 @@ function figure(quantity: Quantity, value: Big | Decimal | number | null, unit =
 
 /** What the register gave, or was held to its range, is no slip. */
 function figuresOfLine(line: ProductLine, areaHa: Decimal): Figure[] {
-  const use = line.origin.kind === 'catalogue' ? line.origin.use : null;
+  const use = copiedUseOf(line);
   const typedIntervals = (['safetyDays', 'grazingDays'] as const).flatMap((name) => {
     const days = line[name];
     return typeof days === 'number' && days !== use?.[name] ? [figure('interval', days)] : [];

@@ -1,6 +1,8 @@
 import isEqual from 'fast-deep-equal';
 
-import type { AuthorisedUse, Product } from '../catalogue/release';
+import { jointUse, longestInterval } from '../catalogue/jointUse';
+import type { AuthorisedUse, Product, SafetyDays } from '../catalogue/release';
+import { usesOf, withTargets } from '../records/lineTargets';
 import type { ProductLine } from '../records/productLine';
 import type { Day } from '../values/day';
 
@@ -28,9 +30,30 @@ export function copyUse(
   };
 }
 
-/** Null for a line from outside the catalogue. */
-export function copiedUseOf({ origin }: Pick<ProductLine, 'origin'>): AuthorisedUse | null {
-  return origin.kind === 'catalogue' ? origin.use : null;
+/** The limits of all the line's targets at once. Null for a line from outside the catalogue. */
+export function copiedUseOf(line: Pick<ProductLine, 'origin'>): AuthorisedUse | null {
+  return jointUse(usesOf(line));
+}
+
+/** A line from the catalogue, against the pests of these uses and with their intervals. */
+export function withUses<Line extends ChosenUse>(line: Line, uses: AuthorisedUse[]): Line {
+  const [use, ...otherUses] = uses;
+  if (line.origin.kind !== 'catalogue' || use === undefined) return line;
+
+  const { otherUses: replaced, ...source } = line.origin;
+  const origin = { ...source, use, ...(otherUses.length > 0 && { otherUses }) };
+  const { safetyDays, grazingDays } = jointUse(uses) ?? use;
+  return {
+    ...withTargets(line, uses),
+    origin,
+    safetyDays: safetyDays ?? (isShorter(line.safetyDays, uses) ? null : line.safetyDays),
+    grazingDays,
+  };
+}
+
+/** Whether an interval lets the crop be harvested sooner than one of the uses does. */
+export function isShorter(days: SafetyDays, uses: AuthorisedUse[]): boolean {
+  return (typeof days === 'number' ? days : 0) < (longestInterval(uses) ?? 0);
 }
 
 /** The same use in a later catalogue. Null if it is gone, or could now be any of several. */
@@ -49,12 +72,15 @@ export function renewCopy<Line extends ChosenUse>(
   product: Product,
   version: Day,
 ): Line {
-  const copied = copiedUseOf(line);
-  const use = copied && successorOf(copied, product);
-  if (use === null) return line;
+  const copies = usesOf(line);
+  const uses = copies.flatMap((copy) => successorOf(copy, product) ?? []);
+  if (uses[0] === undefined || uses.length < copies.length) return line;
 
-  const safetyDays = use.safetyDays ?? line.safetyDays;
-  return { ...line, ...copyUse(product, use, version), safetyDays };
+  const { productName, safetyDays } = line;
+  return withUses(
+    { ...line, ...copyUse(product, uses[0], version), productName, safetyDays },
+    uses,
+  );
 }
 
 function identityOf({ crop, pest, setting, unit }: AuthorisedUse): unknown[] {

@@ -1,4 +1,5 @@
 import type { PestCode } from '../catalogue/release';
+import { withTargetCodes } from '../records/lineTargets';
 import type { FieldRecord } from '../records/record';
 
 /** SIEX's code for each of the catalogue's pests, by the register's name for it. */
@@ -10,9 +11,5 @@ export type PestCodes = ReadonlyMap<string, PestCode>;
  */
 export function withPestCodes<Saved extends FieldRecord>(record: Saved, codes: PestCodes): Saved {
   if (record.type !== 'treatment') return record;
-  const lines = record.lines.map((line) => ({
-    ...line,
-    pestCode: line.pestCode ?? codes.get(line.pest) ?? null,
-  }));
-  return { ...record, lines };
+  return { ...record, lines: record.lines.map((line) => withTargetCodes(line, codes)) };
 }

@@ -1,3 +1,4 @@
+import { nameTargets } from '@notebook/domain/records/lineTargets';
 import type { ProductLine } from '@notebook/domain/records/productLine';
 import type { ReactNode } from 'react';
 
@@ -22,7 +23,7 @@ export function ProductRow({ line, onPress }: Props): ReactNode {
 
   return (
     <Row title={line.productName} subtitle={describeProduct(line, words)} onPress={onPress}>
-      <Text kind="small">{line.pest}</Text>
+      <Text kind="small">{nameTargets(line)}</Text>
       <Wrap gap="medium">
         <Text kind="headline">
           {describeProductAmount(line.totalProduct, line.totalMeasure, words)}

@@ -2,6 +2,7 @@ import { doseUnitFacts } from '../../catalogue/doseUnit';
 import { organicVerdictOn, type Purpose } from '../../catalogue/organic';
 import { cropName } from '../../crops/crops';
 import type { CampaignBook } from '../../notebook/campaignBook';
+import { targetsOf } from '../../records/lineTargets';
 import { recordsOfType } from '../../records/record';
 import type { TreatedSeed } from '../../records/treatedSeed';
 import type { Treatment } from '../../records/treatment';
@@ -11,7 +12,7 @@ import { isOnOrganicPlot } from './organicPlots';
 
 // A use of the catalogue carries its own verdict. These rules judge what was typed from a label.
 
-type TypedProduct = { substances: string[]; purpose: Purpose };
+type TypedProduct = { substances: string[]; purposes: Purpose[] };
 
 const seedDressing: Purpose = { crop: '', pest: '', againstWeeds: false, inDevice: false };
 
@@ -19,8 +20,8 @@ const seedDressing: Purpose = { crop: '', pest: '', againstWeeds: false, inDevic
 export function organicInputs(book: CampaignBook): Breach[] {
   return inputsOnOrganicPlots(book).flatMap((record) => {
     const substances = typedProductsOf(record).flatMap((product) =>
-      product.substances.filter(
-        (name) => organicVerdictOn(name, product.purpose) === 'not-allowed',
+      product.substances.filter((name) =>
+        product.purposes.some((purpose) => organicVerdictOn(name, purpose) === 'not-allowed'),
       ),
     );
     return substances.length > 0
@@ -51,17 +52,17 @@ function inputsOnOrganicPlots(book: CampaignBook): (Treatment | TreatedSeed)[] {
 
 function typedProductsOf(record: Treatment | TreatedSeed): TypedProduct[] {
   if (record.type === 'treated-seed') {
-    return [{ substances: substanceNamesIn(record.substance), purpose: seedDressing }];
+    return [{ substances: substanceNamesIn(record.substance), purposes: [seedDressing] }];
   }
   return record.lines
     .filter(({ origin }) => origin.kind === 'outside')
-    .map(({ substances, pest, pestCode, doseUnit }) => ({
-      substances: substances.flatMap(substanceNamesIn),
-      purpose: {
+    .map((line) => ({
+      substances: line.substances.flatMap(substanceNamesIn),
+      purposes: targetsOf(line).map(({ pest, pestCode }) => ({
         crop: cropName(record.crop, 'es'),
         pest,
         againstWeeds: pestCode?.list === 'weeds',
-        inDevice: doseUnitFacts[doseUnit].measure === 'units',
-      },
+        inDevice: doseUnitFacts[line.doseUnit].measure === 'units',
+      })),
     }));
 }
