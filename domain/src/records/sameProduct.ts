@@ -16,6 +16,14 @@ export function productKeyOf({ regNo, productName }: NamedProduct): string {
   return regNo === '' ? foldText(productName) : bareNumber(regNo).replace(/^ES(?=0)/, '');
 }
 
+/**
+ * `ES-00381` is also typed `00381`. The register's older numbers, which have no `ES`, start above
+ * 11,000, so the two series do not meet.
+ */
 export function bareNumber(regNo: string): string {
-  return regNo.replace(/[\s.-]/g, '').toUpperCase();
+  return regNo
+    .toUpperCase()
+    .replace(/[\s.-]/g, '')
+    .replace(/^N[º°]/, '')
+    .replace(/^ES(\d+)$/, (_whole, digits: string) => digits.padStart(5, '0'));
 }

@@ -5,7 +5,7 @@ import { bareNumber } from '../records/sameProduct';
 import { type ByTable, forTable, type TableBody } from './forTable';
 
 /** Raise it with any change to what a row cites, and each phone builds its index again. */
-export const citationsVersion = 2;
+export const citationsVersion = 3;
 
 /** Cited by the records that count towards a plot's limits, whatever their product. */
 export const limitedMaterials = { copper: 'material:copper', manure: 'material:manure' };
