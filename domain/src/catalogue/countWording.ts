@@ -1,5 +1,10 @@
 import { foldText } from '../values/text';
-import type { AuthorisedUse } from './release';
+import type { AuthorisedUse, Label } from './release';
+
+/** The part of a use that says how often it may be applied. */
+export type Counts = Pick<AuthorisedUse, 'maxApps' | 'maxAppsPerCycle' | 'maxAppsPerYear'> & {
+  label: Pick<Label, 'applications' | 'conditions'>;
+};
 
 /** What a label's words add to its count of applications, which always holds within a crop cycle. */
 export type CountWording = {
@@ -17,8 +22,17 @@ const yearlyCount = new RegExp(
 );
 const numberWords: Partial<Record<string, number>> = { un: 1, una: 1, dos: 2, tres: 3 };
 
+/** An older release or copy has no count by the cycle or the year, except in its words. */
+export function countWordingOf(use: Counts): CountWording {
+  const { mostInYear, saysCycle } = readWording(use);
+  return {
+    mostInYear: use.maxAppsPerYear ?? mostInYear,
+    saysCycle: use.maxAppsPerCycle !== null || saysCycle,
+  };
+}
+
 /** Most of the register's "año" and "ciclo" are of something else: "kg/ha y año", "trigo de ciclo largo". */
-export function countWordingOf({ label, maxApps }: AuthorisedUse): CountWording {
+function readWording({ label, maxApps }: Counts): CountWording {
   const countInWords = label.applications.replace(/\d(?= ?(\/|al |por |cada ))/, '$& aplicaciones');
   const text = foldText(`${countInWords}. ${label.conditions}`);
   const stated = [...text.matchAll(yearlyCount)].map(

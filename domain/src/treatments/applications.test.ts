@@ -1,4 +1,5 @@
-import { aNotebook, aPlanting, aPlot, aTreatment } from '../../../test/support/builders';
+import { aNotebook, aPlanting, aPlot, aTreatment, aUse } from '../../../test/support/builders';
+import { allowancesOf, applicationsLeftIn } from './applications';
 import { checkTreatment } from './checkTreatment';
 import { historyOf, surroundingsOf } from './surroundings';
 
@@ -102,5 +103,58 @@ describe('on a campaign’s second crop of lettuce', () => {
 
   test('what the barley before it had does not count', () => {
     expect(verdictOn(days, { plots: [sownAgain('barley', 'lettuce')] })).toEqual(allowed);
+  });
+});
+
+describe('with 2 a cycle and 4 a year, on three crops of lettuce', () => {
+  const plantings = ['2027-01-01', '2027-05-01', '2027-09-01'].map((from) =>
+    aPlanting({ from, crop: 'lettuce' }),
+  );
+  const label = {
+    plots: [aPlot({ plantings })],
+    maxApps: 4,
+    maxAppsPerCycle: 2,
+    maxAppsPerYear: 4,
+  };
+  const first = ['2027-02-01', '2027-03-01'];
+  const second = ['2027-06-01', '2027-07-01'];
+
+  test('a third on the first crop is blocked', () => {
+    expect(verdictOn([...first, '2027-04-01'], label).blocks).toMatchObject([
+      { per: 'cycle', maxApps: 2 },
+    ]);
+  });
+
+  test('the second crop has two more', () => {
+    expect(verdictOn([...first, ...second], label)).toEqual(allowed);
+  });
+
+  test('the third has none', () => {
+    expect(verdictOn([...first, ...second, '2027-10-01'], label).blocks).toMatchObject([
+      { per: 'year', maxApps: 4 },
+    ]);
+  });
+});
+
+describe('on 1 June, with an application on 1 July', () => {
+  const later = aTreatment({ date: '2027-07-01' });
+  const [line] = later.lines;
+  const around = surroundingsOf(
+    { date: '2027-06-01', plotIds: ['north'] },
+    historyOf(aNotebook({ records: [later] })),
+  );
+
+  test('one is used, and none came before', () => {
+    expect(allowancesOf(line, around)).toMatchObject([{ used: 1, before: 0 }]);
+  });
+
+  test.each([
+    ['ES-00000', { maxApps: 3 }, 2],
+    ['ES-00000', { maxApps: 3, maxAppsPerYear: 1 }, 0],
+    ['ES-00000', { maxApps: null }, null],
+    ['25509', { maxApps: 3, maxAppsPerCycle: 2 }, 2],
+    ['25509', { maxApps: null }, null],
+  ])('%s with %j has %s left', (regNo, counts, left) => {
+    expect(applicationsLeftIn(around)({ regNo, productName: '' }, aUse(counts))).toBe(left);
   });
 });

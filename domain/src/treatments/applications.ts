@@ -1,10 +1,11 @@
-import { countWordingOf } from '../catalogue/countWording';
+import { type Counts, countWordingOf } from '../catalogue/countWording';
 import type { Plot } from '../farms/plot';
 import { treatmentsWith } from '../notebook/applications';
 import { cycleOn } from '../notebook/cycles';
-import type { NamedProduct } from '../records/sameProduct';
+import { bareNumber, isSameProduct, type NamedProduct } from '../records/sameProduct';
 import type { Treatment } from '../records/treatment';
-import { yearOf } from '../values/day';
+import { type Day, yearOf } from '../values/day';
+import { groupBy } from '../values/groupBy';
 import { isWithin, type Period } from '../values/period';
 import { type ChosenUse, copiedUseOf } from './copiedUse';
 import type { Surroundings } from './surroundings';
@@ -12,7 +13,20 @@ import type { Surroundings } from './surroundings';
 export type CountedPer = 'cycle' | 'year';
 
 /** One of a label's counts on one plot, and how much of it other treatments have used. */
-export type Allowance = { plot: Plot; per: CountedPer; most: number; used: number };
+export type Allowance = {
+  plot: Plot;
+  per: CountedPer;
+  most: number;
+  used: number;
+  /** Those of them that are no later than the job. */
+  before: number;
+};
+
+/** The crop cycle or the calendar year around a day. */
+export function periodOf(per: CountedPer, plot: Plot, day: Day): Period {
+  const year = yearOf(day);
+  return per === 'cycle' ? cycleOn(plot, day) : { start: `${year}-01-01`, end: `${year}-12-31` };
+}
 
 /** The other treatments that put the product on one of a job's plots in a period. */
 export function applicationsOn(
@@ -30,26 +44,52 @@ export function applicationsOn(
 /** On each of a job's plots, the tightest first. None where the label's count is not known. */
 export function allowancesOf(line: ChosenUse, around: Surroundings): Allowance[] {
   const use = copiedUseOf(line);
-  if (use === null) return [];
-
-  function within(per: CountedPer, most: number | null, periodOf: (plot: Plot) => Period) {
-    if (most === null) return [];
-    return around.plots.map((plot) => {
-      const used = applicationsOn(plot, periodOf(plot), line, around).length;
-      return { plot, per, most, used };
-    });
-  }
-
-  const year = yearOf(around.date);
-  return [
-    ...within('cycle', use.maxApps, (plot) => cycleOn(plot, around.date)),
-    ...within('year', countWordingOf(use).mostInYear, () => ({
-      start: `${year}-01-01`,
-      end: `${year}-12-31`,
-    })),
-  ].sort((one, other) => leftOf(one) - leftOf(other));
+  return use === null ? [] : allowancesUnder(use, line, around);
 }
 
 export function leftOf({ most, used }: Allowance): number {
   return Math.max(0, most - used);
+}
+
+/** On the plot that has the fewest. Null where the label's count is not known. */
+export type ApplicationsLeft = (product: NamedProduct, use: Counts) => number | null;
+
+/** For a list of many uses. It reads the `label` only of a product that the plots have had. */
+export function applicationsLeftIn(around: Surroundings): ApplicationsLeft {
+  const applied = groupBy(
+    around.treatments.flatMap(({ lines }) => lines),
+    ({ regNo }) => bareNumber(regNo),
+  );
+  const unnumbered = applied.get('') ?? [];
+
+  return (product, use) => {
+    const wasApplied =
+      applied.has(bareNumber(product.regNo)) ||
+      unnumbered.some((line) => isSameProduct(line, product));
+    const left = wasApplied
+      ? allowancesUnder(use, product, around).map(leftOf)
+      : [use.maxApps, use.maxAppsPerCycle, use.maxAppsPerYear];
+    return leastOf(left);
+  };
+}
+
+function allowancesUnder(use: Counts, product: NamedProduct, around: Surroundings): Allowance[] {
+  function within(per: CountedPer, most: number | null): Allowance[] {
+    if (most === null) return [];
+    return around.plots.map((plot) => {
+      const others = applicationsOn(plot, periodOf(per, plot, around.date), product, around);
+      const before = others.filter(({ date }) => date <= around.date).length;
+      return { plot, per, most, used: others.length, before };
+    });
+  }
+
+  return [
+    ...within('cycle', leastOf([use.maxApps, use.maxAppsPerCycle])),
+    ...within('year', countWordingOf(use).mostInYear),
+  ].sort((one, other) => leftOf(one) - leftOf(other));
+}
+
+function leastOf(counts: (number | null)[]): number | null {
+  const known = counts.filter((count) => count !== null);
+  return known.length > 0 ? Math.min(...known) : null;
 }
