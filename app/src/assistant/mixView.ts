@@ -44,12 +44,12 @@ export function viewMix(
   { around, excused, labels }: MixFacts,
 ): MixView {
   const products = labels?.products ?? [];
+  const growing = growingFor(purpose, around);
   const lines = draft.lines.map((line) => {
     const product = products.find(({ regNo }) => regNo === line.regNo);
-    return product && labels ? renewCopy(line, product, labels.version) : line;
+    return product && labels ? renewCopy(line, product, labels.version, growing) : line;
   });
 
-  const growing = growingFor(purpose, around);
   const wholeAreaHa = wholeAreaFor(purpose, around);
   const spread = spreadOf(draft, wholeAreaHa, growing.crop);
 

@@ -1,10 +1,10 @@
-import isEqual from 'fast-deep-equal';
-
 import { jointUse, longestInterval } from '../catalogue/jointUse';
+import type { Growing } from '../catalogue/offers';
 import type { AuthorisedUse, Product, SafetyDays } from '../catalogue/release';
 import { usesOf, withTargets } from '../records/lineTargets';
 import type { ProductLine } from '../records/productLine';
 import type { Day } from '../values/day';
+import { counterpartOf, successorOf } from './successor';
 
 /** The part of a line that is known once its product and pest are chosen, before any dose. */
 export type ChosenUse = Omit<
@@ -56,33 +56,24 @@ export function isShorter(days: SafetyDays, uses: AuthorisedUse[]): boolean {
   return (typeof days === 'number' ? days : 0) < (longestInterval(uses) ?? 0);
 }
 
-/** The same use in a later catalogue. Null if it is gone, or could now be any of several. */
-export function successorOf(use: AuthorisedUse, { uses }: Product): AuthorisedUse | null {
-  const candidates = uses.filter((other) => isEqual(identityOf(other), identityOf(use)));
-  const unchanged = candidates.find((other) =>
-    isEqual(other, { ...use, pestCode: other.pestCode }),
-  );
-  const [only = null] = candidates.length === 1 ? candidates : [];
-  return unchanged ?? only;
-}
-
-/** For a mix that is yet to be applied, which answers to today's label and not to an old copy. */
+/** For a mix that is yet to be applied, which answers to today's label for its crop and not to an old copy. */
 export function renewCopy<Line extends ChosenUse>(
   line: Line,
   product: Product,
   version: Day,
+  growing: Growing,
 ): Line {
   const copies = usesOf(line);
-  const uses = copies.flatMap((copy) => successorOf(copy, product) ?? []);
+  const uses = copies.flatMap(
+    (copy) => counterpartOf(copy, product, growing) ?? successorOf(copy, product) ?? [],
+  );
   if (uses[0] === undefined || uses.length < copies.length) return line;
 
-  const { productName, safetyDays } = line;
+  const { productName } = line;
+  const isSameCrop = uses.every(({ crop }, place) => crop === copies[place]?.crop);
+  const safetyDays = isSameCrop ? line.safetyDays : null;
   return withUses(
     { ...line, ...copyUse(product, uses[0], version), productName, safetyDays },
     uses,
   );
-}
-
-function identityOf({ crop, pest, setting, unit }: AuthorisedUse): unknown[] {
-  return [crop, pest, setting, unit];
 }

@@ -1,7 +1,8 @@
 import type { Product } from '../../catalogue/release';
 import { usesOf } from '../../records/lineTargets';
-import { type ChosenUse, successorOf } from '../copiedUse';
+import type { ChosenUse } from '../copiedUse';
 import { type Block, namedProduct } from '../findings';
+import { successorOf } from '../successor';
 
 /** `products` is what today's catalogue says. A line's own copy cannot know of a later withdrawal. */
 export function withdrawn(line: ChosenUse, products: Product[]): Block | null {
