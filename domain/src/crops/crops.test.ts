@@ -63,6 +63,22 @@ test.each([
   expect(searchCrops(text, 'es')[0]?.id).toBe(id);
 });
 
+test.each([
+  ['trigo', ['soft-wheat', 'durum-wheat', 'spelt', 'khorasan-wheat', 'buckwheat']],
+  ['olivo', ['oil-olive', 'table-olive']],
+  ['maíz', ['grain-maize', 'forage-maize', 'sweet-maize']],
+  ['naranj', ['orange', 'bitter-orange']],
+  ['vid', ['wine-grape', 'table-grape']],
+  ['vi', ['wine-grape', 'table-grape']],
+  ['tomate', ['tomato']],
+  ['remolacha', ['sugar-beet']],
+  ['ce', ['barley', 'rye', 'cherry', 'onion']],
+  ['al', ['almond', 'alfalfa', 'cotton']],
+  ['ga', ['chickpea']],
+])('a search for "%s" ranks crops by how much of them Spain grows', (text, ids) => {
+  expect(idsOf(searchCrops(text, 'es')).slice(0, ids.length)).toEqual(ids);
+});
+
 test('a search offers no group', () => {
   expect(searchCrops('', 'en').filter((crop) => !crop.plantable)).toEqual([]);
 });
@@ -78,7 +94,7 @@ test.each([
   ['Barley', ['barley']],
   ['005', ['barley']],
   [101, ['oil-olive', 'table-olive']],
-  ['guisante', ['dry-pea', 'fodder-pea', 'green-pea']],
+  ['guisante', ['dry-pea', 'green-pea', 'fodder-pea']],
   ['oliv', []],
   ['', []],
 ])('"%s" can mean %j', (name, ids) => {

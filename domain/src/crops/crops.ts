@@ -14,12 +14,20 @@ const cropsByRegisterName = new Map(
   crops.flatMap((crop) => crop.registerNames.map((name) => [foldText(name), crop] as const)),
 );
 
-/** What Spain grows most of, which a search offers first. */
+/** What Spain grows most of, roughly in order. A search offers them first. */
 // prettier-ignore
 const commonCrops = withIds([
   'oil-olive', 'barley', 'soft-wheat', 'wine-grape', 'almond', 'sunflower', 'fallow', 'pasture',
   'oats', 'durum-wheat', 'grain-maize', 'alfalfa', 'orange', 'mandarin', 'tomato', 'potato',
   'table-olive', 'pistachio', 'peach', 'lemon', 'pepper', 'rice', 'rapeseed', 'vetch',
+  'triticale', 'dry-pea', 'meadow', 'sown-meadow', 'rye', 'forage-maize', 'annual-ryegrass',
+  'cotton', 'bitter-vetch', 'chickpea', 'lentil', 'sugar-beet', 'clementine', 'lettuce',
+  'broccoli', 'apple', 'cherry', 'nectarine', 'garlic', 'onion', 'avocado', 'watermelon',
+  'apricot', 'pear', 'melon', 'table-grape', 'persimmon', 'green-pea', 'dry-broad-bean',
+  'chestnut', 'carob', 'fig', 'walnut', 'hazelnut', 'plum', 'artichoke', 'asparagus',
+  'courgette', 'flat-peach', 'dry-bean', 'banana', 'cucumber', 'strawberry', 'cauliflower',
+  'green-bean', 'carrot', 'cabbage', 'sorghum', 'pomegranate', 'mango', 'spinach', 'blueberry',
+  'pumpkin', 'aubergine', 'raspberry', 'leek', 'spelt',
 ]);
 
 /** What "Other crop" can be put under. Each is a family in the register, never one species. */
@@ -81,29 +89,35 @@ export function cropsCalled(nameOrSiexCode: string | number): Crop[] {
     .map(({ crop }) => crop);
 }
 
-/** Plantable crops, best match first. Among equals the common ones lead, then the alphabet. */
+/** Plantable crops, best match first. Among equals the commonest lead, then the alphabet. */
 export function searchCrops(text: string, language: Language): Crop[] {
   const search = foldText(text);
   return plantables
     .map(({ crop, names }, index) => {
       const shownName = foldText(crop.name[language]);
       const rarity = Math.min(index, commonCrops.length);
-      return { crop, shownName, rarity, score: scoreOf(search, shownName, names) };
+      const rank = rankOf(search, { shownName, names, isCommon: index < commonCrops.length });
+      return { crop, shownName, rarity, rank };
     })
-    .filter(({ score }) => score > 0)
-    .sort(
-      (a, b) => b.score - a.score || a.rarity - b.rarity || (a.shownName < b.shownName ? -1 : 1),
-    )
+    .filter(({ rank }) => rank >= 0)
+    .sort((a, b) => a.rank - b.rank || a.rarity - b.rarity || (a.shownName < b.shownName ? -1 : 1))
     .map(({ crop }) => crop);
 }
 
-function scoreOf(search: string, shownName: string, names: string[]): number {
+type Candidate = { shownName: string; names: string[]; isCommon: boolean };
+
+/** 0 for the best kind of match, and -1 for none. */
+function rankOf(search: string, { shownName, names, isCommon }: Candidate): number {
   const words = search.split(' ');
   const startsWords = (name: string) => words.every((word) => ` ${name}`.includes(` ${word}`));
-  if (names.includes(search)) return 4;
-  if (startsWords(shownName)) return 3;
-  if (names.some(startsWords)) return 2;
-  return names.some((name) => name.includes(search)) ? 1 : 0;
+  return [
+    names.includes(search),
+    isCommon && shownName.startsWith(search),
+    isCommon && names.some(startsWords),
+    startsWords(shownName),
+    names.some(startsWords),
+    names.some((name) => name.includes(search)),
+  ].indexOf(true);
 }
 
 function withIds(ids: string[]): Crop[] {
