@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+
 import { sampleRelease } from '../../dev/sample-catalogue/sampleRelease';
 import { aUse } from '../../test/support/builders';
 import { aProduct, openCatalogue } from '../../test/support/catalogue';
@@ -43,4 +45,12 @@ test('two releases of one date differ in their fingerprint only if their content
 
   expect(fingerprintWith('authorised')).toBe(fingerprintWith('authorised'));
   expect(fingerprintWith('authorised')).not.toBe(fingerprintWith('withdrawn'));
+});
+
+test('a file built before a field existed reads with its default', () => {
+  const db = openCatalogue([aProduct()]);
+  db.run(sql`UPDATE figures SET value = json_remove(value, '$.maxAppsPerYear', '$.quotes')`);
+  db.run(sql`UPDATE product_details SET facts = json_remove(facts, '$.kinds', '$.saleUntil')`);
+
+  expect(readWholeProduct(db, 'ES-00000')).toEqual(aProduct());
 });

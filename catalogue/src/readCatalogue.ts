@@ -1,5 +1,9 @@
 import { appliesTo, type Growing } from '@notebook/domain/catalogue/offers';
-import type { AuthorisedUse, Product } from '@notebook/domain/catalogue/release';
+import {
+  type AuthorisedUse,
+  authorisedUseShape,
+  type Product,
+} from '@notebook/domain/catalogue/release';
 import { lineageOf } from '@notebook/domain/crops/crops';
 import type { PestCodes } from '@notebook/domain/treatments/pestCodes';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
@@ -20,6 +24,10 @@ import {
 export type CatalogueInfo = typeof info.$inferSelect;
 type ProductWithoutUses = Omit<Product, 'uses'>;
 
+// A phone's file may have been built before a field existed.
+const defaultsOfProduct = { saleUntil: null, kinds: [], readerVersion: 1 };
+const defaultsOfUse = authorisedUseShape.assert({ crop: 'all-plants', pest: '' });
+
 /** Throws if the database is not a catalogue. */
 export function readCatalogueInfo(db: CatalogueDatabase): CatalogueInfo {
   const row = db.select().from(info).get();
@@ -37,7 +45,7 @@ export function readProduct(db: CatalogueDatabase, regNo: string): ProductWithou
   if (row === undefined) return null;
 
   const { id, searchText, ...listed } = row.listed;
-  return { ...listed, ...row.facts };
+  return { ...defaultsOfProduct, ...listed, ...row.facts };
 }
 
 /** The product's uses that are open to a plot, in the label's order. */
@@ -89,6 +97,7 @@ function readUsesWhere(db: CatalogueDatabase, condition: SQL | undefined): Autho
     .orderBy(uses.position)
     .all()
     .map((row) => ({
+      ...defaultsOfUse,
       ...row.scope,
       ...row.target,
       ...row.figures,
