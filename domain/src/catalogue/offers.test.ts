@@ -59,3 +59,10 @@ test('a withdrawn product is withdrawn whatever its expiry', () => {
     'withdrawn',
   );
 });
+
+test('a product could be used until the day that it was withdrawn', () => {
+  const product = { status: 'withdrawn', expiry: null, withdrawnOn: '2027-06-10' };
+
+  expect(availabilityOn(product, '2027-06-09')).toBe('authorised');
+  expect(availabilityOn(product, '2027-06-10')).toBe('withdrawn');
+});

@@ -20,11 +20,15 @@ export function appliesTo(scope: Scope, growing: Growing): boolean {
   return suitsCrop && suitsSetting && suitsFarming;
 }
 
-/** A product can still be used on the day that it expires. */
+/** A product can still be used on the day that it expires, but not on the day that it is withdrawn. */
 export function availabilityOn(
-  product: Pick<Product, 'status' | 'expiry'>,
+  {
+    status,
+    expiry,
+    withdrawnOn,
+  }: Pick<Product, 'status' | 'expiry'> & { withdrawnOn?: Day | null },
   day: Day,
 ): Availability {
-  if (product.status === 'withdrawn') return 'withdrawn';
-  return product.expiry !== null && product.expiry < day ? 'expired' : 'authorised';
+  if (status === 'withdrawn' && (withdrawnOn ?? day) <= day) return 'withdrawn';
+  return expiry !== null && expiry < day ? 'expired' : 'authorised';
 }

@@ -63,7 +63,7 @@ export function checkChosenUse(
   products: Product[],
 ): Block[] {
   return [
-    withdrawn(line, products),
+    withdrawn(line, products, around.date),
     expired(line, around),
     notForThisCrop(line, around),
     notForOrganic(line, around),
