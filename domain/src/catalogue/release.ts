@@ -146,12 +146,21 @@ export const productShape = type({
 });
 export type Product = typeof productShape.infer;
 
+/** `place` is its number in the ministry's tree of pests, where `6.1.3` is within the group `6.1`. */
+const placedPestShape = type({
+  pest: 'string',
+  pestCode: pestCodeShape.or('null'),
+  place: 'string',
+});
+export type PlacedPest = typeof placedPestShape.infer;
+
 export const releaseShape = type({
   /** The release's date. */
   version: dayShape,
   source: "string = ''",
   /** Invented products, which the app marks as such. */
   sample: 'boolean = false',
+  pestTree: placedPestShape.array().default(() => []),
   products: productShape.array(),
 });
 export type Release = typeof releaseShape.infer;

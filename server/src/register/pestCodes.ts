@@ -26,12 +26,13 @@ export function pestCodeFinder(catalogues: SiexCatalogues, nearest: Release | nu
   return (row) => listed.get(row.CodigoAgente) ?? inherited.get(row.Agente) ?? null;
 }
 
-/** The SIEX lists give the register's own pest code, such as `6.1.1`, in their column `Código`. */
 function codesIn(list: PestCode['list'], rows: SiexRow[]): [string, PestCode][] {
   const coded = rows.filter((row) => row['Código'] && /^\d+$/.test(row['Código SIEX'] ?? ''));
+  return coded.map((row) => [placeOf(row), { list, code: Number(row['Código SIEX']) }]);
+}
+
+/** The SIEX lists give the register's own pest code, such as `6.1.1`, in their column `Código`. */
+export function placeOf(row: SiexRow): string {
   // Some of the weeds' codes end in a dot, which the register's never do.
-  return coded.map((row) => [
-    (row['Código'] ?? '').replace(/\.$/, ''),
-    { list, code: Number(row['Código SIEX']) },
-  ]);
+  return (row['Código'] ?? '').replace(/\.$/, '');
 }

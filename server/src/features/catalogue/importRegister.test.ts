@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 
-import { aRegisterProduct, registerBytes } from '../../../../test/support/register';
+import { aRegisterProduct, aRegisterUse, registerBytes } from '../../../../test/support/register';
 import { temporaryFolder } from '../../../../test/support/testServer';
 import { parseRegister } from '../../register/registerFile';
 import { importRegister } from './importRegister';
@@ -66,4 +66,18 @@ test('an older import passes its products on, past a corrupt release', () => {
   importAs(folder, '2026-12-04', tenProducts);
 
   expect(readRelease(folder, '2026-12-18').products).toHaveLength(10);
+});
+
+test('a release places the register’s pests in their tree, and those that only FEGA lists', () => {
+  const folder = temporaryFolder();
+  const uses = [aRegisterUse({ Agente: 'Gramíneas', CodigoAgente: '1.2' })];
+  const { products } = parseRegister(registerBytes([aRegisterProduct({ uses })]));
+  const MALAS_HIERBAS = [{ 'Código SIEX': '148', Código: '1.2.9.', Categoría: 'Vallico' }];
+
+  importRegister(products, { folder, version: '2026-12-18', siexCatalogues: { MALAS_HIERBAS } });
+
+  expect(readRelease(folder, '2026-12-18').pestTree).toEqual([
+    { pest: 'Vallico', pestCode: { list: 'weeds', code: 148 }, place: '1.2.9' },
+    { pest: 'Gramíneas', pestCode: null, place: '1.2' },
+  ]);
 });

@@ -3,6 +3,7 @@ import type { Day } from '@notebook/domain/values/day';
 import { isDeepStrictEqual } from 'node:util';
 
 import { pestCodeFinder } from '../../register/pestCodes';
+import { readPestTree } from '../../register/pestTree';
 import { currentEntries, readProduct } from '../../register/readProducts';
 import type { RegisterProduct } from '../../register/registerFile';
 import type { Report } from '../../register/report';
@@ -43,7 +44,8 @@ export function importRegister(
     return readProduct(entry, { findPestCode, report });
   });
 
-  const listed = releaseShape.assert({ version, source, products });
+  const pestTree = readPestTree(entries, siexCatalogues, findPestCode);
+  const listed = releaseShape.assert({ version, source, pestTree, products });
   if (nearest) refuseLargeLoss(listed, nearest);
 
   const release = keepVanishedProducts(listed, previous);
