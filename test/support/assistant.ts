@@ -1,11 +1,14 @@
+import { readUses } from '@notebook/catalogue/readCatalogue';
 import { type } from 'arktype';
 
-import { readLineChoices } from '../../app/src/assistant/lineChoices';
+import { lineOfUses, moveForProduct } from '../../app/src/assistant/lineChoices';
 import {
   editedBy,
   readAround,
   readExcused,
+  readRecognised,
   readTodaysLabels,
+  typedProductsIn,
 } from '../../app/src/assistant/mixFacts';
 import { viewMix } from '../../app/src/assistant/mixView';
 import { obstacleTo } from '../../app/src/assistant/obstacles';
@@ -29,6 +32,7 @@ function openAssistant({ db, catalogue = null }, initial, purposeOf) {
   const known = new Map();
   function factsFor(purpose, { date, plotIds, lines }) {
     const regNos = [...new Set(lines.map(({ regNo }) => regNo))];
+    const typed = typedProductsIn(lines);
     const once = (key, read) => {
       const text = JSON.stringify(key);
       return known.get(text) ?? known.set(text, read()).get(text);
@@ -36,6 +40,7 @@ function openAssistant({ db, catalogue = null }, initial, purposeOf) {
     return {
       around: once({ date, plotIds }, () => readAround(db, purpose, { date, plotIds })),
       excused: once('excused', () => readExcused(db, purpose)),
+      recognised: once({ typed }, () => readRecognised(catalogue, typed)),
       labels: editedBy(purpose) ? null : once(regNos, () => readTodaysLabels(catalogue, regNos)),
     };
   }
@@ -54,7 +59,11 @@ function openAssistant({ db, catalogue = null }, initial, purposeOf) {
       const { values, step } = assistant.view;
       assistant.move({ type: 'change-line', draft: { ...values.lines[step.line], ...changes } });
     },
-    usesOf: (regNo) => readLineChoices(catalogue, regNo, assistant.view.growing),
+    choose: (found) => assistant.move(moveForProduct(catalogue, found, assistant.view.growing)),
+    usesOf: (regNo) =>
+      readUses(catalogue.db, regNo, assistant.view.growing).map((use) =>
+        lineOfUses(catalogue, { regNo }, [use]),
+      ),
     obstacle: () => obstacleTo(assistant.view, wordsIn.en),
   };
   assistant.type(initial);

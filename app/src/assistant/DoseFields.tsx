@@ -4,7 +4,7 @@ import { copiedUseOf } from '@notebook/domain/treatments/copiedUse';
 import { type ReactNode, useState } from 'react';
 
 import { MeasureField } from '../components/treatments/MeasureField';
-import { doseRangeText, doseUnitText } from '../describe/limitWords';
+import { doseRangeText, doseUnitText, safetyText } from '../describe/limitWords';
 import { useWanted } from '../forms/useWanted';
 import { bindFields } from '../forms/values';
 import { useWords } from '../i18n/useWords';
@@ -78,9 +78,20 @@ function AllowedDose({ use }: { use: AuthorisedUse }): ReactNode {
   );
 }
 
+type IntervalProps = Props & {
+  /** The catalogue's interval, where the answer is shorter. */
+  undercutDays: number | null;
+};
+
 /** Asked only where the register gives none that can be used. */
-export function SafetyIntervalField({ line, errors, update }: Props): ReactNode {
-  const { t } = useWords();
+export function SafetyIntervalField({
+  line,
+  errors,
+  update,
+  undercutDays,
+}: IntervalProps): ReactNode {
+  const words = useWords();
+  const { t } = words;
   const copied = copiedUseOf(line);
   if (copied !== null && copied.safetyDays !== null) return null;
 
@@ -89,7 +100,8 @@ export function SafetyIntervalField({ line, errors, update }: Props): ReactNode 
     ? t('records.labelSays', { words: labelWords })
     : t('assistant.intervalUnknown');
   const answer = (safetyDays: SafetyDays, labelGivesNoInterval = false) =>
-    update({ safetyDays, labelGivesNoInterval });
+    update({ safetyDays, labelGivesNoInterval, keepsShorterThan: undefined });
+  const interval = safetyText(undercutDays, words);
 
   return (
     <Column gap="small">
@@ -115,6 +127,20 @@ export function SafetyIntervalField({ line, errors, update }: Props): ReactNode 
           onPress={() => answer(null, true)}
         />
       </Wrap>
+      {copied === null && undercutDays !== null && (
+        <Notice
+          tone="warning"
+          title={t('lines.knownInterval', { interval })}
+          text={t('lines.shorterInterval')}
+          actions={[
+            { label: t('lines.useInterval', { interval }), onPress: () => answer(undercutDays) },
+            {
+              label: t('lines.keepInterval'),
+              onPress: () => update({ keepsShorterThan: undercutDays }),
+            },
+          ]}
+        />
+      )}
     </Column>
   );
 }

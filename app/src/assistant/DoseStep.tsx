@@ -8,17 +8,19 @@ import { describeProductAmount } from '../describe/treatmentWords';
 import { useWords } from '../i18n/useWords';
 import { Button } from '../ui/Button';
 import { Figure } from '../ui/Figure';
-import { Column } from '../ui/layout';
-import { Text } from '../ui/Text';
+import { ChosenAgainNotice } from './ChosenAgainNotice';
 import { DoseFields, SafetyIntervalField } from './DoseFields';
 import { finishLine } from './finishMix';
+import { undercutIntervalOf } from './knownProduct';
 import { LabelFacts } from './LabelFacts';
 import type { LineDraft } from './lineDraft';
-import { asksForSpray, doseErrorsOf, hasErrors } from './lineErrors';
+import { asksForSpray, doseErrorsOf, hasErrors, isDoseOutOfRange } from './lineErrors';
+import { LineHeading } from './LineHeading';
 import { SpreadFields } from './SpreadFields';
 import { StepScreen } from './StepScreen';
 import type { Assistant } from './useAssistant';
 import { WantedLineFields } from './WantedLineFields';
+import { actionsOf, waysOnFor } from './waysOn';
 
 type Props = {
   assistant: Assistant;
@@ -30,7 +32,7 @@ type Props = {
 export function DoseStep({ assistant, line, isRefused, tankCapacityL }: Props): ReactNode {
   const words = useWords();
   const { t } = words;
-  const { spread, purpose, move } = assistant;
+  const { values, spread, purpose, move } = assistant;
   const [refusals, setRefusals] = useState(isRefused ? 1 : 0);
 
   const blocks = assistant.blocksOfUse(line);
@@ -48,27 +50,30 @@ export function DoseStep({ assistant, line, isRefused, tankCapacityL }: Props): 
     else move({ type: 'next' });
   }
 
-  const removal = {
-    label: t('assistant.removeProduct'),
-    onPress: () => move({ type: 'remove-line' }),
-  };
-  const main = blocks.length > 0 ? removal : { label: t('common.next'), onPress: next };
+  const ways = actionsOf(waysOnFor(values.lines.indexOf(line), assistant), move, words);
+  const isOffLabel = Boolean(errors.doseValue) && isDoseOutOfRange(line);
+  const [main, ...otherWays] =
+    blocks.length > 0 ? ways : [{ label: t('common.next'), onPress: next }];
 
   return (
-    <StepScreen assistant={assistant} refusals={refusals} footer={<Button kind="main" {...main} />}>
-      <Column gap="tiny">
-        <Text kind="title">{line.productName}</Text>
-        <Text kind="small" tone="neutral">
-          {line.pest}
-        </Text>
-      </Column>
+    <StepScreen
+      assistant={assistant}
+      refusals={refusals}
+      footer={main && <Button kind="main" {...main} />}
+    >
+      <ChosenAgainNotice step={assistant.step} />
+      <LineHeading assistant={assistant} line={line} />
       {blocks.map((block) => (
         <FindingNotice key={block.code} tone="error" finding={block} />
+      ))}
+      {otherWays.map((way) => (
+        <Button key={way.label} {...way} />
       ))}
       {blocks.length === 0 && (
         <>
           <WantedLineFields line={line} update={update} />
           <DoseFields line={line} errors={errors} update={update} />
+          {isOffLabel && ways.map((way) => <Button key={way.label} {...way} />)}
           <Figure
             label={t(
               purpose.kind === 'recommendation-to-many'
@@ -82,12 +87,22 @@ export function DoseStep({ assistant, line, isRefused, tankCapacityL }: Props): 
             }
           />
           <SpreadFields assistant={assistant} errors={errors} asksForSpray={asksForSpray(line)} />
-          <SafetyIntervalField line={line} errors={errors} update={update} />
+          <SafetyIntervalField
+            undercutDays={undercutIntervalOf(line, assistant)}
+            line={line}
+            errors={errors}
+            update={update}
+          />
           {assistant.mix && <TankLoads mix={assistant.mix} capacityL={tankCapacityL} />}
         </>
       )}
       <LabelFacts line={line} around={assistant.around} />
-      {blocks.length === 0 && <Button kind="plain" danger {...removal} />}
+      <Button
+        kind="plain"
+        danger
+        label={t('assistant.removeProduct')}
+        onPress={() => move({ type: 'remove-line' })}
+      />
     </StepScreen>
   );
 }

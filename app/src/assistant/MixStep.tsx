@@ -21,7 +21,7 @@ export function MixStep({ assistant, tankCapacityL = null }: Props): ReactNode {
 
   if (step.name === 'plots' && purpose.kind !== 'recommendation-to-many')
     return <PlotsStep assistant={assistant} farmId={purpose.farmId} />;
-  if (step.name === 'pest') return <PestStep assistant={assistant} regNo={step.regNo} />;
+  if (step.name === 'pest') return <PestStep assistant={assistant} step={step} />;
   if (step.name === 'outside' && line)
     return <OutsideStep assistant={assistant} line={line} isRefused={step.isRefused} />;
   if (step.name === 'dose' && line)

@@ -1,3 +1,4 @@
+import { withTargets } from '@notebook/domain/records/lineTargets';
 import {
   hasPapers,
   lacksPapers,
@@ -9,13 +10,18 @@ import { type ReactNode, useState } from 'react';
 import { PestField } from '../components/crops/PestField';
 import { bindFields } from '../forms/values';
 import { useWords } from '../i18n/useWords';
-import { Button } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
+import { RowGroup } from '../ui/Card';
 import { ChoiceField } from '../ui/fields/ChoiceField';
 import { CountField } from '../ui/fields/CountField';
 import { optionsOf } from '../ui/fields/options';
 import { SwitchField } from '../ui/fields/SwitchField';
 import { CodeField, TextField } from '../ui/fields/TextField';
 import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Row';
+import { ChosenAgainNotice } from './ChosenAgainNotice';
+import { moveFromOutside } from './knownProduct';
+import { KnownProductNotice } from './KnownProductNotice';
 import { type LineDraft, withReason } from './lineDraft';
 import { hasErrors, outsideErrorsOf } from './lineErrors';
 import { OpeningFields } from './OpeningFields';
@@ -39,9 +45,14 @@ export function OutsideStep({ assistant, line, isRefused }: Props): ReactNode {
   const errors = refusals > 0 ? allErrors : {};
   const { field } = bindFields(line, update, errors);
 
+  function removePest(removed: string): void {
+    const others = line.otherTargets?.filter(({ pest }) => pest !== removed) ?? [];
+    move({ type: 'change-line', draft: withTargets(line, [line, ...others]) });
+  }
+
   function next(): void {
     if (hasErrors(allErrors)) setRefusals(refusals + 1);
-    else move({ type: 'next' });
+    else move(moveFromOutside(line, assistant));
   }
 
   return (
@@ -50,6 +61,7 @@ export function OutsideStep({ assistant, line, isRefused }: Props): ReactNode {
       refusals={refusals}
       footer={<Button kind="main" label={t('common.next')} onPress={next} />}
     >
+      <ChosenAgainNotice step={assistant.step} />
       <Notice
         tone="warning"
         icon="book-off-outline"
@@ -66,8 +78,26 @@ export function OutsideStep({ assistant, line, isRefused }: Props): ReactNode {
       />
       <TextField label={t('treatments.outside.name')} {...field('productName')} />
       <CodeField label={t('treatments.outside.regNo')} {...field('regNo')} />
+      <KnownProductNotice assistant={assistant} line={line} />
       <SubstanceField line={line} error={errors.substances} update={update} />
       <PestField value={line.pest} error={errors.pest} onPick={update} />
+      {line.otherTargets && (
+        <RowGroup>
+          {line.otherTargets.map(({ pest }) => (
+            <Row
+              key={pest}
+              title={pest}
+              end={
+                <IconButton
+                  icon="close"
+                  label={t('lines.removePest', { pest })}
+                  onPress={() => removePest(pest)}
+                />
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
       <CountField label={t('treatments.outside.livestockDays')} {...field('grazingDays')} />
       {reason === 'emergency-authorisation' && (
         <CountField

@@ -19,7 +19,7 @@ import { Row } from '../ui/Row';
 import { EmptyState } from '../ui/states';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
-import { outsideLine, readLineChoices } from './lineChoices';
+import { moveForProduct, outsideLine } from './lineChoices';
 import type { Purpose } from './mixFacts';
 import { OpeningFields } from './OpeningFields';
 import { StepScreen } from './StepScreen';
@@ -40,10 +40,8 @@ export function ProductStep({ assistant }: { assistant: Assistant }): ReactNode 
   const isRecent = (offer: ProductOffer) =>
     offer.availability === 'authorised' && recent.includes(offer.regNo);
 
-  function choose(regNo: string): void {
-    const [only, other] = catalogue ? readLineChoices(catalogue, regNo, growing) : [];
-    if (only && !other) move({ type: 'choose-line', draft: only });
-    else move({ type: 'choose-product', regNo });
+  function choose({ regNo, name }: ProductOffer): void {
+    if (catalogue) move(moveForProduct(catalogue, { regNo, name, pests: [] }, growing));
   }
 
   return (
@@ -52,7 +50,7 @@ export function ProductStep({ assistant }: { assistant: Assistant }): ReactNode 
         data={[...new Set([...offers.filter(isRecent), ...offers])]}
         keyExtractor={(offer) => offer.regNo}
         renderItem={({ item }) => (
-          <OfferRow offer={item} isRecent={isRecent(item)} onPress={() => choose(item.regNo)} />
+          <OfferRow offer={item} isRecent={isRecent(item)} onPress={() => choose(item)} />
         )}
         ListHeaderComponent={
           <Column padded gap="medium">

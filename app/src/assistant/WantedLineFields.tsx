@@ -1,3 +1,4 @@
+import { targetsOf, withTargets } from '@notebook/domain/records/lineTargets';
 import { countedUnits } from '@notebook/domain/records/productLine';
 import { type ReactNode, use } from 'react';
 
@@ -16,18 +17,30 @@ export function WantedLineFields({ line, update }: Props): ReactNode {
   const { t } = useWords();
   const names = use(WantedContext).map(({ name }) => name);
   const isListed = line.origin.kind === 'catalogue';
+  const targets = targetsOf(line);
 
   return (
     <>
       {isListed && names.includes('substance') && <SubstanceField line={line} update={update} />}
-      {isListed && names.includes('pest') && (
-        <PestCodeField
-          fieldName="pest"
-          pest={line.pest}
-          value={line.pestCode}
-          onChange={(pestCode) => update({ pestCode })}
-        />
-      )}
+      {isListed &&
+        names.includes('pest') &&
+        targets.map((target) => (
+          <PestCodeField
+            key={target.pest}
+            fieldName="pest"
+            pest={target.pest}
+            place="field"
+            value={target.pestCode}
+            onChange={(pestCode) =>
+              update(
+                withTargets(
+                  line,
+                  targets.map((other) => (other === target ? { ...target, pestCode } : other)),
+                ),
+              )
+            }
+          />
+        ))}
       {names.includes('countedUnit') && (
         <ChoiceField
           fieldName="countedUnit"

@@ -9,7 +9,8 @@ import { sprayVolumeIn, type Spread } from './spread';
 
 /** Null while a figure that the total depends on is missing. */
 export function finishLine(draft: LineDraft, spread: Spread): ProductLine | null {
-  const { quantity, labelGivesNoInterval, lacksReason, doseUnit, ...line } = draft;
+  const { quantity, labelGivesNoInterval, lacksReason, keepsShorterThan, doseUnit, ...line } =
+    draft;
   const doseValue = amountIn(line.doseValue);
   if (doseValue === null || doseUnit === null) return null;
 

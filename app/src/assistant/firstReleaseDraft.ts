@@ -1,8 +1,10 @@
+import { authorisedUseShape } from '@notebook/domain/catalogue/release';
 import { areaOn } from '@notebook/domain/farms/plot';
 
 import { readCitedPlots } from '../database/queries/farms';
 import type { Database } from '../services/databases';
 import { amountIn, type NumberEntry } from '../ui/fields/numberEntry';
+import type { LineDraft } from './lineDraft';
 import type { MixDraft } from './mixDraft';
 import { type Spray, typedAreaOf } from './spread';
 import type { Step } from './steps';
@@ -30,11 +32,18 @@ export function upgradeMixDraft(db: Database, stored: object): object {
 
   return {
     ...kept,
+    lines: old.lines.map(upgradeLine),
     trail: old.trail.map((name, place) => upgradeStep(old, name, place)),
     typedArea: plots.length > 0 ? typedAreaOf(areaHa, areaOn(plots, old.date)) : null,
     typedSpray: isCarried ? null : spray,
     earlierSpread: isCarried ? { areaHa: area, tankVolumeL: volume } : null,
   } satisfies MixDraft;
+}
+
+/** Its copy of the use takes the defaults of the limits that the first release did not read. */
+function upgradeLine(line: LineDraft): LineDraft {
+  if (line.origin.kind !== 'catalogue') return line;
+  return { ...line, origin: { ...line.origin, use: authorisedUseShape.assert(line.origin.use) } };
 }
 
 /** The steps before the review are the first product's, whatever the shared line had become. */

@@ -1,24 +1,24 @@
 import { readProduct, readUses } from '@notebook/catalogue/readCatalogue';
 import type { Growing } from '@notebook/domain/catalogue/offers';
-import type { Product } from '@notebook/domain/catalogue/release';
+import type { AuthorisedUse, Product } from '@notebook/domain/catalogue/release';
 import type { OutsideReason } from '@notebook/domain/records/productLine';
-import { copyUse } from '@notebook/domain/treatments/copiedUse';
+import { copyUse, withUses } from '@notebook/domain/treatments/copiedUse';
 
 import type { OpenCatalogue } from '../catalogue/catalogueFiles';
-import { type LineDraft, startLine, withReason } from './lineDraft';
+import { type LineDraft, plusUse, startLine, withReason } from './lineDraft';
 import type { Move } from './steps';
 
-/** A new line for each use of the product that is open to the plots. */
-export function readLineChoices(
+/** A new line against the pests of `uses`, under the name on the user's can. Null with no uses. */
+export function lineOfUses(
   { db, info }: OpenCatalogue,
-  regNo: string,
-  growing: Growing,
-): LineDraft[] {
+  { regNo, productName }: { regNo: string; productName?: string },
+  uses: AuthorisedUse[],
+): LineDraft | null {
   const product = readProduct(db, regNo);
-  if (product === null) return [];
-  return readUses(db, regNo, growing).map((use) =>
-    startLine(copyUse(product, use, info.version), product.measure),
-  );
+  if (product === null || uses[0] === undefined) return null;
+
+  const chosen = withUses(copyUse(product, uses[0], info.version), uses);
+  return startLine({ ...chosen, productName: productName ?? product.name }, product.measure);
 }
 
 /** A product that the user copies from its label. */
@@ -44,12 +44,20 @@ export function moveForProduct(
   { regNo, name, pests }: FoundProduct,
   growing: Growing,
 ): Move {
-  const [only, other] = readLineChoices(catalogue, regNo, growing).filter(
-    ({ pest }) => pests.length === 0 || pests.includes(pest),
-  );
-  return only && !other
-    ? { type: 'choose-line', draft: { ...only, productName: name } }
-    : { type: 'choose-product', regNo };
+  const named = { regNo, productName: name };
+  const uses = usesAgainst(pests, readUses(catalogue.db, regNo, growing));
+  const isEachTicked = uses.every(({ pest }) => pests.includes(pest));
+  const fitOneLine = uses.reduce(plusUse, []).length === uses.length;
+  const isSettled = uses.length === 1 || (isEachTicked && fitOneLine);
+
+  const draft = isSettled ? lineOfUses(catalogue, named, uses) : null;
+  return draft ? { type: 'choose-line', draft } : { type: 'choose-product', ...named, pests };
+}
+
+/** All of them, where none is against those pests. */
+export function usesAgainst(pests: string[], uses: AuthorisedUse[]): AuthorisedUse[] {
+  const wanted = uses.filter(({ pest }) => pests.includes(pest));
+  return wanted.length > 0 ? wanted : uses;
 }
 
 /** Records a product that the label does not allow here, because it has been sprayed already. */

@@ -4,9 +4,22 @@ import {
   doseUnitFacts,
   type Measure,
 } from '@notebook/domain/catalogue/doseUnit';
-import type { OutsideReason, ProductLine } from '@notebook/domain/records/productLine';
+import type { AuthorisedUse } from '@notebook/domain/catalogue/release';
+import {
+  isSameTarget,
+  targetsOf,
+  usesOf,
+  withTargetCodes,
+  withTargets,
+} from '@notebook/domain/records/lineTargets';
+import {
+  mostTargetsPerLine,
+  type OutsideReason,
+  type ProductLine,
+} from '@notebook/domain/records/productLine';
 import { treatedQuantityOf } from '@notebook/domain/treatments/amounts';
-import { type ChosenUse, copiedUseOf } from '@notebook/domain/treatments/copiedUse';
+import { type ChosenUse, copiedUseOf, withUses } from '@notebook/domain/treatments/copiedUse';
+import isEqual from 'fast-deep-equal';
 
 import type { NumberEntry } from '../ui/fields/numberEntry';
 
@@ -22,6 +35,8 @@ export type LineDraft = ChosenUse & {
   labelGivesNoInterval: boolean;
   /** The user is yet to say why the product is outside the catalogue. */
   lacksReason?: boolean;
+  /** The user has seen that the catalogue gives these days, and stands by a shorter interval. */
+  keepsShorterThan?: number;
 };
 
 /** The dose is never filled in for the user. */
@@ -43,6 +58,45 @@ export function draftOfLine(line: ProductLine): LineDraft {
     quantity: quantityUnitOf(line) ? treatedQuantityOf(line) : null,
     labelGivesNoInterval: line.safetyDays === null,
   };
+}
+
+/** The dose stays while its unit does. An interval that a new use leaves unknown is asked for. */
+export function withChosenUses(line: LineDraft, uses: AuthorisedUse[]): LineDraft {
+  const asksAgain = uses.some(
+    (use) => use.safetyDays === null && !usesOf(line).some((held) => isEqual(held, use)),
+  );
+  const chosen = withUses(
+    asksAgain ? { ...line, safetyDays: null, labelGivesNoInterval: false } : line,
+    uses,
+  );
+  const doseUnit = copiedUseOf(chosen)?.unit ?? line.doseUnit;
+  const codes = new Map(
+    targetsOf(line).flatMap(({ pest, pestCode }) => (pestCode ? [[pest, pestCode]] : [])),
+  );
+  return {
+    ...withTargetCodes(chosen, codes),
+    doseUnit,
+    doseValue: doseUnit === line.doseUnit ? line.doseValue : null,
+  };
+}
+
+/** A line has one use for each pest, so a second takes the place of the first. */
+export function plusUse(uses: AuthorisedUse[], added: AuthorisedUse): AuthorisedUse[] {
+  if (uses.some(({ pest }) => pest === added.pest))
+    return uses.map((use) => (use.pest === added.pest ? added : use));
+  return [...uses, added].slice(0, mostTargetsPerLine);
+}
+
+/** Adds the pests that a product was chosen again for. A line from the catalogue takes only its `uses`. */
+export function joinLines(held: LineDraft, again: LineDraft, uses: AuthorisedUse[]): LineDraft {
+  if (held.origin.kind === 'catalogue')
+    return withChosenUses(held, uses.reduce(plusUse, usesOf(held)));
+
+  const named = [...targetsOf(held), ...targetsOf(again)].filter(({ pest }) => pest !== '');
+  const distinct = named.filter(
+    (target) => named.find((other) => isSameTarget(other, target)) === target,
+  );
+  return withTargets(held, distinct.slice(0, mostTargetsPerLine));
 }
 
 /** Only an emergency authorisation has a code, so another reason takes it away. */

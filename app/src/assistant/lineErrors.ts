@@ -8,10 +8,12 @@ import type { Block } from '@notebook/domain/treatments/findings';
 import { type } from 'arktype';
 
 import { describeFinding } from '../describe/findingWords';
+import { safetyText } from '../describe/limitWords';
 import { type FieldErrors, fieldErrorsOf } from '../forms/fieldErrors';
 import type { Words } from '../i18n/useWords';
 import { amountIn, type NumberEntry } from '../ui/fields/numberEntry';
 import { finishLine } from './finishMix';
+import { undercutIntervalOf } from './knownProduct';
 import { type LineDraft, quantityUnitOf } from './lineDraft';
 import type { MixView } from './mixView';
 import { sprayVolumeIn } from './spread';
@@ -60,12 +62,15 @@ export function doseErrorsOf(line: LineDraft, view: MixView, words: Words): Dose
   };
 }
 
+export function isDoseOutOfRange(line: LineDraft): boolean {
+  const doseValue = amountIn(line.doseValue);
+  return doseValue !== null && doseOutOfRange({ ...line, doseValue }) !== null;
+}
+
 /** The figures of the dose step that are blank or unusable, whatever the label allows. */
-export function missingFiguresOf(
-  line: LineDraft,
-  { values, spread }: MixView,
-  { t }: Words,
-): DoseErrors {
+export function missingFiguresOf(line: LineDraft, view: MixView, words: Words): DoseErrors {
+  const { values, spread } = view;
+  const { t } = words;
   const facts = line.doseUnit && doseUnitFacts[line.doseUnit];
   const needsSpray =
     facts?.basis === 'spray' || (asksForSpray(line) && spread.spray.litres !== null);
@@ -84,15 +89,25 @@ export function missingFiguresOf(
     quantity: quantityUnitOf(line) && errorIn(line.quantity),
     areaHa: values.typedArea ? errorIn(spread.areaHa) : undefined,
     spray: needsSpray ? errorIn(spread.spray.litres) : undefined,
-    safetyDays: safetyDaysShape.allows(line.safetyDays)
-      ? requiredIf(line.safetyDays === null && !line.labelGivesNoInterval)
-      : t('problems.out-of-range'),
+    safetyDays: intervalErrorOf(line, view, words),
   };
   if (hasErrors(errors) || spread.areaHa === null) return errors;
 
   // Two figures that can each be stored may multiply to one that cannot.
   if (needsSpray && sprayVolumeIn(spread) === null) return { spray: t('problems.out-of-range') };
   return finishLine(line, spread) ? {} : { doseValue: t('problems.out-of-range') };
+}
+
+function intervalErrorOf(line: LineDraft, view: MixView, words: Words): string | undefined {
+  const { t } = words;
+  if (!safetyDaysShape.allows(line.safetyDays)) return t('problems.out-of-range');
+  if (line.safetyDays === null && !line.labelGivesNoInterval) return t('problems.required');
+
+  const days = undercutIntervalOf(line, view);
+  if (days === null) return undefined;
+  return line.origin.kind === 'outside'
+    ? t('lines.chooseInterval')
+    : t('lines.leastInterval', { interval: safetyText(days, words) });
 }
 
 export function asksForSpray({ doseUnit }: LineDraft): boolean {

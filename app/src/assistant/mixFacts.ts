@@ -1,10 +1,13 @@
 import { readWholeProduct } from '@notebook/catalogue/readCatalogue';
+import { readTypedProduct } from '@notebook/catalogue/readTypedProduct';
 import type { Growing } from '@notebook/domain/catalogue/offers';
 import type { Product } from '@notebook/domain/catalogue/release';
 import { calendarOf } from '@notebook/domain/farms/calendar';
 import type { Occasion } from '@notebook/domain/records/envelope';
+import type { NamedProduct } from '@notebook/domain/records/sameProduct';
 import type { Treatment } from '@notebook/domain/records/treatment';
 import { checkTreatment, type Verdict } from '@notebook/domain/treatments/checkTreatment';
+import { namedProduct } from '@notebook/domain/treatments/findings';
 import {
   historyOf,
   type Surroundings,
@@ -15,6 +18,7 @@ import type { Day } from '@notebook/domain/values/day';
 import type { OpenCatalogue } from '../catalogue/catalogueFiles';
 import { readSurroundings } from '../database/queries/surroundings';
 import type { Database } from '../services/databases';
+import type { LineDraft } from './lineDraft';
 
 /** What the assistant is making. */
 export type Purpose =
@@ -31,6 +35,8 @@ export type MixFacts = {
   excused: Verdict;
   /** Null for a saved treatment, which answers to the copies that it keeps. */
   labels: { products: Product[]; version: Day } | null;
+  /** The catalogue's products that lines from outside it name. */
+  recognised: Product[];
 };
 
 export const noVerdict: Verdict = { blocks: [], warnings: [] };
@@ -60,6 +66,14 @@ export function readTodaysLabels(
   if (catalogue === null) return null;
   const products = regNos.flatMap((regNo) => readWholeProduct(catalogue.db, regNo) ?? []);
   return { products, version: catalogue.info.version };
+}
+
+export function typedProductsIn(lines: LineDraft[]): NamedProduct[] {
+  return lines.filter(({ origin }) => origin.kind === 'outside').map(namedProduct);
+}
+
+export function readRecognised(catalogue: OpenCatalogue | null, typed: NamedProduct[]): Product[] {
+  return typed.flatMap((named) => (catalogue && readTypedProduct(catalogue.db, named)) ?? []);
 }
 
 export function editedBy(purpose: Purpose): Treatment | null {

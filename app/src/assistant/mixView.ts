@@ -1,4 +1,5 @@
 import type { Growing } from '@notebook/domain/catalogue/offers';
+import type { Product } from '@notebook/domain/catalogue/release';
 import { growingOf } from '@notebook/domain/farms/growing';
 import { areaOn, plantingOn } from '@notebook/domain/farms/plot';
 import type { Mix } from '@notebook/domain/records/treatment';
@@ -27,6 +28,9 @@ export type MixView = {
   values: MixDraft;
   around: Surroundings;
   growing: Growing;
+  /** What today's catalogue says of a mix that is yet to be saved. */
+  products: Product[];
+  recognised: Product[];
   /** That of the plots on the day. Null while there are none. */
   wholeAreaHa: Decimal | null;
   spread: Spread;
@@ -41,7 +45,7 @@ const anyCrop: Growing = { crop: 'all-plants', setting: 'mixed', organic: false 
 export function viewMix(
   draft: MixDraft,
   purpose: Purpose,
-  { around, excused, labels }: MixFacts,
+  { around, excused, labels, recognised }: MixFacts,
 ): MixView {
   const products = labels?.products ?? [];
   const growing = growingFor(purpose, around);
@@ -59,6 +63,8 @@ export function viewMix(
     values: { ...draft, lines, plotIds: around.plots.map(({ id }) => id) },
     around,
     growing,
+    products,
+    recognised,
     wholeAreaHa,
     spread,
     mix: wholeAreaHa && finishMix(lines, spread, growing.crop),

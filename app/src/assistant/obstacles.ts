@@ -1,6 +1,7 @@
 import type { Block } from '@notebook/domain/treatments/findings';
 
 import type { Words } from '../i18n/useWords';
+import { repeatsAnother } from './knownProduct';
 import type { LineDraft } from './lineDraft';
 import { hasErrors, missingFiguresOf, outsideErrorsOf } from './lineErrors';
 import { type MixView, verdictOn } from './mixView';
@@ -19,6 +20,12 @@ export function obstacleTo(view: MixView, words: Words): Obstacle | null {
     const name = unfinishedStepOf(draft, view, words);
     if (name !== null) return { step: { name, line, isRefused: true } };
   }
+
+  const twice = lines.findIndex(
+    (line) => line.origin.kind === 'outside' && repeatsAnother(line, view),
+  );
+  if (twice >= 0)
+    return { step: { name: 'outside', line: twice, chosenAgainAs: lines[twice]?.productName } };
 
   const [block] = verdictOn(view).blocks;
   return block ? { block } : null;

@@ -1,4 +1,7 @@
+import { nameTargets, targetsOf, usesOf } from '@notebook/domain/records/lineTargets';
+import { productKeyOf } from '@notebook/domain/records/sameProduct';
 import { differentCrops } from '@notebook/domain/treatments/blocks/differentCrops';
+import { copiedUseOf } from '@notebook/domain/treatments/copiedUse';
 import fc from 'fast-check';
 
 import { catalogueOf, openRecommendation, openTreatment } from '../../../test/support/assistant';
@@ -15,18 +18,29 @@ import { aProduct } from '../../../test/support/catalogue';
 import { localDataWith } from '../../../test/support/localData';
 import { newRecommendation } from '../../../test/support/serverFarm';
 import { wordsIn } from '../i18n/useWords';
+import { moveFromOutside } from './knownProduct';
 import { outsideLine } from './lineChoices';
-import { withReason } from './lineDraft';
+import { withChosenUses, withReason } from './lineDraft';
 import { doseErrorsOf, hasErrors, outsideErrorsOf } from './lineErrors';
+import { waysOnFor } from './waysOn';
 
 const products = [
-  aProduct({ uses: [aUse(), aUse({ pest: 'thrips' })] }),
+  aProduct({
+    otherNames: ['Can 25'],
+    uses: [aUse(), aUse({ pest: 'thrips', doseMin: 1.1, safetyDays: 28 })],
+  }),
   aProduct({
     regNo: 'ES-00001',
     name: 'Copper',
     measure: 'kg',
     use: { unit: '%', safetyDays: null },
   }),
+];
+const findings = [
+  { regNo: 'ES-00000', name: 'Sample 25 EC', pests: [] },
+  { regNo: 'ES-00000', name: 'Can 25', pests: ['thrips'] },
+  { regNo: 'ES-00000', name: 'Can 25', pests: ['aphids', 'thrips'] },
+  { regNo: 'ES-00001', name: 'Copper', pests: [] },
 ];
 const phone = {
   catalogue: catalogueOf(products),
@@ -75,7 +89,7 @@ function fillInWell(form) {
     form.typeInLine({
       doseValue: '1.2',
       doseUnit: line.doseUnit ?? 'l/ha',
-      safetyDays: line.safetyDays ?? 7,
+      safetyDays: copiedUseOf(line)?.safetyDays ?? 28,
     });
   } else if (purpose.kind === 'recommendation-to-many') {
     form.type({ growing: growingOf('soft-wheat') });
@@ -92,7 +106,9 @@ function gesturesOn(form) {
   const field = (name, options) => (pick) => form.type({ [name]: pick(options) });
   const lineField = (name, options) => (pick) => form.typeInLine({ [name]: pick(options) });
   const date = field('date', ['2026-05-01', '2027-06-15']);
-  const next = () => mayGoOn(form) && form.move({ type: 'next' });
+  const next = () => mayGoOn(form) && pressNext(form);
+  const shown = values.lines[step.line];
+  const isSample = shown?.regNo === 'ES-00000' && shown.origin.kind === 'catalogue';
   const goOn = () => advance(form);
 
   const ofStep = {
@@ -103,15 +119,24 @@ function gesturesOn(form) {
         : field('plotIds', [[], ['north'], ['south'], ['north', 'south']]),
     ],
     product: [
-      (pick) => chooseProduct(form, pick(products).regNo),
+      (pick) => form.choose(pick(findings)),
+      (pick) => form.choose(pick(findings)),
       move('choose-line', { draft: outsideLine('') }),
     ],
     pest: [],
-    outside: [next, move('remove-line'), lineField('productName', ['', 'Rescue'])],
+    outside: [
+      next,
+      move('remove-line'),
+      lineField('productName', ['', 'Rescue', 'can 25']),
+      lineField('regNo', ['', '00001']),
+    ],
     dose: [
       next,
       move('remove-line'),
       lineField('doseValue', entries),
+      (pick) => form.move(pick(waysOnFor(step.line, form.view)).move),
+      isSample && lineField('productName', ['Sample 25 EC', 'Can 25']),
+      isSample && move('choose-product', { regNo: 'ES-00000', isChange: true }),
       field(
         'typedSpray',
         entries.map((litres) => ({ per: 'hectare', litres })),
@@ -141,45 +166,68 @@ function gesturesOn(form) {
   return [goOn, goOn, goOn, ...ofTrail, ...ofStep].filter(Boolean);
 }
 
-function chooseProduct(form, regNo) {
-  const [draft, other] = form.usesOf(regNo);
-  form.move(draft && !other ? { type: 'choose-line', draft } : { type: 'choose-product', regNo });
+function pressNext(form) {
+  const { step, values } = form.view;
+  form.move(
+    step.name === 'outside'
+      ? moveFromOutside(values.lines[step.line], form.view)
+      : { type: 'next' },
+  );
 }
 
 /** One step towards saving, never going back but from a list with nothing in it. */
 function advance(form) {
   const { step } = form.view;
-  const [first] = products;
+  const [first] = findings;
 
   if (step.name === 'review') {
     const unfinished = form.obstacle()?.step;
     if (unfinished) form.move({ type: 'mend', step: unfinished });
     // Save sends the user only to a step that shows what is wrong.
-    expect(unfinished !== undefined && mayGoOn(form)).toBe(false);
+    expect(unfinished !== undefined && !unfinished.chosenAgainAs && mayGoOn(form)).toBe(false);
   } else if (step.name === 'product') {
-    if (form.usesOf(first.regNo).length > 0) chooseProduct(form, first.regNo);
+    if (form.usesOf(first.regNo).length > 0) form.choose(first);
     else form.move({ type: 'choose-line', draft: outsideLine('') });
   } else if (step.name === 'pest') {
-    const [draft] = form.usesOf(step.regNo);
-    form.move(draft ? { type: 'choose-line', draft } : { type: 'back' });
+    const choices = form.usesOf(step.regNo);
+    const [draft] = choices;
+    if (step.isChange) {
+      const changed = withChosenUses(form.view.values.lines[step.line], choices.flatMap(usesOf));
+      form.move({ type: 'restate-line', line: step.line, draft: changed });
+    } else form.move(draft ? { type: 'choose-line', draft } : { type: 'back' });
   } else {
     fillInWell(form);
     expect(mayGoOn(form)).toBe(true);
-    form.move({ type: 'next' });
+    pressNext(form);
   }
 }
 
-function expectOnlyShownLineChanged(before, { lines }) {
+/** A product that is chosen again also changes the line that it opens, but only by adding pests. */
+function expectOnlyShownLineChanged(before, { trail, lines }) {
   const { line } = before.trail.at(-1);
-  const others = (all) => all.filter((_, index) => index !== line);
-  expect(lines.length < before.lines.length ? lines : others(lines)).toEqual(others(before.lines));
+  const opened = trail.at(-1);
+  const without = (place, all) => all.filter((_, index) => index !== place);
+  const others = without(line, before.lines);
+
+  if (opened.chosenAgainAs !== undefined && !before.trail.includes(opened)) {
+    const { productName, doseValue, pest } = others[opened.line];
+    expect(lines[opened.line]).toMatchObject({ productName, doseValue, ...(pest && { pest }) });
+    expect(without(opened.line, lines)).toEqual(without(opened.line, others));
+  } else expect(lines.length < before.lines.length ? lines : without(line, lines)).toEqual(others);
+}
+
+function expectOneLineAProduct({ lines }) {
+  const listed = lines.filter(({ origin }) => origin.kind === 'catalogue');
+  expect(new Set(listed.map(({ regNo }) => regNo)).size).toBe(listed.length);
+  for (const line of listed) expect(usesOf(line)).toMatchObject(targetsOf(line));
 }
 
 /** Going back must find each step's own line, and a pest step the product that it asked about. */
 function expectStepsToKnowTheirLines({ trail, lines }) {
+  const isAnother = ({ origin, regNo }, step) =>
+    origin.kind === 'catalogue' && regNo !== step.regNo;
   const lost = trail.filter((step, place) => {
-    if (step.name === 'pest')
-      return place < trail.length - 1 && lines[step.line].regNo !== step.regNo;
+    if (step.name === 'pest') return place < trail.length - 1 && isAnother(lines[step.line], step);
     return step.line > lines.length - (step.name === 'product' ? 0 : 1);
   });
   expect(lost).toEqual([]);
@@ -194,13 +242,12 @@ function expectAWayToTheEnd(form) {
 function expectToSaveOrSayWhy(form) {
   if (form.obstacle() !== null) return;
 
-  const doses = form.view.values.lines.map(({ productName, pest, doseValue }) => ({
-    productName,
-    pest,
-    doseValue,
-  }));
-  for (const body of form.body ? [form.body()] : form.bodies(signer))
-    expect(body.lines).toMatchObject(doses);
+  const gistOf = ({ lines }) =>
+    lines.map((line) => [line.productName, nameTargets(line), line.doseValue]);
+  for (const body of form.body ? [form.body()] : form.bodies(signer)) {
+    expect(gistOf(body)).toEqual(gistOf(form.view.values));
+    expect(new Set(body.lines.map(productKeyOf)).size).toBe(body.lines.length);
+  }
 }
 
 test.each([
@@ -228,6 +275,7 @@ test.each([
       gestures[gesture % gestures.length]((options) => options[option % options.length]);
 
       expectOnlyShownLineChanged(before, form.values);
+      expectOneLineAProduct(form.values);
       expectStepsToKnowTheirLines(form.values);
       expectToSaveOrSayWhy(form);
     }

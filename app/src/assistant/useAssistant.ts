@@ -1,10 +1,19 @@
+import type { NamedProduct } from '@notebook/domain/records/sameProduct';
 import { useMemo } from 'react';
 
 import { useCatalogue } from '../catalogue/useCatalogue';
 import { useLiveQuery } from '../database/useLiveQuery';
 import type { Draft } from '../forms/useDraft';
 import type { MixDraft } from './mixDraft';
-import { editedBy, type Purpose, readAround, readExcused, readTodaysLabels } from './mixFacts';
+import {
+  editedBy,
+  type Purpose,
+  readAround,
+  readExcused,
+  readRecognised,
+  readTodaysLabels,
+  typedProductsIn,
+} from './mixFacts';
 import { type MixView, viewMix } from './mixView';
 import { type Steps, useSteps } from './useSteps';
 
@@ -21,9 +30,14 @@ export function useAssistant(draft: Draft<MixDraft>, purpose: Purpose): Assistan
     () => (regNos ? readTodaysLabels(catalogue, regNos.split('\n')) : null),
     [catalogue, regNos],
   );
+  const typed = JSON.stringify(typedProductsIn(lines));
+  const recognised = useMemo(
+    () => readRecognised(catalogue, JSON.parse(typed) as NamedProduct[]),
+    [catalogue, typed],
+  );
 
   return {
-    ...viewMix(draft.values, purpose, { around, excused, labels }),
+    ...viewMix(draft.values, purpose, { around, excused, labels, recognised }),
     ...useSteps(draft),
     draft,
   };

@@ -15,6 +15,7 @@ import { exporting } from './words/exporting';
 import { farms } from './words/farms';
 import { help } from './words/help';
 import { incidents } from './words/incidents';
+import { lines } from './words/lines';
 import { messages } from './words/messages';
 import { monitoring } from './words/monitoring';
 import { occasional } from './words/occasional';
@@ -40,6 +41,7 @@ const subjects = {
   account,
   advisors,
   assistant,
+  lines,
   campaigns,
   closed,
   catalogue,

@@ -3,7 +3,7 @@ import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Modal } from 'react-native-paper';
 
 import { useWords } from '../i18n/useWords';
-import { Button } from './Button';
+import { type Action, Button } from './Button';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
 
@@ -14,13 +14,15 @@ export type Question = {
   agreeLabel?: string;
   declineLabel?: string;
   danger?: boolean;
+  /** Other ways on. Each declines the question first. */
+  actions?: Action[];
 };
 
 type Props = { question: Question; onAnswer(agreed: boolean): void };
 
 export function QuestionDialog({ question, onAnswer }: Props): ReactNode {
   const { t } = useWords();
-  const { title, text, agreeLabel, danger } = question;
+  const { title, text, agreeLabel, danger, actions = [] } = question;
   const declineLabel = question.declineLabel ?? t(agreeLabel ? 'common.cancel' : 'common.close');
   const backgroundColor = useColors().surface;
   useEffect(() => Keyboard.dismiss(), []);
@@ -40,6 +42,16 @@ export function QuestionDialog({ question, onAnswer }: Props): ReactNode {
         {agreeLabel !== undefined && (
           <Button kind="main" danger={danger} label={agreeLabel} onPress={() => onAnswer(true)} />
         )}
+        {actions.map((action) => (
+          <Button
+            key={action.label}
+            {...action}
+            onPress={() => {
+              onAnswer(false);
+              action.onPress();
+            }}
+          />
+        ))}
         <Button kind="plain" label={declineLabel} onPress={() => onAnswer(false)} />
       </ScrollView>
     </Modal>

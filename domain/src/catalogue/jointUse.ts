@@ -123,8 +123,7 @@ function jointRange(ranges: [Figure, Figure][]): [Figure, Figure] {
 /** Words that are not the same for every use go under the names of their pests. */
 function jointWords(uses: AuthorisedUse[], part: 'label' | 'quotes'): Record<string, string> {
   const said = uses.flatMap((use) =>
-    // A draft from before uses had quotes gets no default for them.
-    Object.entries<string>({ ...use[part] })
+    Object.entries<string>(use[part])
       .filter(([, text]) => text !== '')
       .map(([topic, text]) => ({ topic, text, pest: use.pest })),
   );

@@ -1,4 +1,7 @@
+import isEqual from 'fast-deep-equal';
+
 import type { AuthorisedUse, PestCode } from '../catalogue/release';
+import { foldText } from '../values/text';
 import type { ProductLine, Target } from './productLine';
 
 export type Targeted = Pick<ProductLine, 'pest' | 'pestCode' | 'otherTargets'>;
@@ -38,4 +41,10 @@ export function withTargetCodes<Line extends Targeted>(
     pestCode: pestCode ?? codes.get(pest) ?? null,
   }));
   return withTargets(line, coded);
+}
+
+/** A pest from the app's own list shares only its code with the register's name for it. */
+export function isSameTarget(one: Target, other: Target): boolean {
+  const sharesCode = one.pestCode !== null && isEqual(one.pestCode, other.pestCode);
+  return sharesCode || foldText(one.pest) === foldText(other.pest);
 }

@@ -1,3 +1,4 @@
+import type { Product } from '../catalogue/release';
 import { foldText } from '../values/text';
 import type { ProductLine } from './productLine';
 
@@ -26,4 +27,23 @@ export function bareNumber(regNo: string): string {
     .replace(/[\s.-]/g, '')
     .replace(/^N[º°]/, '')
     .replace(/^ES(\d+)$/, (_whole, digits: string) => digits.padStart(5, '0'));
+}
+
+type Listed = Pick<Product, 'regNo' | 'name' | 'otherNames' | 'status'>;
+
+/** By its number, or else by the whole of any of its names. A name may outlive one registration. */
+export function recogniseProduct<Found extends Listed>(
+  typed: NamedProduct,
+  products: Found[],
+): Found | null {
+  const numbered = products.find(
+    ({ regNo }) => typed.regNo !== '' && isSameProduct(typed, { ...typed, regNo }),
+  );
+  const named = products.filter((product) => findName(product, typed.productName) !== null);
+  return numbered ?? named.find(({ status }) => status === 'authorised') ?? named[0] ?? null;
+}
+
+/** The register's spelling of a typed name, if it is one of the product's. */
+export function findName({ name, otherNames }: Listed, typed: string): string | null {
+  return [name, ...otherNames].find((own) => foldText(own) === foldText(typed)) ?? null;
 }

@@ -1,6 +1,6 @@
-import { jointUse, longestInterval } from '../catalogue/jointUse';
+import { jointUse } from '../catalogue/jointUse';
 import type { Growing } from '../catalogue/offers';
-import type { AuthorisedUse, Product, SafetyDays } from '../catalogue/release';
+import type { AuthorisedUse, Product } from '../catalogue/release';
 import { usesOf, withTargets } from '../records/lineTargets';
 import type { ProductLine } from '../records/productLine';
 import type { Day } from '../values/day';
@@ -46,14 +46,9 @@ export function withUses<Line extends ChosenUse>(line: Line, uses: AuthorisedUse
   return {
     ...withTargets(line, uses),
     origin,
-    safetyDays: safetyDays ?? (isShorter(line.safetyDays, uses) ? null : line.safetyDays),
+    safetyDays: safetyDays ?? line.safetyDays,
     grazingDays,
   };
-}
-
-/** Whether an interval lets the crop be harvested sooner than one of the uses does. */
-export function isShorter(days: SafetyDays, uses: AuthorisedUse[]): boolean {
-  return (typeof days === 'number' ? days : 0) < (longestInterval(uses) ?? 0);
 }
 
 /** For a mix that is yet to be applied, which answers to today's label for its crop and not to an old copy. */

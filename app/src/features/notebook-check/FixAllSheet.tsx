@@ -131,7 +131,12 @@ function AnswerField({ farmId, question, answer, onChange }: AnswerProps): React
       );
     case 'pestCode':
       return (
-        <PestCodeField pest={about} {...field} value={typeof answer === 'object' ? answer : null} />
+        <PestCodeField
+          pest={about}
+          place={question.place}
+          {...field}
+          value={typeof answer === 'object' ? answer : null}
+        />
       );
     case 'papers':
       return (

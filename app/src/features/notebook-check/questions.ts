@@ -1,7 +1,9 @@
 import type { PestCode } from '@notebook/domain/catalogue/release';
 import type { Gap } from '@notebook/domain/checks/findings';
+import { targetsOf, withTargetCodes } from '@notebook/domain/records/lineTargets';
 import { lacksPapers, type ProductLine, withPapers } from '@notebook/domain/records/productLine';
 import type { FieldRecord } from '@notebook/domain/records/record';
+import { isPestCode, type PestPlace } from '@notebook/domain/siex/pestControl';
 import { groupBy } from '@notebook/domain/values/groupBy';
 
 import type { LocalData } from '../../database/localData';
@@ -30,6 +32,8 @@ export type Question = {
   key: string;
   detail: (typeof sharedDetails)[number];
   about: string;
+  /** Where a pest was treated, which decides the codes that SIEX takes for it. */
+  place: PestPlace;
   recordIds: string[];
 };
 
@@ -46,14 +50,18 @@ export function questionsOf({ entries }: Section): Question[] {
         (found): found is Gap => found.kind === 'gap' && found.detail === detail,
       );
       if (gap === undefined || subject.table !== 'records') return [];
-      return topicsOf(subject.body, gap).map((about) => ({ about, id: gap.rowId }));
+      const place = detail === 'pestCode' ? placeOf(subject.body) : 'field';
+      return topicsOf(subject.body, gap).map((about) => ({ about, place, id: gap.rowId }));
     });
-    return [...groupBy(lacking, ({ about }) => about)].map(([about, records]) => ({
-      key: `${detail} ${about}`.trim(),
-      detail,
-      about,
-      recordIds: [...new Set(records.map(({ id }) => id))],
-    }));
+    return [...groupBy(lacking, ({ place }) => place)].flatMap(([place, inPlace]) =>
+      [...groupBy(inPlace, ({ about }) => about)].map(([about, records]) => ({
+        key: `${place === 'field' ? '' : place} ${detail} ${about}`.trim(),
+        detail,
+        about,
+        place,
+        recordIds: [...new Set(records.map(({ id }) => id))],
+      })),
+    );
   });
   return questions.some(({ recordIds }) => recordIds.length > 1) ? questions : [];
 }
@@ -92,13 +100,18 @@ function topicsOf(record: FieldRecord, { detail, lines }: Gap): string[] {
   if (record.type === 'treatment' && lines)
     return record.lines
       .filter((_, place) => lines.includes(place))
-      .map((line) => topicOf(line, detail));
+      .flatMap((line) => (detail === 'pestCode' ? uncodedPestsOf(line) : line.productName));
   if (detail === 'pestCode' && 'pest' in record) return [record.pest];
   return [detail === 'materialClass' && 'product' in record ? record.product : ''];
 }
 
-function topicOf({ pest, productName }: ProductLine, detail: Gap['detail']): string {
-  return detail === 'pestCode' ? pest : productName;
+function uncodedPestsOf(line: ProductLine): string[] {
+  return targetsOf(line).flatMap(({ pest, pestCode }) => (isPestCode(pestCode) ? [] : pest));
+}
+
+function placeOf(record: FieldRecord): PestPlace {
+  if (record.type !== 'store-treatment') return 'field';
+  return record.target === 'produce' ? 'produce' : 'store';
 }
 
 function withAnswer(db: Database, record: FieldRecord, answered: Answered): FieldRecord {
@@ -112,8 +125,7 @@ function withAnswer(db: Database, record: FieldRecord, answered: Answered): Fiel
   return { ...record, [detail]: answer, ...(machine && { tankCapacityL: machine.tankCapacityL }) };
 }
 
-function lineWithAnswer(line: ProductLine, { detail, about, answer }: Answered): ProductLine {
-  if (topicOf(line, detail) !== about) return line;
-  if (typeof answer === 'object') return { ...line, pestCode: line.pestCode ?? answer };
-  return lacksPapers(line) ? withPapers(line, true) : line;
+function lineWithAnswer(line: ProductLine, { about, answer }: Answered): ProductLine {
+  if (typeof answer === 'object') return withTargetCodes(line, new Map([[about, answer]]));
+  return line.productName === about && lacksPapers(line) ? withPapers(line, true) : line;
 }

@@ -1,6 +1,7 @@
 import { signingOn } from '@notebook/domain/recommendations/signing';
 import type { ReactNode } from 'react';
 
+import { BlockNotices } from '../../assistant/BlockNotices';
 import { MixReview } from '../../assistant/MixReview';
 import { verdictOn } from '../../assistant/mixView';
 import { StepScreen } from '../../assistant/StepScreen';
@@ -81,9 +82,7 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
   return (
     <StepScreen assistant={assistant} refusals={form.refusals} footer={footer}>
       {signer === null && <CannotSignNotice />}
-      {verdict.blocks.map((block, index) => (
-        <FindingNotice key={index} tone="error" finding={block} />
-      ))}
+      <BlockNotices assistant={assistant} blocks={verdict.blocks} />
       {verdict.warnings.map((warning, index) => (
         <FindingNotice key={index} tone="warning" finding={warning} />
       ))}

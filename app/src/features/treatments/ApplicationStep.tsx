@@ -3,6 +3,7 @@ import { skies } from '@notebook/domain/records/treatment';
 import type { Decimal } from '@notebook/domain/values/decimal';
 import type { ReactNode } from 'react';
 
+import { BlockNotices } from '../../assistant/BlockNotices';
 import { MixReview } from '../../assistant/MixReview';
 import { verdictOn } from '../../assistant/mixView';
 import { StepScreen } from '../../assistant/StepScreen';
@@ -11,7 +12,6 @@ import { useMixGuard } from '../../assistant/useMixGuard';
 import { MachineField, PersonField } from '../../components/crew/CrewFields';
 import { StageField } from '../../components/crops/StageField';
 import { PhotoField } from '../../components/photos/PhotoField';
-import { FindingNotice } from '../../components/treatments/FindingNotice';
 import { OutcomeFields } from '../../components/treatments/OutcomeFields';
 import { TankLoads } from '../../components/treatments/TankLoads';
 import { useRow } from '../../database/useLiveQuery';
@@ -54,9 +54,7 @@ export function ApplicationStep({ assistant, draft, parameters, tankCapacityL }:
       refusals={form.refusals}
       footer={<SaveButton onPress={save} />}
     >
-      {blocks.map((block, index) => (
-        <FindingNotice key={index} tone="error" finding={block} />
-      ))}
+      <BlockNotices assistant={assistant} blocks={blocks} />
       <EntryDayField
         label={t('common.date')}
         isEdit={recordId !== undefined}
