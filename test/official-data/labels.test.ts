@@ -1,3 +1,4 @@
+import { appliesTo } from '@notebook/domain/catalogue/offers';
 import { readFileSync } from 'node:fs';
 
 import { readUses } from '../../server/src/register/readUses';
@@ -6,9 +7,11 @@ import { officialCases, registerFiles } from './officialData';
 
 const { products } = parseRegister(readFileSync(registerFiles().at(-1)));
 
+const reading = { findPestCode: () => null, report: new Map() };
+const entryOf = (regNo) => products.find((entry) => entry.DATOSPRODUCTO.Num_Registro === regNo);
+
 function usesFromRow(regNo, index) {
-  const product = products.find((entry) => entry.DATOSPRODUCTO.Num_Registro === regNo);
-  const reading = { findPestCode: () => null, report: new Map() };
+  const product = entryOf(regNo);
   return readUses({ ...product, USOS: [product.USOS[index]] }, reading);
 }
 
@@ -21,3 +24,56 @@ test.each(officialCases('label-cases.json'))(
     expect(uses).toMatchObject(uses.map(() => limits));
   },
 );
+
+test.each(officialCases('label-limit-cases.json'))(
+  'the further limits of use $use of $regNo are read right ($kind)',
+  ({ regNo, use, expect: limits }) => {
+    const uses = usesFromRow(regNo, use);
+
+    expect(uses).not.toEqual([]);
+    expect(uses).toMatchObject(uses.map(() => limits));
+  },
+);
+
+function usesOn(regNo, crop, setting = 'open-air') {
+  return readUses(entryOf(regNo), reading).filter((use) =>
+    appliesTo(use, { crop, setting, organic: false }),
+  );
+}
+
+test.each([
+  ['ES-00318', 'cucumber', 'greenhouse', { doseMax: 0.8 }],
+  ['22402', 'tomato', 'open-air', { maxApps: 3, doseMax: 3, maxPerSeasonHa: 8 }],
+  [
+    '22402',
+    'tomato',
+    'greenhouse',
+    { maxApps: 5, doseMax: 1.7, notInFlower: true, stageMax: null },
+  ],
+  ['25150', 'tomato', 'open-air', { minIntervalDays: 14 }],
+  ['25150', 'tomato', 'greenhouse', { minIntervalDays: 7 }],
+  ['ES-01209', 'durum-wheat', 'open-air', { doseMax: 1.5 }],
+  ['ES-01209', 'soft-wheat', 'open-air', { doseMax: 2 }],
+  ['25504', 'wine-grape', 'open-air', { maxApps: 3 }],
+  ['22730', 'orange', 'open-air', { maxApps: 3 }],
+  ['ES-01138', 'barley', 'open-air', { beforeCrop: true }],
+  ['ES-00387', 'sugar-beet', 'open-air', { lowestDose: 0.5, maxApps: 2, splitDose: true }],
+  ['ES-00474', 'grain-maize', 'open-air', { lowestDose: 0.2, maxApps: 2, splitDose: true }],
+  ['18767', 'oil-olive', 'open-air', { doseMin: 0.06, lowestDose: 0.01 }],
+  ['ES-00724', 'orange', 'open-air', { maxApps: 3, maxPerSeasonHa: 5, seasonOfCap: 'year' }],
+  ['ES-00563', 'lettuce', 'open-air', { maxAppsPerCycle: 2, maxAppsPerYear: 4 }],
+])('the first use of %s on %s (%s) has %j', (regNo, crop, setting, limits) => {
+  expect(usesOn(regNo, crop, setting)[0]).toMatchObject(limits);
+});
+
+test('ES-00790 allows 2 l/ha in its later passes under orange', () => {
+  expect(usesOn('ES-00790', 'orange').find(({ crop }) => crop === 'citrus')).toMatchObject({
+    doseMin: 3,
+    lowestDose: 2,
+  });
+});
+
+test('ES-01967 is for grain maize, and not for sweet maize', () => {
+  expect(usesOn('ES-01967', 'grain-maize')).not.toEqual([]);
+  expect(usesOn('ES-01967', 'sweet-maize')).toEqual([]);
+});

@@ -4,6 +4,22 @@ import isEqual from 'fast-deep-equal';
 import { lineageOf } from '../crops/crops';
 import { authorisedUseShape, settings, type AuthorisedUse, type Setting } from './release';
 
+/** Those that the first reader did not read. */
+const laterLimitNames = [
+  'stageMin',
+  'stageMax',
+  'volumeMinLHa',
+  'volumeMaxLHa',
+  'maxAppsPerCycle',
+  'maxAppsPerYear',
+  'everyYears',
+  'maxPerSeasonHa',
+  'maxCopperPerYear',
+  'sulphurOilGapDays',
+  'notInFlower',
+  'beforeCrop',
+] as const;
+
 const limitNames = [
   'doseMin',
   'doseMax',
@@ -14,6 +30,7 @@ const limitNames = [
   'maxApps',
   'minIntervalDays',
   'exceptCrops',
+  ...laterLimitNames,
 ] as const;
 
 const limitsShape = authorisedUseShape.pick(...limitNames);
@@ -36,6 +53,12 @@ export function touchesCrop({ crop, before, after }: ChangedUse, cropId: string)
   const covers = (limits: Limits | null) =>
     limits !== null && !limits.exceptCrops.some((id) => lineage.includes(id));
   return lineage.includes(crop) && (covers(before) || covers(after));
+}
+
+const unread = authorisedUseShape.pick(...laterLimitNames).assert({});
+
+export function withoutLaterLimits(use: AuthorisedUse): AuthorisedUse {
+  return { ...use, ...unread };
 }
 
 type Target = { crop: string; pest: string; before: AuthorisedUse[]; after: AuthorisedUse[] };

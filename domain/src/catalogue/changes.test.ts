@@ -117,3 +117,37 @@ test('another species under the same common name is a change', () => {
 
   expect(changedUses([cottonAphid], [beanAphid])).toHaveLength(2);
 });
+
+test('a new yearly total is a change', () => {
+  expect(changedUses([aphids], [{ ...aphids, maxPerSeasonHa: 4 }])).toMatchObject([
+    { before: { maxPerSeasonHa: null }, after: { maxPerSeasonHa: 4 } },
+  ]);
+});
+
+describe('after a release that an older reader read', () => {
+  const label = { crop: 'Trigo', safetyInterval: '21', method: 'Tractor; Mochila' };
+  const changesTo = (uses) =>
+    changesBetween([{ uses: [{ ...aphids, label }] }], [{ readerVersion: 2, uses }]);
+
+  test('the same words are no change, however they are read and joined', () => {
+    expect(
+      changesTo([
+        { ...aphids, maxApps: 3, label: { ...label, method: 'Mochila' } },
+        { ...aphids, crop: 'durum-wheat', label: { ...label, method: 'Tractor' } },
+      ]),
+    ).toEqual([]);
+  });
+
+  test('new words are compared in the limits that both readers know', () => {
+    const longer = {
+      ...aphids,
+      safetyDays: 28,
+      stageMax: 59,
+      label: { ...label, safetyInterval: '28' },
+    };
+
+    expect(changesTo([longer])).toMatchObject([
+      { uses: [{ before: { safetyDays: 21 }, after: { safetyDays: 28, stageMax: null } }] },
+    ]);
+  });
+});

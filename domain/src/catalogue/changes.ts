@@ -1,8 +1,9 @@
 import { type } from 'arktype';
 
 import { dayShape } from '../values/day';
-import { changedUseShape, compareUses } from './changedUses';
+import { type ChangedUse, changedUseShape, compareUses, withoutLaterLimits } from './changedUses';
 import type { Product, Release } from './release';
+import { usesReworded } from './sameWords';
 
 const expiryShape = dayShape.or('null');
 
@@ -56,9 +57,17 @@ export function compareProducts(before: Product | null, after: Product): Product
 
   const expiry =
     before.expiry === after.expiry ? null : { before: before.expiry, after: after.expiry };
-  const changedUses = compareUses(before.uses, after.uses);
+  const changedUses = usesChanged(before, after);
   if (expiry === null && changedUses.length === 0) return null;
   return { ...product, kind: 'changed', expiry, uses: changedUses };
+}
+
+/** What a newer reader finds in the same words is no change of the ministry's. */
+function usesChanged(before: Product, after: Product): ChangedUse[] {
+  if (before.readerVersion === after.readerVersion) return compareUses(before.uses, after.uses);
+
+  const [earlier, later] = usesReworded(before, after);
+  return compareUses(earlier.map(withoutLaterLimits), later.map(withoutLaterLimits));
 }
 
 export function isExtension({ before, after }: ExpiryChange): boolean {

@@ -26,7 +26,18 @@ const en = {
     maxApps: 'Applications',
     minIntervalDays: 'Days between applications',
     exceptCrops: 'Except',
+    stage: 'Stage (BBCH)',
+    volume: 'Spray volume (l/ha)',
+    maxAppsPerCycle: 'Applications a crop cycle',
+    maxAppsPerYear: 'Applications a year',
+    everyYears: 'Years between uses',
+    maxPerSeasonHa: 'Most per hectare in a season',
+    maxCopperPerYear: 'Copper a year (kg/ha)',
+    sulphurOilGapDays: 'Days between sulphur and oil',
+    notInFlower: 'Not in flower',
+    beforeCrop: 'Only with no standing crop',
   },
+  stated: 'stated',
   newUse: 'New use',
   removedUse: 'Use removed',
   notApplicable: 'not applicable',
@@ -51,7 +62,18 @@ const es: typeof en = {
     maxApps: 'Aplicaciones',
     minIntervalDays: 'Días entre aplicaciones',
     exceptCrops: 'Excepto',
+    stage: 'Estado (BBCH)',
+    volume: 'Volumen de caldo (l/ha)',
+    maxAppsPerCycle: 'Aplicaciones por ciclo',
+    maxAppsPerYear: 'Aplicaciones al año',
+    everyYears: 'Años entre usos',
+    maxPerSeasonHa: 'Máximo por hectárea y campaña',
+    maxCopperPerYear: 'Cobre al año (kg/ha)',
+    sulphurOilGapDays: 'Días entre azufre y aceite',
+    notInFlower: 'No en floración',
+    beforeCrop: 'Solo sin cultivo en pie',
   },
+  stated: 'consta',
   newUse: 'Uso nuevo',
   removedUse: 'Uso retirado',
   notApplicable: 'no procede',
@@ -120,23 +142,47 @@ export function describeChangedUse(
   return { target, lines: differing.map(([name, text]) => `${name}: ${text} → ${now.get(name)}`) };
 }
 
+const singleLimits = [
+  'safetyDays',
+  'maxApps',
+  'maxAppsPerCycle',
+  'maxAppsPerYear',
+  'everyYears',
+  'minIntervalDays',
+  'maxPerHa',
+  'maxPerSeasonHa',
+  'maxCopperPerYear',
+  'grazingDays',
+  'sulphurOilGapDays',
+  'notInFlower',
+  'beforeCrop',
+] as const;
+
 function limitTexts(limits: Limits, language: Language): Map<string, string> {
   const words = wording[language];
-  const write = (value: SafetyDays) => {
-    if (value === null) return words.notGiven;
+  // A change that a phone noted before its app was updated lacks the later limits.
+  const write = (value: SafetyDays | boolean = null) => {
+    if (value === null || value === false) return words.notGiven;
+    if (value === true) return words.stated;
     return value === 'not-applicable'
       ? words.notApplicable
       : writeDecimal(toDecimal(value), language);
   };
+  const writeEnds = (least: number | null = null, most: number | null = null) => {
+    if (least === most) return write(least);
+    if (least === null) return `≤ ${write(most)}`;
+    return most === null ? `≥ ${write(least)}` : `${write(least)}–${write(most)}`;
+  };
   const range = [...new Set([limits.doseMin, limits.doseMax])]
     .filter((end) => end !== null)
-    .map(write)
+    .map((end) => write(end))
     .join('–');
-  const figures = ['safetyDays', 'maxApps', 'minIntervalDays', 'maxPerHa', 'grazingDays'] as const;
 
   return new Map([
     [words.limits.dose, range ? `${range} ${limits.unit ?? ''}`.trim() : words.notGiven],
-    ...figures.map((name) => [words.limits[name], write(limits[name])] as const),
+    [words.limits.stage, writeEnds(limits.stageMin, limits.stageMax)],
+    [words.limits.volume, writeEnds(limits.volumeMinLHa, limits.volumeMaxLHa)],
+    ...singleLimits.map((name) => [words.limits[name], write(limits[name])] as const),
     [
       words.limits.exceptCrops,
       limits.exceptCrops.map((crop) => cropName(crop, language)).join(', ') || words.notGiven,

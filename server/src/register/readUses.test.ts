@@ -1,15 +1,4 @@
-import { aRegisterProduct, aRegisterUse, registerBytes } from '../../../test/support/register';
-import { readUses } from './readUses';
-import { parseRegister } from './registerFile';
-
-function usesOf(row, product = {}) {
-  const { products } = parseRegister(
-    registerBytes([aRegisterProduct({ ...product, uses: [aRegisterUse(row)] })]),
-  );
-  return readUses(products[0], { findPestCode: () => null, report: new Map() });
-}
-
-const withConditions = (text, row = {}) => usesOf({ ...row, CondicionamientoEspecifico: text });
+import { usesOf, withConditions } from '../../../test/support/readRegister';
 
 describe('the safety interval', () => {
   test.each([
@@ -52,12 +41,45 @@ describe('the dose', () => {
     expect(withConditions(text, { 'Unidad Medida dosis': '%' })).toMatchObject([{ maxPerHa: 1.2 }]);
   });
 
-  test.each(['Una aplicación a 2 l/ha o dos aplicaciones a 1 l/ha.', 'Como mucho 2 l/ha y año.'])(
-    '“%s” is a split dose',
-    (text) => {
-      expect(withConditions(text)).toMatchObject([{ splitDose: true }]);
-    },
-  );
+  test('one full dose or two halves is a split dose', () => {
+    expect(withConditions('Una aplicación a 2 l/ha o dos aplicaciones a 1 l/ha.')).toMatchObject([
+      { splitDose: true },
+    ]);
+  });
+
+  test('a dose that may be divided allows its parts, though the column says one application', () => {
+    const text = 'Se puede fraccionar en 2 aplicaciones de 0,6 l/ha.';
+    expect(withConditions(text, { Aplicaciones: '1' })).toMatchObject([
+      { maxApps: 2, splitDose: true, lowestDose: 0.6 },
+    ]);
+  });
+
+  test.each([
+    ['3', 3],
+    ['15', 2],
+  ])('%s l/ha under glass, where the column says 2, allows %s', (stated, doseMax) => {
+    const uses = withConditions(
+      `Dosis de 1,5 l/ha al aire libre y de ${stated} l/ha en invernadero.`,
+    );
+    expect(uses).toMatchObject([{ doseMax: 1.5 }, { setting: 'greenhouse', doseMax }]);
+  });
+
+  test('a crop with a dose of its own is set apart from its group', () => {
+    expect(withConditions('En trigo duro, dosis de 1,2 l/ha.', { Cultivo: 'Trigo' })).toMatchObject(
+      [
+        { crop: 'wheat', exceptCrops: ['durum-wheat'], doseMax: 2 },
+        { crop: 'durum-wheat', doseMax: 1.2 },
+      ],
+    );
+  });
+
+  test.each([
+    ['1ª aplicación: 2 l/ha; 2ª aplicación: 0,7 l/ha.', 0.7],
+    ['Junto con cobre, rebajar la dosis a 0,4 l/ha.', 0.4],
+    ['Dos aplicaciones, con un mojante a 0,3 l/ha.', null],
+  ])('“%s” lowers the least dose to %s', (text, lowestDose) => {
+    expect(withConditions(text)).toMatchObject([{ doseMin: 1, lowestDose }]);
+  });
 
   test('advice against splitting does not make a split dose', () => {
     expect(usesOf({}, { Condicionamiento: 'No se deben usar dosis divididas.' })).toMatchObject([
@@ -74,10 +96,34 @@ test.each([
   expect(usesOf({ Aplicaciones: column })).toMatchObject([{ maxApps }]);
 });
 
-test('a blank count of applications is taken from the conditions', () => {
+test.each([
+  'Hasta tres aplicaciones por campaña.',
+  'Nº máximo de aplicaciones/campaña: 3.',
+  'Máximo 3 apl./campaña.',
+  'Un máximo de 3 aplicaciones, una en abril y posteriormente otras 2.',
+])('a blank count of applications is taken from “%s”', (text) => {
+  expect(withConditions(text, { Aplicaciones: '' })).toMatchObject([{ maxApps: 3 }]);
+});
+
+test('a setting in brackets heads the limits that follow it', () => {
+  const text = '(Aire libre). Hasta 2 aplicaciones.\n(Invernadero). Hasta 4 aplicaciones.';
+  expect(withConditions(text, { Aplicaciones: '' })).toMatchObject([
+    { setting: 'open-air', maxApps: 2 },
+    { setting: 'greenhouse', maxApps: 4 },
+  ]);
+});
+
+test('each setting has its own days between applications', () => {
   expect(
-    withConditions('Hasta tres aplicaciones por campaña.', { Aplicaciones: '' }),
-  ).toMatchObject([{ maxApps: 3 }]);
+    withConditions('Intervalo de 12 días al aire libre, y de 6 días en invernadero.'),
+  ).toMatchObject([{ minIntervalDays: 12 }, { minIntervalDays: 6 }]);
+});
+
+test('the product’s ban on a crop holds beside one on seed crops', () => {
+  const Condicionamiento = 'No usar el producto en maíz dulce ni maíz para producción de simiente.';
+  expect(usesOf({ Cultivo: 'Maíz' }, { Condicionamiento })).toMatchObject([
+    { exceptCrops: ['sweet-maize'] },
+  ]);
 });
 
 test('the days that livestock stay out are taken from the conditions', () => {

@@ -3,15 +3,17 @@ import { cropByRegisterName } from '@notebook/domain/crops/crops';
 import { isNoFarmedCrop } from '@notebook/domain/crops/noFarmedCrop';
 
 import { isAmateurProduct, isAmateurUse } from './fields/amateurUse';
+import { readCopperContent } from './fields/copper';
 import { readLabel } from './fields/label';
+import { tameSubstance } from './fields/names';
 import { readOrganic } from './fields/organic';
 import { mergeUses } from './mergeUses';
 import type { FindPestCode } from './pestCodes';
 import { readTerms, type Terms } from './readTerms';
-import type { RegisterProduct, RegisterUse } from './registerFile';
+import { type RegisterProduct, type RegisterUse, substancesOf } from './registerFile';
 import { note, noteUnknowns, type Report } from './report';
 import { remembered } from './text/remembered';
-import { type Sentence, sentencesOf } from './text/sentences';
+import { sentencesOf } from './text/sentences';
 
 export type Reading = { findPestCode: FindPestCode; report: Report };
 
@@ -22,6 +24,7 @@ export function readUses(
   { findPestCode, report }: Reading,
 ): AuthorisedUse[] {
   const termsOf = termsReaderFor(product);
+  const copperContent = readCopperContent(product.DATOSPRODUCTO.Formulado);
 
   const uses = farmRows(product, report).flatMap((row) => {
     const terms = termsOf(row, cropOf(row, report));
@@ -31,9 +34,16 @@ export function readUses(
       pest: row.Agente,
       pestCode: findPestCode(row),
       organic: readOrganic(product, row),
+      copperContent,
       label: readLabel(row),
     };
-    return terms.map((own) => ({ ...own, ...shared }));
+    return terms.map(({ scope, setting, limits, cautions }) => ({
+      ...scope,
+      setting,
+      ...limits,
+      ...cautions,
+      ...shared,
+    }));
   });
 
   const merged = mergeUses(uses);
@@ -64,17 +74,20 @@ function cropOf({ Cultivo: name }: RegisterUse, report: Report): string {
 /**
  * Reads the terms of a product's rows through a cache, since most rows differ only in their pest.
  */
-function termsReaderFor({ DATOSPRODUCTO }: RegisterProduct) {
-  const product = sentencesOf(DATOSPRODUCTO.Condicionamiento);
-  const sentencesRead = new Map<string, Sentence[]>();
+function termsReaderFor(entry: RegisterProduct) {
+  const product = sentencesOf(entry.DATOSPRODUCTO.Condicionamiento);
+  const substances = substancesOf(entry).map(tameSubstance);
   const termsRead = new Map<string, Terms[]>();
 
   return (row: RegisterUse, crop: string): Terms[] => {
     const { Agente, CodigoAgente, MetodoAplicacion, ...words } = row;
-    const conditions = row.CondicionamientoEspecifico;
-    const use = remembered(sentencesRead, conditions, () => sentencesOf(conditions));
     return remembered(termsRead, Object.values(words).join('\0'), () =>
-      readTerms(row, { crop, use, product }),
+      readTerms(row, {
+        crop,
+        use: sentencesOf(row.CondicionamientoEspecifico),
+        product,
+        substances,
+      }),
     );
   };
 }

@@ -1,6 +1,6 @@
 import { foldText } from '@notebook/domain/values/text';
 
-import { type Conditions, type Figure, figuresForSetting, statedFigures } from '../text/figures';
+import { type Conditions, type Figure, narrowerFigures, statedFigures } from '../text/figures';
 import { highest } from '../text/numbers';
 import { periodPattern, toDays } from '../text/periods';
 
@@ -10,7 +10,8 @@ const columnUnit = /hora|semana|mes|ano/;
 const afterItsName =
   /(intervalos?|espaciad[oa]s|separad[oa]s|distanciad[oa]s|cadencia|repetir|repitiendo)\b[^\d,;]{0,50}$|\bcada $/;
 /** The first figure of "8 days in greenhouses and 10 in the open air". */
-const earlierInList = /(\d[\d -]* dias (en|al|para) [^\d]*(,| y) )+$/;
+const earlierInList =
+  /(\d[\d -]* dias (en|al|para) [^\d]*(,| y) )+$|\d+ dias \D*(libre|invernadero),? y de $/;
 const beforeItsName = /^ (de intervalo|entre (aplicaciones|tratamientos|ell[oa]s))/;
 const aboutSomethingElse =
   /sembrar|rotacion|sucesivo|cultivos? siguientes?|(con|de) (azufre|aceites?)|reentrada/;
@@ -28,8 +29,8 @@ export function readMinIntervalDays(
     return highest(statedFigures(conditions, periodPattern, isInterval).map(leastDays));
   }
 
-  const forSetting = figuresForSetting(conditions, periodPattern).filter(isInterval);
-  return highest(forSetting.map(leastDays)) ?? toDays(count, columnUnit.exec(text)?.[0]);
+  const narrower = narrowerFigures(conditions, periodPattern).filter(isInterval);
+  return highest(narrower.map(leastDays)) ?? toDays(count, columnUnit.exec(text)?.[0]);
 }
 
 function isInterval({ sentence, before, after }: Figure): boolean {

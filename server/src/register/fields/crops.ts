@@ -5,9 +5,9 @@ import { covers } from '../text/cropNames';
 import type { Wording } from '../text/figures';
 import type { Sentence } from '../text/sentences';
 
-type CropScope = { crop: string; exceptCrops: string[] };
+export type CropScope = { crop: string; exceptCrops: string[] };
 
-const filler = String.raw`(?:[ :]+(?:en|para|el|la|los|las|uso|de|cultivos?|tipo|sobre|autorizado|hojas)\b)*[ :]*`;
+const filler = String.raw`(?:[ :]+(?:en|para|el|la|los|las|uso|de|cultivos?|tipo|sobre|autorizado|hojas|este|producto)\b)*[ :]*`;
 const leavingOut = new RegExp(
   String.raw`\b(?:excepto|salvo|exclu(?:id[oa]s?|ye|yendo)|excepcion|no incluye|no (?:se |esta )?(?:autoriza\w*|aplicar|usar|utilizar|tratar))${filler}`,
   'g',
@@ -24,6 +24,9 @@ const aboutOneLimit =
 /** "Almond, walnut and others", or "for olives, only those picked from the tree". */
 const leavesGroupOpen = /\by (otr[oa]s|demas)\b(?! orugas| brotes)|^(en el caso|para \w+,? solo)/;
 
+/** Where a ban goes on to part of a crop: "…nor on some varieties", "…or maize grown for seed". */
+const qualifiedBan = /,? (?:ni|y|o) (?:en algunas variedades|(?:en )?\w+ para (?:la )?produccion)/;
+
 const confinedTo = String.raw`(?:^\W*(?:para|plantas madre)|\b(?:exclusiv\w+|unicamente|solo|indicado en))\b[^.,;]{0,45}`;
 const seedCropsOnly = new RegExp(
   `${confinedTo}(?:produccion|obtencion) de (?:semilla|simiente)[^,]*$`,
@@ -38,12 +41,36 @@ export function readCrops({ crop, use, product }: Wording): CropScope[] {
   const closedLists = use.filter(({ text }) => !leavesGroupOpen.test(text));
   const listed = [...listedAfter(confining, closedLists), ...openingList(use)];
   const named = listed.includes(crop) ? [] : outermost(membersOf(crop, listed));
-  const leftOut = listedAfter(leavingOut, [...use, ...product.filter(isPlainBan)]);
+  const leftOut = listedAfter(leavingOut, [...use, ...product.flatMap(plainBanIn)]);
 
   return (named.length > 0 ? named : [crop]).map((kept) => ({
     crop: kept,
     exceptCrops: outermost(membersOf(kept, leftOut)),
   }));
+}
+
+const givesALimit = /dosis|aplicaciones/;
+const notForThoseNamed = /excluyendo|excepto|aerea/;
+/** Brackets only say what a group takes in. */
+const inBrackets = /\([^)]*$/;
+
+/** The members of a group that a row's conditions name, and so may give limits of their own. */
+export function namedMembers({ crop, exceptCrops }: CropScope, { use }: Wording): string[] {
+  const named = use
+    .filter(({ text }) => givesALimit.test(text) && !notForThoseNamed.test(text))
+    .flatMap(({ text, cropMentions }) =>
+      cropMentions.filter(({ end }) => !inBrackets.test(text.slice(0, end))),
+    )
+    .flatMap(({ subject }) => subject);
+  return outermost(membersOf(crop, named)).filter((id) => !covers(exceptCrops, id));
+}
+
+/** The group without these members, and each of them on its own. */
+export function setApart({ crop, exceptCrops }: CropScope, members: string[]): CropScope[] {
+  return [
+    { crop, exceptCrops: outermost([...exceptCrops, ...members]) },
+    ...members.map((member) => ({ crop: member, exceptCrops: membersOf(member, exceptCrops) })),
+  ];
 }
 
 /**
@@ -74,10 +101,14 @@ function openingList([first]: Sentence[]): string[] {
 }
 
 /** The product's conditions name crops for many reasons, so only "No aplicar en X." counts there. */
-function isPlainBan(sentence: Sentence): boolean {
-  const { text } = sentence;
-  const list = sentence.cropMentions.at(-1);
-  return /^\W*no /.test(text) && list !== undefined && /^\W*$/.test(text.slice(list.end));
+function plainBanIn(sentence: Sentence): Sentence[] {
+  if (sentence.cropMentions.length === 0 || !/^\W*no /.test(sentence.text)) return [];
+
+  const [text = ''] = sentence.text.split(qualifiedBan);
+  const endsInCrop = sentence.cropMentions.some(
+    ({ start, end }) => start < text.length && /^\W*$/.test(text.slice(end)),
+  );
+  return endsInCrop ? [{ ...sentence, text }] : [];
 }
 
 function membersOf(group: string, named: string[]): string[] {

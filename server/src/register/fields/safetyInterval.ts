@@ -30,10 +30,10 @@ const untilHarvest = new RegExp(
 );
 const countsDown = /^ (antes|entre la aplicacion|para la nueva)/;
 /** "Treat between 7 and 10 days before harvest" lets the crop be picked after 7. */
-const windowToTreat = /\b(entre|aplicar de) $/;
+const windowToTreat = /\b(entre|aplicar( de)?) $/;
 const opensAWindow = /^ a \d/;
 const aboutSomethingElse =
-  /ganado|trampas|sucesivo|siguientes|rotacion|cultivo fallido|para cultivar/;
+  /ganado|trampas|sucesivo|siguientes|rotacion|cultivo fallido|para cultivar|normalmente/;
 
 /** The longest interval that the label gives anywhere for this setting, whatever it depends on. */
 export function readSafetyDays(column: string, conditions: Conditions): SafetyDays {

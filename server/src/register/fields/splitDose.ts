@@ -1,8 +1,8 @@
 import { foldText } from '@notebook/domain/values/text';
 
-import type { Conditions } from '../text/figures';
-import { numberPattern, readNumber } from '../text/numbers';
-import type { Dose } from './dose';
+import { type Conditions, figuresIn, holdsIn } from '../text/figures';
+import { readNumber } from '../text/numbers';
+import type { Quoted } from '../text/quoted';
 
 /** A count of applications that allows a split dose, such as `1-(3)` or `1 o 2`. */
 const eitherCount = /^1 ?(- ?\(\d|o \d)|fraccion/;
@@ -10,10 +10,6 @@ const splitting =
   /fraccion(ad|ar|an|am|es)|\b(dividi|reparti)\w+ (\w+ ){0,4}(dosis|en (dos|tres|\d))|dosis (dividida|partida)|\bsplit|en dos tratamientos separados/;
 /** Advice against resistance, which tells the reader not to split. */
 const forbidding = /\bno se deben\b|\bevitar\b/;
-const yearlyTotal = new RegExp(
-  String.raw`(${numberPattern}) ?(?:l|kg)(?: ?pf)? ?/ha y (?:ano|campana)`,
-);
-
 const higherIfFewer = /\bsi (solo|unicamente) se realizan? .* la dosis/;
 
 const once = String.raw`\b(?:1|una?) (?:unic[oa] |sol[oa] )?(?:aplicacion|tratamiento)\b|aplicacion unica`;
@@ -23,12 +19,30 @@ const alternatives = new RegExp(
   String.raw`(?:${once})${or}${several}|(${several})${or}(?!\1)(?:${once}|${several})`,
 );
 
-export function isSplitDose(column: string, { use, product }: Conditions, dose: Dose): boolean {
+const mayBeDivided =
+  /\b(puede\w*|podra\w*|pudiendo|posib\w+|o)\b[^.;]{0,40}(fraccion(ad|ar|am)|(dividi|reparti)\w+ (la dosis|el tratamiento))/g;
+const severalInstead = new RegExp(
+  String.raw`\b(?:o(?: bien| en)?|pueden (?:dar|realizar)(?:se)?|equivale a realizar) ${several}`,
+  'g',
+);
+const onlyElsewhere = /\bno se\b|que se indiquen/;
+const parts = /\b([2-9]|dos|tres|cuatro) (?:aplicaciones|tratamientos)/;
+
+/** Into how many passes the label lets one dose be divided: two, unless it says. */
+export function readDivision({ use, product, setting }: Conditions): Quoted<number> | null {
+  const leave = [
+    ...figuresIn(use, mayBeDivided),
+    ...figuresIn(use, severalInstead),
+    ...figuresIn(product, mayBeDivided),
+  ].find((figure) => holdsIn(setting, figure) && !onlyElsewhere.test(figure.sentence));
+  if (leave === undefined) return null;
+  return { value: readNumber(parts.exec(leave.sentence)?.[1] ?? '2'), quote: leave.quote };
+}
+
+export function isSplitDose(column: string, { use, product }: Conditions): boolean {
   const own = use.map(({ text }) => text).join(' ');
   const texts = [own, ...product.map(({ text }) => text).filter((text) => !forbidding.test(text))];
-  const isTopDoseTheYears = readNumber(yearlyTotal.exec(own)?.[1] ?? '') === dose.doseMax;
   return (
-    isTopDoseTheYears ||
     eitherCount.test(foldText(column)) ||
     texts.some((text) =>
       [splitting, alternatives, higherIfFewer].some((pattern) => pattern.test(text)),

@@ -7,7 +7,7 @@ const professionals = /(?<!\bno[ -]|agraria )\bprof(?:esional(?:es)?)?\b|agricul
 
 const bracket = /\([^()]*\)/g;
 const amateurClause = new RegExp(
-  `(?<!profesional(?:es)? [yeo] (?:uso )?)(?:${amateurs.source}).*?(?=${professionals.source}|$)`,
+  `(?<!profesional(?:es)? [yeo] (?:uso )?)(?:${amateurs.source}).*?(?=${professionals.source}| desde bbch|$)`,
   'g',
 );
 

@@ -6,40 +6,49 @@ import { remembered } from './remembered';
 import type { Sentence } from './sentences';
 
 /** The conditions of a use and of its product, and the crop that they are being read for. */
-export type Wording = { crop: string; use: Sentence[]; product: Sentence[] };
-export type Conditions = Wording & { setting: Setting; servesBothSettings: boolean };
+export type Wording = { crop: string; use: Sentence[]; product: Sentence[]; substances: string[] };
+export type Conditions = Wording & {
+  /** What the row is for: `crop` itself, or the group that it is being read apart from. */
+  group: string;
+  setting: Setting;
+  servesBothSettings: boolean;
+};
 
 /** One match of a pattern, with the words around it and what it is about. */
 export type Figure = {
   groups: Partial<Record<string, string>>;
   sentence: string;
+  quote: string;
   before: string;
   after: string;
   setting: Setting | null;
   crops: string[] | null;
 };
 
-const onlySometimes = /\b(si|cuando|caso de)\b/;
+export const onlySometimes = /\b(si|cuando|caso de)\b/;
 
 /** Caches each search, because a product's conditions are shared by its hundreds of uses. */
 const searches = new WeakMap<Sentence[], Map<RegExp, Figure[]>>();
 
 export function figuresIn(sentences: Sentence[], pattern: RegExp): Figure[] {
+  if (sentences.length === 0) return [];
   const found = remembered(searches, sentences, () => new Map<RegExp, Figure[]>());
   return remembered(found, pattern, () => findFigures(sentences, pattern));
 }
 
 function findFigures(sentences: Sentence[], pattern: RegExp): Figure[] {
-  return sentences.flatMap(({ text, setting, settingMentions, cropMentions }) => {
-    const matches = [...text.matchAll(pattern)];
-    if (matches.length === 0) return [];
+  return sentences.flatMap(({ text, quote, setting, settingMentions, cropMentions }) => {
+    // Most sentences have no match, and `matchAll` copies its pattern each time.
+    if (text.search(pattern) < 0) return [];
 
+    const matches = [...text.matchAll(pattern)];
     const spans = matches.map(spanOf);
     const settings = subjectsOf(text, spans, settingMentions);
     const crops = subjectsOf(text, spans, cropMentions);
     return matches.map((match, index) => ({
       groups: match.groups ?? {},
       sentence: text,
+      quote,
       before: text.slice(0, match.index),
       after: text.slice(spanOf(match).end),
       setting: settings[index] === undefined ? setting : settings[index],
@@ -57,34 +66,44 @@ export function holdsFor(crop: string, figure: Figure): boolean {
 }
 
 /** The use's own figures or, where it has none, the product's. */
-export function statedFigures(
+export function figuresThatHold(
   { use, product, crop, setting }: Conditions,
   pattern: RegExp,
   isMeant: (figure: Figure) => boolean,
 ): Figure[] {
   const statedIn = (sentences: Sentence[]) =>
-    figuresIn(sentences, pattern).filter((figure) => isMeant(figure) && holdsIn(setting, figure));
+    figuresIn(sentences, pattern).filter((figure) => holdsIn(setting, figure) && isMeant(figure));
 
   const own = ownFiguresFor(crop, statedIn(use));
   const stated =
     own.length > 0 ? own : statedIn(product).filter((figure) => holdsFor(crop, figure));
+  return preferring(stated, ({ crops }) => crops !== null && covers(crops, crop));
+}
 
-  const forCrop = preferring(stated, (figure) => covers(figure.crops ?? [], crop));
-  return preferring(forCrop, (figure) => figure.setting === setting);
+/** Of the figures that hold, those for this very setting if there are any. */
+export function statedFigures(
+  conditions: Conditions,
+  pattern: RegExp,
+  isMeant: (figure: Figure) => boolean,
+): Figure[] {
+  const figures = figuresThatHold(conditions, pattern, isMeant);
+  return preferring(figures, (figure) => figure.setting === conditions.setting);
 }
 
 /**
- * The figures that the conditions give for one setting only, when a row of the register covers both
- * greenhouse and open air.
+ * The figures that the conditions give for this setting or crop only, when the row's columns cover
+ * both settings or a whole group.
  */
-export function figuresForSetting(conditions: Conditions, pattern: RegExp): Figure[] {
-  const { use, crop, setting, servesBothSettings } = conditions;
-  if (!servesBothSettings) return [];
+export function narrowerFigures(conditions: Conditions, pattern: RegExp): Figure[] {
+  const { use, crop, group, setting, servesBothSettings } = conditions;
+  if (!servesBothSettings && crop === group) return [];
 
-  return figuresIn(use, pattern).filter(
-    (figure) =>
-      figure.setting === setting && holdsFor(crop, figure) && !onlySometimes.test(figure.before),
-  );
+  const isNarrower = (figure: Figure) =>
+    (servesBothSettings && figure.setting === setting) ||
+    (figure.crops !== null && covers(figure.crops, crop) && !covers(figure.crops, group));
+  return figuresIn(use, pattern)
+    .filter((figure) => holdsIn(setting, figure) && holdsFor(crop, figure))
+    .filter((figure) => isNarrower(figure) && !onlySometimes.test(figure.before));
 }
 
 /** A use's own words are about its crop, even where they name only another. */

@@ -38,3 +38,12 @@ export function highest(numbers: number[]): number | null {
 export function lowest(numbers: number[]): number | null {
   return numbers.length === 0 ? null : Math.min(...numbers);
 }
+
+/** Null stands for no limit, so one null lifts the others. */
+export function highestOfAll(limits: (number | null)[]): number | null {
+  return limits.every((limit) => limit !== null) ? highest(limits) : null;
+}
+
+export function lowestOfAll(limits: (number | null)[]): number | null {
+  return limits.every((limit) => limit !== null) ? lowest(limits) : null;
+}

@@ -4,11 +4,14 @@ import { foldText } from '@notebook/domain/values/text';
 import { type Audience, audienceOf, withoutAmateurRemarks } from './audience';
 import { cropMentions } from './cropMentions';
 import type { Mention } from './mentions';
+import { remembered } from './remembered';
 import { onlySettingIn, settingMentions } from './settingMentions';
 
 export type Sentence = {
   /** The sentence after `foldText`: in lower case, without accents. */
   text: string;
+  /** The sentence as the label writes it. */
+  quote: string;
   /** The setting named by the heading above the sentence, such as "En invernadero:". */
   setting: Setting | null;
   settingMentions: Mention<Setting | null>[];
@@ -16,33 +19,51 @@ export type Sentence = {
 };
 
 type Scope = { setting: Setting | null; audience: Audience | null };
-type Scoped = Scope & { text: string };
+type Scoped = Scope & { text: string; quote: string };
 
 const noScope: Scope = { setting: null, audience: null };
 
 const abbreviation = /\b(vol|m[aá]x|m[ií]n|prof|aplic|aprox|cond|condic)\./gi;
+/** A line that was broken in the middle of a sentence. */
+const wrappedLine = /(?<=[a-záéíóú,]) *\n(?=[a-záéíóú]{2})/g;
 const sentenceEnd = /(?<=\.) *(?=[A-ZÁÉÍÓÚ(*]|- ?[A-Z])/;
 /** The second figure of "3 días al aire libre y 7 en invernadero", and the noun that it lacks. */
 const bareNumber =
   /\b\d+(?= (?:en|al|para) )(?<=\d (dias|aplicaciones|tratamientos|veces) [^.;]{1,80}(?:,| y) \d+)/g;
-const leavesOut = /\b(excepto|no incluye) (tipo )?$/;
+/** A closing remark, which the heading before it does not confine. */
+const holdsEverywhere = /^en ningun caso/;
+/** The stage closes many a line whose last heading is for amateurs. */
+const stageAlone = /^(aplicar desde .*\()?bbch \(?[\d -]+\)\.?$/;
+const bullet = /^[^\p{L}\d(]+/u;
+/** What comes before a crop that no figure is about: an exception, or the reason for a limit. */
+const leavesOut = /\b(excepto|no incluye) (tipo )?$|^debido al riesgo(?!.* dosis)/;
 const listOfFigures = /: *(\n\s*[•·-]\s*\d.*)+/g;
+
+/** The same words come up all over the register, since many products are copies of another. */
+const textsRead = new Map<string, Sentence[]>();
 
 /** What the conditions tell a professional, without what they tell home gardeners. */
 export function sentencesOf(conditions: string): Sentence[] {
+  return remembered(textsRead, conditions, () => readSentences(conditions));
+}
+
+function readSentences(conditions: string): Sentence[] {
   return tidy(conditions)
     .split(/\n\s*\n/)
     .flatMap(readParagraph)
     .filter((sentence) => sentence.audience !== 'amateur')
-    .map(({ text, setting }) =>
-      toSentence(withoutAmateurRemarks(text).replace(bareNumber, '$& $1'), setting),
-    );
+    .map(({ text, quote, setting }) => ({
+      ...toSentence(withoutAmateurRemarks(text).replace(bareNumber, '$& $1')),
+      quote,
+      setting,
+    }));
 }
 
-export function toSentence(text: string, setting: Setting | null = null): Sentence {
+export function toSentence(text: string): Sentence {
   return {
     text,
-    setting,
+    quote: text,
+    setting: null,
     settingMentions: settingMentions(text),
     cropMentions: cropMentions(text).filter(({ start }) => !leavesOut.test(text.slice(0, start))),
   };
@@ -54,6 +75,7 @@ export function tidy(text: string): string {
     .replace(/[–—−]/g, '-')
     .replace(/\bp\. ?s\b\.?/gi, 'PS')
     .replace(/\bp\. ?f\b\.?/gi, 'pf')
+    .replace(wrappedLine, ' ')
     .replace(abbreviation, '$1 ')
     .replace(listOfFigures, (list) => list.replaceAll('\n', '; '));
 }
@@ -68,8 +90,10 @@ function readParagraph(paragraph: string): Scoped[] {
 
   for (const line of paragraph.split('\n')) {
     let scope = paragraphScope;
-    for (const text of line.split(sentenceEnd).map(foldText).filter(Boolean)) {
-      sentences.push({ ...scopeOf(text, scope), text });
+    for (const written of line.split(sentenceEnd).filter((part) => part.trim() !== '')) {
+      const text = foldText(written);
+      const quote = written.replace(bullet, '').replace(/\s+/g, ' ').trim();
+      sentences.push({ ...scopeOf(text, scope), text, quote });
       scope = scopeAfter(text, scope);
     }
     if (line.trimEnd().endsWith(':')) paragraphScope = scope;
@@ -78,6 +102,8 @@ function readParagraph(paragraph: string): Scoped[] {
 }
 
 function scopeOf(text: string, inherited: Scope): Scope {
+  if (holdsEverywhere.test(text)) return noScope;
+  if (stageAlone.test(text)) return { ...inherited, audience: null };
   if (audienceOf(text) === 'professional') return { ...inherited, audience: 'professional' };
   return { ...inherited, audience: audienceOf(headingOf(text)) ?? inherited.audience };
 }
@@ -95,6 +121,7 @@ function scopeAfter(text: string, inherited: Scope): Scope {
   };
 }
 
+/** "En invernadero:", or "(Invernadero)." as a sentence of its own. */
 function headingOf(text: string): string {
-  return /^[^:\d]{0,80}(?=:)/.exec(text)?.[0] ?? '';
+  return /^[^:\d]{0,80}(?=:)|^\((aire libre|invernadero)\)\.?$/.exec(text)?.[0] ?? '';
 }

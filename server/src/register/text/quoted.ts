@@ -1,0 +1,22 @@
+import type { Figure } from './figures';
+
+/** A limit, and the label's sentence that states it. */
+export type Quoted<Value> = { value: Value; quote: string };
+
+export function highestOf(figures: Figure[], valueOf: (figure: Figure) => number) {
+  return inOrder(figures, valueOf).at(-1) ?? null;
+}
+
+export function lowestOf(figures: Figure[], valueOf: (figure: Figure) => number) {
+  return inOrder(figures, valueOf)[0] ?? null;
+}
+
+function inOrder(
+  figures: Figure[],
+  valueOf: (figure: Figure) => number,
+): (Figure & Quoted<number>)[] {
+  return figures
+    .map((figure) => ({ ...figure, value: valueOf(figure) }))
+    .filter(({ value }) => value > 0)
+    .sort((one, other) => one.value - other.value);
+}
