@@ -1,3 +1,4 @@
+import type { Growing } from '@notebook/domain/catalogue/offers';
 import type { AnalysisBody } from '@notebook/domain/records/analysis';
 import type { RecordType } from '@notebook/domain/records/record';
 import type { TableName } from '@notebook/domain/rows/tables';
@@ -111,6 +112,11 @@ export type Routes = {
   Broadcast: undefined;
   SentAlerts: undefined;
   MyChanges: undefined;
+
+  /** With a plot, it starts on that plot's crop and counts its applications. */
+  ProductLookup: { farmId?: string; plotId?: string };
+  /** `name` is the trade name that it was found by. */
+  Product: Routes['ProductLookup'] & { regNo: string; name: string; growing: Growing | null };
 
   /** `forSiex` lists all that the SIEX file lacks, and nothing else. */
   NotebookCheck: InCampaign & { forSiex?: boolean };

@@ -77,6 +77,11 @@ export function readScopeIds(db: CatalogueDatabase, growing: Growing): number[] 
 }
 
 function readUsesWhere(db: CatalogueDatabase, condition: SQL | undefined): AuthorisedUse[] {
+  return selectUses(db, condition).all().map(joinUse);
+}
+
+/** The parts of each use, which `joinUse` puts together. */
+export function selectUses(db: CatalogueDatabase, condition: SQL | undefined) {
   const { crop, exceptCrops, setting, organic } = scopes;
   return db
     .select({
@@ -94,13 +99,15 @@ function readUsesWhere(db: CatalogueDatabase, condition: SQL | undefined): Autho
     .innerJoin(wordings, eq(wordings.id, uses.wordingId))
     .innerJoin(cropLabels, eq(cropLabels.id, uses.cropLabelId))
     .where(condition)
-    .orderBy(uses.position)
-    .all()
-    .map((row) => ({
-      ...defaultsOfUse,
-      ...row.scope,
-      ...row.target,
-      ...row.figures,
-      label: { crop: row.cropLabel, ...row.wording },
-    }));
+    .orderBy(uses.position);
+}
+
+export function joinUse(row: Awaited<ReturnType<typeof selectUses>>[number]): AuthorisedUse {
+  return {
+    ...defaultsOfUse,
+    ...row.scope,
+    ...row.target,
+    ...row.figures,
+    label: { crop: row.cropLabel, ...row.wording },
+  };
 }

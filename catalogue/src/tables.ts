@@ -6,7 +6,7 @@ import { type BaseSQLiteDatabase, integer, sqliteTable, text } from 'drizzle-orm
 /** One release as a SQLite file, which the server builds and the phone searches as it arrives. */
 export type CatalogueDatabase = BaseSQLiteDatabase<'sync', unknown>;
 
-/** Raise it with any change to these tables: an app takes no file of another format. */
+/** Raise it with a change that the reader cannot do without: an app takes no file of another format. */
 export const catalogueFormat = 1;
 
 export const info = sqliteTable('info', {
@@ -54,6 +54,13 @@ export type Target = Pick<AuthorisedUse, 'pest' | 'pestCode'>;
 export const targets = sqliteTable('targets', {
   id: integer('id').primaryKey(),
   value: text('value', { mode: 'json' }).$type<Target>().notNull(),
+});
+
+/** Every pest that the ministry knows, whether or not a label names it. An older file lacks this table. */
+export const pestTree = sqliteTable('pest_tree', {
+  name: text('name').primaryKey(),
+  place: text('place').notNull(),
+  searchText: text('search_text').notNull(),
 });
 
 type Figures = Omit<AuthorisedUse, keyof Scope | keyof Target | 'label'>;
@@ -116,5 +123,6 @@ export const createTables = [
     PRIMARY KEY (product_id, position)) WITHOUT ROWID`,
   `CREATE TABLE offers (scope_id INTEGER, product_id INTEGER,
     PRIMARY KEY (scope_id, product_id)) WITHOUT ROWID`,
+  'CREATE TABLE pest_tree (name TEXT PRIMARY KEY, place TEXT, search_text TEXT) WITHOUT ROWID',
   'CREATE TABLE changes (id INTEGER PRIMARY KEY, version TEXT, change TEXT)',
 ];

@@ -2,6 +2,7 @@ import type { AuthorisedUse, Product, Release } from '@notebook/domain/catalogue
 import { sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { pestSearchTextOf } from './pestWords';
 import { searchTextOf } from './searchText';
 import type { CatalogueDatabase } from './tables';
 import * as tables from './tables';
@@ -27,6 +28,7 @@ export function writeCatalogue(
     products.forEach((product, id) => writeProduct(transaction, id, product, fingerprintOf));
     writeUses(transaction, products);
     writeOffers(transaction);
+    writePestTree(transaction, release);
   });
 }
 
@@ -96,6 +98,15 @@ function writeOffers(db: CatalogueDatabase): void {
   db.insert(tables.offers)
     .select(db.selectDistinct({ scopeId, productId }).from(tables.uses))
     .run();
+}
+
+function writePestTree(db: CatalogueDatabase, { pestTree }: Release): void {
+  for (const placed of pestTree) {
+    db.insert(tables.pestTree)
+      .values({ name: placed.pest, place: placed.place, searchText: pestSearchTextOf(placed) })
+      .onConflictDoNothing()
+      .run();
+  }
 }
 
 /** The function that it returns inserts a row the first time that it sees it, and gives its id. */

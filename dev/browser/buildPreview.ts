@@ -9,7 +9,7 @@ const project = join(root, 'dev/preview');
 const output = join(project, 'dist');
 const fingerprintFile = join(output, 'sources.sha256');
 
-const sourceFolders = ['app/src', 'app/assets', 'domain/src', 'dev/preview'];
+const sourceFolders = ['app/src', 'app/assets', 'catalogue/src', 'domain/src', 'dev/preview'];
 const sourceFiles = ['package-lock.json', 'app/package.json', 'dev/ports.ts'];
 const notBundled = /^(dist|node_modules|\.expo)$|\.test\.tsx?$/;
 

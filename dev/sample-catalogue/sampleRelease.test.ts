@@ -1,4 +1,5 @@
 import { searchProducts } from '@notebook/catalogue/searchProducts';
+import { openShelf } from '@notebook/catalogue/shelf';
 import { compareReleases } from '@notebook/domain/catalogue/changes';
 import { findCrop } from '@notebook/domain/crops/crops';
 
@@ -25,9 +26,13 @@ test.each([
   'almond',
   'pasture',
 ])('gives %s more than one product to choose from', (crop) => {
-  const search = { crop, setting: 'open-air', organic: false, day: '2027-06-01', text: '' };
+  const shelf = openShelf(buildCatalogueDatabase(release), {
+    crop,
+    setting: 'open-air',
+    organic: false,
+  });
 
-  const offers = searchProducts(buildCatalogueDatabase(release), search);
+  const { offers } = searchProducts(shelf, { day: '2027-06-01', text: '' });
 
   expect(offers.filter((offer) => offer.availability === 'authorised').length).toBeGreaterThan(1);
 });

@@ -18,7 +18,7 @@ test('a real product is downloaded, found and recorded through the screens', asy
   const phone = await openFarmInJanuary();
 
   await startRecord('Treatment');
-  await fill('Name, number or substance', 'ES-00652');
+  await fill('Product or pest', 'ES-00652');
   await tap(/^No. ES-00652/);
   await tap(/^0.75–1.25 l\/ha/);
   await fill('Dose', '1.2');
@@ -35,7 +35,7 @@ test('a real product is downloaded, found and recorded through the screens', asy
 test('KERB FLO, which expired on 31 December, is entered in January for a day in December', async () => {
   const phone = await openFarmInJanuary({ plots: [aPlot({ planting: { crop: 'rapeseed' } })] });
   await startRecord('Treatment');
-  await fill('Name, number or substance', '17845');
+  await fill('Product or pest', '17845');
   await see('Expired on 31 Dec 2026');
 
   await pickDay('Date', '2026-12-10');

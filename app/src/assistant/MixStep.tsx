@@ -1,5 +1,6 @@
+import type { Filters } from '@notebook/catalogue/searchProducts';
 import type { Decimal } from '@notebook/domain/values/decimal';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { DoseStep } from './DoseStep';
 import { OutsideStep } from './OutsideStep';
@@ -12,11 +13,14 @@ type Props = {
   assistant: Assistant;
   /** Of the treatment's sprayer, which splits the mix into loads. */
   tankCapacityL?: Decimal | null;
+  /** What the trap or incident that led here calls its pest. */
+  seenPest?: string;
 };
 
 /** Every step but the last, which a treatment and a recommendation each have their own of. */
-export function MixStep({ assistant, tankCapacityL = null }: Props): ReactNode {
+export function MixStep({ assistant, tankCapacityL = null, seenPest }: Props): ReactNode {
   const { step, values, purpose } = assistant;
+  const [filters, setFilters] = useState<Filters | null>(null);
   const line = 'line' in step ? values.lines[step.line] : undefined;
 
   if (step.name === 'plots' && purpose.kind !== 'recommendation-to-many')
@@ -33,5 +37,12 @@ export function MixStep({ assistant, tankCapacityL = null }: Props): ReactNode {
         tankCapacityL={tankCapacityL}
       />
     );
-  return <ProductStep assistant={assistant} />;
+  return (
+    <ProductStep
+      assistant={assistant}
+      seenPest={seenPest}
+      filters={filters}
+      onChangeFilters={setFilters}
+    />
+  );
 }

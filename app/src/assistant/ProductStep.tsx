@@ -1,90 +1,87 @@
-import { type ProductOffer, searchProducts } from '@notebook/catalogue/searchProducts';
-import { cropName } from '@notebook/domain/crops/crops';
+import { pestsSettledBy, type ProductOffer } from '@notebook/catalogue/productOffer';
+import { pestCalled } from '@notebook/catalogue/searchPests';
+import { type Filters, noFilters } from '@notebook/catalogue/searchProducts';
 import { type ReactNode, useState } from 'react';
 
 import { useCatalogue } from '../catalogue/useCatalogue';
-import { CatalogueBanner } from '../components/catalogue/CatalogueBanner';
-import { readLatestRecords } from '../database/queries/records';
-import { useLiveQuery } from '../database/useLiveQuery';
-import { describeProduct } from '../describe/treatmentWords';
+import { useShelf } from '../catalogue/useShelf';
+import { ProductFinder } from '../components/catalogue/ProductFinder';
 import { DraftNotice } from '../forms/DraftNotice';
 import { useWords } from '../i18n/useWords';
-import type { Database } from '../services/databases';
 import { Button } from '../ui/Button';
-import { SearchField } from '../ui/fields/SearchField';
-import { Column, Wrap } from '../ui/layout';
-import { List } from '../ui/List';
 import { Notice } from '../ui/Notice';
-import { Row } from '../ui/Row';
-import { EmptyState } from '../ui/states';
-import { Tag } from '../ui/Tag';
-import { Text } from '../ui/Text';
 import { moveForProduct, outsideLine } from './lineChoices';
-import type { Purpose } from './mixFacts';
 import { OpeningFields } from './OpeningFields';
 import { StepScreen } from './StepScreen';
+import { UnavailableSheet } from './UnavailableSheet';
 import type { Assistant } from './useAssistant';
 
-const recentTreatments = 12;
+type Props = {
+  assistant: Assistant;
+  /** What the trap or incident that led here calls its pest. */
+  seenPest?: string;
+  /** Null until the user changes them. They outlive the step, so that going back finds them. */
+  filters: Filters | null;
+  onChangeFilters(filters: Filters): void;
+};
 
-export function ProductStep({ assistant }: { assistant: Assistant }): ReactNode {
-  const { t, language } = useWords();
-  const { values, growing, purpose, move } = assistant;
+export function ProductStep({
+  assistant,
+  seenPest = '',
+  filters,
+  onChangeFilters,
+}: Props): ReactNode {
+  const { t } = useWords();
+  const { step, around, growing, purpose, move } = assistant;
   const catalogue = useCatalogue();
+  const shelf = useShelf(growing);
   const [text, setText] = useState('');
-  const recent = useLiveQuery(readRecentProducts, purpose);
+  const [refused, setRefused] = useState<{ offer: ProductOffer; name: string } | null>(null);
+  // A further product of the mix is, as a rule, for something else.
+  const isFirst = step.name === 'product' && step.line === 0;
+  const seen = isFirst && shelf && pestCalled(shelf, seenPest);
 
-  const offers = catalogue
-    ? searchProducts(catalogue.db, { ...growing, day: values.date, text })
-    : [];
-  const isRecent = (offer: ProductOffer) =>
-    offer.availability === 'authorised' && recent.includes(offer.regNo);
-
-  function choose({ regNo, name }: ProductOffer): void {
-    if (catalogue) move(moveForProduct(catalogue, { regNo, name, pests: [] }, growing));
+  function choose(offer: ProductOffer, name: string): void {
+    const found = { regNo: offer.product.regNo, name, pests: pestsSettledBy(offer) };
+    if (offer.availability !== 'authorised') setRefused({ offer, name });
+    else if (catalogue) move(moveForProduct(catalogue, found, growing));
   }
 
   return (
     <StepScreen assistant={assistant} scrolls={false}>
-      <List
-        data={[...new Set([...offers.filter(isRecent), ...offers])]}
-        keyExtractor={(offer) => offer.regNo}
-        renderItem={({ item }) => (
-          <OfferRow offer={item} isRecent={isRecent(item)} onPress={() => choose(item)} />
-        )}
-        ListHeaderComponent={
-          <Column padded gap="medium">
-            {text === '' && <DraftNotice draft={assistant.draft} />}
+      <ProductFinder
+        shelf={shelf}
+        around={around}
+        farmId={purpose.kind === 'recommendation-to-many' ? undefined : purpose.farmId}
+        text={text}
+        onChangeText={setText}
+        filters={filters ?? { ...noFilters, pests: seen ? [seen] : [] }}
+        onChangeFilters={onChangeFilters}
+        onChoose={choose}
+        above={
+          <>
+            <DraftNotice draft={assistant.draft} />
             <OpeningFields assistant={assistant} />
-            <SearchField autoFocus label={t('assistant.search')} value={text} onChange={setText} />
-            {text === '' && <ChosenProductButton assistant={assistant} />}
-            <CatalogueBanner brief={text !== ''} />
-            {growing.organic && (
-              <Notice tone="good" icon="leaf" text={t('assistant.organicOnly')} />
-            )}
-          </Column>
+          </>
         }
-        ListEmptyComponent={
-          catalogue && (
-            <EmptyState
-              icon="magnify"
-              title={t('assistant.noProducts', {
-                crop: cropName(growing.crop, language).toLowerCase(),
-              })}
-              text={t('assistant.noProductsText')}
-            />
-          )
+        below={
+          <>
+            <ChosenProductButton assistant={assistant} />
+            {growing.organic && <Notice tone="good" icon="leaf" text={t('products.organicOnly')} />}
+            {growing.setting === 'mixed' && <Notice text={t('products.bothSettings')} />}
+          </>
         }
-        ListFooterComponent={
-          <Column padded>
-            <Button
-              kind="plain"
-              label={t('assistant.notListed')}
-              onPress={() => move({ type: 'choose-line', draft: outsideLine(text) })}
-            />
-          </Column>
+        footer={
+          <Button
+            kind="plain"
+            label={t('assistant.notListed')}
+            onPress={() => move({ type: 'choose-line', draft: outsideLine(text) })}
+          />
         }
       />
+      {refused && (
+        <UnavailableSheet assistant={assistant} {...refused} onClose={() => setRefused(null)} />
+      )}
     </StepScreen>
   );
 }
@@ -103,40 +100,5 @@ function ChosenProductButton({ assistant }: { assistant: Assistant }): ReactNode
       label={t('assistant.goOnWith', { product })}
       onPress={() => move({ type: 'open-line', line: step.line })}
     />
-  );
-}
-
-function readRecentProducts(db: Database, purpose: Purpose): string[] {
-  if (purpose.kind === 'recommendation-to-many') return [];
-  const latest = readLatestRecords(db, purpose.farmId, 'treatment', recentTreatments);
-  return latest.flatMap(({ lines }) => lines.map(({ regNo }) => regNo));
-}
-
-type OfferProps = { offer: ProductOffer; isRecent: boolean; onPress(): void };
-
-function OfferRow({ offer, isRecent, onPress }: OfferProps): ReactNode {
-  const words = useWords();
-  const { t, format } = words;
-  const { availability, expiry, otherNames } = offer;
-  const isOpen = availability === 'authorised';
-  const status = t(`assistant.${availability}`, { day: expiry && format.day(expiry) });
-
-  return (
-    <Row
-      title={offer.name}
-      subtitle={describeProduct(offer, words)}
-      disabled={!isOpen}
-      onPress={onPress}
-    >
-      {otherNames.length > 0 && (
-        <Text kind="small" tone="neutral" numberOfLines={2}>
-          {otherNames.join(', ')}
-        </Text>
-      )}
-      <Wrap gap="tiny">
-        <Tag tone={isOpen ? 'good' : 'error'} icon={isOpen ? 'check' : 'cancel'} label={status} />
-        {isRecent && <Tag icon="history" label={t('assistant.recent')} />}
-      </Wrap>
-    </Row>
   );
 }

@@ -25,6 +25,7 @@ import { plotImport } from './words/plotImport';
 import { plotPage } from './words/plotPage';
 import { plots } from './words/plots';
 import { problems } from './words/problems';
+import { products } from './words/products';
 import { recommendations } from './words/recommendations';
 import { recordFields } from './words/recordFields';
 import { records } from './words/records';
@@ -62,6 +63,7 @@ const subjects = {
   plotPage,
   plots,
   problems,
+  products,
   recommendations,
   recordFields,
   records,

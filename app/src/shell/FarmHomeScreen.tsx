@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useLookUpAction } from '../components/catalogue/useLookUpAction';
 import { useCampaign } from '../components/farms/useCampaign';
 import { GoneScreen } from '../components/GoneScreen';
 import { SyncStatus } from '../components/sync/SyncStatus';
@@ -15,6 +16,7 @@ export function FarmHomeScreen({ route, navigation }: ScreenPropsOf<'FarmHome'>)
   const { t } = useWords();
   const farm = useRow('farms', farmId);
   const campaign = useCampaign(farmId, campaignId);
+  const lookUp = useLookUpAction({ farmId });
   if (farm === null) return <GoneScreen title={t('common.errors.noAccess')} />;
 
   return (
@@ -22,6 +24,7 @@ export function FarmHomeScreen({ route, navigation }: ScreenPropsOf<'FarmHome'>)
       title={farm.name}
       scrolls={false}
       hasTabs
+      headerActions={[lookUp]}
       subheader={
         <HeaderBar>
           <HeaderBarButton

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useUser } from '../api/signedIn';
 import { CatalogueBanner } from '../components/catalogue/CatalogueBanner';
+import { useLookUpAction } from '../components/catalogue/useLookUpAction';
 import { SyncNotices } from '../components/sync/SyncNotices';
 import { SyncStatus } from '../components/sync/SyncStatus';
 import { NoFarms } from '../features/advisors/NoFarms';
@@ -25,6 +26,7 @@ export function FarmListScreen(): ReactNode {
     onPress: () => navigate('FarmForm', {}),
   };
   const link = { label: t('farms.link'), onPress: () => navigate('LinkFarm') };
+  const lookUp = useLookUpAction({});
   const [first, second] = isAdvisor ? ([link, add] as const) : ([add, link] as const);
 
   return (
@@ -32,6 +34,7 @@ export function FarmListScreen(): ReactNode {
       title={t('farms.title')}
       scrolls={false}
       headerActions={[
+        lookUp,
         { icon: 'help-circle-outline', label: t('farms.help'), onPress: () => navigate('Help') },
         { icon: 'cog-outline', label: t('account.settings'), onPress: () => navigate('Settings') },
       ]}
@@ -43,7 +46,12 @@ export function FarmListScreen(): ReactNode {
       footer={<Button kind="main" icon="plus" {...first} />}
     >
       <FarmList
-        footer={<Button kind="plain" {...second} />}
+        footer={
+          <>
+            <Button {...lookUp} />
+            <Button kind="plain" {...second} />
+          </>
+        }
         whenNone={<NoFarms />}
         renderHeader={(farmCount) => (
           <>

@@ -7,6 +7,8 @@ import { CampaignFormScreen } from '../features/campaigns/CampaignFormScreen';
 import { CampaignListScreen } from '../features/campaigns/CampaignListScreen';
 import { CloseCampaignScreen } from '../features/campaigns/CloseCampaignScreen';
 import { MyChangesScreen } from '../features/catalogue/MyChangesScreen';
+import { ProductLookupScreen } from '../features/catalogue/ProductLookupScreen';
+import { ProductScreen } from '../features/catalogue/ProductScreen';
 import { CrewScreen } from '../features/crew/CrewScreen';
 import { MachineFormScreen } from '../features/crew/MachineFormScreen';
 import { PersonFormScreen } from '../features/crew/PersonFormScreen';
@@ -106,6 +108,8 @@ export const screens: Omit<Screens, 'AccountDeleted'> = {
   Broadcast: BroadcastScreen,
   SentAlerts: SentAlertsScreen,
   MyChanges: MyChangesScreen,
+  ProductLookup: ProductLookupScreen,
+  Product: ProductScreen,
 
   NotebookCheck: NotebookCheckScreen,
   Export: ExportScreen,

@@ -1,6 +1,6 @@
 import { lineageOf } from '../crops/crops';
 import type { Day } from '../values/day';
-import type { AuthorisedUse, Product, Setting } from './release';
+import { type AuthorisedUse, type Product, type Setting, settings } from './release';
 
 /** What decides which uses are open to a plot, or to several plots of one crop treated together. */
 export type Growing = { crop: string; setting: Setting | 'mixed'; organic: boolean };
@@ -10,14 +10,33 @@ export type Scope = Pick<AuthorisedUse, 'crop' | 'exceptCrops' | 'setting' | 'or
 
 export type Availability = 'authorised' | 'withdrawn' | 'expired';
 
-export function appliesTo(scope: Scope, growing: Growing): boolean {
-  const lineage = lineageOf(growing.crop);
-  const isExcepted = scope.exceptCrops.some((crop) => lineage.includes(crop));
-  const suitsCrop = lineage.includes(scope.crop) && !isExcepted;
-  const suitsSetting = scope.setting === null || scope.setting === growing.setting;
-  const suitsFarming = !growing.organic || scope.organic === 'allowed';
+/** Why none of a product's uses is open to a plot. */
+export type Absence = 'other-crop' | 'not-organic' | 'not-together' | `only-${Setting}`;
 
-  return suitsCrop && suitsSetting && suitsFarming;
+export function appliesTo(scope: Scope, growing: Growing): boolean {
+  const suitsSetting = scope.setting === null || scope.setting === growing.setting;
+  return suitsCrop(scope, growing) && suitsSetting && suitsFarming(scope, growing);
+}
+
+/** For the scopes of a product, none of which applies. */
+export function absenceOf(scopes: Scope[], growing: Growing): Absence {
+  const forCrop = scopes.filter((scope) => suitsCrop(scope, growing));
+  if (forCrop.length === 0) return 'other-crop';
+
+  const allowed = forCrop.filter((scope) => suitsFarming(scope, growing));
+  if (allowed.length === 0) return 'not-organic';
+
+  const only = settings.find((one) => allowed.every(({ setting }) => setting === one));
+  return only ? `only-${only}` : 'not-together';
+}
+
+function suitsCrop(scope: Scope, { crop }: Growing): boolean {
+  const lineage = lineageOf(crop);
+  return lineage.includes(scope.crop) && !scope.exceptCrops.some((id) => lineage.includes(id));
+}
+
+function suitsFarming(scope: Scope, { organic }: Growing): boolean {
+  return !organic || scope.organic === 'allowed';
 }
 
 /** A product can still be used on the day that it expires, but not on the day that it is withdrawn. */

@@ -1,14 +1,11 @@
-import { cropName, searchCrops } from '@notebook/domain/crops/crops';
+import { cropName } from '@notebook/domain/crops/crops';
 import { type ReactNode, useState } from 'react';
 
-import { readPlots } from '../../database/queries/farms';
-import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import type { PickProps } from '../../ui/fields/FieldFrame';
-import { type Option, optionsOf } from '../../ui/fields/options';
-import { OptionSheet } from '../../ui/fields/OptionSheet';
 import { PickBox } from '../../ui/fields/PickBox';
+import { CropSheet } from './CropSheet';
 
 type Props = PickProps<string> & {
   /** The crops that this farm has grown come first. */
@@ -20,15 +17,6 @@ type Props = PickProps<string> & {
 export function CropField({ farmId, value, onChange, onOther, ...box }: Props): ReactNode {
   const { t, language } = useWords();
   const [isOpen, setOpen] = useState(false);
-  const grown = useFarmQuery(readPlots, farmId).flatMap((plot) =>
-    plot.plantings.map(({ crop }) => crop),
-  );
-
-  function findOptions(search: string): Option<string>[] {
-    const found = searchCrops(search, language).map((crop) => crop.id);
-    const grownFirst = new Set([...found.filter((id) => grown.includes(id)), ...found]);
-    return optionsOf([...grownFirst], (id) => cropName(id, language));
-  }
 
   function closeAnd(act: (text: string) => void): (text: string) => void {
     return (text) => {
@@ -46,9 +34,9 @@ export function CropField({ farmId, value, onChange, onOther, ...box }: Props): 
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <OptionSheet
+        <CropSheet
           title={box.label}
-          options={findOptions}
+          farmId={farmId}
           value={value}
           onPick={closeAnd(onChange)}
           onClose={() => setOpen(false)}

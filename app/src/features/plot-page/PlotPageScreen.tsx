@@ -1,6 +1,7 @@
 import { landOn } from '@notebook/domain/farms/plot';
 import { type ReactNode, useState } from 'react';
 
+import { useLookUpAction } from '../../components/catalogue/useLookUpAction';
 import { useCampaign } from '../../components/farms/useCampaign';
 import { GoneScreen } from '../../components/GoneScreen';
 import { AddMenu } from '../../components/records/AddMenu';
@@ -26,6 +27,7 @@ export function PlotPageScreen({ route, navigation }: ScreenPropsOf<'PlotPage'>)
   const [limit, setLimit] = useState(recordsPerPage);
   const records = useFarmQuery(readTimeline, farmId, { plotId, campaign, limit });
   const withPhotos = useStateWithPhotos(farmId);
+  const lookUp = useLookUpAction({ farmId, plotId });
   if (page === null) return <GoneScreen />;
 
   const edit = () => navigation.navigate('PlotForm', { farmId, plotId });
@@ -34,7 +36,7 @@ export function PlotPageScreen({ route, navigation }: ScreenPropsOf<'PlotPage'>)
     <Screen
       title={page.plot.name}
       scrolls={false}
-      headerActions={[{ icon: 'pencil-outline', label: t('plots.edit'), onPress: edit }]}
+      headerActions={[lookUp, { icon: 'pencil-outline', label: t('plots.edit'), onPress: edit }]}
     >
       <List
         data={records}

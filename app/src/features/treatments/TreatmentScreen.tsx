@@ -42,9 +42,17 @@ export function TreatmentScreen({ route }: ScreenPropsOf<'Treatment'>): ReactNod
   const assistant = useAssistant(draft, { kind: 'treatment', farmId, saved });
   const machine = useRow('machines', draft.values.machineId);
   const tankCapacityL = tankOf(draft.values, saved, machine);
+  const incident = useRow('incidents', draft.values.incidentId);
+  const trap = useRow('traps', incident?.trapId);
 
   if (assistant.step.name !== 'review')
-    return <MixStep assistant={assistant} tankCapacityL={tankCapacityL} />;
+    return (
+      <MixStep
+        assistant={assistant}
+        tankCapacityL={tankCapacityL}
+        seenPest={trap?.pest ?? incident?.description}
+      />
+    );
   return (
     <ApplicationStep
       assistant={assistant}

@@ -8,7 +8,7 @@ const products = [
     regNo: '1',
     name: 'Azufre 80',
     substances: ['Azufre'],
-    use: { crop: 'wine-grape', organic: 'allowed' },
+    use: { crop: 'wine-grape', organic: 'allowed', pest: 'Oídio de la vid' },
   }),
   aProduct({ regNo: '2', name: 'Expiring', expiry: '2027-06-30', use: { crop: 'wine-grape' } }),
   aProduct({ regNo: '3', name: 'Withdrawn', status: 'withdrawn', use: { crop: 'wine-grape' } }),
@@ -26,6 +26,10 @@ test('a line has the number, the name and the substances', () => {
   expect(ask({ organic: true })).toEqual(['1\tAzufre 80\tAzufre']);
 });
 
+test('with a pest, it lists what is against it, and the label’s name for it', () => {
+  expect(ask({ pest: 'oidio' })).toEqual(['1\tAzufre 80\tAzufre\tOídio de la vid']);
+});
+
 test.each([
   [{}, ['1', '2']],
   [{ crop: ' WINE  Grape' }, ['1', '2']],
@@ -38,6 +42,7 @@ test.each([
 test.each([
   [{ crop: '101' }, '"101" can mean'],
   [{ crop: 'tomat' }, 'No crop is called "tomat". Try "Tomato"'],
+  [{ pest: 'repilo' }, 'has a pest called "repilo"'],
   [{ date: '01/06/2027' }, '"01/06/2027" is not a day'],
 ])('for %j it says what is wrong', (question, message) => {
   expect(() => ask(question)).toThrow(message);

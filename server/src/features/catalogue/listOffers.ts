@@ -1,18 +1,23 @@
+import type { Pest } from '@notebook/catalogue/pestTree';
+import { pestNamesOf } from '@notebook/catalogue/productOffer';
+import { searchPests } from '@notebook/catalogue/searchPests';
 import { searchProducts } from '@notebook/catalogue/searchProducts';
+import { searchWordsOf } from '@notebook/catalogue/searchText';
+import { openShelf, type Shelf } from '@notebook/catalogue/shelf';
 import { type Crop, cropsCalled, findCrop, searchCrops } from '@notebook/domain/crops/crops';
 import { type Day, isDay } from '@notebook/domain/values/day';
 
 import { buildCatalogueDatabase } from './catalogueDatabase';
 import { listReleases, readRelease } from './releaseFiles';
 
-type Question = { crop: string; greenhouse: boolean; organic: boolean; date: Day };
+type Question = { crop: string; pest?: string; greenhouse: boolean; organic: boolean; date: Day };
 
 const mostCropsSuggested = 5;
 
 /** One line for each product that the assistant would let such a plot choose. */
 export function listOffers(
   folder: string,
-  { crop, greenhouse, organic, date }: Question,
+  { crop, pest, greenhouse, organic, date }: Question,
 ): string[] {
   if (!isDay(date)) throw new Error(`"${date}" is not a day. Write it as YYYY-MM-DD.`);
   const { id } = requireCrop(crop);
@@ -24,9 +29,21 @@ export function listOffers(
 
   const db = buildCatalogueDatabase(readRelease(folder, version));
   const setting = greenhouse ? 'greenhouse' : 'open-air';
-  return searchProducts(db, { crop: id, setting, organic, day: date, text: '' })
-    .filter((offer) => offer.availability === 'authorised')
-    .map((offer) => [offer.regNo, offer.name, offer.substances.join(' + ')].join('\t'));
+  const shelf = openShelf(db, { crop: id, setting, organic });
+  const pests = pest === undefined ? [] : requirePests(shelf, pest);
+
+  return searchProducts(shelf, { day: date, text: '', pests })
+    .offers.filter((offer) => offer.availability === 'authorised')
+    .map(({ product: { regNo, name, substances }, targets }) => {
+      const against = pests.length > 0 ? [pestNamesOf(targets).join('; ')] : [];
+      return [regNo, name, substances.join(' + '), ...against].join('\t');
+    });
+}
+
+function requirePests(shelf: Shelf, name: string): Pest[] {
+  const pests = searchPests(shelf, searchWordsOf(name));
+  if (pests.length === 0) throw new Error(`No label for such a plot has a pest called "${name}".`);
+  return pests;
 }
 
 function requireCrop(name: string): Crop {

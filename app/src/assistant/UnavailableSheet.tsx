@@ -1,0 +1,54 @@
+import type { ProductOffer } from '@notebook/catalogue/productOffer';
+import { readProduct } from '@notebook/catalogue/readCatalogue';
+import { cropName } from '@notebook/domain/crops/crops';
+import type { ReactNode } from 'react';
+
+import { useCatalogue } from '../catalogue/useCatalogue';
+import { ProductStatus } from '../components/catalogue/ProductStatus';
+import { useWords } from '../i18n/useWords';
+import { Button } from '../ui/Button';
+import { Column } from '../ui/layout';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { moveForSprayed } from './lineChoices';
+import type { Assistant } from './useAssistant';
+
+type Props = { assistant: Assistant; offer: ProductOffer; name: string; onClose(): void };
+
+/** Why a product that the search found cannot be chosen, and the ways on. */
+export function UnavailableSheet({ assistant, offer, name, onClose }: Props): ReactNode {
+  const { t, language } = useWords();
+  const { growing, purpose, move } = assistant;
+  const { availability } = offer;
+  const catalogue = useCatalogue();
+  const product = catalogue && readProduct(catalogue.db, offer.product.regNo);
+  if (product === null || availability === 'authorised') return null;
+
+  const hasLapsed = availability === 'withdrawn' || availability === 'expired';
+  const reason = hasLapsed ? 'withdrawn-since' : 'applied-outside-label';
+  const fewerPlotsMayDo =
+    !hasLapsed && availability !== 'other-crop' && assistant.around.plots.length > 1;
+  const crop = cropName(growing.crop, language).toLowerCase();
+
+  return (
+    <Sheet
+      title={name}
+      onClose={onClose}
+      footer={<Button kind="main" label={t('products.chooseAnother')} onPress={onClose} />}
+    >
+      <Column padded gap="medium">
+        <ProductStatus product={product} availability={availability} />
+        <Text>{t(`products.reasons.${availability}`, { crop })}</Text>
+        {fewerPlotsMayDo && (
+          <Button label={t('products.changePlots')} onPress={() => move({ type: 'open-plots' })} />
+        )}
+        {purpose.kind === 'treatment' && (
+          <Button
+            label={t('products.recordSprayed')}
+            onPress={() => move(moveForSprayed(product, { name, reason }))}
+          />
+        )}
+      </Column>
+    </Sheet>
+  );
+}
