@@ -130,8 +130,7 @@ export function SafetyIntervalField({
       {copied === null && undercutDays !== null && (
         <Notice
           tone="warning"
-          title={t('lines.knownInterval', { interval })}
-          text={t('lines.shorterInterval')}
+          text={t('lines.knownInterval', { interval })}
           actions={[
             { label: t('lines.useInterval', { interval }), onPress: () => answer(undercutDays) },
             {

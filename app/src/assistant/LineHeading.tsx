@@ -1,4 +1,5 @@
 import { readWholeProduct } from '@notebook/catalogue/readCatalogue';
+import { usesWithOtherDose } from '@notebook/domain/catalogue/jointUse';
 import { appliesTo } from '@notebook/domain/catalogue/offers';
 import { nameTargets, usesOf } from '@notebook/domain/records/lineTargets';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -27,6 +28,9 @@ export function LineHeading({ assistant, line }: Props): ReactNode {
   const [isNaming, setNaming] = useState(false);
 
   const uses = usesOf(line);
+  const unchecked = usesWithOtherDose(uses)
+    .map(({ pest }) => pest)
+    .join('; ');
   const isListed = line.origin.kind === 'catalogue';
   const product = useMemo(
     () => (catalogue && isListed ? readWholeProduct(catalogue.db, regNo) : null),
@@ -50,6 +54,11 @@ export function LineHeading({ assistant, line }: Props): ReactNode {
           ? uses.map((use) => joinParts(use.pest, doseRangeText(use, words))).join('\n')
           : nameTargets(line)}
       </Text>
+      {unchecked !== '' && (
+        <Text kind="small" tone="warning">
+          {t('lines.otherDose', { pests: unchecked })}
+        </Text>
+      )}
       <Wrap>
         {hasOtherPests && (
           <Button

@@ -204,7 +204,7 @@ describe('a block', () => {
   test.each([
     ['too high a dose', {}, '9', 'applied-outside-label'],
     ['a recent expiry', { expiry: '2027-03-01' }, '1.5', 'withdrawn-since'],
-    ['a withdrawal', { status: 'withdrawn', withdrawnOn: '2027-07-01' }, '1.5', 'withdrawn-since'],
+    ['a withdrawal', { status: 'withdrawn', withdrawnOn: '2027-03-01' }, '1.5', 'withdrawn-since'],
     ['an expiry past any use-up period', { expiry: '2025-03-01' }, '1.5', 'applied-outside-label'],
     ['an expiry and too high a dose', { expiry: '2027-03-01' }, '9', 'applied-outside-label'],
   ])('for %s leads to recording what was sprayed, filled in', (_, fields, doseValue, reason) => {

@@ -1,7 +1,7 @@
 import type { OutsideReason } from '@notebook/domain/records/productLine';
 import { isSameProduct } from '@notebook/domain/records/sameProduct';
 import type { Block } from '@notebook/domain/treatments/findings';
-import { addMonths } from '@notebook/domain/values/day';
+import { addMonths, type Day } from '@notebook/domain/values/day';
 
 import type { Words } from '../i18n/useWords';
 import type { Action } from '../ui/Button';
@@ -41,7 +41,7 @@ export function waysOnFor(line: number, view: MixView): WayOn[] {
   return [another, { name: 'sprayed', move: { type: 'restate-line', line, draft: sprayed } }];
 }
 
-/** "Withdrawn since" is true only where nothing else is wrong, and a use-up period may still run. */
+/** "Withdrawn since" is true only where nothing else is wrong. */
 function reasonFor(line: LineDraft, view: MixView): OutsideReason {
   const blocks = [...view.blocksOfUse(line), ...verdictOn(view).blocks].filter(
     (block) => 'product' in block && isSameProduct(block.product, line),
@@ -51,8 +51,13 @@ function reasonFor(line: LineDraft, view: MixView): OutsideReason {
 
   const expiry = line.origin.kind === 'catalogue' ? line.origin.expiry : null;
   const endedOn = view.products.find(({ regNo }) => regNo === line.regNo)?.withdrawnOn ?? expiry;
-  const isLongPast = endedOn !== null && addMonths(endedOn, longestUseUpMonths) < view.values.date;
-  return isOnlyEnded && !isLongPast ? 'withdrawn-since' : 'applied-outside-label';
+  return isOnlyEnded ? reasonAfterEnd(endedOn, view.values.date) : 'applied-outside-label';
+}
+
+/** For a product that was withdrawn or expired, by whether a use-up period may still run. */
+export function reasonAfterEnd(endedOn: Day | null, day: Day): OutsideReason {
+  const isLongPast = endedOn !== null && addMonths(endedOn, longestUseUpMonths) < day;
+  return isLongPast ? 'applied-outside-label' : 'withdrawn-since';
 }
 
 export function actionsOf(ways: WayOn[], move: (move: Move) => void, { t }: Words): Action[] {

@@ -70,3 +70,14 @@ test('0.02 kg/ha on 0.2, 0.3 and 2 ha is 0.004, 0.006 and 0.04 kg', () => {
 
   expect(rows.map((row) => row['Cantidad total'])).toEqual(['0,004', '0,006', '0,04']);
 });
+
+test('every pest of a product is named, in Spanish', () => {
+  const records = [
+    aTreatment({
+      line: { otherTargets: [{ pest: 'Thrips', pestCode: { list: 'pests', code: 189 } }] },
+    }),
+  ];
+  expect(rowsOfCsv(csvOf('treatment', { records }))).toMatchObject([
+    { 'Problema fitosanitario': 'aphids; Trips' },
+  ]);
+});

@@ -106,3 +106,12 @@ test('the plots, people and machines have typed cells too', async () => {
     ],
   });
 });
+
+test('every pest of a product is named', async () => {
+  const row = await rowOf(
+    aTreatment({
+      line: { otherTargets: [{ pest: 'Thrips', pestCode: { list: 'pests', code: 189 } }] },
+    }),
+  );
+  expect(row['Problema fitosanitario']).toBe('aphids; Trips');
+});

@@ -1,5 +1,5 @@
 import { aUse } from '../../../test/support/builders';
-import { jointUse } from './jointUse';
+import { jointUse, usesWithOtherDose } from './jointUse';
 import { appliesTo } from './offers';
 
 const joint = (one, other) => jointUse([aUse(one), aUse({ pest: 'thrips', ...other })]);
@@ -69,4 +69,14 @@ test.each([
 ])('%j with %j holds on wheat in the open only if each does', (one, other, holds) => {
   const growing = { crop: 'soft-wheat', setting: 'open-air', organic: false };
   expect(appliesTo(joint(one, other), growing)).toBe(holds);
+});
+
+test('the pests whose own dose does not hold can be named', () => {
+  const uses = [
+    aUse(dose(3, 4)),
+    aUse({ pest: 'low' }),
+    aUse({ pest: 'share', unit: '%' }),
+    aUse(dose(2, 3)),
+  ];
+  expect(usesWithOtherDose(uses).map(({ pest }) => pest)).toEqual(['low', 'share']);
 });

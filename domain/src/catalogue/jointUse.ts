@@ -30,6 +30,16 @@ export function longestInterval(uses: AuthorisedUse[]): number | null {
   return highest(uses.map((use) => use.safetyDays).filter((days) => days !== 'not-applicable'));
 }
 
+/** The uses whose own dose does not hold with the others: it is lower, or in another unit. */
+export function usesWithOtherDose(uses: AuthorisedUse[]): AuthorisedUse[] {
+  const { unit, doseMin = null } = jointDose(uses);
+  return uses.filter((use) => use.unit !== unit || isBelow(use, doseMin));
+}
+
+function isBelow({ doseMax }: AuthorisedUse, dose: Figure): boolean {
+  return doseMax !== null && dose !== null && doseMax < dose;
+}
+
 /** An unknown interval may be the longest. */
 function jointInterval(uses: AuthorisedUse[]): SafetyDays {
   if (uses.some((use) => use.safetyDays === null)) return null;
@@ -58,7 +68,7 @@ function jointDose(uses: AuthorisedUse[]): Limits {
   const inUnit = uses.filter((use) => use.unit === unit);
   const [doseMin, doseMax] = jointRange(inUnit.map((use) => [use.doseMin, use.doseMax]));
   const floor = highest(inUnit.map((use) => use.lowestDose ?? use.doseMin));
-  const outdone = inUnit.filter((use) => (use.doseMax ?? Infinity) < (doseMin ?? 0));
+  const outdone = inUnit.filter((use) => isBelow(use, doseMin));
   const capping = uses.filter((use) => !outdone.includes(use));
   const maxPerSeasonHa = lowest(capping.map((use) => use.maxPerSeasonHa));
 

@@ -77,3 +77,18 @@ test('a pest that the user typed is still theirs to choose from the list', async
 
   expect(leftOut).toMatchObject([{ lacks: ['pestCode'] }]);
 });
+
+test('a product’s second pest needs its code too, and gets it from a later catalogue', async () => {
+  const otherTargets = [{ pest: 'aphids', pestCode: null }];
+  const phone = await phoneWithTreatment({
+    pest: 'rust',
+    pestCode: { list: 'diseases', code: 7 },
+    otherTargets,
+  });
+
+  expect(exportWith(phone, null).leftOut).toMatchObject([{ lacks: ['catalogueCode'] }]);
+  expect(treatmentsIn(exportWith(phone, aphids))[0].ProblematicaFito).toEqual({
+    Enfermedades: { TipoEnfermedad: [7] },
+    ArtropodosGasteropodos: { TipoPlaga: [93] },
+  });
+});

@@ -81,3 +81,14 @@ test('a treatment that is given a machine takes its tank, as it would in the ass
 
   expect(afterAnswering(records, { machineId: 'sprayer' })[0].tankCapacityL).toBe('800');
 });
+
+test('a product’s second pest is asked about, and takes its code', () => {
+  const code = { list: 'diseases', code: 7 };
+  const line = { otherTargets: [{ pest: 'rust', pestCode: null }] };
+
+  const [first] = afterAnswering([aTreatment({ line }), aTreatment({ line })], {
+    'pestCode rust': code,
+  });
+
+  expect(first.lines).toMatchObject([{ pestCode: null, otherTargets: [{ pestCode: code }] }]);
+});

@@ -125,3 +125,12 @@ describe('the treatment register', () => {
     ).toMatchObject([{ 'Justificación de la actuación': expect.stringMatching(/umbral/i) }]);
   });
 });
+
+test('every pest of a product is printed', () => {
+  const records = [
+    aTreatment({
+      line: { otherTargets: [{ pest: 'Thrips', pestCode: { list: 'pests', code: 189 } }] },
+    }),
+  ];
+  expect(htmlOf({ records })).toContain('aphids; Trips');
+});
