@@ -1,4 +1,4 @@
-import { aFarm, aPlot } from '../../../test/support/builders';
+import { aFarm, aPlot, aProductLine } from '../../../test/support/builders';
 import { localDataWith } from '../../../test/support/localData';
 import { upgradeMixDraft } from './firstReleaseDraft';
 
@@ -10,7 +10,7 @@ function upgrade(values) {
     trail: ['review'],
     areaHa: '2.5',
     spray: { per: 'job', litres: '500' },
-    lines: [{ regNo: 'first' }, { regNo: 'second' }],
+    lines: [aProductLine({ regNo: 'first' }), aProductLine({ regNo: 'second' })],
     lineIndex: 1,
     regNo: 'second',
     ...values,
@@ -48,4 +48,11 @@ test('a draft is upgraded only once', () => {
   const upgraded = upgrade();
 
   expect(upgradeMixDraft(null, upgraded)).toBe(upgraded);
+});
+
+test('a line’s copy of its use states none of the limits that were not yet read', () => {
+  const origin = { kind: 'catalogue', use: { crop: 'wheat', pest: 'aphids' } };
+  const [line] = upgrade({ lines: [aProductLine({ origin })] }).lines;
+
+  expect(line.origin.use).toMatchObject({ pest: 'aphids', maxAppsPerYear: null, quotes: {} });
 });
