@@ -1,4 +1,6 @@
+import { labelLimits } from '@notebook/domain/checks/rules/labelLimits';
 import { campaignOn } from '@notebook/domain/farms/calendar';
+import { campaignBookOf } from '@notebook/domain/notebook/campaignBook';
 import { signerOf } from '@notebook/domain/recommendations/signerOf';
 import { recordsOfType } from '@notebook/domain/records/record';
 import { bodyShapes } from '@notebook/domain/rows/tables';
@@ -32,6 +34,13 @@ describe.each(['2027-01-07', '2027-08-31', '2027-09-01', '2028-02-29'])('on %s',
   test("no farm's current campaign is empty", () => {
     for (const { records, calendar } of farms) {
       expect(campaignOn(calendar, records.at(-1).date)).toBe(campaignOn(calendar, today));
+    }
+  });
+
+  test('no treatment breaks its label', () => {
+    for (const farm of farms) {
+      const campaigns = farm.rows.filter(({ table }) => table === 'campaigns');
+      expect(campaigns.flatMap(({ row }) => labelLimits(campaignBookOf(farm, row)))).toEqual([]);
     }
   });
 

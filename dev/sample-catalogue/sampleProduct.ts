@@ -5,6 +5,7 @@ import {
   authorisedUseShape,
   type Label,
   type productShape,
+  type Quotes,
 } from '@notebook/domain/catalogue/release';
 import { cropName } from '@notebook/domain/crops/crops';
 
@@ -57,4 +58,9 @@ export const noInterval: Terms = { safetyDays: 'not-applicable' };
 
 export function limits(safetyDays: number, maxApps: number, minIntervalDays?: number): Terms {
   return { safetyDays, maxApps, minIntervalDays: minIntervalDays ?? null };
+}
+
+/** The sentences that state some limits, which together are the use's conditions. */
+export function saying(quotes: Quotes): Terms {
+  return { quotes, label: { conditions: Object.values(quotes).join(' ') } };
 }

@@ -1,3 +1,4 @@
+import { type Release, releaseShape } from '@notebook/domain/catalogue/release';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -27,6 +28,14 @@ export function registerFiles() {
 /** A release folder with the newest real release. The whole run shares it, so only read it. */
 export function newestReleaseFolder() {
   return importOnce('newest', registerFiles().slice(-1));
+}
+
+/** The real release of that day, as today's reader imports it. */
+export function realRelease(day: string): Release {
+  const files = registerFiles().filter((file) => findDay(path.basename(file)) === day);
+  const folder =
+    files[0] === registerFiles().at(-1) ? newestReleaseFolder() : importOnce(day, files);
+  return releaseShape.assert(JSON.parse(readFileSync(releasePath(folder, day), 'utf8')));
 }
 
 /** The same with every real release, which takes minutes. */

@@ -71,10 +71,18 @@ function AllowedDose({ use }: { use: AuthorisedUse }): ReactNode {
       />
     );
 
+  const lowest = { doseMin: use.lowestDose, doseMax: use.lowestDose, unit: use.unit };
   return (
-    <Text kind="strong" tone="good">
-      {words.t('assistant.allowed', { range: doseRangeText(use, words) })}
-    </Text>
+    <Column gap="tiny">
+      <Text kind="strong" tone="good">
+        {words.t('assistant.allowed', { range: doseRangeText(use, words) })}
+      </Text>
+      {use.lowestDose !== null && (
+        <Text kind="small" tone="neutral">
+          {words.t('labelLimits.lowerDose', { dose: doseRangeText(lowest, words) })}
+        </Text>
+      )}
+    </Column>
   );
 }
 

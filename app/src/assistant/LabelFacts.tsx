@@ -5,6 +5,7 @@ import type { Surroundings } from '@notebook/domain/treatments/surroundings';
 import type { ReactNode } from 'react';
 
 import { useCatalogue } from '../catalogue/useCatalogue';
+import { applicationText, furtherLimitsOf } from '../describe/limitFacts';
 import { safetyText } from '../describe/limitWords';
 import { describeAmount, fact } from '../describe/recordWords';
 import { useWords } from '../i18n/useWords';
@@ -35,17 +36,9 @@ export function LabelFacts({ line, around }: { line: ChosenUse; around: Surround
   const [tightest] = allowancesOf(line, around);
   const limits = [
     fact(t('treatments.safetyInterval'), safetyText(line.safetyDays, words)),
-    fact(
-      t('assistant.applications'),
-      tightest === undefined
-        ? t('catalogue.seeLabel')
-        : t('assistant.applicationNumber', {
-            number: tightest.used + 1,
-            most: tightest.most,
-            per: t(`assistant.countedPer.${tightest.per}`),
-          }),
-    ),
+    fact(t('assistant.applications'), applicationText(tightest, words)),
     fact(t('treatments.outside.livestockDays'), describeAmount(line.grazingDays, undefined, words)),
+    ...furtherLimitsOf(copied, words),
   ];
 
   return (

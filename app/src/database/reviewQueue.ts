@@ -63,7 +63,10 @@ export function queueAffectedRows(
 
 type ChangedRecord = { id: string; body: RecordBody };
 
-/** A record is judged by the treatments before it, and a stay of animals also by those during it. */
+/**
+ * A record is judged by the treatments before it, and a stay of animals also by those during it. A
+ * treatment is also judged by the stages and harvests before it.
+ */
 function queueAroundRecords(db: Database, farmId: string, changed: ChangedRecord[]): void {
   const judged = changed.filter(({ body }) => judgedTypes.includes(body.type));
   if (judged.length > mostRecordsTraced) return queueFarm(db, farmId);
@@ -83,6 +86,13 @@ function queueAroundRecords(db: Database, farmId: string, changed: ChangedRecord
     queueCiting(db, { ...onPlots, types: ['treatment', 'harvest'], start });
     queueCiting(db, { ...onPlots, types: ['grazing'] });
   }
+
+  const ofCrop = changed
+    .map(({ body }) => body)
+    .filter(({ type }) => type === 'phenology' || type === 'harvest');
+  const [seenOn] = ofCrop.map(({ date }) => date).sort();
+  if (seenOn !== undefined)
+    queueCiting(db, { farmId, anyOf: plotIdsIn(ofCrop), types: ['treatment'], start: seenOn });
   queueLimits(db, farmId, plotIdsIn(bodies.filter(hasLimitedMaterial)));
 }
 

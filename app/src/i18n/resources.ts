@@ -16,6 +16,7 @@ import { farms } from './words/farms';
 import { help } from './words/help';
 import { incidents } from './words/incidents';
 import { lines } from './words/lines';
+import { labelLimits } from './words/labelLimits';
 import { messages } from './words/messages';
 import { monitoring } from './words/monitoring';
 import { occasional } from './words/occasional';
@@ -73,6 +74,7 @@ const subjects = {
   sync,
   terms,
   treatmentFindings,
+  labelLimits,
   treatments,
   tutorials,
   workList,

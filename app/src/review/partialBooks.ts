@@ -15,7 +15,7 @@ import { readAdviceOn } from '../database/queries/advice';
 import { readCalendar } from '../database/queries/campaigns';
 import { readEvenDeleted } from '../database/queries/farms';
 import { readRecordsCiting } from '../database/queries/records';
-import { readLimitedRecords, readTreatmentsBearingOn } from '../database/queries/surroundings';
+import { readLimitedRecords, readRecordsBearingOn } from '../database/queries/surroundings';
 import { readRow, readRows } from '../database/readRows';
 import type { Database } from '../services/databases';
 
@@ -48,13 +48,13 @@ export function readBooksOfRecords(
 ): PartialBook[] {
   if (judged.length === 0) return [];
   const farmId = frame.farm.id;
-  const others = readTreatmentsBearingOn(db, farmId, judged).filter(
+  const others = readRecordsBearingOn(db, farmId, judged).filter(
     (other) => !judged.some(({ id }) => id === other.id),
   );
   const notebook = {
     ...frame,
     ...readAdviceOn(db, farmId, recordsOfType(judged, 'treatment')),
-    plots: readRows(db, 'plots', plotIdsIn(judged)),
+    plots: readRows(db, 'plots', plotIdsIn([...judged, ...recordsOfType(others, 'treatment')])),
     records: [...judged, ...others],
   };
   // A stay is also judged in each later campaign that treats its land.

@@ -43,6 +43,10 @@ export const cerealsAndPasture: SampleProduct[] = [
     uses: [
       against(pests.broadleafWeeds, 'winter-cereals', dose(20, 37.5, 'g/ha'), noInterval, {
         maxApps: 1,
+        stageMin: 13,
+        stageMax: 39,
+        volumeMinLHa: 200,
+        volumeMaxLHa: 400,
         label: {
           stage: 'Desde 3 hojas hasta hoja bandera (BBCH 13-39)',
           sprayVolume: '200-400 l/ha',

@@ -7,6 +7,7 @@ import {
   noInterval,
   organic,
   type SampleProduct,
+  saying,
   solid,
 } from '../sampleProduct';
 
@@ -14,7 +15,11 @@ export const citrusAndAlmond: SampleProduct[] = [
   {
     ...liquid(32, 'Ficticio Aceite 83 EC', 'Aceite de parafina'),
     uses: [
-      against(pests.redScale, 'citrus', dose(1, 1.5, '%'), noInterval, organic, { maxApps: 2 }),
+      against(pests.redScale, 'citrus', dose(1, 1.5, '%'), noInterval, organic, {
+        maxApps: 2,
+        sulphurOilGapDays: 30,
+        ...saying({ sulphurOilGapDays: 'Dejar 30 días entre este producto y un azufre.' }),
+      }),
     ],
   },
   {

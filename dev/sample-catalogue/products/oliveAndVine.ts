@@ -7,6 +7,7 @@ import {
   noInterval,
   organic,
   type SampleProduct,
+  saying,
   solid,
 } from '../sampleProduct';
 
@@ -21,7 +22,10 @@ export const oliveAndVine: SampleProduct[] = [
         label: { sprayVolume: '800-1.000 l/ha', conditions: 'No superar 3 kg/ha por aplicación.' },
       }),
       against(pests.vineDownyMildew, 'vine', dose(0.2, 0.3, '%'), limits(21, 4, 7), organic),
-      against(pests.lateBlight, 'potato', dose(1.5, 2, 'kg/ha'), limits(14, 4, 7), organic),
+      against(pests.lateBlight, 'potato', dose(1.5, 2, 'kg/ha'), limits(14, 4, 7), organic, {
+        maxCopperPerYear: 4,
+        ...saying({ maxCopperPerYear: 'No superar 4 kg de cobre por hectárea y año.' }),
+      }),
       against(pests.lateBlight, 'tomato', dose(0.15, 0.25, '%'), limits(10, 4, 7), organic, {
         setting: 'open-air',
       }),
@@ -62,7 +66,16 @@ export const oliveAndVine: SampleProduct[] = [
   {
     ...solid(14, 'Muestra Olivar 20 SP', 'Acetamiprid'),
     uses: [
-      against(pests.oliveFly, 'olive', dose(25, 50, 'g/hl'), limits(28, 2, 14)),
+      against(pests.oliveFly, 'olive', dose(25, 50, 'g/hl'), limits(28, 2, 14), {
+        lowestDose: 15,
+        notInFlower: true,
+        volumeMaxLHa: 1200,
+        ...saying({
+          lowestDose: 'En mezcla con un cebo, rebajar la dosis a 15 g/hl.',
+          notInFlower: 'No aplicar durante la floración.',
+          volume: 'No pasar de 1.200 l/ha de caldo.',
+        }),
+      }),
       against(pests.oliveMoth, 'olive', dose(25, 30, 'g/hl'), limits(28, 2, 14)),
     ],
   },
@@ -71,6 +84,7 @@ export const oliveAndVine: SampleProduct[] = [
     uses: ['olive', 'vine', 'citrus', 'almond'].map((crop) =>
       against(pests.weeds, crop, dose(2, 6, 'l/ha'), limits(7, 2, 28), {
         splitDose: true,
+        fullDoseOnce: true,
         label: { conditions: 'Una aplicación de hasta 6 l/ha, o dos de hasta 3 l/ha cada una.' },
       }),
     ),

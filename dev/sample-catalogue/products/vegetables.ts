@@ -7,6 +7,7 @@ import {
   noInterval,
   organic,
   type SampleProduct,
+  saying,
   solid,
 } from '../sampleProduct';
 
@@ -72,12 +73,23 @@ export const vegetables: SampleProduct[] = [
     uses: [
       against(pests.wireworms, 'potato', dose(10, 15, 'kg/ha'), noInterval, {
         maxApps: 1,
+        beforeCrop: true,
+        quotes: { beforeCrop: 'Incorporar a la línea de siembra' },
         label: { method: 'Incorporar a la línea de siembra' },
       }),
     ],
   },
   {
     ...solid(31, 'Prueba Botritis Doble WG', 'Ciprodinil', 'Fludioxonil'),
-    uses: [against(pests.greyMould, 'tomato', dose(60, 100, 'g/hl'), limits(7, 3, 10))],
+    uses: [
+      against(pests.greyMould, 'tomato', dose(60, 100, 'g/hl'), limits(7, 3, 10), {
+        maxPerSeasonHa: 3,
+        sharedCount: { substances: ['Ciprodinil'], maxApps: 3, per: null },
+        ...saying({
+          maxPerSeasonHa: 'No superar 3 kg/ha por campaña.',
+          sharedCount: 'No más de 3 aplicaciones por campaña de productos con ciprodinil.',
+        }),
+      }),
+    ],
   },
 ];

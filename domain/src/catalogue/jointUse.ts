@@ -78,6 +78,7 @@ function jointDose(uses: AuthorisedUse[]): Limits {
     doseMax,
     lowestDose: floor === doseMin ? null : floor,
     splitDose: uses.some((use) => use.splitDose),
+    fullDoseOnce: uses.some((use) => use.fullDoseOnce && use.doseMax === doseMax),
     maxPerHa: lowest(capping.map((use) => use.maxPerHa)),
     maxPerSeasonHa,
     seasonOfCap: capping.find((use) => use.maxPerSeasonHa === maxPerSeasonHa)?.seasonOfCap ?? null,

@@ -81,6 +81,8 @@ export const authorisedUseShape = type({
   minIntervalDays: 'number.integer >= 0 | null = null',
   /** One full dose or several smaller ones, so the top dose and the top count don't go together. */
   splitDose: 'boolean = false',
+  /** Of a split dose: the label leaves no doubt that the top dose cannot be given twice. */
+  fullDoseOnce: 'boolean = false',
   /** The label's own dose below `doseMin`, in `unit`: for a split, a later pass or a mix. */
   lowestDose: 'number > 0 | null = null',
   /** BBCH codes, both allowed. A window over winter has `stageMin` above `stageMax`. */

@@ -5,6 +5,7 @@ import { stageLabel, translateStage } from '../crops/stages';
 import { plantingOn, type Plot, type PlotCrops } from '../farms/plot';
 import type { Day } from '../values/day';
 import type { Language } from '../values/language';
+import type { Saved } from '../values/saved';
 import { shortTextShape } from '../values/text';
 import { envelopeShape, plotsOf } from './envelope';
 
@@ -19,6 +20,7 @@ export const phenologyShape = envelopeShape.merge({
 });
 
 export type PhenologyBody = typeof phenologyShape.infer;
+export type Phenology = Saved<PhenologyBody>;
 
 /** Crops with different scales share only the general one. */
 export function cropForStages(plots: Pick<Plot, 'plantings'>[], day: Day): string {

@@ -12,9 +12,9 @@ export function isSameProduct(one: NamedProduct, other: NamedProduct): boolean {
   return productKeyOf(one) === productKeyOf(other);
 }
 
-/** The same under any of a product's names. People leave the `ES` out of `ES-00381`. */
+/** The same under any of a product's names. */
 export function productKeyOf({ regNo, productName }: NamedProduct): string {
-  return regNo === '' ? foldText(productName) : bareNumber(regNo).replace(/^ES(?=0)/, '');
+  return regNo === '' ? foldText(productName) : bareNumber(regNo);
 }
 
 /**

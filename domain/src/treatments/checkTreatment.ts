@@ -6,9 +6,12 @@ import { areaTooLarge } from './blocks/areaTooLarge';
 import { closedCampaign } from './blocks/closedCampaign';
 import { differentCrops } from './blocks/differentCrops';
 import { doseOutOfRange } from './blocks/doseOutOfRange';
+import { dosesAddUp } from './blocks/dosesAddUp';
 import { expired } from './blocks/expired';
+import { fullDoseRepeated } from './blocks/fullDoseRepeated';
 import { notForOrganic } from './blocks/notForOrganic';
 import { notForThisCrop } from './blocks/notForThisCrop';
+import { productRepeated } from './blocks/productRepeated';
 import { tooManyApplications } from './blocks/tooManyApplications';
 import { withdrawn } from './blocks/withdrawn';
 import type { ChosenUse } from './copiedUse';
@@ -16,13 +19,23 @@ import type { Block, TreatmentFinding, Warning } from './findings';
 import { type FarmHistory, type Job, type Surroundings, surroundingsOf } from './surroundings';
 import { animalsOnPlot } from './warnings/animalsOnPlot';
 import { applicationsTooClose } from './warnings/applicationsTooClose';
+import { cropStanding } from './warnings/cropStanding';
+import { harvestAfterUnknownInterval } from './warnings/harvestAfterUnknownInterval';
+import { inFlower } from './warnings/inFlower';
 import { makesGrazingEarly } from './warnings/makesGrazingEarly';
 import { makesHarvestEarly } from './warnings/makesHarvestEarly';
+import { outsideStageWindow } from './warnings/outsideStageWindow';
 import { overCapPerHectare } from './warnings/overCapPerHectare';
+import { overSeasonTotal } from './warnings/overSeasonTotal';
+import { overYearlyCopper } from './warnings/overYearlyCopper';
 import { sameTreatment } from './warnings/sameTreatment';
 import { splitDoseRepeated } from './warnings/splitDoseRepeated';
+import { sprayVolume } from './warnings/sprayVolume';
 import { strongWind } from './warnings/strongWind';
+import { sulphurNearOil } from './warnings/sulphurNearOil';
 import { tooManyInCampaign } from './warnings/tooManyInCampaign';
+import { tooManyWithSubstance } from './warnings/tooManyWithSubstance';
+import { tooSoonAgain } from './warnings/tooSoonAgain';
 
 export type Verdict = { blocks: Block[]; warnings: Warning[] };
 
@@ -32,9 +45,12 @@ export function checkTreatment(job: Job, around: Surroundings, products: Product
     closedCampaign(around),
     differentCrops(around),
     areaTooLarge(job, around),
+    productRepeated(job),
     ...job.lines.flatMap((line) => [
       ...checkChosenUse(line, around, products),
       doseOutOfRange(line),
+      dosesAddUp(line, job),
+      fullDoseRepeated(line, job, around),
     ]),
   ];
   const warnings = [
@@ -43,17 +59,32 @@ export function checkTreatment(job: Job, around: Surroundings, products: Product
     makesGrazingEarly(job, around),
     animalsOnPlot(around),
     strongWind(job),
+    overYearlyCopper(job, around),
+    sulphurNearOil(job, around),
     ...job.lines.flatMap((line) => [
       applicationsTooClose(line, around),
       tooManyInCampaign(line, around),
       overCapPerHectare(line, job),
-      splitDoseRepeated(line, around),
+      splitDoseRepeated(line, job, around),
+      harvestAfterUnknownInterval(line, job, around),
+      outsideStageWindow(line, job, around),
+      inFlower(line, job, around),
+      cropStanding(line, job, around),
+      tooSoonAgain(line, job, around),
+      overSeasonTotal(line, job, around),
+      tooManyWithSubstance(line, job, around),
+      sprayVolume(line, job),
     ]),
   ];
-  return {
-    blocks: blocks.filter((block) => block !== null),
-    warnings: warnings.filter((warning) => warning !== null),
-  };
+  return { blocks: distinct(blocks), warnings: distinct(warnings) };
+}
+
+/** A product that is on several lines is reported once. */
+function distinct<Finding>(results: (Finding | null)[]): Finding[] {
+  const found = results.filter((finding) => finding !== null);
+  return found.filter(
+    (finding, place) => found.findIndex((other) => isEqual(other, finding)) === place,
+  );
 }
 
 /** The blocks that no dose can mend, which a form can show before it asks for one. */
@@ -72,7 +103,7 @@ export function checkChosenUse(
 }
 
 /**
- * A saved treatment, by its own copies of the uses and against the treatments before it. So of three
+ * A saved treatment, by its own copies of the uses and against the records before it. So of three
  * applications where two are allowed, only the third is at fault.
  */
 export function checkSavedTreatment(treatment: Treatment, history: FarmHistory): Verdict {
@@ -81,6 +112,7 @@ export function checkSavedTreatment(treatment: Treatment, history: FarmHistory):
     ...around,
     campaign: { ...around.campaign, status: 'open' },
     treatments: around.treatments.filter((other) => comesBefore(other, treatment)),
+    harvests: around.harvests.filter(({ date }) => date <= treatment.date),
   });
 }
 

@@ -4,13 +4,18 @@ import type { Plot } from '../farms/plot';
 import type { FarmNotebook } from '../notebook/farmNotebook';
 import type { Grazing } from '../records/grazing';
 import type { Harvest } from '../records/harvest';
+import type { Phenology } from '../records/phenology';
 import { type FieldRecord, recordsOfType } from '../records/record';
 import type { Treatment, TreatmentBody } from '../records/treatment';
 import type { Day } from '../values/day';
 import { groupBy } from '../values/groupBy';
 
 /** What the rules judge: a treatment, saved or not, or a recommendation on its first day. */
-export type Job = Pick<TreatmentBody, 'date' | 'plotIds' | 'areaHa' | 'lines' | 'windSpeed'>;
+export type Job = Pick<
+  TreatmentBody,
+  'date' | 'plotIds' | 'areaHa' | 'tankVolumeL' | 'lines' | 'windSpeed'
+> &
+  Partial<Pick<TreatmentBody, 'stageCode'>>;
 
 /** A farm's rows by plot, so that judging each of its treatments does not read them all again. */
 export type FarmHistory = {
@@ -27,9 +32,15 @@ export type Surroundings = {
   treatments: Treatment[];
   harvests: Harvest[];
   grazings: Grazing[];
+  stages: Phenology[];
+  /** By id, with the other plots that those treatments cover. */
+  knownPlots: ReadonlyMap<string, Plot>;
 };
 
-export const typesThatMatter = ['treatment', 'harvest', 'grazing'];
+export const typesThatMatter = ['treatment', 'harvest', 'grazing', 'phenology'];
+
+/** No label's interval is longer, nor the years that it asks for between two uses. */
+export const yearsThatMatter = 3;
 
 export function historyOf(farm: Pick<FarmNotebook, 'plots' | 'calendar' | 'records'>): FarmHistory {
   const visits = farm.records
@@ -58,5 +69,7 @@ export function surroundingsOf(
     treatments: recordsOfType(records, 'treatment').filter((other) => other.id !== id),
     harvests: recordsOfType(records, 'harvest'),
     grazings: recordsOfType(records, 'grazing'),
+    stages: recordsOfType(records, 'phenology'),
+    knownPlots: history.plots,
   };
 }

@@ -33,3 +33,8 @@ export function roundForDisplay(value: Decimal): Decimal {
   const exact = new Big(value);
   return toDecimal(exact.abs().lt('0.1') ? exact.prec(2) : exact.round(2));
 }
+
+/** A total that is at its limit must not pass it by what a division left over. */
+export function isOver(limit: number, total: Decimal): boolean {
+  return new Big(total).round(6).gt(limit);
+}

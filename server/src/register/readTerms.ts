@@ -1,6 +1,6 @@
-import { isDeepStrictEqual } from 'node:util';
 import { doseUnitFacts } from '@notebook/domain/catalogue/doseUnit';
 import type { Setting } from '@notebook/domain/catalogue/release';
+import { isDeepStrictEqual } from 'node:util';
 
 import { readMinIntervalDays } from './fields/applicationInterval';
 import { readMaxApps } from './fields/applications';
@@ -11,7 +11,7 @@ import { readGrazingDays } from './fields/grazingInterval';
 import { readSafetyDays } from './fields/safetyInterval';
 import { readSeasonCounts } from './fields/seasonCounts';
 import { readSettings } from './fields/settings';
-import { isSplitDose, readDivision } from './fields/splitDose';
+import { isFullDoseOnce, isSplitDose, readDivision } from './fields/splitDose';
 import { type Cautions, readCautions } from './readCautions';
 import type { RegisterUse } from './registerFile';
 import type { Conditions, Wording } from './text/figures';
@@ -99,5 +99,8 @@ function readLimits(row: RegisterUse, conditions: Conditions) {
     maxAppsPerYear,
     minIntervalDays: readMinIntervalDays(row.IntervaloAplicaciones, conditions, isRepeated),
     splitDose,
+    fullDoseOnce:
+      splitDose &&
+      (fullDoses === 1 || isFullDoseOnce(row.Aplicaciones, conditions, { doseMin, doseMax, unit })),
   };
 }

@@ -47,6 +47,16 @@ describe('the dose', () => {
     ]);
   });
 
+  test.each([
+    ['Una aplicación a 2 l/ha o dos aplicaciones a 1,5 l/ha.', true],
+    ['La dosis se puede fraccionar.', true],
+    ['Dos aplicaciones a 2 l/ha o 4 aplicaciones a 1 l/ha.', false],
+    ['Una aplicación en otoño o dos aplicaciones en primavera.', false],
+    ['Una aplicación a 1 l/ha en otoño, o dos aplicaciones a 2 l/ha.', false],
+  ])('“%s” allows the top dose only once: %s', (text, fullDoseOnce) => {
+    expect(withConditions(text)).toMatchObject([{ splitDose: true, fullDoseOnce }]);
+  });
+
   test('a dose that may be divided allows its parts, though the column says one application', () => {
     const text = 'Se puede fraccionar en 2 aplicaciones de 0,6 l/ha.';
     expect(withConditions(text, { Aplicaciones: '1' })).toMatchObject([

@@ -1,28 +1,31 @@
+import type { AuthorisedUse } from '@notebook/domain/catalogue/release';
 import { type Occasion, plotIdsIn } from '@notebook/domain/records/envelope';
+import { usesOf } from '@notebook/domain/records/lineTargets';
+import type { ProductLine } from '@notebook/domain/records/productLine';
 import { type FieldRecord, recordsOfType, type RecordType } from '@notebook/domain/records/record';
 import type { Treatment } from '@notebook/domain/records/treatment';
 import { citedIdOfProduct, limitedMaterials } from '@notebook/domain/rows/citations';
+import { daysAStageIsFresh } from '@notebook/domain/treatments/knownStage';
 import {
   historyOf,
   type Surroundings,
   surroundingsOf,
+  yearsThatMatter,
 } from '@notebook/domain/treatments/surroundings';
-import { addYears } from '@notebook/domain/values/day';
+import { monthsACropIsKnown } from '@notebook/domain/treatments/warnings/cropStanding';
+import { mayNeedGap } from '@notebook/domain/treatments/warnings/sulphurNearOil';
+import { addDays, addMonths, addYears, latestDay } from '@notebook/domain/values/day';
 import { and, gt, or } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
-import { selectRows } from '../readRows';
+import { readRows, selectRows } from '../readRows';
 import { oldestFirst } from '../rowOrder';
 import { records } from '../tables/rows';
 import { readCalendar } from './campaigns';
 import { cites } from './citations';
-import { readCitedPlots } from './farms';
 import { readRecordsCiting } from './records';
 
-/** No label's interval is longer. */
-const yearsThatMatter = 3;
-
-/** The treatments, harvests and grazing on some plots that a job on that day could run into. */
+/** The treatments, harvests, grazing and stages on some plots that a job on that day could run into. */
 export function readSurroundings(
   db: Database,
   farmId: string,
@@ -35,13 +38,23 @@ export function readSurroundings(
       types: ['treatment', 'grazing'],
       start: addYears(job.date, -yearsThatMatter),
     }),
-    // A treatment cannot make an earlier harvest early.
-    cites(records, { ...onPlots, types: ['harvest'], start: job.date }),
+    cites(records, {
+      ...onPlots,
+      types: ['harvest'],
+      start: addMonths(job.date, -monthsACropIsKnown),
+    }),
+    cites(records, {
+      ...onPlots,
+      types: ['phenology'],
+      start: addDays(job.date, -daysAStageIsFresh),
+      end: job.date,
+    }),
   );
+  const others = selectRows(db, 'records', { where, orderBy: [oldestFirst(records)] });
   const history = historyOf({
-    plots: readCitedPlots(db, [job]),
+    plots: readRows(db, 'plots', plotIdsIn([job, ...recordsOfType(others, 'treatment')])),
     calendar: readCalendar(db, farmId),
-    records: selectRows(db, 'records', { where, orderBy: [oldestFirst(records)] }),
+    records: others,
   });
   return surroundingsOf(job, history);
 }
@@ -54,10 +67,11 @@ export function readTreatmentsAround(db: Database, farmId: string, job: Occasion
 }
 
 /**
- * The treatments that can put these records in breach: those with a product of one of their
- * treatments, those whose wait reaches one of their harvests, and any on land that they graze.
+ * What the verdict on these records turns on: the treatments that count towards their labels' limits,
+ * those whose wait reaches one of their harvests, and any on land that they graze. For a label that
+ * asks how the crop stands, also the stages and harvests before it.
  */
-export function readTreatmentsBearingOn(
+export function readRecordsBearingOn(
   db: Database,
   farmId: string,
   judged: FieldRecord[],
@@ -72,18 +86,40 @@ export function readTreatmentsBearingOn(
     ...recent,
     anyOf: plotIdsIn(recordsOfType(judged, type)),
   });
-  const lines = recordsOfType(judged, 'treatment').flatMap((treatment) => treatment.lines);
-  // A product with no number goes by its name, and so may be any other.
-  const products = lines.some(({ regNo }) => regNo === '')
-    ? undefined
-    : [...lines, { regNo: '' }].map(citedIdOfProduct);
+  const treatments = recordsOfType(judged, 'treatment');
+  const products = productsCountingWith(treatments.flatMap(({ lines }) => lines));
+  const timed = treatments.filter(({ lines }) => lines.flatMap(usesOf).some(isTimedByCrop));
 
   const where = or(
     cites(records, { ...onPlotsOf('treatment'), andAnyOf: products }),
     and(cites(records, onPlotsOf('harvest')), gt(records.safeFrom, firstDay)),
     cites(records, onPlotsOf('grazing')),
+    cites(records, {
+      farmId,
+      anyOf: plotIdsIn(timed),
+      types: ['phenology', 'harvest'],
+      start: addMonths(firstDay, -monthsACropIsKnown),
+      end: latestDay(timed.map(({ date }) => date)) ?? firstDay,
+    }),
   );
   return selectRows(db, 'records', { where });
+}
+
+/** Undefined where any product may. One with no number goes by its name, and so may be any other. */
+function productsCountingWith(lines: ProductLine[]): string[] | undefined {
+  const uses = lines.flatMap(usesOf);
+  if (
+    uses.some((use) => use.sharedCount) ||
+    lines.some((line) => line.regNo === '' || mayNeedGap(line))
+  )
+    return undefined;
+
+  const copper = uses.some((use) => use.maxCopperPerYear) ? [limitedMaterials.copper] : [];
+  return [...[...lines, { regNo: '' }].map(citedIdOfProduct), ...copper];
+}
+
+function isTimedByCrop({ stageMin, stageMax, notInFlower, beforeCrop }: AuthorisedUse): boolean {
+  return (stageMin ?? stageMax) !== null || notInFlower || beforeCrop;
 }
 
 /** The records with copper or manure on these plots. */

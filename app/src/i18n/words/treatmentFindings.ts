@@ -77,6 +77,58 @@ const en: Record<TreatmentFinding['code'], { title: string; text: string }> = {
     title: 'This may be entered twice',
     text: 'Another treatment has the same day, plot and product.',
   },
+  'product-repeated': {
+    title: 'A product is in the mix more than once',
+    text: 'Keep one line of {{product}}, with all its targets, and remove the others.',
+  },
+  'doses-add-up': {
+    title: 'The doses of one product add up to too much',
+    text: 'The lines of {{product}} add up to {{dose}}. The dose allowed: {{range}}.',
+  },
+  'full-dose-repeated': {
+    title: 'The full dose is allowed only once',
+    text: '{{product}} was also applied at its full dose on {{day}}. Its label allows one full dose, or several smaller ones.',
+  },
+  'harvest-after-unknown-interval': {
+    title: 'A harvest follows, and the interval is unknown',
+    text: 'There is a harvest on {{day}}, and the safety interval of {{product}} is not known.',
+  },
+  'outside-stage-window': {
+    title: 'Outside the label’s growth stages',
+    text: '{{stage}} The stages for {{product}}: {{window}}.',
+  },
+  'in-flower': {
+    title: 'The crop is in flower',
+    text: '{{stage}} {{product}} is not to be applied in flower.',
+  },
+  'crop-standing': {
+    title: 'This use is not for a standing crop',
+    text: 'By the notebook there is a crop standing on {{plots}}. This use of {{product}} is for before the crop, or after its harvest.',
+  },
+  'spray-volume': {
+    title: 'Spray volume outside the label’s',
+    text: 'The spray comes to {{rate}}. The volume for {{product}}: {{range}}.',
+  },
+  'too-soon-again': {
+    title: 'Too few years between applications',
+    text: '{{product}} was also applied on {{day}}, and may be used only once in {{years}} years.',
+  },
+  'over-season-total': {
+    title: 'Over the label’s total for the season',
+    text: '{{product}} adds up to {{perHa}}, and allows {{cap}} {{per}}.',
+  },
+  'over-yearly-copper': {
+    title: 'Over the label’s copper for the year',
+    text: 'The year’s copper adds up to {{perHa}}, and {{product}} allows {{cap}}.',
+  },
+  'too-many-with-substance': {
+    title: 'Too many applications of one substance',
+    text: '{{product}} allows {{maxApps}} {{per}} among all products with {{substances}}, and that is already reached.',
+  },
+  'sulphur-near-oil': {
+    title: 'Sulphur and oil too close together',
+    text: '{{product}} must be {{interval}} apart from {{other}}, dated {{day}}.',
+  },
 };
 
 const es: typeof en = {
@@ -155,6 +207,58 @@ const es: typeof en = {
   'same-treatment': {
     title: 'Puede estar anotado dos veces',
     text: 'Hay otro tratamiento con el mismo día, parcela y producto.',
+  },
+  'product-repeated': {
+    title: 'Hay un producto repetido en la mezcla',
+    text: 'Deja una sola línea de {{product}}, con todas sus plagas, y quita las demás.',
+  },
+  'doses-add-up': {
+    title: 'Las dosis de un producto suman demasiado',
+    text: 'Las líneas de {{product}} suman {{dose}}. Dosis autorizada: {{range}}.',
+  },
+  'full-dose-repeated': {
+    title: 'La dosis completa solo se admite una vez',
+    text: '{{product}} se aplicó también a dosis completa el {{day}}. Su etiqueta admite una dosis completa, o varias menores.',
+  },
+  'harvest-after-unknown-interval': {
+    title: 'Hay una cosecha después, y se desconoce el plazo',
+    text: 'Hay una cosecha el {{day}}, y no se conoce el plazo de seguridad de {{product}}.',
+  },
+  'outside-stage-window': {
+    title: 'Fuera de los estados de la etiqueta',
+    text: '{{stage}} Estados para {{product}}: {{window}}.',
+  },
+  'in-flower': {
+    title: 'El cultivo está en flor',
+    text: '{{stage}} {{product}} no debe aplicarse en floración.',
+  },
+  'crop-standing': {
+    title: 'Este uso no es para un cultivo en pie',
+    text: 'Según el cuaderno, en {{plots}} hay un cultivo en pie. Este uso de {{product}} es para antes del cultivo, o tras su cosecha.',
+  },
+  'spray-volume': {
+    title: 'Volumen de caldo fuera de la etiqueta',
+    text: 'El caldo sale a {{rate}}. Volumen para {{product}}: {{range}}.',
+  },
+  'too-soon-again': {
+    title: 'Pocos años entre aplicaciones',
+    text: '{{product}} se aplicó también el {{day}}, y solo puede usarse una vez cada {{years}} años.',
+  },
+  'over-season-total': {
+    title: 'Supera el total de la temporada',
+    text: '{{product}} suma {{perHa}}, y admite {{cap}} {{per}}.',
+  },
+  'over-yearly-copper': {
+    title: 'Supera el cobre del año',
+    text: 'El cobre del año suma {{perHa}}, y {{product}} admite {{cap}}.',
+  },
+  'too-many-with-substance': {
+    title: 'Demasiadas aplicaciones de una sustancia',
+    text: '{{product}} admite {{maxApps}} {{per}} entre todos los productos con {{substances}}, y ya se ha llegado al límite.',
+  },
+  'sulphur-near-oil': {
+    title: 'Azufre y aceite demasiado seguidos',
+    text: '{{product}} debe separarse {{interval}} de {{other}}, con fecha del {{day}}.',
   },
 };
 

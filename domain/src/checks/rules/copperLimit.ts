@@ -2,8 +2,8 @@ import type { CampaignBook } from '../../notebook/campaignBook';
 import { copperIn, sevenYearsTo } from '../../notebook/totals';
 import { plotIdsIn } from '../../records/envelope';
 import { recordsOfType } from '../../records/record';
+import { isOver } from '../../values/decimal';
 import { type Breach, limitBreach } from '../findings';
-import { isOver } from '../limits';
 
 /** In seven years: Regulation 2018/1981. */
 const mostKilosPerHectare = 28;

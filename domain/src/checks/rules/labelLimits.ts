@@ -8,9 +8,20 @@ import type { Breach } from '../findings';
 /** The harvest and grazing warnings are left out: they are reported on the harvest or the grazing. */
 const breaches: TreatmentFinding['code'][] = [
   'dose-out-of-range',
+  'doses-add-up',
+  'full-dose-repeated',
   'too-many-applications',
   'applications-too-close',
   'over-cap-per-hectare',
+  'over-season-total',
+  'over-yearly-copper',
+  'too-many-with-substance',
+  'too-soon-again',
+  'outside-stage-window',
+  'in-flower',
+  'crop-standing',
+  'spray-volume',
+  'sulphur-near-oil',
   'product-expired',
   'not-for-this-crop',
   'not-for-organic',
@@ -21,7 +32,11 @@ const breaches: TreatmentFinding['code'][] = [
 
 /** The assistant's own rules again, since two offline phones may each have kept within them. */
 export function labelLimits({ plots, calendar, records, allRecords }: CampaignBook): Breach[] {
-  const history = historyOf({ plots, calendar, records: recordsOfType(allRecords, 'treatment') });
+  const history = historyOf({
+    plots,
+    calendar,
+    records: allRecords.filter(({ type }) => type !== 'grazing'),
+  });
 
   return recordsOfType(records, 'treatment').flatMap((treatment) => {
     const { blocks, warnings } = checkSavedTreatment(treatment, history);

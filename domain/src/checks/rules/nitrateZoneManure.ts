@@ -1,8 +1,9 @@
 import { landOn } from '../../farms/plot';
 import type { CampaignBook } from '../../notebook/campaignBook';
 import { manureNitrogenIn } from '../../notebook/totals';
+import { isOver } from '../../values/decimal';
 import { type Breach, limitBreach } from '../findings';
-import { isOver, mostManureNitrogen } from '../limits';
+import { mostManureNitrogen } from '../limits';
 
 /** The limit is for a year, however many crops it has. */
 export function nitrateZoneManure({ plots, ledger, campaign }: CampaignBook): Breach[] {

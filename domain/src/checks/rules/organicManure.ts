@@ -2,8 +2,9 @@ import { plantingOn } from '../../farms/plot';
 import { statesInUse } from '../../farms/plotStates';
 import type { CampaignBook } from '../../notebook/campaignBook';
 import { manureNitrogenIn, meanPerHectare } from '../../notebook/totals';
+import { isOver } from '../../values/decimal';
 import { type Breach, limitBreach } from '../findings';
-import { isOver, mostManureNitrogen } from '../limits';
+import { mostManureNitrogen } from '../limits';
 
 /** For a year over the farm's whole organic area, and not plot by plot. */
 export function organicManure({ farm, plots, ledger, campaign }: CampaignBook): Breach[] {

@@ -1,19 +1,20 @@
 import Big from 'big.js';
 
+import type { AuthorisedUse } from '../../catalogue/release';
 import type { Decimal } from '../../values/decimal';
-import { copiedUseOf, type ChosenUse } from '../copiedUse';
-import { namedProduct, type Block } from '../findings';
+import { type ChosenUse, copiedUseOf } from '../copiedUse';
+import { type Block, type DoseRange, namedProduct } from '../findings';
 
 export function doseOutOfRange(line: ChosenUse & { doseValue: Decimal }): Block | null {
   const use = copiedUseOf(line);
   if (use === null) return null;
 
-  const { doseMin, doseMax, unit } = use;
+  const range = doseRangeOf(use);
+  const { doseMin, doseMax } = range;
   const isTooLow = doseMin !== null && new Big(line.doseValue).lt(doseMin);
   const isTooHigh = doseMax !== null && new Big(line.doseValue).gt(doseMax);
   if (!isTooLow && !isTooHigh) return null;
 
-  const range = { doseMin, doseMax, unit };
   return {
     code: 'dose-out-of-range',
     product: namedProduct(line),
@@ -21,4 +22,9 @@ export function doseOutOfRange(line: ChosenUse & { doseValue: Decimal }): Block 
     range,
     isTooHigh,
   };
+}
+
+/** Down to the label's own lower dose, for a split, a later pass or a mix. */
+export function doseRangeOf({ lowestDose, doseMin, doseMax, unit }: AuthorisedUse): DoseRange {
+  return { doseMin: lowestDose ?? doseMin, doseMax, unit };
 }

@@ -1,8 +1,10 @@
+import { doseUnitFacts } from '@notebook/domain/catalogue/doseUnit';
 import { foldText } from '@notebook/domain/values/text';
 
-import { type Conditions, figuresIn, holdsIn } from '../text/figures';
+import { type Conditions, type Figure, figuresIn, holdsIn } from '../text/figures';
 import { readNumber } from '../text/numbers';
 import type { Quoted } from '../text/quoted';
+import { type Dose, isInUnit, statedDose } from './dose';
 
 /** A count of applications that allows a split dose, such as `1-(3)` or `1 o 2`. */
 const eitherCount = /^1 ?(- ?\(\d|o \d)|fraccion/;
@@ -48,4 +50,34 @@ export function isSplitDose(column: string, { use, product }: Conditions): boole
       [splitting, alternatives, higherIfFewer].some((pattern) => pattern.test(text)),
     )
   );
+}
+
+const saysOnce = new RegExp(once);
+const saysSeveral = new RegExp(several);
+const lastSaysSeveral = new RegExp(String.raw`${several}(?!.*(?:${once}|\bo\b))`);
+
+/**
+ * Of a split dose. A label may instead allow two full doses or four halves, or one in autumn or two
+ * in spring. A concentration may be split by its water alone.
+ */
+export function isFullDoseOnce(column: string, conditions: Conditions, dose: Dose): boolean {
+  const { doseMax, unit } = dose;
+  if (doseMax === null || unit === null) return false;
+
+  const { use, product, setting } = conditions;
+  const choices = [...use, ...product.filter(({ text }) => alternatives.test(text))];
+  const doses = figuresIn(choices, statedDose).filter(
+    (figure) => holdsIn(setting, figure) && isInUnit(figure, dose),
+  );
+  const isSmaller = ({ groups }: Figure) => readNumber(groups.to ?? '') < doseMax;
+  if (doses.some((figure) => !isSmaller(figure) && lastSaysSeveral.test(figure.before)))
+    return false;
+
+  const isOneOrSmaller =
+    doses.some((figure) => isSmaller(figure) && saysSeveral.test(figure.sentence)) &&
+    choices.some(({ text }) => saysOnce.test(text));
+  const isDivided =
+    eitherCount.test(foldText(column)) ||
+    [...use, ...product].some(({ text }) => splitting.test(text) && !forbidding.test(text));
+  return isOneOrSmaller || (isDivided && doseUnitFacts[unit].basis === 'area');
 }

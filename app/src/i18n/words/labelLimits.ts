@@ -1,0 +1,43 @@
+const en = {
+  upTo: 'up to {{limit}}',
+  from: 'from {{limit}}',
+  labelSays: 'The label says: “{{words}}”',
+  stageGiven: 'The crop is at BBCH\u00a0{{code}}.',
+  stageSeen: '{{plot}} was at BBCH\u00a0{{code}} on {{day}}.',
+  lowerDose: 'Down to {{dose}}, only in the cases that the label gives.',
+  noneLeft: 'None left of {{most}} {{per}}',
+  later_one: '{{count}} is recorded later',
+  later_other: '{{count}} are recorded later',
+  litresOrKilos: 'l or kg',
+  timing: 'When',
+  notInFlower: 'Not in flower',
+  beforeCrop: 'With no crop standing',
+  everyYears: 'Once in {{years}} years',
+  total: 'Most in all',
+  copper: 'Most copper',
+  withSubstance: 'Applications with {{substances}}',
+  sulphurAndOil: 'Between sulphur and oil',
+};
+
+const es: typeof en = {
+  upTo: 'hasta {{limit}}',
+  from: 'desde {{limit}}',
+  labelSays: 'La etiqueta dice: «{{words}}»',
+  stageGiven: 'El cultivo está en BBCH\u00a0{{code}}.',
+  stageSeen: '{{plot}} estaba en BBCH\u00a0{{code}} el {{day}}.',
+  lowerDose: 'Puede bajar a {{dose}}, solo en los casos que indica la etiqueta.',
+  noneLeft: 'Agotadas: admite {{most}} {{per}}',
+  later_one: 'hay {{count}} posterior',
+  later_other: 'hay {{count}} posteriores',
+  litresOrKilos: 'l o kg',
+  timing: 'Cuándo',
+  notInFlower: 'Fuera de la floración',
+  beforeCrop: 'Sin cultivo en pie',
+  everyYears: 'Una vez cada {{years}} años',
+  total: 'Total máximo',
+  copper: 'Cobre máximo',
+  withSubstance: 'Aplicaciones con {{substances}}',
+  sulphurAndOil: 'Entre azufre y aceite',
+};
+
+export const labelLimits = { en, es };
