@@ -1,4 +1,4 @@
-import type { AuthorisedUse } from '@notebook/domain/catalogue/release';
+import { type AuthorisedUse, authorisedUseShape } from '@notebook/domain/catalogue/release';
 import { cropByRegisterName } from '@notebook/domain/crops/crops';
 import { isNoFarmedCrop } from '@notebook/domain/crops/noFarmedCrop';
 
@@ -19,6 +19,9 @@ export type Reading = { findPestCode: FindPestCode; report: Report };
 
 const unnamedCrop = '?';
 
+/** Filling a copy of a whole use is several times faster than adding its fields one by one. */
+const blankUse = { ...authorisedUseShape.assert({ crop: unnamedCrop, pest: '' }) };
+
 export function readUses(
   product: RegisterProduct,
   { findPestCode, report }: Reading,
@@ -38,6 +41,7 @@ export function readUses(
       label: readLabel(row),
     };
     return terms.map(({ scope, setting, limits, cautions }) => ({
+      ...blankUse,
       ...scope,
       setting,
       ...limits,
