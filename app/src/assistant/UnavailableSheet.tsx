@@ -12,6 +12,7 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { moveForSprayed } from './lineChoices';
 import type { Assistant } from './useAssistant';
+import { reasonAfterEnd } from './waysOn';
 
 type Props = { assistant: Assistant; offer: ProductOffer; name: string; onClose(): void };
 
@@ -25,7 +26,9 @@ export function UnavailableSheet({ assistant, offer, name, onClose }: Props): Re
   if (product === null || availability === 'authorised') return null;
 
   const hasLapsed = availability === 'withdrawn' || availability === 'expired';
-  const reason = hasLapsed ? 'withdrawn-since' : 'applied-outside-label';
+  const reason = hasLapsed
+    ? reasonAfterEnd(product.withdrawnOn ?? product.expiry, assistant.values.date)
+    : 'applied-outside-label';
   const fewerPlotsMayDo =
     !hasLapsed && availability !== 'other-crop' && assistant.around.plots.length > 1;
   const crop = cropName(growing.crop, language).toLowerCase();
