@@ -1,6 +1,12 @@
 import type { ActiveRole } from '@notebook/domain/farms/member';
 
-import { newMessage, newPhoto, startServerWithFarm } from '../../test/support/serverFarm';
+import { anIrrigation } from '../../test/support/builders';
+import {
+  creationOf,
+  newMessage,
+  newPhoto,
+  startServerWithFarm,
+} from '../../test/support/serverFarm';
 import { startTestServer } from '../../test/support/testServer';
 import { linkAdvisor, setRole, unlinkAdvisor } from './database/queries/members';
 
@@ -54,7 +60,7 @@ test.each(routes)('%s %s answers each kind of user as it should', async (...row)
   giveUnknownRole(server, unknown);
   linkAdvisor(server.db, 'farm', former.user.id);
   unlinkAdvisor(server.db, 'farm', former.user.id);
-  await owner.push(photo.change);
+  await owner.push(creationOf('records', anIrrigation({ id: 'record' })), photo.change);
   await owner.put(photo.url, photo.bytes);
   const url = pattern
     .replace(':farmId', 'farm')

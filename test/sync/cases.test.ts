@@ -101,6 +101,7 @@ test('two phones that make the same campaign need no decision', async () => {
 
 test('of six photos, those that did not get through are pending, and arrive later', async () => {
   const { server, farmer } = await startSharedFarm();
+  farmer.save('records', anIrrigation({ id: 'record' }));
   for (let taken = 0; taken < 6; taken += 1) await addPhoto(farmer);
   const listPushPullAndThreeFiles = 6;
 

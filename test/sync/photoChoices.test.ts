@@ -92,14 +92,11 @@ test('a removed photo stays away through later edits', async () => {
   expect(photosOn(farmer)).toEqual([]);
 });
 
-test('the photo of a refused record is not served once the record is discarded', async () => {
+test('the photo of a record that the server refused is not served', async () => {
   const farm = await startSharedFarm();
   farm.advisor.save('campaigns', aCampaign({ year: 2026, status: 'closed' }));
   await farm.advisor.sync();
   const { isServed } = await saveWithPhoto(farm, anIrrigation({ date: '2026-06-01' }));
-
-  discardChanges(farm.farmer.local, readStuckChanges(farm.farmer.db));
-  await farm.farmer.sync();
 
   expect(await isServed()).toBe(false);
 });

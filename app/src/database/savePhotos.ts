@@ -2,8 +2,8 @@ import type { PhotoBody, PhotoSubject } from '@notebook/domain/photos/photo';
 import type { BodyOf } from '@notebook/domain/rows/tables';
 
 import type { LocalData } from './localData';
-import { type PhotoEdits, readPhotos, readPhotoSubject } from './queries/photos';
-import { deleteRow, type Edit, saveRow } from './saveRow';
+import { type PhotoEdits, readPhotoSubject } from './queries/photos';
+import { type Edit, saveRow } from './saveRow';
 import { inTransaction } from './transaction';
 
 /** Saves a record or an incident with what its form did to its photos, and returns its id. */
@@ -36,14 +36,4 @@ function withRemoved<Body extends PhotoSubject>(body: Body, ids: string[]): Body
   const edited: Body = { ...body, removedPhotoIds: [...new Set(ids)].sort() };
   if (ids.length === 0) delete edited.removedPhotoIds;
   return edited;
-}
-
-/** The server may have taken the photos of a new record that it refused, and that is now discarded. */
-export function deleteOrphanedPhotos(
-  local: LocalData,
-  { farmId, rowId }: { farmId: string; rowId: string },
-): void {
-  for (const photo of readPhotos(local.db, farmId, rowId)) {
-    if (readPhotoSubject(local.db, photo) === undefined) deleteRow(local, 'photos', photo);
-  }
 }

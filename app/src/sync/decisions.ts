@@ -8,7 +8,6 @@ import { followPlotsBack } from '../database/plots/followers';
 import { isFarmLost } from '../database/queries/farmSyncs';
 import { readRows } from '../database/readRows';
 import { rebuildRow } from '../database/rebuildRow';
-import { deleteOrphanedPhotos } from '../database/savePhotos';
 import { writeChange } from '../database/saveRow';
 import type { OutboxChange } from '../database/tables/outbox';
 import { inTransaction } from '../database/transaction';
@@ -45,14 +44,12 @@ export function discardChanges(local: LocalData, changes: OutboxChange[]): void 
     changes.map(({ rowId }) => rowId),
   );
   const discarded = changes.flatMap((change) => withThoseHeldBack(db, change));
-  // Another phone may yet bring these rows back, so their photos must stay.
-  const onceSent = new Set(discarded.filter(({ replayed }) => replayed).map(({ rowId }) => rowId));
+
   inTransaction(db, () => {
     for (const change of discarded) {
       removeChange(db, change);
       if (isFarmLost(db, change.farmId)) continue;
       rebuildRow(db, change);
-      if (!onceSent.has(change.rowId)) deleteOrphanedPhotos(local, change);
       keepForCitations(local, change);
     }
     followPlotsBack(local, plots);

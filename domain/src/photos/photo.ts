@@ -33,7 +33,7 @@ export function isPhotoShown(
   photoId: string,
   subject: { deleted: boolean; body: PhotoSubject } | null | undefined,
 ): boolean {
-  return !subject?.deleted && !subject?.body.removedPhotoIds?.includes(photoId);
+  return subject?.deleted === false && !subject.body.removedPhotoIds?.includes(photoId);
 }
 
 type PhotoSize = { width: number; height: number };

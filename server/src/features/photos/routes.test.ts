@@ -1,6 +1,6 @@
 import { mostBytesPerPhoto } from '@notebook/domain/api/photos';
 
-import { aFarm } from '../../../../test/support/builders';
+import { aFarm, anIrrigation } from '../../../../test/support/builders';
 import {
   creationOf,
   deletionOf,
@@ -12,7 +12,7 @@ import {
 async function startWithPhotoRow() {
   const farm = await startServerWithFarm();
   const photo = newPhoto();
-  await farm.owner.push(photo.change);
+  await farm.owner.push(creationOf('records', anIrrigation({ id: 'record' })), photo.change);
   const missing = async () => (await farm.owner.get('/farms')).body.farms[0].missingPhotos;
   return { ...farm, photo, missing };
 }
@@ -112,7 +112,10 @@ describe('a removed photo', () => {
   test('is served while another record has the same file', async () => {
     const { owner, advisor, photo } = await startWithRemovedPhoto();
 
-    await owner.push({ ...newPhoto().change, body: { ...photo.change.body, subjectId: 'other' } });
+    await owner.push(creationOf('records', anIrrigation({ id: 'other' })), {
+      ...newPhoto().change,
+      body: { ...photo.change.body, subjectId: 'other' },
+    });
 
     expect((await advisor.get(photo.url)).status).toBe(200);
   });
