@@ -1,5 +1,5 @@
 import { readWholeProduct } from '@notebook/catalogue/readCatalogue';
-import { absenceOf, appliesTo, availabilityOn } from '@notebook/domain/catalogue/offers';
+import { appliesTo } from '@notebook/domain/catalogue/offers';
 import type { AuthorisedUse, Product } from '@notebook/domain/catalogue/release';
 import { cropName } from '@notebook/domain/crops/crops';
 import { applicationsLeftIn } from '@notebook/domain/treatments/applications';
@@ -10,21 +10,18 @@ import { type ReactNode, useMemo, useState } from 'react';
 
 import { LabelFacts } from '../../assistant/LabelFacts';
 import { useCatalogue } from '../../catalogue/useCatalogue';
-import { isPlainlyAuthorised, ProductStatus } from '../../components/catalogue/ProductStatus';
 import { UseTerms } from '../../components/catalogue/UseTerms';
 import { GoneScreen } from '../../components/GoneScreen';
+import { dosesText } from '../../describe/offerWords';
 import { joinParts } from '../../describe/recordWords';
-import { describeProduct } from '../../describe/treatmentWords';
 import { useWords, type Words } from '../../i18n/useWords';
 import type { Routes, ScreenPropsOf } from '../../routes';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
 import { mostWithoutSearch } from '../../ui/fields/OptionSheet';
 import { SearchField } from '../../ui/fields/SearchField';
-import { Column, Wrap } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
-import { MoreDetails } from '../../ui/MoreDetails';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -62,12 +59,10 @@ function ProductPage({ product, version, name, growing, farmId, plotId }: Props)
 
   const uses = showsAll ? product.uses : open;
   const applicationsLeft = applicationsLeftIn(around);
-  const onDay = availabilityOn(product, around.date);
-  const isAbsent = growing && open.length === 0 && onDay === 'authorised';
-  const availability = isAbsent ? absenceOf(product.uses, growing) : onDay;
-  const status = isPlainlyAuthorised({ product, availability })
-    ? t('products.statuses.authorised')
-    : '';
+  const switchCrops = {
+    label: t(showsAll ? 'products.onlyThisCrop' : 'products.allCrops'),
+    onPress: () => setShowsAll(!showsAll),
+  };
 
   return (
     <Screen
@@ -98,33 +93,8 @@ function ProductPage({ product, version, name, growing, farmId, plotId }: Props)
         )}
         ListHeaderComponent={
           <Column padded gap="medium">
-            <Column gap="tiny">
-              <Text kind="strong">{describeProduct(product, words)}</Text>
-              <Text tone="neutral">
-                {joinParts(...product.kinds.map((kind) => t(`products.kinds.${kind}`)), status)}
-              </Text>
-              <ProductStatus product={product} availability={availability} />
-            </Column>
-            <MoreDetails>
-              <ProductFacts product={product} name={name} />
-            </MoreDetails>
-            <Section title={t('products.uses')}>
-              {growing && open.length > 0 && (
-                <Wrap>
-                  <Chip
-                    role="radio"
-                    label={cropName(growing.crop, language)}
-                    selected={!showsAll}
-                    onPress={() => setShowsAll(false)}
-                  />
-                  <Chip
-                    role="radio"
-                    label={t('products.allCrops')}
-                    selected={showsAll}
-                    onPress={() => setShowsAll(true)}
-                  />
-                </Wrap>
-              )}
+            <ProductFacts product={product} name={name} growing={growing} day={around.date} />
+            <Section title={t('products.uses')} action={open.length > 0 ? switchCrops : undefined}>
               {(uses.length > mostWithoutSearch || search !== '') && (
                 <SearchField label={t('products.searchUses')} value={search} onChange={setSearch} />
               )}
@@ -136,6 +106,10 @@ function ProductPage({ product, version, name, growing, farmId, plotId }: Props)
       {opened && (
         <Sheet title={opened.pest} onClose={() => setOpened(null)}>
           <Column padded>
+            <Column gap="tiny">
+              <Text tone="neutral">{scopeText(opened, words)}</Text>
+              <Text kind="title">{dosesText([opened], words)}</Text>
+            </Column>
             <LabelFacts line={copyUse(product, opened, version)} around={around} />
           </Column>
         </Sheet>
