@@ -32,7 +32,8 @@ export function dosesText(uses: AuthorisedUse[], words: Words): string {
   const ends = uses
     .flatMap(({ doseMin, doseMax }) => [doseMin, doseMax])
     .filter((end) => end !== null);
-  const span = { ...first, doseMin: Math.min(...ends), doseMax: Math.max(...ends) };
+  const doseMin = uses.some((use) => use.doseMin === null) ? null : Math.min(...ends);
+  const span = { ...first, doseMin, doseMax: Math.max(...ends) };
   return t('products.doseByUse', { range: doseRangeText(span, words) });
 }
 
