@@ -17,11 +17,11 @@ test.each([
 });
 
 test.each([
-  [[7, 7], 'Interval: 7 days'],
-  [[7, 3], 'Interval: 3–7 days'],
-  [[7, 'not-applicable'], 'Interval: up to 7 days'],
-  [['not-applicable'], 'Interval: not applicable'],
-  [[3, null], 'Interval: see the label'],
+  [[7, 7], 'Safety interval: 7 days'],
+  [[7, 3], 'Safety interval: 3–7 days'],
+  [[7, 'not-applicable'], 'Safety interval: up to 7 days'],
+  [['not-applicable'], 'Safety interval: not applicable'],
+  [[3, null], 'Safety interval: see the label'],
 ])('the intervals %j read "%s"', (intervals, text) => {
   expect(
     intervalsText(

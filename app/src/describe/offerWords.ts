@@ -37,7 +37,7 @@ export function dosesText(uses: AuthorisedUse[], words: Words): string {
   return t('products.doseByUse', { range: doseRangeText(span, words) });
 }
 
-/** "Interval: 3–7 days". One use whose interval is unknown makes the whole unknown. */
+/** "Safety interval: 3–7 days". One use whose interval is unknown makes the whole unknown. */
 export function intervalsText(uses: AuthorisedUse[], words: Words): string {
   return words.t('products.interval', { interval: spanOfIntervals(uses, words).toLowerCase() });
 }

@@ -57,7 +57,9 @@ test('a pest chosen first shows its own figures, skips its step and outlives goi
   await searchFor('rust');
 
   await tap('Roya');
-  expect(shownText()).toMatch(/1–3\sl\/ha.*Interval: 35 days.*2 applications left.*Against: Roya/);
+  expect(shownText()).toMatch(
+    /1–3\sl\/ha.*Safety interval: 35 days.*2 applications left.*Against: Roya/,
+  );
   await tap('Doble');
   await see('Step 4 of 5 · Dose');
   await goBack();

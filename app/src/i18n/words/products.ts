@@ -22,7 +22,7 @@ const en = {
   doseByUse: '{{range}}, by use',
   severalDoses: 'Dose by use',
   doseOnLabel: 'Dose: see the label',
-  interval: 'Interval: {{interval}}',
+  interval: 'Safety interval: {{interval}}',
   intervalSpan: '{{least}}–{{most}} days',
   intervalUpTo: 'up to {{interval}}',
   left_one: '{{span}} application left',
