@@ -82,16 +82,27 @@ function findingsAfter(label, doses) {
   return findingsOn(plotOf(label.crop), records);
 }
 
+/** A middle dose in the label's least water. Where that passes its cap, less product, and then less water. */
+function ordinary({ doseMin, doseMax, unit, maxPerHa, volumeMinLHa, volumeMaxLHa }) {
+  const litres = volumeMinLHa ?? volumeMaxLHa ?? 100;
+  const middle = doseMax === null ? 0.001 : ((doseMin ?? 0) + doseMax) / 2;
+  if (maxPerHa === null) return { dose: middle, litres };
+
+  const mostDoseTimesLitres = (0.999 * maxPerHa) / Number(doseUnitFacts[unit].factor);
+  const dose = Math.max(doseMin ?? 0, Math.min(middle, mostDoseTimesLitres / litres));
+  const total = totalProductOf({ doseValue: toDecimal(dose), doseUnit: unit }, toDecimal(litres));
+  return { dose, litres: Number(total) > maxPerHa ? mostDoseTimesLitres / dose : litres };
+}
+
 test('a first application at a middle dose, and at the label’s volume and stage, meets no question', () => {
   const questioned = everyUse
     .filter(({ use }) => findCrop(use.crop) !== null)
     .flatMap((label) => {
-      const { crop, setting, doseMin, doseMax, stageMin, stageMax, beforeCrop } = label.use;
-      const dose = doseMax === null ? 0.001 : ((doseMin ?? 0) + doseMax) / 2;
+      const { crop, setting, stageMin, stageMax, beforeCrop } = label.use;
       const opening = stageMin ?? (stageMax === null ? -1 : 0);
       const stageCode = stagesOf(crop).findLast(({ code }) => Number(code) <= opening)?.code;
       const plot = plotOf(crop, { setting, firstPlantedOn: beforeCrop ? '2026-06-10' : null });
-      const found = findingsOn(plot, [applying(label, { dose, stageCode })]);
+      const found = findingsOn(plot, [applying(label, { ...ordinary(label.use), stageCode })]);
       return found.map((code) => `${code} ${label.product.regNo} ${crop}`);
     });
 

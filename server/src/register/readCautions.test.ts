@@ -69,6 +69,7 @@ test.each([
   ['Hasta 2.500 ml/ha por ciclo.', 2.5, 'cycle'],
   ['Hasta 2 kg/ha y año de sustancia activa.', null, null],
   ['Contra gramíneas anuales, 1,5 l/ha.', null, null],
+  ['Dos aplicaciones máximo por campaña a dosis de 1 l/ha.', null, null],
 ])('“%s” caps a season at %s', (text, maxPerSeasonHa, seasonOfCap) => {
   expect(withConditions(text)).toMatchObject([{ maxPerSeasonHa, seasonOfCap }]);
 });

@@ -4,14 +4,17 @@ import { stageOn } from '../knownStage';
 import type { Job, Surroundings } from '../surroundings';
 
 /** On every BBCH scale the first flowers open at 60, and at 69 flowering is over. */
-const flowering = { first: '60', last: '68' };
+function isFlowering(stage: number | null): boolean {
+  return stage !== null && 60 <= stage && stage < 69;
+}
 
 export function inFlower(line: ChosenUse, job: Job, around: Surroundings): Warning | null {
   const use = copiedUseOf(line);
-  if (!use?.notInFlower) return null;
+  // A use whose stages begin in flower forbids it for some other crop of its group.
+  if (!use?.notInFlower || isFlowering(use.stageMin)) return null;
 
   const stage = around.plots
     .flatMap((plot) => stageOn(plot, job, around) ?? [])
-    .find(({ code }) => flowering.first <= code && code <= flowering.last);
+    .find(({ code }) => isFlowering(Number(code)));
   return stage ? { code: 'in-flower', ...quoting(line, use.quotes.notInFlower), stage } : null;
 }

@@ -275,3 +275,16 @@ describe('a use for before sowing', () => {
     expect(warns({ line }, [aHarvest({ date: '2027-01-15' })], grove)).toBe(true);
   });
 });
+
+test('a use whose stages begin in flower is not warned of flowering', () => {
+  expect(warns({ line: { use: { notInFlower: true, stageMin: 65 } }, stageCode: '65' })).toBe(
+    false,
+  );
+});
+
+test('less spray than the label names is right where its cap allows no more', () => {
+  const use = { doseMin: 0.5, doseMax: 1, unit: '%', maxPerHa: 2, volumeMinLHa: 500 };
+
+  expect(warns({ line: { use, doseValue: '0.75' } })).toBe(false);
+  expect(warns({ line: { use: { ...use, maxPerHa: 3 }, doseValue: '0.75' } })).toBe(true);
+});

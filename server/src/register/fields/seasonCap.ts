@@ -13,7 +13,8 @@ const notProduct = /\b(cobre|cu|s\.a|materia activa|sustancia|caldo|volumen|semi
 const ofWhat = /^[^\d(,;]{0,12}?\bdel? (\S+(?: activa)?)/;
 const ofOneApplication = /^ (por|y) (aplicacion|tratamiento)/;
 /** "One yearly application of 2 l/ha" gives a dose. */
-const yearlyApplication = /(?<!dosis (maxima )?de )(aplicacion|tratamiento) anual\D*$/;
+const yearlyApplication =
+  /(?<!dosis (maxima )?de )(aplicacion|tratamiento) anual\D*$|aplicaciones\D* a dosis de $/;
 
 /** Litres or kilos of product over a season. */
 export function readSeasonCap(
