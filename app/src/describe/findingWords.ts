@@ -34,7 +34,7 @@ export function describeFinding(finding: TreatmentFinding, words: Words): Findin
   return {
     code,
     title: t(`treatmentFindings.${code}.title`),
-    text: `${text} ${quote}`.trim(),
+    text: `${text}\n${quote}`.trim(),
   };
 }
 

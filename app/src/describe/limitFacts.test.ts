@@ -48,7 +48,7 @@ describe('the further limits', () => {
       }),
     ).toEqual([
       'When: BBCH 91–07 · Once in 2 years',
-      'Spray: up to 400 l/ha',
+      'Spray per hectare: up to 400 l/ha',
       'Most in all: 5 l/ha per year',
       'Most copper: 4 kg/ha per year',
       'Applications with Folpet: 3 per crop cycle',

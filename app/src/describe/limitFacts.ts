@@ -38,7 +38,7 @@ export function furtherLimitsOf(use: AuthorisedUse, words: Words): Fact[] {
   );
   return [
     fact(t('labelLimits.timing'), timing),
-    fact(t('treatments.spray'), volumeRangeText(use, words)),
+    fact(t('treatments.sprayRate'), volumeRangeText(use, words)),
     fact(t('labelLimits.total'), inSeason(use.maxPerSeasonHa, `${measure}/ha`, use.seasonOfCap)),
     fact(t('labelLimits.copper'), inSeason(use.maxCopperPerYear, 'kg/ha', 'year')),
     fact(

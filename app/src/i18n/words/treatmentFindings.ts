@@ -106,7 +106,7 @@ const en: Record<TreatmentFinding['code'], { title: string; text: string }> = {
     text: 'By the notebook there is a crop standing on {{plots}}. This use of {{product}} is for before the crop, or after its harvest.',
   },
   'spray-volume': {
-    title: 'Spray volume outside the label’s',
+    title: 'Spray volume outside the label’s range',
     text: 'The spray comes to {{rate}}. The volume for {{product}}: {{range}}.',
   },
   'too-soon-again': {
