@@ -1,5 +1,6 @@
 import { appliesTo } from '@notebook/domain/catalogue/offers';
 import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 import { readUses } from '../../server/src/register/readUses';
 import { parseRegister } from '../../server/src/register/registerFile';
@@ -34,6 +35,45 @@ test.each(officialCases('label-limit-cases.json'))(
     expect(uses).toMatchObject(uses.map(() => limits));
   },
 );
+
+describe('of 200 random uses, model-labelled without sight of the reader', () => {
+  const sample = readFileSync(join(__dirname, 'modelLabelledUses.jsonl'), 'utf8')
+    .trim()
+    .split('\n');
+  const fields = sample.flatMap((line) => {
+    const { regNo, use, setting, expect: labels } = JSON.parse(line);
+    const uses = usesFromRow(regNo, use).filter((read) => (read.setting ?? setting) === setting);
+    return Object.entries(labels).map(([name, label]) => ({
+      name,
+      label,
+      read: uses.map((read) => read[name]),
+    }));
+  });
+  const isFurtherLimit = ({ name }) =>
+    /^(stage|volume|maxAppsPer|everyYears|maxPerSeason)/.test(name);
+  const isRight = ({ label, read }) => read.length > 0 && read.every((value) => value === label);
+  const shareRight = (some) => some.filter(isRight).length / some.length;
+
+  test('99 % of doses, counts and intervals are right', () => {
+    expect(shareRight(fields.filter((field) => !isFurtherLimit(field)))).toBeGreaterThanOrEqual(
+      0.99,
+    );
+  });
+
+  test('97 % of the further limits are right', () => {
+    expect(shareRight(fields.filter(isFurtherLimit))).toBeGreaterThanOrEqual(0.97);
+  });
+
+  test('no safety interval is too short', () => {
+    const intervals = fields.filter(({ name, label }) => name === 'safetyDays' && label > 0);
+
+    expect(
+      intervals.filter(({ label, read }) =>
+        read.some((days) => days === 'not-applicable' || (days !== null && days < label)),
+      ),
+    ).toEqual([]);
+  });
+});
 
 function usesOn(regNo, crop, setting = 'open-air') {
   return readUses(entryOf(regNo), reading).filter((use) =>
