@@ -28,6 +28,16 @@ test('a renewed line keeps the interval read on the label while the register has
   ).toBe(30);
 });
 
+test.each([3, 'not-applicable'])(
+  'a renewed line drops an interval of %s that the register no longer gives',
+  (safetyDays) => {
+    const line = aProductLine({ use: { safetyDays }, safetyDays });
+    const later = productWith(aUse({ safetyDays: null }));
+
+    expect(renewCopy(line, later, '2027-07-02', wheat).safetyDays).toBeNull();
+  },
+);
+
 test('of two uses for one pest, the unchanged one succeeds itself', () => {
   const inFruit = aUse({ safetyDays: 30 });
 

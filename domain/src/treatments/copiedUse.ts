@@ -66,7 +66,8 @@ export function renewCopy<Line extends ChosenUse>(
 
   const { productName } = line;
   const isSameCrop = uses.every(({ crop }, place) => crop === copies[place]?.crop);
-  const safetyDays = isSameCrop ? line.safetyDays : null;
+  const wasTyped = copiedUseOf(line)?.safetyDays === null;
+  const safetyDays = isSameCrop && wasTyped ? line.safetyDays : null;
   return withUses(
     { ...line, ...copyUse(product, uses[0], version), productName, safetyDays },
     uses,
