@@ -5,7 +5,7 @@ import type { Surroundings } from '@notebook/domain/treatments/surroundings';
 import type { ReactNode } from 'react';
 
 import { useCatalogue } from '../catalogue/useCatalogue';
-import { applicationText, furtherLimitsOf } from '../describe/limitFacts';
+import { applicationText, furtherLimitsOf, mostApplicationsText } from '../describe/limitFacts';
 import { safetyText } from '../describe/limitWords';
 import { describeAmount, fact } from '../describe/recordWords';
 import { useWords } from '../i18n/useWords';
@@ -34,9 +34,12 @@ export function LabelFacts({ line, around }: { line: ChosenUse; around: Surround
   if (copied === null) return null;
 
   const [tightest] = allowancesOf(line, around);
+  const applications = tightest
+    ? applicationText(tightest, words)
+    : mostApplicationsText(copied, words);
   const limits = [
     fact(t('treatments.safetyInterval'), safetyText(line.safetyDays, words)),
-    fact(t('assistant.applications'), applicationText(tightest, words)),
+    fact(t('assistant.applications'), applications),
     fact(t('treatments.outside.livestockDays'), describeAmount(line.grazingDays, undefined, words)),
     ...furtherLimitsOf(copied, words),
   ];

@@ -1,6 +1,6 @@
 import { aUse } from '../../../test/support/builders';
 import { wordsIn } from '../i18n/useWords';
-import { applicationText, furtherLimitsOf } from './limitFacts';
+import { applicationText, furtherLimitsOf, mostApplicationsText } from './limitFacts';
 import { doseRangeText } from './limitWords';
 
 const plain = (text) => text.replaceAll('\u00a0', ' ');
@@ -21,6 +21,17 @@ test.each([
   [2, 2, 'None left of 2 per crop cycle'],
 ])('with %s other applications, %s of them earlier, a job is "%s"', (used, before, text) => {
   expect(plain(applicationText({ per: 'cycle', most: 2, used, before }, wordsIn.en))).toBe(text);
+});
+
+test.each([
+  [{ maxApps: 3 }, 'At most 3 per crop cycle'],
+  [
+    { maxApps: 4, maxAppsPerCycle: 2, maxAppsPerYear: 4 },
+    'At most 2 per crop cycle · At most 4 per year',
+  ],
+  [{ maxApps: null }, 'See the label'],
+])('away from any plot, the counts %j read "%s"', (counts, text) => {
+  expect(plain(mostApplicationsText(aUse(counts), wordsIn.en))).toBe(text);
 });
 
 describe('the further limits', () => {

@@ -1,6 +1,6 @@
 import { doseUnitFacts } from '@notebook/domain/catalogue/doseUnit';
 import type { AuthorisedUse, Season } from '@notebook/domain/catalogue/release';
-import { type Allowance, leftOf } from '@notebook/domain/treatments/applications';
+import { type Allowance, countsOf, leftOf } from '@notebook/domain/treatments/applications';
 
 import type { Words } from '../i18n/useWords';
 import type { Fact } from '../ui/Facts';
@@ -8,9 +8,7 @@ import { safetyText, stageWindowText, volumeRangeText } from './limitWords';
 import { describeAmount, fact, joinParts } from './recordWords';
 
 /** Which application a job is, under the tightest of its label's counts. */
-export function applicationText(tightest: Allowance | undefined, { t }: Words): string {
-  if (tightest === undefined) return t('catalogue.seeLabel');
-
+export function applicationText(tightest: Allowance, { t }: Words): string {
   const { most, used, before } = tightest;
   const per = t(`assistant.countedPer.${tightest.per}`);
   if (leftOf(tightest) === 0) return t('labelLimits.noneLeft', { most, per });
@@ -18,6 +16,14 @@ export function applicationText(tightest: Allowance | undefined, { t }: Words): 
     t('assistant.applicationNumber', { number: before + 1, most, per }),
     used > before ? t('labelLimits.later', { count: used - before }) : '',
   );
+}
+
+/** For where there is no plot to count on. */
+export function mostApplicationsText(use: AuthorisedUse, { t }: Words): string {
+  const counts = countsOf(use).map(({ most, per }) =>
+    t('labelLimits.atMost', { most, per: t(`assistant.countedPer.${per}`) }),
+  );
+  return joinParts(...counts) || t('catalogue.seeLabel');
 }
 
 /** The limits that only some labels have. Those that this one lacks are empty. */

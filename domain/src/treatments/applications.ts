@@ -73,20 +73,25 @@ export function applicationsLeftIn(around: Surroundings): ApplicationsLeft {
   };
 }
 
-function allowancesUnder(use: Counts, product: NamedProduct, around: Surroundings): Allowance[] {
-  function within(per: CountedPer, most: number | null): Allowance[] {
-    if (most === null) return [];
-    return around.plots.map((plot) => {
-      const others = applicationsOn(plot, periodOf(per, plot, around.date), product, around);
-      const before = others.filter(({ date }) => date <= around.date).length;
-      return { plot, per, most, used: others.length, before };
-    });
-  }
-
+/** The counts that a label is known to set. */
+export function countsOf(use: Counts): Pick<Allowance, 'per' | 'most'>[] {
+  const within = (per: CountedPer, most: number | null) => (most === null ? [] : [{ per, most }]);
   return [
     ...within('cycle', leastOf([use.maxApps, use.maxAppsPerCycle])),
     ...within('year', countWordingOf(use).mostInYear),
-  ].sort((one, other) => leftOf(one) - leftOf(other));
+  ];
+}
+
+function allowancesUnder(use: Counts, product: NamedProduct, around: Surroundings): Allowance[] {
+  return countsOf(use)
+    .flatMap(({ per, most }) =>
+      around.plots.map((plot) => {
+        const others = applicationsOn(plot, periodOf(per, plot, around.date), product, around);
+        const before = others.filter(({ date }) => date <= around.date).length;
+        return { plot, per, most, used: others.length, before };
+      }),
+    )
+    .sort((one, other) => leftOf(one) - leftOf(other));
 }
 
 function leastOf(counts: (number | null)[]): number | null {
