@@ -39,6 +39,15 @@ export function pestsSettledBy({ targets }: ProductOffer): string[] {
   return targets.some((answer) => answer.length > 1) ? [] : pestNamesOf(targets);
 }
 
+/** The ticked pests and then the typed one, each by the label's name where it has just one for it. */
+export function pestsAskedOf({ targets }: ProductOffer, ticked: Pest[]): string[] {
+  const settled = targets.map((answer) => (answer.length === 1 ? answer : []));
+  return pestNamesOf([
+    ticked.map((pest, place) => settled[place]?.[0] ?? pest),
+    ...settled.slice(ticked.length),
+  ]);
+}
+
 export function pestNamesOf(targets: Pest[][]): string[] {
   return [...new Set(targets.flat().map(({ name }) => name))];
 }

@@ -9,5 +9,8 @@ export function ChosenAgainNotice({ step }: { step: Step }): ReactNode {
   const product = 'chosenAgainAs' in step && step.chosenAgainAs;
   if (!product) return null;
 
-  return <Notice title={t('lines.chosenAgain', { product })} text={t('lines.chosenAgainText')} />;
+  const title = t('lines.chosenAgain', { product });
+  const pests = step.pestsLeftOut?.join('; ');
+  if (pests) return <Notice tone="warning" title={title} text={t('lines.leftOut', { pests })} />;
+  return <Notice title={title} text={t('lines.chosenAgainText')} />;
 }

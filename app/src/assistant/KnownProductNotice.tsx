@@ -1,4 +1,4 @@
-import { jointUse, longestInterval } from '@notebook/domain/catalogue/jointUse';
+import { jointUse } from '@notebook/domain/catalogue/jointUse';
 import { appliesTo, availabilityOn } from '@notebook/domain/catalogue/offers';
 import { cropName } from '@notebook/domain/crops/crops';
 import { findName } from '@notebook/domain/records/sameProduct';
@@ -28,7 +28,7 @@ export function KnownProductNotice({ assistant, line }: Props): ReactNode {
 
   const { product, uses } = known;
   const crop = cropName(growing.crop, language).toLowerCase();
-  const interval = safetyText(longestInterval(uses) ?? jointUse(uses)?.safetyDays ?? null, words);
+  const interval = safetyText(jointUse(uses)?.safetyDays ?? null, words);
   const doses = [...new Set(uses.map((use) => doseRangeText(use, words)))].join('; ');
   const figures =
     uses.length > 0

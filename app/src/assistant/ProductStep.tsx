@@ -40,6 +40,7 @@ export function ProductStep({
   // A further product of the mix is, as a rule, for something else.
   const isFirst = step.name === 'product' && step.line === 0;
   const seen = isFirst && shelf && pestCalled(shelf, seenPest);
+  const shownFilters = filters ?? { ...noFilters, pests: seen ? [seen] : [] };
 
   function choose(offer: ProductOffer, name: string): void {
     const found = { regNo: offer.product.regNo, name, pests: pestsSettledBy(offer) };
@@ -55,7 +56,7 @@ export function ProductStep({
         farmId={purpose.kind === 'recommendation-to-many' ? undefined : purpose.farmId}
         text={text}
         onChangeText={setText}
-        filters={filters ?? { ...noFilters, pests: seen ? [seen] : [] }}
+        filters={shownFilters}
         onChangeFilters={onChangeFilters}
         onChoose={choose}
         above={
@@ -80,7 +81,12 @@ export function ProductStep({
         }
       />
       {refused && (
-        <UnavailableSheet assistant={assistant} {...refused} onClose={() => setRefused(null)} />
+        <UnavailableSheet
+          assistant={assistant}
+          {...refused}
+          ticked={shownFilters.pests}
+          onClose={() => setRefused(null)}
+        />
       )}
     </StepScreen>
   );

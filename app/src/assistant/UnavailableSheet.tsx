@@ -1,5 +1,6 @@
-import type { ProductOffer } from '@notebook/catalogue/productOffer';
-import { readProduct } from '@notebook/catalogue/readCatalogue';
+import type { Pest } from '@notebook/catalogue/pestTree';
+import { pestsAskedOf, type ProductOffer } from '@notebook/catalogue/productOffer';
+import { readWholeProduct } from '@notebook/catalogue/readCatalogue';
 import { cropName } from '@notebook/domain/crops/crops';
 import type { ReactNode } from 'react';
 
@@ -14,21 +15,28 @@ import { moveForSprayed } from './lineChoices';
 import type { Assistant } from './useAssistant';
 import { reasonAfterEnd } from './waysOn';
 
-type Props = { assistant: Assistant; offer: ProductOffer; name: string; onClose(): void };
+type Props = {
+  assistant: Assistant;
+  offer: ProductOffer;
+  name: string;
+  ticked: Pest[];
+  onClose(): void;
+};
 
 /** Why a product that the search found cannot be chosen, and the ways on. */
-export function UnavailableSheet({ assistant, offer, name, onClose }: Props): ReactNode {
+export function UnavailableSheet({ assistant, offer, name, ticked, onClose }: Props): ReactNode {
   const { t, language } = useWords();
   const { growing, purpose, move } = assistant;
   const { availability } = offer;
   const catalogue = useCatalogue();
-  const product = catalogue && readProduct(catalogue.db, offer.product.regNo);
+  const product = catalogue && readWholeProduct(catalogue.db, offer.product.regNo);
   if (product === null || availability === 'authorised') return null;
 
   const hasLapsed = availability === 'withdrawn' || availability === 'expired';
   const reason = hasLapsed
     ? reasonAfterEnd(product.withdrawnOn ?? product.expiry, assistant.values.date)
     : 'applied-outside-label';
+  const pests = pestsAskedOf(offer, ticked);
   const fewerPlotsMayDo =
     !hasLapsed && availability !== 'other-crop' && assistant.around.plots.length > 1;
   const crop = cropName(growing.crop, language).toLowerCase();
@@ -48,7 +56,7 @@ export function UnavailableSheet({ assistant, offer, name, onClose }: Props): Re
         {purpose.kind === 'treatment' && (
           <Button
             label={t('products.recordSprayed')}
-            onPress={() => move(moveForSprayed(product, { name, reason }))}
+            onPress={() => move(moveForSprayed(product, { name, pests, reason }))}
           />
         )}
       </Column>

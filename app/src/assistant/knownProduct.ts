@@ -39,7 +39,7 @@ export function withKnownFigures(line: LineDraft, { product, uses }: KnownProduc
   const isItsNumber =
     line.regNo.trim() === '' || isSameProduct(line, { ...line, regNo: product.regNo });
   const joint = jointUse(uses);
-  const interval = longestInterval(uses) ?? joint?.safetyDays ?? null;
+  const interval = joint?.safetyDays ?? null;
 
   return {
     ...line,
@@ -60,9 +60,11 @@ export function moveFromOutside(line: LineDraft, view: MixView): Move {
   const known = knownProductOf(line, view);
   if (known === null) return { type: 'name-line', draft: line, uses: [] };
 
-  const uses = targetsOf(line).flatMap(
-    (target) => known.uses.find((use) => isSameTarget(use, target)) ?? [],
-  );
+  // Only the user can choose among several uses against one pest.
+  const uses = targetsOf(line).flatMap((target) => {
+    const against = new Set(known.uses.filter((use) => isSameTarget(use, target)));
+    return against.size === 1 ? [...against] : [];
+  });
   return { type: 'name-line', draft: withKnownFigures(line, known), uses };
 }
 

@@ -1,6 +1,7 @@
 import { readProduct, readUses } from '@notebook/catalogue/readCatalogue';
 import type { Growing } from '@notebook/domain/catalogue/offers';
 import type { AuthorisedUse, Product } from '@notebook/domain/catalogue/release';
+import { withTargets } from '@notebook/domain/records/lineTargets';
 import type { OutsideReason } from '@notebook/domain/records/productLine';
 import { copyUse, withUses } from '@notebook/domain/treatments/copiedUse';
 
@@ -62,9 +63,12 @@ export function usesAgainst(pests: string[], uses: AuthorisedUse[]): AuthorisedU
 
 /** Records a product that the label does not allow here, because it has been sprayed already. */
 export function moveForSprayed(
-  { regNo, substances, formulation, measure }: Omit<Product, 'uses'>,
-  { name, reason }: { name: string; reason: OutsideReason },
+  { regNo, substances, formulation, measure, uses }: Product,
+  { name, pests, reason }: { name: string; pests: string[]; reason: OutsideReason },
 ): Move {
   const line = { ...outsideLine(name), regNo, substances, formulation, totalMeasure: measure };
-  return { type: 'choose-line', draft: withReason(line, reason) };
+  const targets = pests.map(
+    (pest) => uses.find((use) => use.pest === pest) ?? { pest, pestCode: null },
+  );
+  return { type: 'choose-line', draft: withReason(withTargets(line, targets), reason) };
 }

@@ -99,6 +99,13 @@ export function joinLines(held: LineDraft, again: LineDraft, uses: AuthorisedUse
   return withTargets(held, distinct.slice(0, mostTargetsPerLine));
 }
 
+export function pestsMissingFrom(line: LineDraft, wanted: LineDraft): string[] {
+  return targetsOf(wanted)
+    .filter((target) => !targetsOf(line).some((held) => isSameTarget(held, target)))
+    .map(({ pest }) => pest)
+    .filter((pest) => pest !== '');
+}
+
 /** Only an emergency authorisation has a code, so another reason takes it away. */
 export function withReason(line: LineDraft, reason: OutsideReason): LineDraft {
   const { authorisationCode, ...uncoded } = line;

@@ -11,7 +11,7 @@ import { aProduct } from '../../../test/support/catalogue';
 import { aRecommendation } from '../../../test/support/fieldBuilders';
 import { localDataWith } from '../../../test/support/localData';
 import { moveFromOutside } from './knownProduct';
-import { outsideLine } from './lineChoices';
+import { moveForSprayed, outsideLine } from './lineChoices';
 import { withReason } from './lineDraft';
 import { verdictOn } from './mixView';
 import { waysOnFrom } from './waysOn';
@@ -153,6 +153,43 @@ describe('a product that is chosen again opens its line, with the new target', (
       { productName: 'Herbal', doseValue: '1.5', otherTargets: [{ pest: 'rust' }], safetyDays: 28 },
     ]);
   });
+});
+
+describe('a pest that is typed for a product with a line', () => {
+  function typedAgain(pest, products) {
+    const form = withLine(openTreatment(aPhone({ products })));
+    form.move({ type: 'add-line' });
+    return typeOutside(form, { regNo: '00381', pest });
+  }
+
+  test('is said to be left out if it is not on the label', () => {
+    expect(typedAgain('locusts').view.step.pestsLeftOut).toEqual(['locusts']);
+  });
+
+  test('is not given the shorter of its two uses', () => {
+    const rustUses = [3, 40].map((safetyDays) => aUse({ pest: 'rust', safetyDays }));
+    const form = typedAgain('rust', [product({ uses: [uses[0], ...rustUses] })]);
+
+    expect(form.values.lines[0].otherTargets).toBeUndefined();
+    expect(form.view.step.pestsLeftOut).toEqual(['rust']);
+  });
+});
+
+test('what is recorded as sprayed from the search has the ticked pests, and the label’s codes', () => {
+  const sprayed = { name: 'Herbal', reason: 'applied-outside-label', pests: ['rust', 'locusts'] };
+
+  expect(moveForSprayed(product(), sprayed).draft).toMatchObject({
+    pest: 'rust',
+    pestCode: rustCode,
+    otherTargets: [{ pest: 'locusts', pestCode: null }],
+  });
+});
+
+test('a typed product’s interval is asked for where one of its uses leaves it unknown', () => {
+  const products = [product({ uses: [aUse({ safetyDays: null }), uses[1]] })];
+  const form = typeOutside(openTreatment(aPhone({ products })), { regNo: '00381' });
+
+  expect(form.values.lines[0].safetyDays).toBeNull();
 });
 
 describe('outside the catalogue', () => {

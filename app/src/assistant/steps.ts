@@ -3,7 +3,7 @@ import { usesOf } from '@notebook/domain/records/lineTargets';
 import { isSameProduct, productKeyOf } from '@notebook/domain/records/sameProduct';
 
 import type { WantedField } from '../routes';
-import { joinLines, type LineDraft } from './lineDraft';
+import { joinLines, type LineDraft, pestsMissingFrom } from './lineDraft';
 
 /** A product with several uses, so that its pests are still to be chosen. */
 export type PestQuestion = {
@@ -27,6 +27,8 @@ export type Step =
       isRefused?: boolean;
       /** The name by which the user chose a product that the mix already had. */
       chosenAgainAs?: string;
+      /** The pests that it was then chosen for, and that its line could not take. */
+      pestsLeftOut?: string[];
     };
 
 export type Progress = {
@@ -74,10 +76,16 @@ export function afterMove({ trail, lines }: Progress, move: Move): Progress {
     if (held === undefined) return null;
 
     const isLast = line >= others.length;
-    const shown = { ...stepOfLine(held, others.indexOf(held)), chosenAgainAs: draft.productName };
+    const whole = joinLines(held, draft, uses);
+    const pestsLeftOut = pestsMissingFrom(whole, draft);
+    const shown = {
+      ...stepOfLine(held, others.indexOf(held)),
+      chosenAgainAs: draft.productName,
+      ...(pestsLeftOut.length > 0 && { pestsLeftOut }),
+    };
     return {
       trail: [...upToReview(isLast && trail.some(isReview) ? trail : opening), shown],
-      lines: others.map((other) => (other === held ? joinLines(held, draft, uses) : other)),
+      lines: others.map((other) => (other === held ? whole : other)),
     };
   }
 
