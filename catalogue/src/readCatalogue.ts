@@ -77,13 +77,16 @@ export function readScopeIds(db: CatalogueDatabase, growing: Growing): number[] 
 }
 
 function readUsesWhere(db: CatalogueDatabase, condition: SQL | undefined): AuthorisedUse[] {
-  return selectUses(db, condition).all().map(joinUse);
+  return prepareUses(db, condition)();
 }
 
-/** The parts of each use, which `joinUse` puts together. */
-export function selectUses(db: CatalogueDatabase, condition: SQL | undefined) {
+/** Gives a function that reads the uses, and takes the values of the condition's placeholders. */
+export function prepareUses(
+  db: CatalogueDatabase,
+  condition: SQL | undefined,
+): (values?: Record<string, unknown>) => AuthorisedUse[] {
   const { crop, exceptCrops, setting, organic } = scopes;
-  return db
+  const query = db
     .select({
       scope: { crop, exceptCrops, setting, organic },
       target: targets.value,
@@ -99,15 +102,15 @@ export function selectUses(db: CatalogueDatabase, condition: SQL | undefined) {
     .innerJoin(wordings, eq(wordings.id, uses.wordingId))
     .innerJoin(cropLabels, eq(cropLabels.id, uses.cropLabelId))
     .where(condition)
-    .orderBy(uses.position);
-}
+    .orderBy(uses.position)
+    .prepare();
 
-export function joinUse(row: Awaited<ReturnType<typeof selectUses>>[number]): AuthorisedUse {
-  return {
-    ...defaultsOfUse,
-    ...row.scope,
-    ...row.target,
-    ...row.figures,
-    label: { crop: row.cropLabel, ...row.wording },
-  };
+  return (values) =>
+    query.all(values).map((row) => ({
+      ...defaultsOfUse,
+      ...row.scope,
+      ...row.target,
+      ...row.figures,
+      label: { crop: row.cropLabel, ...row.wording },
+    }));
 }

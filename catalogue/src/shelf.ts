@@ -2,11 +2,11 @@ import type { Growing } from '@notebook/domain/catalogue/offers';
 import type { AuthorisedUse, ProductKind, SafetyDays } from '@notebook/domain/catalogue/release';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { hasPestTree, type Pest, pestAt } from './pestTree';
 import { pestSearchTextOf } from './pestWords';
-import { joinUse, readScopeIds, selectUses } from './readCatalogue';
+import { prepareUses, readScopeIds } from './readCatalogue';
 import * as tables from './tables';
 
 const { figures, offers, pestTree, productDetails, products, scopes, targets, uses } = tables;
@@ -33,10 +33,10 @@ export type Shelf = {
 export function openShelf(db: tables.CatalogueDatabase, growing: Growing | null): Shelf {
   const scopeIds = growing ? readScopeIds(db, growing) : readAllScopeIds(db);
   const source = { db, scopeIds, hasPestTree: hasPestTree(db) };
-  const usesOfOne = selectUses(
+  const usesOfOne = prepareUses(
     db,
     and(eq(products.id, sql.placeholder('id')), inArray(uses.scopeId, scopeIds)),
-  ).prepare();
+  );
 
   return {
     ...source,
@@ -48,11 +48,11 @@ export function openShelf(db: tables.CatalogueDatabase, growing: Growing | null)
       .orderBy(products.id)
       .all(),
     pests: readPests(source),
-    usesOf: preparedOnce(({ id }) => usesOfOne.all({ id }).map(joinUse)),
+    usesOf: preparedOnce(({ id }) => usesOfOne({ id })),
   };
 }
 
-export function selectOfferedIds({ db, scopeIds }: Pick<Shelf, 'db' | 'scopeIds'>) {
+export function selectOfferedIds({ db, scopeIds }: Pick<Shelf, 'db' | 'scopeIds'>): SQLWrapper {
   return db.select({ id: offers.productId }).from(offers).where(inArray(offers.scopeId, scopeIds));
 }
 

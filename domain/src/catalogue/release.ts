@@ -106,8 +106,6 @@ export const authorisedUseShape = type({
   sulphurOilGapDays: 'number.integer > 0 | null = null',
   /** Only before sowing or emergence, or after harvest. */
   beforeCrop: 'boolean = false',
-  /** Kilos of copper metal in a litre or kilo of the product. */
-  copperContent: 'number > 0 | null = null',
   quotes: quotesShape.default(() => ({})),
   organic: "'allowed' | 'not-allowed' | 'unknown' = 'unknown'",
   label: labelShape.default(() => ({})),

@@ -1,4 +1,4 @@
-import type { Quotes } from '@notebook/domain/catalogue/release';
+import type { AuthorisedUse, Quotes } from '@notebook/domain/catalogue/release';
 import { shorten } from '@notebook/domain/values/text';
 
 import { readBeforeCrop } from './fields/beforeCrop';
@@ -16,12 +16,21 @@ import { readSulphurOilGap } from './fields/sulphurOilGap';
 import type { RegisterUse } from './registerFile';
 import type { Conditions } from './text/figures';
 
-export type Cautions = ReturnType<typeof readCautions>;
+export type Cautions = Pick<
+  AuthorisedUse,
+  | 'stageMin'
+  | 'stageMax'
+  | 'volumeMinLHa'
+  | 'volumeMaxLHa'
+  | 'seasonOfCap'
+  | 'quotes'
+  | Exclude<keyof Quotes, 'stage' | 'volume'>
+>;
 
 const longestQuote = 400;
 
 /** The limits that come with the label's own sentence, for a warning to quote. */
-export function readCautions(row: RegisterUse, conditions: Conditions, dose: Dose) {
+export function readCautions(row: RegisterUse, conditions: Conditions, dose: Dose): Cautions {
   const stage = readStage(row.Bbch, conditions);
   const spray = readSprayVolume(sprayVolumeOf(row), conditions);
   const lowestDose = readLowestDose(conditions, dose);

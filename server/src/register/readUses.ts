@@ -3,7 +3,6 @@ import { cropByRegisterName } from '@notebook/domain/crops/crops';
 import { isNoFarmedCrop } from '@notebook/domain/crops/noFarmedCrop';
 
 import { isAmateurProduct, isAmateurUse } from './fields/amateurUse';
-import { readCopperContent } from './fields/copper';
 import { readLabel } from './fields/label';
 import { tameSubstance } from './fields/names';
 import { readOrganic } from './fields/organic';
@@ -27,7 +26,6 @@ export function readUses(
   { findPestCode, report }: Reading,
 ): AuthorisedUse[] {
   const termsOf = termsReaderFor(product);
-  const copperContent = readCopperContent(product.DATOSPRODUCTO.Formulado);
 
   const uses = farmRows(product, report).flatMap((row) => {
     const terms = termsOf(row, cropOf(row, report));
@@ -37,7 +35,6 @@ export function readUses(
       pest: row.Agente,
       pestCode: findPestCode(row),
       organic: readOrganic(product, row),
-      copperContent,
       label: readLabel(row),
     };
     return terms.map(({ scope, setting, limits, cautions }) => ({

@@ -48,7 +48,7 @@ type Props = Routes['Product'] & { product: Product; version: Day };
 
 function ProductPage({ product, version, name, growing, farmId, plotId }: Props): ReactNode {
   const words = useWords();
-  const { t, language } = words;
+  const { t } = words;
   const { links } = useServices();
   const { regNo, sheetUrl } = product;
   const open = product.uses.filter((use) => growing && appliesTo(use, growing));

@@ -124,7 +124,7 @@ test.each([
   seed(phone, { recommendations: [saved(newRecommendation().body)] });
   await launchOnFarm(phone);
 
-  await tap('Recommended by Advisor');
+  await tap('Apply by 20 June');
   await see('Adjust');
 
   expect(screen.queryByText('Withdraw recommendation') !== null).toBe(isOffered);

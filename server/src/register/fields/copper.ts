@@ -1,9 +1,8 @@
 import { foldText } from '@notebook/domain/values/text';
-import Big from 'big.js';
 
 import { amountOf } from '../text/amounts';
 import { type Conditions, type Figure, statedFigures } from '../text/figures';
-import { numberPattern, readNumber } from '../text/numbers';
+import { numberPattern } from '../text/numbers';
 import { highestOf, type Quoted } from '../text/quoted';
 import { copperCompound } from '../text/substances';
 
@@ -14,7 +13,6 @@ const amountOfMetal = new RegExp(
 const yearAfter = /^[^\d,;]{0,40}\bano\b/;
 const yearBefore = /\banual\b/;
 const aboutCopper = /\b(cobre|cu)\b(?!.*(producto|\($))/;
-const share = new RegExp(`(${numberPattern}) ?%`);
 
 /** Kilos of the metal on a hectare in a year. */
 export function readMaxCopperPerYear(conditions: Conditions): Quoted<number> | null {
@@ -26,15 +24,6 @@ export function readMaxCopperPerYear(conditions: Conditions): Quoted<number> | n
     return /^ y ano de (cu|cobre)\b/.test(after) || aboutCopper.test(before);
   }
   return highestOf(statedFigures(conditions, amountOfMetal, isYearlyCopper), amountOf);
-}
-
-/** Kilos of the metal in a litre or kilo. The register gives each compound's share as copper. */
-export function readCopperContent(formulation: string): number | null {
-  const percent = formulation
-    .split('+')
-    .filter(isCopper)
-    .reduce((sum, part) => sum.plus(readNumber(share.exec(part)?.[1] ?? '') || 0), new Big(0));
-  return percent.gt(0) ? percent.div(100).toNumber() : null;
 }
 
 function isCopper(name: string): boolean {
