@@ -1,7 +1,3 @@
-import { getTableName, sql } from 'drizzle-orm';
-
-import { type CatalogueDatabase, pestTree } from './tables';
-
 export type Pest = {
   /** The register's. */
   name: string;
@@ -16,10 +12,6 @@ export function pestAt(name: string, place: string | null): Pest {
   const steps = place.split('.');
   const groups = steps.slice(1).map((_, index) => steps.slice(0, index + 1).join('.'));
   return { name, place, groups };
-}
-
-export function hasPestTree(db: CatalogueDatabase): boolean {
-  return db.all(sql`SELECT 1 FROM sqlite_master WHERE name = ${getTableName(pestTree)}`).length > 0;
 }
 
 export function isAmong(pests: Pest[], { place }: Pest): boolean {

@@ -4,7 +4,7 @@ import { groupBy } from '@notebook/domain/values/groupBy';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, inArray, sql, type SQLWrapper } from 'drizzle-orm';
 
-import { hasPestTree, type Pest, pestAt } from './pestTree';
+import { type Pest, pestAt } from './pestTree';
 import { pestSearchTextOf } from './pestWords';
 import { prepareUses, readScopeIds } from './readCatalogue';
 import * as tables from './tables';
@@ -32,7 +32,7 @@ export type Shelf = {
 
 export function openShelf(db: tables.CatalogueDatabase, growing: Growing | null): Shelf {
   const scopeIds = growing ? readScopeIds(db, growing) : readAllScopeIds(db);
-  const source = { db, scopeIds, hasPestTree: hasPestTree(db) };
+  const source = { db, scopeIds, hasPestTree: tables.hasTable(db, pestTree) };
   const usesOfOne = prepareUses(
     db,
     and(eq(products.id, sql.placeholder('id')), inArray(uses.scopeId, scopeIds)),

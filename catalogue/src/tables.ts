@@ -1,6 +1,8 @@
 import type { ProductChange } from '@notebook/domain/catalogue/changes';
+import type { FertiliserBrand } from '@notebook/domain/catalogue/fegaLists';
 import type { Scope } from '@notebook/domain/catalogue/offers';
 import type { AuthorisedUse, Product, Setting } from '@notebook/domain/catalogue/release';
+import { getTableName, sql, type Table } from 'drizzle-orm';
 import { type BaseSQLiteDatabase, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** One release as a SQLite file, which the server builds and the phone searches as it arrives. */
@@ -63,6 +65,20 @@ export const pestTree = sqliteTable('pest_tree', {
   searchText: text('search_text').notNull(),
 });
 
+/** An older file lacks this table and the next. */
+export const fertiliserBrands = sqliteTable('fertiliser_brands', {
+  code: integer('code').primaryKey(),
+  name: text('name').notNull(),
+  searchText: text('search_text').notNull(),
+  value: text('value', { mode: 'json' }).$type<FertiliserBrand>().notNull(),
+});
+
+export const basicSubstances = sqliteTable('basic_substances', {
+  code: integer('code').primaryKey(),
+  name: text('name').notNull(),
+  purpose: text('purpose').notNull(),
+});
+
 type Figures = Omit<AuthorisedUse, keyof Scope | keyof Target | 'label'>;
 
 export const figures = sqliteTable('figures', {
@@ -106,6 +122,10 @@ export const changes = sqliteTable('changes', {
   change: text('change', { mode: 'json' }).$type<ProductChange>().notNull(),
 });
 
+export function hasTable(db: CatalogueDatabase, table: Table): boolean {
+  return db.all(sql`SELECT 1 FROM sqlite_master WHERE name = ${getTableName(table)}`).length > 0;
+}
+
 const partTables = ['targets', 'figures', 'wordings', 'crop_labels'];
 
 /** The file is made anew for each release, so it has no migrations. */
@@ -124,5 +144,7 @@ export const createTables = [
   `CREATE TABLE offers (scope_id INTEGER, product_id INTEGER,
     PRIMARY KEY (scope_id, product_id)) WITHOUT ROWID`,
   'CREATE TABLE pest_tree (name TEXT PRIMARY KEY, place TEXT, search_text TEXT) WITHOUT ROWID',
+  'CREATE TABLE fertiliser_brands (code INTEGER PRIMARY KEY, name TEXT, search_text TEXT, value TEXT)',
+  'CREATE TABLE basic_substances (code INTEGER PRIMARY KEY, name TEXT, purpose TEXT)',
   'CREATE TABLE changes (id INTEGER PRIMARY KEY, version TEXT, change TEXT)',
 ];

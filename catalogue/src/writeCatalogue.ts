@@ -2,6 +2,7 @@ import type { AuthorisedUse, Product, Release } from '@notebook/domain/catalogue
 import { sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { fertiliserSearchTextOf } from './fegaLists';
 import { pestSearchTextOf } from './pestWords';
 import { searchTextOf } from './searchText';
 import type { CatalogueDatabase } from './tables';
@@ -29,6 +30,7 @@ export function writeCatalogue(
     writeUses(transaction, products);
     writeOffers(transaction);
     writePestTree(transaction, release);
+    writeFegaLists(transaction, release);
   });
 }
 
@@ -106,6 +108,20 @@ function writePestTree(db: CatalogueDatabase, { pestTree }: Release): void {
       .values({ name: placed.pest, place: placed.place, searchText: pestSearchTextOf(placed) })
       .onConflictDoNothing()
       .run();
+  }
+}
+
+function writeFegaLists(db: CatalogueDatabase, release: Release): void {
+  for (const value of release.fertiliserBrands) {
+    const { code, name, maker } = value;
+    const searchText = fertiliserSearchTextOf(`${name} ${maker}`, value);
+    db.insert(tables.fertiliserBrands)
+      .values({ code, name, searchText, value })
+      .onConflictDoNothing()
+      .run();
+  }
+  for (const substance of release.basicSubstances) {
+    db.insert(tables.basicSubstances).values(substance).onConflictDoNothing().run();
   }
 }
 

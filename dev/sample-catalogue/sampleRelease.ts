@@ -1,6 +1,7 @@
 import { type Product, type Release, releaseShape } from '@notebook/domain/catalogue/release';
 import { addDays, type Day, yearOf } from '@notebook/domain/values/day';
 
+import { sampleBasicSubstances, sampleBrands } from './fegaLists';
 import { cerealsAndPasture } from './products/cerealsAndPasture';
 import { citrusAndAlmond } from './products/citrusAndAlmond';
 import { oliveAndVine } from './products/oliveAndVine';
@@ -26,6 +27,8 @@ export function sampleRelease(version: Day): Release {
     version,
     source: 'Productos inventados, solo para pruebas',
     sample: true,
+    fertiliserBrands: sampleBrands,
+    basicSubstances: sampleBasicSubstances,
     products: products.map((product) =>
       product.regNo === extendedProduct ? { ...product, expiry } : product,
     ),

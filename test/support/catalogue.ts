@@ -1,3 +1,4 @@
+import { fertiliserBrandShape } from '@notebook/domain/catalogue/fegaLists';
 import { productShape, releaseShape } from '@notebook/domain/catalogue/release';
 
 import { openStoredCatalogue, storeCatalogue } from '../../app/src/catalogue/catalogueFiles';
@@ -11,6 +12,18 @@ export function aProduct({ use = {}, ...fields } = {}) {
     name: 'Sample 25 EC',
     status: 'authorised',
     uses: [aUse(use)],
+    ...fields,
+  });
+}
+
+export function aBrand(fields = {}) {
+  return fertiliserBrandShape.assert({
+    code: 9001,
+    name: 'Brote',
+    materialClass: 14,
+    n: '15',
+    p: '15',
+    k: '15',
     ...fields,
   });
 }

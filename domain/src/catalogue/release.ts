@@ -2,6 +2,7 @@ import { type } from 'arktype';
 
 import { dayShape } from '../values/day';
 import { doseUnits, measures } from './doseUnit';
+import { basicSubstanceShape, fertiliserBrandShape } from './fegaLists';
 
 export const settings = ['open-air', 'greenhouse'] as const;
 export type Setting = (typeof settings)[number];
@@ -161,6 +162,8 @@ export const releaseShape = type({
   /** Invented products, which the app marks as such. */
   sample: 'boolean = false',
   pestTree: placedPestShape.array().default(() => []),
+  fertiliserBrands: fertiliserBrandShape.array().default(() => []),
+  basicSubstances: basicSubstanceShape.array().default(() => []),
   products: productShape.array(),
 });
 export type Release = typeof releaseShape.infer;

@@ -6,6 +6,7 @@ import type { FertiliserBody } from './fertiliser';
 export type Composition = Pick<
   FertiliserBody,
   | 'materialClass'
+  | 'brandCode'
   | 'doseUnit'
   | 'n'
   | 'p'

@@ -37,14 +37,25 @@ export const nitrogenForms = [
 /** The fields that break N and P₂O₅ down, as the law asks. */
 export const nutrientForms = [...nitrogenForms, 'solublePhosphorus'] as const;
 
+/**
+ * An amount that was not typed by the hectare. A `total` is for the whole area, in the kilos, litres, tonnes
+ * or cubic metres of `doseUnit`. By the `litre` of water, it is in grams or millilitres.
+ */
+const typedAmountShape = type({ value: positiveDecimalShape, per: "'total' | 'litre'" });
+export type TypedAmount = typeof typedAmountShape.infer;
+
 const fieldsShape = envelopeShape.merge({
   type: "'fertiliser'",
   product: nameShape,
   /** The code of SIEX's list of fertiliser materials. */
   materialClass: '(0 <= number.integer <= 99) | null',
+  /** The product's code in FEGA's list of fertilisers, where it was picked from that. */
+  'brandCode?': '0 <= number.integer <= 99999',
   kind: type.enumerated(...fertiliserKinds, null),
   dose: positiveDecimalShape,
   doseUnit: type.enumerated(...fertiliserUnits),
+  /** What `dose` was worked out from. */
+  'typedAmount?': typedAmountShape,
   /** N, P₂O₅ and K₂O, in `compositionUnit` like the forms of each below. */
   n: decimalShape,
   p: decimalShape,

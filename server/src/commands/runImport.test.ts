@@ -5,6 +5,7 @@ import { startLocalService } from '../../../test/support/localServer';
 import { aRegisterProduct, aRegisterUse, registerBytes } from '../../../test/support/register';
 import { temporaryFolder } from '../../../test/support/testServer';
 import { readRelease } from '../features/catalogue/releaseFiles';
+import { brandHeadings } from '../register/fegaLists';
 import { runImport } from './runImport';
 
 const register = registerBytes([
@@ -27,7 +28,13 @@ const codes = { Pulgones: { list: 'pests', code: 93 }, Vallico: { list: 'weeds',
 
 /** FEGA's files are in Windows-1252. */
 const csv = (rows) => ({ bytes: Buffer.from(headings + rows, 'latin1') });
-const soundReply = (name) => csv(rowsByName[name]);
+const otherLists = {
+  DETALLE_MATERIAL_FERT: `${Object.values(brandHeadings).join(';')}\n14;9001;Brote;Abonos Sur;Sólido${';0'.repeat(11)}\n`,
+  SUSTANCIAS_BASICAS:
+    'Código SIEX;Sustancia básica;Función;Fecha de baja\n1;Ajo;;\n2;Sal;;05/01/2027\n',
+};
+const soundReply = (name) =>
+  name in otherLists ? { bytes: Buffer.from(otherLists[name], 'latin1') } : csv(rowsByName[name]);
 const withPests = (reply) => (name) => (name === 'PLAGAS' ? reply : soundReply(name));
 
 async function importWith(
@@ -100,6 +107,17 @@ test('a code that FEGA has since retired is not inherited', async () => {
   const result = await importWith(withPests(csv('"93";"6.2.1";"Pulgón";05/01/2027\n')), { folder });
 
   expect(result.codes.Pulgones).toBeNull();
+});
+
+test('brands and basic substances in force are imported, and inherited when they are not given', async () => {
+  const { folder } = await importWith(soundReply, { date: '2027-01-01' });
+
+  await importWith(soundReply, { folder, args: ['--register', registerFile()] });
+
+  expect(readRelease(folder, '2027-01-08')).toMatchObject({
+    fertiliserBrands: [{ name: 'Brote' }],
+    basicSubstances: [{ name: 'Ajo' }],
+  });
 });
 
 test('--register calls no host', async () => {

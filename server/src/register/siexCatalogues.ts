@@ -3,6 +3,8 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Papa from 'papaparse';
 
+import { brandHeadings, substanceHeadings } from './fegaLists';
+
 const pestHeadings = ['Código SIEX', 'Código', 'Fecha de baja'];
 
 /** The catalogues of FEGA's that an import takes, and the headings that it reads in each. */
@@ -11,10 +13,14 @@ const headingsByName = {
   ENFERMEDADES: pestHeadings,
   MALAS_HIERBAS: pestHeadings,
   REGULADORES_CRECIMIENTO: pestHeadings,
+  DETALLE_MATERIAL_FERT: Object.values(brandHeadings),
+  SUSTANCIAS_BASICAS: Object.values(substanceHeadings),
 };
 
 export type SiexCatalogueName = keyof typeof headingsByName;
 const names = Object.keys(headingsByName) as SiexCatalogueName[];
+
+const optionalNames: SiexCatalogueName[] = ['DETALLE_MATERIAL_FERT', 'SUSTANCIAS_BASICAS'];
 
 /** A row's cells, by their headings. */
 export type SiexRow = Partial<Record<string, string>>;
@@ -24,11 +30,17 @@ export type SiexCatalogues = Partial<Record<SiexCatalogueName, SiexRow[]>>;
 
 export type FetchedCatalogues = { catalogues: SiexCatalogues; failures: string[] };
 
-/** Throws unless the folder has every one, since somebody named it. */
+/** Throws unless the folder has the lists of pests, since somebody named it. */
 export function readSiexCatalogues(folder: string): SiexCatalogues {
-  return Object.fromEntries(
-    names.map((name) => [name, parseCatalogue(name, readFileSync(locate(folder, `${name}.csv`)))]),
-  );
+  const catalogues: SiexCatalogues = {};
+  for (const name of names) {
+    const file = `${name}.csv`;
+    const path = [join(folder, file), join(folder, 'catalogues', file)].find(existsSync);
+    if (path !== undefined) catalogues[name] = parseCatalogue(name, readFileSync(path));
+    else if (!optionalNames.includes(name))
+      throw new Error(`The SIEX folder ${folder} has no ${file}.`);
+  }
+  return catalogues;
 }
 
 /** Never rejects: one that fails is named in `failures`, and costs no other. */
@@ -48,12 +60,6 @@ export async function fetchSiexCatalogues(
 
   await Promise.all(names.map(fetchOne));
   return { catalogues, failures: failures.sort() };
-}
-
-function locate(folder: string, file: string): string {
-  const path = [join(folder, file), join(folder, 'catalogues', file)].find(existsSync);
-  if (path === undefined) throw new Error(`The SIEX folder ${folder} has no ${file}.`);
-  return path;
 }
 
 function parseCatalogue(name: SiexCatalogueName, bytes: Uint8Array): SiexRow[] {

@@ -18,7 +18,7 @@ const en = {
 
   fertiliser: 'Product or manure',
   typedFertiliser: 'Use “{{name}}”',
-  fertiliserSearchHint: 'Not listed? Type its name or its grade, such as 12-8-16.',
+  fertiliserSearchHint: 'Not listed? Type its brand or its grade, such as 12-8-16.',
   dose: 'Dose',
   composition: 'Composition',
   compositionIn: 'Composition ({{unit}})',
@@ -139,7 +139,7 @@ const es: typeof en = {
 
   fertiliser: 'Abono o estiércol',
   typedFertiliser: 'Usar «{{name}}»',
-  fertiliserSearchHint: '¿No está? Escribe su nombre o su riqueza, como 12-8-16.',
+  fertiliserSearchHint: '¿No está? Escribe su marca o su riqueza, como 12-8-16.',
   dose: 'Dosis',
   composition: 'Riqueza',
   compositionIn: 'Riqueza ({{unit}})',

@@ -18,7 +18,7 @@ type OptionListProps<Value> = {
   /** All of them, or a function that finds them for a search, best first. */
   options: Option<Value>[] | ((search: string) => Option<Value>[]);
   value: Value | null;
-  onPick(value: Value): void;
+  onPick(value: Value, search: string): void;
   /** Docked under the list, for a way out such as "Other crop". */
   renderFooter?(search: string): ReactNode;
 };
@@ -65,7 +65,7 @@ function OptionList<Value extends string | number>(props: OptionListProps<Value>
                 color={colors.primary}
               />
             }
-            onPress={() => onPick(item.value)}
+            onPress={() => onPick(item.value, search)}
           />
         )}
       />

@@ -2,6 +2,7 @@ import { type Release, releaseShape } from '@notebook/domain/catalogue/release';
 import type { Day } from '@notebook/domain/values/day';
 import { isDeepStrictEqual } from 'node:util';
 
+import { readBasicSubstances, readFertiliserBrands } from '../../register/fegaLists';
 import { pestCodeFinder } from '../../register/pestCodes';
 import { readPestTree } from '../../register/pestTree';
 import { currentEntries, readProduct } from '../../register/readProducts';
@@ -45,13 +46,32 @@ export function importRegister(
   });
 
   const pestTree = readPestTree(entries, siexCatalogues, findPestCode);
-  const listed = releaseShape.assert({ version, source, pestTree, products });
+  const listed = releaseShape.assert({
+    version,
+    source,
+    pestTree,
+    products,
+    ...listsFrom(siexCatalogues, nearest),
+  });
   if (nearest) refuseLargeLoss(listed, nearest);
 
   const release = keepVanishedProducts(listed, previous);
   writeRelease(folder, release);
   passOnVanishedProducts(release, options);
   return { release, report };
+}
+
+/** A list that is missing is inherited. */
+function listsFrom(
+  { DETALLE_MATERIAL_FERT: brands, SUSTANCIAS_BASICAS: substances }: SiexCatalogues,
+  nearest: Release | null,
+): Pick<Release, 'fertiliserBrands' | 'basicSubstances'> {
+  return {
+    fertiliserBrands: brands ? readFertiliserBrands(brands) : (nearest?.fertiliserBrands ?? []),
+    basicSubstances: substances
+      ? readBasicSubstances(substances)
+      : (nearest?.basicSubstances ?? []),
+  };
 }
 
 function readFirstSound(versions: Day[], options: ImportOptions): Release | null {

@@ -13,6 +13,7 @@ import { nutrientsPerHectare } from '@notebook/domain/records/nutrients';
 import type { ReactNode } from 'react';
 
 import { MachineField, PersonField } from '../../../components/crew/CrewFields';
+import { FertiliserField } from '../../../components/fertilisers/FertiliserField';
 import { describeNutrients } from '../../../describe/recordWords';
 import { useWords, type Words } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes';
@@ -27,10 +28,9 @@ import { WantedMark } from '../../../ui/fields/WantedMark';
 import { Figure } from '../../../ui/Figure';
 import { Column, SideBySide } from '../../../ui/layout';
 import { MoreDetails } from '../../../ui/MoreDetails';
-import { fertiliserModel, type FertiliserValues } from '../model/fertiliserModel';
+import { fertiliserModel, type FertiliserValues, typedFertiliser } from '../model/fertiliserModel';
 import { RecordFrame } from '../RecordFrame';
 import { holdsAny, needsDetails, type RecordForm, useRecordForm } from '../useRecordForm';
-import { FertiliserField } from './FertiliserField';
 
 export function FertiliserForm(parameters: RecordFormParameters): ReactNode {
   const words = useWords();
@@ -40,7 +40,15 @@ export function FertiliserForm(parameters: RecordFormParameters): ReactNode {
 
   return (
     <RecordFrame form={form}>
-      <FertiliserField farmId={parameters.farmId} {...form.field('product')} onPick={form.update} />
+      <FertiliserField
+        farmId={parameters.farmId}
+        {...form.field('product')}
+        onPick={({ name, composition }, isTyped) =>
+          form.update(
+            isTyped ? typedFertiliser(name, values.product) : { product: name, ...composition },
+          )
+        }
+      />
       <NumberField
         label={t('recordFields.dose')}
         unit={t(`recordFields.units.${values.doseUnit}`)}

@@ -11,6 +11,7 @@ import { toDecimal } from '@notebook/domain/values/decimal';
 import { pick } from '@notebook/domain/values/pick';
 import Big from 'big.js';
 
+import { noComposition } from '../../../components/fertilisers/searchFertilisers';
 import type { ValuesOf } from '../../../forms/values';
 import type { OwnValues, RecordModel } from './recordModel';
 
@@ -19,21 +20,7 @@ export type FertiliserValues = OwnValues<FertiliserBody, 'method'>;
 /** A product, with all that it brings to the form. */
 export type FertiliserChoice = ValuesOf<Composition> & { product: string };
 
-export const noFertiliser: FertiliserChoice = {
-  product: '',
-  materialClass: null,
-  doseUnit: 'kg/ha',
-  n: null,
-  p: null,
-  k: null,
-  compositionUnit: '%',
-  density: null,
-  organicNitrogen: null,
-  ureicNitrogen: null,
-  nitricNitrogen: null,
-  ammoniacalNitrogen: null,
-  solublePhosphorus: null,
-};
+const noFertiliser: FertiliserChoice = { product: '', ...noComposition };
 
 export const fertiliserModel: RecordModel<'fertiliser', FertiliserValues> = {
   type: 'fertiliser',
