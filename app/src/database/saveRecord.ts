@@ -16,7 +16,7 @@ export function saveRecord(local: LocalData, edit: RecordEdit): string {
 }
 
 /** A recommendation's treatment has a derived id. Any other record gets a random one. */
-function idOfNew(db: Database, body: RecordBody): string | undefined {
+export function idOfNew(db: Database, body: RecordBody): string | undefined {
   if (body.type !== 'treatment' || body.recommendationId === null) return undefined;
   return readTreatmentIdOf(db, body.recommendationId);
 }

@@ -1,3 +1,4 @@
+import type { Envelope } from '@notebook/domain/records/envelope';
 import { endOfSafetyInterval } from '@notebook/domain/records/safetyInterval';
 import type { TreatmentBody } from '@notebook/domain/records/treatment';
 import { dateAndTypeOf } from '@notebook/domain/rows/forTable';
@@ -14,7 +15,10 @@ import { followAnswers } from './writeAnswers';
 import { addCitations, removeCitations } from './writeCitations';
 
 /** A row without the columns that are copied from its body. */
-export type StoredRow = Omit<RowTable['$inferInsert'], 'farmId' | 'date' | 'type' | 'safeFrom'>;
+export type StoredRow = Omit<
+  RowTable['$inferInsert'],
+  'farmId' | 'date' | 'type' | 'safeFrom' | 'jobId'
+>;
 
 /** The one way into the synced tables, so that their indexes and the review's queue keep up. */
 export function writeRows(db: Database, place: FarmTable, rows: StoredRow[]): void {
@@ -100,6 +104,7 @@ function columnsOf(
     date,
     type,
     safeFrom,
+    jobId: (row.body as Partial<Envelope>).jobId ?? null,
     body,
   };
 }

@@ -46,3 +46,8 @@ const summaries: ByRecordType<string, [Words, PlotCrops[]]> = {
 export function summaryOfRecord(body: RecordBody, words: Words, plots: PlotCrops[] = []): string {
   return forRecord(summaries, body, words, plots);
 }
+
+/** The same for the records of one job, with nothing said twice. */
+export function summaryOfParts(parts: RecordBody[], words: Words, plots: PlotCrops[] = []): string {
+  return [...new Set(parts.map((part) => summaryOfRecord(part, words, plots)))].join(' + ');
+}

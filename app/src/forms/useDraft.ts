@@ -1,9 +1,12 @@
+import type { FieldRecord } from '@notebook/domain/records/record';
 import { useRoute } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import { useLocalData } from '../database/localData';
 import { type DraftSubject, nameOfSubject, type StoredDraft } from '../database/queries/drafts';
+import { readJob } from '../database/queries/jobs';
 import { readRow } from '../database/readRows';
+import { openPartsOf } from '../database/saveJob';
 import { useLiveQuery, useRow } from '../database/useLiveQuery';
 import type { Wanting } from '../routes';
 import type { Database } from '../services/databases';
@@ -63,13 +66,13 @@ export function routeToDraft({ key, route }: StoredDraft): [string, DraftParamet
 
 /** A form's values, written to the database as they change, under what they edit. */
 export function useDraft<Values extends object>(options: DraftOptions<Values>): Draft<Values> {
-  const { title, farmId, subject, initial, position } = options;
+  const { title, farmId, initial, position } = options;
+  const { subject, revision } = useLiveQuery(readSubject, options.subject);
   const firstChoices = subject.id === undefined ? options.firstChoices : undefined;
   const store = useDraftStore();
   const { db, randomId } = useLocalData();
   const today = useToday();
   const { name, params } = useRoute();
-  const revision = useLiveQuery(readRevision, subject);
   const fresh = startDraft({ values: initial, revision });
 
   const [{ key, restored, earlier }] = useState(() => {
@@ -139,9 +142,24 @@ function reopen<Values extends object>(
   return restoreDraft({ ...draft, values: stored }, { values, revision }, options);
 }
 
-function readRevision(db: Database, subject: DraftSubject): string | null {
-  if (subject.id === undefined) return null;
-  return readRow(db, subject.table, subject.id)?.revision ?? null;
+/** A job's first open part stands for it, through whichever part its form was reached. */
+function readSubject(
+  db: Database,
+  subject: DraftSubject,
+): Pick<Draft<object>, 'subject' | 'revision'> {
+  if (subject.id === undefined) return { subject, revision: null };
+  const row =
+    subject.table === 'records'
+      ? readLeadingPart(db, subject.id)
+      : readRow(db, subject.table, subject.id);
+  return { subject: { ...subject, id: row?.id ?? subject.id }, revision: row?.revision ?? null };
+}
+
+function readLeadingPart(db: Database, recordId: string): FieldRecord | undefined {
+  const parts = readJob(db, recordId);
+  // The form of an ordinary record can save only the one that it was opened on.
+  if (parts.length < 2) return parts.find(({ id }) => id === recordId);
+  return openPartsOf(db, parts)[0] ?? parts[0];
 }
 
 function useGone<Values extends object>(

@@ -3,6 +3,7 @@ import { partIn } from '@notebook/domain/records/recordParts';
 
 import { useLocalData } from '../database/localData';
 import { readCalendar } from '../database/queries/campaigns';
+import { type JobEdit, saveJob } from '../database/saveJob';
 import { type RecordEdit, saveRecord } from '../database/saveRecord';
 import { useWords } from '../i18n/useWords';
 import { useOverlays } from '../ui/Overlays';
@@ -12,24 +13,51 @@ import { useTurnScreens } from './useTurnScreens';
 
 /** Saves a record, names its campaign, and turns to it any screen underneath that would not list it. */
 export function useSaveRecord(): (edit: RecordEdit) => string {
-  const { t } = useWords();
   const local = useLocalData();
+  const showSaved = useShowSaved();
+
+  return (edit) => {
+    const id = saveRecord(local, edit);
+    showSaved({ ...edit, parts: [edit.body] });
+    return id;
+  };
+}
+
+/** The same for a job of one record or several. It answers with the id of each part. */
+export function useSaveJob(): (edit: JobEdit) => string[] {
+  const local = useLocalData();
+  const showSaved = useShowSaved();
+
+  return (edit) => {
+    const ids = saveJob(local, edit);
+    showSaved(edit);
+    return ids;
+  };
+}
+
+function useShowSaved(): (edit: JobEdit) => void {
+  const { t } = useWords();
+  const { db } = useLocalData();
   const { toast } = useOverlays();
   const turnScreens = useTurnScreens();
   const offerAutumnStart = useAutumnStartOffer();
   const { noteEntry } = useLateDay();
 
-  return (edit) => {
-    const { farmId, body } = edit;
-    const id = saveRecord(local, edit);
-    if (!edit.baseRevision) noteEntry(body.date);
+  return ({ farmId, baseRevision, parts }) => {
+    const date = parts
+      .map((part) => part.date)
+      .sort()
+      .at(-1);
+    if (date === undefined) return;
+    if (!baseRevision) noteEntry(date);
 
-    const calendar = readCalendar(local.db, farmId);
+    const calendar = readCalendar(db, farmId);
     // A stay of animals may have begun in a closed campaign.
-    const campaign = campaignOn(calendar, firstOpenDay(calendar, body.date));
-    turnScreens(calendar, (shown) => (partIn(shown, body) ? shown : campaign));
+    const campaign = campaignOn(calendar, firstOpenDay(calendar, date));
+    turnScreens(calendar, (shown) =>
+      parts.some((part) => partIn(shown, part)) ? shown : campaign,
+    );
     toast(t('records.savedIn', { year: campaign.year }));
-    void offerAutumnStart(calendar, body.date);
-    return id;
+    void offerAutumnStart(calendar, date);
   };
 }

@@ -26,6 +26,8 @@ export const envelopeShape = photoSubjectShape.merge({
   plotIds: plotIdsShape,
   notes: longTextShape,
   confirmations: confirmationShape.array().atMostLength(100),
+  /** Shared by the records of one job in the field. Left out where a job has only one. */
+  'jobId?': idShape,
 });
 export type Envelope = typeof envelopeShape.infer;
 

@@ -2,7 +2,7 @@ import { mostPhotos } from '@notebook/domain/photos/photo';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { type PhotoEdits, readPhotos } from '../../database/queries/photos';
+import { type PhotoEdits, readEntryPhotos } from '../../database/queries/photos';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { usePhotoPicking } from '../../forms/usePhotoPicking';
 import type { BoundField } from '../../forms/values';
@@ -19,7 +19,7 @@ type Props = BoundField<PhotoEdits> & { farmId: string; subjectId: string | unde
 export function PhotoField({ farmId, subjectId, value, onChange }: Props): ReactNode {
   const { t } = useWords();
   const { links } = useServices();
-  const kept = useFarmQuery(readPhotos, farmId, subjectId).filter(
+  const kept = useFarmQuery(readEntryPhotos, farmId, subjectId).filter(
     ({ id }) => !value.removedIds.includes(id),
   );
   const room = mostPhotos - kept.length - value.added.length;

@@ -1,7 +1,7 @@
 import type { Photo } from '@notebook/domain/photos/photo';
 import type { ReactNode } from 'react';
 
-import { readPhotos } from '../../database/queries/photos';
+import { readEntryPhotos } from '../../database/queries/photos';
 import { readStuckPhotos } from '../../database/queries/unsentPhotos';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
@@ -18,7 +18,7 @@ export function PhotoGallery({
   farmId: string;
   subjectId: string;
 }): ReactNode {
-  const photos = useFarmQuery(readPhotos, farmId, subjectId);
+  const photos = useFarmQuery(readEntryPhotos, farmId, subjectId);
   if (photos.length === 0) return null;
 
   return (

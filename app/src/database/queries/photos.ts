@@ -11,6 +11,7 @@ import { bodyField } from '../bodyField';
 import { selectRows } from '../readRows';
 import { asAdded } from '../rowOrder';
 import { photos, rowTables } from '../tables/rows';
+import { readJob } from './jobs';
 
 /** What a form did to its photos. Not the whole list, which would drop any that a pull brought. */
 export type PhotoEdits = {
@@ -29,6 +30,22 @@ export function readPhotos(db: Database, farmId: string, subjectId: string | und
   const taken = selectRows(db, 'photos', { where, orderBy: [asAdded(photos)] });
   const subject = taken[0] && readPhotoSubject(db, taken[0]);
   return taken.filter(({ id }) => isPhotoShown(id, subject));
+}
+
+/** The same with those of a job's other parts, each picture once. */
+export function readEntryPhotos(
+  db: Database,
+  farmId: string,
+  subjectId: string | undefined,
+): Photo[] {
+  const parts = readJob(db, subjectId);
+  if (parts.length === 0) return readPhotos(db, farmId, subjectId);
+  return parts
+    .flatMap(({ id }) => readPhotos(db, farmId, id))
+    .filter(
+      (photo, _, all) =>
+        all.find(({ sha256 }) => sha256 === photo.sha256)?.subjectId === photo.subjectId,
+    );
 }
 
 export function readPhotoSubject(

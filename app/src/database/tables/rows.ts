@@ -28,6 +28,8 @@ function rowTable<Body extends object>(name: TableName, ...ownIndexes: IndexBuil
       type: text('type'),
       /** When a treatment's safety intervals end, so that Farm home need not open every one. */
       safeFrom: text('safe_from'),
+      /** A record's `jobId`, so that a job's parts are found without opening any body. */
+      jobId: text('job_id'),
       body: text('body', { mode: 'json' }).$type<Body>().notNull(),
     },
     (table) => [
@@ -47,6 +49,9 @@ export const records = rowTable<BodyOf<'records'>>(
   index('records_by_safe_day')
     .on(sql`farm_id`, sql`safe_from`)
     .where(sql`safe_from IS NOT NULL`),
+  index('records_by_job')
+    .on(sql`job_id`)
+    .where(sql`job_id IS NOT NULL`),
 );
 export const photos = rowTable<BodyOf<'photos'>>(
   'photos',

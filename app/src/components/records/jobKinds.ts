@@ -1,0 +1,42 @@
+import type { PlotCrops } from '@notebook/domain/farms/plot';
+import type { JobKind } from '@notebook/domain/records/job';
+import type { FieldRecord, RecordBody, RecordType } from '@notebook/domain/records/record';
+import type { ComponentType } from 'react';
+
+import { summaryOfParts } from '../../describe/summaryOfRecord';
+import type { Words } from '../../i18n/useWords';
+import { recordLooks } from '../../ui/recordLooks';
+
+type JobView = {
+  look: (typeof recordLooks)[RecordType];
+  title(words: Words): string;
+  /** One line, without its date or plots. A list gives it only the parts of the campaign on screen. */
+  summary(parts: RecordBody[], words: Words, plots: PlotCrops[]): string;
+  /** On its page, in place of each part's own facts. The facts that all parts share follow it. */
+  Detail?: ComponentType<{ parts: FieldRecord[] }>;
+  /** What `useOpenRecordForm` opens to edit or repeat it. */
+  form: RecordType;
+};
+
+export const jobKinds: Record<JobKind, JobView> = {
+  pass: {
+    look: recordLooks.treatment,
+    title: ({ t }) => t('terms.recordTypes.treatment'),
+    summary: summaryOfParts,
+    form: 'treatment',
+  },
+
+  fertigation: {
+    look: recordLooks.fertiliser,
+    title: ({ t }) => t('terms.recordTypes.fertiliser'),
+    summary: summaryOfParts,
+    form: 'fertiliser',
+  },
+
+  release: {
+    look: recordLooks['non-chemical'],
+    title: ({ t }) => t('terms.recordTypes.non-chemical'),
+    summary: summaryOfParts,
+    form: 'non-chemical',
+  },
+};
