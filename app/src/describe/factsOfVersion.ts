@@ -1,5 +1,6 @@
 import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
 import type { PhotoSubject } from '@notebook/domain/photos/photo';
+import { plotsOf } from '@notebook/domain/records/envelope';
 import { type ByTable, forTable, type TableBody } from '@notebook/domain/rows/forTable';
 
 import type { Words } from '../i18n/useWords';
@@ -13,6 +14,15 @@ import { lineFacts, recommendationFacts } from './treatmentFacts';
 const factsByTable: ByTable<Fact[], [Words, FarmNames]> = {
   farms: farmFacts,
   plots: plotFacts,
+  plot_groups: (group, { t }, names) => [
+    fact(t('plotGroups.name'), group.name),
+    fact(
+      t('terms.plots'),
+      plotsOf(group, names.plots)
+        .map(({ name }) => name)
+        .join(', '),
+    ),
+  ],
   campaigns: campaignFacts,
   people: personFacts,
   machines: machineFacts,

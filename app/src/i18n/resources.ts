@@ -15,12 +15,13 @@ import { exporting } from './words/exporting';
 import { farms } from './words/farms';
 import { help } from './words/help';
 import { incidents } from './words/incidents';
-import { lines } from './words/lines';
 import { labelLimits } from './words/labelLimits';
+import { lines } from './words/lines';
 import { messages } from './words/messages';
 import { monitoring } from './words/monitoring';
 import { occasional } from './words/occasional';
 import { photos } from './words/photos';
+import { plotGroups } from './words/plotGroups';
 import { plotHistory } from './words/plotHistory';
 import { plotImport } from './words/plotImport';
 import { plotPage } from './words/plotPage';
@@ -59,6 +60,7 @@ const subjects = {
   messages,
   monitoring,
   photos,
+  plotGroups,
   plotHistory,
   plotImport,
   plotPage,

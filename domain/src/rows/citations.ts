@@ -50,6 +50,7 @@ const byRecordType: ByRecordType<Cited> = {
 const byTable: ByTable<Cited, []> = {
   farms: nothing,
   plots: nothing,
+  plot_groups: nothing,
   campaigns: nothing,
   people: nothing,
   machines: nothing,

@@ -69,6 +69,7 @@ const rulesByTable: { [Table in TableName]: Rule<Bodies[Table]> } = {
   farms: isFree,
   plots: (edit, campaign, { isCited }) =>
     closedCampaignChangedBy(edit, [campaign], isCited) !== null,
+  plot_groups: isFree,
 
   campaigns({ rowId, after }, campaign, { calendar }) {
     const isReopening = rowId === campaign.id && after?.status === 'open';

@@ -3,6 +3,7 @@ import { farmShape } from '../farms/farm';
 import { machineShape } from '../farms/machine';
 import { personShape } from '../farms/person';
 import { plotShape } from '../farms/plot';
+import { plotGroupShape } from '../farms/plotGroup';
 import { incidentShape } from '../incidents/incident';
 import { messageShape, readMarkerShape } from '../messages/message';
 import { trapCountShape, trapShape } from '../monitoring/trap';
@@ -16,6 +17,7 @@ import type { Saved } from '../values/saved';
 export const bodyShapes = {
   farms: farmShape,
   plots: plotShape,
+  plot_groups: plotGroupShape,
   campaigns: campaignShape,
   people: personShape,
   machines: machineShape,

@@ -41,6 +41,7 @@ function rowTable<Body extends object>(name: TableName, ...ownIndexes: IndexBuil
 
 export const farms = rowTable<BodyOf<'farms'>>('farms');
 export const plots = rowTable<BodyOf<'plots'>>('plots');
+export const plotGroups = rowTable<BodyOf<'plot_groups'>>('plot_groups');
 export const campaigns = rowTable<BodyOf<'campaigns'>>('campaigns');
 export const people = rowTable<BodyOf<'people'>>('people');
 export const machines = rowTable<BodyOf<'machines'>>('machines');
@@ -89,6 +90,7 @@ export type RowTable = ReturnType<typeof rowTable<object>>;
 export const rowTables: Record<TableName, RowTable> = {
   farms,
   plots,
+  plot_groups: plotGroups,
   campaigns,
   people,
   machines,

@@ -23,6 +23,7 @@ function rowTable(name: TableName) {
 export const rowTables = {
   farms: rowTable('farms'),
   plots: rowTable('plots'),
+  plot_groups: rowTable('plot_groups'),
   campaigns: rowTable('campaigns'),
   people: rowTable('people'),
   machines: rowTable('machines'),
@@ -38,6 +39,7 @@ export const rowTables = {
 } satisfies Record<TableName, unknown>;
 
 // drizzle-kit makes migrations only for tables that are exported by name.
+export const { plot_groups } = rowTables;
 export const { farms, plots, campaigns, people, machines, records, photos, incidents } = rowTables;
 export const { traps, trap_counts, messages, read_markers, recommendations, signatures } =
   rowTables;

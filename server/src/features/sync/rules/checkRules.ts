@@ -15,6 +15,7 @@ const rulesByTable: { [Table in TableName]: Rule<Table>[] } = {
   farms: [isTheFarmsOwnRow],
   plots: [],
   campaigns: [hasItsYearsId, roleMayReopen, roleMayClose],
+  plot_groups: [],
   people: [],
   machines: [],
   records: [],
