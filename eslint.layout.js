@@ -34,6 +34,7 @@ const domain = layers('./domain/src', [
   'checks',
   'slips',
   'treatments',
+  'plans',
   'notebook',
   'access',
   'rows',

@@ -65,7 +65,7 @@ type ChangedRecord = { id: string; body: RecordBody };
 
 /**
  * A record is judged by the treatments before it, and a stay of animals also by those during it. A
- * treatment is also judged by the stages and harvests before it.
+ * treatment is also judged by the stages and harvests before it, and nitrogen by its plots' plans.
  */
 function queueAroundRecords(db: Database, farmId: string, changed: ChangedRecord[]): void {
   const judged = changed.filter(({ body }) => judgedTypes.includes(body.type));
@@ -93,10 +93,13 @@ function queueAroundRecords(db: Database, farmId: string, changed: ChangedRecord
   const [seenOn] = ofCrop.map(({ date }) => date).sort();
   if (seenOn !== undefined)
     queueCiting(db, { farmId, anyOf: plotIdsIn(ofCrop), types: ['treatment'], start: seenOn });
-  queueLimits(db, farmId, plotIdsIn(bodies.filter(hasLimitedMaterial)));
+
+  const plans = changed.map(({ body }) => body).filter(({ type }) => type === 'fertiliser-plan');
+  if (plans.length > 0) queueCiting(db, { farmId, anyOf: plotIdsIn(plans), types: ['fertiliser'] });
+  queueLimits(db, farmId, plotIdsIn([...plans, ...bodies.filter(hasLimitedMaterial)]));
 }
 
-/** Queues the limits of copper and manure on these plots, and the whole farm's in each campaign. */
+/** Queues the limits of copper, manure and nitrogen on these plots, and the whole farm's in each campaign. */
 export function queueLimits(db: Database, farmId: string, plotIds: string[]): void {
   if (plotIds.length === 0) return;
   queueIds(db, farmId, 'plots', plotIds);

@@ -19,6 +19,7 @@ import { labelLimits } from './words/labelLimits';
 import { lines } from './words/lines';
 import { messages } from './words/messages';
 import { monitoring } from './words/monitoring';
+import { nitrogen } from './words/nitrogen';
 import { occasional } from './words/occasional';
 import { photos } from './words/photos';
 import { plotGroups } from './words/plotGroups';
@@ -70,6 +71,7 @@ const subjects = {
   recommendations,
   recordFields,
   records,
+  nitrogen,
   occasional,
   rules,
   slips,

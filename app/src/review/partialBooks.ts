@@ -79,7 +79,9 @@ export function readBooksOfPlots(
   plotIds: string[],
   campaigns: Campaign[],
 ): PartialBook[] {
-  const records = readLimitedRecords(db, frame.farm.id, plotIds);
+  const [firstDay] = campaigns.map(({ start }) => start).sort();
+  if (firstDay === undefined) return [];
+  const records = readLimitedRecords(db, frame.farm.id, plotIds, firstDay);
   const notebook = { ...frame, records, plots: readRows(db, 'plots', plotIdsIn(records)) };
   return campaigns.map((campaign) => ({ ...campaignBookOf(notebook, campaign), campaign }));
 }

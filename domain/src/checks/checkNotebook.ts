@@ -15,6 +15,7 @@ import { intervals } from './rules/intervals';
 import { labelLimits } from './rules/labelLimits';
 import { mineralNitrogen } from './rules/mineralNitrogen';
 import { nitrateZoneManure } from './rules/nitrateZoneManure';
+import { nitrogenInClosedPeriod, nitrogenOverPlan } from './rules/nitrogen';
 import { organicInputs, organicSubstances } from './rules/organicInputs';
 import { organicManure } from './rules/organicManure';
 import { organicPlots } from './rules/organicPlots';
@@ -35,8 +36,15 @@ type Rule<Found> = (book: CampaignBook) => Found[];
 type Rules = Partial<Record<Breach['table'], Rule<Breach>[]>> & { gaps?: Rule<Gap>[] };
 
 const law: Rules = {
-  records: [labelLimits, intervals, appliedOutsideLabel, applicatorCard, sprayerInspection],
-  plots: [copperLimit, nitrateZoneManure],
+  records: [
+    labelLimits,
+    intervals,
+    appliedOutsideLabel,
+    applicatorCard,
+    sprayerInspection,
+    nitrogenInClosedPeriod,
+  ],
+  plots: [copperLimit, nitrateZoneManure, nitrogenOverPlan],
   gaps: [
     outsideCatalogue,
     farmDetails,

@@ -1,3 +1,4 @@
+import type { NitrogenFinding } from '../plans/checkNitrogen';
 import type { IntervalFinding } from '../records/checkIntervals';
 import type { ProductLine } from '../records/productLine';
 import type { TreatmentFinding } from '../treatments/findings';
@@ -21,6 +22,7 @@ export type LimitBreach =
 export type Breach = { table: 'records' | 'plots' | 'farms'; rowId: string } & (
   | { kind: 'label'; finding: TreatmentFinding }
   | { kind: 'interval'; finding: IntervalFinding }
+  | { kind: 'nitrogen'; finding: NitrogenFinding }
   | { kind: 'limit'; finding: LimitBreach }
 );
 

@@ -1,6 +1,7 @@
 import { isAnnual, lastDayOfLateHarvest, usualCycleDay } from '../crops/cycleDays';
 import { type CampaignBody, lastDayKnownIn } from '../farms/campaign';
 import { plantedOn, type Planting, plantingOn, type PlotBody } from '../farms/plot';
+import type { FertiliserPlanBody } from '../records/fertiliserPlan';
 import type { RecordBody } from '../records/record';
 import { addDays, addMonths, type Day, daysBetween, yearOf } from '../values/day';
 import { isWithin, type Period } from '../values/period';
@@ -11,7 +12,8 @@ export type Cycle = Period & {
   isSown: boolean;
 };
 
-type Dated = Pick<RecordBody, 'type' | 'date'>;
+type Dated = Pick<RecordBody, 'type' | 'date'> &
+  Pick<FertiliserPlanBody, 'plannedCrop' | 'plannedFrom'>;
 
 const monthsAnAnnualIsWhole = 11;
 
@@ -57,9 +59,13 @@ export function cyclesIn(plot: PlotBody, { start, end }: Period): Cycle[] {
 }
 
 /** The cycle that a record counts towards on one of its plots. */
-export function cycleOfRecord(plot: PlotBody, { type, date }: Dated): Cycle {
+export function cycleOfRecord(plot: PlotBody, record: Dated): Cycle {
+  const { type, date, plannedCrop, plannedFrom } = record;
   if (type === 'harvest') return cycleOfHarvest(plot, date);
-  return type === 'fertiliser-plan' ? cycleOfPlan(plot, date) : cycleOn(plot, date);
+  if (type !== 'fertiliser-plan') return cycleOn(plot, date);
+  return plannedCrop && plannedFrom
+    ? cycleNamed(plot, { crop: plannedCrop, from: plannedFrom }, date)
+    : cycleOfPlan(plot, date);
 }
 
 export function cyclesOfRecords(plot: PlotBody, records: Dated[]): Cycle[] {
@@ -79,6 +85,19 @@ export function dayOfCrop(plot: PlotBody, record: Dated, campaign: CampaignBody)
   if (record.type !== 'fertiliser-plan') return record.date;
   const { start } = cycleOfRecord(plot, record);
   return record.date < start && start <= lastDayKnownIn(campaign) ? start : record.date;
+}
+
+/** The crop that a record is on. A plan that names its own keeps it, though the plot does not have it yet. */
+export function cropOfRecord(
+  plot: PlotBody,
+  record: Dated,
+  campaign: CampaignBody,
+): Pick<Planting, 'crop' | 'otherCropName' | 'variety'> {
+  const planting = plantingOn(plot, dayOfCrop(plot, record, campaign));
+  const { plannedCrop = planting.crop } = record;
+  return plannedCrop === planting.crop
+    ? planting
+    : { crop: plannedCrop, otherCropName: '', variety: '' };
 }
 
 function cycleOfHarvest(plot: PlotBody, day: Day): Cycle {
@@ -101,6 +120,29 @@ function cycleOfPlan(plot: PlotBody, day: Day): Cycle {
 
   const isNearerToNext = daysBetween(day, next.start) < daysBetween(cycle.start, day);
   return isNearerToNext || !cycle.isSown ? next : cycle;
+}
+
+/**
+ * The crop's cycle that starts nearest to the planned day, since a sowing is seldom on time. Until the
+ * plot has one, it is a year from that day, in which nothing else counts.
+ */
+function cycleNamed(
+  plot: PlotBody,
+  { crop, from }: { crop: string; from: Day },
+  written: Day,
+): Cycle {
+  const ofCropFrom = (start: Day) =>
+    cyclesIn(plot, { start, end: addMonths(start, monthsPlannedAhead.ofSowing) }).filter(
+      (cycle) => plantingOn(plot, cycle.start).crop === crop,
+    );
+  const distanceOf = ({ start }: Cycle) => Math.abs(daysBetween(from, start));
+  const [nearest] = ofCropFrom(from).sort((one, other) => distanceOf(one) - distanceOf(other));
+  if (nearest === undefined)
+    return { start: from, end: addDays(addMonths(from, 12), -1), isSown: true };
+  if (nearest.isSown) return nearest;
+
+  // A sowing that was entered after the plan shows that this cycle was only the stubble.
+  return ofCropFrom(written > from ? written : from).find(({ isSown }) => isSown) ?? nearest;
 }
 
 function sowingsOf({ plantings: [, ...later], firstPlantedOn }: PlotBody): Day[] {

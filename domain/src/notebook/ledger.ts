@@ -2,7 +2,8 @@ import type { CampaignBody } from '../farms/campaign';
 import type { Plot } from '../farms/plot';
 import { plotUntil } from '../farms/plotStates';
 import type { Envelope } from '../records/envelope';
-import type { FieldRecord } from '../records/record';
+import type { FertiliserPlan } from '../records/fertiliserPlan';
+import { type FieldRecord, recordsOfType } from '../records/record';
 import type { Decimal } from '../values/decimal';
 import { isWithin, type Period } from '../values/period';
 import { countsTowards, type Cycle } from './cycles';
@@ -14,6 +15,8 @@ export type Ledger = {
   recordsIn(plot: Plot, period: Period): FieldRecord[];
   /** A plan written ahead and a late harvest are among them, though dated outside the cycle. */
   recordsOfCycle(plot: Plot, cycle: Cycle): FieldRecord[];
+  /** The plot's fertiliser plans, of every cycle. */
+  plansOf(plot: Plot): FertiliserPlan[];
   /** What the record gives each hectare of its plots. */
   rateOf(record: FieldRecord, figure: Figure): Decimal;
 };
@@ -33,6 +36,7 @@ export function ledgerOf(plots: Plot[], records: FieldRecord[]): Ledger {
     recordsIn: (plot, period) => recordsOn(plot).filter(({ date }) => isWithin(period, date)),
     recordsOfCycle: (plot, cycle) =>
       recordsOn(plot).filter((record) => countsTowards(cycle, plot, record)),
+    plansOf: (plot) => recordsOfType(recordsOn(plot), 'fertiliser-plan'),
     rateOf(record, figure) {
       const rates = ratesByRecordId.get(record.id) ?? ratesOf(record, plotsOf(record));
       ratesByRecordId.set(record.id, rates);

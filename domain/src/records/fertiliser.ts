@@ -101,6 +101,10 @@ export function needsDensity(units: Pick<FertiliserBody, 'doseUnit' | 'compositi
   return fertiliserUnitFacts[units.doseUnit].isByWeight !== (units.compositionUnit === '%');
 }
 
+export function hasNitrogen({ n }: Pick<FertiliserBody, 'n'>): boolean {
+  return Number(n) > 0;
+}
+
 export function isManure({ materialClass }: Pick<FertiliserBody, 'materialClass'>): boolean {
   return findFertiliserMaterial(materialClass)?.origin === 'manure';
 }

@@ -1,5 +1,5 @@
 import { isCopper } from '../records/copper';
-import { isManure } from '../records/fertiliser';
+import { hasNitrogen, isManure } from '../records/fertiliser';
 import { type ByRecordType, forRecord, type RecordBody } from '../records/record';
 import { bareNumber } from '../records/sameProduct';
 import { type ByTable, forTable, type TableBody } from './forTable';
@@ -70,7 +70,8 @@ export function citedIdsOf(row: TableBody): string[] {
   return forTable(byTable, row).filter((id) => id !== null);
 }
 
+/** Copper, manure or nitrogen: what a plot can be given too much of. */
 export function hasLimitedMaterial(body: RecordBody): boolean {
   if (body.type === 'treatment') return body.lines.some(isCopper);
-  return body.type === 'fertiliser' && isManure(body);
+  return body.type === 'fertiliser' && (isManure(body) || hasNitrogen(body));
 }

@@ -63,9 +63,12 @@ function withoutTotals({ pages, findings, pdf, csv, ...rest }) {
   const otherCells = (row) =>
     Object.entries(row).filter(([head]) => !/aportado|Acumulado/.test(head));
   const goesByCycle = ({ finding, detail }) =>
-    ['too-many-applications', 'applications-too-close', 'fertiliserPlan'].includes(
-      finding?.code ?? detail,
-    );
+    [
+      'too-many-applications',
+      'applications-too-close',
+      'nitrogen-over-plan',
+      'fertiliserPlan',
+    ].includes(finding?.code ?? detail);
 
   return {
     ...rest,

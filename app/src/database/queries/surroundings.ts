@@ -14,8 +14,8 @@ import {
 } from '@notebook/domain/treatments/surroundings';
 import { monthsACropIsKnown } from '@notebook/domain/treatments/warnings/cropStanding';
 import { mayNeedGap } from '@notebook/domain/treatments/warnings/sulphurNearOil';
-import { addDays, addMonths, addYears, latestDay } from '@notebook/domain/values/day';
-import { and, gt, or } from 'drizzle-orm';
+import { addDays, addMonths, addYears, type Day, latestDay } from '@notebook/domain/values/day';
+import { and, gt, or, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { readRows, selectRows } from '../readRows';
@@ -24,6 +24,8 @@ import { records } from '../tables/rows';
 import { readCalendar } from './campaigns';
 import { cites } from './citations';
 import { readRecordsCiting } from './records';
+
+const mostYearsOfACycle = 2;
 
 /** The treatments, harvests, grazing and stages on some plots that a job on that day could run into. */
 export function readSurroundings(
@@ -69,7 +71,7 @@ export function readTreatmentsAround(db: Database, farmId: string, job: Occasion
 /**
  * What the verdict on these records turns on: the treatments that count towards their labels' limits,
  * those whose wait reaches one of their harvests, and any on land that they graze. For a label that
- * asks how the crop stands, also the stages and harvests before it.
+ * asks how the crop stands, also the stages and harvests before it. For a fertiliser, its plots' plans.
  */
 export function readRecordsBearingOn(
   db: Database,
@@ -94,6 +96,7 @@ export function readRecordsBearingOn(
     cites(records, { ...onPlotsOf('treatment'), andAnyOf: products }),
     and(cites(records, onPlotsOf('harvest')), gt(records.safeFrom, firstDay)),
     cites(records, onPlotsOf('grazing')),
+    isPlanOf(farmId, plotIdsIn(recordsOfType(judged, 'fertiliser'))),
     cites(records, {
       farmId,
       anyOf: plotIdsIn(timed),
@@ -122,13 +125,43 @@ function isTimedByCrop({ stageMin, stageMax, notInFlower, beforeCrop }: Authoris
   return (stageMin ?? stageMax) !== null || notInFlower || beforeCrop;
 }
 
-/** The records with copper or manure on these plots. */
-export function readLimitedRecords(db: Database, farmId: string, plotIds: string[]): FieldRecord[] {
-  const where = cites(records, {
+/** The records with copper or manure on these plots, and what their nitrogen is judged by from a day on. */
+export function readLimitedRecords(
+  db: Database,
+  farmId: string,
+  plotIds: string[],
+  from: Day,
+): FieldRecord[] {
+  const hasCopperOrManure = cites(records, {
     farmId,
     anyOf: plotIds,
     types: ['treatment', 'fertiliser'],
     andAnyOf: Object.values(limitedMaterials),
   });
-  return selectRows(db, 'records', { where });
+  return selectRows(db, 'records', {
+    where: or(hasCopperOrManure, bearsOnNitrogen(farmId, plotIds, from)),
+  });
+}
+
+/** Oldest first: these plots' plans, and the dressings of every cycle that reaches the day or is later. */
+export function readNitrogenRecords(
+  db: Database,
+  farmId: string,
+  plotIds: string[],
+  from: Day,
+): FieldRecord[] {
+  const where = bearsOnNitrogen(farmId, plotIds, from);
+  return selectRows(db, 'records', { where, orderBy: [oldestFirst(records)] });
+}
+
+function bearsOnNitrogen(farmId: string, plotIds: string[], from: Day): SQL | undefined {
+  const start = addYears(from, -mostYearsOfACycle);
+  return or(
+    isPlanOf(farmId, plotIds),
+    cites(records, { farmId, anyOf: plotIds, types: ['fertiliser'], start }),
+  );
+}
+
+function isPlanOf(farmId: string, plotIds: string[]): SQL | undefined {
+  return cites(records, { farmId, anyOf: plotIds, types: ['fertiliser-plan'] });
 }

@@ -119,7 +119,11 @@ test('one plan is offered for the plots that a plan of one day would do for', ()
   const dressing = (plotId, date) => aFertiliser({ plotIds: [plotId], date });
 
   const { fillAll } = check({
-    plots: [aPlot(), aPlot({ id: 'garden', plantings: late }), aPlot({ id: 'south' })],
+    plots: [
+      aPlot(),
+      aPlot({ id: 'garden', plantings: late }),
+      aPlot({ id: 'south', planting: { areaHa: '12' } }),
+    ],
     records: [
       dressing('north', '2027-03-01'),
       dressing('garden', '2027-08-20'),

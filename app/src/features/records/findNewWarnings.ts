@@ -11,6 +11,7 @@ import { readRecordsOfType } from '../../database/queries/records';
 import { readSurroundings, readTreatmentsAround } from '../../database/queries/surroundings';
 import { describeInterval } from '../../describe/describeInterval';
 import { summaryOfRecord } from '../../describe/summaryOfRecord';
+import { findNitrogenWarnings, readNitrogenFindings } from '../../forms/findNitrogenWarnings';
 import type { Warning, Warnings } from '../../forms/useWarnings';
 import type { Words } from '../../i18n/useWords';
 import type { Database } from '../../services/databases';
@@ -28,7 +29,9 @@ export function findNewWarnings(db: Database, saving: Saving, words: Words): War
 
   const applying = findWarnings(db, saving, words);
   const toAsk = applying.filter((warning) => !confirmed.some((old) => isEqual(old, warning)));
-  return { applying, toAsk };
+  const job = { farmId: saving.farmId, parts: [saving.body], edited: edited ? [edited] : [] };
+  const nitrogen = findNitrogenWarnings(db, job, words);
+  return { applying: [...applying, ...nitrogen.applying], toAsk: [...toAsk, ...nitrogen.toAsk] };
 }
 
 /** Correcting or deleting another record can end a warning that this one confirmed. */
@@ -40,10 +43,11 @@ export function readStandingConfirmations(db: Database, record: FieldRecord): Co
     const { warnings } = checkTreatment(record, readSurroundings(db, farmId, record));
     return standingConfirmations(confirmations, warnings);
   }
-  return standingConfirmations(
-    confirmations,
-    readFindings(db, { farmId, body: record, edited: record }),
-  );
+  const nitrogen = readNitrogenFindings(db, { farmId, parts: [record], edited: [record] });
+  return standingConfirmations(confirmations, [
+    ...readFindings(db, { farmId, body: record, edited: record }),
+    ...nitrogen.map(({ finding }) => finding),
+  ]);
 }
 
 function findWarnings(db: Database, saving: Saving, words: Words): Warning[] {

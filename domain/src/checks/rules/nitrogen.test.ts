@@ -1,0 +1,125 @@
+import { aFertiliser, aFertiliserPlan, aPlot } from '../../../../test/support/builders';
+import { aBook, foundBy } from '../../../../test/support/checks';
+import { startPlanting } from '../../farms/plotChanges';
+import { nitrogenInClosedPeriod, nitrogenOverPlan } from './nitrogen';
+
+/** That many kilos of N a hectare. */
+const dressing = (date, kilos, fields = {}) =>
+  aFertiliser({ date, dose: String(kilos * 4), n: '25', ...fields });
+
+describe('a closed period', () => {
+  const isClosed = (planting, ...records) =>
+    foundBy(nitrogenInClosedPeriod, { plots: [aPlot({ planting })], records }).length > 0;
+
+  test.each([
+    ['barley', '05-31', '06-01', '09-30', '10-01'],
+    ['rice', '08-31', '09-01', '03-31', '04-01'],
+    ['table-olive', '10-31', '11-01', '01-31', '02-01'],
+    ['clementine', '10-31', '11-01', '01-31', '02-01'],
+    ['almond', '10-31', '11-01', '01-31', '02-01'],
+    ['persimmon', '10-31', '11-01', '01-31', '02-01'],
+    ['wine-grape', '10-31', '11-01', '02-28', '03-01'],
+    ['table-grape', '11-30', '12-01', '02-28', '03-01'],
+    ['nectarine', '11-30', '12-01', '01-31', '02-01'],
+    ['pear', '11-30', '12-01', '01-31', '02-01'],
+  ])('of %s is open on %s, runs from %s to %s, and is over on %s', (crop, ...days) => {
+    const verdicts = days.map((day) => isClosed({ crop }, dressing(`2027-${day}`, 30)));
+
+    expect(verdicts).toEqual([false, true, true, false]);
+  });
+
+  test.each(['loquat', 'tomato'])('is not set for %s', (crop) => {
+    expect(isClosed({ crop }, dressing('2027-12-10', 30))).toBe(false);
+  });
+
+  test.each([
+    ['a fertiliser with no nitrogen', {}, { n: '0' }],
+    ['an amendment', {}, { kind: 'amendment' }],
+    ['an organic soil improver', {}, { materialClass: 13 }],
+    ['a plot under drip', { irrigated: true, irrigationSystem: 'drip' }, {}],
+    ['drip fertigation', {}, { method: 'drip-fertigation' }],
+  ])('does not hold for %s', (_name, planting, fields) => {
+    const olives = { crop: 'oil-olive', ...planting };
+
+    expect(isClosed(olives, dressing('2027-12-10', 30, fields))).toBe(false);
+  });
+
+  test('holds under sprinklers', () => {
+    const sprinkled = { crop: 'oil-olive', irrigated: true, irrigationSystem: 'fixed-sprinkler' };
+
+    expect(isClosed(sprinkled, dressing('2027-12-10', 30))).toBe(true);
+  });
+
+  test.each([
+    ['oil-olive', 'precision-farming', false],
+    ['oil-olive', 'regional-period', false],
+    ['orange', 'unpicked-citrus', false],
+    ['oil-olive', 'unpicked-citrus', true],
+    ['peach', 'in-leaf', false],
+  ])('of %s whose plan notes %s holds: %s', (crop, exemption, holds) => {
+    const plan = aFertiliserPlan({ date: '2027-12-05', exemptions: [exemption] });
+
+    expect(isClosed({ crop }, plan, dressing('2027-12-10', 30))).toBe(holds);
+  });
+});
+
+describe('nitrogen over the plan', () => {
+  const plan = aFertiliserPlan({ date: '2026-10-01', n: '100' });
+  const autumn = dressing('2026-11-05', 40);
+  const found = (rows) => nitrogenOverPlan(aBook(rows)).map(({ finding }) => finding);
+
+  test('starts above 20 %, and counts the whole cycle', () => {
+    expect(found({ records: [plan, autumn, dressing('2027-02-10', 80)] })).toEqual([]);
+    expect(found({ records: [plan, autumn, dressing('2027-02-10', 81)] })).toEqual([
+      { code: 'nitrogen-over-plan', crop: 'soft-wheat', appliedKgHa: '121', plannedKgHa: '100' },
+    ]);
+  });
+
+  test('is not laid on the campaign before the one that passed it', () => {
+    expect(found({ year: 2026, records: [plan, autumn, dressing('2027-02-10', 81)] })).toEqual([]);
+  });
+
+  test('goes by the latest plan of the cycle', () => {
+    const revised = aFertiliserPlan({ date: '2027-03-01', n: '130' });
+
+    expect(found({ records: [plan, revised, dressing('2027-02-10', 150)] })).toEqual([]);
+  });
+
+  test('is not judged with no plan, or by last year’s wheat’s', () => {
+    expect(found({ records: [dressing('2027-02-10', 400)] })).toEqual([]);
+    expect(found({ records: [plan, dressing('2027-11-10', 400)] })).toEqual([]);
+  });
+
+  test('of olives goes by an earlier year’s plan until another is written', () => {
+    const plots = [aPlot({ planting: { crop: 'oil-olive' } })];
+
+    expect(found({ plots, records: [plan, dressing('2027-04-10', 130)] })).toHaveLength(1);
+  });
+
+  describe('that names its crop', () => {
+    const forSunflower = aFertiliserPlan({
+      date: '2026-10-01',
+      plannedCrop: 'sunflower',
+      plannedFrom: '2027-02-20',
+      n: '50',
+    });
+    const records = [forSunflower, dressing('2027-03-20', 100)];
+
+    test('does not bind the crop that is still on the plot', () => {
+      expect(found({ records })).toEqual([]);
+    });
+
+    test.each(['2027-02-01', '2027-03-15'])('binds it once it is sown, on %s', (day) => {
+      const plots = [startPlanting(aPlot(), day, { crop: 'sunflower' }, [])];
+
+      expect(found({ plots, records })).toMatchObject([{ crop: 'sunflower' }]);
+    });
+
+    test('passes from wheat’s stubble to the wheat sown after it was written', () => {
+      const forWheat = { ...plan, plannedCrop: 'soft-wheat', plannedFrom: '2026-09-01' };
+      const plots = [startPlanting(aPlot(), '2026-11-12', { crop: 'soft-wheat' }, [])];
+
+      expect(found({ plots, records: [forWheat, dressing('2027-02-10', 130)] })).toHaveLength(1);
+    });
+  });
+});

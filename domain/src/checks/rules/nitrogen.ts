@@ -1,0 +1,35 @@
+import type { CampaignBook } from '../../notebook/campaignBook';
+import { cyclesIn } from '../../notebook/cycles';
+import { findClosedPeriod } from '../../plans/closedPeriods';
+import { findExcessNitrogen } from '../../plans/excessNitrogen';
+import { hasNitrogen } from '../../records/fertiliser';
+import { recordsOfType } from '../../records/record';
+import { sharedDays } from '../../values/period';
+import type { Breach } from '../findings';
+
+/** Once for each record, however many of its plots were closed. */
+export function nitrogenInClosedPeriod({ records, ledger }: CampaignBook): Breach[] {
+  return recordsOfType(records, 'fertiliser').flatMap((dressing): Breach[] => {
+    const finding = ledger
+      .plotsOf(dressing)
+      .map((plot) => findClosedPeriod(ledger, plot, dressing))
+      .find(Boolean);
+    return finding ? [{ kind: 'nitrogen', table: 'records', rowId: dressing.id, finding }] : [];
+  });
+}
+
+/** A campaign answers for each cycle that it gave nitrogen to, by the total on its last day. */
+export function nitrogenOverPlan({ plots, ledger, campaign }: CampaignBook): Breach[] {
+  return plots
+    .filter((plot) => ledger.plansOf(plot).length > 0)
+    .flatMap((plot) =>
+      cyclesIn(plot, campaign).flatMap((cycle): Breach[] => {
+        const days = sharedDays(cycle, campaign);
+        const wasDressed = recordsOfType(ledger.recordsIn(plot, days), 'fertiliser').some(
+          hasNitrogen,
+        );
+        const finding = wasDressed && findExcessNitrogen(ledger, plot, cycle, days.end);
+        return finding ? [{ kind: 'nitrogen', table: 'plots', rowId: plot.id, finding }] : [];
+      }),
+    );
+}

@@ -1,0 +1,76 @@
+import { lineageOf } from '../crops/crops';
+import { type IrrigationSystem, plantingOn, type Plot } from '../farms/plot';
+import { cycleOn } from '../notebook/cycles';
+import type { Ledger } from '../notebook/ledger';
+import { type FertiliserBody, hasNitrogen } from '../records/fertiliser';
+import type { ClosedPeriodExemption } from '../records/fertiliserPlan';
+import { planInForce } from './planInForce';
+
+// Royal Decree 1051/2022, article 4.5 and Annex II.
+
+/** The law closes stone and pome fruit from leaf fall to budbreak. Their two months are our own reading. */
+const closedMonths = {
+  'winter-cereals': [6, 7, 8, 9],
+  rice: [9, 10, 11, 12, 1, 2, 3],
+  olive: [11, 12, 1],
+  citrus: [11, 12, 1],
+  'tree-nuts': [11, 12, 1],
+  persimmon: [11, 12, 1],
+  'wine-grape': [11, 12, 1, 2],
+  'table-grape': [12, 1, 2],
+  'stone-fruit': [12, 1],
+  'pome-fruit': [12, 1],
+};
+type ClosedGroup = keyof typeof closedMonths;
+
+const ownExemptions: Partial<Record<ClosedGroup, ClosedPeriodExemption[]>> = {
+  citrus: ['unpicked-citrus'],
+  'stone-fruit': ['in-leaf'],
+  'pome-fruit': ['in-leaf'],
+};
+
+const localisedSystems: (IrrigationSystem | null)[] = [
+  'drip',
+  'micro-sprinkler',
+  'open-hydroponic',
+  'closed-hydroponic',
+];
+
+/** SIEX's classes of liming material, organic soil improver and other soil improver. */
+const amendmentClasses: (number | null)[] = [12, 13, 17];
+
+export type ClosedPeriodFinding = { code: 'nitrogen-in-closed-period'; group: ClosedGroup };
+
+export function findClosedPeriod(
+  ledger: Ledger,
+  plot: Plot,
+  dressing: FertiliserBody,
+): ClosedPeriodFinding | null {
+  const { date, kind, materialClass, method } = dressing;
+  const { crop, irrigated, irrigationSystem } = plantingOn(plot, date);
+  const group = closedGroupOf(crop);
+  if (group === null || !closedMonths[group].includes(Number(date.slice(5, 7)))) return null;
+
+  const isAmendment = kind === 'amendment' || amendmentClasses.includes(materialClass);
+  const isLocalised =
+    method === 'drip-fertigation' || (irrigated && localisedSystems.includes(irrigationSystem));
+  if (!hasNitrogen(dressing) || isAmendment || isLocalised) return null;
+
+  const noted = planInForce(ledger.plansOf(plot), plot, cycleOn(plot, date))?.exemptions ?? [];
+  const isExempt = exemptionsOpenTo(crop).some((exemption) => noted.includes(exemption));
+  return isExempt ? null : { code: 'nitrogen-in-closed-period', group };
+}
+
+/** None for a crop that has no closed period. */
+export function exemptionsOpenTo(crop: string): ClosedPeriodExemption[] {
+  const group = closedGroupOf(crop);
+  return group === null
+    ? []
+    : ['precision-farming', 'regional-period', ...(ownExemptions[group] ?? [])];
+}
+
+function closedGroupOf(crop: string): ClosedGroup | null {
+  // A pome fruit, but its leaves never fall.
+  if (crop === 'loquat') return null;
+  return lineageOf(crop).find((id): id is ClosedGroup => Object.hasOwn(closedMonths, id)) ?? null;
+}

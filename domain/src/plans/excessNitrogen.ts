@@ -1,0 +1,38 @@
+import Big from 'big.js';
+
+import { plantingOn, type Plot } from '../farms/plot';
+import type { Cycle } from '../notebook/cycles';
+import type { Ledger } from '../notebook/ledger';
+import { totalPerHectare } from '../notebook/totals';
+import { recordsOfType } from '../records/record';
+import type { Day } from '../values/day';
+import { type Decimal, isOver } from '../values/decimal';
+import { planInForce } from './planInForce';
+
+// Royal Decree 1051/2022, Annex III, I.3.
+const mostTimesPlanned = '1.2';
+
+export type ExcessFinding = {
+  code: 'nitrogen-over-plan';
+  crop: string;
+  appliedKgHa: Decimal;
+  plannedKgHa: Decimal;
+};
+
+/** Of what the cycle was given up to a day. With no plan there is nothing to pass. */
+export function findExcessNitrogen(
+  ledger: Ledger,
+  plot: Plot,
+  cycle: Cycle,
+  until: Day = cycle.end,
+): ExcessFinding | null {
+  const plan = planInForce(ledger.plansOf(plot), plot, cycle);
+  if (plan === null) return null;
+
+  const records = ledger.recordsIn(plot, { start: cycle.start, end: until });
+  const appliedKgHa = totalPerHectare(ledger, recordsOfType(records, 'fertiliser'), 'n');
+  if (!isOver(new Big(plan.n).times(mostTimesPlanned).toNumber(), appliedKgHa)) return null;
+
+  const { crop } = plantingOn(plot, cycle.start);
+  return { code: 'nitrogen-over-plan', crop, appliedKgHa, plannedKgHa: plan.n };
+}
