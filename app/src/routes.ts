@@ -34,6 +34,8 @@ export type RecordFormParameters = InFarm &
     recordId?: string;
     /** The record that a new one copies. */
     repeatOf?: string;
+    /** That record is a harvest, and the new one is the next ticket of its day. */
+    isFurtherTicket?: boolean;
   };
 
 /** The tabs inside Farm home. */

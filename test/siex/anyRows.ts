@@ -15,7 +15,7 @@ import { recordTypes } from '@notebook/domain/records/record';
 import { storeTargets } from '@notebook/domain/records/storeTreatment';
 import { seedTreatmentPlaces } from '@notebook/domain/records/treatedSeed';
 import { efficacies, justifications } from '@notebook/domain/records/treatment';
-import { workTasks } from '@notebook/domain/records/work';
+import { seedOrigins, seedRateUnits, seedStates, workTasks } from '@notebook/domain/records/work';
 import fc from 'fast-check';
 
 import {
@@ -205,7 +205,19 @@ const anyRecordOf = {
     contractorNumber: anyText,
   }),
   phenology: recordOf(aStage, {}),
-  work: recordOf(aWork, { task: fc.oneof(oneOf('sowing'), oneOf(...workTasks)) }),
+  work: fc.oneof(
+    recordOf(aWork, { task: fc.oneof(oneOf('sowing'), oneOf(...workTasks)) }),
+    recordOf(aWork, {
+      task: oneOf('sowing'),
+      seedRate: anyAmount,
+      seedRateUnit: oneOf(...seedRateUnits),
+      seedKg: anyAmount,
+      lot: anyName,
+      seedOrigin: oneOf(...seedOrigins),
+      boughtOn: oneOf('2025-10-01'),
+      seedState: oneOf(...seedStates),
+    }),
+  ),
   irrigation: recordOf(anIrrigation, {
     m3: anyAmount,
     areaHa: anyArea,
@@ -237,6 +249,8 @@ const anyRecordOf = {
     areaHa: anyArea,
     intensity: fc.option(anyAmount),
     intensityUnit: oneOf(...intensityUnits),
+    organism: anyName,
+    mdfNumber: oneOf('0123/2020', 'OCB 0123/2020'),
   }),
   'treated-seed': recordOf(aTreatedSeed, {
     areaHa: anyArea,

@@ -42,6 +42,7 @@ const blocks = {
       'TipoMedida*': 'number(2)',
       Cantidad: 'number(8,2)',
       Unidad: 'number(2)',
+      NumRegistroMDF: 'string(10)',
     },
     ProductosFito: [
       {
@@ -79,6 +80,8 @@ const blocks = {
     'IdAjenaSiembraPlant*': id,
     'SiembraPlantacion*': 'number(1)',
     ...days,
+    DosisSiembra: 'number(8,2)',
+    UnidadDosisSiembra: 'number(3)',
     'MaterialTratado*': 'boolean',
     'MaterialAdquirido*': 'boolean',
     'FechaAdquisicion*': 'date',

@@ -78,6 +78,9 @@ const activityRules = {
       measure?.Cantidad === undefined || unitsByKind[measure.TipoMedida]?.includes(measure.Unidad)
     );
   },
+  'only releases, banker plants and traps have an MDF number': ({
+    OtrasActuacionesFito: measure,
+  }) => measure?.NumRegistroMDF === undefined || [1, 2, 14].includes(measure.TipoMedida),
   'seed treated to order has its product and efficacy': ({
     Tratamiento,
     ProductosFito,

@@ -1,5 +1,5 @@
 import { aFertiliserPlan, aGrazing, aHarvest, aMachine, aPerson, aPlot } from '../support/builders';
-import { aStoreTreatment } from '../support/recordBuilders';
+import { aStoreTreatment, aTreatedSeed, aWork } from '../support/recordBuilders';
 import { faultsIn } from './descriptorRules';
 import { Register } from './Register';
 import { SyncedFarm } from './SyncedFarm';
@@ -250,6 +250,15 @@ test('a record that is deleted after a slip in its year is withdrawn by the file
     farm.sync();
     farm.delete('records', 'record');
   });
+
+  expect(activities).toEqual({});
+});
+
+test.each(['record', 'seed'])('a sowing that was filed with its day’s treated seed is withdrawn on deleting the %s', (id) => {
+  const farm = farmWith(aWork({ task: 'sowing' }), [aPlot({ sigpacRef })]);
+  farm.save('records', aTreatedSeed({ id: 'seed' }));
+
+  const { activities } = registerAfter(farm, () => farm.delete('records', id));
 
   expect(activities).toEqual({});
 });

@@ -13,7 +13,7 @@ import {
   aProductLine,
   aTreatment,
 } from './builders';
-import { aMeasure, aStoreTreatment, aTreatedSeed } from './recordBuilders';
+import { aMeasure, aStoreTreatment, aTreatedSeed, aWork } from './recordBuilders';
 
 const outside = (reason, fields) =>
   aProductLine({ origin: { kind: 'outside', reason }, ...fields });
@@ -73,6 +73,7 @@ export function unfinishedFarm() {
       aMeasure(on('grove', '05-01')),
       aTreatedSeed(on('paddy', '05-02')),
       aTreatedSeed({ ...on('north', '08-01'), treatedAt: 'bought-in-spain', regNo: '25000' }),
+      aWork({ ...on('north', '08-03'), task: 'sowing' }),
       aStoreTreatment({ regNo: 'ES-00000-2027' }),
       aFertiliser(on('north', '02-10')),
       aFertiliser({

@@ -8,7 +8,7 @@ import type { HarvestBody } from '@notebook/domain/records/harvest';
 import type { IrrigationBody } from '@notebook/domain/records/irrigation';
 import { nutrientsPerHectare } from '@notebook/domain/records/nutrients';
 import { nameStage, type PhenologyBody } from '@notebook/domain/records/phenology';
-import type { WorkBody } from '@notebook/domain/records/work';
+import { seedKgOf, type WorkBody } from '@notebook/domain/records/work';
 
 import type { Words } from '../i18n/useWords';
 import type { Fact } from '../ui/Facts';
@@ -18,11 +18,13 @@ import {
   describeDuration,
   describeNutrients,
   describePerHectare,
+  describeSeedRate,
   describeTask,
   fact,
   nameIn,
   yesOrNo,
 } from './recordWords';
+import { qualityFacts } from './ticketWords';
 
 export function fertiliserFacts(body: FertiliserBody, words: Words, names: FarmNames): Fact[] {
   const { t, format, language } = words;
@@ -61,12 +63,29 @@ export function phenologyFacts(
   return [fact(t('terms.stage'), nameStage(body, plots, language)), fact('BBCH', body.stageCode)];
 }
 
-export function workFacts(body: WorkBody, words: Words): Fact[] {
+export function workFacts(body: WorkBody, words: Words, names: FarmNames): Fact[] {
   const { t } = words;
   return [
     fact(t('recordFields.task'), describeTask(body, words)),
+    ...seedFacts(body, words, names),
     fact(t('recordFields.hours'), describeAmount(body.hours, 'h', words)),
     fact(t('recordFields.workers'), describeAmount(body.workers, undefined, words)),
+  ];
+}
+
+function seedFacts(body: WorkBody, words: Words, names: FarmNames): Fact[] {
+  const { t, format } = words;
+  const { variety = null, lot = null, seedOrigin = null, boughtOn = null, seedState = null } = body;
+  const kilos = seedKgOf(body, areaOn(plotsOf(body, names.plots), body.date));
+
+  return [
+    fact(t('plots.variety'), variety),
+    fact(t('sowing.rate'), describeSeedRate(body, words)),
+    fact(t('occasional.seed'), kilos && format.rounded(kilos, 'kg')),
+    fact(t('recordFields.lot'), lot),
+    fact(t('sowing.origin'), seedOrigin && t(`sowing.origins.${seedOrigin}`)),
+    fact(t('sowing.boughtOn'), boughtOn && format.day(boughtOn)),
+    fact(t('sowing.state'), seedState && t(`sowing.states.${seedState}`)),
   ];
 }
 
@@ -91,12 +110,13 @@ export function harvestFacts(body: HarvestBody, words: Words, names: FarmNames):
   return [
     fact(t('recordFields.harvested'), format.exact(body.kg, 'kg')),
     fact(t('recordFields.yield'), describePerHectare(body.kg, areaHa, 'kg', words)),
+    fact(t('tickets.number'), body.deliveryNote),
+    ...qualityFacts(body, words),
     fact(t('recordFields.lot'), body.lot),
     fact(t('recordFields.buyer'), body.buyer),
     fact(t('recordFields.buyerTaxId'), body.buyerTaxId),
     fact(t('recordFields.buyerAddress'), body.buyerAddress),
     fact(t('recordFields.buyerRegisterNumber'), body.buyerRegisterNumber),
-    fact(t('recordFields.deliveryNote'), body.deliveryNote),
     fact(t('recordFields.mown'), body.mown ? t('common.yes') : null),
     fact(
       t('recordFields.declarations'),

@@ -16,8 +16,14 @@ export function nonChemicalFacts(body: NonChemicalBody, words: Words, names: Far
 
   return [
     fact(t('occasional.measure'), t(`occasional.measures.${body.measure}`)),
+    fact(t('measures.organism'), body.organism ?? null),
+    fact(t('measures.basicSubstance'), body.basicSubstance ?? null),
     fact(t('terms.pest'), body.pest),
     fact(t('occasional.intensity'), describeAmount(body.intensity, unit, words)),
+    fact(t('occasional.product'), body.tradeName ?? null),
+    fact(t('recordFields.supplier'), body.supplier ?? null),
+    fact(t('recordFields.lot'), body.lot ?? null),
+    fact(t('measures.mdfNumber'), body.mdfNumber ?? null),
     fact(t('recordFields.area'), format.exact(body.areaHa, 'ha')),
     ...controlFacts(body, words, names),
   ];

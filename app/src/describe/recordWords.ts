@@ -58,6 +58,13 @@ export function describeTask({ task, otherTask }: WorkBody, { t }: Words): strin
   return task === 'other' && otherTask !== '' ? otherTask : t(`recordFields.tasks.${task}`);
 }
 
+export function describeSeedRate(
+  { seedRate, seedRateUnit }: WorkBody,
+  { t, format }: Words,
+): string {
+  return seedRate && seedRateUnit ? format.exact(seedRate, t(`sowing.units.${seedRateUnit}`)) : '';
+}
+
 export function describeHerd({ species, headCount }: GrazingBody, words: Words): string {
   const number = describeAmount(headCount, undefined, words);
   return joinParts(

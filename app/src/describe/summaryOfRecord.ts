@@ -9,9 +9,11 @@ import {
   describeDressing,
   describeHerd,
   describeNutrients,
+  describeSeedRate,
   describeTask,
   joinParts,
 } from './recordWords';
+import { describeTicketNumber } from './ticketWords';
 import { treatmentSummary } from './treatmentWords';
 
 const summaries: ByRecordType<string, [Words, PlotCrops[]]> = {
@@ -20,17 +22,23 @@ const summaries: ByRecordType<string, [Words, PlotCrops[]]> = {
   phenology: (stage, { language }, plots) =>
     joinParts(nameStage(stage, plots, language), `BBCH\u00a0${stage.stageCode}`),
   work: (body, words) =>
-    joinParts(describeTask(body, words), describeAmount(body.hours, 'h', words)),
+    joinParts(
+      describeTask(body, words),
+      body.variety ?? '',
+      describeSeedRate(body, words),
+      describeAmount(body.hours, 'h', words),
+    ),
   irrigation: ({ m3, areaHa }, { format }) =>
     joinParts(format.exact(m3, 'm³'), format.rounded(perHectare(m3, areaHa), 'm³/ha')),
-  harvest: ({ kg, buyer }, { format }) => joinParts(format.exact(kg, 'kg'), buyer),
+  harvest: (body, words) =>
+    joinParts(words.format.exact(body.kg, 'kg'), body.buyer, describeTicketNumber(body, words)),
   grazing: (body, words) =>
     joinParts(
       describeHerd(body, words),
       body.endDate ? words.t('records.until', { day: words.format.day(body.endDate) }) : '',
     ),
-  'non-chemical': ({ measure, pest }, { t }) =>
-    joinParts(t(`occasional.measures.${measure}`), pest),
+  'non-chemical': ({ measure, organism, basicSubstance, pest }, { t }) =>
+    joinParts(organism ?? basicSubstance ?? t(`occasional.measures.${measure}`), pest),
   'treated-seed': ({ productName, seedKg }, { t, format }) =>
     joinParts(productName, t('occasional.seedAmount', { amount: format.exact(seedKg, 'kg') })),
   'store-treatment': ({ description, productName }) => joinParts(description, productName),

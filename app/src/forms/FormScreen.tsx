@@ -12,11 +12,18 @@ import type { Form } from './useForm';
 import { photoPickingKey } from './usePhotoPicking';
 import { useWanted } from './useWanted';
 
-type Props<Values> = { form: Form<Values>; saveLabel?: string; children: ReactNode };
+type Props<Values> = {
+  form: Form<Values>;
+  saveLabel?: string;
+  /** In place of Save. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
 
 export function FormScreen<Values extends object>({
   form,
   saveLabel,
+  footer,
   children,
 }: Props<Values>): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
@@ -26,7 +33,7 @@ export function FormScreen<Values extends object>({
     <Screen
       title={form.title}
       scrollRef={scrollRef}
-      footer={<SaveButton label={saveLabel} onPress={form.submit} />}
+      footer={footer ?? <SaveButton label={saveLabel} onPress={form.submit} />}
     >
       <FieldScroller scrollRef={scrollRef} refusals={form.refusals}>
         <DraftNotice draft={form} />
@@ -36,7 +43,7 @@ export function FormScreen<Values extends object>({
   );
 }
 
-type SaveProps = { label?: string; disabled?: boolean; onPress(): void };
+type SaveProps = { label?: string; kind?: 'outlined'; disabled?: boolean; onPress(): void };
 
 /** It waits while a photo is being compressed, which would otherwise be left out. */
 export function SaveButton({ label, ...button }: SaveProps): ReactNode {

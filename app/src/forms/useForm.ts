@@ -23,7 +23,8 @@ export type Form<Values> = Draft<Values> &
   Fields<Values> & {
     /** How often Save was refused. Errors show from the first time on. */
     refusals: number;
-    submit(): Promise<void>;
+    /** Once saved, it goes back, unless it is given another way to `leave`. */
+    submit(leave?: () => void): Promise<void>;
   };
 
 /** A draft that is parsed by a shape of `domain`, saved, and left. */
@@ -51,7 +52,7 @@ export function useDraftForm<Values extends object, Parsed>(
     return { parsed, errors: options.check?.(parsed) ?? {} };
   }
 
-  async function trySaving(): Promise<boolean> {
+  async function trySaving(leave: () => void): Promise<boolean> {
     if (await guard.isAnythingGone()) return false;
 
     const { parsed, errors } = parse();
@@ -67,7 +68,7 @@ export function useDraftForm<Values extends object, Parsed>(
     if (base === null || (await guard.isAnythingGone())) return false;
 
     draft.finish(() => options.save(agreed, base.baseRevision));
-    navigation.goBack();
+    leave();
     return true;
   }
 
@@ -75,6 +76,6 @@ export function useDraftForm<Values extends object, Parsed>(
     ...draft,
     ...bindFields(draft.values, draft.update, refusals > 0 ? parse().errors : {}),
     refusals,
-    submit: () => saveOnce(trySaving),
+    submit: (leave = navigation.goBack) => saveOnce(() => trySaving(leave)),
   };
 }

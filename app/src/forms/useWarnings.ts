@@ -1,13 +1,22 @@
 import { standingConfirmations } from '@notebook/domain/records/confirmations';
 import type { Confirmation } from '@notebook/domain/records/envelope';
+import isEqual from 'fast-deep-equal';
 
 import { useUser } from '../api/signedIn';
+import { useLocalData } from '../database/localData';
 import { useWords } from '../i18n/useWords';
+import type { Database } from '../services/databases';
 import { useServices } from '../services/services';
 import { useOverlays } from '../ui/Overlays';
 
 /** A rule's finding, in people's words. */
-export type Warning = { code: string; title: string; text: string };
+export type Warning = {
+  code: string;
+  title: string;
+  text: string;
+  /** New records that raise the same warning on one occasion, as a day's tickets do, are asked about it once. */
+  occasion?: string;
+};
 
 export type Warnings = {
   /** Every warning that the record raises as it is about to be saved. */
@@ -21,6 +30,9 @@ type ConfirmWarnings = (
   earlier: Confirmation[],
 ) => Promise<Confirmation[] | null>;
 
+/** Kept in memory, word for word: a stored confirmation does not say which treatment it was about. */
+const agreedByAccount = new WeakMap<Database, Warning[]>();
+
 /**
  * Asks about each new warning. Answers with the confirmations of those that apply, or with null when
  * the user goes back to the form.
@@ -30,11 +42,16 @@ export function useWarnings(): ConfirmWarnings {
   const { confirm } = useOverlays();
   const { clock } = useServices();
   const user = useUser();
+  const { db } = useLocalData();
 
   return async ({ applying, toAsk }, earlier) => {
     const confirmations = [...earlier];
-    for (const { code, title, text } of toAsk) {
-      if (!(await confirm({ title, text, agreeLabel: t('records.saveAnyway') }))) return null;
+    const agreed = agreedByAccount.get(db) ?? [];
+    for (const warning of toAsk) {
+      const { code, title, text } = warning;
+      const isAgreed = agreed.some((other) => isEqual(other, warning));
+      if (!isAgreed && !(await confirm({ title, text, agreeLabel: t('records.saveAnyway') })))
+        return null;
 
       confirmations.push({
         warning: code,
@@ -43,6 +60,7 @@ export function useWarnings(): ConfirmWarnings {
         confirmedAt: clock.now().toISOString(),
       });
     }
+    agreedByAccount.set(db, [...agreed, ...toAsk.filter(({ occasion }) => occasion)]);
     return standingConfirmations(confirmations, applying);
   };
 }

@@ -17,6 +17,7 @@ import { help } from './words/help';
 import { incidents } from './words/incidents';
 import { labelLimits } from './words/labelLimits';
 import { lines } from './words/lines';
+import { measures } from './words/measures';
 import { messages } from './words/messages';
 import { monitoring } from './words/monitoring';
 import { nitrogen } from './words/nitrogen';
@@ -34,8 +35,10 @@ import { recordFields } from './words/recordFields';
 import { records } from './words/records';
 import { rules } from './words/rules';
 import { slips } from './words/slips';
+import { sowing } from './words/sowing';
 import { sync } from './words/sync';
 import { terms } from './words/terms';
+import { tickets } from './words/tickets';
 import { treatmentFindings } from './words/treatmentFindings';
 import { treatments } from './words/treatments';
 import { tutorials } from './words/tutorials';
@@ -73,6 +76,9 @@ const subjects = {
   records,
   nitrogen,
   occasional,
+  measures,
+  sowing,
+  tickets,
   rules,
   slips,
   sync,

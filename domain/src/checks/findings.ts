@@ -66,6 +66,8 @@ type SiexDetail =
   | 'countedUnit'
   | 'drainedOn'
   | 'seedLot'
+  | 'seedAmount'
+  | 'seedSource'
   | 'targetCode'
   | 'density'
   | 'fertigation'

@@ -18,7 +18,7 @@ export type IntervalFinding = EarlyHarvest | UnknownInterval | EarlyGrazing | Tr
 
 /** Whether a harvest, or a stay of animals, keeps the waits that the treatments ask for. */
 export function checkIntervals(
-  record: HarvestBody | GrazingBody,
+  record: Pick<HarvestBody, 'type' | 'date' | 'plotIds'> | GrazingBody,
   treatments: Applied[],
 ): IntervalFinding[] {
   const findings =

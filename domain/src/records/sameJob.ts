@@ -1,5 +1,8 @@
+import { addDays } from '../values/day';
+import type { Period } from '../values/period';
 import { foldText } from '../values/text';
 import { sharesPlot } from './envelope';
+import type { HarvestBody } from './harvest';
 import { type ByRecordType, forRecord, type RecordBody } from './record';
 import { productKeyOf } from './sameProduct';
 
@@ -12,7 +15,12 @@ const gists: ByRecordType<(string | number)[]> = {
   irrigation: ({ m3 }) => [m3],
   harvest: ({ kg, lot }) => [kg, lot],
   grazing: ({ species, headCount }) => [species, headCount],
-  'non-chemical': ({ measure, pest }) => [measure, pest],
+  'non-chemical': ({ measure, pest, organism = '', basicSubstance = '' }) => [
+    measure,
+    pest,
+    organism,
+    basicSubstance,
+  ],
   'treated-seed': ({ productName, lot }) => [productName, lot],
   'store-treatment': ({ description, productName }) => [description, productName],
   analysis: ({ material, kind, reportNumber }) => [material, kind, reportNumber],
@@ -27,7 +35,28 @@ export function findSameJob<Other extends RecordBody>(
   const isSamePlace = (other: Other) => record.plotIds.length === 0 || sharesPlot(record, other);
   const isSameJob = (other: Other) =>
     other.date === record.date && isSamePlace(other) && gistOf(other) === gistOf(record);
-  return others.find(isSameJob) ?? null;
+  return others.find((other) => isSameTicket(record, other) ?? isSameJob(other)) ?? null;
+}
+
+/** A buyer may start its numbers again each season. */
+const daysANumberIsTaken = 90;
+
+/** The days on which a record may already have been entered. */
+export function daysOfSameJob(record: RecordBody): Period {
+  const reach = isNumberedTicket(record) ? daysANumberIsTaken : 0;
+  return { start: addDays(record.date, -reach), end: addDays(record.date, reach) };
+}
+
+export function isNumberedTicket(record: RecordBody): record is HarvestBody {
+  return record.type === 'harvest' && record.deliveryNote !== '';
+}
+
+/** Null unless both have a number, which then settles it. */
+function isSameTicket(one: RecordBody, other: RecordBody): boolean | null {
+  if (!isNumberedTicket(one) || !isNumberedTicket(other)) return null;
+
+  const buyers = new Set([one.buyer, other.buyer].filter(Boolean).map(foldText));
+  return buyers.size < 2 && foldText(one.deliveryNote) === foldText(other.deliveryNote);
 }
 
 function gistOf(record: RecordBody): string {

@@ -288,13 +288,46 @@ describe('a sowing', () => {
     expect(omissions).toEqual([]);
   });
 
-  test('with no seed recorded that day goes in, and that is said', () => {
-    const { SiembraPlantacion, omissions } = exportOf([sowing, { ...seed, date: '2027-02-01' }]);
+  const ownSeed = {
+    seedRate: '180',
+    seedRateUnit: 'kg/ha',
+    seedOrigin: 'own',
+    seedState: 'untreated',
+  };
+  const bySeeds = { seedRate: '90000', seedRateUnit: 'seeds/ha' };
 
-    expect(SiembraPlantacion).toMatchObject([
-      { SiembraPlantacion: 1, Cantidad: 0, MaterialTratado: false },
+  test('that says nothing of its seed is left out', () => {
+    const { SiembraPlantacion, lacks } = exportOf([sowing, { ...seed, date: '2027-02-01' }]);
+
+    expect(SiembraPlantacion).toBeUndefined();
+    expect(lacks.sort()).toEqual(['seedAmount', 'seedSource']);
+  });
+
+  test.each([
+    ['seedAmount', bySeeds],
+    ['seedSource', { seedOrigin: 'bought' }],
+    ['seedSource', { seedState: undefined }],
+    ['sowingDetails', { seedRateUnit: 'plants/ha' }],
+  ])('lacks “%s” with %j', (lack, changes) => {
+    expect(exportOf([{ ...sowing, ...ownSeed, ...changes }]).lacks).toEqual([lack]);
+  });
+
+  test('counted in seeds goes with the kilos that were typed', () => {
+    expect(
+      exportOf([{ ...sowing, ...ownSeed, ...bySeeds, seedKg: '70' }]).SiembraPlantacion,
+    ).toMatchObject([
+      {
+        Cantidad: 70,
+        DosisSiembra: 90000,
+        UnidadDosisSiembra: 16,
+        MaterialTratado: false,
+        MaterialAdquirido: false,
+      },
     ]);
-    expect(omissions).toEqual(['seed']);
+  });
+
+  test('waits for the treated seed that it goes by to be sent, and asks for nothing', () => {
+    expect(exportOf([sowing, { ...seed, syncState: 'local' }]).lacks).toEqual(['unsent', 'unsent']);
   });
 
   test('of olives is a planting, whose spacing is not invented', () => {

@@ -7,7 +7,7 @@ import { stateOn } from '../farms/plotStates';
 import type { CampaignBook } from '../notebook/campaignBook';
 import { onItsCrop } from '../notebook/followPlots';
 import { plotAsKnownIn } from '../notebook/ledger';
-import type { FieldRecord } from '../records/record';
+import { type FieldRecord, recordsOfType } from '../records/record';
 import { partIn, type RecordPart } from '../records/recordParts';
 import { isKeptWhileCited } from '../rows/deletedRows';
 import type { RowOf } from '../rows/tables';
@@ -107,8 +107,15 @@ function touchedBy({ table, row }: SentVersion, moment: Moment): FieldRecord[] {
     [...moment.records.values()].filter(test);
 
   switch (table) {
-    case 'records':
-      return [moment.records.get(row.id) ?? []].flat();
+    case 'records': {
+      const before = [moment.records.get(row.id) ?? []].flat();
+      const seedDays = recordsOfType([...before, row], 'treated-seed').map(({ date }) => date);
+      if (seedDays.length === 0) return before;
+      return [
+        ...before,
+        ...recordsThat((record) => isSowing(record) && seedDays.includes(record.date)),
+      ];
+    }
     case 'farms':
     case 'campaigns':
       return recordsThat(reachesPastItsDay);
@@ -134,6 +141,11 @@ function reachesPastItsDay({ type }: FieldRecord): boolean {
   return type === 'grazing' || type === 'fertiliser-plan';
 }
 
+/** It may be in a file only thanks to its day's treated seed. */
+function isSowing(record: FieldRecord): boolean {
+  return record.type === 'work' && record.task === 'sowing';
+}
+
 function translateAt(
   moment: Moment,
   records: FieldRecord[],
@@ -150,21 +162,26 @@ function translateAt(
       const part = partIn(campaign, record);
       if (part === null || !answersFor(part)) return [];
 
-      const then = sourcesAt(moment, campaign, book.farm);
+      const then = sourcesAt(moment, campaign, book.farm, record);
       const translation = translateRecord(onItsCrop(part, then.plotsOf(part)), then);
       return translation.lacks.length === 0 ? translation : [];
     });
   });
 }
 
-/** Without signatures and other records, which decide no id. */
-function sourcesAt(moment: Moment, campaign: CampaignBody, farm: Farm): Sources {
+/** Without what decides none of this record's ids: signatures and, but for a sowing, other records. */
+function sourcesAt(
+  moment: Moment,
+  campaign: CampaignBody,
+  farm: Farm,
+  record: FieldRecord,
+): Sources {
   return {
     campaign,
     farm: moment.farms.get(farm.id) ?? farm,
     people: [...moment.people.values()],
     machines: [...moment.machines.values()],
-    records: [],
+    records: isSowing(record) ? [...moment.records.values()] : [],
     plotsOf: ({ plotIds }) =>
       [...new Set(plotIds)]
         .flatMap((id) => moment.plots.get(id) ?? [])

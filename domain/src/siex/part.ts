@@ -41,6 +41,8 @@ export type Lack =
   | 'fewerCrops'
   | 'regaCode'
   | 'lot'
+  | 'seedAmount'
+  | 'seedSource'
   | 'targetCode';
 
 /** SIEX has no place for the record, or asks for what no form does. */
@@ -52,7 +54,7 @@ export function canBeMended(lacks: Lack[]): boolean {
 }
 
 /** What the file does not say of a record that is in it. */
-export type Omission = 'sale' | 'seed';
+export type Omission = 'sale';
 
 /** All that a record's activities depend on. */
 export type Sources = Pick<

@@ -67,6 +67,8 @@ const gapsByLack: Record<Lack, Locate> = {
   endDate: inRecord('endDate'),
   fewerCrops: inRecord('fewerCrops'),
   lot: inRecord('seedLot'),
+  seedAmount: inRecord('seedAmount'),
+  seedSource: inRecord('seedSource'),
   targetCode: inRecord('targetCode'),
 };
 

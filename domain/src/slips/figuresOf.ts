@@ -5,7 +5,7 @@ import { areaOn, plantingOn, type Plot } from '../farms/plot';
 import { type Occasion, plotsOf } from '../records/envelope';
 import { type FertiliserBody, fertiliserUnitFacts, isManure } from '../records/fertiliser';
 import type { HarvestBody } from '../records/harvest';
-import type { NonChemicalBody } from '../records/nonChemical';
+import { intensityInCounts, type NonChemicalBody } from '../records/nonChemical';
 import { type Nutrients, nutrientsPerHectare } from '../records/nutrients';
 import { perHectare } from '../records/perHectare';
 import type { ProductLine } from '../records/productLine';
@@ -27,7 +27,11 @@ const figures: ByRecordType<Figure[], [plots: Plot[]]> = {
   ],
   fertiliser: figuresOfFertiliser,
   phenology: () => [],
-  work: ({ hours, workers }) => [figure('hours', hours, 'h'), figure('workers', workers)],
+  work: ({ hours, workers, seedRate = null, seedRateUnit }) => [
+    figure('hours', hours, 'h'),
+    figure('workers', workers),
+    figure('seed', seedRateUnit === 'kg/ha' ? seedRate : null, 'kg/ha'),
+  ],
   irrigation: ({ m3, areaHa, durationMin, nitricNitrogen, solublePhosphorus }) => [
     figure('water', perHectare(m3, areaHa), 'm³/ha'),
     figure('duration', durationMin, 'min'),
@@ -112,11 +116,13 @@ function yieldOn({ date }: Occasion, plots: Plot[]): Quantity {
 }
 
 /** Natural enemies are released by the million, so only traps are counted. */
-function figuresOfMeasure({ measure, intensity, intensityUnit }: NonChemicalBody): Figure[] {
-  if (intensityUnit !== 'units/ha') return [figure('material', intensity, intensityUnit)];
+function figuresOfMeasure(body: NonChemicalBody): Figure[] {
+  const { measure, intensity, intensityUnit } = body;
+  const counts = intensityInCounts(body);
+  if (counts === null) return [figure('material', intensity, intensityUnit)];
 
   const isHung = measure === 'traps' || measure === 'light-traps' || measure === 'pheromones';
-  return isHung ? [figure('traps', intensity)] : [];
+  return isHung ? [figure('traps', counts['units/ha'])] : [];
 }
 
 function figuresOfStore(body: StoreTreatmentBody): Figure[] {

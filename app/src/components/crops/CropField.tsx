@@ -12,6 +12,7 @@ type Props = PickProps<string> & {
   farmId: string;
   /** Offers "Other crop", and is given what was searched for. */
   onOther?(typedName: string): void;
+  onClear?(): void;
 };
 
 export function CropField({ farmId, value, onChange, onOther, ...box }: Props): ReactNode {

@@ -74,6 +74,8 @@ const typedTogether = {
   dates: () => ({ inspections: ['2027-01-02'] }),
   nutrientForms: () => ({ ammoniacalNitrogen: '2' }),
   authorisationCode: () => ({ authorisationCode: 7 }),
+  seedAmount: ({ type }) => type === 'work' && { seedRate: '2', seedRateUnit: 'kg/ha' },
+  seedSource: () => ({ seedOrigin: 'own', seedState: 'untreated' }),
   countedUnit: () => ({ countedUnit: 'dispensers' }),
   pest: () => ({ pestCode: { list: 'pests', code: 1 } }),
   keepsPapers: (line) => withPapers(line, true),

@@ -15,7 +15,7 @@ function editing(...fields: string[]): Remedy {
   return { by: 'editing', fields };
 }
 
-const productAmounts = ['doseValue', 'dose', 'totalProduct', 'intensity'];
+const productAmounts = ['doseValue', 'dose', 'totalProduct', 'intensity', 'seedAmount'];
 const otherAmounts = [
   'seedKg',
   'amountTreated',
@@ -70,6 +70,8 @@ export const remediesOfGaps: Record<Gap['detail'], Remedy> = {
   drainedOn: editing('drainedOn'),
   weather: editing('sky'),
   seedLot: editing('lot'),
+  seedAmount: editing('seedAmount'),
+  seedSource: editing('seedSource'),
   targetCode: editing('targetCode'),
   signature: { by: 'advisor' },
 

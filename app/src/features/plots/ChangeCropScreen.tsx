@@ -1,4 +1,4 @@
-import { plantedOn, plantingOn, plantingShape } from '@notebook/domain/farms/plot';
+import { plantingOn, plantingShape } from '@notebook/domain/farms/plot';
 import { changesBetween } from '@notebook/domain/farms/plotChanges';
 import type { PlotEdit } from '@notebook/domain/farms/plotEdits';
 import { stateOn } from '@notebook/domain/farms/plotStates';
@@ -8,11 +8,11 @@ import { type } from 'arktype';
 import { type ReactNode, useState } from 'react';
 
 import { PlotsField } from '../../components/plots/PlotFields';
+import { usePlotEditing } from '../../components/plots/usePlotEditing';
 import { useLocalData } from '../../database/localData';
 import type { AgreedPlotsEdit } from '../../database/plots/savePlots';
 import { readCitedPlots } from '../../database/queries/farms';
 import { useLiveQuery } from '../../database/useLiveQuery';
-import { namePlots } from '../../describe/plotWords';
 import { FormScreen } from '../../forms/FormScreen';
 import { startingPlotIds } from '../../forms/startingPlotIds';
 import { useDraft } from '../../forms/useDraft';
@@ -23,10 +23,8 @@ import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
 import { DayField } from '../../ui/fields/DayField';
 import { TextField } from '../../ui/fields/TextField';
-import { useOverlays } from '../../ui/Overlays';
 import { CropOrOther, PlantingFields } from './PlantingFields';
 import { blankFacts, withoutHiddenFacts } from './plotFacts';
-import { usePlotEditing } from './usePlotEditing';
 import { usePlotSlips } from './usePlotSlips';
 
 /** What each plot keeps through a rotation. With only one plot ticked, the form can change them too. */
@@ -43,10 +41,8 @@ type Values = typeof manyShape.infer & Partial<Shown>;
 
 export function ChangeCropScreen({ route }: ScreenPropsOf<'ChangeCrop'>): ReactNode {
   const { farmId, plotId, sown } = route.params;
-  const words = useWords();
-  const { t } = words;
+  const { t } = useWords();
   const { db } = useLocalData();
-  const { confirm } = useOverlays();
   const confirmSlips = usePlotSlips(farmId);
   const editing = usePlotEditing();
   const today = useToday();
@@ -65,16 +61,6 @@ export function ChangeCropScreen({ route }: ScreenPropsOf<'ChangeCrop'>): ReactN
   const plots = useLiveQuery(readCitedPlots, [{ plotIds }]);
   const [only] = plots.length === 1 ? plots : [];
 
-  async function mayReplace(): Promise<boolean> {
-    const taken = plots.filter((plot) => plantedOn(plot, from) === from);
-    if (taken.length === 0) return true;
-    return confirm({
-      title: t('plots.replaceTitle'),
-      text: t('plots.replaceText', { plots: namePlots(taken, words) }),
-      agreeLabel: t('plots.replace'),
-    });
-  }
-
   const form = useDraftForm<Shown, AgreedPlotsEdit<PlotEdit & { kind: 'planting' }>>(
     { ...draft, values: withKeptFacts(draft.values, only ? plantingOn(only, from) : blankFacts) },
     {
@@ -90,7 +76,8 @@ export function ChangeCropScreen({ route }: ScreenPropsOf<'ChangeCrop'>): ReactN
         return { farmId, plotIds: parsed.plotIds, edit: { kind: 'planting', from, changes } };
       },
       async ask(request) {
-        const isMeant = (await confirmSlips(request.edit.changes)) && (await mayReplace());
+        const isMeant =
+          (await confirmSlips(request.edit.changes)) && (await editing.mayReplace(plots, from));
         return isMeant ? editing.agreeOn(request) : null;
       },
       save: (agreed) => editing.save(agreed),

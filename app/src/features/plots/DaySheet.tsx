@@ -1,12 +1,12 @@
 import type { Day } from '@notebook/domain/values/day';
 import { type ReactNode, useState } from 'react';
 
+import type { Answering } from '../../components/plots/useSheetQuestion';
 import { Button } from '../../ui/Button';
 import { DayField } from '../../ui/fields/DayField';
 import { Column } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import type { Answering } from './useSheetQuestion';
 
 type Props = Answering<Day> & {
   title: string;

@@ -11,6 +11,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { type } from 'arktype';
 import type { ReactNode } from 'react';
 
+import { usePlotEditing } from '../../components/plots/usePlotEditing';
 import { useLocalData } from '../../database/localData';
 import { hasRecords, readClosedCampaignsOf } from '../../database/plots/planPlotEdit';
 import { readPlotVersion } from '../../database/plots/plotVersions';
@@ -30,7 +31,6 @@ import { ClosedCampaignsLine } from './ClosedCampaignsLine';
 import { PlotFactFields } from './PlotFactFields';
 import { factsShape, withoutHiddenFacts } from './plotFacts';
 import { RemovePlotButton } from './RemovePlotButton';
-import { usePlotEditing } from './usePlotEditing';
 import { usePlotSlips } from './usePlotSlips';
 import { WhenSheet } from './WhenSheet';
 

@@ -10,6 +10,7 @@ import { type } from 'arktype';
 import type { ReactNode } from 'react';
 
 import { GoneScreen } from '../../components/GoneScreen';
+import { usePlotEditing } from '../../components/plots/usePlotEditing';
 import { readClosedCampaignsOf } from '../../database/plots/planPlotEdit';
 import { readPlotVersion } from '../../database/plots/plotVersions';
 import type { AgreedPlotsEdit } from '../../database/plots/savePlots';
@@ -28,7 +29,6 @@ import { Text } from '../../ui/Text';
 import { ClosedCampaignsLine } from './ClosedCampaignsLine';
 import { PlotFactFields } from './PlotFactFields';
 import { factsShape, withoutHiddenFacts } from './plotFacts';
-import { usePlotEditing } from './usePlotEditing';
 import { usePlotSlips } from './usePlotSlips';
 
 const formShape = factsShape.merge({ start: dayShape.or('null') });

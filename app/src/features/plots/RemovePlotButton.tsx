@@ -3,6 +3,7 @@ import type { Day } from '@notebook/domain/values/day';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { usePlotEditing } from '../../components/plots/usePlotEditing';
 import { useLocalData } from '../../database/localData';
 import { canDeletePlot, deletePlot } from '../../database/plots/savePlots';
 import { useFarmQuery } from '../../database/useLiveQuery';
@@ -11,7 +12,6 @@ import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { useOverlays } from '../../ui/Overlays';
 import { DaySheet } from './DaySheet';
-import { usePlotEditing } from './usePlotEditing';
 
 type Props = { plot: Plot; day: Day; finish(save: () => void): void };
 

@@ -1,6 +1,7 @@
 import type { Day } from '@notebook/domain/values/day';
 import { type ReactNode, useState } from 'react';
 
+import type { Answering } from '../../components/plots/useSheetQuestion';
 import { useWords } from '../../i18n/useWords';
 import { RowGroup } from '../../ui/Card';
 import { Column } from '../../ui/layout';
@@ -8,7 +9,6 @@ import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { DaySheet } from './DaySheet';
-import type { Answering } from './useSheetQuestion';
 
 type Props = Answering<{ from?: Day }> & { changes: string[]; day: Day };
 

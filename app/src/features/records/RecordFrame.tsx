@@ -15,15 +15,15 @@ import { TextField } from '../../ui/fields/TextField';
 import { typedAreaIn } from './model/area';
 import type { RecordForm } from './useRecordForm';
 
-type Props<Own> = { form: RecordForm<Own>; children: ReactNode };
+type Props<Own> = { form: RecordForm<Own>; footer?: ReactNode; children: ReactNode };
 
 /** What every record's form has around its own fields: date, plots, area, photos, notes and Save. */
-export function RecordFrame<Own>({ form, children }: Props<Own>): ReactNode {
+export function RecordFrame<Own>({ form, footer, children }: Props<Own>): ReactNode {
   const words = useWords();
   const { farmId, recordId, type, shared, plots, wholeAreaHa } = form.frame;
 
   return (
-    <FormScreen form={form}>
+    <FormScreen form={form} footer={footer}>
       <EntryDayField
         isEdit={recordId !== undefined}
         label={dateLabelOf(type, words)}

@@ -2,7 +2,7 @@ import { checkIntervals, type IntervalFinding } from '@notebook/domain/records/c
 import { standingConfirmations } from '@notebook/domain/records/confirmations';
 import type { Confirmation } from '@notebook/domain/records/envelope';
 import type { FieldRecord, RecordBody } from '@notebook/domain/records/record';
-import { findSameJob } from '@notebook/domain/records/sameJob';
+import { daysOfSameJob, findSameJob, isNumberedTicket } from '@notebook/domain/records/sameJob';
 import { checkTreatment } from '@notebook/domain/treatments/checkTreatment';
 import isEqual from 'fast-deep-equal';
 
@@ -16,7 +16,13 @@ import type { Warning, Warnings } from '../../forms/useWarnings';
 import type { Words } from '../../i18n/useWords';
 import type { Database } from '../../services/databases';
 
-type Saving = { farmId: string; body: RecordBody; edited: FieldRecord | null };
+type Saving = {
+  farmId: string;
+  body: RecordBody;
+  edited: FieldRecord | null;
+  /** The user has said that it is one more, so only its number can make it a duplicate. */
+  isFurtherTicket?: boolean;
+};
 type SameJob = { code: 'same-job'; twin: FieldRecord };
 
 /** An edit is asked only about what it brings about, and not again about what was confirmed. */
@@ -54,22 +60,28 @@ function findWarnings(db: Database, saving: Saving, words: Words): Warning[] {
   const findings = readFindings(db, saving);
   const namesPlots = findings.some(({ code }) => code !== 'same-job');
   const plots = namesPlots ? readCitedPlots(db, [saving.body]) : [];
+  const { type, date, plotIds } = saving.body;
+  const isNewTicket = type === 'harvest' && saving.edited === null;
+  const occasion = isNewTicket ? [date, ...[...plotIds].sort()].join() : undefined;
 
   return findings.map((finding) =>
     finding.code === 'same-job'
       ? describeSameJob(finding, words)
-      : describeInterval(finding, plots, words),
+      : { ...describeInterval(finding, plots, words), occasion },
   );
 }
 
 function readFindings(
   db: Database,
-  { farmId, body, edited }: Saving,
+  { farmId, body, edited, isFurtherTicket }: Saving,
 ): (IntervalFinding | SameJob)[] {
-  const sameDay = readRecordsOfType(db, farmId, body.type, { start: body.date, end: body.date });
+  const near = readRecordsOfType(db, farmId, body.type, daysOfSameJob(body));
   const twin = findSameJob(
     body,
-    sameDay.filter(({ id }) => id !== edited?.id),
+    near.filter(
+      (other) =>
+        other.id !== edited?.id && (!isFurtherTicket || [body, other].every(isNumberedTicket)),
+    ),
   );
   const mustWait = body.type === 'harvest' || body.type === 'grazing';
   const findings = mustWait ? checkIntervals(body, readTreatmentsAround(db, farmId, body)) : [];

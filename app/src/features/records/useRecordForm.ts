@@ -3,6 +3,7 @@ import type { RecordType } from '@notebook/domain/records/record';
 import { slipsInRecord } from '@notebook/domain/slips/slipsInRecord';
 import type { Day } from '@notebook/domain/values/day';
 import type { Decimal } from '@notebook/domain/values/decimal';
+import { useRef } from 'react';
 
 import { useLocalData } from '../../database/localData';
 import { readCitedPlots } from '../../database/queries/farms';
@@ -42,11 +43,15 @@ type Frame = RecordFormParameters & {
 
 export type RecordForm<Own> = Form<Own & SharedValues> & { frame: Frame };
 
+/** Asks about what is saved along with the record. Answers with that save, or null to stay on the form. */
+export type AgreeOnMore<Own> = (values: Own & SharedValues) => Promise<(() => void) | null>;
+
 export function useRecordForm<Type extends RecordType, Own extends object>(
   parameters: RecordFormParameters,
   model: RecordModel<Type, Own>,
-): RecordForm<Own> {
-  const { farmId, recordId } = parameters;
+  agreeOnMore?: AgreeOnMore<Own>,
+): RecordForm<Own> & { submitAnd(leave: (savedId?: string) => void): Promise<void> } {
+  const { farmId, recordId, isFurtherTicket } = parameters;
   const recordType: RecordType = model.type;
   const words = useWords();
   const { db } = useLocalData();
@@ -56,6 +61,8 @@ export function useRecordForm<Type extends RecordType, Own extends object>(
   const confirmSlips = useSlips();
   const confirmWarnings = useWarnings();
   const saveRecord = useSaveRecord();
+  const saveMore = useRef<(() => void) | null>(undefined);
+  const savedId = useRef(recordId);
 
   const opening = useLiveQuery(readOpening<Type>, model.type, parameters, today);
   const draft = useDraft({
@@ -80,17 +87,24 @@ export function useRecordForm<Type extends RecordType, Own extends object>(
       if (!(await isDayOpen(body.date))) return null;
       if (!(await confirmSlips(slipsInRecord(body, { today, plots, edited })))) return null;
       const confirmations = await confirmWarnings(
-        findNewWarnings(db, { farmId, body, edited }, words),
+        findNewWarnings(db, { farmId, body, edited, isFurtherTicket }, words),
         body.confirmations,
       );
-      return confirmations && { ...body, confirmations };
+      if (confirmations === null) return null;
+
+      saveMore.current = await agreeOnMore?.(draft.values);
+      return saveMore.current === null ? null : { ...body, confirmations };
     },
-    save: (body, baseRevision) =>
-      saveRecord({ farmId, id: recordId, baseRevision, body, photos: draft.values.photos }),
+    save(body, baseRevision) {
+      const { photos } = draft.values;
+      savedId.current = saveRecord({ farmId, id: recordId, baseRevision, body, photos });
+      saveMore.current?.();
+    },
   });
 
   return {
     ...form,
+    submitAnd: (leave) => form.submit(() => leave(savedId.current)),
     frame: { ...parameters, type: recordType, shared: form, plots, wholeAreaHa },
   };
 }

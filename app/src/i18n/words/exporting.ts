@@ -40,9 +40,6 @@ const en = {
     sale_one: '1 harvest goes without its sale: the app cannot tell which SIEX produce was sold.',
     sale_other:
       '{{count}} harvests go without their sale: the app cannot tell which SIEX produce was sold.',
-    seed_one: '1 sowing goes with 0 kg of your own untreated seed, as its day has no treated seed.',
-    seed_other:
-      '{{count}} sowings go with 0 kg of your own untreated seed, as their days have no treated seed.',
   },
   needs: 'Needs: {{list}}',
   lacks: {
@@ -73,6 +70,8 @@ const en = {
     endDate: 'the day the animals left',
     fewerCrops: 'a split into records of up to 50 crops',
     regaCode: 'the herd’s REGA code',
+    seedAmount: 'the kilos of seed',
+    seedSource: 'the seed’s origin, day of purchase and treatment',
     lot: 'a lot of up to 10 characters',
     targetCode: 'the SIEX code of the produce or building',
   },
@@ -120,9 +119,6 @@ const es: typeof en = {
     sale_one: '1 cosecha va sin su venta: la aplicación no sabe qué producto de SIEX se vendió.',
     sale_other:
       '{{count}} cosechas van sin su venta: la aplicación no sabe qué producto de SIEX se vendió.',
-    seed_one: '1 siembra va con 0 kg de semilla propia sin tratar: ese día no hay semilla tratada.',
-    seed_other:
-      '{{count}} siembras van con 0 kg de semilla propia sin tratar: esos días no hay semilla tratada.',
   },
   needs: 'Falta: {{list}}',
   lacks: {
@@ -153,6 +149,8 @@ const es: typeof en = {
     endDate: 'la fecha de salida del ganado',
     fewerCrops: 'dividirlo en registros de hasta 50 cultivos',
     regaCode: 'el código REGA del ganado',
+    seedAmount: 'los kilos de semilla',
+    seedSource: 'la procedencia, la fecha de compra y el tratamiento de la semilla',
     lot: 'un lote de hasta 10 caracteres',
     targetCode: 'el código SIEX del producto o del edificio',
   },

@@ -9,7 +9,7 @@ const units = {
 
 const en = {
   unit: 'Unit',
-  units: { ...units, 'units/ha': 'units/ha' },
+  units: { ...units, 'units/ha': 'units/ha', 'units/m2': 'units/m²', units: 'units' },
   area: 'Area',
   wholeArea: 'The chosen plots add up to {{area}}.',
   perHectare: 'Per hectare',
@@ -130,7 +130,7 @@ const en = {
 
 const es: typeof en = {
   unit: 'Unidad',
-  units: { ...units, 'units/ha': 'uds./ha' },
+  units: { ...units, 'units/ha': 'uds./ha', 'units/m2': 'uds./m²', units: 'uds.' },
   area: 'Superficie',
   wholeArea: 'Las parcelas elegidas suman {{area}}.',
   perHectare: 'Por hectárea',

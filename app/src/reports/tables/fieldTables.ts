@@ -1,13 +1,15 @@
-import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
+import { areaOn, plantingOn, type Plot } from '@notebook/domain/farms/plot';
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import { cyclesIn } from '@notebook/domain/notebook/cycles';
 import { runningTotals } from '@notebook/domain/notebook/totals';
 import { plotIdsIn } from '@notebook/domain/records/envelope';
 import { regaCodeOf } from '@notebook/domain/records/grazing';
+import { type Harvest, qualityFigures } from '@notebook/domain/records/harvest';
 import type { Irrigation } from '@notebook/domain/records/irrigation';
 import { perHectare } from '@notebook/domain/records/perHectare';
 import { nameStage } from '@notebook/domain/records/phenology';
 import { type RecordOf, recordsOfType, type RecordType } from '@notebook/domain/records/record';
+import { seedKgOf, type Work } from '@notebook/domain/records/work';
 import type { Decimal } from '@notebook/domain/values/decimal';
 import { groupBy } from '@notebook/domain/values/groupBy';
 
@@ -65,6 +67,13 @@ export const harvestTable = recordTable('harvest', '5 Registro de cosecha', [
   { head: 'Cantidad (kg)', width: 15, cell: ({ record, shareOf }) => exact(shareOf(record.kg)) },
   { head: 'Nº de albarán o factura', width: 20, cell: ({ record }) => record.deliveryNote },
   { head: 'Nº de lote', width: 20, cell: ({ record }) => record.lot },
+  ...qualityFigures.map((figure): ReportColumn<Entry<Harvest>> => ({
+    head: `${t(`tickets.figures.${figure}`)} (${t(`tickets.units.${figure}`)})`,
+    width: 13,
+    isRare: true,
+    cell: ({ record }) => exact(record[figure]),
+  })),
+  { head: 'Categoría', width: 15, isRare: true, cell: ({ record }) => record.grade ?? '' },
   { head: 'Cliente', width: 34, cell: ({ record }) => record.buyer },
   { head: 'NIF del cliente', width: 17, cell: ({ record }) => record.buyerTaxId },
   { head: 'Dirección', width: 34, cell: ({ record }) => record.buyerAddress },
@@ -157,8 +166,36 @@ export function grazingTable(layout: Layout): ReportTable {
   ])(layout);
 }
 
+const seedColumns: ReportColumn<Entry<Work>>[] = [
+  { head: 'Variedad sembrada', width: 18, cell: ({ record }) => record.variety ?? '' },
+  { head: 'Dosis de siembra', width: 13, cell: ({ record }) => exact(record.seedRate) },
+  {
+    head: 'Unidad',
+    width: 15,
+    cell: ({ record: { seedRate, seedRateUnit } }) =>
+      seedRate && seedRateUnit ? t(`sowing.units.${seedRateUnit}`) : '',
+  },
+  {
+    head: 'Semilla (kg)',
+    width: 13,
+    cell: ({ record, plots, shareOf }) =>
+      exact(record.seedKg ? shareOf(record.seedKg) : seedKgOf(record, areaOn(plots, record.date))),
+  },
+  { head: 'Lote', width: 16, cell: ({ record }) => record.lot ?? '' },
+  {
+    head: 'Procedencia',
+    cell: ({ record: { seedOrigin } }) => (seedOrigin ? t(`sowing.origins.${seedOrigin}`) : ''),
+  },
+  { head: 'Fecha de compra', cell: ({ record }) => dated(record.boughtOn) },
+  {
+    head: 'Tratamiento de la semilla',
+    cell: ({ record: { seedState } }) => (seedState ? t(`sowing.states.${seedState}`) : ''),
+  },
+];
+
 export const workTable = recordTable('work', 'Labores culturales', [
   { head: 'Labor', width: 40, cell: ({ record }) => describeTask(record, spanish) },
+  ...seedColumns.map((column) => ({ ...column, isRare: true })),
   {
     head: 'Horas',
     width: 12,

@@ -15,6 +15,8 @@ export type ReportColumn<Row> = {
   head: string;
   /** The column's share of a printed page. A column with no width goes only in spreadsheets. */
   width?: number;
+  /** It is left off the page where no row fills it. A spreadsheet always has it. */
+  isRare?: boolean;
   cell: (row: Row) => Cell | null;
 };
 
@@ -34,7 +36,10 @@ export function tableOf<Row>(
 ): ReportTable {
   return {
     title,
-    columns: columns.map(({ head, width }) => ({ head, width })),
+    columns: columns.map(({ head, width, isRare, cell }) => ({
+      head,
+      width: isRare && !rows.some((row) => cell(row)) ? undefined : width,
+    })),
     rows: rows.map((row) => {
       const values = columns.map(({ cell }) => cell(row) ?? '');
       return { values, cells: values.map(textOf), note: noteOf?.(row) ?? '' };

@@ -166,6 +166,26 @@ export function advisedTable(layout: Layout): ReportTable {
   );
 }
 
+/** In one cell, since the page has no room for a column each. */
+function meansOf(record: NonChemical): string {
+  const {
+    organism = '',
+    basicSubstance = '',
+    tradeName = '',
+    supplier = '',
+    lot = '',
+    mdfNumber = '',
+  } = record;
+  return joinParts(
+    organism,
+    basicSubstance,
+    tradeName,
+    supplier,
+    lot && `lote ${lot}`,
+    mdfNumber && `MDF ${mdfNumber}`,
+  );
+}
+
 export function nonChemicalTable(layout: Layout): ReportTable {
   const columns: ReportColumn<Entry<NonChemical>>[] = [
     ...layout.place,
@@ -181,7 +201,19 @@ export function nonChemicalTable(layout: Layout): ReportTable {
       width: 30,
       cell: ({ record }) => t(`occasional.measures.${record.measure}`),
     },
-    { head: 'Intensidad', width: 15, cell: ({ record }) => exact(record.intensity) },
+    { head: 'Medio empleado', width: 44, isRare: true, cell: ({ record }) => meansOf(record) },
+    { head: 'Organismo', cell: ({ record }) => record.organism ?? '' },
+    { head: 'Sustancia básica', cell: ({ record }) => record.basicSubstance ?? '' },
+    { head: 'Nombre comercial', cell: ({ record }) => record.tradeName ?? '' },
+    { head: 'Proveedor', cell: ({ record }) => record.supplier ?? '' },
+    { head: 'Lote', cell: ({ record }) => record.lot ?? '' },
+    { head: 'Nº MDF', cell: ({ record }) => record.mdfNumber ?? '' },
+    {
+      head: 'Intensidad',
+      width: 15,
+      cell: ({ record: { intensity, intensityUnit }, shareOf }) =>
+        exact(intensity && intensityUnit === 'units' ? shareOf(intensity) : intensity),
+    },
     {
       head: 'Unidad',
       width: 15,

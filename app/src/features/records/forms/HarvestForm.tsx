@@ -1,9 +1,11 @@
 import { type HarvestBody, harvestDeclarations } from '@notebook/domain/records/harvest';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { readLatestRecords } from '../../../database/queries/records';
-import { useFarmQuery } from '../../../database/useLiveQuery';
+import { useFarmQuery, useRow } from '../../../database/useLiveQuery';
 import { describePerHectare } from '../../../describe/recordWords';
+import { SaveButton } from '../../../forms/FormScreen';
 import { useWords } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes';
 import { Chip } from '../../../ui/Chip';
@@ -14,16 +16,26 @@ import { optionsOf } from '../../../ui/fields/options';
 import { SwitchField } from '../../../ui/fields/SwitchField';
 import { CodeField, TextField } from '../../../ui/fields/TextField';
 import { Figure } from '../../../ui/Figure';
-import { Wrap } from '../../../ui/layout';
+import { SideBySide, Wrap } from '../../../ui/layout';
 import { MoreDetails } from '../../../ui/MoreDetails';
-import { harvestModel } from '../model/everydayModels';
+import { harvestModel, modelOfTicketAfter } from '../model/harvestModel';
 import { RecordFrame } from '../RecordFrame';
-import { holdsAny, needsDetails, useRecordForm } from '../useRecordForm';
+import { IntervalNotices, LotOffer, QualityFields } from '../tickets/TicketFields';
+import { TicketLists } from '../tickets/TicketLists';
+import { holdsAny, useRecordForm } from '../useRecordForm';
 
 export function HarvestForm(parameters: RecordFormParameters): ReactNode {
   const words = useWords();
   const { t } = words;
-  const form = useRecordForm(parameters, harvestModel);
+  const { farmId, recordId, repeatOf, isFurtherTicket = false } = parameters;
+  const navigation = useNavigation();
+  const previous = useRow('records', isFurtherTicket ? repeatOf : undefined);
+  const form = useRecordForm(
+    parameters,
+    previous?.type === 'harvest' ? modelOfTicketAfter(previous) : harvestModel,
+  );
+  const { date, plotIds } = form.values;
+  const hasPlots = form.frame.plots.length > 0;
   const yieldText = describePerHectare(
     numberIn(form.values.kg),
     form.frame.wholeAreaHa,
@@ -34,21 +46,58 @@ export function HarvestForm(parameters: RecordFormParameters): ReactNode {
     holdsAny(form, 'buyerTaxId', 'buyerAddress', 'buyerRegisterNumber', 'mown') ||
     form.values.declarations.length > 0;
 
+  function openTicketAfter(id?: string): void {
+    const next = { farmId, type: 'harvest', repeatOf: id, isFurtherTicket: true };
+    navigation.dispatch(StackActions.replace('RecordForm', next));
+  }
+
+  function leave(): void {
+ form.finish();
+ navigation.goBack();
+ }
+
+  const footer = (
+    <SideBySide>
+      <SaveButton
+        kind="outlined"
+        label={t('tickets.another')}
+        onPress={() => form.submitAnd(openTicketAfter)}
+      />
+      {isFurtherTicket && !form.isTyped ? (
+        <SaveButton label={t('common.done')} onPress={leave} />
+      ) : (
+        <SaveButton onPress={form.submit} />
+      )}
+    </SideBySide>
+  );
+
   return (
-    <RecordFrame form={form}>
-      <NumberField label={t('recordFields.harvested')} unit="kg" {...form.field('kg')} />
-      <Figure label={t('recordFields.yield')} value={yieldText} />
-      <CodeField label={t('recordFields.lot')} {...form.field('lot')} />
+    <RecordFrame form={form} footer={recordId === undefined ? footer : undefined}>
+      {isFurtherTicket && <IntervalNotices form={form} />}
+      <NumberField
+        autoFocus={isFurtherTicket}
+        label={t('recordFields.harvested')}
+        unit="kg"
+        {...form.field('kg')}
+      />
+      {!isFurtherTicket && <Figure label={t('recordFields.yield')} value={yieldText} />}
+      <CodeField label={t('tickets.number')} {...form.field('deliveryNote')} />
+      {hasPlots && <QualityFields form={form} />}
       <TextField label={t('recordFields.buyer')} {...form.field('buyer')} />
-      {form.values.buyer === '' && <RecentBuyers farmId={parameters.farmId} onPick={form.update} />}
-      <MoreDetails needed={needsDetails(form, 'kg', 'lot', 'buyer')} hasValues={hasDetails}>
+      {form.values.buyer === '' && <RecentBuyers farmId={farmId} onPick={form.update} />}
+      <CodeField label={t('recordFields.lot')} {...form.field('lot')} />
+      {form.values.lot === '' && hasPlots && <LotOffer form={form} />}
+      <TicketLists farmId={farmId} date={date} plotIds={plotIds} shownId={recordId} />
+      <MoreDetails
+        needed={form.hasErrorIn('buyerTaxId', 'buyerAddress', 'buyerRegisterNumber')}
+        hasValues={hasDetails && !isFurtherTicket}
+      >
         <CodeField label={t('recordFields.buyerTaxId')} {...form.field('buyerTaxId')} />
         <TextField label={t('recordFields.buyerAddress')} {...form.field('buyerAddress')} />
         <CodeField
           label={t('recordFields.buyerRegisterNumber')}
           {...form.field('buyerRegisterNumber')}
         />
-        <CodeField label={t('recordFields.deliveryNote')} {...form.field('deliveryNote')} />
         <SwitchField label={t('recordFields.mown')} {...form.field('mown')} />
         <ManyChoicesField
           label={t('recordFields.declarations')}

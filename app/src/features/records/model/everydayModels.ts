@@ -1,9 +1,7 @@
 import { stageLabel } from '@notebook/domain/crops/stages';
 import type { GrazingBody } from '@notebook/domain/records/grazing';
-import type { HarvestBody } from '@notebook/domain/records/harvest';
 import type { IrrigationBody } from '@notebook/domain/records/irrigation';
 import { cropForStages, type PhenologyBody } from '@notebook/domain/records/phenology';
-import type { WorkBody } from '@notebook/domain/records/work';
 
 import type { OwnValues, RecordModel } from './recordModel';
 
@@ -17,12 +15,6 @@ export const phenologyModel: RecordModel<'phenology', OwnValues<PhenologyBody, '
   },
 };
 
-export const workModel: RecordModel<'work', OwnValues<WorkBody, 'task'>> = {
-  type: 'work',
-  blank: () => ({ task: null, otherTask: '', hours: null, workers: null }),
-  settle: ({ task }) => (task === 'other' ? {} : { otherTask: '' }),
-};
-
 export const irrigationModel: RecordModel<'irrigation', OwnValues<IrrigationBody, 'source'>> = {
   type: 'irrigation',
   blank: (last) => ({
@@ -33,22 +25,6 @@ export const irrigationModel: RecordModel<'irrigation', OwnValues<IrrigationBody
     system: null,
     nitricNitrogen: last?.nitricNitrogen ?? null,
     solublePhosphorus: last?.solublePhosphorus ?? null,
-  }),
-};
-
-export const harvestModel: RecordModel<'harvest', OwnValues<HarvestBody>> = {
-  type: 'harvest',
-  notRepeated: { lot: '', deliveryNote: '' },
-  blank: () => ({
-    kg: null,
-    lot: '',
-    buyer: '',
-    buyerTaxId: '',
-    buyerAddress: '',
-    buyerRegisterNumber: '',
-    deliveryNote: '',
-    mown: false,
-    declarations: [],
   }),
 };
 

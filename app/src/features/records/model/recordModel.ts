@@ -25,7 +25,11 @@ export type RecordModel<Type extends RecordType, Own> = {
   /** A new record's own fields, given the farm's latest of the type to take defaults from. */
   blank(last: RecordOf<Type> | undefined, farm: Farm | null): Own;
   /** What "Repeat" must not copy. */
-  notRepeated?: Partial<Own>;
+  notRepeated?: Partial<Own & SharedValues>;
+  /** The fields that a body leaves out while they are empty. */
+  optional?: (keyof Own & string)[];
+  /** The values that are no part of the body. */
+  notSaved?: (keyof Own & string)[];
   /** The values that a draft's merge must not part. */
   together?: (keyof Own & string)[][];
   /** What must change along with some changes, so that no value takes on another meaning. */

@@ -1,13 +1,8 @@
 import type { RecordType } from '@notebook/domain/records/record';
 
-import {
-  grazingModel,
-  harvestModel,
-  irrigationModel,
-  phenologyModel,
-  workModel,
-} from './everydayModels';
+import { grazingModel, irrigationModel, phenologyModel } from './everydayModels';
 import { fertiliserModel } from './fertiliserModel';
+import { harvestModel } from './harvestModel';
 import {
   analysisModel,
   fertiliserPlanModel,
@@ -15,6 +10,7 @@ import {
   storeTreatmentModel,
   treatedSeedModel,
 } from './occasionalModels';
+import { workModel } from './workModel';
 
 /** Every type but the treatment, which has the assistant. */
 export const recordModels = {

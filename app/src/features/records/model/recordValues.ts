@@ -70,12 +70,22 @@ export function bodyFrom<Type extends RecordType, Own>(
 ): RecordBody | ArkErrors {
   const { photos, repeatedPart, ...fields } = values;
   const shape: (body: unknown) => RecordBody | ArkErrors = shapesByRecordType[model.type];
-  return shape({
+  const settled = {
     ...fields,
     ...(values.areaHa !== undefined && { areaHa: areaIn(values, setting.plots) }),
     ...model.settle?.(values, setting),
     type: model.type,
-  });
+  };
+
+  const { optional = [], notSaved = [] }: { optional?: string[]; notSaved?: string[] } = model;
+  const saved = Object.entries(settled).filter(
+    ([name, value]) => !notSaved.includes(name) && !(optional.includes(name) && isEmpty(value)),
+  );
+  return shape(Object.fromEntries(saved));
+}
+
+function isEmpty(value: unknown): boolean {
+  return typeof value === 'string' ? value.trim() === '' : value === null;
 }
 
 /** What a form refuses although the shape allows it. */

@@ -1,9 +1,12 @@
+import { plantedOn, type Plot } from '@notebook/domain/farms/plot';
 import type { PlotEdit } from '@notebook/domain/farms/plotEdits';
+import type { Day } from '@notebook/domain/values/day';
 import type { ReactNode } from 'react';
 
 import { useLocalData } from '../../database/localData';
 import { planPlotEdit, type PlotsEdit } from '../../database/plots/planPlotEdit';
 import { type AgreedPlotsEdit, savePlotEdit } from '../../database/plots/savePlots';
+import { namePlots } from '../../describe/plotWords';
 import { useWords } from '../../i18n/useWords';
 import { useOverlays } from '../../ui/Overlays';
 import { CarrySheet } from './CarrySheet';
@@ -13,6 +16,8 @@ export type PlotEditing = {
   /** The open question, for the screen to draw. */
   sheet: ReactNode;
   askInSheet: AskInSheet;
+  /** Asks before a planting takes the place of one that starts on the same day. */
+  mayReplace(plots: Plot[], day: Day): Promise<boolean>;
   /** Says why an edit is refused, or offers to carry records along. Null is to save nothing. */
   agreeOn<Edit extends PlotEdit>(request: PlotsEdit<Edit>): Promise<AgreedPlotsEdit<Edit> | null>;
   save(agreed: AgreedPlotsEdit, baseRevision?: string | null): void;
@@ -20,7 +25,8 @@ export type PlotEditing = {
 
 /** What every edit of a plot asks first, and tells afterwards. */
 export function usePlotEditing(): PlotEditing {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const local = useLocalData();
   const { confirm, toast } = useOverlays();
   const { sheet, askInSheet } = useSheetQuestion();
@@ -28,6 +34,15 @@ export function usePlotEditing(): PlotEditing {
   return {
     sheet,
     askInSheet,
+    async mayReplace(plots, day) {
+      const taken = plots.filter((plot) => plantedOn(plot, day) === day);
+      if (taken.length === 0) return true;
+      return confirm({
+        title: t('plots.replaceTitle'),
+        text: t('plots.replaceText', { plots: namePlots(taken, words) }),
+        agreeLabel: t('plots.replace'),
+      });
+    },
     async agreeOn(request) {
       const { refusal, followers } = planPlotEdit(local.db, request);
       if (refusal !== null) {
