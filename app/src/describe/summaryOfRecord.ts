@@ -47,6 +47,12 @@ const summaries: ByRecordType<string, [Words, PlotCrops[]]> = {
   'fertiliser-plan': (needs, words) => `${describeNutrients(needs, words)} (kg/ha)`,
 };
 
+export function summaryOfRelease(parts: RecordBody[]): string {
+  return parts
+    .flatMap((part) => (part.type === 'non-chemical' ? (part.organism ?? part.pest) : []))
+    .join(' + ');
+}
+
 /**
  * One line that tells a record from its neighbours. Its type, date and plots are not in it, but a
  * stage is named by its plots' crop.

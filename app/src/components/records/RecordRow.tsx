@@ -8,10 +8,12 @@ import { namePlots } from '../../describe/plotWords';
 import { joinParts } from '../../describe/recordWords';
 import { summaryOfRecord } from '../../describe/summaryOfRecord';
 import { useWords } from '../../i18n/useWords';
+import { useToday } from '../../services/useToday';
 import { recordLooks } from '../../ui/recordLooks';
 import { Row } from '../../ui/Row';
 import { Tag } from '../../ui/Tag';
 import { SyncMark } from '../sync/SyncMark';
+import { AnotherTicketButton } from './AnotherTicketButton';
 
 type Props = {
   record: RecordPart;
@@ -24,6 +26,7 @@ export function RecordRow({ record, plots, dated }: Props): ReactNode {
   const words = useWords();
   const { t } = words;
   const { navigate } = useNavigation();
+  const today = useToday();
   const own = plotsOf(record, plots);
   const place = dated ? words.format.day(record.date) : namePlots(own, words);
   const crops = own.flatMap(({ id, plantings }) => (plantings ? [{ id, plantings }] : []));
@@ -35,6 +38,11 @@ export function RecordRow({ record, plots, dated }: Props): ReactNode {
       {...recordLooks[record.type]}
       title={summaryOfRecord(record, words, crops)}
       subtitle={joinParts(t(`terms.recordTypes.${record.type}`), place)}
+      end={
+        record.type === 'harvest' && record.date === today ? (
+          <AnotherTicketButton ticket={record} />
+        ) : undefined
+      }
       onPress={() => navigate('RecordDetail', { recordId: record.id })}
     >
       {isOutsideCatalogue && (

@@ -3,7 +3,7 @@ import type { JobKind } from '@notebook/domain/records/job';
 import type { FieldRecord, RecordBody, RecordType } from '@notebook/domain/records/record';
 import type { ComponentType } from 'react';
 
-import { summaryOfParts } from '../../describe/summaryOfRecord';
+import { summaryOfParts, summaryOfRelease } from '../../describe/summaryOfRecord';
 import type { Words } from '../../i18n/useWords';
 import { recordLooks } from '../../ui/recordLooks';
 
@@ -35,8 +35,8 @@ export const jobKinds: Record<JobKind, JobView> = {
 
   release: {
     look: recordLooks['non-chemical'],
-    title: ({ t }) => t('terms.recordTypes.non-chemical'),
-    summary: summaryOfParts,
+    title: ({ t }) => t('occasional.measures.natural-enemies'),
+    summary: summaryOfRelease,
     form: 'non-chemical',
   },
 };

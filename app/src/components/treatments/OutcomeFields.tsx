@@ -13,7 +13,7 @@ import { optionsOf } from '../../ui/fields/options';
 import { SelectField } from '../../ui/fields/SelectField';
 
 type Clearable<Value> = BoundField<Value | null> & { onClear(): void };
-type Props = { justification: Clearable<Justification>; efficacy: Clearable<Efficacy> };
+type Props = { justification: Clearable<Justification>; efficacy?: Clearable<Efficacy> };
 
 /** How well acting on a pest worked, and why it was done. */
 export function OutcomeFields({ justification, efficacy }: Props): ReactNode {
@@ -22,7 +22,7 @@ export function OutcomeFields({ justification, efficacy }: Props): ReactNode {
 
   return (
     <>
-      <EfficacyField {...efficacy} />
+      {efficacy && <EfficacyField {...efficacy} />}
       <SelectField label={t('terms.justification')} options={reasons} {...justification} />
     </>
   );

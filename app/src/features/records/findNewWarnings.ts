@@ -1,6 +1,7 @@
 import { checkIntervals, type IntervalFinding } from '@notebook/domain/records/checkIntervals';
 import { standingConfirmations } from '@notebook/domain/records/confirmations';
 import type { Confirmation } from '@notebook/domain/records/envelope';
+import { jobKeyOf } from '@notebook/domain/records/job';
 import type { FieldRecord, RecordBody } from '@notebook/domain/records/record';
 import { daysOfSameJob, findSameJob, isNumberedTicket } from '@notebook/domain/records/sameJob';
 import { checkTreatment } from '@notebook/domain/treatments/checkTreatment';
@@ -80,7 +81,8 @@ function readFindings(
     body,
     near.filter(
       (other) =>
-        other.id !== edited?.id && (!isFurtherTicket || [body, other].every(isNumberedTicket)),
+        (edited === null || jobKeyOf(other) !== jobKeyOf(edited)) &&
+        (!isFurtherTicket || [body, other].every(isNumberedTicket)),
     ),
   );
   const mustWait = body.type === 'harvest' || body.type === 'grazing';

@@ -109,7 +109,7 @@ export function useRecordForm<Type extends RecordType, Own extends object>(
   };
 }
 
-function readOpening<Type extends RecordType>(
+export function readOpening<Type extends RecordType>(
   db: Database,
   type: Type,
   { farmId, plotIds, preset, recordId, repeatOf }: RecordFormParameters,

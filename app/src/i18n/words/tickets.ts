@@ -10,7 +10,6 @@ const units = {
 const en = {
   number: 'Ticket number',
   another: 'Another ticket',
-  furtherTitle: 'Next ticket',
   useLot: 'Use lot {{lot}}',
   units,
   figures: {
@@ -34,7 +33,6 @@ const en = {
 const es: typeof en = {
   number: 'N.º de tique o albarán',
   another: 'Otro tique',
-  furtherTitle: 'Siguiente tique',
   useLot: 'Usar el lote {{lot}}',
   units,
   figures: {

@@ -1,8 +1,4 @@
-import {
-  intensityUnits,
-  type NonChemicalBody,
-  nonChemicalMeasures,
-} from '@notebook/domain/records/nonChemical';
+import { nonChemicalMeasures } from '@notebook/domain/records/nonChemical';
 import type { ReactNode } from 'react';
 
 import { MachineField, PersonField } from '../../../components/crew/CrewFields';
@@ -10,44 +6,48 @@ import { PestField } from '../../../components/crops/PestField';
 import { OutcomeFields } from '../../../components/treatments/OutcomeFields';
 import { useWords } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes';
-import { ChoiceField } from '../../../ui/fields/ChoiceField';
-import { NumberField } from '../../../ui/fields/NumberField';
 import { optionsOf } from '../../../ui/fields/options';
 import { SelectField } from '../../../ui/fields/SelectField';
 import { MoreDetails } from '../../../ui/MoreDetails';
-import { nonChemicalModel } from '../model/occasionalModels';
+import { AmountFields, BasicSubstanceField, GoodsFields } from '../measures/MeasureFields';
+import { Releases } from '../measures/Releases';
+import { useMeasureForm } from '../measures/useMeasureForm';
+import { usesGoods } from '../model/measureModel';
 import { RecordFrame } from '../RecordFrame';
-import { needsDetails, useRecordForm } from '../useRecordForm';
 
 export function NonChemicalForm(parameters: RecordFormParameters): ReactNode {
   const { t } = useWords();
-  const form = useRecordForm(parameters, nonChemicalModel);
-  const unitText = (unit: NonChemicalBody['intensityUnit']) => t(`recordFields.units.${unit}`);
+  const form = useMeasureForm(parameters);
+  const { measure, tradeName, supplier, mdfNumber } = form.values;
+  const isOtherMeasure = measure !== null && measure !== 'natural-enemies';
+  const showsGoods = isOtherMeasure && usesGoods(measure);
 
   return (
     <RecordFrame form={form}>
       <SelectField
         label={t('occasional.measure')}
-        options={optionsOf(nonChemicalMeasures, (measure) => t(`occasional.measures.${measure}`))}
+        options={optionsOf(nonChemicalMeasures, (name) => t(`occasional.measures.${name}`))}
         {...form.field('measure')}
       />
-      <PestField {...form.field('pest')} onPick={form.update} />
-      <NumberField
-        label={t('occasional.intensity')}
-        unit={unitText(form.values.intensityUnit)}
-        {...form.field('intensity')}
-      />
-      <ChoiceField
-        label={t('recordFields.unit')}
-        options={optionsOf(intensityUnits, unitText)}
-        {...form.field('intensityUnit')}
-      />
-      <MoreDetails needed={needsDetails(form, 'measure', 'pest', 'intensity')}>
+      {measure === 'basic-substances' && <BasicSubstanceField {...form.field('basicSubstance')} />}
+      {isOtherMeasure ? (
+        <>
+          <PestField {...form.field('pest')} onPick={form.update} />
+          <AmountFields measure={measure} fields={form} />
+        </>
+      ) : (
+        <Releases form={form} />
+      )}
+      <MoreDetails
+        needed={showsGoods && form.hasErrorIn('tradeName', 'supplier', 'lot', 'mdfNumber')}
+        hasValues={showsGoods && Boolean(tradeName || supplier || mdfNumber)}
+      >
+        {showsGoods && <GoodsFields measure={measure} fields={form} />}
         <PersonField farmId={parameters.farmId} {...form.field('applicatorId')} />
         <MachineField farmId={parameters.farmId} {...form.field('machineId')} />
         <OutcomeFields
           justification={form.optional('justification')}
-          efficacy={form.optional('efficacy')}
+          efficacy={isOtherMeasure ? form.optional('efficacy') : undefined}
         />
       </MoreDetails>
     </RecordFrame>

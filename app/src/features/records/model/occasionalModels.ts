@@ -1,35 +1,10 @@
 import type { AnalysisBody } from '@notebook/domain/records/analysis';
 import type { FertiliserPlanBody } from '@notebook/domain/records/fertiliserPlan';
-import type { NonChemicalBody } from '@notebook/domain/records/nonChemical';
 import type { StoreTreatmentBody } from '@notebook/domain/records/storeTreatment';
 import { isTreatedToOrder, type TreatedSeedBody } from '@notebook/domain/records/treatedSeed';
 
 import { blanksAsZero } from './fertiliserModel';
 import type { OwnValues, RecordModel } from './recordModel';
-
-export const nonChemicalModel: RecordModel<
-  'non-chemical',
-  OwnValues<NonChemicalBody, 'measure'>
-> = {
-  type: 'non-chemical',
-  notRepeated: { efficacy: null },
-  together: [
-    ['intensity', 'intensityUnit'],
-    ['pest', 'pestCode'],
-  ],
-  blank: (last) => ({
-    measure: null,
-    pest: '',
-    pestCode: null,
-    areaHa: null,
-    intensity: null,
-    intensityUnit: 'units/ha',
-    applicatorId: last?.applicatorId ?? null,
-    machineId: null,
-    justification: null,
-    efficacy: null,
-  }),
-};
 
 export const treatedSeedModel: RecordModel<
   'treated-seed',

@@ -3,10 +3,10 @@ import type { RecordType } from '@notebook/domain/records/record';
 import { grazingModel, irrigationModel, phenologyModel } from './everydayModels';
 import { fertiliserModel } from './fertiliserModel';
 import { harvestModel } from './harvestModel';
+import { nonChemicalModel } from './measureModel';
 import {
   analysisModel,
   fertiliserPlanModel,
-  nonChemicalModel,
   storeTreatmentModel,
   treatedSeedModel,
 } from './occasionalModels';

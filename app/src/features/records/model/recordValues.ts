@@ -1,5 +1,6 @@
 import type { Farm } from '@notebook/domain/farms/farm';
 import { areaOn, type Plot } from '@notebook/domain/farms/plot';
+import { longestMdfNumber } from '@notebook/domain/records/nonChemical';
 import { impossibleRichness } from '@notebook/domain/records/nutrients';
 import {
   type FieldRecord,
@@ -99,6 +100,12 @@ export function refusalsOf(body: RecordBody, plots: Plot[], { t, format }: Words
   const richness = body.type === 'fertiliser' ? impossibleRichness(body) : null;
   if (richness !== null)
     errors.compositionUnit = t('recordFields.tooRich', { sum: format.rounded(richness, '%') });
+
+  if (body.type === 'work' && (body.boughtOn ?? body.date) > body.date)
+    errors.boughtOn = t('sowing.boughtLate');
+
+  if (body.type === 'non-chemical' && (body.mdfNumber ?? '').length > longestMdfNumber)
+    errors.mdfNumber = t('measures.mdfTooLong');
 
   return errors;
 }
