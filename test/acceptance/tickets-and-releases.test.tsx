@@ -87,7 +87,7 @@ test('a sowing starts its crop, which follows it to another day but not into a c
     campaigns: [aCampaign({ year: 2026, status: 'closed' }), aCampaign()],
   });
   const plantings = () => rowsOn(phone, 'plots')[0].plantings.slice(1);
-  await startRecord('Field work');
+  await startRecord('Work');
   for (const name of ['Task', 'Sowing or planting', 'Start a crop with it', 'Soft wheat'])
     await tap(name);
   await fill('Variety', 'Filon');

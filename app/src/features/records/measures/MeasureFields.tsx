@@ -13,9 +13,9 @@ import { type Option, optionsOf } from '../../../ui/fields/options';
 import { OptionSheet } from '../../../ui/fields/OptionSheet';
 import { PickBox } from '../../../ui/fields/PickBox';
 import { CodeField, TextField } from '../../../ui/fields/TextField';
-import { type MeasureFields, type Release, unitsOf } from '../model/measureModel';
+import { type MeasureFields, type SpeciesRelease, unitsOf } from '../model/measureModel';
 
-type Props = { measure: MeasureFields['measure']; fields: Pick<Fields<Release>, 'field'> };
+type Props = { measure: MeasureFields['measure']; fields: Pick<Fields<SpeciesRelease>, 'field'> };
 
 export function AmountFields({
   measure,
@@ -24,7 +24,7 @@ export function AmountFields({
 }: Props & { autoFocus?: boolean }): ReactNode {
   const { t } = useWords();
   const unit = field('intensityUnit');
-  const unitText = (name: Release['intensityUnit']) => t(`recordFields.units.${name}`);
+  const unitText = (name: SpeciesRelease['intensityUnit']) => t(`recordFields.units.${name}`);
   const label = t(measure === 'natural-enemies' ? 'measures.amount' : 'occasional.intensity');
 
   return (

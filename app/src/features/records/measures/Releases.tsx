@@ -15,7 +15,7 @@ import type { Option } from '../../../ui/fields/options';
 import { WantedContext } from '../../../ui/fields/WantedMark';
 import { MoreDetails } from '../../../ui/MoreDetails';
 import {
-  type Release,
+  type SpeciesRelease,
   releaseOf,
   releasesIn,
   renamedRelease,
@@ -40,8 +40,8 @@ export function Releases({ form }: { form: MeasureForm }): ReactNode {
     detail: pests.map((pest) => pest.name[language]).join(' · '),
   }));
 
-  const keep = (all: Release[]) => form.update(withReleases(all));
-  const replace = (index: number, release: Release) =>
+  const keep = (all: SpeciesRelease[]) => form.update(withReleases(all));
+  const replace = (index: number, release: SpeciesRelease) =>
     keep(releases.map((held, at) => (at === index ? release : held)));
   const named = (organism: string) =>
     releaseOf(
@@ -86,11 +86,11 @@ export function Releases({ form }: { form: MeasureForm }): ReactNode {
 }
 
 type CardProps = {
-  release: Release;
+  release: SpeciesRelease;
   errors: FieldErrors;
   options: Option<string>[];
   isAdded: boolean;
-  onChange(changes: Partial<Release>): void;
+  onChange(changes: Partial<SpeciesRelease>): void;
   onRename(organism: string): void;
   onRemove?(): void;
 };

@@ -28,16 +28,16 @@ const releaseFields = [
 ] as const;
 
 /** What each species of a release has of its own. */
-export type Release = Pick<OwnFields, (typeof releaseFields)[number]>;
+export type SpeciesRelease = Pick<OwnFields, (typeof releaseFields)[number]>;
 
 /** The first species is held in the form's own fields, like any other measure. */
-export type MeasureFields = OwnFields & { furtherReleases: Release[] };
+export type MeasureFields = OwnFields & { furtherReleases: SpeciesRelease[] };
 export type MeasureValues = MeasureFields & SharedValues;
 
 const noGoods = { tradeName: '', supplier: '', lot: '' };
 const notRepeated = { lot: '', efficacy: null };
 
-const blankRelease: Release = {
+const blankRelease: SpeciesRelease = {
   organism: '',
   pest: '',
   pestCode: null,
@@ -115,11 +115,11 @@ export function partsOfMeasure(
   );
 }
 
-export function releasesIn(values: MeasureFields): Release[] {
+export function releasesIn(values: MeasureFields): SpeciesRelease[] {
   return [pick(values, releaseFields), ...values.furtherReleases];
 }
 
-export function withReleases([first, ...furtherReleases]: Release[]): Partial<MeasureFields> {
+export function withReleases([first, ...furtherReleases]: SpeciesRelease[]): Partial<MeasureFields> {
   return { measure: 'natural-enemies', ...first, furtherReleases };
 }
 
@@ -128,7 +128,7 @@ export function releaseOf(
   organism: string,
   earlier: NonChemicalBody[],
   language: Language,
-): Release {
+): SpeciesRelease {
   const last = earlier.find((record) => record.organism === organism);
   if (last) return { ...releaseIn(last), ...notRepeated, intensity: null };
 
@@ -141,7 +141,7 @@ export function releaseOf(
 }
 
 /** A release that had no name keeps all that was entered. Another species keeps only the amount. */
-export function renamedRelease(held: Release, picked: Release): Release {
+export function renamedRelease(held: SpeciesRelease, picked: SpeciesRelease): SpeciesRelease {
   if (held.organism === picked.organism) return held;
   if (held.organism === '') {
     const target = pick(held.pest === '' ? picked : held, ['pest', 'pestCode']);
@@ -152,6 +152,6 @@ export function renamedRelease(held: Release, picked: Release): Release {
     : { ...picked, ...pick(held, ['intensity', 'intensityUnit']) };
 }
 
-function releaseIn(record: NonChemicalBody): Release {
+function releaseIn(record: NonChemicalBody): SpeciesRelease {
   return pick({ ...blankRelease, ...record }, releaseFields);
 }
