@@ -1,4 +1,5 @@
 import { recordTypes } from '@notebook/domain/records/record';
+import { addDays } from '@notebook/domain/values/day';
 import fc from 'fast-check';
 
 import { PlotRefusedError } from '../../app/src/database/plots/savePlots';
@@ -24,6 +25,7 @@ const step = (...parts) =>
 
 const anyPlotId = fc.constantFrom(...plotIds);
 const anyType = fc.constantFrom(...recordTypes);
+const rangeTypes = ['irrigation', 'fertiliser'];
 const anyYear = fc.constantFrom(...years);
 const anyChangeDay = fc.constantFrom('2026-10-01', '2027-02-01');
 const anyChange = fc.oneof(
@@ -41,8 +43,14 @@ const anyStep = fc.oneof(
   step(
     'edit',
     'records',
-    anyType.filter((type) => type !== 'grazing'),
+    anyType.filter((type) => !['grazing', ...rangeTypes].includes(type)),
     fc.record({ date: anyDay }),
+  ),
+  step(
+    'edit',
+    'records',
+    fc.constantFrom(...rangeTypes),
+    anyDay.map((date) => ({ date, endDate: addDays(date, 9) })),
   ),
   step('delete', 'records', anyType),
   step('correctPlot', anyPlotId, anyChange, anyDay),

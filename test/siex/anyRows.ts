@@ -1,5 +1,6 @@
 import { covers, irrigationSystems } from '@notebook/domain/farms/plot';
 import { analysedMaterials, analysisKinds } from '@notebook/domain/records/analysis';
+import { rangeOf } from '@notebook/domain/records/dayRange';
 import {
   compositionUnits,
   fertiliserKinds,
@@ -16,6 +17,7 @@ import { storeTargets } from '@notebook/domain/records/storeTreatment';
 import { seedTreatmentPlaces } from '@notebook/domain/records/treatedSeed';
 import { efficacies, justifications } from '@notebook/domain/records/treatment';
 import { seedOrigins, seedRateUnits, seedStates, workTasks } from '@notebook/domain/records/work';
+import { addDays } from '@notebook/domain/values/day';
 import fc from 'fast-check';
 
 import {
@@ -176,6 +178,13 @@ const envelope = {
 };
 const recordOf = (builder, fields) => built(builder, { ...envelope, ...fields });
 
+/** Half of them last several days. */
+const overDays = (anyOfADay) =>
+  fc.tuple(anyOfADay, oneOf(0, 0, 2, 15)).map(([record, moreDays]) => ({
+    ...record,
+    ...rangeOf({ start: record.date, end: addDays(record.date, moreDays) }),
+  }));
+
 const anyRecordOf = {
   treatment: recordOf(aTreatment, {
     ...control,
@@ -186,24 +195,26 @@ const anyRecordOf = {
     drainedOn: fc.option(anyDay),
     crop: anyCrop,
   }),
-  fertiliser: recordOf(aFertiliser, {
-    materialClass: mostly(oneOf(3, 8, 14), null),
-    kind: mostly(oneOf(...fertiliserKinds), null),
-    dose: anyAmount,
-    doseUnit: oneOf(...fertiliserUnits),
-    n: anyShare,
-    p: anyShare,
-    nitricNitrogen: mostly(anyShare, null),
-    compositionUnit: oneOf(...compositionUnits),
-    density: mostly(oneOf('1', '1.325'), '0.001', '9999999'),
-    method: oneOf(...fertiliserMethods),
-    waterM3Ha: mostly(anyAmount, null),
-    areaHa: anyArea,
-    supplier: anyText,
-    supplierCode: fc.oneof(anyText, anyTaxId, oneOf('ES370700000001')),
-    deliveryNote: anyText,
-    contractorNumber: anyText,
-  }),
+  fertiliser: overDays(
+    recordOf(aFertiliser, {
+      materialClass: mostly(oneOf(3, 8, 14), null),
+      kind: mostly(oneOf(...fertiliserKinds), null),
+      dose: anyAmount,
+      doseUnit: oneOf(...fertiliserUnits),
+      n: anyShare,
+      p: anyShare,
+      nitricNitrogen: mostly(anyShare, null),
+      compositionUnit: oneOf(...compositionUnits),
+      density: mostly(oneOf('1', '1.325'), '0.001', '9999999'),
+      method: oneOf(...fertiliserMethods),
+      waterM3Ha: mostly(anyAmount, null),
+      areaHa: anyArea,
+      supplier: anyText,
+      supplierCode: fc.oneof(anyText, anyTaxId, oneOf('ES370700000001')),
+      deliveryNote: anyText,
+      contractorNumber: anyText,
+    }),
+  ),
   phenology: recordOf(aStage, {}),
   work: fc.oneof(
     recordOf(aWork, { task: fc.oneof(oneOf('sowing'), oneOf(...workTasks)) }),
@@ -218,12 +229,14 @@ const anyRecordOf = {
       seedState: oneOf(...seedStates),
     }),
   ),
-  irrigation: recordOf(anIrrigation, {
-    m3: anyAmount,
-    areaHa: anyArea,
-    source: oneOf(...waterSources),
-    system: oneOf(null, ...irrigationSystems),
-  }),
+  irrigation: overDays(
+    recordOf(anIrrigation, {
+      m3: anyAmount,
+      areaHa: anyArea,
+      source: oneOf(...waterSources),
+      system: oneOf(null, ...irrigationSystems),
+    }),
+  ),
   harvest: recordOf(aHarvest, {
     kg: anyAmount,
     lot: anyText,

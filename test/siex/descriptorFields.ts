@@ -156,8 +156,10 @@ const blocks = {
     },
     Fertirrigacion: {
       'SistemaRiego*': 'number(1)',
-      'Dosis*': 'number(10,2)',
+      Cantidad: 'number(10,2)',
+      Dosis: 'number(10,2)',
       'Unidad*': 'number(2)',
+      OrigenAgua: [{ 'IdOrigenAgua*': 'number(1)' }],
       'DosisN*': 'number(5,2)',
       'UnidadDosisN*': 'number(2)',
       'DosisP*': 'number(5,2)',

@@ -44,7 +44,10 @@ const activityRules = {
   'it does not end before it starts': ({ FechaInicio, FechaFin }) =>
     !FechaFin || isoDay(FechaInicio) <= isoDay(FechaFin),
   'it names no parcel twice': (_, parcels) => new Set(parcels).size === parcels.length,
-  'no amount or area is 0, but for seed that was not recorded': (activity) =>
+  'no amount or area is 0, but for unrecorded seed, and water that `Riego` has': ({
+    Fertirrigacion,
+    ...activity
+  }) =>
     activity.MaterialTratado === false ||
     !/"(Cantidad|Dosis|Superficie|Volumen|Densidad|ObjetivoProduccion)":0[,}]/.test(
       JSON.stringify(activity),
@@ -92,6 +95,8 @@ const activityRules = {
     countOf(MaterialFertilizante, 'NifEmpresa', 'REGA', 'NIMA') <= 1,
   'a fertigation has its water': ({ AplicacionMaterialFertilizante: applied, Fertirrigacion }) =>
     ![5, 6].includes(applied?.MetodoFertilizacion) || Fertirrigacion,
+  'a fertigation’s water is an amount or a dose': ({ Fertirrigacion }) =>
+    !Fertirrigacion || countOf(Fertirrigacion, 'Cantidad', 'Dosis') === 1,
   'animals are the farm’s or another’s': ({ AnimalesPropios, AnimalesTerceros }) =>
     AnimalesPropios !== false || AnimalesTerceros,
   'a buyer’s name and address have none of = | * ¿ ? # @ % $': ({

@@ -22,10 +22,12 @@ function parcelIdsOf({ local }) {
   );
 }
 
-function expectAsFirstExport(register, farm) {
+/** A year that is closed before the one it follows goes on declaring its parcels as they then were. */
+function expectAsFirstExport(register, farm, laterFile) {
+  const frozen = farm.isClosed(2027) ? new Register().receive(laterFile).parcels : {};
   const { activities, parcels } = firstExportOf(farm);
   expect(register.activities).toEqual(activities);
-  for (const [id, { FechaInicio, ...facts }] of Object.entries(parcels))
+  for (const [id, { FechaInicio, ...facts }] of Object.entries({ ...parcels, ...frozen }))
     expect(register.parcels[id]).toMatchObject(facts);
   // Land that nothing names any more may stay, for as long as the farm has it.
   expect(parcelIdsOf(farm)).toEqual(expect.arrayContaining(Object.keys(register.parcels)));
@@ -52,7 +54,7 @@ function submitEveryFile(history) {
     register.receive(...files);
 
     expect(files.flatMap(faultsIn)).toEqual([]);
-    expectAsFirstExport(register, farm);
+    expectAsFirstExport(register, farm, files.at(-1));
     // A closed year knows nothing of work that is later entered before it.
     if (!farm.isClosed(2027)) expect(strandedIn(register)).toEqual([]);
 

@@ -127,11 +127,11 @@ test('a plan is set beside what each plot was given', () => {
 
 test('water is shared among its plots, and adds up on each', () => {
   expect(csv('irrigation')).toMatchObject({
-    Parcela: ['Olivar Grande', 'Olivar Grande', ...olives, ...olives],
-    'Superficie regada (ha)': ['5', '5', '10', '2,5', '10', '2,5'],
-    'Volumen (m³)': ['2500', '2500', '3000', '750', '4000', '1000'],
-    'Volumen (m³/ha)': ['500', '500', '300', '300', '400', '400'],
-    'Acumulado (m³/ha)': ['250', '500', '800', '300', '400', '400'],
+    Parcela: ['Olivar Grande', 'Olivar Grande', ...olives, ...olives, ...olives],
+    'Superficie regada (ha)': ['5', '5', '10', '2,5', '10', '2,5', '10', '2,5'],
+    'Volumen (m³)': ['2500', '2500', '3000', '750', '300', '75', '4000', '1000'],
+    'Volumen (m³/ha)': ['500', '500', '300', '300', '30', '30', '400', '400'],
+    'Acumulado (m³/ha)': ['250', '500', '800', '300', '30', '30', '430', '430'],
   });
 });
 

@@ -321,14 +321,14 @@ test('7.1 of a reopened 2026 counts the wheat’s nitrate of February', () => {
 
 test('8 has each watering, and each plot’s running total', () => {
   expect(printed('8 ')).toMatchObject({
-    'Id. parcelas': ['3', '3', '3, 4', '3, 4'],
-    Fecha: ['15/06/2026', '16/06/2026', '15/07/2026', '01/06/2027'],
-    'Superficie regada (ha)': ['5', '5', '12,5', '12,5'],
-    'Volumen (m³)': ['2500', '2500', '3750', '5000'],
-    'Volumen (m³/ha)': ['500', '500', '300', '400'],
-    'Acumulado (m³/ha)': ['250', '500', '800 (parc. 3) / 300 (parc. 4)', '400'],
-    'N nítrico (mg/l)': ['', '', '12', ''],
-    'P₂O₅ soluble (mg/l)': ['', '', '0,5', ''],
+    'Id. parcelas': ['3', '3', '3, 4', '3, 4', '3, 4'],
+    Fecha: ['15/06/2026', '16/06/2026', '15/07/2026', '20/05/2027', '01/06/2027'],
+    'Superficie regada (ha)': ['5', '5', '12,5', '12,5', '12,5'],
+    'Volumen (m³)': ['2500', '2500', '3750', '375', '5000'],
+    'Volumen (m³/ha)': ['500', '500', '300', '30', '400'],
+    'Acumulado (m³/ha)': ['250', '500', '800 (parc. 3) / 300 (parc. 4)', '30', '430'],
+    'N nítrico (mg/l)': ['', '', '12', '', ''],
+    'P₂O₅ soluble (mg/l)': ['', '', '0,5', '', ''],
   });
 });
 

@@ -21,12 +21,12 @@ test('both years’ files keep the Descriptor’s rules', () => {
   expect(files.flatMap(faultsIn)).toEqual([]);
 });
 
-test('only the growth stage and the trailer’s treatment are missing', () => {
+test('only the growth stage, the trailer’s treatment and a water’s analysis are missing', () => {
   expect(exported.flatMap(({ leftOut }) => leftOut.map(({ record }) => record.id))).toEqual([
     'flowering',
     'trailer',
   ]);
-  expect(exported.flatMap(({ omissions }) => omissions)).toEqual([]);
+  expect(exported.flatMap(({ omissions }) => omissions)).toEqual(['waterAnalysis']);
 });
 
 test('each plot is a parcel', () => {
@@ -89,12 +89,13 @@ test('fertiliser has its dose, and its N, P₂O₅ and K₂O in %, which for slu
   ]);
 });
 
-test('the fertigation has its water, no nitric N and 1.2 kg/ha of P₂O₅', () => {
+test('the fertigation has 75 m³ of water on the small grove, with no analysis', () => {
   expect(block('Fertilizacion').at(-1).Fertirrigacion).toMatchObject({
     SistemaRiego: 6,
-    Dosis: 30,
+    Cantidad: 75,
+    Unidad: 3,
     DosisN: 0,
-    DosisP: 1.2,
+    DosisP: 0,
   });
 });
 

@@ -100,6 +100,7 @@ function readClosedWith({ db, userId }: LocalData, farmId: string): Campaign['cl
       ropoNumber: advisor.ropoNumber ?? '',
     })),
     thresholds,
+    countsFertigationWater: true,
   };
 }
 

@@ -1,3 +1,4 @@
+import { advisorsAmong } from '@notebook/domain/farms/member';
 import { changePlotFrom, correctPlot, startPlanting } from '@notebook/domain/farms/plotChanges';
 import { campaignBookOf } from '@notebook/domain/notebook/campaignBook';
 import { recordTypes } from '@notebook/domain/records/record';
@@ -117,5 +118,14 @@ test('closing changes no file, whatever is already known of the next year', () =
     records: [...notebook.records.slice(0, -1), aHarvest({ date: '2027-01-03' })],
   };
 
-  expect(filesOf(known)).toEqual(filesOf(known, { ...closed, status: 'open' }));
+  const closedWith = {
+    schemes: notebook.farm.schemes,
+    advisorIds: advisorsAmong(notebook.members).map(({ userId }) => userId),
+    advisorNumbers: [],
+    countsFertigationWater: true,
+  };
+
+  expect(filesOf(known, { ...closed, closedWith })).toEqual(
+    filesOf(known, { ...closed, status: 'open' }),
+  );
 });

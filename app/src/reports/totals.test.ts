@@ -14,7 +14,7 @@ import {
 import { annexes } from './tables/annexes';
 import { plotTables } from './tables/farmTables';
 import { fertiliserPlanTable } from './tables/fertiliserTables';
-import { irrigationTable } from './tables/fieldTables';
+import { irrigationTable } from './tables/irrigationTable';
 import { printedLayout, spreadsheetLayout } from './tables/layouts';
 
 const bookOf = (rows, campaign = {}) => campaignBookOf(aNotebook(rows), aCampaign(campaign));

@@ -18,6 +18,8 @@ const closedWithShape = farmShape.pick('schemes').merge({
   thresholds: type({ trapId: 'string', threshold: 'number.integer >= 0' })
     .array()
     .default(() => []),
+  /** Left out where it was closed before the water on fertiliser records counted. */
+  'countsFertigationWater?': 'true',
 });
 
 export const campaignShape = type({

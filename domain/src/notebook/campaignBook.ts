@@ -16,7 +16,7 @@ import { type Ledger, ledgerOf, plotAsKnownIn, plotFinder } from './ledger';
 /** One campaign of a farm's notebook: what a check judges, and an export holds. */
 export type CampaignBook = Omit<FarmNotebook, 'records' | 'plots'> & {
   campaign: CampaignBody;
-  /** The campaign's own, oldest first, with its part of each stay of animals that touches it. */
+  /** The campaign's own, oldest first, with its part of each stay or range of days that touches it. */
   records: RecordPart[];
   /** Of every campaign, oldest first. A closed one knows of none after its last day. */
   allRecords: FieldRecord[];
@@ -41,7 +41,7 @@ export function campaignBookOf(notebook: FarmNotebook, campaign: CampaignBody): 
   const records = partsIn(campaign, allRecords);
 
   const cited = new Set(plotIdsIn(records));
-  const ledger = ledgerOf(plots, allRecords);
+  const ledger = ledgerOf(plots, allRecords, campaign);
   const signatures = groupBy(notebook.signatures, ({ treatmentId }) => treatmentId);
   const recommendations = groupBy(notebook.recommendations, ({ id }): string | null => id);
   const ownerId = ownerIdIn(campaign, notebook.members);

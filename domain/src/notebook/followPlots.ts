@@ -2,6 +2,9 @@ import Big from 'big.js';
 
 import { doseUnitFacts } from '../catalogue/doseUnit';
 import { areaOn, plantingOn, type PlotBody } from '../farms/plot';
+import { doseFrom, volumeFrom } from '../records/fertigationAmounts';
+import type { FertiliserBody } from '../records/fertiliser';
+import type { IrrigationBody } from '../records/irrigation';
 import { overArea } from '../records/perHectare';
 import type { ProductLine } from '../records/productLine';
 import { type ByRecordType, forRecord, type RecordBody } from '../records/record';
@@ -23,10 +26,10 @@ const withArea = <Body extends RecordBody>(record: Body, areaHa: Decimal): Body 
 /** A record on another area. What the user typed stays: a dose, kilos or cubic metres. */
 const onArea: ByRecordType<RecordBody, [areaHa: Decimal]> = {
   treatment: treatmentOnArea,
-  fertiliser: withArea,
+  fertiliser: fertiliserOnArea,
   phenology: withoutArea,
   work: withoutArea,
-  irrigation: withArea,
+  irrigation: irrigationOnArea,
   harvest: withoutArea,
   grazing: withoutArea,
   'non-chemical': withArea,
@@ -90,4 +93,14 @@ function treatmentOnArea(treatment: TreatmentBody, areaHa: Decimal): TreatmentBo
 
   const lines = treatment.lines.map((line) => ({ ...line, totalProduct: totalOf(line) }));
   return { ...treatment, areaHa, tankVolumeL, lines };
+}
+
+function fertiliserOnArea(fertiliser: FertiliserBody, areaHa: Decimal): FertiliserBody {
+  const moved = withArea(fertiliser, areaHa);
+  return moved.typedAmount ? { ...moved, dose: doseFrom(moved.typedAmount, moved) } : moved;
+}
+
+function irrigationOnArea(irrigation: IrrigationBody, areaHa: Decimal): IrrigationBody {
+  const moved = withArea(irrigation, areaHa);
+  return moved.typedAmount ? { ...moved, m3: volumeFrom(moved.typedAmount, moved) } : moved;
 }

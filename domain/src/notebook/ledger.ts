@@ -1,15 +1,19 @@
-import type { CampaignBody } from '../farms/campaign';
+import { type CampaignBody, lastDayKnownIn } from '../farms/campaign';
 import type { Plot } from '../farms/plot';
 import { plotUntil } from '../farms/plotStates';
 import type { Envelope } from '../records/envelope';
 import type { FertiliserPlan } from '../records/fertiliserPlan';
+import { cutRange } from '../records/rangeParts';
 import { type FieldRecord, recordsOfType } from '../records/record';
+import { addDays } from '../values/day';
 import type { Decimal } from '../values/decimal';
 import { isWithin, type Period } from '../values/period';
 import { countsTowards, type Cycle } from './cycles';
 import { type Figure, type Figures, ratesOf } from './rates';
+import { inStretches, stretchKeyOf } from './stretches';
+import { type Watering, wateringsByStretch } from './water';
 
-/** Records by plot, which every total is worked out from. They keep the order that they came in. */
+/** Records by plot, oldest first, which every total is worked out from. A range is in stretches. */
 export type Ledger = {
   plotsOf(record: Pick<Envelope, 'plotIds'>): Plot[];
   recordsIn(plot: Plot, period: Period): FieldRecord[];
@@ -19,30 +23,60 @@ export type Ledger = {
   plansOf(plot: Plot): FertiliserPlan[];
   /** What the record gives each hectare of its plots. */
   rateOf(record: FieldRecord, figure: Figure): Decimal;
+  /** Those records of the cycle by which its water counts, each watering once. */
+  wateringsOfCycle(plot: Plot, cycle: Cycle): FieldRecord[];
+  /** The counted water that an irrigation is, or that carried a fertiliser. */
+  wateringOf(plot: Plot, record: FieldRecord): Watering | undefined;
 };
 
-/** `plots` has every plot that the records cite. */
-export function ledgerOf(plots: Plot[], records: FieldRecord[]): Ledger {
+/** `plots` has every plot that the records cite. Give the campaign whose screens or files it is for. */
+export function ledgerOf(plots: Plot[], records: FieldRecord[], campaign?: CampaignBody): Ledger {
+  const plotsOf = plotFinder(plots);
+  const known = campaign ? knownIn(campaign, records) : records;
+
   const recordsByPlotId = new Map(plots.map((plot): [string, FieldRecord[]] => [plot.id, []]));
-  for (const record of records)
+  for (const record of inStretches(known, plotsOf))
     for (const plotId of record.plotIds) recordsByPlotId.get(plotId)?.push(record);
-  const ratesByRecordId = new Map<string, Figures>();
+  const ratesByRecord = new Map<FieldRecord, Figures>();
+  const wateringsByPlotId = new Map<string, Map<string, Watering>>();
 
   const recordsOn = (plot: Plot) => recordsByPlotId.get(plot.id) ?? [];
-  const plotsOf = plotFinder(plots);
+
+  function recordsOfCycle(plot: Plot, cycle: Cycle): FieldRecord[] {
+    return recordsOn(plot).filter((record) => countsTowards(cycle, plot, record));
+  }
+
+  function rateOf(record: FieldRecord, figure: Figure): Decimal {
+    const rates = ratesByRecord.get(record) ?? ratesOf(record, plotsOf(record));
+    ratesByRecord.set(record, rates);
+    return rates[figure] ?? '0';
+  }
+
+  function wateringOf(plot: Plot, record: FieldRecord): Watering | undefined {
+    const waterings =
+      wateringsByPlotId.get(plot.id) ??
+      wateringsByStretch(recordsOn(plot), campaign, (one) => Number(rateOf(one, 'water')));
+    wateringsByPlotId.set(plot.id, waterings);
+    return waterings.get(stretchKeyOf(record));
+  }
 
   return {
     plotsOf,
     recordsIn: (plot, period) => recordsOn(plot).filter(({ date }) => isWithin(period, date)),
-    recordsOfCycle: (plot, cycle) =>
-      recordsOn(plot).filter((record) => countsTowards(cycle, plot, record)),
+    recordsOfCycle,
     plansOf: (plot) => recordsOfType(recordsOn(plot), 'fertiliser-plan'),
-    rateOf(record, figure) {
-      const rates = ratesByRecordId.get(record.id) ?? ratesOf(record, plotsOf(record));
-      ratesByRecordId.set(record.id, rates);
-      return rates[figure] ?? '0';
-    },
+    rateOf,
+    wateringOf,
+    wateringsOfCycle: (plot, cycle) =>
+      recordsOfCycle(plot, cycle).filter((record) => wateringOf(plot, record)?.record === record),
   };
+}
+
+function knownIn(campaign: CampaignBody, records: FieldRecord[]): FieldRecord[] {
+  const boundaries = [campaign.start, addDays(campaign.end, 1)];
+  return records
+    .flatMap((record) => cutRange(record, boundaries))
+    .filter(({ date }) => date <= lastDayKnownIn(campaign));
 }
 
 export function plotFinder(plots: Plot[]): Ledger['plotsOf'] {

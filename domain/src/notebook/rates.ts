@@ -4,6 +4,7 @@ import { nutrientsPerHectare } from '../records/nutrients';
 import { overArea, perHectare } from '../records/perHectare';
 import type { RecordBody } from '../records/record';
 import type { Decimal } from '../values/decimal';
+import { waterVolumeOf } from './water';
 
 /** What a plot's totals add up: cubic metres of water, and kilos of the rest. */
 export type Figure = 'n' | 'p' | 'k' | 'copper' | 'water' | 'harvest';
@@ -33,8 +34,10 @@ function amountsOf(record: RecordBody): Figures {
       return { copper: overArea(copperPerHectare(record), record.areaHa) };
     case 'fertiliser': {
       const rates = nutrientsPerHectare(record);
-      if (rates === null) return {};
+      const water = waterVolumeOf(record);
+      if (rates === null) return { water };
       return {
+        water,
         n: overArea(rates.n, record.areaHa),
         p: overArea(rates.p, record.areaHa),
         k: overArea(rates.k, record.areaHa),

@@ -12,6 +12,7 @@ import type { Cycle } from './cycles';
 import type { Ledger } from './ledger';
 import { plotPartsOf } from './plotParts';
 import type { Figure } from './rates';
+import { stretchKeyOf } from './stretches';
 
 export type HarvestTotals = { harvestKg: Decimal; yieldKgHa: Decimal };
 
@@ -35,7 +36,7 @@ export function inputsOfCycle(ledger: Ledger, plot: Plot, cycle: Cycle): InputTo
     nutrients: { n: totalOf('n'), p: totalOf('p'), k: totalOf('k') },
     copperKgHa: totalOf('copper'),
     hasUnknownCopper: treatments.some(({ lines }) => lines.some(isUnknownCopper)),
-    waterM3Ha: totalOf('water'),
+    waterM3Ha: totalPerHectare(ledger, ledger.wateringsOfCycle(plot, cycle), 'water'),
     applications: applicationsIn(treatments),
   };
 }
@@ -56,7 +57,7 @@ export function totalPerHectare(ledger: Ledger, records: FieldRecord[], figure: 
   return sum(records.map((record) => ledger.rateOf(record, figure)).filter((rate) => rate !== '0'));
 }
 
-/** The same as it stood after each of them, by the record's id. */
+/** The same as it stood after each of them, by its `stretchKeyOf`. */
 export function runningTotals(
   ledger: Ledger,
   records: FieldRecord[],
@@ -66,7 +67,7 @@ export function runningTotals(
   let soFar: Decimal = '0';
   for (const record of records) {
     soFar = sum([soFar, ledger.rateOf(record, figure)]);
-    totals.set(record.id, soFar);
+    totals.set(stretchKeyOf(record), soFar);
   }
   return totals;
 }

@@ -1,12 +1,15 @@
 import { type } from 'arktype';
 
 import { findFertiliserMaterial } from '../codes/fertiliserMaterials';
+import { dayShape } from '../values/day';
 import { decimalShape, positiveDecimalShape } from '../values/decimal';
 import { idShape } from '../values/id';
 import { refuse } from '../values/problems';
 import type { Saved } from '../values/saved';
 import { nameShape, shortTextShape } from '../values/text';
+import { isValidRange } from './dayRange';
 import { envelopeShape } from './envelope';
+import { typedAmountShape } from './fertigationAmounts';
 
 export const fertiliserKinds = ['base-dressing', 'top-dressing', 'amendment'] as const;
 export const fertiliserUnits = ['kg/ha', 'l/ha', 't/ha', 'm3/ha'] as const;
@@ -37,15 +40,10 @@ export const nitrogenForms = [
 /** The fields that break N and P₂O₅ down, as the law asks. */
 export const nutrientForms = [...nitrogenForms, 'solublePhosphorus'] as const;
 
-/**
- * An amount that was not typed by the hectare. A `total` is for the whole area, in the kilos, litres, tonnes
- * or cubic metres of `doseUnit`. By the `litre` of water, it is in grams or millilitres.
- */
-const typedAmountShape = type({ value: positiveDecimalShape, per: "'total' | 'litre'" });
-export type TypedAmount = typeof typedAmountShape.infer;
-
 const fieldsShape = envelopeShape.merge({
   type: "'fertiliser'",
+  /** The last of several days, all of which `dose` is for. */
+  'endDate?': dayShape,
   product: nameShape,
   /** The code of SIEX's list of fertiliser materials. */
   materialClass: '(0 <= number.integer <= 99) | null',
@@ -69,7 +67,7 @@ const fieldsShape = envelopeShape.merge({
   ammoniacalNitrogen: decimalShape.or('null'),
   solublePhosphorus: decimalShape.or('null'),
   method: type.enumerated(...fertiliserMethods),
-  /** The water that carried a fertigation. */
+  /** The water that carried a fertigation, unless an irrigation of the same job has it. */
   waterM3Ha: positiveDecimalShape.or('null'),
   areaHa: positiveDecimalShape,
   supplier: shortTextShape,
@@ -85,7 +83,7 @@ const fieldsShape = envelopeShape.merge({
 export type FertiliserBody = typeof fieldsShape.infer;
 export type Fertiliser = Saved<FertiliserBody>;
 
-export const fertiliserShape = fieldsShape.narrow((body, context) => {
+export const fertiliserShape = fieldsShape.narrow(isValidRange).narrow((body, context) => {
   const overHundred = (['n', 'p', 'k', ...nutrientForms] as const).find(
     (name) => body.compositionUnit === '%' && Number(body[name]) > 100,
   );

@@ -28,3 +28,12 @@ test.each([
 ])('2027 holds nothing of %s', (_what, record) => {
   expect(partIn(aCampaign(), record)).toBeNull();
 });
+
+test('a range across New Year is shared by its days, in parts that add up', () => {
+  const range = anIrrigation({ date: '2026-12-31', endDate: '2027-01-02', m3: '100.005' });
+
+  expect([open2026, aCampaign()].map((year) => partIn(year, range))).toEqual([
+    { ...range, endDate: undefined, m3: '33.34' },
+    { ...range, date: '2027-01-01', carriedFrom: '2026-12-31', m3: '66.665' },
+  ]);
+});

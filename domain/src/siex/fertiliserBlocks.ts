@@ -10,17 +10,11 @@ import {
   nutrientForms,
 } from '../records/fertiliser';
 import type { FertiliserPlan } from '../records/fertiliserPlan';
-import { nutrientsPerHectare } from '../records/nutrients';
 import { spanishDate } from '../values/day';
+import { fertigationOf } from './fertigationBlock';
 import type { Activity, Part } from './part';
-import {
-  fertiliserKindCodes,
-  fertiliserMethodCodes,
-  irrigationSystemCodes,
-  nutrientCodes,
-  unitCodes,
-} from './siexCodes';
-import { betterKept, fitting, oneDay, siexNumber, siexText } from './values';
+import { fertiliserKindCodes, fertiliserMethodCodes, nutrientCodes, unitCodes } from './siexCodes';
+import { betterKept, firstAndLastDay, fitting, siexNumber, siexText } from './values';
 
 /** SIEX's list of good practices has a code for declaring none. */
 const noGoodPractice = 0;
@@ -32,7 +26,7 @@ export function fertiliserActivity(record: Fertiliser, part: Part): Activity {
     block: 'Fertilizacion',
     id: part.id,
     fields: {
-      ...oneDay(record),
+      ...firstAndLastDay(record),
       DeclaraBuenasPracticas: false,
       BuenasPracticas: [{ TipoBPF: noGoodPractice }],
       MaterialFertilizante: materialOf(record, part),
@@ -94,23 +88,6 @@ function supplierCodeOf(code: string): object {
   return typeof taxId === 'string'
     ? { NifEmpresa: fitting(taxId, 14) }
     : { NIMA: fitting(code, 50) };
-}
-
-function fertigationOf(record: Fertiliser, { need, amount, figure, parcels }: Part): object {
-  const system = need(parcels[0]?.planting.irrigationSystem, 'irrigationSystem');
-  const water = need(record.waterM3Ha, 'fertigation');
-  const nitric = need(Number(record.n) === 0 ? record.n : record.nitricNitrogen, 'fertigation');
-  const supplied = nitric && nutrientsPerHectare({ ...record, n: nitric });
-
-  return {
-    SistemaRiego: system && irrigationSystemCodes[system],
-    Dosis: water && amount({ value: water, digits: 10 }),
-    Unidad: unitCodes['m3/ha'],
-    DosisN: supplied && figure({ value: supplied.n, digits: 5 }),
-    UnidadDosisN: unitCodes['kg/ha'],
-    DosisP: supplied && figure({ value: supplied.p, digits: 5 }),
-    UnidadDosisP: unitCodes['kg/ha'],
-  };
 }
 
 export function fertiliserPlanActivity(record: FertiliserPlan, part: Part): Activity {

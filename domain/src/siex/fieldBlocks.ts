@@ -17,23 +17,20 @@ import {
   workTaskCodes,
 } from './siexCodes';
 import { sowingActivity } from './sowingBlock';
-import { fitting, oneDay, siexNumber, siexText } from './values';
+import { firstAndLastDay, fitting, oneDay, siexNumber, siexText, siexVolume } from './values';
 
 export function irrigationActivity(
   record: Irrigation,
   { id, need, amount, parcels, shareOf, dgcs }: Part,
 ): Activity {
   const system = need(record.system ?? parcels[0]?.planting.irrigationSystem, 'irrigationSystem');
-  const m3 = new Big(shareOf(record.m3));
-  const water = m3.lt(1)
-    ? { value: m3.times(1000), unit: unitCodes.l }
-    : { value: m3, unit: unitCodes.m3 };
+  const water = siexVolume(new Big(shareOf(record.m3)));
 
   return {
     block: 'Riego',
     id,
     fields: {
-      ...oneDay(record),
+      ...firstAndLastDay(record),
       SistemaRiego: system && irrigationSystemCodes[system],
       Cantidad: amount(water),
       UnidadMedida: water.unit,

@@ -6,7 +6,8 @@ import type { Farm } from '../farms/farm';
 import { stateOn } from '../farms/plotStates';
 import type { CampaignBook } from '../notebook/campaignBook';
 import { onItsCrop } from '../notebook/followPlots';
-import { plotAsKnownIn } from '../notebook/ledger';
+import { ledgerOf, plotAsKnownIn } from '../notebook/ledger';
+import { isRange } from '../records/rangeParts';
 import { type FieldRecord, recordsOfType } from '../records/record';
 import { partIn, type RecordPart } from '../records/recordParts';
 import { isKeptWhileCited } from '../rows/deletedRows';
@@ -136,9 +137,12 @@ function touchedBy({ table, row }: SentVersion, moment: Moment): FieldRecord[] {
   }
 }
 
-/** A stay is clipped to each campaign and may go by the farm's REGA, and a plan may be for a later crop. */
-function reachesPastItsDay({ type }: FieldRecord): boolean {
-  return type === 'grazing' || type === 'fertiliser-plan';
+/**
+ * A stay or a range is clipped to each campaign, a stay may go by the farm's REGA, and a plan may be
+ * for a later crop.
+ */
+function reachesPastItsDay(record: FieldRecord): boolean {
+  return record.type === 'grazing' || record.type === 'fertiliser-plan' || isRange(record);
 }
 
 /** It may be in a file only thanks to its day's treated seed. */
@@ -163,7 +167,9 @@ function translateAt(
       if (part === null || !answersFor(part)) return [];
 
       const then = sourcesAt(moment, campaign, book.farm, record);
-      const translation = translateRecord(onItsCrop(part, then.plotsOf(part)), then);
+      const plots = then.plotsOf(part);
+      const ledger = ledgerOf(plots, [part], campaign);
+      const translation = translateRecord(onItsCrop(part, plots), { ...then, ledger });
       return translation.lacks.length === 0 ? translation : [];
     });
   });
@@ -175,7 +181,7 @@ function sourcesAt(
   campaign: CampaignBody,
   farm: Farm,
   record: FieldRecord,
-): Sources {
+): Omit<Sources, 'ledger'> {
   return {
     campaign,
     farm: moment.farms.get(farm.id) ?? farm,

@@ -4,6 +4,7 @@ import { areaOn, plantingOn } from '../farms/plot';
 import { bySerial, type CampaignBook } from '../notebook/campaignBook';
 import { dayOfCrop } from '../notebook/cycles';
 import { plotPartsOf, splitInHundredths } from '../notebook/plotParts';
+import { stretchesOf } from '../notebook/stretches';
 import type { RecordPart } from '../records/recordParts';
 import { type Decimal, sum } from '../values/decimal';
 import { groupBy } from '../values/groupBy';
@@ -54,17 +55,19 @@ export function canBeMended(lacks: Lack[]): boolean {
 }
 
 /** What the file does not say of a record that is in it. */
-export type Omission = 'sale';
+export type Omission = 'sale' | 'waterAnalysis';
 
 /** All that a record's activities depend on. */
 export type Sources = Pick<
   CampaignBook,
-  'campaign' | 'farm' | 'people' | 'machines' | 'records' | 'plotsOf' | 'signerOf'
+  'campaign' | 'farm' | 'people' | 'machines' | 'records' | 'plotsOf' | 'ledger' | 'signerOf'
 >;
 
 /** SIEX takes one crop and variety an activity, so a record on several is written in parts. */
 export type Part = Shortfalls & {
   id: number;
+  /** The record, or of a range the stretch that these parcels lasted. */
+  stretch: RecordPart;
   book: Sources;
   parcels: Parcel[];
   /** What falls to these parcels of an amount of the whole record. */
@@ -102,6 +105,18 @@ export function noShortfalls(): Shortfalls {
 }
 
 export function partsOf(record: RecordPart, book: Sources, shortfalls: Shortfalls): Part[] {
+  const parts = stretchesOf(record, book.plotsOf(record)).flatMap((stretch) =>
+    partsByCrop(stretch, book, shortfalls),
+  );
+  shortfalls.need(parts.length <= mostPartsOf(record), 'fewerCrops');
+  return parts.map((part, index) => ({ ...part, id: idOfPart(record, book.campaign.year, index) }));
+}
+
+function partsByCrop(
+  record: RecordPart,
+  book: Sources,
+  shortfalls: Shortfalls,
+): Omit<Part, 'id'>[] {
   const { campaign } = book;
   // What is treated in a store has no parcels, wherever it grew.
   const plots = record.type === 'store-treatment' ? [] : [...new Set(book.plotsOf(record))];
@@ -114,11 +129,10 @@ export function partsOf(record: RecordPart, book: Sources, shortfalls: Shortfall
   const groups = [
     ...groupBy(all, ({ planting }) => `${planting.crop} ${foldText(planting.variety)}`).values(),
   ];
-  shortfalls.need(groups.length <= mostPartsOf(record), 'fewerCrops');
 
-  return (groups.length > 0 ? groups : [all]).map((parcels, index) => ({
+  return (groups.length > 0 ? groups : [all]).map((parcels) => ({
     ...shortfalls,
-    id: idOfPart(record, campaign.year, index),
+    stretch: record,
     book,
     parcels,
     shareOf: (amount) => sum(parcels.map(({ shareOf }) => shareOf(amount))),

@@ -5,6 +5,7 @@ import { type PlotFacts, stateOn } from '../farms/plotStates';
 import { splitSigpacReference } from '../farms/sigpac';
 import type { CampaignBook } from '../notebook/campaignBook';
 import { dayOfCrop } from '../notebook/cycles';
+import { stretchesOf } from '../notebook/stretches';
 import { targetsOf } from '../records/lineTargets';
 import type { ProductLine } from '../records/productLine';
 import type { FieldRecord, RecordType } from '../records/record';
@@ -26,7 +27,11 @@ export function siexGaps(book: CampaignBook): Gap[] {
   });
   const ofRecords = buildSiex(book, [])
     .leftOut.filter(({ lacks }) => canBeMended(lacks))
-    .flatMap(({ record, lacks }) => lacks.flatMap((lack) => gapsByLack[lack](record, book)));
+    .flatMap(({ record, lacks }) =>
+      stretchesOf(record, book.plotsOf(record)).flatMap((stretch) =>
+        lacks.flatMap((lack) => gapsByLack[lack](stretch, book)),
+      ),
+    );
   return distinctGaps([...ofFarm, ...ofRecords]);
 }
 

@@ -37,7 +37,7 @@ export function translateRecord(record: RecordPart, book: Sources): Translation 
   shortfalls.need(record.syncState === 'synced', 'unsent');
   const parts = partsOf(record, book, shortfalls);
   const activities = parts.flatMap(
-    (part) => part.need(activitiesOf(record, part), 'noBlock') ?? [],
+    (part) => part.need(activitiesOf(part.stretch, part), 'noBlock') ?? [],
   );
   const parcels = parts.flatMap((part) => part.parcels);
 
@@ -68,7 +68,8 @@ function activitiesOf(record: FieldRecord, part: Part): Activity | Activity[] | 
     case 'fertiliser-plan':
       return fertiliserPlanActivity(record, part);
     case 'irrigation':
-      return irrigationActivity(record, part);
+      // A fertigation's water goes with its salts.
+      return record.fertigation ? [] : irrigationActivity(record, part);
     case 'harvest':
       return [harvestActivity(record, part), ...saleActivities(record, part)];
     case 'grazing':

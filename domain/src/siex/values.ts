@@ -1,7 +1,9 @@
 import Big from 'big.js';
 
+import { type DayRange, periodOf } from '../records/dayRange';
 import { type Day, spanishDate } from '../values/day';
 import type { Decimal } from '../values/decimal';
+import { unitCodes } from './siexCodes';
 
 /** The Descriptor's `number(8,2)`, which most figures are, has 8 digits in all and 2 after the point. */
 export type SiexFigure = { value: Decimal | Big; digits?: number; places?: number };
@@ -22,8 +24,20 @@ function errorOf(figure: SiexFigure): number {
   return written ? Math.abs(written / Number(figure.value) - 1) : Infinity;
 }
 
+/** In litres where it is under a cubic metre. */
+export function siexVolume(m3: Big): SiexFigure & { unit: number } {
+  return m3.lt(1)
+    ? { value: m3.times(1000), unit: unitCodes.l }
+    : { value: m3, unit: unitCodes.m3 };
+}
+
 export function oneDay({ date }: { date: Day }): { FechaInicio: string; FechaFin: string } {
   return { FechaInicio: spanishDate(date), FechaFin: spanishDate(date) };
+}
+
+export function firstAndLastDay(range: DayRange): { FechaInicio: string; FechaFin: string } {
+  const { start, end } = periodOf(range);
+  return { FechaInicio: spanishDate(start), FechaFin: spanishDate(end) };
 }
 
 /** For remarks and names, which are cut to SIEX's length. Empty text is left out. */

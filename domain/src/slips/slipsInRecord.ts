@@ -26,7 +26,7 @@ export function slipsInRecord(record: RecordBody, { today, plots, edited }: Circ
 function daysOfWork(record: RecordBody): Day[] {
   // A plan is no work done, and may be dated at the sowing that it is for.
   if (record.type === 'fertiliser-plan') return [];
-  if (record.type === 'grazing') return [...new Set([record.date, record.endDate ?? record.date])];
+  if ('endDate' in record) return [...new Set([record.date, record.endDate ?? record.date])];
   return [record.date];
 }
 

@@ -12,6 +12,7 @@ export const problems = [
   'not-a-server-address',
   'not-https',
   'ends-before-start',
+  'over-a-fortnight',
   'area-out-of-range',
   'wrong-tax-id',
   'wrong-cadastral-reference',

@@ -11,7 +11,7 @@ import { sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { readFarmRows, selectRows } from '../readRows';
-import { readStayPeriods } from './stays';
+import { isRangeInto, readStayPeriods } from './stays';
 
 export function readCalendar(db: Database, farmId: string): Calendar {
   return calendarOf(farmId, readFarmRows(db, 'campaigns', farmId));
@@ -43,10 +43,12 @@ export function readCampaignsInUse(db: Database, farmId: string, today: Day): Ca
 
 /** The first day with a record, an incident or a trap count, of all or from a day on. */
 export function readFirstBusyDay(db: Database, farmId: string, from: Day = ''): Day | null {
-  const matches = sql`farm_id = ${farmId} AND deleted = 0 AND date >= ${from}`;
+  const isLive = sql`farm_id = ${farmId} AND deleted = 0`;
+  const matches = sql`${isLive} AND date >= ${from}`;
   const [first] = db.all<{ day: Day | null }>(sql`
     SELECT min(day) AS day FROM (
       SELECT min(date) AS day FROM records WHERE ${matches}
+      UNION ALL SELECT ${from} FROM records WHERE ${isLive} AND ${isRangeInto(from)}
       UNION ALL SELECT min(date) FROM incidents WHERE ${matches}
       UNION ALL SELECT min(date) FROM trap_counts WHERE ${matches})`);
   return first?.day ?? null;

@@ -1,13 +1,13 @@
 import type { RecordType } from '@notebook/domain/records/record';
 import type { Day } from '@notebook/domain/values/day';
 import type { Period } from '@notebook/domain/values/period';
-import { and, eq, gte, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, lte, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { isAmong } from '../isAmong';
 import { citations } from '../tables/citations';
 import type { RowTable } from '../tables/rows';
-import { reaches } from './stays';
+import { firstDayReaching, isRangeInto, reaches } from './stays';
 
 /** The rows that cite any of some ids. Both days count, and either may be left open. */
 export type Citing = {
@@ -25,7 +25,7 @@ export function citingIds({ farmId, anyOf, andAnyOf, start, end, types }: Citing
   const where = and(
     isAmong(citations.citedId, anyOf),
     eq(citations.farmId, farmId),
-    start === undefined ? undefined : gte(citations.date, start),
+    start === undefined ? undefined : hasDaysFrom(start),
     end === undefined ? undefined : lte(citations.date, end),
     types && isAmong(citations.type, types),
     andAnyOf &&
@@ -35,6 +35,12 @@ export function citingIds({ farmId, anyOf, andAnyOf, start, end, types }: Citing
           AND other.date = citations.date AND other.row_id = citations.row_id)`,
   );
   return sql`SELECT ${citations.rowId} FROM ${citations} WHERE ${where}`;
+}
+
+/** A range of days counts though it began earlier. */
+function hasDaysFrom(day: Day): SQL {
+  return sql`${citations.date} >= ${firstDayReaching(day)} AND (${citations.date} >= ${day} OR EXISTS (
+    SELECT 1 FROM records WHERE records.id = ${citations.rowId} AND ${isRangeInto(day)}))`;
 }
 
 /** A condition on a table's rows. Add none on their farm or date, or SQLite may go by those. */
@@ -51,7 +57,7 @@ export function isCited(db: Database, farmId: string, id: string): boolean {
   return hasCiting(db, { farmId, anyOf: [id] });
 }
 
-/** A condition: a record of the period cites that row, be it a stay that began earlier. */
+/** A condition: a record of the period cites that row, be it a stay or a range that began earlier. */
 export function citedByRecordIn(
   { start, end }: Period,
   { id, farmId }: Record<'id' | 'farmId', string | SQLWrapper>,
@@ -60,7 +66,8 @@ export function citedByRecordIn(
   return sql`EXISTS (
     SELECT 1 FROM citations CROSS JOIN records ON records.id = citations.row_id
     WHERE cited_id = ${id} AND citations.farm_id = ${farmId} AND citations.date <= ${end}
-      AND (citations.date >= ${start} OR citations.type = 'grazing') AND ${reaches(start)})`;
+      AND (citations.date >= ${firstDayReaching(start)} OR citations.type = 'grazing')
+      AND ${reaches(start)})`;
 }
 
 export function hasRecordsIn(

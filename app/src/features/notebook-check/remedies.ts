@@ -81,7 +81,7 @@ export const remediesOfGaps: Record<Gap['detail'], Remedy> = {
   supplier: editing('supplier'),
   operatorId: editing('operatorId'),
   density: editing('density'),
-  fertigation: editing('waterM3Ha', 'nitricNitrogen'),
+  fertigation: editing('waterM3Ha'),
 
   buyer: editing('buyer'),
   lot: editing('lot'),

@@ -62,7 +62,7 @@ export function readPlotPage(
   const candidates = withEarlierCycles(plot, cyclesIn(plot, campaign), earlierCyclesShown);
   const onPlot = { farmId, anyOf: [plotId] };
   const known = { start: candidates[0]?.start ?? campaign.start, end: lastDayKnownIn(campaign) };
-  const harvests = readLedger(db, { ...onPlot, ...known, types: ['harvest'] });
+  const harvests = readLedger(db, campaign, { ...onPlot, ...known, types: ['harvest'] });
   const cycles = candidates
     .map((cycle) => ({
       cycle,
@@ -97,13 +97,13 @@ export function readCycleInputs(
   if (cycle === null || stored === null) return null;
 
   const known = sharedDays(cycle, { ...cycle, end: lastDayKnownIn(campaign) });
-  const ledger = readLedger(db, { farmId, anyOf: [plotId], ...known, types: inputTypes });
+  const ledger = readLedger(db, campaign, { farmId, anyOf: [plotId], ...known, types: inputTypes });
   return inputsOfCycle(ledger, plotAsKnownIn(campaign, stored), cycle);
 }
 
-function readLedger(db: Database, citing: Citing): Ledger {
+function readLedger(db: Database, campaign: CampaignBody, citing: Citing): Ledger {
   const records = readRecordsCiting(db, citing);
-  return ledgerOf(readCitedPlots(db, records), records);
+  return ledgerOf(readCitedPlots(db, records), records, campaign);
 }
 
 /** By their days in the campaign. */

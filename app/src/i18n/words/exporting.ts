@@ -37,6 +37,10 @@ const en = {
   incomplete_one: '1 record was left out for missing data.',
   incomplete_other: '{{count}} records were left out for missing data.',
   omissions: {
+    waterAnalysis_one:
+      '1 fertiliser goes with 0 mg/l of N or P₂O₅ in its water, whose analysis is not recorded.',
+    waterAnalysis_other:
+      '{{count}} fertilisers go with 0 mg/l of N or P₂O₅ in their water, whose analysis is not recorded.',
     sale_one: '1 harvest goes without its sale: the app cannot tell which SIEX produce was sold.',
     sale_other:
       '{{count}} harvests go without their sale: the app cannot tell which SIEX produce was sold.',
@@ -65,7 +69,7 @@ const en = {
     kind: 'the kind of dressing',
     materialClass: 'the class of material',
     density: 'the density',
-    fertigation: 'the fertigation’s water and nitric N',
+    fertigation: 'the fertigation’s water',
     irrigationSystem: 'the irrigation system',
     endDate: 'the day the animals left',
     fewerCrops: 'a split into records of up to 50 crops',
@@ -116,6 +120,9 @@ const es: typeof en = {
   incomplete_one: '1 registro ha quedado fuera por falta de datos.',
   incomplete_other: '{{count}} registros han quedado fuera por falta de datos.',
   omissions: {
+    waterAnalysis_one: '1 abonado va con 0 mg/l de N o P₂O₅ en su agua, cuyo análisis no consta.',
+    waterAnalysis_other:
+      '{{count}} abonados van con 0 mg/l de N o P₂O₅ en su agua, cuyo análisis no consta.',
     sale_one: '1 cosecha va sin su venta: la aplicación no sabe qué producto de SIEX se vendió.',
     sale_other:
       '{{count}} cosechas van sin su venta: la aplicación no sabe qué producto de SIEX se vendió.',
@@ -144,7 +151,7 @@ const es: typeof en = {
     kind: 'el tipo de abonado',
     materialClass: 'la clase de material',
     density: 'la densidad',
-    fertigation: 'el agua y el N nítrico de la fertirrigación',
+    fertigation: 'el agua de la fertirrigación',
     irrigationSystem: 'el sistema de riego',
     endDate: 'la fecha de salida del ganado',
     fewerCrops: 'dividirlo en registros de hasta 50 cultivos',

@@ -13,6 +13,7 @@ const en: Record<Problem, string> = {
   'not-a-server-address': 'Type the server’s address, such as notebook.example.com.',
   'not-https': 'The address must start with https://. Phones block unencrypted connections.',
   'ends-before-start': 'The end cannot come before the start.',
+  'over-a-fortnight': 'One entry covers a fortnight at most: 16 days.',
   'area-out-of-range': 'The area must be over 0 and at most 10,000 ha.',
   'wrong-tax-id': 'This NIF does not match its control letter. Check each digit.',
   'wrong-cadastral-reference':
@@ -36,6 +37,7 @@ const es: typeof en = {
   'not-https':
     'La dirección debe empezar por https://. El teléfono bloquea las conexiones sin cifrar.',
   'ends-before-start': 'El final no puede ser anterior al inicio.',
+  'over-a-fortnight': 'Cada anotación abarca como mucho una quincena: 16 días.',
   'area-out-of-range': 'La superficie debe ser mayor que 0 y de 10.000 ha como máximo.',
   'wrong-tax-id': 'Este NIF no cuadra con su letra de control. Revisa cada cifra.',
   'wrong-cadastral-reference':

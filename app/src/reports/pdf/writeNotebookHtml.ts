@@ -11,10 +11,10 @@ import {
   analysisTable,
   grazingTable,
   harvestTable,
-  irrigationTable,
   phenologyTable,
   workTable,
 } from '../tables/fieldTables';
+import { irrigationTable } from '../tables/irrigationTable';
 import { printedLayout } from '../tables/layouts';
 import { type ReportTable, spanish, tableOf, withRemark } from '../tables/reportTable';
 import {

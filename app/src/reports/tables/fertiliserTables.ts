@@ -6,11 +6,19 @@ import { meanPerHectare, totalPerHectare } from '@notebook/domain/notebook/total
 import { type Fertiliser, nutrientForms } from '@notebook/domain/records/fertiliser';
 import type { FertiliserPlan } from '@notebook/domain/records/fertiliserPlan';
 import { type Nutrients, nutrientsPerHectare } from '@notebook/domain/records/nutrients';
+import { isRange } from '@notebook/domain/records/rangeParts';
 import { recordsOfType } from '@notebook/domain/records/record';
 
 import { joinParts, nameIn } from '../../describe/recordWords';
 import { recordTable } from './fieldTables';
-import { dateColumn, type Entry, type Layout, notesOf } from './layouts';
+import {
+  daysColumn,
+  type Entry,
+  lastDayColumn,
+  type Layout,
+  notesOf,
+  rangeRemark,
+} from './layouts';
 import {
   type Cell,
   exact,
@@ -123,7 +131,14 @@ export function fertiliserTable(layout: Layout): ReportTable {
   return tableOf(
     title,
     dressingsOf(layout),
-    [...layout.place, ...doseColumns, ...materialColumns, ...crewColumns, ...measureColumns],
+    [
+      ...layout.place,
+      lastDayColumn,
+      ...doseColumns,
+      ...materialColumns,
+      ...crewColumns,
+      ...measureColumns,
+    ],
     notesOf,
   );
 }
@@ -137,7 +152,7 @@ export function printedFertiliserTables(layout: Layout): ReportTable[] {
     dressings,
     [
       { head: 'Id. parcelas', width: 14, cell: ({ plots }) => layout.citePlots(plots) },
-      dateColumn,
+      daysColumn,
       productColumn,
       ...materialColumns,
       ...measureColumns,
@@ -146,7 +161,7 @@ export function printedFertiliserTables(layout: Layout): ReportTable[] {
   );
   return dressings.length > 0
     ? [
-        doses,
+        dressings.some(({ record }) => isRange(record)) ? withRemark(doses, rangeRemark) : doses,
         withRemark(details, 'Las formas de N y de P₂O₅ van en la unidad de riqueza de su fila.'),
       ]
     : [doses];

@@ -3,13 +3,13 @@ import { landOn, type Planting, plantingOn, type Plot } from '@notebook/domain/f
 import { bySerial, type CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import { dayOfCrop } from '@notebook/domain/notebook/cycles';
 import { plotPartsOf } from '@notebook/domain/notebook/plotParts';
-import {
-  type FieldRecord,
-  type RecordOf,
-  recordsOfType,
-  type RecordType,
-} from '@notebook/domain/records/record';
+import { inStretches } from '@notebook/domain/notebook/stretches';
+import type { Fertiliser } from '@notebook/domain/records/fertiliser';
+import type { Irrigation } from '@notebook/domain/records/irrigation';
+import { isRange } from '@notebook/domain/records/rangeParts';
+import type { FieldRecord, RecordOf, RecordType } from '@notebook/domain/records/record';
 import { citedIdsOf } from '@notebook/domain/rows/citations';
+import { spanishDate } from '@notebook/domain/values/day';
 import type { Decimal } from '@notebook/domain/values/decimal';
 import type { Bookkeeping } from '@notebook/domain/values/saved';
 
@@ -25,7 +25,8 @@ export type Entry<Cited extends FieldRecord = FieldRecord> = {
 /** What differs between the printed notebook and the CSV, whose columns are otherwise the same. */
 export type Layout = {
   book: CampaignBook;
-  entriesOf<Type extends RecordType>(type: Type): Entry<RecordOf<Type>>[];
+  /** A range of days has an entry for each of its stretches. */
+  entriesOf<Type extends RecordType>(...types: Type[]): Entry<RecordOf<Type>>[];
   /** What names the farm in each row. A printed page has it in its header. */
   holder: ReportColumn<unknown>[];
   citePlots(plots: Plot[]): string;
@@ -58,7 +59,35 @@ function byId<Row extends Bookkeeping>(rows: Row[]): Map<string | null, Row & { 
   return new Map(numbered(rows).map((row) => [row.id, row]));
 }
 
-export const dateColumn: ReportColumn<Entry> = {
+function stretchesIn<Type extends RecordType>(book: CampaignBook, types: Type[]): RecordOf<Type>[] {
+  const records: FieldRecord[] = book.records;
+  return inStretches(
+    records.filter((record): record is RecordOf<Type> =>
+      types.some((type) => type === record.type),
+    ),
+    book.plotsOf,
+  );
+}
+
+/** A page has a range's two days in one cell. */
+export const daysColumn: ReportColumn<Entry> = {
+  head: 'Fecha',
+  width: 16,
+  cell: ({ record }) =>
+    isRange(record)
+      ? `${spanishDate(record.date)} a ${spanishDate(record.endDate)}`
+      : dated(record.date),
+};
+
+export const rangeRemark = 'Las cantidades de un intervalo de fechas son las de todos sus días.';
+
+/** A spreadsheet has the second in a column of its own. */
+export const lastDayColumn: ReportColumn<Entry<Irrigation | Fertiliser>> = {
+  head: 'Fecha de fin',
+  cell: ({ record }) => dated(record.endDate),
+};
+
+const dateColumn: ReportColumn<Entry> = {
   head: 'Fecha',
   width: 16,
   cell: ({ record }) => dated(record.date),
@@ -94,8 +123,8 @@ export function printedLayout(book: CampaignBook): Layout {
 
   return {
     book,
-    entriesOf: (type) =>
-      recordsOfType(book.records, type).map((record) => ({
+    entriesOf: (...types) =>
+      stretchesIn(book, types).map((record) => ({
         record,
         plots: book.plotsOf(record),
         shareOf: (amount) => amount,
@@ -105,7 +134,7 @@ export function printedLayout(book: CampaignBook): Layout {
     place: [
       { head: 'Id. parcelas', width: 14, cell: (entry) => citePlots(entry.plots) },
       ...cropColumns(book),
-      dateColumn,
+      daysColumn,
     ],
     crew: (idsOf) => [
       {
@@ -132,10 +161,8 @@ export function spreadsheetLayout(book: CampaignBook): Layout {
 
   return {
     book,
-    entriesOf: (type) =>
-      recordsOfType(book.records, type).flatMap((record) =>
-        onEachPlot(record, book.plotsOf(record)),
-      ),
+    entriesOf: (...types) =>
+      stretchesIn(book, types).flatMap((record) => onEachPlot(record, book.plotsOf(record))),
     holder,
     citePlots: (plots) => plots.map(({ name }) => name).join(', '),
     place: [

@@ -6,10 +6,10 @@ import {
   analysisTable,
   grazingTable,
   harvestTable,
-  irrigationTable,
   phenologyTable,
   workTable,
 } from './fieldTables';
+import { irrigationTable } from './irrigationTable';
 import { type Layout, spreadsheetLayout } from './layouts';
 import { type ReportTable, textOf } from './reportTable';
 import { nonChemicalTable, storeTable, treatedSeedTable, treatmentTable } from './treatmentTables';

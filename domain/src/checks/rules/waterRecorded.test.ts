@@ -24,8 +24,7 @@ test('water for the next crop does not count for the one that was harvested', ()
   ]);
 });
 
-test('a fertigation does not stand in for the irrigation register', () => {
-  expect(foundIn(aFertiliser({ method: 'drip-fertigation', waterM3Ha: '40' }))).toEqual([
-    'irrigation',
-  ]);
+test('a fertigation’s water is water recorded', () => {
+  expect(foundIn(aFertiliser({ method: 'drip-fertigation', waterM3Ha: '40' }))).toEqual([]);
+  expect(foundIn(aFertiliser({ method: 'drip-fertigation' }))).toEqual(['irrigation']);
 });

@@ -11,8 +11,7 @@ export function waterRecorded({ plots, ledger, campaign }: CampaignBook): Gap[] 
   const whileIrrigated = onDaysWhen(campaign, ({ irrigated }) => irrigated);
 
   function lacksWater(plot: Plot): Missing {
-    const isDry = (cycle: Cycle) =>
-      recordsOfType(ledger.recordsOfCycle(plot, cycle), 'irrigation').length === 0;
+    const isDry = (cycle: Cycle) => ledger.wateringsOfCycle(plot, cycle).length === 0;
     const harvest = recordsOfType(ledger.recordsIn(plot, campaign), 'harvest').find(
       (one) => plantingOn(plot, one.date).irrigated && isDry(cycleOfRecord(plot, one)),
     );

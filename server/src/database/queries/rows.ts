@@ -80,9 +80,9 @@ export function liveRowsIn<Table extends 'records' | 'trap_counts'>(
 ): StoredRow<Table>[] {
   const table: (typeof rowTables)[TableName] = rowTables[name];
   const firstDay = sql`${table.body} ->> 'date'`;
-  // A stay of animals is in every period that it touches.
-  const lastDay = sql`iif(${table.body} ->> 'type' = 'grazing',
-    coalesce(${table.body} ->> 'endDate', ${end}), ${firstDay})`;
+  // A stay of animals or a range of days is in every period that it touches.
+  const lastDay = sql`coalesce(${table.body} ->> 'endDate',
+    iif(${table.body} ->> 'type' = 'grazing', ${end}, ${firstDay}))`;
   const isInPeriod = sql`${firstDay} <= ${end} AND ${lastDay} >= ${start}`;
   const where = and(eq(table.farmId, farmId), eq(table.deleted, false), isInPeriod);
   return db.select().from(table).where(where).all() as StoredRow<Table>[];

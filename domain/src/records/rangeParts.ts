@@ -1,0 +1,55 @@
+import Big from 'big.js';
+
+import { addDays, type Day, daysBetween } from '../values/day';
+import { type Decimal, toDecimal } from '../values/decimal';
+import { isSamePeriod, isWithin, type Period, sharedDays } from '../values/period';
+import { dayCountOf, type DayRange, periodOf, rangeOf } from './dayRange';
+import type { RecordBody, RecordBodyOf } from './record';
+
+type RangeBody = RecordBodyOf<'irrigation' | 'fertiliser'> & { endDate: Day };
+
+/** Whether its amount is spread evenly over several days. */
+export function isRange(record: RecordBody): record is RangeBody {
+  return record.type !== 'grazing' && 'endDate' in record && record.endDate !== undefined;
+}
+
+/** The record on those of its days that are in the period, with their share. It must have some. */
+export function clipRange<Whole extends RecordBody>(record: Whole, period: Period): Whole {
+  const body: RecordBody = record;
+  if (!isRange(body)) return record;
+
+  const days = sharedDays(periodOf(body), period);
+  if (isSamePeriod(days, periodOf(body))) return record;
+
+  const { endDate, typedAmount, ...kept } = body;
+  const share =
+    body.type === 'irrigation'
+      ? { m3: shareOfDays(body.m3, body, days) }
+      : { dose: shareOfDays(body.dose, body, days) };
+  return { ...kept, ...rangeOf(days), ...share } as Whole;
+}
+
+/** Oldest first: a range's parts, with a new one from each of those days. Any other record is whole. */
+export function cutRange<Whole extends RecordBody>(record: Whole, firstDays: Day[]): Whole[] {
+  const body: RecordBody = record;
+  if (!isRange(body)) return [record];
+
+  const inside = firstDays.filter((day) => isWithin(periodOf(body), day));
+  const starts = [...new Set([body.date, ...inside])].sort();
+  return starts.map((start, index) => {
+    const next = starts[index + 1];
+    return clipRange(record, { start, end: next ? addDays(next, -1) : body.endDate });
+  });
+}
+
+/** It is the running total that is rounded, so the shares add up to the amount. */
+function shareOfDays(amount: Decimal, range: DayRange, { start, end }: Period): Decimal {
+  const dayCount = dayCountOf(range);
+  const daily = new Big(amount).div(dayCount);
+  const places = Math.max(2, 2 - daily.e);
+  const ofFirst = (days: number) =>
+    days === dayCount ? new Big(amount) : daily.times(days).round(places);
+
+  const before = ofFirst(daysBetween(range.date, start));
+  return toDecimal(ofFirst(daysBetween(range.date, end) + 1).minus(before));
+}
