@@ -9,6 +9,7 @@ import {
   anIrrigation,
   aTreatment,
 } from '../support/builders';
+import { aMeasure, aWork } from '../support/recordBuilders';
 import { isoDay } from './ledger/days';
 import { labels } from './ledger/labels';
 import { nitrogenInATonne, quantityOf } from './ledger/totals';
@@ -39,6 +40,26 @@ const builders = {
   'fertiliser-plan': ({ amount }) => aFertiliserPlan({ n: String(amount) }),
   irrigation: ({ amount, areaHa }) =>
     anIrrigation({ m3: String(amount), areaHa: String(areaHa), system: 'drip' }),
+  work: ({ amount }) =>
+    aWork({
+      task: 'sowing',
+      seedRateUnit: 'seeds/ha',
+      seedKg: String(amount),
+      seedOrigin: 'own',
+      seedState: 'untreated',
+    }),
+  'non-chemical': ({ organism, amount, areaHa }, crew) =>
+    aMeasure({
+      ...crew,
+      measure: 'natural-enemies',
+      organism,
+      pestCode: { list: 'pests', code: 189 },
+      areaHa: String(areaHa),
+      intensity: String(amount),
+      intensityUnit: 'units',
+      efficacy: 'good',
+      justification: 'threshold',
+    }),
   harvest: ({ amount }) => aHarvest({ kg: String(amount) }),
   grazing: ({ amount, lastDay }) =>
     aGrazing({ headCount: amount, endDate: lastDay === null ? null : isoDay(lastDay) }),

@@ -8,7 +8,7 @@ import { withRecord } from './ledger/records';
 
 // What the steps that enter, edit and repeat a record share.
 
-const typesWithArea = ['treatment', 'fertiliser', 'irrigation'];
+const typesWithArea = ['treatment', 'fertiliser', 'irrigation', 'non-chemical'];
 
 function typed(weight, type, fields) {
   return { weight, arbitrary: fc.record({ type: fc.constant(type), ...fields }) };

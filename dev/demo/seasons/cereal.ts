@@ -1,5 +1,6 @@
 import { fertilise, harvest, observe, planFertiliser, sowTreatedSeed, spray, work } from './jobs';
 import type { Season } from './season';
+import { sowBought } from './ticketsAndReleases';
 
 const sowing: Season = [
   ['10-08', work('tillage', 1)],
@@ -7,6 +8,7 @@ const sowing: Season = [
     '11-04',
     fertilise('npk-8-24-8', '250', { kind: 'base-dressing', method: 'broadcast-and-buried' }),
   ],
+  ['11-12', sowBought({ seedRate: '190', seedRateUnit: 'kg/ha', seedState: 'treated' }, 1)],
   ['11-12', sowTreatedSeed(190)],
   ['11-26', observe('09')],
 ];
@@ -22,7 +24,7 @@ export const wheatSeason: Season = [
   ['03-30', spray({ doses: [['EJ-00001', 'rust', '1']], litresPerHa: 250 }, { stageCode: '39', justification: 'regional-warning' })],
   ['04-16', observe('59')],
   ['04-27', spray({ doses: [['EJ-00004', 'aphids', '75']], litresPerHa: 200 }, { stageCode: '71', justification: 'threshold', temperatureC: '19' })],
-  ['06-18', harvest(4310, 'Harinas de Ejemplo, S.L.')],
+  ['06-18', harvest(4310, 'Harinas de Ejemplo, S.L.', { moisture: '10.8' })],
 ];
 
 // prettier-ignore

@@ -99,7 +99,12 @@ export function observe(stageCode: string): Job {
   });
 }
 
-export function work(task: Fields<'work'>['task'], hoursPerHa: number, workers = 1): Job {
+export function work(
+  task: Fields<'work'>['task'],
+  hoursPerHa: number,
+  workers = 1,
+  changes: Changes<'work'> = {},
+): Job {
   return (block, date) => ({
     ...envelope(block, date),
     type: 'work',
@@ -107,6 +112,7 @@ export function work(task: Fields<'work'>['task'], hoursPerHa: number, workers =
     otherTask: '',
     hours: overBlock(hoursPerHa, block, date),
     workers,
+    ...changes,
   });
 }
 
@@ -139,15 +145,16 @@ export function graze(headCount: number, days: number, regaCode: string): Job {
   });
 }
 
-type Control = Pick<Fields<'non-chemical'>, 'measure' | 'pest' | 'pestCode' | 'intensity'>;
+type Control = Pick<Fields<'non-chemical'>, 'measure' | 'pest' | 'pestCode' | 'intensity'> &
+  Partial<RecordBodyOf<'non-chemical'>>;
 
 export function controlWithoutChemicals(fields: Control): Job {
   return (block, date) => ({
     ...envelope(block, date),
+    intensityUnit: 'units/ha',
     ...fields,
     type: 'non-chemical',
     areaHa: areaOn(block.plots, date),
-    intensityUnit: 'units/ha',
     applicatorId: block.personId,
     machineId: block.handToolId ?? null,
     justification: 'monitoring',
@@ -201,6 +208,6 @@ function overBlock(amountPerHa: number, { plots }: Block, date: Day): Decimal {
   return toDecimal(Math.ceil(amountPerHa * Number(areaOn(plots, date))));
 }
 
-function documentNumber(prefix: string, { plots }: Block, date: Day): string {
+export function documentNumber(prefix: string, { plots }: Block, date: Day): string {
   return `${prefix}${date.slice(2).replaceAll('-', '')}-${plots[0].serial}`;
 }

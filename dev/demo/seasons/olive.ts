@@ -1,14 +1,6 @@
-import {
-  analyse,
-  fertilise,
-  harvest,
-  irrigate,
-  observe,
-  planFertiliser,
-  spray,
-  work,
-} from './jobs';
+import { analyse, fertilise, irrigate, observe, planFertiliser, spray, work } from './jobs';
 import type { Season } from './season';
+import { tickets } from './ticketsAndReleases';
 
 // prettier-ignore
 export const oliveSeason: Season = [
@@ -18,7 +10,7 @@ export const oliveSeason: Season = [
   ['10-16', fertilise('potassium-nitrate', '20', { method: 'foliar' })],
   ['10-28', observe('81')],
   ['11-20', analyse({ material: 'produce', kind: 'residues', results: 'Cobre: 2,1 mg/kg. Ninguna otra sustancia detectada.' })],
-  ['11-26', harvest(5840, 'Almazara de Ejemplo, S.L.', { notes: 'Rendimiento graso: 19,8 %.' })],
+  ...tickets('11-26', 'Almazara de Ejemplo, S.L.', [3100, { oil: '19.4' }], [2740, { oil: '20.3' }]),
   ['02-12', work('pruning', 9, 3)],
   ['02-24', work('clearing-prunings', 1.5)],
   ['03-04', fertilise('npk-20-5-10', '400')],

@@ -12,6 +12,7 @@ import {
   work,
 } from './jobs';
 import type { Season } from './season';
+import { release, sowBought } from './ticketsAndReleases';
 
 const indoors = { windSpeed: '0', temperatureC: '21' } as const;
 const growingMonths = ['09', '10', '11', '12', '01', '02', '03', '04'];
@@ -24,8 +25,8 @@ function monthly(months: string[], day: string, job: Job): Season {
 // prettier-ignore
 export const tomatoSeason: Season = [
   ['09-01', planFertiliser({ previousCrop: 'tomato', expectedYieldKgHa: '120000', n: '300', p: '110', k: '520' })],
-  ['09-02', work('sowing', 40, 5)],
-  ['09-10', controlWithoutChemicals({ ...pests.whitefly, measure: 'natural-enemies', intensity: '15000' })],
+  ['09-02', sowBought({ seedRate: '20000', seedRateUnit: 'plants/ha' }, 40, 5)],
+  ...release('09-10', { ...pests.whitefly, organism: 'Nesidiocoris tenuis', intensity: '1.5' }, { ...pests.tomatoMoth, organism: 'Trichogramma achaeae', intensity: '25' }),
   ['09-16', fertilise('monopotassium-phosphate', '200', { method: 'drip-fertigation', waterM3Ha: '60' })],
   ['09-24', work('training', 60, 4)],
   ['10-02', observe('61')],

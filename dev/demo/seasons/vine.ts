@@ -18,7 +18,7 @@ const copper: Dose = ['EJ-00010', 'vineDownyMildew', '0.25'];
 const everyVineyard: Season = [
   ['09-01', planFertiliser({ previousCrop: 'wine-grape', expectedYieldKgHa: '6500', n: '50', p: '25', k: '70' })],
   ['09-14', observe('89')],
-  ['09-21', harvest(6240, 'Bodega de Ejemplo, S.L.', { notes: '13,4 grados probables.' })],
+  ['09-21', harvest(6240, 'Bodega de Ejemplo, S.L.', { alcohol: '13.4' })],
   ['12-15', work('pruning', 22, 4)],
   ['04-06', observe('09')],
   ['05-12', work('green-pruning', 12, 4)],

@@ -10,11 +10,23 @@ const pestControl = {
   efficacy,
 };
 
+const noSeed = {
+  variety: '',
+  seedRate: null,
+  seedRateUnit: null,
+  seedKg: null,
+  lot: '',
+  seedOrigin: null,
+  boughtOn: null,
+  seedState: null,
+};
+
 /**
  * What each form shows, as its screen draws it. The app's form models have no part in this.
  *
  * - `fields`, from the top down, and `picks`, which each fill in several at a tap;
  * - `notRepeated`, what "Repeat" leaves empty;
+ * - `optional`, what a record leaves out while empty, and `opensWith`, what its form then shows;
  * - `alsoChanges(sheet, change)`, the other fields that are seen to change along with one;
  * - `showsInstead(sheet)`, a blank for each hidden field and the figure that a placeholder stands for.
  */
@@ -29,12 +41,30 @@ export const recordForms = {
   },
   work: {
     fields: {
-      task: ['tillage', 'other'],
+      task: ['tillage', 'other', 'sowing'],
       otherTask: ['Mending fences', 'Clearing stones', ''],
       hours: ['1.5', null],
       workers: [3, null],
+      variety: ['Filon'],
+      seedRate: ['180', '90000'],
+      seedRateUnit: ['kg/ha', 'seeds/ha', 'plants/ha'],
+      seedKg: ['70'],
+      lot: ['R2-1'],
+      seedOrigin: ['own', 'bought'],
+      boughtOn: ['2025-10-01'],
+      seedState: ['treated', 'untreated'],
     },
-    showsInstead: ({ task }) => task !== 'other' && { otherTask: '' },
+    notRepeated: { seedKg: null },
+    optional: Object.keys(noSeed),
+    opensWith: { seedRateUnit: 'kg/ha' },
+    showsInstead: ({ task, seedRate, seedRateUnit, seedOrigin }) => ({
+      ...(task !== 'other' && { otherTask: '' }),
+      ...(seedRate === null && seedRateUnit === 'kg/ha' && { seedRateUnit: null }),
+      ...(seedRateUnit !== 'seeds/ha' && { seedKg: null }),
+      ...(seedRateUnit === 'plants/ha' && { seedState: null }),
+      ...(seedOrigin !== 'bought' && { boughtOn: null }),
+      ...(task !== 'sowing' && noSeed),
+    }),
   },
   irrigation: {
     fields: {
@@ -56,10 +86,13 @@ export const recordForms = {
       buyerAddress: ['Mill Lane', ''],
       buyerRegisterNumber: ['20.001', ''],
       deliveryNote: ['A-17', ''],
+      oil: ['20.5', null],
+      grade: ['Extra', ''],
       mown: [true, false],
       declarations: [[], ['for-seed']],
     },
-    notRepeated: { lot: '', deliveryNote: '' },
+    notRepeated: { lot: '', deliveryNote: '', oil: null, grade: '' },
+    optional: ['oil', 'grade'],
   },
   grazing: {
     fields: {
@@ -73,13 +106,35 @@ export const recordForms = {
   },
   'non-chemical': {
     fields: {
-      measure: ['pheromones'],
+      measure: ['solarisation', 'natural-enemies', 'basic-substances'],
+      organism: ['Orius laevigatus', ''],
+      basicSubstance: ['Vinagre', ''],
+      lot: ['L-1', ''],
+      mdfNumber: ['12/2020', ''],
       intensity: ['400', null],
       intensityUnit: ['units/ha', 'kg/ha'],
       ...pestControl,
     },
     hasArea: true,
-    notRepeated: { efficacy: null },
+    notRepeated: { efficacy: null, lot: '' },
+    optional: ['organism', 'basicSubstance', 'lot', 'mdfNumber'],
+    alsoChanges({ measure: old, intensity, intensityUnit }, { measure = old }) {
+      const units = {
+        solarisation: ['units/ha', 'kg/ha'],
+        'natural-enemies': ['units/m2', 'units/ha'],
+        'basic-substances': ['kg/ha'],
+      }[measure];
+      return (
+        measure !== old &&
+        intensity === null &&
+        !units.includes(intensityUnit) && { intensityUnit: units[0] }
+      );
+    },
+    showsInstead: ({ measure }) => ({
+      ...(measure !== 'natural-enemies' && { organism: '', mdfNumber: '' }),
+      ...(measure !== 'basic-substances' && { basicSubstance: '' }),
+      ...(measure === 'solarisation' && { lot: '' }),
+    }),
   },
   'treated-seed': {
     fields: {

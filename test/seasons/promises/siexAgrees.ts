@@ -1,4 +1,4 @@
-import { findCrop } from '@notebook/domain/crops/crops';
+import { findCrop, isWoody } from '@notebook/domain/crops/crops';
 import { groupBy } from '@notebook/domain/values/groupBy';
 
 import { asKnownIn } from '../ledger/closing';
@@ -33,9 +33,17 @@ export function check({ ledger: whole, campaigns, viewOf }) {
     // SIEX takes no stay until it has an end.
     const entered = recordsIn(ledger, campaign)
       .filter(({ lastDay }) => lastDay !== null)
+      .filter((record) => !isPlantingOfTrees(ledger, record))
       .map((record) => [record.mark, figuresOf(ledger, record)]);
     expect(Object.fromEntries(filed)).toEqual(Object.fromEntries(entered));
   }
+}
+
+function isPlantingOfTrees(ledger, { type, day, plotNames }) {
+  return (
+    type === 'work' &&
+    plotsNamed(ledger, plotNames).some((plot) => isWoody(factOn(plot, 'crop', day)))
+  );
 }
 
 function figuresFiled(parts, { plots, parcels }) {
@@ -43,7 +51,10 @@ function figuresFiled(parts, { plots, parcels }) {
 
   function quantityIn(part) {
     const { Cantidad, Dosis = 0 } =
-      part.ProductosFito?.[0] ?? part.AplicacionMaterialFertilizante ?? part;
+      part.ProductosFito?.[0] ??
+      part.AplicacionMaterialFertilizante ??
+      part.OtrasActuacionesFito ??
+      part;
     return Cantidad ?? Dosis * areaOf(part);
   }
 
@@ -71,6 +82,8 @@ function figuresOf(ledger, record) {
     fertiliser: amount * areaHa,
     irrigation: amount,
     harvest: amount,
+    work: amount,
+    'non-chemical': amount,
   };
 
   const places = plotsNamed(ledger, record.plotNames).map((plot) => {

@@ -29,6 +29,11 @@ const sharedAmounts = {
     'Superficie regada (ha)': areaHa,
     'Volumen (m³)': amount,
   }),
+  work: ({ amount }) => ({ 'Semilla (kg)': amount }),
+  'non-chemical': ({ areaHa, amount }) => ({
+    'Superficie tratada (ha)': areaHa,
+    Intensidad: amount,
+  }),
   harvest: ({ amount }) => ({ 'Cantidad (kg)': amount }),
 };
 
