@@ -6,6 +6,7 @@ import { type ByTable, forTable, type TableBody } from '@notebook/domain/rows/fo
 import type { Words } from '../i18n/useWords';
 import type { Fact } from '../ui/Facts';
 import { factsOfRecord } from './factsOfRecord';
+import { recipeFacts } from './fertigationWords';
 import { fact, nameIn, yesOrNo } from './recordWords';
 import { campaignFacts, farmFacts, machineFacts, personFacts, plotFacts } from './setUpFacts';
 import { lineFacts, recommendationFacts } from './treatmentFacts';
@@ -26,6 +27,7 @@ const factsByTable: ByTable<Fact[], [Words, FarmNames]> = {
   campaigns: campaignFacts,
   people: personFacts,
   machines: machineFacts,
+  recipes: recipeFacts,
   records: (record, words, names) => [
     ...(record.type === 'treatment' ? lineFacts(record, words) : []),
     ...factsOfRecord(record, words, names),

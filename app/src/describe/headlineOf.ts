@@ -18,6 +18,7 @@ const headlines: ByTable<Headline, [Words]> = {
   campaigns: ({ year }, { t }) => headline(t('campaigns.named', { year })),
   people: ({ name }, { t }) => headline(name, t('crew.person')),
   machines: ({ name }, { t }) => headline(name, t('terms.machine')),
+  recipes: ({ name }, { t }) => headline(name, t('fertigation.recipe')),
   records: (record, words) =>
     headline(
       summaryOfRecord(record, words),

@@ -13,6 +13,7 @@ import { crew } from './words/crew';
 import { drafts } from './words/drafts';
 import { exporting } from './words/exporting';
 import { farms } from './words/farms';
+import { fertigation } from './words/fertigation';
 import { help } from './words/help';
 import { incidents } from './words/incidents';
 import { labelLimits } from './words/labelLimits';
@@ -59,6 +60,7 @@ const subjects = {
   drafts,
   exporting,
   farms,
+  fertigation,
   help,
   incidents,
   messages,

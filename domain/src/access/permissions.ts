@@ -30,6 +30,7 @@ export const permissions: Record<Action, Record<ActiveRole, Permission>> = {
   'write:campaigns': { owner: 'yes', advisor: 'yes' },
   'write:people': { owner: 'yes', advisor: 'yes' },
   'write:machines': { owner: 'yes', advisor: 'yes' },
+  'write:recipes': { owner: 'yes', advisor: 'yes' },
   'write:records': { owner: 'yes', advisor: 'yes' },
   'write:photos': { owner: 'yes', advisor: 'yes' },
   'write:incidents': { owner: 'yes', advisor: 'yes' },

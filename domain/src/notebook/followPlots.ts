@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import { doseUnitFacts } from '../catalogue/doseUnit';
 import { areaOn, plantingOn, type PlotBody } from '../farms/plot';
-import { doseFrom, volumeFrom } from '../records/fertigationAmounts';
+import { doseFrom, totalFrom } from '../records/fertigationAmounts';
 import type { FertiliserBody } from '../records/fertiliser';
 import type { IrrigationBody } from '../records/irrigation';
 import { overArea } from '../records/perHectare';
@@ -102,5 +102,5 @@ function fertiliserOnArea(fertiliser: FertiliserBody, areaHa: Decimal): Fertilis
 
 function irrigationOnArea(irrigation: IrrigationBody, areaHa: Decimal): IrrigationBody {
   const moved = withArea(irrigation, areaHa);
-  return moved.typedAmount ? { ...moved, m3: volumeFrom(moved.typedAmount, moved) } : moved;
+  return moved.typedAmount ? { ...moved, m3: totalFrom(moved.typedAmount, moved) } : moved;
 }

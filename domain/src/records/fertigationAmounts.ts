@@ -3,6 +3,7 @@ import Big from 'big.js';
 
 import { type Decimal, positiveDecimalShape, toDecimal } from '../values/decimal';
 import { dayCountOf, type DayRange } from './dayRange';
+import { overArea } from './perHectare';
 
 export const waterBases = ['total', 'hectare'] as const;
 export const saltBases = ['total', 'hectare', 'litre'] as const;
@@ -31,20 +32,23 @@ export type TypedAmount = typeof typedAmountShape.infer;
 
 type Extent = DayRange & { areaHa: Decimal };
 
-/** Cubic metres, over the whole area and range. */
-export function volumeFrom(typed: TypedWater, extent: Extent): Decimal {
-  const amount = overRange(typed, extent);
-  return toDecimal(typed.per === 'hectare' ? amount.times(extent.areaHa) : amount);
+/** Over the whole area and range. */
+export function totalFrom(typed: TypedAmount, extent: Extent): Decimal {
+  const { value, water, isDaily } = typed;
+  // A gram in a litre is a kilo in a cubic metre.
+  const amount = new Big(value).times(water?.value ?? 1).times(isDaily ? dayCountOf(extent) : 1);
+  return toDecimal((water ?? typed).per === 'hectare' ? amount.times(extent.areaHa) : amount);
 }
 
 /** The amount a hectare, over the whole range. */
 export function doseFrom(typed: TypedAmount, extent: Extent): Decimal {
-  // A gram in a litre is a kilo in a cubic metre.
-  const amount = overRange(typed, extent).times(typed.water?.value ?? 1);
-  const isTotal = (typed.water ?? typed).per === 'total';
-  return toDecimal(isTotal ? amount.div(extent.areaHa).prec(6) : amount);
+  return toDecimal(new Big(totalFrom(typed, extent)).div(extent.areaHa).prec(6));
 }
 
-function overRange({ value, isDaily }: TypedAmount, range: DayRange): Big {
-  return new Big(value).times(isDaily ? dayCountOf(range) : 1);
+/** From what was typed where that is known, since a dose may have been rounded. */
+export function totalOfDressing(
+  dressing: Extent & { dose: Decimal; typedAmount?: TypedAmount },
+): Decimal {
+  const { dose, areaHa, typedAmount } = dressing;
+  return typedAmount ? totalFrom(typedAmount, dressing) : overArea(dose, areaHa);
 }

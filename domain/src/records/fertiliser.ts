@@ -83,13 +83,37 @@ const fieldsShape = envelopeShape.merge({
 export type FertiliserBody = typeof fieldsShape.infer;
 export type Fertiliser = Saved<FertiliserBody>;
 
-export const fertiliserShape = fieldsShape.narrow(isValidRange).narrow((body, context) => {
+/** A product, without where or how much of it was applied. */
+export const fertiliserProductShape = fieldsShape.pick(
+  'product',
+  'brandCode',
+  'materialClass',
+  'doseUnit',
+  'n',
+  'p',
+  'k',
+  'compositionUnit',
+  'density',
+  ...nutrientForms,
+  'supplier',
+  'supplierCode',
+);
+
+export const fertiliserShape = fieldsShape.narrow(isValidRange).narrow(isValidComposition);
+
+/** For a shape's `narrow`. */
+export function isValidComposition(
+  product: typeof fertiliserProductShape.infer,
+  context: Parameters<typeof refuse>[0],
+): boolean {
   const overHundred = (['n', 'p', 'k', ...nutrientForms] as const).find(
-    (name) => body.compositionUnit === '%' && Number(body[name]) > 100,
+    (name) => product.compositionUnit === '%' && Number(product[name]) > 100,
   );
   if (overHundred !== undefined) return refuse(context, 'not-a-percentage', overHundred);
-  return body.density !== null || !needsDensity(body) || refuse(context, 'required', 'density');
-});
+  return (
+    product.density !== null || !needsDensity(product) || refuse(context, 'required', 'density')
+  );
+}
 
 export function isFertigation(method: FertiliserBody['method'] | null): boolean {
   return method === 'drip-fertigation' || method === 'sprinkler-fertigation';

@@ -54,6 +54,7 @@ const byTable: ByTable<Cited, []> = {
   campaigns: nothing,
   people: nothing,
   machines: nothing,
+  recipes: nothing,
   records: (record) => [...record.plotIds, ...forRecord(byRecordType, record)],
   photos: nothing,
   incidents: ({ plotId }) => [plotId],

@@ -80,6 +80,7 @@ const rulesByTable: { [Table in TableName]: Rule<Bodies[Table]> } = {
 
   people: staysWhileCited,
   machines: staysWhileCited,
+  recipes: isFree,
   records: keeps((record, campaign) => partIn(campaign, record)),
 
   photos: keeps((photo, campaign, { dayOf }) => {

@@ -10,6 +10,7 @@ import { trapCountShape, trapShape } from '../monitoring/trap';
 import { photoShape } from '../photos/photo';
 import { recommendationShape } from '../recommendations/recommendation';
 import { signatureShape } from '../recommendations/signature';
+import { recipeShape } from '../records/recipe';
 import { type RecordBody, recordShape, shapesByRecordType } from '../records/record';
 import type { Saved } from '../values/saved';
 
@@ -21,6 +22,7 @@ export const bodyShapes = {
   campaigns: campaignShape,
   people: personShape,
   machines: machineShape,
+  recipes: recipeShape,
   records: recordShape,
   photos: photoShape,
   incidents: incidentShape,

@@ -68,6 +68,7 @@ export const incidents = rowTable<BodyOf<'incidents'>>(
     .on(sql`farm_id`)
     .where(sql`deleted = 0 AND ${jsonField<IncidentBody>(sql`body`, 'status')} <> 'closed'`),
 );
+export const recipes = rowTable<BodyOf<'recipes'>>('recipes');
 export const traps = rowTable<BodyOf<'traps'>>('traps');
 export const trapCounts = rowTable<BodyOf<'trap_counts'>>(
   'trap_counts',
@@ -94,6 +95,7 @@ export const rowTables: Record<TableName, RowTable> = {
   campaigns,
   people,
   machines,
+  recipes,
   records,
   photos,
   incidents,

@@ -27,6 +27,7 @@ export const rowTables = {
   campaigns: rowTable('campaigns'),
   people: rowTable('people'),
   machines: rowTable('machines'),
+  recipes: rowTable('recipes'),
   records: rowTable('records'),
   photos: rowTable('photos'),
   incidents: rowTable('incidents'),
@@ -39,7 +40,7 @@ export const rowTables = {
 } satisfies Record<TableName, unknown>;
 
 // drizzle-kit makes migrations only for tables that are exported by name.
-export const { plot_groups } = rowTables;
+export const { plot_groups, recipes } = rowTables;
 export const { farms, plots, campaigns, people, machines, records, photos, incidents } = rowTables;
 export const { traps, trap_counts, messages, read_markers, recommendations, signatures } =
   rowTables;

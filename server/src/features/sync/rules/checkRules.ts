@@ -16,6 +16,7 @@ const rulesByTable: { [Table in TableName]: Rule<Table>[] } = {
   plots: [],
   campaigns: [hasItsYearsId, roleMayReopen, roleMayClose],
   plot_groups: [],
+  recipes: [],
   people: [],
   machines: [],
   records: [],
