@@ -2,7 +2,7 @@ import { differentCrops } from '@notebook/domain/treatments/blocks/differentCrop
 import { type ReactNode, useState } from 'react';
 
 import { PlotChecklist } from '../components/plots/PlotChecklist';
-import { usePlotChoices } from '../components/plots/PlotFields';
+import { usePlotChoices } from '../components/plots/usePlotChoices';
 import { FindingNotice } from '../components/treatments/FindingNotice';
 import { DraftNotice } from '../forms/DraftNotice';
 import { useWords } from '../i18n/useWords';
@@ -43,6 +43,7 @@ export function PlotsStep({
   return (
     <StepScreen assistant={assistant} scrolls={false} footer={footer}>
       <PlotChecklist
+        farmId={farmId}
         plots={plots}
         day={values.date}
         value={values.plotIds}

@@ -5,11 +5,13 @@ import { readDrafts, type StoredDraft } from '../database/queries/drafts';
 import { useFarmQuery } from '../database/useLiveQuery';
 import { useWords } from '../i18n/useWords';
 import { useToday } from '../services/useToday';
-import { Notice } from '../ui/Notice';
+import { IconButton } from '../ui/Button';
+import { useOverlays } from '../ui/Overlays';
+import { Reminder } from '../ui/Reminder';
 import { useAttempt } from './useAttempt';
 import { routeToDraft } from './useDraft';
 import { useDraftStore } from './useDraftStore';
-import { useOccasionWords } from './useOccasionWords';
+import { useOccasion } from './useOccasionWords';
 
 /** Offers back the forms that were left, or that were open when the app was killed. */
 export function UnfinishedDrafts({ farmId }: { farmId: string | null }): ReactNode {
@@ -22,18 +24,23 @@ function UnfinishedDraft({ draft }: { draft: StoredDraft }): ReactNode {
   const store = useDraftStore();
   const navigation = useNavigation();
   const attempt = useAttempt();
+  const { confirm } = useOverlays();
+  const occasion = useOccasion(draft.values);
+  const title = t('drafts.unfinished', { title: draft.title });
+
+  async function askAndDiscard(): Promise<void> {
+    const question = { title, text: t('drafts.discardText'), agreeLabel: t('common.discard') };
+    if (await confirm({ ...question, danger: true })) await attempt(() => store.finish(draft.key));
+  }
 
   return (
-    <Notice
+    <Reminder
       icon="pencil-outline"
-      {...useOccasionWords(t('drafts.unfinished', { title: draft.title }), draft.values)}
-      actions={[
-        { label: t('common.discard'), onPress: () => attempt(() => store.finish(draft.key)) },
-        {
-          label: t('common.continue'),
-          onPress: () => navigation.dispatch(CommonActions.navigate(...routeToDraft(draft))),
-        },
-      ]}
+      title={title}
+      verb={t('common.continue')}
+      detail={occasion}
+      onPress={() => navigation.dispatch(CommonActions.navigate(...routeToDraft(draft)))}
+      end={<IconButton icon="delete-outline" label={t('common.discard')} onPress={askAndDiscard} />}
     />
   );
 }

@@ -12,11 +12,16 @@ export function useOccasionWords(
   heading: string,
   values: { date?: unknown },
 ): { title?: string; text: string } {
+  const occasion = useOccasion(values);
+  return occasion === '' ? { text: heading } : { title: heading, text: occasion };
+}
+
+/** "1 jun 2027 · El Llano" */
+export function useOccasion(values: { date?: unknown }): string {
   const words = useWords();
   const plots = useLiveQuery(readPlotNames, idsChosenIn(values, 'plots'));
-  const occasion = joinParts(
+  return joinParts(
     dayShape.allows(values.date) ? words.format.day(values.date) : '',
     plots.length > 0 ? namePlots(plots, words) : '',
   );
-  return occasion === '' ? { text: heading } : { title: heading, text: occasion };
 }

@@ -15,6 +15,7 @@ import { exporting } from './words/exporting';
 import { farms } from './words/farms';
 import { fertigation } from './words/fertigation';
 import { help } from './words/help';
+import { home } from './words/home';
 import { incidents } from './words/incidents';
 import { labelLimits } from './words/labelLimits';
 import { lines } from './words/lines';
@@ -62,6 +63,7 @@ const subjects = {
   farms,
   fertigation,
   help,
+  home,
   incidents,
   messages,
   monitoring,

@@ -1,18 +1,19 @@
 import type { Campaign } from '@notebook/domain/farms/campaign';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AddMenu } from '../components/records/AddMenu';
 import { SyncNotices } from '../components/sync/SyncNotices';
-import { TrapNotices } from '../features/monitoring/TrapNotices';
+import { TrapReminder } from '../features/monitoring/TrapReminder';
 import { PlotStrip } from '../features/plots/PlotStrip';
 import { OpenRecommendations } from '../features/recommendations/OpenRecommendations';
 import { Timeline } from '../features/records/Timeline';
 import { UnfinishedDrafts } from '../forms/UnfinishedDrafts';
 import { useWords } from '../i18n/useWords';
-import { Column } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { Shortcuts } from '../ui/Shortcuts';
+import { space } from '../ui/theme';
 
 type Props = { farmId: string; campaign: Campaign };
 
@@ -25,14 +26,14 @@ export function RecordsTab(props: Props): ReactNode {
   );
 }
 
-/** What needs the user first, then the plots, then the farm's tools. */
+/** What needs the user first, then the plots, then the farm's tools: a line each, to leave room for records. */
 function Overview({ farmId, campaign }: Props): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
   const place = { farmId, campaignId: campaign.id };
 
   return (
-    <Column padded gap="medium">
+    <View style={styles.overview}>
       {campaign.status === 'closed' && (
         <Notice
           icon="lock-outline"
@@ -43,9 +44,10 @@ function Overview({ farmId, campaign }: Props): ReactNode {
       <SyncNotices farmId={farmId} />
       <UnfinishedDrafts farmId={farmId} />
       <OpenRecommendations farmId={farmId} />
-      <TrapNotices farmId={farmId} />
+      <TrapReminder farmId={farmId} />
       <PlotStrip campaign={campaign} />
       <Shortcuts
+        slim
         actions={[
           {
             icon: 'chart-line',
@@ -64,6 +66,10 @@ function Overview({ farmId, campaign }: Props): ReactNode {
           },
         ]}
       />
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  overview: { gap: space.tiny, paddingHorizontal: space.large, paddingTop: space.small },
+});

@@ -7,8 +7,14 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, space, useTone } from './theme';
 
+type Props = {
+  actions: (Action & { icon: IconName })[];
+  /** Each icon goes beside its word, with no panel behind. */
+  slim?: boolean;
+};
+
 /** A line of a few places to go, each an icon over a word. */
-export function Shortcuts({ actions }: { actions: (Action & { icon: IconName })[] }): ReactNode {
+export function Shortcuts({ actions, slim = false }: Props): ReactNode {
   const { color, backgroundColor } = useTone('good');
   return (
     <View style={styles.line}>
@@ -17,7 +23,7 @@ export function Shortcuts({ actions }: { actions: (Action & { icon: IconName })[
           key={label}
           aria-label={label}
           onPress={() => onPress()}
-          style={[styles.shortcut, { backgroundColor }]}
+          style={slim ? styles.slim : [styles.shortcut, { backgroundColor }]}
         >
           <Icon name={icon} color={color} />
           <Text kind="label" tone="good">
@@ -31,6 +37,13 @@ export function Shortcuts({ actions }: { actions: (Action & { icon: IconName })[
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
+  slim: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.tiny,
+  },
   shortcut: {
     flexGrow: 1,
     minWidth: 96,

@@ -32,6 +32,7 @@ export function oliveFarm(today: Day): DemoFarm {
     phone: '600 000 001',
   });
   const { watered, dry, shaded } = addGroves(book);
+  book.add('plot_groups', { name: 'Las de riego', plotIds: watered.plots.map(({ id }) => id) });
 
   addSeasons(book, watered, [...oliveSeason, ...oliveIrrigation]);
   addSeasons(book, dry, oliveSeason);

@@ -1,11 +1,10 @@
 import { openDemoFarm, tapEach } from '../../browser/steps';
-import { demoAdvisor } from '../../demo/users';
-import { visit, type Tour } from '../tour';
+import { type Tour, visit } from '../tour';
 
 export const tour: Tour = async (app) => {
   const { t, shot, tap } = app;
   await openDemoFarm(app);
-  await tap(t('recommendations.by', { name: demoAdvisor.displayName }));
+  await tap(t('home.recommendations', { count: 1, products: '' }));
   await shot('open');
   await tap(t('recommendations.decline'));
   await shot('decline');

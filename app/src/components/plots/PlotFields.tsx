@@ -1,8 +1,8 @@
-import { areaOn, landOn, plantingOn, type Plot } from '@notebook/domain/farms/plot';
+import { areaOn, plantingOn } from '@notebook/domain/farms/plot';
 import type { Day } from '@notebook/domain/values/day';
 import { type ReactNode, useState } from 'react';
 
-import { readPlots } from '../../database/queries/farms';
+import { readPlotGroups } from '../../database/queries/plotGroups';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { describePlanting, namePlots } from '../../describe/plotWords';
 import { useWords } from '../../i18n/useWords';
@@ -14,17 +14,13 @@ import { SelectField } from '../../ui/fields/SelectField';
 import { Column } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { PlotChecklist } from './PlotChecklist';
+import { PlotSetChips } from './PlotSetChips';
+import { setsOfGroups } from './plotSets';
+import { usePlotChoices } from './usePlotChoices';
 
 const mostAsChips = 6;
 
 type Place = { farmId: string; day: Day };
-
-/** A farm's plots to choose from. One archived on the day shows only on a row that already cites it. */
-export function usePlotChoices(farmId: string, day: Day, chosenIds: (string | null)[]): Plot[] {
-  return useFarmQuery(readPlots, farmId).filter(
-    (plot) => !landOn(plot, day).archived || chosenIds.includes(plot.id),
-  );
-}
 
 export function PlotsField({
   farmId,
@@ -34,16 +30,24 @@ export function PlotsField({
   const words = useWords();
   const [isOpen, setOpen] = useState(false);
   const plots = usePlotChoices(farmId, day, field.value);
+  const groups = useFarmQuery(readPlotGroups, farmId);
   const chosen = plots.filter((plot) => field.value.includes(plot.id));
   const label = words.t('terms.plots');
 
   if (plots.length <= mostAsChips) {
     return (
-      <ManyChoicesField
-        {...field}
-        label={label}
-        options={plots.map((plot) => ({ value: plot.id, label: plot.name }))}
-      />
+      <Column gap="small">
+        <ManyChoicesField
+          {...field}
+          label={label}
+          options={plots.map((plot) => ({ value: plot.id, label: plot.name }))}
+        />
+        <PlotSetChips
+          sets={setsOfGroups(groups, plots, words)}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      </Column>
     );
   }
 
@@ -60,7 +64,13 @@ export function PlotsField({
       />
       {isOpen && (
         <Sheet tall title={label} onClose={() => setOpen(false)}>
-          <PlotChecklist plots={plots} day={day} value={field.value} onChange={field.onChange} />
+          <PlotChecklist
+            farmId={farmId}
+            plots={plots}
+            day={day}
+            value={field.value}
+            onChange={field.onChange}
+          />
           <Column padded>
             <Button kind="main" label={words.t('common.done')} onPress={() => setOpen(false)} />
           </Column>

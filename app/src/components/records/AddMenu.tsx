@@ -9,6 +9,7 @@ import { AddButton } from '../../ui/AddButton';
 import { recordLooks } from '../../ui/recordLooks';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
+import { Tile, Tiles } from '../../ui/Tiles';
 import { useMembers } from '../farms/useMembers';
 import { useOpenRecordForm } from './useOpenRecordForm';
 
@@ -34,14 +35,11 @@ export function AddMenu({ farmId, campaign, plotIds }: Props): ReactNode {
     };
   }
 
-  const rowOf = (type: RecordType) => (
-    <Row
-      key={type}
-      {...recordLooks[type]}
-      title={t(`terms.recordTypes.${type}`)}
-      onPress={closeAnd(() => openForm(type, { farmId, plotIds }))}
-    />
-  );
+  const choiceOf = (type: RecordType) => ({
+    ...recordLooks[type],
+    title: t(`terms.recordTypes.${type}`),
+    onPress: closeAnd(() => openForm(type, { farmId, plotIds })),
+  });
 
   return (
     <>
@@ -59,7 +57,11 @@ export function AddMenu({ farmId, campaign, plotIds }: Props): ReactNode {
               onPress={closeAnd(() => navigate('Recommend', { farmId }))}
             />
           )}
-          {everydayTypes.map(rowOf)}
+          <Tiles>
+            {everydayTypes.map((type) => (
+              <Tile key={type} {...choiceOf(type)} />
+            ))}
+          </Tiles>
           <Divider />
           <Row
             icon="dots-horizontal"
@@ -77,7 +79,9 @@ export function AddMenu({ farmId, campaign, plotIds }: Props): ReactNode {
             title={t('records.outsideTreatment')}
             onPress={closeAnd(() => navigate('Treatment', { farmId, plotIds, outside: true }))}
           />
-          {occasionalTypes.map(rowOf)}
+          {occasionalTypes.map((type) => (
+            <Row key={type} {...choiceOf(type)} />
+          ))}
         </Sheet>
       )}
     </>

@@ -97,6 +97,7 @@ test('a discarded draft is gone from the thread', async () => {
   await tap('Records');
 
   await tap('Discard');
+  await tap('Discard');
   await tap('Messages');
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');

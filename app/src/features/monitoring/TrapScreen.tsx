@@ -31,7 +31,7 @@ import { Text } from '../../ui/Text';
 import { DeleteTrapButton } from './DeleteTrapButton';
 import { OverThresholdTag } from './OverThresholdTag';
 import { TrapChart } from './TrapChart';
-import { TrapNotices } from './TrapNotices';
+import { TrapNotice } from './TrapNotice';
 
 export function TrapScreen({ route, navigation }: ScreenPropsOf<'Trap'>): ReactNode {
   const { trapId } = route.params;
@@ -82,7 +82,7 @@ export function TrapScreen({ route, navigation }: ScreenPropsOf<'Trap'>): ReactN
           <Column padded>
             <Text kind="title">{joinParts(trap.pest, plot?.name ?? '')}</Text>
             <TrapChart counts={chartedCounts(counts, today)} />
-            <TrapNotices {...place} />
+            <TrapNotice {...place} />
           </Column>
         }
       />

@@ -35,7 +35,7 @@ test('a new trap takes the pest and threshold of the last', async () => {
 
 test('a count over the threshold shows on Farm home, and starts an incident', async () => {
   const phone = await openFarm({ traps: [aTrap()], trap_counts: [aTrapCount({ count: 31 })] });
-  await see('Olive fly over the threshold in North');
+  await tap('Olive fly · North');
 
   for (const name of ['Open an incident', 'Severe', 'Save']) await tap(name);
 

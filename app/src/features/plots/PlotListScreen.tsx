@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useCampaign } from '../../components/farms/useCampaign';
 import { HarvestFromTag, useHarvestDays } from '../../components/plots/HarvestFromTag';
+import { fewestPlotsToGroup } from '../../components/plots/plotSets';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { describePlotIn } from '../../describe/plotWords';
 import { useWords } from '../../i18n/useWords';
@@ -20,6 +21,7 @@ import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
 import { daysShownOf } from './daysShown';
+import { PlotGroups } from './PlotGroups';
 import { readPlotLines } from './readPlotLines';
 
 export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>): ReactNode {
@@ -66,6 +68,7 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
               label={t('plots.import')}
               onPress={() => navigation.navigate('PlotImport', route.params)}
             />
+            {plots.length >= fewestPlotsToGroup && <PlotGroups farmId={farmId} />}
             {plots.length > mostWithoutSearch && (
               <SearchField label={t('plots.search')} value={search} onChange={setSearch} />
             )}

@@ -7,9 +7,9 @@ import { FlatList, StyleSheet } from 'react-native';
 import { HarvestFromTag, useHarvestDays } from '../../components/plots/HarvestFromTag';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { describePlotIn } from '../../describe/plotWords';
+import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
-import { Section } from '../../ui/Section';
 import { Tag } from '../../ui/Tag';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
@@ -33,56 +33,70 @@ export function PlotStrip({ campaign }: { campaign: Campaign }): ReactNode {
     { campaign, today },
     waitingIds,
   );
+  const count = t('plots.count', { count: plotCount });
+  const area = format.rounded(areaHa, 'ha');
+  const allLook = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
   const look = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
 
   return (
-    <Section
-      title={`${t('plots.count', { count: plotCount })} · ${format.rounded(areaHa, 'ha')}`}
-      action={{
-        label: t('plots.seeAll'),
-        onPress: () => navigate('PlotList', { farmId, campaignId }),
-      }}
-    >
-      <FlatList
-        horizontal
-        data={plots}
-        extraData={harvestDays}
-        keyExtractor={(plot) => plot.id}
-        initialNumToRender={4}
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={styles.cards}
-        renderItem={({ item: plot }) => (
-          <Tappable
-            onPress={() => navigate('PlotPage', { farmId, plotId: plot.id, campaignId })}
-            style={[styles.card, look]}
-          >
-            <Text kind="strong" numberOfLines={1}>
-              {plot.name}
-            </Text>
+    <FlatList
+      horizontal
+      data={plots}
+      extraData={harvestDays}
+      keyExtractor={(plot) => plot.id}
+      initialNumToRender={4}
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.cards}
+      ListHeaderComponent={
+        <Tappable
+          aria-label={t('plots.seeAll')}
+          aria-valuetext={joinParts(count, area)}
+          onPress={() => navigate('PlotList', { farmId, campaignId })}
+          style={[styles.card, styles.all, allLook]}
+        >
+          <Text kind="label" tone="good">
+            {count}
+          </Text>
+          <Text kind="small" tone="good">
+            {area}
+          </Text>
+        </Tappable>
+      }
+      renderItem={({ item: plot }) => (
+        <Tappable
+          onPress={() => navigate('PlotPage', { farmId, plotId: plot.id, campaignId })}
+          style={[styles.card, look]}
+        >
+          <Text kind="label" numberOfLines={1}>
+            {plot.name}
+          </Text>
+          {harvestDays.has(plot.id) ? (
+            <HarvestFromTag day={harvestDays.get(plot.id)} />
+          ) : (
             <Text kind="small" tone="neutral">
               {describePlotIn(plot, daysShownOf(campaign, today), words)}
             </Text>
-            <HarvestFromTag day={harvestDays.get(plot.id)} />
-            {harvestDays.has(plot.id) && landOn(plot, today).archived && (
-              <Tag icon="archive-outline" label={t('plots.archived')} />
-            )}
-          </Tappable>
-        )}
-      />
-    </Section>
+          )}
+          {harvestDays.has(plot.id) && landOn(plot, today).archived && (
+            <Tag icon="archive-outline" label={t('plots.archived')} />
+          )}
+        </Tappable>
+      )}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -space.large },
-  cards: { gap: space.small, paddingHorizontal: space.large },
+  cards: { gap: space.tiny, paddingHorizontal: space.large },
+  all: { flexGrow: 1 },
   card: {
-    minWidth: 140,
     maxWidth: 290,
-    gap: 2,
-    padding: space.medium,
-    borderRadius: radius.large,
+    justifyContent: 'center',
+    paddingHorizontal: space.small,
+    paddingVertical: space.tiny,
+    borderRadius: radius.small,
     borderWidth: 1,
   },
 });

@@ -1,17 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { readOpenRecommendations } from '../../database/queries/advice';
 import { useFarmQuery } from '../../database/useLiveQuery';
-import { RowGroup } from '../../ui/Card';
-import { RecommendationRow } from './RecommendationRow';
+import { useWords } from '../../i18n/useWords';
+import { useToday } from '../../services/useToday';
+import { Reminder } from '../../ui/Reminder';
+import { deadlineOf } from './deadlineOf';
 
+/** One line for them all, with the day of the most pressing. */
 export function OpenRecommendations({ farmId }: { farmId: string }): ReactNode {
+  const words = useWords();
+  const today = useToday();
+  const { navigate } = useNavigation();
   const open = useFarmQuery(readOpenRecommendations, farmId);
+  const [first] = [...open].sort((one, other) => one.until.localeCompare(other.until));
+  if (first === undefined) return null;
+
+  const { tone, label } = deadlineOf(first, today, words);
+  const isAlone = open.length === 1;
   return (
-    <RowGroup>
-      {open.map((recommendation) => (
-        <RecommendationRow key={recommendation.id} recommendation={recommendation} />
-      ))}
-    </RowGroup>
+    <Reminder
+      tone={tone}
+      icon="clipboard-text-outline"
+      title={words.t('home.recommendations', {
+        count: open.length,
+        products: first.lines.map(({ productName }) => productName).join(' + '),
+      })}
+      detail={label}
+      onPress={() =>
+        isAlone
+          ? navigate('Recommendation', { recommendationId: first.id })
+          : navigate('Recommendations', { farmId })
+      }
+    />
   );
 }

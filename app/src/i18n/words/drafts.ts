@@ -1,5 +1,6 @@
 const en = {
   unfinished: 'Not saved yet: {{title}}',
+  discardText: 'What you had entered will be lost.',
   restored: 'What you had not saved yet',
   merged: 'What you had not saved yet, with what has changed since',
   startAgain: 'Start again',
@@ -23,6 +24,7 @@ const en = {
 
 const es: typeof en = {
   unfinished: 'Sin guardar: {{title}}',
+  discardText: 'Se perderá lo que habías anotado.',
   restored: 'Lo que tenías sin guardar',
   merged: 'Lo que tenías sin guardar, con lo que ha cambiado después',
   startAgain: 'Empezar de nuevo',

@@ -1,4 +1,3 @@
-import { groupBy } from '@notebook/domain/values/groupBy';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
@@ -11,25 +10,14 @@ import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
 import { Notice } from '../../ui/Notice';
 
-/** The counts that call for action, of a farm or of one trap: the highest for each plot and pest. */
-export function TrapNotices({ farmId, trapId }: { farmId: string; trapId?: string }): ReactNode {
-  const over = useLiveQuery(readTrapsOverThreshold, useToday(), farmId)
-    .filter((trap) => trapId === undefined || trap.trapId === trapId)
-    .sort((one, other) => other.count - one.count);
-
-  return [...groupBy(over, ({ plotId, pest }) => `${plotId} ${pest}`)].map(
-    ([key, [highest]]) =>
-      highest && <TrapNotice key={key} trap={highest} linksToTrap={trapId === undefined} />,
-  );
+/** Shown while the trap's latest count calls for action. */
+export function TrapNotice({ farmId, trapId }: { farmId: string; trapId: string }): ReactNode {
+  const over = useLiveQuery(readTrapsOverThreshold, useToday(), farmId);
+  const trap = over.find((found) => found.trapId === trapId);
+  return trap && <OverThreshold trap={trap} />;
 }
 
-function TrapNotice({
-  trap,
-  linksToTrap,
-}: {
-  trap: TrapOverThreshold;
-  linksToTrap: boolean;
-}): ReactNode {
+function OverThreshold({ trap }: { trap: TrapOverThreshold }): ReactNode {
   const { farmId, trapId } = trap;
   const words = useWords();
   const { t } = words;
@@ -37,7 +25,6 @@ function TrapNotice({
   const incidentId = useLiveQuery(readIncidentIdOfTrap, trap);
   const isTodayClosed = useIsClosed(farmId, useToday());
 
-  const seeTrap = { label: t('monitoring.seeTrap'), onPress: () => navigate('Trap', { trapId }) };
   const answer = incidentId
     ? {
         label: t('monitoring.seeIncident'),
@@ -55,7 +42,7 @@ function TrapNotice({
       icon="trending-up"
       title={t('monitoring.overTitle', { pest: trap.pest, plot: trap.plotName })}
       text={describeCatch(trap, words)}
-      actions={linksToTrap ? [seeTrap, answer] : [answer]}
+      actions={[answer]}
     />
   );
 }

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { radius, space, type Tone, useTone } from './theme';
+
+type Props = {
+  tone?: Tone;
+  icon: IconName;
+  title: string;
+  detail?: string;
+  /** Says what a tap does, where the title does not. */
+  verb?: string;
+  /** A button in place of the arrow. */
+  end?: ReactNode;
+  onPress(): void;
+};
+
+/** A notice no taller than a button, which a tap takes up. */
+export function Reminder({
+  tone = 'neutral',
+  icon,
+  title,
+  detail,
+  verb,
+  end,
+  onPress,
+}: Props): ReactNode {
+  const { color, backgroundColor } = useTone(tone);
+  return (
+    <View style={[styles.reminder, { backgroundColor }]}>
+      <Tappable onPress={() => onPress()} style={styles.message}>
+        <Icon name={icon} size={22} color={color} />
+        <View style={styles.words}>
+          <Text kind="label" tone={tone}>
+            {title}
+          </Text>
+          <View style={styles.details}>
+            {verb !== undefined && (
+              <Text kind="label" tone="good">
+                {verb}
+              </Text>
+            )}
+            {Boolean(detail) && <Text kind="small">{detail}</Text>}
+          </View>
+        </View>
+        {end === undefined && <Icon name="chevron-right" color={color} />}
+      </Tappable>
+      {end}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  reminder: { flexDirection: 'row', borderRadius: radius.small },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.small,
+    paddingHorizontal: space.small,
+    paddingVertical: space.tiny,
+  },
+  words: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.small },
+});
