@@ -62,7 +62,7 @@ const scripts: Record<TutorialId, Script> = {
       (app) =>
         tapEach(
           app,
-          app.t('farms.tabs.records'),
+          app.t('farms.tabs.farm'),
           app.t('farms.monitoring'),
           app.t('monitoring.round'),
         ),
@@ -119,7 +119,7 @@ const scripts: Record<TutorialId, Script> = {
   export: {
     begin: (app) => openDemoFarm(app, 'Viña Las Lomas', 'advisor'),
     scenes: [
-      (app) => app.tap(app.t('farms.check')),
+      (app) => tapEach(app, app.t('farms.tabs.farm'), app.t('farms.check')),
       (app) => app.back().then(() => app.tap(app.t('farms.export'))),
       (app) => tapEach(app, 'CSV', 'PDF'),
       (app) => app.see(app.t('exporting.share')),

@@ -3,7 +3,8 @@ import { rowsOn } from '../support/phone/app';
 import { countTaps, fill, see, shownText, tap } from '../support/phone/gestures';
 import { openFarmWithCatalogue, startRecord, threePlots } from '../support/phone/journeys';
 
-const plots = ['A', 'B', 'C', 'D', 'E'].map((name) => aPlot({ id: name.toLowerCase(), name }));
+const plotsNamed = (letters) => [...letters].map((name) => aPlot({ id: name.toLowerCase(), name }));
+const plots = plotsNamed('ABCDE');
 const river = saved({ name: 'River', plotIds: ['a', 'c', 'd'] });
 
 test('an irrigation of a group takes the 5 taps of one plot', async () => {
@@ -23,7 +24,7 @@ test('an irrigation of a group takes the 5 taps of one plot', async () => {
 });
 
 test('the plots ticked for a treatment become a group in 2 taps', async () => {
-  const phone = await openFarmWithCatalogue({ plots });
+  const phone = await openFarmWithCatalogue({ plots: plotsNamed('ABCDEFG') });
   await startRecord('Treatment');
   for (const name of ['A', 'C']) await tap(name);
 

@@ -137,7 +137,7 @@ test('recommendations are still open, declined and applied', async () => {
 });
 
 test('a trap has its counts of both years', async () => {
-  await openOldFarm('Traps', 'Gate trap');
+  await openOldFarm('Farm', 'Traps', 'Gate trap');
 
   expect(shownText()).toMatch(/14 catches.*2 a day.*5 catches.*31 catches/);
 });

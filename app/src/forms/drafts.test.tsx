@@ -193,7 +193,7 @@ describe('an unfinished adjustment of a recommendation', () => {
     seed(advisor, { recommendations: [saved(newRecommendation().body)] });
     await syncUnseen(advisor);
     await launchOnFarm(farmer);
-    await tapEach('Recommended by Advisor', 'Adjust');
+    await tapEach(/^Apply by/, 'Adjust');
     await fill('Dose', '1.2');
     await tapEach('Next', 'Close');
     return { farmer, advisor };
@@ -202,7 +202,7 @@ describe('an unfinished adjustment of a recommendation', () => {
   test('is the draft that applying it opens', async () => {
     const { farmer } = await leaveAdjustment();
 
-    await tapEach('Recommended by Advisor', 'I have applied it', 'Save');
+    await tapEach(/^Apply by/, 'I have applied it', 'Save');
 
     expect(rowsOn(farmer, 'records')).toMatchObject([{ lines: [{ doseValue: '1.2' }] }]);
     expect(await draftsOffered(farmer)).toBe(0);

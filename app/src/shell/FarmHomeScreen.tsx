@@ -18,19 +18,27 @@ export function FarmHomeScreen({ route, navigation }: ScreenPropsOf<'FarmHome'>)
   const campaign = useCampaign(farmId, campaignId);
   const lookUp = useLookUpAction({ farmId });
   if (farm === null) return <GoneScreen title={t('common.errors.noAccess')} />;
+  const place = { farmId, campaignId: campaign.id };
 
   return (
     <Screen
       title={farm.name}
       scrolls={false}
       hasTabs
-      headerActions={[lookUp]}
+      headerActions={[
+        lookUp,
+        {
+          icon: 'export-variant',
+          label: t('farms.export'),
+          onPress: () => navigation.navigate('Export', place),
+        },
+      ]}
       subheader={
         <HeaderBar>
           <HeaderBarButton
             icon={campaign.status === 'closed' ? 'lock-outline' : 'calendar-range'}
             label={t('campaigns.named', { year: campaign.year })}
-            onPress={() => navigation.navigate('CampaignList', { farmId, campaignId: campaign.id })}
+            onPress={() => navigation.navigate('CampaignList', place)}
           />
           <SyncStatus farmId={farmId} />
         </HeaderBar>

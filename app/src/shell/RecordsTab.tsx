@@ -1,5 +1,4 @@
 import type { Campaign } from '@notebook/domain/farms/campaign';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +11,6 @@ import { Timeline } from '../features/records/Timeline';
 import { UnfinishedDrafts } from '../forms/UnfinishedDrafts';
 import { useWords } from '../i18n/useWords';
 import { Notice } from '../ui/Notice';
-import { Shortcuts } from '../ui/Shortcuts';
 import { space } from '../ui/theme';
 
 type Props = { farmId: string; campaign: Campaign };
@@ -26,11 +24,9 @@ export function RecordsTab(props: Props): ReactNode {
   );
 }
 
-/** What needs the user first, then the plots, then the farm's tools: a line each, to leave room for records. */
+/** What needs the user and then the plots: a line each, to leave room for records. */
 function Overview({ farmId, campaign }: Props): ReactNode {
   const { t } = useWords();
-  const { navigate } = useNavigation();
-  const place = { farmId, campaignId: campaign.id };
 
   return (
     <View style={styles.overview}>
@@ -46,30 +42,10 @@ function Overview({ farmId, campaign }: Props): ReactNode {
       <OpenRecommendations farmId={farmId} />
       <TrapReminder farmId={farmId} />
       <PlotStrip campaign={campaign} />
-      <Shortcuts
-        slim
-        actions={[
-          {
-            icon: 'chart-line',
-            label: t('farms.monitoring'),
-            onPress: () => navigate('Monitoring', { farmId }),
-          },
-          {
-            icon: 'clipboard-check-outline',
-            label: t('farms.check'),
-            onPress: () => navigate('NotebookCheck', place),
-          },
-          {
-            icon: 'export-variant',
-            label: t('farms.export'),
-            onPress: () => navigate('Export', place),
-          },
-        ]}
-      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overview: { gap: space.tiny, paddingHorizontal: space.large, paddingTop: space.small },
+  overview: { gap: space.tiny, paddingHorizontal: space.large, paddingVertical: space.small },
 });

@@ -28,7 +28,7 @@ test('a trap count is neither deleted from a closed campaign nor added to it', a
     traps: [aTrap()],
     trap_counts: [aTrapCount({ date })],
   });
-  for (const name of ['Traps', 'Gate trap']) await tap(name);
+  for (const name of ['Farm', 'Traps', 'Gate trap']) await tap(name);
   expect(screen.getByLabelText(/^Delete.*15 Nov 2026/)).toBeDisabled();
 
   await tap('Add a count');

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -29,6 +29,7 @@ export function Reminder({
   onPress,
 }: Props): ReactNode {
   const { color, backgroundColor } = useTone(tone);
+  const isTextLarge = useWindowDimensions().fontScale > 1;
   return (
     <View style={[styles.reminder, { backgroundColor }]}>
       <Tappable onPress={() => onPress()} style={styles.message}>
@@ -43,7 +44,11 @@ export function Reminder({
                 {verb}
               </Text>
             )}
-            {Boolean(detail) && <Text kind="small">{detail}</Text>}
+            {Boolean(detail) && (
+              <Text kind="small" numberOfLines={isTextLarge ? undefined : 1} style={styles.words}>
+                {detail}
+              </Text>
+            )}
           </View>
         </View>
         {end === undefined && <Icon name="chevron-right" color={color} />}
@@ -64,5 +69,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.tiny,
   },
   words: { flex: 1 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.small },
+  details: { flexDirection: 'row', columnGap: space.small },
 });

@@ -7,14 +7,8 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, space, useTone } from './theme';
 
-type Props = {
-  actions: (Action & { icon: IconName })[];
-  /** Each icon goes beside its word, with no panel behind. */
-  slim?: boolean;
-};
-
 /** A line of a few places to go, each an icon over a word. */
-export function Shortcuts({ actions, slim = false }: Props): ReactNode {
+export function Shortcuts({ actions }: { actions: (Action & { icon: IconName })[] }): ReactNode {
   const { color, backgroundColor } = useTone('good');
   return (
     <View style={styles.line}>
@@ -23,7 +17,7 @@ export function Shortcuts({ actions, slim = false }: Props): ReactNode {
           key={label}
           aria-label={label}
           onPress={() => onPress()}
-          style={slim ? styles.slim : [styles.shortcut, { backgroundColor }]}
+          style={[styles.shortcut, { backgroundColor }]}
         >
           <Icon name={icon} color={color} />
           <Text kind="label" tone="good">
@@ -37,13 +31,6 @@ export function Shortcuts({ actions, slim = false }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
-  slim: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.tiny,
-  },
   shortcut: {
     flexGrow: 1,
     minWidth: 96,

@@ -13,7 +13,7 @@ async function scrollTo(app: Driver, text: string): Promise<void> {
 export const tour: Tour = async (app) => {
   const { t, shot, tap } = app;
   await openDemoFarm(app, 'Viña Las Lomas', 'advisor');
-  await tap(t('farms.check'));
+  await tapEach(app, t('farms.tabs.farm'), t('farms.check'));
   await shot('breaches');
   await visit(app, 'Atomizador 1500 l', 'sprayer-dates');
 

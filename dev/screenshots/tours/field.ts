@@ -1,11 +1,11 @@
 import { leafPicture } from '../../browser/driver';
 import { openDemoFarm, tapEach } from '../../browser/steps';
-import { visit, type Tour } from '../tour';
+import { type Tour, visit } from '../tour';
 
 export const tour: Tour = async (app) => {
   const { t, shot, tap, back } = app;
   await openDemoFarm(app);
-  await tap(t('farms.monitoring'));
+  await tapEach(app, t('farms.tabs.farm'), t('farms.monitoring'));
   await shot('traps');
   await visit(app, 'Mosquero 1', 'trap');
   await visit(app, t('monitoring.round'), 'round');

@@ -4,7 +4,7 @@ import { type Tour, visit } from '../tour';
 export const tour: Tour = async (app) => {
   const { t, shot, tap } = app;
   await openDemoFarm(app);
-  await tap(t('home.recommendations', { count: 1, products: '' }));
+  await tap(t('recommendations.applyBy', { day: '' }));
   await shot('open');
   await tap(t('recommendations.decline'));
   await shot('decline');

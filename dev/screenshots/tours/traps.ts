@@ -8,6 +8,7 @@ export const tour: Tour = async (app) => {
   await openDemoFarm(app);
   await tapEach(
     app,
+    t('farms.tabs.farm'),
     t('farms.monitoring'),
     'Mosquero 1',
     t('monitoring.addCount'),

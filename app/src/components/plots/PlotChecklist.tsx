@@ -6,7 +6,7 @@ import { useWords } from '../../i18n/useWords';
 import { Chip } from '../../ui/Chip';
 import { PlotGroupSheet } from './PlotGroupSheet';
 import { PlotSetChips } from './PlotSetChips';
-import { fewestPlotsToGroup, setsOfCrops, setsOfGroups } from './plotSets';
+import { mostAsChips, setsOfCrops, setsOfGroups } from './plotSets';
 import { PlotTicks } from './PlotTicks';
 
 type Props = Omit<ComponentProps<typeof PlotTicks>, 'chips'> & { farmId: string };
@@ -18,7 +18,7 @@ export function PlotChecklist({ farmId, ...list }: Props): ReactNode {
   const groups = useFarmQuery(readPlotGroups, farmId);
   const [isGrouping, setGrouping] = useState(false);
   const sets = [...setsOfGroups(groups, plots, words), ...setsOfCrops(plots, day, words)];
-  const newGroup = plots.length >= fewestPlotsToGroup && (
+  const newGroup = plots.length > mostAsChips && (
     <Chip icon="plus" label={words.t('plotGroups.add')} onPress={() => setGrouping(true)} />
   );
 

@@ -15,10 +15,8 @@ import { Column } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { PlotChecklist } from './PlotChecklist';
 import { PlotSetChips } from './PlotSetChips';
-import { setsOfGroups } from './plotSets';
+import { mostAsChips, setsOfGroups } from './plotSets';
 import { usePlotChoices } from './usePlotChoices';
-
-const mostAsChips = 6;
 
 type Place = { farmId: string; day: Day };
 

@@ -11,7 +11,7 @@ import { useSaveOnce } from '../../forms/useSaveOnce';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/fields/TextField';
-import { Column, SideBySide } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { useOverlays } from '../../ui/Overlays';
 import { Sheet } from '../../ui/Sheet';
@@ -68,10 +68,8 @@ export function PlotGroupSheet({
   const footer = (
     <Column gap="small">
       {shownErrors.plotIds !== undefined && <Notice tone="error" text={shownErrors.plotIds} />}
-      <SideBySide>
-        {group && <RemoveButton group={group} onRemoved={onClose} />}
-        <Button kind="main" label={t('common.save')} onPress={() => saveOnce(save)} />
-      </SideBySide>
+      {group && <RemoveButton group={group} onRemoved={onClose} />}
+      <Button kind="main" label={t('common.save')} onPress={() => saveOnce(save)} />
     </Column>
   );
 

@@ -20,6 +20,9 @@ export type PlotSet = { key: string; label: string; plotIds: string[] };
 /** Fewer are as quickly ticked one by one. */
 export const fewestPlotsToGroup = 4;
 
+/** A form shows so many at a glance, and suggests no new group of them. */
+export const mostAsChips = 6;
+
 export function setsOfCrops(plots: Plot[], day: Day, { t, language }: Words): PlotSet[] {
   return [...groupBy(plots, (plot) => plantingOn(plot, day).crop)]
     .filter(([, ofCrop]) => ofCrop.length > 1)

@@ -10,8 +10,9 @@ import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { Column } from '../../ui/layout';
 import { Row } from '../../ui/Row';
+import { Shortcuts } from '../../ui/Shortcuts';
 
-/** What is set up once and seldom changed. */
+/** The farm's tools, and what is set up once and seldom changed. */
 export function FarmMenu({ farm, campaignId }: { farm: Farm; campaignId: string }): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
@@ -22,6 +23,25 @@ export function FarmMenu({ farm, campaignId }: { farm: Farm; campaignId: string 
   return (
     <ScrollView>
       <Column padded>
+        <Shortcuts
+          actions={[
+            {
+              icon: 'chart-line',
+              label: t('farms.monitoring'),
+              onPress: () => navigate('Monitoring', { farmId }),
+            },
+            {
+              icon: 'clipboard-check-outline',
+              label: t('farms.check'),
+              onPress: () => navigate('NotebookCheck', { farmId, campaignId }),
+            },
+            {
+              icon: 'export-variant',
+              label: t('farms.export'),
+              onPress: () => navigate('Export', { farmId, campaignId }),
+            },
+          ]}
+        />
         <RowGroup>
           <Row
             icon="barn"

@@ -4,6 +4,7 @@ import { fill, pickDay, see, tap } from '../../../../test/support/phone/gestures
 
 test('a round takes one whole number a trap, and skips one left empty', async () => {
   const phone = await openFarm({ traps: ['a', 'b', 'c'].map((id) => aTrap({ id, name: id })) });
+  await tap('Farm');
   await tap('Traps');
   await tap('Count the traps');
 
@@ -24,7 +25,7 @@ test('a round takes one whole number a trap, and skips one left empty', async ()
 test('a new trap takes the pest and threshold of the last', async () => {
   const phone = await openFarm({ traps: [aTrap()] });
 
-  for (const name of ['Traps', 'Add trap', 'Save']) await tap(name);
+  for (const name of ['Farm', 'Traps', 'Add trap', 'Save']) await tap(name);
 
   expect(rowsOn(phone, 'traps').at(-1)).toMatchObject({
     name: 'Trap 2',
@@ -51,6 +52,7 @@ test('a trap’s page gives the catches a day', async () => {
     ],
   });
 
+  await tap('Farm');
   await tap('Traps');
   await tap('Gate trap');
 
@@ -59,7 +61,7 @@ test('a trap’s page gives the catches a day', async () => {
 
 test('a count is refused while empty, and questioned for a future day or a second time', async () => {
   const phone = await openFarm({ traps: [aTrap()], trap_counts: [aTrapCount({ count: 5 })] });
-  for (const name of ['Traps', 'Gate trap', 'Add a count', 'Save']) await tap(name);
+  for (const name of ['Farm', 'Traps', 'Gate trap', 'Add a count', 'Save']) await tap(name);
   await see('Enter the catches, or 0 if there are none.');
 
   await fill('Catches', '7');
@@ -80,7 +82,7 @@ test('a trap is deleted with its counts, and no other’s', async () => {
     trap_counts: [aTrapCount(), aTrapCount({ date: '2027-06-03' }), aTrapCount({ trapId: 'well' })],
   });
 
-  for (const name of ['Traps', 'Gate trap', 'Delete trap']) await tap(name);
+  for (const name of ['Farm', 'Traps', 'Gate trap', 'Delete trap']) await tap(name);
   await see(/Its 2 counts are deleted too/);
   await tap('Delete trap');
 

@@ -25,6 +25,7 @@ test('what only SIEX needs is folded, and is filled in at once', async () => {
     machines: [aMachine()],
     records: ['2027-03-01', '2027-06-01'].map((date) => aTreatment({ date, ...done })),
   });
+  await tap('Farm');
   await tap('Check');
   await see('Only for the SIEX file');
   expect(screen.queryByText(/reason for acting/)).toBeNull();
@@ -52,6 +53,7 @@ test('a product outside the catalogue is cleared by keeping its papers, and its 
   const phone = await openFarm({ records: [aTreatment({ lines })] });
 
   for (const name of [
+    'Farm',
     'Check',
     /label or authorisation/,
     'I keep its label or authorisation',
@@ -106,6 +108,7 @@ test('a farmer asks the advisor for a missing signature', async () => {
     records: [aTreatment()],
   });
   await launchOnFarm(farmer);
+  await tap('Farm');
   await tap('Check');
   await see('1 treatment has no advisor’s signature');
 

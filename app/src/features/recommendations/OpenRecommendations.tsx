@@ -18,15 +18,13 @@ export function OpenRecommendations({ farmId }: { farmId: string }): ReactNode {
   if (first === undefined) return null;
 
   const { tone, label } = deadlineOf(first, today, words);
+  const products = first.lines.map(({ productName }) => productName).join(' + ');
   const isAlone = open.length === 1;
   return (
     <Reminder
       tone={tone}
       icon="clipboard-text-outline"
-      title={words.t('home.recommendations', {
-        count: open.length,
-        products: first.lines.map(({ productName }) => productName).join(' + '),
-      })}
+      title={isAlone ? products : words.t('home.recommendations', { total: open.length })}
       detail={label}
       onPress={() =>
         isAlone

@@ -20,7 +20,7 @@ async function openRecommendation(rows = {}) {
   await syncUnseen(advisor);
 
   await launchOnFarm(farmer);
-  await tap('Recommended by Advisor');
+  await tap(/^Apply by/);
   return farmer;
 }
 
@@ -73,6 +73,8 @@ test('one from the farm’s own account says so in its row and on its page', asy
   await openFarmWithCatalogue({}, advisorProfile);
   await startRecord('Recommendation');
   await chooseProduct();
+  await tap('Farm');
+  await tap('Recommendations');
   await tap('Send');
 
   await tap('From the farm’s own account, as Advisor');

@@ -1,13 +1,11 @@
 const en = {
-  recommendations_one: 'Recommended: {{products}}',
-  recommendations_other: '{{count}} open recommendations',
+  recommendations: '{{total}} open recommendations',
   traps_one: 'A trap is over its threshold',
   traps_other: '{{count}} traps are over their threshold',
 };
 
 const es: typeof en = {
-  recommendations_one: 'Recomendado: {{products}}',
-  recommendations_other: '{{count}} recomendaciones pendientes',
+  recommendations: '{{total}} recomendaciones pendientes',
   traps_one: 'Una trampa supera el umbral',
   traps_other: '{{count}} trampas superan el umbral',
 };

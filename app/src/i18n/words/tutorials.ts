@@ -25,7 +25,7 @@ const en = {
     steps: [
       'Seen a problem? Open “Incidents” and tap +.',
       'Say where it is, what it is and how bad, and save.',
-      'For traps, tap “Traps” and then “Count the traps”.',
+      'For traps, open “Farm”, “Traps” and “Count the traps”.',
       'Type one number for each trap.',
       'A trap’s chart shows when it passes its threshold.',
     ],
@@ -50,7 +50,7 @@ const en = {
   export: {
     title: 'Exporting the notebook',
     steps: [
-      'Tap “Check” to see what an inspector would find.',
+      'Under “Farm”, tap “Check” to see what an inspector would find.',
       'Go back and tap “Export”.',
       'Choose the campaign, and PDF, CSV or the SIEX file.',
       'Tap “Export and share” to send or keep the file.',
@@ -83,7 +83,7 @@ const es: typeof en = {
     steps: [
       '¿Has visto un problema? Abre «Incidencias» y pulsa +.',
       'Indica dónde está, qué es y su gravedad, y guarda.',
-      'Para las trampas, pulsa «Trampas» y «Contar las trampas».',
+      'Para las trampas, abre «Explotación», «Trampas» y «Contar las trampas».',
       'Escribe un número por cada trampa.',
       'El gráfico de cada trampa muestra cuándo supera su umbral.',
     ],
@@ -108,7 +108,7 @@ const es: typeof en = {
   export: {
     title: 'Exportar el cuaderno',
     steps: [
-      'Pulsa «Revisar» para ver lo que encontraría un inspector.',
+      'En «Explotación», pulsa «Revisar» para ver lo que encontraría un inspector.',
       'Vuelve atrás y pulsa «Exportar».',
       'Elige la campaña, y PDF, CSV o el fichero SIEX.',
       'Pulsa «Exportar y compartir» para enviar o guardar el archivo.',
