@@ -1,6 +1,7 @@
 import { bodyOf } from '@notebook/domain/values/saved';
 
 import { blankFacts } from '../../app/src/features/plots/plotFacts';
+import { blankWorksheet } from '../../app/src/features/records/plan/worksheetValues';
 import {
   aFertiliser,
   aFertiliserPlan,
@@ -10,6 +11,7 @@ import {
   aTreatment,
 } from '../support/builders';
 import { aMeasure, aWork } from '../support/recordBuilders';
+import { throughForm } from '../support/recordForms';
 import { isoDay } from './ledger/days';
 import { labels } from './ledger/labels';
 import { nitrogenInATonne, quantityOf } from './ledger/totals';
@@ -37,7 +39,8 @@ const builders = {
       k: '0',
       areaHa: String(areaHa),
     }),
-  'fertiliser-plan': ({ amount }) => aFertiliserPlan({ n: String(amount) }),
+  'fertiliser-plan': ({ amount, planned }) =>
+    planned ? workedPlanOf(amount, planned) : aFertiliserPlan({ n: String(amount) }),
   irrigation: ({ amount, areaHa }) =>
     anIrrigation({ m3: String(amount), areaHa: String(areaHa), system: 'drip' }),
   work: ({ amount }) =>
@@ -64,6 +67,17 @@ const builders = {
   grazing: ({ amount, lastDay }) =>
     aGrazing({ headCount: amount, endDate: lastDay === null ? null : isoDay(lastDay) }),
 };
+
+/** Through the form. A tonne takes 20 kg of N and the crop before leaves 10, so it needs `amount`. */
+function workedPlanOf(amount, { crop, from }) {
+  const own = (value) => ({ value, source: 'own' });
+  const uptake = { crop, residuesStay: false, n: own('20'), p: own('8'), k: own('15') };
+  return throughForm('new', { type: 'fertiliser-plan' }, [
+    { plannedCrop: crop, plannedFrom: isoDay(from), previousCrop: 'sunflower' },
+    { expectedYieldKgHa: String((amount + 10) * 50) },
+    { worksheet: { ...blankWorksheet, uptake, previousCrop: { leftKgHa: '10' } } },
+  ]);
+}
 
 function lineOf(treatment) {
   const { most, isYearly } = labels[treatment.product];

@@ -1,7 +1,6 @@
 import { plantingName } from '@notebook/domain/crops/crops';
 import { campaignOn } from '@notebook/domain/farms/calendar';
-import { plantingOn } from '@notebook/domain/farms/plot';
-import { dayOfCrop } from '@notebook/domain/notebook/cycles';
+import { cropOfRecord } from '@notebook/domain/notebook/cycles';
 import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
 import { onItsCrop } from '@notebook/domain/notebook/followPlots';
 import { type Confirmation, plotsOf } from '@notebook/domain/records/envelope';
@@ -20,11 +19,11 @@ import {
 import { findingTitle } from './findingWords';
 import {
   analysisFacts,
-  fertiliserPlanFacts,
   nonChemicalFacts,
   storeTreatmentFacts,
   treatedSeedFacts,
 } from './occasionalFacts';
+import { fertiliserPlanFacts } from './planWords';
 import { dateLabelOf } from './recordWords';
 import { applicationFacts } from './treatmentFacts';
 
@@ -61,7 +60,7 @@ export function factsOfRecord(body: RecordBody, words: Words, names: FarmNames):
 function nameCrops(body: RecordBody, { language }: Words, { plots, calendar }: FarmNames): string {
   const campaign = campaignOn(calendar, body.date);
   const crops = plotsOf(body, plots).map((plot) =>
-    plantingName(plantingOn(plot, dayOfCrop(plot, body, campaign)), language),
+    plantingName(cropOfRecord(plot, body, campaign), language),
   );
   return [...new Set(crops)].join(', ');
 }

@@ -1,14 +1,12 @@
-import { cropName } from '@notebook/domain/crops/crops';
 import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
 import type { AnalysisBody } from '@notebook/domain/records/analysis';
-import type { FertiliserPlanBody } from '@notebook/domain/records/fertiliserPlan';
 import type { NonChemicalBody } from '@notebook/domain/records/nonChemical';
 import type { StoreTreatmentBody } from '@notebook/domain/records/storeTreatment';
 import type { TreatedSeedBody } from '@notebook/domain/records/treatedSeed';
 
 import type { Words } from '../i18n/useWords';
 import type { Fact } from '../ui/Facts';
-import { describeAmount, describeNutrients, fact, nameIn } from './recordWords';
+import { describeAmount, fact, nameIn } from './recordWords';
 
 export function nonChemicalFacts(body: NonChemicalBody, words: Words, names: FarmNames): Fact[] {
   const { t, format } = words;
@@ -86,15 +84,5 @@ export function analysisFacts(body: AnalysisBody, { t }: Words): Fact[] {
     fact(t('occasional.laboratoryAddress'), body.laboratoryAddress),
     fact(t('occasional.reportNumber'), body.reportNumber),
     fact(t('occasional.results'), body.results),
-  ];
-}
-
-export function fertiliserPlanFacts(body: FertiliserPlanBody, words: Words): Fact[] {
-  const { t, format, language } = words;
-  return [
-    fact(t('occasional.expectedYield'), format.exact(body.expectedYieldKgHa, 'kg/ha')),
-    fact(t('occasional.previousCrop'), cropName(body.previousCrop, language)),
-    fact(t('occasional.needs'), describeNutrients(body, words)),
-    fact(t('occasional.madeWithTool'), body.madeWithTool ? t('common.yes') : null),
   ];
 }

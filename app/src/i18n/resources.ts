@@ -25,6 +25,7 @@ import { monitoring } from './words/monitoring';
 import { nitrogen } from './words/nitrogen';
 import { occasional } from './words/occasional';
 import { photos } from './words/photos';
+import { plan } from './words/plan';
 import { plotGroups } from './words/plotGroups';
 import { plotHistory } from './words/plotHistory';
 import { plotImport } from './words/plotImport';
@@ -68,6 +69,7 @@ const subjects = {
   messages,
   monitoring,
   photos,
+  plan,
   plotGroups,
   plotHistory,
   plotImport,

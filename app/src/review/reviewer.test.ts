@@ -9,6 +9,7 @@ import {
   aCampaign,
   aFarm,
   aFertiliser,
+  aFertiliserPlan,
   aGrazing,
   aHarvest,
   aMachine,
@@ -278,4 +279,18 @@ test('reviewing only what each change affects agrees with checking the whole far
     }
   });
   fc.assert(agrees, { seed: 1, numRuns: 40 });
+});
+
+test('nitrogen is reviewed again when a plan or a dressing of its cycle changes', () => {
+  const { local, reviewNext } = reviewedFarm({ records: [aFertiliser({ date: '2027-06-01' })] });
+  const plan = (fields) => aFertiliserPlan({ id: 'plan', date: '2026-10-01', n: '30', ...fields });
+  function countAfter(record) {
+    saveRows(local, { records: [record] });
+    reviewAll(reviewNext);
+    return countBreaches(local.db).find(({ year }) => year === 2027)?.count ?? 0;
+  }
+
+  expect(countAfter(plan())).toBe(1);
+  expect(countAfter(aFertiliser({ id: 'autumn', date: '2026-11-05' }))).toBe(2);
+  expect(countAfter(plan({ n: '60', exemptions: ['precision-farming'] }))).toBe(0);
 });

@@ -1,4 +1,5 @@
 import { fertilise, harvest, observe, planFertiliser, sowTreatedSeed, spray, work } from './jobs';
+import { wheatPlan } from './plans';
 import type { Season } from './season';
 import { sowBought } from './ticketsAndReleases';
 
@@ -15,7 +16,7 @@ const sowing: Season = [
 
 // prettier-ignore
 export const wheatSeason: Season = [
-  ['09-01', planFertiliser({ previousCrop: 'barley', expectedYieldKgHa: '4200', n: '120', p: '60', k: '25' })],
+  ['09-01', wheatPlan],
   ...sowing,
   ['12-29', spray({ doses: [['EJ-00002', 'broadleafWeeds', '30'], ['EJ-00003', 'grassWeeds', '0.8']], litresPerHa: 200 }, { stageCode: '13', startTime: '11:00', temperatureC: '11' })],
   ['01-04', observe('21')],

@@ -16,9 +16,10 @@ const copper: Dose = ['EJ-00010', 'vineDownyMildew', '0.25'];
 
 // prettier-ignore
 const everyVineyard: Season = [
-  ['09-01', planFertiliser({ previousCrop: 'wine-grape', expectedYieldKgHa: '6500', n: '50', p: '25', k: '70' })],
+  ['09-01', observe('85')],
   ['09-14', observe('89')],
   ['09-21', harvest(6240, 'Bodega de Ejemplo, S.L.', { alcohol: '13.4' })],
+  ['11-02', planFertiliser({ previousCrop: 'wine-grape', expectedYieldKgHa: '6500', n: '50', p: '25', k: '70' })],
   ['12-15', work('pruning', 22, 4)],
   ['04-06', observe('09')],
   ['05-12', work('green-pruning', 12, 4)],

@@ -67,6 +67,19 @@ export function lineageOf(id: string): string[] {
   return parent ? [id, ...lineageOf(parent)] : [id];
 }
 
+export function isAmongCrops(id: string, cropsOrGroups: string[]): boolean {
+  return lineageOf(id).some((member) => cropsOrGroups.includes(member));
+}
+
+/** A table's entry for the crop, or else for the nearest group above it. */
+export function forCrop<Entry>(
+  table: Partial<Record<string, Entry>>,
+  id: string,
+): Entry | undefined {
+  const nearest = lineageOf(id).find((member) => Object.hasOwn(table, member));
+  return nearest === undefined ? undefined : table[nearest];
+}
+
 export function isRice(id: string): boolean {
   return lineageOf(id).includes('rice');
 }

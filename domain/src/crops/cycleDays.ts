@@ -1,4 +1,4 @@
-import { lineageOf } from './crops';
+import { isAmongCrops } from './crops';
 
 // The days are our own choice: each falls between one harvest and the work for the next.
 
@@ -22,16 +22,12 @@ const perennial = [
   'artichoke', 'rhubarb', 'hop',
 ];
 
-function isAmong(crop: string, groups: string[]): boolean {
-  return lineageOf(crop).some((id) => groups.includes(id));
-}
-
 export function isVegetable(crop: string): boolean {
-  return isAmong(crop, ['vegetables']);
+  return isAmongCrops(crop, ['vegetables']);
 }
 
 export function isAnnual(crop: string): boolean {
-  return !isAmong(crop, perennial);
+  return !isAmongCrops(crop, perennial);
 }
 
 /** The `MM-DD` on which a crop that stays on its plot starts a new cycle each year. */
@@ -39,14 +35,14 @@ export function usualCycleDay(
   crop: string,
   { isInGreenhouse }: { isInGreenhouse: boolean },
 ): string {
-  if ((isInGreenhouse && isVegetable(crop)) || isAmong(crop, ['artichoke'])) return '07-01';
-  if (isAmong(crop, autumnSown)) return '09-01';
-  if (isAmong(crop, ['olive', 'citrus'])) return '03-01';
-  return isAmong(crop, deciduous) ? '12-01' : '01-01';
+  if ((isInGreenhouse && isVegetable(crop)) || isAmongCrops(crop, ['artichoke'])) return '07-01';
+  if (isAmongCrops(crop, autumnSown)) return '09-01';
+  if (isAmongCrops(crop, ['olive', 'citrus'])) return '03-01';
+  return isAmongCrops(crop, deciduous) ? '12-01' : '01-01';
 }
 
 /** The last `MM-DD` on which the fruit picked is the year before's. Null where none hangs on. */
 export function lastDayOfLateHarvest(crop: string): string | null {
-  if (isAmong(crop, ['olive'])) return '04-30';
-  return isAmong(crop, ['citrus']) ? '07-31' : null;
+  if (isAmongCrops(crop, ['olive'])) return '04-30';
+  return isAmongCrops(crop, ['citrus']) ? '07-31' : null;
 }

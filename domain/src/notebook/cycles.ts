@@ -87,12 +87,10 @@ export function dayOfCrop(plot: PlotBody, record: Dated, campaign: CampaignBody)
   return record.date < start && start <= lastDayKnownIn(campaign) ? start : record.date;
 }
 
+export type NamedCrop = Pick<Planting, 'crop' | 'otherCropName' | 'variety'>;
+
 /** The crop that a record is on. A plan that names its own keeps it, though the plot does not have it yet. */
-export function cropOfRecord(
-  plot: PlotBody,
-  record: Dated,
-  campaign: CampaignBody,
-): Pick<Planting, 'crop' | 'otherCropName' | 'variety'> {
+export function cropOfRecord(plot: PlotBody, record: Dated, campaign: CampaignBody): NamedCrop {
   const planting = plantingOn(plot, dayOfCrop(plot, record, campaign));
   const { plannedCrop = planting.crop } = record;
   return plannedCrop === planting.crop

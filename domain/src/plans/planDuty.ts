@@ -1,4 +1,4 @@
-import { lineageOf } from '../crops/crops';
+import { isAmongCrops } from '../crops/crops';
 import { areaOn, landOn, plantedOn, plantingOn, type Plot } from '../farms/plot';
 import type { CampaignBook } from '../notebook/campaignBook';
 import { recordsOfType } from '../records/record';
@@ -36,8 +36,7 @@ function hasDutyBegun(plot: Plot, day: Day): boolean {
  * always exempt, is taken as one unit, and the rest of the farm as another.
  */
 function isFarmExempt({ plots, ledger, campaign }: CampaignBook, day: Day): boolean {
-  const grows = (plot: Plot, groups: string[]) =>
-    lineageOf(plantingOn(plot, day).crop).some((id) => groups.includes(id));
+  const grows = (plot: Plot, groups: string[]) => isAmongCrops(plantingOn(plot, day).crop, groups);
   const recordsOn = (plot: Plot) => ledger.recordsIn(plot, campaign);
   const isUnfertilisedPasture = (plot: Plot) =>
     grows(plot, ['grassland']) && recordsOfType(recordsOn(plot), 'fertiliser').length === 0;

@@ -2,6 +2,7 @@ import { type } from 'arktype';
 
 import { dayShape } from '../values/day';
 import { decimalShape, positiveDecimalShape } from '../values/decimal';
+import { refuse } from '../values/problems';
 import type { Saved } from '../values/saved';
 import { nameShape, shortTextShape } from '../values/text';
 import { envelopeShape } from './envelope';
@@ -59,7 +60,7 @@ export type ClosedPeriodExemption = (typeof closedPeriodExemptions)[number];
  * Its required fields are the summary, section 7.1 of the official notebook. The others are what
  * article 6 of Royal Decree 1051/2022 asks of the plan itself. Its `date` is the day it was written.
  */
-export const fertiliserPlanShape = envelopeShape.merge({
+const fieldsShape = envelopeShape.merge({
   type: "'fertiliser-plan'",
   expectedYieldKgHa: positiveDecimalShape,
   /** An id of the crop table. */
@@ -90,5 +91,12 @@ export const fertiliserPlanShape = envelopeShape.merge({
     .atMostLength(50),
 });
 
-export type FertiliserPlanBody = typeof fertiliserPlanShape.infer;
+export const fertiliserPlanShape = fieldsShape.narrow(
+  ({ plannedCrop, plannedFrom }, context) =>
+    plannedCrop === undefined ||
+    plannedFrom !== undefined ||
+    refuse(context, 'required', 'plannedFrom'),
+);
+
+export type FertiliserPlanBody = typeof fieldsShape.infer;
 export type FertiliserPlan = Saved<FertiliserPlanBody>;

@@ -5,6 +5,14 @@ import { type FertiliserBody, fertiliserUnitFacts, needsDensity } from './fertil
 
 /** N, P₂O₅ and K₂O. */
 export type Nutrients = { n: Decimal; p: Decimal; k: Decimal };
+export type Nutrient = keyof Nutrients;
+
+export const nutrients = ['n', 'p', 'k'] as const;
+export const nutrientSymbols = { n: 'N', p: 'P₂O₅', k: 'K₂O' };
+
+export function byNutrient<Value>(valueOf: (nutrient: Nutrient) => Value): Record<Nutrient, Value> {
+  return { n: valueOf('n'), p: valueOf('p'), k: valueOf('k') };
+}
 
 type Dressing = Nutrients &
   Pick<FertiliserBody, 'dose' | 'doseUnit' | 'compositionUnit' | 'density'>;

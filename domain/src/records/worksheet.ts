@@ -18,7 +18,7 @@ export function figureUpTo(most: number): typeof decimalShape {
 /** `legume` is the nought of a crop that fixes its own nitrogen, and `own` a figure that was typed. */
 export const sourcedShape = type({
   value: decimalShape,
-  source: "'mapa' | 'murcia' | 'navigator' | 'lazio' | 'legume' | 'own'",
+  source: "'mapa' | 'murcia' | 'navigator' | 'lazio' | 'california' | 'legume' | 'own'",
 });
 export type Sourced = typeof sourcedShape.infer;
 

@@ -100,7 +100,7 @@ export function fertiliserPlanActivity(record: FertiliserPlan, part: Part): Acti
       NecesidadUFK2O: part.figure({ value: record.k, digits: 10 }),
       ObjetivoProduccion: part.amount({ value: record.expectedYieldKgHa, digits: 10 }),
       CultivoPrecedente: part.need(findCrop(record.previousCrop)?.siexCode, 'cropCode'),
-      Herramienta: record.madeWithTool,
+      Herramienta: record.madeWithTool && record.worksheet === undefined,
       FechaGeneracion: spanishDate(record.date),
       DGCs: part.dgcs(),
     },

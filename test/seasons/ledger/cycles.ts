@@ -46,7 +46,8 @@ export function cycleAround(plot, day) {
 }
 
 /** That of the record's day, except for late olives and for a plan that is written ahead. */
-export function cycleCounting(plot, { type, day }) {
+export function cycleCounting(plot, { type, day, planned }) {
+  if (planned) return cycleNamed(plot, day, planned);
   const cycle = cycleAround(plot, day);
 
   if (type === 'harvest' && factOn(plot, 'crop', day) === 'oil-olive' && !cycle.isSown) {
@@ -65,4 +66,24 @@ function cyclePlanned(plot, day) {
 
   if (next === undefined || (cycle.isSown && day - cycle.start <= next - day)) return cycle;
   return cycleAround(plot, next);
+}
+
+/** Of its crop's cycles in the three months from its day, the nearest. A sowing takes it from a stubble. */
+function cycleNamed(plot, written, { crop, from }) {
+  const startsFrom = (day) =>
+    cycleStarts(plot).filter(
+      (start) =>
+        start >= cycleAround(plot, day).start &&
+        start <= monthsAfter(day, 3) &&
+        factOn(plot, 'crop', start) === crop,
+    );
+  const [nearest] = startsFrom(from).sort(
+    (one, other) => Math.abs(one - from) - Math.abs(other - from),
+  );
+  if (nearest === undefined) return { start: from };
+
+  const sown = [nearest, ...startsFrom(Math.max(written, from))].find((start) =>
+    plot.sowings.includes(start),
+  );
+  return cycleAround(plot, sown ?? nearest);
 }

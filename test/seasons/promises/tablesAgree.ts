@@ -110,7 +110,9 @@ function cellsOf(record, plots, ledger) {
   const shares = Object.entries(sharedAmounts[record.type]?.(record) ?? {}).map(
     ([head, amount]) => [head, [expect.closeTo(amount * fraction, 1)]],
   );
-  const crops = plots.map((plot) => factOn(plot, 'crop', dayDescribed(plot, record)));
+  const crops = plots.map(
+    (plot) => record.planned?.crop ?? factOn(plot, 'crop', dayDescribed(plot, record)),
+  );
 
   return {
     Fecha: printedDay(record.day),

@@ -5,7 +5,7 @@ import {
   type RecordType,
 } from '@notebook/domain/records/record';
 import type { Day } from '@notebook/domain/values/day';
-import { and, eq, gte, lte } from 'drizzle-orm';
+import { and, eq, gte, lte, or } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { readRow, selectRows } from '../readRows';
@@ -54,9 +54,9 @@ export function readLatestRecords<Type extends RecordType>(
 }
 
 /** Oldest first. */
-export function readRecordsCiting(db: Database, citing: Citing): FieldRecord[] {
+export function readRecordsCiting(db: Database, ...anyOf: Citing[]): FieldRecord[] {
   return selectRows(db, 'records', {
-    where: cites(records, citing),
+    where: or(...anyOf.map((citing) => cites(records, citing))),
     orderBy: [oldestFirst(records)],
   });
 }

@@ -1,7 +1,7 @@
 import { plantingName } from '@notebook/domain/crops/crops';
 import { type CampaignBody, lastDayKnownIn } from '@notebook/domain/farms/campaign';
 import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
-import type { InputTotals } from '@notebook/domain/notebook/totals';
+import { nutrients, nutrientSymbols } from '@notebook/domain/records/nutrients';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -16,7 +16,7 @@ import { Row } from '../../ui/Row';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { type ListedCycle, readCycleInputs } from './readPlotPage';
+import { type CycleInputs, type ListedCycle, readCycleInputs } from './readPlotPage';
 
 type Props = { plot: Plot; campaign: CampaignBody; listed: ListedCycle };
 
@@ -53,6 +53,9 @@ export function CycleCard({ plot, campaign, listed }: Props): ReactNode {
           </Text>
         )}
         {harvest && <Tag tone="good" icon={recordLooks.harvest.icon} label={harvest} />}
+        {inputs?.isOverPlan && (
+          <Tag tone="warning" icon="alert-outline" label={t('plan.overPlan')} />
+        )}
       </Row>
       {inputs &&
         inputFacts(inputs, words).map((input, index) => <FactRow key={index} fact={input} />)}
@@ -75,16 +78,13 @@ export function CycleCard({ plot, campaign, listed }: Props): ReactNode {
 }
 
 /** Copper and water are left out of a crop that had none. */
-function inputFacts(inputs: InputTotals, { t, format }: Words): Fact[] {
-  const { nutrients, copperKgHa, hasUnknownCopper, waterM3Ha } = inputs;
+function inputFacts(inputs: CycleInputs, words: Words): Fact[] {
+  const { t, format } = words;
+  const { copperKgHa, hasUnknownCopper, waterM3Ha } = inputs;
   const copper = format.rounded(copperKgHa, 'kg/ha');
 
   return [
-    fact(t('plotPage.nitrogen'), format.rounded(nutrients.n, 'kg/ha')),
-    fact(
-      'P₂O₅ · K₂O',
-      joinParts(format.rounded(nutrients.p), format.rounded(nutrients.k, 'kg/ha')),
-    ),
+    ...nutrientFacts(inputs, words),
     (hasUnknownCopper || Number(copperKgHa) > 0) &&
       fact(
         t('plotPage.copper'),
@@ -92,6 +92,29 @@ function inputFacts(inputs: InputTotals, { t, format }: Words): Fact[] {
       ),
     Number(waterM3Ha) > 0 && fact(t('recordFields.water'), format.rounded(waterM3Ha, 'm³/ha')),
   ].filter((input) => input !== false);
+}
+
+/** What was applied, beside what was planned if there is a plan. */
+function nutrientFacts({ nutrients: applied, plan }: CycleInputs, { t, format }: Words): Fact[] {
+  if (plan === null)
+    return [
+      fact(t('plotPage.nitrogen'), format.rounded(applied.n, 'kg/ha')),
+      fact('P₂O₅ · K₂O', joinParts(format.rounded(applied.p), format.rounded(applied.k, 'kg/ha'))),
+    ];
+
+  const labels = { ...nutrientSymbols, n: t('plotPage.nitrogen') };
+  return [
+    fact(t('terms.recordTypes.fertiliser-plan'), format.day(plan.date)),
+    ...nutrients.map((nutrient) =>
+      fact(
+        labels[nutrient],
+        t('plan.appliedOf', {
+          applied: format.rounded(applied[nutrient]),
+          planned: format.rounded(plan[nutrient], 'kg/ha'),
+        }),
+      ),
+    ),
+  ];
 }
 
 const styles = StyleSheet.create({

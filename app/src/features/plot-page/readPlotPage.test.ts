@@ -6,6 +6,7 @@ import {
   aCampaign,
   aFarm,
   aFertiliser,
+  aFertiliserPlan,
   aHarvest,
   aPlot,
   aTreatment,
@@ -95,4 +96,16 @@ test('a sowing that is yet to come is neither the plot’s crop nor among its cy
     crop: 'soft-wheat',
     cycles: [{ cycle: { start: '2026-09-01' } }],
   });
+});
+
+test('a cycle is set beside its own plan, though that was written before it began', () => {
+  const records = [
+    aFertiliserPlan({ date: '2026-08-10', n: '20' }),
+    aFertiliser({ date: '2026-11-05' }),
+    aFertiliserPlan({ date: '2027-01-05', plannedCrop: 'sunflower', plannedFrom: '2027-07-01' }),
+  ];
+
+  expect(pageOf({ records }).cycles).toMatchObject([
+    { nutrients: { n: '30' }, plan: { n: '20' }, isOverPlan: true },
+  ]);
 });

@@ -8,6 +8,9 @@ import {
   inputsOfCycle,
   type InputTotals,
 } from '@notebook/domain/notebook/totals';
+import { findExcessNitrogen } from '@notebook/domain/plans/excessNitrogen';
+import { planInForce } from '@notebook/domain/plans/planInForce';
+import type { FertiliserPlan } from '@notebook/domain/records/fertiliserPlan';
 import type { FieldRecord } from '@notebook/domain/records/record';
 import { addDays, type Day, daysBetween } from '@notebook/domain/values/day';
 import { groupBy } from '@notebook/domain/values/groupBy';
@@ -36,6 +39,8 @@ export type PlotPage = {
   /** Newest first: the campaign's, and a few before them. */
   cycles: ListedCycle[];
 };
+
+export type CycleInputs = InputTotals & { plan: FertiliserPlan | null; isOverPlan: boolean };
 
 const earlierCyclesShown = 4;
 const inputTypes = ['treatment', 'fertiliser', 'irrigation'] as const;
@@ -92,17 +97,28 @@ export function readCycleInputs(
   farmId: string,
   { plotId, campaign }: PlotInCampaign,
   cycle: Cycle | null,
-): InputTotals | null {
+): CycleInputs | null {
   const stored = cycle && readRow(db, 'plots', plotId);
   if (cycle === null || stored === null) return null;
 
   const known = sharedDays(cycle, { ...cycle, end: lastDayKnownIn(campaign) });
-  const ledger = readLedger(db, campaign, { farmId, anyOf: [plotId], ...known, types: inputTypes });
-  return inputsOfCycle(ledger, plotAsKnownIn(campaign, stored), cycle);
+  const onPlot = { farmId, anyOf: [plotId] };
+  const ledger = readLedger(
+    db,
+    campaign,
+    { ...onPlot, ...known, types: inputTypes },
+    { ...onPlot, end: lastDayKnownIn(campaign), types: ['fertiliser-plan'] },
+  );
+  const plot = plotAsKnownIn(campaign, stored);
+  return {
+    ...inputsOfCycle(ledger, plot, cycle),
+    plan: planInForce(ledger.plansOf(plot), plot, cycle),
+    isOverPlan: findExcessNitrogen(ledger, plot, cycle) !== null,
+  };
 }
 
-function readLedger(db: Database, campaign: CampaignBody, citing: Citing): Ledger {
-  const records = readRecordsCiting(db, citing);
+function readLedger(db: Database, campaign: CampaignBody, ...citings: Citing[]): Ledger {
+  const records = readRecordsCiting(db, ...citings);
   return ledgerOf(readCitedPlots(db, records), records, campaign);
 }
 

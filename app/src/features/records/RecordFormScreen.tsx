@@ -4,7 +4,6 @@ import type { ComponentType, ReactNode } from 'react';
 import type { RecordFormParameters, ScreenPropsOf } from '../../routes';
 import { AnalysisForm } from './forms/AnalysisForm';
 import { FertiliserForm } from './forms/FertiliserForm';
-import { FertiliserPlanForm } from './forms/FertiliserPlanForm';
 import { GrazingForm } from './forms/GrazingForm';
 import { HarvestForm } from './forms/HarvestForm';
 import { IrrigationForm } from './forms/IrrigationForm';
@@ -13,6 +12,7 @@ import { PhenologyForm } from './forms/PhenologyForm';
 import { StoreTreatmentForm } from './forms/StoreTreatmentForm';
 import { TreatedSeedForm } from './forms/TreatedSeedForm';
 import { WorkForm } from './forms/WorkForm';
+import { FertiliserPlanForm } from './plan/FertiliserPlanForm';
 
 const forms: Record<Exclude<RecordType, 'treatment'>, ComponentType<RecordFormParameters>> = {
   fertiliser: FertiliserForm,

@@ -16,6 +16,7 @@ import {
 } from '../tables/fieldTables';
 import { irrigationTable } from '../tables/irrigationTable';
 import { printedLayout } from '../tables/layouts';
+import { printedPlanTables } from '../tables/planTables';
 import { type ReportTable, spanish, tableOf, withRemark } from '../tables/reportTable';
 import {
   advisedTable,
@@ -94,6 +95,7 @@ function chaptersOf(book: CampaignBook): ReportTable[][] {
     harvestTable,
     printedFertiliserTables,
     fertiliserPlanTable,
+    printedPlanTables,
     irrigationTable,
     grazingTable,
     workTable,

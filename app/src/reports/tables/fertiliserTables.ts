@@ -9,6 +9,7 @@ import { type Nutrients, nutrientsPerHectare } from '@notebook/domain/records/nu
 import { isRange } from '@notebook/domain/records/rangeParts';
 import { recordsOfType } from '@notebook/domain/records/record';
 
+import { planDetails } from '../../describe/planWords';
 import { joinParts, nameIn } from '../../describe/recordWords';
 import { recordTable } from './fieldTables';
 import {
@@ -203,6 +204,10 @@ export function fertiliserPlanTable(layout: Layout): ReportTable {
       cell: ({ record }) => cropName(record.previousCrop, 'es'),
     },
     ...nutrientColumns,
+    ...planDetails(spanish).map(({ label, describe }): ReportColumn<Entry<FertiliserPlan>> => ({
+      head: label,
+      cell: ({ record }) => describe(record),
+    })),
   ])(layout);
   return withRemark(
     table,

@@ -1,7 +1,7 @@
 import { findCrop, plantingName } from '@notebook/domain/crops/crops';
-import { landOn, type Planting, plantingOn, type Plot } from '@notebook/domain/farms/plot';
+import { landOn, type Plot } from '@notebook/domain/farms/plot';
 import { bySerial, type CampaignBook } from '@notebook/domain/notebook/campaignBook';
-import { dayOfCrop } from '@notebook/domain/notebook/cycles';
+import { cropOfRecord, dayOfCrop, type NamedCrop } from '@notebook/domain/notebook/cycles';
 import { plotPartsOf } from '@notebook/domain/notebook/plotParts';
 import { inStretches } from '@notebook/domain/notebook/stretches';
 import type { Fertiliser } from '@notebook/domain/records/fertiliser';
@@ -94,9 +94,9 @@ const dateColumn: ReportColumn<Entry> = {
 };
 
 function cropColumns({ campaign }: CampaignBook): ReportColumn<Entry>[] {
-  function ofPlantings(read: (planting: Planting) => string | null | undefined) {
+  function ofPlantings(read: (planting: NamedCrop) => string | null | undefined) {
     return ({ plots, record }: Entry) => {
-      const plantings = plots.map((plot) => plantingOn(plot, dayOfCrop(plot, record, campaign)));
+      const plantings = plots.map((plot) => cropOfRecord(plot, record, campaign));
       return [...new Set(plantings.map(read))].filter(Boolean).join(', ');
     };
   }

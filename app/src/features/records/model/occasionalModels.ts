@@ -1,9 +1,7 @@
 import type { AnalysisBody } from '@notebook/domain/records/analysis';
-import type { FertiliserPlanBody } from '@notebook/domain/records/fertiliserPlan';
 import type { StoreTreatmentBody } from '@notebook/domain/records/storeTreatment';
 import { isTreatedToOrder, type TreatedSeedBody } from '@notebook/domain/records/treatedSeed';
 
-import { blanksAsZero } from './fertiliserModel';
 import type { OwnValues, RecordModel } from './recordModel';
 
 export const treatedSeedModel: RecordModel<
@@ -79,18 +77,4 @@ export const analysisModel: RecordModel<
     laboratory: last?.laboratory ?? '',
     laboratoryAddress: last?.laboratoryAddress ?? '',
   }),
-};
-
-export const fertiliserPlanModel: RecordModel<'fertiliser-plan', OwnValues<FertiliserPlanBody>> = {
-  type: 'fertiliser-plan',
-  blank: () => ({
-    expectedYieldKgHa: null,
-    previousCrop: '',
-    n: null,
-    p: null,
-    k: null,
-    madeWithTool: false,
-  }),
-  // A plan with none of its three figures is not filled in yet.
-  settle: (needs) => ((needs.n ?? needs.p ?? needs.k) === null ? {} : blanksAsZero(needs)),
 };

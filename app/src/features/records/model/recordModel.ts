@@ -32,6 +32,8 @@ export type RecordModel<Type extends RecordType, Own> = {
   notSaved?: (keyof Own & string)[];
   /** The values that a draft's merge must not part. */
   together?: (keyof Own & string)[][];
+  /** What an edit holds in place of the record's own values. */
+  reopen?(values: Own & SharedValues, plots: Plot[]): Partial<Own>;
   /** What must change along with some changes, so that no value takes on another meaning. */
   follow?(values: Own, changes: Partial<Own>): Partial<Own>;
   /** What is saved in place of the values held: what is derived, and a blank for each hidden field. */

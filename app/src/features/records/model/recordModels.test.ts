@@ -27,7 +27,7 @@ test.each([
   aMeasure(),
   aTreatedSeed({ totalProduct: '5.25' }),
   aStoreTreatment({ targetCode: 12 }),
-  aFertiliserPlan(),
+  aFertiliserPlan({ plannedCrop: 'soft-wheat', plannedFrom: '2026-09-01' }),
 ])('an edit that changes nothing saves the same $type', (record) => {
   expect(throughForm('edit', record, [])).toStrictEqual(bodyOf(record));
 });

@@ -1,15 +1,11 @@
 import type { RecordType } from '@notebook/domain/records/record';
 
+import { fertiliserPlanModel } from '../plan/planModel';
 import { grazingModel, irrigationModel, phenologyModel } from './everydayModels';
 import { fertiliserModel } from './fertiliserModel';
 import { harvestModel } from './harvestModel';
 import { nonChemicalModel } from './measureModel';
-import {
-  analysisModel,
-  fertiliserPlanModel,
-  storeTreatmentModel,
-  treatedSeedModel,
-} from './occasionalModels';
+import { analysisModel, storeTreatmentModel, treatedSeedModel } from './occasionalModels';
 import { workModel } from './workModel';
 
 /** Every type but the treatment, which has the assistant. */

@@ -46,7 +46,7 @@ export function startValues<Type extends RecordType, Own>(
   const { action, record, plots } = source;
   const copy = { ...blank, ...bodyOf(record) };
   return action === 'edit'
-    ? { ...copy, ...areaToEdit(record, plots) }
+    ? { ...copy, ...areaToEdit(record, plots), ...model.reopen?.(copy, plots) }
     : { ...copy, ...areaToRepeat(record, plots), ...fresh, ...model.notRepeated };
 }
 
@@ -86,6 +86,7 @@ export function bodyFrom<Type extends RecordType, Own>(
 }
 
 function isEmpty(value: unknown): boolean {
+  if (Array.isArray(value)) return value.length === 0;
   return typeof value === 'string' ? value.trim() === '' : value === null;
 }
 
