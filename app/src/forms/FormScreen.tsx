@@ -43,7 +43,7 @@ export function FormScreen<Values extends object>({
   );
 }
 
-type SaveProps = { label?: string; kind?: 'outlined'; disabled?: boolean; onPress(): void };
+type SaveProps = { label?: string; kind?: 'beside-main'; disabled?: boolean; onPress(): void };
 
 /** It waits while a photo is being compressed, which would otherwise be left out. */
 export function SaveButton({ label, ...button }: SaveProps): ReactNode {

@@ -9,7 +9,11 @@ import { radius, space, target, useColors } from './theme';
 
 export type Action = { label: string; onPress(): void; icon?: IconName; disabled?: boolean };
 
-type Props = Action & { kind?: 'main' | 'outlined' | 'plain'; danger?: boolean; busy?: boolean };
+type Props = Action & {
+  kind?: 'main' | 'beside-main' | 'outlined' | 'plain';
+  danger?: boolean;
+  busy?: boolean;
+};
 
 /** Paper's button cuts its label to one line, which Spanish at a large text size does not fit. */
 export function Button(props: Props): ReactNode {
@@ -19,6 +23,7 @@ export function Button(props: Props): ReactNode {
   const color = kind === 'main' ? colors.onPrimary : ink;
   const looks = {
     main: { backgroundColor: ink, minHeight: target.main },
+    'beside-main': { borderColor: ink, borderWidth: 1.5, minHeight: target.main },
     outlined: { borderColor: ink, borderWidth: 1.5 },
     plain: { paddingHorizontal: space.small },
   };

@@ -1,9 +1,9 @@
 import { openDemoFarm, openRecordForm, tapEach } from '../../browser/steps';
-import type { Tour } from '../tour';
+import { type Tour, visit } from '../tour';
 
 export const tour: Tour = async (app) => {
   const { t, shot, tap, fill } = app;
-  async function shotOf(text: string, name: string): Promise<void> {
+  async function shotOf(text: string | RegExp, name: string): Promise<void> {
     await app.page
       .getByText(text, { exact: true })
       .last()
@@ -33,7 +33,21 @@ export const tour: Tour = async (app) => {
   await tapEach(app, t('measures.addOrganism'), 'Adalia bipunctata');
   await app.page.keyboard.type('2');
   await tap(t('common.save'));
-  await shotOf('Amblyseius swirskii + Adalia bipunctata', 'home');
+  await shotOf(/Adalia bipunctata/, 'home');
+
+  await visit(app, /Adalia bipunctata/, 'release');
+
+  await openRecordForm(app, 'non-chemical');
+  await tapEach(
+    app,
+    t('occasional.measure'),
+    t('occasional.measures.basic-substances'),
+    t('measures.basicSubstance'),
+  );
+  await fill(t('common.search'), 'Leche');
+  await tap(t('measures.useTyped', { name: 'Leche' }));
+  await shotOf(t('occasional.measure'), 'basic-substance');
+  await app.back();
 
   await openRecordForm(app, 'work');
   await tapEach(app, 'El Llano', t('recordFields.task'), t('recordFields.tasks.sowing'));

@@ -10,6 +10,7 @@ const units = {
 const en = {
   number: 'Ticket number',
   another: 'Another ticket',
+  saved: 'Already saved: {{summary}}',
   useLot: 'Use lot {{lot}}',
   units,
   figures: {
@@ -33,6 +34,7 @@ const en = {
 const es: typeof en = {
   number: 'N.º de tique o albarán',
   another: 'Otro tique',
+  saved: 'Ya guardado: {{summary}}',
   useLot: 'Usar el lote {{lot}}',
   units,
   figures: {

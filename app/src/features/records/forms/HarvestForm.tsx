@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { readLatestRecords } from '../../../database/queries/records';
 import { useFarmQuery, useRow } from '../../../database/useLiveQuery';
 import { describePerHectare } from '../../../describe/recordWords';
+import { summaryOfRecord } from '../../../describe/summaryOfRecord';
 import { SaveButton } from '../../../forms/FormScreen';
 import { useWords } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes';
@@ -18,6 +19,8 @@ import { CodeField, TextField } from '../../../ui/fields/TextField';
 import { Figure } from '../../../ui/Figure';
 import { SideBySide, Wrap } from '../../../ui/layout';
 import { MoreDetails } from '../../../ui/MoreDetails';
+import { Notice } from '../../../ui/Notice';
+import { useOverlays } from '../../../ui/Overlays';
 import { harvestModel, modelOfTicketAfter } from '../model/harvestModel';
 import { RecordFrame } from '../RecordFrame';
 import { IntervalNotices, LotOffer, QualityFields } from '../tickets/TicketFields';
@@ -29,6 +32,7 @@ export function HarvestForm(parameters: RecordFormParameters): ReactNode {
   const { t } = words;
   const { farmId, recordId, repeatOf, isFurtherTicket = false } = parameters;
   const navigation = useNavigation();
+  const { toast } = useOverlays();
   const previous = useRow('records', isFurtherTicket ? repeatOf : undefined);
   const form = useRecordForm(
     parameters,
@@ -48,18 +52,20 @@ export function HarvestForm(parameters: RecordFormParameters): ReactNode {
 
   function openTicketAfter(id?: string): void {
     const next = { farmId, type: 'harvest', repeatOf: id, isFurtherTicket: true };
+    // It would cover the next ticket's fields, so that form says what was saved.
+    toast(null);
     navigation.dispatch(StackActions.replace('RecordForm', next));
   }
 
   function leave(): void {
- form.finish();
- navigation.goBack();
- }
+    form.finish();
+    navigation.goBack();
+  }
 
   const footer = (
     <SideBySide>
       <SaveButton
-        kind="outlined"
+        kind="beside-main"
         label={t('tickets.another')}
         onPress={() => form.submitAnd(openTicketAfter)}
       />
@@ -73,6 +79,12 @@ export function HarvestForm(parameters: RecordFormParameters): ReactNode {
 
   return (
     <RecordFrame form={form} footer={recordId === undefined ? footer : undefined}>
+      {previous && (
+        <Notice
+          tone="good"
+          text={t('tickets.saved', { summary: summaryOfRecord(previous, words) })}
+        />
+      )}
       {isFurtherTicket && <IntervalNotices form={form} />}
       <NumberField
         autoFocus={isFurtherTicket}

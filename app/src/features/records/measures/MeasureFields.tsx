@@ -24,7 +24,8 @@ export function AmountFields({
 }: Props & { autoFocus?: boolean }): ReactNode {
   const { t } = useWords();
   const unit = field('intensityUnit');
-  const unitText = (name: SpeciesRelease['intensityUnit']) => t(`recordFields.units.${name}`);
+  const unitText = (name: SpeciesRelease['intensityUnit']) =>
+    t(name === 'units' ? 'measures.inAll' : `recordFields.units.${name}`);
   const label = t(measure === 'natural-enemies' ? 'measures.amount' : 'occasional.intensity');
 
   return (
