@@ -1,5 +1,6 @@
 import { type Absence, absenceOf, type Scope } from '@notebook/domain/catalogue/offers';
 import { lineageOf } from '@notebook/domain/crops/crops';
+import { groupBy } from '@notebook/domain/values/groupBy';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, inArray, notInArray, sql } from 'drizzle-orm';
 
@@ -10,10 +11,26 @@ import { offers, products, scopes } from './tables';
 const fewestLetters = 3;
 const mostAbsent = 20;
 
-type AbsentProduct = { product: ListedProduct; absence: Absence };
+type AbsentProduct = { product: ListedProduct; absence: Absence; absentFor?: string[] };
 
 /** The products that are called so but are not on the shelf, each with the reason. */
 export function searchAbsentProducts(shelf: Shelf, words: string[]): AbsentProduct[] {
+  if (shelf.byCrop === undefined) return absentFrom(shelf, words);
+
+  const absences = shelf.byCrop.flatMap((own) =>
+    absentFrom(own, words).map((absent) => ({ ...absent, absentFor: own.growing?.crop ?? '' })),
+  );
+  return [...groupBy(absences, ({ product }) => product.id).values()].flatMap((same) =>
+    same.slice(0, 1).map((first) => ({
+      ...first,
+      absentFor: same
+        .filter(({ absence }) => absence === first.absence)
+        .map(({ absentFor }) => absentFor),
+    })),
+  );
+}
+
+function absentFrom(shelf: Shelf, words: string[]): AbsentProduct[] {
   const { growing } = shelf;
   if (growing === null || words.join('').length < fewestLetters) return [];
 

@@ -10,6 +10,8 @@ import { intervalsOn, type ListedProduct, type Shelf } from './shelf';
 export type ProductOffer = {
   product: ListedProduct;
   availability: Availability | Absence;
+  /** On a shelf of several crops, those that it is absent for. */
+  absentFor?: string[];
   /** What was typed of its name, number or substances. */
   words: string[];
   /** For each pest that was asked for, those of the label that answer it. */

@@ -152,9 +152,9 @@ function answersOf({ id }: ListedProduct, toEachPest: Map<number, Answer>[]) {
 }
 
 function findOffShelf(shelf: Shelf, { words }: Typed, day: Day): ProductOffer[] {
-  return searchAbsentProducts(shelf, words).map(({ product, absence }) => {
+  return searchAbsentProducts(shelf, words).map(({ product, absence, absentFor }) => {
     const onDay = availabilityOn(product, day);
     const availability = onDay === 'authorised' ? absence : onDay;
-    return { product, availability, words, targets: [], delaysHarvest: false };
+    return { product, availability, absentFor, words, targets: [], delaysHarvest: false };
   });
 }

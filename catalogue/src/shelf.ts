@@ -21,6 +21,8 @@ export type Shelf = {
   db: tables.CatalogueDatabase;
   /** Null for the whole catalogue. */
   growing: Growing | null;
+  /** Where it serves several crops, each one's own shelf. `growing` is then the first's. */
+  byCrop?: Shelf[];
   scopeIds: number[];
   /** By name. */
   products: ListedProduct[];

@@ -79,19 +79,23 @@ function workedPlanOf(amount, { crop, from }) {
   ]);
 }
 
+export function labelledUseOf(product) {
+  const { most, isYearly } = labels[product];
+  return {
+    crop: 'all-plants',
+    pestCode: { list: 'pests', code: 93 },
+    maxApps: most,
+    label: { applications: isYearly ? `${most} al año` : '' },
+  };
+}
+
 function lineOf(treatment) {
-  const { most, isYearly } = labels[treatment.product];
   return {
     regNo: treatment.product,
     productName: treatment.product,
     doseValue: String(treatment.amount),
     totalProduct: String(quantityOf(treatment)),
-    use: {
-      crop: 'all-plants',
-      pestCode: { list: 'pests', code: 93 },
-      maxApps: most,
-      label: { applications: isYearly ? `${most} al año` : '' },
-    },
+    use: labelledUseOf(treatment.product),
   };
 }
 

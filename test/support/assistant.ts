@@ -3,7 +3,6 @@ import { type } from 'arktype';
 
 import { lineOfUses, moveForProduct } from '../../app/src/assistant/lineChoices';
 import {
-  editedBy,
   readAround,
   readExcused,
   readRecognised,
@@ -13,14 +12,16 @@ import {
 import { viewMix } from '../../app/src/assistant/mixView';
 import { obstacleTo } from '../../app/src/assistant/obstacles';
 import { afterMove } from '../../app/src/assistant/steps';
+import { readJob } from '../../app/src/database/queries/jobs';
 import { readRow } from '../../app/src/database/readRows';
+import { saveJob } from '../../app/src/database/saveJob';
 import { planFor, readClients } from '../../app/src/features/recommendations/clientPlans';
 import {
   parseTerms,
   recommendationOf,
   startRecommendation,
 } from '../../app/src/features/recommendations/recommendationDraft';
-import { parseTreatment, startTreatment } from '../../app/src/features/treatments/treatmentDraft';
+import { parsePass, startTreatment } from '../../app/src/features/treatments/treatmentDraft';
 import { wordsIn } from '../../app/src/i18n/useWords';
 import { aProduct, openCatalogue } from './catalogue';
 
@@ -41,7 +42,7 @@ function openAssistant({ db, catalogue = null }, initial, purposeOf) {
       around: once({ date, plotIds }, () => readAround(db, purpose, { date, plotIds })),
       excused: once('excused', () => readExcused(db, purpose)),
       recognised: once({ typed }, () => readRecognised(catalogue, typed)),
-      labels: editedBy(purpose) ? null : once(regNos, () => readTodaysLabels(catalogue, regNos)),
+      labels: once(regNos, () => readTodaysLabels(catalogue, regNos)),
     };
   }
 
@@ -59,7 +60,7 @@ function openAssistant({ db, catalogue = null }, initial, purposeOf) {
       const { values, step } = assistant.view;
       assistant.move({ type: 'change-line', draft: { ...values.lines[step.line], ...changes } });
     },
-    choose: (found) => assistant.move(moveForProduct(catalogue, found, assistant.view.growing)),
+    choose: (found) => assistant.move(moveForProduct(catalogue, found, assistant.view.growings)),
     usesOf: (regNo) =>
       readUses(catalogue.db, regNo, assistant.view.growing).map((use) =>
         lineOfUses(catalogue, { regNo }, [use]),
@@ -74,21 +75,30 @@ export function catalogueOf(products = [aProduct()]) {
   return { db: openCatalogue(products), info: { version: '2027-05-28' } };
 }
 
-/** `parameters` are those of the route. `body` is what Save would save. */
+/** `parameters` are those of the route. `parts` are what Save would save, and `body` the first. */
 export function openTreatment({ today = '2027-06-15', ...phone }, parameters = {}) {
   const { db } = phone;
   const { farmId = 'farm', recordId } = parameters;
-  const purpose = { kind: 'treatment', farmId, saved: readRow(db, 'records', recordId) };
+  const purpose = { kind: 'treatment', farmId, saved: readJob(db, recordId) };
   const assistant = openAssistant(
     phone,
     startTreatment(db, { ...parameters, farmId }, today),
     () => purpose,
   );
 
-  assistant.body = () => {
+  assistant.parts = () => {
     const { values, view } = assistant;
-    return accepted(parseTreatment(values, view, readRow(db, 'machines', values.machineId)));
+    return accepted(parsePass(values, view, readRow(db, 'machines', values.machineId)));
   };
+  assistant.body = () => assistant.parts()[0];
+  assistant.save = () =>
+    saveJob(phone, {
+      farmId,
+      id: recordId,
+      baseRevision: purpose.saved[0]?.revision,
+      parts: assistant.parts(),
+      photos: assistant.values.photos,
+    });
   return assistant;
 }
 

@@ -1,10 +1,13 @@
 import { doseUnits } from '@notebook/domain/catalogue/doseUnit';
 import type { AuthorisedUse, SafetyDays } from '@notebook/domain/catalogue/release';
 import { copiedUseOf } from '@notebook/domain/treatments/copiedUse';
+import { doseOnEveryCrop } from '@notebook/domain/treatments/pass';
 import { type ReactNode, useState } from 'react';
 
 import { MeasureField } from '../components/treatments/MeasureField';
 import { doseRangeText, doseUnitText, safetyText } from '../describe/limitWords';
+import { joinParts } from '../describe/recordWords';
+import { listCrops } from '../describe/treatmentWords';
 import { useWanted } from '../forms/useWanted';
 import { bindFields } from '../forms/values';
 import { useWords } from '../i18n/useWords';
@@ -22,7 +25,12 @@ import type { DoseErrors } from './lineErrors';
 type Props = { line: LineDraft; errors: DoseErrors; update(changes: Partial<LineDraft>): void };
 
 /** The dose, and whatever of its unit the register leaves unsaid. */
-export function DoseFields({ line, errors, update }: Props): ReactNode {
+export function DoseFields({
+  line,
+  errors,
+  update,
+  cropUses,
+}: Props & { cropUses: AuthorisedUse[] }): ReactNode {
   const words = useWords();
   const { t } = words;
   const { field } = bindFields(line, update, errors);
@@ -46,7 +54,11 @@ export function DoseFields({ line, errors, update }: Props): ReactNode {
         unit={line.doseUnit ? doseUnitText(line.doseUnit, words) : undefined}
         {...field('doseValue')}
       />
-      {copied && <AllowedDose use={copied} />}
+      {cropUses.length > 1 ? (
+        <DoseOnEveryCrop uses={cropUses} />
+      ) : (
+        copied && <AllowedDose use={copied} />
+      )}
       {quantityUnit && (
         <NumberField
           label={t('occasional.amountTreated')}
@@ -59,10 +71,30 @@ export function DoseFields({ line, errors, update }: Props): ReactNode {
   );
 }
 
+const hasKnownDose = (use: AuthorisedUse) =>
+  use.unit !== null && (use.doseMin ?? use.doseMax) !== null;
+
+function DoseOnEveryCrop({ uses }: { uses: AuthorisedUse[] }): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const range = doseOnEveryCrop(uses);
+  const unknown = uses.find((use) => !hasKnownDose(use));
+  if (range === null)
+    return (
+      <Notice tone="error" title={t('passes.noSharedDose')} text={t('passes.noSharedDoseText')} />
+    );
+  if (unknown) return <AllowedDose use={unknown} />;
+
+  return (
+    <Text kind="strong" tone="good">
+      {t('passes.allowedOnAll', { range: doseRangeText(range, words) })}
+    </Text>
+  );
+}
+
 function AllowedDose({ use }: { use: AuthorisedUse }): ReactNode {
   const words = useWords();
-  const isKnown = use.unit !== null && (use.doseMin ?? use.doseMax) !== null;
-  if (!isKnown)
+  if (!hasKnownDose(use))
     return (
       <Notice
         tone="warning"
@@ -89,6 +121,8 @@ function AllowedDose({ use }: { use: AuthorisedUse }): ReactNode {
 type IntervalProps = Props & {
   /** The catalogue's interval, where the answer is shorter. */
   undercutDays: number | null;
+  /** Those that it is for, where the crops of a pass differ. */
+  crops: string[];
 };
 
 /** Asked only where the register gives none that can be used. */
@@ -97,6 +131,7 @@ export function SafetyIntervalField({
   errors,
   update,
   undercutDays,
+  crops,
 }: IntervalProps): ReactNode {
   const words = useWords();
   const { t } = words;
@@ -114,7 +149,7 @@ export function SafetyIntervalField({
   return (
     <Column gap="small">
       <CountField
-        label={t('treatments.safetyInterval')}
+        label={joinParts(t('treatments.safetyInterval'), listCrops(crops, words))}
         unit={t('assistant.days')}
         hint={copied ? hint : undefined}
         error={errors.safetyDays}

@@ -1,26 +1,39 @@
+import { appliesTo } from '@notebook/domain/catalogue/offers';
+import { nameTargets } from '@notebook/domain/records/lineTargets';
 import { copiedUseOf } from '@notebook/domain/treatments/copiedUse';
+import { aroundOnly } from '@notebook/domain/treatments/pass';
 import type { Decimal } from '@notebook/domain/values/decimal';
 import { type ReactNode, useState } from 'react';
 
 import { FindingNotice } from '../components/treatments/FindingNotice';
 import { TankLoads } from '../components/treatments/TankLoads';
-import { describeProductAmount } from '../describe/treatmentWords';
+import { describeProductAmount, listCrops } from '../describe/treatmentWords';
 import { useWords } from '../i18n/useWords';
 import { Button } from '../ui/Button';
 import { Figure } from '../ui/Figure';
+import { Notice } from '../ui/Notice';
 import { ChosenAgainNotice } from './ChosenAgainNotice';
+import { coversCrop, distinctUses, hasSameUse, withCropUse } from './cropLines';
+import { CropUses } from './CropUses';
 import { DoseFields, SafetyIntervalField } from './DoseFields';
+import { tankIn } from './feedDraft';
 import { finishLine } from './finishMix';
 import { undercutIntervalOf } from './knownProduct';
 import { LabelFacts } from './LabelFacts';
 import type { LineDraft } from './lineDraft';
-import { asksForSpray, doseErrorsOf, hasErrors, isDoseOutOfRange } from './lineErrors';
+import {
+  asksForSpray,
+  doseErrorsOf,
+  hasErrors,
+  intervalErrorOf,
+  isDoseOutOfRange,
+} from './lineErrors';
 import { LineHeading } from './LineHeading';
 import { SpreadFields } from './SpreadFields';
 import { StepScreen } from './StepScreen';
 import type { Assistant } from './useAssistant';
-import { WantedLineFields } from './WantedLineFields';
-import { actionsOf, waysOnFor } from './waysOn';
+import { WantedLineFields, WantedPestCodes } from './WantedLineFields';
+import { actionsOf, cropLackingPest, waysOnFor } from './waysOn';
 
 type Props = {
   assistant: Assistant;
@@ -38,12 +51,22 @@ export function DoseStep({ assistant, line, isRefused, tankCapacityL }: Props): 
   const blocks = assistant.blocksOfUse(line);
   const allErrors = doseErrorsOf(line, assistant, words);
   const finished = finishLine(line, spread);
+  const tank = tankIn(assistant);
+  const cropLines = assistant.cropLinesOf(line);
+  const cropUses = cropLines.flatMap((own) => copiedUseOf(own.line) ?? []);
   // More digits cannot mend a dose that is too high, so that is said at once.
-  const isTooHigh = Number(line.doseValue) > (copiedUseOf(line)?.doseMax ?? Infinity);
+  const isTooHigh = cropUses.some(({ doseMax }) => Number(line.doseValue) > (doseMax ?? Infinity));
   const errors =
     refusals > 0 ? allErrors : { doseValue: isTooHigh ? allErrors.doseValue : undefined };
   const update = (changes: Partial<LineDraft>) =>
     move({ type: 'change-line', draft: { ...line, ...changes } });
+  const versions = distinctUses(cropLines).map(({ line: own, crops, plotIds }, _, all) => ({
+    line: own,
+    crops: all.length > 1 ? crops : [],
+    around: aroundOnly(assistant.around, plotIds),
+    update: (changes: Partial<LineDraft>) =>
+      update(hasSameUse(own, line) ? changes : withCropUse(line, crops, { ...own, ...changes })),
+  }));
 
   function next(): void {
     if (hasErrors(allErrors)) setRefusals(refusals + 1);
@@ -51,7 +74,8 @@ export function DoseStep({ assistant, line, isRefused, tankCapacityL }: Props): 
   }
 
   const ways = actionsOf(waysOnFor(values.lines.indexOf(line), assistant), move, words);
-  const isOffLabel = Boolean(errors.doseValue) && isDoseOutOfRange(line);
+  const isOffLabel =
+    Boolean(errors.doseValue) && cropLines.some((own) => isDoseOutOfRange(own.line));
   const [main, ...otherWays] =
     blocks.length > 0 ? ways : [{ label: t('common.next'), onPress: next }];
 
@@ -63,16 +87,17 @@ export function DoseStep({ assistant, line, isRefused, tankCapacityL }: Props): 
     >
       <ChosenAgainNotice step={assistant.step} />
       <LineHeading assistant={assistant} line={line} />
-      {blocks.map((block) => (
-        <FindingNotice key={block.code} tone="error" finding={block} />
-      ))}
+      <UseBlocks assistant={assistant} line={line} />
       {otherWays.map((way) => (
         <Button key={way.label} {...way} />
       ))}
       {blocks.length === 0 && (
         <>
           <WantedLineFields line={line} update={update} />
-          <DoseFields line={line} errors={errors} update={update} />
+          {versions.map((version, place) => (
+            <WantedPestCodes key={place} {...version} />
+          ))}
+          <DoseFields line={line} errors={errors} update={update} cropUses={cropUses} />
           {isOffLabel && ways.map((way) => <Button key={way.label} {...way} />)}
           <Figure
             label={t(
@@ -86,17 +111,24 @@ export function DoseStep({ assistant, line, isRefused, tankCapacityL }: Props): 
                 : ''
             }
           />
+          <CropUses assistant={assistant} line={line} />
           <SpreadFields assistant={assistant} errors={errors} asksForSpray={asksForSpray(line)} />
-          <SafetyIntervalField
-            undercutDays={undercutIntervalOf(line, assistant)}
-            line={line}
-            errors={errors}
-            update={update}
-          />
-          {assistant.mix && <TankLoads mix={assistant.mix} capacityL={tankCapacityL} />}
+          {versions.map((version, place) => (
+            <SafetyIntervalField
+              key={place}
+              {...version}
+              undercutDays={undercutIntervalOf(version.line, assistant)}
+              errors={
+                refusals > 0 ? { safetyDays: intervalErrorOf(version.line, assistant, words) } : {}
+              }
+            />
+          ))}
+          {tank && <TankLoads mix={tank} capacityL={tankCapacityL} />}
         </>
       )}
-      <LabelFacts line={line} around={assistant.around} />
+      {versions.map((version, place) => (
+        <LabelFacts key={place} {...version} showsProduct={place === versions.length - 1} />
+      ))}
       <Button
         kind="plain"
         danger
@@ -104,5 +136,42 @@ export function DoseStep({ assistant, line, isRefused, tankCapacityL }: Props): 
         onPress={() => move({ type: 'remove-line' })}
       />
     </StepScreen>
+  );
+}
+
+/** In a pass, a crop whose label has other pests or another unit is not one that may not have the product. */
+function UseBlocks({ assistant, line }: Pick<Props, 'assistant' | 'line'>): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const uses = assistant.products.find(({ regNo }) => regNo === line.regNo)?.uses ?? [];
+  const asked = cropLackingPest(line, assistant);
+  const unmatched =
+    asked ??
+    assistant
+      .cropLinesOf(line)
+      .find(
+        (own) =>
+          own.blocks.length > 0 &&
+          !coversCrop(own.line, own.growing) &&
+          uses.some((use) => appliesTo(use, own.growing)),
+      );
+  if (unmatched === undefined || assistant.growings.length < 2)
+    return assistant
+      .blocksOfUse(line)
+      .map((block, place) => <FindingNotice key={place} tone="error" finding={block} />);
+
+  const crop = listCrops([unmatched.growing.crop], words);
+  return asked ? (
+    <Notice
+      tone="warning"
+      title={t('passes.otherPest', { crop })}
+      text={t('passes.otherPestText', { pest: nameTargets(asked.line) })}
+    />
+  ) : (
+    <Notice
+      tone="error"
+      title={t('passes.noSharedDose')}
+      text={t('passes.otherUnitText', { crop })}
+    />
   );
 }

@@ -1,4 +1,5 @@
 import { readProduct } from '@notebook/catalogue/readCatalogue';
+import { cropName } from '@notebook/domain/crops/crops';
 import { allowancesOf } from '@notebook/domain/treatments/applications';
 import { type ChosenUse, copiedUseOf } from '@notebook/domain/treatments/copiedUse';
 import type { Surroundings } from '@notebook/domain/treatments/surroundings';
@@ -7,7 +8,8 @@ import type { ReactNode } from 'react';
 import { useCatalogue } from '../catalogue/useCatalogue';
 import { applicationText, furtherLimitsOf, mostApplicationsText } from '../describe/limitFacts';
 import { safetyText } from '../describe/limitWords';
-import { describeAmount, fact } from '../describe/recordWords';
+import { describeAmount, fact, joinParts } from '../describe/recordWords';
+import { listCrops } from '../describe/treatmentWords';
 import { useWords } from '../i18n/useWords';
 import { useServices } from '../services/services';
 import { Button } from '../ui/Button';
@@ -26,8 +28,17 @@ const labelFields = [
   'crop',
 ] as const;
 
+type Props = {
+  line: ChosenUse;
+  around: Surroundings;
+  /** Those that the use is for, where the crops of a pass differ. */
+  crops?: string[];
+  /** What holds for the whole product is said once. */
+  showsProduct?: boolean;
+};
+
 /** A use's limits as they were read, and then the register's own words, which have the last say. */
-export function LabelFacts({ line, around }: { line: ChosenUse; around: Surroundings }): ReactNode {
+export function LabelFacts({ line, around, crops = [], showsProduct = true }: Props): ReactNode {
   const words = useWords();
   const { t } = words;
   const copied = copiedUseOf(line);
@@ -38,6 +49,10 @@ export function LabelFacts({ line, around }: { line: ChosenUse; around: Surround
     ? applicationText(tightest, words)
     : mostApplicationsText(copied, words);
   const limits = [
+    fact(
+      t('assistant.labelFields.crop'),
+      crops.map((crop) => cropName(crop, words.language)).join(', '),
+    ),
     fact(t('treatments.safetyInterval'), safetyText(line.safetyDays, words)),
     fact(t('assistant.applications'), applications),
     fact(t('treatments.outside.livestockDays'), describeAmount(line.grazingDays, undefined, words)),
@@ -47,13 +62,13 @@ export function LabelFacts({ line, around }: { line: ChosenUse; around: Surround
   return (
     <>
       <Facts facts={limits} />
-      <Section title={t('assistant.label')}>
+      <Section title={joinParts(t('assistant.label'), listCrops(crops, words))}>
         <Facts
           facts={labelFields.map((name) =>
             fact(t(`assistant.labelFields.${name}`), copied.label[name]),
           )}
         />
-        <ProductConditions regNo={line.regNo} />
+        {showsProduct && <ProductConditions regNo={line.regNo} />}
       </Section>
     </>
   );

@@ -2,6 +2,7 @@ import { cropName } from '@notebook/domain/crops/crops';
 import { mostLinesPerMix } from '@notebook/domain/records/treatment';
 import type { ReactNode } from 'react';
 
+import { FeedRow } from '../components/treatments/FeedRow';
 import { ProductRow } from '../components/treatments/ProductRow';
 import { namePlots } from '../describe/plotWords';
 import { joinParts } from '../describe/recordWords';
@@ -11,8 +12,10 @@ import { RowGroup } from '../ui/Card';
 import { Column } from '../ui/layout';
 import { Row } from '../ui/Row';
 import { Tag } from '../ui/Tag';
+import { finishFeed } from './feedDraft';
 import { finishLine } from './finishMix';
 import { unfinishedStepOf } from './obstacles';
+import { sprayVolumeIn } from './spread';
 import type { Assistant } from './useAssistant';
 
 /** The plots and the products, each a tap from its step. */
@@ -32,7 +35,7 @@ export function MixReview({ assistant }: { assistant: Assistant }): ReactNode {
           const open = () => move({ type: 'open-line', line });
 
           return finished && !isUnfinished ? (
-            <ProductRow key={line} line={finished} onPress={open} />
+            <ProductRow key={line} line={finished} cropMixes={assistant.cropMixes} onPress={open} />
           ) : (
             <Row
               key={line}
@@ -49,6 +52,7 @@ export function MixReview({ assistant }: { assistant: Assistant }): ReactNode {
             </Row>
           );
         })}
+        <FeedRows assistant={assistant} />
       </RowGroup>
       {canAddMore && (
         <Button
@@ -61,11 +65,29 @@ export function MixReview({ assistant }: { assistant: Assistant }): ReactNode {
   );
 }
 
+function FeedRows({ assistant }: { assistant: Assistant }): ReactNode {
+  const { t } = useWords();
+  const { values, spread, move } = assistant;
+
+  return values.feeds.map((draft, feed) => {
+    const finished = finishFeed(draft, assistant);
+    const open = () => move({ type: 'open-feed', feed });
+
+    return finished ? (
+      <FeedRow key={feed} feed={finished} tankVolumeL={sprayVolumeIn(spread)} onPress={open} />
+    ) : (
+      <Row key={feed} title={draft.product} onPress={open}>
+        <Tag tone="error" icon="alert-circle-outline" label={t('assistant.unfinishedLine')} />
+      </Row>
+    );
+  });
+}
+
 function PlotsRow({ assistant }: { assistant: Assistant }): ReactNode {
   const words = useWords();
   const { t, format, language } = words;
-  const { purpose, around, growing, wholeAreaHa, mix, move } = assistant;
-  const crop = cropName(growing.crop, language);
+  const { purpose, around, growings, wholeAreaHa, mix, move } = assistant;
+  const crop = growings.map((growing) => cropName(growing.crop, language)).join(', ');
   const open = () => move({ type: 'open-plots' });
 
   if (purpose.kind === 'recommendation-to-many') return <Row title={crop} onPress={open} />;

@@ -3,6 +3,7 @@ import type { Decimal } from '@notebook/domain/values/decimal';
 import { type ReactNode, useState } from 'react';
 
 import { DoseStep } from './DoseStep';
+import { FeedStep } from './FeedStep';
 import { OutsideStep } from './OutsideStep';
 import { PestStep } from './PestStep';
 import { PlotsStep } from './PlotsStep';
@@ -22,12 +23,22 @@ export function MixStep({ assistant, tankCapacityL = null, seenPest }: Props): R
   const { step, values, purpose } = assistant;
   const [filters, setFilters] = useState<Filters | null>(null);
   const line = 'line' in step ? values.lines[step.line] : undefined;
+  const feed = step.name === 'feed' ? values.feeds[step.feed] : undefined;
 
   if (step.name === 'plots' && purpose.kind !== 'recommendation-to-many')
     return <PlotsStep assistant={assistant} farmId={purpose.farmId} />;
   if (step.name === 'pest') return <PestStep assistant={assistant} step={step} />;
   if (step.name === 'outside' && line)
     return <OutsideStep assistant={assistant} line={line} isRefused={step.isRefused} />;
+  if (step.name === 'feed' && feed)
+    return (
+      <FeedStep
+        assistant={assistant}
+        feed={feed}
+        isRefused={step.isRefused}
+        tankCapacityL={tankCapacityL}
+      />
+    );
   if (step.name === 'dose' && line)
     return (
       <DoseStep

@@ -36,7 +36,7 @@ export function OpeningFields({ assistant }: { assistant: Assistant }): ReactNod
           />
         )}
       </SideBySide>
-      {isTreatment && editedBy(purpose) === null && <LateDayOffer {...date} />}
+      {isTreatment && editedBy(purpose).length === 0 && <LateDayOffer {...date} />}
     </Column>
   );
 }

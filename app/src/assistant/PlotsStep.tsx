@@ -1,9 +1,9 @@
-import { differentCrops } from '@notebook/domain/treatments/blocks/differentCrops';
+import { plantingOn } from '@notebook/domain/farms/plot';
 import { type ReactNode, useState } from 'react';
 
 import { PlotChecklist } from '../components/plots/PlotChecklist';
 import { usePlotChoices } from '../components/plots/usePlotChoices';
-import { FindingNotice } from '../components/treatments/FindingNotice';
+import { listCrops } from '../describe/treatmentWords';
 import { DraftNotice } from '../forms/DraftNotice';
 import { useWords } from '../i18n/useWords';
 import { Button } from '../ui/Button';
@@ -19,11 +19,13 @@ export function PlotsStep({
   assistant: Assistant;
   farmId: string;
 }): ReactNode {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { values, around, draft } = assistant;
   const plots = usePlotChoices(farmId, values.date, values.plotIds);
   const [wasRefused, setRefused] = useState(false);
-  const mixedCrops = differentCrops(around);
+  const crops = [...new Set(around.plots.map((plot) => plantingOn(plot, values.date).crop))];
+  const mixedCrops = assistant.purpose.kind === 'recommendation' && crops.length > 1;
 
   function next(): void {
     if (around.plots.length === 0 || mixedCrops) setRefused(true);
@@ -32,7 +34,13 @@ export function PlotsStep({
 
   const footer = (
     <>
-      {mixedCrops && <FindingNotice tone="error" finding={mixedCrops} />}
+      {mixedCrops && (
+        <Notice
+          tone="error"
+          title={t('passes.oneCropAdvice')}
+          text={t('passes.oneCropAdviceText', { crops: listCrops(crops, words) })}
+        />
+      )}
       {wasRefused && around.plots.length === 0 && (
         <Notice tone="error" text={t('assistant.choosePlot')} />
       )}

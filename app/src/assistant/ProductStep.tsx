@@ -6,10 +6,13 @@ import { type ReactNode, useState } from 'react';
 import { useCatalogue } from '../catalogue/useCatalogue';
 import { useShelf } from '../catalogue/useShelf';
 import { ProductFinder } from '../components/catalogue/ProductFinder';
+import { listCrops } from '../describe/treatmentWords';
 import { DraftNotice } from '../forms/DraftNotice';
 import { useWords } from '../i18n/useWords';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { AddFeedButton } from './AddFeedButton';
 import { moveForProduct, outsideLine } from './lineChoices';
 import { OpeningFields } from './OpeningFields';
 import { StepScreen } from './StepScreen';
@@ -31,10 +34,15 @@ export function ProductStep({
   filters,
   onChangeFilters,
 }: Props): ReactNode {
-  const { t } = useWords();
-  const { step, around, growing, purpose, move } = assistant;
+  const words = useWords();
+  const { t } = words;
+  const { step, around, growings, purpose, move } = assistant;
   const catalogue = useCatalogue();
-  const shelf = useShelf(growing);
+  const shelf = useShelf(growings);
+  const crops = listCrops(
+    growings.map(({ crop }) => crop),
+    words,
+  );
   const [text, setText] = useState('');
   const [refused, setRefused] = useState<{ offer: ProductOffer; name: string } | null>(null);
   // A further product of the mix is, as a rule, for something else.
@@ -45,7 +53,7 @@ export function ProductStep({
   function choose(offer: ProductOffer, name: string): void {
     const found = { regNo: offer.product.regNo, name, pests: pestsSettledBy(offer) };
     if (offer.availability !== 'authorised') setRefused({ offer, name });
-    else if (catalogue) move(moveForProduct(catalogue, found, growing));
+    else if (catalogue) move(moveForProduct(catalogue, found, growings));
   }
 
   return (
@@ -68,16 +76,29 @@ export function ProductStep({
         below={
           <>
             <ChosenProductButton assistant={assistant} />
-            {growing.organic && <Notice tone="good" icon="leaf" text={t('products.organicOnly')} />}
-            {growing.setting === 'mixed' && <Notice text={t('products.bothSettings')} />}
+            <AddFeedButton assistant={assistant} />
+            {growings.length > 1 && (
+              <Text kind="small" tone="neutral">
+                {t('passes.onEveryCrop', { crops })}
+              </Text>
+            )}
+            {growings.some(({ organic }) => organic) && (
+              <Notice tone="good" icon="leaf" text={t('products.organicOnly')} />
+            )}
+            {growings.some(({ setting }) => setting === 'mixed') && (
+              <Notice text={t('products.bothSettings')} />
+            )}
           </>
         }
         footer={
-          <Button
-            kind="plain"
-            label={t('assistant.notListed')}
-            onPress={() => move({ type: 'choose-line', draft: outsideLine(text) })}
-          />
+          <>
+            {text !== '' && <AddFeedButton assistant={assistant} />}
+            <Button
+              kind="plain"
+              label={t('assistant.notListed')}
+              onPress={() => move({ type: 'choose-line', draft: outsideLine(text) })}
+            />
+          </>
         }
       />
       {refused && (

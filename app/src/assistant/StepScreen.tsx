@@ -17,6 +17,7 @@ const numbers: Record<Step['name'], number> = {
   outside: 2,
   pest: 3,
   dose: 4,
+  feed: 4,
   review: 5,
 };
 

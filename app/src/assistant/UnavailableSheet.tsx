@@ -1,11 +1,11 @@
 import type { Pest } from '@notebook/catalogue/pestTree';
 import { pestsAskedOf, type ProductOffer } from '@notebook/catalogue/productOffer';
 import { readWholeProduct } from '@notebook/catalogue/readCatalogue';
-import { cropName } from '@notebook/domain/crops/crops';
 import type { ReactNode } from 'react';
 
 import { useCatalogue } from '../catalogue/useCatalogue';
 import { ProductStatus } from '../components/catalogue/ProductStatus';
+import { listCrops } from '../describe/treatmentWords';
 import { useWords } from '../i18n/useWords';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/layout';
@@ -25,9 +25,10 @@ type Props = {
 
 /** Why a product that the search found cannot be chosen, and the ways on. */
 export function UnavailableSheet({ assistant, offer, name, ticked, onClose }: Props): ReactNode {
-  const { t, language } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { growing, purpose, move } = assistant;
-  const { availability } = offer;
+  const { availability, absentFor } = offer;
   const catalogue = useCatalogue();
   const product = catalogue && readWholeProduct(catalogue.db, offer.product.regNo);
   if (product === null || availability === 'authorised') return null;
@@ -37,9 +38,10 @@ export function UnavailableSheet({ assistant, offer, name, ticked, onClose }: Pr
     ? reasonAfterEnd(product.withdrawnOn ?? product.expiry, assistant.values.date)
     : 'applied-outside-label';
   const pests = pestsAskedOf(offer, ticked);
-  const fewerPlotsMayDo =
-    !hasLapsed && availability !== 'other-crop' && assistant.around.plots.length > 1;
-  const crop = cropName(growing.crop, language).toLowerCase();
+  const suitsNoCrop =
+    availability === 'other-crop' && (absentFor?.length ?? 1) === assistant.growings.length;
+  const fewerPlotsMayDo = !hasLapsed && !suitsNoCrop && assistant.around.plots.length > 1;
+  const crop = listCrops(absentFor ?? [growing.crop], words);
 
   return (
     <Sheet
@@ -48,7 +50,7 @@ export function UnavailableSheet({ assistant, offer, name, ticked, onClose }: Pr
       footer={<Button kind="main" label={t('products.chooseAnother')} onPress={onClose} />}
     >
       <Column padded gap="medium">
-        <ProductStatus product={product} availability={availability} />
+        <ProductStatus product={product} availability={availability} absentFor={absentFor} />
         <Text>{t(`products.reasons.${availability}`, { crop })}</Text>
         {fewerPlotsMayDo && (
           <Button label={t('products.changePlots')} onPress={() => move({ type: 'open-plots' })} />

@@ -17,30 +17,10 @@ export function WantedLineFields({ line, update }: Props): ReactNode {
   const { t } = useWords();
   const names = use(WantedContext).map(({ name }) => name);
   const isListed = line.origin.kind === 'catalogue';
-  const targets = targetsOf(line);
 
   return (
     <>
       {isListed && names.includes('substance') && <SubstanceField line={line} update={update} />}
-      {isListed &&
-        names.includes('pest') &&
-        targets.map((target) => (
-          <PestCodeField
-            key={target.pest}
-            fieldName="pest"
-            pest={target.pest}
-            place="field"
-            value={target.pestCode}
-            onChange={(pestCode) =>
-              update(
-                withTargets(
-                  line,
-                  targets.map((other) => (other === target ? { ...target, pestCode } : other)),
-                ),
-              )
-            }
-          />
-        ))}
       {names.includes('countedUnit') && (
         <ChoiceField
           fieldName="countedUnit"
@@ -52,6 +32,30 @@ export function WantedLineFields({ line, update }: Props): ReactNode {
       )}
     </>
   );
+}
+
+export function WantedPestCodes({ line, update }: Props): ReactNode {
+  const isWanted = use(WantedContext).some(({ name }) => name === 'pest');
+  if (!isWanted || line.origin.kind !== 'catalogue') return null;
+
+  const targets = targetsOf(line);
+  return targets.map((target) => (
+    <PestCodeField
+      key={target.pest}
+      fieldName="pest"
+      pest={target.pest}
+      place="field"
+      value={target.pestCode}
+      onChange={(pestCode) =>
+        update(
+          withTargets(
+            line,
+            targets.map((other) => (other === target ? { ...target, pestCode } : other)),
+          ),
+        )
+      }
+    />
+  ));
 }
 
 export function SubstanceField({ line, update, error }: Props & { error?: string }): ReactNode {

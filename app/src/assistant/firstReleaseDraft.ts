@@ -9,9 +9,11 @@ import type { MixDraft } from './mixDraft';
 import { type Spray, typedAreaOf } from './spread';
 import type { Step } from './steps';
 
+type StepName = Exclude<Step['name'], 'feed'>;
+
 /** The first release's steps were bare names that shared one line, and it stored the area and the spray. */
 type FirstReleaseValues = Omit<MixDraft, 'trail'> & {
-  trail: Step['name'][];
+  trail: StepName[];
   lineIndex: number;
   regNo: string;
   areaHa: NumberEntry;
@@ -49,7 +51,7 @@ function upgradeLine(line: LineDraft): LineDraft {
 /** The steps before the review are the first product's, whatever the shared line had become. */
 function upgradeStep(
   { trail, lines, lineIndex, regNo }: FirstReleaseValues,
-  name: Step['name'],
+  name: StepName,
   place: number,
 ): Step {
   if (name === 'plots' || name === 'review') return { name };

@@ -1,11 +1,13 @@
 import { jointUse, longestInterval } from '@notebook/domain/catalogue/jointUse';
-import { appliesTo } from '@notebook/domain/catalogue/offers';
+import { appliesTo, availabilityOn, type Growing } from '@notebook/domain/catalogue/offers';
 import type { AuthorisedUse, Product } from '@notebook/domain/catalogue/release';
 import { isSameTarget, targetsOf, usesOf } from '@notebook/domain/records/lineTargets';
 import type { ProductLine } from '@notebook/domain/records/productLine';
 import { isSameProduct, recogniseProduct } from '@notebook/domain/records/sameProduct';
+import { copyUse, withUses } from '@notebook/domain/treatments/copiedUse';
 
-import type { LineDraft } from './lineDraft';
+import { heldOn, withCropUse } from './cropLines';
+import { type LineDraft, startLine } from './lineDraft';
 import { editedBy } from './mixFacts';
 import type { MixView } from './mixView';
 import type { Move } from './steps';
@@ -14,24 +16,33 @@ import type { Move } from './steps';
 
 export type KnownProduct = {
   product: Product;
-  /** Its uses on the crop: those in the plots' setting and against the line's pests, if it has any. */
+  /** Its uses on the crops: those in the plots' setting and against the line's pests, if it has any. */
   uses: AuthorisedUse[];
 };
 
 export function knownProductOf(
   line: LineDraft,
-  { recognised, growing }: MixView,
+  { recognised, growings, values }: MixView,
 ): KnownProduct | null {
   const product = line.origin.kind === 'outside' ? recogniseProduct(line, recognised) : null;
-  if (product === null) return null;
+  const whole =
+    values.lines.find((other) => other.origin.kind === 'outside' && isSameProduct(other, line)) ??
+    line;
+  const typedFor = growings.filter(
+    ({ crop }) => heldOn({ ...line, onCrops: whole.onCrops }, crop).origin.kind === 'outside',
+  );
+  return (
+    product && { product, uses: typedFor.flatMap((growing) => usesFor(line, product, growing)) }
+  );
+}
 
+function usesFor(line: LineDraft, product: Product, growing: Growing): AuthorisedUse[] {
   const anyFarming = { ...growing, organic: false };
   const onCrop = product.uses.filter((use) => appliesTo({ ...use, setting: null }, anyFarming));
   const inSetting = narrowed(onCrop, (use) => appliesTo(use, anyFarming));
-  const uses = targetsOf(line).flatMap((target) =>
+  return targetsOf(line).flatMap((target) =>
     narrowed(inSetting, (use) => isSameTarget(use, target)),
   );
-  return { product, uses };
 }
 
 /** Fills in what the user left blank, and writes the number as the register does. */
@@ -60,12 +71,34 @@ export function moveFromOutside(line: LineDraft, view: MixView): Move {
   const known = knownProductOf(line, view);
   if (known === null) return { type: 'name-line', draft: line, uses: [] };
 
-  // Only the user can choose among several uses against one pest.
-  const uses = targetsOf(line).flatMap((target) => {
-    const against = new Set(known.uses.filter((use) => isSameTarget(use, target)));
+  const draft = withListedCrops(withKnownFigures(line, known), known.product, view);
+  return { type: 'name-line', draft, uses: soleUsesFor(line, known.product, view.growing) };
+}
+
+/** Only the user can choose among several uses against one pest. */
+function soleUsesFor(line: LineDraft, product: Product, growing: Growing): AuthorisedUse[] {
+  return targetsOf(line).flatMap((target) => {
+    const against = new Set(
+      usesFor(line, product, growing).filter((use) => isSameTarget(use, target)),
+    );
     return against.size === 1 ? [...against] : [];
   });
-  return { type: 'name-line', draft: withKnownFigures(line, known), uses };
+}
+
+/** Where the label lacks only some crops of a pass, the others go by their own use. */
+function withListedCrops(line: LineDraft, product: Product, view: MixView): LineDraft {
+  const { growings, catalogueVersion, values } = view;
+  const isListed = (growing: Growing) => product.uses.some((use) => appliesTo(use, growing));
+  const hasLapsed = availabilityOn(product, values.date) !== 'authorised';
+  if (catalogueVersion === null || hasLapsed || line.onCrops || growings.every(isListed))
+    return line;
+
+  return growings.filter(isListed).reduce((whole, growing) => {
+    const uses = soleUsesFor(line, product, growing);
+    if (uses[0] === undefined) return whole;
+    const listed = startLine(withUses(copyUse(product, uses[0], catalogueVersion), uses), null);
+    return withCropUse(whole, [growing.crop], listed);
+  }, line);
 }
 
 /** Whether "Next" would join the line to another of the same product. Going back skips that. */
@@ -92,10 +125,12 @@ export function undercutIntervalOf(line: LineDraft, view: MixView): number | nul
 }
 
 function savedVersionsOf(line: LineDraft, { purpose }: MixView): ProductLine[] {
-  return (editedBy(purpose)?.lines ?? []).filter(
-    ({ origin, regNo, productName }) =>
-      origin.kind === 'outside' && regNo === line.regNo && productName === line.productName,
-  );
+  return editedBy(purpose)
+    .flatMap(({ lines }) => lines)
+    .filter(
+      ({ origin, regNo, productName }) =>
+        origin.kind === 'outside' && regNo === line.regNo && productName === line.productName,
+    );
 }
 
 function narrowed(uses: AuthorisedUse[], suits: (use: AuthorisedUse) => boolean): AuthorisedUse[] {

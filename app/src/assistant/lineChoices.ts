@@ -6,6 +6,7 @@ import type { OutsideReason } from '@notebook/domain/records/productLine';
 import { copyUse, withUses } from '@notebook/domain/treatments/copiedUse';
 
 import type { OpenCatalogue } from '../catalogue/catalogueFiles';
+import { withCropUse } from './cropLines';
 import { type LineDraft, plusUse, startLine, withReason } from './lineDraft';
 import type { Move } from './steps';
 
@@ -43,22 +44,47 @@ export type FoundProduct = { regNo: string; name: string; pests: string[] };
 export function moveForProduct(
   catalogue: OpenCatalogue,
   { regNo, name, pests }: FoundProduct,
-  growing: Growing,
+  growings: Growing[],
 ): Move {
   const named = { regNo, productName: name };
-  const uses = usesAgainst(pests, readUses(catalogue.db, regNo, growing));
+  const uses = readUsesAgainst(catalogue, { regNo, pests }, growings);
   const isEachTicked = uses.every(({ pest }) => pests.includes(pest));
   const fitOneLine = uses.reduce(plusUse, []).length === uses.length;
   const isSettled = uses.length === 1 || (isEachTicked && fitOneLine);
 
   const draft = isSettled ? lineOfUses(catalogue, named, uses) : null;
-  return draft ? { type: 'choose-line', draft } : { type: 'choose-product', ...named, pests };
+  if (draft === null) return { type: 'choose-product', ...named, pests };
+  return { type: 'choose-line', draft: withTickedPests(catalogue, draft, pests, growings) };
 }
 
-/** All of them, where none is against those pests. */
-export function usesAgainst(pests: string[], uses: AuthorisedUse[]): AuthorisedUse[] {
-  const wanted = uses.filter(({ pest }) => pests.includes(pest));
-  return wanted.length > 0 ? wanted : uses;
+/** Of several pests ticked for a pass, each crop takes those that its own label has. */
+function withTickedPests(
+  catalogue: OpenCatalogue,
+  line: LineDraft,
+  pests: string[],
+  growings: Growing[],
+): LineDraft {
+  if (growings.length < 2 || pests.length < 2) return line;
+
+  return growings.reduce((whole, growing) => {
+    const uses = readUses(catalogue.db, line.regNo, growing).filter(({ pest }) =>
+      pests.includes(pest),
+    );
+    const own =
+      uses.reduce(plusUse, []).length === uses.length && lineOfUses(catalogue, line, uses);
+    return own ? withCropUse(whole, [growing.crop], own) : whole;
+  }, line);
+}
+
+/** Those of the first crop that has any against the pests, or else all the first crop's. */
+export function readUsesAgainst(
+  { db }: OpenCatalogue,
+  { regNo, pests }: Omit<FoundProduct, 'name'>,
+  growings: Growing[],
+): AuthorisedUse[] {
+  const byCrop = growings.map((growing) => readUses(db, regNo, growing));
+  const wanted = byCrop.map((uses) => uses.filter(({ pest }) => pests.includes(pest)));
+  return wanted.find((uses) => uses.length > 0) ?? byCrop[0] ?? [];
 }
 
 /** Records a product that the label does not allow here, because it has been sprayed already. */

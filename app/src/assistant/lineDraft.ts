@@ -22,6 +22,7 @@ import { type ChosenUse, copiedUseOf, withUses } from '@notebook/domain/treatmen
 import isEqual from 'fast-deep-equal';
 
 import type { NumberEntry } from '../ui/fields/numberEntry';
+import type { CropUse } from './cropLines';
 
 /** A product of the mix, as far as it has been filled in. */
 export type LineDraft = ChosenUse & {
@@ -37,6 +38,8 @@ export type LineDraft = ChosenUse & {
   lacksReason?: boolean;
   /** The user has seen that the catalogue gives these days, and stands by a shorter interval. */
   keepsShorterThan?: number;
+  /** In a pass over several crops, the uses of those that do not share this one. */
+  onCrops?: Partial<Record<string, CropUse>>;
 };
 
 /** The dose is never filled in for the user. */
@@ -60,8 +63,11 @@ export function draftOfLine(line: ProductLine): LineDraft {
   };
 }
 
-/** The dose stays while its unit does. An interval that a new use leaves unknown is asked for. */
-export function withChosenUses(line: LineDraft, uses: AuthorisedUse[]): LineDraft {
+/**
+ * The dose stays while its unit does. An interval that a new use leaves unknown is asked for, and the
+ * other crops of a pass follow the new pests.
+ */
+export function withChosenUses({ onCrops, ...line }: LineDraft, uses: AuthorisedUse[]): LineDraft {
   const asksAgain = uses.some(
     (use) => use.safetyDays === null && !usesOf(line).some((held) => isEqual(held, use)),
   );

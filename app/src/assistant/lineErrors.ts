@@ -89,7 +89,10 @@ export function missingFiguresOf(line: LineDraft, view: MixView, words: Words): 
     quantity: quantityUnitOf(line) && errorIn(line.quantity),
     areaHa: values.typedArea ? errorIn(spread.areaHa) : undefined,
     spray: needsSpray ? errorIn(spread.spray.litres) : undefined,
-    safetyDays: intervalErrorOf(line, view, words),
+    safetyDays: view
+      .cropLinesOf(line)
+      .map((own) => intervalErrorOf(own.line, view, words))
+      .find(Boolean),
   };
   if (hasErrors(errors) || spread.areaHa === null) return errors;
 
@@ -98,7 +101,7 @@ export function missingFiguresOf(line: LineDraft, view: MixView, words: Words): 
   return finishLine(line, spread) ? {} : { doseValue: t('problems.out-of-range') };
 }
 
-function intervalErrorOf(line: LineDraft, view: MixView, words: Words): string | undefined {
+export function intervalErrorOf(line: LineDraft, view: MixView, words: Words): string | undefined {
   const { t } = words;
   if (!safetyDaysShape.allows(line.safetyDays)) return t('problems.out-of-range');
   if (line.safetyDays === null && !line.labelGivesNoInterval) return t('problems.required');

@@ -1,10 +1,11 @@
 import type { Occasion } from '@notebook/domain/records/envelope';
 import type { Day } from '@notebook/domain/values/day';
 
+import type { FeedDraft } from './feedDraft';
 import type { SpreadDraft } from './spread';
 import type { Progress } from './steps';
 
-export type MixDraft = Occasion & Progress & SpreadDraft;
+export type MixDraft = Occasion & Progress & SpreadDraft & { feeds: FeedDraft[] };
 
 export function blankMix(date: Day): MixDraft {
   return {
@@ -12,6 +13,7 @@ export function blankMix(date: Day): MixDraft {
     plotIds: [],
     trail: [{ name: 'plots' }],
     lines: [],
+    feeds: [],
     typedArea: null,
     typedSpray: null,
     earlierSpread: null,

@@ -4,9 +4,14 @@ import type { Growing } from '@notebook/domain/catalogue/offers';
 import type { Product } from '@notebook/domain/catalogue/release';
 import { calendarOf } from '@notebook/domain/farms/calendar';
 import type { Occasion } from '@notebook/domain/records/envelope';
+import { type FieldRecord, recordsOfType } from '@notebook/domain/records/record';
 import type { NamedProduct } from '@notebook/domain/records/sameProduct';
 import type { Treatment } from '@notebook/domain/records/treatment';
-import { checkTreatment, type Verdict } from '@notebook/domain/treatments/checkTreatment';
+import {
+  checkTreatment,
+  distinctFindings,
+  type Verdict,
+} from '@notebook/domain/treatments/checkTreatment';
 import { namedProduct } from '@notebook/domain/treatments/findings';
 import {
   historyOf,
@@ -22,8 +27,8 @@ import type { LineDraft } from './lineDraft';
 
 /** What the assistant is making. */
 export type Purpose =
-  /** `saved` is the treatment being edited. */
-  | { kind: 'treatment'; farmId: string; saved: Treatment | null }
+  /** `saved` are the records of the pass being edited. */
+  | { kind: 'treatment'; farmId: string; saved: FieldRecord[] }
   | { kind: 'recommendation'; farmId: string }
   /** It has a crop in place of plots, once that is chosen, and its last step checks it farm by farm. */
   | { kind: 'recommendation-to-many'; growing: Growing | undefined };
@@ -33,7 +38,7 @@ export type MixFacts = {
   around: Surroundings;
   /** What the treatment being edited already broke. */
   excused: Verdict;
-  /** Null for a saved treatment, which answers to the copies that it keeps. */
+  /** Null until the catalogue is downloaded. */
   labels: { products: Product[]; version: Day } | null;
   /** The catalogue's products that lines from outside it name. */
   recognised: Product[];
@@ -46,8 +51,12 @@ export function readAround(
   purpose: Purpose,
   { date, plotIds }: Occasion,
 ): Surroundings {
-  const job = { id: editedBy(purpose)?.id, date, plotIds };
-  if (purpose.kind !== 'recommendation-to-many') return readSurroundings(db, purpose.farmId, job);
+  const job = { date, plotIds };
+  if (purpose.kind !== 'recommendation-to-many') {
+    const around = readSurroundings(db, purpose.farmId, job);
+    const ownIds = editedBy(purpose).map(({ id }) => id);
+    return { ...around, treatments: around.treatments.filter(({ id }) => !ownIds.includes(id)) };
+  }
   return surroundingsOf(
     job,
     historyOf({ plots: [], calendar: calendarOf('any-farm', []), records: [] }),
@@ -55,8 +64,16 @@ export function readAround(
 }
 
 export function readExcused(db: Database, purpose: Purpose): Verdict {
-  const saved = editedBy(purpose);
-  return saved ? checkTreatment(saved, readSurroundings(db, saved.farmId, saved)) : noVerdict;
+  return joinVerdicts(
+    editedBy(purpose).map((saved) => checkTreatment(saved, readAround(db, purpose, saved))),
+  );
+}
+
+export function joinVerdicts(verdicts: Verdict[]): Verdict {
+  return {
+    blocks: distinctFindings(verdicts.flatMap(({ blocks }) => blocks)),
+    warnings: distinctFindings(verdicts.flatMap(({ warnings }) => warnings)),
+  };
 }
 
 export function readTodaysLabels(
@@ -76,6 +93,11 @@ export function readRecognised(catalogue: OpenCatalogue | null, typed: NamedProd
   return typed.flatMap((named) => (catalogue && readTypedProduct(catalogue.db, named)) ?? []);
 }
 
-export function editedBy(purpose: Purpose): Treatment | null {
-  return purpose.kind === 'treatment' ? purpose.saved : null;
+export function savedPartsOf(purpose: Purpose): FieldRecord[] {
+  return purpose.kind === 'treatment' ? purpose.saved : [];
+}
+
+/** One for each crop. None where the mix is new. */
+export function editedBy(purpose: Purpose): Treatment[] {
+  return recordsOfType(savedPartsOf(purpose), 'treatment');
 }

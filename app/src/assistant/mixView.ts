@@ -1,23 +1,30 @@
 import type { Growing } from '@notebook/domain/catalogue/offers';
 import type { Product } from '@notebook/domain/catalogue/release';
-import { growingOf } from '@notebook/domain/farms/growing';
-import { areaOn, plantingOn } from '@notebook/domain/farms/plot';
+import { areaOn } from '@notebook/domain/farms/plot';
+import { plotsOf } from '@notebook/domain/records/envelope';
 import type { Mix } from '@notebook/domain/records/treatment';
+import { areaTooLarge } from '@notebook/domain/treatments/blocks/areaTooLarge';
+import { doseOutOfRange } from '@notebook/domain/treatments/blocks/doseOutOfRange';
 import {
   checkChosenUse,
   checkTreatment,
+  distinctFindings,
   findingsAdded,
   type Verdict,
 } from '@notebook/domain/treatments/checkTreatment';
-import { renewCopy } from '@notebook/domain/treatments/copiedUse';
 import type { Block } from '@notebook/domain/treatments/findings';
+import { aroundOnly } from '@notebook/domain/treatments/pass';
 import type { Job, Surroundings } from '@notebook/domain/treatments/surroundings';
+import type { Day } from '@notebook/domain/values/day';
 import type { Decimal } from '@notebook/domain/values/decimal';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 
+import { type CropLine, lineOfCrops } from './cropLines';
+import { type CropMix, type CropPart, cropPartsOf, growingFor, shareMix } from './cropParts';
 import { finishMix } from './finishMix';
-import type { LineDraft } from './lineDraft';
+import { draftOfLine, type LineDraft } from './lineDraft';
 import type { MixDraft } from './mixDraft';
-import { type MixFacts, noVerdict, type Purpose } from './mixFacts';
+import { editedBy, joinVerdicts, type MixFacts, noVerdict, type Purpose } from './mixFacts';
 import { type Spread, spreadOf } from './spread';
 import { shownStep, type Step } from './steps';
 
@@ -27,50 +34,73 @@ export type MixView = {
   step: Step;
   values: MixDraft;
   around: Surroundings;
+  /** One for each crop of the plots. */
+  growings: Growing[];
+  /** The first of them, whose uses the lines in `values` have. */
   growing: Growing;
-  /** What today's catalogue says of a mix that is yet to be saved. */
+  /** What today's catalogue says of the lines. */
   products: Product[];
+  catalogueVersion: Day | null;
   recognised: Product[];
   /** That of the plots on the day. Null while there are none. */
   wholeAreaHa: Decimal | null;
   spread: Spread;
   /** Null while a figure is missing. */
   mix: Mix | null;
+  /** Each crop's share of `mix`. */
+  cropMixes: CropMix[];
+  cropLinesOf(line: LineDraft): (CropLine & { blocks: Block[] })[];
   blocksOfUse(line: LineDraft): Block[];
+  /** For a job on one crop. */
   judge(job: Job, around?: Surroundings): Verdict;
 };
 
-const anyCrop: Growing = { crop: 'all-plants', setting: 'mixed', organic: false };
-
-export function viewMix(
-  draft: MixDraft,
-  purpose: Purpose,
-  { around, excused, labels, recognised }: MixFacts,
-): MixView {
+export function viewMix(draft: MixDraft, purpose: Purpose, facts: MixFacts): MixView {
+  const { around, labels, recognised } = facts;
+  const parts = cropPartsOf(purpose, facts);
+  const growings = parts.map((part) => part.growing);
+  const [growing = growingFor(purpose, around)] = growings;
   const products = labels?.products ?? [];
-  const growing = growingFor(purpose, around);
-  const lines = draft.lines.map((line) => {
-    const product = products.find(({ regNo }) => regNo === line.regNo);
-    return product && labels ? renewCopy(line, product, labels.version, growing) : line;
-  });
+  const excused = joinVerdicts([facts.excused, ...parts.map((part) => oldDosesOn(part, purpose))]);
+  const lines = draft.lines.map(
+    (line) =>
+      lineOfCrops(parts.map((part) => ({ crop: part.growing.crop, line: part.lineOf(line) }))) ??
+      line,
+  );
 
   const wholeAreaHa = wholeAreaFor(purpose, around);
-  const spread = spreadOf(draft, wholeAreaHa, growing.crop);
+  const sprayedBefore = growings.find(({ crop }) => draft.usualRates[crop]) ?? growing;
+  const spread = spreadOf(draft, wholeAreaHa, sprayedBefore.crop);
+  const mix = wholeAreaHa && finishMix(lines, spread, growing.crop);
+  const shares = mix ? shareMix(mix, lines, parts, editedBy(purpose)) : [];
+
+  const cropLinesOf = preparedOnce((line: LineDraft) =>
+    parts.map((part) => {
+      const own = part.lineOf(line);
+      const blocks = findingsAdded(excused.blocks, checkChosenUse(own, part.around, part.products));
+      return { growing: part.growing, around: part.around, line: own, blocks };
+    }),
+  );
 
   return {
     purpose,
     step: shownStep(draft),
     values: { ...draft, lines, plotIds: around.plots.map(({ id }) => id) },
     around,
+    growings,
     growing,
     products,
+    catalogueVersion: labels?.version ?? null,
     recognised,
     wholeAreaHa,
     spread,
-    mix: wholeAreaHa && finishMix(lines, spread, growing.crop),
-    blocksOfUse: (line) => findingsAdded(excused.blocks, checkChosenUse(line, around, products)),
-    judge(job, surroundings = around) {
-      const { blocks, warnings } = checkTreatment(job, surroundings, products);
+    mix,
+    cropMixes: shares.length === parts.length ? shares : [],
+    cropLinesOf,
+    blocksOfUse: (line) => distinctFindings(cropLinesOf(line).flatMap(({ blocks }) => blocks)),
+    judge(job, surroundings = aroundOnly(around, job.plotIds)) {
+      const part = parts.find((each) => plotsOf(job, each.around.plots).length > 0);
+      const { blocks, warnings } = checkTreatment(job, surroundings, part?.products ?? products);
       return {
         blocks: findingsAdded(excused.blocks, blocks),
         warnings: findingsAdded(excused.warnings, warnings),
@@ -80,21 +110,30 @@ export function viewMix(
 }
 
 /** Of the mix as it stands, in any weather. A mix for many farms is judged on each of them instead. */
-export function verdictOn({ purpose, values, mix, judge }: MixView): Verdict {
+export function verdictOn({ purpose, values, around, mix, cropMixes, judge }: MixView): Verdict {
   if (mix === null || purpose.kind === 'recommendation-to-many') return noVerdict;
-  return judge({ ...values, ...mix, windSpeed: null });
+
+  // The user typed one area, for all the crops.
+  const ofWhole = (block: Block) =>
+    (block.code === 'area-too-large' && areaTooLarge(mix, around)) || block;
+  return joinVerdicts(
+    cropMixes
+      .map((share) => judge({ ...values, ...share, windSpeed: null }))
+      .map(({ blocks, warnings }) => ({ blocks: blocks.map(ofWhole), warnings })),
+  );
 }
 
-function growingFor(purpose: Purpose, { plots, date }: Surroundings): Growing {
-  if (purpose.kind === 'recommendation-to-many') return purpose.growing ?? anyCrop;
-  if (plots.length === 0) return anyCrop;
-
-  const plantings = plots.map((plot) => plantingOn(plot, date));
-  const growing = growingOf(plantings);
-  // A rotation entered late can leave a saved treatment on two crops. It keeps the one that it names.
-  const named =
-    purpose.kind === 'treatment' && plantings.find(({ crop }) => crop === purpose.saved?.crop);
-  return named ? { ...growing, crop: named.crop } : growing;
+/** A plot whose crop was corrected takes that crop's label, against which its saved dose is an old fault. */
+function oldDosesOn({ around, lineOf }: CropPart, purpose: Purpose): Verdict {
+  const blocks = editedBy(purpose)
+    .filter(
+      (treatment) => treatment.date === around.date && plotsOf(treatment, around.plots).length > 0,
+    )
+    .flatMap(({ lines }) => lines)
+    .flatMap(
+      (line) => doseOutOfRange({ ...lineOf(draftOfLine(line)), doseValue: line.doseValue }) ?? [],
+    );
+  return { blocks, warnings: [] };
 }
 
 /** For many farms the mix is written for one hectare, and scaled to each farm at the end. */

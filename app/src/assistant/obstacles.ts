@@ -1,6 +1,7 @@
 import type { Block } from '@notebook/domain/treatments/findings';
 
 import type { Words } from '../i18n/useWords';
+import { feedErrorsOf } from './feedDraft';
 import { repeatsAnother } from './knownProduct';
 import type { LineDraft } from './lineDraft';
 import { hasErrors, missingFiguresOf, outsideErrorsOf } from './lineErrors';
@@ -26,6 +27,9 @@ export function obstacleTo(view: MixView, words: Words): Obstacle | null {
   );
   if (twice >= 0)
     return { step: { name: 'outside', line: twice, chosenAgainAs: lines[twice]?.productName } };
+
+  const feed = view.values.feeds.findIndex((draft) => hasErrors(feedErrorsOf(draft, view, words)));
+  if (feed >= 0) return { step: { name: 'feed', feed, isRefused: true } };
 
   const [block] = verdictOn(view).blocks;
   return block ? { block } : null;

@@ -70,7 +70,9 @@ function mayGoOn({ view }) {
   if (step.name === 'dose') return !hasErrors(doseErrorsOf(line, view, wordsIn.en));
   if (step.name === 'outside') return !hasErrors(outsideErrorsOf(line, wordsIn.en));
   if (purpose.kind === 'recommendation-to-many') return purpose.growing !== undefined;
-  return around.plots.length > 0 && differentCrops(around) === null;
+  return (
+    around.plots.length > 0 && (purpose.kind === 'treatment' || differentCrops(around) === null)
+  );
 }
 
 /** Fills in every field of the step on screen, and no other, as it should be. */

@@ -13,12 +13,15 @@ export type PestQuestion = {
   pests?: string[];
   /** The line already has its pests, and keeps its dose. */
   isChange?: boolean;
+  /** The change is for this crop of a pass alone. */
+  crop?: string;
 };
 
 /** `line` is the product's place in the mix. One past the end is a product yet to be chosen. */
 export type Step =
   | { name: 'plots' | 'review' }
   | { name: 'product'; line: number }
+  | { name: 'feed'; feed: number; isRefused?: boolean }
   | ({ name: 'pest'; line: number } & PestQuestion)
   | {
       name: 'outside' | 'dose';
@@ -41,7 +44,8 @@ export type Move =
   | { type: 'next' | 'back' | 'open-plots' | 'add-line' | 'remove-line' }
   | { type: 'open-line' | 'replace-line'; line: number }
   | { type: 'mend'; step: Step }
-  | ({ type: 'choose-product' } & PestQuestion)
+  | { type: 'open-feed'; feed: number }
+  | ({ type: 'choose-product'; line?: number } & PestQuestion)
   /** A product outside the catalogue has been named. `uses` are the catalogue's for its pests. */
   | { type: 'name-line'; draft: LineDraft; uses: AuthorisedUse[] }
   /** The same product, with other pests or as already sprayed. */
@@ -55,7 +59,7 @@ const review: Step = { name: 'review' };
 export function afterMove({ trail, lines }: Progress, move: Move): Progress {
   const step = shownStep({ trail, lines });
   const shownLine = 'line' in step ? step.line : lines.length;
-  const line = 'line' in move ? move.line : shownLine;
+  const line = ('line' in move ? move.line : undefined) ?? shownLine;
   const forward = (next: Step): Progress => ({ trail: [...trail, next], lines });
   const replacedBy = (...drafts: LineDraft[]) => [
     ...lines.slice(0, line),
@@ -96,11 +100,13 @@ export function afterMove({ trail, lines }: Progress, move: Move): Progress {
       return forward({ name: 'product', line: lines.length });
     case 'open-line':
       return forward(stepOfLine(lines[move.line], move.line));
+    case 'open-feed':
+      return { trail: [...upToReview(trail), { name: 'feed', feed: move.feed }], lines };
     case 'mend':
       return forward(move.step);
     case 'choose-product': {
       const { type, ...question } = move;
-      return forward({ name: 'pest', line, ...question });
+      return forward({ name: 'pest', ...question, line });
     }
     case 'choose-line':
       return joined(move.draft, usesOf(move.draft)) ?? opened(move.draft);
@@ -146,8 +152,9 @@ export function afterMove({ trail, lines }: Progress, move: Move): Progress {
 }
 
 /** A restored draft may name a line that another phone has since removed. The review shows instead. */
-export function shownStep({ trail, lines }: Progress): Step {
+export function shownStep({ trail, lines, feeds }: Progress & { feeds?: unknown[] }): Step {
   const step = trail.at(-1) ?? plots;
+  if (step.name === 'feed' && feeds && step.feed >= feeds.length) return review;
   if (!isOwnStep(step)) return step;
 
   const draft = lines[step.line];

@@ -6,7 +6,6 @@ import { useLiveQuery } from '../database/useLiveQuery';
 import type { Draft } from '../forms/useDraft';
 import type { MixDraft } from './mixDraft';
 import {
-  editedBy,
   type Purpose,
   readAround,
   readExcused,
@@ -25,9 +24,9 @@ export function useAssistant(draft: Draft<MixDraft>, purpose: Purpose): Assistan
   const catalogue = useCatalogue();
   const around = useLiveQuery(readAround, purpose, { date, plotIds });
   const excused = useLiveQuery(readExcused, purpose);
-  const regNos = editedBy(purpose) ? '' : lines.map(({ regNo }) => regNo).join('\n');
+  const regNos = lines.map(({ regNo }) => regNo).join('\n');
   const labels = useMemo(
-    () => (regNos ? readTodaysLabels(catalogue, regNos.split('\n')) : null),
+    () => readTodaysLabels(catalogue, regNos.split('\n').filter(Boolean)),
     [catalogue, regNos],
   );
   const typed = JSON.stringify(typedProductsIn(lines));

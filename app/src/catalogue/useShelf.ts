@@ -1,16 +1,17 @@
-import { openShelf, type Shelf } from '@notebook/catalogue/shelf';
+import { openSharedShelf } from '@notebook/catalogue/sharedShelf';
+import type { Shelf } from '@notebook/catalogue/shelf';
 import type { Growing } from '@notebook/domain/catalogue/offers';
 import { useMemo } from 'react';
 
 import { useCatalogue } from './useCatalogue';
 
-/** Null until the first download. With no `growing`, it holds the whole catalogue. */
-export function useShelf(growing: Growing | null): Shelf | null {
+/** What is open to all of `growings`, or the whole catalogue with none. Null until the first download. */
+export function useShelf(growings: Growing[]): Shelf | null {
   const catalogue = useCatalogue();
-  const { crop, setting = 'mixed', organic = false } = growing ?? {};
+  const key = JSON.stringify(growings);
 
   return useMemo(
-    () => catalogue && openShelf(catalogue.db, crop ? { crop, setting, organic } : null),
-    [catalogue, crop, setting, organic],
+    () => catalogue && openSharedShelf(catalogue.db, JSON.parse(key) as Growing[]),
+    [catalogue, key],
   );
 }

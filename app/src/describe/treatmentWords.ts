@@ -1,4 +1,5 @@
 import type { Measure } from '@notebook/domain/catalogue/doseUnit';
+import { cropName } from '@notebook/domain/crops/crops';
 import type { ProductLine } from '@notebook/domain/records/productLine';
 import type { Mix } from '@notebook/domain/records/treatment';
 import { inHandyUnit } from '@notebook/domain/treatments/amounts';
@@ -36,4 +37,9 @@ export function describeProduct(
 ): string {
   const number = regNo && t('treatments.regNo', { regNo });
   return [number, substances.join(' + ')].filter(Boolean).join(' · ');
+}
+
+/** "soft wheat, barley", to go within a sentence. */
+export function listCrops(crops: string[], { language }: Words): string {
+  return crops.map((crop) => cropName(crop, language).toLowerCase()).join(', ');
 }

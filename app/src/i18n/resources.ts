@@ -24,6 +24,7 @@ import { messages } from './words/messages';
 import { monitoring } from './words/monitoring';
 import { nitrogen } from './words/nitrogen';
 import { occasional } from './words/occasional';
+import { passes } from './words/passes';
 import { photos } from './words/photos';
 import { plan } from './words/plan';
 import { plotGroups } from './words/plotGroups';
@@ -52,6 +53,7 @@ const subjects = {
   advisors,
   assistant,
   lines,
+  passes,
   campaigns,
   closed,
   catalogue,

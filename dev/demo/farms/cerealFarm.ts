@@ -3,17 +3,18 @@ import type { Day } from '@notebook/domain/values/day';
 import type { Decimal } from '@notebook/domain/values/decimal';
 
 import { signTreatments } from '../advice';
-import { FarmBook, type DemoFarm } from '../farmBook';
+import { type DemoFarm, FarmBook } from '../farmBook';
 import { addMachine, addPerson, addPlot, planting } from '../holdings';
 import { addIncident } from '../scouting';
 import { barleySeason, wheatSeason } from '../seasons/cereal';
-import { treatStore, work, type Block } from '../seasons/jobs';
+import { type Block, fertilise, spray, treatStore, work } from '../seasons/jobs';
 import {
   addCampaigns,
   addSeason,
   addSeasons,
   campaignOf,
   campaignYearOf,
+  dayInCampaign,
   type Season,
 } from '../seasons/season';
 import { demoFarmer } from '../users';
@@ -66,6 +67,7 @@ export function cerealFarm(today: Day): DemoFarm {
   addSeason(book, nowBarley, wheatSeason, year - 1);
   addSeason(book, nowWheat, wheatSeason, year);
   addSeason(book, nowBarley, barleySeason, year);
+  addAutumnPass(book, nowWheat, nowBarley);
   addSeasons(book, { ...crew, plots: [fallow] }, [['03-16', work('tillage', 1)]]);
   addSeasons(book, nowWheat, grainStoreSeason(book));
 
@@ -78,6 +80,24 @@ export function cerealFarm(today: Day): DemoFarm {
   signTreatments(book, book.daysAgo(30));
   addCampaigns(book, 'closed');
   return book.finish();
+}
+
+/** One tank against aphids over both cereals, with a foliar feed in it. */
+function addAutumnPass(book: FarmBook, first: Block, second: Block): void {
+  const day = dayInCampaign(campaignYearOf(book.today), '12-10');
+  if (day > book.today) return;
+
+  const jobId = `${book.id}-pass`;
+  const treat = spray({ doses: [['EJ-00004', 'aphids', '75']], litresPerHa: 200 });
+  const feed = fertilise('monopotassium-phosphate', '3', {
+    method: 'foliar',
+    machineId: first.machineId,
+    deliveryNote: '',
+  });
+  const both: Block = { ...first, plots: [...first.plots, ...second.plots] };
+  book.add('records', { ...treat(first, day), jobId }, { id: jobId, day });
+  book.add('records', { ...treat(second, day), jobId }, { day });
+  book.add('records', { ...feed(both, day), jobId }, { day });
 }
 
 function addRotation(

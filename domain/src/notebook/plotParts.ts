@@ -34,7 +34,7 @@ export function plotPartsOf(
 
 const mostExactPlaces = 6;
 
-function splitExactly(amount: Decimal, areas: Decimal[]): Decimal[] {
+export function splitExactly(amount: Decimal, areas: Decimal[]): Decimal[] {
   const exact = exactParts(amount, areas);
   if (exact.every((part) => placesIn(part) <= mostExactPlaces)) return exact;
 

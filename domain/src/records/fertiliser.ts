@@ -127,6 +127,10 @@ export function hasNitrogen({ n }: Pick<FertiliserBody, 'n'>): boolean {
   return Number(n) > 0;
 }
 
+export function hasMineralNitrogen({ materialClass, n }: FertiliserBody): boolean {
+  return findFertiliserMaterial(materialClass)?.origin === 'mineral' && Number(n) > 0;
+}
+
 export function isManure({ materialClass }: Pick<FertiliserBody, 'materialClass'>): boolean {
   return findFertiliserMaterial(materialClass)?.origin === 'manure';
 }

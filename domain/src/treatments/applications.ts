@@ -1,5 +1,6 @@
 import { type Counts, countWordingOf } from '../catalogue/countWording';
-import type { Plot } from '../farms/plot';
+import { lineageOf } from '../crops/crops';
+import { plantingOn, type Plot } from '../farms/plot';
 import { treatmentsWith } from '../notebook/applications';
 import { cycleOn } from '../notebook/cycles';
 import { bareNumber, isSameProduct, type NamedProduct } from '../records/sameProduct';
@@ -51,8 +52,11 @@ export function leftOf({ most, used }: Allowance): number {
   return Math.max(0, most - used);
 }
 
-/** On the plot that has the fewest. Null where the label's count is not known. */
-export type ApplicationsLeft = (product: NamedProduct, use: Counts) => number | null;
+/** On the plot of the use's crop that has the fewest. Null where the label's count is not known. */
+export type ApplicationsLeft = (
+  product: NamedProduct,
+  use: Counts & { crop: string },
+) => number | null;
 
 /** For a list of many uses. It reads the `label` only of a product that the plots have had. */
 export function applicationsLeftIn(around: Surroundings): ApplicationsLeft {
@@ -63,11 +67,15 @@ export function applicationsLeftIn(around: Surroundings): ApplicationsLeft {
   const unnumbered = applied.get('') ?? [];
 
   return (product, use) => {
+    const isCovered = (plot: Plot) =>
+      lineageOf(plantingOn(plot, around.date).crop).includes(use.crop);
     const wasApplied =
       applied.has(bareNumber(product.regNo)) ||
       unnumbered.some((line) => isSameProduct(line, product));
     const left = wasApplied
-      ? allowancesUnder(use, product, around).map(leftOf)
+      ? allowancesUnder(use, product, { ...around, plots: around.plots.filter(isCovered) }).map(
+          leftOf,
+        )
       : [use.maxApps, use.maxAppsPerCycle, use.maxAppsPerYear];
     return leastOf(left);
   };

@@ -76,11 +76,11 @@ export function checkTreatment(job: Job, around: Surroundings, products: Product
       sprayVolume(line, job),
     ]),
   ];
-  return { blocks: distinct(blocks), warnings: distinct(warnings) };
+  return { blocks: distinctFindings(blocks), warnings: distinctFindings(warnings) };
 }
 
 /** A product that is on several lines is reported once. */
-function distinct<Finding>(results: (Finding | null)[]): Finding[] {
+export function distinctFindings<Finding>(results: (Finding | null)[]): Finding[] {
   const found = results.filter((finding) => finding !== null);
   return found.filter(
     (finding, place) => found.findIndex((other) => isEqual(other, finding)) === place,

@@ -6,19 +6,23 @@ import type { Mix, TreatmentBody } from '../records/treatment';
 import { type Decimal, toDecimal } from '../values/decimal';
 import { goesInTank } from './amounts';
 
+/** A product or a foliar feed. */
+export type TankItem = Pick<
+  ProductLine,
+  'productName' | 'doseUnit' | 'totalProduct' | 'totalMeasure'
+>;
+export type Tank = Pick<Mix, 'tankVolumeL'> & { lines: TankItem[] };
+
 export type TankLoad = {
   /** How many loads are mixed just like this one. */
   count: number;
   isFull: boolean;
   volumeL: Decimal;
-  products: { line: ProductLine; amount: Decimal }[];
+  products: { line: TankItem; amount: Decimal }[];
 };
 
 /** The full loads, then what is left over. None without a spray volume or a tank. */
-export function tankLoadsOf(
-  { tankVolumeL, lines }: Pick<Mix, 'tankVolumeL' | 'lines'>,
-  capacityL: Decimal | null,
-): TankLoad[] {
+export function tankLoadsOf({ tankVolumeL, lines }: Tank, capacityL: Decimal | null): TankLoad[] {
   const mixed = lines.filter((line) => goesInTank(line.doseUnit));
   if (tankVolumeL === null || capacityL === null || mixed.length === 0) return [];
 

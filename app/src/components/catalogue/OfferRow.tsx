@@ -38,7 +38,7 @@ export function OfferRow(props: Props): ReactNode {
       subtitle={joinParts(describeProduct(product, words), status)}
       onPress={onPress}
     >
-      <ProductStatus product={product} availability={availability} />
+      <ProductStatus product={product} availability={availability} absentFor={offer.absentFor} />
       {availability === 'authorised' && <WhatDecides {...props} />}
       {otherNames.length > 0 && (
         <Text kind="small" tone="neutral" numberOfLines={1}>

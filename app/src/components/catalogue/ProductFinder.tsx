@@ -1,7 +1,6 @@
 import { nameFound, type ProductOffer } from '@notebook/catalogue/productOffer';
 import { type Filters, noFilters, searchProducts } from '@notebook/catalogue/searchProducts';
 import type { Shelf } from '@notebook/catalogue/shelf';
-import { cropName } from '@notebook/domain/crops/crops';
 import type { NamedProduct } from '@notebook/domain/records/sameProduct';
 import { applicationsLeftIn } from '@notebook/domain/treatments/applications';
 import type { Surroundings } from '@notebook/domain/treatments/surroundings';
@@ -11,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { readLatestRecords } from '../../database/queries/records';
 import { useFarmQuery } from '../../database/useLiveQuery';
+import { listCrops } from '../../describe/treatmentWords';
 import { useWords } from '../../i18n/useWords';
 import type { Database } from '../../services/databases';
 import { IconButton } from '../../ui/Button';
@@ -46,7 +46,8 @@ type Props = {
 /** One search of the catalogue by name, number, substance or pest. Its screen has `scrolls={false}`. */
 export function ProductFinder(props: Props): ReactNode {
   const { shelf, around, farmId, text, onChangeText, filters, onChangeFilters, onChoose } = props;
-  const { t, language } = useWords();
+  const words = useWords();
+  const { t } = words;
   const [isFiltering, setFiltering] = useState(false);
   const recent = useFarmQuery(readRecentProducts, farmId);
   const applicationsLeft = useMemo(() => applicationsLeftIn(around), [around]);
@@ -54,7 +55,10 @@ export function ProductFinder(props: Props): ReactNode {
   const search = { ...filters, day: around.date, text, recent: recent.map(({ regNo }) => regNo) };
   const { offers, pests } = shelf ? searchProducts(shelf, search) : { offers: [], pests: [] };
   const hasFilters = !isEqual(filters, noFilters);
-  const crop = shelf?.growing && cropName(shelf.growing.crop, language).toLowerCase();
+  const crop = listCrops(
+    (shelf?.byCrop ?? [shelf]).flatMap((own) => own?.growing?.crop ?? []),
+    words,
+  );
   const clearFilters = {
     label: t('products.clearFilters'),
     onPress: () => onChangeFilters(noFilters),

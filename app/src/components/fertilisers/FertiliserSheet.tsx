@@ -26,9 +26,16 @@ type Props = {
   onPick(product: FertiliserProduct, isTyped: boolean): void;
   /** Also called after a pick. */
   onClose(): void;
+  focusesSearch?: boolean;
 };
 
-export function FertiliserSheet({ farmId, value, onPick, onClose }: Props): ReactNode {
+export function FertiliserSheet({
+  farmId,
+  value,
+  onPick,
+  onClose,
+  focusesSearch,
+}: Props): ReactNode {
   const words = useWords();
   const { t, language } = words;
   const catalogue = useCatalogue()?.db ?? null;
@@ -65,6 +72,7 @@ export function FertiliserSheet({ farmId, value, onPick, onClose }: Props): Reac
       value={value ?? null}
       onPick={pickListed}
       onClose={onClose}
+      focusesSearch={focusesSearch}
       renderFooter={offerTyped}
     />
   );

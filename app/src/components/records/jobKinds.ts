@@ -6,6 +6,7 @@ import type { ComponentType } from 'react';
 import { summaryOfParts, summaryOfRelease } from '../../describe/summaryOfRecord';
 import type { Words } from '../../i18n/useWords';
 import { recordLooks } from '../../ui/recordLooks';
+import { PassDetails } from '../treatments/PassDetails';
 
 type JobView = {
   look: (typeof recordLooks)[RecordType];
@@ -23,6 +24,7 @@ export const jobKinds: Record<JobKind, JobView> = {
     look: recordLooks.treatment,
     title: ({ t }) => t('terms.recordTypes.treatment'),
     summary: summaryOfParts,
+    Detail: PassDetails,
     form: 'treatment',
   },
 

@@ -1,5 +1,4 @@
-import type { Mix } from '@notebook/domain/records/treatment';
-import { type TankLoad, tankLoadsOf } from '@notebook/domain/treatments/tankLoads';
+import { type Tank, type TankLoad, tankLoadsOf } from '@notebook/domain/treatments/tankLoads';
 import type { Decimal } from '@notebook/domain/values/decimal';
 import type { ReactNode } from 'react';
 
@@ -9,7 +8,7 @@ import { Facts } from '../../ui/Facts';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 
-type Props = { mix: Pick<Mix, 'tankVolumeL' | 'lines'>; capacityL: Decimal | null };
+type Props = { mix: Tank; capacityL: Decimal | null };
 
 /** What to pour into each tank. Nothing shows unless the machine has a capacity. */
 export function TankLoads({ mix, capacityL }: Props): ReactNode {

@@ -38,7 +38,7 @@ export function ProductLookupScreen({
   // The plot's applications say nothing of another crop.
   const place = { farmId, plotId: growing?.crop === onPlot?.crop ? plot?.id : undefined };
   const around = useLookupSurroundings(place);
-  const shelf = useShelf(growing);
+  const shelf = useShelf(growing ? [growing] : []);
 
   function chooseCrop(crop: string | null): void {
     setChoosingCrop(false);

@@ -4,6 +4,7 @@ import type { Decimal } from '@notebook/domain/values/decimal';
 import type { ReactNode } from 'react';
 
 import { BlockNotices } from '../../assistant/BlockNotices';
+import { tankIn } from '../../assistant/feedDraft';
 import { MixReview } from '../../assistant/MixReview';
 import { verdictOn } from '../../assistant/mixView';
 import { StepScreen } from '../../assistant/StepScreen';
@@ -29,7 +30,7 @@ import { TextField } from '../../ui/fields/TextField';
 import { SideBySide } from '../../ui/layout';
 import { MoreDetails } from '../../ui/MoreDetails';
 import { SignatureField } from './SignatureField';
-import type { TreatmentDraft, TreatmentParameters } from './treatmentDraft';
+import { stageOfCrop, type TreatmentDraft, type TreatmentParameters } from './treatmentDraft';
 import { useTreatmentForm } from './useTreatmentForm';
 
 type Props = {
@@ -43,7 +44,8 @@ type Props = {
 export function ApplicationStep({ assistant, draft, parameters, tankCapacityL }: Props): ReactNode {
   const { farmId, recordId } = parameters;
   const { t } = useWords();
-  const { mix, growing } = assistant;
+  const { mix, cropMixes, growings } = assistant;
+  const tank = tankIn(assistant);
   const form = useTreatmentForm(draft, assistant, parameters);
   const { blocks } = verdictOn(assistant);
   const save = useMixGuard(assistant, form.submit);
@@ -63,18 +65,18 @@ export function ApplicationStep({ assistant, draft, parameters, tankCapacityL }:
       <MixReview assistant={assistant} />
       <PersonField farmId={farmId} {...form.field('applicatorId')} />
       <MachineField farmId={farmId} {...form.field('machineId')} />
-      {mix && <TankLoads mix={mix} capacityL={tankCapacityL} />}
+      {tank && <TankLoads mix={tank} capacityL={tankCapacityL} />}
       {mix?.tankVolumeL && <TodaysTankOffer form={form} tankCapacityL={tankCapacityL} />}
       <WeatherFields form={form} />
-      <SignatureField form={form} farmId={farmId} mix={mix} />
+      <SignatureField form={form} farmId={farmId} cropMixes={cropMixes} />
       <MoreDetails>
         <OutcomeFields
           justification={form.optional('justification')}
           efficacy={form.optional('efficacy')}
         />
         <TimeField label={t('treatments.startTime')} {...form.optional('startTime')} />
-        <StageField crop={growing.crop} {...form.optional('stageCode')} />
-        {isRice(growing.crop) && (
+        <StageFields form={form} assistant={assistant} />
+        {growings.some(({ crop }) => isRice(crop)) && (
           <DayField label={t('treatments.drainedOn')} {...form.optional('drainedOn')} />
         )}
       </MoreDetails>
@@ -82,6 +84,34 @@ export function ApplicationStep({ assistant, draft, parameters, tankCapacityL }:
       <TextField multiline label={t('common.notes')} {...form.field('notes')} />
     </StepScreen>
   );
+}
+
+/** Each crop of a pass is at its own stage. */
+function StageFields({
+  form,
+  assistant,
+}: {
+  form: Form<TreatmentDraft>;
+  assistant: Assistant;
+}): ReactNode {
+  const { values, update } = form;
+  const { growings, growing } = assistant;
+  if (growings.length === 1 && !(growing.crop in values.stages))
+    return <StageField crop={growing.crop} {...form.optional('stageCode')} />;
+
+  return growings.map(({ crop }) => {
+    const set = (stage: string | null) => update({ stages: { ...values.stages, [crop]: stage } });
+    return (
+      <StageField
+        key={crop}
+        namesCrop
+        crop={crop}
+        value={stageOfCrop(crop, values, assistant)}
+        onChange={set}
+        onClear={() => set(null)}
+      />
+    );
+  });
 }
 
 type OfferProps = { form: Form<TreatmentDraft>; tankCapacityL: Decimal | null };

@@ -1,7 +1,9 @@
+import { cropName } from '@notebook/domain/crops/crops';
 import { signerOf } from '@notebook/domain/recommendations/signerOf';
-import type { Mix } from '@notebook/domain/records/treatment';
+import { sharesPlot } from '@notebook/domain/records/envelope';
 import type { ReactNode } from 'react';
 
+import type { CropMix } from '../../assistant/cropParts';
 import { useMembers } from '../../components/farms/useMembers';
 import { useOwnerIdOn } from '../../components/farms/useOwnerIdOn';
 import { CannotSignNotice } from '../../components/treatments/CannotSignNotice';
@@ -13,18 +15,20 @@ import type { Form } from '../../forms/useForm';
 import { useWords } from '../../i18n/useWords';
 import { SwitchField } from '../../ui/fields/SwitchField';
 import { Notice } from '../../ui/Notice';
+import { Section } from '../../ui/Section';
 import type { TreatmentDraft } from './treatmentDraft';
 
-type Props = { form: Form<TreatmentDraft>; farmId: string; mix: Mix | null };
+type Props = { form: Form<TreatmentDraft>; farmId: string; cropMixes: CropMix[] };
 
 /** An advisor may sign. Whoever follows a recommendation sees whether its signature still holds. */
-export function SignatureField({ form, farmId, mix }: Props): ReactNode {
-  const { t } = useWords();
+export function SignatureField({ form, farmId, cropMixes }: Props): ReactNode {
+  const { t, language } = useWords();
   const { may } = useMembers(farmId);
   const canSign = useSigner() !== null;
   const { recommendationId } = form.values;
   const [followed] = useLiveQuery(readFollowed, recommendationId ? [recommendationId] : []);
   const ownerId = useOwnerIdOn(farmId, form.values.date);
+  const mix = followed && cropMixes.find((share) => sharesPlot(share, followed));
   const signer =
     followed &&
     mix &&
@@ -34,10 +38,17 @@ export function SignatureField({ form, farmId, mix }: Props): ReactNode {
       ownerId,
     );
 
-  if (signer) return <SignedNotice signer={signer} />;
+  if (signer && cropMixes.length === 1) return <SignedNotice signer={signer} />;
   return (
     <>
-      {followed && <Notice title={t('treatments.adjusted')} text={t('treatments.adjustedText')} />}
+      {mix && signer && (
+        <Section title={cropName(mix.crop, language)}>
+          <SignedNotice signer={signer} />
+        </Section>
+      )}
+      {followed && !signer && (
+        <Notice title={t('treatments.adjusted')} text={t('treatments.adjustedText')} />
+      )}
       {may('sign') && canSign && (
         <SwitchField label={t('treatments.sign')} {...form.field('signs')} />
       )}

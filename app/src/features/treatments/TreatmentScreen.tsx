@@ -1,3 +1,4 @@
+import { recordsOfType } from '@notebook/domain/records/record';
 import type { ReactNode } from 'react';
 
 import { mixDraftOptions } from '../../assistant/mixDraftOptions';
@@ -5,7 +6,7 @@ import { MixStep } from '../../assistant/MixStep';
 import { trailTo } from '../../assistant/steps';
 import { useAssistant } from '../../assistant/useAssistant';
 import type { DraftSubject } from '../../database/queries/drafts';
-import { readRecord } from '../../database/queries/records';
+import { readJob } from '../../database/queries/jobs';
 import { readTreatmentIdOf } from '../../database/saveRecord';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { useDraft } from '../../forms/useDraft';
@@ -25,9 +26,11 @@ export function TreatmentScreen({ route }: ScreenPropsOf<'Treatment'>): ReactNod
   const { farmId, recordId, repeatOf, wanted } = route.params;
   const { t } = useWords();
   const subject = useLiveQuery(readSubject, route.params);
-  const saved = useLiveQuery(readRecord<'treatment'>, 'treatment', subject.id);
+  const saved = useLiveQuery(readJob, subject.id);
+  const [treatment = null] = recordsOfType(saved, 'treatment');
+  const feed = recordsOfType(saved, 'fertiliser').findIndex(({ id }) => id === recordId);
   // Once another phone has applied the recommendation, this form edits that treatment.
-  const parameters = { ...route.params, recordId: recordId ?? saved?.id };
+  const parameters = { ...route.params, recordId: recordId ?? treatment?.id };
   const initial = useLiveQuery(startTreatment, parameters, useToday());
 
   const newTitle = t(repeatOf ? 'treatments.repeat' : 'treatments.new');
@@ -37,11 +40,15 @@ export function TreatmentScreen({ route }: ScreenPropsOf<'Treatment'>): ReactNod
     subject,
     ...mixDraftOptions,
     initial,
-    openOn: wanted && (({ lines }) => ({ trail: trailTo(wanted, lines) })),
+    openOn:
+      wanted &&
+      (({ lines }) => ({
+        trail: feed < 0 ? trailTo(wanted, lines) : [{ name: 'review' }, { name: 'feed', feed }],
+      })),
   });
   const assistant = useAssistant(draft, { kind: 'treatment', farmId, saved });
   const machine = useRow('machines', draft.values.machineId);
-  const tankCapacityL = tankOf(draft.values, saved, machine);
+  const tankCapacityL = tankOf(draft.values, treatment, machine);
   const incident = useRow('incidents', draft.values.incidentId);
   const trap = useRow('traps', incident?.trapId);
 

@@ -137,12 +137,12 @@ test('an edit of a treatment that outgrew its plot can still be saved as it was'
   expect([form.obstacle(), form.body().areaHa]).toEqual([null, '3.65']);
 });
 
-test('an edit of a treatment that a rotation left on two crops keeps its own', () => {
+test('an edit of a treatment that a rotation left on two crops gives each its own', () => {
   const form = openTreatment(farmWith({ records: [{ ...copper, plotIds: ['grove', 'north'] }] }), {
     recordId: 'job',
   });
 
-  expect(form.body().crop).toBe('soft-wheat');
+  expect(form.parts().map(({ crop }) => crop)).toEqual(['olive', 'soft-wheat']);
 });
 
 test('moved from rice to olives, a treatment loses its drained day and a stage that olives lack', () => {

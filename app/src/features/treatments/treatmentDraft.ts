@@ -1,4 +1,6 @@
 import type { Machine } from '@notebook/domain/farms/machine';
+import { plotIdsIn, sharesPlot } from '@notebook/domain/records/envelope';
+import type { FertiliserBody } from '@notebook/domain/records/fertiliser';
 import {
   detailsOnCrop,
   type Mix,
@@ -10,8 +12,9 @@ import { tankCapacityOf } from '@notebook/domain/treatments/tankLoads';
 import type { Day } from '@notebook/domain/values/day';
 import type { Decimal } from '@notebook/domain/values/decimal';
 import { bodyOf } from '@notebook/domain/values/saved';
-import type { ArkErrors } from 'arktype';
+import { type ArkErrors, type } from 'arktype';
 
+import { parseFeed } from '../../assistant/feedDraft';
 import { outsideLine } from '../../assistant/lineChoices';
 import type { MixDraft } from '../../assistant/mixDraft';
 import { editedBy } from '../../assistant/mixFacts';
@@ -19,11 +22,11 @@ import type { MixView } from '../../assistant/mixView';
 import { editMix, readLastTreatments, repeatMix, startMix } from '../../assistant/startMix';
 import type { Step } from '../../assistant/steps';
 import { noPhotoEdits, type PhotoEdits } from '../../database/queries/photos';
-import { readRecord } from '../../database/queries/records';
 import { readRow } from '../../database/readRows';
 import type { ValuesOf } from '../../forms/values';
 import type { Routes } from '../../routes';
 import type { Database } from '../../services/databases';
+import { detailsOfCrops, ownEfficacyOf, readPass } from './savedPass';
 
 export type TreatmentParameters = Routes['Treatment'];
 
@@ -34,7 +37,13 @@ export type TreatmentDraft = MixDraft &
     signs: boolean;
     /** An edit gives up the tank that it was saved with, for the machine's as it is today. */
     usesTodaysTank: boolean;
+    /** By crop, where a pass has several. `stageCode` is the first crop's until it has one here. */
+    stages: Partial<Record<string, string | null>>;
+    /** Those of the incident or the recommendation, which say what crop's treatment answers it. */
+    answeredPlotIds: string[];
   };
+
+export type PassPart = TreatmentBody | FertiliserBody;
 
 /** A new treatment, or one that edits a record, repeats one or follows a recommendation. */
 export function startTreatment(
@@ -43,18 +52,42 @@ export function startTreatment(
   today: Day,
 ): TreatmentDraft {
   const { farmId, plotIds, incidentId = null } = parameters;
-  const edited = readRecord(db, 'treatment', parameters.recordId);
-  const repeated = readRecord(db, 'treatment', parameters.repeatOf);
+  const edited = readPass(db, parameters.recordId);
+  const repeated = readPass(db, parameters.repeatOf);
   const followed = readRow(db, 'recommendations', parameters.recommendationId);
-  const blank = { ...blankDetails, photos: noPhotoEdits, signs: false, usesTodaysTank: false };
+  const blank = {
+    ...blankDetails,
+    photos: noPhotoEdits,
+    signs: false,
+    usesTodaysTank: false,
+    stages: {},
+    answeredPlotIds: [],
+  };
 
   if (edited) {
-    const { crop, areaHa, tankVolumeL, tankCapacityL, ...typed } = bodyOf(edited);
-    return { ...blank, ...typed, ...editMix(db, edited) };
+    const { whole, treatments, contents } = edited;
+    const { crop, areaHa, tankVolumeL, tankCapacityL, jobId, ...typed } = bodyOf(whole);
+    const answering = treatments.filter((part) => part.recommendationId ?? part.incidentId);
+    return {
+      ...blank,
+      ...typed,
+      ...editMix(db, whole),
+      ...contents,
+      ...(treatments.length > 1 && detailsOfCrops(treatments)),
+      answeredPlotIds: plotIdsIn(answering),
+    };
   }
   if (repeated) {
-    const { applicatorId, machineId, justification } = repeated;
-    return { ...blank, ...repeatMix(db, repeated, today), applicatorId, machineId, justification };
+    const { whole, contents } = repeated;
+    const { applicatorId, machineId, justification } = whole;
+    return {
+      ...blank,
+      ...repeatMix(db, whole, today),
+      ...contents,
+      applicatorId,
+      machineId,
+      justification,
+    };
   }
 
   const lastTreatments = readLastTreatments(db, farmId);
@@ -66,16 +99,34 @@ export function startTreatment(
     const trail: Step[] = parameters.adjusts
       ? [...mix.trail, { name: 'dose', line: 0 }]
       : mix.trail;
-    return { ...usual, ...mix, trail, justification: 'advisor', recommendationId: followed.id };
+    return {
+      ...usual,
+      ...mix,
+      trail,
+      justification: 'advisor',
+      recommendationId: followed.id,
+      answeredPlotIds: followed.plotIds,
+    };
   }
 
+  const incident = readRow(db, 'incidents', incidentId);
   const lines = parameters.outside ? [outsideLine('')] : [];
   return {
     ...usual,
     ...startMix(db, farmId, { date: today, plotIds, lines, lastTreatments }),
     justification: incidentId ? 'monitoring' : null,
     incidentId,
+    answeredPlotIds: incident ? [incident.plotId] : [],
   };
+}
+
+export function stageOfCrop(
+  crop: string,
+  values: TreatmentDraft,
+  { growing }: MixView,
+): string | null {
+  const { [crop]: stage = crop === growing.crop ? values.stageCode : null } = values.stages;
+  return stage;
 }
 
 /** An edit keeps the tank that it was saved with, for as long as it keeps the machine. */
@@ -90,19 +141,47 @@ export function tankOf(
 
 const bodyShape = treatmentShape.onUndeclaredKey('delete');
 
-/** What the review shows, as it is saved. `machine` is the one that the draft names. */
-export function parseTreatment(
+/**
+ * What the review shows, as it is saved: a treatment for each crop, then a fertiliser for each feed.
+ * `machine` is the one that the draft names.
+ */
+export function parsePass(
   values: TreatmentDraft,
   view: MixView,
   machine: Machine | null,
-): TreatmentBody | ArkErrors {
-  return bodyShape({
-    ...values,
-    ...view.mix,
-    ...detailsOnCrop(values, view.growing.crop),
-    plotIds: view.values.plotIds,
-    tankCapacityL: tankOf(values, editedBy(view.purpose), machine),
-  });
+): PassPart[] | ArkErrors {
+  const { cropMixes } = view;
+  const saved = editedBy(view.purpose);
+  const shared = { ...values, tankCapacityL: tankOf(values, saved[0] ?? null, machine) };
+  const answering =
+    cropMixes.find((mix) => sharesPlot(mix, { plotIds: values.answeredPlotIds })) ?? cropMixes[0];
+
+  const treatments = cropMixes.map((mix) => ({
+    ...shared,
+    ...mix,
+    ...detailsOnCrop({ ...values, stageCode: stageOfCrop(mix.crop, values, view) }, mix.crop),
+    ...(mix !== answering && { recommendationId: null, incidentId: null }),
+    efficacy: values.efficacy ?? ownEfficacyOf(mix, saved),
+  }));
+
+  const parts: PassPart[] = [];
+  // An unfinished mix has no shares, and the shape says what it lacks.
+  for (const treatment of treatments.length > 0 ? treatments : [shared]) {
+    const parsed = bodyShape(treatment);
+    if (parsed instanceof type.errors) return parsed;
+    parts.push(parsed);
+  }
+  for (const feed of values.feeds) {
+    const parsed = parseFeed(feed, view);
+    if (parsed instanceof type.errors) return parsed;
+    parts.push({
+      ...parsed,
+      notes: parts[0]?.notes ?? '',
+      operatorId: values.applicatorId,
+      machineId: values.machineId,
+    });
+  }
+  return parts;
 }
 
 const blankDetails: Details = {

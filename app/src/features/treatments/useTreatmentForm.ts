@@ -1,25 +1,33 @@
 import { signatureOf, signingOn } from '@notebook/domain/recommendations/signing';
-import type { TreatmentBody } from '@notebook/domain/records/treatment';
-import { slipsInRecord } from '@notebook/domain/slips/slipsInRecord';
+import { standingConfirmations } from '@notebook/domain/records/confirmations';
+import { recordsOfType } from '@notebook/domain/records/record';
 import { checkTreatment } from '@notebook/domain/treatments/checkTreatment';
+import { aroundOnly } from '@notebook/domain/treatments/pass';
 
-import { editedBy } from '../../assistant/mixFacts';
+import { savedPartsOf } from '../../assistant/mixFacts';
 import type { Assistant } from '../../assistant/useAssistant';
 import { useMembers } from '../../components/farms/useMembers';
 import { useSigner } from '../../components/treatments/useSigner';
 import { useLocalData } from '../../database/localData';
+import { readRows } from '../../database/readRows';
 import { saveRow } from '../../database/saveRow';
 import { useRow } from '../../database/useLiveQuery';
-import { describeFinding } from '../../describe/findingWords';
+import { findNitrogenWarnings } from '../../forms/findNitrogenWarnings';
 import { useCampaignGuard } from '../../forms/useCampaignGuard';
 import type { Draft } from '../../forms/useDraft';
 import { type Form, useDraftForm } from '../../forms/useForm';
-import { useSaveRecord } from '../../forms/useSaveRecord';
+import { useSaveJob } from '../../forms/useSaveRecord';
 import { useSlips } from '../../forms/useSlips';
-import { useWarnings } from '../../forms/useWarnings';
+import { useWarnings, type Warnings } from '../../forms/useWarnings';
 import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
-import { parseTreatment, type TreatmentDraft, type TreatmentParameters } from './treatmentDraft';
+import { questionsOn, slipsInPass } from './passWarnings';
+import {
+  parsePass,
+  type PassPart,
+  type TreatmentDraft,
+  type TreatmentParameters,
+} from './treatmentDraft';
 
 /** The last step's fields, and the saving of the treatment with all that follows from it. */
 export function useTreatmentForm(
@@ -38,31 +46,46 @@ export function useTreatmentForm(
   const machine = useRow('machines', draft.values.machineId);
   const confirmSlips = useSlips();
   const confirmWarnings = useWarnings();
-  const saveRecord = useSaveRecord();
+  const saveJob = useSaveJob();
 
-  return useDraftForm<TreatmentDraft, TreatmentBody>(draft, {
-    shape: (values) => parseTreatment(values, assistant, machine),
+  return useDraftForm<TreatmentDraft, PassPart[]>(draft, {
+    shape: (values) => parsePass(values, assistant, machine),
 
-    async ask(body) {
-      if (!(await isDayOpen(body.date))) return null;
+    async ask(parts) {
+      if (!(await isDayOpen(draft.values.date))) return null;
+      if (!(await confirmSlips(slipsInPass(parts, assistant, today)))) return null;
+
       const { around, purpose } = assistant;
-      const slips = slipsInRecord(body, { today, plots: around.plots, edited: editedBy(purpose) });
-      if (!(await confirmSlips(slips))) return null;
-
-      const applying = checkTreatment(body, around).warnings;
-      const toAsk = assistant
-        .judge(body)
-        .warnings.map((warning) => describeFinding(warning, words));
-      const confirmations = await confirmWarnings({ applying, toAsk }, body.confirmations);
-      return confirmations && { ...body, confirmations };
+      const nitrogen = findNitrogenWarnings(
+        local.db,
+        { farmId, parts, edited: savedPartsOf(purpose) },
+        words,
+      );
+      const warningsOf = (part: PassPart): Warnings['applying'] =>
+        part.type === 'treatment'
+          ? checkTreatment(part, aroundOnly(around, part.plotIds)).warnings
+          : nitrogen.applying;
+      const toAsk = [...questionsOn(parts, assistant, words), ...nitrogen.toAsk];
+      const confirmed = await confirmWarnings(
+        { applying: parts.flatMap(warningsOf), toAsk },
+        draft.values.confirmations,
+      );
+      return (
+        confirmed &&
+        parts.map((part) => ({
+          ...part,
+          confirmations: standingConfirmations(confirmed, warningsOf(part)),
+        }))
+      );
     },
 
-    save(body, baseRevision) {
+    save(parts, baseRevision) {
       const { photos, signs } = draft.values;
-      const id = saveRecord({ farmId, id: recordId, baseRevision, body, photos });
+      const ids = saveJob({ farmId, id: recordId, baseRevision, parts, photos });
+      if (!signs || !signer) return;
 
-      if (signs && signer)
-        saveRow(local, 'signatures', { farmId, body: signatureOf({ ...body, id }, signer) });
+      for (const treatment of recordsOfType(readRows(local.db, 'records', ids), 'treatment'))
+        saveRow(local, 'signatures', { farmId, body: signatureOf(treatment, signer) });
     },
   });
 }

@@ -21,6 +21,7 @@ type OptionListProps<Value> = {
   onPick(value: Value, search: string): void;
   /** Docked under the list, for a way out such as "Other crop". */
   renderFooter?(search: string): ReactNode;
+  focusesSearch?: boolean;
 };
 
 type Props<Value> = OptionListProps<Value> & { title: string; onClose(): void };
@@ -35,7 +36,7 @@ export function OptionSheet<Value extends string | number>(props: Props<Value>):
 }
 
 function OptionList<Value extends string | number>(props: OptionListProps<Value>): ReactNode {
-  const { options, value, onPick, renderFooter } = props;
+  const { options, value, onPick, renderFooter, focusesSearch } = props;
   const { t } = useWords();
   const colors = useColors();
   const [search, setSearch] = useState('');
@@ -48,7 +49,12 @@ function OptionList<Value extends string | number>(props: OptionListProps<Value>
     <>
       {isLong && (
         <Column padded>
-          <SearchField label={t('common.search')} value={search} onChange={setSearch} />
+          <SearchField
+            autoFocus={focusesSearch}
+            label={t('common.search')}
+            value={search}
+            onChange={setSearch}
+          />
         </Column>
       )}
       <List

@@ -1,0 +1,33 @@
+import { type FieldRecord, recordsOfType } from '@notebook/domain/records/record';
+import { tankWith, wholePassOf } from '@notebook/domain/treatments/pass';
+import { tankCapacityOf } from '@notebook/domain/treatments/tankLoads';
+import type { ReactNode } from 'react';
+
+import { useRow } from '../../database/useLiveQuery';
+import { RowGroup } from '../../ui/Card';
+import { FeedRow } from './FeedRow';
+import { ProductRow } from './ProductRow';
+import { TankLoads } from './TankLoads';
+
+/** A saved pass: its one tank, and then what is each crop's own. */
+export function PassDetails({ parts }: { parts: FieldRecord[] }): ReactNode {
+  const treatments = recordsOfType(parts, 'treatment');
+  const feeds = recordsOfType(parts, 'fertiliser');
+  const whole = wholePassOf(treatments);
+  const machine = useRow('machines', whole?.machineId);
+  if (whole === null) return null;
+
+  return (
+    <>
+      <RowGroup>
+        {whole.lines.map((line, index) => (
+          <ProductRow key={index} line={line} cropMixes={treatments} />
+        ))}
+        {feeds.map((feed) => (
+          <FeedRow key={feed.id} feed={feed} tankVolumeL={whole.tankVolumeL} />
+        ))}
+      </RowGroup>
+      <TankLoads mix={tankWith(whole, feeds)} capacityL={tankCapacityOf(whole, machine)} />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { openDemoFarm, tapEach } from '../../browser/steps';
+import type { Tour } from '../tour';
+
+export const tour: Tour = async (app) => {
+  const { t, shot, fill } = app;
+  await openDemoFarm(app, 'Finca La Campiña');
+  await tapEach(app, t('records.add'), t('terms.recordTypes.treatment'));
+  await tapEach(app, 'Haza Grande', 'Las Eras', t('common.next'));
+  await shot('products');
+  await fill(t('assistant.search'), 'EJ-0000');
+  await shot('absent');
+  await fill(t('assistant.search'), 'EJ-00001');
+  await tapEach(app, /EJ-00001 ·/);
+  await shot('pests');
+  await tapEach(app, /^Roya/);
+  await fill(t('treatments.dose'), '1');
+  await shot('dose');
+  await tapEach(app, t('common.next'), t('assistant.addProduct'));
+  await shot('further-product');
+  await tapEach(app, t('passes.addFeed'), /^Urea 46/);
+  await fill(t('treatments.dose'), '2');
+  await tapEach(app, t('passes.shareOfSpray'));
+  await shot('feed');
+  await tapEach(app, t('common.next'));
+  await shot('review');
+  await app.scroll(520);
+  await shot('tank');
+  await tapEach(app, t('common.save'));
+  await shot('saved');
+  await tapEach(app, /Urea 46/);
+  await shot('details');
+  await app.scroll(560);
+  await shot('details-end');
+};

@@ -1,0 +1,92 @@
+import Big from 'big.js';
+
+import type { AuthorisedUse } from '../catalogue/release';
+import { plantingOn } from '../farms/plot';
+import { type Occasion, plotIdsIn, plotsOf, sharesPlot } from '../records/envelope';
+import { type FertiliserBody, fertiliserUnitFacts } from '../records/fertiliser';
+import { overArea } from '../records/perHectare';
+import type { TreatmentBody } from '../records/treatment';
+import { type Decimal, sum, toDecimal } from '../values/decimal';
+import { groupBy } from '../values/groupBy';
+import { doseRangeOf } from './blocks/doseOutOfRange';
+import type { DoseRange } from './findings';
+import { linesWith, totalIn } from './productInMix';
+import type { Surroundings } from './surroundings';
+import type { Tank, TankItem } from './tankLoads';
+
+// A pass is one spraying. It is saved as a treatment for each crop, and a fertiliser for each feed.
+
+/** The same day, on only some of the plots. */
+export function aroundOnly(around: Surroundings, plotIds: string[]): Surroundings {
+  const isThere = (record: Occasion) => sharesPlot(record, { plotIds });
+  return {
+    ...around,
+    plots: plotsOf({ plotIds }, around.plots),
+    treatments: around.treatments.filter(isThere),
+    harvests: around.harvests.filter(isThere),
+    grazings: around.grazings.filter(isThere),
+    stages: around.stages.filter(isThere),
+  };
+}
+
+export function aroundEachCrop(around: Surroundings): Surroundings[] {
+  const byCrop = groupBy(around.plots, (plot) => plantingOn(plot, around.date).crop);
+  if (byCrop.size < 2) return [around];
+  return [...byCrop.values()].map((plots) =>
+    aroundOnly(
+      around,
+      plots.map(({ id }) => id),
+    ),
+  );
+}
+
+/** The first crop's treatment, with the plots, area, spray and product of them all. */
+export function wholePassOf<Part extends TreatmentBody>(treatments: Part[]): Part | null {
+  const [first = null] = treatments;
+  if (first === null || treatments.length === 1) return first;
+
+  const volumes = treatments.flatMap(({ tankVolumeL }) => tankVolumeL ?? []);
+  const all = { lines: treatments.flatMap(({ lines }) => lines) };
+  return {
+    ...first,
+    plotIds: plotIdsIn(treatments),
+    areaHa: sum(treatments.map(({ areaHa }) => areaHa)),
+    tankVolumeL: volumes.length > 0 ? sum(volumes) : null,
+    lines: all.lines
+      .filter((line) => linesWith(line, all)[0] === line)
+      .map((line) => ({ ...line, totalProduct: totalIn(all, line) })),
+  };
+}
+
+type Feed = Pick<FertiliserBody, 'product' | 'dose' | 'doseUnit' | 'areaHa' | 'typedAmount'>;
+
+/** A feed that was typed as a share of the spray goes by that, since its dose a hectare is rounded. */
+export function feedInTank(feed: Feed, tankVolumeL: Decimal | null): TankItem {
+  const { typedAmount } = feed;
+  const totalMeasure = fertiliserUnitFacts[feed.doseUnit].isByWeight ? 'kg' : 'l';
+  const totalProduct =
+    typedAmount?.per === 'litre' && tankVolumeL !== null
+      ? toDecimal(new Big(typedAmount.value).times(tankVolumeL).div(1000))
+      : overArea(feed.dose, feed.areaHa);
+  return { productName: feed.product, doseUnit: `${totalMeasure}/ha`, totalProduct, totalMeasure };
+}
+
+export function tankWith({ tankVolumeL, lines }: Tank, feeds: Feed[]): Tank {
+  return { tankVolumeL, lines: [...lines, ...feeds.map((feed) => feedInTank(feed, tankVolumeL))] };
+}
+
+/** The doses that every one of the uses allows. Null where they share none. */
+export function doseOnEveryCrop(uses: AuthorisedUse[]): DoseRange | null {
+  const highest = (doses: (number | null)[]) => Math.max(0, ...doses.map((dose) => dose ?? 0));
+  const most = Math.min(...uses.map(({ doseMax }) => doseMax ?? Infinity));
+  const usualFloor = highest(uses.map(({ doseMin }) => doseMin));
+  const least =
+    usualFloor <= most ? usualFloor : highest(uses.map((use) => doseRangeOf(use).doseMin));
+  if (least > most) return null;
+
+  return {
+    doseMin: least || null,
+    doseMax: most === Infinity ? null : most,
+    unit: uses[0]?.unit ?? null,
+  };
+}
