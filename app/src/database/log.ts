@@ -53,10 +53,15 @@ export function keepFirstEntry(db: Database, { table, rowId }: RowKey): void {
 }
 
 /** What the server has applied to a row, oldest first. */
-export function readSentVersions(db: Database, { table, rowId }: RowKey): Version[] {
+export function readSentVersions(
+  db: Database,
+  { table, rowId }: RowKey,
+): (Version & { number: number })[] {
   const [row] = db.select().from(rowTables[table]).where(eq(rowTables[table].id, rowId)).all();
   if (row !== undefined && row.entryNumber !== null) {
-    return [{ ...row, table, rowId, baseRevision: null, editorId: row.authorId }];
+    return [
+      { ...row, table, rowId, baseRevision: null, editorId: row.authorId, number: row.entryNumber },
+    ];
   }
 
   const isOfRow = and(eq(log.rowId, rowId), eq(log.table, table));

@@ -1,3 +1,4 @@
+import type { Envelope } from '@notebook/domain/records/envelope';
 import type { SyncState } from '@notebook/domain/values/saved';
 
 import type { Database } from '../services/databases';
@@ -9,9 +10,14 @@ import { removeRow, type StoredRow, writeRows } from './writeRows';
 /** Rebuilds the row that screens read. An unsent change wins over the server's version. */
 export function rebuildRow(db: Database, key: RowKey & { farmId: string }): void {
   keepFirstEntry(db, key);
-  const row = rowAfter(readSentVersions(db, key), readUnsentVersions(db, key));
+  const [sent, unsent] = [readSentVersions(db, key), readUnsentVersions(db, key)];
+  const row = rowAfter(sent, unsent);
   if (row === null) removeRow(db, key, key.rowId);
-  else writeRows(db, key, [row]);
+  else writeRows(db, key, [{ ...row, jobId: jobIdIn([...sent, ...unsent]) }]);
+}
+
+function jobIdIn(versions: { body: Partial<Envelope> }[]): string | undefined {
+  return versions.findLast(({ body }) => body.jobId !== undefined)?.body.jobId;
 }
 
 /** The row that its versions make, oldest first. Null where it has none. */

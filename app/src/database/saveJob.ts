@@ -4,13 +4,17 @@ import { bodyOf } from '@notebook/domain/values/saved';
 import isEqual from 'fast-deep-equal';
 
 import type { Database } from '../services/databases';
-import { readCampaignRefusing } from './closedCampaigns';
+import { keepJobPhotos } from './jobPhotos';
+import { readJobKey } from './jobVersions';
 import { changeFarm, type LocalData } from './localData';
-import { readJob, readJobId } from './queries/jobs';
-import { noPhotoEdits, type PhotoEdits, readPhotos } from './queries/photos';
-import { keepPhotos, saveWithPhotos } from './savePhotos';
+import { removeDraftsOfRow } from './queries/drafts';
+import { openPartsOf, readJob } from './queries/jobs';
+import { type PhotoEdits, readPhotos } from './queries/photos';
+import { readRows } from './readRows';
+import { withRemoved } from './savePhotos';
 import { idOfNew, saveRecord } from './saveRecord';
-import { deleteRow, type Edit, writeChange } from './saveRow';
+import { deleteRow, type Edit, editOf, type RowChange, saveRow, writeTogether } from './saveRow';
+import { readStandingBody } from './standingRows';
 
 /** `id` is any record of the job that is being edited. */
 export type JobEdit = Omit<Edit<RecordBody>, 'body'> & { parts: RecordBody[]; photos: PhotoEdits };
@@ -30,58 +34,72 @@ export function saveJob(local: LocalData, edit: JobEdit): string[] {
   const [body, ...otherParts] = edit.parts;
   const wasOrdinary = former.every(({ id, jobId }) => id === edit.id && jobId === undefined);
   if (body !== undefined && otherParts.length === 0 && wasOrdinary)
-    return [saveRecord(local, { ...edit, body })];
+    return [saveRecord(local, { ...edit, body: entryOf(body) })];
 
   const open = openPartsOf(db, former);
   const closed = former.filter((part) => !open.includes(part));
   const placed = placeParts(local, edit, { open, closed });
-  const written = placed.filter(({ id }) => !closed.some((part) => part.id === id));
-  const removed = open.filter((part) => !placed.some(({ id }) => id === part.id));
+  const added = placed.filter((part) => !isIn(former, part));
+  const kept = placed.filter((part) => isIn(open, part));
+  const removed = open.filter((part) => !isIn(placed, part));
+  const [first] = [...former, ...placed];
+  if (first === undefined) return [];
 
-  const firstId = former[0]?.id ?? placed[0]?.id;
-  const isLinked = firstId !== undefined && closed.length + written.length > 1;
-  const link = isLinked ? { jobId: readJobId(db, firstId) ?? firstId } : {};
+  const jobId = readJobKey(db, { table: 'records', rowId: first.id })?.jobId ?? first.id;
+  const isLinked = closed.length + added.length + kept.length > 1;
   const baseOf = basesOf(edit, former);
-  const shown = former.flatMap(({ id }) => readPhotos(db, farmId, id));
-  const takenOff = shown.filter(({ sha256 }) =>
-    shown.some((photo) => photo.sha256 === sha256 && photos.removedIds.includes(photo.id)),
-  );
+  const removedPhotosOf = photosRemovedFrom(db, former, photos);
+
+  function changeOf({ id, body }: PlacedPart, deleted: boolean): RowChange {
+    const linked = isLinked || deleted ? { ...entryOf(body), jobId } : entryOf(body);
+    return {
+      farmId,
+      id,
+      baseRevision: baseOf(id),
+      body: withRemoved(linked, removedPhotosOf(id)),
+      deleted,
+    };
+  }
 
   changeFarm(local, farmId, () => {
-    for (const { id, body } of written) {
-      const removedIds = takenOff.filter(({ subjectId }) => subjectId === id).map(({ id }) => id);
-      saveWithPhotos(local, 'records', {
+    // Kept rows go last: a phone that has pulled only some of this save is then behind on one of its own.
+    writeTogether(local, [
+      ...added.map((part) => changeOf(part, false)),
+      ...removed.map((part) => changeOf({ id: part.id, body: bodyOf(part) }, true)),
+      ...closed.flatMap((part) => takeBackRefused(db, part)),
+      ...kept.map((part) => changeOf(part, false)),
+    ]);
+    const subjectId = ([...kept, ...added][0] ?? first).id;
+    for (const photo of photos.added)
+      saveRow(local, 'photos', { farmId, body: { ...photo, subjectTable: 'records', subjectId } });
+    if (removed.length > 0)
+      keepJobPhotos(
+        local,
         farmId,
-        id,
-        baseRevision: baseOf(id),
-        body: { ...entryOf(body), ...link },
-        photos: { ...noPhotoEdits, removedIds },
-      });
-    }
-    for (const part of removed) {
-      const deletion = { id: part.id, baseRevision: baseOf(part.id), deleted: true };
-      writeChange(local, 'records', { farmId, ...deletion, body: bodyOf(part) });
-    }
-    const kept = [...shown.filter((photo) => !takenOff.includes(photo)), ...photos.added];
-    keepPhotos(local, farmId, kept, [...written, ...closed]);
+        [...former, ...added].map(({ id }) => id),
+      );
   });
   return placed.map(({ id }) => id);
 }
 
-/** Deletes every part that is not in a closed campaign. */
+/** Deletes every part that is not in a closed campaign, and any unfinished edit. */
 export function deleteJob(local: LocalData, record: FieldRecord): void {
   const { db } = local;
+  const parts = readJob(db, record.id);
+  if (parts.length < 2) return deleteRow(local, 'records', record);
+
+  const open = openPartsOf(db, parts);
+  const changes = parts.flatMap((part) =>
+    open.includes(part) ? { ...editOf(part), deleted: true } : takeBackRefused(db, part),
+  );
   changeFarm(local, record.farmId, () => {
-    for (const part of openPartsOf(db, readJob(db, record.id))) deleteRow(local, 'records', part);
+    writeTogether(local, changes);
+    for (const { id } of parts) removeDraftsOfRow(db, 'records', id);
   });
 }
 
-/** Those that no closed campaign holds. */
-export function openPartsOf(db: Database, parts: FieldRecord[]): FieldRecord[] {
-  return parts.filter(
-    ({ id, farmId }) =>
-      readCampaignRefusing(db, farmId, { table: 'records', rowId: id }, null) === null,
-  );
+function isIn(rows: { id: string }[], row: { id: string }): boolean {
+  return rows.some(({ id }) => id === row.id);
 }
 
 /** Gives each part its row. */
@@ -94,6 +112,8 @@ function placeParts(
     closed.find((part) => isEqual(entryOf(bodyOf(part)), entryOf(body)));
   const others = parts.filter((body) => closedTwinOf(body) === undefined);
   const matches = matchParts(open, others);
+  // One row always stays, through which the job is known to be the same.
+  if (matches.every((match) => match === undefined)) matches[0] = open[0];
   const taken = new Set([...open, ...closed].map(({ id }) => id));
 
   return parts.map((body) => {
@@ -116,4 +136,29 @@ function basesOf(
     if (row === undefined) return id === editedId ? baseRevision : null;
     return isUpToDate ? row.revision : baseRevision;
   };
+}
+
+/** A picture that is taken off the job goes from every part that shows it. */
+function photosRemovedFrom(
+  db: Database,
+  former: FieldRecord[],
+  { removedIds }: PhotoEdits,
+): (partId: string) => string[] {
+  const files = readRows(db, 'photos', removedIds).map(({ sha256 }) => sha256);
+  return (partId) => {
+    const part = former.find(({ id }) => id === partId);
+    if (part === undefined) return [];
+    const takenOff = readPhotos(db, part.farmId, partId).filter(({ sha256 }) =>
+      files.includes(sha256),
+    );
+    return [...(part.removedPhotoIds ?? []), ...takenOff.map(({ id }) => id)];
+  };
+}
+
+/** An edit that a closed campaign refused would hold back the job's open parts too. */
+function takeBackRefused(db: Database, part: FieldRecord): RowChange[] {
+  const body = readStandingBody(db, 'records', part.id);
+  return body === null || isEqual(body, bodyOf(part))
+    ? []
+    : [{ ...editOf(part), body, deleted: false }];
 }

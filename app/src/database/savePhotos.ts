@@ -2,7 +2,7 @@ import type { PhotoBody, PhotoSubject } from '@notebook/domain/photos/photo';
 import type { BodyOf } from '@notebook/domain/rows/tables';
 
 import type { LocalData } from './localData';
-import { type PhotoEdits, readPhotos, readPhotoSubject } from './queries/photos';
+import { type PhotoEdits, readPhotoSubject } from './queries/photos';
 import { type Edit, saveRow } from './saveRow';
 import { inTransaction } from './transaction';
 
@@ -32,27 +32,7 @@ export function saveWithPhotos<Table extends PhotoBody['subjectTable']>(
   });
 }
 
-/** Adds to a job's first part each of the photos that none of its parts shows. */
-export function keepPhotos(
-  local: LocalData,
-  farmId: string,
-  photos: PhotoEdits['added'],
-  parts: { id: string }[],
-): void {
-  const subjectId = parts[0]?.id;
-  if (subjectId === undefined || photos.length === 0) return;
-
-  const shown = parts.flatMap(({ id }) => readPhotos(local.db, farmId, id));
-  const files = new Set(shown.map(({ sha256 }) => sha256));
-  for (const { sha256, width, height } of photos) {
-    if (files.has(sha256)) continue;
-    files.add(sha256);
-    const body = { subjectTable: 'records' as const, subjectId, sha256, width, height };
-    saveRow(local, 'photos', { farmId, body });
-  }
-}
-
-function withRemoved<Body extends PhotoSubject>(body: Body, ids: string[]): Body {
+export function withRemoved<Body extends PhotoSubject>(body: Body, ids: string[]): Body {
   const edited: Body = { ...body, removedPhotoIds: [...new Set(ids)].sort() };
   if (ids.length === 0) delete edited.removedPhotoIds;
   return edited;

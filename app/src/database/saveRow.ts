@@ -1,3 +1,4 @@
+import { revisionIn } from '@notebook/domain/rows/revisions';
 import { assertBody, type BodyOf, type RowOf, type TableName } from '@notebook/domain/rows/tables';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { bodyOf, type Bookkeeping } from '@notebook/domain/values/saved';
@@ -8,8 +9,10 @@ import type { Database } from '../services/databases';
 import { readCampaignRefusing } from './closedCampaigns';
 import { announceSave, changeFarm, type LocalData } from './localData';
 import { removeDraftsOfRow } from './queries/drafts';
+import { leadingPartOf, readJob } from './queries/jobs';
 import { rebuildRow } from './rebuildRow';
 import { outbox } from './tables/outbox';
+import { inTransaction } from './transaction';
 import { writeNewRow } from './writeRows';
 
 export type Edit<Body> = {
@@ -20,6 +23,8 @@ export type Edit<Body> = {
   baseRevision?: string | null;
   body: Body;
 };
+
+export type RowChange = Edit<object> & { deleted: boolean };
 
 /**
  * Writes the row and its change in one transaction, and never waits for the network. Like `updateRow`
@@ -40,7 +45,20 @@ export function updateRow<Table extends TableName>(
   row: RowOf<Table>,
   changes: Partial<BodyOf<Table>>,
 ): void {
-  writeChange(local, table, { ...editOf({ ...row, ...changes }), deleted: false });
+  const change = { ...editOf({ ...row, ...changes }), deleted: false };
+  if ('jobId' in row) updatePart(local, change);
+  else writeChange(local, table, change);
+}
+
+/** The job's leading part is written with it, and may have been since the caller read its rows. */
+function updatePart(local: LocalData, change: RowChange): void {
+  const lead = leadingPartOf(local.db, readJob(local.db, change.id));
+  if (lead === undefined || lead.id === change.id)
+    writeChange(local, 'records', {
+      ...change,
+      baseRevision: lead?.revision ?? change.baseRevision,
+    });
+  else writeTogether(local, [change, { ...editOf(lead), deleted: false }]);
 }
 
 /** Any unfinished edit of the row goes with it. */
@@ -55,14 +73,24 @@ export function deleteRow<Table extends TableName>(
   });
 }
 
-function editOf(row: Bookkeeping): Edit<object> {
+export function editOf(row: Bookkeeping): Edit<object> {
   return { farmId: row.farmId, id: row.id, baseRevision: row.revision, body: bodyOf(row) };
+}
+
+/** One save of several records, which the server applies all or none. */
+export function writeTogether(local: LocalData, changes: RowChange[]): void {
+  const saveId = local.randomId();
+  inTransaction(local.db, () => {
+    for (const [index, change] of changes.entries())
+      writeChange(local, 'records', change, revisionIn(saveId, index));
+  });
 }
 
 export function writeChange(
   local: LocalData,
   table: TableName,
-  edit: Edit<object> & { deleted: boolean },
+  edit: RowChange,
+  revision = local.randomId(),
 ): string {
   const { db, userId } = local;
   const { farmId, id = local.randomId(), baseRevision = null, deleted } = edit;
@@ -70,7 +98,6 @@ export function writeChange(
   const closed = readCampaignRefusing(db, farmId, { table, rowId: id }, deleted ? null : body);
   if (closed !== null) throw new ClosedCampaignError(closed);
 
-  const revision = local.randomId();
   const updatedAt = local.clock.now().toISOString();
   const change = {
     farmId,

@@ -15,10 +15,7 @@ import { followAnswers } from './writeAnswers';
 import { addCitations, removeCitations } from './writeCitations';
 
 /** A row without the columns that are copied from its body. */
-export type StoredRow = Omit<
-  RowTable['$inferInsert'],
-  'farmId' | 'date' | 'type' | 'safeFrom' | 'jobId'
->;
+export type StoredRow = Omit<RowTable['$inferInsert'], 'farmId' | 'date' | 'type' | 'safeFrom'>;
 
 /** The one way into the synced tables, so that their indexes and the review's queue keep up. */
 export function writeRows(db: Database, place: FarmTable, rows: StoredRow[]): void {
@@ -104,7 +101,7 @@ function columnsOf(
     date,
     type,
     safeFrom,
-    jobId: (row.body as Partial<Envelope>).jobId ?? null,
+    jobId: row.jobId ?? (row.body as Partial<Envelope>).jobId ?? null,
     body,
   };
 }

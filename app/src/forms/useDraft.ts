@@ -4,9 +4,8 @@ import { useRef, useState } from 'react';
 
 import { useLocalData } from '../database/localData';
 import { type DraftSubject, nameOfSubject, type StoredDraft } from '../database/queries/drafts';
-import { readJob } from '../database/queries/jobs';
+import { leadingPartOf, readJob } from '../database/queries/jobs';
 import { readRow } from '../database/readRows';
-import { openPartsOf } from '../database/saveJob';
 import { useLiveQuery, useRow } from '../database/useLiveQuery';
 import type { Wanting } from '../routes';
 import type { Database } from '../services/databases';
@@ -159,7 +158,7 @@ function readLeadingPart(db: Database, recordId: string): FieldRecord | undefine
   const parts = readJob(db, recordId);
   // The form of an ordinary record can save only the one that it was opened on.
   if (parts.length < 2) return parts.find(({ id }) => id === recordId);
-  return openPartsOf(db, parts)[0] ?? parts[0];
+  return leadingPartOf(db, parts);
 }
 
 function useGone<Values extends object>(

@@ -1,7 +1,10 @@
 import type { LogEntry } from '@notebook/domain/api/sync';
 import { isKeptWhileCited } from '@notebook/domain/rows/deletedRows';
+import { saveIdOf } from '@notebook/domain/rows/revisions';
 import { holdsOwnWords } from '@notebook/domain/rows/tables';
 
+import { keepJobPhotos } from '../database/jobPhotos';
+import { readJobKey, readPartIds, readUnsentOfEntry } from '../database/jobVersions';
 import { announceSave, type LocalData } from '../database/localData';
 import { readSentVersions } from '../database/log';
 import { followPlotsBack } from '../database/plots/followers';
@@ -14,16 +17,21 @@ import { inTransaction } from '../database/transaction';
 import { readUnsentVersions } from '../database/versions';
 import { removeChange, updateChange } from '../database/writeOutbox';
 import type { Database } from '../services/databases';
+import { keepJob } from './stuckJobs';
 
 // What the user can decide about a change that is stuck.
 
-/** Puts the change on top of the server's version that the user saw beside it. */
+/** Puts the change, or its whole job, on top of the server's version that the user saw beside it. */
 export function keepOverServers(
   local: LocalData,
   change: OutboxChange,
   seen: LogEntry | null,
 ): void {
-  sendAsOwn(local, [change], { baseRevision: seen?.revision ?? null });
+  const job = readJobKey(local.db, change);
+  if (job === null) return sendAsOwn(local, [change], { baseRevision: seen?.revision ?? null });
+
+  inTransaction(local.db, () => keepJob(local, job));
+  announceSave(local);
 }
 
 /** A campaign's change waits for its editor, whose role may allow what this user's does not. */
@@ -44,6 +52,9 @@ export function discardChanges(local: LocalData, changes: OutboxChange[]): void 
     changes.map(({ rowId }) => rowId),
   );
   const discarded = changes.flatMap((change) => withThoseHeldBack(db, change));
+  const jobs = changes
+    .flatMap((change) => readJobKey(db, change) ?? [])
+    .map((job) => ({ ...job, partIds: readPartIds(db, job) }));
 
   inTransaction(db, () => {
     for (const change of discarded) {
@@ -52,6 +63,7 @@ export function discardChanges(local: LocalData, changes: OutboxChange[]): void 
       rebuildRow(db, change);
       keepForCitations(local, change);
     }
+    for (const { farmId, partIds } of jobs) keepJobPhotos(local, farmId, partIds);
     followPlotsBack(local, plots);
   });
   announceSave(local);
@@ -72,10 +84,14 @@ function keepForCitations(local: LocalData, change: OutboxChange): void {
     writeChange(local, table, { farmId, id: rowId, body, deleted: true });
 }
 
-/** Left alone, they would send another person's words under this user's name. */
+/** Left alone, they would send another person's words under this user's name, or half of a job. */
 function withThoseHeldBack(db: Database, change: OutboxChange): OutboxChange[] {
-  if (change.obstacle?.kind !== 'unclaimed') return [change];
-  return readUnsentVersions(db, change).filter(({ position }) => position >= change.position);
+  if (change.obstacle?.kind !== 'unclaimed' && readJobKey(db, change) === null) return [change];
+  const unsent = readUnsentOfEntry(db, change);
+  const start = unsent.findIndex(
+    ({ revision }) => saveIdOf(revision) === saveIdOf(change.revision),
+  );
+  return start < 0 ? [] : unsent.slice(start);
 }
 
 function sendAsOwn(

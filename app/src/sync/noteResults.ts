@@ -1,6 +1,15 @@
 import type { ChangeResult } from '@notebook/domain/api/sync';
 import { photoShape } from '@notebook/domain/photos/photo';
+import { groupBySave } from '@notebook/domain/rows/revisions';
 
+import {
+  type JobKey,
+  readJobKey,
+  readUnsentOfEntry,
+  readUnsentOfJob,
+} from '../database/jobVersions';
+import type { LocalData } from '../database/localData';
+import { isPhotoCopy } from '../database/queries/photos';
 import { noteUnsentPhoto } from '../database/queries/unsentPhotos';
 import { rebuildRow } from '../database/rebuildRow';
 import type { Obstacle, OutboxChange } from '../database/tables/outbox';
@@ -9,6 +18,7 @@ import { readFollowers, removeChange, updateChange } from '../database/writeOutb
 import type { Database } from '../services/databases';
 import type { SyncContext } from './context';
 import { saysTheSame } from './saysTheSame';
+import { foldIntoLater } from './stuckJobs';
 
 /** Writes down the server's answers. Gives the revisions that now rest on a new base, to be sent again. */
 export function noteResults(
@@ -29,7 +39,7 @@ export function noteResults(
     else if (isLeftToItsEditor(change, result, userId))
       updateChange(db, change, { obstacle: { kind: 'unclaimed' } });
     else if (!followsUnclaimed(db, change))
-      rebased.push(...noteObstacle(db, change, obstacleIn(result)));
+      rebased.push(...noteObstacle(context.local, change, obstacleIn(result)));
   }
   return rebased;
 }
@@ -38,7 +48,9 @@ export function noteResults(
 function noteApplied({ local: { db }, photoFiles }: SyncContext, change: OutboxChange): void {
   if (change.table === 'photos' && !change.deleted) {
     const { sha256 } = photoShape.assert(change.body);
-    const isOnAnotherPhone = change.replayed && photoFiles.uriOf(sha256) === null;
+    const isOnAnotherPhone =
+      photoFiles.uriOf(sha256) === null &&
+      (change.replayed || isPhotoCopy(db, change.farmId, sha256));
     if (!isOnAnotherPhone) noteUnsentPhoto(db, { farmId: change.farmId, sha256 });
   }
   if (!change.replayed) updateChange(db, change, { replayed: true });
@@ -56,12 +68,36 @@ function isLeftToItsEditor(change: OutboxChange, result: ChangeResult, userId: s
 
 /** Such a change lacks only its base, and goes once that is back. */
 function followsUnclaimed(db: Database, change: OutboxChange): boolean {
-  return readUnsentVersions(db, change).some(
+  return readUnsentOfEntry(db, change).some(
     ({ position, obstacle }) => position < change.position && obstacle?.kind === 'unclaimed',
   );
 }
 
-function noteObstacle(db: Database, change: OutboxChange, obstacle: Obstacle): string[] {
+function noteObstacle(local: LocalData, change: OutboxChange, obstacle: Obstacle): string[] {
+  const job = readJobKey(local.db, change);
+  return job
+    ? noteObstacleOfJob(local, job, change, obstacle)
+    : noteObstacleOfRow(local.db, change, obstacle);
+}
+
+function noteObstacleOfJob(
+  local: LocalData,
+  job: JobKey,
+  change: OutboxChange,
+  obstacle: Obstacle,
+): string[] {
+  const saves = groupBySave(readUnsentOfJob(local.db, job));
+  const isTheChange = ({ revision }: OutboxChange) => revision === change.revision;
+  const own = saves.findIndex((save) => save.some(isTheChange));
+  const later = own < 0 ? [] : saves.slice(own + 1).flat();
+
+  if (later.length === 0) updateChange(local.db, change, { obstacle });
+  else foldIntoLater(local, change, later);
+  rebuildRow(local.db, change);
+  return later.map(({ revision }) => revision);
+}
+
+function noteObstacleOfRow(db: Database, change: OutboxChange, obstacle: Obstacle): string[] {
   const followers = readFollowers(db, change);
   const current = obstacle.kind === 'conflict' ? obstacle.current : null;
 

@@ -5,9 +5,12 @@ import {
   pushReplyShape,
   type PushRequest,
 } from '@notebook/domain/api/sync';
+import { groupBySave, saveIdOf } from '@notebook/domain/rows/revisions';
+import { groupBy } from '@notebook/domain/values/groupBy';
 
 import { type Api, ApiError } from '../api/client';
-import { readChangesToSend, readRevisionsToSend } from '../database/queries/outbox';
+import { readSentVersions } from '../database/log';
+import { readChangesToSend, readSavesToSend } from '../database/queries/outbox';
 import type { OutboxChange } from '../database/tables/outbox';
 import type { Database } from '../services/databases';
 import { pageTimeLimitMs, type SyncContext } from './context';
@@ -16,7 +19,7 @@ import { noteResults } from './noteResults';
 /** A batch must get through a weak signal within one request's time limit. */
 const charactersThatFillABatch = 500_000;
 
-/** Sends a farm's outbox, in the order made. Answers whether any was applied. */
+/** Sends a farm's outbox, in the order made. Answers whether there is now something to pull. */
 export async function pushFarm(
   context: SyncContext,
   farmId: string,
@@ -24,9 +27,9 @@ export async function pushFarm(
 ): Promise<boolean> {
   const { local, api, redraws } = context;
   const { db } = local;
-  let isAnyApplied = false;
+  let hasNews = false;
   let mostChanges = mostChangesPerPush;
-  let waiting = readRevisionsToSend(db, farmId);
+  let waiting = readSavesToSend(db, farmId);
 
   while (waiting.length > 0) {
     const { batch, rest } = takeBatch(db, waiting, mostChanges);
@@ -37,13 +40,23 @@ export async function pushFarm(
     }
 
     const toSendAgain = redraws.write(farmId, () => noteResults(context, batch, results));
-    isAnyApplied ||= results.some(({ outcome }) => outcome === 'applied');
-    waiting = [...new Set([...toSendAgain, ...rest])];
+    hasNews ||= results.some((result) => isNews(db, result));
+    waiting = [...new Set([...toSendAgain.map(saveIdOf), ...rest])];
   }
-  return isAnyApplied;
+  return hasNews;
 }
 
-/** A proxy may take less than the server. A change that is too large by itself is refused alone. */
+/** A conflict may be with one part of a job that came after the last pull. */
+function isNews(db: Database, result: ChangeResult): boolean {
+  if (result.outcome !== 'conflict') return result.outcome === 'applied';
+  const { current } = result;
+  return (
+    current?.table === 'records' &&
+    readSentVersions(db, current).at(-1)?.revision !== current.revision
+  );
+}
+
+/** A proxy may take less than the server. A save that is too large by itself is refused alone. */
 async function send(
   api: Api,
   farmId: string,
@@ -55,29 +68,32 @@ async function send(
     return (await api.json(call, pushReplyShape)).results;
   } catch (error) {
     if (!(error instanceof ApiError && error.code === 'too-large')) throw error;
-    if (body.changes.length > 1) return 'too-large';
+    if (groupBySave(body.changes).length > 1) return 'too-large';
 
     const refusal = { outcome: 'refused', reason: 'too-large', detail: error.message } as const;
     return body.changes.map(({ revision }) => ({ revision, ...refusal }));
   }
 }
 
+/** Whole saves only, and at least one. */
 function takeBatch(
   db: Database,
   waiting: string[],
   mostChanges: number,
 ): { batch: OutboxChange[]; rest: string[] } {
   const candidates = readChangesToSend(db, waiting.slice(0, mostChanges));
-  const size = candidates.filter(
-    ({ charactersBefore }) => charactersBefore < charactersThatFillABatch,
-  ).length;
-  const changes = candidates.map(({ change }) => change);
+  const batch: OutboxChange[] = [];
+  const leftOver: string[] = [];
 
-  const leftOver = changes.slice(size).map(({ revision }) => revision);
-  return {
-    batch: changes.slice(0, size),
-    rest: [...leftOver, ...waiting.slice(mostChanges)],
-  };
+  for (const [saveId, save] of groupBy(candidates, ({ change }) => saveIdOf(change.revision))) {
+    const fits =
+      leftOver.length === 0 &&
+      batch.length + save.length <= mostChanges &&
+      save.some(({ charactersBefore }) => charactersBefore < charactersThatFillABatch);
+    if (fits || batch.length === 0) batch.push(...save.map(({ change }) => change));
+    else leftOver.push(saveId);
+  }
+  return { batch, rest: [...leftOver, ...waiting.slice(mostChanges)] };
 }
 
 function asSent({ position, farmId, editorId, obstacle, ...change }: OutboxChange): Change {

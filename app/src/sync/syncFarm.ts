@@ -55,6 +55,6 @@ async function exchange(context: SyncContext, farm: DueFarm): Promise<void> {
 
   // Pulling first spares sending again what a lost reply or a restore left in the outbox.
   const cursor = isBehind ? await pullFarm(context, farmId, farm.cursor) : farm.cursor;
-  const isAnyApplied = await pushFarm(context, farmId, cursor);
-  if (isAnyApplied || !isListed) await pullFarm(context, farmId, cursor);
+  const hasNews = await pushFarm(context, farmId, cursor);
+  if (hasNews || !isListed) await pullFarm(context, farmId, cursor);
 }

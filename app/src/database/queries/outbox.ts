@@ -1,5 +1,7 @@
 import type { PhotoBody } from '@notebook/domain/photos/photo';
-import { and, eq, ne, or, type SQL, sql } from 'drizzle-orm';
+import type { RecordBody } from '@notebook/domain/records/record';
+import { saveIdOf, saveSeparator } from '@notebook/domain/rows/revisions';
+import { and, eq, getTableColumns, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { jsonField } from '../bodyField';
@@ -11,13 +13,16 @@ import { isPhotoStuck, isPhotoWaiting } from './unsentPhotos';
 const isUnclaimed = sql`(${jsonField<Obstacle>(outbox.obstacle, 'kind')} IS 'unclaimed')`;
 const isStuck = sql`(${isOfLostFarm(outbox.farmId)} OR ${outbox.obstacle} NOTNULL AND NOT ${isUnclaimed})`;
 
-/** Every count goes by this: a row is one however often it was saved, and so are a photo's row and file. */
-const pieceOfWork = sql`iif(table_name = 'photos', ${jsonField<PhotoBody>(outbox.body, 'sha256')}, row_id)`;
+/** A change's job, or else its row. A lost farm has no rows left to ask. */
+const entry = sql`coalesce(
+  (SELECT job_id FROM records WHERE records.id = outbox.row_id),
+  iif(${isOfLostFarm(outbox.farmId)}, ${jsonField<RecordBody>(outbox.body, 'jobId')}, NULL),
+  outbox.row_id)`;
 
-/** The same, for a change in hand. */
-export function pieceOfWorkOf({ table, body, rowId }: OutboxChange): string {
-  return table === 'photos' ? (body as PhotoBody).sha256 : rowId;
-}
+/** Every count goes by this: a row or job is one however often it was saved, and so are a photo's row and file. */
+const pieceOfWork = sql<string>`iif(table_name = 'photos', ${jsonField<PhotoBody>(outbox.body, 'sha256')}, ${entry})`;
+
+export type StuckChange = OutboxChange & { pieceOfWork: string };
 
 /** Having read a message is not work to send, nor is the history of a lost farm. */
 function isWork(farmId: string | undefined): SQL | undefined {
@@ -38,12 +43,12 @@ export function countUnsent(db: Database, farmId?: string): number {
 }
 
 /** The changes that no sync will settle without the user: of one farm, or of all. */
-export function readStuckChanges(db: Database, farmId?: string): OutboxChange[] {
+export function readStuckChanges(db: Database, farmId?: string): StuckChange[] {
   return selectChanges(db, and(isWork(farmId), isStuck));
 }
 
 /** Those, and the ones that wait for another person's phone. */
-export function readChangesToReview(db: Database): OutboxChange[] {
+export function readChangesToReview(db: Database): StuckChange[] {
   return selectChanges(db, and(isWork(undefined), or(isStuck, isUnclaimed)));
 }
 
@@ -57,8 +62,13 @@ export function areAllInOutbox(db: Database, entries: { revision: string }[]): b
   return found.length === revisions.length;
 }
 
-function selectChanges(db: Database, where: SQL | undefined): OutboxChange[] {
-  return db.select().from(outbox).where(where).orderBy(outbox.farmId, outbox.position).all();
+function selectChanges(db: Database, where: SQL | undefined): StuckChange[] {
+  return db
+    .select({ ...getTableColumns(outbox), pieceOfWork })
+    .from(outbox)
+    .where(where)
+    .orderBy(outbox.farmId, outbox.position)
+    .all();
 }
 
 export function countChangesToReview(
@@ -96,27 +106,32 @@ export function readOutbox(db: Database, farmId: string): OutboxChange[] {
   return db.select().from(outbox).where(eq(outbox.farmId, farmId)).all();
 }
 
-/** In the order made. An unclaimed change holds back the later ones of its row. */
-export function readRevisionsToSend(db: Database, farmId: string): string[] {
+/** Their ids, in the order made. An unclaimed change holds back the later ones of its row or job. */
+export function readSavesToSend(db: Database, farmId: string): string[] {
   const revisions = db.values<[string]>(sql`
     SELECT revision FROM (
       SELECT revision, position,
-        max(${isUnclaimed}) OVER (PARTITION BY table_name, row_id ORDER BY position) AS is_held
+        max(${isUnclaimed}) OVER (PARTITION BY table_name, ${entry} ORDER BY position) AS is_held
       FROM outbox WHERE farm_id = ${farmId})
     WHERE NOT is_held ORDER BY position`);
-  return revisions.flat();
+  return [...new Set(revisions.flat().map(saveIdOf))];
 }
 
-/** In the order made, each with the length of the bodies before it. */
+/** The changes of those saves in the order made, each with the length of the bodies before it. */
 export function readChangesToSend(
   db: Database,
-  revisions: string[],
+  saveIds: string[],
 ): { change: OutboxChange; charactersBefore: number }[] {
+  // A range, so that the index finds each save's revisions.
+  const ofSaves = sql`
+    SELECT position FROM json_each(${JSON.stringify(saveIds)}) CROSS JOIN outbox
+    WHERE revision BETWEEN value AND value || ${`${saveSeparator}~`}
+      AND (+revision = value OR +revision > value || ${saveSeparator})`;
   const charactersBefore = sql<number>`sum(length(body)) OVER (ORDER BY position) - length(body)`;
   return db
     .select({ change: outbox, charactersBefore })
     .from(outbox)
-    .where(isAmong(outbox.revision, revisions))
+    .where(sql`position IN (${ofSaves})`)
     .orderBy(outbox.position)
     .all();
 }

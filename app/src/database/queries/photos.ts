@@ -55,3 +55,9 @@ export function readPhotoSubject(
   const table = rowTables[subjectTable];
   return db.select().from(table).where(eq(table.id, subjectId)).all()[0];
 }
+
+/** Whether several rows name one file, as when a job's photo has outlived the part that held it. */
+export function isPhotoCopy(db: Database, farmId: string, sha256: string): boolean {
+  const where = and(eq(photos.farmId, farmId), eq(bodyField(photos, 'sha256'), sha256));
+  return selectRows(db, 'photos', { where, limit: 2 }).length > 1;
+}

@@ -1,13 +1,12 @@
 import { groupBy } from '@notebook/domain/values/groupBy';
 
 import type { Database } from '../../services/databases';
-import type { OutboxChange } from '../tables/outbox';
 import type { UnsentPhoto } from '../tables/unsentPhotos';
-import { pieceOfWorkOf, readChangesToReview } from './outbox';
+import { readChangesToReview, type StuckChange } from './outbox';
 import { readStuckPhotos } from './unsentPhotos';
 
 /** Changes and photo files of one farm, which wait for a decision. */
-export type StuckWork = { farmId: string; changes: OutboxChange[]; photos: UnsentPhoto[] };
+export type StuckWork = { farmId: string; changes: StuckChange[]; photos: UnsentPhoto[] };
 
 /** One for each farm that has any. */
 export function readStuckWork(db: Database): StuckWork[] {
@@ -16,13 +15,16 @@ export function readStuckWork(db: Database): StuckWork[] {
   return pairUp(changes, photos).map(({ key, ...work }) => ({ farmId: key, ...work }));
 }
 
-/** Splits it into the pieces that are counted: a row with its versions, or a photo with its file. */
+/** Splits it into the pieces that are counted: a row or job with its versions, or a photo with its file. */
 export function piecesOf({ farmId, changes, photos }: StuckWork): (StuckWork & { key: string })[] {
   const files = groupBy(photos, ({ sha256 }) => sha256);
-  return pairUp(groupBy(changes, pieceOfWorkOf), files).map((piece) => ({ farmId, ...piece }));
+  return pairUp(
+    groupBy(changes, ({ pieceOfWork }) => pieceOfWork),
+    files,
+  ).map((piece) => ({ farmId, ...piece }));
 }
 
-function pairUp(changes: Map<string, OutboxChange[]>, photos: Map<string, UnsentPhoto[]>) {
+function pairUp(changes: Map<string, StuckChange[]>, photos: Map<string, UnsentPhoto[]>) {
   return [...new Set([...changes.keys(), ...photos.keys()])].map((key) => ({
     key,
     changes: changes.get(key) ?? [],

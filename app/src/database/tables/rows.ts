@@ -28,7 +28,7 @@ function rowTable<Body extends object>(name: TableName, ...ownIndexes: IndexBuil
       type: text('type'),
       /** When a treatment's safety intervals end, so that Farm home need not open every one. */
       safeFrom: text('safe_from'),
-      /** A record's `jobId`, so that a job's parts are found without opening any body. */
+      /** The `jobId` of any version of a record, so a job's last part stays linked to those it lost. */
       jobId: text('job_id'),
       body: text('body', { mode: 'json' }).$type<Body>().notNull(),
     },

@@ -11,7 +11,7 @@ import { checkRules } from './rules/checkRules';
 import { type Edit, type EditContext, invalid, notAllowed, type Refusal } from './rules/rule';
 
 /** The answer for the phone, and the edit to write if there is one. */
-type Judgement = { result: ChangeResult; edit?: Edit<TableName> };
+export type Judgement = { result: ChangeResult; edit?: Edit<TableName> };
 
 export function judgeChange(change: Change, context: EditContext): Judgement {
   const { db, farm, user } = context;
@@ -34,14 +34,20 @@ export function judgeChange(change: Change, context: EditContext): Judgement {
     return { result: refused(change, notAllowed('That row belongs to another farm.')) };
   }
 
-  if (change.baseRevision !== (current?.revision ?? null)) {
-    const lastEntry = current && findLogEntry(db, farm.id, current.revision);
-    return { result: { revision, outcome: 'conflict', current: lastEntry } };
-  }
+  if (change.baseRevision !== (current?.revision ?? null))
+    return { result: conflictOver(change, context) };
 
   const edit = { rowId, body, deleted, current, isReplay, editorId };
   const refusal = checkRules(table, edit, context);
   return refusal === null ? { result: applied, edit } : { result: refused(change, refusal) };
+}
+
+export function conflictOver(
+  { revision, table, rowId }: Change,
+  { db, farm }: EditContext,
+): ChangeResult {
+  const row = findRow(db, table, rowId);
+  return { revision, outcome: 'conflict', current: row && findLogEntry(db, farm.id, row.revision) };
 }
 
 export function refused({ revision }: Change, refusal: Refusal): ChangeResult {

@@ -17,11 +17,12 @@ import { checkQuota, countChangesUsed } from './checkQuota';
 import { requireKnownCursor } from './cursors';
 import { runEffect } from './effects';
 import { createFarmWriter } from './farmWriter';
-import { editorOf, judgeChange, refused } from './judgeChange';
+import { editorOf, refused } from './judgeChange';
+import { judgeSave, savesIn } from './judgeSave';
 import { lookupsOf } from './lookupsOf';
 import { invalid, type Refusal } from './rules/rule';
 
-/** Answers each change on its own, in order, and commits all that were applied at once. */
+/** Answers each save on its own, in order, and commits all that were applied at once. */
 export function pushChanges(
   services: Services,
   user: User,
@@ -83,19 +84,20 @@ function applyChanges(services: Services, access: Access, changes: Change[]): Ch
   const results: ChangeResult[] = [];
   let used = countChangesUsed(db, settings.quotas, access.farm.id);
 
-  for (const change of changes) {
-    const { result, edit } = judgeChange(change, context);
-    const overQuota =
-      edit &&
-      checkQuota(settings.quotas, 'changes', { used, isExempt: edit.deleted || edit.isReplay });
-    results.push(overQuota ? refused(change, overQuota) : result);
-    if (edit === undefined || overQuota) continue;
+  for (const save of savesIn(changes)) {
+    const judged = judgeSave(save, context, ({ deleted, isReplay }, index) =>
+      checkQuota(settings.quotas, 'changes', { used: used + index, isExempt: deleted || isReplay }),
+    );
+    for (const { change, result, edit } of judged) {
+      results.push(result);
+      if (edit === undefined) continue;
 
-    used += 1;
-    writer.write(change, edit);
-    runEffect(change.table, edit, { services, access });
-    if (change.table === 'campaigns' || edit.isReplay)
-      context.lookups = lookupsOf(db, access.farm.id);
+      used += 1;
+      writer.write(change, edit);
+      runEffect(change.table, edit, { services, access });
+      if (change.table === 'campaigns' || edit.isReplay)
+        context.lookups = lookupsOf(db, access.farm.id);
+    }
   }
 
   writer.saveCounters();
