@@ -86,9 +86,10 @@ export function saveJob(local: LocalData, edit: JobEdit): string[] {
 export function deleteJob(local: LocalData, record: FieldRecord): void {
   const { db } = local;
   const parts = readJob(db, record.id);
-  if (parts.length < 2) return deleteRow(local, 'records', record);
-
   const open = openPartsOf(db, parts);
+  // With no open part, `deleteRow` names the closed campaign.
+  if (parts.length < 2 || open.length === 0) return deleteRow(local, 'records', record);
+
   const changes = parts.flatMap((part) =>
     open.includes(part) ? { ...editOf(part), deleted: true } : takeBackRefused(db, part),
   );

@@ -1,6 +1,5 @@
 import type { LogEntry } from '@notebook/domain/api/sync';
 import { isKeptWhileCited } from '@notebook/domain/rows/deletedRows';
-import { saveIdOf } from '@notebook/domain/rows/revisions';
 import { holdsOwnWords } from '@notebook/domain/rows/tables';
 
 import { keepJobPhotos } from '../database/jobPhotos';
@@ -17,7 +16,7 @@ import { inTransaction } from '../database/transaction';
 import { readUnsentVersions } from '../database/versions';
 import { removeChange, updateChange } from '../database/writeOutbox';
 import type { Database } from '../services/databases';
-import { keepJob } from './stuckJobs';
+import { fromSaveOf, keepJob } from './stuckJobs';
 
 // What the user can decide about a change that is stuck.
 
@@ -87,11 +86,7 @@ function keepForCitations(local: LocalData, change: OutboxChange): void {
 /** Left alone, they would send another person's words under this user's name, or half of a job. */
 function withThoseHeldBack(db: Database, change: OutboxChange): OutboxChange[] {
   if (change.obstacle?.kind !== 'unclaimed' && readJobKey(db, change) === null) return [change];
-  const unsent = readUnsentOfEntry(db, change);
-  const start = unsent.findIndex(
-    ({ revision }) => saveIdOf(revision) === saveIdOf(change.revision),
-  );
-  return start < 0 ? [] : unsent.slice(start);
+  return fromSaveOf(change, readUnsentOfEntry(db, change));
 }
 
 function sendAsOwn(

@@ -1,13 +1,7 @@
 import type { ChangeResult } from '@notebook/domain/api/sync';
 import { photoShape } from '@notebook/domain/photos/photo';
-import { groupBySave } from '@notebook/domain/rows/revisions';
 
-import {
-  type JobKey,
-  readJobKey,
-  readUnsentOfEntry,
-  readUnsentOfJob,
-} from '../database/jobVersions';
+import { readJobKey, readUnsentOfEntry } from '../database/jobVersions';
 import type { LocalData } from '../database/localData';
 import { isPhotoCopy } from '../database/queries/photos';
 import { noteUnsentPhoto } from '../database/queries/unsentPhotos';
@@ -18,7 +12,7 @@ import { readFollowers, removeChange, updateChange } from '../database/writeOutb
 import type { Database } from '../services/databases';
 import type { SyncContext } from './context';
 import { saysTheSame } from './saysTheSame';
-import { foldIntoLater } from './stuckJobs';
+import { noteObstacleOfJob } from './stuckJobs';
 
 /** Writes down the server's answers. Gives the revisions that now rest on a new base, to be sent again. */
 export function noteResults(
@@ -78,23 +72,6 @@ function noteObstacle(local: LocalData, change: OutboxChange, obstacle: Obstacle
   return job
     ? noteObstacleOfJob(local, job, change, obstacle)
     : noteObstacleOfRow(local.db, change, obstacle);
-}
-
-function noteObstacleOfJob(
-  local: LocalData,
-  job: JobKey,
-  change: OutboxChange,
-  obstacle: Obstacle,
-): string[] {
-  const saves = groupBySave(readUnsentOfJob(local.db, job));
-  const isTheChange = ({ revision }: OutboxChange) => revision === change.revision;
-  const own = saves.findIndex((save) => save.some(isTheChange));
-  const later = own < 0 ? [] : saves.slice(own + 1).flat();
-
-  if (later.length === 0) updateChange(local.db, change, { obstacle });
-  else foldIntoLater(local, change, later);
-  rebuildRow(local.db, change);
-  return later.map(({ revision }) => revision);
 }
 
 function noteObstacleOfRow(db: Database, change: OutboxChange, obstacle: Obstacle): string[] {

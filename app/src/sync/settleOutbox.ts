@@ -37,7 +37,6 @@ function dropIfOvertaken(local: LocalData, change: OutboxChange): void {
     if (version.editorId === userId) continue;
     const own = readUnsentOfEntry(db, version).filter(({ editorId }) => editorId === userId);
     foldIntoLater(local, version, own);
-    rebuildRow(db, version);
   }
 }
 

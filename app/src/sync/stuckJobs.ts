@@ -1,5 +1,6 @@
 import { groupBySave, revisionIn, saveIdOf } from '@notebook/domain/rows/revisions';
 
+import type { Obstacle } from '../assistant/obstacles';
 import { keepJobPhotos } from '../database/jobPhotos';
 import {
   type JobKey,
@@ -12,11 +13,35 @@ import type { LocalData } from '../database/localData';
 import { rebuildRow } from '../database/rebuildRow';
 import { outbox, type OutboxChange } from '../database/tables/outbox';
 import type { Version } from '../database/versions';
-import { removeChange } from '../database/writeOutbox';
+import { removeChange, updateChange } from '../database/writeOutbox';
 import type { Database } from '../services/databases';
 import { saysTheSame } from './saysTheSame';
 
 // A job that cannot be sent waits as one save, which holds the whole of this phone's version.
+
+/** Answers with the job's later revisions, which now hold the failed save too, to be sent again. */
+export function noteObstacleOfJob(
+  local: LocalData,
+  job: JobKey,
+  change: OutboxChange,
+  obstacle: Obstacle,
+): string[] {
+  const { db } = local;
+  const [failed = [], ...laterSaves] = groupBySave(fromSaveOf(change, readUnsentOfJob(db, job)));
+  const later = laterSaves.flat();
+
+  if (later.length === 0) updateChange(db, change, { obstacle });
+  else for (const member of failed) foldIntoLater(local, member, later);
+  rebuildRow(db, change);
+  return later.map(({ revision }) => revision);
+}
+
+/** The change's own save, and those after it. */
+export function fromSaveOf(change: OutboxChange, unsent: OutboxChange[]): OutboxChange[] {
+  const saveId = saveIdOf(change.revision);
+  const start = unsent.findIndex(({ revision }) => saveIdOf(revision) === saveId);
+  return start < 0 ? [] : unsent.slice(start);
+}
 
 /** Gives up a change for a later save of its job, which takes the row over unless it has it too. */
 export function foldIntoLater(local: LocalData, change: OutboxChange, later: OutboxChange[]): void {
@@ -24,6 +49,7 @@ export function foldIntoLater(local: LocalData, change: OutboxChange, later: Out
   removeChange(local.db, change);
   if (next !== undefined && later.every(({ rowId }) => rowId !== change.rowId))
     addToSave(local, next, change);
+  else rebuildRow(local.db, change);
 }
 
 /**

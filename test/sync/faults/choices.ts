@@ -1,10 +1,12 @@
+import { readSentVersions } from '../../../app/src/database/log';
 import { isFarmLost } from '../../../app/src/database/queries/farmSyncs';
 import { readChangesToReview } from '../../../app/src/database/queries/outbox';
 import { readRow } from '../../../app/src/database/readRows';
 import { adoptChanges, discardChanges, keepOverServers } from '../../../app/src/sync/decisions';
-import { markOf } from './ledger';
+import { editRefusedJob, partsOn } from './jobs';
+import { jobNameOf, markOf } from './ledger';
 import { moveToOtherYear, rename } from './saves';
-import { marksOnServer, oneOf, unsentChanges } from './world';
+import { marksOnServer, oneOf, storedRows, unsentChanges } from './world';
 
 // What people choose under "Needs attention", each only where the screen offers it.
 
@@ -22,20 +24,41 @@ export function discard(world, phone, changes) {
       ({ revision, obstacle }) => revision === baseRevision && obstacle?.kind === 'unclaimed',
     ),
   );
+  const jobNames = changes.flatMap(({ body }) => jobNameOf(body) ?? []);
+  const jobs = jobNames.flatMap((name) => world.ledger.versionsOfJob(name, partsOn(phone, name)));
   discardChanges(phone.local, changes);
   const stillHeld = marksOnServer(world);
+  for (const mark of jobs) world.ledger.writeOff(mark, stillHeld);
   for (const change of [...changes, ...answers]) world.ledger.writeOff(markOf(change), stillHeld);
 }
 
 export function answerConflict(world, phone, mine, keepsMine) {
+  const wentWithItsJob = unsentChanges(phone).every(({ revision }) => revision !== mine.revision);
+  if (wentWithItsJob) return;
   if (!keepsMine) return discard(world, phone, [mine]);
 
   const theirs = mine.obstacle.current;
   keepOverServers(phone.local, mine, theirs);
-  if (theirs) world.ledger.noteChoice(markOf(mine), markOf(theirs));
+  if (jobNameOf(mine.body)) noteJobKept(world, phone, jobNameOf(mine.body));
+  else if (theirs) world.ledger.noteChoice(markOf(mine), markOf(theirs));
 }
 
-const justOne = (changes, pick) => changes.filter((change) => change === oneOf(changes, pick));
+/** The other side is the job as the phone last pulled it. */
+function noteJobKept({ ledger }, phone, name) {
+  const theirs = storedRows(phone)
+    .filter(({ body }) => jobNameOf(body) === name)
+    .flatMap((row) => readSentVersions(phone.db, row).slice(-1))
+    .filter(({ deleted }) => !deleted)
+    .map(({ body }) => body);
+  for (const chosen of ledger.versionsOfJob(name, partsOn(phone, name)))
+    for (const other of ledger.versionsOfJob(name, theirs)) ledger.noteChoice(chosen, other);
+}
+
+function justOne(changes, pick) {
+  const chosen = oneOf(changes, pick);
+  const isOfItsJob = ({ body }) => jobNameOf(body) && jobNameOf(body) === jobNameOf(chosen.body);
+  return changes.filter((change) => change === chosen || isOfItsJob(change));
+}
 
 export const choices = {
   keepMine(world, { phone, pick }) {
@@ -58,7 +81,8 @@ export const choices = {
     const { table, rowId } = oneOf(stuckBy(phone, 'refused'), pick) ?? {};
     const seen = table && readRow(phone.db, table, rowId);
     if (!seen) return;
-    if (table === 'records') await moveToOtherYear(world, step, seen);
+    if (jobNameOf(seen)) editRefusedJob(world, step, seen);
+    else if (table === 'records') await moveToOtherYear(world, step, seen);
     if (['plots', 'people', 'machines'].includes(table)) rename(world, phone, table, seen);
   },
 

@@ -28,10 +28,11 @@ export async function sync(world, step) {
   await checkPromises(promisesAfterEachSync, world, phone);
 }
 
-/** Every phone starts with a treatment that has a photo, and with rows that nothing cites yet. */
+/** Every phone starts with a treatment that has a photo, a job, and rows that nothing cites yet. */
 export async function begin(world) {
   const step = { phone: world.farmer, pick: 0, detail: 0, photoEdit: { adds: true } };
   await saves.treat(world, step);
+  saves.addJob(world, step);
   saves.addPlot(world, step);
   for (const detail of [0, 1]) saves.addToCrew(world, { ...step, detail });
   for (const phone of world.phones) await phone.sync();

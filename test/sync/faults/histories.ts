@@ -14,6 +14,10 @@ const event = weighted({
   openForm: 3,
   saveForm: 4,
   deleteTreatment: 4,
+  addJob: 2,
+  editJob: 16,
+  changeOnePart: 4,
+  deleteJob: 2,
   addPlot: 2,
   deletePlot: 3,
   addToCrew: 2,
@@ -55,7 +59,14 @@ const fault = fc.oneof(
   fc.record({
     kind: fc.constant('meanwhile'),
     steps: fc.nat(2),
-    event: weighted({ editTreatment: 3, keepMine: 2, keepServers: 2, discardAll: 1, restore: 1 }),
+    event: weighted({
+      editTreatment: 3,
+      editJob: 2,
+      keepMine: 2,
+      keepServers: 2,
+      discardAll: 1,
+      restore: 1,
+    }),
   }),
 );
 

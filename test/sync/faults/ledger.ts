@@ -13,10 +13,19 @@ const textOf = {
   signatures: ({ signer }) => signer.name,
 };
 
+/** Undefined for any row but a job's part. */
+export const jobNameOf = (body) => (body.type === 'fertiliser' ? body.supplier : undefined);
+
+export const contentsOf = (parts) =>
+  parts
+    .map(({ product, notes }) => `${product} of ${notes}`)
+    .sort()
+    .join(', ');
+
 /** Names a version of a row, be it a save, an unsent change or an entry of a log. */
 export function markOf({ table, rowId, body, deleted }) {
   if (table === 'photos') return deleted ? removalMark(body.sha256) : photoMark(body.sha256);
-  return `${table} ${rowId} ${deleted ? 'deleted' : textOf[table](body)}`;
+  return `${table} ${jobNameOf(body ?? {}) ?? rowId} ${deleted ? 'deleted' : textOf[table](body)}`;
 }
 
 const photoMark = (sha256) => `photo ${sha256}`;
@@ -46,6 +55,25 @@ export class Ledger {
     this.saves.push({ ...save, mark });
     if (save.seen)
       this.noteReplaced(mark, markOf({ ...save, body: save.seen, deleted: save.revives }));
+  }
+
+  /** `seen` are the parts that the phone showed before, and `contents` those that it shows now. */
+  noteJobSave({ name, notes, deleted, seen, contents }) {
+    const save = { table: 'records', rowId: name, body: { notes }, deleted };
+    const mark = markOf(save);
+    this.saves.push({ ...save, mark, contents, seen: { revision: contentsOf(seen) } });
+    for (const earlier of this.versionsOfJob(name, seen)) this.noteReplaced(mark, earlier);
+  }
+
+  jobNames() {
+    return [...new Set(this.saves.filter((save) => 'contents' in save).map(({ rowId }) => rowId))];
+  }
+
+  /** The saves that left a job with exactly those parts. A mixture has none. */
+  versionsOfJob(name, parts) {
+    return this.savesOf(name)
+      .filter(({ contents }) => contents === contentsOf(parts))
+      .map(({ mark }) => mark);
   }
 
   noteChoice(chosen, other) {

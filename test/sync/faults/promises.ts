@@ -6,9 +6,17 @@ import { countUnsent } from '../../../app/src/database/queries/outbox';
 import { readPhotos } from '../../../app/src/database/queries/photos';
 import { readTimeline } from '../../../app/src/database/queries/timeline';
 import { stuckBy } from './choices';
-import { fileMark, markOf } from './ledger';
+import { partsOn } from './jobs';
+import { contentsOf, fileMark, jobNameOf, markOf } from './ledger';
 import { dayIn } from './saves';
-import { photosTaken, serversLog, storedRows, unsentChanges } from './world';
+import {
+  partsOnServer,
+  photosTaken,
+  serversLog,
+  storedRows,
+  treatmentsOn,
+  unsentChanges,
+} from './world';
 
 /** A failure names the promise that was broken. */
 export async function checkPromises(promises, world, phone?) {
@@ -29,10 +37,18 @@ const photosShown = (phone) => phone.rows('records').flatMap((record) => photosO
 
 export const promisesAfterEachSync = {
   'nobody is asked about a row unless two people changed it apart'({ ledger }, phone) {
-    const needless = stuckBy(phone, 'conflict').filter(
-      ({ rowId }) => !ledger.hasForked(rowId) && !ledger.rowsCutOff.has(rowId),
-    );
+    const needless = stuckBy(phone, 'conflict')
+      .map((change) => ({ ...change, rowId: jobNameOf(change.body) ?? change.rowId }))
+      .filter(({ rowId }) => !ledger.hasForked(rowId) && !ledger.rowsCutOff.has(rowId));
     expect(needless.map(markOf)).toEqual([]);
+  },
+
+  'the server holds a whole version of each job, as somebody saved it'(world) {
+    const mixtures = world.ledger.jobNames().flatMap((name) => {
+      const parts = partsOnServer(world, name);
+      return world.ledger.versionsOfJob(name, parts).length === 0 ? parts : [];
+    });
+    expect(contentsOf(mixtures)).toBe('');
   },
 
   'no closed campaign refuses what the server once accepted'({ ledger }, phone) {
@@ -50,7 +66,11 @@ export const promisesAtTheEnd = {
   },
 
   'nothing saved is lost'({ ledger, farmer }) {
-    expect(ledger.missingFrom(storedRows(farmer).map(markOf))).toEqual([]);
+    const rows = storedRows(farmer).filter(({ body }) => !jobNameOf(body));
+    const jobs = ledger
+      .jobNames()
+      .flatMap((name) => ledger.versionsOfJob(name, partsOn(farmer, name)));
+    expect(ledger.missingFrom([...rows.map(markOf), ...jobs])).toEqual([]);
   },
 
   'nothing is doubled'(world) {
@@ -102,7 +122,7 @@ export const promisesAtTheEnd = {
   },
 
   'a record shows the photos of the version that was chosen'({ ledger, farmer }) {
-    for (const record of farmer.rows('records')) {
+    for (const record of treatmentsOn(farmer)) {
       const { owed, gone } = ledger.photosOf(
         markOf({ table: 'records', rowId: record.id, body: record }),
       );

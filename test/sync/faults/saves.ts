@@ -20,7 +20,8 @@ import { aMachine, aPerson, aPlot, aTreatment } from '../../support/builders';
 import { aMessage, aRecommendation } from '../../support/fieldBuilders';
 import { unlessClosed } from '../../support/localData';
 import { newPhoto } from '../../support/serverFarm';
-import { oneOf } from './world';
+import { jobSaves } from './jobs';
+import { oneOf, treatmentsOn } from './world';
 
 // What people save, through the functions that the screens call and behind the screens' guards.
 
@@ -123,19 +124,21 @@ const crewTables = ['people', 'machines'];
 
 /** Each takes the world and a step, whose `pick` chooses a row and whose `detail` chooses the rest. */
 export const saves = {
+  ...jobSaves,
+
   treat: (world, step) =>
     saveTreatment(world, step, null, chooseRows(step.phone, dayIn(yearOf(step.detail)), step.pick)),
 
   async editTreatment(world, step) {
     const { phone, pick, detail } = step;
-    const seen = oneOf(phone.rows('records'), pick);
+    const seen = oneOf(treatmentsOn(phone), pick);
     if (!seen) return;
     const choosesAgain = detail % 5 === 0;
     await saveTreatment(world, step, seen, choosesAgain ? chooseRows(phone, seen.date, pick) : {});
   },
 
   openForm: ({ openForms }, { phone, pick }) =>
-    openForms.set(phone, oneOf(phone.rows('records'), pick)),
+    openForms.set(phone, oneOf(treatmentsOn(phone), pick)),
 
   async saveForm(world, step) {
     const seen = world.openForms.get(step.phone);
@@ -144,7 +147,7 @@ export const saves = {
   },
 
   deleteTreatment(world, { phone, pick }) {
-    const seen = oneOf(phone.rows('records'), pick);
+    const seen = oneOf(treatmentsOn(phone), pick);
     if (seen) remove(world, phone, 'records', seen);
   },
 
@@ -213,7 +216,7 @@ export const saves = {
   },
 
   sign(world, { phone, pick }) {
-    const treatment = oneOf(phone.rows('records'), pick);
+    const treatment = oneOf(treatmentsOn(phone), pick);
     if (!treatment || !isAdvisor(phone)) return;
     const signer = { ...aRecommendation().signer, name: newText(world) };
     saveBody(world, phone, { table: 'signatures', body: signatureOf(treatment, signer) });

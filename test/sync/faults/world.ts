@@ -6,7 +6,7 @@ import { rowTables } from '../../../app/src/database/tables/rows';
 import { log as serverLog } from '../../../server/src/database/tables/log';
 import { photoPathOf } from '../../../server/src/features/photos/photoFiles';
 import { createFaultyPhone, startSharedFarm } from '../faultyPhone';
-import { fileMark, Ledger, markOf } from './ledger';
+import { fileMark, jobNameOf, Ledger, markOf } from './ledger';
 
 /** One farm on three phones, the first two its owner's. */
 export async function createWorld() {
@@ -31,6 +31,17 @@ export function oneOf(choices, pick) {
 export function serversLog({ server }) {
   const entries = server.db.select().from(serverLog).orderBy(serverLog.number).all();
   return entries.map(({ entry }) => JSON.parse(entry));
+}
+
+export function partsOnServer(world, jobName) {
+  const latest = new Map(serversLog(world).map((entry) => [entry.rowId, entry]));
+  return [...latest.values()]
+    .filter(({ deleted, body }) => !deleted && jobNameOf(body) === jobName)
+    .map(({ body }) => body);
+}
+
+export function treatmentsOn(phone) {
+  return phone.rows('records').filter(({ type }) => type === 'treatment');
 }
 
 /** Every table's rows, deleted ones too. */
