@@ -1,6 +1,6 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-type FieldOf<Body> = Body extends unknown ? keyof Body & string : never;
+export type FieldOf<Body> = Body extends unknown ? keyof Body & string : never;
 type ValueOf<Body, Field> = Body extends unknown ? Body[Field & keyof Body] : never;
 
 /** SQLite gives a boolean as 0 or 1, and a list or an object as its JSON. */

@@ -114,7 +114,7 @@ function placeParts(
   const others = parts.filter((body) => closedTwinOf(body) === undefined);
   const matches = matchParts(open, others);
   // One row always stays, through which the job is known to be the same.
-  if (matches.every((match) => match === undefined)) matches[0] = open[0];
+  if (!matches.some(Boolean)) matches[0] = open[0];
   const taken = new Set([...open, ...closed].map(({ id }) => id));
 
   return parts.map((body) => {

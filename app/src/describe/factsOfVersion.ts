@@ -85,7 +85,7 @@ export function factsOfVersion(version: TableBody, words: Words, names: FarmName
   return forTable(factsByTable, version, words, names);
 }
 
-type FactPair = { label: string; one: string; other: string };
+export type FactPair = { label: string; one: string; other: string };
 
 /** Matches two versions' facts by label. */
 export function pairFacts(ones: Fact[], others: Fact[]): FactPair[] {

@@ -17,6 +17,7 @@ import { fertigation } from './words/fertigation';
 import { help } from './words/help';
 import { home } from './words/home';
 import { incidents } from './words/incidents';
+import { jobs } from './words/jobs';
 import { labelLimits } from './words/labelLimits';
 import { lines } from './words/lines';
 import { measures } from './words/measures';
@@ -68,6 +69,7 @@ const subjects = {
   help,
   home,
   incidents,
+  jobs,
   messages,
   monitoring,
   photos,

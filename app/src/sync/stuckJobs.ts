@@ -1,6 +1,5 @@
 import { groupBySave, revisionIn, saveIdOf } from '@notebook/domain/rows/revisions';
 
-import type { Obstacle } from '../assistant/obstacles';
 import { keepJobPhotos } from '../database/jobPhotos';
 import {
   type JobKey,
@@ -11,7 +10,7 @@ import {
 } from '../database/jobVersions';
 import type { LocalData } from '../database/localData';
 import { rebuildRow } from '../database/rebuildRow';
-import { outbox, type OutboxChange } from '../database/tables/outbox';
+import { type Obstacle, outbox, type OutboxChange } from '../database/tables/outbox';
 import type { Version } from '../database/versions';
 import { removeChange, updateChange } from '../database/writeOutbox';
 import type { Database } from '../services/databases';

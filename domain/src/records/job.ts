@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
+import { groupBy } from '../values/groupBy';
 import { sharesPlot } from './envelope';
 import type { RecordBody } from './record';
 
@@ -15,6 +16,20 @@ export function kindOfJob(parts: RecordBody[]): JobKind | null {
 /** The same for every part of a job, and for no other record. */
 export function jobKeyOf(record: { id: string; jobId?: string }): string {
   return record.jobId ?? record.id;
+}
+
+/** A job's records, or one ordinary record. */
+export type Parts<Part> = [Part, ...Part[]];
+
+/** The jobs, and the parts of each, keep the order of the list. */
+export function groupByJob<Part extends { id: string; jobId?: string }>(
+  records: Part[],
+): Parts<Part>[] {
+  return [...groupBy(records, jobKeyOf).values()].filter(hasParts);
+}
+
+export function hasParts<Part>(parts: Part[]): parts is Parts<Part> {
+  return parts.length > 0;
 }
 
 /** What the user entered, without what saving adds. */

@@ -22,3 +22,10 @@ export function bodyOf<Row extends Bookkeeping>(row: Row): BodyOfRow<Row> {
   const { id, farmId, revision, serial, authorId, updatedAt, syncState, ...body } = row;
   return body as BodyOfRow<Row>;
 }
+
+/** Several rows are as far as the one that is furthest behind. */
+export function syncStateOfAll(rows: Pick<Bookkeeping, 'syncState'>[]): SyncState {
+  const states = rows.map(({ syncState }) => syncState);
+  if (states.includes('conflict')) return 'conflict';
+  return states.includes('local') ? 'local' : 'synced';
+}

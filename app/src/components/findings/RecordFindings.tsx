@@ -1,4 +1,5 @@
 import type { Plot } from '@notebook/domain/farms/plot';
+import type { Parts } from '@notebook/domain/records/job';
 import type { FieldRecord } from '@notebook/domain/records/record';
 import type { ReactNode } from 'react';
 
@@ -6,19 +7,30 @@ import { useFarmQuery } from '../../database/useLiveQuery';
 import { describeBreach } from '../../describe/describeBreach';
 import { useWords } from '../../i18n/useWords';
 import { readBreachesOf } from '../../review/partialBooks';
+import type { Database } from '../../services/databases';
 import { Notice } from '../../ui/Notice';
 
-export function RecordFindings({
-  record,
-  plots,
-}: {
-  record: FieldRecord;
-  plots: Plot[];
-}): ReactNode {
-  const words = useWords();
+type Props = { parts: Parts<FieldRecord>; plots: Plot[] };
 
-  return useFarmQuery(readBreachesOf, record.farmId, record.id).map((breach, index) => {
-    const { title, text } = describeBreach(breach, plots, words);
-    return <Notice key={index} tone="error" title={title} text={text} />;
-  });
+/** The breaches of a record, or of every part of a job. One that several parts have is said once. */
+export function RecordFindings({ parts, plots }: Props): ReactNode {
+  const words = useWords();
+  const notices = useFarmQuery(
+    readBreachesOfAll,
+    parts[0].farmId,
+    parts.map(({ id }) => id),
+  ).map((breach) => describeBreach(breach, plots, words));
+  const distinct = new Map(notices.map((notice) => [`${notice.title} ${notice.text}`, notice]));
+
+  return [...distinct].map(([key, { title, text }]) => (
+    <Notice key={key} tone="error" title={title} text={text} />
+  ));
+}
+
+function readBreachesOfAll(
+  db: Database,
+  farmId: string,
+  ids: string[],
+): ReturnType<typeof readBreachesOf> {
+  return ids.flatMap((id) => readBreachesOf(db, farmId, id));
 }

@@ -1,43 +1,50 @@
-import { plotsOf } from '@notebook/domain/records/envelope';
+import { plotIdsIn, plotsOf } from '@notebook/domain/records/envelope';
+import type { Parts } from '@notebook/domain/records/job';
 import type { RecordPart } from '@notebook/domain/records/recordParts';
+import { syncStateOfAll } from '@notebook/domain/values/saved';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { PlotLabel } from '../../database/queries/farms';
 import { namePlots } from '../../describe/plotWords';
 import { joinParts } from '../../describe/recordWords';
-import { summaryOfRecord } from '../../describe/summaryOfRecord';
 import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
-import { recordLooks } from '../../ui/recordLooks';
 import { Row } from '../../ui/Row';
 import { Tag } from '../../ui/Tag';
 import { SyncMark } from '../sync/SyncMark';
 import { AnotherTicketButton } from './AnotherTicketButton';
+import { describeEntry } from './describeEntry';
 
 type Props = {
-  record: RecordPart;
+  parts: Parts<RecordPart>;
   plots: PlotLabel[];
   /** For a list with no day headings. */
   dated?: boolean;
 };
 
-export function RecordRow({ record, plots, dated }: Props): ReactNode {
+/** A record, or a whole job. */
+export function RecordRow({ parts, plots, dated }: Props): ReactNode {
+  const [record] = parts;
   const words = useWords();
   const { t } = words;
   const { navigate } = useNavigation();
   const today = useToday();
-  const own = plotsOf(record, plots);
+  const own = plotsOf({ plotIds: plotIdsIn(parts) }, plots);
   const place = dated ? words.format.day(record.date) : namePlots(own, words);
   const crops = own.flatMap(({ id, plantings }) => (plantings ? [{ id, plantings }] : []));
-  const isOutsideCatalogue =
-    record.type === 'treatment' && record.lines.some(({ origin }) => origin.kind === 'outside');
+  const { look, title, summary } = describeEntry(parts, words, crops);
+  const syncState = syncStateOfAll(parts);
+  const isOutsideCatalogue = parts.some(
+    (part) =>
+      part.type === 'treatment' && part.lines.some(({ origin }) => origin.kind === 'outside'),
+  );
 
   return (
     <Row
-      {...recordLooks[record.type]}
-      title={summaryOfRecord(record, words, crops)}
-      subtitle={joinParts(t(`terms.recordTypes.${record.type}`), place)}
+      {...look}
+      title={summary}
+      subtitle={joinParts(title, place)}
       end={
         record.type === 'harvest' && record.date === today ? (
           <AnotherTicketButton ticket={record} />
@@ -57,7 +64,7 @@ export function RecordRow({ record, plots, dated }: Props): ReactNode {
       {record.type === 'grazing' && record.endDate === null && (
         <Tag tone="good" icon="progress-clock" label={t('records.stillGrazing')} />
       )}
-      {record.syncState !== 'synced' && <SyncMark state={record.syncState} />}
+      {syncState !== 'synced' && <SyncMark state={syncState} />}
     </Row>
   );
 }

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useLocalData } from '../../database/localData';
 import { readCalendar } from '../../database/queries/campaigns';
-import { readRow } from '../../database/readRows';
+import { leadingPartOf, readJob } from '../../database/queries/jobs';
 import type { RowKey } from '../../database/versions';
 import { useOpenRecordForm } from '../records/useOpenRecordForm';
 
@@ -24,11 +24,11 @@ export function useOpenRow(): { viewRow(place: Place): void; editRow(place: Plac
   }
 
   function editRecord({ farmId, rowId: recordId }: Place): void {
-    const record = readRow(db, 'records', recordId);
+    const record = leadingPartOf(db, readJob(db, recordId)) ?? null;
     const isEditable = record !== null && !isClosedOn(readCalendar(db, farmId), record.date);
     // One that the server refused must be editable even so, to be moved out of a closed campaign.
     if (isEditable || record?.syncState === 'local')
-      openRecordForm(record.type, { farmId, recordId });
+      openRecordForm(record.type, { farmId, recordId: record.id });
     else navigate('RecordDetail', { recordId });
   }
 

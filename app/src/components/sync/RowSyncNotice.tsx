@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { readUnsentOfEntry } from '../../database/jobVersions';
 import type { Obstacle } from '../../database/tables/outbox';
 import { useLiveQuery } from '../../database/useLiveQuery';
-import { readUnsentVersions, type RowKey } from '../../database/versions';
+import type { RowKey } from '../../database/versions';
 import { useWords, type Words } from '../../i18n/useWords';
 import { Notice } from '../../ui/Notice';
 
@@ -11,7 +12,7 @@ import { Notice } from '../../ui/Notice';
 export function RowSyncNotice(row: RowKey): ReactNode {
   const words = useWords();
   const { navigate } = useNavigation();
-  const stuck = useLiveQuery(readUnsentVersions, row).find(({ obstacle }) => obstacle !== null);
+  const stuck = useLiveQuery(readUnsentOfEntry, row).find(({ obstacle }) => obstacle !== null);
   if (stuck === undefined) return null;
 
   const action =

@@ -1,3 +1,4 @@
+import type { Parts } from '@notebook/domain/records/job';
 import type { Bookkeeping } from '@notebook/domain/values/saved';
 
 import { readSubjectsOfUnsentPhotos } from '../../database/queries/unsentPhotos';
@@ -8,4 +9,12 @@ export function useStateWithPhotos(farmId: string): <Row extends Bookkeeping>(ro
   const waiting = useFarmQuery(readSubjectsOfUnsentPhotos, farmId);
   return (row) =>
     row.syncState === 'synced' && waiting.has(row.id) ? { ...row, syncState: 'local' } : row;
+}
+
+/** The same for each part of a job. */
+export function usePartsWithPhotos(
+  farmId: string,
+): <Row extends Bookkeeping>(parts: Parts<Row>) => Parts<Row> {
+  const withPhotos = useStateWithPhotos(farmId);
+  return ([first, ...others]) => [withPhotos(first), ...others.map(withPhotos)];
 }

@@ -1,4 +1,6 @@
-import { aCampaign, aGrazing, anIrrigation } from '../../../../test/support/builders';
+import { groupByJob } from '@notebook/domain/records/job';
+
+import { aCampaign, aFertiliser, aGrazing, anIrrigation } from '../../../../test/support/builders';
 import { databaseWith } from '../../../../test/support/pulledRows';
 import { readTimeline } from './timeline';
 
@@ -20,3 +22,22 @@ test.each([
 
   expect(readTimeline(databaseWith({ records }), 'farm', page).map(({ id }) => id)).toEqual(ids);
 });
+
+test.each([{ limit: 1 }, { type: 'irrigation' }, { plotId: 'south' }])(
+  'a page with %j holds all that its campaign has of a job',
+  (filter) => {
+    const job = [
+      anIrrigation({ id: 'december', date: '2026-12-28' }),
+      anIrrigation({ id: 'water', date: '2027-01-01' }),
+      aFertiliser({ id: 'salt', date: '2027-01-01', plotIds: ['south'] }),
+    ].map((part, index) => ({ ...part, serial: index + 1, jobId: 'december' }));
+
+    const page = readTimeline(databaseWith({ records: job }), 'farm', {
+      campaign: aCampaign(),
+      limit: 30,
+      ...filter,
+    });
+
+    expect(groupByJob(page).map((parts) => parts.map(({ id }) => id))).toEqual([['salt', 'water']]);
+  },
+);

@@ -1,5 +1,6 @@
 import { plantingOn } from '@notebook/domain/farms/plot';
 import { closedOrReopened, type Incident } from '@notebook/domain/incidents/incident';
+import { groupByJob } from '@notebook/domain/records/job';
 import { bodyOf } from '@notebook/domain/values/saved';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -121,8 +122,8 @@ function IncidentDetail({ incident, stored }: Record<'incident' | 'stored', Inci
       {treatments.length > 0 && (
         <Section title={t('incidents.treatments')}>
           <RowGroup>
-            {treatments.map((treatment) => (
-              <RecordRow dated key={treatment.id} record={treatment} plots={[]} />
+            {groupByJob(treatments).map((parts) => (
+              <RecordRow dated key={parts[0].id} parts={parts} plots={[]} />
             ))}
           </RowGroup>
         </Section>

@@ -6,8 +6,8 @@ import { useCampaign } from '../../components/farms/useCampaign';
 import { GoneScreen } from '../../components/GoneScreen';
 import { AddMenu } from '../../components/records/AddMenu';
 import { RecordRow } from '../../components/records/RecordRow';
-import { useStateWithPhotos } from '../../components/sync/useStateWithPhotos';
-import { readTimeline, recordsPerPage } from '../../database/queries/timeline';
+import { usePartsWithPhotos } from '../../components/sync/useStateWithPhotos';
+import { readTimelineRows, recordsPerPage } from '../../database/queries/timeline';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
@@ -25,8 +25,8 @@ export function PlotPageScreen({ route, navigation }: ScreenPropsOf<'PlotPage'>)
   const campaign = useCampaign(farmId, campaignId);
   const page = useFarmQuery(readPlotPage, farmId, { plotId, campaign }, useToday());
   const [limit, setLimit] = useState(recordsPerPage);
-  const records = useFarmQuery(readTimeline, farmId, { plotId, campaign, limit });
-  const withPhotos = useStateWithPhotos(farmId);
+  const rows = useFarmQuery(readTimelineRows, farmId, { plotId, campaign, limit });
+  const withPhotos = usePartsWithPhotos(farmId);
   const lookUp = useLookUpAction({ farmId, plotId });
   if (page === null) return <GoneScreen />;
 
@@ -39,10 +39,10 @@ export function PlotPageScreen({ route, navigation }: ScreenPropsOf<'PlotPage'>)
       headerActions={[lookUp, { icon: 'pencil-outline', label: t('plots.edit'), onPress: edit }]}
     >
       <List
-        data={records}
-        keyExtractor={(record) => record.id}
-        renderItem={({ item }) => <RecordRow dated record={withPhotos(item)} plots={[page.plot]} />}
-        onEndReached={() => setLimit(records.length + recordsPerPage)}
+        data={rows}
+        keyExtractor={([record]) => record.id}
+        renderItem={({ item }) => <RecordRow dated parts={withPhotos(item)} plots={[page.plot]} />}
+        onEndReached={() => setLimit(rows.flat().length + recordsPerPage)}
         onEndReachedThreshold={1}
         contentContainerStyle={{ paddingBottom: addButtonClearance }}
         ListHeaderComponent={<PlotOverview page={page} campaign={campaign} />}

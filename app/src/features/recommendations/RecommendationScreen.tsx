@@ -1,5 +1,6 @@
 import type { Recommendation } from '@notebook/domain/recommendations/recommendation';
 import { signerIn } from '@notebook/domain/recommendations/signerOf';
+import { groupByJob } from '@notebook/domain/records/job';
 import { longTextShape } from '@notebook/domain/values/text';
 import { type } from 'arktype';
 import { type ReactNode, useState } from 'react';
@@ -78,8 +79,8 @@ export function RecommendationScreen({
         {recommendation.lines.map((line, index) => (
           <ProductRow key={index} line={line} />
         ))}
-        {treatments.map((treatment) => (
-          <RecordRow dated key={treatment.id} record={treatment} plots={plots} />
+        {groupByJob(treatments).map((parts) => (
+          <RecordRow dated key={parts[0].id} parts={parts} plots={plots} />
         ))}
       </RowGroup>
       <Facts facts={recommendationFacts(recommendation, words, plots)} />

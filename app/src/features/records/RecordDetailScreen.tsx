@@ -1,61 +1,77 @@
-import { plotsOf } from '@notebook/domain/records/envelope';
+import { plotIdsIn } from '@notebook/domain/records/envelope';
+import { hasParts, type Parts } from '@notebook/domain/records/job';
 import type { FieldRecord } from '@notebook/domain/records/record';
+import { syncStateOfAll } from '@notebook/domain/values/saved';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useIsClosed } from '../../components/farms/useIsClosed';
-import { useLockingCampaign } from '../../components/farms/useLockingCampaign';
 import { RecordFindings } from '../../components/findings/RecordFindings';
 import { GoneScreen } from '../../components/GoneScreen';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
+import { describeEntry } from '../../components/records/describeEntry';
 import { useOpenRecordForm } from '../../components/records/useOpenRecordForm';
 import { DeleteButton } from '../../components/rows/DeleteButton';
 import { HistoryRow } from '../../components/sync/HistoryRow';
 import { RowSyncNotice } from '../../components/sync/RowSyncNotice';
 import { SyncMark } from '../../components/sync/SyncMark';
-import { useStateWithPhotos } from '../../components/sync/useStateWithPhotos';
-import { TreatmentDetails } from '../../components/treatments/TreatmentDetails';
+import { usePartsWithPhotos } from '../../components/sync/useStateWithPhotos';
 import { useLocalData } from '../../database/localData';
 import { readNamesCitedBy } from '../../database/queries/farmNames';
-import { deleteRow } from '../../database/saveRow';
-import { useLiveQuery, useRow } from '../../database/useLiveQuery';
-import { factsOfRecord } from '../../describe/factsOfRecord';
+import { openPartsOf, readJob } from '../../database/queries/jobs';
+import { deleteJob } from '../../database/saveJob';
+import { useLiveQuery } from '../../database/useLiveQuery';
 import { namePlots } from '../../describe/plotWords';
-import { summaryOfRecord } from '../../describe/summaryOfRecord';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
+import type { Database } from '../../services/databases';
 import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
-import { Facts } from '../../ui/Facts';
 import { SideBySide } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { recordLooks } from '../../ui/recordLooks';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { readStandingConfirmations } from './findNewWarnings';
 import { GrazingExit } from './GrazingExit';
+import { JobFacts } from './JobFacts';
 
 export function RecordDetailScreen({ route }: ScreenPropsOf<'RecordDetail'>): ReactNode {
-  const record = useRow('records', route.params.recordId);
-  return record ? <RecordDetail record={record} /> : <GoneScreen />;
+  const parts = useLiveQuery(readJob, route.params.recordId);
+  return hasParts(parts) ? <RecordDetail parts={parts} /> : <GoneScreen />;
 }
 
-function RecordDetail({ record }: { record: FieldRecord }): ReactNode {
+/** What a closed campaign shows does not follow later rows. */
+function readAsTheyStand(db: Database, parts: FieldRecord[], openIds: string[]): FieldRecord[] {
+  return parts.map((part) =>
+    openIds.includes(part.id)
+      ? { ...part, confirmations: readStandingConfirmations(db, part) }
+      : part,
+  );
+}
+
+function RecordDetail({ parts }: { parts: Parts<FieldRecord> }): ReactNode {
+  const open = useLiveQuery(openPartsOf, parts);
+  const record = open[0] ?? parts[0];
   const { id, farmId, type } = record;
   const words = useWords();
   const { t, format } = words;
   const navigation = useNavigation();
   const local = useLocalData();
   const openForm = useOpenRecordForm();
-  const names = useLiveQuery(readNamesCitedBy, { farmId, plotIds: record.plotIds });
-  const withPhotos = useStateWithPhotos(farmId);
-  const isLocked = useLockingCampaign('records', record) !== null;
+  const names = useLiveQuery(readNamesCitedBy, { farmId, plotIds: plotIdsIn(parts) });
+  const withPhotos = usePartsWithPhotos(farmId);
+  const standing = useLiveQuery(
+    readAsTheyStand,
+    parts,
+    open.map((part) => part.id),
+  );
+  const isLocked = open.length === 0;
+  const isPartlyLocked = !isLocked && open.length < parts.length;
   const isTodayClosed = useIsClosed(farmId, useToday());
-  const summary = summaryOfRecord(record, words, names.plots);
-  const standing = useLiveQuery(readStandingConfirmations, record);
-  // What a closed campaign shows does not follow later rows.
-  const confirmations = isLocked ? record.confirmations : standing;
+  const { look, title, summary } = describeEntry(parts, words, names.plots);
+  const listsProducts = parts.some((part) => part.type === 'treatment');
+  const [firstDay = record.date] = parts.map(({ date }) => date).sort();
 
   function repeat(): void {
     // Saving the copy then ends on the list that it shows in, and not on this older record.
@@ -76,14 +92,14 @@ function RecordDetail({ record }: { record: FieldRecord }): ReactNode {
   );
 
   return (
-    <Screen title={t(`terms.recordTypes.${type}`)} footer={footer}>
+    <Screen title={title} footer={footer}>
       <RowGroup>
         <Row
-          {...recordLooks[type]}
-          title={type === 'treatment' ? namePlots(plotsOf(record, names.plots), words) : summary}
-          subtitle={format.day(record.date)}
+          {...look}
+          title={listsProducts ? namePlots(names.plots, words) : summary}
+          subtitle={format.day(firstDay)}
         >
-          <SyncMark state={withPhotos(record).syncState} />
+          <SyncMark state={syncStateOfAll(withPhotos(parts))} />
         </Row>
       </RowGroup>
       {record.type === 'grazing' ? (
@@ -91,17 +107,20 @@ function RecordDetail({ record }: { record: FieldRecord }): ReactNode {
       ) : (
         isLocked && <Notice icon="lock-outline" text={t('campaigns.closedRow')} />
       )}
+      {isPartlyLocked && <Notice icon="lock-outline" text={t('jobs.partlyClosed')} />}
       <RowSyncNotice table="records" rowId={id} />
-      <RecordFindings record={record} plots={names.plots} />
-      {record.type === 'treatment' && <TreatmentDetails treatment={record} />}
-      <Facts facts={factsOfRecord({ ...record, confirmations }, words, names)} />
+      <RecordFindings parts={parts} plots={names.plots} />
+      <JobFacts parts={standing} names={names} />
       <PhotoGallery farmId={farmId} subjectId={id} />
       <HistoryRow table="records" row={record} />
       <DeleteButton
         title={t('records.deleteTitle')}
-        text={t('records.deleteText', { summary, day: format.day(record.date) })}
+        text={t(isPartlyLocked ? 'jobs.deleteRestText' : 'records.deleteText', {
+          summary,
+          day: format.day(record.date),
+        })}
         disabled={isLocked}
-        onDelete={() => deleteRow(local, 'records', record)}
+        onDelete={() => deleteJob(local, record)}
       />
     </Screen>
   );

@@ -1,17 +1,23 @@
 import type { Campaign } from '@notebook/domain/farms/campaign';
 import { plotIdsIn } from '@notebook/domain/records/envelope';
+import type { Parts } from '@notebook/domain/records/job';
 import type { FieldRecord } from '@notebook/domain/records/record';
 import { addDays, type Day } from '@notebook/domain/values/day';
 import { groupBy } from '@notebook/domain/values/groupBy';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RecordRow } from '../../components/records/RecordRow';
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
-import { useStateWithPhotos } from '../../components/sync/useStateWithPhotos';
+import { usePartsWithPhotos } from '../../components/sync/useStateWithPhotos';
 import { readPlotNames } from '../../database/queries/farms';
-import { readTimeline, recordsPerPage, type TimelineFilter } from '../../database/queries/timeline';
+import {
+  readTimelineRows,
+  recordsPerPage,
+  type TimelineFilter,
+} from '../../database/queries/timeline';
 import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
+import { searchWordsOf } from '../../describe/searchWords';
 import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
 import { addButtonClearance } from '../../ui/AddButton';
@@ -22,25 +28,41 @@ import { TimelineFilters } from './TimelineFilters';
 type Props = { farmId: string; campaign: Campaign; header: ReactNode };
 
 export function Timeline({ farmId, campaign, header }: Props): ReactNode {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
+  // Null until the user asks to search.
+  const [typed, setTyped] = useState<string | null>(null);
+  const sought = useDeferredValue(typed ?? '');
+  const search = useMemo(() => searchWordsOf(sought, words), [sought, words]);
   const [filter, setFilter] = useState<TimelineFilter>({});
   const [limit, setLimit] = useState(recordsPerPage);
-  const records = useFarmQuery(readTimeline, farmId, { campaign, limit, ...filter });
+  const rows = useFarmQuery(readTimelineRows, farmId, { campaign, limit, search, ...filter });
+  const records = rows.flat();
   const stages = records.filter(({ type }) => type === 'phenology');
   const plots = useLiveQuery(readPlotNames, plotIdsIn(records).sort(), plotIdsIn(stages).sort());
-  const withPhotos = useStateWithPhotos(farmId);
-  const isFiltered = filter.type !== undefined || filter.plotId !== undefined;
+  const withPhotos = usePartsWithPhotos(farmId);
+  const isFiltered = filter.type !== undefined || filter.plotId !== undefined || typed !== null;
 
   function changeFilter(next: TimelineFilter): void {
     setFilter(next);
     setLimit(recordsPerPage);
   }
 
+  function changeSearch(next: string | null): void {
+    setTyped(next);
+    setLimit(recordsPerPage);
+  }
+
+  function showAll(): void {
+    changeFilter({});
+    changeSearch(null);
+  }
+
   const empty = isFiltered ? (
     <EmptyState
       icon="filter-off-outline"
       title={t('records.noneMatch')}
-      action={{ label: t('records.showAll'), onPress: () => changeFilter({}) }}
+      action={{ label: t('records.showAll'), onPress: showAll }}
     />
   ) : (
     <EmptyState
@@ -53,14 +75,15 @@ export function Timeline({ farmId, campaign, header }: Props): ReactNode {
   return (
     <List
       {...usePullToRefresh()}
-      data={withDayHeadings(records)}
-      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+      data={withDayHeadings(rows)}
+      keyboardDismissMode="on-drag"
+      keyExtractor={(item) => (typeof item === 'string' ? item : item[0].id)}
       getItemType={(item) => typeof item}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
           <DayHeading day={item} />
         ) : (
-          <RecordRow record={withPhotos(item)} plots={plots} />
+          <RecordRow parts={withPhotos(item)} plots={plots} />
         )
       }
       onEndReached={() => setLimit(records.length + recordsPerPage)}
@@ -69,9 +92,15 @@ export function Timeline({ farmId, campaign, header }: Props): ReactNode {
       ListEmptyComponent={empty}
       ListHeaderComponent={
         <>
-          {header}
+          {typed === null && header}
           {(isFiltered || records.length > 0) && (
-            <TimelineFilters farmId={farmId} filter={filter} onChange={changeFilter} />
+            <TimelineFilters
+              farmId={farmId}
+              filter={filter}
+              onChange={changeFilter}
+              search={typed}
+              onSearch={changeSearch}
+            />
           )}
         </>
       }
@@ -79,9 +108,9 @@ export function Timeline({ farmId, campaign, header }: Props): ReactNode {
   );
 }
 
-function withDayHeadings(records: FieldRecord[]): (Day | FieldRecord)[] {
-  const days = groupBy(records, (record) => record.date);
-  return [...days].flatMap(([day, recordsOfDay]) => [day, ...recordsOfDay]);
+function withDayHeadings(rows: Parts<FieldRecord>[]): (Day | Parts<FieldRecord>)[] {
+  const days = groupBy(rows, ([record]) => record.date);
+  return [...days].flatMap(([day, rowsOfDay]) => [day, ...rowsOfDay]);
 }
 
 function DayHeading({ day }: { day: Day }): ReactNode {

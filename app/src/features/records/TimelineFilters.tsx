@@ -6,16 +6,25 @@ import { readPlotNames, readPlots } from '../../database/queries/farms';
 import type { TimelineFilter } from '../../database/queries/timeline';
 import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
+import { IconButton } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { type Option, optionsOf } from '../../ui/fields/options';
 import { OptionSheet } from '../../ui/fields/OptionSheet';
+import { SearchField } from '../../ui/fields/SearchField';
 import { Wrap } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 
-type Props = { farmId: string; filter: TimelineFilter; onChange(filter: TimelineFilter): void };
+type Props = {
+  farmId: string;
+  filter: TimelineFilter;
+  onChange(filter: TimelineFilter): void;
+  /** Null while the search field is put away. */
+  search: string | null;
+  onSearch(search: string | null): void;
+};
 
-export function TimelineFilters({ farmId, filter, onChange }: Props): ReactNode {
+export function TimelineFilters({ farmId, filter, onChange, search, onSearch }: Props): ReactNode {
   const { t } = useWords();
   const [open, setOpen] = useState<keyof TimelineFilter | null>(null);
   const [plot] = useLiveQuery(readPlotNames, filter.plotId ? [filter.plotId] : []);
@@ -27,22 +36,40 @@ export function TimelineFilters({ farmId, filter, onChange }: Props): ReactNode 
 
   return (
     <View style={styles.filters}>
+      {search !== null && (
+        <View style={styles.search}>
+          <IconButton
+            icon="arrow-left"
+            label={t('jobs.closeSearch')}
+            onPress={() => onSearch(null)}
+          />
+          <View style={styles.field}>
+            <SearchField
+              autoFocus
+              label={t('jobs.searchHint')}
+              value={search}
+              onChange={onSearch}
+            />
+          </View>
+        </View>
+      )}
       <Wrap>
         <Text kind="title" role="heading" style={styles.title}>
           {t('farms.tabs.records')}
         </Text>
         <Chip
-          icon="filter-variant"
           label={filter.type ? t(`terms.recordTypes.${filter.type}`) : t('records.type')}
           selected={filter.type !== undefined}
           onPress={() => setOpen('type')}
         />
         <Chip
-          icon="filter-variant"
           label={plot?.name ?? t('terms.plot')}
           selected={plot !== undefined}
           onPress={() => setOpen('plotId')}
         />
+        {search === null && (
+          <IconButton icon="magnify" label={t('jobs.search')} onPress={() => onSearch('')} />
+        )}
       </Wrap>
       {open === 'type' && (
         <FilterSheet
@@ -98,4 +125,6 @@ function FilterSheet<Value extends string>(props: SheetProps<Value>): ReactNode 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: space.large },
   title: { flexGrow: 1 },
+  search: { flexDirection: 'row', paddingVertical: space.small },
+  field: { flex: 1 },
 });

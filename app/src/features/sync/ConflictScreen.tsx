@@ -8,8 +8,6 @@ import { readFarmNames } from '../../database/queries/farmNames';
 import { readStuckChanges } from '../../database/queries/outbox';
 import type { OutboxChange } from '../../database/tables/outbox';
 import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
-import { factsOfVersion, pairFacts } from '../../describe/factsOfVersion';
-import { headlineOf } from '../../describe/headlineOf';
 import { fact } from '../../describe/recordWords';
 import { useSaveOnce } from '../../forms/useSaveOnce';
 import { useWords } from '../../i18n/useWords';
@@ -20,6 +18,7 @@ import { Facts } from '../../ui/Facts';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { headlineOfSides, pairVersions, readSides } from './entryVersions';
 import { VersionCard } from './VersionCard';
 
 export function ConflictScreen({ route }: ScreenPropsOf<'Conflict'>): ReactNode {
@@ -33,33 +32,37 @@ export function ConflictScreen({ route }: ScreenPropsOf<'Conflict'>): ReactNode 
   return (
     <Choice
       key={change.obstacle.current?.revision}
-      mine={change}
-      theirs={change.obstacle.current}
+      change={change}
+      current={change.obstacle.current}
     />
   );
 }
 
-function Choice({ mine, theirs }: { mine: OutboxChange; theirs: LogEntry | null }): ReactNode {
+function Choice({
+  change,
+  current,
+}: {
+  change: OutboxChange;
+  current: LogEntry | null;
+}): ReactNode {
+  const { mine, theirs } = useLiveQuery(readSides, change);
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation();
   const local = useLocalData();
   const saveOnce = useSaveOnce();
-  const names = useFarmQuery(readFarmNames, mine.farmId);
+  const names = useFarmQuery(readFarmNames, change.farmId);
   const [keepsMine, setKeepsMine] = useState(theirs === null || mine.updatedAt >= theirs.updatedAt);
 
-  const pairs = pairFacts(
-    factsOfVersion(mine, words, names),
-    theirs ? factsOfVersion(theirs, words, names) : [],
-  );
+  const pairs = pairVersions(mine, theirs, words, names);
   const different = pairs.filter(({ one, other }) => one !== other);
   const same = pairs
     .filter(({ one, other }) => one === other)
     .map(({ label, one }) => fact(label, one));
 
   function keep(): boolean {
-    if (keepsMine) keepOverServers(local, mine, theirs);
-    else discardChanges(local, [mine]);
+    if (keepsMine) keepOverServers(local, change, current);
+    else discardChanges(local, [change]);
     navigation.goBack();
     return true;
   }
@@ -71,12 +74,12 @@ function Choice({ mine, theirs }: { mine: OutboxChange; theirs: LogEntry | null 
     >
       <Notice
         icon="call-split"
-        title={headlineOf(mine, words).title}
+        title={headlineOfSides({ mine, theirs }, words).title}
         text={t('sync.conflictText')}
       />
       <VersionCard
         title={t('sync.mine')}
-        farmId={mine.farmId}
+        farmId={change.farmId}
         version={mine}
         differences={different.map(({ label, one }) => fact(label, one))}
         selected={keepsMine}
@@ -84,7 +87,7 @@ function Choice({ mine, theirs }: { mine: OutboxChange; theirs: LogEntry | null 
       />
       <VersionCard
         title={t('sync.theirs')}
-        farmId={mine.farmId}
+        farmId={change.farmId}
         version={theirs}
         differences={different.map(({ label, other }) => fact(label, other))}
         selected={!keepsMine}

@@ -11,7 +11,6 @@ import { isFarmLost } from '../../database/queries/farmSyncs';
 import { piecesOf, readStuckWork, type StuckWork } from '../../database/queries/stuckWork';
 import type { OutboxChange } from '../../database/tables/outbox';
 import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
-import { headlineOf } from '../../describe/headlineOf';
 import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
@@ -23,6 +22,7 @@ import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
+import { headlineOfSides, readSides } from './entryVersions';
 import { StuckPhoto } from './StuckPhoto';
 import { useDecisions } from './useDecisions';
 
@@ -90,7 +90,7 @@ function Piece({ work }: { work: StuckWork }): ReactNode {
   return photo && <StuckPhoto work={work} photo={photo} />;
 }
 
-/** It shows a row's last change. A decision covers its earlier ones too. */
+/** It shows the last version of a row or job. A decision covers its earlier ones too. */
 function StuckChange({ work, change }: { work: StuckWork; change: OutboxChange }): ReactNode {
   const words = useWords();
   const { t } = words;
@@ -100,7 +100,8 @@ function StuckChange({ work, change }: { work: StuckWork; change: OutboxChange }
   const obstacle = useFarmQuery(isFarmLost, change.farmId) ? null : change.obstacle;
   const isUnclaimed = obstacle?.kind === 'unclaimed';
   const editor = useMembers(change.farmId).nameOf(change.editorId);
-  const { title, subtitle } = headlineOf(change, words);
+  const sides = useLiveQuery(readSides, change);
+  const { title, subtitle } = headlineOfSides(sides, words);
 
   return (
     <Row title={title} subtitle={isUnclaimed ? joinParts(editor, subtitle) : subtitle}>
@@ -108,7 +109,7 @@ function StuckChange({ work, change }: { work: StuckWork; change: OutboxChange }
         {change.table === 'messages' && (
           <Text numberOfLines={3}>{(change.body as MessageBody).text}</Text>
         )}
-        {change.deleted && <Tag icon="delete-outline" label={t('sync.deletion')} />}
+        {sides.mine.deleted && <Tag icon="delete-outline" label={t('sync.deletion')} />}
         <Text kind="small" tone={isUnclaimed ? 'neutral' : 'error'}>
           {describeObstacle(obstacle, words)}
         </Text>
@@ -120,7 +121,7 @@ function StuckChange({ work, change }: { work: StuckWork; change: OutboxChange }
         ) : (
           <Wrap>
             {canAdopt && <Chip label={t('sync.adopt')} onPress={adopt} />}
-            {obstacle?.kind === 'refused' && !change.deleted && (
+            {obstacle?.kind === 'refused' && !sides.mine.deleted && (
               <Chip label={t('common.edit')} onPress={() => editRow(change)} />
             )}
             <Chip label={t('common.share')} onPress={share} />

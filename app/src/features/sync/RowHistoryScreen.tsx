@@ -2,46 +2,46 @@ import type { ReactNode } from 'react';
 
 import { useMembers } from '../../components/farms/useMembers';
 import { SyncMark } from '../../components/sync/SyncMark';
-import { readSentVersions } from '../../database/log';
 import { readFarmNames } from '../../database/queries/farmNames';
 import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
-import { readUnsentVersions, type Version } from '../../database/versions';
-import { factsOfVersion, pairFacts } from '../../describe/factsOfVersion';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { type EntryVersion, pairVersions, readHistory } from './entryVersions';
 
 export function RowHistoryScreen({ route }: ScreenPropsOf<'RowHistory'>): ReactNode {
   const { t } = useWords();
-  const sent = useLiveQuery(readSentVersions, route.params);
-  const versions = [...sent, ...useLiveQuery(readUnsentVersions, route.params)];
+  const versions = useLiveQuery(readHistory, route.params);
   const cards = versions.map((version, index) => (
     <ChangeCard
       key={version.revision}
       version={version}
       previous={versions[index - 1]}
-      isSent={index < sent.length}
+      isSent={version.isSent}
+      farmId={route.params.farmId}
     />
   ));
 
   return <Screen title={t('sync.history')}>{cards.reverse()}</Screen>;
 }
 
-type Props = { version: Version; previous: Version | undefined; isSent: boolean };
+type Props = {
+  farmId: string;
+  version: EntryVersion;
+  previous: EntryVersion | undefined;
+  isSent: boolean;
+};
 
-function ChangeCard({ version, previous, isSent }: Props): ReactNode {
+function ChangeCard({ farmId, version, previous, isSent }: Props): ReactNode {
   const words = useWords();
   const { t, format } = words;
-  const names = useFarmQuery(readFarmNames, version.farmId);
-  const { nameOf } = useMembers(version.farmId);
+  const names = useFarmQuery(readFarmNames, farmId);
+  const { nameOf } = useMembers(farmId);
   const name = nameOf(version.editorId);
-  const pairs = pairFacts(
-    factsOfVersion(previous ?? version, words, names),
-    factsOfVersion(version, words, names),
-  );
+  const pairs = pairVersions(previous ?? version, version, words, names);
   const edit = previous ? 'sync.changed' : 'sync.created';
 
   return (

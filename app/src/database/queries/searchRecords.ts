@@ -1,0 +1,105 @@
+import type { ProductLine } from '@notebook/domain/records/productLine';
+import type { RecordBody } from '@notebook/domain/records/record';
+import { groupBy } from '@notebook/domain/values/groupBy';
+import { foldText } from '@notebook/domain/values/text';
+import { and, eq, or, type SQL, sql } from 'drizzle-orm';
+
+import { bodyField, type FieldOf, jsonField } from '../bodyField';
+import { isAmong } from '../isAmong';
+import { plots, records } from '../tables/rows';
+
+export type StoredValue = { field: FieldOf<RecordBody>; value: string };
+
+/** A folded word, and the codes that screens show by it, such as "pruning" for "poda". */
+export type SearchWord = { text: string; values: StoredValue[] };
+
+/** What people type into a record, and the amounts that its row shows. */
+const searchedFields: FieldOf<RecordBody>[] = [
+  'notes',
+  'product',
+  'productName',
+  'tradeName',
+  'pest',
+  'organism',
+  'basicSubstance',
+  'variety',
+  'otherTask',
+  'description',
+  'buyer',
+  'supplier',
+  'lot',
+  'deliveryNote',
+  'reportNumber',
+  'stageCode',
+  'stageLabel',
+  'dose',
+  'doseUnit',
+  'kg',
+  'm3',
+  'hours',
+  'headCount',
+];
+
+const searchedLineFields: (keyof ProductLine)[] = [
+  'productName',
+  'regNo',
+  'substances',
+  'pest',
+  'doseValue',
+  'doseUnit',
+];
+
+/** A condition: each word is in the record, or in another part of its job that is `among` those searched. */
+export function hasEveryWord(
+  farmId: string,
+  words: SearchWord[],
+  among: SQL | undefined,
+): SQL | undefined {
+  return and(
+    ...words.map((word) => {
+      const has = hasWord(farmId, word);
+      return sql`iif(job_id IS NULL, ${has},
+        job_id IN (SELECT job_id FROM records WHERE ${among} AND +job_id IS NOT NULL AND ${has}))`;
+    }),
+  );
+}
+
+function hasWord(farmId: string, { text, values }: SearchWord): SQL | undefined {
+  const isIn = (...texts: SQL[]) =>
+    sql`lower(printf(${'%s '.repeat(texts.length)}, ${sql.join(texts, sql`, `)})) GLOB ${patternOf(text)}`;
+  const ofLine = (field: keyof ProductLine) => jsonField<ProductLine>(sql`line.value`, field);
+
+  return or(
+    isIn(...searchedFields.map((field) => bodyField(records, field))),
+    ...[...groupBy(values, ({ field }) => field)].map(([field, named]) =>
+      isAmong(
+        bodyField(records, field),
+        named.map(({ value }) => value),
+      ),
+    ),
+    sql`(${eq(records.type, 'treatment')} AND EXISTS (
+      SELECT 1 FROM json_each(${records.body}, '$.lines') AS line
+      WHERE ${isIn(...searchedLineFields.map(ofLine))} OR EXISTS (
+        SELECT 1 FROM json_each(${ofLine('otherTargets')}) AS target
+        WHERE ${isIn(sql`target.value ->> 'pest'`)})))`,
+    sql`${records.id} IN (
+      SELECT row_id FROM plots CROSS JOIN citations ON cited_id = plots.id
+      WHERE ${eq(plots.farmId, farmId)} AND ${isIn(bodyField(plots, 'name'))})`,
+  );
+}
+
+// SQLite's `lower` knows only ASCII, so a pattern lists each letter's accented forms in both cases.
+const formsOfLetter = groupBy(
+  Array.from({ length: 0x180 - 0xc0 }, (_, index) => String.fromCharCode(0xc0 + index)),
+  foldText,
+);
+
+/** A number is stored as "1500.5", however it is shown. */
+function patternOf(word: string): string {
+  const stored = /^[1-9]\d{0,2}([.,]\d{3})+$/.test(word) ? word.replace(/[.,]/g, '') : word;
+  const letters = [...stored].map((letter) => {
+    const forms = letter === ',' ? ['.'] : (formsOfLetter.get(letter) ?? []);
+    return forms.length > 0 || '*?['.includes(letter) ? `[${letter}${forms.join('')}]` : letter;
+  });
+  return `*${letters.join('')}*`;
+}
