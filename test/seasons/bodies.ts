@@ -28,12 +28,13 @@ const builders = {
       justification: 'threshold',
       line: lineOf(record),
     }),
-  fertiliser: ({ amount, areaHa }) =>
+  fertiliser: ({ amount, areaHa, isTotal }) =>
     aFertiliser({
       kind: 'base-dressing',
       materialClass: 8,
       dose: String(amount),
       doseUnit: 't/ha',
+      ...(isTotal && { typedAmount: { value: (amount * areaHa).toFixed(9), per: 'total' } }),
       n: String(nitrogenInATonne / 10),
       p: '0',
       k: '0',

@@ -185,6 +185,9 @@ const overDays = (anyOfADay) =>
     ...rangeOf({ start: record.date, end: addDays(record.date, moreDays) }),
   }));
 
+const aBrandedFertiliser = ({ brandCode, ...fields }) =>
+  aFertiliser({ ...fields, ...(brandCode && { brandCode }) });
+
 const anyRecordOf = {
   treatment: recordOf(aTreatment, {
     ...control,
@@ -196,7 +199,8 @@ const anyRecordOf = {
     crop: anyCrop,
   }),
   fertiliser: overDays(
-    recordOf(aFertiliser, {
+    recordOf(aBrandedFertiliser, {
+      brandCode: oneOf(null, 1, 99_999),
       materialClass: mostly(oneOf(3, 8, 14), null),
       kind: mostly(oneOf(...fertiliserKinds), null),
       dose: anyAmount,

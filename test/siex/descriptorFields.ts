@@ -137,6 +137,7 @@ const blocks = {
     'BuenasPracticas*': [{ 'TipoBPF*': 'number(2)' }],
     'MaterialFertilizante*': {
       'Material*': 'number(2)',
+      DetalleMaterial: 'number(5)',
       EmpresaSuministradora: 'string(150)',
       NifEmpresa: 'string(14)',
       REGA: 'string(14)',

@@ -8,7 +8,7 @@ import { pick } from '@notebook/domain/values/pick';
 
 import type { Words } from '../i18n/useWords';
 import type { Fact } from '../ui/Facts';
-import { describeAmount, fact, joinParts, yesOrNo } from './recordWords';
+import { describeAmount, describeDressing, fact, joinParts, yesOrNo } from './recordWords';
 import { describeProductAmount } from './treatmentWords';
 
 // A plot's history, and what an edit of it does to a record.
@@ -105,6 +105,8 @@ function figuresOf(record: RecordBody, words: Words): Fact[] {
         ),
         fact(t('plotHistory.spray'), record.tankVolumeL && format.rounded(record.tankVolumeL, 'l')),
       ];
+    case 'fertiliser':
+      return [area, fact(t('recordFields.dose'), describeDressing(record, words))];
     case 'irrigation':
       return [
         area,

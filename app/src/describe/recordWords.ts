@@ -1,3 +1,4 @@
+import { isTypedAsTotal, totalOfDressing } from '@notebook/domain/records/fertigationAmounts';
 import type { FertiliserBody } from '@notebook/domain/records/fertiliser';
 import type { GrazingBody } from '@notebook/domain/records/grazing';
 import type { Nutrients } from '@notebook/domain/records/nutrients';
@@ -50,8 +51,13 @@ export function describeNutrients({ n, p, k }: Nutrients, { format }: Words): st
   return joinParts(format.rounded(n, 'N'), format.rounded(p, 'P₂O₅'), format.rounded(k, 'K₂O'));
 }
 
-export function describeDressing({ dose, doseUnit }: FertiliserBody, { t, format }: Words): string {
-  return format.exact(dose, t(`recordFields.units.${doseUnit}`));
+/** "300 kg/ha", or of one that was typed as a total, "3000 kg · 333,33 kg/ha". */
+export function describeDressing(body: FertiliserBody, { t, format }: Words): string {
+  const unit = t(`recordFields.units.${body.doseUnit}`);
+  if (!isTypedAsTotal(body)) return format.exact(body.dose, unit);
+
+  const total = format.exact(totalOfDressing(body), t(`fertiliserTotals.units.${body.doseUnit}`));
+  return joinParts(total, format.rounded(body.dose, unit));
 }
 
 export function describeTask({ task, otherTask }: WorkBody, { t }: Words): string {

@@ -14,6 +14,7 @@ import { drafts } from './words/drafts';
 import { exporting } from './words/exporting';
 import { farms } from './words/farms';
 import { fertigation } from './words/fertigation';
+import { fertiliserTotals } from './words/fertiliserTotals';
 import { help } from './words/help';
 import { home } from './words/home';
 import { incidents } from './words/incidents';
@@ -66,6 +67,7 @@ const subjects = {
   exporting,
   farms,
   fertigation,
+  fertiliserTotals,
   help,
   home,
   incidents,

@@ -1,11 +1,16 @@
+import { fertiliserBrandShape } from '@notebook/domain/catalogue/fegaLists';
 import { stageLabel } from '@notebook/domain/crops/stages';
 import { areaOn, plantingOn, type Plot } from '@notebook/domain/farms/plot';
 import { commonFertilisers } from '@notebook/domain/records/commonFertilisers';
 import type { Envelope } from '@notebook/domain/records/envelope';
+import { doseFrom, type TypedAmount } from '@notebook/domain/records/fertigationAmounts';
+import { nutrientForms } from '@notebook/domain/records/fertiliser';
 import type { RecordBody, RecordBodyOf, RecordType } from '@notebook/domain/records/record';
 import { addDays, type Day } from '@notebook/domain/values/day';
 import { type Decimal, toDecimal } from '@notebook/domain/values/decimal';
+import { pick } from '@notebook/domain/values/pick';
 
+import { sampleBrands } from '../../sample-catalogue/fegaLists';
 import { mixOf, type Recipe } from '../mixes';
 
 /** Plots of one crop that are worked together, with who and what works them. */
@@ -42,6 +47,25 @@ export function spray(recipe: Recipe, changes: Changes<'treatment'> = {}): Job {
     incidentId: null,
     ...changes,
   });
+}
+
+/** A top dressing with a brand of the sample catalogue, entered as the whole sacks that it took. */
+export function spreadSacks(name: string, kilosAHectare: number): Job {
+  const sackKilos = 25;
+  const brand = fertiliserBrandShape.assert(sampleBrands.find((sample) => sample.name === name));
+  const product = {
+    product: name,
+    brandCode: brand.code,
+    ...pick(brand, ['n', 'p', 'k', ...nutrientForms]),
+  };
+
+  return (block, date) => {
+    const areaHa = areaOn(block.plots, date);
+    const sacks = Math.round((kilosAHectare * Number(areaHa)) / sackKilos);
+    const typedAmount: TypedAmount = { value: toDecimal(sacks * sackKilos), per: 'total' };
+    const dose = doseFrom(typedAmount, { date, areaHa });
+    return fertilise('npk-15-15-15', dose, { ...product, typedAmount })(block, date);
+  };
 }
 
 export function fertilise(id: string, dose: Decimal, changes: Changes<'fertiliser'> = {}): Job {

@@ -1,4 +1,4 @@
-import { analyse, fertilise, irrigate, observe, spray, work } from './jobs';
+import { analyse, fertilise, irrigate, observe, spray, spreadSacks, work } from './jobs';
 import { olivePlan } from './plans';
 import type { Season } from './season';
 import { tickets } from './ticketsAndReleases';
@@ -15,7 +15,7 @@ export const oliveSeason: Season = [
   ['02-12', work('pruning', 9, 3)],
   ['02-20', olivePlan],
   ['02-24', work('clearing-prunings', 1.5)],
-  ['03-04', fertilise('npk-20-5-10', '400')],
+  ['03-04', spreadSacks('Olivar Boro 20-5-10', 400)],
   ['03-18', spray({ doses: [['EJ-00011', 'peacockSpot', '15']], litresPerHa: 900 }, { stageCode: '51', temperatureC: '13' })],
   ['04-08', spray({ doses: [['EJ-00015', 'weeds', '3']], litresPerHa: 200 }, { stageCode: '55', efficacy: 'fair', notes: 'Solo en los ruedos.' })],
   ['04-24', work('mowing', 1)],

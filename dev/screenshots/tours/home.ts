@@ -8,7 +8,9 @@ export const tour: Tour = async (app) => {
   await tapEach(app, /^Las de riego/, t('recordFields.fertiliser'));
   await fill(t('common.search'), 'ejemplo');
   await shot('brands');
-  await tap('Olivar Boro 20-5-10');
+  await tapEach(app, 'Olivar Boro 20-5-10', t('fertiliserTotals.inTotal'));
+  await fill(t('fertiliserTotals.amount'), '3000');
+  await app.scroll(200);
   await shot('fertiliser');
   await back();
   await shot('busy');
@@ -17,12 +19,13 @@ export const tour: Tour = async (app) => {
   await shot('add');
   await tap(t('terms.recordTypes.treatment'));
   await shot('ticking');
-  await tapEach(app, t('plotGroups.add'), t('common.save'));
-  await shot('new-group');
-  await tap(t('common.close'));
   await back();
   await tap(t('plots.seeAll'));
   await shot('plots');
   await tap('Las de riego');
   await shot('group');
+  await tap(t('common.close'));
+  await back();
+  await tap(t('farms.tabs.farm'));
+  await shot('tools');
 };

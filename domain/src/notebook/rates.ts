@@ -1,5 +1,6 @@
 import { areaOn, type Plot } from '../farms/plot';
 import { copperPerHectare } from '../records/copper';
+import { totalOfDressing } from '../records/fertigationAmounts';
 import { nutrientsPerHectare } from '../records/nutrients';
 import { overArea, perHectare } from '../records/perHectare';
 import type { RecordBody } from '../records/record';
@@ -32,17 +33,12 @@ function amountsOf(record: RecordBody): Figures {
   switch (record.type) {
     case 'treatment':
       return { copper: overArea(copperPerHectare(record), record.areaHa) };
-    case 'fertiliser': {
-      const rates = nutrientsPerHectare(record);
-      const water = waterVolumeOf(record);
-      if (rates === null) return { water };
+    case 'fertiliser':
+      // As if it all went on one hectare, since a dose that comes from a total is rounded.
       return {
-        water,
-        n: overArea(rates.n, record.areaHa),
-        p: overArea(rates.p, record.areaHa),
-        k: overArea(rates.k, record.areaHa),
+        water: waterVolumeOf(record),
+        ...nutrientsPerHectare({ ...record, dose: totalOfDressing(record) }),
       };
-    }
     case 'irrigation':
       return { water: record.m3 };
     case 'harvest':

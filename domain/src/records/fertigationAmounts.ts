@@ -45,6 +45,10 @@ export function doseFrom(typed: TypedAmount, extent: Extent): Decimal {
   return toDecimal(new Big(totalFrom(typed, extent)).div(extent.areaHa).prec(6));
 }
 
+export function isTypedAsTotal({ typedAmount }: { typedAmount?: TypedAmount }): boolean {
+  return typedAmount?.per === 'total';
+}
+
 /** From what was typed where that is known, since a dose may have been rounded. */
 export function totalOfDressing(
   dressing: Extent & { dose: Decimal; typedAmount?: TypedAmount },

@@ -75,6 +75,7 @@ function materialOf(record: Fertiliser, { need, figure }: Part): object {
 
   return {
     Material: need(record.materialClass, 'materialClass'),
+    DetalleMaterial: record.brandCode,
     EmpresaSuministradora: siexText(record.supplier, 150),
     ...supplierCodeOf(record.supplierCode),
     Macronutrientes: nutrients,

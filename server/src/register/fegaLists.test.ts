@@ -30,7 +30,7 @@ test.each([{ 'N_% TOTAL': 'n/d' }, { 'N_% TOTAL': '270' }, { C_FERTILIZANTE: '' 
 
 test('an oxide that was worked back from its element reads as the label gives it', () => {
   const brand = brandOf({
-    D_FERTILIZANTE_2: 'Brote 00-20-17',
+    D_FERTILIZANTE_2: 'Brote 00-20-34',
     'P2O5 % total': '20.183',
     'K2O % total': '34.795',
     'K2O % soluble en agua': '35',
@@ -40,9 +40,19 @@ test('an oxide that was worked back from its element reads as the label gives it
 });
 
 test('a total that is missing beside a soluble part is taken from the grade', () => {
-  const brand = brandOf({ D_FERTILIZANTE_2: 'Brote 10-10-20', 'P2O5 % soluble en agua': '11' });
+  const brand = brandOf({ D_FERTILIZANTE_2: 'Brote 0-10-0', 'P2O5 % soluble en agua': '11' });
 
   expect(brand).toMatchObject({ p: '10', solublePhosphorus: null });
+});
+
+test.each([
+  ['Brote 40-00-00', '20', 0],
+  ['Brote 5.0.0', '0', 0],
+  ['Brote 13-0-0', '10.3', 1],
+])('“%s” with %s of nitrogen gives %i brands', (name, nitrogen, count) => {
+  expect(
+    readFertiliserBrands([aRow({ D_FERTILIZANTE_2: name, 'N_% TOTAL': nitrogen })]),
+  ).toHaveLength(count);
 });
 
 test('forms that are all zero, or do not add up, are unknown', () => {

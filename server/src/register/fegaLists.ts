@@ -48,7 +48,8 @@ const roundingOfForms = 0.1;
 export function readFertiliserBrands(rows: SiexRow[]): FertiliserBrand[] {
   return rows
     .filter((row) => row[brandHeadings.maker])
-    .flatMap((row) => ifSound(fertiliserBrandShape(brandIn(row))));
+    .flatMap((row) => ifSound(fertiliserBrandShape(brandIn(row))))
+    .filter(agreesWithItsName);
 }
 
 export function readBasicSubstances(rows: SiexRow[]): BasicSubstance[] {
@@ -62,6 +63,15 @@ export function readBasicSubstances(rows: SiexRow[]): BasicSubstance[] {
       }),
     ),
   );
+}
+
+/** Within a third, since a liquid may be named by volume, and a phosphate by its soluble part. */
+function agreesWithItsName(brand: FertiliserBrand): boolean {
+  const grade = readGrade(brand.name) ?? brand;
+  return (['n', 'p', 'k'] as const).every((nutrient) => {
+    const [named, listed] = [Number(grade[nutrient]), Number(brand[nutrient])];
+    return Math.abs(named - listed) <= Math.max(1, named / 3, listed / 3);
+  });
 }
 
 function ifSound<Item>(read: Item | type.errors): Item[] {

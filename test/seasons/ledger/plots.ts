@@ -91,7 +91,8 @@ export function withRecordsCarried(before, after) {
   const records = after.records.map((record) => {
     const [old, areaHa] = [hectaresUnder(before, record), hectaresUnder(after, record)];
     const follows = old !== areaHa && (record.areaHa === old || record.areaHa > areaHa);
-    return follows ? { ...record, areaHa } : record;
+    const thinned = record.isTotal && { amount: (record.amount * record.areaHa) / areaHa };
+    return follows ? { ...record, areaHa, ...thinned } : record;
   });
   return { ...after, records };
 }

@@ -73,9 +73,9 @@ test('one from the farm’s own account says so in its row and on its page', asy
   await openFarmWithCatalogue({}, advisorProfile);
   await startRecord('Recommendation');
   await chooseProduct();
+  await tap('Send');
   await tap('Farm');
   await tap('Recommendations');
-  await tap('Send');
 
   await tap('From the farm’s own account, as Advisor');
 

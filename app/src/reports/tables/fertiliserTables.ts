@@ -3,6 +3,7 @@ import { cropName } from '@notebook/domain/crops/crops';
 import { plantingOn } from '@notebook/domain/farms/plot';
 import { cycleOfRecord, dayOfCrop } from '@notebook/domain/notebook/cycles';
 import { meanPerHectare, totalPerHectare } from '@notebook/domain/notebook/totals';
+import { totalOfDressing } from '@notebook/domain/records/fertigationAmounts';
 import { type Fertiliser, nutrientForms } from '@notebook/domain/records/fertiliser';
 import type { FertiliserPlan } from '@notebook/domain/records/fertiliserPlan';
 import { type Nutrients, nutrientsPerHectare } from '@notebook/domain/records/nutrients';
@@ -117,6 +118,22 @@ const measureColumns: Column[] = [
   },
 ];
 
+/** Blank for a record that keeps only its dose. */
+const totalColumns: Column[] = [
+  {
+    head: 'Cantidad total',
+    width: 13,
+    cell: ({ record, shareOf }) =>
+      record.typedAmount ? exact(shareOf(totalOfDressing(record))) : '',
+  },
+  {
+    head: 'Unidad del total',
+    width: 11,
+    cell: ({ record }) =>
+      record.typedAmount ? t(`fertiliserTotals.units.${record.doseUnit}`) : '',
+  },
+];
+
 const title = '6 Registro de fertilización';
 
 function dressingsOf(layout: Layout): Dressing[] {
@@ -139,6 +156,7 @@ export function fertiliserTable(layout: Layout): ReportTable {
       ...materialColumns,
       ...crewColumns,
       ...measureColumns,
+      ...totalColumns,
     ],
     notesOf,
   );
@@ -155,6 +173,7 @@ export function printedFertiliserTables(layout: Layout): ReportTable[] {
       { head: 'Id. parcelas', width: 14, cell: ({ plots }) => layout.citePlots(plots) },
       daysColumn,
       productColumn,
+      ...(dressings.some(({ record }) => record.typedAmount) ? totalColumns : []),
       ...materialColumns,
       ...measureColumns,
       ...crewColumns,

@@ -3,38 +3,33 @@ import {
   compositionUnits,
   fertiliserKinds,
   fertiliserMethods,
-  fertiliserUnits,
   isFertigation,
   isManure,
   needsDensity,
   nutrientForms,
 } from '@notebook/domain/records/fertiliser';
-import { nutrientsPerHectare } from '@notebook/domain/records/nutrients';
 import type { ReactNode } from 'react';
 
 import { MachineField, PersonField } from '../../../components/crew/CrewFields';
 import { FertiliserField } from '../../../components/fertilisers/FertiliserField';
-import { describeNutrients } from '../../../describe/recordWords';
-import { useWords, type Words } from '../../../i18n/useWords';
+import { useWords } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
 import { FieldFrame } from '../../../ui/fields/FieldFrame';
-import { amountIn, type NumberEntry, numberIn } from '../../../ui/fields/numberEntry';
 import { NumberField } from '../../../ui/fields/NumberField';
 import { optionsOf } from '../../../ui/fields/options';
 import { SelectField } from '../../../ui/fields/SelectField';
 import { CodeField, TextField } from '../../../ui/fields/TextField';
 import { WantedMark } from '../../../ui/fields/WantedMark';
-import { Figure } from '../../../ui/Figure';
 import { Column, SideBySide } from '../../../ui/layout';
 import { MoreDetails } from '../../../ui/MoreDetails';
 import { fertiliserModel, type FertiliserValues, typedFertiliser } from '../model/fertiliserModel';
 import { RecordFrame } from '../RecordFrame';
 import { holdsAny, needsDetails, type RecordForm, useRecordForm } from '../useRecordForm';
+import { FertiliserAmountFields } from './FertiliserAmountFields';
 
 export function FertiliserForm(parameters: RecordFormParameters): ReactNode {
-  const words = useWords();
-  const { t } = words;
+  const { t } = useWords();
   const form = useRecordForm(parameters, fertiliserModel);
   const { values } = form;
 
@@ -49,17 +44,7 @@ export function FertiliserForm(parameters: RecordFormParameters): ReactNode {
           )
         }
       />
-      <NumberField
-        label={t('recordFields.dose')}
-        unit={t(`recordFields.units.${values.doseUnit}`)}
-        {...form.field('dose')}
-      />
-      <Figure label={t('recordFields.supplied')} value={describeSupplied(values, words)} />
-      <ChoiceField
-        label={t('recordFields.unit')}
-        options={optionsOf(fertiliserUnits, (value) => t(`recordFields.units.${value}`))}
-        {...form.field('doseUnit')}
-      />
+      <FertiliserAmountFields form={form} />
       <CompositionFields form={form} />
       {(needsDensity(values) || values.compositionUnit !== '%' || values.density !== null) && (
         <NumberField
@@ -98,15 +83,6 @@ export function FertiliserForm(parameters: RecordFormParameters): ReactNode {
       </MoreDetails>
     </RecordFrame>
   );
-}
-
-function describeSupplied(values: FertiliserValues, words: Words): string {
-  const dose = numberIn(values.dose);
-  const share = (entry: NumberEntry) => numberIn(entry) ?? '0';
-  const grade = { n: share(values.n), p: share(values.p), k: share(values.k) };
-  const supplied =
-    dose && nutrientsPerHectare({ ...values, ...grade, dose, density: amountIn(values.density) });
-  return supplied ? describeNutrients(supplied, words) : '';
 }
 
 function CompositionFields({ form }: { form: RecordForm<FertiliserValues> }): ReactNode {

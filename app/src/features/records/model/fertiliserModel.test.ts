@@ -92,3 +92,22 @@ test.each([
 ])('%s is not too rich', (_, p, k) => {
   expect(savedWith({ p, k })).toMatchObject({ p, k });
 });
+
+describe('a brand', () => {
+  const brand = [{ ...picked('urea'), product: 'Brote', brandCode: 9001 }, { dose: '100' }];
+
+  test('keeps its code, and not its forms of nitrogen, when the nitrogen is corrected', () => {
+    expect(savedAfter(...brand, { n: '40' })).toMatchObject({
+      brandCode: 9001,
+      ureicNitrogen: null,
+    });
+  });
+
+  test.each([
+    ['a common product', picked('urea')],
+    ['a typed name', typedFertiliser('Mix 8-8-8', 'Brote')],
+    ['another class of material', { materialClass: 16 }],
+  ])('loses its code to %s', (_, change) => {
+    expect(Object.keys(savedAfter(...brand, change))).not.toContain('brandCode');
+  });
+});

@@ -1,4 +1,11 @@
+import type { Plot } from '@notebook/domain/farms/plot';
 import { commonFertilisers, type Composition } from '@notebook/domain/records/commonFertilisers';
+import {
+  doseFrom,
+  isTypedAsTotal,
+  totalOfDressing,
+  type TypedAmount,
+} from '@notebook/domain/records/fertigationAmounts';
 import {
   type FertiliserBody,
   fertiliserUnitFacts,
@@ -13,22 +20,33 @@ import Big from 'big.js';
 
 import { noComposition } from '../../../components/fertilisers/searchFertilisers';
 import type { ValuesOf } from '../../../forms/values';
-import type { OwnValues, RecordModel } from './recordModel';
+import { amountIn, type NumberEntry } from '../../../ui/fields/numberEntry';
+import { areaIn } from './area';
+import type { OwnValues, RecordModel, SharedValues } from './recordModel';
 
-export type FertiliserValues = OwnValues<FertiliserBody, 'method'>;
+export type FertiliserValues = Omit<
+  OwnValues<FertiliserBody, 'method'>,
+  'brandCode' | 'typedAmount'
+> & {
+  brandCode: number | null;
+  /** `dose` then holds the amount for the whole area. */
+  isTotal: boolean;
+  typedAmount?: TypedAmount | null;
+};
 
-/** A product, with all that it brings to the form. */
-export type FertiliserChoice = ValuesOf<Composition> & { product: string };
-
-const noFertiliser: FertiliserChoice = { product: '', ...noComposition };
+/** All that a product brings to the form. */
+const noFertiliser = { product: '', ...noComposition, brandCode: null };
 
 export const fertiliserModel: RecordModel<'fertiliser', FertiliserValues> = {
   type: 'fertiliser',
   notRepeated: { deliveryNote: '' },
-  together: [['dose', ...(Object.keys(noFertiliser) as (keyof FertiliserChoice)[])]],
+  optional: ['brandCode', 'typedAmount'],
+  notSaved: ['isTotal'],
+  together: [['dose', 'isTotal', ...(Object.keys(noFertiliser) as (keyof typeof noFertiliser)[])]],
   blank: (last) => ({
     ...noFertiliser,
     dose: null,
+    isTotal: false,
     kind: null,
     waterM3Ha: null,
     areaHa: null,
@@ -40,12 +58,18 @@ export const fertiliserModel: RecordModel<'fertiliser', FertiliserValues> = {
     operatorId: last?.operatorId ?? null,
     machineId: last?.machineId ?? null,
   }),
+  open: (record) =>
+    isTypedAsTotal(record) ? { isTotal: true, dose: totalOfDressing(record) } : {},
   // A unit that the user taps says what their number means. One that a product brings does not.
   follow: (values, changes) =>
     changes.product === undefined
-      ? withoutOverruledFigures(values, changes)
-      : sameDoseIn(changes.doseUnit ?? values.doseUnit, values),
-  settle: (values) => ({
+      ? { ...withoutOverruledFigures(values, changes), ...withoutOverruledBrand(values, changes) }
+      : {
+          brandCode: changes.brandCode ?? null,
+          ...sameDoseIn(changes.doseUnit ?? values.doseUnit, values),
+        },
+  settle: (values, { plots }) => ({
+    ...amountToSave(values, plots),
     ...blanksAsZero(values),
     // Every manure has nitrogen, and the limit of 170 kg/ha is counted from it.
     ...(isManure(values) && { n: values.n }),
@@ -53,12 +77,33 @@ export const fertiliserModel: RecordModel<'fertiliser', FertiliserValues> = {
   }),
 };
 
+/** By the hectare. A total has none until both it and the area are numbers. */
+export function doseIn(values: FertiliserValues & SharedValues, plots: Plot[]): NumberEntry {
+  if (!values.isTotal) return values.dose;
+
+  const [total, areaHa] = [typedTotalIn(values), amountIn(areaIn(values, plots))];
+  return total && areaHa && doseFrom(total, { date: values.date, areaHa });
+}
+
+function typedTotalIn({ isTotal, dose }: FertiliserValues): TypedAmount | null {
+  const value = isTotal ? amountIn(dose) : null;
+  return value && { value, per: 'total' };
+}
+
+/** With no dose to be had, the shape is given what was typed, and refuses the field at fault. */
+function amountToSave(
+  values: FertiliserValues & SharedValues,
+  plots: Plot[],
+): Partial<FertiliserValues> {
+  return { dose: doseIn(values, plots) ?? values.dose, typedAmount: typedTotalIn(values) };
+}
+
 export function blanksAsZero({ n, p, k }: ValuesOf<Nutrients>): ValuesOf<Nutrients> {
   return { n: n ?? '0', p: p ?? '0', k: k ?? '0' };
 }
 
 /** A product that no list has. It takes the place of another's figures, but not of those typed for it. */
-export function typedFertiliser(product: string, replaced: string): Partial<FertiliserChoice> {
+export function typedFertiliser(product: string, replaced: string): Partial<FertiliserValues> {
   const grade = readGrade(product);
   return {
     ...(replaced !== '' && noFertiliser),
@@ -88,17 +133,26 @@ const restingOn = [
   { base: 'compositionUnit', figures: ['solublePhosphorus'] },
 ] as const;
 
-/** A common product's typical figures go once the user overrules what they rest on. Typed ones stay. */
+/** A listed product's figures go once the user overrules what they rest on. Those typed over a common one's stay. */
 function withoutOverruledFigures(
   values: FertiliserValues,
   changes: Partial<FertiliserValues>,
 ): Partial<FertiliserValues> {
   const common = commonFertilisers.find(({ name }) => Object.values(name).includes(values.product));
-  if (common === undefined) return {};
+  const isListed = (name: keyof Composition) =>
+    values.brandCode !== null || values[name] === common?.composition[name];
 
   const overruled = restingOn
     .filter(({ base }) => base in changes && changes[base] !== values[base])
-    .filter(({ figures }) => figures.every((name) => values[name] === common.composition[name]))
+    .filter(({ figures }) => figures.every(isListed))
     .flatMap(({ figures }) => [...figures]);
   return pick(noFertiliser, overruled);
+}
+
+/** FEGA files each brand under one class of material. */
+function withoutOverruledBrand(
+  values: FertiliserValues,
+  { materialClass = values.materialClass }: Partial<FertiliserValues>,
+): Partial<FertiliserValues> {
+  return materialClass === values.materialClass ? {} : { brandCode: null };
 }

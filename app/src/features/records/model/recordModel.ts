@@ -24,6 +24,8 @@ export type RecordModel<Type extends RecordType, Own> = {
   type: Type;
   /** A new record's own fields, given the farm's latest of the type to take defaults from. */
   blank(last: RecordOf<Type> | undefined, farm: Farm | null): Own;
+  /** The values that a saved record opens with, where they are not simply its fields. */
+  open?(record: RecordOf<Type>): Partial<Own>;
   /** What "Repeat" must not copy. */
   notRepeated?: Partial<Own & SharedValues>;
   /** The fields that a body leaves out while they are empty. */

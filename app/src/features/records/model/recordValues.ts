@@ -44,7 +44,7 @@ export function startValues<Type extends RecordType, Own>(
   if (source === undefined) return { ...blank, ...preset };
 
   const { action, record, plots } = source;
-  const copy = { ...blank, ...bodyOf(record) };
+  const copy = { ...blank, ...bodyOf(record), ...model.open?.(record as RecordOf<Type>) };
   return action === 'edit'
     ? { ...copy, ...areaToEdit(record, plots), ...model.reopen?.(copy, plots) }
     : { ...copy, ...areaToRepeat(record, plots), ...fresh, ...model.notRepeated };
