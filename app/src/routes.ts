@@ -84,7 +84,8 @@ export type Routes = {
   PersonForm: InFarm & Wanting & { personId?: string };
   MachineForm: InFarm & Wanting & { machineId?: string };
 
-  RecordForm: RecordFormParameters & { type: Exclude<RecordType, 'treatment'> };
+  RecordForm: RecordFormParameters & { type: Exclude<RecordType, 'treatment'> | 'fertigation' };
+  RecipeForm: InFarm & { recipeId?: string };
   RecordDetail: { recordId: string };
   Treatment: RecordFormParameters & {
     incidentId?: string;

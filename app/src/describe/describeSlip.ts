@@ -11,6 +11,8 @@ export function describeSlip(slip: Slip, { t, format }: Words): string {
         name: t(`slips.quantities.${slip.quantity}`),
         figure: format.exact(slip.value, slip.unit || undefined),
       });
+    case 'other-day-count':
+      return t('fertigation.copiedDays', { copied: slip.copied, count: slip.count });
     case 'plot-out-of-scale':
       return t('slips.plotOutOfScale', {
         area: format.exact(slip.areaHa, 'ha'),

@@ -1,6 +1,7 @@
 import { findFertiliserMaterial } from '@notebook/domain/codes/fertiliserMaterials';
 import { areaOn } from '@notebook/domain/farms/plot';
 import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
+import type { DayRange } from '@notebook/domain/records/dayRange';
 import { plotsOf } from '@notebook/domain/records/envelope';
 import { type FertiliserBody, nutrientForms } from '@notebook/domain/records/fertiliser';
 import type { GrazingBody } from '@notebook/domain/records/grazing';
@@ -33,6 +34,7 @@ export function fertiliserFacts(body: FertiliserBody, words: Words, names: FarmN
   const material = findFertiliserMaterial(body.materialClass);
 
   return [
+    lastDayFact(body, words),
     fact(t('recordFields.fertiliser'), body.product),
     fact(t('recordFields.dose'), describeDressing(body, words)),
     fact(t('recordFields.composition'), `${describeNutrients(body, words)} (${unit})`),
@@ -53,6 +55,10 @@ export function fertiliserFacts(body: FertiliserBody, words: Words, names: FarmN
     fact(t('terms.machine'), nameIn(names.machines, body.machineId)),
     fact(t('recordFields.contractorNumber'), body.contractorNumber),
   ];
+}
+
+function lastDayFact({ endDate }: DayRange, { t, format }: Words): Fact {
+  return fact(t('fertigation.lastDay'), endDate ? format.day(endDate) : null);
 }
 
 export function phenologyFacts(
@@ -92,10 +98,20 @@ function seedFacts(body: WorkBody, words: Words, names: FarmNames): Fact[] {
 export function irrigationFacts(body: IrrigationBody, words: Words): Fact[] {
   const { t, format } = words;
   return [
+    lastDayFact(body, words),
+    fact(t('fertigation.recipe'), body.fertigation?.recipeName ?? null),
     fact(t('recordFields.water'), format.exact(body.m3, 'm³')),
     fact(t('recordFields.perHectare'), describePerHectare(body.m3, body.areaHa, 'm³', words)),
     fact(t('recordFields.area'), format.exact(body.areaHa, 'ha')),
     fact(t('recordFields.duration'), describeDuration(body.durationMin)),
+    ...waterFacts(body, words),
+  ];
+}
+
+/** Where the water came from, and what it held. */
+export function waterFacts(body: IrrigationBody, words: Words): Fact[] {
+  const { t } = words;
+  return [
     fact(t('recordFields.source'), t(`recordFields.sources.${body.source}`)),
     fact(t('plots.irrigationSystem'), body.system && t(`terms.irrigationSystems.${body.system}`)),
     fact(t('recordFields.waterNitrogen'), describeAmount(body.nitricNitrogen, 'mg/l', words)),

@@ -39,6 +39,7 @@ import { RecommendationScreen } from '../features/recommendations/Recommendation
 import { RecommendationsScreen } from '../features/recommendations/RecommendationsScreen';
 import { RecommendScreen } from '../features/recommendations/RecommendScreen';
 import { SignTreatmentsScreen } from '../features/recommendations/SignTreatmentsScreen';
+import { RecipeFormScreen } from '../features/records/fertigation/RecipeFormScreen';
 import { RecordDetailScreen } from '../features/records/RecordDetailScreen';
 import { RecordFormScreen } from '../features/records/RecordFormScreen';
 import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
@@ -87,6 +88,7 @@ export const screens: Omit<Screens, 'AccountDeleted'> = {
   Crew: CrewScreen,
   PersonForm: PersonFormScreen,
   MachineForm: MachineFormScreen,
+  RecipeForm: RecipeFormScreen,
 
   RecordForm: RecordFormScreen,
   RecordDetail: RecordDetailScreen,

@@ -18,3 +18,8 @@ export const recordLooks: Record<RecordType, { icon: IconName; accent: string }>
   analysis: { icon: 'flask', accent: accents.teal },
   'fertiliser-plan': { icon: 'clipboard-list', accent: accents.teal },
 };
+
+export const fertigationLook: (typeof recordLooks)[RecordType] = {
+  icon: 'water-plus',
+  accent: accents.blue,
+};

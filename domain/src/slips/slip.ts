@@ -11,6 +11,7 @@ import type { Quantity } from './bounds';
 export type Slip =
   | { code: 'future-day'; day: Day }
   | { code: 'absurd-figure'; quantity: Quantity; value: Decimal; unit: string }
+  | { code: 'other-day-count'; copied: number; count: number }
   | { code: 'plot-out-of-scale'; areaHa: Decimal; largestHa: Decimal }
   | { code: 'plot-name-taken'; name: string };
 

@@ -4,9 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { Divider } from 'react-native-paper';
 
+import { readActivePlots } from '../../database/queries/farms';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
+import { useToday } from '../../services/useToday';
 import { AddButton } from '../../ui/AddButton';
-import { recordLooks } from '../../ui/recordLooks';
+import { fertigationLook, recordLooks } from '../../ui/recordLooks';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Tile, Tiles } from '../../ui/Tiles';
@@ -61,6 +64,12 @@ export function AddMenu({ farmId, campaign, plotIds }: Props): ReactNode {
             {everydayTypes.map((type) => (
               <Tile key={type} {...choiceOf(type)} />
             ))}
+            <FertigationTile
+              farmId={farmId}
+              onPress={closeAnd(() =>
+                navigate('RecordForm', { farmId, plotIds, type: 'fertigation' }),
+              )}
+            />
           </Tiles>
           <Divider />
           <Row
@@ -86,4 +95,14 @@ export function AddMenu({ farmId, campaign, plotIds }: Props): ReactNode {
       )}
     </>
   );
+}
+
+/** Only on a farm with a plot that is or has been irrigated. */
+function FertigationTile({ farmId, onPress }: { farmId: string; onPress(): void }): ReactNode {
+  const { t } = useWords();
+  const today = useToday();
+  const plots = useFarmQuery(readActivePlots, farmId, today);
+  if (!plots.some(({ plantings }) => plantings.some(({ irrigated }) => irrigated))) return null;
+
+  return <Tile {...fertigationLook} title={t('fertigation.title')} onPress={onPress} />;
 }

@@ -3,10 +3,12 @@ import type { JobKind } from '@notebook/domain/records/job';
 import type { FieldRecord, RecordBody, RecordType } from '@notebook/domain/records/record';
 import type { ComponentType } from 'react';
 
+import { summaryOfFertigation } from '../../describe/fertigationWords';
 import { summaryOfParts, summaryOfRelease } from '../../describe/summaryOfRecord';
 import type { Words } from '../../i18n/useWords';
-import { recordLooks } from '../../ui/recordLooks';
+import { fertigationLook, recordLooks } from '../../ui/recordLooks';
 import { PassDetails } from '../treatments/PassDetails';
+import { FertigationDetail } from './FertigationDetail';
 
 type JobView = {
   look: (typeof recordLooks)[RecordType];
@@ -29,9 +31,10 @@ export const jobKinds: Record<JobKind, JobView> = {
   },
 
   fertigation: {
-    look: recordLooks.fertiliser,
-    title: ({ t }) => t('terms.recordTypes.fertiliser'),
-    summary: summaryOfParts,
+    look: fertigationLook,
+    title: ({ t }) => t('fertigation.title'),
+    summary: summaryOfFertigation,
+    Detail: FertigationDetail,
     form: 'fertiliser',
   },
 

@@ -5,6 +5,7 @@ import type { Person } from '@notebook/domain/farms/person';
 import { landOn, type Plot } from '@notebook/domain/farms/plot';
 import type { FarmNotebook } from '@notebook/domain/notebook/farmNotebook';
 import { plotIdsIn } from '@notebook/domain/records/envelope';
+import type { Recipe } from '@notebook/domain/records/recipe';
 import type { RowOf } from '@notebook/domain/rows/tables';
 import type { Day } from '@notebook/domain/values/day';
 import { byName } from '@notebook/domain/values/text';
@@ -41,6 +42,10 @@ export function readActivePlots(db: Database, farmId: string, day: Day): Plot[] 
 
 export function readPeople(db: Database, farmId: string): Person[] {
   return readFarmRows(db, 'people', farmId).sort(byName);
+}
+
+export function readRecipes(db: Database, farmId: string): Recipe[] {
+  return readFarmRows(db, 'recipes', farmId).sort(byName);
 }
 
 export function readMachines(db: Database, farmId: string): Machine[] {

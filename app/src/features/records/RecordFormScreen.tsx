@@ -1,7 +1,10 @@
-import type { RecordType } from '@notebook/domain/records/record';
-import type { ComponentType, ReactNode } from 'react';
+import { kindOfJob } from '@notebook/domain/records/job';
+import { type ComponentType, type ReactNode, useState } from 'react';
 
-import type { RecordFormParameters, ScreenPropsOf } from '../../routes';
+import { useLocalData } from '../../database/localData';
+import { readJob } from '../../database/queries/jobs';
+import type { RecordFormParameters, Routes, ScreenPropsOf } from '../../routes';
+import { FertigationForm } from './fertigation/FertigationForm';
 import { AnalysisForm } from './forms/AnalysisForm';
 import { FertiliserForm } from './forms/FertiliserForm';
 import { GrazingForm } from './forms/GrazingForm';
@@ -14,11 +17,12 @@ import { TreatedSeedForm } from './forms/TreatedSeedForm';
 import { WorkForm } from './forms/WorkForm';
 import { FertiliserPlanForm } from './plan/FertiliserPlanForm';
 
-const forms: Record<Exclude<RecordType, 'treatment'>, ComponentType<RecordFormParameters>> = {
+const forms: Record<Routes['RecordForm']['type'], ComponentType<RecordFormParameters>> = {
   fertiliser: FertiliserForm,
   phenology: PhenologyForm,
   work: WorkForm,
   irrigation: IrrigationForm,
+  fertigation: FertigationForm,
   harvest: HarvestForm,
   grazing: GrazingForm,
   'non-chemical': NonChemicalForm,
@@ -30,6 +34,9 @@ const forms: Record<Exclude<RecordType, 'treatment'>, ComponentType<RecordFormPa
 
 export function RecordFormScreen({ route }: ScreenPropsOf<'RecordForm'>): ReactNode {
   const { type, ...parameters } = route.params;
-  const TypesForm = forms[type];
+  const { db } = useLocalData();
+  // Its water or one of its salts is never edited alone, by whichever route it is reached.
+  const [kind] = useState(() => kindOfJob(readJob(db, parameters.recordId ?? parameters.repeatOf)));
+  const TypesForm = forms[kind === 'fertigation' ? kind : type];
   return <TypesForm {...parameters} />;
 }

@@ -45,7 +45,7 @@ export function RecordFrame<Own>({ form, footer, children }: Props<Own>): ReactN
 }
 
 /** With no value of its own, it shows the whole of the chosen plots. */
-function AreaField({
+export function AreaField({
   wholeHa,
   value,
   error,
