@@ -103,7 +103,7 @@ test('repeating a fortnight asks before it adds to a day that is recorded', asyn
 test('a dryland farm is not offered it', async () => {
   await openGreenhouse({ plots: threePlots() });
 
-  await tap('Add a record');
+  await tap('Add record');
 
   await see('Irrigation');
   expect(shownText()).not.toMatch('Fertigation');

@@ -123,6 +123,8 @@ export function newPlotOf({ name, crop, areaHa, enclosure, sownOn = null }) {
       areaHa: String(areaHa),
       sigpacRef: sigpacRefOf(enclosure),
       nitrateZone: true,
+      irrigated: true,
+      irrigationSystem: 'drip',
     },
   };
 }

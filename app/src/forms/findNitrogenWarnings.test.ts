@@ -59,3 +59,11 @@ test('nitrogen on wheat in September is warned, with the law’s exemptions', ()
     },
   ]);
 });
+
+test('a range is held to the plan of a cycle that begins inside it', () => {
+  const tenDays = { date: '2026-08-28', endDate: '2026-09-06', method: 'drip-fertigation' };
+
+  expect(asked([dressing(250, tenDays)])).toMatchObject([
+    { text: expect.stringMatching(/150\skg N/) },
+  ]);
+});

@@ -7,8 +7,9 @@ import { type DemoFarm, FarmBook } from '../farmBook';
 import { addMachine, addPerson, addPlot, drip, planting } from '../holdings';
 import type { Recipe } from '../mixes';
 import { addIncident, addTrap } from '../scouting';
+import { fruitingTomato, youngTomato } from '../seasons/fertigation';
 import { addCampaigns, addSeasons } from '../seasons/season';
-import { tomatoSeason } from '../seasons/tomato';
+import { fertigatedTomatoSeason } from '../seasons/tomato';
 import { tomatoGrower } from '../users';
 
 const bacillus: Recipe = { doses: [['EJ-00013', 'tomatoMoth', '100']], litresPerHa: 1000 };
@@ -36,7 +37,9 @@ export function greenhouseFarm(today: Day): DemoFarm {
   };
   const first = addGreenhouse(book, 1, '0.85');
   const second = addGreenhouse(book, 2, '1.2');
-  addSeasons(book, { ...crew, plots: [first, second] }, tomatoSeason);
+  addSeasons(book, { ...crew, plots: [first, second] }, fertigatedTomatoSeason);
+  for (const recipe of [youngTomato, fruitingTomato])
+    book.add('recipes', { ...recipe, plotIds: [first.id, second.id] });
 
   const moth = { pest: 'Polilla del tomate', threshold: 30 };
   addTrap(book, first, { ...moth, name: 'Delta puerta' }, [12, 18, 34, 15, 9, 11, 14, 17]);

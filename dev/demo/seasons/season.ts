@@ -1,4 +1,5 @@
 import { type CampaignBody, campaignIdOf, openCampaign } from '@notebook/domain/farms/campaign';
+import { isRange } from '@notebook/domain/records/rangeParts';
 import type { RecordBody } from '@notebook/domain/records/record';
 import { type Day, yearOf } from '@notebook/domain/values/day';
 
@@ -39,7 +40,10 @@ export function addSeason(
 ): void {
   for (const [monthAndDay, job] of season) {
     const day = dayInCampaign(year, monthAndDay);
-    if (day <= until) book.add('records', asKnownOn(book.today, job(block, day)), { day });
+    const record = day <= until && job(block, day);
+    // A range of days is entered once it is over.
+    if (record && !(isRange(record) && record.endDate > until))
+      book.add('records', asKnownOn(book.today, record), { day });
   }
 }
 

@@ -1,6 +1,7 @@
 import type { Plot } from '../farms/plot';
-import { cycleOn } from '../notebook/cycles';
+import { cyclesIn } from '../notebook/cycles';
 import type { Ledger } from '../notebook/ledger';
+import { periodOf } from '../records/dayRange';
 import type { FertiliserBody } from '../records/fertiliser';
 import { type ClosedPeriodFinding, findClosedPeriod } from './closedPeriods';
 import { type ExcessFinding, findExcessNitrogen } from './excessNitrogen';
@@ -16,7 +17,9 @@ export function checkNitrogen(ledger: Ledger, dressing: FertiliserBody): Finding
     .flatMap((plot) =>
       [
         findClosedPeriod(ledger, plot, dressing),
-        findExcessNitrogen(ledger, plot, cycleOn(plot, dressing.date)),
+        ...cyclesIn(plot, periodOf(dressing)).map((cycle) =>
+          findExcessNitrogen(ledger, plot, cycle),
+        ),
       ]
         .filter((finding) => finding !== null)
         .map((finding) => ({ plot, finding })),

@@ -49,7 +49,8 @@ export function findClosedPeriod(
   const { date, kind, materialClass, method } = dressing;
   const { crop, irrigated, irrigationSystem } = plantingOn(plot, date);
   const group = closedGroupOf(crop);
-  if (group === null || !closedMonths[group].includes(Number(date.slice(5, 7)))) return null;
+  const months = [date, dressing.endDate ?? date].map((day) => Number(day.slice(5, 7)));
+  if (group === null || !months.some((month) => closedMonths[group].includes(month))) return null;
 
   const isAmendment = kind === 'amendment' || amendmentClasses.includes(materialClass);
   const isLocalised =

@@ -3,10 +3,13 @@ import { isDeepStrictEqual } from 'node:util';
 import { closedCampaigns } from './campaigns';
 import { hasDay } from './days';
 import { datedFacts, lastSowing, plotsIn } from './plots';
+import { withRangesCut } from './ranges';
 import { recordsIn } from './records';
 
 /** A closed campaign knows of nothing after its last day. */
-export function asKnownIn(ledger, { end, isClosed }) {
+export function asKnownIn(whole, campaign) {
+  const { end, isClosed } = campaign;
+  const ledger = withRangesCut(whole, campaign);
   if (!isClosed) return ledger;
   return {
     ...ledger,

@@ -1,9 +1,10 @@
 // A record is { mark, type, day, plotNames }, with `amount`, `areaHa` or `product` if its type has
 // them. A stay of animals has a `lastDay`, which is null until they leave. Marks count up from 1.
+// Each part of a fertigation has a `lastDay` too, and the `waterMark` of its irrigation.
 
 export const inOrder = (one, other) => one.day - other.day || one.mark - other.mark;
 
-/** Oldest first, with each stay of animals clipped to the campaign. */
+/** Oldest first, with each stay of animals and each range clipped to the campaign. */
 export function recordsIn({ records }, { start, end, isClosed }) {
   function clipped(stay) {
     const goesOn = stay.lastDay === null && !isClosed;
@@ -13,8 +14,19 @@ export function recordsIn({ records }, { start, end, isClosed }) {
 
   return records
     .filter(({ day, lastDay = day }) => day <= end && start <= (lastDay ?? end))
-    .map((record) => (record.type === 'grazing' ? clipped(record) : record));
+    .map((record) => (record.type === 'grazing' ? clipped(record) : record))
+    .map((record) => (record.waterMark ? onDays(record, start, end) : record));
 }
+
+/** What a range comes to on those of its days. */
+export function onDays(range, start, end) {
+  const [day, lastDay] = [Math.max(range.day, start), Math.min(range.lastDay, end)];
+  const daily = range.amount / (range.lastDay - range.day + 1);
+  return { ...range, day, lastDay, amount: daily * (lastDay - day + 1) };
+}
+
+/** Those that are edited, repeated and deleted alone, as no part of a fertigation is. */
+export const loneRecords = ({ records }) => records.filter(({ waterMark }) => !waterMark);
 
 export function recordsOn({ records }, plot, type) {
   return records.filter((record) => record.type === type && record.plotNames.includes(plot.name));

@@ -14,6 +14,8 @@ const serialIn = (id) => Math.floor(id / 1000);
 
 const idOf = (activity) => activity[Object.keys(activity).find((key) => key.startsWith('IdAjena'))];
 
+const firstDayOf = (activity) => activity.FechaInicio ?? activity.FechaGeneracion;
+
 /** The SIEX file has each record on the ledger's parcels, in parts that add up to it. */
 export function check({ ledger: whole, campaigns, viewOf }) {
   for (const campaign of campaigns) {
@@ -24,17 +26,20 @@ export function check({ ledger: whole, campaigns, viewOf }) {
       .flat()
       .filter(({ Borrar }) => !Borrar);
 
-    const filed = [...groupBy(standing, (activity) => serialIn(idOf(activity)))].map(
-      ([serial, parts]) => [
-        records.find((record) => record.serial === serial)?.notes,
-        figuresFiled(parts, { plots, parcels: DatosExplotacion.AltaDGC }),
-      ],
-    );
-    // SIEX takes no stay until it has an end.
+    const markOf = (activity) =>
+      records.find(({ serial }) => serial === serialIn(idOf(activity)))?.notes;
+    const filed = [
+      ...groupBy(standing, (activity) => `${markOf(activity)} ${firstDayOf(activity)}`),
+    ].map(([key, parts]) => [
+      key,
+      figuresFiled(parts, { plots, parcels: DatosExplotacion.AltaDGC }),
+    ]);
+    // SIEX takes no stay until it has an end, and has a fertigation's water with its salts.
     const entered = recordsIn(ledger, campaign)
       .filter(({ lastDay }) => lastDay !== null)
       .filter((record) => !isPlantingOfTrees(ledger, record))
-      .map((record) => [record.mark, figuresOf(ledger, record)]);
+      .filter(({ mark, waterMark }) => mark !== waterMark)
+      .map((record) => [`${record.mark} ${printedDay(record.day)}`, figuresOf(ledger, record)]);
     expect(Object.fromEntries(filed)).toEqual(Object.fromEntries(entered));
   }
 }
@@ -67,10 +72,11 @@ function figuresFiled(parts, { plots, parcels }) {
     });
 
   return {
-    day: parts[0].FechaInicio ?? parts[0].FechaGeneracion,
+    day: firstDayOf(parts[0]),
     lastDay: parts[0].FechaFin ?? parts[0].FechaGeneracion,
     areaHa: addUp(parts.map(areaOf)),
     quantity: addUp(parts.map(quantityIn)),
+    water: addUp(parts.map(({ Fertirrigacion }) => Fertirrigacion?.Cantidad ?? 0)),
     plots: Object.fromEntries(places),
   };
 }
@@ -79,7 +85,7 @@ function figuresOf(ledger, record) {
   const { type, day, lastDay = day, amount, areaHa = 0 } = record;
   const quantities = {
     treatment: amount * areaHa,
-    fertiliser: amount * areaHa,
+    fertiliser: (record.waterMark ? 1000 : 1) * amount * areaHa,
     irrigation: amount,
     harvest: amount,
     work: amount,
@@ -98,6 +104,15 @@ function figuresOf(ledger, record) {
     lastDay: printedDay(lastDay),
     areaHa: expect.closeTo(areaHa, 6),
     quantity: expect.closeTo(quantities[type] ?? 0, 6),
+    water: expect.closeTo(shareOfWater(ledger, record), 1),
     plots: Object.fromEntries(places),
   };
+}
+
+function shareOfWater({ records }, { waterMark, day }) {
+  if (!waterMark) return 0;
+  const [water, ...salts] = records.filter(
+    (part) => part.waterMark === waterMark && part.day === day,
+  );
+  return water.amount / salts.length;
 }

@@ -79,7 +79,8 @@ export function check({ ledger: whole, campaigns, viewOf }) {
     ]);
 
     for (const record of records) {
-      const isItsRow = (row) => row.Observaciones === String(record.mark);
+      const isItsRow = (row) =>
+        row.Observaciones === String(record.mark) && row.Fecha.startsWith(printedDay(record.day));
       checkRecord(record, { printed: pdf.find(isItsRow), parts: csv.filter(isItsRow) }, ledger);
     }
   }
@@ -88,10 +89,17 @@ export function check({ ledger: whole, campaigns, viewOf }) {
 function checkRecord(record, { printed, parts }, ledger) {
   const plots = plotsNamed(ledger, record.plotNames);
   const amounts = Object.entries(sharedAmounts[record.type]?.(record) ?? {});
+  const isRange = record.waterMark && record.day < record.lastDay;
   const expected = {
-    printed: cellsOf(record, plots, ledger),
+    printed: {
+      ...cellsOf(record, plots, ledger),
+      ...(isRange && {
+        Fecha: squeezed(`${printedDay(record.day)} a ${printedDay(record.lastDay)}`),
+      }),
+    },
     parts: plots.map((plot) => ({
       ...cellsOf(record, [plot], ledger),
+      ...(isRange && { 'Fecha de fin': printedDay(record.lastDay) }),
       Parcela: plot.name,
       'Referencia SIGPAC': sigpacRefOf(factOn(plot, 'enclosure', dayDescribed(plot, record))),
     })),

@@ -1,13 +1,13 @@
 import { deleteRow } from '../../../app/src/database/saveRow';
 import { anyPick, picked } from '../choices';
-import { withoutRecord } from '../ledger/records';
+import { loneRecords, withoutRecord } from '../ledger/records';
 
 export const step = {
   weight: 1,
   mostMoves: 3,
   choices: { pick: anyPick },
   move(ledger, { pick }) {
-    const record = picked(ledger.records, pick);
+    const record = picked(loneRecords(ledger), pick);
     if (record === undefined) return null;
 
     return {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { allPicked, anyPastDay, anyPick, pastDay, picked, somePicks } from '../choices';
 import { plotsNamed } from '../ledger/plots';
+import { loneRecords } from '../ledger/records';
 import { anyCoverage, saving } from '../recordForm';
 
 /** Gives a record another amount, and perhaps another day or other plots. */
@@ -15,7 +16,7 @@ export const step = {
     coverage: anyCoverage,
   },
   move(ledger, { record, when, plots: picks, coverage }) {
-    const old = picked(ledger.records, record);
+    const old = picked(loneRecords(ledger), record);
     if (old === undefined) return null;
 
     const plots = picks ? allPicked(ledger.plots, picks) : plotsNamed(ledger, old.plotNames);

@@ -1,5 +1,6 @@
 import { anyPick, picked } from '../choices';
 import { plotsNamed } from '../ledger/plots';
+import { loneRecords } from '../ledger/records';
 import { saving } from '../recordForm';
 
 /** Does one of the latest jobs again today. */
@@ -8,7 +9,7 @@ export const step = {
   mostMoves: 3,
   choices: { record: anyPick },
   move(ledger, { record }) {
-    const old = picked(ledger.records.slice(-10), record);
+    const old = picked(loneRecords(ledger).slice(-10), record);
     if (old === undefined) return null;
 
     const copy = { ...old, mark: ledger.lastMark + 1, day: ledger.today };

@@ -28,6 +28,12 @@ describe('a closed period', () => {
     expect(verdicts).toEqual([false, true, true, false]);
   });
 
+  test('is met by a range of days that runs into it', () => {
+    expect(
+      isClosed({ crop: 'barley' }, dressing('2027-05-25', 30, { endDate: '2027-06-03' })),
+    ).toBe(true);
+  });
+
   test.each(['loquat', 'tomato'])('is not set for %s', (crop) => {
     expect(isClosed({ crop }, dressing('2027-12-10', 30))).toBe(false);
   });
