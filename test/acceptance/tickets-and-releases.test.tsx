@@ -2,6 +2,7 @@ import { aCampaign, aHarvest, aPlot, aTreatment } from '../support/builders';
 import { openFarm, rowsOn } from '../support/phone/app';
 import { countTaps, fill, pickDay, see, shownText, tap } from '../support/phone/gestures';
 import { startRecord, threePlots } from '../support/phone/journeys';
+import { aWork } from '../support/recordBuilders';
 
 async function typeTicket(kilos, number) {
   await fill('Amount harvested', kilos);
@@ -52,6 +53,30 @@ test('a ticket that comes later in the day takes 3 from Farm home', async () => 
 
   expect(taps).toBe(3);
   expect(rowsOn(phone, 'records')).toMatchObject([first, { ...first, kg: '3500' }]);
+});
+
+test('a ticket’s page has its buyer’s total, and leads to the day’s other tickets', async () => {
+  const phone = await openFarm({ records: [aHarvest({ kg: '300' }), aHarvest({ kg: '500' })] });
+
+  await tap('300 kg');
+  await see('No buyer: 800 kg');
+  await tap('500 kg');
+  await fill('Moisture', '12');
+  await tap('Save');
+
+  expect(rowsOn(phone, 'records')).toMatchObject([{ kg: '300' }, { kg: '500', moisture: '12' }]);
+});
+
+test('deleting a sowing says that the crop which began with it stays', async () => {
+  const date = '2027-03-01';
+  await openFarm({
+    plots: [aPlot({ firstPlantedOn: date })],
+    records: [aWork({ task: 'sowing', date })],
+  });
+
+  for (const name of ['Sowing or planting', 'Delete']) await tap(name);
+
+  expect(await see(/The plots keep their crop/)).toBeOnTheScreen();
 });
 
 test('releasing two species takes 9, of a budget of 10', async () => {

@@ -35,6 +35,8 @@ import { Screen } from '../../ui/Screen';
 import { readStandingConfirmations } from './findNewWarnings';
 import { GrazingExit } from './GrazingExit';
 import { JobFacts } from './JobFacts';
+import { describeCropLeft } from './sowing/describeCropLeft';
+import { TicketLists } from './tickets/TicketLists';
 
 export function RecordDetailScreen({ route }: ScreenPropsOf<'RecordDetail'>): ReactNode {
   const parts = useLiveQuery(readJob, route.params.recordId);
@@ -72,6 +74,10 @@ function RecordDetail({ parts }: { parts: Parts<FieldRecord> }): ReactNode {
   const { look, title, summary } = describeEntry(parts, words, names.plots);
   const listsProducts = parts.some((part) => part.type === 'treatment');
   const [firstDay = record.date] = parts.map(({ date }) => date).sort();
+  const deleteText = t(isPartlyLocked ? 'jobs.deleteRestText' : 'records.deleteText', {
+    summary,
+    day: format.day(record.date),
+  });
 
   function repeat(): void {
     // Saving the copy then ends on the list that it shows in, and not on this older record.
@@ -111,14 +117,12 @@ function RecordDetail({ parts }: { parts: Parts<FieldRecord> }): ReactNode {
       <RowSyncNotice table="records" rowId={id} />
       <RecordFindings parts={parts} plots={names.plots} />
       <JobFacts parts={standing} names={names} />
+      {type === 'harvest' && <TicketLists {...record} shownId={id} />}
       <PhotoGallery farmId={farmId} subjectId={id} />
       <HistoryRow table="records" row={record} />
       <DeleteButton
         title={t('records.deleteTitle')}
-        text={t(isPartlyLocked ? 'jobs.deleteRestText' : 'records.deleteText', {
-          summary,
-          day: format.day(record.date),
-        })}
+        text={`${deleteText} ${describeCropLeft(record, names.plots, words)}`.trim()}
         disabled={isLocked}
         onDelete={() => deleteJob(local, record)}
       />

@@ -2,6 +2,7 @@ import type { Occasion } from '@notebook/domain/records/envelope';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useIsClosed } from '../../../components/farms/useIsClosed';
 import { useFarmQuery } from '../../../database/useLiveQuery';
 import { joinParts } from '../../../describe/recordWords';
 import {
@@ -21,14 +22,15 @@ type Props = Occasion & {
   shownId?: string;
 };
 
-/** The day's tickets, and the running totals by buyer. */
+/** The day's tickets, each a tap from its form, and the running totals by buyer. */
 export function TicketLists({ farmId, date, plotIds, shownId }: Props): ReactNode {
   const words = useWords();
   const { t, format } = words;
   const navigation = useNavigation();
   const { ofDay, deliveries } = useFarmQuery(readTickets, farmId, { date, plotIds });
-  const open = (recordId: string) =>
-    navigation.dispatch(StackActions.push('RecordDetail', { recordId }));
+  const isClosed = useIsClosed(farmId, date);
+  const edit = (recordId: string) =>
+    navigation.dispatch(StackActions.push('RecordForm', { farmId, type: 'harvest', recordId }));
 
   return (
     <>
@@ -43,7 +45,7 @@ export function TicketLists({ farmId, date, plotIds, shownId }: Props): ReactNod
                   describeTicketNumber(ticket, words),
                 )}
                 subtitle={joinParts(ticket.buyer, describeQuality(ticket, words))}
-                onPress={ticket.id === shownId ? undefined : () => open(ticket.id)}
+                onPress={isClosed || ticket.id === shownId ? undefined : () => edit(ticket.id)}
               />
             ))}
           </RowGroup>
