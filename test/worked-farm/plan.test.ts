@@ -124,7 +124,7 @@ describe('the closed campaign’s PDF', () => {
 
     expect(facts).toMatchObject({
       'Parcela 2': expect.stringContaining('14:7:0:0:12:102:3'),
-      'Siembra o inicio de su año': '20/02/2028',
+      'Siembra o inicio del ciclo': '20/02/2028',
       Suelo: expect.stringMatching(/1,5\s%.*pH: 7,8.*34\sP₂O₅.*362\sK₂O/),
       Rotación: 'Trigo, patata, habas',
       'Lluvia y agua de riego': '500 mm, de octubre a abril',

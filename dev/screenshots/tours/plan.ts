@@ -1,3 +1,5 @@
+import { cropName } from '@notebook/domain/crops/crops';
+
 import { openDemoFarm, openRecordForm } from '../../browser/steps';
 import type { Tour } from '../tour';
 
@@ -43,4 +45,13 @@ export const tour: Tour = async (app) => {
   await tap(t('plan.measuresTitle'));
   await tap(t('plan.measures.injection'));
   await shot('measures');
+
+  await tap(t('plan.removeDressing'));
+  await tap(t('occasional.previousCrop'));
+  await tap(new RegExp(`^${cropName('oil-olive', app.language)}$`));
+  await tap(t('common.save'));
+  await tap(/^162\sN/);
+  await shot('saved');
+  await scroll(420);
+  await shot('saved-worksheet');
 };

@@ -2,6 +2,7 @@ import { lineageOf } from '../crops/crops';
 import { type IrrigationSystem, plantingOn, type Plot } from '../farms/plot';
 import { cycleOn } from '../notebook/cycles';
 import type { Ledger } from '../notebook/ledger';
+import { stretchesOf } from '../notebook/stretches';
 import { type FertiliserBody, hasNitrogen } from '../records/fertiliser';
 import type { ClosedPeriodExemption } from '../records/fertiliserPlan';
 import { planInForce } from './planInForce';
@@ -46,11 +47,23 @@ export function findClosedPeriod(
   plot: Plot,
   dressing: FertiliserBody,
 ): ClosedPeriodFinding | null {
-  const { date, kind, materialClass, method } = dressing;
+  return (
+    stretchesOf(dressing, [plot])
+      .map((stretch) => judgeStretch(ledger, plot, stretch))
+      .find(Boolean) ?? null
+  );
+}
+
+function judgeStretch(
+  ledger: Ledger,
+  plot: Plot,
+  dressing: FertiliserBody,
+): ClosedPeriodFinding | null {
+  const { date, endDate = date, kind, materialClass, method } = dressing;
   const { crop, irrigated, irrigationSystem } = plantingOn(plot, date);
   const group = closedGroupOf(crop);
-  const months = [date, dressing.endDate ?? date].map((day) => Number(day.slice(5, 7)));
-  if (group === null || !months.some((month) => closedMonths[group].includes(month))) return null;
+  const months = [date, endDate].map((day) => Number(day.slice(5, 7)));
+  if (group === null || !closedMonths[group].some((month) => months.includes(month))) return null;
 
   const isAmendment = kind === 'amendment' || amendmentClasses.includes(materialClass);
   const isLocalised =

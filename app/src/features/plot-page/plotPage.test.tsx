@@ -15,7 +15,7 @@ test('a plot’s page compares its cycles, opens an earlier one, and leads to re
   await tap('North');
 
   expect(shownText()).toMatch(
-    /Lettuce.*60,000.kg · 30,000.kg\/ha.*Nitrogen \| 230.kg\/ha.*Barley.*10,000.kg · 5,000.kg\/ha.*Nitrogen \| 92.kg\/ha/,
+    /Lettuce.*60,000.kg · 30,000.kg\/ha.*Nitrogen \| 230 of 120.kg\/ha.*Barley.*10,000.kg · 5,000.kg\/ha.*Nitrogen \| 92 of 120.kg\/ha/,
   );
   expect(
     screen.getByLabelText(

@@ -4,7 +4,7 @@ const en = {
     'The law allows 20% more. If a plant analysis or the course of the year calls for more, update the plan.',
   closedPeriod: 'The law allows no nitrogen on {{period}}.',
   closedPeriodLaw:
-    'Amendments, localised irrigation and precision farming are exempt, and your region may set other dates.',
+    'Amendments, localised irrigation and precision farming are exempt, and your region may set other dates. A fertiliser plan has a place to note an exception.',
   periods: {
     'winter-cereals': 'winter cereals from June to September',
     rice: 'rice from September to March',
@@ -25,7 +25,7 @@ const es: typeof en = {
     'La norma admite un 20 % más. Si un análisis de la planta o la marcha del año piden más, actualiza el plan.',
   closedPeriod: 'La norma no permite nitrógeno en {{period}}.',
   closedPeriodLaw:
-    'Se exceptúan las enmiendas, el riego localizado y la agricultura de precisión, y tu comunidad puede fijar otras fechas.',
+    'Se exceptúan las enmiendas, el riego localizado y la agricultura de precisión, y tu comunidad puede fijar otras fechas. Una excepción se puede anotar en el plan de abonado.',
   periods: {
     'winter-cereals': 'cereales de invierno de junio a septiembre',
     rice: 'arroz de septiembre a marzo',

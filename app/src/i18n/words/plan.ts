@@ -1,7 +1,7 @@
 const en = {
   crop: 'Crop that it is for',
   oneCrop: 'These plots have different crops. A worksheet is for one.',
-  from: 'Sowing, or start of its year',
+  from: 'Sowing, or start of the cycle',
   unsown: '{{plots}}: the plan will count once you enter this crop there, with “Change crop”.',
   bases: {
     grain: 'Of grain or dry seed.',
@@ -162,7 +162,7 @@ const en = {
 const es: typeof en = {
   crop: 'Cultivo del plan',
   oneCrop: 'Estas parcelas tienen cultivos distintos. Cada hoja de cálculo es de uno solo.',
-  from: 'Siembra o inicio de su año',
+  from: 'Siembra o inicio del ciclo',
   unsown: '{{plots}}: el plan contará cuando pongas ahí este cultivo, con «Cambiar de cultivo».',
   bases: {
     grain: 'De grano o semilla seca.',
