@@ -299,6 +299,8 @@ const anyRecordOf = {
   'fertiliser-plan': recordOf(aFertiliserPlan, {
     expectedYieldKgHa: anyAmount,
     previousCrop: anyCrop,
+    plannedCrop: anyCrop,
+    plannedFrom: anyDay,
     n: anyAmount,
     p: anyShare,
   }),

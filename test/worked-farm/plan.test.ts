@@ -107,7 +107,7 @@ describe('the closed campaign’s PDF', () => {
   const book = bookOf('closed');
 
   test('has each line of the worksheet, and the uptake’s source', () => {
-    const columns = columnsOf(printed(book, 'Patata, del 15/12/2027: hoja de cálculo'));
+    const columns = columnsOf(printed(book, 'Plan 1, del 15/12/2027: hoja de cálculo'));
 
     expect(columns).toMatchObject({
       'N (kg/ha)': ['170', '-11', '10', '-27', '', '142', '60', '202'],
@@ -123,6 +123,7 @@ describe('the closed campaign’s PDF', () => {
     );
 
     expect(facts).toMatchObject({
+      Cultivo: 'Patata',
       'Parcela 2': expect.stringContaining('14:7:0:0:12:102:3'),
       'Siembra o inicio del ciclo': '20/02/2028',
       Suelo: expect.stringMatching(/1,5\s%.*pH: 7,8.*34\sP₂O₅.*362\sK₂O/),

@@ -1,6 +1,7 @@
 import { fertiliserBrandShape } from '@notebook/domain/catalogue/fegaLists';
 import { stageLabel } from '@notebook/domain/crops/stages';
 import { areaOn, plantingOn, type Plot } from '@notebook/domain/farms/plot';
+import { cycleOfRecord } from '@notebook/domain/notebook/cycles';
 import { commonFertilisers } from '@notebook/domain/records/commonFertilisers';
 import type { Envelope } from '@notebook/domain/records/envelope';
 import { doseFrom, type TypedAmount } from '@notebook/domain/records/fertigationAmounts';
@@ -92,12 +93,18 @@ export function fertilise(id: string, dose: Decimal, changes: Changes<'fertilise
 }
 
 export function planFertiliser(fields: Omit<Fields<'fertiliser-plan'>, 'madeWithTool'>): Job {
-  return (block, date) => ({
-    ...envelope(block, date),
-    type: 'fertiliser-plan',
-    madeWithTool: false,
-    ...fields,
-  });
+  return (block, date) => {
+    const [plot] = block.plots;
+    const { start } = cycleOfRecord(plot, { type: 'fertiliser-plan', date });
+    return {
+      ...envelope(block, date),
+      type: 'fertiliser-plan',
+      plannedCrop: plantingOn(plot, start).crop,
+      plannedFrom: start,
+      madeWithTool: false,
+      ...fields,
+    };
+  };
 }
 
 export function irrigate(m3PerHa: number, durationMin: number): Job {

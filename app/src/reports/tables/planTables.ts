@@ -21,17 +21,20 @@ import { exact, type ReportColumn, type ReportTable, spanish, tableOf } from './
 
 const { t, format } = spanish;
 
+const kiloColumns: ReportColumn<Partial<Nutrients>>[] = nutrients.map((nutrient) => ({
+  head: `${nutrientSymbols[nutrient]} (kg/ha)`,
+  width: 20,
+  cell: (kilos) => exact(kilos[nutrient]),
+}));
+
 /** Each plan in full, as article 6 of Royal Decree 1051/2022 asks. One that is only its summary prints no more. */
 export function printedPlanTables(layout: Layout): ReportTable[] {
   return layout
     .entriesOf('fertiliser-plan')
     .filter(({ record }) => planDetails(spanish).some(({ describe }) => describe(record) !== ''))
-    .flatMap((entry) => {
-      const { record, plots } = entry;
-      const crops = plots.map((plot) =>
-        plantingName(cropOfRecord(plot, record, layout.book.campaign), 'es'),
-      );
-      const name = `7.1 bis Plan de ${[...new Set(crops)].join(', ')}, del ${spanishDate(record.date)}`;
+    .flatMap((entry, index) => {
+      const { record } = entry;
+      const name = `7.1 bis Plan ${index + 1}, del ${spanishDate(record.date)}`;
       return [
         settingTable(`${name}: recintos, suelo y medidas`, entry, layout),
         ...worksheetTables(`${name}: hoja de cálculo`, record),
@@ -54,7 +57,11 @@ function settingTable(
       joinParts(plot.name, sigpacRef && `SIGPAC ${sigpacRef}`, area),
     );
   });
+  const crops = plots.map((plot) =>
+    plantingName(cropOfRecord(plot, record, layout.book.campaign), 'es'),
+  );
   const facts = [
+    fact('Cultivo', [...new Set(crops)].join(', ')),
     ...enclosures,
     fact(t('plan.from'), record.plannedFrom ? spanishDate(record.plannedFrom) : null),
     fact('Cultivo precedente', cropName(record.previousCrop, 'es')),
@@ -66,8 +73,8 @@ function settingTable(
     title,
     facts.filter(({ value }) => value !== ''),
     [
-      { head: 'Dato', width: 1, cell: ({ label }) => label },
-      { head: 'Contenido', width: 3, cell: ({ value }) => value },
+      { head: 'Dato', width: 50, cell: ({ label }) => label },
+      { head: 'Contenido', width: 170, cell: ({ value }) => value },
     ],
   );
 }
@@ -88,9 +95,9 @@ function worksheetTables(title: string, plan: FertiliserPlan): ReportTable[] {
     title,
     [...lines, needs],
     [
-      { head: 'Concepto', width: 4, cell: ({ label }) => label },
-      { head: 'Datos de partida', width: 12, cell: ({ working }) => working },
-      ...kiloColumns(2),
+      { head: 'Concepto', width: 40, cell: ({ label }) => label },
+      { head: 'Datos de partida', width: 120, cell: ({ working }) => working },
+      ...kiloColumns,
     ],
   );
   const sources = creditSources(
@@ -100,7 +107,8 @@ function worksheetTables(title: string, plan: FertiliserPlan): ReportTable[] {
   return [
     {
       ...table,
-      remark: `${t('plan.notAdvice')} Un resultado negativo cuenta como cero. ${sources}`.trim(),
+      remark:
+        `${t('plan.notAdvice')} Si el total de un nutriente es negativo, cuenta como cero. ${sources}`.trim(),
     },
   ];
 }
@@ -109,23 +117,15 @@ function dressingTables(title: string, { dressings = [] }: FertiliserPlan): Repo
   if (dressings.length === 0) return [];
   return [
     tableOf<PlannedDressing>(title, dressings, [
-      { head: 'Momento', width: 4, cell: ({ timing }) => timing },
-      { head: 'Abono o material', width: 4, cell: ({ material }) => material },
+      { head: 'Momento', width: 40, cell: ({ timing }) => timing },
+      { head: 'Abono o material', width: 40, cell: ({ material }) => material },
       {
         head: 'Forma de aplicación',
-        width: 4,
+        width: 40,
         cell: ({ method }) => t(`recordFields.methods.${method}`),
       },
-      { head: 'Maquinaria', width: 4, cell: ({ machinery }) => machinery },
-      ...kiloColumns(2),
+      { head: 'Maquinaria', width: 40, cell: ({ machinery }) => machinery },
+      ...kiloColumns,
     ]),
   ];
-}
-
-function kiloColumns(width: number): ReportColumn<Partial<Nutrients>>[] {
-  return nutrients.map((nutrient) => ({
-    head: `${nutrientSymbols[nutrient]} (kg/ha)`,
-    width,
-    cell: (kilos) => exact(kilos[nutrient]),
-  }));
 }
