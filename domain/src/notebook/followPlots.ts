@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import { doseUnitFacts } from '../catalogue/doseUnit';
 import { areaOn, plantingOn, type PlotBody } from '../farms/plot';
-import { doseFrom, totalFrom } from '../records/fertigationAmounts';
+import { doseFrom, givesTotal, totalFrom } from '../records/fertigationAmounts';
 import type { FertiliserBody } from '../records/fertiliser';
 import type { IrrigationBody } from '../records/irrigation';
 import { overArea } from '../records/perHectare';
@@ -97,7 +97,9 @@ function treatmentOnArea(treatment: TreatmentBody, areaHa: Decimal): TreatmentBo
 
 function fertiliserOnArea(fertiliser: FertiliserBody, areaHa: Decimal): FertiliserBody {
   const moved = withArea(fertiliser, areaHa);
-  return moved.typedAmount ? { ...moved, dose: doseFrom(moved.typedAmount, moved) } : moved;
+  return givesTotal(moved.typedAmount)
+    ? { ...moved, dose: doseFrom(moved.typedAmount, moved) }
+    : moved;
 }
 
 function irrigationOnArea(irrigation: IrrigationBody, areaHa: Decimal): IrrigationBody {

@@ -22,7 +22,8 @@ export type TypedWater = typeof typedWaterShape.infer;
 
 /**
  * A fertiliser's amount as it was typed. A `total` is for the whole area, in the kilos, litres, tonnes or
- * cubic metres of `doseUnit`. By the `litre`, it is the grams or millilitres in each litre of `water`.
+ * cubic metres of `doseUnit`. By the `litre`, it is the grams or millilitres in each litre of `water`,
+ * or with none, of its treatment's spray.
  */
 export const typedAmountShape = typedWaterShape.merge({
   per: type.enumerated(...saltBases),
@@ -31,6 +32,11 @@ export const typedAmountShape = typedWaterShape.merge({
 export type TypedAmount = typeof typedAmountShape.infer;
 
 type Extent = DayRange & { areaHa: Decimal };
+
+/** An amount by the litre of a spray gives no total without its treatment. */
+export function givesTotal(typed: TypedAmount | undefined): typed is TypedAmount {
+  return typed !== undefined && (typed.per !== 'litre' || typed.water !== undefined);
+}
 
 /** Over the whole area and range. */
 export function totalFrom(typed: TypedAmount, extent: Extent): Decimal {
@@ -54,5 +60,5 @@ export function totalOfDressing(
   dressing: Extent & { dose: Decimal; typedAmount?: TypedAmount },
 ): Decimal {
   const { dose, areaHa, typedAmount } = dressing;
-  return typedAmount ? totalFrom(typedAmount, dressing) : overArea(dose, areaHa);
+  return givesTotal(typedAmount) ? totalFrom(typedAmount, dressing) : overArea(dose, areaHa);
 }

@@ -4,6 +4,7 @@ import { addDays, type Day, daysBetween } from '../values/day';
 import { type Decimal, toDecimal } from '../values/decimal';
 import { isSamePeriod, isWithin, type Period, sharedDays } from '../values/period';
 import { dayCountOf, type DayRange, periodOf, rangeOf } from './dayRange';
+import { totalOfDressing } from './fertigationAmounts';
 import type { RecordBody, RecordBodyOf } from './record';
 
 type RangeBody = RecordBodyOf<'irrigation' | 'fertiliser'> & { endDate: Day };
@@ -25,7 +26,12 @@ export function clipRange<Whole extends RecordBody>(record: Whole, period: Perio
   const share =
     body.type === 'irrigation'
       ? { m3: shareOfDays(body.m3, body, days) }
-      : { dose: shareOfDays(body.dose, body, days) };
+      : {
+          dose: shareOfDays(body.dose, body, days),
+          ...(typedAmount && {
+            typedAmount: { value: shareOfDays(totalOfDressing(body), body, days), per: 'total' },
+          }),
+        };
   return { ...kept, ...rangeOf(days), ...share } as Whole;
 }
 

@@ -1,0 +1,38 @@
+import { aCampaign, aFertiliser, aPlot } from '../../../test/support/builders';
+import { carryAlong } from '../notebook/followPlots';
+import { totalOfDressing } from './fertigationAmounts';
+import { partIn } from './recordParts';
+
+describe('a foliar feed typed by the litre of a spray that it does not hold', () => {
+  const feed = aFertiliser({
+    dose: '1.5',
+    areaHa: '2.5',
+    typedAmount: { value: '3', per: 'litre' },
+  });
+
+  test('comes to its dose over its area', () => {
+    expect(totalOfDressing(feed)).toBe('3.75');
+  });
+
+  test('keeps its dose on a corrected area, as the spray does', () => {
+    const plots = { before: [aPlot()], after: [aPlot({ planting: { areaHa: '2' } })] };
+
+    expect(carryAlong(feed, plots)).toEqual({ ...feed, areaHa: '2' });
+  });
+});
+
+test('a total is shared whole between two campaigns, though its dose was rounded', () => {
+  const typedAmount = { value: '1000', per: 'total' };
+  const range = aFertiliser({
+    date: '2026-12-28',
+    endDate: '2027-01-06',
+    areaHa: '3',
+    dose: '333.333',
+    typedAmount,
+  });
+
+  expect([2026, 2027].map((year) => totalOfDressing(partIn(aCampaign({ year }), range)))).toEqual([
+    '400',
+    '600',
+  ]);
+});
