@@ -1,7 +1,8 @@
+import { findFertiliserMaterial } from '@notebook/domain/codes/fertiliserMaterials';
 import { bodyOf } from '@notebook/domain/values/saved';
 
 import { anIrrigation, aPlot } from '../support/builders';
-import { aRecipe, fertigationRecords } from '../support/fertigation';
+import { aRecipe, aSalt, fertigationRecords } from '../support/fertigation';
 import { rowsOn } from '../support/phone/app';
 import { countTaps, fill, see, shownText, tap } from '../support/phone/gestures';
 import { openFarmWithCatalogue, startRecord, threePlots } from '../support/phone/journeys';
@@ -107,4 +108,27 @@ test('a dryland farm is not offered it', async () => {
 
   await see('Irrigation');
   expect(shownText()).not.toMatch('Fertigation');
+});
+
+test('a finding on one salt opens that salt’s field, and the job keeps its other records', async () => {
+  const salts = [
+    aSalt('urea', '0.2'),
+    { ...aSalt('potassium-sulphate', '0.3'), materialClass: null },
+  ];
+  const phone = await openGreenhouse({ records: fertigationRecords({ salts }) });
+  const before = jobOn(phone).map(({ id }) => id);
+
+  for (const name of [
+    'Farm',
+    'Check',
+    /Sulphate of potash/,
+    'Class of material',
+    findFertiliserMaterial(14).name.en,
+  ])
+    await tap(name);
+  await save();
+
+  expect(jobOn(phone)).toMatchObject(
+    before.map((id, index) => ({ id, ...(index > 0 && { materialClass: 14 }) })),
+  );
 });
