@@ -53,7 +53,6 @@ test('the open campaign shows its plots and records, sent or not, and none that 
   expect(
     missingFrom(text, [
       'Soft wheat · 2 ha',
-      'Barley · 1.5 ha',
       'Oil olive · 5 ha',
       'Harvest from 12 July',
       'Sample 25 EC · 2 l/ha',
@@ -68,6 +67,9 @@ test('the open campaign shows its plots and records, sent or not, and none that 
     ]),
   ).toEqual([]);
   expect(text).not.toMatch(/Pruning|99.m³/);
+
+  await tap('See all');
+  expect(await see('Barley · 1.5 ha')).toBeOnTheScreen();
 });
 
 test('the closed campaign shows its records of every type', async () => {
