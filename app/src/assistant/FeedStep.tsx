@@ -23,7 +23,14 @@ import { SideBySide } from '../ui/layout';
 import { MoreDetails } from '../ui/MoreDetails';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
-import { breaksOrganicRule, type FeedDraft, feedErrorsOf, finishFeed, tankIn } from './feedDraft';
+import {
+  breaksOrganicRule,
+  changedFeed,
+  type FeedDraft,
+  feedErrorsOf,
+  finishFeed,
+  tankIn,
+} from './feedDraft';
 import { hasErrors } from './lineErrors';
 import { sprayVolumeIn } from './spread';
 import { SpreadFields } from './SpreadFields';
@@ -50,7 +57,7 @@ export function FeedStep({ assistant, feed, isRefused, tankCapacityL }: Props): 
   const errors = refusals > 0 ? allErrors : {};
   const update = (changes: Partial<FeedDraft>) =>
     draft.update({
-      feeds: values.feeds.map((other) => (other === feed ? { ...feed, ...changes } : other)),
+      feeds: values.feeds.map((other) => (other === feed ? changedFeed(feed, changes) : other)),
     });
   const fields = bindFields(feed, update, errors);
   const finished = finishFeed(feed, assistant);

@@ -5,16 +5,21 @@ import {
   fertiliserShape,
   fertiliserUnitFacts,
   hasMineralNitrogen,
+  nitrogenForms,
 } from '@notebook/domain/records/fertiliser';
 import { impossibleRichness } from '@notebook/domain/records/nutrients';
-import { tankWith } from '@notebook/domain/treatments/pass';
+import { perLitreInPercent, shareOfSpray, tankWith } from '@notebook/domain/treatments/pass';
 import type { Tank } from '@notebook/domain/treatments/tankLoads';
 import { type Decimal, toDecimal } from '@notebook/domain/values/decimal';
 import { pick } from '@notebook/domain/values/pick';
 import { type ArkErrors, type } from 'arktype';
 import Big from 'big.js';
 
-import { compositionIn, type FertiliserProduct } from '../components/fertilisers/searchFertilisers';
+import {
+  compositionIn,
+  type FertiliserProduct,
+  noComposition,
+} from '../components/fertilisers/searchFertilisers';
 import { type FieldErrors, fieldErrorsOf } from '../forms/fieldErrors';
 import type { ValuesOf } from '../forms/values';
 import type { Words } from '../i18n/useWords';
@@ -29,9 +34,6 @@ export type FeedDraft = ValuesOf<Composition & Pick<FertiliserBody, OwnField>> &
   /** The dose is a % of the spray, and `doseUnit` says only whether it is weighed or poured. */
   isShare: boolean;
 };
-
-/** 1 % is 10 grams or millilitres in a litre. */
-const perLitreInPercent = 10;
 
 /** A product is dosed as it was the last time that it went on the leaves. `used` is newest first. */
 export function startFeed(
@@ -60,10 +62,14 @@ export function draftOfFeed(feed: FertiliserBody): FeedDraft {
   };
 }
 
-function shareOfSpray({ typedAmount }: FertiliserBody): Decimal | null {
-  return typedAmount?.per === 'litre'
-    ? toDecimal(new Big(typedAmount.value).div(perLitreInPercent))
-    : null;
+/** The forms of a nutrient are true only beside the total that they came with. */
+export function changedFeed(feed: FeedDraft, changes: Partial<FeedDraft>): FeedDraft {
+  return {
+    ...feed,
+    ...('n' in changes && pick(noComposition, nitrogenForms)),
+    ...('p' in changes && { solublePhosphorus: null }),
+    ...changes,
+  };
 }
 
 /** With no notes or crew, which are the review's to give. */

@@ -60,6 +60,16 @@ export function wholePassOf<Part extends TreatmentBody>(treatments: Part[]): Par
 
 type Feed = Pick<FertiliserBody, 'product' | 'dose' | 'doseUnit' | 'areaHa' | 'typedAmount'>;
 
+/** 1 % is 10 grams or millilitres in a litre. */
+export const perLitreInPercent = 10;
+
+/** In %. Null for a feed that was typed by the hectare. */
+export function shareOfSpray({ typedAmount }: Feed): Decimal | null {
+  return typedAmount?.per === 'litre'
+    ? toDecimal(new Big(typedAmount.value).div(perLitreInPercent))
+    : null;
+}
+
 /** A feed that was typed as a share of the spray goes by that, since its dose a hectare is rounded. */
 export function feedInTank(feed: Feed, tankVolumeL: Decimal | null): TankItem {
   const { typedAmount } = feed;

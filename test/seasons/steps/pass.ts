@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
+import { startFeed } from '../../../app/src/assistant/feedDraft';
 import { verdictOn } from '../../../app/src/assistant/mixView';
+import { typedProduct } from '../../../app/src/components/fertilisers/searchFertilisers';
 import { readJob } from '../../../app/src/database/queries/jobs';
 import { saveJob } from '../../../app/src/database/saveJob';
 import { catalogueOf, openTreatment } from '../../support/assistant';
@@ -20,7 +22,10 @@ const catalogue = catalogueOf(
   ),
 );
 
-/** One product over plots of any crops, through the assistant. Some reach their plots by an edit. */
+/**
+ * One product over plots of any crops, through the assistant. Some reach their plots by an edit,
+ * which then takes a foliar feed out of the tank.
+ */
 export const step = {
   weight: 2,
   mostMoves: 2,
@@ -77,6 +82,7 @@ function savePass(phone, records, isWidened) {
 
   let id;
   if (isWidened) {
+    form.type({ feeds: [{ ...startFeed(typedProduct('10-5-5'), []), dose: '1', isShare: true }] });
     const afresh = form.parts();
     form.type({ plotIds: plotIds.slice(0, 1) });
     [id] = form.save();
@@ -84,6 +90,7 @@ function savePass(phone, records, isWidened) {
     form.type({ plotIds });
     expect(form.parts()).toEqual(afresh);
     expect(form.obstacle()).toBeNull();
+    form.type({ feeds: [] });
   }
 
   const parts = form

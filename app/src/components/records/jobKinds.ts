@@ -6,6 +6,7 @@ import type { ComponentType } from 'react';
 import { summaryOfFertigation } from '../../describe/fertigationWords';
 import { summaryOfParts, summaryOfRelease } from '../../describe/summaryOfRecord';
 import type { Words } from '../../i18n/useWords';
+import type { Fact } from '../../ui/Facts';
 import { fertigationLook, recordLooks } from '../../ui/recordLooks';
 import { PassDetails } from '../treatments/PassDetails';
 import { FertigationDetail } from './FertigationDetail';
@@ -16,7 +17,7 @@ type JobView = {
   /** One line, without its date or plots. A list gives it only the parts of the campaign on screen. */
   summary(parts: RecordBody[], words: Words, plots: PlotCrops[]): string;
   /** On its page, in place of each part's own facts. The facts that all parts share follow it. */
-  Detail?: ComponentType<{ parts: FieldRecord[] }>;
+  Detail?: ComponentType<{ parts: FieldRecord[]; ownFacts: Fact[][] }>;
   /** What `useOpenRecordForm` opens to edit or repeat it. */
   form: RecordType;
 };

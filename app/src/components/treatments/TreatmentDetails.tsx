@@ -12,13 +12,7 @@ import { SignedNotice } from './SignedNotice';
 import { TankLoads } from './TankLoads';
 
 export function TreatmentDetails({ treatment }: { treatment: Treatment }): ReactNode {
-  const { id, farmId, recommendationId } = treatment;
   const machine = useRow('machines', treatment.machineId);
-  const signer = signerOf(
-    treatment,
-    useFarmQuery(readAdviceOn, farmId, [{ id, recommendationId }]),
-    useOwnerIdOn(farmId, treatment.date),
-  );
 
   return (
     <>
@@ -27,8 +21,18 @@ export function TreatmentDetails({ treatment }: { treatment: Treatment }): React
           <ProductRow key={index} line={line} />
         ))}
       </RowGroup>
-      {signer && <SignedNotice signer={signer} />}
+      <TreatmentSigner treatment={treatment} />
       <TankLoads mix={treatment} capacityL={tankCapacityOf(treatment, machine)} />
     </>
   );
+}
+
+export function TreatmentSigner({ treatment }: { treatment: Treatment }): ReactNode {
+  const { id, farmId, recommendationId } = treatment;
+  const signer = signerOf(
+    treatment,
+    useFarmQuery(readAdviceOn, farmId, [{ id, recommendationId }]),
+    useOwnerIdOn(farmId, treatment.date),
+  );
+  return signer && <SignedNotice signer={signer} />;
 }

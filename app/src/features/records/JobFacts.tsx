@@ -26,7 +26,7 @@ export function JobFacts({ parts, names }: Props): ReactNode {
   return (
     <>
       {Detail ? (
-        <Detail parts={parts} />
+        <Detail parts={parts} ownFacts={own} />
       ) : (
         nameParts(parts, words).map((name, index) => (
           <Section key={name} title={name}>

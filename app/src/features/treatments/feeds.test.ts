@@ -4,7 +4,7 @@ import { tankLoadsOf } from '@notebook/domain/treatments/tankLoads';
 import { catalogueOf, openTreatment } from '../../../../test/support/assistant';
 import { aFarm, aPlot, aTreatment } from '../../../../test/support/builders';
 import { localDataWith } from '../../../../test/support/localData';
-import { startFeed, tankIn } from '../../assistant/feedDraft';
+import { changedFeed, startFeed, tankIn } from '../../assistant/feedDraft';
 import { typedProduct } from '../../components/fertilisers/searchFertilisers';
 import { readJob } from '../../database/queries/jobs';
 import { wordsIn } from '../../i18n/useWords';
@@ -87,4 +87,13 @@ test('on an organic plot, a feed with nitrogen needs its class, and a mineral on
   expect(onOrganic(null).obstacle().step.name).toBe('feed');
   expect(questionsOf(onOrganic(14))).toMatchObject([{ code: 'mineral-nitrogen' }]);
   expect(questionsOf(onOrganic(13))).toEqual([]);
+});
+
+test('a feed whose nitrogen is corrected loses the forms that it came with', () => {
+  const urea = { n: '46', ureicNitrogen: '46', p: '0', solublePhosphorus: '0' };
+
+  expect(changedFeed(urea, { n: '20' })).toMatchObject({
+    ureicNitrogen: null,
+    solublePhosphorus: '0',
+  });
 });

@@ -9,7 +9,7 @@ const en = {
   otherUnitText: 'The label doses {{crop}} in another unit. Record that crop on its own.',
   otherPest: 'Which pest on {{crop}}?',
   otherPestText:
-    'The label has no one use against “{{pest}}” on this crop. It may go by another name.',
+    'The label has no clear use against “{{pest}}” on this crop. It may go by another name.',
   choosePest: 'Choose the pest for {{crop}}',
   askedLater: 'For {{crops}}, you choose next',
   feed: 'Foliar feed',
