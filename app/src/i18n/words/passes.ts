@@ -28,7 +28,7 @@ const es: typeof en = {
   oneCropAdvice: 'Cada recomendación es para un solo cultivo',
   oneCropAdviceText: 'Estas parcelas tienen {{crops}}. Envía una por cultivo.',
   notFor: 'No es para {{crops}}',
-  allowedOnAll: 'Permitido en todos los cultivos: {{range}}',
+  allowedOnAll: 'Permitido en todos: {{range}}',
   noSharedDose: 'Ninguna dosis vale para todos los cultivos',
   noSharedDoseText: 'Las dosis de la etiqueta no coinciden, así que cada cultivo necesita su cuba.',
   otherUnitText: 'La etiqueta da la dosis de {{crop}} en otra unidad. Anota ese cultivo aparte.',

@@ -7,7 +7,7 @@ const en: Record<TreatmentFinding['code'], { title: string; text: string }> = {
   },
   'different-crops': {
     title: 'These plots have different crops',
-    text: '{{crops}}. Products are authorised crop by crop, so choose plots of one crop at a time.',
+    text: '{{crops}}. A recommendation is for one crop. A treatment that is saved again gets a record for each.',
   },
   'area-too-large': {
     title: 'The area is larger than the plots',
@@ -138,7 +138,7 @@ const es: typeof en = {
   },
   'different-crops': {
     title: 'Estas parcelas tienen cultivos distintos',
-    text: '{{crops}}. Los productos se autorizan por cultivo, así que elige parcelas de uno solo cada vez.',
+    text: '{{crops}}. Una recomendación es para un solo cultivo. Si guardas de nuevo un tratamiento, se anota uno por cultivo.',
   },
   'area-too-large': {
     title: 'La superficie es mayor que las parcelas',
