@@ -5,6 +5,7 @@ import {
   aGrazing,
   aHarvest,
   anIrrigation,
+  aPlot,
   aTreatment,
 } from '../../../../test/support/builders';
 import { openFarm, rowsOn } from '../../../../test/support/phone/app';
@@ -23,7 +24,7 @@ async function save() {
 }
 
 test('25 m³/ha of slurry with 4 kg of N a cubic metre gives 100 kg/ha, and keeps its unit', async () => {
-  await openFarm();
+  await openFarm({ plots: [aPlot({ planting: { crop: 'grain-maize' } })] });
   await startRecord('Fertiliser');
 
   await tap('Product or manure');
