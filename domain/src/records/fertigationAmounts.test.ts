@@ -15,9 +15,9 @@ describe('a foliar feed typed by the litre of a spray that it does not hold', ()
   });
 
   test('keeps its dose on a corrected area, as the spray does', () => {
-    const plots = { before: [aPlot()], after: [aPlot({ planting: { areaHa: '2' } })] };
+    const plots = { before: [aPlot()], after: [aPlot({ planting: { areaHa: '4' } })] };
 
-    expect(carryAlong(feed, plots)).toEqual({ ...feed, areaHa: '2' });
+    expect(carryAlong(feed, plots)).toEqual({ ...feed, areaHa: '4' });
   });
 });
 
