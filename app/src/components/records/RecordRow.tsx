@@ -45,11 +45,6 @@ export function RecordRow({ parts, plots, dated }: Props): ReactNode {
       {...look}
       title={summary}
       subtitle={joinParts(title, place)}
-      end={
-        record.type === 'harvest' && record.date === today ? (
-          <AnotherTicketButton ticket={record} />
-        ) : undefined
-      }
       onPress={() => navigate('RecordDetail', { recordId: record.id })}
     >
       {isOutsideCatalogue && (
@@ -65,6 +60,9 @@ export function RecordRow({ parts, plots, dated }: Props): ReactNode {
         <Tag tone="good" icon="progress-clock" label={t('records.stillGrazing')} />
       )}
       {syncState !== 'synced' && <SyncMark state={syncState} />}
+      {record.type === 'harvest' && record.date === today && (
+        <AnotherTicketButton ticket={record} />
+      )}
     </Row>
   );
 }

@@ -20,7 +20,7 @@ const es: typeof en = {
   remove: 'Quitar {{name}}',
   useTyped: 'Usar «{{name}}»',
   amount: 'Cantidad soltada',
-  inAll: 'en total',
+  inAll: 'total',
   details: 'Producto, proveedor y lote',
   mdfNumber: 'N.º MDF',
   mdfHint: 'De la etiqueta: su número en el registro de medios de defensa fitosanitaria.',
