@@ -6,7 +6,7 @@ import { ClosedCampaignError } from '../errors/ClosedCampaignError';
 import { readJob } from './queries/jobs';
 import { noPhotoEdits, readEntryPhotos } from './queries/photos';
 import { readFarmRows, readRow } from './readRows';
-import { deleteJob, saveJob } from './saveJob';
+import { deleteJob, saveJob, savePart } from './saveJob';
 
 const water = (fields = {}) => bodyOf(anIrrigation(fields));
 const salt = (product, fields = {}) => bodyOf(aFertiliser({ product, ...fields }));
@@ -67,6 +67,20 @@ test('a photo stays when an edit removes the part that held it, until it is take
 
   save(local, id, [salt('Potash'), salt('Urea')], { removedIds: idsOf(kept) });
   expect(readEntryPhotos(local.db, 'farm', id)).toEqual([]);
+});
+
+test('a part that is edited alone, over the first part’s revision, stays in its job', () => {
+  const local = localDataWith();
+  const [sprayId, id] = save(local, undefined, [bodyOf(aTreatment()), salt('Urea')]);
+  const baseRevision = readRow(local.db, 'records', sprayId).revision;
+
+  const body = salt('Urea', { supplier: 'Co-op' });
+  savePart(local, { farmId: 'farm', id, baseRevision, body, photos: noPhotoEdits });
+
+  expect(readJob(local.db, id)).toMatchObject([
+    { id: sprayId },
+    { id, jobId: sprayId, supplier: 'Co-op' },
+  ]);
 });
 
 describe('a job with a part in a closed campaign', () => {

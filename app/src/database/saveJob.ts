@@ -12,7 +12,7 @@ import { openPartsOf, readJob } from './queries/jobs';
 import { type PhotoEdits, readPhotos } from './queries/photos';
 import { readRows } from './readRows';
 import { withRemoved } from './savePhotos';
-import { idOfNew, saveRecord } from './saveRecord';
+import { idOfNew, type RecordEdit, saveRecord } from './saveRecord';
 import { deleteRow, type Edit, editOf, type RowChange, saveRow, writeTogether } from './saveRow';
 import { readStandingBody } from './standingRows';
 
@@ -80,6 +80,15 @@ export function saveJob(local: LocalData, edit: JobEdit): string[] {
       );
   });
   return placed.map(({ id }) => id);
+}
+
+/** Saves one part that was edited in its own type's form, and leaves the job's others as they are. */
+export function savePart(local: LocalData, { body, ...edit }: RecordEdit & { id: string }): string {
+  const parts = readJob(local.db, edit.id).map((part) =>
+    part.id === edit.id ? body : bodyOf(part),
+  );
+  saveJob(local, { ...edit, parts: parts.includes(body) ? parts : [...parts, body] });
+  return edit.id;
 }
 
 /** Deletes every part that is not in a closed campaign, and any unfinished edit. */

@@ -3,7 +3,7 @@ import { partIn } from '@notebook/domain/records/recordParts';
 
 import { useLocalData } from '../database/localData';
 import { readCalendar } from '../database/queries/campaigns';
-import { type JobEdit, saveJob } from '../database/saveJob';
+import { type JobEdit, saveJob, savePart } from '../database/saveJob';
 import { type RecordEdit, saveRecord } from '../database/saveRecord';
 import { useWords } from '../i18n/useWords';
 import { useOverlays } from '../ui/Overlays';
@@ -12,12 +12,13 @@ import { useLateDay } from './useLateDay';
 import { useTurnScreens } from './useTurnScreens';
 
 /** Saves a record, names its campaign, and turns to it any screen underneath that would not list it. */
-export function useSaveRecord(): (edit: RecordEdit) => string {
+export function useSaveRecord(): (edit: RecordEdit & { isPart?: boolean }) => string {
   const local = useLocalData();
   const showSaved = useShowSaved();
 
   return (edit) => {
-    const id = saveRecord(local, edit);
+    const id =
+      edit.id && edit.isPart ? savePart(local, { ...edit, id: edit.id }) : saveRecord(local, edit);
     showSaved({ ...edit, parts: [edit.body] });
     return id;
   };

@@ -55,8 +55,10 @@ export function hasEveryWord(
   words: SearchWord[],
   among: SQL | undefined,
 ): SQL | undefined {
+  // The longest word rules out the most.
+  const longestFirst = [...words].sort((one, other) => other.text.length - one.text.length);
   return and(
-    ...words.map((word) => {
+    ...longestFirst.map((word) => {
       const has = hasWord(farmId, word);
       return sql`iif(job_id IS NULL, ${has},
         job_id IN (SELECT job_id FROM records WHERE ${among} AND +job_id IS NOT NULL AND ${has}))`;
@@ -69,19 +71,27 @@ function hasWord(farmId: string, { text, values }: SearchWord): SQL | undefined 
     sql`lower(printf(${'%s '.repeat(texts.length)}, ${sql.join(texts, sql`, `)})) GLOB ${patternOf(text)}`;
   const ofLine = (field: keyof ProductLine) => jsonField<ProductLine>(sql`line.value`, field);
 
-  return or(
-    isIn(...searchedFields.map((field) => bodyField(records, field))),
-    ...[...groupBy(values, ({ field }) => field)].map(([field, named]) =>
-      isAmong(
-        bodyField(records, field),
-        named.map(({ value }) => value),
-      ),
+  const isTyped = or(
+    isIn(
+      ...searchedFields.map((field) => bodyField(records, field)),
+      sql`${records.body} ->> '$.fertigation.recipeName'`,
     ),
     sql`(${eq(records.type, 'treatment')} AND EXISTS (
       SELECT 1 FROM json_each(${records.body}, '$.lines') AS line
       WHERE ${isIn(...searchedLineFields.map(ofLine))} OR EXISTS (
         SELECT 1 FROM json_each(${ofLine('otherTargets')}) AS target
         WHERE ${isIn(sql`target.value ->> 'pest'`)})))`,
+  );
+
+  return or(
+    // The rough test spares parsing most bodies.
+    and(sql`${records.body} LIKE ${roughPatternOf(text)}`, isTyped),
+    ...[...groupBy(values, ({ field }) => field)].map(([field, named]) =>
+      isAmong(
+        field === 'type' ? records.type : bodyField(records, field),
+        named.map(({ value }) => value),
+      ),
+    ),
     sql`${records.id} IN (
       SELECT row_id FROM plots CROSS JOIN citations ON cited_id = plots.id
       WHERE ${eq(plots.farmId, farmId)} AND ${isIn(bodyField(plots, 'name'))})`,
@@ -90,14 +100,24 @@ function hasWord(farmId: string, { text, values }: SearchWord): SQL | undefined 
 
 // SQLite's `lower` knows only ASCII, so a pattern lists each letter's accented forms in both cases.
 const formsOfLetter = groupBy(
-  Array.from({ length: 0x180 - 0xc0 }, (_, index) => String.fromCharCode(0xc0 + index)),
+  Array.from({ length: 0x100 - 0xc0 }, (_, index) => String.fromCharCode(0xc0 + index)),
   foldText,
 );
 
 /** A number is stored as "1500.5", however it is shown. */
+function asStored(word: string): string {
+  return /^[1-9]\d{0,2}([.,]\d{3})+$/.test(word) ? word.replace(/[.,]/g, '') : word;
+}
+
+/** For LIKE, with any character in place of one that has several forms. */
+function roughPatternOf(word: string): string {
+  const isPlain = (letter: string) => /[a-z\d]/.test(letter) && !formsOfLetter.has(letter);
+  return `%${[...asStored(word)].map((letter) => (isPlain(letter) ? letter : '_')).join('')}%`;
+}
+
+/** For GLOB. */
 function patternOf(word: string): string {
-  const stored = /^[1-9]\d{0,2}([.,]\d{3})+$/.test(word) ? word.replace(/[.,]/g, '') : word;
-  const letters = [...stored].map((letter) => {
+  const letters = [...asStored(word)].map((letter) => {
     const forms = letter === ',' ? ['.'] : (formsOfLetter.get(letter) ?? []);
     return forms.length > 0 || '*?['.includes(letter) ? `[${letter}${forms.join('')}]` : letter;
   });

@@ -97,7 +97,8 @@ export function useRecordForm<Type extends RecordType, Own extends object>(
     },
     save(body, baseRevision) {
       const { photos } = draft.values;
-      savedId.current = saveRecord({ farmId, id: recordId, baseRevision, body, photos });
+      const isPart = edited?.jobId !== undefined;
+      savedId.current = saveRecord({ farmId, id: recordId, baseRevision, body, photos, isPart });
       saveMore.current?.();
     },
   });
