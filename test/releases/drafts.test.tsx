@@ -133,6 +133,8 @@ describe('a draft is saved as it was typed:', () => {
     ];
 
     const phone = await continueDrafts(saved.map(({ type }) => recordRoute(type)));
+    // The slurry comes last, and its 100 kg of N are over the plan's 70.
+    await tap('Save anyway');
 
     await expectSaved(phone, 'records', saved, 'type');
   });
