@@ -189,9 +189,9 @@ function describeWorksheet(
   if (worksheet === undefined) return '';
   return linesOfBalance(balanceOf(worksheet, expectedYieldKgHa), words)
     .map((line) =>
-      `${line.label}: ${describeKilos(line, words)}. ${describeWorking(worksheet, line, words)}`.trim(),
+      `${line.label}: ${describeKilos(line, words)}\n${describeWorking(worksheet, line, words)}`.trim(),
     )
-    .join('\n');
+    .join('\n\n');
 }
 
 /** The law asks for the oxides, and laboratories give the elements. */
