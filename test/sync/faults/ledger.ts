@@ -107,7 +107,7 @@ export class Ledger {
   /** An unlinked advisor's phone rightly drops its copy of what the server has accepted. */
   noteCopyDropped(unsentChanges) {
     this.dropped = new Set(this.accepted);
-    for (const { rowId } of unsentChanges) this.rowsCutOff.add(rowId);
+    for (const { rowId, body } of unsentChanges) this.rowsCutOff.add(jobNameOf(body) ?? rowId);
   }
 
   /** Nothing can bring back what a backup lacks, once its last copy has been dropped. */
