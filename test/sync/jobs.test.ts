@@ -7,7 +7,7 @@ import { closeCampaign, reopenCampaign } from '../../app/src/database/saveCampai
 import { deleteJob, saveJob } from '../../app/src/database/saveJob';
 import { updateRow } from '../../app/src/database/saveRow';
 import { discardChanges, keepOverServers } from '../../app/src/sync/decisions';
-import { aFertiliser, anIrrigation } from '../support/builders';
+import { aFertiliser, anIrrigation, aTreatment } from '../support/builders';
 import { newPhoto } from '../support/serverFarm';
 import { startSharedFarm } from './faultyPhone';
 
@@ -140,6 +140,30 @@ test('a form that was open while another phone changed any part meets a conflict
 
   await expectEverywhere('urea 1, potash 6', farm);
 });
+
+test.each([true, false])(
+  'a recommendation that two phones apply in a pass ends as one pass (mine: %s)',
+  async (keepsMine) => {
+    const { farmer, advisor } = await startSharedFarm();
+    const passOn = (phone) => phone.rows('records').filter(({ notes }) => notes.startsWith('By'));
+    for (const [phone, notes] of [
+      [farmer, 'By farmer'],
+      [advisor, 'By advisor'],
+    ]) {
+      const parts = [{ crop: 'barley' }, { recommendationId: 'advice' }].map((fields) =>
+        bodyOf(aTreatment({ notes, ...fields })),
+      );
+      saveJob(phone.local, { farmId: 'farm', parts, photos: noPhotoEdits });
+    }
+    await syncAll(farmer, advisor);
+
+    answer(advisor, keepsMine);
+    await syncAll(advisor, farmer);
+
+    const notes = keepsMine ? 'By advisor' : 'By farmer';
+    expect(passOn(farmer)).toMatchObject([{ notes }, { notes }]);
+  },
+);
 
 test('a job at the edge of a full push is not cut in two', async () => {
   const farm = await startWith('urea 1, potash 2');

@@ -42,7 +42,9 @@ export function saveJob(local: LocalData, edit: JobEdit): string[] {
   const added = placed.filter((part) => !isIn(former, part));
   const kept = placed.filter((part) => isIn(open, part));
   const removed = open.filter((part) => !isIn(placed, part));
-  const [first] = [...former, ...placed];
+  // Two phones that apply one recommendation share that part's id, and so make the same job.
+  const derived = placed.filter(({ id, body }) => id === idOfNew(db, body));
+  const [first] = [...former, ...derived, ...placed];
   if (first === undefined) return [];
 
   const jobId = readJobKey(db, { table: 'records', rowId: first.id })?.jobId ?? first.id;
