@@ -1,4 +1,5 @@
 import { crewJobTypes } from '@notebook/domain/checks/crewJobs';
+import { hasGrownFodder, typesDecidingDuty } from '@notebook/domain/plans/planDuty';
 import type { SignatureBody } from '@notebook/domain/recommendations/signature';
 import { plotIdsIn } from '@notebook/domain/records/envelope';
 import type { RecordBody, RecordType } from '@notebook/domain/records/record';
@@ -10,6 +11,7 @@ import type { Database } from '../services/databases';
 import { isAmong } from './isAmong';
 import { type Citing, citingIds } from './queries/citations';
 import { reaches } from './queries/stays';
+import { readRows } from './readRows';
 import { type ReviewedTable, reviewQueue } from './tables/reviews';
 import { records } from './tables/rows';
 import type { FarmTable } from './versions';
@@ -43,6 +45,7 @@ export function queueAffectedRows(
       return queueFarm(db, farmId);
     case 'plots':
       queueCiting(db, { farmId, anyOf: ids, types: judgedTypes });
+      queuePlannedPlots(db, farmId);
       return queueLimits(db, farmId, ids);
     case 'people':
     case 'machines':
@@ -97,6 +100,25 @@ function queueAroundRecords(db: Database, farmId: string, changed: ChangedRecord
   const plans = changed.map(({ body }) => body).filter(({ type }) => type === 'fertiliser-plan');
   if (plans.length > 0) queueCiting(db, { farmId, anyOf: plotIdsIn(plans), types: ['fertiliser'] });
   queueLimits(db, farmId, plotIdsIn([...plans, ...bodies.filter(hasLimitedMaterial)]));
+
+  const deciding = plotIdsIn(bodies.filter(({ type }) => typesDecidingDuty.includes(type)));
+  if (deciding.length > 0 && readRows(db, 'plots', deciding).some(hasGrownFodder))
+    queuePlannedPlots(db, farmId);
+}
+
+/** Whether a plan binds its plots goes by the rest of the farm too. */
+function queuePlannedPlots(db: Database, farmId: string): void {
+  const isPlan = and(
+    eq(records.farmId, farmId),
+    eq(records.deleted, false),
+    eq(records.type, 'fertiliser-plan'),
+  );
+  queue(
+    db,
+    farmId,
+    'plots',
+    sql`SELECT value FROM records, json_each(${records.body}, '$.plotIds') WHERE ${isPlan}`,
+  );
 }
 
 /** Queues the limits of copper, manure and nitrogen on these plots, and the whole farm's in each campaign. */

@@ -4,11 +4,13 @@ import { campaignOn } from '@notebook/domain/farms/calendar';
 import type { Campaign } from '@notebook/domain/farms/campaign';
 import { type CampaignBook, campaignBookOf } from '@notebook/domain/notebook/campaignBook';
 import type { FarmNotebook } from '@notebook/domain/notebook/farmNotebook';
+import { hasGrownFodder, typesDecidingDuty } from '@notebook/domain/plans/planDuty';
 import { plotIdsIn } from '@notebook/domain/records/envelope';
 import { isGrazingOn } from '@notebook/domain/records/grazingInterval';
 import { type FieldRecord, recordsOfType } from '@notebook/domain/records/record';
 import { partsIn } from '@notebook/domain/records/recordParts';
 import { limitedMaterials } from '@notebook/domain/rows/citations';
+import type { Day } from '@notebook/domain/values/day';
 
 import { readPlotsIn } from '../database/plots/plotsInTime';
 import { readAdviceOn } from '../database/queries/advice';
@@ -16,7 +18,7 @@ import { readCalendar } from '../database/queries/campaigns';
 import { readEvenDeleted } from '../database/queries/farms';
 import { readRecordsCiting } from '../database/queries/records';
 import { readLimitedRecords, readRecordsBearingOn } from '../database/queries/surroundings';
-import { readRow, readRows } from '../database/readRows';
+import { readFarmRows, readRow, readRows } from '../database/readRows';
 import type { Database } from '../services/databases';
 
 // The notebook check reads a whole farm. These read only what the verdict on a few rows depends on.
@@ -82,8 +84,22 @@ export function readBooksOfPlots(
   const [firstDay] = campaigns.map(({ start }) => start).sort();
   if (firstDay === undefined) return [];
   const records = readLimitedRecords(db, frame.farm.id, plotIds, firstDay);
-  const notebook = { ...frame, records, plots: readRows(db, 'plots', plotIdsIn(records)) };
+  const notebook = records.some(({ type }) => type === 'fertiliser-plan')
+    ? withPlanDuty(db, { ...frame, records }, firstDay)
+    : { ...frame, records, plots: readRows(db, 'plots', plotIdsIn(records)) };
   return campaigns.map((campaign) => ({ ...campaignBookOf(notebook, campaign), campaign }));
+}
+
+/** Adds what tells whether a plan is compulsory, which goes by the whole farm. */
+function withPlanDuty(db: Database, notebook: FarmNotebook, start: Day): FarmNotebook {
+  const farmId = notebook.farm.id;
+  const plots = readFarmRows(db, 'plots', farmId);
+  const anyOf = plots.filter(hasGrownFodder).map(({ id }) => id);
+  const heldIds = new Set(notebook.records.map(({ id }) => id));
+  const ofFodder = readRecordsCiting(db, { farmId, anyOf, types: typesDecidingDuty, start }).filter(
+    ({ id }) => !heldIds.has(id),
+  );
+  return { ...notebook, plots, records: [...notebook.records, ...ofFodder] };
 }
 
 /** A campaign with what counts towards the whole farm's limit of manure. */

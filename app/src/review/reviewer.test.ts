@@ -281,8 +281,34 @@ test('reviewing only what each change affects agrees with checking the whole far
   fc.assert(agrees, { seed: 1, numRuns: 40 });
 });
 
+test.each([
+  ['another plot grows', { plots: [aPlot({ id: 'south', planting: { areaHa: '9' } })] }],
+  [
+    'its pasture is fertilised',
+    { records: [aFertiliser({ id: 'hill-dressing', plotIds: ['hill'] })] },
+  ],
+])('nitrogen over a plan becomes a breach when a farm passes 10 ha as %s', (_name, rows) => {
+  const { local, reviewNext } = reviewedFarm({
+    plots: [aPlot(), aPlot({ id: 'hill', planting: { crop: 'pasture', areaHa: '40' } })],
+    records: [
+      aFertiliserPlan({ date: '2026-10-01', n: '10' }),
+      aFertiliser({ date: '2027-03-01' }),
+    ],
+  });
+  const count = () => countBreaches(local.db).find(({ year }) => year === 2027)?.count ?? 0;
+  expect(count()).toBe(0);
+
+  saveRows(local, rows);
+  reviewAll(reviewNext);
+
+  expect(count()).toBe(1);
+});
+
 test('nitrogen is reviewed again when a plan or a dressing of its cycle changes', () => {
-  const { local, reviewNext } = reviewedFarm({ records: [aFertiliser({ date: '2027-06-01' })] });
+  const { local, reviewNext } = reviewedFarm({
+    plots: [aPlot({ planting: { irrigated: true } })],
+    records: [aFertiliser({ date: '2027-06-01' })],
+  });
   const plan = (fields) => aFertiliserPlan({ id: 'plan', date: '2026-10-01', n: '30', ...fields });
   function countAfter(record) {
     saveRows(local, { records: [record] });

@@ -1,13 +1,16 @@
 import { lineageOf } from '../crops/crops';
 import { type IrrigationSystem, plantingOn, type Plot } from '../farms/plot';
-import { cycleOn } from '../notebook/cycles';
 import type { Ledger } from '../notebook/ledger';
 import { stretchesOf } from '../notebook/stretches';
 import { type FertiliserBody, hasNitrogen } from '../records/fertiliser';
 import type { ClosedPeriodExemption } from '../records/fertiliserPlan';
+import { cycleFedBy } from './fedCycle';
 import { planInForce } from './planInForce';
 
 // Royal Decree 1051/2022, article 4.5 and Annex II.
+
+/** By its ninth final provision. */
+const inForceFrom = '2024-01-01';
 
 /** The law closes stone and pome fruit from leaf fall to budbreak. Their two months are our own reading. */
 const closedMonths = {
@@ -60,7 +63,13 @@ function judgeStretch(
   dressing: FertiliserBody,
 ): ClosedPeriodFinding | null {
   const { date, endDate = date, kind, materialClass, method } = dressing;
-  const { crop, irrigated, irrigationSystem } = plantingOn(plot, date);
+  if (endDate < inForceFrom) return null;
+
+  const cycle = cycleFedBy(plot, dressing);
+  const { crop, irrigated, irrigationSystem } = plantingOn(
+    plot,
+    date < cycle.start ? cycle.start : date,
+  );
   const group = closedGroupOf(crop);
   const months = [date, endDate].map((day) => Number(day.slice(5, 7)));
   if (group === null || !closedMonths[group].some((month) => months.includes(month))) return null;
@@ -70,7 +79,7 @@ function judgeStretch(
     method === 'drip-fertigation' || (irrigated && localisedSystems.includes(irrigationSystem));
   if (!hasNitrogen(dressing) || isAmendment || isLocalised) return null;
 
-  const noted = planInForce(ledger.plansOf(plot), plot, cycleOn(plot, date))?.exemptions ?? [];
+  const noted = planInForce(ledger.plansOf(plot), plot, cycle)?.exemptions ?? [];
   const isExempt = exemptionsOpenTo(crop).some((exemption) => noted.includes(exemption));
   return isExempt ? null : { code: 'nitrogen-in-closed-period', group };
 }

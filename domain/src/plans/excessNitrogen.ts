@@ -7,6 +7,7 @@ import { totalPerHectare } from '../notebook/totals';
 import { recordsOfType } from '../records/record';
 import type { Day } from '../values/day';
 import { type Decimal, isOver } from '../values/decimal';
+import { cycleFedBy } from './fedCycle';
 import { planInForce } from './planInForce';
 
 // Royal Decree 1051/2022, Annex III, I.3.
@@ -30,7 +31,10 @@ export function findExcessNitrogen(
   if (plan === null) return null;
 
   const records = ledger.recordsIn(plot, { start: cycle.start, end: until });
-  const appliedKgHa = totalPerHectare(ledger, recordsOfType(records, 'fertiliser'), 'n');
+  const dressings = recordsOfType(records, 'fertiliser').filter(
+    (dressing) => cycleFedBy(plot, dressing).start === cycle.start,
+  );
+  const appliedKgHa = totalPerHectare(ledger, dressings, 'n');
   if (!isOver(new Big(plan.n).times(mostTimesPlanned).toNumber(), appliedKgHa)) return null;
 
   const { crop } = plantingOn(plot, cycle.start);

@@ -1,7 +1,7 @@
 import { isAmongCrops } from '../crops/crops';
 import { areaOn, landOn, plantedOn, plantingOn, type Plot } from '../farms/plot';
 import type { CampaignBook } from '../notebook/campaignBook';
-import { recordsOfType } from '../records/record';
+import { recordsOfType, type RecordType } from '../records/record';
 import type { Day } from '../values/day';
 import { isWithin } from '../values/period';
 
@@ -21,6 +21,13 @@ export function planDutyIn(book: CampaignBook): (plot: Plot, day: Day) => boolea
     if (!exemptByDay.has(day)) exemptByDay.set(day, isFarmExempt(book, day));
     return !exemptByDay.get(day);
   };
+}
+
+/** On a plot that `hasGrownFodder`, these decide whether the whole farm is exempt. */
+export const typesDecidingDuty: RecordType[] = ['fertiliser', 'harvest'];
+
+export function hasGrownFodder({ plantings }: Plot): boolean {
+  return plantings.some(({ crop }) => isAmongCrops(crop, fodder));
 }
 
 function hasDutyBegun(plot: Plot, day: Day): boolean {

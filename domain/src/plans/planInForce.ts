@@ -16,12 +16,12 @@ export function planInForce(
 ): FertiliserPlan | null {
   const { crop } = plantingOn(plot, cycle.start);
   const startOf = (plan: FertiliserPlan) => cycleOfRecord(plot, plan).start;
-  const own = plans.findLast((plan) => startOf(plan) === cycle.start);
+  const ofCrop = plans.filter(({ plannedCrop = crop }) => plannedCrop === crop);
+  const own = ofCrop.findLast((plan) => startOf(plan) === cycle.start);
   if (own !== undefined) return own;
   if (!isWoody(crop) && !permanentPastures.includes(crop)) return null;
 
   const planted = plantedOn(plot, cycle.start) ?? '';
-  const stands = (plan: FertiliserPlan) =>
-    (plan.plannedCrop ?? crop) === crop && planted <= startOf(plan) && startOf(plan) < cycle.start;
-  return plans.findLast(stands) ?? null;
+  const stands = (plan: FertiliserPlan) => planted <= startOf(plan) && startOf(plan) < cycle.start;
+  return ofCrop.findLast(stands) ?? null;
 }

@@ -67,6 +67,7 @@ function withoutTotals({ pages, findings, pdf, csv, ...rest }) {
       'too-many-applications',
       'applications-too-close',
       'nitrogen-over-plan',
+      'nitrogen-in-closed-period',
       'fertiliserPlan',
     ].includes(finding?.code ?? detail);
 

@@ -21,6 +21,18 @@ test('another plot’s plan does not count', () => {
   ]);
 });
 
+test('a plan for wheat does not do for the barley that it was corrected to', () => {
+  const forWheat = aFertiliserPlan({
+    date: '2026-10-01',
+    plannedCrop: 'soft-wheat',
+    plannedFrom: '2026-09-01',
+  });
+
+  expect(foundOn({ ...irrigated, crop: 'barley' }, forWheat, aFertiliser())).toEqual([
+    'fertiliserPlan',
+  ]);
+});
+
 test('a dry farm is exempt up to 10 ha', () => {
   expect(foundOn({ areaHa: '10' }, aFertiliser())).toEqual([]);
   expect(foundOn({ areaHa: '10.01' }, aFertiliser())).toEqual(['fertiliserPlan']);

@@ -1,6 +1,6 @@
 import type { Plot } from '../../farms/plot';
 import type { CampaignBook } from '../../notebook/campaignBook';
-import { type Cycle, cyclesIn } from '../../notebook/cycles';
+import { type Cycle, cycleOfRecord, cyclesIn } from '../../notebook/cycles';
 import { planDutyIn } from '../../plans/planDuty';
 import { planInForce } from '../../plans/planInForce';
 import { recordsOfType } from '../../records/record';
@@ -22,7 +22,9 @@ export function fertiliserPlan(book: CampaignBook): Gap[] {
 
     // A dressing ahead of a sowing follows the plan that is already written for the next crop.
     const untilDressing = { start: cycle.start, end: dressing.date };
-    const isPlannedAhead = plans.some(({ date }) => isWithin(untilDressing, date));
+    const isPlannedAhead = plans.some(
+      (plan) => isWithin(untilDressing, plan.date) && cycleOfRecord(plot, plan).start > cycle.start,
+    );
     return !isPlannedAhead && { days: sharedDays(untilDressing, campaign) };
   }
 

@@ -34,6 +34,30 @@ describe('a closed period', () => {
     ).toBe(true);
   });
 
+  test('holds from 1 January 2024', () => {
+    const olives = { crop: 'oil-olive' };
+    const foundOn = (year, date) =>
+      foundBy(nitrogenInClosedPeriod, {
+        year,
+        plots: [aPlot({ planting: olives })],
+        records: [dressing(date, 30)],
+      });
+
+    expect(foundOn(2023, '2023-12-31')).toEqual([]);
+    expect(foundOn(2024, '2024-01-01')).toHaveLength(1);
+  });
+
+  test.each([
+    ['rapeseed', '2027-09-25', 0],
+    ['barley', '2027-10-10', 1],
+    ['sunflower', '2028-04-01', 1],
+  ])('of a September dressing on stubble, before %s sown on %s, gives %i', (crop, day, count) => {
+    const plots = [startPlanting(aPlot(), day, { crop }, [])];
+    const records = [dressing('2027-09-20', 30, { kind: 'base-dressing' })];
+
+    expect(foundBy(nitrogenInClosedPeriod, { plots, records })).toHaveLength(count);
+  });
+
   test.each(['loquat', 'tomato'])('is not set for %s', (crop) => {
     expect(isClosed({ crop }, dressing('2027-12-10', 30))).toBe(false);
   });
@@ -72,7 +96,32 @@ describe('a closed period', () => {
 describe('nitrogen over the plan', () => {
   const plan = aFertiliserPlan({ date: '2026-10-01', n: '100' });
   const autumn = dressing('2026-11-05', 40);
-  const found = (rows) => nitrogenOverPlan(aBook(rows)).map(({ finding }) => finding);
+  /** It takes the farm past the 10 ha that are exempt. */
+  const plain = aPlot({ id: 'plain', planting: { areaHa: '20' } });
+  const found = ({ plots = [aPlot()], ...rows }) =>
+    nitrogenOverPlan(aBook({ ...rows, plots: [...plots, plain] })).map(({ finding }) => finding);
+
+  test('is no breach on a farm that needs no plan', () => {
+    expect(nitrogenOverPlan(aBook({ records: [plan, dressing('2027-02-10', 200)] }))).toEqual([]);
+  });
+
+  test('is no breach before plans were compulsory', () => {
+    const records = [{ ...plan, date: '2026-01-10' }, dressing('2026-02-10', 200)];
+
+    expect(found({ year: 2026, records })).toEqual([]);
+  });
+
+  test('is not laid on a crop for the next one’s base dressing', () => {
+    const sunflower = aPlot({ planting: { crop: 'sunflower' } });
+    const plots = [startPlanting(sunflower, '2027-11-10', { crop: 'soft-wheat' }, [])];
+    const records = [
+      aFertiliserPlan({ date: '2027-03-01', n: '50' }),
+      dressing('2027-04-10', 50),
+      dressing('2027-11-05', 40, { kind: 'base-dressing' }),
+    ];
+
+    expect(found({ plots, records })).toEqual([]);
+  });
 
   test('starts above 20 %, and counts the whole cycle', () => {
     expect(found({ records: [plan, autumn, dressing('2027-02-10', 80)] })).toEqual([]);
@@ -113,6 +162,12 @@ describe('nitrogen over the plan', () => {
 
     test('does not bind the crop that is still on the plot', () => {
       expect(found({ records })).toEqual([]);
+    });
+
+    test('does not bind another crop that is sown on its very day', () => {
+      const plots = [startPlanting(aPlot(), '2027-02-20', { crop: 'grain-maize' }, [])];
+
+      expect(found({ plots, records })).toEqual([]);
     });
 
     test.each(['2027-02-01', '2027-03-15'])('binds it once it is sown, on %s', (day) => {

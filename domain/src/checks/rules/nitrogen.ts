@@ -2,6 +2,7 @@ import type { CampaignBook } from '../../notebook/campaignBook';
 import { cyclesIn } from '../../notebook/cycles';
 import { findClosedPeriod } from '../../plans/closedPeriods';
 import { findExcessNitrogen } from '../../plans/excessNitrogen';
+import { planDutyIn } from '../../plans/planDuty';
 import { hasNitrogen } from '../../records/fertiliser';
 import { recordsOfType } from '../../records/record';
 import { sharedDays } from '../../values/period';
@@ -18,17 +19,22 @@ export function nitrogenInClosedPeriod({ records, ledger }: CampaignBook): Breac
   });
 }
 
-/** A campaign answers for each cycle that it gave nitrogen to, by the total on its last day. */
-export function nitrogenOverPlan({ plots, ledger, campaign }: CampaignBook): Breach[] {
+/**
+ * A campaign answers for each cycle that it gave nitrogen to, by the total on its last day. A plan that
+ * the law did not ask for binds nobody.
+ */
+export function nitrogenOverPlan(book: CampaignBook): Breach[] {
+  const { plots, ledger, campaign } = book;
+  const isDue = planDutyIn(book);
   return plots
     .filter((plot) => ledger.plansOf(plot).length > 0)
     .flatMap((plot) =>
       cyclesIn(plot, campaign).flatMap((cycle): Breach[] => {
         const days = sharedDays(cycle, campaign);
-        const wasDressed = recordsOfType(ledger.recordsIn(plot, days), 'fertiliser').some(
-          hasNitrogen,
+        const isBound = recordsOfType(ledger.recordsIn(plot, days), 'fertiliser').some(
+          (dressing) => hasNitrogen(dressing) && isDue(plot, dressing.date),
         );
-        const finding = wasDressed && findExcessNitrogen(ledger, plot, cycle, days.end);
+        const finding = isBound && findExcessNitrogen(ledger, plot, cycle, days.end);
         return finding ? [{ kind: 'nitrogen', table: 'plots', rowId: plot.id, finding }] : [];
       }),
     );
