@@ -44,6 +44,29 @@ test('a crop planned for a little later is brought forward', () => {
   ]);
 });
 
+describe('a sowing before two plantings', () => {
+  const plotWith = (next, last) =>
+    aPlot({
+      plantings: [
+        aPlanting(),
+        aPlanting({ from: '2027-11-20', crop: next }),
+        aPlanting({ from: '2027-12-08', crop: last }),
+      ],
+    });
+
+  test('does not pull its crop back past another', () => {
+    expect(editsOf({}, plotWith('oats', 'barley'))).toEqual([
+      { kind: 'planting', from: '2027-11-10', changes: barley },
+    ]);
+  });
+
+  test('brings the nearer forward, and does not start it twice', () => {
+    expect(editsOf({}, plotWith('barley', 'oats'))).toMatchObject([
+      { kind: 'entry', day: '2027-11-20', start: '2027-11-10' },
+    ]);
+  });
+});
+
 test('the same crop is started again once it has been harvested', () => {
   const harvests = [{ date: '2027-11-05', plotIds: ['north'] }];
 

@@ -38,10 +38,15 @@ export function startFor(
   const isParted = (start: Day) =>
     pickingDays.some((day) => (start < day && day <= date) || (date < day && day <= start));
 
-  const starts = [plantedOn(plot, date), plantedOn(plot, around.end)]
+  const starts = [plantedOn(plot, date), nextPlantedAfter(plot, date)]
     .filter((start) => start !== null)
     .filter((start) => isWithin(around, start) && !isParted(start));
   return starts.find((start) => crop === '' || plantingOn(plot, start).crop === crop) ?? null;
+}
+
+function nextPlantedAfter(plot: Plot, day: Day): Day | null {
+  const starts = plot.plantings.map(({ from }) => plantedOn(plot, from));
+  return starts.find((start) => start !== null && start > day) ?? null;
 }
 
 /** The plots whose planting began with the sowing, now that its day or variety is being changed. */
