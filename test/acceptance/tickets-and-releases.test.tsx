@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { aCampaign, aHarvest, aPlot, aTreatment } from '../support/builders';
 import { openFarm, rowsOn } from '../support/phone/app';
 import { countTaps, fill, pickDay, see, shownText, tap } from '../support/phone/gestures';
@@ -53,6 +55,40 @@ test('a ticket that comes later in the day takes 3 from Farm home', async () => 
 
   expect(taps).toBe(3);
   expect(rowsOn(phone, 'records')).toMatchObject([first, { ...first, kg: '3500' }]);
+});
+
+test('a harvest that is entered afresh is asked about its interval again', async () => {
+  await openFarm({ records: [aTreatment()] });
+  await startRecord('Harvest');
+  await typeTicket('4000', '871');
+  for (const name of ['Save', 'Save anyway']) await tap(name);
+
+  await startRecord('Harvest');
+  await typeTicket('3500', '872');
+  await tap('Save');
+
+  expect(await see('Save anyway')).toBeOnTheScreen();
+});
+
+test('a double tap cannot reach “Another ticket” on the next, empty ticket', async () => {
+  await openFarm();
+  await startRecord('Harvest');
+  await typeTicket('4000', '871');
+
+  await tap('Another ticket');
+
+  expect(screen.getByRole('button', { name: 'Another ticket' })).toBeDisabled();
+});
+
+test('a closed campaign offers no further ticket', async () => {
+  await openFarm({
+    campaigns: [aCampaign({ status: 'closed' })],
+    records: [aHarvest({ date: '2027-06-15', kg: '300' })],
+  });
+
+  await see('300 kg');
+
+  expect(shownText()).not.toContain('Another ticket');
 });
 
 test('a ticket’s page has its buyer’s total, and leads to the day’s other tickets', async () => {

@@ -14,7 +14,7 @@ export type Warning = {
   code: string;
   title: string;
   text: string;
-  /** New records that raise the same warning on one occasion, as a day's tickets do, are asked about it once. */
+  /** The answer is remembered for further records of this occasion, such as a day's tickets. */
   occasion?: string;
 };
 
@@ -23,6 +23,8 @@ export type Warnings = {
   applying: { code: string }[];
   /** Those of them that the user has yet to confirm. */
   toAsk: Warning[];
+  /** Its form shows the warnings, so it is not asked those that were agreed for its occasion. */
+  isFurther?: boolean;
 };
 
 type ConfirmWarnings = (
@@ -44,12 +46,12 @@ export function useWarnings(): ConfirmWarnings {
   const user = useUser();
   const { db } = useLocalData();
 
-  return async ({ applying, toAsk }, earlier) => {
+  return async ({ applying, toAsk, isFurther }, earlier) => {
     const confirmations = [...earlier];
     const agreed = agreedByAccount.get(db) ?? [];
     for (const warning of toAsk) {
       const { code, title, text } = warning;
-      const isAgreed = agreed.some((other) => isEqual(other, warning));
+      const isAgreed = isFurther && agreed.some((other) => isEqual(other, warning));
       if (!isAgreed && !(await confirm({ title, text, agreeLabel: t('records.saveAnyway') })))
         return null;
 

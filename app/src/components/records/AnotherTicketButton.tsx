@@ -5,26 +5,30 @@ import type { ReactNode } from 'react';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { Wrap } from '../../ui/layout';
+import { useOverlays } from '../../ui/Overlays';
+import { useIsClosed } from '../farms/useIsClosed';
 
 /** Under one of today's harvests: the next load from the same plots to the same buyer. */
 export function AnotherTicketButton({
-  ticket: { id, farmId },
+  ticket: { id, farmId, date },
 }: {
-  ticket: Pick<Harvest, 'id' | 'farmId'>;
+  ticket: Pick<Harvest, 'id' | 'farmId' | 'date'>;
 }): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
+  const { toast } = useOverlays();
+  const isClosed = useIsClosed(farmId, date);
+  if (isClosed) return null;
+
+  function open(): void {
+    // The last ticket's "Saved" would cover this one's number.
+    toast(null);
+    navigate('RecordForm', { farmId, type: 'harvest', repeatOf: id, isFurtherTicket: true });
+  }
 
   return (
     <Wrap>
-      <Button
-        kind="plain"
-        icon="plus"
-        label={t('tickets.another')}
-        onPress={() =>
-          navigate('RecordForm', { farmId, type: 'harvest', repeatOf: id, isFurtherTicket: true })
-        }
-      />
+      <Button kind="plain" icon="plus" label={t('tickets.another')} onPress={open} />
     </Wrap>
   );
 }

@@ -38,7 +38,11 @@ export function findNewWarnings(db: Database, saving: Saving, words: Words): War
   const toAsk = applying.filter((warning) => !confirmed.some((old) => isEqual(old, warning)));
   const job = { farmId: saving.farmId, parts: [saving.body], edited: edited ? [edited] : [] };
   const nitrogen = findNitrogenWarnings(db, job, words);
-  return { applying: [...applying, ...nitrogen.applying], toAsk: [...toAsk, ...nitrogen.toAsk] };
+  return {
+    applying: [...applying, ...nitrogen.applying],
+    toAsk: [...toAsk, ...nitrogen.toAsk],
+    isFurther: saving.isFurtherTicket,
+  };
 }
 
 /** Correcting or deleting another record can end a warning that this one confirmed. */

@@ -39,6 +39,7 @@ export function HarvestForm(parameters: RecordFormParameters): ReactNode {
     previous?.type === 'harvest' ? modelOfTicketAfter(previous) : harvestModel,
   );
   const { date, plotIds } = form.values;
+  const isUnused = isFurtherTicket && !form.isTyped;
   const hasPlots = form.frame.plots.length > 0;
   const yieldText = describePerHectare(
     numberIn(form.values.kg),
@@ -67,9 +68,10 @@ export function HarvestForm(parameters: RecordFormParameters): ReactNode {
       <SaveButton
         kind="beside-main"
         label={t('tickets.another')}
+        disabled={isUnused}
         onPress={() => form.submitAnd(openTicketAfter)}
       />
-      {isFurtherTicket && !form.isTyped ? (
+      {isUnused ? (
         <SaveButton label={t('common.done')} onPress={leave} />
       ) : (
         <SaveButton onPress={form.submit} />

@@ -14,6 +14,8 @@ const noQuality = {
   grade: '',
 };
 
+const noBuyerDetails = { buyerTaxId: '', buyerAddress: '', buyerRegisterNumber: '' };
+
 /** What differs from one of a day's tickets to the next. */
 const blankTicket = { kg: null, deliveryNote: '', ...noQuality };
 
@@ -25,20 +27,24 @@ export const harvestModel: RecordModel<'harvest', HarvestValues> = {
     ...blankTicket,
     lot: '',
     buyer: '',
-    buyerTaxId: '',
-    buyerAddress: '',
-    buyerRegisterNumber: '',
+    ...noBuyerDetails,
     mown: false,
     declarations: [],
   }),
 };
 
-/** For repeating a ticket as the next of its day. It keeps the lot while it keeps the day and plots. */
-export function modelOfTicketAfter({ date, lot }: HarvestBody): typeof harvestModel {
+/**
+ * For repeating a ticket as the next of its day. It keeps the lot while it keeps the day and plots, and
+ * the buyer's details, which are folded out of sight, while it keeps the buyer.
+ */
+export function modelOfTicketAfter({ date, lot, buyer }: HarvestBody): typeof harvestModel {
   return {
     ...harvestModel,
     notRepeated: { ...blankTicket, date },
-    follow: (values, changes) =>
-      values.lot === lot && ('date' in changes || 'plotIds' in changes) ? { lot: '' } : {},
+    follow(values, changes) {
+      const leavesLot = values.lot === lot && ('date' in changes || 'plotIds' in changes);
+      const leavesBuyer = values.buyer === buyer && (changes.buyer ?? buyer) !== buyer;
+      return { ...(leavesLot && { lot: '' }), ...(leavesBuyer && noBuyerDetails), ...changes };
+    },
   };
 }
