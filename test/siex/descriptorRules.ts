@@ -44,11 +44,7 @@ const activityRules = {
   'it does not end before it starts': ({ FechaInicio, FechaFin }) =>
     !FechaFin || isoDay(FechaInicio) <= isoDay(FechaFin),
   'it names no parcel twice': (_, parcels) => new Set(parcels).size === parcels.length,
-  'no amount or area is 0, but for unrecorded seed, and water that `Riego` has': ({
-    Fertirrigacion,
-    ...activity
-  }) =>
-    activity.MaterialTratado === false ||
+  'no amount or area is 0, but for water that `Riego` has': ({ Fertirrigacion, ...activity }) =>
     !/"(Cantidad|Dosis|Superficie|Volumen|Densidad|ObjetivoProduccion)":0[,}]/.test(
       JSON.stringify(activity),
     ),

@@ -9,6 +9,8 @@ import { dayDescribed, fractionOn } from '../ledger/totals';
 
 export const output = 'siex';
 
+const tonnesAHectare = 29;
+
 /** An id in the file is a row's serial, followed by three digits for its part. */
 const serialIn = (id) => Math.floor(id / 1000);
 
@@ -55,12 +57,15 @@ function figuresFiled(parts, { plots, parcels }) {
   const areaOf = ({ DGCs }) => addUp(DGCs.map(({ Superficie = 0 }) => Superficie));
 
   function quantityIn(part) {
-    const { Cantidad, Dosis = 0 } =
-      part.ProductosFito?.[0] ??
-      part.AplicacionMaterialFertilizante ??
-      part.OtrasActuacionesFito ??
-      part;
-    return Cantidad ?? Dosis * areaOf(part);
+    const {
+      Cantidad,
+      Dosis = 0,
+      Unidad,
+    } = part.ProductosFito?.[0] ??
+    part.AplicacionMaterialFertilizante ??
+    part.OtrasActuacionesFito ??
+    part;
+    return Cantidad ?? Dosis * areaOf(part) * (Unidad === tonnesAHectare ? 1000 : 1);
   }
 
   const places = parts
@@ -85,7 +90,7 @@ function figuresOf(ledger, record) {
   const { type, day, lastDay = day, amount, areaHa = 0 } = record;
   const quantities = {
     treatment: amount * areaHa,
-    fertiliser: (record.waterMark ? 1000 : 1) * amount * areaHa,
+    fertiliser: 1000 * amount * areaHa,
     irrigation: amount,
     harvest: amount,
     work: amount,
@@ -103,7 +108,8 @@ function figuresOf(ledger, record) {
     day: printedDay(day),
     lastDay: printedDay(lastDay),
     areaHa: expect.closeTo(areaHa, 6),
-    quantity: expect.closeTo(quantities[type] ?? 0, 6),
+    // A fertiliser that was typed as a total goes as a dose of two places, so it is right to the kilo.
+    quantity: expect.closeTo(quantities[type] ?? 0, type === 'fertiliser' ? 0 : 6),
     water: expect.closeTo(shareOfWater(ledger, record), 1),
     plots: Object.fromEntries(places),
   };

@@ -40,7 +40,7 @@ const sharedAmounts = {
 /** By type and column: the other cells of a row for some of a record's plots. */
 const otherCells = {
   treatment: ({ product, amount }) => ({ 'Nº registro': product, Dosis: [amount] }),
-  fertiliser: ({ amount }) => ({ 'N (kg/ha)': [amount * nitrogenInATonne] }),
+  fertiliser: ({ amount }) => ({ 'N (kg/ha)': [expect.closeTo(amount * nitrogenInATonne, 2)] }),
   grazing: ({ lastDay }) => ({
     'Fecha de fin': lastDay === null ? squeezed('En curso') : printedDay(lastDay),
   }),
