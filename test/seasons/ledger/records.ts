@@ -2,7 +2,11 @@
 // them. A stay of animals has a `lastDay`, which is null until they leave. Marks count up from 1.
 // Each part of a fertigation has a `lastDay` too, and the `waterMark` of its irrigation.
 
-export const inOrder = (one, other) => one.day - other.day || one.mark - other.mark;
+const beganOn = ({ day, firstDay = day }) => firstDay;
+
+/** Within a day, what is left of a range that began earlier comes first. */
+export const inOrder = (one, other) =>
+  one.day - other.day || beganOn(one) - beganOn(other) || one.mark - other.mark;
 
 /** Oldest first, with each stay of animals and each range clipped to the campaign. */
 export function recordsIn({ records }, { start, end, isClosed }) {
@@ -22,7 +26,7 @@ export function recordsIn({ records }, { start, end, isClosed }) {
 export function onDays(range, start, end) {
   const [day, lastDay] = [Math.max(range.day, start), Math.min(range.lastDay, end)];
   const daily = range.amount / (range.lastDay - range.day + 1);
-  return { ...range, day, lastDay, amount: daily * (lastDay - day + 1) };
+  return { ...range, firstDay: beganOn(range), day, lastDay, amount: daily * (lastDay - day + 1) };
 }
 
 /** Those that are edited, repeated and deleted alone, as no part of a fertigation is. */
