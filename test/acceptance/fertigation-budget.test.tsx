@@ -132,3 +132,27 @@ test('a finding on one salt opens that salt’s field, and the job keeps its oth
     before.map((id, index) => ({ id, ...(index > 0 && { materialClass: 14 }) })),
   );
 });
+
+test('a range over New Year is said to be saved in both campaigns', async () => {
+  const days = { date: '2026-12-22', endDate: '2027-01-04' };
+  await openGreenhouse({ records: fertigationRecords({ ...days, recipeName: 'Winter' }) });
+
+  await tap(/^Winter/);
+  await tap('Edit');
+  await fill('Notes', 'Cold');
+  await tap('Save');
+
+  expect(await see('Saved in campaigns 2026 and 2027')).toBeOnTheScreen();
+});
+
+test('a fertigation whose recipe was removed can be kept as one again', async () => {
+  const records = fertigationRecords({ recipeName: 'Winter' });
+  const phone = await openGreenhouse({ records, recipes: [] });
+
+  await tap(/^Winter/);
+  await tap('Edit');
+  await fill('Keep as a recipe', 'Winter');
+  await save();
+
+  expect(rowsOn(phone, 'recipes')).toMatchObject([{ name: 'Winter', water: '40' }]);
+});

@@ -4,6 +4,7 @@ import { feedInTank } from '@notebook/domain/treatments/pass';
 import type { Decimal } from '@notebook/domain/values/decimal';
 import { type ReactNode, useState } from 'react';
 
+import { changedProduct } from '../components/fertilisers/changedProduct';
 import { MeasureField } from '../components/treatments/MeasureField';
 import { TankLoads } from '../components/treatments/TankLoads';
 import { describeProductAmount } from '../describe/treatmentWords';
@@ -23,14 +24,7 @@ import { SideBySide } from '../ui/layout';
 import { MoreDetails } from '../ui/MoreDetails';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
-import {
-  breaksOrganicRule,
-  changedFeed,
-  type FeedDraft,
-  feedErrorsOf,
-  finishFeed,
-  tankIn,
-} from './feedDraft';
+import { breaksOrganicRule, type FeedDraft, feedErrorsOf, finishFeed, tankIn } from './feedDraft';
 import { hasErrors } from './lineErrors';
 import { sprayVolumeIn } from './spread';
 import { SpreadFields } from './SpreadFields';
@@ -57,7 +51,7 @@ export function FeedStep({ assistant, feed, isRefused, tankCapacityL }: Props): 
   const errors = refusals > 0 ? allErrors : {};
   const update = (changes: Partial<FeedDraft>) =>
     draft.update({
-      feeds: values.feeds.map((other) => (other === feed ? changedFeed(feed, changes) : other)),
+      feeds: values.feeds.map((other) => (other === feed ? changedProduct(feed, changes) : other)),
     });
   const fields = bindFields(feed, update, errors);
   const finished = finishFeed(feed, assistant);

@@ -5,7 +5,6 @@ import {
   fertiliserShape,
   fertiliserUnitFacts,
   hasMineralNitrogen,
-  nitrogenForms,
 } from '@notebook/domain/records/fertiliser';
 import { impossibleRichness } from '@notebook/domain/records/nutrients';
 import { perLitreInPercent, shareOfSpray, tankWith } from '@notebook/domain/treatments/pass';
@@ -15,11 +14,7 @@ import { pick } from '@notebook/domain/values/pick';
 import { type ArkErrors, type } from 'arktype';
 import Big from 'big.js';
 
-import {
-  compositionIn,
-  type FertiliserProduct,
-  noComposition,
-} from '../components/fertilisers/searchFertilisers';
+import { compositionIn, type FertiliserProduct } from '../components/fertilisers/searchFertilisers';
 import { type FieldErrors, fieldErrorsOf } from '../forms/fieldErrors';
 import type { ValuesOf } from '../forms/values';
 import type { Words } from '../i18n/useWords';
@@ -59,16 +54,6 @@ export function draftOfFeed(feed: FertiliserBody): FeedDraft {
     ...pick(feed, ['product', 'supplier', 'supplierCode']),
     dose: share ?? feed.dose,
     isShare: share !== null,
-  };
-}
-
-/** The forms of a nutrient are true only beside the total that they came with. */
-export function changedFeed(feed: FeedDraft, changes: Partial<FeedDraft>): FeedDraft {
-  return {
-    ...feed,
-    ...('n' in changes && pick(noComposition, nitrogenForms)),
-    ...('p' in changes && { solublePhosphorus: null }),
-    ...changes,
   };
 }
 

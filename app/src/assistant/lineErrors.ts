@@ -53,11 +53,14 @@ export function doseErrorsOf(line: LineDraft, view: MixView, words: Words): Dose
   const missing = missingFiguresOf(line, view, words);
   const doseValue = amountIn(line.doseValue);
   const areaHa = around.plots.length > 0 ? amountIn(spread.areaHa) : null;
+  const [offLabel = null] = view
+    .cropLinesOf(line)
+    .flatMap((own) => (doseValue && doseOutOfRange({ ...own.line, doseValue })) ?? []);
   const titleOf = (block: Block | null) => (block ? describeFinding(block, words).title : null);
 
   return {
     ...missing,
-    doseValue: titleOf(doseValue && doseOutOfRange({ ...line, doseValue })) ?? missing.doseValue,
+    doseValue: titleOf(offLabel) ?? missing.doseValue,
     areaHa: titleOf(areaHa && areaTooLarge({ areaHa }, around)) ?? missing.areaHa,
   };
 }

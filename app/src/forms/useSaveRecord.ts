@@ -1,4 +1,5 @@
 import { campaignOn, firstOpenDay } from '@notebook/domain/farms/calendar';
+import { isRange } from '@notebook/domain/records/rangeParts';
 import { partIn } from '@notebook/domain/records/recordParts';
 
 import { useLocalData } from '../database/localData';
@@ -58,7 +59,10 @@ function useShowSaved(): (edit: JobEdit) => void {
     turnScreens(calendar, (shown) =>
       parts.some((part) => partIn(shown, part)) ? shown : campaign,
     );
-    toast(t('records.savedIn', { year: campaign.year }));
+    const { year } = campaign;
+    const range = parts.find(isRange);
+    const lastYear = range ? campaignOn(calendar, range.endDate).year : year;
+    toast(t(lastYear === year ? 'records.savedIn' : 'records.savedInBoth', { year, lastYear }));
     void offerAutumnStart(calendar, date);
   };
 }

@@ -1,9 +1,11 @@
 import { isClosedOn } from '@notebook/domain/farms/calendar';
 import { areaOn, type Plot } from '@notebook/domain/farms/plot';
 import { carryAlong, cropToFollow, daysThatDiffer } from '@notebook/domain/notebook/followPlots';
+import { jobKeyOf } from '@notebook/domain/records/job';
+import { isRange } from '@notebook/domain/records/rangeParts';
 import type { FieldRecord, RecordBody } from '@notebook/domain/records/record';
 import { detailsOnCrop } from '@notebook/domain/records/treatment';
-import type { Decimal } from '@notebook/domain/values/decimal';
+import { type Decimal, sum, toDecimal } from '@notebook/domain/values/decimal';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import { bodyOf } from '@notebook/domain/values/saved';
 import Big from 'big.js';
@@ -35,11 +37,14 @@ export function findFollowers(db: Database, farmId: string, edited: EditedPlot[]
 
   const calendar = readCalendar(db, farmId);
   const citing = { farmId, anyOf: edited.map(({ after }) => after.id), start };
-  const records = readRecordsCiting(db, citing).filter(({ date }) => !isClosedOn(calendar, date));
+  const isOpen = (record: RecordBody) =>
+    !isClosedOn(calendar, record.date) &&
+    !(isRange(record) && isClosedOn(calendar, record.endDate));
+  const records = readRecordsCiting(db, citing).filter(isOpen);
   const unedited = readCitedPlots(db, records).map((plot) => ({ before: plot, after: plot }));
   const byId = new Map([...unedited, ...edited].map((plot) => [plot.after.id, plot]));
 
-  return records
+  const followers = records
     .filter(({ plotIds }) => plotIds.every((id) => byId.has(id)))
     .map((record) => {
       const cited = record.plotIds.flatMap((id) => byId.get(id) ?? []);
@@ -53,8 +58,29 @@ export function findFollowers(db: Database, farmId: string, edited: EditedPlot[]
         carried: carryAlong(bodyOf(record), plots),
         wholeAreaHa: areaOn(plots.before, record.date),
       };
-    })
+    });
+  return [...groupBy(followers, ({ record }) => jobKeyOf(record)).values()]
+    .flatMap(withFeedsOnTheirPass)
     .filter(({ crop, carried }) => crop !== null || carried !== null);
+}
+
+/** A feed was in the tank, so it gains or loses the ground that its job's treatments do. */
+function withFeedsOnTheirPass(job: Follower[]): Follower[] {
+  if (!job.some(({ record }) => record.type === 'treatment')) return job;
+
+  const sprayedBy = (parts: RecordBody[]) =>
+    sum(parts.flatMap((part) => (part.type === 'treatment' ? part.areaHa : [])));
+  const before = sprayedBy(job.map(({ record }) => record));
+  const after = sprayedBy(job.map(({ record, carried }) => carried ?? record));
+
+  return job.map((follower) => {
+    const { record } = follower;
+    if (record.type !== 'fertiliser') return follower;
+
+    const areaHa = toDecimal(new Big(record.areaHa).plus(after).minus(before));
+    const follows = after !== before && Number(areaHa) > 0;
+    return { ...follower, carried: follows ? { ...bodyOf(record), areaHa } : null };
+  });
 }
 
 export function saveFollower(

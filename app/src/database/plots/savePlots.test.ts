@@ -2,7 +2,14 @@ import { historyOfPlot } from '@notebook/domain/farms/plotHistory';
 import { stateOn } from '@notebook/domain/farms/plotStates';
 import { campaignBookOf } from '@notebook/domain/notebook/campaignBook';
 
-import { aCampaign, aFarm, aPlot, aTreatment } from '../../../../test/support/builders';
+import {
+  aCampaign,
+  aFarm,
+  aFertiliser,
+  aPlot,
+  aTreatment,
+} from '../../../../test/support/builders';
+import { fertigationRecords } from '../../../../test/support/fertigation';
 import { localDataWith } from '../../../../test/support/localData';
 import { ClosedCampaignError } from '../../errors/ClosedCampaignError';
 import { readFarmNotebook } from '../queries/farms';
@@ -281,4 +288,41 @@ describe('a plot of closed 2026 whose first sowing is in March 2027', () => {
     expect(cropsOf(farm)).toEqual(['soft-wheat 2027-02-01']);
     expect(() => sowOn('2026-12-01')).toThrow(ClosedCampaignError);
   });
+});
+
+test.each([
+  ['1.5', '2.7'],
+  ['1', '2.2'],
+  ['3', '3.2'],
+])(
+  'a plot corrected to %s ha leaves a pass’s feed on the %s ha of its crops',
+  (areaHa, sprayed) => {
+    const farm = farmWith({
+      plots: [aPlot(), south],
+      records: [
+        aTreatment({ id: 'pass', jobId: 'pass', areaHa: '2' }),
+        aTreatment({ id: 'other', jobId: 'pass', plotIds: ['south'], areaHa: '1.2' }),
+        aFertiliser({ id: 'feed', jobId: 'pass', plotIds: ['north', 'south'], areaHa: '3.2' }),
+      ],
+    });
+
+    farm.correct({ areaHa }, { carriesRecords: true });
+
+    expect(farm.record('feed').areaHa).toBe(sprayed);
+  },
+);
+
+test('a correction in a reopened campaign leaves a range that runs on into a closed one', () => {
+  const farm = farmWith({
+    campaigns: [aCampaign({ year: 2025 }), closed2026, aCampaign()],
+    records: fertigationRecords({ jobId: 'water', date: '2025-12-22', endDate: '2026-01-04' }),
+  });
+
+  farm.save(
+    { kind: 'details', day: '2025-12-01', changes: { areaHa: '2' } },
+    { carriesRecords: true },
+  );
+
+  expect(farm.factOn('areaHa', '2025-12-22')).toEqual(['2']);
+  expect(farm.record('water').areaHa).toBe('2.5');
 });

@@ -5,7 +5,7 @@ import {
   type RecordType,
 } from '@notebook/domain/records/record';
 import type { Day } from '@notebook/domain/values/day';
-import { and, eq, gte, lte, or } from 'drizzle-orm';
+import { and, eq, gte, lte, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { readRow, selectRows } from '../readRows';
@@ -51,6 +51,20 @@ export function readLatestRecords<Type extends RecordType>(
   const where = and(eq(records.farmId, farmId), eq(records.type, type));
   const orderBy = [newestFirst(records)];
   return recordsOfType(selectRows(db, 'records', { where, orderBy, limit }), type);
+}
+
+/** The latest that its type's own form saved. A pass's feed or a fertigation's salt came from another. */
+export function readLastOfForm<Type extends RecordType>(
+  db: Database,
+  farmId: string,
+  type: Type,
+): RecordOf<Type> | undefined {
+  const hasNoOtherType = sql`NOT EXISTS (
+    SELECT 1 FROM records AS part INDEXED BY records_by_job
+    WHERE part.job_id = ${records.jobId} AND part.farm_id = ${farmId} AND part.type <> ${type})`;
+  const where = and(eq(records.farmId, farmId), eq(records.type, type), hasNoOtherType);
+  const orderBy = [newestFirst(records)];
+  return recordsOfType(selectRows(db, 'records', { where, orderBy, limit: 1 }), type)[0];
 }
 
 /** Oldest first. */

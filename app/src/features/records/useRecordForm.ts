@@ -7,7 +7,7 @@ import { useRef } from 'react';
 
 import { useLocalData } from '../../database/localData';
 import { readCitedPlots } from '../../database/queries/farms';
-import { readLatestRecords } from '../../database/queries/records';
+import { readLastOfForm } from '../../database/queries/records';
 import { readRow } from '../../database/readRows';
 import { useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { startingPlotIds } from '../../forms/startingPlotIds';
@@ -123,7 +123,7 @@ export function readOpening<Type extends RecordType>(
     farm: readRow(db, 'farms', farmId),
     plotIds: startingPlotIds(db, farmId, today, plotIds),
     preset,
-    last: readLatestRecords(db, farmId, type, 1)[0],
+    last: readLastOfForm(db, farmId, type),
     source: record ? { action, record, plots: readCitedPlots(db, [record]) } : undefined,
   };
 }

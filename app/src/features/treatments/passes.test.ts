@@ -18,6 +18,7 @@ import { withCropUse } from '../../assistant/cropLines';
 import { moveFromOutside } from '../../assistant/knownProduct';
 import { outsideLine } from '../../assistant/lineChoices';
 import { withChosenUses, withReason } from '../../assistant/lineDraft';
+import { doseErrorsOf } from '../../assistant/lineErrors';
 import { waysOnFrom } from '../../assistant/waysOn';
 import { wordsIn } from '../../i18n/useWords';
 import { questionsOn } from './passWarnings';
@@ -307,4 +308,13 @@ describe('a saved pass', () => {
 
     expect(edit.obstacle()).toBeNull();
   });
+});
+
+test.each(['1.2', '2.5'])('the dose step refuses %s, whichever crop comes first', (doseValue) => {
+  const errors = [cereals, [...cereals].reverse()].map((plotIds) => {
+    const { view } = startPass(phoneWith(), { plotIds, doseValue });
+    return doseErrorsOf(view.values.lines[0], view, wordsIn.en).doseValue;
+  });
+
+  expect(errors).toEqual([expect.any(String), errors[0]]);
 });

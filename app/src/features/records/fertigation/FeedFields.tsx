@@ -2,6 +2,7 @@ import { saltBases, waterBases } from '@notebook/domain/records/fertigationAmoun
 import { mostSalts } from '@notebook/domain/records/recipe';
 import { type ReactNode, use, useState } from 'react';
 
+import { changedProduct } from '../../../components/fertilisers/changedProduct';
 import { FertiliserSheet } from '../../../components/fertilisers/FertiliserSheet';
 import { saltUnitOf, waterUnits } from '../../../describe/fertigationWords';
 import type { Fields } from '../../../forms/values';
@@ -68,7 +69,7 @@ export function FeedFields({ farmId, form, span, wantedProduct }: Props): ReactN
             salt={salt}
             showsErrors={form.refusals > 0}
             onChange={(changes) =>
-              setSalts(salts.map((one) => (one === salt ? { ...salt, ...changes } : one)))
+              setSalts(salts.map((one) => (one === salt ? changedProduct(salt, changes) : one)))
             }
             onRemove={() => setSalts(salts.filter((one) => one !== salt))}
           />

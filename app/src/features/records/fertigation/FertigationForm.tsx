@@ -36,7 +36,7 @@ export function FertigationForm(parameters: RecordFormParameters): ReactNode {
   const { t } = useWords();
   const form = useFertigationForm(parameters);
   const opened = useLiveQuery(readRecord<'fertiliser'>, 'fertiliser', recordId);
-  const { values, plots } = form;
+  const { values, plots, recipes } = form;
 
   return (
     <FormScreen form={form}>
@@ -57,7 +57,7 @@ export function FertigationForm(parameters: RecordFormParameters): ReactNode {
         options={optionsOf(waterSources, (source) => t(`recordFields.sources.${source}`))}
         {...form.field('source')}
       />
-      {values.recipeName === '' && (
+      {!recipes.some(({ name }) => name === values.recipeName) && (
         <TextField
           label={t('fertigation.keepAsRecipe')}
           hint={t('fertigation.keepAsRecipeHint')}

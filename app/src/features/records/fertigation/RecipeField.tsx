@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import isEqual from 'fast-deep-equal';
 import { type ReactNode, useState } from 'react';
 
 import { usePlotChoices } from '../../../components/plots/usePlotChoices';
@@ -10,7 +9,7 @@ import { FieldFrame } from '../../../ui/fields/FieldFrame';
 import { Wrap } from '../../../ui/layout';
 import { Row } from '../../../ui/Row';
 import { Sheet } from '../../../ui/Sheet';
-import { withRecipe } from './fertigationValues';
+import { holdsRecipe, withRecipe } from './fertigationValues';
 import type { FertigationFormState } from './useFertigationForm';
 
 type Props = { farmId: string; form: FertigationFormState };
@@ -37,7 +36,7 @@ export function RecipeField({ farmId, form }: Props): ReactNode {
             key={recipe.id}
             role="radio"
             label={recipe.name}
-            selected={recipe.name === values.recipeName && isEqual(recipe.salts, values.salts)}
+            selected={holdsRecipe(values, recipe)}
             onPress={() => form.update(withRecipe(values, recipe, plotsInUse))}
           />
         ))}

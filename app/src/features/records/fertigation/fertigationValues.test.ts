@@ -3,7 +3,13 @@ import { pick } from '@notebook/domain/values/pick';
 
 import { anIrrigation, aPlot } from '../../../../../test/support/builders';
 import { aRecipe } from '../../../../../test/support/fertigation';
-import { outgrownDays, partsFrom, startFertigation, withRecipe } from './fertigationValues';
+import {
+  holdsRecipe,
+  outgrownDays,
+  partsFrom,
+  startFertigation,
+  withRecipe,
+} from './fertigationValues';
 
 const plots = [aPlot(), aPlot({ id: 'south' })];
 const north = plots.slice(0, 1);
@@ -95,4 +101,9 @@ test('the method follows the plot’s irrigation system', () => {
   const sprinkled = [aPlot({ planting: { irrigated: true, irrigationSystem: 'fixed-sprinkler' } })];
 
   expect(partsFrom(filled, sprinkled)[1].method).toBe('sprinkler-fertigation');
+});
+
+test('a recipe whose water was changed no longer shows as the one in the form', () => {
+  expect(holdsRecipe(filled, aRecipe())).toBe(true);
+  expect(holdsRecipe(filled, aRecipe({ water: '60' }))).toBe(false);
 });

@@ -191,6 +191,13 @@ export function withRecipe(
   };
 }
 
+/** Whether the form has the recipe's amounts as they are now. Either may have been changed since. */
+export function holdsRecipe(values: FertigationValues, recipe: RecipeBody): boolean {
+  return (
+    recipe.name === values.recipeName && isEqual(pick(recipe, feedNames), pick(values, feedNames))
+  );
+}
+
 /** The user's changes, with those that follow from them. */
 export function followFertigation(
   values: FertigationValues,
