@@ -4,6 +4,7 @@ import { campaignIdOf } from '@notebook/domain/farms/campaign';
 import { advisorsAmong } from '@notebook/domain/farms/member';
 import { entryOn } from '@notebook/domain/farms/plotHistory';
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
+import { jobKeyOf, kindOfJob } from '@notebook/domain/records/job';
 import type { Day } from '@notebook/domain/values/day';
 import { isWithin, overlaps, type Period, sharedDays } from '@notebook/domain/values/period';
 
@@ -102,7 +103,8 @@ function formOf(entry: Entry, { book, words }: Visit): Destination {
     case 'records': {
       const { type } = subject.body;
       const params = { ...wanting(findings), recordId: id };
-      return type === 'treatment'
+      const parts = book.records.filter((part) => jobKeyOf(part) === jobKeyOf(subject.body));
+      return type === 'treatment' || kindOfJob(parts) === 'pass'
         ? { name: 'Treatment', params }
         : { name: 'RecordForm', params: { ...params, type } };
     }

@@ -4,6 +4,7 @@ import { bodyOf } from '@notebook/domain/values/saved';
 
 import { catalogueOf, openTreatment } from '../../../../test/support/assistant';
 import { aFarm, aFertiliser, aPlot, aTreatment } from '../../../../test/support/builders';
+import { aBook } from '../../../../test/support/checks';
 import { localDataWith } from '../../../../test/support/localData';
 import { startFeed, tankIn } from '../../assistant/feedDraft';
 import { typedProduct } from '../../components/fertilisers/searchFertilisers';
@@ -11,6 +12,7 @@ import { readJob } from '../../database/queries/jobs';
 import { readLastOfForm } from '../../database/queries/records';
 import { saveRow } from '../../database/saveRow';
 import { wordsIn } from '../../i18n/useWords';
+import { destinationOf } from '../notebook-check/destinations';
 import { questionsOn } from './passWarnings';
 
 /** Adds a feed to 500 l of spray on 2.5 ha. */
@@ -99,5 +101,20 @@ test('the next dressing starts as the last one was spread, and not as the feed w
 
   expect(readLastOfForm(phone.db, 'farm', 'fertiliser')).toMatchObject({
     date: '2027-03-01',
+  });
+});
+
+test('a finding on a feed opens its pass, whose form keeps its share of the spray', () => {
+  const { phone, form } = withFeed({ dose: '2', isShare: true });
+  const [, recordId] = form.save();
+  const book = aBook({ records: readJob(phone.db, recordId) });
+  const entry = {
+    subject: { table: 'records', body: book.records.find(({ id }) => id === recordId) },
+    findings: [{ kind: 'gap', subject: 'fertiliser', detail: 'materialClass', rowId: recordId }],
+  };
+
+  expect(destinationOf(entry, { book, words: wordsIn.en })).toMatchObject({
+    name: 'Treatment',
+    params: { recordId, wanted: [{ name: 'materialClass' }] },
   });
 });
