@@ -1,7 +1,7 @@
 import { findFertiliserMaterial } from '@notebook/domain/codes/fertiliserMaterials';
 import { bodyOf } from '@notebook/domain/values/saved';
 
-import { anIrrigation, aPlot } from '../support/builders';
+import { aCampaign, anIrrigation, aPlot } from '../support/builders';
 import { aRecipe, aSalt, fertigationRecords } from '../support/fertigation';
 import { rowsOn } from '../support/phone/app';
 import { countTaps, fill, see, shownText, tap } from '../support/phone/gestures';
@@ -135,7 +135,10 @@ test('a finding on one salt opens that salt’s field, and the job keeps its oth
 
 test('a range over New Year is said to be saved in both campaigns', async () => {
   const days = { date: '2026-12-22', endDate: '2027-01-04' };
-  await openGreenhouse({ records: fertigationRecords({ ...days, recipeName: 'Winter' }) });
+  await openGreenhouse({
+    campaigns: [aCampaign({ year: 2026 }), aCampaign()],
+    records: fertigationRecords({ ...days, recipeName: 'Winter' }),
+  });
 
   await tap(/^Winter/);
   await tap('Edit');
