@@ -9,7 +9,7 @@ import { updateRow } from '../../app/src/database/saveRow';
 import { discardChanges, keepOverServers } from '../../app/src/sync/decisions';
 import { aFertiliser, anIrrigation, aTreatment } from '../support/builders';
 import { newPhoto } from '../support/serverFarm';
-import { startSharedFarm } from './faultyPhone';
+import { createFaultyPhone, startSharedFarm } from './faultyPhone';
 
 const lastYear = { farmId: 'farm', year: 2026 };
 
@@ -270,3 +270,32 @@ test.each([true, false])(
     await expectEverywhere(keepsMine ? 'potash 2, iron 3' : 'urea 1, potash 2, zinc 4', farm);
   },
 );
+
+test('a later save of a job does not get past the conflict of an earlier one', async () => {
+  const farm = await startWith('urea 1, potash 2');
+  const backup = await farm.server.backUp();
+  for (const version of ['urea 1, potash 2, iron 3', 'iron 3', 'iron 4']) save(farm.first, version);
+  save(farm.second, 'urea 5, potash 2');
+  await syncAll(farm.first, farm.second);
+  await farm.server.restore(backup);
+  const newPhone = await createFaultyPhone(farm.server, farm.first.user.email);
+  await newPhone.sync();
+  save(newPhone, 'urea 6, potash 2');
+
+  await farm.second.signIn();
+  await syncAll(newPhone, farm.second, newPhone);
+
+  expect(versionOn(newPhone)).toBe(inOrder('urea 6, potash 2'));
+});
+
+test('a phone that has pulled the other version and lost its signal still shows its own', async () => {
+  const { first, second } = await startWith('urea 1, potash 2');
+  save(first, 'urea 1, potash 2, iron 3');
+  save(second, 'urea 1, potash 2, zinc 4');
+  await first.sync();
+  const listAndPull = 2;
+
+  await second.sync({ kind: 'lost request', steps: listAndPull });
+
+  expect(versionOn(second)).toBe(inOrder('urea 1, potash 2, zinc 4'));
+});

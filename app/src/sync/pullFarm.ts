@@ -3,6 +3,7 @@ import { fillPage, logPageShape } from '@notebook/domain/api/sync';
 import { pageTimeLimitMs, type SyncContext } from './context';
 import { regainFarm } from './lostFarms';
 import { savePage } from './savePage';
+import { completeJobs } from './stuckJobs';
 
 /** Stores the log after a cursor, and answers with the cursor at its end. */
 export async function pullFarm(
@@ -14,7 +15,7 @@ export async function pullFarm(
   const path = `/farms/${farmId}/changes${after ? `?after=${after}` : ''}`;
   const page = await api.json({ method: 'GET', path, timeLimitMs: pageTimeLimitMs }, logPageShape);
   redraws.write(farmId, () => {
-    savePage(local.db, farmId, fillPage(page));
+    completeJobs(local, savePage(local.db, farmId, fillPage(page)));
     // A lost farm has no cursor, so it comes back with its first page.
     if (after === null) regainFarm(local.db, farmId);
   });

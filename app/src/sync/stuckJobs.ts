@@ -4,6 +4,7 @@ import { keepJobPhotos } from '../database/jobPhotos';
 import {
   type JobKey,
   lastOfEachRow,
+  readJobKey,
   readPartIds,
   readSentOfJob,
   readUnsentOfJob,
@@ -11,14 +12,14 @@ import {
 import type { LocalData } from '../database/localData';
 import { rebuildRow } from '../database/rebuildRow';
 import { type Obstacle, outbox, type OutboxChange } from '../database/tables/outbox';
-import type { Version } from '../database/versions';
+import type { RowKey, Version } from '../database/versions';
 import { removeChange, updateChange } from '../database/writeOutbox';
 import type { Database } from '../services/databases';
 import { saysTheSame } from './saysTheSame';
 
 // A job that cannot be sent waits as one save, which holds the whole of this phone's version.
 
-/** Answers with the job's later revisions, which now hold the failed save too, to be sent again. */
+/** The job's last save takes in the failed one. Answers with the revisions whose results that outdates. */
 export function noteObstacleOfJob(
   local: LocalData,
   job: JobKey,
@@ -26,13 +27,19 @@ export function noteObstacleOfJob(
   obstacle: Obstacle,
 ): string[] {
   const { db } = local;
-  const [failed = [], ...laterSaves] = groupBySave(fromSaveOf(change, readUnsentOfJob(db, job)));
-  const later = laterSaves.flat();
+  const saves = groupBySave(fromSaveOf(change, readUnsentOfJob(db, job)));
+  const earlier = saves.slice(0, -1).flat();
 
-  if (later.length === 0) updateChange(db, change, { obstacle });
-  else for (const member of failed) foldIntoLater(local, member, later);
+  if (earlier.length === 0) updateChange(db, change, { obstacle });
+  // A save in between might share no row with the server's version, and be applied beside it.
+  for (const { revision } of earlier) {
+    const unsent = readUnsentOfJob(db, job);
+    const [member, ...later] = unsent.slice(unsent.findIndex((one) => one.revision === revision));
+    if (member) foldIntoLater(local, member, later);
+  }
+
   rebuildRow(db, change);
-  return later.map(({ revision }) => revision);
+  return earlier.length === 0 ? [] : saves.flat().map(({ revision }) => revision);
 }
 
 /** The change's own save, and those after it. */
@@ -42,30 +49,37 @@ export function fromSaveOf(change: OutboxChange, unsent: OutboxChange[]): Outbox
   return start < 0 ? [] : unsent.slice(start);
 }
 
-/** Gives up a change for a later save of its job, which takes the row over unless it has it too. */
+/** Gives up a change for the last save of its job, which takes the row over unless a later change has it. */
 export function foldIntoLater(local: LocalData, change: OutboxChange, later: OutboxChange[]): void {
-  const [next] = later;
+  const last = later.at(-1);
   removeChange(local.db, change);
-  if (next !== undefined && later.every(({ rowId }) => rowId !== change.rowId))
-    addToSave(local, next, change);
+  if (last !== undefined && later.every(({ rowId }) => rowId !== change.rowId))
+    addToSave(local, last, change);
   else rebuildRow(local.db, change);
 }
 
+/** Call it with the pull that brings these rows, since the push that follows may not get through. */
+export function completeJobs(local: LocalData, pulled: RowKey[]): void {
+  const jobs = pulled.flatMap((row) => readJobKey(local.db, row) ?? []);
+  for (const job of new Map(jobs.map((job) => [job.jobId, job])).values()) completeSave(local, job);
+}
+
 /**
- * Adds the rows that the save lacks, as they were before the version that it clashes with. A part
+ * Adds the rows that the last save lacks, as they were before the version that it clashes with. A part
  * that only that version has is added as deleted. So the phone never shows a mixture of the two.
  */
 function completeSave(local: LocalData, job: JobKey): void {
   const { db } = local;
   const unsent = readUnsentOfJob(db, job);
-  const stuck = unsent.find(({ obstacle }) => obstacle?.kind === 'conflict');
-  if (stuck === undefined) return;
-
   const sent = readSentOfJob(db, job);
   const isRival = ({ rowId, baseRevision }: Version) =>
     unsent.some((mine) => mine.rowId === rowId && mine.baseRevision === baseRevision);
   const saves = groupBySave(sent);
   const fork = saves.findIndex((save) => save.some(isRival));
+  const last = unsent.at(-1);
+  const clashes = fork >= 0 || unsent.some(({ obstacle }) => obstacle?.kind === 'conflict');
+  if (last === undefined || !clashes) return;
+
   const before = lastOfEachRow(fork < 0 ? sent : saves.slice(0, fork).flat());
 
   for (const [rowId, theirs] of lastOfEachRow(sent)) {
@@ -73,7 +87,7 @@ function completeSave(local: LocalData, job: JobKey): void {
     // A deleted row is added too, so that two phones which bring a job back meet over it.
     const isShared = mine === theirs && !theirs.deleted;
     if (!isShared && unsent.every((change) => change.rowId !== rowId))
-      addToSave(local, stuck, { ...mine, baseRevision: theirs.revision });
+      addToSave(local, last, { ...mine, baseRevision: theirs.revision });
   }
 }
 
