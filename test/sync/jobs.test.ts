@@ -299,3 +299,17 @@ test('a phone that has pulled the other version and lost its signal still shows 
 
   expect(versionOn(second)).toBe(inOrder('urea 1, potash 2, zinc 4'));
 });
+
+test('parts added to a job with no open one meet the other phone’s in a conflict', async () => {
+  const farm = await startWith('urea 1 December, urea 2');
+  closeCampaign(farm.first.local, lastYear);
+  save(farm.first, '');
+  await syncAll(farm.first, farm.second);
+  save(farm.first, 'urea 1 December, iron 3');
+  save(farm.second, 'urea 1 December, zinc 4');
+  await syncAll(farm.first, farm.second);
+
+  answer(farm.second, true);
+
+  await expectEverywhere('urea 1 December, zinc 4', farm);
+});

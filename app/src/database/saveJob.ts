@@ -68,7 +68,10 @@ export function saveJob(local: LocalData, edit: JobEdit): string[] {
     writeTogether(local, [
       ...added.map((part) => changeOf(part, false)),
       ...removed.map((part) => changeOf({ id: part.id, body: bodyOf(part) }, true)),
-      ...closed.flatMap((part) => takeBackRefused(db, part)),
+      // With no open part, only the closed ones tie this save to the version that it was made on.
+      ...closed.flatMap((part) =>
+        open.length > 0 ? takeBackRefused(db, part) : asItStands(db, part),
+      ),
       ...kept.map((part) => changeOf(part, false)),
     ]);
     const subjectId = ([...kept, ...added][0] ?? first).id;
@@ -169,8 +172,10 @@ function photosRemovedFrom(
 
 /** An edit that a closed campaign refused would hold back the job's open parts too. */
 function takeBackRefused(db: Database, part: FieldRecord): RowChange[] {
+  return asItStands(db, part).filter(({ body }) => !isEqual(body, bodyOf(part)));
+}
+
+function asItStands(db: Database, part: FieldRecord): RowChange[] {
   const body = readStandingBody(db, 'records', part.id);
-  return body === null || isEqual(body, bodyOf(part))
-    ? []
-    : [{ ...editOf(part), body, deleted: false }];
+  return body === null ? [] : [{ ...editOf(part), body, deleted: false }];
 }
