@@ -13,6 +13,13 @@ test('every product reads back as it was written', () => {
   expect(products.map(({ regNo }) => readWholeProduct(db, regNo))).toEqual(products);
 });
 
+test('a field that a release adds to a use does not reach the phone', () => {
+  const product = aProduct();
+  const db = openCatalogue([{ ...product, uses: [{ ...product.uses[0], remark: 'Checked' }] }]);
+
+  expect(readWholeProduct(db, product.regNo).uses).toEqual(product.uses);
+});
+
 test('a number that is not in the catalogue has no product', () => {
   expect(readProduct(openCatalogue([aProduct()]), '99999')).toBeNull();
 });

@@ -1,4 +1,9 @@
-import type { AuthorisedUse, Product, Release } from '@notebook/domain/catalogue/release';
+import {
+  type AuthorisedUse,
+  authorisedUseShape,
+  type Product,
+  type Release,
+} from '@notebook/domain/catalogue/release';
 import { sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
@@ -83,8 +88,12 @@ function writeUses(db: CatalogueDatabase, products: Product[]): void {
   }
 }
 
+// A treatment copies its use, and the server refuses a body with a field that it does not know.
+const knownUseShape = authorisedUseShape.onDeepUndeclaredKey('delete');
+
 function storeParts(use: AuthorisedUse, storeOnce: StoreOnce) {
-  const { crop, exceptCrops, setting, organic, pest, pestCode, label, ...figures } = use;
+  const { crop, exceptCrops, setting, organic, pest, pestCode, label, ...figures } =
+    knownUseShape.assert(use);
   const { crop: cropLabel, ...wording } = label;
   return {
     scopeId: storeOnce(tables.scopes, { crop, exceptCrops, setting, organic }),

@@ -313,3 +313,14 @@ test('parts added to a job with no open one meet the other phone’s in a confli
 
   await expectEverywhere('urea 1 December, zinc 4', farm);
 });
+
+test('a job that was cut down to a part added offline keeps that part in a conflict', async () => {
+  const farm = await startWith('urea 1, potash 2');
+  save(farm.first, 'urea 5, potash 2');
+  for (const version of ['urea 1, potash 2, iron 3', 'iron 3']) save(farm.second, version);
+  await syncAll(farm.first, farm.second);
+
+  answer(farm.second, true);
+
+  await expectEverywhere('iron 3', farm);
+});

@@ -48,7 +48,7 @@ export function saveJob(local: LocalData, edit: JobEdit): string[] {
   if (first === undefined) return [];
 
   const jobId = readJobKey(db, { table: 'records', rowId: first.id })?.jobId ?? first.id;
-  const isLinked = closed.length + added.length + kept.length > 1;
+  const isLinked = [...closed, ...added, ...kept].some(({ id }) => id !== jobId);
   const baseOf = basesOf(edit, former);
   const removedPhotosOf = photosRemovedFrom(db, former, photos);
 
