@@ -254,11 +254,14 @@ test('a record that is deleted after a slip in its year is withdrawn by the file
   expect(activities).toEqual({});
 });
 
-test.each(['record', 'seed'])('a sowing that was filed with its day’s treated seed is withdrawn on deleting the %s', (id) => {
-  const farm = farmWith(aWork({ task: 'sowing' }), [aPlot({ sigpacRef })]);
-  farm.save('records', aTreatedSeed({ id: 'seed' }));
+test.each(['record', 'seed'])(
+  'a sowing that was filed with its day’s treated seed is withdrawn on deleting the %s',
+  (id) => {
+    const farm = farmWith(aWork({ task: 'sowing' }), [aPlot({ sigpacRef })]);
+    farm.save('records', aTreatedSeed({ id: 'seed' }));
 
-  const { activities } = registerAfter(farm, () => farm.delete('records', id));
+    const { activities } = registerAfter(farm, () => farm.delete('records', id));
 
-  expect(activities).toEqual({});
-});
+    expect(activities).toEqual({});
+  },
+);

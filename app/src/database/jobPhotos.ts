@@ -4,7 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import { bodyField } from './bodyField';
 import { isAmong } from './isAmong';
 import type { LocalData } from './localData';
-import { openPartsOf } from './queries/jobs';
+import { openPartsOf } from './openParts';
 import { readPhotos } from './queries/photos';
 import { readRows, selectRows } from './readRows';
 import { asAdded } from './rowOrder';

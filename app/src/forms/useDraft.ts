@@ -3,8 +3,9 @@ import { useRoute } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import { useLocalData } from '../database/localData';
+import { leadingPartOf } from '../database/openParts';
 import { type DraftSubject, nameOfSubject, type StoredDraft } from '../database/queries/drafts';
-import { leadingPartOf, readJob } from '../database/queries/jobs';
+import { readJob } from '../database/queries/jobs';
 import { readRow } from '../database/readRows';
 import { useLiveQuery, useRow } from '../database/useLiveQuery';
 import type { Wanting } from '../routes';

@@ -33,7 +33,11 @@ test.each([
   ['also as an irrigation, rounded down', [salt('A'), irrigation('195')], '78'],
   ['during a longer irrigation', [salt('A'), irrigation('600')], '240'],
   ['beside an irrigation too small to hold it', [salt('A'), irrigation('50')], '100'],
-  ['beside another plot’s irrigation', [salt('A'), irrigation('200', { plotIds: ['south'] })], '80'],
+  [
+    'beside another plot’s irrigation',
+    [salt('A'), irrigation('200', { plotIds: ['south'] })],
+    '80',
+  ],
   ['and left behind on a broadcast dressing', [salt('A', { method: 'broadcast' })], '0'],
 ])('water typed %s counts once', (_how, records, total) => {
   expect(waterOf(records)).toBe(total);

@@ -3,8 +3,9 @@ import type { TableName } from '@notebook/domain/rows/tables';
 import { useNavigation } from '@react-navigation/native';
 
 import { useLocalData } from '../../database/localData';
+import { leadingPartOf } from '../../database/openParts';
 import { readCalendar } from '../../database/queries/campaigns';
-import { leadingPartOf, readJob } from '../../database/queries/jobs';
+import { readJob } from '../../database/queries/jobs';
 import type { RowKey } from '../../database/versions';
 import { useOpenRecordForm } from '../records/useOpenRecordForm';
 

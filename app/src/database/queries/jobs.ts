@@ -2,7 +2,6 @@ import type { FieldRecord } from '@notebook/domain/records/record';
 import { type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
-import { readCampaignRefusing } from '../closedCampaigns';
 import { selectRows } from '../readRows';
 import { asAdded } from '../rowOrder';
 import { records } from '../tables/rows';
@@ -21,17 +20,4 @@ function isInJobOf(recordId: string): SQL {
     SELECT ${recordId}
     UNION SELECT part.id FROM records AS own CROSS JOIN records AS part INDEXED BY records_by_job
     WHERE own.id = ${recordId} AND part.job_id = own.job_id AND part.farm_id = own.farm_id)`;
-}
-
-/** Those that no closed campaign holds. */
-export function openPartsOf(db: Database, parts: FieldRecord[]): FieldRecord[] {
-  return parts.filter(
-    ({ id, farmId }) =>
-      readCampaignRefusing(db, farmId, { table: 'records', rowId: id }, null) === null,
-  );
-}
-
-/** Every save of a job writes this part, so its revision stands for the whole. */
-export function leadingPartOf(db: Database, parts: FieldRecord[]): FieldRecord | undefined {
-  return (parts.length > 1 && openPartsOf(db, parts)[0]) || parts[0];
 }

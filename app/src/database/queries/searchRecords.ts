@@ -1,3 +1,4 @@
+import type { IrrigationBody } from '@notebook/domain/records/irrigation';
 import type { ProductLine } from '@notebook/domain/records/productLine';
 import type { RecordBody } from '@notebook/domain/records/record';
 import { groupBy } from '@notebook/domain/values/groupBy';
@@ -74,13 +75,13 @@ function hasWord(farmId: string, { text, values }: SearchWord): SQL | undefined 
   const isTyped = or(
     isIn(
       ...searchedFields.map((field) => bodyField(records, field)),
-      sql`${records.body} ->> '$.fertigation.recipeName'`,
+      jsonField<IrrigationBody['fertigation']>(bodyField(records, 'fertigation'), 'recipeName'),
     ),
     sql`(${eq(records.type, 'treatment')} AND EXISTS (
       SELECT 1 FROM json_each(${records.body}, '$.lines') AS line
       WHERE ${isIn(...searchedLineFields.map(ofLine))} OR EXISTS (
         SELECT 1 FROM json_each(${ofLine('otherTargets')}) AS target
-        WHERE ${isIn(sql`target.value ->> 'pest'`)})))`,
+        WHERE ${isIn(jsonField<ProductLine>(sql`target.value`, 'pest'))})))`,
   );
 
   return or(

@@ -17,12 +17,12 @@ import {
   type TimelineFilter,
 } from '../../database/queries/timeline';
 import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
-import { searchWordsOf } from '../../describe/searchWords';
 import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
 import { addButtonClearance } from '../../ui/AddButton';
 import { List, ListHeading } from '../../ui/List';
 import { EmptyState } from '../../ui/states';
+import { searchWordsOf } from './searchWords';
 import { TimelineFilters } from './TimelineFilters';
 
 type Props = { farmId: string; campaign: Campaign; header: ReactNode };

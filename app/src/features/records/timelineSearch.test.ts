@@ -9,8 +9,8 @@ import {
 import { databaseWith } from '../../../../test/support/pulledRows';
 import { aWork } from '../../../../test/support/recordBuilders';
 import { readTimeline } from '../../database/queries/timeline';
-import { searchWordsOf } from '../../describe/searchWords';
 import { wordsIn } from '../../i18n/useWords';
+import { searchWordsOf } from './searchWords';
 
 const db = databaseWith({
   plots: [aPlot({ id: 'north', name: 'Norte' }), aPlot({ id: 'south', name: 'La CAÑADA' })],

@@ -1,5 +1,4 @@
-import { fertiliserMaterials } from '@notebook/domain/codes/fertiliserMaterials';
-import { isManure, needsDensity, nutrientForms } from '@notebook/domain/records/fertiliser';
+import { isManure, needsDensity } from '@notebook/domain/records/fertiliser';
 import { type ReactNode, use, useState } from 'react';
 
 import { bindFields, type Fields } from '../../../forms/values';
@@ -11,10 +10,9 @@ import { ChoiceField } from '../../../ui/fields/ChoiceField';
 import { FieldFrame } from '../../../ui/fields/FieldFrame';
 import { NumberField } from '../../../ui/fields/NumberField';
 import { optionsOf } from '../../../ui/fields/options';
-import { SelectField } from '../../../ui/fields/SelectField';
-import { CodeField, TextField } from '../../../ui/fields/TextField';
-import { WantedContext, WantedMark } from '../../../ui/fields/WantedMark';
+import { WantedContext } from '../../../ui/fields/WantedMark';
 import { Column, SideBySide, Wrap } from '../../../ui/layout';
+import { MaterialFields } from '../forms/MaterialFields';
 import { errorsOfSalt, type SaltValues } from './feedValues';
 
 type Props = {
@@ -103,26 +101,7 @@ function CompositionFields({
       {(needsDensity(salt) || salt.compositionUnit !== '%' || salt.density !== null) && (
         <NumberField label={t('recordFields.density')} unit="kg/l" {...fields.field('density')} />
       )}
-      <SelectField
-        label={t('recordFields.materialClass')}
-        options={fertiliserMaterials.map(({ code, name }) => ({
-          value: code,
-          label: name[language],
-        }))}
-        {...fields.optional('materialClass')}
-      />
-      <WantedMark fieldName="nutrientForms">
-        {nutrientForms.map((name) => (
-          <NumberField
-            key={name}
-            label={t(`recordFields.${name}`)}
-            unit={unit}
-            {...fields.field(name)}
-          />
-        ))}
-      </WantedMark>
-      <TextField label={t('recordFields.supplier')} {...fields.field('supplier')} />
-      <CodeField label={t('recordFields.supplierCode')} {...fields.field('supplierCode')} />
+      <MaterialFields fields={fields} unit={unit} />
     </Column>
   );
 }

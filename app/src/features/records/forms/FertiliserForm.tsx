@@ -1,4 +1,3 @@
-import { fertiliserMaterials } from '@notebook/domain/codes/fertiliserMaterials';
 import {
   compositionUnits,
   fertiliserKinds,
@@ -6,7 +5,6 @@ import {
   isFertigation,
   isManure,
   needsDensity,
-  nutrientForms,
 } from '@notebook/domain/records/fertiliser';
 import type { ReactNode } from 'react';
 
@@ -19,14 +17,14 @@ import { FieldFrame } from '../../../ui/fields/FieldFrame';
 import { NumberField } from '../../../ui/fields/NumberField';
 import { optionsOf } from '../../../ui/fields/options';
 import { SelectField } from '../../../ui/fields/SelectField';
-import { CodeField, TextField } from '../../../ui/fields/TextField';
-import { WantedMark } from '../../../ui/fields/WantedMark';
+import { CodeField } from '../../../ui/fields/TextField';
 import { Column, SideBySide } from '../../../ui/layout';
 import { MoreDetails } from '../../../ui/MoreDetails';
 import { fertiliserModel, type FertiliserValues, typedFertiliser } from '../model/fertiliserModel';
 import { RecordFrame } from '../RecordFrame';
 import { holdsAny, needsDetails, type RecordForm, useRecordForm } from '../useRecordForm';
 import { FertiliserAmountFields } from './FertiliserAmountFields';
+import { MaterialFields } from './MaterialFields';
 
 export function FertiliserForm(parameters: RecordFormParameters): ReactNode {
   const { t } = useWords();
@@ -118,20 +116,12 @@ function CompositionFields({ form }: { form: RecordForm<FertiliserValues> }): Re
 }
 
 function FertiliserDetails({ form }: { form: RecordForm<FertiliserValues> }): ReactNode {
-  const { t, language } = useWords();
+  const { t } = useWords();
   const { farmId } = form.frame;
   const unit = t(`recordFields.units.${form.values.compositionUnit}`);
 
   return (
     <>
-      <SelectField
-        label={t('recordFields.materialClass')}
-        options={fertiliserMaterials.map(({ code, name }) => ({
-          value: code,
-          label: name[language],
-        }))}
-        {...form.optional('materialClass')}
-      />
       {isFertigation(form.values.method) && (
         <NumberField
           label={t('recordFields.fertigationWater')}
@@ -139,18 +129,7 @@ function FertiliserDetails({ form }: { form: RecordForm<FertiliserValues> }): Re
           {...form.field('waterM3Ha')}
         />
       )}
-      <WantedMark fieldName="nutrientForms">
-        {nutrientForms.map((name) => (
-          <NumberField
-            key={name}
-            label={t(`recordFields.${name}`)}
-            unit={unit}
-            {...form.field(name)}
-          />
-        ))}
-      </WantedMark>
-      <TextField label={t('recordFields.supplier')} {...form.field('supplier')} />
-      <CodeField label={t('recordFields.supplierCode')} {...form.field('supplierCode')} />
+      <MaterialFields fields={form} unit={unit} />
       <CodeField label={t('recordFields.deliveryNote')} {...form.field('deliveryNote')} />
       <PersonField
         farmId={farmId}

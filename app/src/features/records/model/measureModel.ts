@@ -119,7 +119,10 @@ export function releasesIn(values: MeasureFields): SpeciesRelease[] {
   return [pick(values, releaseFields), ...values.furtherReleases];
 }
 
-export function withReleases([first, ...furtherReleases]: SpeciesRelease[]): Partial<MeasureFields> {
+export function withReleases([
+  first,
+  ...furtherReleases
+]: SpeciesRelease[]): Partial<MeasureFields> {
   return { measure: 'natural-enemies', ...first, furtherReleases };
 }
 

@@ -2,8 +2,8 @@ import { cropName, crops } from '@notebook/domain/crops/crops';
 import { stagesOf } from '@notebook/domain/crops/stages';
 import { foldText } from '@notebook/domain/values/text';
 
-import type { SearchWord, StoredValue } from '../database/queries/searchRecords';
-import type { Words } from '../i18n/useWords';
+import type { SearchWord, StoredValue } from '../../database/queries/searchRecords';
+import type { Words } from '../../i18n/useWords';
 
 /** Each word of a search, with the stored values that a row shows by a name which holds that word. */
 export function searchWordsOf(search: string, words: Words): SearchWord[] {
