@@ -7,6 +7,7 @@ import { closeCampaign, reopenCampaign } from '../../app/src/database/saveCampai
 import { deleteJob, saveJob } from '../../app/src/database/saveJob';
 import { updateRow } from '../../app/src/database/saveRow';
 import { discardChanges, keepOverServers } from '../../app/src/sync/decisions';
+import { loseFarm } from '../../app/src/sync/lostFarms';
 import { aFertiliser, anIrrigation, aTreatment } from '../support/builders';
 import { newPhoto } from '../support/serverFarm';
 import { createFaultyPhone, startSharedFarm } from './faultyPhone';
@@ -323,4 +324,18 @@ test('a job that was cut down to a part added offline keeps that part in a confl
   answer(farm.second, true);
 
   await expectEverywhere('iron 3', farm);
+});
+
+test('the deletion of a job that a restore lost waits for the job to come back', async () => {
+  const { server, farmer, advisor } = await startSharedFarm();
+  const backup = await server.backUp();
+  save(farmer, 'urea 1, potash 2');
+  await syncAll(farmer, advisor);
+  save(advisor, '');
+  loseFarm(advisor, 'farm');
+  await server.restore(backup);
+
+  for (const phone of [advisor, farmer]) await phone.signIn().then(() => phone.sync());
+
+  await expectEverywhere('', { first: farmer, second: advisor });
 });

@@ -1,10 +1,10 @@
-import { fertiliserMaterials } from '@notebook/domain/codes/fertiliserMaterials';
 import { needsDensity, nutrientForms } from '@notebook/domain/records/fertiliser';
 import { feedInTank } from '@notebook/domain/treatments/pass';
 import type { Decimal } from '@notebook/domain/values/decimal';
 import { type ReactNode, useState } from 'react';
 
 import { changedProduct } from '../components/fertilisers/changedProduct';
+import { MaterialFields } from '../components/fertilisers/MaterialFields';
 import { MeasureField } from '../components/treatments/MeasureField';
 import { TankLoads } from '../components/treatments/TankLoads';
 import { describeProductAmount } from '../describe/treatmentWords';
@@ -16,9 +16,6 @@ import { ChoiceField } from '../ui/fields/ChoiceField';
 import { FieldFrame } from '../ui/fields/FieldFrame';
 import { NumberField } from '../ui/fields/NumberField';
 import { optionsOf } from '../ui/fields/options';
-import { SelectField } from '../ui/fields/SelectField';
-import { CodeField, TextField } from '../ui/fields/TextField';
-import { WantedMark } from '../ui/fields/WantedMark';
 import { Figure } from '../ui/Figure';
 import { SideBySide } from '../ui/layout';
 import { MoreDetails } from '../ui/MoreDetails';
@@ -130,7 +127,7 @@ export function FeedStep({ assistant, feed, isRefused, tankCapacityL }: Props): 
 type CompositionProps = { feed: FeedDraft; fields: Fields<FeedDraft>; gradeError?: string };
 
 function FeedComposition({ feed, fields, gradeError }: CompositionProps): ReactNode {
-  const { t, language } = useWords();
+  const { t } = useWords();
   const { field, optional, hasErrorIn } = fields;
   const unit = t(`recordFields.units.${feed.compositionUnit}`);
 
@@ -146,26 +143,7 @@ function FeedComposition({ feed, fields, gradeError }: CompositionProps): ReactN
       <MoreDetails
         needed={hasErrorIn('materialClass', 'supplier', 'supplierCode', ...nutrientForms)}
       >
-        <SelectField
-          label={t('recordFields.materialClass')}
-          options={fertiliserMaterials.map(({ code, name }) => ({
-            value: code,
-            label: name[language],
-          }))}
-          {...optional('materialClass')}
-        />
-        <WantedMark fieldName="nutrientForms">
-          {nutrientForms.map((name) => (
-            <NumberField
-              key={name}
-              label={t(`recordFields.${name}`)}
-              unit={unit}
-              {...field(name)}
-            />
-          ))}
-        </WantedMark>
-        <TextField label={t('recordFields.supplier')} {...field('supplier')} />
-        <CodeField label={t('recordFields.supplierCode')} {...field('supplierCode')} />
+        <MaterialFields fields={{ field, optional }} unit={unit} />
       </MoreDetails>
     </>
   );

@@ -100,7 +100,8 @@ export function settleJob(local: LocalData, job: JobKey): void {
   const sent = lastOfEachRow(readSentOfJob(db, job));
   const isAlreadySo = (change: OutboxChange) => {
     const theirs = sent.get(change.rowId);
-    return theirs ? saysTheSame(change, theirs) : change.deleted;
+    // A row that the server once had may yet come back from another phone.
+    return theirs ? saysTheSame(change, theirs) : change.deleted && change.baseRevision === null;
   };
   if (!unsent.every(isAlreadySo)) return;
 

@@ -1,6 +1,7 @@
 import { isManure, needsDensity } from '@notebook/domain/records/fertiliser';
 import { type ReactNode, use, useState } from 'react';
 
+import { MaterialFields } from '../../../components/fertilisers/MaterialFields';
 import { bindFields, type Fields } from '../../../forms/values';
 import { useWords } from '../../../i18n/useWords';
 import { IconButton } from '../../../ui/Button';
@@ -12,7 +13,6 @@ import { NumberField } from '../../../ui/fields/NumberField';
 import { optionsOf } from '../../../ui/fields/options';
 import { WantedContext } from '../../../ui/fields/WantedMark';
 import { Column, SideBySide, Wrap } from '../../../ui/layout';
-import { MaterialFields } from '../forms/MaterialFields';
 import { errorsOfSalt, type SaltValues } from './feedValues';
 
 type Props = {

@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 
 import { MachineField, PersonField } from '../../../components/crew/CrewFields';
 import { FertiliserField } from '../../../components/fertilisers/FertiliserField';
+import { MaterialFields } from '../../../components/fertilisers/MaterialFields';
 import { useWords } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
@@ -24,7 +25,6 @@ import { fertiliserModel, type FertiliserValues, typedFertiliser } from '../mode
 import { RecordFrame } from '../RecordFrame';
 import { holdsAny, needsDetails, type RecordForm, useRecordForm } from '../useRecordForm';
 import { FertiliserAmountFields } from './FertiliserAmountFields';
-import { MaterialFields } from './MaterialFields';
 
 export function FertiliserForm(parameters: RecordFormParameters): ReactNode {
   const { t } = useWords();

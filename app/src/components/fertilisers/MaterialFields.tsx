@@ -2,12 +2,12 @@ import { fertiliserMaterials } from '@notebook/domain/codes/fertiliserMaterials'
 import { type FertiliserBody, nutrientForms } from '@notebook/domain/records/fertiliser';
 import type { ReactNode } from 'react';
 
-import type { Fields, ValuesOf } from '../../../forms/values';
-import { useWords } from '../../../i18n/useWords';
-import { NumberField } from '../../../ui/fields/NumberField';
-import { SelectField } from '../../../ui/fields/SelectField';
-import { CodeField, TextField } from '../../../ui/fields/TextField';
-import { WantedMark } from '../../../ui/fields/WantedMark';
+import type { Fields, ValuesOf } from '../../forms/values';
+import { useWords } from '../../i18n/useWords';
+import { NumberField } from '../../ui/fields/NumberField';
+import { SelectField } from '../../ui/fields/SelectField';
+import { CodeField, TextField } from '../../ui/fields/TextField';
+import { WantedMark } from '../../ui/fields/WantedMark';
 
 type Material = Pick<
   FertiliserBody,
