@@ -370,7 +370,13 @@ test('a deleted organic plot with a record counts towards the farm’s manure li
   // 200 kg of nitrogen a hectare on one of two equal plots.
   farmer.save(
     'records',
-    aFertiliser({ plotIds: ['south'], materialClass: 3, dose: '20000', n: '1' }),
+    aFertiliser({
+      date: '2027-03-01',
+      plotIds: ['south'],
+      materialClass: 3,
+      dose: '20000',
+      n: '1',
+    }),
   );
   expect(reviewedBreaches(farmer)).toBe(1);
 
