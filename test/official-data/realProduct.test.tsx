@@ -38,6 +38,7 @@ test('KERB FLO, which expired on 31 December, is entered in January for a day in
   await fill('Product or pest', '17845');
   await see('Expired on 31 Dec 2026');
 
+  await tap(/^No. 17845/);
   await pickDay('Date', '2026-12-10');
   await tap(/^No. 17845/);
   await tap(/^Monocotiledóneas anuales/);

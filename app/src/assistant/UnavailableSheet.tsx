@@ -1,6 +1,7 @@
 import type { Pest } from '@notebook/catalogue/pestTree';
 import { pestsAskedOf, type ProductOffer } from '@notebook/catalogue/productOffer';
 import { readWholeProduct } from '@notebook/catalogue/readCatalogue';
+import type { Day } from '@notebook/domain/values/day';
 import type { ReactNode } from 'react';
 
 import { useCatalogue } from '../catalogue/useCatalogue';
@@ -8,6 +9,7 @@ import { ProductStatus } from '../components/catalogue/ProductStatus';
 import { listCrops } from '../describe/treatmentWords';
 import { useWords } from '../i18n/useWords';
 import { Button } from '../ui/Button';
+import { DayField } from '../ui/fields/DayField';
 import { Column } from '../ui/layout';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -43,6 +45,11 @@ export function UnavailableSheet({ assistant, offer, name, ticked, onClose }: Pr
   const fewerPlotsMayDo = !hasLapsed && !suitsNoCrop && assistant.around.plots.length > 1;
   const crop = listCrops(absentFor ?? [growing.crop], words);
 
+  function changeDate(date: Day): void {
+    assistant.draft.update({ date });
+    onClose();
+  }
+
   return (
     <Sheet
       title={name}
@@ -52,6 +59,9 @@ export function UnavailableSheet({ assistant, offer, name, ticked, onClose }: Pr
       <Column padded gap="medium">
         <ProductStatus product={product} availability={availability} absentFor={absentFor} />
         <Text>{t(`products.reasons.${availability}`, { crop })}</Text>
+        {hasLapsed && purpose.kind === 'treatment' && (
+          <DayField label={t('common.date')} value={assistant.values.date} onChange={changeDate} />
+        )}
         {fewerPlotsMayDo && (
           <Button label={t('products.changePlots')} onPress={() => move({ type: 'open-plots' })} />
         )}

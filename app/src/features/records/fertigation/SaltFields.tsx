@@ -74,7 +74,7 @@ function CompositionFields({
   salt: SaltValues;
   fields: Fields<SaltValues>;
 }): ReactNode {
-  const { t, language } = useWords();
+  const { t } = useWords();
   const unit = t(`recordFields.units.${salt.compositionUnit}`);
 
   return (
