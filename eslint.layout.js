@@ -44,6 +44,7 @@ const domain = layers('./domain/src', [
   'recommendations',
   'records',
   'photos',
+  'outlines',
   'farms',
   'catalogue',
   'crops',

@@ -1,4 +1,5 @@
 import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
+import { hectaresIn } from '@notebook/domain/outlines/geometry';
 import type { PhotoSubject } from '@notebook/domain/photos/photo';
 import { plotsOf } from '@notebook/domain/records/envelope';
 import { type ByTable, forTable, type TableBody } from '@notebook/domain/rows/forTable';
@@ -15,6 +16,11 @@ import { lineFacts, recommendationFacts } from './treatmentFacts';
 const factsByTable: ByTable<Fact[], [Words, FarmNames]> = {
   farms: farmFacts,
   plots: plotFacts,
+  outlines: ({ plotId, sigpacRef, geometry }, { t, format }, names) => [
+    fact(t('terms.plot'), nameIn(names.plots, plotId)),
+    fact('SIGPAC', sigpacRef),
+    fact(t('outlines.area'), format.rounded(hectaresIn(geometry), 'ha')),
+  ],
   plot_groups: (group, { t }, names) => [
     fact(t('plotGroups.name'), group.name),
     fact(

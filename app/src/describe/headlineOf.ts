@@ -14,6 +14,7 @@ function headline(title: string, ...details: string[]): Headline {
 const headlines: ByTable<Headline, [Words]> = {
   farms: ({ name }, { t }) => headline(name, t('farms.details')),
   plots: ({ name }, { t }) => headline(name, t('terms.plot')),
+  outlines: ({ sigpacRef }, { t }) => headline(t('outlines.one'), sigpacRef),
   plot_groups: ({ name }, { t }) => headline(name, t('plotGroups.one')),
   campaigns: ({ year }, { t }) => headline(t('campaigns.named', { year })),
   people: ({ name }, { t }) => headline(name, t('crew.person')),

@@ -26,6 +26,7 @@ import { messages } from './words/messages';
 import { monitoring } from './words/monitoring';
 import { nitrogen } from './words/nitrogen';
 import { occasional } from './words/occasional';
+import { outlines } from './words/outlines';
 import { passes } from './words/passes';
 import { photos } from './words/photos';
 import { plan } from './words/plan';
@@ -74,6 +75,7 @@ const subjects = {
   jobs,
   messages,
   monitoring,
+  outlines,
   photos,
   plan,
   plotGroups,

@@ -26,6 +26,7 @@ export const permissions: Record<Action, Record<ActiveRole, Permission>> = {
 
   'write:farms': { owner: 'yes', advisor: 'yes' },
   'write:plots': { owner: 'yes', advisor: 'yes' },
+  'write:outlines': { owner: 'yes', advisor: 'yes' },
   'write:plot_groups': { owner: 'yes', advisor: 'yes' },
   'write:campaigns': { owner: 'yes', advisor: 'yes' },
   'write:people': { owner: 'yes', advisor: 'yes' },

@@ -50,6 +50,8 @@ const byRecordType: ByRecordType<Cited> = {
 const byTable: ByTable<Cited, []> = {
   farms: nothing,
   plots: nothing,
+  // An outline does not keep its plot from being deleted.
+  outlines: nothing,
   plot_groups: nothing,
   campaigns: nothing,
   people: nothing,

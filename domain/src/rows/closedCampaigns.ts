@@ -69,6 +69,8 @@ const rulesByTable: { [Table in TableName]: Rule<Bodies[Table]> } = {
   farms: isFree,
   plots: (edit, campaign, { isCited }) =>
     closedCampaignChangedBy(edit, [campaign], isCited) !== null,
+  // A drawing of where the plot is. A closed notebook keeps the reference and area that it had.
+  outlines: isFree,
   plot_groups: isFree,
 
   campaigns({ rowId, after }, campaign, { calendar }) {

@@ -7,6 +7,7 @@ import { plotGroupShape } from '../farms/plotGroup';
 import { incidentShape } from '../incidents/incident';
 import { messageShape, readMarkerShape } from '../messages/message';
 import { trapCountShape, trapShape } from '../monitoring/trap';
+import { outlineShape } from '../outlines/outline';
 import { photoShape } from '../photos/photo';
 import { recommendationShape } from '../recommendations/recommendation';
 import { signatureShape } from '../recommendations/signature';
@@ -18,6 +19,7 @@ import type { Saved } from '../values/saved';
 export const bodyShapes = {
   farms: farmShape,
   plots: plotShape,
+  outlines: outlineShape,
   plot_groups: plotGroupShape,
   campaigns: campaignShape,
   people: personShape,

@@ -3,6 +3,7 @@ import type { Campaign } from '@notebook/domain/farms/campaign';
 import type { Plot } from '@notebook/domain/farms/plot';
 import { afterAllClosed, type PlotEdit, type PlotRefusal } from '@notebook/domain/farms/plotEdits';
 import { newPlot, type PlotFacts } from '@notebook/domain/farms/plotStates';
+import type { Geometry } from '@notebook/domain/outlines/geometry';
 import { type Day, dayOf } from '@notebook/domain/values/day';
 import { bodyOf } from '@notebook/domain/values/saved';
 
@@ -15,8 +16,14 @@ import { deleteRow, saveRow } from '../saveRow';
 import { inTransaction } from '../transaction';
 import { saveFollower } from './followers';
 import { planPlotEdit, type PlotPlan, type PlotsEdit, readClosedCampaignsOf } from './planPlotEdit';
+import { saveOutline } from './saveOutline';
 
-export type NewPlot = { name: string; facts: PlotFacts; firstPlantedOn?: Day | null };
+export type NewPlot = {
+  name: string;
+  facts: PlotFacts;
+  firstPlantedOn?: Day | null;
+  outline?: Geometry | null;
+};
 
 /**
  * Adds plots to the campaign of a day, today by default, and to every later one. They never enter a
@@ -33,9 +40,12 @@ export function addPlots(
   const calendar = readCalendar(local.db, farmId);
   const campaign = campaignOn(calendar, afterAllClosed(calendar.campaigns, day));
   const ids = inTransaction(local.db, () =>
-    plots.map(({ name, facts, firstPlantedOn = null }) => {
+    plots.map(({ name, facts, firstPlantedOn = null, outline }) => {
       const body = { ...newPlot(name, facts, campaign.start), firstPlantedOn };
-      return saveRow(local, 'plots', { farmId, body });
+      const plotId = saveRow(local, 'plots', { farmId, body });
+      if (outline)
+        saveOutline(local, farmId, { plotId, sigpacRef: facts.sigpacRef, geometry: outline });
+      return plotId;
     }),
   );
   return { ids, campaign };

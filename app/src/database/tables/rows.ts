@@ -41,6 +41,7 @@ function rowTable<Body extends object>(name: TableName, ...ownIndexes: IndexBuil
 
 export const farms = rowTable<BodyOf<'farms'>>('farms');
 export const plots = rowTable<BodyOf<'plots'>>('plots');
+export const outlines = rowTable<BodyOf<'outlines'>>('outlines');
 export const plotGroups = rowTable<BodyOf<'plot_groups'>>('plot_groups');
 export const campaigns = rowTable<BodyOf<'campaigns'>>('campaigns');
 export const people = rowTable<BodyOf<'people'>>('people');
@@ -91,6 +92,7 @@ export type RowTable = ReturnType<typeof rowTable<object>>;
 export const rowTables: Record<TableName, RowTable> = {
   farms,
   plots,
+  outlines,
   plot_groups: plotGroups,
   campaigns,
   people,

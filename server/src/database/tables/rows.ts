@@ -23,6 +23,7 @@ function rowTable(name: TableName) {
 export const rowTables = {
   farms: rowTable('farms'),
   plots: rowTable('plots'),
+  outlines: rowTable('outlines'),
   plot_groups: rowTable('plot_groups'),
   campaigns: rowTable('campaigns'),
   people: rowTable('people'),
@@ -40,7 +41,7 @@ export const rowTables = {
 } satisfies Record<TableName, unknown>;
 
 // drizzle-kit makes migrations only for tables that are exported by name.
-export const { plot_groups, recipes } = rowTables;
+export const { outlines, plot_groups, recipes } = rowTables;
 export const { farms, plots, campaigns, people, machines, records, photos, incidents } = rowTables;
 export const { traps, trap_counts, messages, read_markers, recommendations, signatures } =
   rowTables;

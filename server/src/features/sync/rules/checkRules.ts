@@ -7,13 +7,14 @@ import {
   roleMayWrite,
 } from './authorship';
 import { keepsClosedCampaigns, roleMayClose, roleMayReopen } from './closedCampaigns';
-import { hasItsYearsId, isOwnMarker, isTheFarmsOwnRow } from './identity';
+import { hasItsPlotsId, hasItsYearsId, isOwnMarker, isTheFarmsOwnRow } from './identity';
 import type { Edit, EditContext, Refusal, Rule } from './rule';
 
 /** Doses, limits and intervals are not here: forms block those, and what happened must sync. */
 const rulesByTable: { [Table in TableName]: Rule<Table>[] } = {
   farms: [isTheFarmsOwnRow],
   plots: [],
+  outlines: [hasItsPlotsId],
   campaigns: [hasItsYearsId, roleMayReopen, roleMayClose],
   plot_groups: [],
   recipes: [],

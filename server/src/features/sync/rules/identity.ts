@@ -1,5 +1,6 @@
 import { campaignIdOf } from '@notebook/domain/farms/campaign';
 import { readMarkerIdOf } from '@notebook/domain/messages/message';
+import { outlineIdOf } from '@notebook/domain/outlines/outline';
 
 import type { Access } from '../../../http/access';
 import { type Edit, notAllowed, type Refusal } from './rule';
@@ -17,6 +18,10 @@ export function hasItsYearsId(
   { farm }: Access,
 ): Refusal | null {
   return refuseOtherId(rowId, campaignIdOf(farm.id, body.year));
+}
+
+export function hasItsPlotsId({ rowId, body }: Edit<'outlines'>): Refusal | null {
+  return refuseOtherId(rowId, outlineIdOf(body.plotId));
 }
 
 export function isOwnMarker(

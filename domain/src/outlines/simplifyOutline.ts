@@ -1,0 +1,32 @@
+import { area } from '@turf/area';
+import { simplify } from '@turf/simplify';
+import { truncate } from '@turf/truncate';
+import type { MultiPolygon, Polygon } from 'geojson';
+
+import { type Geometry, geometryShape, mostPointsPerOutline, ringsOf } from './geometry';
+
+const degreesPerMetre = 1 / 111_000;
+const mostAreaChange = 0.003;
+
+/** About a metre, or less where a metre would change a small or narrow field's area. */
+const faithfulMetres = [1, 0.5, 0.2, 0.05];
+/** For a boundary so long that it has too many points. */
+const coarseMetres = [2, 5, 10, 25, 50];
+
+/** A surveyed geometry, made fit to store. Null where it is no area in longitude and latitude. */
+export function simplifyOutline(surveyed: Polygon | MultiPolygon): Geometry | null {
+  try {
+    const flat = truncate(surveyed, { precision: 7, coordinates: 2 }) as Geometry;
+    const within = (metres: number) => simplify(flat, { tolerance: metres * degreesPerMetre });
+    const fits = (metres: number) => ringsOf(within(metres)).flat().length <= mostPointsPerOutline;
+    const keepsArea = (metres: number) =>
+      Math.abs(area(within(metres)) / area(flat) - 1) <= mostAreaChange;
+
+    const finest = faithfulMetres.find(keepsArea) ?? 0;
+    const metres = [finest, ...coarseMetres].find(fits);
+    return metres === undefined ? null : geometryShape.assert(within(metres));
+  } catch {
+    // Turf throws on a ring with no area, and the shape on a place that is not on Earth.
+    return null;
+  }
+}
