@@ -1,3 +1,5 @@
+import { boundsOf } from '@notebook/domain/outlines/ground';
+import type { OutlineBody } from '@notebook/domain/outlines/outline';
 import type { Envelope } from '@notebook/domain/records/envelope';
 import { endOfSafetyInterval } from '@notebook/domain/records/safetyInterval';
 import type { TreatmentBody } from '@notebook/domain/records/treatment';
@@ -15,7 +17,10 @@ import { followAnswers } from './writeAnswers';
 import { addCitations, removeCitations } from './writeCitations';
 
 /** A row without the columns that are copied from its body. */
-export type StoredRow = Omit<RowTable['$inferInsert'], 'farmId' | 'date' | 'type' | 'safeFrom'>;
+export type StoredRow = Omit<
+  RowTable['$inferInsert'],
+  'farmId' | 'date' | 'type' | 'safeFrom' | 'bounds'
+>;
 
 /** The one way into the synced tables, so that their indexes and the review's queue keep up. */
 export function writeRows(db: Database, place: FarmTable, rows: StoredRow[]): void {
@@ -33,7 +38,7 @@ export function writeNewRow(db: Database, place: FarmTable, row: StoredRow): voi
 }
 
 function writeOver(db: Database, place: FarmTable, former: StoredRow[], rows: StoredRow[]): void {
-  for (const row of rows) statements(db).get(place.table)?.write.run(columnsOf(place.farmId, row));
+  for (const row of rows) statements(db).get(place.table)?.write.run(columnsOf(place, row));
 
   followChange(db, place, differingFrom(former, rows), differingFrom(rows, former));
 }
@@ -81,7 +86,7 @@ function judgedStateOf({ revision, serial, body }: StoredRow): string {
 
 /** As SQLite takes them. Drizzle's own conversion would be a tenth of a first sync. */
 function columnsOf(
-  farmId: string,
+  { farmId, table }: FarmTable,
   row: StoredRow,
 ): Record<keyof RowTable['$inferSelect'], string | number | null> {
   const { id, revision, serial = null, authorId, updatedAt, syncState, entryNumber = null } = row;
@@ -102,6 +107,8 @@ function columnsOf(
     type,
     safeFrom,
     jobId: row.jobId ?? (row.body as Partial<Envelope>).jobId ?? null,
+    bounds:
+      table === 'outlines' ? JSON.stringify(boundsOf((row.body as OutlineBody).geometry)) : null,
     body,
   };
 }

@@ -11,7 +11,11 @@ export const mostPointsPerOutline = 2000;
 export const positionShape = type(['-180 <= number <= 180', '-90 <= number <= 90']);
 export type Position = typeof positionShape.infer;
 
-const ringsShape = positionShape.array().atLeastLength(4).array().atLeastLength(1);
+const ringShape = positionShape
+  .array()
+  .atLeastLength(4)
+  .narrow((ring, context) => `${ring[0]}` === `${ring.at(-1)}` || context.mustBe('closed'));
+const ringsShape = ringShape.array().atLeastLength(1);
 
 /** A GeoJSON geometry in longitude and latitude. */
 export const geometryShape = type

@@ -1,9 +1,14 @@
 import type { Plot } from '@notebook/domain/farms/plot';
 import type { Geometry } from '@notebook/domain/outlines/geometry';
+import { boundsAround } from '@notebook/domain/outlines/ground';
 import { drawsLand, outlineIdOf } from '@notebook/domain/outlines/outline';
+import { type Fix, type NearPlot, plotsAt, reachOf } from '@notebook/domain/outlines/plotsAt';
+import { sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
+import { bodyField } from '../bodyField';
 import { readRows } from '../readRows';
+import { outlines } from '../tables/rows';
 
 /** By plot id, for those of the plots that have one. */
 export function readOutlines(
@@ -11,11 +16,30 @@ export function readOutlines(
   plots: Pick<Plot, 'id' | 'sigpacRef'>[],
 ): Map<string, Geometry> {
   const plotsById = new Map(plots.map((plot) => [plot.id, plot]));
-  const outlines = readRows(db, 'outlines', [...plotsById.keys()].map(outlineIdOf));
+  const rows = readRows(db, 'outlines', [...plotsById.keys()].map(outlineIdOf));
 
   return new Map(
-    outlines
+    rows
       .filter((outline) => drawsLand(outline, plotsById.get(outline.plotId) ?? outline))
       .map(({ plotId, geometry }) => [plotId, geometry]),
   );
+}
+
+/** A deleted plot's outline stays, for a phone that still cites the plot, and does not count. */
+export function hasOutlines(db: Database, farmId: string): boolean {
+  const first = sql`
+    SELECT 1 FROM outlines CROSS JOIN plots ON plots.id = ${bodyField(outlines, 'plotId')}
+    WHERE outlines.farm_id = ${farmId} AND outlines.deleted = 0 AND plots.deleted = 0 LIMIT 1`;
+  return db.values(first).length > 0;
+}
+
+/** The plots that a phone is in or beside, nearest first, archived ones too. */
+export function readPlotsAt(db: Database, farmId: string, fix: Fix): NearPlot[] {
+  const [west, south, east, north] = boundsAround(fix.position, reachOf(fix));
+  const plotIds = db.values<[string]>(sql`
+    SELECT ${bodyField(outlines, 'plotId')} FROM outlines
+    WHERE farm_id = ${farmId} AND deleted = 0
+      AND bounds ->> 0 <= ${east} AND bounds ->> 2 >= ${west}
+      AND bounds ->> 1 <= ${north} AND bounds ->> 3 >= ${south}`);
+  return plotsAt(readOutlines(db, readRows(db, 'plots', plotIds.flat())), fix);
 }

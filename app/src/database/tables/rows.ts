@@ -30,6 +30,8 @@ function rowTable<Body extends object>(name: TableName, ...ownIndexes: IndexBuil
       safeFrom: text('safe_from'),
       /** The `jobId` of any version of a record, so a job's last part stays linked to those it lost. */
       jobId: text('job_id'),
+      /** What an outline spans, as JSON, so that finding the plot at a place need not open every one. */
+      bounds: text('bounds'),
       body: text('body', { mode: 'json' }).$type<Body>().notNull(),
     },
     (table) => [
