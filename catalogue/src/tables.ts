@@ -65,7 +65,7 @@ export const pestTree = sqliteTable('pest_tree', {
   searchText: text('search_text').notNull(),
 });
 
-/** An older file lacks this table and the next. */
+/** An older file lacks this table and the next two. */
 export const fertiliserBrands = sqliteTable('fertiliser_brands', {
   code: integer('code').primaryKey(),
   name: text('name').notNull(),
@@ -77,6 +77,13 @@ export const basicSubstances = sqliteTable('basic_substances', {
   code: integer('code').primaryKey(),
   name: text('name').notNull(),
   purpose: text('purpose').notNull(),
+});
+
+export const municipalities = sqliteTable('municipalities', {
+  province: integer('province').notNull(),
+  municipality: integer('municipality').notNull(),
+  name: text('name').notNull(),
+  searchText: text('search_text').notNull(),
 });
 
 type Figures = Omit<AuthorisedUse, keyof Scope | keyof Target | 'label'>;
@@ -146,5 +153,7 @@ export const createTables = [
   'CREATE TABLE pest_tree (name TEXT PRIMARY KEY, place TEXT, search_text TEXT) WITHOUT ROWID',
   'CREATE TABLE fertiliser_brands (code INTEGER PRIMARY KEY, name TEXT, search_text TEXT, value TEXT)',
   'CREATE TABLE basic_substances (code INTEGER PRIMARY KEY, name TEXT, purpose TEXT)',
+  `CREATE TABLE municipalities (province INTEGER, municipality INTEGER, name TEXT, search_text TEXT,
+    PRIMARY KEY (province, municipality)) WITHOUT ROWID`,
   'CREATE TABLE changes (id INTEGER PRIMARY KEY, version TEXT, change TEXT)',
 ];

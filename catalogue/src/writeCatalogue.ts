@@ -8,6 +8,7 @@ import { sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { fertiliserSearchTextOf } from './fegaLists';
+import { municipalitySearchTextOf } from './municipalities';
 import { pestSearchTextOf } from './pestWords';
 import { searchTextOf } from './searchText';
 import type { CatalogueDatabase } from './tables';
@@ -36,6 +37,7 @@ export function writeCatalogue(
     writeOffers(transaction);
     writePestTree(transaction, release);
     writeFegaLists(transaction, release);
+    writeMunicipalities(transaction, release);
   });
 }
 
@@ -131,6 +133,23 @@ function writeFegaLists(db: CatalogueDatabase, release: Release): void {
   }
   for (const substance of release.basicSubstances) {
     db.insert(tables.basicSubstances).values(substance).onConflictDoNothing().run();
+  }
+}
+
+function writeMunicipalities(db: CatalogueDatabase, { municipalities }: Release): void {
+  const insert = db
+    .insert(tables.municipalities)
+    .values({
+      province: sql.placeholder('province'),
+      municipality: sql.placeholder('municipality'),
+      name: sql.placeholder('name'),
+      searchText: sql.placeholder('searchText'),
+    })
+    .onConflictDoNothing()
+    .prepare();
+
+  for (const place of municipalities) {
+    insert.run({ ...place, searchText: municipalitySearchTextOf(place) });
   }
 }
 

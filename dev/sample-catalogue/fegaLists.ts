@@ -23,3 +23,11 @@ export const sampleBasicSubstances = [
   { code: 92, name: 'Macerado de ejemplo', purpose: 'Insecticida' },
   { code: 93, name: 'Jarabe de ejemplo', purpose: 'Atrayente' },
 ];
+
+/** Invented, under numbers that SIGPAC does not use in these provinces. */
+export const sampleMunicipalities = [
+  { province: 23, municipality: 801, name: 'La Puebla del Ejemplo' },
+  { province: 23, municipality: 802, name: 'Peñalmuestra' },
+  { province: 14, municipality: 801, name: 'Fuente del Ensayo' },
+  { province: 26, municipality: 801, name: 'San Román de la Prueba' },
+];

@@ -1,7 +1,7 @@
 import { type Product, type Release, releaseShape } from '@notebook/domain/catalogue/release';
 import { addDays, type Day, yearOf } from '@notebook/domain/values/day';
 
-import { sampleBasicSubstances, sampleBrands } from './fegaLists';
+import { sampleBasicSubstances, sampleBrands, sampleMunicipalities } from './fegaLists';
 import { cerealsAndPasture } from './products/cerealsAndPasture';
 import { citrusAndAlmond } from './products/citrusAndAlmond';
 import { oliveAndVine } from './products/oliveAndVine';
@@ -29,6 +29,7 @@ export function sampleRelease(version: Day): Release {
     sample: true,
     fertiliserBrands: sampleBrands,
     basicSubstances: sampleBasicSubstances,
+    municipalities: sampleMunicipalities,
     products: products.map((product) =>
       product.regNo === extendedProduct ? { ...product, expiry } : product,
     ),

@@ -24,6 +24,7 @@ import { lines } from './words/lines';
 import { measures } from './words/measures';
 import { messages } from './words/messages';
 import { monitoring } from './words/monitoring';
+import { municipalities } from './words/municipalities';
 import { nitrogen } from './words/nitrogen';
 import { occasional } from './words/occasional';
 import { outlines } from './words/outlines';
@@ -75,6 +76,7 @@ const subjects = {
   jobs,
   messages,
   monitoring,
+  municipalities,
   outlines,
   photos,
   plan,

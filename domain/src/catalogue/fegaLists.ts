@@ -35,3 +35,19 @@ export const basicSubstanceShape = type({
   purpose: "string = ''",
 });
 export type BasicSubstance = typeof basicSubstanceShape.infer;
+
+/** `municipality` is SIGPAC's number for it within the province, which often differs from the INE's. */
+export const municipalityShape = type({
+  province: '1 <= number.integer <= 52',
+  municipality: '1 <= number.integer <= 999',
+  name: nameShape,
+});
+export type Municipality = typeof municipalityShape.infer;
+
+export const municipalityCodeShape = municipalityShape.omit('name');
+export type MunicipalityCode = typeof municipalityCodeShape.infer;
+
+/** The start of its plots' SIGPAC references: `23:92`. */
+export function municipalityKeyOf({ province, municipality }: MunicipalityCode): string {
+  return `${province}:${municipality}`;
+}

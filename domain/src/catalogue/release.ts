@@ -2,7 +2,7 @@ import { type } from 'arktype';
 
 import { dayShape } from '../values/day';
 import { doseUnits, measures } from './doseUnit';
-import { basicSubstanceShape, fertiliserBrandShape } from './fegaLists';
+import { basicSubstanceShape, fertiliserBrandShape, municipalityShape } from './fegaLists';
 
 export const settings = ['open-air', 'greenhouse'] as const;
 export type Setting = (typeof settings)[number];
@@ -164,6 +164,7 @@ export const releaseShape = type({
   pestTree: placedPestShape.array().default(() => []),
   fertiliserBrands: fertiliserBrandShape.array().default(() => []),
   basicSubstances: basicSubstanceShape.array().default(() => []),
+  municipalities: municipalityShape.array().default(() => []),
   products: productShape.array(),
 });
 export type Release = typeof releaseShape.infer;

@@ -1,3 +1,5 @@
+import { foldText } from '../values/text';
+
 /** `number` is the province's at the INE, and `regionCode` that of its autonomous community. */
 type Province = { number: number; name: string; regionCode: string };
 
@@ -33,4 +35,25 @@ export const provinces: Province[] = Object.entries(namesByRegion)
 
 export function findProvince(number: number | null): Province | null {
   return provinces.find((province) => province.number === number) ?? null;
+}
+
+/** In their other language, by an older spelling, or by their capital. */
+// prettier-ignore
+const otherNames: Record<string, number> = {
+  araba: 1, alacant: 3, baleares: 7, balears: 7, 'islas baleares': 7, castello: 12, coruna: 15,
+  'la coruna': 15, gerona: 17, gipuzkoa: 20, lerida: 25, rioja: 26, logrono: 26, nafarroa: 31,
+  orense: 32, oviedo: 33, palmas: 35, tenerife: 38, 's.c. tenerife': 38, 'sta. cruz de tenerife': 38,
+  santander: 39, bizkaia: 48,
+};
+
+const numbersByName = new Map([
+  ...provinces.map(({ name, number }) => [foldText(name), number] as const),
+  ...Object.entries(otherNames),
+]);
+
+/** Reads "JAEN", "Alicante/Alacant" and "Coruña (A)". */
+export function findProvinceByName(written: string): Province | null {
+  const names = written.split(/[/(,]/).map(foldText);
+  const numbers = names.map((name) => numbersByName.get(name));
+  return findProvince(numbers.find((number) => number !== undefined) ?? null);
 }

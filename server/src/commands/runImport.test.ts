@@ -32,6 +32,7 @@ const otherLists = {
   DETALLE_MATERIAL_FERT: `${Object.values(brandHeadings).join(';')}\n14;9001;Brote;Abonos Sur;Sólido${';0'.repeat(11)}\n`,
   SUSTANCIAS_BASICAS:
     'Código SIEX;Sustancia básica;Función;Fecha de baja\n1;Ajo;;\n2;Sal;;05/01/2027\n',
+  MUNICIPIO_SIGPAC: 'Código de provincia;Código de municipio;Descripción\n23;099;VEGA (LA)\n',
 };
 const soundReply = (name) =>
   name in otherLists ? { bytes: Buffer.from(otherLists[name], 'latin1') } : csv(rowsByName[name]);
@@ -109,7 +110,7 @@ test('a code that FEGA has since retired is not inherited', async () => {
   expect(result.codes.Pulgones).toBeNull();
 });
 
-test('brands and basic substances in force are imported, and inherited when they are not given', async () => {
+test('brands, basic substances and municipalities in force are imported, and inherited when they are not given', async () => {
   const { folder } = await importWith(soundReply, { date: '2027-01-01' });
 
   await importWith(soundReply, { folder, args: ['--register', registerFile()] });
@@ -117,6 +118,7 @@ test('brands and basic substances in force are imported, and inherited when they
   expect(readRelease(folder, '2027-01-08')).toMatchObject({
     fertiliserBrands: [{ name: 'Brote' }],
     basicSubstances: [{ name: 'Ajo' }],
+    municipalities: [{ province: 23, municipality: 99, name: 'La Vega' }],
   });
 });
 

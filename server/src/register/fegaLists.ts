@@ -74,7 +74,7 @@ function agreesWithItsName(brand: FertiliserBrand): boolean {
   });
 }
 
-function ifSound<Item>(read: Item | type.errors): Item[] {
+export function ifSound<Item>(read: Item | type.errors): Item[] {
   return read instanceof type.errors ? [] : [read];
 }
 

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import Papa from 'papaparse';
 
 import { brandHeadings, substanceHeadings } from './fegaLists';
+import { municipalityHeadings } from './municipalities';
 
 const pestHeadings = ['Código SIEX', 'Código', 'Fecha de baja'];
 
@@ -15,12 +16,17 @@ const headingsByName = {
   REGULADORES_CRECIMIENTO: pestHeadings,
   DETALLE_MATERIAL_FERT: Object.values(brandHeadings),
   SUSTANCIAS_BASICAS: Object.values(substanceHeadings),
+  MUNICIPIO_SIGPAC: Object.values(municipalityHeadings),
 };
 
 export type SiexCatalogueName = keyof typeof headingsByName;
 const names = Object.keys(headingsByName) as SiexCatalogueName[];
 
-const optionalNames: SiexCatalogueName[] = ['DETALLE_MATERIAL_FERT', 'SUSTANCIAS_BASICAS'];
+const optionalNames: SiexCatalogueName[] = [
+  'DETALLE_MATERIAL_FERT',
+  'SUSTANCIAS_BASICAS',
+  'MUNICIPIO_SIGPAC',
+];
 
 /** A row's cells, by their headings. */
 export type SiexRow = Partial<Record<string, string>>;

@@ -3,6 +3,7 @@ import type { Day } from '@notebook/domain/values/day';
 import { isDeepStrictEqual } from 'node:util';
 
 import { readBasicSubstances, readFertiliserBrands } from '../../register/fegaLists';
+import { readMunicipalities } from '../../register/municipalities';
 import { pestCodeFinder } from '../../register/pestCodes';
 import { readPestTree } from '../../register/pestTree';
 import { currentEntries, readProduct } from '../../register/readProducts';
@@ -63,14 +64,19 @@ export function importRegister(
 
 /** A list that is missing is inherited. */
 function listsFrom(
-  { DETALLE_MATERIAL_FERT: brands, SUSTANCIAS_BASICAS: substances }: SiexCatalogues,
+  {
+    DETALLE_MATERIAL_FERT: brands,
+    SUSTANCIAS_BASICAS: substances,
+    MUNICIPIO_SIGPAC: places,
+  }: SiexCatalogues,
   nearest: Release | null,
-): Pick<Release, 'fertiliserBrands' | 'basicSubstances'> {
+): Pick<Release, 'fertiliserBrands' | 'basicSubstances' | 'municipalities'> {
   return {
     fertiliserBrands: brands ? readFertiliserBrands(brands) : (nearest?.fertiliserBrands ?? []),
     basicSubstances: substances
       ? readBasicSubstances(substances)
       : (nearest?.basicSubstances ?? []),
+    municipalities: places ? readMunicipalities(places) : (nearest?.municipalities ?? []),
   };
 }
 
