@@ -63,6 +63,7 @@ const app = [
     'reports',
     'describe',
     'catalogue',
+    'map',
     'review',
     'sync',
     'database',

@@ -5,6 +5,8 @@ import { camera } from './camera';
 import { loadDatabases } from './databases';
 import { DatePicker } from './DatePicker';
 import { documentPicker } from './documentPicker';
+import { browserLocation } from './location';
+import { MapView } from './MapView';
 import { loadPhotoFiles } from './photoFiles';
 import { printer, shareSheet } from './sharing';
 import { showSheet } from './showSheet';
@@ -58,6 +60,8 @@ export async function createBrowserStandIns(): Promise<Services> {
       onReceived: () => () => {},
       onTapped: () => () => {},
     },
+    location: browserLocation,
+    MapView,
     DatePicker,
     VideoPlayer,
   };

@@ -10,6 +10,8 @@ import { createDatabases } from './databases';
 import { documentPicker } from './documentPicker';
 import { IosDatePicker } from './IosDatePicker';
 import { links } from './links';
+import { location } from './location';
+import { MapView } from './MapView';
 import { network } from './network';
 import { phoneLanguages } from './phoneLanguages';
 import { createPhotoFiles } from './photoFiles';
@@ -41,6 +43,8 @@ export function createDeviceServices(): Services {
     camera,
     photoFiles: createPhotoFiles(),
     push: createPush(),
+    location,
+    MapView,
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
     VideoPlayer,
   };

@@ -2,6 +2,7 @@ import type { Language } from '@notebook/domain/values/language';
 
 import { account } from './words/account';
 import { advisors } from './words/advisors';
+import { aerialMap } from './words/aerialMap';
 import { assistant } from './words/assistant';
 import { campaigns } from './words/campaigns';
 import { catalogue } from './words/catalogue';
@@ -55,6 +56,7 @@ import { workList } from './words/workList';
 const subjects = {
   account,
   advisors,
+  aerialMap,
   assistant,
   lines,
   passes,

@@ -1,6 +1,8 @@
 import { createContext, use } from 'react';
 
 import type { Databases } from './databases';
+import type { Location } from './location';
+import type { MapView } from './mapView';
 import type { DatePicker, VideoPlayer } from './nativeViews';
 import type { Camera, PhotoFiles } from './photos';
 import type { Push } from './push';
@@ -37,6 +39,8 @@ export type Services = {
   camera: Camera;
   photoFiles: PhotoFiles;
   push: Push;
+  location: Location;
+  MapView: MapView;
   DatePicker: DatePicker;
   VideoPlayer: VideoPlayer;
 };

@@ -85,3 +85,18 @@ export async function countTaps(job: () => Promise<void>) {
   await job();
   return taps - before;
 }
+
+const findMap = () => findOnTop('map', () => screen.queryAllByTestId('map'));
+
+/** The map on top: its `shapes()` as drawn now, and all the `messages` that it was sent. */
+export async function seeMap() {
+  return (await findMap()).props.page;
+}
+
+/** At a longitude and latitude. */
+export async function tapMap(position, { zoom = 16 } = {}) {
+  const map = await findMap();
+  const shapeId = map.props.page.shapeAt(position)?.id ?? null;
+  taps += 1;
+  await fire(map, 'message', { type: 'tap', tap: { position, shapeId, zoom } });
+}

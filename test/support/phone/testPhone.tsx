@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { View } from 'react-native';
 
 import { createTestDisk } from './disk';
+import { TestMapView } from './map';
 import { createTestNetwork } from './network';
 import {
   createMemoryDatabases,
@@ -35,6 +36,8 @@ export function createTestPhone(server, { language = 'en' } = {}) {
     links: { openInBrowser: answering(undefined), openPhoneSettings: answering(undefined) },
     camera: createTestCamera(),
     push: createTestPush(),
+    location: { current: answering('unavailable') },
+    MapView: TestMapView,
     DatePicker: (props) => <View testID="date-picker" {...props} />,
     VideoPlayer: (props) => <View testID="video-player" {...props} />,
   };
