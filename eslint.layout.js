@@ -115,6 +115,7 @@ const server = [
     'catalogue-history',
     'catalogue',
     'plot-lists',
+    'map',
     'support',
     'tutorials',
     'health',
@@ -133,7 +134,7 @@ const server = [
       .filter((folder) => !['commands', 'external'].includes(folder))
       .map((folder) => `./server/src/${folder}`),
     from: './server/src/external',
-    except: ['./mailer.ts', './pushSender.ts'],
+    except: ['./mailer.ts', './mapSource.ts', './pushSender.ts'],
     message: 'Only an entry point chooses who is called outside the server.',
   },
 ];

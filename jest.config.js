@@ -12,6 +12,10 @@ const packagesToTransform = [
   'gifted-charts-core',
   'arktype',
   'jose',
+  'p-limit',
+  'yocto-queue',
+  'pbf',
+  '@mapbox',
   'expo-server-sdk',
   'ensure-string',
 ];

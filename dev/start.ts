@@ -6,6 +6,8 @@ import { join } from 'node:path';
 import { setTimeout as wait } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
+import { createOfficialMap } from '../server/src/external/officialMap';
+import { officialMapAddresses } from '../server/src/readEnvironment';
 import { expoCli, offlineExpo, signedInExpo } from './expoCli';
 import { lanAddress } from './lanAddress';
 import { ports } from './ports';
@@ -13,7 +15,9 @@ import { root } from './root';
 import { startDevServer } from './server/startDevServer';
 import { welcomeText } from './welcomeText';
 
-const { values: options } = parseArgs({ options: { iphone: { type: 'boolean' } } });
+const { values: options } = parseArgs({
+  options: { iphone: { type: 'boolean' }, 'real-map': { type: 'boolean' } },
+});
 
 async function isListening(port: number): Promise<boolean> {
   const socket = connect(port, '127.0.0.1');
@@ -70,7 +74,8 @@ async function start(): Promise<void> {
   await requireFreePorts();
   const lan = process.env.LAN_ADDRESS ?? lanAddress(networkInterfaces());
   const dataDir = join(root, '.dev-data');
-  const server = await startDevServer({ port: ports.server, host: '0.0.0.0', dataDir });
+  const map = options['real-map'] ? createOfficialMap(officialMapAddresses) : undefined;
+  const server = await startDevServer({ port: ports.server, host: '0.0.0.0', dataDir, map });
 
   void welcomeWhenReady(lan);
   try {

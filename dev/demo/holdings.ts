@@ -1,8 +1,10 @@
 import type { Machine, MachineBody } from '@notebook/domain/farms/machine';
 import type { Person, PersonBody } from '@notebook/domain/farms/person';
 import type { Planting, Plot, PlotBody, PlotEntry } from '@notebook/domain/farms/plot';
+import { outlineIdOf } from '@notebook/domain/outlines/outline';
 import type { Decimal } from '@notebook/domain/values/decimal';
 
+import { findDistrictEnclosure } from '../district/district';
 import type { FarmBook } from './farmBook';
 
 export const drip: Partial<Planting> = { irrigated: true, irrigationSystem: 'drip' };
@@ -49,6 +51,15 @@ export function addPlot(book: FarmBook, fields: PlotFields): Plot {
     firstPlantedOn: null,
     ...fields,
   });
+}
+
+/** For each plot that lies in the invented district. */
+export function addOutlines(book: FarmBook): void {
+  for (const { id: plotId, sigpacRef } of book.rowsOf('plots')) {
+    const geometry = findDistrictEnclosure(sigpacRef)?.outline;
+    if (geometry)
+      book.add('outlines', { plotId, sigpacRef, geometry }, { id: outlineIdOf(plotId) });
+  }
 }
 
 /** The owner, with a card that is in force, unless the fields say otherwise. */

@@ -6,6 +6,7 @@ import { createServer } from '../../server/src/createServer';
 import { openDatabase } from '../../server/src/database/openDatabase';
 import { lockDataDir } from '../../server/src/disk/lockDataDir';
 import type { Mail } from '../../server/src/external/mailer';
+import type { MapSource } from '../../server/src/external/mapSource';
 import type { PushMessage } from '../../server/src/external/pushSender';
 import { buildInChildProcess } from '../../server/src/features/catalogue/buildInChildProcess';
 import { createCatalogue } from '../../server/src/features/catalogue/catalogue';
@@ -14,11 +15,19 @@ import { quotas } from '../../server/src/quotas';
 import { rateLimits } from '../../server/src/rateLimits';
 import type { Services, Settings } from '../../server/src/services';
 import { seedDemo } from '../demo/seedDemo';
+import { createDistrictMap } from '../district/districtMap';
 import { installSampleCatalogue } from '../sample-catalogue/install';
 import { inboxRoute } from './inboxRoute';
 import { createMailRecorder, createPushRecorder, signInCodeIn } from './recorders';
 
-type DevServerOptions = { port: number; host: string; dataDir: string; printsCodes?: boolean };
+type DevServerOptions = {
+  port: number;
+  host: string;
+  dataDir: string;
+  printsCodes?: boolean;
+  /** In place of the invented district. */
+  map?: MapSource;
+};
 
 export type DevServer = {
   url: string;
@@ -55,6 +64,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     clock,
     mailer,
     pushSender,
+    map: options.map ?? createDistrictMap(clock),
     catalogue,
     dataDir,
     settings: devSettings,

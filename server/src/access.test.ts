@@ -44,6 +44,10 @@ const routes = [
     anyoneSignedIn,
     { id: 'one', text: 'Help', appVersion: '1', catalogueVersion: null },
   ],
+  ['POST', '/map/enclosures', anyoneSignedIn, { point: [-4.06, 37.7] }],
+  ['POST', '/map/enclosure-details', anyoneSignedIn, { references: ['23:60:0:0:12:45:1'] }],
+  ['GET', '/map/boundaries/16014/12674', anyoneSignedIn],
+  ['GET', '/map/pictures/15/16014/12674', anyoneSignedIn],
   ['POST', '/plot-lists', anyoneSignedIn, Buffer.from('North;2;wheat')],
 ];
 

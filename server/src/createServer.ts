@@ -14,6 +14,7 @@ import { purgeDeletedFarms } from './features/farms/deletion';
 import { farmRoutes } from './features/farms/routes';
 import { healthRoutes } from './features/health/routes';
 import { inviteRoutes } from './features/invites/routes';
+import { mapRoutes } from './features/map/routes';
 import { photoRoutes } from './features/photos/routes';
 import { plotListRoutes } from './features/plot-lists/routes';
 import { supportRoutes } from './features/support/routes';
@@ -42,6 +43,7 @@ const features: Routes[] = [
   catalogueRoutes,
   catalogueHistoryRoutes,
   plotListRoutes,
+  mapRoutes,
 ];
 
 const tidyingJobs: Job[] = [

@@ -5,6 +5,7 @@ import { createServer } from './createServer';
 import { openDatabase } from './database/openDatabase';
 import { lockDataDir } from './disk/lockDataDir';
 import { createExpoPushSender } from './external/expoPushSender';
+import { createOfficialMap } from './external/officialMap';
 import { createSmtpMailer } from './external/smtpMailer';
 import { buildInChildProcess } from './features/catalogue/buildInChildProcess';
 import { createCatalogue } from './features/catalogue/catalogue';
@@ -25,6 +26,7 @@ function createServices(environment: Environment): Services {
     clock,
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
     pushSender: createExpoPushSender({ accessToken: environment.EXPO_ACCESS_TOKEN }),
+    map: createOfficialMap({ sigpacUrl: environment.SIGPAC_URL, pnoaUrl: environment.PNOA_URL }),
     catalogue: createCatalogue({
       folders: [releaseFolderOf(dataDir)],
       clock,

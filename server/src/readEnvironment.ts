@@ -4,6 +4,14 @@ import { bytesPerGigabyte, quotas } from './quotas';
 
 const shortestSecret = 32;
 const quotaShape = type('string.integer.parse').to('number >= 1');
+const addressShape = type('string.url')
+  .and(/^https?:\/\/[^@?#]+$/)
+  .pipe((url) => url.replace(/\/+$/, ''));
+
+export const officialMapAddresses = {
+  sigpacUrl: 'https://sigpac-hubcloud.es',
+  pnoaUrl: 'https://tms-pnoa-ma.idee.es/1.0.0/pnoa-ma',
+};
 
 const environmentShape = type({
   DATA_DIR: 'string',
@@ -18,6 +26,8 @@ const environmentShape = type({
     .pipe((list) => list.split(/[\s,]+/).filter(Boolean))
     .default('loopback'),
   'EXPO_ACCESS_TOKEN?': 'string',
+  SIGPAC_URL: addressShape.default(officialMapAddresses.sigpacUrl),
+  PNOA_URL: addressShape.default(officialMapAddresses.pnoaUrl),
   QUOTA_FARMS: quotaShape.default(String(quotas.farms)),
   QUOTA_CHANGES: quotaShape.default(String(quotas.changes)),
   QUOTA_PHOTO_GB: quotaShape.default(String(quotas.photoBytes / bytesPerGigabyte)),
@@ -32,6 +42,8 @@ const meanings = {
   MAIL_FROM: 'the sender of all mail, such as "Notebook <notebook@example.com>"',
   SUPPORT_EMAIL: 'the one e-mail address that gets support requests',
   SESSION_SECRET: `at least ${shortestSecret} random characters, as from: openssl rand -hex 32`,
+  SIGPAC_URL: `an address with no password or query, such as ${officialMapAddresses.sigpacUrl}`,
+  PNOA_URL: `an address with no password or query, such as ${officialMapAddresses.pnoaUrl}`,
   QUOTA_FARMS: 'a whole number of farms for each owner, at least 1',
   QUOTA_CHANGES: 'a whole number of changes for each owner, at least 1',
   QUOTA_PHOTO_GB: 'a whole number of gigabytes for each owner, at least 1',

@@ -2,6 +2,7 @@ import type { Day } from '@notebook/domain/values/day';
 
 import type { Database } from './database/openDatabase';
 import type { Mailer } from './external/mailer';
+import type { MapSource } from './external/mapSource';
 import type { PushSender } from './external/pushSender';
 import type { Quotas } from './quotas';
 import type { RateLimits } from './rateLimits';
@@ -38,6 +39,7 @@ export type Services = {
   clock: Clock;
   mailer: Mailer;
   pushSender: PushSender;
+  map: MapSource;
   catalogue: Catalogue;
   dataDir: string;
   settings: Settings;

@@ -20,6 +20,7 @@ import { createCatalogue } from '../../server/src/features/catalogue/catalogue';
 import { releaseFolderOf } from '../../server/src/features/catalogue/releaseFiles';
 import { quotas } from '../../server/src/quotas';
 import { rateLimits } from '../../server/src/rateLimits';
+import { createTestMap } from './testMap';
 
 const cleanUps = [];
 
@@ -109,10 +110,11 @@ async function holdAddress(currentServer) {
   return `http://127.0.0.1:${listener.address().port}`;
 }
 
-/** The real server on a free loopback port. Options other than these two override its settings. */
+/** The real server on a free loopback port. `map` overrides the district's calls, and the rest its settings. */
 export async function startTestServer({
   now = '2027-06-15T08:00:00Z',
   dataDir = temporaryFolder(),
+  map = {},
   ...settings
 } = {}) {
   const clock = createTestClock(now);
@@ -121,6 +123,7 @@ export async function startTestServer({
     clock,
     mailer: createMailRecorder(),
     pushSender: createPushRecorder(),
+    map: { ...createTestMap(clock), ...map },
     catalogue: createCatalogue({
       folders: [releaseFolderOf(dataDir)],
       clock,

@@ -4,7 +4,7 @@ import type { Decimal } from '@notebook/domain/values/decimal';
 
 import { signTreatments } from '../advice';
 import { type DemoFarm, FarmBook } from '../farmBook';
-import { addMachine, addPerson, addPlot, planting } from '../holdings';
+import { addMachine, addOutlines, addPerson, addPlot, planting } from '../holdings';
 import { addIncident } from '../scouting';
 import { barleySeason, wheatSeason } from '../seasons/cereal';
 import { type Block, fertilise, spray, treatStore, work } from '../seasons/jobs';
@@ -79,6 +79,7 @@ export function cerealFarm(today: Day): DemoFarm {
   });
   signTreatments(book, book.daysAgo(30));
   addCampaigns(book, 'closed');
+  addOutlines(book);
   return book.finish();
 }
 

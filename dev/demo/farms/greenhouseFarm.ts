@@ -4,7 +4,7 @@ import type { Decimal } from '@notebook/domain/values/decimal';
 
 import { recommend, signTreatments } from '../advice';
 import { type DemoFarm, FarmBook } from '../farmBook';
-import { addMachine, addPerson, addPlot, drip, planting } from '../holdings';
+import { addMachine, addOutlines, addPerson, addPlot, drip, planting } from '../holdings';
 import type { Recipe } from '../mixes';
 import { addIncident, addTrap } from '../scouting';
 import { fruitingTomato, youngTomato } from '../seasons/fertigation';
@@ -57,6 +57,7 @@ export function greenhouseFarm(today: Day): DemoFarm {
   });
   signTreatments(book, book.daysAgo(60));
   addCampaigns(book, 'open');
+  addOutlines(book);
   return book.finish();
 }
 

@@ -2,7 +2,7 @@ import type { Day } from '@notebook/domain/values/day';
 
 import { addThread, recommend, signTreatments } from '../advice';
 import { type DemoFarm, FarmBook } from '../farmBook';
-import { addMachine, addPerson, addPlot, drip, planting } from '../holdings';
+import { addMachine, addOutlines, addPerson, addPlot, drip, planting } from '../holdings';
 import type { Recipe } from '../mixes';
 import { addIncident, addTrap } from '../scouting';
 import { analyse, type Block, spray } from '../seasons/jobs';
@@ -46,6 +46,7 @@ export function oliveFarm(today: Day): DemoFarm {
   addTrap(book, shaded.plots[0], { ...fly, name: 'Mosquero 2' }, [6, 11, 18, 16, 13, 15, 19, 24]);
   signTreatments(book, today);
   addCampaigns(book, 'open');
+  addOutlines(book);
   return book.finish();
 }
 

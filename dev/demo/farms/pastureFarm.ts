@@ -3,7 +3,7 @@ import type { Day } from '@notebook/domain/values/day';
 
 import { signTreatments } from '../advice';
 import { type DemoFarm, FarmBook } from '../farmBook';
-import { addMachine, addPerson, addPlot, planting } from '../holdings';
+import { addMachine, addOutlines, addPerson, addPlot, planting } from '../holdings';
 import { addIncident } from '../scouting';
 import type { Block } from '../seasons/jobs';
 import {
@@ -67,5 +67,6 @@ export function pastureFarm(today: Day): DemoFarm {
   });
   signTreatments(book, today);
   addCampaigns(book, 'open');
+  addOutlines(book);
   return book.finish();
 }

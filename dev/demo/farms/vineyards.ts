@@ -2,7 +2,7 @@ import type { Day } from '@notebook/domain/values/day';
 
 import { addThread, signTreatments } from '../advice';
 import { type DemoFarm, FarmBook } from '../farmBook';
-import { addMachine, addPerson, addPlot, planting } from '../holdings';
+import { addMachine, addOutlines, addPerson, addPlot, planting } from '../holdings';
 import { addIncident, addTrap } from '../scouting';
 import { spray } from '../seasons/jobs';
 import { addCampaigns, addSeasons } from '../seasons/season';
@@ -57,6 +57,7 @@ export function organicVineyard(today: Day): DemoFarm {
   ]);
   signTreatments(book, today);
   addCampaigns(book, 'open');
+  addOutlines(book);
   return book.finish();
 }
 
@@ -105,5 +106,6 @@ export function vineyardWithGaps(today: Day): DemoFarm {
     ['11-24', herbicide],
   ]);
   addCampaigns(book, 'open');
+  addOutlines(book);
   return book.finish();
 }

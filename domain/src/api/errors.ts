@@ -21,6 +21,7 @@ export const errorStatuses = {
   'too-many-requests': 429,
   'server-error': 500,
   'mail-failed': 502,
+  'map-failed': 502,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;

@@ -16,6 +16,7 @@ export const boundaryZoom = 15;
 export const mapCredits = ['SIGPAC © FEGA', 'PNOA cedido por © Instituto Geográfico Nacional'];
 
 const referencesShape = sigpacReferenceShape
+  .to('string > 0')
   .array()
   .atLeastLength(1)
   .atMostLength(mostReferencesPerRequest);

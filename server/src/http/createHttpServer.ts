@@ -54,6 +54,6 @@ export function isPublic(request: FastifyRequest): boolean {
 }
 
 /** Headers, queries and bodies hold tokens, codes and tax ids, so none of them is logged. */
-function withoutSecrets({ method, url }: FastifyRequest) {
-  return { method, url: url.split('?')[0] };
+function withoutSecrets({ method, url, routeOptions }: FastifyRequest) {
+  return { method, url: routeOptions.config.hidesPath ? routeOptions.url : url.split('?')[0] };
 }

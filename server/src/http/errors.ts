@@ -30,6 +30,7 @@ const usualMessages: Record<ErrorCode, string> = {
   'too-many-requests': 'Too many requests. Try again later.',
   'server-error': 'The server failed. Try again later.',
   'mail-failed': 'The e-mail could not be sent.',
+  'map-failed': 'SIGPAC or the aerial pictures could not be asked. Try again later.',
 };
 
 /** Throw it anywhere under a route, and the client gets that code with its status. */

@@ -3,6 +3,8 @@ import type { Done, User } from '@notebook/domain/api/account';
 declare module 'fastify' {
   interface FastifyContextConfig {
     public?: boolean;
+    /** The path says where someone is looking, so the log gets only the route's pattern. */
+    hidesPath?: boolean;
   }
 
   /** Set on every route but the public ones. */
