@@ -30,6 +30,7 @@ const workspaces = [
 
 const domain = layers('./domain/src', [
   'api',
+  'plot-lists',
   'siex',
   'checks',
   'slips',

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 
-const shortTextLimit = 200;
+export const shortTextLimit = 200;
 export const longTextLimit = 5000;
 
 /** Text that may be left out is the empty string, never null. */

@@ -1,0 +1,110 @@
+/**
+ * From sheets of cells and the user's choices to rows of plots, on the server and on the phone.
+ *
+ * The preview starts with `readSheets(list.sheets, { answers: list.answers })` on the reply of
+ * `POST /plot-lists`, and reads again whenever the user changes a sheet, a column or an answer.
+ * `listReading.ts` has the types. A row with no `questionIds` can be saved.
+ */
+import { shortTextLimit } from '../values/text';
+import type { ListChoices, ListedRow, ListReading, SheetReading } from './listReading';
+import { distinctNames } from './nameRows';
+import { type Meaning, namesPlots } from './plotColumns';
+import { hasAreas, listsPlots, type PlotTable, plotTableOf, tablesToRead } from './plotTables';
+import { Questions } from './questions';
+import { askMissingArea, type PlotRow, readPlotRow } from './readPlotRow';
+import { rowReadersFor } from './rowReader';
+import { joinSecondCrops } from './secondCrops';
+import { type Sheet, textIn } from './sheet';
+
+const samplesPerColumn = 3;
+const mostRowsSampled = 200;
+
+export function readSheets(sheets: Sheet[], choices: ListChoices = {}): ListReading {
+  const tables = sheets.map((sheet, index) => plotTableOf(sheet, index, choices.columns?.[index]));
+  const read = tablesToRead(tables, choices);
+  const questions = new Questions(choices.answers ?? {});
+
+  const plots = joinSecondCrops(
+    read.flatMap((table) => readTable(table, questions)),
+    questions,
+  );
+  for (const plot of plots) plot.listed.name ||= nameFor(plot, sheets);
+
+  const names = distinctNames(plots);
+  const rows = plots.map((plot): ListedRow => {
+    const areaHa = plot.listed.areaHa ?? askMissingArea(plot);
+    return {
+      ...plot.listed,
+      name: names.get(plot) ?? plot.listed.name,
+      areaHa,
+      laterCrops: plot.listed.laterCrops.map((crop) => ({
+        ...crop,
+        areaHa: crop.areaHa ?? areaHa,
+      })),
+    };
+  });
+  return {
+    sheets: tables.map((table) => describe(table, read.includes(table))),
+    rows,
+    questions: questions.all,
+  };
+}
+
+/** Takes a column for `meaning`, which no other column of its sheet then has. */
+export function chooseColumn(
+  choices: ListChoices,
+  { sheet, column, meaning }: { sheet: number; column: number; meaning: Meaning | null },
+): ListChoices {
+  const others = Object.entries(choices.columns?.[sheet] ?? {}).map(
+    ([place, chosen]) => [place, chosen === meaning ? null : chosen] as const,
+  );
+  const columns = { ...Object.fromEntries(others), [column]: meaning };
+  return { ...choices, columns: { ...choices.columns, [sheet]: columns } };
+}
+
+function readTable(table: PlotTable, questions: Questions): PlotRow[] {
+  if (!hasAreas(table) && !namesPlots(table.places)) return [];
+
+  const readerOf = rowReadersFor(table);
+  return table.rows.map((row) => {
+    const questionIds: string[] = [];
+    return readPlotRow(readerOf(row, questions.askerFor(questionIds)), {
+      sheet: table.index,
+      row: row.index + 1,
+      outline: table.sheet.outlines?.[row.index] ?? null,
+      questionIds,
+    });
+  });
+}
+
+/** For a row with neither a name nor a reference. */
+function nameFor({ listed }: PlotRow, sheets: Sheet[]): string {
+  const word = listed.cropText || (sheets[listed.sheet]?.name ?? '');
+  return `${word.slice(0, shortTextLimit / 2)} ${listed.row}`.trim();
+}
+
+function describe(table: PlotTable, isRead: boolean): SheetReading {
+  const { sheet, headings, places, rows } = table;
+  const sampled = rows.slice(0, mostRowsSampled);
+  const meaningAt = new Map([...places].map(([meaning, place]) => [place, meaning]));
+  const width = Math.max(headings.length, ...sampled.map(({ cells }) => cells.length));
+
+  const columns = Array.from({ length: width }, (_, index) => {
+    const texts = new Set(sampled.map(({ cells }) => textIn(cells[index])).filter(Boolean));
+    return {
+      index,
+      heading: headings[index] ?? '',
+      samples: [...texts].slice(0, samplesPerColumn),
+      meaning: meaningAt.get(index) ?? null,
+    };
+  });
+  return {
+    name: sheet.name,
+    hidden: sheet.hidden ?? false,
+    isRead,
+    listsPlots: listsPlots(table),
+    hasAreas: hasAreas(table),
+    rowCount: rows.length,
+    columns: columns.filter(({ heading, samples }) => heading !== '' || samples.length > 0),
+  };
+}
