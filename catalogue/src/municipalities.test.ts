@@ -57,3 +57,11 @@ test('a file from before the list has none', () => {
   expect(findMunicipality(older, municipalities[0])).toBeNull();
   expect(municipalityFinder(older)(23, 'Torre')).toBeNull();
 });
+
+test('an article tells two names of one province apart', () => {
+  const names = ['El Soto', 'Soto'];
+  const alike = names.map((name, index) => ({ province: 23, municipality: index + 1, name }));
+  const find = municipalityFinder(buildCatalogueDatabase(aRelease({ municipalities: alike })));
+
+  expect([find(23, 'SOTO (EL)').name, find(23, 'soto').name]).toEqual(names);
+});

@@ -82,21 +82,34 @@ function findByName(
     .from(municipalities)
     .where(and(inProvince, holdsGivenWords(searchText)));
 
-  for (const name of bareNamesIn(written)) {
-    const [found, another] = query
-      .all(wordsToGive(name.split(' ')))
-      .filter((place) => bareNamesIn(place.name).includes(name));
+  for (const words of namesIn(written)) {
+    const isCalled = (place: Municipality, keyOf: (words: string[]) => string[]) =>
+      namesIn(place.name).some((name) => keyOf(name).join() === keyOf(words).join());
+    const alike = query
+      .all(wordsToGive(withoutArticles(words)))
+      .filter((place) => isCalled(place, withoutArticles));
+    // Within a province, only an article tells "El Pinar" from "Píñar".
+    const [found, another] =
+      alike.length > 1 && province !== null
+        ? alike.filter((place) => isCalled(place, inAnyOrder))
+        : alike;
     if (found && !another) return found;
   }
   return null;
 }
 
-/** Lists put the article first, last or nowhere. */
-function bareNamesIn(text: string): string[] {
-  return [text, ...text.split('/')]
-    .map((name) => wordsOf(name).filter((word) => !articles.has(word)))
-    .filter((words) => words.length > 0)
-    .map((words) => words.join(' '));
+/** The words of the whole text, then those of each language's name. */
+function namesIn(text: string): string[][] {
+  return [...new Set([text, ...text.split('/')])].map(wordsOf).filter((words) => words.length > 0);
+}
+
+/** Lists put the article first, last or nowhere. One village is called "Les". */
+function withoutArticles(words: string[]): string[] {
+  return words.length === 1 ? words : words.filter((word) => !articles.has(word));
+}
+
+function inAnyOrder(words: string[]): string[] {
+  return [...words].sort();
 }
 
 function wordsOf(text: string): string[] {

@@ -24,8 +24,14 @@ export const sampleBasicSubstances = [
   { code: 93, name: 'Jarabe de ejemplo', purpose: 'Atrayente' },
 ];
 
-/** Invented, under numbers that SIGPAC does not use in these provinces. */
+/** Those of the demo farms, then invented ones under numbers that SIGPAC does not use. */
 export const sampleMunicipalities = [
+  { province: 4, municipality: 102, name: 'Vícar' },
+  { province: 13, municipality: 82, name: 'Tomelloso' },
+  { province: 14, municipality: 12, name: 'Bujalance' },
+  { province: 14, municipality: 54, name: 'Pozoblanco' },
+  { province: 23, municipality: 60, name: 'Martos' },
+  { province: 26, municipality: 46, name: 'Cenicero' },
   { province: 23, municipality: 801, name: 'La Puebla del Ejemplo' },
   { province: 23, municipality: 802, name: 'Peñalmuestra' },
   { province: 14, municipality: 801, name: 'Fuente del Ensayo' },

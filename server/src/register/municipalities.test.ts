@@ -9,6 +9,7 @@ const aRow = (cells) => ({
 
 test.each([
   ['VEGA DE LOS OLMOS (LA)', 'La Vega de los Olmos'],
+  ['HOYA(LA)', 'La Hoya'],
   ['Molinos (Los)', 'Los Molinos'],
   ["HORTA D'AMUNT (L')", "L'Horta d'Amunt"],
   ['HORTA (L)', "L'Horta"],

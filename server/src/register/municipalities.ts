@@ -9,7 +9,7 @@ export const municipalityHeadings = {
   name: 'Descripción',
 };
 
-const articleLast = /^(.+?)(?: \(|, )(el|la|los|las|els|les|l'?|[aeo]s?|sa|ses)\)?$/;
+const articleLast = /^(.+?)(?: ?\(|, )(el|la|los|las|els|les|l'?|[aeo]s?|sa|ses)\)?$/;
 const smallWords = new Set('d da das de del do dos e el els en i l la las les los y'.split(' '));
 const oldCode = /\s*\(código antiguo\)$/;
 
