@@ -15,20 +15,27 @@ const spanish = {
   name: 'Cuaderno de Campo',
   camera: 'La cámara sirve para añadir fotos a tus anotaciones e incidencias.',
   photos: 'Las fotos que elijas se añaden a tus anotaciones e incidencias.',
+  location: 'Tu ubicación sirve para llevar el mapa a donde estás y elegir la parcela que pisas.',
+  motion: 'La aplicación no usa tu actividad física.',
 };
 
 const english = {
   name: 'Crop Field Notebook',
   camera: 'The camera is used to add photos to your records and incidents.',
   photos: 'The photos that you choose are added to your records and incidents.',
+  location:
+    'Your location is used to take the map to where you are, and to pick the plot that you are in.',
+  motion: 'The app does not use your motion activity.',
 };
 
-function systemTexts({ name, camera, photos }: typeof spanish) {
+function systemTexts({ name, camera, photos, location, motion }: typeof spanish) {
   return {
     ios: {
       CFBundleDisplayName: name,
       NSCameraUsageDescription: camera,
       NSPhotoLibraryUsageDescription: photos,
+      NSLocationWhenInUseUsageDescription: location,
+      NSMotionUsageDescription: motion,
     },
     android: { app_name: name },
   };
@@ -71,6 +78,16 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-localization', { supportedLocales: ['es', 'en'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: spanish.location,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        // Never asked for, but the library links Core Motion, for which Apple wants a text.
+        motionUsagePermission: spanish.motion,
+      },
+    ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: green }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [

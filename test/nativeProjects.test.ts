@@ -57,6 +57,17 @@ test('the iOS app has scenes, which Xcode 27 requires', () => {
   expect(plist).toContain('EXExpoAppSceneDelegate');
 });
 
+test('location is for the foreground only', () => {
+  const plist = readFileSync(join(project, 'ios/CuadernodeCampo/Info.plist'), 'utf8');
+
+  expect(plist.match(/NSLocation\w+/g)).toEqual(['NSLocationWhenInUseUsageDescription']);
+  expect(
+    androidFile('AndroidManifest.xml')
+      .match(/\w+_LOCATION/g)
+      .sort(),
+  ).toEqual(['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION']);
+});
+
 test('an EAS build refuses a server that it could not reach', () => {
   const settings = { EAS_BUILD: 'true', SERVER_URL: 'http://notebook.example.com' };
 

@@ -10,7 +10,13 @@ const output = join(project, 'dist');
 const fingerprintFile = join(output, 'sources.sha256');
 
 const sourceFolders = ['app/src', 'app/assets', 'catalogue/src', 'domain/src', 'dev/preview'];
-const sourceFiles = ['package-lock.json', 'app/package.json', 'dev/ports.ts'];
+const sourceFiles = [
+  'app/map-page/dist/html.ts',
+  'package-lock.json',
+  'app/package.json',
+  'dev/ports.ts',
+  'dev/district/ground.ts',
+];
 const notBundled = /^(dist|node_modules|\.expo)$|\.test\.tsx?$/;
 
 /** Answers with the folder of the built preview, which is built again only when a source changed. */

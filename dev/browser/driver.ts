@@ -1,3 +1,4 @@
+import type { Position } from '@notebook/domain/outlines/geometry';
 import type { Language } from '@notebook/domain/values/language';
 import { join } from 'node:path';
 import type { FileChooser, Page } from 'playwright-core';
@@ -6,6 +7,7 @@ import { type Words, wordsIn } from '../../app/src/i18n/useWords';
 import type { DevServer } from '../server/startDevServer';
 import type { BrowserPhone } from './browserPhone';
 import { findControl, findField, findText, type Name } from './findOnTop';
+import { pixelOnMap } from './pixelOnMap';
 import { type PageWatch, watchPage } from './watchPage';
 
 /** Paths, or `{ name, mimeType, buffer }`. */
@@ -17,6 +19,8 @@ type Gestures = {
   tap(name: Name): Promise<void>;
   fill(label: Name, text: string): Promise<void>;
   see(text: Name): Promise<void>;
+  /** At a longitude and latitude that is in sight. */
+  tapMap(position: Position): Promise<void>;
   /** Down, or up when negative. */
   scroll(pixels: number): Promise<void>;
   /** The arrow in the header. */
@@ -29,6 +33,8 @@ type Gestures = {
 
 type PhoneControls = {
   setOffline(isOffline: boolean): Promise<void>;
+  /** Where the phone says that it is from now on. */
+  standAt(position: Position, accuracyM?: number): Promise<void>;
   /** Kills the app and opens it again. */
   reload(): Promise<void>;
   /** Opens the app with nothing stored, as on another person's phone. The server stays. */
@@ -75,6 +81,11 @@ function createGestures(page: Page, { settle }: PageWatch): Gestures {
       await findText(page, text);
       await settle();
     },
+    async tapMap(position) {
+      const { x, y } = await pixelOnMap(page, position);
+      await page.mouse.click(x, y);
+      await settle();
+    },
     async scroll(pixels) {
       await page.locator('#root').hover();
       await page.mouse.wheel(0, pixels);
@@ -107,6 +118,10 @@ function createPhoneControls(phone: BrowserPhone, { settle }: PageWatch): PhoneC
     async setOffline(isOffline) {
       await phone.page.context().setOffline(isOffline);
       await settle();
+    },
+    async standAt([longitude, latitude], accuracy = 5) {
+      await phone.page.context().grantPermissions(['geolocation']);
+      await phone.page.context().setGeolocation({ longitude, latitude, accuracy });
     },
     async reinstall() {
       await phone.eraseApp();

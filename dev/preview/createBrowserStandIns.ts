@@ -6,6 +6,7 @@ import { loadDatabases } from './databases';
 import { DatePicker } from './DatePicker';
 import { documentPicker } from './documentPicker';
 import { browserLocation } from './location';
+import { loadMapFiles } from './mapFiles';
 import { MapView } from './MapView';
 import { loadPhotoFiles } from './photoFiles';
 import { printer, shareSheet } from './sharing';
@@ -16,7 +17,11 @@ import { words } from './words';
 const tokenKey = 'token';
 
 export async function createBrowserStandIns(): Promise<Services> {
-  const [databases, photoFiles] = await Promise.all([loadDatabases(), loadPhotoFiles()]);
+  const [databases, photoFiles, mapFiles] = await Promise.all([
+    loadDatabases(),
+    loadPhotoFiles(),
+    loadMapFiles(),
+  ]);
 
   return {
     appVersion: appPackage.version,
@@ -61,6 +66,7 @@ export async function createBrowserStandIns(): Promise<Services> {
       onTapped: () => () => {},
     },
     location: browserLocation,
+    mapFiles,
     MapView,
     DatePicker,
     VideoPlayer,

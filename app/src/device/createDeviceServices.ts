@@ -11,6 +11,7 @@ import { documentPicker } from './documentPicker';
 import { IosDatePicker } from './IosDatePicker';
 import { links } from './links';
 import { location } from './location';
+import { createMapFiles } from './mapFiles';
 import { MapView } from './MapView';
 import { network } from './network';
 import { phoneLanguages } from './phoneLanguages';
@@ -44,6 +45,7 @@ export function createDeviceServices(): Services {
     photoFiles: createPhotoFiles(),
     push: createPush(),
     location,
+    mapFiles: createMapFiles(),
     MapView,
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
     VideoPlayer,

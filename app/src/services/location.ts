@@ -1,7 +1,6 @@
-import type { Position } from '@notebook/domain/outlines/geometry';
+import type { Fix } from '@notebook/domain/outlines/plotsAt';
 
-/** The phone is within `accuracyM` metres of the position. */
-export type Fix = { position: Position; accuracyM: number };
+export type { Fix };
 
 /** Asks for permission the first time. It is `unavailable` when switched off, or with no fix in time. */
 export type Location = { current(): Promise<Fix | 'refused' | 'unavailable'> };

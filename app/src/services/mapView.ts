@@ -1,9 +1,10 @@
 import type { Geometry, Position } from '@notebook/domain/outlines/geometry';
+import type { Bounds } from '@notebook/domain/outlines/ground';
 import type { ComponentType, Ref } from 'react';
 
 import type { Fix } from './location';
 
-export type Bounds = [west: number, south: number, east: number, north: number];
+export type { Bounds };
 
 /** In the web's usual grid, with `y` counted from the north. */
 export type Tile = { zoom: number; x: number; y: number };

@@ -7,7 +7,7 @@ import type { DatePicker, VideoPlayer } from './nativeViews';
 import type { Camera, PhotoFiles } from './photos';
 import type { Push } from './push';
 import type { DocumentPicker, Links, Printer, ShareSheet } from './sharing';
-import type { Disk, Preferences, TokenStore } from './storage';
+import type { Disk, MapFiles, Preferences, TokenStore } from './storage';
 
 export type Clock = { now(): Date };
 
@@ -40,6 +40,7 @@ export type Services = {
   photoFiles: PhotoFiles;
   push: Push;
   location: Location;
+  mapFiles: MapFiles;
   MapView: MapView;
   DatePicker: DatePicker;
   VideoPlayer: VideoPlayer;

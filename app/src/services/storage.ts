@@ -13,3 +13,13 @@ export type Preferences = {
 };
 
 export type Disk = { freeBytes(): number };
+
+/** The map's pictures. No backup holds them, and the system may delete them when it needs room. */
+export type MapFiles = {
+  /** In the order in which they were written. */
+  list(): { name: string; size: number }[];
+  read(name: string): Promise<Uint8Array | null>;
+  write(name: string, bytes: Uint8Array): void;
+  remove(name: string): void;
+  removeAll(): void;
+};

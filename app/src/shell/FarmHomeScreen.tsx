@@ -6,6 +6,7 @@ import { GoneScreen } from '../components/GoneScreen';
 import { SyncStatus } from '../components/sync/SyncStatus';
 import { useRow } from '../database/useLiveQuery';
 import { useWords } from '../i18n/useWords';
+import { FarmPictureKeeper } from '../map/FarmPictureKeeper';
 import type { ScreenPropsOf } from '../routes';
 import { HeaderBar, HeaderBarButton } from '../ui/HeaderBar';
 import { Screen } from '../ui/Screen';
@@ -45,6 +46,7 @@ export function FarmHomeScreen({ route, navigation }: ScreenPropsOf<'FarmHome'>)
       }
     >
       <FarmTabs farm={farm} campaign={campaign} />
+      <FarmPictureKeeper farmId={farmId} />
     </Screen>
   );
 }

@@ -13,6 +13,8 @@ import { PushListener } from '../features/messages/PushListener';
 import { WelcomeScreen } from '../features/sign-in/WelcomeScreen';
 import { createLastEntry, LastEntryContext } from '../forms/useLateDay';
 import { useWords } from '../i18n/useWords';
+import { PictureStore } from '../map/PictureStore';
+import { PictureStoreContext } from '../map/usePictureStore';
 import { FindingsKeeper } from '../review/FindingsKeeper';
 import { useServices } from '../services/services';
 import { SyncProvider } from '../sync/SyncProvider';
@@ -57,14 +59,18 @@ export function Session({ user }: { user: User }): ReactNode {
 function OpenNotebook(): ReactNode {
   useLanguageOnServer();
   const [lastEntry] = useState(createLastEntry);
+  const { mapFiles, disk } = useServices();
+  const [pictures] = useState(() => new PictureStore(mapFiles, disk));
 
   return (
     <LastEntryContext value={lastEntry}>
-      <Navigator firstScreen="FarmList" screens={screens}>
-        <PushListener />
-        <SupportSender />
-        <FindingsKeeper />
-      </Navigator>
+      <PictureStoreContext value={pictures}>
+        <Navigator firstScreen="FarmList" screens={screens}>
+          <PushListener />
+          <SupportSender />
+          <FindingsKeeper />
+        </Navigator>
+      </PictureStoreContext>
     </LastEntryContext>
   );
 }

@@ -1,6 +1,6 @@
 // After FileSystemFile.kt and FileSystemPath.kt in expo-file-system.
 import * as fs from 'node:fs';
-import { dirname } from 'node:path';
+import { basename, dirname } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { handset } from './handset';
@@ -28,6 +28,18 @@ class Entry {
 }
 
 export class Directory extends Entry {
+  get exists() {
+    return fs.existsSync(this.permittedPath);
+  }
+
+  list() {
+    return fs.readdirSync(this.permittedPath).map((name) => new File(this, name));
+  }
+
+  delete() {
+    fs.rmSync(this.permittedPath, { recursive: true });
+  }
+
   create({ idempotent = false, intermediates = false } = {}) {
     if (idempotent && fs.existsSync(this.permittedPath)) return;
     fs.mkdirSync(this.permittedPath, { recursive: intermediates });
@@ -47,6 +59,14 @@ export class File extends Entry {
 
   get size() {
     return providedContent.get(this.uri)?.length ?? fs.statSync(this.path).size;
+  }
+
+  get name() {
+    return basename(this.path);
+  }
+
+  get lastModified() {
+    return fs.statSync(this.path).mtimeMs;
   }
 
   async bytes() {

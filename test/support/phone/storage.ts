@@ -61,3 +61,14 @@ export function createMemoryPhotoFiles() {
     remove: (sha256) => files.delete(sha256),
   };
 }
+
+export function createMemoryMapFiles() {
+  const files = new Map();
+  return {
+    list: () => [...files].map(([name, bytes]) => ({ name, size: bytes.length })),
+    read: async (name) => files.get(name) ?? null,
+    write: (name, bytes) => files.set(name, bytes),
+    remove: (name) => files.delete(name),
+    removeAll: () => files.clear(),
+  };
+}

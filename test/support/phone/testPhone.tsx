@@ -7,6 +7,7 @@ import { TestMapView } from './map';
 import { createTestNetwork } from './network';
 import {
   createMemoryDatabases,
+  createMemoryMapFiles,
   createMemoryPhotoFiles,
   createMemoryPreferences,
   createMemoryTokenStore,
@@ -37,6 +38,7 @@ export function createTestPhone(server, { language = 'en' } = {}) {
     camera: createTestCamera(),
     push: createTestPush(),
     location: { current: answering('unavailable') },
+    mapFiles: createMemoryMapFiles(),
     MapView: TestMapView,
     DatePicker: (props) => <View testID="date-picker" {...props} />,
     VideoPlayer: (props) => <View testID="video-player" {...props} />,

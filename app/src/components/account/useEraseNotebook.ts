@@ -15,5 +15,6 @@ export function useEraseNotebook(): () => void {
       .filter((id) => id !== userId)
       .flatMap((id) => [...readNamedPhotos(openLocalData(services, id).db)]);
     eraseLocalData(db, services.photoFiles, new Set(othersPhotos));
+    services.mapFiles.removeAll();
   };
 }

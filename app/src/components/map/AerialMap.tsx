@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWords } from '../../i18n/useWords';
 import { MapLink } from '../../map/MapLink';
+import { useTileFeeder } from '../../map/useTileFeeder';
 import type { Bounds, FromMapPage, MapShape, MapTap } from '../../services/mapView';
 import { useServices } from '../../services/services';
+import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
-import { space, useColors } from '../../ui/theme';
+import { space, target, useColors } from '../../ui/theme';
 import { MapButton } from './MapButton';
 import { useMyPosition } from './useMyPosition';
 
@@ -29,6 +31,7 @@ export function AerialMap({ shapes, focus, showsBoundaries = false, onTap }: Pro
   const { surface } = useColors();
   const { isLocating, locate } = useMyPosition();
   const [link] = useState(() => new MapLink());
+  const { feeder, trouble } = useTileFeeder(link);
   const bounds = focus?.bounds ?? null;
 
   useEffect(
@@ -37,6 +40,7 @@ export function AerialMap({ shapes, focus, showsBoundaries = false, onTap }: Pro
   );
 
   function hear(message: FromMapPage): void {
+    feeder.hear(message);
     link.hear(message);
     if (message.type === 'tap') onTap(message.tap);
   }
@@ -50,6 +54,14 @@ export function AerialMap({ shapes, focus, showsBoundaries = false, onTap }: Pro
     <View style={styles.fill}>
       <View style={styles.fill}>
         <MapView ref={link.attach} label={t('aerialMap.label')} onMessage={hear} />
+        {trouble && (
+          <View style={styles.trouble}>
+            <Notice
+              icon={trouble === 'offline' ? 'cloud-off-outline' : 'alert-outline'}
+              text={t(`aerialMap.${trouble}`)}
+            />
+          </View>
+        )}
         <View style={styles.buttons}>
           <MapButton
             icon="plus"
@@ -89,6 +101,13 @@ const styles = StyleSheet.create({
     bottom: space.small,
     gap: space.small,
     pointerEvents: 'box-none',
+  },
+  trouble: {
+    position: 'absolute',
+    left: space.small,
+    right: target.least + 2 * space.small,
+    bottom: space.small,
+    pointerEvents: 'none',
   },
   credits: { paddingHorizontal: space.small },
 });

@@ -1,0 +1,33 @@
+import type { Geometry } from '@notebook/domain/outlines/geometry';
+
+import { type Api, ApiError } from '../api/client';
+import { downloadPicture } from './download';
+import type { PictureStore } from './PictureStore';
+import { tilesUnder } from './tiles';
+
+const mostFailuresInARow = 3;
+
+/** Fetches the missing pictures under a farm's outlines, one at a time. What fails waits for the next call. */
+export async function keepPictures(
+  { api, store }: { api: Api; store: PictureStore },
+  outlines: Geometry[],
+  signal: AbortSignal,
+): Promise<void> {
+  const tiles = tilesUnder(outlines);
+  store.setFarmTiles(tiles);
+  let failures = 0;
+
+  for (const tile of tiles) {
+    if (store.has(tile)) continue;
+    if (failures === mostFailuresInARow || !store.hasRoom()) return;
+    try {
+      const bytes = await downloadPicture(api, tile);
+      if (signal.aborted || (bytes !== null && !store.keep(tile, bytes))) return;
+      failures = 0;
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      if (signal.aborted || error.code === 'offline') return;
+      failures += 1;
+    }
+  }
+}
