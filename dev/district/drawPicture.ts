@@ -25,7 +25,9 @@ export function drawPicture(tile: Tile): Buffer {
 
     const [red, green, blue] = field?.paint(point) ?? scrub;
     const light = lightAt(point, metresPerPixel);
-    pixels.set([red * light, green * light, blue * light, 255], pixel * 4);
+    pixels[pixel * 4] = red * light;
+    pixels[pixel * 4 + 1] = green * light;
+    pixels[pixel * 4 + 2] = blue * light;
   }
   return encode({ width: side, height: side, data: pixels }, 75).data;
 }

@@ -71,16 +71,22 @@ export function painterOf(enclosure: DistrictEnclosure, metresPerPixel: number):
 }
 
 export function mix(from: Colour, to: Colour, share: number): Colour {
-  const blend = (channel: 0 | 1 | 2) => from[channel] + (to[channel] - from[channel]) * share;
-  return [blend(0), blend(1), blend(2)];
+  return [blend(from[0], to[0], share), blend(from[1], to[1], share), blend(from[2], to[2], share)];
 }
 
 /** From 0 to 1, and changing smoothly over about one unit. */
 export function noise(x: number, y: number): number {
-  const [column, row] = [Math.floor(x), Math.floor(y)];
-  const inRow = (at: number) =>
-    hash(column, at) + (hash(column + 1, at) - hash(column, at)) * (x - column);
-  return inRow(row) * (1 - (y - row)) + inRow(row + 1) * (y - row);
+  const column = Math.floor(x);
+  const row = Math.floor(y);
+  return blend(
+    blend(hash(column, row), hash(column + 1, row), x - column),
+    blend(hash(column, row + 1), hash(column + 1, row + 1), x - column),
+    y - row,
+  );
+}
+
+function blend(from: number, to: number, share: number): number {
+  return from + (to - from) * share;
 }
 
 function hash(x: number, y: number): number {

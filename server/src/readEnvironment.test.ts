@@ -31,3 +31,17 @@ test('a quota can be set, and the others keep their defaults', () => {
 test.each(['0', '5,000', 'none'])('a quota of “%s” is refused by name', (QUOTA_FARMS) => {
   expect(() => readEnvironment({ ...required, QUOTA_FARMS })).toThrow('QUOTA_FARMS is not valid');
 });
+
+test('one of the map’s services can be moved, and the other stays the official one', () => {
+  expect(readEnvironment({ ...required, PNOA_URL: 'http://127.0.0.1:8080/pnoa/' })).toMatchObject({
+    PNOA_URL: 'http://127.0.0.1:8080/pnoa',
+    SIGPAC_URL: 'https://sigpac-hubcloud.es',
+  });
+});
+
+test.each(['example.com', 'ftp://example.com', 'https://me:secret@example.com'])(
+  'a map service at “%s” is refused by name',
+  (SIGPAC_URL) => {
+    expect(() => readEnvironment({ ...required, SIGPAC_URL })).toThrow('SIGPAC_URL is not valid');
+  },
+);

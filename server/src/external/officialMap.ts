@@ -30,8 +30,9 @@ const jpegStart = Buffer.from([0xff, 0xd8, 0xff]);
 /** FEGA's "Nube de SIGPAC" and the IGN's aerial pictures. Neither asks for a sign-in. */
 export function createOfficialMap(
   { sigpacUrl, pnoaUrl }: MapAddresses,
-  limits = usualLimits,
+  otherLimits: Partial<FetchLimits> = {},
 ): MapSource {
+  const limits = { ...usualLimits, ...otherLimits };
   // A queue each, so that someone who pans the map does not hold up a tap on a field.
   const fetchAnswer = createLimitedFetch(limits);
   const fetchBoundaries = createLimitedFetch(limits);

@@ -80,9 +80,15 @@ export function readEnclosures(reply: Buffer): SurveyedEnclosure[] {
   }));
 }
 
+/** The plant-protection layer also covers the low-risk farmland around its zones. */
+const aroundTheZone = /perif[eé]ric/i;
+
 /** The largest share. Protected sites overlap, so their shares cannot be added up. */
 export function readPercentInZone(reply: Buffer): number {
-  return Math.max(0, ...readJson(intersectionsShape, reply).map((zone) => zone.surface_tpc));
+  const zones = readJson(intersectionsShape, reply).filter(
+    ({ descripcion }) => !aroundTheZone.test(descripcion ?? ''),
+  );
+  return Math.max(0, ...zones.map((zone) => zone.surface_tpc));
 }
 
 export function readDeclaredLines(reply: Buffer): DeclaredLine[] {
