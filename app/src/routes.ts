@@ -62,6 +62,7 @@ export type Routes = {
   Advisors: InFarm;
   LinkFarm: undefined;
 
+  FarmMap: InCampaign;
   PlotList: InCampaign;
   PlotPage: InFarm & { plotId: string; campaignId?: string };
   /** A new plot, like an imported one, starts in `campaignId`, or else in today's campaign. */

@@ -13,6 +13,7 @@ import { common } from './words/common';
 import { crew } from './words/crew';
 import { drafts } from './words/drafts';
 import { exporting } from './words/exporting';
+import { farmMap } from './words/farmMap';
 import { farms } from './words/farms';
 import { fertigation } from './words/fertigation';
 import { fertiliserTotals } from './words/fertiliserTotals';
@@ -69,6 +70,7 @@ const subjects = {
   crew,
   drafts,
   exporting,
+  farmMap,
   farms,
   fertigation,
   fertiliserTotals,

@@ -14,6 +14,7 @@ import { MachineFormScreen } from '../features/crew/MachineFormScreen';
 import { PersonFormScreen } from '../features/crew/PersonFormScreen';
 import { ExportManyScreen } from '../features/export/ExportManyScreen';
 import { ExportScreen } from '../features/export/ExportScreen';
+import { FarmMapScreen } from '../features/farm-map/FarmMapScreen';
 import { FarmFormScreen } from '../features/farms/FarmFormScreen';
 import { HelpScreen } from '../features/help/HelpScreen';
 import { RulesScreen } from '../features/help/RulesScreen';
@@ -73,6 +74,7 @@ export const screens: Omit<Screens, 'AccountDeleted'> = {
   Advisors: AdvisorsScreen,
   LinkFarm: LinkFarmScreen,
 
+  FarmMap: FarmMapScreen,
   PlotList: PlotListScreen,
   PlotPage: PlotPageScreen,
   PlotForm: PlotFormScreen,

@@ -7,11 +7,17 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
 
-type Props = Action & { selected?: boolean; role?: 'button' | 'radio' | 'checkbox' };
+type Props = Action & {
+  /** In place of an icon. */
+  picture?: ReactNode;
+  selected?: boolean;
+  role?: 'button' | 'radio' | 'checkbox';
+};
 
 export function Chip({
   label,
   icon,
+  picture,
   selected = false,
   role = 'button',
   disabled,
@@ -32,7 +38,7 @@ export function Chip({
       onPress={() => onPress()}
       style={[styles.chip, look]}
     >
-      {shownIcon && <Icon name={shownIcon} size={20} color={colors.primary} />}
+      {shownIcon ? <Icon name={shownIcon} size={20} color={colors.primary} /> : picture}
       <Text kind={selected ? 'strong' : 'body'} style={styles.label}>
         {label}
       </Text>

@@ -11,6 +11,8 @@ type Props = {
   subtitle?: string;
   icon?: IconName;
   accent?: string;
+  /** In place of an icon. */
+  picture?: ReactNode;
   /** In place of the arrow. */
   end?: ReactNode;
   /** Makes the row a tick box. */
@@ -39,6 +41,7 @@ export function Row(props: Props): ReactNode {
         />
       )}
       {icon && <IconTile name={icon} accent={accent} />}
+      {props.picture}
       <View style={styles.words}>
         <Text kind="strong">{title}</Text>
         {Boolean(subtitle) && (

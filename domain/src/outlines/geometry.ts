@@ -40,3 +40,9 @@ export function ringsOf(geometry: Geometry): Position[][] {
 export function hectaresIn(geometry: Geometry): Decimal {
   return `${Math.round(area(geometry)) / 10_000}`;
 }
+
+/** The same for the plots that share one enclosure, and cheap, since a map asks it of them all. */
+export function keyOfOutline(geometry: Geometry): string {
+  const [edge = []] = ringsOf(geometry);
+  return `${edge.length} ${edge[0]} ${edge[1]} ${edge[2]}`;
+}

@@ -29,11 +29,15 @@ export function checkSafetyInterval<Cause extends Applied>(
 }
 
 /** Unknown is not zero, so such a product is reported for a year, which outlasts any label's wait. */
+export function unknownIntervalsCountAfter(harvestDay: Day): Day {
+  return addYears(harvestDay, -1);
+}
+
 export function checkUnknownIntervals<Cause extends Applied>(
   harvest: Occasion,
   treatments: Cause[],
 ): UnknownInterval<Cause>[] {
-  const yearBefore = addYears(harvest.date, -1);
+  const yearBefore = unknownIntervalsCountAfter(harvest.date);
   return treatmentsBefore(harvest, treatments)
     .filter((treatment) => treatment.date > yearBefore)
     .flatMap(unknownIntervalsOf);

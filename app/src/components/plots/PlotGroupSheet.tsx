@@ -90,7 +90,7 @@ export function PlotGroupSheet({
           onChange={setName}
         />
       </Column>
-      <PlotTicks plots={plots} day={day} value={plotIds} onChange={setPlotIds} />
+      <PlotTicks farmId={farmId} plots={plots} day={day} value={plotIds} onChange={setPlotIds} />
     </Sheet>
   );
 }

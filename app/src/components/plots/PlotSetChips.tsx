@@ -8,14 +8,16 @@ type Props = {
   sets: PlotSet[];
   value: string[];
   onChange(plotIds: string[]): void;
-  /** A further chip. */
+  /** Further chips, before and after the sets. */
+  start?: ReactNode;
   end?: ReactNode;
 };
 
-export function PlotSetChips({ sets, value, onChange, end }: Props): ReactNode {
-  if (sets.length === 0 && !end) return null;
+export function PlotSetChips({ sets, value, onChange, start, end }: Props): ReactNode {
+  if (sets.length === 0 && !start && !end) return null;
   return (
     <Wrap>
+      {start}
       {sets.map(({ key, label, plotIds }) => (
         <Chip
           key={key}

@@ -3,6 +3,8 @@ import type { Day } from '@notebook/domain/values/day';
 import { matchesSearch } from '@notebook/domain/values/text';
 import { type ReactNode, useState } from 'react';
 
+import { hasOutlines } from '../../database/queries/outlines';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { describePlanting } from '../../describe/plotWords';
 import { useWords } from '../../i18n/useWords';
 import { toggled } from '../../ui/fields/options';
@@ -11,8 +13,10 @@ import { SearchField } from '../../ui/fields/SearchField';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
+import { PlotOutline } from './PlotOutline';
 
 type Props = {
+  farmId: string;
   plots: Plot[];
   /** Each plot shows the crop that it has on this day. */
   day: Day;
@@ -24,7 +28,9 @@ type Props = {
 };
 
 /** Fills its parent with plots to tick. */
-export function PlotTicks({ plots, day, value, onChange, header, chips }: Props): ReactNode {
+export function PlotTicks(props: Props): ReactNode {
+  const { farmId, plots, day, value, onChange, header, chips } = props;
+  const isMapped = useFarmQuery(hasOutlines, farmId);
   const words = useWords();
   const [search, setSearch] = useState('');
   const hasSearch = plots.length > mostWithoutSearch;
@@ -46,6 +52,7 @@ export function PlotTicks({ plots, day, value, onChange, header, chips }: Props)
       }
       renderItem={({ item }) => (
         <Row
+          picture={isMapped && <PlotOutline plot={item} day={day} />}
           title={item.name}
           subtitle={describe(item)}
           checked={value.includes(item.id)}

@@ -48,6 +48,10 @@ export function holdsSet(chosenIds: string[], plotIds: string[]): boolean {
   return plotIds.every((id) => chosen.has(id));
 }
 
+export function withPlot(chosenIds: string[], plotId: string): string[] {
+  return chosenIds.includes(plotId) ? chosenIds : [...chosenIds, plotId];
+}
+
 export function withSetToggled(chosenIds: string[], plotIds: string[]): string[] {
   const inSet = new Set(plotIds);
   const others = chosenIds.filter((id) => !inSet.has(id));

@@ -26,14 +26,33 @@ type Props = {
 /** The "+", and the record types that it offers. */
 export function AddMenu({ farmId, campaign, plotIds }: Props): ReactNode {
   const { t } = useWords();
+  const { may } = useMembers(farmId);
+  const [isOpen, setOpen] = useState(false);
+
+  return (
+    <>
+      <AddButton
+        label={t('records.add')}
+        disabled={campaign.status === 'closed' || !may('write:records')}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <AddSheet farmId={farmId} plotIds={plotIds} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+type SheetProps = Omit<Props, 'campaign'> & { onClose(): void };
+
+export function AddSheet({ farmId, plotIds, onClose }: SheetProps): ReactNode {
+  const { t } = useWords();
   const { navigate } = useNavigation();
   const openForm = useOpenRecordForm();
   const { may } = useMembers(farmId);
-  const [page, setPage] = useState<'everyday' | 'more' | null>(null);
+  const [page, setPage] = useState<'everyday' | 'more'>('everyday');
 
   function closeAnd(go: () => void): () => void {
     return () => {
-      setPage(null);
+      onClose();
       go();
     };
   }
@@ -46,13 +65,8 @@ export function AddMenu({ farmId, campaign, plotIds }: Props): ReactNode {
 
   return (
     <>
-      <AddButton
-        label={t('records.add')}
-        disabled={campaign.status === 'closed' || !may('write:records')}
-        onPress={() => setPage('everyday')}
-      />
       {page === 'everyday' && (
-        <Sheet title={t('records.addTitle')} onClose={() => setPage(null)}>
+        <Sheet title={t('records.addTitle')} onClose={onClose}>
           {may('recommend') && (
             <Row
               icon="clipboard-text-outline"
@@ -81,7 +95,7 @@ export function AddMenu({ farmId, campaign, plotIds }: Props): ReactNode {
         </Sheet>
       )}
       {page === 'more' && (
-        <Sheet title={t('records.moreTitle')} onClose={() => setPage(null)}>
+        <Sheet title={t('records.moreTitle')} onClose={onClose}>
           <Row
             icon="book-off-outline"
             accent={recordLooks.treatment.accent}

@@ -1,8 +1,11 @@
+import { plotIdsIn } from '@notebook/domain/records/envelope';
+import type { ProductLine } from '@notebook/domain/records/productLine';
+import { unknownIntervalsCountAfter } from '@notebook/domain/records/safetyInterval';
 import type { Day } from '@notebook/domain/values/day';
 import { and, eq, gt, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
-import { bodyField } from '../bodyField';
+import { bodyField, jsonField } from '../bodyField';
 import { records } from '../tables/rows';
 
 /** A treatment dated ahead counts too: whether planned or misdated, its interval has not run out. */
@@ -23,4 +26,16 @@ export function readHarvestDays(db: Database, farmId: string, today: Day): Map<s
       JSON.parse(plotIds).map((plotId: string) => [plotId, safeFrom]),
     ),
   );
+}
+
+/** The plots on which a harvest today would be warned of a product whose interval is not known. */
+export function readUnknownWaits(db: Database, farmId: string, today: Day): string[] {
+  const treatments = db.values<[string]>(sql`
+    SELECT ${bodyField(records, 'plotIds')} FROM records
+    WHERE farm_id = ${farmId} AND deleted = 0 AND type = 'treatment'
+      AND date > ${unknownIntervalsCountAfter(today)} AND date <= ${today}
+      AND EXISTS (
+        SELECT 1 FROM json_each(${bodyField(records, 'lines')}) AS line
+        WHERE ${jsonField<ProductLine>(sql`line.value`, 'safetyDays')} IS NULL)`);
+  return plotIdsIn(treatments.map(([plotIds]) => ({ plotIds: JSON.parse(plotIds) })));
 }

@@ -34,6 +34,10 @@ export function countOpenIncidents(db: Database, farmId?: string): Map<string, n
   return new Map(counts.map((farm) => [farm.farmId, farm.open]));
 }
 
+export function readOpenIncidents(db: Database, farmId: string): Incident[] {
+  return selectRows(db, 'incidents', { where: and(isOpen, eq(incidents.farmId, farmId)) });
+}
+
 export type SevereIncident = Pick<Incident, 'id' | 'farmId' | 'date' | 'kind' | 'description'> & {
   plotName: string;
 };

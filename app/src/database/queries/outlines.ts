@@ -1,4 +1,6 @@
 import type { Plot } from '@notebook/domain/farms/plot';
+import { statesInUse } from '@notebook/domain/farms/plotStates';
+import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import type { Geometry } from '@notebook/domain/outlines/geometry';
 import { boundsAround } from '@notebook/domain/outlines/ground';
 import { drawsLand, outlineIdOf } from '@notebook/domain/outlines/outline';
@@ -22,6 +24,25 @@ export function readOutlines(
     rows
       .filter((outline) => drawsLand(outline, plotsById.get(outline.plotId) ?? outline))
       .map(({ plotId, geometry }) => [plotId, geometry]),
+  );
+}
+
+export function readOutline(
+  db: Database,
+  _farmId: string,
+  plot: Pick<Plot, 'id' | 'sigpacRef'>,
+): Geometry | null {
+  return readOutlines(db, [plot]).get(plot.id) ?? null;
+}
+
+/** Only those that draw the land which the plot last had in the book's campaign. */
+export function readOutlinesOfBook(db: Database, book: CampaignBook): Map<string, Geometry> {
+  return readOutlines(
+    db,
+    book.plots.map((plot) => {
+      const { sigpacRef } = statesInUse(plot, book.campaign).at(-1)?.facts ?? plot;
+      return { id: plot.id, sigpacRef };
+    }),
   );
 }
 

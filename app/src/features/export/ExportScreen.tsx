@@ -13,6 +13,7 @@ import { useLocalData } from '../../database/localData';
 import { readCampaignBook } from '../../database/queries/campaignBooks';
 import { readCampaignsInUse } from '../../database/queries/campaigns';
 import { isFarmPartial } from '../../database/queries/farmSyncs';
+import { readOutlinesOfBook } from '../../database/queries/outlines';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
@@ -61,7 +62,10 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
 
   function makeFile(source: CampaignBook): SharedFile | Promise<SharedFile> {
     if (siex?.json) return siexFile(source, siex.json);
-    if (format === 'pdf') return pdfFile(source, readCopyState(local, farmId), printer);
+    if (format === 'pdf') {
+      const outlines = readOutlinesOfBook(local.db, source);
+      return pdfFile(source, readCopyState(local, farmId), printer, outlines);
+    }
     if (format === 'xlsx') return workbookFile(source);
     if (csvType !== 'all') return csvFile(source, csvType);
     return zipFile(

@@ -1,5 +1,6 @@
 import type { Farm } from '@notebook/domain/farms/farm';
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
+import type { Geometry } from '@notebook/domain/outlines/geometry';
 import { type RecordType, recordTypes } from '@notebook/domain/records/record';
 import { foldText } from '@notebook/domain/values/text';
 import { strToU8, zipSync } from 'fflate';
@@ -45,8 +46,9 @@ export async function pdfFile(
   book: CampaignBook,
   copy: CopyState,
   printer: Printer,
+  outlines?: Map<string, Geometry>,
 ): Promise<SharedFile> {
-  const content = await printer.printToPdf(writeNotebookHtml(book, copy));
+  const content = await printer.printToPdf(writeNotebookHtml(book, copy, outlines));
   return { name: `${fileStemOf(book)}-cuaderno.pdf`, mimeType: 'application/pdf', content };
 }
 

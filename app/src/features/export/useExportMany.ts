@@ -9,6 +9,7 @@ import { useLocalData } from '../../database/localData';
 import { readCampaignBook } from '../../database/queries/campaignBooks';
 import { readCampaignsInUse } from '../../database/queries/campaigns';
 import { isFarmPartial } from '../../database/queries/farmSyncs';
+import { readOutlinesOfBook } from '../../database/queries/outlines';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import type { SharedFile } from '../../services/sharing';
@@ -55,8 +56,10 @@ export function useExportMany(): ExportMany {
     );
     const book = campaign ? readCampaignBook(local.db, farm.id, campaign.id) : null;
     if (book === null) return { files: [], text: t('exporting.noCampaign', { year }) };
-    if (format === 'pdf')
-      return { files: [await pdfFile(book, readCopyState(local, farm.id), printer)] };
+    if (format === 'pdf') {
+      const outlines = readOutlinesOfBook(local.db, book);
+      return { files: [await pdfFile(book, readCopyState(local, farm.id), printer, outlines)] };
+    }
     if (format === 'xlsx') return { files: [await workbookFile(book)] };
     if (format === 'csv') return { files: csvTypesIn(book).map((type) => csvFile(book, type)) };
 

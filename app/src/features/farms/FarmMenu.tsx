@@ -55,6 +55,11 @@ export function FarmMenu({ farm, campaignId }: { farm: Farm; campaignId: string 
             onPress={() => navigate('PlotList', { farmId, campaignId })}
           />
           <Row
+            icon="map-outline"
+            title={t('farmMap.title')}
+            onPress={() => navigate('FarmMap', { farmId, campaignId })}
+          />
+          <Row
             icon="calendar-range"
             title={t('campaigns.title')}
             onPress={() => navigate('CampaignList', { farmId, campaignId })}

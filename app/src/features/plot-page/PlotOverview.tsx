@@ -2,8 +2,10 @@ import type { CampaignBody } from '@notebook/domain/farms/campaign';
 import { plantingOn } from '@notebook/domain/farms/plot';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { HarvestFromTag, useHarvestDays } from '../../components/plots/HarvestFromTag';
+import { PlotOutline } from '../../components/plots/PlotOutline';
 import { describeGrowing, describePlanting } from '../../describe/plotWords';
 import { joinParts } from '../../describe/recordWords';
 import { summaryOfRecord } from '../../describe/summaryOfRecord';
@@ -15,6 +17,7 @@ import { recordLooks } from '../../ui/recordLooks';
 import { Section } from '../../ui/Section';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
 import { CycleCard } from './CycleCard';
 import type { PlotPage } from './readPlotPage';
 import { YieldChart } from './YieldChart';
@@ -31,10 +34,13 @@ export function PlotOverview({ page: { plot, day, stage, cycles }, campaign }: P
   return (
     <Column padded>
       <Card>
-        <Column gap="tiny">
-          <Text kind="title">{describePlanting(planting, words)}</Text>
-          <Text tone="neutral">{describeGrowing(planting, words)}</Text>
-        </Column>
+        <View style={styles.heading}>
+          <PlotOutline plot={plot} day={day} size="page" />
+          <View style={styles.words}>
+            <Text kind="title">{describePlanting(planting, words)}</Text>
+            <Text tone="neutral">{describeGrowing(planting, words)}</Text>
+          </View>
+        </View>
         {stage && (
           <Tag
             tone="good"
@@ -59,3 +65,8 @@ export function PlotOverview({ page: { plot, day, stage, cycles }, campaign }: P
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.medium },
+  words: { flex: 1, gap: space.tiny },
+});

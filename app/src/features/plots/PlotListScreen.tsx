@@ -5,7 +5,9 @@ import { type ReactNode, useState } from 'react';
 
 import { useCampaign } from '../../components/farms/useCampaign';
 import { HarvestFromTag, useHarvestDays } from '../../components/plots/HarvestFromTag';
+import { PlotOutline } from '../../components/plots/PlotOutline';
 import { fewestPlotsToGroup } from '../../components/plots/plotSets';
+import { hasOutlines } from '../../database/queries/outlines';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { describePlotIn } from '../../describe/plotWords';
 import { useWords } from '../../i18n/useWords';
@@ -33,6 +35,8 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
   const campaign = useCampaign(farmId, campaignId);
   const plots = useFarmQuery(readPlotLines, farmId, { campaign, today });
   const harvestDays = useHarvestDays(farmId, campaign);
+  const isMapped = useFarmQuery(hasOutlines, farmId);
+  const openMap = () => navigation.navigate('FarmMap', route.params);
   const describe = (plot: Plot) => describePlotIn(plot, daysShownOf(campaign, today), words);
   const found = plots.filter(({ plot, sigpacRef }) =>
     matchesSearch(`${plot.name} ${describe(plot)} ${sigpacRef}`, search),
@@ -42,6 +46,7 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
     <Screen
       title={t('terms.plots')}
       scrolls={false}
+      headerActions={[{ icon: 'map-outline', label: t('farmMap.title'), onPress: openMap }]}
       footer={
         <Button
           kind="main"
@@ -87,6 +92,7 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
         }
         renderItem={({ item: { plot, standing, nextPlanting } }) => (
           <Row
+            picture={isMapped && <PlotOutline plot={plot} day={daysShownOf(campaign, today).end} />}
             title={plot.name}
             subtitle={describe(plot)}
             onPress={() => navigation.navigate('PlotPage', { farmId, plotId: plot.id, campaignId })}

@@ -35,4 +35,9 @@ export const pageStyle = `
   [role=row] p { flex: none; padding: ${paper.cellPadding}mm; border-right: 0.2mm solid #888 }
   [role=row].head { border-top-width: 0.2mm; background: #e0efdc; font-weight: bold }
   [role=row].note { background: #f6f5f0; font-style: italic }
+  .sketch { display: flex; flex-wrap: wrap; font-size: 2.6px }
+  .sketch rect { fill: none; stroke: #888; stroke-width: 0.3 }
+  .sketch .plot { fill: #e0efdc; fill-rule: evenodd; stroke: #1b5e20; stroke-width: 0.25; stroke-linejoin: round }
+  .sketch .scale { fill: none; stroke: #111; stroke-width: 0.3 }
+  .sketch .number { font-weight: bold; text-anchor: middle; stroke: #fff; stroke-width: 0.6; paint-order: stroke }
 `;

@@ -1,4 +1,5 @@
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
+import type { Geometry } from '@notebook/domain/outlines/geometry';
 import { storeTargets } from '@notebook/domain/records/storeTreatment';
 import escapeHtml from 'escape-html';
 
@@ -28,6 +29,7 @@ import {
 } from '../tables/treatmentTables';
 import { layOutPages, type Strip, textStrip } from './layOutPages';
 import { pageStyle } from './pageStyle';
+import { sketchPages } from './sketchPages';
 
 /** How far this phone's copy can be trusted to be the whole notebook. Times are instants. */
 export type CopyState = {
@@ -37,9 +39,17 @@ export type CopyState = {
   stuckCount: number;
 };
 
-export function writeNotebookHtml(book: CampaignBook, copy: CopyState): string {
+/** `outlines` are by plot id. */
+export function writeNotebookHtml(
+  book: CampaignBook,
+  copy: CopyState,
+  outlines = new Map<string, Geometry>(),
+): string {
   const { farm, campaign } = book;
-  const pages = layOutPages(openingOf(copy, book), chaptersOf(book));
+  const pages = [
+    ...layOutPages(openingOf(copy, book), chaptersOf(book)),
+    ...sketchPages(book, outlines),
+  ];
   const holder = escapeHtml(joinParts(farm.holderName, farm.name));
   const taxId = farm.holderTaxId && `NIF <b>${escapeHtml(farm.holderTaxId)}</b>`;
   const header = `<span>Titular / Explotación: <b>${holder}</b></span><span>${joinParts(taxId, `AÑO <b>${campaign.year}</b>`)}</span>`;

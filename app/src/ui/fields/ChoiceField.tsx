@@ -21,6 +21,7 @@ export function ChoiceField<Value extends string | number>(props: Props<Value>):
           <Chip
             key={option.value}
             role="radio"
+            picture={option.picture}
             label={option.label}
             selected={option.value === value}
             onPress={() => (option.value === value ? onClear?.() : onChange(option.value))}
@@ -42,6 +43,7 @@ export function ManyChoicesField<Value extends string>(props: ManyProps<Value>):
           <Chip
             key={option.value}
             role="checkbox"
+            picture={option.picture}
             label={option.label}
             selected={value.includes(option.value)}
             onPress={() => onChange(toggled(value, option.value))}

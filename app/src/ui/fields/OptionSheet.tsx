@@ -63,6 +63,7 @@ function OptionList<Value extends string | number>(props: OptionListProps<Value>
         ListEmptyComponent={<EmptyState icon="magnify" title={t('common.nothingFound')} />}
         renderItem={({ item }) => (
           <Row
+            picture={item.picture}
             title={item.label}
             subtitle={item.detail}
             end={

@@ -1,4 +1,6 @@
-export type Option<Value> = { value: Value; label: string; detail?: string };
+import type { ReactNode } from 'react';
+
+export type Option<Value> = { value: Value; label: string; detail?: string; picture?: ReactNode };
 
 export function optionsOf<Value>(
   values: readonly Value[],

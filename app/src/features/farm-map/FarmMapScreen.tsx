@@ -1,0 +1,70 @@
+import { isUnderWay } from '@notebook/domain/farms/campaign';
+import { type ReactNode, useMemo, useState } from 'react';
+
+import { useCampaign } from '../../components/farms/useCampaign';
+import { useMembers } from '../../components/farms/useMembers';
+import { useFarmQuery } from '../../database/useLiveQuery';
+import { useWords } from '../../i18n/useWords';
+import type { ScreenPropsOf } from '../../routes';
+import { useToday } from '../../services/useToday';
+import { toggled } from '../../ui/fields/options';
+import { Screen } from '../../ui/Screen';
+import { EmptyState } from '../../ui/states';
+import { PaintedMap } from './PaintedMap';
+import { PickingBar } from './PickingBar';
+import { readMapPlots } from './readMapPlots';
+import type { MapView } from './readPlotStates';
+import { ViewChips } from './ViewChips';
+
+export function FarmMapScreen({ route, navigation }: ScreenPropsOf<'FarmMap'>): ReactNode {
+  const { farmId, campaignId } = route.params;
+  const { t } = useWords();
+  const today = useToday();
+  const campaign = useCampaign(farmId, campaignId);
+  const { may } = useMembers(farmId);
+  const plots = useFarmQuery(readMapPlots, farmId, { campaign, today });
+  const [view, setView] = useState<MapView>('crop');
+  const [tappedIds, setTappedIds] = useState<string[] | null>(null);
+  // Another phone may archive or delete a plot that is picked.
+  const pickedIds = useMemo(
+    () => tappedIds && tappedIds.filter((id) => plots.drawn.some(({ plot }) => plot.id === id)),
+    [tappedIds, plots],
+  );
+  const isCurrent = isUnderWay(campaign, today);
+  const isEmpty = plots.drawn.length === 0;
+  const mayRecord = !isEmpty && campaign.status === 'open' && may('write:records');
+
+  function follow(plotId: string): void {
+    if (pickedIds === null) navigation.navigate('PlotPage', { farmId, plotId, campaignId });
+    else setTappedIds(toggled(pickedIds, plotId));
+  }
+
+  return (
+    <Screen
+      title={isCurrent ? t('farmMap.title') : `${t('farmMap.title')} · ${campaign.year}`}
+      scrolls={isEmpty}
+      footer={
+        mayRecord && <PickingBar farmId={farmId} pickedIds={pickedIds} onChange={setTappedIds} />
+      }
+    >
+      {isEmpty ? (
+        <EmptyState
+          icon="map-outline"
+          title={t('farmMap.emptyTitle')}
+          text={t('farmMap.emptyText')}
+        />
+      ) : (
+        <>
+          {isCurrent && <ViewChips farmId={farmId} value={view} onChange={setView} />}
+          <PaintedMap
+            farmId={farmId}
+            plots={plots}
+            view={isCurrent ? view : 'crop'}
+            pickedIds={pickedIds}
+            onPlot={follow}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

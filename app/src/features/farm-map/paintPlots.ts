@@ -1,0 +1,93 @@
+import { plantingName } from '@notebook/domain/crops/crops';
+import { plantingOn } from '@notebook/domain/farms/plot';
+import { keyOfOutline } from '@notebook/domain/outlines/geometry';
+import { groupBy } from '@notebook/domain/values/groupBy';
+
+import type { Words } from '../../i18n/useWords';
+import type { MapShape } from '../../services/mapView';
+import { cropColours, stateColours } from '../../ui/theme';
+import type { MapPlot, MapPlots } from './readMapPlots';
+import { type MapView, type PlotState, type StateName, statesByView } from './readPlotStates';
+
+export type LegendEntry = { name: string; colour: string; plotCount: number };
+
+/** `captionOf` is what a plot's label says after its name, so that colour never speaks alone. */
+type Paint = { name: string; colour: string; plots: MapPlot[]; captionOf(id: string): string };
+
+const coloursByState: Record<StateName, string> = {
+  waiting: stateColours.stop,
+  unknownWait: stateColours.look,
+  noWait: stateColours.clear,
+  severe: stateColours.stop,
+  incident: stateColours.look,
+  noIncident: stateColours.clear,
+  overThreshold: stateColours.stop,
+  notOver: stateColours.clear,
+  noTraps: stateColours.none,
+};
+
+/** Plots that share an enclosure are one shape, with all their names and the colour of the most pressing. */
+export function paintPlots(
+  plots: MapPlots,
+  view: MapView,
+  states: Map<string, PlotState>,
+  words: Words,
+): { shapes: MapShape[]; legend: LegendEntry[]; shapeIdOf: Map<string, string> } {
+  const paints = view === 'crop' ? byCrop(plots, words) : byState(plots, view, states, words);
+  const shapes = new Map<string, MapShape>();
+  const shapeIdOf = new Map<string, string>();
+
+  for (const { colour, captionOf, plots: painted } of paints) {
+    for (const { plot, geometry } of painted) {
+      const key = keyOfOutline(geometry);
+      const label = [plot.name, captionOf(plot.id)].filter(Boolean).join(' · ');
+      const first = shapes.get(key);
+      const shape = first
+        ? { ...first, label: `${first.label} / ${label}` }
+        : { id: plot.id, geometry, colour, label };
+      shapes.set(key, shape);
+      shapeIdOf.set(plot.id, shape.id);
+    }
+  }
+
+  return {
+    // The most pressing are drawn last, on top.
+    shapes: [...shapes.values()].reverse(),
+    legend: paints.map(({ name, colour, plots }) => ({ name, colour, plotCount: plots.length })),
+    shapeIdOf,
+  };
+}
+
+/** The commonest crops have a colour each, and any others share one. */
+function byCrop({ drawn, day }: MapPlots, { language }: Words): Paint[] {
+  return [...groupBy(drawn, ({ plot }) => plantingName(plantingOn(plot, day), language))]
+    .sort(([, some], [, others]) => others.length - some.length)
+    .map(([name, plots], index) => ({
+      name,
+      colour: cropColours[index] ?? stateColours.none,
+      plots,
+      captionOf: () => name,
+    }));
+}
+
+function byState(
+  { drawn }: MapPlots,
+  view: keyof typeof statesByView,
+  states: Map<string, PlotState>,
+  { t, format }: Words,
+): Paint[] {
+  const calmest = statesByView[view][2];
+  const groups = groupBy(drawn, ({ plot }) => states.get(plot.id)?.name ?? calmest);
+
+  return statesByView[view].flatMap((state) => {
+    const plots = groups.get(state);
+    const name = t(`farmMap.marks.${state}`);
+
+    function captionOf(plotId: string): string {
+      const day = states.get(plotId)?.harvestFrom;
+      if (day) return t('records.harvestFrom', { day: format.day(day) });
+      return state === calmest ? '' : name;
+    }
+    return plots ? { name, colour: coloursByState[state], plots, captionOf } : [];
+  });
+}
