@@ -89,19 +89,6 @@ export const accents = {
 };
 export const onAccent = '#FFFFFF';
 
-/** Plots on an aerial picture, which is as dark by night as by day. Red and green are not paired. */
-export const stateColours = { stop: '#FF3B30', look: '#FFD60A', clear: '#4CC9F0', none: '#E5E5E5' };
-export const cropColours = [
-  '#FFD60A',
-  '#4CC9F0',
-  '#FF7AC6',
-  '#7CF29A',
-  '#FF8A1F',
-  '#B69CFF',
-  '#2E6BFF',
-  '#00B3A4',
-];
-
 function buildTheme(base: typeof MD3LightTheme, colors: typeof lightColors) {
   // Paper tints raised surfaces, such as dialogs, with its own purple.
   const elevation = { ...base.colors.elevation, level2: colors.surface, level3: colors.surface };

@@ -19,8 +19,6 @@ type Props = {
   onPick(plotId: string): void;
 };
 
-const mostChoices = 12;
-
 /** Picks the plot that the phone is in, and asks where that is in doubt. It needs no signal. */
 export function PlotIAmInChip({ farmId, plots, day, onPick }: Props): ReactNode {
   const { t } = useWords();
@@ -50,11 +48,7 @@ export function PlotIAmInChip({ farmId, plots, day, onPick }: Props): ReactNode 
       distanceM === 0
         ? t('farmMap.here.inside')
         : t('farmMap.here.away', { metres: Math.ceil(distanceM) });
-    setChoices(
-      near
-        .slice(0, mostChoices)
-        .map(({ plot, distanceM }) => ({ plot, remark: remarkOn(distanceM) })),
-    );
+    setChoices(near.map(({ plot, distanceM }) => ({ plot, remark: remarkOn(distanceM) })));
   }
 
   // A fix takes seconds, in which the user may tick other plots or move on from the picker.

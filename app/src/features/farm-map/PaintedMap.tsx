@@ -26,6 +26,7 @@ export function PaintedMap({ farmId, plots, view, pickedIds, onPlot }: Props): R
   const words = useWords();
   const { db } = useLocalData();
   const [tapped, setTapped] = useState<Plot[]>([]);
+  const [isListing, setListing] = useState(false);
   const states = useFarmQuery(readPlotStates, farmId, view, plots.day);
   const { shapes, legend, shapeIdOf } = useMemo(
     () => paintPlots(plots, view, states, words),
@@ -50,6 +51,7 @@ export function PaintedMap({ farmId, plots, view, pickedIds, onPlot }: Props): R
 
   function pick({ id }: Plot): void {
     setTapped([]);
+    if (pickedIds === null) setListing(false);
     onPlot(id);
   }
 
@@ -60,7 +62,22 @@ export function PaintedMap({ farmId, plots, view, pickedIds, onPlot }: Props): R
         focus={plots.bounds && { bounds: plots.bounds }}
         onTap={followTap}
       />
-      <Legend entries={legend} />
+      <Legend entries={legend} onPress={() => setListing(true)} />
+      {isListing && (
+        <PlotsHereSheet
+          title={words.t(`farmMap.views.${view}`)}
+          choices={legend.flatMap(({ name, plots: painted, captionOf }) =>
+            painted.map(({ plot }) => ({
+              plot,
+              remark: view === 'crop' ? '' : captionOf(plot.id) || name,
+              checked: pickedIds?.includes(plot.id),
+            })),
+          )}
+          day={plots.day}
+          onPick={pick}
+          onClose={() => setListing(false)}
+        />
+      )}
       {tapped.length > 0 && (
         <PlotsHereSheet
           title={words.t('farmMap.which')}

@@ -5,14 +5,17 @@ import { groupBy } from '@notebook/domain/values/groupBy';
 
 import type { Words } from '../../i18n/useWords';
 import type { MapShape } from '../../services/mapView';
-import { cropColours, stateColours } from '../../ui/theme';
+import { cropColours, stateColours } from '../../ui/mapColours';
 import type { MapPlot, MapPlots } from './readMapPlots';
 import { type MapView, type PlotState, type StateName, statesByView } from './readPlotStates';
 
-export type LegendEntry = { name: string; colour: string; plotCount: number };
-
 /** `captionOf` is what a plot's label says after its name, so that colour never speaks alone. */
-type Paint = { name: string; colour: string; plots: MapPlot[]; captionOf(id: string): string };
+export type LegendEntry = {
+  name: string;
+  colour: string;
+  plots: MapPlot[];
+  captionOf(id: string): string;
+};
 
 const coloursByState: Record<StateName, string> = {
   waiting: stateColours.stop,
@@ -33,11 +36,11 @@ export function paintPlots(
   states: Map<string, PlotState>,
   words: Words,
 ): { shapes: MapShape[]; legend: LegendEntry[]; shapeIdOf: Map<string, string> } {
-  const paints = view === 'crop' ? byCrop(plots, words) : byState(plots, view, states, words);
+  const legend = view === 'crop' ? byCrop(plots, words) : byState(plots, view, states, words);
   const shapes = new Map<string, MapShape>();
   const shapeIdOf = new Map<string, string>();
 
-  for (const { colour, captionOf, plots: painted } of paints) {
+  for (const { colour, captionOf, plots: painted } of legend) {
     for (const { plot, geometry } of painted) {
       const key = keyOfOutline(geometry);
       const label = [plot.name, captionOf(plot.id)].filter(Boolean).join(' · ');
@@ -53,13 +56,13 @@ export function paintPlots(
   return {
     // The most pressing are drawn last, on top.
     shapes: [...shapes.values()].reverse(),
-    legend: paints.map(({ name, colour, plots }) => ({ name, colour, plotCount: plots.length })),
+    legend,
     shapeIdOf,
   };
 }
 
 /** The commonest crops have a colour each, and any others share one. */
-function byCrop({ drawn, day }: MapPlots, { language }: Words): Paint[] {
+function byCrop({ drawn, day }: MapPlots, { language }: Words): LegendEntry[] {
   return [...groupBy(drawn, ({ plot }) => plantingName(plantingOn(plot, day), language))]
     .sort(([, some], [, others]) => others.length - some.length)
     .map(([name, plots], index) => ({
@@ -75,7 +78,7 @@ function byState(
   view: keyof typeof statesByView,
   states: Map<string, PlotState>,
   { t, format }: Words,
-): Paint[] {
+): LegendEntry[] {
   const calmest = statesByView[view][2];
   const groups = groupBy(drawn, ({ plot }) => states.get(plot.id)?.name ?? calmest);
 
