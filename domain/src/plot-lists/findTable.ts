@@ -51,7 +51,7 @@ export function headingText({ text, above }: Heading): string {
 export function rowsOfTable(sheet: Sheet, table: Table, unfilled: number[] = []): TableRow[] {
   const headingRows = table.headings.length > 0 ? sheet.rows.slice(0, table.start).slice(-2) : [];
   const repeatsHeadings = (cells: Cell[]) =>
-    headingRows.some((row) => cells.every((cell, place) => textIn(cell) === textIn(row[place])));
+    headingRows.some((row) => cells.every((cell, place) => isAlike(cell, row[place])));
 
   const rows = new Map<number, Cell[]>();
   for (const [index, cells] of sheet.rows.entries()) {
@@ -68,6 +68,10 @@ export function rowsOfTable(sheet: Sheet, table: Table, unfilled: number[] = [])
     }
   }
   return [...rows].map(([index, cells]) => ({ index, cells }));
+}
+
+function isAlike(cell: Cell, other: Cell | undefined): boolean {
+  return textIn(cell).toLowerCase() === textIn(other).toLowerCase();
 }
 
 function holdsNumber(row: Cell[]): boolean {

@@ -107,7 +107,9 @@ function isPlotRow({ cells }: TableRow, places: Places, isLast: boolean): boolea
   const filled = cells.map(textIn).filter(Boolean);
   const [first = ''] = filled;
 
-  if (total.test(first) && ['', first].includes(textOf('crop'))) return false;
+  // A plot may be called "Total", but then it has a crop.
+  const crop = textOf('crop') || textOf('cropAndVariety');
+  if (total.test(first) && (crop === first || /^\d*$/.test(crop))) return false;
   const areas = [textOf('areaHa'), textOf('sigpacAreaHa')].filter(Boolean);
   if (areas.length === filled.length) return !isLast;
   if (filled.length > 1) return true;

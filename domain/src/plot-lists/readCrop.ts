@@ -14,13 +14,13 @@ export function readCrop(word: string): string | undefined {
     .replace(/^\W+|\W+$/g, '')
     .replace(/^de | (de|en)$/g, '');
   const spellings = [word, name, name.replace(/e?s$/, ''), name.replace(/s$/, '')];
-  const [named] = spellings.flatMap((spelling) => cropsCalled(spelling));
+  const [named] = spellings.filter((spelling) => /[a-z]/.test(spelling)).flatMap(cropsCalled);
   if (named !== undefined) return named.id;
 
   // A number before other words may be the list's own numbering, so the words must agree with it.
   const firstWord = name.split(/\W/)[0];
   return cropsCalled(code.exec(rest)?.[0] ?? '').find((crop) =>
-    name === '' ? rest === word : foldText(crop.name.es).split(' ')[0] === firstWord,
+    name === '' ? /^\d+$/.test(word) : foldText(crop.name.es).split(' ')[0] === firstWord,
   )?.id;
 }
 

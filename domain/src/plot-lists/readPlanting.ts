@@ -25,7 +25,7 @@ const cropsOfLandUses: Record<string, string> = {
 
 /** All that a row says of what grows there, but for its area. */
 export function readPlanting(row: RowReader, landUse: string | null): Omit<ListedCrop, 'areaHa'> {
-  const [species = '', ...variety] = row.textOf('cropAndVariety').split(/\s*[./]\s*|(?<!\d) - /);
+  const [species = '', ...variety] = row.textOf('cropAndVariety').split(/\s*[./]\s*/);
   const varietyText = row.textOf('variety') || variety.join('. ');
   const [general, system] = (['irrigation', 'irrigationSystem'] as const).map((column) =>
     readChoice(row, { column, meaning: 'irrigation', choices: waterings }, readWatering),

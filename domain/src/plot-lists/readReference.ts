@@ -1,6 +1,5 @@
-import { findProvince, provinces } from '../codes/provinces';
+import { findProvince, findProvinceByName } from '../codes/provinces';
 import { splitSigpacReference } from '../farms/sigpac';
-import { foldText } from '../values/text';
 import type { RowReader } from './rowReader';
 
 /** `numbers` is the polygon, parcel and enclosure as far as given, also where the rest is not. */
@@ -103,5 +102,5 @@ function readCode(word: string): number | undefined {
 }
 
 function readProvince(word: string): number | undefined {
-  return readCode(word) ?? provinces.find(({ name }) => foldText(name) === word)?.number;
+  return readCode(word) ?? findProvinceByName(word)?.number;
 }

@@ -1,5 +1,5 @@
 import { addDays, type Day } from '../values/day';
-import { foldText } from '../values/text';
+import { groupBy } from '../values/groupBy';
 import type { ListedCrop, ListedRow } from './listReading';
 import type { Questions } from './questions';
 import { readDay } from './readCells';
@@ -9,41 +9,46 @@ import type { PlotRow } from './readPlotRow';
 
 /** The rows that are plots. A row that only gives a plot its second crop is joined to that plot. */
 export function joinSecondCrops(rows: PlotRow[], questions: Questions): PlotRow[] {
-  const isSecond = rows.map(saysSecondCrop);
-  const firstCrops = new Map<string, PlotRow>();
-  const latestCrops = new Map<string, PlotRow>();
-  const keys = rows.map(keyOf);
-  for (const [index, row] of rows.entries()) {
-    const key = keys[index] ?? '';
-    if (!isSecond[index] && !firstCrops.has(key)) firstCrops.set(key, row);
+  const seconds = new Set(rows.filter(saysSecondCrop));
+  const joined = new Set<PlotRow>();
+
+  for (const row of rows) addCropOfColumn(row, questions);
+  for (const [land, alike] of groupBy(rows, landOf)) {
+    if (land === '' || alike.length === 1) continue;
+
+    // Two plots may share an enclosure, and a list may give its second crops first.
+    const firsts = alike.filter((row) => !seconds.has(row));
+    const latestByName = new Map([...firsts].reverse().map((row) => [row.listed.listedName, row]));
+    let latest = firsts[0];
+
+    for (const row of alike) {
+      const namesake = latestByName.get(row.listed.listedName);
+      const plot = seconds.has(row) ? (namesake ?? latest) : namesake;
+      if (plot !== undefined && plot !== row && (seconds.has(row) || follows(row, plot))) {
+        const { questionIds } = plot.listed;
+        questionIds.push(...row.listed.questionIds.filter((id) => !questionIds.includes(id)));
+        addLaterCrop(plot, cropOf(row.listed), questions);
+        joined.add(row);
+      } else if (!seconds.has(row)) {
+        latest = row;
+        latestByName.set(row.listed.listedName, row);
+      }
+    }
   }
-
-  return rows.filter((row, index) => {
-    const key = keys[index] ?? '';
-    // A list may give all its second crops first, or share an enclosure between two plots.
-    const plot = key === '' ? undefined : (latestCrops.get(key) ?? firstCrops.get(key));
-    if (plot !== undefined && plot !== row && (isSecond[index] || follows(row, plot))) {
-      const { listed } = row;
-      plot.listed.questionIds.push(
-        ...listed.questionIds.filter((id) => !plot.listed.questionIds.includes(id)),
-      );
-      addLaterCrop(plot, cropOf(listed), questions);
-      return false;
-    }
-
-    latestCrops.set(key, row);
-    const text = row.reader.textOf('secondCrop');
-    if (!/^(no|-|)$/i.test(text)) {
-      const crop = { ...cropOf(row.listed), ...readCropCell(row.reader, text, null) };
-      addLaterCrop(row, { ...crop, variety: '', from: null }, questions);
-    }
-    return true;
-  });
+  return rows.filter((row) => !joined.has(row));
 }
 
-function keyOf({ listed, numbers, reader }: PlotRow): string {
-  const land = numbers.length > 0 ? [reader.textOf('municipality'), ...numbers].join(':') : '';
-  return listed.sigpacRef || land || foldText(listed.name);
+function addCropOfColumn(row: PlotRow, questions: Questions): void {
+  const text = row.reader.textOf('secondCrop');
+  if (/^(no|ninguno|0|-|)$/i.test(text)) return;
+
+  const crop = { ...cropOf(row.listed), ...readCropCell(row.reader, text, null) };
+  addLaterCrop(row, { ...crop, variety: '', from: null }, questions);
+}
+
+function landOf({ listed, numbers, reader }: PlotRow): string {
+  const place = numbers.length > 0 ? [reader.textOf('municipality'), ...numbers].join(':') : '';
+  return listed.sigpacRef || place || listed.name.toLowerCase();
 }
 
 function saysSecondCrop({ reader, listed }: PlotRow): boolean {
@@ -60,8 +65,7 @@ function lastDayOf({ reader }: PlotRow): Day | null {
 /** It is sown on the same land once the other is over. */
 function follows({ listed }: PlotRow, plot: PlotRow): boolean {
   const lastDay = lastDayOf(plot);
-  const isSameLand = listed.listedName === plot.listed.listedName;
-  return isSameLand && listed.from !== null && lastDay !== null && listed.from >= lastDay;
+  return listed.from !== null && lastDay !== null && listed.from >= lastDay;
 }
 
 function cropOf(row: ListedRow): ListedCrop {

@@ -1,14 +1,12 @@
 import type { ErrorReply } from '@notebook/domain/api/errors';
-import type { PlotList } from '@notebook/domain/api/plotLists';
 import type { Language } from '@notebook/domain/values/language';
 import { join } from 'node:path';
 
 import { ApiError } from '../../http/errors';
 import { runScript } from '../../processes/runScript';
-import { problemOfFile } from './readPlotList';
-import { plotListWording } from './wording';
+import { type FileContents, unreadableFile } from './readFile';
 
-export type Reading = { list: PlotList } | ErrorReply;
+export type Reading = FileContents | ErrorReply;
 
 const script = join(__dirname, 'readPlotListScript.ts');
 const limits = { mostMegabytes: 300, timeLimitMs: 20_000 };
@@ -16,16 +14,16 @@ const limits = { mostMegabytes: 300, timeLimitMs: 20_000 };
 let lastReading: Promise<unknown> = Promise.resolve();
 
 /** One file at a time, each in a small process. One that outgrows it counts as unreadable. */
-export async function readInChildProcess(bytes: Buffer, language: Language): Promise<PlotList> {
+export async function readInChildProcess(bytes: Buffer, language: Language): Promise<FileContents> {
   const output = lastReading
     .then(() => runScript(script, [language], { input: bytes, ...limits }))
     .catch(() => null);
   lastReading = output;
 
   const printed = await output;
-  if (printed === null) return problemOfFile(plotListWording[language].unreadable);
+  if (printed === null) return unreadableFile(language);
 
   const reading: Reading = JSON.parse(printed.toString());
   if ('error' in reading) throw new ApiError(reading.error.code, reading.error.message);
-  return reading.list;
+  return reading;
 }

@@ -3,14 +3,13 @@ import { languages } from '@notebook/domain/values/language';
 import { type } from 'arktype';
 
 import { ApiError } from '../../http/errors';
+import { readFile } from './readFile';
 import type { Reading } from './readInChildProcess';
-import { readPlotList } from './readPlotList';
-import { plotListWording } from './wording';
 
 async function read(): Promise<Reading> {
-  const words = plotListWording[type.enumerated(...languages).assert(process.argv[2])];
+  const language = type.enumerated(...languages).assert(process.argv[2]);
   try {
-    return { list: await readPlotList(await buffer(process.stdin), words) };
+    return await readFile(await buffer(process.stdin), language);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     return { error: { code: error.code, message: error.message } };

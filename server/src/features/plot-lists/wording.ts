@@ -14,6 +14,9 @@ const en = {
     cover: 'open air or covered',
     organic: 'organic',
     nitrateZone: 'nitrate zone',
+    municipality: 'municipality',
+    landUse: 'land use',
+    from: 'sowing date',
   },
   missing: (field: string): string => `The ${field} is missing.`,
   wrong: (field: string, text: string): string => `“${text}” is not valid for: ${field}.`,
@@ -23,7 +26,11 @@ const en = {
   strayCells:
     'This row has more cells than there are headings. A decimal comma may have split a number.',
   otherSheet: (name: string): string =>
-    `The sheet “${name}” also lists plots. Import it as a file of its own.`,
+    `The sheet “${name}” was not read, since it seems to repeat these plots or to list work on them.`,
+  unknownPlace: (text: string): string =>
+    `The municipality “${text}” was not found, so its plots have no SIGPAC reference.`,
+  undatedCrop: (crop: string): string =>
+    `The second crop “${crop}” was left out, since it has no start date after the first crop’s.`,
 };
 
 const es: typeof en = {
@@ -43,6 +50,9 @@ const es: typeof en = {
     cover: 'aire libre o protegido',
     organic: 'ecológico',
     nitrateZone: 'zona vulnerable',
+    municipality: 'municipio',
+    landUse: 'uso SIGPAC',
+    from: 'fecha de siembra',
   },
   missing: (field: string): string => `Falta un dato: ${field}.`,
   wrong: (field: string, text: string): string => `«${text}» no vale como ${field}.`,
@@ -53,7 +63,11 @@ const es: typeof en = {
   strayCells:
     'Esta fila tiene más celdas que encabezados. Puede que una coma decimal haya partido un número.',
   otherSheet: (name: string): string =>
-    `La hoja «${name}» también tiene parcelas. Impórtala como un archivo aparte.`,
+    `La hoja «${name}» no se ha leído, porque parece repetir estas parcelas o anotar sus labores.`,
+  unknownPlace: (text: string): string =>
+    `No se ha encontrado el municipio «${text}», y sus parcelas quedan sin referencia SIGPAC.`,
+  undatedCrop: (crop: string): string =>
+    `El segundo cultivo «${crop}» se ha dejado fuera: le falta una fecha de inicio posterior a la del primero.`,
 };
 
 export type PlotListWords = typeof en;

@@ -1,0 +1,56 @@
+import { mostPlotsPerList, type PlotList } from '@notebook/domain/api/plotLists';
+import { plotTableOf, tablesToRead } from '@notebook/domain/plot-lists/plotTables';
+import type { Sheet } from '@notebook/domain/plot-lists/sheet';
+import type { Language } from '@notebook/domain/values/language';
+
+import { ApiError } from '../../http/errors';
+import { readText } from './readText';
+import { isWorkbook, readWorkbook } from './readWorkbook';
+import { tidyRow } from './tidyRow';
+import { plotListWording } from './wording';
+
+/** With no sheets, the notices say why. */
+export type FileContents = Pick<PlotList, 'sheets' | 'notices'>;
+
+const mostSheets = 200;
+
+export async function readFile(bytes: Buffer, language: Language): Promise<FileContents> {
+  const { sheets, notices } = await readAnyKind(bytes, language);
+  return { sheets: withinLimits(sheets), notices };
+}
+
+export function unreadableFile(language: Language): FileContents {
+  return { sheets: [], notices: [plotListWording[language].unreadable] };
+}
+
+async function readAnyKind(bytes: Buffer, language: Language): Promise<FileContents> {
+  if (isWorkbook(bytes)) return { sheets: await readWorkbook(bytes), notices: [] };
+
+  const sheet = readText(bytes);
+  return sheet ? { sheets: [sheet], notices: [] } : unreadableFile(language);
+}
+
+/** A sheet that would not be read unasked is left out if it is too long to be read as well. */
+function withinLimits(sheets: Sheet[]): Sheet[] {
+  if (sheets.length > mostSheets)
+    throw new ApiError('too-large', `A file may have ${mostSheets} sheets at most.`);
+
+  const tables = sheets.map((sheet, index) => plotTableOf(tidySheet(sheet), index));
+  const kept = new Set(tablesToRead(tables, {}));
+  let rowCount = [...kept].reduce((count, { rows }) => count + rows.length, 0);
+  if (rowCount > mostPlotsPerList)
+    throw new ApiError('too-large', `A list may have ${mostPlotsPerList} plots at most.`);
+
+  for (const table of tables) {
+    if (kept.has(table) || rowCount + table.rows.length > mostPlotsPerList) continue;
+    kept.add(table);
+    rowCount += table.rows.length;
+  }
+  return tables.filter((table) => kept.has(table)).map(({ sheet }) => sheet);
+}
+
+function tidySheet(sheet: Sheet): Sheet {
+  const rows = sheet.rows.map(tidyRow);
+  const end = sheet.outlines?.length ?? rows.findLastIndex((row) => row.length > 0) + 1;
+  return { ...sheet, rows: rows.slice(0, end) };
+}
