@@ -29,6 +29,7 @@ const workspaces = [
 ];
 
 const domain = layers('./domain/src', [
+  'enclosures',
   'api',
   'plot-lists',
   'siex',

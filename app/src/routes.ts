@@ -76,6 +76,10 @@ export type Routes = {
   /** The planting or dated change that holds on `day`. */
   PlotEntryForm: InFarm & Wanting & { plotId: string; day: Day };
   PlotImport: InFarm & { campaignId?: string };
+  AddFromMap: InFarm & { campaignId?: string };
+  /** For that plot, or else for all that have no outline. */
+  GetOutlines: InFarm & { plotId?: string };
+  PlotOnMap: InFarm & { plotId: string };
 
   CampaignList: InCampaign;
   CampaignForm: InFarm & { campaignId?: string };

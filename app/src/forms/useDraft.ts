@@ -49,6 +49,8 @@ export type Draft<Values> = Omit<DraftState<Values>, 'baseValues'> & {
   isTyped: boolean;
   /** An unfinished entry of the same kind, which this one did not take over. */
   earlier: StoredDraft | null;
+  /** For a change that comes after a wait, when `values` may be old. */
+  latestValues(): Values;
   update(changes: Partial<Values>): void;
   /** Also after `finish`, for a form that stays on screen. */
   startAgain(): void;
@@ -113,6 +115,7 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
     isTyped: workIn(state, { position, firstChoices }) === 'typed',
     earlier: earlier ?? null,
     isFinished: () => isFinished.current,
+    latestValues: () => latest.current.values,
     update(changes) {
       // A photo may finish compressing after Save, and must not bring the draft back.
       if (isFinished.current) return;

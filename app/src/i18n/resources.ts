@@ -17,6 +17,7 @@ import { farmMap } from './words/farmMap';
 import { farms } from './words/farms';
 import { fertigation } from './words/fertigation';
 import { fertiliserTotals } from './words/fertiliserTotals';
+import { getOutlines } from './words/getOutlines';
 import { help } from './words/help';
 import { home } from './words/home';
 import { incidents } from './words/incidents';
@@ -36,6 +37,7 @@ import { plan } from './words/plan';
 import { plotGroups } from './words/plotGroups';
 import { plotHistory } from './words/plotHistory';
 import { plotImport } from './words/plotImport';
+import { plotMap } from './words/plotMap';
 import { plotPage } from './words/plotPage';
 import { plots } from './words/plots';
 import { problems } from './words/problems';
@@ -74,6 +76,7 @@ const subjects = {
   farms,
   fertigation,
   fertiliserTotals,
+  getOutlines,
   help,
   home,
   incidents,
@@ -87,6 +90,7 @@ const subjects = {
   plotGroups,
   plotHistory,
   plotImport,
+  plotMap,
   plotPage,
   plots,
   problems,

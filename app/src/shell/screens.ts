@@ -30,6 +30,9 @@ import { TrapRoundScreen } from '../features/monitoring/TrapRoundScreen';
 import { TrapScreen } from '../features/monitoring/TrapScreen';
 import { NotebookCheckScreen } from '../features/notebook-check/NotebookCheckScreen';
 import { PlotImportScreen } from '../features/plot-import/PlotImportScreen';
+import { AddFromMapScreen } from '../features/plot-map/AddFromMapScreen';
+import { GetOutlinesScreen } from '../features/plot-map/GetOutlinesScreen';
+import { PlotOnMapScreen } from '../features/plot-map/PlotOnMapScreen';
 import { PlotPageScreen } from '../features/plot-page/PlotPageScreen';
 import { ChangeCropScreen } from '../features/plots/ChangeCropScreen';
 import { PlotEntryFormScreen } from '../features/plots/PlotEntryFormScreen';
@@ -82,6 +85,9 @@ export const screens: Omit<Screens, 'AccountDeleted'> = {
   PlotHistory: PlotHistoryScreen,
   PlotEntryForm: PlotEntryFormScreen,
   PlotImport: PlotImportScreen,
+  AddFromMap: AddFromMapScreen,
+  GetOutlines: GetOutlinesScreen,
+  PlotOnMap: PlotOnMapScreen,
 
   CampaignList: CampaignListScreen,
   CampaignForm: CampaignFormScreen,

@@ -1,4 +1,4 @@
-import type { Translated } from '../values/language';
+import type { Language, Translated } from '../values/language';
 
 type LandUse = { code: string; name: Translated };
 
@@ -39,3 +39,14 @@ const table: [code: string, es: string, en: string][] = [
 
 /** SIGPAC's land uses, the commonest on farms first. */
 export const landUses: LandUse[] = table.map(([code, es, en]) => ({ code, name: { es, en } }));
+
+export function landUseName(code: string | null, language: Language): string {
+  return landUses.find((use) => use.code === code)?.name[language] ?? code ?? '';
+}
+
+/** Roads, buildings, towns, water and waste ground. */
+const unfarmedUses = ['CA', 'ED', 'ZU', 'AG', 'IM'];
+
+export function isFarmland(code: string | null): boolean {
+  return code === null || !unfarmedUses.includes(code);
+}

@@ -19,6 +19,7 @@ export const problems = [
   'wrong-sigpac-reference',
   'wrong-register-code',
   'plantings-out-of-order',
+  'plot-name-taken',
 ] as const;
 
 export type Problem = (typeof problems)[number];

@@ -43,6 +43,11 @@ export async function tap(name: string | RegExp) {
     ...screen.queryAllByText(name),
     ...screen.queryAllByLabelText(name),
   ]);
+  await press(control);
+}
+
+/** For one of several controls with the same name. */
+export async function press(control) {
   taps += 1;
   await fire(control, 'press');
 }

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PlotOutlineButton } from '../../components/map/OutlineOffers';
 import { HarvestFromTag, useHarvestDays } from '../../components/plots/HarvestFromTag';
 import { PlotOutline } from '../../components/plots/PlotOutline';
 import { describeGrowing, describePlanting } from '../../describe/plotWords';
@@ -54,6 +55,7 @@ export function PlotOverview({ page: { plot, day, stage, cycles }, campaign }: P
           label={t('plotHistory.title')}
           onPress={() => navigate('PlotHistory', { farmId: plot.farmId, plotId: plot.id })}
         />
+        <PlotOutlineButton plot={plot} />
       </Card>
       <Section title={t('plotPage.cycles', { count: cycles.length })}>
         {cycles.map((listed) => (

@@ -20,6 +20,11 @@ export function FirstPlot({ farmId }: { farmId: string }): ReactNode {
         <EmptyState icon="land-plots" title={t('plots.emptyTitle')} text={t('plots.emptyText')} />
         <Button
           kind="main"
+          icon="map-marker-plus-outline"
+          label={t('plotMap.open')}
+          onPress={() => navigate('AddFromMap', { farmId })}
+        />
+        <Button
           icon="plus"
           label={t('plots.add')}
           onPress={() => navigate('PlotForm', { farmId })}

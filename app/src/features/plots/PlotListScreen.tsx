@@ -4,6 +4,7 @@ import { matchesSearch } from '@notebook/domain/values/text';
 import { type ReactNode, useState } from 'react';
 
 import { useCampaign } from '../../components/farms/useCampaign';
+import { GetOutlinesButton } from '../../components/map/OutlineOffers';
 import { HarvestFromTag, useHarvestDays } from '../../components/plots/HarvestFromTag';
 import { PlotOutline } from '../../components/plots/PlotOutline';
 import { fewestPlotsToGroup } from '../../components/plots/plotSets';
@@ -61,6 +62,12 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
         keyExtractor={({ plot }) => plot.id}
         ListHeaderComponent={
           <Column padded gap="medium">
+            <Button
+              icon="map-marker-plus-outline"
+              label={t('plotMap.open')}
+              onPress={() => navigation.navigate('AddFromMap', route.params)}
+            />
+            <GetOutlinesButton farmId={farmId} />
             {plots.length > 0 && (
               <Button
                 icon="autorenew"

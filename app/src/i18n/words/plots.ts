@@ -9,8 +9,7 @@ const en = {
   new: 'New plot',
   edit: 'Edit plot',
   emptyTitle: 'Add your first plot',
-  emptyText:
-    'Records are made on plots. Add them one by one, or import your list from a spreadsheet.',
+  emptyText: 'Tap them on the map, type them in, or import your list.',
   name: 'Plot name',
   area: 'Area',
   variety: 'Variety',
@@ -75,8 +74,7 @@ const es: typeof en = {
   new: 'Nueva parcela',
   edit: 'Editar parcela',
   emptyTitle: 'Añade tu primera parcela',
-  emptyText:
-    'Los registros se anotan en parcelas. Añádelas una a una, o importa tu lista desde una hoja de cálculo.',
+  emptyText: 'Tócalas en el mapa, escríbelas a mano o importa tu lista.',
   name: 'Nombre de la parcela',
   area: 'Superficie',
   variety: 'Variedad',

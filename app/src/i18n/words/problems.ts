@@ -21,6 +21,7 @@ const en: Record<Problem, string> = {
   'wrong-sigpac-reference': 'It has seven numbers, such as 37:70:0:0:503:51:1.',
   'wrong-register-code': 'It is ES followed by 12 digits.',
   'plantings-out-of-order': 'Each crop must start after the one before it.',
+  'plot-name-taken': 'Another plot has this name.',
 };
 
 const es: typeof en = {
@@ -45,6 +46,7 @@ const es: typeof en = {
   'wrong-sigpac-reference': 'Son siete números, por ejemplo 37:70:0:0:503:51:1.',
   'wrong-register-code': 'Es ES seguido de 12 cifras.',
   'plantings-out-of-order': 'Cada cultivo debe empezar después del anterior.',
+  'plot-name-taken': 'Otra parcela ya se llama así.',
 };
 
 export const problems = { en, es };
