@@ -21,6 +21,7 @@ function start(): void {
     attributionControl: false,
     // Two quick taps are two fields.
     doubleClickZoom: false,
+    zoomSnap: 0.25,
     minZoom: ZOOMS.least,
     maxZoom: ZOOMS.most,
   });
@@ -35,7 +36,10 @@ function start(): void {
 
   const changeShapes = addShapes(map, tellTap);
   const me = L.layerGroup().addTo(map);
-  const pictures = new AskedTiles('picture', { bounds: spainAndItsIslands }).addTo(map);
+  const pictures = new AskedTiles('picture', {
+    className: 'pictures',
+    bounds: spainAndItsIslands,
+  }).addTo(map);
   const boundaries = new AskedTiles('boundaries', {
     bounds: spainAndItsIslands,
     className: 'boundaries',
@@ -59,7 +63,7 @@ function start(): void {
     const icon = L.divIcon({ className: 'me', iconSize: [20, 20] });
     me.clearLayers()
       .addLayer(L.circle(point, { radius: accuracyM, weight: 1, interactive: false }))
-      .addLayer(L.marker(point, { icon, interactive: false, keyboard: false }));
+      .addLayer(L.marker(point, { icon, zIndexOffset: 1000, interactive: false, keyboard: false }));
   }
 
   function obey(message: ToMapPage): unknown {

@@ -20,6 +20,11 @@ body,
   height: 100%;
 }
 
+/* Between whole zooms, Chrome leaves seams between tiles otherwise. */
+.pictures .leaflet-tile {
+  mix-blend-mode: plus-lighter;
+}
+
 .boundaries path {
   fill: none;
   stroke: #ffe45c;
@@ -35,6 +40,7 @@ body,
     700 14px/17px system-ui,
     sans-serif;
   text-align: center;
+  white-space: pre-line;
   overflow-wrap: anywhere;
   text-shadow:
     0 0 2px black,
