@@ -13,7 +13,7 @@ export const mostTitleRows = 50;
 /** A title may hold a few known words, but the real headings follow it closely. */
 const mostRowsAfterFalseStart = 10;
 
-const unit = /^\(?(has?|m2|hectareas|%|s\/n|si\/no)\.?\)?$/;
+const unit = /^\(?(has?|m2|hectareas|%|s\/n|si\/no|-)\.?\)?$/;
 
 /** `countKnown` says how many columns a row of headings names, and 0 if it is not the table sought. */
 export function findTable(rows: Cell[][], countKnown: (headings: Heading[]) => number): Table {
@@ -55,7 +55,7 @@ export function rowsOfTable(sheet: Sheet, table: Table, unfilled: number[] = [])
 
   const rows = new Map<number, Cell[]>();
   for (const [index, cells] of sheet.rows.entries()) {
-    const isFilled = cells.some(textIn) && !repeatsHeadings(cells);
+    const isFilled = cells.some(saysSomething) && !repeatsHeadings(cells);
     if (index >= table.start && (isFilled || sheet.outlines?.[index])) rows.set(index, [...cells]);
   }
 
@@ -68,6 +68,11 @@ export function rowsOfTable(sheet: Sheet, table: Table, unfilled: number[] = [])
     }
   }
   return [...rows].map(([index, cells]) => ({ index, cells }));
+}
+
+/** Not a ruled line or a row of dashes. */
+function saysSomething(cell: Cell): boolean {
+  return /[^\s`=_*.:-]/.test(String(cell));
 }
 
 function isAlike(cell: Cell, other: Cell | undefined): boolean {

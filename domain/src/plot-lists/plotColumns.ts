@@ -48,11 +48,14 @@ const patterns: [Meaning, RegExp][] = [
   ['from', /^(fecha|f) (inicio|siembra|plantacion)\b|^(sowing|planting|start) date$/],
   ['until', /^(fecha|f) fin( cultivo)?$|^end date$/],
   ['irrigationSystem', /^(sist\w*|tipo|metodo) riego$|^irrigation (system|type|method)$/],
-  ['irrigation', /secano|regadio|^riego$|^irrigat\w*$|^s r$|^sist\w* explotacion$|^coef\w* riego$/],
+  [
+    'irrigation',
+    /^(?!sup|sector|comunidad|dotacion|fecha|turno).*(secano|regadio|riego|irrigat)|^(regada|s r|sist\w* explotacion)$/,
+  ],
   ['cover', /aire libre|invernadero|greenhouse|^(cultivo )?protegido$|^cover$|^sistema cultivo$/],
   [
     'organic',
-    /ecologic|\borganic\b|^(prod\w* )?(eco|bio|ae)$|^(sistema|tipo) (produccion|agricultura)$/,
+    /ecologic|\borganic\b|^(prod\w* )?(eco|bio|ae|manejo|certificacion)$|^(sistema|tipo) (produccion|agricultura)$/,
   ],
   ['nitrateZone', /nitrat|vulnerable|^zvn$/],
 ];

@@ -21,7 +21,8 @@ export type PlotTable = {
 };
 
 const total = /^((sub)?total(es)?|sumas?)\b/i;
-const footnote = /^(\(\w{1,2}\)|\*|(notas?|notes?|fuente|source|firma|fdo|pagina|page)\b)|:|.{60}/;
+const footnote =
+  /^(\(\w{1,2}\)|[*`]|(notas?|notes?|fuente|source|firma|fdo|pagina|page)\b)|:|.{60}/;
 const headingOfRecords = /^(fecha|date)$|dosis|\bdose\b|\bkg\b|cantidad|plaga/;
 
 export function plotTableOf(

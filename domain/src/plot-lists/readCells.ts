@@ -1,6 +1,5 @@
 import { landUses } from '../codes/landUses';
 import { type Cover, covers, type IrrigationSystem, irrigationSystems } from '../farms/plot';
-import { type Day, isDay } from '../values/day';
 import { foldText } from '../values/text';
 import { readTypedNumber } from '../values/typedNumber';
 
@@ -32,7 +31,7 @@ export function readOrganic(word: string, { heading }: ColumnWords): boolean | u
     [/^(produccion |agricultura )?(convenc?|integrad)|^no[nt]?[ -](eco|organic)/, false],
     [/^(produccion |agricultura )?(ecol\w*|eco|bio|organic[oa]?|ae)$|^(en |in )?conversion$/, true],
   ]);
-  const asksYesOrNo = !/conven|^no |^(sistema|tipo) /.test(heading);
+  const asksYesOrNo = !/conven|^(no|sistema|tipo) |^(manejo|certificacion)$/.test(heading);
   return said ?? (asksYesOrNo ? readYesOrNo(word) : undefined);
 }
 
@@ -113,16 +112,4 @@ export function readLandUse(word: string): string | undefined {
   return landUses.find(
     ({ code, name }) => code === letters || [name.es, name.en].map(foldText).includes(word),
   )?.code;
-}
-
-/** The day comes before the month, as in Spain. A year alone says no day. */
-export function readDay(word: string): Day | null | undefined {
-  if (/^(19|20)\d\d$/.test(word)) return null;
-
-  const [, first = '', month = '', last = ''] =
-    /^(\d{1,4})[/.-](\d\d?)[/.-](\d{1,4})(?!\d)/.exec(word) ?? [];
-  const [year, dayOfMonth] = first.length === 4 ? [first, last] : [last, first];
-  const century = year.length === 2 ? (Number(year) < 50 ? '20' : '19') : '';
-  const day = `${century}${year}-${month.padStart(2, '0')}-${dayOfMonth.padStart(2, '0')}`;
-  return isDay(day) ? day : undefined;
 }

@@ -4,15 +4,9 @@ import type { Day } from '../values/day';
 import { shortTextLimit } from '../values/text';
 import type { AskedMeaning, ListedCrop } from './listReading';
 import type { Meaning } from './plotColumns';
-import {
-  type ColumnWords,
-  readCover,
-  readDay,
-  readOrganic,
-  readWatering,
-  waterings,
-} from './readCells';
+import { type ColumnWords, readCover, readOrganic, readWatering, waterings } from './readCells';
 import { readCrop } from './readCrop';
+import { readAnsweredDay, readDay } from './readDay';
 import type { RowReader, WordReader } from './rowReader';
 
 const cropsOfLandUses: Record<string, string> = {
@@ -33,8 +27,16 @@ export function readPlanting(row: RowReader, landUse: string | null): Omit<Liste
   const watering =
     general === 'dry' || system === 'dry' ? (general ?? system) : (system ?? general);
 
+  const { crop, cropText, otherCropName } = readCropCell(
+    row,
+    row.textOf('crop') || species,
+    landUse,
+  );
+
   return {
-    ...readCropCell(row, row.textOf('crop') || species, landUse),
+    crop,
+    cropText,
+    otherCropName,
     variety: /^(sin variedad|-)$/i.test(varietyText) ? '' : readText(row, 'variety', varietyText),
     irrigated: watering ? watering !== 'dry' : null,
     irrigationSystem: !watering || watering === 'dry' || watering === 'irrigated' ? null : watering,
@@ -122,5 +124,5 @@ function readFrom(row: RowReader): Day | null {
     text,
     canBeBlank: true,
   } as const;
-  return day === undefined ? row.ask(asked, readDay) : day;
+  return day === undefined ? row.ask(asked, readAnsweredDay) : day;
 }

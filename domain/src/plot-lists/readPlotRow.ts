@@ -30,20 +30,24 @@ export function readPlotRow(row: RowReader, whereabouts: Whereabouts): PlotRow {
   );
   const sigpacAreaHa = isStated(row, 'sigpacAreaHa') ? readArea(row, 'sigpacAreaHa') : null;
 
+  const { sheet, outline, questionIds } = whereabouts;
   const listed = {
-    ...whereabouts,
     id: row.id,
+    sheet,
+    row: whereabouts.row,
     name: listedName || numbers.join('-') || cadastralRef,
     listedName,
-    areaHa: readSownArea(row, sigpacAreaHa, whereabouts.outline),
-    ...readPlanting(row, landUse),
+    areaHa: readSownArea(row, sigpacAreaHa, outline),
     sigpacRef,
     cadastralRef,
     landUse,
     sigpacAreaHa,
     nitrateZone: readMark(row, 'nitrateZone', readNitrateZone),
     isFarmland: !unfarmedUses.includes(landUse ?? ''),
+    outline,
     laterCrops: [],
+    questionIds,
+    ...readPlanting(row, landUse),
   };
   return { listed, reader: row, numbers };
 }

@@ -49,6 +49,13 @@ describe('a cell', () => {
     ['Uso SIGPAC', 'CA - VIALES', { isFarmland: false }],
     ['Superficie catastral', '2,4', { areaHa: '2', cadastralRef: '' }],
     ['Fecha de siembra', '1/11/26', { from: '2026-11-01' }],
+    ['Fecha de siembra', '1 de noviembre de 2026', { from: '2026-11-01' }],
+    ['Fecha de siembra', '01-Nov-26', { from: '2026-11-01' }],
+    ['Fecha de siembra', '46327', { from: '2026-11-01' }],
+    ['Fecha plantación', '2015', { from: null }],
+    ['¿Tiene riego?', 'Sí', { irrigated: true }],
+    ['Sector de riego', '1', { irrigated: null }],
+    ['Manejo', 'Ecológico', { organic: true }],
     ['SIGPAC', '45:107:7:41:1', { sigpacRef: '45:107:0:0:7:41:1' }],
     ['Provincia;Municipio;Pol/Parc/Rec', 'Toledo;107;7/41/2', { sigpacRef: '45:107:0:0:7:41:2' }],
     ['Municipio;Polígono;Parcela;Recinto', '45107;7;41;2', { sigpacRef: '45:107:0:0:7:41:2' }],
@@ -81,6 +88,10 @@ describe('a cell', () => {
     ['R', false],
   ])('S is read by whether its column also has %s', (other, irrigated) => {
     expect(readColumn('Riego', 'S', other).rows[0].irrigated).toBe(irrigated);
+  });
+
+  test('that could be either day is asked about where another has the month first', () => {
+    expect(openIn(readColumn('Fecha inicio', '04/03/2027', '11/20/2026'))).toHaveLength(2);
   });
 
   test('that is empty says no in a column of crosses', () => {
@@ -239,6 +250,13 @@ describe('a second crop', () => {
     expect(answered(undated, '')).toMatchObject([{ laterCrops: [], questionIds: [] }]);
   });
 
+  test('that is left out asks nothing more of its plot', () => {
+    const list = 'Nombre;Ha;Cultivo;Segundo cultivo\nA;2;cebada;lunarias';
+    const { id } = read(list).questions.find(({ meaning }) => meaning === 'from');
+
+    expect(read(list, { answers: { [id]: '' } }).rows[0].questionIds).toEqual([]);
+  });
+
   test('joins the plot of its name where two share an enclosure', () => {
     const { rows } = read(
       'Nombre;Ha;Cultivo;SIGPAC\nA;2;cebada;1:1:1:1:1\nB;2;trigo;1:1:1:1:1\nA;2;2º cultivo maíz;1:1:1:1:1',
@@ -254,6 +272,7 @@ describe('the table', () => {
     ['a row of units', 'Nombre;Superficie;Cultivo\n;(m2);\nA;25000;cebada'],
     ['a title with known words', 'Nombre;Ana;Superficie;9\n\nFinca;Ha;Cultivo\nA;2,5;cebada'],
     ['headings again', 'Finca;Ha;Cultivo\nA;2,5;cebada\nFINCA;HA;CULTIVO'],
+    ['a ruled line', 'Finca;Ha;Cultivo\n---;---;---\nA;2,5;cebada'],
     ['a total with no label', 'Finca;Ha;Cultivo\nA;2,5;cebada\n;2,5;'],
     ['a total that counts', 'Finca;Cultivo;Ha\nA;cebada;2,5\nTOTAL;1;2,5'],
   ])('is found with %s', (_, list) => {

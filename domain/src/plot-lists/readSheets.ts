@@ -6,7 +6,7 @@
  * `listReading.ts` has the types. A row with no `questionIds` can be saved.
  */
 import { shortTextLimit } from '../values/text';
-import type { ListChoices, ListedRow, ListReading, SheetReading } from './listReading';
+import type { ListChoices, ListReading, SheetReading } from './listReading';
 import { distinctNames } from './nameRows';
 import { type Meaning, namesPlots } from './plotColumns';
 import { hasAreas, listsPlots, type PlotTable, plotTableOf, tablesToRead } from './plotTables';
@@ -31,21 +31,15 @@ export function readSheets(sheets: Sheet[], choices: ListChoices = {}): ListRead
   for (const plot of plots) plot.listed.name ||= nameFor(plot, sheets);
 
   const names = distinctNames(plots);
-  const rows = plots.map((plot): ListedRow => {
-    const areaHa = plot.listed.areaHa ?? askMissingArea(plot);
-    return {
-      ...plot.listed,
-      name: names.get(plot) ?? plot.listed.name,
-      areaHa,
-      laterCrops: plot.listed.laterCrops.map((crop) => ({
-        ...crop,
-        areaHa: crop.areaHa ?? areaHa,
-      })),
-    };
-  });
+  for (const plot of plots) {
+    const { listed } = plot;
+    listed.name = names.get(plot) ?? listed.name;
+    listed.areaHa ??= askMissingArea(plot);
+    for (const crop of listed.laterCrops) crop.areaHa ??= listed.areaHa;
+  }
   return {
     sheets: tables.map((table) => describe(table, read.includes(table))),
-    rows,
+    rows: plots.map(({ listed }) => listed),
     questions: questions.all,
   };
 }

@@ -15,7 +15,6 @@ export type RowReader = {
   ask: Ask;
   /** A decimal comma split its area over two cells, which have been joined again. */
   isSplit: boolean;
-  has(meaning: Meaning): boolean;
   headingOf(meaning: Meaning): string;
   textOf(meaning: Meaning): string;
   areaOf(meaning: AreaMeaning): AreaReading;
@@ -26,8 +25,9 @@ export type RowReader = {
 export function rowReadersFor(table: PlotTable): (row: TableRow, ask: Ask) => RowReader {
   const placeOf = (meaning: Meaning) => table.places.get(meaning) ?? -1;
   const headingOf = (meaning: Meaning) => table.headings[placeOf(meaning)] ?? '';
-  const cellsOf = (meaning: Meaning) =>
-    table.rows.map(({ cells }) => cells[placeOf(meaning)] ?? '');
+  const cellIn = (cells: Cell[], meaning: Meaning) =>
+    table.places.has(meaning) ? (cells[placeOf(meaning)] ?? '') : '';
+  const cellsOf = (meaning: Meaning) => table.rows.map(({ cells }) => cellIn(cells, meaning));
 
   const areaReaderOf = remembered((meaning: AreaMeaning) =>
     remembered(areaReaderFor(cellsOf(meaning), wordIn(headingOf(meaning)))),
@@ -42,13 +42,12 @@ export function rowReadersFor(table: PlotTable): (row: TableRow, ask: Ask) => Ro
 
   return (row, ask) => {
     const joined = joinSplitArea(row.cells, placeOf('areaHa'), table.headings.length);
-    const cellOf = (meaning: Meaning) => (joined ?? row.cells)[placeOf(meaning)] ?? '';
+    const cellOf = (meaning: Meaning) => cellIn(joined ?? row.cells, meaning);
     const textOf = (meaning: Meaning) => textIn(cellOf(meaning));
     return {
       id: `${table.index}:${row.index + 1}`,
       ask,
       isSplit: joined !== null,
-      has: (meaning) => table.places.has(meaning),
       headingOf,
       textOf,
       areaOf: (meaning) => areaReaderOf(meaning)(cellOf(meaning)),

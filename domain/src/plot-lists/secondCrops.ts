@@ -2,8 +2,8 @@ import { addDays, type Day } from '../values/day';
 import { groupBy } from '../values/groupBy';
 import type { ListedCrop, ListedRow } from './listReading';
 import type { Questions } from './questions';
-import { readDay } from './readCells';
 import { namesSecondCrop } from './readCrop';
+import { readAnsweredDay, readDay } from './readDay';
 import { readCropCell } from './readPlanting';
 import type { PlotRow } from './readPlotRow';
 
@@ -25,9 +25,7 @@ export function joinSecondCrops(rows: PlotRow[], questions: Questions): PlotRow[
       const namesake = latestByName.get(row.listed.listedName);
       const plot = seconds.has(row) ? (namesake ?? latest) : namesake;
       if (plot !== undefined && plot !== row && (seconds.has(row) || follows(row, plot))) {
-        const { questionIds } = plot.listed;
-        questionIds.push(...row.listed.questionIds.filter((id) => !questionIds.includes(id)));
-        addLaterCrop(plot, cropOf(row.listed), questions);
+        addLaterCrop(plot, cropOf(row.listed), row.listed.questionIds, questions);
         joined.add(row);
       } else if (!seconds.has(row)) {
         latest = row;
@@ -42,8 +40,14 @@ function addCropOfColumn(row: PlotRow, questions: Questions): void {
   const text = row.reader.textOf('secondCrop');
   if (/^(no|ninguno|0|-|)$/i.test(text)) return;
 
-  const crop = { ...cropOf(row.listed), ...readCropCell(row.reader, text, null) };
-  addLaterCrop(row, { ...crop, variety: '', from: null }, questions);
+  const openIds: string[] = [];
+  const crop = readCropCell({ ...row.reader, ask: questions.askerFor(openIds) }, text, null);
+  addLaterCrop(
+    row,
+    { ...cropOf(row.listed), ...crop, variety: '', from: null },
+    openIds,
+    questions,
+  );
 }
 
 function landOf({ listed, numbers, reader }: PlotRow): string {
@@ -75,7 +79,12 @@ function cropOf(row: ListedRow): ListedCrop {
   return { crop, cropText, otherCropName, variety, areaHa, from, ...growing };
 }
 
-function addLaterCrop(plot: PlotRow, later: ListedCrop, questions: Questions): void {
+function addLaterCrop(
+  plot: PlotRow,
+  later: ListedCrop,
+  laterIds: string[],
+  questions: Questions,
+): void {
   const { listed } = plot;
   const previousDay = (listed.laterCrops.at(-1) ?? listed).from ?? '';
   const ifInOrder = (day: Day | null | undefined) => (day && day > previousDay ? day : undefined);
@@ -91,11 +100,11 @@ function addLaterCrop(plot: PlotRow, later: ListedCrop, questions: Questions): v
         about: later.cropText,
         canBeBlank: true,
       },
-      (answer) => ifInOrder(readDay(answer)),
+      (answer) => ifInOrder(readAnsweredDay(answer)),
     );
   if (from === null && openIds.length === 0) return;
 
-  listed.questionIds.push(...openIds);
+  listed.questionIds = [...new Set([...listed.questionIds, ...laterIds, ...openIds])];
   listed.laterCrops.push({
     ...later,
     from,

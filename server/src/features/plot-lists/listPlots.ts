@@ -53,7 +53,9 @@ export function listPlots(
 function noticeOf({ meaning, text, about, answer }: Question, words: PlotListWords): string | null {
   if (answer !== null) return null;
   if (meaning === 'municipality' && text !== '') return words.unknownPlace(text.slice(0, 60));
-  return meaning === 'from' && about !== '' ? words.undatedCrop(about) : null;
+  if (meaning === 'from' && about !== '') return words.undatedCrop(about);
+  const isLeftOut = meaning === 'from' || meaning === 'landUse';
+  return isLeftOut ? words.wrong(words.fields[meaning], text.slice(0, 60)) : null;
 }
 
 function messageOf(question: Question, words: PlotListWords): string {
@@ -72,7 +74,15 @@ function plotOf(row: ListedRow, areaHa: Decimal): ListedPlot {
   const { name, crop, cropText, variety, irrigationSystem, outline, isFarmland } = row;
   const { sigpacRef, cadastralRef, landUse, sigpacAreaHa } = row;
   return {
-    ...{ name, areaHa, crop, cropText, variety, sigpacRef, sigpacAreaHa, landUse, cadastralRef },
+    name,
+    areaHa,
+    crop,
+    cropText,
+    variety,
+    sigpacRef,
+    sigpacAreaHa,
+    landUse,
+    cadastralRef,
     irrigated: row.irrigated ?? false,
     irrigationSystem,
     cover: row.cover ?? 'open-air',
