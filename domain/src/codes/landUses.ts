@@ -50,3 +50,16 @@ const unfarmedUses = ['CA', 'ED', 'ZU', 'AG', 'IM'];
 export function isFarmland(code: string | null): boolean {
   return code === null || !unfarmedUses.includes(code);
 }
+
+const cropsByLandUse: Partial<Record<string, string>> = {
+  OV: 'oil-olive',
+  VI: 'wine-grape',
+  PS: 'pasture',
+  PA: 'pasture',
+  PR: 'pasture',
+};
+
+/** The crop's id, for a use that all but names one. */
+export function cropOfLandUse(code: string | null): string | null {
+  return cropsByLandUse[code ?? ''] ?? null;
+}

@@ -1,4 +1,5 @@
 import type { DeclaredCrop, Enclosure, EnclosureDetails } from '../api/map';
+import { cropOfLandUse } from '../codes/landUses';
 import { isAnnual } from '../crops/cycleDays';
 import { type Decimal, sum } from '../values/decimal';
 import { groupBy } from '../values/groupBy';
@@ -15,14 +16,6 @@ export type CropLine = {
   crop: string | null;
   /** What to offer first in that case. */
   likely: string[];
-};
-
-const cropsByLandUse: Partial<Record<string, string>> = {
-  OV: 'oil-olive',
-  VI: 'wine-grape',
-  PS: 'pasture',
-  PA: 'pasture',
-  PR: 'pasture',
 };
 
 const likelyByLandUse: Partial<Record<string, string[]>> = {
@@ -44,7 +37,7 @@ const wholeShare = 0.9;
 export function cropLinesOf({ enclosure, details }: Field, year: number): CropLine[] {
   const byLandUse = {
     declared: null,
-    crop: cropsByLandUse[enclosure.landUse ?? ''] ?? null,
+    crop: cropOfLandUse(enclosure.landUse),
     likely: likelyByLandUse[enclosure.landUse ?? ''] ?? [],
   };
   const declaration = typeof details.declared === 'string' ? null : details.declared;

@@ -1,3 +1,4 @@
+import { cropOfLandUse } from '../codes/landUses';
 import { findCrop } from '../crops/crops';
 import { type Cover, covers } from '../farms/plot';
 import type { Day } from '../values/day';
@@ -8,14 +9,6 @@ import { type ColumnWords, readCover, readOrganic, readWatering, waterings } fro
 import { readCrop } from './readCrop';
 import { readAnsweredDay, readDay } from './readDay';
 import type { RowReader, WordReader } from './rowReader';
-
-const cropsOfLandUses: Record<string, string> = {
-  OV: 'oil-olive',
-  VI: 'wine-grape',
-  PS: 'pasture',
-  PA: 'pasture',
-  PR: 'pasture',
-};
 
 /** All that a row says of what grows there, but for its area. */
 export function readPlanting(row: RowReader, landUse: string | null): Omit<ListedCrop, 'areaHa'> {
@@ -54,7 +47,8 @@ export function readCropCell(
   landUse: string | null,
 ): Pick<ListedCrop, 'crop' | 'cropText' | 'otherCropName'> {
   const about = text === '' ? (landUse ?? '') : '';
-  const reading = text === '' ? cropsOfLandUses[about] : row.read('crop', readCrop, text);
+  const reading =
+    text === '' ? (cropOfLandUse(landUse) ?? undefined) : row.read('crop', readCrop, text);
   const crop = row.ask(
     { meaning: 'crop', key: about, heading: row.headingOf('crop'), text, about, reading },
     (id) => findCrop(id) ?? undefined,

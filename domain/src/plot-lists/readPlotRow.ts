@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 
-import { landUses } from '../codes/landUses';
+import { isFarmland, landUses } from '../codes/landUses';
 import { cadastralReferenceShape } from '../farms/identifiers';
 import { type Geometry, hectaresIn } from '../outlines/geometry';
 import type { Decimal } from '../values/decimal';
@@ -17,7 +17,6 @@ export type PlotRow = { listed: ListedRow; reader: RowReader; numbers: number[] 
 type Whereabouts = Pick<ListedRow, 'sheet' | 'row' | 'outline' | 'questionIds'>;
 
 const landUseCodes = landUses.map(({ code }) => code);
-const unfarmedUses = ['CA', 'ED', 'ZU', 'AG', 'IM'];
 
 export function readPlotRow(row: RowReader, whereabouts: Whereabouts): PlotRow {
   const { sigpacRef, numbers } = readReference(row);
@@ -43,7 +42,7 @@ export function readPlotRow(row: RowReader, whereabouts: Whereabouts): PlotRow {
     landUse,
     sigpacAreaHa,
     nitrateZone: readMark(row, 'nitrateZone', readNitrateZone),
-    isFarmland: !unfarmedUses.includes(landUse ?? ''),
+    isFarmland: isFarmland(landUse),
     outline,
     laterCrops: [],
     questionIds,

@@ -12,6 +12,7 @@ type Parts = {
   numbers: number[];
 };
 
+/** No enclosure has this number, so a list that gives none is not taken to mean a particular one. */
 const wholeParcel = 0;
 
 export function readReference(row: RowReader): Reference {
