@@ -1,0 +1,71 @@
+import { ensureString } from 'ensure-string';
+import { unzipSync } from 'fflate';
+import { posix } from 'node:path';
+
+import { ApiError } from '../../../http/errors';
+import { GeographyProblem, type Layer } from './layer';
+import { readGeoJson } from './readGeoJson';
+import { readKml } from './readKml';
+import { readShapefile } from './readShapefile';
+
+const mostUnpackedMegabytes = 30;
+const wantedFile = /\.(shp|dbf|prj|cpg|kml|geojson)$/i;
+const addedByMacOs = /(^|\/)(__MACOSX\/|\._)/;
+
+/** Every layer in any folder of a zip, which a KMZ is too. Null for a workbook. */
+export async function readZip(bytes: Buffer): Promise<Layer[] | null> {
+  const paths = pathsIn(bytes);
+  if (paths === null || paths.includes('[Content_Types].xml') || paths.includes('mimetype'))
+    return null;
+
+  const files = unpack(bytes);
+  const byLowerCase = new Map(files.map(([path, file]) => [path.toLowerCase(), file]));
+  const layers: Layer[] = [];
+
+  for (const [path, file] of files) {
+    const { name, ext } = posix.parse(path);
+    const beside = (extension: string) =>
+      byLowerCase.get(`${path.slice(0, -ext.length)}${extension}`.toLowerCase());
+
+    if (/kml/i.test(ext)) layers.push(readKml(ensureString(file), name === 'doc' ? '' : name));
+    if (/geojson/i.test(ext)) layers.push(readGeoJson(ensureString(file), name));
+    if (/shp/i.test(ext)) {
+      const parts = { shp: file, dbf: beside('.dbf'), prj: beside('.prj'), cpg: beside('.cpg') };
+      layers.push(await readShapefile(parts, name));
+    }
+  }
+  if (layers.length === 0) throw new GeographyProblem('nothingInZip');
+  return layers;
+}
+
+/** Null where the zip is too broken to tell what it was. */
+function pathsIn(bytes: Buffer): string[] | null {
+  const paths: string[] = [];
+  try {
+    unzipSync(bytes, {
+      filter: ({ name }) => {
+        paths.push(name);
+        return false;
+      },
+    });
+    return paths;
+  } catch {
+    return null;
+  }
+}
+
+/** A file never unpacks to more than the size that the zip states for it. */
+function unpack(bytes: Buffer): [string, Buffer][] {
+  let totalBytes = 0;
+  const files = unzipSync(bytes, {
+    filter: ({ name, size, originalSize }) => {
+      if (!wantedFile.test(name) || addedByMacOs.test(name)) return false;
+
+      totalBytes += Math.max(size, originalSize);
+      if (totalBytes > mostUnpackedMegabytes * 1_000_000)
+        throw new ApiError('too-large', `A zip may unpack to ${mostUnpackedMegabytes} MB at most.`);
+      return true;
+    },
+  });
+  return Object.entries(files).map(([path, file]) => [path, Buffer.from(file)]);
+}
