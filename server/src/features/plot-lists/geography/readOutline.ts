@@ -4,8 +4,10 @@ import { type } from 'arktype';
 
 import type { Projector } from './projections';
 
-const polygonShape = type(['number', 'number', '...', 'unknown[]']).array().array();
-const polygonsShape = polygonShape.array();
+/** Some exports put every number in quotes. */
+const coordinateShape = type('number | string.numeric');
+const ringShape = type([coordinateShape, coordinateShape, '...', 'unknown[]']).array();
+const polygonsShape = ringShape.array().array();
 const geometryShape = type({
   type: 'string',
   'coordinates?': 'unknown',
@@ -24,7 +26,7 @@ export function polygonsIn(geometry: unknown): unknown[] {
 export function isProjected(polygons: unknown[]): boolean {
   return (
     polygonsShape.allows(polygons) &&
-    polygons.some(([edge]) => edge?.every(([, north]) => Math.abs(north) > 1000))
+    polygons.some(([edge]) => edge?.every(([, north]) => Math.abs(Number(north)) > 1000))
   );
 }
 
@@ -33,7 +35,7 @@ export function readOutline(polygons: unknown[], project: Projector): Geometry |
   if (!polygonsShape.allows(polygons)) return null;
 
   const parts = polygons.map((rings) =>
-    rings.map((ring) => closed(ring.map(([east, north]) => project([east, north])))),
+    rings.map((ring) => closed(ring.map(([east, north]) => project([Number(east), Number(north)])))),
   );
   const [first, ...others] = parts;
   if (first === undefined) return null;
