@@ -1,7 +1,7 @@
+import type { Cell } from '@notebook/domain/plot-lists/sheet';
 import { foldText } from '@notebook/domain/values/text';
 import { readTypedNumber } from '@notebook/domain/values/typedNumber';
 
-type Cell = string | number;
 export type Column = { heading: string; cells: Cell[] };
 
 const squareMetresPerHectare = 10_000;

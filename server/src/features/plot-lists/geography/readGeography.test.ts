@@ -77,7 +77,15 @@ test('ED50 is shifted about 200 m to the south-west', async () => {
 test.each([
   ['one feature', JSON.stringify(featureOf({}))],
   ['a bare polygon', JSON.stringify(featureOf({}).geometry)],
-  ['numbers in quotes', geoJsonOf([featureOf({}, hectare.map((corner) => corner.map(String)))])],
+  [
+    'numbers in quotes',
+    geoJsonOf([
+      featureOf(
+        {},
+        hectare.map((corner) => corner.map(String)),
+      ),
+    ]),
+  ],
   ['a ring left open', geoJsonOf([featureOf({}, hectare.slice(0, -1))])],
   ['UTF-16', Buffer.from(`\uFEFF${geoJsonOf([featureOf({})])}`, 'utf16le')],
   ['a polygon with its pin', kmlOf(`<MultiGeometry>${pin}${kmlPolygon()}</MultiGeometry>`)],

@@ -35,7 +35,9 @@ export function readOutline(polygons: unknown[], project: Projector): Geometry |
   if (!polygonsShape.allows(polygons)) return null;
 
   const parts = polygons.map((rings) =>
-    rings.map((ring) => closed(ring.map(([east, north]) => project([Number(east), Number(north)])))),
+    rings.map((ring) =>
+      closed(ring.map(([east, north]) => project([Number(east), Number(north)]))),
+    ),
   );
   const [first, ...others] = parts;
   if (first === undefined) return null;

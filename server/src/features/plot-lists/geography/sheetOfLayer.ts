@@ -1,5 +1,5 @@
 import { hectaresIn } from '@notebook/domain/outlines/geometry';
-import type { Sheet } from '@notebook/domain/plot-lists/sheet';
+import type { Cell, Sheet } from '@notebook/domain/plot-lists/sheet';
 import { format } from 'date-fns/format';
 
 import { type Column, inHectares, isAreaColumn } from './areaColumns';
@@ -63,7 +63,7 @@ function columnsOf(features: Feature[]): Column[] {
   });
 }
 
-function cellOf(value: unknown): Column['cells'][number] {
+function cellOf(value: unknown): Cell {
   if (typeof value === 'number') return Number.isFinite(value) ? value : '';
   if (typeof value === 'string') return value.slice(0, mostCharactersPerCell);
   if (typeof value === 'boolean') return value ? 'Sí' : 'No';
