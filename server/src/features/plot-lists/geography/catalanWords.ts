@@ -6,7 +6,7 @@ const crops = {
   'blat tou': 'Trigo blando', 'blat dur': 'Trigo duro', ordi: 'Cebada', civada: 'Avena',
   segol: 'Centeno', 'blat de moro': 'Maíz', panis: 'Maíz', arros: 'Arroz', melca: 'Sorgo',
   'gira-sol': 'Girasol', girasol: 'Girasol', guaret: 'Barbecho', alfals: 'Alfalfa',
-  trepadella: 'Esparceta', veca: 'Veza', veces: 'Veza', 'ray-grass': 'Raigrás', pesol: 'Guisante',
+  trepadella: 'Esparceta', veca: 'Veza', veces: 'Veza', pesol: 'Guisante',
   pesols: 'Guisante', cigro: 'Garbanzo', cigrons: 'Garbanzo', llentia: 'Lenteja',
   llenties: 'Lenteja', olivera: 'Olivo', oliveres: 'Olivo', vinya: 'Viña', vinyes: 'Viña',
   ametller: 'Almendro', ametllers: 'Almendro', avellaner: 'Avellano', noguera: 'Nogal',
