@@ -31,7 +31,7 @@ async function readAnyKind(bytes: Buffer, language: Language): Promise<FileConte
 }
 
 /** A sheet that would not be read unasked is left out if it is too long to be read as well. */
-function withinLimits(sheets: Sheet[]): Sheet[] {
+export function withinLimits(sheets: Sheet[]): Sheet[] {
   if (sheets.length > mostSheets)
     throw new ApiError('too-large', `A file may have ${mostSheets} sheets at most.`);
 

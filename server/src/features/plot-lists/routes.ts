@@ -6,10 +6,10 @@ import type { FastifyInstance } from 'fastify';
 import { takeBodiesAsBytes } from '../../http/takeBodiesAsBytes';
 import type { Services } from '../../services';
 import { findMunicipalities } from './findMunicipalities';
+import { formatOf } from './geography/formats';
 import { listPlots } from './listPlots';
 import { type FileContents, readFile } from './readFile';
 import { readInChildProcess } from './readInChildProcess';
-import { isWorkbook } from './readWorkbook';
 import { plotListWording } from './wording';
 
 /** About a thousand plots. A longer text would hold up other requests. */
@@ -37,7 +37,7 @@ export function plotListRoutes(server: FastifyInstance, { catalogue }: Services)
 }
 
 function contentsOf(bytes: Buffer, language: Language): Promise<FileContents> {
-  // Even a small workbook can unpack to gigabytes.
-  const isQuickToRead = bytes.length <= mostBytesReadInPlace && !isWorkbook(bytes);
+  // Even a small zip, such as a workbook, can unpack to gigabytes, and only the child has the map libraries.
+  const isQuickToRead = bytes.length <= mostBytesReadInPlace && formatOf(bytes) === null;
   return isQuickToRead ? readFile(bytes, language) : readInChildProcess(bytes, language);
 }

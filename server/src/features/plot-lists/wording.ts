@@ -1,5 +1,6 @@
 const en = {
-  unreadable: 'This file cannot be read. Save it as .xlsx or .csv, with no password.',
+  unreadable:
+    'This file cannot be read. Save it as .xlsx or .csv, with no password. A map may be a zipped shapefile, KML, KMZ or GeoJSON.',
   noHeadings: 'No list of plots was found. It needs columns such as Name, Area and Crop.',
   noRows: 'This list has headings, but no plots under them.',
   fields: {
@@ -34,7 +35,8 @@ const en = {
 };
 
 const es: typeof en = {
-  unreadable: 'No se puede leer este archivo. Guárdalo como .xlsx o .csv, sin contraseña.',
+  unreadable:
+    'No se puede leer este archivo. Guárdalo como .xlsx o .csv, sin contraseña. Un mapa puede ser un shapefile en .zip, KML, KMZ o GeoJSON.',
   noHeadings:
     'No se ha encontrado una lista de parcelas. Necesita columnas como Nombre, Superficie y Cultivo.',
   noRows: 'Esta lista tiene encabezados, pero ninguna parcela debajo.',

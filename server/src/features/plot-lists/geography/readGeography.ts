@@ -1,7 +1,7 @@
-import type { Sheet } from '@notebook/domain/plot-lists/sheet';
 import { ensureString } from 'ensure-string';
 
 import { ApiError } from '../../../http/errors';
+import type { FileContents } from '../readFile';
 import { formatOf } from './formats';
 import { GeographyProblem, type Layer, refuseTooManyFeatures } from './layer';
 import { readGeoJson } from './readGeoJson';
@@ -11,14 +11,11 @@ import { readZip } from './readZip';
 import { sheetOfLayer } from './sheetOfLayer';
 import type { GeographyWords } from './wording';
 
-/** With no sheets, the notices say why. */
-export type Geography = { sheets: Sheet[]; notices: string[] };
-
 /** A map file as a sheet for each layer. Null for any other kind of file. */
 export async function readGeography(
   bytes: Buffer,
   words: GeographyWords,
-): Promise<Geography | null> {
+): Promise<FileContents | null> {
   try {
     const layers = await readLayers(bytes);
     return layers && sheetsOf(layers, words);
@@ -45,7 +42,7 @@ async function readLayers(bytes: Buffer): Promise<Layer[] | null> {
   }
 }
 
-function sheetsOf(layers: Layer[], words: GeographyWords): Geography {
+function sheetsOf(layers: Layer[], words: GeographyWords): FileContents {
   const countIn = (some: Layer[]) => some.flatMap(({ features }) => features).length;
   const ofPolygons = layers
     .map((layer) => ({
