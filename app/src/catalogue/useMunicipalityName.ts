@@ -1,5 +1,6 @@
 import { findMunicipality } from '@notebook/catalogue/municipalities';
-import type { MunicipalityCode } from '@notebook/domain/catalogue/fegaLists';
+import type { CatalogueDatabase } from '@notebook/catalogue/tables';
+import { type MunicipalityCode, municipalityKeyOf } from '@notebook/domain/catalogue/fegaLists';
 
 import { useWords } from '../i18n/useWords';
 import { useCatalogue } from './useCatalogue';
@@ -10,6 +11,17 @@ export function useMunicipalityName(): (code: MunicipalityCode) => string {
   const catalogue = useCatalogue();
 
   return (code) =>
-    (catalogue && findMunicipality(catalogue.db, code))?.name ??
+    (catalogue && nameIn(catalogue.db, code)) ??
     t('municipalities.numbered', { number: code.municipality });
+}
+
+// A list of a thousand plots asks for the same few names at each keystroke of a search.
+const namesByCatalogue = new WeakMap<CatalogueDatabase, Map<string, string | null>>();
+
+function nameIn(db: CatalogueDatabase, code: MunicipalityCode): string | null {
+  const names = namesByCatalogue.get(db) ?? new Map<string, string | null>();
+  const key = municipalityKeyOf(code);
+  if (!names.has(key)) names.set(key, findMunicipality(db, code)?.name ?? null);
+  namesByCatalogue.set(db, names);
+  return names.get(key) ?? null;
 }

@@ -46,6 +46,7 @@ import { recommendations } from './words/recommendations';
 import { recordFields } from './words/recordFields';
 import { records } from './words/records';
 import { rules } from './words/rules';
+import { sigpac } from './words/sigpac';
 import { slips } from './words/slips';
 import { sowing } from './words/sowing';
 import { sync } from './words/sync';
@@ -104,6 +105,7 @@ const subjects = {
   sowing,
   tickets,
   rules,
+  sigpac,
   slips,
   sync,
   terms,

@@ -1,9 +1,10 @@
 import type { CampaignBody } from '@notebook/domain/farms/campaign';
-import { plantingOn } from '@notebook/domain/farms/plot';
+import { landOn, plantingOn } from '@notebook/domain/farms/plot';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useSigpacPlace } from '../../catalogue/useSigpacPlace';
 import { PlotOutlineButton } from '../../components/map/OutlineOffers';
 import { HarvestFromTag, useHarvestDays } from '../../components/plots/HarvestFromTag';
 import { PlotOutline } from '../../components/plots/PlotOutline';
@@ -29,6 +30,7 @@ export function PlotOverview({ page: { plot, day, stage, cycles }, campaign }: P
   const words = useWords();
   const { t, format } = words;
   const { navigate } = useNavigation();
+  const place = useSigpacPlace()(landOn(plot, day).sigpacRef);
   const planting = plantingOn(plot, day);
   const harvestDay = useHarvestDays(plot.farmId, campaign).get(plot.id);
 
@@ -42,6 +44,11 @@ export function PlotOverview({ page: { plot, day, stage, cycles }, campaign }: P
             <Text tone="neutral">{describeGrowing(planting, words)}</Text>
           </View>
         </View>
+        {place !== '' && (
+          <Text kind="small" tone="neutral">
+            {place}
+          </Text>
+        )}
         {stage && (
           <Tag
             tone="good"

@@ -15,8 +15,10 @@ import { usePlotEditing } from '../../components/plots/usePlotEditing';
 import { useLocalData } from '../../database/localData';
 import { hasRecords, readClosedCampaignsOf } from '../../database/plots/planPlotEdit';
 import { readPlotVersion } from '../../database/plots/plotVersions';
+import { saveOutline } from '../../database/plots/saveOutline';
 import type { AgreedPlotsEdit } from '../../database/plots/savePlots';
 import { readCalendar } from '../../database/queries/campaigns';
+import { readOutlines } from '../../database/queries/outlines';
 import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
 import { describePlotChanges } from '../../describe/plotChangeWords';
 import { FormScreen } from '../../forms/FormScreen';
@@ -31,6 +33,9 @@ import { ClosedCampaignsLine } from './ClosedCampaignsLine';
 import { PlotFactFields } from './PlotFactFields';
 import { factsShape, withoutHiddenFacts } from './plotFacts';
 import { RemovePlotButton } from './RemovePlotButton';
+import { SigpacFacts } from './SigpacFacts';
+import { SigpacField } from './SigpacField';
+import { fillableWhenSaved, type WithFill } from './sigpacFill';
 import { usePlotSlips } from './usePlotSlips';
 import { WhenSheet } from './WhenSheet';
 
@@ -42,13 +47,15 @@ const formShape = factsShape.merge({
 });
 
 type Parsed = typeof formShape.infer;
+type Values = ValuesOf<Parsed> & WithFill;
 
 /** Edits the plot as it is today, or on the first open day after it. */
 export function EditPlotForm({ plot }: { plot: Plot }): ReactNode {
   const { farmId, id: plotId, name, firstPlantedOn } = plot;
   const words = useWords();
   const { t } = words;
-  const { db } = useLocalData();
+  const local = useLocalData();
+  const { db } = local;
   const navigation = useNavigation();
   const confirmSlips = usePlotSlips(farmId);
   const editing = usePlotEditing();
@@ -56,12 +63,19 @@ export function EditPlotForm({ plot }: { plot: Plot }): ReactNode {
   const closed = useFarmQuery(readClosedCampaignsOf, farmId, plotId);
   const openDay = firstOpenDay(calendar, useToday());
 
-  const valuesOn = (from: Day) => ({ ...stateOn(plot, from).facts, name, firstPlantedOn, from });
-  const draft = useDraft<ValuesOf<Parsed>>({
+  const valuesOn = (from: Day) => ({
+    ...stateOn(plot, from).facts,
+    name,
+    firstPlantedOn,
+    from,
+    fromSigpac: null,
+  });
+  const draft = useDraft<Values>({
     title: t('plots.edit'),
     farmId,
     subject: { table: 'plots', id: plotId },
     initial: valuesOn(openDay),
+    together: [['sigpacRef', 'fromSigpac']],
     initialFor: ({ from }) => valuesOn(from),
   });
   const opened = useLiveQuery(readPlotVersion, plotId, draft.baseRevision) ?? plot;
@@ -95,7 +109,15 @@ export function EditPlotForm({ plot }: { plot: Plot }): ReactNode {
     ));
   }
 
-  const form = useDraftForm<ValuesOf<Parsed>, AgreedPlotsEdit<DetailsEdit>>(draft, {
+  /** An outline that still draws the plot, such as one from the user's own file, is kept. */
+  function saveNewOutline(): void {
+    if (draft.values.fromSigpac === null) return;
+    const { sigpacRef, outline: geometry } = draft.values.fromSigpac;
+    if (!readOutlines(db, [{ id: plotId, sigpacRef }]).has(plotId))
+      saveOutline(local, farmId, { plotId, sigpacRef, geometry });
+  }
+
+  const form = useDraftForm<Values, AgreedPlotsEdit<DetailsEdit>>(draft, {
     shape(values) {
       const parsed = formShape(withoutHiddenFacts(values));
       if (parsed instanceof type.errors) return parsed;
@@ -108,7 +130,10 @@ export function EditPlotForm({ plot }: { plot: Plot }): ReactNode {
       const when = await askWhen(request.edit);
       return when && editing.agreeOn({ ...request, edit: { ...request.edit, ...when } });
     },
-    save: editing.save,
+    save(agreed, baseRevision) {
+      editing.save(agreed, baseRevision);
+      saveNewOutline();
+    },
   });
   const mayDateCrop = isFirstSowingOpen(plot, closed) && plantedOn(plot, day) === firstPlantedOn;
 
@@ -122,7 +147,14 @@ export function EditPlotForm({ plot }: { plot: Plot }): ReactNode {
         form={form}
         cropHint={t('plots.correctionHint')}
         plantedOn={mayDateCrop ? form.optional('firstPlantedOn') : undefined}
-      />
+      >
+        <SigpacField farmId={farmId} {...form.field('sigpacRef')} />
+        <SigpacFacts
+          form={form}
+          fillable={fillableWhenSaved}
+          savedRef={stateOn(opened, from).facts.sigpacRef}
+        />
+      </PlotFactFields>
       <RemovePlotButton plot={plot} day={openDay} finish={form.finish} />
       {editing.sheet}
     </FormScreen>

@@ -13,19 +13,12 @@ import { CodeField } from '../../ui/fields/TextField';
 
 type Props = Pick<Fields<ValuesOf<Land>>, 'field' | 'optional'>;
 
-/** What the official notebook asks about the land itself. */
+/** What the official notebook asks about the land itself, but for its SIGPAC reference. */
 export function LandFields({ field, optional }: Props): ReactNode {
   const { t, language } = useWords();
 
   return (
     <>
-      <CodeField
-        label={t('plots.sigpacRef')}
-        hint={t('plots.sigpacHint')}
-        placeholder="37:70:0:0:503:51:1"
-        keyboardType="numbers-and-punctuation"
-        {...field('sigpacRef')}
-      />
       <SelectField
         label={t('plots.landUse')}
         options={landUses.map(({ code, name }) => ({
@@ -35,6 +28,7 @@ export function LandFields({ field, optional }: Props): ReactNode {
         {...optional('landUse')}
       />
       <NumberField label={t('plots.sigpacArea')} unit="ha" {...field('sigpacAreaHa')} />
+      <CodeField label={t('plots.cadastralRef')} {...field('cadastralRef')} />
       <SwitchField label={t('plots.nitrateZone')} {...field('nitrateZone')} />
       <ChoiceField
         label={t('plots.protectedZone')}

@@ -29,6 +29,7 @@ import { Text } from '../../ui/Text';
 import { ClosedCampaignsLine } from './ClosedCampaignsLine';
 import { PlotFactFields } from './PlotFactFields';
 import { factsShape, withoutHiddenFacts } from './plotFacts';
+import { SigpacField } from './SigpacField';
 import { usePlotSlips } from './usePlotSlips';
 
 const formShape = factsShape.merge({ start: dayShape.or('null') });
@@ -111,7 +112,9 @@ function EntryForm({ plot, day }: { plot: Plot; day: Day }): ReactNode {
       {isStartOpen && !isFirst && (
         <DayField label={t('plotHistory.start')} {...form.field('start')} />
       )}
-      <PlotFactFields farmId={farmId} form={form} />
+      <PlotFactFields farmId={farmId} form={form}>
+        <SigpacField farmId={farmId} {...form.field('sigpacRef')} />
+      </PlotFactFields>
       {isStartOpen && !isFirst && (
         <Button kind="plain" danger label={removeLabel} onPress={() => attempt(remove)} />
       )}

@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import type { BoundField, Fields, ValuesOf } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
 import { DayField, DayOfYearField } from '../../ui/fields/DayField';
-import { CodeField } from '../../ui/fields/TextField';
 import { MoreDetails } from '../../ui/MoreDetails';
 import { LandFields } from './LandFields';
 import { PlantingFields } from './PlantingFields';
@@ -17,10 +16,12 @@ type Props = {
   cropHint?: string;
   /** The first crop's sowing day, where this form may set it. */
   plantedOn?: BoundField<Day | null> & { onClear(): void };
+  /** In sight, after the crop. */
+  children?: ReactNode;
 };
 
-/** All that a plot has on a day: its crop in sight, and the land under "More details". */
-export function PlotFactFields({ farmId, form, cropHint, plantedOn }: Props): ReactNode {
+/** A plot on a day: its crop in sight, and its land under "More details". The form places `SigpacField`. */
+export function PlotFactFields({ farmId, form, cropHint, plantedOn, children }: Props): ReactNode {
   const { t } = useWords();
   const { field, optional } = form;
   const crop = field('crop').value;
@@ -29,8 +30,8 @@ export function PlotFactFields({ farmId, form, cropHint, plantedOn }: Props): Re
   return (
     <>
       <PlantingFields farmId={farmId} field={field} cropHint={cropHint} />
-      <CodeField label={t('plots.cadastralRef')} {...field('cadastralRef')} />
-      <MoreDetails needed={form.hasErrorIn('sigpacRef', 'sigpacAreaHa', 'waterPointDistanceM')}>
+      {children}
+      <MoreDetails needed={form.hasErrorIn('cadastralRef', 'sigpacAreaHa', 'waterPointDistanceM')}>
         <LandFields field={field} optional={optional} />
         {plantedOn && (
           <DayField label={t('plots.plantedOn')} hint={t('plots.plantedOnHint')} {...plantedOn} />

@@ -3,6 +3,7 @@ import type { Plot } from '@notebook/domain/farms/plot';
 import { matchesSearch } from '@notebook/domain/values/text';
 import { type ReactNode, useState } from 'react';
 
+import { useSigpacPlace } from '../../catalogue/useSigpacPlace';
 import { useCampaign } from '../../components/farms/useCampaign';
 import { GetOutlinesButton } from '../../components/map/OutlineOffers';
 import { HarvestFromTag, useHarvestDays } from '../../components/plots/HarvestFromTag';
@@ -39,8 +40,9 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
   const isMapped = useFarmQuery(hasOutlines, farmId);
   const openMap = () => navigation.navigate('FarmMap', route.params);
   const describe = (plot: Plot) => describePlotIn(plot, daysShownOf(campaign, today), words);
+  const placeOf = useSigpacPlace();
   const found = plots.filter(({ plot, sigpacRef }) =>
-    matchesSearch(`${plot.name} ${describe(plot)} ${sigpacRef}`, search),
+    matchesSearch(`${plot.name} ${describe(plot)} ${sigpacRef} ${placeOf(sigpacRef)}`, search),
   );
 
   return (

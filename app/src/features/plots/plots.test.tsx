@@ -44,6 +44,7 @@ test('another plot’s name and a thousandfold area are saved only after a quest
 test('a cadastral reference with the wrong control letters is refused', async () => {
   await editNorth();
 
+  await tap('More details');
   await fill('Cadastral reference', '13077A018000390000AA');
   await tap('Save');
 
