@@ -30,7 +30,7 @@ export function namePlots(plots: Pick<Plot, 'name'>[], { t }: Words): string {
 }
 
 /** "Picual · Drip · Open air · Organic" */
-export function describeGrowing(planting: Planting, { t }: Words): string {
+export function describeGrowing(planting: Omit<Planting, 'from'>, { t }: Words): string {
   const { variety, irrigated, irrigationSystem, cover, organic } = planting;
   const watered = irrigationSystem
     ? t(`terms.irrigationSystems.${irrigationSystem}`)

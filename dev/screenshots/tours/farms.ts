@@ -19,14 +19,6 @@ export const tour: Tour = async (app) => {
   await shot('plot-form');
   await visit(app, t('plots.changeCrop'), 'change-crop');
   await back();
-
-  await tap(t('plots.import'));
-  await shot('import');
-  await app.fill(
-    t('plotImport.paste'),
-    'Nombre;Superficie;Cultivo\nEl Soto;2,5;olivo\nLa Loma;4;cereal\nHuerta;;tomate',
-  );
-  await visit(app, t('plotImport.read'), 'import-preview');
   await back();
 
   await tap(t('campaigns.title'));

@@ -1,138 +1,154 @@
-import type { ListedPlot, PlotList } from '@notebook/domain/api/plotLists';
-import { cropName } from '@notebook/domain/crops/crops';
-import { sum } from '@notebook/domain/values/decimal';
-import { groupBy } from '@notebook/domain/values/groupBy';
+import type { ListFile } from '@notebook/domain/api/plotLists';
+import { campaignOn } from '@notebook/domain/farms/calendar';
+import type { Campaign } from '@notebook/domain/farms/campaign';
+import { afterAllClosed } from '@notebook/domain/farms/plotEdits';
+import { planImport, type PlannedRow, savesAnything } from '@notebook/domain/plot-lists/planImport';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
-import { CropField } from '../../components/crops/CropField';
-import { useAddPlots } from '../../components/plots/useAddPlots';
+import { useCampaign } from '../../components/farms/useCampaign';
+import { ReviewList } from '../../components/plot-lists/ReviewList';
+import { type ListReview, useListReview } from '../../components/plot-lists/useListReview';
+import { useLocalData } from '../../database/localData';
+import { saveImportedRows } from '../../database/plots/saveImportedRows';
+import { readCalendar } from '../../database/queries/campaigns';
 import { readPlots } from '../../database/queries/farms';
-import { useFarmQuery } from '../../database/useLiveQuery';
-import { joinParts } from '../../describe/recordWords';
+import { readOutlines } from '../../database/queries/outlines';
+import { useFarmQuery, useRow } from '../../database/useLiveQuery';
 import { useSaveOnce } from '../../forms/useSaveOnce';
 import { useWords } from '../../i18n/useWords';
+import type { Database } from '../../services/databases';
+import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
-import { Column } from '../../ui/layout';
-import { List } from '../../ui/List';
-import { Notice } from '../../ui/Notice';
-import { Row } from '../../ui/Row';
+import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
-import { Tag } from '../../ui/Tag';
-import { Text } from '../../ui/Text';
-import { ImportProblems } from './ImportProblems';
-import { findFreshPlots, plotFrom } from './listedPlots';
+import { LoadingState } from '../../ui/states';
 
-type Props = { farmId: string; campaignId?: string; list: PlotList; onAnother(): void };
+type Props = { farmId: string; campaignId?: string; list: ListFile; onAnother(): void };
 
-/** The plots that the list gives one word for. */
-type CropGroup = { cropText: string; crop: string | null; count: number };
+/** Few enough that the screen is redrawn between two lots. */
+const rowsPerSave = 100;
 
 export function ImportPreview({ farmId, campaignId, list, onAnother }: Props): ReactNode {
-  const { t, format, language } = useWords();
+  const { t } = useWords();
   const navigation = useNavigation();
+  const local = useLocalData();
   const saveOnce = useSaveOnce();
-  const addPlots = useAddPlots(farmId, campaignId);
-  const [chosenCrops, setChosenCrops] = useState(new Map<string, string>());
+  const { toast } = useOverlays();
+  const review = useListReview(list);
+  const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
+  const wanted = useCampaign(farmId, campaignId);
+  const calendar = useFarmQuery(readCalendar, farmId);
+  const campaign = campaignOn(calendar, afterAllClosed(calendar.campaigns, wanted.start));
 
-  const listed = list.plots.map((plot) => ({
-    ...plot,
-    crop: chosenCrops.get(plot.cropText) ?? plot.crop,
-  }));
-  const fresh = findFreshPlots(listed, useFarmQuery(readPlots, farmId));
-  const groups = [...groupBy(fresh, ({ cropText }) => cropText)].map(
-    ([cropText, plots]): CropGroup => ({
-      cropText,
-      crop: plots[0]?.crop ?? null,
-      count: plots.length,
-    }),
-  );
-  const lacksCrops = groups.some(({ crop }) => crop === null);
-  const knownCount = listed.length - fresh.length;
-
-  function save(): boolean {
-    addPlots(fresh.map(plotFrom));
-    navigation.goBack();
-    return true;
+  async function saveInLots(rows: PlannedRow[]): Promise<void> {
+    const saved: [rowId: string, plotId: string][] = [];
+    try {
+      for (let done = 0; done < rows.length; done += rowsPerSave) {
+        if (rows.length > rowsPerSave) {
+          setProgress({ done, total: rows.length });
+          await new Promise((resolve) => setTimeout(resolve, 0));
+        }
+        const lot = rows.slice(done, done + rowsPerSave);
+        saved.push(...saveImportedRows(local, { farmId, day: campaign.start, rows: lot }));
+      }
+    } finally {
+      // A row that is saved is its plot from now on, so that importing the rest cannot double it.
+      review.decide(saved.map(([rowId, plotId]) => [rowId, { plotId }]));
+    }
   }
 
-  function renderItem({ item }: { item: CropGroup | ListedPlot }) {
-    const { crop, cropText } = item;
-    if ('count' in item) {
-      const label = t(cropText ? 'plotImport.cropFor' : 'plotImport.cropForBlank', {
-        text: cropText,
-        plots: t('plots.count', { count: item.count }),
-      });
-      const choose = (chosen: string) => setChosenCrops(new Map(chosenCrops).set(cropText, chosen));
-      return (
-        <Column padded>
-          <CropField
-            farmId={farmId}
-            label={label}
-            value={crop}
-            error={crop ? undefined : t('problems.required')}
-            onChange={choose}
-          />
-        </Column>
-      );
-    }
+  /** Answers whether the screen is done with. It stays for the rows that still wait for an answer. */
+  async function save(plan: PlannedRow[]): Promise<boolean> {
+    const rows = plan.filter(savesAnything);
+    const isDone = !plan.some(({ kind, ticked }) => ticked && kind === 'waiting');
+    await saveInLots(rows).catch((error: unknown) => {
+      setProgress(null);
+      throw error;
+    });
 
+    const isLater = campaign.id !== wanted.id;
+    toast(
+      isLater
+        ? t('plots.addedIn', { year: campaign.year })
+        : t('plotImport.imported', { count: rows.length }),
+    );
+    if (!isDone) setProgress(null);
+    else if (navigation.isFocused()) navigation.goBack();
+    return isDone;
+  }
+
+  // The preview reads the farm's plots, and must not do so again after each lot.
+  if (progress !== null) {
     return (
-      <Row
-        title={item.name}
-        subtitle={joinParts(
-          crop ? cropName(crop, language) : cropText,
-          item.variety,
-          format.exact(item.areaHa, 'ha'),
-          item.sigpacRef,
-        )}
-      >
-        {!fresh.includes(item) && <Tag icon="check" label={t('plotImport.known')} />}
-      </Row>
+      <Screen title={t('plots.import')}>
+        <LoadingState text={t('plotImport.saving', progress)} />
+      </Screen>
     );
   }
-
-  const footer = (
-    <>
-      {lacksCrops && (
-        <Text kind="small" tone="error">
-          {t('plotImport.chooseCrops')}
-        </Text>
-      )}
-      <Button
-        kind="main"
-        label={t('plotImport.import', { count: fresh.length })}
-        disabled={lacksCrops || fresh.length === 0}
-        onPress={() => saveOnce(save)}
-      />
-    </>
+  return (
+    <Preview
+      campaign={campaign}
+      review={review}
+      onAnother={onAnother}
+      onImport={(plan) => saveOnce(() => save(plan))}
+    />
   );
+}
+
+type PreviewProps = Pick<Props, 'onAnother'> & {
+  campaign: Campaign;
+  review: ListReview;
+  onImport(plan: PlannedRow[]): void;
+};
+
+function Preview({ campaign, review, onAnother, onImport }: PreviewProps): ReactNode {
+  const { farmId, start, end } = campaign;
+  const { t } = useWords();
+  const today = useToday();
+  const land = useFarmQuery(readLand, farmId);
+  const isOrganicFarm = useRow('farms', farmId)?.schemes.includes('organic') ?? false;
+  const organic = review.organic ?? isOrganicFarm;
+  const { reading, decisions } = review;
+  const plan = useMemo(
+    () =>
+      planImport(
+        reading.rows,
+        { rows: decisions, organic },
+        { ...land, campaign: { start, end }, today },
+      ),
+    [reading, decisions, organic, land, start, end, today],
+  );
+  const count = plan.filter(savesAnything).length;
 
   return (
-    <Screen title={t('plots.import')} scrolls={false} footer={footer}>
-      <List
-        data={[...groups, ...listed]}
-        getItemType={(item) => ('count' in item ? 'crop' : 'plot')}
-        renderItem={renderItem}
-        ListHeaderComponent={
-          <Column padded gap="medium">
-            <Notice
-              tone="good"
-              title={joinParts(
-                t('plotImport.fresh', { count: fresh.length }),
-                format.rounded(sum(fresh.map(({ areaHa }) => areaHa)), 'ha'),
-              )}
-              text={
-                knownCount > 0
-                  ? t('plotImport.knownCount', { count: knownCount })
-                  : t('plotImport.nothingSaved')
-              }
-              actions={[{ label: t('plotImport.another'), onPress: onAnother }]}
-            />
-            <ImportProblems problems={list.problems} />
-          </Column>
-        }
+    <Screen
+      title={t('plots.import')}
+      scrolls={false}
+      headerActions={[
+        { icon: 'file-replace-outline', label: t('plotImport.another'), onPress: onAnother },
+      ]}
+      footer={
+        <Button
+          kind="main"
+          label={t('plotImport.import', { count })}
+          disabled={count === 0}
+          onPress={() => onImport(plan)}
+        />
+      }
+    >
+      <ReviewList
+        farmId={farmId}
+        review={review}
+        plan={plan}
+        plots={land.plots}
+        organic={organic}
       />
     </Screen>
   );
+}
+
+function readLand(db: Database, farmId: string) {
+  const plots = readPlots(db, farmId);
+  return { plots, outlines: readOutlines(db, plots) };
 }

@@ -1,4 +1,4 @@
-import { mostBytesPerPlotList, plotListShape } from '@notebook/domain/api/plotLists';
+import { listFileShape, mostBytesPerPlotList } from '@notebook/domain/api/plotLists';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
@@ -15,7 +15,6 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { ImportPreview } from './ImportPreview';
-import { ImportProblems } from './ImportProblems';
 
 export function PlotImportScreen({ route }: ScreenPropsOf<'PlotImport'>): ReactNode {
   const words = useWords();
@@ -45,13 +44,14 @@ export function PlotImportScreen({ route }: ScreenPropsOf<'PlotImport'>): ReactN
         file &&
         api.json(
           { method: 'POST', path: '/plot-lists', file, timeLimitMs: pageTimeLimitMs },
-          plotListShape,
+          listFileShape,
         )
       );
     },
   });
 
-  if (list?.plots.length) return <ImportPreview {...route.params} list={list} onAnother={reset} />;
+  if (list?.sheets.some(({ rows }) => rows.length > 0))
+    return <ImportPreview {...route.params} list={list} onAnother={reset} />;
 
   const isTooLarge = error instanceof ApiError && error.code === 'too-large';
   const footer = (
@@ -72,7 +72,7 @@ export function PlotImportScreen({ route }: ScreenPropsOf<'PlotImport'>): ReactN
           text={isTooLarge ? t('plotImport.tooLarge') : failureText(error, words)}
         />
       )}
-      {list && <ImportProblems problems={list.problems} />}
+      {list && <Notice tone="error" text={list.notices.join('\n') || t('plotImport.noRows')} />}
       <Text>{t('plotImport.intro')}</Text>
       <Button
         icon="file-table-outline"

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { aPlot } from '../../../../test/support/builders';
 import { openFarm, rowsOn } from '../../../../test/support/phone/app';
 import { fill, see, tap } from '../../../../test/support/phone/gestures';
 
@@ -18,10 +19,10 @@ test('a list from Spanish Excel, imported twice, gives one plot of 2.5 ha', asyn
   await openImport();
 
   for (const name of [
-    'Choose an Excel or CSV file',
+    'Choose an Excel, CSV or map file',
     'Import 1 plot',
     'Import plots',
-    'Choose an Excel or CSV file',
+    'Choose an Excel, CSV or map file',
   ])
     await tap(name);
 
@@ -31,18 +32,66 @@ test('a list from Spanish Excel, imported twice, gives one plot of 2.5 ha', asyn
   ]);
 });
 
-test('an unknown crop is chosen once for all its rows', async () => {
-  const phone = await openFarm({ plots: [] });
+async function paste(...lines: string[]) {
   await openImport();
-  await fill('Or paste the cells', 'Name\tArea\tCrop\nTop\t1\tgrain\nBottom\t2\tgrain');
+  await fill('Or paste the cells', lines.join('\n'));
   await tap('Read the list');
+}
 
-  for (const name of ['Crop for “grain” (2 plots)', 'Barley', 'Import 2 plots']) await tap(name);
+test('an unknown crop holds back only its own rows, and is chosen once for them all', async () => {
+  const phone = await openFarm({ plots: [] });
+  await paste('Name;Area;Crop', 'Top;1;zzz', 'Bottom;2;zzz', 'Side;3;oats');
 
-  expect(rowsOn(phone, 'plots').map(({ plantings }) => plantings[0].crop)).toEqual([
-    'barley',
-    'barley',
+  for (const name of ['Import 1 plot', 'Crop for “zzz”', 'Barley', 'Import 2 plots'])
+    await tap(name);
+
+  const crops = rowsOn(phone, 'plots').map(({ plantings }) => plantings[0].crop);
+  expect(crops.sort()).toEqual(['barley', 'barley', 'oats']);
+});
+
+test('a column that was ignored can be said to be the area, and a row can be skipped', async () => {
+  const phone = await openFarm({ plots: [] });
+  await paste('Name;Crop;Sup. SIGPAC;Mine', 'Top;oats;9;2', 'Bottom;oats;9;3');
+
+  for (const name of ['Columns', 'Mine', 'Area', 'Import Bottom', 'Import 1 plot']) await tap(name);
+
+  expect(rowsOn(phone, 'plots')).toMatchObject([{ name: 'Top', plantings: [{ areaHa: '2' }] }]);
+});
+
+test('a plot made by hand takes the list’s reference and is not doubled', async () => {
+  const phone = await openFarm({ plots: [aPlot()] });
+  await paste('Name;Area;Crop;SIGPAC', 'north;77;oats;37:70:0:0:503:51:1');
+
+  await tap('Import 1 plot');
+
+  expect(rowsOn(phone, 'plots')).toMatchObject([
+    { name: 'North', sigpacRef: '37:70:0:0:503:51:1', plantings: aPlot().plantings },
   ]);
+});
+
+test('a second crop follows the first on one plot', async () => {
+  const phone = await openFarm({ plots: [] });
+  await paste(
+    'Nombre;Superficie;Cultivo;Fecha inicio;Fecha fin',
+    'Vega;2;cebada;01/11/2026;15/06/2027',
+    'Vega;2;maíz;20/06/2027;30/11/2027',
+  );
+
+  await tap('Import 1 plot');
+
+  expect(rowsOn(phone, 'plots')).toMatchObject([
+    { firstPlantedOn: '2026-11-01', plantings: [{ crop: 'barley' }, { from: '2027-06-20' }] },
+  ]);
+});
+
+test('a long list is saved whole, lot after lot', async () => {
+  const phone = await openFarm({ plots: [] });
+  await paste('Name;Area;Crop', ...Array.from({ length: 101 }, (_, n) => `Field ${n};1;oats`));
+
+  await tap('Import 101 plots');
+  await see('101 plots imported');
+
+  expect(rowsOn(phone, 'plots')).toHaveLength(101);
 });
 
 test('a file over 5 MB is refused before it is read', async () => {
@@ -50,7 +99,7 @@ test('a file over 5 MB is refused before it is read', async () => {
   phone.documentPicker.pick.mockResolvedValue({ name: 'huge.xlsx', size: 5_000_001 });
   await openImport();
 
-  await tap('Choose an Excel or CSV file');
+  await tap('Choose an Excel, CSV or map file');
 
   expect(await see(/up to 5,000 plots and 5 MB/)).toBeOnTheScreen();
 });

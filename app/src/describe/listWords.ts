@@ -1,0 +1,120 @@
+import { landUses } from '@notebook/domain/codes/landUses';
+import { cropName, plantingName } from '@notebook/domain/crops/crops';
+import { covers, irrigationSystems } from '@notebook/domain/farms/plot';
+import type { Sowing } from '@notebook/domain/plot-lists/listedFacts';
+import type { ListedRow, Question, SheetReading } from '@notebook/domain/plot-lists/listReading';
+import type { PlannedRow } from '@notebook/domain/plot-lists/planImport';
+import type { PlotUpdate } from '@notebook/domain/plot-lists/updateFromRow';
+import { shorten } from '@notebook/domain/values/text';
+
+import type { Words } from '../i18n/useWords';
+import { describePlotChanges } from './plotChangeWords';
+import { describeGrowing } from './plotWords';
+import { joinParts } from './recordWords';
+
+// A plot list's columns, questions and rows, before it is imported.
+
+const mostQuoted = 60;
+
+export function nameColumn(
+  { heading, index }: SheetReading['columns'][number],
+  { t }: Words,
+): string {
+  return shorten(heading, mostQuoted) || t('plotImport.column', { number: index + 1 });
+}
+
+export function describeQuestion(question: Question, { t }: Words): string {
+  const { meaning, text, about } = question;
+  const what = t(`plotImport.meanings.${meaning}`);
+  if (text !== '') {
+    const quoted = t('plotImport.valueFor', { what, text: shorten(text, mostQuoted) });
+    return joinParts(quoted, about);
+  }
+  if (about === '') return t('plotImport.valueForBlank', { what });
+  return t(meaning === 'crop' ? 'plotImport.cropOfUse' : 'plotImport.valueOf', { what, about });
+}
+
+export function describeAnswer({ meaning }: Question, answer: string, words: Words): string {
+  const { t, format, language } = words;
+  if (answer === '') return t('plotImport.leftOut');
+
+  switch (meaning) {
+    case 'crop':
+      return cropName(answer, language);
+    case 'areaHa':
+    case 'sigpacAreaHa':
+      return format.exact(answer, 'ha');
+    case 'from':
+      return format.day(answer);
+    case 'organic':
+    case 'nitrateZone':
+      return t(answer === 'yes' ? 'common.yes' : 'common.no');
+    case 'landUse':
+      return joinParts(answer, landUses.find(({ code }) => code === answer)?.name[language] ?? '');
+    case 'cover':
+      return t(`terms.covers.${covers.find((cover) => cover === answer) ?? 'open-air'}`);
+    case 'irrigation': {
+      const system = irrigationSystems.find((one) => one === answer);
+      if (system) return t(`terms.irrigationSystems.${system}`);
+      return t(answer === 'dry' ? 'plotPage.dry' : 'plots.irrigated');
+    }
+    default:
+      return answer;
+  }
+}
+
+/** A few lines with every value that the row will save. */
+export function describePlannedRow(planned: PlannedRow, words: Words): string[] {
+  const { t, format } = words;
+  const { row } = planned;
+  if (planned.kind === 'waiting')
+    return [describeListed(row, words), row.sigpacRef].filter(Boolean);
+  if (planned.kind === 'matched')
+    return [describeListed(row, words), ...describeUpdate(planned.update, words)].filter(Boolean);
+
+  const { facts, laterSowings } = planned;
+  const since = row.from ? t('plotImport.since', { day: format.day(row.from) }) : '';
+  const land = joinParts(
+    facts.sigpacRef,
+    facts.landUse ?? '',
+    facts.sigpacAreaHa ? `SIGPAC ${format.exact(facts.sigpacAreaHa, 'ha')}` : '',
+    facts.cadastralRef,
+    facts.nitrateZone ? t('plotImport.meanings.nitrateZone') : '',
+    row.outline ? t('plotImport.withOutline') : '',
+  );
+  return [
+    joinParts(describeListed(row, words), since),
+    describeGrowing(facts, words),
+    land,
+    ...laterSowings.map((sowing) => describeSowing(sowing, words)),
+  ].filter(Boolean);
+}
+
+export function describeUpdate(update: PlotUpdate, words: Words): string[] {
+  const { t } = words;
+  return [
+    ...(update.name === null ? [] : [`${t('common.name')} → ${update.name}`]),
+    ...describePlotChanges(update.before, update.changes, words),
+    ...update.laterSowings.map((sowing) => describeSowing(sowing, words)),
+    ...(update.outline === null ? [] : [t('plotImport.takesOutline')]),
+  ];
+}
+
+export function describeSowing({ from, changes }: Sowing, words: Words): string {
+  const { t, format, language } = words;
+  const { crop = '', otherCropName = '', variety = '', areaHa } = changes;
+  const name = plantingName({ crop, otherCropName }, language);
+  return joinParts(
+    t('plotImport.then', { crop: name, day: format.day(from) }),
+    variety,
+    areaHa ? format.exact(areaHa, 'ha') : '',
+  );
+}
+
+function describeListed(row: ListedRow, { format, language }: Words): string {
+  const { crop, otherCropName, cropText, areaHa } = row;
+  return joinParts(
+    crop ? plantingName({ crop, otherCropName }, language) : cropText,
+    areaHa ? format.exact(areaHa, 'ha') : '',
+  );
+}
