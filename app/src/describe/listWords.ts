@@ -4,13 +4,14 @@ import { covers, irrigationSystems } from '@notebook/domain/farms/plot';
 import type { Sowing } from '@notebook/domain/plot-lists/listedFacts';
 import type { ListedRow, Question, SheetReading } from '@notebook/domain/plot-lists/listReading';
 import type { PlannedRow } from '@notebook/domain/plot-lists/planImport';
+import { readAnsweredArea } from '@notebook/domain/plot-lists/readAreas';
 import type { PlotUpdate } from '@notebook/domain/plot-lists/updateFromRow';
 import { shorten } from '@notebook/domain/values/text';
 
 import type { Words } from '../i18n/useWords';
 import { describePlotChanges } from './plotChangeWords';
 import { describeGrowing } from './plotWords';
-import { joinParts } from './recordWords';
+import { describeAmount, joinParts } from './recordWords';
 
 // A plot list's columns, questions and rows, before it is imported.
 
@@ -43,7 +44,7 @@ export function describeAnswer({ meaning }: Question, answer: string, words: Wor
       return cropName(answer, language);
     case 'areaHa':
     case 'sigpacAreaHa':
-      return format.exact(answer, 'ha');
+      return describeAmount(readAnsweredArea(answer) ?? null, 'ha', words);
     case 'from':
       return format.day(answer);
     case 'organic':

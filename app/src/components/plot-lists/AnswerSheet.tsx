@@ -1,6 +1,7 @@
 import { cropGroups } from '@notebook/domain/crops/crops';
 import { plotAreaShape } from '@notebook/domain/farms/plot';
 import type { Question } from '@notebook/domain/plot-lists/listReading';
+import { readAnsweredArea } from '@notebook/domain/plot-lists/readAreas';
 import { type ReactNode, useState } from 'react';
 
 import { describeAnswer, describeQuestion } from '../../describe/listWords';
@@ -88,8 +89,9 @@ function CropAnswer({ farmId, question, onAnswer, onClose }: Props): ReactNode {
 }
 
 function AreaAnswer({ question, onAnswer }: Props): ReactNode {
-  const { t, format } = useWords();
-  const [entry, setEntry] = useState<NumberEntry>(question.answer || null);
+  const words = useWords();
+  const { t } = words;
+  const [entry, setEntry] = useState<NumberEntry>(readAnsweredArea(question.answer ?? '') ?? null);
   const [wasTried, setTried] = useState(false);
   const area = numberIn(entry);
   const isArea = area !== null && plotAreaShape.allows(area);
@@ -98,7 +100,11 @@ function AreaAnswer({ question, onAnswer }: Props): ReactNode {
     <>
       {question.isSplit && <Text>{t('plotImport.split')}</Text>}
       {question.choices.map((choice) => (
-        <Button key={choice} label={format.exact(choice, 'ha')} onPress={() => onAnswer(choice)} />
+        <Button
+          key={choice}
+          label={describeAnswer(question, choice, words)}
+          onPress={() => onAnswer(choice)}
+        />
       ))}
       <NumberField
         label={t(`plotImport.meanings.${question.meaning}`)}
