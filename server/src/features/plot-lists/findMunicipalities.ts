@@ -1,7 +1,6 @@
 import { municipalityFinder } from '@notebook/catalogue/municipalities';
 import { municipalityKeyOf } from '@notebook/domain/catalogue/fegaLists';
 import { findProvinceByName } from '@notebook/domain/codes/provinces';
-import type { Question } from '@notebook/domain/plot-lists/listReading';
 import SQLite from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
 import pLimit from 'p-limit';
@@ -9,6 +8,7 @@ import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 
 import type { Catalogue } from '../../services';
+import type { NamedPlace } from './readPlotList';
 
 /** Each is a search that holds up other requests. The user is asked about any beyond these. */
 const mostLookUps = 200;
@@ -18,12 +18,10 @@ const oneAtATime = pLimit(1);
 
 /** The answers that the catalogue has to a list's questions about place names. */
 export async function findMunicipalities(
-  questions: Question[],
+  places: NamedPlace[],
   catalogue: Catalogue,
 ): Promise<Record<string, string>> {
-  const named = questions
-    .flatMap(({ id, place }) => (place?.municipality ? { id, ...place } : []))
-    .slice(0, mostLookUps);
+  const named = places.slice(0, mostLookUps);
   const download = named.length > 0 ? await catalogue.latest() : null;
   if (download === null) return {};
 

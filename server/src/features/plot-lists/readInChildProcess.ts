@@ -1,12 +1,12 @@
 import type { ErrorReply } from '@notebook/domain/api/errors';
-import type { Language } from '@notebook/domain/values/language';
 import { join } from 'node:path';
 
 import { ApiError } from '../../http/errors';
 import { runScript } from '../../processes/runScript';
-import { type FileContents, unreadableFile } from './readFile';
+import { unreadableFile } from './readFile';
+import { type ReadingOptions, type ReadList, readPlotList } from './readPlotList';
 
-export type Reading = FileContents | ErrorReply;
+export type Reading = ReadList | ErrorReply;
 
 const script = join(__dirname, 'readPlotListScript.ts');
 const limits = { mostMegabytes: 300, timeLimitMs: 20_000 };
@@ -14,14 +14,17 @@ const limits = { mostMegabytes: 300, timeLimitMs: 20_000 };
 let lastReading: Promise<unknown> = Promise.resolve();
 
 /** One file at a time, each in a small process. One that outgrows it counts as unreadable. */
-export async function readInChildProcess(bytes: Buffer, language: Language): Promise<FileContents> {
+export async function readInChildProcess(
+  bytes: Buffer,
+  options: ReadingOptions,
+): Promise<ReadList> {
   const output = lastReading
-    .then(() => runScript(script, [language], { input: bytes, ...limits }))
+    .then(() => runScript(script, [JSON.stringify(options)], { input: bytes, ...limits }))
     .catch(() => null);
   lastReading = output;
 
   const printed = await output;
-  if (printed === null) return unreadableFile(language);
+  if (printed === null) return readPlotList(unreadableFile(options.language), options);
 
   const reading: Reading = JSON.parse(printed.toString());
   if ('error' in reading) throw new ApiError(reading.error.code, reading.error.message);

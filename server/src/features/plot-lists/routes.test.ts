@@ -132,6 +132,12 @@ test('place names give the SIGPAC reference, and the preview the same answer', a
   expect(Object.values(answers)).toEqual(['23:92']);
 });
 
+test('a long list’s place names are looked up too', async () => {
+  const { plots } = await read(byPlace + '\nJaén;Úbeda;12;50;1;2'.repeat(4000));
+
+  expect(plots[3999].sigpacRef).toBe('23:92:0:0:12:50:1');
+});
+
 test.each(['Jaén;Villaninguna', 'Marte;Úbeda'])('%s is said to be unknown', async (place) => {
   expect(await read(`${byPlace}\n${place};12;50;1;2`)).toMatchObject({
     plots: [{ sigpacRef: '' }],
