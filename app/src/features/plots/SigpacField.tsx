@@ -51,7 +51,7 @@ export function SigpacField({ farmId, fieldName, value, onChange, error }: Props
       />
       <CodeField
         label={t('sigpac.numbers')}
-        hint={t('sigpac.numbersHint')}
+        hint={'reference' in read ? undefined : t('sigpac.numbersHint')}
         placeholder="12/45/1"
         keyboardType="numbers-and-punctuation"
         value={text}

@@ -4,7 +4,7 @@ const en = {
   typeNumbers: 'Type its numbers',
   provinceNumber: 'Province no.',
   municipalityNumber: 'Municipality no.',
-  numbersHint: 'They are the first two of a SIGPAC reference, as on your CAP application.',
+  numbersHint: 'The first two numbers of a SIGPAC reference, as on your CAP application.',
   use: 'Use this municipality',
 };
 
@@ -14,7 +14,7 @@ const es: typeof en = {
   typeNumbers: 'Escribir sus números',
   provinceNumber: 'N.º de provincia',
   municipalityNumber: 'N.º de municipio',
-  numbersHint: 'Son los dos primeros de una referencia SIGPAC, como en tu solicitud de la PAC.',
+  numbersHint: 'Los dos primeros números de una referencia SIGPAC, como en tu solicitud de la PAC.',
   use: 'Usar este municipio',
 };
 

@@ -1,6 +1,6 @@
 const en = {
   numbers: 'SIGPAC polygon/parcel/enclosure',
-  numbersHint: 'Aggregate and zone, if any, go first. Or paste the whole reference.',
+  numbersHint: 'Optional. Aggregate and zone, if any, go first. A whole reference works too.',
   unreadable: 'Type its numbers with slashes between, such as 12/45/1.',
   lacksEnclosure: 'The enclosure is missing: choose it, or type it after the parcel.',
   whichEnclosure: 'Which enclosure?',
@@ -24,7 +24,7 @@ const en = {
 
 const es: typeof en = {
   numbers: 'Polígono/parcela/recinto SIGPAC',
-  numbersHint: 'Agregado y zona, si los hay, van delante. O pega la referencia entera.',
+  numbersHint: 'Opcional. Agregado y zona, si los hay, van delante. Vale la referencia entera.',
   unreadable: 'Escribe sus números separados por barras, como 12/45/1.',
   lacksEnclosure: 'Falta el recinto: elígelo o escríbelo tras la parcela.',
   whichEnclosure: '¿Qué recinto?',
