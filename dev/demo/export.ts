@@ -39,10 +39,11 @@ async function exportDemo(target: string): Promise<void> {
 
   mkdirSync(target, { recursive: true });
   for (const farm of demoFarms(dayOf(now))) {
+    const outlines = new Map(farm.outlines.map(({ plotId, geometry }) => [plotId, geometry]));
     for (const book of farm.calendar.campaigns.map((campaign) => campaignBookOf(farm, campaign))) {
       const { json, includedCount } = buildSiex(book, []);
       const files = [
-        await pdfFile(book, copy, printer),
+        await pdfFile(book, copy, printer, outlines),
         await workbookFile(book),
         ...csvTypesIn(book).map((type) => csvFile(book, type)),
         ...(json ? [siexFile(book, json)] : []),

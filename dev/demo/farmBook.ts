@@ -13,6 +13,7 @@ import { demoAdvisor } from './users';
 export type DemoRow = { table: TableName; row: RowOf<TableName> };
 
 export type DemoFarm = FarmNotebook & {
+  outlines: RowOf<'outlines'>[];
   incidents: RowOf<'incidents'>[];
   traps: RowOf<'traps'>[];
   trapCounts: RowOf<'trap_counts'>[];
@@ -78,6 +79,7 @@ export class FarmBook {
       records: this.rowsOf('records').sort(byDate),
       recommendations: this.rowsOf('recommendations'),
       signatures: this.rowsOf('signatures'),
+      outlines: this.rowsOf('outlines'),
       incidents: this.rowsOf('incidents'),
       traps: this.rowsOf('traps'),
       trapCounts: this.rowsOf('trap_counts'),

@@ -20,12 +20,15 @@ export function shapeChanges(before: MapShape[], after: MapShape[]): ToMapPage |
   return { type: 'shapes', drawn, restyled, removed: [...left.keys()] };
 }
 
-function lookOf({ id, colour, label, selected }: ShapeLook): ShapeLook {
-  return { id, colour, label, selected };
+function lookOf({ id, colour, label, selected, pressing }: ShapeLook): ShapeLook {
+  return { id, colour, label, selected, pressing };
 }
 
 function looksAlike(one: ShapeLook, other: ShapeLook): boolean {
   return (
-    one.colour === other.colour && one.label === other.label && one.selected === other.selected
+    one.colour === other.colour &&
+    one.label === other.label &&
+    one.selected === other.selected &&
+    one.pressing === other.pressing
   );
 }

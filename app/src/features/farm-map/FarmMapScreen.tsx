@@ -3,13 +3,16 @@ import { type ReactNode, useMemo, useState } from 'react';
 
 import { useCampaign } from '../../components/farms/useCampaign';
 import { useMembers } from '../../components/farms/useMembers';
+import { GetOutlinesButton } from '../../components/map/OutlineOffers';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
+import { Button } from '../../ui/Button';
 import { toggled } from '../../ui/fields/options';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
+import type { HeaderAction } from '../../ui/useHeader';
 import { PaintedMap } from './PaintedMap';
 import { PickingBar } from './PickingBar';
 import { readMapPlots } from './readMapPlots';
@@ -34,6 +37,12 @@ export function FarmMapScreen({ route, navigation }: ScreenPropsOf<'FarmMap'>): 
   const isEmpty = plots.drawn.length === 0;
   const mayRecord = !isEmpty && campaign.status === 'open' && may('write:records');
 
+  const getOutlines: HeaderAction = {
+    icon: 'vector-polygon',
+    label: t('getOutlines.getAll'),
+    onPress: () => navigation.navigate('GetOutlines', { farmId }),
+  };
+
   function follow(plotId: string): void {
     if (pickedIds === null) navigation.navigate('PlotPage', { farmId, plotId, campaignId });
     else setTappedIds(toggled(pickedIds, plotId));
@@ -43,16 +52,25 @@ export function FarmMapScreen({ route, navigation }: ScreenPropsOf<'FarmMap'>): 
     <Screen
       title={isCurrent ? t('farmMap.title') : `${t('farmMap.title')} · ${campaign.year}`}
       scrolls={isEmpty}
+      headerActions={isCurrent && !isEmpty && plots.undrawn.length > 0 ? [getOutlines] : []}
       footer={
         mayRecord && <PickingBar farmId={farmId} pickedIds={pickedIds} onChange={setTappedIds} />
       }
     >
       {isEmpty ? (
-        <EmptyState
-          icon="map-outline"
-          title={t('farmMap.emptyTitle')}
-          text={t('farmMap.emptyText')}
-        />
+        <>
+          <EmptyState
+            icon="map-outline"
+            title={t('farmMap.emptyTitle')}
+            text={t('farmMap.emptyText')}
+          />
+          <GetOutlinesButton evenUnreferenced farmId={farmId} />
+          <Button
+            icon="map-marker-plus-outline"
+            label={t('plotMap.open')}
+            onPress={() => navigation.navigate('AddFromMap', route.params)}
+          />
+        </>
       ) : (
         <>
           {isCurrent && <ViewChips farmId={farmId} value={view} onChange={setView} />}

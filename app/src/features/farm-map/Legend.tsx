@@ -9,16 +9,12 @@ import { Text } from '../../ui/Text';
 import { space, useColors } from '../../ui/theme';
 import type { LegendEntry } from './paintPlots';
 
+type Props = { entries: LegendEntry[]; undrawnCount: number; onPress(): void };
+
 const mostEntries = cropColours.length;
 
 /** It opens the same plots as a list, for those who cannot tell the colours apart or see the map. */
-export function Legend({
-  entries,
-  onPress,
-}: {
-  entries: LegendEntry[];
-  onPress(): void;
-}): ReactNode {
+export function Legend({ entries, undrawnCount, onPress }: Props): ReactNode {
   const { t } = useWords();
   const colors = useColors();
   const count = entries.length - mostEntries;
@@ -41,6 +37,11 @@ export function Legend({
           </View>
         ))}
         {count > 0 && <Text kind="small">{t('farmMap.moreCrops', { count })}</Text>}
+        {undrawnCount > 0 && (
+          <Text kind="small" tone="neutral">
+            {t('farmMap.undrawn', { count: undrawnCount })}
+          </Text>
+        )}
       </View>
       <Icon name="format-list-bulleted" color={colors.primary} />
     </Tappable>

@@ -62,7 +62,11 @@ export function PaintedMap({ farmId, plots, view, pickedIds, onPlot }: Props): R
         focus={plots.bounds && { bounds: plots.bounds }}
         onTap={followTap}
       />
-      <Legend entries={legend} onPress={() => setListing(true)} />
+      <Legend
+        entries={legend}
+        undrawnCount={plots.undrawn.length}
+        onPress={() => setListing(true)}
+      />
       {isListing && (
         <PlotsHereSheet
           title={words.t(`farmMap.views.${view}`)}

@@ -107,6 +107,6 @@ test('two plots of one enclosure are one shape, in the colour of the more pressi
   const incidents = [anIncident({ plotId: 'south', severity: 3 })];
 
   expect(paint('incidents', { outlines, incidents }).shapes).toMatchObject([
-    { colour: stateColours.stop, label: 'South · Severe incident / North' },
+    { colour: stateColours.stop, pressing: true, label: 'South · Severe incident / North' },
   ]);
 });

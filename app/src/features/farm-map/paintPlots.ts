@@ -13,6 +13,7 @@ import { type MapView, type PlotState, type StateName, statesByView } from './re
 export type LegendEntry = {
   name: string;
   colour: string;
+  pressing?: boolean;
   plots: MapPlot[];
   captionOf(id: string): string;
 };
@@ -40,14 +41,14 @@ export function paintPlots(
   const shapes = new Map<string, MapShape>();
   const shapeIdOf = new Map<string, string>();
 
-  for (const { colour, captionOf, plots: painted } of legend) {
+  for (const { colour, pressing, captionOf, plots: painted } of legend) {
     for (const { plot, geometry } of painted) {
       const key = keyOfOutline(geometry);
       const label = [plot.name, captionOf(plot.id)].filter(Boolean).join(' · ');
       const first = shapes.get(key);
       const shape = first
         ? { ...first, label: `${first.label} / ${label}` }
-        : { id: plot.id, geometry, colour, label };
+        : { id: plot.id, geometry, colour, label, pressing };
       shapes.set(key, shape);
       shapeIdOf.set(plot.id, shape.id);
     }
@@ -63,13 +64,14 @@ export function paintPlots(
 
 /** The commonest crops have a colour each, and any others share one. */
 function byCrop({ drawn, day }: MapPlots, { language }: Words): LegendEntry[] {
-  return [...groupBy(drawn, ({ plot }) => plantingName(plantingOn(plot, day), language))]
+  const crops = groupBy(drawn, ({ plot }) => plantingName(plantingOn(plot, day), language));
+  return [...crops]
     .sort(([, some], [, others]) => others.length - some.length)
     .map(([name, plots], index) => ({
       name,
       colour: cropColours[index] ?? stateColours.none,
       plots,
-      captionOf: () => name,
+      captionOf: () => (crops.size > 1 ? name : ''),
     }));
 }
 
@@ -85,12 +87,14 @@ function byState(
   return statesByView[view].flatMap((state) => {
     const plots = groups.get(state);
     const name = t(`farmMap.marks.${state}`);
+    const colour = coloursByState[state];
+    const pressing = colour === stateColours.stop || colour === stateColours.look;
 
     function captionOf(plotId: string): string {
       const day = states.get(plotId)?.harvestFrom;
       if (day) return t('records.harvestFrom', { day: format.day(day) });
-      return state === calmest ? '' : name;
+      return pressing ? name : '';
     }
-    return plots ? { name, colour: coloursByState[state], plots, captionOf } : [];
+    return plots ? { name, colour, pressing, plots, captionOf } : [];
   });
 }

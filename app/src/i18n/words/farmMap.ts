@@ -75,8 +75,8 @@ const es: typeof en = {
   record_one: 'Anotar en {{count}} parcela',
   record_other: 'Anotar en {{count}} parcelas',
   here: {
-    action: 'La parcela en la que estoy',
-    locating: 'Buscando dónde estás…',
+    action: 'Donde estoy',
+    locating: 'Buscando…',
     picked: 'Elegida: {{name}}',
     which: '¿En cuál estás?',
     inside: 'Parece que estás dentro',
