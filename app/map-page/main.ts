@@ -55,7 +55,13 @@ function start(): void {
 
   function focus([west, south, east, north]: Bounds): void {
     const corners = [latLngOf([west, south]), latLngOf([east, north])];
-    map.fitBounds(corners, { padding: [16, 16], maxZoom: closestFocus, animate: false });
+    // The app's buttons stand along the right edge.
+    map.fitBounds(corners, {
+      paddingTopLeft: [16, 16],
+      paddingBottomRight: [64, 16],
+      maxZoom: closestFocus,
+      animate: false,
+    });
   }
 
   function showMe({ position, accuracyM }: Fix): void {

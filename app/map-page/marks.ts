@@ -36,10 +36,10 @@ function dotOn(map: L.Map, { look, polygon }: Drawn): L.Layer {
   }).on('click', () => map.setView(centre, Math.max(map.getZoom() + 2, 14)));
 }
 
-/** Where two would overlap, a selected shape wins, and then the one that is drawn on top. */
+/** Where two would overlap, a selected shape wins, then a pressing one, then the one that is drawn on top. */
 function labelsOn(map: L.Map, shapes: Drawn[]): L.Layer[] {
   const taken: L.Bounds[] = [];
-  const rank = ({ look }: Drawn) => (look.selected ? 0 : 1);
+  const rank = ({ look }: Drawn) => (look.selected ? 0 : 2) + (look.pressing ? 0 : 1);
   const inTurn = shapes.reverse().sort((one, other) => rank(one) - rank(other));
 
   return inTurn.flatMap(({ look, polygon }) => {
@@ -52,7 +52,8 @@ function labelsOn(map: L.Map, shapes: Drawn[]): L.Layer[] {
         return labelAt(centre, lines.join('\n'));
       }
     }
-    return look.selected ? labelAt(centre, tick) : [];
+    if (look.selected) return labelAt(centre, tick);
+    return look.pressing ? labelAt(centre, '!') : [];
   });
 }
 

@@ -9,7 +9,14 @@ export type { Bounds };
 /** In the web's usual grid, with `y` counted from the north. */
 export type Tile = { zoom: number; x: number; y: number };
 
-export type ShapeLook = { id: string; colour: string; label?: string; selected?: boolean };
+export type ShapeLook = {
+  id: string;
+  colour: string;
+  label?: string;
+  selected?: boolean;
+  /** It needs attention, and is marked even where its label has no room. */
+  pressing?: boolean;
+};
 export type MapShape = ShapeLook & { geometry: Geometry };
 export type MapTap = { position: Position; shapeId: string | null; zoom: number };
 
