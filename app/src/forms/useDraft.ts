@@ -49,8 +49,6 @@ export type Draft<Values> = Omit<DraftState<Values>, 'baseValues'> & {
   isTyped: boolean;
   /** An unfinished entry of the same kind, which this one did not take over. */
   earlier: StoredDraft | null;
-  /** For a change that comes after a wait, when `values` may be old. */
-  latestValues(): Values;
   update(changes: Partial<Values>): void;
   /** Also after `finish`, for a form that stays on screen. */
   startAgain(): void;
@@ -58,6 +56,9 @@ export type Draft<Values> = Omit<DraftState<Values>, 'baseValues'> & {
   finish(save?: () => void): void;
   isFinished(): boolean;
 };
+
+/** `latestValues` is for a change that comes after a wait, when `values` may be old. */
+export type LiveDraft<Values> = Draft<Values> & { latestValues(): Values };
 
 type DraftParameters = { draftKey?: string };
 
@@ -67,7 +68,7 @@ export function routeToDraft({ key, route }: StoredDraft): [string, DraftParamet
 }
 
 /** A form's values, written to the database as they change, under what they edit. */
-export function useDraft<Values extends object>(options: DraftOptions<Values>): Draft<Values> {
+export function useDraft<Values extends object>(options: DraftOptions<Values>): LiveDraft<Values> {
   const { title, farmId, initial, position } = options;
   const { subject, revision } = useLiveQuery(readSubject, options.subject);
   const firstChoices = subject.id === undefined ? options.firstChoices : undefined;

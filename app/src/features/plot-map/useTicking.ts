@@ -7,7 +7,7 @@ import type { MapTap } from '../../components/map/AerialMap';
 import { useLocalData } from '../../database/localData';
 import { saveEnclosure } from '../../database/plots/saveEnclosure';
 import { useAttempt } from '../../forms/useAttempt';
-import type { Draft } from '../../forms/useDraft';
+import type { LiveDraft } from '../../forms/useDraft';
 import { useWords } from '../../i18n/useWords';
 import { useOverlays } from '../../ui/Overlays';
 import { type FarmLand, idOfTap } from './fieldShapes';
@@ -21,7 +21,7 @@ export type Ticking = {
 };
 
 /** A tap goes into the draft at once, and becomes a ticked field when SIGPAC has answered. */
-export function useTicking(draft: Draft<Ticks>, land: FarmLand): Ticking {
+export function useTicking(draft: LiveDraft<Ticks>, land: FarmLand): Ticking {
   const { values, latestValues, update } = draft;
   const { t, language } = useWords();
   const api = useApi();
