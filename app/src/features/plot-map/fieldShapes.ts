@@ -1,5 +1,6 @@
 import type { Enclosure } from '@notebook/domain/api/map';
 import type { Plot } from '@notebook/domain/farms/plot';
+import { splitSigpacReference } from '@notebook/domain/farms/sigpac';
 import type { Geometry } from '@notebook/domain/outlines/geometry';
 import { boundsAround } from '@notebook/domain/outlines/ground';
 import type { Day } from '@notebook/domain/values/day';
@@ -27,10 +28,14 @@ export function shapesOfPlots({ plots, outlines }: FarmLand): MapShape[] {
 }
 
 export function shapeOfEnclosure({ sigpacRef, outline }: Enclosure, isTicked: boolean): MapShape {
-  const look = isTicked
-    ? { colour: pickingColours.ticked, label: '✓', selected: true }
-    : { colour: pickingColours.open };
-  return { id: sigpacRef, geometry: outline, ...look };
+  const parts = splitSigpacReference(sigpacRef);
+  return {
+    id: sigpacRef,
+    geometry: outline,
+    colour: isTicked ? pickingColours.ticked : pickingColours.open,
+    label: parts ? `${parts.polygon}/${parts.parcel}` : undefined,
+    selected: isTicked,
+  };
 }
 
 export function idOfTap({ position }: Tap): string {

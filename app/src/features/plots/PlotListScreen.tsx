@@ -18,7 +18,7 @@ import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { mostWithoutSearch } from '../../ui/fields/OptionSheet';
 import { SearchField } from '../../ui/fields/SearchField';
-import { Column } from '../../ui/layout';
+import { Column, SideBySide } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
@@ -64,11 +64,16 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
         keyExtractor={({ plot }) => plot.id}
         ListHeaderComponent={
           <Column padded gap="medium">
-            <Button
-              icon="map-marker-plus-outline"
-              label={t('plotMap.open')}
-              onPress={() => navigation.navigate('AddFromMap', route.params)}
-            />
+            <SideBySide>
+              <Button
+                label={t('plotMap.open')}
+                onPress={() => navigation.navigate('AddFromMap', route.params)}
+              />
+              <Button
+                label={t('plots.import')}
+                onPress={() => navigation.navigate('PlotImport', route.params)}
+              />
+            </SideBySide>
             <GetOutlinesButton farmId={farmId} />
             {plots.length > 0 && (
               <Button
@@ -77,11 +82,6 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
                 onPress={() => navigation.navigate('ChangeCrop', { farmId })}
               />
             )}
-            <Button
-              icon="table-arrow-down"
-              label={t('plots.import')}
-              onPress={() => navigation.navigate('PlotImport', route.params)}
-            />
             {plots.length >= fewestPlotsToGroup && <PlotGroups farmId={farmId} />}
             {plots.length > mostWithoutSearch && (
               <SearchField label={t('plots.search')} value={search} onChange={setSearch} />

@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+
+import { districtCentre, districtEnclosures } from '../../dev/district/district';
+import { openFarm, rowsOn } from '../support/phone/app';
+import { countTaps, press, see, tap, tapMap } from '../support/phone/gestures';
+
+test('30 plots go on an empty farm in 37 taps, of a budget of 45', async () => {
+  const fields = [12, 13, 15].flatMap((polygon) =>
+    districtEnclosures
+      .filter(({ sigpacRef }) => sigpacRef.startsWith(`23:60:0:0:${polygon}:`))
+      .filter(({ declaredCrop }) => declaredCrop !== null)
+      .slice(0, 10),
+  );
+  const phone = await openFarm({ plots: [] });
+  phone.location.current.mockResolvedValue({ position: districtCentre, accuracyM: 5 });
+
+  const taps = await countTaps(async () => {
+    await tap('Add from the map');
+    await tap('Go to where I am');
+    for (const { centre } of fields) await tapMap(centre);
+    await see(/^30 fields/);
+    await tap('Review and add');
+    await see('What grows in 2027?');
+    const questions = screen.getAllByText(/in the CAP claim of 2026$/);
+    const choices = screen.getAllByRole('radio');
+    const choicesEach = choices.length / questions.length;
+    for (let first = 0; first < choices.length; first += choicesEach) await press(choices[first]);
+    await tap('Add 30 plots');
+    await see('30 plots added');
+  });
+
+  expect(taps).toBe(37);
+  expect(new Set(rowsOn(phone, 'plots').map(({ name }) => name)).size).toBe(30);
+  expect(rowsOn(phone, 'outlines')).toHaveLength(30);
+});
