@@ -43,12 +43,12 @@ export function reviewItemsOf(
   const showsCrops = unfolded.crops ?? false;
 
   const items = sheetItemsOf(reading.sheets, unfolded);
+  if (asked.length > 0)
+    items.push({ kind: 'questionsHeading', key: 'questions' }, ...asked.map(itemOf));
   if (crops.length > 0)
     items.push({ kind: 'crops', key: 'crops', questions: crops, isOpen: showsCrops });
   if (showsCrops) items.push(...crops.map(itemOf));
   if (unsaid > 0) items.push({ kind: 'organic', key: 'organic', count: unsaid });
-  if (asked.length > 0)
-    items.push({ kind: 'questionsHeading', key: 'questions' }, ...asked.map(itemOf));
   if (plan.length > 0) items.push({ kind: 'plotsHeading', key: 'plots' });
   return [
     ...items,
