@@ -15,7 +15,7 @@ test('30 plots go on an empty farm in 37 taps, of a budget of 45', async () => {
   phone.location.current.mockResolvedValue({ position: districtCentre, accuracyM: 5 });
 
   const taps = await countTaps(async () => {
-    await tap('Add from the map');
+    await tap('Add from map');
     await tap('Go to where I am');
     for (const { centre } of fields) await tapMap(centre);
     await see(/^30 fields/);

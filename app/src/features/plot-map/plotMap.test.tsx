@@ -16,7 +16,7 @@ const vulnerable = inPolygon(15).find(({ landUse }) => landUse === 'TA');
 async function openMap(rows = {}, phone?) {
   const used = await openFarm({ plots: [], ...rows }, phone);
   used.location.current.mockResolvedValue({ position: districtCentre, accuracyM: 5 });
-  await tap('Add from the map');
+  await tap('Add from map');
   await tap('Go to where I am');
   return used;
 }
@@ -85,7 +85,7 @@ test('zones that SIGPAC does not give are asked before anything is added', async
 test('a field found by its parcel that is already a plot shows as that plot', async () => {
   await openFarm({ plots: [aPlot({ sigpacRef: grove.sigpacRef })] });
   await tap('See all');
-  await tap('Add from the map');
+  await tap('Add from map');
   await tap('Find polygon and parcel');
   await fill('Polygon', '12');
   await fill('Parcel', grove.sigpacRef.split(':')[5]);

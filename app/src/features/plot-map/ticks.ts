@@ -4,7 +4,7 @@ import type { Answers } from '@notebook/domain/enclosures/proposals';
 
 import { idOfTap, type Tap } from './fieldShapes';
 
-/** The draft of "Add from the map". */
+/** The draft of "Add from map". */
 export type Ticks = Answers & {
   step: 'map' | 'review';
   /** Those to which SIGPAC has not answered yet. */

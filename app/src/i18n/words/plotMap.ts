@@ -1,5 +1,5 @@
 const en = {
-  open: 'Add from the map',
+  open: 'Add from map',
   title: 'Plots from the map',
   goToMe: 'Go to where I am',
   findParcel: 'Find polygon and parcel',
