@@ -20,9 +20,10 @@ body,
   height: 100%;
 }
 
-/* Between whole zooms, Chrome leaves seams between tiles otherwise. */
+/* Between whole zooms, tiles that only touch show seams. */
 .pictures .leaflet-tile {
-  mix-blend-mode: plus-lighter;
+  min-width: 257px;
+  min-height: 257px;
 }
 
 .boundaries path {

@@ -107,7 +107,6 @@ const styles = StyleSheet.create({
     left: space.small,
     right: target.least + 2 * space.small,
     bottom: space.small,
-    pointerEvents: 'none',
   },
   credits: { paddingHorizontal: space.small },
 });
