@@ -14,6 +14,8 @@ export function failureText(error: unknown, { t }: Words): string {
       return t('common.errors.offline');
     case 'server-down':
       return t('common.errors.serverDown');
+    case 'map-failed':
+      return t('common.errors.mapFailed');
     case 'wrong-reply':
       return t('common.errors.wrongReply');
     case 'signed-out':

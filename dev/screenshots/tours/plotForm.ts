@@ -7,6 +7,7 @@ export const tour: Tour = async (app) => {
 
   await tapEach(app, t('plots.seeAll'), t('plots.add'));
   await shot('new');
+  await app.fill(t('sigpac.numbers'), '9');
   await tap(t('municipalities.label'));
   await shot('municipalities');
   await tap(t('municipalities.typeNumbers'));

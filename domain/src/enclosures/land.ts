@@ -18,6 +18,10 @@ export function landOf({ landUse, areaHa }: Enclosure, details?: EnclosureDetail
   };
 }
 
+export function hasZones(land: SigpacLand): boolean {
+  return 'nitrateZone' in land && 'protectedZone' in land;
+}
+
 const blankable = ['landUse', 'sigpacAreaHa'] as const;
 
 export function blanksFilledBy(land: SigpacLand, facts: PlotFacts): SigpacLand {

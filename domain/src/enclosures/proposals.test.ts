@@ -43,6 +43,21 @@ test('a field with no claim takes its crop from the land use, where that names o
   ]);
 });
 
+test('a crop that is not listed names the plots asked about, but none that has its own', () => {
+  const fields = [aField('1:1', 'TA'), aField('2:1', 'TA')];
+  const [question] = cropQuestionsOf(propose(fields));
+
+  const proposals = propose(fields, {
+    crops: { [question.key]: { crop: 'summer-cereals', otherCropName: 'Teff' } },
+    plots: { [question.plots[1].key]: { crop: 'barley' } },
+  });
+
+  expect(proposals.map(settledFacts)).toMatchObject([
+    { crop: 'summer-cereals', otherCropName: 'Teff' },
+    { crop: 'barley', otherCropName: '' },
+  ]);
+});
+
 describe('an annual crop', () => {
   const fields = ['barley', 'soft-wheat', 'barley'].map((crop, index) =>
     aField(`${index + 1}:1`, 'TA', [line(crop)]),
@@ -62,7 +77,7 @@ describe('an annual crop', () => {
     const [first] = propose(fields);
     const [question] = cropQuestionsOf([first]);
     const answers = {
-      crops: { [question.key]: 'vetch' },
+      crops: { [question.key]: { crop: 'vetch', otherCropName: '' } },
       plots: { [first.key]: { crop: 'oats' } },
     };
 

@@ -13,16 +13,18 @@ export type ZoneName = (typeof zoneNames)[number];
 type Open<Facts> = { [Name in keyof Facts]: Facts[Name] | null };
 type Asked = 'crop' | ZoneName;
 
+export type CropAnswer = Pick<PlotFacts, 'crop' | 'otherCropName'>;
+
 /** What the user has said of one plot. */
 export type PlotAnswers = Partial<
-  Pick<PlotFacts, Asked | 'areaHa' | 'irrigated' | 'organic' | 'cover'>
+  Pick<PlotFacts, Asked | 'otherCropName' | 'areaHa' | 'irrigated' | 'organic' | 'cover'>
 > & { name?: string; isLeftOut?: boolean };
 
 /** The zones are those of the fields for which SIGPAC did not say. */
 export type Answers = Open<Pick<PlotFacts, ZoneName>> & {
   organic: boolean;
   /** By the key of a `CropQuestion`. */
-  crops: Partial<Record<string, string>>;
+  crops: Partial<Record<string, CropAnswer>>;
   /** By the key of a `Proposal`. They come before the answers for all. */
   plots: Partial<Record<string, PlotAnswers>>;
 };
@@ -53,6 +55,7 @@ export function proposePlots(fields: Field[], answers: Answers, setting: Setting
       const key = `${sigpacRef} ${index}`;
       const { name, isLeftOut = false, ...own } = answers.plots[key] ?? {};
       const known = { ...land, ...(line.crop !== null && { crop: line.crop }), ...own };
+      const forAll = 'crop' in known ? undefined : answers.crops[questionKeyOf(line, landUse)];
       // Asked for even where a name is typed, so that renaming one plot renames no other.
       const proposedName = nameFor({ sigpacRef, landUse });
 
@@ -72,7 +75,8 @@ export function proposePlots(fields: Field[], answers: Answers, setting: Setting
           irrigated: line.irrigated,
           cover: landUse === 'IV' ? 'greenhouse' : 'open-air',
           organic: answers.organic,
-          crop: answers.crops[questionKeyOf(line, landUse)] ?? null,
+          crop: forAll?.crop ?? null,
+          otherCropName: forAll?.otherCropName ?? '',
           nitrateZone: answers.nitrateZone,
           protectedZone: answers.protectedZone,
           ...known,
@@ -87,7 +91,6 @@ const unsaid = {
   waterPoint: 'none',
   waterPointDistanceM: null,
   archived: false,
-  otherCropName: '',
   variety: '',
   irrigationSystem: null,
   cycleDay: null,

@@ -80,7 +80,11 @@ export function readEnclosures(reply: Buffer): SurveyedEnclosure[] {
   }));
 }
 
-/** The plant-protection layer also covers the low-risk farmland around its zones. */
+/**
+ * The ministry's map for article 34 of RD 1311/2012 splits farmland into protection zones and
+ * low-risk "zonas periféricas", which have no measures of their own:
+ * https://www.miteco.gob.es/en/biodiversidad/temas/conservacion-de-especies/especies-silvestres/ce-silvestres-fitosanitarios.aspx
+ */
 const aroundTheZone = /perif[eé]ric/i;
 
 /** The largest share. Protected sites overlap, so their shares cannot be added up. */

@@ -1,4 +1,4 @@
-import { cropName } from '@notebook/domain/crops/crops';
+import { plantingName } from '@notebook/domain/crops/crops';
 import type { Proposal } from '@notebook/domain/enclosures/proposals';
 import type { ReactNode } from 'react';
 
@@ -28,9 +28,9 @@ export function ProposalRow({ proposal, onPress }: Props): ReactNode {
 }
 
 function describe({ facts, line }: Proposal, { t, format, language }: Words): string {
-  const { crop, areaHa, sigpacAreaHa, irrigated, cover, organic } = facts;
+  const { crop, otherCropName, areaHa, sigpacAreaHa, irrigated, cover, organic } = facts;
   const growing = joinParts(
-    crop ? cropName(crop, language) : t('plotMap.cropOpen'),
+    crop ? plantingName({ crop, otherCropName }, language) : t('plotMap.cropOpen'),
     format.rounded(areaHa, 'ha'),
     irrigated ? t('plots.irrigated') : '',
     cover === 'open-air' ? '' : t(`terms.covers.${cover}`),

@@ -4,7 +4,7 @@ import { refuse } from '@notebook/domain/values/problems';
 import { foldText, nameShape } from '@notebook/domain/values/text';
 import type { ReactNode } from 'react';
 
-import { CropField } from '../../components/crops/CropField';
+import { CropOrOther } from '../../components/crops/CropOrOther';
 import { useShortForm } from '../../forms/useShortForm';
 import type { ValuesOf } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
@@ -18,12 +18,13 @@ import { Column } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { NitrateZoneField, ProtectedZoneField } from './ZoneFields';
 
-const answersShape = plantingShape.pick('areaHa', 'irrigated', 'organic', 'cover').merge({
-  name: nameShape,
-  crop: 'string | null',
-  nitrateZone: 'boolean | null',
-  protectedZone: landShape.get('protectedZone').or('null'),
-});
+const answersShape = plantingShape
+  .pick('crop', 'otherCropName', 'areaHa', 'irrigated', 'organic', 'cover')
+  .merge({
+    name: nameShape,
+    nitrateZone: 'boolean | null',
+    protectedZone: landShape.get('protectedZone').or('null'),
+  });
 
 type Parsed = typeof answersShape.infer;
 
@@ -40,7 +41,7 @@ export function ProposalSheet(props: Props): ReactNode {
   const { farmId, proposal, takenNames, onAnswer, onClose } = props;
   const { t } = useWords();
   const { name, facts, isLeftOut } = proposal;
-  const initial = { ...facts, name };
+  const initial = { ...facts, crop: facts.crop ?? '', name };
   const taken = new Set(takenNames.map(foldText));
   const freeNameShape = nameShape.narrow(
     (typed, context) => !taken.has(foldText(typed)) || refuse(context, 'plot-name-taken'),
@@ -48,11 +49,17 @@ export function ProposalSheet(props: Props): ReactNode {
 
   const { field, submit } = useShortForm<ValuesOf<Parsed>, Parsed>({
     initial,
-    shape: answersShape.merge({ name: freeNameShape }),
+    shape(values) {
+      const named = answersShape.merge({ name: freeNameShape });
+      const isCropLeftOpen = facts.crop === null && values.crop + values.otherCropName === '';
+      return isCropLeftOpen ? named.merge({ crop: 'string' })(values) : named(values);
+    },
     async send(parsed) {
       const before = new Map(Object.entries(initial));
       const changed = Object.entries(parsed).filter(([fact, value]) => value !== before.get(fact));
-      onAnswer(Object.fromEntries(changed));
+      const own: PlotAnswers = Object.fromEntries(changed);
+      const { crop, otherCropName } = parsed;
+      onAnswer('crop' in own || 'otherCropName' in own ? { ...own, crop, otherCropName } : own);
     },
   });
 
@@ -64,7 +71,7 @@ export function ProposalSheet(props: Props): ReactNode {
     >
       <Column padded>
         <TextField label={t('plots.name')} selectTextOnFocus {...field('name')} />
-        <CropField label={t('terms.crop')} farmId={farmId} {...field('crop')} />
+        <CropOrOther farmId={farmId} field={field} />
         <NumberField label={t('plots.area')} unit="ha" {...field('areaHa')} />
         <Button
           icon={isLeftOut ? 'plus' : 'close'}

@@ -46,7 +46,7 @@ type Props = Routes['AddFromMap'] & { draft: Draft<Ticks>; ticking: Ticking };
 
 export function Review({ farmId, campaignId, draft, ticking }: Props): ReactNode {
   const { t, language } = useWords();
-  const { confirm, toast } = useOverlays();
+  const { confirm } = useOverlays();
   const addPlots = useAddPlots(farmId, campaignId);
   const today = useToday();
   const plots = useFarmQuery(readPlots, farmId);
@@ -95,8 +95,7 @@ export function Review({ farmId, campaignId, draft, ticking }: Props): ReactNode
       return goesOn ? newPlots : null;
     },
     save(newPlots) {
-      toast(t('plotMap.added', { count: newPlots.length }));
-      addPlots(newPlots);
+      addPlots(newPlots, t('plotMap.added', { count: newPlots.length }));
       setPlotsAtSave(plots);
     },
   });

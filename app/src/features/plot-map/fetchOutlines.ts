@@ -1,5 +1,10 @@
 import { mostReferencesPerRequest } from '@notebook/domain/api/map';
-import { type Difference, differencesFrom, landOf } from '@notebook/domain/enclosures/land';
+import {
+  type Difference,
+  differencesFrom,
+  hasZones,
+  landOf,
+} from '@notebook/domain/enclosures/land';
 import type { Plot } from '@notebook/domain/farms/plot';
 import { type PlotFacts, stateOn } from '@notebook/domain/farms/plotStates';
 import { type Day, dayOf } from '@notebook/domain/values/day';
@@ -60,8 +65,7 @@ export async function fetchOutlines(
       day,
       facts,
     }));
-    const areZonesKnown = 'nitrateZone' in land && 'protectedZone' in land;
-    return { plot, isFound: true, areZonesKnown, offers };
+    return { plot, isFound: true, areZonesKnown: hasZones(land), offers };
   }
 
   const outcomes: Outcome[] = [];

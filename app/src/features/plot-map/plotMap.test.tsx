@@ -1,3 +1,4 @@
+import { cropName } from '@notebook/domain/crops/crops';
 import { stateOn } from '@notebook/domain/farms/plotStates';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
@@ -5,6 +6,7 @@ import { districtCentre, districtEnclosures } from '../../../../dev/district/dis
 import { aCampaign, aFarm, aPlot } from '../../../../test/support/builders';
 import { launch, openFarm, rowsOn, signedInPhone } from '../../../../test/support/phone/app';
 import { fill, goBack, see, seeMap, tap, tapMap } from '../../../../test/support/phone/gestures';
+import { createTestMap } from '../../../../test/support/testMap';
 import { startTestServer } from '../../../../test/support/testServer';
 
 const inPolygon = (polygon) =>
@@ -138,4 +140,48 @@ test('a plot with no reference is found on the map', async () => {
     { sigpacRef: grove.sigpacRef, plantings: [{ areaHa: '2.5', crop: 'soft-wheat' }] },
   ]);
   expect(rowsOn(phone, 'outlines')).toHaveLength(1);
+});
+
+test('outlines go on from the batch that SIGPAC failed, which is named as the cause', async () => {
+  const wanted = districtEnclosures.slice(0, 25);
+  const district = createTestMap({ now: () => new Date('2027-06-15') });
+  const enclosure = jest.fn(async (sigpacRef) => {
+    if (sigpacRef === wanted[24].sigpacRef) throw new Error('No answer');
+    return district.enclosure(sigpacRef);
+  });
+  const server = await startTestServer({ map: { enclosure } });
+  const plots = wanted.map(({ sigpacRef }, index) =>
+    aPlot({ id: `plot-${index + 10}`, name: `Plot ${index + 10}`, sigpacRef }),
+  );
+  const phone = await openFarm({ plots }, await signedInPhone({ server }));
+  await tap('See all');
+  await tap('Get outlines from SIGPAC');
+  await see('SIGPAC is not answering just now. Try again later.');
+  expect(rowsOn(phone, 'outlines')).toHaveLength(20);
+
+  enclosure.mockImplementation(district.enclosure);
+  await tap('Try again');
+
+  await see(/^25 plots now have/);
+  expect(rowsOn(phone, 'outlines')).toHaveLength(25);
+});
+
+test('the review takes a crop that is not listed', async () => {
+  const phone = await openMap();
+  await tapMap(vulnerable.centre);
+  await see(/^1 field/);
+  await tap('Review and add');
+  await tap('Another…');
+  await fill('Search', 'Kernza');
+  await tap('Other crop');
+  await tap('Nearest group');
+  await tap(cropName('winter-cereals', 'en'));
+  await tap('Done');
+  await see(/^Kernza · /);
+  await tap('Add 1 plot');
+  await see('1 plot added');
+
+  expect(rowsOn(phone, 'plots')).toMatchObject([
+    { plantings: [{ crop: 'winter-cereals', otherCropName: 'Kernza' }] },
+  ]);
 });

@@ -7,6 +7,7 @@ import { pick } from '@notebook/domain/values/pick';
 import { type } from 'arktype';
 import { type ReactNode, useState } from 'react';
 
+import { CropOrOther } from '../../components/crops/CropOrOther';
 import { PlotsField } from '../../components/plots/PlotFields';
 import { usePlotEditing } from '../../components/plots/usePlotEditing';
 import { useLocalData } from '../../database/localData';
@@ -23,7 +24,7 @@ import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
 import { DayField } from '../../ui/fields/DayField';
 import { TextField } from '../../ui/fields/TextField';
-import { CropOrOther, PlantingFields } from './PlantingFields';
+import { PlantingFields } from './PlantingFields';
 import { blankFacts, withoutHiddenFacts } from './plotFacts';
 import { usePlotSlips } from './usePlotSlips';
 

@@ -113,7 +113,7 @@ export function EditPlotForm({ plot }: { plot: Plot }): ReactNode {
   function saveNewOutline(): void {
     if (draft.values.fromSigpac === null) return;
     const { sigpacRef, outline: geometry } = draft.values.fromSigpac;
-    if (!readOutlines(db, [{ id: plotId, sigpacRef }]).has(plotId))
+    if (geometry && !readOutlines(db, [{ id: plotId, sigpacRef }]).has(plotId))
       saveOutline(local, farmId, { plotId, sigpacRef, geometry });
   }
 

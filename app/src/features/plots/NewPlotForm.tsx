@@ -51,7 +51,7 @@ export function NewPlotForm({ farmId, campaignId }: Routes['PlotForm']): ReactNo
       formShape({ ...withoutHiddenFacts(values), name: proposedName ?? values.name }),
     ask: async (plot) => ((await confirmSlips(plot)) ? plot : null),
     save: ({ name, firstPlantedOn, ...facts }) =>
-      addPlots([{ name, firstPlantedOn, facts, outline: fromSigpac?.outline }]),
+      addPlots([{ name, firstPlantedOn, facts, outline: fromSigpac?.outline ?? undefined }]),
   });
 
   return (

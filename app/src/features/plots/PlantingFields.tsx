@@ -1,11 +1,9 @@
-import { cropGroups } from '@notebook/domain/crops/crops';
 import { covers, irrigationSystems, type Planting } from '@notebook/domain/farms/plot';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { CropField } from '../../components/crops/CropField';
+import { CropOrOther } from '../../components/crops/CropOrOther';
 import type { Fields, ValuesOf } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
-import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
 import { NumberField } from '../../ui/fields/NumberField';
 import { optionsOf } from '../../ui/fields/options';
@@ -42,44 +40,6 @@ export function PlantingFields(props: Props): ReactNode {
         options={optionsOf(covers, (cover) => t(`terms.covers.${cover}`))}
         {...field('cover')}
       />
-    </>
-  );
-}
-
-export function CropOrOther({ farmId, field, cropHint }: Props): ReactNode {
-  const { t, language } = useWords();
-  const [wasOtherChosen, setOtherChosen] = useState(false);
-  const crop = field('crop');
-  const otherName = field('otherCropName');
-  const isGroup = cropGroups.some((group) => group.id === crop.value && !group.plantable);
-
-  function startOver(typedName: string | null): void {
-    setOtherChosen(typedName !== null);
-    otherName.onChange(typedName ?? '');
-    crop.onChange('');
-  }
-
-  if (!wasOtherChosen && !isGroup && otherName.value === '') {
-    return (
-      <CropField
-        label={t('terms.crop')}
-        hint={cropHint}
-        farmId={farmId}
-        onOther={startOver}
-        {...crop}
-      />
-    );
-  }
-  return (
-    <>
-      <TextField label={t('plots.otherCropName')} hint={cropHint} {...otherName} />
-      <SelectField
-        label={t('plots.nearestGroup')}
-        hint={t('plots.nearestGroupHint')}
-        options={cropGroups.map((group) => ({ value: group.id, label: group.name[language] }))}
-        {...crop}
-      />
-      <Button kind="plain" label={t('plots.listedCrop')} onPress={() => startOver(null)} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { landOf } from '@notebook/domain/enclosures/land';
+import { hasZones, landOf } from '@notebook/domain/enclosures/land';
 import { readTypedSigpac } from '@notebook/domain/farms/typedSigpac';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
@@ -72,11 +72,10 @@ function EnclosureFacts({ form, fillable, sigpacRef }: Props & { sigpacRef: stri
   if (!enclosure) return <Notice tone="warning" text={t('sigpac.noSuchEnclosure')} />;
 
   const land = landOf(enclosure, details);
-  const areZonesKnown = 'nitrateZone' in land && 'protectedZone' in land;
   const take = { label: t('sigpac.take'), onPress: () => form.update(land) };
   return (
     <Notice
-      tone={areZonesKnown || zones.isFetching ? 'good' : 'warning'}
+      tone={hasZones(land) || zones.isFetching ? 'good' : 'warning'}
       title={describeEnclosure(enclosure, words)}
       text={zones.isFetching ? t('sigpac.askingZones') : describeZones(land, words)}
       actions={differsFrom(form.values, land) ? [take] : []}

@@ -43,12 +43,6 @@ export function SigpacField({ farmId, fieldName, value, onChange, error }: Props
 
   return (
     <WantedMark fieldName={fieldName}>
-      <MunicipalityField
-        farmId={farmId}
-        value={municipality}
-        onChange={moveTo}
-        error={error && lacksMunicipality ? t('problems.required') : undefined}
-      />
       <CodeField
         label={t('sigpac.numbers')}
         hint={'reference' in read ? undefined : t('sigpac.numbersHint')}
@@ -58,6 +52,14 @@ export function SigpacField({ farmId, fieldName, value, onChange, error }: Props
         onChange={(typed) => enter(typed, municipality)}
         error={error && !lacksMunicipality ? problem : undefined}
       />
+      {text !== '' && (
+        <MunicipalityField
+          farmId={farmId}
+          value={municipality}
+          onChange={moveTo}
+          error={error && lacksMunicipality ? t('problems.required') : undefined}
+        />
+      )}
       {read.kind === 'parcel' && (
         <EnclosureChoices
           parcel={read.reference}

@@ -33,6 +33,13 @@ test('zones that arrive later are filled, and an area that was blanked meanwhile
   expect(filled({ ...first, areaHa: null })).toMatchObject({ areaHa: null, nitrateZone: true });
 });
 
+test('the outline waits for the zones, so that a plot saved without them is asked about again', () => {
+  const first = filled(blank, { landUse: 'OV', nitrateZone: false });
+
+  expect(first.fromSigpac.outline).toBeNull();
+  expect(filled(first).fromSigpac.outline).toEqual(enclosure.outline);
+});
+
 test('withdrawing the fill leaves only what the user has changed since', () => {
   const changed = { ...filled(blank), areaHa: '2' };
 

@@ -1,5 +1,5 @@
 import type { Enclosure } from '@notebook/domain/api/map';
-import type { SigpacLand } from '@notebook/domain/enclosures/land';
+import { hasZones, type SigpacLand } from '@notebook/domain/enclosures/land';
 import type { PlotFacts } from '@notebook/domain/farms/plotStates';
 import type { Geometry } from '@notebook/domain/outlines/geometry';
 import { pick } from '@notebook/domain/values/pick';
@@ -12,7 +12,7 @@ export type Fillable = readonly (keyof Offered)[];
 
 /** What SIGPAC has put in a form. It is kept in the draft, to be taken out if the reference changes. */
 export type WithFill = {
-  fromSigpac: { sigpacRef: string; filled: Offered; outline: Geometry } | null;
+  fromSigpac: { sigpacRef: string; filled: Offered; outline: Geometry | null } | null;
 };
 export type FilledValues = ValuesOf<PlotFacts> & WithFill;
 
@@ -41,7 +41,9 @@ export function fillFrom(
         offered[name] !== undefined && values[name] === blankFacts[name] && !(name in before),
     ),
   );
-  return { ...filled, fromSigpac: { sigpacRef, outline, filled: { ...before, ...filled } } };
+  // A plot saved before its zones came is left to "Get outlines", which offers them.
+  const kept = hasZones(land) ? outline : null;
+  return { ...filled, fromSigpac: { sigpacRef, outline: kept, filled: { ...before, ...filled } } };
 }
 
 /** The changes that blank what was filled, and that the user has not changed since. */

@@ -52,6 +52,24 @@ test('three numbers give a new plot its name, area, use, zone and outline', asyn
   expect(taps).toBeLessThanOrEqual(5);
 });
 
+test('a parcel’s only enclosure is taken without a question', async () => {
+  const parcelOf = ({ sigpacRef }) => sigpacRef.split(':').slice(0, 6).join(':');
+  const lone = districtEnclosures.find(
+    (one) =>
+      one.sigpacRef.startsWith('23:60:0:0:15:') &&
+      districtEnclosures.filter((other) => parcelOf(other) === parcelOf(one)).length === 1,
+  );
+  const phone = await openWith([neighbour]);
+  await tapEach('See all', 'Add plot');
+
+  await fill(numbers, lone.sigpacRef.split(':').slice(4, 6).join('/'));
+  await see('In a nitrate-vulnerable zone.');
+  await chooseBarley();
+  await tap('Save');
+
+  expect(newPlotOn(phone)).toMatchObject({ sigpacRef: lone.sigpacRef });
+});
+
 test('what SIGPAC filled goes when the numbers change, also in a draft', async () => {
   const phone = await openWith([neighbour]);
   await tapEach('See all', 'Add plot');
@@ -91,11 +109,12 @@ test('with no signal, the municipality is found by name and the enclosure is ask
 
 test('a saved plot is given a reference on a phone with no list, and keeps its area', async () => {
   const phone = await openFarm({ plots: [aPlot({ sigpacRef: '', landUse: null })] });
-  await tapEach('Soft wheat · 2.5 ha', 'Edit plot', 'Municipality');
+  await tapEach('Soft wheat · 2.5 ha', 'Edit plot');
+  await fill(numbers, groveNumbers);
+  await tap('Municipality');
   await fill('Province no.', '23');
   await fill('Municipality no.', '60');
   await tap('Use this municipality');
-  await fill(numbers, groveNumbers);
   await see('In a nitrate-vulnerable zone.');
   await tap('Save');
 

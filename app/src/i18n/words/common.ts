@@ -48,6 +48,7 @@ const en = {
   someone: 'Another user',
   errors: {
     offline: 'This needs a connection. Check your signal and try again.',
+    mapFailed: 'SIGPAC is not answering just now. Try again later.',
     serverDown: 'The server is not working just now. Try again later.',
     wrongReply:
       'The app cannot read the server’s answer. Try again later, or tell whoever runs the server.',
@@ -111,6 +112,7 @@ const es: typeof en = {
   someone: 'Otro usuario',
   errors: {
     offline: 'Para esto hace falta conexión. Comprueba la cobertura y vuelve a intentarlo.',
+    mapFailed: 'El SIGPAC no responde en este momento. Inténtalo más tarde.',
     serverDown: 'El servidor no funciona en este momento. Inténtalo más tarde.',
     wrongReply:
       'La aplicación no entiende la respuesta del servidor. Inténtalo más tarde o avisa a quien lo gestiona.',

@@ -1,14 +1,15 @@
 const en = {
   numbers: 'SIGPAC polygon/parcel/enclosure',
-  numbersHint: 'Optional. Aggregate and zone, if any, go first. A whole reference works too.',
-  unreadable: 'Type its numbers with slashes between, such as 12/45/1.',
+  numbersHint: 'Optional. A whole reference works too.',
+  unreadable:
+    'Type its numbers with slashes between, such as 12/45/1. Aggregate and zone, if any, go first.',
   lacksEnclosure: 'The enclosure is missing: choose it, or type it after the parcel.',
   whichEnclosure: 'Which enclosure?',
   enclosure: 'Enclosure {{number}}',
   place: '{{municipality}} · SIGPAC {{numbers}}',
   noSuchParcel: 'SIGPAC has no such parcel in this municipality. Check the numbers.',
   noSuchEnclosure:
-    'SIGPAC has no such enclosure in this municipality. Check the numbers, or save it as it is.',
+    'SIGPAC has no such enclosure in this municipality. Check the numbers (aggregate and zone, if any, go first), or save it as it is.',
   asking: 'Asking SIGPAC…',
   askingZones: 'Asking about its zones…',
   noAnswer: 'SIGPAC cannot be asked now. You can fill in the rest yourself, and save.',
@@ -24,15 +25,16 @@ const en = {
 
 const es: typeof en = {
   numbers: 'Polígono/parcela/recinto SIGPAC',
-  numbersHint: 'Opcional. Agregado y zona, si los hay, van delante. Vale la referencia entera.',
-  unreadable: 'Escribe sus números separados por barras, como 12/45/1.',
+  numbersHint: 'Opcional. También vale la referencia entera.',
+  unreadable:
+    'Escribe sus números separados por barras, como 12/45/1. Agregado y zona, si los hay, van delante.',
   lacksEnclosure: 'Falta el recinto: elígelo o escríbelo tras la parcela.',
   whichEnclosure: '¿Qué recinto?',
   enclosure: 'Recinto {{number}}',
   place: '{{municipality}} · SIGPAC {{numbers}}',
   noSuchParcel: 'SIGPAC no tiene esa parcela en este municipio. Revisa los números.',
   noSuchEnclosure:
-    'SIGPAC no tiene ese recinto en este municipio. Revisa los números o guárdalo tal cual.',
+    'SIGPAC no tiene ese recinto en este municipio. Revisa los números (agregado y zona, si los hay, van delante) o guárdalo tal cual.',
   asking: 'Consultando SIGPAC…',
   askingZones: 'Consultando sus zonas…',
   noAnswer: 'Ahora no se puede consultar SIGPAC. Puedes rellenar tú lo demás y guardar.',
