@@ -1,6 +1,7 @@
 import { landUses } from '@notebook/domain/codes/landUses';
 import { cropName, plantingName } from '@notebook/domain/crops/crops';
 import { covers, irrigationSystems } from '@notebook/domain/farms/plot';
+import { knownPartOf } from '@notebook/domain/farms/sigpac';
 import type { Sowing } from '@notebook/domain/plot-lists/listedFacts';
 import type { ListedRow, Question, SheetReading } from '@notebook/domain/plot-lists/listReading';
 import type { PlannedRow } from '@notebook/domain/plot-lists/planImport';
@@ -69,14 +70,14 @@ export function describePlannedRow(planned: PlannedRow, words: Words): string[] 
   const { t, format } = words;
   const { row } = planned;
   if (planned.kind === 'waiting')
-    return [describeListed(row, words), row.sigpacRef].filter(Boolean);
+    return [describeListed(row, words), knownPartOf(row.sigpacRef)].filter(Boolean);
   if (planned.kind === 'matched')
     return [describeListed(row, words), ...describeUpdate(planned.update, words)].filter(Boolean);
 
   const { facts, laterSowings } = planned;
   const since = row.from ? t('plotImport.since', { day: format.day(row.from) }) : '';
   const land = joinParts(
-    facts.sigpacRef,
+    knownPartOf(facts.sigpacRef),
     facts.landUse ?? '',
     facts.sigpacAreaHa ? `SIGPAC ${format.exact(facts.sigpacAreaHa, 'ha')}` : '',
     facts.cadastralRef,

@@ -2,6 +2,7 @@ import { cropName, plantingName } from '@notebook/domain/crops/crops';
 import type { PlotChanges } from '@notebook/domain/farms/plotChanges';
 import type { HistoryEntry } from '@notebook/domain/farms/plotHistory';
 import type { PlotFacts } from '@notebook/domain/farms/plotStates';
+import { knownPartOf } from '@notebook/domain/farms/sigpac';
 import { perHectare } from '@notebook/domain/records/perHectare';
 import type { RecordBody } from '@notebook/domain/records/record';
 import { pick } from '@notebook/domain/values/pick';
@@ -31,7 +32,7 @@ export function describePlotFacts(facts: PlotFacts, words: Words): Fact[] {
     cover: fact(t('plots.cover'), t(`terms.covers.${facts.cover}`)),
     cycleDay: fact(t('plots.cycleDay'), cycleDay && format.dayAndMonth(`2001-${cycleDay}`)),
     cadastralRef: fact(t('plots.cadastralRef'), facts.cadastralRef),
-    sigpacRef: fact(t('plots.sigpacRef'), facts.sigpacRef),
+    sigpacRef: fact(t('plots.sigpacRef'), knownPartOf(facts.sigpacRef)),
     landUse: fact(t('plots.landUse'), facts.landUse),
     sigpacAreaHa: fact(t('plots.sigpacArea'), describeAmount(facts.sigpacAreaHa, 'ha', words)),
     nitrateZone: fact(t('plots.nitrateZone'), yesOrNo(facts.nitrateZone, words)),

@@ -30,6 +30,7 @@ type DetailsBySubject = {
   farm: 'holderName' | 'taxId' | 'address' | 'technician' | 'organicPlot';
   plot:
     | 'sigpacRef'
+    | 'enclosure'
     | 'landUse'
     | 'variety'
     | 'irrigationSystem'

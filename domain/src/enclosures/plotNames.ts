@@ -1,4 +1,4 @@
-import { splitSigpacReference } from '../farms/sigpac';
+import { lacksEnclosure, splitSigpacReference } from '../farms/sigpac';
 import type { Language, Translated } from '../values/language';
 import { foldText } from '../values/text';
 
@@ -32,7 +32,7 @@ export function createPlotNamer(takenNames: string[], language: Language): (land
     const word = (wordsByLandUse[landUse ?? ''] ?? anyLand)[language];
     const parts = splitSigpacReference(sigpacRef);
     const short = parts ? `${word} ${parts.polygon}/${parts.parcel}` : word;
-    const full = parts ? `${short}/${parts.enclosure}` : word;
+    const full = parts && !lacksEnclosure(sigpacRef) ? `${short}/${parts.enclosure}` : short;
 
     let name = taken.has(foldText(short)) ? full : short;
     for (let number = 2; taken.has(foldText(name)); number++) name = `${full} (${number})`;

@@ -17,6 +17,7 @@ import {
   withPastOf,
 } from './plotChanges';
 import { cropFacts, factNames, type PlotFacts, stateOn, statesOf, withStates } from './plotStates';
+import { completes } from './sigpac';
 
 /** What a plot's form changed. `day` is the one whose facts it showed. */
 export type DetailsEdit = {
@@ -52,8 +53,12 @@ const describedFacts: Partial<Record<keyof PlotFacts, keyof PlotFacts>> = {
 /** The changes that may have come about on a day. A filled blank, or the crop's name, was always so. */
 export function datedChangesIn(plot: PlotBody, { day, changes }: DetailsEdit): PlotChanges {
   const { facts } = stateOn(plot, day);
+  const wasBlank = (name: keyof PlotFacts) =>
+    name === 'sigpacRef'
+      ? completes(changes.sigpacRef ?? '', facts.sigpacRef)
+      : facts[name] === '' || facts[name] === null;
   const hadValue = (name: keyof PlotFacts | undefined) =>
-    name !== undefined && name in changes && facts[name] !== '' && facts[name] !== null;
+    name !== undefined && name in changes && !wasBlank(name);
   const isDated = (name: keyof PlotFacts) =>
     name in changes &&
     !cropFacts.includes(name) &&

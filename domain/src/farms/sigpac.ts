@@ -42,3 +42,33 @@ export function splitSigpacReference(reference: string): SigpacParts | null {
     enclosure: Number(parts[7]),
   };
 }
+
+/** Stands for the enclosure where a list gave only the parcel. SIGPAC numbers its own from 1. */
+export const unknownEnclosure = 0;
+
+export function lacksEnclosure(reference: string): boolean {
+  return reference.endsWith(`:${unknownEnclosure}`);
+}
+
+/** Only such a reference can be looked up in SIGPAC or declared to SIEX. */
+export function namesEnclosure(reference: string): boolean {
+  return reference !== '' && !lacksEnclosure(reference);
+}
+
+export function parcelReferenceOf(reference: string): string {
+  return reference.replace(/:\d+$/, '');
+}
+
+/** Without the number that stands for an unknown enclosure. */
+export function knownPartOf(reference: string): string {
+  return lacksEnclosure(reference) ? parcelReferenceOf(reference) : reference;
+}
+
+/** Whether `fuller` says all that `reference` does, which may be nothing or only the parcel. */
+export function completes(fuller: string, reference: string): boolean {
+  return reference === '' || `${fuller}:`.startsWith(`${knownPartOf(reference)}:`);
+}
+
+export function mayBeSameLand(one: string, other: string): boolean {
+  return completes(one, other) || completes(other, one);
+}

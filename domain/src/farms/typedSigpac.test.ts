@@ -38,3 +38,10 @@ test.each([
   expect(shortSigpacOf(reference)).toBe(short);
   expect(readTypedSigpac(short, chosen).reference).toBe(reference);
 });
+
+test('enclosure 0 is a parcel whose enclosure is still to be chosen', () => {
+  expect(readTypedSigpac('45:107:0:0:4:77:0', null)).toMatchObject({
+    kind: 'parcel',
+    reference: '45:107:0:0:4:77',
+  });
+});

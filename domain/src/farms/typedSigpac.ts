@@ -1,5 +1,5 @@
 import { type MunicipalityCode, municipalityKeyOf } from '../catalogue/fegaLists';
-import { splitSigpacReference } from './sigpac';
+import { knownPartOf, splitSigpacReference } from './sigpac';
 
 /** `reference` has seven parts for an enclosure, and the first six for a parcel. */
 type Place = { kind: 'enclosure' | 'parcel'; reference: string; municipality: MunicipalityCode };
@@ -26,10 +26,13 @@ export function readTypedSigpac(typed: string, chosen: MunicipalityCode | null):
 
 /** What is typed for a reference beside its municipality. Aggregate and zone show only if it has them. */
 export function shortSigpacOf(reference: string): string {
-  return reference.replace(/^\d+:\d+:(0:0:)?/, '').replaceAll(':', '/');
+  return knownPartOf(reference)
+    .replace(/^\d+:\d+:(0:0:)?/, '')
+    .replaceAll(':', '/');
 }
 
-function placeOf(reference: string): TypedSigpac {
+function placeOf(typed: string): TypedSigpac {
+  const reference = splitSigpacReference(typed) ? knownPartOf(typed) : typed;
   const enclosure = splitSigpacReference(reference);
   const parts = enclosure ?? splitSigpacReference(`${reference}:1`);
   if (parts === null) return { kind: 'unreadable' };

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
 import type { Land } from '../farms/plot';
-import { sigpacReferenceShape } from '../farms/sigpac';
+import { mayBeSameLand, sigpacReferenceShape } from '../farms/sigpac';
 import { idShape } from '../values/id';
 import type { Saved } from '../values/saved';
 import { geometryShape } from './geometry';
@@ -27,5 +27,5 @@ export function drawsLand(
   outline: Pick<OutlineBody, 'sigpacRef'>,
   land: Pick<Land, 'sigpacRef'>,
 ): boolean {
-  return outline.sigpacRef === '' || land.sigpacRef === '' || outline.sigpacRef === land.sigpacRef;
+  return mayBeSameLand(outline.sigpacRef, land.sigpacRef);
 }

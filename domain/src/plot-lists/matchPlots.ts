@@ -1,5 +1,6 @@
 import type { Plot } from '../farms/plot';
 import { statesOf } from '../farms/plotStates';
+import { mayBeSameLand, parcelReferenceOf } from '../farms/sigpac';
 import { foldText } from '../values/text';
 import type { ListedRow } from './listReading';
 
@@ -8,14 +9,16 @@ type Marks = Pick<ListedRow, 'id' | 'name' | 'listedName' | 'sigpacRef' | 'areaH
 
 export type Match = { plot: Plot; by: 'reference' | 'name' | 'user' };
 
-type Mark = 'sigpacRef' | 'name' | 'areaHa';
+type Mark = 'sigpacRef' | 'parcel' | 'name' | 'areaHa';
 
-/** The surest first, since plots may share an enclosure or a name. */
+/** The surest first, since plots may share an enclosure or a name, and either side may lack the enclosure. */
 const rounds: Mark[][] = [
   ['sigpacRef', 'name', 'areaHa'],
   ['sigpacRef', 'name'],
   ['sigpacRef', 'areaHa'],
   ['sigpacRef'],
+  ['parcel', 'name'],
+  ['parcel', 'areaHa'],
   ['name', 'areaHa'],
   ['name'],
 ];
@@ -26,14 +29,17 @@ export function matchPlots(rows: Marks[], plots: Plot[]): Map<string, Match> {
   const free = new Set([...plots].sort((a, b) => Number(a.archived) - Number(b.archived)));
 
   for (const marks of rounds) {
-    const by = marks.includes('sigpacRef') ? 'reference' : 'name';
+    const isExact = marks.includes('sigpacRef');
+    const by = isExact || marks.includes('parcel') ? 'reference' : 'name';
     const index = indexBy(marks, free);
     for (const row of index.size > 0 ? rows : []) {
       if (matches.has(row.id) || (by === 'reference' && row.sigpacRef === '')) continue;
       const plot = namesOf(row, marks)
         .map((name) => index.get(keyOf(marks, { ...row, name })))
         .map((alike) =>
-          alike?.find((one) => free.has(one) && (by === 'reference' || mayBe(row, one))),
+          alike?.find(
+            (one) => free.has(one) && (isExact || mayBeSameLand(row.sigpacRef, one.sigpacRef)),
+          ),
         )
         .find((one) => one !== undefined);
       if (plot === undefined) continue;
@@ -50,15 +56,6 @@ function namesOf({ name, listedName }: Marks, marks: Mark[]): string[] {
   return marks.length === 1 && marks.includes('name') ? [] : [name];
 }
 
-/** Two references that differ are two fields, whatever they are called. Enclosure 0 is the whole parcel. */
-function mayBe(row: Marks, plot: Plot): boolean {
-  const references = [row.sigpacRef, plot.sigpacRef];
-  const parcels = new Set(references.map((reference) => reference.replace(/:\d+$/, '')));
-  return (
-    references.includes('') || (parcels.size === 1 && references.some((one) => one.endsWith(':0')))
-  );
-}
-
 /** Under each of a plot's states: the list may be of a year in which it had another reference or area. */
 function indexBy(marks: Mark[], plots: Set<Plot>): Map<string, Plot[]> {
   const index = new Map<string, Plot[]>();
@@ -73,6 +70,10 @@ function indexBy(marks: Mark[], plots: Set<Plot>): Map<string, Plot[]> {
   return index;
 }
 
-function keyOf(marks: Mark[], field: Pick<Marks, Mark>): string {
-  return marks.map((mark) => (mark === 'name' ? foldText(field.name) : field[mark])).join('\n');
+function keyOf(marks: Mark[], field: Pick<Marks, Exclude<Mark, 'parcel'>>): string {
+  const valueOf = (mark: Mark) => {
+    if (mark === 'parcel') return parcelReferenceOf(field.sigpacRef);
+    return mark === 'name' ? foldText(field.name) : field[mark];
+  };
+  return marks.map(valueOf).join('\n');
 }

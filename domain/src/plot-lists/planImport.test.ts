@@ -1,5 +1,5 @@
 import { aPlot } from '../../../test/support/builders';
-import { plantingOn } from '../farms/plot';
+import { landOn, plantingOn } from '../farms/plot';
 import { editPlot } from '../farms/plotEdits';
 import { planImport, savesAnything } from './planImport';
 import { readSheets } from './readSheets';
@@ -27,7 +27,13 @@ function plan(lines, { plots = [], rows = {}, organic = false, outline, outlines
   };
   const listed = readSheets([sheet]).rows;
   const decided = Object.fromEntries(listed.map(({ id }, index) => [id, rows[index] ?? {}]));
-  const target = { plots, outlines: new Map(outlines), campaign, today: '2027-07-01' };
+  const target = {
+    plots,
+    outlines: new Map(outlines),
+    campaign,
+    today: '2027-07-01',
+    language: 'es',
+  };
   return planImport(listed, { rows: decided, organic }, target);
 }
 
@@ -99,5 +105,39 @@ describe('taking the list’s values', () => {
 
   test('a second time changes nothing', () => {
     expect(savesAnything(replace(edited(lastYears, replace(lastYears))))).toBe(false);
+  });
+});
+
+test('rows with no name are called by their land, unlike any plot of the farm', () => {
+  const lines = ['SIGPAC;Uso;Superficie', '14:7:0:0:12:50:1;OV;1', '14:7:0:0:12:51:1;OV;2'];
+  const planned = plan(lines, { plots: [aPlot({ name: 'Olivar 12/51' })] });
+  expect(planned.map(({ row }) => row.name)).toEqual(['Olivar 12/50', 'Olivar 12/51/1']);
+});
+
+describe('a reference with no enclosure', () => {
+  const parcel = '37:70:0:0:503:51:0';
+  const planOf = (listed, sigpacRef, decision = {}) =>
+    plan(['SIGPAC;Superficie;Cultivo', `${listed};3;avena`], {
+      plots: [{ ...lastYears, sigpacRef }],
+      rows: [decision],
+    })[0];
+
+  test('is completed by a list that has it', () => {
+    expect(planOf(reference, parcel).update.changes).toEqual({ sigpacRef: reference });
+  });
+
+  test.each([false, true])(
+    'neither doubles nor changes a plot that has one (replacing: %s)',
+    (replaces) => {
+      expect(savesAnything(planOf(parcel, reference, { replaces }))).toBe(false);
+    },
+  );
+
+  test('is completed for earlier campaigns too', () => {
+    const plot = edited(
+      { ...lastYears, sigpacRef: parcel },
+      planOf(reference, parcel, { replaces: true }),
+    );
+    expect(landOn(plot, '2026-06-01').sigpacRef).toBe(reference);
   });
 });

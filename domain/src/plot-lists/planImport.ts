@@ -1,7 +1,9 @@
+import { createPlotNamer } from '../enclosures/plotNames';
 import type { Plot } from '../farms/plot';
 import type { PlotFacts } from '../farms/plotStates';
 import type { Geometry } from '../outlines/geometry';
 import type { Day } from '../values/day';
+import type { Language } from '../values/language';
 import type { Period } from '../values/period';
 import { laterSowingsOf, newFactsOf, type Sowing } from './listedFacts';
 import type { ListedRow } from './listReading';
@@ -31,6 +33,8 @@ export type ImportTarget = {
   /** An open one. */
   campaign: Period;
   today: Day;
+  /** Of the names proposed for rows that have none. */
+  language: Language;
 };
 
 export type PlannedRow = { row: ListedRow; ticked: boolean } & (
@@ -50,12 +54,12 @@ export type PlannedRow = { row: ListedRow; ticked: boolean } & (
 export function planImport(
   rows: ListedRow[],
   decisions: ImportDecisions,
-  { plots, outlines, campaign, today }: ImportTarget,
+  { plots, outlines, campaign, today, language }: ImportTarget,
 ): PlannedRow[] {
   const matches = decidedMatches(rows, decisions, plots);
   const day = [campaign.start, today, campaign.end].sort()[1] ?? today;
 
-  return rows.map((row): PlannedRow => {
+  return withNames(rows, matches, plots, language).map((row): PlannedRow => {
     const { ticked = row.isFarmland, replaces = false } = decisions.rows[row.id] ?? {};
     const match = matches.get(row.id);
     if (match !== undefined) {
@@ -75,6 +79,26 @@ export function planImport(
 export function savesAnything(planned: PlannedRow): boolean {
   if (!planned.ticked || planned.kind === 'waiting') return false;
   return planned.kind === 'new' || changesAnything(planned.update);
+}
+
+/** A row that has only its reference is called after its plot, or as the map would call it. */
+function withNames(
+  rows: ListedRow[],
+  matches: Map<string, Match>,
+  plots: Plot[],
+  language: Language,
+): ListedRow[] {
+  const isUnnamed = ({ listedName, sigpacRef }: ListedRow) => listedName === '' && sigpacRef !== '';
+  if (!rows.some(isUnnamed)) return rows;
+
+  const named = [...plots, ...rows.filter((row) => !isUnnamed(row))];
+  const nameFor = createPlotNamer(
+    named.map(({ name }) => name),
+    language,
+  );
+  return rows.map((row) =>
+    isUnnamed(row) ? { ...row, name: matches.get(row.id)?.plot.name ?? nameFor(row) } : row,
+  );
 }
 
 /** A plot that the user has given to one row is no other's. */

@@ -1,5 +1,5 @@
 import { findProvince, findProvinceByName } from '../codes/provinces';
-import { splitSigpacReference } from '../farms/sigpac';
+import { splitSigpacReference, unknownEnclosure } from '../farms/sigpac';
 import type { RowReader } from './rowReader';
 
 /** `numbers` is the polygon, parcel and enclosure as far as given, also where the rest is not. */
@@ -11,9 +11,6 @@ type Parts = {
   aggregateAndZone: number[] | null;
   numbers: number[];
 };
-
-/** No enclosure has this number, so a list that gives none is not taken to mean a particular one. */
-const wholeParcel = 0;
 
 export function readReference(row: RowReader): Reference {
   const parts = readParts(row);
@@ -31,7 +28,7 @@ export function readReference(row: RowReader): Reference {
 }
 
 function joinParts(municipality: number[], aggregateAndZone: number[], numbers: number[]): string {
-  const [polygon, parcel, enclosure = wholeParcel] = numbers;
+  const [polygon, parcel, enclosure = unknownEnclosure] = numbers;
   return [...municipality, ...aggregateAndZone, polygon, parcel, enclosure].join(':');
 }
 

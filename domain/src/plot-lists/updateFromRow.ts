@@ -4,6 +4,7 @@ import { heldSinceOf, plantedOn, type Plot } from '../farms/plot';
 import { changesBetween, type PlotChanges } from '../farms/plotChanges';
 import type { DetailsEdit } from '../farms/plotEdits';
 import { cropFacts, factNames, type PlotFacts, stateOn, statesIn } from '../farms/plotStates';
+import { completes } from '../farms/sigpac';
 import type { Geometry } from '../outlines/geometry';
 import { drawsLand } from '../outlines/outline';
 import type { Day } from '../values/day';
@@ -38,12 +39,15 @@ export function fillFromRow(row: ListedRow, target: Target): PlotUpdate {
   const fits: Partial<Record<keyof PlotFacts, boolean>> = {
     variety: row.crop === before.crop,
     irrigationSystem: before.irrigated,
-    sigpacRef: true,
     cadastralRef: isSameLand,
     landUse: isSameLand,
     sigpacAreaHa: isSameLand,
   };
-  const blanks = factNames.filter((name) => fits[name] && isBlank(before[name]));
+  const blanks = factNames.filter((name) =>
+    name === 'sigpacRef'
+      ? row.sigpacRef !== before.sigpacRef && completes(row.sigpacRef, before.sigpacRef)
+      : fits[name] && isBlank(before[name]),
+  );
   const stated = statedFactsOf(row);
   const changes = pick(
     stated,
@@ -66,7 +70,9 @@ export function replaceFromRow(row: ListedRow, target: Target): PlotUpdate {
   const { day, before } = listedStateOf(row, target);
   const isOtherCrop = row.crop !== null && row.crop !== before.crop;
   const named = { otherCropName: row.otherCropName, variety: row.variety, cycleDay: null };
-  const changes = changesBetween(before, { ...statedFactsOf(row), ...(isOtherCrop && named) });
+  const sigpacRef = completes(before.sigpacRef, row.sigpacRef) ? before.sigpacRef : row.sigpacRef;
+  const stated = { ...statedFactsOf(row), sigpacRef, ...(isOtherCrop && named) };
+  const changes = changesBetween(before, stated);
   const name = row.listedName !== '' && row.name !== plot.name ? row.name : null;
 
   const hasPast = heldSinceOf(plot) < campaign.start;

@@ -151,6 +151,11 @@ test.each([
   expect(file.ActividadesExplotacion).toEqual({});
 });
 
+test('a record on a plot whose enclosure is not known is left out', () => {
+  const plots = [{ ...north, sigpacRef: '37:70:0:0:503:51:0' }];
+  expect(exportOf([aHarvest()], { plots }).lacks).toEqual(['sigpacRef']);
+});
+
 test('a parcel has the reference of the record’s day, and starts with its crop', () => {
   const sown = startPlanting(north, '2027-03-01', { crop: 'barley' }, []);
   const plots = [changePlotFrom(sown, '2027-07-01', { sigpacRef: '37:70:0:0:503:51:2' }, [])];

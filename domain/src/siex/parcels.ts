@@ -9,7 +9,7 @@ import {
   type Plot,
   type PlotEntry,
 } from '../farms/plot';
-import { splitSigpacReference } from '../farms/sigpac';
+import { namesEnclosure, splitSigpacReference } from '../farms/sigpac';
 import { type Day, spanishDate } from '../values/day';
 import type { Decimal } from '../values/decimal';
 import { idOf } from './ids';
@@ -25,7 +25,7 @@ export function parcelOf(plot: Plot, planting: PlotEntry): Parcel {
 
 export function lacksOfParcel({ plot, planting }: Parcel): Lack[] {
   const lacks: Lack[] = [];
-  if (landOn(plot, planting.from).sigpacRef === '') lacks.push('sigpacRef');
+  if (!namesEnclosure(landOn(plot, planting.from).sigpacRef)) lacks.push('sigpacRef');
   if (plot.serial === null) lacks.push('unsent');
   if (!findCrop(planting.crop)?.siexCode) lacks.push('cropCode');
   return lacks;

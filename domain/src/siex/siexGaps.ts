@@ -2,7 +2,7 @@ import { applicatorOf, machineOf } from '../checks/crewJobs';
 import { distinctGaps, findGaps, type Gap, type GapSubject, onLines } from '../checks/findings';
 import { findCrop } from '../crops/crops';
 import { type PlotFacts, stateOn } from '../farms/plotStates';
-import { splitSigpacReference } from '../farms/sigpac';
+import { lacksEnclosure } from '../farms/sigpac';
 import type { CampaignBook } from '../notebook/campaignBook';
 import { dayOfCrop } from '../notebook/cycles';
 import { stretchesOf } from '../notebook/stretches';
@@ -48,7 +48,10 @@ const gapsByLack: Record<Lack, Locate> = {
   unlistedPest: nothingToFill,
   sowingDetails: nothingToFill,
 
-  sigpacRef: inPlots('sigpacRef', ({ sigpacRef }) => splitSigpacReference(sigpacRef) === null),
+  sigpacRef: (record, book) => [
+    ...inPlots('sigpacRef', ({ sigpacRef }) => sigpacRef === '')(record, book),
+    ...inPlots('enclosure', ({ sigpacRef }) => lacksEnclosure(sigpacRef))(record, book),
+  ],
   cropCode: uncodedCrops,
   irrigationSystem: unknownSystems,
   applicator: unlicensedApplicator,

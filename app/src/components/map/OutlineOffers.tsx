@@ -1,4 +1,5 @@
 import type { Plot } from '@notebook/domain/farms/plot';
+import { namesEnclosure } from '@notebook/domain/farms/sigpac';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
@@ -20,7 +21,7 @@ export function GetOutlinesButton({
   const { t } = useWords();
   const { navigate } = useNavigation();
   const plots = useFarmQuery(readPlotsToOutline, farmId, useToday());
-  const hasReferences = plots.some(({ sigpacRef }) => sigpacRef !== '');
+  const hasReferences = plots.some(({ sigpacRef }) => namesEnclosure(sigpacRef));
   if (!hasReferences && !(evenUnreferenced && plots.length > 0)) return null;
 
   return (
@@ -39,7 +40,7 @@ export function PlotOutlineButton({ plot }: { plot: Plot }): ReactNode {
   const outlines = useLiveQuery(readOutlines, [{ id: plot.id, sigpacRef: plot.sigpacRef }]);
   if (outlines.size > 0 || plot.archived) return null;
 
-  const hasReference = plot.sigpacRef !== '';
+  const hasReference = namesEnclosure(plot.sigpacRef);
   const place = { farmId: plot.farmId, plotId: plot.id };
 
   return (

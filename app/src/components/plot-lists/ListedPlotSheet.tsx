@@ -1,4 +1,5 @@
 import type { Plot } from '@notebook/domain/farms/plot';
+import { knownPartOf } from '@notebook/domain/farms/sigpac';
 import type { PlannedRow, RowDecision } from '@notebook/domain/plot-lists/planImport';
 import type { ReactNode } from 'react';
 
@@ -36,7 +37,7 @@ export function ListedPlotSheet({ planned, plots, onDecide, onClose }: Props): R
     label: plot.name,
     detail: joinParts(
       describePlanting(plot.plantings.at(-1) ?? plot.plantings[0], words),
-      plot.sigpacRef,
+      knownPartOf(plot.sigpacRef),
     ),
   }));
   const sowing = { label: t('plots.plantedOn'), value: row.from ? format.day(row.from) : '' };

@@ -36,6 +36,7 @@ export const remediesOfGaps: Record<Gap['detail'], Remedy> = {
   organicPlot: { by: 'choosing-plots' },
 
   sigpacRef: editing('sigpacRef'),
+  enclosure: editing('sigpacRef'),
   landUse: editing('landUse'),
   variety: editing('variety'),
   irrigationSystem: editing('irrigationSystem'),

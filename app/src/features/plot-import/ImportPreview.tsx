@@ -104,7 +104,7 @@ type PreviewProps = Pick<Props, 'onAnother'> & {
 
 function Preview({ campaign, review, onAnother, onImport }: PreviewProps): ReactNode {
   const { farmId, start, end } = campaign;
-  const { t } = useWords();
+  const { t, language } = useWords();
   const today = useToday();
   const land = useFarmQuery(readLand, farmId);
   const isOrganicFarm = useRow('farms', farmId)?.schemes.includes('organic') ?? false;
@@ -115,9 +115,9 @@ function Preview({ campaign, review, onAnother, onImport }: PreviewProps): React
       planImport(
         reading.rows,
         { rows: decisions, organic },
-        { ...land, campaign: { start, end }, today },
+        { ...land, campaign: { start, end }, today, language },
       ),
-    [reading, decisions, organic, land, start, end, today],
+    [reading, decisions, organic, land, start, end, today, language],
   );
   const count = plan.filter(savesAnything).length;
 

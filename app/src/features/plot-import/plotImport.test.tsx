@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { aPlot } from '../../../../test/support/builders';
+import { aSquare } from '../../../../test/support/outlines';
 import { openFarm, rowsOn } from '../../../../test/support/phone/app';
 import { fill, see, tap } from '../../../../test/support/phone/gestures';
 
@@ -81,6 +82,20 @@ test('a second crop follows the first on one plot', async () => {
 
   expect(rowsOn(phone, 'plots')).toMatchObject([
     { firstPlantedOn: '2026-11-01', plantings: [{ crop: 'barley' }, { from: '2027-06-20' }] },
+  ]);
+});
+
+test('a map file’s field is saved with its outline, under a name made from its land', async () => {
+  const phone = await openFarm({ plots: [] });
+  const properties = { SIGPAC: '14:7:0:0:12:50:1', Uso: 'OV' };
+  await paste(JSON.stringify({ type: 'Feature', properties, geometry: aSquare() }));
+
+  await tap('Import 1 plot');
+
+  const [plot] = rowsOn(phone, 'plots');
+  expect(plot.name).toBe('Olive grove 12/50');
+  expect(rowsOn(phone, 'outlines')).toMatchObject([
+    { plotId: plot.id, sigpacRef: properties.SIGPAC, geometry: { type: 'Polygon' } },
   ]);
 });
 

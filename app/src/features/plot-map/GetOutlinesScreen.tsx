@@ -1,4 +1,5 @@
 import type { Plot } from '@notebook/domain/farms/plot';
+import { namesEnclosure } from '@notebook/domain/farms/sigpac';
 import type { Day } from '@notebook/domain/values/day';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import { type ReactNode, useState } from 'react';
@@ -48,7 +49,7 @@ export function GetOutlinesScreen({ route, navigation }: ScreenPropsOf<'GetOutli
     outcomes.filter(({ isFound }) => !isFound).map(({ plot }) => plot.sigpacRef),
   );
   const unplaced = plots.filter(
-    ({ sigpacRef }) => sigpacRef === '' || unknownReferences.has(sigpacRef),
+    ({ sigpacRef }) => !namesEnclosure(sigpacRef) || unknownReferences.has(sigpacRef),
   );
   const under = (heading: string, lines: Line[]): Line[] =>
     lines.length > 0 ? [{ key: heading, heading }, ...lines] : [];
@@ -88,7 +89,9 @@ export function GetOutlinesScreen({ route, navigation }: ScreenPropsOf<'GetOutli
         icon="map-search-outline"
         title={name}
         subtitle={
-          sigpacRef ? t('getOutlines.notFound', { sigpacRef }) : t('getOutlines.noReference')
+          namesEnclosure(sigpacRef)
+            ? t('getOutlines.notFound', { sigpacRef })
+            : t(sigpacRef ? 'getOutlines.noEnclosure' : 'getOutlines.noReference')
         }
         onPress={() => navigation.navigate('PlotOnMap', { farmId, plotId: id })}
       />

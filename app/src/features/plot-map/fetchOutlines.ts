@@ -7,6 +7,7 @@ import {
 } from '@notebook/domain/enclosures/land';
 import type { Plot } from '@notebook/domain/farms/plot';
 import { type PlotFacts, stateOn } from '@notebook/domain/farms/plotStates';
+import { namesEnclosure } from '@notebook/domain/farms/sigpac';
 import { type Day, dayOf } from '@notebook/domain/values/day';
 import { groupBy } from '@notebook/domain/values/groupBy';
 
@@ -23,7 +24,7 @@ export type Outcome = { plot: Plot; isFound: boolean; areZonesKnown: boolean; of
 
 /** Plots that share a reference go together, so that it is asked about once. */
 export function batchesOf(plots: Plot[]): Plot[][] {
-  const referenced = plots.filter(({ sigpacRef }) => sigpacRef !== '');
+  const referenced = plots.filter(({ sigpacRef }) => namesEnclosure(sigpacRef));
   const groups = [...groupBy(referenced, ({ sigpacRef }) => sigpacRef).values()];
   const batches: Plot[][] = [];
   while (groups.length > 0) batches.push(groups.splice(0, mostReferencesPerRequest).flat());

@@ -52,7 +52,7 @@ const en = {
     sowingDetails:
       'SIEX asks for the plants’ spacing or the day of flooding, which the app does not keep',
     unsent: 'to be synced',
-    sigpacRef: 'the plot’s SIGPAC reference',
+    sigpacRef: 'the plot’s full SIGPAC reference',
     cropCode: 'a crop from the list',
     pestCode: 'a pest from the list',
     catalogueCode: 'a SIEX code that the catalogue does not have yet',
@@ -134,7 +134,7 @@ const es: typeof en = {
     sowingDetails:
       'SIEX pide el marco de plantación o la fecha de inundación, que la aplicación no guarda',
     unsent: 'sincronizarlo',
-    sigpacRef: 'la referencia SIGPAC de la parcela',
+    sigpacRef: 'la referencia SIGPAC completa de la parcela',
     cropCode: 'un cultivo de la lista',
     pestCode: 'una plaga de la lista',
     catalogueCode: 'un código SIEX que el catálogo aún no trae',

@@ -3,7 +3,7 @@ import { findCrop, plantingName } from '@notebook/domain/crops/crops';
 import { advisorsAmong } from '@notebook/domain/farms/member';
 import type { Cover, IrrigationSystem } from '@notebook/domain/farms/plot';
 import { type PlotFacts, type PlotState, statesInUse } from '@notebook/domain/farms/plotStates';
-import { splitSigpacReference } from '@notebook/domain/farms/sigpac';
+import { lacksEnclosure, splitSigpacReference } from '@notebook/domain/farms/sigpac';
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import { latestDay, spanishDate } from '@notebook/domain/values/day';
 
@@ -211,7 +211,10 @@ export function plotTables(
     ...sigpacHeads.map(([part, head]): Column => ({
       head,
       width: 11,
-      cell: ({ sigpacRef }) => exact(splitSigpacReference(sigpacRef)?.[part]),
+      cell: ({ sigpacRef }) =>
+        part === 'enclosure' && lacksEnclosure(sigpacRef)
+          ? ''
+          : exact(splitSigpacReference(sigpacRef)?.[part]),
     })),
     { head: 'Uso SIGPAC', width: 13, cell: ({ landUse }) => landUse },
     { head: 'Superficie SIGPAC (ha)', width: 16, cell: ({ sigpacAreaHa }) => exact(sigpacAreaHa) },

@@ -1,5 +1,6 @@
 import { findCrop, plantingName } from '@notebook/domain/crops/crops';
 import { landOn, type Plot } from '@notebook/domain/farms/plot';
+import { knownPartOf } from '@notebook/domain/farms/sigpac';
 import { bySerial, type CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import { cropOfRecord, dayOfCrop, type NamedCrop } from '@notebook/domain/notebook/cycles';
 import { plotPartsOf } from '@notebook/domain/notebook/plotParts';
@@ -172,7 +173,7 @@ export function spreadsheetLayout(book: CampaignBook): Layout {
       {
         head: 'Referencia SIGPAC',
         cell: ({ plots: [plot], record }) =>
-          plot ? landOn(plot, dayOfCrop(plot, record, book.campaign)).sigpacRef : '',
+          plot ? knownPartOf(landOn(plot, dayOfCrop(plot, record, book.campaign)).sigpacRef) : '',
       },
       ...cropColumns(book),
     ],

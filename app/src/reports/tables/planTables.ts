@@ -1,5 +1,6 @@
 import { cropName, plantingName } from '@notebook/domain/crops/crops';
 import { landOn, plantingOn } from '@notebook/domain/farms/plot';
+import { knownPartOf } from '@notebook/domain/farms/sigpac';
 import { cropOfRecord, dayOfCrop } from '@notebook/domain/notebook/cycles';
 import { balanceOf } from '@notebook/domain/plans/balance';
 import type { FertiliserPlan, PlannedDressing } from '@notebook/domain/records/fertiliserPlan';
@@ -54,7 +55,7 @@ function settingTable(
     const area = format.exact(plantingOn(plot, day).areaHa, 'ha');
     return fact(
       `Parcela ${layout.citePlots([plot])}`,
-      joinParts(plot.name, sigpacRef && `SIGPAC ${sigpacRef}`, area),
+      joinParts(plot.name, sigpacRef && `SIGPAC ${knownPartOf(sigpacRef)}`, area),
     );
   });
   const crops = plots.map((plot) =>

@@ -27,3 +27,8 @@ test('an irrigated plot needs its system', () => {
   expect(foundOn({ irrigated: true })).toEqual(['irrigationSystem']);
   expect(foundOn({ irrigated: true, irrigationSystem: 'drip' })).toEqual([]);
 });
+
+test('a plot that was listed by its parcel needs its enclosure', () => {
+  const plots = [aPlot({ ...land, sigpacRef: '37:70:0:0:503:51:0' })];
+  expect(foundBy(plotDetails, { plots })).toEqual(['enclosure']);
+});

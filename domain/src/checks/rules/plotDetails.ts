@@ -1,4 +1,5 @@
 import { isWoody } from '../../crops/crops';
+import { lacksEnclosure } from '../../farms/sigpac';
 import type { CampaignBook } from '../../notebook/campaignBook';
 import { findGaps, type Gap } from '../findings';
 import { onDaysWhen } from '../plotDays';
@@ -9,6 +10,7 @@ export function plotDetails({ plots, farm, campaign }: CampaignBook): Gap[] {
 
   return findGaps('plot', plots, {
     sigpacRef: onDaysWhen(campaign, ({ sigpacRef }) => sigpacRef === ''),
+    enclosure: onDaysWhen(campaign, ({ sigpacRef }) => lacksEnclosure(sigpacRef)),
     landUse: onDaysWhen(campaign, ({ landUse }) => landUse === null),
     variety: onDaysWhen(campaign, ({ crop, variety }) => variety === '' && needsVariety(crop)),
     irrigationSystem: onDaysWhen(

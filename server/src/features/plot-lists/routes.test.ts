@@ -123,6 +123,14 @@ test('reads a workbook’s visible sheet, with its merged cells and dates', asyn
   ]);
 });
 
+test.each(['Ecológico (S/N)', 'Producción ecológica'])(
+  '“%s” says which plots are organic',
+  async (heading) => {
+    const { plots } = await read(`Nombre;Superficie;${heading}\nA;1;S\nB;1;N`);
+    expect(plots.map(({ organic }) => organic)).toEqual([true, false]);
+  },
+);
+
 const byPlace = 'Provincia;Municipio;Polígono;Parcela;Recinto;Ha';
 
 test('place names give the SIGPAC reference, and the preview the same answer', async () => {
