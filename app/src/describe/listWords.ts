@@ -1,4 +1,4 @@
-import { landUses } from '@notebook/domain/codes/landUses';
+import { landUseName } from '@notebook/domain/codes/landUses';
 import { cropName, plantingName } from '@notebook/domain/crops/crops';
 import { covers, irrigationSystems } from '@notebook/domain/farms/plot';
 import { knownPartOf } from '@notebook/domain/farms/sigpac';
@@ -25,7 +25,7 @@ export function nameColumn(
   return shorten(heading, mostQuoted) || t('plotImport.column', { number: index + 1 });
 }
 
-export function describeQuestion(question: Question, { t }: Words): string {
+export function describeQuestion(question: Question, { t, language }: Words): string {
   const { meaning, text, about } = question;
   const what = t(`plotImport.meanings.${meaning}`);
   if (text !== '') {
@@ -33,7 +33,8 @@ export function describeQuestion(question: Question, { t }: Words): string {
     return joinParts(quoted, about);
   }
   if (about === '') return t('plotImport.valueForBlank', { what });
-  return t(meaning === 'crop' ? 'plotImport.cropOfUse' : 'plotImport.valueOf', { what, about });
+  if (meaning === 'crop') return t('plotImport.cropOfUse', { about: landUseName(about, language) });
+  return t('plotImport.valueOf', { what, about });
 }
 
 export function describeAnswer({ meaning }: Question, answer: string, words: Words): string {
@@ -52,7 +53,7 @@ export function describeAnswer({ meaning }: Question, answer: string, words: Wor
     case 'nitrateZone':
       return t(answer === 'yes' ? 'common.yes' : 'common.no');
     case 'landUse':
-      return joinParts(answer, landUses.find(({ code }) => code === answer)?.name[language] ?? '');
+      return joinParts(answer, landUseName(answer, language));
     case 'cover':
       return t(`terms.covers.${covers.find((cover) => cover === answer) ?? 'open-air'}`);
     case 'irrigation': {
@@ -67,10 +68,13 @@ export function describeAnswer({ meaning }: Question, answer: string, words: Wor
 
 /** A few lines with every value that the row will save. */
 export function describePlannedRow(planned: PlannedRow, words: Words): string[] {
-  const { t, format } = words;
+  const { t, format, language } = words;
   const { row } = planned;
   if (planned.kind === 'waiting')
-    return [describeListed(row, words), knownPartOf(row.sigpacRef)].filter(Boolean);
+    return [
+      describeListed(row, words),
+      joinParts(knownPartOf(row.sigpacRef), landUseName(row.landUse, language)),
+    ].filter(Boolean);
   if (planned.kind === 'matched')
     return [describeListed(row, words), ...describeUpdate(planned.update, words)].filter(Boolean);
 

@@ -51,6 +51,11 @@ export function isFarmland(code: string | null): boolean {
   return code === null || !unfarmedUses.includes(code);
 }
 
+/** Forest, scrub, and hedges or banks. Part of one may still be declared with a crop. */
+export function isWild(code: string | null): boolean {
+  return ['FO', 'MT', 'EP'].includes(code ?? '');
+}
+
 const cropsByLandUse: Partial<Record<string, string>> = {
   OV: 'oil-olive',
   VI: 'wine-grape',

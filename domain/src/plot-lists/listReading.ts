@@ -101,7 +101,7 @@ export type ListedRow = ListedCrop & {
   sigpacAreaHa: Decimal | null;
   nitrateZone: boolean | null;
   outline: Geometry | null;
-  /** False for roads, buildings and water. */
+  /** False for roads, buildings and water, and for forest or scrub with no crop. */
   isFarmland: boolean;
   /** Second crops, in order. With no open question, each has its day, crop and area. */
   laterCrops: ListedCrop[];

@@ -58,6 +58,11 @@ test('a road starts unticked', () => {
   expect(plan([`${headings};Uso SIGPAC`, 'A;1;cebada;CA'])[0].ticked).toBe(false);
 });
 
+test('forest starts unticked, unless the list gives it a crop', () => {
+  const planned = plan([`${headings};Uso SIGPAC`, 'A;1;;FO', 'B;1;almendro;FO']);
+  expect(planned.map(({ ticked }) => ticked)).toEqual([false, true]);
+});
+
 test('a match fills blanks and keeps the area and crop that the plot has', () => {
   const lines = [`${headings};Referencia SIGPAC;Variedad`, `North;9;cebada;${reference};Planet`];
   expect(plan(lines, { plots: [lastYears] })[0].update.changes).toEqual({ sigpacRef: reference });

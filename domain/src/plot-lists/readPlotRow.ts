@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 
-import { isFarmland, landUses } from '../codes/landUses';
+import { isFarmland, isWild, landUses } from '../codes/landUses';
 import { cadastralReferenceShape } from '../farms/identifiers';
 import { type Geometry, hectaresIn } from '../outlines/geometry';
 import type { Decimal } from '../values/decimal';
@@ -28,25 +28,28 @@ export function readPlotRow(row: RowReader, whereabouts: Whereabouts): PlotRow {
     readLandUse,
   );
   const sigpacAreaHa = isStated(row, 'sigpacAreaHa') ? readArea(row, 'sigpacAreaHa') : null;
-
   const { sheet, outline, questionIds } = whereabouts;
+  const areaHa = readSownArea(row, sigpacAreaHa, outline);
+  const nitrateZone = readMark(row, 'nitrateZone', readNitrateZone);
+  const planting = readPlanting(row, landUse);
+
   const listed = {
     id: row.id,
     sheet,
     row: whereabouts.row,
     name: listedName || numbers.join('-') || cadastralRef,
     listedName,
-    areaHa: readSownArea(row, sigpacAreaHa, outline),
+    areaHa,
     sigpacRef,
     cadastralRef,
     landUse,
     sigpacAreaHa,
-    nitrateZone: readMark(row, 'nitrateZone', readNitrateZone),
-    isFarmland: isFarmland(landUse),
+    nitrateZone,
+    isFarmland: isFarmland(landUse) && !(isWild(landUse) && planting.cropText === ''),
     outline,
     laterCrops: [],
     questionIds,
-    ...readPlanting(row, landUse),
+    ...planting,
   };
   return { listed, reader: row, numbers };
 }
