@@ -1,6 +1,5 @@
 import { bodyLeftBy } from '@notebook/domain/rows/deletedRows';
 import type { RowOf, TableName } from '@notebook/domain/rows/tables';
-import type { Bookkeeping } from '@notebook/domain/values/saved';
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../services/databases';
@@ -19,8 +18,10 @@ export function selectRows<Table extends TableName>(
 ): RowOf<Table>[] {
   const table = rowTables[name];
   const { id, farmId, revision, serial, authorId, updatedAt, syncState } = table;
-  const stored: (Bookkeeping & { body: object; deleted: boolean })[] = db
+  const stored = db
     .select({
+      body: table.body,
+      deleted: table.deleted,
       id,
       farmId,
       revision,
@@ -28,19 +29,30 @@ export function selectRows<Table extends TableName>(
       authorId,
       updatedAt,
       syncState,
-      body: table.body,
-      deleted: table.deleted,
     })
     .from(table)
     .where(and(isWanted(name, deleted), where))
     .orderBy(...orderBy)
     .limit(limit)
-    .all();
+    // With no JIT, Drizzle's own mapping of a row takes several times as long as reading it.
+    .values() as [body: string, deleted: number, ...bookkeeping: unknown[]][];
 
-  // A body was checked against its table's shape when it was saved, here or by the server.
   return stored.map(
-    ({ body, deleted, ...bookkeeping }) =>
-      ({ ...(bodyLeftBy(name, { body, deleted }) ?? body), ...bookkeeping }) as RowOf<Table>,
+    ([text, deletedFlag, id, farmId, revision, serial, authorId, updatedAt, syncState]) => {
+      // A body was checked against its table's shape when it was saved, here or by the server.
+      const body: object = JSON.parse(text);
+      const shown = bodyLeftBy(name, { body, deleted: deletedFlag === 1 }) ?? body;
+      return {
+        ...shown,
+        id,
+        farmId,
+        revision,
+        serial,
+        authorId,
+        updatedAt,
+        syncState,
+      } as RowOf<Table>;
+    },
   );
 }
 

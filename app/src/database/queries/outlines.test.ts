@@ -4,7 +4,7 @@ import { anOutline, aSquare, spot } from '../../../../test/support/outlines';
 import { saveOutline } from '../plots/saveOutline';
 import { deletePlot } from '../plots/savePlots';
 import { readRow } from '../readRows';
-import { hasOutlines, readPlotsAt } from './outlines';
+import { hasOutlines, readBoundsOfPlots, readPlotsAt } from './outlines';
 
 function farmWith(outlines, plots = [aPlot(), aPlot({ id: 'south' })]) {
   return localDataWith({ farms: [aFarm()], campaigns: [aCampaign()], plots, outlines });
@@ -51,4 +51,12 @@ test('a deleted plot’s outline is neither found nor counted', () => {
   deletePlot(local, readRow(local.db, 'plots', 'north'));
 
   expect([hasOutlines(local.db, 'farm'), plotIdsAt(local, 50, 50)]).toEqual([false, []]);
+});
+
+test('the bounds of some plots hold their outlines and no others', () => {
+  const { db } = farmWith([anOutline('north'), anOutline('south', aSquare(0, -900))]);
+
+  expect(readBoundsOfPlots(db, ['north', 'south'])).toEqual([...spot(0, -900), ...spot(100, 100)]);
+  expect(readBoundsOfPlots(db, ['north'])).toEqual([...spot(0, 0), ...spot(100, 100)]);
+  expect(readBoundsOfPlots(db, [])).toBeNull();
 });

@@ -2,13 +2,14 @@ import type { Plot } from '@notebook/domain/farms/plot';
 import { statesInUse } from '@notebook/domain/farms/plotStates';
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import type { Geometry } from '@notebook/domain/outlines/geometry';
-import { boundsAround } from '@notebook/domain/outlines/ground';
-import { drawsLand, outlineIdOf } from '@notebook/domain/outlines/outline';
+import { type Bounds, boundsAround } from '@notebook/domain/outlines/ground';
+import { drawsLand, type OutlineBody, outlineIdOf } from '@notebook/domain/outlines/outline';
 import { type Fix, type NearPlot, plotsAt, reachOf } from '@notebook/domain/outlines/plotsAt';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { bodyField } from '../bodyField';
+import { isAmong } from '../isAmong';
 import { readRows } from '../readRows';
 import { outlines } from '../tables/rows';
 
@@ -18,13 +19,28 @@ export function readOutlines(
   plots: Pick<Plot, 'id' | 'sigpacRef'>[],
 ): Map<string, Geometry> {
   const plotsById = new Map(plots.map((plot) => [plot.id, plot]));
-  const rows = readRows(db, 'outlines', [...plotsById.keys()].map(outlineIdOf));
+  // Only the bodies, since the map reads a whole farm's.
+  const rows = db
+    .values<[string]>(sql`SELECT body FROM outlines WHERE ${drawsAny([...plotsById.keys()])}`)
+    .map(([body]): OutlineBody => JSON.parse(body));
 
   return new Map(
     rows
       .filter((outline) => drawsLand(outline, plotsById.get(outline.plotId) ?? outline))
       .map(({ plotId, geometry }) => [plotId, geometry]),
   );
+}
+
+/** Around the outlines of these plots. Null when they have none. */
+export function readBoundsOfPlots(db: Database, plotIds: string[]): Bounds | null {
+  const [bounds] = db.values<Bounds>(sql`
+    SELECT min(bounds ->> 0), min(bounds ->> 1), max(bounds ->> 2), max(bounds ->> 3)
+    FROM outlines WHERE ${drawsAny(plotIds)} GROUP BY deleted`);
+  return bounds ?? null;
+}
+
+function drawsAny(plotIds: string[]): SQL {
+  return sql`deleted = 0 AND ${isAmong(outlines.id, plotIds.map(outlineIdOf))}`;
 }
 
 export function readOutline(

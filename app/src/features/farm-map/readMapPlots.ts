@@ -1,12 +1,12 @@
 import { type CampaignBody, isUnderWay } from '@notebook/domain/farms/campaign';
 import { landOn, type Plot } from '@notebook/domain/farms/plot';
 import type { Geometry } from '@notebook/domain/outlines/geometry';
-import { type Bounds, boundsOf, joinBounds } from '@notebook/domain/outlines/ground';
+import type { Bounds } from '@notebook/domain/outlines/ground';
 import type { Day } from '@notebook/domain/values/day';
 
 import { readPlotsIn } from '../../database/plots/plotsInTime';
 import { readActivePlots } from '../../database/queries/farms';
-import { readOutlines } from '../../database/queries/outlines';
+import { readBoundsOfPlots, readOutlines } from '../../database/queries/outlines';
 import type { Database } from '../../services/databases';
 
 export type MapPlot = { plot: Plot; geometry: Geometry };
@@ -40,6 +40,6 @@ export function readMapPlots(
       return geometry ? { plot, geometry } : [];
     }),
     undrawn: plots.filter(({ id }) => !outlines.has(id)),
-    bounds: outlines.size > 0 ? joinBounds([...outlines.values()].map(boundsOf)) : null,
+    bounds: readBoundsOfPlots(db, [...outlines.keys()]),
   };
 }
