@@ -43,6 +43,7 @@ export function hectaresIn(geometry: Geometry): Decimal {
 
 /** The same for the plots that share one enclosure, and cheap, since a map asks it of them all. */
 export function keyOfOutline(geometry: Geometry): string {
-  const [edge = []] = ringsOf(geometry);
-  return `${edge.length} ${edge[0]} ${edge[1]} ${edge[2]}`;
+  return ringsOf(geometry)
+    .map((ring) => `${ring.length} ${ring[0]} ${ring[1]} ${ring[2]} ${ring.at(-2)}`)
+    .join();
 }
