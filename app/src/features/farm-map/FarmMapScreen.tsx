@@ -67,7 +67,7 @@ export function FarmMapScreen({ route, navigation }: ScreenPropsOf<'FarmMap'>): 
           <GetOutlinesButton evenUnreferenced farmId={farmId} />
           <Button
             icon="map-marker-plus-outline"
-            label={t('plotMap.open')}
+            label={t('farmMap.addNew')}
             onPress={() => navigation.navigate('AddFromMap', route.params)}
           />
         </>

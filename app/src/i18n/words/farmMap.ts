@@ -2,6 +2,7 @@ const en = {
   title: 'Map',
   emptyTitle: 'Your plots are not on the map yet',
   emptyText: 'Once they have their outlines, you will see them here, even with no signal.',
+  addNew: 'Add new plots',
   undrawn_one: '{{count}} plot is not on the map',
   undrawn_other: '{{count}} plots are not on the map',
   views: {
@@ -46,6 +47,7 @@ const es: typeof en = {
   title: 'Mapa',
   emptyTitle: 'Tus parcelas aún no están en el mapa',
   emptyText: 'Cuando tengan su contorno las verás aquí, incluso sin cobertura.',
+  addNew: 'Añadir parcelas nuevas',
   undrawn_one: '{{count}} parcela no está en el mapa',
   undrawn_other: '{{count}} parcelas no están en el mapa',
   views: {
