@@ -36,6 +36,7 @@ export async function createBrowserStandIns(): Promise<Services> {
     clock: { now: () => new Date() },
     network: {
       fetch: (url, init) => fetch(url, init),
+      isOnWifi: async () => true,
       onReconnect(listener) {
         window.addEventListener('online', listener);
         return () => window.removeEventListener('online', listener);

@@ -1,10 +1,11 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 
 import type { Network } from '../services/services';
 import { sendRequest } from './sendRequest';
 
 export const network: Network = {
   fetch: sendRequest,
+  isOnWifi: async () => (await getNetworkStateAsync()).type === NetworkStateType.WIFI,
   onReconnect(listener) {
     let lastLink = '';
 

@@ -4,6 +4,7 @@ import { useApi } from '../api/signedIn';
 import { useLocalData } from '../database/localData';
 import { countFarmOutlines, readFarmGeometries } from '../database/queries/farmGeometries';
 import { useErrorLog } from '../errors/useErrorLog';
+import { useServices } from '../services/services';
 import { useOnChanceOfSignal } from '../services/useOnChanceOfSignal';
 import { keepPictures } from './keepPictures';
 import { usePictureStore } from './usePictureStore';
@@ -15,6 +16,7 @@ const delayMs = 20_000;
 export function FarmPictureKeeper({ farmId }: { farmId: string }): ReactNode {
   const api = useApi();
   const store = usePictureStore();
+  const { network } = useServices();
   const { db, changes } = useLocalData();
   const { note } = useErrorLog();
   const stop = useRef(() => {});
@@ -24,7 +26,7 @@ export function FarmPictureKeeper({ farmId }: { farmId: string }): ReactNode {
     const run = new AbortController();
     const keep = async () => {
       const outlines = readFarmGeometries(db, farmId);
-      if (outlines.length > 0) await keepPictures({ api, store }, outlines, run.signal);
+      if (outlines.length > 0) await keepPictures({ api, store, network }, outlines, run.signal);
     };
     const timer = setTimeout(() => keep().catch((error) => note('map', error)), delayMs);
 
@@ -32,7 +34,7 @@ export function FarmPictureKeeper({ farmId }: { farmId: string }): ReactNode {
       clearTimeout(timer);
       run.abort();
     };
-  }, [api, store, db, farmId, note]);
+  }, [api, store, network, db, farmId, note]);
 
   useOnChanceOfSignal(startOver);
   // Not `useFarmQuery`, which rests while Farm home is covered, as it is when plots are added.

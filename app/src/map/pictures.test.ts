@@ -9,6 +9,8 @@ import { mostTilesPerFarm, tilesUnder } from './tiles';
 const jpeg = Uint8Array.from([0xff, 0xd8, 0x80, 0x01]);
 const tileAt = (x, zoom = 17) => ({ zoom, x, y: 40 });
 const settle = () => new Promise((resolve) => setImmediate(resolve));
+const wifi = { isOnWifi: async () => true };
+const mobileData = { isOnWifi: async () => false };
 const failure = (code) => new ApiError(code, code);
 
 function squareAt(west, south, side) {
@@ -37,7 +39,7 @@ function setUp({ mostBytes } = {}) {
     await settle();
   }
   const keepFarm = (signal = new AbortController().signal) =>
-    keepPictures({ api, store }, [field], signal);
+    keepPictures({ api, store, network: wifi }, [field], signal);
   return { files, disk, store, api, sent, feeder, onError, want, keepFarm };
 }
 
@@ -221,4 +223,17 @@ describe('a farm’s pictures', () => {
 
     expect(files.list()).toEqual([]);
   });
+});
+
+test('a large farm takes only its 200 coarsest pictures on mobile data, and the rest on Wi-Fi', async () => {
+  const { api, store } = setUp();
+  const estate = [squareAt(-3.7, 40.4, 0.04)];
+  const { signal } = new AbortController();
+
+  for (const network of [mobileData, mobileData])
+    await keepPictures({ api, store, network }, estate, signal);
+  expect(api.bytes).toHaveBeenCalledTimes(200);
+
+  await keepPictures({ api, store, network: wifi }, estate, signal);
+  expect(api.bytes).toHaveBeenCalledTimes(tilesUnder(estate).length);
 });

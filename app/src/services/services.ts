@@ -14,6 +14,7 @@ export type Clock = { now(): Date };
 export type Network = {
   fetch(url: string, init: RequestInit): Promise<Response>;
   onReconnect(listener: () => void): () => void;
+  isOnWifi(): Promise<boolean>;
 };
 
 /** All that the app needs from a phone. An entry point builds these and hands them to `App`. */

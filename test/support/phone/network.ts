@@ -22,6 +22,7 @@ export function createTestNetwork() {
       this.requests.push(`${init.method} ${new URL(url).pathname}`);
       return nodeFetch(url, { ...init, signal: endOfTest.signal });
     },
+    isOnWifi: jest.fn().mockResolvedValue(true),
     onReconnect(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

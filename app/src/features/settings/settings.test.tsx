@@ -48,8 +48,9 @@ test('signing out keeps unsent work on the phone', async () => {
   expect(rowsOn(phone, 'farms')).toMatchObject([{ syncState: 'local' }]);
 });
 
-test('deleting the account erases its notebook from the phone', async () => {
+test('deleting the account erases its notebook and its map’s pictures from the phone', async () => {
   const phone = await openSettings();
+  phone.mapFiles.write('17-1-1.jpg', Uint8Array.of(0xff, 0xd8));
 
   await tap('Delete account');
   await fill('Type your e-mail address to confirm', 'farmer@example.com');
@@ -57,4 +58,5 @@ test('deleting the account erases its notebook from the phone', async () => {
   await see('Sign in');
 
   expect(rowsOn(phone, 'farms')).toEqual([]);
+  expect(phone.mapFiles.list()).toEqual([]);
 });
