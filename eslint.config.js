@@ -37,7 +37,8 @@ module.exports = defineConfig([
   },
   {
     files: ['app/**/*.{ts,tsx}', 'catalogue/**/*.ts', 'domain/**/*.ts'],
-    ignores: ['**/*.test.{ts,tsx}', 'app/app.config.ts'],
+    // The map's page runs in a web view, and the other two in Node.
+    ignores: ['**/*.test.{ts,tsx}', 'app/map-page/**', 'app/app.config.ts', 'app/buildMapPage.ts'],
     rules: {
       'import/no-nodejs-modules': 'error',
       'no-restricted-globals': [

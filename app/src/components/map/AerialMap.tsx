@@ -31,6 +31,7 @@ export function AerialMap({ shapes, focus, showsBoundaries = false, onTap }: Pro
   const { surface } = useColors();
   const { isLocating, locate } = useMyPosition();
   const [link] = useState(() => new MapLink());
+  const { attach } = link;
   const { feeder, trouble } = useTileFeeder(link);
   const bounds = focus?.bounds ?? null;
 
@@ -53,7 +54,7 @@ export function AerialMap({ shapes, focus, showsBoundaries = false, onTap }: Pro
   return (
     <View style={styles.fill}>
       <View style={styles.fill}>
-        <MapView ref={link.attach} label={t('aerialMap.label')} onMessage={hear} />
+        <MapView ref={attach} label={t('aerialMap.label')} onMessage={hear} />
         {trouble && (
           <View style={styles.trouble}>
             <Notice
