@@ -24,6 +24,8 @@ export const farmSyncs = sqliteTable('farm_syncs', {
   /** What a lost farm's unsent changes cite, so that they still read whole. */
   citedNames: text('cited_names', { mode: 'json' }).$type<CitedName[]>(),
   advisorsNeedReview: integer('advisors_need_review', { mode: 'boolean' }).notNull().default(false),
+  /** Whose the farm was before a hand-over, until the user dismisses the news of it. */
+  formerOwnerId: text('former_owner_id'),
 });
 
 export type FarmSync = typeof farmSyncs.$inferSelect;

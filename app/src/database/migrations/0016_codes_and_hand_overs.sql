@@ -1,0 +1,1 @@
+ALTER TABLE `farm_syncs` ADD `former_owner_id` text;
