@@ -8,7 +8,14 @@ import type { FarmSync } from '../database/tables/farmSyncs';
 import type { SyncContext } from './context';
 
 /** How a member's row holds what the server leaves out. */
-const leftUnsaid = { relinks: 0, taxId: '', ropoNumber: '' };
+const leftUnsaid = {
+  until: null,
+  teamId: null,
+  teamName: null,
+  relinks: 0,
+  taxId: '',
+  ropoNumber: '',
+};
 
 /** Keeps each farm's members, and what the server asks of it. It writes only what differs. */
 export function saveFarmList(

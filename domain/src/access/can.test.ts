@@ -64,6 +64,6 @@ test('a permission that depends on a fact is denied when that fact is not given'
 });
 
 test('a query is given only the roles that need no further fact', () => {
-  expect(rolesThatCan('read')).toEqual(['owner', 'advisor']);
+  expect(rolesThatCan('read')).toEqual(['owner', 'advisor', 'worker', 'guest']);
   expect(rolesThatCan('sign')).toEqual(['advisor']);
 });

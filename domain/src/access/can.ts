@@ -7,6 +7,7 @@ export type Circumstances = {
   accountType?: AccountType | null;
   /** The row is new, or this user made it. */
   isOwnRow?: boolean;
+  isNewRow?: boolean;
 };
 
 /** Denies by default: a stranger (null), a former member and an unknown role may do nothing. */
@@ -18,6 +19,8 @@ export function can(role: Role | null, action: Action, circumstances: Circumstan
       return true;
     case 'own-rows':
       return circumstances.isOwnRow === true;
+    case 'new-rows':
+      return circumstances.isNewRow === true;
     case 'with-advisor-account':
       return circumstances.accountType === 'advisor';
     default:

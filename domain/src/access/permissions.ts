@@ -4,6 +4,7 @@ import type { TableName } from '../rows/tables';
 /** All that someone can do on a farm. To write is to add, edit or delete a row of that table. */
 export type Action =
   | 'read'
+  | 'read-messages'
   | 'get-alerts'
   | `write:${TableName}`
   | 'upload-photo'
@@ -17,45 +18,47 @@ export type Action =
   | 'hand-over'
   | 'delete-farm';
 
-type Permission = 'yes' | 'no' | 'own-rows' | 'with-advisor-account';
+type Permission = 'yes' | 'no' | 'own-rows' | 'new-rows' | 'with-advisor-account';
 
 /** Who may do what, for phone and server alike. Read it through `can`. */
 export const permissions: Record<Action, Record<ActiveRole, Permission>> = {
-  read: { owner: 'yes', advisor: 'yes' },
-  'get-alerts': { owner: 'yes', advisor: 'yes' },
+  read: { owner: 'yes', advisor: 'yes', worker: 'yes', guest: 'yes' },
+  'read-messages': { owner: 'yes', advisor: 'yes', worker: 'yes', guest: 'no' },
+  'get-alerts': { owner: 'yes', advisor: 'yes', worker: 'yes', guest: 'no' },
 
-  'write:farms': { owner: 'yes', advisor: 'yes' },
-  'write:plots': { owner: 'yes', advisor: 'yes' },
-  'write:outlines': { owner: 'yes', advisor: 'yes' },
-  'write:plot_groups': { owner: 'yes', advisor: 'yes' },
-  'write:campaigns': { owner: 'yes', advisor: 'yes' },
-  'write:people': { owner: 'yes', advisor: 'yes' },
-  'write:machines': { owner: 'yes', advisor: 'yes' },
-  'write:recipes': { owner: 'yes', advisor: 'yes' },
-  'write:records': { owner: 'yes', advisor: 'yes' },
-  'write:photos': { owner: 'yes', advisor: 'yes' },
-  'write:incidents': { owner: 'yes', advisor: 'yes' },
-  'write:traps': { owner: 'yes', advisor: 'yes' },
-  'write:trap_counts': { owner: 'yes', advisor: 'yes' },
-  'write:messages': { owner: 'own-rows', advisor: 'own-rows' },
-  'write:read_markers': { owner: 'own-rows', advisor: 'own-rows' },
+  'write:farms': { owner: 'yes', advisor: 'yes', worker: 'no', guest: 'no' },
+  'write:plots': { owner: 'yes', advisor: 'yes', worker: 'no', guest: 'no' },
+  'write:outlines': { owner: 'yes', advisor: 'yes', worker: 'no', guest: 'no' },
+  'write:plot_groups': { owner: 'yes', advisor: 'yes', worker: 'no', guest: 'no' },
+  // The first record of a year needs its campaign.
+  'write:campaigns': { owner: 'yes', advisor: 'yes', worker: 'new-rows', guest: 'no' },
+  'write:people': { owner: 'yes', advisor: 'yes', worker: 'own-rows', guest: 'no' },
+  'write:machines': { owner: 'yes', advisor: 'yes', worker: 'own-rows', guest: 'no' },
+  'write:recipes': { owner: 'yes', advisor: 'yes', worker: 'no', guest: 'no' },
+  'write:records': { owner: 'yes', advisor: 'yes', worker: 'own-rows', guest: 'no' },
+  'write:photos': { owner: 'yes', advisor: 'yes', worker: 'own-rows', guest: 'no' },
+  'write:incidents': { owner: 'yes', advisor: 'yes', worker: 'own-rows', guest: 'no' },
+  'write:traps': { owner: 'yes', advisor: 'yes', worker: 'own-rows', guest: 'no' },
+  'write:trap_counts': { owner: 'yes', advisor: 'yes', worker: 'own-rows', guest: 'no' },
+  'write:messages': { owner: 'own-rows', advisor: 'own-rows', worker: 'own-rows', guest: 'no' },
+  'write:read_markers': { owner: 'own-rows', advisor: 'own-rows', worker: 'own-rows', guest: 'no' },
   // Enough to apply or decline a recommendation. Writing its advice also takes `recommend`.
-  'write:recommendations': { owner: 'yes', advisor: 'yes' },
+  'write:recommendations': { owner: 'yes', advisor: 'yes', worker: 'no', guest: 'no' },
   // Enough to withdraw a signature. Giving one also takes `sign`.
-  'write:signatures': { owner: 'own-rows', advisor: 'own-rows' },
+  'write:signatures': { owner: 'own-rows', advisor: 'own-rows', worker: 'no', guest: 'no' },
   // The file of any photo row: after a restore, a phone sends other people's photos too.
-  'upload-photo': { owner: 'yes', advisor: 'yes' },
+  'upload-photo': { owner: 'yes', advisor: 'yes', worker: 'yes', guest: 'no' },
 
-  'close-campaign': { owner: 'yes', advisor: 'yes' },
-  'reopen-campaign': { owner: 'yes', advisor: 'no' },
+  'close-campaign': { owner: 'yes', advisor: 'yes', worker: 'no', guest: 'no' },
+  'reopen-campaign': { owner: 'yes', advisor: 'no', worker: 'no', guest: 'no' },
 
   // An advisor is the owner of the farms that they keep for clients who have no app.
-  recommend: { owner: 'with-advisor-account', advisor: 'yes' },
-  sign: { owner: 'with-advisor-account', advisor: 'yes' },
+  recommend: { owner: 'with-advisor-account', advisor: 'yes', worker: 'no', guest: 'no' },
+  sign: { owner: 'with-advisor-account', advisor: 'yes', worker: 'no', guest: 'no' },
 
-  invite: { owner: 'yes', advisor: 'no' },
-  unlink: { owner: 'yes', advisor: 'no' },
-  leave: { owner: 'no', advisor: 'yes' },
-  'hand-over': { owner: 'yes', advisor: 'no' },
-  'delete-farm': { owner: 'yes', advisor: 'no' },
+  invite: { owner: 'yes', advisor: 'no', worker: 'no', guest: 'no' },
+  unlink: { owner: 'yes', advisor: 'no', worker: 'no', guest: 'no' },
+  leave: { owner: 'no', advisor: 'yes', worker: 'yes', guest: 'yes' },
+  'hand-over': { owner: 'yes', advisor: 'no', worker: 'no', guest: 'no' },
+  'delete-farm': { owner: 'yes', advisor: 'no', worker: 'no', guest: 'no' },
 };

@@ -1,10 +1,15 @@
 import { type } from 'arktype';
 
-/** Someone with a part in a farm. Former advisors stay listed, so that their records keep a name. */
+/** Someone with a part in a farm. Former members stay listed, so that their records keep a name. */
 export const memberShape = type({
   userId: 'string',
   displayName: 'string',
-  role: "'owner' | 'advisor' | 'former'",
+  role: "'owner' | 'advisor' | 'worker' | 'guest' | 'former'",
+  /** A guest's last day. */
+  'until?': 'string | null',
+  /** These two are set for someone who is there through a team, and was not linked by name. */
+  'teamId?': 'string | null',
+  'teamName?': 'string | null',
   /** How often they were linked again after leaving, which tells one link from the next. */
   'relinks?': 'number.integer',
   /** These two are known only of a linked advisor, for section 1.4 of the notebook. */

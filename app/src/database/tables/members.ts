@@ -1,7 +1,7 @@
 import type { Member } from '@notebook/domain/farms/member';
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-/** Each farm's owner and advisors, as the server last listed them. */
+/** Each farm's members, as the server last listed them. */
 export const members = sqliteTable(
   'members',
   {
@@ -9,6 +9,9 @@ export const members = sqliteTable(
     userId: text('user_id').notNull(),
     displayName: text('display_name').notNull(),
     role: text('role').$type<Member['role']>().notNull(),
+    until: text('until'),
+    teamId: text('team_id'),
+    teamName: text('team_name'),
     relinks: integer('relinks').notNull().default(0),
     taxId: text('tax_id').notNull().default(''),
     ropoNumber: text('ropo_number').notNull().default(''),

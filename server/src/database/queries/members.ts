@@ -1,6 +1,7 @@
 import { can, rolesThatCan } from '@notebook/domain/access/can';
 import type { Action } from '@notebook/domain/access/permissions';
 import { type ActiveRole, type Member, ownerAmong } from '@notebook/domain/farms/member';
+import type { Day } from '@notebook/domain/values/day';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
@@ -14,6 +15,7 @@ const membersByFarm = preparedOnce((db: Database) =>
       userId: members.userId,
       displayName: sql<string>`coalesce(${members.nameOnLeaving}, ${users.displayName}, '')`,
       role: members.role,
+      until: members.until,
       relinks: members.relinks,
       accountType: users.role,
       taxId: users.taxId,
@@ -34,11 +36,12 @@ export function memberCan(action: Action): SQL {
 export function membersOf(db: Database, farmId: string): Member[] {
   return membersByFarm(db)
     .all({ farmId })
-    .map(({ accountType, taxId, ropoNumber, ...member }) =>
-      member.role === 'advisor' && accountType === 'advisor'
-        ? { ...member, taxId: taxId ?? '', ropoNumber: ropoNumber ?? '' }
-        : member,
-    );
+    .map(({ accountType, taxId, ropoNumber, until, ...member }) => ({
+      ...member,
+      ...(member.role === 'guest' && { until }),
+      ...(member.role === 'advisor' &&
+        accountType === 'advisor' && { taxId: taxId ?? '', ropoNumber: ropoNumber ?? '' }),
+    }));
 }
 
 export function findMember(db: Database, farmId: string, userId: string): Member | null {
@@ -70,13 +73,20 @@ export function isSurelyUnlinked(db: Database, farmId: string, userId: string): 
   return member !== undefined && !can(member.role, 'read') && !member.isFromBackup;
 }
 
-export function setRole(db: Database, farmId: string, userId: string, role: ActiveRole): void {
+/** `until` is a guest's last day. */
+export function setRole(
+  db: Database,
+  farmId: string,
+  userId: string,
+  role: ActiveRole,
+  until: Day | null = null,
+): void {
   const relinks = sql`${members.relinks} + (${members.role} = 'former')`;
   db.insert(members)
-    .values({ farmId, userId, role })
+    .values({ farmId, userId, role, until })
     .onConflictDoUpdate({
       target: [members.farmId, members.userId],
-      set: { role, relinks, nameOnLeaving: null, isFromBackup: false },
+      set: { role, until, relinks, nameOnLeaving: null, isFromBackup: false },
     })
     .run();
 }

@@ -26,6 +26,8 @@ export const members = sqliteTable(
     /** Not a foreign key: the row outlives a deleted account. */
     userId: text('user_id').notNull(),
     role: text('role').$type<Role>().notNull(),
+    /** A guest's last day. */
+    until: text('until'),
     /** The name that stays on the records of someone who has left. */
     nameOnLeaving: text('name_on_leaving'),
     relinks: integer('relinks').notNull().default(0),
