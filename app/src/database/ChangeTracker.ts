@@ -24,6 +24,8 @@ export class ChangeTracker implements Logger {
   private scope: WriteScope = { farmId: null };
   private statementsOfRead: Set<Statement> | null = null;
   private isAnnouncing = false;
+  private holds = 0;
+  private readonly afterHolds: (() => void)[] = [];
 
   logQuery(text: string): void {
     const statement = this.statements.get(text) ?? parseStatement(text);
@@ -71,10 +73,27 @@ export class ChangeTracker implements Logger {
   announce(): void {
     if (this.isAnnouncing) return;
     this.isAnnouncing = true;
-    queueMicrotask(() => {
-      this.isAnnouncing = false;
-      for (const listener of [...this.listeners]) listener();
-    });
+    queueMicrotask(() =>
+      this.whenFree(() => {
+        this.isAnnouncing = false;
+        for (const listener of [...this.listeners]) listener();
+      }),
+    );
+  }
+
+  /** Keeps what follows a write waiting, for a long job, until the function that it returns is called. */
+  hold(): () => void {
+    this.holds += 1;
+    return () => {
+      this.holds -= 1;
+      if (this.holds === 0) for (const follow of this.afterHolds.splice(0)) follow();
+    };
+  }
+
+  /** Calls `follow` now, or once nothing holds. */
+  whenFree(follow: () => void): void {
+    if (this.holds === 0) follow();
+    else this.afterHolds.push(follow);
   }
 
   private noteWrite(table: string): void {

@@ -33,9 +33,13 @@ export function createSyncer(services: SyncServices, onError?: (error: unknown) 
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   function syncNow(): Promise<void> {
-    if (!isQueued) latest = latest.then(syncOnce);
+    if (!isQueued) latest = latest.then(afterLongJobs).then(syncOnce);
     isQueued = true;
     return latest;
+  }
+
+  function afterLongJobs(): Promise<void> {
+    return new Promise((resolve) => local.changes.whenFree(resolve));
   }
 
   async function syncOnce(): Promise<void> {

@@ -2,6 +2,7 @@ import { createContext, type ReactNode, use, useEffect, useMemo, useState } from
 import { StyleSheet, View } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
+import { type Progress, ProgressDialog } from './ProgressDialog';
 import { type Question, QuestionDialog } from './QuestionDialog';
 import { radius, space } from './theme';
 
@@ -10,6 +11,8 @@ type OverlayControls = {
   confirm(question: Question): Promise<boolean>;
   /** A few words that leave by themselves. Null takes them back. */
   toast(text: string | null): void;
+  /** Covers the screen with how far a long job is. Null takes it away. */
+  showProgress(progress: Progress | null): void;
   /** Hides the screen from screen readers until the function that it returns is called. */
   cover(): () => void;
 };
@@ -22,12 +25,14 @@ const OverlayContext = createContext<OverlayControls | null>(null);
 export function Overlays({ children }: { children: ReactNode }): ReactNode {
   const [open, setOpen] = useState<OpenQuestion | null>(null);
   const [toast, setToast] = useState<string | null>(null);
+  const [progress, setProgress] = useState<Progress | null>(null);
   const [covers, setCovers] = useState(0);
 
   const controls = useMemo<OverlayControls>(
     () => ({
       confirm: (question) => new Promise((resolve) => setOpen({ question, resolve })),
       toast: setToast,
+      showProgress: setProgress,
       cover() {
         setCovers((count) => count + 1);
         return () => setCovers((count) => count - 1);
@@ -44,13 +49,18 @@ export function Overlays({ children }: { children: ReactNode }): ReactNode {
   // Fabric flattens a plain View until it is hidden, and would then re-parent the whole navigator.
   return (
     <OverlayContext value={controls}>
-      <View collapsable={false} aria-hidden={open !== null} style={styles.fill}>
+      <View
+        collapsable={false}
+        aria-hidden={open !== null || progress !== null}
+        style={styles.fill}
+      >
         <Portal.Host>
           <View collapsable={false} aria-hidden={covers > 0} style={styles.fill}>
             {children}
           </View>
         </Portal.Host>
       </View>
+      {progress && <ProgressDialog {...progress} />}
       {open && <QuestionDialog question={open.question} onAnswer={answer} />}
       {toast !== null && (
         <Snackbar
