@@ -3,6 +3,7 @@ import { type } from 'arktype';
 import { plotIdsShape } from '../records/envelope';
 import { mixShape } from '../records/treatment';
 import { dayShape } from '../values/day';
+import { idShape } from '../values/id';
 import { refuse } from '../values/problems';
 import type { Saved } from '../values/saved';
 import { longTextShape } from '../values/text';
@@ -21,6 +22,8 @@ export const recommendationShape = mixShape
     /** Only `declined` counts as stored. `stateOf` tells the other two apart. */
     state: type.enumerated(...recommendationStates),
     declinedBecause: longTextShape,
+    /** What the copies of one recommendation to many farms have in common. */
+    'batchId?': idShape,
   })
   .narrow(
     ({ from, until }, context) => from <= until || refuse(context, 'ends-before-start', 'until'),

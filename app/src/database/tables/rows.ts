@@ -86,7 +86,10 @@ export const messages = rowTable<BodyOf<'messages'>>(
   index('messages_in_order').on(sql`farm_id`, sql`serial`),
 );
 export const readMarkers = rowTable<BodyOf<'read_markers'>>('read_markers');
-export const recommendations = rowTable<BodyOf<'recommendations'>>('recommendations');
+export const recommendations = rowTable<BodyOf<'recommendations'>>(
+  'recommendations',
+  index('recommendations_by_last_day').on(jsonField<BodyOf<'recommendations'>>(sql`body`, 'until')),
+);
 export const signatures = rowTable<BodyOf<'signatures'>>('signatures');
 
 export type RowTable = ReturnType<typeof rowTable<object>>;

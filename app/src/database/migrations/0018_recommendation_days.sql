@@ -1,0 +1,1 @@
+CREATE INDEX `recommendations_by_last_day` ON `recommendations` (body ->> 'until');
