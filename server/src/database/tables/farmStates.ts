@@ -31,6 +31,8 @@ export const members = sqliteTable(
     /** The name that stays on the records of someone who has left. */
     nameOnLeaving: text('name_on_leaving'),
     relinks: integer('relinks').notNull().default(0),
+    /** The team that gives this link, or that ended it. Null for a link made or ended by name. */
+    teamId: text('team_id'),
     /** The role came back in a restore, and may have changed since the backup. */
     isFromBackup: integer('is_from_backup', { mode: 'boolean' }).notNull().default(false),
   },
