@@ -11,6 +11,8 @@ import type { Services } from '../services/services';
 /** The server that a notebook belongs to. Any server can claim an id, so the address counts too. */
 export type Home = { serverUrl: string; serverId: string };
 
+export type ClientScope = 'mine' | 'all';
+
 export type Account = {
   user: User | null;
   /** The server no longer takes the token. The notebook stays open, and sending waits. */
@@ -27,6 +29,8 @@ export type Account = {
   firstReleaseHome: Home | null;
   /** Null follows the phone. */
   chosenLanguage: Language | null;
+  /** Whether lists have the farms that the user reaches only through a team. */
+  clientScope: ClientScope;
 };
 
 export type AccountStore = StoreApi<Account>;
@@ -45,6 +49,7 @@ export function createAccountStore({
     homes: {},
     firstReleaseHome: null,
     chosenLanguage: null,
+    clientScope: 'all',
   };
 
   function fromFirstRelease(stored: unknown): Account {

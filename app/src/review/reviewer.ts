@@ -1,7 +1,8 @@
-import { findBreaches, hasRulesOn } from '@notebook/domain/checks/checkNotebook';
+import { findBreaches, findIncompleteIds, hasRulesOn } from '@notebook/domain/checks/checkNotebook';
 import type { Breach } from '@notebook/domain/checks/findings';
 import { campaignOn, isClosedOn } from '@notebook/domain/farms/calendar';
 import type { Campaign } from '@notebook/domain/farms/campaign';
+import { campaignBookOf } from '@notebook/domain/notebook/campaignBook';
 import type { FarmNotebook } from '@notebook/domain/notebook/farmNotebook';
 import { plotIdsIn } from '@notebook/domain/records/envelope';
 import type { FieldRecord } from '@notebook/domain/records/record';
@@ -145,6 +146,7 @@ function reviewFarm(db: Database, frame: FarmNotebook, campaigns: Campaign[]): R
     rowId: frame.farm.id,
     breachCount: findBreaches(readBookOfFarm(db, frame, campaign), 'farms').length,
     isUnsigned: false,
+    incomplete: null,
   }));
 }
 
@@ -154,13 +156,20 @@ function reviewPlots(
   ids: string[],
   campaigns: Campaign[],
 ): Review[] {
+  const plots = readRows(db, 'plots', ids);
   return readBooksOfPlots(db, frame, ids, campaigns).flatMap((book) => {
     const breaches = findBreaches(book, 'plots');
-    return ids.map((rowId) => ({
+    // That book has only the plots that have a limit to keep.
+    const incompleteIds = findIncompleteIds(
+      campaignBookOf({ ...frame, plots }, book.campaign),
+      'plots',
+    );
+    return ids.map((rowId): Review => ({
       campaignId: book.campaign.id,
       rowId,
       breachCount: countOn(rowId, breaches),
       isUnsigned: false,
+      incomplete: incompleteIds.has(rowId) ? 'plots' : null,
     }));
   });
 }
@@ -177,11 +186,13 @@ function reviewRecords(db: Database, frame: FarmNotebook, ids: string[]): Outcom
   const reviews = readBooksOfRecords(db, frame, judged).flatMap((book) => {
     if (book.campaign.status === 'closed') return [];
     const breaches = findBreaches(book, 'records');
-    return book.records.map((record) => ({
+    const incompleteIds = findIncompleteIds(book, 'records');
+    return book.records.map((record): Review => ({
       campaignId: book.campaign.id,
       rowId: record.id,
       breachCount: countOn(record.id, breaches),
       isUnsigned: record.type === 'treatment' && book.signerOf(record) === null,
+      incomplete: incompleteIds.has(record.id) ? 'records' : null,
     }));
   });
   // A corrected area of one plot changes every other plot's part of the jobs that they shared.

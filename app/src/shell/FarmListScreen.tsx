@@ -9,13 +9,12 @@ import { SyncStatus } from '../components/sync/SyncStatus';
 import { NoFarms } from '../features/advisors/NoFarms';
 import { MyChangesNotice } from '../features/catalogue/MyChangesNotice';
 import { FarmList } from '../features/farms/FarmList';
-import { WorkListEntry } from '../features/work-list/WorkListEntry';
 import { UnfinishedDrafts } from '../forms/UnfinishedDrafts';
 import { useWords } from '../i18n/useWords';
 import { Button } from '../ui/Button';
 import { HeaderBar } from '../ui/HeaderBar';
 import { Screen } from '../ui/Screen';
-import { Shortcuts } from '../ui/Shortcuts';
+import { AdvisorTools } from './AdvisorTools';
 
 export function FarmListScreen(): ReactNode {
   const { t } = useWords();
@@ -59,41 +58,10 @@ export function FarmListScreen(): ReactNode {
             <CatalogueBanner />
             <MyChangesNotice />
             <UnfinishedDrafts farmId={null} />
-            {isAdvisor && farmCount > 0 && <AdvisorTools />}
+            {isAdvisor && <AdvisorTools hasFarms={farmCount > 0} />}
           </>
         )}
       />
     </Screen>
-  );
-}
-
-/** The jobs that span all of an advisor's farms. */
-function AdvisorTools(): ReactNode {
-  const { t } = useWords();
-  const { navigate } = useNavigation();
-
-  return (
-    <>
-      <WorkListEntry />
-      <Shortcuts
-        actions={[
-          {
-            icon: 'bullhorn-outline',
-            label: t('farms.writeToMany'),
-            onPress: () => navigate('Broadcast'),
-          },
-          {
-            icon: 'clipboard-edit-outline',
-            label: t('farms.recommend'),
-            onPress: () => navigate('Recommend', {}),
-          },
-          {
-            icon: 'export-variant',
-            label: t('farms.export'),
-            onPress: () => navigate('ExportMany'),
-          },
-        ]}
-      />
-    </>
   );
 }

@@ -73,6 +73,21 @@ const rulesByScheme: Record<Scheme, Rules> = {
   'global-gap': { gaps: [treatmentReason, globalGapDetails, waterRecorded] },
 };
 
+/** The rules for gaps that need no more than the row, so that part of a farm can be judged. */
+const gapsWithinRow: Record<'plots' | 'records', Rule<Gap>[]> = {
+  plots: [plotDetails],
+  records: [
+    outsideCatalogue,
+    treatmentDetails,
+    copperContent,
+    fertiliserDetails,
+    organicSubstances,
+    treatmentReason,
+    buyers,
+    globalGapDetails,
+  ],
+};
+
 /** What an inspector would find, by the law and by each of the farm's schemes. Breaches come first. */
 export function checkNotebook(book: CampaignBook): Finding[] {
   return [
@@ -85,6 +100,14 @@ export function checkNotebook(book: CampaignBook): Finding[] {
 
 export function findBreaches(book: CampaignBook, table: Breach['table']): Breach[] {
   return rulesOf(book.farm, (rules) => rules[table]).flatMap((rule) => rule(book));
+}
+
+/** The rows that lack a detail of their own. A missing signature is the advisor's to give. */
+export function findIncompleteIds(book: CampaignBook, table: 'plots' | 'records'): Set<string> {
+  const gaps = rulesOf(book.farm, (rules) => rules.gaps)
+    .filter((rule) => gapsWithinRow[table].includes(rule))
+    .flatMap((rule) => rule(book));
+  return new Set(gaps.filter(({ detail }) => detail !== 'signature').map(({ rowId }) => rowId));
 }
 
 export function hasRulesOn(farm: Farm, table: Breach['table']): boolean {

@@ -98,7 +98,9 @@ export function hasAnyPlot(db: Database, farmId: string): boolean {
   );
 }
 
-type FarmHeading = Pick<Farm, 'id' | 'name' | 'holderName'> & { role: Member['role'] | null };
+type FarmHeading = Pick<Farm, 'id' | 'name' | 'holderName' | 'town'> & {
+  role: Member['role'] | null;
+};
 
 /** Every farm's name, with the user's role in it. A farm that is yet to be sent has no roles. */
 export function readFarmHeadings(db: Database, userId: string): FarmHeading[] {
@@ -107,6 +109,7 @@ export function readFarmHeadings(db: Database, userId: string): FarmHeading[] {
       id: farms.id,
       name: bodyField(farms, 'name'),
       holderName: bodyField(farms, 'holderName'),
+      town: bodyField(farms, 'town'),
       role: members.role,
     })
     .from(farms)

@@ -3,7 +3,7 @@ import type { Farm } from '@notebook/domain/farms/farm';
 import type { Member } from '@notebook/domain/farms/member';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import { byName } from '@notebook/domain/values/text';
-import { and, eq, inArray, ne, notInArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, ne, notInArray, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { selectRows } from '../readRows';
@@ -20,6 +20,16 @@ export function readOwnFarms(db: Database, userId: string): Farm[] {
     .from(members)
     .where(and(eq(members.userId, userId), notInArray(members.role, rolesThatCan('invite'))));
   return selectRows(db, 'farms', { where: notInArray(farms.id, advised) }).sort(byName);
+}
+
+/** Those that the user has only through a team. */
+export function readTeamFarmIds(db: Database, userId: string): string[] {
+  return db
+    .select({ farmId: members.farmId })
+    .from(members)
+    .where(and(eq(members.userId, userId), isNotNull(members.teamId)))
+    .all()
+    .map(({ farmId }) => farmId);
 }
 
 export function hasSharedFarm(db: Database, userId: string): boolean {

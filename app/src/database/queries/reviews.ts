@@ -17,7 +17,10 @@ export function replaceReviews(
   db.delete(reviews)
     .where(and(eq(reviews.farmId, farmId), isAmong(reviews.rowId, rowIds)))
     .run();
-  const noteworthy = fresh.filter(({ breachCount, isUnsigned }) => breachCount > 0 || isUnsigned);
+  const noteworthy = fresh.filter(
+    ({ breachCount, isUnsigned, incomplete }) =>
+      breachCount > 0 || isUnsigned || incomplete !== null,
+  );
   if (noteworthy.length === 0) return;
   db.insert(reviews)
     .values(noteworthy.map((review) => ({ ...review, farmId })))

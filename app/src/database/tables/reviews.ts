@@ -1,4 +1,12 @@
-import { integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import {
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
 
 /** What lists across farms need to know of a row in an open campaign. A row in order has none. */
 export const reviews = sqliteTable(
@@ -10,8 +18,15 @@ export const reviews = sqliteTable(
     rowId: text('row_id').notNull(),
     breachCount: integer('breach_count').notNull(),
     isUnsigned: integer('is_unsigned', { mode: 'boolean' }).notNull(),
+    /** The row's table, if the row itself lacks a detail that the notebook check asks for. */
+    incomplete: text('incomplete').$type<'plots' | 'records'>(),
   },
-  (table) => [primaryKey({ columns: [table.farmId, table.rowId, table.campaignId] })],
+  (table) => [
+    primaryKey({ columns: [table.farmId, table.rowId, table.campaignId] }),
+    index('reviews_incomplete')
+      .on(table.farmId, table.campaignId, table.incomplete)
+      .where(sql`incomplete IS NOT NULL`),
+  ],
 );
 
 export type Review = Omit<typeof reviews.$inferSelect, 'farmId'>;

@@ -4,6 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { useUser } from '../../api/signedIn';
+import { ClientScopeChoice } from '../../components/farms/ClientScopeChoice';
+import { useClientScope } from '../../components/farms/useClientScope';
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords, type Words } from '../../i18n/useWords';
@@ -32,10 +34,10 @@ export function FarmList({ renderHeader, footer, whenNone }: Props): ReactNode {
   const user = useUser();
   const [search, setSearch] = useState('');
   const farms = useLiveQuery(readFarmSummaries, user.id, useToday());
-  const found =
-    search === ''
-      ? farms
-      : farms.filter((farm) => matchesSearch(searchTextOf(farm, words), search));
+  const scope = useClientScope();
+  const found = farms
+    .filter(({ id }) => scope.includes(id))
+    .filter((farm) => search === '' || matchesSearch(searchTextOf(farm, words), search));
 
   return (
     <List
@@ -46,6 +48,7 @@ export function FarmList({ renderHeader, footer, whenNone }: Props): ReactNode {
       ListHeaderComponent={
         <Column padded gap="medium">
           {renderHeader(farms.length)}
+          <ClientScopeChoice />
           {farms.length > mostWithoutSearch && (
             <SearchField label={t('farms.search')} value={search} onChange={setSearch} />
           )}
@@ -54,7 +57,11 @@ export function FarmList({ renderHeader, footer, whenNone }: Props): ReactNode {
       ListFooterComponent={<Column padded>{footer}</Column>}
       ListEmptyComponent={
         farms.length > 0 ? (
-          <EmptyState icon="magnify" title={t('common.nothingFound')} />
+          <EmptyState
+            icon="magnify"
+            title={t('common.nothingFound')}
+            text={scope.hiddenIds.length > 0 ? t('farms.othersUnderAll') : undefined}
+          />
         ) : (
           <OnceFetched>{whenNone}</OnceFetched>
         )
@@ -93,6 +100,7 @@ function searchTextOf(farm: FarmSummary, { language }: Words): string {
   return [
     farm.name,
     farm.holderName,
+    farm.town,
     ...farm.crops.map((crop) => plantingName(crop, language)),
   ].join(' ');
 }

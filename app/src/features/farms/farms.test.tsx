@@ -89,7 +89,7 @@ test('a search among many farms ignores accents', async () => {
   );
   await openFarmList({ farms: [...others, aFarm({ name: 'Umbría' })] });
 
-  await fill('Search farms or crops', 'umbria');
+  await fill('Farm, holder, village or crop', 'umbria');
 
   expect(await see('Umbría')).toBeOnTheScreen();
   expect(screen.queryByText('Finca 0')).toBeNull();

@@ -11,6 +11,7 @@ export type FarmSummary = {
   id: string;
   name: string;
   holderName: string;
+  town: string;
   isClient: boolean;
   /** The largest first. */
   crops: CropArea[];

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+
+import { WorkListEntry } from '../features/work-list/WorkListEntry';
+import { useWords } from '../i18n/useWords';
+import { type Action, Button } from '../ui/Button';
+import type { IconName } from '../ui/Icon';
+import { SideBySide } from '../ui/layout';
+import { Row } from '../ui/Row';
+import { Sheet } from '../ui/Sheet';
+import { Shortcuts } from '../ui/Shortcuts';
+
+type Tool = Action & { icon: IconName; hint?: string; worksWithNoFarms?: boolean };
+
+/** The jobs that span an advisor's farms: the daily ones in sight, and the rest a tap away. */
+export function AdvisorTools({ hasFarms }: { hasFarms: boolean }): ReactNode {
+  const { t } = useWords();
+  const { navigate } = useNavigation();
+
+  const shortcuts: Tool[] = [
+    {
+      icon: 'bullhorn-outline',
+      label: t('farms.writeToMany'),
+      onPress: () => navigate('Broadcast'),
+    },
+    {
+      icon: 'clipboard-edit-outline',
+      label: t('farms.recommend'),
+      onPress: () => navigate('Recommend', {}),
+    },
+    { icon: 'export-variant', label: t('farms.export'), onPress: () => navigate('ExportMany') },
+  ];
+  const more: Tool[] = [
+    {
+      icon: 'bell-check-outline',
+      label: t('messages.sentAlerts'),
+      hint: t('messages.sentAlertsHint'),
+      onPress: () => navigate('SentAlerts'),
+    },
+  ];
+
+  if (!hasFarms) return <MoreTools tools={more.filter((tool) => tool.worksWithNoFarms)} />;
+  return (
+    <>
+      <WorkListEntry />
+      <Shortcuts actions={shortcuts} />
+      <SideBySide>
+        <MoreTools tools={more} />
+      </SideBySide>
+    </>
+  );
+}
+
+function MoreTools({ tools }: { tools: Tool[] }): ReactNode {
+  const { t } = useWords();
+  const [isOpen, setOpen] = useState(false);
+  if (tools.length === 0) return null;
+
+  return (
+    <>
+      <Button icon="dots-horizontal" label={t('farms.more')} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Sheet title={t('farms.moreTitle')} onClose={() => setOpen(false)}>
+          {tools.map(({ icon, label, hint, onPress }) => (
+            <Row
+              key={label}
+              icon={icon}
+              title={label}
+              subtitle={hint}
+              onPress={() => {
+                setOpen(false);
+                onPress();
+              }}
+            />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}
