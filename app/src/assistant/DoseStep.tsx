@@ -29,6 +29,7 @@ import {
   isDoseOutOfRange,
 } from './lineErrors';
 import { LineHeading } from './LineHeading';
+import { isForMany } from './mixFacts';
 import { SpreadFields } from './SpreadFields';
 import { StepScreen } from './StepScreen';
 import type { Assistant } from './useAssistant';
@@ -100,11 +101,7 @@ export function DoseStep({ assistant, line, isRefused, tankCapacityL }: Props): 
           <DoseFields line={line} errors={errors} update={update} cropUses={cropUses} />
           {isOffLabel && ways.map((way) => <Button key={way.label} {...way} />)}
           <Figure
-            label={t(
-              purpose.kind === 'recommendation-to-many'
-                ? 'assistant.totalPerHectare'
-                : 'treatments.total',
-            )}
+            label={t(isForMany(purpose) ? 'assistant.totalPerHectare' : 'treatments.total')}
             value={
               finished
                 ? describeProductAmount(finished.totalProduct, finished.totalMeasure, words)

@@ -14,6 +14,7 @@ import { Row } from '../ui/Row';
 import { Tag } from '../ui/Tag';
 import { finishFeed } from './feedDraft';
 import { finishLine } from './finishMix';
+import { isForMany } from './mixFacts';
 import { unfinishedStepOf } from './obstacles';
 import { sprayVolumeIn } from './spread';
 import type { Assistant } from './useAssistant';
@@ -90,7 +91,7 @@ function PlotsRow({ assistant }: { assistant: Assistant }): ReactNode {
   const crop = growings.map((growing) => cropName(growing.crop, language)).join(', ');
   const open = () => move({ type: 'open-plots' });
 
-  if (purpose.kind === 'recommendation-to-many') return <Row title={crop} onPress={open} />;
+  if (isForMany(purpose)) return <Row title={crop} onPress={open} />;
   if (wholeAreaHa === null) {
     return (
       <Row title={t('terms.plots')} onPress={open}>

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { DoseStep } from './DoseStep';
 import { FeedStep } from './FeedStep';
+import { isForMany } from './mixFacts';
 import { OutsideStep } from './OutsideStep';
 import { PestStep } from './PestStep';
 import { PlotsStep } from './PlotsStep';
@@ -25,7 +26,7 @@ export function MixStep({ assistant, tankCapacityL = null, seenPest }: Props): R
   const line = 'line' in step ? values.lines[step.line] : undefined;
   const feed = step.name === 'feed' ? values.feeds[step.feed] : undefined;
 
-  if (step.name === 'plots' && purpose.kind !== 'recommendation-to-many')
+  if (step.name === 'plots' && !isForMany(purpose))
     return <PlotsStep assistant={assistant} farmId={purpose.farmId} />;
   if (step.name === 'pest') return <PestStep assistant={assistant} step={step} />;
   if (step.name === 'outside' && line)

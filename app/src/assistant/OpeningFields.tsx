@@ -7,7 +7,7 @@ import { useWords } from '../i18n/useWords';
 import { DayField } from '../ui/fields/DayField';
 import { PickBox } from '../ui/fields/PickBox';
 import { Column, SideBySide } from '../ui/layout';
-import { editedBy } from './mixFacts';
+import { editedBy, isForMany, isWorkDone } from './mixFacts';
 import type { Assistant } from './useAssistant';
 
 /**
@@ -21,13 +21,13 @@ export function OpeningFields({ assistant }: { assistant: Assistant }): ReactNod
   if (values.trail.length > 1) return null;
 
   const date = bindFields(values, draft.update, {}).field('date');
-  const isTreatment = purpose.kind === 'treatment';
+  const isTreatment = isWorkDone(purpose);
 
   return (
     <Column gap="small">
       <SideBySide>
         <DayField label={t(isTreatment ? 'common.date' : 'recommendations.from')} {...date} />
-        {step.name !== 'plots' && purpose.kind !== 'recommendation-to-many' && (
+        {step.name !== 'plots' && !isForMany(purpose) && (
           <PickBox
             label={t('terms.plots')}
             icon="chevron-down"

@@ -24,6 +24,7 @@ import { moveFromOutside } from './knownProduct';
 import { KnownProductNotice } from './KnownProductNotice';
 import { type LineDraft, withReason } from './lineDraft';
 import { hasErrors, outsideErrorsOf } from './lineErrors';
+import { isWorkDone } from './mixFacts';
 import { OpeningFields } from './OpeningFields';
 import { StepScreen } from './StepScreen';
 import type { Assistant } from './useAssistant';
@@ -107,7 +108,7 @@ export function OutsideStep({ assistant, line, isRefused }: Props): ReactNode {
           value={line.authorisationCode ?? null}
         />
       )}
-      {reason !== null && hasPapers(reason) && purpose.kind === 'treatment' && (
+      {reason !== null && hasPapers(reason) && isWorkDone(purpose) && (
         <SwitchField
           fieldName="keepsPapers"
           label={t('treatments.outside.keepsPapers')}

@@ -14,6 +14,7 @@ import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { AddFeedButton } from './AddFeedButton';
 import { moveForProduct, outsideLine } from './lineChoices';
+import { isForMany } from './mixFacts';
 import { OpeningFields } from './OpeningFields';
 import { StepScreen } from './StepScreen';
 import { UnavailableSheet } from './UnavailableSheet';
@@ -61,7 +62,7 @@ export function ProductStep({
       <ProductFinder
         shelf={shelf}
         around={around}
-        farmId={purpose.kind === 'recommendation-to-many' ? undefined : purpose.farmId}
+        farmId={isForMany(purpose) ? undefined : purpose.farmId}
         text={text}
         onChangeText={setText}
         filters={shownFilters}

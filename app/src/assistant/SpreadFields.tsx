@@ -7,6 +7,7 @@ import type { NumberEntry } from '../ui/fields/numberEntry';
 import { NumberField } from '../ui/fields/NumberField';
 import { Column, SideBySide, Wrap } from '../ui/layout';
 import type { DoseErrors } from './lineErrors';
+import { isForMany } from './mixFacts';
 import { type Spray, sprayRateIn, sprayVolumeIn } from './spread';
 import type { Assistant } from './useAssistant';
 
@@ -17,7 +18,7 @@ export function SpreadFields({ assistant, errors, asksForSpray }: Props): ReactN
   const { t, format } = useWords();
   const { spread, wholeAreaHa, purpose, draft } = assistant;
   const { areaHa, spray } = spread;
-  const hasPlots = purpose.kind !== 'recommendation-to-many';
+  const hasPlots = !isForMany(purpose);
 
   const sprayField = (per: Spray['per'], workedOut: Decimal | null) => ({
     value: spray.per === per ? spray.litres : workedOut,

@@ -14,6 +14,7 @@ import { Column } from '../ui/layout';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { moveForSprayed } from './lineChoices';
+import { isWorkDone } from './mixFacts';
 import type { Assistant } from './useAssistant';
 import { reasonAfterEnd } from './waysOn';
 
@@ -59,13 +60,13 @@ export function UnavailableSheet({ assistant, offer, name, ticked, onClose }: Pr
       <Column padded gap="medium">
         <ProductStatus product={product} availability={availability} absentFor={absentFor} />
         <Text>{t(`products.reasons.${availability}`, { crop })}</Text>
-        {hasLapsed && purpose.kind === 'treatment' && (
+        {hasLapsed && isWorkDone(purpose) && (
           <DayField label={t('common.date')} value={assistant.values.date} onChange={changeDate} />
         )}
         {fewerPlotsMayDo && (
           <Button label={t('products.changePlots')} onPress={() => move({ type: 'open-plots' })} />
         )}
-        {purpose.kind === 'treatment' && (
+        {isWorkDone(purpose) && (
           <Button
             label={t('products.recordSprayed')}
             onPress={() => move(moveForSprayed(product, { name, pests, reason }))}

@@ -15,7 +15,7 @@ import { amountIn } from '../ui/fields/numberEntry';
 import { againstPestsOf, coversCrop, heldOn } from './cropLines';
 import { finishMix } from './finishMix';
 import type { LineDraft } from './lineDraft';
-import { editedBy, type MixFacts, type Purpose } from './mixFacts';
+import { editedBy, isForMany, type MixFacts, type Purpose } from './mixFacts';
 
 /** The plots of one crop, and the lines as they stand on them. It is saved as one treatment. */
 export type CropPart = {
@@ -57,7 +57,7 @@ export function cropPartsOf(
 }
 
 export function growingFor(purpose: Purpose, { plots, date }: Surroundings): Growing {
-  if (purpose.kind === 'recommendation-to-many') return purpose.growing ?? anyCrop;
+  if (isForMany(purpose)) return purpose.growing ?? anyCrop;
   return plots.length === 0 ? anyCrop : growingOf(plots.map((plot) => plantingOn(plot, date)));
 }
 

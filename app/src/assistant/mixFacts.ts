@@ -30,8 +30,22 @@ export type Purpose =
   /** `saved` are the records of the pass being edited. */
   | { kind: 'treatment'; farmId: string; saved: FieldRecord[] }
   | { kind: 'recommendation'; farmId: string }
-  /** It has a crop in place of plots, once that is chosen, and its last step checks it farm by farm. */
-  | { kind: 'recommendation-to-many'; growing: Growing | undefined };
+  | ForMany;
+
+/** It has a crop in place of plots, once that is chosen, and its last step checks it farm by farm. */
+type ForMany = {
+  kind: 'recommendation-to-many' | 'treatment-for-many';
+  growing: Growing | undefined;
+};
+
+export function isForMany(purpose: Purpose): purpose is ForMany {
+  return purpose.kind === 'recommendation-to-many' || purpose.kind === 'treatment-for-many';
+}
+
+/** What has been sprayed must be recorded, even where it could not be recommended. */
+export function isWorkDone({ kind }: Purpose): boolean {
+  return kind === 'treatment' || kind === 'treatment-for-many';
+}
 
 /** What the notebook and the catalogue say of a draft. */
 export type MixFacts = {
@@ -52,7 +66,7 @@ export function readAround(
   { date, plotIds }: Occasion,
 ): Surroundings {
   const job = { date, plotIds };
-  if (purpose.kind !== 'recommendation-to-many') {
+  if (!isForMany(purpose)) {
     const around = readSurroundings(db, purpose.farmId, job);
     const ownIds = editedBy(purpose).map(({ id }) => id);
     return { ...around, treatments: around.treatments.filter(({ id }) => !ownIds.includes(id)) };

@@ -24,7 +24,14 @@ import { type CropMix, type CropPart, cropPartsOf, growingFor, shareMix } from '
 import { finishMix } from './finishMix';
 import { draftOfLine, type LineDraft } from './lineDraft';
 import type { MixDraft } from './mixDraft';
-import { editedBy, joinVerdicts, type MixFacts, noVerdict, type Purpose } from './mixFacts';
+import {
+  editedBy,
+  isForMany,
+  joinVerdicts,
+  type MixFacts,
+  noVerdict,
+  type Purpose,
+} from './mixFacts';
 import { type Spread, spreadOf } from './spread';
 import { shownStep, type Step } from './steps';
 
@@ -111,7 +118,7 @@ export function viewMix(draft: MixDraft, purpose: Purpose, facts: MixFacts): Mix
 
 /** Of the mix as it stands, in any weather. A mix for many farms is judged on each of them instead. */
 export function verdictOn({ purpose, values, around, mix, cropMixes, judge }: MixView): Verdict {
-  if (mix === null || purpose.kind === 'recommendation-to-many') return noVerdict;
+  if (mix === null || isForMany(purpose)) return noVerdict;
 
   // The user typed one area, for all the crops.
   const ofWhole = (block: Block) =>
@@ -138,6 +145,6 @@ function oldDosesOn({ around, lineOf }: CropPart, purpose: Purpose): Verdict {
 
 /** For many farms the mix is written for one hectare, and scaled to each farm at the end. */
 function wholeAreaFor(purpose: Purpose, { plots, date }: Surroundings): Decimal | null {
-  if (purpose.kind === 'recommendation-to-many') return '1';
+  if (isForMany(purpose)) return '1';
   return plots.length > 0 ? areaOn(plots, date) : null;
 }

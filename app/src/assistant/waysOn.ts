@@ -9,6 +9,7 @@ import type { Action } from '../ui/Button';
 import { coversCrop, type CropLine, heldOn, usesOpenTo, withCropUse } from './cropLines';
 import { type LineDraft, withReason } from './lineDraft';
 import { isDoseOutOfRange } from './lineErrors';
+import { isWorkDone } from './mixFacts';
 import { type MixView, verdictOn } from './mixView';
 import type { Move } from './steps';
 
@@ -42,7 +43,7 @@ export function waysOnFor(line: number, view: MixView): WayOn[] {
   if (draft === undefined) return [];
 
   const another: WayOn = { name: 'anotherProduct', move: { type: 'replace-line', line } };
-  if (view.purpose.kind !== 'treatment') return [another];
+  if (!isWorkDone(view.purpose)) return [another];
 
   const sprayed: Move = { type: 'restate-line', line, draft: asSprayed(draft, view) };
   return [...waysOfPass(draft, line, view), another, { name: 'sprayed', move: sprayed }];

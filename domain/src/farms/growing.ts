@@ -3,7 +3,7 @@ import type { Setting } from '../catalogue/release';
 import type { Cover, Planting } from './plot';
 
 /** In law a greenhouse is closed and can be walked into, so nets and low covers are open air. */
-function settingOf(cover: Cover): Setting {
+export function settingOf(cover: Cover): Setting {
   return cover === 'greenhouse' ? 'greenhouse' : 'open-air';
 }
 

@@ -34,13 +34,13 @@ function startsBy(day: Day): SQL {
   return sql`(entry.key = 0 OR ${startOfEntry(sql`entry.key`)} <= ${day})`;
 }
 
-/** A query of each plot's `id`, `farm_id`, `name`, `crop`, `otherCropName`, `areaHa` and `archived` on a day. */
+/** A query of each plot's `id`, `farm_id`, `name`, `crop`, `otherCropName`, `areaHa`, `cover` and `archived` on a day. */
 export function plotsOn(day: Day, where: SQL = sql`TRUE`): SQL {
   // With `max`, SQLite takes the other bare columns from the row that holds the maximum.
   return sql`
     SELECT id, farm_id, name, ${entryField('crop')} AS crop,
            ${entryField('otherCropName')} AS otherCropName, ${entryField('areaHa')} AS areaHa,
-           ${isArchived(sql`latest`)} AS archived
+           ${entryField('cover')} AS cover, ${isArchived(sql`latest`)} AS archived
     FROM (
       SELECT plots.id, plots.farm_id, plots.deleted, ${bodyField(plots, 'name')} AS name,
              ${bodyField(plots, 'archived')} AS latest, entry.value, max(entry.key)

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { CropStep } from '../../assistant/CropStep';
 import { mixDraftOptions } from '../../assistant/mixDraftOptions';
 import { MixStep } from '../../assistant/MixStep';
 import { useAssistant } from '../../assistant/useAssistant';
@@ -9,7 +10,6 @@ import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
 import { AdviceStep } from './AdviceStep';
-import { CropStep } from './CropStep';
 import { startRecommendation } from './recommendationDraft';
 
 export function RecommendScreen({ route }: ScreenPropsOf<'Recommend'>): ReactNode {
@@ -32,6 +32,6 @@ export function RecommendScreen({ route }: ScreenPropsOf<'Recommend'>): ReactNod
 
   if (assistant.step.name === 'review') return <AdviceStep assistant={assistant} draft={draft} />;
   if (assistant.step.name === 'plots' && farmId === null)
-    return <CropStep assistant={assistant} draft={draft} />;
+    return <CropStep assistant={assistant} onChoose={(growing) => draft.update({ growing })} />;
   return <MixStep assistant={assistant} />;
 }
