@@ -110,6 +110,7 @@ const server = [
     'account',
     'auth',
     'farms',
+    'teams',
     'invites',
     'sync',
     'alerts',

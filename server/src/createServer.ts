@@ -19,6 +19,7 @@ import { photoRoutes } from './features/photos/routes';
 import { plotListRoutes } from './features/plot-lists/routes';
 import { supportRoutes } from './features/support/routes';
 import { syncRoutes } from './features/sync/routes';
+import { teamRoutes } from './features/teams/routes';
 import { removeAbandonedFiles } from './features/tidying/removeAbandonedFiles';
 import { tutorialRoutes } from './features/tutorials/routes';
 import { createHttpServer } from './http/createHttpServer';
@@ -36,6 +37,7 @@ const features: Routes[] = [
   farmRoutes,
   syncRoutes,
   inviteRoutes,
+  teamRoutes,
   photoRoutes,
   alertRoutes,
   supportRoutes,

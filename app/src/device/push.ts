@@ -10,7 +10,11 @@ import { phoneLanguages } from './phoneLanguages';
 
 type Listener = (data: PushData) => void;
 
-const pushDataShape = type({ farmId: 'string', 'recommendationId?': 'string' });
+const pushDataShape = type({
+  farmId: 'string',
+  'recommendationId?': 'string',
+  'opens?': "'access'",
+});
 
 export function createPush(): Push {
   // Without a handler, a push that comes while the app is open is not shown.

@@ -7,23 +7,41 @@ import { readMembers } from '../database/queries/members';
 import type { SyncContext } from './context';
 
 /**
- * Unlinks again each advisor whom a restore brought back, if this phone knows that their link had
- * ended. Call it before the list is saved, which would overwrite what it knows. Answers whether it did.
+ * Removes again each person and team that a restore brought back, if this phone knows that their link
+ * had ended. Call it before the list is saved, which would overwrite what it knows. Answers whether it did.
  */
 export async function repeatUnlinks(
   { local, api }: SyncContext,
   farms: ListedFarm[],
 ): Promise<boolean> {
-  const paths = farms.flatMap(({ id, members, restoredAdvisorIds = [] }) => {
-    if (restoredAdvisorIds.length === 0) return [];
-    return readMembers(local.db, id)
-      .filter(({ userId, role }) => restoredAdvisorIds.includes(userId) && !can(role, 'read'))
-      .filter((former) => !members.some((listed) => isLaterLink(listed, former)))
-      .map(({ userId }) => `/farms/${id}/advisors/${userId}`);
-  });
+  const paths = farms
+    .filter(({ restoredAdvisorIds = [] }) => restoredAdvisorIds.length > 0)
+    .flatMap((farm) => findUndoneRemovals(farm, readMembers(local.db, farm.id)));
 
   for (const path of paths) await api.json({ method: 'DELETE', path }, doneShape);
   return paths.length > 0;
+}
+
+function findUndoneRemovals(
+  { id, members, restoredAdvisorIds = [] }: ListedFarm,
+  known: Member[],
+): string[] {
+  const back = known
+    .filter(({ userId, role }) => restoredAdvisorIds.includes(userId) && !can(role, 'read'))
+    .filter((former) => !members.some((listed) => isLaterLink(listed, former)));
+  const endedTeamOf = ({ userId }: Member) => {
+    const teamId = members.find((listed) => listed.userId === userId)?.teamId;
+    const isStillIn = known.some((member) => member.teamId === teamId && can(member.role, 'read'));
+    return teamId && !isStillIn ? teamId : null;
+  };
+
+  // Removing by name keeps someone out for good, which is wrong for one who only went with their team.
+  const people = back.filter((former) => !former.teamId || endedTeamOf(former) === null);
+  const teamIds = new Set(back.flatMap((former) => endedTeamOf(former) ?? []));
+  return [
+    ...people.map(({ userId }) => `/farms/${id}/advisors/${userId}`),
+    ...[...teamIds].map((teamId) => `/farms/${id}/teams/${teamId}`),
+  ];
 }
 
 function isLaterLink(listed: Member, known: Member): boolean {

@@ -1,5 +1,6 @@
 import type { User } from '@notebook/domain/api/account';
 import { isTokenRefusal } from '@notebook/domain/api/errors';
+import type { TeamRequest } from '@notebook/domain/api/teams';
 
 import { ApiError } from '../api/client';
 import { saysDiskIsFull } from '../errors/causes';
@@ -21,6 +22,8 @@ export type SyncStatus = {
   catalogueVersion: string | null;
   /** The profile on the server, as the last sync heard. */
   user: User | undefined;
+  /** The teams that wait for this owner's answer, as the last sync heard. */
+  teamRequests?: TeamRequest[];
   farmOnScreen: string | null;
 };
 

@@ -19,7 +19,9 @@ export async function syncAllFarms(context: SyncContext): Promise<void> {
   const listFarms = () => api.json({ method: 'GET', path: '/farms' }, farmListShape);
   const firstList = await listFarms();
   const isOutdated = await repeatUnlinks(context, firstList.farms);
-  const { farms, catalogueVersion, user } = isOutdated ? await listFarms() : firstList;
+  const { farms, catalogueVersion, user, teamRequests } = isOutdated
+    ? await listFarms()
+    : firstList;
   const known = readFarmSyncs(local.db);
   const cursors = new Map(known.map(({ farmId, cursor }) => [farmId, cursor]));
   const newIds = new Set(farms.filter(({ id }) => !cursors.get(id)).map(({ id }) => id));
@@ -31,7 +33,7 @@ export async function syncAllFarms(context: SyncContext): Promise<void> {
     status.setState({ download: newIds.size === 0 ? null : { done: total - newIds.size, total } });
   }
 
-  status.setState({ catalogueVersion, user });
+  status.setState({ catalogueVersion, user, teamRequests });
   reportProgress();
   saveFarmList(context, farms, known);
 

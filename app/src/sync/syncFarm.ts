@@ -1,7 +1,7 @@
 import { ApiError } from '../api/client';
 import { writeFarmSync } from '../database/queries/farmSyncs';
 import type { SyncContext } from './context';
-import { loseFarm } from './lostFarms';
+import { loseFarm, loseLink } from './lostFarms';
 import { pullFarm } from './pullFarm';
 import { pushFarm } from './pushFarm';
 import { replayLog } from './replayLog';
@@ -28,11 +28,9 @@ export async function syncFarm(context: SyncContext, farm: DueFarm): Promise<voi
         redraws.write(farm.farmId, () => replayLog(local.db, farm.farmId));
         return syncFarm(context, { ...farm, cursor: null });
       case 'no-access':
-        return loseFarm(
-          context,
-          farm.farmId,
-          error.reason === 'unlinked' ? 'unlinked' : 'link-lost',
-        );
+        return error.reason === 'unlinked'
+          ? loseLink(context, farm.farmId)
+          : loseFarm(context, farm.farmId, 'link-lost');
       case 'farm-deleted':
         return loseFarm(context, farm.farmId, 'deleted');
       case 'farm-unknown':

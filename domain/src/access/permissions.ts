@@ -14,6 +14,7 @@ export type Action =
   | 'sign'
   | 'invite'
   | 'unlink'
+  | 'share-with-team'
   | 'leave'
   | 'hand-over'
   | 'delete-farm';
@@ -58,6 +59,8 @@ export const permissions: Record<Action, Record<ActiveRole, Permission>> = {
 
   invite: { owner: 'yes', advisor: 'no', worker: 'no', guest: 'no' },
   unlink: { owner: 'yes', advisor: 'no', worker: 'no', guest: 'no' },
+  // An advisor's offer gives nothing until the owner agrees.
+  'share-with-team': { owner: 'yes', advisor: 'yes', worker: 'no', guest: 'no' },
   leave: { owner: 'no', advisor: 'yes', worker: 'yes', guest: 'yes' },
   'hand-over': { owner: 'yes', advisor: 'no', worker: 'no', guest: 'no' },
   'delete-farm': { owner: 'yes', advisor: 'no', worker: 'no', guest: 'no' },

@@ -6,6 +6,7 @@ import { tableNames } from '../rows/tables';
 import { instantShape } from '../values/day';
 import { idShape } from '../values/id';
 import { userShape } from './account';
+import { teamRequestShape } from './teams';
 
 export const mostChangesPerPush = 500;
 export const mostBytesPerPush = 4_000_000;
@@ -71,6 +72,7 @@ export const farmListShape = type({
   catalogueVersion: 'string | null',
   /** The profile, which another phone may have changed. */
   'user?': userShape,
+  'teamRequests?': teamRequestShape.array(),
 });
 export type FarmList = typeof farmListShape.infer;
 

@@ -27,8 +27,9 @@ export function ownerAmong(members: Member[]): Member | null {
   return members.find(({ role }) => role === 'owner') ?? null;
 }
 
+/** The farm's own advisors, and not the colleagues who have it only through a team. */
 export function advisorsAmong(members: Member[]): Member[] {
-  return members.filter(({ role }) => role === 'advisor');
+  return members.filter(({ role, teamId }) => role === 'advisor' && !teamId);
 }
 
 /** The server lists the members, so a farm with none was made on this phone and is not sent yet. */

@@ -59,7 +59,14 @@ export function replaceMembers(db: Database, farmId: string, listed: Member[]): 
 
 export function noteUnlink(db: Database, farmId: string, userId: string): void {
   db.update(members)
-    .set({ role: 'former', taxId: '', ropoNumber: '' })
+    .set({ role: 'former', teamId: null, teamName: null, taxId: '', ropoNumber: '' })
     .where(and(eq(members.farmId, farmId), eq(members.userId, userId)))
+    .run();
+}
+
+export function noteTeamRemoval(db: Database, farmId: string, teamId: string): void {
+  db.update(members)
+    .set({ role: 'former' })
+    .where(and(eq(members.farmId, farmId), eq(members.teamId, teamId)))
     .run();
 }

@@ -44,7 +44,7 @@ export function readAlertsSentBy(db: Database, userId: string, limit: number): M
   return selectRows(db, 'messages', { where, orderBy, limit });
 }
 
-/** By farm: of one farm, or of all. */
+/** By farm: of one farm, or of all. A team's colleague counts once they have read there. */
 export function readReaders(db: Database, farmId?: string): Map<string, Reader[]> {
   const readers = db.all<Reader & { farmId: string }>(sql`
     SELECT members.farm_id AS farmId, user_id AS userId, display_name AS displayName,
@@ -52,6 +52,7 @@ export function readReaders(db: Database, farmId?: string): Map<string, Reader[]
     FROM members
     LEFT JOIN read_markers ON read_markers.id = members.farm_id || '-' || user_id
     WHERE role IN ${rolesThatCan('get-alerts')}
+      AND (team_id IS NULL OR read_markers.id IS NOT NULL)
       ${sql`AND members.farm_id = ${farmId}`.if(farmId !== undefined)}`);
 
   return groupBy(readers, (reader) => reader.farmId);

@@ -21,15 +21,16 @@ export function PushListener(): ReactNode {
 
   useEffect(
     () =>
-      push.onTapped(async ({ farmId, recommendationId }) => {
+      push.onTapped(async ({ farmId, recommendationId, opens }) => {
         const syncing = syncNow();
         if (recommendationId !== undefined || readRow(db, 'farms', farmId) === null) await syncing;
 
         navigate(
           'FarmHome',
-          { farmId, screen: recommendationId ? 'Records' : 'Messages' },
+          { farmId, screen: recommendationId || opens ? 'Records' : 'Messages' },
           { pop: true },
         );
+        if (opens === 'access') navigate('Advisors', { farmId });
         if (recommendationId && readRow(db, 'recommendations', recommendationId))
           navigate('Recommendation', { recommendationId });
       }),

@@ -7,7 +7,9 @@ import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../openDatabase';
 import { members } from '../tables/farmStates';
+import { teams } from '../tables/teams';
 import { users } from '../tables/users';
+import { settleTeamLinks } from './teamLinks';
 
 const membersByFarm = preparedOnce((db: Database) =>
   db
@@ -16,6 +18,8 @@ const membersByFarm = preparedOnce((db: Database) =>
       displayName: sql<string>`coalesce(${members.nameOnLeaving}, ${users.displayName}, '')`,
       role: members.role,
       until: members.until,
+      teamId: members.teamId,
+      teamName: teams.name,
       relinks: members.relinks,
       accountType: users.role,
       taxId: users.taxId,
@@ -23,6 +27,7 @@ const membersByFarm = preparedOnce((db: Database) =>
     })
     .from(members)
     .leftJoin(users, eq(users.id, members.userId))
+    .leftJoin(teams, eq(teams.id, members.teamId))
     .where(eq(members.farmId, sql.placeholder('farmId')))
     .prepare(),
 );
@@ -36,10 +41,12 @@ export function memberCan(action: Action): SQL {
 export function membersOf(db: Database, farmId: string): Member[] {
   return membersByFarm(db)
     .all({ farmId })
-    .map(({ accountType, taxId, ropoNumber, until, ...member }) => ({
+    .map(({ accountType, taxId, ropoNumber, until, teamId, teamName, ...member }) => ({
       ...member,
       ...(member.role === 'guest' && { until }),
+      ...(teamId !== null && { teamId, teamName }),
       ...(member.role === 'advisor' &&
+        teamId === null &&
         accountType === 'advisor' && { taxId: taxId ?? '', ropoNumber: ropoNumber ?? '' }),
     }));
 }
@@ -86,9 +93,10 @@ export function setRole(
     .values({ farmId, userId, role, until })
     .onConflictDoUpdate({
       target: [members.farmId, members.userId],
-      set: { role, until, relinks, nameOnLeaving: null, isFromBackup: false },
+      set: { role, until, relinks, teamId: null, nameOnLeaving: null, isFromBackup: false },
     })
     .run();
+  settleTeamLinks(db, farmId);
 }
 
 export function linkAdvisor(db: Database, farmId: string, userId: string): void {
@@ -101,9 +109,10 @@ export function unlinkAdvisor(db: Database, farmId: string, userId: string): boo
   if (member === null || !can(member.role, 'leave')) return false;
 
   db.update(members)
-    .set({ role: 'former', nameOnLeaving: member.displayName, isFromBackup: false })
+    .set({ role: 'former', teamId: null, nameOnLeaving: member.displayName, isFromBackup: false })
     .where(isMember(farmId, userId))
     .run();
+  settleTeamLinks(db, farmId);
   return true;
 }
 

@@ -8,6 +8,7 @@ import { users } from '../../database/tables/users';
 import type { Services } from '../../services';
 import { revokeForDeletion } from '../auth/signIns';
 import { deleteFarm } from '../farms/deletion';
+import { leaveTeam } from '../teams/teams';
 
 /**
  * Deletes the account and the farms that it owns. What the user wrote in other farms is part of
@@ -17,6 +18,7 @@ export function deleteAccount(services: Services, user: User): void {
   const { db } = services;
 
   db.transaction(() => {
+    leaveTeam(db, user.id);
     for (const { farmId, role } of membershipsOf(db, user.id)) {
       if (can(role, 'delete-farm')) deleteFarm(services, farmId);
       else unlinkAdvisor(db, farmId, user.id);

@@ -7,6 +7,7 @@ import { invites } from '../../database/tables/invites';
 import { signInCodes, signIns } from '../../database/tables/signIns';
 import { trackPhotoFile } from '../photos/missingPhotos';
 import { serialsSkippedByRestore } from '../sync/serials';
+import { distrustRestoredTeams } from '../teams/shares';
 
 /** A restored database cannot know what happened after its backup, so it assumes the worst. */
 export function allowForLostTime(db: Database, dataDir: string, now: Date): void {
@@ -15,6 +16,7 @@ export function allowForLostTime(db: Database, dataDir: string, now: Date): void
     db.delete(signIns).run();
     db.delete(signInCodes).run();
     db.delete(invites).run();
+    distrustRestoredTeams(db);
 
     // Changes were applied and given serials, and advisors may have been unlinked.
     const nextSerial = sql`${farmStates.nextSerial} + ${serialsSkippedByRestore}`;

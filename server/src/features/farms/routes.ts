@@ -10,6 +10,7 @@ import { ApiError } from '../../http/errors';
 import { done, type FarmRoute } from '../../http/route';
 import type { Services } from '../../services';
 import { cancelInvites } from '../invites/invites';
+import { listTeamRequests } from '../teams/listTeams';
 import { deleteFarm, listDeletedFarms, undeleteFarm } from './deletion';
 import { listFarms } from './listFarms';
 
@@ -20,7 +21,8 @@ export function farmRoutes(server: FastifyInstance, services: Services): void {
 
   server.get('/farms', (request): FarmList => {
     const farms = listFarms(db, request.user.id);
-    return { farms, catalogueVersion: catalogue.latestVersion(), user: request.user };
+    const teamRequests = listTeamRequests(db, request.user.id);
+    return { farms, catalogueVersion: catalogue.latestVersion(), user: request.user, teamRequests };
   });
 
   server.delete<FarmRoute>('/farms/:farmId', (request) => {

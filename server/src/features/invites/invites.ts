@@ -1,13 +1,6 @@
-import { randomInt } from 'node:crypto';
 import { can } from '@notebook/domain/access/can';
 import type { Action } from '@notebook/domain/access/permissions';
-import {
-  type Invite,
-  inviteAlphabet,
-  inviteCodeLength,
-  type InviteKind,
-  inviteLifetimeDays,
-} from '@notebook/domain/api/invites';
+import { type Invite, type InviteKind, inviteLifetimeDays } from '@notebook/domain/api/invites';
 import { addDays } from 'date-fns/addDays';
 import { and, desc, eq, gt, isNull } from 'drizzle-orm';
 
@@ -15,6 +8,7 @@ import type { Database } from '../../database/openDatabase';
 import { members } from '../../database/tables/farmStates';
 import { invites } from '../../database/tables/invites';
 import type { Services } from '../../services';
+import { groupCode, randomCode } from './codes';
 
 export type StoredInvite = typeof invites.$inferSelect;
 
@@ -65,12 +59,6 @@ function isUsableAt(moment: Date) {
   return and(isNull(invites.usedBy), gt(invites.expiresAt, moment));
 }
 
-function randomCode(): string {
-  const randomSign = () => inviteAlphabet[randomInt(inviteAlphabet.length)];
-  return Array.from({ length: inviteCodeLength }, randomSign).join('');
-}
-
 function toInvite({ farmId, kind, code, expiresAt }: StoredInvite): Invite {
-  const inGroupsOfFour = code.replace(/.{4}(?=.)/g, '$&-');
-  return { farmId, kind, code: inGroupsOfFour, expiresAt: expiresAt.toISOString() };
+  return { farmId, kind, code: groupCode(code), expiresAt: expiresAt.toISOString() };
 }
