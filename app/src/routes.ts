@@ -60,6 +60,7 @@ export type Routes = {
   FarmForm: Wanting & { farmId?: string };
   DeleteFarm: InFarm;
   Advisors: InFarm;
+  HandOver: InFarm;
   LinkFarm: undefined;
 
   FarmMap: InCampaign;

@@ -103,14 +103,14 @@ const scripts: Record<TutorialId, Script> = {
     },
     scenes: [
       (app) => tapEach(app, app.t('farms.tabs.farm'), app.t('farms.advisors')),
-      (app) => app.tap(app.t('advisors.invite')),
+      (app) => app.tap(app.t('advisors.invites.advisor')),
       async (app) => {
         const code = await app.page.getByText(/^\w{4}-\w{4}-\w{4}$/).innerText();
         await app.reinstall();
         await signIn(app, demoAccounts.advisor);
         await app.tap(app.t('farms.link'));
-        await app.fill(app.t('advisors.codes.advisor'), code);
-        await app.tap(app.t('advisors.link'));
+        await app.fill(app.t('advisors.code'), code);
+        await tapEach(app, app.t('common.next'), app.t('advisors.link'));
       },
       (app) => app.scroll(560),
     ],

@@ -8,7 +8,7 @@ import { advisorProfile, launchOnFarm, typeDose } from '../support/phone/journey
 test('an advisor who enters the invite code gets the farm, and can add a treatment', async () => {
   const farmer = await openFarm();
   await tap('Farm');
-  await tap('Advisors');
+  await tap('Who has access');
   await tap('Invite an advisor');
   const code = (await see(/^\w{4}-\w{4}-\w{4}$/)).props.children;
 
@@ -16,8 +16,11 @@ test('an advisor who enters the invite code gets the farm, and can add a treatme
   await installCatalogue(advisor);
   launch(advisor);
   await tap('Link a farm with a code');
-  await fill('Invite code', code);
+  await fill('Code', code);
+  await tap('Next');
+  await see(/invites you as advisor/);
   await tap('Link');
+  await see('Soft wheat · 2.5 ha');
   await tap('La Vega');
   await typeDose('1.5');
   await tap('Next');

@@ -55,7 +55,7 @@ function framesOf({ stack = '', message }: Error): string[] {
 /** The words of the server's routes. Any other part of a path is taken for an id. */
 const routeWords = `accept advisors advisors-reviewed alerts auth catalogue changes deleted-farms
   farms invites latest leave me photos plot-lists push-token request-code sign-out sign-out-others
-  support-requests undelete verify`.split(/\s+/);
+  support-requests undelete verify cancel guests preview`.split(/\s+/);
 
 function withoutIds({ method, path, status }: FailedRequest): string {
   const route = path

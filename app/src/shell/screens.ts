@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { AdvisorsScreen } from '../features/advisors/AdvisorsScreen';
 import { DeleteFarmScreen } from '../features/advisors/DeleteFarmScreen';
+import { HandOverScreen } from '../features/advisors/HandOverScreen';
 import { LinkFarmScreen } from '../features/advisors/LinkFarmScreen';
 import { CampaignFormScreen } from '../features/campaigns/CampaignFormScreen';
 import { CampaignListScreen } from '../features/campaigns/CampaignListScreen';
@@ -75,6 +76,7 @@ export const screens: Omit<Screens, 'AccountDeleted'> = {
   FarmForm: FarmFormScreen,
   DeleteFarm: DeleteFarmScreen,
   Advisors: AdvisorsScreen,
+  HandOver: HandOverScreen,
   LinkFarm: LinkFarmScreen,
 
   FarmMap: FarmMapScreen,

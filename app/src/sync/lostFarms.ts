@@ -37,6 +37,7 @@ export function loseFarm(phone: Phone, farmId: string, absence: Absence = 'unlin
       absence,
       lostName,
       advisorsNeedReview: false,
+      formerOwnerId: null,
     });
     if (absence === 'unlinked') {
       removeDraftsOfFarm(db, farmId);

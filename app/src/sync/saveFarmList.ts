@@ -1,4 +1,5 @@
 import type { ListedFarm } from '@notebook/domain/api/sync';
+import { ownerAmong } from '@notebook/domain/farms/member';
 import isEqual from 'fast-deep-equal';
 
 import { writeFarmSync } from '../database/queries/farmSyncs';
@@ -45,6 +46,10 @@ export function saveFarmList(
       if (isKnown) continue;
       replaceMembers(db, farmId, members);
       writeFarmSync(db, farmId, { advisorsNeedReview });
+
+      const formerOwnerId = ownerAmong(knownMembers.get(farmId) ?? [])?.userId;
+      if (formerOwnerId !== undefined && formerOwnerId !== ownerAmong(members)?.userId)
+        writeFarmSync(db, farmId, { formerOwnerId });
     }
   });
 }

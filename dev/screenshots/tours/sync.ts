@@ -56,7 +56,6 @@ export const tour: Tour = async (app) => {
   await visit(app, t('sync.conflictTitle'), 'conflict');
   await back();
 
-  await tapEach(app, t('farms.tabs.farm'), t('farms.advisors'));
-  await visit(app, t('advisors.invite'), 'advisors');
+  await tap(t('farms.tabs.farm'));
   await visit(app, t('farms.delete'), 'delete-farm');
 };

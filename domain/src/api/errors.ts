@@ -44,8 +44,11 @@ export const errorReplyShape = type({
   error: {
     code: type.enumerated(...(Object.keys(errorStatuses) as ErrorCode[])),
     message: 'string',
-    /** With `no-access`: the link was ended, and not merely lost in a restore. */
-    'reason?': "'unlinked'",
+    /**
+     * With `no-access`, "unlinked": the link was ended, and not merely lost in a restore.
+     * With `wrong-code`: what became of an invite that did exist.
+     */
+    'reason?': "'unlinked' | 'expired' | 'cancelled' | 'used' | 'used-by-you'",
   },
 });
 export type ErrorReply = typeof errorReplyShape.infer;

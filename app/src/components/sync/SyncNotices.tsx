@@ -9,6 +9,7 @@ import { useWords } from '../../i18n/useWords';
 import { useSyncStatus } from '../../sync/SyncProvider';
 import { Notice } from '../../ui/Notice';
 import { FarmNotice } from './FarmNotice';
+import { HandOverNotice } from './HandOverNotice';
 
 /** What sync needs from the user: in one farm, or in all. */
 export function SyncNotices({ farmId }: { farmId?: string }): ReactNode {
@@ -18,9 +19,13 @@ export function SyncNotices({ farmId }: { farmId?: string }): ReactNode {
   const failure = useSyncStatus((status) => status.failure);
   const { stuck, unclaimed } = useFarmQuery(countChangesToReview, farmId);
   const review = { label: t('sync.review'), onPress: () => navigate('NeedsAttention') };
-  const noteworthy = useLiveQuery(readFarmSyncs)
-    .filter((farm) => farm.lostName !== null || farm.absence !== null || farm.advisorsNeedReview)
-    .filter((farm) => farmId === undefined || farm.farmId === farmId);
+  const farms = useLiveQuery(readFarmSyncs).filter(
+    (farm) => farmId === undefined || farm.farmId === farmId,
+  );
+  const noteworthy = farms.filter(
+    (farm) => farm.lostName !== null || farm.absence !== null || farm.advisorsNeedReview,
+  );
+  const handedOver = farms.filter((farm) => farm.formerOwnerId !== null);
 
   return (
     <>
@@ -50,6 +55,7 @@ export function SyncNotices({ farmId }: { farmId?: string }): ReactNode {
       {noteworthy.map((farm) => (
         <FarmNotice key={farm.farmId} {...farm} />
       ))}
+      {handedOver.length > 0 && <HandOverNotice farms={handedOver} />}
     </>
   );
 }

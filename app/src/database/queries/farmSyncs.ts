@@ -1,4 +1,4 @@
-import { type Column, eq, type SQL, sql } from 'drizzle-orm';
+import { type Column, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { type FarmSync, farmSyncs } from '../tables/farmSyncs';
@@ -28,4 +28,8 @@ export function writeFarmSync(db: Database, farmId: string, changes: Partial<Far
     .values({ farmId, ...changes })
     .onConflictDoUpdate({ target: farmSyncs.farmId, set: changes })
     .run();
+}
+
+export function forgetFormerOwners(db: Database, farmIds: string[]): void {
+  db.update(farmSyncs).set({ formerOwnerId: null }).where(inArray(farmSyncs.farmId, farmIds)).run();
 }

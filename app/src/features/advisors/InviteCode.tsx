@@ -1,75 +1,49 @@
-import { type InviteKind, inviteShape } from '@notebook/domain/api/invites';
-import type { Farm } from '@notebook/domain/farms/farm';
+import type { Invite } from '@notebook/domain/api/invites';
 import { dayOf } from '@notebook/domain/values/day';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { useApi } from '../../api/signedIn';
-import { FailureNotice } from '../../components/FailureNotice';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
-import { useSync } from '../../sync/SyncProvider';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 
-type Props = { farm: Farm; kind: InviteKind };
+type Props = { farmName: string; invite: Invite; isCancelling: boolean; onCancel(): void };
 
-/** A button that turns into the farm's code. */
-export function InviteCode({ farm, kind }: Props): ReactNode {
+/** A code, what it gives, and the buttons that share and cancel it. */
+export function InviteCode({ farmName, invite, isCancelling, onCancel }: Props): ReactNode {
   const { t, format } = useWords();
-  const api = useApi();
-  const { syncNow } = useSync();
+  const { serverUrl } = useApi();
   const { shareSheet } = useServices();
-  const asking = useMutation({
-    async mutationFn() {
-      // A farm that was made offline must reach the server first.
-      await syncNow();
-      return api.json(
-        { method: 'POST', path: `/farms/${farm.id}/invites`, body: { kind } },
-        inviteShape,
-      );
-    },
-  });
-
-  if (asking.data === undefined) {
-    const look =
-      kind === 'advisor'
-        ? ({ kind: 'main', label: t('advisors.invite') } as const)
-        : { label: t('advisors.handOver') };
-    return (
-      <>
-        <Button {...look} busy={asking.isPending} onPress={asking.mutate} />
-        <FailureNotice error={asking.error} />
-      </>
-    );
-  }
-
-  const { code, expiresAt } = asking.data;
+  const { code, kind, expiresAt } = invite;
   const day = format.dayAndMonth(dayOf(new Date(expiresAt)));
-  const text = t('advisors.sharedCode', {
-    code,
-    day,
-    farm: farm.name,
-    app: t('common.appName'),
-    button: t('farms.link'),
-    server: api.serverUrl,
-  });
+  const until = invite.until === null ? '' : format.day(invite.until);
+  const text = [
+    t(`advisors.sharedOffers.${kind}`, { farm: farmName, app: t('common.appName'), until }),
+    t('advisors.sharedCode', { code, day, button: t('farms.link'), server: serverUrl }),
+  ].join('\n');
 
   return (
-    <Card>
-      <Text kind="label" tone="neutral">
-        {t(`advisors.codes.${kind}`)}
-      </Text>
-      <Text selectable kind="headline" tone="good">
+    <>
+      <Text selectable kind="headline" tone={kind === 'hand-over' ? 'warning' : 'good'}>
         {code}
       </Text>
-      <Text kind="small">{t(`advisors.codeHints.${kind}`, { day })}</Text>
+      <Text kind="small">
+        {t(`advisors.codeHints.${kind}`, { until })} {t('advisors.codeLasts', { day })}
+      </Text>
       <Button
+        kind="main"
         icon="share-variant-outline"
         label={t('advisors.shareCode')}
         onPress={() => shareSheet.shareText(text)}
       />
-    </Card>
+      <Button
+        kind="plain"
+        danger
+        label={t(kind === 'hand-over' ? 'advisors.handOver.cancel' : 'advisors.cancelCode')}
+        busy={isCancelling}
+        onPress={onCancel}
+      />
+    </>
   );
 }

@@ -1,65 +1,55 @@
-import { acceptReplyShape } from '@notebook/domain/api/invites';
+import { invitePreviewShape, looksLikeCode } from '@notebook/domain/api/invites';
 import { nameShape } from '@notebook/domain/values/text';
 import { type } from 'arktype';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { ApiError } from '../../api/client';
 import { useApi, useUser } from '../../api/signedIn';
-import { failureText } from '../../errors/failureText';
 import { useShortForm } from '../../forms/useShortForm';
-import { useWords, type Words } from '../../i18n/useWords';
+import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
-import { useSync } from '../../sync/SyncProvider';
 import { Button } from '../../ui/Button';
 import { CodeField } from '../../ui/fields/TextField';
-import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
+import { describeRefusal } from './describeRefusal';
+import { InviteOffer, type Offer } from './InviteOffer';
 
-const formShape = type({ code: nameShape.to('string <= 60') });
+const formShape = type({ code: nameShape.to('string <= 60').narrow(looksLikeCode) });
 
 export function LinkFarmScreen({ navigation }: ScreenPropsOf<'LinkFarm'>): ReactNode {
   const words = useWords();
   const { t } = words;
   const api = useApi();
-  const { syncNow } = useSync();
-  const { toast } = useOverlays();
   const isAdvisor = useUser().role === 'advisor';
+  const [offer, setOffer] = useState<Offer | null>(null);
 
   const form = useShortForm({
     initial: { code: '' },
     shape: formShape,
     async send(body) {
-      const accepted = await api.json(
-        { method: 'POST', path: '/invites/accept', body },
-        acceptReplyShape,
-      );
-      void syncNow();
-      toast(t('advisors.linked', accepted));
-      navigation.goBack();
+      const call = { method: 'POST', path: '/invites/preview', body } as const;
+      setOffer({ ...(await api.json(call, invitePreviewShape)), ...body });
     },
   });
+  if (offer !== null) return <InviteOffer offer={offer} />;
+
   const field = form.field('code');
+  const refusal = form.failure ? describeRefusal(form.failure, words) : undefined;
 
   return (
     <Screen
       title={t('advisors.linkTitle')}
       footer={
-        <Button
-          kind="main"
-          label={t('advisors.link')}
-          busy={form.isSending}
-          onPress={form.submit}
-        />
+        <Button kind="main" label={t('common.next')} busy={form.isSending} onPress={form.submit} />
       }
     >
       <CodeField
         autoFocus
-        label={t('advisors.codes.advisor')}
+        label={t('advisors.code')}
         hint={t('advisors.linkHint')}
         placeholder="ABCD-EFGH-JKMN"
         onSubmitEditing={form.submit}
         {...field}
-        error={form.failure ? describeRefusal(form.failure, words) : field.error}
+        error={field.error ? t('advisors.refusals.mistyped') : refusal}
       />
       {isAdvisor && (
         <Button
@@ -70,10 +60,4 @@ export function LinkFarmScreen({ navigation }: ScreenPropsOf<'LinkFarm'>): React
       )}
     </Screen>
   );
-}
-
-function describeRefusal(error: Error, words: Words): string {
-  const code = error instanceof ApiError ? error.code : null;
-  if (code === 'wrong-code') return words.t('advisors.wrongCode');
-  return code === 'own-farm' ? words.t('advisors.ownFarm') : failureText(error, words);
 }

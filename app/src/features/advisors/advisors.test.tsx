@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { anIrrigation } from '../../../../test/support/builders';
 import { launch, openFarm, rowsOn, seed, signedInPhone } from '../../../../test/support/phone/app';
@@ -13,7 +13,16 @@ import {
 async function openAdvisors(phone) {
   await launchOnFarm(phone);
   await tap('Farm');
-  await tap('Advisors');
+  await tap('Who has access');
+}
+
+async function shownCode() {
+  return (await see(/^\w{4}-\w{4}-\w{4}$/)).props.children;
+}
+
+async function enter(code) {
+  await fill('Code', code);
+  await tap('Next');
 }
 
 async function deleteFarm(farmer) {
@@ -28,7 +37,7 @@ async function deleteFarm(farmer) {
 test('an unlinked advisor is told, and loses the farm', async () => {
   const { farmer, advisor } = await linkedPhones();
   await openAdvisors(farmer);
-  await tap('Unlink');
+  await tap(`Unlink ${advisorProfile.displayName}`);
   await tap('Unlink');
   await see('No advisor yet');
 
@@ -51,15 +60,40 @@ test('an advisor who leaves sends their unsent work first', async () => {
   expect(rowsOn(farmer, 'records')).toHaveLength(1);
 });
 
-test('an advisor hands a client’s farm over by code, and stays on as advisor', async () => {
+test('a hand-over is read by both sides, and the old owner is told of it', async () => {
   const advisor = await openFarm({}, await signedInPhone(advisorProfile));
-  for (const name of ['Farm', 'Advisors', 'Hand the farm over']) await tap(name);
-  const code = (await see(/^\w{4}-\w{4}-\w{4}$/)).props.children;
+  for (const name of ['Farm', 'Who has access', 'Hand the farm over']) await tap(name);
+  await see(/La Vega will no longer be yours/);
+  await tap('Make a hand-over code');
+  const code = await shownCode();
 
-  await (await advisor.server.signIn('client@example.com')).post('/invites/accept', { code });
-  await openAdvisors(advisor);
+  launch(await signedInPhone({ server: advisor.server, email: 'client@example.com' }));
+  await tap('Link a farm with a code');
+  await enter(code);
+  await see(/is handing this farm over to you/);
+  await tap('Become the owner');
+  await see('Soft wheat · 2.5 ha');
 
-  expect(await see('Leave this farm')).toBeOnTheScreen();
+  launch(advisor);
+  await see('You stay on as advisor.');
+  await tap('Got it');
+  await waitFor(() => expect(screen.queryByText('You stay on as advisor.')).toBeNull());
+});
+
+test('a mistyped code and a cancelled one each say what is wrong', async () => {
+  const farmer = await openFarm();
+  for (const name of ['Farm', 'Who has access', 'Invite a worker']) await tap(name);
+  const code = await shownCode();
+  await tap('Cancel the code');
+  await waitFor(() => expect(screen.queryByText(code)).toBeNull());
+
+  launch(await signedInPhone({ server: farmer.server, email: 'worker@example.com' }));
+  await tap('Link a farm with a code');
+  await enter(code.slice(1));
+  await see(/A code has 12 letters and numbers/);
+  await enter(code);
+
+  expect(await see('That code was cancelled. Ask for a new one.')).toBeOnTheScreen();
 });
 
 test('a deleted farm leaves the advisor’s phone too', async () => {

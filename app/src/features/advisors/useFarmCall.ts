@@ -37,7 +37,7 @@ export function useFarmCall(afterwards?: () => void): UseMutationResult<void, Er
   });
 }
 
-/** Takes the advisor's id. The phone notes the unlink at once, to repeat it if a restore undoes it. */
+/** Takes the member's id. The phone notes the unlink at once, to repeat it if a restore undoes it. */
 export function useUnlink(farmId: string): UseMutationResult<void, Error, string> {
   const api = useApi();
   const { db } = useLocalData();

@@ -40,7 +40,10 @@ export function MessageThread({ farmId }: { farmId: string }): ReactNode {
     if (isFocused) errorLog.attempt('read marker', () => markRead(local, farmId, newestSerial));
   }, [local, errorLog, farmId, newestSerial, isFocused]);
 
-  const invite = { label: t('advisors.invite'), onPress: () => navigate('Advisors', { farmId }) };
+  const invite = {
+    label: t('advisors.invites.advisor'),
+    onPress: () => navigate('Advisors', { farmId }),
+  };
 
   return (
     <>

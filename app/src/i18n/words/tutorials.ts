@@ -41,7 +41,7 @@ const en = {
   advisor: {
     title: 'Linking an advisor',
     steps: [
-      'In your farm, open “Farm” and then “Advisors”.',
+      'In your farm, open “Farm” and then “Who has access”.',
       'Tap “Invite an advisor” and send them the code.',
       'Your advisor enters the code on their own phone.',
       'Your farm is now in their list. You can unlink them at any time.',
@@ -99,7 +99,7 @@ const es: typeof en = {
   advisor: {
     title: 'Vincular a un asesor',
     steps: [
-      'En tu explotación, abre «Explotación» y luego «Asesores».',
+      'En tu explotación, abre «Explotación» y luego «Quién tiene acceso».',
       'Pulsa «Invitar a un asesor» y envíale el código.',
       'Tu asesor introduce el código en su teléfono.',
       'Tu explotación ya está en su lista. Puedes desvincularlo cuando quieras.',

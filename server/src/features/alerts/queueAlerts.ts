@@ -45,7 +45,7 @@ export function alertOfRecommendation(
   notifyOthers(services, sender, { wording, data: { farmId: sender.farm.id, recommendationId } });
 }
 
-function notifyOthers(services: Services, sender: Access, notice: Notice): void {
+export function notifyOthers(services: Services, sender: Access, notice: Notice): void {
   for (const recipient of recipientsOf(services.db, sender)) {
     notifyUser(services, sender.user.id, recipient, notice);
   }
@@ -68,6 +68,6 @@ function recipientsOf(db: Database, { farm, user }: Access): User[] {
     .map(({ other }) => other);
 }
 
-function originOf(db: Database, { farm, user }: Access): Origin {
+export function originOf(db: Database, { farm, user }: Access): Origin {
   return { senderName: user.displayName || user.email, farmName: farmNameOf(db, farm.id) };
 }
