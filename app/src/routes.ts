@@ -38,6 +38,9 @@ export type RecordFormParameters = InFarm &
     isFurtherTicket?: boolean;
   };
 
+/** The incident or the trap on whose plot and pest a recommendation starts. */
+export type Sighting = { incidentId?: string; trapId?: string };
+
 /** The tabs inside Farm home. */
 export type FarmTabRoutes = {
   Records: undefined;
@@ -103,9 +106,12 @@ export type Routes = {
   };
 
   /** With no farm, it recommends to every client that grows a crop. */
-  Recommend: { farmId?: string };
+  Recommend: Sighting & { farmId?: string };
   Recommendation: { recommendationId: string };
   Recommendations: InFarm;
+  MyRecommendations: undefined;
+  /** Any one of its copies stands for them all. */
+  RecommendationFarms: { recommendationId: string };
   SignTreatments: { farmId?: string };
 
   Incident: { incidentId: string };

@@ -13,6 +13,7 @@ type Listener = (data: PushData) => void;
 const pushDataShape = type({
   farmId: 'string',
   'recommendationId?': 'string',
+  'incidentId?': 'string',
   'opens?': "'access'",
 });
 

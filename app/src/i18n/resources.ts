@@ -17,6 +17,7 @@ import { farmMap } from './words/farmMap';
 import { farms } from './words/farms';
 import { fertigation } from './words/fertigation';
 import { fertiliserTotals } from './words/fertiliserTotals';
+import { followUp } from './words/followUp';
 import { getOutlines } from './words/getOutlines';
 import { help } from './words/help';
 import { home } from './words/home';
@@ -40,6 +41,7 @@ import { plotImport } from './words/plotImport';
 import { plotMap } from './words/plotMap';
 import { plotPage } from './words/plotPage';
 import { plots } from './words/plots';
+import { prescription } from './words/prescription';
 import { problems } from './words/problems';
 import { products } from './words/products';
 import { recommendations } from './words/recommendations';
@@ -77,6 +79,7 @@ const subjects = {
   farms,
   fertigation,
   fertiliserTotals,
+  followUp,
   getOutlines,
   help,
   home,
@@ -94,6 +97,7 @@ const subjects = {
   plotMap,
   plotPage,
   plots,
+  prescription,
   problems,
   products,
   recommendations,

@@ -32,6 +32,12 @@ export function AdvisorTools({ hasFarms }: { hasFarms: boolean }): ReactNode {
   ];
   const more: Tool[] = [
     {
+      icon: 'clipboard-check-outline',
+      label: t('followUp.title'),
+      hint: t('followUp.hint'),
+      onPress: () => navigate('MyRecommendations'),
+    },
+    {
       icon: 'bell-check-outline',
       label: t('messages.sentAlerts'),
       hint: t('messages.sentAlertsHint'),

@@ -40,6 +40,8 @@ import { PlotEntryFormScreen } from '../features/plots/PlotEntryFormScreen';
 import { PlotFormScreen } from '../features/plots/PlotFormScreen';
 import { PlotHistoryScreen } from '../features/plots/PlotHistoryScreen';
 import { PlotListScreen } from '../features/plots/PlotListScreen';
+import { MyRecommendationsScreen } from '../features/recommendations/MyRecommendationsScreen';
+import { RecommendationFarmsScreen } from '../features/recommendations/RecommendationFarmsScreen';
 import { RecommendationScreen } from '../features/recommendations/RecommendationScreen';
 import { RecommendationsScreen } from '../features/recommendations/RecommendationsScreen';
 import { RecommendScreen } from '../features/recommendations/RecommendScreen';
@@ -107,6 +109,8 @@ export const screens: Omit<Screens, 'AccountDeleted'> = {
   Recommend: RecommendScreen,
   Recommendation: RecommendationScreen,
   Recommendations: RecommendationsScreen,
+  MyRecommendations: MyRecommendationsScreen,
+  RecommendationFarms: RecommendationFarmsScreen,
   SignTreatments: SignTreatmentsScreen,
 
   Incident: IncidentScreen,

@@ -3,7 +3,12 @@ import { type } from 'arktype';
 import { idShape } from '../values/id';
 
 /** What the server puts in a push beside its words. */
-export type PushData = { farmId: string; recommendationId?: string; opens?: 'access' };
+export type PushData = {
+  farmId: string;
+  recommendationId?: string;
+  incidentId?: string;
+  opens?: 'access';
+};
 
 /** The Android notification channel that the app creates and each push names. */
 export const alertChannelId = 'alerts';

@@ -5,6 +5,7 @@ import { useWords, type Words } from '../../i18n/useWords';
 import { Wrap } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Tag } from '../../ui/Tag';
+import { AwaitedAdviceTags } from './AwaitedAdviceTags';
 import type { FarmSummary } from './readFarmSummaries';
 
 const mostCropsNamed = 2;
@@ -12,12 +13,12 @@ const mostCropsNamed = 2;
 export function FarmRow({ farm, onPress }: { farm: FarmSummary; onPress(): void }): ReactNode {
   const words = useWords();
   const { t } = words;
-  const { openIncidents, unread } = farm;
+  const { openIncidents, awaitedAdvice, unread } = farm;
   const plainMessages = unread.messages - unread.alerts;
 
   return (
     <Row icon="barn" title={farm.name} subtitle={describeCrops(farm, words)} onPress={onPress}>
-      {openIncidents + unread.messages > 0 && (
+      {openIncidents + awaitedAdvice.length + unread.messages > 0 && (
         <Wrap gap="tiny">
           {unread.alerts > 0 && (
             <Tag
@@ -26,6 +27,7 @@ export function FarmRow({ farm, onPress }: { farm: FarmSummary; onPress(): void 
               label={t('farms.unreadAlerts', { count: unread.alerts })}
             />
           )}
+          <AwaitedAdviceTags open={awaitedAdvice} />
           {openIncidents > 0 && (
             <Tag
               tone="warning"

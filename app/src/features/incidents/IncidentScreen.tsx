@@ -5,6 +5,8 @@ import { bodyOf } from '@notebook/domain/values/saved';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { AdvisorAnswers } from '../../components/farms/AdvisorAnswers';
+import { ClientName } from '../../components/farms/ClientName';
 import { useIsClosed } from '../../components/farms/useIsClosed';
 import { useLockingCampaign } from '../../components/farms/useLockingCampaign';
 import { GoneScreen } from '../../components/GoneScreen';
@@ -88,6 +90,7 @@ function IncidentDetail({ incident, stored }: Record<'incident' | 'stored', Inci
       <RowSyncNotice table="incidents" rowId={incidentId} />
       <Card>
         <Column gap="tiny">
+          <ClientName farmId={farmId} />
           <Text kind="title">{joinParts(t(`incidents.kinds.${kind}`), plot?.name ?? '')}</Text>
           <Text tone="neutral">
             {joinParts(
@@ -100,6 +103,11 @@ function IncidentDetail({ incident, stored }: Record<'incident' | 'stored', Inci
         <Text>{incident.description}</Text>
         <PhotoGallery farmId={farmId} subjectId={incidentId} />
       </Card>
+      <AdvisorAnswers
+        farmId={farmId}
+        sighting={{ incidentId }}
+        subject={joinParts(plot?.name ?? '', incident.description)}
+      />
       {locking && (
         <Notice
           icon="lock-outline"

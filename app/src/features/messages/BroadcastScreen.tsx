@@ -2,6 +2,7 @@ import { messageShape } from '@notebook/domain/messages/message';
 import type { ReactNode } from 'react';
 
 import { FarmsField } from '../../components/farms/FarmsField';
+import { useSentWords } from '../../components/sync/useSentWords';
 import { useLocalData } from '../../database/localData';
 import { saveRow } from '../../database/saveRow';
 import { FormScreen } from '../../forms/FormScreen';
@@ -22,6 +23,7 @@ export function BroadcastScreen({ navigation }: ScreenPropsOf<'Broadcast'>): Rea
   const { t } = useWords();
   const local = useLocalData();
   const { toast } = useOverlays();
+  const sentWords = useSentWords();
 
   const form = useForm({
     title: t('messages.toMany'),
@@ -32,7 +34,7 @@ export function BroadcastScreen({ navigation }: ScreenPropsOf<'Broadcast'>): Rea
     save({ farmIds, ...message }) {
       const body = { ...message, sentAt: local.clock.now().toISOString() };
       for (const farmId of farmIds) saveRow(local, 'messages', { farmId, body });
-      toast(t('messages.sentTo', { count: farmIds.length }));
+      toast(sentWords(farmIds.length));
     },
   });
 

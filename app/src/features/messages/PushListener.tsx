@@ -21,18 +21,21 @@ export function PushListener(): ReactNode {
 
   useEffect(
     () =>
-      push.onTapped(async ({ farmId, recommendationId, opens }) => {
+      push.onTapped(async ({ farmId, recommendationId, incidentId, opens }) => {
         const syncing = syncNow();
-        if (recommendationId !== undefined || readRow(db, 'farms', farmId) === null) await syncing;
+        const isOfRow = (recommendationId ?? incidentId) !== undefined;
+        if (isOfRow || readRow(db, 'farms', farmId) === null) await syncing;
 
         navigate(
           'FarmHome',
-          { farmId, screen: recommendationId || opens ? 'Records' : 'Messages' },
+          { farmId, screen: isOfRow || opens ? 'Records' : 'Messages' },
           { pop: true },
         );
         if (opens === 'access') navigate('Advisors', { farmId });
         if (recommendationId && readRow(db, 'recommendations', recommendationId))
           navigate('Recommendation', { recommendationId });
+        if (incidentId && readRow(db, 'incidents', incidentId))
+          navigate('Incident', { incidentId });
       }),
     [push, navigate, db, syncNow],
   );

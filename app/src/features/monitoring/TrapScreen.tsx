@@ -7,6 +7,8 @@ import {
 import type { TrapCount } from '@notebook/domain/monitoring/trap';
 import type { ReactNode } from 'react';
 
+import { AdvisorAnswers } from '../../components/farms/AdvisorAnswers';
+import { ClientName } from '../../components/farms/ClientName';
 import { useIsClosed } from '../../components/farms/useIsClosed';
 import { useLockingCampaign } from '../../components/farms/useLockingCampaign';
 import { GoneScreen } from '../../components/GoneScreen';
@@ -80,9 +82,15 @@ export function TrapScreen({ route, navigation }: ScreenPropsOf<'Trap'>): ReactN
         ListFooterComponent={<DeleteTrapButton trap={trap} counts={counts.length} />}
         ListHeaderComponent={
           <Column padded>
+            <ClientName farmId={trap.farmId} />
             <Text kind="title">{joinParts(trap.pest, plot?.name ?? '')}</Text>
             <TrapChart counts={chartedCounts(counts, today)} />
             <TrapNotice {...place} />
+            <AdvisorAnswers
+              farmId={trap.farmId}
+              sighting={{ trapId }}
+              subject={joinParts(trap.name, trap.pest)}
+            />
           </Column>
         }
       />

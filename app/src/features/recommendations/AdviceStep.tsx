@@ -7,6 +7,7 @@ import { verdictOn } from '../../assistant/mixView';
 import { StepScreen } from '../../assistant/StepScreen';
 import type { Assistant } from '../../assistant/useAssistant';
 import { useMixGuard } from '../../assistant/useMixGuard';
+import { useSentWords } from '../../components/sync/useSentWords';
 import { CannotSignNotice } from '../../components/treatments/CannotSignNotice';
 import { FindingNotice } from '../../components/treatments/FindingNotice';
 import { useSigner } from '../../components/treatments/useSigner';
@@ -17,6 +18,7 @@ import { useLiveQuery } from '../../database/useLiveQuery';
 import type { Draft } from '../../forms/useDraft';
 import { useDraftForm } from '../../forms/useForm';
 import { useWords } from '../../i18n/useWords';
+import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { DayField } from '../../ui/fields/DayField';
 import { TextField } from '../../ui/fields/TextField';
@@ -41,6 +43,8 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
   const local = useLocalData();
   const { toast } = useOverlays();
   const signer = useSigner();
+  const today = useToday();
+  const sentWords = useSentWords();
   const { purpose, mix, around } = assistant;
   const isToMany = purpose.kind === 'recommendation-to-many';
   const { growing, date, skippedFarmIds } = draft.values;
@@ -55,7 +59,9 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
 
   const form = useDraftForm(draft, {
     shape: parseTerms,
+    check: ({ until }) => (until < today ? { until: t('followUp.pastWindow') } : {}),
     save(terms) {
+      const batch = chosen.length > 1 && { batchId: local.randomId() };
       for (const plan of chosen) {
         const members = readMembers(local.db, plan.farmId);
         const body = recommendationOf(
@@ -63,9 +69,9 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
           terms,
           signer && signingOn(signer, members, local.userId),
         );
-        saveRow(local, 'recommendations', { farmId: plan.farmId, body });
+        saveRow(local, 'recommendations', { farmId: plan.farmId, body: { ...body, ...batch } });
       }
-      toast(t('recommendations.sent', { count: chosen.length }));
+      toast(sentWords(chosen.length));
     },
   });
   const send = useMixGuard(assistant, form.submit);

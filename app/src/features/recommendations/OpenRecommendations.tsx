@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { readOpenRecommendations } from '../../database/queries/advice';
 import { useFarmQuery } from '../../database/useLiveQuery';
+import { nameProducts } from '../../describe/adviceWords';
 import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
 import { Reminder } from '../../ui/Reminder';
@@ -18,7 +19,7 @@ export function OpenRecommendations({ farmId }: { farmId: string }): ReactNode {
   if (first === undefined) return null;
 
   const { tone, label } = deadlineOf(first, today, words);
-  const products = first.lines.map(({ productName }) => productName).join(' + ');
+  const products = nameProducts(first);
   const isAlone = open.length === 1;
   return (
     <Reminder

@@ -4,18 +4,19 @@ import { CropStep } from '../../assistant/CropStep';
 import { mixDraftOptions } from '../../assistant/mixDraftOptions';
 import { MixStep } from '../../assistant/MixStep';
 import { useAssistant } from '../../assistant/useAssistant';
-import { useFarmQuery } from '../../database/useLiveQuery';
+import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
 import { useDraft } from '../../forms/useDraft';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
 import { AdviceStep } from './AdviceStep';
-import { startRecommendation } from './recommendationDraft';
+import { readSeen, startRecommendation } from './recommendationDraft';
 
 export function RecommendScreen({ route }: ScreenPropsOf<'Recommend'>): ReactNode {
   const { farmId = null } = route.params;
   const { t } = useWords();
-  const initial = useFarmQuery(startRecommendation, farmId, useToday());
+  const seen = useLiveQuery(readSeen, route.params);
+  const initial = useFarmQuery(startRecommendation, farmId, useToday(), seen);
   const draft = useDraft({
     title: t('recommendations.new'),
     farmId,
@@ -33,5 +34,5 @@ export function RecommendScreen({ route }: ScreenPropsOf<'Recommend'>): ReactNod
   if (assistant.step.name === 'review') return <AdviceStep assistant={assistant} draft={draft} />;
   if (assistant.step.name === 'plots' && farmId === null)
     return <CropStep assistant={assistant} onChoose={(growing) => draft.update({ growing })} />;
-  return <MixStep assistant={assistant} />;
+  return <MixStep assistant={assistant} seenPest={seen?.pest} />;
 }

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useOwnerIdOn } from '../../components/farms/useOwnerIdOn';
+import { nameProducts } from '../../describe/adviceWords';
 import { useWords } from '../../i18n/useWords';
 import { Row } from '../../ui/Row';
 import { StateTag } from './StateTag';
@@ -20,7 +21,7 @@ export function RecommendationRow({
   return (
     <Row
       icon="clipboard-text-outline"
-      title={recommendation.lines.map(({ productName }) => productName).join(' + ')}
+      title={nameProducts(recommendation)}
       subtitle={words.t(signer.byOwner ? 'recommendations.byOwner' : 'recommendations.by', signer)}
       onPress={() => navigate('Recommendation', { recommendationId: recommendation.id })}
     >

@@ -1,17 +1,13 @@
-import type { Recommendation } from '@notebook/domain/recommendations/recommendation';
 import { signerIn } from '@notebook/domain/recommendations/signerOf';
 import { groupByJob } from '@notebook/domain/records/job';
-import { longTextShape } from '@notebook/domain/values/text';
-import { type } from 'arktype';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
+import { ClientName } from '../../components/farms/ClientName';
 import { useIsClosed } from '../../components/farms/useIsClosed';
-import { useLockingCampaign } from '../../components/farms/useLockingCampaign';
 import { useMembers } from '../../components/farms/useMembers';
 import { useOwnerIdOn } from '../../components/farms/useOwnerIdOn';
 import { GoneScreen } from '../../components/GoneScreen';
 import { RecordRow } from '../../components/records/RecordRow';
-import { DeleteButton } from '../../components/rows/DeleteButton';
 import { RowSyncNotice } from '../../components/sync/RowSyncNotice';
 import { ProductRow } from '../../components/treatments/ProductRow';
 import { SignedNotice } from '../../components/treatments/SignedNotice';
@@ -20,20 +16,20 @@ import { useLocalData } from '../../database/localData';
 import { readRecommendation } from '../../database/queries/advice';
 import { readPlots } from '../../database/queries/farms';
 import { readLatestRecords, readRecordsCiting } from '../../database/queries/records';
-import { deleteRow, updateRow } from '../../database/saveRow';
 import { useFarmQuery, useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { recommendationFacts } from '../../describe/treatmentFacts';
-import { SheetForm } from '../../forms/SheetForm';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { Facts } from '../../ui/Facts';
-import { TextField } from '../../ui/fields/TextField';
 import { SideBySide } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { Sheet } from '../../ui/Sheet';
+import { AuthorTools, DeliveryNotice } from './AuthorTools';
+import { DeclineButton, UndoDeclineButton } from './DeclineButtons';
+import { SharePdfButton, ShareTextButton } from './ShareButtons';
 import { StateTag } from './StateTag';
 
 export function RecommendationScreen({
@@ -52,8 +48,12 @@ export function RecommendationScreen({
   const today = useToday();
   const isTodayClosed = useIsClosed(farmId, today);
   const ownerId = useOwnerIdOn(farmId, recommendation?.from ?? today);
+  const { userId } = useLocalData();
+  const { may } = useMembers(farmId);
   if (recommendation === null) return <GoneScreen />;
 
+  const isAuthor = recommendation.authorId === userId;
+  const isDeclined = recommendation.state === 'declined';
   const isOpen = recommendation.state === 'open';
   const apply = (adjusts: boolean) =>
     navigation.replace('Treatment', { farmId, recommendationId, adjusts });
@@ -74,7 +74,18 @@ export function RecommendationScreen({
       }
     >
       <RowSyncNotice table="recommendations" rowId={recommendationId} />
+      <ClientName farmId={farmId} />
       <StateTag recommendation={recommendation} />
+      {isAuthor && <DeliveryNotice recommendation={recommendation} />}
+      {isDeclined && (
+        <Notice
+          title={t('recommendations.declinedBecause')}
+          text={recommendation.declinedBecause || t('followUp.noReason')}
+        />
+      )}
+      {isDeclined && may('write:recommendations') && (
+        <UndoDeclineButton recommendation={recommendation} />
+      )}
       <RowGroup>
         {recommendation.lines.map((line, index) => (
           <ProductRow key={index} line={line} />
@@ -83,80 +94,26 @@ export function RecommendationScreen({
           <RecordRow dated key={parts[0].id} parts={parts} plots={plots} />
         ))}
       </RowGroup>
-      <Facts facts={recommendationFacts(recommendation, words, plots)} />
+      <Facts
+        facts={recommendationFacts({ ...recommendation, declinedBecause: '' }, words, plots)}
+      />
       <TankLoads mix={recommendation} capacityL={machine?.tankCapacityL ?? null} />
       <SignedNotice signer={signerIn(recommendation, ownerId)} />
       {isOpen && (
-        <>
-          <SideBySide>
-            <Button
-              label={t('recommendations.adjust')}
-              disabled={isTodayClosed}
-              onPress={() => apply(true)}
-            />
-            <DeclineButton recommendation={recommendation} />
-          </SideBySide>
-          <WithdrawButton recommendation={recommendation} />
-        </>
+        <SideBySide>
+          <Button
+            label={t('recommendations.adjust')}
+            disabled={isTodayClosed}
+            onPress={() => apply(true)}
+          />
+          <DeclineButton recommendation={recommendation} />
+        </SideBySide>
       )}
+      <SideBySide>
+        <SharePdfButton label={t('prescription.sharePdf')} ids={[recommendationId]} />
+        <ShareTextButton id={recommendationId} />
+      </SideBySide>
+      {isAuthor && <AuthorTools recommendation={recommendation} />}
     </Screen>
-  );
-}
-
-function DeclineButton({ recommendation }: { recommendation: Recommendation }): ReactNode {
-  const { t } = useWords();
-  const local = useLocalData();
-  const [isOpen, setOpen] = useState(false);
-  const label = t('recommendations.decline');
-
-  return (
-    <>
-      <Button label={label} onPress={() => setOpen(true)} />
-      {isOpen && (
-        <Sheet title={label} onClose={() => setOpen(false)}>
-          <SheetForm
-            initial={{ declinedBecause: '' }}
-            shape={declineShape}
-            submitLabel={label}
-            onValid={(answer) =>
-              updateRow(local, 'recommendations', recommendation, {
-                ...answer,
-                state: 'declined',
-              })
-            }
-          >
-            {(form) => (
-              <TextField
-                multiline
-                label={t('recommendations.declinedBecause')}
-                {...form.field('declinedBecause')}
-              />
-            )}
-          </SheetForm>
-        </Sheet>
-      )}
-    </>
-  );
-}
-
-const declineShape = type({ declinedBecause: longTextShape });
-
-/** Only for the advisor who wrote it. */
-function WithdrawButton({ recommendation }: { recommendation: Recommendation }): ReactNode {
-  const { t } = useWords();
-  const local = useLocalData();
-  const { may } = useMembers(recommendation.farmId);
-  const isLocked = useLockingCampaign('recommendations', recommendation) !== null;
-  const label = t('recommendations.withdraw');
-  if (recommendation.authorId !== local.userId || !may('recommend')) return null;
-
-  return (
-    <DeleteButton
-      label={label}
-      title={label}
-      text={t('recommendations.withdrawText')}
-      disabled={isLocked}
-      onDelete={() => deleteRow(local, 'recommendations', recommendation)}
-    />
   );
 }

@@ -11,6 +11,8 @@ import { type ArkErrors, type } from 'arktype';
 
 import { blankMix, type MixDraft } from '../../assistant/mixDraft';
 import { readLastTreatments, startMix } from '../../assistant/startMix';
+import { readRow } from '../../database/readRows';
+import type { Sighting } from '../../routes';
 import type { Database } from '../../services/databases';
 import type { ClientPlan } from './clientPlans';
 
@@ -25,16 +27,33 @@ export type RecommendationDraft = MixDraft & {
 
 const usualDays = 7;
 
+type Seen = { plotId: string; pest: string; reason: string };
+
+export function readSeen(db: Database, { incidentId, trapId }: Sighting): Seen | null {
+  const incident = readRow(db, 'incidents', incidentId);
+  const trap = readRow(db, 'traps', trapId ?? incident?.trapId);
+  if (incident === null) return trap && { plotId: trap.plotId, pest: trap.pest, reason: trap.pest };
+
+  const { plotId, description } = incident;
+  return { plotId, pest: trap?.pest ?? description, reason: description };
+}
+
 export function startRecommendation(
   db: Database,
   farmId: string | null,
   today: Day,
+  seen: Seen | null = null,
 ): RecommendationDraft {
+  const plotIds = seen ? [seen.plotId] : undefined;
   const mix =
     farmId === null
       ? blankMix(today)
-      : startMix(db, farmId, { date: today, lastTreatments: readLastTreatments(db, farmId) });
-  return { ...mix, until: null, reason: '', skippedFarmIds: [] };
+      : startMix(db, farmId, {
+          date: today,
+          plotIds,
+          lastTreatments: readLastTreatments(db, farmId),
+        });
+  return { ...mix, until: null, reason: seen?.reason ?? '', skippedFarmIds: [] };
 }
 
 export function lastDayOf({ date, until }: RecommendationDraft): Day {

@@ -10,17 +10,14 @@ import { describeCatch } from '../../describe/describeCatch';
 import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
-import type { IconName } from '../../ui/Icon';
 import { List, ListHeading } from '../../ui/List';
-import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { accents } from '../../ui/theme';
+import { type Job, JobRow } from './JobRow';
 import { readWorkList } from './readWorkList';
 
 const longestExcerpt = 100;
-
-type Job = { icon: IconName; accent?: string; title: string; subtitle: string; onPress(): void };
 
 export function WorkListScreen(): ReactNode {
   const { t } = useWords();
@@ -33,7 +30,7 @@ export function WorkListScreen(): ReactNode {
         data={sections.flatMap(([heading, jobs]) => [heading, ...jobs])}
         getItemType={(item) => typeof item}
         renderItem={({ item }) =>
-          typeof item === 'string' ? <ListHeading title={item} /> : <Row {...item} />
+          typeof item === 'string' ? <ListHeading title={item} /> : <JobRow {...item} />
         }
         ListEmptyComponent={
           <EmptyState
@@ -61,6 +58,7 @@ function useJobsByHeading(): [string, Job[]][] {
     title: on(farmId, plotName),
     subtitle: shorten(description, longestExcerpt),
     onPress: () => navigate('Incident', { incidentId: id }),
+    answers: { farmId, sighting: { incidentId: id }, subject: joinParts(plotName, description) },
   }));
   const trapJobs = work.traps.map((trap): Job => ({
     icon: 'trending-up',
@@ -68,6 +66,11 @@ function useJobsByHeading(): [string, Job[]][] {
     title: on(trap.farmId, trap.pest),
     subtitle: describeCatch(trap, words),
     onPress: () => navigate('Trap', { trapId: trap.trapId }),
+    answers: {
+      farmId: trap.farmId,
+      sighting: { trapId: trap.trapId },
+      subject: joinParts(trap.name, trap.pest),
+    },
   }));
   const breachJobs = work.breaches.map(({ farmId, campaignId, year, count }): Job => ({
     icon: 'alert-octagon-outline',
@@ -81,6 +84,13 @@ function useJobsByHeading(): [string, Job[]][] {
     title: on(farmId),
     subtitle: shorten(latestText, longestExcerpt),
     onPress: () => navigate('FarmHome', { farmId, screen: 'Messages' }),
+  }));
+  const declineJobs = work.declines.map(({ id, farmId, productName, declinedBecause }): Job => ({
+    icon: 'close-circle-outline',
+    accent: accents.gold,
+    title: on(farmId, productName),
+    subtitle: shorten(declinedBecause, longestExcerpt) || t('followUp.noReason'),
+    onPress: () => navigate('Recommendation', { recommendationId: id }),
   }));
   const overdueJobs = work.overdue.map(({ id, farmId, productName, until }): Job => ({
     icon: 'clock-alert-outline',
@@ -105,6 +115,7 @@ function useJobsByHeading(): [string, Job[]][] {
   return [
     [t('workList.incidents'), incidentJobs],
     [t('workList.traps'), trapJobs],
+    [t('followUp.declines'), declineJobs],
     [t('workList.breaches'), breachJobs],
     [t('workList.messages'), messageJobs],
     [t('workList.overdue'), overdueJobs],

@@ -8,6 +8,7 @@ import { readFarmHeadings } from '../../database/queries/farms';
 import { readSevereIncidents, type SevereIncident } from '../../database/queries/incidents';
 import { countUnread, type Unread } from '../../database/queries/messages';
 import { type BreachCount, countBreaches, countUnsigned } from '../../database/queries/reviews';
+import { type Decline, readUnseenDeclines } from '../../database/queries/sentAdvice';
 import { readTrapsOverThreshold, type TrapOverThreshold } from '../../database/queries/traps';
 import type { Database } from '../../services/databases';
 
@@ -18,6 +19,7 @@ type WorkList = {
   traps: TrapOverThreshold[];
   breaches: BreachCount[];
   unread: (OfFarm & Unread)[];
+  declines: Decline[];
   overdue: OverdueRecommendation[];
   unsignedCount: number;
 };
@@ -30,6 +32,7 @@ export function readWorkList(db: Database, userId: string, today: Day): WorkList
     traps: readTrapsOverThreshold(db, today),
     breaches: countBreaches(db),
     unread: [...countUnread(db, userId)].map(([farmId, unread]) => ({ farmId, ...unread })),
+    declines: readUnseenDeclines(db, userId, today),
     overdue: readOverdueRecommendations(db, today),
     unsignedCount: countUnsigned(db),
   };
@@ -40,8 +43,11 @@ export function countWork({
   traps,
   breaches,
   unread,
+  declines,
   overdue,
   unsignedCount,
 }: WorkList): number {
-  return [incidents, traps, breaches, unread, overdue].flat().length + Math.sign(unsignedCount);
+  return (
+    [incidents, traps, breaches, unread, declines, overdue].flat().length + Math.sign(unsignedCount)
+  );
 }

@@ -6,7 +6,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import type { Database } from '../../database/openDatabase';
 import { farmNameOf } from '../../database/queries/farmNameOf';
 import { followsFarm } from '../../database/queries/followsFarm';
-import { memberCan } from '../../database/queries/members';
+import { findMember, memberCan } from '../../database/queries/members';
 import { members } from '../../database/tables/farmStates';
 import { alerts } from '../../database/tables/queues';
 import { users } from '../../database/tables/users';
@@ -42,7 +42,17 @@ export function alertOfRecommendation(
 ): void {
   const signer = { ...recommendation.signer, byOwner: sender.role === 'owner' };
   const wording = wordRecommendation(originOf(services.db, sender), { ...recommendation, signer });
-  notifyOthers(services, sender, { wording, data: { farmId: sender.farm.id, recommendationId } });
+  const farmId = sender.farm.id;
+
+  for (const recipient of recipientsOf(services.db, sender)) {
+    // A colleague would get one for each farm, and so use up the hour's alerts from this sender.
+    const isColleague = findMember(services.db, farmId, recipient.id)?.role === 'advisor';
+    if (recommendation.batchId === undefined || !isColleague)
+      notifyUser(services, sender.user.id, recipient, {
+        wording,
+        data: { farmId, recommendationId },
+      });
+  }
 }
 
 export function notifyOthers(services: Services, sender: Access, notice: Notice): void {
@@ -51,7 +61,7 @@ export function notifyOthers(services: Services, sender: Access, notice: Notice)
   }
 }
 
-function recipientsOf(db: Database, { farm, user }: Access): User[] {
+export function recipientsOf(db: Database, { farm, user }: Access): User[] {
   return db
     .select({ other: users })
     .from(members)

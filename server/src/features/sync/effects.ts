@@ -1,8 +1,10 @@
+import { highestSeverity } from '@notebook/domain/incidents/incident';
 import { stateOf } from '@notebook/domain/recommendations/recommendation';
 import type { TableName } from '@notebook/domain/rows/tables';
 
 import type { Access } from '../../http/access';
 import type { Services } from '../../services';
+import { alertOfDecline, alertOfSevereIncident } from '../alerts/followUpAlerts';
 import { alertOfMessage, alertOfRecommendation } from '../alerts/queueAlerts';
 import { trackPhotoFile } from '../photos/missingPhotos';
 import type { Edit } from './rules/rule';
@@ -24,7 +26,18 @@ const effectsByTable: { [Table in TableName]?: Effect<Table> } = {
 
   recommendations({ rowId, body, deleted, current, isReplay }, { services, access }) {
     const isNewAndOpen = current === null && stateOf(body, { hasTreatment: false }) === 'open';
-    if (isNewAndOpen && !deleted && !isReplay) alertOfRecommendation(services, access, rowId, body);
+    if (deleted || isReplay) return;
+
+    if (isNewAndOpen) alertOfRecommendation(services, access, rowId, body);
+    if (current && current.body.state !== 'declined' && body.state === 'declined')
+      alertOfDecline(services, access, { ...current, body });
+  },
+
+  incidents({ rowId, body, deleted, current, isReplay }, { services, access }) {
+    const becomesSevere =
+      body.severity === highestSeverity && current?.body.severity !== highestSeverity;
+    if (becomesSevere && body.status === 'open' && !deleted && !isReplay)
+      alertOfSevereIncident(services, access, rowId, body);
   },
 };
 
