@@ -6,6 +6,8 @@ export const tour: Tour = async (app) => {
   await openDemoFarm(app);
   await tap(t('recommendations.applyBy', { day: '' }));
   await shot('open');
+  await app.scroll(900);
+  await shot('share');
   await tap(t('recommendations.decline'));
   await shot('decline');
   await tap(t('common.close'));
