@@ -41,6 +41,8 @@ export type RecordFormParameters = InFarm &
 /** The incident or the trap on whose plot and pest a recommendation starts. */
 export type Sighting = { incidentId?: string; trapId?: string };
 
+export type ClientFilter = 'silent' | 'expiring' | 'incomplete' | 'breaching';
+
 /** The tabs inside Farm home. */
 export type FarmTabRoutes = {
   Records: undefined;
@@ -124,6 +126,8 @@ export type Routes = {
   TrapRound: InFarm & { trapId?: string };
 
   WorkList: undefined;
+  Clients: { filter?: ClientFilter };
+  RemindClients: { farmIds: string[] };
   Broadcast: undefined;
   SentAlerts: undefined;
   MyChanges: undefined;

@@ -51,6 +51,11 @@ export function AdvisorTools({ hasFarms }: { hasFarms: boolean }): ReactNode {
       <WorkListEntry />
       <Shortcuts actions={shortcuts} />
       <SideBySide>
+        <Button
+          icon="account-group-outline"
+          label={t('clients.title')}
+          onPress={() => navigate('Clients', {})}
+        />
         <MoreTools tools={more} />
       </SideBySide>
     </>

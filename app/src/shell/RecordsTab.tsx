@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AddMenu } from '../components/records/AddMenu';
 import { SyncNotices } from '../components/sync/SyncNotices';
+import { ExpiryReminder } from '../features/crew/ExpiryReminder';
 import { TrapReminder } from '../features/monitoring/TrapReminder';
 import { PlotStrip } from '../features/plots/PlotStrip';
 import { OpenRecommendations } from '../features/recommendations/OpenRecommendations';
@@ -41,6 +42,7 @@ function Overview({ farmId, campaign }: Props): ReactNode {
       <UnfinishedDrafts farmId={farmId} />
       <OpenRecommendations farmId={farmId} />
       <TrapReminder farmId={farmId} />
+      <ExpiryReminder key={farmId} farmId={farmId} />
       <PlotStrip campaign={campaign} />
     </View>
   );

@@ -10,6 +10,8 @@ import { CloseCampaignScreen } from '../features/campaigns/CloseCampaignScreen';
 import { MyChangesScreen } from '../features/catalogue/MyChangesScreen';
 import { ProductLookupScreen } from '../features/catalogue/ProductLookupScreen';
 import { ProductScreen } from '../features/catalogue/ProductScreen';
+import { ClientsScreen } from '../features/clients/ClientsScreen';
+import { RemindClientsScreen } from '../features/clients/RemindClientsScreen';
 import { CrewScreen } from '../features/crew/CrewScreen';
 import { MachineFormScreen } from '../features/crew/MachineFormScreen';
 import { PersonFormScreen } from '../features/crew/PersonFormScreen';
@@ -121,6 +123,8 @@ export const screens: Omit<Screens, 'AccountDeleted'> = {
   TrapRound: TrapRoundScreen,
 
   WorkList: WorkListScreen,
+  Clients: ClientsScreen,
+  RemindClients: RemindClientsScreen,
   Broadcast: BroadcastScreen,
   SentAlerts: SentAlertsScreen,
   MyChanges: MyChangesScreen,

@@ -1,24 +1,37 @@
+import type { Machine } from '../farms/machine';
 import type { CampaignBook } from '../notebook/campaignBook';
-import { addYears } from '../values/day';
+import { addYears, type Day } from '../values/day';
 import { type CrewJob, crewJobsIn } from './crewJobs';
+
+type Years = { whenNew: number; afterInspection: number };
+
+/** Royal Decree 1702/2011, articles 3 and 5. */
+export const legalYears: Years = { whenNew: 5, afterInspection: 3 };
+
+/** Royal Decree 1201/2002. */
+export const integratedYears: Years = { whenNew: 1, afterInspection: 1 };
+
+/** When a sprayer is new enough or recently inspected. A hand-held one needs no such period. */
+export function coveredPeriodsOf(
+  { handHeld, boughtOn, inspections }: Machine,
+  years: Years,
+): { from: Day; until: Day }[] {
+  if (handHeld) return [];
+  const periods = inspections.map((from) => ({
+    from,
+    until: addYears(from, years.afterInspection),
+  }));
+  if (boughtOn !== null) periods.push({ from: boughtOn, until: addYears(boughtOn, years.whenNew) });
+  return periods;
+}
 
 /** The treatments made with a sprayer that was neither that new, nor inspected that recently. */
 export function treatmentsWithOverdueSprayer(
   { records, machines }: CampaignBook,
-  years: { whenNew: number; afterInspection: number },
+  years: Years,
 ): CrewJob[] {
   const periodsById = new Map(
-    machines
-      .filter(({ handHeld }) => !handHeld)
-      .map(({ id, boughtOn, inspections }) => {
-        const periods = inspections.map((from) => ({
-          from,
-          until: addYears(from, years.afterInspection),
-        }));
-        if (boughtOn !== null)
-          periods.push({ from: boughtOn, until: addYears(boughtOn, years.whenNew) });
-        return [id, periods];
-      }),
+    machines.map((machine) => [machine.id, coveredPeriodsOf(machine, years)]),
   );
 
   return crewJobsIn(records).filter(({ machineId, date }) => {

@@ -62,6 +62,10 @@ export function daysBetween(from: Day, to: Day): number {
   return differenceInCalendarDays(startOf(to), startOf(from));
 }
 
+export function compareDays(one: Day, other: Day): number {
+  return Number(one > other) - Number(one < other);
+}
+
 export function latestDay(days: Day[]): Day | null {
   return days.reduce<Day | null>((latest, day) => (latest && latest > day ? latest : day), null);
 }

@@ -20,6 +20,8 @@ import { Column, Wrap } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
+import { ClientScopeChoice } from './ClientScopeChoice';
+import { useClientScope } from './useClientScope';
 
 type Choice = { label: string; farmIds: string[] };
 
@@ -27,14 +29,21 @@ type Choice = { label: string; farmIds: string[] };
 export function FarmsField({ label, value, onChange, error }: FieldProps<string[]>): ReactNode {
   const { t, language } = useWords();
   const [isOpen, setOpen] = useState(false);
-  const all = useLiveQuery(readFarms);
+  const scope = useClientScope();
+  const farms = useLiveQuery(readFarms);
+  const all = farms.filter(({ id }) => scope.includes(id));
   const byCrop = groupBy(
-    [...useLiveQuery(readCropAreas, useToday()).values()].flat(),
+    [...useLiveQuery(readCropAreas, useToday()).values()]
+      .flat()
+      .filter(({ farmId }) => scope.includes(farmId)),
     ({ crop }) => crop,
   );
 
   const choices: Choice[] = [
-    { label: t('farms.all'), farmIds: all.map(({ id }) => id) },
+    {
+      label: t(scope.hasTeamFarms ? 'farms.tickAll' : 'farms.all'),
+      farmIds: all.map(({ id }) => id),
+    },
     ...[...byCrop].map(([crop, areas]) => ({
       label: cropName(crop, language),
       farmIds: [...new Set(areas.map(({ farmId }) => farmId))],
@@ -66,10 +75,15 @@ export function FarmsField({ label, value, onChange, error }: FieldProps<string[
         text={value.length > 0 ? t('farms.count', { count: value.length }) : null}
         onPress={() => setOpen(true)}
       />
+      <ClientScopeChoice />
       <Wrap>{choices.map(chipOf)}</Wrap>
       {isOpen && (
         <Sheet tall title={label} onClose={() => setOpen(false)}>
-          <FarmChecklist all={all} value={value} onChange={onChange} />
+          <FarmChecklist
+            all={farms.filter(({ id }) => scope.includes(id) || value.includes(id))}
+            value={value}
+            onChange={onChange}
+          />
           <Column padded>
             <Button kind="main" label={t('common.done')} onPress={() => setOpen(false)} />
           </Column>
@@ -89,7 +103,9 @@ function FarmChecklist({
 
   return (
     <List
-      data={all.filter(({ name, holderName }) => matchesSearch(`${name} ${holderName}`, search))}
+      data={all.filter(({ name, holderName, town }) =>
+        matchesSearch(`${name} ${holderName} ${town}`, search),
+      )}
       keyExtractor={({ id }) => id}
       extraData={value}
       ListHeaderComponent={

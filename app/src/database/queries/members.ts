@@ -32,6 +32,16 @@ export function readTeamFarmIds(db: Database, userId: string): string[] {
     .map(({ farmId }) => farmId);
 }
 
+/** The owners and workers of every farm, other than the user: the clients who have the app. */
+export function readFarmers(
+  db: Database,
+  userId: string,
+): { farmId: string; displayName: string }[] {
+  return db.all(sql`
+    SELECT farm_id AS farmId, display_name AS displayName FROM members
+    WHERE user_id <> ${userId} AND ${inArray(members.role, ['owner', 'worker'])}`);
+}
+
 export function hasSharedFarm(db: Database, userId: string): boolean {
   const isOtherMember = and(
     ne(members.userId, userId),

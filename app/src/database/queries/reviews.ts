@@ -46,6 +46,31 @@ export function countBreaches(db: Database): BreachCount[] {
     .sort((one, other) => other.year - one.year || other.count - one.count);
 }
 
+export type IncompleteCount = {
+  farmId: string;
+  table: 'plots' | 'records';
+  campaignId: string;
+  count: number;
+};
+
+/** The rows that lack a detail, of all farms. A plot is in every open campaign, and counts in the newest. */
+export function countIncomplete(db: Database): IncompleteCount[] {
+  // With `max`, SQLite takes the count from the row that holds the maximum.
+  return db.all(sql`
+    SELECT farm_id AS farmId, incomplete AS "table", max(campaign_id) AS campaignId, count
+    FROM (
+      SELECT farm_id, campaign_id, incomplete, count(*) AS count
+      FROM reviews WHERE incomplete IS NOT NULL GROUP BY farm_id, campaign_id, incomplete)
+    GROUP BY farm_id, incomplete, iif(incomplete = 'records', campaign_id, '')
+    ORDER BY incomplete, campaignId DESC`);
+}
+
+export function readFarmIdsUnderReview(db: Database): Set<string> {
+  const ids = db.values<[string]>(sql`
+    SELECT id FROM farms WHERE EXISTS (SELECT 1 FROM review_queue WHERE farm_id = farms.id)`);
+  return new Set(ids.flat());
+}
+
 export function countUnsigned(db: Database): number {
   return (
     db.select({ total: count() }).from(reviews).where(eq(reviews.isUnsigned, true)).all()[0]

@@ -1,10 +1,13 @@
 import type { Machine } from '@notebook/domain/farms/machine';
 import type { ReactNode } from 'react';
 
+import { ExpiryTag } from '../../components/crew/ExpiryTag';
+import { readFarmExpiries } from '../../database/queries/expiries';
 import { readArchivedIds, readMachines, readPeople } from '../../database/queries/farms';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords, type Words } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
+import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { Row } from '../../ui/Row';
@@ -21,6 +24,7 @@ export function CrewScreen({ route, navigation: { navigate } }: ScreenPropsOf<'C
   const machines = useFarmQuery(readMachines, farmId);
   const archivedPeople = useFarmQuery(readArchivedIds, farmId, 'people');
   const archivedMachines = useFarmQuery(readArchivedIds, farmId, 'machines');
+  const expiries = useFarmQuery(readFarmExpiries, farmId, useToday());
   const archivedTag = <Tag icon="archive-outline" label={t('crew.archived')} />;
 
   return (
@@ -37,6 +41,7 @@ export function CrewScreen({ route, navigation: { navigate } }: ScreenPropsOf<'C
               onPress={() => navigate('PersonForm', { farmId, personId: person.id })}
             >
               {archivedPeople.includes(person.id) && archivedTag}
+              <ExpiryTag expiries={expiries.filter(({ rowId }) => rowId === person.id)} />
             </Row>
           ))}
         </RowGroup>
@@ -58,6 +63,7 @@ export function CrewScreen({ route, navigation: { navigate } }: ScreenPropsOf<'C
               onPress={() => navigate('MachineForm', { farmId, machineId: machine.id })}
             >
               {archivedMachines.includes(machine.id) && archivedTag}
+              <ExpiryTag expiries={expiries.filter(({ rowId }) => rowId === machine.id)} />
             </Row>
           ))}
         </RowGroup>

@@ -52,6 +52,7 @@ const en = {
   regaCode: 'REGA code',
   regaHint: 'Only for a farm with livestock.',
   all: 'All',
+  tickAll: 'Tick them all',
   count_one: '1 farm',
   count_other: '{{count}} farms',
 };
@@ -116,6 +117,7 @@ const es: typeof en = {
   regaCode: 'Código REGA',
   regaHint: 'Solo si la explotación tiene ganado.',
   all: 'Todas',
+  tickAll: 'Marcarlas todas',
   count_one: '1 explotación',
   count_other: '{{count}} explotaciones',
 };

@@ -1,10 +1,9 @@
 import type { CampaignBook } from '../../notebook/campaignBook';
 import { type Breach, limitBreach } from '../findings';
-import { treatmentsWithOverdueSprayer } from '../sprayers';
+import { integratedYears, treatmentsWithOverdueSprayer } from '../sprayers';
 
-/** Royal Decree 1201/2002. */
 export function yearlySprayerCheck(book: CampaignBook): Breach[] {
-  return treatmentsWithOverdueSprayer(book, { whenNew: 1, afterInspection: 1 }).map((treatment) =>
+  return treatmentsWithOverdueSprayer(book, integratedYears).map((treatment) =>
     limitBreach('records', treatment, { code: 'no-yearly-check' }),
   );
 }
