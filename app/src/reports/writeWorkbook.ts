@@ -10,6 +10,8 @@ import { crewTables, plotTables } from './tables/farmTables';
 import { registerTable } from './tables/registerTable';
 import { type Cell, type ReportTable, spanish } from './tables/reportTable';
 
+export const workbookMimeType = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 // In characters.
 const widestColumn = 45;
 const roomForFilterButton = 4;
@@ -28,6 +30,15 @@ export async function writeWorkbook(book: CampaignBook): Promise<Uint8Array> {
     sheetOf('Equipos', machines),
     sheetOf('Asesores', advisors),
   ];
+  return bytesOf(sheets);
+}
+
+/** A sheet for each table, under its title. */
+export function writeTables(tables: ReportTable[]): Promise<Uint8Array> {
+  return bytesOf(tables.map((table) => sheetOf(table.title, table)));
+}
+
+async function bytesOf(sheets: Sheet<FileContent>[]): Promise<Uint8Array> {
   // Not `toBlob`, since React Native cannot make a Blob from bytes.
   return new Uint8Array(await writeXlsxFile(sheets).toArrayBuffer());
 }

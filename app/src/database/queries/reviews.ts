@@ -1,5 +1,5 @@
 import { yearOfCampaign } from '@notebook/domain/farms/campaign';
-import { and, count, eq, not, sql } from 'drizzle-orm';
+import { and, count, eq, not, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { isAmong } from '../isAmong';
@@ -71,26 +71,34 @@ export function readFarmIdsUnderReview(db: Database): Set<string> {
   return new Set(ids.flat());
 }
 
-export function countUnsigned(db: Database): number {
+export function countUnsigned(db: Database, hiddenFarmIds: string[] = []): number {
   return (
-    db.select({ total: count() }).from(reviews).where(eq(reviews.isUnsigned, true)).all()[0]
+    db.select({ total: count() }).from(reviews).where(isUnsignedOutside(hiddenFarmIds)).all()[0]
       ?.total ?? 0
   );
 }
 
 /** The treatments that no advisor has signed, of one farm or of all. Each farm's newest come first. */
-export function readUnsignedIds(db: Database, farmId: string | undefined): string[] {
+export function readUnsignedIds(
+  db: Database,
+  farmId: string | undefined,
+  hiddenFarmIds: string[] = [],
+): string[] {
   return db
     .select({ id: records.id })
     .from(reviews)
     .innerJoin(records, eq(records.id, reviews.rowId))
     .where(
       and(
-        eq(reviews.isUnsigned, true),
+        isUnsignedOutside(hiddenFarmIds),
         farmId === undefined ? undefined : eq(reviews.farmId, farmId),
       ),
     )
     .orderBy(reviews.farmId, newestFirst(records))
     .all()
     .map(({ id }) => id);
+}
+
+function isUnsignedOutside(farmIds: string[]): SQL | undefined {
+  return and(eq(reviews.isUnsigned, true), not(isAmong(reviews.farmId, farmIds)));
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { ProgressBar } from 'react-native-paper';
 
 import { FarmsField } from '../../components/farms/FarmsField';
+import { useClientScope } from '../../components/farms/useClientScope';
 import { PartialNotice } from '../../components/sync/PartialFarm';
 import { readCampaignYears } from '../../database/queries/campaigns';
 import { readFarms } from '../../database/queries/farms';
@@ -27,7 +28,8 @@ export function ExportManyScreen({ navigation }: ScreenPropsOf<'ExportMany'>): R
   const all = useLiveQuery(readFarms);
   const today = useToday();
   const years = useLiveQuery(readCampaignYears, today);
-  const [farmIds, setFarmIds] = useState(all.map(({ id }) => id));
+  const { includes } = useClientScope();
+  const [farmIds, setFarmIds] = useState(all.map(({ id }) => id).filter(includes));
   const [year, setYear] = useState(
     years.find((listed) => listed <= yearOf(today)) ?? Math.min(...years),
   );

@@ -8,7 +8,7 @@ import { strToU8, zipSync } from 'fflate';
 import { type CopyState, writeNotebookHtml } from '../../reports/pdf/writeNotebookHtml';
 import { spanish } from '../../reports/tables/reportTable';
 import { writeCsv } from '../../reports/writeCsv';
-import { writeWorkbook } from '../../reports/writeWorkbook';
+import { workbookMimeType, writeWorkbook } from '../../reports/writeWorkbook';
 import type { Printer, SharedFile } from '../../services/sharing';
 
 export const exportFormats = ['pdf', 'xlsx', 'csv', 'siex'] as const;
@@ -55,7 +55,7 @@ export async function pdfFile(
 export async function workbookFile(book: CampaignBook): Promise<SharedFile> {
   return {
     name: `${fileStemOf(book)}-cuaderno.xlsx`,
-    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    mimeType: workbookMimeType,
     content: await writeWorkbook(book),
   };
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { CannotSignNotice } from '../../components/treatments/CannotSignNotice';
 import { useSigner } from '../../components/treatments/useSigner';
+import { useClientScope } from '../../components/farms/useClientScope';
 import { useLocalData } from '../../database/localData';
 import { readCitedPlots } from '../../database/queries/farms';
 import { readTreatmentsOf } from '../../database/queries/incidents';
@@ -38,7 +39,12 @@ export function SignTreatmentsScreen({
   const local = useLocalData();
   const saveOnce = useSaveOnce();
   const signer = useSigner();
-  const ids = useFarmQuery(readUnsignedIds, route.params.farmId);
+  const { hiddenIds } = useClientScope();
+  const ids = useFarmQuery(
+    readUnsignedIds,
+    route.params.farmId,
+    route.params.farmId ? [] : hiddenIds,
+  );
   const [chosen, setChosen] = useState<string[]>([]);
   const isAll = chosen.length >= ids.length;
 

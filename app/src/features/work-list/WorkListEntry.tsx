@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useUser } from '../../api/signedIn';
 import { useMyChanges } from '../../catalogue/useMyChanges';
+import { useClientScope } from '../../components/farms/useClientScope';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
@@ -13,7 +14,7 @@ import { countWork, readWorkList } from './readWorkList';
 export function WorkListEntry(): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
-  const work = useLiveQuery(readWorkList, useUser().id, useToday());
+  const work = useLiveQuery(readWorkList, useUser().id, useToday(), useClientScope().hiddenIds);
   const count = countWork(work) + Math.sign(useMyChanges().unseenCount);
 
   return (

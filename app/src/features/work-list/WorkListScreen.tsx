@@ -4,12 +4,15 @@ import type { ReactNode } from 'react';
 
 import { useUser } from '../../api/signedIn';
 import { useMyChanges } from '../../catalogue/useMyChanges';
+import { ClientScopeChoice } from '../../components/farms/ClientScopeChoice';
+import { useClientScope } from '../../components/farms/useClientScope';
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { describeCatch } from '../../describe/describeCatch';
 import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
+import { Column } from '../../ui/layout';
 import { List, ListHeading } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
@@ -21,6 +24,7 @@ const longestExcerpt = 100;
 
 export function WorkListScreen(): ReactNode {
   const { t } = useWords();
+  const { hasTeamFarms } = useClientScope();
   const sections = useJobsByHeading().filter(([, jobs]) => jobs.length > 0);
 
   return (
@@ -31,6 +35,13 @@ export function WorkListScreen(): ReactNode {
         getItemType={(item) => typeof item}
         renderItem={({ item }) =>
           typeof item === 'string' ? <ListHeading title={item} /> : <JobRow {...item} />
+        }
+        ListHeaderComponent={
+          hasTeamFarms ? (
+            <Column padded>
+              <ClientScopeChoice />
+            </Column>
+          ) : null
         }
         ListEmptyComponent={
           <EmptyState
@@ -48,7 +59,7 @@ function useJobsByHeading(): [string, Job[]][] {
   const words = useWords();
   const { t, format } = words;
   const { navigate } = useNavigation();
-  const work = useLiveQuery(readWorkList, useUser().id, useToday());
+  const work = useLiveQuery(readWorkList, useUser().id, useToday(), useClientScope().hiddenIds);
   const { unseenCount } = useMyChanges();
   const on = (farmId: string, place = '') => joinParts(work.farmNames.get(farmId) ?? '', place);
 
@@ -99,6 +110,15 @@ function useJobsByHeading(): [string, Job[]][] {
     subtitle: t('recommendations.overdue', { day: format.dayAndMonth(until) }),
     onPress: () => navigate('Recommendation', { recommendationId: id }),
   }));
+  const behindJobs = (['silent', 'expiring'] as const)
+    .filter((filter) => work.behind[filter] > 0)
+    .map((filter): Job => ({
+      icon: filter === 'silent' ? 'sleep' : 'calendar-alert',
+      accent: accents.gold,
+      title: t(`clients.${filter}Count`, { count: work.behind[filter] }),
+      subtitle: t(`clients.${filter}Hint`),
+      onPress: () => navigate('Clients', { filter }),
+    }));
   const signing: Job = {
     icon: 'draw-pen',
     title: t('workList.unsigned', { count: work.unsignedCount }),
@@ -119,6 +139,7 @@ function useJobsByHeading(): [string, Job[]][] {
     [t('workList.breaches'), breachJobs],
     [t('workList.messages'), messageJobs],
     [t('workList.overdue'), overdueJobs],
+    [t('clients.behind'), behindJobs],
     [t('catalogue.title'), unseenCount > 0 ? [changes] : []],
     [t('recommendations.toSign'), work.unsignedCount > 0 ? [signing] : []],
   ];

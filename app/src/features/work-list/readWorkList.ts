@@ -4,6 +4,8 @@ import {
   type OverdueRecommendation,
   readOverdueRecommendations,
 } from '../../database/queries/advice';
+import { readClientActivity } from '../../database/queries/clients';
+import { readExpiriesByFarm } from '../../database/queries/expiries';
 import { readFarmHeadings } from '../../database/queries/farms';
 import { readSevereIncidents, type SevereIncident } from '../../database/queries/incidents';
 import { countUnread, type Unread } from '../../database/queries/messages';
@@ -22,19 +24,47 @@ type WorkList = {
   declines: Decline[];
   overdue: OverdueRecommendation[];
   unsignedCount: number;
+  /** How many clients keep no notebook, and how many have a card or an inspection to renew. */
+  behind: { silent: number; expiring: number };
 };
 
 /** A fixed number of queries, none of which opens a record, however many farms there are. */
-export function readWorkList(db: Database, userId: string, today: Day): WorkList {
+export function readWorkList(
+  db: Database,
+  userId: string,
+  today: Day,
+  hiddenIds: string[] = [],
+): WorkList {
+  const hidden = new Set(hiddenIds);
+  const inScope = <Job extends OfFarm>(jobs: Job[]) =>
+    jobs.filter(({ farmId }) => !hidden.has(farmId));
+
   return {
     farmNames: new Map(readFarmHeadings(db, userId).map(({ id, name }) => [id, name])),
-    incidents: readSevereIncidents(db),
-    traps: readTrapsOverThreshold(db, today),
-    breaches: countBreaches(db),
-    unread: [...countUnread(db, userId)].map(([farmId, unread]) => ({ farmId, ...unread })),
+    incidents: inScope(readSevereIncidents(db)),
+    traps: inScope(readTrapsOverThreshold(db, today)),
+    breaches: inScope(countBreaches(db)),
+    unread: inScope(
+      [...countUnread(db, userId)].map(([farmId, unread]) => ({ farmId, ...unread })),
+    ),
     declines: readUnseenDeclines(db, userId, today),
-    overdue: readOverdueRecommendations(db, today),
-    unsignedCount: countUnsigned(db),
+    overdue: inScope(readOverdueRecommendations(db, today)),
+    unsignedCount: countUnsigned(db, hiddenIds),
+    behind: countBehind(db, userId, today, hidden),
+  };
+}
+
+function countBehind(
+  db: Database,
+  userId: string,
+  today: Day,
+  hidden: Set<string>,
+): WorkList['behind'] {
+  const clients = [...readClientActivity(db, userId, today)].filter(([id]) => !hidden.has(id));
+  const expiries = readExpiriesByFarm(db, today);
+  return {
+    silent: clients.filter(([, { silence }]) => silence !== null).length,
+    expiring: clients.filter(([id]) => expiries.has(id)).length,
   };
 }
 
@@ -46,8 +76,8 @@ export function countWork({
   declines,
   overdue,
   unsignedCount,
+  behind,
 }: WorkList): number {
-  return (
-    [incidents, traps, breaches, unread, declines, overdue].flat().length + Math.sign(unsignedCount)
-  );
+  const summed = [unsignedCount, behind.silent, behind.expiring].filter((count) => count > 0);
+  return [incidents, traps, breaches, unread, declines, overdue].flat().length + summed.length;
 }
