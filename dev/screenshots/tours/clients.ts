@@ -1,6 +1,6 @@
 import { signIn } from '../../browser/steps';
 import { demoAccounts } from '../../demoAccounts';
-import { visit, type Tour } from '../tour';
+import { type Tour, visit } from '../tour';
 
 export const tour: Tour = async (app) => {
   const { t, shot, tap, back } = app;
@@ -13,10 +13,10 @@ export const tour: Tour = async (app) => {
   await tap(t('clients.sort'));
   await shot('sort');
   await tap(t('clients.orders.breaches'));
-  await tap(t('clients.toComplete', { count: 99 }).replace('99 ', ''));
+  await tap(new RegExp(t('clients.toComplete', { count: 99 }).replace('99', '')));
   await shot('client');
   await tap(t('common.close'));
-  await tap(t('clients.remindThese', { count: 99 }).replace(' 99', ''));
+  await tap(/^(Remind th|Recordárselo)/);
   await shot('remind');
   await app.scroll(500);
   await shot('remind-list');
