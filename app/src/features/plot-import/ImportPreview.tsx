@@ -4,7 +4,7 @@ import type { Campaign } from '@notebook/domain/farms/campaign';
 import { afterAllClosed } from '@notebook/domain/farms/plotEdits';
 import { planImport, type PlannedRow, savesAnything } from '@notebook/domain/plot-lists/planImport';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { useCampaign } from '../../components/farms/useCampaign';
 import { ReviewList } from '../../components/plot-lists/ReviewList';
@@ -15,6 +15,8 @@ import { readCalendar } from '../../database/queries/campaigns';
 import { readPlots } from '../../database/queries/farms';
 import { readOutlines } from '../../database/queries/outlines';
 import { useFarmQuery, useRow } from '../../database/useLiveQuery';
+import type { JobEnd } from '../../forms/runInSlices';
+import { useLongJob } from '../../forms/useLongJob';
 import { useSaveOnce } from '../../forms/useSaveOnce';
 import { useWords } from '../../i18n/useWords';
 import type { Database } from '../../services/databases';
@@ -22,12 +24,8 @@ import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
-import { LoadingState } from '../../ui/states';
 
 type Props = { farmId: string; campaignId?: string; list: ListFile; onAnother(): void };
-
-/** Few enough that the screen is redrawn between two lots. */
-const rowsPerSave = 100;
 
 export function ImportPreview({ farmId, campaignId, list, onAnother }: Props): ReactNode {
   const { t } = useWords();
@@ -36,22 +34,22 @@ export function ImportPreview({ farmId, campaignId, list, onAnother }: Props): R
   const saveOnce = useSaveOnce();
   const { toast } = useOverlays();
   const review = useListReview(list);
-  const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
+  const job = useLongJob();
   const wanted = useCampaign(farmId, campaignId);
   const calendar = useFarmQuery(readCalendar, farmId);
   const campaign = campaignOn(calendar, afterAllClosed(calendar.campaigns, wanted.start));
 
-  async function saveInLots(rows: PlannedRow[]): Promise<void> {
+  async function saveRows(rows: PlannedRow[]): Promise<JobEnd> {
     const saved: [rowId: string, plotId: string][] = [];
     try {
-      for (let done = 0; done < rows.length; done += rowsPerSave) {
-        if (rows.length > rowsPerSave) {
-          setProgress({ done, total: rows.length });
-          await new Promise((resolve) => setTimeout(resolve, 0));
-        }
-        const lot = rows.slice(done, done + rowsPerSave);
-        saved.push(...saveImportedRows(local, { farmId, day: campaign.start, rows: lot }));
-      }
+      return await job.run(
+        rows,
+        (row) => saveImportedRows(local, { farmId, day: campaign.start, rows: [row] }),
+        {
+          title: t('plotImport.saving'),
+          onSaved: (results) => saved.push(...results.flatMap((plotIds) => [...plotIds])),
+        },
+      );
     } finally {
       // A row that is saved is its plot from now on, so that importing the rest cannot double it.
       review.decide(saved.map(([rowId, plotId]) => [rowId, { plotId }]));
@@ -60,32 +58,19 @@ export function ImportPreview({ farmId, campaignId, list, onAnother }: Props): R
 
   /** Answers whether the screen is done with. It stays for the rows that still wait for an answer. */
   async function save(plan: PlannedRow[]): Promise<boolean> {
-    const rows = plan.filter(savesAnything);
-    const isDone = !plan.some(({ kind, ticked }) => ticked && kind === 'waiting');
-    await saveInLots(rows).catch((error: unknown) => {
-      setProgress(null);
-      throw error;
-    });
+    const { done, stopped } = await saveRows(plan.filter(savesAnything));
+    const isDone = !stopped && !plan.some(({ kind, ticked }) => ticked && kind === 'waiting');
 
     const isLater = campaign.id !== wanted.id;
     toast(
       isLater
         ? t('plots.addedIn', { year: campaign.year })
-        : t('plotImport.imported', { count: rows.length }),
+        : t('plotImport.imported', { count: done }),
     );
-    if (!isDone) setProgress(null);
-    else if (navigation.isFocused()) navigation.goBack();
+    if (isDone && navigation.isFocused()) navigation.goBack();
     return isDone;
   }
 
-  // The preview reads the farm's plots, and must not do so again after each lot.
-  if (progress !== null) {
-    return (
-      <Screen title={t('plots.import')}>
-        <LoadingState text={t('plotImport.saving', progress)} />
-      </Screen>
-    );
-  }
   return (
     <Preview
       campaign={campaign}
