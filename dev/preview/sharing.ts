@@ -20,6 +20,15 @@ export const shareSheet: ShareSheet = {
     const file = toFile(shared);
     return file.type === 'application/pdf' ? offerToPrint(file) : offerToDownload(file);
   },
+  startFile({ name, mimeType }) {
+    // The browser keeps large blobs on its disk.
+    const pieces: Blob[] = [];
+    return {
+      write: (bytes) => void pieces.push(new Blob([bytes.slice()])),
+      share: () => offerToDownload(new File(pieces, name, { type: mimeType })),
+      discard: () => void pieces.splice(0),
+    };
+  },
 };
 
 function toFile({ name, mimeType, content }: SharedFile): File {

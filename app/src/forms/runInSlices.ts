@@ -83,3 +83,22 @@ function doSlice<Item, Result>(
     return { results };
   });
 }
+
+/** The same pace for work that only reads, and so holds nothing up. Null if it was stopped. */
+export async function readInSlices<Result>(
+  reads: readonly (() => Result)[],
+  { onProgress, isStopped }: Omit<SliceOptions<Result>, 'onSaved'> = {},
+): Promise<Result[] | null> {
+  const results: Result[] = [];
+  let end = performance.now() + sliceMs;
+  for (const read of reads) {
+    if (performance.now() >= end) {
+      onProgress?.(results.length);
+      await rest();
+      end = performance.now() + sliceMs;
+    }
+    if (isStopped?.()) return null;
+    results.push(read());
+  }
+  return results;
+}

@@ -15,6 +15,8 @@ type FormOptions<Values, Parsed> = {
   check?(parsed: Parsed): FieldErrors;
   /** Asks what must be asked first. Answers with what to save, or null to stay on the form. */
   ask?(parsed: Parsed): Promise<Parsed | null>;
+  /** A long job, for what is too much for one transaction. False stays on the form, with its draft. */
+  saveFirst?(parsed: Parsed): Promise<boolean>;
   /** Runs in one transaction. */
   save(parsed: Parsed, baseRevision: string | null): void;
 };
@@ -66,6 +68,8 @@ export function useDraftForm<Values extends object, Parsed>(
 
     const base = await guard.agreeOnBase();
     if (base === null || (await guard.isAnythingGone())) return false;
+
+    if (options.saveFirst && !(await options.saveFirst(agreed))) return false;
 
     draft.finish(() => options.save(agreed, base.baseRevision));
     leave();

@@ -1,8 +1,17 @@
 export type SharedFile = { name: string; mimeType: string; content: string | Uint8Array };
 
+/** It ends with one call of `share` or `discard`. */
+export type GrowingFile = {
+  write(bytes: Uint8Array): void;
+  share(): Promise<void>;
+  discard(): void;
+};
+
 export type ShareSheet = {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** For a file too large for memory, which goes to the disk piece by piece. */
+  startFile(file: Omit<SharedFile, 'content'>): GrowingFile;
 };
 
 export type Printer = {

@@ -78,6 +78,23 @@ export class File extends Entry {
     fs.writeFileSync(this.permittedPath, bytes.subarray(0, handset.freeBytes));
   }
 
+  create({ intermediates = false, overwrite = false } = {}) {
+    if (intermediates) fs.mkdirSync(dirname(this.permittedPath), { recursive: true });
+    fs.writeFileSync(this.permittedPath, '', { flag: overwrite ? 'w' : 'wx' });
+  }
+
+  // After FileSystemFileHandle.kt.
+  open() {
+    const descriptor = fs.openSync(this.permittedPath, 'r+');
+    return {
+      writeBytes(bytes: Uint8Array) {
+        if (bytes.length > handset.freeBytes) throw new Error('No space left on device');
+        fs.writeSync(descriptor, bytes);
+      },
+      close: () => fs.closeSync(descriptor),
+    };
+  }
+
   moveSync(target: File, { overwrite = false } = {}) {
     if (target.exists && !overwrite) throw new Error('Destination already exists');
     fs.renameSync(this.permittedPath, target.permittedPath);
@@ -88,6 +105,8 @@ export class File extends Entry {
     fs.unlinkSync(this.permittedPath);
   }
 }
+
+export const FileMode = { WriteOnly: 'w' };
 
 export const Paths = {
   get document() {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { createTestDisk } from './disk';
 import { TestMapView } from './map';
 import { createTestNetwork } from './network';
+import { createTestShareSheet } from './shareSheet';
 import {
   createMemoryDatabases,
   createMemoryMapFiles,
@@ -31,7 +32,7 @@ export function createTestPhone(server, { language = 'en' } = {}) {
     tokenStore: createMemoryTokenStore(),
     preferences: createMemoryPreferences(),
     photoFiles: createMemoryPhotoFiles(),
-    shareSheet: { shareText: answering(undefined), shareFile: answering(undefined) },
+    shareSheet: createTestShareSheet(),
     printer: { printToPdf: answering(Buffer.from('%PDF-1.4')) },
     documentPicker: { pick: answering(null) },
     links: { openInBrowser: answering(undefined), openPhoneSettings: answering(undefined) },

@@ -44,6 +44,19 @@ export function readAlertsSentBy(db: Database, userId: string, limit: number): M
   return selectRows(db, 'messages', { where, orderBy, limit });
 }
 
+/** The farms that have a copy of one message to many. */
+export function readFarmsWrittenTo(
+  db: Database,
+  { sentAt, text }: Pick<Message, 'sentAt' | 'text'>,
+): string[] {
+  return db
+    .select({ farmId: messages.farmId })
+    .from(messages)
+    .where(and(eq(bodyField(messages, 'sentAt'), sentAt), eq(bodyField(messages, 'text'), text)))
+    .values()
+    .map(([farmId]) => farmId as string);
+}
+
 /** By farm: of one farm, or of all. A team's colleague counts once they have read there. */
 export function readReaders(db: Database, farmId?: string): Map<string, Reader[]> {
   const readers = db.all<Reader & { farmId: string }>(sql`

@@ -1,4 +1,5 @@
 import { yearOfCampaign } from '@notebook/domain/farms/campaign';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, count, eq, not, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
@@ -95,10 +96,31 @@ export function readUnsignedIds(
       ),
     )
     .orderBy(reviews.farmId, newestFirst(records))
-    .all()
-    .map(({ id }) => id);
+    .values()
+    .map(([id]) => id as string);
 }
 
 function isUnsignedOutside(farmIds: string[]): SQL | undefined {
   return and(eq(reviews.isUnsigned, true), not(isAmong(reviews.farmId, farmIds)));
 }
+
+/** Takes a treatment off that list without waiting for its review. False if it was not on it. */
+export function markSigned(db: Database, { id, farmId }: { id: string; farmId: string }): boolean {
+  return unsignedToSigned(db).values({ id, farmId }).length > 0;
+}
+
+// An advisor may sign thousands at once.
+const unsignedToSigned = preparedOnce((db: Database) =>
+  db
+    .update(reviews)
+    .set({ isUnsigned: false })
+    .where(
+      and(
+        eq(reviews.farmId, sql.placeholder('farmId')),
+        eq(reviews.rowId, sql.placeholder('id')),
+        eq(reviews.isUnsigned, true),
+      ),
+    )
+    .returning({ id: reviews.rowId })
+    .prepare(),
+);

@@ -1,6 +1,5 @@
 import { yearOf } from '@notebook/domain/values/day';
 import { type ReactNode, useState } from 'react';
-import { ProgressBar } from 'react-native-paper';
 
 import { FarmsField } from '../../components/farms/FarmsField';
 import { useClientScope } from '../../components/farms/useClientScope';
@@ -34,7 +33,7 @@ export function ExportManyScreen({ navigation }: ScreenPropsOf<'ExportMany'>): R
     years.find((listed) => listed <= yearOf(today)) ?? Math.min(...years),
   );
   const [format, setFormat] = useState<ExportFormat>('pdf');
-  const { mutate, isPending, isError, data: remarks, doneCount } = useExportMany();
+  const { mutate, isPending, isError, data: remarks } = useExportMany();
 
   const syncs = useLiveQuery(readFarmSyncs);
   const partialIds = syncs.filter(({ isPartial }) => isPartial).map(({ farmId }) => farmId);
@@ -51,18 +50,16 @@ export function ExportManyScreen({ navigation }: ScreenPropsOf<'ExportMany'>): R
     notBegun.length > 0 && t('exporting.absentFarms', { count: notBegun.length }),
   ].filter(Boolean);
 
-  const progress = { done: doneCount, total: farmIds.length };
   const start = () => mutate({ farms: all.filter(({ id }) => farmIds.includes(id)), year, format });
 
   return (
     <Screen
       title={t('exporting.many')}
-      subheader={isPending && <ProgressBar progress={progress.done / progress.total} />}
       footer={
         <Button
           kind="main"
           icon="share-variant-outline"
-          label={isPending ? t('exporting.progress', progress) : t('exporting.share')}
+          label={t('exporting.share')}
           busy={isPending}
           disabled={farmIds.length === 0 || partial.length > 0}
           onPress={start}

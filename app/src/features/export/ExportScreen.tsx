@@ -18,7 +18,6 @@ import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useServices } from '../../services/services';
-import type { SharedFile } from '../../services/sharing';
 import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
@@ -30,18 +29,19 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import {
   csvFile,
+  csvFiles,
   csvTypesIn,
   type ExportFormat,
   fileStemOf,
   pdfFile,
   siexFile,
   workbookFile,
-  zipFile,
 } from './exportFiles';
 import { FormatField } from './FormatField';
 import { NoCodesNotice } from './NoCodesNotice';
 import { readCopyState, readSiex } from './readExportState';
 import { LeftOutRow, SiexSummary } from './SiexSummary';
+import { shareZip } from './zipFile';
 
 export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): ReactNode {
   const { farmId, campaignId } = route.params;
@@ -60,23 +60,24 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
     [local, book, format, pestCodes],
   );
 
-  function makeFile(source: CampaignBook): SharedFile | Promise<SharedFile> {
-    if (siex?.json) return siexFile(source, siex.json);
+  async function share(source: CampaignBook): Promise<void> {
+    if (siex?.json) return shareSheet.shareFile(siexFile(source, siex.json));
     if (format === 'pdf') {
       const outlines = readOutlinesOfBook(local.db, source);
-      return pdfFile(source, readCopyState(local, farmId), printer, outlines);
+      const copy = readCopyState(local, farmId);
+      return shareSheet.shareFile(await pdfFile(source, copy, printer, outlines));
     }
-    if (format === 'xlsx') return workbookFile(source);
-    if (csvType !== 'all') return csvFile(source, csvType);
-    return zipFile(
-      fileStemOf(source),
-      csvTypesIn(source).map((type) => csvFile(source, type)),
-    );
+    if (format === 'xlsx') return shareSheet.shareFile(await workbookFile(source));
+    if (csvType !== 'all') return shareSheet.shareFile(csvFile(source, csvType));
+
+    // The share sheet takes one file at a time.
+    return shareZip(shareSheet, fileStemOf(source), async (zip) => {
+      for (const file of await csvFiles(source)) await zip.add(file);
+      return true;
+    });
   }
 
-  const sharing = useMutation({
-    mutationFn: async (source: CampaignBook) => shareSheet.shareFile(await makeFile(source)),
-  });
+  const sharing = useMutation({ mutationFn: share });
   if (book === null) return <GoneScreen />;
   if (isPartial) return <PartialFarmScreen title={t('farms.export')} />;
 

@@ -1,6 +1,5 @@
 import type { LeftOut, SiexExport } from '@notebook/domain/siex/buildSiex';
 import { canBeMended, type Lack } from '@notebook/domain/siex/part';
-import { groupBy } from '@notebook/domain/values/groupBy';
 import type { ReactNode } from 'react';
 
 import { headlineOf } from '../../describe/headlineOf';
@@ -8,6 +7,7 @@ import { useWords, type Words } from '../../i18n/useWords';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { describeOmissions } from './describeOmissions';
 
 /** `onMend` opens the list of all that the file lacks. */
 type Mending = { onMend(): void };
@@ -32,18 +32,6 @@ export function SiexSummary({ siex, onMend }: { siex: SiexExport } & Mending): R
       text={lines.join('\n\n')}
     />
   );
-}
-
-export function describeOmissions(
-  { omissions, withdrawnCount }: SiexExport,
-  { t }: Words,
-): string[] {
-  return [
-    ...(withdrawnCount > 0 ? [t('exporting.withdrawn', { count: withdrawnCount })] : []),
-    ...[...groupBy(omissions, (omission) => omission)].map(([omission, { length }]) =>
-      t(`exporting.omissions.${omission}`, { count: length }),
-    ),
-  ];
 }
 
 export function LeftOutRow({ record, lacks, onMend }: LeftOut & Mending): ReactNode {

@@ -1,18 +1,17 @@
 import { campaignBookOf } from '@notebook/domain/notebook/campaignBook';
-import { strFromU8, unzipSync } from 'fflate';
 
 import { aCampaign, aFarm, aNotebook } from '../../../../test/support/builders';
-import { siexFile, zipOfFarms } from './exportFiles';
+import { createFolderNamer, siexFile } from './exportFiles';
 
 /** Each farm's file holds its place in the list. */
 function zipOf(...farms) {
-  const exported = farms.map(([holderName, name], index) => {
+  const folderOf = createFolderNamer();
+  const files = farms.map(([holderName, name], index) => {
     const farm = aFarm({ id: `farm-${index}`, holderName, name });
-    const book = campaignBookOf({ ...aNotebook(), farm }, aCampaign());
-    return { farm, files: [siexFile(book, String(index))] };
+    const file = siexFile(campaignBookOf({ ...aNotebook(), farm }, aCampaign()), String(index));
+    return [`${folderOf(farm)}/${file.name}`, file.content];
   });
-  const files = Object.entries(unzipSync(zipOfFarms('all', exported).content));
-  return Object.fromEntries(files.map(([path, bytes]) => [path, strFromU8(bytes)]));
+  return Object.fromEntries(files);
 }
 
 test('two clients’ farms of one name get a folder each, named with the holder', () => {

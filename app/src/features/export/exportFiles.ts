@@ -3,8 +3,8 @@ import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import type { Geometry } from '@notebook/domain/outlines/geometry';
 import { type RecordType, recordTypes } from '@notebook/domain/records/record';
 import { foldText } from '@notebook/domain/values/text';
-import { strToU8, zipSync } from 'fflate';
 
+import { rest } from '../../forms/runInSlices';
 import { type CopyState, writeNotebookHtml } from '../../reports/pdf/writeNotebookHtml';
 import { spanish } from '../../reports/tables/reportTable';
 import { writeCsv } from '../../reports/writeCsv';
@@ -42,6 +42,15 @@ export function csvFile(book: CampaignBook, type: RecordType): SharedFile {
   };
 }
 
+export async function csvFiles(book: CampaignBook): Promise<SharedFile[]> {
+  const files = [];
+  for (const type of csvTypesIn(book)) {
+    await rest();
+    files.push(csvFile(book, type));
+  }
+  return files;
+}
+
 export async function pdfFile(
   book: CampaignBook,
   copy: CopyState,
@@ -64,38 +73,15 @@ export function siexFile(book: CampaignBook, json: string): SharedFile {
   return { name: `${fileStemOf(book)}-siex.json`, mimeType: 'application/json', content: json };
 }
 
-/** A folder for each farm, named with its holder, since two clients' farms may have one name. */
-export function zipOfFarms(
-  stem: string,
-  exported: { farm: Farm; files: SharedFile[] }[],
-): SharedFile {
+/** Gives a folder to each farm, named with its holder, since two clients' farms may have one name. */
+export function createFolderNamer(): (farm: Farm) => string {
   const taken = new Set<string>();
 
-  function takeFolder({ holderName, name }: Farm): string {
+  return ({ holderName, name }) => {
     const wanted = slugOf(`${holderName.slice(0, 40)} ${name.slice(0, 40)}`) || 'explotacion';
     let folder = wanted;
     for (let number = 2; taken.has(folder); number += 1) folder = `${wanted}-${number}`;
     taken.add(folder);
     return folder;
-  }
-
-  const inFolders = exported.flatMap(({ farm, files }) => {
-    const folder = takeFolder(farm);
-    return files.map((file) => ({ ...file, name: `${folder}/${file.name}` }));
-  });
-  return zipFile(stem, inFolders);
-}
-
-/** The share sheet takes one file at a time. */
-export function zipFile(stem: string, files: SharedFile[]): SharedFile {
-  const entries: Record<string, Uint8Array> = {};
-  for (const { name, content } of files) {
-    entries[name] = typeof content === 'string' ? strToU8(content) : content;
-  }
-  // PDFs are compressed already, and compressing would hold up the screen.
-  return {
-    name: `${stem}.zip`,
-    mimeType: 'application/zip',
-    content: zipSync(entries, { level: 0 }),
   };
 }

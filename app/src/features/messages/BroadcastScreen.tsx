@@ -6,7 +6,9 @@ import { useSentWords } from '../../components/sync/useSentWords';
 import { useLocalData } from '../../database/localData';
 import { saveRow } from '../../database/saveRow';
 import { FormScreen } from '../../forms/FormScreen';
-import { useForm } from '../../forms/useForm';
+import { useDraft } from '../../forms/useDraft';
+import { useDraftForm } from '../../forms/useForm';
+import { useLongJob } from '../../forms/useLongJob';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { RowGroup } from '../../ui/Card';
@@ -14,9 +16,9 @@ import { SwitchField } from '../../ui/fields/SwitchField';
 import { TextField } from '../../ui/fields/TextField';
 import { useOverlays } from '../../ui/Overlays';
 import { Row } from '../../ui/Row';
+import { blankBroadcast, whatIsLeft } from './broadcast';
 
 const formShape = messageShape.omit('sentAt').merge({ farmIds: 'string[] > 0' });
-const blank: typeof formShape.infer = { farmIds: [], text: '', isAlert: true };
 
 /** One message, which goes into the thread of each chosen farm. */
 export function BroadcastScreen({ navigation }: ScreenPropsOf<'Broadcast'>): ReactNode {
@@ -25,17 +27,36 @@ export function BroadcastScreen({ navigation }: ScreenPropsOf<'Broadcast'>): Rea
   const { toast } = useOverlays();
   const sentWords = useSentWords();
 
-  const form = useForm({
+  const job = useLongJob();
+  const draft = useDraft({
     title: t('messages.toMany'),
     farmId: null,
     subject: { table: 'messages' },
-    initial: blank,
+    initial: blankBroadcast,
+    openOn: (values) => whatIsLeft(local.db, values),
+  });
+
+  async function send({ farmIds, text, isAlert }: typeof formShape.infer): Promise<boolean> {
+    const sending = { sentAt: local.clock.now().toISOString(), text };
+    const body = { ...sending, isAlert };
+    draft.update({ sending });
+    try {
+      const { done, stopped } = await job.run(
+        farmIds,
+        (farmId) => saveRow(local, 'messages', { farmId, body }),
+        { title: t('messages.sending') },
+      );
+      if (stopped) toast(t('common.stoppedAt', { done, total: farmIds.length }));
+      return !stopped;
+    } finally {
+      draft.update(whatIsLeft(local.db, draft.latestValues()));
+    }
+  }
+
+  const form = useDraftForm(draft, {
     shape: formShape,
-    save({ farmIds, ...message }) {
-      const body = { ...message, sentAt: local.clock.now().toISOString() };
-      for (const farmId of farmIds) saveRow(local, 'messages', { farmId, body });
-      toast(sentWords(farmIds.length));
-    },
+    saveFirst: send,
+    save: ({ farmIds }) => toast(sentWords(farmIds.length)),
   });
 
   return (

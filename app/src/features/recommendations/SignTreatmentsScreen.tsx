@@ -1,4 +1,3 @@
-import { signatureOf, signingOn } from '@notebook/domain/recommendations/signing';
 import { type ReactNode, useState } from 'react';
 
 import { CannotSignNotice } from '../../components/treatments/CannotSignNotice';
@@ -6,16 +5,13 @@ import { useSigner } from '../../components/treatments/useSigner';
 import { useClientScope } from '../../components/farms/useClientScope';
 import { useLocalData } from '../../database/localData';
 import { readCitedPlots } from '../../database/queries/farms';
-import { readTreatmentsOf } from '../../database/queries/incidents';
-import { readMembers } from '../../database/queries/members';
 import { readUnsignedIds } from '../../database/queries/reviews';
-import { saveRow } from '../../database/saveRow';
-import { inTransaction } from '../../database/transaction';
 import { useFarmQuery, useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { describeBreach } from '../../describe/describeBreach';
 import { namePlots } from '../../describe/plotWords';
 import { joinParts } from '../../describe/recordWords';
 import { summaryOfRecord } from '../../describe/summaryOfRecord';
+import { useLongJob } from '../../forms/useLongJob';
 import { useSaveOnce } from '../../forms/useSaveOnce';
 import { useWords } from '../../i18n/useWords';
 import { readBreachesOf } from '../../review/partialBooks';
@@ -26,10 +22,12 @@ import { toggled } from '../../ui/fields/options';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
+import { useOverlays } from '../../ui/Overlays';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
+import { signingAs } from './signTreatment';
 
 export function SignTreatmentsScreen({
   route,
@@ -45,23 +43,20 @@ export function SignTreatmentsScreen({
     route.params.farmId,
     route.params.farmId ? [] : hiddenIds,
   );
-  const [chosen, setChosen] = useState<string[]>([]);
-  const isAll = chosen.length >= ids.length;
+  const job = useLongJob();
+  const { toast } = useOverlays();
+  const [ticked, setTicked] = useState<string[]>([]);
+  const tickedIds = new Set(ticked);
+  const chosen = ids.filter((id) => tickedIds.has(id));
+  const isAll = chosen.length === ids.length;
 
-  function sign(): boolean {
+  async function sign(): Promise<boolean> {
     if (signer === null) return false;
-    inTransaction(local.db, () => {
-      for (const treatment of readTreatmentsOf(local.db, chosen)) {
-        const { farmId } = treatment;
-        const members = readMembers(local.db, farmId);
-        saveRow(local, 'signatures', {
-          farmId,
-          body: signatureOf(treatment, signingOn(signer, members, local.userId)),
-        });
-      }
-    });
-    navigation.goBack();
-    return true;
+    const title = t('recommendations.signing');
+    const { done, stopped } = await job.run(chosen, signingAs(local, signer), { title });
+    if (stopped) toast(t('common.stoppedAt', { done, total: chosen.length }));
+    else navigation.goBack();
+    return !stopped;
   }
 
   const header = (
@@ -77,7 +72,7 @@ export function SignTreatmentsScreen({
           icon="checkbox-multiple-outline"
           label={t('recommendations.selectAll', { total: ids.length })}
           selected={isAll}
-          onPress={() => setChosen(isAll ? [] : ids)}
+          onPress={() => setTicked(isAll ? [] : ids)}
         />
       )}
     </Column>
@@ -96,13 +91,13 @@ export function SignTreatmentsScreen({
     <Screen title={t('recommendations.toSign')} scrolls={false} footer={footer}>
       <List
         data={ids}
-        extraData={chosen}
+        extraData={ticked}
         keyExtractor={String}
         renderItem={({ item }) => (
           <TreatmentTickBox
             id={item}
-            checked={chosen.includes(item)}
-            onPress={() => setChosen(toggled(chosen, item))}
+            checked={tickedIds.has(item)}
+            onPress={() => setTicked(toggled(ticked, item))}
           />
         )}
         ListHeaderComponent={header}

@@ -12,7 +12,7 @@ const en = {
   share: 'Export and share',
   failed: 'The file could not be made. Try again.',
   many: 'Export notebooks',
-  progress: 'Exporting: {{done}} of {{total}}',
+  progress: 'Exporting the notebooks',
   partial: 'Not exported: only part of it is on this phone.',
   partialFarms_one: 'Only part of {{names}} is on this phone. Sync, or leave it out.',
   partialFarms_other:
@@ -95,7 +95,7 @@ const es: typeof en = {
   share: 'Exportar y compartir',
   failed: 'No se ha podido crear el archivo. Vuelve a intentarlo.',
   many: 'Exportar cuadernos',
-  progress: 'Exportando: {{done}} de {{total}}',
+  progress: 'Exportando los cuadernos',
   partial: 'No exportada: este teléfono solo tiene una parte.',
   partialFarms_one: 'Este teléfono solo tiene una parte de {{names}}. Sincroniza o déjala fuera.',
   partialFarms_other:

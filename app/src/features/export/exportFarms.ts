@@ -1,0 +1,96 @@
+import type { Farm } from '@notebook/domain/farms/farm';
+import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
+import { canBeMended } from '@notebook/domain/siex/part';
+import type { PestCodes } from '@notebook/domain/treatments/pestCodes';
+import type { Day } from '@notebook/domain/values/day';
+
+import type { LocalData } from '../../database/localData';
+import { readCampaignBook } from '../../database/queries/campaignBooks';
+import { readCampaignsInUse } from '../../database/queries/campaigns';
+import { isFarmPartial } from '../../database/queries/farmSyncs';
+import { readOutlinesOfBook } from '../../database/queries/outlines';
+import { type JobEnd, rest } from '../../forms/runInSlices';
+import type { Words } from '../../i18n/useWords';
+import type { Printer, SharedFile, ShareSheet } from '../../services/sharing';
+import { describeOmissions } from './describeOmissions';
+import {
+  createFolderNamer,
+  csvFiles,
+  type ExportFormat,
+  pdfFile,
+  siexFile,
+  workbookFile,
+} from './exportFiles';
+import { readCopyState, readSiex } from './readExportState';
+import { shareZip } from './zipFile';
+
+export type ExportOrder = { farms: Farm[]; year: number; format: ExportFormat };
+
+/** A farm whose export is missing or incomplete, and why. */
+export type ExportRemark = { farm: Farm; text: string };
+
+type Exporter = {
+  local: LocalData;
+  words: Words;
+  today: Day;
+  pestCodes: PestCodes;
+  printer: Printer;
+  shareSheet: Pick<ShareSheet, 'startFile'>;
+  forEachFarm(farms: Farm[], work: (farm: Farm) => Promise<void>): Promise<JobEnd>;
+};
+
+type FarmExport = { files: SharedFile[]; text?: string };
+
+/** Exports farm after farm into one ZIP file, and shares it. A stop shares nothing. */
+export async function exportFarms(exporter: Exporter, order: ExportOrder): Promise<ExportRemark[]> {
+  const remarks: ExportRemark[] = [];
+  const folderOf = createFolderNamer();
+
+  await shareZip(exporter.shareSheet, `cuadernos-${order.year}-${order.format}`, async (zip) => {
+    let fileCount = 0;
+    const { stopped } = await exporter.forEachFarm(order.farms, async (farm) => {
+      const { files, text } = await exportFarm(exporter, farm, order);
+      if (text) remarks.push({ farm, text });
+
+      const folder = folderOf(farm);
+      for (const { name, content } of files) await zip.add({ name: `${folder}/${name}`, content });
+      fileCount += files.length;
+    });
+    return !stopped && fileCount > 0;
+  });
+  return remarks;
+}
+
+async function exportFarm(
+  exporter: Exporter,
+  farm: Farm,
+  { year, format }: ExportOrder,
+): Promise<FarmExport> {
+  const { local, words, today, printer } = exporter;
+  const { db } = local;
+  // A pull may have been under way when the export began.
+  if (isFarmPartial(db, farm.id)) return { files: [], text: words.t('exporting.partial') };
+
+  const campaign = readCampaignsInUse(db, farm.id, today).find((used) => used.year === year);
+  const book = campaign ? readCampaignBook(db, farm.id, campaign.id) : null;
+  if (book === null) return { files: [], text: words.t('exporting.noCampaign', { year }) };
+
+  await rest();
+  if (format === 'siex') return exportSiex(exporter, book);
+  if (format === 'xlsx') return { files: [await workbookFile(book)] };
+  if (format === 'csv') return { files: await csvFiles(book) };
+  const outlines = readOutlinesOfBook(db, book);
+  return { files: [await pdfFile(book, readCopyState(local, farm.id), printer, outlines)] };
+}
+
+function exportSiex({ local, words, pestCodes }: Exporter, book: CampaignBook): FarmExport {
+  const siex = readSiex(local.db, book, pestCodes);
+  if (siex.json === null) return { files: [], text: words.t('exporting.farmLacks') };
+
+  const count = siex.leftOut.filter(({ lacks }) => canBeMended(lacks)).length;
+  const incomplete = count > 0 ? [words.t('exporting.incomplete', { count })] : [];
+  return {
+    files: [siexFile(book, siex.json)],
+    text: [...incomplete, ...describeOmissions(siex, words)].join(' ') || undefined,
+  };
+}
