@@ -24,3 +24,15 @@ test('sharing under the same name again hands over the new content', async () =>
 
   expect(readFileSync(await pathOfShared('cuaderno.csv', 'Oídio'), 'utf8')).toBe('Oídio');
 });
+
+test('a file written piece by piece is shared whole, with nothing of one that a kill cut short', async () => {
+  const start = () => shareSheet.startFile({ name: 'todo.zip', mimeType: 'application/zip' });
+  start().write(Buffer.from('An earlier and longer one'));
+
+  const file = start();
+  for (const piece of ['Mil', 'diu']) file.write(Buffer.from(piece));
+  await file.share();
+
+  const path = fileURLToPath(shareAsync.mock.lastCall[0]);
+  expect([basename(path), readFileSync(path, 'utf8')]).toEqual(['todo.zip', 'Mildiu']);
+});

@@ -82,3 +82,16 @@ export function readOverdueRecommendations(db: Database, today: Day): OverdueRec
     WHERE deleted = 0 AND ${isOpenRecommendation} AND until < ${today}
     ORDER BY until, ${asAdded(recommendations)}`);
 }
+
+/** The farms that have a copy of one recommendation to many. */
+export function readFarmsInBatch(db: Database, batchId: string | undefined): string[] {
+  if (batchId === undefined) return [];
+  return db
+    .select({ farmId: recommendations.farmId })
+    .from(recommendations)
+    .where(
+      and(eq(bodyField(recommendations, 'batchId'), batchId), eq(recommendations.deleted, false)),
+    )
+    .values()
+    .map(([farmId]) => farmId as string);
+}

@@ -1,7 +1,7 @@
-import { signingOn } from '@notebook/domain/recommendations/signing';
 import type { ReactNode } from 'react';
 
 import { BlockNotices } from '../../assistant/BlockNotices';
+import { isForMany } from '../../assistant/mixFacts';
 import { MixReview } from '../../assistant/MixReview';
 import { verdictOn } from '../../assistant/mixView';
 import { StepScreen } from '../../assistant/StepScreen';
@@ -12,9 +12,6 @@ import { CannotSignNotice } from '../../components/treatments/CannotSignNotice';
 import { FindingNotice } from '../../components/treatments/FindingNotice';
 import { useSigner } from '../../components/treatments/useSigner';
 import { useLocalData } from '../../database/localData';
-import { readMembers } from '../../database/queries/members';
-import { saveRow } from '../../database/saveRow';
-import { useLiveQuery } from '../../database/useLiveQuery';
 import type { Draft } from '../../forms/useDraft';
 import { useDraftForm } from '../../forms/useForm';
 import { useWords } from '../../i18n/useWords';
@@ -25,15 +22,12 @@ import { TextField } from '../../ui/fields/TextField';
 import { SideBySide } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { useOverlays } from '../../ui/Overlays';
+import { LoadingState } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { ClientChecklist } from './ClientChecklist';
-import { planFor, readClients } from './clientPlans';
-import {
-  lastDayOf,
-  parseTerms,
-  type RecommendationDraft,
-  recommendationOf,
-} from './recommendationDraft';
+import { lastDayOf, parseTerms, type RecommendationDraft } from './recommendationDraft';
+import { saveRecommendation } from './saveRecommendation';
+import { useSendToMany } from './useSendToMany';
 
 type Props = { assistant: Assistant; draft: Draft<RecommendationDraft> };
 
@@ -46,32 +40,25 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
   const today = useToday();
   const sentWords = useSentWords();
   const { purpose, mix, around } = assistant;
-  const isToMany = purpose.kind === 'recommendation-to-many';
-  const { growing, date, skippedFarmIds } = draft.values;
-
+  const toMany = useSendToMany(assistant, draft);
+  const isToMany = isForMany(purpose);
+  const { plans, progress, sentCount } = toMany;
+  const count = isToMany ? toMany.chosen.length : 1;
   const verdict = verdictOn(assistant);
-  const plans = useLiveQuery(readClients, growing, date).map((client) =>
-    planFor(client, assistant),
-  );
-  const chosen = isToMany
-    ? plans.filter((plan) => plan.mix && !skippedFarmIds.includes(plan.farmId))
-    : [{ farmId: purpose.farmId, mix, plots: around.plots }];
 
   const form = useDraftForm(draft, {
     shape: parseTerms,
     check: ({ until }) => (until < today ? { until: t('followUp.pastWindow') } : {}),
+    saveFirst: isToMany ? (terms) => toMany.send(terms, signer) : undefined,
     save(terms) {
-      const batch = chosen.length > 1 && { batchId: local.randomId() };
-      for (const plan of chosen) {
-        const members = readMembers(local.db, plan.farmId);
-        const body = recommendationOf(
-          plan,
+      if (!isForMany(purpose))
+        saveRecommendation(
+          local,
+          { farmId: purpose.farmId, mix, plots: around.plots },
           terms,
-          signer && signingOn(signer, members, local.userId),
+          signer,
         );
-        saveRow(local, 'recommendations', { farmId: plan.farmId, body: { ...body, ...batch } });
-      }
-      toast(sentWords(chosen.length));
+      toast(sentWords(sentCount + count));
     },
   });
   const send = useMixGuard(assistant, form.submit);
@@ -80,7 +67,7 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
       kind="main"
       icon="send"
       label={t('messages.send')}
-      disabled={signer === null || chosen.length === 0}
+      disabled={signer === null || sentCount + count === 0 || (isToMany && plans === null)}
       onPress={send}
     />
   );
@@ -107,8 +94,16 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
         />
       </SideBySide>
       <TextField multiline label={t('recommendations.reason')} {...form.field('reason')} />
-      {isToMany && <ClientChecklist plans={plans} {...form.field('skippedFarmIds')} />}
-      {chosen.length === 0 && <Notice tone="warning" text={t('recommendations.nobody')} />}
+      {sentCount > 0 && (
+        <Notice tone="good" text={t('recommendations.alreadySent', { count: sentCount })} />
+      )}
+      {isToMany && plans === null && (
+        <LoadingState text={t('recommendations.checking', progress)} />
+      )}
+      {isToMany && plans && <ClientChecklist plans={plans} {...form.field('skippedFarmIds')} />}
+      {plans && sentCount + count === 0 && (
+        <Notice tone="warning" text={t('recommendations.nobody')} />
+      )}
     </StepScreen>
   );
 }

@@ -23,6 +23,8 @@ export type RecommendationDraft = MixDraft & {
   /** For many farms: what their plots must grow, and the farms that the advisor has unticked. */
   growing?: Growing;
   skippedFarmIds: string[];
+  /** Set before the first copy is saved, so that after a stop or a kill no farm gets a second. */
+  batchId?: string;
 };
 
 const usualDays = 7;
@@ -63,7 +65,7 @@ export function lastDayOf({ date, until }: RecommendationDraft): Day {
 const termsShape = type({ date: dayShape, until: dayShape, reason: longTextShape }).narrow(
   ({ date, until }, context) => date <= until || refuse(context, 'ends-before-start', 'until'),
 );
-type Terms = typeof termsShape.infer;
+export type Terms = typeof termsShape.infer;
 
 /** When and why: what every farm's copy has in common. */
 export function parseTerms(values: RecommendationDraft): Terms | ArkErrors {

@@ -1,0 +1,44 @@
+import type { Growing } from '@notebook/domain/catalogue/offers';
+import type { Day } from '@notebook/domain/values/day';
+import { byName } from '@notebook/domain/values/text';
+import isEqual from 'fast-deep-equal';
+import { useMemo } from 'react';
+
+import { isForMany } from '../../assistant/mixFacts';
+import type { MixView } from '../../assistant/mixView';
+import { useLocalData } from '../../database/localData';
+import { readGrowers } from '../../database/queries/growers';
+import { useLiveQuery } from '../../database/useLiveQuery';
+import { useSlicedQueries } from '../../forms/useSlicedQueries';
+import type { Database } from '../../services/databases';
+import { type ClientPlan, readClientPlan } from './clientPlans';
+
+type ClientPlans = {
+  /** Null until every farm has been checked. */
+  plans: ClientPlan[] | null;
+  progress: { done: number; total: number };
+};
+
+/** Checks the farms a few at a time. A farm is checked again only when it or the mix changes. */
+export function useClientPlans(view: MixView): ClientPlans {
+  const { db, changes } = useLocalData();
+  const { purpose, values, spread, growing, catalogueVersion } = view;
+  const { date, lines } = values;
+  const farmIds = useLiveQuery(readFarmsGrowing, isForMany(purpose) ? growing : null, date);
+
+  const content = JSON.stringify([farmIds, date, lines, spread, growing, catalogueVersion]);
+  const queries = useMemo(
+    () => farmIds.map((id) => changes.remember(id, () => readClientPlan(db, id, view))),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `content` is all that a plan takes from the view
+    [db, changes, content],
+  );
+  const { results, done } = useSlicedQueries(queries);
+  const plans = useMemo(() => results && [...results].sort(byName), [results]);
+
+  return { plans, progress: { done, total: queries.length } };
+}
+
+function readFarmsGrowing(db: Database, growing: Growing | null, day: Day): string[] {
+  if (growing === null) return [];
+  return readGrowers(db, day).find((crop) => isEqual(crop.growing, growing))?.farmIds ?? [];
+}
