@@ -64,6 +64,8 @@ export type Routes = {
   FarmHome: InFarm & { campaignId?: string; screen?: keyof FarmTabRoutes };
   FarmForm: Wanting & { farmId?: string };
   DeleteFarm: InFarm;
+  Team: undefined;
+  ShareClients: undefined;
   Advisors: InFarm;
   HandOver: InFarm;
   LinkFarm: undefined;

@@ -53,6 +53,7 @@ import { sigpac } from './words/sigpac';
 import { slips } from './words/slips';
 import { sowing } from './words/sowing';
 import { sync } from './words/sync';
+import { teams } from './words/teams';
 import { terms } from './words/terms';
 import { tickets } from './words/tickets';
 import { treatmentFindings } from './words/treatmentFindings';
@@ -114,6 +115,7 @@ const subjects = {
   sigpac,
   slips,
   sync,
+  teams,
   terms,
   treatmentFindings,
   labelLimits,

@@ -38,6 +38,13 @@ export function AdvisorTools({ hasFarms }: { hasFarms: boolean }): ReactNode {
       onPress: () => navigate('MyRecommendations'),
     },
     {
+      icon: 'account-group-outline',
+      label: t('teams.title'),
+      hint: t('teams.hint'),
+      worksWithNoFarms: true,
+      onPress: () => navigate('Team'),
+    },
+    {
       icon: 'bell-check-outline',
       label: t('messages.sentAlerts'),
       hint: t('messages.sentAlertsHint'),

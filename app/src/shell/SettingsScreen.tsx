@@ -7,6 +7,7 @@ import { AlertSettings } from '../features/messages/AlertSettings';
 import { AccountSettings } from '../features/settings/AccountSettings';
 import { PersonalSettings } from '../features/settings/PersonalSettings';
 import { SyncSettings } from '../features/sync/SyncSettings';
+import { TeamSettings } from '../features/teams/TeamSettings';
 import { useWords } from '../i18n/useWords';
 import { Screen } from '../ui/Screen';
 
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title={t('account.settings')}>
       <PersonalSettings />
+      <TeamSettings />
       <SyncSettings />
       <CatalogueSettings />
       <AlertSettings />

@@ -58,6 +58,8 @@ import { WelcomeScreen } from '../features/sign-in/WelcomeScreen';
 import { ConflictScreen } from '../features/sync/ConflictScreen';
 import { NeedsAttentionScreen } from '../features/sync/NeedsAttentionScreen';
 import { RowHistoryScreen } from '../features/sync/RowHistoryScreen';
+import { ShareClientsScreen } from '../features/teams/ShareClientsScreen';
+import { TeamScreen } from '../features/teams/TeamScreen';
 import { TreatmentScreen } from '../features/treatments/TreatmentScreen';
 import { WorkListScreen } from '../features/work-list/WorkListScreen';
 import type { Routes, ScreenPropsOf } from '../routes';
@@ -79,6 +81,8 @@ export const screens: Omit<Screens, 'AccountDeleted'> = {
   FarmHome: FarmHomeScreen,
   FarmForm: FarmFormScreen,
   DeleteFarm: DeleteFarmScreen,
+  Team: TeamScreen,
+  ShareClients: ShareClientsScreen,
   Advisors: AdvisorsScreen,
   HandOver: HandOverScreen,
   LinkFarm: LinkFarmScreen,

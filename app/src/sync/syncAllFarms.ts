@@ -1,5 +1,6 @@
 import { isTokenRefusal } from '@notebook/domain/api/errors';
 import { farmListShape, type ListedFarm } from '@notebook/domain/api/sync';
+import isEqual from 'fast-deep-equal';
 
 import { ApiError } from '../api/client';
 import { readFarmSyncs } from '../database/queries/farmSyncs';
@@ -33,7 +34,9 @@ export async function syncAllFarms(context: SyncContext): Promise<void> {
     status.setState({ download: newIds.size === 0 ? null : { done: total - newIds.size, total } });
   }
 
-  status.setState({ catalogueVersion, user, teamRequests });
+  status.setState({ catalogueVersion, user });
+  // An equal list would only redraw the screens that show it.
+  if (!isEqual(teamRequests, status.getState().teamRequests)) status.setState({ teamRequests });
   reportProgress();
   saveFarmList(context, farms, known);
 

@@ -56,5 +56,5 @@ export const farmTeamListShape = type({ teams: farmTeamShape.array() });
 export type FarmTeamList = typeof farmTeamListShape.infer;
 
 /** A team that waits for the user's answer about a farm that they own. */
-export const teamRequestShape = type({ farmId: 'string', teamName: 'string' });
+export const teamRequestShape = type({ farmId: 'string', teamId: 'string', teamName: 'string' });
 export type TeamRequest = typeof teamRequestShape.infer;

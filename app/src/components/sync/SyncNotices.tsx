@@ -8,6 +8,7 @@ import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import { useSyncStatus } from '../../sync/SyncProvider';
 import { Notice } from '../../ui/Notice';
+import { TeamRequests } from '../farms/TeamRequests';
 import { FarmNotice } from './FarmNotice';
 import { HandOverNotice } from './HandOverNotice';
 
@@ -52,6 +53,7 @@ export function SyncNotices({ farmId }: { farmId?: string }): ReactNode {
       {unclaimed > 0 && (
         <Notice text={t('sync.unclaimed', { count: unclaimed })} actions={[review]} />
       )}
+      <TeamRequests farmId={farmId} />
       {noteworthy.map((farm) => (
         <FarmNotice key={farm.farmId} {...farm} />
       ))}

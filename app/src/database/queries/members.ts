@@ -3,7 +3,7 @@ import type { Farm } from '@notebook/domain/farms/farm';
 import type { Member } from '@notebook/domain/farms/member';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import { byName } from '@notebook/domain/values/text';
-import { and, eq, inArray, isNotNull, ne, notInArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, ne, notInArray, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { selectRows } from '../readRows';
@@ -20,6 +20,19 @@ export function readOwnFarms(db: Database, userId: string): Farm[] {
     .from(members)
     .where(and(eq(members.userId, userId), notInArray(members.role, rolesThatCan('invite'))));
   return selectRows(db, 'farms', { where: notInArray(farms.id, advised) }).sort(byName);
+}
+
+/** Those that the user owns, or advises by name. */
+export function readShareableFarms(db: Database, userId: string): Farm[] {
+  const isNotTheirs = or(
+    isNotNull(members.teamId),
+    notInArray(members.role, rolesThatCan('share-with-team')),
+  );
+  const others = db
+    .select({ id: members.farmId })
+    .from(members)
+    .where(and(eq(members.userId, userId), isNotTheirs));
+  return selectRows(db, 'farms', { where: notInArray(farms.id, others) }).sort(byName);
 }
 
 /** Those that the user has only through a team. */

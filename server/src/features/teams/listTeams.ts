@@ -15,7 +15,7 @@ const isOfLiveFarm = and(eq(farmStates.id, teamShares.farmId), isNull(farmStates
 
 const requestsByOwner = preparedOnce((db: Database) =>
   db
-    .selectDistinct({ farmId: teamShares.farmId, teamName: teams.name })
+    .selectDistinct({ farmId: teamShares.farmId, teamId: teams.id, teamName: teams.name })
     .from(teamShares)
     .innerJoin(teams, eq(teams.id, teamShares.teamId))
     .innerJoin(farmStates, isOfLiveFarm)
