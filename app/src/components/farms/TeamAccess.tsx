@@ -1,5 +1,5 @@
 import type { Colleague, FarmTeam } from '@notebook/domain/api/teams';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useWords } from '../../i18n/useWords';
 import { Button, IconButton } from '../../ui/Button';
@@ -13,24 +13,29 @@ import { FailureNotice } from '../FailureNotice';
 import { type TeamDecision, useFarmTeams } from './useFarmTeams';
 import { useMembers } from './useMembers';
 
+type Props = { farmId: string; children: ReactNode };
 type TeamProps = { team: FarmTeam; isBusy: boolean; decide(decision: TeamDecision): void };
 
-/** The teams that have a farm or ask for it, with what its owner can do about them. */
-export function TeamAccess({ farmId }: { farmId: string }): ReactNode {
+/**
+ * The teams that ask for a farm, above its people, and those that have it, below them. The children
+ * are the people who were linked by name.
+ */
+export function TeamAccess({ farmId, children }: Props): ReactNode {
   const { teams, deciding } = useFarmTeams(farmId);
   const { may } = useMembers(farmId);
   const actions = { isBusy: deciding.isPending, decide: deciding.mutate };
+  const asking = teams.filter(({ state }) => state === 'asked');
+  const agreed = teams.filter(({ state }) => state === 'agreed');
 
   return (
     <>
       <FailureNotice error={deciding.error} />
-      {teams.map((team) => (
-        <Fragment key={team.id}>
-          {team.state === 'asked' && <AskingTeam team={team} {...actions} />}
-          {team.state === 'agreed' && (
-            <AgreedTeam team={team} mayRemove={may('unlink')} {...actions} />
-          )}
-        </Fragment>
+      {asking.map((team) => (
+        <AskingTeam key={team.id} team={team} {...actions} />
+      ))}
+      {children}
+      {agreed.map((team) => (
+        <AgreedTeam key={team.id} team={team} mayRemove={may('unlink')} {...actions} />
       ))}
     </>
   );

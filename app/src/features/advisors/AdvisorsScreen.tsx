@@ -2,6 +2,7 @@ import { advisorsAmong } from '@notebook/domain/farms/member';
 import type { ReactNode } from 'react';
 
 import { FailureNotice } from '../../components/FailureNotice';
+import { TeamAccess } from '../../components/farms/TeamAccess';
 import { useMembers } from '../../components/farms/useMembers';
 import { GoneScreen } from '../../components/GoneScreen';
 import { readFarmSync } from '../../database/queries/farmSyncs';
@@ -48,7 +49,9 @@ export function AdvisorsScreen({ route }: ScreenPropsOf<'Advisors'>): ReactNode 
         />
       )}
       <FailureNotice error={call.error ?? leaving.error} />
-      <MemberList farmId={farmId} />
+      <TeamAccess farmId={farmId}>
+        <MemberList farmId={farmId} />
+      </TeamAccess>
       {may('invite') && advisorsAmong(members).length === 0 && (
         <Notice icon="account-tie" title={t('advisors.none')} text={t('advisors.noneText')} />
       )}
