@@ -109,6 +109,11 @@ export type Routes = {
     outside?: boolean;
   };
 
+  RecordForMany: undefined;
+  TreatmentForMany: undefined;
+  FertiliserForMany: undefined;
+  WorkForMany: undefined;
+
   /** With no farm, it recommends to every client that grows a crop. */
   Recommend: Sighting & { farmId?: string };
   Recommendation: { recommendationId: string };

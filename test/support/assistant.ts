@@ -21,6 +21,10 @@ import {
   recommendationOf,
   startRecommendation,
 } from '../../app/src/features/recommendations/recommendationDraft';
+import {
+  startTreatmentForMany,
+  treatmentJobOf,
+} from '../../app/src/features/treatments/many/treatmentForMany';
 import { parsePass, startTreatment } from '../../app/src/features/treatments/treatmentDraft';
 import { wordsIn } from '../../app/src/i18n/useWords';
 import { aProduct, openCatalogue } from './catalogue';
@@ -120,6 +124,17 @@ export function openRecommendation({ today = '2027-06-15', ...phone }, farmId = 
           .filter(({ mix }) => mix !== null);
     return plans.map((plan) => recommendationOf(plan, accepted(parseTerms(values)), signer));
   };
+  return assistant;
+}
+
+/** `job` is what its last step checks on each client. */
+export function openTreatmentForMany({ today = '2027-06-15', ...phone }) {
+  const assistant = openAssistant(phone, startTreatmentForMany(today), ({ growing }) => ({
+    kind: 'treatment-for-many',
+    growing,
+  }));
+  assistant.job = () =>
+    treatmentJobOf(assistant.values, assistant.view, { today, words: wordsIn.en });
   return assistant;
 }
 

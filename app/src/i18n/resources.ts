@@ -19,6 +19,7 @@ import { farms } from './words/farms';
 import { fertigation } from './words/fertigation';
 import { fertiliserTotals } from './words/fertiliserTotals';
 import { followUp } from './words/followUp';
+import { forMany } from './words/forMany';
 import { getOutlines } from './words/getOutlines';
 import { help } from './words/help';
 import { home } from './words/home';
@@ -83,6 +84,7 @@ const subjects = {
   fertigation,
   fertiliserTotals,
   followUp,
+  forMany,
   getOutlines,
   help,
   home,

@@ -32,6 +32,12 @@ export function AdvisorTools({ hasFarms }: { hasFarms: boolean }): ReactNode {
   ];
   const more: Tool[] = [
     {
+      icon: 'clipboard-text-multiple-outline',
+      label: t('forMany.title'),
+      hint: t('forMany.hint'),
+      onPress: () => navigate('RecordForMany'),
+    },
+    {
       icon: 'clipboard-check-outline',
       label: t('followUp.title'),
       hint: t('followUp.hint'),

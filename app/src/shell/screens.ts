@@ -49,6 +49,11 @@ import { RecommendationsScreen } from '../features/recommendations/Recommendatio
 import { RecommendScreen } from '../features/recommendations/RecommendScreen';
 import { SignTreatmentsScreen } from '../features/recommendations/SignTreatmentsScreen';
 import { RecipeFormScreen } from '../features/records/fertigation/RecipeFormScreen';
+import {
+  FertiliserForManyScreen,
+  WorkForManyScreen,
+} from '../features/records/many/plainJobScreens';
+import { RecordForManyScreen } from '../features/records/many/RecordForManyScreen';
 import { RecordDetailScreen } from '../features/records/RecordDetailScreen';
 import { RecordFormScreen } from '../features/records/RecordFormScreen';
 import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
@@ -60,6 +65,7 @@ import { NeedsAttentionScreen } from '../features/sync/NeedsAttentionScreen';
 import { RowHistoryScreen } from '../features/sync/RowHistoryScreen';
 import { ShareClientsScreen } from '../features/teams/ShareClientsScreen';
 import { TeamScreen } from '../features/teams/TeamScreen';
+import { TreatmentForManyScreen } from '../features/treatments/many/TreatmentForManyScreen';
 import { TreatmentScreen } from '../features/treatments/TreatmentScreen';
 import { WorkListScreen } from '../features/work-list/WorkListScreen';
 import type { Routes, ScreenPropsOf } from '../routes';
@@ -111,6 +117,11 @@ export const screens: Omit<Screens, 'AccountDeleted'> = {
   RecordForm: RecordFormScreen,
   RecordDetail: RecordDetailScreen,
   Treatment: TreatmentScreen,
+
+  RecordForMany: RecordForManyScreen,
+  TreatmentForMany: TreatmentForManyScreen,
+  FertiliserForMany: FertiliserForManyScreen,
+  WorkForMany: WorkForManyScreen,
 
   Recommend: RecommendScreen,
   Recommendation: RecommendationScreen,

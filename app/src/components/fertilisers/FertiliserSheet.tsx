@@ -1,9 +1,11 @@
+import type { Fertiliser } from '@notebook/domain/records/fertiliser';
 import type { ReactNode } from 'react';
 
 import { useCatalogue } from '../../catalogue/useCatalogue';
 import { readLatestRecords } from '../../database/queries/records';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords, type Words } from '../../i18n/useWords';
+import type { Database } from '../../services/databases';
 import { Button } from '../../ui/Button';
 import type { Option } from '../../ui/fields/options';
 import { OptionSheet } from '../../ui/fields/OptionSheet';
@@ -19,7 +21,8 @@ import {
 const recordsLookedAt = 50;
 
 type Props = {
-  farmId: string;
+  /** Whose latest fertilisers come first. */
+  farmId: string | null;
   /** The name of the one that is chosen. */
   value?: string;
   /** `isTyped` says that no list has it. */
@@ -39,7 +42,7 @@ export function FertiliserSheet({
   const words = useWords();
   const { t, language } = words;
   const catalogue = useCatalogue()?.db ?? null;
-  const used = useFarmQuery(readLatestRecords<'fertiliser'>, farmId, 'fertiliser', recordsLookedAt);
+  const used = useFarmQuery(readUsed, farmId);
   const search = (typed: string) => searchFertilisers(typed, { used, catalogue, language });
 
   function pickListed(key: string, typed: string): void {
@@ -76,6 +79,10 @@ export function FertiliserSheet({
       renderFooter={offerTyped}
     />
   );
+}
+
+function readUsed(db: Database, farmId: string | null): Fertiliser[] {
+  return farmId === null ? [] : readLatestRecords(db, farmId, 'fertiliser', recordsLookedAt);
 }
 
 function optionOf(found: FoundFertiliser, { format }: Words): Option<string> {

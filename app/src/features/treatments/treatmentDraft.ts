@@ -55,21 +55,13 @@ export function startTreatment(
   const edited = readPass(db, parameters.recordId);
   const repeated = readPass(db, parameters.repeatOf);
   const followed = readRow(db, 'recommendations', parameters.recommendationId);
-  const blank = {
-    ...blankDetails,
-    photos: noPhotoEdits,
-    signs: false,
-    usesTodaysTank: false,
-    stages: {},
-    answeredPlotIds: [],
-  };
 
   if (edited) {
     const { whole, treatments, contents } = edited;
     const { crop, areaHa, tankVolumeL, tankCapacityL, jobId, ...typed } = bodyOf(whole);
     const answering = treatments.filter((part) => part.recommendationId ?? part.incidentId);
     return {
-      ...blank,
+      ...blankTreatment,
       ...typed,
       ...editMix(db, whole),
       ...contents,
@@ -81,7 +73,7 @@ export function startTreatment(
     const { whole, contents } = repeated;
     const { applicatorId, machineId, justification } = whole;
     return {
-      ...blank,
+      ...blankTreatment,
       ...repeatMix(db, whole, today),
       ...contents,
       applicatorId,
@@ -92,7 +84,7 @@ export function startTreatment(
 
   const lastTreatments = readLastTreatments(db, farmId);
   const { applicatorId = null, machineId = null } = lastTreatments[0] ?? {};
-  const usual = { ...blank, applicatorId, machineId };
+  const usual = { ...blankTreatment, applicatorId, machineId };
 
   if (followed) {
     const mix = repeatMix(db, { ...followed, date: followed.from }, today);
@@ -200,4 +192,14 @@ const blankDetails: Details = {
   efficacy: null,
   recommendationId: null,
   incidentId: null,
+};
+
+/** All of a draft but its mix. */
+export const blankTreatment: Omit<TreatmentDraft, keyof MixDraft> = {
+  ...blankDetails,
+  photos: noPhotoEdits,
+  signs: false,
+  usesTodaysTank: false,
+  stages: {},
+  answeredPlotIds: [],
 };

@@ -1,3 +1,4 @@
+import type { Plot } from '@notebook/domain/farms/plot';
 import { fertiliserUnits } from '@notebook/domain/records/fertiliser';
 import { nutrientsPerHectare } from '@notebook/domain/records/nutrients';
 import type { Decimal } from '@notebook/domain/values/decimal';
@@ -13,29 +14,35 @@ import { Figure } from '../../../ui/Figure';
 import { doseIn, type FertiliserValues } from '../model/fertiliserModel';
 import type { RecordForm } from '../useRecordForm';
 
-export function FertiliserAmountFields({
-  form,
-}: {
-  form: RecordForm<FertiliserValues>;
-}): ReactNode {
+export type FertiliserFormPart = Pick<
+  RecordForm<FertiliserValues>,
+  'values' | 'update' | 'field' | 'optional'
+>;
+
+/** With no plots to spread a total over, the dose is by the hectare. */
+type Props = { form: FertiliserFormPart; plots: Plot[] | null };
+
+export function FertiliserAmountFields({ form, plots }: Props): ReactNode {
   const words = useWords();
   const { t, format } = words;
   const { values } = form;
   const { isTotal, doseUnit } = values;
-  const dose = amountIn(doseIn(values, form.frame.plots));
+  const dose = amountIn(doseIn(values, plots ?? []));
   const units = isTotal ? 'fertiliserTotals.units' : 'recordFields.units';
 
   return (
     <>
-      <ChoiceField
-        label={t('fertiliserTotals.basis')}
-        options={[
-          { value: 'hectare', label: t('recordFields.perHectare') },
-          { value: 'total', label: t('fertiliserTotals.inTotal') },
-        ]}
-        value={isTotal ? 'total' : 'hectare'}
-        onChange={(basis) => form.update({ isTotal: basis === 'total' })}
-      />
+      {plots && (
+        <ChoiceField
+          label={t('fertiliserTotals.basis')}
+          options={[
+            { value: 'hectare', label: t('recordFields.perHectare') },
+            { value: 'total', label: t('fertiliserTotals.inTotal') },
+          ]}
+          value={isTotal ? 'total' : 'hectare'}
+          onChange={(basis) => form.update({ isTotal: basis === 'total' })}
+        />
+      )}
       <NumberField
         label={t(isTotal ? 'fertiliserTotals.amount' : 'recordFields.dose')}
         unit={t(`${units}.${doseUnit}`)}

@@ -1,0 +1,26 @@
+import { groupBy } from '@notebook/domain/values/groupBy';
+
+import type { Warning } from '../../forms/useWarnings';
+import type { Words } from '../../i18n/useWords';
+
+export type ClientProblems = { name: string; problems: Warning[] };
+
+const mostNames = 8;
+
+/** Each problem once, with who has it. Its details are given where they are the same for all. */
+export function listProblems(clients: ClientProblems[], { t }: Words): string {
+  const all = clients.flatMap(({ name, problems }) =>
+    problems.map((problem) => ({ ...problem, name })),
+  );
+
+  return [...groupBy(all, ({ title }) => title)]
+    .map(([title, same]) => {
+      const names = [...new Set(same.map(({ name }) => name))];
+      const shown = names.slice(0, mostNames).join(', ');
+      const more = names.length - mostNames;
+      const texts = [...new Set(same.map(({ text }) => text))];
+      const who = more > 0 ? t('farms.andMore', { names: shown, more }) : shown;
+      return [`${who}: ${title}`, texts.length === 1 && texts[0]].filter(Boolean).join('\n');
+    })
+    .join('\n\n');
+}

@@ -1,0 +1,81 @@
+import { can } from '@notebook/domain/access/can';
+import isEqual from 'fast-deep-equal';
+
+import { useLocalData } from '../../database/localData';
+import { readFarmHeadings } from '../../database/queries/farms';
+import { readGrowers } from '../../database/queries/growers';
+import { readSavedRecords } from '../../database/queries/savedRecords';
+import { useLiveQuery } from '../../database/useLiveQuery';
+import type { Draft } from '../../forms/useDraft';
+import { useClientScope } from '../farms/useClientScope';
+import type { ClientEntry, ClientsDraft, JobForMany } from './jobForMany';
+
+export type Client = {
+  farmId: string;
+  name: string;
+  holderName: string;
+  state: 'unticked' | 'ticked' | 'saved';
+  entry: ClientEntry | undefined;
+};
+
+type Changes = Partial<Pick<ClientEntry, 'isTicked' | 'own'>>;
+
+export type Clients = {
+  all: Client[];
+  /** Those that Save will try. */
+  ticked: (Client & { entry: ClientEntry })[];
+  change(clients: Client[], changes: Changes): void;
+};
+
+/** The farms that grow the job's crop, and any that is already in the job, so that none is saved unseen. */
+export function useClients<Shared>(
+  { growing, date }: JobForMany<Shared>,
+  draft: Pick<Draft<ClientsDraft>, 'values' | 'update'>,
+): Clients {
+  const { userId, randomId } = useLocalData();
+  const scope = useClientScope();
+  const farms = useLiveQuery(readFarmHeadings, userId);
+  const growers = useLiveQuery(readGrowers, date).find((crop) => isEqual(crop.growing, growing));
+  const { clients: stored } = draft.values;
+  const records = useLiveQuery(
+    readSavedRecords,
+    stored.map(({ recordId }) => recordId),
+  );
+
+  const isDeleted = new Map(records.map(({ id, deleted }) => [id, deleted]));
+  // A client whose record has since been deleted starts afresh, with another id.
+  const standing = stored.filter(({ recordId }) => !isDeleted.get(recordId));
+  const entries = new Map(
+    standing
+      .filter((entry) => isEqual(entry.growing, growing))
+      .map((entry) => [entry.farmId, entry]),
+  );
+  const growerIds = new Set(growers?.farmIds.filter(scope.includes));
+
+  const all = farms
+    .filter(({ role }) => can(role ?? 'owner', 'write:records', { isOwnRow: true }))
+    .filter(({ id }) => growerIds.has(id) || entries.get(id)?.isTicked)
+    .map(({ id, name, holderName }): Client => {
+      const entry = entries.get(id);
+      const unsaved = entry?.isTicked ? 'ticked' : 'unticked';
+      const state = entry && isDeleted.has(entry.recordId) ? 'saved' : unsaved;
+      return { farmId: id, name, holderName, state, entry };
+    });
+
+  return {
+    all,
+    ticked: all.flatMap(({ entry, ...client }) =>
+      entry && client.state === 'ticked' ? { ...client, entry } : [],
+    ),
+    change(clients, changes) {
+      const open = clients.filter(({ state }) => state !== 'saved');
+      const replaced = new Set(open.map(({ entry }) => entry));
+      const changed = open.map(({ farmId, entry }) => ({
+        ...(entry ?? { farmId, growing, recordId: randomId(), isTicked: true }),
+        ...changes,
+        own: { ...entry?.own, ...changes.own },
+      }));
+      draft.update({ clients: [...standing.filter((entry) => !replaced.has(entry)), ...changed] });
+    },
+  };
+}

@@ -1,0 +1,83 @@
+import { can } from '@notebook/domain/access/can';
+import { roleAmong } from '@notebook/domain/farms/member';
+import { signatureOf, signingOn } from '@notebook/domain/recommendations/signing';
+import { recordsOfType } from '@notebook/domain/records/record';
+import type { ReactNode } from 'react';
+
+import { useUser } from '../../../api/signedIn';
+import { MixReview } from '../../../assistant/MixReview';
+import { StepScreen } from '../../../assistant/StepScreen';
+import type { Assistant } from '../../../assistant/useAssistant';
+import { useMixGuard } from '../../../assistant/useMixGuard';
+import { ClientList, SaveClientsButton } from '../../../components/many/ClientList';
+import { useClients } from '../../../components/many/useClients';
+import { useSaveClients } from '../../../components/many/useSaveClients';
+import { OutcomeFields } from '../../../components/treatments/OutcomeFields';
+import { useSigner } from '../../../components/treatments/useSigner';
+import { useLocalData } from '../../../database/localData';
+import { readMembers } from '../../../database/queries/members';
+import { readRows } from '../../../database/readRows';
+import { saveRow } from '../../../database/saveRow';
+import { DraftNotice } from '../../../forms/DraftNotice';
+import type { Draft } from '../../../forms/useDraft';
+import { bindFields } from '../../../forms/values';
+import { useWords } from '../../../i18n/useWords';
+import { useToday } from '../../../services/useToday';
+import { DayField } from '../../../ui/fields/DayField';
+import { SwitchField } from '../../../ui/fields/SwitchField';
+import { TextField } from '../../../ui/fields/TextField';
+import { MoreDetails } from '../../../ui/MoreDetails';
+import { Text } from '../../../ui/Text';
+import { type TreatmentForManyDraft, treatmentJobOf } from './treatmentForMany';
+
+type Props = { assistant: Assistant; draft: Draft<TreatmentForManyDraft> };
+
+/** The last step of a treatment for many: who did it, and when. */
+export function ClientsStep({ assistant, draft }: Props): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const local = useLocalData();
+  const user = useUser();
+  const signer = useSigner();
+  const job = treatmentJobOf(draft.values, assistant, { today: useToday(), words });
+  const clients = useClients(job, draft);
+  const { field, optional } = bindFields(draft.values, draft.update, {});
+
+  function sign(farmId: string, recordIds: string[]): void {
+    if (!draft.values.signs || !signer) return;
+    const members = readMembers(local.db, farmId);
+    if (!can(roleAmong(members, user.id), 'sign', { accountType: user.role })) return;
+
+    for (const treatment of recordsOfType(readRows(local.db, 'records', recordIds), 'treatment')) {
+      const body = signatureOf(treatment, signingOn(signer, members, user.id));
+      saveRow(local, 'signatures', { farmId, body });
+    }
+  }
+  const save = useMixGuard(assistant, useSaveClients(job, clients, { draft, saveMore: sign }));
+
+  const header = (
+    <>
+      <DraftNotice draft={draft} />
+      <MixReview assistant={assistant} />
+      <Text kind="small" tone="neutral">
+        {t('recommendations.perHectare')}
+      </Text>
+      <MoreDetails title={t('forMany.forAll')}>
+        <DayField label={t('common.date')} hint={t('forMany.dateHint')} {...field('date')} />
+        {signer && <SwitchField label={t('treatments.sign')} {...field('signs')} />}
+        <OutcomeFields justification={optional('justification')} efficacy={optional('efficacy')} />
+        <TextField multiline label={t('common.notes')} {...field('notes')} />
+      </MoreDetails>
+    </>
+  );
+
+  return (
+    <StepScreen
+      assistant={assistant}
+      scrolls={false}
+      footer={<SaveClientsButton clients={clients} onPress={save} />}
+    >
+      <ClientList job={job} clients={clients} header={header} />
+    </StepScreen>
+  );
+}

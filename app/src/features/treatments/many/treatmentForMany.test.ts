@@ -1,0 +1,143 @@
+import { catalogueOf, openTreatmentForMany } from '../../../../../test/support/assistant';
+import {
+  aCampaign,
+  aFarm,
+  aMachine,
+  aPerson,
+  aPlanting,
+  aPlot,
+  aTreatment,
+} from '../../../../../test/support/builders';
+import { localDataWith, saveRows } from '../../../../../test/support/localData';
+import { reviewClient } from '../../../components/many/reviewClient';
+import { saveClient } from '../../../components/many/saveClient';
+import { readRow, selectRows } from '../../../database/readRows';
+
+const wheat = { crop: 'soft-wheat', setting: 'open-air', organic: false };
+
+/** 1.5 l/ha in 200 l/ha, on 15 June. */
+function jobOn(rows = {}) {
+  const local = localDataWith({ farms: [aFarm()], plots: [aPlot()], ...rows });
+  const assistant = openTreatmentForMany({ ...local, catalogue: catalogueOf() });
+  assistant.type({ growing: wheat, typedSpray: { per: 'hectare', litres: '200' } });
+  assistant.move({ type: 'next' });
+  assistant.move({ type: 'choose-line', draft: assistant.usesOf('ES-00000')[0] });
+  assistant.typeInLine({ doseValue: '1.5' });
+
+  const job = assistant.job();
+  const entry = { farmId: 'farm', recordId: 'entered', growing: wheat, isTicked: true };
+  return {
+    local,
+    review: (own = {}) => reviewClient(local.db, 'farm', own, job),
+    save: (own = {}, warnings = []) =>
+      saveClient(local, { ...entry, own }, job, { userName: 'Advisor', warnings }),
+    saved: () => readRow(local.db, 'records', 'entered'),
+  };
+}
+
+const codesOf = (problems) => problems.map(({ code }) => code);
+
+test('a client’s treatment is on their plots of the crop, scaled to them', () => {
+  const barley = aPlot({ id: 'hill', planting: { crop: 'barley' } });
+  const job = jobOn({ plots: [aPlot(), aPlot({ id: 'south', name: 'South' }), barley] });
+
+  job.save();
+
+  expect(job.saved()).toMatchObject({
+    date: '2027-06-15',
+    plotIds: ['north', 'south'],
+    areaHa: '5',
+    tankVolumeL: '1000',
+    lines: [{ totalProduct: '7.5' }],
+  });
+});
+
+test('a client’s own day, area and spray are saved', () => {
+  const job = jobOn();
+
+  job.save({ date: '2027-06-02', areaHa: '2', sprayRate: '300' });
+
+  expect(job.saved()).toMatchObject({
+    date: '2027-06-02',
+    tankVolumeL: '600',
+    lines: [{ totalProduct: '3' }],
+  });
+});
+
+test('the applicator and machine are those of the farm’s last treatment', () => {
+  const job = jobOn({
+    people: [aPerson(), aPerson({ id: 'other' })],
+    machines: [aMachine({ tankCapacityL: '1500' }), aMachine({ id: 'spare' })],
+    records: [aTreatment({ date: '2027-03-01', applicatorId: 'other', machineId: 'sprayer' })],
+  });
+
+  job.save();
+
+  expect(job.saved()).toMatchObject({
+    applicatorId: 'other',
+    machineId: 'sprayer',
+    tankCapacityL: '1500',
+  });
+});
+
+test('a first treatment takes the only applicator, and neither of two machines', () => {
+  const job = jobOn({ people: [aPerson()], machines: [aMachine(), aMachine({ id: 'spare' })] });
+
+  expect(job.review().details).toMatchObject({ personId: 'applicator', machineId: null });
+});
+
+const lateWheat = [aPlanting({ crop: 'barley' }), aPlanting({ from: '2027-06-10' })];
+const twice = ['2027-03-01', '2027-04-01'].map((date) => aTreatment({ id: date, date }));
+
+test.each([
+  ['not-for-organic', { plots: [aPlot({ planting: { organic: true } })] }, {}],
+  ['too-many-applications', { records: twice }, {}],
+  [
+    'campaign-closed',
+    { campaigns: [aCampaign(), aCampaign({ year: 2026, status: 'closed' })] },
+    { date: '2026-12-30' },
+  ],
+  ['no-plots', { plots: [aPlot({ plantings: lateWheat })] }, { date: '2027-06-01' }],
+  [
+    'not-for-this-crop',
+    { plots: [aPlot({ planting: { crop: 'olive' } })] },
+    { plotIds: ['north'] },
+  ],
+  ['area-too-large', {}, { areaHa: '3' }],
+  ['bad-figure', {}, { sprayRate: { typed: '1.000' } }],
+])('%s holds the client back', (code, rows, own) => {
+  const job = jobOn(rows);
+
+  expect(codesOf(job.save(own).heldBy)).toEqual([code]);
+  expect(job.saved()).toBeNull();
+});
+
+test('an agreed warning is saved as confirmed', () => {
+  const job = jobOn({ records: [aTreatment({ date: '2027-06-15' })] });
+
+  job.save({}, job.review().warnings);
+
+  expect(job.saved().confirmations).toContainEqual(
+    expect.objectContaining({ warning: 'same-treatment', userName: 'Advisor' }),
+  );
+});
+
+test('a warning that arose after the question holds the client back', () => {
+  const job = jobOn();
+  const { warnings } = job.review();
+  saveRows(job.local, { records: [aTreatment({ date: '2027-06-15' })] });
+
+  expect(codesOf(job.save({}, warnings).heldBy)).toContain('same-treatment');
+});
+
+test('a day that has not come is asked about', () => {
+  expect(codesOf(jobOn().review({ date: '2027-06-20' }).warnings)).toEqual(['future-day']);
+});
+
+test('a client who was saved before a kill is not saved again', () => {
+  const job = jobOn();
+  job.save();
+
+  expect(job.save({ date: '2027-06-01' })).toEqual({ recordIds: [], heldBy: [] });
+  expect(selectRows(job.local.db, 'records')).toMatchObject([{ date: '2027-06-15' }]);
+});
