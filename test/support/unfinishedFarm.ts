@@ -40,7 +40,7 @@ export function unfinishedFarm() {
     plots: [
       aPlot({ plantings: [aPlanting(), lettuce, nextYears] }),
       plot('grove', { crop: 'oil-olive', irrigated: true }),
-      plot('paddy', { crop: 'rice' }),
+      { ...plot('paddy', { crop: 'rice' }), sigpacRef: '37:70:0:0:503:52:0' },
       plot('salad', { crop: 'baby-leaf' }),
     ],
     people: [

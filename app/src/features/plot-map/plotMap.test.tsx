@@ -1,6 +1,6 @@
 import { cropName } from '@notebook/domain/crops/crops';
 import { stateOn } from '@notebook/domain/farms/plotStates';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import { districtCentre, districtEnclosures } from '../../../../dev/district/district';
 import { aCampaign, aFarm, aPlot } from '../../../../test/support/builders';
