@@ -5,49 +5,51 @@ import {
   creationOf,
   newMessage,
   newPhoto,
+  startServerWithEveryRole,
   startServerWithFarm,
 } from '../../test/support/serverFarm';
 import { startTestServer } from '../../test/support/testServer';
 import { linkAdvisor, setRole, unlinkAdvisor } from './database/queries/members';
 
 const photo = newPhoto();
-const farmOwnerOnly = [403, 403, 200];
-const farmMembers = [403, 200, 200];
-const anyoneSignedIn = [200, 200, 200];
+const farmOwnerOnly = [403, 403, 403, 403, 200];
+const farmMembers = [403, 200, 200, 200, 200];
+const membersButGuests = [403, 403, 200, 200, 200];
+const anyoneSignedIn = [200, 200, 200, 200, 200];
 
-/** The status for an outsider, an advisor and the owner. */
+/** The status for an outsider, a guest, a worker, an advisor and the owner. */
 const routes = [
   ['GET', '/farms/:farmId/changes', farmMembers],
   ['POST', '/farms/:farmId/changes', farmMembers, { cursor: null, changes: [] }],
   ['GET', '/farms/:farmId/photos/:sha256', farmMembers],
-  ['PUT', '/farms/:farmId/photos/:sha256', farmMembers, photo.bytes],
-  ['POST', '/farms/:farmId/leave', [403, 200, 409]],
+  ['PUT', '/farms/:farmId/photos/:sha256', membersButGuests, photo.bytes],
+  ['POST', '/farms/:farmId/leave', [403, 200, 200, 200, 409]],
   ['POST', '/farms/:farmId/invites', farmOwnerOnly],
   ['DELETE', '/farms/:farmId/advisors/:userId', farmOwnerOnly],
   ['POST', '/farms/:farmId/advisors-reviewed', farmOwnerOnly],
   ['DELETE', '/farms/:farmId', farmOwnerOnly],
   ['POST', '/farms/:farmId/undelete', farmOwnerOnly],
-  ['GET', '/alerts?farmId=farm', farmMembers],
+  ['GET', '/alerts?farmId=farm', membersButGuests],
   ['GET', '/farms', anyoneSignedIn],
   ['GET', '/deleted-farms', anyoneSignedIn],
   ['GET', '/invites', anyoneSignedIn],
-  ['POST', '/invites/accept', [400, 400, 400], { code: 'WRONG' }],
+  ['POST', '/invites/accept', [400, 400, 400, 400, 400], { code: 'WRONG' }],
   ['GET', '/farms/:farmId/teams', farmMembers],
-  ['PUT', '/farms/:farmId/teams/:teamId', [403, 403, 404]],
+  ['PUT', '/farms/:farmId/teams/:teamId', [403, 403, 403, 403, 404]],
   ['DELETE', '/farms/:farmId/teams/:teamId', farmOwnerOnly],
   ['GET', '/team', anyoneSignedIn],
-  ['POST', '/team', [400, 400, 400], { name: '' }],
-  ['POST', '/team/preview', [400, 400, 400], {}],
-  ['POST', '/team/join', [400, 400, 400], {}],
-  ['POST', '/team/code', [404, 404, 404]],
-  ['DELETE', '/team/code', [404, 404, 404]],
-  ['DELETE', '/team/people/:userId', [404, 404, 404]],
+  ['POST', '/team', [400, 400, 400, 400, 400], { name: '' }],
+  ['POST', '/team/preview', [400, 400, 400, 400, 400], {}],
+  ['POST', '/team/join', [400, 400, 400, 400, 400], {}],
+  ['POST', '/team/code', [404, 404, 404, 404, 404]],
+  ['DELETE', '/team/code', [404, 404, 404, 404, 404]],
+  ['DELETE', '/team/people/:userId', [404, 404, 404, 404, 404]],
   ['POST', '/team/leave', anyoneSignedIn],
-  ['POST', '/team/share', [404, 404, 404], { farmIds: ['farm'] }],
+  ['POST', '/team/share', [404, 404, 404, 404, 404], { farmIds: ['farm'] }],
   ['POST', '/team/unshare', anyoneSignedIn, { farmIds: ['farm'] }],
-  ['POST', '/invites/preview', [400, 400, 400], { code: 'WRONG' }],
+  ['POST', '/invites/preview', [400, 400, 400, 400, 400], { code: 'WRONG' }],
   ['POST', '/farms/:farmId/invites/cancel', farmOwnerOnly, { code: 'WRONG' }],
-  ['PATCH', '/farms/:farmId/guests/:userId', [403, 403, 404], { until: '2027-12-31' }],
+  ['PATCH', '/farms/:farmId/guests/:userId', [403, 403, 403, 403, 404], { until: '2027-12-31' }],
   ['GET', '/me', anyoneSignedIn],
   ['PATCH', '/me', anyoneSignedIn, { language: 'es' }],
   ['DELETE', '/me', anyoneSignedIn],
@@ -72,8 +74,10 @@ function giveUnknownRole(server, caller) {
 }
 
 test.each(routes)('%s %s answers each kind of user as it should', async (...row) => {
-  const [method, pattern, [ofOutsider, ofAdvisor, ofOwner], body] = row;
-  const { server, signIn, owner, advisor } = await startServerWithFarm();
+  const [method, pattern, [ofOutsider, ...ofMembers], body] = row;
+  const { server, signIn, owner, advisor, worker, guest } = await startServerWithEveryRole();
+  const pastGuest = await signIn('past-guest@example.com');
+  setRole(server.db, 'farm', pastGuest.user.id, 'guest', '2027-01-01');
   const stranger = await signIn('stranger@example.com');
   const former = await signIn('former@example.com');
   const unknown = await signIn('unknown@example.com', { role: 'advisor' });
@@ -88,10 +92,11 @@ test.each(routes)('%s %s answers each kind of user as it should', async (...row)
     .replace(':userId', advisor.user.id);
 
   const answered = [];
-  for (const caller of [server.anonymous, stranger, former, unknown, advisor, owner])
+  const outsiders = [stranger, former, unknown, pastGuest];
+  for (const caller of [server.anonymous, ...outsiders, guest, worker, advisor, owner])
     answered.push((await caller[method.toLowerCase()](url, body)).status);
 
-  expect(answered).toEqual([401, ofOutsider, ofOutsider, ofOutsider, ofAdvisor, ofOwner]);
+  expect(answered).toEqual([401, ...outsiders.map(() => ofOutsider), ...ofMembers]);
 });
 
 test('the table above has every route that is not public', async () => {

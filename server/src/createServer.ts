@@ -11,6 +11,7 @@ import { catalogueHistoryRoutes } from './features/catalogue-history/routes';
 import { catalogueRoutes } from './features/catalogue/routes';
 import { warnOfOldCatalogue } from './features/catalogue/warnOfOldCatalogue';
 import { purgeDeletedFarms } from './features/farms/deletion';
+import { endVisits } from './features/farms/endVisits';
 import { farmRoutes } from './features/farms/routes';
 import { healthRoutes } from './features/health/routes';
 import { inviteRoutes } from './features/invites/routes';
@@ -50,6 +51,7 @@ const features: Routes[] = [
 
 const tidyingJobs: Job[] = [
   purgeDeletedFarms,
+  endVisits,
   forgetLapsedAttempts,
   forgetExpiredSignInCodes,
   forgetExpiredSignIns,

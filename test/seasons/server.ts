@@ -35,7 +35,11 @@ export function openServer() {
       expect(results.filter(({ outcome }) => outcome !== 'applied')).toEqual([]);
 
       const page = JSON.parse(
-        readLogPage(db, { id: farmId }, requireKnownCursor(db, farmId, cursor)),
+        readLogPage(
+          db,
+          { farm: { id: farmId }, role: 'owner' },
+          requireKnownCursor(db, farmId, cursor),
+        ),
       );
       savePage(local.db, farmId, page);
       cursors.set(farmId, page.cursor);

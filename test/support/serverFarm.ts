@@ -1,7 +1,7 @@
 import { bodyOf } from '@notebook/domain/values/saved';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
-import { linkAdvisor } from '../../server/src/database/queries/members';
+import { linkAdvisor, setRole } from '../../server/src/database/queries/members';
 import { aCampaign, aFarm, saved } from './builders';
 import { aRecommendation } from './fieldBuilders';
 import { startTestServer } from './testServer';
@@ -82,4 +82,15 @@ export async function startServerWithFarm(options = {}) {
   linkAdvisor(server.db, 'farm', advisor.user.id);
 
   return { server, signIn, owner, advisor, farm, campaign };
+}
+
+/** The same farm, with a worker and a guest whose last day is 30 June 2027. */
+export async function startServerWithEveryRole() {
+  const started = await startServerWithFarm();
+  const worker = await started.signIn('worker@example.com');
+  // An advisor's account, which must give a guest nothing.
+  const guest = await started.signIn('guest@example.com', { role: 'advisor' });
+  setRole(started.server.db, 'farm', worker.user.id, 'worker');
+  setRole(started.server.db, 'farm', guest.user.id, 'guest', '2027-06-30');
+  return { ...started, worker, guest };
 }

@@ -24,6 +24,7 @@ const impostors = {
 /** The app's real database and sync, with no screens, on a link and a battery that can fail. */
 export async function createFaultyPhone(server, email, profile = {}) {
   let token;
+  let tracker;
   let fault = null;
   let clockErrorMs = 0;
 
@@ -48,6 +49,7 @@ export async function createFaultyPhone(server, email, profile = {}) {
   // SQLite itself rolls back what a killed app left half done.
   function logQuery(statement) {
     if (!/^(ROLLBACK|RELEASE)/.test(statement) && isDue('kill')) throw new Error('Killed');
+    tracker.logQuery(statement);
   }
 
   async function signIn() {
@@ -59,10 +61,11 @@ export async function createFaultyPhone(server, email, profile = {}) {
   const user = await signIn();
   const db = drizzle(new Sqlite(':memory:'), { logger: { logQuery } });
   const clock = { now: () => new Date(server.clock.now().getTime() + clockErrorMs) };
-  const local = openLocalData(
-    { databases: { open: () => db }, clock, randomId: randomUUID },
-    user.id,
-  );
+  function open(_file, changes) {
+    tracker = changes;
+    return db;
+  }
+  const local = openLocalData({ databases: { open }, clock, randomId: randomUUID }, user.id);
   const api = createApi({ fetch }, '', {
     token: async () => token,
     onRefused: async () => undefined,

@@ -1,4 +1,5 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { conversationTables } from '@notebook/domain/access/rowAccess';
+import { and, eq, ne, or } from 'drizzle-orm';
 
 import type { Database } from '../services/databases';
 import { answers } from './tables/answers';
@@ -13,10 +14,32 @@ import { unsentPhotos } from './tables/unsentPhotos';
 
 /** Removes the phone's copy of a farm, except for its outbox and its unsent photos. */
 export function dropFarm(db: Database, farmId: string): void {
+  dropRowsOfFarm(db, farmId);
+  db.delete(members).where(eq(members.farmId, farmId)).run();
+}
+
+/** Removes all that came from the farm's log. */
+export function dropRowsOfFarm(db: Database, farmId: string): void {
   const derived = [answers, citations, reviews, reviewQueue];
-  for (const table of [...Object.values(rowTables), log, members, ...derived]) {
+  for (const table of [...Object.values(rowTables), log, ...derived]) {
     db.delete(table).where(eq(table.farmId, farmId)).run();
   }
+}
+
+/** Removes a farm's messages and read markers. Only a message that was never sent stays in the outbox. */
+export function dropConversation(db: Database, farmId: string): void {
+  for (const name of conversationTables) {
+    const table = rowTables[name];
+    db.delete(table).where(eq(table.farmId, farmId)).run();
+    db.delete(log)
+      .where(and(eq(log.farmId, farmId), eq(log.table, name)))
+      .run();
+  }
+
+  const isSentMessage = and(eq(outbox.table, 'messages'), eq(outbox.replayed, true));
+  db.delete(outbox)
+    .where(and(eq(outbox.farmId, farmId), or(isSentMessage, eq(outbox.table, 'read_markers'))))
+    .run();
 }
 
 export function dropOthersChanges(db: Database, farmId: string, userId: string): void {

@@ -4,6 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import { bodyField } from './bodyField';
 import { isAmong } from './isAmong';
 import type { LocalData } from './localData';
+import { mayWrite } from './mayWrite';
 import { openPartsOf } from './openParts';
 import { readPhotos } from './queries/photos';
 import { readRows, selectRows } from './readRows';
@@ -22,7 +23,7 @@ export function keepJobPhotos(local: LocalData, farmId: string, partIds: string[
   if (taken.length === 0) return;
 
   const [holder] = openPartsOf(db, readRows(db, 'records', partIds));
-  if (holder === undefined) return;
+  if (holder === undefined || !mayWrite(local, farmId, 'records', holder.id)) return;
 
   const rows = selectRows(db, 'records', {
     where: isAmong(records.id, partIds),

@@ -1,3 +1,4 @@
+import { type Role, roleAmong } from '@notebook/domain/farms/member';
 import { sql } from 'drizzle-orm';
 import { createContext, use } from 'react';
 import { createStore, type StoreApi } from 'zustand';
@@ -7,6 +8,7 @@ import type { Clock, Services } from '../services/services';
 import { ChangeTracker } from './ChangeTracker';
 import { fillStoredBodies } from './fillStoredBodies';
 import { migrate } from './migrate';
+import { readMembers } from './queries/members';
 import { inTransaction } from './transaction';
 import { updateAnswers } from './writeAnswers';
 import { updateCitations } from './writeCitations';
@@ -18,6 +20,8 @@ export type LocalData = {
   clock: Clock;
   randomId(): string;
   changes: ChangeTracker;
+  /** Every save asks, so it is read again only when the farm's members change. */
+  roleOn(farmId: string): Role | null;
   /** Counts this user's writes to the outbox, each of which starts a sync. */
   saves: StoreApi<number>;
 };
@@ -37,7 +41,19 @@ export function openLocalData(
   fillStoredBodies(db);
   updateCitations(db);
   updateAnswers(db);
-  return { db, userId, clock, randomId, changes, saves: createStore(() => 0) };
+  const roleOn = rememberRoles(db, changes, userId);
+  return { db, userId, clock, randomId, changes, roleOn, saves: createStore(() => 0) };
+}
+
+function rememberRoles(db: Database, changes: ChangeTracker, userId: string): LocalData['roleOn'] {
+  const readers = new Map<string, () => Role | null>();
+  return (farmId) => {
+    const read =
+      readers.get(farmId) ??
+      changes.remember(farmId, () => roleAmong(readMembers(db, farmId), userId));
+    readers.set(farmId, read);
+    return read();
+  };
 }
 
 function databaseFileOf(userId: string): string {

@@ -13,7 +13,7 @@ import {
   type DatesRefusal,
   planMove,
 } from '@notebook/domain/farms/campaignChanges';
-import { advisorsAmong, ownerAmong, roleAmong } from '@notebook/domain/farms/member';
+import { advisorsAmong, ownerAmong } from '@notebook/domain/farms/member';
 import { type Day, dayOf } from '@notebook/domain/values/day';
 import { isSamePeriod, isWithin } from '@notebook/domain/values/period';
 import { eq } from 'drizzle-orm';
@@ -65,9 +65,8 @@ export function reopenCampaign(local: LocalData, key: CampaignKey): void {
 
 /** A status decides who gets a gap or an overlap between rows, so none is left for it to decide. */
 function saveStatus(local: LocalData, key: CampaignKey, status: Campaign['status']): void {
-  const { db, userId } = local;
-  const role = roleAmong(readMembers(db, key.farmId), userId);
-  if (!can(role, status === 'closed' ? 'close-campaign' : 'reopen-campaign'))
+  const { db } = local;
+  if (!can(local.roleOn(key.farmId), status === 'closed' ? 'close-campaign' : 'reopen-campaign'))
     throw new CampaignRefusedError('not-allowed');
 
   const campaign = requireCampaign(db, key);
@@ -132,10 +131,11 @@ export function deleteCampaign(local: LocalData, key: CampaignKey): void {
 
 /** What to offer a new farm whose entries, one of them on this day, begin in the autumn before its year. */
 export function readAutumnStart(
-  { db, clock }: LocalData,
+  { db, clock, roleOn }: LocalData,
   calendar: Calendar,
   day: Day,
 ): Campaign | null {
+  if (!can(roleOn(calendar.farmId), 'write:campaigns')) return null;
   const moved = autumnStartFor(calendar, day, dayOf(clock.now()));
   if (moved === null) return null;
   return isWithin(moved, readFirstBusyDay(db, calendar.farmId) ?? day) ? moved : null;

@@ -5,9 +5,11 @@ import { bodyOf, type Bookkeeping } from '@notebook/domain/values/saved';
 import { sql } from 'drizzle-orm';
 
 import { ClosedCampaignError } from '../errors/ClosedCampaignError';
+import { NotAllowedError } from '../errors/NotAllowedError';
 import type { Database } from '../services/databases';
 import { readCampaignRefusing } from './closedCampaigns';
 import { announceSave, changeFarm, type LocalData } from './localData';
+import { mayWrite } from './mayWrite';
 import { leadingPartOf } from './openParts';
 import { removeDraftsOfRow } from './queries/drafts';
 import { readJob } from './queries/jobs';
@@ -29,7 +31,8 @@ export type RowChange = Edit<object> & { deleted: boolean };
 
 /**
  * Writes the row and its change in one transaction, and never waits for the network. Like `updateRow`
- * and `deleteRow`, it throws a `ClosedCampaignError` rather than change a closed campaign.
+ * and `deleteRow`, it throws a `ClosedCampaignError` rather than change a closed campaign, and a
+ * `NotAllowedError` rather than do what the user's role may not.
  */
 export function saveRow<Table extends TableName>(
   local: LocalData,
@@ -95,6 +98,7 @@ export function writeChange(
 ): string {
   const { db, userId } = local;
   const { farmId, id = local.randomId(), baseRevision = null, deleted } = edit;
+  if (!mayWrite(local, farmId, table, edit.id)) throw new NotAllowedError(table);
   const body = assertBody(table, edit.body);
   const closed = readCampaignRefusing(db, farmId, { table, rowId: id }, deleted ? null : body);
   if (closed !== null) throw new ClosedCampaignError(closed);

@@ -2,10 +2,12 @@ import { ApiError } from '../api/client';
 import type { Words } from '../i18n/useWords';
 import { saysDiskIsFull } from './causes';
 import { ClosedCampaignError } from './ClosedCampaignError';
+import { NotAllowedError } from './NotAllowedError';
 
 /** What to tell the user about a failure, where a screen has nothing more particular to say. */
 export function failureText(error: unknown, { t }: Words): string {
   if (error instanceof ClosedCampaignError) return t('closed.refusal', { year: error.year });
+  if (error instanceof NotAllowedError) return t('roles.notAllowed');
   if (!(error instanceof ApiError))
     return t(saysDiskIsFull(error) ? 'common.errors.phoneFull' : 'common.errors.phone');
 

@@ -1,7 +1,8 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { readDrafts, type StoredDraft } from '../database/queries/drafts';
+import { useLocalData } from '../database/localData';
+import { readDraftsToOffer, type StoredDraft } from '../database/queries/drafts';
 import { useFarmQuery } from '../database/useLiveQuery';
 import { useWords } from '../i18n/useWords';
 import { useToday } from '../services/useToday';
@@ -15,7 +16,8 @@ import { useOccasion } from './useOccasionWords';
 
 /** Offers back the forms that were left, or that were open when the app was killed. */
 export function UnfinishedDrafts({ farmId }: { farmId: string | null }): ReactNode {
-  const drafts = useFarmQuery(readDrafts, farmId, useToday());
+  const { userId } = useLocalData();
+  const drafts = useFarmQuery(readDraftsToOffer, farmId, userId, useToday());
   return drafts.map((draft) => <UnfinishedDraft key={draft.key} draft={draft} />);
 }
 

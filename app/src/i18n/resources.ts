@@ -49,6 +49,7 @@ import { products } from './words/products';
 import { recommendations } from './words/recommendations';
 import { recordFields } from './words/recordFields';
 import { records } from './words/records';
+import { roles } from './words/roles';
 import { rules } from './words/rules';
 import { sigpac } from './words/sigpac';
 import { slips } from './words/slips';
@@ -108,6 +109,7 @@ const subjects = {
   recommendations,
   recordFields,
   records,
+  roles,
   nitrogen,
   occasional,
   measures,

@@ -5,6 +5,7 @@ import { useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useUser } from '../api/signedIn';
+import { useMembers } from '../components/farms/useMembers';
 import { hasAnyPlot } from '../database/queries/farms';
 import { countOpenIncidents } from '../database/queries/incidents';
 import { countUnread } from '../database/queries/messages';
@@ -25,6 +26,7 @@ type Props = { farm: Farm; campaign: Campaign };
 export function FarmTabs({ farm, campaign }: Props): ReactNode {
   const farmId = farm.id;
   const { t } = useWords();
+  const { may } = useMembers(farmId);
   const hasPlots = useFarmQuery(hasAnyPlot, farmId);
   const openIncidents = useFarmQuery(countOpenIncidents, farmId).get(farmId);
   const unread = useLiveQuery(countUnread, useUser().id, farmId).get(farmId);
@@ -55,17 +57,19 @@ export function FarmTabs({ farm, campaign }: Props): ReactNode {
         >
           {() => (hasPlots ? <IncidentList farmId={farmId} campaign={campaign} /> : firstPlot)}
         </Tabs.Screen>
-        <Tabs.Screen
-          name="Messages"
-          initialParams={{ farmId }}
-          options={tabOptions({
-            icon: 'message-outline',
-            label: t('farms.tabs.messages'),
-            count: unread?.messages,
-          })}
-        >
-          {() => <MessagesTab farmId={farmId} />}
-        </Tabs.Screen>
+        {may('read-messages') && (
+          <Tabs.Screen
+            name="Messages"
+            initialParams={{ farmId }}
+            options={tabOptions({
+              icon: 'message-outline',
+              label: t('farms.tabs.messages'),
+              count: unread?.messages,
+            })}
+          >
+            {() => <MessagesTab farmId={farmId} />}
+          </Tabs.Screen>
+        )}
         <Tabs.Screen
           name="Farm"
           options={tabOptions({ icon: 'barn', label: t('farms.tabs.farm') })}

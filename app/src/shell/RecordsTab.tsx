@@ -2,6 +2,7 @@ import type { Campaign } from '@notebook/domain/farms/campaign';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { GuestNotice } from '../components/farms/RoleNotices';
 import { AddMenu } from '../components/records/AddMenu';
 import { SyncNotices } from '../components/sync/SyncNotices';
 import { ExpiryReminder } from '../features/crew/ExpiryReminder';
@@ -38,6 +39,7 @@ function Overview({ farmId, campaign }: Props): ReactNode {
           text={t('campaigns.closedText')}
         />
       )}
+      <GuestNotice farmId={farmId} />
       <SyncNotices farmId={farmId} />
       <UnfinishedDrafts farmId={farmId} />
       <OpenRecommendations farmId={farmId} />

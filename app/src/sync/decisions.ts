@@ -6,6 +6,7 @@ import { keepJobPhotos } from '../database/jobPhotos';
 import { readJobKey, readPartIds, readUnsentOfEntry } from '../database/jobVersions';
 import { announceSave, type LocalData } from '../database/localData';
 import { readSentVersions } from '../database/log';
+import { mayWrite } from '../database/mayWrite';
 import { followPlotsBack } from '../database/plots/followers';
 import { isFarmLost } from '../database/queries/farmSyncs';
 import { readRows } from '../database/readRows';
@@ -79,7 +80,7 @@ function keepForCitations(local: LocalData, change: OutboxChange): void {
     ...readSentVersions(local.db, change),
     ...readUnsentVersions(local.db, change),
   ];
-  if (versionsLeft.length === 0)
+  if (versionsLeft.length === 0 && mayWrite(local, farmId, table))
     writeChange(local, table, { farmId, id: rowId, body, deleted: true });
 }
 

@@ -1,5 +1,9 @@
 import { fillPage, logPageShape } from '@notebook/domain/api/sync';
 
+import { dropRowsOfFarm } from '../database/dropFarm';
+import { readOutbox } from '../database/queries/outbox';
+import { rebuildRow } from '../database/rebuildRow';
+import type { Database } from '../services/databases';
 import { pageTimeLimitMs, type SyncContext } from './context';
 import { regainFarm } from './lostFarms';
 import { savePage } from './savePage';
@@ -15,9 +19,16 @@ export async function pullFarm(
   const path = `/farms/${farmId}/changes${after ? `?after=${after}` : ''}`;
   const page = await api.json({ method: 'GET', path, timeLimitMs: pageTimeLimitMs }, logPageShape);
   redraws.write(farmId, () => {
+    if (page.startsOver) startOver(local.db, farmId);
     completeJobs(local, savePage(local.db, farmId, fillPage(page)));
     // A lost farm has no cursor, so it comes back with its first page.
     if (after === null) regainFarm(local.db, farmId);
   });
   return page.more ? pullFarm(context, farmId, page.cursor) : page.cursor;
+}
+
+/** What has not been sent stays in sight. */
+function startOver(db: Database, farmId: string): void {
+  dropRowsOfFarm(db, farmId);
+  for (const change of readOutbox(db, farmId)) rebuildRow(db, change);
 }

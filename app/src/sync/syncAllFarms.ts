@@ -7,6 +7,7 @@ import { readFarmSyncs } from '../database/queries/farmSyncs';
 import { readFarmsWithChanges } from '../database/queries/outbox';
 import type { Database } from '../services/databases';
 import type { SyncContext } from './context';
+import { endListedVisits } from './guestVisits';
 import { repeatUnlinks } from './repeatUnlinks';
 import { saveFarmList } from './saveFarmList';
 import { type DueFarm, syncFarm } from './syncFarm';
@@ -20,9 +21,14 @@ export async function syncAllFarms(context: SyncContext): Promise<void> {
   const listFarms = () => api.json({ method: 'GET', path: '/farms' }, farmListShape);
   const firstList = await listFarms();
   const isOutdated = await repeatUnlinks(context, firstList.farms);
-  const { farms, catalogueVersion, user, teamRequests } = isOutdated
-    ? await listFarms()
-    : firstList;
+  const {
+    farms: listed,
+    catalogueVersion,
+    user,
+    teamRequests,
+  } = isOutdated ? await listFarms() : firstList;
+  const pastIds = endListedVisits(context, listed);
+  const farms = listed.filter(({ id }) => !pastIds.includes(id));
   const known = readFarmSyncs(local.db);
   const cursors = new Map(known.map(({ farmId, cursor }) => [farmId, cursor]));
   const newIds = new Set(farms.filter(({ id }) => !cursors.get(id)).map(({ id }) => id));
@@ -40,7 +46,10 @@ export async function syncAllFarms(context: SyncContext): Promise<void> {
   reportProgress();
   saveFarmList(context, farms, known);
 
-  const failures = await syncEach(context, findDueFarms(local.db, farms, cursors), (farmId) => {
+  const due = findDueFarms(local.db, farms, cursors).filter(
+    ({ farmId }) => !pastIds.includes(farmId),
+  );
+  const failures = await syncEach(context, due, (farmId) => {
     if (newIds.delete(farmId)) reportProgress();
   });
   if (!failures.some(isOfEveryFarm)) await uploadPhotos(context);

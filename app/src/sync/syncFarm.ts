@@ -1,6 +1,7 @@
 import { ApiError } from '../api/client';
 import { writeFarmSync } from '../database/queries/farmSyncs';
 import type { SyncContext } from './context';
+import { forgetConversation } from './guestVisits';
 import { loseFarm, loseLink } from './lostFarms';
 import { pullFarm } from './pullFarm';
 import { pushFarm } from './pushFarm';
@@ -43,7 +44,10 @@ export async function syncFarm(context: SyncContext, farm: DueFarm): Promise<voi
     }
   }
 
-  redraws.write(farm.farmId, () => settleOutbox(local, farm.farmId));
+  redraws.write(farm.farmId, () => {
+    forgetConversation(local, farm.farmId);
+    settleOutbox(local, farm.farmId);
+  });
 }
 
 async function exchange(context: SyncContext, farm: DueFarm): Promise<void> {

@@ -2,7 +2,9 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { type Api, ApiError } from '../api/client';
 import { readLastSync, writeLastSync } from '../database/queries/lastSync';
+import { readVisits } from '../database/queries/members';
 import type { SyncServices } from './context';
+import { endVisits } from './guestVisits';
 import { createRedraws } from './redraws';
 import { failureOf, type SyncFailure, type SyncStatus } from './status';
 import { syncAllFarms } from './syncAllFarms';
@@ -25,6 +27,7 @@ export function createSyncer(services: SyncServices, onError?: (error: unknown) 
   const status = createStatus(readLastSync(local.db));
   const redraws = createRedraws(local, () => isStopped);
   const api = stoppable(services.api, () => isStopped);
+  const visits = local.changes.remember(null, () => readVisits(local.db, local.userId));
 
   let isStopped = false;
   let latest = Promise.resolve();
@@ -62,6 +65,7 @@ export function createSyncer(services: SyncServices, onError?: (error: unknown) 
   }
 
   async function syncAndNoteTime(): Promise<void> {
+    endVisits(services, visits());
     await syncAllFarms({ ...services, api, status, redraws });
     const lastSyncedAt = local.clock.now().toISOString();
     writeLastSync(local.db, lastSyncedAt);

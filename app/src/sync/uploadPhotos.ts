@@ -17,6 +17,8 @@ const obstacles: Partial<Record<ApiError['code'], PhotoObstacle>> = {
   'too-large': 'too-large',
   'invalid-request': 'refused',
   'unsupported-type': 'refused',
+  // Whoever took it has since become a guest.
+  'owner-only': 'refused',
   offline: 'stalled',
   'server-down': 'stalled',
   'server-error': 'stalled',

@@ -21,6 +21,10 @@ test('an advisor may not reopen a campaign, choose who has access, or delete the
   ]);
 });
 
+test('a guest may only read the notebook and leave', () => {
+  expect(actions.filter((action) => can('guest', action, atBest))).toEqual(['read', 'leave']);
+});
+
 test.each([
   ['a stranger', null],
   ['a former advisor', 'former'],

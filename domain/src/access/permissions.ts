@@ -31,7 +31,7 @@ export const permissions: Record<Action, Record<ActiveRole, Permission>> = {
   'write:plots': { owner: 'yes', advisor: 'yes', worker: 'no', guest: 'no' },
   'write:outlines': { owner: 'yes', advisor: 'yes', worker: 'no', guest: 'no' },
   'write:plot_groups': { owner: 'yes', advisor: 'yes', worker: 'no', guest: 'no' },
-  // The first record of a year needs its campaign.
+  // A worker's new campaign must have the dates that the calendar already gives its year.
   'write:campaigns': { owner: 'yes', advisor: 'yes', worker: 'new-rows', guest: 'no' },
   'write:people': { owner: 'yes', advisor: 'yes', worker: 'own-rows', guest: 'no' },
   'write:machines': { owner: 'yes', advisor: 'yes', worker: 'own-rows', guest: 'no' },
@@ -43,7 +43,8 @@ export const permissions: Record<Action, Record<ActiveRole, Permission>> = {
   'write:trap_counts': { owner: 'yes', advisor: 'yes', worker: 'own-rows', guest: 'no' },
   'write:messages': { owner: 'own-rows', advisor: 'own-rows', worker: 'own-rows', guest: 'no' },
   'write:read_markers': { owner: 'own-rows', advisor: 'own-rows', worker: 'own-rows', guest: 'no' },
-  // Enough to apply or decline a recommendation. Writing its advice also takes `recommend`.
+  // Enough to decline a recommendation, since applying one only saves a record.
+  // Writing its advice also takes `recommend`.
   'write:recommendations': { owner: 'yes', advisor: 'yes', worker: 'no', guest: 'no' },
   // Enough to withdraw a signature. Giving one also takes `sign`.
   'write:signatures': { owner: 'own-rows', advisor: 'own-rows', worker: 'no', guest: 'no' },

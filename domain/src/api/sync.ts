@@ -113,6 +113,8 @@ export const logPageShape = type({
   entries: logEntryShape.array(),
   cursor: cursorShape,
   more: 'boolean',
+  /** The cursor was a guest's, who is now sent all. The page is the log's first: drop the old copy. */
+  'startsOver?': 'boolean',
   /** The fingerprint of the server's shapes. If it is the app's, a first sync is spared the filling. */
   'shapes?': 'string',
 });

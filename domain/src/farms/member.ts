@@ -1,5 +1,7 @@
 import { type } from 'arktype';
 
+import type { Day } from '../values/day';
+
 /** Someone with a part in a farm. Former members stay listed, so that their records keep a name. */
 export const memberShape = type({
   userId: 'string',
@@ -36,4 +38,12 @@ export function advisorsAmong(members: Member[]): Member[] {
 export function roleAmong(members: Member[], userId: string): Member['role'] | null {
   if (members.length === 0) return 'owner';
   return members.find((member) => member.userId === userId)?.role ?? null;
+}
+
+/** A guest's last day is theirs to its end. */
+export function hasVisitEnded(
+  { role, until }: Pick<Member, 'role' | 'until'>,
+  today: Day,
+): boolean {
+  return role === 'guest' && (until ?? '') < today;
 }

@@ -36,8 +36,8 @@ export function requirePermission(access: Access, action: Action): void {
 }
 
 /** `can`, for the user who made the request. */
-export function allows({ role, user }: Access, action: Action, { isOwnRow = false } = {}): boolean {
-  return can(role, action, { accountType: user.role, isOwnRow });
+export function allows({ role, user }: Access, action: Action): boolean {
+  return can(role, action, { accountType: user.role });
 }
 
 function requireReader(db: Database, user: User, farmId: string): Access {

@@ -29,7 +29,13 @@ function apiOf({ db }, user, clock) {
     async json({ method, path, body }) {
       if (method === 'POST') return { results: pushChanges(services, user, farmId, body) };
       const [, after = null] = path.split('?after=');
-      return JSON.parse(readLogPage(db, { id: farmId }, requireKnownCursor(db, farmId, after)));
+      return JSON.parse(
+        readLogPage(
+          db,
+          { farm: { id: farmId }, role: 'owner' },
+          requireKnownCursor(db, farmId, after),
+        ),
+      );
     },
   };
 }

@@ -1,16 +1,20 @@
 import { can } from '@notebook/domain/access/can';
 import type { Action } from '@notebook/domain/access/permissions';
+import { mayChange } from '@notebook/domain/access/rowAccess';
 import { type Member, roleAmong } from '@notebook/domain/farms/member';
+import type { TableName } from '@notebook/domain/rows/tables';
 
 import { useUser } from '../../api/signedIn';
 import { readMembers } from '../../database/queries/members';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 
-type Members = {
+export type Members = {
   members: Member[];
   /** Whether the user may do that on this farm. For a write, it answers for a row of their own. */
   may(action: Action): boolean;
+  /** Whether they may edit or delete all of these rows. */
+  mayChange(table: TableName, ...rows: { authorId: string }[]): boolean;
   nameOf(userId: string): string;
 };
 
@@ -24,6 +28,7 @@ export function useMembers(farmId: string): Members {
   return {
     members,
     may: (action) => can(role, action, { accountType: user.role, isOwnRow: true }),
+    mayChange: (table, ...rows) => mayChange({ userId: user.id, role }, table, rows),
     nameOf: (userId) =>
       userId === user.id ? user.displayName : memberFor(userId)?.displayName || t('common.someone'),
   };

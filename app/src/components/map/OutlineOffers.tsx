@@ -9,6 +9,7 @@ import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
+import { useMembers } from '../farms/useMembers';
 
 /** Shown while a plot with a reference lacks its outline, or with `evenUnreferenced` while any does. */
 export function GetOutlinesButton({
@@ -21,7 +22,9 @@ export function GetOutlinesButton({
   const { t } = useWords();
   const { navigate } = useNavigation();
   const plots = useFarmQuery(readPlotsToOutline, farmId, useToday());
+  const { may } = useMembers(farmId);
   const hasReferences = plots.some(({ sigpacRef }) => namesEnclosure(sigpacRef));
+  if (!may('write:outlines')) return null;
   if (!hasReferences && !(evenUnreferenced && plots.length > 0)) return null;
 
   return (
@@ -38,7 +41,8 @@ export function PlotOutlineButton({ plot }: { plot: Plot }): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
   const outlines = useLiveQuery(readOutlines, [{ id: plot.id, sigpacRef: plot.sigpacRef }]);
-  if (outlines.size > 0 || plot.archived) return null;
+  const { may } = useMembers(plot.farmId);
+  if (outlines.size > 0 || plot.archived || !may('write:outlines')) return null;
 
   const hasReference = namesEnclosure(plot.sigpacRef);
   const place = { farmId: plot.farmId, plotId: plot.id };

@@ -5,6 +5,7 @@ import { readPlotGroups } from '../../database/queries/plotGroups';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import { Chip } from '../../ui/Chip';
+import { useMembers } from '../farms/useMembers';
 import { PlotGroupSheet } from './PlotGroupSheet';
 import { PlotIAmInChip } from './PlotIAmInChip';
 import { PlotSetChips } from './PlotSetChips';
@@ -18,6 +19,7 @@ export function PlotChecklist(list: Props): ReactNode {
   const { farmId, plots, day, value, onChange } = list;
   const words = useWords();
   const groups = useFarmQuery(readPlotGroups, farmId);
+  const { may } = useMembers(farmId);
   const [isGrouping, setGrouping] = useState(false);
   const sets = [...setsOfGroups(groups, plots, words), ...setsOfCrops(plots, day, words)];
   const here = useFarmQuery(hasOutlines, farmId) && plots.length > 1 && (
@@ -28,7 +30,7 @@ export function PlotChecklist(list: Props): ReactNode {
       onPick={(id) => onChange(withPlot(value, id))}
     />
   );
-  const newGroup = plots.length > mostAsChips && (
+  const newGroup = plots.length > mostAsChips && may('write:plot_groups') && (
     <Chip icon="plus" label={words.t('plotGroups.add')} onPress={() => setGrouping(true)} />
   );
 

@@ -28,12 +28,13 @@ export function AddMenu({ farmId, campaign, plotIds }: Props): ReactNode {
   const { t } = useWords();
   const { may } = useMembers(farmId);
   const [isOpen, setOpen] = useState(false);
+  if (!may('write:records')) return null;
 
   return (
     <>
       <AddButton
         label={t('records.add')}
-        disabled={campaign.status === 'closed' || !may('write:records')}
+        disabled={campaign.status === 'closed'}
         onPress={() => setOpen(true)}
       />
       {isOpen && <AddSheet farmId={farmId} plotIds={plotIds} onClose={() => setOpen(false)} />}

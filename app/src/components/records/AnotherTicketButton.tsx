@@ -7,6 +7,7 @@ import { Button } from '../../ui/Button';
 import { Wrap } from '../../ui/layout';
 import { useOverlays } from '../../ui/Overlays';
 import { useIsClosed } from '../farms/useIsClosed';
+import { useMembers } from '../farms/useMembers';
 
 /** Under one of today's harvests: the next load from the same plots to the same buyer. */
 export function AnotherTicketButton({
@@ -18,7 +19,8 @@ export function AnotherTicketButton({
   const { navigate } = useNavigation();
   const { toast } = useOverlays();
   const isClosed = useIsClosed(farmId, date);
-  if (isClosed) return null;
+  const { may } = useMembers(farmId);
+  if (isClosed || !may('write:records')) return null;
 
   function open(): void {
     // The last ticket's "Saved" would cover this one's number.

@@ -3,6 +3,7 @@ import type { TableName } from '@notebook/domain/rows/tables';
 import { useNavigation } from '@react-navigation/native';
 
 import { useLocalData } from '../../database/localData';
+import { mayWrite } from '../../database/mayWrite';
 import { leadingPartOf } from '../../database/openParts';
 import { readCalendar } from '../../database/queries/campaigns';
 import { readJob } from '../../database/queries/jobs';
@@ -14,14 +15,16 @@ type Place = RowKey & { farmId: string };
 /** For lists that hold rows of any table. */
 export function useOpenRow(): { viewRow(place: Place): void; editRow(place: Place): void } {
   const { navigate } = useNavigation();
-  const { db } = useLocalData();
+  const local = useLocalData();
+  const { db } = local;
   const openRecordForm = useOpenRecordForm();
 
   function viewRow(place: Place): void {
     const { farmId, table, rowId } = place;
     if (table === 'records') navigate('RecordDetail', { recordId: rowId });
     else if (table === 'plots') navigate('PlotPage', { farmId, plotId: rowId });
-    else editRow(place);
+    else if (mayWrite(local, farmId, table, rowId)) editRow(place);
+    else navigate('FarmHome', { farmId });
   }
 
   function editRecord({ farmId, rowId: recordId }: Place): void {

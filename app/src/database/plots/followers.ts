@@ -12,6 +12,7 @@ import Big from 'big.js';
 
 import type { Database } from '../../services/databases';
 import type { LocalData } from '../localData';
+import { mayWrite } from '../mayWrite';
 import { readCalendar } from '../queries/campaigns';
 import { readCitedPlots } from '../queries/farms';
 import { readRecordsCiting } from '../queries/records';
@@ -110,6 +111,7 @@ export function followPlotsBack(local: LocalData, discarded: Plot[]): void {
   for (const [farmId, plots] of groupBy(edited, ({ after }) => after.farmId)) {
     for (const follower of findFollowers(local.db, farmId, plots)) {
       const { record, wholeAreaHa } = follower;
+      if (!mayWrite(local, farmId, 'records', record.id)) continue;
       saveFollower(local, follower, 'areaHa' in record && new Big(record.areaHa).eq(wholeAreaHa));
     }
   }

@@ -1,9 +1,12 @@
-import type { TableName } from '@notebook/domain/rows/tables';
+import { mayChange } from '@notebook/domain/access/rowAccess';
+import { roleAmong } from '@notebook/domain/farms/member';
+import { type TableName, tableNames } from '@notebook/domain/rows/tables';
 import type { Day } from '@notebook/domain/values/day';
 import { and, eq, gte, isNull, lt, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { drafts } from '../tables/drafts';
+import { readMembers } from './members';
 
 export type StoredDraft = typeof drafts.$inferSelect;
 
@@ -32,6 +35,21 @@ export function readDrafts(db: Database, farmId: string | null, today: Day): Sto
     .where(and(isOfFarm, or(isNull(drafts.keptUntil), gte(drafts.keptUntil, today))))
     .orderBy(sql`rowid`)
     .all();
+}
+
+/** Without those that the user's role could no longer save. They stay, in case it changes back. */
+export function readDraftsToOffer(
+  db: Database,
+  farmId: string | null,
+  userId: string,
+  today: Day,
+): StoredDraft[] {
+  const all = readDrafts(db, farmId, today);
+  if (farmId === null || all.length === 0) return all;
+
+  const editor = { userId, role: roleAmong(readMembers(db, farmId), userId) };
+  const barred = tableNames.filter((table) => !mayChange(editor, table, []));
+  return all.filter(({ subject }) => !barred.some((table) => subject.startsWith(`${table}/`)));
 }
 
 export function writeDraft(db: Database, draft: StoredDraft): void {

@@ -55,6 +55,15 @@ export function readFarmers(
     WHERE user_id <> ${userId} AND ${inArray(members.role, ['owner', 'worker'])}`);
 }
 
+/** The user's own place on each farm where they are a guest. */
+export function readVisits(db: Database, userId: string): (typeof members.$inferSelect)[] {
+  return db
+    .select()
+    .from(members)
+    .where(and(eq(members.userId, userId), eq(members.role, 'guest')))
+    .all();
+}
+
 export function hasSharedFarm(db: Database, userId: string): boolean {
   const isOtherMember = and(
     ne(members.userId, userId),

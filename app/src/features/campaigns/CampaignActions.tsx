@@ -19,6 +19,7 @@ export function CampaignActions({ campaign }: { campaign: Campaign }): ReactNode
   const attempt = useAttempt();
   const place = { farmId: campaign.farmId, campaignId: campaign.id };
   const isClosed = campaign.status === 'closed';
+  if (!may('write:campaigns')) return null;
 
   return (
     <View style={styles.actions}>

@@ -1,6 +1,7 @@
 import { isMisnamed } from '@notebook/domain/farms/campaign';
 import type { ReactNode } from 'react';
 
+import { useMembers } from '../../components/farms/useMembers';
 import { readCampaignsInUse } from '../../database/queries/campaigns';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
@@ -21,17 +22,20 @@ export function CampaignListScreen({
   const { farmId, campaignId } = route.params;
   const { t, format } = useWords();
   const campaigns = useFarmQuery(readCampaignsInUse, farmId, useToday());
+  const { may } = useMembers(farmId);
 
   return (
     <Screen
       title={t('campaigns.title')}
       footer={
-        <Button
-          kind="main"
-          icon="plus"
-          label={t('campaigns.new')}
-          onPress={() => navigation.navigate('CampaignForm', { farmId })}
-        />
+        may('write:campaigns') && (
+          <Button
+            kind="main"
+            icon="plus"
+            label={t('campaigns.new')}
+            onPress={() => navigation.navigate('CampaignForm', { farmId })}
+          />
+        )
       }
     >
       {campaigns.map((campaign) => (

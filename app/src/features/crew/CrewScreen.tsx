@@ -2,6 +2,7 @@ import type { Machine } from '@notebook/domain/farms/machine';
 import type { ReactNode } from 'react';
 
 import { ExpiryTag } from '../../components/crew/ExpiryTag';
+import { useMembers } from '../../components/farms/useMembers';
 import { readFarmExpiries } from '../../database/queries/expiries';
 import { readArchivedIds, readMachines, readPeople } from '../../database/queries/farms';
 import { useFarmQuery } from '../../database/useLiveQuery';
@@ -20,6 +21,7 @@ export function CrewScreen({ route, navigation: { navigate } }: ScreenPropsOf<'C
   const { farmId } = route.params;
   const words = useWords();
   const { t } = words;
+  const { may, mayChange } = useMembers(farmId);
   const people = useFarmQuery(readPeople, farmId);
   const machines = useFarmQuery(readMachines, farmId);
   const archivedPeople = useFarmQuery(readArchivedIds, farmId, 'people');
@@ -38,18 +40,24 @@ export function CrewScreen({ route, navigation: { navigate } }: ScreenPropsOf<'C
               icon="account"
               title={person.name}
               subtitle={person.ropoNumber && `ROPO ${person.ropoNumber}`}
-              onPress={() => navigate('PersonForm', { farmId, personId: person.id })}
+              onPress={
+                mayChange('people', person)
+                  ? () => navigate('PersonForm', { farmId, personId: person.id })
+                  : undefined
+              }
             >
               {archivedPeople.includes(person.id) && archivedTag}
               <ExpiryTag expiries={expiries.filter(({ rowId }) => rowId === person.id)} />
             </Row>
           ))}
         </RowGroup>
-        <Button
-          icon="plus"
-          label={t('crew.addPerson')}
-          onPress={() => navigate('PersonForm', { farmId })}
-        />
+        {may('write:people') && (
+          <Button
+            icon="plus"
+            label={t('crew.addPerson')}
+            onPress={() => navigate('PersonForm', { farmId })}
+          />
+        )}
       </Section>
       <Section title={t('crew.machines')}>
         {machines.length === 0 && <Text tone="neutral">{t('crew.noMachines')}</Text>}
@@ -60,18 +68,24 @@ export function CrewScreen({ route, navigation: { navigate } }: ScreenPropsOf<'C
               icon="tractor-variant"
               title={machine.name}
               subtitle={describeMachine(machine, words)}
-              onPress={() => navigate('MachineForm', { farmId, machineId: machine.id })}
+              onPress={
+                mayChange('machines', machine)
+                  ? () => navigate('MachineForm', { farmId, machineId: machine.id })
+                  : undefined
+              }
             >
               {archivedMachines.includes(machine.id) && archivedTag}
               <ExpiryTag expiries={expiries.filter(({ rowId }) => rowId === machine.id)} />
             </Row>
           ))}
         </RowGroup>
-        <Button
-          icon="plus"
-          label={t('crew.addMachine')}
-          onPress={() => navigate('MachineForm', { farmId })}
-        />
+        {may('write:machines') && (
+          <Button
+            icon="plus"
+            label={t('crew.addMachine')}
+            onPress={() => navigate('MachineForm', { farmId })}
+          />
+        )}
       </Section>
     </Screen>
   );

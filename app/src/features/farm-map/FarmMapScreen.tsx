@@ -52,7 +52,11 @@ export function FarmMapScreen({ route, navigation }: ScreenPropsOf<'FarmMap'>): 
     <Screen
       title={isCurrent ? t('farmMap.title') : `${t('farmMap.title')} · ${campaign.year}`}
       scrolls={isEmpty}
-      headerActions={isCurrent && !isEmpty && plots.undrawn.length > 0 ? [getOutlines] : []}
+      headerActions={
+        isCurrent && !isEmpty && plots.undrawn.length > 0 && may('write:outlines')
+          ? [getOutlines]
+          : []
+      }
       footer={
         mayRecord && <PickingBar farmId={farmId} pickedIds={pickedIds} onChange={setTappedIds} />
       }
@@ -65,11 +69,13 @@ export function FarmMapScreen({ route, navigation }: ScreenPropsOf<'FarmMap'>): 
             text={t('farmMap.emptyText')}
           />
           <GetOutlinesButton evenUnreferenced farmId={farmId} />
-          <Button
-            icon="map-marker-plus-outline"
-            label={t('farmMap.addNew')}
-            onPress={() => navigation.navigate('AddFromMap', route.params)}
-          />
+          {may('write:plots') && (
+            <Button
+              icon="map-marker-plus-outline"
+              label={t('farmMap.addNew')}
+              onPress={() => navigation.navigate('AddFromMap', route.params)}
+            />
+          )}
         </>
       ) : (
         <>

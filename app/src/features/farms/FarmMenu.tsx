@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useMembers } from '../../components/farms/useMembers';
+import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
@@ -19,6 +20,7 @@ export function FarmMenu({ farm, campaignId }: { farm: Farm; campaignId: string 
   const farmId = farm.id;
   const { may, members } = useMembers(farmId);
   const advisors = advisorsAmong(members);
+  const schemes = farm.schemes.map((scheme) => t(`terms.schemes.${scheme}`)).join(', ');
 
   return (
     <ScrollView>
@@ -46,8 +48,12 @@ export function FarmMenu({ farm, campaignId }: { farm: Farm; campaignId: string 
           <Row
             icon="barn"
             title={t('farms.details')}
-            subtitle={farm.schemes.map((scheme) => t(`terms.schemes.${scheme}`)).join(', ')}
-            onPress={() => navigate('FarmForm', { farmId })}
+            subtitle={
+              may('write:farms')
+                ? schemes
+                : joinParts(farm.holderName, farm.holderTaxId, farm.registryNo, schemes)
+            }
+            onPress={may('write:farms') ? () => navigate('FarmForm', { farmId }) : undefined}
           />
           <Row
             icon="land-plots"

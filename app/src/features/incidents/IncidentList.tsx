@@ -3,6 +3,7 @@ import { byUrgency, type Incident } from '@notebook/domain/incidents/incident';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useMembers } from '../../components/farms/useMembers';
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { useStateWithPhotos } from '../../components/sync/useStateWithPhotos';
 import { useLocalData } from '../../database/localData';
@@ -33,6 +34,7 @@ export function IncidentList({
   const { navigate } = useNavigation();
   const { shareSheet } = useServices();
   const { db } = useLocalData();
+  const { may } = useMembers(farmId);
   const found = useFarmQuery(readIncidents, farmId, campaign);
   const withPhotos = useStateWithPhotos(farmId);
   const share = () => shareSheet.shareText(textOfCampaign(db, farmId, campaign, words));
@@ -64,11 +66,13 @@ export function IncidentList({
           />
         }
       />
-      <AddButton
-        label={t('incidents.new')}
-        disabled={campaign.status === 'closed'}
-        onPress={() => navigate('IncidentForm', { farmId })}
-      />
+      {may('write:incidents') && (
+        <AddButton
+          label={t('incidents.new')}
+          disabled={campaign.status === 'closed'}
+          onPress={() => navigate('IncidentForm', { farmId })}
+        />
+      )}
     </>
   );
 }

@@ -7,8 +7,10 @@ import type { ReactNode } from 'react';
 
 import { AdvisorAnswers } from '../../components/farms/AdvisorAnswers';
 import { ClientName } from '../../components/farms/ClientName';
+import { OthersEntryNotice } from '../../components/farms/RoleNotices';
 import { useIsClosed } from '../../components/farms/useIsClosed';
 import { useLockingCampaign } from '../../components/farms/useLockingCampaign';
+import { useMembers } from '../../components/farms/useMembers';
 import { GoneScreen } from '../../components/GoneScreen';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { RecordRow } from '../../components/records/RecordRow';
@@ -71,6 +73,9 @@ function IncidentDetail({ incident, stored }: Record<'incident' | 'stored', Inci
       toggled,
     ) !== null;
 
+  const { may, mayChange } = useMembers(farmId);
+  const mayEdit = mayChange('incidents', stored);
+
   const share = () => shareSheet.shareText(textOfIncident(local.db, incident, words));
   const treat = () => navigate('Treatment', { farmId, plotIds: [plotId], incidentId });
 
@@ -78,13 +83,15 @@ function IncidentDetail({ incident, stored }: Record<'incident' | 'stored', Inci
     <Screen
       title={t('incidents.one')}
       footer={
-        <Button
-          kind="main"
-          icon="spray"
-          label={t('incidents.treat')}
-          disabled={isTodayClosed || isStatusLocked}
-          onPress={treat}
-        />
+        may('write:records') && (
+          <Button
+            kind="main"
+            icon="spray"
+            label={t('incidents.treat')}
+            disabled={isTodayClosed || isStatusLocked}
+            onPress={treat}
+          />
+        )
       }
     >
       <RowSyncNotice table="incidents" rowId={incidentId} />
@@ -118,14 +125,17 @@ function IncidentDetail({ incident, stored }: Record<'incident' | 'stored', Inci
           }
         />
       )}
+      <OthersEntryNotice farmId={farmId} table="incidents" rows={[stored]} />
       <SideBySide>
         <Button icon="share-variant-outline" label={t('common.share')} onPress={share} />
-        <Button
-          icon="pencil-outline"
-          label={t('common.edit')}
-          disabled={locking !== null}
-          onPress={() => navigate('IncidentForm', { farmId, incidentId })}
-        />
+        {mayEdit && (
+          <Button
+            icon="pencil-outline"
+            label={t('common.edit')}
+            disabled={locking !== null}
+            onPress={() => navigate('IncidentForm', { farmId, incidentId })}
+          />
+        )}
       </SideBySide>
       {treatments.length > 0 && (
         <Section title={t('incidents.treatments')}>
@@ -137,17 +147,21 @@ function IncidentDetail({ incident, stored }: Record<'incident' | 'stored', Inci
         </Section>
       )}
       <HistoryRow table="incidents" row={incident} />
-      <Button
-        label={t(incident.status === 'closed' ? 'incidents.reopen' : 'incidents.close')}
-        disabled={isStatusLocked}
-        onPress={() => attempt(() => updateRow(local, 'incidents', stored, toggled))}
-      />
-      <DeleteButton
-        title={t('incidents.deleteTitle')}
-        text={t('incidents.deleteText')}
-        disabled={locking !== null}
-        onDelete={() => deleteRow(local, 'incidents', stored)}
-      />
+      {mayEdit && (
+        <Button
+          label={t(incident.status === 'closed' ? 'incidents.reopen' : 'incidents.close')}
+          disabled={isStatusLocked}
+          onPress={() => attempt(() => updateRow(local, 'incidents', stored, toggled))}
+        />
+      )}
+      {mayEdit && (
+        <DeleteButton
+          title={t('incidents.deleteTitle')}
+          text={t('incidents.deleteText')}
+          disabled={locking !== null}
+          onDelete={() => deleteRow(local, 'incidents', stored)}
+        />
+      )}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useIsClosed } from '../../components/farms/useIsClosed';
+import { useMembers } from '../../components/farms/useMembers';
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { fact, joinParts } from '../../describe/recordWords';
@@ -30,6 +31,7 @@ export function MonitoringScreen({ route, navigation }: ScreenPropsOf<'Monitorin
   const readings = useFarmQuery(readTrapReadings, farmId, today);
   const standing = readings.filter(({ trap }) => !trap.archived);
   const isTodayClosed = useIsClosed(farmId, today);
+  const { may } = useMembers(farmId);
 
   const add: Action = {
     icon: 'plus',
@@ -47,7 +49,9 @@ export function MonitoringScreen({ route, navigation }: ScreenPropsOf<'Monitorin
     <Screen
       title={t('monitoring.title')}
       scrolls={false}
-      footer={<Button kind="main" {...(standing.length > 0 ? round : add)} />}
+      footer={
+        may('write:trap_counts') && <Button kind="main" {...(standing.length > 0 ? round : add)} />
+      }
     >
       <List
         {...usePullToRefresh()}
@@ -56,7 +60,7 @@ export function MonitoringScreen({ route, navigation }: ScreenPropsOf<'Monitorin
         renderItem={({ item }) => <TrapRow {...item} />}
         ListHeaderComponent={<PestPressure standing={standing} />}
         ListFooterComponent={
-          standing.length > 0 ? (
+          standing.length > 0 && may('write:traps') ? (
             <Column padded>
               <Button {...add} />
             </Column>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useIsClosed } from '../../components/farms/useIsClosed';
+import { useMembers } from '../../components/farms/useMembers';
 import { readIncidentIdOfTrap } from '../../database/queries/incidents';
 import { readTrapsOverThreshold, type TrapOverThreshold } from '../../database/queries/traps';
 import { useLiveQuery } from '../../database/useLiveQuery';
@@ -24,6 +25,7 @@ function OverThreshold({ trap }: { trap: TrapOverThreshold }): ReactNode {
   const { navigate } = useNavigation();
   const incidentId = useLiveQuery(readIncidentIdOfTrap, trap);
   const isTodayClosed = useIsClosed(farmId, useToday());
+  const { may } = useMembers(farmId);
 
   const answer = incidentId
     ? {
@@ -42,7 +44,7 @@ function OverThreshold({ trap }: { trap: TrapOverThreshold }): ReactNode {
       icon="trending-up"
       title={t('monitoring.overTitle', { pest: trap.pest, plot: trap.plotName })}
       text={describeCatch(trap, words)}
-      actions={[answer]}
+      actions={incidentId || may('write:incidents') ? [answer] : []}
     />
   );
 }

@@ -2,9 +2,11 @@ import { campaignOn } from '@notebook/domain/farms/calendar';
 import type { Day } from '@notebook/domain/values/day';
 import type { ReactNode } from 'react';
 
+import { useMembers } from '../../components/farms/useMembers';
 import { GoneScreen } from '../../components/GoneScreen';
 import { useLocalData } from '../../database/localData';
 import { readCalendar } from '../../database/queries/campaigns';
+import { readCountOn } from '../../database/queries/traps';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
 import { DraftNotice } from '../../forms/DraftNotice';
@@ -34,6 +36,7 @@ export function TrapRoundScreen({ route }: ScreenPropsOf<'TrapRound'>): ReactNod
   const local = useLocalData();
   const askAboutCounts = useCountQuestions();
   const { noteEntry } = useLateDay();
+  const { mayChange } = useMembers(farmId);
   const stops = useFarmQuery(readTrapReadings, farmId, useToday()).filter(({ trap }) =>
     trapId ? trap.id === trapId : !trap.archived,
   );
@@ -53,6 +56,11 @@ export function TrapRoundScreen({ route }: ScreenPropsOf<'TrapRound'>): ReactNod
     initial: { date: useToday(), position: 0, catchesByTrap: {} },
     shape: (round) => round,
     check(round) {
+      const taken = countedIn(round).find(({ trap }) => {
+        const earlier = readCountOn(local.db, trap.id, round.date);
+        return earlier !== null && !mayChange('trap_counts', earlier);
+      });
+      if (taken) return { catchesByTrap: t('roles.countedByOther', { name: taken.trap.name }) };
       if (countedIn(round).length > 0) return {};
       return {
         catchesByTrap: t(stops.length > 1 ? 'monitoring.emptyRound' : 'monitoring.emptyCount'),

@@ -11,6 +11,7 @@ import { AdvisorAnswers } from '../../components/farms/AdvisorAnswers';
 import { ClientName } from '../../components/farms/ClientName';
 import { useIsClosed } from '../../components/farms/useIsClosed';
 import { useLockingCampaign } from '../../components/farms/useLockingCampaign';
+import { useMembers } from '../../components/farms/useMembers';
 import { GoneScreen } from '../../components/GoneScreen';
 import { useLocalData } from '../../database/localData';
 import { readJudgedCounts } from '../../database/queries/traps';
@@ -43,29 +44,32 @@ export function TrapScreen({ route, navigation }: ScreenPropsOf<'Trap'>): ReactN
   const counts = useLiveQuery(readJudgedCounts, trapId);
   const today = useToday();
   const isTodayClosed = useIsClosed(trap?.farmId ?? '', today);
+  const { may, mayChange } = useMembers(trap?.farmId ?? '');
   if (trap === null) return <GoneScreen />;
 
   const place = { farmId: trap.farmId, trapId };
+  const mayEdit = mayChange('traps', trap);
+  const edit = {
+    icon: 'pencil-outline',
+    label: t('monitoring.edit'),
+    onPress: () => navigation.navigate('TrapForm', place),
+  } as const;
 
   return (
     <Screen
       title={trap.name}
       scrolls={false}
-      headerActions={[
-        {
-          icon: 'pencil-outline',
-          label: t('monitoring.edit'),
-          onPress: () => navigation.navigate('TrapForm', place),
-        },
-      ]}
+      headerActions={mayEdit ? [edit] : []}
       footer={
-        <Button
-          kind="main"
-          icon="plus"
-          label={t('monitoring.addCount')}
-          disabled={isTodayClosed}
-          onPress={() => navigation.navigate('TrapRound', place)}
-        />
+        may('write:trap_counts') && (
+          <Button
+            kind="main"
+            icon="plus"
+            label={t('monitoring.addCount')}
+            disabled={isTodayClosed}
+            onPress={() => navigation.navigate('TrapRound', place)}
+          />
+        )
       }
     >
       <List
@@ -79,7 +83,11 @@ export function TrapScreen({ route, navigation }: ScreenPropsOf<'Trap'>): ReactN
             text={t('monitoring.noCountsText')}
           />
         }
-        ListFooterComponent={<DeleteTrapButton trap={trap} counts={counts.length} />}
+        ListFooterComponent={
+          mayEdit && mayChange('trap_counts', ...counts) ? (
+            <DeleteTrapButton trap={trap} counts={counts.length} />
+          ) : null
+        }
         ListHeaderComponent={
           <Column padded>
             <ClientName farmId={trap.farmId} />
@@ -104,6 +112,7 @@ function CountRow({ reading }: { reading: Reading<TrapCount> }): ReactNode {
   const { confirm } = useOverlays();
   const attempt = useAttempt();
   const { count } = reading;
+  const { mayChange } = useMembers(count.farmId);
   const isLocked = useLockingCampaign('trap_counts', count) !== null;
   const isFuture = count.date > useToday();
   const rate = isFuture ? null : catchesPerTrapAndDay([reading]);
@@ -128,12 +137,14 @@ function CountRow({ reading }: { reading: Reading<TrapCount> }): ReactNode {
         rate ? t('monitoring.perDay', { rate: format.rounded(rate) }) : '',
       )}
       end={
-        <IconButton
-          icon="delete-outline"
-          label={deletion}
-          disabled={isLocked}
-          onPress={askToDelete}
-        />
+        mayChange('trap_counts', count) && (
+          <IconButton
+            icon="delete-outline"
+            label={deletion}
+            disabled={isLocked}
+            onPress={askToDelete}
+          />
+        )
       }
     >
       {isFuture ? (

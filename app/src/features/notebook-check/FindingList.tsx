@@ -9,7 +9,7 @@ import type { Action } from '../../ui/Button';
 import { toggled } from '../../ui/fields/options';
 import { List } from '../../ui/List';
 import type { CheckParts } from './checkParts';
-import { destinationOf, sharedDestinationOf } from './destinations';
+import { destinationOf, isClearableBy, pageOf, sharedDestinationOf } from './destinations';
 import { FindingRow } from './FindingRow';
 import { FixAllSheet } from './FixAllSheet';
 import { type Question, questionsOf } from './questions';
@@ -35,7 +35,9 @@ export function FindingList({ book, parts, children: header }: Props): ReactNode
   const words = useWords();
   const { t } = words;
   const follow = useFollow(book);
-  const visit = { book, words, today: useToday(), maySign: useMembers(book.farm.id).may('sign') };
+  const { may, mayChange } = useMembers(book.farm.id);
+  const visit = { book, words, today: useToday(), maySign: may('sign') };
+  const mayClear = (entry: Entry) => isClearableBy(entry, book, { may, mayChange });
   const [unfolded, setUnfolded] = useState<string[]>([]);
   const [askedKey, setAskedKey] = useState<string | null>(null);
   const inSight = useMemo(() => askedSectionsOf(parts.inSight, book, ''), [parts, book]);
@@ -44,6 +46,7 @@ export function FindingList({ book, parts, children: header }: Props): ReactNode
   const toggle = (key: string) => setUnfolded(toggled(unfolded, key));
 
   function fixAllOf(section: AskedSection): Action[] {
+    if (!section.entries.every(mayClear)) return [];
     const shared = sharedDestinationOf(section, visit);
     if (book.campaign.status === 'closed' || (!shared && section.questions.length === 0)) return [];
     const onPress = () => (shared ? follow(shared) : setAskedKey(section.key));
@@ -82,7 +85,13 @@ export function FindingList({ book, parts, children: header }: Props): ReactNode
           <FindingRow
             entry={item.entry}
             plots={book.plots}
-            onPress={() => follow(destinationOf(item.entry, visit))}
+            onPress={() =>
+              follow(
+                mayClear(item.entry)
+                  ? destinationOf(item.entry, visit)
+                  : pageOf(item.entry.subject, book),
+              )
+            }
           />
         );
       case 'siex':

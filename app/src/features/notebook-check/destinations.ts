@@ -5,9 +5,11 @@ import { advisorsAmong } from '@notebook/domain/farms/member';
 import { entryOn } from '@notebook/domain/farms/plotHistory';
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import { jobKeyOf, kindOfJob } from '@notebook/domain/records/job';
+import type { FieldRecord } from '@notebook/domain/records/record';
 import type { Day } from '@notebook/domain/values/day';
 import { isWithin, overlaps, type Period, sharedDays } from '@notebook/domain/values/period';
 
+import type { Members } from '../../components/farms/useMembers';
 import type { Words } from '../../i18n/useWords';
 import type { Routes, WantedField } from '../../routes';
 import { noteFor } from './checkWords';
@@ -60,6 +62,31 @@ export function sharedDestinationOf(
   return destination.params.plotIds.length > 1 ? destination : null;
 }
 
+/** Whether the user's role lets them do what an entry asks for. If not, they can only look. */
+export function isClearableBy(
+  { subject, findings }: Entry,
+  book: CampaignBook,
+  { may, mayChange }: Pick<Members, 'may' | 'mayChange'>,
+): boolean {
+  switch (remedyOf(findings[0]).by) {
+    case 'editing':
+      return subject.table === 'records'
+        ? mayChange('records', subject.body, ...partsOf(subject.body, book))
+        : mayChange(subject.table, subject.body);
+    case 'adding':
+      return may('write:records');
+    case 'advisor':
+      return may('write:messages');
+    case 'choosing-plots':
+    case 'looking':
+      return true;
+  }
+}
+
+function partsOf(record: FieldRecord, { records }: CampaignBook): FieldRecord[] {
+  return records.filter((part) => jobKeyOf(part) === jobKeyOf(record));
+}
+
 /** A closed campaign's plots and records can only be looked at, and so can a stay that began in one. */
 function isLocked(
   { table, body }: Subject,
@@ -70,10 +97,12 @@ function isLocked(
   return campaign.status === 'closed' || isClosedOn(calendar, began);
 }
 
-function pageOf({ table, body }: Subject, { farm, campaign }: CampaignBook): Destination {
+export function pageOf({ table, body }: Subject, { farm, campaign }: CampaignBook): Destination {
   const place = { farmId: farm.id, campaignId: campaignIdOf(farm.id, campaign.year) };
   if (table === 'records') return { name: 'RecordDetail', params: { recordId: body.id } };
   if (table === 'plots') return { name: 'PlotPage', params: { ...place, plotId: body.id } };
+  if (table === 'people' || table === 'machines')
+    return { name: 'Crew', params: { farmId: farm.id } };
   return { name: 'PlotList', params: place };
 }
 
@@ -103,7 +132,7 @@ function formOf(entry: Entry, { book, words }: Visit): Destination {
     case 'records': {
       const { type } = subject.body;
       const params = { ...wanting(findings), recordId: id };
-      const parts = book.records.filter((part) => jobKeyOf(part) === jobKeyOf(subject.body));
+      const parts = partsOf(subject.body, book);
       return type === 'treatment' || kindOfJob(parts) === 'pass'
         ? { name: 'Treatment', params }
         : { name: 'RecordForm', params: { ...params, type } };

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useLookUpAction } from '../../components/catalogue/useLookUpAction';
 import { useCampaign } from '../../components/farms/useCampaign';
+import { useMembers } from '../../components/farms/useMembers';
 import { GoneScreen } from '../../components/GoneScreen';
 import { AddMenu } from '../../components/records/AddMenu';
 import { RecordRow } from '../../components/records/RecordRow';
@@ -28,15 +29,20 @@ export function PlotPageScreen({ route, navigation }: ScreenPropsOf<'PlotPage'>)
   const rows = useFarmQuery(readTimelineRows, farmId, { plotId, campaign, limit });
   const withPhotos = usePartsWithPhotos(farmId);
   const lookUp = useLookUpAction({ farmId, plotId });
+  const { may } = useMembers(farmId);
   if (page === null) return <GoneScreen />;
 
-  const edit = () => navigation.navigate('PlotForm', { farmId, plotId });
+  const edit = {
+    icon: 'pencil-outline',
+    label: t('plots.edit'),
+    onPress: () => navigation.navigate('PlotForm', { farmId, plotId }),
+  } as const;
 
   return (
     <Screen
       title={page.plot.name}
       scrolls={false}
-      headerActions={[lookUp, { icon: 'pencil-outline', label: t('plots.edit'), onPress: edit }]}
+      headerActions={may('write:plots') ? [lookUp, edit] : [lookUp]}
     >
       <List
         data={rows}

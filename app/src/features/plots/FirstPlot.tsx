@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
+import { useMembers } from '../../components/farms/useMembers';
 import { UnfinishedDrafts } from '../../forms/UnfinishedDrafts';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
@@ -12,6 +13,11 @@ import { EmptyState } from '../../ui/states';
 export function FirstPlot({ farmId }: { farmId: string }): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
+  const { may } = useMembers(farmId);
+  if (!may('write:plots'))
+    return (
+      <EmptyState icon="land-plots" title={t('plots.emptyTitle')} text={t('roles.noPlotsText')} />
+    );
 
   return (
     <ScrollView>

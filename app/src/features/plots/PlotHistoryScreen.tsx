@@ -1,6 +1,7 @@
 import { type HistoryEntry, historyOfPlot, openDayOf } from '@notebook/domain/farms/plotHistory';
 import type { ReactNode } from 'react';
 
+import { useMembers } from '../../components/farms/useMembers';
 import { GoneScreen } from '../../components/GoneScreen';
 import { readCalendar } from '../../database/queries/campaigns';
 import { useFarmQuery, useRow } from '../../database/useLiveQuery';
@@ -24,6 +25,7 @@ export function PlotHistoryScreen({ route, navigation }: ScreenPropsOf<'PlotHist
   const today = useToday();
   const calendar = useFarmQuery(readCalendar, farmId);
   const plot = useRow('plots', plotId);
+  const { may } = useMembers(farmId);
   if (plot === null) return <GoneScreen />;
 
   const entries = historyOfPlot(plot).reverse();
@@ -44,7 +46,7 @@ export function PlotHistoryScreen({ route, navigation }: ScreenPropsOf<'PlotHist
             : t('plotHistory.unknownStart')
         }
         onPress={
-          day === null
+          day === null || !may('write:plots')
             ? undefined
             : () => navigation.navigate('PlotEntryForm', { farmId, plotId, day })
         }
@@ -61,12 +63,14 @@ export function PlotHistoryScreen({ route, navigation }: ScreenPropsOf<'PlotHist
     <Screen
       title={t('plotHistory.title')}
       footer={
-        <Button
-          kind="main"
-          icon="autorenew"
-          label={t('plots.changeCrop')}
-          onPress={() => navigation.navigate('ChangeCrop', { farmId, plotId })}
-        />
+        may('write:plots') && (
+          <Button
+            kind="main"
+            icon="autorenew"
+            label={t('plots.changeCrop')}
+            onPress={() => navigation.navigate('ChangeCrop', { farmId, plotId })}
+          />
+        )
       }
     >
       <Section title={plot.name}>

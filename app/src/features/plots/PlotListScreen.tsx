@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useSigpacPlace } from '../../catalogue/useSigpacPlace';
 import { useCampaign } from '../../components/farms/useCampaign';
+import { useMembers } from '../../components/farms/useMembers';
 import { GetOutlinesButton } from '../../components/map/OutlineOffers';
 import { HarvestFromTag, useHarvestDays } from '../../components/plots/HarvestFromTag';
 import { PlotOutline } from '../../components/plots/PlotOutline';
@@ -38,6 +39,7 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
   const plots = useFarmQuery(readPlotLines, farmId, { campaign, today });
   const harvestDays = useHarvestDays(farmId, campaign);
   const isMapped = useFarmQuery(hasOutlines, farmId);
+  const mayEdit = useMembers(farmId).may('write:plots');
   const openMap = () => navigation.navigate('FarmMap', route.params);
   const describe = (plot: Plot) => describePlotIn(plot, daysShownOf(campaign, today), words);
   const placeOf = useSigpacPlace();
@@ -51,12 +53,14 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
       scrolls={false}
       headerActions={[{ icon: 'map-outline', label: t('farmMap.title'), onPress: openMap }]}
       footer={
-        <Button
-          kind="main"
-          icon="plus"
-          label={t('plots.add')}
-          onPress={() => navigation.navigate('PlotForm', route.params)}
-        />
+        mayEdit && (
+          <Button
+            kind="main"
+            icon="plus"
+            label={t('plots.add')}
+            onPress={() => navigation.navigate('PlotForm', route.params)}
+          />
+        )
       }
     >
       <List
@@ -64,25 +68,27 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
         keyExtractor={({ plot }) => plot.id}
         ListHeaderComponent={
           <Column padded gap="medium">
-            <SideBySide>
-              <Button
-                label={t('plotMap.open')}
-                onPress={() => navigation.navigate('AddFromMap', route.params)}
-              />
-              <Button
-                label={t('plots.import')}
-                onPress={() => navigation.navigate('PlotImport', route.params)}
-              />
-            </SideBySide>
+            {mayEdit && (
+              <SideBySide>
+                <Button
+                  label={t('plotMap.open')}
+                  onPress={() => navigation.navigate('AddFromMap', route.params)}
+                />
+                <Button
+                  label={t('plots.import')}
+                  onPress={() => navigation.navigate('PlotImport', route.params)}
+                />
+              </SideBySide>
+            )}
             <GetOutlinesButton farmId={farmId} />
-            {plots.length > 0 && (
+            {mayEdit && plots.length > 0 && (
               <Button
                 icon="autorenew"
                 label={t('plots.changeCrop')}
                 onPress={() => navigation.navigate('ChangeCrop', { farmId })}
               />
             )}
-            {plots.length >= fewestPlotsToGroup && <PlotGroups farmId={farmId} />}
+            {mayEdit && plots.length >= fewestPlotsToGroup && <PlotGroups farmId={farmId} />}
             {plots.length > mostWithoutSearch && (
               <SearchField label={t('plots.search')} value={search} onChange={setSearch} />
             )}
@@ -95,7 +101,7 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
             <EmptyState
               icon="land-plots"
               title={t('plots.emptyTitle')}
-              text={t('plots.emptyText')}
+              text={t(mayEdit ? 'plots.emptyText' : 'roles.noPlotsText')}
             />
           )
         }

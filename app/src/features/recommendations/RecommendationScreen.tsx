@@ -54,7 +54,7 @@ export function RecommendationScreen({
 
   const isAuthor = recommendation.authorId === userId;
   const isDeclined = recommendation.state === 'declined';
-  const isOpen = recommendation.state === 'open';
+  const mayApply = recommendation.state === 'open' && may('write:records');
   const apply = (adjusts: boolean) =>
     navigation.replace('Treatment', { farmId, recommendationId, adjusts });
 
@@ -62,7 +62,7 @@ export function RecommendationScreen({
     <Screen
       title={t('records.recommendation')}
       footer={
-        isOpen && (
+        mayApply && (
           <Button
             kind="main"
             icon="check"
@@ -99,21 +99,21 @@ export function RecommendationScreen({
       />
       <TankLoads mix={recommendation} capacityL={machine?.tankCapacityL ?? null} />
       <SignedNotice signer={signerIn(recommendation, ownerId)} />
-      {isOpen && (
+      {mayApply && (
         <SideBySide>
           <Button
             label={t('recommendations.adjust')}
             disabled={isTodayClosed}
             onPress={() => apply(true)}
           />
-          <DeclineButton recommendation={recommendation} />
+          {may('write:recommendations') && <DeclineButton recommendation={recommendation} />}
         </SideBySide>
       )}
       <SideBySide>
         <SharePdfButton label={t('prescription.sharePdf')} ids={[recommendationId]} />
         <ShareTextButton id={recommendationId} />
       </SideBySide>
-      {isAuthor && <AuthorTools recommendation={recommendation} />}
+      {isAuthor && may('recommend') && <AuthorTools recommendation={recommendation} />}
     </Screen>
   );
 }

@@ -5,7 +5,9 @@ import { syncStateOfAll } from '@notebook/domain/values/saved';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { OthersEntryNotice } from '../../components/farms/RoleNotices';
 import { useIsClosed } from '../../components/farms/useIsClosed';
+import { useMembers } from '../../components/farms/useMembers';
 import { RecordFindings } from '../../components/findings/RecordFindings';
 import { GoneScreen } from '../../components/GoneScreen';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
@@ -69,6 +71,8 @@ function RecordDetail({ parts }: { parts: Parts<FieldRecord> }): ReactNode {
     parts,
     open.map((part) => part.id),
   );
+  const { may, mayChange } = useMembers(farmId);
+  const mayEdit = mayChange('records', ...parts);
   const isLocked = open.length === 0;
   const isPartlyLocked = !isLocked && open.length < parts.length;
   const isTodayClosed = useIsClosed(farmId, useToday());
@@ -86,14 +90,16 @@ function RecordDetail({ parts }: { parts: Parts<FieldRecord> }): ReactNode {
     openForm(type, { farmId, repeatOf: id });
   }
 
-  const footer = (
+  const footer = may('write:records') && (
     <SideBySide>
-      <Button
-        icon="pencil-outline"
-        label={t('common.edit')}
-        disabled={isLocked}
-        onPress={() => openForm(type, { farmId, recordId: id })}
-      />
+      {mayEdit && (
+        <Button
+          icon="pencil-outline"
+          label={t('common.edit')}
+          disabled={isLocked}
+          onPress={() => openForm(type, { farmId, recordId: id })}
+        />
+      )}
       <Button icon="repeat" label={t('records.repeat')} disabled={isTodayClosed} onPress={repeat} />
     </SideBySide>
   );
@@ -109,24 +115,27 @@ function RecordDetail({ parts }: { parts: Parts<FieldRecord> }): ReactNode {
           <SyncMark state={syncStateOfAll(withPhotos(parts))} />
         </Row>
       </RowGroup>
-      {record.type === 'grazing' ? (
+      {record.type === 'grazing' && mayEdit ? (
         <GrazingExit grazing={record} />
       ) : (
         isLocked && <Notice icon="lock-outline" text={t('campaigns.closedRow')} />
       )}
       {isPartlyLocked && <Notice icon="lock-outline" text={t('jobs.partlyClosed')} />}
+      {!isLocked && <OthersEntryNotice farmId={farmId} table="records" rows={parts} />}
       <RowSyncNotice table="records" rowId={id} />
       <RecordFindings parts={parts} plots={names.plots} />
       <JobFacts parts={standing} names={names} />
       {type === 'harvest' && <TicketLists {...record} shownId={id} />}
       <PhotoGallery farmId={farmId} subjectId={id} />
       <HistoryRow table="records" row={record} />
-      <DeleteButton
-        title={t('records.deleteTitle')}
-        text={`${deleteText} ${describeCropLeft(record, names.plots, words)}`.trim()}
-        disabled={isLocked}
-        onDelete={() => deleteJob(local, record)}
-      />
+      {mayEdit && (
+        <DeleteButton
+          title={t('records.deleteTitle')}
+          text={`${deleteText} ${describeCropLeft(record, names.plots, words)}`.trim()}
+          disabled={isLocked}
+          onDelete={() => deleteJob(local, record)}
+        />
+      )}
     </Screen>
   );
 }

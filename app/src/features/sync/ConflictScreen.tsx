@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { GoneScreen } from '../../components/GoneScreen';
 import { useLocalData } from '../../database/localData';
+import { mayWrite } from '../../database/mayWrite';
 import { readFarmNames } from '../../database/queries/farmNames';
 import { readStuckChanges } from '../../database/queries/outbox';
 import type { OutboxChange } from '../../database/tables/outbox';
@@ -52,7 +53,11 @@ function Choice({
   const local = useLocalData();
   const saveOnce = useSaveOnce();
   const names = useFarmQuery(readFarmNames, change.farmId);
-  const [keepsMine, setKeepsMine] = useState(theirs === null || mine.updatedAt >= theirs.updatedAt);
+  const [prefersMine, setPrefersMine] = useState(
+    theirs === null || mine.updatedAt >= theirs.updatedAt,
+  );
+  const mayKeepMine = mayWrite(local, change.farmId, change.table, change.rowId);
+  const keepsMine = prefersMine && mayKeepMine;
 
   const pairs = pairVersions(mine, theirs, words, names);
   const different = pairs.filter(({ one, other }) => one !== other);
@@ -75,7 +80,7 @@ function Choice({
       <Notice
         icon="call-split"
         title={headlineOfSides({ mine, theirs }, words).title}
-        text={t('sync.conflictText')}
+        text={t(mayKeepMine ? 'sync.conflictText' : 'roles.keepTheirs')}
       />
       <VersionCard
         title={t('sync.mine')}
@@ -83,7 +88,7 @@ function Choice({
         version={mine}
         differences={different.map(({ label, one }) => fact(label, one))}
         selected={keepsMine}
-        onPress={() => setKeepsMine(true)}
+        onPress={() => setPrefersMine(true)}
       />
       <VersionCard
         title={t('sync.theirs')}
@@ -91,7 +96,7 @@ function Choice({
         version={theirs}
         differences={different.map(({ label, other }) => fact(label, other))}
         selected={!keepsMine}
-        onPress={() => setKeepsMine(false)}
+        onPress={() => setPrefersMine(false)}
       />
       {theirs && (
         <Section title={t('sync.same')}>

@@ -6,6 +6,8 @@ import { useMembers } from '../../components/farms/useMembers';
 import { useOpenRow } from '../../components/rows/useOpenRow';
 import { describeObstacle } from '../../components/sync/RowSyncNotice';
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
+import { useLocalData } from '../../database/localData';
+import { mayWrite } from '../../database/mayWrite';
 import { readFarmName } from '../../database/queries/farmNames';
 import { isFarmLost } from '../../database/queries/farmSyncs';
 import { piecesOf, readStuckWork, type StuckWork } from '../../database/queries/stuckWork';
@@ -100,6 +102,7 @@ function StuckChange({ work, change }: { work: StuckWork; change: OutboxChange }
   const obstacle = useFarmQuery(isFarmLost, change.farmId) ? null : change.obstacle;
   const isUnclaimed = obstacle?.kind === 'unclaimed';
   const editor = useMembers(change.farmId).nameOf(change.editorId);
+  const mayEdit = mayWrite(useLocalData(), change.farmId, change.table, change.rowId);
   const sides = useLiveQuery(readSides, change);
   const { title, subtitle } = headlineOfSides(sides, words);
 
@@ -121,7 +124,7 @@ function StuckChange({ work, change }: { work: StuckWork; change: OutboxChange }
         ) : (
           <Wrap>
             {canAdopt && <Chip label={t('sync.adopt')} onPress={adopt} />}
-            {obstacle?.kind === 'refused' && !sides.mine.deleted && (
+            {obstacle?.kind === 'refused' && !sides.mine.deleted && mayEdit && (
               <Chip label={t('common.edit')} onPress={() => editRow(change)} />
             )}
             <Chip label={t('common.share')} onPress={share} />

@@ -1,4 +1,5 @@
 import { useLocalData } from '../../database/localData';
+import { mayWrite } from '../../database/mayWrite';
 import { isFarmLost } from '../../database/queries/farmSyncs';
 import { piecesOf, type StuckWork } from '../../database/queries/stuckWork';
 import { useFarmQuery } from '../../database/useLiveQuery';
@@ -23,11 +24,15 @@ export function useDecisions(work: StuckWork): Decisions {
   const attempt = useAttempt();
   const isLost = useFarmQuery(isFarmLost, farmId);
 
+  const adoptable = changes.filter(
+    (change) => isAdoptable(change) && mayWrite(local, farmId, change.table, change.rowId),
+  );
+
   return {
-    canAdopt: changes.some(isAdoptable),
+    canAdopt: adoptable.length > 0,
     // While its farm is here, a photo is given up by taking it off its record.
     canDiscard: isLost || changes.length > 0,
-    adopt: () => attempt(() => adoptChanges(local, changes)),
+    adopt: () => attempt(() => adoptChanges(local, adoptable)),
     share: useShareWork(work),
     async discard() {
       const count = piecesOf({ ...work, photos: isLost ? photos : [] }).length;

@@ -45,7 +45,7 @@ function sentBy(db: Database, senderId: string, onlyFarmId?: string) {
         eq(alerts.senderId, senderId),
         onlyFarmId === undefined ? undefined : eq(alerts.farmId, onlyFarmId),
         eq(messages.deleted, false),
-        memberCan('read'),
+        memberCan('read-messages'),
         isNull(farmStates.deletedAt),
       ),
     )

@@ -9,7 +9,7 @@ import { listAlerts } from './listAlerts';
 export function alertRoutes(server: FastifyInstance, { db }: Services): void {
   server.get('/alerts', (request): AlertList => {
     const { farmId } = parse(alertQueryShape, request.query);
-    if (farmId !== undefined) requireAccess(db, request.user, farmId, 'read');
+    if (farmId !== undefined) requireAccess(db, request.user, farmId, 'read-messages');
     return { alerts: listAlerts(db, request.user.id, farmId) };
   });
 }

@@ -4,6 +4,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { isPublic } from '../../http/createHttpServer';
 import { ApiError } from '../../http/errors';
 import type { Services } from '../../services';
+import { endVisitsOf } from '../farms/endVisits';
 import { renewSignIn, revocationOf, userOfSignIn } from './signIns';
 import { readToken } from './tokens';
 
@@ -21,6 +22,7 @@ export async function authenticate(
   const user = userOfSignIn(services.db, signInId);
   if (user === null) throw new ApiError(revocationOf(services.db, signInId) ?? 'signed-out');
 
+  endVisitsOf(services, user.id);
   request.user = user;
   request.signInId = signInId;
   reply.header('cache-control', 'no-store');

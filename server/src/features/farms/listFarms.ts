@@ -39,11 +39,11 @@ export function listFarms(db: Database, userId: string): ListedFarm[] {
       const advisorsNeedReview = farm.advisorsNeedReview && can(farm.role, 'unlink');
       return {
         id: farm.id,
-        cursor: cursorOf(farm),
+        cursor: cursorOf(farm, farm.role),
         members: membersOf(db, farm.id),
         advisorsNeedReview,
         restoredAdvisorIds: advisorsNeedReview ? restoredAdvisorIdsOf(db, farm.id) : undefined,
-        missingPhotos: missingPhotosOf(db, farm.id),
+        missingPhotos: can(farm.role, 'upload-photo') ? missingPhotosOf(db, farm.id) : [],
       };
     });
 }

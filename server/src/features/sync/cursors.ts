@@ -1,3 +1,5 @@
+import { can } from '@notebook/domain/access/can';
+import type { Role } from '@notebook/domain/farms/member';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, sql } from 'drizzle-orm';
 
@@ -8,7 +10,7 @@ import { ApiError } from '../../http/errors';
 
 export type LogPosition = { number: number; token: string };
 
-const startOfLog: LogPosition = { number: 0, token: '' };
+export const startOfLog: LogPosition = { number: 0, token: '' };
 
 const positionByNumber = preparedOnce((db: Database) =>
   db
@@ -20,8 +22,16 @@ const positionByNumber = preparedOnce((db: Database) =>
     .prepare(),
 );
 
-export function cursorOf({ number, token }: LogPosition): string {
-  return `${number}.${token}`;
+/** Ends the cursor of a copy that lacks the conversation, and so must not be carried on with it. */
+const withoutConversation = '.g';
+
+export function cursorOf({ number, token }: LogPosition, role: Role): string {
+  return `${number}.${token}${can(role, 'read-messages') ? '' : withoutConversation}`;
+}
+
+/** Whether the log before this cursor was sent without entries that the role may read. */
+export function hasSkippedEntries(cursor: string | null, role: Role): boolean {
+  return cursor !== null && cursor.endsWith(withoutConversation) && can(role, 'read-messages');
 }
 
 /**
@@ -36,7 +46,7 @@ export function requireKnownCursor(
   if (cursor === null) return startOfLog;
 
   const position = positionByNumber(db).get({ farmId, number: Number.parseInt(cursor, 10) });
-  if (position !== undefined && cursorOf(position) === cursor) return position;
+  if (position !== undefined && position.token === cursor.split('.')[1]) return position;
 
   throw new ApiError(wasPurged(db, farmId) ? 'farm-deleted' : 'cursor-unknown');
 }

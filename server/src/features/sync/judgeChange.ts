@@ -7,6 +7,7 @@ import { findLogEntry } from '../../database/queries/log';
 import { findRow } from '../../database/queries/rows';
 import { summarise } from '../../http/parse';
 import { checkBody } from './checkBody';
+import { roleMayAdd } from './rules/authorship';
 import { checkRules } from './rules/checkRules';
 import { type Edit, type EditContext, invalid, notAllowed, type Refusal } from './rules/rule';
 
@@ -28,6 +29,10 @@ export function judgeChange(change: Change, context: EditContext): Judgement {
   if (editorId !== user.id && (!isReplay || holdsOwnWords(table))) {
     return { result: refused(change, notAllowed('Only its editor may send it again.')) };
   }
+
+  // Before a conflict is looked for, since its reply holds a row that a guest may not be sent.
+  const roleRefusal = roleMayAdd(table, editorId, context);
+  if (roleRefusal !== null) return { result: refused(change, roleRefusal) };
 
   const current = findRow(db, table, rowId);
   if (current !== null && current.farmId !== farm.id) {

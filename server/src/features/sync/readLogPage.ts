@@ -1,8 +1,10 @@
+import { can } from '@notebook/domain/access/can';
+import { isOfConversation } from '@notebook/domain/access/rowAccess';
 import { shapesFingerprint } from '@notebook/domain/rows/defaults';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 
 import type { Database } from '../../database/openDatabase';
-import type { FarmState } from '../../database/queries/farmStates';
+import type { Access } from '../../http/access';
 import { cursorOf, type LogPosition } from './cursors';
 
 /** A phone saves a page in one transaction, during which its screen waits. */
@@ -17,19 +19,26 @@ const entriesAfter = preparedOnce((db: Database) =>
   ),
 );
 
-/** A `LogPage` as JSON. The stored entries are joined as they are, never parsed. */
-export function readLogPage(db: Database, farm: FarmState, after: LogPosition): string {
+/** A `LogPage` as JSON. The stored entries are joined as they are, and parsed only for a guest. */
+export function readLogPage(
+  db: Database,
+  { farm, role }: Pick<Access, 'farm' | 'role'>,
+  after: LogPosition,
+  { startsOver = false } = {},
+): string {
+  const getsAll = can(role, 'read-messages');
   const entries: string[] = [];
   let characters = 0;
   let end = after;
 
   for (const stored of entriesAfter(db).iterate(farm.id, after.number)) {
-    entries.push(stored.entry);
+    if (getsAll || !isOfConversation(JSON.parse(stored.entry).table)) entries.push(stored.entry);
     characters += stored.entry.length;
     end = stored;
     if (characters >= charactersThatFillAPage) break;
   }
 
   const more = end.number < farm.lastNumber;
-  return `{"cursor":"${cursorOf(end)}","more":${more},"shapes":"${shapesFingerprint}","entries":[${entries.join(',')}]}`;
+  const restart = startsOver ? '"startsOver":true,' : '';
+  return `{"cursor":"${cursorOf(end, role)}","more":${more},${restart}"shapes":"${shapesFingerprint}","entries":[${entries.join(',')}]}`;
 }

@@ -11,7 +11,7 @@ import { requireAccess } from '../../http/access';
 import { parse } from '../../http/parse';
 import type { FarmRoute } from '../../http/route';
 import type { Services } from '../../services';
-import { requireKnownCursor } from './cursors';
+import { hasSkippedEntries, requireKnownCursor, startOfLog } from './cursors';
 import { pushChanges } from './pushChanges';
 import { readLogPage } from './readLogPage';
 
@@ -34,7 +34,9 @@ export function syncRoutes(server: FastifyInstance, services: Services): void {
   server.get<FarmRoute>('/farms/:farmId/changes', (request, reply) => {
     const { after = null } = parse(pullQueryShape, request.query);
     const position = requireKnownCursor(db, request.params.farmId, after);
-    const { farm } = requireAccess(db, request.user, request.params.farmId, 'read');
-    return reply.type('application/json').send(readLogPage(db, farm, position));
+    const access = requireAccess(db, request.user, request.params.farmId, 'read');
+    const startsOver = hasSkippedEntries(after, access.role);
+    const page = readLogPage(db, access, startsOver ? startOfLog : position, { startsOver });
+    return reply.type('application/json').send(page);
   });
 }

@@ -6,6 +6,7 @@ import { type } from 'arktype';
 import type { ReactNode } from 'react';
 
 import { PersonField } from '../../../components/crew/CrewFields';
+import { useMembers } from '../../../components/farms/useMembers';
 import { PhotoField } from '../../../components/photos/PhotoField';
 import { PlotsField } from '../../../components/plots/PlotFields';
 import { readRecord } from '../../../database/queries/records';
@@ -37,6 +38,7 @@ export function FertigationForm(parameters: RecordFormParameters): ReactNode {
   const form = useFertigationForm(parameters);
   const opened = useLiveQuery(readRecord<'fertiliser'>, 'fertiliser', recordId);
   const { values, plots, recipes } = form;
+  const { may } = useMembers(farmId);
 
   return (
     <FormScreen form={form}>
@@ -57,7 +59,7 @@ export function FertigationForm(parameters: RecordFormParameters): ReactNode {
         options={optionsOf(waterSources, (source) => t(`recordFields.sources.${source}`))}
         {...form.field('source')}
       />
-      {!recipes.some(({ name }) => name === values.recipeName) && (
+      {may('write:recipes') && !recipes.some(({ name }) => name === values.recipeName) && (
         <TextField
           label={t('fertigation.keepAsRecipe')}
           hint={t('fertigation.keepAsRecipeHint')}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
+import { useMembers } from '../../../components/farms/useMembers';
 import { usePlotChoices } from '../../../components/plots/usePlotChoices';
 import { useWords } from '../../../i18n/useWords';
 import { IconButton } from '../../../ui/Button';
@@ -21,6 +22,7 @@ export function RecipeField({ farmId, form }: Props): ReactNode {
   const { values, recipes } = form;
   const plotsInUse = usePlotChoices(farmId, values.date, []);
   const [isListOpen, setListOpen] = useState(false);
+  const { may } = useMembers(farmId);
   if (recipes.length === 0) return null;
 
   function edit(recipeId?: string): void {
@@ -40,11 +42,13 @@ export function RecipeField({ farmId, form }: Props): ReactNode {
             onPress={() => form.update(withRecipe(values, recipe, plotsInUse))}
           />
         ))}
-        <IconButton
-          icon="pencil-outline"
-          label={t('fertigation.editRecipes')}
-          onPress={() => setListOpen(true)}
-        />
+        {may('write:recipes') && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('fertigation.editRecipes')}
+            onPress={() => setListOpen(true)}
+          />
+        )}
       </Wrap>
       {isListOpen && (
         <Sheet title={t('fertigation.editRecipes')} onClose={() => setListOpen(false)}>

@@ -7,6 +7,7 @@ import { pick } from '@notebook/domain/values/pick';
 import type { ReactNode } from 'react';
 
 import { CropField } from '../../../components/crops/CropField';
+import { useMembers } from '../../../components/farms/useMembers';
 import { useFarmQuery } from '../../../database/useLiveQuery';
 import { namePlots } from '../../../describe/plotWords';
 import { useWords } from '../../../i18n/useWords';
@@ -54,20 +55,22 @@ function PlantingOffer({ form }: Props): ReactNode {
     pick(values, ['date', 'plotIds']),
     recordId,
   );
-  const following = plotsThatMayFollow(values, around);
+  const mayPlant = useMembers(farmId).may('write:plots');
+  const following = mayPlant ? plotsThatMayFollow(values, around) : [];
 
   const started = around.plots.flatMap((plot) => {
     const day = startFor(plot, values, around.harvests);
     return day ? { crop: plantingName(plantingOn(plot, day), language), day: format.day(day) } : [];
   });
   const [ofAll] = started.length === around.plots.length ? started : [];
+  const plantingHint = ofAll ? t('sowing.started', ofAll) : t('sowing.cropHint');
 
   return (
     <>
       <CropField
         farmId={farmId}
         label={t('sowing.crop')}
-        hint={ofAll ? t('sowing.started', ofAll) : t('sowing.cropHint')}
+        hint={mayPlant ? plantingHint : t('roles.sowingKeepsCrop')}
         {...form.field('crop')}
         onClear={() => form.update({ crop: '' })}
       />

@@ -1,6 +1,7 @@
 import { plantingEditsOf } from '@notebook/domain/notebook/sownPlantings';
 import type { ReactNode } from 'react';
 
+import { useMembers } from '../../../components/farms/useMembers';
 import { usePlotEditing } from '../../../components/plots/usePlotEditing';
 import { useLocalData } from '../../../database/localData';
 import type { AgreedPlotsEdit } from '../../../database/plots/savePlots';
@@ -21,9 +22,10 @@ type SownPlantings = {
 export function useSownPlantings({ farmId, recordId }: RecordFormParameters): SownPlantings {
   const { db } = useLocalData();
   const editing = usePlotEditing();
+  const { may } = useMembers(farmId);
 
   function editsOf(values: WorkValues & SharedValues) {
-    if (values.task !== 'sowing') return [];
+    if (values.task !== 'sowing' || !may('write:plots')) return [];
     const sowing = { ...values, variety: values.variety.trim() };
     return plantingEditsOf(sowing, readAroundSowing(db, farmId, values, recordId));
   }

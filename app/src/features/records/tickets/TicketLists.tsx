@@ -3,6 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useIsClosed } from '../../../components/farms/useIsClosed';
+import { useMembers } from '../../../components/farms/useMembers';
 import { useFarmQuery } from '../../../database/useLiveQuery';
 import { joinParts } from '../../../describe/recordWords';
 import {
@@ -29,6 +30,7 @@ export function TicketLists({ farmId, date, plotIds, shownId }: Props): ReactNod
   const navigation = useNavigation();
   const { ofDay, deliveries } = useFarmQuery(readTickets, farmId, { date, plotIds });
   const isClosed = useIsClosed(farmId, date);
+  const { mayChange } = useMembers(farmId);
   const edit = (recordId: string) =>
     navigation.dispatch(StackActions.push('RecordForm', { farmId, type: 'harvest', recordId }));
 
@@ -45,7 +47,11 @@ export function TicketLists({ farmId, date, plotIds, shownId }: Props): ReactNod
                   describeTicketNumber(ticket, words),
                 )}
                 subtitle={joinParts(ticket.buyer, describeQuality(ticket, words))}
-                onPress={isClosed || ticket.id === shownId ? undefined : () => edit(ticket.id)}
+                onPress={
+                  isClosed || ticket.id === shownId || !mayChange('records', ticket)
+                    ? undefined
+                    : () => edit(ticket.id)
+                }
               />
             ))}
           </RowGroup>

@@ -1,23 +1,48 @@
+import { type Editor, mayChange } from '@notebook/domain/access/rowAccess';
 import { adviceIn, type RecommendationBody } from '@notebook/domain/recommendations/recommendation';
 import type { SignatureBody } from '@notebook/domain/recommendations/signature';
 import type { TableName } from '@notebook/domain/rows/tables';
 import { isDeepStrictEqual } from 'node:util';
 
+import { findRow } from '../../../database/queries/rows';
 import { type Access, allows } from '../../../http/access';
-import { type Edit, notAllowed, type Refusal } from './rule';
+import { type Edit, type EditContext, notAllowed, type Refusal } from './rule';
 
-export function roleMayWrite(
+/** To replay another person's change takes a role that may change their rows. */
+export function roleMayAdd(table: TableName, editorId: string, access: Access): Refusal | null {
+  if (editorId !== access.user.id) return roleMayChange(table, { authorId: editorId }, access);
+  if (mayChange(editorIn(access), table, [])) return null;
+  return notAllowed(`Your role may not write ${table}.`);
+}
+
+/** A row that is not there is nobody's. */
+export function roleMayChange(
   table: TableName,
-  { current, editorId }: Edit<TableName>,
+  row: { authorId: string } | null,
   access: Access,
 ): Refusal | null {
-  const isOwnRow = (current?.authorId ?? editorId) === access.user.id;
-  if (allows(access, `write:${table}`, { isOwnRow })) return null;
-  return notAllowed(
-    isOwnRow
-      ? `Your role may not write ${table}.`
-      : `Your role may not change other people's ${table}.`,
-  );
+  if (row === null || mayChange(editorIn(access), table, [row])) return null;
+  const whose = row.authorId === access.user.id ? '' : "other people's ";
+  return notAllowed(`Your role may not change ${whose}${table}.`);
+}
+
+/** A photo changes what its record or incident shows. */
+export function roleMayChangeSubject(
+  { body }: Edit<'photos'>,
+  context: EditContext,
+): Refusal | null {
+  const { subjectTable, subjectId } = body;
+  return roleMayChange(subjectTable, findRow(context.db, subjectTable, subjectId), context);
+}
+
+/** A part changes the job that it joins. */
+export function roleMayChangeJob({ body }: Edit<'records'>, context: EditContext): Refusal | null {
+  if (body.jobId === undefined) return null;
+  return roleMayChange('records', findRow(context.db, 'records', body.jobId), context);
+}
+
+function editorIn({ user, role }: Access): Editor {
+  return { userId: user.id, role };
 }
 
 export function onlyAdvisorsSign({ deleted }: Edit<'signatures'>, access: Access): Refusal | null {

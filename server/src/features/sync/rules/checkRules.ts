@@ -4,9 +4,16 @@ import {
   onlyAdvisorsSign,
   onlyItsAdvisorRecommends,
   ownerSignsAsOwner,
-  roleMayWrite,
+  roleMayChange,
+  roleMayChangeJob,
+  roleMayChangeSubject,
 } from './authorship';
-import { keepsClosedCampaigns, roleMayClose, roleMayReopen } from './closedCampaigns';
+import {
+  keepsClosedCampaigns,
+  roleMayClose,
+  roleMayReopen,
+  roleMaySetDates,
+} from './closedCampaigns';
 import { hasItsPlotsId, hasItsYearsId, isOwnMarker, isTheFarmsOwnRow } from './identity';
 import type { Edit, EditContext, Refusal, Rule } from './rule';
 
@@ -15,13 +22,13 @@ const rulesByTable: { [Table in TableName]: Rule<Table>[] } = {
   farms: [isTheFarmsOwnRow],
   plots: [],
   outlines: [hasItsPlotsId],
-  campaigns: [hasItsYearsId, roleMayReopen, roleMayClose],
+  campaigns: [hasItsYearsId, roleMayReopen, roleMayClose, roleMaySetDates],
   plot_groups: [],
   recipes: [],
   people: [],
   machines: [],
-  records: [],
-  photos: [],
+  records: [roleMayChangeJob],
+  photos: [roleMayChangeSubject],
   incidents: [],
   traps: [],
   trap_counts: [],
@@ -36,7 +43,7 @@ export function checkRules<Table extends TableName>(
   edit: Edit<Table>,
   context: EditContext,
 ): Refusal | null {
-  const roleRefusal = roleMayWrite(table, edit, context);
+  const roleRefusal = roleMayChange(table, edit.current, context);
   if (roleRefusal !== null) return roleRefusal;
 
   for (const rule of rulesByTable[table]) {

@@ -1,6 +1,8 @@
+import { campaignOfYear } from '@notebook/domain/farms/calendar';
 import { closedCampaignRefusing } from '@notebook/domain/rows/closedCampaigns';
 import { bodyLeftBy } from '@notebook/domain/rows/deletedRows';
 import type { TableName } from '@notebook/domain/rows/tables';
+import { isSamePeriod } from '@notebook/domain/values/period';
 
 import { type Access, allows } from '../../../http/access';
 import { type Edit, type EditContext, notAllowed, type Refusal } from './rule';
@@ -15,6 +17,17 @@ export function roleMayReopen({ current }: Edit<'campaigns'>, access: Access): R
   const isClosed = current !== null && !current.deleted && current.body.status === 'closed';
   if (!isClosed || allows(access, 'reopen-campaign')) return null;
   return notAllowed('Your role may not change a closed campaign.');
+}
+
+/** Whoever may only add a campaign must not move its neighbours' records with its dates. */
+export function roleMaySetDates(
+  { body, deleted }: Edit<'campaigns'>,
+  context: EditContext,
+): Refusal | null {
+  if (allows(context, 'write:campaigns')) return null;
+  const expected = campaignOfYear(context.lookups.calendar, body.year);
+  if (!deleted && expected !== null && isSamePeriod(expected, body)) return null;
+  return notAllowed("Your role may not choose a campaign's dates.");
 }
 
 export function keepsClosedCampaigns<Table extends TableName>(
