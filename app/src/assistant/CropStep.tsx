@@ -2,6 +2,8 @@ import type { Growing } from '@notebook/domain/catalogue/offers';
 import { cropName } from '@notebook/domain/crops/crops';
 import type { ReactNode } from 'react';
 
+import { ClientScopeChoice } from '../components/farms/ClientScopeChoice';
+import { useClientScope } from '../components/farms/useClientScope';
 import { readGrowers } from '../database/queries/growers';
 import { useLiveQuery } from '../database/useLiveQuery';
 import { joinParts } from '../describe/recordWords';
@@ -21,7 +23,7 @@ type Props = { assistant: Assistant; onChoose(growing: Growing): void };
 /** Stands in for the choice of plots, when the mix is for many clients. */
 export function CropStep({ assistant, onChoose }: Props): ReactNode {
   const { t, language } = useWords();
-  const grown = useLiveQuery(readGrowers, assistant.values.date);
+  const grown = useLiveQuery(readGrowers, assistant.values.date, useClientScope().hiddenIds);
 
   function choose(growing: Growing): void {
     onChoose(growing);
@@ -36,6 +38,7 @@ export function CropStep({ assistant, onChoose }: Props): ReactNode {
           <Column padded>
             <DraftNotice draft={assistant.draft} />
             <OpeningFields assistant={assistant} />
+            <ClientScopeChoice />
             <Text kind="title">{t('recommendations.cropQuestion')}</Text>
           </Column>
         }

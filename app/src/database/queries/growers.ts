@@ -11,11 +11,13 @@ import { plotsOn } from '../plots/plotsInTime';
 export type Growers = { growing: Growing; farmIds: string[] };
 
 /** Each crop on this phone with the farms that grow it on a day, the commonest first. */
-export function readGrowers(db: Database, day: Day): Growers[] {
+export function readGrowers(db: Database, day: Day, hiddenFarmIds: string[] = []): Growers[] {
+  const hidden = new Set(hiddenFarmIds);
   const grown = db
     .values<[farmId: string, crop: string, cover: Planting['cover']]>(
       sql`SELECT DISTINCT farm_id, crop, cover FROM (${plotsOn(day)}) WHERE NOT archived`,
     )
+    .filter(([farmId]) => !hidden.has(farmId))
     .map(([farmId, crop, cover]) => ({ farmId, crop, setting: settingOf(cover) }));
 
   return [...groupBy(grown, ({ crop, setting }) => `${crop} ${setting}`).values()]

@@ -6,6 +6,7 @@ import { useMemo } from 'react';
 
 import { isForMany } from '../../assistant/mixFacts';
 import type { MixView } from '../../assistant/mixView';
+import { useClientScope } from '../../components/farms/useClientScope';
 import { useLocalData } from '../../database/localData';
 import { readGrowers } from '../../database/queries/growers';
 import { useLiveQuery } from '../../database/useLiveQuery';
@@ -24,7 +25,10 @@ export function useClientPlans(view: MixView): ClientPlans {
   const { db, changes } = useLocalData();
   const { purpose, values, spread, growing, catalogueVersion } = view;
   const { date, lines } = values;
-  const farmIds = useLiveQuery(readFarmsGrowing, isForMany(purpose) ? growing : null, date);
+  const { includes } = useClientScope();
+  const farmIds = useLiveQuery(readFarmsGrowing, isForMany(purpose) ? growing : null, date).filter(
+    includes,
+  );
 
   const content = JSON.stringify([farmIds, date, lines, spread, growing, catalogueVersion]);
   const queries = useMemo(

@@ -3,6 +3,7 @@ import { cropName } from '@notebook/domain/crops/crops';
 import type { Day } from '@notebook/domain/values/day';
 import type { ReactNode } from 'react';
 
+import { useClientScope } from '../../../components/farms/useClientScope';
 import { readGrowers } from '../../../database/queries/growers';
 import { useLiveQuery } from '../../../database/useLiveQuery';
 import { joinParts } from '../../../describe/recordWords';
@@ -19,7 +20,7 @@ type Props = {
 /** One of the crops that the clients grow on a day. */
 export function GrownCropField({ day, value, error, onChange }: Props): ReactNode {
   const words = useWords();
-  const grown = useLiveQuery(readGrowers, day);
+  const grown = useLiveQuery(readGrowers, day, useClientScope().hiddenIds);
 
   return (
     <SelectField
