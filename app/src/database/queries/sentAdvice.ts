@@ -3,7 +3,7 @@ import type { Recommendation } from '@notebook/domain/recommendations/recommenda
 import type { ProductLine } from '@notebook/domain/records/productLine';
 import { addDays, type Day } from '@notebook/domain/values/day';
 import { groupBy } from '@notebook/domain/values/groupBy';
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { bodyField, jsonField } from '../bodyField';
@@ -105,6 +105,17 @@ function selectCopies(db: Database, where: SQL | undefined): Copy[] {
     FROM recommendations CROSS JOIN farms ON farms.id = recommendations.farm_id
     WHERE ${where} ORDER BY farmName COLLATE NOCASE`);
   return found.map(({ deleted, ...copy }) => ({ ...copy, isWithdrawn: deleted === 1 }));
+}
+
+/** How many of the farms have nobody but the user to act on advice. */
+export function countUnreached(db: Database, userId: string, farmIds: string[]): number {
+  const isReader = and(ne(members.userId, userId), inArray(members.role, farmsOwnRoles));
+  const reached = db
+    .selectDistinct({ farmId: members.farmId })
+    .from(members)
+    .where(and(isAmong(members.farmId, farmIds), isReader))
+    .all();
+  return farmIds.length - reached.length;
 }
 
 export type Decline = Pick<Recommendation, 'id' | 'farmId' | 'declinedBecause'> & {

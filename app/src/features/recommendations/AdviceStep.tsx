@@ -12,6 +12,7 @@ import { CannotSignNotice } from '../../components/treatments/CannotSignNotice';
 import { FindingNotice } from '../../components/treatments/FindingNotice';
 import { useSigner } from '../../components/treatments/useSigner';
 import { useLocalData } from '../../database/localData';
+import { countUnreached } from '../../database/queries/sentAdvice';
 import type { Draft } from '../../forms/useDraft';
 import { useDraftForm } from '../../forms/useForm';
 import { useWords } from '../../i18n/useWords';
@@ -58,7 +59,15 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
           terms,
           signer,
         );
-      toast(sentWords(sentCount + count));
+
+      const farmIds = (isForMany(purpose) ? toMany.chosen : [purpose]).map(({ farmId }) => farmId);
+      const unreached = countUnreached(local.db, local.userId, farmIds);
+      const reached = sentCount + count - unreached;
+      const news = [
+        reached > 0 && sentWords(reached),
+        unreached > 0 && t('followUp.noApp', { count: unreached }),
+      ];
+      toast(news.filter(Boolean).join('. '));
     },
   });
   const send = useMixGuard(assistant, form.submit);

@@ -19,7 +19,7 @@ import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
 import { outcomeLooks } from './outcomeLooks';
 
-export const sendingsPerPage = 12;
+const sendingsPerPage = 12;
 
 export function MyRecommendationsScreen({
   navigation,
