@@ -1,3 +1,4 @@
+import type { Action } from '@notebook/domain/access/permissions';
 import { cropName } from '@notebook/domain/crops/crops';
 import type { Farm } from '@notebook/domain/farms/farm';
 import { groupBy } from '@notebook/domain/values/groupBy';
@@ -26,10 +27,16 @@ import { useClientScope } from './useClientScope';
 type Choice = { label: string; farmIds: string[] };
 
 /** Many farms in one tap, by what they grow, or one by one. */
-export function FarmsField({ label, value, onChange, error }: FieldProps<string[]>): ReactNode {
+export function FarmsField({
+  label,
+  value,
+  onChange,
+  error,
+  needs,
+}: FieldProps<string[]> & { needs?: Action }): ReactNode {
   const { t, language } = useWords();
   const [isOpen, setOpen] = useState(false);
-  const scope = useClientScope();
+  const scope = useClientScope(needs);
   const farms = useLiveQuery(readFarms);
   const all = farms.filter(({ id }) => scope.includes(id));
   const byCrop = groupBy(

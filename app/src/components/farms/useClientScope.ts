@@ -1,8 +1,9 @@
+import type { Action } from '@notebook/domain/access/permissions';
 import { useMemo } from 'react';
 
 import { type ClientScope, useAccount, useAccountStore } from '../../api/account';
 import { useUser } from '../../api/signedIn';
-import { readTeamFarmIds } from '../../database/queries/members';
+import { readFarmIdsDenying, readTeamFarmIds } from '../../database/queries/members';
 import { useLiveQuery } from '../../database/useLiveQuery';
 
 type Scope = {
@@ -15,14 +16,18 @@ type Scope = {
   includes(farmId: string): boolean;
 };
 
-/** "Mine" is the farms that the user owns or was linked to by name. "All" adds those of their team. */
-export function useClientScope(): Scope {
+/**
+ * "Mine" is the farms that the user owns or was linked to by name. "All" adds those of their team.
+ * Both leave out the farms where their role does not allow what the screen `needs`.
+ */
+export function useClientScope(needs: Action = 'read'): Scope {
   const account = useAccountStore();
   const scope = useAccount().clientScope;
   const teamFarmIds = useLiveQuery(readTeamFarmIds, useUser().id);
+  const deniedIds = useLiveQuery(readFarmIdsDenying, useUser().id, needs);
 
   return useMemo(() => {
-    const hidden = new Set(scope === 'mine' ? teamFarmIds : []);
+    const hidden = new Set([...deniedIds, ...(scope === 'mine' ? teamFarmIds : [])]);
     return {
       scope,
       choose: (clientScope) => account.setState({ clientScope }),
@@ -30,5 +35,5 @@ export function useClientScope(): Scope {
       hiddenIds: [...hidden],
       includes: (farmId) => !hidden.has(farmId),
     };
-  }, [account, scope, teamFarmIds]);
+  }, [account, scope, teamFarmIds, deniedIds]);
 }

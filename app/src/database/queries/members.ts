@@ -1,4 +1,5 @@
-import { rolesThatCan } from '@notebook/domain/access/can';
+import { can, rolesThatCan } from '@notebook/domain/access/can';
+import type { Action } from '@notebook/domain/access/permissions';
 import type { Farm } from '@notebook/domain/farms/farm';
 import type { Member } from '@notebook/domain/farms/member';
 import { groupBy } from '@notebook/domain/values/groupBy';
@@ -62,6 +63,17 @@ export function readVisits(db: Database, userId: string): (typeof members.$infer
     .from(members)
     .where(and(eq(members.userId, userId), eq(members.role, 'guest')))
     .all();
+}
+
+/** Those where the user's role does not allow it, even with an advisor's account or on their own rows. */
+export function readFarmIdsDenying(db: Database, userId: string, action: Action): string[] {
+  return db
+    .select({ farmId: members.farmId, role: members.role })
+    .from(members)
+    .where(and(eq(members.userId, userId), notInArray(members.role, rolesThatCan(action))))
+    .all()
+    .filter(({ role }) => !can(role, action, { accountType: 'advisor', isOwnRow: true }))
+    .map(({ farmId }) => farmId);
 }
 
 export function hasSharedFarm(db: Database, userId: string): boolean {

@@ -61,7 +61,7 @@ export function BroadcastScreen({ navigation }: ScreenPropsOf<'Broadcast'>): Rea
 
   return (
     <FormScreen form={form} saveLabel={t('messages.send')}>
-      <FarmsField label={t('messages.to')} {...form.field('farmIds')} />
+      <FarmsField needs="write:messages" label={t('messages.to')} {...form.field('farmIds')} />
       <TextField multiline label={t('messages.message')} {...form.field('text')} />
       <SwitchField
         label={t('messages.asAlert')}

@@ -37,7 +37,7 @@ export function SignTreatmentsScreen({
   const local = useLocalData();
   const saveOnce = useSaveOnce();
   const signer = useSigner();
-  const { hiddenIds } = useClientScope();
+  const { hiddenIds } = useClientScope('sign');
   const ids = useFarmQuery(
     readUnsignedIds,
     route.params.farmId,

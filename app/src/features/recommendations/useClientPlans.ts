@@ -25,7 +25,7 @@ export function useClientPlans(view: MixView): ClientPlans {
   const { db, changes } = useLocalData();
   const { purpose, values, spread, growing, catalogueVersion } = view;
   const { date, lines } = values;
-  const { includes } = useClientScope();
+  const { includes } = useClientScope('recommend');
   const farmIds = useLiveQuery(readFarmsGrowing, isForMany(purpose) ? growing : null, date).filter(
     includes,
   );

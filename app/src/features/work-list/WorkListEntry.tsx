@@ -14,7 +14,12 @@ import { countWork, readWorkList } from './readWorkList';
 export function WorkListEntry(): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
-  const work = useLiveQuery(readWorkList, useUser().id, useToday(), useClientScope().hiddenIds);
+  const work = useLiveQuery(
+    readWorkList,
+    useUser().id,
+    useToday(),
+    useClientScope('write:farms').hiddenIds,
+  );
   const count = countWork(work) + Math.sign(useMyChanges().unseenCount);
 
   return (

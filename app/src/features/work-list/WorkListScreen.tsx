@@ -59,7 +59,12 @@ function useJobsByHeading(): [string, Job[]][] {
   const words = useWords();
   const { t, format } = words;
   const { navigate } = useNavigation();
-  const work = useLiveQuery(readWorkList, useUser().id, useToday(), useClientScope().hiddenIds);
+  const work = useLiveQuery(
+    readWorkList,
+    useUser().id,
+    useToday(),
+    useClientScope('write:farms').hiddenIds,
+  );
   const { unseenCount } = useMyChanges();
   const on = (farmId: string, place = '') => joinParts(work.farmNames.get(farmId) ?? '', place);
 
