@@ -50,7 +50,7 @@ function AskingTeam({ team, isBusy, decide }: TeamProps): ReactNode {
       <Text kind="title" role="heading">
         {t('teams.asks', team)}
       </Text>
-      <Text kind="strong">{people || t('teams.nobodyYet')}</Text>
+      <Text kind="strong">{people ? t('teams.wouldEnter', { people }) : t('teams.nobodyYet')}</Text>
       <Text kind="small">{t('teams.asksText')}</Text>
       <SideBySide>
         <Button

@@ -7,12 +7,12 @@ import { useWords } from '../../i18n/useWords';
 import { useSyncStatus } from '../../sync/SyncProvider';
 import { Notice } from '../../ui/Notice';
 
-/** The teams that wait for this owner's answer: on one farm, or on all. */
+/** The teams that wait for this owner's answer, one at a time so that the farms stay in sight. */
 export function TeamRequests({ farmId }: { farmId?: string }): ReactNode {
-  const requests = useSyncStatus((status) => status.teamRequests) ?? [];
-  return requests
-    .filter((request) => farmId === undefined || request.farmId === farmId)
-    .map((request) => <RequestNotice key={`${request.farmId} ${request.teamId}`} {...request} />);
+  const next = useSyncStatus(({ teamRequests }) =>
+    teamRequests?.find((request) => farmId === undefined || request.farmId === farmId),
+  );
+  return next && <RequestNotice {...next} />;
 }
 
 function RequestNotice({ farmId, teamName }: TeamRequest): ReactNode {

@@ -58,7 +58,7 @@ test('an owner sees who asks, agrees, and later removes the team', async () => {
   launch(farmer);
 
   await tap('See who they are');
-  await see('Luis');
+  await see('Who gets access: Luis');
   await tap('Agree');
   await see('Team La Loma');
   await syncUnseen(luis);

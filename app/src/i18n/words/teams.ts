@@ -61,6 +61,7 @@ const en = {
   asks: '{{sharedBy}} asks to share this farm with the team {{name}}',
   asksText:
     'They will see the notebook and add to it as advisors, and so will anyone who joins the team later. You always see them here, and can remove any of them.',
+  wouldEnter: 'Who gets access: {{people}}',
   nobodyYet: 'No other colleague yet',
   agree: 'Agree',
   decline: 'Decline',
@@ -141,6 +142,7 @@ const es: typeof en = {
   asks: '{{sharedBy}} pide compartir esta explotación con el equipo {{name}}',
   asksText:
     'Verán el cuaderno y anotarán en él como asesores, igual que quien entre después en el equipo. Siempre los ves aquí y puedes quitar a cualquiera.',
+  wouldEnter: 'Tendrán acceso: {{people}}',
   nobodyYet: 'Aún sin más compañeros',
   agree: 'Aceptar',
   decline: 'Rechazar',
