@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -7,7 +7,9 @@ import { Text } from './Text';
 import { space } from './theme';
 
 /** A virtualised list of rows, edge to edge. Its screen has `scrolls={false}`. */
-export function List<Item>(props: FlashListProps<Item>): ReactNode {
+export function List<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactNode {
   return (
     <FlashList
       ItemSeparatorComponent={Separator}

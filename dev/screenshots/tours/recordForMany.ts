@@ -16,6 +16,8 @@ export const tour: Tour = async (app) => {
   await app.fill(t('treatments.sprayRate'), '500');
   await tap(t('common.next'));
   await shot('treatment');
+  await tap(t('forMany.tickSome'));
+  await shot('unticked');
   await tap(t('forMany.tickAll'));
   await app.scroll(400);
   await shot('clients');

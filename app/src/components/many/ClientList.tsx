@@ -1,8 +1,8 @@
 import { matchesSearch } from '@notebook/domain/values/text';
-import { type ReactNode, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, type RefObject, useState } from 'react';
 
 import { useWords } from '../../i18n/useWords';
-import { Button } from '../../ui/Button';
 import { mostWithoutSearch } from '../../ui/fields/OptionSheet';
 import { SearchField } from '../../ui/fields/SearchField';
 import { Column } from '../../ui/layout';
@@ -15,10 +15,17 @@ import { ClientSheet } from './ClientSheet';
 import type { JobForMany } from './jobForMany';
 import type { Client, Clients } from './useClients';
 
-type Props<Shared> = { job: JobForMany<Shared>; clients: Clients; header: ReactNode };
+export type ClientListRef = RefObject<FlashListRef<Client> | null>;
+
+type Props<Shared> = {
+  job: JobForMany<Shared>;
+  clients: Clients;
+  header: ReactNode;
+  listRef: ClientListRef;
+};
 
 /** Fills its parent with the clients to tick. Only the rows in sight are checked before Save. */
-export function ClientList<Shared>({ job, clients, header }: Props<Shared>): ReactNode {
+export function ClientList<Shared>({ job, clients, header, listRef }: Props<Shared>): ReactNode {
   const { t } = useWords();
   const [search, setSearch] = useState('');
   const [openId, setOpenId] = useState<string | null>(null);
@@ -43,6 +50,7 @@ export function ClientList<Shared>({ job, clients, header }: Props<Shared>): Rea
   return (
     <>
       <List
+        ref={listRef}
         data={shown}
         keyExtractor={({ farmId }) => farmId}
         ListHeaderComponent={
@@ -83,23 +91,4 @@ export function ClientList<Shared>({ job, clients, header }: Props<Shared>): Rea
       )}
     </>
   );
-}
-
-/** Once only saved clients are left in the job, it ends the draft. */
-export function SaveClientsButton({
-  clients: { all, ticked },
-  onPress,
-}: {
-  clients: Clients;
-  onPress(): void;
-}): ReactNode {
-  const { t } = useWords();
-  if (ticked.length > 0)
-    return (
-      <Button kind="main" label={t('forMany.save', { count: ticked.length })} onPress={onPress} />
-    );
-
-  const isAnySaved = all.some(({ state }) => state === 'saved');
-  const label = t(isAnySaved ? 'common.done' : 'forMany.tickSome');
-  return <Button kind="main" label={label} disabled={!isAnySaved} onPress={onPress} />;
 }

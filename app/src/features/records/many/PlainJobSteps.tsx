@@ -2,8 +2,9 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { ClientList, SaveClientsButton } from '../../../components/many/ClientList';
+import { ClientList, type ClientListRef } from '../../../components/many/ClientList';
 import type { ClientsDraft, JobForMany } from '../../../components/many/jobForMany';
+import { SaveClientsButton } from '../../../components/many/SaveClientsButton';
 import { useClients } from '../../../components/many/useClients';
 import { useSaveClients } from '../../../components/many/useSaveClients';
 import { joinParts } from '../../../describe/recordWords';
@@ -136,6 +137,7 @@ type StepProps<Own> = {
 function ClientsStep<Own>({ job, draft, summary }: StepProps<Own>): ReactNode {
   const words = useWords();
   const clients = useClients(job, draft);
+  const listRef: ClientListRef = useRef(null);
   const save = useSaveClients(job, clients, { draft });
 
   const header = (
@@ -156,9 +158,9 @@ function ClientsStep<Own>({ job, draft, summary }: StepProps<Own>): ReactNode {
     <Screen
       title={draft.title}
       scrolls={false}
-      footer={<SaveClientsButton clients={clients} onPress={save} />}
+      footer={<SaveClientsButton listRef={listRef} clients={clients} onPress={save} />}
     >
-      <ClientList job={job} clients={clients} header={header} />
+      <ClientList listRef={listRef} job={job} clients={clients} header={header} />
     </Screen>
   );
 }

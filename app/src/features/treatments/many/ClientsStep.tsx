@@ -2,14 +2,15 @@ import { can } from '@notebook/domain/access/can';
 import { roleAmong } from '@notebook/domain/farms/member';
 import { signatureOf, signingOn } from '@notebook/domain/recommendations/signing';
 import { recordsOfType } from '@notebook/domain/records/record';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 
 import { useUser } from '../../../api/signedIn';
 import { MixReview } from '../../../assistant/MixReview';
 import { StepScreen } from '../../../assistant/StepScreen';
 import type { Assistant } from '../../../assistant/useAssistant';
 import { useMixGuard } from '../../../assistant/useMixGuard';
-import { ClientList, SaveClientsButton } from '../../../components/many/ClientList';
+import { ClientList, type ClientListRef } from '../../../components/many/ClientList';
+import { SaveClientsButton } from '../../../components/many/SaveClientsButton';
 import { useClients } from '../../../components/many/useClients';
 import { useSaveClients } from '../../../components/many/useSaveClients';
 import { OutcomeFields } from '../../../components/treatments/OutcomeFields';
@@ -41,6 +42,7 @@ export function ClientsStep({ assistant, draft }: Props): ReactNode {
   const signer = useSigner();
   const job = treatmentJobOf(draft.values, assistant, { today: useToday(), words });
   const clients = useClients(job, draft);
+  const listRef: ClientListRef = useRef(null);
   const { field, optional } = bindFields(draft.values, draft.update, {});
 
   function sign(farmId: string, recordIds: string[]): void {
@@ -75,9 +77,9 @@ export function ClientsStep({ assistant, draft }: Props): ReactNode {
     <StepScreen
       assistant={assistant}
       scrolls={false}
-      footer={<SaveClientsButton clients={clients} onPress={save} />}
+      footer={<SaveClientsButton listRef={listRef} clients={clients} onPress={save} />}
     >
-      <ClientList job={job} clients={clients} header={header} />
+      <ClientList listRef={listRef} job={job} clients={clients} header={header} />
     </StepScreen>
   );
 }
