@@ -31,6 +31,7 @@ const workspaces = [
 const domain = layers('./domain/src', [
   'enclosures',
   'api',
+  'client-lists',
   'plot-lists',
   'siex',
   'checks',

@@ -5,18 +5,18 @@ import type { Decimal } from '../values/decimal';
 import type { Meaning } from './plotColumns';
 
 /** What the user has said in the preview. Sheets and columns go by their index. */
-export type ListChoices = {
+export type ListChoices<Meant = Meaning> = {
   /** Whether a sheet is read. */
   sheets?: Record<number, boolean>;
   /** By sheet, then column. Null ignores it. Set columns with `chooseColumn`. */
-  columns?: Record<number, Record<number, Meaning | null>>;
+  columns?: Record<number, Record<number, Meant | null>>;
   /** By question id. `Question` says what an answer is. */
   answers?: Record<string, string>;
 };
 
 export type ListReading = { sheets: SheetReading[]; rows: ListedRow[]; questions: Question[] };
 
-export type SheetReading = {
+export type SheetReading<Meant = Meaning> = {
   name: string;
   hidden: boolean;
   isRead: boolean;
@@ -26,7 +26,7 @@ export type SheetReading = {
   hasAreas: boolean;
   rowCount: number;
   /** Those with a heading or a value. `heading` may be empty, and a null `meaning` is ignored. */
-  columns: { index: number; heading: string; samples: string[]; meaning: Meaning | null }[];
+  columns: { index: number; heading: string; samples: string[]; meaning: Meant | null }[];
 };
 
 /**
@@ -43,9 +43,9 @@ export type SheetReading = {
  * | from                      | A day                                                         |
  * | name, variety, references | The text, typed again                                         |
  */
-export type Question = {
+export type Question<Meant = AskedMeaning> = {
   id: string;
-  meaning: AskedMeaning;
+  meaning: Meant;
   /** Empty where there is no such column. */
   heading: string;
   /** The cell. Empty where the value is missing. */

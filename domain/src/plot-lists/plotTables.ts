@@ -1,4 +1,4 @@
-import { findTable, headingsOf, headingText, rowsOfTable, type TableRow } from './findTable';
+import { findTable, type Heading, headingsOf, headingText, rowsOfTable, type Table, type TableRow } from './findTable';
 import type { ListChoices } from './listReading';
 import {
   countPlotColumns,
@@ -30,25 +30,40 @@ export function plotTableOf(
   index: number,
   chosen: Record<number, Meaning | null> = {},
 ): PlotTable {
-  const table = sheet.outlines
-    ? { start: 1, headings: headingsOf(sheet.rows[0] ?? []) }
-    : findTable(sheet.rows, countPlotColumns);
+  const table = tableIn(sheet, countPlotColumns);
   const found =
     table.headings.length > 0
       ? placesOf(table.headings)
       : guessPlaces(sheet.rows[table.start] ?? []);
 
-  const places: Places = new Map([...found].filter(([, place]) => chosen[place] === undefined));
-  for (const [place, meaning] of Object.entries(chosen))
-    if (meaning !== null) places.set(meaning, Number(place));
-
-  // One area merged over several rows is their sum, not that of each.
-  const areaPlaces = [places.get('areaHa') ?? -1, places.get('sigpacAreaHa') ?? -1];
-  const rows = rowsOfTable(sheet, table, areaPlaces).filter(
+  const places = withChosen(found, chosen);
+  const rows = rowsUnder(sheet, table, places).filter(
     (row, position, all) =>
       sheet.outlines !== undefined || isPlotRow(row, places, position === all.length - 1),
   );
   return { index, sheet, headings: table.headings.map(headingText), places, rows };
+}
+
+export function tableIn(sheet: Sheet, countKnown: (headings: Heading[]) => number): Table {
+  return sheet.outlines
+    ? { start: 1, headings: headingsOf(sheet.rows[0] ?? []) }
+    : findTable(sheet.rows, countKnown);
+}
+
+/** What the user says of a column overrules its heading. */
+export function withChosen<Meant>(
+  found: Map<Meant, number>,
+  chosen: Record<number, Meant | null>,
+): Map<Meant, number> {
+  const places = new Map([...found].filter(([, place]) => chosen[place] === undefined));
+  for (const [place, meaning] of Object.entries(chosen))
+    if (meaning !== null) places.set(meaning, Number(place));
+  return places;
+}
+
+export function rowsUnder(sheet: Sheet, table: Table, places: Places): TableRow[] {
+  // One area merged over several rows is their sum, not that of each.
+  return rowsOfTable(sheet, table, [places.get('areaHa') ?? -1, places.get('sigpacAreaHa') ?? -1]);
 }
 
 export function hasAreas({ sheet, places }: PlotTable): boolean {
@@ -62,7 +77,7 @@ export function listsPlots(table: PlotTable): boolean {
 }
 
 /** Those that the user has chosen, and of the rest each visible list that brings new plots. */
-export function tablesToRead(tables: PlotTable[], choices: ListChoices): PlotTable[] {
+export function tablesToRead(tables: PlotTable[], choices: Pick<ListChoices, 'sheets'>): PlotTable[] {
   const yearOf = ({ sheet }: PlotTable) => Number(/\b20\d\d\b/.exec(sheet.name)?.[0] ?? 0);
   const [best, ...others] = tables
     .filter(({ sheet, rows }) => !sheet.hidden && rows.length > 0)
@@ -86,7 +101,7 @@ export function tablesToRead(tables: PlotTable[], choices: ListChoices): PlotTab
   return tables.filter((table) => choices.sheets?.[table.index] ?? proposed.includes(table));
 }
 
-function holdsRecords({ headings }: PlotTable): boolean {
+export function holdsRecords({ headings }: PlotTable): boolean {
   return headings.some((heading) => headingOfRecords.test(wordIn(heading)));
 }
 
@@ -102,8 +117,14 @@ function keysOf({ places }: PlotTable, { cells }: TableRow): string[] {
   return [join('sigpacRef', 'polygon', 'parcel', 'enclosure'), join('name')].filter(textIn);
 }
 
+/** It reads like a total or a footnote. */
+export function isRemark({ cells }: TableRow): boolean {
+  const [first = '', second] = cells.map(textIn).filter(Boolean);
+  return total.test(first) || (second === undefined && footnote.test(wordIn(first)));
+}
+
 /** Not a total or a footnote. */
-function isPlotRow({ cells }: TableRow, places: Places, isLast: boolean): boolean {
+export function isPlotRow({ cells }: TableRow, places: Places, isLast: boolean): boolean {
   const textOf = (meaning: Meaning) => textIn(cells[places.get(meaning) ?? -1]);
   const filled = cells.map(textIn).filter(Boolean);
   const [first = ''] = filled;

@@ -1,27 +1,26 @@
-import type { Question } from './listReading';
+import type { AskedMeaning, Question } from './listReading';
 
 /** `key` tells apart questions that read alike, such as the areas of two plots of one name. */
-export type Asked = Pick<Question, 'meaning'> &
-  Partial<Omit<Question, 'id' | 'answer' | 'isUnderstood'>> & { key?: string; reading?: string };
+export type Asked<Meant = AskedMeaning> = Partial<Omit<Question, 'id' | 'meaning' | 'answer' | 'isUnderstood'>> & { meaning: Meant; key?: string; reading?: string };
 
 /** Gives the answer's value, or null. `readAnswer` gives undefined for an answer that will not do. */
-export type Ask = <Value>(
-  asked: Asked,
+export type Ask<Meant = AskedMeaning> = <Value>(
+  asked: Asked<Meant>,
   readAnswer: (answer: string) => Value | undefined,
 ) => Value | null;
 
 /** Gathers a list's questions, each once, and answers those that the user has. */
-export class Questions {
-  private readonly byId = new Map<string, Question>();
+export class Questions<Meant = AskedMeaning> {
+  private readonly byId = new Map<string, Question<Meant>>();
 
   constructor(private readonly answers: Record<string, string>) {}
 
-  get all(): Question[] {
+  get all(): Question<Meant>[] {
     return [...this.byId.values()];
   }
 
   /** The ids of the questions left open are added to `openIds`. */
-  askerFor(openIds: string[]): Ask {
+  askerFor(openIds: string[]): Ask<Meant> {
     return ({ key, reading, ...asked }, readAnswer) => {
       const { meaning, heading = '', text = '', about = '', canBeBlank = false } = asked;
       const id = [meaning, key ?? `${heading}|${about}`, text.toLowerCase()].join('|');

@@ -6,7 +6,8 @@
  * `listReading.ts` has the types. A row with no `questionIds` can be saved.
  */
 import { shortTextLimit } from '../values/text';
-import type { ListChoices, ListReading, SheetReading } from './listReading';
+import type { TableRow } from './findTable';
+import type { ListChoices, ListedRow, ListReading, SheetReading } from './listReading';
 import { distinctNames } from './nameRows';
 import { type Meaning, namesPlots } from './plotColumns';
 import { hasAreas, listsPlots, type PlotTable, plotTableOf, tablesToRead } from './plotTables';
@@ -24,10 +25,22 @@ export function readSheets(sheets: Sheet[], choices: ListChoices = {}): ListRead
   const read = tablesToRead(tables, choices);
   const questions = new Questions(choices.answers ?? {});
 
-  const plots = joinSecondCrops(
-    read.flatMap((table) => readTable(table, questions)),
-    questions,
-  );
+  const rows = read.flatMap((table) => {
+    if (!hasAreas(table) && !namesPlots(table.places)) return [];
+    const readRow = plotRowReaderFor(table);
+    return table.rows.map((row) => readRow(row, questions));
+  });
+
+  return {
+    sheets: tables.map((table) => describeTable(table, table.places, read.includes(table))),
+    rows: plotsOfFarm(rows, sheets, questions),
+    questions: questions.all,
+  };
+}
+
+/** One farm's rows as its plots: each with its second crops, and a name that no other has. */
+export function plotsOfFarm(rows: PlotRow[], sheets: Sheet[], questions: Questions): ListedRow[] {
+  const plots = joinSecondCrops(rows, questions);
   for (const plot of plots) plot.listed.name ||= nameFor(plot, sheets);
 
   const names = distinctNames(plots);
@@ -37,18 +50,14 @@ export function readSheets(sheets: Sheet[], choices: ListChoices = {}): ListRead
     listed.areaHa ??= askMissingArea(plot);
     for (const crop of listed.laterCrops) crop.areaHa ??= listed.areaHa;
   }
-  return {
-    sheets: tables.map((table) => describe(table, read.includes(table))),
-    rows: plots.map(({ listed }) => listed),
-    questions: questions.all,
-  };
+  return plots.map(({ listed }) => listed);
 }
 
 /** Takes a column for `meaning`, which no other column of its sheet then has. */
-export function chooseColumn(
-  choices: ListChoices,
-  { sheet, column, meaning }: { sheet: number; column: number; meaning: Meaning | null },
-): ListChoices {
+export function chooseColumn<Meant = Meaning>(
+  choices: ListChoices<Meant>,
+  { sheet, column, meaning }: { sheet: number; column: number; meaning: NoInfer<Meant> | null },
+): ListChoices<Meant> {
   const others = Object.entries(choices.columns?.[sheet] ?? {}).map(
     ([place, chosen]) => [place, chosen === meaning ? null : chosen] as const,
   );
@@ -56,11 +65,9 @@ export function chooseColumn(
   return { ...choices, columns: { ...choices.columns, [sheet]: columns } };
 }
 
-function readTable(table: PlotTable, questions: Questions): PlotRow[] {
-  if (!hasAreas(table) && !namesPlots(table.places)) return [];
-
+export function plotRowReaderFor(table: PlotTable): (row: TableRow, questions: Questions) => PlotRow {
   const readerOf = rowReadersFor(table);
-  return table.rows.map((row) => {
+  return (row, questions) => {
     const questionIds: string[] = [];
     return readPlotRow(readerOf(row, questions.askerFor(questionIds)), {
       sheet: table.index,
@@ -68,7 +75,7 @@ function readTable(table: PlotTable, questions: Questions): PlotRow[] {
       outline: table.sheet.outlines?.[row.index] ?? null,
       questionIds,
     });
-  });
+  };
 }
 
 /** For a row with neither a name nor a reference. */
@@ -77,8 +84,8 @@ function nameFor({ listed }: PlotRow, sheets: Sheet[]): string {
   return `${word.slice(0, shortTextLimit / 2)} ${listed.row}`.trim();
 }
 
-function describe(table: PlotTable, isRead: boolean): SheetReading {
-  const { sheet, headings, places, rows } = table;
+export function describeTable<Meant>(table: PlotTable, places: Map<Meant, number>, isRead: boolean): SheetReading<Meant> {
+  const { sheet, headings, rows } = table;
   const sampled = rows.slice(0, mostRowsSampled);
   const meaningAt = new Map([...places].map(([meaning, place]) => [place, meaning]));
   const width = Math.max(headings.length, ...sampled.map(({ cells }) => cells.length));

@@ -1,3 +1,4 @@
+import { remembered } from '../values/remembered';
 import type { TableRow } from './findTable';
 import type { Meaning } from './plotColumns';
 import type { PlotTable } from './plotTables';
@@ -65,12 +66,4 @@ function joinSplitArea(cells: Cell[], place: number, headingCount: number): Cell
     cells.slice(headingCount).some(textIn) &&
     halves.every((half) => typeof half === 'string' && /^\d+$/.test(half));
   return isSplit ? [...cells.slice(0, place), halves.join(','), ...cells.slice(place + 2)] : null;
-}
-
-function remembered<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const values = new Map<Key, Value>();
-  return (key) => {
-    if (!values.has(key)) values.set(key, compute(key));
-    return values.get(key) as Value;
-  };
 }

@@ -1,0 +1,39 @@
+import { type } from 'arktype';
+
+import { taxIdShape } from '../farms/identifiers';
+import { foldText } from '../values/text';
+
+const legalForm = /^(s[lac]u?|slne|cb|sat|s?coop\w*|sca|ltd)$/;
+
+/** Equal for "PÉREZ GIL, Ana" and "Ana Pérez Gil". "Ana Gil Pérez" is someone else. */
+export function nameKeyOf(name: string): string {
+  const [before = '', ...rest] = foldText(name)
+    .split(',')
+    .map((part) => part.replace(/[^\p{L}\d]/gu, ''));
+  const after = rest.join('');
+  return legalForm.test(after) ? before + after : after + before;
+}
+
+/** The same however it was typed: a VAT number starts with ES, and people drop a DNI's first zeros. */
+export function taxKeyOf(text: string): string {
+  const bare = codeKeyOf(text).replace(/^ES(?=\w{9}$)/, '');
+  return /^\d{5,7}[A-Z]$/.test(bare) ? bare.padStart(9, '0') : bare;
+}
+
+export function codeKeyOf(text: string): string {
+  return text.toUpperCase().replace(/[^A-Z0-9]/g, '');
+}
+
+export function readTaxId(text: string): string | undefined {
+  const taxId = taxIdShape(taxKeyOf(text));
+  return taxId instanceof type.errors || taxId === '' ? undefined : taxId;
+}
+
+/** Both are known, and they are not the same. */
+export function clash(one: string, other: string): boolean {
+  return one !== '' && other !== '' && one !== other;
+}
+
+export function agree(one: string, other: string): boolean {
+  return one !== '' && one === other;
+}
