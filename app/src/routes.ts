@@ -135,6 +135,7 @@ export type Routes = {
   WorkList: undefined;
   Clients: { filter?: ClientFilter };
   RemindClients: { farmIds: string[] };
+  ClientImport: undefined;
   Broadcast: undefined;
   SentAlerts: undefined;
   MyChanges: undefined;

@@ -1,13 +1,13 @@
 import { checkTreatment, findingsAdded } from '@notebook/domain/treatments/checkTreatment';
 import { bodyOf } from '@notebook/domain/values/saved';
 
+import { createFarm } from '../../app/src/database/createFarm';
 import { addPlots, savePlotEdit } from '../../app/src/database/plots/savePlots';
 import { noPhotoEdits } from '../../app/src/database/queries/photos';
 import { readSurroundings } from '../../app/src/database/queries/surroundings';
 import { readRow } from '../../app/src/database/readRows';
 import { saveRecord } from '../../app/src/database/saveRecord';
 import { saveRow } from '../../app/src/database/saveRow';
-import { createFarm } from '../../app/src/features/farms/createFarm';
 import { aFarm, aMachine, aPerson } from '../support/builders';
 import { newPlotOf, recordBodyOf } from './bodies';
 import { isoDay } from './ledger/days';

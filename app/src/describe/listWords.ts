@@ -1,9 +1,12 @@
+import type { ClientQuestion } from '@notebook/domain/client-lists/readClient';
 import { landUseName } from '@notebook/domain/codes/landUses';
 import { cropName, plantingName } from '@notebook/domain/crops/crops';
+import { schemes } from '@notebook/domain/farms/farm';
+import { cardLevels } from '@notebook/domain/farms/person';
 import { covers, irrigationSystems } from '@notebook/domain/farms/plot';
 import { knownPartOf } from '@notebook/domain/farms/sigpac';
 import type { Sowing } from '@notebook/domain/plot-lists/listedFacts';
-import type { ListedRow, Question, SheetReading } from '@notebook/domain/plot-lists/listReading';
+import type { ListedRow } from '@notebook/domain/plot-lists/listReading';
 import type { PlannedRow } from '@notebook/domain/plot-lists/planImport';
 import { readAnsweredArea } from '@notebook/domain/plot-lists/readAreas';
 import type { PlotUpdate } from '@notebook/domain/plot-lists/updateFromRow';
@@ -19,13 +22,13 @@ import { describeAmount, joinParts } from './recordWords';
 const mostQuoted = 60;
 
 export function nameColumn(
-  { heading, index }: SheetReading['columns'][number],
+  { heading, index }: { heading: string; index: number },
   { t }: Words,
 ): string {
   return shorten(heading, mostQuoted) || t('plotImport.column', { number: index + 1 });
 }
 
-export function describeQuestion(question: Question, { t, language }: Words): string {
+export function describeQuestion(question: ClientQuestion, { t, language }: Words): string {
   const { meaning, text, about } = question;
   const what = t(`plotImport.meanings.${meaning}`);
   if (text !== '') {
@@ -37,7 +40,7 @@ export function describeQuestion(question: Question, { t, language }: Words): st
   return t('plotImport.valueOf', { what, about });
 }
 
-export function describeAnswer({ meaning }: Question, answer: string, words: Words): string {
+export function describeAnswer({ meaning }: ClientQuestion, answer: string, words: Words): string {
   const { t, format, language } = words;
   if (answer === '') return t('plotImport.leftOut');
 
@@ -48,7 +51,14 @@ export function describeAnswer({ meaning }: Question, answer: string, words: Wor
     case 'sigpacAreaHa':
       return describeAmount(readAnsweredArea(answer) ?? null, 'ha', words);
     case 'from':
+    case 'cardExpiry':
+    case 'boughtOn':
+    case 'inspectedOn':
       return format.day(answer);
+    case 'cardLevel':
+      return t(`crew.cardLevels.${cardLevels.find((level) => level === answer) ?? 'basic'}`);
+    case 'schemes':
+      return t(`terms.schemes.${schemes.find((scheme) => scheme === answer) ?? 'national'}`);
     case 'organic':
     case 'nitrateZone':
       return t(answer === 'yes' ? 'common.yes' : 'common.no');

@@ -8,6 +8,7 @@ import { campaigns } from './words/campaigns';
 import { catalogue } from './words/catalogue';
 import { changes } from './words/changes';
 import { checks } from './words/checks';
+import { clientImport } from './words/clientImport';
 import { clients } from './words/clients';
 import { closed } from './words/closed';
 import { common } from './words/common';
@@ -71,6 +72,7 @@ const subjects = {
   lines,
   passes,
   campaigns,
+  clientImport,
   closed,
   catalogue,
   changes,

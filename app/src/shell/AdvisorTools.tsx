@@ -38,6 +38,13 @@ export function AdvisorTools({ hasFarms }: { hasFarms: boolean }): ReactNode {
       onPress: () => navigate('RecordForMany'),
     },
     {
+      icon: 'file-table-outline',
+      label: t('clientImport.title'),
+      hint: t('clientImport.hint'),
+      worksWithNoFarms: true,
+      onPress: () => navigate('ClientImport'),
+    },
+    {
       icon: 'clipboard-check-outline',
       label: t('followUp.title'),
       hint: t('followUp.hint'),

@@ -32,6 +32,7 @@ import { TrapFormScreen } from '../features/monitoring/TrapFormScreen';
 import { TrapRoundScreen } from '../features/monitoring/TrapRoundScreen';
 import { TrapScreen } from '../features/monitoring/TrapScreen';
 import { NotebookCheckScreen } from '../features/notebook-check/NotebookCheckScreen';
+import { ClientImportScreen } from '../features/plot-import/clients/ClientImportScreen';
 import { PlotImportScreen } from '../features/plot-import/PlotImportScreen';
 import { AddFromMapScreen } from '../features/plot-map/AddFromMapScreen';
 import { GetOutlinesScreen } from '../features/plot-map/GetOutlinesScreen';
@@ -140,6 +141,7 @@ export const screens: Omit<Screens, 'AccountDeleted'> = {
   WorkList: WorkListScreen,
   Clients: ClientsScreen,
   RemindClients: RemindClientsScreen,
+  ClientImport: ClientImportScreen,
   Broadcast: BroadcastScreen,
   SentAlerts: SentAlertsScreen,
   MyChanges: MyChangesScreen,

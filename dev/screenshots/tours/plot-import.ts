@@ -9,6 +9,8 @@ const list = [
   'La Umbría;3,1;almendro;;;;secano;118',
 ];
 
+const twoHolders = ['Titular;NIF;Nombre;Superficie;Cultivo', 'Ana Gil Paz;00000001R;El Soto;2,5;olivo', 'Luis Mora Rey;00000002W;La Loma;4;cebada'];
+
 export const tour: Tour = async (app) => {
   const { t, shot, tap } = app;
   await openDemoFarm(app);
@@ -35,4 +37,9 @@ export const tour: Tour = async (app) => {
   await tap(t('common.done'));
   await tap('El Soto');
   await shot('new');
+  await tap(t('common.done'));
+  await tap(t('plotImport.another'));
+  await app.fill(t('plotImport.paste'), twoHolders.join('\n'));
+  await tap(t('plotImport.read'));
+  await shot('holders');
 };

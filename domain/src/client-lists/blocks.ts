@@ -27,8 +27,12 @@ export function isKnown({ code, name }: Identity): boolean {
 
 /** Those of sheets that only list clients come first, as they say most about each. */
 export function blocksOf(tables: ClientTable[], questions: Questions<DetailMeaning>): Block[] {
-  const ofClients = tables.filter(listsOnlyClients).flatMap((table) => read(table, questions, null));
-  const listedFarms = new Set(ofClients.flatMap(({ farm }) => [farm.code, farm.name]).filter(Boolean));
+  const ofClients = tables
+    .filter(listsOnlyClients)
+    .flatMap((table) => read(table, questions, null));
+  const listedFarms = new Set(
+    ofClients.flatMap(({ farm }) => [farm.code, farm.name]).filter(Boolean),
+  );
   const others = tables.filter((table) => !listsOnlyClients(table));
   return [...ofClients, ...others.flatMap((table) => read(table, questions, listedFarms))];
 }

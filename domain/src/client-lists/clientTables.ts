@@ -36,7 +36,13 @@ export type ClientMeaning = DetailMeaning | Meaning;
 export const clientMeanings: readonly ClientMeaning[] = [...detailMeanings, ...meanings];
 
 /** `rows` are those that give a plot, and `entries` all that say anything of a client. */
-export type ClientTable = PlotTable & { start: number; details: DetailPlaces; entries: TableRow[]; plotRows: Set<TableRow>; isRead: boolean };
+export type ClientTable = PlotTable & {
+  start: number;
+  details: DetailPlaces;
+  entries: TableRow[];
+  plotRows: Set<TableRow>;
+  isRead: boolean;
+};
 
 const noHeading: Heading = { text: '', above: '' };
 const mostRowsSampled = 200;
@@ -49,8 +55,12 @@ export function clientTablesOf(
   const withPlots = tablesToRead(tables, {});
   return tables.map((table) => {
     const { sheet, places, details, index } = table;
-    const hasDetails = places.size === 0 && details.size > 0 && !sheet.hidden && !holdsRecords(table);
-    return { ...table, isRead: choices.sheets?.[index] ?? (hasDetails || withPlots.includes(table)) };
+    const hasDetails =
+      places.size === 0 && details.size > 0 && !sheet.hidden && !holdsRecords(table);
+    return {
+      ...table,
+      isRead: choices.sheets?.[index] ?? (hasDetails || withPlots.includes(table)),
+    };
   });
 }
 
@@ -68,13 +78,16 @@ function tableOf(
   const sample = sheet.rows.slice(table.start, table.start + mostRowsSampled);
   const all = withChosen(findPlaces(sheet, table.headings, sample), chosen);
   const only = <Meant extends ClientMeaning>(wanted: readonly Meant[]) =>
-    new Map([...all].filter((pair): pair is [Meant, number] => wanted.some((one) => one === pair[0])));
+    new Map(
+      [...all].filter((pair): pair is [Meant, number] => wanted.some((one) => one === pair[0])),
+    );
   const [places, details] = [only(meanings), only(detailMeanings)];
 
   const under = rowsUnder(sheet, table, places);
   const rows = under.filter(plotTestFor(sheet, places, details, under.at(-1)));
   const plotRows = new Set(rows);
-  const hasTaxId = ({ cells }: TableRow) => /\d{6}/.test(textIn(cells[details.get('holderTaxId') ?? -1]));
+  const hasTaxId = ({ cells }: TableRow) =>
+    /\d{6}/.test(textIn(cells[details.get('holderTaxId') ?? -1]));
   const entries = under.filter((row) => plotRows.has(row) || hasTaxId(row) || !isRemark(row));
   const headings = table.headings.map(headingText);
   return { index, sheet, start: table.start, headings, places, details, rows, plotRows, entries };
@@ -102,7 +115,9 @@ function findPlaces(sheet: Sheet, given: Heading[], sample: Cell[][]): Map<Clien
   const details = detailPlacesOf(headings, sheet.name);
   if (!isOfPlots(sheet, placesOf(headings))) return details;
 
-  const holderPlace = namesHolder(headings, details, sample) ? details.get('holderName') : undefined;
+  const holderPlace = namesHolder(headings, details, sample)
+    ? details.get('holderName')
+    : undefined;
   const places = placesOf(without(headings, [holderPlace]));
   // A plot's province and municipality are not where its holder lives.
   const ofClient = detailPlacesOf(without(headings, [...places.values()]), sheet.name);
@@ -114,8 +129,11 @@ function findPlaces(sheet: Sheet, given: Heading[], sample: Cell[][]): Map<Clien
 function isOfPlots({ name, outlines }: Sheet, places: Places): boolean {
   if (outlines !== undefined || places.has('sigpacRef') || places.has('polygon')) return true;
   // A list of members may give each one's total area and main crop.
-  if (/^(clientes|socios|titulares|explotaciones|clients|members)$/.test(wordIn(name))) return false;
-  return places.has('crop') ? givesAreas(places) || namesPlots(places) : givesAreas(places) && namesPlots(places);
+  if (/^(clientes|socios|titulares|explotaciones|clients|members)$/.test(wordIn(name)))
+    return false;
+  return places.has('crop')
+    ? givesAreas(places) || namesPlots(places)
+    : givesAreas(places) && namesPlots(places);
 }
 
 /** A bare "Nombre" among plots is the holder's when it goes with the NIF, and not with each plot. */

@@ -24,7 +24,8 @@ export type DetailPlaces = Map<DetailMeaning, number>;
 /** Whose a bare "Nombre" or "NIF" is depends on the rest of the sheet. */
 type Found = DetailMeaning | 'anyName' | 'anyTaxId';
 
-const holder = '(titular|soci[oa]|cliente|agricultor|productor|solicitante|holder|client|member|grower|farmer)';
+const holder =
+  '(titular|soci[oa]|cliente|agricultor|productor|solicitante|holder|client|member|grower|farmer)';
 const person = '(aplicador|persona|operario|trabajador|applicator|operator|person)';
 const machine = '(equipo|maquina|pulverizador|machine|sprayer|equipment)';
 const taxId = '((nif|dni|cif|nie|tax id)( (nif|dni|cif|nie))*)';
@@ -40,7 +41,10 @@ const patterns: [Found, RegExp][] = [
   ['anyTaxId', whole(`(num )?${taxId}`)],
   ['holderName', whole(`${holder}( explotacion)?|razon social|${either(name, holder)}`)],
   ['personName', whole(`${person}|${either(name, person)}`)],
-  ['machineName', whole(`(tipo |descripcion )?${machine}( aplicacion)?|marca modelo|${either(name, machine)}`)],
+  [
+    'machineName',
+    whole(`(tipo |descripcion )?${machine}( aplicacion)?|marca modelo|${either(name, machine)}`),
+  ],
   ['anyName', whole(name)],
   ['secondSurname', /^(apellido ?2|(segundo|2o?) apellido)$/],
   ['surnames', /^(apellidos?( ?1)?|(primer|1er) apellido|surnames?|last name)$/],
@@ -51,15 +55,21 @@ const patterns: [Found, RegExp][] = [
   ['romaNumber', /^(num )?(inscripcion )?roma( num)?$/],
   ['reganipNumber', /\breganip\b/],
   ['registryNo', /^(num (registro( explotacion)?|explotacion)|registry num)$/],
-  ['schemes', /^(certificacion(es)?|esquemas?( certificacion)?|(certification )?schemes?)$/],
+  [
+    'schemes',
+    /^(certificacion(es)?|esquemas?( certificacion)?|certification|(certification )?schemes?)$/,
+  ],
   ['email', /^(e ?mail|correo( electronico)?|direccion correo.*)$/],
   ['address', /^(direccion|domicilio|address)\b/],
   ['town', /^(localidad|poblacion|municipio|pueblo|town|village)$/],
   ['postalCode', /^(cp|c p|num postal|postal num|postcode)$/],
-  ['homeProvince', /^provinc(ia|e)$/],
+  ['homeProvince', /^(holder )?provinc(ia|e)( titular)?$/],
   ['phone', /^(num )?(tel(efono|f)?|tfno|tlf|movil|phone|mobile)\b/],
   ['inspectedOn', /^(?!.*(proxim|caduc|valid|venc|next|due|expir|result|num)).*(inspec|iteaf)/],
-  ['cardExpiry', /^(?!.*(inspec|iteaf)).*(caduc|validez|valido hasta|vencimiento|expir|valid until)/],
+  [
+    'cardExpiry',
+    /^(?!.*(inspec|iteaf)).*(caduc|validez|valido hasta|vencimiento|expir|valid until)/,
+  ],
   ['cardLevel', /^((nivel|tipo)( carnet?| capacitacion| ropo)?|carnet?|(card )?level)$/],
   ['tankCapacityL', /^(capacidad|deposito|cuba|tank)\b/],
   ['boughtOn', /^((fecha |ano )?(compra|adquisicion)|bought( on)?|purchase date)$/],
@@ -85,7 +95,8 @@ export function detailPlacesOf(headings: Heading[], sheetName: string): DetailPl
     if (meaning !== 'anyTaxId') continue;
     const personPlace = places.get('personName') ?? Infinity;
     const holderPlace = places.get('holderName') ?? -1;
-    const followsPerson = personPlace < place && !(personPlace < holderPlace && holderPlace < place);
+    const followsPerson =
+      personPlace < place && !(personPlace < holderPlace && holderPlace < place);
     const isPersons = places.has('holderTaxId') || (followsPerson && namesClients(places));
     take(isPersons ? 'personTaxId' : 'holderTaxId', place);
   }

@@ -35,7 +35,11 @@ export function parserOf<Value>(shape: (text: string) => Value | type.errors): P
 
 export const parseText: Parse<string> = parserOf<string>(shortTextShape);
 
-export function detailIn({ details }: ClientTable, { cells }: TableRow, meaning: DetailMeaning): string {
+export function detailIn(
+  { details }: ClientTable,
+  { cells }: TableRow,
+  meaning: DetailMeaning,
+): string {
   const place = details.get(meaning);
   const text = place === undefined ? '' : textIn(cells[place]);
   // Dashes say "none", and ditto marks "as above".
@@ -47,7 +51,8 @@ export function detailReadersFor(
 ): (row: TableRow, ask: Ask<DetailMeaning>) => DetailReader {
   const placeOf = (meaning: DetailMeaning) => table.details.get(meaning) ?? Infinity;
   const distanceTo = (meaning: DetailMeaning) => Math.abs(placeOf(meaning) - placeOf('surnames'));
-  const surnamed = distanceTo('personName') < distanceTo('holderName') ? 'personName' : 'holderName';
+  const surnamed =
+    distanceTo('personName') < distanceTo('holderName') ? 'personName' : 'holderName';
   const dayParserOf = remembered((meaning: DetailMeaning): Parse<Day> => {
     const words = new Set(table.entries.map((row) => wordIn(detailIn(table, row, meaning))));
     return (text) => readDay(wordIn(text), { heading: '', words }) ?? undefined;

@@ -9,14 +9,14 @@ const legalForm = /^(s[lac]u?|slne|cb|sat|s?coop\w*|sca|ltd)$/;
 export function nameKeyOf(name: string): string {
   const [before = '', ...rest] = foldText(name)
     .split(',')
-    .map((part) => part.replace(/[^\p{L}\d]/gu, ''));
+    .map((part) => part.replace(/[\s.'’"«»()/_-]/g, ''));
   const after = rest.join('');
   return legalForm.test(after) ? before + after : after + before;
 }
 
 /** The same however it was typed: a VAT number starts with ES, and people drop a DNI's first zeros. */
 export function taxKeyOf(text: string): string {
-  const bare = codeKeyOf(text).replace(/^ES(?=\w{9}$)/, '');
+  const bare = codeKeyOf(text).replace(/^ES/, '');
   return /^\d{5,7}[A-Z]$/.test(bare) ? bare.padStart(9, '0') : bare;
 }
 

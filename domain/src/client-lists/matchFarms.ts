@@ -5,9 +5,7 @@ import type { ListedClient } from './splitClients';
 
 /** `likely` is the holder's only farm under another name, or a farm with no NIF to go by. */
 export type FarmMatch =
-  | { kind: 'new' }
-  | { kind: 'sure' | 'likely'; farm: Farm }
-  | { kind: 'doubt'; farms: Farm[] };
+  { kind: 'new' } | { kind: 'sure' | 'likely'; farm: Farm } | { kind: 'doubt'; farms: Farm[] };
 
 type Marks = { taxId: string; holder: string; name: string; reaCode: string };
 type Pair = { client: ListedClient; farm: Farm; listed: Marks; stored: Marks };
@@ -95,8 +93,18 @@ function mayBeSame(pair: Pair): boolean {
   return sameTaxId(pair) || sameCode(pair) || !clash(listed.holder, stored.holder);
 }
 
-function marksOf({ holderTaxId = '', holderName = '', name = '', reaCode = '' }: Partial<Farm>): Marks {
-  return { taxId: taxKeyOf(holderTaxId), holder: nameKeyOf(holderName), name: nameKeyOf(name), reaCode };
+function marksOf({
+  holderTaxId = '',
+  holderName = '',
+  name = '',
+  reaCode = '',
+}: Partial<Farm>): Marks {
+  return {
+    taxId: taxKeyOf(holderTaxId),
+    holder: nameKeyOf(holderName),
+    name: nameKeyOf(name),
+    reaCode,
+  };
 }
 
 function keysOf(marks: Marks): string[] {

@@ -9,9 +9,13 @@ export type Merge<Body> = { changes: Partial<Body>; differences: Partial<Body> }
 /** People write these in many ways, which are no reason to change them. */
 const freeTexts = ['name', 'holderName', 'address', 'town', 'phone', 'email'];
 
-export function statedOf<Body>(values: { [Field in keyof Body]?: Body[Field] | null }): Partial<Body> {
+export function statedOf<Body>(values: {
+  [Field in keyof Body]?: Body[Field] | null;
+}): Partial<Body> {
   // Each is of its field's type, now that the nulls are out.
-  return Object.fromEntries(Object.entries(values).filter(([, value]) => !isBlank(value))) as Partial<Body>;
+  return Object.fromEntries(
+    Object.entries(values).filter(([, value]) => !isBlank(value)),
+  ) as Partial<Body>;
 }
 
 /** The list fills what is blank, and takes the place of the rest only when the user says so. */
@@ -35,6 +39,7 @@ export function hasAny(values: object): boolean {
 
 function saysSame(field: string, one: unknown, other: unknown): boolean {
   if (freeTexts.includes(field)) return nameKeyOf(String(one)) === nameKeyOf(String(other));
-  if (Array.isArray(one) && Array.isArray(other)) return isEqual([...one].sort(), [...other].sort());
+  if (Array.isArray(one) && Array.isArray(other))
+    return isEqual([...one].sort(), [...other].sort());
   return isEqual(one, other);
 }

@@ -47,7 +47,7 @@ export type PlannedClient = {
   machines: PlannedCrew<MachineBody>[];
   plots: PlannedRow[];
   questions: ClientQuestion[];
-  /** An open question is here once for each plot that waits for it. */
+  /** Those that are open, but for its plots'. */
   questionIds: string[];
 };
 
@@ -59,7 +59,9 @@ export function planClient(
 ): PlannedClient {
   const { ticked = true, replaces = false } = decision;
   const farm = 'farm' in match ? match.farm : null;
-  const details = farm ? mergeDetails<FarmBody>(farm, client.details, replaces) : { changes: {}, differences: {} };
+  const details = farm
+    ? mergeDetails<FarmBody>(farm, client.details, replaces)
+    : { changes: {}, differences: {} };
   const people = planPeople(contents.people, target.people, replaces);
   const machines = planMachines(contents.machines, target.machines, replaces);
 
@@ -80,7 +82,8 @@ export function planClient(
   }
 
   const differs =
-    [details, ...crew].some(({ differences }) => hasAny(differences)) || plots.some(differsFromPlot);
+    [details, ...crew].some(({ differences }) => hasAny(differences)) ||
+    plots.some(differsFromPlot);
   return {
     client,
     match,
@@ -93,11 +96,7 @@ export function planClient(
     machines,
     plots,
     questions: contents.questions,
-    questionIds: [
-      ...client.questionIds,
-      ...contents.crewQuestionIds,
-      ...plots.flatMap((planned) => (planned.ticked ? planned.row.questionIds : [])),
-    ],
+    questionIds: [...client.questionIds, ...contents.crewQuestionIds],
   };
 }
 

@@ -26,7 +26,11 @@ const people: Kind<PersonBody> = {
     );
   },
   merge(before, listed, replaces) {
-    const merge = mergeDetails<PersonBody>(before, pick(listed, ['name', 'taxId', 'ropoNumber']), replaces);
+    const merge = mergeDetails<PersonBody>(
+      before,
+      pick(listed, ['name', 'taxId', 'ropoNumber']),
+      replaces,
+    );
     const cards = joined(before.cards, listed.cards);
     if (cards && personShape.get('cards').allows(cards)) merge.changes.cards = cards;
     return merge;
@@ -36,7 +40,9 @@ const people: Kind<PersonBody> = {
 const machines: Kind<MachineBody> = {
   isSame(one, other) {
     const numbers = [one.registerNumber, other.registerNumber] as const;
-    return agree(...numbers) || (!clash(...numbers) && agree(nameKeyOf(one.name), nameKeyOf(other.name)));
+    return (
+      agree(...numbers) || (!clash(...numbers) && agree(nameKeyOf(one.name), nameKeyOf(other.name)))
+    );
   },
   merge(before, listed, replaces) {
     const stated = pick(listed, ['name', 'registerNumber', 'tankCapacityL', 'boughtOn']);
@@ -44,7 +50,10 @@ const machines: Kind<MachineBody> = {
     const { changes } = merge;
     if (changes.registerNumber) changes.register = listed.register;
     if (changes.tankCapacityL)
-      changes.firstTankCapacityL = keepingFirstTank({ ...before, ...changes }, before).firstTankCapacityL;
+      changes.firstTankCapacityL = keepingFirstTank(
+        { ...before, ...changes },
+        before,
+      ).firstTankCapacityL;
 
     const inspections = joined(before.inspections, listed.inspections)?.sort();
     if (inspections && machineShape.get('inspections').allows(inspections))
@@ -53,18 +62,33 @@ const machines: Kind<MachineBody> = {
   },
 };
 
-export function planPeople(listed: PersonBody[], stored: Person[], replaces: boolean): PlannedCrew<PersonBody>[] {
+export function planPeople(
+  listed: PersonBody[],
+  stored: Person[],
+  replaces: boolean,
+): PlannedCrew<PersonBody>[] {
   return plan(people, joinRepeats(people, listed), stored, replaces);
 }
 
-export function planMachines(listed: MachineBody[], stored: Machine[], replaces: boolean): PlannedCrew<MachineBody>[] {
-  const distinct = joinRepeats(machines, listed).map(
-    (machine): MachineBody => ({ ...machine, firstTankCapacityL: 'unchanged' }),
-  );
+export function planMachines(
+  listed: MachineBody[],
+  stored: Machine[],
+  replaces: boolean,
+): PlannedCrew<MachineBody>[] {
+  const distinct = joinRepeats(machines, listed).map((machine): MachineBody => ({
+    ...machine,
+    firstTankCapacityL: 'unchanged',
+  }));
   return plan(machines, distinct, stored, replaces);
 }
 
-export function changesCrew({ stored, changes }: { stored: object | null; changes: object }): boolean {
+export function changesCrew({
+  stored,
+  changes,
+}: {
+  stored: object | null;
+  changes: object;
+}): boolean {
   return stored === null || hasAny(changes);
 }
 

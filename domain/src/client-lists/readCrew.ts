@@ -51,7 +51,8 @@ function readCards(row: DetailReader, about: string): Card[] {
   if (levelText === '' && expiryText === '') return [];
 
   const parseDay = row.dayParserOf('cardExpiry');
-  const level = readLevel(levelText) ?? row.askFor('cardLevel', readLevel, { choices: [...cardLevels] });
+  const level =
+    readLevel(levelText) ?? row.askFor('cardLevel', readLevel, { choices: [...cardLevels] });
   const expiry = parseDay(expiryText) ?? row.askFor('cardExpiry', parseDay, { about });
   return level && expiry ? [{ level, expiry }] : [];
 }
@@ -61,7 +62,9 @@ function readLevel(text: string): Card['level'] | undefined {
 }
 
 export function readMachine(row: DetailReader, holder: Holder, today: Day): MachineBody | null {
-  const marks = (['machineName', 'romaNumber', 'reganipNumber', 'tankCapacityL', 'inspectedOn'] as const)
+  const marks = (
+    ['machineName', 'romaNumber', 'reganipNumber', 'tankCapacityL', 'inspectedOn'] as const
+  )
     .map(row.textOf)
     .join('');
   if (marks === '') return null;
@@ -71,7 +74,8 @@ export function readMachine(row: DetailReader, holder: Holder, today: Day): Mach
     about: [listedName, holder.name].filter(Boolean).join(' · '),
     key: `${holder.name}|${marks}`,
   };
-  const register = row.textOf('romaNumber') === '' && row.textOf('reganipNumber') ? 'reganip' : 'roma';
+  const register =
+    row.textOf('romaNumber') === '' && row.textOf('reganipNumber') ? 'reganip' : 'roma';
   const registerNumber = row.read(`${register}Number`, parseMachineNumber, ofMachine) ?? '';
   const name =
     listedName ||

@@ -40,9 +40,15 @@ const holderFields: (keyof FarmDetails)[] = [
   'holderName', 'holderTaxId', 'address', 'town', 'postalCode', 'province', 'phone', 'email',
 ];
 
-export function splitClients(tables: ClientTable[], answers: Record<string, string> = {}): ClientSplit {
+export function splitClients(
+  tables: ClientTable[],
+  answers: Record<string, string> = {},
+): ClientSplit {
   const questions = new Questions<DetailMeaning>(answers);
-  const blocks = blocksOf(tables.filter(({ isRead }) => isRead), questions);
+  const blocks = blocksOf(
+    tables.filter(({ isRead }) => isRead),
+    questions,
+  );
   const holders = gather(blocks, ({ holder }) => holder);
   const doubts: [Block, Block[][]][] = [];
 
@@ -58,9 +64,16 @@ export function splitClients(tables: ClientTable[], answers: Record<string, stri
     ),
   );
   for (const [block, farms] of doubts)
-    askWhose(block, farms.flatMap((farm) => named.get(farm) ?? []), questions)?.blocks.push(block);
+    askWhose(
+      block,
+      farms.flatMap((farm) => named.get(farm) ?? []),
+      questions,
+    )?.blocks.push(block);
 
-  const strays = groupBy(holders.unnamed.filter(({ farm }) => !isKnown(farm)), ({ table }) => table);
+  const strays = groupBy(
+    holders.unnamed.filter(({ farm }) => !isKnown(farm)),
+    ({ table }) => table,
+  );
   return {
     clients: [...named.values()],
     questions: questions.all,
@@ -77,13 +90,19 @@ export function plotRowsOf({ table, rows }: Block): TableRow[] {
 
 /** By code, and else by name. A name that goes with several codes is a doubt between them. */
 function gather(blocks: Block[], identityOf: (block: Block) => Identity) {
-  const coded = groupBy(blocks.filter((block) => identityOf(block).code), (block) => identityOf(block).code);
+  const coded = groupBy(
+    blocks.filter((block) => identityOf(block).code),
+    (block) => identityOf(block).code,
+  );
   const namesakes = new Map<string, Block[][]>();
   for (const group of coded.values())
     for (const name of new Set(group.map((block) => identityOf(block).name)))
       namesakes.set(name, [...(namesakes.get(name) ?? []), group]);
 
-  const uncoded = groupBy(blocks.filter((block) => !identityOf(block).code), (block) => identityOf(block).name);
+  const uncoded = groupBy(
+    blocks.filter((block) => !identityOf(block).code),
+    (block) => identityOf(block).name,
+  );
   const groups = [...coded.values()];
   const doubts: [Block, Block[][]][] = [];
   for (const [name, group] of uncoded) {
@@ -95,7 +114,8 @@ function gather(blocks: Block[], identityOf: (block: Block) => Identity) {
   }
 
   const order = new Map(blocks.map((block, index) => [block, index]));
-  const byOrder = (one?: Block, other?: Block) => ((one && order.get(one)) ?? 0) - ((other && order.get(other)) ?? 0);
+  const byOrder = (one?: Block, other?: Block) =>
+    ((one && order.get(one)) ?? 0) - ((other && order.get(other)) ?? 0);
   for (const group of groups) group.sort(byOrder);
   groups.sort(([one], [other]) => byOrder(one, other));
   return { groups, doubts, unnamed: uncoded.get('') ?? [] };
@@ -117,7 +137,8 @@ function joinByFarm(blocks: Block[], holders: Block[][]): Block[][] {
 
 /** Of a holder with several farms, people and machines that name none are in all, and plots a doubt. */
 function farmsOf(blocks: Block[], doubts: [Block, Block[][]][]): Block[][] {
-  const distinct = (part: keyof Identity) => new Set(blocks.map(({ farm }) => farm[part]).filter(Boolean));
+  const distinct = (part: keyof Identity) =>
+    new Set(blocks.map(({ farm }) => farm[part]).filter(Boolean));
   if (distinct('code').size <= 1 && distinct('name').size <= 1) return [blocks];
 
   const farms = gather(blocks, ({ farm }) => farm);
@@ -132,13 +153,22 @@ function farmsOf(blocks: Block[], doubts: [Block, Block[][]][]): Block[][] {
 function clientOf(blocks: Block[], ofHolder: Block[], hasOthers: boolean): ListedClient {
   const firstSaid = (some: Block[]): FarmDetails =>
     Object.assign({}, ...some.map(({ details }) => details).reverse());
-  const details = { ...statedOf<FarmDetails>(pick(firstSaid(ofHolder), holderFields)), ...firstSaid(blocks) };
+  const details = {
+    ...statedOf<FarmDetails>(pick(firstSaid(ofHolder), holderFields)),
+    ...firstSaid(blocks),
+  };
 
   const holderCode = ofHolder.find((block) => block.holder.code)?.holder.code ?? '';
   const farmCode = blocks.find(({ farm }) => farm.code)?.farm.code ?? '';
-  const parts = [details.holderName ?? holderCode, hasOthers || !(details.holderName ?? holderCode) ? farmCode : ''];
+  const parts = [
+    details.holderName ?? holderCode,
+    hasOthers || !(details.holderName ?? holderCode) ? farmCode : '',
+  ];
   const questionIds = [...new Set(blocks.flatMap((block) => block.questionIds))];
-  const names = groupBy(ofHolder.flatMap((block) => block.details.holderName ?? []), nameKeyOf);
+  const names = groupBy(
+    ofHolder.flatMap((block) => block.details.holderName ?? []),
+    nameKeyOf,
+  );
 
   return {
     id: `${blocks[0]?.table.index}:${blocks[0]?.rows[0]?.index}`,

@@ -1,4 +1,12 @@
-import { findTable, type Heading, headingsOf, headingText, rowsOfTable, type Table, type TableRow } from './findTable';
+import {
+  findTable,
+  type Heading,
+  headingsOf,
+  headingText,
+  rowsOfTable,
+  type Table,
+  type TableRow,
+} from './findTable';
 import type { ListChoices } from './listReading';
 import {
   countPlotColumns,
@@ -77,7 +85,10 @@ export function listsPlots(table: PlotTable): boolean {
 }
 
 /** Those that the user has chosen, and of the rest each visible list that brings new plots. */
-export function tablesToRead(tables: PlotTable[], choices: Pick<ListChoices, 'sheets'>): PlotTable[] {
+export function tablesToRead(
+  tables: PlotTable[],
+  choices: Pick<ListChoices, 'sheets'>,
+): PlotTable[] {
   const yearOf = ({ sheet }: PlotTable) => Number(/\b20\d\d\b/.exec(sheet.name)?.[0] ?? 0);
   const [best, ...others] = tables
     .filter(({ sheet, rows }) => !sheet.hidden && rows.length > 0)

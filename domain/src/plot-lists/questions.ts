@@ -1,7 +1,9 @@
 import type { AskedMeaning, Question } from './listReading';
 
 /** `key` tells apart questions that read alike, such as the areas of two plots of one name. */
-export type Asked<Meant = AskedMeaning> = Partial<Omit<Question, 'id' | 'meaning' | 'answer' | 'isUnderstood'>> & { meaning: Meant; key?: string; reading?: string };
+export type Asked<Meant = AskedMeaning> = Partial<
+  Omit<Question, 'id' | 'meaning' | 'answer' | 'isUnderstood'>
+> & { meaning: Meant; key?: string; reading?: string };
 
 /** Gives the answer's value, or null. `readAnswer` gives undefined for an answer that will not do. */
 export type Ask<Meant = AskedMeaning> = <Value>(

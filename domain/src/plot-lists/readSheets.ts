@@ -65,7 +65,9 @@ export function chooseColumn<Meant = Meaning>(
   return { ...choices, columns: { ...choices.columns, [sheet]: columns } };
 }
 
-export function plotRowReaderFor(table: PlotTable): (row: TableRow, questions: Questions) => PlotRow {
+export function plotRowReaderFor(
+  table: PlotTable,
+): (row: TableRow, questions: Questions) => PlotRow {
   const readerOf = rowReadersFor(table);
   return (row, questions) => {
     const questionIds: string[] = [];
@@ -84,7 +86,11 @@ function nameFor({ listed }: PlotRow, sheets: Sheet[]): string {
   return `${word.slice(0, shortTextLimit / 2)} ${listed.row}`.trim();
 }
 
-export function describeTable<Meant>(table: PlotTable, places: Map<Meant, number>, isRead: boolean): SheetReading<Meant> {
+export function describeTable<Meant>(
+  table: PlotTable,
+  places: Map<Meant, number>,
+  isRead: boolean,
+): SheetReading<Meant> {
   const { sheet, headings, rows } = table;
   const sampled = rows.slice(0, mostRowsSampled);
   const meaningAt = new Map([...places].map(([meaning, place]) => [place, meaning]));

@@ -1,6 +1,6 @@
+import type { ClientQuestion } from '@notebook/domain/client-lists/readClient';
 import { cropGroups } from '@notebook/domain/crops/crops';
 import { plotAreaShape } from '@notebook/domain/farms/plot';
-import type { Question } from '@notebook/domain/plot-lists/listReading';
 import { readAnsweredArea } from '@notebook/domain/plot-lists/readAreas';
 import { type ReactNode, useState } from 'react';
 
@@ -19,8 +19,8 @@ import { Text } from '../../ui/Text';
 import { CropSheet } from '../crops/CropSheet';
 
 type Props = {
-  farmId: string;
-  question: Question;
+  farmId?: string;
+  question: ClientQuestion;
   onAnswer(answer: string): void;
   onClose(): void;
 };
@@ -33,6 +33,7 @@ export function AnswerSheet(props: Props): ReactNode {
   const { meaning, choices, canBeBlank, answer } = question;
   const title = describeQuestion(question, words);
   const isArea = meaning === 'areaHa' || meaning === 'sigpacAreaHa';
+  const isDay = ['from', 'cardExpiry', 'boughtOn', 'inspectedOn'].includes(meaning);
 
   if (meaning === 'crop') return <CropAnswer {...props} />;
   if (choices.length > 0 && !isArea) {
@@ -54,10 +55,8 @@ export function AnswerSheet(props: Props): ReactNode {
     <Sheet title={title} onClose={onClose}>
       <Column padded>
         {isArea && <AreaAnswer {...props} />}
-        {meaning === 'from' && (
-          <DayField label={label} value={answer || null} onChange={onAnswer} />
-        )}
-        {!isArea && meaning !== 'from' && <TextAnswer {...props} />}
+        {isDay && <DayField label={label} value={answer || null} onChange={onAnswer} />}
+        {!isArea && !isDay && <TextAnswer {...props} />}
         {canBeBlank && (
           <Button kind="plain" label={t('plotImport.leaveOut')} onPress={() => onAnswer('')} />
         )}

@@ -1,5 +1,5 @@
+import type { ClientMeaning } from '@notebook/domain/client-lists/clientTables';
 import type { SheetReading } from '@notebook/domain/plot-lists/listReading';
-import { type Meaning, meanings } from '@notebook/domain/plot-lists/plotColumns';
 import { shorten } from '@notebook/domain/values/text';
 import { type ReactNode, useState } from 'react';
 
@@ -11,23 +11,31 @@ import { optionsOf } from '../../ui/fields/options';
 import { Row } from '../../ui/Row';
 import { Tag } from '../../ui/Tag';
 
-type Props = { column: SheetReading['columns'][number]; onChange(meaning: Meaning | null): void };
+type Props<Meant> = {
+  column: SheetReading<Meant>['columns'][number];
+  meanings: readonly Meant[];
+  onChange(meaning: Meant | null): void;
+};
 
 const mostOfSample = 24;
 
 /** What one of a list's columns was taken for. A tap changes it. */
-export function ColumnRow({ column, onChange }: Props): ReactNode {
+export function ColumnRow<Meant extends ClientMeaning>({
+  column,
+  meanings,
+  onChange,
+}: Props<Meant>): ReactNode {
   const words = useWords();
   const { t } = words;
   const [isOpen, setOpen] = useState(false);
   const name = nameColumn(column, words);
   const value = column.meaning ?? 'ignored';
-  const labelOf = (one: Meaning | 'ignored') =>
+  const labelOf = (one: ClientMeaning | 'ignored') =>
     one === 'ignored' ? t('plotImport.ignored') : t(`plotImport.meanings.${one}`);
 
-  function pick(picked: Meaning | 'ignored'): void {
+  function pick(picked: Meant | 'ignored'): void {
     setOpen(false);
-    onChange(picked === 'ignored' ? null : picked);
+    onChange(meanings.find((meaning) => meaning === picked) ?? null);
   }
 
   return (
@@ -46,7 +54,7 @@ export function ColumnRow({ column, onChange }: Props): ReactNode {
       {isOpen && (
         <OptionSheet
           title={t('plotImport.whatIs', { name })}
-          options={optionsOf(['ignored', ...meanings] as const, labelOf)}
+          options={optionsOf<Meant | 'ignored'>(['ignored', ...meanings], labelOf)}
           value={value}
           onPick={pick}
           onClose={() => setOpen(false)}

@@ -1,12 +1,13 @@
+import type { ClientMeaning } from '@notebook/domain/client-lists/clientTables';
 import type { ReactNode } from 'react';
 
 import { describeAnswer, nameColumn } from '../../describe/listWords';
 import { useWords } from '../../i18n/useWords';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
-import type { ReviewItem } from './reviewItems';
+import type { ReadingItem } from './reviewItems';
 
-type Props<Kind> = { item: Extract<ReviewItem, { kind: Kind }>; onPress(): void };
+type Props<Kind> = { item: Extract<ReadingItem<ClientMeaning>, { kind: Kind }>; onPress(): void };
 
 const mostNamed = 6;
 
@@ -54,7 +55,7 @@ export function CropsFold({ item: { questions, isOpen }, onPress }: Props<'crops
 
 type FoldProps = { title: string; summary: string; isOpen: boolean; onPress(): void };
 
-function Fold({ title, summary, isOpen, onPress }: FoldProps): ReactNode {
+export function Fold({ title, summary, isOpen, onPress }: FoldProps): ReactNode {
   return (
     <Row
       title={title}

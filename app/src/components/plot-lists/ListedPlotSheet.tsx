@@ -19,7 +19,8 @@ import { Text } from '../../ui/Text';
 
 type Props = {
   planned: PlannedRow;
-  /** The farm's plots that the row may be said to be. */
+  plan: PlannedRow[];
+  /** The farm's. */
   plots: Plot[];
   onDecide(decision: RowDecision): void;
   onClose(): void;
@@ -28,11 +29,11 @@ type Props = {
 const noPlot = '';
 
 /** Which plot a row is, and all that it will save. */
-export function ListedPlotSheet({ planned, plots, onDecide, onClose }: Props): ReactNode {
+export function ListedPlotSheet({ planned, plan, plots, onDecide, onClose }: Props): ReactNode {
   const words = useWords();
   const { t, format } = words;
   const { row } = planned;
-  const options = plots.map((plot) => ({
+  const options = plotsFreeFor(planned, plan, plots).map((plot) => ({
     value: plot.id,
     label: plot.name,
     detail: joinParts(
@@ -52,7 +53,7 @@ export function ListedPlotSheet({ planned, plots, onDecide, onClose }: Props): R
         <Text kind="small" tone="neutral">
           {t('plotImport.rowNumber', { row: row.row })}
         </Text>
-        {plots.length > 0 && (
+        {options.length > 0 && (
           <SelectField
             label={t('plotImport.whichPlot')}
             options={[{ value: noPlot, label: t('plotImport.newPlot') }, ...options]}
@@ -79,6 +80,18 @@ export function ListedPlotSheet({ planned, plots, onDecide, onClose }: Props): R
       </Column>
     </Sheet>
   );
+}
+
+/** All but those that the user has given to another row. */
+function plotsFreeFor(opened: PlannedRow, plan: PlannedRow[], plots: Plot[]): Plot[] {
+  const taken = new Set(
+    plan.flatMap((other) =>
+      other !== opened && other.kind === 'matched' && other.match.by === 'user'
+        ? other.match.plot.id
+        : [],
+    ),
+  );
+  return plots.filter(({ id }) => !taken.has(id));
 }
 
 type MatchProps = Pick<Props, 'onDecide'> & { planned: Extract<PlannedRow, { kind: 'matched' }> };

@@ -1,4 +1,4 @@
-import type { Question } from '@notebook/domain/plot-lists/listReading';
+import type { ClientQuestion } from '@notebook/domain/client-lists/readClient';
 import { type ReactNode, useState } from 'react';
 
 import { describeAnswer, describeQuestion } from '../../describe/listWords';
@@ -12,9 +12,9 @@ import { MunicipalityField } from '../plots/MunicipalityField';
 import { AnswerSheet } from './AnswerSheet';
 
 type Props = {
-  farmId: string;
-  question: Question;
-  /** How many rows wait for the answer. */
+  farmId?: string;
+  question: ClientQuestion;
+  /** How many plots wait for the answer. */
   count: number;
   /** The last answer was one that the question cannot take. */
   isRefused: boolean;
@@ -34,7 +34,10 @@ export function QuestionRow(props: Props): ReactNode {
     onAnswer(given);
   }
 
-  const unanswered = t('plotImport.unanswered', { plots: t('plots.count', { count }) });
+  const unanswered =
+    count > 0
+      ? t('plotImport.unanswered', { plots: t('plots.count', { count }) })
+      : t('plotImport.waiting');
   return (
     <>
       <Row title={describeQuestion(question, words)} onPress={() => setOpen(true)}>

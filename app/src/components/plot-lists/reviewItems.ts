@@ -1,19 +1,25 @@
-import type { ListReading, Question, SheetReading } from '@notebook/domain/plot-lists/listReading';
+import type { ClientQuestion } from '@notebook/domain/client-lists/readClient';
+import type { ListReading, SheetReading } from '@notebook/domain/plot-lists/listReading';
 import type { PlannedRow } from '@notebook/domain/plot-lists/planImport';
+import type { Meaning } from '@notebook/domain/plot-lists/plotColumns';
 import { groupBy } from '@notebook/domain/values/groupBy';
 
-/** One line of a list's review. `key` is unique among them. */
-export type ReviewItem = { key: string } & (
-  | { kind: 'sheet'; index: number; sheet: SheetReading }
-  | { kind: 'columns'; sheet: SheetReading; isNamed: boolean; isOpen: boolean }
-  | { kind: 'column'; sheet: number; column: SheetReading['columns'][number] }
-  | { kind: 'crops'; questions: Question[]; isOpen: boolean }
-  | { kind: 'question'; question: Question; count: number }
-  | { kind: 'organic'; count: number }
+/** One line about how a list was read. `key` is unique among them. */
+export type ReadingItem<Meant> = { key: string } & (
+  | { kind: 'sheet'; index: number; sheet: SheetReading<Meant> }
+  | { kind: 'columns'; sheet: SheetReading<Meant>; isNamed: boolean; isOpen: boolean }
+  | { kind: 'column'; sheet: number; column: SheetReading<Meant>['columns'][number] }
+  | { kind: 'crops'; questions: ClientQuestion[]; isOpen: boolean }
+  | { kind: 'question'; question: ClientQuestion; count: number }
   | { kind: 'questionsHeading' }
-  | { kind: 'plotsHeading' }
-  | { kind: 'plot'; planned: PlannedRow }
 );
+
+/** One line of the review of a farm's list. */
+export type ReviewItem =
+  | ReadingItem<Meaning>
+  | { key: string; kind: 'organic'; count: number }
+  | { key: string; kind: 'plotsHeading' }
+  | { key: string; kind: 'plot'; planned: PlannedRow };
 
 /** `unfolded` says, by key, whether a fold is open. */
 export function reviewItemsOf(
@@ -22,32 +28,15 @@ export function reviewItemsOf(
   unfolded: Record<string, boolean>,
 ): ReviewItem[] {
   const ticked = plan.filter((planned) => planned.ticked);
-  const waiting = groupBy(
-    ticked.flatMap(({ row }) => row.questionIds),
-    (id) => id,
-  );
-  const itemOf = (question: Question): ReviewItem => ({
-    kind: 'question',
-    key: question.id,
-    question,
-    count: waiting.get(question.id)?.length ?? 0,
-  });
-
-  const crops = reading.questions.filter(({ isUnderstood }) => isUnderstood);
-  const asked = reading.questions.filter(
-    ({ id, isUnderstood, answer }) => !isUnderstood && (answer !== null || waiting.has(id)),
-  );
+  const ofPlots = ticked.flatMap(({ row }) => row.questionIds);
   const unsaid = ticked.filter(
     ({ kind, row }) => kind !== 'matched' && row.organic === null,
   ).length;
-  const showsCrops = unfolded.crops ?? false;
 
-  const items = sheetItemsOf(reading.sheets, unfolded);
-  if (asked.length > 0)
-    items.push({ kind: 'questionsHeading', key: 'questions' }, ...asked.map(itemOf));
-  if (crops.length > 0)
-    items.push({ kind: 'crops', key: 'crops', questions: crops, isOpen: showsCrops });
-  if (showsCrops) items.push(...crops.map(itemOf));
+  const items: ReviewItem[] = [
+    ...sheetItemsOf(reading.sheets, unfolded, ({ listsPlots }) => listsPlots),
+    ...questionItemsOf(reading.questions, { ofPlots, others: [] }, unfolded),
+  ];
   if (unsaid > 0) items.push({ kind: 'organic', key: 'organic', count: unsaid });
   if (plan.length > 0) items.push({ kind: 'plotsHeading', key: 'plots' });
   return [
@@ -56,18 +45,53 @@ export function reviewItemsOf(
   ];
 }
 
+/** `openIds` are the questions that matter, with one of `ofPlots` for each plot that waits. */
+export function questionItemsOf(
+  questions: ClientQuestion[],
+  openIds: { ofPlots: string[]; others: string[] },
+  unfolded: Record<string, boolean>,
+): ReadingItem<never>[] {
+  const waiting = groupBy(openIds.ofPlots, (id) => id);
+  const open = new Set([...waiting.keys(), ...openIds.others]);
+  const itemOf = (question: ClientQuestion): ReadingItem<never> => ({
+    kind: 'question',
+    key: question.id,
+    question,
+    count: waiting.get(question.id)?.length ?? 0,
+  });
+
+  const crops = questions.filter(({ isUnderstood }) => isUnderstood);
+  const asked = questions.filter(
+    ({ id, isUnderstood, answer }) => !isUnderstood && (answer !== null || open.has(id)),
+  );
+  const showsCrops = unfolded.crops ?? false;
+
+  const items: ReadingItem<never>[] = [];
+  if (asked.length > 0)
+    items.push({ kind: 'questionsHeading', key: 'questions' }, ...asked.map(itemOf));
+  if (crops.length > 0)
+    items.push({ kind: 'crops', key: 'crops', questions: crops, isOpen: showsCrops });
+  if (showsCrops) items.push(...crops.map(itemOf));
+  return items;
+}
+
 export function columnsKeyOf(sheet: number): string {
   return `columns ${sheet}`;
 }
 
-function sheetItemsOf(sheets: SheetReading[], unfolded: Record<string, boolean>): ReviewItem[] {
+/** The columns of a sheet that is not `isClear` start unfolded. */
+export function sheetItemsOf<Meant>(
+  sheets: SheetReading<Meant>[],
+  unfolded: Record<string, boolean>,
+  isClear: (sheet: SheetReading<Meant>, index: number) => boolean,
+): ReadingItem<Meant>[] {
   const filled = [...sheets.entries()].filter(([, { columns }]) => columns.length > 0);
   const isNamed = filled.length > 1;
 
   return filled.flatMap(([index, sheet]) => {
     const key = columnsKeyOf(index);
-    const isOpen = unfolded[key] ?? !sheet.listsPlots;
-    const items: ReviewItem[] = [];
+    const isOpen = unfolded[key] ?? !isClear(sheet, index);
+    const items: ReadingItem<Meant>[] = [];
     if (isNamed || !sheet.isRead)
       items.push({ kind: 'sheet', key: `sheet ${index}`, index, sheet });
     if (sheet.isRead) items.push({ kind: 'columns', key, sheet, isNamed, isOpen });

@@ -13,13 +13,15 @@ import { useMunicipalityName } from '../../catalogue/useMunicipalityName';
 import { readFarmMunicipalities } from '../../database/queries/municipalities';
 import { useFarmQuery, useRow } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
+import type { Database } from '../../services/databases';
 import { Button } from '../../ui/Button';
 import { OptionSheet } from '../../ui/fields/OptionSheet';
 import { PickBox } from '../../ui/fields/PickBox';
 import { MunicipalityNumbersSheet } from './MunicipalityNumbersSheet';
 
 type Props = {
-  farmId: string;
+  /** Its own municipalities come first. */
+  farmId?: string;
   value: MunicipalityCode | null;
   onChange(value: MunicipalityCode): void;
   error?: string;
@@ -63,7 +65,7 @@ function MunicipalitySheet({ farmId, value, onChange, onClose }: SheetProps): Re
   const nameOf = useMunicipalityName();
   const catalogue = useCatalogue()?.db;
   const farmProvince = useRow('farms', farmId)?.province ?? null;
-  const own = useFarmQuery(readFarmMunicipalities, farmId);
+  const own = useFarmQuery(readOwnMunicipalities, farmId);
   const homeProvince = own[0]?.province ?? farmProvince;
   const [typesNumbers, setTypesNumbers] = useState(
     () => own.length === 0 && !(catalogue && hasMunicipalities(catalogue)),
@@ -106,6 +108,10 @@ function MunicipalitySheet({ farmId, value, onChange, onClose }: SheetProps): Re
       )}
     />
   );
+}
+
+function readOwnMunicipalities(db: Database, farmId: string | undefined): MunicipalityCode[] {
+  return farmId === undefined ? [] : readFarmMunicipalities(db, farmId);
 }
 
 function provinceNameOf({ province }: MunicipalityCode): string {

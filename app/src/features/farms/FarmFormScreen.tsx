@@ -4,6 +4,7 @@ import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
 import { useUser } from '../../api/signedIn';
+import { createFarm } from '../../database/createFarm';
 import { useLocalData } from '../../database/localData';
 import { saveRow } from '../../database/saveRow';
 import { useRow } from '../../database/useLiveQuery';
@@ -17,7 +18,6 @@ import { SelectField } from '../../ui/fields/SelectField';
 import { CodeField, TextField } from '../../ui/fields/TextField';
 import { WantedMark } from '../../ui/fields/WantedMark';
 import { MoreDetails } from '../../ui/MoreDetails';
-import { createFarm } from './createFarm';
 
 const provinceOptions = provinces.map(({ number, name }) => ({ value: number, label: name }));
 const months = Array.from({ length: 12 }, (_, index) => index + 1);

@@ -1,4 +1,3 @@
-import type { ListFile } from '@notebook/domain/api/plotLists';
 import { campaignOn } from '@notebook/domain/farms/calendar';
 import type { Campaign } from '@notebook/domain/farms/campaign';
 import { afterAllClosed } from '@notebook/domain/farms/plotEdits';
@@ -8,7 +7,11 @@ import { type ReactNode, useMemo } from 'react';
 
 import { useCampaign } from '../../components/farms/useCampaign';
 import { ReviewList } from '../../components/plot-lists/ReviewList';
-import { type ListReview, useListReview } from '../../components/plot-lists/useListReview';
+import {
+  type ListReview,
+  type ReviewedList,
+  useListReview,
+} from '../../components/plot-lists/useListReview';
 import { useLocalData } from '../../database/localData';
 import { saveImportedRows } from '../../database/plots/saveImportedRows';
 import { readCalendar } from '../../database/queries/campaigns';
@@ -25,7 +28,7 @@ import { Button } from '../../ui/Button';
 import { useOverlays } from '../../ui/Overlays';
 import { Screen } from '../../ui/Screen';
 
-type Props = { farmId: string; campaignId?: string; list: ListFile; onAnother(): void };
+type Props = { farmId: string; campaignId?: string; list: ReviewedList; onAnother(): void };
 
 export function ImportPreview({ farmId, campaignId, list, onAnother }: Props): ReactNode {
   const { t } = useWords();

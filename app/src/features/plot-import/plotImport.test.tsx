@@ -118,3 +118,33 @@ test('a file over 5 MB is refused before it is read', async () => {
 
   expect(await see(/up to 5,000 plots and 5 MB/)).toBeOnTheScreen();
 });
+
+const twoHolders = [
+  'Holder;NIF;Name;Area;Crop',
+  'Ana Gil;00000001R;Top;1;oats',
+  'Luis Paz;00000002W;Top;2;oats',
+  ';;Bottom;3;oats',
+];
+
+test('a list with two holders asks whose plots go into the farm', async () => {
+  const phone = await openFarm({ plots: [] });
+  await paste(...twoHolders);
+
+  for (const name of ['Luis Paz', 'Import 2 plots']) await tap(name);
+
+  expect(rowsOn(phone, 'plots').map(({ name }) => name).sort()).toEqual(['Bottom', 'Top']);
+});
+
+test('each holder can get their own farm instead, and one with a wrong NIF once it is typed again', async () => {
+  const phone = await openFarm({ plots: [] });
+  await paste(...twoHolders, 'Eva Sol;00000003X;Side;1;oats');
+
+  for (const name of ['Give each their own farm', 'Import 2 clients']) await tap(name);
+  await see('Import 0 clients');
+  await tap(/^Holder’s NIF for “00000003X”/);
+  await fill('Holder’s NIF', '00000003A');
+  for (const name of ['Done', 'Import 1 client']) await tap(name);
+  await see('1 client imported');
+
+  expect([rowsOn(phone, 'farms').length, rowsOn(phone, 'plots').length]).toEqual([4, 4]);
+});

@@ -1,4 +1,5 @@
 import { mostPlotsPerList, type PlotList } from '@notebook/domain/api/plotLists';
+import { clientTablesOf } from '@notebook/domain/client-lists/clientTables';
 import { plotTableOf, tablesToRead } from '@notebook/domain/plot-lists/plotTables';
 import type { Sheet } from '@notebook/domain/plot-lists/sheet';
 import type { Language } from '@notebook/domain/values/language';
@@ -30,7 +31,7 @@ async function readAnyKind(bytes: Buffer, language: Language): Promise<FileConte
   return sheet ? { sheets: [sheet], notices: [] } : unreadableFile(language);
 }
 
-/** A sheet that would not be read unasked is left out if it is too long to be read as well. */
+/** Any other sheet than those of plots, clients and crews is left out if it is too long to be read as well. */
 export function withinLimits(sheets: Sheet[]): Sheet[] {
   if (sheets.length > mostSheets)
     throw new ApiError('too-large', `A file may have ${mostSheets} sheets at most.`);
@@ -41,7 +42,17 @@ export function withinLimits(sheets: Sheet[]): Sheet[] {
   if (rowCount > mostPlotsPerList)
     throw new ApiError('too-large', `A list may have ${mostPlotsPerList} plots at most.`);
 
+  const ofClients = clientTablesOf(tables.map(({ sheet }) => sheet)).filter(
+    ({ isRead, places }) => isRead && places.size === 0,
+  );
+  if (ofClients.flatMap(({ entries }) => entries).length > mostPlotsPerList)
+    throw new ApiError(
+      'too-large',
+      `A list may have ${mostPlotsPerList} clients, people and machines at most.`,
+    );
+
   for (const table of tables) {
+    if (ofClients.some(({ index }) => index === table.index)) kept.add(table);
     if (kept.has(table) || rowCount + table.rows.length > mostPlotsPerList) continue;
     kept.add(table);
     rowCount += table.rows.length;
