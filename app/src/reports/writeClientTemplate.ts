@@ -12,7 +12,7 @@ export function writeClientTemplate({ t, language }: Words): Promise<Uint8Array>
   function sheet(title: string, rows: [SampleRow, ...SampleRow[]]): ReportTable {
     const meanings = Object.keys(rows[0]) as ClientMeaning[];
     return {
- title,
+      title,
       columns: meanings.map((meaning) => ({ head: t(`plotImport.meanings.${meaning}`) })),
       rows: rows.map((row) => {
         const values = meanings.map((meaning) => row[meaning] ?? '');

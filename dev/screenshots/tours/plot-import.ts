@@ -9,7 +9,11 @@ const list = [
   'La Umbría;3,1;almendro;;;;secano;118',
 ];
 
-const twoHolders = ['Titular;NIF;Nombre;Superficie;Cultivo', 'Ana Gil Paz;00000001R;El Soto;2,5;olivo', 'Luis Mora Rey;00000002W;La Loma;4;cebada'];
+const twoHolders = [
+  'Titular;NIF;Nombre;Superficie;Cultivo',
+  'Ana Gil Paz;00000001R;El Soto;2,5;olivo',
+  'Luis Mora Rey;00000002W;La Loma;4;cebada',
+];
 
 export const tour: Tour = async (app) => {
   const { t, shot, tap } = app;

@@ -132,7 +132,11 @@ test('a list with two holders asks whose plots go into the farm', async () => {
 
   for (const name of ['Luis Paz', 'Import 2 plots']) await tap(name);
 
-  expect(rowsOn(phone, 'plots').map(({ name }) => name).sort()).toEqual(['Bottom', 'Top']);
+  expect(
+    rowsOn(phone, 'plots')
+      .map(({ name }) => name)
+      .sort(),
+  ).toEqual(['Bottom', 'Top']);
 });
 
 test('each holder can get their own farm instead, and one with a wrong NIF once it is typed again', async () => {
