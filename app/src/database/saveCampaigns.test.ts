@@ -85,7 +85,7 @@ describe('a record of 3 January, after another phone starts 2027 on the 5th,', (
     const local = farmWith([...earlier, { start: '2027-01-05' }], ['2027-01-03']);
 
     expect(listed(local)[0]).toBe(expected);
-    expect(readCampaignYears(local.db, today)).toEqual([2027, 2026]);
+    expect(readCampaignYears(local.db, 'farm', today)).toEqual([2027, 2026]);
     expect(readCampaignBook(local.db, farmId, 'farm-2026').records).toHaveLength(1);
   });
 });
@@ -101,7 +101,7 @@ describe('the campaigns in use', () => {
       incidents: [anIncident({ date: '2024-05-01' })],
     });
 
-    expect(readCampaignYears(db, today)).toEqual([2027, 2024]);
+    expect(readCampaignYears(db, 'farm', today)).toEqual([2027, 2024]);
   });
 });
 
@@ -240,5 +240,5 @@ test.each([
     records: [aGrazing({ date: '2025-11-15', endDate })],
   });
 
-  expect(readCampaignYears(db, today)).toEqual(years);
+  expect(readCampaignYears(db, 'farm', today)).toEqual(years);
 });

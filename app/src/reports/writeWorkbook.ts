@@ -17,19 +17,27 @@ const widestColumn = 45;
 const roomForFilterButton = 4;
 
 /** An XLSX file with the CSV's columns, in which a spreadsheet has no type to guess. */
-export async function writeWorkbook(book: CampaignBook): Promise<Uint8Array> {
+export async function writeWorkbook(
+  book: CampaignBook,
+  rest?: () => Promise<void>,
+): Promise<Uint8Array> {
+  const registers = [];
+  for (const type of recordTypes) {
+    registers.push(sheetOf(spanish.t(`terms.recordTypes.${type}`), registerTable(book, type)));
+    await rest?.();
+  }
+
   const [agronomic, environmental] = plotTables(book);
   const [people, machines, advisors] = crewTables(book);
   const sheets = [
-    ...recordTypes.map((type) =>
-      sheetOf(spanish.t(`terms.recordTypes.${type}`), registerTable(book, type)),
-    ),
+    ...registers,
     sheetOf('Parcelas', agronomic),
     sheetOf('Datos medioambientales', environmental),
     sheetOf('Personas', people),
     sheetOf('Equipos', machines),
     sheetOf('Asesores', advisors),
   ];
+  await rest?.();
   return bytesOf(sheets);
 }
 

@@ -54,8 +54,7 @@ export function readFirstBusyDay(db: Database, farmId: string, from: Day = ''): 
   return first?.day ?? null;
 }
 
-/** Of all farms, newest first. */
-export function readCampaignYears(db: Database, today: Day): number[] {
-  const inUse = selectRows(db, 'farms').flatMap(({ id }) => readCampaignsInUse(db, id, today));
-  return [...new Set(inUse.map(({ year }) => year))].sort((one, other) => other - one);
+/** Newest first. */
+export function readCampaignYears(db: Database, farmId: string, today: Day): number[] {
+  return readCampaignsInUse(db, farmId, today).map(({ year }) => year);
 }

@@ -115,7 +115,10 @@ export function readFarmHeadings(db: Database, userId: string): FarmHeading[] {
     .from(farms)
     .leftJoin(members, and(eq(members.farmId, farms.id), eq(members.userId, userId)))
     .where(eq(farms.deleted, false))
-    .all()
+    .values()
+    .map(
+      ([id, name, holderName, town, role]) => ({ id, name, holderName, town, role }) as FarmHeading,
+    )
     .sort(byName);
 }
 

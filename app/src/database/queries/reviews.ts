@@ -79,25 +79,40 @@ export function countUnsigned(db: Database, hiddenFarmIds: string[] = []): numbe
   );
 }
 
-/** The treatments that no advisor has signed, of one farm or of all. Each farm's newest come first. */
+/** The treatments that no advisor has signed, of one farm or of all, in no set order. */
 export function readUnsignedIds(
   db: Database,
   farmId: string | undefined,
   hiddenFarmIds: string[] = [],
 ): string[] {
+  // One text is read several times faster than thousands of rows.
+  const [found] = db.values<[string]>(
+    sql`SELECT json_group_array(row_id) FROM reviews WHERE ${isToSign(farmId, hiddenFarmIds)}`,
+  );
+  return JSON.parse(found?.[0] ?? '[]');
+}
+
+/** The first of them as they are listed: by farm, and each farm's newest first. */
+export function readFirstUnsignedIds(
+  db: Database,
+  farmId: string | undefined,
+  hiddenFarmIds: string[],
+  limit: number,
+): string[] {
   return db
     .select({ id: records.id })
     .from(reviews)
     .innerJoin(records, eq(records.id, reviews.rowId))
-    .where(
-      and(
-        isUnsignedOutside(hiddenFarmIds),
-        farmId === undefined ? undefined : eq(reviews.farmId, farmId),
-      ),
-    )
+    .where(isToSign(farmId, hiddenFarmIds))
     .orderBy(reviews.farmId, newestFirst(records))
+    .limit(limit)
     .values()
     .map(([id]) => id as string);
+}
+
+function isToSign(farmId: string | undefined, hiddenFarmIds: string[]): SQL | undefined {
+  const isOfFarm = farmId === undefined ? undefined : eq(reviews.farmId, farmId);
+  return and(isUnsignedOutside(hiddenFarmIds), isOfFarm);
 }
 
 function isUnsignedOutside(farmIds: string[]): SQL | undefined {

@@ -4,7 +4,6 @@ import { type ReactNode, useState } from 'react';
 import { FarmsField } from '../../components/farms/FarmsField';
 import { useClientScope } from '../../components/farms/useClientScope';
 import { PartialNotice } from '../../components/sync/PartialFarm';
-import { readCampaignYears } from '../../database/queries/campaigns';
 import { readFarms } from '../../database/queries/farms';
 import { readFarmSyncs } from '../../database/queries/farmSyncs';
 import { useLiveQuery } from '../../database/useLiveQuery';
@@ -20,18 +19,18 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import type { ExportFormat } from './exportFiles';
 import { FormatField } from './FormatField';
+import { useCampaignYears } from './useCampaignYears';
 import { useExportMany } from './useExportMany';
 
 export function ExportManyScreen({ navigation }: ScreenPropsOf<'ExportMany'>): ReactNode {
   const { t } = useWords();
   const all = useLiveQuery(readFarms);
   const today = useToday();
-  const years = useLiveQuery(readCampaignYears, today);
+  const years = useCampaignYears(all, today);
   const { includes } = useClientScope();
   const [farmIds, setFarmIds] = useState(all.map(({ id }) => id).filter(includes));
-  const [year, setYear] = useState(
-    years.find((listed) => listed <= yearOf(today)) ?? Math.min(...years),
-  );
+  const [chosenYear, setYear] = useState<number | null>(null);
+  const year = chosenYear ?? years.find((listed) => listed <= yearOf(today)) ?? Math.min(...years);
   const [format, setFormat] = useState<ExportFormat>('pdf');
   const { mutate, isPending, isError, data: remarks } = useExportMany();
 

@@ -5,7 +5,7 @@ import { type RecordType, recordTypes } from '@notebook/domain/records/record';
 import { foldText } from '@notebook/domain/values/text';
 
 import { rest } from '../../forms/runInSlices';
-import { type CopyState, writeNotebookHtml } from '../../reports/pdf/writeNotebookHtml';
+import { chaptersOf, type CopyState, writeNotebookHtml } from '../../reports/pdf/writeNotebookHtml';
 import { spanish } from '../../reports/tables/reportTable';
 import { writeCsv } from '../../reports/writeCsv';
 import { workbookMimeType, writeWorkbook } from '../../reports/writeWorkbook';
@@ -57,7 +57,9 @@ export async function pdfFile(
   printer: Printer,
   outlines?: Map<string, Geometry>,
 ): Promise<SharedFile> {
-  const content = await printer.printToPdf(writeNotebookHtml(book, copy, outlines));
+  const chapters = chaptersOf(book);
+  await rest();
+  const content = await printer.printToPdf(writeNotebookHtml(book, copy, outlines, chapters));
   return { name: `${fileStemOf(book)}-cuaderno.pdf`, mimeType: 'application/pdf', content };
 }
 
@@ -65,7 +67,7 @@ export async function workbookFile(book: CampaignBook): Promise<SharedFile> {
   return {
     name: `${fileStemOf(book)}-cuaderno.xlsx`,
     mimeType: workbookMimeType,
-    content: await writeWorkbook(book),
+    content: await writeWorkbook(book, rest),
   };
 }
 

@@ -5,7 +5,7 @@ import { useSigner } from '../../components/treatments/useSigner';
 import { useClientScope } from '../../components/farms/useClientScope';
 import { useLocalData } from '../../database/localData';
 import { readCitedPlots } from '../../database/queries/farms';
-import { readUnsignedIds } from '../../database/queries/reviews';
+import { readFirstUnsignedIds, readUnsignedIds } from '../../database/queries/reviews';
 import { useFarmQuery, useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { describeBreach } from '../../describe/describeBreach';
 import { namePlots } from '../../describe/plotWords';
@@ -29,6 +29,8 @@ import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
 import { signingAs } from './signTreatment';
 
+const rowsPerPage = 100;
+
 export function SignTreatmentsScreen({
   route,
   navigation,
@@ -38,11 +40,11 @@ export function SignTreatmentsScreen({
   const saveOnce = useSaveOnce();
   const signer = useSigner();
   const { hiddenIds } = useClientScope('sign');
-  const ids = useFarmQuery(
-    readUnsignedIds,
-    route.params.farmId,
-    route.params.farmId ? [] : hiddenIds,
-  );
+  const { farmId } = route.params;
+  const leftOut = farmId ? [] : hiddenIds;
+  const [limit, setLimit] = useState(rowsPerPage);
+  const ids = useFarmQuery(readUnsignedIds, farmId, leftOut);
+  const listed = useFarmQuery(readFirstUnsignedIds, farmId, leftOut, limit);
   const job = useLongJob();
   const { toast } = useOverlays();
   const [ticked, setTicked] = useState<string[]>([]);
@@ -90,7 +92,8 @@ export function SignTreatmentsScreen({
   return (
     <Screen title={t('recommendations.toSign')} scrolls={false} footer={footer}>
       <List
-        data={ids}
+        data={listed}
+        onEndReached={() => setLimit(listed.length + rowsPerPage)}
         extraData={ticked}
         keyExtractor={String}
         renderItem={({ item }) => (

@@ -39,17 +39,15 @@ export type CopyState = {
   stuckCount: number;
 };
 
-/** `outlines` are by plot id. */
+/** `outlines` are by plot id. A caller may make the `chapters` beforehand, and rest in between. */
 export function writeNotebookHtml(
   book: CampaignBook,
   copy: CopyState,
   outlines = new Map<string, Geometry>(),
+  chapters = chaptersOf(book),
 ): string {
   const { farm, campaign } = book;
-  const pages = [
-    ...layOutPages(openingOf(copy, book), chaptersOf(book)),
-    ...sketchPages(book, outlines),
-  ];
+  const pages = [...layOutPages(openingOf(copy, book), chapters), ...sketchPages(book, outlines)];
   const holder = escapeHtml(joinParts(farm.holderName, farm.name));
   const taxId = farm.holderTaxId && `NIF <b>${escapeHtml(farm.holderTaxId)}</b>`;
   const header = `<span>Titular / Explotación: <b>${holder}</b></span><span>${joinParts(taxId, `AÑO <b>${campaign.year}</b>`)}</span>`;
@@ -90,7 +88,7 @@ function openingOf(
   ];
 }
 
-function chaptersOf(book: CampaignBook): ReportTable[][] {
+export function chaptersOf(book: CampaignBook): ReportTable[][] {
   const layout = printedLayout(book);
   const isAdvised = advisorsOf(book).length > 0;
   const otherTreatments = [
