@@ -116,7 +116,8 @@ function isToSign(farmId: string | undefined, hiddenFarmIds: string[]): SQL | un
 }
 
 function isUnsignedOutside(farmIds: string[]): SQL | undefined {
-  return and(eq(reviews.isUnsigned, true), not(isAmong(reviews.farmId, farmIds)));
+  const isInScope = farmIds.length > 0 ? not(isAmong(reviews.farmId, farmIds)) : undefined;
+  return and(eq(reviews.isUnsigned, true), isInScope);
 }
 
 /** Takes a treatment off that list without waiting for its review. False if it was not on it. */
