@@ -30,7 +30,7 @@ function fieldsOf(
   const { schemes, cards, inspections, tankCapacityL, boughtOn, province = null } = details;
   return [
     [t('common.name'), details.name],
-    [t('farms.holderName'), details.holderName],
+    [t('plotImport.meanings.holderName'), details.holderName],
     ['NIF', details.holderTaxId ?? details.taxId],
     [t('farms.reaCode'), details.reaCode],
     [t('farms.regaCode'), details.regaCode],

@@ -32,7 +32,11 @@ export function describeQuestion(question: ClientQuestion, { t, language }: Word
   const { meaning, text, about } = question;
   const what = t(`plotImport.meanings.${meaning}`);
   if (text !== '') {
-    const quoted = t('plotImport.valueFor', { what, text: shorten(text, mostQuoted) });
+    const isTaxId = meaning === 'holderTaxId' || meaning === 'personTaxId';
+    const quoted = t(isTaxId ? 'plotImport.wrongTaxId' : 'plotImport.valueFor', {
+      what,
+      text: shorten(text, mostQuoted),
+    });
     return joinParts(quoted, about);
   }
   if (about === '') return t('plotImport.valueForBlank', { what });

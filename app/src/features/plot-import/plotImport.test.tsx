@@ -145,7 +145,7 @@ test('each holder can get their own farm instead, and one with a wrong NIF once 
 
   for (const name of ['Give each their own farm', 'Import 2 clients']) await tap(name);
   await see('Import 0 clients');
-  await tap(/^Holder’s NIF for “00000003X”/);
+  await tap(/^Holder’s NIF “00000003X” is not valid/);
   await fill('Holder’s NIF', '00000003A');
   for (const name of ['Done', 'Import 1 client']) await tap(name);
   await see('1 client imported');
