@@ -99,11 +99,16 @@ export function readFirstUnsignedIds(
   hiddenFarmIds: string[],
   limit: number,
 ): string[] {
+  const isListed = isToSign(farmId, hiddenFarmIds);
+  // Without this, SQLite opens every farm's records before it sorts.
+  const isOfFirstFarms = sql`${reviews.farmId} IN (
+    SELECT farm_id FROM reviews WHERE ${isListed} ORDER BY farm_id LIMIT ${limit})`;
+
   return db
     .select({ id: records.id })
     .from(reviews)
     .innerJoin(records, eq(records.id, reviews.rowId))
-    .where(isToSign(farmId, hiddenFarmIds))
+    .where(and(isListed, isOfFirstFarms))
     .orderBy(reviews.farmId, newestFirst(records))
     .limit(limit)
     .values()
