@@ -1,4 +1,5 @@
 import { cropName } from '@notebook/domain/crops/crops';
+
 import { signIn, tapEach } from '../../browser/steps';
 import { demoAccounts } from '../../demoAccounts';
 import type { Tour } from '../tour';

@@ -6,7 +6,7 @@ import {
   aPlot,
   aTreatment,
 } from '../../../../test/support/builders';
-import { localDataWith, saveRows, unlessClosed } from '../../../../test/support/localData';
+import { localDataWith, saveRows } from '../../../../test/support/localData';
 import { replaceMembers } from '../../database/queries/members';
 import { writeFarmSync } from '../../database/queries/farmSyncs';
 import { saveRow } from '../../database/saveRow';
