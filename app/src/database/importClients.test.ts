@@ -82,6 +82,65 @@ describe('splitting by holder', () => {
     expect(plotsByFarm(local)).toEqual({ Ana: ['Loma', 'Vega'], Luis: ['Haza', 'Soto'] });
   });
 
+  test.each(['Nº Socio', 'Socio'])(
+    'sheets are joined by the member’s number under “%s”',
+    (number) => {
+      const local = imported([
+        aSheet('Socios', `${number};Nombre;D.N.I.`, `0012;Ana;${ana}`, '13;Luis;'),
+        aSheet(
+          'Fincas',
+          `${number};Finca;Has;Cultivo`,
+          '13;Loma;1;olivo',
+          '12;Vega;2;olivo',
+          ';Soto;2;olivo',
+        ),
+        aSheet('Carnets', `${number};Nombre;DNI;Nº carnet`, `12;Pedro;${aTaxId(7)};23/1234`),
+      ]);
+
+      expect(plotsByFarm(local)).toEqual({ Ana: ['Soto', 'Vega'], Luis: ['Loma'] });
+      expect(rowsOf(local, 'people')).toMatchObject([
+        { farmId: readFarms(local.db)[0].id, name: 'Pedro', ropoNumber: '23/1234' },
+      ]);
+    },
+  );
+
+  test('a member with no NIF is the only holder of that name in another sheet', () => {
+    const local = imported([
+      aSheet('Socios', 'Nº socio;Nombre;Localidad', '12;Ana;Úbeda'),
+      plots(`Ana;${ana};Vega;1;olivo`),
+    ]);
+
+    expect(readFarms(local.db)).toMatchObject([{ holderTaxId: ana, town: 'Úbeda' }]);
+  });
+
+  test.each(['PENDIENTE', '0', 'falta'])('holders whose NIF is “%s” are not one client', (note) => {
+    const { clients } = previewClients(localDataWith(), [
+      plots(`Ana;${note};Vega;1;olivo`, `Luis;${note};Loma;1;olivo`),
+    ]);
+
+    expect(clients.map(({ name }) => name)).toEqual(['Ana', 'Luis']);
+    expect(clients[0].questionIds.filter((id) => clients[1].questionIds.includes(id))).toEqual([]);
+  });
+
+  test('a note that there is no machine, number or code is not taken for one', () => {
+    const local = imported([
+      aSheet(
+        'Maquinaria',
+        'Titular;REA;Equipo;ROMA',
+        'Ana;no;NO TIENE;',
+        'Luis;en trámite;Atomizador;SIN ROMA',
+        'Luis;ES123456789012;Cuba;SIN ROMA',
+      ),
+    ]);
+
+    expect(readFarms(local.db).map(({ name }) => name)).toEqual(['Ana', 'Luis']);
+    expect(
+      rowsOf(local, 'machines')
+        .map((one) => one.name + one.registerNumber)
+        .sort(),
+    ).toEqual(['Atomizador', 'Cuba']);
+  });
+
   test('rows above the first holder are reported, and given to nobody', () => {
     const { strays } = previewClients(localDataWith(), [
       plots(';;Vega;1;olivo', `Ana;${ana};Loma;1;olivo`),

@@ -1,9 +1,10 @@
 import type { TableRow } from '../plot-lists/findTable';
 import type { Questions } from '../plot-lists/questions';
+import { groupBy } from '../values/groupBy';
 import type { ClientTable } from './clientTables';
 import { type DetailMeaning, farmMeanings } from './detailColumns';
 import { detailIn, type DetailReader, detailReadersFor } from './detailReader';
-import { agree, clash, codeKeyOf, nameKeyOf, taxKeyOf } from './marks';
+import { agree, clash, codeKeyOf, memberKeyOf, nameKeyOf, resemblesTaxId, taxKeyOf } from './marks';
 import { type FarmDetails, readFarmDetails } from './readFarmDetails';
 
 /** What tells a holder, or one of a holder's farms, from the others. Either part may be empty. */
@@ -13,7 +14,9 @@ export type Identity = { code: string; name: string };
 export type Block = {
   table: ClientTable;
   rows: TableRow[];
+  /** Its code is the NIF, or else the member's number. */
   holder: Identity;
+  memberNumber: string;
   farm: Identity;
   details: FarmDetails;
   questionIds: string[];
@@ -34,7 +37,36 @@ export function blocksOf(tables: ClientTable[], questions: Questions<DetailMeani
     ofClients.flatMap(({ farm }) => [farm.code, farm.name]).filter(Boolean),
   );
   const others = tables.filter((table) => !listsOnlyClients(table));
-  return [...ofClients, ...others.flatMap((table) => read(table, questions, listedFarms))];
+  const blocks = [...ofClients, ...others.flatMap((table) => read(table, questions, listedFarms))];
+
+  const taxIds = taxIdsOfMembers(blocks);
+  return blocks.map((block) => {
+    const code = taxIds.get(block.holder.code);
+    return code === undefined ? block : { ...block, holder: { ...block.holder, code } };
+  });
+}
+
+/** By member's number: the NIF on any row with that number, or else that of the only namesake. */
+function taxIdsOfMembers(blocks: Block[]): Map<string, string> {
+  const members = groupBy(
+    blocks.filter(({ memberNumber }) => memberNumber !== ''),
+    ({ memberNumber }) => memberNumber,
+  );
+  const namesakes = groupBy(blocks, ({ holder }) => holder.name);
+  const codesBesides = (number: string, some: Block[]) => [
+    ...new Set(some.map(({ holder }) => holder.code).filter((code) => code && code !== number)),
+  ];
+
+  const taxIds = new Map<string, string>();
+  for (const [number, own] of members) {
+    const name = own.find(({ holder }) => holder.name)?.holder.name;
+    const alike = name === undefined ? [] : (namesakes.get(name) ?? []);
+    const isOnlyMember = alike.every(({ memberNumber }) => ['', number].includes(memberNumber));
+    const byName = isOnlyMember ? codesBesides(number, alike) : [];
+    const code = codesBesides(number, own)[0] ?? (byName.length === 1 ? byName[0] : undefined);
+    if (code !== undefined) taxIds.set(number, code);
+  }
+  return taxIds;
 }
 
 function listsOnlyClients({ places, details }: ClientTable): boolean {
@@ -65,9 +97,10 @@ function read(
     const questionIds: string[] = [];
     const reader = readerOf(row, questions.askerFor(questionIds));
     const details = readFarmDetails(reader);
-    const own = identitiesOf(reader, details, questionIds);
+    const memberNumber = memberKeyOf(reader.textOf('memberNumber'));
+    const own = identitiesOf(reader, details, questionIds, memberNumber);
     const whose = above && listedFarms ? following(above, own, listedFarms) : own;
-    blocks.push({ table, rows: [row], details, questionIds, ...whose });
+    blocks.push({ table, rows: [row], memberNumber, details, questionIds, ...whose });
     saidAbove = said;
   }
   return blocks;
@@ -76,14 +109,21 @@ function read(
 type Whose = Pick<Block, 'holder' | 'farm'>;
 
 /** A wrong code tells its rows from others too, until a wrong NIF is left out and a name can do it. */
-function identitiesOf(row: DetailReader, details: FarmDetails, questionIds: string[]): Whose {
+function identitiesOf(
+  row: DetailReader,
+  details: FarmDetails,
+  questionIds: string[],
+  memberNumber: string,
+): Whose {
   const name = nameKeyOf(details.holderName ?? '');
-  const keepsWrongCode = name === '' || questionIds.some(isAboutTaxId);
-  const wrongCode = keepsWrongCode ? taxKeyOf(row.textOf('holderTaxId')) : '';
+  const [taxText, reaText] = [row.textOf('holderTaxId'), row.textOf('reaCode')];
+  const isNameless = name === '' && memberNumber === '';
+  const keepsWrongCode = isNameless || (questionIds.some(isAboutTaxId) && resemblesTaxId(taxText));
+  const wrongCode = keepsWrongCode ? taxKeyOf(taxText) : '';
   return {
-    holder: { code: details.holderTaxId ?? wrongCode, name },
+    holder: { code: details.holderTaxId ?? (wrongCode || memberNumber), name },
     farm: {
-      code: details.reaCode ?? codeKeyOf(row.textOf('reaCode')),
+      code: details.reaCode ?? (/\d/.test(reaText) ? codeKeyOf(reaText) : ''),
       name: nameKeyOf(details.name ?? ''),
     },
   };

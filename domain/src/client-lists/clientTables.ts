@@ -29,7 +29,6 @@ import {
   type DetailPlaces,
   detailPlacesOf,
   isBareName,
-  namesClients,
 } from './detailColumns';
 
 export type ClientMeaning = DetailMeaning | Meaning;
@@ -45,6 +44,7 @@ export type ClientTable = PlotTable & {
 };
 
 const noHeading: Heading = { text: '', above: '' };
+const memberHeading: Heading = { text: 'Member number', above: '' };
 const mostRowsSampled = 200;
 
 export function clientTablesOf(
@@ -111,7 +111,7 @@ function plotTestFor(
 }
 
 function findPlaces(sheet: Sheet, given: Heading[], sample: Cell[][]): Map<ClientMeaning, number> {
-  const headings = withoutMemberNumbers(given, sheet.name, sample);
+  const headings = withMemberNumbers(given, sheet.name, sample);
   const details = detailPlacesOf(headings, sheet.name);
   if (!isOfPlots(sheet, placesOf(headings))) return details;
 
@@ -149,15 +149,13 @@ function namesHolder(headings: Heading[], details: DetailPlaces, sample: Cell[][
   return sample.length > byHolder.size || placesOf(without(headings, [name])).has('name');
 }
 
-/** "Socio" over numbers names nobody, and is of use only when nothing else tells the holders apart. */
-function withoutMemberNumbers(headings: Heading[], sheetName: string, sample: Cell[][]): Heading[] {
+/** "Socio" over numbers names nobody. */
+function withMemberNumbers(headings: Heading[], sheetName: string, sample: Cell[][]): Heading[] {
   const place = detailPlacesOf(headings, sheetName).get('holderName') ?? -1;
-  if (!sample.every((cells) => /^\d*$/.test(textIn(cells[place])))) return headings;
-
-  const others = without(headings, [place]);
-  const named = others.map((heading) => (isBareName(heading) ? noHeading : heading));
-  const isUnused = !sample.some((cells) => textIn(cells[place]));
-  return !isUnused && namesClients(detailPlacesOf(named, sheetName)) ? others : headings;
+  const texts = sample.map((cells) => textIn(cells[place])).filter(Boolean);
+  // A total or a footnote may stand in the same column.
+  const areNumbers = texts.filter((text) => /^\d+$/.test(text)).length * 2 > texts.length;
+  return headings.map((heading, at) => (areNumbers && at === place ? memberHeading : heading));
 }
 
 function without(headings: Heading[], places: (number | undefined)[]): Heading[] {

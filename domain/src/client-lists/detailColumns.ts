@@ -3,8 +3,9 @@ import { wordIn } from '../plot-lists/sheet';
 
 // prettier-ignore
 export const farmMeanings = [
-  'holderName', 'surnames', 'secondSurname', 'holderTaxId', 'farmName', 'reaCode', 'registryNo',
-  'regaCode', 'schemes', 'address', 'town', 'postalCode', 'homeProvince', 'phone', 'email',
+  'holderName', 'surnames', 'secondSurname', 'holderTaxId', 'memberNumber', 'farmName', 'reaCode',
+  'registryNo', 'regaCode', 'schemes', 'address', 'town', 'postalCode', 'homeProvince', 'phone',
+  'email',
 ] as const;
 // prettier-ignore
 const personMeanings = [
@@ -39,6 +40,7 @@ const patterns: [Found, RegExp][] = [
   ['holderTaxId', whole(either(taxId, holder))],
   ['personTaxId', whole(either(taxId, person))],
   ['anyTaxId', whole(`(num )?${taxId}`)],
+  ['memberNumber', whole(either('(num|id)', holder))],
   ['holderName', whole(`${holder}( explotacion)?|razon social|${either(name, holder)}`)],
   ['personName', whole(`${person}|${either(name, person)}`)],
   [
@@ -51,7 +53,7 @@ const patterns: [Found, RegExp][] = [
   ['farmName', /^((nombre )?explotacion|farm( name)?)$/],
   ['reaCode', /\brea\b/],
   ['regaCode', /\brega\b/],
-  ['ropoNumber', /^(num )?(inscripcion |carnet? )?ropo( num)?$/],
+  ['ropoNumber', /^((num )?(inscripcion |carnet? )?ropo( num)?|num carnet?)$/],
   ['romaNumber', /^(num )?(inscripcion )?roma( num)?$/],
   ['reganipNumber', /\breganip\b/],
   ['registryNo', /^(num (registro( explotacion)?|explotacion)|registry num)$/],
@@ -71,7 +73,7 @@ const patterns: [Found, RegExp][] = [
     /^(?!.*(inspec|iteaf)).*(caduc|validez|valido hasta|vencimiento|expir|valid until)/,
   ],
   ['cardLevel', /^((nivel|tipo)( carnet?| capacitacion| ropo)?|carnet?|(card )?level)$/],
-  ['tankCapacityL', /^(capacidad|deposito|cuba|tank)\b/],
+  ['tankCapacityL', /^(capacidad|deposito|cuba|litros|tank)\b/],
   ['boughtOn', /^((fecha |ano )?(compra|adquisicion)|bought( on)?|purchase date)$/],
 ];
 
@@ -103,9 +105,9 @@ export function detailPlacesOf(headings: Heading[], sheetName: string): DetailPl
   return places;
 }
 
-export function namesClients(places: DetailPlaces): boolean {
-  return (['holderName', 'holderTaxId', 'farmName', 'reaCode'] as const).some((meaning) =>
-    places.has(meaning),
+function namesClients(places: DetailPlaces): boolean {
+  return (['holderName', 'holderTaxId', 'memberNumber', 'farmName', 'reaCode'] as const).some(
+    (meaning) => places.has(meaning),
   );
 }
 
@@ -119,7 +121,8 @@ function ownerOfName(places: DetailPlaces, sheetName: string): DetailMeaning {
     hasAny(meanings) && (places.has('holderName') || new RegExp(subject).test(sheetName));
 
   if (!places.has('machineName') && isOf(machine, machineMeanings)) return 'machineName';
-  if (!places.has('personName') && isOf(person, personMeanings)) return 'personName';
+  const people = places.has('memberNumber') ? `${person}|carne|ropo` : person;
+  if (!places.has('personName') && isOf(people, personMeanings)) return 'personName';
   return 'holderName';
 }
 

@@ -35,6 +35,10 @@ export function parserOf<Value>(shape: (text: string) => Value | type.errors): P
 
 export const parseText: Parse<string> = parserOf<string>(shortTextShape);
 
+/** Ditto marks say "as above", and the rest "none" or "not yet known". */
+const saysNothing =
+  /^([-"”»?]*|0+|[ií]dem|no( tiene| consta| procede)?|n\/[ad]|s\/[nd]|sin (nif|dni|rea|ropo|roma|carn[eé]t?|datos|n[uú]mero)|ningun[oa]|pendiente|pte|en tr[aá]mite|none|pending)\.?$/i;
+
 export function detailIn(
   { details }: ClientTable,
   { cells }: TableRow,
@@ -42,8 +46,7 @@ export function detailIn(
 ): string {
   const place = details.get(meaning);
   const text = place === undefined ? '' : textIn(cells[place]);
-  // Dashes say "none", and ditto marks "as above".
-  return /^([-"”»]*|[ií]dem\.?)$/i.test(text) ? '' : text;
+  return saysNothing.test(text) ? '' : text;
 }
 
 export function detailReadersFor(

@@ -24,6 +24,16 @@ export function codeKeyOf(text: string): string {
   return text.toUpperCase().replace(/[^A-Z0-9]/g, '');
 }
 
+/** Equal for "0012" and 12. Empty for a text with no number in it. */
+export function memberKeyOf(text: string): string {
+  return /\d/.test(text) ? codeKeyOf(text).replace(/^0+/, '') : '';
+}
+
+/** It may be a mistyped NIF, and so one holder's. A note such as "falta" may stand for many. */
+export function resemblesTaxId(text: string): boolean {
+  return /[1-9]/.test(text) && /\d{5}/.test(codeKeyOf(text));
+}
+
 export function readTaxId(text: string): string | undefined {
   const taxId = taxIdShape(taxKeyOf(text));
   return taxId instanceof type.errors || taxId === '' ? undefined : taxId;

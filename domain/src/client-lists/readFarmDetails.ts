@@ -4,7 +4,7 @@ import { registerCodeShape } from '../farms/identifiers';
 import { wordIn } from '../plot-lists/sheet';
 import { shortTextLimit } from '../values/text';
 import { type DetailReader, parserOf, parseText } from './detailReader';
-import { readTaxId } from './marks';
+import { readTaxId, resemblesTaxId } from './marks';
 import { statedOf } from './mergeDetails';
 
 /** Only what the list says. */
@@ -23,12 +23,16 @@ export function readFarmDetails(row: DetailReader): FarmDetails {
   const holderName = row.nameOf('holderName').slice(0, shortTextLimit);
   const about = holderName || row.textOf('farmName') || row.textOf('holderTaxId');
   const ofClient = { about };
+  const taxIdKey = resemblesTaxId(row.textOf('holderTaxId')) ? '' : holderName;
 
   return statedOf<FarmDetails>({
     holderName,
-    holderTaxId: row.read('holderTaxId', readTaxId, { key: '', about: holderName }),
+    holderTaxId: row.read('holderTaxId', readTaxId, { key: taxIdKey, about: holderName }),
     name: row.read('farmName', parseText, ofClient),
-    reaCode: row.read('reaCode', parseRegisterCode, { key: '', about }),
+    reaCode: row.read('reaCode', parseRegisterCode, {
+      key: /\d/.test(row.textOf('reaCode')) ? '' : about,
+      about,
+    }),
     regaCode: row.read('regaCode', parseRegisterCode, ofClient),
     registryNo: row.read('registryNo', parseText, ofClient),
     schemes: row.read('schemes', readSchemes, { key: '', choices: [...schemes] }),

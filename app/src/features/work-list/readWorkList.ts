@@ -47,7 +47,7 @@ export function readWorkList(
     unread: inScope(
       [...countUnread(db, userId)].map(([farmId, unread]) => ({ farmId, ...unread })),
     ),
-    declines: readUnseenDeclines(db, userId, today),
+    declines: inScope(readUnseenDeclines(db, userId, today)),
     overdue: inScope(readOverdueRecommendations(db, today)),
     unsignedCount: countUnsigned(db, hiddenIds),
     behind: countBehind(db, userId, today, hidden),
