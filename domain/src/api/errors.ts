@@ -48,7 +48,7 @@ export const errorReplyShape = type({
      * With `no-access`, "unlinked": the link was ended, and not merely lost in a restore.
      * With `wrong-code`: what became of an invite that did exist.
      */
-    'reason?': "'unlinked' | 'expired' | 'cancelled' | 'used' | 'used-by-you'",
+    'reason?': "'unlinked' | 'expired' | 'cancelled' | 'used' | 'used-by-you' | 'of-a-team'",
   },
 });
 export type ErrorReply = typeof errorReplyShape.infer;

@@ -1,7 +1,8 @@
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
-import { and, eq, inArray, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/openDatabase';
+import { getsNoAlerts } from '../database/queries/members';
 import { queuedMail } from '../database/tables/queues';
 import type { Services } from '../services';
 import type { JobContext } from './job';
@@ -23,6 +24,20 @@ const nextDueMail = preparedOnce((db: Database) =>
     .prepare(),
 );
 
+/** Someone may be unlinked, or become a guest, while a farm's mail waits for them. */
+const dropStaleMail = preparedOnce((db: Database) =>
+  db
+    .delete(queuedMail)
+    .where(
+      and(
+        eq(queuedMail.state, 'waiting'),
+        isNotNull(queuedMail.farmId),
+        getsNoAlerts(db, queuedMail.userId, queuedMail.farmId),
+      ),
+    )
+    .prepare(),
+);
+
 export function queueMail({ db, clock }: Services, newMail: NewMail): void {
   db.insert(queuedMail)
     .values({ ...newMail, dueAt: clock.now() })
@@ -31,6 +46,7 @@ export function queueMail({ db, clock }: Services, newMail: NewMail): void {
 
 export async function sendDueMail(services: Services, context: JobContext): Promise<void> {
   while (!context.stopping.aborted) {
+    dropStaleMail(services.db).run();
     const due = nextDueMail(services.db).all({ now: services.clock.now().getTime() });
     if (due.length === 0) return;
 

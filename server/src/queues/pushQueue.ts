@@ -1,7 +1,8 @@
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
-import { and, eq, inArray, lte, notExists, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, not, notExists, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/openDatabase';
+import { getsNoAlerts } from '../database/queries/members';
 import { queuedPushes } from '../database/tables/queues';
 import { signIns } from '../database/tables/signIns';
 import type { PushMessage, PushTicket } from '../external/pushSender';
@@ -16,22 +17,24 @@ const mostPushesAtOnce = 500;
 const pushTokenField: keyof PushMessage = 'to';
 
 const statements = preparedOnce((db: Database) => {
-  const signInWithThatToken = db
+  const farmId = sql`${queuedPushes.message} ->> '$.data.farmId'`;
+  const itsRecipient = db
     .select()
     .from(signIns)
     .where(
       and(
         eq(signIns.id, queuedPushes.signInId),
         eq(signIns.pushToken, sql`${queuedPushes.message} ->> ${pushTokenField}`),
+        not(getsNoAlerts(db, signIns.userId, farmId)),
       ),
     );
 
   return {
     /**
      * Drops pushes whose phone's token has left the sign-in that they were queued for, since
-     * someone else may be using that phone.
+     * someone else may be using that phone, and those whose user no longer gets the farm's alerts.
      */
-    dropStale: db.delete(queuedPushes).where(notExists(signInWithThatToken)).prepare(),
+    dropStale: db.delete(queuedPushes).where(notExists(itsRecipient)).prepare(),
     nextDue: db
       .select()
       .from(queuedPushes)

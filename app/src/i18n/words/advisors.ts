@@ -86,6 +86,7 @@ const en = {
     cancelled: 'That code was cancelled. Ask for a new one.',
     used: 'That code was used already. Ask for a new one.',
     'used-by-you': 'You used that code already. The farm is in your list.',
+    'of-a-team': 'That code is for a team of advisors. Enter it under “More”, then “My team”.',
     own: 'That code is for a farm of your own. Give it to the other person.',
   },
   offer: {
@@ -212,6 +213,7 @@ const es: typeof en = {
     cancelled: 'Ese código se anuló. Pide otro.',
     used: 'Ese código ya se usó. Pide otro.',
     'used-by-you': 'Ya usaste ese código. La explotación está en tu lista.',
+    'of-a-team': 'Ese código es de un equipo de asesores. Escríbelo en «Más», «Mi equipo».',
     own: 'Ese código es de una explotación tuya. Dáselo a la otra persona.',
   },
   offer: {

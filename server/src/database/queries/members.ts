@@ -3,7 +3,7 @@ import type { Action } from '@notebook/domain/access/permissions';
 import { type ActiveRole, type Member, ownerAmong } from '@notebook/domain/farms/member';
 import type { Day } from '@notebook/domain/values/day';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, notExists, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database } from '../openDatabase';
 import { members } from '../tables/farmStates';
@@ -35,6 +35,16 @@ const membersByFarm = preparedOnce((db: Database) =>
 /** A condition for a query that joins `members`. */
 export function memberCan(action: Action): SQL {
   return inArray(members.role, rolesThatCan(action));
+}
+
+/** A condition that holds while a user may not get a farm's alerts. */
+export function getsNoAlerts(db: Database, userId: SQLWrapper, farmId: SQLWrapper): SQL {
+  const isRecipient = and(
+    eq(members.farmId, farmId),
+    eq(members.userId, userId),
+    memberCan('get-alerts'),
+  );
+  return notExists(db.select().from(members).where(isRecipient));
 }
 
 /** A farmer's profile hides its NIF and ROPO number, so even a linked one gives none. */

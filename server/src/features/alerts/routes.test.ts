@@ -1,5 +1,6 @@
 import { alertListShape } from '@notebook/domain/api/alerts';
 import { readMarkerIdOf } from '@notebook/domain/messages/message';
+import { addDays, dayOf } from '@notebook/domain/values/day';
 
 import { saved } from '../../../../test/support/builders';
 import {
@@ -180,6 +181,38 @@ describe("an alert's e-mail", () => {
 
     expect(mailer.sent).toHaveLength(1);
   });
+});
+
+test.each([
+  ['stays', 1, () => {}],
+  [
+    'is unlinked',
+    0,
+    ({ owner, advisor }) => owner.delete(`/farms/farm/advisors/${advisor.user.id}`),
+  ],
+  [
+    'becomes a guest',
+    0,
+    async ({ server, owner, advisor }) => {
+      const terms = { kind: 'guest', until: addDays(dayOf(server.clock.now()), 2) };
+      const { code } = (await owner.post('/farms/farm/invites', terms)).body;
+      await advisor.post('/invites/accept', { code });
+    },
+  ],
+])('someone who %s while an alert waits gets %i by mail and push', async (_, count, change) => {
+  const started = await startAlerting();
+  const { server, owner, advisor, wait, mailer, pushSender } = started;
+  await advisor.put('/me/push-token', { token: 'advisor' });
+  const failure = { outcome: 'failed', reason: 'Test' };
+  jest.spyOn(mailer, 'send').mockResolvedValueOnce(failure);
+  jest.spyOn(pushSender, 'send').mockResolvedValueOnce([failure]);
+  await owner.push(newAlert());
+  await server.runJobs();
+
+  await change(started);
+  await wait({ minutes: 1 });
+
+  expect([mailer.sent.length, pushSender.sent.length]).toEqual([count, count]);
 });
 
 describe("an alert's push", () => {

@@ -68,6 +68,15 @@ describe('joining a team', () => {
     expect(await errorOf(eva.post('/team/join', { code }))).toBe('wrong-code');
   });
 
+  test('a code that is entered as a farm’s says that it is a team’s', async () => {
+    const { newCode, newAdvisor } = await startWithTeam();
+    const [code, eva] = [await newCode(), await newAdvisor('eva')];
+
+    const { error } = (await eva.post('/invites/preview', { code })).body;
+
+    expect(error).toMatchObject({ code: 'wrong-code', reason: 'of-a-team' });
+  });
+
   test('takes an advisor who is in no team', async () => {
     const { owner, luis, newCode } = await startWithTeam();
     const code = await newCode();

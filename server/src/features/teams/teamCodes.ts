@@ -22,13 +22,16 @@ export function inviteOf({ code, codeExpiresAt }: StoredTeam, now: Date): Team['
   return { code: groupCode(code), expiresAt: codeExpiresAt.toISOString() };
 }
 
+export function findTeamWithCode({ db, clock }: Services, code: string): StoredTeam | null {
+  const isItsCode = and(eq(teams.code, code), gt(teams.codeExpiresAt, clock.now()));
+  return db.select().from(teams).where(isItsCode).get() ?? null;
+}
+
 export function requireTeamWithCode(services: Services, userId: string, code: string): StoredTeam {
-  const { db, clock } = services;
   requireUnderLimit(services, 'wrongInvitesPerUserPerHour', userId);
 
-  const isItsCode = and(eq(teams.code, code), gt(teams.codeExpiresAt, clock.now()));
-  const team = db.select().from(teams).where(isItsCode).get();
-  if (team !== undefined) return team;
+  const team = findTeamWithCode(services, code);
+  if (team !== null) return team;
 
   countAttempt(services, 'wrongInvitesPerUserPerHour', userId);
   throw new ApiError('wrong-code');
