@@ -4,7 +4,7 @@ import { createFaultyPhone, startSharedFarm } from './faultyPhone';
 
 /** The farmer agreed to the advisor's team, which so far has nobody else in it. */
 async function startWithTeam() {
-  const { server, farmer } = await startSharedFarm();
+  const { server, farmer, advisor } = await startSharedFarm();
   const asOwner = () => server.signIn('farmer@example.com');
   const asHead = () => server.signIn('advisor@example.com');
   const head = await asHead();
@@ -14,10 +14,14 @@ async function startWithTeam() {
   await head.post('/team/share', { farmIds: ['farm'] });
   await owner.put(teamUrl);
 
-  async function join(name) {
-    const email = `${name}@example.com`;
+  async function enterCode(email) {
     const { invite } = (await (await asHead()).post('/team/code')).body.team;
     await (await server.signIn(email, { role: 'advisor' })).post('/team/join', invite);
+  }
+
+  async function join(name) {
+    const email = `${name}@example.com`;
+    await enterCode(email);
     const phone = await createFaultyPhone(server, email);
     await phone.sync();
     return phone;
@@ -34,7 +38,7 @@ async function startWithTeam() {
     await farmer.sync();
   }
 
-  return { farmer, owner, asOwner, asHead, teamUrl, join, restoreOver };
+  return { server, farmer, advisor, enterCode, owner, asOwner, asHead, teamUrl, join, restoreOver };
 }
 
 async function recordsSeenBy(phone) {
@@ -78,6 +82,53 @@ describe('after a restore', () => {
     await restoreOver(`/farms/farm/advisors/${luis.user.id}`);
 
     expect([await recordsSeenBy(luis), await recordsSeenBy(eva)]).toEqual([0, 1]);
+  });
+});
+
+describe('a place in a team that a restore brings back', () => {
+  const sizeOfTeam = async (asHead) =>
+    (await (await asHead()).get('/team')).body.team.people.length;
+
+  async function meetRestore(server, backup, phone) {
+    await phone.sync();
+    await server.restore(backup);
+    await phone.signIn();
+    await phone.sync();
+  }
+
+  test('is ended again by the head’s phone', async () => {
+    const { server, advisor, asHead, join } = await startWithTeam();
+    const [luis] = [await join('luis'), await join('eva')];
+    await advisor.sync();
+    const backup = await server.backUp();
+    await (await asHead()).delete(`/team/people/${luis.user.id}`);
+
+    await meetRestore(server, backup, advisor);
+
+    expect(await sizeOfTeam(asHead)).toBe(2);
+  });
+
+  test('is ended again by the leaver’s phone', async () => {
+    const { server, asHead, join } = await startWithTeam();
+    const luis = await join('luis');
+    const backup = await server.backUp();
+    await (await server.signIn(luis.user.email)).post('/team/leave');
+
+    await meetRestore(server, backup, luis);
+
+    expect(await sizeOfTeam(asHead)).toBe(1);
+  });
+
+  test('is not confused with that of someone who has to join again', async () => {
+    const { server, advisor, asHead, enterCode } = await startWithTeam();
+    const backup = await server.backUp();
+    await enterCode('luis@example.com');
+    await meetRestore(server, backup, advisor);
+
+    await enterCode('luis@example.com');
+    await advisor.sync();
+
+    expect(await sizeOfTeam(asHead)).toBe(2);
   });
 });
 

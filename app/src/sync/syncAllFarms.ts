@@ -1,5 +1,5 @@
 import { isTokenRefusal } from '@notebook/domain/api/errors';
-import { farmListShape, type ListedFarm } from '@notebook/domain/api/sync';
+import { type FarmList, farmListShape, type ListedFarm } from '@notebook/domain/api/sync';
 import isEqual from 'fast-deep-equal';
 
 import { ApiError } from '../api/client';
@@ -8,6 +8,7 @@ import { readFarmsWithChanges } from '../database/queries/outbox';
 import type { Database } from '../services/databases';
 import type { SyncContext } from './context';
 import { endListedVisits } from './guestVisits';
+import { repeatLeavings } from './repeatLeavings';
 import { repeatUnlinks } from './repeatUnlinks';
 import { saveFarmList } from './saveFarmList';
 import { type DueFarm, syncFarm } from './syncFarm';
@@ -17,16 +18,8 @@ import { uploadPhotos } from './uploadPhotos';
 const farmsAtOnce = 3;
 
 export async function syncAllFarms(context: SyncContext): Promise<void> {
-  const { local, api, status } = context;
-  const listFarms = () => api.json({ method: 'GET', path: '/farms' }, farmListShape);
-  const firstList = await listFarms();
-  const isOutdated = await repeatUnlinks(context, firstList.farms);
-  const {
-    farms: listed,
-    catalogueVersion,
-    user,
-    teamRequests,
-  } = isOutdated ? await listFarms() : firstList;
+  const { local, status } = context;
+  const { farms: listed, catalogueVersion, user, teamRequests } = await listFarms(context);
   const pastIds = endListedVisits(context, listed);
   const farms = listed.filter(({ id }) => !pastIds.includes(id));
   const known = readFarmSyncs(local.db);
@@ -54,6 +47,15 @@ export async function syncAllFarms(context: SyncContext): Promise<void> {
   });
   if (!failures.some(isOfEveryFarm)) await uploadPhotos(context);
   if (failures.length > 0) throw failures.find(isOfEveryFarm) ?? failures[0];
+}
+
+/** The list as it stands once the removals that a restore undid have been repeated. */
+async function listFarms(context: SyncContext): Promise<FarmList> {
+  const ask = () => context.api.json({ method: 'GET', path: '/farms' }, farmListShape);
+  let list = await ask();
+  if (await repeatLeavings(context, list.teamPlaces ?? [])) list = await ask();
+  if (await repeatUnlinks(context, list.farms)) list = await ask();
+  return list;
 }
 
 /** A farm that is here but not in the list is synced anyway, and the answer decides its fate. */

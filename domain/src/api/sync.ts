@@ -6,7 +6,7 @@ import { tableNames } from '../rows/tables';
 import { instantShape } from '../values/day';
 import { idShape } from '../values/id';
 import { userShape } from './account';
-import { teamRequestShape } from './teams';
+import { teamPlaceShape, teamRequestShape } from './teams';
 
 export const mostChangesPerPush = 500;
 export const mostBytesPerPush = 4_000_000;
@@ -73,6 +73,8 @@ export const farmListShape = type({
   /** The profile, which another phone may have changed. */
   'user?': userShape,
   'teamRequests?': teamRequestShape.array(),
+  /** The head's comes first. */
+  'teamPlaces?': teamPlaceShape.array(),
 });
 export type FarmList = typeof farmListShape.infer;
 

@@ -58,3 +58,7 @@ export type FarmTeamList = typeof farmTeamListShape.infer;
 /** A team that waits for the user's answer about a farm that they own. */
 export const teamRequestShape = type({ farmId: 'string', teamId: 'string', teamName: 'string' });
 export type TeamRequest = typeof teamRequestShape.infer;
+
+/** One person's stay in the user's team. Joining again makes a place with another `id`. */
+export const teamPlaceShape = type({ id: 'string', userId: 'string' });
+export type TeamPlace = typeof teamPlaceShape.infer;

@@ -16,7 +16,7 @@ export function allowForLostTime(db: Database, dataDir: string, now: Date): void
     db.delete(signIns).run();
     db.delete(signInCodes).run();
     db.delete(invites).run();
-    distrustRestoredTeams(db);
+    distrustRestoredTeams(db, now);
 
     // Changes were applied and given serials, and advisors may have been unlinked.
     const nextSerial = sql`${farmStates.nextSerial} + ${serialsSkippedByRestore}`;

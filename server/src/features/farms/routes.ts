@@ -10,7 +10,7 @@ import { ApiError } from '../../http/errors';
 import { done, type FarmRoute } from '../../http/route';
 import type { Services } from '../../services';
 import { cancelInvites } from '../invites/invites';
-import { listTeamRequests } from '../teams/listTeams';
+import { listTeamPlaces, listTeamRequests } from '../teams/listTeams';
 import { deleteFarm, listDeletedFarms, undeleteFarm } from './deletion';
 import { listFarms } from './listFarms';
 
@@ -20,9 +20,14 @@ export function farmRoutes(server: FastifyInstance, services: Services): void {
   const { db, catalogue } = services;
 
   server.get('/farms', (request): FarmList => {
-    const farms = listFarms(db, request.user.id);
-    const teamRequests = listTeamRequests(db, request.user.id);
-    return { farms, catalogueVersion: catalogue.latestVersion(), user: request.user, teamRequests };
+    const { user } = request;
+    return {
+      farms: listFarms(db, user.id),
+      catalogueVersion: catalogue.latestVersion(),
+      user,
+      teamRequests: listTeamRequests(db, user.id),
+      teamPlaces: listTeamPlaces(db, user.id),
+    };
   });
 
   server.delete<FarmRoute>('/farms/:farmId', (request) => {

@@ -1,11 +1,11 @@
-import type { FarmTeam, TeamReply, TeamRequest } from '@notebook/domain/api/teams';
+import type { FarmTeam, TeamPlace, TeamReply, TeamRequest } from '@notebook/domain/api/teams';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
 import { isOpenToTeams } from '../../database/queries/teamLinks';
 import { farmStates, members } from '../../database/tables/farmStates';
-import { teams, teamShares } from '../../database/tables/teams';
+import { colleagues, teams, teamShares } from '../../database/tables/teams';
 import { users } from '../../database/tables/users';
 import type { Services } from '../../services';
 import { inviteOf } from './teamCodes';
@@ -22,6 +22,19 @@ const requestsByOwner = preparedOnce((db: Database) =>
     .where(and(eq(teamShares.ownerId, sql.placeholder('ownerId')), eq(teamShares.state, 'asked')))
     .prepare(),
 );
+
+const colleaguesByUser = preparedOnce((db: Database) => {
+  const theirTeam = db
+    .select({ id: colleagues.teamId })
+    .from(colleagues)
+    .where(eq(colleagues.userId, sql.placeholder('userId')));
+  return db
+    .select()
+    .from(colleagues)
+    .where(inArray(colleagues.teamId, theirTeam))
+    .orderBy(colleagues.seniority)
+    .prepare();
+});
 
 export function describeTeamOf({ db, clock }: Services, userId: string): TeamReply {
   const team = findTeamOf(db, userId);
@@ -63,4 +76,10 @@ export function listTeamsOfFarm(db: Database, farmId: string): FarmTeam[] {
 
 export function listTeamRequests(db: Database, ownerId: string): TeamRequest[] {
   return requestsByOwner(db).all({ ownerId });
+}
+
+export function listTeamPlaces(db: Database, userId: string): TeamPlace[] {
+  return colleaguesByUser(db)
+    .all({ userId })
+    .map((place) => ({ id: `${place.teamId}.${place.seniority}`, userId: place.userId }));
 }

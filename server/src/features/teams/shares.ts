@@ -1,6 +1,6 @@
 import type { User } from '@notebook/domain/api/account';
 import type { ShareState } from '@notebook/domain/api/teams';
-import { and, eq, inArray, notExists } from 'drizzle-orm';
+import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/openDatabase';
 import { findFarmState } from '../../database/queries/farmStates';
@@ -90,7 +90,7 @@ export function answerTeam(
  * An owner's phone repeats the removal of a team by the people that it knows were in it. So a
  * consent that had let nobody in yet cannot be vouched for, and is dropped with the codes.
  */
-export function distrustRestoredTeams(db: Database): void {
+export function distrustRestoredTeams(db: Database, now: Date): void {
   const itsLinks = db
     .select()
     .from(members)
@@ -105,4 +105,9 @@ export function distrustRestoredTeams(db: Database): void {
     .where(and(eq(teamShares.state, 'agreed'), notExists(itsLinks)))
     .run();
   db.update(teams).set({ code: null, codeExpiresAt: null }).run();
+
+  // Phones take a place that the restore lost for ended, so its number must not be given again.
+  db.run(
+    sql`UPDATE sqlite_sequence SET seq = max(seq, ${now.getTime()}) WHERE name = 'colleagues'`,
+  );
 }
