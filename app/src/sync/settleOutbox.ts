@@ -1,14 +1,15 @@
 import type { LogEntry } from '@notebook/domain/api/sync';
 import { readMarkerShape } from '@notebook/domain/messages/message';
+import { adviceIn, recommendationShape } from '@notebook/domain/recommendations/recommendation';
+import isEqual from 'fast-deep-equal';
 
 import { readJobKey, readUnsentOfEntry } from '../database/jobVersions';
-import type { LocalData } from '../database/localData';
+import { announceSave, type LocalData } from '../database/localData';
 import { readSentVersions } from '../database/log';
 import { readOutbox } from '../database/queries/outbox';
 import { rebuildRow } from '../database/rebuildRow';
 import type { OutboxChange } from '../database/tables/outbox';
 import { removeChange, updateChange } from '../database/writeOutbox';
-import type { Database } from '../services/databases';
 import { saysTheSame } from './saysTheSame';
 import { foldIntoLater, settleJob } from './stuckJobs';
 
@@ -20,7 +21,7 @@ export function settleOutbox(local: LocalData, farmId: string): void {
 
     const job = readJobKey(local.db, change);
     if (job) settleJob(local, job);
-    else settleIfHarmless(local.db, change, change.obstacle.current);
+    else settleIfHarmless(local, change, change.obstacle.current);
   }
 }
 
@@ -40,7 +41,8 @@ function dropIfOvertaken(local: LocalData, change: OutboxChange): void {
   }
 }
 
-function settleIfHarmless(db: Database, change: OutboxChange, current: LogEntry | null): void {
+function settleIfHarmless(local: LocalData, change: OutboxChange, current: LogEntry | null): void {
+  const { db } = local;
   // A change gives way only to a version that this phone holds, and could replay after a restore.
   const isHeld = current?.revision === readSentVersions(db, change).at(-1)?.revision;
   if (!isHeld) return;
@@ -49,8 +51,29 @@ function settleIfHarmless(db: Database, change: OutboxChange, current: LogEntry 
     removeChange(db, change, current.revision);
   } else if (change.table === 'read_markers') {
     updateChange(db, change, { baseRevision: current?.revision ?? null, obstacle: null });
+  } else if (current !== null && change.table === 'recommendations') {
+    letWithdrawalWin(local, change, current);
   }
   rebuildRow(db, change);
+}
+
+/** Whether the farm declined a recommendation no longer matters once it is withdrawn. */
+function letWithdrawalWin(local: LocalData, change: OutboxChange, current: LogEntry): void {
+  const { db, userId } = local;
+  const adviceOf = ({ body }: { body: unknown }) => adviceIn(recommendationShape.assert(body));
+  const unsent = readUnsentOfEntry(db, change);
+  const areOwnAnswers = unsent.every(
+    (version) => version.editorId === userId && isEqual(adviceOf(version), adviceOf(current)),
+  );
+  if (!areOwnAnswers) return;
+
+  if (current.deleted) {
+    // All of them, since an undone decline on top of the withdrawal would bring it back.
+    for (const version of unsent) removeChange(db, version);
+  } else if (change.deleted) {
+    updateChange(db, change, { baseRevision: current.revision, obstacle: null });
+    announceSave(local);
+  }
 }
 
 /** Of one user's two phones, the one that has read further is right. */

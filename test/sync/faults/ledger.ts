@@ -129,6 +129,7 @@ export class Ledger {
   missingFrom(finalMarks) {
     const covered = this.pastOf(finalMarks);
     return this.saves
+      .filter((save) => !this.declinesWithdrawn(save))
       .map(({ mark }) => mark)
       .filter((mark) => !covered.has(mark) && !this.writtenOff.has(mark));
   }
@@ -152,6 +153,12 @@ export class Ledger {
       owed: owed.filter((sha256) => !this.writtenOff.has(photoMark(sha256))),
       gone: gone.filter((sha256) => !this.writtenOff.has(removalMark(sha256))),
     };
+  }
+
+  /** A withdrawal outweighs a decline, and nobody is asked. */
+  private declinesWithdrawn({ rowId, body, deleted }) {
+    const isDecline = !deleted && body.state === 'declined';
+    return isDecline && this.savesOf(rowId).some((save) => save.deleted);
   }
 
   /** Those versions, and all that they replaced, at any remove. */
