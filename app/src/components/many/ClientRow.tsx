@@ -60,7 +60,10 @@ function ClientSummary<Shared>({
   const words = useWords();
   const { t, format } = words;
   const review = useFarmQuery(reviewClient<Shared>, entry.farmId, entry.own, job);
-  const { details, plots, person, machine, blocks, warnings } = review;
+  const { details, plots, person, machine, parts, blocks, warnings } = review;
+  const appliesAdvice = parts.some(
+    ({ body }) => body.type === 'treatment' && body.recommendationId,
+  );
   const areaHa = amountIn(details.areaHa) ?? areaOn(plots, details.date);
   const area = plots.length > 0 ? format.rounded(areaHa, 'ha') : '';
   const isTreatment = job.type === 'treatment';
@@ -73,6 +76,7 @@ function ClientSummary<Shared>({
     <>
       <Text kind="small">{joinParts(format.day(details.date), namePlots(plots, words), area)}</Text>
       {crew !== '' && <Text kind="small">{crew}</Text>}
+      {appliesAdvice && <Tag tone="good" icon="check" label={t('forMany.appliesAdvice')} />}
       {titlesOf(blocks).map((title) => (
         <Tag key={title} tone="error" icon="cancel" label={title} />
       ))}

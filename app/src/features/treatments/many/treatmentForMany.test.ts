@@ -6,28 +6,34 @@ import {
   aPerson,
   aPlanting,
   aPlot,
+  aProductLine,
   aTreatment,
 } from '../../../../../test/support/builders';
+import { aProduct } from '../../../../../test/support/catalogue';
+import { aRecommendation } from '../../../../../test/support/fieldBuilders';
 import { localDataWith, saveRows } from '../../../../../test/support/localData';
 import { reviewClient } from '../../../components/many/reviewClient';
 import { saveClient } from '../../../components/many/saveClient';
+import { readOpenRecommendations } from '../../../database/queries/advice';
 import { readRow, selectRows } from '../../../database/readRows';
+import { runInSlices } from '../../../forms/runInSlices';
 
 const wheat = { crop: 'soft-wheat', setting: 'open-air', organic: false };
 
 /** 1.5 l/ha in 200 l/ha, on 15 June. */
-function jobOn(rows = {}) {
+function jobOn(rows = {}, { use = {}, line = {} } = {}) {
   const local = localDataWith({ farms: [aFarm()], plots: [aPlot()], ...rows });
-  const assistant = openTreatmentForMany({ ...local, catalogue: catalogueOf() });
+  const assistant = openTreatmentForMany({ ...local, catalogue: catalogueOf([aProduct({ use })]) });
   assistant.type({ growing: wheat, typedSpray: { per: 'hectare', litres: '200' } });
   assistant.move({ type: 'next' });
   assistant.move({ type: 'choose-line', draft: assistant.usesOf('ES-00000')[0] });
-  assistant.typeInLine({ doseValue: '1.5' });
+  assistant.typeInLine({ doseValue: '1.5', ...line });
 
   const job = assistant.job();
   const entry = { farmId: 'farm', recordId: 'entered', growing: wheat, isTicked: true };
   return {
     local,
+    job,
     review: (own = {}) => reviewClient(local.db, 'farm', own, job),
     save: (own = {}, warnings = []) =>
       saveClient(local, { ...entry, own }, job, { userName: 'Advisor', warnings }),
@@ -140,4 +146,67 @@ test('a client who was saved before a kill is not saved again', () => {
 
   expect(job.save({ date: '2027-06-01' })).toEqual({ recordIds: [], heldBy: [] });
   expect(selectRows(job.local.db, 'records')).toMatchObject([{ date: '2027-06-15' }]);
+});
+
+test('a dose by the tonne is for the client’s own tonnes', () => {
+  const job = jobOn({}, { use: { unit: 'l/t' }, line: { quantity: '10' } });
+
+  job.save({ quantity: '4' });
+
+  expect(job.saved().lines).toMatchObject([{ totalProduct: '6' }]);
+});
+
+test.each([
+  ['on its first day', {}],
+  ['30 days late', { from: '2027-05-10', until: '2027-05-16' }],
+])('it applies the client’s open recommendation %s', (_, days) => {
+  const job = jobOn({ recommendations: [aRecommendation({ id: 'advice', ...days })] });
+
+  job.save({}, job.review().warnings);
+
+  expect(job.saved()).toMatchObject({ recommendationId: 'advice', justification: 'advisor' });
+  expect(readOpenRecommendations(job.local.db, 'farm')).toEqual([]);
+});
+
+test('of two recommendations it applies the one whose days it is in', () => {
+  const overdue = aRecommendation({ from: '2027-06-01', until: '2027-06-08' });
+  const job = jobOn({ recommendations: [overdue, aRecommendation({ id: 'present' })] });
+
+  job.save({}, job.review().warnings);
+
+  expect(job.saved().recommendationId).toBe('present');
+});
+
+test.each([
+  ['starts later', { from: '2027-06-16' }],
+  ['ended 31 days before', { from: '2027-05-10', until: '2027-05-15' }],
+  ['is for another plot', { plotIds: ['hill'] }],
+  ['has a further product', { lines: [aProductLine(), aProductLine({ regNo: 'ES-00001' })] }],
+  ['was declined', { state: 'declined' }],
+])('it applies no recommendation that %s', (_, fields) => {
+  const job = jobOn({ recommendations: [aRecommendation(fields)] });
+
+  job.save({}, job.review().warnings);
+
+  expect(job.saved()).toMatchObject({ recommendationId: null, justification: null });
+});
+
+test('saving again after Stop does the rest, and doubles nobody', async () => {
+  const { local, job } = jobOn({
+    farms: [aFarm(), aFarm({ id: 'hill', farmId: 'hill' })],
+    plots: [aPlot(), aPlot({ id: 'top', farmId: 'hill' })],
+  });
+  const savedFarmIds = () => selectRows(local.db, 'records').map(({ farmId }) => farmId);
+  // Being async, each client ends a slice.
+  const save = async (farmId) =>
+    saveClient(local, { farmId, recordId: `${farmId}-job`, own: {} }, job, {
+      userName: 'Advisor',
+      warnings: [],
+    });
+
+  await runInSlices(local, ['farm', 'hill'], save, { isStopped: () => true });
+  expect(savedFarmIds()).toEqual(['farm']);
+
+  await runInSlices(local, ['farm', 'hill'], save);
+  expect(savedFarmIds().sort()).toEqual(['farm', 'hill']);
 });

@@ -1,3 +1,5 @@
+import { recommendationAppliedBy } from '@notebook/domain/recommendations/appliedBy';
+import type { Recommendation } from '@notebook/domain/recommendations/recommendation';
 import type { Day } from '@notebook/domain/values/day';
 import { type } from 'arktype';
 
@@ -17,6 +19,7 @@ import {
   type JobForMany,
   problemSaying,
 } from '../../../components/many/jobForMany';
+import { readOpenRecommendations } from '../../../database/queries/advice';
 import { readRow } from '../../../database/readRows';
 import { describeSlip } from '../../../describe/describeSlip';
 import { describeFinding } from '../../../describe/findingWords';
@@ -79,7 +82,7 @@ function checkTreatmentOn(
 ): ClientCheck {
   const { labels, recognised } = job.shared;
   const words = wordsIn[job.language];
-  const values = draftOf(client, job);
+  const values = citingAdvice(draftOf(client, job), readOpenRecommendations(db, client.farmId));
   const purpose: Purpose = { kind: 'treatment', farmId: client.farmId, saved: [] };
   const around = readAround(db, purpose, values);
   const view = viewMix(values, purpose, { around, excused: noVerdict, labels, recognised });
@@ -104,6 +107,17 @@ function checkTreatmentOn(
       ...slips.map((slip) => problemSaying(slip.code, describeSlip(slip, words))),
       ...questionsOn(parts, view, words),
     ],
+  };
+}
+
+function citingAdvice(values: TreatmentDraft, open: Recommendation[]): TreatmentDraft {
+  const advice = recommendationAppliedBy(values, open);
+  if (advice === null) return values;
+  return {
+    ...values,
+    justification: values.justification ?? 'advisor',
+    recommendationId: advice.id,
+    answeredPlotIds: advice.plotIds,
   };
 }
 
