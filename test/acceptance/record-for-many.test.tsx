@@ -1,6 +1,9 @@
+import { and, eq } from 'drizzle-orm';
+
+import { members } from '../../server/src/database/tables/farmStates';
 import { launch, rowsOn } from '../support/phone/app';
 import { countTaps, fill, pickDay, see, tap } from '../support/phone/gestures';
-import { clientFarms, linkedPhones } from '../support/phone/journeys';
+import { clientFarms, linkedPhones, syncUnseen } from '../support/phone/journeys';
 
 async function advisorOf(plantings) {
   const { advisor } = await linkedPhones(clientFarms(plantings));
@@ -76,4 +79,20 @@ test('field work for many asks about a client who already has it', async () => {
   expect(rowsOn(advisor, 'records').filter((work) => work.confirmations.length > 0)).toMatchObject([
     { farmId: 'client-1', task: 'pruning', confirmations: [{ warning: 'same-job' }] },
   ]);
+});
+
+test('a farm where the advisor is only a guest is neither counted nor listed', async () => {
+  const { server, advisor } = await linkedPhones(clientFarms([{}, {}, {}]));
+  server.db
+    .update(members)
+    .set({ role: 'guest', until: '2027-06-30' })
+    .where(and(eq(members.farmId, 'client-2'), eq(members.userId, advisor.user.id)))
+    .run();
+  await syncUnseen(advisor);
+  launch(advisor);
+
+  await tapEach('More', 'Record for many', 'Work', 'Crop', '2 farms');
+  await tapEach('Task', 'Pruning', 'Next', 'Tick all');
+
+  expect(await see('Save for 2 clients')).toBeOnTheScreen();
 });

@@ -23,7 +23,10 @@ type Props = { assistant: Assistant; onChoose(growing: Growing): void };
 /** Stands in for the choice of plots, when the mix is for many clients. */
 export function CropStep({ assistant, onChoose }: Props): ReactNode {
   const { t, language } = useWords();
-  const grown = useLiveQuery(readGrowers, assistant.values.date, useClientScope().hiddenIds);
+  const { hiddenIds } = useClientScope(
+    assistant.purpose.kind === 'recommendation-to-many' ? 'recommend' : 'write:records',
+  );
+  const grown = useLiveQuery(readGrowers, assistant.values.date, hiddenIds);
 
   function choose(growing: Growing): void {
     onChoose(growing);

@@ -20,7 +20,7 @@ type Props = {
 /** One of the crops that the clients grow on a day. */
 export function GrownCropField({ day, value, error, onChange }: Props): ReactNode {
   const words = useWords();
-  const grown = useLiveQuery(readGrowers, day, useClientScope().hiddenIds);
+  const grown = useLiveQuery(readGrowers, day, useClientScope('write:records').hiddenIds);
 
   return (
     <SelectField
