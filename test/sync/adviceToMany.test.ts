@@ -13,6 +13,7 @@ import {
 import { saveRecord } from '../../app/src/database/saveRecord';
 import { updateRow } from '../../app/src/database/saveRow';
 import { withdrawCopy } from '../../app/src/features/recommendations/withdrawCopy';
+import { readWorkList } from '../../app/src/features/work-list/readWorkList';
 import { linkAdvisor } from '../../server/src/database/queries/members';
 import { liveRowsOf } from '../../server/src/database/queries/rows';
 import { aCampaign, aFarm, aTreatment } from '../support/builders';
@@ -158,6 +159,40 @@ test('one that was applied offline while it was withdrawn stays a treatment', as
   expect(advisor.rows('records')).toHaveLength(1);
   expect(outcomes()).toEqual(['applied', 'withdrawn', 'withdrawn']);
   expect([farmer, advisor].map(({ db }) => countStuckChanges(db))).toEqual([0, 0]);
+});
+
+test.each([
+  ['decline', ['farmer', 'advisor', 'advisor', 'farmer']],
+  ['withdrawal', ['advisor', 'farmer', 'advisor']],
+])(
+  'a withdrawal outweighs a decline with no question, when the %s syncs first',
+  async (_, order) => {
+    const advising = await startAdvising();
+    const { farmer, advisor, decline, undo, withdraw } = advising;
+    decline();
+    undo();
+    decline();
+    withdraw();
+
+    for (const phone of order) await advising[phone].sync();
+
+    for (const { db } of [farmer, advisor]) {
+      expect(countStuckChanges(db)).toBe(0);
+      expect(readRecommendations(db, 'hill')).toEqual([]);
+    }
+  },
+);
+
+test('overdue copies of one recommendation are one job, which counts those still open', async () => {
+  const { advisor, apply, syncBoth } = await startAdvising();
+  apply();
+  advisor.save('recommendations', aRecommendation({ until: '2027-06-25' }));
+  await syncBoth();
+
+  expect(readWorkList(advisor.db, advisor.user.id, '2027-07-01').overdue).toMatchObject([
+    { batchId: 'batch', farmCount: 2 },
+    { batchId: null, farmCount: 1 },
+  ]);
 });
 
 test('a decline is in the work list until it is seen, and a second one is again', async () => {

@@ -69,6 +69,7 @@ export function readOpenRecommendations(db: Database, farmId: string): Recommend
 }
 
 export type OverdueRecommendation = Pick<Recommendation, 'id' | 'farmId' | 'until'> & {
+  batchId: string | null;
   productName: string;
 };
 
@@ -77,6 +78,7 @@ export function readOverdueRecommendations(db: Database, today: Day): OverdueRec
   const firstLine = sql`${bodyField(recommendations, 'lines')} -> 0`;
   return db.all<OverdueRecommendation>(sql`
     SELECT id, farm_id AS farmId, ${bodyField(recommendations, 'until')} AS until,
+      ${bodyField(recommendations, 'batchId')} AS batchId,
       ${jsonField<ProductLine>(firstLine, 'productName')} AS productName
     FROM recommendations
     WHERE deleted = 0 AND ${isOpenRecommendation} AND until < ${today}

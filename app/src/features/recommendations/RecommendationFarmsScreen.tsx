@@ -2,6 +2,7 @@ import { cropName } from '@notebook/domain/crops/crops';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import type { ReactNode } from 'react';
 
+import { useUser } from '../../api/signedIn';
 import { GoneScreen } from '../../components/GoneScreen';
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { readFollowed } from '../../database/queries/advice';
@@ -24,7 +25,7 @@ import { WithdrawButton } from './WithdrawButton';
 
 type Heading = Pick<Copy, 'outcome'> & { total: number };
 
-/** One recommendation across the farms that it went to, for its author. */
+/** One recommendation across the farms that it went to, as far as this phone has them. */
 export function RecommendationFarmsScreen({
   route,
   navigation,
@@ -32,6 +33,7 @@ export function RecommendationFarmsScreen({
   const { recommendationId } = route.params;
   const words = useWords();
   const { t } = words;
+  const user = useUser();
   const refresh = usePullToRefresh();
   const [advice] = useLiveQuery(readFollowed, [recommendationId]);
   const copies = useLiveQuery(readCopies, recommendationId);
@@ -88,7 +90,7 @@ export function RecommendationFarmsScreen({
                 ids={unreachedIds}
               />
             )}
-            <WithdrawButton advice={advice} copies={copies} />
+            {advice.authorId === user.id && <WithdrawButton advice={advice} copies={copies} />}
           </Column>
         }
       />

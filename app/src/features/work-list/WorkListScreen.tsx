@@ -108,12 +108,18 @@ function useJobsByHeading(): [string, Job[]][] {
     subtitle: shorten(declinedBecause, longestExcerpt) || t('followUp.noReason'),
     onPress: () => navigate('Recommendation', { recommendationId: id }),
   }));
-  const overdueJobs = work.overdue.map(({ id, farmId, productName, until }): Job => ({
+  const overdueJobs = work.overdue.map(({ id, farmId, productName, until, farmCount }): Job => ({
     icon: 'clock-alert-outline',
     accent: accents.gold,
-    title: on(farmId, productName),
+    title:
+      farmCount === 1
+        ? on(farmId, productName)
+        : joinParts(t('farms.count', { count: farmCount }), productName),
     subtitle: t('recommendations.overdue', { day: format.dayAndMonth(until) }),
-    onPress: () => navigate('Recommendation', { recommendationId: id }),
+    onPress: () =>
+      navigate(farmCount === 1 ? 'Recommendation' : 'RecommendationFarms', {
+        recommendationId: id,
+      }),
   }));
   const behindJobs = (['silent', 'expiring'] as const)
     .filter((filter) => work.behind[filter] > 0)

@@ -1,4 +1,5 @@
 import type { Day } from '@notebook/domain/values/day';
+import { groupBy } from '@notebook/domain/values/groupBy';
 
 import {
   type OverdueRecommendation,
@@ -22,7 +23,8 @@ type WorkList = {
   breaches: BreachCount[];
   unread: (OfFarm & Unread)[];
   declines: Decline[];
-  overdue: OverdueRecommendation[];
+  /** Each recommendation once, however many farms have let it pass. */
+  overdue: (OverdueRecommendation & { farmCount: number })[];
   unsignedCount: number;
   /** How many clients keep no notebook, and how many have a card or an inspection to renew. */
   behind: { silent: number; expiring: number };
@@ -48,10 +50,16 @@ export function readWorkList(
       [...countUnread(db, userId)].map(([farmId, unread]) => ({ farmId, ...unread })),
     ),
     declines: inScope(readUnseenDeclines(db, userId, today)),
-    overdue: inScope(readOverdueRecommendations(db, today)),
+    overdue: oneOfEachBatch(inScope(readOverdueRecommendations(db, today))),
     unsignedCount: countUnsigned(db, hiddenIds),
     behind: countBehind(db, userId, today, hidden),
   };
+}
+
+function oneOfEachBatch(copies: OverdueRecommendation[]): WorkList['overdue'] {
+  return [...groupBy(copies, ({ id, batchId }) => batchId ?? id).values()].flatMap((batch) =>
+    batch.slice(0, 1).map((first) => ({ ...first, farmCount: batch.length })),
+  );
 }
 
 function countBehind(

@@ -11,7 +11,7 @@ import {
 import { aMessage, anIncident, aTrap, aTrapCount } from '../../../../test/support/fieldBuilders';
 import { launch, rowsOn, seed, signedInPhone } from '../../../../test/support/phone/app';
 import { see, tap } from '../../../../test/support/phone/gestures';
-import { advisorProfile, linkedPhones } from '../../../../test/support/phone/journeys';
+import { advisorProfile, clientFarms, linkedPhones } from '../../../../test/support/phone/journeys';
 import { newRecommendation } from '../../../../test/support/serverFarm';
 
 async function openWorkList(rows) {
@@ -75,4 +75,26 @@ test('several treatments are signed at once, with the profile’s NIF and ROPO n
 
   const signed = { signer: { taxId: '00000001R', ropoNumber: '010000001AS' } };
   expect(rowsOn(phone, 'signatures')).toMatchObject([signed, signed]);
+});
+
+test('overdue copies of one recommendation are one row, which opens its farms', async () => {
+  const { advisor } = await linkedPhones(clientFarms([{}, {}]));
+  advisor.network.goOffline();
+  const copyFor = (farmId) =>
+    saved({ ...overdue, farmId, plotIds: [`${farmId}-plot`], batchId: 'batch' });
+  seed(advisor, { recommendations: ['client-1', 'client-2'].map(copyFor) });
+  launch(advisor);
+
+  await tap('Work list');
+  await tap(/^2 farms · Sample/);
+
+  expect(await see('Will be sent: 2')).toBeOnTheScreen();
+});
+
+test('tapping a severe incident’s push opens the incident', async () => {
+  const phone = await openWorkList({ incidents: [anIncident({ id: 'aphids', severity: 3 })] });
+
+  phone.push.tap({ farmId: 'farm', incidentId: 'aphids' });
+
+  expect(await see('Close incident')).toBeOnTheScreen();
 });

@@ -6,7 +6,9 @@ import {
   newRecommendation,
   startServerWithFarm,
 } from '../../../../test/support/serverFarm';
+import { updateFarmState } from '../../database/queries/farmStates';
 import { linkAdvisor } from '../../database/queries/members';
+import { findRow } from '../../database/queries/rows';
 
 const newIncident = (fields) => creationOf('incidents', anIncident(fields));
 
@@ -42,6 +44,16 @@ describe('a decline', () => {
     expect(server.pushSender.sent).toMatchObject([
       { body: 'Sample 25 EC\nRain', data: { recommendationId: declined.rowId } },
     ]);
+  });
+
+  test('that is replayed after a restore alerts nobody', async () => {
+    const { server, owner, declined, mailTo } = await startWithAdvice();
+    updateFarmState(server.db, 'farm', { hasLostHistory: true });
+
+    await owner.push({ ...declined, replayed: true });
+
+    expect(findRow(server.db, 'recommendations', declined.rowId).body.state).toBe('declined');
+    expect(await mailTo('advisor')).toEqual([]);
   });
 
   test('does not alert the farm’s other advisors', async () => {
@@ -93,6 +105,17 @@ describe('a severe incident', () => {
     await owner.push(severe, eased, editOf(eased, { severity: 3 }));
 
     expect(await mailTo('advisor')).toHaveLength(1);
+  });
+
+  test('that is replayed after a restore alerts nobody', async () => {
+    const { server, owner, mailTo } = await startFarm();
+    const incident = newIncident({ severity: 3 });
+    updateFarmState(server.db, 'farm', { hasLostHistory: true });
+
+    await owner.push({ ...incident, replayed: true });
+
+    expect(findRow(server.db, 'incidents', incident.rowId).body.severity).toBe(3);
+    expect(await mailTo('advisor')).toEqual([]);
   });
 
   test('that is entered closed alerts nobody', async () => {
