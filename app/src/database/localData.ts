@@ -1,4 +1,4 @@
-import { type Role, roleAmong } from '@notebook/domain/farms/member';
+import { type Member, type Role, roleAmong } from '@notebook/domain/farms/member';
 import { sql } from 'drizzle-orm';
 import { createContext, use } from 'react';
 import { createStore, type StoreApi } from 'zustand';
@@ -20,7 +20,8 @@ export type LocalData = {
   clock: Clock;
   randomId(): string;
   changes: ChangeTracker;
-  /** Every save asks, so it is read again only when the farm's members change. */
+  /** Every save and many parts of a screen ask, so they share one read until the members change. */
+  membersOf(farmId: string): Member[];
   roleOn(farmId: string): Role | null;
   /** Counts this user's writes to the outbox, each of which starts a sync. */
   saves: StoreApi<number>;
@@ -41,16 +42,15 @@ export function openLocalData(
   fillStoredBodies(db);
   updateCitations(db);
   updateAnswers(db);
-  const roleOn = rememberRoles(db, changes, userId);
-  return { db, userId, clock, randomId, changes, roleOn, saves: createStore(() => 0) };
+  const membersOf = rememberMembers(db, changes);
+  const roleOn = (farmId: string) => roleAmong(membersOf(farmId), userId);
+  return { db, userId, clock, randomId, changes, membersOf, roleOn, saves: createStore(() => 0) };
 }
 
-function rememberRoles(db: Database, changes: ChangeTracker, userId: string): LocalData['roleOn'] {
-  const readers = new Map<string, () => Role | null>();
+function rememberMembers(db: Database, changes: ChangeTracker): LocalData['membersOf'] {
+  const readers = new Map<string, () => Member[]>();
   return (farmId) => {
-    const read =
-      readers.get(farmId) ??
-      changes.remember(farmId, () => roleAmong(readMembers(db, farmId), userId));
+    const read = readers.get(farmId) ?? changes.remember(farmId, () => readMembers(db, farmId));
     readers.set(farmId, read);
     return read();
   };

@@ -3,10 +3,10 @@ import type { Action } from '@notebook/domain/access/permissions';
 import { mayChange } from '@notebook/domain/access/rowAccess';
 import { type Member, roleAmong } from '@notebook/domain/farms/member';
 import type { TableName } from '@notebook/domain/rows/tables';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import { useUser } from '../../api/signedIn';
-import { readMembers } from '../../database/queries/members';
-import { useFarmQuery } from '../../database/useLiveQuery';
+import { useLocalData } from '../../database/localData';
 import { useWords } from '../../i18n/useWords';
 
 export type Members = {
@@ -21,7 +21,9 @@ export type Members = {
 export function useMembers(farmId: string): Members {
   const { t } = useWords();
   const user = useUser();
-  const members = useFarmQuery(readMembers, farmId);
+  const { changes, membersOf } = useLocalData();
+  const subscribe = useCallback((check: () => void) => changes.subscribe(check), [changes]);
+  const members = useSyncExternalStore(subscribe, () => membersOf(farmId));
   const memberFor = (userId: string) => members.find((member) => member.userId === userId);
   const role = roleAmong(members, user.id);
 
