@@ -30,6 +30,7 @@ export function AdvisorTools({ hasFarms }: { hasFarms: boolean }): ReactNode {
     },
     { icon: 'export-variant', label: t('farms.export'), onPress: () => navigate('ExportMany') },
   ];
+  const importClients = { label: t('clientImport.title'), onPress: () => navigate('ClientImport') };
   const more: Tool[] = [
     {
       icon: 'clipboard-text-multiple-outline',
@@ -37,13 +38,7 @@ export function AdvisorTools({ hasFarms }: { hasFarms: boolean }): ReactNode {
       hint: t('forMany.hint'),
       onPress: () => navigate('RecordForMany'),
     },
-    {
-      icon: 'file-table-outline',
-      label: t('clientImport.title'),
-      hint: t('clientImport.hint'),
-      worksWithNoFarms: true,
-      onPress: () => navigate('ClientImport'),
-    },
+    { ...importClients, icon: 'file-table-outline', hint: t('clientImport.hint') },
     {
       icon: 'clipboard-check-outline',
       label: t('followUp.title'),
@@ -65,7 +60,14 @@ export function AdvisorTools({ hasFarms }: { hasFarms: boolean }): ReactNode {
     },
   ];
 
-  if (!hasFarms) return <MoreTools tools={more.filter((tool) => tool.worksWithNoFarms)} />;
+  if (!hasFarms) {
+    return (
+      <SideBySide>
+        <Button {...importClients} />
+        <MoreTools tools={more.filter((tool) => tool.worksWithNoFarms)} />
+      </SideBySide>
+    );
+  }
   return (
     <>
       <WorkListEntry />

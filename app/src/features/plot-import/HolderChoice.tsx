@@ -2,7 +2,7 @@ import type { ListFile } from '@notebook/domain/api/plotLists';
 import { clientTablesOf } from '@notebook/domain/client-lists/clientTables';
 import { countPlotRows, listOfClient } from '@notebook/domain/client-lists/listOfClient';
 import { matchFarms } from '@notebook/domain/client-lists/matchFarms';
-import { type ListedClient, splitClients } from '@notebook/domain/client-lists/splitClients';
+import type { ListedClient } from '@notebook/domain/client-lists/splitClients';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import type { ReviewedList } from '../../components/plot-lists/useListReview';
@@ -15,9 +15,11 @@ import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import { LoadingState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
 import { ClientPreview } from './clients/ClientPreview';
 import { ImportPreview } from './ImportPreview';
+import { useClientSplit } from './useClientSplit';
 
 type Props = { farmId: string; campaignId?: string; list: ListFile; onAnother(): void };
 
@@ -28,11 +30,16 @@ export function HolderChoice(props: Props): ReactNode {
   const farm = useRow('farms', farmId);
   const [chosen, setChosen] = useState<ReviewedList | 'every-client' | null>(null);
   const tables = useMemo(() => clientTablesOf(list.sheets), [list]);
-  const clients = useMemo(
-    () => splitClients(tables).clients.filter((client) => countPlotRows(client) > 0),
-    [tables],
-  );
+  const split = useClientSplit(tables);
 
+  if (split === null) {
+    return (
+      <Screen title={t('plots.import')}>
+        <LoadingState text={t('clientImport.reading')} />
+      </Screen>
+    );
+  }
+  const clients = split.clients.filter((client) => countPlotRows(client) > 0);
   if (chosen === 'every-client') return <ClientPreview list={list} onAnother={onAnother} />;
   if (chosen !== null || clients.length < 2)
     return <ImportPreview {...props} list={chosen ?? list} />;

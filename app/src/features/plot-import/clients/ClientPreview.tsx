@@ -24,12 +24,23 @@ type Props = { list: ListFile; onAnother(): void };
 
 export function ClientPreview({ list, onAnother }: Props): ReactNode {
   const { t } = useWords();
+  const review = useClientReview(list);
+  if (review !== null) return <Importer review={review} onAnother={onAnother} />;
+
+  return (
+    <Screen title={t('clientImport.title')}>
+      <LoadingState text={t('clientImport.reading')} />
+    </Screen>
+  );
+}
+
+function Importer({ review, onAnother }: Omit<PreviewProps, 'onImport'>): ReactNode {
+  const { t } = useWords();
   const navigation = useNavigation();
   const local = useLocalData();
   const job = useLongJob();
   const saveOnce = useSaveOnce();
   const { toast } = useOverlays();
-  const review = useClientReview(list);
   const [isSaving, setSaving] = useState(false);
   // A farm that is not here yet would be made a second time.
   const areFarmsArriving = useSyncStatus(({ download }) => download !== null);

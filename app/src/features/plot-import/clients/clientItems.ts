@@ -21,6 +21,7 @@ export type ClientItem =
 const holderMeanings: (ClientMeaning | null)[] = [
   'holderName',
   'holderTaxId',
+  'memberNumber',
   'farmName',
   'reaCode',
 ];

@@ -6,7 +6,7 @@ import {
 } from '@notebook/domain/client-lists/clientTables';
 import type { ClientDecision } from '@notebook/domain/client-lists/planClient';
 import { clientReaderFor } from '@notebook/domain/client-lists/readClient';
-import { type ClientSplit, splitClients } from '@notebook/domain/client-lists/splitClients';
+import type { ClientSplit } from '@notebook/domain/client-lists/splitClients';
 import type { SheetReading } from '@notebook/domain/plot-lists/listReading';
 import { useMemo, useState } from 'react';
 
@@ -14,6 +14,7 @@ import { type ListChooser, useListChoices } from '../../../components/plot-lists
 import type { ClientImport } from '../../../database/importClients';
 import { useWords } from '../../../i18n/useWords';
 import { useToday } from '../../../services/useToday';
+import { useClientSplit } from '../useClientSplit';
 
 export type ClientReview = ListChooser<ClientMeaning> & {
   sheets: SheetReading<ClientMeaning>[];
@@ -25,8 +26,8 @@ export type ClientReview = ListChooser<ClientMeaning> & {
   setStartMonth(month: number): void;
 };
 
-/** All that the user says about a list of clients, and the list split with it. */
-export function useClientReview(file: ListFile): ClientReview {
+/** All that the user says about a list of clients, and the list split with it. Null until it is split. */
+export function useClientReview(file: ListFile): ClientReview | null {
   const { language } = useWords();
   const today = useToday();
   const chooser = useListChoices<ClientMeaning>({ answers: file.answers });
@@ -40,13 +41,13 @@ export function useClientReview(file: ListFile): ClientReview {
     [file, chosenSheets, columns],
   );
   const sheets = useMemo(() => tables.map(describeClientTable), [tables]);
-  const split = useMemo(() => splitClients(tables, answers), [tables, answers]);
+  const split = useClientSplit(tables, answers);
   const contentsOf = useMemo(
     () => clientReaderFor(file.sheets, answers, today),
     [file, answers, today],
   );
   const list = useMemo(
-    () => ({ clients: split.clients, contentsOf, decisions, startMonth, language }),
+    () => ({ clients: split?.clients ?? [], contentsOf, decisions, startMonth, language }),
     [split, contentsOf, decisions, startMonth, language],
   );
 
@@ -63,5 +64,6 @@ export function useClientReview(file: ListFile): ClientReview {
     });
   }
 
+  if (split === null) return null;
   return { ...chooser, sheets, split, notices: file.notices, list, decide, setStartMonth };
 }
