@@ -57,8 +57,10 @@ export function SignTreatmentsScreen({
     const title = t('recommendations.signing');
     const { done, stopped } = await job.run(chosen, signingAs(local, signer), { title });
     if (stopped) toast(t('common.stoppedAt', { done, total: chosen.length }));
-    else navigation.goBack();
-    return !stopped;
+    // A tapped alert may have opened another screen meanwhile, which Back would close.
+    const isLeaving = !stopped && navigation.isFocused();
+    if (isLeaving) navigation.goBack();
+    return isLeaving;
   }
 
   const header = (
