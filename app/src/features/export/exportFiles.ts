@@ -4,8 +4,12 @@ import type { Geometry } from '@notebook/domain/outlines/geometry';
 import { type RecordType, recordTypes } from '@notebook/domain/records/record';
 import { foldText } from '@notebook/domain/values/text';
 
-import { rest } from '../../forms/runInSlices';
-import { chaptersOf, type CopyState, writeNotebookHtml } from '../../reports/pdf/writeNotebookHtml';
+import { readInSlices, rest } from '../../forms/runInSlices';
+import {
+  chapterStepsOf,
+  type CopyState,
+  writeNotebookHtml,
+} from '../../reports/pdf/writeNotebookHtml';
 import { spanish } from '../../reports/tables/reportTable';
 import { writeCsv } from '../../reports/writeCsv';
 import { workbookMimeType, writeWorkbook } from '../../reports/writeWorkbook';
@@ -57,7 +61,9 @@ export async function pdfFile(
   printer: Printer,
   outlines?: Map<string, Geometry>,
 ): Promise<SharedFile> {
-  const chapters = chaptersOf(book);
+  const chapters = [];
+  for (const steps of chapterStepsOf(book))
+    chapters.push((await readInSlices(steps))?.flat() ?? []);
   await rest();
   const content = await printer.printToPdf(writeNotebookHtml(book, copy, outlines, chapters));
   return { name: `${fileStemOf(book)}-cuaderno.pdf`, mimeType: 'application/pdf', content };

@@ -88,16 +88,21 @@ function openingOf(
   ];
 }
 
-export function chaptersOf(book: CampaignBook): ReportTable[][] {
+function chaptersOf(book: CampaignBook): ReportTable[][] {
+  return chapterStepsOf(book).map((steps) => steps.flatMap((step) => step()));
+}
+
+/** For each chapter, the steps that make its tables, in order. */
+export function chapterStepsOf(book: CampaignBook): (() => ReportTable | ReportTable[])[][] {
   const layout = printedLayout(book);
   const isAdvised = advisorsOf(book).length > 0;
-  const otherTreatments = [
-    treatedSeedTable(layout),
-    ...storeTargets.map((target) => storeTable(layout, target)),
-  ].map((table) => ({
-    ...table,
-    remark: `Aplica tratamiento: ${table.rows.length > 0 ? 'SÍ' : 'NO'}`,
-  }));
+  const otherTreatments = () =>
+    [treatedSeedTable(layout), ...storeTargets.map((target) => storeTable(layout, target))].map(
+      (table) => ({
+        ...table,
+        remark: `Aplica tratamiento: ${table.rows.length > 0 ? 'SÍ' : 'NO'}`,
+      }),
+    );
   const fieldWork = [
     analysisTable,
     harvestTable,
@@ -111,20 +116,21 @@ export function chaptersOf(book: CampaignBook): ReportTable[][] {
   ];
 
   return [
-    holdingTables(book),
-    plotTables(book),
+    [() => holdingTables(book)],
+    [() => plotTables(book)],
     [
-      withRemark(
-        treatmentTable(layout),
-        'Parcelas, aplicadores y equipos se citan por su nº de orden en los apartados 2.1, 1.2 y 1.3.',
-      ),
-      ...(isAdvised ? [] : reasonTables(layout)),
-      nonChemicalTable(layout),
-      ...(isAdvised ? [advisedTable(layout), validationBoxes] : []),
-      ...otherTreatments,
-      ...fieldWork.flatMap((table) => table(layout)),
+      () =>
+        withRemark(
+          treatmentTable(layout),
+          'Parcelas, aplicadores y equipos se citan por su nº de orden en los apartados 2.1, 1.2 y 1.3.',
+        ),
+      () => (isAdvised ? [] : reasonTables(layout)),
+      () => nonChemicalTable(layout),
+      () => (isAdvised ? [advisedTable(layout), validationBoxes] : []),
+      otherTreatments,
+      ...fieldWork.map((table) => () => table(layout)),
     ],
-    [...book.farm.schemes.flatMap((scheme) => annexes[scheme](layout)), papersToKeep],
+    [...book.farm.schemes.map((scheme) => () => annexes[scheme](layout)), () => papersToKeep],
   ];
 }
 
