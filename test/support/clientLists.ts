@@ -1,12 +1,15 @@
 import { clientTablesOf } from '@notebook/domain/client-lists/clientTables';
 import { clientReaderFor } from '@notebook/domain/client-lists/readClient';
 import { splitClients } from '@notebook/domain/client-lists/splitClients';
+import type { Sheet } from '@notebook/domain/plot-lists/sheet';
 
 import {
+  type ClientImport,
   matchClients,
   planListedClient,
   stepsOfImport,
 } from '../../app/src/database/importClients';
+import type { LocalData } from '../../app/src/database/localData';
 import { readFarms } from '../../app/src/database/queries/farms';
 
 export function aTaxId(number: number) {
@@ -47,10 +50,20 @@ export function aCooperative(clientCount: number, plotsEach: number) {
 }
 
 /** What the preview shows, and the steps that its button would run. */
-export function previewClients(local, sheets, { answers = {}, decisions = {} } = {}) {
+export function previewClients(
+  local: LocalData,
+  sheets: Sheet[],
+  { answers = {}, decisions = {} } = {},
+) {
   const split = splitClients(clientTablesOf(sheets), answers);
   const contentsOf = clientReaderFor(sheets, answers, '2027-06-15');
-  const list = { clients: split.clients, contentsOf, decisions, startMonth: 1, language: 'es' };
+  const list: ClientImport = {
+    clients: split.clients,
+    contentsOf,
+    decisions,
+    startMonth: 1,
+    language: 'es',
+  };
   const matchOf = matchClients(list, readFarms(local.db));
   const plans = list.clients.map((client) =>
     planListedClient(local, list, client, matchOf(client)),
@@ -58,7 +71,7 @@ export function previewClients(local, sheets, { answers = {}, decisions = {} } =
   return { ...split, plans, steps: stepsOfImport(local, list, plans) };
 }
 
-export function importClients(local, sheets, choices?) {
+export function importClients(local: LocalData, sheets: Sheet[], choices = {}) {
   const preview = previewClients(local, sheets, choices);
   for (const step of preview.steps) step();
   return preview;
