@@ -6,6 +6,7 @@ import { createStore } from 'zustand';
 
 import { ApiError, createApi } from '../../app/src/api/client';
 import { openLocalData } from '../../app/src/database/localData';
+import { readTeamPlaces } from '../../app/src/database/queries/teamPlaces';
 import { selectRows } from '../../app/src/database/readRows';
 import { saveRow } from '../../app/src/database/saveRow';
 import { createRedraws } from '../../app/src/sync/redraws';
@@ -94,7 +95,7 @@ export async function createFaultyPhone(server, email, profile = {}) {
       };
       fault = plannedFault && { ...plannedFault };
       try {
-        await syncAllFarms(context);
+        await syncAllFarms({ ...context, knownPlaces: () => readTeamPlaces(context.local.db) });
         return null;
       } catch (error) {
         if (!(error instanceof ApiError) && fault?.kind !== 'kill') throw error;

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand';
 
 import type { Api } from '../api/client';
 import type { LocalData } from '../database/localData';
+import type { KnownPlace } from '../database/queries/teamPlaces';
 import type { PhotoFiles } from '../services/photos';
 import type { Redraws } from './redraws';
 import type { SyncStatus } from './status';
@@ -15,4 +16,6 @@ export type SyncServices = { local: LocalData; api: Api; photoFiles: PhotoFiles 
 export type SyncContext = SyncServices & {
   status: StoreApi<SyncStatus>;
   redraws: Redraws;
+  /** Read again only after a change, since every save starts a sync. */
+  knownPlaces(): KnownPlace[];
 };

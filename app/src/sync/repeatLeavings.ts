@@ -1,7 +1,7 @@
 import { type TeamPlace, teamReplyShape } from '@notebook/domain/api/teams';
 
 import type { Call } from '../api/client';
-import { type KnownPlace, readTeamPlaces, replaceTeamPlaces } from '../database/queries/teamPlaces';
+import { type KnownPlace, replaceTeamPlaces } from '../database/queries/teamPlaces';
 import type { SyncContext } from './context';
 
 /**
@@ -9,10 +9,10 @@ import type { SyncContext } from './context';
  * the user's own or, for the head, anyone's. Answers whether it ended any.
  */
 export async function repeatLeavings(
-  { local: { db, userId }, api, redraws }: SyncContext,
+  { local: { db, userId }, api, redraws, knownPlaces }: SyncContext,
   listed: TeamPlace[],
 ): Promise<boolean> {
-  const known = readTeamPlaces(db);
+  const known = knownPlaces();
   const current = known.filter(({ hasEnded }) => !hasEnded);
   const hasNews =
     current.some((place) => !isAmong(listed, place)) ||

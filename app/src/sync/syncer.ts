@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { type Api, ApiError } from '../api/client';
 import { readLastSync, writeLastSync } from '../database/queries/lastSync';
 import { readVisits } from '../database/queries/members';
+import { readTeamPlaces } from '../database/queries/teamPlaces';
 import type { SyncServices } from './context';
 import { endVisits } from './guestVisits';
 import { createRedraws } from './redraws';
@@ -28,6 +29,7 @@ export function createSyncer(services: SyncServices, onError?: (error: unknown) 
   const redraws = createRedraws(local, () => isStopped);
   const api = stoppable(services.api, () => isStopped);
   const visits = local.changes.remember(null, () => readVisits(local.db, local.userId));
+  const knownPlaces = local.changes.remember(null, () => readTeamPlaces(local.db));
 
   let isStopped = false;
   let latest = Promise.resolve();
@@ -66,7 +68,7 @@ export function createSyncer(services: SyncServices, onError?: (error: unknown) 
 
   async function syncAndNoteTime(): Promise<void> {
     endVisits(services, visits());
-    await syncAllFarms({ ...services, api, status, redraws });
+    await syncAllFarms({ ...services, api, status, redraws, knownPlaces });
     const lastSyncedAt = local.clock.now().toISOString();
     writeLastSync(local.db, lastSyncedAt);
     status.setState({ lastSyncedAt });
