@@ -62,10 +62,10 @@ export function AdvisorTools({ hasFarms }: { hasFarms: boolean }): ReactNode {
 
   if (!hasFarms) {
     return (
-      <SideBySide>
-        <Button {...importClients} />
+      <>
+        <Button icon="file-table-outline" {...importClients} />
         <MoreTools tools={more.filter((tool) => tool.worksWithNoFarms)} />
-      </SideBySide>
+      </>
     );
   }
   return (
