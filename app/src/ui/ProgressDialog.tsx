@@ -34,7 +34,8 @@ export function ProgressDialog({ title, done, total, onStop }: Progress): ReactN
         {title}
       </Text>
       <View>
-        <ProgressBar progress={done / total} style={styles.bar} />
+        {/* With `progress`, each slice would start the animation again, and the bar fall behind. */}
+        <ProgressBar animatedValue={done / total} style={styles.bar} />
       </View>
       <Text tone="neutral">{t('common.progress', { done, total })}</Text>
       <Button kind="plain" label={t('common.stop')} busy={isStopping} onPress={stop} />
