@@ -41,6 +41,8 @@ const domain = layers('./domain/src', [
   'notebook',
   'access',
   'rows',
+  'stock',
+  'papers',
   'messages',
   'monitoring',
   'incidents',

@@ -22,6 +22,7 @@ import {
   newSignature,
   startServerWithEveryRole,
 } from '../../test/support/serverFarm';
+import { aPurchase, aStockCount } from '../../test/support/stock';
 import { setRole } from './database/queries/members';
 
 const roles = ['owner', 'advisor', 'worker', 'guest'] as const;
@@ -34,6 +35,14 @@ const row = (table, build) => (id) => creationOf(table, build({ id }));
 const outline = ({ id }) =>
   saved({ id: `${id}-outline`, plotId: id, sigpacRef: '', geometry: aSquare() });
 const group = ({ id }) => saved({ id, name: 'Hill', plotIds: ['north'] });
+const paper = ({ id }) =>
+  saved({
+    id,
+    kind: 'other',
+    date: '2027-06-01',
+    title: '',
+    subject: { table: 'farms', id: 'farm' },
+  });
 const marker = (_id, { user }) =>
   creationOf('read_markers', saved({ id: readMarkerIdOf('farm', user.id), upToSerial: 1 }));
 const campaign = (id) => creationOf('campaigns', aCampaign({ year: id === 'own' ? 2028 : 2026 }));
@@ -63,6 +72,9 @@ const tables = {
     read,
   ],
   signatures: [() => newSignature(), read, own, read, read],
+  purchases: [row('purchases', aPurchase), all, all, own, read],
+  stock_counts: [row('stock_counts', aStockCount), all, all, own, read],
+  papers: [row('papers', paper), all, all, own, read],
 };
 
 async function answerTo(member, change) {

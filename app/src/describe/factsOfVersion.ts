@@ -80,6 +80,18 @@ const factsByTable: ByTable<Fact[], [Words, FarmNames]> = {
     ),
   ],
   signatures: () => [],
+  purchases: ({ date, lines }, { t, format }) => [
+    fact(t('common.date'), format.day(date)),
+    ...lines.map(({ item, amount }) => fact(item.name, format.rounded(amount))),
+  ],
+  stock_counts: ({ date, item, amount }, { t, format }) => [
+    fact(t('common.date'), format.day(date)),
+    fact(item.name, format.rounded(amount)),
+  ],
+  papers: (paper, { t, format }) => [
+    fact(t('common.date'), format.day(paper.date)),
+    removedPhotosFact(paper, { t }),
+  ],
 };
 
 function removedPhotosFact({ removedPhotoIds }: PhotoSubject, { t }: Pick<Words, 't'>): Fact {

@@ -42,6 +42,10 @@ const headlines: ByTable<Headline, [Words]> = {
       t('terms.recordTypes.treatment'),
       format.day(date),
     ),
+  purchases: ({ date, supplier, lines }, { format }) =>
+    headline(lines.map(({ item }) => item.name).join(', '), supplier, format.day(date)),
+  stock_counts: ({ date, item }, { format }) => headline(item.name, format.day(date)),
+  papers: ({ date, title }, { format }) => headline(title, format.day(date)),
 };
 
 /** What names a row of any table in a list. */

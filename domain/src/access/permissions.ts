@@ -41,6 +41,9 @@ export const permissions: Record<Action, Record<ActiveRole, Permission>> = {
   'write:incidents': { owner: 'yes', advisor: 'yes', worker: 'own-rows', guest: 'no' },
   'write:traps': { owner: 'yes', advisor: 'yes', worker: 'own-rows', guest: 'no' },
   'write:trap_counts': { owner: 'yes', advisor: 'yes', worker: 'own-rows', guest: 'no' },
+  'write:purchases': { owner: 'yes', advisor: 'yes', worker: 'own-rows', guest: 'no' },
+  'write:stock_counts': { owner: 'yes', advisor: 'yes', worker: 'own-rows', guest: 'no' },
+  'write:papers': { owner: 'yes', advisor: 'yes', worker: 'own-rows', guest: 'no' },
   'write:messages': { owner: 'own-rows', advisor: 'own-rows', worker: 'own-rows', guest: 'no' },
   'write:read_markers': { owner: 'own-rows', advisor: 'own-rows', worker: 'own-rows', guest: 'no' },
   // Enough to decline a recommendation, since applying one only saves a record.

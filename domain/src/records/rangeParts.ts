@@ -40,16 +40,21 @@ export function cutRange<Whole extends RecordBody>(record: Whole, firstDays: Day
   const body: RecordBody = record;
   if (!isRange(body)) return [record];
 
-  const inside = firstDays.filter((day) => isWithin(periodOf(body), day));
-  const starts = [...new Set([body.date, ...inside])].sort();
+  return cutPeriod(periodOf(body), firstDays).map((days) => clipRange(record, days));
+}
+
+/** Oldest first: a period's parts, with a new one from each of those days. */
+export function cutPeriod(period: Period, firstDays: Day[]): Period[] {
+  const inside = firstDays.filter((day) => isWithin(period, day));
+  const starts = [...new Set([period.start, ...inside])].sort();
   return starts.map((start, index) => {
     const next = starts[index + 1];
-    return clipRange(record, { start, end: next ? addDays(next, -1) : body.endDate });
+    return { start, end: next ? addDays(next, -1) : period.end };
   });
 }
 
 /** It is the running total that is rounded, so the shares add up to the amount. */
-function shareOfDays(amount: Decimal, range: DayRange, { start, end }: Period): Decimal {
+export function shareOfDays(amount: Decimal, range: DayRange, { start, end }: Period): Decimal {
   const dayCount = dayCountOf(range);
   const daily = new Big(amount).div(dayCount);
   const places = Math.max(2, 2 - daily.e);

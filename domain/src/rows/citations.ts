@@ -66,6 +66,9 @@ const byTable: ByTable<Cited, []> = {
   read_markers: nothing,
   recommendations: ({ plotIds, lines }) => [...plotIds, ...lines.map(citedIdOfProduct)],
   signatures: ({ treatmentId }) => [treatmentId],
+  purchases: nothing,
+  stock_counts: nothing,
+  papers: nothing,
 };
 
 /** The ids of the rows that a body names, and one made-up id for each product or limited material. */

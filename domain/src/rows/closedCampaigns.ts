@@ -109,4 +109,7 @@ const rulesByTable: { [Table in TableName]: Rule<Bodies[Table]> } = {
   ),
 
   signatures: keeps(wholeOnItsDay),
+  purchases: keeps(wholeOnItsDay),
+  stock_counts: keeps(wholeOnItsDay),
+  papers: isFree,
 };

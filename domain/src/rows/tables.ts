@@ -8,11 +8,14 @@ import { incidentShape } from '../incidents/incident';
 import { messageShape, readMarkerShape } from '../messages/message';
 import { trapCountShape, trapShape } from '../monitoring/trap';
 import { outlineShape } from '../outlines/outline';
+import { paperShape } from '../papers/paper';
 import { photoShape } from '../photos/photo';
 import { recommendationShape } from '../recommendations/recommendation';
 import { signatureShape } from '../recommendations/signature';
 import { recipeShape } from '../records/recipe';
 import { type RecordBody, recordShape, shapesByRecordType } from '../records/record';
+import { purchaseShape } from '../stock/purchase';
+import { stockCountShape } from '../stock/stockCount';
 import type { Saved } from '../values/saved';
 
 /** Every synced table, with the shape of its rows' bodies. */
@@ -34,6 +37,9 @@ export const bodyShapes = {
   read_markers: readMarkerShape,
   recommendations: recommendationShape,
   signatures: signatureShape,
+  purchases: purchaseShape,
+  stock_counts: stockCountShape,
+  papers: paperShape,
 };
 
 export type TableName = keyof typeof bodyShapes;

@@ -91,6 +91,9 @@ export const recommendations = rowTable<BodyOf<'recommendations'>>(
   index('recommendations_by_last_day').on(jsonField<BodyOf<'recommendations'>>(sql`body`, 'until')),
 );
 export const signatures = rowTable<BodyOf<'signatures'>>('signatures');
+export const purchases = rowTable<BodyOf<'purchases'>>('purchases');
+export const stockCounts = rowTable<BodyOf<'stock_counts'>>('stock_counts');
+export const papers = rowTable<BodyOf<'papers'>>('papers');
 
 export type RowTable = ReturnType<typeof rowTable<object>>;
 
@@ -112,4 +115,7 @@ export const rowTables: Record<TableName, RowTable> = {
   read_markers: readMarkers,
   recommendations,
   signatures,
+  purchases,
+  stock_counts: stockCounts,
+  papers,
 };

@@ -38,10 +38,13 @@ export const rowTables = {
   read_markers: rowTable('read_markers'),
   recommendations: rowTable('recommendations'),
   signatures: rowTable('signatures'),
+  purchases: rowTable('purchases'),
+  stock_counts: rowTable('stock_counts'),
+  papers: rowTable('papers'),
 } satisfies Record<TableName, unknown>;
 
 // drizzle-kit makes migrations only for tables that are exported by name.
-export const { outlines, plot_groups, recipes } = rowTables;
+export const { outlines, plot_groups, recipes, purchases, stock_counts, papers } = rowTables;
 export const { farms, plots, campaigns, people, machines, records, photos, incidents } = rowTables;
 export const { traps, trap_counts, messages, read_markers, recommendations, signatures } =
   rowTables;

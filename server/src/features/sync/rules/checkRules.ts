@@ -36,6 +36,9 @@ const rulesByTable: { [Table in TableName]: Rule<Table>[] } = {
   read_markers: [isOwnMarker],
   recommendations: [onlyItsAdvisorRecommends, ownerSignsAsOwner],
   signatures: [onlyAdvisorsSign, ownerSignsAsOwner],
+  purchases: [],
+  stock_counts: [],
+  papers: [],
 };
 
 export function checkRules<Table extends TableName>(

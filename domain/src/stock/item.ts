@@ -1,0 +1,44 @@
+import { type } from 'arktype';
+
+import { measures } from '../catalogue/doseUnit';
+import type { FertiliserBody } from '../records/fertiliser';
+import { bareNumber, type NamedProduct } from '../records/sameProduct';
+import { foldText, nameShape, shortTextShape } from '../values/text';
+
+export const itemKinds = ['product', 'fertiliser', 'basic-substance'] as const;
+export type ItemKind = (typeof itemKinds)[number];
+
+/** Something that a store can hold. It has no row of its own: purchases and counts name it. */
+export const itemShape = type({
+  kind: type.enumerated(...itemKinds),
+  /** The name on the can or the bag. */
+  name: nameShape,
+  /** A product's register number, or the code in FEGA's list of the others. Empty for none. */
+  code: shortTextShape,
+  measure: type.enumerated(...measures),
+});
+export type Item = typeof itemShape.infer;
+
+/** What an item is, however it is measured. */
+export type Goods = Omit<Item, 'measure'>;
+
+export function goodsOfProduct({ regNo, productName }: NamedProduct): Goods {
+  return { kind: 'product', name: productName, code: regNo };
+}
+
+export function goodsOfFertiliser(body: Pick<FertiliserBody, 'product' | 'brandCode'>): Goods {
+  return { kind: 'fertiliser', name: body.product, code: String(body.brandCode ?? '') };
+}
+
+/** The same under any name where it has a code. Its measure is part of it. */
+export function itemKeyOf({ kind, name, code, measure }: Item): string {
+  return [kind, measure, code === '' ? `name:${foldText(name)}` : bareNumber(code)].join(':');
+}
+
+/** By code where both have one, and otherwise by name. */
+export function isSameGoods(one: Goods, other: Goods): boolean {
+  if (one.kind !== other.kind) return false;
+  return one.code !== '' && other.code !== ''
+    ? bareNumber(one.code) === bareNumber(other.code)
+    : foldText(one.name) === foldText(other.name);
+}
