@@ -1,4 +1,5 @@
 import type { Growing } from '@notebook/domain/catalogue/offers';
+import type { PaperSubject } from '@notebook/domain/papers/paper';
 import type { AnalysisBody } from '@notebook/domain/records/analysis';
 import type { RecordType } from '@notebook/domain/records/record';
 import type { TableName } from '@notebook/domain/rows/tables';
@@ -96,6 +97,11 @@ export type Routes = {
   Crew: InFarm;
   PersonForm: InFarm & Wanting & { personId?: string };
   MachineForm: InFarm & Wanting & { machineId?: string };
+
+  Papers: InCampaign;
+  Paper: InFarm & { paperId: string };
+  /** A new one starts on `subject`, or else on `date`. `labelOf` is a product of that treatment. */
+  PaperForm: InFarm & { paperId?: string; subject?: PaperSubject; labelOf?: string; date?: Day };
 
   RecordForm: RecordFormParameters & { type: Exclude<RecordType, 'treatment'> | 'fertigation' };
   RecipeForm: InFarm & { recipeId?: string };

@@ -2,8 +2,8 @@ import type { DocumentPicker } from '../../app/src/services/sharing';
 import { chooseFiles } from './chooseFiles';
 
 export const documentPicker: DocumentPicker = {
-  async pick() {
-    const [file] = await chooseFiles({ multiple: false });
+  async pick(accept) {
+    const [file] = await chooseFiles({ accept, multiple: false });
     if (file === undefined) return null;
 
     return {

@@ -29,6 +29,7 @@ export function readCampaignRefusing(
   return closedCampaignRefusing(table, edit, {
     calendar: calendarOf(farmId, stored),
     dayOf: (subjectTable, id) => readStandingBody(db, subjectTable, id)?.date,
+    paperOf: (id) => readStandingBody(db, 'papers', id) ?? undefined,
     isCitedIn: (period, id) => isCitedIn(db, farmId, period, id),
   });
 }

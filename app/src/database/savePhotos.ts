@@ -6,7 +6,7 @@ import { type PhotoEdits, readPhotoSubject } from './queries/photos';
 import { type Edit, saveRow } from './saveRow';
 import { inTransaction } from './transaction';
 
-/** Saves a record or an incident with what its form did to its photos, and returns its id. */
+/** Saves a record, an incident or a paper with what its form did to its photos, and returns its id. */
 export function saveWithPhotos<Table extends PhotoBody['subjectTable']>(
   local: LocalData,
   subjectTable: Table,

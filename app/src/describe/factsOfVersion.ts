@@ -8,6 +8,7 @@ import type { Words } from '../i18n/useWords';
 import type { Fact } from '../ui/Facts';
 import { factsOfRecord } from './factsOfRecord';
 import { recipeFacts } from './fertigationWords';
+import { paperFacts } from './paperWords';
 import { fact, nameIn, yesOrNo } from './recordWords';
 import { campaignFacts, farmFacts, machineFacts, personFacts, plotFacts } from './setUpFacts';
 import { lineFacts, recommendationFacts } from './treatmentFacts';
@@ -88,10 +89,7 @@ const factsByTable: ByTable<Fact[], [Words, FarmNames]> = {
     fact(t('common.date'), format.day(date)),
     fact(item.name, format.rounded(amount)),
   ],
-  papers: (paper, { t, format }) => [
-    fact(t('common.date'), format.day(paper.date)),
-    removedPhotosFact(paper, { t }),
-  ],
+  papers: (paper, words) => [...paperFacts(paper, words), removedPhotosFact(paper, words)],
 };
 
 function removedPhotosFact({ removedPhotoIds }: PhotoSubject, { t }: Pick<Words, 't'>): Fact {

@@ -26,7 +26,7 @@ const headlines: ByTable<Headline, [Words]> = {
       words.t(`terms.recordTypes.${record.type}`),
       words.format.day(record.date),
     ),
-  photos: (_, { t }) => headline(t('sync.photo')),
+  photos: ({ pdfName }, { t }) => headline(pdfName ?? t('sync.photo')),
   incidents: ({ kind, date }, { t, format }) =>
     headline(t(`incidents.kinds.${kind}`), t('incidents.one'), format.day(date)),
   traps: ({ name, pest }) => headline(name, pest),
@@ -45,7 +45,8 @@ const headlines: ByTable<Headline, [Words]> = {
   purchases: ({ date, supplier, lines }, { format }) =>
     headline(lines.map(({ item }) => item.name).join(', '), supplier, format.day(date)),
   stock_counts: ({ date, item }, { format }) => headline(item.name, format.day(date)),
-  papers: ({ date, title }, { format }) => headline(title, format.day(date)),
+  papers: ({ kind, date, title }, { t, format }) =>
+    headline(t(`papers.kinds.${kind}`), title, format.day(date)),
 };
 
 /** What names a row of any table in a list. */

@@ -5,10 +5,9 @@ import { Platform } from 'react-native';
 import type { DocumentPicker } from '../services/sharing';
 
 export const documentPicker: DocumentPicker = {
-  async pick() {
+  async pick(mimeType = '*/*') {
     const result = await getDocumentAsync({
-      // Apps label a CSV with many types, so a filter would grey out good files.
-      type: '*/*',
+      type: mimeType,
       // Expo Go on Android may not read the copy, while the original's `content:` URI is always open.
       copyToCacheDirectory: Platform.OS !== 'android',
     });

@@ -1,3 +1,6 @@
+import { mostBytesPerPhoto } from '@notebook/domain/api/photos';
+import { isPdf, pdfType } from '@notebook/domain/photos/pdf';
+import { longestPdfName } from '@notebook/domain/photos/photo';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
@@ -6,9 +9,14 @@ import type { PickedPicture } from '../services/photos';
 import { useServices } from '../services/services';
 
 /** "Pending" is what was picked just before Android killed the app behind the camera. */
-type Source = 'camera' | 'gallery' | 'pending';
+type Source = 'camera' | 'gallery' | 'pdf' | 'pending';
 type Options = { value: PhotoEdits; onChange(edits: PhotoEdits): void; room: number };
 type Picked = { pictures: PickedPicture[]; isCameraDenied?: boolean };
+type Kept = {
+  added: PhotoEdits['added'];
+  isCameraDenied?: boolean;
+  refusal?: 'too-large' | 'not-pdf';
+};
 
 export const photoPickingKey = ['photo-picking'];
 
@@ -16,8 +24,8 @@ export function usePhotoPicking({
   value,
   onChange,
   room,
-}: Options): UseMutationResult<Picked, Error, Source> {
-  const { camera, photoFiles } = useServices();
+}: Options): UseMutationResult<Kept, Error, Source> {
+  const { camera, documentPicker, photoFiles } = useServices();
   const [wasKilledWhilePicking] = useState(value.isPicking);
 
   async function pick(source: Source): Promise<Picked> {
@@ -40,16 +48,34 @@ export function usePhotoPicking({
     return kept;
   }
 
+  async function addPictures(source: Source): Promise<Kept> {
+    const { pictures, isCameraDenied } = await pick(source);
+    return { added: await keep(pictures), isCameraDenied };
+  }
+
+  async function addPdf(): Promise<Kept> {
+    const file = await documentPicker.pick(pdfType);
+    if (file === null) return { added: [] };
+    if (file.size > mostBytesPerPhoto) return { added: [], refusal: 'too-large' };
+
+    const bytes = await file.read();
+    // A cloud drive may not know the size until the file is read.
+    if (bytes.length > mostBytesPerPhoto) return { added: [], refusal: 'too-large' };
+    if (!isPdf(bytes)) return { added: [], refusal: 'not-pdf' };
+
+    const pdfName = file.name.replace(/\.pdf$/i, '').slice(0, longestPdfName) || 'PDF';
+    return { added: [{ sha256: await photoFiles.write(bytes), pdfName }] };
+  }
+
   const picking = useMutation({
     mutationKey: photoPickingKey,
     async mutationFn(source: Source) {
       // This also writes the draft, before the camera can cost the app its life.
       onChange({ ...value, isPicking: true });
-      const picked = await pick(source);
-      const added = await keep(picked.pictures);
+      const kept = await (source === 'pdf' ? addPdf() : addPictures(source));
 
-      onChange({ ...value, added: [...value.added, ...added], isPicking: false });
-      return picked;
+      onChange({ ...value, added: [...value.added, ...kept.added], isPicking: false });
+      return kept;
     },
   });
 

@@ -36,6 +36,7 @@ import { nitrogen } from './words/nitrogen';
 import { occasional } from './words/occasional';
 import { outlines } from './words/outlines';
 import { passes } from './words/passes';
+import { papers } from './words/papers';
 import { photos } from './words/photos';
 import { plan } from './words/plan';
 import { plotGroups } from './words/plotGroups';
@@ -97,6 +98,7 @@ const subjects = {
   monitoring,
   municipalities,
   outlines,
+  papers,
   photos,
   plan,
   plotGroups,

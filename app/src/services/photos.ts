@@ -13,7 +13,7 @@ export type Camera = {
   compress(picture: PickedPicture): Promise<Jpeg>;
 };
 
-/** JPEG files that last, each named by its SHA-256. */
+/** JPEG and PDF files that last, each named by its SHA-256. */
 export type PhotoFiles = {
   /** Answers with the SHA-256 of the bytes. */
   write(bytes: Uint8Array): Promise<string>;

@@ -22,8 +22,8 @@ export type Printer = {
 export type PickedDocument = { name: string; size: number; read(): Promise<Uint8Array> };
 
 export type DocumentPicker = {
-  /** Null when the user backs out. */
-  pick(): Promise<PickedDocument | null>;
+  /** Null when the user backs out. With no type, it offers every file. */
+  pick(mimeType?: string): Promise<PickedDocument | null>;
 };
 
 export type Links = {

@@ -32,6 +32,9 @@ import { TrapFormScreen } from '../features/monitoring/TrapFormScreen';
 import { TrapRoundScreen } from '../features/monitoring/TrapRoundScreen';
 import { TrapScreen } from '../features/monitoring/TrapScreen';
 import { NotebookCheckScreen } from '../features/notebook-check/NotebookCheckScreen';
+import { PaperFormScreen } from '../features/papers/PaperFormScreen';
+import { PaperScreen } from '../features/papers/PaperScreen';
+import { PapersScreen } from '../features/papers/PapersScreen';
 import { ClientImportScreen } from '../features/plot-import/clients/ClientImportScreen';
 import { PlotImportScreen } from '../features/plot-import/PlotImportScreen';
 import { AddFromMapScreen } from '../features/plot-map/AddFromMapScreen';
@@ -113,6 +116,10 @@ export const screens: Omit<Screens, 'AccountDeleted'> = {
   Crew: CrewScreen,
   PersonForm: PersonFormScreen,
   MachineForm: MachineFormScreen,
+
+  Papers: PapersScreen,
+  Paper: PaperScreen,
+  PaperForm: PaperFormScreen,
   RecipeForm: RecipeFormScreen,
 
   RecordForm: RecordFormScreen,

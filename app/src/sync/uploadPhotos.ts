@@ -1,4 +1,5 @@
 import { doneShape } from '@notebook/domain/api/account';
+import { isPdf, pdfType } from '@notebook/domain/photos/pdf';
 
 import { ApiError } from '../api/client';
 import { isFarmLost } from '../database/queries/farmSyncs';
@@ -72,7 +73,7 @@ async function upload(context: SyncContext, photo: UnsentPhoto): Promise<void> {
   const bytes = await context.photoFiles.read(photo.sha256).catch(() => null);
   if (bytes === null) return noteFailure(context, photo, 'unreadable');
 
-  const file = { bytes, mimeType: 'image/jpeg' };
+  const file = { bytes, mimeType: isPdf(bytes) ? pdfType : 'image/jpeg' };
   await context.api.json(
     { method: 'PUT', path: photoPathOf(photo), file, timeLimitMs: photoTimeLimitMs },
     doneShape,

@@ -1,4 +1,4 @@
-import type { Machine } from '../farms/machine';
+import { type Machine, yearsBetweenInspections } from '../farms/machine';
 import type { CampaignBook } from '../notebook/campaignBook';
 import { addYears, type Day } from '../values/day';
 import { type CrewJob, crewJobsIn } from './crewJobs';
@@ -6,7 +6,7 @@ import { type CrewJob, crewJobsIn } from './crewJobs';
 type Years = { whenNew: number; afterInspection: number };
 
 /** Royal Decree 1702/2011, articles 3 and 5. */
-export const legalYears: Years = { whenNew: 5, afterInspection: 3 };
+export const legalYears: Years = { whenNew: 5, afterInspection: yearsBetweenInspections };
 
 /** Royal Decree 1201/2002. */
 export const integratedYears: Years = { whenNew: 1, afterInspection: 1 };

@@ -8,6 +8,9 @@ import { machineNumberShape } from './identifiers';
 
 export const machineRegisters = ['roma', 'reganip'] as const;
 
+/** Royal Decree 1702/2011, article 5. */
+export const yearsBetweenInspections = 3;
+
 export const machineShape = type({
   name: nameShape,
   /** A machine is in one register or the other, never both. */

@@ -4,19 +4,26 @@ import { idShape } from '../values/id';
 import type { Saved } from '../values/saved';
 
 export const mostPhotos = 6;
+export const longestPdfName = 200;
 const longestPhotoSide = 1600;
 
 export const sha256Shape = type(/^[0-9a-f]{64}$/);
 
 /** A row of its own, so that adding a photo never conflicts with an edit of what it shows. */
 export const photoShape = type({
-  subjectTable: "'records' | 'incidents'",
+  subjectTable: "'records' | 'incidents' | 'papers'",
   subjectId: idShape,
-  /** Names the JPEG file, on the phone and on the server. */
+  /** Names the file, on the phone and on the server. */
   sha256: sha256Shape,
-  width: '1 <= number.integer <= 10000',
-  height: '1 <= number.integer <= 10000',
-});
+  'width?': '1 <= number.integer <= 10000',
+  'height?': '1 <= number.integer <= 10000',
+  /** Makes the file a PDF, which has this name in place of a width and a height. */
+  'pdfName?': `1 <= string <= ${longestPdfName}`,
+}).narrow(({ subjectTable, width, height, pdfName }, context) =>
+  pdfName === undefined
+    ? (width !== undefined && height !== undefined) || context.mustBe('a picture with its size')
+    : subjectTable === 'papers' || context.mustBe('a picture, since only a paper takes a PDF'),
+);
 
 export type PhotoBody = typeof photoShape.infer;
 export type Photo = Saved<PhotoBody>;
@@ -28,7 +35,7 @@ export type Photo = Saved<PhotoBody>;
 export const photoSubjectShape = type({ 'removedPhotoIds?': idShape.array().atMostLength(1000) });
 export type PhotoSubject = typeof photoSubjectShape.infer;
 
-/** A photo hides with its record or incident, and comes back with it. */
+/** A photo hides with its record, incident or paper, and comes back with it. */
 export function isPhotoShown(
   photoId: string,
   subject: { deleted: boolean; body: PhotoSubject } | null | undefined,

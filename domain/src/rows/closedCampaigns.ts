@@ -4,6 +4,7 @@ import { type Calendar, calendarOf } from '../farms/calendar';
 import type { Campaign } from '../farms/campaign';
 import { closedCampaignChangedBy } from '../farms/closedPlots';
 import { incidentAtEndOf } from '../incidents/incident';
+import { dayOfPaper, type PaperBody } from '../papers/paper';
 import type { PhotoBody } from '../photos/photo';
 import { adviceIn } from '../recommendations/recommendation';
 import { partIn } from '../records/recordParts';
@@ -17,8 +18,10 @@ export type RowEdit<Body> = { rowId: string; before: Body | null; after: Body | 
 /** What the rule must know of a farm's other rows. The phone and the server each answer from theirs. */
 export type FarmLookups = {
   calendar: Calendar;
-  /** Of a live record or incident. */
-  dayOf(table: PhotoBody['subjectTable'], id: string): Day | undefined;
+  /** Of a live row. */
+  dayOf(table: 'records' | 'incidents' | 'purchases', id: string): Day | undefined;
+  /** A live one. */
+  paperOf(id: string): PaperBody | undefined;
   /** Whether a live record or trap count of the period names that row. */
   isCitedIn(period: Period, id: string): boolean;
 };
@@ -65,6 +68,25 @@ const isFree = () => false;
 const staysWhileCited: Rule<object> = ({ before, after }, _campaign, { isCited }) =>
   before !== null && after === null && isCited();
 
+const keepsPhoto = keeps<PhotoBody>((photo, campaign, around) => {
+  const day = dayOfPhoto(photo, around);
+  return day !== undefined && isWithin(campaign, day) ? photo : null;
+});
+
+function dayOfPhoto({ subjectTable, subjectId }: PhotoBody, farm: FarmLookups): Day | undefined {
+  if (subjectTable !== 'papers') return farm.dayOf(subjectTable, subjectId);
+  const paper = farm.paperOf(subjectId);
+  return paper && dayOfPaper(paper, farm.dayOf);
+}
+
+/** An invoice may turn up after the closing, so papers can be added and described, but not taken out. */
+const losesPaper: Rule<PaperBody> = ({ before, after }, campaign, { dayOf }) => {
+  const isIn = (paper: PaperBody) => isWithin(campaign, dayOfPaper(paper, dayOf));
+  if (before === null || !isIn(before)) return false;
+  if (after === null || !isIn(after)) return true;
+  return (after.removedPhotoIds ?? []).some((id) => !before.removedPhotoIds?.includes(id));
+};
+
 const rulesByTable: { [Table in TableName]: Rule<Bodies[Table]> } = {
   farms: isFree,
   plots: (edit, campaign, { isCited }) =>
@@ -85,10 +107,10 @@ const rulesByTable: { [Table in TableName]: Rule<Bodies[Table]> } = {
   recipes: isFree,
   records: keeps((record, campaign) => partIn(campaign, record)),
 
-  photos: keeps((photo, campaign, { dayOf }) => {
-    const day = dayOf(photo.subjectTable, photo.subjectId);
-    return day !== undefined && isWithin(campaign, day) ? photo : null;
-  }),
+  photos(edit, campaign, around) {
+    const addsToPaper = edit.before === null && edit.after?.subjectTable === 'papers';
+    return !addsToPaper && keepsPhoto(edit, campaign, around);
+  },
 
   // The treatments that cite an incident are kept as records, and no edit of it can change them.
   incidents: keeps((incident, campaign, { dayOf }) => {
@@ -111,5 +133,5 @@ const rulesByTable: { [Table in TableName]: Rule<Bodies[Table]> } = {
   signatures: keeps(wholeOnItsDay),
   purchases: keeps(wholeOnItsDay),
   stock_counts: keeps(wholeOnItsDay),
-  papers: isFree,
+  papers: losesPaper,
 };

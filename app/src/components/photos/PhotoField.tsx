@@ -1,3 +1,5 @@
+import { mostBytesPerPhoto } from '@notebook/domain/api/photos';
+import { mostFilesPerPaper } from '@notebook/domain/papers/paper';
 import { mostPhotos } from '@notebook/domain/photos/photo';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
@@ -12,48 +14,56 @@ import { Chip } from '../../ui/Chip';
 import { FieldFrame } from '../../ui/fields/FieldFrame';
 import { Wrap } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { Thumbnail } from './Thumbnail';
+import { FileList } from './FileList';
 
-type Props = BoundField<PhotoEdits> & { farmId: string; subjectId: string | undefined };
+type Props = BoundField<PhotoEdits> & {
+  farmId: string;
+  subjectId: string | undefined;
+  label?: string;
+  /** They are a paper's pages: there may be more of them, and PDFs too. */
+  ofPaper?: boolean;
+  /** Between the label and the pictures. */
+  children?: ReactNode;
+};
 
-export function PhotoField({ farmId, subjectId, value, onChange }: Props): ReactNode {
+export function PhotoField(props: Props): ReactNode {
+  const { farmId, subjectId, value, onChange, ofPaper = false } = props;
   const { t } = useWords();
   const { links } = useServices();
   const kept = useFarmQuery(readEntryPhotos, farmId, subjectId).filter(
     ({ id }) => !value.removedIds.includes(id),
   );
-  const room = mostPhotos - kept.length - value.added.length;
+  const most = ofPaper ? mostFilesPerPaper : mostPhotos;
+  const room = most - kept.length - value.added.length;
   const picking = usePhotoPicking({ value, onChange, room });
+  const refusal = picking.data?.refusal;
 
-  const shown = [
-    ...kept.map(({ id, sha256 }) => ({
-      sha256,
-      without: { removedIds: [...value.removedIds, id] },
+  const files = [
+    ...kept.map((photo) => ({
+      ...photo,
+      onRemove: () => onChange({ ...value, removedIds: [...value.removedIds, photo.id] }),
     })),
     ...value.added.map((photo) => ({
       ...photo,
-      without: { added: value.added.filter((other) => other !== photo) },
+      onRemove: () => onChange({ ...value, added: value.added.filter((other) => other !== photo) }),
     })),
   ];
 
+  function findError(): string | undefined {
+    if (picking.isError)
+      return t(picking.variables === 'pdf' ? 'papers.pdfFailed' : 'photos.failed');
+    if (refusal) return t(`papers.refusals.${refusal}`, { most: mostBytesPerPhoto / 1_000_000 });
+    return props.error;
+  }
+
   return (
     <FieldFrame
-      label={t('photos.title')}
-      error={picking.isError ? t('photos.failed') : undefined}
-      hint={room > 0 ? undefined : t('photos.full', { most: mostPhotos })}
+      label={props.label ?? t('photos.title')}
+      error={findError()}
+      hint={room > 0 ? undefined : t(ofPaper ? 'papers.full' : 'photos.full', { most })}
     >
-      {shown.length > 0 && (
-        <Wrap>
-          {shown.map(({ sha256, without }, index) => (
-            <Thumbnail
-              key={`${index} ${sha256}`}
-              photo={{ farmId, sha256 }}
-              number={index + 1}
-              onRemove={() => onChange({ ...value, ...without })}
-            />
-          ))}
-        </Wrap>
-      )}
+      {props.children}
+      <FileList farmId={farmId} files={files} />
       {room > 0 && (
         <Wrap>
           <Chip
@@ -68,6 +78,14 @@ export function PhotoField({ farmId, subjectId, value, onChange }: Props): React
             disabled={picking.isPending}
             onPress={() => picking.mutate('gallery')}
           />
+          {ofPaper && (
+            <Chip
+              icon="file-pdf-box"
+              label={t('papers.pdf')}
+              disabled={picking.isPending}
+              onPress={() => picking.mutate('pdf')}
+            />
+          )}
           {picking.isPending && <ActivityIndicator />}
         </Wrap>
       )}

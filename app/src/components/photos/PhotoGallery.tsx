@@ -6,10 +6,9 @@ import { readStuckPhotos } from '../../database/queries/unsentPhotos';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import { useSyncStatus } from '../../sync/SyncProvider';
-import { Wrap } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { useAskedSync } from '../sync/useAskedSync';
-import { Thumbnail } from './Thumbnail';
+import { FileList } from './FileList';
 
 export function PhotoGallery({
   farmId,
@@ -23,11 +22,7 @@ export function PhotoGallery({
 
   return (
     <>
-      <Wrap>
-        {photos.map(({ id, sha256 }, index) => (
-          <Thumbnail key={id} photo={{ farmId, sha256 }} number={index + 1} />
-        ))}
-      </Wrap>
+      <FileList farmId={farmId} files={photos} />
       <StuckPhotoNotices farmId={farmId} photos={photos} />
     </>
   );
@@ -39,14 +34,21 @@ function StuckPhotoNotices({ farmId, photos }: { farmId: string; photos: Photo[]
   const busy = useSyncStatus(({ isSyncing }) => isSyncing);
   const retry = { label: t('common.tryAgain'), busy, onPress: useAskedSync() };
 
-  return photos.map(({ id, sha256 }, index) => {
+  const pictures = photos.filter(({ pdfName }) => pdfName === undefined);
+
+  return photos.map((photo) => {
+    const { id, sha256, pdfName } = photo;
     const obstacle = stuck.find((file) => file.sha256 === sha256)?.obstacle;
     return (
       obstacle && (
         <Notice
           key={id}
           tone="error"
-          title={t('photos.notSent', { number: index + 1 })}
+          title={
+            pdfName === undefined
+              ? t('photos.notSent', { number: pictures.indexOf(photo) + 1 })
+              : t('papers.pdfNotSent', { name: pdfName })
+          }
           text={t(`photos.obstacles.${obstacle}`)}
           actions={[retry]}
         />

@@ -2,11 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { ApiError } from '../../api/client';
 import { useApi } from '../../api/signedIn';
-import { failureText } from '../../errors/failureText';
 import { useAttempt } from '../../forms/useAttempt';
-import { useWords, type Words } from '../../i18n/useWords';
+import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import { downloadPhoto, type PhotoFile } from '../../sync/downloadPhoto';
 import { Button } from '../../ui/Button';
@@ -17,6 +15,7 @@ import { FailedState, LoadingState } from '../../ui/states';
 import { Tappable } from '../../ui/Tappable';
 import { radius, useColors } from '../../ui/theme';
 import { useSharePhoto } from './useSharePhoto';
+import { whyMissing } from './whyMissing';
 
 type Props = { photo: PhotoFile; number: number; onRemove?(): void };
 
@@ -53,7 +52,10 @@ export function Thumbnail({ photo, number, onRemove }: Props): ReactNode {
             {uri && <Image source={{ uri }} resizeMode="contain" style={styles.fill} />}
             {file.isPending && <LoadingState />}
             {file.isError && (
-              <FailedState text={whyMissing(file.error, words)} onRetry={file.refetch} />
+              <FailedState
+                text={whyMissing(file.error, t('photos.notHere'), words)}
+                onRetry={file.refetch}
+              />
             )}
           </View>
           <Column padded gap="small">
@@ -72,11 +74,6 @@ export function Thumbnail({ photo, number, onRemove }: Props): ReactNode {
       )}
     </>
   );
-}
-
-function whyMissing(error: Error, words: Words): string {
-  const isOnItsWay = error instanceof ApiError && ['offline', 'not-found'].includes(error.code);
-  return isOnItsWay ? words.t('photos.notHere') : failureText(error, words);
 }
 
 const styles = StyleSheet.create({

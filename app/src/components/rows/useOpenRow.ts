@@ -23,6 +23,7 @@ export function useOpenRow(): { viewRow(place: Place): void; editRow(place: Plac
     const { farmId, table, rowId } = place;
     if (table === 'records') navigate('RecordDetail', { recordId: rowId });
     else if (table === 'plots') navigate('PlotPage', { farmId, plotId: rowId });
+    else if (table === 'papers') navigate('Paper', { farmId, paperId: rowId });
     else if (mayWrite(local, farmId, table, rowId)) editRow(place);
     else navigate('FarmHome', { farmId });
   }
@@ -45,6 +46,7 @@ export function useOpenRow(): { viewRow(place: Place): void; editRow(place: Plac
       people: () => navigate('PersonForm', { farmId, personId: rowId }),
       machines: () => navigate('MachineForm', { farmId, machineId: rowId }),
       incidents: () => navigate('IncidentForm', { farmId, incidentId: rowId }),
+      papers: () => navigate('PaperForm', { farmId, paperId: rowId }),
       traps: () => navigate('TrapForm', { farmId, trapId: rowId }),
     };
     const open = forms[table] ?? (() => navigate('FarmHome', { farmId }));

@@ -15,7 +15,7 @@ import { readJob } from './jobs';
 
 /** What a form did to its photos. Not the whole list, which would drop any that a pull brought. */
 export type PhotoEdits = {
-  added: Pick<PhotoBody, 'sha256' | 'width' | 'height'>[];
+  added: Pick<PhotoBody, 'sha256' | 'width' | 'height' | 'pdfName'>[];
   removedIds: string[];
   /** The camera or the gallery is open. */
   isPicking: boolean;
@@ -23,7 +23,7 @@ export type PhotoEdits = {
 
 export const noPhotoEdits: PhotoEdits = { added: [], removedIds: [], isPicking: false };
 
-/** The photos that a record or an incident shows. */
+/** The photos that a record, an incident or a paper shows. */
 export function readPhotos(db: Database, farmId: string, subjectId: string | undefined): Photo[] {
   if (subjectId === undefined) return [];
   const where = and(eq(photos.farmId, farmId), eq(bodyField(photos, 'subjectId'), subjectId));

@@ -9,12 +9,15 @@ import type { Day } from '@notebook/domain/values/day';
 import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
+import { PapersField } from '../../components/papers/PapersField';
 import { useLocalData } from '../../database/localData';
 import { readArchivedIds } from '../../database/queries/farms';
+import { noPhotoEdits, type PhotoEdits } from '../../database/queries/photos';
+import { attachPaper } from '../../database/savePaper';
 import { saveRow } from '../../database/saveRow';
 import { useFarmQuery, useRow } from '../../database/useLiveQuery';
 import { FormScreen } from '../../forms/FormScreen';
-import { useForm } from '../../forms/useForm';
+import { type Form, useForm } from '../../forms/useForm';
 import type { BoundField, ValuesOf } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
@@ -32,6 +35,8 @@ import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { DeleteUncitedButton } from './DeleteUncitedButton';
 
+type Values = ValuesOf<MachineBody> & { paper: PhotoEdits };
+
 export function MachineFormScreen({ route }: ScreenPropsOf<'MachineForm'>): ReactNode {
   const { farmId, machineId } = route.params;
   const { t } = useWords();
@@ -41,19 +46,21 @@ export function MachineFormScreen({ route }: ScreenPropsOf<'MachineForm'>): Reac
     (id) => id === machineId,
   );
 
-  const form = useForm<ValuesOf<MachineBody>, MachineBody>({
+  const form: Form<Values> = useForm<Values, MachineBody>({
     title: machine ? t('terms.machine') : t('crew.addMachine'),
     farmId,
     subject: { table: 'machines', id: machineId },
-    initial: machine ? bodyOf(machine) : blankMachine,
-    shape: machineShape,
-    save: (body, baseRevision) =>
-      saveRow(local, 'machines', {
+    initial: { ...(machine ? bodyOf(machine) : blankMachine), paper: noPhotoEdits },
+    shape: ({ paper, ...body }) => machineShape(body),
+    save(body, baseRevision) {
+      const id = saveRow(local, 'machines', {
         farmId,
         id: machineId,
         baseRevision,
         body: machine ? keepingFirstTank(body, machine) : body,
-      }),
+      });
+      attachPaper(local, farmId, { table: 'machines', id }, form.values.paper);
+    },
   });
 
   return (
@@ -82,6 +89,7 @@ export function MachineFormScreen({ route }: ScreenPropsOf<'MachineForm'>): Reac
         <DayField label={t('crew.boughtOn')} {...form.optional('boughtOn')} />
         <InspectionsField {...form.field('inspections')} />
       </WantedMark>
+      <PapersField farmId={farmId} table="machines" rowId={machineId} {...form.field('paper')} />
       {machine && !isArchived && (
         <DeleteUncitedButton table="machines" row={machine} finish={form.finish} />
       )}

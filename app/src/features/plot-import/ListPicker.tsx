@@ -31,6 +31,7 @@ export function ListPicker({ title, example, intro, renderPreview }: Props): Rea
   const [pasted, setPasted] = useState('');
 
   async function pickFile(): Promise<Uint8Array | undefined> {
+    // Apps label a CSV with many types, so a filter would grey out good files.
     const file = await documentPicker.pick();
     if (file && file.size > mostBytesPerPlotList) throw new ApiError('too-large', file.name);
     return file?.read();

@@ -10,6 +10,7 @@ import { useIsClosed } from '../../components/farms/useIsClosed';
 import { useMembers } from '../../components/farms/useMembers';
 import { RecordFindings } from '../../components/findings/RecordFindings';
 import { GoneScreen } from '../../components/GoneScreen';
+import { RecordPapers } from '../../components/papers/RecordPapers';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { describeEntry } from '../../components/records/describeEntry';
 import { useOpenRecordForm } from '../../components/records/useOpenRecordForm';
@@ -127,6 +128,7 @@ function RecordDetail({ parts }: { parts: Parts<FieldRecord> }): ReactNode {
       <JobFacts parts={standing} names={names} />
       {type === 'harvest' && <TicketLists {...record} shownId={id} />}
       <PhotoGallery farmId={farmId} subjectId={id} />
+      <RecordPapers parts={parts} />
       <HistoryRow table="records" row={record} />
       {mayEdit && (
         <DeleteButton

@@ -33,12 +33,13 @@ export function StuckPhoto({ work, photo }: { work: StuckWork; photo: UnsentPhot
 
   function open(id: string): void {
     if (table === 'records') navigate('RecordDetail', { recordId: id });
+    else if (table === 'papers') navigate('Paper', { farmId, paperId: id });
     else navigate('Incident', { incidentId: id });
   }
 
   return (
     <Row
-      title={t('sync.photo')}
+      title={row?.pdfName ?? t('sync.photo')}
       subtitle={headline ? joinParts(headline.title, headline.subtitle) : undefined}
     >
       <Column gap="small">

@@ -88,12 +88,15 @@ export function liveRowsIn<Table extends 'records' | 'trap_counts'>(
   return db.select().from(table).where(where).all() as StoredRow<Table>[];
 }
 
-export function hasShownPhoto(db: Database, farmId: string, sha256: string): boolean {
+export function photosNaming(db: Database, farmId: string, sha256: string): StoredRow<'photos'>[] {
   const { photos } = rowTables;
   const namesFile = sql`${photos.body} ->> 'sha256' = ${sha256}`;
   const where = and(eq(photos.farmId, farmId), eq(photos.deleted, false), namesFile);
-  const naming = db.select().from(photos).where(where).all() as StoredRow<'photos'>[];
-  return naming.some(({ id, body }) =>
+  return db.select().from(photos).where(where).all() as StoredRow<'photos'>[];
+}
+
+export function hasShownPhoto(db: Database, farmId: string, sha256: string): boolean {
+  return photosNaming(db, farmId, sha256).some(({ id, body }) =>
     isPhotoShown(id, findRow(db, body.subjectTable, body.subjectId)),
   );
 }

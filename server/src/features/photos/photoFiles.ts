@@ -1,3 +1,4 @@
+import { isPdf, pdfType } from '@notebook/domain/photos/pdf';
 import { filetypemime } from 'magic-bytes.js';
 import { randomUUID } from 'node:crypto';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
@@ -19,7 +20,8 @@ export function photoPathOf(dataDir: string, farmId: string, sha256: string): st
 }
 
 /** Judged by the first bytes, since the sender's Content-Type is only a claim. */
-export function imageTypeOf(bytes: Buffer): string | undefined {
+export function fileTypeOf(bytes: Buffer): string | undefined {
+  if (isPdf(bytes)) return pdfType;
   const guesses = filetypemime(bytes.subarray(0, signatureLength));
   return imageTypes.find((imageType) => guesses.includes(imageType));
 }

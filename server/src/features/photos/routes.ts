@@ -13,10 +13,17 @@ import { parse } from '../../http/parse';
 import { done } from '../../http/route';
 import { takeBodiesAsBytes } from '../../http/takeBodiesAsBytes';
 import type { Services } from '../../services';
-import { imageTypeOf, photoPathOf } from './photoFiles';
+import { fileTypeOf, photoPathOf } from './photoFiles';
 import { storePhoto } from './storePhoto';
 
 const photoParamsShape = type({ farmId: idShape, sha256: sha256Shape });
+
+/** A PDF can hold scripts, so no browser may show a user's file as a page of this server. */
+const neverAPage = {
+  'content-disposition': 'attachment',
+  'content-security-policy': "sandbox; default-src 'none'",
+  'x-content-type-options': 'nosniff',
+};
 
 export function photoRoutes(server: FastifyInstance, services: Services): void {
   const { db, dataDir } = services;
@@ -44,6 +51,6 @@ export function photoRoutes(server: FastifyInstance, services: Services): void {
     if (!existsSync(path)) throw new ApiError('not-found', 'That photo has not arrived.');
 
     const bytes = await readFile(path);
-    return reply.header('content-type', imageTypeOf(bytes)).send(bytes);
+    return reply.headers({ ...neverAPage, 'content-type': fileTypeOf(bytes) }).send(bytes);
   });
 }

@@ -18,6 +18,10 @@ export function lookupsOf(db: Database, farmId: string): FarmLookups {
       const row = findRow(db, table, id);
       return row?.farmId === farmId && !row.deleted ? row.body.date : undefined;
     },
+    paperOf(id) {
+      const row = findRow(db, 'papers', id);
+      return row?.farmId === farmId && !row.deleted ? row.body : undefined;
+    },
     isCitedIn(period, id) {
       const cited = citedByStart.get(period.start) ?? idsCitedIn(db, farmId, period);
       citedByStart.set(period.start, cited);

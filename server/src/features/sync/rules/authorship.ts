@@ -26,7 +26,7 @@ export function roleMayChange(
   return notAllowed(`Your role may not change ${whose}${table}.`);
 }
 
-/** A photo changes what its record or incident shows. */
+/** A photo changes what its record, incident or paper shows. */
 export function roleMayChangeSubject(
   { body }: Edit<'photos'>,
   context: EditContext,
