@@ -5,8 +5,10 @@ import {
   type Product,
 } from '@notebook/domain/catalogue/release';
 import { lineageOf } from '@notebook/domain/crops/crops';
+import { bareNumber } from '@notebook/domain/records/sameProduct';
+import type { Registrations } from '@notebook/domain/stock/marks';
 import type { PestCodes } from '@notebook/domain/treatments/pestCodes';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import {
   type CatalogueDatabase,
@@ -46,6 +48,24 @@ export function readProduct(db: CatalogueDatabase, regNo: string): ProductWithou
 
   const { id, searchText, ...listed } = row.listed;
   return { ...defaultsOfProduct, ...listed, ...row.facts };
+}
+
+/** In one query. A number copied from a can finds its product too. */
+export function readRegistrations(db: CatalogueDatabase, regNos: string[]): Registrations {
+  if (regNos.length === 0) return {};
+
+  const spellings = [...new Set(regNos)].flatMap((regNo) => [
+    regNo,
+    bareNumber(regNo),
+    `ES-${bareNumber(regNo)}`,
+  ]);
+  const { regNo, status, expiry, withdrawnOn } = products;
+  const rows = db
+    .select({ regNo, status, expiry, withdrawnOn })
+    .from(products)
+    .where(sql`${regNo} IN (SELECT value FROM json_each(${JSON.stringify(spellings)}))`)
+    .all();
+  return Object.fromEntries(rows.map(({ regNo: listed, ...facts }) => [bareNumber(listed), facts]));
 }
 
 /** The product's uses that are open to a plot, in the label's order. */

@@ -152,3 +152,16 @@ test('a whole trade name comes before one that only has its words', () => {
 
   expect(namesFound(products, 'segador top')).toEqual(['B', 'A']);
 });
+
+test('what is in the store comes before the recent products, unless it cannot be chosen', () => {
+  const products = [
+    { name: 'Alfa' },
+    { name: 'Beta' },
+    { name: 'Gamma', regNo: 'ES-00448' },
+    { name: 'Delta', status: 'withdrawn' },
+  ];
+
+  expect(
+    namesFound(products, '', { recent: ['N1'], inStore: ['00448', 'N3'] }).slice(0, 3),
+  ).toEqual(['Gamma', 'Beta', 'Alfa']);
+});

@@ -1,5 +1,6 @@
 import { availabilityOn } from '@notebook/domain/catalogue/offers';
 import type { ProductKind } from '@notebook/domain/catalogue/release';
+import { bareNumber } from '@notebook/domain/records/sameProduct';
 import { type Day, daysBetween } from '@notebook/domain/values/day';
 
 import { searchAbsentProducts } from './absentProducts';
@@ -25,6 +26,8 @@ type Question = {
   text: string;
   /** The numbers of the products that lead among their equals. */
   recent?: string[];
+  /** The `bareNumber` of each product in the farm's store. They come before the recent ones. */
+  inStore?: string[];
 };
 export type ProductSearch = Question & Partial<Filters>;
 
@@ -78,11 +81,12 @@ function byRank(one: Ranked, other: Ranked): number {
 }
 
 const hindrances = { none: 0, delaysHarvest: 1, unavailable: 2 };
-const matches = { recent: 0, startOfName: 1, startOfWord: 2, pest: 3, withinWord: 4 };
+const matches = { inStore: 0, recent: 1, startOfName: 2, startOfWord: 3, pest: 4, withinWord: 5 };
 
 function findOnShelf(shelf: Shelf, typed: Typed, search: Question & Filters): Ranked[] {
   const { day, order, harvestBy } = search;
   const recent = new Set(search.recent);
+  const inStore = new Set(search.inStore);
   const toTicked = search.pests.map((pest) => answersTo(shelf, [pest]));
   const toTyped = answersTo(shelf, typed.pests);
   const matchOf = matcherOf(typed, toTyped);
@@ -106,6 +110,8 @@ function findOnShelf(shelf: Shelf, typed: Typed, search: Question & Filters): Ra
     const availability = availabilityOn(product, day);
     const delaysHarvest = interval > daysToHarvest;
     const ifAvailable = delaysHarvest ? hindrances.delaysHarvest : hindrances.none;
+    const isInStore = inStore.size > 0 && inStore.has(bareNumber(product.regNo));
+    const ifNotInStore = recent.has(product.regNo) ? matches.recent : match;
 
     found.push({
       product,
@@ -116,7 +122,7 @@ function findOnShelf(shelf: Shelf, typed: Typed, search: Question & Filters): Ra
       hindrance: availability === 'authorised' ? ifAvailable : hindrances.unavailable,
       missed,
       interval: order === 'interval' ? interval : 0,
-      match: recent.has(product.regNo) ? matches.recent : match,
+      match: isInStore ? matches.inStore : ifNotInStore,
       distance,
     });
   }

@@ -25,6 +25,7 @@ import { getOutlines } from './words/getOutlines';
 import { help } from './words/help';
 import { home } from './words/home';
 import { incidents } from './words/incidents';
+import { inStore } from './words/inStore';
 import { jobs } from './words/jobs';
 import { labelLimits } from './words/labelLimits';
 import { lines } from './words/lines';
@@ -93,6 +94,7 @@ const subjects = {
   help,
   home,
   incidents,
+  inStore,
   jobs,
   messages,
   monitoring,

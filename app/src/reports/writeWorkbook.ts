@@ -20,6 +20,7 @@ const roomForFilterButton = 4;
 export async function writeWorkbook(
   book: CampaignBook,
   rest?: () => Promise<void>,
+  store: ReportTable[] = [],
 ): Promise<Uint8Array> {
   const registers = [];
   for (const type of recordTypes) {
@@ -36,6 +37,7 @@ export async function writeWorkbook(
     sheetOf('Personas', people),
     sheetOf('Equipos', machines),
     sheetOf('Asesores', advisors),
+    ...store.map((table) => sheetOf(table.title, table)),
   ];
   await rest?.();
   return bytesOf(sheets);

@@ -14,6 +14,7 @@ import { readCampaignBook } from '../../database/queries/campaignBooks';
 import { readCampaignsInUse } from '../../database/queries/campaigns';
 import { isFarmPartial } from '../../database/queries/farmSyncs';
 import { readOutlinesOfBook } from '../../database/queries/outlines';
+import { hasStoreBy } from '../../database/queries/storeStarts';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
@@ -35,11 +36,13 @@ import {
   fileStemOf,
   pdfFile,
   siexFile,
+  tableCsvFile,
   workbookFile,
 } from './exportFiles';
 import { FormatField } from './FormatField';
 import { NoCodesNotice } from './NoCodesNotice';
 import { readCopyState, readSiex } from './readExportState';
+import { readStockTables } from './readStockTables';
 import { LeftOutRow, SiexSummary } from './SiexSummary';
 import { shareZip } from './zipFile';
 
@@ -49,12 +52,15 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
   const local = useLocalData();
   const { shareSheet, printer } = useServices();
   const [format, setFormat] = useState<ExportFormat>('pdf');
-  const [csvType, setCsvType] = useState<RecordType | 'all'>('treatment');
+  const [csvType, setCsvType] = useState<RecordType | 'store' | 'all'>('treatment');
 
   const campaigns = useFarmQuery(readCampaignsInUse, farmId, useToday());
   const book = useFarmQuery(readCampaignBook, farmId, campaignId);
   const isPartial = useFarmQuery(isFarmPartial, farmId);
+  const keepsStore = useFarmQuery(hasStoreBy, farmId, book?.campaign.end ?? '');
   const pestCodes = usePestCodes();
+  // The store may not have begun in the campaign that is chosen next.
+  const register = csvType === 'store' && !keepsStore ? 'treatment' : csvType;
   const siex = useMemo(
     () => (book && format === 'siex' ? readSiex(local.db, book, pestCodes) : null),
     [local, book, format, pestCodes],
@@ -67,12 +73,17 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
       const copy = readCopyState(local, farmId);
       return shareSheet.shareFile(await pdfFile(source, copy, printer, outlines));
     }
-    if (format === 'xlsx') return shareSheet.shareFile(await workbookFile(source));
-    if (csvType !== 'all') return shareSheet.shareFile(csvFile(source, csvType));
+    if (format === 'csv' && register !== 'all' && register !== 'store')
+      return shareSheet.shareFile(csvFile(source, register));
+
+    const store = readStockTables(local.db, source);
+    const [balance] = store;
+    if (format === 'xlsx') return shareSheet.shareFile(await workbookFile(source, store));
+    if (register === 'store' && balance) return shareSheet.shareFile(tableCsvFile(source, balance));
 
     // The share sheet takes one file at a time.
     return shareZip(shareSheet, fileStemOf(source), async (zip) => {
-      for (const file of await csvFiles(source)) await zip.add(file);
+      for (const file of await csvFiles(source, store)) await zip.add(file);
       return true;
     });
   }
@@ -81,9 +92,11 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
   if (book === null) return <GoneScreen />;
   if (isPartial) return <PartialFarmScreen title={t('farms.export')} />;
 
-  const csvTypes = optionsOf([...csvTypesIn(book), 'all' as const], (type) =>
-    type === 'all' ? t('exporting.allRegisters') : t(`terms.recordTypes.${type}`),
-  );
+  const csvTypes = [
+    ...optionsOf(csvTypesIn(book), (type) => t(`terms.recordTypes.${type}`)),
+    ...(keepsStore ? [{ value: 'store' as const, label: t('inStore.balance') }] : []),
+    { value: 'all' as const, label: t('exporting.allRegisters') },
+  ];
   const mend = () => navigation.navigate('NotebookCheck', { farmId, campaignId, forSiex: true });
   const footer = (
     <Button
@@ -116,7 +129,7 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
               <SelectField
                 label={t('exporting.register')}
                 options={csvTypes}
-                value={csvType}
+                value={register}
                 onChange={setCsvType}
               />
             )}

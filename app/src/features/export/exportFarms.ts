@@ -22,6 +22,7 @@ import {
   workbookFile,
 } from './exportFiles';
 import { readCopyState, readSiex } from './readExportState';
+import { readStockTables } from './readStockTables';
 import { shareZip } from './zipFile';
 
 export type ExportOrder = { farms: Farm[]; year: number; format: ExportFormat };
@@ -77,8 +78,8 @@ async function exportFarm(
 
   await rest();
   if (format === 'siex') return exportSiex(exporter, book);
-  if (format === 'xlsx') return { files: [await workbookFile(book)] };
-  if (format === 'csv') return { files: await csvFiles(book) };
+  if (format === 'xlsx') return { files: [await workbookFile(book, readStockTables(db, book))] };
+  if (format === 'csv') return { files: await csvFiles(book, readStockTables(db, book)) };
   const outlines = readOutlinesOfBook(db, book);
   return { files: [await pdfFile(book, readCopyState(local, farm.id), printer, outlines)] };
 }

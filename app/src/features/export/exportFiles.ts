@@ -10,8 +10,8 @@ import {
   type CopyState,
   writeNotebookHtml,
 } from '../../reports/pdf/writeNotebookHtml';
-import { spanish } from '../../reports/tables/reportTable';
-import { writeCsv } from '../../reports/writeCsv';
+import { type ReportTable, spanish } from '../../reports/tables/reportTable';
+import { csvOf, writeCsv } from '../../reports/writeCsv';
 import { workbookMimeType, writeWorkbook } from '../../reports/writeWorkbook';
 import type { Printer, SharedFile } from '../../services/sharing';
 
@@ -38,21 +38,28 @@ export function csvTypesIn({ records }: CampaignBook): RecordType[] {
 }
 
 export function csvFile(book: CampaignBook, type: RecordType): SharedFile {
-  const table = slugOf(spanish.t(`terms.recordTypes.${type}`));
-  return {
-    name: `${fileStemOf(book)}-${table}.csv`,
-    mimeType: 'text/csv',
-    content: writeCsv(book, type),
-  };
+  return namedCsv(book, spanish.t(`terms.recordTypes.${type}`), writeCsv(book, type));
 }
 
-export async function csvFiles(book: CampaignBook): Promise<SharedFile[]> {
+/** For one of the store's tables. */
+export function tableCsvFile(book: CampaignBook, table: ReportTable): SharedFile {
+  return namedCsv(book, table.title, csvOf(table));
+}
+
+function namedCsv(book: CampaignBook, title: string, content: string): SharedFile {
+  return { name: `${fileStemOf(book)}-${slugOf(title)}.csv`, mimeType: 'text/csv', content };
+}
+
+export async function csvFiles(
+  book: CampaignBook,
+  store: ReportTable[] = [],
+): Promise<SharedFile[]> {
   const files = [];
   for (const type of csvTypesIn(book)) {
     await rest();
     files.push(csvFile(book, type));
   }
-  return files;
+  return [...files, ...store.map((table) => tableCsvFile(book, table))];
 }
 
 export async function pdfFile(
@@ -69,11 +76,14 @@ export async function pdfFile(
   return { name: `${fileStemOf(book)}-cuaderno.pdf`, mimeType: 'application/pdf', content };
 }
 
-export async function workbookFile(book: CampaignBook): Promise<SharedFile> {
+export async function workbookFile(
+  book: CampaignBook,
+  store: ReportTable[] = [],
+): Promise<SharedFile> {
   return {
     name: `${fileStemOf(book)}-cuaderno.xlsx`,
     mimeType: workbookMimeType,
-    content: await writeWorkbook(book, rest),
+    content: await writeWorkbook(book, rest, store),
   };
 }
 
