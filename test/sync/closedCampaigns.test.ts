@@ -28,6 +28,7 @@ import {
   onTheFarm,
   startServerWithFarm,
 } from '../support/serverFarm';
+import { aPurchase, aStockCount } from '../support/stock';
 import { startTestServer } from '../support/testServer';
 import { startSharedFarm } from './faultyPhone';
 
@@ -63,6 +64,8 @@ describe('with 2026 closed, phone and server alike', () => {
     photos: [aPhoto({ id: 'photo', subjectId: 'treatment' })],
     traps: [aTrap()],
     trap_counts: [aTrapCount({ id: 'count', date })],
+    purchases: [aPurchase({ id: 'purchase', date })],
+    stock_counts: [aStockCount({ id: 'stock-count', date })],
     recommendations: [saved({ ...advice, id: 'advice', from: date })],
     campaigns: [aCampaign(), closed2026],
   };
@@ -96,6 +99,9 @@ describe('with 2026 closed, phone and server alike', () => {
     ['deleting a trap count', ['trap_counts', 'count']],
     ['moving a trap that was counted', ['traps', 'trap', { plotId: 'idle' }]],
     ['deleting a trap that was counted', ['traps', 'trap']],
+    ['a new purchase', ['purchases', aPurchase({ date })]],
+    ['moving a purchase to 2027', ['purchases', 'purchase', { date: '2027-01-08' }]],
+    ['correcting a stock count', ['stock_counts', 'stock-count', { amount: '1' }]],
     ['a new incident', ['incidents', anIncident({ date })]],
     ['deleting an incident', ['incidents', 'open']],
     ['rewording an open incident', ['incidents', 'open', { description: 'Rust' }]],
@@ -141,6 +147,7 @@ describe('with 2026 closed, phone and server alike', () => {
     ['the sheep leaving in January', ['records', 'sheep', { endDate: '2027-01-08' }]],
     ['a new crop in 2027', ['plots', 'north', { plantings: [aPlanting(), barley] }]],
     ['correcting the applicator’s name', ['people', 'applicator', { name: 'Foreman' }]],
+    ['counting the store in 2027', ['stock_counts', aStockCount({ date: '2027-01-08' })]],
     ['taking a trap down', ['traps', 'trap', { archived: true }]],
     ['reopening it', ['campaigns', 'farm-2026', { status: 'open' }]],
   ])('accept %s', async (_what, edit) => {

@@ -1,8 +1,10 @@
 import { type } from 'arktype';
 
 import { measures } from '../catalogue/doseUnit';
+import { commonFertilisers } from '../records/commonFertilisers';
 import type { FertiliserBody } from '../records/fertiliser';
 import { bareNumber, type NamedProduct } from '../records/sameProduct';
+import { remembered } from '../values/remembered';
 import { foldText, nameShape, shortTextShape } from '../values/text';
 
 export const itemKinds = ['product', 'fertiliser', 'basic-substance'] as const;
@@ -32,7 +34,7 @@ export function goodsOfFertiliser(body: Pick<FertiliserBody, 'product' | 'brandC
 
 /** The same under any name where it has a code. Its measure is part of it. */
 export function itemKeyOf({ kind, name, code, measure }: Item): string {
-  return [kind, measure, code === '' ? `name:${foldText(name)}` : bareNumber(code)].join(':');
+  return [kind, measure, code === '' ? `name:${nameKeyOf(name)}` : bareNumber(code)].join(':');
 }
 
 /** By code where both have one, and otherwise by name. */
@@ -40,5 +42,15 @@ export function isSameGoods(one: Goods, other: Goods): boolean {
   if (one.kind !== other.kind) return false;
   return one.code !== '' && other.code !== ''
     ? bareNumber(one.code) === bareNumber(other.code)
-    : foldText(one.name) === foldText(other.name);
+    : nameKeyOf(one.name) === nameKeyOf(other.name);
 }
+
+/** A common fertiliser is stored under its name in the language of the phone that picked it. */
+const spanishNames = new Map(
+  commonFertilisers.map(({ name }) => [foldText(name.en), foldText(name.es)]),
+);
+
+const nameKeyOf = remembered((name: string) => {
+  const folded = foldText(name);
+  return spanishNames.get(folded) ?? folded;
+});

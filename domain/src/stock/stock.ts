@@ -62,15 +62,12 @@ export function leftWithout(stocked: StockItem, recordIds: string[]): Decimal {
   return toDecimal(own.reduce((left, { change }) => left.minus(change), new Big(stocked.left)));
 }
 
-/**
- * Records name no lot, so the oldest is taken to go first. No more of a lot is left than the least
- * that the store has held since, less what was bought after it.
- */
+/** Records name no lot, so the oldest is taken to go first. What a count did not find is gone for good. */
 function lotsOf(movements: Movement[]): Lot[] {
   const lots: Lot[] = [];
   let older = new Big(movements.at(-1)?.balance ?? 0);
   for (const movement of [...movements].reverse()) {
-    if (older.gt(movement.balance)) older = new Big(movement.balance);
+    if (movement.kind === 'count' && older.gt(movement.balance)) older = new Big(movement.balance);
     if (older.lte(0)) break;
     if (movement.kind !== 'purchase') continue;
 

@@ -22,8 +22,13 @@ export function campaignAround(ledger, day, year = calendarYearOf(day)) {
 
 /** Oldest first: today's, those that were saved, and any that holds something. */
 export function listedCampaigns(ledger) {
-  const { today, savedCampaigns, records, sightings } = ledger;
-  const days = [today, ...savedCampaigns.map(({ start }) => start), ...sightings];
+  const { today, savedCampaigns, records, sightings, storeEntries } = ledger;
+  const days = [
+    today,
+    ...savedCampaigns.map(({ start }) => start),
+    ...sightings,
+    ...storeEntries.map(({ day }) => day),
+  ];
   const spans = [
     ...days.map((day) => ({ start: day, end: day })),
     ...records.map(({ day, lastDay = day }) => ({ start: day, end: lastDay ?? today })),

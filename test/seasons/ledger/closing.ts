@@ -34,6 +34,7 @@ function contentsOf(ledger, campaign) {
   return {
     records: recordsIn(ledger, campaign),
     sightings: ledger.sightings.filter(isInIt),
+    storeEntries: ledger.storeEntries.filter(({ day }) => isInIt(day)),
     plots: plotsIn(ledger, campaign).map((plot) => ({
       name: plot.name,
       sowings: [lastSowing(plot, campaign.start), ...plot.sowings.filter(isInIt)],

@@ -24,5 +24,7 @@ export function newLedger(startMonth) {
     lastMark: 0,
     /** The days of incidents and trap counts. */
     sightings: [],
+    /** Purchases and counts, as they were entered. */
+    storeEntries: [],
   };
 }

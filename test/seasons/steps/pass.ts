@@ -50,6 +50,7 @@ export const step = {
         day,
         product,
         amount: 1.5,
+        isOfPass: true,
         ...where,
       };
     });

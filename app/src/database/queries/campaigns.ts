@@ -41,7 +41,7 @@ export function readCampaignsInUse(db: Database, farmId: string, today: Day): Ca
   return [...distinct.values()].sort((one, other) => other.start.localeCompare(one.start));
 }
 
-/** The first day with a record, an incident or a trap count, of all or from a day on. */
+/** The first day with a record, an incident, a purchase or a count, of all or from a day on. */
 export function readFirstBusyDay(db: Database, farmId: string, from: Day = ''): Day | null {
   const isLive = sql`farm_id = ${farmId} AND deleted = 0`;
   const matches = sql`${isLive} AND date >= ${from}`;
@@ -50,7 +50,9 @@ export function readFirstBusyDay(db: Database, farmId: string, from: Day = ''): 
       SELECT min(date) AS day FROM records WHERE ${matches}
       UNION ALL SELECT ${from} FROM records WHERE ${isLive} AND ${isRangeInto(from)}
       UNION ALL SELECT min(date) FROM incidents WHERE ${matches}
-      UNION ALL SELECT min(date) FROM trap_counts WHERE ${matches})`);
+      UNION ALL SELECT min(date) FROM trap_counts WHERE ${matches}
+      UNION ALL SELECT min(date) FROM purchases WHERE ${matches}
+      UNION ALL SELECT min(date) FROM stock_counts WHERE ${matches})`);
   return first?.day ?? null;
 }
 
