@@ -12,6 +12,7 @@ import {
 import { aRecipe } from '../../test/support/fertigation';
 import { anIncident, aTrap, aTrapCount } from '../../test/support/fieldBuilders';
 import { aSquare } from '../../test/support/outlines';
+import { aPaper } from '../../test/support/papers';
 import {
   creationOf,
   deletionOf,
@@ -35,14 +36,6 @@ const row = (table, build) => (id) => creationOf(table, build({ id }));
 const outline = ({ id }) =>
   saved({ id: `${id}-outline`, plotId: id, sigpacRef: '', geometry: aSquare() });
 const group = ({ id }) => saved({ id, name: 'Hill', plotIds: ['north'] });
-const paper = ({ id }) =>
-  saved({
-    id,
-    kind: 'other',
-    date: '2027-06-01',
-    title: '',
-    subject: { table: 'farms', id: 'farm' },
-  });
 const marker = (_id, { user }) =>
   creationOf('read_markers', saved({ id: readMarkerIdOf('farm', user.id), upToSerial: 1 }));
 const campaign = (id) => creationOf('campaigns', aCampaign({ year: id === 'own' ? 2028 : 2026 }));
@@ -74,7 +67,7 @@ const tables = {
   signatures: [() => newSignature(), read, own, read, read],
   purchases: [row('purchases', aPurchase), all, all, own, read],
   stock_counts: [row('stock_counts', aStockCount), all, all, own, read],
-  papers: [row('papers', paper), all, all, own, read],
+  papers: [row('papers', aPaper), all, all, own, read],
 };
 
 async function answerTo(member, change) {
