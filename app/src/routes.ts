@@ -98,6 +98,16 @@ export type Routes = {
   PersonForm: InFarm & Wanting & { personId?: string };
   MachineForm: InFarm & Wanting & { machineId?: string };
 
+  Store: InFarm;
+  StoreItem: InFarm & { itemKey: string };
+  Purchases: InFarm;
+  Purchase: { purchaseId: string };
+  /** A new one starts with the store's item `itemKey`. */
+  PurchaseForm: InFarm & { purchaseId?: string; itemKey?: string };
+  /** Counts the whole store, or only that item. */
+  StoreCount: InFarm & { itemKey?: string };
+  StoreCountForm: InFarm & { countId: string };
+
   Papers: InCampaign;
   Paper: InFarm & { paperId: string };
   /** A new one starts on `subject`, or else on `date`. `labelOf` is a product of that treatment. */

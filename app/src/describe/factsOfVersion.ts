@@ -11,6 +11,7 @@ import { recipeFacts } from './fertigationWords';
 import { paperFacts } from './paperWords';
 import { fact, nameIn, yesOrNo } from './recordWords';
 import { campaignFacts, farmFacts, machineFacts, personFacts, plotFacts } from './setUpFacts';
+import { countFacts, purchaseFacts } from './storeWords';
 import { lineFacts, recommendationFacts } from './treatmentFacts';
 
 // A version holds only a decision. Whether it is treated or applied follows from other rows.
@@ -81,14 +82,8 @@ const factsByTable: ByTable<Fact[], [Words, FarmNames]> = {
     ),
   ],
   signatures: () => [],
-  purchases: ({ date, lines }, { t, format }) => [
-    fact(t('common.date'), format.day(date)),
-    ...lines.map(({ item, amount }) => fact(item.name, format.rounded(amount))),
-  ],
-  stock_counts: ({ date, item, amount }, { t, format }) => [
-    fact(t('common.date'), format.day(date)),
-    fact(item.name, format.rounded(amount)),
-  ],
+  purchases: purchaseFacts,
+  stock_counts: countFacts,
   papers: (paper, words) => [...paperFacts(paper, words), removedPhotosFact(paper, words)],
 };
 

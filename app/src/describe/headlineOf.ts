@@ -2,6 +2,7 @@ import { type ByTable, forTable, type TableBody } from '@notebook/domain/rows/fo
 
 import type { Words } from '../i18n/useWords';
 import { joinParts } from './recordWords';
+import { describeInvoice, namesBought } from './storeWords';
 import { summaryOfRecord } from './summaryOfRecord';
 import { treatmentSummary } from './treatmentWords';
 
@@ -42,9 +43,10 @@ const headlines: ByTable<Headline, [Words]> = {
       t('terms.recordTypes.treatment'),
       format.day(date),
     ),
-  purchases: ({ date, supplier, lines }, { format }) =>
-    headline(lines.map(({ item }) => item.name).join(', '), supplier, format.day(date)),
-  stock_counts: ({ date, item }, { format }) => headline(item.name, format.day(date)),
+  purchases: (purchase, words) =>
+    headline(namesBought(purchase), words.t('store.purchase'), describeInvoice(purchase, words)),
+  stock_counts: ({ date, item }, { t, format }) =>
+    headline(item.name, t('store.count'), format.day(date)),
   papers: ({ kind, date, title }, { t, format }) =>
     headline(t(`papers.kinds.${kind}`), title, format.day(date)),
 };

@@ -57,6 +57,7 @@ import { rules } from './words/rules';
 import { sigpac } from './words/sigpac';
 import { slips } from './words/slips';
 import { sowing } from './words/sowing';
+import { store } from './words/store';
 import { sync } from './words/sync';
 import { teams } from './words/teams';
 import { terms } from './words/terms';
@@ -124,6 +125,7 @@ const subjects = {
   rules,
   sigpac,
   slips,
+  store,
   sync,
   teams,
   terms,

@@ -64,6 +64,13 @@ import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen';
 import { ProfileScreen } from '../features/settings/ProfileScreen';
 import { SignInScreen } from '../features/sign-in/SignInScreen';
 import { WelcomeScreen } from '../features/sign-in/WelcomeScreen';
+import { PurchaseFormScreen } from '../features/store/PurchaseFormScreen';
+import { PurchaseScreen } from '../features/store/PurchaseScreen';
+import { PurchasesScreen } from '../features/store/PurchasesScreen';
+import { StoreCountFormScreen } from '../features/store/StoreCountFormScreen';
+import { StoreCountScreen } from '../features/store/StoreCountScreen';
+import { StoreItemScreen } from '../features/store/StoreItemScreen';
+import { StoreScreen } from '../features/store/StoreScreen';
 import { ConflictScreen } from '../features/sync/ConflictScreen';
 import { NeedsAttentionScreen } from '../features/sync/NeedsAttentionScreen';
 import { RowHistoryScreen } from '../features/sync/RowHistoryScreen';
@@ -116,6 +123,14 @@ export const screens: Omit<Screens, 'AccountDeleted'> = {
   Crew: CrewScreen,
   PersonForm: PersonFormScreen,
   MachineForm: MachineFormScreen,
+
+  Store: StoreScreen,
+  StoreItem: StoreItemScreen,
+  Purchases: PurchasesScreen,
+  Purchase: PurchaseScreen,
+  PurchaseForm: PurchaseFormScreen,
+  StoreCount: StoreCountScreen,
+  StoreCountForm: StoreCountFormScreen,
 
   Papers: PapersScreen,
   Paper: PaperScreen,

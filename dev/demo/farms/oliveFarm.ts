@@ -8,6 +8,7 @@ import { addIncident, addTrap } from '../scouting';
 import { analyse, type Block, spray } from '../seasons/jobs';
 import { oliveIrrigation, oliveSeason } from '../seasons/olive';
 import { addCampaigns, addSeasons } from '../seasons/season';
+import { addStore } from '../store';
 import { demoFarmer } from '../users';
 
 const copper: Recipe = { doses: [['EJ-00010', 'peacockSpot', '0.3']], litresPerHa: 800 };
@@ -47,6 +48,7 @@ export function oliveFarm(today: Day): DemoFarm {
   signTreatments(book, today);
   addCampaigns(book, 'open');
   addOutlines(book);
+  addStore(book);
   return book.finish();
 }
 

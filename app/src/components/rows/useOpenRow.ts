@@ -24,6 +24,7 @@ export function useOpenRow(): { viewRow(place: Place): void; editRow(place: Plac
     if (table === 'records') navigate('RecordDetail', { recordId: rowId });
     else if (table === 'plots') navigate('PlotPage', { farmId, plotId: rowId });
     else if (table === 'papers') navigate('Paper', { farmId, paperId: rowId });
+    else if (table === 'purchases') navigate('Purchase', { purchaseId: rowId });
     else if (mayWrite(local, farmId, table, rowId)) editRow(place);
     else navigate('FarmHome', { farmId });
   }
@@ -47,6 +48,8 @@ export function useOpenRow(): { viewRow(place: Place): void; editRow(place: Plac
       machines: () => navigate('MachineForm', { farmId, machineId: rowId }),
       incidents: () => navigate('IncidentForm', { farmId, incidentId: rowId }),
       papers: () => navigate('PaperForm', { farmId, paperId: rowId }),
+      purchases: () => navigate('PurchaseForm', { farmId, purchaseId: rowId }),
+      stock_counts: () => navigate('StoreCountForm', { farmId, countId: rowId }),
       traps: () => navigate('TrapForm', { farmId, trapId: rowId }),
     };
     const open = forms[table] ?? (() => navigate('FarmHome', { farmId }));

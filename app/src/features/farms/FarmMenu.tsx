@@ -76,6 +76,11 @@ export function FarmMenu({ farm, campaignId }: { farm: Farm; campaignId: string 
             onPress={() => navigate('Crew', { farmId })}
           />
           <Row
+            icon="warehouse"
+            title={t('store.title')}
+            onPress={() => navigate('Store', { farmId })}
+          />
+          <Row
             icon="folder-outline"
             title={t('papers.title')}
             onPress={() => navigate('Papers', { farmId, campaignId })}

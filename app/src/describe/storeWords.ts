@@ -1,0 +1,84 @@
+import type { Measure } from '@notebook/domain/catalogue/doseUnit';
+import type { Goods } from '@notebook/domain/stock/item';
+import type { PurchaseBody, PurchaseLine } from '@notebook/domain/stock/purchase';
+import type { StockItem } from '@notebook/domain/stock/stock';
+import type { StockCountBody } from '@notebook/domain/stock/stockCount';
+import { type Decimal, toDecimal } from '@notebook/domain/values/decimal';
+import Big from 'big.js';
+
+import type { Words } from '../i18n/useWords';
+import type { Fact } from '../ui/Facts';
+import { fact, joinParts } from './recordWords';
+
+export function unitOf(measure: Measure, { t }: Words): string {
+  return measure === 'units' ? t('catalogue.units') : measure;
+}
+
+/** Always in the item's own measure, so that a ledger's figures can be added up by eye. */
+export function describeHeld(amount: Decimal, measure: Measure, words: Words): string {
+  return words.format.rounded(amount, unitOf(measure, words));
+}
+
+export function describeShortfall({ item, left }: StockItem, words: Words): string {
+  const amount = describeHeld(toDecimal(new Big(left).abs()), item.measure, words);
+  return words.t('store.short', { amount });
+}
+
+/** What tells it from a namesake. FEGA's codes are on no bag, so they are left out. */
+export function describeGoods({ kind, code }: Goods, { t }: Words): string {
+  if (kind === 'basic-substance') return t('store.basicSubstance');
+  return kind === 'product' ? code : '';
+}
+
+export function describeLot(
+  { lot, expiry }: Pick<PurchaseLine, 'lot' | 'expiry'>,
+  { t, format }: Words,
+): string {
+  return joinParts(
+    lot && t('store.lotNamed', { lot }),
+    expiry ? t('store.expiresOn', { day: format.day(expiry) }) : '',
+  );
+}
+
+export function namesBought({ lines }: PurchaseBody): string {
+  return [...new Set(lines.map(({ item }) => item.name))].join(', ');
+}
+
+/** "1 jun 2027 · Agro Sur · Factura 27/114" */
+export function describeInvoice(purchase: PurchaseBody, { t, format }: Words): string {
+  const { date, supplier, invoice } = purchase;
+  return joinParts(format.day(date), supplier, invoice && t('store.invoiceNamed', { invoice }));
+}
+
+export function purchaseFacts(purchase: PurchaseBody, words: Words): Fact[] {
+  const { t, format } = words;
+  return [
+    ...boughtFacts(purchase.lines, words),
+    fact(t('common.date'), format.day(purchase.date)),
+    fact(t('store.supplier'), purchase.supplier),
+    fact(t('store.invoice'), purchase.invoice),
+    fact(t('common.notes'), purchase.notes),
+  ];
+}
+
+/** The lots of one item share a fact, since two versions are compared label by label. */
+function boughtFacts(lines: PurchaseLine[], words: Words): Fact[] {
+  const byLabel = new Map<string, string[]>();
+  for (const line of lines) {
+    const label = joinParts(line.item.name, describeGoods(line.item, words));
+    const amount = words.format.exact(line.amount, unitOf(line.item.measure, words));
+    byLabel.set(label, [
+      ...(byLabel.get(label) ?? []),
+      joinParts(amount, describeLot(line, words)),
+    ]);
+  }
+  return [...byLabel].map(([label, lots]) => fact(label, lots.join('\n')));
+}
+
+export function countFacts({ date, item, amount }: StockCountBody, words: Words): Fact[] {
+  const { t, format } = words;
+  return [
+    fact(item.name, format.exact(amount, unitOf(item.measure, words))),
+    fact(t('common.date'), format.day(date)),
+  ];
+}

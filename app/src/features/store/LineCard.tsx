@@ -1,0 +1,101 @@
+import { measures } from '@notebook/domain/catalogue/doseUnit';
+import { bareNumber } from '@notebook/domain/records/sameProduct';
+import { registerMarkOf } from '@notebook/domain/stock/marks';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useRegistrations } from '../../catalogue/useRegistrations';
+import { StockMarkTag } from '../../components/store/StockMarks';
+import { describeGoods, unitOf } from '../../describe/storeWords';
+import type { FieldErrors } from '../../forms/fieldErrors';
+import { bindFields, type Fields } from '../../forms/values';
+import { useWords } from '../../i18n/useWords';
+import { useToday } from '../../services/useToday';
+import { IconButton } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ChoiceField } from '../../ui/fields/ChoiceField';
+import { NumberField } from '../../ui/fields/NumberField';
+import { optionsOf } from '../../ui/fields/options';
+import { SwitchField } from '../../ui/fields/SwitchField';
+import { CodeField } from '../../ui/fields/TextField';
+import { Text } from '../../ui/Text';
+import type { LineValues } from './lineValues';
+
+type Props = {
+  line: LineValues;
+  amountLabel: string;
+  errors: FieldErrors;
+  autoFocus: boolean;
+  onChange(changes: Partial<LineValues>): void;
+  onRemove(): void;
+  children?(fields: Fields<LineValues>): ReactNode;
+};
+
+/** A picked item, with its amount and measure. */
+export function LineCard(props: Props): ReactNode {
+  const { line, amountLabel, errors, autoFocus, onChange, onRemove, children } = props;
+  const words = useWords();
+  const { t } = words;
+  const fields = bindFields(line, onChange, errors);
+  const detail = line.isTyped ? '' : describeGoods(line, words);
+
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <View style={styles.name}>
+          <Text kind="strong" role="heading">
+            {line.name}
+          </Text>
+          {detail !== '' && (
+            <Text kind="small" tone="neutral">
+              {detail}
+            </Text>
+          )}
+        </View>
+        <IconButton
+          icon="close"
+          label={t('common.remove', { label: line.name })}
+          onPress={onRemove}
+        />
+      </View>
+      {line.kind === 'product' && <RegisterMark regNo={line.code} />}
+      <NumberField
+        autoFocus={autoFocus}
+        label={amountLabel}
+        unit={line.measure ? unitOf(line.measure, words) : undefined}
+        {...fields.field('amount')}
+      />
+      <ChoiceField
+        label={t('store.measure')}
+        options={optionsOf(
+          measures.filter((measure) => measure !== 'units' || line.kind === 'product'),
+          (measure) => t(`store.measures.${measure}`),
+        )}
+        {...fields.field('measure')}
+      />
+      {line.isTyped && line.kind === 'product' && (
+        <CodeField label={t('store.regNo')} hint={t('store.regNoHint')} {...fields.field('code')} />
+      )}
+      {line.isTyped && line.code === '' && line.measure !== 'units' && (
+        <SwitchField
+          label={t('store.isBasicSubstance')}
+          value={line.kind === 'basic-substance'}
+          onChange={(isBasic) => onChange({ kind: isBasic ? 'basic-substance' : 'product' })}
+        />
+      )}
+      {children?.(fields)}
+    </Card>
+  );
+}
+
+function RegisterMark({ regNo }: { regNo: string }): ReactNode {
+  const today = useToday();
+  const product = useRegistrations([regNo])[bareNumber(regNo)];
+  const mark = product && registerMarkOf(product, today);
+  return mark && <StockMarkTag mark={mark} />;
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1 },
+});
