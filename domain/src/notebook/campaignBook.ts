@@ -26,6 +26,8 @@ export type CampaignBook = Omit<FarmNotebook, 'records' | 'plots'> & {
   /** Of all its records, since a crop cycle reaches across campaigns. */
   ledger: Ledger;
   signerOf(treatment: Treatment): Signer | null;
+  /** Only a partial notebook has it: see `partialBookOf`. */
+  partial?: { name: string; covers(plot: Plot, record: FieldRecord): boolean };
 };
 
 export function campaignBookOf(notebook: FarmNotebook, campaign: CampaignBody): CampaignBook {

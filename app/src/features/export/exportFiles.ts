@@ -23,7 +23,7 @@ export function fileStemOf({ farm, campaign }: CampaignBook): string {
   return slugOf(`${farm.name.slice(0, 60)} ${campaign.year}`);
 }
 
-function slugOf(text: string): string {
+export function slugOf(text: string): string {
   return foldText(text.normalize('NFKD'))
     .normalize('NFC')
     .replace(/[^\p{L}\p{N}]+/gu, '-')

@@ -23,7 +23,7 @@ export const pageStyle = `
   section + section { page-break-before: always }
   header, footer { display: flex; justify-content: space-between; gap: 8mm; white-space: nowrap }
   header { height: 7mm; border-bottom: 0.5mm solid #1b5e20; font-size: 3.2mm; line-height: 6mm }
-  header span:first-child { overflow: hidden; text-overflow: ellipsis }
+  header span:first-child, footer .warning { overflow: hidden; text-overflow: ellipsis }
   footer { color: #444 }
   main { height: ${paper.height + 6}mm }
   h1, h2 { color: #1b5e20; white-space: nowrap }

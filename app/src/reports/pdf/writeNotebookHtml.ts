@@ -1,9 +1,7 @@
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import type { Geometry } from '@notebook/domain/outlines/geometry';
 import { storeTargets } from '@notebook/domain/records/storeTreatment';
-import escapeHtml from 'escape-html';
 
-import { joinParts } from '../../describe/recordWords';
 import { advisorsOf } from '../tables/advisors';
 import { annexes } from '../tables/annexes';
 import { holdingTables, plotTables, roomToSign } from '../tables/farmTables';
@@ -28,8 +26,8 @@ import {
   treatmentTable,
 } from '../tables/treatmentTables';
 import { layOutPages, type Strip, textStrip } from './layOutPages';
-import { pageStyle } from './pageStyle';
 import { sketchPages } from './sketchPages';
+import { headingStrip, writePagesHtml } from './writePagesHtml';
 
 /** How far this phone's copy can be trusted to be the whole notebook. Times are instants. */
 export type CopyState = {
@@ -39,6 +37,8 @@ export type CopyState = {
   stuckCount: number;
 };
 
+const title = 'Cuaderno de explotación';
+
 /** `outlines` are by plot id. A caller may make the `chapters` beforehand, and rest in between. */
 export function writeNotebookHtml(
   book: CampaignBook,
@@ -46,27 +46,15 @@ export function writeNotebookHtml(
   outlines = new Map<string, Geometry>(),
   chapters = chaptersOf(book),
 ): string {
-  const { farm, campaign } = book;
+  const { farm, campaign, partial } = book;
   const pages = [...layOutPages(openingOf(copy, book), chapters), ...sketchPages(book, outlines)];
-  const holder = escapeHtml(joinParts(farm.holderName, farm.name));
-  const taxId = farm.holderTaxId && `NIF <b>${escapeHtml(farm.holderTaxId)}</b>`;
-  const header = `<span>Titular / Explotación: <b>${holder}</b></span><span>${joinParts(taxId, `AÑO <b>${campaign.year}</b>`)}</span>`;
-
-  const sheets = pages.map(
-    (content, index) => `<section>
-      <header>${header}</header>
-      <main>${content}</main>
-      <footer><span>Generado el ${spanish.format.instant(copy.madeAt)}</span><span>Página ${index + 1} de ${pages.length}</span></footer>
-    </section>`,
-  );
-  return `<!doctype html><html lang="es"><head><meta charset="utf-8">
-    <title>Cuaderno de explotación ${campaign.year}: ${holder}</title><style>${pageStyle}</style>
-    </head><body>${sheets.join('')}</body></html>`;
+  const frame = { title, farm, years: String(campaign.year), madeAt: copy.madeAt };
+  return writePagesHtml({ ...frame, partialName: partial?.name }, pages);
 }
 
 function openingOf(
   { lastSyncedAt, unsentCount, stuckCount }: CopyState,
-  { campaign }: CampaignBook,
+  { campaign, partial }: CampaignBook,
 ): Strip[] {
   const synced = lastSyncedAt
     ? `Última sincronización de este teléfono: ${spanish.format.instant(lastSyncedAt)}.`
@@ -75,6 +63,8 @@ function openingOf(
   const included = leavesOutStuck ? '' : ', incluidos aquí';
   const shownVersion = leavesOutStuck ? 'del servidor' : 'de este teléfono';
   const warnings = [
+    partial &&
+      `Este cuaderno es parcial: solo recoge ${partial.name}. De un trabajo que abarcó otras parcelas se da la parte de estas, según su superficie.`,
     unsentCount > 0 &&
       `Cambios de este teléfono aún sin enviar al servidor${included}: ${unsentCount}.`,
     stuckCount > 0 &&
@@ -82,7 +72,7 @@ function openingOf(
   ];
 
   return [
-    { html: '<h1>Cuaderno de explotación</h1>', height: 14 },
+    headingStrip(title),
     textStrip(`${synced} La aplicación no presenta este documento ante la administración.`),
     ...warnings.flatMap((warning) => (warning ? textStrip(warning, 'warning') : [])),
   ];

@@ -5,7 +5,6 @@ import { copperIn, manureNitrogenIn, sevenYearsTo } from '@notebook/domain/noteb
 import type { Fertiliser } from '@notebook/domain/records/fertiliser';
 import { recordsOfType } from '@notebook/domain/records/record';
 import { endOfSafetyInterval } from '@notebook/domain/records/safetyInterval';
-import type { Treatment } from '@notebook/domain/records/treatment';
 import { historyOf, surroundingsOf } from '@notebook/domain/treatments/surroundings';
 
 import { safetyText } from '../../describe/limitWords';
@@ -116,9 +115,14 @@ function integratedAnnex(layout: Layout): ReportTable[] {
 
 function globalGapAnnex(layout: Layout): ReportTable[] {
   const { book } = layout;
-  const history = historyOf({ ...book, records: recordsOfType(book.records, 'harvest') });
+  // A lot's notebook leaves out other lots' harvests, and one of those may be the next.
+  const harvests = recordsOfType(book.allRecords, 'harvest').filter(
+    ({ date }) => date <= book.campaign.end,
+  );
+  const history = historyOf({ ...book, records: harvests });
 
-  function nextHarvest(treatment: Treatment): Cell {
+  function nextHarvest({ record, plots }: LineEntry): Cell {
+    const treatment = { date: record.date, plotIds: plots.map(({ id }) => id) };
     const days = surroundingsOf(treatment, history).harvests.map(({ date }) => date);
     return dated(days.filter((day) => day >= treatment.date).sort()[0]);
   }
@@ -149,7 +153,7 @@ function globalGapAnnex(layout: Layout): ReportTable[] {
       {
         head: 'Siguiente cosecha de la campaña',
         width: 17,
-        cell: ({ record }) => nextHarvest(record),
+        cell: nextHarvest,
       },
     ],
   );

@@ -3,6 +3,7 @@ import { landOn, type Plot } from '@notebook/domain/farms/plot';
 import { knownPartOf } from '@notebook/domain/farms/sigpac';
 import { bySerial, type CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import { cropOfRecord, dayOfCrop, type NamedCrop } from '@notebook/domain/notebook/cycles';
+import { coveredPartOf } from '@notebook/domain/notebook/partialBook';
 import { plotPartsOf } from '@notebook/domain/notebook/plotParts';
 import { inStretches } from '@notebook/domain/notebook/stretches';
 import type { Fertiliser } from '@notebook/domain/records/fertiliser';
@@ -70,6 +71,10 @@ function stretchesIn<Type extends RecordType>(book: CampaignBook, types: Type[])
   );
 }
 
+function isCovered({ partial }: CampaignBook, { record, plots }: Entry): boolean {
+  return !partial || plots.some((plot) => partial.covers(plot, record));
+}
+
 /** A page has a range's two days in one cell. */
 export const daysColumn: ReportColumn<Entry> = {
   head: 'Fecha',
@@ -115,7 +120,7 @@ export function printedLayout(book: CampaignBook): Layout {
   const [plots, people, machines] = [byId(book.plots), byId(crew.people), byId(crew.machines)];
 
   function citePlots(cited: Plot[]): string {
-    if (cited.length > 1 && cited.length === plots.size) return 'TODAS';
+    if (!book.partial && cited.length > 1 && cited.length === plots.size) return 'TODAS';
     return cited
       .map(({ id }) => plots.get(id)?.number ?? 0)
       .sort((one, other) => one - other)
@@ -125,11 +130,9 @@ export function printedLayout(book: CampaignBook): Layout {
   return {
     book,
     entriesOf: (...types) =>
-      stretchesIn(book, types).map((record) => ({
-        record,
-        plots: book.plotsOf(record),
-        shareOf: (amount) => amount,
-      })),
+      stretchesIn(book, types)
+        .map((record) => ({ record, ...coveredPartOf(book, record) }))
+        .filter((entry) => isCovered(book, entry)),
     holder: [],
     citePlots,
     place: [
@@ -163,7 +166,7 @@ export function spreadsheetLayout(book: CampaignBook): Layout {
   return {
     book,
     entriesOf: (...types) =>
-      stretchesIn(book, types).flatMap((record) => onEachPlot(record, book.plotsOf(record))),
+      stretchesIn(book, types).flatMap((record) => onEachPlot(record, book.plotsOf(record))).filter((entry) => isCovered(book, entry)),
     holder,
     citePlots: (plots) => plots.map(({ name }) => name).join(', '),
     place: [
