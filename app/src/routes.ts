@@ -165,6 +165,10 @@ export type Routes = {
   NotebookCheck: InCampaign & { forSiex?: boolean };
   Export: InCampaign;
   ExportMany: undefined;
+  /** With a harvest, it starts on that one's lot. */
+  AuditPack: InCampaign & { harvestId?: string };
+  Lots: InFarm;
+  Trace: InFarm & { harvestId: string };
 
   NeedsAttention: undefined;
   Conflict: { revision: string };

@@ -36,6 +36,7 @@ import { municipalities } from './words/municipalities';
 import { nitrogen } from './words/nitrogen';
 import { occasional } from './words/occasional';
 import { outlines } from './words/outlines';
+import { pack } from './words/pack';
 import { passes } from './words/passes';
 import { papers } from './words/papers';
 import { photos } from './words/photos';
@@ -62,6 +63,7 @@ import { sync } from './words/sync';
 import { teams } from './words/teams';
 import { terms } from './words/terms';
 import { tickets } from './words/tickets';
+import { trace } from './words/trace';
 import { treatmentFindings } from './words/treatmentFindings';
 import { treatments } from './words/treatments';
 import { tutorials } from './words/tutorials';
@@ -85,6 +87,8 @@ const subjects = {
   crew,
   drafts,
   exporting,
+  pack,
+  trace,
   farmMap,
   farms,
   fertigation,

@@ -34,7 +34,11 @@ const whole = aBook({
   people: [aPerson({ name: 'Southerner' })],
   records: [
     aTreatment({ ...both, tankVolumeL: '2468', line: { totalProduct: '15.64' } }),
-    aTreatment({ plotIds: ['south'], applicatorId: 'applicator', line: { productName: 'Southal' } }),
+    aTreatment({
+      plotIds: ['south'],
+      applicatorId: 'applicator',
+      line: { productName: 'Southal' },
+    }),
     anIrrigation({ ...both, m3: '3100' }),
     aFertiliser({ ...both, dose: '172', typedAmount: { value: '1720', per: 'total' } }),
     aHarvest({ plotIds: both.plotIds, date: '2027-07-10', kg: '48800' }),

@@ -22,9 +22,13 @@ export async function writeWorkbook(
   rest?: () => Promise<void>,
   store: ReportTable[] = [],
 ): Promise<Uint8Array> {
+  const limit = book.partial && `Solo ${book.partial.name}`;
+  const storeLimit = limit && `${limit}: sus productos, con las cantidades de toda la explotación`;
+  const ownSheet = (name: string, table: ReportTable) => sheetOf(name, marked(table, limit));
+
   const registers = [];
   for (const type of recordTypes) {
-    registers.push(sheetOf(spanish.t(`terms.recordTypes.${type}`), registerTable(book, type)));
+    registers.push(ownSheet(spanish.t(`terms.recordTypes.${type}`), registerTable(book, type)));
     await rest?.();
   }
 
@@ -32,15 +36,29 @@ export async function writeWorkbook(
   const [people, machines, advisors] = crewTables(book);
   const sheets = [
     ...registers,
-    sheetOf('Parcelas', agronomic),
-    sheetOf('Datos medioambientales', environmental),
-    sheetOf('Personas', people),
-    sheetOf('Equipos', machines),
-    sheetOf('Asesores', advisors),
-    ...store.map((table) => sheetOf(table.title, table)),
+    ownSheet('Parcelas', agronomic),
+    ownSheet('Datos medioambientales', environmental),
+    ownSheet('Personas', people),
+    ownSheet('Equipos', machines),
+    ownSheet('Asesores', advisors),
+    ...store.map((table) => sheetOf(table.title, marked(table, storeLimit))),
   ];
   await rest?.();
   return bytesOf(sheets);
+}
+
+/** In a column, and not over the heads, so that it stays with a row that is filtered or copied. */
+function marked(table: ReportTable, limit: string | undefined): ReportTable {
+  if (limit === undefined) return table;
+  return {
+    ...table,
+    columns: [{ head: 'Cuaderno parcial' }, ...table.columns],
+    rows: table.rows.map((row) => ({
+      ...row,
+      values: [limit, ...row.values],
+      cells: [limit, ...row.cells],
+    })),
+  };
 }
 
 /** A sheet for each table, under its title. */

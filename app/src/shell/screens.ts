@@ -17,6 +17,9 @@ import { MachineFormScreen } from '../features/crew/MachineFormScreen';
 import { PersonFormScreen } from '../features/crew/PersonFormScreen';
 import { ExportManyScreen } from '../features/export/ExportManyScreen';
 import { ExportScreen } from '../features/export/ExportScreen';
+import { AuditPackScreen } from '../features/export/pack/AuditPackScreen';
+import { LotsScreen } from '../features/export/trace/LotsScreen';
+import { TraceScreen } from '../features/export/trace/TraceScreen';
 import { FarmMapScreen } from '../features/farm-map/FarmMapScreen';
 import { FarmFormScreen } from '../features/farms/FarmFormScreen';
 import { HelpScreen } from '../features/help/HelpScreen';
@@ -173,6 +176,9 @@ export const screens: Omit<Screens, 'AccountDeleted'> = {
   NotebookCheck: NotebookCheckScreen,
   Export: ExportScreen,
   ExportMany: ExportManyScreen,
+  AuditPack: AuditPackScreen,
+  Lots: LotsScreen,
+  Trace: TraceScreen,
 
   NeedsAttention: NeedsAttentionScreen,
   Conflict: ConflictScreen,

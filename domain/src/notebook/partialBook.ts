@@ -88,7 +88,10 @@ export function partialBookOf(book: CampaignBook, scope: Scope, name: string): C
 export type CoveredPart = { plots: Plot[]; shareOf(amount: Decimal): Decimal };
 
 /** The record's plots that the book covers, and what falls to them of its amounts. */
-export function coveredPartOf({ plotsOf, partial }: CampaignBook, record: FieldRecord): CoveredPart {
+export function coveredPartOf(
+  { plotsOf, partial }: CampaignBook,
+  record: FieldRecord,
+): CoveredPart {
   const all = plotsOf(record);
   const plots = partial ? all.filter((plot) => partial.covers(plot, record)) : all;
   if (plots.length === all.length) return { plots, shareOf: (amount) => amount };

@@ -59,7 +59,11 @@ export function traceOf(lot: Lot, plots: Plot[], records: FieldRecord[]): Trace 
     own.slice(-1).map(({ plot, cycle, day }): Source => {
       const place = { plot, cycle, period: { start: cycle.start, end: day } };
       const days = own.map((picking) => picking.day);
-      return { ...place, kg: sum(own.map(({ kg }) => kg)), received: receivedBy(place, days, ledger) };
+      return {
+        ...place,
+        kg: sum(own.map(({ kg }) => kg)),
+        received: receivedBy(place, days, ledger),
+      };
     }),
   );
   return { lot, sources: sources.sort((one, other) => byName(one.plot, other.plot)) };

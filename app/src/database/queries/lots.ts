@@ -4,7 +4,11 @@ import { plotIdsIn } from '@notebook/domain/records/envelope';
 
 import type { Database } from '../../services/databases';
 import { readEvenDeleted } from './farms';
-import { readRecordsCiting, readRecordsOfType } from './records';
+import { readLatestRecords, readRecordsCiting, readRecordsOfType } from './records';
+
+export function hasHarvests(db: Database, farmId: string): boolean {
+  return readLatestRecords(db, farmId, 'harvest', 1).length > 0;
+}
 
 /** Of every campaign, newest first. */
 export function readLots(db: Database, farmId: string): Lot[] {

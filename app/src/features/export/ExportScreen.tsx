@@ -28,6 +28,7 @@ import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { AuditRows } from './AuditRows';
 import {
   csvFile,
   csvFiles,
@@ -136,6 +137,7 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
             {siex && <SiexSummary siex={siex} onMend={mend} />}
             {siex && <NoCodesNotice leftOut={siex.leftOut} />}
             <CheckOffer farmId={farmId} campaignId={campaignId} />
+            {format !== 'siex' && <AuditRows farmId={farmId} campaignId={campaignId} />}
           </Column>
         }
       />

@@ -23,6 +23,10 @@ export function fileStemOf({ farm, campaign }: CampaignBook): string {
   return slugOf(`${farm.name.slice(0, 60)} ${campaign.year}`);
 }
 
+function notebookStemOf(book: CampaignBook): string {
+  return `${fileStemOf(book)}-cuaderno${book.partial ? '-parcial' : ''}`;
+}
+
 export function slugOf(text: string): string {
   return foldText(text.normalize('NFKD'))
     .normalize('NFC')
@@ -73,7 +77,7 @@ export async function pdfFile(
     chapters.push((await readInSlices(steps))?.flat() ?? []);
   await rest();
   const content = await printer.printToPdf(writeNotebookHtml(book, copy, outlines, chapters));
-  return { name: `${fileStemOf(book)}-cuaderno.pdf`, mimeType: 'application/pdf', content };
+  return { name: `${notebookStemOf(book)}.pdf`, mimeType: 'application/pdf', content };
 }
 
 export async function workbookFile(
@@ -81,7 +85,7 @@ export async function workbookFile(
   store: ReportTable[] = [],
 ): Promise<SharedFile> {
   return {
-    name: `${fileStemOf(book)}-cuaderno.xlsx`,
+    name: `${notebookStemOf(book)}.xlsx`,
     mimeType: workbookMimeType,
     content: await writeWorkbook(book, rest, store),
   };

@@ -6,6 +6,11 @@ import type { SharedFile, ShareSheet } from '../../services/sharing';
 /** Its checksum takes about 10 ms with no JIT. */
 const pieceBytes = 128 * 1024;
 
+/** The format's offsets have 32 bits, and fflate would let them run over into a broken file. */
+const mostBytes = 2 ** 32 - 1;
+
+export class ZipTooLargeError extends Error {}
+
 export type ZipFile = {
   /** One file at a time. */
   add(file: Pick<SharedFile, 'name' | 'content'>): Promise<void>;
@@ -22,6 +27,7 @@ export async function shareZip(
 ): Promise<void> {
   const file = shareSheet.startFile({ name: `${stem}.zip`, mimeType: 'application/zip' });
   const pieces: Uint8Array[] = [];
+  let size = 0;
   const zip = new Zip((error, piece) => {
     if (error) throw error;
     pieces.push(piece);
@@ -29,7 +35,11 @@ export async function shareZip(
 
   // Outside fflate's callback, where a full disk's error would be caught and passed round.
   function writePieces(): void {
-    for (const piece of pieces.splice(0)) file.write(piece);
+    for (const piece of pieces.splice(0)) {
+      size += piece.length;
+      if (size > mostBytes) throw new ZipTooLargeError();
+      file.write(piece);
+    }
   }
 
   const add: ZipFile['add'] = async ({ name, content }) => {

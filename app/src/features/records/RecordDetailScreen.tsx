@@ -126,6 +126,16 @@ function RecordDetail({ parts }: { parts: Parts<FieldRecord> }): ReactNode {
       <RowSyncNotice table="records" rowId={id} />
       <RecordFindings parts={parts} plots={names.plots} />
       <JobFacts parts={standing} names={names} />
+      {type === 'harvest' && (
+        <RowGroup>
+          <Row
+            icon="source-branch"
+            title={t('trace.open')}
+            subtitle={t('trace.findText')}
+            onPress={() => navigation.navigate('Trace', { farmId, harvestId: id })}
+          />
+        </RowGroup>
+      )}
       {type === 'harvest' && <TicketLists {...record} shownId={id} />}
       <PhotoGallery farmId={farmId} subjectId={id} />
       <RecordPapers parts={parts} />

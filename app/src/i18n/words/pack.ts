@@ -24,6 +24,7 @@ const en = {
   share: 'Make and share',
   progress: 'Making the pack',
   failed: 'The pack could not be made. See that the phone has room for it, and try again.',
+  tooLarge: 'The pack would be over 4 GB. Make one for each crop, or for some plots.',
   absent_one:
     '1 file is not on this phone and could not be fetched. The index says so. Make the pack again with signal, once the phone that added it has synced.',
   absent_other:
@@ -34,7 +35,12 @@ const es: typeof en = {
   title: 'Dosier de auditoría',
   text: 'Cuaderno, almacén y documentos en un solo ZIP',
   scope: 'Qué abarca',
-  scopes: { farm: 'Toda la explotación', crop: 'Un cultivo', plots: 'Unas parcelas', lot: 'Un lote' },
+  scopes: {
+    farm: 'Toda la explotación',
+    crop: 'Un cultivo',
+    plots: 'Unas parcelas',
+    lot: 'Un lote',
+  },
   partial: 'Cada página dirá que el cuaderno es parcial.',
   crop: 'Cultivo',
   plots: 'Parcelas',
@@ -55,7 +61,9 @@ const es: typeof en = {
   },
   share: 'Crear y compartir',
   progress: 'Creando el dosier',
-  failed: 'No se ha podido crear el dosier. Mira si queda sitio en el teléfono y vuelve a intentarlo.',
+  failed:
+    'No se ha podido crear el dosier. Mira si queda sitio en el teléfono y vuelve a intentarlo.',
+  tooLarge: 'El dosier pasaría de 4 GB. Haz uno por cultivo o por parcelas.',
   absent_one:
     '1 archivo no está en este teléfono y no se ha podido descargar. El índice lo dice. Repite el dosier con cobertura, cuando se haya sincronizado el teléfono que lo añadió.',
   absent_other:

@@ -35,7 +35,8 @@ const es: typeof en = {
   lotNamed: 'Lote {{name}}',
   noLot: 'Cosecha sin lote',
   share: 'Compartir en PDF',
-  scope: 'Según lo anotado en sus parcelas, desde el inicio del ciclo del cultivo hasta la cosecha.',
+  scope:
+    'Según lo anotado en sus parcelas, desde el inicio del ciclo del cultivo hasta la cosecha.',
   noTreatments: 'Ningún tratamiento anotado',
   nothingReceived: 'Nada anotado antes de la cosecha.',
   safeFrom: 'cosecha desde el {{day}}',

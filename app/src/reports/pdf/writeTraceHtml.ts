@@ -77,7 +77,11 @@ function sourceTable(source: Source): ReportTable {
     },
     { head: 'Cosecha desde', width: 16, cell: ({ safeFrom }) => dated(safeFrom) },
     { head: 'Cosechado el', width: 16, cell: ({ harvestedOn }) => dated(harvestedOn) },
-    { head: 'Resultado', width: 22, cell: ({ state }) => (state ? t(`trace.states.${state}`) : '') },
+    {
+      head: 'Resultado',
+      width: 22,
+      cell: ({ state }) => (state ? t(`trace.states.${state}`) : ''),
+    },
   ]);
   const remark = joinParts(
     sigpacRef && `SIGPAC ${knownPartOf(sigpacRef)}`,

@@ -166,7 +166,9 @@ export function spreadsheetLayout(book: CampaignBook): Layout {
   return {
     book,
     entriesOf: (...types) =>
-      stretchesIn(book, types).flatMap((record) => onEachPlot(record, book.plotsOf(record))).filter((entry) => isCovered(book, entry)),
+      stretchesIn(book, types)
+        .flatMap((record) => onEachPlot(record, book.plotsOf(record)))
+        .filter((entry) => isCovered(book, entry)),
     holder,
     citePlots: (plots) => plots.map(({ name }) => name).join(', '),
     place: [

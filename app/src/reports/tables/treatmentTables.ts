@@ -150,7 +150,11 @@ export function advisedTable(layout: Layout): ReportTable {
         width: 15,
         cell: ({ plots, record }) => exact(areaOn(plots, record.date)),
       },
-      { head: 'Superficie tratada (ha)', width: 15, cell: ({ record, shareOf }) => exact(shareOf(record.areaHa)) },
+      {
+        head: 'Superficie tratada (ha)',
+        width: 15,
+        cell: ({ record, shareOf }) => exact(shareOf(record.areaHa)),
+      },
       { head: 'Plaga', width: 30, cell: ({ line }) => pestInSpanish(line) },
       reasonColumn,
       { head: 'Nombre comercial', width: 26, cell: ({ line }) => line.productName },

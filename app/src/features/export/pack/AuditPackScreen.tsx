@@ -11,6 +11,7 @@ import type { ScreenPropsOf } from '../../../routes';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
+import { ZipTooLargeError } from '../zipFile';
 import { type PackLimit, packOf } from './pack';
 import { PackSummary } from './PackSummary';
 import { readPackSources } from './readPackSources';
@@ -34,7 +35,7 @@ export function AuditPackScreen({ route }: ScreenPropsOf<'AuditPack'>): ReactNod
     const limit = limitOf(choice);
     return sources && limit && packOf(sources, limit);
   }, [sources, choice]);
-  const { mutate, isPending, isError, data: absentCount = 0 } = useSharePack();
+  const { mutate, isPending, error, data: absentCount = 0 } = useSharePack();
   if (book === null) return <GoneScreen />;
   if (isPartial) return <PartialFarmScreen title={t('pack.title')} />;
 
@@ -51,7 +52,12 @@ export function AuditPackScreen({ route }: ScreenPropsOf<'AuditPack'>): ReactNod
 
   return (
     <Screen title={t('pack.title')} footer={footer}>
-      {isError && <Notice tone="error" text={t('pack.failed')} />}
+      {error && (
+        <Notice
+          tone="error"
+          text={t(error instanceof ZipTooLargeError ? 'pack.tooLarge' : 'pack.failed')}
+        />
+      )}
       {absentCount > 0 && <Notice tone="warning" text={t('pack.absent', { count: absentCount })} />}
       <ScopeFields book={book} value={choice} onChange={setChoice} />
       {pack && <PackSummary pack={pack} campaignId={campaignId} />}

@@ -24,7 +24,9 @@ export function PackSummary({ pack, campaignId }: { pack: Pack; campaignId: stri
   const openPapers = () => navigate('Papers', { farmId: books[0].farm.id, campaignId });
 
   const missing = askedKinds.flatMap((kind) => {
-    const names = lacks.filter((lack) => lack.kind === kind).map(({ subject }) => nameSubject(subject, words));
+    const names = lacks
+      .filter((lack) => lack.kind === kind)
+      .map(({ subject }) => nameSubject(subject, words));
     const subtitle = names.slice(0, mostNamed).join(', ') + (names.length > mostNamed ? '…' : '');
     const title = t(`pack.lacks.${kind}`, { count: names.length });
     return names.length > 0 ? { title, subtitle } : [];

@@ -29,12 +29,15 @@ export function lacksOf({ books, purchases, papers }: Pack): Lack[] {
       .map((body): Lack => ({ kind: 'card', subject: { table: 'people', body } })),
     ...machines
       .filter((machine) =>
-        jobs.some(({ machineId, date }) => machineId === machine.id && needsInspection(machine, date)),
+        jobs.some(
+          ({ machineId, date }) => machineId === machine.id && needsInspection(machine, date),
+        ),
       )
       .map((body): Lack => ({ kind: 'inspection', subject: { table: 'machines', body } })),
-    ...recordsOfType(records, 'analysis').map(
-      (body): Lack => ({ kind: 'analysis', subject: { table: 'records', body } }),
-    ),
+    ...recordsOfType(records, 'analysis').map((body): Lack => ({
+      kind: 'analysis',
+      subject: { table: 'records', body },
+    })),
   ];
   const held = new Set(
     papers

@@ -32,7 +32,13 @@ function packWith({ limit = {}, papers = [], purchases = [product, fertiliser], 
 const kindsLacking = (pack) => lacksOf(pack).map(({ kind }) => kind);
 
 test('with no papers, each purchase, applicator, sprayer and analysis lacks its own', () => {
-  expect(kindsLacking(packWith())).toEqual(['invoice', 'invoice', 'card', 'inspection', 'analysis']);
+  expect(kindsLacking(packWith())).toEqual([
+    'invoice',
+    'invoice',
+    'card',
+    'inspection',
+    'analysis',
+  ]);
 });
 
 test('a paper answers for its row, unless it has no file or ran out before the campaign', () => {
@@ -77,7 +83,9 @@ test('a pack of some plots has only their products and papers', () => {
 test('the index has the check’s findings, and a partial one only those of its plots', () => {
   const [whole, partial] = [{}, { plotIds: ['north'] }].map((limit) => {
     const html = writeIndexHtml(packWith({ limit }), { documents: [], pages: [] }, '2027-06-15');
-    return tablesOfPdf(html)['Revisión del cuaderno'].map((row) => row.Dónde).join();
+    return tablesOfPdf(html)
+      ['Revisión del cuaderno'].map((row) => row.Dónde)
+      .join();
   });
 
   expect(whole).toMatch(/South/);

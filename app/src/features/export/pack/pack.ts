@@ -75,7 +75,11 @@ function limitBook(book: CampaignBook, trace: Trace | null, limit: PackLimit): C
   const names = book.plots.filter(({ id }) => plotIds.includes(id)).map(({ name }) => name);
   const listed = `${names.length === 1 ? 'la parcela' : 'las parcelas'} ${names.join(', ')}`;
   const counted = `${names.length} de las ${book.plots.length} parcelas`;
-  return partialBookOf(book, scopeOfPlots(plotIds), names.length > mostPlotsNamed ? counted : listed);
+  return partialBookOf(
+    book,
+    scopeOfPlots(plotIds),
+    names.length > mostPlotsNamed ? counted : listed,
+  );
 }
 
 /** The period's own, and the last one before it where the records used what that had left. */
@@ -100,7 +104,9 @@ function papersIn({ books, period, purchases, papers }: Pack): FiledPaper[] {
   function belongs({ kind, attachedTo }: FiledPaper): boolean {
     if (!books[0].partial) return true;
     if (attachedTo === null) return false;
-    return attachedTo.table === 'farms' ? kindsOfNoPlot.includes(kind) : ids.has(attachedTo.body.id);
+    return attachedTo.table === 'farms'
+      ? kindsOfNoPlot.includes(kind)
+      : ids.has(attachedTo.body.id);
   }
 
   const earlierInvoices = papers.filter(

@@ -89,7 +89,10 @@ function documentsOf(packer: Packer, { books, trace, stock }: Pack): Document[] 
         holds: `Cuaderno de explotación de ${year}`,
         make: () => pdfFile(book, copy, printer, readOutlinesOfBook(local.db, book)),
       },
-      { holds: `El cuaderno de ${year}, en hoja de cálculo`, make: () => workbookFile(book, store) },
+      {
+        holds: `El cuaderno de ${year}, en hoja de cálculo`,
+        make: () => workbookFile(book, store),
+      },
       ...(store.length > 0 ? [balance] : []),
     ];
   });

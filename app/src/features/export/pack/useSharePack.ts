@@ -20,7 +20,12 @@ export function useSharePack(): UseMutationResult<number, Error, Pack> {
   return useMutation({
     mutationFn: (pack: Pack) =>
       sharePack(
-        { ...services, local, api, runSteps: (steps) => job.run(steps, (step) => step(), { title }) },
+        {
+          ...services,
+          local,
+          api,
+          runSteps: (steps) => job.run(steps, (step) => step(), { title }),
+        },
         pack,
       ),
   });

@@ -35,9 +35,18 @@ export function writeIndexHtml(pack: Pack, { documents, pages }: Packed, madeAt:
       { head: 'Archivo', width: 50, cell: ({ path }) => path },
       { head: 'Contenido', width: 50, cell: ({ holds }) => holds },
     ]),
-    orElse(lackTable(pack), 'No falta ninguna factura, carné, certificado ni boletín de lo anotado.'),
+    orElse(
+      lackTable(pack),
+      'No falta ninguna factura, carné, certificado ni boletín de lo anotado.',
+    ),
     ...absentTables(pages.filter(({ isPacked }) => !isPacked)),
-    orElse(pageTable('Documentos incluidos', pages.filter(({ isPacked }) => isPacked)), 'Ninguno.'),
+    orElse(
+      pageTable(
+        'Documentos incluidos',
+        pages.filter(({ isPacked }) => isPacked),
+      ),
+      'Ninguno.',
+    ),
     orElse(findingTable(pack), t('checks.clean')),
   ];
   const years = yearsOf(pack.books.map(({ campaign }) => campaign));
@@ -67,7 +76,8 @@ function lackTable(pack: Pack): ReportTable {
 
 function absentTables(pages: PackedPage[]): ReportTable[] {
   if (pages.length === 0) return [];
-  const remark = 'Constan en el cuaderno, pero no estaban en este teléfono ni se pudieron descargar.';
+  const remark =
+    'Constan en el cuaderno, pero no estaban en este teléfono ni se pudieron descargar.';
   return [{ ...pageTable('Archivos que no se han podido incluir', pages), remark }];
 }
 
@@ -88,7 +98,11 @@ function findingTable(pack: Pack): ReportTable {
       width: 18,
       cell: ({ finding }) => (finding.kind === 'gap' ? 'Falta un dato' : 'Incumplimiento'),
     },
-    { head: 'Dónde', width: 50, cell: ({ finding, book }) => names.get(book)?.(finding.rowId) ?? '' },
+    {
+      head: 'Dónde',
+      width: 50,
+      cell: ({ finding, book }) => names.get(book)?.(finding.rowId) ?? '',
+    },
     { head: 'Qué', width: 100, cell: describeFound },
   ]);
   return { ...table, remark: t('checks.scope') };

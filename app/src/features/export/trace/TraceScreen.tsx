@@ -78,7 +78,11 @@ export function TraceScreen({ route, navigation }: ScreenPropsOf<'Trace'>): Reac
               />
               <Row icon="folder-zip-outline" title={t('pack.title')} onPress={openPack} />
             </RowGroup>
-            <Notice {...intervalLooks[verdict.state]} title={verdict.text} text={t('trace.scope')} />
+            <Notice
+              {...intervalLooks[verdict.state]}
+              title={verdict.text}
+              text={t('trace.scope')}
+            />
           </Column>
         }
         renderItem={({ item: { source, received } }) =>
