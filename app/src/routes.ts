@@ -107,6 +107,7 @@ export type Routes = {
   /** Counts the whole store, or only that item. */
   StoreCount: InFarm & { itemKey?: string };
   StoreCountForm: InFarm & { countId: string };
+  ShoppingList: InFarm;
 
   Papers: InCampaign;
   Paper: InFarm & { paperId: string };

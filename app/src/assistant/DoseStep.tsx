@@ -1,5 +1,6 @@
 import { appliesTo } from '@notebook/domain/catalogue/offers';
 import { nameTargets } from '@notebook/domain/records/lineTargets';
+import { productUse } from '@notebook/domain/stock/uses';
 import { copiedUseOf } from '@notebook/domain/treatments/copiedUse';
 import { aroundOnly } from '@notebook/domain/treatments/pass';
 import type { Decimal } from '@notebook/domain/values/decimal';
@@ -32,6 +33,7 @@ import { LineHeading } from './LineHeading';
 import { isForMany } from './mixFacts';
 import { SpreadFields } from './SpreadFields';
 import { StepScreen } from './StepScreen';
+import { StoreNotes } from './StoreNotes';
 import type { Assistant } from './useAssistant';
 import { WantedLineFields, WantedPestCodes } from './WantedLineFields';
 import { actionsOf, cropLackingPest, waysOnFor } from './waysOn';
@@ -108,6 +110,7 @@ export function DoseStep({ assistant, line, isRefused, tankCapacityL }: Props): 
                 : ''
             }
           />
+          {finished && <StoreNotes assistant={assistant} uses={[productUse(finished)]} />}
           <CropUses assistant={assistant} line={line} />
           <SpreadFields assistant={assistant} errors={errors} asksForSpray={asksForSpray(line)} />
           {versions.map((version, place) => (

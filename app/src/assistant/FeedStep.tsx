@@ -1,4 +1,5 @@
 import { needsDensity, nutrientForms } from '@notebook/domain/records/fertiliser';
+import { usesOf } from '@notebook/domain/stock/uses';
 import { feedInTank } from '@notebook/domain/treatments/pass';
 import type { Decimal } from '@notebook/domain/values/decimal';
 import { type ReactNode, useState } from 'react';
@@ -26,6 +27,7 @@ import { hasErrors } from './lineErrors';
 import { sprayVolumeIn } from './spread';
 import { SpreadFields } from './SpreadFields';
 import { StepScreen } from './StepScreen';
+import { StoreNotes } from './StoreNotes';
 import type { Assistant } from './useAssistant';
 
 type Props = {
@@ -116,6 +118,7 @@ export function FeedStep({ assistant, feed, isRefused, tankCapacityL }: Props): 
         label={t('treatments.total')}
         value={total ? describeProductAmount(total.totalProduct, total.totalMeasure, words) : ''}
       />
+      {finished && <StoreNotes assistant={assistant} uses={usesOf(finished)} />}
       <SpreadFields assistant={assistant} errors={errors} asksForSpray />
       <FeedComposition feed={feed} fields={fields} gradeError={errors.grade} />
       {tank && <TankLoads mix={tank} capacityL={tankCapacityL} />}

@@ -1,5 +1,6 @@
 import { cropName } from '@notebook/domain/crops/crops';
 import { mostLinesPerMix } from '@notebook/domain/records/treatment';
+import { productUse, usesOf } from '@notebook/domain/stock/uses';
 import type { ReactNode } from 'react';
 
 import { FeedRow } from '../components/treatments/FeedRow';
@@ -17,6 +18,7 @@ import { finishLine } from './finishMix';
 import { isForMany } from './mixFacts';
 import { unfinishedStepOf } from './obstacles';
 import { sprayVolumeIn } from './spread';
+import { StoreNotes } from './StoreNotes';
 import type { Assistant } from './useAssistant';
 
 /** The plots and the products, each a tap from its step. */
@@ -25,6 +27,10 @@ export function MixReview({ assistant }: { assistant: Assistant }): ReactNode {
   const { t } = words;
   const { values, spread, move } = assistant;
   const canAddMore = values.lines.length < mostLinesPerMix;
+  const uses = [
+    ...values.lines.flatMap((line) => finishLine(line, spread) ?? []).map(productUse),
+    ...values.feeds.flatMap((feed) => finishFeed(feed, assistant) ?? []).flatMap(usesOf),
+  ];
 
   return (
     <Column gap="small">
@@ -55,6 +61,7 @@ export function MixReview({ assistant }: { assistant: Assistant }): ReactNode {
         })}
         <FeedRows assistant={assistant} />
       </RowGroup>
+      <StoreNotes assistant={assistant} uses={uses} />
       {canAddMore && (
         <Button
           icon="plus"

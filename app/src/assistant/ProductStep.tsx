@@ -1,6 +1,7 @@
 import { pestsSettledBy, type ProductOffer } from '@notebook/catalogue/productOffer';
 import { pestCalled } from '@notebook/catalogue/searchPests';
 import { type Filters, noFilters } from '@notebook/catalogue/searchProducts';
+import { leftWithout } from '@notebook/domain/stock/stock';
 import { type ReactNode, useState } from 'react';
 
 import { useCatalogue } from '../catalogue/useCatalogue';
@@ -14,7 +15,7 @@ import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { AddFeedButton } from './AddFeedButton';
 import { moveForProduct, outsideLine } from './lineChoices';
-import { isForMany } from './mixFacts';
+import { isForMany, savedPartsOf } from './mixFacts';
 import { OpeningFields } from './OpeningFields';
 import { StepScreen } from './StepScreen';
 import { UnavailableSheet } from './UnavailableSheet';
@@ -44,6 +45,10 @@ export function ProductStep({
     growings.map(({ crop }) => crop),
     words,
   );
+  const ownIds = savedPartsOf(purpose).map(({ id }) => id);
+  const stockLeft = assistant.stock
+    .map((stocked) => ({ ...stocked, left: leftWithout(stocked, ownIds) }))
+    .filter(({ left }) => Number(left) > 0);
   const [text, setText] = useState('');
   const [refused, setRefused] = useState<{ offer: ProductOffer; name: string } | null>(null);
   // A further product of the mix is, as a rule, for something else.
@@ -63,6 +68,7 @@ export function ProductStep({
         shelf={shelf}
         around={around}
         farmId={isForMany(purpose) ? undefined : purpose.farmId}
+        stock={stockLeft}
         text={text}
         onChangeText={setText}
         filters={shownFilters}

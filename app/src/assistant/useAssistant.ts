@@ -1,11 +1,14 @@
 import type { NamedProduct } from '@notebook/domain/records/sameProduct';
+import type { Stock } from '@notebook/domain/stock/stock';
 import { useMemo } from 'react';
 
 import { useCatalogue } from '../catalogue/useCatalogue';
-import { useLiveQuery } from '../database/useLiveQuery';
+import { readStockIfAny } from '../database/queries/stock';
+import { useFarmQuery, useLiveQuery } from '../database/useLiveQuery';
 import type { Draft } from '../forms/useDraft';
 import type { MixDraft } from './mixDraft';
 import {
+  isForMany,
   type Purpose,
   readAround,
   readExcused,
@@ -17,13 +20,14 @@ import { type MixView, viewMix } from './mixView';
 import { type Steps, useSteps } from './useSteps';
 
 /** What the steps share, whether they make a treatment or a recommendation. */
-export type Assistant = MixView & Steps & { draft: Draft<MixDraft> };
+export type Assistant = MixView & Steps & { draft: Draft<MixDraft>; stock: Stock };
 
 export function useAssistant(draft: Draft<MixDraft>, purpose: Purpose): Assistant {
   const { date, plotIds, lines } = draft.values;
   const catalogue = useCatalogue();
   const around = useLiveQuery(readAround, purpose, { date, plotIds });
   const excused = useLiveQuery(readExcused, purpose);
+  const stock = useFarmQuery(readStockIfAny, isForMany(purpose) ? null : purpose.farmId);
   const regNos = lines.map(({ regNo }) => regNo).join('\n');
   const labels = useMemo(
     () => readTodaysLabels(catalogue, regNos.split('\n').filter(Boolean)),
@@ -39,5 +43,6 @@ export function useAssistant(draft: Draft<MixDraft>, purpose: Purpose): Assistan
     ...viewMix(draft.values, purpose, { around, excused, labels, recognised }),
     ...useSteps(draft),
     draft,
+    stock,
   };
 }

@@ -70,6 +70,7 @@ import { WelcomeScreen } from '../features/sign-in/WelcomeScreen';
 import { PurchaseFormScreen } from '../features/store/PurchaseFormScreen';
 import { PurchaseScreen } from '../features/store/PurchaseScreen';
 import { PurchasesScreen } from '../features/store/PurchasesScreen';
+import { ShoppingListScreen } from '../features/store/ShoppingListScreen';
 import { StoreCountFormScreen } from '../features/store/StoreCountFormScreen';
 import { StoreCountScreen } from '../features/store/StoreCountScreen';
 import { StoreItemScreen } from '../features/store/StoreItemScreen';
@@ -134,6 +135,7 @@ export const screens: Omit<Screens, 'AccountDeleted'> = {
   PurchaseForm: PurchaseFormScreen,
   StoreCount: StoreCountScreen,
   StoreCountForm: StoreCountFormScreen,
+  ShoppingList: ShoppingListScreen,
 
   Papers: PapersScreen,
   Paper: PaperScreen,

@@ -1,8 +1,10 @@
 import { pestNamesOf, type ProductOffer, usesOffered } from '@notebook/catalogue/productOffer';
 import type { Shelf } from '@notebook/catalogue/shelf';
+import type { StockItem } from '@notebook/domain/stock/stock';
 import type { ApplicationsLeft } from '@notebook/domain/treatments/applications';
 import type { ReactNode } from 'react';
 
+import { describeStockLeft } from '../../describe/describeStockLeft';
 import { withoutLatinName } from '../../describe/offerWords';
 import { joinParts } from '../../describe/recordWords';
 import { describeProduct } from '../../describe/treatmentWords';
@@ -19,13 +21,15 @@ type Props = {
   /** The trade name that leads. */
   name: string;
   isRecent: boolean;
+  /** What the store has of it. */
+  held: StockItem[];
   isOnPlots: boolean;
   applicationsLeft: ApplicationsLeft;
   onPress(): void;
 };
 
 export function OfferRow(props: Props): ReactNode {
-  const { offer, name, onPress } = props;
+  const { offer, name, held, onPress } = props;
   const words = useWords();
   const { t } = words;
   const { product, availability } = offer;
@@ -39,6 +43,9 @@ export function OfferRow(props: Props): ReactNode {
       onPress={onPress}
     >
       <ProductStatus product={product} availability={availability} absentFor={offer.absentFor} />
+      {held.length > 0 && (
+        <Tag tone="good" icon="warehouse" label={describeStockLeft(held, words)} />
+      )}
       {availability === 'authorised' && <WhatDecides {...props} />}
       {otherNames.length > 0 && (
         <Text kind="small" tone="neutral" numberOfLines={1}>
@@ -54,6 +61,7 @@ function WhatDecides({
   offer,
   name,
   isRecent,
+  held,
   isOnPlots,
   applicationsLeft,
 }: Props): ReactNode {
@@ -79,7 +87,7 @@ function WhatDecides({
       {offer.delaysHarvest && (
         <Tag tone="warning" icon="timer-sand" label={t('products.delaysHarvest')} />
       )}
-      {isRecent && <Tag icon="history" label={t('products.recent')} />}
+      {isRecent && held.length === 0 && <Tag icon="history" label={t('products.recent')} />}
     </>
   );
 }

@@ -1,9 +1,11 @@
 import { nameFound, type ProductOffer } from '@notebook/catalogue/productOffer';
 import { type Filters, noFilters, searchProducts } from '@notebook/catalogue/searchProducts';
 import type { Shelf } from '@notebook/catalogue/shelf';
-import type { NamedProduct } from '@notebook/domain/records/sameProduct';
+import { bareNumber, type NamedProduct } from '@notebook/domain/records/sameProduct';
+import type { Stock } from '@notebook/domain/stock/stock';
 import { applicationsLeftIn } from '@notebook/domain/treatments/applications';
 import type { Surroundings } from '@notebook/domain/treatments/surroundings';
+import { groupBy } from '@notebook/domain/values/groupBy';
 import isEqual from 'fast-deep-equal';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -32,6 +34,8 @@ type Props = {
   around: Surroundings;
   /** Its latest products lead, under the names that it gave them. */
   farmId: string | undefined;
+  /** What its store has some of, which leads those. */
+  stock?: Stock;
   text: string;
   onChangeText(text: string): void;
   filters: Filters;
@@ -52,7 +56,18 @@ export function ProductFinder(props: Props): ReactNode {
   const recent = useFarmQuery(readRecentProducts, farmId);
   const applicationsLeft = useMemo(() => applicationsLeftIn(around), [around]);
 
-  const search = { ...filters, day: around.date, text, recent: recent.map(({ regNo }) => regNo) };
+  const stored = groupBy(
+    (props.stock ?? []).filter(({ item }) => item.kind === 'product'),
+    ({ item }) => bareNumber(item.code),
+  );
+
+  const search = {
+    ...filters,
+    day: around.date,
+    text,
+    recent: recent.map(({ regNo }) => regNo),
+    inStore: [...stored.keys()],
+  };
   const { offers, pests } = shelf ? searchProducts(shelf, search) : { offers: [], pests: [] };
   const hasFilters = !isEqual(filters, noFilters);
   const crop = listCrops(
@@ -66,7 +81,8 @@ export function ProductFinder(props: Props): ReactNode {
 
   function renderOffer({ item: offer }: { item: ProductOffer }) {
     const used = recent.find(({ regNo }) => regNo === offer.product.regNo);
-    const name = nameFound(offer, used?.productName);
+    const held = stored.get(bareNumber(offer.product.regNo)) ?? [];
+    const name = nameFound(offer, held[0]?.item.name ?? used?.productName);
     return (
       shelf && (
         <OfferRow
@@ -74,6 +90,7 @@ export function ProductFinder(props: Props): ReactNode {
           offer={offer}
           name={name}
           isRecent={used !== undefined}
+          held={held}
           isOnPlots={around.plots.length > 0}
           applicationsLeft={applicationsLeft}
           onPress={() => onChoose(offer, name)}

@@ -1,9 +1,13 @@
 import type { Fertiliser } from '@notebook/domain/records/fertiliser';
-import type { ReactNode } from 'react';
+import { groupBy } from '@notebook/domain/values/groupBy';
+import { foldText } from '@notebook/domain/values/text';
+import { type ReactNode, useMemo } from 'react';
 
 import { useCatalogue } from '../../catalogue/useCatalogue';
 import { readLatestRecords } from '../../database/queries/records';
+import { readStockIfAny } from '../../database/queries/stock';
 import { useFarmQuery } from '../../database/useLiveQuery';
+import { describeStockLeft } from '../../describe/describeStockLeft';
 import { useWords, type Words } from '../../i18n/useWords';
 import type { Database } from '../../services/databases';
 import { Button } from '../../ui/Button';
@@ -17,11 +21,12 @@ import {
   searchFertilisers,
   typedProduct,
 } from './searchFertilisers';
+import { type StoredFertiliser, storedFertilisers } from './storedFertilisers';
 
 const recordsLookedAt = 50;
 
 type Props = {
-  /** Whose latest fertilisers come first. */
+  /** Whose store and latest fertilisers come first. */
   farmId: string | null;
   /** The name of the one that is chosen. */
   value?: string;
@@ -43,11 +48,40 @@ export function FertiliserSheet({
   const { t, language } = words;
   const catalogue = useCatalogue()?.db ?? null;
   const used = useFarmQuery(readUsed, farmId);
+  const stock = useFarmQuery(readStockIfAny, farmId);
+  const stored = useMemo(
+    () => storedFertilisers(stock, { used, catalogue, language }),
+    [stock, used, catalogue, language],
+  );
   const search = (typed: string) => searchFertilisers(typed, { used, catalogue, language });
 
+  function optionsFor(typed: string): Option<string>[] {
+    const found = search(typed);
+    const foundKeys = found.map(fertiliserKeyOf);
+    const inStore = stored.filter((own) =>
+      own.found
+        ? typed.trim() === '' || foundKeys.includes(keyOfStored(own))
+        : foldText(own.stocked.item.name).includes(foldText(typed)),
+    );
+    const byKey = groupBy(inStore, keyOfStored);
+    return [
+      ...[...byKey].map(([key, same]) => ({
+        value: key,
+        label: same[0]?.stocked.item.name ?? key,
+        detail: describeStockLeft(
+          same.map(({ stocked }) => stocked),
+          words,
+        ),
+      })),
+      ...found.map((other) => optionOf(other, words)).filter((other) => !byKey.has(other.value)),
+    ];
+  }
+
   function pickListed(key: string, typed: string): void {
-    const product = search(typed).find((found) => fertiliserKeyOf(found) === key);
+    const own = stored.find((other) => keyOfStored(other) === key);
+    const product = own?.found ?? search(typed).find((found) => fertiliserKeyOf(found) === key);
     if (product) onPick(product, false);
+    else if (own) onPick(typedProduct(own.stocked.item.name), true);
     onClose();
   }
 
@@ -71,7 +105,7 @@ export function FertiliserSheet({
   return (
     <OptionSheet
       title={t('recordFields.fertiliser')}
-      options={(typed) => search(typed).map((found) => optionOf(found, words))}
+      options={optionsFor}
       value={value ?? null}
       onPick={pickListed}
       onClose={onClose}
@@ -83,6 +117,10 @@ export function FertiliserSheet({
 
 function readUsed(db: Database, farmId: string | null): Fertiliser[] {
   return farmId === null ? [] : readLatestRecords(db, farmId, 'fertiliser', recordsLookedAt);
+}
+
+function keyOfStored({ stocked, found }: StoredFertiliser): string {
+  return found ? fertiliserKeyOf(found) : stocked.item.name;
 }
 
 function optionOf(found: FoundFertiliser, { format }: Words): Option<string> {

@@ -20,7 +20,7 @@ export type FertiliserProduct = { name: string; composition: ValuesOf<Compositio
 
 export type FoundFertiliser = { name: string; composition: Composition; maker?: string };
 
-type Sources = {
+export type FertiliserSources = {
   /** The farm's records, newest first. */
   used: FertiliserBody[];
   catalogue: CatalogueDatabase | null;
@@ -45,7 +45,7 @@ export const noComposition: ValuesOf<Composition> = {
 /** The farm's own, then the common ones, then, once something is typed, FEGA's brands. */
 export function searchFertilisers(
   typed: string,
-  { used, catalogue, language }: Sources,
+  { used, catalogue, language }: FertiliserSources,
 ): FoundFertiliser[] {
   const words = fertiliserWordsOf(typed);
   const familiar = [

@@ -1,7 +1,7 @@
-import type { RecordType } from '@notebook/domain/records/record';
+import type { FieldRecord, RecordType } from '@notebook/domain/records/record';
 import { citedIdOfProduct, productPrefix } from '@notebook/domain/rows/citations';
 import type { Item, ItemKind } from '@notebook/domain/stock/item';
-import { type Stock, stockOf } from '@notebook/domain/stock/stock';
+import { type Stock, type StockItem, stockOf } from '@notebook/domain/stock/stock';
 import type { Day } from '@notebook/domain/values/day';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import { type SQL, sql } from 'drizzle-orm';
@@ -18,31 +18,58 @@ export function readStock(db: Database, farmId: string): Stock {
   return readStocks(db, [farmId]).get(farmId) ?? [];
 }
 
-/** By farm, for those that have a store, in four queries however many they are. */
-export function readStocks(db: Database, farmIds: string[]): Map<string, Stock> {
+/** Empty with no farm, as in a job for many. */
+export function readStockIfAny(db: Database, farmId: string | null): Stock {
+  return farmId === null ? [] : readStock(db, farmId);
+}
+
+/**
+ * By farm, for those that have a store, in four queries however many they are. `isWanted` sees each
+ * item as if none of it had been used. One that it turns down is left out, and its records unread.
+ */
+export function readStocks(
+  db: Database,
+  farmIds: string[],
+  isWanted?: (unused: StockItem) => boolean,
+): Map<string, Stock> {
   const withStore = readFarmsWithStore(db, farmIds);
   if (withStore.length === 0) return new Map();
 
-  const purchases = readOfFarms(db, 'purchases', withStore);
-  const counts = readOfFarms(db, 'stock_counts', withStore);
-  const stocked = [
-    ...purchases.flatMap(({ farmId, date, lines }) =>
-      lines.map(({ item }) => ({ farmId, date, item })),
-    ),
-    ...counts,
-  ];
-  const using = selectRows(db, 'records', {
-    where: sql`${records.id} IN (${citingProducts(stocked)} UNION ALL ${ofUncitedTypes(stocked)})`,
-    orderBy: [oldestFirst(records)],
-  });
+  const purchasesOf = byFarm(readOfFarms(db, 'purchases', withStore));
+  const countsOf = byFarm(readOfFarms(db, 'stock_counts', withStore));
+  const stockWith = (id: string, using: FieldRecord[]) =>
+    stockOf({ purchases: purchasesOf(id), counts: countsOf(id), records: using });
+  const wanted = withStore.map((farmId) => ({
+    farmId,
+    items: stockWith(farmId, []).filter((unused) => isWanted?.(unused) ?? true),
+  }));
 
-  const [purchasesOf, countsOf, recordsOf] = [byFarm(purchases), byFarm(counts), byFarm(using)];
-  return new Map(
-    withStore.map((id) => [
-      id,
-      stockOf({ purchases: purchasesOf(id), counts: countsOf(id), records: recordsOf(id) }),
-    ]),
+  const stocked = wanted.flatMap(({ farmId, items }) =>
+    items.flatMap((unused) => namingsOf(farmId, unused)),
   );
+  const recordsOf = byFarm(
+    selectRows(db, 'records', {
+      where: sql`${records.id} IN (${citingProducts(stocked)} UNION ALL ${ofUncitedTypes(stocked)})`,
+      orderBy: [oldestFirst(records)],
+    }),
+  );
+
+  return new Map(
+    wanted.map(({ farmId, items }) => {
+      const keys = new Set(items.map(({ key }) => key));
+      const stock = keys.size === 0 ? [] : stockWith(farmId, recordsOf(farmId));
+      return [farmId, stock.filter(({ key }) => keys.has(key))];
+    }),
+  );
+}
+
+/** Each purchase and count of an item, as it named it. */
+function namingsOf(farmId: string, { movements }: StockItem): Stocked[] {
+  return movements.flatMap((movement) => {
+    const { date } = movement;
+    if (movement.kind === 'purchase') return { farmId, date, item: movement.line.item };
+    return movement.kind === 'count' ? { farmId, date, item: movement.count.item } : [];
+  });
 }
 
 /** Whether it has any purchase or count. */

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useMarkedStock } from '../../catalogue/useMarkedStock';
 import { useMyChanges } from '../../catalogue/useMyChanges';
 import { useWords } from '../../i18n/useWords';
 import { Notice } from '../../ui/Notice';
@@ -9,14 +10,18 @@ export function MyChangesNotice(): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
   const count = useMyChanges().unseenCount;
-  if (count === 0) return null;
+  const storedCount = useMarkedStock().filter(({ isSeen }) => !isSeen).length;
+  if (count + storedCount === 0) return null;
+
+  const changed = count > 0 && t('changes.count', { count });
+  const stored = storedCount > 0 && t('inStore.markedCount', { count: storedCount });
 
   return (
     <Notice
       tone="warning"
       icon="book-sync-outline"
-      title={t('changes.count', { count })}
-      text={t('changes.hint')}
+      title={changed || stored || undefined}
+      text={changed ? stored || t('changes.hint') : t('inStore.markedHint')}
       actions={[{ label: t('changes.title'), onPress: () => navigate('MyChanges') }]}
     />
   );

@@ -3,18 +3,22 @@ import {
   describeChange,
   describeChangedUse,
 } from '@notebook/domain/catalogue/describeChange';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
+import { type StoreChange, useMarkedStock } from '../../catalogue/useMarkedStock';
 import { type MyChange, useMyChanges } from '../../catalogue/useMyChanges';
+import { StockMarkTag } from '../../components/store/StockMarks';
 import { useLocalData } from '../../database/localData';
 import { markSeen } from '../../database/queries/seenChanges';
 import { joinParts } from '../../describe/recordWords';
+import { describeHeld } from '../../describe/storeWords';
 import { useErrorLog } from '../../errors/useErrorLog';
 import { useWords } from '../../i18n/useWords';
 import type { IconName } from '../../ui/Icon';
 import { Column } from '../../ui/layout';
-import { List } from '../../ui/List';
+import { List, ListHeading } from '../../ui/List';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
@@ -36,19 +40,36 @@ export function MyChangesScreen(): ReactNode {
   const local = useLocalData();
   const errorLog = useErrorLog();
   const { changes } = useMyChanges();
+  const stored = useMarkedStock();
   // As text, so that a write that fails is not tried again at every redraw.
-  const unseenKeys = changes.flatMap(({ key, isSeen }) => (isSeen ? [] : key)).join('\n');
+  const unseenKeys = [
+    ...changes.flatMap(({ key, isSeen }) => (isSeen ? [] : key)),
+    ...stored.flatMap(({ seenKey, isSeen }) => (isSeen ? [] : seenKey)),
+  ].join('\n');
 
   useEffect(() => {
     if (unseenKeys === '') return;
     errorLog.attempt('seen changes', () => markSeen(local.db, unseenKeys.split('\n')));
   }, [local, errorLog, unseenKeys]);
 
+  const items: (string | StoreChange | MyChange)[] =
+    stored.length === 0
+      ? changes
+      : [
+          t('inStore.heading'),
+          ...stored,
+          ...(changes.length > 0 ? [t('inStore.registerHeading'), ...changes] : []),
+        ];
+
   return (
     <Screen title={t('changes.title')} scrolls={false}>
       <List
-        data={changes}
-        renderItem={({ item }) => <ChangeRow change={item} />}
+        data={items}
+        getItemType={(item) => typeof item}
+        renderItem={({ item }) => {
+          if (typeof item === 'string') return <ListHeading title={item} />;
+          return 'marks' in item ? <StoredRow stored={item} /> : <ChangeRow change={item} />;
+        }}
         ListEmptyComponent={
           <EmptyState
             icon="book-check-outline"
@@ -58,6 +79,24 @@ export function MyChangesScreen(): ReactNode {
         }
       />
     </Screen>
+  );
+}
+
+function StoredRow({ stored }: { stored: StoreChange }): ReactNode {
+  const words = useWords();
+  const { navigate } = useNavigation();
+  const { farmId, farmName, item, left, marks } = stored;
+
+  return (
+    <Row
+      title={item.name}
+      subtitle={joinParts(farmName, describeHeld(left, item.measure, words))}
+      onPress={() => navigate('Store', { farmId })}
+    >
+      {marks.map((mark) => (
+        <StockMarkTag key={mark.kind} mark={mark} />
+      ))}
+    </Row>
   );
 }
 

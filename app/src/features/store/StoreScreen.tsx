@@ -20,6 +20,7 @@ import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { AddPurchaseButton } from './AddPurchaseButton';
+import { ShoppingListEntry } from './ShoppingListEntry';
 import { storeEntriesOf, uncountedUsesOf } from './storeEntries';
 
 export function StoreScreen({
@@ -37,6 +38,7 @@ export function StoreScreen({
   if (stock.length === 0)
     return (
       <Screen title={t('store.title')} footer={footer}>
+        <ShoppingListEntry farmId={farmId} />
         <EmptyState
           icon="warehouse"
           title={t('store.emptyTitle')}
@@ -74,6 +76,7 @@ export function StoreScreen({
                   : []),
               ]}
             />
+            <ShoppingListEntry farmId={farmId} />
             {(stock.length > mostWithoutSearch || search !== '') && (
               <SearchField label={t('common.search')} value={search} onChange={setSearch} />
             )}

@@ -10,17 +10,15 @@ import { useToday } from '../../services/useToday';
 import { RowGroup } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { countWork, readWorkList } from './readWorkList';
+import { useMarkedCount } from './useMarkedCount';
 
 export function WorkListEntry(): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
-  const work = useLiveQuery(
-    readWorkList,
-    useUser().id,
-    useToday(),
-    useClientScope('write:farms').hiddenIds,
-  );
-  const count = countWork(work) + Math.sign(useMyChanges().unseenCount);
+  const { hiddenIds } = useClientScope('write:farms');
+  const work = useLiveQuery(readWorkList, useUser().id, useToday(), hiddenIds);
+  const markedCount = useMarkedCount(hiddenIds);
+  const count = countWork(work) + Math.sign(useMyChanges().unseenCount) + Math.sign(markedCount);
 
   return (
     <RowGroup>

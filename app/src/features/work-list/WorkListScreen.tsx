@@ -19,6 +19,7 @@ import { EmptyState } from '../../ui/states';
 import { accents } from '../../ui/theme';
 import { type Job, JobRow } from './JobRow';
 import { readWorkList } from './readWorkList';
+import { useMarkedCount } from './useMarkedCount';
 
 const longestExcerpt = 100;
 
@@ -59,12 +60,9 @@ function useJobsByHeading(): [string, Job[]][] {
   const words = useWords();
   const { t, format } = words;
   const { navigate } = useNavigation();
-  const work = useLiveQuery(
-    readWorkList,
-    useUser().id,
-    useToday(),
-    useClientScope('write:farms').hiddenIds,
-  );
+  const { hiddenIds } = useClientScope('write:farms');
+  const work = useLiveQuery(readWorkList, useUser().id, useToday(), hiddenIds);
+  const markedCount = useMarkedCount(hiddenIds);
   const { unseenCount } = useMyChanges();
   const on = (farmId: string, place = '') => joinParts(work.farmNames.get(farmId) ?? '', place);
 
@@ -142,6 +140,13 @@ function useJobsByHeading(): [string, Job[]][] {
     subtitle: t('changes.hint'),
     onPress: () => navigate('MyChanges'),
   };
+  const marked: Job = {
+    icon: 'warehouse',
+    accent: accents.gold,
+    title: t('inStore.markedCount', { count: markedCount }),
+    subtitle: t('inStore.markedHint'),
+    onPress: () => navigate('MyChanges'),
+  };
 
   return [
     [t('workList.incidents'), incidentJobs],
@@ -151,6 +156,7 @@ function useJobsByHeading(): [string, Job[]][] {
     [t('workList.messages'), messageJobs],
     [t('workList.overdue'), overdueJobs],
     [t('clients.behind'), behindJobs],
+    [t('inStore.heading'), markedCount > 0 ? [marked] : []],
     [t('catalogue.title'), unseenCount > 0 ? [changes] : []],
     [t('recommendations.toSign'), work.unsignedCount > 0 ? [signing] : []],
   ];

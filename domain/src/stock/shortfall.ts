@@ -1,0 +1,37 @@
+import Big from 'big.js';
+
+import type { Day } from '../values/day';
+import type { Decimal } from '../values/decimal';
+import type { Item } from './item';
+import { itemUsedBy, leftWithout, sinceLastCount, type Stock, type StockItem } from './stock';
+import { amountIn, type Use } from './uses';
+
+/** `recordIds` are the job's own, where it is being edited. */
+export type PlannedJob = { date: Day; recordIds: string[] };
+
+/** In the item's measure. */
+export type Shortfall = { item: Item; needed: Decimal; left: Decimal };
+
+/** Null where there is enough, and where the store cannot tell. */
+export function shortfallOf(stock: Stock, use: Use, job: PlannedJob): Shortfall | null {
+  const stocked = itemUsedBy(stock, use);
+  if (stocked === undefined || !takesFromWhatIsLeft(stocked, job)) return null;
+
+  const needed = amountIn(stocked.item.measure, use);
+  const left = leftWithout(stocked, job.recordIds);
+  // Sharing a pass among its crops leaves a remainder in the last places.
+  if (needed === null || new Big(needed).minus(left).round(6).lte(0)) return null;
+  return { item: stocked.item, needed, left };
+}
+
+/** A job from before the item's first day, or inside its last count, takes nothing. */
+function takesFromWhatIsLeft(stocked: StockItem, { date, recordIds }: PlannedJob): boolean {
+  const { movements } = stocked;
+  const counted = movements.slice(0, movements.length - sinceLastCount(stocked).length);
+  const start = (counted.at(-1) ?? movements[0])?.date ?? date;
+  if (date !== start) return date > start;
+  return !counted.some(
+    (movement) =>
+      movement.kind === 'use' && movement.date === date && recordIds.includes(movement.record.id),
+  );
+}
