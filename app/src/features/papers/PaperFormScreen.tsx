@@ -13,7 +13,8 @@ import { useFarmQuery, useLiveQuery, useRow } from '../../database/useLiveQuery'
 import { nameSubject } from '../../describe/paperWords';
 import type { FieldErrors } from '../../forms/fieldErrors';
 import { FormScreen } from '../../forms/FormScreen';
-import { type Form, useForm } from '../../forms/useForm';
+import { useDraft } from '../../forms/useDraft';
+import { type Form, useDraftForm } from '../../forms/useForm';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
@@ -40,9 +41,18 @@ export function PaperFormScreen({ route }: ScreenPropsOf<'PaperForm'>): ReactNod
   const [blank] = useState(() =>
     startPaper(route.params, subject ? readPaperSubject(db, subject) : null, today),
   );
+  const draft = useDraft<PaperValues>({
+    title: t(paperId ? 'papers.edit' : 'papers.add'),
+    farmId,
+    subject: { table: 'papers', id: paperId },
+    firstChoices: ['date'],
+    together: [['kind', 'subject']],
+    initial: paper ? { ...bodyOf(paper), photos: noPhotoEdits } : blank,
+  });
+  const { values } = draft;
 
   function check(body: PaperBody): FieldErrors {
-    const { added, removedIds } = form.values.photos;
+    const { added, removedIds } = values.photos;
     const kept = readPhotos(db, farmId, paperId).filter(({ id }) => !removedIds.includes(id));
     if (kept.length + added.length === 0) return { photos: t('papers.needsFile') };
     if (body.kind !== 'card' && body.validUntil !== null && body.validUntil < body.date)
@@ -54,21 +64,14 @@ export function PaperFormScreen({ route }: ScreenPropsOf<'PaperForm'>): ReactNod
     return closed ? { photos: t('papers.closed') } : {};
   }
 
-  const form: Form<PaperValues> = useForm<PaperValues, PaperBody>({
-    title: t(paperId ? 'papers.edit' : 'papers.add'),
-    farmId,
-    subject: { table: 'papers', id: paperId },
-    firstChoices: ['date'],
-    together: [['kind', 'subject']],
-    initial: paper ? { ...bodyOf(paper), photos: noPhotoEdits } : blank,
+  const form = useDraftForm<PaperValues, PaperBody>(draft, {
     shape: ({ photos, ...body }) => paperShape(body),
     check,
     save(body, baseRevision) {
-      const { photos } = form.values;
+      const { photos } = values;
       savePaper(local, { farmId, id: paperId, baseRevision, body, photos, labelOf });
     },
   });
-  const { values } = form;
   const attachedTo = useLiveQuery(readPaperSubject, values.subject);
   const takesSubjectsDate = attachedTo !== null && 'date' in attachedTo.body;
 

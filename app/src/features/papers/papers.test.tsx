@@ -11,6 +11,7 @@ import {
   sharedFileOf,
   syncUnseen,
 } from '../../../../test/support/phone/journeys';
+import { anAnalysis } from '../../../../test/support/recordBuilders';
 
 async function tapEach(...names) {
   for (const name of names) await tap(name);
@@ -29,9 +30,11 @@ function offerFile(phone, bytes, size = bytes.length) {
   });
 }
 
-test('the folder takes a PDF after refusing one too large and one that is none', async () => {
+test('the folder takes a PDF after refusing no file, one too large and one that is no PDF', async () => {
   const phone = await openFarm();
   await tapEach('Farm', 'Papers', 'Add a paper', 'What it is', 'Empty-container receipt');
+  await save();
+  await see('Add a photo or a PDF.');
 
   offerFile(phone, newPdf().bytes, mostBytesPerPhoto + 1);
   await tap('PDF');
@@ -78,4 +81,15 @@ test('another phone fetches a PDF when it is opened, and shares it under its nam
 
   const { name, mimeType, content } = await sharedFileOf(advisor);
   expect([name, mimeType, bytes.equals(content)]).toEqual(['F-17.pdf', 'application/pdf', true]);
+});
+
+test('an analysis takes its report from its page', async () => {
+  const phone = await openFarm({ records: [anAnalysis({ id: 'soil' })] });
+
+  await tapEach(/Analysis/, 'Attach the report', 'Take photo');
+  await screen.findByLabelText('Photo 1');
+  await save();
+
+  expect(await see(/1 photo$/)).toBeOnTheScreen();
+  expect(rowsOn(phone, 'papers')).toMatchObject([{ kind: 'analysis', subject: { id: 'soil' } }]);
 });
