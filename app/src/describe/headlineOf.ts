@@ -44,7 +44,11 @@ const headlines: ByTable<Headline, [Words]> = {
       format.day(date),
     ),
   purchases: (purchase, words) =>
-    headline(namesBought(purchase), words.t('store.purchase'), describeInvoice(purchase, words)),
+    headline(
+      namesBought(purchase, words),
+      words.t('store.purchase'),
+      describeInvoice(purchase, words),
+    ),
   stock_counts: ({ date, item }, { t, format }) =>
     headline(item.name, t('store.count'), format.day(date)),
   papers: ({ kind, date, title }, { t, format }) =>

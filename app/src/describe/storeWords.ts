@@ -4,11 +4,14 @@ import type { PurchaseBody, PurchaseLine } from '@notebook/domain/stock/purchase
 import type { StockItem } from '@notebook/domain/stock/stock';
 import type { StockCountBody } from '@notebook/domain/stock/stockCount';
 import { type Decimal, toDecimal } from '@notebook/domain/values/decimal';
+import { groupBy } from '@notebook/domain/values/groupBy';
 import Big from 'big.js';
 
 import type { Words } from '../i18n/useWords';
 import type { Fact } from '../ui/Facts';
 import { fact, joinParts } from './recordWords';
+
+const mostNamed = 2;
 
 export function unitOf(measure: Measure, { t }: Words): string {
   return measure === 'units' ? t('catalogue.units') : measure;
@@ -40,8 +43,13 @@ export function describeLot(
   );
 }
 
-export function namesBought({ lines }: PurchaseBody): string {
-  return [...new Set(lines.map(({ item }) => item.name))].join(', ');
+/** "Urea 46, Cobre 50 y 3 más" */
+export function namesBought({ lines }: PurchaseBody, { t }: Words): string {
+  const all = [...new Set(lines.map(({ item }) => item.name))];
+  const names = all.slice(0, mostNamed).join(', ');
+  return all.length > mostNamed
+    ? t('store.andMore', { names, more: all.length - mostNamed })
+    : names;
 }
 
 /** "1 jun 2027 · Agro Sur · Factura 27/114" */
@@ -50,10 +58,8 @@ export function describeInvoice(purchase: PurchaseBody, { t, format }: Words): s
   return joinParts(format.day(date), supplier, invoice && t('store.invoiceNamed', { invoice }));
 }
 
-export function purchaseFacts(purchase: PurchaseBody, words: Words): Fact[] {
-  const { t, format } = words;
+export function invoiceFacts(purchase: PurchaseBody, { t, format }: Words): Fact[] {
   return [
-    ...boughtFacts(purchase.lines, words),
     fact(t('common.date'), format.day(purchase.date)),
     fact(t('store.supplier'), purchase.supplier),
     fact(t('store.invoice'), purchase.invoice),
@@ -61,18 +67,21 @@ export function purchaseFacts(purchase: PurchaseBody, words: Words): Fact[] {
   ];
 }
 
+export function describeBought({ item, amount }: PurchaseLine, words: Words): string {
+  return words.format.exact(amount, unitOf(item.measure, words));
+}
+
 /** The lots of one item share a fact, since two versions are compared label by label. */
-function boughtFacts(lines: PurchaseLine[], words: Words): Fact[] {
-  const byLabel = new Map<string, string[]>();
-  for (const line of lines) {
-    const label = joinParts(line.item.name, describeGoods(line.item, words));
-    const amount = words.format.exact(line.amount, unitOf(line.item.measure, words));
-    byLabel.set(label, [
-      ...(byLabel.get(label) ?? []),
-      joinParts(amount, describeLot(line, words)),
-    ]);
-  }
-  return [...byLabel].map(([label, lots]) => fact(label, lots.join('\n')));
+export function purchaseFacts(purchase: PurchaseBody, words: Words): Fact[] {
+  const byItem = groupBy(purchase.lines, ({ item }) =>
+    joinParts(item.name, describeGoods(item, words)),
+  );
+  const describe = (line: PurchaseLine) =>
+    joinParts(describeBought(line, words), describeLot(line, words));
+  return [
+    ...[...byItem].map(([label, lots]) => fact(label, lots.map(describe).join('\n'))),
+    ...invoiceFacts(purchase, words),
+  ];
 }
 
 export function countFacts({ date, item, amount }: StockCountBody, words: Words): Fact[] {

@@ -13,14 +13,22 @@ import { useLocalData } from '../../database/localData';
 import { readPapersOn } from '../../database/queries/papers';
 import { deleteRow } from '../../database/saveRow';
 import { useFarmQuery, useRow } from '../../database/useLiveQuery';
-import { purchaseFacts } from '../../describe/storeWords';
+import { joinParts } from '../../describe/recordWords';
+import {
+  describeBought,
+  describeGoods,
+  describeLot,
+  invoiceFacts,
+} from '../../describe/storeWords';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { Facts } from '../../ui/Facts';
 import { Notice } from '../../ui/Notice';
+import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
 
 export function PurchaseScreen({ route }: ScreenPropsOf<'Purchase'>): ReactNode {
   const purchase = useRow('purchases', route.params.purchaseId);
@@ -54,7 +62,17 @@ function PurchaseDetail({ purchase }: { purchase: Purchase }): ReactNode {
           text={t('campaigns.closedText')}
         />
       )}
-      <Facts facts={purchaseFacts(purchase, words)} />
+      <Facts facts={invoiceFacts(purchase, words)} />
+      <RowGroup>
+        {purchase.lines.map((line, place) => (
+          <Row
+            key={place}
+            title={line.item.name}
+            subtitle={joinParts(describeGoods(line.item, words), describeLot(line, words))}
+            end={<Text kind="strong">{describeBought(line, words)}</Text>}
+          />
+        ))}
+      </RowGroup>
       <RowGroup>
         {papers.map((paper) => (
           <PaperRow key={paper.id} onSubject paper={paper} />

@@ -26,9 +26,9 @@ export function PurchasesScreen({ route, navigation }: ScreenPropsOf<'Purchases'
   const purchases = useFarmQuery(readPurchases, farmId);
   const found = purchases
     .filter((purchase) => {
-      const lots = purchase.lines.map(({ lot }) => lot);
+      const bought = purchase.lines.flatMap(({ item, lot }) => [item.name, lot]);
       const { supplier, invoice } = purchase;
-      return matchesSearch([namesBought(purchase), supplier, invoice, ...lots].join(' '), search);
+      return matchesSearch([supplier, invoice, ...bought].join(' '), search);
     })
     .reverse();
 
@@ -54,7 +54,7 @@ export function PurchasesScreen({ route, navigation }: ScreenPropsOf<'Purchases'
         }
         renderItem={({ item: purchase }) => (
           <Row
-            title={namesBought(purchase)}
+            title={namesBought(purchase, words)}
             subtitle={describeInvoice(purchase, words)}
             onPress={() => navigation.navigate('Purchase', { purchaseId: purchase.id })}
           >

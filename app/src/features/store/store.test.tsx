@@ -1,5 +1,9 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { setRole } from '../../../../server/src/database/queries/members';
 import { aTreatment } from '../../../../test/support/builders';
 import { aProduct } from '../../../../test/support/catalogue';
+import { newPdf } from '../../../../test/support/papers';
 import { launch, openFarm, rowsOn } from '../../../../test/support/phone/app';
 import {
   countTaps,
@@ -9,8 +13,16 @@ import {
   see,
   tap,
 } from '../../../../test/support/phone/gestures';
-import { openFarmWithCatalogue } from '../../../../test/support/phone/journeys';
+import {
+  launchOnFarm,
+  linkedPhones,
+  openFarmWithCatalogue,
+  syncUnseen,
+} from '../../../../test/support/phone/journeys';
 import { anItem, aPurchase } from '../../../../test/support/stock';
+import { openLocalData } from '../../database/localData';
+import { updateRow } from '../../database/saveRow';
+import { wordsIn } from '../../i18n/useWords';
 
 async function openStore() {
   await tap('Farm');
@@ -107,4 +119,59 @@ test('a count cannot be dated ahead of today', async () => {
 
   await see('Choose today or an earlier day.');
   expect(rowsOn(phone, 'stock_counts')).toEqual([]);
+});
+
+test('an invoice’s PDF is kept with its purchase', async () => {
+  const purchase = aPurchase();
+  const phone = await openFarm({ purchases: [purchase] });
+  const { bytes } = newPdf();
+  const file = { name: 'F-1.pdf', size: bytes.length, read: async () => bytes };
+  phone.documentPicker.pick.mockResolvedValue(file);
+  await openStore();
+  for (const name of ['Purchases', 'Sample 25 EC', 'Edit', 'PDF']) await tap(name);
+  await see('F-1');
+  await waitFor(() => expect(screen.getByLabelText('Save')).toBeEnabled());
+  await tap('Save');
+
+  expect(rowsOn(phone, 'papers')).toMatchObject([
+    { kind: 'invoice', subject: { table: 'purchases', id: purchase.id } },
+  ]);
+});
+
+test.each([
+  ['worker', true],
+  ['guest', false],
+])('a %s reads the owner’s purchase, and cannot change it', async (role, mayAdd) => {
+  const { server, advisor: phone } = await linkedPhones({ purchases: [aPurchase()] });
+  setRole(server.db, 'farm', phone.user.id, role, role === 'guest' ? '2027-06-30' : null);
+  await syncUnseen(phone);
+  await launchOnFarm(phone);
+  await openStore();
+  await tap('20 l');
+  await see('In and out');
+  expect(screen.queryAllByText('Count what is left').length > 0).toBe(mayAdd);
+
+  await tap('Purchase');
+  await see('1 May 2027');
+  expect(screen.queryByText(/^(Edit|Delete)$/)).toBeNull();
+});
+
+test('two corrections of one purchase are shown side by side', async () => {
+  const { farmer, advisor } = await linkedPhones({ purchases: [aPurchase()] });
+  for (const [phone, amount] of [
+    [advisor, '25'],
+    [farmer, '22'],
+  ]) {
+    const [purchase] = rowsOn(phone, 'purchases');
+    const lines = [{ ...purchase.lines[0], amount }];
+    updateRow(openLocalData(phone, phone.user.id), 'purchases', purchase, { lines });
+    await syncUnseen(phone);
+  }
+  await launchOnFarm(farmer);
+  await openStore();
+  for (const name of ['Purchases', 'Sample 25 EC', wordsIn.en.t('sync.conflictTitle')])
+    await tap(name);
+
+  expect(await see('25 l')).toBeOnTheScreen();
+  expect(await see('22 l')).toBeOnTheScreen();
 });
