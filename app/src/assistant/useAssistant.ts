@@ -3,7 +3,7 @@ import type { Stock } from '@notebook/domain/stock/stock';
 import { useMemo } from 'react';
 
 import { useCatalogue } from '../catalogue/useCatalogue';
-import { readStockIfAny } from '../database/queries/stock';
+import { readCurrentStock } from '../database/queries/stock';
 import { useFarmQuery, useLiveQuery } from '../database/useLiveQuery';
 import type { Draft } from '../forms/useDraft';
 import type { MixDraft } from './mixDraft';
@@ -27,7 +27,7 @@ export function useAssistant(draft: Draft<MixDraft>, purpose: Purpose): Assistan
   const catalogue = useCatalogue();
   const around = useLiveQuery(readAround, purpose, { date, plotIds });
   const excused = useLiveQuery(readExcused, purpose);
-  const stock = useFarmQuery(readStockIfAny, isForMany(purpose) ? null : purpose.farmId);
+  const stock = useFarmQuery(readCurrentStock, isForMany(purpose) ? null : purpose.farmId);
   const regNos = lines.map(({ regNo }) => regNo).join('\n');
   const labels = useMemo(
     () => readTodaysLabels(catalogue, regNos.split('\n').filter(Boolean)),

@@ -34,16 +34,18 @@ export function goodsOfFertiliser(body: Pick<FertiliserBody, 'product' | 'brandC
 
 /** The same under any name where it has a code. Its measure is part of it. */
 export function itemKeyOf({ kind, name, code, measure }: Item): string {
-  return [kind, measure, code === '' ? `name:${nameKeyOf(name)}` : bareNumber(code)].join(':');
+  return [kind, measure, code === '' ? `name:${nameKeyOf(name)}` : codeKeyOf(code)].join(':');
 }
 
 /** By code where both have one, and otherwise by name. */
 export function isSameGoods(one: Goods, other: Goods): boolean {
   if (one.kind !== other.kind) return false;
   return one.code !== '' && other.code !== ''
-    ? bareNumber(one.code) === bareNumber(other.code)
+    ? codeKeyOf(one.code) === codeKeyOf(other.code)
     : nameKeyOf(one.name) === nameKeyOf(other.name);
 }
+
+const codeKeyOf = remembered(bareNumber);
 
 /** A common fertiliser is stored under its name in the language of the phone that picked it. */
 const spanishNames = new Map(

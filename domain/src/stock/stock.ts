@@ -54,6 +54,16 @@ export function sinceLastCount({ movements }: StockItem): Movement[] {
   return movements.slice(movements.findLastIndex(({ kind }) => kind === 'count') + 1);
 }
 
+/** The item as if its ledger began with its last count. */
+export function fromLastCount(stocked: StockItem): StockItem {
+  const count = stocked.movements.findLast(({ kind }) => kind === 'count');
+  if (count === undefined) return stocked;
+  return {
+    ...stocked,
+    movements: [{ ...count, change: count.balance }, ...sinceLastCount(stocked)],
+  };
+}
+
 /** What would be left without those records, so that an edit does not count against itself. */
 export function leftWithout(stocked: StockItem, recordIds: string[]): Decimal {
   const own = sinceLastCount(stocked).filter(

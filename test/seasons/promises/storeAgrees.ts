@@ -1,6 +1,7 @@
 import { balanceOn, balanceOver } from '@notebook/domain/stock/balance';
+import { fromLastCount } from '@notebook/domain/stock/stock';
 
-import { readStock } from '../../../app/src/database/queries/stock';
+import { readCurrentStock, readStock } from '../../../app/src/database/queries/stock';
 import { hasDay, isoDay } from '../ledger/days';
 import { addUp } from '../ledger/plots';
 import { storeDays, storeNames } from '../ledger/store';
@@ -16,6 +17,8 @@ export function check({ phone, ledger, campaigns }) {
     ledger.storeEntries.some(({ amounts }) => name in amounts),
   );
   expect(stock.map(nameOf).sort()).toEqual(entered.sort());
+
+  expect(readCurrentStock(phone.local.db, phone.farmId)).toEqual(stock.map(fromLastCount));
 
   const lastDay = Math.max(ledger.today + 400, ...campaigns.map(({ end }) => end));
   for (const stocked of stock) {

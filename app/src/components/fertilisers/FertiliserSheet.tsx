@@ -5,7 +5,7 @@ import { type ReactNode, useMemo } from 'react';
 
 import { useCatalogue } from '../../catalogue/useCatalogue';
 import { readLatestRecords } from '../../database/queries/records';
-import { readStockIfAny } from '../../database/queries/stock';
+import { readCurrentStock } from '../../database/queries/stock';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { describeStockLeft } from '../../describe/describeStockLeft';
 import { useWords, type Words } from '../../i18n/useWords';
@@ -48,7 +48,7 @@ export function FertiliserSheet({
   const { t, language } = words;
   const catalogue = useCatalogue()?.db ?? null;
   const used = useFarmQuery(readUsed, farmId);
-  const stock = useFarmQuery(readStockIfAny, farmId);
+  const stock = useFarmQuery(readCurrentStock, farmId, 'fertiliser');
   const stored = useMemo(
     () => storedFertilisers(stock, { used, catalogue, language }),
     [stock, used, catalogue, language],

@@ -3,7 +3,7 @@ import { localDataWith } from '../../../../test/support/localData';
 import { aMeasure, aStoreTreatment } from '../../../../test/support/recordBuilders';
 import { aFertiliserItem, anItem, aPurchase, aStockCount } from '../../../../test/support/stock';
 import { readCampaignYears } from './campaigns';
-import { readStock, readStocks } from './stock';
+import { readCurrentStock, readStock, readStocks } from './stock';
 
 function statementsOf({ changes }, read) {
   const logQuery = jest.spyOn(changes, 'logQuery');
@@ -57,6 +57,24 @@ test.each([
 ])('it finds %s', (_what, item, record, left) => {
   const { db } = localDataWith({ purchases: [aPurchase({ line: { item } })], records: [record] });
   expect(readStock(db, 'farm')).toMatchObject([{ left }]);
+});
+
+test('the current stock of one kind begins each ledger at its last count, and keeps older lots', () => {
+  const { db } = localDataWith({
+    purchases: [
+      aPurchase({ line: { lot: 'L1' } }),
+      aPurchase({ line: { item: aFertiliserItem() } }),
+    ],
+    stock_counts: [aStockCount()],
+    records: [aTreatment({ date: '2027-05-02' }), aTreatment({ date: '2027-06-11' })],
+  });
+  expect(readCurrentStock(db, 'farm', 'product')).toMatchObject([
+    {
+      left: '10.25',
+      lots: [{ lot: 'L1', left: '10.25' }],
+      movements: [{ change: '14' }, { change: '-3.75' }],
+    },
+  ]);
 });
 
 test('a campaign that holds only a purchase or a count is listed', () => {

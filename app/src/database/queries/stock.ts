@@ -1,80 +1,84 @@
-import type { FieldRecord, RecordType } from '@notebook/domain/records/record';
-import { citedIdOfProduct, productPrefix } from '@notebook/domain/rows/citations';
-import type { Item, ItemKind } from '@notebook/domain/stock/item';
-import { type Stock, type StockItem, stockOf } from '@notebook/domain/stock/stock';
-import type { Day } from '@notebook/domain/values/day';
+import type { FieldRecord } from '@notebook/domain/records/record';
+import type { ItemKind } from '@notebook/domain/stock/item';
+import { fromLastCount, type Stock, type StockItem, stockOf } from '@notebook/domain/stock/stock';
 import { groupBy } from '@notebook/domain/values/groupBy';
-import { type SQL, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { isAmong } from '../isAmong';
 import { selectRows } from '../readRows';
 import { oldestFirst } from '../rowOrder';
-import { records, rowTables } from '../tables/rows';
-import { firstDayReaching } from './stays';
+import { rowTables } from '../tables/rows';
+import { readRecordsUsing, type Stocked } from './recordsUsing';
 
-/** Derived on each read. A farm with no store costs one query, which reads no record. */
+/** It sees each item as if none of it had been used. One that it turns down is left out, and its records unread. */
+type IsWanted = (unused: StockItem) => boolean;
+
+const everyItem: IsWanted = () => true;
+const wholeLedger = (stocked: StockItem) => stocked;
+
+/** With each item's whole ledger. A farm with no store costs one query, which reads no record. */
 export function readStock(db: Database, farmId: string): Stock {
-  return readStocks(db, [farmId]).get(farmId) ?? [];
+  return readLedgers(db, [farmId], everyItem, wholeLedger).get(farmId) ?? [];
 }
 
-/** Empty with no farm, as in a job for many. */
-export function readStockIfAny(db: Database, farmId: string | null): Stock {
-  return farmId === null ? [] : readStock(db, farmId);
+/** One item with its whole ledger. */
+export function readStockItem(db: Database, farmId: string, itemKey: string): StockItem | undefined {
+  return readLedgers(db, [farmId], ({ key }) => key === itemKey, wholeLedger).get(farmId)?.[0];
 }
 
 /**
- * By farm, for those that have a store, in four queries however many they are. `isWanted` sees each
- * item as if none of it had been used. One that it turns down is left out, and its records unread.
+ * The same `left` and `lots`, with each ledger only from its last count, so that earlier records go
+ * unread. Empty with no farm, as in a job for many.
  */
-export function readStocks(
+export function readCurrentStock(db: Database, farmId: string | null, kind?: ItemKind): Stock {
+  if (farmId === null) return [];
+  const isWanted: IsWanted = ({ item }) => kind === undefined || item.kind === kind;
+  return readStocks(db, [farmId], isWanted).get(farmId) ?? [];
+}
+
+/** The current stock of each farm that has a store, in four queries however many they are. */
+export function readStocks(db: Database, farmIds: string[], isWanted = everyItem): Map<string, Stock> {
+  return readLedgers(db, farmIds, isWanted, fromLastCount);
+}
+
+/** `partOf` cuts an item's ledger down to what is needed of it. */
+function readLedgers(
   db: Database,
   farmIds: string[],
-  isWanted?: (unused: StockItem) => boolean,
+  isWanted: IsWanted,
+  partOf: (stocked: StockItem) => StockItem,
 ): Map<string, Stock> {
   const withStore = readFarmsWithStore(db, farmIds);
   if (withStore.length === 0) return new Map();
 
   const purchasesOf = byFarm(readOfFarms(db, 'purchases', withStore));
   const countsOf = byFarm(readOfFarms(db, 'stock_counts', withStore));
-  const stockWith = (id: string, using: FieldRecord[]) =>
-    stockOf({ purchases: purchasesOf(id), counts: countsOf(id), records: using });
-  const wanted = withStore.map((farmId) => ({
-    farmId,
-    items: stockWith(farmId, []).filter((unused) => isWanted?.(unused) ?? true),
-  }));
+  const stockWith = (id: string, records: FieldRecord[]) =>
+    stockOf({ purchases: purchasesOf(id), counts: countsOf(id), records });
+  const wanted = withStore.map((farmId) => ({ farmId, items: stockWith(farmId, []).filter(isWanted) }));
 
   const stocked = wanted.flatMap(({ farmId, items }) =>
-    items.flatMap((unused) => namingsOf(farmId, unused)),
+    items.flatMap((unused) => namingsOf(farmId, unused, partOf(unused))),
   );
-  const recordsOf = byFarm(
-    selectRows(db, 'records', {
-      where: sql`${records.id} IN (${citingProducts(stocked)} UNION ALL ${ofUncitedTypes(stocked)})`,
-      orderBy: [oldestFirst(records)],
-    }),
-  );
+  const recordsOf = byFarm(readRecordsUsing(db, stocked));
 
   return new Map(
     wanted.map(({ farmId, items }) => {
       const keys = new Set(items.map(({ key }) => key));
       const stock = keys.size === 0 ? [] : stockWith(farmId, recordsOf(farmId));
-      return [farmId, stock.filter(({ key }) => keys.has(key))];
+      return [farmId, stock.filter(({ key }) => keys.has(key)).map(partOf)];
     }),
   );
 }
 
-/** Each purchase and count of an item, as it named it. */
-function namingsOf(farmId: string, { movements }: StockItem): Stocked[] {
-  return movements.flatMap((movement) => {
-    const { date } = movement;
+/** Each way that an item was ever named, from the day on which the needed part of its ledger begins. */
+function namingsOf(farmId: string, whole: StockItem, part: StockItem): Stocked[] {
+  const date = part.movements[0]?.date ?? '';
+  return whole.movements.flatMap((movement) => {
     if (movement.kind === 'purchase') return { farmId, date, item: movement.line.item };
     return movement.kind === 'count' ? { farmId, date, item: movement.count.item } : [];
   });
-}
-
-/** Whether it has any purchase or count. */
-export function hasStore(db: Database, farmId: string): boolean {
-  return readFarmsWithStore(db, [farmId]).length > 0;
 }
 
 function readFarmsWithStore(db: Database, farmIds: string[]): string[] {
@@ -103,51 +107,4 @@ function readOfFarms<Table extends 'purchases' | 'stock_counts'>(
 function byFarm<Row extends { farmId: string }>(rows: Row[]): (farmId: string) => Row[] {
   const groups = groupBy(rows, ({ farmId }) => farmId);
   return (farmId) => groups.get(farmId) ?? [];
-}
-
-type Stocked = { farmId: string; date: Day; item: Item };
-
-/** As JSON, `[farm, ...what, first day]` for each thing that the farm's items make worth reading. */
-function searchesOf(stocked: Stocked[], wantedFor: (item: Item) => string[][]): string {
-  const searches = new Map<string, { search: string[]; firstDay: Day }>();
-  for (const { farmId, date, item } of stocked) {
-    for (const wanted of wantedFor(item)) {
-      const search = [farmId, ...wanted];
-      const known = searches.get(search.join())?.firstDay;
-      if (known === undefined || date < known)
-        searches.set(search.join(), { search, firstDay: date });
-    }
-  }
-  return JSON.stringify(
-    [...searches.values()].map(({ search, firstDay }) => [...search, firstDayReaching(firstDay)]),
-  );
-}
-
-/** A record and an item go by name where either has no number, so that one may be any product. */
-function citingProducts(stocked: Stocked[]): SQL {
-  const searches = searchesOf(stocked, ({ kind, code }) => {
-    if (kind !== 'product') return [];
-    if (code === '') return [[productPrefix, `${productPrefix}~`]];
-    return [citedIdOfProduct({ regNo: code }), productPrefix].map((id) => [id, id]);
-  });
-  return sql`
-    SELECT row_id FROM json_each(${searches}) AS search
-    CROSS JOIN citations ON citations.farm_id = search.value ->> 0
-      AND cited_id BETWEEN search.value ->> 1 AND search.value ->> 2
-      AND citations.date >= search.value ->> 3`;
-}
-
-const uncitedTypes: Record<ItemKind, RecordType> = {
-  product: 'non-chemical',
-  fertiliser: 'fertiliser',
-  'basic-substance': 'non-chemical',
-};
-
-/** The records that name their goods in a way that the index of citations does not hold. */
-function ofUncitedTypes(stocked: Stocked[]): SQL {
-  const searches = searchesOf(stocked, ({ kind }) => [[uncitedTypes[kind]]]);
-  return sql`
-    SELECT typed.id FROM json_each(${searches}) AS search
-    CROSS JOIN records AS typed ON typed.farm_id = search.value ->> 0 AND typed.deleted = 0
-      AND typed.type = search.value ->> 1 AND typed.date >= search.value ->> 2`;
 }

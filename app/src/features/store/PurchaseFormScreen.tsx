@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { PapersField } from '../../components/papers/PapersField';
 import { useLocalData } from '../../database/localData';
 import { readPurchases } from '../../database/queries/purchases';
-import { readStock } from '../../database/queries/stock';
+import { readCurrentStock } from '../../database/queries/stock';
 import { attachPaper } from '../../database/savePaper';
 import { saveRow } from '../../database/saveRow';
 import { useFarmQuery, useRow } from '../../database/useLiveQuery';
@@ -48,7 +48,7 @@ export function PurchaseFormScreen({ route }: ScreenPropsOf<'PurchaseForm'>): Re
   const refusalOf = useDayRefusal(farmId);
   const purchase = useRow('purchases', purchaseId);
   const purchases = useFarmQuery(readPurchases, farmId);
-  const stock = useFarmQuery(readStock, farmId);
+  const stock = useFarmQuery(readCurrentStock, farmId);
   const boughtAgain = stock.filter(({ key }) => key === itemKey).map(({ item }) => item);
 
   async function isNoRepeat(body: PurchaseBody): Promise<boolean> {

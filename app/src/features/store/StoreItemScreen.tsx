@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useMembers } from '../../components/farms/useMembers';
 import { GoneScreen } from '../../components/GoneScreen';
 import { StockMarks } from '../../components/store/StockMarks';
-import { readStock } from '../../database/queries/stock';
+import { readStockItem } from '../../database/queries/stock';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { fact } from '../../describe/recordWords';
 import {
@@ -31,7 +31,7 @@ export function StoreItemScreen({ route, navigation }: ScreenPropsOf<'StoreItem'
   const { farmId, itemKey } = route.params;
   const { t } = useWords();
   const { may } = useMembers(farmId);
-  const stocked = useFarmQuery(readStock, farmId).find(({ key }) => key === itemKey);
+  const stocked = useFarmQuery(readStockItem, farmId, itemKey);
   if (stocked === undefined) return <GoneScreen title={t('store.itemGone')} />;
 
   const buy = () => navigation.navigate('PurchaseForm', { farmId, itemKey });

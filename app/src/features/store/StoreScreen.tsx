@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useMembers } from '../../components/farms/useMembers';
 import { StockMarks } from '../../components/store/StockMarks';
-import { readStock } from '../../database/queries/stock';
+import { readCurrentStock } from '../../database/queries/stock';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { describeGoods, describeHeld, describeShortfall } from '../../describe/storeWords';
 import { useWords } from '../../i18n/useWords';
@@ -31,7 +31,7 @@ export function StoreScreen({
   const { t } = useWords();
   const { may } = useMembers(farmId);
   const [search, setSearch] = useState('');
-  const stock = useFarmQuery(readStock, farmId);
+  const stock = useFarmQuery(readCurrentStock, farmId);
   const footer = may('write:purchases') && <AddPurchaseButton farmId={farmId} />;
   const count = () => navigate('StoreCount', { farmId });
 
