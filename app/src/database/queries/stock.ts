@@ -23,7 +23,11 @@ export function readStock(db: Database, farmId: string): Stock {
 }
 
 /** One item with its whole ledger. */
-export function readStockItem(db: Database, farmId: string, itemKey: string): StockItem | undefined {
+export function readStockItem(
+  db: Database,
+  farmId: string,
+  itemKey: string,
+): StockItem | undefined {
   return readLedgers(db, [farmId], ({ key }) => key === itemKey, wholeLedger).get(farmId)?.[0];
 }
 
@@ -38,7 +42,11 @@ export function readCurrentStock(db: Database, farmId: string | null, kind?: Ite
 }
 
 /** The current stock of each farm that has a store, in four queries however many they are. */
-export function readStocks(db: Database, farmIds: string[], isWanted = everyItem): Map<string, Stock> {
+export function readStocks(
+  db: Database,
+  farmIds: string[],
+  isWanted = everyItem,
+): Map<string, Stock> {
   return readLedgers(db, farmIds, isWanted, fromLastCount);
 }
 
@@ -56,7 +64,10 @@ function readLedgers(
   const countsOf = byFarm(readOfFarms(db, 'stock_counts', withStore));
   const stockWith = (id: string, records: FieldRecord[]) =>
     stockOf({ purchases: purchasesOf(id), counts: countsOf(id), records });
-  const wanted = withStore.map((farmId) => ({ farmId, items: stockWith(farmId, []).filter(isWanted) }));
+  const wanted = withStore.map((farmId) => ({
+    farmId,
+    items: stockWith(farmId, []).filter(isWanted),
+  }));
 
   const stocked = wanted.flatMap(({ farmId, items }) =>
     items.flatMap((unused) => namingsOf(farmId, unused, partOf(unused))),
