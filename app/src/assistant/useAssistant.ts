@@ -23,11 +23,15 @@ import { type Steps, useSteps } from './useSteps';
 export type Assistant = MixView & Steps & { draft: Draft<MixDraft>; stock: Stock };
 
 export function useAssistant(draft: Draft<MixDraft>, purpose: Purpose): Assistant {
-  const { date, plotIds, lines } = draft.values;
+  const { date, plotIds, lines, feeds } = draft.values;
   const catalogue = useCatalogue();
   const around = useLiveQuery(readAround, purpose, { date, plotIds });
   const excused = useLiveQuery(readExcused, purpose);
-  const stock = useFarmQuery(readCurrentStock, isForMany(purpose) ? null : purpose.farmId);
+  const stock = useFarmQuery(
+    readCurrentStock,
+    isForMany(purpose) ? null : purpose.farmId,
+    feeds.length > 0 ? undefined : 'product',
+  );
   const regNos = lines.map(({ regNo }) => regNo).join('\n');
   const labels = useMemo(
     () => readTodaysLabels(catalogue, regNos.split('\n').filter(Boolean)),

@@ -1,7 +1,7 @@
 import { aProductLine, aTreatment } from '../../../test/support/builders';
 import { aPurchase, aStockCount } from '../../../test/support/stock';
 import { shortfallOf } from './shortfall';
-import { stockOf } from './stock';
+import { fromLastCount, stockOf } from './stock';
 import { productUse } from './uses';
 
 const sprayed = aTreatment({ id: 'sprayed', date: '2027-06-10', line: { totalProduct: '15' } });
@@ -9,7 +9,7 @@ const sprayed = aTreatment({ id: 'sprayed', date: '2027-06-10', line: { totalPro
 function shortOf(line, job = {}, counts = []) {
   const stock = stockOf({ purchases: [aPurchase()], counts, records: [sprayed] });
   const use = productUse(aProductLine(line));
-  return shortfallOf(stock, use, { date: '2027-06-10', recordIds: [], ...job });
+  return shortfallOf(stock.map(fromLastCount), use, { date: '2027-06-10', recordIds: [], ...job });
 }
 
 test('a job that needs more than is left falls short, and one that needs all of it does not', () => {

@@ -3,7 +3,7 @@ import Big from 'big.js';
 import type { Day } from '../values/day';
 import type { Decimal } from '../values/decimal';
 import type { Item } from './item';
-import { itemUsedBy, leftWithout, sinceLastCount, type Stock, type StockItem } from './stock';
+import { fromLastCount, itemUsedBy, leftWithout, type Stock, type StockItem } from './stock';
 import { amountIn, type Use } from './uses';
 
 /** `recordIds` are the job's own, where it is being edited. */
@@ -26,12 +26,8 @@ export function shortfallOf(stock: Stock, use: Use, job: PlannedJob): Shortfall 
 
 /** A job from before the item's first day, or inside its last count, takes nothing. */
 function takesFromWhatIsLeft(stocked: StockItem, { date, recordIds }: PlannedJob): boolean {
-  const { movements } = stocked;
-  const counted = movements.slice(0, movements.length - sinceLastCount(stocked).length);
-  const start = (counted.at(-1) ?? movements[0])?.date ?? date;
-  if (date !== start) return date > start;
-  return !counted.some(
-    (movement) =>
-      movement.kind === 'use' && movement.date === date && recordIds.includes(movement.record.id),
-  );
+  const [start] = fromLastCount(stocked).movements;
+  if (start === undefined || date > start.date) return true;
+  const seenIds = start.kind === 'count' ? start.count.seenIds : [];
+  return date === start.date && !recordIds.some((id) => seenIds.includes(id));
 }
