@@ -6,10 +6,11 @@ import type { Fact } from '../ui/Facts';
 import { fact, joinParts } from './recordWords';
 import { summaryOfRecord } from './summaryOfRecord';
 
-/** Its own title, or else the name of what it is attached to, or else its kind. */
-export function namePaper({ title, kind, attachedTo }: FiledPaper, words: Words): string {
+/** Its own title, or else the name of what it is attached to, of its PDF, or of its kind. */
+export function namePaper({ title, kind, attachedTo, files }: FiledPaper, words: Words): string {
   const subject = attachedTo && attachedTo.table !== 'farms' && nameSubject(attachedTo, words);
-  return title || subject || words.t(`papers.kinds.${kind}`);
+  const pdfName = files.find((file) => file.pdfName !== undefined)?.pdfName;
+  return title || subject || pdfName || words.t(`papers.kinds.${kind}`);
 }
 
 export function nameSubject(subject: SubjectRow, words: Words): string {

@@ -34,6 +34,6 @@ export const tour: Tour = async (app) => {
 
   await tap(t('papers.title'));
   await shot('folder');
-  await tap(/1 PDF/);
+  await tap(/1\sPDF/);
   await shot('paper');
 };

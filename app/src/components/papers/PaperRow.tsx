@@ -6,7 +6,7 @@ import { describePaper, namePaper } from '../../describe/paperWords';
 import { useWords } from '../../i18n/useWords';
 import { Row } from '../../ui/Row';
 
-/** On its subject's own page, it is named by its kind rather than after that subject. */
+/** On its subject's own page, it is not named after that subject. */
 export function PaperRow({
   paper,
   onSubject = false,

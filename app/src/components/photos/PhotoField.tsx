@@ -80,7 +80,6 @@ export function PhotoField(props: Props): ReactNode {
           />
           {ofPaper && (
             <Chip
-              icon="file-pdf-box"
               label={t('papers.pdf')}
               disabled={picking.isPending}
               onPress={() => picking.mutate('pdf')}
