@@ -39,7 +39,6 @@ export function describeSource({ plot, period, kg }: Source, words: Words): stri
     plantingName(planting, words.language),
     planting.variety,
     words.format.rounded(kg, 'kg'),
-    describeDays(period, words),
   );
 }
 

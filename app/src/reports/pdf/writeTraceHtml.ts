@@ -7,6 +7,7 @@ import type { Interval, Received, Source, Trace } from '@notebook/domain/noteboo
 import { safetyText } from '../../describe/limitWords';
 import { joinParts } from '../../describe/recordWords';
 import {
+  describeDays,
   describeDaysOf,
   describeLot,
   describeReceived,
@@ -86,6 +87,7 @@ function sourceTable(source: Source): ReportTable {
   const remark = joinParts(
     sigpacRef && `SIGPAC ${knownPartOf(sigpacRef)}`,
     describeSource(source, spanish),
+    describeDays(period, spanish),
     rows.length === 0 ? t('trace.nothingReceived') : '',
   );
   return { ...table, remark };

@@ -27,7 +27,7 @@ export function PackSummary({ pack, campaignId }: { pack: Pack; campaignId: stri
     const names = lacks
       .filter((lack) => lack.kind === kind)
       .map(({ subject }) => nameSubject(subject, words));
-    const subtitle = names.slice(0, mostNamed).join(', ') + (names.length > mostNamed ? '…' : '');
+    const subtitle = names.slice(0, mostNamed).join('\n') + (names.length > mostNamed ? '…' : '');
     const title = t(`pack.lacks.${kind}`, { count: names.length });
     return names.length > 0 ? { title, subtitle } : [];
   });
@@ -42,7 +42,7 @@ export function PackSummary({ pack, campaignId }: { pack: Pack; campaignId: stri
             t('pack.index'),
             trace ? t('trace.title') : '',
             hasStore ? t('pack.store') : '',
-            t('papers.count', { count: papers.length }),
+            papers.length > 0 ? t('papers.count', { count: papers.length }) : '',
           )}
         />
       </RowGroup>

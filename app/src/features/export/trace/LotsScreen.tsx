@@ -1,9 +1,13 @@
 import type { Lot } from '@notebook/domain/notebook/lots';
+import { plotIdsIn, plotsOf } from '@notebook/domain/records/envelope';
 import { matchesSearch } from '@notebook/domain/values/text';
 import { type ReactNode, useState } from 'react';
 
+import { readPlots } from '../../../database/queries/farms';
 import { readLots } from '../../../database/queries/lots';
 import { useFarmQuery } from '../../../database/useLiveQuery';
+import { namePlots } from '../../../describe/plotWords';
+import { joinParts } from '../../../describe/recordWords';
 import { describeLot, nameLot } from '../../../describe/traceWords';
 import { useWords } from '../../../i18n/useWords';
 import type { ScreenPropsOf } from '../../../routes';
@@ -20,6 +24,9 @@ export function LotsScreen({ route, navigation }: ScreenPropsOf<'Lots'>): ReactN
   const { t } = words;
   const [search, setSearch] = useState('');
   const lots = useFarmQuery(readLots, farmId);
+  const plots = useFarmQuery(readPlots, farmId);
+  const placeOf = ({ tickets }: Lot) =>
+    namePlots(plotsOf({ plotIds: plotIdsIn(tickets) }, plots), words);
 
   return (
     <Screen title={t('trace.find')} scrolls={false}>
@@ -35,7 +42,7 @@ export function LotsScreen({ route, navigation }: ScreenPropsOf<'Lots'>): ReactN
         renderItem={({ item }) => (
           <Row
             title={nameLot(item, words)}
-            subtitle={describeLot(item, words)}
+            subtitle={joinParts(placeOf(item), describeLot(item, words))}
             onPress={() => navigation.navigate('Trace', { farmId, harvestId: item.tickets[0].id })}
           />
         )}

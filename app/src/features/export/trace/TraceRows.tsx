@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { joinParts } from '../../../describe/recordWords';
 import {
+  describeDays,
   describeDaysOf,
   describeReceived,
   describeSource,
@@ -29,7 +30,7 @@ export function SourceHeading({ source }: { source: Source }): ReactNode {
         {source.plot.name}
       </Text>
       <Text kind="small" tone="neutral">
-        {describeSource(source, words)}
+        {`${describeSource(source, words)}\n${describeDays(source.period, words)}`}
       </Text>
       {source.received.length === 0 && <Text>{words.t('trace.nothingReceived')}</Text>}
     </Column>
