@@ -8,7 +8,6 @@ import { safetyText } from '../../describe/limitWords';
 import { joinParts } from '../../describe/recordWords';
 import {
   describeDays,
-  describeDaysOf,
   describeLot,
   describeReceived,
   describeSource,
@@ -16,6 +15,7 @@ import {
   verdictOn,
 } from '../../describe/traceWords';
 import { describeDose } from '../../describe/treatmentWords';
+import { daysColumn } from '../tables/layouts';
 import { dated, exact, type ReportTable, spanish, tableOf } from '../tables/reportTable';
 import { pestInSpanish } from '../tables/spanishNames';
 import { layOutPages, textStrip } from './layOutPages';
@@ -67,7 +67,7 @@ function sourceTable(source: Source): ReportTable {
   );
 
   const table = tableOf<Row>(`Parcela ${plot.name}`, rows, [
-    { head: 'Fecha', width: 22, cell: (row) => describeDaysOf(row, spanish) },
+    { head: 'Fecha', width: 22, cell: (row) => daysColumn.cell({ ...row, plots: [row.plot] }) },
     { head: 'Registro', width: 22, cell: ({ record }) => t(`terms.recordTypes.${record.type}`) },
     { head: 'Detalle', width: 70, cell: detailOf },
     { head: 'Nº registro', width: 15, cell: ({ line }) => line?.regNo ?? '' },

@@ -47,7 +47,7 @@ export function writeIndexHtml(pack: Pack, { documents, pages }: Packed, madeAt:
       ),
       'Ninguno.',
     ),
-    orElse(findingTable(pack), t('checks.clean')),
+    orElse(findingTable(pack), `${t('checks.clean')}. ${t('checks.scope')}`),
   ];
   const years = yearsOf(pack.books.map(({ campaign }) => campaign));
   const frame = { title, farm, years, madeAt, partialName: partial?.name };
