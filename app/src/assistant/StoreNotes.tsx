@@ -12,7 +12,7 @@ import type { Assistant } from './useAssistant';
 export function StoreNotes({ assistant, uses }: { assistant: Assistant; uses: Use[] }): ReactNode {
   const words = useWords();
   const { stock, values, purpose } = assistant;
-  const job = { date: values.date, recordIds: savedPartsOf(purpose).map(({ id }) => id) };
+  const job = { date: values.date, saved: savedPartsOf(purpose) };
 
   return uses
     .flatMap((use) => shortfallOf(stock, use, job) ?? [])

@@ -5,6 +5,8 @@ import { readInSlices } from './runInSlices';
 
 type Reading<Result> = { queries: (() => Result)[]; results: Result[] | null; done: number };
 
+const nothingToRead = { results: [], done: 0 };
+
 /**
  * Live results of many queries, read a few at a time with the screen free. `queries` is memoised, and
  * each is made by `changes.remember`. The results are null until all of these queries have been read.
@@ -17,6 +19,7 @@ export function useSlicedQueries<Result>(
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);
 
   useEffect(() => {
+    if (queries.length === 0) return;
     let shown: Result[] | null = null;
     let isGone = false;
     let isQueued = false;
@@ -48,5 +51,6 @@ export function useSlicedQueries<Result>(
 
   // As a live query's would, the failure reaches the screen's error boundary.
   if (failure) throw failure.error;
+  if (queries.length === 0) return nothingToRead;
   return reading?.queries === queries ? reading : { results: null, done: 0 };
 }

@@ -9,7 +9,7 @@ const sprayed = aTreatment({ id: 'sprayed', date: '2027-06-10', line: { totalPro
 function shortOf(line, job = {}, counts = []) {
   const stock = stockOf({ purchases: [aPurchase()], counts, records: [sprayed] });
   const use = productUse(aProductLine(line));
-  return shortfallOf(stock.map(fromLastCount), use, { date: '2027-06-10', recordIds: [], ...job });
+  return shortfallOf(stock.map(fromLastCount), use, { date: '2027-06-10', saved: [], ...job });
 }
 
 test('a job that needs more than is left falls short, and one that needs all of it does not', () => {
@@ -18,7 +18,7 @@ test('a job that needs more than is left falls short, and one that needs all of 
 });
 
 test('an edit does not count against itself', () => {
-  const edit = { recordIds: ['sprayed'] };
+  const edit = { saved: [sprayed] };
 
   expect(shortOf({ totalProduct: '20' }, edit)).toBeNull();
   expect(shortOf({ totalProduct: '21' }, edit)).toMatchObject({ left: '20' });
@@ -37,6 +37,6 @@ test('only a job that comes after the last count can fall short of it', () => {
   const line = { totalProduct: '15' };
 
   expect(shortOf(line, { date: '2027-06-09' }, counts)).toBeNull();
-  expect(shortOf(line, { recordIds: ['sprayed'] }, counts)).toBeNull();
+  expect(shortOf(line, { saved: [sprayed] }, counts)).toBeNull();
   expect(shortOf(line, {}, counts)).toMatchObject({ left: '4' });
 });

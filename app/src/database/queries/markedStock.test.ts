@@ -4,7 +4,7 @@ import { aCampaign, aFarm, aPlot, aTreatment } from '../../../../test/support/bu
 import { aProduct, openCatalogue } from '../../../../test/support/catalogue';
 import { localDataWith } from '../../../../test/support/localData';
 import { anItem, aPurchase, aStockCount } from '../../../../test/support/stock';
-import { readMarkedStock, readStoredNumbers } from './markedStock';
+import { readMarkedStock } from './markedStock';
 
 const catalogue = openCatalogue([
   aProduct({ regNo: 'ES-00381', status: 'withdrawn', withdrawnOn: '2027-06-05' }),
@@ -20,8 +20,12 @@ function markedIn(rows) {
     plots: [aPlot({ id: 'plot' })],
     ...rows,
   });
-  const registrations = readRegistrations(catalogue, readStoredNumbers(db));
-  return readMarkedStock(db, 'farmer', registrations, '2027-06-15');
+  return readMarkedStock(
+    db,
+    'farm',
+    (regNo) => readRegistrations(catalogue, [regNo]),
+    '2027-06-15',
+  );
 }
 
 test('a withdrawn product is marked with what is left, however its number was typed', () => {

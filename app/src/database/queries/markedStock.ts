@@ -6,54 +6,43 @@ import type { Decimal } from '@notebook/domain/values/decimal';
 import { sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
-import { bodyField, jsonField } from '../bodyField';
-import { purchases, stockCounts } from '../tables/rows';
-import { readFarmHeadings } from './farms';
+import { bodyField } from '../bodyField';
+import { farms } from '../tables/rows';
 import { readStocks } from './stock';
 
 export type MarkedStock = {
   farmId: string;
-  farmName: string;
   key: string;
   item: Item;
   left: Decimal;
   marks: StockMark[];
 };
 
-/** The register numbers of the products that any farm has bought or counted. */
-export function readStoredNumbers(db: Database): string[] {
-  const item = sql`item`;
-  return db
-    .values<[string]>(
-      sql`SELECT DISTINCT ${jsonField<Item>(item, 'code')} FROM (
-        SELECT line.value -> 'item' AS item
-        FROM purchases, json_each(${bodyField(purchases, 'lines')}) AS line WHERE deleted = 0
-        UNION ALL SELECT ${bodyField(stockCounts, 'item')} FROM stock_counts WHERE deleted = 0)
-      WHERE ${jsonField<Item>(item, 'kind')} = 'product'`,
-    )
-    .map(([code]) => code);
+/** The names, by id, of the farms that have a purchase or a count. */
+export function readStoreNames(db: Database): Map<string, string> {
+  const isLive = sql`farm_id = farms.id AND deleted = 0`;
+  return new Map(
+    db.values<[string, string]>(sql`
+      SELECT id, ${bodyField(farms, 'name')} AS name FROM farms
+      WHERE deleted = 0 AND (EXISTS (SELECT 1 FROM purchases WHERE ${isLive})
+        OR EXISTS (SELECT 1 FROM stock_counts WHERE ${isLive}))
+      ORDER BY name, id`),
+  );
 }
 
-/** Of every farm, in a fixed number of queries. It opens only the records of items that may be marked. */
+/** A use can only take a mark away, so it opens the records of only those items that would have one. */
 export function readMarkedStock(
   db: Database,
-  userId: string,
-  registrations: Registrations,
+  farmId: string,
+  registrationsOf: (regNo: string) => Registrations,
   today: Day,
 ): MarkedStock[] {
-  const marksOn = (stocked: StockItem) => marksOf(stocked, registrations, today);
+  const marksOn = (stocked: StockItem) =>
+    marksOf(stocked, registrationsOf(stocked.item.code), today);
   const isMarked = (stocked: StockItem) => marksOn(stocked).length > 0;
-  const farms = readFarmHeadings(db, userId);
-  const stocks = readStocks(
-    db,
-    farms.map(({ id }) => id),
-    isMarked,
-  );
 
-  return farms.flatMap(({ id: farmId, name: farmName }) =>
-    (stocks.get(farmId) ?? []).filter(isMarked).map((stocked) => {
-      const { key, item, left } = stocked;
-      return { farmId, farmName, key, item, left, marks: marksOn(stocked) };
-    }),
-  );
+  return (readStocks(db, [farmId], isMarked).get(farmId) ?? []).filter(isMarked).map((stocked) => {
+    const { key, item, left } = stocked;
+    return { farmId, key, item, left, marks: marksOn(stocked) };
+  });
 }

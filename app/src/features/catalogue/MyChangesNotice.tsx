@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { useMarkedStock } from '../../catalogue/useMarkedStock';
 import { useMyChanges } from '../../catalogue/useMyChanges';
+import { useMarkedStock } from '../../components/store/useMarkedStock';
 import { useWords } from '../../i18n/useWords';
 import { Notice } from '../../ui/Notice';
 
@@ -10,7 +10,7 @@ export function MyChangesNotice(): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
   const count = useMyChanges().unseenCount;
-  const storedCount = useMarkedStock().filter(({ isSeen }) => !isSeen).length;
+  const storedCount = (useMarkedStock() ?? []).filter(({ isSeen }) => !isSeen).length;
   if (count + storedCount === 0) return null;
 
   const changed = count > 0 && t('changes.count', { count });

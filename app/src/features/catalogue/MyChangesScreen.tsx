@@ -7,9 +7,9 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
-import { type StoreChange, useMarkedStock } from '../../catalogue/useMarkedStock';
 import { type MyChange, useMyChanges } from '../../catalogue/useMyChanges';
 import { StockMarkTag } from '../../components/store/StockMarks';
+import { type StoreChange, useMarkedStock } from '../../components/store/useMarkedStock';
 import { useLocalData } from '../../database/localData';
 import { markSeen } from '../../database/queries/seenChanges';
 import { joinParts } from '../../describe/recordWords';
@@ -40,7 +40,8 @@ export function MyChangesScreen(): ReactNode {
   const local = useLocalData();
   const errorLog = useErrorLog();
   const { changes } = useMyChanges();
-  const stored = useMarkedStock();
+  const marked = useMarkedStock();
+  const stored = marked ?? [];
   // As text, so that a write that fails is not tried again at every redraw.
   const unseenKeys = [
     ...changes.flatMap(({ key, isSeen }) => (isSeen ? [] : key)),
@@ -71,11 +72,13 @@ export function MyChangesScreen(): ReactNode {
           return 'marks' in item ? <StoredRow stored={item} /> : <ChangeRow change={item} />;
         }}
         ListEmptyComponent={
-          <EmptyState
-            icon="book-check-outline"
-            title={t('changes.emptyTitle')}
-            text={t('changes.emptyText')}
-          />
+          marked && (
+            <EmptyState
+              icon="book-check-outline"
+              title={t('changes.emptyTitle')}
+              text={t('changes.emptyText')}
+            />
+          )
         }
       />
     </Screen>

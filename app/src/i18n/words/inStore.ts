@@ -1,7 +1,7 @@
 const en = {
   marks: {
     withdrawn: 'Withdrawn from the register',
-    withdrawnPast: 'Withdrawn. Last day of use: {{day}}',
+    withdrawnPast: 'Withdrawn.\nLast day of use: {{day}}',
     withdrawnSoon: 'To be withdrawn. Use it by {{day}}',
     authorisationPast: 'Its authorisation ran out on {{day}}',
     authorisationSoon: 'Authorised until {{day}}',
@@ -35,7 +35,7 @@ const en = {
 const es: typeof en = {
   marks: {
     withdrawn: 'Cancelado en el registro',
-    withdrawnPast: 'Cancelado. Último día de uso: {{day}}',
+    withdrawnPast: 'Cancelado.\nÚltimo día de uso: {{day}}',
     withdrawnSoon: 'Se va a cancelar. Úsalo hasta el {{day}}',
     authorisationPast: 'Su autorización caducó el {{day}}',
     authorisationSoon: 'Autorizado hasta el {{day}}',
