@@ -1,5 +1,6 @@
 import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
 import { hectaresIn } from '@notebook/domain/outlines/geometry';
+import type { SubjectRow } from '@notebook/domain/papers/papersOf';
 import type { PhotoSubject } from '@notebook/domain/photos/photo';
 import { plotsOf } from '@notebook/domain/records/envelope';
 import { type ByTable, forTable, type TableBody } from '@notebook/domain/rows/forTable';
@@ -14,8 +15,11 @@ import { campaignFacts, farmFacts, machineFacts, personFacts, plotFacts } from '
 import { countFacts, purchaseFacts } from './storeWords';
 import { lineFacts, recommendationFacts } from './treatmentFacts';
 
+/** Only a paper's version needs `paperSubjects`. */
+export type VersionNames = FarmNames & { paperSubjects?: SubjectRow[] };
+
 // A version holds only a decision. Whether it is treated or applied follows from other rows.
-const factsByTable: ByTable<Fact[], [Words, FarmNames]> = {
+const factsByTable: ByTable<Fact[], [Words, VersionNames]> = {
   farms: farmFacts,
   plots: plotFacts,
   outlines: ({ plotId, sigpacRef, geometry }, { t, format }, names) => [
@@ -84,7 +88,10 @@ const factsByTable: ByTable<Fact[], [Words, FarmNames]> = {
   signatures: () => [],
   purchases: purchaseFacts,
   stock_counts: countFacts,
-  papers: (paper, words) => [...paperFacts(paper, words), removedPhotosFact(paper, words)],
+  papers: (paper, words, { paperSubjects = [] }) => [
+    ...paperFacts(paper, words, paperSubjects),
+    removedPhotosFact(paper, words),
+  ],
 };
 
 function removedPhotosFact({ removedPhotoIds }: PhotoSubject, { t }: Pick<Words, 't'>): Fact {
@@ -92,7 +99,7 @@ function removedPhotosFact({ removedPhotoIds }: PhotoSubject, { t }: Pick<Words,
 }
 
 /** Every field in people's words, so that two versions of a row of any table can be compared. */
-export function factsOfVersion(version: TableBody, words: Words, names: FarmNames): Fact[] {
+export function factsOfVersion(version: TableBody, words: Words, names: VersionNames): Fact[] {
   return forTable(factsByTable, version, words, names);
 }
 

@@ -33,10 +33,17 @@ export function describePaper({ day, validUntil, files }: FiledPaper, words: Wor
   );
 }
 
-export function paperFacts({ kind, title, date, validUntil }: PaperBody, words: Words): Fact[] {
+export function paperFacts(
+  { kind, title, date, validUntil, subject }: PaperBody,
+  words: Words,
+  subjects: SubjectRow[],
+): Fact[] {
   const { t, format } = words;
+  const row = subjects.find(({ body }) => body.id === subject.id);
+  const day = row && 'date' in row.body ? format.day(row.body.date) : '';
   return [
     fact(t('papers.kind'), t(`papers.kinds.${kind}`)),
+    fact(t('papers.attachedTo'), row ? joinParts(nameSubject(row, words), day) : ''),
     fact(t('papers.name'), title),
     fact(t('common.date'), format.day(date)),
     fact(t('papers.validUntil'), validUntil && format.day(validUntil)),

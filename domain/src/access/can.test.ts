@@ -21,8 +21,13 @@ test('an advisor may not reopen a campaign, choose who has access, or delete the
   ]);
 });
 
-test('a guest may only read the notebook and leave', () => {
-  expect(actions.filter((action) => can('guest', action, atBest))).toEqual(['read', 'leave']);
+test('a guest may only read the notebook and its papers, and leave', () => {
+  expect(actions.filter((action) => can('guest', action, atBest))).toEqual([
+    'read',
+    'open-paper',
+    'open-field-paper',
+    'leave',
+  ]);
 });
 
 test.each([

@@ -6,6 +6,8 @@ export type Action =
   | 'read'
   | 'read-messages'
   | 'get-alerts'
+  | 'open-paper'
+  | 'open-field-paper'
   | `write:${TableName}`
   | 'upload-photo'
   | 'close-campaign'
@@ -26,6 +28,9 @@ export const permissions: Record<Action, Record<ActiveRole, Permission>> = {
   read: { owner: 'yes', advisor: 'yes', worker: 'yes', guest: 'yes' },
   'read-messages': { owner: 'yes', advisor: 'yes', worker: 'yes', guest: 'no' },
   'get-alerts': { owner: 'yes', advisor: 'yes', worker: 'yes', guest: 'no' },
+  // A paper's files, which show prices and personal details. Read these two through `mayOpenPaper`.
+  'open-paper': { owner: 'yes', advisor: 'yes', worker: 'own-rows', guest: 'yes' },
+  'open-field-paper': { owner: 'yes', advisor: 'yes', worker: 'yes', guest: 'yes' },
 
   'write:farms': { owner: 'yes', advisor: 'yes', worker: 'no', guest: 'no' },
   'write:plots': { owner: 'yes', advisor: 'yes', worker: 'no', guest: 'no' },

@@ -1,4 +1,5 @@
 import type { Role } from '../farms/member';
+import type { Paper, PaperKind } from '../papers/paper';
 import type { TableName } from '../rows/tables';
 import { can } from './can';
 
@@ -21,4 +22,16 @@ export function mayChange(
     isOwnRow: rows.every(({ authorId }) => authorId === userId),
     isNewRow: rows.length === 0,
   });
+}
+
+/** Whoever sprays may be asked for these. */
+const fieldPaperKinds: PaperKind[] = ['label', 'inspection'];
+
+/** Whether someone may see a paper's pictures and PDFs. Every member sees that it is there. */
+export function mayOpenPaper(
+  { userId, role }: Editor,
+  { kind, authorId }: Pick<Paper, 'kind' | 'authorId'>,
+): boolean {
+  const action = fieldPaperKinds.includes(kind) ? 'open-field-paper' : 'open-paper';
+  return can(role, action, { isOwnRow: authorId === userId });
 }

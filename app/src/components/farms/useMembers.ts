@@ -1,7 +1,8 @@
 import { can } from '@notebook/domain/access/can';
 import type { Action } from '@notebook/domain/access/permissions';
-import { mayChange } from '@notebook/domain/access/rowAccess';
+import { mayChange, mayOpenPaper } from '@notebook/domain/access/rowAccess';
 import { type Member, roleAmong } from '@notebook/domain/farms/member';
+import type { Paper } from '@notebook/domain/papers/paper';
 import type { TableName } from '@notebook/domain/rows/tables';
 import { useCallback, useSyncExternalStore } from 'react';
 
@@ -15,6 +16,7 @@ export type Members = {
   may(action: Action): boolean;
   /** Whether they may edit or delete all of these rows. */
   mayChange(table: TableName, ...rows: { authorId: string }[]): boolean;
+  mayOpen(paper: Paper): boolean;
   nameOf(userId: string): string;
 };
 
@@ -31,6 +33,7 @@ export function useMembers(farmId: string): Members {
     members,
     may: (action) => can(role, action, { accountType: user.role, isOwnRow: true }),
     mayChange: (table, ...rows) => mayChange({ userId: user.id, role }, table, rows),
+    mayOpen: (paper) => mayOpenPaper({ userId: user.id, role }, paper),
     nameOf: (userId) =>
       userId === user.id ? user.displayName : memberFor(userId)?.displayName || t('common.someone'),
   };

@@ -7,7 +7,7 @@ import type { SharedFile, ShareSheet } from '../../services/sharing';
 const pieceBytes = 128 * 1024;
 
 /** The format's offsets have 32 bits, and fflate would let them run over into a broken file. */
-const mostBytes = 2 ** 32 - 1;
+const mostBytesOfFormat = 2 ** 32 - 1;
 
 export class ZipTooLargeError extends Error {}
 
@@ -24,6 +24,7 @@ export async function shareZip(
   shareSheet: Pick<ShareSheet, 'startFile'>,
   stem: string,
   fill: (zip: ZipFile) => Promise<boolean>,
+  mostBytes = mostBytesOfFormat,
 ): Promise<void> {
   const file = shareSheet.startFile({ name: `${stem}.zip`, mimeType: 'application/zip' });
   const pieces: Uint8Array[] = [];

@@ -39,7 +39,8 @@ function PaperDetail({ paper }: { paper: FiledPaper }): ReactNode {
   const { t, format } = words;
   const local = useLocalData();
   const { navigate } = useNavigation();
-  const mayEdit = useMembers(farmId).mayChange('papers', row);
+  const { mayChange, mayOpen } = useMembers(farmId);
+  const mayEdit = mayChange('papers', row);
   const isClosed = useIsClosed(farmId, day);
   const { syncState } = useStateWithPhotos(farmId)(row);
   const name = namePaper(paper, words);
@@ -62,7 +63,11 @@ function PaperDetail({ paper }: { paper: FiledPaper }): ReactNode {
         </Row>
       </RowGroup>
       <RowSyncNotice table="papers" rowId={id} />
-      <PhotoGallery farmId={farmId} subjectId={id} />
+      {mayOpen(paper) ? (
+        <PhotoGallery farmId={farmId} subjectId={id} />
+      ) : (
+        <Notice icon="lock-outline" text={t('papers.withheld')} />
+      )}
       <Facts
         facts={[
           fact(t('papers.kind'), t(`papers.kinds.${kind}`)),
@@ -72,7 +77,7 @@ function PaperDetail({ paper }: { paper: FiledPaper }): ReactNode {
       />
       {attachedTo === null && <Notice icon="link-variant-off" text={t('papers.outlived')} />}
       {mayEdit && isClosed && <Notice icon="lock-outline" text={t('papers.closed')} />}
-      <OthersEntryNotice farmId={farmId} table="papers" rows={[row]} />
+      {mayOpen(paper) && <OthersEntryNotice farmId={farmId} table="papers" rows={[row]} />}
       <HistoryRow table="papers" row={row} />
       {mayEdit && !isClosed && (
         <DeleteButton

@@ -1,6 +1,7 @@
 import { mostBytesPerPhoto } from '@notebook/domain/api/photos';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { setRole } from '../../../../server/src/database/queries/members';
 import { aPerson, saved } from '../../../../test/support/builders';
 import { aPaper, newPdf } from '../../../../test/support/papers';
 import { openFarm, rowsOn, seed } from '../../../../test/support/phone/app';
@@ -81,6 +82,21 @@ test('another phone fetches a PDF when it is opened, and shares it under its nam
 
   const { name, mimeType, content } = await sharedFileOf(advisor);
   expect([name, mimeType, bytes.equals(content)]).toEqual(['F-17.pdf', 'application/pdf', true]);
+});
+
+test('a worker is told why the owner’s paper does not open', async () => {
+  const { server, advisor: worker } = await linkedPhones({
+    papers: [aPaper({ title: 'Lease' })],
+    photos: [saved(newPdf().change.body)],
+  });
+  setRole(server.db, 'farm', worker.user.id, 'worker', null);
+  await syncUnseen(worker);
+
+  await launchOnFarm(worker);
+  await tapEach('Farm', 'Papers', 'Lease');
+
+  await see(/As a worker, you can open the papers that you added/);
+  expect(screen.queryByText('Open or share')).toBeNull();
 });
 
 test('an analysis takes its report from its page', async () => {

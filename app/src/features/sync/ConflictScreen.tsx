@@ -5,7 +5,6 @@ import { type ReactNode, useState } from 'react';
 import { GoneScreen } from '../../components/GoneScreen';
 import { useLocalData } from '../../database/localData';
 import { mayWrite } from '../../database/mayWrite';
-import { readFarmNames } from '../../database/queries/farmNames';
 import { readStuckChanges } from '../../database/queries/outbox';
 import type { OutboxChange } from '../../database/tables/outbox';
 import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
@@ -20,6 +19,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { headlineOfSides, pairVersions, readSides } from './entryVersions';
+import { readVersionNames } from './readVersionNames';
 import { VersionCard } from './VersionCard';
 
 export function ConflictScreen({ route }: ScreenPropsOf<'Conflict'>): ReactNode {
@@ -52,7 +52,7 @@ function Choice({
   const navigation = useNavigation();
   const local = useLocalData();
   const saveOnce = useSaveOnce();
-  const names = useFarmQuery(readFarmNames, change.farmId);
+  const names = useFarmQuery(readVersionNames, change.farmId);
   const [prefersMine, setPrefersMine] = useState(
     theirs === null || mine.updatedAt >= theirs.updatedAt,
   );

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { useMembers } from '../../components/farms/useMembers';
 import { SyncMark } from '../../components/sync/SyncMark';
-import { readFarmNames } from '../../database/queries/farmNames';
 import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
@@ -11,6 +10,7 @@ import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { type EntryVersion, pairVersions, readHistory } from './entryVersions';
+import { readVersionNames } from './readVersionNames';
 
 export function RowHistoryScreen({ route }: ScreenPropsOf<'RowHistory'>): ReactNode {
   const { t } = useWords();
@@ -38,7 +38,7 @@ type Props = {
 function ChangeCard({ farmId, version, previous, isSent }: Props): ReactNode {
   const words = useWords();
   const { t, format } = words;
-  const names = useFarmQuery(readFarmNames, farmId);
+  const names = useFarmQuery(readVersionNames, farmId);
   const { nameOf } = useMembers(farmId);
   const name = nameOf(version.editorId);
   const pairs = pairVersions(previous ?? version, version, words, names);

@@ -1,4 +1,3 @@
-import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
 import type { RecordBody } from '@notebook/domain/records/record';
 import { groupBySave } from '@notebook/domain/rows/revisions';
 
@@ -14,7 +13,12 @@ import { readSentVersions } from '../../database/log';
 import type { OutboxChange } from '../../database/tables/outbox';
 import type { RowKey, Version } from '../../database/versions';
 import { pairJobFacts } from '../../describe/factsOfJob';
-import { type FactPair, factsOfVersion, pairFacts } from '../../describe/factsOfVersion';
+import {
+  type FactPair,
+  factsOfVersion,
+  pairFacts,
+  type VersionNames,
+} from '../../describe/factsOfVersion';
 import { headlineOf } from '../../describe/headlineOf';
 import { joinParts } from '../../describe/recordWords';
 import type { Words } from '../../i18n/useWords';
@@ -67,7 +71,7 @@ export function pairVersions(
   one: EntryVersion,
   other: EntryVersion | null,
   words: Words,
-  names: FarmNames,
+  names: VersionNames,
 ): FactPair[] {
   if (one.parts) return pairJobFacts(one.parts, other?.parts ?? [], words, names);
   return pairFacts(

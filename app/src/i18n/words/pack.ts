@@ -21,6 +21,10 @@ const en = {
     analysis_one: '1 analysis with no report',
     analysis_other: '{{count}} analyses with no report',
   },
+  withheld_one:
+    '1 paper stays out, since a worker cannot open it. For a whole pack, ask the owner.',
+  withheld_other:
+    '{{count}} papers stay out, since a worker cannot open them. For a whole pack, ask the owner.',
   share: 'Make and share',
   progress: 'Making the pack',
   failed: 'The pack could not be made. See that the phone has room for it, and try again.',
@@ -59,6 +63,10 @@ const es: typeof en = {
     analysis_one: '1 análisis sin boletín',
     analysis_other: '{{count}} análisis sin boletín',
   },
+  withheld_one:
+    '1 documento se queda fuera, porque un trabajador no puede abrirlo. Pide el dosier completo al titular.',
+  withheld_other:
+    '{{count}} documentos se quedan fuera, porque un trabajador no puede abrirlos. Pide el dosier completo al titular.',
   share: 'Crear y compartir',
   progress: 'Creando el dosier',
   failed:

@@ -72,6 +72,9 @@ const en = {
   },
   addReport: 'Attach the report',
   addLabel: 'Attach the label of {{product}}',
+  withheld:
+    'It may show prices or personal details. As a worker, you can open the papers that you added, labels and machines’ certificates.',
+  attachedTo: 'Attached to',
   outlived: 'What it was attached to has been deleted. The paper stays until you delete it.',
   closed:
     'Its campaign is closed. You can add to this paper, but not remove anything or move it to another campaign.',
@@ -154,6 +157,9 @@ const es: typeof en = {
   },
   addReport: 'Adjuntar el boletín',
   addLabel: 'Adjuntar la etiqueta de {{product}}',
+  withheld:
+    'Puede llevar precios o datos personales. Como trabajador, puedes abrir los documentos que añadas tú, las etiquetas y los certificados de las máquinas.',
+  attachedTo: 'Adjunto a',
   outlived:
     'Se ha eliminado aquello a lo que iba adjunto. El documento se queda hasta que lo elimines.',
   closed:

@@ -13,8 +13,7 @@ const en = {
   obstacles: {
     'too-large':
       'It is larger than the server lets in. It stays on this phone, and goes once the limit is raised. Write to support.',
-    refused:
-      'The server did not take it as a photo. The file may be damaged: remove it and add it again.',
+    refused: 'The server did not take the file. It may be damaged: remove it and add it again.',
     unreadable: 'This phone could not read its file. If it goes on, remove it and add it again.',
     stalled:
       'Sending it was cut off several times. It stays on this phone, and the app will try again later.',
@@ -40,9 +39,9 @@ const es: typeof en = {
     'too-large':
       'Ocupa más de lo que admite el servidor. Se queda en este móvil y se enviará cuando suban el límite. Escribe a soporte.',
     refused:
-      'El servidor no la ha aceptado como foto. El archivo puede estar dañado: quítala y añádela de nuevo.',
+      'El servidor no ha aceptado el archivo. Puede estar dañado: quítalo y añádelo de nuevo.',
     unreadable:
-      'Este móvil no ha podido leer su archivo. Si se repite, quítala y añádela de nuevo.',
+      'Este móvil no ha podido leer el archivo. Si se repite, quítalo y añádelo de nuevo.',
     stalled:
       'El envío se ha cortado varias veces. Se queda en este móvil y la aplicación lo intentará más tarde.',
   },

@@ -21,7 +21,7 @@ const en = {
   signedOut:
     'Sign in again to send your work. It is all safe on this phone, and you can go on recording.',
   photosOverQuota:
-    'A farm’s owner has no room for more photos on this server. They stay on this phone until there is. Write to support.',
+    'A farm’s owner has no room for more photos or PDFs on this server. They stay on this phone until there is. Write to support.',
   phoneFailed: 'Something on this phone stopped the last sync. If it goes on, write to support.',
   absences: {
     unlinked: 'You are no longer linked to {{name}}.',
@@ -67,7 +67,7 @@ const en = {
   adoptAll: 'Save all as mine',
   shareAll: 'Share all',
   nextPhoto: 'Photo {{number}} of {{total}}',
-  nextPhotoText: 'Photos are shared one at a time.',
+  nextPhotoText: 'Photos and PDFs are shared one at a time.',
   sharePhoto: 'Share photo {{number}}',
   open: 'Open',
   discardAll: 'Discard all',
@@ -114,7 +114,7 @@ const es: typeof en = {
   signedOut:
     'Vuelve a entrar para enviar tu trabajo. Todo está a salvo en este teléfono y puedes seguir anotando.',
   photosOverQuota:
-    'El titular de una explotación no tiene sitio para más fotos en este servidor. Se quedan en este móvil hasta que lo haya. Escribe a soporte.',
+    'El titular de una explotación no tiene sitio para más fotos ni PDF en este servidor. Se quedan en este móvil hasta que lo haya. Escribe a soporte.',
   phoneFailed:
     'Algo en este móvil ha impedido la última sincronización. Si se repite, escribe a soporte.',
   absences: {
@@ -164,7 +164,7 @@ const es: typeof en = {
   adoptAll: 'Guardar todo como mío',
   shareAll: 'Compartir todo',
   nextPhoto: 'Foto {{number}} de {{total}}',
-  nextPhotoText: 'Las fotos se comparten de una en una.',
+  nextPhotoText: 'Las fotos y los PDF se comparten de uno en uno.',
   sharePhoto: 'Compartir la foto {{number}}',
   open: 'Abrir',
   discardAll: 'Descartar todo',

@@ -1,4 +1,3 @@
-import { isPhotoShown } from '@notebook/domain/photos/photo';
 import { type BodyOf, type TableName, tableNames } from '@notebook/domain/rows/tables';
 import type { Period } from '@notebook/domain/values/period';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
@@ -88,17 +87,12 @@ export function liveRowsIn<Table extends 'records' | 'trap_counts'>(
   return db.select().from(table).where(where).all() as StoredRow<Table>[];
 }
 
+/** Deleted ones too. */
 export function photosNaming(db: Database, farmId: string, sha256: string): StoredRow<'photos'>[] {
   const { photos } = rowTables;
   const namesFile = sql`${photos.body} ->> 'sha256' = ${sha256}`;
-  const where = and(eq(photos.farmId, farmId), eq(photos.deleted, false), namesFile);
+  const where = and(eq(photos.farmId, farmId), namesFile);
   return db.select().from(photos).where(where).all() as StoredRow<'photos'>[];
-}
-
-export function hasShownPhoto(db: Database, farmId: string, sha256: string): boolean {
-  return photosNaming(db, farmId, sha256).some(({ id, body }) =>
-    isPhotoShown(id, findRow(db, body.subjectTable, body.subjectId)),
-  );
 }
 
 export function writeRow(db: Database, table: TableName, row: AnyRow): void {

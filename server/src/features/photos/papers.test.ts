@@ -122,3 +122,53 @@ test.each([
 
   expect(await answerTo(farm.owner, changes[what](farm))).toBe(answer);
 });
+
+test.each([
+  ['invoice', 403],
+  ['card', 403],
+  ['contract', 403],
+  ['other', 403],
+  ['label', 200],
+  ['inspection', 200],
+])('a worker who asks for the file of the owner’s %s gets %i', async (kind, status) => {
+  const { worker, pdf } = await startWithPaper({ kind });
+
+  expect((await worker.get(pdf.url)).status).toBe(status);
+});
+
+test('a worker opens the invoice that they added, and so does the owner', async () => {
+  const { worker, owner } = await startServerWithEveryRole();
+  const { change, url, bytes } = newPdf();
+  await worker.push(creationOf('papers', aPaper({ kind: 'invoice' })), change);
+  await worker.put(url, bytes);
+
+  expect([(await worker.get(url)).status, (await owner.get(url)).status]).toEqual([200, 200]);
+});
+
+function labelNaming({ sha256 }) {
+  const { change } = newPdf('label');
+  return [
+    creationOf('papers', aPaper({ id: 'label', kind: 'label' })),
+    { ...change, body: { ...change.body, sha256 } },
+  ];
+}
+
+test.each([
+  ['worker', 403],
+  ['owner', 200],
+])('once the %s files an invoice’s file as a label, a worker gets %i', async (who, status) => {
+  const farm = await startWithPaper({ kind: 'invoice' });
+
+  await farm[who].push(...labelNaming(farm.pdf));
+
+  expect((await farm.worker.get(farm.pdf.url)).status).toBe(status);
+});
+
+test('a deleted file stays closed to a worker who names it in a paper of their own', async () => {
+  const { owner, worker, pdf } = await startWithPaper({ kind: 'invoice' });
+  await owner.push(deletionOf(pdf.change));
+
+  await worker.push(...labelNaming(pdf));
+
+  expect((await worker.get(pdf.url)).status).toBe(403);
+});

@@ -6,7 +6,6 @@ import type { FastifyInstance } from 'fastify';
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 
-import { hasShownPhoto } from '../../database/queries/rows';
 import { requireAccess } from '../../http/access';
 import { ApiError } from '../../http/errors';
 import { parse } from '../../http/parse';
@@ -14,6 +13,7 @@ import { done } from '../../http/route';
 import { takeBodiesAsBytes } from '../../http/takeBodiesAsBytes';
 import type { Services } from '../../services';
 import { fileTypeOf, photoPathOf } from './photoFiles';
+import { requireFileAccess } from './requireFileAccess';
 import { storePhoto } from './storePhoto';
 
 const photoParamsShape = type({ farmId: idShape, sha256: sha256Shape });
@@ -42,10 +42,7 @@ export function photoRoutes(server: FastifyInstance, services: Services): void {
 
   server.get('/farms/:farmId/photos/:sha256', async (request, reply) => {
     const { farmId, sha256 } = parse(photoParamsShape, request.params);
-    requireAccess(db, request.user, farmId, 'read');
-    // A removed photo's file stays until the farm is purged, since a conflict can bring it back.
-    if (!hasShownPhoto(db, farmId, sha256))
-      throw new ApiError('not-found', 'No photo row of this farm names that file.');
+    requireFileAccess(db, requireAccess(db, request.user, farmId, 'read'), sha256);
 
     const path = photoPathOf(dataDir, farmId, sha256);
     if (!existsSync(path)) throw new ApiError('not-found', 'That photo has not arrived.');

@@ -26,7 +26,7 @@ export async function storePhoto(
   if (!existsSync(path)) {
     const isWanted = missingPhotosOf(db, farmId).includes(sha256);
     if (!isWanted) throw new ApiError('not-found', 'No photo row of this farm names that file.');
-    const rows = photosNaming(db, farmId, sha256);
+    const rows = photosNaming(db, farmId, sha256).filter(({ deleted }) => !deleted);
     if (!rows.some(({ body }) => (body.pdfName !== undefined) === (fileType === pdfType)))
       throw wrongType();
     await requireRoomForPhoto(services, farmId, bytes.length);

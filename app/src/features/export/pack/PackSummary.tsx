@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useMembers } from '../../../components/farms/useMembers';
 import { nameSubject } from '../../../describe/paperWords';
 import { joinParts } from '../../../describe/recordWords';
 import { useWords } from '../../../i18n/useWords';
 import { yearsOf } from '../../../reports/pdf/writePagesHtml';
 import { RowGroup } from '../../../ui/Card';
+import { Notice } from '../../../ui/Notice';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { askedKinds, lacksOf } from './lacks';
@@ -19,9 +21,11 @@ export function PackSummary({ pack, campaignId }: { pack: Pack; campaignId: stri
   const { t } = words;
   const { navigate } = useNavigation();
   const { books, trace, stock, papers, period } = pack;
+  const farmId = books[0].farm.id;
+  const openCount = papers.filter(useMembers(farmId).mayOpen).length;
   const lacks = lacksOf(pack);
   const hasStore = stock.some(({ movements }) => movements.some(({ date }) => date <= period.end));
-  const openPapers = () => navigate('Papers', { farmId: books[0].farm.id, campaignId });
+  const openPapers = () => navigate('Papers', { farmId, campaignId });
 
   const missing = askedKinds.flatMap((kind) => {
     const names = lacks
@@ -42,10 +46,16 @@ export function PackSummary({ pack, campaignId }: { pack: Pack; campaignId: stri
             t('pack.index'),
             trace ? t('trace.title') : '',
             hasStore ? t('pack.store') : '',
-            papers.length > 0 ? t('papers.count', { count: papers.length }) : '',
+            openCount > 0 ? t('papers.count', { count: openCount }) : '',
           )}
         />
       </RowGroup>
+      {openCount < papers.length && (
+        <Notice
+          icon="lock-outline"
+          text={t('pack.withheld', { count: papers.length - openCount })}
+        />
+      )}
       {missing.length > 0 && (
         <Section title={t('pack.missing')}>
           <RowGroup>

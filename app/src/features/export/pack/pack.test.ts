@@ -82,7 +82,11 @@ test('a pack of some plots has only their products and papers', () => {
 
 test('the index has the check’s findings, and a partial one only those of its plots', () => {
   const [whole, partial] = [{}, { plotIds: ['north'] }].map((limit) => {
-    const html = writeIndexHtml(packWith({ limit }), { documents: [], pages: [] }, '2027-06-15');
+    const html = writeIndexHtml(
+      packWith({ limit }),
+      { documents: [], pages: [], withheld: [] },
+      '2027-06-15',
+    );
     return tablesOfPdf(html)
       ['Revisión del cuaderno'].map((row) => row.Dónde)
       .join();

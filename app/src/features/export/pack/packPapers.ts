@@ -20,7 +20,8 @@ export function pagesOf(papers: FiledPaper[]): Page[] {
     const stem = slugOf(`${number} ${paper.day} ${name.slice(0, 50)}`);
 
     return paper.files.map((file, index) => {
-      const page = paper.files.length > 1 ? `-${index + 1}` : '';
+      // Padded, so that page 10 sorts after page 9.
+      const page = paper.files.length > 1 ? `-${String(index + 1).padStart(2, '0')}` : '';
       const ending = file.pdfName === undefined ? 'jpg' : 'pdf';
       return { paper, name, file, path: `documentos/${folder}/${stem}${page}.${ending}` };
     });

@@ -18,6 +18,7 @@ import { aPurchase } from '../../../../../test/support/stock';
 import { ApiError } from '../../../api/client';
 import { runInSlices } from '../../../forms/runInSlices';
 import { packOf } from './pack';
+import { pagesOf } from './packPapers';
 import { readPackSources } from './readPackSources';
 import { sharePack } from './sharePack';
 
@@ -107,6 +108,26 @@ test('with no signal the server is asked once, and the phone’s own files still
   const absent = await share(packer, ['0'.repeat(64), '1'.repeat(64), held]);
 
   expect([absent, packer.api.bytes.mock.calls.length]).toEqual([2, 1]);
+});
+
+test('a worker’s pack lists others’ papers and leaves them out, even those on the phone', async () => {
+  const packer = aPacker();
+  const local = { ...packer.local, userId: 'worker', roleOn: () => 'worker' };
+  const held = await packer.photoFiles.write(Buffer.from('%PDF-here'));
+
+  const absent = await share({ ...packer, local }, [held, '0'.repeat(64)]);
+
+  expect([absent, packer.api.bytes.mock.calls]).toEqual([0, []]);
+  expect(Object.keys(filesIn(packer)).join()).not.toMatch(/documentos/);
+  expect(indexOf(packer)['Documentos reservados']).toHaveLength(2);
+});
+
+test('the files of a paper of twelve pages sort in their order', () => {
+  const paper = { kind: 'contract', title: 'Poda', day: '2027-03-01', files: Array(12).fill({}) };
+
+  const paths = pagesOf([paper]).map(({ path }) => path);
+
+  expect([...paths].sort()).toEqual(paths);
 });
 
 test('a stopped pack is deleted, and not shared', async () => {

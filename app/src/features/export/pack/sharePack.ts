@@ -1,3 +1,4 @@
+import { mayOpenPaper } from '@notebook/domain/access/rowAccess';
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 
 import type { Api } from '../../../api/client';
@@ -37,7 +38,10 @@ type Document = { holds: string; make(): Promise<Pick<SharedFile, 'name' | 'cont
  */
 export async function sharePack(packer: Packer, pack: Pack): Promise<number> {
   const { local, printer, shareSheet, runSteps } = packer;
-  const packed: Packed = { documents: [], pages: [] };
+  const reader = { userId: local.userId, role: local.roleOn(pack.books[0].farm.id) };
+  const open = pack.papers.filter((paper) => mayOpenPaper(reader, paper));
+  const withheld = pack.papers.filter((paper) => !mayOpenPaper(reader, paper));
+  const packed: Packed = { documents: [], pages: [], withheld };
   const readFile = createFileReader(packer);
   let isWhole = false;
 
@@ -47,7 +51,7 @@ export async function sharePack(packer: Packer, pack: Pack): Promise<number> {
       await zip.add(file);
       packed.documents.push({ path: file.name, holds });
     });
-    const pages = pagesOf(pack.papers).map((page) => async () => {
+    const pages = pagesOf(open).map((page) => async () => {
       const content = await readFile(page.file);
       if (content !== null) await zip.add({ name: page.path, content });
       packed.pages.push({ ...page, isPacked: content !== null });

@@ -4,7 +4,7 @@ import type { FiledPaper } from '@notebook/domain/papers/papersOf';
 import { spanishDate } from '@notebook/domain/values/day';
 
 import { describeBreach } from '../../../describe/describeBreach';
-import { nameSubject } from '../../../describe/paperWords';
+import { namePaper, nameSubject } from '../../../describe/paperWords';
 import { namePlots } from '../../../describe/plotWords';
 import { joinParts } from '../../../describe/recordWords';
 import { layOutPages, textStrip } from '../../../reports/pdf/layOutPages';
@@ -19,10 +19,14 @@ const title = 'Índice del dosier de auditoría';
 export type PackedDocument = { path: string; holds: string };
 export type PackedPage = { path: string; paper: FiledPaper; name: string; isPacked: boolean };
 
-/** What the ZIP file came to hold. */
-export type Packed = { documents: PackedDocument[]; pages: PackedPage[] };
+/** What the ZIP file came to hold, and the papers that its maker may not open. */
+export type Packed = { documents: PackedDocument[]; pages: PackedPage[]; withheld: FiledPaper[] };
 
-export function writeIndexHtml(pack: Pack, { documents, pages }: Packed, madeAt: string): string {
+export function writeIndexHtml(
+  pack: Pack,
+  { documents, pages, withheld }: Packed,
+  madeAt: string,
+): string {
   const { farm, partial } = pack.books[0];
   const { start, end } = pack.period;
   const opening = [
@@ -39,6 +43,7 @@ export function writeIndexHtml(pack: Pack, { documents, pages }: Packed, madeAt:
       lackTable(pack),
       'No falta ninguna factura, carné, certificado ni boletín de lo anotado.',
     ),
+    ...withheldTables(withheld),
     ...absentTables(pages.filter(({ isPacked }) => !isPacked)),
     orElse(
       pageTable(
@@ -72,6 +77,18 @@ function lackTable(pack: Pack): ReportTable {
       cell: ({ subject: { body } }) => ('date' in body ? dated(body.date) : ''),
     },
   ]);
+}
+
+function withheldTables(papers: FiledPaper[]): ReportTable[] {
+  if (papers.length === 0) return [];
+  const table = tableOf('Documentos reservados', papers, [
+    { head: 'Documento', width: 30, cell: ({ kind }) => t(`papers.kinds.${kind}`) },
+    { head: 'Nombre', width: 70, cell: (paper) => namePaper(paper, spanish) },
+    { head: 'Fecha', width: 14, cell: ({ day }) => dated(day) },
+  ]);
+  const remark =
+    'Constan en el cuaderno, pero no se incluyen: este dosier lo ha hecho un trabajador, que no puede abrirlos. Pídanse al titular.';
+  return [{ ...table, remark }];
 }
 
 function absentTables(pages: PackedPage[]): ReportTable[] {
