@@ -14,7 +14,13 @@ export function namePaper({ title, kind, attachedTo, files }: FiledPaper, words:
 }
 
 export function nameSubject(subject: SubjectRow, words: Words): string {
-  if (subject.table === 'records') return summaryOfRecord(subject.body, words);
+  if (subject.table === 'records') {
+    const { body } = subject;
+    return joinParts(
+      summaryOfRecord(body, words),
+      body.type === 'analysis' ? body.reportNumber : '',
+    );
+  }
   if (subject.table !== 'purchases') return subject.body.name;
 
   const { supplier, invoice, lines } = subject.body;

@@ -13,7 +13,7 @@ const crew = { applicatorId: 'applicator', machineId: 'sprayer' };
 const person = aPerson();
 const product = aPurchase({ supplier: 'Agro' });
 const fertiliser = aPurchase({ supplier: 'Abonos', line: { item: aFertiliserItem() } });
-const southAnalysis = anAnalysis({ plotIds: ['south'] });
+const southAnalysis = anAnalysis({ plotIds: ['south'], reportNumber: 'B-7' });
 
 function aPaper(kind, table, body, fields = {}) {
   const day = body.date ?? '2027-03-01';
@@ -95,4 +95,10 @@ test('the index has the check’s findings, and a partial one only those of its 
   expect(whole).toMatch(/South/);
   expect(partial).toMatch(/North/);
   expect(partial).not.toMatch(/South/);
+});
+
+test('the index names a missing report by its number, since one day may have several', () => {
+  const html = writeIndexHtml(packWith(), { documents: [], pages: [], withheld: [] }, '2027-06-15');
+
+  expect(tablesOfPdf(html)['Documentos que faltan'].at(-1).De).toMatch(/B-7$/);
 });
