@@ -3,12 +3,10 @@ import type { Stock } from '@notebook/domain/stock/stock';
 import { useMemo } from 'react';
 
 import { useCatalogue } from '../catalogue/useCatalogue';
-import { readCurrentStock } from '../database/queries/stock';
-import { useFarmQuery, useLiveQuery } from '../database/useLiveQuery';
+import { useLiveQuery } from '../database/useLiveQuery';
 import type { Draft } from '../forms/useDraft';
 import type { MixDraft } from './mixDraft';
 import {
-  isForMany,
   type Purpose,
   readAround,
   readExcused,
@@ -18,20 +16,17 @@ import {
 } from './mixFacts';
 import { type MixView, viewMix } from './mixView';
 import { type Steps, useSteps } from './useSteps';
+import { useStockOfMix } from './useStockOfMix';
 
 /** What the steps share, whether they make a treatment or a recommendation. */
 export type Assistant = MixView & Steps & { draft: Draft<MixDraft>; stock: Stock };
 
 export function useAssistant(draft: Draft<MixDraft>, purpose: Purpose): Assistant {
-  const { date, plotIds, lines, feeds } = draft.values;
+  const { date, plotIds, lines } = draft.values;
   const catalogue = useCatalogue();
   const around = useLiveQuery(readAround, purpose, { date, plotIds });
   const excused = useLiveQuery(readExcused, purpose);
-  const stock = useFarmQuery(
-    readCurrentStock,
-    isForMany(purpose) ? null : purpose.farmId,
-    feeds.length > 0 ? undefined : 'product',
-  );
+  const stock = useStockOfMix(draft.values, purpose);
   const regNos = lines.map(({ regNo }) => regNo).join('\n');
   const labels = useMemo(
     () => readTodaysLabels(catalogue, regNos.split('\n').filter(Boolean)),
