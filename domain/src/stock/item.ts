@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 
-import { measures } from '../catalogue/doseUnit';
+import { doseUnitFacts, type Measure, measures } from '../catalogue/doseUnit';
+import type { Product } from '../catalogue/release';
 import { commonFertilisers } from '../records/commonFertilisers';
 import type { FertiliserBody } from '../records/fertiliser';
 import { bareNumber, type NamedProduct } from '../records/sameProduct';
@@ -26,6 +27,13 @@ export type Goods = Omit<Item, 'measure'>;
 
 export function goodsOfProduct({ regNo, productName }: NamedProduct): Goods {
   return { kind: 'product', name: productName, code: regNo };
+}
+
+/** The one that most of its doses give, since records take it in that: a trap's formulation is a solid. */
+export function measureOfProduct({ measure, uses }: Product): Measure | null {
+  const dosedIn = uses.map(({ unit }) => unit && (doseUnitFacts[unit].measure ?? measure));
+  const usesIn = (one: Measure | null) => dosedIn.filter((other) => one && other === one).length;
+  return measures.reduce((most, one) => (usesIn(one) > usesIn(most) ? one : most), measure);
 }
 
 export function goodsOfFertiliser(body: Pick<FertiliserBody, 'product' | 'brandCode'>): Goods {

@@ -1,4 +1,3 @@
-import { measures } from '@notebook/domain/catalogue/doseUnit';
 import { bareNumber } from '@notebook/domain/records/sameProduct';
 import { registerMarkOf } from '@notebook/domain/stock/marks';
 import type { ReactNode } from 'react';
@@ -6,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useRegistrations } from '../../catalogue/useRegistrations';
 import { StockMarkTag } from '../../components/store/StockMarks';
-import { describeGoods, unitOf } from '../../describe/storeWords';
+import { describeGoods } from '../../describe/storeWords';
 import type { FieldErrors } from '../../forms/fieldErrors';
 import { bindFields, type Fields } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
@@ -19,7 +18,7 @@ import { optionsOf } from '../../ui/fields/options';
 import { SwitchField } from '../../ui/fields/SwitchField';
 import { CodeField } from '../../ui/fields/TextField';
 import { Text } from '../../ui/Text';
-import type { LineValues } from './lineValues';
+import { lineUnits, type LineValues, unitOfLine, unitsOfKind } from './lineValues';
 
 type Props = {
   line: LineValues;
@@ -38,6 +37,8 @@ export function LineCard(props: Props): ReactNode {
   const { t } = words;
   const fields = bindFields(line, onChange, errors);
   const detail = line.isTyped ? '' : describeGoods(line, words);
+  const unit = unitOfLine(line);
+  const symbols = { l: 'l', kg: 'kg', t: 't', m3: 'm³', units: t('catalogue.units') };
 
   return (
     <Card>
@@ -62,16 +63,15 @@ export function LineCard(props: Props): ReactNode {
       <NumberField
         autoFocus={autoFocus}
         label={amountLabel}
-        unit={line.measure ? unitOf(line.measure, words) : undefined}
+        unit={unit ? symbols[unit] : undefined}
         {...fields.field('amount')}
       />
       <ChoiceField
         label={t('store.measure')}
-        options={optionsOf(
-          measures.filter((measure) => measure !== 'units' || line.kind === 'product'),
-          (measure) => t(`store.measures.${measure}`),
-        )}
-        {...fields.field('measure')}
+        options={optionsOf(unitsOfKind[line.kind], (one) => t(`store.measures.${one}`))}
+        error={errors.measure}
+        value={unit}
+        onChange={(chosen) => onChange(lineUnits[chosen])}
       />
       {line.isTyped && line.kind === 'product' && (
         <CodeField label={t('store.regNo')} hint={t('store.regNoHint')} {...fields.field('code')} />

@@ -1,5 +1,5 @@
-import { readProduct } from '@notebook/catalogue/readCatalogue';
-import { type Goods, goodsOfProduct } from '@notebook/domain/stock/item';
+import { readWholeProduct } from '@notebook/catalogue/readCatalogue';
+import { type Goods, goodsOfProduct, measureOfProduct } from '@notebook/domain/stock/item';
 import type { Stock } from '@notebook/domain/stock/stock';
 import type { ReactNode } from 'react';
 
@@ -35,8 +35,9 @@ export function ProductSheet({ farmId, stock, onPick, onClose }: Props): ReactNo
   function pickListed(key: string, text: string): void {
     const goods = searchGoods(text, sources).find((found) => keyOf(found) === key);
     if (goods) {
-      const listed = goods.kind === 'product' && shelf ? readProduct(shelf.db, goods.code) : null;
-      onPick({ ...goods, measure: listed?.measure ?? null, isTyped: false });
+      const listed =
+        goods.kind === 'product' && shelf ? readWholeProduct(shelf.db, goods.code) : null;
+      onPick({ ...goods, measure: listed && measureOfProduct(listed), isTyped: false });
     }
     onClose();
   }

@@ -5,7 +5,7 @@ import type { ArkErrors } from 'arktype';
 import type { CountedItem } from '../../database/saveStockCounts';
 import type { FieldErrors } from '../../forms/fieldErrors';
 import type { Words } from '../../i18n/useWords';
-import { itemIn, lineErrorsOf, type LineValues } from './lineValues';
+import { amountOfLine, itemIn, lineErrorsOf, type LineValues } from './lineValues';
 
 /** `listed` is what the store held when the count began, and `added` what was found besides. */
 export type CountValues = { date: Day; listed: LineValues[]; added: LineValues[] };
@@ -26,5 +26,5 @@ export function countedLineErrors(line: LineValues, words: Words): FieldErrors {
 }
 
 function countedIn(line: LineValues) {
-  return { item: itemIn(line), amount: line.amount };
+  return { item: itemIn(line), amount: amountOfLine(line) };
 }

@@ -1,9 +1,11 @@
 import type { Measure } from '@notebook/domain/catalogue/doseUnit';
-import { type Goods, type Item, itemShape } from '@notebook/domain/stock/item';
+import { type Goods, type Item, type ItemKind, itemShape } from '@notebook/domain/stock/item';
 import type { PurchaseLine } from '@notebook/domain/stock/purchase';
 import { itemsOf, type Stock } from '@notebook/domain/stock/stock';
 import type { Day } from '@notebook/domain/values/day';
+import { toDecimal } from '@notebook/domain/values/decimal';
 import { type ArkErrors, type } from 'arktype';
+import Big from 'big.js';
 
 import { type FieldErrors, fieldErrorsOf } from '../../forms/fieldErrors';
 import type { Words } from '../../i18n/useWords';
@@ -13,7 +15,39 @@ import type { NumberEntry } from '../../ui/fields/numberEntry';
 export type Picked = Goods & { measure: Measure | null; isTyped: boolean };
 
 /** An item and its amount, as a purchase's or a count's form holds them. */
-export type LineValues = Picked & { amount: NumberEntry; lot: string; expiry: Day | null };
+export type LineValues = Picked & {
+  amount: NumberEntry;
+  /** The amount is typed in tonnes or cubic metres. The store keeps kilos and litres. */
+  isBulk?: boolean;
+  lot: string;
+  expiry: Day | null;
+};
+
+/** What an amount can be typed in. */
+export const lineUnits = {
+  l: { measure: 'l', isBulk: false },
+  kg: { measure: 'kg', isBulk: false },
+  units: { measure: 'units', isBulk: false },
+  t: { measure: 'kg', isBulk: true },
+  m3: { measure: 'l', isBulk: true },
+} as const;
+type LineUnit = keyof typeof lineUnits;
+
+export const unitsOfKind: Record<ItemKind, LineUnit[]> = {
+  product: ['l', 'kg', 'units'],
+  fertiliser: ['kg', 't', 'l', 'm3'],
+  'basic-substance': ['l', 'kg'],
+};
+
+export function unitOfLine({ measure, isBulk }: LineValues): LineUnit | null {
+  if (!isBulk) return measure;
+  return measure === 'kg' ? 't' : 'm3';
+}
+
+/** In the item's measure, and not yet parsed. */
+export function amountOfLine({ amount, isBulk }: LineValues): NumberEntry {
+  return isBulk && typeof amount === 'string' ? toDecimal(new Big(amount).times(1000)) : amount;
+}
 
 export function lineOfItem(item: Item): LineValues {
   return { ...item, isTyped: false, amount: null, lot: '', expiry: null };

@@ -12,7 +12,14 @@ import type { ArkErrors } from 'arktype';
 import { noPhotoEdits, type PhotoEdits } from '../../database/queries/photos';
 import type { FieldErrors } from '../../forms/fieldErrors';
 import type { Words } from '../../i18n/useWords';
-import { itemIn, lineErrorsOf, lineOfBought, lineOfItem, type LineValues } from './lineValues';
+import {
+  amountOfLine,
+  itemIn,
+  lineErrorsOf,
+  lineOfBought,
+  lineOfItem,
+  type LineValues,
+} from './lineValues';
 
 const mostSuppliersOffered = 3;
 
@@ -47,7 +54,7 @@ export function boughtLineErrors(line: LineValues, words: Words): FieldErrors {
 }
 
 function boughtIn(line: LineValues) {
-  return { item: itemIn(line), amount: line.amount, lot: line.lot, expiry: line.expiry };
+  return { item: itemIn(line), amount: amountOfLine(line), lot: line.lot, expiry: line.expiry };
 }
 
 /** Latest first, of purchases that come oldest first. Typing narrows them. */

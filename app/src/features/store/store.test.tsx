@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { setRole } from '../../../../server/src/database/queries/members';
-import { aTreatment } from '../../../../test/support/builders';
+import { aCampaign, aTreatment } from '../../../../test/support/builders';
 import { aProduct } from '../../../../test/support/catalogue';
 import { newPdf } from '../../../../test/support/papers';
 import { launch, openFarm, rowsOn } from '../../../../test/support/phone/app';
@@ -72,7 +72,8 @@ test('an invoice of a typed product and a fertiliser outlives a kill of the app'
   await tap('Litres');
   await tap('Add fertiliser');
   await tap(/^Urea 46/);
-  await fill('Amount', '500');
+  await fill('Amount', '0,5');
+  await tap('Tonnes');
 
   launch(phone);
   await tap('La Vega');
@@ -119,6 +120,29 @@ test('a count cannot be dated ahead of today', async () => {
 
   await see('Choose today or an earlier day.');
   expect(rowsOn(phone, 'stock_counts')).toEqual([]);
+});
+
+test('a purchase cannot be moved into a closed campaign', async () => {
+  const campaigns = [aCampaign({ year: 2026, status: 'closed' }), aCampaign()];
+  const phone = await openFarm({ campaigns, purchases: [aPurchase()] });
+  await openStore();
+  for (const name of ['20 l', 'Purchase', 'Edit']) await tap(name);
+  await pickDay('Date', '2026-05-01');
+  await tap('Save');
+
+  await see('Campaign 2026 is closed. Choose a day outside it.');
+  expect(rowsOn(phone, 'purchases')).toMatchObject([{ date: '2027-05-01' }]);
+});
+
+test('deleting a purchase shows what was used beyond the others', async () => {
+  const first = aPurchase({ date: '2027-04-01', line: { amount: '1' } });
+  await openFarm({ purchases: [first, aPurchase()], records: [aTreatment()] });
+  await openStore();
+  for (const name of ['17.25 l', '+20 l', 'Delete']) await tap(name);
+  await see('Delete this purchase?');
+  await tap('Delete');
+
+  expect(await see('2.75 l short')).toBeOnTheScreen();
 });
 
 test('an invoice’s PDF is kept with its purchase', async () => {

@@ -1,4 +1,5 @@
 import { openShelf } from '@notebook/catalogue/shelf';
+import { measureOfProduct } from '@notebook/domain/stock/item';
 import { stockOf } from '@notebook/domain/stock/stock';
 import { bodyOf } from '@notebook/domain/values/saved';
 
@@ -43,6 +44,25 @@ test('what the store holds in kilos is bought again in kilos', () => {
     purchases: [aPurchase({ line: { item: anItem({ measure: 'kg' }) } })],
   });
   expect(lineOfPicked({ ...anItem(), isTyped: false }, stock).measure).toBe('kg');
+});
+
+test.each([
+  ['kg', ['units/ha'], 'units'],
+  ['kg', ['l/ha', 'l/ha', 'kg/ha'], 'l'],
+  ['kg', ['%', '%', 'l/ha'], 'kg'],
+  ['l', [], 'l'],
+  [null, ['%', null], null],
+])('a product formulated in %s and dosed in %j is bought in %s', (measure, units, bought) => {
+  expect(measureOfProduct({ measure, uses: units.map((unit) => ({ unit })) })).toBe(bought);
+});
+
+test('tonnes are bought and counted as kilos', () => {
+  const line = { ...lineOfItem(aFertiliserItem()), amount: '2.35', isBulk: true };
+  const kept = [{ item: aFertiliserItem(), amount: '2350' }];
+  expect(parsePurchase({ ...valuesOfPurchase(aPurchase()), lines: [line] }).lines).toMatchObject(
+    kept,
+  );
+  expect(parseCount({ date: '2027-06-10', listed: [], added: [line] }).counted).toEqual(kept);
 });
 
 describe('the suppliers offered', () => {
