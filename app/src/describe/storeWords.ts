@@ -19,7 +19,7 @@ export function unitOf(measure: Measure, { t }: Words): string {
 
 /** Always in the item's own measure, so that a ledger's figures can be added up by eye. */
 export function describeHeld(amount: Decimal, measure: Measure, words: Words): string {
-  return words.format.rounded(amount, unitOf(measure, words));
+  return words.format.rounded(amount, unitOf(measure, words)).replace('-', '−');
 }
 
 export function describeShortfall({ item, left }: StockItem, words: Words): string {

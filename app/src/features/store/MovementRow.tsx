@@ -89,7 +89,7 @@ function Change({ movement, measure }: Omit<Props, 'farmId'>): ReactNode {
   return (
     <View style={styles.figures}>
       <Text kind="strong" tone={isGain ? 'good' : undefined}>
-        {kind === 'uncounted' ? '?' : `${isGain ? '+' : ''}${amount.replace('-', '−')}`}
+        {kind === 'uncounted' ? '?' : `${isGain ? '+' : ''}${amount}`}
       </Text>
       <Text kind="small" tone={Number(balance) < 0 ? 'warning' : 'neutral'}>
         {words.t('store.balance', { amount: describeHeld(balance, measure, words) })}
