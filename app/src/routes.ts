@@ -67,7 +67,7 @@ export type Routes = {
   DeleteFarm: InFarm;
   Team: undefined;
   ShareClients: undefined;
-  Advisors: InFarm;
+  Access: InFarm;
   HandOver: InFarm;
   LinkFarm: undefined;
 

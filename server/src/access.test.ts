@@ -9,7 +9,7 @@ import {
   startServerWithFarm,
 } from '../../test/support/serverFarm';
 import { startTestServer } from '../../test/support/testServer';
-import { linkAdvisor, setRole, unlinkAdvisor } from './database/queries/members';
+import { linkAdvisor, setRole, unlinkMember } from './database/queries/members';
 
 const photo = newPhoto();
 const farmOwnerOnly = [403, 403, 403, 403, 200];
@@ -83,7 +83,7 @@ test.each(routes)('%s %s answers each kind of user as it should', async (...row)
   const unknown = await signIn('unknown@example.com', { role: 'advisor' });
   giveUnknownRole(server, unknown);
   linkAdvisor(server.db, 'farm', former.user.id);
-  unlinkAdvisor(server.db, 'farm', former.user.id);
+  unlinkMember(server.db, 'farm', former.user.id);
   await owner.push(creationOf('records', anIrrigation({ id: 'record' })), photo.change);
   await owner.put(photo.url, photo.bytes);
   const url = pattern

@@ -3,7 +3,7 @@ import { signatureOf, signerFrom, signingOn } from '@notebook/domain/recommendat
 import { readCampaignBook } from '../../app/src/database/queries/campaignBooks';
 import { readMembers } from '../../app/src/database/queries/members';
 import { closeCampaign } from '../../app/src/database/saveCampaigns';
-import { unlinkAdvisor } from '../../server/src/database/queries/members';
+import { unlinkMember } from '../../server/src/database/queries/members';
 import { aTreatment, saved } from '../support/builders';
 import { printedHtmlOf, tablesOfPdf } from '../support/pdf';
 import { startSharedFarm } from './faultyPhone';
@@ -59,7 +59,7 @@ async function start() {
       await syncBoth();
     },
     async unlink() {
-      unlinkAdvisor(server.db, 'farm', advisor.user.id);
+      unlinkMember(server.db, 'farm', advisor.user.id);
       await syncBoth();
     },
     async handOverToAdvisor() {

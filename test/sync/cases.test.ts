@@ -5,7 +5,7 @@ import { markRead } from '../../app/src/database/queries/messages';
 import { countUnsent, readStuckChanges } from '../../app/src/database/queries/outbox';
 import { updateRow } from '../../app/src/database/saveRow';
 import { adoptChanges, keepOverServers } from '../../app/src/sync/decisions';
-import { findMember, unlinkAdvisor } from '../../server/src/database/queries/members';
+import { findMember, unlinkMember } from '../../server/src/database/queries/members';
 import { aCampaign, anIrrigation, aTreatment, saved } from '../support/builders';
 import { aMessage } from '../support/fieldBuilders';
 import { newPhoto } from '../support/serverFarm';
@@ -142,7 +142,7 @@ test('a record keeps its serial when it is sent again after a restore', async ()
 test('an unlinked advisor loses the farm and keeps only unsent work', async () => {
   const { server, advisor } = await startSharedFarm();
   advisor.save('records', anIrrigation());
-  unlinkAdvisor(server.db, 'farm', advisor.user.id);
+  unlinkMember(server.db, 'farm', advisor.user.id);
 
   await advisor.sync();
 

@@ -8,7 +8,7 @@ import { writeDraft } from '../../app/src/database/queries/drafts';
 import { drafts } from '../../app/src/database/tables/drafts';
 import { loseFarm } from '../../app/src/sync/lostFarms';
 import { updateFarmState } from '../../server/src/database/queries/farmStates';
-import { linkAdvisor, unlinkAdvisor } from '../../server/src/database/queries/members';
+import { linkAdvisor, unlinkMember } from '../../server/src/database/queries/members';
 import { aFarm, saved } from '../support/builders';
 import { localDataWith } from '../support/localData';
 import { createMemoryPhotoFiles } from '../support/phone/storage';
@@ -41,7 +41,7 @@ function draftedFarmsOn({ db }) {
 }
 
 async function unlink(server, advisor) {
-  unlinkAdvisor(server.db, 'farm', advisor.user.id);
+  unlinkMember(server.db, 'farm', advisor.user.id);
   await advisor.sync();
 }
 

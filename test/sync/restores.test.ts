@@ -7,7 +7,7 @@ import { countUnsent, readOutbox, readStuckChanges } from '../../app/src/databas
 import { deleteRow, updateRow } from '../../app/src/database/saveRow';
 import { adoptChanges, discardChanges, keepOverServers } from '../../app/src/sync/decisions';
 import { forgetLostFarm } from '../../app/src/sync/lostFarms';
-import { linkAdvisor, unlinkAdvisor } from '../../server/src/database/queries/members';
+import { linkAdvisor, unlinkMember } from '../../server/src/database/queries/members';
 import { aCampaign, anIrrigation } from '../support/builders';
 import { aMessage, aRecommendation } from '../support/fieldBuilders';
 import { temporaryFolder } from '../support/testServer';
@@ -250,7 +250,7 @@ describe('a link that a restore lost', () => {
 
 test('an advisor who is unlinked after a restore keeps none of the farmer’s entries', async () => {
   const { server, advisor } = await afterLosing(takingTurns);
-  unlinkAdvisor(server.db, 'farm', advisor.user.id);
+  unlinkMember(server.db, 'farm', advisor.user.id);
 
   await comeBack(advisor);
 

@@ -3,7 +3,7 @@ import { countStuckChanges, countUnsent, readOutbox } from '../../app/src/databa
 import { deleteRow, updateRow } from '../../app/src/database/saveRow';
 import { NotAllowedError } from '../../app/src/errors/NotAllowedError';
 import { discardChanges } from '../../app/src/sync/decisions';
-import { findMember, setRole, unlinkAdvisor } from '../../server/src/database/queries/members';
+import { findMember, setRole, unlinkMember } from '../../server/src/database/queries/members';
 import { anIrrigation, aPlot } from '../support/builders';
 import { aMessage } from '../support/fieldBuilders';
 import { createFaultyPhone, startSharedFarm } from './faultyPhone';
@@ -161,7 +161,7 @@ describe('after a restore', () => {
   test.each(['worker', 'guest'])('a %s who had been removed is removed again', async (role) => {
     const { server, farmer, phone } = await startWith(role);
     const backup = await server.backUp();
-    unlinkAdvisor(server.db, 'farm', phone.user.id);
+    unlinkMember(server.db, 'farm', phone.user.id);
     await farmer.sync();
 
     await restore(server, backup, farmer);

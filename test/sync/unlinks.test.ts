@@ -1,4 +1,4 @@
-import { findMember, linkAdvisor, unlinkAdvisor } from '../../server/src/database/queries/members';
+import { findMember, linkAdvisor, unlinkMember } from '../../server/src/database/queries/members';
 import { liveRowsOf } from '../../server/src/database/queries/rows';
 import { anIrrigation } from '../support/builders';
 import { startSharedFarm } from './faultyPhone';
@@ -7,7 +7,7 @@ import { startSharedFarm } from './faultyPhone';
 async function restoreOverAnUnlink() {
   const { server, farmer, advisor } = await startSharedFarm();
   const backup = await server.backUp();
-  unlinkAdvisor(server.db, 'farm', advisor.user.id);
+  unlinkMember(server.db, 'farm', advisor.user.id);
   farmer.save('records', anIrrigation());
   await farmer.sync();
 
@@ -53,7 +53,7 @@ test('an advisor who is invited again after the restore stays', async () => {
 
 test('an advisor who was linked again before the backup stays, though the ownerâ€™s phone never heard', async () => {
   const { server, farmer, advisor } = await startSharedFarm();
-  unlinkAdvisor(server.db, 'farm', advisor.user.id);
+  unlinkMember(server.db, 'farm', advisor.user.id);
   await farmer.sync();
   linkAdvisor(server.db, 'farm', advisor.user.id);
   await server.restore(await server.backUp());
@@ -66,10 +66,10 @@ test('an advisor who was linked again before the backup stays, though the ownerâ
 
 test('the end of a second link is repeated too', async () => {
   const { server, farmer, advisor } = await startSharedFarm();
-  unlinkAdvisor(server.db, 'farm', advisor.user.id);
+  unlinkMember(server.db, 'farm', advisor.user.id);
   linkAdvisor(server.db, 'farm', advisor.user.id);
   const backup = await server.backUp();
-  unlinkAdvisor(server.db, 'farm', advisor.user.id);
+  unlinkMember(server.db, 'farm', advisor.user.id);
   await farmer.sync();
   await server.restore(backup);
   await farmer.signIn();

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-
 import { useUser } from '../api/signedIn';
 import { CatalogueBanner } from '../components/catalogue/CatalogueBanner';
 import { useLookUpAction } from '../components/catalogue/useLookUpAction';
 import { SyncNotices } from '../components/sync/SyncNotices';
 import { SyncStatus } from '../components/sync/SyncStatus';
-import { NoFarms } from '../features/advisors/NoFarms';
+import { NoFarms } from '../features/access/NoFarms';
 import { MyChangesNotice } from '../features/catalogue/MyChangesNotice';
 import { FarmList } from '../features/farms/FarmList';
 import { UnfinishedDrafts } from '../forms/UnfinishedDrafts';

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-
-import { DeletedFarms } from '../features/advisors/DeletedFarms';
-import { InviteSettings } from '../features/advisors/InviteSettings';
+import { DeletedFarms } from '../features/access/DeletedFarms';
+import { InviteSettings } from '../features/access/InviteSettings';
 import { CatalogueSettings } from '../features/catalogue/CatalogueSettings';
 import { AlertSettings } from '../features/messages/AlertSettings';
 import { AccountSettings } from '../features/settings/AccountSettings';

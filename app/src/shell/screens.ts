@@ -1,9 +1,8 @@
 import type { ComponentType } from 'react';
-
-import { AdvisorsScreen } from '../features/advisors/AdvisorsScreen';
-import { DeleteFarmScreen } from '../features/advisors/DeleteFarmScreen';
-import { HandOverScreen } from '../features/advisors/HandOverScreen';
-import { LinkFarmScreen } from '../features/advisors/LinkFarmScreen';
+import { AccessScreen } from '../features/access/AccessScreen';
+import { DeleteFarmScreen } from '../features/access/DeleteFarmScreen';
+import { HandOverScreen } from '../features/access/HandOverScreen';
+import { LinkFarmScreen } from '../features/access/LinkFarmScreen';
 import { CampaignFormScreen } from '../features/campaigns/CampaignFormScreen';
 import { CampaignListScreen } from '../features/campaigns/CampaignListScreen';
 import { CloseCampaignScreen } from '../features/campaigns/CloseCampaignScreen';
@@ -104,7 +103,7 @@ export const screens: Omit<Screens, 'AccountDeleted'> = {
   DeleteFarm: DeleteFarmScreen,
   Team: TeamScreen,
   ShareClients: ShareClientsScreen,
-  Advisors: AdvisorsScreen,
+  Access: AccessScreen,
   HandOver: HandOverScreen,
   LinkFarm: LinkFarmScreen,
 

@@ -4,7 +4,7 @@ import { findFarmState } from '../../../server/src/database/queries/farmStates';
 import {
   findMember,
   linkAdvisor,
-  unlinkAdvisor,
+  unlinkMember,
 } from '../../../server/src/database/queries/members';
 import { createFaultyPhone } from '../faultyPhone';
 import { marksAnywhere, serversFiles, serversLog, unsentChanges } from './world';
@@ -31,7 +31,7 @@ async function loseHistory(world, replaceData) {
 export const mishaps = {
   setClock: (_world, { phone, pick }) => phone.setClockError((pick - 2) * 86_400_000),
 
-  unlink: ({ server, advisor }) => unlinkAdvisor(server.db, 'farm', advisor.user.id),
+  unlink: ({ server, advisor }) => unlinkMember(server.db, 'farm', advisor.user.id),
 
   relink(world) {
     const { server, advisor, signedOut } = world;

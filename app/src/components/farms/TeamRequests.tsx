@@ -25,7 +25,7 @@ function RequestNotice({ farmId, teamName }: TeamRequest): ReactNode {
     <Notice
       icon="account-group-outline"
       text={t('teams.request', { team: teamName, farm: farm.name })}
-      actions={[{ label: t('teams.seeRequest'), onPress: () => navigate('Advisors', { farmId }) }]}
+      actions={[{ label: t('teams.seeRequest'), onPress: () => navigate('Access', { farmId }) }]}
     />
   );
 }

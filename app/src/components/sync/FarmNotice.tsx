@@ -23,7 +23,7 @@ export function FarmNotice(farm: FarmSync): ReactNode {
   if (absence !== null)
     return <Notice tone="warning" text={t(`sync.absences.${absence}`, { name })} />;
 
-  const review = { label: t('farms.advisors'), onPress: () => navigate('Advisors', { farmId }) };
+  const review = { label: t('farms.advisors'), onPress: () => navigate('Access', { farmId }) };
   return <Notice tone="warning" text={t('sync.reviewAdvisors', { name })} actions={[review]} />;
 }
 

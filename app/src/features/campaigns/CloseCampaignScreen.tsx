@@ -51,7 +51,7 @@ export function CloseCampaignScreen({
 
   function getSigned(): void {
     if (may('sign')) navigation.navigate('SignTreatments', { farmId });
-    else if (advisorsAmong(members).length === 0) navigation.navigate('Advisors', { farmId });
+    else if (advisorsAmong(members).length === 0) navigation.navigate('Access', { farmId });
     else navigation.popTo('FarmHome', { farmId, campaignId, screen: 'Messages' });
   }
 

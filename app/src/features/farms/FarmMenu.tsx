@@ -89,7 +89,7 @@ export function FarmMenu({ farm, campaignId }: { farm: Farm; campaignId: string 
             icon="account-tie"
             title={t('farms.advisors')}
             subtitle={advisors.map((advisor) => advisor.displayName).join(', ')}
-            onPress={() => navigate('Advisors', { farmId })}
+            onPress={() => navigate('Access', { farmId })}
           />
           <Row
             icon="clipboard-text-outline"

@@ -42,7 +42,7 @@ export function MessageThread({ farmId }: { farmId: string }): ReactNode {
 
   const invite = {
     label: t('advisors.invites.advisor'),
-    onPress: () => navigate('Advisors', { farmId }),
+    onPress: () => navigate('Access', { farmId }),
   };
 
   return (

@@ -31,7 +31,7 @@ export function PushListener(): ReactNode {
           { farmId, screen: isOfRow || opens ? 'Records' : 'Messages' },
           { pop: true },
         );
-        if (opens === 'access') navigate('Advisors', { farmId });
+        if (opens === 'access') navigate('Access', { farmId });
         if (recommendationId && readRow(db, 'recommendations', recommendationId))
           navigate('Recommendation', { recommendationId });
         if (incidentId && readRow(db, 'incidents', incidentId))

@@ -43,7 +43,7 @@ export function destinationOf(entry: Entry, visit: Visit): Destination | 'ask-ad
       if (visit.maySign) return { name: 'SignTreatments', params: { farmId } };
       return advisorsAmong(members).length > 0
         ? 'ask-advisor'
-        : { name: 'Advisors', params: { farmId } };
+        : { name: 'Access', params: { farmId } };
     case 'looking':
       return pageOf(entry.subject, visit.book);
   }

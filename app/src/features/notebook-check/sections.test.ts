@@ -151,7 +151,7 @@ describe('a missing signature leads', () => {
   });
 
   test('a farmer with no advisor to inviting one', () => {
-    expect(check(unsigned).tap('signature').name).toBe('Advisors');
+    expect(check(unsigned).tap('signature').name).toBe('Access');
   });
 });
 

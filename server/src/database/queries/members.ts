@@ -114,7 +114,7 @@ export function linkAdvisor(db: Database, farmId: string, userId: string): void 
 }
 
 /** False when there was no link to end: the person is the owner, a stranger or has left already. */
-export function unlinkAdvisor(db: Database, farmId: string, userId: string): boolean {
+export function unlinkMember(db: Database, farmId: string, userId: string): boolean {
   const member = findMember(db, farmId, userId);
   if (member === null || !can(member.role, 'leave')) return false;
 

@@ -3,7 +3,7 @@ import type { User } from '@notebook/domain/api/account';
 import { eq } from 'drizzle-orm';
 
 import { wipeDeletedText } from '../../database/deletedText';
-import { membershipsOf, unlinkAdvisor } from '../../database/queries/members';
+import { membershipsOf, unlinkMember } from '../../database/queries/members';
 import { users } from '../../database/tables/users';
 import type { Services } from '../../services';
 import { revokeForDeletion } from '../auth/signIns';
@@ -21,7 +21,7 @@ export function deleteAccount(services: Services, user: User): void {
     leaveTeam(db, user.id);
     for (const { farmId, role } of membershipsOf(db, user.id)) {
       if (can(role, 'delete-farm')) deleteFarm(services, farmId);
-      else unlinkAdvisor(db, farmId, user.id);
+      else unlinkMember(db, farmId, user.id);
     }
     revokeForDeletion(db, user.id);
     db.delete(users).where(eq(users.id, user.id)).run();

@@ -1,7 +1,7 @@
 import { dayOf } from '@notebook/domain/values/day';
 import { and, eq, lt, type SQL } from 'drizzle-orm';
 
-import { unlinkAdvisor } from '../../database/queries/members';
+import { unlinkMember } from '../../database/queries/members';
 import { members } from '../../database/tables/farmStates';
 import type { Services } from '../../services';
 
@@ -18,5 +18,5 @@ export function endVisitsOf(services: Services, userId: string): void {
 function unlinkLateGuests({ db, clock }: Services, among?: SQL): void {
   const isLate = and(among, eq(members.role, 'guest'), lt(members.until, dayOf(clock.now())));
   for (const { farmId, userId } of db.select().from(members).where(isLate).all())
-    unlinkAdvisor(db, farmId, userId);
+    unlinkMember(db, farmId, userId);
 }

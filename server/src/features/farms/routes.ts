@@ -4,7 +4,7 @@ import type { FarmList } from '@notebook/domain/api/sync';
 import type { FastifyInstance } from 'fastify';
 
 import { updateFarmState } from '../../database/queries/farmStates';
-import { unlinkAdvisor } from '../../database/queries/members';
+import { unlinkMember } from '../../database/queries/members';
 import { requireAccess, requireAccessEvenIfDeleted } from '../../http/access';
 import { ApiError } from '../../http/errors';
 import { done, type FarmRoute } from '../../http/route';
@@ -14,7 +14,7 @@ import { listTeamPlaces, listTeamRequests } from '../teams/listTeams';
 import { deleteFarm, listDeletedFarms, undeleteFarm } from './deletion';
 import { listFarms } from './listFarms';
 
-type AdvisorRoute = { Params: { farmId: string; userId: string } };
+type MemberRoute = { Params: { farmId: string; userId: string } };
 
 export function farmRoutes(server: FastifyInstance, services: Services): void {
   const { db, catalogue } = services;
@@ -56,11 +56,11 @@ export function farmRoutes(server: FastifyInstance, services: Services): void {
     return done;
   });
 
-  server.delete<AdvisorRoute>('/farms/:farmId/advisors/:userId', (request) => {
+  server.delete<MemberRoute>('/farms/:farmId/advisors/:userId', (request) => {
     const { farm } = requireAccess(db, request.user, request.params.farmId, 'unlink');
     db.transaction(() => {
       // The advisor may know a code that is still unused.
-      if (unlinkAdvisor(db, farm.id, request.params.userId)) cancelInvites(db, farm.id);
+      if (unlinkMember(db, farm.id, request.params.userId)) cancelInvites(db, farm.id);
     });
     return done;
   });
@@ -71,7 +71,7 @@ export function farmRoutes(server: FastifyInstance, services: Services): void {
       throw new ApiError('own-farm', 'Hand the farm over first, or delete it.');
     }
 
-    unlinkAdvisor(db, farm.id, request.user.id);
+    unlinkMember(db, farm.id, request.user.id);
     return done;
   });
 

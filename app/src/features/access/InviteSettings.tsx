@@ -39,7 +39,7 @@ export function InviteSettings(): ReactNode {
             key={farm.id}
             title={farm.name}
             subtitle={codeOf(farm) ?? t('advisors.getCode')}
-            onPress={() => navigate('Advisors', { farmId: farm.id })}
+            onPress={() => navigate('Access', { farmId: farm.id })}
           />
         ))}
       </RowGroup>

@@ -18,7 +18,7 @@ import { MemberList } from './MemberList';
 import { useFarmCall, useGiveUpFarm } from './useFarmCall';
 
 /** "Who has access". Every member may read it, and only the owner changes it. */
-export function AdvisorsScreen({ route }: ScreenPropsOf<'Advisors'>): ReactNode {
+export function AccessScreen({ route }: ScreenPropsOf<'Access'>): ReactNode {
   const { farmId } = route.params;
   const { t } = useWords();
   const { confirm } = useOverlays();
