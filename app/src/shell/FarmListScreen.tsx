@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+
 import { useUser } from '../api/signedIn';
 import { CatalogueBanner } from '../components/catalogue/CatalogueBanner';
 import { useLookUpAction } from '../components/catalogue/useLookUpAction';

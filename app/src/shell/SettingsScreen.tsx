@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+
 import { DeletedFarms } from '../features/access/DeletedFarms';
 import { InviteSettings } from '../features/access/InviteSettings';
 import { CatalogueSettings } from '../features/catalogue/CatalogueSettings';
