@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { readUses } from '@notebook/catalogue/readCatalogue';
 import { type } from 'arktype';
 
@@ -12,10 +13,11 @@ import {
 import { viewMix } from '../../app/src/assistant/mixView';
 import { obstacleTo } from '../../app/src/assistant/obstacles';
 import { afterMove } from '../../app/src/assistant/steps';
+import { readGrowers } from '../../app/src/database/queries/growers';
 import { readJob } from '../../app/src/database/queries/jobs';
 import { readRow } from '../../app/src/database/readRows';
 import { saveJob } from '../../app/src/database/saveJob';
-import { planFor, readClients } from '../../app/src/features/recommendations/clientPlans';
+import { readClientPlan } from '../../app/src/features/recommendations/clientPlans';
 import {
   parseTerms,
   recommendationOf,
@@ -119,8 +121,10 @@ export function openRecommendation({ today = '2027-06-15', ...phone }, farmId = 
     const { values, view } = assistant;
     const plans = farmId
       ? [{ mix: view.mix, plots: view.around.plots }]
-      : readClients(phone.db, values.growing, values.date)
-          .map((client) => planFor(client, view))
+      : readGrowers(phone.db, values.date)
+          .filter(({ growing }) => isDeepStrictEqual(growing, view.growing))
+          .flatMap(({ farmIds }) => farmIds)
+          .map((clientId) => readClientPlan(phone.db, clientId, view))
           .filter(({ mix }) => mix !== null);
     return plans.map((plan) => recommendationOf(plan, accepted(parseTerms(values)), signer));
   };
