@@ -7,7 +7,7 @@ import { stockTables } from './stockTables';
 
 const farm = { name: 'La Vega', holderTaxId: '12345678Z' };
 const year = (number) => ({ start: `${number}-01-01`, end: `${number}-12-31` });
-const use = (date, totalProduct) => aTreatment({ date, line: { totalProduct } });
+const spray = (date, totalProduct) => aTreatment({ date, line: { totalProduct } });
 
 const stock = stockOf({
   purchases: [
@@ -16,7 +16,7 @@ const stock = stockOf({
     aPurchase({ date: '2028-02-01', line: { item: anItem({ name: 'Renamed' }) } }),
   ],
   counts: [aStockCount({ date: '2027-06-10', amount: '14' })],
-  records: [use('2026-12-01', '3.75'), use('2027-06-01', '6'), use('2027-07-01', '1.5')],
+  records: [spray('2026-12-01', '3.75'), spray('2027-06-01', '6'), spray('2027-07-01', '1.5')],
 });
 
 const rowsOf = ({ columns, rows }) =>

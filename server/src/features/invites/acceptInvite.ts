@@ -7,12 +7,12 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../../database/openDatabase';
 import { farmNameOf } from '../../database/queries/farmNameOf';
 import { findFarmState } from '../../database/queries/farmStates';
+import { findTeamWithCode } from '../../database/queries/findTeamWithCode';
 import { findMember, membersOf, ownerIdOf, setRole } from '../../database/queries/members';
 import { invites } from '../../database/tables/invites';
 import { ApiError } from '../../http/errors';
 import { countAttempt, requireUnderLimit } from '../../http/hourlyLimits';
 import type { Services } from '../../services';
-import { findTeamWithCode } from '../teams/teamCodes';
 import { handOver } from './handOver';
 import { findInvite, findWhyUnusable, type StoredInvite } from './invites';
 
@@ -67,7 +67,8 @@ function requireInvite(services: Services, user: User, code: string): StoredInvi
   const reason = invite === null ? null : findWhyUnusable(invite, clock.now());
   if (invite === null || reason !== null) {
     countAttempt(services, 'wrongInvitesPerUserPerHour', user.id);
-    const otherUse = findTeamWithCode(services, code) === null ? undefined : 'of-a-team';
+    const team = findTeamWithCode(services.db, code, services.clock.now());
+    const otherUse = team === null ? undefined : 'of-a-team';
     throw new ApiError('wrong-code', undefined, reason ?? otherUse);
   }
   if (ownerIdOf(db, invite.farmId) === user.id) throw new ApiError('own-farm');

@@ -1,8 +1,9 @@
 import { inviteLifetimeDays } from '@notebook/domain/api/invites';
 import type { Team } from '@notebook/domain/api/teams';
 import { addDays } from 'date-fns/addDays';
-import { and, eq, gt } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
+import { findTeamWithCode } from '../../database/queries/findTeamWithCode';
 import { teams } from '../../database/tables/teams';
 import { ApiError } from '../../http/errors';
 import { countAttempt, requireUnderLimit } from '../../http/hourlyLimits';
@@ -22,15 +23,10 @@ export function inviteOf({ code, codeExpiresAt }: StoredTeam, now: Date): Team['
   return { code: groupCode(code), expiresAt: codeExpiresAt.toISOString() };
 }
 
-export function findTeamWithCode({ db, clock }: Services, code: string): StoredTeam | null {
-  const isItsCode = and(eq(teams.code, code), gt(teams.codeExpiresAt, clock.now()));
-  return db.select().from(teams).where(isItsCode).get() ?? null;
-}
-
 export function requireTeamWithCode(services: Services, userId: string, code: string): StoredTeam {
   requireUnderLimit(services, 'wrongInvitesPerUserPerHour', userId);
 
-  const team = findTeamWithCode(services, code);
+  const team = findTeamWithCode(services.db, code, services.clock.now());
   if (team !== null) return team;
 
   countAttempt(services, 'wrongInvitesPerUserPerHour', userId);
