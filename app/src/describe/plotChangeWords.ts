@@ -1,7 +1,6 @@
 import { cropName, plantingName } from '@notebook/domain/crops/crops';
-import type { PlotChanges } from '@notebook/domain/farms/plotChanges';
 import type { HistoryEntry } from '@notebook/domain/farms/plotHistory';
-import type { PlotFacts } from '@notebook/domain/farms/plotStates';
+import type { PlotChanges, PlotFacts } from '@notebook/domain/farms/plotStates';
 import { knownPartOf } from '@notebook/domain/farms/sigpac';
 import { perHectare } from '@notebook/domain/records/perHectare';
 import type { RecordBody } from '@notebook/domain/records/record';

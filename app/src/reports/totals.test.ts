@@ -12,10 +12,10 @@ import {
   aTreatment,
 } from '../../../test/support/builders';
 import { annexes } from './tables/annexes';
-import { plotTables } from './tables/farmTables';
-import { fertiliserPlanTable } from './tables/fertiliserTables';
+import { fertiliserPlanTable } from './tables/fertiliserPlanTable';
 import { irrigationTable } from './tables/irrigationTable';
 import { printedLayout, spreadsheetLayout } from './tables/layouts';
+import { plotTables } from './tables/plotTables';
 
 const bookOf = (rows, campaign = {}) => campaignBookOf(aNotebook(rows), aCampaign(campaign));
 const printed = (rows, campaign = {}) => printedLayout(bookOf(rows, campaign));

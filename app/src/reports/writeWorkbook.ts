@@ -6,7 +6,8 @@ import writeXlsxFile, {
   type Sheet,
 } from 'write-excel-file/universal-single-thread';
 
-import { crewTables, plotTables } from './tables/farmTables';
+import { crewTables } from './tables/farmTables';
+import { plotTables } from './tables/plotTables';
 import { registerTable } from './tables/registerTable';
 import { type Cell, type ReportTable, spanish } from './tables/reportTable';
 

@@ -11,12 +11,19 @@ import {
   correctPlot,
   lastChangeOn,
   moveChange,
-  type PlotChanges,
   startPlanting,
   takeBackChange,
   withPastOf,
 } from './plotChanges';
-import { cropFacts, factNames, type PlotFacts, stateOn, statesOf, withStates } from './plotStates';
+import {
+  cropFacts,
+  factNames,
+  type PlotChanges,
+  type PlotFacts,
+  stateOn,
+  statesOf,
+  withStates,
+} from './plotStates';
 import { completes } from './sigpac';
 
 /** What a plot's form changed. `day` is the one whose facts it showed. */

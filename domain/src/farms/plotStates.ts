@@ -17,6 +17,7 @@ import {
 
 /** All that can change about a plot from one day to the next. */
 export type PlotFacts = Omit<Planting, 'from'> & Land;
+export type PlotChanges = Partial<PlotFacts>;
 
 /** A plot as it stands from one day until its next state. */
 export type PlotState = { from: Day; continues: boolean; number: number; facts: PlotFacts };

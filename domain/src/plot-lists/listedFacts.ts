@@ -1,6 +1,5 @@
-import type { PlotChanges } from '../farms/plotChanges';
 import type { PlotEdit } from '../farms/plotEdits';
-import { factNames, type PlotFacts } from '../farms/plotStates';
+import { factNames, type PlotChanges, type PlotFacts } from '../farms/plotStates';
 import { pick } from '../values/pick';
 import type { ListedCrop, ListedRow } from './listReading';
 

@@ -1,9 +1,16 @@
 import isEqual from 'fast-deep-equal';
 
 import { heldSinceOf, plantedOn, type Plot } from '../farms/plot';
-import { changesBetween, type PlotChanges } from '../farms/plotChanges';
+import { changesBetween } from '../farms/plotChanges';
 import type { DetailsEdit } from '../farms/plotEdits';
-import { cropFacts, factNames, type PlotFacts, stateOn, statesIn } from '../farms/plotStates';
+import {
+  cropFacts,
+  factNames,
+  type PlotChanges,
+  type PlotFacts,
+  stateOn,
+  statesIn,
+} from '../farms/plotStates';
 import { completes } from '../farms/sigpac';
 import type { Geometry } from '../outlines/geometry';
 import { drawsLand } from '../outlines/outline';

@@ -4,11 +4,8 @@ import { readCitedPlots } from '../../../app/src/database/queries/farms';
 import { readJob } from '../../../app/src/database/queries/jobs';
 import { noPhotoEdits } from '../../../app/src/database/queries/photos';
 import { saveJob } from '../../../app/src/database/saveJob';
-import {
-  onDays,
-  partsFrom,
-  startFertigation,
-} from '../../../app/src/features/records/fertigation/fertigationValues';
+import { onDays, partsFrom } from '../../../app/src/features/records/fertigation/fertigationValues';
+import { startFertigation } from '../../../app/src/features/records/fertigation/startFertigation';
 import { aSalt } from '../../support/fertigation';
 import { allPicked, anyPastDay, anyPick, pastDay, picked, somePicks } from '../choices';
 import { closedCampaigns } from '../ledger/campaigns';

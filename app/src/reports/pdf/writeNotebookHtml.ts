@@ -4,8 +4,9 @@ import { storeTargets } from '@notebook/domain/records/storeTreatment';
 
 import { advisorsOf } from '../tables/advisors';
 import { annexes } from '../tables/annexes';
-import { holdingTables, plotTables, roomToSign } from '../tables/farmTables';
-import { fertiliserPlanTable, printedFertiliserTables } from '../tables/fertiliserTables';
+import { holdingTables, roomToSign } from '../tables/farmTables';
+import { fertiliserPlanTable } from '../tables/fertiliserPlanTable';
+import { printedFertiliserTables } from '../tables/fertiliserTables';
 import {
   analysisTable,
   grazingTable,
@@ -15,16 +16,13 @@ import {
 } from '../tables/fieldTables';
 import { irrigationTable } from '../tables/irrigationTable';
 import { printedLayout } from '../tables/layouts';
+import { nonChemicalTable } from '../tables/nonChemicalTable';
 import { printedPlanTables } from '../tables/planTables';
+import { plotTables } from '../tables/plotTables';
 import { type ReportTable, spanish, tableOf, withRemark } from '../tables/reportTable';
-import {
-  advisedTable,
-  nonChemicalTable,
-  reasonTables,
-  storeTable,
-  treatedSeedTable,
-  treatmentTable,
-} from '../tables/treatmentTables';
+import { storeTreatmentTable } from '../tables/storeTreatmentTable';
+import { treatedSeedTable } from '../tables/treatedSeedTable';
+import { advisedTable, reasonTables, treatmentTable } from '../tables/treatmentTables';
 import { layOutPages, type Strip, textStrip } from './layOutPages';
 import { sketchPages } from './sketchPages';
 import { headingStrip, writePagesHtml } from './writePagesHtml';
@@ -87,12 +85,13 @@ export function chapterStepsOf(book: CampaignBook): (() => ReportTable | ReportT
   const layout = printedLayout(book);
   const isAdvised = advisorsOf(book).length > 0;
   const otherTreatments = () =>
-    [treatedSeedTable(layout), ...storeTargets.map((target) => storeTable(layout, target))].map(
-      (table) => ({
-        ...table,
-        remark: `Aplica tratamiento: ${table.rows.length > 0 ? 'SÍ' : 'NO'}`,
-      }),
-    );
+    [
+      treatedSeedTable(layout),
+      ...storeTargets.map((target) => storeTreatmentTable(layout, target)),
+    ].map((table) => ({
+      ...table,
+      remark: `Aplica tratamiento: ${table.rows.length > 0 ? 'SÍ' : 'NO'}`,
+    }));
   const fieldWork = [
     analysisTable,
     harvestTable,

@@ -10,6 +10,7 @@ import { historyOf, surroundingsOf } from '@notebook/domain/treatments/surroundi
 import { safetyText } from '../../describe/limitWords';
 import { yesOrNo } from '../../describe/recordWords';
 import { describeSigner, nameSigner } from './advisors';
+import { reasonColumn } from './controlColumns';
 import { type Entry, type Layout, numbered } from './layouts';
 import {
   type Cell,
@@ -23,7 +24,7 @@ import {
   withRemark,
 } from './reportTable';
 import { fertiliserInSpanish, pestInSpanish } from './spanishNames';
-import { describeWeather, lineEntriesOf, type LineEntry, reasonColumn } from './treatmentTables';
+import { describeWeather, lineEntriesOf, type LineEntry } from './treatmentTables';
 
 const productColumns: ReportColumn<LineEntry>[] = [
   { head: 'Nombre comercial', width: 22, cell: ({ line }) => line.productName },

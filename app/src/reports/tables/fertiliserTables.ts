@@ -1,18 +1,15 @@
 import { findFertiliserMaterial } from '@notebook/domain/codes/fertiliserMaterials';
-import { cropName } from '@notebook/domain/crops/crops';
-import { plantingOn } from '@notebook/domain/farms/plot';
-import { cycleOfRecord, dayOfCrop } from '@notebook/domain/notebook/cycles';
-import { meanPerHectare, totalPerHectare } from '@notebook/domain/notebook/totals';
 import { totalOfDressing } from '@notebook/domain/records/fertigationAmounts';
 import { type Fertiliser, nutrientForms } from '@notebook/domain/records/fertiliser';
-import type { FertiliserPlan } from '@notebook/domain/records/fertiliserPlan';
-import { type Nutrients, nutrientsPerHectare } from '@notebook/domain/records/nutrients';
+import {
+  type Nutrients,
+  nutrients,
+  nutrientsPerHectare,
+  nutrientSymbols,
+} from '@notebook/domain/records/nutrients';
 import { isRange } from '@notebook/domain/records/rangeParts';
-import { recordsOfType } from '@notebook/domain/records/record';
 
-import { planDetails } from '../../describe/planWords';
 import { joinParts, nameIn } from '../../describe/recordWords';
-import { recordTable } from './fieldTables';
 import {
   daysColumn,
   type Entry,
@@ -22,7 +19,6 @@ import {
   rangeRemark,
 } from './layouts';
 import {
-  type Cell,
   exact,
   type ReportColumn,
   type ReportTable,
@@ -35,12 +31,6 @@ import {
 import { fertiliserInSpanish } from './spanishNames';
 
 const { t } = spanish;
-
-const nutrientNames = [
-  ['n', 'N'],
-  ['p', 'P₂O₅'],
-  ['k', 'K₂O'],
-] as const;
 
 type Dressing = Entry<Fertiliser> & {
   supplied: Nutrients | null;
@@ -72,8 +62,8 @@ const doseColumns: Column[] = [
   },
   { head: 'Dosis', width: 10, cell: ({ record }) => exact(record.dose) },
   { head: 'Unidad', width: 11, cell: ({ record }) => t(`recordFields.units.${record.doseUnit}`) },
-  ...nutrientNames.map(([key, name]): Column => ({
-    head: `${name} (kg/ha)`,
+  ...nutrients.map((key): Column => ({
+    head: `${nutrientSymbols[key]} (kg/ha)`,
     width: 12,
     cell: ({ supplied }) => rounded(supplied?.[key]),
   })),
@@ -185,51 +175,4 @@ export function printedFertiliserTables(layout: Layout): ReportTable[] {
         withRemark(details, 'Las formas de N y de P₂O₅ van en la unidad de riqueza de su fila.'),
       ]
     : [doses];
-}
-
-export function fertiliserPlanTable(layout: Layout): ReportTable {
-  const { ledger } = layout.book;
-
-  /** What the plan's crop has been given, on all its plots together. */
-  function supplied({ plots, record }: Entry<FertiliserPlan>, nutrient: keyof Nutrients): Cell {
-    if (plots.length === 0) return '';
-    const totals = plots.map((plot) => {
-      const records = ledger.recordsOfCycle(plot, cycleOfRecord(plot, record));
-      const { areaHa } = plantingOn(plot, dayOfCrop(plot, record, layout.book.campaign));
-      return {
-        rate: totalPerHectare(ledger, recordsOfType(records, 'fertiliser'), nutrient),
-        areaHa,
-      };
-    });
-    return rounded(meanPerHectare(totals));
-  }
-
-  const nutrientColumns = nutrientNames.flatMap(
-    ([key, name]): ReportColumn<Entry<FertiliserPlan>>[] => [
-      { head: `${name} recomendado (kg/ha)`, width: 20, cell: ({ record }) => exact(record[key]) },
-      { head: `${name} aportado (kg/ha)`, width: 16, cell: (entry) => supplied(entry, key) },
-    ],
-  );
-
-  const table = recordTable('fertiliser-plan', '7.1 Plan de abonado', [
-    {
-      head: 'Producción esperada (kg/ha)',
-      width: 18,
-      cell: ({ record }) => exact(record.expectedYieldKgHa),
-    },
-    {
-      head: 'Cultivo precedente',
-      width: 22,
-      cell: ({ record }) => cropName(record.previousCrop, 'es'),
-    },
-    ...nutrientColumns,
-    ...planDetails(spanish).map(({ label, describe }): ReportColumn<Entry<FertiliserPlan>> => ({
-      head: label,
-      cell: ({ record }) => describe(record),
-    })),
-  ])(layout);
-  return withRemark(
-    table,
-    'Lo aportado es la media de sus parcelas en el ciclo del cultivo. En una campaña cerrada, hasta su último día. Un plan con fecha de otra campaña está en el cuaderno de esa.',
-  );
 }

@@ -8,15 +8,9 @@ import { type Nutrients, nutrients, nutrientSymbols } from '@notebook/domain/rec
 import { spanishDate } from '@notebook/domain/values/day';
 import { pick } from '@notebook/domain/values/pick';
 
-import {
-  creditSources,
-  describeSoil,
-  describeWorking,
-  linesOfBalance,
-  planDetails,
-  planSetting,
-} from '../../describe/planWords';
+import { describeSoil, planDetails, planSetting } from '../../describe/planWords';
 import { fact, joinParts } from '../../describe/recordWords';
+import { creditSources, describeWorking, linesOfBalance } from '../../describe/worksheetWords';
 import type { Entry, Layout } from './layouts';
 import { exact, type ReportColumn, type ReportTable, spanish, tableOf } from './reportTable';
 

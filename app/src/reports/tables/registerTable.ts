@@ -1,7 +1,8 @@
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import type { RecordType } from '@notebook/domain/records/record';
 
-import { fertiliserPlanTable, fertiliserTable } from './fertiliserTables';
+import { fertiliserPlanTable } from './fertiliserPlanTable';
+import { fertiliserTable } from './fertiliserTables';
 import {
   analysisTable,
   grazingTable,
@@ -11,8 +12,11 @@ import {
 } from './fieldTables';
 import { irrigationTable } from './irrigationTable';
 import { type Layout, spreadsheetLayout } from './layouts';
+import { nonChemicalTable } from './nonChemicalTable';
 import { type ReportTable, textOf } from './reportTable';
-import { nonChemicalTable, storeTable, treatedSeedTable, treatmentTable } from './treatmentTables';
+import { storeTreatmentTable } from './storeTreatmentTable';
+import { treatedSeedTable } from './treatedSeedTable';
+import { treatmentTable } from './treatmentTables';
 
 const tables: Record<RecordType, (layout: Layout) => ReportTable> = {
   treatment: treatmentTable,
@@ -24,7 +28,7 @@ const tables: Record<RecordType, (layout: Layout) => ReportTable> = {
   grazing: grazingTable,
   'non-chemical': nonChemicalTable,
   'treated-seed': treatedSeedTable,
-  'store-treatment': storeTable,
+  'store-treatment': storeTreatmentTable,
   analysis: analysisTable,
   'fertiliser-plan': fertiliserPlanTable,
 };

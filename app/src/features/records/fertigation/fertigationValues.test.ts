@@ -3,13 +3,8 @@ import { pick } from '@notebook/domain/values/pick';
 
 import { anIrrigation, aPlot } from '../../../../../test/support/builders';
 import { aRecipe } from '../../../../../test/support/fertigation';
-import {
-  holdsRecipe,
-  outgrownDays,
-  partsFrom,
-  startFertigation,
-  withRecipe,
-} from './fertigationValues';
+import { holdsRecipe, outgrownDays, partsFrom, withRecipe } from './fertigationValues';
+import { startFertigation } from './startFertigation';
 
 const plots = [aPlot(), aPlot({ id: 'south' })];
 const north = plots.slice(0, 1);

@@ -1,42 +1,27 @@
 import { type IrrigationSystem, plantingOn, type Plot } from '@notebook/domain/farms/plot';
-import { dayCountOf, periodOf } from '@notebook/domain/records/dayRange';
+import { dayCountOf } from '@notebook/domain/records/dayRange';
 import { plotsOf } from '@notebook/domain/records/envelope';
 import {
   type Fertigation,
-  fertigationMethods,
   fertigationShape,
   partsOfFertigation,
 } from '@notebook/domain/records/fertigation';
-import { type FertiliserBody, fertiliserUnitFacts } from '@notebook/domain/records/fertiliser';
-import type { IrrigationBody } from '@notebook/domain/records/irrigation';
 import { type RecipeBody, recipeShape } from '@notebook/domain/records/recipe';
 import type { RecordBody } from '@notebook/domain/records/record';
 import type { Day } from '@notebook/domain/values/day';
-import { type Decimal, toDecimal } from '@notebook/domain/values/decimal';
 import type { Period } from '@notebook/domain/values/period';
 import { pick } from '@notebook/domain/values/pick';
 import { type ArkErrors, type } from 'arktype';
-import Big from 'big.js';
 import isEqual from 'fast-deep-equal';
 
-import { compositionIn } from '../../../components/fertilisers/searchFertilisers';
-import { noPhotoEdits } from '../../../database/queries/photos';
 import type { ValuesOf } from '../../../forms/values';
-import { areaIn, areaToEdit, areaToRepeat } from '../model/area';
+import { areaIn } from '../model/area';
 import type { SharedValues } from '../model/recordModel';
-import { daysAfter } from './days';
-import {
-  blankFeed,
-  feedNames,
-  type FeedValues,
-  newSalt,
-  type SaltValues,
-  settleFeed,
-} from './feedValues';
+import { feedNames, type FeedValues, settleFeed } from './feedValues';
 
-// The way from opening a fertigation's form to the records that it saves.
+// The way from a fertigation's form to the records that it saves.
 
-type Amounts = FeedValues & { isDaily: boolean };
+export type Amounts = FeedValues & { isDaily: boolean };
 
 export type FertigationValues = SharedValues &
   Amounts &
@@ -53,123 +38,8 @@ export type FertigationValues = SharedValues &
     newRecipeName: string;
   };
 
-export type FertigationOpening = {
-  today: Day;
-  /** The plots that a new one starts on. */
-  plotIds: string[];
-  /** The farm's latest irrigation, and who applied its latest fertiliser. */
-  last?: IrrigationBody;
-  lastOperatorId?: string | null;
-  /** The job to edit or repeat, with its plots. */
-  source?: { action: 'edit' | 'repeat'; parts: RecordBody[]; plots: Plot[] };
-};
-
-export function startFertigation(opening: FertigationOpening): FertigationValues {
-  const { today, plotIds, last, lastOperatorId = null, source } = opening;
-  const blank: FertigationValues = {
-    date: today,
-    endDate: today,
-    plotIds,
-    areaHa: null,
-    notes: '',
-    confirmations: [],
-    photos: noPhotoEdits,
-    ...blankFeed,
-    ...waterOf(last),
-    isDaily: true,
-    method: null,
-    operatorId: lastOperatorId,
-    recipeName: '',
-    recipePlotIds: [],
-    copiedDayCount: null,
-    newRecipeName: '',
-  };
-
-  const irrigation = source?.parts.find((part) => part.type === 'irrigation');
-  const salts = source?.parts.filter((part) => part.type === 'fertiliser') ?? [];
-  const first = irrigation ?? salts[0];
-  if (source === undefined || first === undefined) return blank;
-
-  const amounts = typedAmountsOf(irrigation, salts) ?? storedAmountsOf(irrigation, salts);
-  const method = fertigationMethods.find((one) => one === salts[0]?.method) ?? null;
-  const copy = {
-    ...blank,
-    ...amounts,
-    ...waterOf(irrigation),
-    plotIds: first.plotIds,
-    method: method === usualMethodOn(source.plots, first.date) ? null : method,
-    operatorId: salts.find(({ operatorId }) => operatorId)?.operatorId ?? null,
-    recipeName: irrigation?.fertigation?.recipeName ?? '',
-    copiedDayCount: amounts.isDaily ? null : dayCountOf(first),
-  };
-
-  if (source.action === 'repeat') {
-    const days = daysAfter(periodOf(first), { today, isDaily: amounts.isDaily });
-    return { ...copy, ...areaToRepeat(first, source.plots), ...onDays(days) };
-  }
-  return {
-    ...copy,
-    ...areaToEdit(first, source.plots),
-    ...onDays(periodOf(first)),
-    ...pick(first, ['notes', 'confirmations']),
-  };
-}
-
 export function onDays({ start, end }: Period): Pick<FertigationValues, 'date' | 'endDate'> {
   return { date: start, endDate: end };
-}
-
-function waterOf(
-  irrigation: IrrigationBody | undefined,
-): Pick<FertigationValues, 'source' | 'waterNitrogen' | 'waterPhosphorus'> {
-  return {
-    source: irrigation?.source ?? null,
-    waterNitrogen: irrigation?.nitricNitrogen ?? null,
-    waterPhosphorus: irrigation?.solublePhosphorus ?? null,
-  };
-}
-
-/** Null where the parts were not typed together, as when two phones each added a salt. */
-function typedAmountsOf(
-  irrigation: IrrigationBody | undefined,
-  salts: FertiliserBody[],
-): Amounts | null {
-  const saltsPer = salts[0]?.typedAmount?.per;
-  if (irrigation?.typedAmount === undefined || saltsPer === undefined) return null;
-
-  const { isDaily, ...water } = irrigation.typedAmount;
-  const typedSalts = salts.flatMap((salt) => {
-    const typed = salt.typedAmount;
-    const agrees =
-      typed?.per === saltsPer && typed.isDaily === isDaily && isEqual(typed.water ?? water, water);
-    return agrees ? saltOf(salt, typed.value) : [];
-  });
-  if (typedSalts.length < salts.length) return null;
-
-  return {
-    water: water.value,
-    waterPer: water.per,
-    saltsPer,
-    salts: typedSalts,
-    isDaily: isDaily ?? dayCountOf(irrigation) === 1,
-  };
-}
-
-function storedAmountsOf(irrigation: IrrigationBody | undefined, salts: FertiliserBody[]): Amounts {
-  const doseOf = ({ dose, doseUnit }: FertiliserBody) =>
-    toDecimal(new Big(dose).times(fertiliserUnitFacts[doseUnit].kilosOrLitres));
-  return {
-    water: irrigation?.m3 ?? null,
-    waterPer: 'total',
-    saltsPer: 'hectare',
-    salts: salts.map((salt) => saltOf(salt, doseOf(salt))),
-    isDaily: false,
-  };
-}
-
-function saltOf(record: FertiliserBody, amount: Decimal): SaltValues {
-  const salt = newSalt({ name: record.product, composition: compositionIn(record) });
-  return { ...salt, ...pick(record, ['supplier', 'supplierCode']), amount };
 }
 
 /** `plotsInUse` are the farm's. */

@@ -22,13 +22,12 @@ import { useToday } from '../../../services/useToday';
 import { refusalsOf } from '../model/recordValues';
 import { feedNames, isNameTaken, refusalsOfFeed } from './feedValues';
 import {
-  type FertigationOpening,
   type FertigationValues,
   followFertigation,
   newRecipeFrom,
   partsFrom,
-  startFertigation,
 } from './fertigationValues';
+import { type FertigationOpening, startFertigation } from './startFertigation';
 import { useFertigationQuestions } from './useFertigationQuestions';
 
 export type FertigationFormState = Form<FertigationValues> & {

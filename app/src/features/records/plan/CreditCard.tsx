@@ -8,7 +8,7 @@ import {
   creditUnits,
   describeChange,
   figuresOfCredit,
-} from '../../../describe/planWords';
+} from '../../../describe/worksheetWords';
 import type { BoundField } from '../../../forms/values';
 import { useWords } from '../../../i18n/useWords';
 import { Card } from '../../../ui/Card';

@@ -6,8 +6,8 @@ import type { Decimal } from '@notebook/domain/values/decimal';
 import isEqual from 'fast-deep-equal';
 import type { ReactNode } from 'react';
 
-import { creditSources } from '../../../describe/planWords';
 import { joinParts } from '../../../describe/recordWords';
+import { creditSources } from '../../../describe/worksheetWords';
 import type { BoundField, ValuesOf } from '../../../forms/values';
 import { useWords } from '../../../i18n/useWords';
 import { Card } from '../../../ui/Card';

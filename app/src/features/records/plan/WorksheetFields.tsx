@@ -4,8 +4,8 @@ import { nutrients } from '@notebook/domain/records/nutrients';
 import { creditNames, worksheetShape } from '@notebook/domain/records/worksheet';
 import type { ReactNode } from 'react';
 
-import { balanceFacts } from '../../../describe/planWords';
 import { describeNutrients } from '../../../describe/recordWords';
+import { balanceFacts } from '../../../describe/worksheetWords';
 import { useWords } from '../../../i18n/useWords';
 import { Facts } from '../../../ui/Facts';
 import { amountIn } from '../../../ui/fields/numberEntry';
