@@ -14,7 +14,7 @@ const records = [
   ...records2027.map((record, index) => ({ ...record, serial: 201 + index })),
 ];
 
-export function workedRecord(id) {
+function workedRecord(id) {
   return records.find((record) => record.id === id);
 }
 

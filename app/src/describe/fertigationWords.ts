@@ -24,7 +24,7 @@ export function saltUnitOf(
 }
 
 /** "1–15 jun". Empty for a single day, which a record's date says already. */
-export function describeRange(range: DayRange, { format }: Words): string {
+function describeRange(range: DayRange, { format }: Words): string {
   return range.endDate === undefined ? '' : format.shortDays(periodOf(range));
 }
 

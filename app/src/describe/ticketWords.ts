@@ -10,7 +10,7 @@ import type { Words } from '../i18n/useWords';
 import type { Fact } from '../ui/Facts';
 import { describeAmount, fact, joinParts } from './recordWords';
 
-export function qualityFact(figure: QualityFigure, value: Decimal | undefined, words: Words): Fact {
+function qualityFact(figure: QualityFigure, value: Decimal | undefined, words: Words): Fact {
   const { t } = words;
   return fact(
     t(`tickets.figures.${figure}`),

@@ -86,7 +86,7 @@ export const pushRequestShape = type({
 export type PushRequest = typeof pushRequestShape.infer;
 
 /** The phone gives "too-large" itself, to a change that a proxy turned away. */
-export const refusalReasons = [
+const refusalReasons = [
   'campaign-closed',
   'invalid',
   'not-allowed',

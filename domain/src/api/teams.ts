@@ -6,7 +6,7 @@ import { nameShape } from '../values/text';
 
 /** Every one of them is listed with every shared farm, at every sync. */
 export const mostColleagues = 20;
-export const mostFarmsSharedAtOnce = 1000;
+const mostFarmsSharedAtOnce = 1000;
 
 const colleagueShape = type({ userId: 'string', displayName: 'string' });
 export type Colleague = typeof colleagueShape.infer;

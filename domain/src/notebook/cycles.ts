@@ -68,11 +68,6 @@ export function cycleOfRecord(plot: PlotBody, record: Dated): Cycle {
     : cycleOfPlan(plot, date);
 }
 
-export function cyclesOfRecords(plot: PlotBody, records: Dated[]): Cycle[] {
-  const cycles = records.map((record) => cycleOfRecord(plot, record));
-  return [...new Map(cycles.map((cycle) => [cycle.start, cycle])).values()];
-}
-
 export function countsTowards(cycle: Cycle, plot: PlotBody, record: Dated): boolean {
   return cycleOfRecord(plot, record).start === cycle.start;
 }

@@ -3,7 +3,6 @@ import { type } from 'arktype';
 import type { Land } from '../farms/plot';
 import { mayBeSameLand, sigpacReferenceShape } from '../farms/sigpac';
 import { idShape } from '../values/id';
-import type { Saved } from '../values/saved';
 import { geometryShape } from './geometry';
 
 /** A plot's shape on the map. It is a row of its own, so that lists and plot edits do not carry it. */
@@ -15,7 +14,6 @@ export const outlineShape = type({
 });
 
 export type OutlineBody = typeof outlineShape.infer;
-export type Outline = Saved<OutlineBody>;
 
 /** A plot has one outline, whichever phone gives it. */
 export function outlineIdOf(plotId: string): string {

@@ -21,7 +21,7 @@ export const paperKinds = [
 ] as const;
 export type PaperKind = (typeof paperKinds)[number];
 
-export const paperSubjectTables = ['purchases', 'people', 'machines', 'records', 'farms'] as const;
+const paperSubjectTables = ['purchases', 'people', 'machines', 'records', 'farms'] as const;
 
 export const mostFilesPerPaper = 20;
 

@@ -71,7 +71,7 @@ export function uptakeKgHa(yieldKgHa: Decimal, kgPerTonne: Decimal): Decimal {
   return whole(product(yieldKgHa, thousandth, kgPerTonne));
 }
 
-export function changeBy<Name extends CreditName>(
+function changeBy<Name extends CreditName>(
   name: Name,
   credit: Credits[Name],
   uptake: Nutrients,

@@ -18,7 +18,6 @@ export const typedWaterShape = waterAmountShape.merge({
   /** It is for each day of a range, and not for them all. */
   'isDaily?': 'true',
 });
-export type TypedWater = typeof typedWaterShape.infer;
 
 /**
  * A fertiliser's amount as it was typed. A `total` is for the whole area, in the kilos, litres, tonnes or

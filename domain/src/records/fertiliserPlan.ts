@@ -48,7 +48,7 @@ export const ammoniaMeasures = {
 } as const;
 
 /** What lifts a closed period for nitrogen, and cannot be told from a plot or a record. */
-export const closedPeriodExemptions = [
+const closedPeriodExemptions = [
   'precision-farming',
   'regional-period',
   'unpicked-citrus',

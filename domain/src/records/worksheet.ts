@@ -16,7 +16,7 @@ export function figureUpTo(most: number): typeof decimalShape {
 }
 
 /** `legume` is the nought of a crop that fixes its own nitrogen, and `own` a figure that was typed. */
-export const sourcedShape = type({
+const sourcedShape = type({
   value: decimalShape,
   source: "'mapa' | 'murcia' | 'navigator' | 'lazio' | 'california' | 'legume' | 'own'",
 });

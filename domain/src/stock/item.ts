@@ -8,7 +8,7 @@ import { bareNumber, type NamedProduct } from '../records/sameProduct';
 import { remembered } from '../values/remembered';
 import { foldText, nameShape, shortTextShape } from '../values/text';
 
-export const itemKinds = ['product', 'fertiliser', 'basic-substance'] as const;
+const itemKinds = ['product', 'fertiliser', 'basic-substance'] as const;
 export type ItemKind = (typeof itemKinds)[number];
 
 /** Something that a store can hold. It has no row of its own: purchases and counts name it. */

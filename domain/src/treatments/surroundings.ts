@@ -37,7 +37,7 @@ export type Surroundings = {
   knownPlots: ReadonlyMap<string, Plot>;
 };
 
-export const typesThatMatter = ['treatment', 'harvest', 'grazing', 'phenology'];
+const typesThatMatter = ['treatment', 'harvest', 'grazing', 'phenology'];
 
 /** No label's interval is longer, nor the years that it asks for between two uses. */
 export const yearsThatMatter = 3;

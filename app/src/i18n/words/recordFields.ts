@@ -52,7 +52,6 @@ const en = {
   contractorNumber: 'Contractor’s REGFER number',
 
   lastStage: 'Seen on {{day}}',
-  otherStage: 'Another stage',
   choosePlotsFirst: 'Choose a plot to see its crop’s stages.',
   mixedCrops: 'These crops have different stages. Choose plots of one crop.',
 
@@ -173,7 +172,6 @@ const es: typeof en = {
   contractorNumber: 'N.º REGFER de la empresa de servicios',
 
   lastStage: 'Visto el {{day}}',
-  otherStage: 'Otro estado',
   choosePlotsFirst: 'Elige una parcela para ver los estados de su cultivo.',
   mixedCrops: 'Estos cultivos tienen estados distintos. Elige parcelas de un solo cultivo.',
 

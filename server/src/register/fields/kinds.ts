@@ -9,7 +9,7 @@ const branches: [ProductKind, RegExp][] = [
   ['fungicide', /^[89](\.|$)/],
 ];
 
-export function kindOf({ CodigoAgente: code }: RegisterUse): ProductKind {
+function kindOf({ CodigoAgente: code }: RegisterUse): ProductKind {
   return branches.find(([, branch]) => branch.test(code))?.[0] ?? 'other';
 }
 
