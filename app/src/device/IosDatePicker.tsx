@@ -1,3 +1,4 @@
+import { locales } from '@notebook/domain/values/language';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,8 +8,6 @@ import type { DatePicker } from '../services/nativeViews';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { space, useColors } from '../ui/theme';
-
-const locales = { es: 'es-ES', en: 'en-GB' };
 
 /** On iOS the picker is a plain view, with no dialog and no buttons of its own. */
 export const IosDatePicker: DatePicker = ({ mode, value, onPick, onCancel }) => {

@@ -3,6 +3,7 @@ import { type } from 'arktype';
 import type { ActiveRole } from '../farms/member';
 import { addDays, type Day, dayShape, instantShape } from '../values/day';
 import { idShape } from '../values/id';
+import { bareCodeOf } from '../values/text';
 
 /** Without the signs that look alike, or sound alike in Spanish: 0 and O, 1, I and L, V and W. */
 export const inviteAlphabet = '23456789ABCDEFGHJKMNPQRSTUXYZ';
@@ -72,11 +73,6 @@ export type AcceptReply = typeof acceptReplyShape.infer;
 
 /** `PATCH /farms/:id/guests/:userId` */
 export const guestRequestShape = type({ until: dayShape });
-
-/** Case, spaces and dashes of any kind don't matter. */
-function bareCodeOf(typed: string): string {
-  return typed.toUpperCase().replace(/[^A-Z0-9]/g, '');
-}
 
 /** False for what cannot be a code, such as one with a sign left out or an O in it. */
 export function looksLikeCode(typed: string): boolean {

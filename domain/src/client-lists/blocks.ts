@@ -1,10 +1,11 @@
 import type { TableRow } from '../plot-lists/findTable';
 import type { Questions } from '../plot-lists/questions';
 import { groupBy } from '../values/groupBy';
+import { bareCodeOf } from '../values/text';
 import type { ClientTable } from './clientTables';
 import { type DetailMeaning, farmMeanings } from './detailColumns';
 import { detailIn, type DetailReader, detailReadersFor } from './detailReader';
-import { agree, clash, codeKeyOf, memberKeyOf, nameKeyOf, resemblesTaxId, taxKeyOf } from './marks';
+import { agree, clash, memberKeyOf, nameKeyOf, resemblesTaxId, taxKeyOf } from './marks';
 import { type FarmDetails, readFarmDetails } from './readFarmDetails';
 
 /** What tells a holder, or one of a holder's farms, from the others. Either part may be empty. */
@@ -123,7 +124,7 @@ function identitiesOf(
   return {
     holder: { code: details.holderTaxId ?? (wrongCode || memberNumber), name },
     farm: {
-      code: details.reaCode ?? (/\d/.test(reaText) ? codeKeyOf(reaText) : ''),
+      code: details.reaCode ?? (/\d/.test(reaText) ? bareCodeOf(reaText) : ''),
       name: nameKeyOf(details.name ?? ''),
     },
   };

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
 import { taxIdShape } from '../farms/identifiers';
-import { foldText } from '../values/text';
+import { bareCodeOf, foldText } from '../values/text';
 
 const legalForm = /^(s[lac]u?|slne|cb|sat|s?coop\w*|sca|ltd)$/;
 
@@ -16,22 +16,18 @@ export function nameKeyOf(name: string): string {
 
 /** The same however it was typed: a VAT number starts with ES, and people drop a DNI's first zeros. */
 export function taxKeyOf(text: string): string {
-  const bare = codeKeyOf(text).replace(/^ES/, '');
+  const bare = bareCodeOf(text).replace(/^ES/, '');
   return /^\d{5,7}[A-Z]$/.test(bare) ? bare.padStart(9, '0') : bare;
-}
-
-export function codeKeyOf(text: string): string {
-  return text.toUpperCase().replace(/[^A-Z0-9]/g, '');
 }
 
 /** Equal for "0012" and 12. Empty for a text with no number in it. */
 export function memberKeyOf(text: string): string {
-  return /\d/.test(text) ? codeKeyOf(text).replace(/^0+/, '') : '';
+  return /\d/.test(text) ? bareCodeOf(text).replace(/^0+/, '') : '';
 }
 
 /** It may be a mistyped NIF, and so one holder's. A note such as "falta" may stand for many. */
 export function resemblesTaxId(text: string): boolean {
-  return /[1-9]/.test(text) && /\d{5}/.test(codeKeyOf(text));
+  return /[1-9]/.test(text) && /\d{5}/.test(bareCodeOf(text));
 }
 
 export function readTaxId(text: string): string | undefined {

@@ -4,7 +4,8 @@ import { keepingFirstTank, type Machine, type MachineBody, machineShape } from '
 import { type Person, type PersonBody, personShape } from '../farms/person';
 import { pick } from '../values/pick';
 import type { Saved } from '../values/saved';
-import { agree, clash, codeKeyOf, nameKeyOf, taxKeyOf } from './marks';
+import { bareCodeOf } from '../values/text';
+import { agree, clash, nameKeyOf, taxKeyOf } from './marks';
 import { hasAny, type Merge, mergeDetails } from './mergeDetails';
 
 /** A listed person or machine, and what it does to the farm's own. With none stored, it is new. */
@@ -21,7 +22,7 @@ const people: Kind<PersonBody> = {
     if (clash(...taxIds)) return false;
     return (
       agree(...taxIds) ||
-      agree(codeKeyOf(one.ropoNumber), codeKeyOf(other.ropoNumber)) ||
+      agree(bareCodeOf(one.ropoNumber), bareCodeOf(other.ropoNumber)) ||
       agree(nameKeyOf(one.name), nameKeyOf(other.name))
     );
   },

@@ -19,6 +19,25 @@ import {
 export type PlotFacts = Omit<Planting, 'from'> & Land;
 export type PlotChanges = Partial<PlotFacts>;
 
+/** What a new plot has until someone says otherwise. */
+export const defaultFacts = {
+  otherCropName: '',
+  variety: '',
+  irrigated: false,
+  irrigationSystem: null,
+  cover: 'open-air',
+  cycleDay: null,
+  cadastralRef: '',
+  sigpacRef: '',
+  landUse: null,
+  sigpacAreaHa: null,
+  nitrateZone: false,
+  protectedZone: 'no',
+  waterPoint: 'none',
+  waterPointDistanceM: null,
+  archived: false,
+} as const;
+
 /** A plot as it stands from one day until its next state. */
 export type PlotState = { from: Day; continues: boolean; number: number; facts: PlotFacts };
 

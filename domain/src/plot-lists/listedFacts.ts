@@ -1,27 +1,9 @@
 import type { PlotEdit } from '../farms/plotEdits';
-import { factNames, type PlotChanges, type PlotFacts } from '../farms/plotStates';
+import { defaultFacts, factNames, type PlotChanges, type PlotFacts } from '../farms/plotStates';
 import { pick } from '../values/pick';
 import type { ListedCrop, ListedRow } from './listReading';
 
 export type Sowing = Extract<PlotEdit, { kind: 'planting' }>;
-
-const unlisted = {
-  otherCropName: '',
-  variety: '',
-  irrigated: false,
-  irrigationSystem: null,
-  cover: 'open-air',
-  cycleDay: null,
-  cadastralRef: '',
-  sigpacRef: '',
-  landUse: null,
-  sigpacAreaHa: null,
-  nitrateZone: false,
-  protectedZone: 'no',
-  waterPoint: 'none',
-  waterPointDistanceM: null,
-  archived: false,
-} as const;
 
 export function isBlank(value: unknown): boolean {
   return value === undefined || value === null || value === '';
@@ -40,7 +22,7 @@ export function statedFactsOf(listed: ListedCrop): PlotChanges {
 export function newFactsOf(row: ListedRow, organic: boolean): PlotFacts | null {
   const { crop, areaHa, questionIds } = row;
   if (crop === null || areaHa === null || questionIds.length > 0) return null;
-  return { ...unlisted, organic, crop, areaHa, ...statedFactsOf(row) };
+  return { ...defaultFacts, organic, crop, areaHa, ...statedFactsOf(row) };
 }
 
 export function laterSowingsOf({ laterCrops }: ListedRow): Sowing[] {

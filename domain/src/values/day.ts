@@ -28,6 +28,8 @@ export const timeShape = type('string').narrow(
 /** A moment as `Date.toISOString` writes it. Clocks can be wrong, so it never orders changes. */
 export const instantShape = type('string.date.iso').atMostLength(40);
 
+export const monthNumbers = Array.from({ length: 12 }, (_, index) => index + 1);
+
 export function isDay(text: string): boolean {
   return /^\d{4}-\d{2}-\d{2}$/.test(text) && isExists(...calendarParts(text));
 }

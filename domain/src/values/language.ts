@@ -6,6 +6,8 @@ export type Language = (typeof languages)[number];
 /** One name or label in each language. */
 export type Translated = Record<Language, string>;
 
+export const locales: Translated = { es: 'es-ES', en: 'en-GB' };
+
 const marks = {
   es: { decimal: ',', thousands: '.' },
   en: { decimal: '.', thousands: ',' },

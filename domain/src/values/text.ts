@@ -38,3 +38,8 @@ export function shorten(text: string, mostCharacters: number): string {
   if (characters.length <= mostCharacters) return text;
   return `${characters.slice(0, mostCharacters).join('')}…`;
 }
+
+/** Case, spaces and dashes of any kind don't matter. */
+export function bareCodeOf(typed: string): string {
+  return typed.toUpperCase().replace(/[^A-Z0-9]/g, '');
+}

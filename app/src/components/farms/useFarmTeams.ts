@@ -7,7 +7,8 @@ import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-q
 
 import { useApi } from '../../api/signedIn';
 import { useLocalData } from '../../database/localData';
-import { noteTeamRemoval, noteUnlink } from '../../database/queries/members';
+import { noteTeamRemoval } from '../../database/queries/members';
+import { removeMember } from '../../sync/removeMember';
 import { useSync, useSyncStatus } from '../../sync/SyncProvider';
 import { useMembers } from './useMembers';
 
@@ -19,7 +20,7 @@ type FarmTeams = { teams: FarmTeam[]; deciding: UseMutationResult<void, Error, T
 /** With no signal, it is the teams that had access at the last sync. */
 export function useFarmTeams(farmId: string): FarmTeams {
   const api = useApi();
-  const { db } = useLocalData();
+  const local = useLocalData();
   const { syncNow } = useSync();
   const { members } = useMembers(farmId);
   const known = teamsAmong(members);
@@ -33,14 +34,12 @@ export function useFarmTeams(farmId: string): FarmTeams {
   });
 
   async function send(decision: TeamDecision): Promise<void> {
-    // The phone notes a removal at once, to repeat it if a restore undoes it.
     if (decision.kind === 'remove-person') {
-      const { userId } = decision;
-      await api.json({ method: 'DELETE', path: `/farms/${farmId}/advisors/${userId}` }, doneShape);
-      noteUnlink(db, farmId, userId);
+      await removeMember({ local, api }, farmId, decision.userId);
     } else if (decision.kind === 'remove-team') {
       await api.json({ method: 'DELETE', path: `${path}/${decision.teamId}` }, doneShape);
-      noteTeamRemoval(db, farmId, decision.teamId);
+      // As for a person, so that it is repeated if a restore undoes it.
+      noteTeamRemoval(local.db, farmId, decision.teamId);
     } else {
       await api.json({ method: 'PUT', path: `${path}/${decision.teamId}` }, doneShape);
     }

@@ -5,9 +5,9 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Call } from '../../api/client';
 import { useApi } from '../../api/signedIn';
 import { useLocalData } from '../../database/localData';
-import { noteUnlink } from '../../database/queries/members';
 import { useServices } from '../../services/services';
 import { forgetLostFarm, loseFarm } from '../../sync/lostFarms';
+import { removeMember } from '../../sync/removeMember';
 import { useSync } from '../../sync/SyncProvider';
 
 /**
@@ -37,15 +37,12 @@ export function useFarmCall(afterwards?: () => void): UseMutationResult<void, Er
   });
 }
 
-/** Takes the member's id. The phone notes the unlink at once, to repeat it if a restore undoes it. */
+/** Takes the member's id. */
 export function useUnlink(farmId: string): UseMutationResult<void, Error, string> {
   const api = useApi();
-  const { db } = useLocalData();
+  const local = useLocalData();
 
-  return useBetweenSyncs(async (userId: string) => {
-    await api.json({ method: 'DELETE', path: `/farms/${farmId}/advisors/${userId}` }, doneShape);
-    noteUnlink(db, farmId, userId);
-  });
+  return useBetweenSyncs((userId: string) => removeMember({ local, api }, farmId, userId));
 }
 
 /** For a call after which the farm is no longer this user's. */

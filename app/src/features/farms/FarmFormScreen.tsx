@@ -1,5 +1,6 @@
 import { provinces } from '@notebook/domain/codes/provinces';
 import { blankFarm, farmShape, schemes } from '@notebook/domain/farms/farm';
+import { monthNumbers } from '@notebook/domain/values/day';
 import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
 
@@ -20,7 +21,6 @@ import { WantedMark } from '../../ui/fields/WantedMark';
 import { MoreDetails } from '../../ui/MoreDetails';
 
 const provinceOptions = provinces.map(({ number, name }) => ({ value: number, label: name }));
-const months = Array.from({ length: 12 }, (_, index) => index + 1);
 
 export function FarmFormScreen({ route }: ScreenPropsOf<'FarmForm'>): ReactNode {
   const { farmId } = route.params;
@@ -64,7 +64,7 @@ export function FarmFormScreen({ route }: ScreenPropsOf<'FarmForm'>): ReactNode 
         <SelectField
           label={t('campaigns.startMonth')}
           hint={t('campaigns.startMonthHint')}
-          options={optionsOf(months, format.month)}
+          options={optionsOf(monthNumbers, format.month)}
           {...form.field('startMonth')}
         />
       )}

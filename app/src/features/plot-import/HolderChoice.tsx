@@ -19,6 +19,7 @@ import { LoadingState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
 import { ClientPreview } from './clients/ClientPreview';
 import { ImportPreview } from './ImportPreview';
+import { ListScreen } from './ListScreen';
 import { useClientSplit } from './useClientSplit';
 
 type Props = { farmId: string; campaignId?: string; list: ListFile; onAnother(): void };
@@ -47,12 +48,9 @@ export function HolderChoice(props: Props): ReactNode {
   const matches = matchFarms(clients, farm ? [farm] : []);
   const isOwn = ({ id }: ListedClient) => matches.get(id)?.kind !== 'new';
   return (
-    <Screen
+    <ListScreen
       title={t('plots.import')}
-      scrolls={false}
-      headerActions={[
-        { icon: 'file-replace-outline', label: t('plotImport.another'), onPress: onAnother },
-      ]}
+      onAnother={onAnother}
       footer={
         <Button label={t('clientImport.eachTheirFarm')} onPress={() => setChosen('every-client')} />
       }
@@ -93,6 +91,6 @@ export function HolderChoice(props: Props): ReactNode {
           </Column>
         }
       />
-    </Screen>
+    </ListScreen>
   );
 }

@@ -26,7 +26,7 @@ import type { Database } from '../../services/databases';
 import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { useOverlays } from '../../ui/Overlays';
-import { Screen } from '../../ui/Screen';
+import { ListScreen } from './ListScreen';
 
 type Props = { farmId: string; campaignId?: string; list: ReviewedList; onAnother(): void };
 
@@ -110,12 +110,9 @@ function Preview({ campaign, review, onAnother, onImport }: PreviewProps): React
   const count = plan.filter(savesAnything).length;
 
   return (
-    <Screen
+    <ListScreen
       title={t('plots.import')}
-      scrolls={false}
-      headerActions={[
-        { icon: 'file-replace-outline', label: t('plotImport.another'), onPress: onAnother },
-      ]}
+      onAnother={onAnother}
       footer={
         <Button
           kind="main"
@@ -132,7 +129,7 @@ function Preview({ campaign, review, onAnother, onImport }: PreviewProps): React
         plots={land.plots}
         organic={organic}
       />
-    </Screen>
+    </ListScreen>
   );
 }
 

@@ -1,29 +1,15 @@
 import { landShape, plantingShape } from '@notebook/domain/farms/plot';
-import type { PlotFacts } from '@notebook/domain/farms/plotStates';
+import { defaultFacts, type PlotFacts } from '@notebook/domain/farms/plotStates';
 
 import type { ValuesOf } from '../../forms/values';
 
 export const factsShape = landShape.merge(plantingShape.omit('from'));
 
 export const blankFacts: ValuesOf<PlotFacts> = {
-  cadastralRef: '',
-  sigpacRef: '',
-  landUse: null,
-  sigpacAreaHa: null,
-  nitrateZone: false,
-  protectedZone: 'no',
-  waterPoint: 'none',
-  waterPointDistanceM: null,
-  archived: false,
+  ...defaultFacts,
   crop: '',
-  otherCropName: '',
-  variety: '',
   areaHa: null,
-  irrigated: false,
-  irrigationSystem: null,
-  cover: 'open-air',
   organic: false,
-  cycleDay: null,
 };
 
 /** A value whose field is hidden is never saved. */

@@ -4,7 +4,7 @@ import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../openDatabase';
 import { members } from '../tables/farmStates';
 import { colleagues, teamShares } from '../tables/teams';
-import { users } from '../tables/users';
+import { findUser } from './users';
 
 type Link = typeof members.$inferSelect;
 export type TeamShare = typeof teamShares.$inferSelect;
@@ -88,7 +88,7 @@ function giveTeamLink(db: Database, farmId: string, userId: string, teamId: stri
 }
 
 function endTeamLink(db: Database, link: Link): void {
-  const user = db.select().from(users).where(eq(users.id, link.userId)).get();
+  const user = findUser(db, link.userId);
   db.update(members)
     .set({ role: 'former', nameOnLeaving: user?.displayName ?? '', isFromBackup: false })
     .where(isLink(link))

@@ -17,6 +17,10 @@ export function findOrCreateUser(db: Database, email: string, profile: Partial<P
     .get();
 }
 
+export function findUser(db: Database, userId: string): User | null {
+  return db.select().from(users).where(eq(users.id, userId)).get() ?? null;
+}
+
 export function updateProfile(db: Database, userId: string, edits: Partial<Profile>): User {
   // SQL cannot set nothing, and an edit may be empty.
   const columns = { ...edits, id: userId };

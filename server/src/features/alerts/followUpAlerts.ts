@@ -1,11 +1,10 @@
 import { can } from '@notebook/domain/access/can';
 import type { IncidentBody } from '@notebook/domain/incidents/incident';
-import { eq } from 'drizzle-orm';
 
 import { findMember } from '../../database/queries/members';
 import { findRow, type StoredRow } from '../../database/queries/rows';
+import { findUser } from '../../database/queries/users';
 import { alerts } from '../../database/tables/queues';
-import { users } from '../../database/tables/users';
 import type { Access } from '../../http/access';
 import type { Services } from '../../services';
 import { wordDecline, wordSevereIncident } from './followUpWording';
@@ -19,9 +18,9 @@ export function alertOfDecline(
   { id, farmId, authorId, body }: StoredRow<'recommendations'>,
 ): void {
   const { db } = services;
-  const author = db.select().from(users).where(eq(users.id, authorId)).get();
+  const author = findUser(db, authorId);
   const role = findMember(db, farmId, authorId)?.role ?? null;
-  if (author === undefined || authorId === sender.user.id || !can(role, 'get-alerts')) return;
+  if (author === null || authorId === sender.user.id || !can(role, 'get-alerts')) return;
 
   const wording = wordDecline(originOf(db, sender), body);
   notifyUser(services, sender.user.id, author, { wording, data: { farmId, recommendationId: id } });

@@ -1,14 +1,12 @@
 import type { MessageBody } from '@notebook/domain/messages/message';
 import type { RecommendationBody } from '@notebook/domain/recommendations/recommendation';
 import { type Day, startOf } from '@notebook/domain/values/day';
-import type { Language } from '@notebook/domain/values/language';
+import { type Language, locales } from '@notebook/domain/values/language';
 
 import { appName } from '../../queues/writeMail';
 
 export type Wording = { title: string; body: string; footer: string };
 export type Origin = { senderName: string; farmName: string };
-
-const locales = { es: 'es-ES', en: 'en-GB' };
 
 export function wordMessage(
   { senderName, farmName }: Origin,

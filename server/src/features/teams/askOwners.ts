@@ -1,11 +1,10 @@
 import type { User } from '@notebook/domain/api/account';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import type { Language } from '@notebook/domain/values/language';
-import { eq } from 'drizzle-orm';
 
 import { farmNameOf } from '../../database/queries/farmNameOf';
 import type { TeamShare } from '../../database/queries/teamLinks';
-import { users } from '../../database/tables/users';
+import { findUser } from '../../database/queries/users';
 import { appName } from '../../queues/writeMail';
 import type { Services } from '../../services';
 import { notifyUser } from '../alerts/notifyUser';
@@ -25,9 +24,9 @@ export function askOwners(
   const people = peopleOf(db, team.id).map(({ displayName }) => displayName);
 
   for (const [ownerId, shares] of groupBy(requests, (share) => share.ownerId)) {
-    const owner = db.select().from(users).where(eq(users.id, ownerId)).get();
+    const owner = findUser(db, ownerId);
     const [first] = shares;
-    if (owner === undefined || first === undefined) continue;
+    if (owner === null || first === undefined) continue;
 
     const wording = wordRequest({
       sender: sender.displayName || sender.email,

@@ -15,6 +15,7 @@ import { Button } from '../../../ui/Button';
 import { useOverlays } from '../../../ui/Overlays';
 import { Screen } from '../../../ui/Screen';
 import { LoadingState } from '../../../ui/states';
+import { ListScreen } from '../ListScreen';
 import { openQuestionsOf } from './clientItems';
 import { ClientReviewList } from './ClientReviewList';
 import { useClientPlans } from './useClientPlans';
@@ -110,12 +111,9 @@ function Preview({ review, onAnother, onImport }: PreviewProps): ReactNode {
   const count = plans?.filter(savesClient).length ?? 0;
 
   return (
-    <Screen
+    <ListScreen
       title={t('clientImport.title')}
-      scrolls={false}
-      headerActions={[
-        { icon: 'file-replace-outline', label: t('plotImport.another'), onPress: onAnother },
-      ]}
+      onAnother={onAnother}
       footer={
         plans && (
           <Button
@@ -133,6 +131,6 @@ function Preview({ review, onAnother, onImport }: PreviewProps): ReactNode {
       ) : (
         <LoadingState text={t('clientImport.reading')} />
       )}
-    </Screen>
+    </ListScreen>
   );
 }

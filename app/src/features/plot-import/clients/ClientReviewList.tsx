@@ -1,6 +1,7 @@
 import { clientMeanings } from '@notebook/domain/client-lists/clientTables';
 import type { PlannedClient } from '@notebook/domain/client-lists/planClient';
 import type { Farm } from '@notebook/domain/farms/farm';
+import { monthNumbers } from '@notebook/domain/values/day';
 import { type ReactNode, useState } from 'react';
 
 import { Fold } from '../../../components/plot-lists/FoldRows';
@@ -19,8 +20,6 @@ import { ListedClientSheet } from './ListedClientSheet';
 import type { ClientReview } from './useClientReview';
 
 type Props = { review: ClientReview; plans: PlannedClient[]; farms: Farm[] };
-
-const months = Array.from({ length: 12 }, (_, index) => index + 1);
 
 /** How a list of clients was read and what it will save, all of it changeable. */
 export function ClientReviewList({ review, plans, farms }: Props): ReactNode {
@@ -60,7 +59,7 @@ export function ClientReviewList({ review, plans, farms }: Props): ReactNode {
           <Inset>
             <SelectField
               label={t('clientImport.startMonth')}
-              options={optionsOf(months, format.month)}
+              options={optionsOf(monthNumbers, format.month)}
               value={review.list.startMonth}
               onChange={review.setStartMonth}
             />
