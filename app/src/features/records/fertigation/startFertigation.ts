@@ -7,7 +7,6 @@ import type { RecordBody } from '@notebook/domain/records/record';
 import type { Day } from '@notebook/domain/values/day';
 import { type Decimal, toDecimal } from '@notebook/domain/values/decimal';
 import { pick } from '@notebook/domain/values/pick';
-import { type } from 'arktype';
 import Big from 'big.js';
 import isEqual from 'fast-deep-equal';
 
