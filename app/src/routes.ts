@@ -8,6 +8,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export const tutorialIds = [
   'first-farm',
+  'map',
   'treatment',
   'incidents-and-traps',
   'offline',

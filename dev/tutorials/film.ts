@@ -1,5 +1,6 @@
 import type { Driver } from '../browser/driver';
 import { findControl } from '../browser/findOnTop';
+import { pixelOnMap } from '../browser/pixelOnMap';
 import type { Script } from './scripts';
 
 /** A picture of the screen, and how long it stays. */
@@ -33,6 +34,10 @@ export async function film(app: Driver, script: Script, captions: string[]): Pro
         const box = await (await findControl(app.page, name)).boundingBox();
         await hold(1.7, box ? { x: box.x + box.width / 2, y: box.y + box.height / 2 } : undefined);
         await app.tap(name);
+      },
+      async tapMap(position) {
+        await hold(1.7, await pixelOnMap(app.page, position));
+        await app.tapMap(position);
       },
       fill: (label, text) => app.fill(label, text).then(() => hold(1.5)),
       scroll: (pixels) => hold(1.5).then(() => app.scroll(pixels)),

@@ -1,3 +1,4 @@
+import { metresFrom } from '@notebook/domain/outlines/ground';
 import { writeDecimal } from '@notebook/domain/values/language';
 
 import type { TutorialId } from '../../app/src/routes';
@@ -12,12 +13,30 @@ import {
   tapEach,
 } from '../browser/steps';
 import { demoAccounts } from '../demoAccounts';
+import { districtCentre, districtEnclosures } from '../district/district';
 
 /** `begin` is not filmed. Each scene is filmed under the caption of the same place in the tutorial. */
 export type Script = {
   begin(app: Driver): Promise<void>;
   scenes: ((app: Driver) => Promise<unknown>)[];
 };
+
+const fromCentre = metresFrom(districtCentre);
+/** The review asks nothing about a lasting crop, whatever the year of the recording. */
+const olivesInSight = districtEnclosures
+  .filter(({ centre, landUse }) => landUse === 'OV' && Math.hypot(...fromCentre(centre)) < 300)
+  .slice(0, 3)
+  .map(({ centre }) => centre);
+
+async function openEmptyFarm(app: Driver): Promise<void> {
+  await signUp(app, 'farmer');
+  await addFarm(app, 'La Vega');
+  await app.tap('La Vega');
+}
+
+async function tapOlives(app: Driver, count: number): Promise<void> {
+  for (const centre of olivesInSight.slice(0, count)) await app.tapMap(centre);
+}
 
 const scripts: Record<TutorialId, Script> = {
   'first-farm': {
@@ -27,6 +46,21 @@ const scripts: Record<TutorialId, Script> = {
       (app) => addFarm(app, 'La Vega'),
       (app) => app.tap('La Vega').then(() => addOlivePlot(app, 'El Cerro')),
       (app) => app.see('El Cerro'),
+    ],
+  },
+
+  map: {
+    begin: (app) => openEmptyFarm(app).then(() => app.standAt(districtCentre)),
+    scenes: [
+      (app) => tapEach(app, app.t('plotMap.open'), app.t('plotMap.goToMe')),
+      (app) => tapOlives(app, 3),
+      async (app) => {
+        await tapEach(app, app.t('plotMap.review'), app.t('plotMap.add', { count: 3 }));
+        // The message would cover the map's legend in the next scenes.
+        await app.page.getByText(app.t('plotMap.added', { count: 3 })).waitFor({ state: 'hidden' });
+      },
+      (app) => tapEach(app, app.t('farms.tabs.farm'), app.t('farmMap.title')),
+      (app) => app.tap(app.t('farmMap.pick')).then(() => tapOlives(app, 2)),
     ],
   },
 
@@ -96,11 +130,7 @@ const scripts: Record<TutorialId, Script> = {
   },
 
   advisor: {
-    async begin(app) {
-      await signUp(app, 'farmer');
-      await addFarm(app, 'La Vega');
-      await app.tap('La Vega');
-    },
+    begin: openEmptyFarm,
     scenes: [
       (app) => tapEach(app, app.t('farms.tabs.farm'), app.t('farms.advisors')),
       (app) => app.tap(app.t('advisors.invites.advisor')),

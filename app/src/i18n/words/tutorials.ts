@@ -10,6 +10,16 @@ const en = {
       'That is all you need to start recording.',
     ],
   },
+  map: {
+    title: 'Your plots on the map',
+    steps: [
+      'Tap “Add from map”, and go to where you are.',
+      'Tap each of your fields. SIGPAC gives its area and crop.',
+      'Look them over, and add them.',
+      'See them under “Farm” and “Map”, even with no signal.',
+      'You can also choose plots there to record on.',
+    ],
+  },
   treatment: {
     title: 'Recording a treatment',
     steps: [
@@ -52,7 +62,7 @@ const en = {
     steps: [
       'Under “Farm”, tap “Check” to see what an inspector would find.',
       'Go back and tap “Export”.',
-      'Choose the campaign, and PDF, CSV or the SIEX file.',
+      'Choose the campaign, and PDF, XLSX, CSV or the SIEX file.',
       'Tap “Export and share” to send or keep the file.',
     ],
   },
@@ -66,6 +76,16 @@ const es: typeof en = {
       'Ponle nombre y el NIF del titular, y guarda.',
       'Ábrela y añade una parcela: nombre, cultivo y superficie.',
       'No necesitas más para empezar a anotar.',
+    ],
+  },
+  map: {
+    title: 'Tus parcelas en el mapa',
+    steps: [
+      'Pulsa «Añadir desde el mapa» y ve a donde estás.',
+      'Toca cada una de tus tierras. El SIGPAC da su superficie y su cultivo.',
+      'Repásalas y añádelas.',
+      'Las verás en «Explotación» y «Mapa», también sin cobertura.',
+      'Ahí también puedes elegir parcelas para anotar.',
     ],
   },
   treatment: {
@@ -110,7 +130,7 @@ const es: typeof en = {
     steps: [
       'En «Explotación», pulsa «Revisar» para ver lo que encontraría un inspector.',
       'Vuelve atrás y pulsa «Exportar».',
-      'Elige la campaña, y PDF, CSV o el fichero SIEX.',
+      'Elige la campaña, y PDF, XLSX, CSV o el fichero SIEX.',
       'Pulsa «Exportar y compartir» para enviar o guardar el archivo.',
     ],
   },
