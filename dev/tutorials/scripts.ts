@@ -122,7 +122,6 @@ const scripts: Record<TutorialId, Script> = {
           app.t('recordFields.tasks.weeding'),
           app.t('common.save'),
         );
-        await app.scroll(200);
       },
       (app) => app.see(app.t('sync.states.local')),
       (app) => app.setOffline(false).then(() => app.see(app.t('sync.upToDate'))),
@@ -142,7 +141,7 @@ const scripts: Record<TutorialId, Script> = {
         await app.fill(app.t('advisors.code'), code);
         await tapEach(app, app.t('common.next'), app.t('advisors.link'));
       },
-      (app) => app.scroll(560),
+      (app) => app.scroll(860),
     ],
   },
 
