@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 
 import { useLocalData } from '../../database/localData';
 import { readFarmHeadings } from '../../database/queries/farms';
-import { readGrowers } from '../../database/queries/growers';
+import { readFarmsGrowing } from '../../database/queries/growers';
 import { readSavedRecords } from '../../database/queries/savedRecords';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import type { Draft } from '../../forms/useDraft';
@@ -35,7 +35,7 @@ export function useClients<Shared>(
   const { userId, randomId } = useLocalData();
   const scope = useClientScope();
   const farms = useLiveQuery(readFarmHeadings, userId);
-  const growers = useLiveQuery(readGrowers, date).find((crop) => isEqual(crop.growing, growing));
+  const growers = useLiveQuery(readFarmsGrowing, growing, date);
   const { clients: stored } = draft.values;
   const records = useLiveQuery(
     readSavedRecords,
@@ -50,7 +50,7 @@ export function useClients<Shared>(
       .filter((entry) => isEqual(entry.growing, growing))
       .map((entry) => [entry.farmId, entry]),
   );
-  const growerIds = new Set(growers?.farmIds.filter(scope.includes));
+  const growerIds = new Set(growers.filter(scope.includes));
 
   const all = farms
     .filter(({ role }) => can(role ?? 'owner', 'write:records', { isOwnRow: true }))

@@ -7,12 +7,9 @@ import { useMemo } from 'react';
 import type { OpenCatalogue } from '../../catalogue/catalogueFiles';
 import { useCatalogue } from '../../catalogue/useCatalogue';
 import { type LocalData, useLocalData } from '../../database/localData';
-import {
-  type MarkedStock,
-  readMarkedStock,
-  readStoreNames,
-} from '../../database/queries/markedStock';
+import { type MarkedStock, readMarkedStock } from '../../database/queries/markedStock';
 import { readSeenKeys } from '../../database/queries/seenChanges';
+import { readStoreNames } from '../../database/queries/stores';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useSlicedQueries } from '../../forms/useSlicedQueries';
 import { useToday } from '../../services/useToday';

@@ -4,6 +4,7 @@ import type { Planting } from '@notebook/domain/farms/plot';
 import type { Day } from '@notebook/domain/values/day';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import { sql } from 'drizzle-orm';
+import isEqual from 'fast-deep-equal';
 
 import type { Database } from '../../services/databases';
 import { plotsOn } from '../plots/plotsInTime';
@@ -29,4 +30,9 @@ export function readGrowers(db: Database, day: Day, hiddenFarmIds: string[] = []
       })),
     )
     .sort((one, other) => other.farmIds.length - one.farmIds.length);
+}
+
+export function readFarmsGrowing(db: Database, growing: Growing | null, day: Day): string[] {
+  if (growing === null) return [];
+  return readGrowers(db, day).find((crop) => isEqual(crop.growing, growing))?.farmIds ?? [];
 }

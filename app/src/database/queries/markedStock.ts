@@ -3,11 +3,8 @@ import { marksOf, type Registrations, type StockMark } from '@notebook/domain/st
 import type { StockItem } from '@notebook/domain/stock/stock';
 import type { Day } from '@notebook/domain/values/day';
 import type { Decimal } from '@notebook/domain/values/decimal';
-import { sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
-import { bodyField } from '../bodyField';
-import { farms } from '../tables/rows';
 import { readStocks } from './stock';
 
 export type MarkedStock = {
@@ -17,18 +14,6 @@ export type MarkedStock = {
   left: Decimal;
   marks: StockMark[];
 };
-
-/** The names, by id, of the farms that have a purchase or a count. */
-export function readStoreNames(db: Database): Map<string, string> {
-  const isLive = sql`farm_id = farms.id AND deleted = 0`;
-  return new Map(
-    db.values<[string, string]>(sql`
-      SELECT id, ${bodyField(farms, 'name')} AS name FROM farms
-      WHERE deleted = 0 AND (EXISTS (SELECT 1 FROM purchases WHERE ${isLive})
-        OR EXISTS (SELECT 1 FROM stock_counts WHERE ${isLive}))
-      ORDER BY name, id`),
-  );
-}
 
 /** A use can only take a mark away, so it opens the records of only those items that would have one. */
 export function readMarkedStock(

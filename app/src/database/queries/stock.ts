@@ -2,7 +2,6 @@ import type { FieldRecord } from '@notebook/domain/records/record';
 import type { ItemKind } from '@notebook/domain/stock/item';
 import { fromLastCount, type Stock, type StockItem, stockOf } from '@notebook/domain/stock/stock';
 import { groupBy } from '@notebook/domain/values/groupBy';
-import { sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { isAmong } from '../isAmong';
@@ -10,6 +9,7 @@ import { selectRows } from '../readRows';
 import { oldestFirst } from '../rowOrder';
 import { rowTables } from '../tables/rows';
 import { readRecordsUsing, type Stocked } from './recordsUsing';
+import { readFarmsWithStore } from './stores';
 
 /** It sees each item as if none of it had been used. One that it turns down is left out, and its records unread. */
 type IsWanted = (unused: StockItem) => boolean;
@@ -90,17 +90,6 @@ function namingsOf(farmId: string, whole: StockItem, part: StockItem): Stocked[]
     if (movement.kind === 'purchase') return { farmId, date, item: movement.line.item };
     return movement.kind === 'count' ? { farmId, date, item: movement.count.item } : [];
   });
-}
-
-function readFarmsWithStore(db: Database, farmIds: string[]): string[] {
-  const isLive = sql`farm_id = asked.value AND deleted = 0`;
-  return db
-    .values<[string]>(
-      sql`SELECT value FROM json_each(${JSON.stringify(farmIds)}) AS asked
-        WHERE EXISTS (SELECT 1 FROM purchases WHERE ${isLive})
-          OR EXISTS (SELECT 1 FROM stock_counts WHERE ${isLive})`,
-    )
-    .map(([farmId]) => farmId);
 }
 
 function readOfFarms<Table extends 'purchases' | 'stock_counts'>(

@@ -14,7 +14,7 @@ import { readCampaignBook } from '../../database/queries/campaignBooks';
 import { readCampaignsInUse } from '../../database/queries/campaigns';
 import { isFarmPartial } from '../../database/queries/farmSyncs';
 import { readOutlinesOfBook } from '../../database/queries/outlines';
-import { hasStoreBy } from '../../database/queries/storeStarts';
+import { hasStoreBy } from '../../database/queries/stores';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';

@@ -1,17 +1,13 @@
-import type { Growing } from '@notebook/domain/catalogue/offers';
-import type { Day } from '@notebook/domain/values/day';
 import { byName } from '@notebook/domain/values/text';
-import isEqual from 'fast-deep-equal';
 import { useMemo } from 'react';
 
 import { isForMany } from '../../assistant/mixFacts';
 import type { MixView } from '../../assistant/mixView';
 import { useClientScope } from '../../components/farms/useClientScope';
 import { useLocalData } from '../../database/localData';
-import { readGrowers } from '../../database/queries/growers';
+import { readFarmsGrowing } from '../../database/queries/growers';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useSlicedQueries } from '../../forms/useSlicedQueries';
-import type { Database } from '../../services/databases';
 import { type ClientPlan, readClientPlan } from './clientPlans';
 
 type ClientPlans = {
@@ -40,9 +36,4 @@ export function useClientPlans(view: MixView): ClientPlans {
   const plans = useMemo(() => results && [...results].sort(byName), [results]);
 
   return { plans, progress: { done, total: queries.length } };
-}
-
-function readFarmsGrowing(db: Database, growing: Growing | null, day: Day): string[] {
-  if (growing === null) return [];
-  return readGrowers(db, day).find((crop) => isEqual(crop.growing, growing))?.farmIds ?? [];
 }

@@ -1,4 +1,5 @@
-import { covers } from '../text/cropNames';
+import { isAmongCrops } from '@notebook/domain/crops/crops';
+
 import type { Conditions } from '../text/figures';
 
 const beforeSowing =
@@ -24,8 +25,8 @@ export function readBeforeCrop({ use, crop }: Conditions, stageMax: number | nul
       (beforeSowing.test(text) || (stageMax !== null && beforeEmergence.test(text))) &&
       !notAnOrder.test(text),
   );
-  if (order === undefined || covers(bareGround, crop)) return null;
-  if (covers(['fruit-crops', 'vine', 'olive'], crop) && beforeEmergence.test(order.text))
+  if (order === undefined || isAmongCrops(crop, bareGround)) return null;
+  if (isAmongCrops(crop, ['fruit-crops', 'vine', 'olive']) && beforeEmergence.test(order.text))
     return null;
   return use.some(({ text }) => alsoLater.test(text.replace(weedsEmerged, '')))
     ? null

@@ -1,7 +1,6 @@
-import { findCrop } from '@notebook/domain/crops/crops';
+import { findCrop, isAmongCrops } from '@notebook/domain/crops/crops';
 
 import { cropMentions, cropsIn } from '../text/cropMentions';
-import { covers } from '../text/cropNames';
 import type { Wording } from '../text/figures';
 import type { Sentence } from '../text/sentences';
 
@@ -62,7 +61,7 @@ export function namedMembers({ crop, exceptCrops }: CropScope, { use }: Wording)
       cropMentions.filter(({ end }) => !inBrackets.test(text.slice(0, end))),
     )
     .flatMap(({ subject }) => subject);
-  return outermost(membersOf(crop, named)).filter((id) => !covers(exceptCrops, id));
+  return outermost(membersOf(crop, named)).filter((id) => !isAmongCrops(id, exceptCrops));
 }
 
 /** The group without these members, and each of them on its own. */
@@ -79,7 +78,7 @@ export function setApart({ crop, exceptCrops }: CropScope, members: string[]): C
  */
 function isForPropagation(crop: string, text: string): boolean {
   if (seedCropsOnly.test(text)) return true;
-  const isFieldGroup = findCrop(crop)?.plantable === false && !covers(grownInNurseries, crop);
+  const isFieldGroup = findCrop(crop)?.plantable === false && !isAmongCrops(crop, grownInNurseries);
   return isFieldGroup && nurseriesOnly.test(text);
 }
 
@@ -112,11 +111,11 @@ function plainBanIn(sentence: Sentence): Sentence[] {
 }
 
 function membersOf(group: string, named: string[]): string[] {
-  return named.filter((id) => id !== group && covers([group], id));
+  return named.filter((id) => id !== group && isAmongCrops(id, [group]));
 }
 
 function outermost(ids: string[]): string[] {
   return [...new Set(ids)].filter(
-    (id) => !ids.some((other) => other !== id && covers([other], id)),
+    (id) => !ids.some((other) => other !== id && isAmongCrops(id, [other])),
   );
 }

@@ -1,5 +1,6 @@
+import { isAmongCrops } from '@notebook/domain/crops/crops';
+
 import { cropsIn } from '../text/cropMentions';
-import { covers } from '../text/cropNames';
 import { type Conditions, type Figure, onlySometimes, statedFigures } from '../text/figures';
 import { countPattern, readNumber } from '../text/numbers';
 import { lowestOf, type Quoted } from '../text/quoted';
@@ -17,7 +18,7 @@ export function readEveryYears(column: string, conditions: Conditions): Quoted<n
   const isLimit = ({ sentence, before, after }: Figure) =>
     ![onlySometimes, offTheFarm].some((words) => words.test(sentence)) &&
     !ofAnAmount.test(before) &&
-    !covers(cropsIn(/excepto[^).;]*/.exec(after)?.[0] ?? ''), conditions.crop);
+    !isAmongCrops(conditions.crop, cropsIn(/excepto[^).;]*/.exec(after)?.[0] ?? ''));
   const figures = statedFigures(conditions, everyFewYears, isLimit);
   const shortest = lowestOf(figures, ({ groups }) => readNumber(groups.years ?? ''));
   if (shortest === null || shortest.value < 2) return null;

@@ -1,4 +1,4 @@
-import { type Crop, crops, lineageOf } from '@notebook/domain/crops/crops';
+import { type Crop, crops, isAmongCrops } from '@notebook/domain/crops/crops';
 import { foldText } from '@notebook/domain/values/text';
 
 /** Loose words that labels use for several of the register's crops or groups. */
@@ -51,14 +51,9 @@ export function beginningsOf(stem: string): string[] {
   return stem.split(' ').map((_, index, words) => words.slice(0, index + 1).join(' '));
 }
 
-/** Whether the crop is one of those named, or belongs to a group that is named. */
-export function covers(named: string[], crop: string): boolean {
-  return lineageOf(crop).some((id) => named.includes(id));
-}
-
-/** Like `covers`, but also true when `crop` is a group and one of its members is named. */
+/** Whether the crop is named, belongs to a group that is, or is a group with a member that is. */
 export function overlaps(named: string[], crop: string): boolean {
-  return covers(named, crop) || named.some((id) => covers([crop], id));
+  return isAmongCrops(crop, named) || named.some((id) => isAmongCrops(id, [crop]));
 }
 
 function indexBy(namesOf: (crop: Crop) => string[]): Map<string, string[]> {

@@ -1,6 +1,7 @@
 import type { Setting } from '@notebook/domain/catalogue/release';
+import { isAmongCrops } from '@notebook/domain/crops/crops';
 
-import { covers, overlaps } from './cropNames';
+import { overlaps } from './cropNames';
 import { spanOf, subjectsOf } from './mentions';
 import { remembered } from './remembered';
 import type { Sentence } from './sentences';
@@ -77,7 +78,7 @@ export function figuresThatHold(
   const own = ownFiguresFor(crop, statedIn(use));
   const stated =
     own.length > 0 ? own : statedIn(product).filter((figure) => holdsFor(crop, figure));
-  return preferring(stated, ({ crops }) => crops !== null && covers(crops, crop));
+  return preferring(stated, ({ crops }) => crops !== null && isAmongCrops(crop, crops));
 }
 
 /** Of the figures that hold, those for this very setting if there are any. */
@@ -100,7 +101,9 @@ export function narrowerFigures(conditions: Conditions, pattern: RegExp): Figure
 
   const isNarrower = (figure: Figure) =>
     (servesBothSettings && figure.setting === setting) ||
-    (figure.crops !== null && covers(figure.crops, crop) && !covers(figure.crops, group));
+    (figure.crops !== null &&
+      isAmongCrops(crop, figure.crops) &&
+      !isAmongCrops(group, figure.crops));
   return figuresIn(use, pattern)
     .filter((figure) => holdsIn(setting, figure) && holdsFor(crop, figure))
     .filter((figure) => isNarrower(figure) && !onlySometimes.test(figure.before));

@@ -1,0 +1,42 @@
+import type { Day } from '@notebook/domain/values/day';
+import { sql, type SQL } from 'drizzle-orm';
+
+import type { Database } from '../../services/databases';
+import { bodyField } from '../bodyField';
+import { farms, purchases, stockCounts } from '../tables/rows';
+
+/** The names, by id, of the farms that have a store. */
+export function readStoreNames(db: Database): Map<string, string> {
+  return new Map(
+    db.values<[string, string]>(sql`
+      SELECT id, ${bodyField(farms, 'name')} AS name FROM farms
+      WHERE deleted = 0 AND ${hasStore(sql`farms.id`)}
+      ORDER BY name, id`),
+  );
+}
+
+export function readFarmsWithStore(db: Database, farmIds: string[]): string[] {
+  return db
+    .values<[string]>(
+      sql`SELECT value FROM json_each(${JSON.stringify(farmIds)}) AS asked
+        WHERE ${hasStore(sql`asked.value`)}`,
+    )
+    .map(([farmId]) => farmId);
+}
+
+/** Whether anything had been bought or counted by that day. */
+export function hasStoreBy(db: Database, farmId: string, day: Day): boolean {
+  const isLive = sql`farm_id = ${farmId} AND deleted = 0`;
+  const found = db.values(sql`
+    SELECT 1 FROM purchases WHERE ${isLive} AND ${bodyField(purchases, 'date')} <= ${day}
+    UNION ALL SELECT 1 FROM stock_counts WHERE ${isLive} AND ${bodyField(stockCounts, 'date')} <= ${day}
+    LIMIT 1`);
+  return found.length > 0;
+}
+
+/** A store begins with its first purchase or count. */
+function hasStore(farmId: SQL): SQL {
+  const isLive = sql`farm_id = ${farmId} AND deleted = 0`;
+  return sql`(EXISTS (SELECT 1 FROM purchases WHERE ${isLive})
+    OR EXISTS (SELECT 1 FROM stock_counts WHERE ${isLive}))`;
+}
