@@ -1,15 +1,10 @@
-import { checkNotebook } from '@notebook/domain/checks/checkNotebook';
 import { crewJobsIn } from '@notebook/domain/checks/crewJobs';
-import type { Finding } from '@notebook/domain/checks/findings';
 import { coveredPeriodsOf, legalYears } from '@notebook/domain/checks/sprayers';
 import type { Machine } from '@notebook/domain/farms/machine';
-import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import type { SubjectRow } from '@notebook/domain/papers/papersOf';
-import { sharesPlot } from '@notebook/domain/records/envelope';
 import { recordsOfType } from '@notebook/domain/records/record';
 import type { Day } from '@notebook/domain/values/day';
 
-import { crewOf } from '../../../reports/tables/layouts';
 import type { Pack } from './pack';
 
 export const askedKinds = ['invoice', 'card', 'inspection', 'analysis'] as const;
@@ -50,22 +45,4 @@ export function lacksOf({ books, purchases, papers }: Pack): Lack[] {
 function needsInspection(machine: Machine, day: Day): boolean {
   const whileNew = coveredPeriodsOf({ ...machine, inspections: [] }, legalYears);
   return !machine.handHeld && !whileNew.some(({ until }) => day <= until);
-}
-
-export type RowFinding = { finding: Finding; book: CampaignBook };
-
-/** The whole notebook is checked, since a part alone would be judged wrongly. */
-export function findingsOf({ books, wholeBooks }: Pack): RowFinding[] {
-  return books.flatMap((book, place) => {
-    const crew = Object.values(crewOf(book)).flat();
-    const ids = new Set([book.farm, ...book.plots, ...book.records, ...crew].map(({ id }) => id));
-    const onPlots = { plotIds: book.plots.map(({ id }) => id) };
-    const isOfPart = (found: Finding) =>
-      ids.has(found.rowId) &&
-      (found.kind !== 'interval' || sharesPlot(found.finding.treatment, onPlots));
-
-    return checkNotebook(wholeBooks[place] ?? book)
-      .filter((finding) => !book.partial || isOfPart(finding))
-      .map((finding) => ({ finding, book }));
-  });
 }

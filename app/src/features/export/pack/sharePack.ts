@@ -1,13 +1,10 @@
 import { mayOpenPaper } from '@notebook/domain/access/rowAccess';
-import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 
 import type { Api } from '../../../api/client';
 import type { LocalData } from '../../../database/localData';
 import { readOutlinesOfBook } from '../../../database/queries/outlines';
 import type { JobEnd } from '../../../forms/runInSlices';
-import { layOutPages, textStrip } from '../../../reports/pdf/layOutPages';
-import { headingStrip, writePagesHtml } from '../../../reports/pdf/writePagesHtml';
-import type { ReportTable } from '../../../reports/tables/reportTable';
+import { writeStoreHtml } from '../../../reports/pdf/writeStoreHtml';
 import { stockTables } from '../../../reports/tables/stockTables';
 import type { PhotoFiles } from '../../../services/photos';
 import type { Printer, SharedFile, ShareSheet } from '../../../services/sharing';
@@ -103,14 +100,4 @@ function documentsOf(packer: Packer, { books, trace, stock }: Pack): Document[] 
   if (trace === null) return ofCampaigns;
   const holds = 'Parcelas del lote, lo que recibieron y sus plazos de seguridad';
   return [{ holds, make: () => traceFile(packer, farm, trace) }, ...ofCampaigns];
-}
-
-function writeStoreHtml(book: CampaignBook, tables: ReportTable[], madeAt: string): string {
-  const { farm, campaign, partial } = book;
-  const title = 'Almacén';
-  const remark =
-    'Solo figuran los productos usados en este cuaderno parcial. Sus cantidades son las del almacén de toda la explotación.';
-  const opening = [headingStrip(title), ...(partial ? [textStrip(remark, 'warning')] : [])];
-  const frame = { title, farm, years: String(campaign.year), madeAt, partialName: partial?.name };
-  return writePagesHtml(frame, layOutPages(opening, [tables]));
 }

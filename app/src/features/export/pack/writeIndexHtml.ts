@@ -10,7 +10,8 @@ import { joinParts } from '../../../describe/recordWords';
 import { layOutPages, textStrip } from '../../../reports/pdf/layOutPages';
 import { headingStrip, writePagesHtml, yearsOf } from '../../../reports/pdf/writePagesHtml';
 import { dated, type ReportTable, spanish, tableOf } from '../../../reports/tables/reportTable';
-import { findingsOf, lacksOf, type RowFinding } from './lacks';
+import { findingsOf, type RowFinding } from './findings';
+import { lacksOf } from './lacks';
 import type { Pack } from './pack';
 
 const { t } = spanish;

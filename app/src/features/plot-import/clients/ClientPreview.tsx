@@ -18,7 +18,7 @@ import { LoadingState } from '../../../ui/states';
 import { ListScreen } from '../ListScreen';
 import { openQuestionsOf } from './clientItems';
 import { ClientReviewList } from './ClientReviewList';
-import { useClientPlans } from './useClientPlans';
+import { usePlannedClients } from './usePlannedClients';
 import { type ClientReview, useClientReview } from './useClientReview';
 
 type Props = { list: ListFile; onAnother(): void };
@@ -107,7 +107,7 @@ type PreviewProps = Pick<Props, 'onAnother'> & {
 function Preview({ review, onAnother, onImport }: PreviewProps): ReactNode {
   const { t } = useWords();
   const farms = useLiveQuery(readFarms);
-  const { plans, isCurrent } = useClientPlans(review.list, farms);
+  const { plans, isCurrent } = usePlannedClients(review.list, farms);
   const count = plans?.filter(savesClient).length ?? 0;
 
   return (

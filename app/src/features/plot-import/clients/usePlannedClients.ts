@@ -15,7 +15,7 @@ type Kept = { basis: unknown; planned: PlannedClient };
 type Plans = { plans: PlannedClient[] | null; isCurrent: boolean };
 
 /** What each client would save, worked out in slices. */
-export function useClientPlans(list: ClientImport, farms: Farm[]): Plans {
+export function usePlannedClients(list: ClientImport, farms: Farm[]): Plans {
   const local = useLocalData();
   const [result, setResult] = useState<
     { list: ClientImport; plans: PlannedClient[] } | { error: unknown } | null
