@@ -28,6 +28,8 @@ const idOf = ({ layer, tile }: Pick<Want, 'layer' | 'tile'>): string => `${layer
 export class TileFeeder {
   /** Why a tile in sight is missing. */
   readonly trouble = createStore<Trouble | null>(() => null);
+  /** Until the first view has all its tiles. A sign at each later move would only blink. */
+  readonly isOpening = createStore(() => true);
   private readonly wants = new Map<string, Want>();
   private loading = 0;
 
@@ -117,6 +119,7 @@ export class TileFeeder {
 
   private forget(want: Want | undefined): void {
     if (want && this.isWanted(want)) this.wants.delete(idOf(want));
+    if (this.wants.size === 0) this.isOpening.setState(false);
     this.updateTrouble();
   }
 

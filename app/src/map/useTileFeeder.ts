@@ -10,7 +10,9 @@ import { usePictureStore } from './usePictureStore';
 
 const retryMs = 15_000;
 
-export function useTileFeeder(link: MapLink): { feeder: TileFeeder; trouble: Trouble | null } {
+type Feeding = { feeder: TileFeeder; trouble: Trouble | null; isOpening: boolean };
+
+export function useTileFeeder(link: MapLink): Feeding {
   const api = useApi();
   const store = usePictureStore();
   const { note } = useErrorLog();
@@ -24,6 +26,7 @@ export function useTileFeeder(link: MapLink): { feeder: TileFeeder; trouble: Tro
       }),
   );
   const trouble = useStore(feeder.trouble);
+  const isOpening = useStore(feeder.isOpening);
 
   useOnChanceOfSignal(feeder.retry);
   useEffect(() => feeder.forgetAll, [feeder]);
@@ -33,5 +36,5 @@ export function useTileFeeder(link: MapLink): { feeder: TileFeeder; trouble: Tro
     return () => clearInterval(timer);
   }, [feeder, trouble]);
 
-  return { feeder, trouble };
+  return { feeder, trouble, isOpening };
 }

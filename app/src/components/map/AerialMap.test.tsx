@@ -5,6 +5,7 @@ import { anOutline, spot } from '../../../../test/support/outlines';
 import { openFarm } from '../../../../test/support/phone/app';
 import { see, seeMap, tap } from '../../../../test/support/phone/gestures';
 
+const loading = 'Loading the map…';
 const offline = 'No connection. Only saved pictures show.';
 
 async function openMap() {
@@ -12,6 +13,17 @@ async function openMap() {
   for (const name of ['Farm', 'Map']) await tap(name);
   return { phone, map: await seeMap() };
 }
+
+test('the map says that it is loading until its first pictures have come', async () => {
+  const { map } = await openMap();
+  const tile = { zoom: 5, x: 15, y: 12 };
+  await see(loading);
+
+  fireEvent(screen.getByTestId('map'), 'message', { type: 'wanted', layer: 'picture', tile });
+
+  await waitFor(() => expect(screen.queryByText(loading) === null).toBe(true));
+  expect(map.messages.at(-1)).toMatchObject({ type: 'picture', tile });
+});
 
 test('with no signal the plots are drawn, and their picture follows when it is back', async () => {
   const { phone, map } = await openMap();

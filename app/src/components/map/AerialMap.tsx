@@ -32,7 +32,7 @@ export function AerialMap({ shapes, focus, showsBoundaries = false, onTap }: Pro
   const { isLocating, locate } = useMyPosition();
   const [link] = useState(() => new MapLink());
   const { attach } = link;
-  const { feeder, trouble } = useTileFeeder(link);
+  const { feeder, trouble, isOpening } = useTileFeeder(link);
   const bounds = focus?.bounds ?? null;
 
   useEffect(
@@ -55,8 +55,13 @@ export function AerialMap({ shapes, focus, showsBoundaries = false, onTap }: Pro
     <View style={styles.fill}>
       <View style={styles.fill}>
         <MapView ref={attach} label={t('aerialMap.label')} onMessage={hear} />
+        {isOpening && !trouble && (
+          <View style={styles.notice}>
+            <Notice icon="timer-sand" text={t('aerialMap.loading')} />
+          </View>
+        )}
         {trouble && (
-          <View style={styles.trouble}>
+          <View style={styles.notice}>
             <Notice
               icon={trouble === 'offline' ? 'cloud-off-outline' : 'alert-outline'}
               text={t(`aerialMap.${trouble}`)}
@@ -103,11 +108,12 @@ const styles = StyleSheet.create({
     gap: space.small,
     pointerEvents: 'box-none',
   },
-  trouble: {
+  notice: {
     position: 'absolute',
     left: space.small,
     right: target.least + 2 * space.small,
     bottom: space.small,
+    pointerEvents: 'none',
   },
   credits: { paddingHorizontal: space.small },
 });

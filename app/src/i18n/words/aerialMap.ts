@@ -3,6 +3,7 @@ const en = {
   whereIAm: 'Where I am',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
+  loading: 'Loading the map…',
   offline: 'No connection. Only saved pictures show.',
   failing: 'Part of the map is not loading. We keep trying.',
   refused: {
@@ -18,6 +19,7 @@ const es: typeof en = {
   whereIAm: 'Dónde estoy',
   zoomIn: 'Acercar',
   zoomOut: 'Alejar',
+  loading: 'Cargando el mapa…',
   offline: 'Sin conexión. Solo se ven las fotos guardadas.',
   failing: 'Parte del mapa no carga. Seguimos intentándolo.',
   refused: {
