@@ -38,7 +38,7 @@ export function ClientReviewList({ review, plans, farms }: Props): ReactNode {
   function tickAction() {
     const ticked = plans.some((planned) => !planned.ticked);
     const onPress = () => review.decide(plans.map(({ client }) => [client.id, { ticked }]));
-    return { label: t(ticked ? 'plotImport.tickAll' : 'plotImport.tickNone'), onPress };
+    return { label: t(ticked ? 'forMany.tickAll' : 'forMany.untickAll'), onPress };
   }
 
   function renderItem({ item }: { item: ClientItem }) {
