@@ -45,12 +45,12 @@ export function FarmListScreen(): ReactNode {
       footer={<Button kind="main" icon="plus" {...first} />}
     >
       <FarmList
-        footer={
+        renderFooter={(farmCount) => (
           <>
-            <Button {...lookUp} />
-            <Button kind="plain" {...second} />
+            {farmCount > 0 && <Button {...lookUp} />}
+            <Button kind={farmCount > 0 ? 'plain' : 'outlined'} {...second} />
           </>
-        }
+        )}
         whenNone={<NoFarms />}
         renderHeader={(farmCount) => (
           <>

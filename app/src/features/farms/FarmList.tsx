@@ -22,12 +22,12 @@ import { type FarmSummary, readFarmSummaries } from './readFarmSummaries';
 type Props = {
   /** Above the farms, and scrolling with them. */
   renderHeader(farmCount: number): ReactNode;
-  footer: ReactNode;
+  renderFooter(farmCount: number): ReactNode;
   /** Shown once the server has said that the account has no farms. */
   whenNone: ReactNode;
 };
 
-export function FarmList({ renderHeader, footer, whenNone }: Props): ReactNode {
+export function FarmList({ renderHeader, renderFooter, whenNone }: Props): ReactNode {
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation();
@@ -54,7 +54,7 @@ export function FarmList({ renderHeader, footer, whenNone }: Props): ReactNode {
           )}
         </Column>
       }
-      ListFooterComponent={<Column padded>{footer}</Column>}
+      ListFooterComponent={<Column padded>{renderFooter(farms.length)}</Column>}
       ListEmptyComponent={
         farms.length > 0 ? (
           <EmptyState
