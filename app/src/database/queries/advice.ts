@@ -58,6 +58,12 @@ export function readRecommendations(
   }));
 }
 
+/** Withdrawn ones count, since a treatment may follow one. */
+export function hasRecommendations(db: Database, farmId: string): boolean {
+  const where = eq(recommendations.farmId, farmId);
+  return selectRows(db, 'recommendations', { where, limit: 1, deleted: 'either' }).length > 0;
+}
+
 export function readRecommendation(db: Database, id: string): Recommendation | null {
   const [stored] = readFollowed(db, [id]);
   if (stored === undefined) return null;

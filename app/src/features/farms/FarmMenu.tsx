@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useMembers } from '../../components/farms/useMembers';
+import { hasRecommendations } from '../../database/queries/advice';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
 import { Button } from '../../ui/Button';
@@ -13,13 +15,14 @@ import { Column } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Shortcuts } from '../../ui/Shortcuts';
 
-/** The farm's tools, and what is set up once and seldom changed. */
+/** The farm's tools, and then a panel each for its land, its set-up, what it keeps, and who helps. */
 export function FarmMenu({ farm, campaignId }: { farm: Farm; campaignId: string }): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
   const farmId = farm.id;
   const { may, members } = useMembers(farmId);
   const advisors = advisorsAmong(members);
+  const wasAdvised = useFarmQuery(hasRecommendations, farmId);
   const schemes = farm.schemes.map((scheme) => t(`terms.schemes.${scheme}`)).join(', ');
 
   return (
@@ -46,6 +49,18 @@ export function FarmMenu({ farm, campaignId }: { farm: Farm; campaignId: string 
         />
         <RowGroup>
           <Row
+            icon="land-plots"
+            title={t('terms.plots')}
+            onPress={() => navigate('PlotList', { farmId, campaignId })}
+          />
+          <Row
+            icon="map-outline"
+            title={t('farmMap.title')}
+            onPress={() => navigate('FarmMap', { farmId, campaignId })}
+          />
+        </RowGroup>
+        <RowGroup>
+          <Row
             icon="barn"
             title={t('farms.details')}
             subtitle={
@@ -56,25 +71,17 @@ export function FarmMenu({ farm, campaignId }: { farm: Farm; campaignId: string 
             onPress={may('write:farms') ? () => navigate('FarmForm', { farmId }) : undefined}
           />
           <Row
-            icon="land-plots"
-            title={t('terms.plots')}
-            onPress={() => navigate('PlotList', { farmId, campaignId })}
-          />
-          <Row
-            icon="map-outline"
-            title={t('farmMap.title')}
-            onPress={() => navigate('FarmMap', { farmId, campaignId })}
+            icon="tractor-variant"
+            title={t('crew.title')}
+            onPress={() => navigate('Crew', { farmId })}
           />
           <Row
             icon="calendar-range"
             title={t('campaigns.title')}
             onPress={() => navigate('CampaignList', { farmId, campaignId })}
           />
-          <Row
-            icon="tractor-variant"
-            title={t('crew.title')}
-            onPress={() => navigate('Crew', { farmId })}
-          />
+        </RowGroup>
+        <RowGroup>
           <Row
             icon="warehouse"
             title={t('store.title')}
@@ -85,17 +92,21 @@ export function FarmMenu({ farm, campaignId }: { farm: Farm; campaignId: string 
             title={t('papers.title')}
             onPress={() => navigate('Papers', { farmId, campaignId })}
           />
+        </RowGroup>
+        <RowGroup>
           <Row
             icon="account-tie"
             title={t('farms.advisors')}
             subtitle={advisors.map((advisor) => advisor.displayName).join(', ')}
             onPress={() => navigate('Access', { farmId })}
           />
-          <Row
-            icon="clipboard-text-outline"
-            title={t('recommendations.all')}
-            onPress={() => navigate('Recommendations', { farmId })}
-          />
+          {(advisors.length > 0 || wasAdvised) && (
+            <Row
+              icon="clipboard-text-outline"
+              title={t('recommendations.all')}
+              onPress={() => navigate('Recommendations', { farmId })}
+            />
+          )}
           {may('sign') && (
             <Row
               icon="draw-pen"

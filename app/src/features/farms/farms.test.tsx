@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { aFarm, aPlot } from '../../../../test/support/builders';
-import { launch, rowsOn, seed, signedInPhone } from '../../../../test/support/phone/app';
+import { launch, openFarm, rowsOn, seed, signedInPhone } from '../../../../test/support/phone/app';
 import { doubleTap, fill, see, tap } from '../../../../test/support/phone/gestures';
 
 async function openFarmList(rows = {}) {
@@ -17,6 +17,15 @@ async function startNewFarm() {
   await fill('Farm name', 'La Vega');
   return phone;
 }
+
+test('a farm that has never had an advisor offers no recommendations', async () => {
+  await openFarm();
+
+  await tap('Farm');
+
+  await see('Who has access');
+  expect(screen.queryByText('Recommendations')).toBeNull();
+});
 
 test('a new farm starts with this year’s campaign', async () => {
   const phone = await startNewFarm();

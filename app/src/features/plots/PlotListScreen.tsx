@@ -9,7 +9,6 @@ import { useMembers } from '../../components/farms/useMembers';
 import { GetOutlinesButton } from '../../components/map/OutlineOffers';
 import { HarvestFromTag, useHarvestDays } from '../../components/plots/HarvestFromTag';
 import { PlotOutline } from '../../components/plots/PlotOutline';
-import { fewestPlotsToGroup } from '../../components/plots/plotSets';
 import { hasOutlines } from '../../database/queries/outlines';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { describePlotIn } from '../../describe/plotWords';
@@ -19,14 +18,15 @@ import { useToday } from '../../services/useToday';
 import { Button } from '../../ui/Button';
 import { mostWithoutSearch } from '../../ui/fields/OptionSheet';
 import { SearchField } from '../../ui/fields/SearchField';
-import { Column, SideBySide } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
+import { MoreDetails } from '../../ui/MoreDetails';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
 import { daysShownOf } from './daysShown';
-import { PlotGroups } from './PlotGroups';
+import { PlotTools } from './PlotTools';
 import { readPlotLines } from './readPlotLines';
 
 export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>): ReactNode {
@@ -46,6 +46,9 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
   const found = plots.filter(({ plot, sigpacRef }) =>
     matchesSearch(`${plot.name} ${describe(plot)} ${sigpacRef} ${placeOf(sigpacRef)}`, search),
   );
+  // The tools follow a short list. Under a long one they would never be found.
+  const isLong = plots.length > mostWithoutSearch;
+  const tools = mayEdit && <PlotTools {...route.params} plotCount={plots.length} />;
 
   return (
     <Screen
@@ -67,32 +70,21 @@ export function PlotListScreen({ route, navigation }: ScreenPropsOf<'PlotList'>)
         data={found}
         keyExtractor={({ plot }) => plot.id}
         ListHeaderComponent={
-          <Column padded gap="medium">
-            {mayEdit && (
-              <SideBySide>
-                <Button
-                  label={t('plotMap.open')}
-                  onPress={() => navigation.navigate('AddFromMap', route.params)}
-                />
-                <Button
-                  label={t('plots.import')}
-                  onPress={() => navigation.navigate('PlotImport', route.params)}
-                />
-              </SideBySide>
-            )}
-            <GetOutlinesButton farmId={farmId} />
-            {mayEdit && plots.length > 0 && (
-              <Button
-                icon="autorenew"
-                label={t('plots.changeCrop')}
-                onPress={() => navigation.navigate('ChangeCrop', { farmId })}
-              />
-            )}
-            {mayEdit && plots.length >= fewestPlotsToGroup && <PlotGroups farmId={farmId} />}
-            {plots.length > mostWithoutSearch && (
+          isLong ? (
+            <Column padded gap="medium">
+              <GetOutlinesButton farmId={farmId} />
               <SearchField label={t('plots.search')} value={search} onChange={setSearch} />
-            )}
-          </Column>
+              {tools && <MoreDetails title={t('plots.tools')}>{tools}</MoreDetails>}
+            </Column>
+          ) : null
+        }
+        ListFooterComponent={
+          tools && !isLong ? (
+            <Column padded gap="medium">
+              <GetOutlinesButton farmId={farmId} />
+              {tools}
+            </Column>
+          ) : null
         }
         ListEmptyComponent={
           plots.length > 0 ? (

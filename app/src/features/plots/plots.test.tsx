@@ -1,6 +1,6 @@
 import { anIrrigation, aPlot } from '../../../../test/support/builders';
 import { openFarm, rowsOn } from '../../../../test/support/phone/app';
-import { fill, see, tap } from '../../../../test/support/phone/gestures';
+import { fill, see, shownText, tap } from '../../../../test/support/phone/gestures';
 
 async function editNorth(rows = {}) {
   const phone = await openFarm(rows);
@@ -8,6 +8,16 @@ async function editNorth(rows = {}) {
   await tap('Edit plot');
   return phone;
 }
+
+test('a long list keeps its tools folded above the plots', async () => {
+  await openFarm({ plots: [...'ABCDEFGHIJ'].map((name) => aPlot({ id: name, name })) });
+  await tap('See all');
+  expect(shownText()).not.toContain('Import plots');
+
+  await tap('Change crops, import and more');
+
+  expect(await see('Import plots')).toBeOnTheScreen();
+});
 
 test.each(['0', '10001'])('an area of %s ha is refused', async (area) => {
   await editNorth();
