@@ -2,6 +2,7 @@ import { constants, existsSync } from 'node:fs';
 import { cp } from 'node:fs/promises';
 
 import { partialFileSuffix } from '../../disk/partialFiles';
+import { isKeptDatabase } from '../catalogue/keptDatabase';
 import { releaseFolderOf } from '../catalogue/releaseFiles';
 import { farmsFolderOf } from '../photos/farmFolders';
 
@@ -15,7 +16,7 @@ export async function copyFiles(from: string, to: string): Promise<void> {
       // Where photos are linked in from another disk, a copy of the link would save nothing.
       dereference: true,
       mode: constants.COPYFILE_FICLONE,
-      filter: (path) => !path.endsWith(partialFileSuffix),
+      filter: (path) => !path.endsWith(partialFileSuffix) && !isKeptDatabase(path),
     });
   }
 }

@@ -1,5 +1,8 @@
+import { readdirSync } from 'node:fs';
+
 import { aProduct, aRelease } from '../../../../test/support/catalogue';
 import { temporaryFolder } from '../../../../test/support/testServer';
+import { isKeptDatabase } from './keptDatabase';
 import { listOffers } from './listOffers';
 import { writeRelease } from './releaseFiles';
 
@@ -50,4 +53,23 @@ test.each([
 
 test('says how to get a release when there is none', () => {
   expect(() => listOffers(temporaryFolder(), vineyard)).toThrow('npm run catalogue:import');
+});
+
+test('a second search answers alike from the database that the first one kept', () => {
+  const folder = temporaryFolder();
+  writeRelease(folder, aRelease({ products }));
+  const first = listOffers(folder, vineyard);
+
+  expect(readdirSync(folder).filter(isKeptDatabase)).toHaveLength(1);
+  expect(listOffers(folder, vineyard)).toEqual(first);
+});
+
+test('a release that is imported again replaces the kept database', () => {
+  const folder = temporaryFolder();
+  writeRelease(folder, aRelease({ products }));
+  listOffers(folder, vineyard);
+  writeRelease(folder, aRelease({ products: products.slice(0, 1) }));
+
+  expect(listOffers(folder, vineyard)).toEqual(['1\tAzufre 80\tAzufre']);
+  expect(readdirSync(folder).filter(isKeptDatabase)).toHaveLength(1);
 });

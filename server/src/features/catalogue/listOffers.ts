@@ -7,8 +7,8 @@ import { openShelf, type Shelf } from '@notebook/catalogue/shelf';
 import { type Crop, cropsCalled, findCrop, searchCrops } from '@notebook/domain/crops/crops';
 import { type Day, isDay } from '@notebook/domain/values/day';
 
-import { buildCatalogueDatabase } from './catalogueDatabase';
-import { listReleases, readRelease } from './releaseFiles';
+import { openKeptDatabase } from './keptDatabase';
+import { listReleases } from './releaseFiles';
 
 type Question = { crop: string; pest?: string; greenhouse: boolean; organic: boolean; date: Day };
 
@@ -27,7 +27,7 @@ export function listOffers(
     throw new Error(`${folder} holds no release. Set DATA_DIR, or run "npm run catalogue:import".`);
   }
 
-  const db = buildCatalogueDatabase(readRelease(folder, version));
+  const db = openKeptDatabase(folder, version);
   const setting = greenhouse ? 'greenhouse' : 'open-air';
   const shelf = openShelf(db, { crop: id, setting, organic });
   const pests = pest === undefined ? [] : requirePests(shelf, pest);
