@@ -61,7 +61,17 @@ const contentTooLarge = 413;
 /** Those of a captive portal's or a filter's page, and of a request that stalled on its way. */
 const blockedLinkStatuses = [401, 403, 407, 408, 511];
 
-const parseJson = type('string.json.parse');
+/**
+ * Undefined for what is not JSON. ArkType's own parser takes an id such as "4e21" for a number that
+ * may overflow, and then visits every value, which makes a page of the log several times slower.
+ */
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
 
 type BodyReader<Body> = (response: Response) => Promise<Body>;
 
@@ -118,7 +128,7 @@ export function createApi(
     async json(call, shape) {
       const { request, body } = await send(call, (response) => response.text());
       const data = parseJson(body);
-      if (data instanceof type.errors) throw new ApiError('offline', 'The reply is not JSON');
+      if (data === undefined) throw new ApiError('offline', 'The reply is not JSON');
 
       const reply = shape(data);
       if (reply instanceof type.errors) throw new ApiError('wrong-reply', reply.summary, request);
@@ -135,7 +145,7 @@ function refusalOf(request: FailedRequest, text: string): ApiError {
   const { status } = request;
   // A proxy says so in a page of its own. Believing it only puts off what was being sent.
   if (status === contentTooLarge) return new ApiError('too-large', `HTTP ${status}`, request);
-  if (data instanceof type.errors && blockedLinkStatuses.includes(status))
+  if (data === undefined && blockedLinkStatuses.includes(status))
     return new ApiError('offline', 'The network let nothing through');
   return new ApiError(status >= 500 ? 'server-down' : 'wrong-reply', `HTTP ${status}`, request);
 }

@@ -1,4 +1,5 @@
 import type { LogEntry } from '@notebook/domain/api/sync';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import { outbox, type OutboxChange } from '../database/tables/outbox';
@@ -12,6 +13,19 @@ export function updateChange(
   edits: Partial<OutboxChange>,
 ): void {
   db.update(outbox).set(edits).where(eq(outbox.revision, change.revision)).run();
+}
+
+// A push's reply marks 500 changes, so the statement is kept.
+const appliedMarker = preparedOnce((db: Database) =>
+  db
+    .update(outbox)
+    .set({ replayed: true })
+    .where(eq(outbox.revision, sql.placeholder('revision')))
+    .prepare(),
+);
+
+export function markApplied(db: Database, { revision }: OutboxChange): void {
+  appliedMarker(db).run({ revision });
 }
 
 /** The changes that were made on top of this one. */

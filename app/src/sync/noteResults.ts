@@ -8,7 +8,7 @@ import { noteUnsentPhoto } from '../database/queries/unsentPhotos';
 import { rebuildRow } from '../database/rebuildRow';
 import type { Obstacle, OutboxChange } from '../database/tables/outbox';
 import { readUnsentVersions } from '../database/versions';
-import { readFollowers, removeChange, updateChange } from '../database/writeOutbox';
+import { markApplied, readFollowers, removeChange, updateChange } from '../database/writeOutbox';
 import type { Database } from '../services/databases';
 import type { SyncContext } from './context';
 import { saysTheSame } from './saysTheSame';
@@ -47,7 +47,7 @@ function noteApplied({ local: { db }, photoFiles }: SyncContext, change: OutboxC
       (change.replayed || isPhotoCopy(db, change.farmId, sha256));
     if (!isOnAnotherPhone) noteUnsentPhoto(db, { farmId: change.farmId, sha256 });
   }
-  if (!change.replayed) updateChange(db, change, { replayed: true });
+  if (!change.replayed) markApplied(db, change);
   if (change.obstacle === null) return;
 
   updateChange(db, change, { obstacle: null });

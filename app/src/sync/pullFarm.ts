@@ -3,6 +3,7 @@ import { fillPage, logPageShape } from '@notebook/domain/api/sync';
 import { dropRowsOfFarm } from '../database/dropFarm';
 import { readOutbox } from '../database/queries/outbox';
 import { rebuildRow } from '../database/rebuildRow';
+import { withoutDiskSync } from '../database/transaction';
 import type { Database } from '../services/databases';
 import { pageTimeLimitMs, type SyncContext } from './context';
 import { regainFarm } from './lostFarms';
@@ -16,14 +17,19 @@ export async function pullFarm(
   after: string | null,
 ): Promise<string> {
   const { local, api, redraws } = context;
-  const path = `/farms/${farmId}/changes${after ? `?after=${after}` : ''}`;
+  const path = `/farms/${farmId}/changes?order=any${after ? `&after=${after}` : ''}`;
   const page = await api.json({ method: 'GET', path, timeLimitMs: pageTimeLimitMs }, logPageShape);
-  redraws.write(farmId, () => {
-    if (page.startsOver) startOver(local.db, farmId);
-    completeJobs(local, savePage(local.db, farmId, fillPage(page)));
-    // A lost farm has no cursor, so it comes back with its first page.
-    if (after === null) regainFarm(local.db, farmId);
-  });
+  page.entries.sort((one, other) => one.number - other.number);
+
+  // A page that a power cut undoes goes with its cursor, and is pulled again.
+  withoutDiskSync(local.db, () =>
+    redraws.write(farmId, () => {
+      if (page.startsOver) startOver(local.db, farmId);
+      completeJobs(local, savePage(local.db, farmId, fillPage(page)));
+      // A lost farm has no cursor, so it comes back with its first page.
+      if (after === null) regainFarm(local.db, farmId);
+    }),
+  );
   return page.more ? pullFarm(context, farmId, page.cursor) : page.cursor;
 }
 

@@ -28,7 +28,7 @@ function apiOf({ db }, user, clock) {
   return {
     async json({ method, path, body }) {
       if (method === 'POST') return { results: pushChanges(services, user, farmId, body) };
-      const [, after = null] = path.split('?after=');
+      const after = new URLSearchParams(path.split('?')[1]).get('after');
       return JSON.parse(
         readLogPage(
           db,

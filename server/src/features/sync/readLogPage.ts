@@ -24,7 +24,7 @@ export function readLogPage(
   db: Database,
   { farm, role }: Pick<Access, 'farm' | 'role'>,
   after: LogPosition,
-  { startsOver = false } = {},
+  { startsOver = false, inAnyOrder = false } = {},
 ): string {
   const getsAll = can(role, 'read-messages');
   const entries: string[] = [];
@@ -37,6 +37,9 @@ export function readLogPage(
     end = stored;
     if (characters >= charactersThatFillAPage) break;
   }
+
+  // Entries of like length are alike, and gzip finds only what repeats within 32 kB.
+  if (inAnyOrder) entries.sort((one, other) => one.length - other.length);
 
   const more = end.number < farm.lastNumber;
   const restart = startsOver ? '"startsOver":true,' : '';

@@ -193,3 +193,16 @@ describe('a serial', () => {
     expect(await serialsGivenTo({ ...newRecord(), serial })).toEqual([3]);
   });
 });
+
+test('a page in any order has the same entries and cursor, with like entries together', async () => {
+  const { owner } = await startServerWithFarm();
+  await owner.push(newRecord(), creationOf('records', aTreatment()), newRecord());
+  const inOrder = await owner.pull();
+
+  const page = (await owner.get('/farms/farm/changes?order=any')).body;
+
+  const types = page.entries.map(({ body }) => body.type);
+  expect(types.lastIndexOf('irrigation') - types.indexOf('irrigation')).toBe(1);
+  page.entries.sort((one, other) => one.number - other.number);
+  expect(page).toEqual(inOrder);
+});

@@ -15,7 +15,7 @@ import { hasSkippedEntries, requireKnownCursor, startOfLog } from './cursors';
 import { pushChanges } from './pushChanges';
 import { readLogPage } from './readLogPage';
 
-const pullQueryShape = type({ 'after?': cursorShape });
+const pullQueryShape = type({ 'after?': cursorShape, 'order?': "'any'" });
 
 export function syncRoutes(server: FastifyInstance, services: Services): void {
   const { db } = services;
@@ -32,11 +32,14 @@ export function syncRoutes(server: FastifyInstance, services: Services): void {
   );
 
   server.get<FarmRoute>('/farms/:farmId/changes', (request, reply) => {
-    const { after = null } = parse(pullQueryShape, request.query);
+    const { after = null, order } = parse(pullQueryShape, request.query);
     const position = requireKnownCursor(db, request.params.farmId, after);
     const access = requireAccess(db, request.user, request.params.farmId, 'read');
     const startsOver = hasSkippedEntries(after, access.role);
-    const page = readLogPage(db, access, startsOver ? startOfLog : position, { startsOver });
+    const page = readLogPage(db, access, startsOver ? startOfLog : position, {
+      startsOver,
+      inAnyOrder: order === 'any',
+    });
     return reply.type('application/json').send(page);
   });
 }
