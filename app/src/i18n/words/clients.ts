@@ -153,7 +153,7 @@ const es: typeof en = {
   },
   expiryTitle: {
     card: { soon: 'El carné caduca el {{day}}', past: 'El carné caducó el {{day}}' },
-    inspection: { soon: 'La inspección vence el {{day}}', past: 'La inspección venció el {{day}}' },
+    inspection: { soon: 'Inspección: vence {{day}}', past: 'Inspección: venció {{day}}' },
   },
   toRenew_one: '1 carné o inspección por renovar',
   toRenew_other: '{{count}} carnés o inspecciones por renovar',
