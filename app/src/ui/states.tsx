@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { useWords } from '../i18n/useWords';
@@ -12,11 +12,15 @@ type EmptyProps = { icon: IconName; title: string; text?: string; action?: Actio
 
 export function EmptyState({ icon, title, text, action }: EmptyProps): ReactNode {
   const colors = useColors();
+  // Large words need the picture's room, or what to do next falls below the screen.
+  const hasRoom = useWindowDimensions().fontScale < 1.3;
   return (
     <View style={styles.state}>
-      <View style={[styles.disc, { backgroundColor: colors.primaryContainer }]}>
-        <Icon name={icon} size={36} color={colors.primary} />
-      </View>
+      {hasRoom && (
+        <View style={[styles.disc, { backgroundColor: colors.primaryContainer }]}>
+          <Icon name={icon} size={36} color={colors.primary} />
+        </View>
+      )}
       <Text kind="title" style={styles.centred}>
         {title}
       </Text>

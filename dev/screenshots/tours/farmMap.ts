@@ -22,7 +22,6 @@ export const tour: Tour = async (app) => {
   await app.back();
 
   await tapEach(app, t('farms.tabs.farm'), t('terms.plots'));
-  await app.scroll(250);
   await shot('list');
   await tap(t('farmMap.title'));
   await shot('crops');
