@@ -385,3 +385,29 @@ test.each(['es', 'en'])('the template in %s imports whole, with no question', as
     2, 1, 1,
   ]);
 });
+
+describe('a holder’s province', () => {
+  test.each([
+    ['23400', 23],
+    ['4700', 4],
+    ['99000', null],
+  ])('follows from the postal code %s', (postalCode, province) => {
+    const local = imported([
+      aSheet(
+        'Hoja1',
+        'Titular;Código postal;Provincia;Parcela;Superficie;Cultivo',
+        `Ana;${postalCode};Granada;Vega;1;olivo`,
+      ),
+    ]);
+
+    expect(readFarms(local.db)).toMatchObject([{ province }]);
+  });
+
+  test('is the stated one where the list has it', () => {
+    const local = imported([
+      aSheet('Socios', 'Titular;Código postal;Provincia', 'Ana;23400;Granada'),
+    ]);
+
+    expect(readFarms(local.db)).toMatchObject([{ province: 18 }]);
+  });
+});

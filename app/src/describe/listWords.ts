@@ -21,6 +21,14 @@ import { describeAmount, joinParts } from './recordWords';
 
 const mostQuoted = 60;
 
+/** Asked about because they are wrong, and not because they were not understood. */
+const checkedCodes: ClientQuestion['meaning'][] = [
+  'holderTaxId',
+  'personTaxId',
+  'reaCode',
+  'regaCode',
+];
+
 export function nameColumn(
   { heading, index }: { heading: string; index: number },
   { t }: Words,
@@ -32,11 +40,13 @@ export function describeQuestion(question: ClientQuestion, { t, language }: Word
   const { meaning, text, about } = question;
   const what = t(`plotImport.meanings.${meaning}`);
   if (text !== '') {
-    const isTaxId = meaning === 'holderTaxId' || meaning === 'personTaxId';
-    const quoted = t(isTaxId ? 'plotImport.wrongTaxId' : 'plotImport.valueFor', {
-      what,
-      text: shorten(text, mostQuoted),
-    });
+    const quoted = t(
+      checkedCodes.includes(meaning) ? 'plotImport.wrongCode' : 'plotImport.valueFor',
+      {
+        what,
+        text: shorten(text, mostQuoted),
+      },
+    );
     return joinParts(quoted, about);
   }
   if (about === '') return t('plotImport.valueForBlank', { what });

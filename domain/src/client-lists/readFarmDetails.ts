@@ -1,4 +1,4 @@
-import { findProvince, findProvinceByName } from '../codes/provinces';
+import { findProvince, findProvinceByName, findProvinceByPostalCode } from '../codes/provinces';
 import { type FarmBody, type Scheme, schemes } from '../farms/farm';
 import { registerCodeShape } from '../farms/identifiers';
 import { wordIn } from '../plot-lists/sheet';
@@ -43,6 +43,12 @@ export function readFarmDetails(row: DetailReader): FarmDetails {
     phone: row.read('phone', parseText, ofClient),
     email: row.read('email', parseText, ofClient),
   });
+}
+
+/** Among plots, a province column is theirs, so the postal code is all that tells the holder's. */
+export function withProvince(details: FarmDetails): FarmDetails {
+  const province = findProvinceByPostalCode(details.postalCode ?? '')?.number;
+  return { ...statedOf<FarmDetails>({ province }), ...details };
 }
 
 /** The national scheme is the law, so a farm is in it whatever else the list names. */

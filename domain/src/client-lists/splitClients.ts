@@ -9,7 +9,7 @@ import type { ClientTable } from './clientTables';
 import type { DetailMeaning } from './detailColumns';
 import { nameKeyOf } from './marks';
 import { statedOf } from './mergeDetails';
-import type { FarmDetails } from './readFarmDetails';
+import { type FarmDetails, withProvince } from './readFarmDetails';
 
 /** One farm of one holder, with its rows in every sheet. */
 export type ListedClient = {
@@ -153,10 +153,10 @@ function farmsOf(blocks: Block[], doubts: [Block, Block[][]][]): Block[][] {
 function clientOf(blocks: Block[], ofHolder: Block[], hasOthers: boolean): ListedClient {
   const firstSaid = (some: Block[]): FarmDetails =>
     Object.assign({}, ...some.map(({ details }) => details).reverse());
-  const details = {
+  const details = withProvince({
     ...statedOf<FarmDetails>(pick(firstSaid(ofHolder), holderFields)),
     ...firstSaid(blocks),
-  };
+  });
 
   const holderCode = ofHolder.find((block) => block.holder.code)?.holder.code ?? '';
   const farmCode = blocks.find(({ farm }) => farm.code)?.farm.code ?? '';

@@ -37,6 +37,11 @@ export function findProvince(number: number | null): Province | null {
   return provinces.find((province) => province.number === number) ?? null;
 }
 
+/** A postal code starts with its province's number. */
+export function findProvinceByPostalCode(postalCode: string): Province | null {
+  return /^\d{5}$/.test(postalCode) ? findProvince(Number(postalCode.slice(0, 2))) : null;
+}
+
 /** In their other language, by an older spelling, or by their capital. */
 // prettier-ignore
 const otherNames: Record<string, number> = {

@@ -6,7 +6,13 @@ import { landOn, plantingOn, type Plot } from '@notebook/domain/farms/plot';
 import type { Day } from '@notebook/domain/values/day';
 
 import { readCalendar } from '../../database/queries/campaigns';
-import { readArchivedIds, readMachines, readPeople, readPlots } from '../../database/queries/farms';
+import {
+  readArchivedIds,
+  readMachines,
+  readOnlyId,
+  readPeople,
+  readPlots,
+} from '../../database/queries/farms';
 import { readLastOfForm, readLatestRecords } from '../../database/queries/records';
 import { describeFinding } from '../../describe/findingWords';
 import type { Warning } from '../../forms/useWarnings';
@@ -73,8 +79,8 @@ function readCrew(db: Database, farmId: string, own: Partial<ClientDetails>, typ
 
     const archivedIds = readArchivedIds(db, farmId, table);
     const present = rows.filter(({ id }) => !archivedIds.includes(id));
-    const only = type === 'treatment' && !last && present.length === 1 ? present[0] : undefined;
-    return present.find(({ id }) => id === last?.[name]) ?? only ?? null;
+    const usualId = type === 'treatment' && !last ? readOnlyId(db, farmId, table) : last?.[name];
+    return present.find(({ id }) => id === usualId) ?? null;
   }
 
   return {

@@ -62,6 +62,17 @@ export function readArchivedIds(
   return selectRows(db, table, { where, deleted: true }).map(({ id }) => id);
 }
 
+/** For a farm's first treatment, which has no earlier one to go by. Null unless it has just one. */
+export function readOnlyId(
+  db: Database,
+  farmId: string,
+  table: 'people' | 'machines',
+): string | null {
+  const where = eq(rowTables[table].farmId, farmId);
+  const [only, other] = selectRows(db, table, { where, deleted: false, limit: 2 });
+  return only && !other ? only.id : null;
+}
+
 /** For a notebook, which shows only those that its records cite. Even a withdrawn record needs its names. */
 export function readEvenDeleted<Table extends 'plots' | 'people' | 'machines'>(
   db: Database,

@@ -4,6 +4,7 @@ import { catalogueOf, openRecommendation, openTreatment } from '../../../../test
 import {
   aFarm,
   aMachine,
+  aPerson,
   aPlanting,
   aPlot,
   aTreatment,
@@ -14,6 +15,7 @@ import { localDataWith } from '../../../../test/support/localData';
 import { newRecommendation } from '../../../../test/support/serverFarm';
 import { outsideLine } from '../../assistant/lineChoices';
 import { withReason } from '../../assistant/lineDraft';
+import { startTreatment } from './treatmentDraft';
 
 const plot = (id, areaHa, crop = 'soft-wheat') =>
   aPlot({ id, name: id, planting: { areaHa, crop } });
@@ -175,6 +177,27 @@ test.each([
   form.type(changes);
 
   expect(form.body().tankCapacityL).toBe(capacityL);
+});
+
+describe('a new treatment’s applicator and machine', () => {
+  const crew = { people: [aPerson()], machines: [aMachine()] };
+  const startOn = (rows) => startTreatment(farmWith(rows).db, { farmId: aFarm().id }, '2027-03-01');
+
+  test('are the farm’s only ones the first time', () => {
+    expect(startOn(crew)).toMatchObject({ applicatorId: 'applicator', machineId: 'sprayer' });
+  });
+
+  test('are not guessed among several', () => {
+    const machines = [aMachine(), aMachine({ id: 'knapsack' })];
+
+    expect(startOn({ machines })).toMatchObject({ applicatorId: null, machineId: null });
+  });
+
+  test('stay blank if the last treatment had none', () => {
+    const values = startOn({ ...crew, records: [copper] });
+
+    expect(values).toMatchObject({ applicatorId: null, machineId: null });
+  });
 });
 
 describe('a product outside the catalogue', () => {

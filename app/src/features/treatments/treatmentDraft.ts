@@ -21,6 +21,7 @@ import { editedBy } from '../../assistant/mixFacts';
 import type { MixView } from '../../assistant/mixView';
 import { editMix, readLastTreatments, repeatMix, startMix } from '../../assistant/startMix';
 import type { Step } from '../../assistant/steps';
+import { readOnlyId } from '../../database/queries/farms';
 import { noPhotoEdits, type PhotoEdits } from '../../database/queries/photos';
 import { readRow } from '../../database/readRows';
 import type { ValuesOf } from '../../forms/values';
@@ -83,7 +84,10 @@ export function startTreatment(
   }
 
   const lastTreatments = readLastTreatments(db, farmId);
-  const { applicatorId = null, machineId = null } = lastTreatments[0] ?? {};
+  const { applicatorId, machineId } = lastTreatments[0] ?? {
+    applicatorId: readOnlyId(db, farmId, 'people'),
+    machineId: readOnlyId(db, farmId, 'machines'),
+  };
   const usual = { ...blankTreatment, applicatorId, machineId };
 
   if (followed) {

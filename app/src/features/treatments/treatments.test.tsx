@@ -46,7 +46,6 @@ test('shows what goes in each tank', async () => {
   await typeDose('0.3');
   await fill('Spray per hectare', '800');
   await tap('Next');
-  await tap('Boom sprayer');
 
   expect(shownText()).toMatch(/17.52.kg.*2 full tanks.*6.kg.*Last tank.*1,840.l.*5.52.kg/);
 });
