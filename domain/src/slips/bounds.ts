@@ -31,6 +31,8 @@ const bounds = {
   /** Kilos a hectare. Beet and tomatoes for canning stay under 200 tonnes. */
   yield: { most: 300_000 },
   yieldUnderCover: { most: 1_000_000 },
+  /** Hectares of one greenhouse. */
+  greenhouse: { most: 100 },
   hours: { most: 20_000 },
   workers: { most: 1000 },
   animals: { most: 20_000 },

@@ -18,6 +18,16 @@ test('has nothing to compare a farm’s first plot with', () => {
   expect(slipsIn({ name: 'Dehesa', areaHa: '900' }, [])).toEqual([]);
 });
 
+test('asks about a first greenhouse whose square metres were typed as hectares', () => {
+  expect(slipsIn({ areaHa: '8000', cover: 'greenhouse' }, [])).toEqual([
+    { code: 'absurd-figure', quantity: 'greenhouse', value: '8000', unit: 'ha' },
+  ]);
+});
+
+test('asks only once about a huge greenhouse beside other plots', () => {
+  expect(slipsIn({ areaHa: '8000', cover: 'greenhouse' }, [plotOf('0.5')])).toHaveLength(1);
+});
+
 test('asks about a second plot of one name, however it is spelt', () => {
   expect(slipsIn({ name: 'la canada' }, [aPlot({ name: 'La Cañada' })])).toEqual([
     { code: 'plot-name-taken', name: 'La Cañada' },
