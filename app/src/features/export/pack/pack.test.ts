@@ -1,6 +1,13 @@
 import { stockOf } from '@notebook/domain/stock/stock';
 
-import { aMachine, aPerson, aPlot, aTreatment, saved } from '../../../../../test/support/builders';
+import {
+  aHarvest,
+  aMachine,
+  aPerson,
+  aPlot,
+  aTreatment,
+  saved,
+} from '../../../../../test/support/builders';
 import { aBook } from '../../../../../test/support/checks';
 import { tablesOfPdf } from '../../../../../test/support/pdf';
 import { anAnalysis } from '../../../../../test/support/recordBuilders';
@@ -101,4 +108,15 @@ test('the index names a missing report by its number, since one day may have sev
   const html = writeIndexHtml(packWith(), { documents: [], pages: [], withheld: [] }, '2027-06-15');
 
   expect(tablesOfPdf(html)['Documentos que faltan'].at(-1).De).toMatch(/B-7$/);
+});
+
+test('the index names a harvest by its ticket, since one day may have several', () => {
+  const records = [aTreatment(), aHarvest({ date: aTreatment().date, deliveryNote: '871' })];
+  const books = [aBook({ plots: [aPlot()], records })];
+  const pack = packOf({ books, trace: null, stock: [], papers: [] }, {});
+
+  const html = writeIndexHtml(pack, { documents: [], pages: [], withheld: [] }, '2027-06-15');
+
+  const places = tablesOfPdf(html)['Revisión del cuaderno'].map((row) => row.Dónde);
+  expect(places.join()).toMatch(/Cosecha.*871/);
 });

@@ -7,6 +7,7 @@ import { describeBreach } from '../../../describe/describeBreach';
 import { namePaper, nameSubject } from '../../../describe/paperWords';
 import { namePlots } from '../../../describe/plotWords';
 import { joinParts } from '../../../describe/recordWords';
+import { describeTicketNumber } from '../../../describe/ticketWords';
 import { layOutPages, textStrip } from '../../../reports/pdf/layOutPages';
 import { headingStrip, writePagesHtml, yearsOf } from '../../../reports/pdf/writePagesHtml';
 import { dated, type ReportTable, spanish, tableOf } from '../../../reports/tables/reportTable';
@@ -136,7 +137,9 @@ function namerOf(book: CampaignBook): (rowId: string) => string {
     const record = recordsById.get(rowId);
     if (record === undefined) return rows.get(rowId) ?? '';
     const place = namePlots(coveredPartOf(book, record).plots, spanish);
-    return joinParts(t(`terms.recordTypes.${record.type}`), spanishDate(record.date), place);
+    const ticket = record.type === 'harvest' ? describeTicketNumber(record, spanish) : '';
+    const type = t(`terms.recordTypes.${record.type}`);
+    return joinParts(type, ticket, spanishDate(record.date), place);
   };
 }
 
