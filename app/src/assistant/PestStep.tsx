@@ -15,7 +15,7 @@ import { doseRangeText } from '../describe/limitWords';
 import { intervalsText } from '../describe/offerWords';
 import { joinParts } from '../describe/recordWords';
 import { listCrops } from '../describe/treatmentWords';
-import { useWords } from '../i18n/useWords';
+import { useWords, type Words } from '../i18n/useWords';
 import { Button } from '../ui/Button';
 import { mostWithoutSearch } from '../ui/fields/OptionSheet';
 import { SearchField } from '../ui/fields/SearchField';
@@ -145,16 +145,12 @@ type UseProps = {
 
 function UseRow({ use, showsConditions, checked, onPress, children }: UseProps): ReactNode {
   const words = useWords();
-  const { maxApps, label } = use;
-  const isYearly = countWordingOf(use).mostInYear === maxApps;
-  const per = words.t(`assistant.countedPer.${isYearly ? 'year' : 'cycle'}`);
-  const applications =
-    maxApps === null ? '' : words.t('assistant.mostApplications', { most: maxApps, per });
+  const { label } = use;
 
   return (
     <Row
       title={use.pest}
-      subtitle={joinParts(doseRangeText(use, words), applications)}
+      subtitle={joinParts(doseRangeText(use, words), applicationsText(use, words))}
       checked={checked}
       onPress={onPress}
     >
@@ -165,6 +161,13 @@ function UseRow({ use, showsConditions, checked, onPress, children }: UseProps):
       {children}
     </Row>
   );
+}
+
+function applicationsText(use: AuthorisedUse, { t }: Words): string {
+  const { maxApps } = use;
+  const isYearly = countWordingOf(use).mostInYear === maxApps;
+  const per = t(`assistant.countedPer.${isYearly ? 'year' : 'cycle'}`);
+  return maxApps === null ? '' : t('assistant.mostApplications', { most: maxApps, per });
 }
 
 type OtherCropsProps = { use: AuthorisedUse; product: Product; growings: Growing[] };
@@ -183,6 +186,7 @@ function OnOtherCrops({ use, product, growings }: OtherCropsProps): ReactNode {
             ? joinParts(
                 cropName(growing.crop, words.language),
                 doseRangeText(own, words),
+                applicationsText(own, words),
                 intervalsText([own], words),
               )
             : words.t('passes.askedLater', { crops: listCrops([growing.crop], words) })}
