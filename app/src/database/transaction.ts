@@ -48,6 +48,19 @@ export function withoutDiskSync<Result>(db: Database, write: () => Result): Resu
   }
 }
 
+/**
+ * For a run of large writes that can be fetched again. Each touches much of the same indexes, so the
+ * write-ahead log may grow to 16 MB, four times the usual, before it is copied into the file.
+ */
+export function asDownload(db: Database, write: () => void): void {
+  db.values(sql`PRAGMA wal_autocheckpoint = 4000`);
+  try {
+    withoutDiskSync(db, write);
+  } finally {
+    db.values(sql`PRAGMA wal_autocheckpoint = 1000`);
+  }
+}
+
 /** False when the savepoint is gone, because SQLite rolled back by itself, as on a full disk. */
 function rollBack(db: Database): boolean {
   try {

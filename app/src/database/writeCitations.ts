@@ -50,8 +50,11 @@ function citationsOf({ table, farmId }: FarmTable, rows: CitingRow[]): SQL | nul
   });
   if (citing.length === 0) return null;
 
+  // Materialised, so that a row's JSON is taken apart once and not for each of its citations.
   return sql`
-    SELECT cited.value AS cited_id, ${farmId} AS farm_id,
-      citing.value ->> 0 AS date, citing.value ->> 1 AS row_id, citing.value ->> 2 AS type
-    FROM json_each(${JSON.stringify(citing)}) AS citing, json_each(citing.value, '$[3]') AS cited`;
+    WITH citing (date, row_id, type, cited_ids) AS MATERIALIZED (
+      SELECT value ->> 0, value ->> 1, value ->> 2, value -> 3
+      FROM json_each(${JSON.stringify(citing)}))
+    SELECT cited.value AS cited_id, ${farmId} AS farm_id, date, row_id, citing.type
+    FROM citing, json_each(cited_ids) AS cited`;
 }

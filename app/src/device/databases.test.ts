@@ -3,7 +3,7 @@ import { copyFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { handset, namesOfFiles } from '../../../test/support/device/handset';
-import { inTransaction, withoutDiskSync } from '../database/transaction';
+import { asDownload, inTransaction, withoutDiskSync } from '../database/transaction';
 import { wipeDeletedText } from '../database/wipeDeletedText';
 import { createDatabases } from './databases';
 
@@ -46,6 +46,19 @@ test('saves wait for the disk again after a write without a sync has failed', ()
   expect(() => withoutDiskSync(db, () => db.run(sql`DELETE FROM missing`))).toThrow();
 
   expect(syncLevelOf(db)).toBe(full);
+});
+
+test('only a download lets the write-ahead log grow, however often one runs', () => {
+  const { db } = openNotes();
+  const sizes: unknown[] = [];
+  const noteSize = () => sizes.push(db.values(sql`PRAGMA wal_autocheckpoint`).flat()[0]);
+
+  for (let round = 0; round < 2; round += 1) {
+    asDownload(db, noteSize);
+    noteSize();
+  }
+
+  expect(sizes).toEqual([4000, 1000, 4000, 1000]);
 });
 
 test('a save stays durable when it holds a write that needs no sync', () => {

@@ -3,7 +3,7 @@ import { fillPage, logPageShape } from '@notebook/domain/api/sync';
 import { dropRowsOfFarm } from '../database/dropFarm';
 import { readOutbox } from '../database/queries/outbox';
 import { rebuildRow } from '../database/rebuildRow';
-import { withoutDiskSync } from '../database/transaction';
+import { asDownload } from '../database/transaction';
 import type { Database } from '../services/databases';
 import { pageTimeLimitMs, type SyncContext } from './context';
 import { regainFarm } from './lostFarms';
@@ -22,7 +22,7 @@ export async function pullFarm(
   page.entries.sort((one, other) => one.number - other.number);
 
   // A page that a power cut undoes goes with its cursor, and is pulled again.
-  withoutDiskSync(local.db, () =>
+  asDownload(local.db, () =>
     redraws.write(farmId, () => {
       if (page.startsOver) startOver(local.db, farmId);
       completeJobs(local, savePage(local.db, farmId, fillPage(page)));
