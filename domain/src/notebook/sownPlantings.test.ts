@@ -44,6 +44,35 @@ test('a crop planned for a little later is brought forward', () => {
   ]);
 });
 
+describe('a plot that was added with its crop and no day of sowing', () => {
+  const addedOn = (from) => aPlot({ planting: { from, crop: 'barley' } });
+
+  test.each(['2027-09-01', '2028-01-01'])('on %s takes the sowing’s day for that crop', (from) => {
+    expect(editsOf({ variety: 'Planet' }, addedOn(from))).toEqual([
+      {
+        kind: 'details',
+        day: '2027-11-10',
+        changes: { variety: 'Planet' },
+        firstPlantedOn: '2027-11-10',
+      },
+    ]);
+  });
+
+  test('starts the crop again a season later', () => {
+    expect(editsOf({}, addedOn('2027-01-01'))).toMatchObject([{ kind: 'planting' }]);
+  });
+
+  test('starts the crop again after a harvest', () => {
+    const harvests = [{ date: '2027-10-05', plotIds: ['north'] }];
+
+    expect(editsOf({}, addedOn('2027-09-01'), { harvests })).toMatchObject([{ kind: 'planting' }]);
+  });
+
+  test('starts another crop', () => {
+    expect(editsOf({ crop: 'oats' }, addedOn('2027-09-01'))).toMatchObject([{ kind: 'planting' }]);
+  });
+});
+
 describe('a sowing before two plantings', () => {
   const plotWith = (next, last) =>
     aPlot({

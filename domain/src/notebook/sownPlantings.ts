@@ -1,5 +1,5 @@
-import { plantedOn, plantingOn, type Plot } from '../farms/plot';
-import { changesBetween } from '../farms/plotChanges';
+import { heldSinceOf, plantedOn, plantingOn, type Plot } from '../farms/plot';
+import { changesBetween, type PlotChanges } from '../farms/plotChanges';
 import type { PlotEdit } from '../farms/plotEdits';
 import { stateOn } from '../farms/plotStates';
 import { type Occasion, plotsOf } from '../records/envelope';
@@ -49,6 +49,16 @@ function nextPlantedAfter(plot: Plot, day: Day): Day | null {
   return starts.find((start) => start !== null && start > day) ?? null;
 }
 
+/** Whether it is the sowing of the crop that the plot was added with, which has no day yet. */
+function datesFirstCrop(plot: Plot, { date, crop }: SowingChoices, harvests: Occasion[]): boolean {
+  const isUndated = plot.firstPlantedOn === null && plantedOn(plot, date) === null;
+  const isNewToFarm = heldSinceOf(plot) >= daysAroundSowing(date).start;
+  const wasPicked = harvests.some(
+    (harvest) => harvest.plotIds.includes(plot.id) && harvest.date <= date,
+  );
+  return isUndated && isNewToFarm && !wasPicked && plantingOn(plot, date).crop === crop;
+}
+
 /** The plots whose planting began with the sowing, now that its day or variety is being changed. */
 export function plotsThatMayFollow(
   { date, variety }: SowingChoices,
@@ -77,6 +87,10 @@ export function plantingEditsOf(
 
     const start = startFor(plot, sowing, around.harvests);
     if (start !== null) return correction(plot, start, start < date ? start : date, sowing);
+    if (datesFirstCrop(plot, sowing, around.harvests)) {
+      const changes = changesBy(sowing, plot, date);
+      return { kind: 'details', day: date, changes, firstPlantedOn: date };
+    }
     return { kind: 'planting', from: date, changes: { crop, otherCropName: '', variety } };
   }
 
@@ -87,24 +101,23 @@ export function plantingEditsOf(
 }
 
 /** Gives the planting of `start` the sowing's crop and variety, where it names them. */
-function correction(
-  plot: Plot,
-  start: Day,
-  newStart: Day,
-  { date, crop, variety }: SowingChoices,
-): PlotEdit | null {
+function correction(plot: Plot, start: Day, newStart: Day, sowing: SowingChoices): PlotEdit | null {
   // One that stays may have begun in a closed campaign, which must keep it as it was.
-  const day = start === newStart ? date : start;
-  const { facts } = stateOn(plot, day);
-  const isOtherCrop = crop !== '' && crop !== facts.crop;
-  const changes = changesBetween(
-    facts,
-    isOtherCrop ? { crop, otherCropName: '', variety } : { variety: variety || facts.variety },
-  );
+  const day = start === newStart ? sowing.date : start;
+  const changes = changesBy(sowing, plot, day);
 
   if (start === newStart)
     return Object.keys(changes).length > 0 ? { kind: 'entry', day, changes } : null;
   return start === plot.firstPlantedOn
     ? { kind: 'details', day, changes, firstPlantedOn: newStart }
     : { kind: 'entry', day, changes, start: newStart };
+}
+
+function changesBy({ crop, variety }: SowingChoices, plot: Plot, day: Day): PlotChanges {
+  const { facts } = stateOn(plot, day);
+  const isOtherCrop = crop !== '' && crop !== facts.crop;
+  return changesBetween(
+    facts,
+    isOtherCrop ? { crop, otherCropName: '', variety } : { variety: variety || facts.variety },
+  );
 }

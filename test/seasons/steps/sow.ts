@@ -6,7 +6,7 @@ import { inTransaction } from '../../../app/src/database/transaction';
 import { readAroundSowing } from '../../../app/src/features/records/sowing/readAroundSowing';
 import { anyCrop, somePicks } from '../choices';
 import { isoDay } from '../ledger/days';
-import { factOn, plotsNamed, sownWith, withPlots } from '../ledger/plots';
+import { factOn, lastSowing, plotsNamed, sownWith, withPlots } from '../ledger/plots';
 import { entering } from '../recordForm';
 
 /** A sowing that starts its crop, on plots that had no planting of it in the months around. */
@@ -30,7 +30,11 @@ export const step = {
       plot.sowings.some(
         (sown) => Math.abs(sown - day) <= 90 && factOn(plot, 'crop', sown) === crop,
       );
-    if (plots.some(hasIt)) return null;
+    const wasAddedWithIt = (plot) =>
+      lastSowing(plot, day) === null &&
+      day - plot.heldSince <= 90 &&
+      factOn(plot, 'crop', day) === crop;
+    if (plots.some(hasIt) || plots.some(wasAddedWithIt)) return null;
 
     return {
       ...entry,
