@@ -117,11 +117,11 @@ test('a plot has another row from the day on which what a table prints of it cha
   const [agronomic, environmental] = plotTables(bookOf({ plots }));
 
   expect(cellsOf(agronomic, 'Parcela', 'Superficie cultivada (ha)')).toEqual([
-    'North | 2,5',
+    'North\nhasta 31/08/2027 | 2,5',
     'North\ndesde 01/09/2027 | 2',
   ]);
   expect(cellsOf(environmental, 'Parcela', 'Zona vulnerable a nitratos')).toEqual([
-    'North | No',
+    'North\nhasta 30/09/2027 | No',
     'North\ndesde 01/10/2027 | Sí',
   ]);
 });

@@ -3,7 +3,7 @@ import type { Cover, IrrigationSystem } from '@notebook/domain/farms/plot';
 import { type PlotFacts, type PlotState, statesInUse } from '@notebook/domain/farms/plotStates';
 import { lacksEnclosure, splitSigpacReference } from '@notebook/domain/farms/sigpac';
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
-import { spanishDate } from '@notebook/domain/values/day';
+import { addDays, spanishDate } from '@notebook/domain/values/day';
 
 import { yesOrNo } from '../../describe/recordWords';
 import { pestManagementOf } from './farmTables';
@@ -66,10 +66,13 @@ function plotTable(
         const previous = states[index - 1];
         return !previous || !state.continues || cellsOf(state) !== cellsOf(previous);
       })
-      .map(({ from, facts }, index) => ({
-        ...facts,
+      .map((state, index, states) => ({
+        ...state.facts,
         number: plot.number,
-        name: index === 0 ? plot.name : `${plot.name}\ndesde ${spanishDate(from)}`,
+        name:
+          index === 0
+            ? firstNameOf(plot.name, states)
+            : `${plot.name}\ndesde ${spanishDate(state.from)}`,
       })),
   );
   return tableOf<(typeof rows)[number]>(title, rows, [
@@ -77,6 +80,11 @@ function plotTable(
     { head: 'Parcela', width: 30, cell: ({ name }) => name },
     ...columns,
   ]);
+}
+
+/** With no end, last year's stubble would read as a crop of the whole campaign. */
+function firstNameOf(name: string, [, next]: PlotState[]): string {
+  return next ? `${name}\nhasta ${spanishDate(addDays(next.from, -1))}` : name;
 }
 
 /** Section 2 of the official notebook. */
