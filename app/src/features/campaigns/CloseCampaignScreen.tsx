@@ -107,7 +107,8 @@ function itemsOf(looseEnds: LooseEnds, lacks: keyof LooseEnds): Item[] {
 function Overview({ campaign }: { campaign: Campaign }): ReactNode {
   const { id, farmId, start, end } = campaign;
   const { t, format } = useWords();
-  const earlier = useFarmQuery(readCampaignsInUse, farmId, useToday()).findLast(
+  const today = useToday();
+  const earlier = useFarmQuery(readCampaignsInUse, farmId, today).findLast(
     (other) => other.status === 'open' && other.start < start,
   );
 
@@ -115,6 +116,13 @@ function Overview({ campaign }: { campaign: Campaign }): ReactNode {
     <Column padded gap="medium">
       <Text kind="title">{`${format.day(start)} – ${format.day(end)}`}</Text>
       <Text>{t('campaigns.closeText')}</Text>
+      {today < end && (
+        <Notice
+          tone="warning"
+          title={t('campaigns.notOverTitle')}
+          text={t('campaigns.notOverText', { day: format.day(end) })}
+        />
+      )}
       {earlier && (
         <Notice
           tone="warning"

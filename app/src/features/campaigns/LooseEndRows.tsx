@@ -1,3 +1,4 @@
+import { cropName } from '@notebook/domain/crops/crops';
 import type { FieldRecord } from '@notebook/domain/records/record';
 import { efficacies } from '@notebook/domain/records/treatment';
 import { type ReactNode, useState } from 'react';
@@ -61,10 +62,11 @@ export function TreatmentRow({
 }): ReactNode {
   const words = useWords();
   const plots = useLiveQuery(readCitedPlots, [{ plotIds: record.plotIds }]);
+  const crop = record.type === 'treatment' ? cropName(record.crop, words.language) : '';
   return (
     <Row
       title={summaryOfRecord(record, words)}
-      subtitle={joinParts(words.format.day(record.date), namePlots(plots, words))}
+      subtitle={joinParts(words.format.day(record.date), namePlots(plots, words), crop)}
       onPress={onPress}
     />
   );

@@ -211,3 +211,11 @@ test('closing says that an earlier campaign is still open', async () => {
 
   expect(await see('Campaign 2026 is still open')).toBeOnTheScreen();
 });
+
+test('closing says that the campaign is not over yet', async () => {
+  await openCampaigns({ records: [anIrrigation()] });
+
+  await tap('Close campaign');
+
+  expect(await see('This campaign is not over yet')).toBeOnTheScreen();
+});

@@ -1,9 +1,11 @@
 import type { Finding, Gap } from '@notebook/domain/checks/findings';
+import { cropName } from '@notebook/domain/crops/crops';
 import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
 
 import { describeBreach } from '../../describe/describeBreach';
 import { headlineOf } from '../../describe/headlineOf';
 import { describePlanting } from '../../describe/plotWords';
+import { joinParts } from '../../describe/recordWords';
 import type { Words } from '../../i18n/useWords';
 import { datesBehind, remedyOf } from './remedies';
 import type { Entry, Section } from './sections';
@@ -26,6 +28,12 @@ export function headlineOfEntry(
   words: Words,
 ): ReturnType<typeof headlineOf> {
   const headline = headlineOf(subject, words);
+  // A pass is a treatment for each crop, and nothing else tells them apart.
+  if (subject.table === 'records' && subject.body.type === 'treatment') {
+    const crop = cropName(subject.body.crop, words.language);
+    return { ...headline, subtitle: joinParts(headline.subtitle, crop) };
+  }
+
   const day = first.kind === 'gap' && first.days?.start;
   if (subject.table !== 'plots' || !day) return headline;
   return { ...headline, subtitle: describePlanting(plantingOn(subject.body, day), words) };

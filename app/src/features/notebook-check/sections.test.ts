@@ -13,7 +13,7 @@ import {
 } from '../../../../test/support/builders';
 import { wordsIn } from '../../i18n/useWords';
 import { checkPartsOf } from './checkParts';
-import { textOf } from './checkWords';
+import { headlineOfEntry, textOf } from './checkWords';
 import { destinationOf, sharedDestinationOf } from './destinations';
 import { sectionsOf } from './sections';
 
@@ -33,6 +33,8 @@ function check({
     inSight: parts.inSight.map(({ detail }) => detail),
     siexOnly: parts.siexOnly.map(({ detail }) => detail),
     rowsOf: (key) => section(key).entries.map((entry) => textOf(entry, book.plots, wordsIn.en)),
+    subtitlesOf: (key) =>
+      section(key).entries.map((entry) => headlineOfEntry(entry, wordsIn.en).subtitle),
     tap: (key) => destinationOf(section(key).entries[0], visit),
     fillAll: (key) => sharedDestinationOf(section(key), visit),
   };
@@ -167,5 +169,14 @@ test('a closed campaign opens no form that could not be saved', () => {
     'PlotPage',
     'PlotPage',
     'FarmForm',
+  ]);
+});
+
+test('the treatments of a pass are told apart by their crops', () => {
+  const records = ['soft-wheat', 'barley'].map((crop) => aTreatment({ crop, efficacy: null }));
+
+  expect(check({ records }).subtitlesOf('treatment')).toEqual([
+    expect.stringMatching(/Soft wheat$/),
+    expect.stringMatching(/Barley$/),
   ]);
 });

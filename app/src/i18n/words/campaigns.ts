@@ -36,6 +36,8 @@ const en = {
   tapToRate: 'Tap to say how well it worked. After closing, you cannot.',
   tapToSign: 'Tap to sign. After closing, you cannot.',
   tapToAsk: 'Tap to ask your advisor to sign before you close.',
+  notOverTitle: 'This campaign is not over yet',
+  notOverText: 'Once it is closed, nothing can be recorded with a date up to {{day}}.',
   earlierOpenTitle: 'Campaign {{year}} is still open',
   earlierOpenText:
     'Close it first: a change to its records can still change this campaign’s totals.',
@@ -90,6 +92,8 @@ const es: typeof en = {
   tapToRate: 'Toca para anotarla. Después de cerrar no podrás.',
   tapToSign: 'Toca para firmar. Después de cerrar no podrás.',
   tapToAsk: 'Toca para pedir la firma a tu asesor antes de cerrar.',
+  notOverTitle: 'Esta campaña aún no ha terminado',
+  notOverText: 'Si la cierras, no podrás anotar nada con fecha hasta el {{day}}.',
   earlierOpenTitle: 'La campaña {{year}} sigue abierta',
   earlierOpenText:
     'Ciérrala antes: un cambio en sus registros aún puede cambiar los totales de esta.',

@@ -174,7 +174,7 @@ const es: typeof en = {
   breachCount_other: '{{count}} incumplimientos',
   gapCount_one: 'Falta 1 dato',
   gapCount_other: 'Faltan {{count}} datos',
-  showAll: 'Ver los {{total}}',
+  showAll: 'Ver todo ({{total}})',
   fixAll: 'Completar de una vez',
   fixAllHint: 'Responde lo que sea igual para todos. Lo que ya está anotado no cambia.',
   lackedBy_one: 'Falta en 1 registro',
