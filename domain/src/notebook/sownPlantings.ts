@@ -1,7 +1,7 @@
 import { heldSinceOf, plantedOn, plantingOn, type Plot } from '../farms/plot';
-import { changesBetween, type PlotChanges } from '../farms/plotChanges';
+import { changesBetween } from '../farms/plotChanges';
 import type { PlotEdit } from '../farms/plotEdits';
-import { stateOn } from '../farms/plotStates';
+import { type PlotChanges, stateOn } from '../farms/plotStates';
 import { type Occasion, plotsOf } from '../records/envelope';
 import { addDays, type Day } from '../values/day';
 import { groupBy } from '../values/groupBy';

@@ -173,9 +173,11 @@ test('a closed campaign opens no form that could not be saved', () => {
 });
 
 test('the treatments of a pass are told apart by their crops', () => {
-  const records = ['soft-wheat', 'barley'].map((crop) => aTreatment({ crop, efficacy: null }));
+  const crops = ['soft-wheat', 'barley'];
+  const plots = crops.map((crop) => aPlot({ id: crop, planting: { crop } }));
+  const records = crops.map((crop) => aTreatment({ crop, plotIds: [crop], efficacy: null }));
 
-  expect(check({ records }).subtitlesOf('treatment')).toEqual([
+  expect(check({ plots, records }).subtitlesOf('treatment')).toEqual([
     expect.stringMatching(/Soft wheat$/),
     expect.stringMatching(/Barley$/),
   ]);
