@@ -40,8 +40,15 @@ function apiOf({ db }, user, clock) {
   };
 }
 
+/** Each history runs in a transaction that undoes it, and there SQLite refuses to change this setting. */
+function ignoreDiskSyncSetting({ $client }) {
+  const prepare = $client.prepare.bind($client);
+  $client.prepare = (text) => prepare(text.startsWith('PRAGMA synchronous') ? 'SELECT 1' : text);
+}
+
 function openPhone(server, user, clock) {
   const local = { ...openPhoneData(user), clock };
+  ignoreDiskSyncSetting(local.db);
   const context = {
     local,
     api: apiOf(server, user, clock),
