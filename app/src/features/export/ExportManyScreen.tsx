@@ -17,6 +17,7 @@ import { optionsOf } from '../../ui/fields/options';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import type { ExportRemark } from './exportFarms';
 import type { ExportFormat } from './exportFiles';
 import { FormatField } from './FormatField';
 import { useCampaignYears } from './useCampaignYears';
@@ -51,6 +52,11 @@ export function ExportManyScreen({ navigation }: ScreenPropsOf<'ExportMany'>): R
 
   const start = () => mutate({ farms: all.filter(({ id }) => farmIds.includes(id)), year, format });
 
+  function open({ farm: { id: farmId }, campaignToMend: campaignId }: ExportRemark): void {
+    if (campaignId === undefined) navigation.navigate('FarmHome', { farmId });
+    else navigation.navigate('NotebookCheck', { farmId, campaignId, forSiex: true });
+  }
+
   return (
     <Screen
       title={t('exporting.many')}
@@ -68,13 +74,13 @@ export function ExportManyScreen({ navigation }: ScreenPropsOf<'ExportMany'>): R
       {isError && <Notice tone="error" text={t('exporting.failed')} />}
       {downloading.length > 0 && <PartialNotice text={downloading.join(' ')} />}
       <RowGroup>
-        {remarks?.map(({ farm, text }) => (
+        {remarks?.map((remark) => (
           <Row
-            key={farm.id}
+            key={remark.farm.id}
             icon="alert-outline"
-            title={farm.name}
-            subtitle={text}
-            onPress={() => navigation.navigate('FarmHome', { farmId: farm.id })}
+            title={remark.farm.name}
+            subtitle={remark.text}
+            onPress={() => open(remark)}
           />
         ))}
       </RowGroup>

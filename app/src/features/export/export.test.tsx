@@ -103,6 +103,16 @@ test.each([
   ]);
 });
 
+test('a client that is left out of a SIEX export opens its check', async () => {
+  const { advisor } = await linkedPhones(clientFarms([{}]));
+  launch(advisor);
+
+  for (const name of ['Export', 'SIEX', 'Export and share']) await tap(name);
+  await tap(/The SIEX file needs/);
+
+  expect(await see('Missing: full address, REA code')).toBeOnTheScreen();
+});
+
 test('a catalogue with no SIEX codes is named as the reason, and not the pest', async () => {
   await openFarm({ ...readyForSiex(), records: [aTreatment()] });
 

@@ -28,7 +28,12 @@ import { shareZip } from './zipFile';
 export type ExportOrder = { farms: Farm[]; year: number; format: ExportFormat };
 
 /** A farm whose export is missing or incomplete, and why. */
-export type ExportRemark = { farm: Farm; text: string };
+export type ExportRemark = {
+  farm: Farm;
+  text: string;
+  /** The campaign whose check for SIEX lists what to mend, if anything can be. */
+  campaignToMend?: string;
+};
 
 type Exporter = {
   local: LocalData;
@@ -40,7 +45,7 @@ type Exporter = {
   forEachFarm(farms: Farm[], work: (farm: Farm) => Promise<void>): Promise<JobEnd>;
 };
 
-type FarmExport = { files: SharedFile[]; text?: string };
+type FarmExport = { files: SharedFile[]; text?: string; campaignToMend?: string };
 
 /** Exports farm after farm into one ZIP file, and shares it. A stop shares nothing. */
 export async function exportFarms(exporter: Exporter, order: ExportOrder): Promise<ExportRemark[]> {
@@ -50,8 +55,8 @@ export async function exportFarms(exporter: Exporter, order: ExportOrder): Promi
   await shareZip(exporter.shareSheet, `cuadernos-${order.year}-${order.format}`, async (zip) => {
     let fileCount = 0;
     const { stopped } = await exporter.forEachFarm(order.farms, async (farm) => {
-      const { files, text } = await exportFarm(exporter, farm, order);
-      if (text) remarks.push({ farm, text });
+      const { files, text, campaignToMend } = await exportFarm(exporter, farm, order);
+      if (text) remarks.push({ farm, text, campaignToMend });
 
       const folder = folderOf(farm);
       for (const { name, content } of files) await zip.add({ name: `${folder}/${name}`, content });
@@ -74,24 +79,31 @@ async function exportFarm(
 
   const campaign = readCampaignsInUse(db, farm.id, today).find((used) => used.year === year);
   const book = campaign ? readCampaignBook(db, farm.id, campaign.id) : null;
-  if (book === null) return { files: [], text: words.t('exporting.noCampaign', { year }) };
+  if (campaign === undefined || book === null)
+    return { files: [], text: words.t('exporting.noCampaign', { year }) };
 
   await rest();
-  if (format === 'siex') return exportSiex(exporter, book);
+  if (format === 'siex') return exportSiex(exporter, book, campaign.id);
   if (format === 'xlsx') return { files: [await workbookFile(book, readStockTables(db, book))] };
   if (format === 'csv') return { files: await csvFiles(book, readStockTables(db, book)) };
   const outlines = readOutlinesOfBook(db, book);
   return { files: [await pdfFile(book, readCopyState(local, farm.id), printer, outlines)] };
 }
 
-function exportSiex({ local, words, pestCodes }: Exporter, book: CampaignBook): FarmExport {
+function exportSiex(
+  { local, words, pestCodes }: Exporter,
+  book: CampaignBook,
+  campaignToMend: string,
+): FarmExport {
   const siex = readSiex(local.db, book, pestCodes);
-  if (siex.json === null) return { files: [], text: words.t('exporting.farmLacks') };
+  if (siex.json === null)
+    return { files: [], text: words.t('exporting.farmLacks'), campaignToMend };
 
   const count = siex.leftOut.filter(({ lacks }) => canBeMended(lacks)).length;
   const incomplete = count > 0 ? [words.t('exporting.incomplete', { count })] : [];
   return {
     files: [siexFile(book, siex.json)],
     text: [...incomplete, ...describeOmissions(siex, words)].join(' ') || undefined,
+    ...(count > 0 && { campaignToMend }),
   };
 }

@@ -21,6 +21,10 @@ test('two clients’ farms of one name get a folder each, named with the holder'
   });
 });
 
+test('a farm that is named after its holder has the name once', () => {
+  expect(zipOf(['Ana Peña', 'Ana Peña'])).toEqual({ 'ana-pena/ana-pena-2027-siex.json': '0' });
+});
+
 test('one holder’s farms whose names read alike are numbered, and none replaces another', () => {
   expect(zipOf(['Ana', 'La Vega'], ['Ana', 'La Vega 2'], ['Ana', 'LA VEGA.'])).toEqual({
     'ana-la-vega/la-vega-2027-siex.json': '0',

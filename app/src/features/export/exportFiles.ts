@@ -100,7 +100,8 @@ export function createFolderNamer(): (farm: Farm) => string {
   const taken = new Set<string>();
 
   return ({ holderName, name }) => {
-    const wanted = slugOf(`${holderName.slice(0, 40)} ${name.slice(0, 40)}`) || 'explotacion';
+    const parts = new Set([holderName, name].map((part) => slugOf(part.slice(0, 40))));
+    const wanted = slugOf([...parts].join(' ')) || 'explotacion';
     let folder = wanted;
     for (let number = 2; taken.has(folder); number += 1) folder = `${wanted}-${number}`;
     taken.add(folder);

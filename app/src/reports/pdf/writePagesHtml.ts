@@ -19,7 +19,7 @@ type Frame = {
 /** Puts the holder over each page, and its number under it. */
 export function writePagesHtml(frame: Frame, pages: string[]): string {
   const { title, farm, years, madeAt, partialName } = frame;
-  const holder = escapeHtml(joinParts(farm.holderName, farm.name));
+  const holder = escapeHtml(joinParts(...new Set([farm.holderName, farm.name])));
   const taxId = farm.holderTaxId && `NIF <b>${escapeHtml(farm.holderTaxId)}</b>`;
   const mark = partialName ? '<b class="warning">CUADERNO PARCIAL</b>' : '';
   const header = `<span>Titular / Explotación: <b>${holder}</b></span><span>${joinParts(mark, taxId, `AÑO <b>${years}</b>`)}</span>`;
