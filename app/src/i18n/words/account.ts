@@ -19,7 +19,7 @@ const en = {
   yourName: 'Your name',
   role: 'Your role',
   roleHints: {
-    none: 'You can change it later in Settings.',
+    none: 'Workers and auditors choose Farmer. You can change it later in Settings.',
     farmer: 'You keep the notebook of your own farms.',
     advisor: 'You look after your clients’ farms, and recommend and sign treatments.',
   },
@@ -100,7 +100,7 @@ const es: typeof en = {
   yourName: 'Tu nombre',
   role: 'Tu perfil',
   roleHints: {
-    none: 'Podrás cambiarlo en Ajustes.',
+    none: 'Si eres trabajador o auditor, elige Agricultor. Podrás cambiarlo en Ajustes.',
     farmer: 'Llevas el cuaderno de tus propias explotaciones.',
     advisor: 'Atiendes las explotaciones de tus clientes, y recomiendas y firmas tratamientos.',
   },
