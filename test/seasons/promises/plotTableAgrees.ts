@@ -11,7 +11,7 @@ export function check({ ledger, campaigns, viewOf }) {
     const printed = pdfRows(viewOf(campaign).pdf())
       .filter((row) => 'Rec.' in row)
       .map((row) => {
-        const [name] = row.Parcela.split('desde');
+        const [name] = row.Parcela.split(/desde|hasta/);
         const areaHa = row['Superficiecultivada(ha)'].replace(',', '.');
         return [name, row.Especie, areaHa, row['Rec.']].join();
       });
