@@ -189,6 +189,19 @@ test('exporting many farms takes a campaign with no row, and skips a farm withou
   ]);
 });
 
+test('what an export of many said goes when another campaign is chosen', async () => {
+  const place = { farmId: 'client-1', plotIds: ['client-1-plot'] };
+  const records = [anIrrigation({ ...place, date: '2026-11-14' })];
+  const { advisor } = await linkedPhones({ ...clientFarms([{}, {}]), records });
+  launch(advisor);
+  for (const name of ['Export', '2026', 'Export and share']) await tap(name);
+  await see('Not exported: it has no campaign 2026.');
+
+  await tap('2027');
+
+  expect(shownText()).not.toContain('Not exported');
+});
+
 test('closing lists a missing efficacy and signature, each a tap from its fix', async () => {
   const { advisor } = await linkedPhones({ records: [aTreatment({ efficacy: null })] });
   await launchOnFarm(advisor);

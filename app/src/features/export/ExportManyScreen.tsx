@@ -33,7 +33,8 @@ export function ExportManyScreen({ navigation }: ScreenPropsOf<'ExportMany'>): R
   const [chosenYear, setYear] = useState<number | null>(null);
   const year = chosenYear ?? years.find((listed) => listed <= yearOf(today)) ?? Math.min(...years);
   const [format, setFormat] = useState<ExportFormat>('pdf');
-  const { mutate, isPending, isError, data: remarks } = useExportMany();
+  const { mutate, isPending, isError, data, variables: exported } = useExportMany();
+  const remarks = exported?.year === year && exported.format === format ? data : [];
 
   const syncs = useLiveQuery(readFarmSyncs);
   const partialIds = syncs.filter(({ isPartial }) => isPartial).map(({ farmId }) => farmId);

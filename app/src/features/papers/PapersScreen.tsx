@@ -46,7 +46,7 @@ export function PapersScreen({ route, navigation }: ScreenPropsOf<'Papers'>): Re
         label={t('papers.campaign')}
         options={campaigns.map((option) => ({
           value: option.id,
-          label: t('campaigns.named', { year: option.year }),
+          label: String(option.year),
           detail: t('papers.count', { count: papersOf(option, papers).length }),
         }))}
         value={campaign.id}
