@@ -30,6 +30,11 @@ export function recordsOfCycle(ledger, plot, cycle, type) {
   );
 }
 
-/** A file describes a plot as on the record's day, or for a plan written ahead as its crop begins. */
-export const dayDescribed = (plot, record) =>
-  Math.max(record.day, cycleCounting(plot, record).start);
+/**
+ * A file describes a plot as on the record's day, or for a plan written ahead as its crop begins,
+ * unless that is after the end of a closed campaign.
+ */
+export function dayDescribed(plot, record) {
+  const { start } = cycleCounting(plot, record);
+  return start > (plot.knownUntil ?? Infinity) ? record.day : Math.max(record.day, start);
+}

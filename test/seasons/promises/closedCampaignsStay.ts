@@ -33,10 +33,16 @@ export function check({ ledger, changedDays, plotNames, outputs, viewOf }, shown
 
 const readers = {
   screens: screensOf,
-  check: (view) => ({ findings: view.findings() }),
+  check: (view) => ({ findings: withoutStamps(view.findings()) }),
   tables: (view) => ({ pdf: view.pdf(), csv: view.csv() }),
   siex: (view) => ({ siex: view.siex() }),
 };
+
+/** A finding holds whole rows, and an edit that changes nothing still stamps its row anew. */
+function withoutStamps(findings) {
+  const unlessStamp = (key, value) => (['revision', 'updatedAt'].includes(key) ? undefined : value);
+  return JSON.parse(JSON.stringify(findings, unlessStamp));
+}
 
 function shownIn(view, plotNames, outputs) {
   return Object.assign({}, ...outputs.map((output) => readers[output](view, plotNames)));
