@@ -4,7 +4,7 @@ import { groupBy } from '../values/groupBy';
 import type { Language } from '../values/language';
 import { type CropLine, cropLinesOf, type Field } from './cropLines';
 import { landOf } from './land';
-import { createPlotNamer } from './plotNames';
+import { createPlotNamer } from '../farms/plotNames';
 
 export const zoneNames = ['nitrateZone', 'protectedZone'] as const;
 export type ZoneName = (typeof zoneNames)[number];

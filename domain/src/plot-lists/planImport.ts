@@ -1,4 +1,4 @@
-import { createPlotNamer } from '../enclosures/plotNames';
+import { createPlotNamer } from '../farms/plotNames';
 import type { Plot } from '../farms/plot';
 import type { PlotFacts } from '../farms/plotStates';
 import type { Geometry } from '../outlines/geometry';

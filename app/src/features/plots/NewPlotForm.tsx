@@ -1,4 +1,4 @@
-import { createPlotNamer } from '@notebook/domain/enclosures/plotNames';
+import { createPlotNamer } from '@notebook/domain/farms/plotNames';
 import { readTypedSigpac } from '@notebook/domain/farms/typedSigpac';
 import { dayShape } from '@notebook/domain/values/day';
 import { nameShape } from '@notebook/domain/values/text';

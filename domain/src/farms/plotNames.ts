@@ -1,4 +1,4 @@
-import { lacksEnclosure, splitSigpacReference } from '../farms/sigpac';
+import { lacksEnclosure, splitSigpacReference } from './sigpac';
 import type { Language, Translated } from '../values/language';
 import { foldText } from '../values/text';
 
