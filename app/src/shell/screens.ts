@@ -56,7 +56,10 @@ import { RecommendationsScreen } from '../features/recommendations/Recommendatio
 import { RecommendScreen } from '../features/recommendations/RecommendScreen';
 import { SignTreatmentsScreen } from '../features/recommendations/SignTreatmentsScreen';
 import { RecipeFormScreen } from '../features/records/fertigation/RecipeFormScreen';
-import { FertiliserForManyScreen, WorkForManyScreen } from '../features/records/many/plainJobScreens';
+import {
+  FertiliserForManyScreen,
+  WorkForManyScreen,
+} from '../features/records/many/plainJobScreens';
 import { RecordForManyScreen } from '../features/records/many/RecordForManyScreen';
 import { RecordDetailScreen } from '../features/records/RecordDetailScreen';
 import { RecordFormScreen } from '../features/records/RecordFormScreen';
