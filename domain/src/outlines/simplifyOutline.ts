@@ -18,13 +18,16 @@ export function simplifyOutline(surveyed: Polygon | MultiPolygon): Geometry | nu
   try {
     const flat = truncate(surveyed, { precision: 7, coordinates: 2 }) as Geometry;
     const within = (metres: number) => simplify(flat, { tolerance: metres * degreesPerMetre });
-    const fits = (metres: number) => ringsOf(within(metres)).flat().length <= mostPointsPerOutline;
+    const surveyedArea = area(flat);
     const keepsArea = (metres: number) =>
-      Math.abs(area(within(metres)) / area(flat) - 1) <= mostAreaChange;
+      Math.abs(area(within(metres)) / surveyedArea - 1) <= mostAreaChange;
 
-    const finest = faithfulMetres.find(keepsArea) ?? 0;
-    const metres = [finest, ...coarseMetres].find(fits);
-    return metres === undefined ? null : geometryShape.assert(within(metres));
+    for (const metres of [faithfulMetres.find(keepsArea) ?? 0, ...coarseMetres]) {
+      const outline = within(metres);
+      if (ringsOf(outline).flat().length <= mostPointsPerOutline)
+        return geometryShape.assert(outline);
+    }
+    return null;
   } catch {
     // Turf throws on a ring with no area, and the shape on a place that is not on Earth.
     return null;
