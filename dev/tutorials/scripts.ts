@@ -131,15 +131,15 @@ const scripts: Record<TutorialId, Script> = {
   advisor: {
     begin: openEmptyFarm,
     scenes: [
-      (app) => tapEach(app, app.t('farms.tabs.farm'), app.t('farms.advisors')),
-      (app) => app.tap(app.t('advisors.invites.advisor')),
+      (app) => tapEach(app, app.t('farms.tabs.farm'), app.t('access.title')),
+      (app) => app.tap(app.t('access.invites.advisor')),
       async (app) => {
         const code = await app.page.getByText(/^\w{4}-\w{4}-\w{4}$/).innerText();
         await app.reinstall();
         await signIn(app, demoAccounts.advisor);
         await app.tap(app.t('farms.link'));
-        await app.fill(app.t('advisors.code'), code);
-        await tapEach(app, app.t('common.next'), app.t('advisors.link'));
+        await app.fill(app.t('access.code'), code);
+        await tapEach(app, app.t('common.next'), app.t('access.link'));
       },
       (app) => app.scroll(860),
     ],

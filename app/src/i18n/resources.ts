@@ -1,7 +1,7 @@
 import type { Language } from '@notebook/domain/values/language';
 
+import { access } from './words/access';
 import { account } from './words/account';
-import { advisors } from './words/advisors';
 import { aerialMap } from './words/aerialMap';
 import { assistant } from './words/assistant';
 import { campaigns } from './words/campaigns';
@@ -70,8 +70,8 @@ import { tutorials } from './words/tutorials';
 import { workList } from './words/workList';
 
 const subjects = {
+  access,
   account,
-  advisors,
   aerialMap,
   assistant,
   lines,

@@ -23,15 +23,15 @@ export const tour: Tour = async (app) => {
   }
 
   await openDemoFarm(app);
-  await tapEach(app, t('farms.tabs.farm'), t('farms.advisors'));
+  await tapEach(app, t('farms.tabs.farm'), t('access.title'));
   await shot('who-has-access');
-  await tap(t('advisors.invites.guest'));
+  await tap(t('access.invites.guest'));
   await shot('last-day');
-  await tap(t('advisors.makeCode'));
+  await tap(t('access.makeCode'));
   await shot('guest-code');
-  await tapEach(app, t('common.close'), t('advisors.handOver.title'));
+  await tapEach(app, t('common.close'), t('access.handOver.title'));
   await shot('hand-over');
-  await tap(t('advisors.handOver.start'));
+  await tap(t('access.handOver.start'));
   await shot('hand-over-code');
   await back();
   await app.scroll(900);
@@ -42,13 +42,13 @@ export const tour: Tour = async (app) => {
   const code = await codeFor({ kind: 'hand-over' });
   await advisor('POST', '/invites/accept', { code });
   await app.reload();
-  await app.see(t('advisors.handedOver.toOldOwner'));
+  await app.see(t('access.handedOver.toOldOwner'));
   await shot('handed-over');
 
   for (const kind of ['worker', 'hand-over']) {
     const reply = await advisor('POST', '/farms/demo-olive/invites', { kind });
     await tap(t('farms.link'));
-    await app.fill(t('advisors.code'), (await reply.json()).code);
+    await app.fill(t('access.code'), (await reply.json()).code);
     await visit(app, t('common.next'), `offer-${kind}`);
   }
 };

@@ -59,7 +59,7 @@ export const tour: Tour = async (app) => {
   for (const { id } of farms) await asOwner('DELETE', `/farms/${id}`);
   await page.unroute('**/farms');
   await tap(t('sync.offline'));
-  await app.see(t('advisors.deletedFarms'));
+  await app.see(t('access.deletedFarms'));
   await shot('only-deleted-farms');
 
   // The browser logs the two refusals that this tour is about.

@@ -23,8 +23,8 @@ export function FarmNotice(farm: FarmSync): ReactNode {
   if (absence !== null)
     return <Notice tone="warning" text={t(`sync.absences.${absence}`, { name })} />;
 
-  const review = { label: t('farms.advisors'), onPress: () => navigate('Access', { farmId }) };
-  return <Notice tone="warning" text={t('sync.reviewAdvisors', { name })} actions={[review]} />;
+  const review = { label: t('access.title'), onPress: () => navigate('Access', { farmId }) };
+  return <Notice tone="warning" text={t('sync.reviewAccess', { name })} actions={[review]} />;
 }
 
 function LostFarmNotice({ farmId, absence, name }: FarmSync & { name: string }): ReactNode {

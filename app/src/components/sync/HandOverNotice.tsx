@@ -25,7 +25,7 @@ export function HandOverNotice({ farms }: { farms: FarmSync[] }): ReactNode {
   const farmIds = farms.map(({ farmId }) => farmId);
   const actions = [
     {
-      label: t('advisors.handedOver.seen'),
+      label: t('access.handedOver.seen'),
       onPress: () => attempt(() => forgetFormerOwners(db, farmIds)),
     },
   ];
@@ -47,13 +47,13 @@ function OneFarm({ farmId, formerOwnerId, actions }: FarmSync & { actions: Actio
       icon="account-key"
       title={
         ownerId === user.id
-          ? t('advisors.handedOver.yours', { farm })
-          : t('advisors.handedOver.title', { farm, owner: nameOf(ownerId) })
+          ? t('access.handedOver.yours', { farm })
+          : t('access.handedOver.title', { farm, owner: nameOf(ownerId) })
       }
       text={
         formerOwnerId === user.id
-          ? t('advisors.handedOver.toOldOwner')
-          : t('advisors.handedOver.toOthers', { name: nameOf(formerOwnerId ?? '') })
+          ? t('access.handedOver.toOldOwner')
+          : t('access.handedOver.toOthers', { name: nameOf(formerOwnerId ?? '') })
       }
       actions={actions}
     />
@@ -65,7 +65,7 @@ function ManyFarms({ farmIds, actions }: { farmIds: string[]; actions: Action[] 
   return (
     <Notice
       icon="account-key"
-      title={t('advisors.handedOver.many', { farms: farmIds.length })}
+      title={t('access.handedOver.many', { farms: farmIds.length })}
       text={shorten(useLiveQuery(readNameList, farmIds), longestNameList)}
       actions={actions}
     />

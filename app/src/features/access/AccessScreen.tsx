@@ -33,19 +33,19 @@ export function AccessScreen({ route }: ScreenPropsOf<'Access'>): ReactNode {
     call.mutate({ method: 'POST', path: `/farms/${farmId}/advisors-reviewed` });
 
   async function askToLeave(): Promise<void> {
-    const title = t('advisors.leave');
-    if (await confirm({ title, text: t('advisors.leaveText'), agreeLabel: title, danger: true })) {
+    const title = t('access.leave');
+    if (await confirm({ title, text: t('access.leaveText'), agreeLabel: title, danger: true })) {
       leaving.mutate({ method: 'POST', path: `/farms/${farmId}/leave` });
     }
   }
 
   return (
-    <Screen title={t('farms.advisors')}>
+    <Screen title={t('access.title')}>
       {needsReview && (
         <Notice
           tone="warning"
-          text={t('sync.reviewAdvisors', farm)}
-          actions={[{ label: t('advisors.reviewed'), onPress: confirmReviewed }]}
+          text={t('sync.reviewAccess', farm)}
+          actions={[{ label: t('access.reviewed'), onPress: confirmReviewed }]}
         />
       )}
       <FailureNotice error={call.error ?? leaving.error} />
@@ -53,11 +53,11 @@ export function AccessScreen({ route }: ScreenPropsOf<'Access'>): ReactNode {
         <MemberList farmId={farmId} />
       </TeamAccess>
       {may('invite') && advisorsAmong(members).length === 0 && (
-        <Notice icon="account-tie" title={t('advisors.none')} text={t('advisors.noneText')} />
+        <Notice icon="account-tie" title={t('access.none')} text={t('access.noneText')} />
       )}
       {may('invite') && <Invites farm={farm} />}
       {may('leave') && (
-        <Button danger label={t('advisors.leave')} busy={leaving.isPending} onPress={askToLeave} />
+        <Button danger label={t('access.leave')} busy={leaving.isPending} onPress={askToLeave} />
       )}
     </Screen>
   );

@@ -28,7 +28,7 @@ export function DeleteFarmScreen({ route, navigation }: ScreenPropsOf<'DeleteFar
     <Button
       kind="main"
       danger
-      label={t('advisors.deleteNow')}
+      label={t('access.deleteNow')}
       disabled={foldText(typedName) !== foldText(farm.name)}
       busy={deleting.isPending}
       onPress={() => deleting.mutate({ method: 'DELETE', path: `/farms/${farmId}` })}
@@ -37,14 +37,14 @@ export function DeleteFarmScreen({ route, navigation }: ScreenPropsOf<'DeleteFar
 
   return (
     <Screen title={t('farms.delete')} footer={footer}>
-      <Text>{t('advisors.deleteText', farm)}</Text>
+      <Text>{t('access.deleteText', farm)}</Text>
       <Notice
         tone="warning"
         text={t('account.deleteDuty')}
-        actions={[{ label: t('advisors.exportFirst'), onPress: exportFirst }]}
+        actions={[{ label: t('access.exportFirst'), onPress: exportFirst }]}
       />
       <TextField
-        label={t('advisors.typeName')}
+        label={t('access.typeName')}
         autoCorrect={false}
         value={typedName}
         onChange={setTypedName}

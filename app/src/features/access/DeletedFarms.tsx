@@ -18,18 +18,18 @@ export function DeletedFarms(): ReactNode {
   if (!data?.farms.length) return null;
 
   return (
-    <Section title={t('advisors.deletedFarms')}>
+    <Section title={t('access.deletedFarms')}>
       <FailureNotice error={undoing.error} />
       <RowGroup>
         {data.farms.map(({ id, name, undoUntil }) => (
           <Row
             key={id}
             title={name}
-            subtitle={t('advisors.undoUntil', { day: format.day(dayOf(new Date(undoUntil))) })}
+            subtitle={t('access.undoUntil', { day: format.day(dayOf(new Date(undoUntil))) })}
             end={
               <Button
                 kind="plain"
-                label={t('advisors.undo')}
+                label={t('access.undo')}
                 busy={undoing.isPending}
                 onPress={() =>
                   undoing.mutate(

@@ -26,15 +26,15 @@ export function HandOverScreen({ route }: ScreenPropsOf<'HandOver'>): ReactNode 
   const invites = useInvites(farmId);
   if (farm === null) return <GoneScreen />;
 
-  const title = t('advisors.handOver.title');
+  const title = t('access.handOver.title');
   if (!may('hand-over')) {
     const names = { farm: farm.name, owner: ownerAmong(members)?.displayName };
     return (
       <Screen title={title}>
         <EmptyState
           icon={roleIcons.owner}
-          title={t('advisors.handedOver.title', names)}
-          text={t('advisors.handedOver.toOldOwner')}
+          title={t('access.handedOver.title', names)}
+          text={t('access.handedOver.toOldOwner')}
         />
       </Screen>
     );
@@ -45,7 +45,7 @@ export function HandOverScreen({ route }: ScreenPropsOf<'HandOver'>): ReactNode 
     <Button
       kind="main"
       danger
-      label={t('advisors.handOver.start')}
+      label={t('access.handOver.start')}
       busy={invites.asked !== null}
       onPress={() => invites.ask({ kind: 'hand-over' })}
     />
@@ -54,10 +54,10 @@ export function HandOverScreen({ route }: ScreenPropsOf<'HandOver'>): ReactNode 
   return (
     <Screen title={title} footer={footer}>
       <InviteFailure error={invites.error} />
-      {codes.length === 0 && <Notice tone="warning" text={t('advisors.handOver.warning', farm)} />}
+      {codes.length === 0 && <Notice tone="warning" text={t('access.handOver.warning', farm)} />}
       {codes.map((invite) => (
         <Card key={invite.code}>
-          <Text kind="strong">{t('advisors.handOver.waiting')}</Text>
+          <Text kind="strong">{t('access.handOver.waiting')}</Text>
           <InviteCode
             farmName={farm.name}
             invite={invite}
@@ -68,9 +68,9 @@ export function HandOverScreen({ route }: ScreenPropsOf<'HandOver'>): ReactNode 
       ))}
       <Consequences
         items={[
-          { icon: roleIcons.owner, text: t('advisors.handOver.theyDecide') },
-          { icon: roleIcons.advisor, text: t('advisors.handOver.youStay') },
-          { icon: 'undo', text: t('advisors.handOver.untilAccepted') },
+          { icon: roleIcons.owner, text: t('access.handOver.theyDecide') },
+          { icon: roleIcons.advisor, text: t('access.handOver.youStay') },
+          { icon: 'undo', text: t('access.handOver.untilAccepted') },
         ]}
       />
     </Screen>

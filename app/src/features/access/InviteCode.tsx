@@ -19,8 +19,8 @@ export function InviteCode({ farmName, invite, isCancelling, onCancel }: Props):
   const day = format.dayAndMonth(dayOf(new Date(expiresAt)));
   const until = invite.until === null ? '' : format.day(invite.until);
   const text = [
-    t(`advisors.sharedOffers.${kind}`, { farm: farmName, app: t('common.appName'), until }),
-    t('advisors.sharedCode', { code, day, button: t('farms.link'), server: serverUrl }),
+    t(`access.sharedOffers.${kind}`, { farm: farmName, app: t('common.appName'), until }),
+    t('access.sharedCode', { code, day, button: t('farms.link'), server: serverUrl }),
   ].join('\n');
 
   return (
@@ -29,18 +29,18 @@ export function InviteCode({ farmName, invite, isCancelling, onCancel }: Props):
         {code}
       </Text>
       <Text kind="small">
-        {t(`advisors.codeHints.${kind}`, { until })} {t('advisors.codeLasts', { day })}
+        {t(`access.codeHints.${kind}`, { until })} {t('access.codeLasts', { day })}
       </Text>
       <Button
         kind="main"
         icon="share-variant-outline"
-        label={t('advisors.shareCode')}
+        label={t('access.shareCode')}
         onPress={() => shareSheet.shareText(text)}
       />
       <Button
         kind="plain"
         danger
-        label={t(kind === 'hand-over' ? 'advisors.handOver.cancel' : 'advisors.cancelCode')}
+        label={t(kind === 'hand-over' ? 'access.handOver.cancel' : 'access.cancelCode')}
         busy={isCancelling}
         onPress={onCancel}
       />

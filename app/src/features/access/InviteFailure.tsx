@@ -9,6 +9,6 @@ import { Notice } from '../../ui/Notice';
 export function InviteFailure({ error }: { error: Error | null }): ReactNode {
   const { t } = useWords();
   if (error instanceof ApiError && error.reason === 'used')
-    return <Notice tone="warning" text={t('advisors.tooLateToCancel')} />;
+    return <Notice tone="warning" text={t('access.tooLateToCancel')} />;
   return <FailureNotice error={error} />;
 }

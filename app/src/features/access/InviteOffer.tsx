@@ -35,7 +35,7 @@ export function InviteOffer({ offer }: { offer: Offer }): ReactNode {
       if (currentRole !== null) await syncNow();
       await api.json({ method: 'POST', path: '/invites/accept', body: { code } }, acceptReplyShape);
       void syncNow();
-      toast(t(isHandOver ? 'advisors.handedOver.yours' : 'advisors.linked', { farm: farmName }));
+      toast(t(isHandOver ? 'access.handedOver.yours' : 'access.linked', { farm: farmName }));
     },
   });
 
@@ -43,32 +43,29 @@ export function InviteOffer({ offer }: { offer: Offer }): ReactNode {
     <>
       <Button
         kind="main"
-        label={t(isHandOver ? 'advisors.offer.takeOver' : 'advisors.link')}
+        label={t(isHandOver ? 'access.offer.takeOver' : 'access.link')}
         busy={accepting.isPending}
         onPress={() => accepting.mutate(undefined, { onSuccess: () => goBack() })}
       />
-      <Button kind="plain" label={t('advisors.offer.notNow')} onPress={goBack} />
+      <Button kind="plain" label={t('access.offer.notNow')} onPress={goBack} />
     </>
   );
 
   return (
-    <Screen
-      title={t(isHandOver ? 'advisors.offer.handOver' : 'advisors.linkTitle')}
-      footer={footer}
-    >
+    <Screen title={t(isHandOver ? 'access.offer.handOver' : 'access.linkTitle')} footer={footer}>
       {accepting.error && <Notice tone="error" text={describeRefusal(accepting.error, words)} />}
       <Column gap="small">
         <Text kind="headline">{farmName}</Text>
         {isHandOver ? (
-          <Notice tone="warning" text={t('advisors.offer.from.hand-over', { ownerName })} />
+          <Notice tone="warning" text={t('access.offer.from.hand-over', { ownerName })} />
         ) : (
-          <Text>{t(`advisors.offer.from.${kind}`, { ownerName })}</Text>
+          <Text>{t(`access.offer.from.${kind}`, { ownerName })}</Text>
         )}
       </Column>
       {!isHandOver && currentRole !== null && currentRole !== roleGivenBy[kind] && (
         <Notice
           tone="warning"
-          text={t('advisors.offer.replaces', { role: t(`advisors.roles.${currentRole}`) })}
+          text={t('access.offer.replaces', { role: t(`access.roles.${currentRole}`) })}
         />
       )}
       <Consequences items={consequencesOf(offer, words)} />
@@ -79,15 +76,15 @@ export function InviteOffer({ offer }: { offer: Offer }): ReactNode {
 function consequencesOf(offer: Offer, { t, format }: Words): Consequence[] {
   const { kind, ownerName, until, otherNames } = offer;
   const items: Consequence[] = [
-    { icon: roleIcons[roleGivenBy[kind]], text: t(`advisors.offer.gives.${kind}`) },
+    { icon: roleIcons[roleGivenBy[kind]], text: t(`access.offer.gives.${kind}`) },
   ];
 
   if (until !== null)
-    items.push({ icon: 'calendar', text: t('advisors.offer.until', { day: format.day(until) }) });
+    items.push({ icon: 'calendar', text: t('access.offer.until', { day: format.day(until) }) });
   if (kind === 'hand-over')
-    items.push({ icon: roleIcons.advisor, text: t('advisors.offer.ownerStays', { ownerName }) });
+    items.push({ icon: roleIcons.advisor, text: t('access.offer.ownerStays', { ownerName }) });
   if (otherNames.length > 0) {
-    const text = t('advisors.offer.others', { names: otherNames.join(', ') });
+    const text = t('access.offer.others', { names: otherNames.join(', ') });
     items.push({ icon: 'account-multiple', text });
   }
   return items;

@@ -32,13 +32,13 @@ export function InviteSettings(): ReactNode {
   if (listed.length === 0) return null;
 
   return (
-    <Section title={t('advisors.inviteCodes')}>
+    <Section title={t('access.inviteCodes')}>
       <RowGroup>
         {listed.map((farm) => (
           <Row
             key={farm.id}
             title={farm.name}
-            subtitle={codeOf(farm) ?? t('advisors.getCode')}
+            subtitle={codeOf(farm) ?? t('access.getCode')}
             onPress={() => navigate('Access', { farmId: farm.id })}
           />
         ))}

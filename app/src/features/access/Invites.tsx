@@ -37,7 +37,7 @@ export function Invites({ farm }: { farm: Farm }): ReactNode {
   }
 
   const buttonFor = (kind: 'advisor' | 'worker' | 'guest') => ({
-    label: t(`advisors.invites.${kind}`),
+    label: t(`access.invites.${kind}`),
     busy: invites.asked?.kind === kind,
     disabled: invites.asked !== null,
     onPress: () => (kind === 'guest' ? setAskingDay(true) : invite({ kind })),
@@ -52,13 +52,13 @@ export function Invites({ farm }: { farm: Farm }): ReactNode {
         <Button {...buttonFor('guest')} />
       </Column>
       {listed.length > 0 && (
-        <Section title={t('advisors.unusedCodes')}>
+        <Section title={t('access.unusedCodes')}>
           <RowGroup>
             {listed.map(({ code, kind, expiresAt }) => (
               <Row
                 key={code}
-                title={t(`advisors.codes.${kind}`)}
-                subtitle={t('advisors.codeUntil', {
+                title={t(`access.codes.${kind}`)}
+                subtitle={t('access.codeUntil', {
                   code,
                   day: format.dayAndMonth(dayOf(new Date(expiresAt))),
                 })}
@@ -71,24 +71,24 @@ export function Invites({ farm }: { farm: Farm }): ReactNode {
       {isHandingOver ? (
         <Notice
           tone="warning"
-          title={t('advisors.handOver.waiting')}
-          text={t('advisors.codeHints.hand-over')}
-          actions={[{ label: t('advisors.handOver.see'), onPress: openHandOver }]}
+          title={t('access.handOver.waiting')}
+          text={t('access.codeHints.hand-over')}
+          actions={[{ label: t('access.handOver.see'), onPress: openHandOver }]}
         />
       ) : (
-        <Button kind="plain" danger label={t('advisors.handOver.title')} onPress={openHandOver} />
+        <Button kind="plain" danger label={t('access.handOver.title')} onPress={openHandOver} />
       )}
 
       {isAskingDay && (
         <LastDaySheet
-          title={t('advisors.invites.guest')}
-          submitLabel={t('advisors.makeCode')}
+          title={t('access.invites.guest')}
+          submitLabel={t('access.makeCode')}
           onChoose={(until) => invite({ kind: 'guest', until })}
           onClose={() => setAskingDay(false)}
         />
       )}
       {shown && (
-        <Sheet title={t(`advisors.codes.${shown.kind}`)} onClose={() => setShownCode(null)}>
+        <Sheet title={t(`access.codes.${shown.kind}`)} onClose={() => setShownCode(null)}>
           <Column padded>
             <InviteFailure error={invites.error} />
             <InviteCode

@@ -35,11 +35,11 @@ export function LastDaySheet({ title, initial, submitLabel, onChoose, onClose }:
   return (
     <Sheet title={title} onClose={onClose}>
       <Column padded>
-        <Text>{t('advisors.guestText')}</Text>
+        <Text>{t('access.guestText')}</Text>
         <DayField
-          label={t('advisors.lastDay')}
+          label={t('access.lastDay')}
           value={until}
-          error={fault === null ? undefined : t(`advisors.lastDayFaults.${fault}`)}
+          error={fault === null ? undefined : t(`access.lastDayFaults.${fault}`)}
           onChange={setUntil}
         />
         <Button kind="main" label={submitLabel} disabled={fault !== null} onPress={choose} />

@@ -37,24 +37,24 @@ export function LinkFarmScreen({ navigation }: ScreenPropsOf<'LinkFarm'>): React
 
   return (
     <Screen
-      title={t('advisors.linkTitle')}
+      title={t('access.linkTitle')}
       footer={
         <Button kind="main" label={t('common.next')} busy={form.isSending} onPress={form.submit} />
       }
     >
       <CodeField
         autoFocus
-        label={t('advisors.code')}
-        hint={t('advisors.linkHint')}
+        label={t('access.code')}
+        hint={t('access.linkHint')}
         placeholder="ABCD-EFGH-JKMN"
         onSubmitEditing={form.submit}
         {...field}
-        error={field.error ? t('advisors.refusals.mistyped') : refusal}
+        error={field.error ? t('access.refusals.mistyped') : refusal}
       />
       {isAdvisor && (
         <Button
           kind="plain"
-          label={t('advisors.noCode')}
+          label={t('access.noCode')}
           onPress={() => navigation.replace('FarmForm', {})}
         />
       )}

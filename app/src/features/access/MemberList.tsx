@@ -27,8 +27,8 @@ export function MemberList({ farmId }: { farmId: string }): ReactNode {
   const [guest, setGuest] = useState<Member | null>(null);
 
   async function askToUnlink(userId: string): Promise<void> {
-    const title = t('advisors.unlinkTitle', { name: nameOf(userId) });
-    const question = { title, text: t('advisors.unlinkText'), agreeLabel: t('advisors.unlink') };
+    const title = t('access.unlinkTitle', { name: nameOf(userId) });
+    const question = { title, text: t('access.unlinkText'), agreeLabel: t('access.unlink') };
     if (await confirm({ ...question, danger: true })) unlinking.mutate(userId);
   }
 
@@ -39,16 +39,16 @@ export function MemberList({ farmId }: { farmId: string }): ReactNode {
       <Row
         key={userId}
         icon={roleIcons[role]}
-        title={userId === user.id ? t('advisors.you', { name }) : name}
+        title={userId === user.id ? t('access.you', { name }) : name}
         subtitle={
-          until ? t('advisors.guestUntil', { day: format.day(until) }) : t(`advisors.roles.${role}`)
+          until ? t('access.guestUntil', { day: format.day(until) }) : t(`access.roles.${role}`)
         }
         end={
           may('unlink') &&
           role !== 'owner' && (
             <IconButton
               icon="link-off"
-              label={t('advisors.unlinkOne', { name })}
+              label={t('access.unlinkOne', { name })}
               disabled={unlinking.isPending}
               onPress={() => askToUnlink(userId)}
             />
@@ -60,7 +60,7 @@ export function MemberList({ farmId }: { farmId: string }): ReactNode {
             <Button
               kind="plain"
               icon="calendar-edit"
-              label={t('advisors.moveLastDay')}
+              label={t('access.moveLastDay')}
               busy={moving.isPending}
               onPress={() => setGuest(member)}
             />

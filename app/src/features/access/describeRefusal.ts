@@ -5,7 +5,7 @@ import type { Words } from '../../i18n/useWords';
 /** Why a code was not taken. */
 export function describeRefusal(error: Error, words: Words): string {
   if (!(error instanceof ApiError)) return failureText(error, words);
-  if (error.code === 'own-farm') return words.t('advisors.refusals.own');
+  if (error.code === 'own-farm') return words.t('access.refusals.own');
   if (error.code !== 'wrong-code' || error.reason === 'unlinked') return failureText(error, words);
-  return words.t(`advisors.refusals.${error.reason ?? 'unknown'}`);
+  return words.t(`access.refusals.${error.reason ?? 'unknown'}`);
 }

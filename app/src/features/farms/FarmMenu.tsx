@@ -96,7 +96,7 @@ export function FarmMenu({ farm, campaignId }: { farm: Farm; campaignId: string 
         <RowGroup>
           <Row
             icon="account-tie"
-            title={t('farms.advisors')}
+            title={t('access.title')}
             subtitle={advisors.map((advisor) => advisor.displayName).join(', ')}
             onPress={() => navigate('Access', { farmId })}
           />

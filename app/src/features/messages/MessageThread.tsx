@@ -41,7 +41,7 @@ export function MessageThread({ farmId }: { farmId: string }): ReactNode {
   }, [local, errorLog, farmId, newestSerial, isFocused]);
 
   const invite = {
-    label: t('advisors.invites.advisor'),
+    label: t('access.invites.advisor'),
     onPress: () => navigate('Access', { farmId }),
   };
 

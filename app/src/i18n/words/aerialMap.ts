@@ -24,7 +24,7 @@ const es: typeof en = {
   failing: 'Parte del mapa no carga. Seguimos intentándolo.',
   refused: {
     title: 'La aplicación no puede usar tu ubicación',
-    text: 'Para usarla, permítelo en los ajustes del teléfono. Todo lo demás funciona sin ella.',
+    text: 'Para usarla, permítelo en los ajustes del móvil. Todo lo demás funciona sin ella.',
     openSettings: 'Abrir los ajustes',
   },
   unavailable: 'No se ha encontrado tu posición. Activa la ubicación y prueba al aire libre.',

@@ -112,11 +112,12 @@ const es: typeof en = {
   strays_other: '{{count}} filas no dicen de qué cliente son y no se importan: {{rows}}',
   layout: 'Hojas y columnas',
   startMonth: 'La campaña de las nuevas empieza en',
-  replacesAll_one: 'No coincide con lo que tiene 1 cliente. Si no, solo se rellena lo que falta.',
+  replacesAll_one:
+    'No coincide con lo que tiene 1 cliente. Si no lo activas, solo se rellena lo que falta.',
   replacesAll_other:
-    'No coincide con lo que tienen {{count}} clientes. Si no, solo se rellena lo que falta.',
+    'No coincide con lo que tienen {{count}} clientes. Si no lo activas, solo se rellena lo que falta.',
   replacesHint:
-    'Para la explotación, sus parcelas, aplicadores y máquinas. Si no, solo se rellena lo que falta.',
+    'Para la explotación, sus parcelas, aplicadores y máquinas. Si no lo activas, solo se rellena lo que falta.',
   states: {
     new: 'Nuevo',
     changed: 'Por actualizar',

@@ -56,8 +56,7 @@ const es: typeof en = {
   cardExpiry: 'Válido hasta',
   validUntil: 'Válido hasta el {{day}}',
   machines: 'Máquinas',
-  noMachines:
-    'Añade tus equipos de aplicación. Con la capacidad de la cuba, la aplicación calcula cada carga.',
+  noMachines: 'Añade tus equipos de aplicación. Con la capacidad de la cuba se calcula cada carga.',
   addMachine: 'Añadir máquina',
   machineName: 'Nombre de la máquina',
   machineExample: 'Pulverizador de barras',

@@ -96,10 +96,10 @@ const es: typeof en = {
   failed: 'No se ha podido crear el archivo. Vuelve a intentarlo.',
   many: 'Exportar cuadernos',
   progress: 'Exportando los cuadernos',
-  partial: 'No exportada: este teléfono solo tiene una parte.',
-  partialFarms_one: 'Este teléfono solo tiene una parte de {{names}}. Sincroniza o déjala fuera.',
+  partial: 'No exportada: este móvil solo tiene una parte.',
+  partialFarms_one: 'Este móvil solo tiene una parte de {{names}}. Sincroniza o déjala fuera.',
   partialFarms_other:
-    'Este teléfono solo tiene una parte de estas explotaciones: {{names}}. Sincroniza o déjalas fuera.',
+    'Este móvil solo tiene una parte de estas explotaciones: {{names}}. Sincroniza o déjalas fuera.',
   absentFarms_one: 'Otra explotación aún no ha llegado y no está en la lista.',
   absentFarms_other: 'Otras {{count}} explotaciones aún no han llegado y no están en la lista.',
   noCodesTitle: 'Al catálogo le faltan códigos SIEX',

@@ -31,7 +31,7 @@ const es: typeof en = {
   new: 'Nueva incidencia',
   edit: 'Editar la incidencia',
   emptyTitle: 'Sin incidencias en la campaña {{year}}',
-  emptyText: 'Pulsa + cuando veas una plaga, una enfermedad o un daño. Tu asesor también la verá.',
+  emptyText: 'Toca + cuando veas una plaga, una enfermedad o un daño. Tu asesor también la verá.',
   kind: 'Tipo',
   kinds: {
     pest: 'Plaga',

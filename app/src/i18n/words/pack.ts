@@ -69,13 +69,12 @@ const es: typeof en = {
     '{{count}} documentos se quedan fuera, porque un trabajador no puede abrirlos. Pide el dosier completo al titular.',
   share: 'Crear y compartir',
   progress: 'Creando el dosier',
-  failed:
-    'No se ha podido crear el dosier. Mira si queda sitio en el teléfono y vuelve a intentarlo.',
+  failed: 'No se ha podido crear el dosier. Mira si queda sitio en el móvil y vuelve a intentarlo.',
   tooLarge: 'El dosier pasaría de 4 GB. Haz uno por cultivo o por parcelas.',
   absent_one:
-    '1 archivo no está en este teléfono y no se ha podido descargar. El índice lo dice. Repite el dosier con cobertura, cuando se haya sincronizado el teléfono que lo añadió.',
+    '1 archivo no está en este móvil y no se ha podido descargar. El índice lo dice. Repite el dosier con cobertura, cuando se haya sincronizado el móvil que lo añadió.',
   absent_other:
-    '{{count}} archivos no están en este teléfono y no se han podido descargar. El índice lo dice. Repite el dosier con cobertura, cuando se haya sincronizado el teléfono que los añadió.',
+    '{{count}} archivos no están en este móvil y no se han podido descargar. El índice lo dice. Repite el dosier con cobertura, cuando se haya sincronizado el móvil que los añadió.',
 };
 
 export const pack = { en, es };

@@ -150,7 +150,7 @@ const es: typeof en = {
   pdfFailed: 'No se ha podido añadir el PDF. Vuelve a intentarlo.',
   pdfNotSent: '«{{name}}» no se ha enviado',
   pdfNotHere:
-    'Este PDF aún no está en tu teléfono. Hace falta conexión, aquí y en el teléfono que lo añadió.',
+    'Este PDF aún no está en tu móvil. Hace falta conexión, aquí y en el móvil que lo añadió.',
   refusals: {
     'too-large': 'Ese PDF pasa de {{most}} MB. Haz una foto a cada página.',
     'not-pdf': 'Ese archivo no es un PDF. Si es una imagen, usa «Galería».',

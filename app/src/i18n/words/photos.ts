@@ -31,7 +31,7 @@ const es: typeof en = {
   share: 'Compartir la foto',
   remove: 'Quitar la foto',
   denied:
-    'La aplicación no puede usar la cámara. Para hacer fotos, permítelo en los ajustes del teléfono.',
+    'La aplicación no puede usar la cámara. Para hacer fotos, permítelo en los ajustes del móvil.',
   openSettings: 'Abrir los ajustes',
   failed: 'No se ha podido añadir la foto. Vuelve a intentarlo.',
   notSent: 'La foto {{number}} no se ha enviado',
@@ -46,7 +46,7 @@ const es: typeof en = {
       'El envío se ha cortado varias veces. Se queda en este móvil y la aplicación lo intentará más tarde.',
   },
   notHere:
-    'Esta foto aún no está en tu teléfono. Hace falta conexión, aquí y en el teléfono que la hizo.',
+    'Esta foto aún no está en tu móvil. Hace falta conexión, aquí y en el móvil que la hizo.',
 };
 
 export const photos = { en, es };

@@ -195,7 +195,7 @@ const es: typeof en = {
   whichPlot: '¿Qué parcela es?',
   newPlot: 'Una parcela nueva',
   replaces: 'Usar los datos de la lista',
-  replacesHint: 'Si no, solo se rellena lo que le falta a la parcela.',
+  replacesHint: 'Si no lo activas, solo se rellena lo que le falta a la parcela.',
   willChange: 'Lo que cambiará',
   differs: 'La lista dice además',
   noChange: 'La parcela se queda como está.',

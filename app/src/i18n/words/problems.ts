@@ -36,7 +36,7 @@ const es: typeof en = {
   'not-an-email': 'Escribe una sola dirección de correo, como nombre@example.com.',
   'not-a-server-address': 'Escribe la dirección del servidor, como cuaderno.example.com.',
   'not-https':
-    'La dirección debe empezar por https://. El teléfono bloquea las conexiones sin cifrar.',
+    'La dirección debe empezar por https://. El móvil bloquea las conexiones sin cifrar.',
   'ends-before-start': 'El final no puede ser anterior al inicio.',
   'over-a-fortnight': 'Cada anotación abarca como mucho una quincena: 16 días.',
   'area-out-of-range': 'La superficie debe ser mayor que 0 y de 10.000 ha como máximo.',

@@ -42,7 +42,7 @@ const en = {
   unclaimed_other:
     'The server was restored. {{count}} entries by other people are kept here until their phones send them again.',
   aFarm: 'A farm',
-  reviewAdvisors: 'The server was restored from a backup. Check who the advisors of {{name}} are.',
+  reviewAccess: 'The server was restored from a backup. Check who has access to {{name}}.',
   review: 'Review',
   attention: 'Needs attention',
   stuck_one: '1 change could not be sent. It is kept until you decide.',
@@ -106,13 +106,13 @@ const es: typeof en = {
   downloading: 'Descargando explotaciones: {{done}} de {{total}}',
   partialTitle: 'La descarga no ha terminado',
   partialFarm:
-    'Este teléfono solo tiene una parte de la explotación. Sincroniza con conexión antes de revisar, cerrar o exportar una campaña.',
+    'Este móvil solo tiene una parte de la explotación. Sincroniza con conexión antes de revisar, cerrar o exportar una campaña.',
   state: 'Estado',
   lastSync: 'Última vez',
   never: 'Nunca',
   syncNow: 'Sincronizar ahora',
   signedOut:
-    'Vuelve a entrar para enviar tu trabajo. Todo está a salvo en este teléfono y puedes seguir anotando.',
+    'Vuelve a entrar para enviar tu trabajo. Todo está a salvo en este móvil y puedes seguir anotando.',
   photosOverQuota:
     'El titular de una explotación no tiene sitio para más fotos ni PDF en este servidor. Se quedan en este móvil hasta que lo haya. Escribe a soporte.',
   phoneFailed:
@@ -123,23 +123,23 @@ const es: typeof en = {
     'link-lost':
       'Tu vínculo con {{name}} se perdió al restaurar el servidor. Pide un código nuevo a su titular.',
     'awaits-owner':
-      'El servidor ha perdido {{name}}. El teléfono de su titular la recuperará, y entonces necesitarás un código nuevo. Tu copia está a salvo aquí.',
+      'El servidor ha perdido {{name}}. El móvil de su titular la recuperará, y entonces necesitarás un código nuevo. Tu copia está a salvo aquí.',
     unknown: 'El servidor ya no te da acceso a {{name}}.',
   },
-  copyLeft: 'Su copia ya no está en este teléfono.',
+  copyLeft: 'Su copia ya no está en este móvil.',
   historyKept:
-    'Este teléfono conserva lo que el servidor perdió, y lo enviará si recuperas la explotación.',
+    'Este móvil conserva lo que el servidor perdió, y lo enviará si recuperas la explotación.',
   discardCopy: 'Descartar la copia',
-  discardCopyTitle: '¿Descartar lo que este teléfono conserva de {{name}}?',
+  discardCopyTitle: '¿Descartar lo que este móvil conserva de {{name}}?',
   discardCopyText:
     'Puede ser la única copia de las últimas anotaciones anteriores a la restauración.',
   unclaimed_one:
-    'El servidor se ha restaurado. Aquí se conserva 1 anotación de otra persona hasta que su teléfono la reenvíe.',
+    'El servidor se ha restaurado. Aquí se conserva 1 anotación de otra persona hasta que su móvil la reenvíe.',
   unclaimed_other:
-    'El servidor se ha restaurado. Aquí se conservan {{count}} anotaciones de otras personas hasta que sus teléfonos las reenvíen.',
+    'El servidor se ha restaurado. Aquí se conservan {{count}} anotaciones de otras personas hasta que sus móviles las reenvíen.',
   aFarm: 'Una explotación',
-  reviewAdvisors:
-    'El servidor se ha restaurado desde una copia. Comprueba quiénes son los asesores de {{name}}.',
+  reviewAccess:
+    'El servidor se ha restaurado desde una copia. Comprueba quién tiene acceso a {{name}}.',
   review: 'Revisar',
   attention: 'Requiere atención',
   stuck_one: '1 cambio no se ha podido enviar. Se conserva hasta que decidas.',
@@ -147,7 +147,7 @@ const es: typeof en = {
   nothingStuck: 'Nada requiere atención',
   nothingStuckText: 'Un cambio que el servidor no pudiera aceptar te esperaría aquí.',
   reasons: {
-    conflict: 'Se cambió en dos teléfonos a la vez.',
+    conflict: 'Se cambió en dos móviles a la vez.',
     'campaign-closed': 'Su campaña está cerrada. Se enviará si el titular la reabre.',
     invalid: 'El servidor no ha podido leerlo. Edítalo o actualiza la aplicación.',
     'too-large': 'Ocupa más de lo que admite el servidor. Acórtalo o escribe a soporte.',
@@ -155,7 +155,7 @@ const es: typeof en = {
     'over-quota':
       'La cuenta del titular ha llegado a su límite en este servidor. Se enviará cuando haya sitio. Escribe a soporte.',
     unclaimed:
-      'Lo hizo otra persona y se perdió al restaurar el servidor. Se resolverá cuando su teléfono lo reenvíe.',
+      'Lo hizo otra persona y se perdió al restaurar el servidor. Se resolverá cuando su móvil lo reenvíe.',
     lost: 'Sin acceso a esta explotación. Se enviará si la recuperas.',
   },
   deletion: 'Eliminación',
@@ -172,8 +172,8 @@ const es: typeof en = {
   discardTitle_other: '¿Descartar {{count}} cambios?',
   discardText: 'El servidor no lo tiene. Una vez descartado no se puede recuperar.',
   conflictTitle: 'Elige una versión',
-  conflictText: 'Se cambió en dos teléfonos a la vez. No se sustituye nada hasta que elijas.',
-  mine: 'En este teléfono',
+  conflictText: 'Se cambió en dos móviles a la vez. No se sustituye nada hasta que elijas.',
+  mine: 'En este móvil',
   theirs: 'En el servidor',
   notOnServer: 'El servidor no lo tiene.',
   deleted: 'Eliminado',

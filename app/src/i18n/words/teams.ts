@@ -107,10 +107,10 @@ const es: typeof en = {
   removeNamed: 'Quitar a {{name}}',
   removeTitle: '¿Quitar a {{name}} del equipo?',
   removeText:
-    'Las explotaciones del equipo salen de su teléfono, y el equipo pierde los clientes que compartió. Lo que anotó se queda.',
+    'Las explotaciones del equipo salen de su móvil, y el equipo pierde los clientes que compartió. Lo que anotó se queda.',
   leave: 'Salir del equipo',
   leaveText:
-    'Las explotaciones del equipo salen de tu teléfono, y tus compañeros pierden los clientes que compartiste. Tus clientes siguen contigo.',
+    'Las explotaciones del equipo salen de tu móvil, y tus compañeros pierden los clientes que compartiste. Tus clientes siguen contigo.',
   leaveLastText: 'No hay nadie más, así que el equipo desaparece. Tus clientes siguen contigo.',
   newHead: '{{name}} pasa a ser responsable.',
   myClients: 'Mis clientes',
@@ -121,8 +121,8 @@ const es: typeof en = {
     agreed_other: '{{count}} compartidos',
     asked_one: '{{count}} en espera',
     asked_other: '{{count}} en espera',
-    declined_one: '{{count}} no quiere',
-    declined_other: '{{count}} no quieren',
+    declined_one: '{{count}} rechazado',
+    declined_other: '{{count}} rechazados',
   },
   states: {
     agreed: 'Compartida',
@@ -150,11 +150,11 @@ const es: typeof en = {
   newcomers: 'Quien entra en el equipo recibe esta explotación y aparece aquí.',
   barTitle: '¿Quitar a {{name}}?',
   barText:
-    'La explotación sale de su teléfono, y el equipo no puede volver a darle acceso. Lo que anotó se queda, con su nombre.',
+    'La explotación sale de su móvil, y el equipo no puede volver a darle acceso. Lo que anotó se queda, con su nombre.',
   removeTeam: 'Quitar al equipo',
   removeTeamTitle: '¿Quitar al equipo {{name}}?',
   removeTeamText:
-    'La explotación sale de sus teléfonos, y lo que anotaron se queda. Quien invitaste con un código la conserva.',
+    'La explotación sale de sus móviles, y lo que anotaron se queda. Quien entró con un código tuyo la conserva.',
 };
 
 export const teams = { en, es };

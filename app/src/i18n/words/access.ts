@@ -1,4 +1,5 @@
 const en = {
+  title: 'Who has access',
   roles: { owner: 'Owner', advisor: 'Advisor', worker: 'Worker', guest: 'Guest' },
   you: '{{name}} (you)',
   guestUntil: 'Guest until {{day}}',
@@ -77,7 +78,7 @@ const en = {
   leaveText: 'It leaves your phone, and you need a new code to come back. What you recorded stays.',
   reviewed: 'These are right',
   linkTitle: 'Link a farm',
-  linkHint: 'The owner finds it in their farm, under Farm and then Who has access.',
+  linkHint: 'The owner finds it under “Farm”, then “Who has access”.',
   link: 'Link',
   refusals: {
     mistyped: 'A code has 12 letters and numbers, and never 0, 1, I, L, O, V or W.',
@@ -124,6 +125,7 @@ const en = {
 };
 
 const es: typeof en = {
+  title: 'Quién tiene acceso',
   roles: { owner: 'Titular', advisor: 'Asesor', worker: 'Trabajador', guest: 'Invitado' },
   you: '{{name}} (tú)',
   guestUntil: 'Invitado hasta el {{day}}',
@@ -170,9 +172,9 @@ const es: typeof en = {
       'Traspaso: este código te hace titular de {{farm}} en {{app}}. No se lo des a nadie.',
   },
   sharedCode:
-    'Código: {{code}}\nIntrodúcelo en «{{button}}» antes del {{day}}.\nServidor: {{server}}',
+    'Código: {{code}}\nEscríbelo en «{{button}}». Vale hasta el {{day}}.\nServidor: {{server}}',
   inviteCodes: 'Códigos de invitación',
-  getCode: 'Pulsa para obtener un código',
+  getCode: 'Toca para obtener un código',
   handOver: {
     title: 'Traspasar la explotación',
     warning:
@@ -198,13 +200,13 @@ const es: typeof en = {
   unlinkOne: 'Desvincular a {{name}}',
   unlinkTitle: '¿Desvincular a {{name}}?',
   unlinkText:
-    'La explotación desaparece de su teléfono. Lo que anotó se conserva, con su nombre. Se anulan los códigos sin usar.',
+    'La explotación desaparece de su móvil. Lo que anotó se conserva, con su nombre. Se anulan los códigos sin usar.',
   leave: 'Dejar esta explotación',
   leaveText:
-    'Desaparece de tu teléfono y necesitarás otro código para volver. Lo que anotaste se conserva.',
-  reviewed: 'Son correctos',
+    'Desaparece de tu móvil y necesitarás otro código para volver. Lo que anotaste se conserva.',
+  reviewed: 'Está todo bien',
   linkTitle: 'Vincular explotación',
-  linkHint: 'El titular lo obtiene en su explotación, en Explotación y luego Quién tiene acceso.',
+  linkHint: 'El titular lo encuentra en «Explotación», «Quién tiene acceso».',
   link: 'Vincular',
   refusals: {
     mistyped: 'Un código tiene 12 letras y números, y nunca 0, 1, I, L, O, V ni W.',
@@ -233,13 +235,13 @@ const es: typeof en = {
     until: 'Tu último día es el {{day}}.',
     ownerStays: '{{ownerName}} sigue como asesor mientras tú quieras.',
     others: 'También conservan su acceso: {{names}}.',
-    replaces: 'Este código sustituye al papel que tienes ahora en esta explotación: {{role}}.',
+    replaces: 'Este código sustituye al acceso que tienes ahora a esta explotación: {{role}}.',
     takeOver: 'Aceptar y ser titular',
     notNow: 'Ahora no',
   },
   linked: '{{farm}} ya está en tu lista',
   deleteText:
-    '{{name}} desaparece de todos los teléfonos, con sus parcelas, registros, incidencias y mensajes. Durante 30 días puedes deshacerlo en Ajustes.',
+    '{{name}} desaparece de todos los móviles, con sus parcelas, registros, incidencias y mensajes. Durante 30 días puedes deshacerlo en Ajustes.',
   exportFirst: 'Exportar el cuaderno',
   typeName: 'Escribe su nombre para confirmar',
   deleteNow: 'Eliminar esta explotación',
@@ -249,4 +251,4 @@ const es: typeof en = {
   noCode: '¿Sin código? Crea su explotación',
 };
 
-export const advisors = { en, es };
+export const access = { en, es };
