@@ -161,7 +161,7 @@ const en = {
 
 const es: typeof en = {
   crop: 'Cultivo del plan',
-  oneCrop: 'Estas parcelas tienen cultivos distintos. Cada cálculo es para uno solo.',
+  oneCrop: 'Estas parcelas tienen cultivos distintos. Cada hoja de cálculo es de uno solo.',
   from: 'Siembra o inicio del ciclo',
   unsown: '{{plots}}: el plan contará cuando pongas ahí este cultivo, con «Cambiar de cultivo».',
   bases: {
@@ -172,9 +172,9 @@ const es: typeof en = {
     fresh: 'De producto fresco.',
   },
   needsFrom: 'Necesidades del cultivo',
-  origins: { worksheet: 'Calcularlas', typed: 'Ya las tengo' },
+  origins: { worksheet: 'Hoja de cálculo', typed: 'Ya las tengo' },
   notAdvice:
-    'Este cálculo no es asesoramiento ni una herramienta reconocida por ninguna comunidad autónoma.',
+    'Esta hoja de cálculo no es asesoramiento ni una herramienta reconocida por ninguna comunidad autónoma.',
 
   uptake: 'Lo que extrae el cultivo',
   residuesStay: 'La paja o los restos quedan en el campo',
