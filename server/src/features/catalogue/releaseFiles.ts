@@ -4,7 +4,7 @@ import { type } from 'arktype';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
-import { writeWholeFile } from '../../disk/partialFiles';
+import { writeWholeFileInPieces } from '../../disk/partialFiles';
 
 const mostProblemsShown = 5;
 
@@ -45,7 +45,16 @@ export function readRelease(folder: string, version: Day): Release {
 }
 
 export function writeRelease(folder: string, release: Release): void {
-  writeWholeFile(releasePath(folder, release.version), JSON.stringify(release));
+  writeWholeFileInPieces(releasePath(folder, release.version), jsonPiecesOf(release));
+}
+
+/** A product at a time: as one string, a real release takes some 350 MB to write. */
+function* jsonPiecesOf({ products, ...rest }: Release): Generator<string> {
+  yield `${JSON.stringify(rest).slice(0, -1)},"products":[`;
+  for (const [index, product] of products.entries()) {
+    yield `${index > 0 ? ',' : ''}${JSON.stringify(product)}`;
+  }
+  yield ']}';
 }
 
 function parseRelease(text: string, version: Day): Release {
