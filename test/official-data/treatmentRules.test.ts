@@ -140,9 +140,10 @@ test.each([
   ['ES-00474', 'maize', [0.6, 0.6], ['full-dose-repeated']],
   ['ES-01144', 'rapeseed', [0.5, 0.5], ['full-dose-repeated']],
   ['14954', 'wine-grape', [30, 30], ['split-dose-repeated']],
-  ['ES-01516', 'rice', [0.4375, 0.4375], ['split-dose-repeated']],
+  ['ES-01516', 'rice', [0.4375, 0.4375], []],
+  ['ES-01516', 'rice', [0.5, 0.4375], ['over-season-total']],
   ['ES-00245', 'maize', [0.03, 0.02], []],
-  ['ES-00245', 'tomato', [0.06, 0.05], ['split-dose-repeated']],
+  ['ES-00245', 'tomato', [0.06, 0.05], []],
   ['18767', 'oil-olive', [0.01], []],
 ])('%s on %s at %j finds %j', (regNo, crop, doses, codes) => {
   expect(findingsAfter(find(regNo, crop), doses)).toEqual(codes);

@@ -35,7 +35,7 @@ export function readCautions(row: RegisterUse, conditions: Conditions, dose: Dos
   const spray = readSprayVolume(sprayVolumeOf(row), conditions);
   const lowestDose = readLowestDose(conditions, dose);
   const everyYears = readEveryYears(row.Aplicaciones, conditions);
-  const cap = readSeasonCap(conditions);
+  const cap = readSeasonCap(conditions, dose);
   const copper = readMaxCopperPerYear(conditions);
   const sharedCount = readSharedCount(conditions);
   const gap = readSulphurOilGap(conditions);

@@ -10,7 +10,7 @@ import { findDay, type RegisterProduct, substancesOf } from './registerFile';
 import { note, type Report } from './report';
 
 /** Raise it when the same words come to be read otherwise, so that no change is reported for that. */
-const readerVersion = 2;
+const readerVersion = 3;
 
 const sheetAddress =
   'https://servicio.mapa.gob.es/regfiweb/Productos/ExportFichaProductoPdfGet?idProducto=';

@@ -73,7 +73,8 @@ function readBySetting(row: RegisterUse, wording: Wording, crop: string): InSett
 
 function readLimits(row: RegisterUse, conditions: Conditions) {
   const columnDose = readDose(row.Dosis_Min, row.Dosis_Max, row['Unidad Medida dosis']);
-  const { doseMin, doseMax, unit } = narrowDose(columnDose, conditions);
+  const dose = narrowDose(columnDose, conditions);
+  const { doseMin, doseMax, unit } = dose;
   const isConcentration = unit !== null && doseUnitFacts[unit].basis === 'spray';
   const safetyDays = readSafetyDays(row['Plazo Seguridad'], conditions);
   const fullDoses = readMaxApps(row.Aplicaciones, conditions);
@@ -91,7 +92,7 @@ function readLimits(row: RegisterUse, conditions: Conditions) {
     doseMin,
     doseMax,
     unit,
-    maxPerHa: isConcentration ? readMaxPerHa(conditions, splitDose) : null,
+    maxPerHa: isConcentration ? readMaxPerHa(conditions, dose, splitDose) : null,
     safetyDays,
     grazingDays: readGrazingDays(conditions, safetyDays),
     maxApps,
@@ -100,7 +101,6 @@ function readLimits(row: RegisterUse, conditions: Conditions) {
     minIntervalDays: readMinIntervalDays(row.IntervaloAplicaciones, conditions, isRepeated),
     splitDose,
     fullDoseOnce:
-      splitDose &&
-      (fullDoses === 1 || isFullDoseOnce(row.Aplicaciones, conditions, { doseMin, doseMax, unit })),
+      splitDose && (fullDoses === 1 || isFullDoseOnce(row.Aplicaciones, conditions, dose)),
   };
 }

@@ -41,6 +41,24 @@ describe('the dose', () => {
     expect(withConditions(text, { 'Unidad Medida dosis': '%' })).toMatchObject([{ maxPerHa: 1.2 }]);
   });
 
+  test.each([
+    'En invierno, dosis: 1-2,5 kg/ha. En post-floración: 0,04-0,08 %, sin superar 0,8 kg/ha.',
+    'Dosis: 2,5 l/ha, o en post-floración (0,04-0,08 %; 0,8 l/ha).',
+  ])('the weaker spray of “%s” lowers the least dose, and not the cap', (text) => {
+    const row = { Dosis_Min: 0.1, Dosis_Max: 0.25, 'Unidad Medida dosis': '%' };
+
+    expect(withConditions(text, row)).toMatchObject([{ maxPerHa: 2.5, lowestDose: 0.04 }]);
+  });
+
+  test.each([
+    ['Pueden realizarse 2 aplicaciones a 1,5 l/ha.', 3],
+    ['Se pueden dar 2 aplicaciones, la primera a 2 l/ha y la segunda a 1,2 l/ha.', 3.2],
+    ['Se puede fraccionar en 2 aplicaciones de 1 l/ha.', null],
+    ['Se puede fraccionar en 2 aplicaciones, sin pasar de 1,8 l/ha.', null],
+  ])('the parts of “%s” may pass one full dose, up to %s', (text, maxPerSeasonHa) => {
+    expect(withConditions(text, { Aplicaciones: '1' })).toMatchObject([{ maxPerSeasonHa }]);
+  });
+
   test('one full dose or two halves is a split dose', () => {
     expect(withConditions('Una aplicación a 2 l/ha o dos aplicaciones a 1 l/ha.')).toMatchObject([
       { splitDose: true },

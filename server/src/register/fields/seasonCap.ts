@@ -5,6 +5,8 @@ import { type Conditions, type Figure, statedFigures } from '../text/figures';
 import { highestOf, type Quoted } from '../text/quoted';
 import { seasonIn } from '../text/seasons';
 import { substancesIn } from '../text/substances';
+import type { Dose } from './dose';
+import { readTotalOfParts } from './splitDose';
 
 /** The "900 g s.a./ha y año (" before the same total in litres of product. */
 const restatedSubstance = /[\d.,]+ ?k?g (?:de )?(?:s\.?a\.?|cu) ?\/ha([^\d(]{0,10})\($/;
@@ -19,11 +21,15 @@ const yearlyApplication =
 /** Litres or kilos of product over a season. */
 export function readSeasonCap(
   conditions: Conditions,
+  dose: Dose,
 ): (Quoted<number> & { season: Season }) | null {
   const isCap = (figure: Figure) =>
     seasonWordsOf(figure) !== null && isOfProduct(figure, conditions.substances);
   const cap = highestOf(statedFigures(conditions, amountPerHectare, isCap), amountOf);
-  return cap && { ...cap, season: seasonIn(seasonWordsOf(cap) ?? '') };
+  if (cap) return { ...cap, season: seasonIn(seasonWordsOf(cap) ?? '') };
+
+  const parts = readTotalOfParts(conditions, dose);
+  return parts && { ...parts, season: null };
 }
 
 function seasonWordsOf(figure: Figure): string | null {

@@ -1,5 +1,6 @@
 import { doseUnitFacts } from '@notebook/domain/catalogue/doseUnit';
 import { foldText } from '@notebook/domain/values/text';
+import Big from 'big.js';
 
 import { type Conditions, type Figure, figuresIn, holdsIn } from '../text/figures';
 import { readNumber } from '../text/numbers';
@@ -39,6 +40,31 @@ export function readDivision({ use, product, setting }: Conditions): Quoted<numb
   ].find((figure) => holdsIn(setting, figure) && !onlyElsewhere.test(figure.sentence));
   if (leave === undefined) return null;
   return { value: readNumber(parts.exec(leave.sentence)?.[1] ?? '2'), quote: leave.quote };
+}
+
+const eachPart = new RegExp(String.raw`${several} (?:a|de)(?: (?:una |la )?dosis(?: de)?)? $`);
+const namedPart = /\b(primer|segund|tercer|cuart)[oa]?\b[^\d,]*$/;
+
+/** Litres or kilos a hectare, where the label names parts that come to more than one full dose. */
+export function readTotalOfParts(conditions: Conditions, dose: Dose): Quoted<number> | null {
+  const division = readDivision(conditions);
+  if (division === null || dose.doseMax === null || dose.unit === null) return null;
+  const { basis, factor } = doseUnitFacts[dose.unit];
+
+  const stated = figuresIn(conditions.use, statedDose).filter(
+    (figure) => figure.quote === division.quote && isInUnit(figure, dose),
+  );
+  const each = stated.find(({ before }) => eachPart.test(before));
+  const doses = each
+    ? Array.from({ length: division.value }, () => each)
+    : stated.filter(({ before }) => namedPart.test(before));
+  if (basis !== 'area' || doses.length !== division.value) return null;
+
+  const total = doses.reduce(
+    (sum, { groups }) => sum.plus(readNumber(groups.to ?? '')),
+    new Big(0),
+  );
+  return total.gt(dose.doseMax) ? { ...division, value: total.times(factor).toNumber() } : null;
 }
 
 export function isSplitDose(column: string, { use, product }: Conditions): boolean {

@@ -114,6 +114,6 @@ export function ownFiguresFor(crop: string, figures: Figure[]): Figure[] {
   return preferring(figures, (figure) => holdsFor(crop, figure));
 }
 
-function preferring(figures: Figure[], isPreferred: (figure: Figure) => boolean): Figure[] {
+export function preferring(figures: Figure[], isPreferred: (figure: Figure) => boolean): Figure[] {
   return figures.some(isPreferred) ? figures.filter(isPreferred) : figures;
 }
