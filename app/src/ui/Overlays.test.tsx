@@ -1,6 +1,6 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 
-import { Overlays } from './Overlays';
+import { Overlays, useOverlays } from './Overlays';
 
 test('the views that a sheet or a question hides are never flattened', () => {
   render(<Overlays>{null}</Overlays>);
@@ -10,4 +10,30 @@ test('the views that a sheet or a question hides are never flattened', () => {
   );
 
   expect(hidable.map(({ props }) => props.collapsable)).toEqual([false, false]);
+});
+
+function askInTurn(...titles) {
+  const { result } = renderHook(useOverlays, { wrapper: Overlays });
+  const answers = [];
+  for (const title of titles)
+    act(() => void answers.push(result.current.confirm({ title, text: '', agreeLabel: 'Yes' })));
+  return answers;
+}
+
+test('a question that another interrupts is still asked, and gets its answer', async () => {
+  const answers = askInTurn('Save anyway?', 'Try again?');
+
+  fireEvent.press(screen.getByText('Yes'));
+  expect(screen.getByText('Save anyway?')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Yes'));
+
+  expect(await Promise.all(answers)).toEqual([true, true]);
+});
+
+test('a double tap asks its question once', () => {
+  askInTurn('Discard?', 'Discard?');
+
+  fireEvent.press(screen.getByText('Yes'));
+
+  expect(screen.queryByText('Discard?')).toBeNull();
 });

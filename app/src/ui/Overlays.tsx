@@ -7,7 +7,7 @@ import { type Question, QuestionDialog } from './QuestionDialog';
 import { radius, space } from './theme';
 
 type OverlayControls = {
-  /** True when the user agrees. */
+  /** True when the user agrees. A question that this one interrupts comes back afterwards. */
   confirm(question: Question): Promise<boolean>;
   /** A few words that leave by themselves. Null takes them back. */
   toast(text: string | null): void;
@@ -23,14 +23,16 @@ const OverlayContext = createContext<OverlayControls | null>(null);
 
 /** Draws sheets, questions and toasts over its children. */
 export function Overlays({ children }: { children: ReactNode }): ReactNode {
-  const [open, setOpen] = useState<OpenQuestion | null>(null);
+  const [questions, setQuestions] = useState<OpenQuestion[]>([]);
+  const open = questions.at(-1) ?? null;
   const [toast, setToast] = useState<string | null>(null);
   const [progress, setProgress] = useState<Progress | null>(null);
   const [covers, setCovers] = useState(0);
 
   const controls = useMemo<OverlayControls>(
     () => ({
-      confirm: (question) => new Promise((resolve) => setOpen({ question, resolve })),
+      confirm: (question) =>
+        new Promise((resolve) => setQuestions((all) => withQuestion(all, { question, resolve }))),
       toast: setToast,
       showProgress: setProgress,
       cover() {
@@ -43,7 +45,7 @@ export function Overlays({ children }: { children: ReactNode }): ReactNode {
 
   function answer(agreed: boolean): void {
     open?.resolve(agreed);
-    setOpen(null);
+    setQuestions((all) => all.filter((other) => other !== open));
   }
 
   // Fabric flattens a plain View until it is hidden, and would then re-parent the whole navigator.
@@ -76,6 +78,13 @@ export function Overlays({ children }: { children: ReactNode }): ReactNode {
       )}
     </OverlayContext>
   );
+}
+
+/** A double tap asks the same twice, and only its second asking is answered. */
+function withQuestion(all: OpenQuestion[], added: OpenQuestion): OpenQuestion[] {
+  const isSame = ({ question: { title, text } }: OpenQuestion) =>
+    title === added.question.title && text === added.question.text;
+  return [...all.filter((other) => !isSame(other)), added];
 }
 
 export function useOverlays(): OverlayControls {
