@@ -60,13 +60,19 @@ test.each([
   expect(JSON.stringify(noted())).not.toMatch(/vega/i);
 });
 
-test('a request is kept without its ids and its query', () => {
+test.each([
+  ['/farms/vega/changes?after=7', '/farms/*/changes'],
+  ['/team/people/ana', '/team/people/*'],
+  ['/map/pictures/17/64187/49422', '/map/pictures/*/*/*'],
+])('a request for %s is kept without its ids and its query', (path, kept) => {
   const { log, noted } = setUp();
-  const request = { method: 'GET', path: '/farms/vega/changes?after=7', status: 502 };
 
-  log.note('sync', new ApiError('server-down', 'Bad gateway', request));
+  log.note(
+    'sync',
+    new ApiError('server-down', 'Bad gateway', { method: 'GET', path, status: 502 }),
+  );
 
-  expect(noted()).toMatchObject([{ code: 'server-down', request: 'GET /farms/*/changes 502' }]);
+  expect(noted()).toMatchObject([{ code: 'server-down', request: `GET ${kept} 502` }]);
 });
 
 test('Hermes’ frames are kept without the app’s folder', () => {

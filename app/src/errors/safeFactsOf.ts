@@ -53,9 +53,11 @@ function framesOf({ stack = '', message }: Error): string[] {
 }
 
 /** The words of the server's routes. Any other part of a path is taken for an id. */
-const routeWords = `accept advisors advisors-reviewed alerts auth catalogue changes deleted-farms
-  farms invites latest leave me photos plot-lists push-token request-code sign-out sign-out-others
-  support-requests undelete verify cancel guests preview`.split(/\s+/);
+const routeWords =
+  `accept advisors advisors-reviewed alerts auth boundaries cancel catalogue changes
+  code deleted-farms enclosure-details enclosures farms guests invites join latest leave map me people
+  photos pictures plot-lists preview push-token request-code share sign-out sign-out-others
+  support-requests team teams undelete unshare verify`.split(/\s+/);
 
 function withoutIds({ method, path, status }: FailedRequest): string {
   const route = path
