@@ -94,7 +94,8 @@ function hasWord(farmId: string, { text, values }: SearchWord): SQL | undefined 
       ),
     ),
     sql`${records.id} IN (
-      SELECT row_id FROM plots CROSS JOIN citations ON cited_id = plots.id
+      SELECT row_id FROM plots
+      CROSS JOIN citations ON citations.farm_id = plots.farm_id AND cited_id = plots.id
       WHERE ${eq(plots.farmId, farmId)} AND ${isIn(bodyField(plots, 'name'))})`,
   );
 }

@@ -1,6 +1,7 @@
 import { groupByJob } from '@notebook/domain/records/job';
 
 import { aCampaign, aFertiliser, aGrazing, anIrrigation } from '../../../../test/support/builders';
+import { localDataWith } from '../../../../test/support/localData';
 import { databaseWith } from '../../../../test/support/pulledRows';
 import { readTimeline } from './timeline';
 
@@ -41,3 +42,18 @@ test.each([{ limit: 1 }, { type: 'irrigation' }, { plotId: 'south' }])(
     expect(groupByJob(page).map((parts) => parts.map(({ id }) => id))).toEqual([['salt', 'water']]);
   },
 );
+
+test('a search finds a plot’s records without going through every farm’s citations', () => {
+  const { db, changes } = localDataWith();
+  const logQuery = jest.spyOn(changes, 'logQuery');
+  const search = [{ text: 'north', values: [] }];
+
+  readTimeline(db, 'farm', { campaign: aCampaign(), limit: 30, search });
+
+  const [query, parameters] = logQuery.mock.lastCall;
+  const plan = db.$client.prepare(`EXPLAIN QUERY PLAN ${query}`).all(parameters);
+  const steps = plan.map(({ detail }) => detail).filter((step) => step.includes('citations'));
+  expect([...new Set(steps)]).toEqual([
+    'SEARCH citations USING PRIMARY KEY (farm_id=? AND cited_id=?)',
+  ]);
+});
