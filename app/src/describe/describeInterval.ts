@@ -3,6 +3,7 @@ import type { IntervalFinding } from '@notebook/domain/records/checkIntervals';
 import { plotsOf } from '@notebook/domain/records/envelope';
 
 import type { Words } from '../i18n/useWords';
+import { nameProducts } from './adviceWords';
 import type { FindingWords } from './findingWords';
 import { namePlots } from './plotWords';
 
@@ -16,7 +17,7 @@ export function describeInterval(
   const { code, treatment } = finding;
   const lines = 'line' in finding ? [finding.line] : treatment.lines;
   const applied = t('records.applied', {
-    product: lines.map(({ productName }) => productName).join(' + '),
+    product: nameProducts({ lines }),
     day: format.day(treatment.date),
     plots: namePlots(plotsOf(treatment, plots), words),
   });

@@ -24,6 +24,7 @@ import {
   treatedSeedFacts,
 } from './occasionalFacts';
 import { fertiliserPlanFacts } from './planWords';
+import { plotsFact } from './plotWords';
 import { dateLabelOf } from './recordWords';
 import { applicationFacts } from './treatmentFacts';
 
@@ -49,7 +50,7 @@ export function factsOfRecord(body: RecordBody, words: Words, names: FarmNames):
 
   return [
     { label: dateLabelOf(body.type, words), value: format.day(body.date) },
-    { label: t('terms.plots'), value: plots.map(({ name }) => name).join(', ') },
+    plotsFact(body, plots, words),
     { label: t('terms.crop'), value: nameCrops(body, words, names) },
     ...forRecord(ownFacts, onItsCrop(body, plots), words, names),
     { label: t('common.notes'), value: body.notes },

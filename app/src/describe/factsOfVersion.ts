@@ -2,7 +2,6 @@ import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
 import { hectaresIn } from '@notebook/domain/outlines/geometry';
 import type { SubjectRow } from '@notebook/domain/papers/papersOf';
 import type { PhotoSubject } from '@notebook/domain/photos/photo';
-import { plotsOf } from '@notebook/domain/records/envelope';
 import { type ByTable, forTable, type TableBody } from '@notebook/domain/rows/forTable';
 
 import type { Words } from '../i18n/useWords';
@@ -10,6 +9,7 @@ import type { Fact } from '../ui/Facts';
 import { factsOfRecord } from './factsOfRecord';
 import { recipeFacts } from './fertigationWords';
 import { paperFacts } from './paperWords';
+import { plotsFact } from './plotWords';
 import { fact, nameIn, yesOrNo } from './recordWords';
 import { campaignFacts, farmFacts, machineFacts, personFacts, plotFacts } from './setUpFacts';
 import { countFacts, purchaseFacts } from './storeWords';
@@ -27,14 +27,9 @@ const factsByTable: ByTable<Fact[], [Words, VersionNames]> = {
     fact('SIGPAC', sigpacRef),
     fact(t('outlines.area'), format.rounded(hectaresIn(geometry), 'ha')),
   ],
-  plot_groups: (group, { t }, names) => [
-    fact(t('plotGroups.name'), group.name),
-    fact(
-      t('terms.plots'),
-      plotsOf(group, names.plots)
-        .map(({ name }) => name)
-        .join(', '),
-    ),
+  plot_groups: (group, words, names) => [
+    fact(words.t('plotGroups.name'), group.name),
+    plotsFact(group, names.plots, words),
   ],
   campaigns: campaignFacts,
   people: personFacts,

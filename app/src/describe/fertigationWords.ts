@@ -1,6 +1,5 @@
 import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
 import { type DayRange, periodOf } from '@notebook/domain/records/dayRange';
-import { plotsOf } from '@notebook/domain/records/envelope';
 import { totalOfDressing, type TypedAmount } from '@notebook/domain/records/fertigationAmounts';
 import { type FertiliserBody, fertiliserUnitFacts } from '@notebook/domain/records/fertiliser';
 import type { IrrigationBody } from '@notebook/domain/records/irrigation';
@@ -11,6 +10,7 @@ import { type Decimal, sum } from '@notebook/domain/values/decimal';
 
 import type { Words } from '../i18n/useWords';
 import type { Fact } from '../ui/Facts';
+import { plotsFact } from './plotWords';
 import { describeNutrients, describePerHectare, fact, joinParts } from './recordWords';
 
 export const waterUnits = { total: 'm³', hectare: 'm³/ha' };
@@ -84,11 +84,9 @@ function describeTyped(part: IrrigationBody | FertiliserBody, { t, format }: Wor
 
 export function recipeFacts(recipe: RecipeBody, words: Words, { plots }: FarmNames): Fact[] {
   const { t, format } = words;
-  const names = plotsOf(recipe, plots).map(({ name }) => name);
-
   return [
     fact(t('fertigation.recipeName'), recipe.name),
-    fact(t('terms.plots'), names.join(', ')),
+    plotsFact(recipe, plots, words),
     fact(t('fertigation.recipeDays'), String(recipe.dayCount)),
     fact(t('recordFields.water'), format.exact(recipe.water, waterUnits[recipe.waterPer])),
     ...recipe.salts.map((salt) =>

@@ -1,10 +1,12 @@
 import { plantingName } from '@notebook/domain/crops/crops';
 import { type Planting, plantingOn, type Plot, type PlotBody } from '@notebook/domain/farms/plot';
 import { statesIn } from '@notebook/domain/farms/plotStates';
+import { plotsOf } from '@notebook/domain/records/envelope';
 import type { Period } from '@notebook/domain/values/period';
 
 import type { Words } from '../i18n/useWords';
-import { joinParts } from './recordWords';
+import type { Fact } from '../ui/Facts';
+import { fact, joinParts } from './recordWords';
 
 const mostNamesInALine = 3;
 
@@ -27,6 +29,12 @@ export function describePlotIn(
 export function namePlots(plots: Pick<Plot, 'name'>[], { t }: Words): string {
   if (plots.length > mostNamesInALine) return t('plots.count', { count: plots.length });
   return plots.map((plot) => plot.name).join(', ');
+}
+
+/** Every plot that a row names, however many. */
+export function plotsFact(row: { plotIds: string[] }, plots: Plot[], { t }: Words): Fact {
+  const names = plotsOf(row, plots).map(({ name }) => name);
+  return fact(t('terms.plots'), names.join(', '));
 }
 
 /** "Picual · Drip · Open air · Organic" */

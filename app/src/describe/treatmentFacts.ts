@@ -3,9 +3,7 @@ import { stageLabel } from '@notebook/domain/crops/stages';
 import type { Plot } from '@notebook/domain/farms/plot';
 import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
 import type { RecommendationBody } from '@notebook/domain/recommendations/recommendation';
-import { plotsOf } from '@notebook/domain/records/envelope';
 import { nameTargets } from '@notebook/domain/records/lineTargets';
-import { perHectare } from '@notebook/domain/records/perHectare';
 import type { ProductLine } from '@notebook/domain/records/productLine';
 import type { Mix, TreatmentBody } from '@notebook/domain/records/treatment';
 import { tankCapacityOf } from '@notebook/domain/treatments/tankLoads';
@@ -13,7 +11,8 @@ import { tankCapacityOf } from '@notebook/domain/treatments/tankLoads';
 import type { Words } from '../i18n/useWords';
 import type { Fact } from '../ui/Facts';
 import { safetyText } from './limitWords';
-import { fact, nameIn } from './recordWords';
+import { plotsFact } from './plotWords';
+import { describeAmount, describePerHectare, fact, joinParts, nameIn } from './recordWords';
 import { describeDose, describeProductAmount } from './treatmentWords';
 
 /** Each product on one line, so that two versions of a mix can be compared. */
@@ -27,42 +26,36 @@ export function lineFacts({ lines }: Mix, words: Words): Fact[] {
 /** Those that `TreatmentDetails` does not show. */
 export function applicationFacts(treatment: TreatmentBody, words: Words, names: FarmNames): Fact[] {
   const { t, format, language } = words;
-  const { crop, sky, windSpeed, temperatureC, stageCode, justification, efficacy } = treatment;
-  const stage =
-    stageCode && [stageCode, stageLabel(crop, stageCode, language)].filter(Boolean).join(' · ');
-  const tankL = tankCapacityOf(treatment, null);
+  const { crop, stageCode, drainedOn, sky, justification, efficacy } = treatment;
+  const stage = stageCode && joinParts(stageCode, stageLabel(crop, stageCode, language) ?? '');
 
-  const facts = [
+  return [
     ...mixFacts(treatment, words),
-    { label: t('terms.applicator'), value: nameIn(names.people, treatment.applicatorId) },
-    { label: t('terms.machine'), value: nameIn(names.machines, treatment.machineId) },
-    { label: t('crew.tankCapacity'), value: tankL && format.exact(tankL, 'l') },
-    { label: t('treatments.startTime'), value: treatment.startTime },
-    {
-      label: t('treatments.drainedOn'),
-      value: treatment.drainedOn && format.day(treatment.drainedOn),
-    },
-    { label: t('treatments.sky'), value: sky && t(`treatments.skies.${sky}`) },
-    { label: t('treatments.wind'), value: windSpeed && format.exact(windSpeed, 'm/s') },
-    { label: t('treatments.temperature'), value: temperatureC && format.exact(temperatureC, '°C') },
-    { label: t('terms.stage'), value: stage },
-    {
-      label: t('terms.justification'),
-      value: justification && t(`terms.justifications.${justification}`),
-    },
-    { label: t('terms.efficacy'), value: efficacy && t(`terms.efficacies.${efficacy}`) },
+    fact(t('terms.applicator'), nameIn(names.people, treatment.applicatorId)),
+    fact(t('terms.machine'), nameIn(names.machines, treatment.machineId)),
+    fact(t('crew.tankCapacity'), describeAmount(tankCapacityOf(treatment, null), 'l', words)),
+    fact(t('treatments.startTime'), treatment.startTime),
+    fact(t('treatments.drainedOn'), drainedOn && format.day(drainedOn)),
+    fact(t('treatments.sky'), sky && t(`treatments.skies.${sky}`)),
+    fact(t('treatments.wind'), describeAmount(treatment.windSpeed, 'm/s', words)),
+    fact(t('treatments.temperature'), describeAmount(treatment.temperatureC, '°C', words)),
+    fact(t('terms.stage'), stage),
+    fact(t('terms.justification'), justification && t(`terms.justifications.${justification}`)),
+    fact(t('terms.efficacy'), efficacy && t(`terms.efficacies.${efficacy}`)),
   ];
-  return facts.map(({ label, value }) => ({ label, value: value ?? '' }));
 }
 
-function mixFacts({ areaHa, tankVolumeL }: Mix, { t, format }: Words): Fact[] {
-  const spray = tankVolumeL && [
-    format.rounded(tankVolumeL, 'l'),
-    format.rounded(perHectare(tankVolumeL, areaHa), 'l/ha'),
-  ];
+function mixFacts({ areaHa, tankVolumeL }: Mix, words: Words): Fact[] {
+  const { t, format } = words;
+  const spray =
+    tankVolumeL &&
+    joinParts(
+      format.rounded(tankVolumeL, 'l'),
+      describePerHectare(tankVolumeL, areaHa, 'l', words),
+    );
   return [
-    { label: t('treatments.area'), value: format.exact(areaHa, 'ha') },
-    { label: t('treatments.spray'), value: spray?.join(' · ') ?? '' },
+    fact(t('treatments.area'), format.exact(areaHa, 'ha')),
+    fact(t('treatments.spray'), spray),
   ];
 }
 
@@ -91,12 +84,7 @@ export function recommendationFacts(
   const { t, format } = words;
   return [
     fact(t('recommendations.window'), `${format.day(advice.from)} – ${format.day(advice.until)}`),
-    fact(
-      t('terms.plots'),
-      plotsOf(advice, plots)
-        .map(({ name }) => name)
-        .join(', '),
-    ),
+    plotsFact(advice, plots, words),
     fact(t('terms.crop'), cropName(advice.crop, words.language)),
     ...mixFacts(advice, words),
     fact(t('recommendations.reason'), advice.reason),
