@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useMembers } from '../../components/farms/useMembers';
-import { useOpenRow } from '../../components/rows/useOpenRow';
+import { useEditRow } from '../../components/rows/useEditRow';
 import { describeObstacle } from '../../components/sync/RowSyncNotice';
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { useLocalData } from '../../database/localData';
@@ -97,7 +97,7 @@ function StuckChange({ work, change }: { work: StuckWork; change: OutboxChange }
   const words = useWords();
   const { t } = words;
   const { navigate } = useNavigation();
-  const { editRow } = useOpenRow();
+  const editRow = useEditRow();
   const { share, adopt, discard, canAdopt } = useDecisions(work);
   const obstacle = useFarmQuery(isFarmLost, change.farmId) ? null : change.obstacle;
   const isUnclaimed = obstacle?.kind === 'unclaimed';

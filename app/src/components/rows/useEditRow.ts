@@ -3,7 +3,6 @@ import type { TableName } from '@notebook/domain/rows/tables';
 import { useNavigation } from '@react-navigation/native';
 
 import { useLocalData } from '../../database/localData';
-import { mayWrite } from '../../database/mayWrite';
 import { leadingPartOf } from '../../database/openParts';
 import { readCalendar } from '../../database/queries/campaigns';
 import { readJob } from '../../database/queries/jobs';
@@ -12,22 +11,11 @@ import { useOpenRecordForm } from '../records/useOpenRecordForm';
 
 type Place = RowKey & { farmId: string };
 
-/** For lists that hold rows of any table. */
-export function useOpenRow(): { viewRow(place: Place): void; editRow(place: Place): void } {
+/** Opens a row's form, for a list that holds rows of any table. */
+export function useEditRow(): (place: Place) => void {
   const { navigate } = useNavigation();
-  const local = useLocalData();
-  const { db } = local;
+  const { db } = useLocalData();
   const openRecordForm = useOpenRecordForm();
-
-  function viewRow(place: Place): void {
-    const { farmId, table, rowId } = place;
-    if (table === 'records') navigate('RecordDetail', { recordId: rowId });
-    else if (table === 'plots') navigate('PlotPage', { farmId, plotId: rowId });
-    else if (table === 'papers') navigate('Paper', { farmId, paperId: rowId });
-    else if (table === 'purchases') navigate('Purchase', { purchaseId: rowId });
-    else if (mayWrite(local, farmId, table, rowId)) editRow(place);
-    else navigate('FarmHome', { farmId });
-  }
 
   function editRecord({ farmId, rowId: recordId }: Place): void {
     const record = leadingPartOf(db, readJob(db, recordId)) ?? null;
@@ -38,7 +26,7 @@ export function useOpenRow(): { viewRow(place: Place): void; editRow(place: Plac
     else navigate('RecordDetail', { recordId });
   }
 
-  function editRow(place: Place): void {
+  return (place) => {
     const { farmId, table, rowId } = place;
     const forms: Partial<Record<TableName, () => void>> = {
       records: () => editRecord(place),
@@ -54,7 +42,5 @@ export function useOpenRow(): { viewRow(place: Place): void; editRow(place: Plac
     };
     const open = forms[table] ?? (() => navigate('FarmHome', { farmId }));
     open();
-  }
-
-  return { viewRow, editRow };
+  };
 }
