@@ -4,7 +4,7 @@ import { productUse } from '@notebook/domain/stock/uses';
 import { copiedUseOf } from '@notebook/domain/treatments/copiedUse';
 import { aroundOnly } from '@notebook/domain/treatments/pass';
 import type { Decimal } from '@notebook/domain/values/decimal';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { FindingNotice } from '../components/treatments/FindingNotice';
 import { TankLoads } from '../components/treatments/TankLoads';
@@ -22,37 +22,27 @@ import { finishLine } from './finishMix';
 import { undercutIntervalOf } from './knownProduct';
 import { LabelFacts } from './LabelFacts';
 import type { LineDraft } from './lineDraft';
-import {
-  asksForSpray,
-  doseErrorsOf,
-  hasErrors,
-  intervalErrorOf,
-  isDoseOutOfRange,
-} from './lineErrors';
+import { asksForSpray, doseErrorsOf, intervalErrorOf, isDoseOutOfRange } from './lineErrors';
 import { LineHeading } from './LineHeading';
 import { isForMany } from './mixFacts';
 import { SpreadFields } from './SpreadFields';
 import { StepScreen } from './StepScreen';
 import { StoreNotes } from './StoreNotes';
 import type { Assistant } from './useAssistant';
+import { useRefusals } from './useRefusals';
 import { WantedLineFields, WantedPestCodes } from './WantedLineFields';
 import { actionsOf, cropLackingPest, waysOnFor } from './waysOn';
 
-type Props = {
-  assistant: Assistant;
-  line: LineDraft;
-  isRefused?: boolean;
-  tankCapacityL: Decimal | null;
-};
+type Props = { assistant: Assistant; line: LineDraft; tankCapacityL: Decimal | null };
 
-export function DoseStep({ assistant, line, isRefused, tankCapacityL }: Props): ReactNode {
+export function DoseStep({ assistant, line, tankCapacityL }: Props): ReactNode {
   const words = useWords();
   const { t } = words;
   const { values, spread, purpose, move } = assistant;
-  const [refusals, setRefusals] = useState(isRefused ? 1 : 0);
 
   const blocks = assistant.blocksOfUse(line);
   const allErrors = doseErrorsOf(line, assistant, words);
+  const { refusals, next } = useRefusals(assistant.step, allErrors, () => move({ type: 'next' }));
   const finished = finishLine(line, spread);
   const tank = tankIn(assistant);
   const cropLines = assistant.cropLinesOf(line);
@@ -70,11 +60,6 @@ export function DoseStep({ assistant, line, isRefused, tankCapacityL }: Props): 
     update: (changes: Partial<LineDraft>) =>
       update(hasSameUse(own, line) ? changes : withCropUse(line, crops, { ...own, ...changes })),
   }));
-
-  function next(): void {
-    if (hasErrors(allErrors)) setRefusals(refusals + 1);
-    else move({ type: 'next' });
-  }
 
   const ways = actionsOf(waysOnFor(values.lines.indexOf(line), assistant), move, words);
   const isOffLabel =

@@ -2,7 +2,7 @@ import { needsDensity, nutrientForms } from '@notebook/domain/records/fertiliser
 import { usesOf } from '@notebook/domain/stock/uses';
 import { feedInTank } from '@notebook/domain/treatments/pass';
 import type { Decimal } from '@notebook/domain/values/decimal';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { changedProduct } from '../components/fertilisers/changedProduct';
 import { MaterialFields } from '../components/fertilisers/MaterialFields';
@@ -23,30 +23,25 @@ import { MoreDetails } from '../ui/MoreDetails';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { breaksOrganicRule, type FeedDraft, feedErrorsOf, finishFeed, tankIn } from './feedDraft';
-import { hasErrors } from './lineErrors';
 import { sprayVolumeIn } from './spread';
 import { SpreadFields } from './SpreadFields';
 import { StepScreen } from './StepScreen';
 import { StoreNotes } from './StoreNotes';
 import type { Assistant } from './useAssistant';
+import { useRefusals } from './useRefusals';
 
-type Props = {
-  assistant: Assistant;
-  feed: FeedDraft;
-  isRefused?: boolean;
-  tankCapacityL: Decimal | null;
-};
+type Props = { assistant: Assistant; feed: FeedDraft; tankCapacityL: Decimal | null };
 
 const feedUnits = ['kg/ha', 'l/ha', '%'] as const;
 
-export function FeedStep({ assistant, feed, isRefused, tankCapacityL }: Props): ReactNode {
+export function FeedStep({ assistant, feed, tankCapacityL }: Props): ReactNode {
   const words = useWords();
   const { t } = words;
   const { values, spread, draft, move } = assistant;
-  const [refusals, setRefusals] = useState(isRefused ? 1 : 0);
   const isAnyWanted = useWanted().length > 0;
 
   const allErrors = feedErrorsOf(feed, assistant, words);
+  const { refusals, next } = useRefusals(assistant.step, allErrors, () => move({ type: 'next' }));
   const errors = refusals > 0 ? allErrors : {};
   const update = (changes: Partial<FeedDraft>) =>
     draft.update({
@@ -57,11 +52,6 @@ export function FeedStep({ assistant, feed, isRefused, tankCapacityL }: Props): 
   const total = finished && feedInTank(finished, sprayVolumeIn(spread));
   const tank = tankIn(assistant);
   const unit = feed.isShare ? '%' : feed.doseUnit;
-
-  function next(): void {
-    if (hasErrors(allErrors)) setRefusals(refusals + 1);
-    else move({ type: 'next' });
-  }
 
   function remove(): void {
     draft.update({

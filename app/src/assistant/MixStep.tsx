@@ -29,26 +29,11 @@ export function MixStep({ assistant, tankCapacityL = null, seenPest }: Props): R
   if (step.name === 'plots' && !isForMany(purpose))
     return <PlotsStep assistant={assistant} farmId={purpose.farmId} />;
   if (step.name === 'pest') return <PestStep assistant={assistant} step={step} />;
-  if (step.name === 'outside' && line)
-    return <OutsideStep assistant={assistant} line={line} isRefused={step.isRefused} />;
+  if (step.name === 'outside' && line) return <OutsideStep assistant={assistant} line={line} />;
   if (step.name === 'feed' && feed)
-    return (
-      <FeedStep
-        assistant={assistant}
-        feed={feed}
-        isRefused={step.isRefused}
-        tankCapacityL={tankCapacityL}
-      />
-    );
+    return <FeedStep assistant={assistant} feed={feed} tankCapacityL={tankCapacityL} />;
   if (step.name === 'dose' && line)
-    return (
-      <DoseStep
-        assistant={assistant}
-        line={line}
-        isRefused={step.isRefused}
-        tankCapacityL={tankCapacityL}
-      />
-    );
+    return <DoseStep assistant={assistant} line={line} tankCapacityL={tankCapacityL} />;
   return (
     <ProductStep
       assistant={assistant}

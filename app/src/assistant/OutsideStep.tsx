@@ -5,7 +5,7 @@ import {
   outsideReasons,
   withPapers,
 } from '@notebook/domain/records/productLine';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { PestField } from '../components/crops/PestField';
 import { bindFields } from '../forms/values';
@@ -23,37 +23,35 @@ import { ChosenAgainNotice } from './ChosenAgainNotice';
 import { moveFromOutside } from './knownProduct';
 import { KnownProductNotice } from './KnownProductNotice';
 import { type LineDraft, withReason } from './lineDraft';
-import { hasErrors, outsideErrorsOf } from './lineErrors';
+import { outsideErrorsOf } from './lineErrors';
 import { isWorkDone } from './mixFacts';
 import { OpeningFields } from './OpeningFields';
 import { StepScreen } from './StepScreen';
 import type { Assistant } from './useAssistant';
+import { useRefusals } from './useRefusals';
 import { SubstanceField } from './WantedLineFields';
 
-type Props = { assistant: Assistant; line: LineDraft; isRefused?: boolean };
+type Props = { assistant: Assistant; line: LineDraft };
 
 /** Stands in for the product and pest steps, where the catalogue has neither. */
-export function OutsideStep({ assistant, line, isRefused }: Props): ReactNode {
+export function OutsideStep({ assistant, line }: Props): ReactNode {
   const words = useWords();
   const { t } = words;
   const { move, purpose } = assistant;
-  const [refusals, setRefusals] = useState(isRefused ? 1 : 0);
   const reason = line.origin.kind === 'outside' && !line.lacksReason ? line.origin.reason : null;
 
   const update = (changes: Partial<LineDraft>) =>
     move({ type: 'change-line', draft: { ...line, ...changes } });
   const allErrors = outsideErrorsOf(line, words);
+  const { refusals, next } = useRefusals(assistant.step, allErrors, () =>
+    move(moveFromOutside(line, assistant)),
+  );
   const errors = refusals > 0 ? allErrors : {};
   const { field } = bindFields(line, update, errors);
 
   function removePest(removed: string): void {
     const others = line.otherTargets?.filter(({ pest }) => pest !== removed) ?? [];
     move({ type: 'change-line', draft: withTargets(line, [line, ...others]) });
-  }
-
-  function next(): void {
-    if (hasErrors(allErrors)) setRefusals(refusals + 1);
-    else move(moveFromOutside(line, assistant));
   }
 
   return (

@@ -9,7 +9,7 @@ import { type } from 'arktype';
 
 import { describeFinding } from '../describe/findingWords';
 import { safetyText } from '../describe/limitWords';
-import { type FieldErrors, fieldErrorsOf } from '../forms/fieldErrors';
+import { type FieldErrors, fieldErrorsOf, hasErrors } from '../forms/fieldErrors';
 import type { Words } from '../i18n/useWords';
 import { amountIn, type NumberEntry } from '../ui/fields/numberEntry';
 import { finishLine } from './finishMix';
@@ -24,10 +24,6 @@ export type DoseErrors = Partial<
     string
   >
 >;
-
-export function hasErrors(errors: FieldErrors): boolean {
-  return Object.values(errors).some(Boolean);
-}
 
 const outsideShape = productLineShape.pick(
   'productName',

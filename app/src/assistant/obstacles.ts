@@ -1,10 +1,11 @@
 import type { Block } from '@notebook/domain/treatments/findings';
 
+import { hasErrors } from '../forms/fieldErrors';
 import type { Words } from '../i18n/useWords';
 import { feedErrorsOf } from './feedDraft';
 import { repeatsAnother } from './knownProduct';
 import type { LineDraft } from './lineDraft';
-import { hasErrors, missingFiguresOf, outsideErrorsOf } from './lineErrors';
+import { missingFiguresOf, outsideErrorsOf } from './lineErrors';
 import { type MixView, verdictOn } from './mixView';
 import type { Step } from './steps';
 

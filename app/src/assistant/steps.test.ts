@@ -17,11 +17,12 @@ import {
 import { aProduct } from '../../../test/support/catalogue';
 import { localDataWith } from '../../../test/support/localData';
 import { newRecommendation } from '../../../test/support/serverFarm';
+import { hasErrors } from '../forms/fieldErrors';
 import { wordsIn } from '../i18n/useWords';
 import { moveFromOutside } from './knownProduct';
 import { outsideLine } from './lineChoices';
 import { withChosenUses, withReason } from './lineDraft';
-import { doseErrorsOf, hasErrors, outsideErrorsOf } from './lineErrors';
+import { doseErrorsOf, outsideErrorsOf } from './lineErrors';
 import { waysOnFor } from './waysOn';
 
 const products = [

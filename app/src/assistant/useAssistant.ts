@@ -1,10 +1,10 @@
-import type { NamedProduct } from '@notebook/domain/records/sameProduct';
 import type { Stock } from '@notebook/domain/stock/stock';
 import { useMemo } from 'react';
 
 import { useCatalogue } from '../catalogue/useCatalogue';
 import { useLiveQuery } from '../database/useLiveQuery';
 import type { Draft } from '../forms/useDraft';
+import { useByContent } from '../ui/useByContent';
 import type { MixDraft } from './mixDraft';
 import {
   type Purpose,
@@ -27,16 +27,10 @@ export function useAssistant(draft: Draft<MixDraft>, purpose: Purpose): Assistan
   const around = useLiveQuery(readAround, purpose, { date, plotIds });
   const excused = useLiveQuery(readExcused, purpose);
   const stock = useStockOfMix(draft.values, purpose);
-  const regNos = lines.map(({ regNo }) => regNo).join('\n');
-  const labels = useMemo(
-    () => readTodaysLabels(catalogue, regNos.split('\n').filter(Boolean)),
-    [catalogue, regNos],
-  );
-  const typed = JSON.stringify(typedProductsIn(lines));
-  const recognised = useMemo(
-    () => readRecognised(catalogue, JSON.parse(typed) as NamedProduct[]),
-    [catalogue, typed],
-  );
+  const regNos = useByContent(lines.map(({ regNo }) => regNo).filter(Boolean));
+  const labels = useMemo(() => readTodaysLabels(catalogue, regNos), [catalogue, regNos]);
+  const typed = useByContent(typedProductsIn(lines));
+  const recognised = useMemo(() => readRecognised(catalogue, typed), [catalogue, typed]);
 
   return {
     ...viewMix(draft.values, purpose, { around, excused, labels, recognised }),

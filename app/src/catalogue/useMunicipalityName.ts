@@ -1,6 +1,7 @@
 import { findMunicipality } from '@notebook/catalogue/municipalities';
 import type { CatalogueDatabase } from '@notebook/catalogue/tables';
 import { type MunicipalityCode, municipalityKeyOf } from '@notebook/domain/catalogue/fegaLists';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 
 import { useWords } from '../i18n/useWords';
 import { useCatalogue } from './useCatalogue';
@@ -16,12 +17,11 @@ export function useMunicipalityName(): (code: MunicipalityCode) => string {
 }
 
 // A list of a thousand plots asks for the same few names at each keystroke of a search.
-const namesByCatalogue = new WeakMap<CatalogueDatabase, Map<string, string | null>>();
+const namesIn = preparedOnce(() => new Map<string, string | null>());
 
 function nameIn(db: CatalogueDatabase, code: MunicipalityCode): string | null {
-  const names = namesByCatalogue.get(db) ?? new Map<string, string | null>();
+  const names = namesIn(db);
   const key = municipalityKeyOf(code);
   if (!names.has(key)) names.set(key, findMunicipality(db, code)?.name ?? null);
-  namesByCatalogue.set(db, names);
   return names.get(key) ?? null;
 }

@@ -1,4 +1,5 @@
 import { type Member, type Role, roleAmong } from '@notebook/domain/farms/member';
+import { remembered } from '@notebook/domain/values/remembered';
 import { sql } from 'drizzle-orm';
 import { createContext, use } from 'react';
 import { createStore, type StoreApi } from 'zustand';
@@ -42,18 +43,13 @@ export function openLocalData(
   fillStoredBodies(db);
   updateCitations(db);
   updateAnswers(db);
-  const membersOf = rememberMembers(db, changes);
+
+  const queryOfMembers = remembered((farmId: string) =>
+    changes.remember(farmId, () => readMembers(db, farmId)),
+  );
+  const membersOf = (farmId: string) => queryOfMembers(farmId)();
   const roleOn = (farmId: string) => roleAmong(membersOf(farmId), userId);
   return { db, userId, clock, randomId, changes, membersOf, roleOn, saves: createStore(() => 0) };
-}
-
-function rememberMembers(db: Database, changes: ChangeTracker): LocalData['membersOf'] {
-  const readers = new Map<string, () => Member[]>();
-  return (farmId) => {
-    const read = readers.get(farmId) ?? changes.remember(farmId, () => readMembers(db, farmId));
-    readers.set(farmId, read);
-    return read();
-  };
 }
 
 function databaseFileOf(userId: string): string {

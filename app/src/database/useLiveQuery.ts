@@ -3,6 +3,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useCallback, useMemo, useSyncExternalStore } from 'react';
 
 import type { Database } from '../services/databases';
+import { useByContent } from '../ui/useByContent';
 import { useLocalData } from './localData';
 import { readRow } from './readRows';
 
@@ -45,15 +46,14 @@ function useQueryWithin<Parameters extends unknown[], Result>(
 ): Result {
   const { db, changes } = useLocalData();
   const screen = use(NavigationContext);
-  const content = JSON.stringify(parameters);
+  const held = useByContent(parameters);
   const query = useMemo(
     () =>
       whileInSight(
         screen,
-        changes.remember(farmId, () => read(db, ...parameters)),
+        changes.remember(farmId, () => read(db, ...held)),
       ),
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- `content` stands for the parameters
-    [screen, changes, farmId, read, db, content],
+    [screen, changes, farmId, read, db, held],
   );
   const subscribe = useCallback(
     (check: () => void) => {

@@ -14,6 +14,10 @@ export function fieldErrorsOf(errors: ArkErrors, { t }: Words): FieldErrors {
   );
 }
 
+export function hasErrors(errors: FieldErrors): boolean {
+  return Object.values(errors).some(Boolean);
+}
+
 function problemOf({ message, code, data }: Issue): Problem {
   if (isProblem(message)) return message;
   if (code === 'maxLength') return 'too-long';

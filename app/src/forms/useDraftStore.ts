@@ -1,10 +1,10 @@
 import { dayOf } from '@notebook/domain/values/day';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 
 import { useLocalData } from '../database/localData';
 import { readDrafts, removeDraft, type StoredDraft, writeDraft } from '../database/queries/drafts';
 import { inTransaction, withoutDiskSync } from '../database/transaction';
 import { useErrorLog } from '../errors/useErrorLog';
-import type { Database } from '../services/databases';
 
 type DraftStore = {
   /** Oldest first. */
@@ -16,15 +16,7 @@ type DraftStore = {
 };
 
 /** By key, what waits for room, so that a form that is opened again meanwhile shows it. */
-type Unwritten = Map<string, StoredDraft | null>;
-
-const unwrittenByDatabase = new WeakMap<Database, Unwritten>();
-
-function unwrittenIn(db: Database): Unwritten {
-  const unwritten = unwrittenByDatabase.get(db) ?? new Map();
-  unwrittenByDatabase.set(db, unwritten);
-  return unwritten;
-}
+const unwrittenIn = preparedOnce(() => new Map<string, StoredDraft | null>());
 
 export function useDraftStore(): DraftStore {
   const { db, userId, clock } = useLocalData();

@@ -3,7 +3,7 @@ import { type ArkErrors, type } from 'arktype';
 import { useState } from 'react';
 
 import { useWords } from '../i18n/useWords';
-import { type FieldErrors, fieldErrorsOf } from './fieldErrors';
+import { type FieldErrors, fieldErrorsOf, hasErrors } from './fieldErrors';
 import { type Draft, type DraftOptions, useDraft } from './useDraft';
 import { useDraftGuard } from './useDraftGuard';
 import { useSaveOnce } from './useSaveOnce';
@@ -58,7 +58,7 @@ export function useDraftForm<Values extends object, Parsed>(
     if (await guard.isAnythingGone()) return false;
 
     const { parsed, errors } = parse();
-    if (parsed === null || Object.values(errors).some(Boolean)) {
+    if (parsed === null || hasErrors(errors)) {
       setRefusals(refusals + 1);
       return false;
     }

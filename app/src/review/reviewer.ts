@@ -9,6 +9,7 @@ import type { FieldRecord } from '@notebook/domain/records/record';
 import { hasLimitedMaterial } from '@notebook/domain/rows/citations';
 import { type Day, dayOf } from '@notebook/domain/values/day';
 import { isWithin } from '@notebook/domain/values/period';
+import { remembered } from '@notebook/domain/values/remembered';
 
 import { deriveOnce } from '../database/deriveOnce';
 import { changeFarm, type LocalData } from '../database/localData';
@@ -44,13 +45,9 @@ type Outcome = { ids: string[]; reviews: Review[] };
 export function createReviewer(local: LocalData, appVersion: string): () => boolean {
   const { db, changes } = local;
   const readQueued = changes.remember(null, () => readQueue(db, mostRowsInAStep));
-  const frames = new Map<string, () => FarmNotebook | null>();
-
-  function frameOf(farmId: string): FarmNotebook | null {
-    const read = frames.get(farmId) ?? changes.remember(farmId, () => readFarmFrame(db, farmId));
-    frames.set(farmId, read);
-    return read();
-  }
+  const queryOfFrame = remembered((farmId: string) =>
+    changes.remember(farmId, () => readFarmFrame(db, farmId)),
+  );
 
   let lastDay: Day | null = null;
   return () => {
@@ -61,7 +58,7 @@ export function createReviewer(local: LocalData, appVersion: string): () => bool
     const [first, ...others] = readQueued();
     if (first === undefined) return false;
     try {
-      reviewStep(local, frameOf(first.farmId), [first, ...others]);
+      reviewStep(local, queryOfFrame(first.farmId)(), [first, ...others]);
       return true;
     } catch (error) {
       // The step may fail at every try, and must not hold up the other farms.

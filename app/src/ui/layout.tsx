@@ -11,10 +11,8 @@ export function Column({ gap = 'large', padded = false, children }: Props): Reac
 }
 
 /** Side by side, going on to a new line when the words or the text size need it. */
-export function Wrap({ gap = 'small', padded = false, children }: Props): ReactNode {
-  return (
-    <View style={[styles.wrap, { gap: space[gap] }, padded && styles.padded]}>{children}</View>
-  );
+export function Wrap({ gap = 'small', children }: Omit<Props, 'padded'>): ReactNode {
+  return <View style={[styles.wrap, { gap: space[gap] }]}>{children}</View>;
 }
 
 /** Short fields in equal columns, or one under another where the text is set large. */

@@ -89,9 +89,6 @@ export const accents = {
 };
 export const onAccent = '#FFFFFF';
 
-/** For picking fields on an aerial picture, which is as dark by day as by night. */
-export const pickingColours = { ticked: '#FFD600', open: '#FFFFFF', plot: '#4FC3F7' };
-
 function buildTheme(base: typeof MD3LightTheme, colors: typeof lightColors) {
   // Paper tints raised surfaces, such as dialogs, with its own purple.
   const elevation = { ...base.colors.elevation, level2: colors.surface, level3: colors.surface };

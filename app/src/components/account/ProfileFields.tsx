@@ -3,13 +3,12 @@ import { profileShape, type User } from '@notebook/domain/api/account';
 import type { ReactNode } from 'react';
 
 import { useUpdateProfile, useUser } from '../../api/signedIn';
-import { failureText } from '../../errors/failureText';
 import { type ShortForm, useShortForm } from '../../forms/useShortForm';
 import { useWords } from '../../i18n/useWords';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
 import { optionsOf } from '../../ui/fields/options';
 import { CodeField, TextField } from '../../ui/fields/TextField';
-import { Notice } from '../../ui/Notice';
+import { FailureNotice } from '../FailureNotice';
 
 type ProfileValues = Pick<User, 'displayName' | 'role' | 'taxId' | 'ropoNumber'>;
 type ProfileForm = ShortForm<ProfileValues>;
@@ -37,13 +36,12 @@ export function useProfileForm(onSaved?: () => void): ProfileForm {
 }
 
 export function ProfileFields({ form }: { form: ProfileForm }): ReactNode {
-  const words = useWords();
-  const { t } = words;
+  const { t } = useWords();
   const { role } = form.values;
 
   return (
     <>
-      {form.failure && <Notice tone="error" text={failureText(form.failure, words)} />}
+      <FailureNotice error={form.failure} />
       <TextField
         label={t('account.yourName')}
         autoCapitalize="words"

@@ -13,7 +13,7 @@ import { space, target, useColors } from '../../ui/theme';
 import { MapButton } from './MapButton';
 import { useMyPosition } from './useMyPosition';
 
-export type { Bounds, MapShape, MapTap };
+export type { MapShape, MapTap };
 
 type Props = {
   shapes: MapShape[];

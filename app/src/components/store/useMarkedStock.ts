@@ -13,6 +13,7 @@ import { readStoreNames } from '../../database/queries/stores';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { useSlicedQueries } from '../../forms/useSlicedQueries';
 import { useToday } from '../../services/useToday';
+import { useByContent } from '../../ui/useByContent';
 
 /** It is news again when its marks change, as on the day that it runs out. */
 export type StoreChange = MarkedStock & { farmName: string; seenKey: string; isSeen: boolean };
@@ -39,11 +40,8 @@ export function useMarkedStock(): StoreChange[] | null {
   const queryOf = queriesOf(useLocalData())(useCatalogue())(useToday());
   const names = useLiveQuery(readStoreNames);
   const seen = useLiveQuery(readSeenKeys);
-  const farmIds = JSON.stringify([...names.keys()]);
-  const queries = useMemo(
-    () => (JSON.parse(farmIds) as string[]).map((farmId) => queryOf(farmId)),
-    [farmIds, queryOf],
-  );
+  const farmIds = useByContent([...names.keys()]);
+  const queries = useMemo(() => farmIds.map((farmId) => queryOf(farmId)), [farmIds, queryOf]);
   const { results } = useSlicedQueries(queries);
   if (results === null) return null;
 

@@ -3,7 +3,7 @@ import { sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { bodyField } from '../bodyField';
-import { farms, purchases, stockCounts } from '../tables/rows';
+import { farms, purchases } from '../tables/rows';
 
 /** The names, by id, of the farms that have a store. */
 export function readStoreNames(db: Database): Map<string, string> {
@@ -26,12 +26,10 @@ export function readFarmsWithStore(db: Database, farmIds: string[]): string[] {
 
 /** Whether anything had been bought or counted by that day. */
 export function hasStoreBy(db: Database, farmId: string, day: Day): boolean {
-  const isLive = sql`farm_id = ${farmId} AND deleted = 0`;
-  const found = db.values(sql`
-    SELECT 1 FROM purchases WHERE ${isLive} AND ${bodyField(purchases, 'date')} <= ${day}
-    UNION ALL SELECT 1 FROM stock_counts WHERE ${isLive} AND ${bodyField(stockCounts, 'date')} <= ${day}
-    LIMIT 1`);
-  return found.length > 0;
+  const isBy = sql`farm_id = ${farmId} AND deleted = 0 AND date <= ${day}`;
+  const first = sql`
+    SELECT 1 FROM purchases WHERE ${isBy} UNION ALL SELECT 1 FROM stock_counts WHERE ${isBy} LIMIT 1`;
+  return db.values(first).length > 0;
 }
 
 /** A store begins with its first purchase or count. */

@@ -9,7 +9,7 @@ import type { MapShape, MapTap } from '../../components/map/AerialMap';
 import { readActivePlots } from '../../database/queries/farms';
 import { readOutlines } from '../../database/queries/outlines';
 import type { Database } from '../../services/databases';
-import { pickingColours } from '../../ui/theme';
+import { pickingColours } from '../../ui/mapColours';
 
 export type Tap = Pick<MapTap, 'position' | 'zoom'>;
 
