@@ -1,119 +1,32 @@
-import { landOn } from '@notebook/domain/farms/plot';
-
-import { deletePlot, savePlotEdit } from '../../app/src/database/plots/savePlots';
 import { readRecommendations } from '../../app/src/database/queries/advice';
-import { checkCampaign, readCampaignBook } from '../../app/src/database/queries/campaignBooks';
 import { readCropAreas } from '../../app/src/database/queries/cropAreas';
-import { readNamesCitedBy } from '../../app/src/database/queries/farmNames';
 import { hasAnyPlot, readActivePlots } from '../../app/src/database/queries/farms';
-import { readStuckChanges } from '../../app/src/database/queries/outbox';
-import { countBreaches } from '../../app/src/database/queries/reviews';
 import { readJudgedCounts, readTraps } from '../../app/src/database/queries/traps';
 import { readRow } from '../../app/src/database/readRows';
 import { closeCampaign } from '../../app/src/database/saveCampaigns';
-import { deleteRow, updateRow } from '../../app/src/database/saveRow';
-import { factsOfRecord } from '../../app/src/describe/factsOfRecord';
-import { ClosedCampaignError } from '../../app/src/errors/ClosedCampaignError';
-import { readSiex } from '../../app/src/features/export/readExportState';
 import { deleteTrap } from '../../app/src/features/monitoring/deleteTrap';
 import { readPlotPage } from '../../app/src/features/plot-page/readPlotPage';
 import { readPlotLines } from '../../app/src/features/plots/readPlotLines';
 import { readPlotStrip } from '../../app/src/features/plots/readPlotStrip';
-import { writeNotebookHtml } from '../../app/src/reports/pdf/writeNotebookHtml';
-import { spanish } from '../../app/src/reports/tables/reportTable';
-import { writeCsv } from '../../app/src/reports/writeCsv';
-import { createReviewer } from '../../app/src/review/reviewer';
-import {
-  aCampaign,
-  aFertiliser,
-  aHarvest,
-  aMachine,
-  anIrrigation,
-  aPerson,
-  aPlot,
-  aTreatment,
-} from '../support/builders';
+import { aCampaign, aFertiliser, aHarvest, anIrrigation, aPlot } from '../support/builders';
 import { rowsOfCsv } from '../support/csv';
 import { anIncident, aRecommendation, aTrap, aTrapCount } from '../support/fieldBuilders';
-import { startSharedFarm } from './faultyPhone';
+import {
+  aSpraying,
+  changePlot,
+  edit,
+  filesOf,
+  pageOfSpraying,
+  remove,
+  removePlotAndCrew,
+  reviewedBreaches,
+  savedWhileDeleted,
+  startFarm,
+  syncInTurn,
+  today,
+} from './citingFarm';
 
-const today = '2027-06-15';
 const thisYear = { campaign: aCampaign(), today };
-const copy = { madeAt: `${today}T08:00:00Z`, lastSyncedAt: null, unsentCount: 0, stuckCount: 0 };
-
-const aSpraying = (fields) =>
-  aTreatment({
-    id: 'spraying',
-    applicatorId: 'applicator',
-    machineId: 'sprayer',
-    efficacy: 'good',
-    justification: 'monitoring',
-    line: { pestCode: { list: 'pests', code: 93 } },
-    ...fields,
-  });
-
-async function startFarm() {
-  const { farmer, advisor } = await startSharedFarm();
-  edit(farmer, 'farms', 'farm', { reaCode: 'ES370000000001', province: 37 });
-  edit(farmer, 'plots', 'north', { sigpacRef: '37:70:0:0:503:51:1' });
-  farmer.save('people', aPerson({ ropoNumber: '070000001SU' }));
-  farmer.save('machines', aMachine({ registerNumber: '370000000001' }));
-  await syncInTurn(farmer, advisor);
-  return { farmer, advisor };
-}
-
-async function syncInTurn(first, second) {
-  for (const phone of [first, second, first]) await phone.sync();
-}
-
-function edit({ local, db }, table, id, changes) {
-  updateRow(local, table, readRow(db, table, id), changes);
-}
-
-function remove({ local, db }, table, id) {
-  deleteRow(local, table, readRow(db, table, id));
-}
-
-function removePlotAndCrew(phone) {
-  deletePlot(phone.local, readRow(phone.db, 'plots', 'north'));
-  remove(phone, 'people', 'applicator');
-  remove(phone, 'machines', 'sprayer');
-}
-
-function changePlot({ local }, changes, from) {
-  const details = { kind: 'details', day: today, changes, from };
-  savePlotEdit(local, { farmId: 'farm', plotIds: ['north'], edit: details });
-}
-
-/** The advisor saves the row while the farmer deletes the plot, the applicator and the machine. */
-async function savedWhileDeleted(table, row) {
-  const { farmer, advisor } = await startFarm();
-  advisor.save(table, row);
-  removePlotAndCrew(farmer);
-  await syncInTurn(farmer, advisor);
-  return { farmer, advisor };
-}
-
-function filesOf({ db }, year = 2027) {
-  const book = readCampaignBook(db, 'farm', `farm-${year}`);
-  return {
-    check: checkCampaign(db, 'farm', `farm-${year}`),
-    csv: writeCsv(book, 'treatment'),
-    pdf: writeNotebookHtml(book, copy),
-    siex: readSiex(db, book).json,
-  };
-}
-
-function pageOfSpraying({ db }) {
-  const record = readRow(db, 'records', 'spraying');
-  return factsOfRecord(record, spanish, readNamesCitedBy(db, record));
-}
-
-function reviewedBreaches({ local, db }) {
-  // These phones track no changes, so one reviewer would remember its first queue for ever.
-  while (createReviewer(local, '1')());
-  return countBreaches(db)[0]?.count ?? 0;
-}
 
 describe('a treatment whose plot, applicator and machine another phone deleted', () => {
   test.each(['deletion', 'treatment'])(
@@ -200,65 +113,6 @@ describe('a treatment whose plot, applicator and machine another phone deleted',
 
     expect(readActivePlots(advisor.db, 'farm', today)).toMatchObject([{ name: 'North' }]);
     expect(advisor.rows('people')).toHaveLength(1);
-  });
-});
-
-describe('with a closed campaign', () => {
-  const close2026 = ({ local }) => closeCampaign(local, { farmId: 'farm', year: 2026 });
-  const lastYears = () => aSpraying({ date: '2026-06-01' });
-
-  test('a plot that was deleted before the closing stays out of it when it is cited and used again', async () => {
-    const { farmer, advisor } = await startFarm();
-    advisor.save('records', aSpraying());
-    removePlotAndCrew(farmer);
-    close2026(farmer);
-    await farmer.sync();
-    const atClosing = filesOf(farmer, 2026);
-
-    await advisor.sync();
-    changePlot(advisor, { archived: false }, '2027-01-01');
-    await syncInTurn(advisor, farmer);
-
-    expect(readActivePlots(farmer.db, 'farm', today)).toHaveLength(1);
-    expect(filesOf(farmer, 2026)).toEqual(atClosing);
-  });
-
-  test('a deleted plot that it cites can be used again in an open one', async () => {
-    const { farmer, advisor } = await savedWhileDeleted('records', lastYears());
-    close2026(farmer);
-    await farmer.sync();
-    const atClosing = filesOf(farmer, 2026);
-
-    changePlot(farmer, { archived: false }, today);
-    await syncInTurn(farmer, advisor);
-
-    expect(landOn(readRow(advisor.db, 'plots', 'north'), today).archived).toBe(false);
-    expect(filesOf(advisor, 2026)).toEqual(atClosing);
-  });
-
-  test('phone and server both refuse to change that plot’s closed days', async () => {
-    const { farmer, advisor } = await savedWhileDeleted('records', lastYears());
-    close2026(farmer);
-    changePlot(advisor, { archived: false }, '2026-09-01');
-    await syncInTurn(farmer, advisor);
-
-    expect(() => changePlot(farmer, { archived: false }, '2026-09-01')).toThrow(
-      ClosedCampaignError,
-    );
-    expect(readStuckChanges(advisor.db)).toMatchObject([
-      { obstacle: { reason: 'campaign-closed' } },
-    ]);
-    expect(filesOf(advisor, 2026)).toEqual(filesOf(farmer, 2026));
-  });
-
-  test('its files stay whole on a phone whose deletion of the treatment was refused', async () => {
-    const { farmer, advisor } = await savedWhileDeleted('records', lastYears());
-    close2026(farmer);
-    remove(advisor, 'records', 'spraying');
-    await syncInTurn(farmer, advisor);
-
-    expect(filesOf(advisor, 2026).csv).toMatch(/North.*Tractor driver/);
-    expect(filesOf(advisor, 2026)).toEqual(filesOf(farmer, 2026));
   });
 });
 

@@ -3,6 +3,7 @@ import { bodyOf } from '@notebook/domain/values/saved';
 import { aCampaign, aFertiliser, anIrrigation, aTreatment } from '../../../test/support/builders';
 import { localDataWith, saveRows } from '../../../test/support/localData';
 import { ClosedCampaignError } from '../errors/ClosedCampaignError';
+import { nameOfSubject, readDrafts, writeDraft } from './queries/drafts';
 import { readJob } from './queries/jobs';
 import { noPhotoEdits, readEntryPhotos } from './queries/photos';
 import { readFarmRows, readRow } from './readRows';
@@ -80,6 +81,27 @@ test('a part that is edited alone, over the first part’s revision, stays in it
     { id: sprayId },
     { id, jobId: sprayId, supplier: 'Co-op' },
   ]);
+});
+
+test.each([
+  ['an ordinary record', [water()]],
+  ['a job', [water(), salt('Urea')]],
+])('an unfinished edit of %s goes when that is deleted', (_, parts) => {
+  const local = localDataWith();
+  const [id] = save(local, undefined, parts);
+  const subject = nameOfSubject({ table: 'records', id, part: 'irrigation' });
+  const draft = {
+    key: 'key',
+    farmId: 'farm',
+    route: { name: 'RecordForm' },
+    title: '',
+    values: {},
+  };
+  writeDraft(local.db, { ...draft, subject });
+
+  deleteJob(local, readRow(local.db, 'records', id));
+
+  expect(readDrafts(local.db, 'farm', '2027-06-15')).toEqual([]);
 });
 
 describe('a job with a part in a closed campaign', () => {
