@@ -1,53 +1,14 @@
+import { exportOf, north, onPlot } from '../../../test/siex/exportOf';
 import {
-  aCampaign,
   aFarm,
   aFertiliser,
   aGrazing,
   aHarvest,
-  aMachine,
   anIrrigation,
-  aNotebook,
-  aPerson,
-  aPlot,
   aTreatment,
 } from '../../../test/support/builders';
-import {
-  aMeasure,
-  aStoreTreatment,
-  aTreatedSeed,
-  aWork,
-} from '../../../test/support/recordBuilders';
+import { aMeasure, aStoreTreatment, aWork } from '../../../test/support/recordBuilders';
 import { changePlotFrom, startPlanting } from '../farms/plotChanges';
-import { campaignBookOf } from '../notebook/campaignBook';
-import { buildSiex } from './buildSiex';
-
-const sigpacRef = '37:70:0:0:503:51:1';
-const north = aPlot({ sigpacRef, serial: 3 });
-const south = aPlot({
-  id: 'south',
-  sigpacRef,
-  serial: 4,
-  planting: { areaHa: '7.5', variety: 'Filon' },
-});
-
-function exportOf(records, fields = {}) {
-  const notebook = aNotebook({
-    farm: aFarm({ reaCode: 'ES370000000001', province: 37 }),
-    plots: [north, south, aPlot({ id: 'paddy', sigpacRef, planting: { crop: 'rice' } })],
-    people: [aPerson({ ropoNumber: '070000001SU' })],
-    machines: [aMachine({ registerNumber: '370000000001' })],
-    records,
-    ...fields,
-  });
-  const { json, leftOut, omissions } = buildSiex(campaignBookOf(notebook, aCampaign()), []);
-  const file = JSON.parse(json)?.CUADERNO[0];
-  return {
-    file,
-    omissions,
-    ...file?.ActividadesExplotacion,
-    lacks: leftOut.flatMap((one) => one.lacks),
-  };
-}
 
 const details = {
   applicatorId: 'applicator',
@@ -58,7 +19,6 @@ const details = {
 const weevils = { list: 'pests', code: 33 };
 const rats = { list: 'regulators', code: 55 };
 
-const onPlot = (planting) => ({ plots: [aPlot({ sigpacRef, serial: 3, planting })] });
 const aFullMeasure = (fields) => aMeasure({ ...details, pestCode: weevils, ...fields });
 const aFumigation = (fields) =>
   aStoreTreatment({ ...details, targetCode: 85, regNo: '1', pestCode: weevils, ...fields });
@@ -270,102 +230,3 @@ test.each([
     ).toEqual(filed);
   },
 );
-
-describe('a sowing', () => {
-  const sowing = aWork({ task: 'sowing' });
-  const seed = aTreatedSeed({ treatedAt: 'bought-in-spain', lot: 'L-7', efficacy: 'good' });
-
-  test('of treated seed names its parcels', () => {
-    expect(exportOf([seed]).UsoSemillaTratada[0].DGCs).toEqual([
-      { CodigoDGCAjena: 3001, Superficie: 2.5 },
-    ]);
-  });
-
-  test('takes its plots’ share of the day’s treated seed', () => {
-    const { SiembraPlantacion, omissions } = exportOf([
-      sowing,
-      { ...seed, plotIds: ['north', 'south'] },
-    ]);
-
-    expect(SiembraPlantacion).toMatchObject([
-      { Cantidad: 125, MaterialTratado: true, MaterialAdquirido: true, NumLote: 'L-7' },
-    ]);
-    expect(omissions).toEqual([]);
-  });
-
-  const ownSeed = {
-    seedRate: '180',
-    seedRateUnit: 'kg/ha',
-    seedOrigin: 'own',
-    seedState: 'untreated',
-  };
-  const bySeeds = { seedRate: '90000', seedRateUnit: 'seeds/ha' };
-
-  test('that says nothing of its seed is left out', () => {
-    const { SiembraPlantacion, lacks } = exportOf([sowing, { ...seed, date: '2027-02-01' }]);
-
-    expect(SiembraPlantacion).toBeUndefined();
-    expect(lacks.sort()).toEqual(['seedAmount', 'seedSource']);
-  });
-
-  test.each([
-    ['seedAmount', bySeeds],
-    ['seedSource', { seedOrigin: 'bought' }],
-    ['seedSource', { seedState: undefined }],
-    ['sowingDetails', { seedRateUnit: 'plants/ha' }],
-  ])('lacks “%s” with %j', (lack, changes) => {
-    expect(exportOf([{ ...sowing, ...ownSeed, ...changes }]).lacks).toEqual([lack]);
-  });
-
-  test('counted in seeds goes with the kilos that were typed', () => {
-    expect(
-      exportOf([{ ...sowing, ...ownSeed, ...bySeeds, seedKg: '70' }]).SiembraPlantacion,
-    ).toMatchObject([
-      {
-        Cantidad: 70,
-        DosisSiembra: 90000,
-        UnidadDosisSiembra: 16,
-        MaterialTratado: false,
-        MaterialAdquirido: false,
-      },
-    ]);
-  });
-
-  test('waits for the treated seed that it goes by to be sent, and asks for nothing', () => {
-    expect(exportOf([sowing, { ...seed, syncState: 'local' }]).lacks).toEqual(['unsent', 'unsent']);
-  });
-
-  test('of olives is a planting, whose spacing is not invented', () => {
-    expect(exportOf([sowing], onPlot({ crop: 'oil-olive' })).lacks).toEqual(['sowingDetails']);
-  });
-});
-
-describe('a sale', () => {
-  test('is not made of a harvest with no buyer', () => {
-    const { ComercializacionVD, omissions } = exportOf([aHarvest()]);
-
-    expect([ComercializacionVD, omissions]).toEqual([undefined, []]);
-  });
-
-  test('to a person has a name, and no company’s', () => {
-    const [sale] = exportOf([
-      aHarvest({ buyer: 'Ana Gil', buyerTaxId: '54362315K' }),
-    ]).ComercializacionVD;
-
-    expect([sale.Nombre, sale.RazonSocial]).toEqual(['Ana Gil', undefined]);
-  });
-
-  test.each([
-    ['a crop with several kinds of produce', {}, { crop: 'vetch' }],
-    ['wheat mown for forage', { mown: true }, {}],
-    ['wheat for seed', { declarations: ['for-seed'] }, {}],
-  ])('of %s is said to be missing, and its harvest goes in', (_, fields, planting) => {
-    const { file, omissions } = exportOf(
-      [aHarvest({ buyer: 'Co-op', ...fields })],
-      onPlot(planting),
-    );
-
-    expect(Object.keys(file.ActividadesExplotacion)).toEqual(['Cosecha']);
-    expect(omissions).toEqual(['sale']);
-  });
-});
