@@ -4,6 +4,7 @@ import {
   type Product,
   type Release,
 } from '@notebook/domain/catalogue/release';
+import { byName } from '@notebook/domain/values/text';
 import { sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
@@ -26,8 +27,7 @@ export function writeCatalogue(
   release: Release,
   fingerprintOf: Fingerprinter,
 ): void {
-  const { compare } = new Intl.Collator('es', { numeric: true });
-  const products = [...release.products].sort((one, other) => compare(one.name, other.name));
+  const products = [...release.products].sort(byName);
 
   db.transaction((transaction) => {
     for (const statement of tables.createTables) transaction.run(sql.raw(statement));

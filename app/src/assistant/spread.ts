@@ -1,6 +1,6 @@
 import type { Occasion } from '@notebook/domain/records/envelope';
+import { overArea } from '@notebook/domain/records/perHectare';
 import { type Mix, sprayRateOf } from '@notebook/domain/records/treatment';
-import { sprayVolumeOf } from '@notebook/domain/treatments/amounts';
 import type { Decimal } from '@notebook/domain/values/decimal';
 import Big from 'big.js';
 import isEqual from 'fast-deep-equal';
@@ -62,7 +62,7 @@ export function typedAreaOf(areaHa: NumberEntry, wholeAreaHa: Decimal): SpreadDr
 export function sprayVolumeIn({ spray, areaHa }: Spread): Decimal | null {
   const [litres, area] = [amountIn(spray.litres), amountIn(areaHa)];
   if (spray.per === 'job') return litres;
-  return litres && area && amountIn(sprayVolumeOf(litres, area));
+  return litres && area && amountIn(overArea(litres, area));
 }
 
 /** Litres on each hectare. */

@@ -1,8 +1,7 @@
-import { type } from 'arktype';
 import isEqual from 'fast-deep-equal';
 
 import { lineageOf } from '../crops/crops';
-import { authorisedUseShape, settings, type AuthorisedUse, type Setting } from './release';
+import { authorisedUseShape, type AuthorisedUse, type Setting } from './release';
 
 /** Those that the first reader did not read. */
 const laterLimitNames = [
@@ -33,19 +32,14 @@ const limitNames = [
   ...laterLimitNames,
 ] as const;
 
-const limitsShape = authorisedUseShape.pick(...limitNames);
-export type Limits = typeof limitsShape.infer;
+export type Limits = Pick<AuthorisedUse, (typeof limitNames)[number]>;
 
-export const changedUseShape = type({
-  crop: 'string',
-  pest: 'string',
-  setting: type.enumerated(...settings, null),
+export type ChangedUse = Pick<AuthorisedUse, 'crop' | 'pest' | 'setting'> & {
   /** Null for a use that is new. */
-  before: limitsShape.or('null'),
+  before: Limits | null;
   /** Null for a use that is gone. */
-  after: limitsShape.or('null'),
-});
-export type ChangedUse = typeof changedUseShape.infer;
+  after: Limits | null;
+};
 
 /** The use is or was on the crop, or on a group above it that does not leave it out. */
 export function touchesCrop({ crop, before, after }: ChangedUse, cropId: string): boolean {

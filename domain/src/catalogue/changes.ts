@@ -1,31 +1,22 @@
-import { type } from 'arktype';
-
-import { dayShape } from '../values/day';
-import { type ChangedUse, changedUseShape, compareUses, withoutLaterLimits } from './changedUses';
+import type { Day } from '../values/day';
+import { type ChangedUse, compareUses, withoutLaterLimits } from './changedUses';
 import type { Product, Release } from './release';
 import { usesReworded } from './sameWords';
 
-const expiryShape = dayShape.or('null');
+export type ExpiryChange = { before: Day | null; after: Day | null };
 
-const productChangeShape = type({
-  regNo: 'string',
-  name: 'string',
+export type ProductChange = {
+  regNo: string;
+  name: string;
   /** `changed` is a product that was and is authorised: only it has `expiry` or `uses`. */
-  kind: "'added' | 'withdrawn' | 'restored' | 'changed'",
+  kind: 'added' | 'withdrawn' | 'restored' | 'changed';
   /** Every crop and group that the product has or had a use on. */
-  crops: 'string[]',
-  expiry: type({ before: expiryShape, after: expiryShape }).or('null'),
-  uses: changedUseShape.array(),
-});
-export type ProductChange = typeof productChangeShape.infer;
-export type ExpiryChange = NonNullable<ProductChange['expiry']>;
+  crops: string[];
+  expiry: ExpiryChange | null;
+  uses: ChangedUse[];
+};
 
-export const releaseChangesShape = type({
-  version: dayShape,
-  previousVersion: dayShape,
-  products: productChangeShape.array(),
-});
-export type ReleaseChanges = typeof releaseChangesShape.infer;
+export type ReleaseChanges = { version: Day; previousVersion: Day; products: ProductChange[] };
 
 /** What a farmer would notice. New wording that leaves every limit as it was is no change. */
 export function compareReleases(before: Release, after: Release): ReleaseChanges {

@@ -1,4 +1,5 @@
 import { lineageOf } from '../crops/crops';
+import { highest, lowest } from '../values/extremes';
 import { groupBy } from '../values/groupBy';
 import { countWordingOf } from './countWording';
 import type { Scope } from './offers';
@@ -147,14 +148,4 @@ function jointWords(uses: AuthorisedUse[], part: 'label' | 'quotes'): Record<str
       return [topic, paragraphs.join('\n')];
     }),
   );
-}
-
-function lowest(figures: Figure[]): Figure {
-  const stated = figures.filter((figure) => typeof figure === 'number');
-  return stated.length > 0 ? Math.min(...stated) : null;
-}
-
-function highest(figures: Figure[]): Figure {
-  const stated = figures.filter((figure) => typeof figure === 'number');
-  return stated.length > 0 ? Math.max(...stated) : null;
 }

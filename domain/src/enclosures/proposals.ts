@@ -1,4 +1,4 @@
-import type { PlotFacts } from '../farms/plotStates';
+import { defaultFacts, type PlotFacts } from '../farms/plotStates';
 import type { Geometry } from '../outlines/geometry';
 import { groupBy } from '../values/groupBy';
 import type { Language } from '../values/language';
@@ -67,7 +67,7 @@ export function proposePlots(fields: Field[], answers: Answers, setting: Setting
         line,
         asks: (['crop', ...zoneNames] as const).filter((fact) => !(fact in known)),
         facts: {
-          ...unsaid,
+          ...defaultFacts,
           sigpacRef,
           landUse,
           sigpacAreaHa,
@@ -85,16 +85,6 @@ export function proposePlots(fields: Field[], answers: Answers, setting: Setting
     });
   });
 }
-
-const unsaid = {
-  cadastralRef: '',
-  waterPoint: 'none',
-  waterPointDistanceM: null,
-  archived: false,
-  variety: '',
-  irrigationSystem: null,
-  cycleDay: null,
-} as const;
 
 /** Null while a question about the plot is open. */
 export function settledFacts({ facts }: Proposal): PlotFacts | null {

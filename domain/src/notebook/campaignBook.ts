@@ -7,6 +7,7 @@ import { type Envelope, plotIdsIn } from '../records/envelope';
 import type { FieldRecord } from '../records/record';
 import { partsIn, type RecordPart } from '../records/recordParts';
 import type { Treatment } from '../records/treatment';
+import { compareDays } from '../values/day';
 import { groupBy } from '../values/groupBy';
 import type { Bookkeeping } from '../values/saved';
 import type { FarmNotebook } from './farmNotebook';
@@ -37,9 +38,7 @@ export function campaignBookOf(notebook: FarmNotebook, campaign: CampaignBody): 
   const allRecords = notebook.records
     .filter(({ date }) => date <= lastDayKnownIn(campaign))
     .map((record) => onItsCrop(record, plotsOf(record)))
-    .sort((one, other) =>
-      one.date === other.date ? bySerial(one, other) : one.date < other.date ? -1 : 1,
-    );
+    .sort((one, other) => compareDays(one.date, other.date) || bySerial(one, other));
   const records = partsIn(campaign, allRecords);
 
   const cited = new Set(plotIdsIn(records));

@@ -8,8 +8,9 @@ import { type FieldRecord, recordsOfType } from '../records/record';
 import { addDays } from '../values/day';
 import type { Decimal } from '../values/decimal';
 import { isWithin, type Period } from '../values/period';
+import { remembered } from '../values/remembered';
 import { countsTowards, type Cycle } from './cycles';
-import { type Figure, type Figures, ratesOf } from './rates';
+import { type Figure, ratesOf } from './rates';
 import { inStretches, stretchKeyOf } from './stretches';
 import { type Watering, wateringsByStretch } from './water';
 
@@ -37,7 +38,7 @@ export function ledgerOf(plots: Plot[], records: FieldRecord[], campaign?: Campa
   const recordsByPlotId = new Map(plots.map((plot): [string, FieldRecord[]] => [plot.id, []]));
   for (const record of inStretches(known, plotsOf))
     for (const plotId of record.plotIds) recordsByPlotId.get(plotId)?.push(record);
-  const ratesByRecord = new Map<FieldRecord, Figures>();
+  const ratesIn = remembered((record: FieldRecord) => ratesOf(record, plotsOf(record)));
   const wateringsByPlotId = new Map<string, Map<string, Watering>>();
 
   const recordsOn = (plot: Plot) => recordsByPlotId.get(plot.id) ?? [];
@@ -47,9 +48,7 @@ export function ledgerOf(plots: Plot[], records: FieldRecord[], campaign?: Campa
   }
 
   function rateOf(record: FieldRecord, figure: Figure): Decimal {
-    const rates = ratesByRecord.get(record) ?? ratesOf(record, plotsOf(record));
-    ratesByRecord.set(record, rates);
-    return rates[figure] ?? '0';
+    return ratesIn(record)[figure] ?? '0';
   }
 
   function wateringOf(plot: Plot, record: FieldRecord): Watering | undefined {

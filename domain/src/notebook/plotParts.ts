@@ -3,6 +3,7 @@ import Big from 'big.js';
 import { plantingOn, type Plot } from '../farms/plot';
 import type { Day } from '../values/day';
 import { type Decimal, sum, toDecimal } from '../values/decimal';
+import { remembered } from '../values/remembered';
 
 /** One plot's part of a record. */
 export type PlotPart = {
@@ -21,14 +22,10 @@ export function plotPartsOf(
   split: Split = splitExactly,
 ): PlotPart[] {
   const areas = plots.map((plot) => plantingOn(plot, date).areaHa);
-  const splits = new Map<Decimal, Decimal[]>();
+  const partsOf = remembered((amount: Decimal) => split(amount, areas));
   return plots.map((plot, index) => ({
     plot,
-    shareOf(amount) {
-      if (plots.length === 1) return amount;
-      if (!splits.has(amount)) splits.set(amount, split(amount, areas));
-      return splits.get(amount)?.[index] ?? '0';
-    },
+    shareOf: (amount) => (plots.length === 1 ? amount : (partsOf(amount)[index] ?? '0')),
   }));
 }
 

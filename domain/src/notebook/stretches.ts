@@ -2,6 +2,7 @@ import type { Plot } from '../farms/plot';
 import { periodOf } from '../records/dayRange';
 import { cutRange, isRange } from '../records/rangeParts';
 import type { FieldRecord, RecordBody } from '../records/record';
+import { compareDays } from '../values/day';
 import { cyclesIn } from './cycles';
 
 /** A range is cut wherever one of its plots changes or starts a cycle. Any other record is whole. */
@@ -25,7 +26,7 @@ export function inStretches<Whole extends RecordBody>(
     .flatMap((record): Whole[] =>
       isRange(record) ? stretchesOf(record, plotsOf(record)) : [record],
     )
-    .sort((one, other) => Number(one.date > other.date) - Number(one.date < other.date));
+    .sort((one, other) => compareDays(one.date, other.date));
 }
 
 /** Tells the stretches of one record apart. */

@@ -4,7 +4,7 @@ import type { Geometry, Position } from './geometry';
 
 export type Bounds = [west: number, south: number, east: number, north: number];
 
-const metresPerDegree = 111_195;
+export const metresPerDegree = 111_195;
 
 export function boundsOf(geometry: Geometry): Bounds {
   const [west, south, east, north] = bbox(geometry);

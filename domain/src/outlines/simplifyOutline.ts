@@ -4,8 +4,8 @@ import { truncate } from '@turf/truncate';
 import type { MultiPolygon, Polygon } from 'geojson';
 
 import { type Geometry, geometryShape, mostPointsPerOutline, ringsOf } from './geometry';
+import { metresPerDegree } from './ground';
 
-const degreesPerMetre = 1 / 111_000;
 const mostAreaChange = 0.003;
 
 /** About a metre, or less where a metre would change a small or narrow field's area. */
@@ -17,7 +17,7 @@ const coarseMetres = [2, 5, 10, 25, 50];
 export function simplifyOutline(surveyed: Polygon | MultiPolygon): Geometry | null {
   try {
     const flat = truncate(surveyed, { precision: 7, coordinates: 2 }) as Geometry;
-    const within = (metres: number) => simplify(flat, { tolerance: metres * degreesPerMetre });
+    const within = (metres: number) => simplify(flat, { tolerance: metres / metresPerDegree });
     const surveyedArea = area(flat);
     const keepsArea = (metres: number) =>
       Math.abs(area(within(metres)) / surveyedArea - 1) <= mostAreaChange;

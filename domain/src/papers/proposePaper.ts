@@ -1,5 +1,5 @@
 import { yearsBetweenInspections } from '../farms/machine';
-import { addYears, type Day } from '../values/day';
+import { addYears, type Day, latestDay } from '../values/day';
 import type { PaperBody, PaperKind } from './paper';
 import type { SubjectRow } from './papersOf';
 
@@ -12,10 +12,10 @@ export function proposePaper(subject: SubjectRow | null, today: Day): Proposal {
       return { kind: 'invoice', date: subject.body.date, validUntil: null };
     case 'people': {
       const expiries = subject.body.cards.map(({ expiry }) => expiry);
-      return { kind: 'card', date: today, validUntil: latestOf(expiries) ?? null };
+      return { kind: 'card', date: today, validUntil: latestDay(expiries) };
     }
     case 'machines': {
-      const date = latestOf(subject.body.inspections) ?? today;
+      const date = latestDay(subject.body.inspections) ?? today;
       return { kind: 'inspection', date, validUntil: usualLastDay('inspection', date) };
     }
     case 'records': {
@@ -30,8 +30,4 @@ export function proposePaper(subject: SubjectRow | null, today: Day): Proposal {
 /** Only an inspection's follows from its date. */
 export function usualLastDay(kind: PaperKind | null, date: Day): Day | null {
   return kind === 'inspection' ? addYears(date, yearsBetweenInspections) : null;
-}
-
-function latestOf(days: Day[]): Day | undefined {
-  return [...days].sort().at(-1);
 }

@@ -4,6 +4,7 @@ import type { CampaignBook } from '../notebook/campaignBook';
 import { recordsOfType, type RecordType } from '../records/record';
 import type { Day } from '../values/day';
 import { isWithin } from '../values/period';
+import { remembered } from '../values/remembered';
 
 // Royal Decree 1051/2022, article 4.2.
 
@@ -15,12 +16,8 @@ const fodder = ['grassland', 'forage-legumes', 'forage-maize', 'fodder-beet'];
 
 /** Answers whether fertilising one of the book's plots on a day calls for a plan. */
 export function planDutyIn(book: CampaignBook): (plot: Plot, day: Day) => boolean {
-  const exemptByDay = new Map<Day, boolean>();
-  return (plot, day) => {
-    if (!hasDutyBegun(plot, day)) return false;
-    if (!exemptByDay.has(day)) exemptByDay.set(day, isFarmExempt(book, day));
-    return !exemptByDay.get(day);
-  };
+  const isExemptOn = remembered((day: Day) => isFarmExempt(book, day));
+  return (plot, day) => hasDutyBegun(plot, day) && !isExemptOn(day);
 }
 
 /** On a plot that `hasGrownFodder`, these decide whether the whole farm is exempt. */

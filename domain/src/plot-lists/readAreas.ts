@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
 import { largestPlotHa } from '../farms/plot';
+import { squareMetresPerHectare } from '../records/perHectare';
 import { type Decimal, toDecimal } from '../values/decimal';
 import { readTypedNumber } from '../values/typedNumber';
 import type { Cell } from './sheet';
@@ -8,7 +9,6 @@ import type { Cell } from './sheet';
 /** `choices` is what the cell may mean, where `hectares` is not sure. */
 export type AreaReading = { hectares: Decimal | null; choices: Decimal[] };
 
-const squareMetresPerHectare = 10_000;
 const squareMetres = /\b(m2|metros)\b/;
 const otherUnits = /anegad|fanega|tahull|ferrad|robad|obrad|jornal|\bacres?\b|\((a|areas)\)/;
 const scientificNotation = /^\d([.,]\d{1,15})?e[+-]\d\d?$/i;

@@ -1,4 +1,5 @@
 import { addDays, type Day, isDay } from '../values/day';
+import { preparedOnce } from '../values/preparedOnce';
 import type { ColumnWords } from './readCells';
 
 // prettier-ignore
@@ -27,13 +28,9 @@ export function readAnsweredDay(answer: string): Day | undefined {
   return isDay(answer) ? answer : undefined;
 }
 
-const columnsWithMonthFirst = new WeakMap<Set<string>, boolean>();
-
-function hasMonthFirst(words: Set<string>): boolean {
-  const has = columnsWithMonthFirst.get(words) ?? [...words].some((word) => monthFirst.test(word));
-  columnsWithMonthFirst.set(words, has);
-  return has;
-}
+const hasMonthFirst = preparedOnce((words: Set<string>) =>
+  [...words].some((word) => monthFirst.test(word)),
+);
 
 function dayFrom(year: string, month: string, dayOfMonth: string): Day | undefined {
   const century = year.length === 2 ? (Number(year) < 50 ? '20' : '19') : '';

@@ -7,7 +7,7 @@ import type { ProductLine } from './productLine';
 import type { Mix } from './treatment';
 import { splitSubstances } from './typedSubstances';
 
-function namesCopper(text: string): boolean {
+export function namesCopper(text: string): boolean {
   return /cobre|copper|cupr|bordel|bordeaux/.test(foldText(text));
 }
 

@@ -127,8 +127,8 @@ export function hasNitrogen({ n }: Pick<FertiliserBody, 'n'>): boolean {
   return Number(n) > 0;
 }
 
-export function hasMineralNitrogen({ materialClass, n }: FertiliserBody): boolean {
-  return findFertiliserMaterial(materialClass)?.origin === 'mineral' && Number(n) > 0;
+export function hasMineralNitrogen(body: FertiliserBody): boolean {
+  return findFertiliserMaterial(body.materialClass)?.origin === 'mineral' && hasNitrogen(body);
 }
 
 export function isManure({ materialClass }: Pick<FertiliserBody, 'materialClass'>): boolean {

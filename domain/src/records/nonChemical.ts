@@ -7,6 +7,7 @@ import { idShape } from '../values/id';
 import type { Saved } from '../values/saved';
 import { nameShape } from '../values/text';
 import { envelopeShape } from './envelope';
+import { squareMetresPerHectare } from './perHectare';
 import { efficacies, justifications } from './treatment';
 
 export const nonChemicalMeasures = [
@@ -61,8 +62,6 @@ export const longestMdfNumber = 10;
 export function takesMdfNumber(measure: NonChemicalBody['measure'] | null): boolean {
   return measure === 'natural-enemies' || measure === 'banker-plants' || measure === 'traps';
 }
-
-const squareMetresPerHectare = 10_000;
 
 export type CountUnit = 'units' | 'units/ha' | 'units/m2';
 

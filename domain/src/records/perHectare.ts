@@ -2,6 +2,8 @@ import Big from 'big.js';
 
 import { type Decimal, toDecimal } from '../values/decimal';
 
+export const squareMetresPerHectare = 10_000;
+
 export function perHectare(amount: Decimal, areaHa: Decimal): Decimal {
   return toDecimal(new Big(amount).div(areaHa));
 }

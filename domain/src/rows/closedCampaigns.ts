@@ -10,7 +10,7 @@ import { adviceIn } from '../recommendations/recommendation';
 import { partIn } from '../records/recordParts';
 import type { Day } from '../values/day';
 import { isWithin, type Period } from '../values/period';
-import type { BodyOf, TableName } from './tables';
+import type { Bodies, TableName } from './tables';
 
 /** `before` is what the row's last version left, by `bodyLeftBy`. A deletion's `after` is null. */
 export type RowEdit<Body> = { rowId: string; before: Body | null; after: Body | null };
@@ -41,8 +41,6 @@ export function closedCampaignRefusing<Table extends TableName>(
     ) ?? null
   );
 }
-
-type Bodies = { [Table in TableName]: BodyOf<Table> };
 
 /** `isCited` is of the edited row, in the campaign at hand. */
 type Around = FarmLookups & { isCited(): boolean };

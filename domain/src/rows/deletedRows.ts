@@ -1,9 +1,7 @@
 import { statesOf, withStates } from '../farms/plotStates';
-import type { BodyOf, TableName } from './tables';
+import type { Bodies, TableName } from './tables';
 
 // One phone may delete a row while another cites it, and both changes are accepted.
-
-type Bodies = { [Table in TableName]: BodyOf<Table> };
 
 const asArchived: { [Table in TableName]?: (body: Bodies[Table]) => Bodies[Table] } = {
   // On all its days, so that only a record can bring it into a campaign.

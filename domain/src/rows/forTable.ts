@@ -1,7 +1,5 @@
 import type { Day } from '../values/day';
-import type { BodyOf, TableName } from './tables';
-
-type Bodies = { [Table in TableName]: BodyOf<Table> };
+import type { Bodies, TableName } from './tables';
 
 /** One function for each table, so that the compiler asks for a new table's. */
 export type ByTable<Result, Rest extends unknown[]> = {

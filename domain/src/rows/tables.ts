@@ -46,6 +46,7 @@ export type TableName = keyof typeof bodyShapes;
 export const tableNames = Object.keys(bodyShapes) as TableName[];
 
 export type BodyOf<Table extends TableName> = (typeof bodyShapes)[Table]['infer'];
+export type Bodies = { [Table in TableName]: BodyOf<Table> };
 export type RowOf<Table extends TableName> = Saved<BodyOf<Table>>;
 
 /** One version of a row, as the server took it. A deletion has the body that it deleted. */

@@ -1,7 +1,6 @@
 import Big from 'big.js';
 
 import { type DoseUnit, doseUnitFacts, type Measure } from '../catalogue/doseUnit';
-import { overArea } from '../records/perHectare';
 import { type Decimal, toDecimal } from '../values/decimal';
 
 type Dose = { doseValue: Decimal; doseUnit: DoseUnit };
@@ -18,10 +17,6 @@ export function totalProductOf({ doseValue, doseUnit }: Dose, quantity: Decimal)
 export function treatedQuantityOf(line: Dose & { totalProduct: Decimal }): Decimal {
   const { factor } = doseUnitFacts[line.doseUnit];
   return toDecimal(new Big(line.totalProduct).div(line.doseValue).div(factor));
-}
-
-export function sprayVolumeOf(litresPerHa: Decimal, areaHa: Decimal): Decimal {
-  return overArea(litresPerHa, areaHa);
 }
 
 /** Dispensers, seed dressings and fumigants never see the sprayer's tank. */

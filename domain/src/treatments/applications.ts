@@ -6,6 +6,7 @@ import { cycleOn } from '../notebook/cycles';
 import { bareNumber, isSameProduct, type NamedProduct } from '../records/sameProduct';
 import type { Treatment } from '../records/treatment';
 import { type Day, yearOf } from '../values/day';
+import { lowest } from '../values/extremes';
 import { groupBy } from '../values/groupBy';
 import { isWithin, type Period } from '../values/period';
 import { type ChosenUse, copiedUseOf } from './copiedUse';
@@ -77,7 +78,7 @@ export function applicationsLeftIn(around: Surroundings): ApplicationsLeft {
           leftOf,
         )
       : [use.maxApps, use.maxAppsPerCycle, use.maxAppsPerYear];
-    return leastOf(left);
+    return lowest(left);
   };
 }
 
@@ -85,7 +86,7 @@ export function applicationsLeftIn(around: Surroundings): ApplicationsLeft {
 export function countsOf(use: Counts): Pick<Allowance, 'per' | 'most'>[] {
   const within = (per: CountedPer, most: number | null) => (most === null ? [] : [{ per, most }]);
   return [
-    ...within('cycle', leastOf([use.maxApps, use.maxAppsPerCycle])),
+    ...within('cycle', lowest([use.maxApps, use.maxAppsPerCycle])),
     ...within('year', countWordingOf(use).mostInYear),
   ];
 }
@@ -100,9 +101,4 @@ function allowancesUnder(use: Counts, product: NamedProduct, around: Surrounding
       }),
     )
     .sort((one, other) => leftOf(one) - leftOf(other));
-}
-
-function leastOf(counts: (number | null)[]): number | null {
-  const known = counts.filter((count) => count !== null);
-  return known.length > 0 ? Math.min(...known) : null;
 }

@@ -7,6 +7,7 @@ import { type FertiliserBody, fertiliserUnitFacts } from '../records/fertiliser'
 import { overArea } from '../records/perHectare';
 import type { TreatmentBody } from '../records/treatment';
 import { type Decimal, sum, toDecimal } from '../values/decimal';
+import { highest, lowest } from '../values/extremes';
 import { groupBy } from '../values/groupBy';
 import { doseRangeOf } from './blocks/doseOutOfRange';
 import type { DoseRange } from './findings';
@@ -85,18 +86,12 @@ export function tankWith({ tankVolumeL, lines }: Tank, feeds: Feed[]): Tank {
   return { tankVolumeL, lines: [...lines, ...feeds.map((feed) => feedInTank(feed, tankVolumeL))] };
 }
 
-/** The doses that every one of the uses allows. Null where they share none. */
+/** The doses that every use allows, down to the labels' lower ones only if need be. Null where they share none. */
 export function doseOnEveryCrop(uses: AuthorisedUse[]): DoseRange | null {
-  const highest = (doses: (number | null)[]) => Math.max(0, ...doses.map((dose) => dose ?? 0));
-  const most = Math.min(...uses.map(({ doseMax }) => doseMax ?? Infinity));
-  const usualFloor = highest(uses.map(({ doseMin }) => doseMin));
-  const least =
-    usualFloor <= most ? usualFloor : highest(uses.map((use) => doseRangeOf(use).doseMin));
-  if (least > most) return null;
-
-  return {
-    doseMin: least || null,
-    doseMax: most === Infinity ? null : most,
-    unit: uses[0]?.unit ?? null,
-  };
+  const doseMax = lowest(uses.map((use) => use.doseMax));
+  const floors = [uses, uses.map(doseRangeOf)].map((ranges) =>
+    highest(ranges.map((range) => range.doseMin)),
+  );
+  const doseMin = floors.find((floor) => (floor ?? 0) <= (doseMax ?? Infinity));
+  return doseMin === undefined ? null : { doseMin, doseMax, unit: uses[0]?.unit ?? null };
 }

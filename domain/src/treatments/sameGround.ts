@@ -5,6 +5,7 @@ import type { Treatment } from '../records/treatment';
 import type { Day } from '../values/day';
 import { type Decimal, sum } from '../values/decimal';
 import { isWithin } from '../values/period';
+import { remembered } from '../values/remembered';
 import { type CountedPer, periodOf } from './applications';
 import type { Job, Surroundings } from './surroundings';
 
@@ -20,7 +21,6 @@ export function onSameGround(
   around: Surroundings,
   per?: CountedPer,
 ): Treatment[][] {
-  const untreated = new Map<Spread, Big>();
   const areaOf = (plotIds: string[], day: Day) =>
     new Big(
       areaOn(
@@ -29,12 +29,10 @@ export function onSameGround(
       ),
     );
 
-  function leftOutBy(spread: Spread): Big {
-    const hectares =
-      untreated.get(spread) ?? areaOf(spread.plotIds, spread.date).minus(spread.areaHa);
-    untreated.set(spread, hectares);
+  const leftOutBy = remembered((spread: Spread) => {
+    const hectares = areaOf(spread.plotIds, spread.date).minus(spread.areaHa);
     return hectares.gt(0) ? hectares : new Big(0);
-  }
+  });
 
   /** They meet while all that they left out is less than the plots that they share. */
   function mustMeet(spreads: Spread[]): boolean {

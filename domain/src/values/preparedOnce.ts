@@ -1,12 +1,12 @@
-/** Building a query costs far more than running it, so busy paths prepare theirs once. */
-export function preparedOnce<Database extends object, Statements>(
-  prepare: (db: Database) => Statements,
-): (db: Database) => Statements {
-  const byDatabase = new WeakMap<Database, Statements>();
+/** Like `remembered`, for as long as the object lives: a database's queries, a list's index. */
+export function preparedOnce<Source extends object, Prepared>(
+  prepare: (source: Source) => Prepared,
+): (source: Source) => Prepared {
+  const bySource = new WeakMap<Source, Prepared>();
 
-  return (db) => {
-    const statements = byDatabase.get(db) ?? prepare(db);
-    byDatabase.set(db, statements);
-    return statements;
+  return (source) => {
+    const prepared = bySource.get(source) ?? prepare(source);
+    bySource.set(source, prepared);
+    return prepared;
   };
 }

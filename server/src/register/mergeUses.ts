@@ -1,10 +1,13 @@
 import type { AuthorisedUse, Label, Quotes } from '@notebook/domain/catalogue/release';
+import { hasParts, type Parts } from '@notebook/domain/records/job';
+import { highest, lowest } from '@notebook/domain/values/extremes';
+import { groupBy } from '@notebook/domain/values/groupBy';
 
 import type { Cautions } from './readCautions';
-import { highest, highestOfAll, lowest, lowestOfAll } from './text/numbers';
+import { highestOfAll, lowestOfAll } from './text/numbers';
 import { spanningWindow } from './text/stageWindows';
 
-type Rows = [AuthorisedUse, ...AuthorisedUse[]];
+type Rows = Parts<AuthorisedUse>;
 
 /** What a user tells two uses apart by. */
 // prettier-ignore
@@ -19,20 +22,17 @@ const identity = [
  * stay apart, for the user to pick.
  */
 export function mergeUses(uses: AuthorisedUse[]): AuthorisedUse[] {
-  const groups = new Map<string, Rows>();
-  for (const use of uses) {
-    const key = JSON.stringify(identity.map((name) => use[name]));
-    const rows = groups.get(key);
-    groups.set(key, rows ? [...rows, use] : [use]);
-  }
-  return [...groups.values()].map((rows) => (rows.length > 1 ? mergeRows(rows) : rows[0]));
+  const groups = groupBy(uses, (use) => JSON.stringify(identity.map((name) => use[name])));
+  return [...groups.values()]
+    .filter(hasParts)
+    .map((rows) => (rows.length > 1 ? mergeRows(rows) : rows[0]));
 }
 
 function mergeRows(rows: Rows): AuthorisedUse {
   return {
     ...rows[0],
-    maxAppsPerCycle: highest(rows.flatMap((row) => row.maxAppsPerCycle ?? [])),
-    maxAppsPerYear: highest(rows.flatMap((row) => row.maxAppsPerYear ?? [])),
+    maxAppsPerCycle: highest(rows.map((row) => row.maxAppsPerCycle)),
+    maxAppsPerYear: highest(rows.map((row) => row.maxAppsPerYear)),
     ...mergeCautions(rows),
     label: mergeLabels(rows.map(({ label }) => label)),
   };
@@ -46,9 +46,9 @@ function mergeCautions(rows: Rows): Cautions {
     volumeMaxLHa: highestOfAll(all('volumeMaxLHa')),
   };
   const limits = {
-    lowestDose: lowest(rows.flatMap((row) => row.lowestDose ?? [])),
+    lowestDose: lowest(all('lowestDose')),
     everyYears: lowestOfAll(all('everyYears')),
-    maxPerSeasonHa: highest(rows.flatMap((row) => row.maxPerSeasonHa ?? [])),
+    maxPerSeasonHa: highest(all('maxPerSeasonHa')),
     maxCopperPerYear: highestOfAll(all('maxCopperPerYear')),
     sulphurOilGapDays: lowestOfAll(all('sulphurOilGapDays')),
     sharedCount: rows[0].sharedCount,

@@ -11,7 +11,6 @@ import type { FindPestCode } from './pestCodes';
 import { readTerms, type Terms } from './readTerms';
 import { type RegisterProduct, type RegisterUse, substancesOf } from './registerFile';
 import { note, noteUnknowns, type Report } from './report';
-import { remembered } from './text/remembered';
 import { sentencesOf } from './text/sentences';
 
 export type Reading = { findPestCode: FindPestCode; report: Report };
@@ -82,13 +81,16 @@ function termsReaderFor(entry: RegisterProduct) {
 
   return (row: RegisterUse, crop: string): Terms[] => {
     const { Agente, CodigoAgente, MetodoAplicacion, ...words } = row;
-    return remembered(termsRead, Object.values(words).join('\0'), () =>
+    const key = Object.values(words).join('\0');
+    const terms =
+      termsRead.get(key) ??
       readTerms(row, {
         crop,
         use: sentencesOf(row.CondicionamientoEspecifico),
         product,
         substances,
-      }),
-    );
+      });
+    termsRead.set(key, terms);
+    return terms;
   };
 }

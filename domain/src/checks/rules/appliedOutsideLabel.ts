@@ -3,7 +3,7 @@ import { recordsOfType } from '../../records/record';
 import type { Treatment } from '../../records/treatment';
 import { type Breach, limitBreach } from '../findings';
 
-export function isOffLabel({ lines }: Treatment): boolean {
+function isOffLabel({ lines }: Treatment): boolean {
   return lines.some(
     ({ origin }) => origin.kind === 'outside' && origin.reason === 'applied-outside-label',
   );

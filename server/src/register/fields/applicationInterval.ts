@@ -1,7 +1,7 @@
+import { highest } from '@notebook/domain/values/extremes';
 import { foldText } from '@notebook/domain/values/text';
 
 import { type Conditions, type Figure, narrowerFigures, statedFigures } from '../text/figures';
-import { highest } from '../text/numbers';
 import { periodPattern, toDays } from '../text/periods';
 
 const firstNumber = /\d+/;

@@ -1,8 +1,8 @@
+import { lowest } from '@notebook/domain/values/extremes';
 import { foldText } from '@notebook/domain/values/text';
 
 import { countOf, isCountLimit, statedCount } from '../text/counts';
 import { type Conditions, type Figure, narrowerFigures, statedFigures } from '../text/figures';
-import { lowest } from '../text/numbers';
 import { highestOf } from '../text/quoted';
 
 /** `3`, `max. 3`, `1-3`, `1-(3)` or `1 o 2`, but not `8 h/noche`. */

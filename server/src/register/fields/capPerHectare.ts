@@ -1,3 +1,5 @@
+import { highest, lowest } from '@notebook/domain/values/extremes';
+
 import { amountOf, amountPerHectare, isProductAmount } from '../text/amounts';
 import {
   type Conditions,
@@ -6,7 +8,7 @@ import {
   preferring,
   statedFigures,
 } from '../text/figures';
-import { highest, lowest, readNumber } from '../text/numbers';
+import { readNumber } from '../text/numbers';
 import { type Dose, isInUnit, statedDose } from './dose';
 
 /**

@@ -1,10 +1,9 @@
-import { foldText } from '@notebook/domain/values/text';
+import { namesCopper } from '@notebook/domain/records/copper';
 
 import { amountOf } from '../text/amounts';
 import { type Conditions, type Figure, statedFigures } from '../text/figures';
 import { numberPattern } from '../text/numbers';
 import { highestOf, type Quoted } from '../text/quoted';
-import { copperCompound } from '../text/substances';
 
 const amountOfMetal = new RegExp(
   String.raw`(?<to>${numberPattern}) ?(?<unit>kg?|g|l)(?:(?: de | |/)(?<metal>cu|cobre|s\.a)\b|/ha\b)`,
@@ -16,7 +15,7 @@ const aboutCopper = /\b(cobre|cu)\b(?!.*(producto|\($))/;
 
 /** Kilos of the metal on a hectare in a year. */
 export function readMaxCopperPerYear(conditions: Conditions): Quoted<number> | null {
-  const isAllCopper = () => conditions.substances.every((name) => isCopper(name));
+  const isAllCopper = () => conditions.substances.every(namesCopper);
 
   function isYearlyCopper({ groups, before, after }: Figure): boolean {
     if (!yearAfter.test(after) && !yearBefore.test(before)) return false;
@@ -24,8 +23,4 @@ export function readMaxCopperPerYear(conditions: Conditions): Quoted<number> | n
     return /^ y ano de (cu|cobre)\b/.test(after) || aboutCopper.test(before);
   }
   return highestOf(statedFigures(conditions, amountOfMetal, isYearlyCopper), amountOf);
-}
-
-function isCopper(name: string): boolean {
-  return copperCompound.test(foldText(name));
 }

@@ -1,10 +1,11 @@
 import type { DoseUnit } from '@notebook/domain/catalogue/doseUnit';
 import type { AuthorisedUse } from '@notebook/domain/catalogue/release';
+import { highest, lowest } from '@notebook/domain/values/extremes';
 import Big from 'big.js';
 
 import { isProductAmount } from '../text/amounts';
 import { type Conditions, type Figure, narrowerFigures } from '../text/figures';
-import { highest, lowest, rangePattern, readNumber } from '../text/numbers';
+import { rangePattern, readNumber } from '../text/numbers';
 import { readDoseUnit } from './doseUnit';
 
 export type Dose = Pick<AuthorisedUse, 'doseMin' | 'doseMax' | 'unit'>;

@@ -1,7 +1,7 @@
 import type { SafetyDays } from '@notebook/domain/catalogue/release';
+import { highest } from '@notebook/domain/values/extremes';
 
 import { type Conditions, figuresIn } from '../text/figures';
-import { highest } from '../text/numbers';
 import { periodPattern, toDays } from '../text/periods';
 
 const livestockEntry = /entrada de.{0,15}(ganado|animales)|\bpast(ar|e|en|oreo|orear)\b/;

@@ -2,14 +2,14 @@ import { type ProductKind, productKinds } from '@notebook/domain/catalogue/relea
 
 import type { RegisterUse } from '../registerFile';
 
-/** Branches of the register's pest tree. Mites go with insects, and bacteria with fungi. */
+/** Branches of the register's pest tree. Mosses go with weeds, mites with insects, and bacteria with fungi. */
 const branches: [ProductKind, RegExp][] = [
   ['herbicide', /^[1-5](\.|$)/],
   ['insecticide', /^6(\.|$)/],
   ['fungicide', /^[89](\.|$)/],
 ];
 
-function kindOf({ CodigoAgente: code }: RegisterUse): ProductKind {
+export function kindOf({ CodigoAgente: code }: RegisterUse): ProductKind {
   return branches.find(([, branch]) => branch.test(code))?.[0] ?? 'other';
 }
 

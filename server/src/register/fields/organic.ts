@@ -5,9 +5,8 @@ import {
 } from '@notebook/domain/catalogue/organic';
 
 import { type RegisterProduct, type RegisterUse, substancesOf } from '../registerFile';
+import { kindOf } from './kinds';
 
-/** The first five branches of the pest tree are weeds, ferns, algae, mosses and liverworts. */
-const plantPests = /^[1-5](\.|$)/;
 /** Vapour releasers, aerosol puffers and ready baits. */
 const deviceFormulations = /\[(VP|AE|RB)\]/;
 const deviceUnits = /^(trampa|dif|dispensador|espiral|uds)/i;
@@ -24,7 +23,7 @@ function purposeOf(product: RegisterProduct, row: RegisterUse): Purpose {
   return {
     crop: row.Cultivo,
     pest: row.Agente,
-    againstWeeds: plantPests.test(row.CodigoAgente),
+    againstWeeds: kindOf(row) === 'herbicide',
     inDevice:
       deviceFormulations.test(product.DATOSPRODUCTO.Formulado) ||
       deviceUnits.test(row['Unidad Medida dosis']),

@@ -1,8 +1,8 @@
 import type { SafetyDays } from '@notebook/domain/catalogue/release';
+import { highest } from '@notebook/domain/values/extremes';
 import { foldText } from '@notebook/domain/values/text';
 
 import { type Conditions, type Figure, figuresIn, holdsFor, holdsIn } from '../text/figures';
-import { highest } from '../text/numbers';
 import { periodPattern, toDays } from '../text/periods';
 import { tidy, toSentence } from '../text/sentences';
 

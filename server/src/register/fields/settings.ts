@@ -1,12 +1,12 @@
 import { type Setting, settings } from '@notebook/domain/catalogue/release';
 import { findCrop } from '@notebook/domain/crops/crops';
+import { remembered } from '@notebook/domain/values/remembered';
 import { foldText } from '@notebook/domain/values/text';
 
 import type { RegisterUse } from '../registerFile';
 import { cropsIn } from '../text/cropMentions';
 import { overlaps } from '../text/cropNames';
 import { type Figure, figuresIn, holdsFor, ownFiguresFor, type Wording } from '../text/figures';
-import { remembered } from '../text/remembered';
 import { type Sentence, toSentence } from '../text/sentences';
 import { onlySettingIn, settingList } from '../text/settingMentions';
 
@@ -57,11 +57,11 @@ const allButSome = /todos los usos[^,]* aire libre, excepto/;
  * remark about those crops.
  */
 const shortestList = 6;
-const cropsBySentence = new Map<string, string[]>();
+const cropsInSentence = remembered(cropsIn);
 
 /** The product says which of its crops may be in a greenhouse, and this is not one of them. */
 function isLeftOutOfGreenhouses({ crop, product }: Wording): boolean {
-  const cropsOf = ({ text }: Sentence) => remembered(cropsBySentence, text, () => cropsIn(text));
+  const cropsOf = ({ text }: Sentence) => cropsInSentence(text);
   const isOnlyAbout = (setting: Setting) => (sentence: Sentence) =>
     (onlySettingIn(sentence.text) ?? sentence.setting) === setting;
   const hasListFor = (setting: Setting) =>

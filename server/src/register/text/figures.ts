@@ -1,9 +1,10 @@
 import type { Setting } from '@notebook/domain/catalogue/release';
 import { isAmongCrops } from '@notebook/domain/crops/crops';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
+import { remembered } from '@notebook/domain/values/remembered';
 
 import { overlaps } from './cropNames';
 import { spanOf, subjectsOf } from './mentions';
-import { remembered } from './remembered';
 import type { Sentence } from './sentences';
 
 /** The conditions of a use and of its product, and the crop that they are being read for. */
@@ -29,12 +30,12 @@ export type Figure = {
 export const onlySometimes = /\b(si|cuando|caso de)\b/;
 
 /** Caches each search, because a product's conditions are shared by its hundreds of uses. */
-const searches = new WeakMap<Sentence[], Map<RegExp, Figure[]>>();
+const searchOf = preparedOnce((sentences: Sentence[]) =>
+  remembered((pattern: RegExp) => findFigures(sentences, pattern)),
+);
 
 export function figuresIn(sentences: Sentence[], pattern: RegExp): Figure[] {
-  if (sentences.length === 0) return [];
-  const found = remembered(searches, sentences, () => new Map<RegExp, Figure[]>());
-  return remembered(found, pattern, () => findFigures(sentences, pattern));
+  return sentences.length === 0 ? [] : searchOf(sentences)(pattern);
 }
 
 function findFigures(sentences: Sentence[], pattern: RegExp): Figure[] {

@@ -1,3 +1,5 @@
+import { highest, lowest } from '@notebook/domain/values/extremes';
+
 /** Pieces of patterns, for text that `foldText` has folded. */
 export const numberPattern = String.raw`\d+(?:[.,]\d+)*`;
 
@@ -29,14 +31,6 @@ export function readNumber(text: string): number {
 
   const ungrouped = groupedThousands.test(text) ? text.replaceAll('.', '') : text;
   return Number(ungrouped.replace(',', '.'));
-}
-
-export function highest(numbers: number[]): number | null {
-  return numbers.length === 0 ? null : Math.max(...numbers);
-}
-
-export function lowest(numbers: number[]): number | null {
-  return numbers.length === 0 ? null : Math.min(...numbers);
 }
 
 /** Null stands for no limit, so one null lifts the others. */

@@ -1,10 +1,10 @@
 import type { Setting } from '@notebook/domain/catalogue/release';
+import { remembered } from '@notebook/domain/values/remembered';
 import { foldText } from '@notebook/domain/values/text';
 
 import { type Audience, audienceOf, withoutAmateurRemarks } from './audience';
 import { cropMentions } from './cropMentions';
 import type { Mention } from './mentions';
-import { remembered } from './remembered';
 import { onlySettingIn, settingMentions } from './settingMentions';
 
 export type Sentence = {
@@ -39,13 +39,11 @@ const bullet = /^[^\p{L}\d(]+/u;
 const leavesOut = /\b(excepto|no incluye) (tipo )?$|^debido al riesgo(?!.* dosis)/;
 const listOfFigures = /: *(\n\s*[•·-]\s*\d.*)+/g;
 
-/** The same words come up all over the register, since many products are copies of another. */
-const textsRead = new Map<string, Sentence[]>();
-
-/** What the conditions tell a professional, without what they tell home gardeners. */
-export function sentencesOf(conditions: string): Sentence[] {
-  return remembered(textsRead, conditions, () => readSentences(conditions));
-}
+/**
+ * What the conditions tell a professional, without what they tell home gardeners. The same words come
+ * up all over the register, since many products are copies of another.
+ */
+export const sentencesOf = remembered(readSentences);
 
 function readSentences(conditions: string): Sentence[] {
   return tidy(conditions)

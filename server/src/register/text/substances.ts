@@ -1,7 +1,5 @@
 import { foldText } from '@notebook/domain/values/text';
 
-export const copperCompound = /cobre|cupr|bordeles/;
-
 /** Labels spell a substance in several ways, such as "oxatiapiprolin" and "oxathiapiprolin". */
 const lettersThatAgree = 4;
 

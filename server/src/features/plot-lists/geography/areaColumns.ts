@@ -1,10 +1,10 @@
 import type { Cell } from '@notebook/domain/plot-lists/sheet';
+import { squareMetresPerHectare } from '@notebook/domain/records/perHectare';
 import { foldText } from '@notebook/domain/values/text';
 import { readTypedNumber } from '@notebook/domain/values/typedNumber';
 
 export type Column = { heading: string; cells: Cell[] };
 
-const squareMetresPerHectare = 10_000;
 const areaHeading = /^(sup|area|surface)/;
 const statedUnit = /[\s_([]*(?<![a-z])(has?|hect[aá]re[ae]s?|m2|m²)[)\]]?$/i;
 
