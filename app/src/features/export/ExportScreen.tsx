@@ -53,15 +53,22 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
   const local = useLocalData();
   const { shareSheet, printer } = useServices();
   const [format, setFormat] = useState<ExportFormat>('pdf');
-  const [csvType, setCsvType] = useState<RecordType | 'store' | 'all'>('treatment');
+  const [chosenRegister, setRegister] = useState<RecordType | 'store' | 'all'>('treatment');
 
   const campaigns = useFarmQuery(readCampaignsInUse, farmId, useToday());
   const book = useFarmQuery(readCampaignBook, farmId, campaignId);
   const isPartial = useFarmQuery(isFarmPartial, farmId);
   const keepsStore = useFarmQuery(hasStoreBy, farmId, book?.campaign.end ?? '');
   const pestCodes = usePestCodes();
-  // The store may not have begun in the campaign that is chosen next.
-  const register = csvType === 'store' && !keepsStore ? 'treatment' : csvType;
+  const registers = [
+    ...optionsOf(book ? csvTypesIn(book) : [], (type) => t(`terms.recordTypes.${type}`)),
+    ...(keepsStore ? [{ value: 'store' as const, label: t('inStore.balance') }] : []),
+    { value: 'all' as const, label: t('exporting.allRegisters') },
+  ];
+  // The campaign that is chosen next may lack it.
+  const register = registers.some(({ value }) => value === chosenRegister)
+    ? chosenRegister
+    : 'treatment';
   const siex = useMemo(
     () => (book && format === 'siex' ? readSiex(local.db, book, pestCodes) : null),
     [local, book, format, pestCodes],
@@ -93,11 +100,6 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
   if (book === null) return <GoneScreen />;
   if (isPartial) return <PartialFarmScreen title={t('farms.export')} />;
 
-  const csvTypes = [
-    ...optionsOf(csvTypesIn(book), (type) => t(`terms.recordTypes.${type}`)),
-    ...(keepsStore ? [{ value: 'store' as const, label: t('inStore.balance') }] : []),
-    { value: 'all' as const, label: t('exporting.allRegisters') },
-  ];
   const mend = () => navigation.navigate('NotebookCheck', { farmId, campaignId, forSiex: true });
   const footer = (
     <Button
@@ -129,9 +131,9 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
             {format === 'csv' && (
               <SelectField
                 label={t('exporting.register')}
-                options={csvTypes}
+                options={registers}
                 value={register}
-                onChange={setCsvType}
+                onChange={setRegister}
               />
             )}
             {siex && <SiexSummary siex={siex} onMend={mend} />}

@@ -150,3 +150,12 @@ describe('a phone that starts offline with part of a farm', () => {
     expect(screen.getByText('Export and share')).toBeDisabled();
   });
 });
+
+test('a register that the next campaign chosen lacks gives way to the treatments', async () => {
+  const phone = await openFarm({ records: [aHarvest(), anIrrigation({ date: '2026-06-01' })] });
+
+  for (const name of ['Export', 'CSV', 'Register', 'Harvest', '2026', 'Export and share'])
+    await tap(name);
+
+  expect((await sharedFileOf(phone)).name).toBe('la-vega-2026-tratamiento.csv');
+});
