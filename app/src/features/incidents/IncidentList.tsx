@@ -10,6 +10,7 @@ import { useLocalData } from '../../database/localData';
 import { readIncidents } from '../../database/queries/incidents';
 import { useFarmQuery, useRow } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
+import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import { AddButton, addButtonClearance } from '../../ui/AddButton';
@@ -34,6 +35,7 @@ export function IncidentList({
   const { navigate } = useNavigation();
   const { shareSheet } = useServices();
   const { db } = useLocalData();
+  const attempt = useAttempt();
   const { may } = useMembers(farmId);
   const found = useFarmQuery(readIncidents, farmId, campaign);
   const withPhotos = useStateWithPhotos(farmId);
@@ -53,7 +55,7 @@ export function IncidentList({
               <Button
                 icon="share-variant-outline"
                 label={t('incidents.shareAll')}
-                onPress={share}
+                onPress={() => attempt(share)}
               />
             </Column>
           ) : null

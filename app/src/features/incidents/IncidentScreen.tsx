@@ -127,7 +127,11 @@ function IncidentDetail({ incident, stored }: Record<'incident' | 'stored', Inci
       )}
       <OthersEntryNotice farmId={farmId} table="incidents" rows={[stored]} />
       <SideBySide>
-        <Button icon="share-variant-outline" label={t('common.share')} onPress={share} />
+        <Button
+          icon="share-variant-outline"
+          label={t('common.share')}
+          onPress={() => attempt(share)}
+        />
         {mayEdit && (
           <Button
             icon="pencil-outline"

@@ -12,6 +12,7 @@ import {
   threePlots,
 } from '../../../../test/support/phone/journeys';
 import { newPhoto } from '../../../../test/support/serverFarm';
+import { wordsIn } from '../../i18n/useWords';
 
 async function startIncident() {
   for (const name of ['Incidents', 'New incident', 'Disease', 'Severe']) await tap(name);
@@ -49,6 +50,15 @@ test('a campaign’s incidents are shared as one text, the most severe first', a
   expect(phone.shareSheet.shareText.mock.lastCall[0]).toMatch(
     /^Incidents at La Vega, campaign 2027.*Hail.*Aphids/s,
   );
+});
+
+test('a share sheet that fails to open is said to', async () => {
+  const phone = await openFarm({ incidents: [anIncident()] });
+  phone.shareSheet.shareText.mockRejectedValue(new Error('No share sheet'));
+
+  for (const name of ['Incidents', 'Aphids on the ears', 'Share']) await tap(name);
+
+  expect(await see(wordsIn.en.t('common.failed'))).toBeOnTheScreen();
 });
 
 describe('photos', () => {
