@@ -43,8 +43,10 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
   const { purpose, mix, around } = assistant;
   const toMany = useSendToMany(assistant, draft);
   const isToMany = isForMany(purpose);
-  const { plans, progress, sentCount } = toMany;
-  const count = isToMany ? toMany.chosen.length : 1;
+  const { plans, progress, sentFarmIds, chosen } = toMany;
+  const farmIds = isForMany(purpose)
+    ? [...sentFarmIds, ...chosen.map(({ farmId }) => farmId)]
+    : [purpose.farmId];
   const verdict = verdictOn(assistant);
 
   const form = useDraftForm(draft, {
@@ -60,9 +62,8 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
           signer,
         );
 
-      const farmIds = (isForMany(purpose) ? toMany.chosen : [purpose]).map(({ farmId }) => farmId);
       const unreached = countUnreached(local.db, local.userId, farmIds);
-      const reached = sentCount + count - unreached;
+      const reached = farmIds.length - unreached;
       const news = [
         reached > 0 && sentWords(reached),
         unreached > 0 && t('followUp.noApp', { count: unreached }),
@@ -76,7 +77,7 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
       kind="main"
       icon="send"
       label={t('messages.send')}
-      disabled={signer === null || sentCount + count === 0 || (isToMany && plans === null)}
+      disabled={signer === null || farmIds.length === 0 || (isToMany && plans === null)}
       onPress={send}
     />
   );
@@ -103,14 +104,17 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
         />
       </SideBySide>
       <TextField multiline label={t('recommendations.reason')} {...form.field('reason')} />
-      {sentCount > 0 && (
-        <Notice tone="good" text={t('recommendations.alreadySent', { count: sentCount })} />
+      {sentFarmIds.length > 0 && (
+        <Notice
+          tone="good"
+          text={t('recommendations.alreadySent', { count: sentFarmIds.length })}
+        />
       )}
       {isToMany && plans === null && (
         <LoadingState text={t('recommendations.checking', progress)} />
       )}
       {isToMany && plans && <ClientChecklist plans={plans} {...form.field('skippedFarmIds')} />}
-      {plans && sentCount + count === 0 && (
+      {plans && farmIds.length === 0 && (
         <Notice tone="warning" text={t('recommendations.nobody')} />
       )}
     </StepScreen>

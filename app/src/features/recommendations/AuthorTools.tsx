@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 
 import { useLockingCampaign } from '../../components/farms/useLockingCampaign';
-import { useMembers } from '../../components/farms/useMembers';
 import { useLocalData } from '../../database/localData';
 import { markDeclineSeen, readCopiesById } from '../../database/queries/sentAdvice';
 import { useLiveQuery } from '../../database/useLiveQuery';
@@ -34,10 +33,9 @@ export function DeliveryNotice({ recommendation: { id, revision } }: Props): Rea
 }
 
 export function AuthorTools({ recommendation }: Props): ReactNode {
-  const { id, farmId, batchId } = recommendation;
+  const { id, batchId } = recommendation;
   const { t } = useWords();
   const navigation = useNavigation();
-  const { may } = useMembers(farmId);
   const isLocked = useLockingCampaign('recommendations', recommendation) !== null;
   const copies = useLiveQuery(readCopiesById, [id]);
 
@@ -51,7 +49,7 @@ export function AuthorTools({ recommendation }: Props): ReactNode {
           }
         />
       )}
-      {may('recommend') && !isLocked && (
+      {!isLocked && (
         <WithdrawButton advice={recommendation} copies={copies} onWithdrawn={navigation.goBack} />
       )}
     </>

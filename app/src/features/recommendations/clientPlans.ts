@@ -2,7 +2,7 @@ import { growingOf } from '@notebook/domain/farms/growing';
 import { areaOn, plantingOn, type Plot } from '@notebook/domain/farms/plot';
 import { sharesPlot } from '@notebook/domain/records/envelope';
 import type { Mix } from '@notebook/domain/records/treatment';
-import type { Verdict } from '@notebook/domain/treatments/checkTreatment';
+import { checkTreatment, type Verdict } from '@notebook/domain/treatments/checkTreatment';
 import type { Block, TreatmentFinding } from '@notebook/domain/treatments/findings';
 
 import { finishMix } from '../../assistant/finishMix';
@@ -26,11 +26,16 @@ export function isChosen({ farmId, mix }: ClientPlan, skippedFarmIds: string[]):
   return mix !== null && !skippedFarmIds.includes(farmId);
 }
 
+/** All that a plan takes from the assistant. Being plain values, they can be compared. */
+export type AdvisedMix = Pick<MixView, 'spread' | 'growing' | 'products'> & {
+  values: Pick<MixView['values'], 'date' | 'lines'>;
+};
+
 /** Checks the mix on each of a client's plots alone, and scales it to those that may have it. */
 export function readClientPlan(
   db: Database,
   farmId: string,
-  { values, spread, growing, judge }: MixView,
+  { values, spread, growing, products }: AdvisedMix,
 ): ClientPlan {
   const { date } = values;
   const plotIds = readActivePlots(db, farmId, date)
@@ -51,7 +56,7 @@ export function readClientPlan(
 
     const job = { ...mix, date: around.date, plotIds: plots.map(({ id }) => id), windSpeed: null };
     const treatments = around.treatments.filter((treatment) => sharesPlot(treatment, job));
-    return { mix, ...judge(job, { ...around, plots, treatments }) };
+    return { mix, ...checkTreatment(job, { ...around, plots, treatments }, products) };
   }
 
   const leftOut = around.plots.flatMap((plot) =>

@@ -16,7 +16,7 @@ import { useClientPlans } from './useClientPlans';
 type ToMany = ReturnType<typeof useClientPlans> & {
   chosen: ClientPlan[];
   /** The farms that got it before a stop. They are no longer among the plans. */
-  sentCount: number;
+  sentFarmIds: string[];
   /** False if it was stopped. */
   send(terms: Terms, signer: SignerDetails | null): Promise<boolean>;
 };
@@ -44,5 +44,5 @@ export function useSendToMany(assistant: Assistant, draft: Draft<RecommendationD
     return !stopped;
   }
 
-  return { plans, progress, chosen, sentCount: sent.size, send };
+  return { plans, progress, chosen, sentFarmIds: [...sent], send };
 }
