@@ -2,7 +2,7 @@ import type { ClientMeaning } from '@notebook/domain/client-lists/clientTables';
 import { cropName } from '@notebook/domain/crops/crops';
 
 import type { Words } from '../i18n/useWords';
-import type { Cell, ReportTable } from './tables/reportTable';
+import { type Cell, type ReportTable, tableOf } from './tables/reportTable';
 import { writeTables } from './writeWorkbook';
 
 type SampleRow = Partial<Record<ClientMeaning, Cell>>;
@@ -11,18 +11,11 @@ type SampleRow = Partial<Record<ClientMeaning, Cell>>;
 export function writeClientTemplate({ t, language }: Words): Promise<Uint8Array> {
   function sheet(title: string, rows: [SampleRow, ...SampleRow[]]): ReportTable {
     const meanings = Object.keys(rows[0]) as ClientMeaning[];
-    return {
-      title,
-      columns: meanings.map((meaning) => ({ head: t(`plotImport.meanings.${meaning}`) })),
-      rows: rows.map((row) => {
-        const values = meanings.map((meaning) => row[meaning] ?? '');
-        return {
-          values,
-          cells: values.map((value) => (typeof value === 'string' ? value : '')),
-          note: '',
-        };
-      }),
-    };
+    const columns = meanings.map((meaning) => ({
+      head: t(`plotImport.meanings.${meaning}`),
+      cell: (row: SampleRow) => row[meaning] ?? '',
+    }));
+    return tableOf(title, rows, columns);
   }
 
   const holderName = t('clientImport.sample.holder');

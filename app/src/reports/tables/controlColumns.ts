@@ -14,8 +14,7 @@ type Controlled = { record: { justification: Justification | null } };
 export const reasonColumn: ReportColumn<Controlled> = {
   head: 'Justificación de la actuación',
   width: 24,
-  cell: ({ record }: Controlled): string | null =>
-    record.justification && t(`terms.justifications.${record.justification}`),
+  cell: ({ record }) => record.justification && t(`terms.justifications.${record.justification}`),
 };
 
 export const efficacyColumn: ReportColumn<{ record: { efficacy: Efficacy | null } }> = {

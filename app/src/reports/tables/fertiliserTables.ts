@@ -11,6 +11,7 @@ import { isRange } from '@notebook/domain/records/rangeParts';
 
 import { joinParts, nameIn } from '../../describe/recordWords';
 import {
+  areaColumn,
   daysColumn,
   type Entry,
   lastDayColumn,
@@ -46,7 +47,7 @@ const productColumn: Column = {
 };
 
 const doseColumns: Column[] = [
-  { head: 'Sup. (ha)', width: 10, cell: ({ record, shareOf }) => exact(shareOf(record.areaHa)) },
+  areaColumn('Sup. (ha)', 10),
   productColumn,
   {
     head: 'Clase de material',

@@ -12,7 +12,14 @@ import { isRange } from '@notebook/domain/records/rangeParts';
 import { type Decimal, sum } from '@notebook/domain/values/decimal';
 import { groupBy } from '@notebook/domain/values/groupBy';
 
-import { type Entry, lastDayColumn, type Layout, notesOf, rangeRemark } from './layouts';
+import {
+  areaColumn,
+  type Entry,
+  lastDayColumn,
+  type Layout,
+  notesOf,
+  rangeRemark,
+} from './layouts';
 import {
   type Cell,
   exact,
@@ -86,11 +93,7 @@ export function irrigationTable(layout: Layout): ReportTable {
   const columns: ReportColumn<(typeof entries)[number]>[] = [
     ...layout.place,
     lastDayColumn,
-    {
-      head: 'Superficie regada (ha)',
-      width: 15,
-      cell: ({ record, shareOf }) => exact(shareOf(record.areaHa)),
-    },
+    areaColumn('Superficie regada (ha)', 15),
     { head: 'Sistema de riego', width: 24, cell: systemOf },
     {
       head: 'Origen del agua',

@@ -1,4 +1,5 @@
 import { findCrop, plantingName } from '@notebook/domain/crops/crops';
+import type { FarmBody } from '@notebook/domain/farms/farm';
 import { landOn, type Plot } from '@notebook/domain/farms/plot';
 import { knownPartOf } from '@notebook/domain/farms/sigpac';
 import { bySerial, type CampaignBook } from '@notebook/domain/notebook/campaignBook';
@@ -93,6 +94,13 @@ export const lastDayColumn: ReportColumn<Entry<Irrigation | Fertiliser>> = {
   cell: ({ record }) => dated(record.endDate),
 };
 
+export function areaColumn(
+  head: string,
+  width: number,
+): ReportColumn<Entry<FieldRecord & { areaHa: Decimal }>> {
+  return { head, width, cell: ({ record, shareOf }) => exact(shareOf(record.areaHa)) };
+}
+
 const dateColumn: ReportColumn<Entry> = {
   head: 'Fecha',
   width: 16,
@@ -155,13 +163,19 @@ export function printedLayout(book: CampaignBook): Layout {
   };
 }
 
+export type Holder = Pick<FarmBody, 'name' | 'holderTaxId'>;
+
+export function holderColumns(farm: Holder): ReportColumn<unknown>[] {
+  return [
+    { head: 'Explotación', cell: () => farm.name },
+    { head: 'NIF del titular', cell: () => farm.holderTaxId },
+  ];
+}
+
 /** A row a plot, each complete in itself, so that a spreadsheet can filter and add them. */
 export function spreadsheetLayout(book: CampaignBook): Layout {
   const [people, machines] = [byId(book.people), byId(book.machines)];
-  const holder = [
-    { head: 'Explotación', cell: () => book.farm.name },
-    { head: 'NIF del titular', cell: () => book.farm.holderTaxId },
-  ];
+  const holder = holderColumns(book.farm);
 
   return {
     book,

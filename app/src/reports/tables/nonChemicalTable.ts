@@ -2,7 +2,7 @@ import type { NonChemical } from '@notebook/domain/records/nonChemical';
 
 import { joinParts } from '../../describe/recordWords';
 import { efficacyColumn, reasonColumn } from './controlColumns';
-import { type Entry, type Layout, notesOf } from './layouts';
+import { areaColumn, type Entry, type Layout, notesOf } from './layouts';
 import { exact, type ReportColumn, type ReportTable, spanish, tableOf } from './reportTable';
 import { pestInSpanish } from './spanishNames';
 
@@ -31,11 +31,7 @@ function meansOf(record: NonChemical): string {
 export function nonChemicalTable(layout: Layout): ReportTable {
   const columns: ReportColumn<Entry<NonChemical>>[] = [
     ...layout.place,
-    {
-      head: 'Superficie tratada (ha)',
-      width: 15,
-      cell: ({ record, shareOf }) => exact(shareOf(record.areaHa)),
-    },
+    areaColumn('Superficie tratada (ha)', 15),
     { head: 'Plaga', width: 28, cell: ({ record }) => pestInSpanish(record) },
     reasonColumn,
     {

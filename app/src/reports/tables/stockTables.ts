@@ -1,4 +1,3 @@
-import type { FarmBody } from '@notebook/domain/farms/farm';
 import { type Balance, balanceOver } from '@notebook/domain/stock/balance';
 import type { Item } from '@notebook/domain/stock/item';
 import type { Purchase, PurchaseLine } from '@notebook/domain/stock/purchase';
@@ -7,6 +6,7 @@ import { compareDays, type Day, spanishDate } from '@notebook/domain/values/day'
 import { isWithin, type Period } from '@notebook/domain/values/period';
 import { byName } from '@notebook/domain/values/text';
 
+import { type Holder, holderColumns } from './layouts';
 import {
   dated,
   exact,
@@ -16,8 +16,6 @@ import {
   tableOf,
   withRemark,
 } from './reportTable';
-
-type Holder = Pick<FarmBody, 'name' | 'holderTaxId'>;
 
 const kindNames: Record<Item['kind'], string> = {
   product: 'Fitosanitario',
@@ -41,10 +39,7 @@ export function stockTables(farm: Holder, stock: Stock, period: Period): ReportT
   const begun = stock.filter(({ movements }) => movements.some(({ date }) => date <= period.end));
   if (begun.length === 0) return [];
 
-  const holder = [
-    { head: 'Explotación', cell: () => farm.name },
-    { head: 'NIF del titular', cell: () => farm.holderTaxId },
-  ];
+  const holder = holderColumns(farm);
   return [balanceTable(holder, begun, period), purchaseTable(holder, begun, period)];
 }
 

@@ -73,7 +73,7 @@ export function storeTreatmentTable(
       cell: ({ totalProduct, amountTreated }) => rounded(new Big(totalProduct).div(amountTreated)),
     },
     ...layout.crew<StoreTreatment>((record) => record),
-    { head: 'Eficacia', width: 12, cell: (record) => efficacyColumn.cell({ record }) },
+    { ...efficacyColumn, cell: (record) => efficacyColumn.cell({ record }) },
   ];
   return tableOf(title, records, columns, ({ notes }) => notes);
 }

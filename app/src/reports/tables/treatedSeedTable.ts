@@ -2,7 +2,7 @@ import type { TreatedSeed } from '@notebook/domain/records/treatedSeed';
 import Big from 'big.js';
 
 import { efficacyColumn, measureSigns } from './controlColumns';
-import { type Entry, type Layout, notesOf } from './layouts';
+import { areaColumn, type Entry, type Layout, notesOf } from './layouts';
 import {
   exact,
   type ReportColumn,
@@ -17,11 +17,7 @@ const { t } = spanish;
 export function treatedSeedTable(layout: Layout): ReportTable {
   const columns: ReportColumn<Entry<TreatedSeed>>[] = [
     ...layout.place,
-    {
-      head: 'Superficie sembrada (ha)',
-      width: 16,
-      cell: ({ record, shareOf }) => exact(shareOf(record.areaHa)),
-    },
+    areaColumn('Superficie sembrada (ha)', 16),
     {
       head: 'Cantidad de semilla (kg)',
       width: 16,

@@ -11,7 +11,7 @@ import { describeAmount, joinParts } from '../../describe/recordWords';
 import { describeDose } from '../../describe/treatmentWords';
 import { describeSigner } from './advisors';
 import { efficacyColumn, measureSigns, reasonColumn } from './controlColumns';
-import type { Entry, Layout } from './layouts';
+import { areaColumn, type Entry, type Layout } from './layouts';
 import {
   exact,
   type ReportColumn,
@@ -50,11 +50,7 @@ export function treatmentTable(layout: Layout): ReportTable {
     ...layout.place,
     { head: 'Hora', width: 9, cell: ({ record }) => record.startTime },
     { head: 'BBCH', width: 10, cell: ({ record }) => record.stageCode },
-    {
-      head: 'Superficie tratada (ha)',
-      width: 15,
-      cell: ({ record, shareOf }) => exact(shareOf(record.areaHa)),
-    },
+    areaColumn('Superficie tratada (ha)', 15),
     { head: 'Problema fitosanitario', width: 26, cell: ({ line }) => pestInSpanish(line) },
     ...layout.crew<LineEntry>(({ record }) => record),
     { head: 'Nombre comercial', width: 24, cell: ({ line }) => line.productName },
@@ -84,7 +80,7 @@ export function treatmentTable(layout: Layout): ReportTable {
         exact(record.tankVolumeL && shareOf(toMillionths(record.tankVolumeL))),
     },
     { head: 'Plazo de seguridad', cell: ({ line }) => safetyText(line.safetyDays, spanish) },
-    { head: 'Justificación de la actuación', cell: reasonColumn.cell },
+    { ...reasonColumn, width: undefined },
     { head: 'Asesor', cell: ({ record }) => describeSigner(layout.book.signerOf(record)) },
     { head: 'Tiempo', cell: ({ record }) => describeWeather(record) },
   ];
@@ -129,11 +125,7 @@ export function advisedTable(layout: Layout): ReportTable {
         width: 15,
         cell: ({ plots, record }) => exact(areaOn(plots, record.date)),
       },
-      {
-        head: 'Superficie tratada (ha)',
-        width: 15,
-        cell: ({ record, shareOf }) => exact(shareOf(record.areaHa)),
-      },
+      areaColumn('Superficie tratada (ha)', 15),
       { head: 'Plaga', width: 30, cell: ({ line }) => pestInSpanish(line) },
       reasonColumn,
       { head: 'Nombre comercial', width: 26, cell: ({ line }) => line.productName },
