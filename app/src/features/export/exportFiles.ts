@@ -54,10 +54,7 @@ function namedCsv(book: CampaignBook, title: string, content: string): SharedFil
   return { name: `${fileStemOf(book)}-${slugOf(title)}.csv`, mimeType: 'text/csv', content };
 }
 
-export async function csvFiles(
-  book: CampaignBook,
-  store: ReportTable[] = [],
-): Promise<SharedFile[]> {
+export async function csvFiles(book: CampaignBook, store: ReportTable[]): Promise<SharedFile[]> {
   const files = [];
   for (const type of csvTypesIn(book)) {
     await rest();
@@ -70,7 +67,7 @@ export async function pdfFile(
   book: CampaignBook,
   copy: CopyState,
   printer: Printer,
-  outlines?: Map<string, Geometry>,
+  outlines: Map<string, Geometry>,
 ): Promise<SharedFile> {
   const chapters = [];
   for (const steps of chapterStepsOf(book))

@@ -11,7 +11,7 @@ const mostBytesOfFormat = 2 ** 32 - 1;
 
 export class ZipTooLargeError extends Error {}
 
-export type ZipFile = {
+type ZipFile = {
   /** One file at a time. */
   add(file: Pick<SharedFile, 'name' | 'content'>): Promise<void>;
 };

@@ -20,7 +20,7 @@ export type Destination = {
   [Name in keyof Routes]: { name: Name; params: Routes[Name] };
 }[keyof Routes];
 
-export type Visit = { book: CampaignBook; today: Day; maySign: boolean; words: Words };
+type Visit = { book: CampaignBook; today: Day; maySign: boolean; words: Words };
 
 /** The screen on which an entry's findings are cleared. Only a message can get an advisor to sign. */
 export function destinationOf(entry: Entry, visit: Visit): Destination | 'ask-advisor' {

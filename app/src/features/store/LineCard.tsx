@@ -1,15 +1,10 @@
-import { bareNumber } from '@notebook/domain/records/sameProduct';
-import { registerMarkOf } from '@notebook/domain/stock/marks';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRegistrations } from '../../catalogue/useRegistrations';
-import { StockMarkTag } from '../../components/store/StockMarks';
 import { describeGoods } from '../../describe/storeWords';
 import type { FieldErrors } from '../../forms/fieldErrors';
 import { bindFields, type Fields } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
-import { useToday } from '../../services/useToday';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
@@ -19,6 +14,7 @@ import { SwitchField } from '../../ui/fields/SwitchField';
 import { CodeField } from '../../ui/fields/TextField';
 import { Text } from '../../ui/Text';
 import { lineUnits, type LineValues, unitOfLine, unitsOfKind } from './lineValues';
+import { RegisterMark } from './RegisterMark';
 
 type Props = {
   line: LineValues;
@@ -86,13 +82,6 @@ export function LineCard(props: Props): ReactNode {
       {children?.(fields)}
     </Card>
   );
-}
-
-function RegisterMark({ regNo }: { regNo: string }): ReactNode {
-  const today = useToday();
-  const product = useRegistrations([regNo])[bareNumber(regNo)];
-  const mark = product && registerMarkOf(product, today);
-  return mark && <StockMarkTag mark={mark} />;
 }
 
 const styles = StyleSheet.create({

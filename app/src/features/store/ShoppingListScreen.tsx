@@ -1,12 +1,8 @@
-import { bareNumber } from '@notebook/domain/records/sameProduct';
-import { registerMarkOf } from '@notebook/domain/stock/marks';
 import type { ShoppingLine } from '@notebook/domain/stock/shoppingList';
 import type { Decimal } from '@notebook/domain/values/decimal';
 import type { ReactNode } from 'react';
 
-import { useRegistrations } from '../../catalogue/useRegistrations';
 import { GoneScreen } from '../../components/GoneScreen';
-import { StockMarkTag } from '../../components/store/StockMarks';
 import { useFarmQuery, useRow } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
 import { describeHeld } from '../../describe/storeWords';
@@ -23,6 +19,7 @@ import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { readShoppingList } from './readShoppingList';
+import { RegisterMark } from './RegisterMark';
 
 export function ShoppingListScreen({ route }: ScreenPropsOf<'ShoppingList'>): ReactNode {
   const { farmId } = route.params;
@@ -66,8 +63,6 @@ function ShoppingRow({ line }: { line: ShoppingLine }): ReactNode {
   const { t, format } = words;
   const { item, needed, inStore, toBuy, until } = line;
   const today = useToday();
-  const product = useRegistrations([item.code])[bareNumber(item.code)];
-  const mark = product && registerMarkOf(product, today);
   const amountOf = (amount: Decimal) => describeHeld(amount, item.measure, words);
   const day = format.dayAndMonth(until);
 
@@ -95,7 +90,7 @@ function ShoppingRow({ line }: { line: ShoppingLine }): ReactNode {
           label={t('recommendations.overdue', { day })}
         />
       )}
-      {mark && <StockMarkTag mark={mark} />}
+      <RegisterMark regNo={item.code} />
     </Row>
   );
 }

@@ -1,7 +1,7 @@
 import { sinceLastCount, type Stock, type StockItem } from '@notebook/domain/stock/stock';
 
 const groups = ['products', 'fertilisers', 'usedUp'] as const;
-export type StoreGroup = (typeof groups)[number];
+type StoreGroup = (typeof groups)[number];
 
 /** Each group that has anything, followed by its items. A shortfall stays in sight among those in use. */
 export function storeEntriesOf(stock: Stock): (StoreGroup | StockItem)[] {

@@ -1,6 +1,5 @@
-import { signatureOf, signingOn } from '@notebook/domain/recommendations/signing';
+import { signingOn } from '@notebook/domain/recommendations/signing';
 import { standingConfirmations } from '@notebook/domain/records/confirmations';
-import { recordsOfType } from '@notebook/domain/records/record';
 import { checkTreatment } from '@notebook/domain/treatments/checkTreatment';
 import { aroundOnly } from '@notebook/domain/treatments/pass';
 
@@ -9,8 +8,6 @@ import type { Assistant } from '../../assistant/useAssistant';
 import { useMembers } from '../../components/farms/useMembers';
 import { useSigner } from '../../components/treatments/useSigner';
 import { useLocalData } from '../../database/localData';
-import { readRows } from '../../database/readRows';
-import { saveRow } from '../../database/saveRow';
 import { useRow } from '../../database/useLiveQuery';
 import { findNitrogenWarnings } from '../../forms/findNitrogenWarnings';
 import { useCampaignGuard } from '../../forms/useCampaignGuard';
@@ -22,6 +19,7 @@ import { useWarnings, type Warnings } from '../../forms/useWarnings';
 import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
 import { questionsOn, slipsInPass } from './passWarnings';
+import { signPass } from './signPass';
 import {
   parsePass,
   type PassPart,
@@ -82,10 +80,7 @@ export function useTreatmentForm(
     save(parts, baseRevision) {
       const { photos, signs } = draft.values;
       const ids = saveJob({ farmId, id: recordId, baseRevision, parts, photos });
-      if (!signs || !signer) return;
-
-      for (const treatment of recordsOfType(readRows(local.db, 'records', ids), 'treatment'))
-        saveRow(local, 'signatures', { farmId, body: signatureOf(treatment, signer) });
+      if (signs && signer) signPass(local, ids, signer);
     },
   });
 }

@@ -10,7 +10,7 @@ import type { Pack } from './pack';
 export const askedKinds = ['invoice', 'card', 'inspection', 'analysis'] as const;
 
 /** A row whose paper an auditor will ask for, and that has none. */
-export type Lack = { kind: (typeof askedKinds)[number]; subject: SubjectRow };
+type Lack = { kind: (typeof askedKinds)[number]; subject: SubjectRow };
 
 export function lacksOf({ books, purchases, papers }: Pack): Lack[] {
   const { people, machines } = books[0];

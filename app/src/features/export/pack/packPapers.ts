@@ -9,7 +9,7 @@ import { downloadPhoto } from '../../../sync/downloadPhoto';
 import { slugOf } from '../exportFiles';
 import type { PackedPage } from './writeIndexHtml';
 
-export type Page = Omit<PackedPage, 'isPacked'> & { file: Photo };
+type Page = Omit<PackedPage, 'isPacked'> & { file: Photo };
 
 /** A folder for each kind. The paper's number keeps namesakes apart. */
 export function pagesOf(papers: FiledPaper[]): Page[] {

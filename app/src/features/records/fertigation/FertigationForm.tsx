@@ -39,6 +39,7 @@ export function FertigationForm(parameters: RecordFormParameters): ReactNode {
   const opened = useLiveQuery(readRecord<'fertiliser'>, 'fertiliser', recordId);
   const { values, plots, recipes } = form;
   const { may } = useMembers(farmId);
+  const dayCount = dayCountOf(values);
 
   return (
     <FormScreen form={form}>
@@ -48,9 +49,7 @@ export function FertigationForm(parameters: RecordFormParameters): ReactNode {
       <FeedFields
         farmId={farmId}
         form={form}
-        span={
-          dayCountOf(values) > 1 ? { isDaily: values.isDaily, dayCount: dayCountOf(values) } : null
-        }
+        span={dayCount > 1 ? { isDaily: values.isDaily, dayCount } : null}
         wantedProduct={opened?.product}
       />
       <Totals form={form} />

@@ -1,4 +1,4 @@
-import { isManure, needsDensity } from '@notebook/domain/records/fertiliser';
+import { needsDensity } from '@notebook/domain/records/fertiliser';
 import { type ReactNode, use, useState } from 'react';
 
 import { MaterialFields } from '../../../components/fertilisers/MaterialFields';
@@ -8,11 +8,12 @@ import { IconButton } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
-import { FieldFrame } from '../../../ui/fields/FieldFrame';
 import { NumberField } from '../../../ui/fields/NumberField';
 import { optionsOf } from '../../../ui/fields/options';
 import { WantedContext } from '../../../ui/fields/WantedMark';
-import { Column, SideBySide, Wrap } from '../../../ui/layout';
+import { Column, Wrap } from '../../../ui/layout';
+import { requiredNutrientsOf, showsDensity } from '../model/fertiliserModel';
+import { NutrientFields } from '../NutrientFields';
 import { errorsOfSalt, type SaltValues } from './feedValues';
 
 type Props = {
@@ -79,26 +80,18 @@ function CompositionFields({
 
   return (
     <Column>
-      <FieldFrame
+      <NutrientFields
         label={t('recordFields.compositionIn', { unit })}
         error={fields.field('compositionUnit').error}
-      >
-        <SideBySide>
-          <NumberField
-            label="N"
-            placeholder={isManure(salt) ? undefined : '0'}
-            {...fields.field('n')}
-          />
-          <NumberField label="P₂O₅" placeholder="0" {...fields.field('p')} />
-          <NumberField label="K₂O" placeholder="0" {...fields.field('k')} />
-        </SideBySide>
-      </FieldFrame>
+        fields={fields}
+        required={requiredNutrientsOf(salt)}
+      />
       <ChoiceField
         label={t('fertigation.state')}
         options={optionsOf(['kg/ha', 'l/ha'] as const, (state) => t(`fertigation.states.${state}`))}
         {...fields.field('doseUnit')}
       />
-      {(needsDensity(salt) || salt.compositionUnit !== '%' || salt.density !== null) && (
+      {showsDensity(salt) && (
         <NumberField label={t('recordFields.density')} unit="kg/l" {...fields.field('density')} />
       )}
       <MaterialFields fields={fields} unit={unit} />

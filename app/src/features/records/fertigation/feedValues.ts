@@ -1,4 +1,4 @@
-import { fertiliserUnitFacts, isManure } from '@notebook/domain/records/fertiliser';
+import { fertiliserUnitFacts } from '@notebook/domain/records/fertiliser';
 import { impossibleRichness } from '@notebook/domain/records/nutrients';
 import { type Feed, type Recipe, type Salt, saltShape } from '@notebook/domain/records/recipe';
 import { pick } from '@notebook/domain/values/pick';
@@ -9,7 +9,7 @@ import type { FertiliserProduct } from '../../../components/fertilisers/searchFe
 import { type FieldErrors, fieldErrorsOf } from '../../../forms/fieldErrors';
 import type { ValuesOf } from '../../../forms/values';
 import type { Words } from '../../../i18n/useWords';
-import { blanksAsZero } from '../model/fertiliserModel';
+import { gradeToSave } from '../model/fertiliserModel';
 
 export type SaltValues = ValuesOf<Salt>;
 
@@ -35,9 +35,8 @@ export function settleFeed(feed: FeedValues): FeedValues {
   return { ...pick(feed, feedNames), salts: feed.salts.map(settleSalt) };
 }
 
-/** Every manure has nitrogen, so its blank is not a zero. */
 function settleSalt(salt: SaltValues): SaltValues {
-  return { ...salt, ...blanksAsZero(salt), ...(isManure(salt) && { n: salt.n }) };
+  return { ...salt, ...gradeToSave(salt) };
 }
 
 export function errorsOfSalt(salt: SaltValues, words: Words): FieldErrors {

@@ -4,8 +4,8 @@ import type { Occasion } from '@notebook/domain/records/envelope';
 import { type FieldRecord, type RecordBody, recordsOfType } from '@notebook/domain/records/record';
 import { type Slip, slipsAdded } from '@notebook/domain/slips/slip';
 import { slipsInRecord } from '@notebook/domain/slips/slipsInRecord';
+import { distinctFindings } from '@notebook/domain/treatments/checkTreatment';
 import { sharedDays } from '@notebook/domain/values/period';
-import isEqual from 'fast-deep-equal';
 
 import { useLocalData } from '../../../database/localData';
 import { readJob } from '../../../database/queries/jobs';
@@ -60,12 +60,9 @@ export function useFertigationQuestions(
   function slipsOf({ values, parts, plots }: Saving, edited: FieldRecord[]): Slip[] {
     const slipsIn = (all: RecordBody[]) =>
       all.flatMap((part) => slipsInRecord(part, { today, plots, edited: null }));
-    const added = slipsAdded(slipsIn(edited), slipsIn(parts));
-    const distinct = added.filter(
-      (slip, index) => added.findIndex((other) => isEqual(other, slip)) === index,
-    );
+    const added = distinctFindings(slipsAdded(slipsIn(edited), slipsIn(parts)));
     const outgrown = outgrownDays(values);
-    return outgrown ? [{ code: 'other-day-count', ...outgrown }, ...distinct] : distinct;
+    return outgrown ? [{ code: 'other-day-count', ...outgrown }, ...added] : added;
   }
 
   return async (saving) => {

@@ -3,20 +3,17 @@ import {
   compositionUnits,
   fertiliserKinds,
   fertiliserMethods,
-  isManure,
-  needsDensity,
 } from '@notebook/domain/records/fertiliser';
 import type { ReactNode } from 'react';
 
 import { FertiliserField } from '../../../components/fertilisers/FertiliserField';
 import { useWords } from '../../../i18n/useWords';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
-import { FieldFrame } from '../../../ui/fields/FieldFrame';
 import { NumberField } from '../../../ui/fields/NumberField';
 import { optionsOf } from '../../../ui/fields/options';
 import { SelectField } from '../../../ui/fields/SelectField';
-import { Column, SideBySide } from '../../../ui/layout';
-import { typedFertiliser } from '../model/fertiliserModel';
+import { requiredNutrientsOf, showsDensity, typedFertiliser } from '../model/fertiliserModel';
+import { NutrientFields } from '../NutrientFields';
 import { FertiliserAmountFields, type FertiliserFormPart } from './FertiliserAmountFields';
 
 /** A job for many clients has no farm and no plots. */
@@ -40,7 +37,7 @@ export function FertiliserFields({ form, farmId, plots }: Props): ReactNode {
       />
       <FertiliserAmountFields form={form} plots={plots} />
       <CompositionFields form={form} />
-      {(needsDensity(values) || values.compositionUnit !== '%' || values.density !== null) && (
+      {showsDensity(values) && (
         <NumberField
           label={t('recordFields.density')}
           unit="kg/l"
@@ -70,27 +67,18 @@ function CompositionFields({ form }: { form: FertiliserFormPart }): ReactNode {
   const unit = t(`recordFields.units.${unitField.value}`);
 
   return (
-    <FieldFrame
+    <NutrientFields
       label={t('recordFields.compositionIn', { unit })}
       hint={t('recordFields.compositionHint')}
       error={error}
+      fields={form}
+      required={requiredNutrientsOf(form.values)}
     >
-      <Column gap="medium">
-        <SideBySide>
-          <NumberField
-            label="N"
-            placeholder={isManure(form.values) ? undefined : '0'}
-            {...form.field('n')}
-          />
-          <NumberField label="P₂O₅" placeholder="0" {...form.field('p')} />
-          <NumberField label="K₂O" placeholder="0" {...form.field('k')} />
-        </SideBySide>
-        <ChoiceField
-          label={t('recordFields.compositionUnit')}
-          options={optionsOf(compositionUnits, (value) => t(`recordFields.units.${value}`))}
-          {...unitField}
-        />
-      </Column>
-    </FieldFrame>
+      <ChoiceField
+        label={t('recordFields.compositionUnit')}
+        options={optionsOf(compositionUnits, (value) => t(`recordFields.units.${value}`))}
+        {...unitField}
+      />
+    </NutrientFields>
   );
 }

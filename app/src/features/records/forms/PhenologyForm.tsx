@@ -6,10 +6,10 @@ import type { ReactNode } from 'react';
 import { StageField } from '../../../components/crops/StageField';
 import { readLatestRecords } from '../../../database/queries/records';
 import { useFarmQuery } from '../../../database/useLiveQuery';
-import type { BoundField } from '../../../forms/values';
 import { useWords } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes';
 import { RowGroup } from '../../../ui/Card';
+import type { PickProps } from '../../../ui/fields/FieldFrame';
 import { Notice } from '../../../ui/Notice';
 import { Row } from '../../../ui/Row';
 import { phenologyModel } from '../model/everydayModels';
@@ -39,16 +39,14 @@ export function PhenologyForm(parameters: RecordFormParameters): ReactNode {
   );
 }
 
-type Props = BoundField<string> & { farmId: string; occasion: Occasion; crop: string };
+type Props = Pick<PickProps<string>, 'value' | 'onChange'> & {
+  farmId: string;
+  occasion: Occasion;
+  crop: string;
+};
 
 /** The stage that was last seen on these plots and the few after it, each one tap away. */
-function NextStages({
-  farmId,
-  occasion,
-  crop,
-  value,
-  onChange,
-}: Omit<Props, 'value'> & { value: string | null }): ReactNode {
+function NextStages({ farmId, occasion, crop, value, onChange }: Props): ReactNode {
   const { t, format, language } = useWords();
   const last = useFarmQuery(
     readLatestRecords<'phenology'>,

@@ -29,7 +29,7 @@ import { checkOf, type PlainJob, type PlainType, sharedErrorsOf } from './plainJ
 
 type Values<Own> = ClientsDraft & { step: 'job' | 'clients'; record: Own & SharedValues };
 
-export type SharedForm<Own> = Fields<Own & SharedValues> &
+type SharedForm<Own> = Fields<Own & SharedValues> &
   Pick<Draft<Own & SharedValues>, 'values' | 'update'>;
 
 type Props<Type extends PlainType, Own> = {

@@ -11,9 +11,10 @@ import {
   fertiliserUnitFacts,
   isFertigation,
   isManure,
+  needsDensity,
   nitrogenForms,
 } from '@notebook/domain/records/fertiliser';
-import { type Nutrients, readGrade } from '@notebook/domain/records/nutrients';
+import { type Nutrient, type Nutrients, readGrade } from '@notebook/domain/records/nutrients';
 import { toDecimal } from '@notebook/domain/values/decimal';
 import { pick } from '@notebook/domain/values/pick';
 import Big from 'big.js';
@@ -70,9 +71,7 @@ export const fertiliserModel: RecordModel<'fertiliser', FertiliserValues> = {
         },
   settle: (values, { plots }) => ({
     ...amountToSave(values, plots),
-    ...blanksAsZero(values),
-    // Every manure has nitrogen, and the limit of 170 kg/ha is counted from it.
-    ...(isManure(values) && { n: values.n }),
+    ...gradeToSave(values),
     ...(!isFertigation(values.method) && { waterM3Ha: null }),
   }),
 };
@@ -100,6 +99,24 @@ function amountToSave(
 
 export function blanksAsZero({ n, p, k }: ValuesOf<Nutrients>): ValuesOf<Nutrients> {
   return { n: n ?? '0', p: p ?? '0', k: k ?? '0' };
+}
+
+type Material = Pick<FertiliserBody, 'materialClass'>;
+
+/** Every manure has nitrogen, and the limit of 170 kg/ha is counted from it. */
+export function requiredNutrientsOf(material: Material): Nutrient[] {
+  return isManure(material) ? ['n'] : [];
+}
+
+export function gradeToSave(values: ValuesOf<Nutrients> & Material): ValuesOf<Nutrients> {
+  return { ...blanksAsZero(values), ...pick(values, requiredNutrientsOf(values)) };
+}
+
+/** One that was typed stays in sight, so that it is not saved unseen. */
+export function showsDensity(
+  values: Pick<FertiliserValues, 'doseUnit' | 'compositionUnit' | 'density'>,
+): boolean {
+  return needsDensity(values) || values.compositionUnit !== '%' || values.density !== null;
 }
 
 /** A product that no list has. It takes the place of another's figures, but not of those typed for it. */

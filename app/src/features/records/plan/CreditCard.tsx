@@ -1,5 +1,5 @@
 import { firstYearPercents } from '@notebook/domain/plans/creditFigures';
-import type { Nutrients } from '@notebook/domain/records/nutrients';
+import { type Nutrients, nutrients } from '@notebook/domain/records/nutrients';
 import { type CreditName, creditShapes, manureKinds } from '@notebook/domain/records/worksheet';
 import type { ReactNode } from 'react';
 
@@ -18,8 +18,8 @@ import { optionsOf } from '../../../ui/fields/options';
 import { SelectField } from '../../../ui/fields/SelectField';
 import { SwitchField } from '../../../ui/fields/SwitchField';
 import { Text } from '../../../ui/Text';
+import { NutrientFields } from '../NutrientFields';
 import { bindPart } from './bindPart';
-import { NutrientFields } from './NutrientFields';
 import { SourceChips } from './SourceChips';
 import {
   type CreditSetting,
@@ -117,7 +117,7 @@ function ManureFields(field: BoundField<CreditValues['manure']>): ReactNode {
         unit={creditUnits.tonnesHa}
         {...manure.field('tonnesHa')}
       />
-      <NutrientFields areRequired label={t('plan.manureContent')} fields={manure} />
+      <NutrientFields required={nutrients} label={t('plan.manureContent')} fields={manure} />
       <NumberField
         label={t('plan.figures.firstYearPercent')}
         unit={creditUnits.firstYearPercent}

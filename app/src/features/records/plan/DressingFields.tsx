@@ -20,9 +20,9 @@ import { SelectField } from '../../../ui/fields/SelectField';
 import { TextField } from '../../../ui/fields/TextField';
 import { MoreDetails } from '../../../ui/MoreDetails';
 import { blanksAsZero } from '../model/fertiliserModel';
+import { NutrientFields } from '../NutrientFields';
 import type { RecordForm } from '../useRecordForm';
 import { bindPart } from './bindPart';
-import { NutrientFields } from './NutrientFields';
 import { blankDressing, type PlanValues } from './planModel';
 
 type Props = { form: RecordForm<PlanValues>; needs: Nutrients | null };

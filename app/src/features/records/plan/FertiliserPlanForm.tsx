@@ -24,10 +24,10 @@ import { TextField } from '../../../ui/fields/TextField';
 import { MoreDetails } from '../../../ui/MoreDetails';
 import { Notice } from '../../../ui/Notice';
 import { Row } from '../../../ui/Row';
+import { NutrientFields } from '../NutrientFields';
 import { RecordFrame } from '../RecordFrame';
 import { holdsAny, useRecordForm } from '../useRecordForm';
 import { DressingFields } from './DressingFields';
-import { NutrientFields } from './NutrientFields';
 import {
   balanceIn,
   exemptionsOffered,
@@ -104,7 +104,7 @@ export function FertiliserPlanForm(parameters: RecordFormParameters): ReactNode 
             : byNutrient((nutrient) => numberIn(shown[nutrient]) ?? '0')
         }
       />
-      <MeasureFields {...form.field('measures')} />
+      <AmmoniaMeasureFields {...form.field('measures')} />
       <MoreDetails
         title={t('plan.setting')}
         needed={form.hasErrorIn('rotation', 'waterSupply')}
@@ -126,7 +126,7 @@ export function FertiliserPlanForm(parameters: RecordFormParameters): ReactNode 
   );
 }
 
-function MeasureFields({ value, onChange }: BoundField<PlanValues['measures']>): ReactNode {
+function AmmoniaMeasureFields({ value, onChange }: BoundField<PlanValues['measures']>): ReactNode {
   const { t } = useWords();
   return (
     <MoreDetails title={t('plan.measuresTitle')} hasValues={value.length > 0}>

@@ -15,7 +15,7 @@ import type { Database } from '../../../services/databases';
 /** Citrus that is picked this long after its cycle ends still counts towards it. */
 const monthsOfLateHarvest = 5;
 
-export type Tickets = { ofDay: Harvest[]; deliveries: Deliveries[] };
+type Tickets = { ofDay: Harvest[]; deliveries: Deliveries[] };
 
 /** The day's tickets on these plots, and their crops' totals. In a closed campaign those stop at its last day. */
 export function readTickets(db: Database, farmId: string, occasion: Occasion): Tickets {

@@ -1,7 +1,6 @@
 import { can } from '@notebook/domain/access/can';
 import { roleAmong } from '@notebook/domain/farms/member';
-import { signatureOf, signingOn } from '@notebook/domain/recommendations/signing';
-import { recordsOfType } from '@notebook/domain/records/record';
+import { signingOn } from '@notebook/domain/recommendations/signing';
 import { type ReactNode, useRef } from 'react';
 
 import { useUser } from '../../../api/signedIn';
@@ -17,8 +16,6 @@ import { OutcomeFields } from '../../../components/treatments/OutcomeFields';
 import { useSigner } from '../../../components/treatments/useSigner';
 import { useLocalData } from '../../../database/localData';
 import { readMembers } from '../../../database/queries/members';
-import { readRows } from '../../../database/readRows';
-import { saveRow } from '../../../database/saveRow';
 import { DraftNotice } from '../../../forms/DraftNotice';
 import type { Draft } from '../../../forms/useDraft';
 import { bindFields } from '../../../forms/values';
@@ -29,6 +26,7 @@ import { SwitchField } from '../../../ui/fields/SwitchField';
 import { TextField } from '../../../ui/fields/TextField';
 import { MoreDetails } from '../../../ui/MoreDetails';
 import { Text } from '../../../ui/Text';
+import { signPass } from '../signPass';
 import { type TreatmentForManyDraft, treatmentJobOf } from './treatmentForMany';
 
 type Props = { assistant: Assistant; draft: Draft<TreatmentForManyDraft> };
@@ -48,12 +46,8 @@ export function ClientsStep({ assistant, draft }: Props): ReactNode {
   function sign(farmId: string, recordIds: string[]): void {
     if (!draft.values.signs || !signer) return;
     const members = readMembers(local.db, farmId);
-    if (!can(roleAmong(members, user.id), 'sign', { accountType: user.role })) return;
-
-    for (const treatment of recordsOfType(readRows(local.db, 'records', recordIds), 'treatment')) {
-      const body = signatureOf(treatment, signingOn(signer, members, user.id));
-      saveRow(local, 'signatures', { farmId, body });
-    }
+    if (can(roleAmong(members, user.id), 'sign', { accountType: user.role }))
+      signPass(local, recordIds, signingOn(signer, members, user.id));
   }
   const save = useMixGuard(assistant, useSaveClients(job, clients, { draft, saveMore: sign }));
 
