@@ -80,14 +80,15 @@ const otherFacts = {
   nitrateZone: true,
 };
 
-test('the closed year shares 6 l between 2.5 and 1.5 ha, and SIEX takes all its records', () => {
-  const { csv, siex } = filesOf();
-
-  expect(rowsOfCsv(csv.treatment)).toMatchObject([
+test('the closed year shares 6 l between 2.5 and 1.5 ha', () => {
+  expect(rowsOfCsv(filesOf().csv.treatment)).toMatchObject([
     { 'Superficie tratada (ha)': '2,5', 'Cantidad total': '3,75' },
     { 'Superficie tratada (ha)': '1,5', 'Cantidad total': '2,25' },
   ]);
-  expect(siex.includedCount).toBe(5);
+});
+
+test('SIEX takes all the closed year’s records', () => {
+  expect(filesOf().siex.includedCount).toBe(5);
 });
 
 test.each([

@@ -73,25 +73,34 @@ test('neither file has another plot’s name, crew, products or figures', async 
   expect(JSON.stringify(files)).not.toMatch(/South|"10"|7,5"|15[.,]64|2468|3100|1720|48800/);
 });
 
-test('a partial workbook has the whole one’s rows of its plots, and says so on every sheet', async () => {
+test('a partial workbook has the whole one’s rows of its plots', async () => {
   const all = await sheetsOf(await writeWorkbook(whole));
 
   const sheets = await sheetsOf(await writeWorkbook(onlyNorth));
 
   expect(sheets.Riego).toMatchObject(all.Riego.filter(({ Parcela }) => Parcela === 'North'));
+});
+
+test('every row of a partial workbook says that it is partial', async () => {
+  const sheets = await sheetsOf(await writeWorkbook(onlyNorth));
+
   for (const row of Object.values(sheets).flat())
     expect(row['Cuaderno parcial']).toBe('Solo la parcela North');
 });
 
-test('a crop’s notebook leaves out the crop before it on the same plot, and cuts a fortnight', () => {
+describe('the notebook of a plot’s second crop', () => {
   const plantings = [aPlanting(), aPlanting({ from: '2027-08-06', crop: 'lettuce' })];
   const water = anIrrigation({ date: '2027-08-01', endDate: '2027-08-10', m3: '1000' });
   const book = aBook({ plots: [aPlot({ plantings }), south], records: [aTreatment(), water] });
-
   const partial = partialBookOf(book, scopeOfCrop(book, 'lechuga'), 'lechuga');
 
-  expect([partial.plots.length, partial.records.length]).toEqual([1, 1]);
-  expect(printedTablesOf(partial)['8 Riego']).toMatchObject([{ 'Volumen (m³)': '500' }]);
+  test('leaves out the crop before it', () => {
+    expect([partial.plots.length, partial.records.length]).toEqual([1, 1]);
+  });
+
+  test('has its own days of a fortnight’s water', () => {
+    expect(printedTablesOf(partial)['8 Riego']).toMatchObject([{ 'Volumen (m³)': '500' }]);
+  });
 });
 
 test('a lot’s notebook has neither other lots nor what followed it', () => {

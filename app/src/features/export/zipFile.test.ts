@@ -2,7 +2,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { randomBytes } from 'node:crypto';
 
 import { createTestShareSheet } from '../../../../test/support/phone/shareSheet';
-import { shareZip } from './zipFile';
+import { shareZip, ZipTooLargeError } from './zipFile';
 
 const adding = (files) => async (zip) => {
   for (const file of files) await zip.add(file);
@@ -56,4 +56,17 @@ test('a full disk deletes the ZIP file, and is reported', async () => {
 
   await expect(sharing).rejects.toThrow('No space');
   expect(discard).toHaveBeenCalled();
+});
+
+test('a ZIP file that passes its limit is refused and deleted', async () => {
+  const shareSheet = createTestShareSheet();
+  async function fill(zip) {
+    for (const name of ['one', 'two']) await zip.add({ name, content: new Uint8Array(600) });
+    return true;
+  }
+
+  await expect(shareZip(shareSheet, 'pack', fill, 1000)).rejects.toThrow(ZipTooLargeError);
+
+  expect(shareSheet.discard).toHaveBeenCalled();
+  expect(shareSheet.shareFile).not.toHaveBeenCalled();
 });

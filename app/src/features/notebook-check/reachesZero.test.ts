@@ -171,8 +171,11 @@ describe('last year’s campaign, which lacks everything,', () => {
     ({ book } = workThrough(unfinishedFarm(), '2028-03-10'));
   });
 
-  test('ends with nothing found, and with none of its records deleted', () => {
+  test('ends with nothing found', () => {
     expect(checkNotebook(book)).toEqual([]);
+  });
+
+  test('loses none of its treatments', () => {
     expect(recordsOfType(book.records, 'treatment')).toHaveLength(3);
   });
 

@@ -84,14 +84,19 @@ test.each([
   expect(withFeed(fields).form.obstacle().step).toMatchObject({ name: 'feed', feed: 0 });
 });
 
-test('on an organic plot, a feed with nitrogen needs its class, and a mineral one is asked about', () => {
-  const onOrganic = (materialClass) =>
-    withFeed({ dose: '3', materialClass }, { organic: true }).form;
-  const questionsOf = (form) => questionsOn(form.parts(), form.view, wordsIn.en);
+describe('on an organic plot, a feed with nitrogen', () => {
+  const ofClass = (materialClass) => withFeed({ dose: '3', materialClass }, { organic: true }).form;
 
-  expect(onOrganic(null).obstacle().step.name).toBe('feed');
-  expect(questionsOf(onOrganic(14))).toMatchObject([{ code: 'mineral-nitrogen' }]);
-  expect(questionsOf(onOrganic(13))).toEqual([]);
+  test('needs its class', () => {
+    expect(ofClass(null).obstacle().step.name).toBe('feed');
+  });
+
+  test('is asked about only if it is mineral', () => {
+    const questionsOf = (form) => questionsOn(form.parts(), form.view, wordsIn.en);
+
+    expect(questionsOf(ofClass(14))).toMatchObject([{ code: 'mineral-nitrogen' }]);
+    expect(questionsOf(ofClass(13))).toEqual([]);
+  });
 });
 
 test('the next dressing starts as the last one was spread, and not as the feed was sprayed', () => {

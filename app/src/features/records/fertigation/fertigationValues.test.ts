@@ -78,11 +78,16 @@ test('16 days are one entry, and 17 are not', () => {
   );
 });
 
-test('a recipe brings its plots that are in use, and never replaces those that the user chose', () => {
+describe('a recipe', () => {
   const other = aRecipe({ name: 'Other', plotIds: ['south', 'gone'] });
 
-  expect(withRecipe(filled, other, plots).plotIds).toEqual(['south']);
-  expect(withRecipe({ ...blank, plotIds: ['north'] }, other, plots).plotIds).toEqual(['north']);
+  test('brings its plots that are in use', () => {
+    expect(withRecipe(filled, other, plots).plotIds).toEqual(['south']);
+  });
+
+  test('never replaces the plots that the user chose', () => {
+    expect(withRecipe({ ...blank, plotIds: ['north'] }, other, plots).plotIds).toEqual(['north']);
+  });
 });
 
 test('a fortnight’s totals are questioned on one day, but not on another fortnight', () => {

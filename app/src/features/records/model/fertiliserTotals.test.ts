@@ -30,13 +30,18 @@ test.each(['edit', 'repeat'])('the total stays when a plot is added in an %s', (
   });
 });
 
-test('the total stays when a plot’s area is corrected, and the new dose is shown first', () => {
+describe('when a plot’s area is corrected', () => {
   const carried = carryAlong(enter(), { before: [plots[0]], after: [plotOf('north', '10')] });
 
-  expect(carried).toMatchObject({ dose: '300', typedAmount: { value: '3000' } });
-  expect(describeCarried(enter(), carried, wordsIn.en).join()).toMatch(
-    /333\.33.kg\/ha → .*300.kg\/ha/,
-  );
+  test('the total stays', () => {
+    expect(carried).toMatchObject({ dose: '300', typedAmount: { value: '3000' } });
+  });
+
+  test('the new dose is shown first', () => {
+    expect(describeCarried(enter(), carried, wordsIn.en).join()).toMatch(
+      /333\.33.kg\/ha → .*300.kg\/ha/,
+    );
+  });
 });
 
 test('a dose by the hectare leaves no trace of an earlier total', () => {

@@ -118,10 +118,13 @@ test('accepted credits follow the soil and the previous crop that they came from
   });
 });
 
-test('a planned dressing’s blank nutrients are zero, but it needs its time and material', () => {
+test('a planned dressing’s blank nutrients are zero', () => {
   const dressing = { ...blankDressing, timing: 'Tillering', material: 'Urea', n: '60' };
 
   expect(enter([{ dressings: [dressing] }]).dressings).toMatchObject([{ n: '60', p: '0', k: '0' }]);
+});
+
+test('a planned dressing needs its time and material', () => {
   expect(enter([{ dressings: [blankDressing] }]).errors).toHaveProperty('dressings');
 });
 
