@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { aFarm, aPerson } from '../../../../test/support/builders';
 import { launch, openFarm, rowsOn, seed } from '../../../../test/support/phone/app';
+import { fillPhone } from '../../../../test/support/phone/disk';
 import { fill, see, tap } from '../../../../test/support/phone/gestures';
 import { linkedPhones, sharedFileOf } from '../../../../test/support/phone/journeys';
 import { openLocalData } from '../../database/localData';
@@ -61,12 +62,19 @@ test('“Mine” leaves a team’s farm out of the farm list and the list of cli
   expect((await sharedFileOf(phone)).name).toBe('clients-2027-06-15.xlsx');
 });
 
-test('an owner is told of a card that is about to expire, and can open it or hide the notice', async () => {
-  await openFarm({ people: [aPerson({ cards: [{ level: 'basic', expiry: '2027-08-01' }] })] });
+const expiring = { people: [aPerson({ cards: [{ level: 'basic', expiry: '2027-08-01' }] })] };
+
+test('an owner is told of a card that is about to expire, and can open it', async () => {
+  await openFarm(expiring);
 
   await tap('Card expires on 1 Aug 2027');
-  await see('The card of Tractor driver expires on 1 Aug 2027');
-  await tap('Save');
+
+  expect(await see('The card of Tractor driver expires on 1 Aug 2027')).toBeOnTheScreen();
+});
+
+test('the notice of a card is hidden, even on a full phone', async () => {
+  fillPhone(await openFarm(expiring));
+
   await tap('Hide this notice');
 
   expect(screen.queryByText('Card expires on 1 Aug 2027')).toBeNull();

@@ -7,6 +7,8 @@ import { useMembers } from '../../components/farms/useMembers';
 import { readFarmExpiries } from '../../database/queries/expiries';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { titleOfExpiries } from '../../describe/describeExpiry';
+import { useErrorLog } from '../../errors/useErrorLog';
+import { waitingForRoom } from '../../errors/waitingForRoom';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import { useToday } from '../../services/useToday';
@@ -17,7 +19,7 @@ import { Reminder } from '../../ui/Reminder';
 export function ExpiryReminder({ farmId }: { farmId: string }): ReactNode {
   const words = useWords();
   const { navigate } = useNavigation();
-  const { preferences } = useServices();
+  const preferences = waitingForRoom(useServices().preferences, useErrorLog());
   const renew = useRenewal();
   const { may } = useMembers(farmId);
   const all = useFarmQuery(readFarmExpiries, farmId, useToday());

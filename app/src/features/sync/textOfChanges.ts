@@ -1,7 +1,7 @@
 import { groupBy } from '@notebook/domain/values/groupBy';
 
 import { namesCitedBy } from '../../database/keepCitedNames';
-import { readFarmName, readFarmNames } from '../../database/queries/farmNames';
+import { readFarmName } from '../../database/queries/farmNames';
 import { readFarmSync } from '../../database/queries/farmSyncs';
 import type { CitedName } from '../../database/tables/farmSyncs';
 import type { OutboxChange } from '../../database/tables/outbox';
@@ -11,6 +11,7 @@ import { fact, joinParts } from '../../describe/recordWords';
 import type { Words } from '../../i18n/useWords';
 import type { Database } from '../../services/databases';
 import type { Fact } from '../../ui/Facts';
+import { readVersionNames } from './readVersionNames';
 
 /** For sharing what cannot be sent: under each farm's name, the last version of each row. */
 export function textOfChanges(db: Database, changes: OutboxChange[], words: Words): string {
@@ -18,7 +19,7 @@ export function textOfChanges(db: Database, changes: OutboxChange[], words: Word
   const latest = changes.filter(({ revision }) => !replaced.has(revision));
 
   const parts = [...groupBy(latest, ({ farmId }) => farmId)].flatMap(([farmId, ofFarm]) => {
-    const names = readFarmNames(db, farmId);
+    const names = readVersionNames(db, farmId);
     const keptNames = readFarmSync(db, farmId)?.citedNames ?? [];
     const texts = ofFarm.map((change) => {
       const facts = [
