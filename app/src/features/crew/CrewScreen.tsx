@@ -6,6 +6,7 @@ import { useMembers } from '../../components/farms/useMembers';
 import { readFarmExpiries } from '../../database/queries/expiries';
 import { readArchivedIds, readMachines, readPeople } from '../../database/queries/farms';
 import { useFarmQuery } from '../../database/useLiveQuery';
+import { joinParts } from '../../describe/recordWords';
 import { useWords, type Words } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
@@ -95,7 +96,7 @@ function describeMachine(
   { tankCapacityL, register, registerNumber }: Machine,
   { t, format }: Words,
 ): string {
-  const tank = tankCapacityL && format.exact(tankCapacityL, 'l');
+  const tank = tankCapacityL ? format.exact(tankCapacityL, 'l') : '';
   const number = registerNumber && `${t(`crew.registers.${register}`)} ${registerNumber}`;
-  return [tank, number].filter(Boolean).join(' · ');
+  return joinParts(tank, number);
 }

@@ -3,6 +3,7 @@ import { plantingOn } from '@notebook/domain/farms/plot';
 import { keyOfOutline } from '@notebook/domain/outlines/geometry';
 import { groupBy } from '@notebook/domain/values/groupBy';
 
+import { joinParts } from '../../describe/recordWords';
 import type { Words } from '../../i18n/useWords';
 import type { MapShape } from '../../services/mapView';
 import { cropColours, stateColours } from '../../ui/mapColours';
@@ -44,7 +45,7 @@ export function paintPlots(
   for (const { colour, pressing, captionOf, plots: painted } of legend) {
     for (const { plot, geometry } of painted) {
       const key = keyOfOutline(geometry);
-      const label = [plot.name, captionOf(plot.id)].filter(Boolean).join(' · ');
+      const label = joinParts(plot.name, captionOf(plot.id));
       const first = shapes.get(key);
       const shape = first
         ? { ...first, label: `${first.label} / ${label}` }

@@ -1,7 +1,7 @@
 import { readFarmsWrittenTo } from '../../database/queries/messages';
 import type { Database } from '../../services/databases';
 
-export type Broadcast = {
+type Broadcast = {
   farmIds: string[];
   text: string;
   isAlert: boolean;

@@ -37,7 +37,7 @@ export function AddFromMapScreen({ route, navigation }: ScreenPropsOf<'AddFromMa
     else navigation.dispatch(action);
   });
 
-  if (step === 'review') return <Review {...route.params} {...{ draft, ticking }} />;
+  if (step === 'review') return <Review {...route.params} draft={draft} ticking={ticking} />;
 
   const ticked = fields.map(({ enclosure }) => enclosure);
   const area = format.rounded(sum(ticked.map(({ areaHa }) => areaHa)), 'ha');

@@ -58,7 +58,7 @@ export function FieldFinder(props: Props): ReactNode {
   );
   const [hasTapped, setTapped] = useState(false);
 
-  function hear(tap: MapTap): void {
+  function followTap(tap: MapTap): void {
     const { position, zoom, shapeId } = tap;
     setTapped(true);
     if (zoom >= leastZoomToPick)
@@ -106,7 +106,7 @@ export function FieldFinder(props: Props): ReactNode {
         showsBoundaries
         shapes={[...plotShapes, ...open.map((each) => shapeOfEnclosure(each, false)), ...picks]}
         focus={focus}
-        onTap={hear}
+        onTap={followTap}
       />
       {isSearching && (
         <ParcelSheet

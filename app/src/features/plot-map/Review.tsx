@@ -71,7 +71,9 @@ export function Review({ farmId, campaignId, draft, ticking }: Props): ReactNode
   function findErrors(): FieldErrors {
     const unanswered = [
       ...questions.filter(({ key }) => values.crops[key] === undefined).map(({ key }) => key),
-      ...zoneNames.filter((zone) => values[zone] === null && plotsAsking(proposals, zone)[0]),
+      ...zoneNames.filter(
+        (zone) => values[zone] === null && plotsAsking(proposals, zone).length > 0,
+      ),
     ];
     const unfit = included.find(({ facts }) => !plotAreaShape.allows(facts.areaHa));
     return {

@@ -23,7 +23,7 @@ import { readTimeline } from '../../database/queries/timeline';
 import { readRow } from '../../database/readRows';
 import type { Database } from '../../services/databases';
 
-export type PlotInCampaign = { plotId: string; campaign: CampaignBody };
+type PlotInCampaign = { plotId: string; campaign: CampaignBody };
 
 export type ListedCycle = HarvestTotals & {
   cycle: Cycle;

@@ -1,5 +1,5 @@
 import type { Enclosure } from '@notebook/domain/api/map';
-import { landUses } from '@notebook/domain/codes/landUses';
+import { landUseName } from '@notebook/domain/codes/landUses';
 import type { SigpacLand } from '@notebook/domain/enclosures/land';
 import { splitSigpacReference } from '@notebook/domain/farms/sigpac';
 
@@ -11,7 +11,7 @@ export function describeEnclosure({ sigpacRef, landUse, areaHa }: Enclosure, wor
   const { t, format, language } = words;
   return joinParts(
     t('sigpac.enclosure', { number: splitSigpacReference(sigpacRef)?.enclosure }),
-    landUses.find(({ code }) => code === landUse)?.name[language] ?? '',
+    landUseName(landUse, language),
     format.exact(areaHa, 'ha'),
   );
 }

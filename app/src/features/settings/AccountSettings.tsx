@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 
 import { useApi } from '../../api/signedIn';
 import { useSignOut } from '../../components/account/useSignOut';
+import { FailureNotice } from '../../components/FailureNotice';
 import { useLocalData } from '../../database/localData';
 import { countUnsent } from '../../database/queries/outbox';
-import { failureText } from '../../errors/failureText';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
@@ -17,8 +17,7 @@ import { useOverlays } from '../../ui/Overlays';
 import { Section } from '../../ui/Section';
 
 export function AccountSettings(): ReactNode {
-  const words = useWords();
-  const { t } = words;
+  const { t } = useWords();
   const navigation = useNavigation();
   const { appVersion } = useServices();
   const { db } = useLocalData();
@@ -58,9 +57,7 @@ export function AccountSettings(): ReactNode {
         onPress={signOutOthers.mutate}
       />
       {signOutOthers.isSuccess && <Notice tone="good" text={t('account.othersSignedOut')} />}
-      {signOutOthers.error && (
-        <Notice tone="error" text={failureText(signOutOthers.error, words)} />
-      )}
+      <FailureNotice error={signOutOthers.error} />
       <Button
         kind="plain"
         danger

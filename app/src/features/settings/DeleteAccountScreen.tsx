@@ -6,7 +6,7 @@ import { useAccountStore } from '../../api/account';
 import { forgetSignIn } from '../../api/credentials';
 import { useApi, useUser } from '../../api/signedIn';
 import { useEraseNotebook } from '../../components/account/useEraseNotebook';
-import { failureText } from '../../errors/failureText';
+import { FailureNotice } from '../../components/FailureNotice';
 import { useErrorLog } from '../../errors/useErrorLog';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
@@ -18,8 +18,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 
 export function DeleteAccountScreen({ navigation }: ScreenPropsOf<'DeleteAccount'>): ReactNode {
-  const words = useWords();
-  const { t } = words;
+  const { t } = useWords();
   const { tokenStore } = useServices();
   const eraseNotebook = useEraseNotebook();
   const { id, email } = useUser();
@@ -51,7 +50,7 @@ export function DeleteAccountScreen({ navigation }: ScreenPropsOf<'DeleteAccount
         />
       }
     >
-      {deletion.error && <Notice tone="error" text={failureText(deletion.error, words)} />}
+      <FailureNotice error={deletion.error} />
       <Text>{t('account.deleteOwnFarms')}</Text>
       <Text>{t('account.deleteOthersFarms')}</Text>
       <Notice

@@ -49,7 +49,7 @@ export function readHistory(db: Database, row: RowKey): (EntryVersion & { isSent
   });
 }
 
-export type Sides = { mine: EntryVersion; theirs: EntryVersion | null };
+type Sides = { mine: EntryVersion; theirs: EntryVersion | null };
 
 /** This phone's version of a stuck change's row or job, and the one that it clashes with. */
 export function readSides(db: Database, change: OutboxChange): Sides {

@@ -1,7 +1,6 @@
 const en = {
   appName: 'Crop Field Notebook',
   save: 'Save',
-  saved: 'Saved',
   cancel: 'Cancel',
   close: 'Close',
   dismiss: 'Dismiss',
@@ -68,7 +67,6 @@ const en = {
 const es: typeof en = {
   appName: 'Cuaderno de Campo',
   save: 'Guardar',
-  saved: 'Guardado',
   cancel: 'Cancelar',
   close: 'Cerrar',
   dismiss: 'Salir',

@@ -13,7 +13,6 @@ const en = {
   area: 'Area',
   wholeArea: 'The chosen plots add up to {{area}}.',
   perHectare: 'Per hectare',
-  overArea: 'Over {{area}}',
   deliveryNote: 'Delivery note or invoice',
 
   fertiliser: 'Product or manure',
@@ -53,7 +52,6 @@ const en = {
 
   lastStage: 'Seen on {{day}}',
   choosePlotsFirst: 'Choose a plot to see its crop’s stages.',
-  mixedCrops: 'These crops have different stages. Choose plots of one crop.',
 
   task: 'Task',
   otherTask: 'Which task',
@@ -133,7 +131,6 @@ const es: typeof en = {
   area: 'Superficie',
   wholeArea: 'Las parcelas elegidas suman {{area}}.',
   perHectare: 'Por hectárea',
-  overArea: 'En {{area}}',
   deliveryNote: 'N.º de albarán o factura',
 
   fertiliser: 'Abono o estiércol',
@@ -173,7 +170,6 @@ const es: typeof en = {
 
   lastStage: 'Visto el {{day}}',
   choosePlotsFirst: 'Elige una parcela para ver los estados de su cultivo.',
-  mixedCrops: 'Estos cultivos tienen estados distintos. Elige parcelas de un solo cultivo.',
 
   task: 'Tipo de labor',
   otherTask: 'Qué labor',
