@@ -12,3 +12,12 @@ export async function visit(app: TourDriver, control: Name, shotName: string): P
   await app.shot(shotName);
   await app.back();
 }
+
+/** Scrolls a text to the top, and photographs the screen. */
+export async function shotFrom(app: TourDriver, text: Name, shotName: string): Promise<void> {
+  await app.page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate((element) => element.scrollIntoView());
+  await app.shot(shotName);
+}

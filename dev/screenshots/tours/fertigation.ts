@@ -1,15 +1,8 @@
 import { openDemoFarm, tapEach } from '../../browser/steps';
-import type { Tour } from '../tour';
+import { shotFrom, type Tour } from '../tour';
 
 export const tour: Tour = async (app) => {
   const { t, shot, tap } = app;
-  async function shotOf(text: string, name: string): Promise<void> {
-    await app.page
-      .getByText(text, { exact: true })
-      .last()
-      .evaluate((element) => element.scrollIntoView());
-    await shot(name);
-  }
   await openDemoFarm(app, 'Invernaderos del Poniente', 'advisor');
 
   await tap(t('records.add'));
@@ -23,11 +16,11 @@ export const tour: Tour = async (app) => {
   await shot('page');
   await tap(t('records.repeat'));
   await shot('range');
-  await shotOf(t('fertigation.span'), 'water');
-  await shotOf(t('fertigation.saltsPer'), 'salts');
-  await shotOf(t('fertigation.addSalt'), 'totals');
+  await shotFrom(app, t('fertigation.span'), 'water');
+  await shotFrom(app, t('fertigation.saltsPer'), 'salts');
+  await shotFrom(app, t('fertigation.addSalt'), 'totals');
   await tap(t('fertigation.saltDetails'));
-  await shotOf(t('fertigation.saltDetails'), 'composition');
+  await shotFrom(app, t('fertigation.saltDetails'), 'composition');
   await tap(t('fertigation.editRecipes'));
   await shot('recipes');
   await tap(/^Engorde/);

@@ -1,39 +1,32 @@
 import { openDemoFarm, openRecordForm, tapEach } from '../../browser/steps';
-import { type Tour, visit } from '../tour';
+import { shotFrom, type Tour, visit } from '../tour';
 
 export const tour: Tour = async (app) => {
   const { t, shot, tap, fill } = app;
-  async function shotOf(text: string | RegExp, name: string): Promise<void> {
-    await app.page
-      .getByText(text, { exact: true })
-      .last()
-      .evaluate((element) => element.scrollIntoView());
-    await shot(name);
-  }
   await openDemoFarm(app);
 
   await openRecordForm(app, 'harvest');
   await tapEach(app, 'El Llano', /^Almazara de Ejemplo, S.L.$/, /-ELLLANO/);
   await fill(t('recordFields.harvested'), '4250');
   await fill(t('tickets.number'), '871');
-  await shotOf(t('recordFields.harvested'), 'first-ticket');
+  await shotFrom(app, t('recordFields.harvested'), 'first-ticket');
   await tap(t('tickets.another'));
   await shot('further-ticket');
-  await shotOf(t('tickets.season'), 'totals');
+  await shotFrom(app, t('tickets.season'), 'totals');
   await tap(t('common.done'));
 
   await openRecordForm(app, 'non-chemical');
   await tap('El Llano');
-  await shotOf(t('occasional.measure'), 'measure');
+  await shotFrom(app, t('occasional.measure'), 'measure');
   await tap(t('measures.release'));
   await shot('organisms');
   await tap('Amblyseius swirskii');
   await app.page.keyboard.type('75');
-  await shotOf(t('measures.organism'), 'one-species');
+  await shotFrom(app, t('measures.organism'), 'one-species');
   await tapEach(app, t('measures.addOrganism'), 'Adalia bipunctata');
   await app.page.keyboard.type('2');
   await tap(t('common.save'));
-  await shotOf(/Adalia bipunctata/, 'home');
+  await shotFrom(app, /Adalia bipunctata/, 'home');
 
   await visit(app, /Adalia bipunctata/, 'release');
 
@@ -46,13 +39,13 @@ export const tour: Tour = async (app) => {
   );
   await fill(t('common.search'), 'Leche');
   await tap(t('measures.useTyped', { name: 'Leche' }));
-  await shotOf(t('occasional.measure'), 'basic-substance');
+  await shotFrom(app, t('occasional.measure'), 'basic-substance');
   await app.back();
 
   await openRecordForm(app, 'work');
   await tapEach(app, 'El Llano', t('recordFields.task'), t('recordFields.tasks.sowing'));
   await fill(t('sowing.rate'), '185');
-  await shotOf(t('sowing.crop'), 'sowing');
+  await shotFrom(app, t('sowing.crop'), 'sowing');
   await tapEach(app, t('sowing.origins.bought'), t('sowing.states.treated'));
-  await shotOf(t('recordFields.lot'), 'seed');
+  await shotFrom(app, t('recordFields.lot'), 'seed');
 };
