@@ -1,5 +1,14 @@
-import { aMachine, anIrrigation, aPerson, aTreatment, aUse, saved } from '../support/builders';
+import {
+  aFertiliser,
+  aMachine,
+  anIrrigation,
+  aPerson,
+  aTreatment,
+  aUse,
+  saved,
+} from '../support/builders';
 import { aProduct } from '../support/catalogue';
+import { aTrap, aTrapCount } from '../support/fieldBuilders';
 import { launch, rowsOn, seed, signedInPhone } from '../support/phone/app';
 import { countTaps, fill, see, tap } from '../support/phone/gestures';
 import {
@@ -126,4 +135,55 @@ test('one alert to 40 vineyards takes 4, of a budget of 8', async () => {
 
   expect(taps).toBe(4);
   expect(rowsOn(phone, 'messages').filter(({ isAlert }) => isAlert)).toHaveLength(40);
+});
+
+test('a fertiliser as a total takes 8 taps, one more than by the hectare', async () => {
+  const phone = await openFarmWithCatalogue({
+    plots: threePlots(),
+    records: [aFertiliser({ product: 'Potash', n: '0' })],
+  });
+
+  const taps = await countTaps(async () => {
+    await startRecord('Fertiliser');
+    for (const name of ['South', 'Product or manure', 'Potash', 'In total']) await tap(name);
+    await fill('Amount on these plots', '700');
+    await tap('Save');
+    await see('Saved in campaign 2027');
+  });
+
+  expect(taps).toBe(8);
+  expect(rowsOn(phone, 'records').at(-1).typedAmount).toEqual({ value: '700', per: 'total' });
+});
+
+const advisedUntil = (until) => saved({ ...newRecommendation().body, until });
+
+test('two recommendations take one line, and confirming one takes 4 taps, of a budget of 4', async () => {
+  await openFarmWithCatalogue({
+    products: [aProduct({ uses: [aUse({ maxApps: 5 })] })],
+    plots: threePlots(),
+    people: [aPerson()],
+    machines: [aMachine()],
+    records: [aTreatment({ date: '2027-03-01', applicatorId: 'applicator', machineId: 'sprayer' })],
+    recommendations: [advisedUntil('2027-06-25'), advisedUntil('2027-06-20')],
+  });
+  await see('2 open recommendations');
+
+  const taps = await countTaps(async () => {
+    for (const name of ['Apply by 20 June', 'Apply by 25 June', 'I have applied it', 'Save'])
+      await tap(name);
+    await see('Saved in campaign 2027');
+  });
+
+  expect(taps).toBe(4);
+});
+
+test('two traps over their threshold take one line, which leads to them all', async () => {
+  await openFarmWithCatalogue({
+    traps: [aTrap(), aTrap({ id: 'well', name: 'Well trap', pest: 'Moth' })],
+    trap_counts: [aTrapCount({ count: 31 }), aTrapCount({ trapId: 'well', count: 40 })],
+  });
+
+  await tap('2 traps are over their threshold');
+
+  expect(await see('Well trap')).toBeOnTheScreen();
 });

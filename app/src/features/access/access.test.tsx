@@ -10,7 +10,7 @@ import {
   syncUnseen,
 } from '../../../../test/support/phone/journeys';
 
-async function openAdvisors(phone) {
+async function openAccess(phone) {
   await launchOnFarm(phone);
   await tap('Farm');
   await tap('Who has access');
@@ -36,7 +36,7 @@ async function deleteFarm(farmer) {
 
 test('an unlinked advisor is told, and loses the farm', async () => {
   const { farmer, advisor } = await linkedPhones();
-  await openAdvisors(farmer);
+  await openAccess(farmer);
   await tap(`Unlink ${advisorProfile.displayName}`);
   await tap('Unlink');
   await see('No advisor yet');
@@ -49,7 +49,7 @@ test('an unlinked advisor is told, and loses the farm', async () => {
 
 test('an advisor who leaves sends their unsent work first', async () => {
   const { farmer, advisor } = await linkedPhones();
-  await openAdvisors(advisor);
+  await openAccess(advisor);
   seed(advisor, { records: [anIrrigation()] });
 
   await tap('Leave this farm');
@@ -80,7 +80,16 @@ test('a hand-over is read by both sides, and the old owner is told of it', async
   await waitFor(() => expect(screen.queryByText('You stay on as advisor.')).toBeNull());
 });
 
-test('a mistyped code and a cancelled one each say what is wrong', async () => {
+test('a mistyped code says what a code is like', async () => {
+  launch(await signedInPhone());
+  await tap('Link a farm with a code');
+
+  await enter('BCD-EFGH-JKMN');
+
+  expect(await see(/A code has 12 letters and numbers/)).toBeOnTheScreen();
+});
+
+test('a cancelled code says so', async () => {
   const farmer = await openFarm();
   for (const name of ['Farm', 'Who has access', 'Invite a worker']) await tap(name);
   const code = await shownCode();
@@ -89,8 +98,6 @@ test('a mistyped code and a cancelled one each say what is wrong', async () => {
 
   launch(await signedInPhone({ server: farmer.server, email: 'worker@example.com' }));
   await tap('Link a farm with a code');
-  await enter(code.slice(1));
-  await see(/A code has 12 letters and numbers/);
   await enter(code);
 
   expect(await see('That code was cancelled. Ask for a new one.')).toBeOnTheScreen();
