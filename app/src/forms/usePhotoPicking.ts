@@ -12,11 +12,8 @@ import { useServices } from '../services/services';
 type Source = 'camera' | 'gallery' | 'pdf' | 'pending';
 type Options = { value: PhotoEdits; onChange(edits: PhotoEdits): void; room: number };
 type Picked = { pictures: PickedPicture[]; isCameraDenied?: boolean };
-type Kept = {
-  added: PhotoEdits['added'];
-  isCameraDenied?: boolean;
-  refusal?: 'too-large' | 'not-pdf';
-};
+type Outcome = { isCameraDenied?: boolean; refusal?: 'too-large' | 'not-pdf' };
+type OnKept = (file: PhotoEdits['added'][number]) => void;
 
 export const photoPickingKey = ['photo-picking'];
 
@@ -24,7 +21,7 @@ export function usePhotoPicking({
   value,
   onChange,
   room,
-}: Options): UseMutationResult<Kept, Error, Source> {
+}: Options): UseMutationResult<Outcome, Error, Source> {
   const { camera, documentPicker, photoFiles } = useServices();
   const [wasKilledWhilePicking] = useState(value.isPicking);
 
@@ -39,32 +36,28 @@ export function usePhotoPicking({
   }
 
   /** Out of the picker's cache at once, and one at a time, since each is tens of megabytes open. */
-  async function keep(pictures: PickedPicture[]): Promise<PhotoEdits['added']> {
-    const kept = [];
+  async function addPictures(source: Source, onKept: OnKept): Promise<Outcome> {
+    const { pictures, isCameraDenied } = await pick(source);
     for (const picture of pictures.slice(0, room)) {
       const { bytes, width, height } = await camera.compress(picture);
-      kept.push({ sha256: await photoFiles.write(bytes), width, height });
+      onKept({ sha256: await photoFiles.write(bytes), width, height });
     }
-    return kept;
+    return { isCameraDenied };
   }
 
-  async function addPictures(source: Source): Promise<Kept> {
-    const { pictures, isCameraDenied } = await pick(source);
-    return { added: await keep(pictures), isCameraDenied };
-  }
-
-  async function addPdf(): Promise<Kept> {
+  async function addPdf(onKept: OnKept): Promise<Outcome> {
     const file = await documentPicker.pick(pdfType);
-    if (file === null) return { added: [] };
-    if (file.size > mostBytesPerPhoto) return { added: [], refusal: 'too-large' };
+    if (file === null) return {};
+    if (file.size > mostBytesPerPhoto) return { refusal: 'too-large' };
 
     const bytes = await file.read();
     // A cloud drive may not know the size until the file is read.
-    if (bytes.length > mostBytesPerPhoto) return { added: [], refusal: 'too-large' };
-    if (!isPdf(bytes)) return { added: [], refusal: 'not-pdf' };
+    if (bytes.length > mostBytesPerPhoto) return { refusal: 'too-large' };
+    if (!isPdf(bytes)) return { refusal: 'not-pdf' };
 
     const pdfName = file.name.replace(/\.pdf$/i, '').slice(0, longestPdfName) || 'PDF';
-    return { added: [{ sha256: await photoFiles.write(bytes), pdfName }] };
+    onKept({ sha256: await photoFiles.write(bytes), pdfName });
+    return {};
   }
 
   const picking = useMutation({
@@ -72,10 +65,13 @@ export function usePhotoPicking({
     async mutationFn(source: Source) {
       // This also writes the draft, before the camera can cost the app its life.
       onChange({ ...value, isPicking: true });
-      const kept = await (source === 'pdf' ? addPdf() : addPictures(source));
-
-      onChange({ ...value, added: [...value.added, ...kept.added], isPicking: false });
-      return kept;
+      const added = [...value.added];
+      const onKept: OnKept = (file) => added.push(file);
+      try {
+        return await (source === 'pdf' ? addPdf(onKept) : addPictures(source, onKept));
+      } finally {
+        onChange({ ...value, added, isPicking: false });
+      }
     },
   });
 

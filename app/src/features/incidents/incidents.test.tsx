@@ -81,6 +81,22 @@ describe('photos', () => {
     expect(screen.queryByLabelText('Take photo')).toBeNull();
   });
 
+  test('a picture that cannot be read does not take the earlier ones with it', async () => {
+    const phone = await openFarm();
+    const picture = { uri: 'file:///cache/1', width: 800, height: 600 };
+    phone.camera.pickFromGallery.mockResolvedValue([picture, picture]);
+    jest
+      .spyOn(phone.camera, 'compress')
+      .mockResolvedValueOnce({ ...picture, bytes: newPhoto().bytes })
+      .mockRejectedValueOnce(new Error('Damaged'));
+    await startIncident();
+
+    await tap('Gallery');
+
+    await see('The photo could not be added. Try again.');
+    expect(screen.getByLabelText('Photo 1')).toBeOnTheScreen();
+  });
+
   test('a denied camera falls back to the gallery', async () => {
     const phone = await openFarm();
     phone.camera.takePicture.mockResolvedValue('denied');
