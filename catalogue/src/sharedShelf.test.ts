@@ -24,6 +24,9 @@ test('offers only what every crop may have, with the longest of their intervals'
   expect(search('').map((offer) => [offer.product.name, longestIntervalOf(shelf, offer)])).toEqual([
     ['Weed both', 35],
   ]);
+});
+
+test('lists only the pests of what it offers', () => {
   expect(shelf.pests.map(({ name }) => name)).toEqual(['aphids']);
 });
 

@@ -5,8 +5,11 @@ import { appliesTo } from './offers';
 const joint = (one, other) => jointUse([aUse(one), aUse({ pest: 'thrips', ...other })]);
 const dose = (doseMin, doseMax) => ({ doseMin, doseMax });
 
-test('one use is its own limits, and no use has none', () => {
+test('one use is its own limits', () => {
   expect(jointUse([aUse()])).toEqual(aUse());
+});
+
+test('no use has no limits', () => {
   expect(jointUse([])).toBeNull();
 });
 

@@ -108,6 +108,9 @@ test('a planting goes by its typed name, if it has one', () => {
 
 test('a crop from a newer table is shown by its id', () => {
   expect(cropName('yuzu', 'es')).toBe('yuzu');
+});
+
+test('a crop from a newer table is in no group', () => {
   expect(lineageOf('yuzu')).toEqual(['yuzu']);
 });
 

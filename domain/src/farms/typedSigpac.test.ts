@@ -22,8 +22,11 @@ test.each(['12', '/', '12/45/a', '1234/45/1', '1/2/3/4/5/6/7/8', '13077A01800039
   },
 );
 
-test('only a whole reference can do without a chosen municipality', () => {
+test('a short reference needs a chosen municipality', () => {
   expect(readTypedSigpac('12/45/1', null).kind).toBe('no-municipality');
+});
+
+test('a whole reference gives its own municipality', () => {
   expect(readTypedSigpac('37:70:0:0:503:51:1', null).municipality).toEqual({
     province: 37,
     municipality: 70,

@@ -76,12 +76,15 @@ test('a legume gets no nitrogen, even after a cereal', () => {
   expect(balance('lentil', '1000', { previousCrop: { leftKgHa: '-10' } }).needs.n).toBe('0');
 });
 
-test('nothing is proposed where two sources disagree, or there is none', () => {
+test('nothing is proposed where two sources disagree', () => {
   expect(proposedUptake('oil-olive', false)).toEqual({
     n: null,
     p: { value: '4.5', source: 'mapa' },
     k: { value: '22.5', source: 'mapa' },
   });
+});
+
+test('nothing is proposed for a crop that no source has', () => {
   expect(proposedUptake('avocado', false)).toEqual({ n: null, p: null, k: null });
 });
 

@@ -55,12 +55,15 @@ test.each([
   ).toHaveLength(count);
 });
 
-test('forms that are all zero, or do not add up, are unknown', () => {
+test('forms of nitrogen that are all zero, or do not add up, are unknown', () => {
   const unknown = { nitricNitrogen: null, organicNitrogen: null };
 
   expect(brandOf({ 'N_% TOTAL': '0.35' })).toMatchObject(unknown);
   expect(brandOf({ 'N_% TOTAL': '15', 'N % nítrico': '18.5' })).toMatchObject(unknown);
   expect(brandOf({ 'N_% TOTAL': '15', 'N % nítrico': '15' }).organicNitrogen).toBe('0');
+});
+
+test('a soluble part of zero is unknown', () => {
   expect(brandOf({ 'P2O5 % total': '8' }).solublePhosphorus).toBeNull();
 });
 
