@@ -27,7 +27,7 @@ export type Breach = { table: 'records' | 'plots' | 'farms'; rowId: string } & (
 );
 
 type DetailsBySubject = {
-  farm: 'holderName' | 'taxId' | 'address' | 'technician' | 'organicPlot';
+  farm: 'holderName' | 'taxId' | 'address' | 'town' | 'province' | 'technician' | 'organicPlot';
   plot:
     | 'sigpacRef'
     | 'enclosure'

@@ -22,7 +22,7 @@ import { fitting } from './values';
 export function siexGaps(book: CampaignBook): Gap[] {
   const ofFarm = findGaps('farm', [book.farm], {
     taxId: ({ holderTaxId }) => holderTaxId === '',
-    address: ({ province }) => province === null,
+    province: ({ province }) => province === null,
     reaCode: ({ reaCode }) => reaCode === '',
   });
   const ofRecords = buildSiex(book, [])

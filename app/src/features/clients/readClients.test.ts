@@ -67,7 +67,7 @@ test.each([
   [
     'no address',
     () => keptWith([treated()], { farms: [aFarm({ ...holder, address: '' })] }),
-    ['Missing from the farm’s details: full address'],
+    ['Missing from the farm’s details: address'],
   ],
   [
     'a treatment after the card ran out',

@@ -65,7 +65,7 @@ test('a client that is left out of a SIEX export opens its check', async () => {
   for (const name of ['Export', 'SIEX', 'Export and share']) await tap(name);
   await tap(/The SIEX file needs/);
 
-  expect(await see('Missing: full address, REA code')).toBeOnTheScreen();
+  expect(await see('Missing: province, REA code')).toBeOnTheScreen();
 });
 
 test('a catalogue with no SIEX codes is named as the reason, and not the pest', async () => {

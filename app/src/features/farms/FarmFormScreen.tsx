@@ -17,7 +17,6 @@ import { ManyChoicesField } from '../../ui/fields/ChoiceField';
 import { optionsOf } from '../../ui/fields/options';
 import { SelectField } from '../../ui/fields/SelectField';
 import { CodeField, TextField } from '../../ui/fields/TextField';
-import { WantedMark } from '../../ui/fields/WantedMark';
 import { MoreDetails } from '../../ui/MoreDetails';
 
 const provinceOptions = provinces.map(({ number, name }) => ({ value: number, label: name }));
@@ -74,24 +73,24 @@ export function FarmFormScreen({ route }: ScreenPropsOf<'FarmForm'>): ReactNode 
           autoCapitalize="words"
           {...form.field('holderName')}
         />
-        <WantedMark fieldName="fullAddress">
-          <TextField
-            label={t('farms.address')}
-            autoComplete="street-address"
-            {...form.field('address')}
-          />
-          <TextField label={t('farms.town')} autoCapitalize="words" {...form.field('town')} />
-          <TextField
-            label={t('farms.postalCode')}
-            keyboardType="number-pad"
-            {...form.field('postalCode')}
-          />
-          <SelectField
-            label={t('farms.province')}
-            options={provinceOptions}
-            {...form.optional('province')}
-          />
-        </WantedMark>
+
+        <TextField
+          label={t('farms.address')}
+          autoComplete="street-address"
+          {...form.field('address')}
+        />
+        <TextField label={t('farms.town')} autoCapitalize="words" {...form.field('town')} />
+        <TextField
+          label={t('farms.postalCode')}
+          keyboardType="number-pad"
+          {...form.field('postalCode')}
+        />
+        <SelectField
+          label={t('farms.province')}
+          options={provinceOptions}
+          {...form.optional('province')}
+        />
+
         <TextField label={t('farms.phone')} keyboardType="phone-pad" {...form.field('phone')} />
         <TextField
           label={t('farms.email')}

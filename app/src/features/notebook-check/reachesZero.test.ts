@@ -61,6 +61,9 @@ const typed = {
   waterM3Ha: '50',
   nitricNitrogen: '2',
   buyer: 'The mill',
+  address: 'Lane 1',
+  town: 'Alba',
+  province: 37,
   system: 'drip',
   amountTreated: '100',
   endDate: '2027-11-10',
@@ -70,7 +73,6 @@ const typed = {
 
 /** And in those that stand for other values, or for one that a row may lack. */
 const typedTogether = {
-  fullAddress: () => ({ address: 'Lane 1', town: 'Alba', province: 37 }),
   dates: () => ({ inspections: ['2027-01-02'] }),
   nutrientForms: () => ({ ammoniacalNitrogen: '2' }),
   authorisationCode: () => ({ authorisationCode: 7 }),

@@ -29,7 +29,9 @@ const otherAmounts = [
 export const remediesOfGaps: Record<Gap['detail'], Remedy> = {
   holderName: editing('holderName'),
   taxId: editing('holderTaxId', 'taxId'),
-  address: editing('fullAddress'),
+  address: editing('address'),
+  town: editing('town'),
+  province: editing('province'),
   reaCode: editing('reaCode'),
   regaCode: editing('regaCode'),
   technician: { by: 'advisor' },

@@ -69,7 +69,9 @@ const en = {
   details: {
     holderName: 'holder’s name',
     taxId: 'NIF',
-    address: 'full address',
+    address: 'address',
+    town: 'town',
+    province: 'province',
     technician: 'responsible technician',
     organicPlot: 'plot marked as organic',
     sigpacRef: 'SIGPAC reference',
@@ -237,7 +239,9 @@ const es: typeof en = {
   details: {
     holderName: 'nombre del titular',
     taxId: 'NIF',
-    address: 'dirección completa',
+    address: 'dirección',
+    town: 'localidad',
+    province: 'provincia',
     technician: 'técnico responsable',
     organicPlot: 'parcela marcada como ecológica',
     sigpacRef: 'referencia SIGPAC',

@@ -18,9 +18,9 @@ test('the holder’s NIF is asked for', () => {
 });
 
 test.each([
-  ['street', { address: '' }],
+  ['address', { address: '' }],
   ['town', { town: '' }],
   ['province', { province: null }],
-])('an address is not whole without its %s', (_name, blank) => {
-  expect(foundWith(blank)).toEqual(['address']);
+])('a missing %s is asked for by its own name', (detail, blank) => {
+  expect(foundWith(blank)).toEqual([detail]);
 });

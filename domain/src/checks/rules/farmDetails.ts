@@ -10,6 +10,8 @@ export function gapsOfFarm(farm: Farm): Gap[] {
   return findGaps('farm', [farm], {
     holderName: ({ holderName }) => holderName === '',
     taxId: ({ holderTaxId }) => holderTaxId === '',
-    address: ({ address, town, province }) => address === '' || town === '' || province === null,
+    address: ({ address }) => address === '',
+    town: ({ town }) => town === '',
+    province: ({ province }) => province === null,
   });
 }
