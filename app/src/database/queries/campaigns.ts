@@ -29,16 +29,26 @@ export function readCampaignsInUse(db: Database, farmId: string, today: Day): Ca
   const inUse = calendar.campaigns.filter(({ year }) => stored.some((row) => row.year === year));
   inUse.push(campaignOn(calendar, today));
   for (const stay of readStayPeriods(db, farmId, today)) inUse.push(...campaignsIn(calendar, stay));
-
-  let day = readFirstBusyDay(db, farmId);
-  while (day !== null) {
-    const campaign = campaignOn(calendar, day);
-    inUse.push(campaign);
-    day = readFirstBusyDay(db, farmId, addDays(campaign.end, 1));
-  }
+  inUse.push(...readBusyCampaigns(db, farmId, calendar));
 
   const distinct = new Map(inUse.map((campaign) => [campaign.id, campaign]));
   return [...distinct.values()].sort((one, other) => other.start.localeCompare(one.start));
+}
+
+function readBusyCampaigns(db: Database, farmId: string, calendar: Calendar): Campaign[] {
+  const busy: Campaign[] = [];
+  let day = readFirstBusyDay(db, farmId);
+  while (day !== null) {
+    const campaign = campaignOn(calendar, day);
+    busy.push(campaign);
+    day = readFirstBusyDay(db, farmId, addDays(campaign.end, 1));
+  }
+  return busy;
+}
+
+/** Of the campaigns that hold anything. */
+export function readBusyYears(db: Database, farmId: string): number[] {
+  return readBusyCampaigns(db, farmId, readCalendar(db, farmId)).map(({ year }) => year);
 }
 
 /** The first day with a record, an incident, a purchase or a count, of all or from a day on. */

@@ -1,4 +1,3 @@
-import { yearOf } from '@notebook/domain/values/day';
 import { type ReactNode, useState } from 'react';
 
 import { FarmsField } from '../../components/farms/FarmsField';
@@ -27,11 +26,11 @@ export function ExportManyScreen({ navigation }: ScreenPropsOf<'ExportMany'>): R
   const { t } = useWords();
   const all = useLiveQuery(readFarms);
   const today = useToday();
-  const years = useCampaignYears(all, today);
+  const { years, usualYear, isRead } = useCampaignYears(all, today);
   const { includes } = useClientScope();
   const [farmIds, setFarmIds] = useState(all.map(({ id }) => id).filter(includes));
   const [chosenYear, setYear] = useState<number | null>(null);
-  const year = chosenYear ?? years.find((listed) => listed <= yearOf(today)) ?? Math.min(...years);
+  const year = chosenYear ?? usualYear;
   const [format, setFormat] = useState<ExportFormat>('pdf');
   const { mutate, isPending, isError, data, variables: exported } = useExportMany();
   const remarks = exported?.year === year && exported.format === format ? data : [];
@@ -67,7 +66,7 @@ export function ExportManyScreen({ navigation }: ScreenPropsOf<'ExportMany'>): R
           icon="share-variant-outline"
           label={t('exporting.share')}
           busy={isPending}
-          disabled={farmIds.length === 0 || partial.length > 0}
+          disabled={!isRead || farmIds.length === 0 || partial.length > 0}
           onPress={start}
         />
       }
