@@ -1,7 +1,13 @@
+import { bodyOf } from '@notebook/domain/values/saved';
 import { and, eq } from 'drizzle-orm';
 
+import { openLocalData } from '../../app/src/database/localData';
+import { noPhotoEdits } from '../../app/src/database/queries/photos';
+import { saveRecord } from '../../app/src/database/saveRecord';
 import { members } from '../../server/src/database/tables/farmStates';
-import { launch, rowsOn } from '../support/phone/app';
+import { aProductLine, aTreatment } from '../support/builders';
+import { aRecommendation } from '../support/fieldBuilders';
+import { launch, rowsOn, seed } from '../support/phone/app';
 import { countTaps, fill, pickDay, see, tap } from '../support/phone/gestures';
 import { clientFarms, linkedPhones, syncUnseen } from '../support/phone/journeys';
 
@@ -95,4 +101,24 @@ test('a farm where the advisor is only a guest is neither counted nor listed', a
   await tapEach('Task', 'Pruning', 'Next', 'Tick all');
 
   expect(await see('Save for 2 clients')).toBeOnTheScreen();
+});
+
+test('a recommendation that the farmer applied with no signal is the same record as the advisor’s', async () => {
+  const { farmer, advisor } = await linkedPhones();
+  const lines = [aProductLine()];
+  seed(advisor, { recommendations: [aRecommendation({ id: 'advice', lines })] });
+  for (const phone of [advisor, farmer]) await syncUnseen(phone);
+  saveRecord(openLocalData(farmer, farmer.user.id), {
+    farmId: 'farm',
+    body: bodyOf(aTreatment({ date: '2027-06-14', recommendationId: 'advice', lines })),
+    photos: noPhotoEdits,
+  });
+
+  advisor.network.goOffline();
+  launch(advisor);
+  await enterTreatment();
+  await tapEach('La Vega', 'Save for 1 client');
+  await see('Saved for 1 client');
+
+  expect(rowsOn(advisor, 'records')).toMatchObject([{ id: rowsOn(farmer, 'records')[0].id }]);
 });

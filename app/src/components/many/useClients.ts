@@ -25,6 +25,8 @@ export type Clients = {
   /** Those that Save will try. */
   ticked: (Client & { entry: ClientEntry })[];
   change(clients: Client[], changes: Changes): void;
+  /** Keeps in the draft the id that each ticked client's record is about to get. */
+  reserveIds(idOf: (farmId: string) => string | undefined): Clients['ticked'];
 };
 
 /** The farms that grow the job's crop, and any that is already in the job, so that none is saved unseen. */
@@ -62,11 +64,23 @@ export function useClients<Shared>(
       return { farmId: id, name, holderName, state, entry };
     });
 
+  const ticked = all.flatMap(({ entry, ...client }) =>
+    entry && client.state === 'ticked' ? { ...client, entry } : [],
+  );
+
   return {
     all,
-    ticked: all.flatMap(({ entry, ...client }) =>
-      entry && client.state === 'ticked' ? { ...client, entry } : [],
-    ),
+    ticked,
+    reserveIds(idOf) {
+      const replaced = new Set(ticked.map(({ entry }) => entry));
+      const reserved = ticked.map((client) => ({
+        ...client,
+        entry: { ...client.entry, recordId: idOf(client.farmId) ?? randomId() },
+      }));
+      const others = standing.filter((entry) => !replaced.has(entry));
+      draft.update({ clients: [...others, ...reserved.map(({ entry }) => entry)] });
+      return reserved;
+    },
     change(clients, changes) {
       const open = clients.filter(({ state }) => state !== 'saved');
       const replaced = new Set(open.map(({ entry }) => entry));

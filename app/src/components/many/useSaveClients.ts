@@ -1,7 +1,9 @@
+import type { RecordBody } from '@notebook/domain/records/record';
 import { useNavigation } from '@react-navigation/native';
 
 import { useUser } from '../../api/signedIn';
 import { useLocalData } from '../../database/localData';
+import { idOfNew } from '../../database/saveRecord';
 import type { Draft } from '../../forms/useDraft';
 import { useLongJob } from '../../forms/useLongJob';
 import { useSaveOnce } from '../../forms/useSaveOnce';
@@ -20,10 +22,12 @@ type Options = {
   saveMore?(farmId: string, recordIds: string[]): void;
 };
 
+type Agreed = { warnings: Warning[]; body: RecordBody | undefined };
+
 /** Asks once about every client's warnings, then saves. The draft stays while any client is left. */
 export function useSaveClients<Shared>(
   job: JobForMany<Shared>,
-  { ticked }: Clients,
+  { ticked, reserveIds }: Clients,
   { draft, saveMore }: Options,
 ): () => Promise<void> {
   const words = useWords();
@@ -35,15 +39,17 @@ export function useSaveClients<Shared>(
   const longJob = useLongJob();
   const saveOnce = useSaveOnce();
 
-  /** The agreed warnings by farm, or null to stay on the list. */
-  async function agreeOnWarnings(): Promise<Map<string, Warning[]> | null> {
-    const warned: (ClientProblems & { farmId: string })[] = [];
+  /** What was agreed to by farm, or null to stay on the list. */
+  async function agreeOnWarnings(): Promise<Map<string, Agreed> | null> {
+    const agreed = new Map<string, Agreed>();
+    const warned: ClientProblems[] = [];
     const { stopped } = await longJob.run(
       ticked,
       ({ farmId, name, entry }) => {
-        const { blocks, warnings } = reviewClient(local.db, farmId, entry.own, job);
-        if (blocks.length === 0 && warnings.length > 0)
-          warned.push({ farmId, name, problems: warnings });
+        const { parts, blocks, warnings } = reviewClient(local.db, farmId, entry.own, job);
+        if (blocks.length > 0) return;
+        agreed.set(farmId, { warnings, body: parts[0]?.body });
+        if (warnings.length > 0) warned.push({ name, problems: warnings });
       },
       { title: t('forMany.checking') },
     );
@@ -56,18 +62,24 @@ export function useSaveClients<Shared>(
         text: listProblems(warned, words),
         agreeLabel: t('records.saveAnyway'),
       }));
-    return isAgreed ? new Map(warned.map(({ farmId, problems }) => [farmId, problems])) : null;
+    return isAgreed ? agreed : null;
   }
 
   async function saveAll(): Promise<boolean> {
     const agreed = await agreeOnWarnings();
     if (agreed === null) return false;
 
+    // One that applies a recommendation has the id that the farmer's phone would give it.
+    const reserved = reserveIds((farmId) => {
+      const body = agreed.get(farmId)?.body;
+      return body && idOfNew(local.db, body);
+    });
+
     const held: ClientProblems[] = [];
     const { done, stopped } = await longJob.run(
-      ticked,
+      reserved,
       ({ farmId, name, entry }) => {
-        const consent = { userName, warnings: agreed.get(farmId) ?? [] };
+        const consent = { userName, warnings: agreed.get(farmId)?.warnings ?? [] };
         const { recordIds, heldBy } = saveClient(local, entry, job, consent);
         if (heldBy.length > 0) held.push({ name, problems: heldBy });
         else saveMore?.(farmId, recordIds);
