@@ -99,8 +99,15 @@ export function describePlannedRow(planned: PlannedRow, words: Words): string[] 
       describeListed(row, words),
       joinParts(knownPartOf(row.sigpacRef), landUseName(row.landUse, language)),
     ].filter(Boolean);
-  if (planned.kind === 'matched')
-    return [describeListed(row, words), ...describeUpdate(planned.update, words)].filter(Boolean);
+  if (planned.kind === 'matched') {
+    const { before, changes } = planned.update;
+    const untaken = describeUntaken(planned, words);
+    return [
+      describeListed({ ...before, ...changes, cropText: '' }, words),
+      ...describeUpdate(planned.update, words),
+      ...(untaken.length > 0 ? [`${t('plotImport.differs')}:`, ...untaken] : []),
+    ];
+  }
 
   const { facts, laterSowings } = planned;
   const since = row.from ? t('plotImport.since', { day: format.day(row.from) }) : '';
@@ -130,6 +137,15 @@ export function describeUpdate(update: PlotUpdate, words: Words): string[] {
   ];
 }
 
+/** What the list says of a plot, and that is saved only if its values are taken. */
+export function describeUntaken(
+  { update, replacement }: Extract<PlannedRow, { kind: 'matched' }>,
+  words: Words,
+): string[] {
+  const taken = describeUpdate(update, words);
+  return describeUpdate(replacement(), words).filter((line) => !taken.includes(line));
+}
+
 export function describeSowing({ from, changes }: Sowing, words: Words): string {
   const { t, format, language } = words;
   const { crop = '', otherCropName = '', variety = '', areaHa } = changes;
@@ -141,7 +157,10 @@ export function describeSowing({ from, changes }: Sowing, words: Words): string 
   );
 }
 
-function describeListed(row: ListedRow, { format, language }: Words): string {
+function describeListed(
+  row: Pick<ListedRow, 'crop' | 'otherCropName' | 'cropText' | 'areaHa'>,
+  { format, language }: Words,
+): string {
   const { crop, otherCropName, cropText, areaHa } = row;
   return joinParts(
     crop ? plantingName({ crop, otherCropName }, language) : cropText,

@@ -50,7 +50,7 @@ const patterns: [Meaning, RegExp][] = [
   ['irrigationSystem', /^(sist\w*|tipo|metodo) riego$|^irrigation (system|type|method)$/],
   [
     'irrigation',
-    /^(?!sup|sector|comunidad|dotacion|fecha|turno).*(secano|regadio|riego|irrigat)|^(regada|s r|sist\w* explotacion)$/,
+    /^(?!sup|sector|comunidad|dotacion|fecha|turno).*(secano|regadio|riego|irrigat)|^(regada|s r|sec reg|sist\w* explotacion)$/,
   ],
   ['cover', /aire libre|invernadero|greenhouse|^(cultivo )?protegido$|^cover$|^sistema cultivo$/],
   [

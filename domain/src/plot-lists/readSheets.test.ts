@@ -29,6 +29,7 @@ describe('a cell', () => {
     ['Ecorrégimen', 'P3', { organic: null }],
     ['Sistema de riego (S/N)', 'S', { irrigated: true }],
     ['Secano/Regadío', 'S', { irrigated: false }],
+    ['SEC/REG', 'Regadío', { irrigated: true }],
     ['Secano', 'X', { irrigated: false }],
     ['Secano (S/N)', 'N', { irrigated: true }],
     ['Riego', 'Sin riego', { irrigated: false }],

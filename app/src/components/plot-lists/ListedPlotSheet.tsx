@@ -3,7 +3,12 @@ import { knownPartOf } from '@notebook/domain/farms/sigpac';
 import type { PlannedRow, RowDecision } from '@notebook/domain/plot-lists/planImport';
 import type { ReactNode } from 'react';
 
-import { describePlannedRow, describeSowing, describeUpdate } from '../../describe/listWords';
+import {
+  describePlannedRow,
+  describeSowing,
+  describeUntaken,
+  describeUpdate,
+} from '../../describe/listWords';
 import { describePlotFacts } from '../../describe/plotChangeWords';
 import { describePlanting } from '../../describe/plotWords';
 import { joinParts } from '../../describe/recordWords';
@@ -100,9 +105,7 @@ function MatchDetails({ planned, onDecide }: MatchProps): ReactNode {
   const words = useWords();
   const { t } = words;
   const changes = describeUpdate(planned.update, words);
-  const others = describeUpdate(planned.replacement(), words).filter(
-    (line) => !changes.includes(line),
-  );
+  const others = describeUntaken(planned, words);
 
   return (
     <>

@@ -9,6 +9,8 @@ const en = {
   arriving: 'Your farms are still arriving. The list is compared with them once they are all here.',
   noClients: 'No clients were found',
   noClientsText: 'Tap a column to say that it is the holder or their NIF.',
+  sheetEach:
+    'A sheet’s name is not read as its holder. Add a “Holder” column to each sheet, with the name in its first row, and choose the file again. If they have one, tap it below to say so.',
   nothingNew: 'Nothing to import',
   fresh_one: '1 new client',
   fresh_other: '{{count}} new clients',
@@ -89,6 +91,8 @@ const es: typeof en = {
     'Aún están llegando tus explotaciones. La lista se comparará con ellas cuando estén todas.',
   noClients: 'No se han encontrado clientes',
   noClientsText: 'Toca una columna para decir que es el titular o su NIF.',
+  sheetEach:
+    'El nombre de una hoja no se toma por su titular. Añade a cada hoja una columna «Titular», con el nombre en su primera fila, y vuelve a elegir el archivo. Si ya la tienen, tócala abajo para indicarlo.',
   nothingNew: 'Nada que importar',
   fresh_one: '1 cliente nuevo',
   fresh_other: '{{count}} clientes nuevos',

@@ -42,7 +42,9 @@ export function ClientSummary({ review: { split, notices }, plans }: Props): Rea
         <Notice
           tone="warning"
           title={t('clientImport.noClients')}
-          text={t('clientImport.noClientsText')}
+          text={t(
+            split.strays.length > 1 ? 'clientImport.sheetEach' : 'clientImport.noClientsText',
+          )}
         />
       ) : (
         <Notice
