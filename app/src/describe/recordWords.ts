@@ -46,6 +46,11 @@ export function joinParts(...parts: string[]): string {
   return parts.filter((part) => part !== '').join(' · ');
 }
 
+/** An office writes its members as "Gil Paz, Ana", and commas alone would not tell those apart. */
+export function joinNames(names: string[]): string {
+  return names.join(names.some((name) => name.includes(',')) ? '; ' : ', ');
+}
+
 /** "60 N · 30 P₂O₅ · 0 K₂O" */
 export function describeNutrients({ n, p, k }: Nutrients, { format }: Words): string {
   return joinParts(format.rounded(n, 'N'), format.rounded(p, 'P₂O₅'), format.rounded(k, 'K₂O'));

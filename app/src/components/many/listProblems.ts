@@ -1,5 +1,6 @@
 import { groupBy } from '@notebook/domain/values/groupBy';
 
+import { joinNames } from '../../describe/recordWords';
 import type { Warning } from '../../forms/useWarnings';
 import type { Words } from '../../i18n/useWords';
 
@@ -16,7 +17,7 @@ export function listProblems(clients: ClientProblems[], { t }: Words): string {
   return [...groupBy(all, ({ title }) => title)]
     .map(([title, same]) => {
       const names = [...new Set(same.map(({ name }) => name))];
-      const shown = names.slice(0, mostNames).join(', ');
+      const shown = joinNames(names.slice(0, mostNames));
       const more = names.length - mostNames;
       const texts = [...new Set(same.map(({ text }) => text))];
       const who = more > 0 ? t('farms.andMore', { names: shown, more }) : shown;

@@ -8,6 +8,7 @@ import { readFarmName } from '../../database/queries/farmNames';
 import { forgetFormerOwners } from '../../database/queries/farmSyncs';
 import type { FarmSync } from '../../database/tables/farmSyncs';
 import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
+import { joinNames } from '../../describe/recordWords';
 import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import type { Database } from '../../services/databases';
@@ -73,5 +74,5 @@ function ManyFarms({ farmIds, actions }: { farmIds: string[]; actions: Action[] 
 }
 
 function readNameList(db: Database, farmIds: string[]): string {
-  return farmIds.map((farmId) => readFarmName(db, farmId)).join(', ');
+  return joinNames(farmIds.map((farmId) => readFarmName(db, farmId)));
 }

@@ -12,7 +12,7 @@ import { StockMarkTag } from '../../components/store/StockMarks';
 import { type StoreChange, useMarkedStock } from '../../components/store/useMarkedStock';
 import { useLocalData } from '../../database/localData';
 import { markSeen } from '../../database/queries/seenChanges';
-import { joinParts } from '../../describe/recordWords';
+import { joinNames, joinParts } from '../../describe/recordWords';
 import { describeHeld } from '../../describe/storeWords';
 import { useErrorLog } from '../../errors/useErrorLog';
 import { useWords } from '../../i18n/useWords';
@@ -124,7 +124,7 @@ function ChangeRow({ change }: { change: MyChange }): ReactNode {
             </View>
           ))}
         <Text kind="small" tone="neutral">
-          {t('changes.usedOn', { farms: change.farmNames.join(', ') })}
+          {t('changes.usedOn', { farms: joinNames(change.farmNames) })}
         </Text>
       </Column>
     </Row>

@@ -6,6 +6,7 @@ import { PartialNotice } from '../../components/sync/PartialFarm';
 import { readFarms } from '../../database/queries/farms';
 import { readFarmSyncs } from '../../database/queries/farmSyncs';
 import { useLiveQuery } from '../../database/useLiveQuery';
+import { joinNames } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
@@ -45,7 +46,7 @@ export function ExportManyScreen({ navigation }: ScreenPropsOf<'ExportMany'>): R
     partial.length > 0 &&
       t('exporting.partialFarms', {
         count: partial.length,
-        names: partial.map(({ name }) => name).join(', '),
+        names: joinNames(partial.map(({ name }) => name)),
       }),
     notBegun.length > 0 && t('exporting.absentFarms', { count: notBegun.length }),
   ].filter(Boolean);

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import { TickableRow } from '../../../components/plot-lists/TickableRow';
 import { describeSavings } from '../../../describe/clientListWords';
-import { joinParts } from '../../../describe/recordWords';
+import { joinNames, joinParts } from '../../../describe/recordWords';
 import { useWords } from '../../../i18n/useWords';
 import { Tag } from '../../../ui/Tag';
 
@@ -47,7 +47,7 @@ export function ListedClientRow({ planned, onTick, onOpen }: Props): ReactNode {
         <Tag
           icon="account-alert-outline"
           tone="warning"
-          label={t('clientImport.otherNames', { names: client.otherNames.slice(0, 3).join(', ') })}
+          label={t('clientImport.otherNames', { names: joinNames(client.otherNames.slice(0, 3)) })}
         />
       )}
       {differs && !replaces && <Tag icon="not-equal-variant" label={t('clientImport.differs')} />}
