@@ -168,6 +168,18 @@ test.each([
   expect(readOpenRecommendations(job.local.db, 'farm')).toEqual([]);
 });
 
+test.each([
+  ['within its days', '2027-06-15', true],
+  ['after its days', '2027-06-14', false],
+])('a job %s is asked about or not, once the recommendation is applied', (_, until, isAsked) => {
+  const job = jobOn({
+    recommendations: [aRecommendation({ id: 'advice', from: '2027-06-10', until })],
+    records: [aTreatment({ date: '2027-06-11', recommendationId: 'advice' })],
+  });
+
+  expect(codesOf(job.review().warnings).includes('advice-applied')).toBe(isAsked);
+});
+
 test('of two recommendations it applies the one whose days it is in', () => {
   const overdue = aRecommendation({ from: '2027-06-01', until: '2027-06-08' });
   const job = jobOn({ recommendations: [overdue, aRecommendation({ id: 'present' })] });

@@ -19,7 +19,7 @@ import {
   type JobForMany,
   problemSaying,
 } from '../../../components/many/jobForMany';
-import { readOpenRecommendations } from '../../../database/queries/advice';
+import { readRecommendations } from '../../../database/queries/advice';
 import { readRow } from '../../../database/readRows';
 import { describeSlip } from '../../../describe/describeSlip';
 import { describeFinding } from '../../../describe/findingWords';
@@ -82,7 +82,8 @@ function checkTreatmentOn(
 ): ClientCheck {
   const { labels, recognised } = job.shared;
   const words = wordsIn[job.language];
-  const values = citingAdvice(draftOf(client, job), readOpenRecommendations(db, client.farmId));
+  const advice = readRecommendations(db, client.farmId);
+  const values = citingAdvice(draftOf(client, job), advice);
   const purpose: Purpose = { kind: 'treatment', farmId: client.farmId, saved: [] };
   const around = readAround(db, purpose, values);
   const view = viewMix(values, purpose, { around, excused: noVerdict, labels, recognised });
@@ -104,13 +105,17 @@ function checkTreatmentOn(
     })),
     blocks: [],
     warnings: [
+      ...(repeatsAdvice(values, advice)
+        ? [problemSaying('advice-applied', words.t('forMany.adviceApplied'))]
+        : []),
       ...slips.map((slip) => problemSaying(slip.code, describeSlip(slip, words))),
       ...questionsOn(parts, view, words),
     ],
   };
 }
 
-function citingAdvice(values: TreatmentDraft, open: Recommendation[]): TreatmentDraft {
+function citingAdvice(values: TreatmentDraft, all: Recommendation[]): TreatmentDraft {
+  const open = all.filter(({ state }) => state === 'open');
   const advice = recommendationAppliedBy(values, open);
   if (advice === null) return values;
   return {
@@ -119,6 +124,12 @@ function citingAdvice(values: TreatmentDraft, open: Recommendation[]): Treatment
     recommendationId: advice.id,
     answeredPlotIds: advice.plotIds,
   };
+}
+
+/** The farmer has entered it already, perhaps with another day. */
+function repeatsAdvice(values: TreatmentDraft, all: Recommendation[]): boolean {
+  const applied = all.filter(({ state, until }) => state === 'applied' && values.date <= until);
+  return values.recommendationId === null && recommendationAppliedBy(values, applied) !== null;
 }
 
 function draftOf(client: ClientDetails, { shared, figures }: JobForMany<Shared>): TreatmentDraft {
