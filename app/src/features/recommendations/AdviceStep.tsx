@@ -26,6 +26,7 @@ import { useOverlays } from '../../ui/Overlays';
 import { LoadingState } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { ClientChecklist } from './ClientChecklist';
+import { warningsOfAll } from './clientPlans';
 import { lastDayOf, parseTerms, type RecommendationDraft } from './recommendationDraft';
 import { saveRecommendation } from './saveRecommendation';
 import { useSendToMany } from './useSendToMany';
@@ -48,6 +49,7 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
     ? [...sentFarmIds, ...chosen.map(({ farmId }) => farmId)]
     : [purpose.farmId];
   const verdict = verdictOn(assistant);
+  const warnings = isToMany ? warningsOfAll(toMany.chosen) : verdict.warnings;
 
   const form = useDraftForm(draft, {
     shape: parseTerms,
@@ -86,7 +88,7 @@ export function AdviceStep({ assistant, draft }: Props): ReactNode {
     <StepScreen assistant={assistant} refusals={form.refusals} footer={footer}>
       {signer === null && <CannotSignNotice />}
       <BlockNotices assistant={assistant} blocks={verdict.blocks} />
-      {verdict.warnings.map((warning, index) => (
+      {warnings.map((warning, index) => (
         <FindingNotice key={index} tone="warning" finding={warning} />
       ))}
       {isToMany && (

@@ -4,6 +4,7 @@ import { sharesPlot } from '@notebook/domain/records/envelope';
 import type { Mix } from '@notebook/domain/records/treatment';
 import { checkTreatment, type Verdict } from '@notebook/domain/treatments/checkTreatment';
 import type { Block, TreatmentFinding } from '@notebook/domain/treatments/findings';
+import isEqual from 'fast-deep-equal';
 
 import { finishMix } from '../../assistant/finishMix';
 import type { MixView } from '../../assistant/mixView';
@@ -30,6 +31,16 @@ export function isChosen({ farmId, mix }: ClientPlan, skippedFarmIds: string[]):
 export type AdvisedMix = Pick<MixView, 'spread' | 'growing' | 'products'> & {
   values: Pick<MixView['values'], 'date' | 'lines'>;
 };
+
+/** Those that every one of these farms has, and that are therefore about the mix itself. */
+export function warningsOfAll([first, ...others]: Pick<
+  ClientPlan,
+  'warnings'
+>[]): TreatmentFinding[] {
+  return (first?.warnings ?? []).filter((warning) =>
+    others.every(({ warnings }) => warnings.some((other) => isEqual(other, warning))),
+  );
+}
 
 /** Checks the mix on each of a client's plots alone, and scales it to those that may have it. */
 export function readClientPlan(
