@@ -20,11 +20,6 @@ import { fitting } from './values';
  * inspector asks for too has the name that the notebook check gives it.
  */
 export function siexGaps(book: CampaignBook): Gap[] {
-  const ofFarm = findGaps('farm', [book.farm], {
-    taxId: ({ holderTaxId }) => holderTaxId === '',
-    province: ({ province }) => province === null,
-    reaCode: ({ reaCode }) => reaCode === '',
-  });
   const ofRecords = buildSiex(book, [])
     .leftOut.filter(({ lacks }) => canBeMended(lacks))
     .flatMap(({ record, lacks }) =>
@@ -32,7 +27,16 @@ export function siexGaps(book: CampaignBook): Gap[] {
         lacks.flatMap((lack) => gapsByLack[lack](stretch, book)),
       ),
     );
-  return distinctGaps([...ofFarm, ...ofRecords]);
+  return distinctGaps([...siexGapsOfFarm(book), ...ofRecords]);
+}
+
+/** With any of these there is no file at all. */
+export function siexGapsOfFarm({ farm }: Pick<CampaignBook, 'farm'>): Gap[] {
+  return findGaps('farm', [farm], {
+    taxId: ({ holderTaxId }) => holderTaxId === '',
+    province: ({ province }) => province === null,
+    reaCode: ({ reaCode }) => reaCode === '',
+  });
 }
 
 type Locate = (record: FieldRecord, book: CampaignBook) => Gap[];

@@ -136,7 +136,7 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
                 onChange={setRegister}
               />
             )}
-            {siex && <SiexSummary siex={siex} onMend={mend} />}
+            {siex && <SiexSummary book={book} siex={siex} onMend={mend} />}
             {siex && <NoCodesNotice leftOut={siex.leftOut} />}
             <CheckOffer farmId={farmId} campaignId={campaignId} />
             {format !== 'siex' && <AuditRows farmId={farmId} campaignId={campaignId} />}

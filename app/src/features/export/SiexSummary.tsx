@@ -1,3 +1,4 @@
+import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import type { LeftOut, SiexExport } from '@notebook/domain/siex/buildSiex';
 import { canBeMended, type Lack } from '@notebook/domain/siex/part';
 import type { ReactNode } from 'react';
@@ -7,19 +8,21 @@ import { useWords, type Words } from '../../i18n/useWords';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { describeOmissions } from './describeOmissions';
+import { describeFarmLacks, describeOmissions } from './describeOmissions';
 
 /** `onMend` opens the list of all that the file lacks. */
 type Mending = { onMend(): void };
 
-export function SiexSummary({ siex, onMend }: { siex: SiexExport } & Mending): ReactNode {
+type Props = Mending & { book: CampaignBook; siex: SiexExport };
+
+export function SiexSummary({ book, siex, onMend }: Props): ReactNode {
   const words = useWords();
   const { t } = words;
   const count = siex.leftOut.length;
   const mend = { label: t('checks.siex.open'), onPress: onMend };
 
   if (siex.json === null)
-    return <Notice tone="error" text={t('exporting.farmLacks')} actions={[mend]} />;
+    return <Notice tone="error" text={describeFarmLacks(book, words)} actions={[mend]} />;
   const lines = [
     count > 0 ? t('exporting.leftOut', { count }) : t('exporting.noneLeftOut'),
     ...describeOmissions(siex, words),

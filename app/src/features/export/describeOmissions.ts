@@ -1,4 +1,6 @@
+import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import type { SiexExport } from '@notebook/domain/siex/buildSiex';
+import { siexGapsOfFarm } from '@notebook/domain/siex/siexGaps';
 import { groupBy } from '@notebook/domain/values/groupBy';
 
 import type { Words } from '../../i18n/useWords';
@@ -13,4 +15,11 @@ export function describeOmissions(
       t(`exporting.omissions.${omission}`, { count: length }),
     ),
   ];
+}
+
+export function describeFarmLacks(book: CampaignBook, { t }: Words): string {
+  const list = siexGapsOfFarm(book)
+    .map(({ detail }) => t(`checks.details.${detail}`))
+    .join(', ');
+  return t('exporting.farmLacks', { list });
 }

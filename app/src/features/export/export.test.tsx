@@ -63,7 +63,7 @@ test('a client that is left out of a SIEX export opens its check', async () => {
   launch(advisor);
 
   for (const name of ['Export', 'SIEX', 'Export and share']) await tap(name);
-  await tap(/The SIEX file needs/);
+  await tap('The SIEX file needs these details of the farm: province, REA code.');
 
   expect(await see('Missing: province, REA code')).toBeOnTheScreen();
 });

@@ -12,7 +12,7 @@ import { readOutlinesOfBook } from '../../database/queries/outlines';
 import { type JobEnd, rest } from '../../forms/runInSlices';
 import type { Words } from '../../i18n/useWords';
 import type { Printer, SharedFile, ShareSheet } from '../../services/sharing';
-import { describeOmissions } from './describeOmissions';
+import { describeFarmLacks, describeOmissions } from './describeOmissions';
 import {
   createFolderNamer,
   csvFiles,
@@ -97,7 +97,7 @@ function exportSiex(
 ): FarmExport {
   const siex = readSiex(local.db, book, pestCodes);
   if (siex.json === null)
-    return { files: [], text: words.t('exporting.farmLacks'), campaignToMend };
+    return { files: [], text: describeFarmLacks(book, words), campaignToMend };
 
   const count = siex.leftOut.filter(({ lacks }) => canBeMended(lacks)).length;
   const incomplete = count > 0 ? [words.t('exporting.incomplete', { count })] : [];
