@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 import { FarmsField } from '../../components/farms/FarmsField';
 import { useSentWords } from '../../components/sync/useSentWords';
 import { useLocalData } from '../../database/localData';
+import { countUnreached } from '../../database/queries/sentAdvice';
 import { saveRow } from '../../database/saveRow';
+import { useLiveQuery } from '../../database/useLiveQuery';
 import { FormScreen } from '../../forms/FormScreen';
 import { useDraft } from '../../forms/useDraft';
 import { useDraftForm } from '../../forms/useForm';
@@ -14,6 +16,7 @@ import type { ScreenPropsOf } from '../../routes';
 import { RowGroup } from '../../ui/Card';
 import { SwitchField } from '../../ui/fields/SwitchField';
 import { TextField } from '../../ui/fields/TextField';
+import { Notice } from '../../ui/Notice';
 import { useOverlays } from '../../ui/Overlays';
 import { Row } from '../../ui/Row';
 import { blankBroadcast, whatIsLeft } from './broadcast';
@@ -53,15 +56,26 @@ export function BroadcastScreen({ navigation }: ScreenPropsOf<'Broadcast'>): Rea
     }
   }
 
+  const unreached = useLiveQuery(countUnreached, local.userId, draft.values.farmIds);
   const form = useDraftForm(draft, {
     shape: formShape,
     saveFirst: send,
-    save: ({ farmIds }) => toast(sentWords(farmIds.length)),
+    save({ farmIds }) {
+      const count = countUnreached(local.db, local.userId, farmIds);
+      const news = [
+        count < farmIds.length && sentWords(farmIds.length - count),
+        count > 0 && t('followUp.tellThem', { count }),
+      ];
+      toast(news.filter(Boolean).join('. '));
+    },
   });
 
   return (
     <FormScreen form={form} saveLabel={t('messages.send')}>
       <FarmsField needs="write:messages" label={t('messages.to')} {...form.field('farmIds')} />
+      {unreached > 0 && (
+        <Notice tone="warning" text={t('followUp.tellThem', { count: unreached })} />
+      )}
       <TextField multiline label={t('messages.message')} {...form.field('text')} />
       <SwitchField
         label={t('messages.asAlert')}

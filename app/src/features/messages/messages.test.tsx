@@ -6,7 +6,12 @@ import { aCampaign, aFarm, aPlot } from '../../../../test/support/builders';
 import { aMessage } from '../../../../test/support/fieldBuilders';
 import { launch, openFarm, rowsOn, seed } from '../../../../test/support/phone/app';
 import { doubleTap, fill, see, shownText, tap } from '../../../../test/support/phone/gestures';
-import { launchOnFarm, linkedPhones, syncUnseen } from '../../../../test/support/phone/journeys';
+import {
+  clientFarms,
+  launchOnFarm,
+  linkedPhones,
+  syncUnseen,
+} from '../../../../test/support/phone/journeys';
 
 async function afterAnAlert(beforeSending = () => undefined) {
   const phones = await linkedPhones();
@@ -61,6 +66,17 @@ test('the sender sees whose e-mail failed', async () => {
   await tap('Alerts sent');
 
   expect(await see('The e-mail did not reach Farmer')).toBeOnTheScreen();
+});
+
+test('a message to many says how many of the farms have no app', async () => {
+  const { advisor } = await linkedPhones();
+  seed(advisor, clientFarms([{}, {}]));
+  launch(advisor);
+
+  await tap('Notify');
+  await tap('All (3)');
+
+  expect(await see('2 have no app: tell them yourself.')).toBeOnTheScreen();
 });
 
 test('a message written offline waits in the thread', async () => {
