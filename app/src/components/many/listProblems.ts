@@ -6,7 +6,8 @@ import type { Words } from '../../i18n/useWords';
 
 export type ClientProblems = { name: string; problems: Warning[] };
 
-const mostNames = 8;
+/** More would push the problem itself out of sight. Each client's row shows its own. */
+const mostNames = 3;
 
 /** Each problem once, with who has it. Its details are given where they are the same for all. */
 export function listProblems(clients: ClientProblems[], { t }: Words): string {
