@@ -13,7 +13,7 @@ export type Cycle = Period & {
 };
 
 type Dated = Pick<RecordBody, 'type' | 'date'> &
-  Pick<FertiliserPlanBody, 'plannedCrop' | 'plannedFrom'>;
+  Pick<FertiliserPlanBody, 'plannedCrop' | 'plannedFrom'> & { kind?: string | null };
 
 const monthsAnAnnualIsWhole = 11;
 
@@ -22,6 +22,9 @@ const monthsSownEarly = 5;
 
 /** A plan is written ahead of the crop that it is for. */
 const monthsPlannedAhead = { ofSowing: 3, ofNewYear: 2 };
+
+/** How long before a sowing a base dressing is the new crop's. The margin is our own. */
+const daysDressedAhead = 30;
 
 export function cycleDayOf({
   crop,
@@ -58,10 +61,23 @@ export function cyclesIn(plot: PlotBody, { start, end }: Period): Cycle[] {
     : [cycle, ...cyclesIn(plot, { start: addDays(cycle.end, 1), end })];
 }
 
+/** Oldest first: every cycle that a dressing of the period may count towards. */
+export function cyclesDressedIn(plot: PlotBody, { start, end }: Period): Cycle[] {
+  return cyclesIn(plot, { start, end: addDays(end, daysDressedAhead) }).filter(
+    (cycle) => cycle.start <= end || cycle.isSown,
+  );
+}
+
+/** The days on which a dressing that counts towards the cycle may be dated. */
+export function daysDressed({ start, end, isSown }: Cycle): Period {
+  return { start: isSown ? addDays(start, -daysDressedAhead) : start, end };
+}
+
 /** The cycle that a record counts towards on one of its plots. */
 export function cycleOfRecord(plot: PlotBody, record: Dated): Cycle {
   const { type, date, plannedCrop, plannedFrom } = record;
   if (type === 'harvest') return cycleOfHarvest(plot, date);
+  if (type === 'fertiliser') return cycleOfDressing(plot, record);
   if (type !== 'fertiliser-plan') return cycleOn(plot, date);
   return plannedCrop && plannedFrom
     ? cycleNamed(plot, { crop: plannedCrop, from: plannedFrom }, date)
@@ -77,20 +93,32 @@ export function countsTowards(cycle: Cycle, plot: PlotBody, record: Dated): bool
  * crop that it is for. A closed campaign reads no day after its last, since that could still change.
  */
 export function dayOfCrop(plot: PlotBody, record: Dated, campaign: CampaignBody): Day {
-  if (record.type !== 'fertiliser-plan') return record.date;
+  return record.type === 'fertiliser-plan' ? firstDayInCycle(plot, record, campaign) : record.date;
+}
+
+function firstDayInCycle(plot: PlotBody, record: Dated, campaign: CampaignBody): Day {
   const { start } = cycleOfRecord(plot, record);
   return record.date < start && start <= lastDayKnownIn(campaign) ? start : record.date;
 }
 
 export type NamedCrop = Pick<Planting, 'crop' | 'otherCropName' | 'variety'>;
 
-/** The crop that a record is on. A plan that names its own keeps it, though the plot does not have it yet. */
+/**
+ * The crop that a record is on, or that a base dressing is for. A plan that names its own keeps it,
+ * though the plot does not have it yet.
+ */
 export function cropOfRecord(plot: PlotBody, record: Dated, campaign: CampaignBody): NamedCrop {
-  const planting = plantingOn(plot, dayOfCrop(plot, record, campaign));
+  const planting = plantingOn(plot, firstDayInCycle(plot, record, campaign));
   const { plannedCrop = planting.crop } = record;
   return plannedCrop === planting.crop
     ? planting
     : { crop: plannedCrop, otherCropName: '', variety: '' };
+}
+
+/** Shortly before a sowing, only a top dressing is the old crop's. */
+function cycleOfDressing(plot: PlotBody, { date, kind }: Dated): Cycle {
+  const [, sown] = kind === 'top-dressing' ? [] : cyclesDressedIn(plot, { start: date, end: date });
+  return sown ?? cycleOn(plot, date);
 }
 
 function cycleOfHarvest(plot: PlotBody, day: Day): Cycle {

@@ -18,7 +18,7 @@ import { type Watering, wateringsByStretch } from './water';
 export type Ledger = {
   plotsOf(record: Pick<Envelope, 'plotIds'>): Plot[];
   recordsIn(plot: Plot, period: Period): FieldRecord[];
-  /** A plan written ahead and a late harvest are among them, though dated outside the cycle. */
+  /** A plan written ahead, a base dressing and a late harvest are among them, though dated outside the cycle. */
   recordsOfCycle(plot: Plot, cycle: Cycle): FieldRecord[];
   /** The plot's fertiliser plans, of every cycle. */
   plansOf(plot: Plot): FertiliserPlan[];
@@ -67,7 +67,9 @@ export function ledgerOf(plots: Plot[], records: FieldRecord[], campaign?: Campa
     rateOf,
     wateringOf,
     wateringsOfCycle: (plot, cycle) =>
-      recordsOfCycle(plot, cycle).filter((record) => wateringOf(plot, record)?.record === record),
+      recordsOn(plot).filter(
+        (record) => isWithin(cycle, record.date) && wateringOf(plot, record)?.record === record,
+      ),
   };
 }
 

@@ -53,19 +53,17 @@ export function scopeOfLot({ lot, sources }: Trace): Scope {
   function isOf({ plot, cycle, period, received }: Source, record: FieldRecord): boolean {
     if (record.type === 'harvest') return hasTicket(lot, record.id);
     if (record.type === 'fertiliser-plan') return countsTowards(cycle, plot, record);
+    if (record.type === 'fertiliser')
+      return record.date <= period.end && countsTowards(cycle, plot, record);
     if (isWithin(period, record.date)) return true;
-    return received.some((one) => one.record.id === record.id && !canBeCut(record));
+    // The stretches of an irrigation share an id, so only their days tell them apart.
+    return received.some((one) => one.record.id === record.id && record.type !== 'irrigation');
   }
 
   return {
     holds: () => false,
     covers: ({ id }, record) => (sourcesByPlot.get(id) ?? []).some((one) => isOf(one, record)),
   };
-}
-
-/** Its stretches share an id, and one of a single day no longer looks like a range. */
-function canBeCut({ type }: FieldRecord): boolean {
-  return type === 'irrigation' || type === 'fertiliser';
 }
 
 /**

@@ -46,6 +46,15 @@ test('tickets with no lot are not one lot', () => {
   expect(lotsOf([aHarvest(), aHarvest()])).toHaveLength(2);
 });
 
+test('a trace has the base dressing that came before the sowing', () => {
+  const records = [
+    aFertiliser({ date: '2026-11-02', kind: 'top-dressing' }),
+    aFertiliser({ date: '2026-11-03', kind: 'base-dressing' }),
+  ];
+
+  expect(daysIn(traced(records))).toEqual(['2026-11-03']);
+});
+
 test('a trace goes from the sowing, in the campaign before, to the harvest', () => {
   const days = ['2026-04-01', '2026-11-20', '2027-03-01', '2027-07-02'];
 

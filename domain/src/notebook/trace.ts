@@ -9,7 +9,7 @@ import { type Decimal, sum } from '../values/decimal';
 import { groupBy } from '../values/groupBy';
 import type { Period } from '../values/period';
 import { byName } from '../values/text';
-import { countsTowards, type Cycle, cycleOfRecord } from './cycles';
+import { countsTowards, type Cycle, cycleOfRecord, daysDressed } from './cycles';
 import { type Ledger, ledgerOf } from './ledger';
 import type { Lot } from './lots';
 import { type PlotPart, plotPartsOf } from './plotParts';
@@ -79,6 +79,7 @@ function receivedBy(
     // The produce is often analysed once it is picked.
     if (record.date > period.end)
       return record.type === 'analysis' && countsTowards(cycle, plot, record);
+    if (record.type === 'fertiliser') return countsTowards(cycle, plot, record);
     if (record.date >= period.start) return true;
     if (record.type === 'grazing') return (record.endDate ?? period.end) >= period.start;
     return record.type === 'treatment' && intervals.some((one) => outlasts(record, one));
@@ -89,7 +90,7 @@ function receivedBy(
     const intervals = whole.type === 'treatment' ? intervalsOf(whole, pickingDays) : [];
     if (!belongs(whole, intervals)) return [];
 
-    const record = clipRange(whole, period);
+    const record = clipRange(whole, { ...daysDressed(cycle), end: period.end });
     return plotPartsOf(record, ledger.plotsOf(record))
       .filter((part) => part.plot.id === plot.id)
       .map((part) => ({ ...part, record, intervals }));

@@ -1,7 +1,7 @@
 import type { Plot } from '../farms/plot';
-import { cyclesIn } from '../notebook/cycles';
+import { type Cycle, cycleOfRecord } from '../notebook/cycles';
 import type { Ledger } from '../notebook/ledger';
-import { periodOf } from '../records/dayRange';
+import { stretchesOf } from '../notebook/stretches';
 import type { FertiliserBody } from '../records/fertiliser';
 import { type ClosedPeriodFinding, findClosedPeriod } from './closedPeriods';
 import { type ExcessFinding, findExcessNitrogen } from './excessNitrogen';
@@ -17,11 +17,14 @@ export function checkNitrogen(ledger: Ledger, dressing: FertiliserBody): Finding
     .flatMap((plot) =>
       [
         findClosedPeriod(ledger, plot, dressing),
-        ...cyclesIn(plot, periodOf(dressing)).map((cycle) =>
-          findExcessNitrogen(ledger, plot, cycle),
-        ),
+        ...cyclesFedBy(plot, dressing).map((cycle) => findExcessNitrogen(ledger, plot, cycle)),
       ]
         .filter((finding) => finding !== null)
         .map((finding) => ({ plot, finding })),
     );
+}
+
+function cyclesFedBy(plot: Plot, dressing: FertiliserBody): Cycle[] {
+  const cycles = stretchesOf(dressing, [plot]).map((stretch) => cycleOfRecord(plot, stretch));
+  return [...new Map(cycles.map((cycle) => [cycle.start, cycle])).values()];
 }

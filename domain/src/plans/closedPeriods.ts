@@ -1,10 +1,10 @@
 import { lineageOf } from '../crops/crops';
 import { type IrrigationSystem, plantingOn, type Plot } from '../farms/plot';
+import { cycleOfRecord } from '../notebook/cycles';
 import type { Ledger } from '../notebook/ledger';
 import { stretchesOf } from '../notebook/stretches';
 import { type FertiliserBody, hasNitrogen } from '../records/fertiliser';
 import type { ClosedPeriodExemption } from '../records/fertiliserPlan';
-import { cycleFedBy } from './fedCycle';
 import { planInForce } from './planInForce';
 
 // Royal Decree 1051/2022, article 4.5 and Annex II.
@@ -65,7 +65,7 @@ function judgeStretch(
   const { date, endDate = date, kind, materialClass, method } = dressing;
   if (endDate < inForceFrom) return null;
 
-  const cycle = cycleFedBy(plot, dressing);
+  const cycle = cycleOfRecord(plot, dressing);
   const { crop, irrigated, irrigationSystem } = plantingOn(
     plot,
     date < cycle.start ? cycle.start : date,

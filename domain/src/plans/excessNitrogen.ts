@@ -1,13 +1,12 @@
 import Big from 'big.js';
 
 import { plantingOn, type Plot } from '../farms/plot';
-import type { Cycle } from '../notebook/cycles';
+import { countsTowards, type Cycle, daysDressed } from '../notebook/cycles';
 import type { Ledger } from '../notebook/ledger';
 import { totalPerHectare } from '../notebook/totals';
 import { recordsOfType } from '../records/record';
 import type { Day } from '../values/day';
 import { type Decimal, isOver } from '../values/decimal';
-import { cycleFedBy } from './fedCycle';
 import { planInForce } from './planInForce';
 
 // Royal Decree 1051/2022, Annex III, I.3.
@@ -30,9 +29,9 @@ export function findExcessNitrogen(
   const plan = planInForce(ledger.plansOf(plot), plot, cycle);
   if (plan === null) return null;
 
-  const records = ledger.recordsIn(plot, { start: cycle.start, end: until });
-  const dressings = recordsOfType(records, 'fertiliser').filter(
-    (dressing) => cycleFedBy(plot, dressing).start === cycle.start,
+  const records = ledger.recordsIn(plot, { ...daysDressed(cycle), end: until });
+  const dressings = recordsOfType(records, 'fertiliser').filter((dressing) =>
+    countsTowards(cycle, plot, dressing),
   );
   const appliedKgHa = totalPerHectare(ledger, dressings, 'n');
   if (!isOver(new Big(plan.n).times(mostTimesPlanned).toNumber(), appliedKgHa)) return null;

@@ -45,11 +45,15 @@ export function cycleAround(plot, day) {
   return { start, end: starts[next] - 1, isSown: plot.sowings.includes(start) };
 }
 
-/** That of the record's day, except for late olives and for a plan that is written ahead. */
-export function cycleCounting(plot, { type, day, planned }) {
+/** That of the record's day, except for late olives, and for a plan or a base dressing that comes ahead. */
+export function cycleCounting(plot, { type, day, planned, waterMark, isOfPass }) {
   if (planned) return cycleNamed(plot, day, planned);
   const cycle = cycleAround(plot, day);
 
+  if (type === 'fertiliser' && !waterMark && !isOfPass) {
+    const sown = plot.sowings.filter((other) => day < other && other <= day + 30);
+    return sown.length > 0 ? cycleAround(plot, Math.min(...sown)) : cycle;
+  }
   if (type === 'harvest' && factOn(plot, 'crop', day) === 'oil-olive' && !cycle.isSown) {
     const isLate = day <= dayAt(calendarYearOf(cycle.start), 4, 30);
     return isLate ? cycleAround(plot, cycle.start - 1) : cycle;

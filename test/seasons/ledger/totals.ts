@@ -35,6 +35,11 @@ export function recordsOfCycle(ledger, plot, cycle, type) {
  * unless that is after the end of a closed campaign.
  */
 export function dayDescribed(plot, record) {
+  return record.type === 'fertiliser' ? record.day : dayOfItsCrop(plot, record);
+}
+
+/** A base dressing also names the crop that it is for. */
+export function dayOfItsCrop(plot, record) {
   const { start } = cycleCounting(plot, record);
   return start > (plot.knownUntil ?? Infinity) ? record.day : Math.max(record.day, start);
 }

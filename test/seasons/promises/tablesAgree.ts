@@ -8,6 +8,7 @@ import { addUp, factOn, plotsNamed } from '../ledger/plots';
 import { inOrder, recordsIn } from '../ledger/records';
 import {
   dayDescribed,
+  dayOfItsCrop,
   fractionOn,
   nitrogenInATonne,
   quantityOf,
@@ -119,7 +120,7 @@ function cellsOf(record, plots, ledger) {
     ([head, amount]) => [head, [expect.closeTo(amount * fraction, 1)]],
   );
   const crops = plots.map(
-    (plot) => record.planned?.crop ?? factOn(plot, 'crop', dayDescribed(plot, record)),
+    (plot) => record.planned?.crop ?? factOn(plot, 'crop', dayOfItsCrop(plot, record)),
   );
 
   return {

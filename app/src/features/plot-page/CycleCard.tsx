@@ -24,7 +24,7 @@ type Props = { plot: Plot; campaign: CampaignBody; listed: ListedCycle };
 export function CycleCard({ plot, campaign, listed }: Props): ReactNode {
   const words = useWords();
   const { t, format, language } = words;
-  const { cycle, leads, harvestKg, yieldKgHa } = listed;
+  const { cycle, lastDay, leads, harvestKg, yieldKgHa } = listed;
   const [isOpen = leads, setOpen] = useState<boolean>();
   const inputs = useFarmQuery(
     readCycleInputs,
@@ -42,7 +42,7 @@ export function CycleCard({ plot, campaign, listed }: Props): ReactNode {
     <RowGroup>
       <Row
         title={plantingName(plantingOn(plot, cycle.start), language)}
-        subtitle={`${format.day(cycle.start)} – ${format.day(cycle.end)}`}
+        subtitle={`${format.day(cycle.start)} – ${format.day(lastDay)}`}
         end={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />}
         expanded={isOpen}
         onPress={() => setOpen(!isOpen)}

@@ -109,3 +109,35 @@ test('a cycle is set beside its own plan, though that was written before it bega
     { nutrients: { n: '30' }, plan: { n: '20' }, isOverPlan: true },
   ]);
 });
+
+describe('wheat sown on 5 November, and barley on the next 15 October', () => {
+  const wheat = startPlanting(aPlot(), '2026-11-05', { crop: 'soft-wheat' }, []);
+  const plots = [startPlanting(wheat, '2027-10-15', { crop: 'barley' }, [])];
+  const cyclesWith = (...records) =>
+    pageOf(
+      { plots, records: [aHarvest({ date: '2027-07-01' }), ...records] },
+      { today: '2027-11-01' },
+    ).cycles;
+
+  test.each([
+    ['base-dressing', '2027-10-01', ['30', '0']],
+    ['base-dressing', '2027-10-10', ['30', '0']],
+    ['base-dressing', '2027-09-14', ['0', '30']],
+    ['top-dressing', '2027-10-01', ['0', '30']],
+  ])('a %s of %s gives the barley and the wheat %j', (kind, date, nitrogen) => {
+    expect(cyclesWith(aFertiliser({ kind, date })).map(({ nutrients }) => nutrients.n)).toEqual(
+      nitrogen,
+    );
+  });
+
+  test('the wheat is shown until the day before the barley', () => {
+    expect(cyclesWith()[1]).toMatchObject({ lastDay: '2027-10-14' });
+  });
+
+  test('a stubble that was sprayed has its own days', () => {
+    expect(cyclesWith(aTreatment({ date: '2027-10-08' })).slice(1)).toMatchObject([
+      { lastDay: '2027-10-14' },
+      { lastDay: '2027-10-04' },
+    ]);
+  });
+});

@@ -1,7 +1,8 @@
 import { type CampaignBody, isUnderWay, lastDayKnownIn } from '@notebook/domain/farms/campaign';
 import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
-import { type Cycle, cycleOn, cyclesIn } from '@notebook/domain/notebook/cycles';
+import { type Cycle, cycleOn, cyclesIn, daysDressed } from '@notebook/domain/notebook/cycles';
 import { type Ledger, ledgerOf, plotAsKnownIn } from '@notebook/domain/notebook/ledger';
+import { stubbleAfter } from '@notebook/domain/notebook/stubble';
 import {
   harvestOfCycle,
   type HarvestTotals,
@@ -27,6 +28,8 @@ type PlotInCampaign = { plotId: string; campaign: CampaignBody };
 
 export type ListedCycle = HarvestTotals & {
   cycle: Cycle;
+  /** Its own, or that of an empty stubble after it, so that the list shows no gap. */
+  lastDay: Day;
   /** It stands for its crop in the campaign, so its totals show with no tap. */
   leads: boolean;
 };
@@ -45,7 +48,7 @@ export type CycleInputs = InputTotals & { plan: FertiliserPlan | null; isOverPla
 const earlierCyclesShown = 4;
 const inputTypes = ['treatment', 'fertiliser', 'irrigation'] as const;
 
-/** Of the cycles it reads only the harvests. The rest waits until one is opened. */
+/** Of the cycles it reads the harvests, and whether each had anything. The rest waits until one is opened. */
 export function readPlotPage(
   db: Database,
   farmId: string,
@@ -68,18 +71,19 @@ export function readPlotPage(
   const onPlot = { farmId, anyOf: [plotId] };
   const known = { start: candidates[0]?.start ?? campaign.start, end: lastDayKnownIn(campaign) };
   const harvests = readLedger(db, campaign, { ...onPlot, ...known, types: ['harvest'] });
-  const cycles = candidates
-    .map((cycle) => ({
+  const isListed = (cycle: Cycle) =>
+    cycle.start === main.start ||
+    Number(harvestOfCycle(harvests, plot, cycle).harvestKg) > 0 ||
+    hasInputs(db, plot, campaign, cycle);
+  const cycles = candidates.filter(isListed).map((cycle) => {
+    const stubble = stubbleAfter(plot, cycle);
+    return {
       cycle,
+      lastDay: stubble && !isListed(stubble) ? stubble.end : cycle.end,
       leads: leadingStarts.includes(cycle.start),
       ...harvestOfCycle(harvests, plot, cycle),
-    }))
-    .filter(
-      ({ cycle, harvestKg }) =>
-        cycle.start === main.start ||
-        Number(harvestKg) > 0 ||
-        hasCiting(db, { ...onPlot, ...sharedDays(cycle, known), types: inputTypes }),
-    );
+    };
+  });
 
   const days = { ...campaign, ...sharedDays(main, { ...known, end: campaign.end }) };
   const [stage = null] = readTimeline(db, farmId, {
@@ -101,7 +105,7 @@ export function readCycleInputs(
   const stored = cycle && readRow(db, 'plots', plotId);
   if (cycle === null || stored === null) return null;
 
-  const known = sharedDays(cycle, { ...cycle, end: lastDayKnownIn(campaign) });
+  const known = knownDays(daysDressed(cycle), campaign);
   const onPlot = { farmId, anyOf: [plotId] };
   const ledger = readLedger(
     db,
@@ -115,6 +119,21 @@ export function readCycleInputs(
     plan: planInForce(ledger.plansOf(plot), plot, cycle),
     isOverPlan: findExcessNitrogen(ledger, plot, cycle) !== null,
   };
+}
+
+function hasInputs(db: Database, plot: Plot, campaign: CampaignBody, cycle: Cycle): boolean {
+  const onPlot = { farmId: plot.farmId, anyOf: [plot.id] };
+  const types = ['treatment', 'irrigation'] as const;
+  if (hasCiting(db, { ...onPlot, ...knownDays(cycle, campaign), types })) return true;
+
+  // A dressing's day does not tell its cycle.
+  const days = knownDays(daysDressed(cycle), campaign);
+  const dressings = readLedger(db, campaign, { ...onPlot, ...days, types: ['fertiliser'] });
+  return dressings.recordsOfCycle(plot, cycle).length > 0;
+}
+
+function knownDays(period: Period, campaign: CampaignBody): Period {
+  return sharedDays(period, { ...period, end: lastDayKnownIn(campaign) });
 }
 
 function readLedger(db: Database, campaign: CampaignBody, ...citings: Citing[]): Ledger {

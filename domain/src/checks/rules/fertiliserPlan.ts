@@ -1,6 +1,6 @@
 import type { Plot } from '../../farms/plot';
 import type { CampaignBook } from '../../notebook/campaignBook';
-import { type Cycle, cycleOfRecord, cyclesIn } from '../../notebook/cycles';
+import { type Cycle, cycleOfRecord, cyclesDressedIn } from '../../notebook/cycles';
 import { planDutyIn } from '../../plans/planDuty';
 import { planInForce } from '../../plans/planInForce';
 import { recordsOfType } from '../../records/record';
@@ -20,8 +20,9 @@ export function fertiliserPlan(book: CampaignBook): Gap[] {
     const plans = ledger.plansOf(plot);
     if (dressing === undefined || planInForce(plans, plot, cycle) !== null) return false;
 
-    // A dressing ahead of a sowing follows the plan that is already written for the next crop.
-    const untilDressing = { start: cycle.start, end: dressing.date };
+    // A dressing ahead of a sowing that is not entered yet follows the plan written for that crop.
+    const start = dressing.date < cycle.start ? dressing.date : cycle.start;
+    const untilDressing = { start, end: dressing.date };
     const isPlannedAhead = plans.some(
       (plan) => isWithin(untilDressing, plan.date) && cycleOfRecord(plot, plan).start > cycle.start,
     );
@@ -30,7 +31,7 @@ export function fertiliserPlan(book: CampaignBook): Gap[] {
 
   return findGaps('plot', plots, {
     fertiliserPlan: (plot) =>
-      cyclesIn(plot, campaign)
+      cyclesDressedIn(plot, campaign)
         .map((cycle) => lacksPlan(plot, cycle))
         .find(Boolean) ?? false,
   });

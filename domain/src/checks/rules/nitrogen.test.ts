@@ -1,6 +1,7 @@
 import { aFertiliser, aFertiliserPlan, aPlot } from '../../../../test/support/builders';
 import { aBook, foundBy } from '../../../../test/support/checks';
 import { startPlanting } from '../../farms/plotChanges';
+import { addDays } from '../../values/day';
 import { nitrogenInClosedPeriod, nitrogenOverPlan } from './nitrogen';
 
 /** That many kilos of N a hectare. */
@@ -122,6 +123,19 @@ describe('nitrogen over the plan', () => {
 
     expect(found({ plots, records })).toEqual([]);
   });
+
+  test.each(['2027-11-10', '2028-01-05'])(
+    'counts the base dressing of a crop sown on %s',
+    (day) => {
+      const plots = [startPlanting(aPlot(), day, { crop: 'barley' }, [])];
+      const records = [
+        aFertiliserPlan({ date: '2027-10-01', plannedCrop: 'barley', plannedFrom: day, n: '50' }),
+        dressing(addDays(day, -10), 70, { kind: 'base-dressing' }),
+      ];
+
+      expect(found({ plots, records })).toMatchObject([{ crop: 'barley', appliedKgHa: '70' }]);
+    },
+  );
 
   test('starts above 20 %, and counts the whole cycle', () => {
     expect(found({ records: [plan, autumn, dressing('2027-02-10', 80)] })).toEqual([]);

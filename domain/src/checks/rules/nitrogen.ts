@@ -1,5 +1,5 @@
 import type { CampaignBook } from '../../notebook/campaignBook';
-import { cyclesIn } from '../../notebook/cycles';
+import { countsTowards, cyclesDressedIn, daysDressed } from '../../notebook/cycles';
 import { findClosedPeriod } from '../../plans/closedPeriods';
 import { findExcessNitrogen } from '../../plans/excessNitrogen';
 import { planDutyIn } from '../../plans/planDuty';
@@ -29,10 +29,13 @@ export function nitrogenOverPlan(book: CampaignBook): Breach[] {
   return plots
     .filter((plot) => ledger.plansOf(plot).length > 0)
     .flatMap((plot) =>
-      cyclesIn(plot, campaign).flatMap((cycle): Breach[] => {
-        const days = sharedDays(cycle, campaign);
+      cyclesDressedIn(plot, campaign).flatMap((cycle): Breach[] => {
+        const days = sharedDays(daysDressed(cycle), campaign);
         const isBound = recordsOfType(ledger.recordsIn(plot, days), 'fertiliser').some(
-          (dressing) => hasNitrogen(dressing) && isDue(plot, dressing.date),
+          (dressing) =>
+            hasNitrogen(dressing) &&
+            isDue(plot, dressing.date) &&
+            countsTowards(cycle, plot, dressing),
         );
         const finding = isBound && findExcessNitrogen(ledger, plot, cycle, days.end);
         return finding ? [{ kind: 'nitrogen', table: 'plots', rowId: plot.id, finding }] : [];
