@@ -110,7 +110,7 @@ test('deleting a sowing says that the crop which began with it stays', async () 
     records: [aWork({ task: 'sowing', date })],
   });
 
-  for (const name of ['Sowing or planting', 'Delete']) await tap(name);
+  for (const name of [/^Sowing or planting/, 'Delete']) await tap(name);
 
   expect(await see(/The plots keep their crop/)).toBeOnTheScreen();
 });
@@ -155,7 +155,7 @@ test('a sowing starts its crop, which follows it to another day but not into a c
   await tap('Save');
 
   for (const day of ['2027-06-10', '2026-12-10']) {
-    for (const name of ['Sowing or planting · Filon', 'Edit']) await tap(name);
+    for (const name of ['Sowing or planting · Soft wheat · Filon', 'Edit']) await tap(name);
     await pickDay('Date', day);
     await tap('Save');
   }

@@ -161,3 +161,15 @@ test.each(['open', 'closed'])(
     });
   },
 );
+
+test('a plan in full lists its plots by their order numbers', () => {
+  const plotIds = workedFarm.plots.map(({ id }) => id).reverse();
+  const records = [saved({ ...plan, id: 'potato-plan', plotIds })];
+  const book = campaignBookOf({ ...workedFarm, records }, aCampaign({ year: 2027 }));
+
+  const labels = printed(book, 'suelo y medidas').map((row) => row.Dato);
+
+  expect(labels.filter((label) => label.startsWith('Parcela'))).toEqual(
+    plotIds.map((_, index) => `Parcela ${index + 1}`),
+  );
+});

@@ -1,30 +1,12 @@
-import { shortfallOf } from '@notebook/domain/stock/shortfall';
 import type { Use } from '@notebook/domain/stock/uses';
 import type { ReactNode } from 'react';
 
-import { describeHeld } from '../describe/storeWords';
-import { useWords } from '../i18n/useWords';
-import { Notice } from '../ui/Notice';
+import { ShortfallNotes } from '../components/store/ShortfallNotes';
 import { savedPartsOf } from './mixFacts';
 import type { Assistant } from './useAssistant';
 
-/** Says where the job needs more than the store has left. It stops nothing: the store may be behind. */
 export function StoreNotes({ assistant, uses }: { assistant: Assistant; uses: Use[] }): ReactNode {
-  const words = useWords();
   const { stock, values, purpose } = assistant;
   const job = { date: values.date, saved: savedPartsOf(purpose) };
-
-  return uses
-    .flatMap((use) => shortfallOf(stock, use, job) ?? [])
-    .map(({ item, needed, left }, place) => (
-      <Notice
-        key={place}
-        icon="warehouse"
-        text={words.t(Number(left) > 0 ? 'inStore.short' : 'inStore.noneLeft', {
-          name: item.name,
-          needed: describeHeld(needed, item.measure, words),
-          left: describeHeld(left, item.measure, words),
-        })}
-      />
-    ));
+  return <ShortfallNotes stock={stock} uses={uses} job={job} />;
 }

@@ -1,7 +1,10 @@
-import type { PlotCrops } from '@notebook/domain/farms/plot';
+import { plantingName } from '@notebook/domain/crops/crops';
+import { plantingOn, type PlotCrops } from '@notebook/domain/farms/plot';
+import { plotsOf } from '@notebook/domain/records/envelope';
 import { perHectare } from '@notebook/domain/records/perHectare';
 import { nameStage } from '@notebook/domain/records/phenology';
 import { type ByRecordType, forRecord, type RecordBody } from '@notebook/domain/records/record';
+import type { Day } from '@notebook/domain/values/day';
 
 import type { Words } from '../i18n/useWords';
 import {
@@ -21,9 +24,10 @@ const summaries: ByRecordType<string, [Words, PlotCrops[]]> = {
   fertiliser: (body, words) => joinParts(body.product, describeDressing(body, words)),
   phenology: (stage, { language }, plots) =>
     joinParts(nameStage(stage, plots, language), `BBCH\u00a0${stage.stageCode}`),
-  work: (body, words) =>
+  work: (body, words, plots) =>
     joinParts(
       describeTask(body, words),
+      isNamedByCrop(body) ? nameCrops(plotsOf(body, plots), body.date, words) : '',
       body.variety ?? '',
       describeSeedRate(body, words),
       describeAmount(body.hours, 'h', words),
@@ -47,6 +51,17 @@ const summaries: ByRecordType<string, [Words, PlotCrops[]]> = {
   'fertiliser-plan': (needs, words) => `${describeNutrients(needs, words)} (kg/ha)`,
 };
 
+/** Whether its summary needs its plots' crops. */
+export function isNamedByCrop(body: RecordBody): boolean {
+  return body.type === 'phenology' || (body.type === 'work' && body.task === 'sowing');
+}
+
+function nameCrops(plots: PlotCrops[], day: Day, { language }: Words): string {
+  return [...new Set(plots.map((plot) => plantingName(plantingOn(plot, day), language)))].join(
+    ', ',
+  );
+}
+
 export function summaryOfRelease(parts: RecordBody[]): string {
   return parts
     .flatMap((part) => (part.type === 'non-chemical' ? (part.organism ?? part.pest) : []))
@@ -55,7 +70,7 @@ export function summaryOfRelease(parts: RecordBody[]): string {
 
 /**
  * One line that tells a record from its neighbours. Its type, date and plots are not in it, but a
- * stage is named by its plots' crop.
+ * stage and a sowing are named by their plots' crop.
  */
 export function summaryOfRecord(body: RecordBody, words: Words, plots: PlotCrops[] = []): string {
   return forRecord(summaries, body, words, plots);

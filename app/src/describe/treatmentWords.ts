@@ -1,6 +1,7 @@
 import type { Measure } from '@notebook/domain/catalogue/doseUnit';
 import { cropName } from '@notebook/domain/crops/crops';
 import type { ProductLine } from '@notebook/domain/records/productLine';
+import type { RecordBody } from '@notebook/domain/records/record';
 import type { Mix } from '@notebook/domain/records/treatment';
 import { inHandyUnit } from '@notebook/domain/treatments/amounts';
 import type { Decimal } from '@notebook/domain/values/decimal';
@@ -42,4 +43,10 @@ export function describeProduct(
 /** "soft wheat, barley", to go within a sentence. */
 export function listCrops(crops: string[], { language }: Words): string {
   return crops.map((crop) => cropName(crop, language).toLowerCase()).join(', ');
+}
+
+/** The crops of a pass, or of one treatment. */
+export function nameTreatedCrops(parts: RecordBody[], { language }: Words): string {
+  const crops = parts.flatMap((part) => (part.type === 'treatment' ? part.crop : []));
+  return [...new Set(crops)].map((crop) => cropName(crop, language)).join(', ');
 }

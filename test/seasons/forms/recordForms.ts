@@ -195,6 +195,7 @@ export const recordForms = {
       k: ['40', null],
       madeWithTool: [true, false],
     },
+    notRepeated: { previousCrop: '' },
     showsInstead: ({ n, p, k }) => (n ?? p ?? k) && { n: n ?? '0', p: p ?? '0', k: k ?? '0' },
   },
 };

@@ -1,4 +1,5 @@
 import { yearOfCampaign } from '@notebook/domain/farms/campaign';
+import { groupBy } from '@notebook/domain/values/groupBy';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, count, eq, not, type SQL, sql } from 'drizzle-orm';
 
@@ -92,27 +93,28 @@ export function readUnsignedIds(
   return JSON.parse(found?.[0] ?? '[]');
 }
 
-/** The first of them as they are listed: by farm, and each farm's newest first. */
+/** The first of them as they are listed: by farm, each farm's newest first, and a pass's together. */
 export function readFirstUnsignedIds(
   db: Database,
   farmId: string | undefined,
   hiddenFarmIds: string[],
   limit: number,
-): string[] {
+): string[][] {
   const isListed = isToSign(farmId, hiddenFarmIds);
   // Without this, SQLite opens every farm's records before it sorts.
   const isOfFirstFarms = sql`${reviews.farmId} IN (
     SELECT farm_id FROM reviews WHERE ${isListed} ORDER BY farm_id LIMIT ${limit})`;
 
-  return db
-    .select({ id: records.id })
+  const found = db
+    .select({ id: records.id, jobId: records.jobId })
     .from(reviews)
     .innerJoin(records, eq(records.id, reviews.rowId))
     .where(and(isListed, isOfFirstFarms))
     .orderBy(reviews.farmId, newestFirst(records))
     .limit(limit)
-    .values()
-    .map(([id]) => id as string);
+    .all();
+  const jobs = groupBy(found, ({ id, jobId }) => jobId ?? id);
+  return [...jobs.values()].map((parts) => parts.map(({ id }) => id));
 }
 
 function isToSign(farmId: string | undefined, hiddenFarmIds: string[]): SQL | undefined {

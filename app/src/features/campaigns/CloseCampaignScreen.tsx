@@ -1,6 +1,7 @@
 import { findCampaign } from '@notebook/domain/farms/calendar';
 import type { Campaign } from '@notebook/domain/farms/campaign';
 import { advisorsAmong } from '@notebook/domain/farms/member';
+import type { Parts } from '@notebook/domain/records/job';
 import type { FieldRecord } from '@notebook/domain/records/record';
 import type { ReactNode } from 'react';
 
@@ -26,7 +27,7 @@ import { Text } from '../../ui/Text';
 import { TreatmentRow, UnratedRow } from './LooseEndRows';
 import { type LooseEnds, readLooseEnds } from './readLooseEnds';
 
-type Item = { lacks: keyof LooseEnds; record: FieldRecord | null };
+type Item = { lacks: keyof LooseEnds; parts: Parts<FieldRecord> | null };
 
 export function CloseCampaignScreen({
   route,
@@ -60,8 +61,8 @@ export function CloseCampaignScreen({
     signature: t(may('sign') ? 'campaigns.tapToSign' : 'campaigns.tapToAsk'),
   };
 
-  function renderItem({ item: { lacks, record } }: { item: Item }) {
-    if (record === null)
+  function renderItem({ item: { lacks, parts } }: { item: Item }) {
+    if (parts === null)
       return (
         <Column padded gap="tiny">
           <Text kind="strong" tone="warning" role="heading">
@@ -70,8 +71,8 @@ export function CloseCampaignScreen({
           <Text kind="small">{hints[lacks]}</Text>
         </Column>
       );
-    if (lacks === 'efficacy') return <UnratedRow recordId={record.id} />;
-    return <TreatmentRow record={record} onPress={getSigned} />;
+    if (lacks === 'efficacy') return <UnratedRow parts={parts} />;
+    return <TreatmentRow parts={parts} onPress={getSigned} />;
   }
 
   return (
@@ -89,8 +90,8 @@ export function CloseCampaignScreen({
     >
       <List
         data={[...itemsOf(looseEnds, 'efficacy'), ...itemsOf(looseEnds, 'signature')]}
-        keyExtractor={({ lacks, record }) => `${lacks} ${record?.id}`}
-        getItemType={({ lacks, record }) => (record ? lacks : 'heading')}
+        keyExtractor={({ lacks, parts }) => `${lacks} ${parts?.[0].id}`}
+        getItemType={({ lacks, parts }) => (parts ? lacks : 'heading')}
         renderItem={renderItem}
         ListHeaderComponent={<Overview campaign={campaign} />}
       />
@@ -98,10 +99,10 @@ export function CloseCampaignScreen({
   );
 }
 
-/** A group's heading, which has no record, and its rows. */
+/** A group's heading, which has no parts, and its rows. */
 function itemsOf(looseEnds: LooseEnds, lacks: keyof LooseEnds): Item[] {
-  const records = looseEnds[lacks];
-  return records.length === 0 ? [] : [null, ...records].map((record) => ({ lacks, record }));
+  const jobs = looseEnds[lacks];
+  return jobs.length === 0 ? [] : [null, ...jobs].map((parts) => ({ lacks, parts }));
 }
 
 function Overview({ campaign }: { campaign: Campaign }): ReactNode {

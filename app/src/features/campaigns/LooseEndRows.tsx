@@ -1,15 +1,19 @@
-import { cropName } from '@notebook/domain/crops/crops';
+import { plotIdsIn } from '@notebook/domain/records/envelope';
+import type { Parts } from '@notebook/domain/records/job';
 import type { FieldRecord } from '@notebook/domain/records/record';
 import { efficacies } from '@notebook/domain/records/treatment';
 import { type ReactNode, useState } from 'react';
 
 import { useLocalData } from '../../database/localData';
 import { readCitedPlots } from '../../database/queries/farms';
+import { readRow } from '../../database/readRows';
 import { updateRow } from '../../database/saveRow';
-import { useLiveQuery, useRow } from '../../database/useLiveQuery';
+import { inTransaction } from '../../database/transaction';
+import { useLiveQuery } from '../../database/useLiveQuery';
 import { namePlots } from '../../describe/plotWords';
 import { joinParts } from '../../describe/recordWords';
-import { summaryOfRecord } from '../../describe/summaryOfRecord';
+import { summaryOfParts } from '../../describe/summaryOfRecord';
+import { nameTreatedCrops } from '../../describe/treatmentWords';
 import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
@@ -18,25 +22,33 @@ import { Column } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 
-/** A treatment with no efficacy, which is chosen in a sheet. */
-export function UnratedRow({ recordId }: { recordId: string }): ReactNode {
+type Props = { parts: Parts<FieldRecord> };
+
+/** A job's treatments with no efficacy, which is chosen for them all in a sheet. */
+export function UnratedRow({ parts }: Props): ReactNode {
   const words = useWords();
   const { t } = words;
   const local = useLocalData();
   const attempt = useAttempt();
-  const record = useRow('records', recordId);
   const [isOpen, setOpen] = useState(false);
-  if (record === null) return null;
 
-  const summary = summaryOfRecord(record, words);
+  const summary = summaryOfParts(parts, words);
   const rate = (efficacy: (typeof efficacies)[number]) => {
     setOpen(false);
-    void attempt(() => updateRow(local, 'records', record, { efficacy }));
+    void attempt(() =>
+      inTransaction(local.db, () => {
+        for (const { id } of parts) {
+          // Saving one part also writes its job's first.
+          const part = readRow(local.db, 'records', id);
+          if (part !== null) updateRow(local, 'records', part, { efficacy });
+        }
+      }),
+    );
   };
 
   return (
     <>
-      <TreatmentRow record={record} onPress={() => setOpen(true)} />
+      <TreatmentRow parts={parts} onPress={() => setOpen(true)} />
       {isOpen && (
         <Sheet title={summary} onClose={() => setOpen(false)}>
           <Column padded>
@@ -53,20 +65,17 @@ export function UnratedRow({ recordId }: { recordId: string }): ReactNode {
   );
 }
 
-export function TreatmentRow({
-  record,
-  onPress,
-}: {
-  record: FieldRecord;
-  onPress(): void;
-}): ReactNode {
+export function TreatmentRow({ parts, onPress }: Props & { onPress(): void }): ReactNode {
   const words = useWords();
-  const plots = useLiveQuery(readCitedPlots, [{ plotIds: record.plotIds }]);
-  const crop = record.type === 'treatment' ? cropName(record.crop, words.language) : '';
+  const plots = useLiveQuery(readCitedPlots, [{ plotIds: plotIdsIn(parts) }]);
   return (
     <Row
-      title={summaryOfRecord(record, words)}
-      subtitle={joinParts(words.format.day(record.date), namePlots(plots, words), crop)}
+      title={summaryOfParts(parts, words)}
+      subtitle={joinParts(
+        words.format.day(parts[0].date),
+        namePlots(plots, words),
+        nameTreatedCrops(parts, words),
+      )}
       onPress={onPress}
     />
   );

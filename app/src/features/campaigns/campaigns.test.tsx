@@ -199,6 +199,26 @@ test('closing lists a missing efficacy and signature, each a tap from its fix', 
   expect(rowsOn(advisor, 'records')).toMatchObject([{ efficacy: 'good' }]);
 });
 
+test('a pass over two crops is signed and rated as one row', async () => {
+  const crops = ['soft-wheat', 'barley'];
+  const plots = crops.map((crop) => aPlot({ id: crop, name: crop, planting: { crop } }));
+  const records = crops.map((crop) =>
+    aTreatment({ id: `on-${crop}`, jobId: 'on-barley', crop, plotIds: [crop], efficacy: null }),
+  );
+  const { advisor } = await linkedPhones({ plots, records });
+  await launchOnFarm(advisor);
+  await tap('Campaign 2027');
+  await tap('Close campaign');
+
+  await see('1 treatment is not signed');
+  for (const name of [/^Sample 25 EC/, /La Vega/, /^Sign 2/]) await tap(name);
+  await see('1 treatment has no efficacy');
+  for (const name of [/^Sample 25 EC/, 'Good']) await tap(name);
+
+  expect(shownText()).not.toMatch(/no efficacy|not signed/);
+  expect(rowsOn(advisor, 'records')).toMatchObject([{ efficacy: 'good' }, { efficacy: 'good' }]);
+});
+
 test('closing says that an earlier campaign is still open', async () => {
   await openCampaigns({ records: [anIrrigation({ date: '2026-11-14' })] });
 

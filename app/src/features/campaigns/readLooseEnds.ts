@@ -1,12 +1,13 @@
 import { hasAdvisor } from '@notebook/domain/checks/rules/technician';
 import { treatmentDetails } from '@notebook/domain/checks/rules/treatmentDetails';
+import { groupByJob, type Parts } from '@notebook/domain/records/job';
 import { type FieldRecord, recordsOfType } from '@notebook/domain/records/record';
 
 import { readCampaignBook } from '../../database/queries/campaignBooks';
 import type { Database } from '../../services/databases';
 
-/** The treatments that lack something which cannot be added once their campaign is closed. */
-export type LooseEnds = Record<'efficacy' | 'signature', FieldRecord[]>;
+/** By job, the treatments that lack something which cannot be added once their campaign is closed. */
+export type LooseEnds = Record<'efficacy' | 'signature', Parts<FieldRecord>[]>;
 
 export function readLooseEnds(db: Database, farmId: string, campaignId: string): LooseEnds {
   const book = readCampaignBook(db, farmId, campaignId);
@@ -17,7 +18,7 @@ export function readLooseEnds(db: Database, farmId: string, campaignId: string):
   const expectsSignatures = hasAdvisor(book) || book.farm.schemes.includes('global-gap');
   const toSign = expectsSignatures ? recordsOfType(book.records, 'treatment') : [];
   return {
-    efficacy: book.records.filter(({ id }) => unrated.has(id)),
-    signature: toSign.filter((treatment) => book.signerOf(treatment) === null),
+    efficacy: groupByJob(book.records.filter(({ id }) => unrated.has(id))),
+    signature: groupByJob(toSign.filter((treatment) => book.signerOf(treatment) === null)),
   };
 }

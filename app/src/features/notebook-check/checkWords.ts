@@ -1,11 +1,11 @@
 import type { Finding, Gap } from '@notebook/domain/checks/findings';
-import { cropName } from '@notebook/domain/crops/crops';
 import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
 
 import { describeBreach } from '../../describe/describeBreach';
 import { headlineOf } from '../../describe/headlineOf';
 import { describePlanting } from '../../describe/plotWords';
 import { joinParts } from '../../describe/recordWords';
+import { nameTreatedCrops } from '../../describe/treatmentWords';
 import type { Words } from '../../i18n/useWords';
 import { datesBehind, remedyOf } from './remedies';
 import type { Entry, Section } from './sections';
@@ -24,15 +24,15 @@ export function titleOf({ entries }: Section, words: Words): string {
 
 /** A plot is given with the crop that its finding is about. */
 export function headlineOfEntry(
-  { subject, findings: [first] }: Entry,
+  { subject, records, findings: [first] }: Entry,
   words: Words,
 ): ReturnType<typeof headlineOf> {
   const headline = headlineOf(subject, words);
-  // A pass is a treatment for each crop, and nothing else tells them apart.
-  if (subject.table === 'records' && subject.body.type === 'treatment') {
-    const crop = cropName(subject.body.crop, words.language);
-    return { ...headline, subtitle: joinParts(headline.subtitle, crop) };
-  }
+  if (subject.table === 'records')
+    return {
+      ...headline,
+      subtitle: joinParts(headline.subtitle, nameTreatedCrops(records, words)),
+    };
 
   const day = first.kind === 'gap' && first.days?.start;
   if (subject.table !== 'plots' || !day) return headline;
@@ -50,7 +50,7 @@ export function textOf(entry: Entry, plots: Plot[], words: Words): string {
   );
   if (first.kind !== 'gap') return texts.join('\n');
   return remedyOf(first).by === 'editing'
-    ? words.t('checks.missing', { list: texts.join(', ') })
+    ? words.t('checks.missing', { list: [...new Set(texts)].join(', ') })
     : '';
 }
 

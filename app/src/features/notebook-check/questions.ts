@@ -44,14 +44,20 @@ export type Answers = Partial<Record<string, Answer | null>>;
 
 /** None, unless one answer would do for several of the section's records. */
 export function questionsOf({ entries }: Section): Question[] {
+  const byRecord = entries.flatMap(({ records, findings }) =>
+    records.map((record) => ({
+      record,
+      findings: findings.filter(({ rowId }) => rowId === record.id),
+    })),
+  );
   const questions = sharedDetails.flatMap((detail) => {
-    const lacking = entries.flatMap(({ subject, findings }) => {
+    const lacking = byRecord.flatMap(({ record, findings }) => {
       const gap = findings.find(
         (found): found is Gap => found.kind === 'gap' && found.detail === detail,
       );
-      if (gap === undefined || subject.table !== 'records') return [];
-      const place = detail === 'pestCode' ? placeOf(subject.body) : 'field';
-      return topicsOf(subject.body, gap).map((about) => ({ about, place, id: gap.rowId }));
+      if (gap === undefined) return [];
+      const place = detail === 'pestCode' ? placeOf(record) : 'field';
+      return topicsOf(record, gap).map((about) => ({ about, place, id: gap.rowId }));
     });
     return [...groupBy(lacking, ({ place }) => place)].flatMap(([place, inPlace]) =>
       [...groupBy(inPlace, ({ about }) => about)].map(([about, records]) => ({

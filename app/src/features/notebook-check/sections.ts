@@ -2,6 +2,7 @@ import { applicatorOf, machineOf } from '@notebook/domain/checks/crewJobs';
 import type { Finding, GapSubject } from '@notebook/domain/checks/findings';
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import { plotIdsIn } from '@notebook/domain/records/envelope';
+import { jobKeyOf } from '@notebook/domain/records/job';
 import type { FieldRecord } from '@notebook/domain/records/record';
 import type { RowOf } from '@notebook/domain/rows/tables';
 import type { Day } from '@notebook/domain/values/day';
@@ -20,6 +21,8 @@ type Some<Item> = [Item, ...Item[]];
 export type Entry = {
   subject: Subject;
   findings: Some<Finding>;
+  /** The records that they are about: the subject, and any other treatment of its pass. */
+  records: FieldRecord[];
   /** Of the treatments that a person's or a machine's dates do not cover. */
   uncoveredDays: Day[];
 };
@@ -46,18 +49,28 @@ export function sectionsOf(findings: Finding[], book: CampaignBook): Section[] {
   function entryOf(found: Finding): Entry[] {
     const own = subjects.get(found.rowId);
     if (own === undefined) return [];
-    const entry: Entry = { subject: own, findings: [found], uncoveredDays: [] };
+    const entry: Entry = { subject: own, findings: [found], records: [], uncoveredDays: [] };
     if (own.table !== 'records') return [entry];
 
     const crew = crewAtFault(found, own.body, book);
-    return [crew ? { ...entry, subject: crew, uncoveredDays: [own.body.date] } : entry];
+    return [
+      crew
+        ? { ...entry, subject: crew, uncoveredDays: [own.body.date] }
+        : { ...entry, records: [own.body] },
+    ];
   }
 
   return [...groupBy(ordered, sectionKeyOf)].flatMap(([key, all]) => {
-    const bySubject = groupBy(all.flatMap(entryOf), ({ subject }) => subject.body.id);
+    const bySubject = groupBy(all.flatMap(entryOf), rowKeyOf);
     const [first, ...others] = [...bySubject.values()].map((entries) => entries.reduce(joined));
     return first ? { key, entries: [first, ...others] } : [];
   });
+}
+
+/** What a pass lacks is filled in on one form. A breach is of one crop's label, and keeps its own row. */
+function rowKeyOf({ subject: { table, body }, findings: [found] }: Entry): string {
+  const isGapOfTreatment = found.kind === 'gap' && table === 'records' && body.type === 'treatment';
+  return isGapOfTreatment ? `job ${jobKeyOf(body)}` : body.id;
 }
 
 function sectionKeyOf(found: Finding): string {
@@ -82,6 +95,7 @@ function joined(one: Entry, other: Entry): Entry {
   return {
     subject: one.subject,
     findings: [...one.findings, ...other.findings],
+    records: [...new Set([...one.records, ...other.records])],
     uncoveredDays: [...one.uncoveredDays, ...other.uncoveredDays],
   };
 }

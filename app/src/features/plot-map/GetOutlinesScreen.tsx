@@ -36,7 +36,10 @@ export function GetOutlinesScreen({ route, navigation }: ScreenPropsOf<'GetOutli
   const editing = usePlotEditing();
   const saveOnce = useSaveOnce();
   const plots = useFarmQuery(readWantedPlots, farmId, plotId, useToday());
-  const { outcomes, total, isUnderWay, failure, retry } = useOutlineFetching(farmId, plots);
+  const { outcomes, done, total, isUnderWay, failure, retry, askAgain } = useOutlineFetching(
+    farmId,
+    plots,
+  );
   const [flipped, setFlipped] = useState<string[]>([]);
   const [saved, setSaved] = useState<string[]>([]);
 
@@ -101,7 +104,7 @@ export function GetOutlinesScreen({ route, navigation }: ScreenPropsOf<'GetOutli
   if (isUnderWay) {
     return (
       <Screen title={t('getOutlines.title')}>
-        <LoadingState text={t('getOutlines.progress', { done: outcomes.length, total })} />
+        <LoadingState text={t('getOutlines.progress', { done, total })} />
       </Screen>
     );
   }
@@ -147,6 +150,9 @@ export function GetOutlinesScreen({ route, navigation }: ScreenPropsOf<'GetOutli
               <Notice
                 tone="warning"
                 text={t('getOutlines.zonesUnknown', { plots: namePlots(unzoned, words) })}
+                actions={
+                  failure ? [] : [{ label: t('common.tryAgain'), onPress: () => askAgain(unzoned) }]
+                }
               />
             )}
             {failure && (

@@ -32,7 +32,7 @@ type Values = { [Name in keyof Parcel]: Parcel[Name] | null };
 
 type Props = {
   farmId: string;
-  /** The search starts in its municipality. */
+  /** The search starts in its municipality, aggregate and zone. */
   near: Enclosure | undefined;
   onFound(enclosures: Enclosure[]): void;
   onClose(): void;
@@ -46,7 +46,13 @@ export function ParcelSheet({ farmId, near, onFound, onClose }: Props): ReactNod
   const last = near && splitSigpacReference(near.sigpacRef);
 
   const form = useShortForm<Values, Parcel>({
-    initial: { place: last ?? usual, aggregate: 0, zone: 0, polygon: null, parcel: null },
+    initial: {
+      place: last ?? usual,
+      aggregate: last?.aggregate ?? 0,
+      zone: last?.zone ?? 0,
+      polygon: null,
+      parcel: null,
+    },
     shape: parcelShape,
     async send({ place, aggregate, zone, polygon, parcel }) {
       setUnknown(false);
@@ -73,7 +79,10 @@ export function ParcelSheet({ farmId, near, onFound, onClose }: Props): ReactNod
           <CountField label={t('plotMap.polygon')} {...form.field('polygon')} />
           <CountField label={t('plotMap.parcel')} {...form.field('parcel')} />
         </SideBySide>
-        <MoreDetails needed={isUnknown || form.hasErrorIn('aggregate', 'zone')}>
+        <MoreDetails
+          needed={isUnknown || form.hasErrorIn('aggregate', 'zone')}
+          hasValues={Boolean(last?.aggregate || last?.zone)}
+        >
           <SideBySide>
             <CountField label={t('plotMap.aggregate')} {...form.field('aggregate')} />
             <CountField label={t('plotMap.zone')} {...form.field('zone')} />

@@ -1,6 +1,6 @@
 import { cropName } from '@notebook/domain/crops/crops';
 import { stateOn } from '@notebook/domain/farms/plotStates';
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { districtCentre, districtEnclosures } from '../../../../dev/district/district';
 import { aCampaign, aFarm, aPlot } from '../../../../test/support/builders';
@@ -100,6 +100,25 @@ test('a field found by its parcel that is already a plot shows as that plot', as
   expect((await seeMap()).shapes()).toContainEqual(expect.objectContaining({ label: 'North' }));
 });
 
+test('the parcel search keeps the aggregate and zone of the last one', async () => {
+  const district = createTestMap({ now: () => new Date('2027-06-15') });
+  const inZone = { ...(await district.enclosure(grove.sigpacRef)), sigpacRef: '23:60:0:2:12:45:1' };
+  const server = await startTestServer({ map: { enclosuresOfParcel: async () => [inZone] } });
+  const plots = [aPlot({ sigpacRef: grove.sigpacRef })];
+  await openFarm({ plots }, await signedInPhone({ server }));
+  await tap('See all');
+  await tap('Add from map');
+  await tap('Find polygon and parcel');
+  await fill('Polygon', '12');
+  await fill('Parcel', '45');
+  await tap('Go there');
+  await see('Tap each of your fields.');
+
+  await tap('Find polygon and parcel');
+
+  expect(await screen.findByLabelText('Zone')).toHaveDisplayValue('2');
+});
+
 test('one tap gets the outlines, and only ticked differences are taken', async () => {
   const planting = { from: '2026-01-01', areaHa: '99' };
   const phone = await openFarm({
@@ -140,6 +159,24 @@ test('a plot with no reference is found on the map', async () => {
     { sigpacRef: grove.sigpacRef, plantings: [{ areaHa: '2.5', crop: 'soft-wheat' }] },
   ]);
   expect(rowsOn(phone, 'outlines')).toHaveLength(1);
+});
+
+test('zones that failed while getting outlines can be asked for again', async () => {
+  const district = createTestMap({ now: () => new Date('2027-06-15') });
+  const percentInZone = jest.fn().mockRejectedValue(new Error('No answer'));
+  const server = await startTestServer({ map: { percentInZone } });
+  await openFarm(
+    { plots: [aPlot({ sigpacRef: vulnerable.sigpacRef })] },
+    await signedInPhone({ server }),
+  );
+  await tap('See all');
+  await tap(/^Get outlines/);
+  await see(/did not give the zones of North/);
+
+  percentInZone.mockImplementation(district.percentInZone);
+  await tap('Try again');
+
+  expect(await see(/[Nn]itrate/)).toBeOnTheScreen();
 });
 
 test('outlines go on from the batch that SIGPAC failed, which is named as the cause', async () => {

@@ -1,3 +1,5 @@
+import type { Breach } from '@notebook/domain/checks/findings';
+import { plotIdsIn } from '@notebook/domain/records/envelope';
 import { type ReactNode, useState } from 'react';
 
 import { CannotSignNotice } from '../../components/treatments/CannotSignNotice';
@@ -6,19 +8,21 @@ import { useClientScope } from '../../components/farms/useClientScope';
 import { useLocalData } from '../../database/localData';
 import { readCitedPlots } from '../../database/queries/farms';
 import { readFirstUnsignedIds, readUnsignedIds } from '../../database/queries/reviews';
+import { readRows } from '../../database/readRows';
 import { useFarmQuery, useLiveQuery, useRow } from '../../database/useLiveQuery';
 import { describeBreach } from '../../describe/describeBreach';
 import { namePlots } from '../../describe/plotWords';
 import { joinParts } from '../../describe/recordWords';
-import { summaryOfRecord } from '../../describe/summaryOfRecord';
+import { summaryOfParts } from '../../describe/summaryOfRecord';
+import { nameTreatedCrops } from '../../describe/treatmentWords';
 import { useLongJob } from '../../forms/useLongJob';
 import { useSaveOnce } from '../../forms/useSaveOnce';
 import { useWords } from '../../i18n/useWords';
 import { readBreachesOf } from '../../review/partialBooks';
 import type { ScreenPropsOf } from '../../routes';
+import type { Database } from '../../services/databases';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
-import { toggled } from '../../ui/fields/options';
 import { Column } from '../../ui/layout';
 import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
@@ -51,6 +55,11 @@ export function SignTreatmentsScreen({
   const tickedIds = new Set(ticked);
   const chosen = ids.filter((id) => tickedIds.has(id));
   const isAll = chosen.length === ids.length;
+
+  function toggle(ofJob: string[]): void {
+    const others = ticked.filter((id) => !ofJob.includes(id));
+    setTicked(ofJob.every((id) => tickedIds.has(id)) ? others : [...others, ...ofJob]);
+  }
 
   async function sign(): Promise<boolean> {
     if (signer === null) return false;
@@ -95,14 +104,14 @@ export function SignTreatmentsScreen({
     <Screen title={t('recommendations.toSign')} scrolls={false} footer={footer}>
       <List
         data={listed}
-        onEndReached={() => setLimit(listed.length + rowsPerPage)}
+        onEndReached={() => setLimit(listed.flat().length + rowsPerPage)}
         extraData={ticked}
         keyExtractor={String}
         renderItem={({ item }) => (
           <TreatmentTickBox
-            id={item}
-            checked={tickedIds.has(item)}
-            onPress={() => setTicked(toggled(ticked, item))}
+            ids={item}
+            checked={item.every((id) => tickedIds.has(id))}
+            onPress={() => toggle(item)}
           />
         )}
         ListHeaderComponent={header}
@@ -120,34 +129,41 @@ export function SignTreatmentsScreen({
 
 /** Shows all that the signature covers, and any breach, so that nothing is signed unseen. */
 function TreatmentTickBox({
-  id,
+  ids,
   ...tick
 }: {
-  id: string;
+  /** One treatment, or those of a pass. */
+  ids: string[];
   checked: boolean;
   onPress(): void;
 }): ReactNode {
   const words = useWords();
-  const treatment = useRow('records', id);
+  const parts = useLiveQuery(readRows<'records'>, 'records', ids);
+  const [treatment] = parts;
   const farm = useRow('farms', treatment?.farmId);
-  const plots = useLiveQuery(readCitedPlots, [{ plotIds: treatment?.plotIds ?? [] }]);
-  const found = useLiveQuery(readBreachesOf, farm?.id ?? '', id);
-  if (treatment === null || farm === null) return null;
+  const plots = useLiveQuery(readCitedPlots, [{ plotIds: plotIdsIn(parts) }]);
+  const found = useLiveQuery(readBreachesOfJob, farm?.id ?? '', ids);
+  if (treatment === undefined || farm === null) return null;
 
+  const breaches = new Set(found.map((breach) => describeBreach(breach, plots, words).title));
   return (
     <Row
       {...tick}
-      title={summaryOfRecord(treatment, words)}
-      subtitle={joinParts(words.format.day(treatment.date), farm.name, namePlots(plots, words))}
+      title={summaryOfParts(parts, words)}
+      subtitle={joinParts(
+        words.format.day(treatment.date),
+        farm.name,
+        namePlots(plots, words),
+        parts.length > 1 ? nameTreatedCrops(parts, words) : '',
+      )}
     >
-      {found.map((breach, index) => (
-        <Tag
-          key={index}
-          tone="error"
-          icon="alert-octagon-outline"
-          label={describeBreach(breach, plots, words).title}
-        />
+      {[...breaches].map((title) => (
+        <Tag key={title} tone="error" icon="alert-octagon-outline" label={title} />
       ))}
     </Row>
   );
+}
+
+function readBreachesOfJob(db: Database, farmId: string, ids: string[]): Breach[] {
+  return ids.flatMap((id) => readBreachesOf(db, farmId, id));
 }

@@ -17,6 +17,7 @@ import {
   type TimelineFilter,
 } from '../../database/queries/timeline';
 import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
+import { isNamedByCrop } from '../../describe/summaryOfRecord';
 import { useWords } from '../../i18n/useWords';
 import { useToday } from '../../services/useToday';
 import { addButtonClearance } from '../../ui/AddButton';
@@ -38,8 +39,12 @@ export function Timeline({ farmId, campaign, header }: Props): ReactNode {
   const [limit, setLimit] = useState(recordsPerPage);
   const rows = useFarmQuery(readTimelineRows, farmId, { campaign, limit, search, ...filter });
   const records = rows.flat();
-  const stages = records.filter(({ type }) => type === 'phenology');
-  const plots = useLiveQuery(readPlotNames, plotIdsIn(records).sort(), plotIdsIn(stages).sort());
+  const namedByCrop = records.filter(isNamedByCrop);
+  const plots = useLiveQuery(
+    readPlotNames,
+    plotIdsIn(records).sort(),
+    plotIdsIn(namedByCrop).sort(),
+  );
   const withPhotos = usePartsWithPhotos(farmId);
   const isFiltered = filter.type !== undefined || filter.plotId !== undefined || typed !== null;
 

@@ -39,6 +39,18 @@ test('a fertiliser that only the store knows is offered in the picker', async ()
   expect(await screen.findByDisplayValue('27')).toBeOnTheScreen();
 });
 
+test('the fertiliser form says that a dose needs more than is left', async () => {
+  const item = aFertiliserItem({ name: 'Coop mix 9-18-27' });
+  await openFarmWithCatalogue({ purchases: [aPurchase({ line: { item } })] });
+
+  await startRecord('Fertiliser');
+  await tap('Product or manure');
+  await tap(/In the store: 20\skg/);
+  await fill('Dose', '100');
+
+  expect(await see(/needs 250\skg.*the store shows 20\skg/)).toBeOnTheScreen();
+});
+
 test('the shopping list is shared as text', async () => {
   const phone = await openFarmWithCatalogue({
     purchases: [aPurchase({ line: { amount: '1' } })],

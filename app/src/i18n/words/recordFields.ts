@@ -90,7 +90,7 @@ const en = {
   waterPhosphorus: 'Soluble P₂O₅ in the water',
 
   harvested: 'Amount harvested',
-  yield: 'Yield',
+  yield: 'A hectare, this ticket alone',
   lot: 'Lot',
   buyer: 'Buyer',
   buyerTaxId: 'Buyer’s NIF',
@@ -208,7 +208,7 @@ const es: typeof en = {
   waterPhosphorus: 'P₂O₅ soluble en el agua',
 
   harvested: 'Cantidad cosechada',
-  yield: 'Rendimiento',
+  yield: 'Por hectárea, solo este tique',
   lot: 'Lote',
   buyer: 'Comprador',
   buyerTaxId: 'NIF del comprador',

@@ -1,6 +1,7 @@
 import { cropName, plantingName } from '@notebook/domain/crops/crops';
 import { landOn, plantingOn } from '@notebook/domain/farms/plot';
 import { knownPartOf } from '@notebook/domain/farms/sigpac';
+import { bySerial } from '@notebook/domain/notebook/campaignBook';
 import { cropOfRecord, dayOfCrop } from '@notebook/domain/notebook/cycles';
 import { balanceOf } from '@notebook/domain/plans/balance';
 import type { FertiliserPlan, PlannedDressing } from '@notebook/domain/records/fertiliserPlan';
@@ -43,7 +44,7 @@ function settingTable(
   { record, plots }: Entry<FertiliserPlan>,
   layout: Layout,
 ): ReportTable {
-  const enclosures = plots.map((plot) => {
+  const enclosures = [...plots].sort(bySerial).map((plot) => {
     const day = dayOfCrop(plot, record, layout.book.campaign);
     const { sigpacRef } = landOn(plot, day);
     const area = format.exact(plantingOn(plot, day).areaHa, 'ha');

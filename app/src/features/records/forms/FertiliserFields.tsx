@@ -17,10 +17,15 @@ import { NutrientFields } from '../NutrientFields';
 import { FertiliserAmountFields, type FertiliserFormPart } from './FertiliserAmountFields';
 
 /** A job for many clients has no farm and no plots. */
-type Props = { form: FertiliserFormPart; farmId: string | null; plots: Plot[] | null };
+type Props = {
+  form: FertiliserFormPart;
+  farmId: string | null;
+  plots: Plot[] | null;
+  underAmount?: ReactNode;
+};
 
 /** What was spread, how much and how. */
-export function FertiliserFields({ form, farmId, plots }: Props): ReactNode {
+export function FertiliserFields({ form, farmId, plots, underAmount }: Props): ReactNode {
   const { t } = useWords();
   const { values } = form;
 
@@ -36,6 +41,7 @@ export function FertiliserFields({ form, farmId, plots }: Props): ReactNode {
         }
       />
       <FertiliserAmountFields form={form} plots={plots} />
+      {underAmount}
       <CompositionFields form={form} />
       {showsDensity(values) && (
         <NumberField

@@ -1,14 +1,20 @@
 import { isFertigation } from '@notebook/domain/records/fertiliser';
+import { usesOf } from '@notebook/domain/stock/uses';
+import { type } from 'arktype';
 import type { ReactNode } from 'react';
 
 import { MachineField, PersonField } from '../../../components/crew/CrewFields';
 import { MaterialFields } from '../../../components/fertilisers/MaterialFields';
+import { ShortfallNotes } from '../../../components/store/ShortfallNotes';
+import { readCurrentStock } from '../../../database/queries/stock';
+import { useFarmQuery, useRow } from '../../../database/useLiveQuery';
 import { useWords } from '../../../i18n/useWords';
 import type { RecordFormParameters } from '../../../routes';
 import { NumberField } from '../../../ui/fields/NumberField';
 import { CodeField } from '../../../ui/fields/TextField';
 import { MoreDetails } from '../../../ui/MoreDetails';
 import { fertiliserModel, type FertiliserValues } from '../model/fertiliserModel';
+import { bodyFrom } from '../model/recordValues';
 import { RecordFrame } from '../RecordFrame';
 import { holdsAny, needsDetails, type RecordForm, useRecordForm } from '../useRecordForm';
 import { FertiliserFields } from './FertiliserFields';
@@ -18,7 +24,12 @@ export function FertiliserForm(parameters: RecordFormParameters): ReactNode {
 
   return (
     <RecordFrame form={form}>
-      <FertiliserFields form={form} farmId={parameters.farmId} plots={form.frame.plots} />
+      <FertiliserFields
+        form={form}
+        farmId={parameters.farmId}
+        plots={form.frame.plots}
+        underAmount={<StoreNote form={form} />}
+      />
       <MoreDetails
         needed={needsDetails(
           form,
@@ -37,6 +48,19 @@ export function FertiliserForm(parameters: RecordFormParameters): ReactNode {
       </MoreDetails>
     </RecordFrame>
   );
+}
+
+function StoreNote({ form: { values, frame } }: { form: RecordForm<FertiliserValues> }): ReactNode {
+  const { language } = useWords();
+  const edited = useRow('records', frame.recordId);
+  // The method changes no amount, and is asked for further down.
+  const filled = { ...values, method: values.method ?? 'broadcast' };
+  const body = bodyFrom(fertiliserModel, filled, { plots: frame.plots, language });
+  const stock = useFarmQuery(readCurrentStock, values.product ? frame.farmId : null, 'fertiliser');
+  if (body instanceof type.errors) return null;
+
+  const job = { date: values.date, saved: edited ? [edited] : [] };
+  return <ShortfallNotes stock={stock} uses={usesOf(body)} job={job} />;
 }
 
 function FertiliserDetails({ form }: { form: RecordForm<FertiliserValues> }): ReactNode {

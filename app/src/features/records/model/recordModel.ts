@@ -28,6 +28,8 @@ export type RecordModel<Type extends RecordType, Own> = {
   open?(record: RecordOf<Type>): Partial<Own>;
   /** What "Repeat" must not copy. */
   notRepeated?: Partial<Own & SharedValues>;
+  /** The same, for what lies inside one of its values. */
+  repeat?(values: Own): Partial<Own>;
   /** The fields that a body leaves out while they are empty. */
   optional?: (keyof Own & string)[];
   /** The values that are no part of the body. */

@@ -47,7 +47,13 @@ export function startValues<Type extends RecordType, Own>(
   const copy = { ...blank, ...bodyOf(record), ...model.open?.(record as RecordOf<Type>) };
   return action === 'edit'
     ? { ...copy, ...areaToEdit(record, plots), ...model.reopen?.(copy, plots) }
-    : { ...copy, ...areaToRepeat(record, plots), ...fresh, ...model.notRepeated };
+    : {
+        ...copy,
+        ...areaToRepeat(record, plots),
+        ...fresh,
+        ...model.notRepeated,
+        ...model.repeat?.(copy),
+      };
 }
 
 /** The user's changes, with those that follow from them. */

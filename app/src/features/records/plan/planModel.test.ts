@@ -71,7 +71,7 @@ test('an edit keeps the figures that the plan was made with, whatever the tables
 });
 
 test.each(['edit', 'repeat'])('an %s onto another crop takes that crop’s figures', (action) => {
-  const moved = { date: basics.date, plotIds: ['grove'] };
+  const moved = { ...basics, plotIds: ['grove'] };
 
   const plan = throughForm(action, saved(enter([])), [moved], { plots });
 
@@ -93,7 +93,9 @@ describe('a crop that is yet to be sown', () => {
     const plan = saved(enter([maize, { plannedFrom: '2027-04-20' }]));
 
     expect(throughForm('edit', plan, [{ date: '2026-12-01' }])).toMatchObject(maize);
-    expect(throughForm('repeat', plan, []).plannedCrop).toBe('soft-wheat');
+    expect(throughForm('repeat', plan, [{ previousCrop: 'barley' }]).plannedCrop).toBe(
+      'soft-wheat',
+    );
   });
 });
 
@@ -132,4 +134,19 @@ test('an exemption that the crop cannot have is dropped', () => {
   const exemptions = ['unpicked-citrus', 'precision-farming'];
 
   expect(enter([{ exemptions }]).exemptions).toEqual(['precision-farming']);
+});
+
+describe('a repeated plan', () => {
+  const credits = accepting({ previousCrop: { leftKgHa: '80' } });
+  const plan = saved(enter([{ previousCrop: 'alfalfa' }, credits]));
+
+  test('asks for the previous crop again', () => {
+    expect(throughForm('repeat', plan, []).errors).toHaveProperty('previousCrop');
+  });
+
+  test('does not keep what the former one’s previous crop left', () => {
+    const repeated = throughForm('repeat', plan, [{ previousCrop: 'sunflower' }]);
+
+    expect(repeated.worksheet?.previousCrop.leftKgHa).not.toBe('80');
+  });
 });

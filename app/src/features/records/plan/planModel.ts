@@ -85,7 +85,11 @@ export const fertiliserPlanModel: RecordModel<'fertiliser-plan', PlanValues> = {
     measures: [],
     exemptions: [],
   }),
-  notRepeated: { plannedCrop: null, plannedFrom: null },
+  notRepeated: { plannedCrop: null, plannedFrom: null, previousCrop: '' },
+  repeat: ({ worksheet }) =>
+    worksheet?.previousCrop
+      ? { worksheet: { ...worksheet, previousCrop: { leftKgHa: null } } }
+      : {},
   notSaved: ['needsFrom'],
   optional: [
     'plannedCrop',
