@@ -9,7 +9,7 @@ export type FetchLimits = {
 };
 
 /** A reply's body, or null for a 404. */
-export type LimitedFetch = (url: string) => Promise<Buffer | null>;
+type LimitedFetch = (url: string) => Promise<Buffer | null>;
 
 /** Its errors never hold the address, which says where someone is looking. */
 export function createLimitedFetch(limits: FetchLimits): LimitedFetch {

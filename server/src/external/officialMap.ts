@@ -8,7 +8,7 @@ import {
   readPercentInZone,
 } from './sigpacReplies';
 
-export type MapAddresses = { sigpacUrl: string; pnoaUrl: string };
+type MapAddresses = { sigpacUrl: string; pnoaUrl: string };
 
 const usualLimits: FetchLimits = {
   atOnce: 6,

@@ -29,14 +29,11 @@ test('a product needs only its number, name, status and uses', () => {
   expect(product.uses[0]).toMatchObject({ doseMax: 2, setting: null, organic: 'unknown' });
 });
 
-test.each([['UTF-8 with a byte order mark', (text) => Buffer.from(`\ufeff${text}`)]])(
-  'reads a file that an editor saved as %s',
-  (_, encode) => {
-    dropIn(encode('{"version":"2027-05-28","source":"España","products":[]}'));
+test('reads a file that an editor saved with a byte order mark', () => {
+  dropIn('\ufeff{"version":"2027-05-28","source":"España","products":[]}');
 
-    expect(readRelease(folder, '2027-05-28').source).toBe('España');
-  },
-);
+  expect(readRelease(folder, '2027-05-28').source).toBe('España');
+});
 
 test('lists releases oldest first, and no other file', () => {
   for (const name of ['2027-05-28.json', '2027-05-21.json', 'notes.json', '2027-06-04.json.part']) {

@@ -6,9 +6,10 @@ import type { Language } from '@notebook/domain/values/language';
 
 import { ApiError } from '../../http/errors';
 import { readText } from './readText';
-import { isWorkbook, readWorkbook } from './readWorkbook';
+import { readWorkbook } from './readWorkbook';
 import { tidyRow } from './tidyRow';
 import { plotListWording } from './wording';
+import { isZip } from './zipFiles';
 
 /** With no sheets, the notices say why. */
 export type FileContents = Pick<PlotList, 'sheets' | 'notices'>;
@@ -25,7 +26,7 @@ export function unreadableFile(language: Language): FileContents {
 }
 
 async function readAnyKind(bytes: Buffer, language: Language): Promise<FileContents> {
-  if (isWorkbook(bytes)) return { sheets: await readWorkbook(bytes), notices: [] };
+  if (isZip(bytes)) return { sheets: await readWorkbook(bytes), notices: [] };
 
   const sheet = readText(bytes);
   return sheet ? { sheets: [sheet], notices: [] } : unreadableFile(language);

@@ -1,19 +1,15 @@
 import type { Cell, Sheet } from '@notebook/domain/plot-lists/sheet';
 import { DOMParser, type Element, onErrorStopParsing } from '@xmldom/xmldom';
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8 } from 'fflate';
 import { posix } from 'node:path';
 import readExcelFile from 'read-excel-file/node';
 
-import { ApiError } from '../../http/errors';
+import { unpack } from './zipFiles';
 
 type Layout = Pick<Sheet, 'hidden' | 'merges'>;
 
 const mostUnpackedMegabytes = 200;
 const mergedRange = /<(?:\w+:)?mergeCell\s+ref=["']([A-Z]{1,3})(\d+):[A-Z]{1,3}(\d+)["']/g;
-
-export function isWorkbook(bytes: Buffer): boolean {
-  return bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
-}
 
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   const layouts = readLayouts(bytes);
@@ -33,7 +29,11 @@ function cellOf(value: unknown): Cell {
 
 /** What the library that reads the cells leaves out, by sheet name. */
 function readLayouts(bytes: Buffer): Map<string, Layout> {
-  const files = unpack(bytes);
+  const files = unpack(bytes, {
+    kind: 'workbook',
+    mostMegabytes: mostUnpackedMegabytes,
+    isWanted: (path) => /\.(xml|rels)$/.test(path),
+  });
   const textOf = (path: string) => strFromU8(files[path] ?? new Uint8Array());
   const elementsIn = (path: string, name: string): Element[] =>
     Array.from(
@@ -58,23 +58,6 @@ function readLayouts(bytes: Buffer): Map<string, Layout> {
       return [sheet.getAttribute('name') ?? '', layout];
     }),
   );
-}
-
-function unpack(bytes: Buffer): Record<string, Uint8Array> {
-  let totalBytes = 0;
-  return unzipSync(bytes, {
-    filter: ({ name, originalSize }) => {
-      if (!/\.(xml|rels)$/.test(name)) return false;
-
-      totalBytes += originalSize;
-      if (totalBytes > mostUnpackedMegabytes * 1_000_000)
-        throw new ApiError(
-          'too-large',
-          `A workbook may unpack to ${mostUnpackedMegabytes} MB at most.`,
-        );
-      return true;
-    },
-  });
 }
 
 /** Searched for, since a sheet's XML is too large to hold as a tree. */

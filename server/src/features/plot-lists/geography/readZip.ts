@@ -2,7 +2,7 @@ import { ensureString } from 'ensure-string';
 import { unzipSync } from 'fflate';
 import { posix } from 'node:path';
 
-import { ApiError } from '../../../http/errors';
+import { unpack } from '../zipFiles';
 import { GeographyProblem, type Layer } from './layer';
 import { readGeoJson } from './readGeoJson';
 import { readKml } from './readKml';
@@ -18,7 +18,7 @@ export async function readZip(bytes: Buffer): Promise<Layer[] | null> {
   if (paths === null || paths.includes('[Content_Types].xml') || paths.includes('mimetype'))
     return null;
 
-  const files = unpack(bytes);
+  const files = mapFilesIn(bytes);
   const byLowerCase = new Map(files.map(([path, file]) => [path.toLowerCase(), file]));
   const layers: Layer[] = [];
 
@@ -54,18 +54,8 @@ function pathsIn(bytes: Buffer): string[] | null {
   }
 }
 
-/** A file never unpacks to more than the size that the zip states for it. */
-function unpack(bytes: Buffer): [string, Buffer][] {
-  let totalBytes = 0;
-  const files = unzipSync(bytes, {
-    filter: ({ name, size, originalSize }) => {
-      if (!wantedFile.test(name) || addedByMacOs.test(name)) return false;
-
-      totalBytes += Math.max(size, originalSize);
-      if (totalBytes > mostUnpackedMegabytes * 1_000_000)
-        throw new ApiError('too-large', `A zip may unpack to ${mostUnpackedMegabytes} MB at most.`);
-      return true;
-    },
-  });
+function mapFilesIn(bytes: Buffer): [string, Buffer][] {
+  const isWanted = (path: string) => wantedFile.test(path) && !addedByMacOs.test(path);
+  const files = unpack(bytes, { kind: 'zip', mostMegabytes: mostUnpackedMegabytes, isWanted });
   return Object.entries(files).map(([path, file]) => [path, Buffer.from(file)]);
 }
