@@ -25,6 +25,7 @@ import { removeAbandonedFiles } from './features/tidying/removeAbandonedFiles';
 import { tutorialRoutes } from './features/tutorials/routes';
 import { createHttpServer } from './http/createHttpServer';
 import { forgetLapsedAttempts } from './http/hourlyLimits';
+import { takeBodiesAsBytes } from './http/takeBodiesAsBytes';
 import { daily, type Job } from './queues/job';
 import { startJobs } from './queues/startJobs';
 import type { Services } from './services';
@@ -39,15 +40,16 @@ const features: Routes[] = [
   syncRoutes,
   inviteRoutes,
   teamRoutes,
-  photoRoutes,
   alertRoutes,
   supportRoutes,
   tutorialRoutes,
   catalogueRoutes,
   catalogueHistoryRoutes,
-  plotListRoutes,
   mapRoutes,
 ];
+
+/** Their requests' bodies are files. */
+const fileFeatures: Routes[] = [photoRoutes, plotListRoutes];
 
 const tidyingJobs: Job[] = [
   purgeDeletedFarms,
@@ -67,9 +69,10 @@ export async function createServer(services: Services): Promise<FastifyInstance>
   // Before the body is read, so that a stranger's upload costs nothing.
   server.addHook('preParsing', (request, reply) => authenticate(services, request, reply));
 
-  // Each feature has a scope of its own, so its body parsers and hooks reach no other.
-  for (const addRoutes of features) {
-    await server.register(async (scope) => addRoutes(scope, services));
-  }
+  for (const addRoutes of features) addRoutes(server, services);
+  await server.register(async (scope) => {
+    takeBodiesAsBytes(scope);
+    for (const addRoutes of fileFeatures) addRoutes(scope, services);
+  });
   return server;
 }

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-/** In this feature's scope, `request.body` is a Buffer whatever the Content-Type says. */
+/** In this scope, `request.body` is a Buffer whatever the Content-Type says. */
 export function takeBodiesAsBytes(scope: FastifyInstance): void {
   scope.removeAllContentTypeParsers();
   scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, accept) =>

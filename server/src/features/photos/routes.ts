@@ -10,7 +10,6 @@ import { requireAccess } from '../../http/access';
 import { ApiError } from '../../http/errors';
 import { parse } from '../../http/parse';
 import { done } from '../../http/route';
-import { takeBodiesAsBytes } from '../../http/takeBodiesAsBytes';
 import type { Services } from '../../services';
 import { fileTypeOf, photoPathOf } from './photoFiles';
 import { requireFileAccess } from './requireFileAccess';
@@ -27,7 +26,6 @@ const neverAPage = {
 
 export function photoRoutes(server: FastifyInstance, services: Services): void {
   const { db, dataDir } = services;
-  takeBodiesAsBytes(server);
 
   server.put<{ Body: Buffer | undefined }>(
     '/farms/:farmId/photos/:sha256',

@@ -1,7 +1,6 @@
 import { mostBytesPerPlotList, type PlotList } from '@notebook/domain/api/plotLists';
 import type { FastifyInstance } from 'fastify';
 
-import { takeBodiesAsBytes } from '../../http/takeBodiesAsBytes';
 import type { Services } from '../../services';
 import { findMunicipalities } from './findMunicipalities';
 import { formatOf } from './geography/formats';
@@ -13,8 +12,6 @@ import { type ReadingOptions, type ReadList, readPlotList } from './readPlotList
 const mostBytesReadInPlace = 64_000;
 
 export function plotListRoutes(server: FastifyInstance, { catalogue }: Services): void {
-  takeBodiesAsBytes(server);
-
   server.post<{ Body: Buffer | undefined }>(
     '/plot-lists',
     { bodyLimit: mostBytesPerPlotList },
