@@ -158,6 +158,32 @@ describe('after a restore', () => {
     expect(countStuckChanges(phone.db)).toBe(0);
   });
 
+  test.each([
+    ['an advisor who had become a worker is removed', 'advisor', ['worker'], 'former'],
+    ['a worker who had become a guest is removed', 'worker', ['guest'], 'former'],
+    ['a guest whose visit was cut short is removed', 'guest', ['guest', '2027-06-20'], 'former'],
+    ['a guest whose visit was extended stays', 'guest', ['guest', '2027-07-31'], 'guest'],
+    ['a worker who had become an advisor stays', 'worker', ['advisor'], 'worker'],
+  ])('%s', async (_title, role, change, roleAtTheEnd) => {
+    const { server, farmer, phone, become } = await startWith(role);
+    const backup = await server.backUp();
+    become(...change);
+    await farmer.sync();
+
+    await restore(server, backup, farmer);
+
+    expect(findMember(server.db, 'farm', phone.user.id).role).toBe(roleAtTheEnd);
+  });
+
+  test("a role that the backup holds stays, though the owner's phone never heard of it", async () => {
+    const { server, farmer, phone, become } = await startWith('worker');
+    become('advisor');
+
+    await restore(server, await server.backUp(), farmer);
+
+    expect(findMember(server.db, 'farm', phone.user.id).role).toBe('advisor');
+  });
+
   test.each(['worker', 'guest'])('a %s who had been removed is removed again', async (role) => {
     const { server, farmer, phone } = await startWith(role);
     const backup = await server.backUp();

@@ -8,7 +8,8 @@ import type { SyncContext } from './context';
 
 /**
  * Removes again each person and team that a restore brought back, if this phone knows that their link
- * had ended. Call it before the list is saved, which would overwrite what it knows. Answers whether it did.
+ * had ended or been narrowed. Call it before the list is saved, which would overwrite what it knows.
+ * Answers whether it did.
  */
 export async function repeatUnlinks(
   { local, api }: SyncContext,
@@ -26,8 +27,12 @@ function findUndoneRemovals(
   { id, members, restoredAdvisorIds = [] }: ListedFarm,
   known: Member[],
 ): string[] {
-  const back = known
-    .filter(({ userId, role }) => restoredAdvisorIds.includes(userId) && !can(role, 'read'))
+  const restored = known.filter(({ userId }) => restoredAdvisorIds.includes(userId));
+  const narrowed = restored.filter((member) =>
+    members.some((listed) => wasNarrowed(listed, member)),
+  );
+  const back = restored
+    .filter(({ role }) => !can(role, 'read'))
     .filter((former) => !members.some((listed) => isLaterLink(listed, former)));
   const endedTeamOf = ({ userId }: Member) => {
     const teamId = members.find((listed) => listed.userId === userId)?.teamId;
@@ -39,11 +44,17 @@ function findUndoneRemovals(
   const people = back.filter((former) => !former.teamId || endedTeamOf(former) === null);
   const teamIds = new Set(back.flatMap((former) => endedTeamOf(former) ?? []));
   return [
-    ...people.map(({ userId }) => `/farms/${id}/advisors/${userId}`),
+    ...[...people, ...narrowed].map(({ userId }) => `/farms/${id}/advisors/${userId}`),
     ...[...teamIds].map((teamId) => `/farms/${id}/teams/${teamId}`),
   ];
 }
 
-function isLaterLink(listed: Member, known: Member): boolean {
-  return listed.userId === known.userId && (listed.relinks ?? 0) > (known.relinks ?? 0);
+/** Only a code gives a role, so one that reaches too far cannot be put right, only ended. */
+function wasNarrowed(listed: Member, known: Member): boolean {
+  if (!isLaterLink(known, listed) || !['worker', 'guest'].includes(known.role)) return false;
+  return known.role !== listed.role || (known.until ?? '') < (listed.until ?? '');
+}
+
+function isLaterLink(one: Member, other: Member): boolean {
+  return one.userId === other.userId && (one.relinks ?? 0) > (other.relinks ?? 0);
 }

@@ -12,7 +12,7 @@ export const memberShape = type({
   /** These two are set for someone who is there through a team, and was not linked by name. */
   'teamId?': 'string | null',
   'teamName?': 'string | null',
-  /** How often they were linked again after leaving, which tells one link from the next. */
+  /** How often they were linked again, or given another role or last day. It tells which is later. */
   'relinks?': 'number.integer',
   /** These two are known only of a linked advisor, for section 1.4 of the notebook. */
   'taxId?': 'string',

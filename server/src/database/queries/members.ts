@@ -98,7 +98,7 @@ export function setRole(
   role: ActiveRole,
   until: Day | null = null,
 ): void {
-  const relinks = sql`${members.relinks} + (${members.role} = 'former')`;
+  const relinks = sql`${members.relinks} + 1`;
   db.insert(members)
     .values({ farmId, userId, role, until })
     .onConflictDoUpdate({
