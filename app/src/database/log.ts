@@ -7,7 +7,7 @@ import type { Database } from '../services/databases';
 import { log } from './tables/log';
 import { rowTables } from './tables/rows';
 import { readUnsentVersions, type RowKey, type Version } from './versions';
-import { type StoredRow, writeRows } from './writeRows';
+import { type StoredRow, writeRowsOfPage } from './writeRows';
 
 // The phone's copy of each farm's log. Most rows are never edited, so the entry that created a row
 // is stored only as that row, with its `entryNumber`. That spares a first sync writing each twice.
@@ -22,22 +22,8 @@ export function addToLog(
   const isOnlyVersion = (entry: LogEntry) =>
     entry.baseRevision === null && !entry.restoredBy && !unsentRowIds.has(entry.rowId);
 
-  for (const [table, created] of groupBy(entries.filter(isOnlyVersion), (entry) => entry.table)) {
-    const rows = created.map(
-      ({ rowId, revision, serial, authorId, updatedAt, deleted, body, number }): StoredRow => ({
-        id: rowId,
-        revision,
-        serial,
-        authorId,
-        updatedAt,
-        deleted,
-        body,
-        syncState: 'synced',
-        entryNumber: number,
-      }),
-    );
-    writeRows(db, { table, farmId }, rows);
-  }
+  const created = [...groupBy(entries.filter(isOnlyVersion), (entry) => entry.table)];
+  writeRowsOfPage(db, farmId, new Map(created.map(([table, some]) => [table, some.map(rowOf)])));
 
   const others = entries.filter((entry) => !isOnlyVersion(entry));
   for (const entry of others)
@@ -45,6 +31,30 @@ export function addToLog(
       .values({ ...entry, farmId })
       .run();
   return [...new Map(others.map((entry) => [`${entry.table} ${entry.rowId}`, entry])).values()];
+}
+
+function rowOf(entry: LogEntry): StoredRow {
+  const {
+    rowId: id,
+    revision,
+    serial,
+    authorId,
+    updatedAt,
+    deleted,
+    body,
+    number: entryNumber,
+  } = entry;
+  return {
+    id,
+    revision,
+    serial,
+    authorId,
+    updatedAt,
+    deleted,
+    body,
+    syncState: 'synced',
+    entryNumber,
+  };
 }
 
 /** Call it before writing over a row, which may hold the only copy of its first entry. */

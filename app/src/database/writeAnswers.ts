@@ -1,6 +1,7 @@
 import type { IncidentBody } from '@notebook/domain/incidents/incident';
 import type { RecordBody } from '@notebook/domain/records/record';
 import type { Day } from '@notebook/domain/values/day';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import isEqual from 'fast-deep-equal';
 
@@ -21,7 +22,7 @@ export function followAnswers(
   { table, farmId }: FarmTable,
   versions: Versions,
 ): void {
-  if (table === 'records') indexTreatments(db, farmId, treatmentsRelinkedIn(versions));
+  if (table === 'records') indexTreatments(db, farmId, treatmentsRelinkedIn(db, farmId, versions));
   if (table === 'incidents') indexTreatments(db, farmId, treatmentsListedIn(versions));
 }
 
@@ -74,17 +75,24 @@ function treatmentsListedIn({ before, after }: Versions): string[] {
 }
 
 /** The treatments that came, went, moved to another day or changed what they cite. */
-function treatmentsRelinkedIn({ before, after }: Versions): string[] {
+function treatmentsRelinkedIn(db: Database, farmId: string, { before, after }: Versions): string[] {
   const [former, present] = [linksOf(before), linksOf(after)];
+  const ids = [...new Set([...former.keys(), ...present.keys()])];
+  if (before.length > 0) return ids.filter((id) => !isEqual(former.get(id), present.get(id)));
 
   // No incident lists a treatment that this phone has only just made.
-  const isJustMade = before.length === 0 && after.every(({ serial }) => serial === null);
-  if (isJustMade)
-    return [...present.keys()].filter((id) => present.get(id)?.citedIds.some(Boolean));
-
-  const ids = new Set([...former.keys(), ...present.keys()]);
-  return [...ids].filter((id) => !isEqual(former.get(id), present.get(id)));
+  const mayBeListed = ids.length > 0 && after.some(({ serial }) => serial !== null);
+  const listed = new Set(mayBeListed ? listedInFarm(db).values({ farmId }).flat() : []);
+  return ids.filter((id) => listed.has(id) || present.get(id)?.citedIds.some(Boolean));
 }
+
+const listedInFarm = preparedOnce((db: Database) =>
+  db
+    .select({ id: sql`listed.value` })
+    .from(sql`incidents, json_each(${bodyField(incidents, 'treatmentIds')}) AS listed`)
+    .where(eq(incidents.farmId, sql.placeholder('farmId')))
+    .prepare(),
+);
 
 type Links = { date: Day; citedIds: (string | null)[] };
 

@@ -2,10 +2,15 @@ import type { LogEntry } from '@notebook/domain/api/sync';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
-import { outbox, type OutboxChange } from '../database/tables/outbox';
-import { readUnsentVersions } from '../database/versions';
 import type { Database } from '../services/databases';
 import { isAmong } from './isAmong';
+import { outbox, type OutboxChange } from './tables/outbox';
+import { readUnsentVersions } from './versions';
+
+/** It goes after those that already wait. */
+export function appendChange(db: Database, { position, ...change }: OutboxChange): void {
+  db.insert(outbox).values(change).run();
+}
 
 export function updateChange(
   db: Database,
@@ -50,7 +55,8 @@ export function removeChange(
  * another phone may have passed over. Answers with the rows that still have a change.
  */
 export function takeOutOfOutbox(db: Database, farmId: string, entries: LogEntry[]): Set<string> {
-  const isOfFarm = eq(outbox.farmId, farmId);
+  if (readUnsentRowIds(db, farmId).size === 0) return new Set();
+
   const revisions = entries.map(({ revision }) => revision);
   db.run(sql`
     WITH RECURSIVE settled (revision, base_revision) AS (
@@ -58,10 +64,21 @@ export function takeOutOfOutbox(db: Database, farmId: string, entries: LogEntry[
       UNION
       SELECT outbox.revision, outbox.base_revision
       FROM settled JOIN outbox ON outbox.revision = settled.base_revision)
-    DELETE FROM outbox WHERE ${isOfFarm} AND revision IN (SELECT revision FROM settled)`);
+    DELETE FROM outbox WHERE farm_id = ${farmId} AND revision IN (SELECT revision FROM settled)`);
+  return readUnsentRowIds(db, farmId);
+}
 
-  const left = db.select({ rowId: outbox.rowId }).from(outbox).where(isOfFarm).all();
-  return new Set(left.map(({ rowId }) => rowId));
+const rowIdsByFarm = preparedOnce((db: Database) =>
+  db
+    .select({ rowId: outbox.rowId })
+    .from(outbox)
+    .where(eq(outbox.farmId, sql.placeholder('farmId')))
+    .prepare(),
+);
+
+function readUnsentRowIds(db: Database, farmId: string): Set<string> {
+  const changes = rowIdsByFarm(db).all({ farmId });
+  return new Set(changes.map(({ rowId }) => rowId));
 }
 
 /** Makes the change that created a farm this user's to send. */

@@ -22,35 +22,56 @@ export type StoredRow = Omit<
   'farmId' | 'date' | 'type' | 'safeFrom' | 'bounds'
 >;
 
-/** The one way into the synced tables, so that their indexes and the review's queue keep up. */
+// The only ways into the synced tables, so that their indexes and the review's queue keep up.
+
 export function writeRows(db: Database, place: FarmTable, rows: StoredRow[]): void {
-  const former = readStoredRows(
-    db,
-    place.table,
-    rows.map(({ id }) => id),
-  );
-  writeOver(db, place, former, rows);
+  queueAffectedRows(db, place, writeOver(db, place, rows));
 }
 
-/** The same for a row with a fresh id, which has no former self to read. */
+/** For a row with a fresh id, which has no former self to read. */
 export function writeNewRow(db: Database, place: FarmTable, row: StoredRow): void {
-  writeOver(db, place, [], [row]);
+  queueAffectedRows(db, place, writeOver(db, place, [row], []));
 }
 
-function writeOver(db: Database, place: FarmTable, former: StoredRow[], rows: StoredRow[]): void {
+/** A change to the farm's own row queues all of the farm, so a first page traces no other. */
+export function writeRowsOfPage(
+  db: Database,
+  farmId: string,
+  rowsByTable: Map<TableName, StoredRow[]>,
+): void {
+  const written = [...rowsByTable].map(([table, rows]) => ({
+    table,
+    changed: writeOver(db, { table, farmId }, rows),
+  }));
+  const ownRow = written.find(({ table, changed }) => table === 'farms' && changed.length > 0);
+
+  for (const { table, changed } of ownRow ? [ownRow] : written)
+    queueAffectedRows(db, { table, farmId }, changed);
+}
+
+/** Answers with the old and the new versions of what changed. */
+function writeOver(
+  db: Database,
+  place: FarmTable,
+  rows: StoredRow[],
+  former = readStoredRows(db, place.table, rows),
+): StoredRow[] {
   for (const row of rows) statements(db).get(place.table)?.write.run(columnsOf(place, row));
 
-  followChange(db, place, differingFrom(former, rows), differingFrom(rows, former));
+  const [before, after] = [differingFrom(former, rows), differingFrom(rows, former)];
+  updateIndexes(db, place, before, after);
+  return [...before, ...after];
 }
 
 export function removeRow(db: Database, place: FarmTable, id: string): void {
   const table = rowTables[place.table];
-  const former = readStoredRows(db, place.table, [id]);
+  const former = readStoredRows(db, place.table, [{ id }]);
   db.delete(table).where(eq(table.id, id)).run();
-  followChange(db, place, former, []);
+  updateIndexes(db, place, former, []);
+  queueAffectedRows(db, place, former);
 }
 
-function followChange(
+function updateIndexes(
   db: Database,
   place: FarmTable,
   before: StoredRow[],
@@ -63,18 +84,15 @@ function followChange(
     after.filter(({ deleted }) => !deleted),
   );
   followAnswers(db, place, { before, after });
-  queueAffectedRows(db, place, [...before, ...after]);
 }
 
-function readStoredRows(db: Database, name: TableName, ids: string[]): StoredRow[] {
-  return (
-    statements(db)
-      .get(name)
-      ?.read.all({ ids: JSON.stringify(ids) }) ?? []
-  );
+function readStoredRows(db: Database, name: TableName, rows: { id: string }[]): StoredRow[] {
+  const ids = JSON.stringify(rows.map(({ id }) => id));
+  return statements(db).get(name)?.read.all({ ids }) ?? [];
 }
 
 function differingFrom(rows: StoredRow[], others: StoredRow[]): StoredRow[] {
+  if (rows.length === 0 || others.length === 0) return rows;
   const states = new Set(others.map(judgedStateOf));
   return rows.filter((row) => !states.has(judgedStateOf(row)));
 }

@@ -3,7 +3,6 @@ import { keepCitedNames } from '../database/keepCitedNames';
 import { changeFarm } from '../database/localData';
 import { removeDraftsOfFarm } from '../database/queries/drafts';
 import { isFarmLost, readFarmSync, writeFarmSync } from '../database/queries/farmSyncs';
-import { readMembers } from '../database/queries/members';
 import { readNamedPhotos } from '../database/queries/namedPhotos';
 import { countStuckChanges, readOutbox } from '../database/queries/outbox';
 import type { StuckWork } from '../database/queries/stuckWork';
@@ -50,8 +49,8 @@ export function loseFarm(phone: Phone, farmId: string, absence: Absence = 'unlin
 
 /** A team's farms go by the hundred, so one is mentioned only if it leaves unsent work behind. */
 export function loseLink(phone: Phone, farmId: string): void {
-  const { db, userId } = phone.local;
-  const link = readMembers(db, farmId).find((member) => member.userId === userId);
+  const { membersOf, userId } = phone.local;
+  const link = membersOf(farmId).find((member) => member.userId === userId);
   loseFarm(phone, farmId);
   if (link?.teamId) forgetLostFarm(phone, farmId);
 }

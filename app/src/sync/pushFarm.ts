@@ -84,18 +84,26 @@ function takeBatch(
   const candidates = readChangesToSend(db, waiting.slice(0, mostChanges));
   const batch: OutboxChange[] = [];
   const leftOver: string[] = [];
+  let batchCharacters = 0;
 
-  for (const [saveId, save] of groupBy(candidates, ({ change }) => saveIdOf(change.revision))) {
+  for (const [saveId, save] of groupBy(candidates, ({ revision }) => saveIdOf(revision))) {
     const fits =
       leftOver.length === 0 &&
       batch.length + save.length <= mostChanges &&
-      save.some(({ charactersBefore }) => charactersBefore < charactersThatFillABatch);
-    if (fits || batch.length === 0) batch.push(...save.map(({ change }) => change));
-    else leftOver.push(saveId);
+      batchCharacters < charactersThatFillABatch;
+    if (!fits && batch.length > 0) {
+      leftOver.push(saveId);
+      continue;
+    }
+    batch.push(...save);
+    for (const { characters } of save) batchCharacters += characters;
   }
   return { batch, rest: [...leftOver, ...waiting.slice(mostChanges)] };
 }
 
-function asSent({ position, farmId, editorId, obstacle, ...change }: OutboxChange): Change {
-  return change.replayed ? { ...change, editorId } : change;
+function asSent(change: OutboxChange): Change {
+  const { revision, baseRevision, table, rowId, body, deleted, updatedAt, serial, replayed } =
+    change;
+  const sent = { revision, baseRevision, table, rowId, body, deleted, updatedAt, serial, replayed };
+  return replayed ? { ...sent, editorId: change.editorId } : sent;
 }

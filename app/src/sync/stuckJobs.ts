@@ -11,9 +11,9 @@ import {
 } from '../database/jobVersions';
 import type { LocalData } from '../database/localData';
 import { rebuildRow } from '../database/rebuildRow';
-import { type Obstacle, outbox, type OutboxChange } from '../database/tables/outbox';
+import type { Obstacle, OutboxChange } from '../database/tables/outbox';
 import type { RowKey, Version } from '../database/versions';
-import { removeChange, updateChange } from '../database/writeOutbox';
+import { appendChange, removeChange, updateChange } from '../database/writeOutbox';
 import type { Database } from '../services/databases';
 import { saysTheSame } from './saysTheSame';
 
@@ -135,7 +135,7 @@ function addToSave({ db, randomId }: LocalData, member: OutboxChange, version: V
   addChange(db, { ...member, revision, rowId, baseRevision, body, deleted, serial });
 }
 
-function addChange(db: Database, { position, ...change }: OutboxChange): void {
-  db.insert(outbox).values(change).run();
+function addChange(db: Database, change: OutboxChange): void {
+  appendChange(db, change);
   rebuildRow(db, change);
 }

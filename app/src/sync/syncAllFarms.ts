@@ -1,8 +1,6 @@
-import { isTokenRefusal } from '@notebook/domain/api/errors';
 import { type FarmList, farmListShape, type ListedFarm } from '@notebook/domain/api/sync';
 import isEqual from 'fast-deep-equal';
 
-import { ApiError } from '../api/client';
 import { readFarmSyncs } from '../database/queries/farmSyncs';
 import { readFarmsWithChanges } from '../database/queries/outbox';
 import type { Database } from '../services/databases';
@@ -11,11 +9,9 @@ import { endListedVisits } from './guestVisits';
 import { repeatLeavings } from './repeatLeavings';
 import { repeatUnlinks } from './repeatUnlinks';
 import { saveFarmList } from './saveFarmList';
-import { type DueFarm, syncFarm } from './syncFarm';
+import { isOfEveryFarm, syncEach } from './syncEach';
+import type { DueFarm } from './syncFarm';
 import { uploadPhotos } from './uploadPhotos';
-
-/** A few at once, so that a slow link's round trips overlap. */
-const farmsAtOnce = 3;
 
 export async function syncAllFarms(context: SyncContext): Promise<void> {
   const { local, status } = context;
@@ -74,40 +70,4 @@ function findDueFarms(
     cursor: cursors.get(farmId) ?? null,
     latestCursor: latest.get(farmId),
   }));
-}
-
-/** Answers with what went wrong. A fault in one farm does not hold up the others. */
-async function syncEach(
-  context: SyncContext,
-  queue: DueFarm[],
-  onSynced: (farmId: string) => void,
-): Promise<unknown[]> {
-  const failures: unknown[] = [];
-
-  function takeNext(): DueFarm | undefined {
-    if (failures.some(isOfEveryFarm)) return undefined;
-    const onScreen = queue.findIndex(
-      ({ farmId }) => farmId === context.status.getState().farmOnScreen,
-    );
-    return queue.splice(Math.max(onScreen, 0), 1)[0];
-  }
-
-  async function work(): Promise<void> {
-    for (let farm = takeNext(); farm !== undefined; farm = takeNext()) {
-      try {
-        await syncFarm(context, farm);
-        onSynced(farm.farmId);
-      } catch (error) {
-        failures.push(error);
-      }
-    }
-  }
-
-  await Promise.all(Array.from({ length: farmsAtOnce }, work));
-  return failures;
-}
-
-function isOfEveryFarm(error: unknown): boolean {
-  const codes = ['offline', 'server-down', 'update-needed', 'too-many-requests'];
-  return error instanceof ApiError && (codes.includes(error.code) || isTokenRefusal(error.code));
 }

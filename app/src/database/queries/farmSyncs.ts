@@ -1,10 +1,19 @@
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { type Column, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { type FarmSync, farmSyncs } from '../tables/farmSyncs';
 
+const syncByFarm = preparedOnce((db: Database) =>
+  db
+    .select()
+    .from(farmSyncs)
+    .where(eq(farmSyncs.farmId, sql.placeholder('farmId')))
+    .prepare(),
+);
+
 export function readFarmSync(db: Database, farmId: string): FarmSync | null {
-  return db.select().from(farmSyncs).where(eq(farmSyncs.farmId, farmId)).all()[0] ?? null;
+  return syncByFarm(db).all({ farmId })[0] ?? null;
 }
 
 export function isFarmLost(db: Database, farmId: string): boolean {

@@ -1,6 +1,7 @@
 import type { PhotoBody } from '@notebook/domain/photos/photo';
 import type { RecordBody } from '@notebook/domain/records/record';
 import { saveIdOf, saveSeparator } from '@notebook/domain/rows/revisions';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { and, eq, getTableColumns, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
@@ -102,34 +103,44 @@ export function readFarmsWithChanges(db: Database): string[] {
     .map(({ id }) => id);
 }
 
+// A first sync runs these for each of hundreds of farms, so the statements are kept.
+const statements = preparedOnce((db: Database) => {
+  const isOfFarm = eq(outbox.farmId, sql.placeholder('farmId'));
+  const isHeld = sql`max(${isUnclaimed}) OVER (PARTITION BY table_name, ${entry} ORDER BY position)`;
+
+  return {
+    changes: db.select().from(outbox).where(isOfFarm).prepare(),
+    revisionsToSend: db
+      .select({ revision: sql<string>`revision` })
+      .from(sql`(SELECT revision, position, ${isHeld} AS is_held FROM outbox WHERE ${isOfFarm})`)
+      .where(sql`NOT is_held`)
+      .orderBy(sql`position`)
+      .prepare(),
+  };
+});
+
 export function readOutbox(db: Database, farmId: string): OutboxChange[] {
-  return db.select().from(outbox).where(eq(outbox.farmId, farmId)).all();
+  return statements(db).changes.all({ farmId });
 }
 
 /** Their ids, in the order made. An unclaimed change holds back the later ones of its row or job. */
 export function readSavesToSend(db: Database, farmId: string): string[] {
-  const revisions = db.values<[string]>(sql`
-    SELECT revision FROM (
-      SELECT revision, position,
-        max(${isUnclaimed}) OVER (PARTITION BY table_name, ${entry} ORDER BY position) AS is_held
-      FROM outbox WHERE farm_id = ${farmId})
-    WHERE NOT is_held ORDER BY position`);
-  return [...new Set(revisions.flat().map(saveIdOf))];
+  const changes = statements(db).revisionsToSend.all({ farmId });
+  return [...new Set(changes.map(({ revision }) => saveIdOf(revision)))];
 }
 
-/** The changes of those saves in the order made, each with the length of the bodies before it. */
+/** The changes of those saves in the order made, each with the length of its body. */
 export function readChangesToSend(
   db: Database,
   saveIds: string[],
-): { change: OutboxChange; charactersBefore: number }[] {
+): (OutboxChange & { characters: number })[] {
   // A range, so that the index finds each save's revisions.
   const ofSaves = sql`
     SELECT position FROM json_each(${JSON.stringify(saveIds)}) CROSS JOIN outbox
     WHERE revision BETWEEN value AND value || ${`${saveSeparator}~`}
       AND (+revision = value OR +revision > value || ${saveSeparator})`;
-  const charactersBefore = sql<number>`sum(length(body)) OVER (ORDER BY position) - length(body)`;
   return db
-    .select({ change: outbox, charactersBefore })
+    .select({ ...getTableColumns(outbox), characters: sql<number>`length(body)` })
     .from(outbox)
     .where(sql`position IN (${ofSaves})`)
     .orderBy(outbox.position)

@@ -1,6 +1,7 @@
 import { can } from '@notebook/domain/access/can';
 import { isOfConversation } from '@notebook/domain/access/rowAccess';
 import { shapesFingerprint } from '@notebook/domain/rows/defaults';
+import type { TableName } from '@notebook/domain/rows/tables';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 
 import type { Database } from '../../database/openDatabase';
@@ -11,28 +12,37 @@ import { cursorOf, type LogPosition } from './cursors';
 export const mostEntriesPerPage = 500;
 const charactersThatFillAPage = 1_000_000;
 
+type Wanted = { farmId: string; after: number; withTables: 0 | 1 };
+type StoredEntry = LogPosition & { entry: string; tableName: TableName | null };
+
 // Plain SQL, because Drizzle cannot stop reading a result halfway.
 const entriesAfter = preparedOnce((db: Database) =>
-  db.$client.prepare<[farmId: string, number: number], LogPosition & { entry: string }>(
-    `SELECT number, token, entry FROM log WHERE farm_id = ? AND number > ?
+  db.$client.prepare<Wanted, StoredEntry>(
+    `SELECT number, token, entry, iif(:withTables, entry ->> 'table', NULL) AS tableName
+     FROM log WHERE farm_id = :farmId AND number > :after
      ORDER BY number LIMIT ${mostEntriesPerPage}`,
   ),
 );
 
-/** A `LogPage` as JSON. The stored entries are joined as they are, and parsed only for a guest. */
+/** A `LogPage` as JSON. The stored entries are joined as they are, and looked into only for a guest. */
 export function readLogPage(
   db: Database,
   { farm, role }: Pick<Access, 'farm' | 'role'>,
   after: LogPosition,
   { startsOver = false, inAnyOrder = false } = {},
 ): string {
-  const getsAll = can(role, 'read-messages');
+  const withTables = can(role, 'read-messages') ? 0 : 1;
   const entries: string[] = [];
   let characters = 0;
   let end = after;
 
-  for (const stored of entriesAfter(db).iterate(farm.id, after.number)) {
-    if (getsAll || !isOfConversation(JSON.parse(stored.entry).table)) entries.push(stored.entry);
+  for (const stored of entriesAfter(db).iterate({
+    farmId: farm.id,
+    after: after.number,
+    withTables,
+  })) {
+    if (stored.tableName === null || !isOfConversation(stored.tableName))
+      entries.push(stored.entry);
     characters += stored.entry.length;
     end = stored;
     if (characters >= charactersThatFillAPage) break;

@@ -1,0 +1,72 @@
+import { isTokenRefusal } from '@notebook/domain/api/errors';
+
+import { ApiError } from '../api/client';
+import type { SyncContext } from './context';
+import { pullFirstPages } from './pullFarm';
+import { type DueFarm, syncFarm } from './syncFarm';
+
+/** A few at once, so that a slow link's round trips overlap. */
+const turnsAtOnce = 3;
+/** More would be quicker, but the screen waits while a turn's pages are stored. */
+const newFarmsPerTurn = 2;
+
+/** Answers with what went wrong. A fault in one farm does not hold up the others. */
+export async function syncEach(
+  context: SyncContext,
+  queue: DueFarm[],
+  onSynced: (farmId: string) => void,
+): Promise<unknown[]> {
+  const failures: unknown[] = [];
+  const canGoOn = () => !failures.some(isOfEveryFarm);
+
+  async function startTogether(farms: DueFarm[]): Promise<DueFarm[]> {
+    try {
+      const cursors = await pullFirstPages(
+        context,
+        farms.map(({ farmId }) => farmId),
+      );
+      return farms.map((farm) => ({ ...farm, cursor: cursors.get(farm.farmId) ?? null }));
+    } catch (error) {
+      // Any other fault is met again when its farm is synced alone.
+      if (isOfEveryFarm(error)) failures.push(error);
+      return farms;
+    }
+  }
+
+  async function syncOne(farm: DueFarm): Promise<void> {
+    try {
+      await syncFarm(context, farm);
+      onSynced(farm.farmId);
+    } catch (error) {
+      failures.push(error);
+    }
+  }
+
+  async function takeTurns(): Promise<void> {
+    while (queue.length > 0 && canGoOn()) {
+      const turn = takeTurn(queue, context.status.getState().farmOnScreen);
+      for (const farm of turn.length > 1 ? await startTogether(turn) : turn) {
+        if (canGoOn()) await syncOne(farm);
+      }
+    }
+  }
+
+  await Promise.all(Array.from({ length: turnsAtOnce }, takeTurns));
+  return failures;
+}
+
+/** The farm on screen goes first and alone. Farms that are new to the phone go together. */
+function takeTurn(queue: DueFarm[], farmOnScreen: string | null): DueFarm[] {
+  const onScreen = queue.findIndex(({ farmId }) => farmId === farmOnScreen);
+  if (onScreen >= 0) return queue.splice(onScreen, 1);
+
+  const areNew = queue
+    .slice(0, newFarmsPerTurn)
+    .every(({ cursor, latestCursor }) => cursor === null && latestCursor !== undefined);
+  return queue.splice(0, areNew ? newFarmsPerTurn : 1);
+}
+
+export function isOfEveryFarm(error: unknown): boolean {
+  const codes = ['offline', 'server-down', 'update-needed', 'too-many-requests'];
+  return error instanceof ApiError && (codes.includes(error.code) || isTokenRefusal(error.code));
+}
