@@ -6,6 +6,7 @@ import { sql } from 'drizzle-orm';
 
 import { ApiError } from '../api/client';
 import type { Database, Databases } from '../services/databases';
+import { rest } from '../services/rest';
 import type { Services } from '../services/services';
 import { isWholeSqliteFile } from './isWholeSqliteFile';
 
@@ -74,7 +75,7 @@ async function compare(before: Database, after: Database): Promise<void> {
     const change = compareProduct(before, after, regNo);
     if (change !== null) changes.push(change);
     // After months offline hundreds of products differ, and the screen must answer meanwhile.
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await rest();
   }
   noteChanges(before, after, changes);
 }

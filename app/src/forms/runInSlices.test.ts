@@ -2,7 +2,8 @@ import { aFarm } from '../../../test/support/builders';
 import { localDataWith } from '../../../test/support/localData';
 import { readThread } from '../database/queries/messages';
 import { saveRow } from '../database/saveRow';
-import { readInSlices, rest, runInSlices } from './runInSlices';
+import { rest } from '../services/rest';
+import { readInSlices, runInSlices } from './runInSlices';
 
 /** Each item seems to take 15 ms, so that a slice holds two. */
 function startWriting() {

@@ -1,5 +1,6 @@
 import type { LocalData } from '../database/localData';
 import { inTransaction } from '../database/transaction';
+import { rest } from '../services/rest';
 
 /** A slice ends with the item that passes this, so an item must take well under 25 ms itself. */
 const sliceMs = 20;
@@ -14,11 +15,6 @@ export type SliceOptions<Result> = {
   onProgress?(done: number): void;
   isStopped?(): boolean;
 };
-
-/** Lets the screen be drawn, and a tap be heard. */
-export function rest(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 /**
  * Does the items in order, with the screen free between slices. Each item's writes are all or none, and

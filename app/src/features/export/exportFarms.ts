@@ -9,8 +9,9 @@ import { readCampaignBook } from '../../database/queries/campaignBooks';
 import { readCampaignsInUse } from '../../database/queries/campaigns';
 import { isFarmPartial } from '../../database/queries/farmSyncs';
 import { readOutlinesOfBook } from '../../database/queries/outlines';
-import { type JobEnd, rest } from '../../forms/runInSlices';
+import type { JobEnd } from '../../forms/runInSlices';
 import type { Words } from '../../i18n/useWords';
+import { rest } from '../../services/rest';
 import type { Printer, SharedFile, ShareSheet } from '../../services/sharing';
 import { describeFarmLacks, describeOmissions } from './describeOmissions';
 import {

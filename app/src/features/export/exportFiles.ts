@@ -4,7 +4,7 @@ import type { Geometry } from '@notebook/domain/outlines/geometry';
 import { type RecordType, recordTypes } from '@notebook/domain/records/record';
 import { foldText } from '@notebook/domain/values/text';
 
-import { readInSlices, rest } from '../../forms/runInSlices';
+import { readInSlices } from '../../forms/runInSlices';
 import {
   chapterStepsOf,
   type CopyState,
@@ -13,6 +13,7 @@ import {
 import { type ReportTable, spanish } from '../../reports/tables/reportTable';
 import { csvOf, writeCsv } from '../../reports/writeCsv';
 import { workbookMimeType, writeWorkbook } from '../../reports/writeWorkbook';
+import { rest } from '../../services/rest';
 import type { Printer, SharedFile } from '../../services/sharing';
 
 export const exportFormats = ['pdf', 'xlsx', 'csv', 'siex'] as const;

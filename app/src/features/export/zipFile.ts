@@ -1,6 +1,6 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
-import { rest } from '../../forms/runInSlices';
+import { rest } from '../../services/rest';
 import type { SharedFile, ShareSheet } from '../../services/sharing';
 
 /** Its checksum takes about 10 ms with no JIT. */
