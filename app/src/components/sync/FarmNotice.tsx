@@ -48,7 +48,7 @@ function LostFarmNotice({ farmId, absence, name }: FarmSync & { name: string }):
       await attempt(() => forgetLostFarm({ local, photoFiles }, farmId));
   }
 
-  const label = t(hasHistoryKept ? 'sync.discardCopy' : 'common.dismiss');
+  const label = t(hasHistoryKept ? 'sync.discardCopy' : 'common.gotIt');
   const why = t(`sync.absences.${absence ?? 'unknown'}`, { name });
   return (
     <Notice

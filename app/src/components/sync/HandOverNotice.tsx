@@ -26,7 +26,7 @@ export function HandOverNotice({ farms }: { farms: FarmSync[] }): ReactNode {
   const farmIds = farms.map(({ farmId }) => farmId);
   const actions = [
     {
-      label: t('access.handedOver.seen'),
+      label: t('common.gotIt'),
       onPress: () => attempt(() => forgetFormerOwners(db, farmIds)),
     },
   ];

@@ -11,6 +11,7 @@ import { Notice } from '../../ui/Notice';
 import { TeamRequests } from '../farms/TeamRequests';
 import { FarmNotice } from './FarmNotice';
 import { HandOverNotice } from './HandOverNotice';
+import { UnlinkedFarmsNotice } from './UnlinkedFarmsNotice';
 
 /** What sync needs from the user: in one farm, or in all. */
 export function SyncNotices({ farmId }: { farmId?: string }): ReactNode {
@@ -26,6 +27,10 @@ export function SyncNotices({ farmId }: { farmId?: string }): ReactNode {
   const noteworthy = farms.filter(
     (farm) => farm.lostName !== null || farm.absence !== null || farm.advisorsNeedReview,
   );
+  const unlinked = noteworthy.filter(
+    (farm) => farm.lostName !== null && farm.absence === 'unlinked',
+  );
+  const together = unlinked.length > 1 ? unlinked : [];
   const handedOver = farms.filter((farm) => farm.formerOwnerId !== null);
 
   return (
@@ -54,9 +59,12 @@ export function SyncNotices({ farmId }: { farmId?: string }): ReactNode {
         <Notice text={t('sync.unclaimed', { count: unclaimed })} actions={[review]} />
       )}
       <TeamRequests farmId={farmId} />
-      {noteworthy.map((farm) => (
-        <FarmNotice key={farm.farmId} {...farm} />
-      ))}
+      {together.length > 0 && <UnlinkedFarmsNotice farms={together} />}
+      {noteworthy
+        .filter((farm) => !together.includes(farm))
+        .map((farm) => (
+          <FarmNotice key={farm.farmId} {...farm} />
+        ))}
       {handedOver.length > 0 && <HandOverNotice farms={handedOver} />}
     </>
   );

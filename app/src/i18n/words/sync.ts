@@ -23,6 +23,7 @@ const en = {
   photosOverQuota:
     'A farm’s owner has no room for more photos or PDFs on this server. They stay on this phone until there is. Write to support.',
   phoneFailed: 'Something on this phone stopped the last sync. If it goes on, write to support.',
+  unlinkedMany: 'You no longer have access to {{farms}} farms',
   absences: {
     unlinked: 'You are no longer linked to {{name}}.',
     deleted: '{{name}} was deleted.',
@@ -117,6 +118,7 @@ const es: typeof en = {
     'El titular de una explotación no tiene sitio para más fotos ni PDF en este servidor. Se quedan en este móvil hasta que lo haya. Escribe a soporte.',
   phoneFailed:
     'Algo en este móvil ha impedido la última sincronización. Si se repite, escribe a soporte.',
+  unlinkedMany: 'Ya no tienes acceso a {{farms}} explotaciones',
   absences: {
     unlinked: 'Ya no tienes vínculo con {{name}}.',
     deleted: '{{name}} se ha eliminado.',
