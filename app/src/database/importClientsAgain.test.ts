@@ -62,6 +62,15 @@ const update = [
   aSheet('Parcelas', 'NIF;Parcela;Ha;Cultivo', `${ana};North;9;avena`),
 ];
 
+test('a plot that has gone to another member is pointed out on the one who had it', () => {
+  const [soto, loma] = ['El Soto;2;olivo', 'La Loma;4;cebada'];
+  const local = imported([plots(`Ana;${ana};${soto}`, `Ana;${ana};${loma}`)]);
+
+  const { plans } = previewClients(local, [plots(`Ana;${ana};${soto}`, `Luis;${luis};${loma}`)]);
+
+  expect(plans.map(({ unlisted }) => unlisted.map(({ name }) => name))).toEqual([['La Loma'], []]);
+});
+
 test('the list fills blanks, and leaves what was typed', () => {
   const local = typed();
 

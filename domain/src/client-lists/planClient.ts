@@ -1,6 +1,7 @@
 import type { FarmBody } from '../farms/farm';
 import type { Machine, MachineBody } from '../farms/machine';
 import type { Person, PersonBody } from '../farms/person';
+import { landOn, type Plot } from '../farms/plot';
 import {
   type ImportTarget,
   planImport,
@@ -46,6 +47,8 @@ export type PlannedClient = {
   people: PlannedCrew<PersonBody>[];
   machines: PlannedCrew<MachineBody>[];
   plots: PlannedRow[];
+  /** The farm's plots in use that a list of its plots leaves out, such as one that was sold. They stay. */
+  unlisted: Plot[];
   questions: ClientQuestion[];
   /** Those that are open, but for its plots'. */
   questionIds: string[];
@@ -95,6 +98,7 @@ export function planClient(
     people,
     machines,
     plots,
+    unlisted: unlistedPlots(plots, target),
     questions: contents.questions,
     questionIds: [...client.questionIds, ...contents.crewQuestionIds],
   };
@@ -102,6 +106,12 @@ export function planClient(
 
 export function savesClient({ ticked, state }: PlannedClient): boolean {
   return ticked && (state === 'new' || state === 'changed');
+}
+
+function unlistedPlots(rows: PlannedRow[], { plots, today }: ClientTarget): Plot[] {
+  if (rows.length === 0) return [];
+  const listed = new Set(rows.flatMap((row) => (row.kind === 'matched' ? row.match.plot.id : [])));
+  return plots.filter((plot) => !listed.has(plot.id) && !landOn(plot, today).archived);
 }
 
 function differsFromPlot(planned: PlannedRow): boolean {

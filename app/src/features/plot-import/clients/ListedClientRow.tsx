@@ -20,7 +20,7 @@ const looks: Record<PlannedClient['state'], Omit<ComponentProps<typeof Tag>, 'la
 export function ListedClientRow({ planned, onTick, onOpen }: Props): ReactNode {
   const words = useWords();
   const { t } = words;
-  const { client, match, state, ticked, differs, replaces } = planned;
+  const { client, match, state, ticked, differs, replaces, unlisted } = planned;
   const { holderName = '', holderTaxId = '' } = client.details;
   const lines = [
     joinParts(holderName === client.name ? '' : holderName, holderTaxId),
@@ -51,6 +51,13 @@ export function ListedClientRow({ planned, onTick, onOpen }: Props): ReactNode {
         />
       )}
       {differs && !replaces && <Tag icon="not-equal-variant" label={t('clientImport.differs')} />}
+      {unlisted.length > 0 && (
+        <Tag
+          icon="help-circle-outline"
+          tone="warning"
+          label={t('clientImport.unlisted', { count: unlisted.length })}
+        />
+      )}
     </TickableRow>
   );
 }

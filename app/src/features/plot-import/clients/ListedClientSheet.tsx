@@ -8,7 +8,7 @@ import { ListedPlotSheet } from '../../../components/plot-lists/ListedPlotSheet'
 import { readPlots } from '../../../database/queries/farms';
 import { useFarmQuery } from '../../../database/useLiveQuery';
 import { describeDetails } from '../../../describe/clientListWords';
-import { joinParts } from '../../../describe/recordWords';
+import { joinNames, joinParts } from '../../../describe/recordWords';
 import { useWords } from '../../../i18n/useWords';
 import type { Database } from '../../../services/databases';
 import { Button } from '../../../ui/Button';
@@ -102,6 +102,15 @@ function ClientDetails({ planned, farms, onDecide }: Props): ReactNode {
           options={[{ value: noFarm, label: t('clientImport.newFarm') }, ...options]}
           value={match.kind === 'doubt' ? null : (farm?.id ?? noFarm)}
           onChange={(id) => onDecide({ farmId: id === noFarm ? null : id, replaces: false })}
+        />
+      )}
+      {planned.unlisted.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('clientImport.unlisted', { count: planned.unlisted.length })}
+          text={t('clientImport.unlistedText', {
+            names: joinNames(planned.unlisted.map(({ name }) => name)),
+          })}
         />
       )}
       {planned.differs && (

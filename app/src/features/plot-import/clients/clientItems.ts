@@ -51,8 +51,12 @@ export function clientItemsOf(
   if (plans.length > 0) items.push({ kind: 'clientsHeading', key: 'clients' });
 
   // Among 120, those that need a look must come first.
-  const needsLook = ({ state, match, client }: PlannedClient) =>
-    state === 'waiting' || match.kind === 'likely' || client.otherNames.length > 0;
+  const needsLook = ({ state, match, client, differs, unlisted }: PlannedClient) =>
+    differs ||
+    unlisted.length > 0 ||
+    state === 'waiting' ||
+    match.kind === 'likely' ||
+    client.otherNames.length > 0;
   return [
     ...items,
     ...[...plans.filter(needsLook), ...plans.filter((planned) => !needsLook(planned))].map(
