@@ -2,6 +2,7 @@ import type { NitrogenFinding } from '../plans/checkNitrogen';
 import type { IntervalFinding } from '../records/checkIntervals';
 import type { ProductLine } from '../records/productLine';
 import type { TreatmentFinding } from '../treatments/findings';
+import type { Day } from '../values/day';
 import type { Decimal } from '../values/decimal';
 import { groupBy } from '../values/groupBy';
 import type { Period } from '../values/period';
@@ -86,6 +87,8 @@ export type GapSubject = keyof DetailsBySubject | 'record';
 type GapPlace = {
   /** Of a plot: the days whose facts lack it, or on which a new record would fill it. */
   days?: Period;
+  /** Of a plot: when the crop that lacks it is sown, where that is after those days. */
+  sownOn?: Day;
   /** Of a mix: the places of the products that lack it. */
   lines?: number[];
 };

@@ -34,7 +34,7 @@ export function headlineOfEntry(
       subtitle: joinParts(headline.subtitle, nameTreatedCrops(records, words)),
     };
 
-  const day = first.kind === 'gap' && first.days?.start;
+  const day = first.kind === 'gap' && (first.sownOn ?? first.days?.start);
   if (subject.table !== 'plots' || !day) return headline;
   return { ...headline, subtitle: describePlanting(plantingOn(subject.body, day), words) };
 }

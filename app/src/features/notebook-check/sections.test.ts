@@ -186,3 +186,15 @@ test('a pass is one row, which names its crops', () => {
     check({ plots, records: records.slice(1) }).rowsOf('treatment'),
   );
 });
+
+test('a base dressing with no plan names the crop that it was for', () => {
+  const plantings = [
+    aPlanting({ crop: 'sunflower', areaHa: '20' }),
+    aPlanting({ from: '2027-11-10', crop: 'barley', areaHa: '20' }),
+  ];
+  const records = [aFertiliser({ date: '2027-11-05', kind: 'base-dressing' })];
+
+  expect(check({ plots: [aPlot({ plantings })], records }).subtitlesOf('fertiliserPlan')).toEqual([
+    expect.stringMatching(/^Barley/),
+  ]);
+});

@@ -20,9 +20,11 @@ export function fertiliserPlan(book: CampaignBook): Gap[] {
     const plans = ledger.plansOf(plot);
     if (dressing === undefined || planInForce(plans, plot, cycle) !== null) return false;
 
+    if (dressing.date < cycle.start)
+      return { days: { start: dressing.date, end: dressing.date }, sownOn: cycle.start };
+
     // A dressing ahead of a sowing that is not entered yet follows the plan written for that crop.
-    const start = dressing.date < cycle.start ? dressing.date : cycle.start;
-    const untilDressing = { start, end: dressing.date };
+    const untilDressing = { start: cycle.start, end: dressing.date };
     const isPlannedAhead = plans.some(
       (plan) => isWithin(untilDressing, plan.date) && cycleOfRecord(plot, plan).start > cycle.start,
     );
