@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { openLocalData } from '../../app/src/database/localData';
+import { readOutbox } from '../../app/src/database/queries/outbox';
 import { aCampaign, aHarvest, aPlot, aTreatment } from '../support/builders';
 import { openFarm, rowsOn } from '../support/phone/app';
 import { countTaps, fill, pickDay, see, shownText, tap } from '../support/phone/gestures';
@@ -162,4 +164,17 @@ test('a sowing starts its crop, which follows it to another day but not into a c
 
   expect(await see(/2026 is closed/)).toBeOnTheScreen();
   expect(plantings()).toMatchObject([{ from: '2027-06-10', variety: 'Filon', continues: false }]);
+});
+
+test('a sowing is sent after its plantings, so that no version of it is on the old crop', async () => {
+  const phone = await openFarm();
+  phone.network.goOffline();
+  await startRecord('Work');
+  for (const name of ['Task', 'Sowing or planting', 'Start a crop with it', 'Barley', 'Save'])
+    await tap(name);
+  await see(/^Sowing or planting · Barley/);
+
+  const unsent = readOutbox(openLocalData(phone, phone.user.id).db, 'farm');
+
+  expect(unsent.slice(-2).map(({ table }) => table)).toEqual(['plots', 'records']);
 });

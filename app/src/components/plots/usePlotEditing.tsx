@@ -21,6 +21,8 @@ export type PlotEditing = {
   /** Says why an edit is refused, or offers to carry records along. Null is to save nothing. */
   agreeOn<Edit extends PlotEdit>(request: PlotsEdit<Edit>): Promise<AgreedPlotsEdit<Edit> | null>;
   save(agreed: AgreedPlotsEdit, baseRevision?: string | null): void;
+  /** For a form that saves more afterwards. Answers with what tells the user. */
+  saveUntold(edits: AgreedPlotsEdit[]): () => void;
 };
 
 /** What every edit of a plot asks first, and tells afterwards. */
@@ -30,6 +32,13 @@ export function usePlotEditing(): PlotEditing {
   const local = useLocalData();
   const { confirm, toast } = useOverlays();
   const { sheet, askInSheet } = useSheetQuestion();
+
+  function tellOf(saved: ReturnType<typeof savePlotEdit>[]): void {
+    const count = saved
+      .flatMap(({ followers }) => followers)
+      .filter(({ crop }) => crop !== null).length;
+    if (count > 0) toast(t('plotHistory.followed', { count }));
+  }
 
   return {
     sheet,
@@ -66,9 +75,11 @@ export function usePlotEditing(): PlotEditing {
       return carriesRecords === null ? null : { ...request, carriesRecords };
     },
     save(agreed, baseRevision) {
-      const { followers } = savePlotEdit(local, { ...agreed, baseRevision });
-      const count = followers.filter(({ crop }) => crop !== null).length;
-      if (count > 0) toast(t('plotHistory.followed', { count }));
+      tellOf([savePlotEdit(local, { ...agreed, baseRevision })]);
+    },
+    saveUntold(edits) {
+      const saved = edits.map((agreed) => savePlotEdit(local, agreed));
+      return () => tellOf(saved);
     },
   };
 }

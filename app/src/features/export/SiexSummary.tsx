@@ -4,6 +4,8 @@ import { canBeMended, type Lack } from '@notebook/domain/siex/part';
 import type { ReactNode } from 'react';
 
 import { headlineOf } from '../../describe/headlineOf';
+import { joinParts } from '../../describe/recordWords';
+import { nameTreatedCrops } from '../../describe/treatmentWords';
 import { useWords, type Words } from '../../i18n/useWords';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
@@ -40,10 +42,12 @@ export function SiexSummary({ book, siex, onMend }: Props): ReactNode {
 export function LeftOutRow({ record, lacks, onMend }: LeftOut & Mending): ReactNode {
   const words = useWords();
   const isMendable = canBeMended(lacks);
+  const { title, subtitle } = headlineOf({ table: 'records', body: record }, words);
 
   return (
     <Row
-      {...headlineOf({ table: 'records', body: record }, words)}
+      title={title}
+      subtitle={joinParts(subtitle, nameTreatedCrops([record], words))}
       onPress={isMendable ? onMend : undefined}
     >
       <Text kind="small" tone={isMendable ? 'warning' : 'neutral'}>

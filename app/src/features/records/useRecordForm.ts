@@ -43,8 +43,11 @@ type Frame = RecordFormParameters & {
 
 export type RecordForm<Own> = Form<Own & SharedValues> & { frame: Frame };
 
+/** Answers with what tells the user of it. */
+type SaveMore = () => () => void;
+
 /** Asks about what is saved along with the record. Answers with that save, or null to stay on the form. */
-export type AgreeOnMore<Own> = (values: Own & SharedValues) => Promise<(() => void) | null>;
+export type AgreeOnMore<Own> = (values: Own & SharedValues) => Promise<SaveMore | null>;
 
 export function useRecordForm<Type extends RecordType, Own extends object>(
   parameters: RecordFormParameters,
@@ -61,7 +64,7 @@ export function useRecordForm<Type extends RecordType, Own extends object>(
   const confirmSlips = useSlips();
   const confirmWarnings = useWarnings();
   const saveRecord = useSaveRecord();
-  const saveMore = useRef<(() => void) | null>(undefined);
+  const saveMore = useRef<SaveMore | null>(undefined);
   const savedId = useRef(recordId);
 
   const opening = useLiveQuery(readOpening<Type>, model.type, parameters, today);
@@ -96,10 +99,12 @@ export function useRecordForm<Type extends RecordType, Own extends object>(
       return saveMore.current === null ? null : { ...body, confirmations };
     },
     save(body, baseRevision) {
+      // First, or the log would hold a sowing split among old and new crops, which SIEX then withdraws.
+      const tellMore = saveMore.current?.();
       const { photos } = draft.values;
       const isPart = edited?.jobId !== undefined;
       savedId.current = saveRecord({ farmId, id: recordId, baseRevision, body, photos, isPart });
-      saveMore.current?.();
+      tellMore?.();
     },
   });
 

@@ -42,7 +42,7 @@ export function useSownPlantings({ farmId, recordId }: RecordFormParameters): So
         if (answer === null) return null;
         agreed.push(answer);
       }
-      return () => agreed.forEach((one) => editing.save(one));
+      return () => editing.saveUntold(agreed);
     },
   };
 }
