@@ -57,7 +57,7 @@ describe('after "Delete account" on another phone', () => {
     launch(phone);
 
     await tap('Share unsent work');
-    await tap('Share photo 1');
+    await tap('Share file 1');
 
     expect(phone.shareSheet.shareText.mock.lastCall[0]).toMatch(/La Vega.*Only on this phone/s);
     expect(phone.shareSheet.shareFile.mock.lastCall[0].content).toBe(photo.bytes);

@@ -46,7 +46,7 @@ export const tour: Tour = async (app) => {
   await shot('unlinked-work');
   await tap(t('sync.shareAll'));
   await page.keyboard.press('Escape');
-  await app.see(t('sync.nextPhotoText'));
+  await app.see(t('sync.nextFileText'));
   await shot('share-photo');
 
   await app.reinstall();

@@ -86,7 +86,7 @@ describe('an unlinked advisor', () => {
     const [text] = advisor.shareSheet.shareText.mock.lastCall;
     expect(text).toMatch(/^La Vega.*El Llano.*Applicator: Luis.*Hardi.*Windy/s);
     expect(text.match(/Luis/g)).toHaveLength(1);
-    await tap('Share photo 1');
+    await tap('Share file 1');
 
     expect((await sharedFileOf(advisor)).content).toEqual(photo.bytes);
   });

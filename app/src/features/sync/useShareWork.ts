@@ -12,7 +12,7 @@ import { textOfChanges } from './textOfChanges';
 
 type Work = { changes: OutboxChange[]; photos: UnsentPhoto[] };
 
-/** Shares unsent work: its text, and then each of its photos. */
+/** Shares unsent work: its text, and then each of its photos and PDFs. */
 export function useShareWork({ changes, photos }: Work): () => Promise<void> {
   const words = useWords();
   const { t } = words;
@@ -30,9 +30,9 @@ export function useShareWork({ changes, photos }: Work): () => Promise<void> {
     for (const [index, file] of files.entries()) {
       const number = index + 1;
       const question = {
-        title: t('sync.nextPhoto', { number, total: files.length }),
-        text: t('sync.nextPhotoText'),
-        agreeLabel: t('sync.sharePhoto', { number }),
+        title: t('sync.nextFile', { number, total: files.length }),
+        text: t('sync.nextFileText'),
+        agreeLabel: t('sync.shareFile', { number }),
       };
       // A share sheet takes one thing, and Android does not say when it has closed.
       const isFirstSheet = !hasText && index === 0;
