@@ -43,7 +43,7 @@ export function describeDeliveries({ count, kg, means }: Deliveries, words: Word
     const mean = `${label} ${value}`;
     return one.kg === kg
       ? mean
-      : t('tickets.meanOfPart', { mean, kilos: format.rounded(one.kg, 'kg') });
+      : t('tickets.meanOfPart', { mean, kilos: format.weighed(one.kg, 'kg') });
   });
   return joinParts(t('tickets.count', { count }), ...figures);
 }

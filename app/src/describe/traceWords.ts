@@ -38,7 +38,7 @@ export function describeSource({ plot, period, kg }: Source, words: Words): stri
   return joinParts(
     plantingName(planting, words.language),
     planting.variety,
-    words.format.rounded(kg, 'kg'),
+    words.format.weighed(kg, 'kg'),
   );
 }
 

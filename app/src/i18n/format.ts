@@ -1,5 +1,5 @@
 import { type Day, startOf } from '@notebook/domain/values/day';
-import { type Decimal, roundForDisplay } from '@notebook/domain/values/decimal';
+import { type Decimal, roundForDisplay, roundWeight } from '@notebook/domain/values/decimal';
 import { type Language, writeDecimal } from '@notebook/domain/values/language';
 import type { Period } from '@notebook/domain/values/period';
 import { format as formatDate } from 'date-fns/format';
@@ -23,6 +23,8 @@ export type Format = {
   exact(value: Decimal, unit?: string): string;
   /** To two places, as a total needs. */
   rounded(value: Decimal, unit?: string): string;
+  /** Whole from 100 up, as a scale gives a harvest. */
+  weighed(value: Decimal, unit: string): string;
 };
 
 const locales = { es, en: enGB };
@@ -56,5 +58,6 @@ export function createFormat(language: Language): Format {
     instant: (instant) => formatDate(new Date(instant), 'd MMM yyyy, HH:mm', options),
     exact,
     rounded: (value, unit) => exact(roundForDisplay(value), unit),
+    weighed: (value, unit) => exact(roundWeight(value), unit),
   };
 }

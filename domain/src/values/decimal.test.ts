@@ -1,4 +1,4 @@
-import { decimalShape, roundForDisplay, sum, toDecimal } from './decimal';
+import { decimalShape, roundForDisplay, roundWeight, sum, toDecimal } from './decimal';
 
 test('forty plots of 0.35 ha add up to exactly 14', () => {
   expect(sum(Array(40).fill('0.35'))).toBe('14');
@@ -18,4 +18,8 @@ test('a tiny number is written without an exponent', () => {
 
 test.each(['1,5', '1e3', '-1', '', '1.'])('%p is not a stored amount', (text) => {
   expect(decimalShape.allows(text)).toBe(false);
+});
+
+test('a harvest’s share is in whole kilos, unless it is as small as saffron’s', () => {
+  expect(['38694.45', '0.352'].map(roundWeight)).toEqual(['38694', '0.35']);
 });

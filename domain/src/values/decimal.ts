@@ -34,6 +34,11 @@ export function roundForDisplay(value: Decimal): Decimal {
   return toDecimal(exact.abs().lt('0.1') ? exact.prec(2) : exact.round(2));
 }
 
+/** A plot's share of a harvest is worked out by area, so its grams would claim too much. */
+export function roundWeight(value: Decimal): Decimal {
+  return new Big(value).gte(100) ? toDecimal(new Big(value).round()) : roundForDisplay(value);
+}
+
 /** A total that is at its limit must not pass it by what a division left over. */
 export function isOver(limit: number, total: Decimal): boolean {
   return new Big(total).round(6).gt(limit);

@@ -63,7 +63,7 @@ export function TicketLists({ farmId, date, plotIds, shownId }: Props): ReactNod
             {deliveries.map((total) => (
               <Row
                 key={total.buyer}
-                title={`${total.buyer || t('tickets.noBuyer')}: ${format.rounded(total.kg, 'kg')}`}
+                title={`${total.buyer || t('tickets.noBuyer')}: ${format.weighed(total.kg, 'kg')}`}
                 subtitle={describeDeliveries(total, words)}
               />
             ))}
