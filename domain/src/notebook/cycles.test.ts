@@ -1,6 +1,6 @@
 import { aPlot } from '../../../test/support/builders';
 import { changePlotFrom, startPlanting } from '../farms/plotChanges';
-import { cycleOfRecord, cycleOn, cyclesIn } from './cycles';
+import { cycleOfRecord, cycleOn, cyclesIn, isOpenEnded } from './cycles';
 
 const plotOf = (crop, fields = {}) => aPlot({ planting: { crop, from: '2027-01-01', ...fields } });
 const sown = (plot, day, crop) => startPlanting(plot, day, { crop }, []);
@@ -99,4 +99,20 @@ test('wheat that was sown in November and left as wheat still has a cycle each y
   expect(
     cyclesIn(plot, { start: '2027-11-10', end: '2029-09-01' }).map(({ start }) => start),
   ).toEqual(['2027-11-10', '2028-10-10', '2029-09-01']);
+});
+
+test.each([
+  ['watermelon', '2027-03-01', '2028-01-31'],
+  ['pepper', '2027-05-20', '2028-06-30'],
+])('a greenhouse’s %s planted on %s has a cycle until %s at most', (crop, day, end) => {
+  const plot = sown(plotOf('tomato', { cover: 'greenhouse' }), day, crop);
+
+  expect(cycleOn(plot, day).end).toBe(end);
+});
+
+test('a growing annual has no end to show until the next crop is entered', () => {
+  const plot = sown(plotOf('tomato'), '2027-03-01', 'watermelon');
+  const isOpen = (body) => isOpenEnded(body, cycleOn(body, '2027-04-01'), '2027-04-01');
+
+  expect([plot, sown(plot, '2027-08-05', 'pepper')].map(isOpen)).toEqual([true, false]);
 });

@@ -17,8 +17,11 @@ type Dated = Pick<RecordBody, 'type' | 'date'> &
 
 const monthsAnAnnualIsWhole = 11;
 
-/** A crop sown this shortly before its group's day is only early, and has the whole year that follows. */
-const monthsSownEarly = 5;
+/**
+ * A crop sown this shortly before its group's day is only early, and has the whole year that follows.
+ * What a greenhouse plants before May is its spring crop.
+ */
+const monthsSownEarly = { greenhouse: 2, elsewhere: 5 };
 
 /** A plan is written ahead of the crop that it is for. */
 const monthsPlannedAhead = { ofSowing: 3, ofNewYear: 2 };
@@ -71,6 +74,16 @@ export function cyclesDressedIn(plot: PlotBody, { start, end }: Period): Cycle[]
 /** The days on which a dressing that counts towards the cycle may be dated. */
 export function daysDressed({ start, end, isSown }: Cycle): Period {
   return { start: isSown ? addDays(start, -daysDressedAhead) : start, end };
+}
+
+/** A sown annual that nothing follows yet: it will be pulled up long before the yearly day ends it. */
+export function isOpenEnded(plot: PlotBody, cycle: Cycle, today: Day): boolean {
+  return (
+    cycle.isSown &&
+    isWithin(cycle, today) &&
+    isAnnual(plantingOn(plot, cycle.start).crop) &&
+    !cycleOn(plot, addDays(cycle.end, 1)).isSown
+  );
 }
 
 /** The cycle that a record counts towards on one of its plots. */
@@ -190,9 +203,11 @@ function yearlyStartsAround(plot: PlotBody, day: Day): Day[] {
  */
 function putOffForYoungAnnual(plot: PlotBody, start: Day): Day | null {
   const sown = plantedOn(plot, start);
-  if (sown === null || start < sown || !isAnnual(plantingOn(plot, start).crop)) return start;
+  const { crop, cover } = plantingOn(plot, start);
+  if (sown === null || start < sown || !isAnnual(crop)) return start;
 
   const grown = addMonths(sown, monthsAnAnnualIsWhole);
   if (start >= grown) return start;
-  return start > addMonths(sown, monthsSownEarly) && plantedOn(plot, grown) === sown ? grown : null;
+  const monthsEarly = monthsSownEarly[cover === 'greenhouse' ? 'greenhouse' : 'elsewhere'];
+  return start > addMonths(sown, monthsEarly) && plantedOn(plot, grown) === sown ? grown : null;
 }

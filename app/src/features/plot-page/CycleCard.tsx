@@ -1,6 +1,7 @@
 import { plantingName } from '@notebook/domain/crops/crops';
 import { type CampaignBody, lastDayKnownIn } from '@notebook/domain/farms/campaign';
 import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
+import { isOpenEnded } from '@notebook/domain/notebook/cycles';
 import { nutrients, nutrientSymbols } from '@notebook/domain/records/nutrients';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { fact, joinParts } from '../../describe/recordWords';
 import { useWords, type Words } from '../../i18n/useWords';
+import { useToday } from '../../services/useToday';
 import { RowGroup } from '../../ui/Card';
 import { type Fact, FactRow } from '../../ui/Facts';
 import { Icon } from '../../ui/Icon';
@@ -33,16 +35,19 @@ export function CycleCard({ plot, campaign, listed }: Props): ReactNode {
     isOpen ? cycle : null,
   );
 
+  const days = isOpenEnded(plot, cycle, useToday())
+    ? t('plotPage.since', { day: format.day(cycle.start) })
+    : `${format.day(cycle.start)} – ${format.day(lastDay)}`;
   const applications = inputs?.applications ?? [];
   const harvest =
     Number(harvestKg) > 0 &&
-    joinParts(format.rounded(harvestKg, 'kg'), format.rounded(yieldKgHa, 'kg/ha'));
+    joinParts(format.weighed(harvestKg, 'kg'), format.weighed(yieldKgHa, 'kg/ha'));
 
   return (
     <RowGroup>
       <Row
         title={plantingName(plantingOn(plot, cycle.start), language)}
-        subtitle={`${format.day(cycle.start)} – ${format.day(lastDay)}`}
+        subtitle={days}
         end={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />}
         expanded={isOpen}
         onPress={() => setOpen(!isOpen)}
