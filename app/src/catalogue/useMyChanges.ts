@@ -5,6 +5,8 @@ import {
 } from '@notebook/catalogue/notedChanges';
 import { useMemo } from 'react';
 
+import { useUser } from '../api/signedIn';
+import { readFarmIdsDenying } from '../database/queries/members';
 import { readProductUses } from '../database/queries/productUses';
 import { readSeenKeys } from '../database/queries/seenChanges';
 import { useLiveQuery } from '../database/useLiveQuery';
@@ -17,10 +19,12 @@ export type MyChange = NotedChange & { key: string; farmNames: string[]; isSeen:
 export function useMyChanges(): { changes: MyChange[]; unseenCount: number } {
   const catalogue = useCatalogue();
   const noted = useMemo(() => (catalogue ? readNotedChanges(catalogue.db) : []), [catalogue]);
+  const visited = useLiveQuery(readFarmIdsDenying, useUser().id, 'get-alerts');
   const usesByProduct = useLiveQuery(
     readProductUses,
     noted.map(({ regNo }) => regNo),
     useToday(),
+    visited,
   );
   const seen = useLiveQuery(readSeenKeys);
 

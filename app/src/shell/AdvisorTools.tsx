@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
+import { useUser } from '../api/signedIn';
+import { readFarmIdsDenying } from '../database/queries/members';
+import { useLiveQuery } from '../database/useLiveQuery';
 import { WorkListEntry } from '../features/work-list/WorkListEntry';
 import { useWords } from '../i18n/useWords';
 import { type Action, Button } from '../ui/Button';
@@ -13,10 +16,17 @@ import { Shortcuts } from '../ui/Shortcuts';
 type Tool = Action & { icon: IconName; hint?: string; worksWithNoFarms?: boolean };
 
 /** The jobs that span an advisor's farms: the daily ones in sight, and the rest a tap away. */
-export function AdvisorTools({ hasFarms }: { hasFarms: boolean }): ReactNode {
+export function AdvisorTools({ farmCount }: { farmCount: number }): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
+  const otherIds = useLiveQuery(readFarmIdsDenying, useUser().id, 'recommend');
+  const hasClients = farmCount > otherIds.length;
 
+  const exportMany: Tool = {
+    icon: 'export-variant',
+    label: t('farms.export'),
+    onPress: () => navigate('ExportMany'),
+  };
   const shortcuts: Tool[] = [
     {
       icon: 'bullhorn-outline',
@@ -28,7 +38,7 @@ export function AdvisorTools({ hasFarms }: { hasFarms: boolean }): ReactNode {
       label: t('farms.recommend'),
       onPress: () => navigate('Recommend', {}),
     },
-    { icon: 'export-variant', label: t('farms.export'), onPress: () => navigate('ExportMany') },
+    exportMany,
   ];
   const importClients = { label: t('clientImport.title'), onPress: () => navigate('ClientImport') };
   const more: Tool[] = [
@@ -60,11 +70,13 @@ export function AdvisorTools({ hasFarms }: { hasFarms: boolean }): ReactNode {
     },
   ];
 
-  if (!hasFarms) {
+  if (!hasClients) {
+    // A guest or a worker advises nobody there, but may export.
+    const ofVisits = farmCount > 0 ? [exportMany] : [];
     return (
       <>
         <Button icon="file-table-outline" {...importClients} />
-        <MoreTools tools={more.filter((tool) => tool.worksWithNoFarms)} />
+        <MoreTools tools={[...ofVisits, ...more.filter((tool) => tool.worksWithNoFarms)]} />
       </>
     );
   }

@@ -58,7 +58,7 @@ export function FarmListScreen(): ReactNode {
             <CatalogueBanner />
             <MyChangesNotice />
             <UnfinishedDrafts farmId={null} />
-            {isAdvisor && <AdvisorTools hasFarms={farmCount > 0} />}
+            {isAdvisor && <AdvisorTools farmCount={farmCount} />}
           </>
         )}
       />

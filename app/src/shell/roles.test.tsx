@@ -5,11 +5,12 @@ import { anIrrigation } from '../../../test/support/builders';
 import { launch, rowsOn } from '../../../test/support/phone/app';
 import { see, tap } from '../../../test/support/phone/gestures';
 import { launchOnFarm, linkedPhones, syncUnseen } from '../../../test/support/phone/journeys';
+import { aPurchase } from '../../../test/support/stock';
 
 const ownersRecord = '750 m³ · 300 m³/ha';
 
-async function phoneOf(role, until = null) {
-  const { server, advisor: phone } = await linkedPhones({ records: [anIrrigation()] });
+async function phoneOf(role, until = null, rows = { records: [anIrrigation()] }) {
+  const { server, advisor: phone } = await linkedPhones(rows);
   setRole(server.db, 'farm', phone.user.id, role, until);
   await syncUnseen(phone);
   return phone;
@@ -37,6 +38,21 @@ test('a guest has no messages and no way to write', async () => {
   expect(screen.queryByLabelText('Add record')).toBeNull();
   await tap(ownersRecord);
   expect(screen.queryByText(/^(Edit|Repeat|Delete)$/)).toBeNull();
+});
+
+test('an advisor who is only a guest is offered no work for clients', async () => {
+  launch(await phoneOf('guest', '2027-06-30'));
+
+  await see('La Vega');
+  expect(screen.queryByText('Recommend')).toBeNull();
+});
+
+test("a guest is not told of the store's expired lots", async () => {
+  const purchases = [aPurchase({ line: { expiry: '2027-06-01' } })];
+  launch(await phoneOf('guest', '2027-06-30', { purchases }));
+
+  await see('La Vega');
+  await expect(screen.findByText('What changed for me')).rejects.toThrow();
 });
 
 test("a guest's phone stops showing the farm after their last day, with no signal", async () => {

@@ -4,10 +4,12 @@ import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { remembered } from '@notebook/domain/values/remembered';
 import { useMemo } from 'react';
 
+import { useUser } from '../../api/signedIn';
 import type { OpenCatalogue } from '../../catalogue/catalogueFiles';
 import { useCatalogue } from '../../catalogue/useCatalogue';
 import { type LocalData, useLocalData } from '../../database/localData';
 import { type MarkedStock, readMarkedStock } from '../../database/queries/markedStock';
+import { readFarmIdsDenying } from '../../database/queries/members';
 import { readSeenKeys } from '../../database/queries/seenChanges';
 import { readStoreNames } from '../../database/queries/stores';
 import { useLiveQuery } from '../../database/useLiveQuery';
@@ -39,8 +41,9 @@ const queriesOf = preparedOnce(({ db, changes }: LocalData) =>
 export function useMarkedStock(): StoreChange[] | null {
   const queryOf = queriesOf(useLocalData())(useCatalogue())(useToday());
   const names = useLiveQuery(readStoreNames);
+  const visited = useLiveQuery(readFarmIdsDenying, useUser().id, 'get-alerts');
   const seen = useLiveQuery(readSeenKeys);
-  const farmIds = useByContent([...names.keys()]);
+  const farmIds = useByContent([...names.keys()].filter((id) => !visited.includes(id)));
   const queries = useMemo(() => farmIds.map((farmId) => queryOf(farmId)), [farmIds, queryOf]);
   const { results } = useSlicedQueries(queries);
   if (results === null) return null;

@@ -21,15 +21,18 @@ export function readProductUses(
   db: Database,
   regNos: string[],
   today: Day,
+  hiddenIds: string[] = [],
 ): Map<string, ProductUse[]> {
   if (regNos.length === 0) return new Map();
 
   const wanted = new Map(regNos.map((regNo) => [citedIdOfProduct({ regNo }), regNo]));
   const startsByFarm = Object.fromEntries(
-    readEveryCalendar(db).map((calendar) => {
-      const last = campaignOn(calendar, addDays(campaignOn(calendar, today).start, -1));
-      return [calendar.farmId, last.start];
-    }),
+    readEveryCalendar(db)
+      .filter(({ farmId }) => !hiddenIds.includes(farmId))
+      .map((calendar) => {
+        const last = campaignOn(calendar, addDays(campaignOn(calendar, today).start, -1));
+        return [calendar.farmId, last.start];
+      }),
   );
   // Walking each farm's products is quicker than looking up each of hundreds, hence the unary plus.
   const uses = db.all<ProductUse & { citedId: string }>(sql`
