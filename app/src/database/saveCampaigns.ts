@@ -14,6 +14,7 @@ import {
   planMove,
 } from '@notebook/domain/farms/campaignChanges';
 import { advisorsAmong, ownerAmong } from '@notebook/domain/farms/member';
+import { openingsOf } from '@notebook/domain/stock/opening';
 import { type Day, dayOf } from '@notebook/domain/values/day';
 import { isSamePeriod, isWithin } from '@notebook/domain/values/period';
 import { eq } from 'drizzle-orm';
@@ -23,6 +24,7 @@ import { changeFarm, type LocalData } from './localData';
 import { readCalendar, readCampaignsInUse, readFirstBusyDay } from './queries/campaigns';
 import { isFarmPartial } from './queries/farmSyncs';
 import { readMembers } from './queries/members';
+import { readStock } from './queries/stock';
 import { readTraps } from './queries/traps';
 import { readRow } from './readRows';
 import { deleteRow, type Edit, saveRow } from './saveRow';
@@ -73,14 +75,15 @@ function saveStatus(local: LocalData, key: CampaignKey, status: Campaign['status
   const others = readOtherOpenCampaigns(local, campaign).filter(
     ({ id }) => readRow(db, 'campaigns', id) !== null,
   );
-  const closedWith = status === 'closed' ? readClosedWith(local, key.farmId) : null;
+  const closedWith = status === 'closed' ? readClosedWith(local, campaign) : null;
   changeFarm(local, key.farmId, () => {
     for (const other of others) storeCampaign(local, other);
     storeCampaign(local, { ...campaign, status, closedWith });
   });
 }
 
-function readClosedWith({ db, userId }: LocalData, farmId: string): Campaign['closedWith'] {
+function readClosedWith({ db, userId }: LocalData, campaign: Campaign): Campaign['closedWith'] {
+  const { farmId } = campaign;
   const farm = readRow(db, 'farms', farmId);
   if (farm === null) return null;
 
@@ -89,6 +92,7 @@ function readClosedWith({ db, userId }: LocalData, farmId: string): Campaign['cl
   const thresholds = readTraps(db, farmId)
     .map(({ id, threshold }) => ({ trapId: id, threshold }))
     .sort((one, other) => (one.trapId < other.trapId ? -1 : 1));
+  const openingStock = openingsOf(readStock(db, farmId), campaign);
   return {
     schemes: farm.schemes,
     ownerId: ownerAmong(members)?.userId ?? userId,
@@ -99,6 +103,7 @@ function readClosedWith({ db, userId }: LocalData, farmId: string): Campaign['cl
       ropoNumber: advisor.ropoNumber ?? '',
     })),
     thresholds,
+    ...(openingStock.length > 0 && { openingStock }),
     countsFertigationWater: true,
   };
 }

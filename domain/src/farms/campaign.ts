@@ -5,6 +5,7 @@ import { isWithin } from '../values/period';
 import { refuse } from '../values/problems';
 import { farmShape } from './farm';
 import { type Member, ownerAmong } from './member';
+import { openingShape } from './storeItem';
 
 export const campaignYearShape = type('1990 <= number.integer <= 2100');
 
@@ -18,6 +19,8 @@ const closedWithShape = farmShape.pick('schemes').merge({
   thresholds: type({ trapId: 'string', threshold: 'number.integer >= 0' })
     .array()
     .default(() => []),
+  /** Left out where the store had not begun by its first day. */
+  'openingStock?': openingShape.array(),
   /** Left out where it was closed before the water on fertiliser records counted. */
   'countsFertigationWater?': 'true',
 });

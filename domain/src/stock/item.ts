@@ -1,26 +1,14 @@
-import { type } from 'arktype';
-
 import { doseUnitFacts, type Measure, measures } from '../catalogue/doseUnit';
 import type { Product } from '../catalogue/release';
+import type { itemShape } from '../farms/storeItem';
 import { commonFertilisers } from '../records/commonFertilisers';
 import type { FertiliserBody } from '../records/fertiliser';
 import { bareNumber, type NamedProduct } from '../records/sameProduct';
 import { remembered } from '../values/remembered';
-import { foldText, nameShape, shortTextShape } from '../values/text';
+import { foldText } from '../values/text';
 
-const itemKinds = ['product', 'fertiliser', 'basic-substance'] as const;
-export type ItemKind = (typeof itemKinds)[number];
-
-/** Something that a store can hold. It has no row of its own: purchases and counts name it. */
-export const itemShape = type({
-  kind: type.enumerated(...itemKinds),
-  /** The name on the can or the bag. */
-  name: nameShape,
-  /** A product's register number, or the code in FEGA's list of the others. Empty for none. */
-  code: shortTextShape,
-  measure: type.enumerated(...measures),
-});
 export type Item = typeof itemShape.infer;
+export type ItemKind = Item['kind'];
 
 /** What an item is, however it is measured. */
 export type Goods = Omit<Item, 'measure'>;

@@ -1,10 +1,10 @@
 import { type } from 'arktype';
 
+import { itemShape } from '../farms/storeItem';
 import { dayShape } from '../values/day';
 import { positiveDecimalShape } from '../values/decimal';
 import type { Saved } from '../values/saved';
 import { longTextShape, shortTextShape } from '../values/text';
-import { itemShape } from './item';
 
 export const mostLinesPerPurchase = 50;
 

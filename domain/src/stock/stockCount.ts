@@ -1,10 +1,10 @@
 import { type } from 'arktype';
 
+import { itemShape } from '../farms/storeItem';
 import { dayShape } from '../values/day';
 import { decimalShape } from '../values/decimal';
 import { idShape } from '../values/id';
 import type { Saved } from '../values/saved';
-import { itemShape } from './item';
 
 export const mostSeenPerCount = 1000;
 

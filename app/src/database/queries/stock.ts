@@ -1,5 +1,7 @@
+import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import type { FieldRecord } from '@notebook/domain/records/record';
 import type { ItemKind } from '@notebook/domain/stock/item';
+import { stockFrom } from '@notebook/domain/stock/opening';
 import { fromLastCount, type Stock, type StockItem, stockOf } from '@notebook/domain/stock/stock';
 import { groupBy } from '@notebook/domain/values/groupBy';
 
@@ -20,6 +22,16 @@ const wholeLedger = (stocked: StockItem) => stocked;
 /** With each item's whole ledger. A farm with no store costs one query, which reads no record. */
 export function readStock(db: Database, farmId: string): Stock {
   return readLedgers(db, [farmId], everyItem, wholeLedger).get(farmId) ?? [];
+}
+
+/** For a whole book's files. A closed campaign starts from the balances that it was closed with. */
+export function readStockOfBook(db: Database, { farm, campaign, records }: CampaignBook): Stock {
+  if (campaign.status === 'open') return readStock(db, farm.id);
+  return stockFrom(campaign.closedWith?.openingStock ?? [], campaign, {
+    purchases: readOfFarms(db, 'purchases', [farm.id]),
+    counts: readOfFarms(db, 'stock_counts', [farm.id]),
+    records,
+  });
 }
 
 /** One item with its whole ledger. */

@@ -1,5 +1,6 @@
 import type { Measure } from '@notebook/domain/catalogue/doseUnit';
-import { type Goods, type Item, type ItemKind, itemShape } from '@notebook/domain/stock/item';
+import { itemShape } from '@notebook/domain/farms/storeItem';
+import type { Goods, Item, ItemKind } from '@notebook/domain/stock/item';
 import type { PurchaseLine } from '@notebook/domain/stock/purchase';
 import { itemsOf, type Stock } from '@notebook/domain/stock/stock';
 import type { Day } from '@notebook/domain/values/day';

@@ -1,8 +1,9 @@
 import { type Balance, balanceOver } from '@notebook/domain/stock/balance';
 import type { Item } from '@notebook/domain/stock/item';
+import { itemOn } from '@notebook/domain/stock/opening';
 import type { Purchase, PurchaseLine } from '@notebook/domain/stock/purchase';
-import type { Stock, StockItem } from '@notebook/domain/stock/stock';
-import { compareDays, type Day, spanishDate } from '@notebook/domain/values/day';
+import type { Stock } from '@notebook/domain/stock/stock';
+import { compareDays, spanishDate } from '@notebook/domain/values/day';
 import { isWithin, type Period } from '@notebook/domain/values/period';
 import { byName } from '@notebook/domain/values/text';
 
@@ -70,17 +71,6 @@ function balanceTable(holder: ReportColumn<unknown>[], stock: Stock, period: Per
     table,
     `Del ${spanishDate(period.start)} al ${spanishDate(period.end)}. Cada producto cuenta desde su primera compra o recuento.`,
   );
-}
-
-/** As it was last bought or counted by that day, so that a later name changes no past balance. */
-function itemOn({ item, movements }: StockItem, day: Day): Item {
-  const named = movements
-    .filter(({ date }) => date <= day)
-    .flatMap((movement) => {
-      if (movement.kind === 'purchase') return movement.line.item;
-      return movement.kind === 'count' ? movement.count.item : [];
-    });
-  return named.findLast(({ code }) => code !== '') ?? named.at(-1) ?? item;
 }
 
 function purchaseTable(holder: ReportColumn<unknown>[], stock: Stock, period: Period): ReportTable {

@@ -44,15 +44,26 @@ export function packOf(sources: PackSources, limit: PackLimit): Pack {
   const books: Parts<CampaignBook> = [limited(first), ...later.map(limited)];
   const period = { start: first.campaign.start, end: (later.at(-1) ?? first).campaign.end };
 
-  const uses = books.flatMap(({ records }) => records.flatMap(usesOf));
-  const distinct = new Map(uses.map((use) => [JSON.stringify([use.goods, use.measure]), use]));
-  const used = new Set([...distinct.values()].map((use) => itemUsedBy(sources.stock, use)));
-  const stock = sources.stock.filter((stocked) => !books[0].partial || used.has(stocked));
+  const used = itemsUsedIn(books, sources.stock);
+  const stock = stockShownWith(books, sources.stock);
   const bought = stock.flatMap((stocked) => purchasesOf(stocked, period, used.has(stocked)));
 
   const pack = { ...sources, books, wholeBooks: sources.books, period, stock };
   const purchases = [...new Set(bought)];
   return { ...pack, purchases, papers: papersIn({ ...pack, purchases }) };
+}
+
+/** All of it, or for partial notebooks what their records used. */
+export function stockShownWith(books: Parts<CampaignBook>, stock: Stock): Stock {
+  if (!books[0].partial) return stock;
+  const used = itemsUsedIn(books, stock);
+  return stock.filter((stocked) => used.has(stocked));
+}
+
+function itemsUsedIn(books: CampaignBook[], stock: Stock): Set<StockItem | undefined> {
+  const uses = books.flatMap(({ records }) => records.flatMap(usesOf));
+  const distinct = new Map(uses.map((use) => [JSON.stringify([use.goods, use.measure]), use]));
+  return new Set([...distinct.values()].map((use) => itemUsedBy(stock, use)));
 }
 
 const mostPlotsNamed = 4;

@@ -3,6 +3,7 @@ import { mayOpenPaper } from '@notebook/domain/access/rowAccess';
 import type { Api } from '../../../api/client';
 import type { LocalData } from '../../../database/localData';
 import { readOutlinesOfBook } from '../../../database/queries/outlines';
+import { readStockOfBook } from '../../../database/queries/stock';
 import type { JobEnd } from '../../../forms/runInSlices';
 import { writeStoreHtml } from '../../../reports/pdf/writeStoreHtml';
 import { stockTables } from '../../../reports/tables/stockTables';
@@ -12,7 +13,7 @@ import { fileStemOf, pdfFile, slugOf, workbookFile } from '../exportFiles';
 import { readCopyState } from '../readExportState';
 import { traceFile } from '../trace/traceFile';
 import { shareZip } from '../zipFile';
-import type { Pack } from './pack';
+import { type Pack, stockShownWith } from './pack';
 import { createFileReader, pagesOf } from './packPapers';
 import { type Packed, writeIndexHtml } from './writeIndexHtml';
 
@@ -70,14 +71,15 @@ function stemOf({ books }: Pack): string {
   return slugOf(`auditoria ${fileStemOf(book)} ${part}`);
 }
 
-function documentsOf(packer: Packer, { books, trace, stock }: Pack): Document[] {
+function documentsOf(packer: Packer, { books, wholeBooks, trace }: Pack): Document[] {
   const { local, printer } = packer;
   const { farm } = books[0];
   const copy = readCopyState(local, farm.id);
 
-  const ofCampaigns = books.flatMap((book): Document[] => {
+  const ofCampaigns = books.flatMap((book, place): Document[] => {
     const { year } = book.campaign;
-    const store = stockTables(farm, stock, book.campaign);
+    const stock = readStockOfBook(local.db, wholeBooks[place] ?? book);
+    const store = stockTables(farm, stockShownWith(books, stock), book.campaign);
     const balance = {
       holds: `Existencias del almacén y compras de ${year}`,
       make: async () => ({
