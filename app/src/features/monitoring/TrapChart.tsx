@@ -54,6 +54,8 @@ export function TrapChart({ counts }: { counts: TrapCountBody[] }): ReactNode {
           thickness={2}
           maxValue={step * sections}
           noOfSections={sections}
+          // It would write "20.0" while the counts are all alike.
+          showFractionalValues={false}
           yAxisLabelWidth={axisWidth}
           yAxisTextStyle={axisText}
           yAxisThickness={0}
