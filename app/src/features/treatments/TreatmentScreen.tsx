@@ -1,6 +1,7 @@
 import { recordsOfType } from '@notebook/domain/records/record';
 import type { ReactNode } from 'react';
 
+import { useUser } from '../../api/signedIn';
 import { mixDraftOptions } from '../../assistant/mixDraftOptions';
 import { MixStep } from '../../assistant/MixStep';
 import { trailTo } from '../../assistant/steps';
@@ -31,7 +32,7 @@ export function TreatmentScreen({ route }: ScreenPropsOf<'Treatment'>): ReactNod
   const feed = recordsOfType(saved, 'fertiliser').findIndex(({ id }) => id === recordId);
   // Once another phone has applied the recommendation, this form edits that treatment.
   const parameters = { ...route.params, recordId: recordId ?? treatment?.id };
-  const initial = useLiveQuery(startTreatment, parameters, useToday());
+  const initial = useLiveQuery(startTreatment, parameters, useToday(), useUser().id);
 
   const newTitle = t(repeatOf ? 'treatments.repeat' : 'treatments.new');
   const draft = useDraft<TreatmentDraft>({

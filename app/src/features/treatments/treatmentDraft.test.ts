@@ -11,7 +11,7 @@ import {
   saved,
 } from '../../../../test/support/builders';
 import { aProduct } from '../../../../test/support/catalogue';
-import { localDataWith } from '../../../../test/support/localData';
+import { localDataWith, saveRows } from '../../../../test/support/localData';
 import { newRecommendation } from '../../../../test/support/serverFarm';
 import { outsideLine } from '../../assistant/lineChoices';
 import { withReason } from '../../assistant/lineDraft';
@@ -185,6 +185,18 @@ describe('a new treatment’s applicator and machine', () => {
 
   test('are the farm’s only ones the first time', () => {
     expect(startOn(crew)).toMatchObject({ applicatorId: 'applicator', machineId: 'sprayer' });
+  });
+
+  test('are those of the user’s own last treatment, though a workmate has sprayed since', () => {
+    const local = farmWith({ ...crew, records: [aTreatment({ date: '2027-02-01' })] });
+    saveRows(
+      { ...local, userId: 'worker' },
+      { records: [aTreatment({ date: '2027-02-10', applicatorId: 'workmate' })] },
+    );
+
+    expect(startTreatment(local.db, { farmId: 'farm' }, '2027-03-01', 'farmer')).toMatchObject({
+      applicatorId: aTreatment().applicatorId,
+    });
   });
 
   test('are not guessed among several', () => {

@@ -51,6 +51,7 @@ export function startTreatment(
   db: Database,
   parameters: TreatmentParameters,
   today: Day,
+  userId?: string,
 ): TreatmentDraft {
   const { farmId, plotIds, incidentId = null } = parameters;
   const edited = readPass(db, parameters.recordId);
@@ -84,7 +85,9 @@ export function startTreatment(
   }
 
   const lastTreatments = readLastTreatments(db, farmId);
-  const { applicatorId, machineId } = lastTreatments[0] ?? {
+  // Where several people spray, each usually enters their own work.
+  const last = lastTreatments.find(({ authorId }) => authorId === userId) ?? lastTreatments[0];
+  const { applicatorId, machineId } = last ?? {
     applicatorId: readOnlyId(db, farmId, 'people'),
     machineId: readOnlyId(db, farmId, 'machines'),
   };
