@@ -10,10 +10,10 @@ const farms = ['Ana', 'Luis'].map((holderName) =>
   aFarm({ id: holderName, holderName, reaCode: 'ES370000000001', province: 37 }),
 );
 
-async function exported({ year = 2027, format = 'pdf', records = [] }) {
+async function exported({ year = 2027, format = 'pdf', records = [], campaignYear = 2027 }) {
   const db = databaseWith({
     farms,
-    campaigns: farms.map(({ id }) => aCampaign({ farmId: id })),
+    campaigns: farms.map(({ id }) => aCampaign({ farmId: id, year: campaignYear })),
     plots: [aPlot({ farmId: 'Ana', sigpacRef: '37:70:0:0:503:51:1' })],
     records: records.map((record) => ({ ...record, farmId: 'Ana' })),
   });
@@ -61,6 +61,12 @@ describe('a year in which one farm has a record and no campaign row', () => {
       Luis: 'Not exported: it has no campaign 2026.',
     });
   });
+});
+
+test('a year with no entries is exported for a farm that was kept before it', async () => {
+  const { paths } = await exported({ year: 2026, campaignYear: 2025 });
+
+  expect(paths).toEqual(['ana', 'luis'].map((name) => `${name}-la-vega/la-vega-2026-cuaderno.pdf`));
 });
 
 test('a harvest that goes in the SIEX file without its sale is said to', async () => {

@@ -1,3 +1,4 @@
+import { campaignOfYear } from '@notebook/domain/farms/calendar';
 import type { Farm } from '@notebook/domain/farms/farm';
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import { canBeMended } from '@notebook/domain/siex/part';
@@ -6,7 +7,7 @@ import type { Day } from '@notebook/domain/values/day';
 
 import type { LocalData } from '../../database/localData';
 import { readCampaignBook } from '../../database/queries/campaignBooks';
-import { readCampaignsInUse } from '../../database/queries/campaigns';
+import { readCalendar, readCampaignYears } from '../../database/queries/campaigns';
 import { isFarmPartial } from '../../database/queries/farmSyncs';
 import { readOutlinesOfBook } from '../../database/queries/outlines';
 import type { JobEnd } from '../../forms/runInSlices';
@@ -78,9 +79,12 @@ async function exportFarm(
   // A pull may have been under way when the export began.
   if (isFarmPartial(db, farm.id)) return { files: [], text: words.t('exporting.partial') };
 
-  const campaign = readCampaignsInUse(db, farm.id, today).find((used) => used.year === year);
+  // A year with no entries still has a notebook, if the farm was kept before and after it.
+  const years = readCampaignYears(db, farm.id, today);
+  const isKept = Math.min(...years) <= year && year <= Math.max(...years);
+  const campaign = isKept ? campaignOfYear(readCalendar(db, farm.id), year) : null;
   const book = campaign ? readCampaignBook(db, farm.id, campaign.id) : null;
-  if (campaign === undefined || book === null)
+  if (campaign === null || book === null)
     return { files: [], text: words.t('exporting.noCampaign', { year }) };
 
   await rest();
