@@ -27,6 +27,20 @@ const shared = {
   ],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/official-data/'],
   setupFilesAfterEnv: ['<rootDir>/test/support/failOnWarnings.ts'],
+  // React Native's mocks would otherwise keep every screen that was ever drawn.
+  clearMocks: true,
+  // Looking a global up in Jest's sandbox is slow, and Drizzle does it for each part of each query.
+  sandboxInjectedGlobals: [
+    'Object',
+    'Array',
+    'Math',
+    'JSON',
+    'Number',
+    'String',
+    'Map',
+    'Set',
+    'Symbol',
+  ],
 };
 
 /** Screen tests, `.test.tsx`, run once for each phone. */
@@ -44,30 +58,7 @@ const nodeProject = {
   ...shared,
   displayName: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
-  testPathIgnorePatterns: [
-    ...shared.testPathIgnorePatterns,
-    '<rootDir>/test/seasons/',
-    '<rootDir>/test/sync/faults',
-  ],
   transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { platform: 'web', isServer: true } }] },
-};
-
-const randomHistories = {
-  ...shared,
-  transform: nodeProject.transform,
-  // Looking a global up in Jest's sandbox is slow, and Drizzle does it for each part of each query.
-  sandboxInjectedGlobals: [
-    'Object',
-    'Array',
-    'Math',
-    'JSON',
-    'Number',
-    'String',
-    'Date',
-    'Map',
-    'Set',
-    'Symbol',
-  ],
 };
 
 module.exports = {
@@ -76,15 +67,5 @@ module.exports = {
   maxWorkers: Math.min(availableParallelism(), 4),
   // Jest gives a worker half a second to exit, and one with a large heap can take longer.
   workerIdleMemoryLimit: '400MB',
-  projects: [
-    nodeProject,
-    { ...randomHistories, displayName: 'seasons', testMatch: ['<rootDir>/test/seasons/*.test.ts'] },
-    {
-      ...randomHistories,
-      displayName: 'faults',
-      testMatch: ['<rootDir>/test/sync/faults.test.ts'],
-    },
-    phoneProject('ios'),
-    phoneProject('android'),
-  ],
+  projects: [nodeProject, phoneProject('ios'), phoneProject('android')],
 };

@@ -1,3 +1,5 @@
+// Loaded here, so that it unmounts the app after every test of a batch.
+import '@testing-library/react-native';
 import { runInThisContext } from 'node:vm';
 
 // Jest lays nothing out, so the list is told that it has a tall screen to fill.
@@ -18,6 +20,9 @@ jest.mock(
 
 // The server shares these globals with the app, and Expo's decoder reads only UTF-8.
 globalThis.TextDecoder = runInThisContext('TextDecoder');
+
+// React notes a stack for each element that it draws, and Jest makes stacks a hundred calls deep.
+Error.stackTraceLimit = 10;
 
 // The app talks to a real server, so its updates arrive outside `act`, as they do on a phone.
 beforeEach(() => {

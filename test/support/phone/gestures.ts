@@ -31,6 +31,11 @@ export function see(text: string | RegExp) {
   return findOnTop(text, () => screen.queryAllByText(text));
 }
 
+/** Waits until the text has left the screen. */
+export function seeGone(text: string | RegExp) {
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
 async function fire(element, event, ...data) {
   await act(async () => {
     fireEvent(element, event, ...data);

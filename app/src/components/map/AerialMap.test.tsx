@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { aPlot } from '../../../../test/support/builders';
 import { anOutline, spot } from '../../../../test/support/outlines';
 import { openFarm } from '../../../../test/support/phone/app';
-import { see, seeMap, tap } from '../../../../test/support/phone/gestures';
+import { see, seeGone, seeMap, tap } from '../../../../test/support/phone/gestures';
 
 const loading = 'Loading the map…';
 const offline = 'No connection. Only saved pictures show.';
@@ -21,7 +21,7 @@ test('the map says that it is loading until its first pictures have come', async
 
   fireEvent(screen.getByTestId('map'), 'message', { type: 'wanted', layer: 'picture', tile });
 
-  await waitFor(() => expect(screen.queryByText(loading) === null).toBe(true));
+  await seeGone(loading);
   expect(map.messages.at(-1)).toMatchObject({ type: 'picture', tile });
 });
 
@@ -35,7 +35,7 @@ test('with no signal the plots are drawn, and their picture follows when it is b
 
   act(() => phone.network.goOnline());
 
-  await waitFor(() => expect(screen.queryByText(offline) === null).toBe(true));
+  await seeGone(offline);
   expect(map.messages.at(-1)).toMatchObject({ type: 'picture', tile });
   expect(phone.mapFiles.list()).toHaveLength(1);
 });

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { anIrrigation } from '../../../../test/support/builders';
 import { launch, openFarm, rowsOn, seed, signedInPhone } from '../../../../test/support/phone/app';
-import { fill, see, tap } from '../../../../test/support/phone/gestures';
+import { fill, see, seeGone, tap } from '../../../../test/support/phone/gestures';
 import {
   advisorProfile,
   launchOnFarm,
@@ -77,7 +77,7 @@ test('a hand-over is read by both sides, and the old owner is told of it', async
   launch(advisor);
   await see('You stay on as advisor.');
   await tap('Got it');
-  await waitFor(() => expect(screen.queryByText('You stay on as advisor.')).toBeNull());
+  await seeGone('You stay on as advisor.');
 });
 
 test('a mistyped code says what a code is like', async () => {
@@ -94,7 +94,7 @@ test('a cancelled code says so', async () => {
   for (const name of ['Farm', 'Who has access', 'Invite a worker']) await tap(name);
   const code = await shownCode();
   await tap('Cancel the code');
-  await waitFor(() => expect(screen.queryByText(code)).toBeNull());
+  await seeGone(code);
 
   launch(await signedInPhone({ server: farmer.server, email: 'worker@example.com' }));
   await tap('Link a farm with a code');

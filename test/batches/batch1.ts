@@ -1,0 +1,3 @@
+import { runBatch } from './runBatch';
+
+runBatch(1, 4);
