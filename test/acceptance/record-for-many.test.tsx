@@ -8,7 +8,7 @@ import { members } from '../../server/src/database/tables/farmStates';
 import { aProductLine, aTreatment } from '../support/builders';
 import { aRecommendation } from '../support/fieldBuilders';
 import { launch, rowsOn, seed } from '../support/phone/app';
-import { countTaps, fill, pickDay, see, tap } from '../support/phone/gestures';
+import { countTaps, fill, pickDay, see, tap, tapEach } from '../support/phone/gestures';
 import { clientFarms, linkedPhones, syncUnseen } from '../support/phone/journeys';
 
 async function advisorOf(plantings) {
@@ -16,10 +16,6 @@ async function advisorOf(plantings) {
   advisor.network.goOffline();
   launch(advisor);
   return advisor;
-}
-
-async function tapEach(...names) {
-  for (const name of names) await tap(name);
 }
 
 async function enterTreatment() {

@@ -1,7 +1,6 @@
 import { plotsOf } from '@notebook/domain/records/envelope';
 import { type } from 'arktype';
 
-import { recordModels } from '../../app/src/features/records/model/recordModels';
 import {
   bodyFrom,
   followChanges,
@@ -11,6 +10,7 @@ import {
 import { fieldErrorsOf } from '../../app/src/forms/fieldErrors';
 import { wordsIn } from '../../app/src/i18n/useWords';
 import { aFarm, aPlot } from './builders';
+import { recordModels } from './recordModels';
 
 /**
  * Opens a record's form with no screen, makes each change in turn and saves. `action` is `new`, which

@@ -2,7 +2,15 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { aCampaign, anIrrigation, aPlot, aTreatment, saved } from '../../../test/support/builders';
 import { openFarm, rowsOn, seed } from '../../../test/support/phone/app';
-import { fill, goBack, pickDay, see, shownText, tap } from '../../../test/support/phone/gestures';
+import {
+  fill,
+  goBack,
+  pickDay,
+  see,
+  shownText,
+  tap,
+  tapEach,
+} from '../../../test/support/phone/gestures';
 import {
   launchOnFarm,
   linkedPhones,
@@ -15,10 +23,6 @@ import { newRecommendation } from '../../../test/support/serverFarm';
 import { openLocalData } from '../database/localData';
 import { readRow } from '../database/readRows';
 import { deleteRow } from '../database/saveRow';
-
-async function tapEach(...names) {
-  for (const name of names) await tap(name);
-}
 
 async function draftsOffered(phone) {
   await launchOnFarm(phone);

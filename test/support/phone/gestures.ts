@@ -51,6 +51,10 @@ export async function tap(name: string | RegExp) {
   await press(control);
 }
 
+export async function tapEach(...names: (string | RegExp)[]) {
+  for (const name of names) await tap(name);
+}
+
 /** For one of several controls with the same name. */
 export async function press(control) {
   taps += 1;

@@ -5,7 +5,7 @@ import { setRole } from '../../../../server/src/database/queries/members';
 import { aPerson, saved } from '../../../../test/support/builders';
 import { aPaper, newPdf } from '../../../../test/support/papers';
 import { openFarm, rowsOn, seed } from '../../../../test/support/phone/app';
-import { see, tap } from '../../../../test/support/phone/gestures';
+import { see, tap, tapEach } from '../../../../test/support/phone/gestures';
 import {
   launchOnFarm,
   linkedPhones,
@@ -13,10 +13,6 @@ import {
   syncUnseen,
 } from '../../../../test/support/phone/journeys';
 import { anAnalysis } from '../../../../test/support/recordBuilders';
-
-async function tapEach(...names) {
-  for (const name of names) await tap(name);
-}
 
 async function save() {
   await waitFor(() => expect(screen.getByLabelText('Save')).toBeEnabled());

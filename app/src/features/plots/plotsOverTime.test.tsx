@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { aCampaign, aFertiliser, aPlot } from '../../../../test/support/builders';
 import { launch, openFarm, rowsOn, seed } from '../../../../test/support/phone/app';
-import { fill, pickDay, see, tap } from '../../../../test/support/phone/gestures';
+import { fill, pickDay, see, tap, tapEach } from '../../../../test/support/phone/gestures';
 import {
   launchOnFarm,
   linkedPhones,
@@ -15,10 +15,6 @@ const dressed = {
   plots: [aPlot({ planting: { areaHa: '4' } })],
   records: [aFertiliser({ areaHa: '4', dose: '800' })],
 };
-
-async function tapEach(...names) {
-  for (const name of names) await tap(name);
-}
 
 async function halveNorth() {
   await tapEach('Soft wheat · 4 ha', 'Edit plot');

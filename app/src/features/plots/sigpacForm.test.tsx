@@ -2,7 +2,7 @@ import { districtEnclosures, districtMunicipality } from '../../../../dev/distri
 import { aPlot } from '../../../../test/support/builders';
 import { aRelease, installCatalogue } from '../../../../test/support/catalogue';
 import { launch, openFarm, rowsOn, signedInPhone } from '../../../../test/support/phone/app';
-import { countTaps, fill, see, tap } from '../../../../test/support/phone/gestures';
+import { countTaps, fill, see, tap, tapEach } from '../../../../test/support/phone/gestures';
 
 const numbers = 'SIGPAC polygon/parcel/enclosure';
 const neighbour = aPlot({ sigpacRef: '23:60:0:0:99:1:1' });
@@ -16,10 +16,6 @@ async function openWith(plots, { isOffline = false } = {}) {
   await installCatalogue(phone, aRelease({ municipalities: [districtMunicipality] }));
   if (isOffline) phone.network.goOffline();
   return openFarm({ plots }, phone);
-}
-
-async function tapEach(...names) {
-  for (const name of names) await tap(name);
 }
 
 async function chooseBarley() {

@@ -1,6 +1,6 @@
 import { anIncident, aRecommendation } from '../../../../test/support/fieldBuilders';
 import { launch, rowsOn, seed } from '../../../../test/support/phone/app';
-import { fill, pickDay, see, tap } from '../../../../test/support/phone/gestures';
+import { fill, pickDay, see, tap, tapEach } from '../../../../test/support/phone/gestures';
 import {
   clientFarms,
   linkedPhones,
@@ -8,10 +8,6 @@ import {
   syncUnseen,
   threePlots,
 } from '../../../../test/support/phone/journeys';
-
-async function tapEach(...names) {
-  for (const name of names) await tap(name);
-}
 
 test('one sent to many with no signal says so, is followed as one, and is withdrawn once', async () => {
   const { advisor } = await linkedPhones(clientFarms([{}, {}]));

@@ -1,7 +1,7 @@
 import { aUse } from '../../../../test/support/builders';
 import { aProduct } from '../../../../test/support/catalogue';
 import { rowsOn } from '../../../../test/support/phone/app';
-import { fill, goBack, shownText, tap } from '../../../../test/support/phone/gestures';
+import { fill, goBack, shownText, tap, tapEach } from '../../../../test/support/phone/gestures';
 import { openFarmWithCatalogue, startRecord } from '../../../../test/support/phone/journeys';
 
 const products = [
@@ -11,10 +11,6 @@ const products = [
     uses: [aUse(), aUse({ pest: 'thrips', safetyDays: 28 }), aUse({ pest: 'rust' })],
   }),
 ];
-
-async function tapEach(...names) {
-  for (const name of names) await tap(name);
-}
 
 async function startTreatment() {
   const phone = await openFarmWithCatalogue({ products });

@@ -2,17 +2,20 @@ import { screen } from '@testing-library/react-native';
 
 import { aMachine, aPlot, aTreatment } from '../../../../test/support/builders';
 import { rowsOn } from '../../../../test/support/phone/app';
-import { fill, goBack, pickDay, shownText, tap } from '../../../../test/support/phone/gestures';
+import {
+  fill,
+  goBack,
+  pickDay,
+  shownText,
+  tap,
+  tapEach,
+} from '../../../../test/support/phone/gestures';
 import {
   openFarmWithCatalogue,
   startRecord,
   typeDose,
 } from '../../../../test/support/phone/journeys';
 import { wordsIn } from '../../i18n/useWords';
-
-async function tapEach(...names) {
-  for (const name of names) await tap(name);
-}
 
 test('going back as far as the search does not cost what was typed for the product', async () => {
   const phone = await openFarmWithCatalogue();
