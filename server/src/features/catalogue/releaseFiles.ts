@@ -49,12 +49,15 @@ export function writeRelease(folder: string, release: Release): void {
 }
 
 /** A product at a time: as one string, a real release takes some 350 MB to write. */
-function* jsonPiecesOf({ products, ...rest }: Release): Generator<string> {
-  yield `${JSON.stringify(rest).slice(0, -1)},"products":[`;
-  for (const [index, product] of products.entries()) {
+function* jsonPiecesOf(release: Release): Generator<string> {
+  const [before = '', after = ''] = JSON.stringify({ ...release, products: [] }).split(
+    '"products":[]',
+  );
+  yield `${before}"products":[`;
+  for (const [index, product] of release.products.entries()) {
     yield `${index > 0 ? ',' : ''}${JSON.stringify(product)}`;
   }
-  yield ']}';
+  yield `]${after}`;
 }
 
 function parseRelease(text: string, version: Day): Release {
