@@ -10,6 +10,7 @@ import { applicationText, furtherLimitsOf, mostApplicationsText } from '../descr
 import { safetyText } from '../describe/limitWords';
 import { describeAmount, fact, joinParts } from '../describe/recordWords';
 import { listCrops } from '../describe/treatmentWords';
+import { useAttempt } from '../forms/useAttempt';
 import { useWords } from '../i18n/useWords';
 import { useServices } from '../services/services';
 import { Button } from '../ui/Button';
@@ -77,6 +78,7 @@ export function LabelFacts({ line, around, crops = [], showsProduct = true }: Pr
 function ProductConditions({ regNo }: { regNo: string }): ReactNode {
   const { t } = useWords();
   const { links } = useServices();
+  const attempt = useAttempt();
   const catalogue = useCatalogue();
   const { conditions, sheetUrl } = (catalogue && readProduct(catalogue.db, regNo)) ?? {};
 
@@ -87,7 +89,7 @@ function ProductConditions({ regNo }: { regNo: string }): ReactNode {
         <Button
           icon="open-in-new"
           label={t('assistant.sheet')}
-          onPress={() => links.openInBrowser(sheetUrl)}
+          onPress={() => attempt(() => links.openInBrowser(sheetUrl))}
         />
       )}
     </>

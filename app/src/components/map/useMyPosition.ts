@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import type { Fix } from '../../services/location';
 import { useServices } from '../../services/services';
@@ -8,6 +9,7 @@ import { useOverlays } from '../../ui/Overlays';
 /** Call `locate` on a tap. When it answers null, the user has been told why. */
 export function useMyPosition(): { isLocating: boolean; locate(): Promise<Fix | null> } {
   const { location, links } = useServices();
+  const attempt = useAttempt();
   const { confirm, toast } = useOverlays();
   const { t } = useWords();
   const [isLocating, setIsLocating] = useState(false);
@@ -18,7 +20,7 @@ export function useMyPosition(): { isLocating: boolean; locate(): Promise<Fix | 
       text: t('aerialMap.refused.text'),
       agreeLabel: t('aerialMap.refused.openSettings'),
     });
-    if (agreed) await links.openPhoneSettings();
+    if (agreed) await attempt(links.openPhoneSettings);
   }
 
   async function locate(): Promise<Fix | null> {

@@ -6,6 +6,7 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { type PhotoEdits, readEntryPhotos } from '../../database/queries/photos';
 import { useFarmQuery } from '../../database/useLiveQuery';
+import { useAttempt } from '../../forms/useAttempt';
 import { usePhotoPicking } from '../../forms/usePhotoPicking';
 import type { BoundField } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
@@ -30,6 +31,7 @@ export function PhotoField(props: Props): ReactNode {
   const { farmId, subjectId, value, onChange, ofPaper = false } = props;
   const { t } = useWords();
   const { links } = useServices();
+  const attempt = useAttempt();
   const kept = useFarmQuery(readEntryPhotos, farmId, subjectId).filter(
     ({ id }) => !value.removedIds.includes(id),
   );
@@ -92,7 +94,9 @@ export function PhotoField(props: Props): ReactNode {
         <Notice
           tone="warning"
           text={t('photos.denied')}
-          actions={[{ label: t('photos.openSettings'), onPress: links.openPhoneSettings }]}
+          actions={[
+            { label: t('photos.openSettings'), onPress: () => attempt(links.openPhoneSettings) },
+          ]}
         />
       )}
     </FieldFrame>

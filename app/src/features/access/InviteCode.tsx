@@ -3,6 +3,7 @@ import { dayOf } from '@notebook/domain/values/day';
 import type { ReactNode } from 'react';
 
 import { useApi } from '../../api/signedIn';
+import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
@@ -15,6 +16,7 @@ export function InviteCode({ farmName, invite, isCancelling, onCancel }: Props):
   const { t, format } = useWords();
   const { serverUrl } = useApi();
   const { shareSheet } = useServices();
+  const attempt = useAttempt();
   const { code, kind, expiresAt } = invite;
   const day = format.dayAndMonth(dayOf(new Date(expiresAt)));
   const until = invite.until === null ? '' : format.day(invite.until);
@@ -35,7 +37,7 @@ export function InviteCode({ farmName, invite, isCancelling, onCancel }: Props):
         kind="main"
         icon="share-variant-outline"
         label={t('access.shareCode')}
-        onPress={() => shareSheet.shareText(text)}
+        onPress={() => attempt(() => shareSheet.shareText(text))}
       />
       <Button
         kind="plain"

@@ -9,6 +9,7 @@ import {
   linkedPhones,
   syncUnseen,
 } from '../../../../test/support/phone/journeys';
+import { wordsIn } from '../../i18n/useWords';
 
 async function openAccess(phone) {
   await launchOnFarm(phone);
@@ -87,6 +88,16 @@ test('a mistyped code says what a code is like', async () => {
   await enter('BCD-EFGH-JKMN');
 
   expect(await see(/A code has 12 letters and numbers/)).toBeOnTheScreen();
+});
+
+test('a code that cannot be shared is said to have failed', async () => {
+  const farmer = await openFarm();
+  farmer.shareSheet.shareText.mockRejectedValue(new Error('No share sheet'));
+
+  for (const name of ['Farm', 'Who has access', 'Invite a worker']) await tap(name);
+  await tap(wordsIn.en.t('access.shareCode'));
+
+  expect(await see(wordsIn.en.t('common.failed'))).toBeOnTheScreen();
 });
 
 test('a cancelled code says so', async () => {

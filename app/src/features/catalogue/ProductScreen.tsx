@@ -14,6 +14,7 @@ import { UseTerms } from '../../components/catalogue/UseTerms';
 import { GoneScreen } from '../../components/GoneScreen';
 import { dosesText } from '../../describe/offerWords';
 import { joinParts } from '../../describe/recordWords';
+import { useAttempt } from '../../forms/useAttempt';
 import { useWords, type Words } from '../../i18n/useWords';
 import type { Routes, ScreenPropsOf } from '../../routes';
 import { useServices } from '../../services/services';
@@ -50,6 +51,7 @@ function ProductPage({ product, version, name, growing, farmId, plotId }: Props)
   const words = useWords();
   const { t } = words;
   const { links } = useServices();
+  const attempt = useAttempt();
   const { regNo, sheetUrl } = product;
   const open = product.uses.filter((use) => growing && appliesTo(use, growing));
   const [showsAll, setShowsAll] = useState(open.length === 0);
@@ -73,7 +75,7 @@ function ProductPage({ product, version, name, growing, farmId, plotId }: Props)
           <Button
             icon="open-in-new"
             label={t('assistant.sheet')}
-            onPress={() => links.openInBrowser(sheetUrl)}
+            onPress={() => attempt(() => links.openInBrowser(sheetUrl))}
           />
         )
       }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useServerUrl } from '../../api/signedIn';
+import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import { type ScreenPropsOf, tutorialIds } from '../../routes';
 import { useServices } from '../../services/services';
@@ -13,6 +14,7 @@ import { Section } from '../../ui/Section';
 export function HelpScreen({ navigation: { navigate } }: ScreenPropsOf<'Help'>): ReactNode {
   const { t, language } = useWords();
   const { links } = useServices();
+  const attempt = useAttempt();
   const historyUrl = `${useServerUrl()}/catalogue/history?language=${language}`;
 
   return (
@@ -46,7 +48,7 @@ export function HelpScreen({ navigation: { navigate } }: ScreenPropsOf<'Help'>):
             icon="history"
             title={t('help.history')}
             end={<Icon name="open-in-new" />}
-            onPress={() => links.openInBrowser(historyUrl)}
+            onPress={() => attempt(() => links.openInBrowser(historyUrl))}
           />
         </RowGroup>
       </Section>

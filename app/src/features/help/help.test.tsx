@@ -10,6 +10,7 @@ import {
 import { launch, signedInPhone } from '../../../../test/support/phone/app';
 import { fill, see, shownText, tap } from '../../../../test/support/phone/gestures';
 import { linkedPhones } from '../../../../test/support/phone/journeys';
+import { wordsIn } from '../../i18n/useWords';
 
 async function openHelp() {
   const phone = await signedInPhone();
@@ -62,6 +63,15 @@ test('the catalogue’s history opens in the browser', async () => {
   expect(phone.links.openInBrowser).toHaveBeenCalledWith(
     `${phone.server.url}/catalogue/history?language=en`,
   );
+});
+
+test('a browser that fails to open is said to', async () => {
+  const phone = await openHelp();
+  phone.links.openInBrowser.mockRejectedValue(new Error('No browser'));
+
+  await tap('History of catalogue changes');
+
+  expect(await see(wordsIn.en.t('common.failed'))).toBeOnTheScreen();
 });
 
 test('after an update, only changes to the products that the farm used are listed', async () => {

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { useApi } from '../../api/signedIn';
+import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import { Notice } from '../../ui/Notice';
@@ -11,6 +12,7 @@ import { registerForPush } from './pushToken';
 export function AlertSettings(): ReactNode {
   const { t } = useWords();
   const { push, links } = useServices();
+  const attempt = useAttempt();
   const api = useApi();
   const {
     data: state = 'unavailable',
@@ -33,7 +35,11 @@ export function AlertSettings(): ReactNode {
         tone={state === 'on' ? 'good' : 'neutral'}
         icon={state === 'on' ? 'bell-ring-outline' : 'bell-off-outline'}
         text={isPending ? t('common.loading') : t(`messages.push.${state}`)}
-        actions={state === 'denied' ? [{ label: t('messages.turnOn'), onPress: turnOn }] : []}
+        actions={
+          state === 'denied'
+            ? [{ label: t('messages.turnOn'), onPress: () => attempt(turnOn) }]
+            : []
+        }
       />
     </Section>
   );

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { useApi } from '../../api/signedIn';
 import { FailureNotice } from '../../components/FailureNotice';
+import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
@@ -18,6 +19,7 @@ export function TeamCode({ team }: { team: Team }): ReactNode {
   const { t, format } = useWords();
   const { serverUrl } = useApi();
   const { shareSheet } = useServices();
+  const attempt = useAttempt();
   const call = useMutation({ mutationFn: useSendToTeam() });
 
   if (team.people.length >= mostColleagues)
@@ -59,7 +61,7 @@ export function TeamCode({ team }: { team: Team }): ReactNode {
       <Button
         icon="share-variant-outline"
         label={t('teams.sendCode')}
-        onPress={() => shareSheet.shareText(message)}
+        onPress={() => attempt(() => shareSheet.shareText(message))}
       />
       <Button
         danger
