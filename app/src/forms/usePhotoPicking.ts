@@ -2,7 +2,7 @@ import { mostBytesPerPhoto } from '@notebook/domain/api/photos';
 import { isPdf, pdfType } from '@notebook/domain/photos/pdf';
 import { longestPdfName } from '@notebook/domain/photos/photo';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { PhotoEdits } from '../database/queries/photos';
 import type { PickedPicture } from '../services/photos';
@@ -24,6 +24,11 @@ export function usePhotoPicking({
 }: Options): UseMutationResult<Outcome, Error, Source> {
   const { camera, documentPicker, photoFiles } = useServices();
   const [wasKilledWhilePicking] = useState(value.isPicking);
+  // A photo may be removed while others are being compressed.
+  const latest = useRef(value);
+  useEffect(() => {
+    latest.current = value;
+  }, [value]);
 
   async function pick(source: Source): Promise<Picked> {
     if (source === 'pending') return { pictures: await camera.takePending() };
@@ -65,12 +70,13 @@ export function usePhotoPicking({
     async mutationFn(source: Source) {
       // This also writes the draft, before the camera can cost the app its life.
       onChange({ ...value, isPicking: true });
-      const added = [...value.added];
-      const onKept: OnKept = (file) => added.push(file);
+      const kept: PhotoEdits['added'] = [];
+      const onKept: OnKept = (file) => kept.push(file);
       try {
         return await (source === 'pdf' ? addPdf(onKept) : addPictures(source, onKept));
       } finally {
-        onChange({ ...value, added, isPicking: false });
+        const edits = latest.current;
+        onChange({ ...edits, added: [...edits.added, ...kept], isPicking: false });
       }
     },
   });

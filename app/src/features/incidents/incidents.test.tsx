@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { saved } from '../../../../test/support/builders';
 import { anIncident } from '../../../../test/support/fieldBuilders';
@@ -95,6 +95,24 @@ describe('photos', () => {
 
     await see('The photo could not be added. Try again.');
     expect(screen.getByLabelText('Photo 1')).toBeOnTheScreen();
+  });
+
+  test('one that is removed while the next is compressed stays removed', async () => {
+    const phone = await openFarm();
+    await startIncident();
+    await takePhoto();
+    const next = { bytes: newPhoto().bytes, width: 800, height: 600 };
+    let finish;
+    jest
+      .spyOn(phone.camera, 'compress')
+      .mockReturnValue(new Promise((resolve) => (finish = resolve)));
+
+    for (const name of ['Take photo', 'Photo 1', 'Remove photo']) await tap(name);
+    await act(async () => finish(next));
+    await waitFor(() => expect(screen.getByLabelText('Save')).toBeEnabled());
+    await tap('Save');
+
+    expect(rowsOn(phone, 'photos')).toMatchObject([{ width: 800 }]);
   });
 
   test('a denied camera falls back to the gallery', async () => {
