@@ -1,4 +1,4 @@
-import { isClosedOn } from '@notebook/domain/farms/calendar';
+import { findCampaign, isClosedOn } from '@notebook/domain/farms/calendar';
 import type { TableName } from '@notebook/domain/rows/tables';
 import { useNavigation } from '@react-navigation/native';
 
@@ -10,37 +10,47 @@ import type { RowKey } from '../../database/versions';
 import { useOpenRecordForm } from '../records/useOpenRecordForm';
 
 type Place = RowKey & { farmId: string };
+type OpenForm = () => void;
 
-/** Opens a row's form, for a list that holds rows of any table. */
-export function useEditRow(): (place: Place) => void {
+/** What opens a row's form, for a list that holds rows of any table. Null where it has none. */
+export function useEditRow({ farmId, table, rowId }: Place): OpenForm | null {
   const { navigate } = useNavigation();
   const { db } = useLocalData();
   const openRecordForm = useOpenRecordForm();
 
-  function editRecord({ farmId, rowId: recordId }: Place): void {
-    const record = leadingPartOf(db, readJob(db, recordId)) ?? null;
+  function editRecord(): void {
+    const record = leadingPartOf(db, readJob(db, rowId)) ?? null;
     const isEditable = record !== null && !isClosedOn(readCalendar(db, farmId), record.date);
     // One that the server refused must be editable even so, to be moved out of a closed campaign.
     if (isEditable || record?.syncState === 'local')
       openRecordForm(record.type, { farmId, recordId: record.id });
-    else navigate('RecordDetail', { recordId });
+    else navigate('RecordDetail', { recordId: rowId });
   }
 
-  return (place) => {
-    const { farmId, table, rowId } = place;
-    const forms: Partial<Record<TableName, () => void>> = {
-      records: () => editRecord(place),
-      farms: () => navigate('FarmForm', { farmId }),
-      plots: () => navigate('PlotForm', { farmId, plotId: rowId }),
-      people: () => navigate('PersonForm', { farmId, personId: rowId }),
-      machines: () => navigate('MachineForm', { farmId, machineId: rowId }),
-      incidents: () => navigate('IncidentForm', { farmId, incidentId: rowId }),
-      papers: () => navigate('PaperForm', { farmId, paperId: rowId }),
-      purchases: () => navigate('PurchaseForm', { farmId, purchaseId: rowId }),
-      stock_counts: () => navigate('StoreCountForm', { farmId, countId: rowId }),
-      traps: () => navigate('TrapForm', { farmId, trapId: rowId }),
-    };
-    const open = forms[table] ?? (() => navigate('FarmHome', { farmId }));
-    open();
+  const isOpen = () => findCampaign(readCalendar(db, farmId), rowId)?.status === 'open';
+  const forms: Record<TableName, OpenForm | null> = {
+    records: editRecord,
+    farms: () => navigate('FarmForm', { farmId }),
+    plots: () => navigate('PlotForm', { farmId, plotId: rowId }),
+    // A closed one is reopened in the list first.
+    campaigns: () =>
+      navigate(isOpen() ? 'CampaignForm' : 'CampaignList', { farmId, campaignId: rowId }),
+    people: () => navigate('PersonForm', { farmId, personId: rowId }),
+    machines: () => navigate('MachineForm', { farmId, machineId: rowId }),
+    recipes: () => navigate('RecipeForm', { farmId, recipeId: rowId }),
+    incidents: () => navigate('IncidentForm', { farmId, incidentId: rowId }),
+    papers: () => navigate('PaperForm', { farmId, paperId: rowId }),
+    purchases: () => navigate('PurchaseForm', { farmId, purchaseId: rowId }),
+    stock_counts: () => navigate('StoreCountForm', { farmId, countId: rowId }),
+    traps: () => navigate('TrapForm', { farmId, trapId: rowId }),
+    messages: null,
+    outlines: null,
+    photos: null,
+    plot_groups: null,
+    read_markers: null,
+    recommendations: null,
+    signatures: null,
+    trap_counts: null,
   };
+  return forms[table];
 }

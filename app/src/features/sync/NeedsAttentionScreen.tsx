@@ -97,7 +97,7 @@ function StuckChange({ work, change }: { work: StuckWork; change: OutboxChange }
   const words = useWords();
   const { t } = words;
   const { navigate } = useNavigation();
-  const editRow = useEditRow();
+  const edit = useEditRow(change);
   const { share, adopt, discard, canAdopt } = useDecisions(work);
   const obstacle = useFarmQuery(isFarmLost, change.farmId) ? null : change.obstacle;
   const isUnclaimed = obstacle?.kind === 'unclaimed';
@@ -124,8 +124,8 @@ function StuckChange({ work, change }: { work: StuckWork; change: OutboxChange }
         ) : (
           <Wrap>
             {canAdopt && <Chip label={t('sync.adopt')} onPress={adopt} />}
-            {obstacle?.kind === 'refused' && !sides.mine.deleted && mayEdit && (
-              <Chip label={t('common.edit')} onPress={() => editRow(change)} />
+            {obstacle?.kind === 'refused' && !sides.mine.deleted && mayEdit && edit && (
+              <Chip label={t('common.edit')} onPress={edit} />
             )}
             <Chip label={t('common.share')} onPress={share} />
             <Chip label={t('common.discard')} onPress={discard} />

@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 
 import {
+  aCampaign,
   aMachine,
   anIrrigation,
   aPerson,
@@ -9,6 +10,8 @@ import {
   aTreatment,
   saved,
 } from '../../../../test/support/builders';
+import { aRecipe } from '../../../../test/support/fertigation';
+import { aMessage } from '../../../../test/support/fieldBuilders';
 import { launch, rowsOn, seed } from '../../../../test/support/phone/app';
 import { see, shownText, tap } from '../../../../test/support/phone/gestures';
 import {
@@ -20,6 +23,7 @@ import {
 import { newPhoto } from '../../../../test/support/serverFarm';
 import { openLocalData } from '../../database/localData';
 import { updateRow } from '../../database/saveRow';
+import { wordsIn } from '../../i18n/useWords';
 
 async function addPhoto(phone) {
   const photo = newPhoto('record');
@@ -150,6 +154,32 @@ test('a record over the quota waits with its reason', async () => {
 
   await see(/has reached its limit on this server/);
   expect(rowsOn(farmer, 'records')).toHaveLength(1);
+});
+
+async function reviewRefused(rows) {
+  const { server, farmer } = await linkedPhones();
+  server.settings.quotas.changes = 1;
+  seed(farmer, rows);
+  launch(farmer);
+  await tap('Review');
+  await see(/has reached its limit on this server/);
+}
+
+test.each([
+  ['recipe', { recipes: [aRecipe()] }, wordsIn.en.t('fertigation.recipeName')],
+  ['campaign', { campaigns: [aCampaign({ year: 2028 })] }, wordsIn.en.t('campaigns.start')],
+])('“Edit” on a refused %s opens its form', async (_, rows, label) => {
+  await reviewRefused(rows);
+
+  await tap('Edit');
+
+  expect(await see(label)).toBeOnTheScreen();
+});
+
+test('a refused row that has no form is offered no “Edit”', async () => {
+  await reviewRefused({ messages: [aMessage()] });
+
+  expect(shownText()).not.toMatch('Edit');
 });
 
 test('a photo over the quota is explained, and not as a fault of the server', async () => {
