@@ -5,6 +5,7 @@ import {
   machineRegisters,
   machineShape,
 } from '@notebook/domain/farms/machine';
+import { slipsInMachine } from '@notebook/domain/slips/slipsInMachine';
 import type { Day } from '@notebook/domain/values/day';
 import { bodyOf } from '@notebook/domain/values/saved';
 import type { ReactNode } from 'react';
@@ -18,9 +19,11 @@ import { saveRow } from '../../database/saveRow';
 import { useFarmQuery, useRow } from '../../database/useLiveQuery';
 import { FormScreen } from '../../forms/FormScreen';
 import { type Form, useForm } from '../../forms/useForm';
+import { useSlips } from '../../forms/useSlips';
 import type { BoundField, ValuesOf } from '../../forms/values';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
+import { useToday } from '../../services/useToday';
 import { IconButton } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { ChoiceField } from '../../ui/fields/ChoiceField';
@@ -41,6 +44,8 @@ export function MachineFormScreen({ route }: ScreenPropsOf<'MachineForm'>): Reac
   const { farmId, machineId } = route.params;
   const { t } = useWords();
   const local = useLocalData();
+  const today = useToday();
+  const confirmSlips = useSlips();
   const machine = useRow('machines', machineId);
   const isArchived = useFarmQuery(readArchivedIds, farmId, 'machines').some(
     (id) => id === machineId,
@@ -52,6 +57,7 @@ export function MachineFormScreen({ route }: ScreenPropsOf<'MachineForm'>): Reac
     subject: { table: 'machines', id: machineId },
     initial: { ...(machine ? bodyOf(machine) : blankMachine), paper: noPhotoEdits },
     shape: ({ paper, ...body }) => machineShape(body),
+    ask: async (body) => ((await confirmSlips(slipsInMachine(body, machine, today))) ? body : null),
     save(body, baseRevision) {
       const id = saveRow(local, 'machines', {
         farmId,

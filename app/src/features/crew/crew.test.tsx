@@ -38,6 +38,16 @@ test('a machine’s inspections are kept in order of date', async () => {
   expect(rowsOn(phone, 'machines')[0].inspections).toEqual(['2024-02-01', '2027-02-01']);
 });
 
+test('an inspection that has not come yet is asked about', async () => {
+  await openCrew({ machines: [aMachine()] });
+
+  await tap('Boom sprayer');
+  await pickDay('Add an inspection', '2030-02-01');
+  await tap('Save');
+
+  expect(await see('1 Feb 2030 has not come yet.')).toBeOnTheScreen();
+});
+
 test('a person whom a record names cannot be deleted', async () => {
   const person = aPerson({ name: 'Tractor driver' });
   await openCrew({ people: [person], records: [aTreatment({ applicatorId: person.id })] });
