@@ -55,7 +55,7 @@ function framesOf({ stack = '', message }: Error): string[] {
 /** The words of the server's routes. Any other part of a path is taken for an id. */
 const routeWords =
   `accept advisors advisors-reviewed alerts auth boundaries cancel catalogue changes
-  code deleted-farms enclosure-details enclosures farms guests invites join latest leave map me people
+  code deleted-farms enclosure-details enclosures farms guests health history invites join latest leave map me people
   photos pictures plot-lists preview push-token request-code share sign-out sign-out-others
   support-requests team teams undelete unshare verify`.split(/\s+/);
 
