@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { aTreatment, saved } from '../../../../test/support/builders';
 import { launch, rowsOn, seed } from '../../../../test/support/phone/app';
@@ -58,6 +58,38 @@ test('one for every client with a crop is scaled to each, and says which plots a
     { farmId: 'client-1', lines: [{ totalProduct: '3' }] },
     { farmId: 'client-2', lines: [{ totalProduct: '15' }] },
   ]);
+});
+
+/** Makes each farm take a whole slice, and holds the rest after the first until Stop is tapped. */
+async function sendAndStop() {
+  let time = performance.now();
+  const clock = jest.spyOn(performance, 'now').mockImplementation(() => (time += 100));
+  const held = [];
+  const wait = setTimeout;
+  const timers = jest
+    .spyOn(globalThis, 'setTimeout')
+    .mockImplementation((goOn, delay) => (delay === 0 ? held.push(goOn) : wait(goOn, delay)));
+
+  await tap('Send');
+  await tap('Stop');
+
+  for (const spy of [clock, timers]) spy.mockRestore();
+  await act(async () => held.forEach((goOn) => goOn()));
+}
+
+test('a farm with no app that got one before a stop is not counted as reached', async () => {
+  const { advisor } = await linkedPhones();
+  seed(advisor, clientFarms([{}]));
+  launch(advisor);
+  for (const name of ['Recommend', 'Soft wheat']) await tap(name);
+  await chooseProduct();
+  await see('Client 1');
+  await sendAndStop();
+  expect(rowsOn(advisor, 'recommendations')).toMatchObject([{ farmId: 'client-1' }]);
+
+  await tap('Send');
+
+  expect(await see(/^On its way to 1 farm\. 1 farm has no app/)).toBeOnTheScreen();
 });
 
 test('confirmed as it is, it makes a signed treatment', async () => {
