@@ -61,7 +61,7 @@ export function describePlotChanges(
 }
 
 /** The details are what changed that day, and that the title does not say. */
-export function describeEntry(
+export function describeHistoryEntry(
   { isPlanting, facts, before }: HistoryEntry,
   words: Words,
 ): { title: string; details: string[] } {

@@ -9,7 +9,7 @@ import { stateOn } from '@notebook/domain/farms/plotStates';
 
 import type { Words } from '../i18n/useWords';
 import type { Fact } from '../ui/Facts';
-import { describeEntry, describePlotFacts } from './plotChangeWords';
+import { describeHistoryEntry, describePlotFacts } from './plotChangeWords';
 import { describeAmount, fact, joinParts, yesOrNo } from './recordWords';
 
 // The rows that a farm is set up with, field by field.
@@ -42,7 +42,7 @@ export function plotFacts(plot: PlotBody, words: Words): Fact[] {
   const later = historyOfPlot(plot)
     .slice(1)
     .map((entry) => {
-      const { title, details } = describeEntry(entry, words);
+      const { title, details } = describeHistoryEntry(entry, words);
       return joinParts(format.day(entry.from), title, ...details);
     });
 

@@ -33,7 +33,7 @@ export function describeGoods({ kind, code }: Goods, { t }: Words): string {
   return kind === 'product' ? code : '';
 }
 
-export function describeLot(
+export function describeLotAndExpiry(
   { lot, expiry }: Pick<PurchaseLine, 'lot' | 'expiry'>,
   { t, format }: Words,
 ): string {
@@ -77,7 +77,7 @@ export function purchaseFacts(purchase: PurchaseBody, words: Words): Fact[] {
     joinParts(item.name, describeGoods(item, words)),
   );
   const describe = (line: PurchaseLine) =>
-    joinParts(describeBought(line, words), describeLot(line, words));
+    joinParts(describeBought(line, words), describeLotAndExpiry(line, words));
   return [
     ...[...byItem].map(([label, lots]) => fact(label, lots.map(describe).join('\n'))),
     ...invoiceFacts(purchase, words),

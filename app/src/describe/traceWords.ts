@@ -84,7 +84,7 @@ export function describeWait({ line, state, safeFrom }: Interval, words: Words):
 }
 
 /** The lot's worst state, and the count of each. */
-export function verdictOn(trace: Trace, { t }: Words): { state: IntervalState; text: string } {
+export function verdictOnLot(trace: Trace, { t }: Words): { state: IntervalState; text: string } {
   const counts = countIntervals(trace);
   const found = intervalStates.filter((state) => counts[state] > 0);
   const texts = found.map((state) => t(`trace.counts.${state}`, { count: counts[state] }));

@@ -5,7 +5,7 @@ import { useMembers } from '../../components/farms/useMembers';
 import { GoneScreen } from '../../components/GoneScreen';
 import { readCalendar } from '../../database/queries/campaigns';
 import { useFarmQuery, useRow } from '../../database/useLiveQuery';
-import { describeEntry } from '../../describe/plotChangeWords';
+import { describeHistoryEntry } from '../../describe/plotChangeWords';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
@@ -33,7 +33,7 @@ export function PlotHistoryScreen({ route, navigation }: ScreenPropsOf<'PlotHist
   const present = entries.find((entry) => !isPlanned(entry));
 
   const rows = entries.map((entry) => {
-    const { title, details } = describeEntry(entry, words);
+    const { title, details } = describeHistoryEntry(entry, words);
     const day = openDayOf(plot, entry, calendar, today);
     return (
       <Row

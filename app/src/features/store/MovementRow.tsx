@@ -11,7 +11,7 @@ import { readPlotNames } from '../../database/queries/farms';
 import { useLiveQuery } from '../../database/useLiveQuery';
 import { namePlots } from '../../describe/plotWords';
 import { joinParts } from '../../describe/recordWords';
-import { describeHeld, describeLot } from '../../describe/storeWords';
+import { describeHeld, describeLotAndExpiry } from '../../describe/storeWords';
 import { useWords, type Words } from '../../i18n/useWords';
 import { Row } from '../../ui/Row';
 import { Tag } from '../../ui/Tag';
@@ -35,7 +35,11 @@ export function MovementRow({ farmId, movement, measure }: Props): ReactNode {
     return (
       <Row
         title={t('store.purchase')}
-        subtitle={joinParts(days, purchase.supplier, describeLot({ ...line, expiry: null }, words))}
+        subtitle={joinParts(
+          days,
+          purchase.supplier,
+          describeLotAndExpiry({ ...line, expiry: null }, words),
+        )}
         end={end}
         onPress={() => navigate('Purchase', { purchaseId: purchase.id })}
       >

@@ -17,7 +17,7 @@ import { joinParts } from '../../describe/recordWords';
 import {
   describeBought,
   describeGoods,
-  describeLot,
+  describeLotAndExpiry,
   invoiceFacts,
 } from '../../describe/storeWords';
 import { useWords } from '../../i18n/useWords';
@@ -68,7 +68,7 @@ function PurchaseDetail({ purchase }: { purchase: Purchase }): ReactNode {
           <Row
             key={place}
             title={line.item.name}
-            subtitle={joinParts(describeGoods(line.item, words), describeLot(line, words))}
+            subtitle={joinParts(describeGoods(line.item, words), describeLotAndExpiry(line, words))}
             end={<Text kind="strong">{describeBought(line, words)}</Text>}
           />
         ))}

@@ -10,7 +10,7 @@ import { fact } from '../../describe/recordWords';
 import {
   describeGoods,
   describeHeld,
-  describeLot,
+  describeLotAndExpiry,
   describeShortfall,
 } from '../../describe/storeWords';
 import { useWords } from '../../i18n/useWords';
@@ -75,7 +75,9 @@ function ItemSummary({ stocked }: { stocked: StockItem }): ReactNode {
   const detail = describeGoods(item, words);
   const uncounted = uncountedUsesOf(stocked);
   const lotFacts = lots
-    .map((lot) => fact(describeLot(lot, words), describeHeld(lot.left, item.measure, words)))
+    .map((lot) =>
+      fact(describeLotAndExpiry(lot, words), describeHeld(lot.left, item.measure, words)),
+    )
     .filter(({ label }) => label !== '');
 
   return (

@@ -12,7 +12,7 @@ import {
   describeReceived,
   describeSource,
   nameLot,
-  verdictOn,
+  verdictOnLot,
 } from '../../describe/traceWords';
 import { describeDose } from '../../describe/treatmentWords';
 import { daysColumn } from '../tables/layouts';
@@ -30,7 +30,7 @@ export function writeTraceHtml(
   madeAt: string,
 ): string {
   const { lot, sources } = trace;
-  const verdict = verdictOn(trace, spanish);
+  const verdict = verdictOnLot(trace, spanish);
   const opening = [
     headingStrip(title),
     textStrip(joinParts(nameLot(lot, spanish), describeLot(lot, spanish))),

@@ -12,7 +12,7 @@ import { readCalendar } from '../../../database/queries/campaigns';
 import { isFarmPartial } from '../../../database/queries/farmSyncs';
 import { readTrace } from '../../../database/queries/lots';
 import { useFarmQuery, useRow } from '../../../database/useLiveQuery';
-import { describeLot, nameLot, verdictOn } from '../../../describe/traceWords';
+import { describeLot, nameLot, verdictOnLot } from '../../../describe/traceWords';
 import { useWords } from '../../../i18n/useWords';
 import type { ScreenPropsOf } from '../../../routes';
 import { useServices } from '../../../services/services';
@@ -44,7 +44,7 @@ export function TraceScreen({ route, navigation }: ScreenPropsOf<'Trace'>): Reac
   if (isPartial) return <PartialFarmScreen title={t('trace.title')} />;
 
   const { lot } = trace;
-  const verdict = verdictOn(trace, words);
+  const verdict = verdictOnLot(trace, words);
 
   function openPack(): void {
     const campaignId = campaignOn(readCalendar(local.db, farmId), lot.end).id;
