@@ -101,8 +101,8 @@ test.each([
   ['ES-00474', 'grain-maize', 'open-air', { lowestDose: 0.2, maxApps: 2, splitDose: true }],
   ['18767', 'oil-olive', 'open-air', { doseMin: 0.06, lowestDose: 0.01 }],
   ['ES-00724', 'orange', 'open-air', { maxApps: 3, maxPerSeasonHa: 5, seasonOfCap: 'year' }],
-  ['24949', 'peach', 'open-air', { maxPerHa: 3.5, lowestDose: 0.067 }],
-  ['23859', 'apple', 'open-air', { maxPerHa: 2.4, lowestDose: 0.04 }],
+  ['24949', 'peach', 'open-air', { maxPerHa: 3.5, lowestDose: null }],
+  ['23859', 'apple', 'open-air', { maxPerHa: 2.4, lowestDose: null }],
   ['ES-00563', 'lettuce', 'open-air', { maxAppsPerCycle: 2, maxAppsPerYear: 4 }],
 ])('the first use of %s on %s (%s) has %j', (regNo, crop, setting, limits) => {
   expect(usesOn(regNo, crop, setting)[0]).toMatchObject(limits);

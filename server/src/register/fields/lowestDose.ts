@@ -8,7 +8,7 @@ import { type Dose, isInUnit, statedDose } from './dose';
 import { readDivision } from './splitDose';
 
 const lowering =
-  /fraccion|repart|dividi|rebaj|post[- ]?floracion|reduc\w+ (la dosis|a\b)|(\d[ªºa]|segunda|tercera|otras|siguientes) aplicaci|\b([2-9]|dos|tres|cuatro) (aplicaciones|tratamientos)/;
+  /fraccion|repart|dividi|rebaj|reduc\w+ (la dosis|a\b)|(\d[ªºa]|segunda|tercera|otras|siguientes) aplicaci|\b([2-9]|dos|tres|cuatro) (aplicaciones|tratamientos)/;
 const anotherProduct = /(mojante|adyuvante|aceite|surfactante|en mezcla con|\+)[^,;]*$/;
 const ofSomethingElse = /^\.? del? (?!producto)/;
 
