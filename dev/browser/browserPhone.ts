@@ -18,6 +18,7 @@ export type PhoneOptions = {
   language: Language;
   screen: typeof screens.usual;
   dark?: boolean;
+  largeText?: boolean;
 };
 
 export type BrowserPhone = {
@@ -29,6 +30,7 @@ export type BrowserPhone = {
 };
 
 const locales = { es: 'es-ES', en: 'en-GB' };
+const largeFontScale = 1.75;
 const origin = 'http://preview.localhost';
 
 /** A page of a phone's size, with nothing stored, and a new dev server of its own. */
@@ -47,7 +49,8 @@ export async function createBrowserPhone(
     page,
     server,
     async openApp() {
-      await page.goto(`${origin}/?server=${server.url}`);
+      const textSize = options.largeText ? `&fontScale=${largeFontScale}` : '';
+      await page.goto(`${origin}/?server=${server.url}${textSize}`);
       await page.locator('#root > *').first().waitFor();
     },
     async eraseApp() {

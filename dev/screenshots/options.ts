@@ -5,7 +5,13 @@ import { parseArgs } from 'node:util';
 
 import { chooseFrom } from '../chooseFrom';
 
-export type Options = { tours: string[]; languages: Language[]; small: boolean; dark: boolean };
+export type Options = {
+  tours: string[];
+  languages: Language[];
+  small: boolean;
+  dark: boolean;
+  largeText: boolean;
+};
 
 export const toursFolder = join(__dirname, 'tours');
 
@@ -15,6 +21,7 @@ export function readOptions(): Options {
     options: {
       small: { type: 'boolean', default: false },
       dark: { type: 'boolean', default: false },
+      'large-text': { type: 'boolean', default: false },
       language: { type: 'string', multiple: true, default: [] },
     },
   });
@@ -25,5 +32,6 @@ export function readOptions(): Options {
     languages: chooseFrom(languages, values.language),
     small: values.small,
     dark: values.dark,
+    largeText: values['large-text'],
   };
 }

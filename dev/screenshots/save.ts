@@ -15,8 +15,8 @@ import type { Tour } from './tour';
 
 type Job = PhoneOptions & { name: string; folder: string };
 
-function folderFor(language: Language, { small, dark }: Options): string {
-  const parts = [language, small && 'small', dark && 'dark'];
+function folderFor(language: Language, { small, dark, largeText }: Options): string {
+  const parts = [language, small && 'small', dark && 'dark', largeText && 'large-text'];
   return join(root, 'screenshots', parts.filter(Boolean).join('-'));
 }
 
@@ -60,12 +60,13 @@ async function photographTour(browser: Browser, job: Job): Promise<void> {
 async function save(options: Options): Promise<void> {
   const preview = await buildPreview();
   const screen = options.small ? screens.small : screens.usual;
+  const { dark, largeText } = options;
   const browser = await launchChromium();
 
   for (const name of options.tours) {
     const jobs = options.languages.map((language) => {
       const folder = folderFor(language, options);
-      return { name, folder, preview, language, screen, dark: options.dark };
+      return { name, folder, preview, language, screen, dark, largeText };
     });
     await Promise.all(jobs.map((job) => photographTour(browser, job)));
   }
