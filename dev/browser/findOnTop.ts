@@ -3,6 +3,7 @@ import type { Locator, Page } from 'playwright-core';
 export type Name = string | RegExp;
 
 const patienceMilliseconds = 7_000;
+const mostPageTurns = 25;
 
 const controlRoles = ['button', 'checkbox', 'radio', 'switch', 'tab', 'link', 'menuitem'];
 const controls = ['button', 'a', ...controlRoles.map((role) => `[role=${role}]`)].join();
@@ -38,12 +39,14 @@ export function findText(page: Page, text: Name): Promise<Locator> {
 async function findOnTop(page: Page, name: Name, searches: Locator[]): Promise<Locator> {
   const deadline = Date.now() + patienceMilliseconds;
 
-  while (Date.now() < deadline) {
+  for (let turn = 0; turn < mostPageTurns;) {
     for (const search of searches) {
       const matches = search.filter({ visible: true });
       const index = await matches.evaluateAll(scrollToFirstUncovered);
       if (index >= 0) return matches.nth(index);
     }
+    // A long list draws only the rows that are near the screen.
+    if (Date.now() > deadline) await page.evaluate(turnPage, turn++);
     await page.waitForTimeout(150);
   }
   throw new Error(`Nothing on the screen fits "${name}"`);
@@ -61,4 +64,12 @@ function scrollToFirstUncovered(elements: Element[]): number {
       return element.contains(topmost) || topmost?.contains(element);
     }),
   );
+}
+
+/** Runs in the page. */
+function turnPage(turn: number): void {
+  for (const element of document.querySelectorAll('div')) {
+    if (getComputedStyle(element).overflowY === 'auto')
+      element.scrollTop = turn * element.clientHeight;
+  }
 }

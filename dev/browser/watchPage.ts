@@ -47,6 +47,7 @@ async function changesInAMoment(): Promise<boolean> {
     attributes: true,
     characterData: true,
   });
+  document.addEventListener('scroll', () => (hasChanged = true), { capture: true, once: true });
 
   await new Promise((resolve) => setTimeout(resolve, 80));
   await new Promise(requestAnimationFrame);

@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, space, target, useColors } from './theme';
+import { useIsTextLarge } from './useIsTextLarge';
 
 export type Action = { label: string; onPress(): void; icon?: IconName; disabled?: boolean };
 
@@ -19,6 +20,7 @@ type Props = Action & {
 export function Button(props: Props): ReactNode {
   const { label, onPress, icon, kind = 'outlined', danger, busy, disabled } = props;
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const ink = danger ? colors.error : colors.primary;
   const color = kind === 'main' ? colors.onPrimary : ink;
   const looks = {
@@ -34,10 +36,10 @@ export function Button(props: Props): ReactNode {
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[styles.button, looks[kind]]}
+      style={[styles.button, isTextLarge && styles.tight, looks[kind]]}
     >
       {busy && <ActivityIndicator size={20} color={color} />}
-      {!busy && icon && <Icon name={icon} size={22} color={color} />}
+      {!busy && icon && !isTextLarge && <Icon name={icon} size={22} color={color} />}
       <Text kind="strong" style={[styles.label, { color }]}>
         {label}
       </Text>
@@ -66,6 +68,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.small,
     borderRadius: radius.large,
   },
+  tight: { paddingHorizontal: space.small },
   label: { flexShrink: 1, textAlign: 'center' },
   icon: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -29,7 +29,7 @@ export function Notice({ tone = 'neutral', icon, title, text, actions = [] }: Pr
         <Icon name={icon ?? toneIcons[tone]} size={22} color={color} />
         <View style={styles.words}>
           {title !== undefined && (
-            <Text kind="strong" tone={tone}>
+            <Text kind="strong" tone={tone === 'neutral' ? undefined : tone}>
               {title}
             </Text>
           )}

@@ -1,11 +1,12 @@
 import { type ReactNode, useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { Modal } from 'react-native-paper';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Divider, Modal } from 'react-native-paper';
 
 import { useWords } from '../i18n/useWords';
 import { type Action, Button } from './Button';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
+import { useIsTextLarge } from './useIsTextLarge';
 
 export type Question = {
   title: string;
@@ -25,6 +26,9 @@ export function QuestionDialog({ question, onAnswer }: Props): ReactNode {
   const { title, text, agreeLabel, danger, actions = [] } = question;
   const declineLabel = question.declineLabel ?? t(agreeLabel ? 'common.cancel' : 'common.close');
   const backgroundColor = useColors().surface;
+  const isTextLarge = useIsTextLarge();
+  const answersHeight = useWindowDimensions().height / 2;
+  const margins = { paddingHorizontal: isTextLarge ? space.large : space.huge };
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
@@ -32,13 +36,21 @@ export function QuestionDialog({ question, onAnswer }: Props): ReactNode {
       visible
       onDismiss={() => onAnswer(false)}
       overlayAccessibilityLabel={t('common.dismiss')}
-      contentContainerStyle={[styles.dialog, { backgroundColor }]}
+      contentContainerStyle={[styles.dialog, isTextLarge && styles.wide, { backgroundColor }]}
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView persistentScrollbar contentContainerStyle={[styles.words, margins]}>
         <Text kind="title" role="heading">
           {title}
         </Text>
         <Text>{text}</Text>
+      </ScrollView>
+      {isTextLarge && <Divider />}
+      {/* The answers stay in sight while a long text scrolls. */}
+      <ScrollView
+        persistentScrollbar
+        style={[styles.docked, { maxHeight: answersHeight }]}
+        contentContainerStyle={[styles.answers, margins]}
+      >
         {agreeLabel !== undefined && (
           <Button kind="main" danger={danger} label={agreeLabel} onPress={() => onAnswer(true)} />
         )}
@@ -60,5 +72,8 @@ export function QuestionDialog({ question, onAnswer }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   dialog: { maxHeight: '90%', marginHorizontal: space.huge, borderRadius: radius.large },
-  content: { gap: space.medium, padding: space.huge, paddingBottom: space.medium },
+  wide: { maxHeight: '96%', marginHorizontal: space.small },
+  words: { gap: space.medium, paddingTop: space.huge, paddingBottom: space.tiny },
+  docked: { flexShrink: 0 },
+  answers: { gap: space.small, paddingVertical: space.medium },
 });

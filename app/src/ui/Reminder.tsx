@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, space, type Tone, useTone } from './theme';
+import { useIsTextLarge } from './useIsTextLarge';
 
 type Props = {
   tone?: Tone;
@@ -29,7 +30,7 @@ export function Reminder({
   onPress,
 }: Props): ReactNode {
   const { color, backgroundColor } = useTone(tone);
-  const isTextLarge = useWindowDimensions().fontScale > 1;
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={[styles.reminder, { backgroundColor }]}>
       <Tappable onPress={() => onPress()} style={styles.message}>
@@ -38,14 +39,14 @@ export function Reminder({
           <Text kind="label" tone={tone}>
             {title}
           </Text>
-          <View style={styles.details}>
+          <View style={!isTextLarge && styles.details}>
             {verb !== undefined && (
               <Text kind="label" tone="good">
                 {verb}
               </Text>
             )}
             {Boolean(detail) && (
-              <Text kind="small" numberOfLines={isTextLarge ? undefined : 1} style={styles.words}>
+              <Text kind="small" numberOfLines={isTextLarge ? undefined : 1} style={styles.detail}>
                 {detail}
               </Text>
             )}
@@ -69,5 +70,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.tiny,
   },
   words: { flex: 1 },
+  detail: { flexShrink: 1 },
   details: { flexDirection: 'row', columnGap: space.small },
 });

@@ -5,6 +5,7 @@ import { Icon, type IconName, IconTile } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { space, target, useColors } from './theme';
+import { useIsTextLarge } from './useIsTextLarge';
 
 type Props = {
   title: string;
@@ -28,6 +29,7 @@ type Props = {
 export function Row(props: Props): ReactNode {
   const { title, subtitle, icon, accent, end, checked, disabled, onPress, children } = props;
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const isTickBox = checked !== undefined;
   const style = [styles.row, { backgroundColor: colors.surface }];
 
@@ -40,7 +42,7 @@ export function Row(props: Props): ReactNode {
           color={colors.primary}
         />
       )}
-      {icon && <IconTile name={icon} accent={accent} />}
+      {icon && !isTextLarge && <IconTile name={icon} accent={accent} />}
       {props.picture}
       <View style={styles.words}>
         <Text kind="strong">{title}</Text>

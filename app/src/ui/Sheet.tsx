@@ -54,7 +54,9 @@ export function Sheet({ title, onClose, tall = false, footer, children }: Props)
             ) : (
               <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
             )}
-            {footer && <View style={styles.footer}>{footer}</View>}
+            {footer && (
+              <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>{footer}</View>
+            )}
           </Modal>
         </View>
       </KeyboardAvoidingView>
@@ -70,7 +72,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.large,
     borderTopRightRadius: radius.large,
   },
-  footer: { paddingHorizontal: space.large, paddingVertical: space.medium },
+  footer: { paddingHorizontal: space.large, paddingVertical: space.medium, borderTopWidth: 1 },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',

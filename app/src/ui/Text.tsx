@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { type Tone, typeScale, useColors, useTone } from './theme';
+import { mostGrowth, type Tone, typeScale, useColors, useTone } from './theme';
 
 type Props = TextProps & { kind?: keyof typeof typeScale; tone?: Tone };
 
@@ -10,5 +10,11 @@ export function Text({ kind = 'body', tone, style, ...props }: Props): ReactNode
   const toned = useTone(tone ?? 'neutral');
   const color = tone === undefined ? onSurface : toned.color;
 
-  return <NativeText {...props} style={[typeScale[kind], { color }, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={mostGrowth[kind]}
+      {...props}
+      style={[typeScale[kind], { color }, style]}
+    />
+  );
 }

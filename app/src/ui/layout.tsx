@@ -1,7 +1,8 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { space } from './theme';
+import { useIsTextLarge } from './useIsTextLarge';
 
 type Props = { gap?: keyof typeof space; padded?: boolean; children: ReactNode };
 
@@ -15,9 +16,15 @@ export function Wrap({ gap = 'small', children }: Omit<Props, 'padded'>): ReactN
   return <View style={[styles.wrap, { gap: space[gap] }]}>{children}</View>;
 }
 
+type SideBySideProps = {
+  /** Two buttons of a word each, which fit at any text size. */
+  alwaysFit?: boolean;
+  children: ReactNode;
+};
+
 /** Short fields in equal columns, or one under another where the text is set large. */
-export function SideBySide({ children }: { children: ReactNode }): ReactNode {
-  const flexBasis = 90 * useWindowDimensions().fontScale;
+export function SideBySide({ alwaysFit = false, children }: SideBySideProps): ReactNode {
+  const flexBasis = useIsTextLarge() && !alwaysFit ? '100%' : 90;
 
   return (
     <View style={styles.columns}>

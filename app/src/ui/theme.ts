@@ -15,6 +15,13 @@ export const typeScale = {
   caption: { fontSize: 14, lineHeight: 18, fontWeight: '500', letterSpacing: 0 },
 } as const;
 
+/** Large type grows less than body text, as the phone's own headings do. */
+export const mostGrowth: Partial<Record<keyof typeof typeScale, number>> = {
+  figure: 1.2,
+  headline: 1.3,
+  title: 1.6,
+};
+
 const fonts = configureFonts({
   config: {
     headlineSmall: typeScale.title,

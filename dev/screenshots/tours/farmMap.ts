@@ -4,7 +4,7 @@ import { openDemoFarm, openRecordForm, tapEach } from '../../browser/steps';
 import { findDistrictEnclosure } from '../../district/district';
 import type { Tour } from '../tour';
 
-/** The plot I am in, outlines in lists, and the farm's map in each of its colours. */
+/** Where I am, outlines in lists, and the farm's map in each of its colours. */
 export const tour: Tour = async (app) => {
   const { t, shot, tap } = app;
   const field = findDistrictEnclosure('23:60:0:0:901:14:1');

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useMyChanges } from '../../catalogue/useMyChanges';
 import { useMarkedStock } from '../../components/store/useMarkedStock';
 import { useWords } from '../../i18n/useWords';
-import { Notice } from '../../ui/Notice';
+import { Reminder } from '../../ui/Reminder';
 
 export function MyChangesNotice(): ReactNode {
   const { t } = useWords();
@@ -17,12 +17,12 @@ export function MyChangesNotice(): ReactNode {
   const stored = storedCount > 0 && t('inStore.markedCount', { count: storedCount });
 
   return (
-    <Notice
+    <Reminder
       tone="warning"
       icon="book-sync-outline"
-      title={changed || stored || undefined}
-      text={changed ? stored || t('changes.hint') : t('inStore.markedHint')}
-      actions={[{ label: t('changes.title'), onPress: () => navigate('MyChanges') }]}
+      title={[changed, stored].filter(Boolean).join(' · ')}
+      verb={t('changes.title')}
+      onPress={() => navigate('MyChanges')}
     />
   );
 }

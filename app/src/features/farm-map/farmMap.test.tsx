@@ -52,7 +52,7 @@ test('the plot I am in joins one that was ticked while the phone looked', async 
   const phone = await openFarmAt(() => new Promise((resolve) => (answer = resolve)));
   await startRecord('Irrigation');
 
-  await tap('The plot I am in');
+  await tap('Where I am');
   await tap('East');
   await act(async () => answer({ position: spot(50, 50), accuracyM: 5 }));
 
@@ -63,7 +63,7 @@ test('from the track, the plot beside it is offered with its distance', async ()
   const phone = await openFarmAt(async () => ({ position: spot(20, -11.5), accuracyM: 5 }));
   await startRecord('Irrigation');
 
-  await tap('The plot I am in');
+  await tap('Where I am');
   await tap(/12\sm away/);
 
   expect(await saveIrrigation(phone)).toEqual(['west']);
@@ -74,5 +74,5 @@ test('a farm with no outlines is not asked where it is', async () => {
   await startRecord('Irrigation');
   await see('Save');
 
-  expect(shownText()).not.toContain('The plot I am in');
+  expect(shownText()).not.toContain('Where I am');
 });

@@ -62,6 +62,7 @@ export function IncidentList({
         }
         ListEmptyComponent={
           <EmptyState
+            isUnderAddButton
             icon="bug-check-outline"
             title={t('incidents.emptyTitle', { year: campaign.year })}
             text={t('incidents.emptyText')}

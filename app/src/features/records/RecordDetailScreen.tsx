@@ -92,7 +92,7 @@ function RecordDetail({ parts }: { parts: Parts<FieldRecord> }): ReactNode {
   }
 
   const footer = may('write:records') && (
-    <SideBySide>
+    <SideBySide alwaysFit>
       {mayEdit && (
         <Button
           icon="pencil-outline"

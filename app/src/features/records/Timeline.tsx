@@ -71,6 +71,7 @@ export function Timeline({ farmId, campaign, header }: Props): ReactNode {
     />
   ) : (
     <EmptyState
+      isUnderAddButton
       icon="notebook-edit-outline"
       title={t('records.emptyTitle', { year: campaign.year })}
       text={campaign.status === 'open' ? t('records.emptyText') : undefined}

@@ -14,6 +14,7 @@ import { SearchField } from '../../ui/fields/SearchField';
 import { Wrap } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { useIsTextLarge } from '../../ui/useIsTextLarge';
 
 type Props = {
   farmId: string;
@@ -26,6 +27,7 @@ type Props = {
 
 export function TimelineFilters({ farmId, filter, onChange, search, onSearch }: Props): ReactNode {
   const { t } = useWords();
+  const isTextLarge = useIsTextLarge();
   const [open, setOpen] = useState<keyof TimelineFilter | null>(null);
   const [plot] = useLiveQuery(readPlotNames, filter.plotId ? [filter.plotId] : []);
 
@@ -54,9 +56,11 @@ export function TimelineFilters({ farmId, filter, onChange, search, onSearch }: 
         </View>
       )}
       <Wrap>
-        <Text kind="title" role="heading" style={styles.title}>
-          {t('farms.tabs.records')}
-        </Text>
+        {!isTextLarge && (
+          <Text kind="title" role="heading" style={styles.title}>
+            {t('farms.tabs.records')}
+          </Text>
+        )}
         <Chip
           label={filter.type ? t(`terms.recordTypes.${filter.type}`) : t('records.type')}
           selected={filter.type !== undefined}

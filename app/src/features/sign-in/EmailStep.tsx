@@ -21,6 +21,7 @@ import { MoreDetails } from '../../ui/MoreDetails';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { radius, space } from '../../ui/theme';
+import { useIsTextLarge } from '../../ui/useIsTextLarge';
 import { SignInFailure } from './SignInFailure';
 import { SignInPage } from './SignInPage';
 import { useRequestCode } from './useRequestCode';
@@ -34,6 +35,7 @@ export function EmailStep(): ReactNode {
   const account = useAccountStore();
   const { user, revocation } = useAccount();
   const requestCode = useRequestCode();
+  const isTextLarge = useIsTextLarge();
   const scrollRef = useRef<ScrollView>(null);
   const offeredUrl = useServerUrl();
   // Either this build is for a dev server, or such an address has already answered on this phone.
@@ -58,15 +60,16 @@ export function EmailStep(): ReactNode {
           {revocation ? (
             <Notice tone="warning" text={t(`account.revocations.${revocation}`)} />
           ) : (
-            <Image source={appIcon} aria-hidden style={styles.icon} />
+            !isTextLarge && <Image source={appIcon} aria-hidden style={styles.icon} />
           )}
           <Text kind="headline" role="heading">
             {t('account.promise')}
           </Text>
-          <Text tone="neutral">{t('account.howItWorks')}</Text>
+          {!isTextLarge && <Text tone="neutral">{t('account.howItWorks')}</Text>}
         </Column>
         <TextField
           label={t('account.email')}
+          hint={isTextLarge ? t('account.howItWorks') : undefined}
           keyboardType="email-address"
           autoCapitalize="none"
           autoComplete="email"

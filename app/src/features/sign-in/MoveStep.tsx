@@ -42,9 +42,9 @@ export function MoveStep({ userId, onMove }: Props): ReactNode {
       <Text kind="headline" role="heading">
         {t('account.move.question')}
       </Text>
+      <Notice tone="warning" text={t('account.move.whatGoes')} />
       <Text>{t(isSameAddress ? 'account.move.newServer' : 'account.move.newAddress')}</Text>
       <Facts facts={addresses} />
-      <Notice tone="warning" text={t('account.move.whatGoes')} />
       <SignInFailure failure={move.error} />
       <Button label={t('account.move.decline')} onPress={decline} />
     </SignInPage>

@@ -32,7 +32,7 @@ const en = {
   record_one: 'Record on {{count}} plot',
   record_other: 'Record on {{count}} plots',
   here: {
-    action: 'The plot I am in',
+    action: 'Where I am',
     locating: 'Finding you…',
     picked: 'Chosen: {{name}}',
     which: 'Which one are you in?',

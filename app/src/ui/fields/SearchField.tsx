@@ -19,6 +19,8 @@ export function SearchField({ label, value, onChange, autoFocus }: Props): React
       clearAccessibilityLabel={t('common.clearSearch')}
       autoCorrect={false}
       autoFocus={autoFocus}
+      // Its only label is the placeholder, which cannot wrap.
+      maxFontSizeMultiplier={1.3}
       maxLength={100}
       value={value}
       onChangeText={onChange}
