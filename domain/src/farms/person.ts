@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 
-import { dayShape } from '../values/day';
+import { addYears, type Day, dayShape } from '../values/day';
 import type { Saved } from '../values/saved';
 import { nameShape } from '../values/text';
 import { ropoNumberShape, taxIdShape } from './identifiers';
@@ -22,3 +22,14 @@ export type PersonBody = typeof personShape.infer;
 export type Person = Saved<PersonBody>;
 
 export const blankPerson: PersonBody = { name: '', taxId: '', ropoNumber: '', cards: [] };
+
+/** Royal Decree 1311/2012, article 20. */
+const yearsACardLasts = 10;
+
+/** They have cards on record, and none covers that day. */
+export function lacksValidCard({ cards }: PersonBody, day: Day): boolean {
+  return (
+    cards.length > 0 &&
+    !cards.some(({ expiry }) => day <= expiry && addYears(expiry, -yearsACardLasts) <= day)
+  );
+}

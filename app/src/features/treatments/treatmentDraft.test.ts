@@ -199,6 +199,16 @@ describe('a new treatment’s applicator and machine', () => {
     });
   });
 
+  test('pass over someone whose card has run out', () => {
+    const gone = aPerson({ id: 'gone', cards: [{ level: 'basic', expiry: '2027-02-15' }] });
+    const records = [
+      aTreatment({ date: '2027-02-01', applicatorId: 'applicator' }),
+      aTreatment({ date: '2027-02-10', applicatorId: 'gone' }),
+    ];
+
+    expect(startOn({ people: [aPerson(), gone], records }).applicatorId).toBe('applicator');
+  });
+
   test('are not guessed among several', () => {
     const machines = [aMachine(), aMachine({ id: 'knapsack' })];
 

@@ -1,4 +1,5 @@
 import type { Machine } from '@notebook/domain/farms/machine';
+import { lacksValidCard, type Person } from '@notebook/domain/farms/person';
 import { plotIdsIn, sharesPlot } from '@notebook/domain/records/envelope';
 import type { FertiliserBody } from '@notebook/domain/records/fertiliser';
 import {
@@ -21,7 +22,7 @@ import { editedBy } from '../../assistant/mixFacts';
 import type { MixView } from '../../assistant/mixView';
 import { editMix, readLastTreatments, repeatMix, startMix } from '../../assistant/startMix';
 import type { Step } from '../../assistant/steps';
-import { readOnlyId } from '../../database/queries/farms';
+import { readOnlyId, readPeople } from '../../database/queries/farms';
 import { noPhotoEdits, type PhotoEdits } from '../../database/queries/photos';
 import { readRow } from '../../database/readRows';
 import type { ValuesOf } from '../../forms/values';
@@ -45,6 +46,18 @@ export type TreatmentDraft = MixDraft &
   };
 
 export type PassPart = TreatmentBody | FertiliserBody;
+
+/** Where several people spray, each usually enters their own work. One whose card ran out may have left. */
+function lastToFollow(
+  latest: Treatment[],
+  people: Person[],
+  today: Day,
+  userId?: string,
+): Treatment | undefined {
+  const lapsed = people.filter((person) => lacksValidCard(person, today));
+  const valid = latest.filter(({ applicatorId }) => !lapsed.some(({ id }) => id === applicatorId));
+  return valid.find(({ authorId }) => authorId === userId) ?? valid[0] ?? latest[0];
+}
 
 /** A new treatment, or one that edits a record, repeats one or follows a recommendation. */
 export function startTreatment(
@@ -85,8 +98,7 @@ export function startTreatment(
   }
 
   const lastTreatments = readLastTreatments(db, farmId);
-  // Where several people spray, each usually enters their own work.
-  const last = lastTreatments.find(({ authorId }) => authorId === userId) ?? lastTreatments[0];
+  const last = lastToFollow(lastTreatments, readPeople(db, farmId), today, userId);
   const { applicatorId, machineId } = last ?? {
     applicatorId: readOnlyId(db, farmId, 'people'),
     machineId: readOnlyId(db, farmId, 'machines'),
