@@ -24,6 +24,10 @@ test('21 catches in a week are 3 a day', () => {
   expect(catchesPerTrapAndDay([reading(21, { from: '2027-06-01', to: '2027-06-08' })])).toBe('3');
 });
 
+test('a season’s first count has no daily rate', () => {
+  expect(catchesPerTrapAndDay([reading(3, { from: '2027-09-10', to: '2028-09-16' })])).toBeNull();
+});
+
 test('the week in which the clocks change still has seven days', () => {
   expect(catchesPerTrapAndDay([reading(7, { from: '2027-03-24', to: '2027-03-31' })])).toBe('1');
 });

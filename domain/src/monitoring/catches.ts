@@ -37,11 +37,13 @@ export function chartedCounts(newestFirst: TrapCountBody[], today: Day): TrapCou
 }
 
 /**
- * All the catches over all the days that the traps hung. A trap's first count is left out, since
- * nothing says how long it had been catching.
+ * All the catches over all the days that the traps hung. A trap's first count of a season is left
+ * out, since nothing says how long it had been catching.
  */
 export function catchesPerTrapAndDay(readings: Reading[]): Decimal | null {
-  const timed = readings.filter((reading) => daysCatching(reading) > 0);
+  const timed = readings.filter(
+    (reading) => daysCatching(reading) > 0 && daysCatching(reading) <= longestPauseDays,
+  );
   if (timed.length === 0) return null;
 
   const catches = timed.reduce((total, { count }) => total + count.count, 0);
