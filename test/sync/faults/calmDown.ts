@@ -1,10 +1,11 @@
+import { wakeRestingPhotos } from '../../../app/src/database/queries/unsentPhotos';
 import { adoptChanges } from '../../../app/src/sync/decisions';
 import { answerConflict, discard, stuckBy } from './choices';
 import { sync } from './events';
-import { markOf } from './ledger';
-import { advisorsRole, mishaps } from './mishaps';
+import { jobNameOf, markOf } from './ledger';
+import { mishaps, unlinkedRoles } from './mishaps';
 import { saves } from './saves';
-import { marksOnPhone, marksOnServer, oneOf, serversLog, unsentChanges } from './world';
+import { isWorker, marksOnPhone, marksOnServer, oneOf, serversLog, unsentChanges } from './world';
 
 const mostRounds = 20;
 
@@ -16,6 +17,8 @@ export async function calmDown(world, { firstPhone, keepsMine }) {
   const phones = world.phones.map((_, index) => oneOf(world.phones, firstPhone + index));
   let answers = 0;
 
+  // As a sync that the user asks for does: a photo that failed three times would rest half an hour.
+  for (const { db } of phones) wakeRestingPhotos(db);
   await syncUntilQuiet(world, phones);
   for (let round = 0; round < mostRounds; round += 1) {
     const waiting = phones.filter((phone) => unsentChanges(phone).length > 0);
@@ -36,7 +39,7 @@ async function syncUntilQuiet(world, phones) {
     mishaps.relink(world);
     const before = marksOnServer(world).length;
     for (const phone of phones) await sync(world, { phone });
-    if (marksOnServer(world).length === before && advisorsRole(world) === 'advisor') return;
+    if (marksOnServer(world).length === before && unlinkedRoles(world).length === 0) return;
   }
   throw new Error('Syncing never comes to rest');
 }
@@ -53,8 +56,18 @@ function answerRefusals(world, phone) {
   );
 }
 
-/** An advisor may not change a closed campaign, nor a farmer bring back a withdrawn recommendation. */
-function isBeyondRole(world, { user }, { table, rowId }) {
+/**
+ * An advisor may not change a closed campaign, nor a farmer bring back a withdrawn recommendation, nor
+ * a worker change a row or a job of which someone else has become an author.
+ */
+function isBeyondRole(world, phone, { table, rowId, body }) {
+  const { user } = phone;
+  if (isWorker(world, phone)) {
+    const entryOf = (change) => jobNameOf(change.body) ?? change.rowId;
+    const entry = entryOf({ rowId: table === 'photos' ? body.subjectId : rowId, body });
+    return serversLog(world).some((sent) => entryOf(sent) === entry && sent.authorId !== user.id);
+  }
+
   const current = serversLog(world).findLast((entry) => entry.rowId === rowId);
   return user.role === 'advisor'
     ? table === 'campaigns' && current?.body.status === 'closed'

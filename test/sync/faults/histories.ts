@@ -72,7 +72,7 @@ const fault = fc.oneof(
 
 /** On one phone: an event, a sync if there is signal, and a choice about whatever is stuck there. */
 const step = fc.record({
-  phone: fc.nat(19),
+  phone: fc.nat(29),
   choice,
   event,
   pick: fc.nat(3),
@@ -90,7 +90,7 @@ export const histories = fc.noBias(
   fc.record({
     steps: fc.array(step, { maxLength: 50, size: 'max' }),
     ending: fc.record({
-      firstPhone: fc.nat(11),
+      firstPhone: fc.nat(19),
       keepsMine: fc.array(fc.boolean(), { minLength: 1, maxLength: 4 }),
     }),
   }),

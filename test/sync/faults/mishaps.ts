@@ -1,20 +1,20 @@
 import { rmSync } from 'node:fs';
 
 import { findFarmState } from '../../../server/src/database/queries/farmStates';
-import {
-  findMember,
-  linkAdvisor,
-  unlinkMember,
-} from '../../../server/src/database/queries/members';
+import { findMember, setRole, unlinkMember } from '../../../server/src/database/queries/members';
 import { createFaultyPhone } from '../faultyPhone';
 import { marksAnywhere, serversFiles, serversLog, unsentChanges } from './world';
 
 // What happens around the notebook: to clocks, links, phones and the server.
 
-const mostPhones = 4;
+const mostPhones = 5;
 
-export function advisorsRole({ server, advisor }) {
-  return findMember(server.db, 'farm', advisor.user.id)?.role;
+export function roleOnServer({ server }, { user }) {
+  return findMember(server.db, 'farm', user.id)?.role;
+}
+
+export function unlinkedRoles(world) {
+  return ['advisor', 'worker'].filter((role) => roleOnServer(world, world[role]) !== role);
 }
 
 async function loseHistory(world, replaceData) {
@@ -34,10 +34,11 @@ export const mishaps = {
   unlink: ({ server, advisor }) => unlinkMember(server.db, 'farm', advisor.user.id),
 
   relink(world) {
-    const { server, advisor, signedOut } = world;
-    const canLink = findFarmState(server.db, 'farm') !== null && !signedOut.has(advisor);
-    if (canLink && advisorsRole(world) !== 'advisor')
-      linkAdvisor(server.db, 'farm', advisor.user.id);
+    const { server, signedOut } = world;
+    if (findFarmState(server.db, 'farm') === null) return;
+    for (const role of unlinkedRoles(world)) {
+      if (!signedOut.has(world[role])) setRole(server.db, 'farm', world[role].user.id, role);
+    }
   },
 
   /** That phone's user signs in on another, which has no log. */

@@ -21,7 +21,7 @@ import { aMessage, aRecommendation } from '../../support/fieldBuilders';
 import { unlessClosed } from '../../support/localData';
 import { newPhoto } from '../../support/serverFarm';
 import { jobSaves } from './jobs';
-import { oneOf, treatmentsOn } from './world';
+import { isWorker, oneOf, treatmentsOn } from './world';
 
 // What people save, through the functions that the screens call and behind the screens' guards.
 
@@ -112,7 +112,7 @@ export function rename(world, phone, table, seen) {
 function setStatus(world, phone, year, status) {
   const id = campaignIdOf(farmId, year);
   const seen = readRow(phone.db, 'campaigns', id);
-  if ((seen?.status ?? 'open') === status) return;
+  if ((seen?.status ?? 'open') === status || isWorker(world, phone)) return;
 
   save(world, phone, { table: 'campaigns', seen, body: { status } }, () => {
     (status === 'closed' ? closeCampaign : reopenCampaign)(phone.local, { farmId, year });

@@ -3,24 +3,32 @@ import { existsSync } from 'node:fs';
 import { log } from '../../../app/src/database/tables/log';
 import { outbox } from '../../../app/src/database/tables/outbox';
 import { rowTables } from '../../../app/src/database/tables/rows';
+import { setRole } from '../../../server/src/database/queries/members';
 import { log as serverLog } from '../../../server/src/database/tables/log';
 import { photoPathOf } from '../../../server/src/features/photos/photoFiles';
 import { createFaultyPhone, startSharedFarm } from '../faultyPhone';
 import { fileMark, jobNameOf, Ledger, markOf } from './ledger';
 
-/** One farm on three phones, the first two its owner's. */
+/** One farm on four phones: two of its owner's, an advisor's and a worker's. */
 export async function createWorld() {
   const { server, farmer, advisor } = await startSharedFarm();
+  const worker = await createFaultyPhone(server, 'worker@example.com');
+  setRole(server.db, 'farm', worker.user.id, 'worker');
   return {
     server,
     farmer,
     advisor,
-    phones: [farmer, await createFaultyPhone(server, farmer.user.email), advisor],
+    worker,
+    phones: [farmer, await createFaultyPhone(server, farmer.user.email), advisor, worker],
     ledger: new Ledger(),
     signedOut: new Set(),
     openForms: new Map(),
     backup: null,
   };
+}
+
+export function isWorker({ worker }, { user }) {
+  return user.id === worker.user.id;
 }
 
 /** Undefined where there is nothing to choose from. */
