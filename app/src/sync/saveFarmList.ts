@@ -3,10 +3,20 @@ import { ownerAmong } from '@notebook/domain/farms/member';
 import isEqual from 'fast-deep-equal';
 
 import { writeFarmSync } from '../database/queries/farmSyncs';
-import { memberRowOf, readMembersByFarm, replaceMembers } from '../database/queries/members';
+import { readMembersByFarm, replaceMembers } from '../database/queries/members';
 import { noteUnsentPhoto } from '../database/queries/unsentPhotos';
 import type { FarmSync } from '../database/tables/farmSyncs';
 import type { SyncContext } from './context';
+
+/** How a member's row holds what the server leaves out. */
+const leftUnsaid = {
+  until: null,
+  teamId: null,
+  teamName: null,
+  relinks: 0,
+  taxId: '',
+  ropoNumber: '',
+};
 
 /** Keeps each farm's members, and what the server asks of it. It writes only what differs. */
 export function saveFarmList(
@@ -29,12 +39,13 @@ export function saveFarmList(
         if (photoFiles.uriOf(sha256) !== null) noteUnsentPhoto(db, { farmId, sha256 });
       }
 
-      if (advisorsNeedReview !== toReview.includes(farmId))
-        writeFarmSync(db, farmId, { advisorsNeedReview });
-
-      const listed = members.map((member) => memberRowOf(farmId, member));
-      if (isEqual(listed, knownMembers.get(farmId))) continue;
+      const listed = members.map((member) => ({ farmId, ...leftUnsaid, ...member }));
+      const isKnown =
+        isEqual(listed, knownMembers.get(farmId)) &&
+        advisorsNeedReview === toReview.includes(farmId);
+      if (isKnown) continue;
       replaceMembers(db, farmId, members);
+      writeFarmSync(db, farmId, { advisorsNeedReview });
 
       const formerOwnerId = ownerAmong(knownMembers.get(farmId) ?? [])?.userId;
       if (formerOwnerId !== undefined && formerOwnerId !== ownerAmong(members)?.userId)

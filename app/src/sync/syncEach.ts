@@ -42,28 +42,35 @@ export async function syncEach(
     }
   }
 
-  async function takeTurns(): Promise<void> {
-    while (queue.length > 0 && canGoOn()) {
-      const turn = takeTurn(queue, context.status.getState().farmOnScreen);
-      for (const farm of turn.length > 1 ? await startTogether(turn) : turn) {
-        if (canGoOn()) await syncOne(farm);
-      }
+  async function takeTurn(): Promise<void> {
+    const farms = takeNext(queue, context.status.getState().farmOnScreen);
+    for (const farm of farms.length > 1 ? await startTogether(farms) : farms) {
+      if (canGoOn()) await syncOne(farm);
     }
   }
+
+  async function takeTurns(): Promise<void> {
+    while (queue.length > 0 && canGoOn()) await takeTurn();
+  }
+
+  // The user is looking at an empty farm, so it has the link and the database to itself.
+  const { farmOnScreen } = context.status.getState();
+  if (queue.some((farm) => farm.farmId === farmOnScreen && isNew(farm))) await takeTurn();
 
   await Promise.all(Array.from({ length: turnsAtOnce }, takeTurns));
   return failures;
 }
 
 /** The farm on screen goes first and alone. Farms that are new to the phone go together. */
-function takeTurn(queue: DueFarm[], farmOnScreen: string | null): DueFarm[] {
+function takeNext(queue: DueFarm[], farmOnScreen: string | null): DueFarm[] {
   const onScreen = queue.findIndex(({ farmId }) => farmId === farmOnScreen);
   if (onScreen >= 0) return queue.splice(onScreen, 1);
 
-  const areNew = queue
-    .slice(0, newFarmsPerTurn)
-    .every(({ cursor, latestCursor }) => cursor === null && latestCursor !== undefined);
-  return queue.splice(0, areNew ? newFarmsPerTurn : 1);
+  return queue.splice(0, queue.slice(0, newFarmsPerTurn).every(isNew) ? newFarmsPerTurn : 1);
+}
+
+function isNew({ cursor, latestCursor }: DueFarm): boolean {
+  return cursor === null && latestCursor !== undefined;
 }
 
 export function isOfEveryFarm(error: unknown): boolean {

@@ -3,7 +3,6 @@ import type { Action } from '@notebook/domain/access/permissions';
 import type { Farm } from '@notebook/domain/farms/farm';
 import type { Member } from '@notebook/domain/farms/member';
 import { groupBy } from '@notebook/domain/values/groupBy';
-import { preparedOnce } from '@notebook/domain/values/preparedOnce';
 import { byName } from '@notebook/domain/values/text';
 import { and, eq, inArray, isNotNull, ne, notInArray, or, sql } from 'drizzle-orm';
 
@@ -12,34 +11,8 @@ import { selectRows } from '../readRows';
 import { members } from '../tables/members';
 import { farms } from '../tables/rows';
 
-// A first sync runs these for each of hundreds of farms, so the statements are kept.
-const statements = preparedOnce((db: Database) => {
-  const value = sql.placeholder;
-  const isOfFarm = eq(members.farmId, value('farmId'));
-
-  return {
-    read: db.select().from(members).where(isOfFarm).prepare(),
-    remove: db.delete(members).where(isOfFarm).prepare(),
-    add: db
-      .insert(members)
-      .values({
-        farmId: value('farmId'),
-        userId: value('userId'),
-        displayName: value('displayName'),
-        role: value('role'),
-        until: value('until'),
-        teamId: value('teamId'),
-        teamName: value('teamName'),
-        relinks: value('relinks'),
-        taxId: value('taxId'),
-        ropoNumber: value('ropoNumber'),
-      })
-      .prepare(),
-  };
-});
-
 export function readMembers(db: Database, farmId: string): Member[] {
-  return statements(db).read.all({ farmId });
+  return db.select().from(members).where(eq(members.farmId, farmId)).all();
 }
 
 export function readOwnFarms(db: Database, userId: string): Farm[] {
@@ -121,16 +94,11 @@ export function readMembersByFarm(db: Database): Map<string, (typeof members.$in
   return groupBy(all, ({ farmId }) => farmId);
 }
 
-/** As it is stored, with a value for all that the server leaves out. */
-export function memberRowOf(farmId: string, member: Member): typeof members.$inferSelect {
-  const { userId, displayName, role, until = null, teamId = null, teamName = null } = member;
-  const { relinks = 0, taxId = '', ropoNumber = '' } = member;
-  return { farmId, userId, displayName, role, until, teamId, teamName, relinks, taxId, ropoNumber };
-}
-
 export function replaceMembers(db: Database, farmId: string, listed: Member[]): void {
-  statements(db).remove.run({ farmId });
-  for (const member of listed) statements(db).add.run(memberRowOf(farmId, member));
+  db.delete(members).where(eq(members.farmId, farmId)).run();
+  db.insert(members)
+    .values(listed.map((member) => ({ farmId, ...member })))
+    .run();
 }
 
 export function noteUnlink(db: Database, farmId: string, userId: string): void {
