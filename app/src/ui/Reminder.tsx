@@ -36,7 +36,7 @@ export function Reminder({
       <Tappable onPress={() => onPress()} style={styles.message}>
         <Icon name={icon} size={22} color={color} />
         <View style={styles.words}>
-          <Text kind="label" tone={tone}>
+          <Text kind="label" tone={tone === 'neutral' ? undefined : tone}>
             {title}
           </Text>
           <View style={!isTextLarge && styles.details}>

@@ -17,7 +17,7 @@ export function Wrap({ gap = 'small', children }: Omit<Props, 'padded'>): ReactN
 }
 
 type SideBySideProps = {
-  /** Two buttons of a word each, which fit at any text size. */
+  /** Two buttons of a word or two, which fit at any text size. */
   alwaysFit?: boolean;
   children: ReactNode;
 };

@@ -10,7 +10,8 @@ export const tour: Tour = async (app) => {
 
   await app.setOffline(true);
   await tap(t('aerialMap.zoomIn'));
-  await app.see(t('aerialMap.offline'));
+  // Taps go through this notice, so `see` would take it for covered.
+  await app.page.getByText(t('aerialMap.offline')).waitFor();
   await shot('enlarged');
   await tap(t('aerialMap.whereIAm'));
   await app.see(t('aerialMap.refused.title'));

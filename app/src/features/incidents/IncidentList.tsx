@@ -49,7 +49,7 @@ export function IncidentList({
         keyExtractor={(incident) => incident.id}
         renderItem={({ item }) => <IncidentRow incident={withPhotos(item)} />}
         contentContainerStyle={{ paddingBottom: addButtonClearance }}
-        ListHeaderComponent={
+        ListFooterComponent={
           found.length > 0 ? (
             <Column padded>
               <Button

@@ -53,7 +53,7 @@ export function Composer({ farmId }: { farmId: string }): ReactNode {
         style={[box, styles.input, { color: colors.onSurface }]}
       />
       {text.trim() !== '' && (
-        <SideBySide>
+        <SideBySide alwaysFit>
           <Chip
             role="checkbox"
             icon="bell-outline"

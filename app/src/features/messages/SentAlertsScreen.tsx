@@ -52,7 +52,7 @@ export function SentAlertsScreen(): ReactNode {
             title={t('messages.readCount', { read: total - unread.length, total })}
             subtitle={format.instant(sentAt)}
           >
-            <Text numberOfLines={3}>{text}</Text>
+            <Text>{text}</Text>
             {unread.length > 0 && (
               <Text kind="small" tone="warning">
                 {t('messages.notReadBy', { names: [...new Set(unread)].join(', ') })}

@@ -70,14 +70,14 @@ export function ProposalSheet(props: Props): ReactNode {
       footer={<Button kind="main" label={t('common.done')} onPress={submit} />}
     >
       <Column padded>
-        <TextField label={t('plots.name')} selectTextOnFocus {...field('name')} />
-        <CropOrOther farmId={farmId} field={field} />
-        <NumberField label={t('plots.area')} unit="ha" {...field('areaHa')} />
         <Button
           icon={isLeftOut ? 'plus' : 'close'}
           label={t(isLeftOut ? 'plotMap.putBack' : 'plotMap.leaveOut')}
           onPress={() => onAnswer({ isLeftOut: !isLeftOut })}
         />
+        <TextField label={t('plots.name')} selectTextOnFocus {...field('name')} />
+        <CropOrOther farmId={farmId} field={field} />
+        <NumberField label={t('plots.area')} unit="ha" {...field('areaHa')} />
         <SwitchField label={t('plots.irrigated')} {...field('irrigated')} />
         <SwitchField label={t('plots.organic')} {...field('organic')} />
         <ChoiceField

@@ -20,6 +20,7 @@ import { Section } from '../../ui/Section';
 import { Tag } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { useIsTextLarge } from '../../ui/useIsTextLarge';
 import { CycleCard } from './CycleCard';
 import type { PlotPage } from './readPlotPage';
 import { YieldChart } from './YieldChart';
@@ -30,6 +31,7 @@ export function PlotOverview({ page: { plot, day, stage, cycles }, campaign }: P
   const words = useWords();
   const { t, format } = words;
   const { navigate } = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const place = useSigpacPlace()(landOn(plot, day).sigpacRef);
   const planting = plantingOn(plot, day);
   const harvestDay = useHarvestDays(plot.farmId, campaign).get(plot.id);
@@ -38,12 +40,13 @@ export function PlotOverview({ page: { plot, day, stage, cycles }, campaign }: P
     <Column padded>
       <Card>
         <View style={styles.heading}>
-          <PlotOutline plot={plot} day={day} size="page" />
+          {!isTextLarge && <PlotOutline plot={plot} day={day} size="page" />}
           <View style={styles.words}>
             <Text kind="title">{describePlanting(planting, words)}</Text>
             <Text tone="neutral">{describeGrowing(planting, words)}</Text>
           </View>
         </View>
+        <HarvestFromTag day={harvestDay} />
         {place !== '' && (
           <Text kind="small" tone="neutral">
             {place}
@@ -56,7 +59,6 @@ export function PlotOverview({ page: { plot, day, stage, cycles }, campaign }: P
             label={joinParts(summaryOfRecord(stage, words, [plot]), format.day(stage.date))}
           />
         )}
-        <HarvestFromTag day={harvestDay} />
         <Button
           icon="history"
           label={t('plotHistory.title')}

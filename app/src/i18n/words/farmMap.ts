@@ -72,7 +72,7 @@ const es: typeof en = {
   moreCrops_other: 'y {{count}} cultivos más',
   listHint: 'Muestra las parcelas en una lista',
   which: '¿Qué parcela?',
-  pick: 'Elegir parcelas para anotar',
+  pick: 'Elegir dónde anotar',
   pickHint: 'Toca las parcelas en el mapa',
   record_one: 'Anotar en {{count}} parcela',
   record_other: 'Anotar en {{count}} parcelas',

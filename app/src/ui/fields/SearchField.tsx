@@ -20,7 +20,7 @@ export function SearchField({ label, value, onChange, autoFocus }: Props): React
       autoCorrect={false}
       autoFocus={autoFocus}
       // Its only label is the placeholder, which cannot wrap.
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={1.5}
       maxLength={100}
       value={value}
       onChangeText={onChange}
