@@ -1,5 +1,7 @@
+import { checkNotebook } from '@notebook/domain/checks/checkNotebook';
+
 import { deletePlot, savePlotEdit } from '../../app/src/database/plots/savePlots';
-import { checkCampaign, readCampaignBook } from '../../app/src/database/queries/campaignBooks';
+import { readCampaignBook } from '../../app/src/database/queries/campaignBooks';
 import { readNamesCitedBy } from '../../app/src/database/queries/farmNames';
 import { countBreaches } from '../../app/src/database/queries/reviews';
 import { readRow } from '../../app/src/database/readRows';
@@ -72,7 +74,7 @@ export async function savedWhileDeleted(table, row) {
 export function filesOf({ db }, year = 2027) {
   const book = readCampaignBook(db, 'farm', `farm-${year}`);
   return {
-    check: checkCampaign(db, 'farm', `farm-${year}`),
+    check: checkNotebook(book),
     csv: writeCsv(book, 'treatment'),
     pdf: writeNotebookHtml(book, copy),
     siex: readSiex(db, book).json,

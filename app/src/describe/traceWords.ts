@@ -16,7 +16,7 @@ import type { Period } from '@notebook/domain/values/period';
 
 import type { Words } from '../i18n/useWords';
 import { safetyText } from './limitWords';
-import { describeSeedRate, describeTask, joinParts } from './recordWords';
+import { joinParts } from './recordWords';
 import { summaryOfRecord } from './summaryOfRecord';
 
 export function nameLot({ name }: Lot, { t }: Words): string {
@@ -62,11 +62,7 @@ export function describeReceived({ record, plot, shareOf }: Received, words: Wor
         format.rounded(perHectare(record.m3, record.areaHa), 'm³/ha'),
       );
     case 'work':
-      return joinParts(
-        describeTask(record, words),
-        record.variety ?? '',
-        describeSeedRate(record, words),
-      );
+      return summaryOfRecord({ ...record, hours: null }, words, [plot]);
     case 'treated-seed':
       return summaryOfRecord({ ...record, seedKg: shareOf(record.seedKg) }, words);
     default:

@@ -141,7 +141,7 @@ test('reviewing only what each change affects agrees with checking the whole far
 
       expect({
         breaches: countBreaches(local.db).map(({ year, count }) => [year, count]),
-        unsigned: readUnsignedIds(local.db, 'farm').sort(),
+        unsigned: readUnsignedIds(local.db, 'farm').flat().sort(),
       }).toEqual(wholeCheckOf(local.db));
     }
   });

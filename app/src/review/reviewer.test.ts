@@ -86,7 +86,7 @@ test('a record that cannot be read does not hold up the review of other farms', 
   expect(reviewNext).toThrow('JSON');
   expect(() => reviewAll(reviewNext)).toThrow('JSON');
 
-  expect(readUnsignedIds(local.db, farmId)).toEqual(['sound']);
+  expect(readUnsignedIds(local.db, farmId)).toEqual([['sound']]);
 });
 
 test('a new year that has no row yet inherits a plot’s excess of copper', () => {

@@ -141,6 +141,7 @@ function reviewFarm(db: Database, frame: FarmNotebook, campaigns: Campaign[]): R
   return campaigns.map((campaign) => ({
     campaignId: campaign.id,
     rowId: frame.farm.id,
+    passId: null,
     breachCount: findBreaches(readBookOfFarm(db, frame, campaign), 'farms').length,
     isUnsigned: false,
     incomplete: null,
@@ -164,6 +165,7 @@ function reviewPlots(
     return ids.map((rowId): Review => ({
       campaignId: book.campaign.id,
       rowId,
+      passId: null,
       breachCount: countOn(rowId, breaches),
       isUnsigned: false,
       incomplete: incompleteIds.has(rowId) ? 'plots' : null,
@@ -187,6 +189,7 @@ function reviewRecords(db: Database, frame: FarmNotebook, ids: string[]): Outcom
     return book.records.map((record): Review => ({
       campaignId: book.campaign.id,
       rowId: record.id,
+      passId: record.type === 'treatment' ? (record.jobId ?? null) : null,
       breachCount: countOn(record.id, breaches),
       isUnsigned: record.type === 'treatment' && book.signerOf(record) === null,
       incomplete: incompleteIds.has(record.id) ? 'records' : null,

@@ -1,12 +1,13 @@
-import { isBreach } from '@notebook/domain/checks/checkNotebook';
-import type { Finding } from '@notebook/domain/checks/findings';
+import { checkNotebook } from '@notebook/domain/checks/checkNotebook';
+import { countFindings, type FindingCounts } from '@notebook/domain/checks/countFindings';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { checkCampaign } from '../../database/queries/campaignBooks';
+import { readCampaignBook } from '../../database/queries/campaignBooks';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
+import type { Database } from '../../services/databases';
 import type { Action } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 
@@ -14,27 +15,30 @@ import { Notice } from '../../ui/Notice';
 export function CheckOffer(place: { farmId: string; campaignId: string }): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
-  const findings = useFarmQuery(checkCampaign, place.farmId, place.campaignId);
+  const counts = useFarmQuery(readCounts, place.farmId, place.campaignId);
 
   return (
     <CheckSummary
-      findings={findings}
+      counts={counts}
       action={{ label: t('checks.open'), onPress: () => navigate('NotebookCheck', place) }}
     />
   );
 }
 
+function readCounts(db: Database, farmId: string, campaignId: string): FindingCounts {
+  const book = readCampaignBook(db, farmId, campaignId);
+  return book ? countFindings(checkNotebook(book), book.records) : { breachCount: 0, gapCount: 0 };
+}
+
 export function CheckSummary({
-  findings,
+  counts: { breachCount, gapCount },
   action,
 }: {
-  findings: Finding[];
+  counts: FindingCounts;
   action?: Action;
 }): ReactNode {
   const { t } = useWords();
-  const breachCount = findings.filter(isBreach).length;
-  const gapCount = findings.length - breachCount;
-  if (findings.length === 0)
+  if (breachCount + gapCount === 0)
     return <Notice tone="good" title={t('checks.clean')} text={t('checks.scope')} />;
 
   const title = joinParts(

@@ -1,5 +1,3 @@
-import { checkNotebook } from '@notebook/domain/checks/checkNotebook';
-import type { Finding } from '@notebook/domain/checks/findings';
 import { findCampaign } from '@notebook/domain/farms/calendar';
 import { type CampaignBook, campaignBookOf } from '@notebook/domain/notebook/campaignBook';
 import type { FarmNotebook } from '@notebook/domain/notebook/farmNotebook';
@@ -39,9 +37,4 @@ function asItStands(db: Database, notebook: FarmNotebook): FarmNotebook {
     recommendations: standing('recommendations', recommendations),
     signatures: standing('signatures', signatures),
   };
-}
-
-export function checkCampaign(db: Database, farmId: string, campaignId: string): Finding[] {
-  const book = readCampaignBook(db, farmId, campaignId);
-  return book ? checkNotebook(book) : [];
 }

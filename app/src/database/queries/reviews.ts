@@ -1,7 +1,7 @@
 import { yearOfCampaign } from '@notebook/domain/farms/campaign';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
-import { and, count, eq, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, not, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { isAmong } from '../isAmong';
@@ -48,6 +48,9 @@ export function countBreaches(db: Database): BreachCount[] {
     .sort((one, other) => other.year - one.year || other.count - one.count);
 }
 
+/** Rows, with all those of a pass as one. */
+const listedCount = sql<number>`count(*) - count(pass_id) + count(DISTINCT pass_id)`;
+
 export type IncompleteCount = {
   farmId: string;
   table: 'plots' | 'records';
@@ -61,7 +64,7 @@ export function countIncomplete(db: Database): IncompleteCount[] {
   return db.all(sql`
     SELECT farm_id AS farmId, incomplete AS "table", max(campaign_id) AS campaignId, count
     FROM (
-      SELECT farm_id, campaign_id, incomplete, count(*) AS count
+      SELECT farm_id, campaign_id, incomplete, ${listedCount} AS count
       FROM reviews WHERE incomplete IS NOT NULL GROUP BY farm_id, campaign_id, incomplete)
     GROUP BY farm_id, incomplete, iif(incomplete = 'records', campaign_id, '')
     ORDER BY incomplete, campaignId DESC`);
@@ -75,22 +78,24 @@ export function readFarmIdsUnderReview(db: Database): Set<string> {
 
 export function countUnsigned(db: Database, hiddenFarmIds: string[] = []): number {
   return (
-    db.select({ total: count() }).from(reviews).where(isUnsignedOutside(hiddenFarmIds)).all()[0]
+    db.select({ total: listedCount }).from(reviews).where(isUnsignedOutside(hiddenFarmIds)).all()[0]
       ?.total ?? 0
   );
 }
 
-/** The treatments that no advisor has signed, of one farm or of all, in no set order. */
+/** The treatments that no advisor has signed, of one farm or of all: a pass's together, in no set order. */
 export function readUnsignedIds(
   db: Database,
   farmId: string | undefined,
   hiddenFarmIds: string[] = [],
-): string[] {
+): string[][] {
   // One text is read several times faster than thousands of rows.
-  const [found] = db.values<[string]>(
-    sql`SELECT json_group_array(row_id) FROM reviews WHERE ${isToSign(farmId, hiddenFarmIds)}`,
-  );
-  return JSON.parse(found?.[0] ?? '[]');
+  const [found] = db.values<[string]>(sql`
+    SELECT json_group_array(json_array(row_id, pass_id))
+    FROM reviews WHERE ${isToSign(farmId, hiddenFarmIds)}`);
+  const rows: [id: string, passId: string | null][] = JSON.parse(found?.[0] ?? '[]');
+  const jobs = groupBy(rows, ([id, passId]) => passId ?? id);
+  return [...jobs.values()].map((parts) => parts.map(([id]) => id));
 }
 
 /** The first of them as they are listed: by farm, each farm's newest first, and a pass's together. */

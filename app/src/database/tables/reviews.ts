@@ -16,6 +16,8 @@ export const reviews = sqliteTable(
     campaignId: text('campaign_id').notNull(),
     /** A record or a plot, or the farm itself for the limits of the whole of it. */
     rowId: text('row_id').notNull(),
+    /** Of a treatment that is part of a pass, which the lists count once. */
+    passId: text('pass_id'),
     breachCount: integer('breach_count').notNull(),
     isUnsigned: integer('is_unsigned', { mode: 'boolean' }).notNull(),
     /** The row's table, if the row itself lacks a detail that the notebook check asks for. */
@@ -24,7 +26,7 @@ export const reviews = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.farmId, table.rowId, table.campaignId] }),
     index('reviews_incomplete')
-      .on(table.farmId, table.campaignId, table.incomplete)
+      .on(table.farmId, table.campaignId, table.incomplete, table.passId)
       .where(sql`incomplete IS NOT NULL`),
   ],
 );

@@ -1,3 +1,4 @@
+import { countFindings } from '@notebook/domain/checks/countFindings';
 import type { Finding } from '@notebook/domain/checks/findings';
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
@@ -97,7 +98,7 @@ export function FindingList({ book, parts, children: header }: Props): ReactNode
       case 'siex':
         return (
           <SiexFold
-            count={parts.siexOnly.length}
+            count={countFindings(parts.siexOnly, book.records).gapCount}
             isOpen={unfolded.includes(siexFold)}
             onPress={() => toggle(siexFold)}
           />
@@ -114,11 +115,7 @@ export function FindingList({ book, parts, children: header }: Props): ReactNode
         ListHeaderComponent={header}
       />
       {asked && (
-        <FixAllSheet
-          farmId={book.farm.id}
-          questions={asked.questions}
-          onClose={() => setAskedKey(null)}
-        />
+        <FixAllSheet book={book} questions={asked.questions} onClose={() => setAskedKey(null)} />
       )}
     </>
   );

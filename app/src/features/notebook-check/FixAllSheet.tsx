@@ -1,5 +1,7 @@
+import { formKeysOf } from '@notebook/domain/checks/countFindings';
 import { fertiliserMaterials } from '@notebook/domain/codes/fertiliserMaterials';
 import { irrigationSystems } from '@notebook/domain/farms/plot';
+import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import { fertiliserKinds } from '@notebook/domain/records/fertiliser';
 import { efficacies, justifications } from '@notebook/domain/records/treatment';
 import { type ReactNode, useState } from 'react';
@@ -20,14 +22,16 @@ import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { type Answer, answeredIds, type Answers, type Question, saveAnswers } from './questions';
 
-type Props = { farmId: string; questions: Question[]; onClose(): void };
+type Props = { book: CampaignBook; questions: Question[]; onClose(): void };
 
-export function FixAllSheet({ farmId, questions, onClose }: Props): ReactNode {
+export function FixAllSheet({ book, questions, onClose }: Props): ReactNode {
   const { t } = useWords();
   const local = useLocalData();
   const saveOnce = useSaveOnce();
   const [answers, setAnswers] = useState<Answers>({});
-  const count = answeredIds(questions, answers).length;
+  const formKeyOf = formKeysOf(book.records);
+  const countOf = (recordIds: string[]) => new Set(recordIds.map(formKeyOf)).size;
+  const count = countOf(answeredIds(questions, answers));
 
   function apply(): boolean {
     saveAnswers(local, questions, answers);
@@ -53,8 +57,9 @@ export function FixAllSheet({ farmId, questions, onClose }: Props): ReactNode {
         {questions.map((question) => (
           <AnswerField
             key={question.key}
-            farmId={farmId}
+            farmId={book.farm.id}
             question={question}
+            count={countOf(question.recordIds)}
             answer={answers[question.key] ?? null}
             onChange={(answer) => setAnswers({ ...answers, [question.key]: answer })}
           />
@@ -67,14 +72,15 @@ export function FixAllSheet({ farmId, questions, onClose }: Props): ReactNode {
 type AnswerProps = {
   farmId: string;
   question: Question;
+  count: number;
   answer: Answer | null;
   onChange(answer: Answer | null): void;
 };
 
-function AnswerField({ farmId, question, answer, onChange }: AnswerProps): ReactNode {
+function AnswerField({ farmId, question, count, answer, onChange }: AnswerProps): ReactNode {
   const { t, language } = useWords();
-  const { detail, about, recordIds } = question;
-  const hint = t('checks.lackedBy', { count: recordIds.length });
+  const { detail, about } = question;
+  const hint = t('checks.lackedBy', { count });
   const field = { hint, onChange, value: typeof answer === 'string' ? answer : null };
   const choice = { ...field, onClear: () => onChange(null) };
 

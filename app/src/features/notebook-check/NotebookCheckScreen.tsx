@@ -1,3 +1,4 @@
+import { countFindings } from '@notebook/domain/checks/countFindings';
 import { type ReactNode, useMemo } from 'react';
 
 import { usePestCodes } from '../../catalogue/usePestCodes';
@@ -33,6 +34,7 @@ export function NotebookCheckScreen({
 
   const { year, status } = book.campaign;
   const { inSight, siexOnly } = parts;
+  const counts = countFindings(inSight, book.records);
   const campaigns = {
     label: t('checks.seeCampaigns'),
     onPress: () => navigation.navigate('CampaignList', { farmId, campaignId }),
@@ -43,7 +45,7 @@ export function NotebookCheckScreen({
       <FindingList book={book} parts={parts}>
         <Column padded gap="medium">
           <Text kind="title">{t('campaigns.named', { year })}</Text>
-          {forSiex ? <SiexCount count={inSight.length} /> : <CheckSummary findings={inSight} />}
+          {forSiex ? <SiexCount count={counts.gapCount} /> : <CheckSummary counts={counts} />}
           {status === 'closed' && inSight.length + siexOnly.length > 0 && (
             <Notice icon="lock-outline" text={t('checks.closed')} actions={[campaigns]} />
           )}

@@ -1,5 +1,6 @@
 import type { Breach } from '@notebook/domain/checks/findings';
 import { plotIdsIn } from '@notebook/domain/records/envelope';
+import { hasParts } from '@notebook/domain/records/job';
 import { type ReactNode, useState } from 'react';
 
 import { CannotSignNotice } from '../../components/treatments/CannotSignNotice';
@@ -47,14 +48,14 @@ export function SignTreatmentsScreen({
   const { farmId } = route.params;
   const leftOut = farmId ? [] : hiddenIds;
   const [limit, setLimit] = useState(rowsPerPage);
-  const ids = useFarmQuery(readUnsignedIds, farmId, leftOut);
+  const unsigned = useFarmQuery(readUnsignedIds, farmId, leftOut);
   const listed = useFarmQuery(readFirstUnsignedIds, farmId, leftOut, limit);
   const job = useLongJob();
   const { toast } = useOverlays();
   const [ticked, setTicked] = useState<string[]>([]);
   const tickedIds = new Set(ticked);
-  const chosen = ids.filter((id) => tickedIds.has(id));
-  const isAll = chosen.length === ids.length;
+  const chosen = unsigned.map((ids) => ids.filter((id) => tickedIds.has(id))).filter(hasParts);
+  const isAll = unsigned.every((ids) => ids.every((id) => tickedIds.has(id)));
 
   function toggle(ofJob: string[]): void {
     const others = ticked.filter((id) => !ofJob.includes(id));
@@ -64,7 +65,8 @@ export function SignTreatmentsScreen({
   async function sign(): Promise<boolean> {
     if (signer === null) return false;
     const title = t('recommendations.signing');
-    const { done, stopped } = await job.run(chosen, signingAs(local, signer), { title });
+    const signOne = signingAs(local, signer);
+    const { done, stopped } = await job.run(chosen, (ids) => ids.forEach(signOne), { title });
     if (stopped) toast(t('common.stoppedAt', { done, total: chosen.length }));
     // A tapped alert may have opened another screen meanwhile, which Back would close.
     const isLeaving = !stopped && navigation.isFocused();
@@ -79,13 +81,13 @@ export function SignTreatmentsScreen({
       ) : (
         <CannotSignNotice />
       )}
-      {ids.length > 1 && (
+      {unsigned.length > 1 && (
         <Chip
           role="checkbox"
           icon="checkbox-multiple-outline"
-          label={t('recommendations.selectAll', { total: ids.length })}
+          label={t('recommendations.selectAll', { total: unsigned.length })}
           selected={isAll}
-          onPress={() => setTicked(isAll ? [] : ids)}
+          onPress={() => setTicked(isAll ? [] : unsigned.flat())}
         />
       )}
     </Column>

@@ -1,15 +1,15 @@
 import { aFarm, aPlot, aTreatment } from '../../../../test/support/builders';
 import { localDataWith } from '../../../../test/support/localData';
 import { replaceMembers } from '../../database/queries/members';
-import { readUnsignedIds } from '../../database/queries/reviews';
+import { countIncomplete, countUnsigned, readUnsignedIds } from '../../database/queries/reviews';
 import { selectRows } from '../../database/readRows';
 import { createReviewer } from '../../review/reviewer';
 import { signingAs } from './signTreatment';
 
 const signer = { name: 'Ana', taxId: '12345678Z', ropoNumber: '1', signedOn: '2027-06-15' };
 
-function twoUnsigned() {
-  const records = [aTreatment({ id: 'one' }), aTreatment({ id: 'two' })];
+function twoUnsigned(fields = {}) {
+  const records = ['one', 'two'].map((id) => aTreatment({ id, ...fields }));
   const local = localDataWith({ farms: [aFarm()], plots: [aPlot()], records });
   replaceMembers(local.db, 'farm', [{ userId: 'farmer', displayName: 'Ana', role: 'advisor' }]);
   const reviewNext = createReviewer(local, 'test');
@@ -22,7 +22,20 @@ test('a treatment leaves the list as it is signed, before any review', () => {
 
   signingAs(local, signer)('one');
 
-  expect(readUnsignedIds(local.db, undefined)).toEqual(['two']);
+  expect(readUnsignedIds(local.db, undefined)).toEqual([['two']]);
+});
+
+test('a pass is one treatment to sign', () => {
+  const { db } = twoUnsigned({ jobId: 'one' });
+
+  expect(countUnsigned(db)).toBe(1);
+  expect(readUnsignedIds(db, undefined)).toEqual([['one', 'two']]);
+});
+
+test('a pass is one incomplete record', () => {
+  const { db } = twoUnsigned({ jobId: 'one', efficacy: null });
+
+  expect(countIncomplete(db).find(({ table }) => table === 'records').count).toBe(1);
 });
 
 test('signing again after a stop signs each treatment once', () => {

@@ -1,4 +1,4 @@
-import { isBreach } from '@notebook/domain/checks/checkNotebook';
+import { checkNotebook, isBreach } from '@notebook/domain/checks/checkNotebook';
 
 import { catalogueOf, openRecommendation, openTreatment } from '../../../../test/support/assistant';
 import {
@@ -15,7 +15,7 @@ import { brokenByAnother } from '../../../../test/support/labelLimits';
 import { localDataWith, saveRows } from '../../../../test/support/localData';
 import { draftOfLine } from '../../assistant/lineDraft';
 import { verdictOn } from '../../assistant/mixView';
-import { checkCampaign } from '../../database/queries/campaignBooks';
+import { readCampaignBook } from '../../database/queries/campaignBooks';
 import { countBreaches } from '../../database/queries/reviews';
 import { readRow } from '../../database/readRows';
 import { deleteRow } from '../../database/saveRow';
@@ -34,7 +34,9 @@ function phoneWith(records, plots = [aPlot(), aPlot({ id: 'south' })]) {
     while (reviewNext());
     const codesOf = (found) => found.map(({ finding }) => finding.code);
     return {
-      inCheck: codesOf(checkCampaign(db, 'farm', aCampaign().id).filter(isBreach)),
+      inCheck: codesOf(
+        checkNotebook(readCampaignBook(db, 'farm', aCampaign().id)).filter(isBreach),
+      ),
       onPage: codesOf(readBreachesOf(db, 'farm', 'job')),
       inWorkList: countBreaches(db)[0]?.count ?? 0,
     };
