@@ -35,7 +35,7 @@ const ofProduct = (rows) => rows.filter((row) => row['Abono o producto'] === pro
 
 test('the PDF gives the dose and the total', () => {
   expect(ofProduct(Object.values(printedTablesOf(book)).flat()).slice(0, 2)).toMatchObject([
-    { Dosis: '428,571', Unidad: 'kg/ha', 'N (kg/ha)': '111,428' },
+    { Dosis: '428,571', Unidad: 'kg/ha', 'N (kg/ha)': '111,429' },
     { 'Cantidad total': '3000', 'Unidad del total': 'kg' },
   ]);
 });

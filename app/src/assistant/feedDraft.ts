@@ -92,7 +92,7 @@ function doseOfShare(
   const [litres, areaHa] = [sprayVolumeIn(spread), amountIn(spread.areaHa)];
   const share = new Big(percent);
   return {
-    dose: litres && areaHa && toDecimal(share.times(litres).div(100).div(areaHa).prec(6)),
+    dose: litres && areaHa && toDecimal(share.times(litres).div(100).div(areaHa)),
     typedAmount: { value: toDecimal(share.times(perLitreInPercent)), per: 'litre' },
   };
 }

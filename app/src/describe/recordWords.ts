@@ -1,4 +1,8 @@
-import { isTypedAsTotal, totalOfDressing } from '@notebook/domain/records/fertigationAmounts';
+import {
+  isDoseWorkedOut,
+  isTypedAsTotal,
+  totalOfDressing,
+} from '@notebook/domain/records/fertigationAmounts';
 import type { FertiliserBody } from '@notebook/domain/records/fertiliser';
 import type { GrazingBody } from '@notebook/domain/records/grazing';
 import type { Nutrients } from '@notebook/domain/records/nutrients';
@@ -59,10 +63,11 @@ export function describeNutrients({ n, p, k }: Nutrients, { format }: Words): st
 /** "300 kg/ha", or of one that was typed as a total, "3000 kg · 333,33 kg/ha". */
 export function describeDressing(body: FertiliserBody, { t, format }: Words): string {
   const unit = t(`recordFields.units.${body.doseUnit}`);
-  if (!isTypedAsTotal(body)) return format.exact(body.dose, unit);
+  const dose = format[isDoseWorkedOut(body) ? 'rounded' : 'exact'](body.dose, unit);
+  if (!isTypedAsTotal(body)) return dose;
 
   const total = format.exact(totalOfDressing(body), t(`fertiliserTotals.units.${body.doseUnit}`));
-  return joinParts(total, format.rounded(body.dose, unit));
+  return joinParts(total, dose);
 }
 
 export function describeTask({ task, otherTask }: WorkBody, { t }: Words): string {

@@ -3,7 +3,7 @@ import Big from 'big.js';
 
 import { type Decimal, positiveDecimalShape, toDecimal } from '../values/decimal';
 import { dayCountOf, type DayRange } from './dayRange';
-import { overArea } from './perHectare';
+import { overArea, perHectare } from './perHectare';
 
 export const waterBases = ['total', 'hectare'] as const;
 export const saltBases = ['total', 'hectare', 'litre'] as const;
@@ -47,7 +47,12 @@ export function totalFrom(typed: TypedAmount, extent: Extent): Decimal {
 
 /** The amount a hectare, over the whole range. */
 export function doseFrom(typed: TypedAmount, extent: Extent): Decimal {
-  return toDecimal(new Big(totalFrom(typed, extent)).div(extent.areaHa).prec(6));
+  return perHectare(totalFrom(typed, extent), extent.areaHa);
+}
+
+/** Such a dose keeps every digit of its division, and is rounded where it is shown. */
+export function isDoseWorkedOut({ typedAmount }: { typedAmount?: TypedAmount }): boolean {
+  return typedAmount !== undefined && typedAmount.per !== 'hectare';
 }
 
 export function isTypedAsTotal({ typedAmount }: { typedAmount?: TypedAmount }): boolean {

@@ -1,5 +1,5 @@
 import { findFertiliserMaterial } from '@notebook/domain/codes/fertiliserMaterials';
-import { totalOfDressing } from '@notebook/domain/records/fertigationAmounts';
+import { isDoseWorkedOut, totalOfDressing } from '@notebook/domain/records/fertigationAmounts';
 import { type Fertiliser, nutrientForms } from '@notebook/domain/records/fertiliser';
 import {
   type Nutrients,
@@ -61,7 +61,11 @@ const doseColumns: Column[] = [
     cell: ({ record }) =>
       `${[record.n, record.p, record.k].map(exact).map(textOf).join(' / ')} ${t(`recordFields.units.${record.compositionUnit}`)}`,
   },
-  { head: 'Dosis', width: 10, cell: ({ record }) => exact(record.dose) },
+  {
+    head: 'Dosis',
+    width: 10,
+    cell: ({ record }) => (isDoseWorkedOut(record) ? rounded : exact)(record.dose),
+  },
   { head: 'Unidad', width: 11, cell: ({ record }) => t(`recordFields.units.${record.doseUnit}`) },
   ...nutrients.map((key): Column => ({
     head: `${nutrientSymbols[key]} (kg/ha)`,
