@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { aCampaign, aFarm, aPlot, saved } from '../../../../test/support/builders';
 import { aProduct } from '../../../../test/support/catalogue';
+import { aRecipe } from '../../../../test/support/fertigation';
 import { launch, seed, signedInPhone } from '../../../../test/support/phone/app';
 import { fill, see, tap } from '../../../../test/support/phone/gestures';
 import {
@@ -88,4 +89,19 @@ test('the work list leads an advisor to a lot that expires soon', async () => {
   await tap('1 product in the store needs a look');
 
   expect(await see(/^Lot L7 expires on 1 Jul/)).toBeOnTheScreen();
+});
+
+test('the fertigation form says that a salt needs more than is left', async () => {
+  const recipe = aRecipe();
+  const item = aFertiliserItem({ name: recipe.salts[0].product });
+  await openFarmWithCatalogue({
+    plots: [aPlot({ planting: { irrigated: true } })],
+    recipes: [recipe],
+    purchases: [aPurchase({ line: { item, amount: '1' } })],
+  });
+
+  await startRecord('Fertigation');
+  await tap('Fruit set');
+
+  expect(await see(/the store shows 1\skg/)).toBeOnTheScreen();
 });

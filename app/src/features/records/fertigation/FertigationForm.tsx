@@ -2,6 +2,7 @@ import { areaOn } from '@notebook/domain/farms/plot';
 import { dayCountOf } from '@notebook/domain/records/dayRange';
 import { fertigationMethods } from '@notebook/domain/records/fertigation';
 import { waterSources } from '@notebook/domain/records/irrigation';
+import { usesOf } from '@notebook/domain/stock/uses';
 import { type } from 'arktype';
 import type { ReactNode } from 'react';
 
@@ -9,8 +10,11 @@ import { PersonField } from '../../../components/crew/CrewFields';
 import { useMembers } from '../../../components/farms/useMembers';
 import { PhotoField } from '../../../components/photos/PhotoField';
 import { PlotsField } from '../../../components/plots/PlotFields';
+import { ShortfallNotes } from '../../../components/store/ShortfallNotes';
+import { readJob } from '../../../database/queries/jobs';
 import { readRecord } from '../../../database/queries/records';
-import { useLiveQuery } from '../../../database/useLiveQuery';
+import { readCurrentStock } from '../../../database/queries/stock';
+import { useFarmQuery, useLiveQuery } from '../../../database/useLiveQuery';
 import { fertigationTotals } from '../../../describe/fertigationWords';
 import { FormScreen } from '../../../forms/FormScreen';
 import { useWords } from '../../../i18n/useWords';
@@ -52,7 +56,7 @@ export function FertigationForm(parameters: RecordFormParameters): ReactNode {
         span={dayCount > 1 ? { isDaily: values.isDaily, dayCount } : null}
         wantedProduct={opened?.product}
       />
-      <Totals form={form} />
+      <Totals farmId={farmId} recordId={recordId} form={form} />
       <ChoiceField
         label={t('recordFields.source')}
         options={optionsOf(waterSources, (source) => t(`recordFields.sources.${source}`))}
@@ -79,8 +83,15 @@ export function FertigationForm(parameters: RecordFormParameters): ReactNode {
   );
 }
 
-function Totals({ form: { values, plots } }: Pick<FormProps, 'form'>): ReactNode {
+function Totals({ farmId, recordId, form }: FormProps & { recordId?: string }): ReactNode {
   const words = useWords();
+  const { values, plots } = form;
+  const saved = useLiveQuery(readJob, recordId);
+  const stock = useFarmQuery(
+    readCurrentStock,
+    values.salts.length > 0 ? farmId : null,
+    'fertiliser',
+  );
   // The source changes no total, and is asked for below them.
   const parts = partsFrom({ ...values, source: values.source ?? 'other' }, plots);
   if (parts instanceof type.errors) return null;
@@ -88,6 +99,11 @@ function Totals({ form: { values, plots } }: Pick<FormProps, 'form'>): ReactNode
   return (
     <Section title={words.t('fertigation.comesTo', { count: dayCountOf(values) })}>
       <Facts facts={fertigationTotals(parts, words)} />
+      <ShortfallNotes
+        stock={stock}
+        uses={parts.flatMap(usesOf)}
+        job={{ date: values.date, saved }}
+      />
     </Section>
   );
 }
