@@ -1,4 +1,5 @@
 import { canLapse, type PaperBody, paperKinds, paperShape } from '@notebook/domain/papers/paper';
+import { slipsInPaper } from '@notebook/domain/slips/slipsInPaper';
 import { bodyOf } from '@notebook/domain/values/saved';
 import { type ReactNode, useState } from 'react';
 
@@ -15,6 +16,7 @@ import type { FieldErrors } from '../../forms/fieldErrors';
 import { FormScreen } from '../../forms/FormScreen';
 import { useDraft } from '../../forms/useDraft';
 import { type Form, useDraftForm } from '../../forms/useForm';
+import { useSlips } from '../../forms/useSlips';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { useToday } from '../../services/useToday';
@@ -37,6 +39,7 @@ export function PaperFormScreen({ route }: ScreenPropsOf<'PaperForm'>): ReactNod
   const local = useLocalData();
   const { db } = local;
   const today = useToday();
+  const confirmSlips = useSlips();
   const paper = useRow('papers', paperId);
   const [blank] = useState(() =>
     startPaper(route.params, subject ? readPaperSubject(db, subject) : null, today),
@@ -50,6 +53,8 @@ export function PaperFormScreen({ route }: ScreenPropsOf<'PaperForm'>): ReactNod
     initial: paper ? { ...bodyOf(paper), photos: noPhotoEdits } : blank,
   });
   const { values } = draft;
+  const attachedTo = useLiveQuery(readPaperSubject, values.subject);
+  const takesSubjectsDate = attachedTo !== null && 'date' in attachedTo.body;
 
   function check(body: PaperBody): FieldErrors {
     const { added, removedIds } = values.photos;
@@ -67,13 +72,15 @@ export function PaperFormScreen({ route }: ScreenPropsOf<'PaperForm'>): ReactNod
   const form = useDraftForm<PaperValues, PaperBody>(draft, {
     shape: ({ photos, ...body }) => paperShape(body),
     check,
+    async ask(body) {
+      const slips = takesSubjectsDate ? [] : slipsInPaper(body, paper, today);
+      return (await confirmSlips(slips)) ? body : null;
+    },
     save(body, baseRevision) {
       const { photos } = values;
       savePaper(local, { farmId, id: paperId, baseRevision, body, photos, labelOf });
     },
   });
-  const attachedTo = useLiveQuery(readPaperSubject, values.subject);
-  const takesSubjectsDate = attachedTo !== null && 'date' in attachedTo.body;
 
   return (
     <FormScreen form={form}>
