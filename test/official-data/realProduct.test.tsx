@@ -19,7 +19,7 @@ test('a real product is downloaded, found and recorded through the screens', asy
 
   await startRecord('Treatment');
   await fill('Product or pest', 'ES-00652');
-  await tap(/^No. ES-00652/);
+  await tap(/^No\.\sES-00652/);
   await tap(/^0.75–1.25 l\/ha/);
   await fill('Dose', '1.2');
   await tap('Next');
@@ -38,9 +38,9 @@ test('KERB FLO, which expired on 31 December, is entered in January for a day in
   await fill('Product or pest', '17845');
   await see('Expired on 31 Dec 2026');
 
-  await tap(/^No. 17845/);
+  await tap(/^No\.\s17845/);
   await pickDay('Date', '2026-12-10');
-  await tap(/^No. 17845/);
+  await tap(/^No\.\s17845/);
   await tap(/^Monocotiledóneas anuales/);
   await fill('Dose', '1.75');
   await tap('Next');
