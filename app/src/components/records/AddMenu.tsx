@@ -50,6 +50,11 @@ export function AddSheet({ farmId, plotIds, onClose }: SheetProps): ReactNode {
   const openForm = useOpenRecordForm();
   const { may } = useMembers(farmId);
   const [page, setPage] = useState<'everyday' | 'more'>('everyday');
+  const plots = useFarmQuery(readActivePlots, farmId, useToday());
+  const plantings = plots.flatMap((plot) => plot.plantings);
+  const isAllGreenhouses =
+    plots.length > 0 && plantings.every(({ cover }) => cover === 'greenhouse');
+  const unlikelyTypes: RecordType[] = isAllGreenhouses ? ['grazing'] : [];
 
   function closeAnd(go: () => void): () => void {
     return () => {
@@ -76,15 +81,20 @@ export function AddSheet({ farmId, plotIds, onClose }: SheetProps): ReactNode {
             />
           )}
           <Tiles>
-            {everydayTypes.map((type) => (
-              <Tile key={type} {...choiceOf(type)} />
-            ))}
-            <FertigationTile
-              farmId={farmId}
-              onPress={closeAnd(() =>
-                navigate('RecordForm', { farmId, plotIds, type: 'fertigation' }),
-              )}
-            />
+            {everydayTypes
+              .filter((type) => !unlikelyTypes.includes(type))
+              .map((type) => (
+                <Tile key={type} {...choiceOf(type)} />
+              ))}
+            {plantings.some(({ irrigated }) => irrigated) && (
+              <Tile
+                {...fertigationLook}
+                title={t('fertigation.title')}
+                onPress={closeAnd(() =>
+                  navigate('RecordForm', { farmId, plotIds, type: 'fertigation' }),
+                )}
+              />
+            )}
           </Tiles>
           <Divider />
           <Row
@@ -103,21 +113,11 @@ export function AddSheet({ farmId, plotIds, onClose }: SheetProps): ReactNode {
             title={t('records.outsideTreatment')}
             onPress={closeAnd(() => navigate('Treatment', { farmId, plotIds, outside: true }))}
           />
-          {occasionalTypes.map((type) => (
+          {[...occasionalTypes, ...unlikelyTypes].map((type) => (
             <Row key={type} {...choiceOf(type)} />
           ))}
         </Sheet>
       )}
     </>
   );
-}
-
-/** Only on a farm with a plot that is or has been irrigated. */
-function FertigationTile({ farmId, onPress }: { farmId: string; onPress(): void }): ReactNode {
-  const { t } = useWords();
-  const today = useToday();
-  const plots = useFarmQuery(readActivePlots, farmId, today);
-  if (!plots.some(({ plantings }) => plantings.some(({ irrigated }) => irrigated))) return null;
-
-  return <Tile {...fertigationLook} title={t('fertigation.title')} onPress={onPress} />;
 }

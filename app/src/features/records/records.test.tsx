@@ -179,3 +179,13 @@ test.each([
 
   expect(await see(summary)).toBeOnTheScreen();
 });
+
+test('a farm of greenhouses has grazing only under “More”', async () => {
+  await openFarm({ plots: [aPlot({ planting: { cover: 'greenhouse' } })] });
+
+  await tap('Add record');
+  expect(screen.queryByText('Grazing')).toBeNull();
+  await tap('More');
+
+  expect(await see('Grazing')).toBeOnTheScreen();
+});
