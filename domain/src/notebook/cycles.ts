@@ -26,8 +26,8 @@ const monthsSownEarly = { greenhouse: 2, elsewhere: 5 };
 /** A plan is written ahead of the crop that it is for. */
 const monthsPlannedAhead = { ofSowing: 3, ofNewYear: 2 };
 
-/** How long before a sowing a base dressing is the new crop's. The margin is our own. */
-const daysDressedAhead = 30;
+/** How long before a sowing a dressing may be the new crop's. The margins are our own. */
+const daysDressedAhead = { ofAnyKind: 30, atMost: 60 };
 
 export function cycleDayOf({
   crop,
@@ -66,14 +66,14 @@ export function cyclesIn(plot: PlotBody, { start, end }: Period): Cycle[] {
 
 /** Oldest first: every cycle that a dressing of the period may count towards. */
 export function cyclesDressedIn(plot: PlotBody, { start, end }: Period): Cycle[] {
-  return cyclesIn(plot, { start, end: addDays(end, daysDressedAhead) }).filter(
+  return cyclesIn(plot, { start, end: addDays(end, daysDressedAhead.atMost) }).filter(
     (cycle) => cycle.start <= end || cycle.isSown,
   );
 }
 
 /** The days on which a dressing that counts towards the cycle may be dated. */
 export function daysDressed({ start, end, isSown }: Cycle): Period {
-  return { start: isSown ? addDays(start, -daysDressedAhead) : start, end };
+  return { start: isSown ? addDays(start, -daysDressedAhead.atMost) : start, end };
 }
 
 /** A sown annual that nothing follows yet: it will be pulled up long before the yearly day ends it. */
@@ -128,10 +128,20 @@ export function cropOfRecord(plot: PlotBody, record: Dated, campaign: CampaignBo
     : { crop: plannedCrop, otherCropName: '', variety: '' };
 }
 
-/** Shortly before a sowing, only a top dressing is the old crop's. */
+/**
+ * Shortly before a sowing, only a top dressing is the old crop's. Earlier, a base dressing or an
+ * amendment is still the new crop's, unless it is nearer to the old one's sowing.
+ */
 function cycleOfDressing(plot: PlotBody, { date, kind }: Dated): Cycle {
   const [, sown] = kind === 'top-dressing' ? [] : cyclesDressedIn(plot, { start: date, end: date });
-  return sown ?? cycleOn(plot, date);
+  const cycle = cycleOn(plot, date);
+  if (sown === undefined) return cycle;
+
+  const daysAhead = daysBetween(date, sown.start);
+  if (daysAhead <= daysDressedAhead.ofAnyKind) return sown;
+  const isForSowing = kind === 'base-dressing' || kind === 'amendment';
+  const isNearerToNext = !cycle.isSown || daysAhead < daysBetween(cycle.start, date);
+  return isForSowing && isNearerToNext ? sown : cycle;
 }
 
 function cycleOfHarvest(plot: PlotBody, day: Day): Cycle {

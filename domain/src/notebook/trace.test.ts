@@ -55,6 +55,28 @@ test('a trace has the base dressing that came before the sowing', () => {
   expect(daysIn(traced(records))).toEqual(['2026-11-03']);
 });
 
+test('five weeks before the sowing, only a base dressing or an amendment is in the trace', () => {
+  const records = [
+    aFertiliser({ date: '2026-09-10', kind: 'base-dressing' }),
+    aFertiliser({ date: '2026-09-11', kind: 'amendment' }),
+    aFertiliser({ date: '2026-10-05', kind: null }),
+    aFertiliser({ date: '2026-10-06', kind: 'base-dressing' }),
+  ];
+
+  expect(daysIn(traced(records))).toEqual(['2026-09-11', '2026-10-06']);
+});
+
+test('a short crop keeps the base dressing that is nearer to its own planting', () => {
+  const plantings = ['2027-03-01', '2027-04-20'].map((from) =>
+    aPlanting({ from, crop: 'lettuce' }),
+  );
+  const plot = aPlot({ plantings: [aPlanting({ crop: 'lettuce' }), ...plantings] });
+  const tickets = [ticket('2027-04-18')];
+  const records = [aFertiliser({ date: '2027-03-02', kind: 'base-dressing' }), ...tickets];
+
+  expect(daysIn(traceOf(lotsOf(tickets)[0], [plot], records))).toEqual(['2027-03-02']);
+});
+
 test('a trace goes from the sowing, in the campaign before, to the harvest', () => {
   const days = ['2026-04-01', '2026-11-20', '2027-03-01', '2027-07-02'];
 

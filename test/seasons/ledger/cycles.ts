@@ -51,8 +51,9 @@ export function cycleCounting(plot, { type, day, planned, waterMark, isOfPass })
   const cycle = cycleAround(plot, day);
 
   if (type === 'fertiliser' && !waterMark && !isOfPass) {
-    const sown = plot.sowings.filter((other) => day < other && other <= day + 30);
-    return sown.length > 0 ? cycleAround(plot, Math.min(...sown)) : cycle;
+    const next = Math.min(...plot.sowings.filter((other) => day < other));
+    const isNearer = !cycle.isSown || next - day < day - cycle.start;
+    return next - day <= (isNearer ? 60 : 30) ? cycleAround(plot, next) : cycle;
   }
   if (type === 'harvest' && factOn(plot, 'crop', day) === 'oil-olive' && !cycle.isSown) {
     const isLate = day <= dayAt(calendarYearOf(cycle.start), 4, 30);
