@@ -1,3 +1,4 @@
+import { savePlotEdit } from '../../app/src/database/plots/savePlots';
 import { aFertiliserPlan, aGrazing, aHarvest, aMachine, aPerson, aPlot } from '../support/builders';
 import { aStoreTreatment, aTreatedSeed, aWork } from '../support/recordBuilders';
 import { faultsIn } from './descriptorRules';
@@ -265,3 +266,28 @@ test.each(['record', 'seed'])(
     expect(activities).toEqual({});
   },
 );
+
+describe('a crop that is started on two plots', () => {
+  const barley = (id) => aPlot({ id, sigpacRef, planting: { crop: 'barley' } });
+  const edit = { kind: 'planting', from: '2027-03-01', changes: { crop: 'sunflower' } };
+  const harvested = () =>
+    farmWith(aHarvest({ plotIds: bothPlots, date: '2027-09-01' }), bothPlots.map(barley));
+  const withdrawnBy = (farm) =>
+    farm.export().CUADERNO[0].ActividadesExplotacion.Cosecha.filter(({ Borrar }) => Borrar);
+
+  test('at once withdraws nothing, since no file held them with different crops', () => {
+    const farm = harvested();
+
+    savePlotEdit(farm.local, { farmId: 'farm', plotIds: bothPlots, edit });
+
+    expect(withdrawnBy(farm)).toEqual([]);
+  });
+
+  test('one after the other withdraws the part that a file could have held in between', () => {
+    const farm = harvested();
+
+    for (const plotId of bothPlots) farm.editPlot(plotId, edit);
+
+    expect(withdrawnBy(farm)).toHaveLength(1);
+  });
+});

@@ -17,3 +17,16 @@ export function saveIdOf(revision: string): string {
 export function groupBySave<Change extends { revision: string }>(changes: Change[]): Change[][] {
   return [...groupBy(changes, ({ revision }) => saveIdOf(revision)).values()];
 }
+
+// The plots of one edit are applied one by one, so that a conflict over one does not hold up the rest.
+
+const stepSeparator = '-step-';
+
+export function revisionOfStep(editId: string, ownId: string): string {
+  return `${editId}${stepSeparator}${ownId}`;
+}
+
+/** Any other change is an edit by itself. */
+export function editIdOf(revision: string): string {
+  return revision.split(stepSeparator)[0] ?? revision;
+}

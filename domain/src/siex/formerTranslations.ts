@@ -11,6 +11,7 @@ import { isRange } from '../records/rangeParts';
 import { type FieldRecord, recordsOfType } from '../records/record';
 import { partIn, type RecordPart } from '../records/recordParts';
 import { isKeptWhileCited } from '../rows/deletedRows';
+import { editIdOf } from '../rows/revisions';
 import type { RowOf } from '../rows/tables';
 import { isWithin } from '../values/period';
 import { type HistoryTable, lastVersionsOf, type SentVersion } from './history';
@@ -35,18 +36,20 @@ export function formerTranslations(book: CampaignBook, history: SentVersion[]): 
     records: new Map(),
   };
 
-  function play(change: SentVersion): Translation[] {
-    const touched = touchedBy(change, moment);
+  function play(edit: SentVersion[]): Translation[] {
+    const touched = [...new Set(edit.flatMap((change) => touchedBy(change, moment)))];
     const held = touched.length > 0 ? translateAt(moment, touched, book, answersFor) : [];
 
-    const rows: Map<string, object> = moment[change.table];
-    if (change.deleted && !isKeptWhileCited(change.table)) rows.delete(change.row.id);
-    else rows.set(change.row.id, change.row);
+    for (const { table, row, deleted } of edit) {
+      const rows: Map<string, object> = moment[table];
+      if (deleted && !isKeptWhileCited(table)) rows.delete(row.id);
+      else rows.set(row.id, row);
+    }
     return held;
   }
 
   return [
-    ...history.flatMap(play),
+    ...editsIn(history).flatMap(play),
     // The book does not say whether its campaign's dates or closing are unsent.
     ...translateAt(
       moment,
@@ -54,8 +57,21 @@ export function formerTranslations(book: CampaignBook, history: SentVersion[]): 
       book,
       answersFor,
     ),
-    ...unsentChangesIn(book).flatMap(play),
+    ...editsIn(unsentChangesIn(book)).flatMap(play),
   ];
+}
+
+/** The plots of one edit go together, since no file is made while only some of them have changed. */
+function editsIn(changes: SentVersion[]): SentVersion[][] {
+  const edits: SentVersion[][] = [];
+  let lastEditId: string | null = null;
+  for (const change of changes) {
+    const editId = change.table === 'plots' ? editIdOf(change.row.revision) : null;
+    if (editId !== null && editId === lastEditId) edits.at(-1)?.push(change);
+    else edits.push([change]);
+    lastEditId = editId;
+  }
+  return edits;
 }
 
 /** Whether the campaign's file must keep or withdraw a record's own ids, or else those of its carried part. */

@@ -78,7 +78,8 @@ export function usePlotEditing(): PlotEditing {
       tellOf([savePlotEdit(local, { ...agreed, baseRevision })]);
     },
     saveUntold(edits) {
-      const saved = edits.map((agreed) => savePlotEdit(local, agreed));
+      const editId = local.randomId();
+      const saved = edits.map((agreed) => savePlotEdit(local, agreed, editId));
       return () => tellOf(saved);
     },
   };

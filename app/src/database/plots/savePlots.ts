@@ -4,6 +4,7 @@ import type { Plot } from '@notebook/domain/farms/plot';
 import { afterAllClosed, type PlotEdit, type PlotRefusal } from '@notebook/domain/farms/plotEdits';
 import { newPlot, type PlotFacts } from '@notebook/domain/farms/plotStates';
 import type { Geometry } from '@notebook/domain/outlines/geometry';
+import { revisionOfStep } from '@notebook/domain/rows/revisions';
 import { type Day, dayOf } from '@notebook/domain/values/day';
 import { bodyOf } from '@notebook/domain/values/saved';
 
@@ -12,7 +13,7 @@ import type { Database } from '../../services/databases';
 import { changeFarm, type LocalData } from '../localData';
 import { readCalendar } from '../queries/campaigns';
 import { isCited } from '../queries/citations';
-import { deleteRow, saveRow } from '../saveRow';
+import { deleteRow, saveRow, writeChange } from '../saveRow';
 import { inTransaction } from '../transaction';
 import { saveFollower } from './followers';
 import { planPlotEdit, type PlotPlan, type PlotsEdit, readClosedCampaignsOf } from './planPlotEdit';
@@ -64,8 +65,12 @@ export class PlotRefusedError extends Error {
   }
 }
 
-/** Saves the plots and the open records that follow them, all or none. */
-export function savePlotEdit(local: LocalData, agreed: AgreedPlotsEdit): PlotPlan {
+/** Saves the plots and the open records that follow them, all or none. What is saved at one tap shares an `editId`. */
+export function savePlotEdit(
+  local: LocalData,
+  agreed: AgreedPlotsEdit,
+  editId = local.randomId(),
+): PlotPlan {
   const { farmId, carriesRecords = false } = agreed;
   const plan = planPlotEdit(local.db, agreed);
   if (plan.refusal?.code === 'closed-campaign') throw new ClosedCampaignError(plan.refusal);
@@ -74,7 +79,8 @@ export function savePlotEdit(local: LocalData, agreed: AgreedPlotsEdit): PlotPla
   changeFarm(local, farmId, () => {
     for (const plot of plan.plots) {
       const baseRevision = agreed.baseRevision ?? plot.revision;
-      saveRow(local, 'plots', { farmId, id: plot.id, baseRevision, body: bodyOf(plot) });
+      const change = { farmId, id: plot.id, baseRevision, body: bodyOf(plot), deleted: false };
+      writeChange(local, 'plots', change, revisionOfStep(editId, local.randomId()));
     }
     for (const follower of plan.followers) saveFollower(local, follower, carriesRecords);
   });
