@@ -37,10 +37,17 @@ export function projectorFor(projection: string | null): Projector {
 function definitionOf(projection: string): string {
   if (/CRS:?84$/i.test(projection)) return 'WGS84';
 
-  // A .prj names ED50 without saying how far it is shifted.
-  const ed50Zone = /^PROJCS\["ED_?(?:19)?50\W*_?UTM.zone.(\d\d)/i.exec(projection)?.[1];
-  const code = ed50Zone ? `230${ed50Zone}` : /EPSG.*\D(\d{4,5})$/i.exec(projection)?.[1];
+  const code = ed50CodeOf(projection) ?? /EPSG.*\D(\d{4,5})$/i.exec(projection)?.[1];
   return code === undefined ? projection : (definitions.get(code) ?? `EPSG:${code}`);
+}
+
+/** A .prj names ED50 without saying how far it is shifted. */
+function ed50CodeOf(prj: string): string | undefined {
+  if (!/DATUM\["(D_)?(European.(Datum.)?1950|ED.?50)/i.test(prj)) return undefined;
+  if (prj.startsWith('GEOGCS')) return '4230';
+
+  const zone = /UTM.zone.(\d\d)/i.exec(prj)?.[1];
+  return zone && `230${zone}`;
 }
 
 /** Some map servers write latitude first. Spain read that way lies in East Africa, so there is no doubt. */
