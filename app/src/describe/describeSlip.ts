@@ -6,6 +6,8 @@ export function describeSlip(slip: Slip, { t, format }: Words): string {
   switch (slip.code) {
     case 'future-day':
       return t('slips.futureDay', { day: format.day(slip.day) });
+    case 'distant-day':
+      return t('slips.distantDay', { day: format.day(slip.day) });
     case 'absurd-figure':
       return t('slips.absurdFigure', {
         name: t(`slips.quantities.${slip.quantity}`),

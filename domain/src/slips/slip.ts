@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-import type { Day } from '../values/day';
+import { addYears, type Day } from '../values/day';
 import type { Decimal } from '../values/decimal';
 import type { Quantity } from './bounds';
 
@@ -9,7 +9,7 @@ import type { Quantity } from './bounds';
  * no rule, so the answer is not kept among a record's confirmations.
  */
 export type Slip =
-  | { code: 'future-day'; day: Day }
+  | { code: 'future-day' | 'distant-day'; day: Day }
   | { code: 'absurd-figure'; quantity: Quantity; value: Decimal; unit: string }
   | { code: 'other-day-count'; copied: number; count: number }
   | { code: 'plot-out-of-scale'; areaHa: Decimal; largestHa: Decimal }
@@ -17,7 +17,9 @@ export type Slip =
 
 /** For the day of anything that has already happened: a job, an incident, a count. */
 export function slipsInDay(day: Day, today: Day): Slip[] {
-  return day > today ? [{ code: 'future-day', day }] : [];
+  if (day > today) return [{ code: 'future-day', day }];
+  // A past day that is given the wrong year always lands this far back.
+  return day <= addYears(today, -1) ? [{ code: 'distant-day', day }] : [];
 }
 
 /** An edit is not asked again about what it left as it was. */

@@ -28,6 +28,13 @@ test('asks about work dated tomorrow, and not today', () => {
   ]);
 });
 
+test('asks about work dated a year ago, and not about work that is entered months late', () => {
+  expect(slipsIn(aTreatment({ date: '2026-06-16' }))).toEqual([]);
+  expect(slipsIn(aTreatment({ date: '2026-06-15' }))).toEqual([
+    { code: 'distant-day', day: '2026-06-15' },
+  ]);
+});
+
 test('asks about animals that have left on a day still to come', () => {
   expect(slipsIn(aGrazing({ endDate: '2027-07-01' }))).toMatchObject([{ day: '2027-07-01' }]);
 });
