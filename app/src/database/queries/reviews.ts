@@ -1,13 +1,15 @@
 import { yearOfCampaign } from '@notebook/domain/farms/campaign';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import { preparedOnce } from '@notebook/domain/values/preparedOnce';
+import { byName } from '@notebook/domain/values/text';
 import { and, eq, not, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
+import { bodyField } from '../bodyField';
 import { isAmong } from '../isAmong';
 import { newestFirst } from '../rowOrder';
 import { type Review, reviews } from '../tables/reviews';
-import { records } from '../tables/rows';
+import { farms, records } from '../tables/rows';
 
 /** Puts the new reviews of these rows in the place of their old ones. */
 export function replaceReviews(
@@ -98,7 +100,7 @@ export function readUnsignedIds(
   return [...jobs.values()].map((parts) => parts.map(([id]) => id));
 }
 
-/** The first of them as they are listed: by farm, each farm's newest first, and a pass's together. */
+/** The first of them as they are listed: by farm name, each farm's newest first, and a pass's together. */
 export function readFirstUnsignedIds(
   db: Database,
   farmId: string | undefined,
@@ -106,20 +108,37 @@ export function readFirstUnsignedIds(
   limit: number,
 ): string[][] {
   const isListed = isToSign(farmId, hiddenFarmIds);
-  // Without this, SQLite opens every farm's records before it sorts.
-  const isOfFirstFarms = sql`${reviews.farmId} IN (
-    SELECT farm_id FROM reviews WHERE ${isListed} ORDER BY farm_id LIMIT ${limit})`;
+  // Only these farms' records are opened.
+  const farmIds = readFirstFarmIds(db, isListed, limit);
 
-  const found = db
-    .select({ id: records.id, jobId: records.jobId })
+  const unsigned = db
+    .select({ id: records.id, jobId: records.jobId, farmId: reviews.farmId })
     .from(reviews)
     .innerJoin(records, eq(records.id, reviews.rowId))
-    .where(and(isListed, isOfFirstFarms))
-    .orderBy(reviews.farmId, newestFirst(records))
-    .limit(limit)
+    .where(and(isListed, isAmong(reviews.farmId, farmIds)))
+    .orderBy(newestFirst(records))
     .all();
+  const byFarm = groupBy(unsigned, (treatment) => treatment.farmId);
+  const found = farmIds.flatMap((id) => byFarm.get(id) ?? []).slice(0, limit);
   const jobs = groupBy(found, ({ id, jobId }) => jobId ?? id);
   return [...jobs.values()].map((parts) => parts.map(({ id }) => id));
+}
+
+/** By name, as many farms as it takes to list that many treatments. */
+function readFirstFarmIds(db: Database, isListed: SQL | undefined, limit: number): string[] {
+  const counted = db.all<{ id: string; name: string; total: number }>(sql`
+    SELECT farms.id, ${bodyField(farms, 'name')} AS name, total
+    FROM (SELECT farm_id, count(*) AS total FROM reviews WHERE ${isListed} GROUP BY farm_id) AS listed
+    JOIN farms ON farms.id = listed.farm_id`);
+
+  const ids: string[] = [];
+  let listed = 0;
+  for (const { id, total } of counted.sort(byName)) {
+    if (listed >= limit) break;
+    ids.push(id);
+    listed += total;
+  }
+  return ids;
 }
 
 function isToSign(farmId: string | undefined, hiddenFarmIds: string[]): SQL | undefined {

@@ -1,7 +1,12 @@
 import { aFarm, aPlot, aTreatment } from '../../../../test/support/builders';
 import { localDataWith } from '../../../../test/support/localData';
 import { replaceMembers } from '../../database/queries/members';
-import { countIncomplete, countUnsigned, readUnsignedIds } from '../../database/queries/reviews';
+import {
+  countIncomplete,
+  countUnsigned,
+  readFirstUnsignedIds,
+  readUnsignedIds,
+} from '../../database/queries/reviews';
 import { selectRows } from '../../database/readRows';
 import { createReviewer } from '../../review/reviewer';
 import { signingAs } from './signTreatment';
@@ -46,4 +51,20 @@ test('signing again after a stop signs each treatment once', () => {
 
   const signed = selectRows(local.db, 'signatures').map(({ treatmentId }) => treatmentId);
   expect(signed.sort()).toEqual(['one', 'two']);
+});
+
+test('the list goes by the farms’ names, from its first page', () => {
+  const names = { a: 'Zaragozá', b: 'Bou', c: 'Álvaro' };
+  const ids = Object.keys(names);
+  const local = localDataWith({
+    farms: ids.map((id) => aFarm({ id, farmId: id, name: names[id] })),
+    plots: ids.map((id) => aPlot({ id: `plot-${id}`, farmId: id })),
+    records: ids.map((id) => aTreatment({ id: `of-${id}`, farmId: id, plotIds: [`plot-${id}`] })),
+  });
+  for (const id of ids)
+    replaceMembers(local.db, id, [{ userId: 'farmer', displayName: 'Ana', role: 'advisor' }]);
+  const reviewNext = createReviewer(local, 'test');
+  while (reviewNext());
+
+  expect(readFirstUnsignedIds(local.db, undefined, [], 2)).toEqual([['of-c'], ['of-b']]);
 });
