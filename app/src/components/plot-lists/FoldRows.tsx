@@ -38,14 +38,20 @@ export function ColumnsFold({
   );
 }
 
-export function CropsFold({ item: { questions, isOpen }, onPress }: Props<'crops'>): ReactNode {
+export function RecognisedFold({
+  item: { kind, questions, isOpen },
+  onPress,
+}: Props<'crops' | 'municipalities'>): ReactNode {
   const words = useWords();
   const names = new Set(
-    questions.map((question) => describeAnswer(question, question.answer ?? '', words)),
+    questions.map(
+      (question) =>
+        question.place?.municipality || describeAnswer(question, question.answer ?? '', words),
+    ),
   );
   return (
     <Fold
-      title={words.t('plotImport.crops')}
+      title={words.t(`plotImport.${kind}`)}
       summary={someOf([...names])}
       isOpen={isOpen}
       onPress={onPress}

@@ -8,7 +8,7 @@ import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { space } from '../../ui/theme';
 import { ColumnRow } from './ColumnRow';
-import { ColumnsFold, CropsFold } from './FoldRows';
+import { ColumnsFold, RecognisedFold } from './FoldRows';
 import { QuestionRow } from './QuestionRow';
 import { columnsKeyOf, type ReadingItem } from './reviewItems';
 import type { ListChooser } from './useListChoices';
@@ -58,7 +58,8 @@ export function ReadingRow<Meant extends ClientMeaning>(props: Props<Meant>): Re
         />
       );
     case 'crops':
-      return <CropsFold item={item} onPress={() => unfold(item.key, !item.isOpen)} />;
+    case 'municipalities':
+      return <RecognisedFold item={item} onPress={() => unfold(item.key, !item.isOpen)} />;
     case 'question':
       return (
         <QuestionRow

@@ -9,7 +9,7 @@ export type ReadingItem<Meant> = { key: string } & (
   | { kind: 'sheet'; index: number; sheet: SheetReading<Meant> }
   | { kind: 'columns'; sheet: SheetReading<Meant>; isNamed: boolean; isOpen: boolean }
   | { kind: 'column'; sheet: number; column: SheetReading<Meant>['columns'][number] }
-  | { kind: 'crops'; questions: ClientQuestion[]; isOpen: boolean }
+  | { kind: 'crops' | 'municipalities'; questions: ClientQuestion[]; isOpen: boolean }
   | { kind: 'question'; question: ClientQuestion; count: number }
   | { kind: 'questionsHeading' }
 );
@@ -60,19 +60,26 @@ export function questionItemsOf(
     count: waiting.get(question.id)?.length ?? 0,
   });
 
-  const crops = questions.filter(({ isUnderstood }) => isUnderstood);
-  const asked = questions.filter(
-    ({ id, isUnderstood, answer }) => !isUnderstood && (answer !== null || open.has(id)),
-  );
-  const showsCrops = unfolded.crops ?? false;
+  function foldOf(kind: 'crops' | 'municipalities', held: ClientQuestion[]): ReadingItem<never>[] {
+    if (held.length === 0) return [];
+    const isOpen = unfolded[kind] ?? false;
+    return [{ kind, key: kind, questions: held, isOpen }, ...(isOpen ? held.map(itemOf) : [])];
+  }
+
+  const isCrop = ({ isUnderstood }: ClientQuestion) => isUnderstood;
+  const isPlace = ({ meaning, answer }: ClientQuestion) => meaning === 'municipality' && !!answer;
+  const asked = questions
+    .filter((question) => !isCrop(question) && !isPlace(question))
+    .filter(({ id, answer }) => answer !== null || open.has(id));
 
   const items: ReadingItem<never>[] = [];
   if (asked.length > 0)
     items.push({ kind: 'questionsHeading', key: 'questions' }, ...asked.map(itemOf));
-  if (crops.length > 0)
-    items.push({ kind: 'crops', key: 'crops', questions: crops, isOpen: showsCrops });
-  if (showsCrops) items.push(...crops.map(itemOf));
-  return items;
+  return [
+    ...items,
+    ...foldOf('municipalities', questions.filter(isPlace)),
+    ...foldOf('crops', questions.filter(isCrop)),
+  ];
 }
 
 export function columnsKeyOf(sheet: number): string {

@@ -31,7 +31,7 @@ export function ClientReviewList({ review, plans, farms }: Props): ReactNode {
     setUnfolded((old) => ({ ...old, [key]: isOpen }));
   // Or the sheets would fold by themselves as soon as they gave clients.
   const unfoldWithin = (key: string, isOpen: boolean) => {
-    if (key !== 'crops') unfold('layout', true);
+    if (key !== 'crops' && key !== 'municipalities') unfold('layout', true);
     unfold(key, isOpen);
   };
 
