@@ -1,6 +1,7 @@
 import { type } from 'arktype';
 
 import { instantShape } from '../values/day';
+import { idShape } from '../values/id';
 import type { Saved } from '../values/saved';
 import { longTextShape } from '../values/text';
 
@@ -9,6 +10,8 @@ export const messageShape = type({
   text: longTextShape.to('string > 0'),
   isAlert: 'boolean',
   sentAt: instantShape,
+  /** What the copies of one message to many farms have in common. */
+  'batchId?': idShape,
 });
 
 export type MessageBody = typeof messageShape.infer;

@@ -3,6 +3,7 @@ import { readMarkerIdOf } from '@notebook/domain/messages/message';
 import { aFarm, saved } from '../../../../test/support/builders';
 import { aMessage } from '../../../../test/support/fieldBuilders';
 import { databaseWith } from '../../../../test/support/pulledRows';
+import { replaceMembers } from './members';
 import { countUnread, readThread } from './messages';
 
 const fromAdvisor = (fields) => aMessage({ authorId: 'advisor', ...fields });
@@ -27,6 +28,39 @@ test('only the user’s own marker says what they have read', () => {
   const markers = [markerOf('farmer', 1), markerOf('advisor', 2)];
 
   expect(unreadByFarmer({ messages, read_markers: markers }).messages).toBe(1);
+});
+
+describe('a message to many', () => {
+  function unreadFarms(role, { markers = [], texts = ['Aphids', 'Aphids'] } = {}) {
+    const ids = ['farm', 'other'];
+    const db = databaseWith({
+      farms: ids.map((id) => aFarm({ id, farmId: id })),
+      messages: ids.map((farmId, place) =>
+        fromAdvisor({ id: `to-${farmId}`, farmId, serial: 1, batchId: 'all', text: texts[place] }),
+      ),
+      read_markers: markers,
+    });
+    for (const id of ids) replaceMembers(db, id, [{ userId: 'user', displayName: 'Toni', role }]);
+    return [...countUnread(db, 'user').keys()].sort();
+  }
+
+  test('is unread for the farms’ owner', () => {
+    expect(unreadFarms('owner')).toEqual(['farm', 'other']);
+  });
+
+  test('is not unread for their other advisors', () => {
+    expect(unreadFarms('advisor')).toEqual([]);
+  });
+
+  test('is read on every farm once it is read on one', () => {
+    expect(unreadFarms('owner', { markers: [markerOf('user', 1)] })).toEqual([]);
+  });
+
+  test('stays unread on a farm whose copy says something else', () => {
+    const options = { markers: [markerOf('user', 1)], texts: ['No plots', 'No card'] };
+
+    expect(unreadFarms('owner', options)).toEqual(['other']);
+  });
 });
 
 test('the count comes with the text that arrived last', () => {

@@ -14,8 +14,19 @@ import { messages, readMarkers } from '../tables/rows';
 /** Alerts count among the messages too. */
 export type Unread = { messages: number; alerts: number; latestText: string };
 
-/** By farm: of one farm, or of all. A farm with nothing unread is left out. */
+/**
+ * By farm: of one farm, or of all. A farm with nothing unread is left out. A message to many is for
+ * the farms' own people and not their other advisors, and is read once any copy of it is.
+ */
 export function countUnread(db: Database, userId: string, farmId?: string): Map<string, Unread> {
+  const batchId = bodyField(messages, 'batchId');
+  const copyKey = sql`(${batchId}) || (${bodyField(messages, 'text')})`;
+  const advisedFarms = sql`SELECT farm_id FROM members WHERE user_id = ${userId} AND role = 'advisor'`;
+  const readCopies = sql`
+    SELECT ${copyKey} FROM messages
+    JOIN read_markers ON read_markers.id = messages.farm_id || '-' || ${userId}
+    WHERE messages.serial <= ${bodyField(readMarkers, 'upToSerial')} AND ${batchId} IS NOT NULL`;
+
   // With `max`, SQLite takes the other bare columns from the row that holds the maximum.
   const farms = db.all<Unread & { farmId: string }>(sql`
     SELECT farms.id AS farmId, count(*) AS messages, sum(${bodyField(messages, 'isAlert')}) AS alerts,
@@ -25,6 +36,7 @@ export function countUnread(db: Database, userId: string, farmId?: string): Map<
     CROSS JOIN messages ON messages.farm_id = farms.id
       AND messages.serial > coalesce(${bodyField(readMarkers, 'upToSerial')}, 0)
     WHERE NOT messages.deleted AND messages.author_id <> ${userId}
+      AND (${batchId} IS NULL OR farms.id NOT IN (${advisedFarms}) AND ${copyKey} NOT IN (${readCopies}))
       ${sql`AND farms.id = ${farmId}`.if(farmId !== undefined)}
     GROUP BY farms.id`);
 

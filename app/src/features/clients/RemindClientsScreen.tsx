@@ -74,10 +74,11 @@ export function RemindClientsScreen({
 
   async function send(): Promise<boolean> {
     const sentAt = local.clock.now().toISOString();
+    const batch = toSend.length > 1 && { batchId: local.randomId() };
     const save = (reminder: Reminder) =>
       saveRow(local, 'messages', {
         farmId: reminder.farmId,
-        body: { text: textOf(reminder, opening), isAlert, sentAt },
+        body: { text: textOf(reminder, opening), isAlert, sentAt, ...batch },
       });
     const { done, stopped } = await job.run(toSend, save, { title: t('clients.remind.sending') });
     toast(t('clients.remind.queued', { count: done }));

@@ -21,7 +21,7 @@ import { useOverlays } from '../../ui/Overlays';
 import { Row } from '../../ui/Row';
 import { blankBroadcast, whatIsLeft } from './broadcast';
 
-const formShape = messageShape.omit('sentAt').merge({ farmIds: 'string[] > 0' });
+const formShape = messageShape.omit('sentAt', 'batchId').merge({ farmIds: 'string[] > 0' });
 
 /** One message, which goes into the thread of each chosen farm. */
 export function BroadcastScreen({ navigation }: ScreenPropsOf<'Broadcast'>): ReactNode {
@@ -41,7 +41,7 @@ export function BroadcastScreen({ navigation }: ScreenPropsOf<'Broadcast'>): Rea
 
   async function send({ farmIds, text, isAlert }: typeof formShape.infer): Promise<boolean> {
     const sending = { sentAt: local.clock.now().toISOString(), text };
-    const body = { ...sending, isAlert };
+    const body = { ...sending, isAlert, ...(farmIds.length > 1 && { batchId: local.randomId() }) };
     draft.update({ sending });
     try {
       const { done, stopped } = await job.run(

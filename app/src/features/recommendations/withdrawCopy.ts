@@ -40,7 +40,8 @@ export function withdrawCopy(
 
   changeFarm(local, farmId, () => {
     deleteRow(local, 'recommendations', advice);
-    const body = { text: notice, isAlert: true, sentAt: clock.now().toISOString() };
+    const batch = advice.batchId !== undefined && { batchId: advice.batchId };
+    const body = { text: notice, isAlert: true, sentAt: clock.now().toISOString(), ...batch };
     if (getsNotice(copy)) saveRow(local, 'messages', { farmId, body });
   });
   return 'withdrawn';

@@ -31,7 +31,7 @@ export function alertOfMessage(
   if (alert === undefined) return;
 
   const wording = wordMessage(originOf(services.db, sender), message);
-  notifyOthers(services, sender, { wording, data: { farmId }, alertId: alert.id });
+  notifyOfCopy(services, sender, message, { wording, data: { farmId }, alertId: alert.id });
 }
 
 export function alertOfRecommendation(
@@ -42,16 +42,22 @@ export function alertOfRecommendation(
 ): void {
   const signer = { ...recommendation.signer, byOwner: sender.role === 'owner' };
   const wording = wordRecommendation(originOf(services.db, sender), { ...recommendation, signer });
-  const farmId = sender.farm.id;
+  const data = { farmId: sender.farm.id, recommendationId };
+  notifyOfCopy(services, sender, recommendation, { wording, data });
+}
 
+/** For what may be one farm's copy of something sent to many. */
+function notifyOfCopy(
+  services: Services,
+  sender: Access,
+  { batchId }: { batchId?: string },
+  notice: Notice,
+): void {
   for (const recipient of recipientsOf(services.db, sender)) {
     // A colleague would get one for each farm, and so use up the hour's alerts from this sender.
-    const isColleague = findMember(services.db, farmId, recipient.id)?.role === 'advisor';
-    if (recommendation.batchId === undefined || !isColleague)
-      notifyUser(services, sender.user.id, recipient, {
-        wording,
-        data: { farmId, recommendationId },
-      });
+    const isColleague = findMember(services.db, sender.farm.id, recipient.id)?.role === 'advisor';
+    if (batchId === undefined || !isColleague)
+      notifyUser(services, sender.user.id, recipient, notice);
   }
 }
 

@@ -10,6 +10,7 @@ import {
   newRecommendation,
   startServerWithFarm,
 } from '../../../../test/support/serverFarm';
+import { linkAdvisor } from '../../database/queries/members';
 
 const newAlert = (fields = {}) => newMessage({ isAlert: true, ...fields });
 
@@ -49,6 +50,17 @@ describe('an alert', () => {
     expect(pushSender.sent).toEqual([
       { to: 'phone', title, body: 'Riesgo de mildiu', data: { farmId: 'farm' } },
     ]);
+  });
+
+  test('to many farms is not sent to their other advisors', async () => {
+    const { server, send, mailer } = await startAlerting();
+    const colleague = await server.signIn('colleague@example.com', { role: 'advisor' });
+    linkAdvisor(server.db, 'farm', colleague.user.id);
+
+    await send(newAlert({ batchId: 'batch' }));
+
+    const alerts = mailer.sent.filter(({ subject }) => subject.startsWith('Alert'));
+    expect(alerts).toMatchObject([{ to: 'owner@example.com' }]);
   });
 
   test('goes out once, however often it is resent or edited', async () => {
