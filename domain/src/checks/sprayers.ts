@@ -4,6 +4,7 @@ import { addYears, type Day } from '../values/day';
 import { type CrewJob, crewJobsIn } from './crewJobs';
 
 type Years = { whenNew: number; afterInspection: number };
+type CoveredPeriod = { from: Day; until: Day };
 
 /** Royal Decree 1702/2011, articles 3 and 5. */
 export const legalYears: Years = { whenNew: 5, afterInspection: yearsBetweenInspections };
@@ -15,7 +16,7 @@ export const integratedYears: Years = { whenNew: 1, afterInspection: 1 };
 export function coveredPeriodsOf(
   { handHeld, boughtOn, inspections }: Machine,
   years: Years,
-): { from: Day; until: Day }[] {
+): CoveredPeriod[] {
   if (handHeld) return [];
   const periods = inspections.map((from) => ({
     from,
@@ -34,9 +35,12 @@ export function treatmentsWithOverdueSprayer(
     machines.map((machine) => [machine.id, coveredPeriodsOf(machine, years)]),
   );
 
-  return crewJobsIn(records).filter(({ machineId, date }) => {
-    // A sprayer with no dates on record is a gap, and not a breach.
-    const periods = periodsById.get(machineId ?? '') ?? [];
-    return periods.length > 0 && !periods.some(({ from, until }) => from <= date && date <= until);
-  });
+  return crewJobsIn(records).filter(({ machineId, date }) =>
+    isOverdue(periodsById.get(machineId ?? '') ?? [], date),
+  );
+}
+
+/** A sprayer with no dates on record is a gap, and not a breach. */
+export function isOverdue(periods: CoveredPeriod[], day: Day): boolean {
+  return periods.length > 0 && !periods.some(({ from, until }) => from <= day && day <= until);
 }

@@ -17,15 +17,18 @@ type Props = { justification: Clearable<Justification>; efficacy?: Clearable<Eff
 
 /** How well acting on a pest worked, and why it was done. */
 export function OutcomeFields({ justification, efficacy }: Props): ReactNode {
-  const { t } = useWords();
-  const reasons = optionsOf(justifications, (value) => t(`terms.justifications.${value}`));
-
   return (
     <>
       {efficacy && <EfficacyField {...efficacy} />}
-      <SelectField label={t('terms.justification')} options={reasons} {...justification} />
+      <ReasonField {...justification} />
     </>
   );
+}
+
+export function ReasonField(field: Clearable<Justification>): ReactNode {
+  const { t } = useWords();
+  const options = optionsOf(justifications, (value) => t(`terms.justifications.${value}`));
+  return <SelectField label={t('terms.justification')} options={options} {...field} />;
 }
 
 export function EfficacyField(field: Clearable<Efficacy>): ReactNode {

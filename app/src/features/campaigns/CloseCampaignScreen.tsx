@@ -24,7 +24,7 @@ import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { TreatmentRow, UnratedRow } from './LooseEndRows';
+import { OutcomeRow, TreatmentRow } from './LooseEndRows';
 import { type LooseEnds, readLooseEnds } from './readLooseEnds';
 
 type Item = { lacks: keyof LooseEnds; parts: Parts<FieldRecord> | null };
@@ -58,6 +58,7 @@ export function CloseCampaignScreen({
 
   const hints = {
     efficacy: t('campaigns.tapToRate'),
+    justification: t('campaigns.tapToJustify'),
     signature: t(may('sign') ? 'campaigns.tapToSign' : 'campaigns.tapToAsk'),
   };
 
@@ -71,7 +72,7 @@ export function CloseCampaignScreen({
           <Text kind="small">{hints[lacks]}</Text>
         </Column>
       );
-    if (lacks === 'efficacy') return <UnratedRow parts={parts} />;
+    if (lacks !== 'signature') return <OutcomeRow parts={parts} lacks={lacks} />;
     return <TreatmentRow parts={parts} onPress={getSigned} />;
   }
 
@@ -89,7 +90,11 @@ export function CloseCampaignScreen({
       }
     >
       <List
-        data={[...itemsOf(looseEnds, 'efficacy'), ...itemsOf(looseEnds, 'signature')]}
+        data={[
+          ...itemsOf(looseEnds, 'efficacy'),
+          ...itemsOf(looseEnds, 'justification'),
+          ...itemsOf(looseEnds, 'signature'),
+        ]}
         keyExtractor={({ lacks, parts }) => `${lacks} ${parts?.[0].id}`}
         getItemType={({ lacks, parts }) => (parts ? lacks : 'heading')}
         renderItem={renderItem}

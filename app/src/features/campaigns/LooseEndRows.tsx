@@ -1,7 +1,7 @@
 import { plotIdsIn } from '@notebook/domain/records/envelope';
 import type { Parts } from '@notebook/domain/records/job';
 import type { FieldRecord } from '@notebook/domain/records/record';
-import { efficacies } from '@notebook/domain/records/treatment';
+import { efficacies, justifications, type TreatmentBody } from '@notebook/domain/records/treatment';
 import { type ReactNode, useState } from 'react';
 
 import { useLocalData } from '../../database/localData';
@@ -24,8 +24,10 @@ import { Sheet } from '../../ui/Sheet';
 
 type Props = { parts: Parts<FieldRecord> };
 
-/** A job's treatments with no efficacy, which is chosen for them all in a sheet. */
-export function UnratedRow({ parts }: Props): ReactNode {
+type Outcome = Pick<TreatmentBody, 'efficacy' | 'justification'>;
+
+/** A job's treatments with no efficacy or no reason, which is chosen for them all in a sheet. */
+export function OutcomeRow({ parts, lacks }: Props & { lacks: keyof Outcome }): ReactNode {
   const words = useWords();
   const { t } = words;
   const local = useLocalData();
@@ -33,14 +35,14 @@ export function UnratedRow({ parts }: Props): ReactNode {
   const [isOpen, setOpen] = useState(false);
 
   const summary = summaryOfParts(parts, words);
-  const rate = (efficacy: (typeof efficacies)[number]) => {
+  const fill = (outcome: Partial<Outcome>) => {
     setOpen(false);
     void attempt(() =>
       inTransaction(local.db, () => {
         for (const { id } of parts) {
           // Saving one part also writes its job's first.
           const part = readRow(local.db, 'records', id);
-          if (part !== null) updateRow(local, 'records', part, { efficacy });
+          if (part !== null) updateRow(local, 'records', part, outcome);
         }
       }),
     );
@@ -52,12 +54,21 @@ export function UnratedRow({ parts }: Props): ReactNode {
       {isOpen && (
         <Sheet title={summary} onClose={() => setOpen(false)}>
           <Column padded>
-            <ChoiceField
-              label={t('terms.efficacy')}
-              options={optionsOf(efficacies, (value) => t(`terms.efficacies.${value}`))}
-              value={null}
-              onChange={rate}
-            />
+            {lacks === 'efficacy' ? (
+              <ChoiceField
+                label={t('terms.efficacy')}
+                options={optionsOf(efficacies, (value) => t(`terms.efficacies.${value}`))}
+                value={null}
+                onChange={(efficacy) => fill({ efficacy })}
+              />
+            ) : (
+              <ChoiceField
+                label={t('terms.justification')}
+                options={optionsOf(justifications, (value) => t(`terms.justifications.${value}`))}
+                value={null}
+                onChange={(justification) => fill({ justification })}
+              />
+            )}
           </Column>
         </Sheet>
       )}

@@ -7,18 +7,23 @@ import { readCampaignBook } from '../../database/queries/campaignBooks';
 import type { Database } from '../../services/databases';
 
 /** By job, the treatments that lack something which cannot be added once their campaign is closed. */
-export type LooseEnds = Record<'efficacy' | 'signature', Parts<FieldRecord>[]>;
+export type LooseEnds = Record<'efficacy' | 'justification' | 'signature', Parts<FieldRecord>[]>;
 
 export function readLooseEnds(db: Database, farmId: string, campaignId: string): LooseEnds {
   const book = readCampaignBook(db, farmId, campaignId);
-  if (book === null) return { efficacy: [], signature: [] };
+  if (book === null) return { efficacy: [], justification: [], signature: [] };
 
   const gaps = treatmentDetails(book).filter(({ detail }) => detail === 'efficacy');
   const unrated = new Set(gaps.map(({ rowId }) => rowId));
   const expectsSignatures = hasAdvisor(book) || book.farm.schemes.includes('global-gap');
   const toSign = expectsSignatures ? recordsOfType(book.records, 'treatment') : [];
+  // Only the SIEX file needs every reason, and a farm with no REA code has none.
+  const forSiex = book.farm.reaCode === '' ? [] : book.records;
   return {
     efficacy: groupByJob(book.records.filter(({ id }) => unrated.has(id))),
+    justification: groupByJob(
+      forSiex.filter((record) => 'justification' in record && record.justification === null),
+    ),
     signature: groupByJob(toSign.filter((treatment) => book.signerOf(treatment) === null)),
   };
 }

@@ -13,7 +13,7 @@ import { useMixGuard } from '../../assistant/useMixGuard';
 import { MachineField, PersonField } from '../../components/crew/CrewFields';
 import { StageField } from '../../components/crops/StageField';
 import { PhotoField } from '../../components/photos/PhotoField';
-import { OutcomeFields } from '../../components/treatments/OutcomeFields';
+import { EfficacyField, ReasonField } from '../../components/treatments/OutcomeFields';
 import { TankLoads } from '../../components/treatments/TankLoads';
 import { useRow } from '../../database/useLiveQuery';
 import { EntryDayField } from '../../forms/EntryDayField';
@@ -29,6 +29,8 @@ import { optionsOf } from '../../ui/fields/options';
 import { TextField } from '../../ui/fields/TextField';
 import { SideBySide } from '../../ui/layout';
 import { MoreDetails } from '../../ui/MoreDetails';
+import { Notice } from '../../ui/Notice';
+import { crewWarningsOn } from './crewWarnings';
 import { SignatureField } from './SignatureField';
 import { stageOfCrop, type TreatmentDraft, type TreatmentParameters } from './treatmentDraft';
 import { useTreatmentForm } from './useTreatmentForm';
@@ -49,6 +51,9 @@ export function ApplicationStep({ assistant, draft, parameters, tankCapacityL }:
   const form = useTreatmentForm(draft, assistant, parameters);
   const { blocks } = verdictOn(assistant);
   const save = useMixGuard(assistant, form.submit);
+  // Such a farm has a SIEX file, which leaves out a treatment that has no reason.
+  const hasReaCode = Boolean(useRow('farms', farmId)?.reaCode);
+  const reason = <ReasonField {...form.optional('justification')} />;
 
   return (
     <StepScreen
@@ -65,15 +70,15 @@ export function ApplicationStep({ assistant, draft, parameters, tankCapacityL }:
       <MixReview assistant={assistant} />
       <PersonField farmId={farmId} {...form.field('applicatorId')} />
       <MachineField farmId={farmId} {...form.field('machineId')} />
+      <CrewNotices values={form.values} />
+      {hasReaCode && reason}
       {tank && <TankLoads mix={tank} capacityL={tankCapacityL} />}
       {mix?.tankVolumeL && <TodaysTankOffer form={form} tankCapacityL={tankCapacityL} />}
       <WeatherFields form={form} />
       <SignatureField form={form} farmId={farmId} cropMixes={cropMixes} />
       <MoreDetails>
-        <OutcomeFields
-          justification={form.optional('justification')}
-          efficacy={form.optional('efficacy')}
-        />
+        <EfficacyField {...form.optional('efficacy')} />
+        {!hasReaCode && reason}
         <TimeField label={t('treatments.startTime')} {...form.optional('startTime')} />
         <StageFields form={form} assistant={assistant} />
         {growings.some(({ crop }) => isRice(crop)) && (
@@ -84,6 +89,16 @@ export function ApplicationStep({ assistant, draft, parameters, tankCapacityL }:
       <TextField multiline label={t('common.notes')} {...form.field('notes')} />
     </StepScreen>
   );
+}
+
+function CrewNotices({ values }: { values: TreatmentDraft }): ReactNode {
+  const words = useWords();
+  const person = useRow('people', values.applicatorId);
+  const machine = useRow('machines', values.machineId);
+
+  return crewWarningsOn(values.date, { person, machine }, words).map(({ code, title, text }) => (
+    <Notice key={code} tone="warning" title={title} text={text} />
+  ));
 }
 
 /** Each crop of a pass is at its own stage. */

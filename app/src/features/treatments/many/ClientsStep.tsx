@@ -12,7 +12,7 @@ import { ClientList, type ClientListRef } from '../../../components/many/ClientL
 import { SaveClientsButton } from '../../../components/many/SaveClientsButton';
 import { useClients } from '../../../components/many/useClients';
 import { useSaveClients } from '../../../components/many/useSaveClients';
-import { OutcomeFields } from '../../../components/treatments/OutcomeFields';
+import { EfficacyField, ReasonField } from '../../../components/treatments/OutcomeFields';
 import { useSigner } from '../../../components/treatments/useSigner';
 import { useLocalData } from '../../../database/localData';
 import { readMembers } from '../../../database/queries/members';
@@ -58,10 +58,11 @@ export function ClientsStep({ assistant, draft }: Props): ReactNode {
       <Text kind="small" tone="neutral">
         {t('recommendations.perHectare')}
       </Text>
+      <ReasonField {...optional('justification')} />
       <MoreDetails title={t('forMany.forAll')}>
         <DayField label={t('common.date')} hint={t('forMany.dateHint')} {...field('date')} />
         {signer && <SwitchField label={t('treatments.sign')} {...field('signs')} />}
-        <OutcomeFields justification={optional('justification')} efficacy={optional('efficacy')} />
+        <EfficacyField {...optional('efficacy')} />
         <TextField multiline label={t('common.notes')} {...field('notes')} />
       </MoreDetails>
     </>

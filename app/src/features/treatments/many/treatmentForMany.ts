@@ -26,6 +26,7 @@ import { describeFinding } from '../../../describe/findingWords';
 import { type Words, wordsIn } from '../../../i18n/useWords';
 import type { Database } from '../../../services/databases';
 import { amountIn } from '../../../ui/fields/numberEntry';
+import { crewWarningsOn } from '../crewWarnings';
 import { questionsOn, slipsInPass } from '../passWarnings';
 import { blankTreatment, parsePass, type TreatmentDraft } from '../treatmentDraft';
 
@@ -34,7 +35,7 @@ export type TreatmentForManyDraft = TreatmentDraft & ClientsDraft;
 type Shared = Pick<MixFacts, 'labels' | 'recognised'> & { values: TreatmentDraft };
 
 export function startTreatmentForMany(today: Day): TreatmentForManyDraft {
-  return { ...blankTreatment, ...blankMix(today), clients: [] };
+  return { ...blankTreatment, ...blankMix(today), justification: 'advisor', clients: [] };
 }
 
 /** `view` is the assistant's, in which the mix is for one hectare. */
@@ -92,7 +93,9 @@ function checkTreatmentOn(
   const blocks = obstacle ? verdictOn(view).blocks : [];
   if (blocks.length > 0) return blockedBy(...blocks.map((block) => describeFinding(block, words)));
 
-  const parts = parsePass(values, view, readRow(db, 'machines', client.machineId));
+  const person = readRow(db, 'people', client.personId);
+  const machine = readRow(db, 'machines', client.machineId);
+  const parts = parsePass(values, view, machine);
   if (obstacle || parts instanceof type.errors)
     return blockedBy(problemSaying('unfinished', words.t('forMany.unfinished')));
 
@@ -110,6 +113,7 @@ function checkTreatmentOn(
         : []),
       ...slips.map((slip) => problemSaying(slip.code, describeSlip(slip, words))),
       ...questionsOn(parts, view, words),
+      ...crewWarningsOn(client.date, { person, machine }, words),
     ],
   };
 }

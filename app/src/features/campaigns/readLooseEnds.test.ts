@@ -1,0 +1,22 @@
+import { campaignIdOf } from '@notebook/domain/farms/campaign';
+
+import { aFarm, aPlot, aTreatment } from '../../../../test/support/builders';
+import { databaseWith } from '../../../../test/support/pulledRows';
+import { readLooseEnds } from './readLooseEnds';
+
+function idsWithoutReason(reaCode) {
+  const records = [
+    aTreatment({ id: 'without', justification: null }),
+    aTreatment({ id: 'with', justification: 'threshold' }),
+  ];
+  const db = databaseWith({ farms: [aFarm({ reaCode })], plots: [aPlot()], records });
+  return readLooseEnds(db, 'farm', campaignIdOf('farm', 2027)).justification.map(([{ id }]) => id);
+}
+
+test('closing lists the treatments that SIEX would leave out for having no reason', () => {
+  expect(idsWithoutReason('ES104600000001')).toEqual(['without']);
+});
+
+test('a farm with no REA code is not asked for reasons', () => {
+  expect(idsWithoutReason('')).toEqual([]);
+});
