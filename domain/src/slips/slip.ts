@@ -15,11 +15,15 @@ export type Slip =
   | { code: 'plot-out-of-scale'; areaHa: Decimal; largestHa: Decimal }
   | { code: 'plot-name-taken'; name: string };
 
-/** For the day of anything that has already happened: a job, an incident, a count. */
+/** For the day of anything that has happened, however long ago: a purchase, an inspection. */
+export function slipsInPastDay(day: Day, today: Day): Slip[] {
+  return day > today ? [{ code: 'future-day', day }] : [];
+}
+
+/** For the day of what is entered soon after it happens: a job, an incident, a count. */
 export function slipsInDay(day: Day, today: Day): Slip[] {
-  if (day > today) return [{ code: 'future-day', day }];
   // A past day that is given the wrong year always lands this far back.
-  return day <= addYears(today, -1) ? [{ code: 'distant-day', day }] : [];
+  return day <= addYears(today, -1) ? [{ code: 'distant-day', day }] : slipsInPastDay(day, today);
 }
 
 /** An edit is not asked again about what it left as it was. */

@@ -17,3 +17,7 @@ test('an edit is not asked again about a day that it left', () => {
 
   expect(slipsInMachine({ ...edited, name: 'Cuba' }, edited, today)).toEqual([]);
 });
+
+test('a machine that was bought years ago is not asked about', () => {
+  expect(slipsInMachine(aMachine({ boughtOn: '2015-05-10' }), null, today)).toEqual([]);
+});
