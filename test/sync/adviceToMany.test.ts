@@ -108,6 +108,17 @@ test('its advisor sees who declined and why, whom it did not reach, and who appl
   ]);
 });
 
+test('its farms go by name, with their accents', async () => {
+  const { advisor } = await startAdvising();
+  advisor.save('farms', aFarm({ id: 'accent', farmId: 'accent', name: 'Álvaro' }));
+  advisor.save('recommendations', copyFor('accent'));
+  await advisor.sync();
+
+  const unreached = readCopies(advisor.db, 'advice-kept').slice(0, 2);
+
+  expect(unreached.map(({ farmName }) => farmName)).toEqual(['Álvaro', 'Kept']);
+});
+
 test('recommendations with no batch stand alone, and the latest come first', async () => {
   const { advisor } = await startAdvising();
   for (const until of ['2027-06-25', '2027-06-25', '2027-06-16'])

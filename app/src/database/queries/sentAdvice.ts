@@ -3,6 +3,7 @@ import type { Recommendation } from '@notebook/domain/recommendations/recommenda
 import type { ProductLine } from '@notebook/domain/records/productLine';
 import { addDays, type Day } from '@notebook/domain/values/day';
 import { groupBy } from '@notebook/domain/values/groupBy';
+import { byName } from '@notebook/domain/values/text';
 import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
@@ -103,8 +104,10 @@ function selectCopies(db: Database, where: SQL | undefined): Copy[] {
       ${bodyField(recommendations, 'declinedBecause')} AS declinedBecause,
       ${bodyField(farms, 'name')} AS farmName, ${outcome} AS outcome
     FROM recommendations CROSS JOIN farms ON farms.id = recommendations.farm_id
-    WHERE ${where} ORDER BY farmName COLLATE NOCASE`);
-  return found.map(({ deleted, ...copy }) => ({ ...copy, isWithdrawn: deleted === 1 }));
+    WHERE ${where}`);
+  return found
+    .sort((one, other) => byName({ name: one.farmName }, { name: other.farmName }))
+    .map(({ deleted, ...copy }) => ({ ...copy, isWithdrawn: deleted === 1 }));
 }
 
 /** How many of the farms have nobody but the user to act on advice. */

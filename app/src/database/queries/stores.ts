@@ -1,4 +1,5 @@
 import type { Day } from '@notebook/domain/values/day';
+import { byName } from '@notebook/domain/values/text';
 import { sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
@@ -7,12 +8,11 @@ import { farms, purchases } from '../tables/rows';
 
 /** The names, by id, of the farms that have a store. */
 export function readStoreNames(db: Database): Map<string, string> {
-  return new Map(
-    db.values<[string, string]>(sql`
+  const stores = db.all<{ id: string; name: string }>(sql`
       SELECT id, ${bodyField(farms, 'name')} AS name FROM farms
       WHERE deleted = 0 AND ${hasStore(sql`farms.id`)}
-      ORDER BY name, id`),
-  );
+      ORDER BY id`);
+  return new Map(stores.sort(byName).map(({ id, name }) => [id, name]));
 }
 
 export function readFarmsWithStore(db: Database, farmIds: string[]): string[] {
