@@ -14,6 +14,7 @@ import { anIncident, aTrap, aTrapCount } from '../../test/support/fieldBuilders'
 import { aSquare } from '../../test/support/outlines';
 import { aPaper } from '../../test/support/papers';
 import {
+  answerTo,
   creationOf,
   deletionOf,
   editOf,
@@ -69,11 +70,6 @@ const tables = {
   stock_counts: [row('stock_counts', aStockCount), all, all, own, read],
   papers: [row('papers', aPaper), all, all, own, read],
 };
-
-async function answerTo(member, change) {
-  const [result] = await member.push(change);
-  return result.reason ?? result.outcome;
-}
 
 test('the table above has every synced table', () => {
   expect(Object.keys(tables)).toEqual(tableNames);

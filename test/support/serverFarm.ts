@@ -69,6 +69,12 @@ export function onTheFarm(caller) {
   };
 }
 
+/** Why the server refused the change, or else its outcome. */
+export async function answerTo(member, change) {
+  const [result] = await member.push(change);
+  return result.reason ?? result.outcome;
+}
+
 /** A server with one farm, its 2027 campaign, its owner and a linked advisor. */
 export async function startServerWithFarm(options = {}) {
   const server = await startTestServer(options);

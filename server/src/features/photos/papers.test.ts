@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { aCampaign, anIrrigation } from '../../../../test/support/builders';
 import { aPaper, newPdf } from '../../../../test/support/papers';
 import {
+  answerTo,
   creationOf,
   deletionOf,
   editOf,
@@ -21,11 +22,6 @@ async function startWithPaper(fields = {}) {
 }
 
 const edited = (change, fields) => ({ ...editOf(change), body: { ...change.body, ...fields } });
-
-async function answerTo(member, change) {
-  const [result] = await member.push(change);
-  return result.reason ?? result.outcome;
-}
 
 test('a PDF reaches a guest byte for byte, as a download and never as a page', async () => {
   const { guest, pdf } = await startWithPaper();

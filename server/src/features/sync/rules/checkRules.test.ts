@@ -2,6 +2,7 @@ import { readMarkerIdOf } from '@notebook/domain/messages/message';
 
 import { aCampaign, aFarm, anIrrigation, saved } from '../../../../../test/support/builders';
 import {
+  answerTo,
   creationOf,
   deletionOf,
   editOf,
@@ -12,11 +13,6 @@ import {
   startServerWithFarm,
 } from '../../../../../test/support/serverFarm';
 import { linkAdvisor } from '../../../database/queries/members';
-
-async function answerTo(member, change) {
-  const [result] = await member.push(change);
-  return result.reason ?? result.outcome;
-}
 
 function saying({ body, ...change }, ofSigner) {
   return { ...change, body: { ...body, signer: { ...body.signer, ...ofSigner } } };
