@@ -2,68 +2,21 @@ import { bodyOf } from '@notebook/domain/values/saved';
 
 import { countUnsent } from '../../app/src/database/queries/outbox';
 import { noPhotoEdits, readEntryPhotos } from '../../app/src/database/queries/photos';
-import { piecesOf, readStuckWork } from '../../app/src/database/queries/stuckWork';
-import { closeCampaign, reopenCampaign } from '../../app/src/database/saveCampaigns';
-import { deleteJob, saveJob } from '../../app/src/database/saveJob';
+import { saveJob } from '../../app/src/database/saveJob';
 import { updateRow } from '../../app/src/database/saveRow';
-import { discardChanges, keepOverServers } from '../../app/src/sync/decisions';
-import { loseFarm } from '../../app/src/sync/lostFarms';
-import { aFertiliser, anIrrigation, aTreatment } from '../support/builders';
+import { anIrrigation, aTreatment } from '../support/builders';
 import { newPhoto } from '../support/serverFarm';
-import { createFaultyPhone, startSharedFarm } from './faultyPhone';
-
-const lastYear = { farmId: 'farm', year: 2026 };
-
-/** A version is written "urea 10, potash 20". A part that ends in "December" is of 2026. */
-function partsOf(version) {
-  return version.split(', ').map((text) => {
-    const [product, dose, month] = text.split(' ');
-    return bodyOf(aFertiliser({ product, dose, date: month ? '2026-12-28' : '2027-01-01' }));
-  });
-}
-
-const inOrder = (version) => version.split(', ').sort().join(', ');
-const saltsOn = (phone) => phone.rows('records').filter(({ type }) => type === 'fertiliser');
-
-function versionOn(phone) {
-  const texts = saltsOn(phone).map(
-    ({ product, dose, date }) => `${product} ${dose}${date < '2027' ? ' December' : ''}`,
-  );
-  return inOrder(texts.join(', '));
-}
-
-/** The empty version deletes the job. */
-function save(phone, version, { seen = saltsOn(phone)[0], added = [] } = {}) {
-  if (version === '') return deleteJob(phone.local, seen);
-  const edit = { farmId: 'farm', id: seen?.id, baseRevision: seen?.revision };
-  saveJob(phone.local, { ...edit, parts: partsOf(version), photos: { ...noPhotoEdits, added } });
-}
-
-async function syncAll(...phones) {
-  for (const phone of phones) await phone.sync();
-}
-
-async function startWith(version) {
-  const { server, farmer, advisor } = await startSharedFarm();
-  save(farmer, version);
-  await syncAll(farmer, advisor);
-  return { server, first: farmer, second: advisor };
-}
-
-const questionsOn = ({ db }) => readStuckWork(db).flatMap(piecesOf);
-
-function answer(phone, keepsMine) {
-  expect(questionsOn(phone)).toHaveLength(1);
-  const change = questionsOn(phone)[0].changes.at(-1);
-  if (keepsMine) keepOverServers(phone.local, change, change.obstacle.current);
-  else discardChanges(phone.local, [change]);
-}
-
-async function expectEverywhere(version, { first, second }) {
-  await syncAll(second, first, second);
-  expect([first, second].map(versionOn)).toEqual([inOrder(version), inOrder(version)]);
-  expect([first, second].map(({ db }) => countUnsent(db))).toEqual([0, 0]);
-}
+import { startSharedFarm } from './faultyPhone';
+import {
+  answer,
+  expectEverywhere,
+  inOrder,
+  saltsOn,
+  save,
+  startWith,
+  syncAll,
+  versionOn,
+} from './jobFarm';
 
 const clashes = [
   ['change different parts', 'urea 1, potash 2', 'urea 5, potash 2', 'urea 1, potash 6'],
@@ -201,94 +154,6 @@ test.each([
   },
 );
 
-describe('a job with a part in a campaign that another phone closes', () => {
-  const start = 'urea 1 December, urea 2';
-  const edited = 'urea 3 December, urea 4, iron 5';
-
-  async function refuse(version) {
-    const farm = await startWith(start);
-    closeCampaign(farm.first.local, lastYear);
-    save(farm.second, version);
-    await syncAll(farm.first, farm.second, farm.first);
-    expect(versionOn(farm.first)).toBe(start);
-    return farm;
-  }
-
-  test.each([edited, ''])('is as it was once the refused "%s" is discarded', async (version) => {
-    const farm = await refuse(version);
-
-    answer(farm.second, false);
-
-    await expectEverywhere(start, farm);
-  });
-
-  test('takes the whole edit when the campaign reopens', async () => {
-    const farm = await refuse(edited);
-
-    reopenCampaign(farm.first.local, lastYear);
-    await farm.first.sync();
-
-    await expectEverywhere(edited, farm);
-  });
-
-  test('keeps the edit of its open parts when it is saved again', async () => {
-    const farm = await refuse(edited);
-
-    save(farm.second, edited);
-
-    await expectEverywhere('urea 1 December, urea 4, iron 5', farm);
-  });
-
-  test('keeps that part through a conflict over the others', async () => {
-    const farm = await startWith(start);
-    closeCampaign(farm.first.local, lastYear);
-    await syncAll(farm.first, farm.second);
-    save(farm.first, 'urea 4, iron 5');
-    save(farm.second, 'urea 6');
-    await syncAll(farm.first, farm.second);
-
-    answer(farm.second, true);
-
-    await expectEverywhere('urea 1 December, urea 6', farm);
-  });
-});
-
-test.each([true, false])(
-  'a job edited on a restored server ends whole (mine: %s)',
-  async (keepsMine) => {
-    const farm = await startWith('urea 1, potash 2');
-    const backup = await farm.server.backUp();
-    save(farm.second, 'urea 1, potash 2, iron 3');
-    save(farm.second, 'potash 2, iron 3');
-    await farm.second.sync();
-    await farm.server.restore(backup);
-    for (const phone of [farm.first, farm.second]) await phone.signIn();
-    save(farm.first, 'urea 1, potash 2, zinc 4');
-    await syncAll(farm.first, farm.second);
-
-    answer(farm.second, keepsMine);
-
-    await expectEverywhere(keepsMine ? 'potash 2, iron 3' : 'urea 1, potash 2, zinc 4', farm);
-  },
-);
-
-test('a later save of a job does not get past the conflict of an earlier one', async () => {
-  const farm = await startWith('urea 1, potash 2');
-  const backup = await farm.server.backUp();
-  for (const version of ['urea 1, potash 2, iron 3', 'iron 3', 'iron 4']) save(farm.first, version);
-  save(farm.second, 'urea 5, potash 2');
-  await syncAll(farm.first, farm.second);
-  await farm.server.restore(backup);
-  const newPhone = await createFaultyPhone(farm.server, farm.first.user.email);
-  await newPhone.sync();
-  save(newPhone, 'urea 6, potash 2');
-
-  await farm.second.signIn();
-  await syncAll(newPhone, farm.second, newPhone);
-
-  expect(versionOn(newPhone)).toBe(inOrder('urea 6, potash 2'));
-});
-
 test('a phone that has pulled the other version and lost its signal still shows its own', async () => {
   const { first, second } = await startWith('urea 1, potash 2');
   save(first, 'urea 1, potash 2, iron 3');
@@ -301,20 +166,6 @@ test('a phone that has pulled the other version and lost its signal still shows 
   expect(versionOn(second)).toBe(inOrder('urea 1, potash 2, zinc 4'));
 });
 
-test('parts added to a job with no open one meet the other phone’s in a conflict', async () => {
-  const farm = await startWith('urea 1 December, urea 2');
-  closeCampaign(farm.first.local, lastYear);
-  save(farm.first, '');
-  await syncAll(farm.first, farm.second);
-  save(farm.first, 'urea 1 December, iron 3');
-  save(farm.second, 'urea 1 December, zinc 4');
-  await syncAll(farm.first, farm.second);
-
-  answer(farm.second, true);
-
-  await expectEverywhere('urea 1 December, zinc 4', farm);
-});
-
 test('a job that was cut down to a part added offline keeps that part in a conflict', async () => {
   const farm = await startWith('urea 1, potash 2');
   save(farm.first, 'urea 5, potash 2');
@@ -324,18 +175,4 @@ test('a job that was cut down to a part added offline keeps that part in a confl
   answer(farm.second, true);
 
   await expectEverywhere('iron 3', farm);
-});
-
-test('the deletion of a job that a restore lost waits for the job to come back', async () => {
-  const { server, farmer, advisor } = await startSharedFarm();
-  const backup = await server.backUp();
-  save(farmer, 'urea 1, potash 2');
-  await syncAll(farmer, advisor);
-  save(advisor, '');
-  loseFarm(advisor, 'farm');
-  await server.restore(backup);
-
-  for (const phone of [advisor, farmer]) await phone.signIn().then(() => phone.sync());
-
-  await expectEverywhere('', { first: farmer, second: advisor });
 });
