@@ -3,9 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { GoneScreen } from '../../components/GoneScreen';
+import { readUnsentOfEntry } from '../../database/jobVersions';
 import { useLocalData } from '../../database/localData';
-import { mayWrite } from '../../database/mayWrite';
+import { mayWriteEntry } from '../../database/mayWrite';
 import { readStuckChanges } from '../../database/queries/outbox';
+import { readEntryPhotos } from '../../database/queries/photos';
 import type { OutboxChange } from '../../database/tables/outbox';
 import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
 import { fact } from '../../describe/recordWords';
@@ -20,6 +22,7 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { headlineOfSides, pairVersions, readSides } from './entryVersions';
 import { readVersionNames } from './readVersionNames';
+import { useShareWork } from './useShareWork';
 import { VersionCard } from './VersionCard';
 
 export function ConflictScreen({ route }: ScreenPropsOf<'Conflict'>): ReactNode {
@@ -56,7 +59,7 @@ function Choice({
   const [prefersMine, setPrefersMine] = useState(
     theirs === null || mine.updatedAt >= theirs.updatedAt,
   );
-  const mayKeepMine = mayWrite(local, change.farmId, change.table, change.rowId);
+  const mayKeepMine = mayWriteEntry(local, change);
   const keepsMine = prefersMine && mayKeepMine;
 
   const pairs = pairVersions(mine, theirs, words, names);
@@ -82,6 +85,7 @@ function Choice({
         title={headlineOfSides({ mine, theirs }, words).title}
         text={t(mayKeepMine ? 'sync.conflictText' : 'roles.keepTheirs')}
       />
+      {!mayKeepMine && <ShareMine change={change} />}
       <VersionCard
         title={t('sync.mine')}
         farmId={change.farmId}
@@ -105,4 +109,12 @@ function Choice({
       )}
     </Screen>
   );
+}
+
+function ShareMine({ change }: { change: OutboxChange }): ReactNode {
+  const { t } = useWords();
+  const changes = useLiveQuery(readUnsentOfEntry, change);
+  const photos = useFarmQuery(readEntryPhotos, change.farmId, change.rowId);
+  const share = useShareWork({ changes, photos });
+  return <Button label={t('roles.shareMine')} onPress={share} />;
 }

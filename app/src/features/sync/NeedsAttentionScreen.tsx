@@ -7,7 +7,7 @@ import { useEditRow } from '../../components/rows/useEditRow';
 import { describeObstacle } from '../../components/sync/RowSyncNotice';
 import { usePullToRefresh } from '../../components/sync/usePullToRefresh';
 import { useLocalData } from '../../database/localData';
-import { mayWrite } from '../../database/mayWrite';
+import { mayWriteEntry } from '../../database/mayWrite';
 import { readFarmName } from '../../database/queries/farmNames';
 import { isFarmLost } from '../../database/queries/farmSyncs';
 import { piecesOf, readStuckWork, type StuckWork } from '../../database/queries/stuckWork';
@@ -102,7 +102,7 @@ function StuckChange({ work, change }: { work: StuckWork; change: OutboxChange }
   const obstacle = useFarmQuery(isFarmLost, change.farmId) ? null : change.obstacle;
   const isUnclaimed = obstacle?.kind === 'unclaimed';
   const editor = useMembers(change.farmId).nameOf(change.editorId);
-  const mayEdit = mayWrite(useLocalData(), change.farmId, change.table, change.rowId);
+  const mayEdit = mayWriteEntry(useLocalData(), change);
   const sides = useLiveQuery(readSides, change);
   const { title, subtitle } = headlineOfSides(sides, words);
 

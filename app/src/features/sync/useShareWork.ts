@@ -3,14 +3,13 @@ import type { PhotoBody } from '@notebook/domain/photos/photo';
 import { useSharePhoto } from '../../components/photos/useSharePhoto';
 import { useLocalData } from '../../database/localData';
 import type { OutboxChange } from '../../database/tables/outbox';
-import type { UnsentPhoto } from '../../database/tables/unsentPhotos';
 import { useAttempt } from '../../forms/useAttempt';
 import { useWords } from '../../i18n/useWords';
 import { useServices } from '../../services/services';
 import { useOverlays } from '../../ui/Overlays';
 import { textOfChanges } from './textOfChanges';
 
-type Work = { changes: OutboxChange[]; photos: UnsentPhoto[] };
+type Work = { changes: OutboxChange[]; photos: Pick<PhotoBody, 'sha256'>[] };
 
 /** Shares unsent work: its text, and then each of its photos and PDFs. */
 export function useShareWork({ changes, photos }: Work): () => Promise<void> {
