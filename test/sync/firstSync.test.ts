@@ -1,4 +1,7 @@
 import { readFarmSyncs } from '../../app/src/database/queries/farmSyncs';
+import { countUnsent, readOutbox } from '../../app/src/database/queries/outbox';
+import { readFarmIdsUnderReview } from '../../app/src/database/queries/reviews';
+import { loseFarm } from '../../app/src/sync/lostFarms';
 import { updateFarmState } from '../../server/src/database/queries/farmStates';
 import { mostEntriesPerPage } from '../../server/src/features/sync/readLogPage';
 import { aFarm, aPerson } from '../support/builders';
@@ -50,4 +53,35 @@ test.each([
   await newPhone.sync();
 
   expect(idsOn(newPhone)).toEqual(farmIds);
+});
+
+test('farms that come back together show their unsent work, send it once and are reviewed', async () => {
+  const { farmer, newPhone } = await startWithNewPhone();
+  await newPhone.sync();
+  for (const farmId of farmIds) {
+    newPhone.save('people', aPerson({ id: `person-${farmId}`, farmId }));
+    loseFarm(newPhone, farmId);
+  }
+  const people = newPhone.local.changes.remember('b', () => newPhone.rows('people'));
+  expect(people()).toEqual([]);
+
+  await newPhone.sync();
+  await farmer.sync();
+
+  expect([people().length, farmer.rows('people').length]).toEqual([5, 5]);
+  expect([...readFarmIdsUnderReview(newPhone.db)].sort()).toEqual(farmIds);
+});
+
+test('farms made here, whose replies were lost, are neither doubled nor left unsent', async () => {
+  const server = await startTestServer();
+  const farmer = await createFaultyPhone(server, 'farmer@example.com');
+  for (const id of ['a', 'b']) farmer.save('farms', aFarm({ id, farmId: id }));
+  const owner = await server.signIn(farmer.user.email);
+  for (const id of ['a', 'b'])
+    await owner.post(`/farms/${id}/changes`, { cursor: null, changes: readOutbox(farmer.db, id) });
+  expect((await owner.get('/farms')).body.farms).toHaveLength(2);
+
+  await farmer.sync();
+
+  expect([idsOn(farmer), countUnsent(farmer.db)]).toEqual([['a', 'b'], 0]);
 });
