@@ -132,16 +132,26 @@ export function cropOfRecord(plot: PlotBody, record: Dated, campaign: CampaignBo
  * Shortly before a sowing, only a top dressing is the old crop's. Earlier, a base dressing or an
  * amendment is still the new crop's, unless it is nearer to the old one's sowing.
  */
-function cycleOfDressing(plot: PlotBody, { date, kind }: Dated): Cycle {
+function cycleOfDressing(plot: PlotBody, dressing: Dated): Cycle {
+  const { date, kind } = dressing;
   const [, sown] = kind === 'top-dressing' ? [] : cyclesDressedIn(plot, { start: date, end: date });
   const cycle = cycleOn(plot, date);
   if (sown === undefined) return cycle;
 
-  const daysAhead = daysBetween(date, sown.start);
-  if (daysAhead <= daysDressedAhead.ofAnyKind) return sown;
-  const isForSowing = kind === 'base-dressing' || kind === 'amendment';
-  const isNearerToNext = !cycle.isSown || daysAhead < daysBetween(cycle.start, date);
-  return isForSowing && isNearerToNext ? sown : cycle;
+  const isShortlyBefore = daysBetween(date, sown.start) <= daysDressedAhead.ofAnyKind;
+  return isShortlyBefore || preparesFor(sown, cycle, dressing) ? sown : cycle;
+}
+
+/** Whether a dressing that is dated in one cycle says by its kind and day that it is for the next. */
+export function preparesFor(next: Cycle, cycle: Cycle, { date, kind }: Dated): boolean {
+  const isNearerToNext =
+    !cycle.isSown || daysBetween(date, next.start) < daysBetween(cycle.start, date);
+  return (
+    (kind === 'base-dressing' || kind === 'amendment') &&
+    next.isSown &&
+    isWithin(daysDressed(next), date) &&
+    isNearerToNext
+  );
 }
 
 function cycleOfHarvest(plot: PlotBody, day: Day): Cycle {

@@ -1,7 +1,13 @@
 import Big from 'big.js';
 
 import { plantingOn, type Plot } from '../farms/plot';
-import { countsTowards, type Cycle, daysDressed } from '../notebook/cycles';
+import {
+  countsTowards,
+  type Cycle,
+  cycleOfRecord,
+  daysDressed,
+  preparesFor,
+} from '../notebook/cycles';
 import type { Ledger } from '../notebook/ledger';
 import { totalPerHectare } from '../notebook/totals';
 import { recordsOfType } from '../records/record';
@@ -26,12 +32,19 @@ export function findExcessNitrogen(
   cycle: Cycle,
   until: Day = cycle.end,
 ): ExcessFinding | null {
-  const plan = planInForce(ledger.plansOf(plot), plot, cycle);
+  const plans = ledger.plansOf(plot);
+  const plan = planInForce(plans, plot, cycle);
   if (plan === null) return null;
 
+  // A base dressing is entered before its sowing, when only a plan tells of the next crop.
+  const planned = plans
+    .map((other) => cycleOfRecord(plot, other))
+    .filter(({ start }) => start > cycle.start);
   const records = ledger.recordsIn(plot, { ...daysDressed(cycle), end: until });
-  const dressings = recordsOfType(records, 'fertiliser').filter((dressing) =>
-    countsTowards(cycle, plot, dressing),
+  const dressings = recordsOfType(records, 'fertiliser').filter(
+    (dressing) =>
+      countsTowards(cycle, plot, dressing) &&
+      !planned.some((next) => preparesFor(next, cycle, dressing)),
   );
   const appliedKgHa = totalPerHectare(ledger, dressings, 'n');
   if (!isOver(new Big(plan.n).times(mostTimesPlanned).toNumber(), appliedKgHa)) return null;

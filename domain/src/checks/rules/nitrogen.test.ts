@@ -124,6 +124,22 @@ describe('nitrogen over the plan', () => {
     expect(found({ plots, records })).toEqual([]);
   });
 
+  test.each([
+    ['base-dressing', 0],
+    ['top-dressing', 1],
+  ])('with the next crop only planned, a %s gives the old one %i breaches', (kind, count) => {
+    const plots = [aPlot({ planting: { crop: 'sunflower' } })];
+    const next = { plannedCrop: 'soft-wheat', plannedFrom: '2027-11-01' };
+    const records = [
+      aFertiliserPlan({ date: '2027-03-01', n: '50' }),
+      dressing('2027-04-10', 50),
+      aFertiliserPlan({ date: '2027-09-25', ...next }),
+      dressing('2027-10-02', 40, { kind }),
+    ];
+
+    expect(found({ plots, records })).toHaveLength(count);
+  });
+
   test.each(['2027-11-10', '2028-01-05'])(
     'counts the base dressing of a crop sown on %s',
     (day) => {
