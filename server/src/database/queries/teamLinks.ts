@@ -1,13 +1,50 @@
 import { can } from '@notebook/domain/access/can';
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { preparedOnce } from '@notebook/domain/values/preparedOnce';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../openDatabase';
 import { members } from '../tables/farmStates';
 import { colleagues, teamShares } from '../tables/teams';
-import { findUser } from './users';
+import { users } from '../tables/users';
 
 type Link = typeof members.$inferSelect;
 export type TeamShare = typeof teamShares.$inferSelect;
+
+// One request can settle every farm of a team, for each of its people.
+const statements = preparedOnce((db: Database) => {
+  const farmId = sql.placeholder('farmId');
+  const userId = sql.placeholder('userId');
+  const teamId = sql.placeholder('teamId');
+
+  return {
+    shares: db.select().from(teamShares).where(eq(teamShares.farmId, farmId)).prepare(),
+    links: db.select().from(members).where(eq(members.farmId, farmId)).prepare(),
+    colleagues: db.select().from(colleagues).where(eq(colleagues.teamId, teamId)).prepare(),
+    giveLink: db
+      .insert(members)
+      .values({ farmId, userId, teamId, role: 'advisor' })
+      .onConflictDoUpdate({
+        target: [members.farmId, members.userId],
+        set: {
+          role: 'advisor',
+          teamId: sql`excluded.team_id`,
+          relinks: sql`${members.relinks} + (${members.role} = 'former')`,
+          nameOnLeaving: null,
+          isFromBackup: false,
+        },
+      })
+      .prepare(),
+    endLink: db
+      .update(members)
+      .set({
+        role: 'former',
+        nameOnLeaving: sql`coalesce((SELECT ${users.displayName} FROM ${users} WHERE ${users.id} = ${userId}), '')`,
+        isFromBackup: false,
+      })
+      .where(and(eq(members.farmId, farmId), eq(members.userId, userId)))
+      .prepare(),
+  };
+});
 
 /**
  * Makes a farm's team links what its shares, its owner and the teams' people now call for. Call it
@@ -15,26 +52,28 @@ export type TeamShare = typeof teamShares.$inferSelect;
  */
 export function settleTeamLinks(db: Database, farmId: string): void {
   const shares = sharesOfFarm(db, farmId);
-  const links = db.select().from(members).where(eq(members.farmId, farmId)).all();
+  const links = statements(db).links.all({ farmId });
   const agreedTeamIds = shares
     .flatMap((share) => settleShare(db, share, shares, links) ?? [])
     .filter(({ state }) => state === 'agreed')
     .map(({ teamId }) => teamId);
-  const due = db.select().from(colleagues).where(inArray(colleagues.teamId, agreedTeamIds)).all();
+  const due = [...new Set(agreedTeamIds)].flatMap((teamId) =>
+    statements(db).colleagues.all({ teamId }),
+  );
 
   for (const link of links.filter(isThroughTeam)) {
-    if (!due.some(({ userId }) => userId === link.userId)) endTeamLink(db, link);
+    if (!due.some(({ userId }) => userId === link.userId)) statements(db).endLink.run(link);
   }
   for (const { userId, teamId } of due) {
     const link = links.find((known) => known.userId === userId);
     if (!isOpenToTeams(link)) continue;
     if (link?.role !== 'advisor' || link.teamId !== teamId)
-      giveTeamLink(db, farmId, userId, teamId);
+      statements(db).giveLink.run({ farmId, userId, teamId });
   }
 }
 
 export function sharesOfFarm(db: Database, farmId: string): TeamShare[] {
-  return db.select().from(teamShares).where(eq(teamShares.farmId, farmId)).all();
+  return statements(db).shares.all({ farmId });
 }
 
 /** Whoever was removed from a farm by name, or left it, is not let back in by a team. */
@@ -74,27 +113,4 @@ function settleShare(
 
 function isThroughTeam({ role, teamId }: Link): boolean {
   return teamId !== null && role !== 'former';
-}
-
-function giveTeamLink(db: Database, farmId: string, userId: string, teamId: string): void {
-  const relinks = sql`${members.relinks} + (${members.role} = 'former')`;
-  db.insert(members)
-    .values({ farmId, userId, teamId, role: 'advisor' })
-    .onConflictDoUpdate({
-      target: [members.farmId, members.userId],
-      set: { role: 'advisor', teamId, relinks, nameOnLeaving: null, isFromBackup: false },
-    })
-    .run();
-}
-
-function endTeamLink(db: Database, link: Link): void {
-  const user = findUser(db, link.userId);
-  db.update(members)
-    .set({ role: 'former', nameOnLeaving: user?.displayName ?? '', isFromBackup: false })
-    .where(isLink(link))
-    .run();
-}
-
-function isLink({ farmId, userId }: Link): SQL | undefined {
-  return and(eq(members.farmId, farmId), eq(members.userId, userId));
 }
