@@ -41,6 +41,11 @@ export function isSameGoods(one: Goods, other: Goods): boolean {
     : nameKeyOf(one.name) === nameKeyOf(other.name);
 }
 
+/** Two that are the same goods share one of these. */
+export function searchKeysOf({ name, code }: Goods): string[] {
+  return code === '' ? [nameKeyOf(name)] : [nameKeyOf(name), codeKeyOf(code)];
+}
+
 const codeKeyOf = remembered(bareNumber);
 
 /** A common fertiliser is stored under its name in the language of the phone that picked it. */

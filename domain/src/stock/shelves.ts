@@ -1,6 +1,6 @@
 import type { FieldRecord } from '../records/record';
 import { compareDays, type Day } from '../values/day';
-import { type Goods, isSameGoods, type Item, itemKeyOf } from './item';
+import { type Goods, isSameGoods, type Item, itemKeyOf, searchKeysOf } from './item';
 import type { Purchase, PurchaseLine } from './purchase';
 import type { StockCount } from './stockCount';
 import { amountIn, type Use, usesOf } from './uses';
@@ -63,6 +63,8 @@ class Store {
   readonly shelves: Shelf[] = [];
   /** Comparing names is slow, and thousands of records name the same few goods. */
   private readonly found = new Map<string, Shelf[]>();
+  /** By search key, the places in `shelves` that are worth comparing. */
+  private readonly places = new Map<string, number[]>();
 
   buy(purchase: Purchase): void {
     for (const line of purchase.lines)
@@ -80,9 +82,14 @@ class Store {
 
   private holding(goods: Goods): Shelf[] {
     const asked = `${goods.kind}\n${goods.code}\n${goods.name}`;
-    const held = this.found.get(asked) ?? holding(this.shelves, goods);
+    const held = this.found.get(asked) ?? holding(this.candidatesFor(goods), goods);
     this.found.set(asked, held);
     return held;
+  }
+
+  private candidatesFor(goods: Goods): Shelf[] {
+    const places = new Set(searchKeysOf(goods).flatMap((key) => this.places.get(key) ?? []));
+    return [...places].sort((one, other) => one - other).flatMap((at) => this.shelves[at] ?? []);
   }
 
   private shelfOf(item: Item, day: Day): Shelf {
@@ -91,6 +98,9 @@ class Store {
     const code = shelf.item.code || item.code;
     if (code !== shelf.item.code || !shelf.names.includes(item.name)) {
       shelf.names = [...new Set([...shelf.names, item.name])];
+      const place = this.shelves.lastIndexOf(shelf);
+      for (const key of searchKeysOf({ ...item, code }))
+        this.places.set(key, [...(this.places.get(key) ?? []), place]);
       this.found.clear();
     }
     shelf.item = { ...item, code };

@@ -6,5 +6,5 @@ import type { Database } from '../../services/databases';
 
 export function readShoppingList(db: Database, farmId: string): ShoppingLine[] {
   const open = readOpenRecommendations(db, farmId);
-  return open.length === 0 ? [] : shoppingListOf(open, readCurrentStock(db, farmId));
+  return open.length === 0 ? [] : shoppingListOf(open, readCurrentStock(db, farmId, 'product'));
 }
