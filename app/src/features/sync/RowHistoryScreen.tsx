@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useMembers } from '../../components/farms/useMembers';
 import { SyncMark } from '../../components/sync/SyncMark';
 import { useFarmQuery, useLiveQuery } from '../../database/useLiveQuery';
+import type { VersionNames } from '../../describe/factsOfVersion';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
 import { Card } from '../../ui/Card';
@@ -15,13 +16,16 @@ import { readVersionNames } from './readVersionNames';
 export function RowHistoryScreen({ route }: ScreenPropsOf<'RowHistory'>): ReactNode {
   const { t } = useWords();
   const versions = useLiveQuery(readHistory, route.params);
+  const names = useFarmQuery(readVersionNames, route.params.farmId);
+  const { nameOf } = useMembers(route.params.farmId);
   const cards = versions.map((version, index) => (
     <ChangeCard
       key={version.revision}
       version={version}
       previous={versions[index - 1]}
       isSent={version.isSent}
-      farmId={route.params.farmId}
+      names={names}
+      nameOf={nameOf}
     />
   ));
 
@@ -29,17 +33,16 @@ export function RowHistoryScreen({ route }: ScreenPropsOf<'RowHistory'>): ReactN
 }
 
 type Props = {
-  farmId: string;
   version: EntryVersion;
   previous: EntryVersion | undefined;
   isSent: boolean;
+  names: VersionNames;
+  nameOf(userId: string): string;
 };
 
-function ChangeCard({ farmId, version, previous, isSent }: Props): ReactNode {
+function ChangeCard({ version, previous, isSent, names, nameOf }: Props): ReactNode {
   const words = useWords();
   const { t, format } = words;
-  const names = useFarmQuery(readVersionNames, farmId);
-  const { nameOf } = useMembers(farmId);
   const name = nameOf(version.editorId);
   const pairs = pairVersions(previous ?? version, version, words, names);
   const edit = previous ? 'sync.changed' : 'sync.created';
