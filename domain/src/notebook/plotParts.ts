@@ -49,6 +49,8 @@ export function splitInHundredths(amount: Decimal, areas: Decimal[]): Decimal[] 
 
 function exactParts(amount: Decimal, areas: Decimal[]): Decimal[] {
   const wholeArea = sum(areas);
+  // Most jobs cover the whole of their plots, and dividing is slow.
+  if (amount === wholeArea) return areas.map(toDecimal);
   return areas.map((area) => toDecimal(new Big(amount).times(area).div(wholeArea)));
 }
 
