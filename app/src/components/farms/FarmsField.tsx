@@ -39,6 +39,7 @@ export function FarmsField({
   const scope = useClientScope(needs);
   const farms = useLiveQuery(readFarms);
   const all = farms.filter(({ id }) => scope.includes(id));
+  const ticked = new Set(value);
   const byCrop = groupBy(
     [...useLiveQuery(readCropAreas, useToday()).values()]
       .flat()
@@ -60,15 +61,15 @@ export function FarmsField({
     .sort((one, other) => other.farmIds.length - one.farmIds.length);
 
   function chipOf({ label: name, farmIds }: Choice): ReactNode {
-    const isWhole = farmIds.every((id) => value.includes(id));
-    const others = value.filter((id) => !farmIds.includes(id));
+    const isWhole = farmIds.every((id) => ticked.has(id));
+    const others = () => value.filter((id) => !farmIds.includes(id));
     return (
       <Chip
         key={name}
         role="checkbox"
         label={`${name} (${farmIds.length})`}
         selected={isWhole}
-        onPress={() => onChange(isWhole ? others : [...others, ...farmIds])}
+        onPress={() => onChange(isWhole ? others() : [...others(), ...farmIds])}
       />
     );
   }
@@ -87,7 +88,7 @@ export function FarmsField({
       {isOpen && (
         <Sheet tall title={label} onClose={() => setOpen(false)}>
           <FarmChecklist
-            all={farms.filter(({ id }) => scope.includes(id) || value.includes(id))}
+            all={farms.filter(({ id }) => scope.includes(id) || ticked.has(id))}
             value={value}
             onChange={onChange}
           />
