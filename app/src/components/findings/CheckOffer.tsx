@@ -1,21 +1,22 @@
 import { checkNotebook } from '@notebook/domain/checks/checkNotebook';
 import { countFindings, type FindingCounts } from '@notebook/domain/checks/countFindings';
+import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
-import { readCampaignBook } from '../../database/queries/campaignBooks';
-import { useFarmQuery } from '../../database/useLiveQuery';
 import { joinParts } from '../../describe/recordWords';
 import { useWords } from '../../i18n/useWords';
-import type { Database } from '../../services/databases';
 import type { Action } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 
+type Props = { book: CampaignBook; campaignId: string };
+
 /** Before closing or exporting a campaign. It blocks neither. */
-export function CheckOffer(place: { farmId: string; campaignId: string }): ReactNode {
+export function CheckOffer({ book, campaignId }: Props): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
-  const counts = useFarmQuery(readCounts, place.farmId, place.campaignId);
+  const counts = useMemo(() => countFindings(checkNotebook(book), book.records), [book]);
+  const place = { farmId: book.farm.id, campaignId };
 
   return (
     <CheckSummary
@@ -23,11 +24,6 @@ export function CheckOffer(place: { farmId: string; campaignId: string }): React
       action={{ label: t('checks.open'), onPress: () => navigate('NotebookCheck', place) }}
     />
   );
-}
-
-function readCounts(db: Database, farmId: string, campaignId: string): FindingCounts {
-  const book = readCampaignBook(db, farmId, campaignId);
-  return book ? countFindings(checkNotebook(book), book.records) : { breachCount: 0, gapCount: 0 };
 }
 
 export function CheckSummary({

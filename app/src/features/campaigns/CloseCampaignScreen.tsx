@@ -1,15 +1,17 @@
 import { findCampaign } from '@notebook/domain/farms/calendar';
 import type { Campaign } from '@notebook/domain/farms/campaign';
 import { advisorsAmong } from '@notebook/domain/farms/member';
+import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import type { Parts } from '@notebook/domain/records/job';
 import type { FieldRecord } from '@notebook/domain/records/record';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { useMembers } from '../../components/farms/useMembers';
 import { CheckOffer } from '../../components/findings/CheckOffer';
 import { GoneScreen } from '../../components/GoneScreen';
 import { PartialFarmScreen } from '../../components/sync/PartialFarm';
 import { useLocalData } from '../../database/localData';
+import { readCampaignBook } from '../../database/queries/campaignBooks';
 import { readCalendar, readCampaignsInUse } from '../../database/queries/campaigns';
 import { isFarmPartial } from '../../database/queries/farmSyncs';
 import { closeCampaign } from '../../database/saveCampaigns';
@@ -25,7 +27,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { OutcomeRow, TreatmentRow } from './LooseEndRows';
-import { type LooseEnds, readLooseEnds } from './readLooseEnds';
+import { type LooseEnds, looseEndsOf } from './looseEnds';
 
 type Item = { lacks: keyof LooseEnds; parts: Parts<FieldRecord> | null };
 
@@ -39,9 +41,10 @@ export function CloseCampaignScreen({
   const saveOnce = useSaveOnce();
   const { may, members } = useMembers(farmId);
   const campaign = findCampaign(useFarmQuery(readCalendar, farmId), campaignId);
-  const looseEnds = useFarmQuery(readLooseEnds, farmId, campaignId);
+  const book = useFarmQuery(readCampaignBook, farmId, campaignId);
+  const looseEnds = useMemo(() => looseEndsOf(book), [book]);
   const isPartial = useFarmQuery(isFarmPartial, farmId);
-  if (campaign === null) return <GoneScreen />;
+  if (campaign === null || book === null) return <GoneScreen />;
   if (isPartial) return <PartialFarmScreen title={t('campaigns.close')} />;
 
   const close = () => {
@@ -98,7 +101,7 @@ export function CloseCampaignScreen({
         keyExtractor={({ lacks, parts }) => `${lacks} ${parts?.[0].id}`}
         getItemType={({ lacks, parts }) => (parts ? lacks : 'heading')}
         renderItem={renderItem}
-        ListHeaderComponent={<Overview campaign={campaign} />}
+        ListHeaderComponent={<Overview campaign={campaign} book={book} />}
       />
     </Screen>
   );
@@ -110,7 +113,7 @@ function itemsOf(looseEnds: LooseEnds, lacks: keyof LooseEnds): Item[] {
   return jobs.length === 0 ? [] : [null, ...jobs].map((parts) => ({ lacks, parts }));
 }
 
-function Overview({ campaign }: { campaign: Campaign }): ReactNode {
+function Overview({ campaign, book }: { campaign: Campaign; book: CampaignBook }): ReactNode {
   const { id, farmId, start, end } = campaign;
   const { t, format } = useWords();
   const today = useToday();
@@ -136,7 +139,7 @@ function Overview({ campaign }: { campaign: Campaign }): ReactNode {
           text={t('campaigns.earlierOpenText')}
         />
       )}
-      <CheckOffer farmId={farmId} campaignId={id} />
+      <CheckOffer book={book} campaignId={id} />
     </Column>
   );
 }

@@ -138,7 +138,7 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
             )}
             {siex && <SiexSummary book={book} siex={siex} onMend={mend} />}
             {siex && <NoCodesNotice leftOut={siex.leftOut} />}
-            <CheckOffer farmId={farmId} campaignId={campaignId} />
+            <CheckOffer book={book} campaignId={campaignId} />
             {format !== 'siex' && <AuditRows farmId={farmId} campaignId={campaignId} />}
           </Column>
         }

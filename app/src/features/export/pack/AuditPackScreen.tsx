@@ -61,7 +61,7 @@ export function AuditPackScreen({ route }: ScreenPropsOf<'AuditPack'>): ReactNod
       {absentCount > 0 && <Notice tone="warning" text={t('pack.absent', { count: absentCount })} />}
       <ScopeFields book={book} value={choice} onChange={setChoice} />
       {pack && <PackSummary pack={pack} campaignId={campaignId} />}
-      {choice.kind === 'farm' && <CheckOffer farmId={farmId} campaignId={campaignId} />}
+      {choice.kind === 'farm' && <CheckOffer book={book} campaignId={campaignId} />}
     </Screen>
   );
 }

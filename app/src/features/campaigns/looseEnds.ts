@@ -1,16 +1,13 @@
 import { hasAdvisor } from '@notebook/domain/checks/rules/technician';
 import { treatmentDetails } from '@notebook/domain/checks/rules/treatmentDetails';
+import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import { groupByJob, type Parts } from '@notebook/domain/records/job';
 import { type FieldRecord, recordsOfType } from '@notebook/domain/records/record';
-
-import { readCampaignBook } from '../../database/queries/campaignBooks';
-import type { Database } from '../../services/databases';
 
 /** By job, the treatments that lack something which cannot be added once their campaign is closed. */
 export type LooseEnds = Record<'efficacy' | 'justification' | 'signature', Parts<FieldRecord>[]>;
 
-export function readLooseEnds(db: Database, farmId: string, campaignId: string): LooseEnds {
-  const book = readCampaignBook(db, farmId, campaignId);
+export function looseEndsOf(book: CampaignBook | null): LooseEnds {
   if (book === null) return { efficacy: [], justification: [], signature: [] };
 
   const gaps = treatmentDetails(book).filter(({ detail }) => detail === 'efficacy');
