@@ -17,6 +17,7 @@ import { inTransaction } from '../database/transaction';
 import { readUnsentVersions } from '../database/versions';
 import { removeChange, updateChange } from '../database/writeOutbox';
 import type { Database } from '../services/databases';
+import { dropOthersVersions } from './settleOutbox';
 import { fromSaveOf, keepJob } from './stuckJobs';
 
 // What the user can decide about a change that is stuck.
@@ -51,13 +52,15 @@ export function discardChanges(local: LocalData, changes: OutboxChange[]): void 
     'plots',
     changes.map(({ rowId }) => rowId),
   );
-  const discarded = changes.flatMap((change) => withThoseHeldBack(db, change));
+  const underOwnEdits = changes.filter((change) => liesUnderOwnEdit(local, change, changes));
   const jobs = changes
     .flatMap((change) => readJobKey(db, change) ?? [])
     .map((job) => ({ ...job, partIds: readPartIds(db, job) }));
 
   inTransaction(db, () => {
-    for (const change of discarded) {
+    for (const change of underOwnEdits) dropOthersVersions(local, change);
+    const rest = changes.filter((change) => !underOwnEdits.includes(change));
+    for (const change of rest.flatMap((change) => withThoseHeldBack(db, change))) {
       removeChange(db, change);
       if (isFarmLost(db, change.farmId)) continue;
       rebuildRow(db, change);
@@ -67,6 +70,17 @@ export function discardChanges(local: LocalData, changes: OutboxChange[]): void 
     followPlotsBack(local, plots);
   });
   announceSave(local);
+}
+
+/** Giving up another person's change is no reason to lose what this user saved on top of it. */
+function liesUnderOwnEdit(
+  { db, userId }: LocalData,
+  change: OutboxChange,
+  discarded: OutboxChange[],
+): boolean {
+  const stays = ({ editorId, revision }: OutboxChange) =>
+    editorId === userId && discarded.every((other) => other.revision !== revision);
+  return isAdoptable(change) && readUnsentOfEntry(db, change).some(stays);
 }
 
 /** The server may have taken records that cite a new plot which it refused. Deleted, it still has a name. */

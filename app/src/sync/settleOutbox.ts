@@ -27,12 +27,15 @@ export function settleOutbox(local: LocalData, farmId: string): void {
 
 /** The row went on without another person's change. Only their own phone can ask which to keep. */
 function dropIfOvertaken(local: LocalData, change: OutboxChange): void {
-  const { db, userId } = local;
-  const isOvertaken = readSentVersions(db, change).some(
+  const isOvertaken = readSentVersions(local.db, change).some(
     ({ baseRevision }) => baseRevision === change.baseRevision,
   );
-  if (!isOvertaken) return;
+  if (isOvertaken) dropOthersVersions(local, change);
+}
 
+/** Of the unsent versions of that row or job, only this user's stay. */
+export function dropOthersVersions(local: LocalData, change: OutboxChange): void {
+  const { db, userId } = local;
   // Last first, so that a change of this user's is passed down from base to base.
   for (const version of readUnsentOfEntry(db, change).reverse()) {
     if (version.editorId === userId) continue;

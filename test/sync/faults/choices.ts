@@ -18,11 +18,15 @@ export function stuckBy({ db }, ...kinds) {
 
 export function discard(world, phone, changes) {
   if (changes.length === 0) return;
-  // The answer to another person's words goes with them.
-  const answers = unsentChanges(phone).filter(({ baseRevision }) =>
+  const madeOnOthers = unsentChanges(phone).filter(({ baseRevision }) =>
     changes.some(
       ({ revision, obstacle }) => revision === baseRevision && obstacle?.kind === 'unclaimed',
     ),
+  );
+  for (const { rowId, body } of madeOnOthers) world.ledger.rowsCutOff.add(jobNameOf(body) ?? rowId);
+  // The answer to another person's words goes with them. An edit of their record stays.
+  const answers = madeOnOthers.filter(({ table }) =>
+    ['recommendations', 'campaigns'].includes(table),
   );
   const jobNames = changes.flatMap(({ body }) => jobNameOf(body) ?? []);
   const jobs = jobNames.flatMap((name) => world.ledger.versionsOfJob(name, partsOn(phone, name)));
