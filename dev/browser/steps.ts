@@ -1,6 +1,8 @@
 import type { AccountType } from '@notebook/domain/access/accountType';
 import { cropName } from '@notebook/domain/crops/crops';
 import { occasionalTypes, type RecordType } from '@notebook/domain/records/record';
+import { slipsInDay } from '@notebook/domain/slips/slip';
+import { type Day, dayOf } from '@notebook/domain/values/day';
 
 import { demoAccounts } from '../demoAccounts';
 import type { Driver } from './driver';
@@ -72,4 +74,10 @@ export async function openDemoFarm(
 export async function openRecordForm(app: Driver, type: RecordType): Promise<void> {
   const more = occasionalTypes.some((rare) => rare === type) ? [app.t('records.more')] : [];
   await tapEach(app, app.t('records.add'), ...more, app.t(`terms.recordTypes.${type}`));
+}
+
+/** Saves a form that has a day of last year, which is asked about once it is a whole year ago. */
+export async function saveDated(app: Driver, day: Day): Promise<void> {
+  await app.tap(app.t('common.save'));
+  if (slipsInDay(day, dayOf(new Date())).length > 0) await app.tap(app.t('slips.agree'));
 }

@@ -3,6 +3,7 @@ import {
   addOlivePlot,
   openDemoFarm,
   openRecordForm,
+  saveDated,
   signUp,
   tapEach,
 } from '../../browser/steps';
@@ -23,7 +24,7 @@ export const tour: Tour = async (app) => {
   await openRecordForm(app, 'harvest');
   await app.pickDate(t('common.date'), `${year - 1}-11-14`);
   await app.fill(t('recordFields.harvested'), '9000');
-  await tap(t('common.save'));
+  await saveDated(app, `${year - 1}-11-14`);
   // From September on, a year that started last September would already be over.
   if (new Date().getMonth() < 8) {
     await shot('autumn-offer');

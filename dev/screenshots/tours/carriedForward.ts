@@ -1,4 +1,11 @@
-import { addFarm, addOlivePlot, openRecordForm, signUp, tapEach } from '../../browser/steps';
+import {
+  addFarm,
+  addOlivePlot,
+  openRecordForm,
+  saveDated,
+  signUp,
+  tapEach,
+} from '../../browser/steps';
 import type { Tour } from '../tour';
 
 /** A stay of sheep and an incident, both of last year, once that year is closed. */
@@ -14,12 +21,14 @@ export const tour: Tour = async (app) => {
   await openRecordForm(app, 'grazing');
   await app.pickDate(t('recordFields.startDate'), `${lastYear}-06-15`);
   await app.fill(t('recordFields.headCount'), '120');
-  await tapEach(app, t('recordFields.speciesNames.sheep'), t('common.save'));
+  await tap(t('recordFields.speciesNames.sheep'));
+  await saveDated(app, `${lastYear}-06-15`);
   await tapEach(app, t('farms.tabs.incidents'), t('incidents.new'));
   await tapEach(app, t('incidents.kinds.pest'), t('incidents.severity2'));
   await app.fill(t('incidents.description'), description);
   await app.pickDate(t('common.date'), `${lastYear}-12-20`);
-  await tapEach(app, t('common.save'), t('farms.tabs.farm'), t('campaigns.title'));
+  await saveDated(app, `${lastYear}-12-20`);
+  await tapEach(app, t('farms.tabs.farm'), t('campaigns.title'));
   await app.page.getByLabel(t('campaigns.close')).last().click();
   await app.see(t('campaigns.closeText'));
   await tapEach(app, t('campaigns.close'), t('campaigns.named', { year: lastYear }));

@@ -56,7 +56,7 @@ test('on a farm of one plot, last season’s application is judged by last seaso
   await pickDay('Date', '2026-05-10');
   await tap('Sample 25 EC');
   await fill('Dose', '1.5');
-  await tapEach('Next', 'Save');
+  await tapEach('Next', 'Save', 'Yes, save it');
 
   expect(rowsOn(phone, 'records').map(({ date }) => date)).toContain('2026-05-10');
 });
