@@ -1,6 +1,6 @@
 import { aCampaign, aFertiliser, aPlot } from '../../../test/support/builders';
 import { carryAlong } from '../notebook/followPlots';
-import { totalOfDressing } from './fertigationAmounts';
+import { doseFrom, totalOfDressing } from './fertigationAmounts';
 import { partIn } from './recordParts';
 
 describe('a foliar feed typed by the litre of a spray that it does not hold', () => {
@@ -35,4 +35,18 @@ test('a total is shared whole between two campaigns, though its dose was rounded
     '400',
     '600',
   ]);
+});
+
+test('a campaign’s share of a worked-out dose is not rounded before it is shown', () => {
+  const typedAmount = { value: '300', per: 'total' };
+  const range = aFertiliser({
+    date: '2026-12-27',
+    endDate: '2027-01-05',
+    areaHa: '0.23',
+    typedAmount,
+  });
+
+  const { dose } = partIn(aCampaign(), { ...range, dose: doseFrom(typedAmount, range) });
+
+  expect(Number(dose)).toBeCloseTo(150 / 0.23, 9);
 });

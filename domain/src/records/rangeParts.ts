@@ -26,13 +26,17 @@ export function clipRange<Whole extends RecordBody>(record: Whole, period: Perio
   const share =
     body.type === 'irrigation'
       ? { m3: shareOfDays(body.m3, body, days) }
-      : {
-          dose: shareOfDays(body.dose, body, days),
-          ...(typedAmount && {
-            typedAmount: { value: shareOfDays(totalOfDressing(body), body, days), per: 'total' },
-          }),
-        };
+      : shareOfDressing(body, days);
   return { ...kept, ...rangeOf(days), ...share } as Whole;
+}
+
+/** Beside a total, the dose is a worked-out one, which is rounded only where it is shown. */
+function shareOfDressing(body: RecordBodyOf<'fertiliser'>, days: Period): object {
+  if (body.typedAmount === undefined) return { dose: shareOfDays(body.dose, body, days) };
+  return {
+    dose: toDecimal(new Big(body.dose).times(dayCountOf(rangeOf(days))).div(dayCountOf(body))),
+    typedAmount: { value: shareOfDays(totalOfDressing(body), body, days), per: 'total' },
+  };
 }
 
 /** Oldest first: a range's parts, with a new one from each of those days. Any other record is whole. */
