@@ -28,11 +28,14 @@ export type FiledPaper = Paper & {
 export function papersOf(period: Period, papers: FiledPaper[]): FiledPaper[] {
   return papers
     .filter((paper) => isWithin(period, paper.day) || isInForce(paper, period))
-    .sort(
-      (one, other) =>
-        paperKinds.indexOf(one.kind) - paperKinds.indexOf(other.kind) ||
-        one.day.localeCompare(other.day),
-    );
+    .sort(byKindAndDay);
+}
+
+export function byKindAndDay(one: FiledPaper, other: FiledPaper): number {
+  return (
+    paperKinds.indexOf(one.kind) - paperKinds.indexOf(other.kind) ||
+    one.day.localeCompare(other.day)
+  );
 }
 
 function isInForce({ kind, day, validUntil, attachedTo }: FiledPaper, period: Period): boolean {

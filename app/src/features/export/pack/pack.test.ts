@@ -1,6 +1,8 @@
 import { stockOf } from '@notebook/domain/stock/stock';
 
 import {
+  aFarm,
+  aFertiliser,
   aHarvest,
   aMachine,
   aPerson,
@@ -119,4 +121,23 @@ test('the index names a harvest by its ticket, since one day may have several', 
 
   const places = tablesOfPdf(html)['Revisión del cuaderno'].map((row) => row.Dónde);
   expect(places.join()).toMatch(/Cosecha.*871/);
+});
+
+test('the index names a fertiliser, since a fertigation has several', () => {
+  const farm = aFarm({ schemes: ['global-gap'] });
+  const books = [aBook({ farm, plots: [aPlot()], records: [aFertiliser({ product: 'Urea' })] })];
+  const pack = packOf({ books, trace: null, stock: [], papers: [] }, {});
+
+  const html = writeIndexHtml(pack, { documents: [], pages: [], withheld: [] }, '2027-06-15');
+
+  const places = tablesOfPdf(html)['Revisión del cuaderno'].map((row) => row.Dónde);
+  expect(places.join()).toMatch(/Abonado.*Urea/);
+});
+
+test('last year’s invoice is filed with the other invoices, by its date', () => {
+  const purchases = [aPurchase({ date: '2026-11-01' }), product];
+  const invoices = purchases.map((purchase) => aPaper('invoice', 'purchases', purchase));
+  const papers = [...invoices, aPaper('card', 'people', person)];
+
+  expect(packWith({ purchases, papers }).papers).toEqual(papers);
 });

@@ -9,7 +9,7 @@ import {
   scopeOfPlots,
 } from '@notebook/domain/notebook/partialBook';
 import type { Trace } from '@notebook/domain/notebook/trace';
-import { type FiledPaper, papersOf } from '@notebook/domain/papers/papersOf';
+import { byKindAndDay, type FiledPaper, papersOf } from '@notebook/domain/papers/papersOf';
 import type { Parts } from '@notebook/domain/records/job';
 import { balanceOn } from '@notebook/domain/stock/balance';
 import type { Purchase } from '@notebook/domain/stock/purchase';
@@ -123,5 +123,7 @@ function papersIn({ books, period, purchases, papers }: Pack): FiledPaper[] {
   const earlierInvoices = papers.filter(
     ({ attachedTo }) => attachedTo?.table === 'purchases' && ids.has(attachedTo.body.id),
   );
-  return [...new Set([...papersOf(period, papers).filter(belongs), ...earlierInvoices])];
+  return [...new Set([...papersOf(period, papers).filter(belongs), ...earlierInvoices])].sort(
+    byKindAndDay,
+  );
 }

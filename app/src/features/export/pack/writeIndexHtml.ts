@@ -139,7 +139,8 @@ function namerOf(book: CampaignBook): (rowId: string) => string {
     const place = namePlots(coveredPartOf(book, record).plots, spanish);
     const ticket = record.type === 'harvest' ? describeTicketNumber(record, spanish) : '';
     const type = t(`terms.recordTypes.${record.type}`);
-    return joinParts(type, ticket, spanishDate(record.date), place);
+    const product = record.type === 'fertiliser' ? record.product : '';
+    return joinParts(type, ticket, product, spanishDate(record.date), place);
   };
 }
 
