@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
+import { useIsTextLarge } from './useIsTextLarge';
 
 type Props = Action & {
   /** In place of an icon. */
@@ -24,6 +25,7 @@ export function Chip({
   onPress,
 }: Props): ReactNode {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const shownIcon = selected ? 'check' : icon;
   const look = selected
     ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
@@ -38,7 +40,11 @@ export function Chip({
       onPress={() => onPress()}
       style={[styles.chip, look]}
     >
-      {shownIcon ? <Icon name={shownIcon} size={20} color={colors.primary} /> : picture}
+      {shownIcon ? (
+        <Icon name={shownIcon} size={20} color={colors.primary} />
+      ) : (
+        !isTextLarge && picture
+      )}
       <Text kind={selected ? 'strong' : 'body'} style={styles.label}>
         {label}
       </Text>

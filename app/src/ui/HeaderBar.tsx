@@ -5,7 +5,7 @@ import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { space, useColors } from './theme';
+import { mostFrameGrowth, space, useColors } from './theme';
 
 /** A second line of the header, for what would not fit beside a long title. */
 export function HeaderBar({ children }: { children: ReactNode }): ReactNode {
@@ -17,7 +17,7 @@ export function HeaderBarButton({ icon, label, onPress }: Action & { icon: IconN
   return (
     <Tappable aria-label={label} onPress={() => onPress()} style={styles.button}>
       <Icon name={icon} size={20} color={color} />
-      <Text kind="label" style={[styles.label, { color }]}>
+      <Text kind="label" maxFontSizeMultiplier={mostFrameGrowth} style={[styles.label, { color }]}>
         {label}
       </Text>
     </Tappable>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
-import { space, useColors } from './theme';
+import { mostFrameGrowth, space, useColors } from './theme';
 
 type Props = { label: string; done: number; total: number };
 
@@ -12,7 +12,12 @@ export function HeaderProgress({ label, done, total }: Props): ReactNode {
 
   return (
     <View style={[styles.bar, { backgroundColor: header }]}>
-      <Text kind="label" role="heading" style={{ color: onHeader }}>
+      <Text
+        kind="label"
+        maxFontSizeMultiplier={mostFrameGrowth}
+        role="heading"
+        style={{ color: onHeader }}
+      >
         {label}
       </Text>
       <View style={styles.marks}>

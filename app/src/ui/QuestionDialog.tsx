@@ -25,10 +25,11 @@ export function QuestionDialog({ question, onAnswer }: Props): ReactNode {
   const { t } = useWords();
   const { title, text, agreeLabel, danger, actions = [] } = question;
   const declineLabel = question.declineLabel ?? t(agreeLabel ? 'common.cancel' : 'common.close');
-  const backgroundColor = useColors().surface;
+  const colors = useColors();
+  const look = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
   const isTextLarge = useIsTextLarge();
   const answersHeight = useWindowDimensions().height / 2;
-  const margins = { paddingHorizontal: isTextLarge ? space.large : space.huge };
+  const padding = { paddingHorizontal: isTextLarge ? space.large : space.huge };
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
@@ -36,9 +37,9 @@ export function QuestionDialog({ question, onAnswer }: Props): ReactNode {
       visible
       onDismiss={() => onAnswer(false)}
       overlayAccessibilityLabel={t('common.dismiss')}
-      contentContainerStyle={[styles.dialog, isTextLarge && styles.wide, { backgroundColor }]}
+      contentContainerStyle={[styles.dialog, isTextLarge && styles.wide, look]}
     >
-      <ScrollView persistentScrollbar contentContainerStyle={[styles.words, margins]}>
+      <ScrollView persistentScrollbar contentContainerStyle={[styles.words, padding]}>
         <Text kind="title" role="heading">
           {title}
         </Text>
@@ -49,7 +50,7 @@ export function QuestionDialog({ question, onAnswer }: Props): ReactNode {
       <ScrollView
         persistentScrollbar
         style={[styles.docked, { maxHeight: answersHeight }]}
-        contentContainerStyle={[styles.answers, margins]}
+        contentContainerStyle={[styles.answers, padding]}
       >
         {agreeLabel !== undefined && (
           <Button kind="main" danger={danger} label={agreeLabel} onPress={() => onAnswer(true)} />
@@ -71,9 +72,14 @@ export function QuestionDialog({ question, onAnswer }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', marginHorizontal: space.huge, borderRadius: radius.large },
+  dialog: {
+    maxHeight: '90%',
+    marginHorizontal: space.huge,
+    borderRadius: radius.large,
+    borderWidth: 1,
+  },
   wide: { maxHeight: '96%', marginHorizontal: space.small },
-  words: { gap: space.medium, paddingTop: space.huge, paddingBottom: space.tiny },
+  words: { gap: space.medium, paddingTop: space.huge, paddingBottom: space.small },
   docked: { flexShrink: 0 },
   answers: { gap: space.small, paddingVertical: space.medium },
 });

@@ -16,6 +16,8 @@ type Props = {
   picture?: ReactNode;
   /** In place of the arrow. */
   end?: ReactNode;
+  /** A figure or a worded button, in place of the arrow. Large text puts it under the words. */
+  aside?: ReactNode;
   /** Makes the row a tick box. */
   checked?: boolean;
   /** For a row that folds what is under it. */
@@ -27,10 +29,11 @@ type Props = {
 };
 
 export function Row(props: Props): ReactNode {
-  const { title, subtitle, icon, accent, end, checked, disabled, onPress, children } = props;
+  const { title, subtitle, icon, accent, end, aside, checked, disabled, onPress, children } = props;
   const colors = useColors();
   const isTextLarge = useIsTextLarge();
   const isTickBox = checked !== undefined;
+  const besideWords = isTextLarge ? end : (end ?? aside);
   const style = [styles.row, { backgroundColor: colors.surface }];
 
   const content = (
@@ -52,8 +55,9 @@ export function Row(props: Props): ReactNode {
           </Text>
         )}
         {children}
+        {isTextLarge && aside && <View style={styles.under}>{aside}</View>}
       </View>
-      {end ?? (onPress && !isTickBox && <Icon name="chevron-right" />)}
+      {besideWords ?? (onPress && !isTickBox && <Icon name="chevron-right" />)}
     </>
   );
 
@@ -81,5 +85,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.large,
     paddingVertical: space.medium,
   },
+  under: { alignItems: 'flex-end' },
   words: { flex: 1, gap: 2 },
 });

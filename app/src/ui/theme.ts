@@ -22,6 +22,9 @@ export const mostGrowth: Partial<Record<keyof typeof typeScale, number>> = {
   title: 1.6,
 };
 
+/** For words that stay on screen around the content, and so take its room. */
+export const mostFrameGrowth = 1.3;
+
 const fonts = configureFonts({
   config: {
     headlineSmall: typeScale.title,

@@ -27,4 +27,8 @@ export const tour: Tour = async (app) => {
 
   await tapEach(app, t('farms.more'), t('forMany.title'), t('terms.recordTypes.fertiliser'));
   await shot('fertiliser');
+  await app.back();
+
+  await tapEach(app, t('farms.more'), t('forMany.title'), t('terms.recordTypes.work'));
+  await shot('work');
 };

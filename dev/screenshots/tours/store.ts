@@ -15,6 +15,7 @@ export const tour: Tour = async (app) => {
   await tap(t('common.save'));
   await scroll(260);
   await shot('counted');
+  await visit(app, t('store.count'), 'count');
   await app.back();
   await visit(app, t('store.countAll'), 'count-all');
 

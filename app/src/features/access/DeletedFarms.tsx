@@ -26,7 +26,7 @@ export function DeletedFarms(): ReactNode {
             key={id}
             title={name}
             subtitle={t('access.undoUntil', { day: format.day(dayOf(new Date(undoUntil))) })}
-            end={
+            aside={
               <Button
                 kind="plain"
                 label={t('access.undo')}

@@ -6,14 +6,12 @@ import { Icon } from '../../ui/Icon';
 import { cropColours } from '../../ui/mapColours';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
-import { space, useColors } from '../../ui/theme';
+import { mostFrameGrowth, space, useColors } from '../../ui/theme';
 import type { LegendEntry } from './paintPlots';
 
 type Props = { entries: LegendEntry[]; undrawnCount: number; onPress(): void };
 
 const mostEntries = cropColours.length;
-// Any larger, it would leave no room for the map. The list that it opens grows in full.
-const mostGrowth = 1.3;
 
 /** It opens the same plots as a list, for those who cannot tell the colours apart or see the map. */
 export function Legend({ entries, undrawnCount, onPress }: Props): ReactNode {
@@ -33,18 +31,18 @@ export function Legend({ entries, undrawnCount, onPress }: Props): ReactNode {
             <View
               style={[styles.swatch, { backgroundColor: colour, borderColor: colors.outline }]}
             />
-            <Text kind="small" maxFontSizeMultiplier={mostGrowth} style={styles.name}>
+            <Text kind="small" maxFontSizeMultiplier={mostFrameGrowth} style={styles.name}>
               {t('farmMap.counted', { name, total: plots.length })}
             </Text>
           </View>
         ))}
         {count > 0 && (
-          <Text kind="small" maxFontSizeMultiplier={mostGrowth}>
+          <Text kind="small" maxFontSizeMultiplier={mostFrameGrowth}>
             {t('farmMap.moreCrops', { count })}
           </Text>
         )}
         {undrawnCount > 0 && (
-          <Text kind="small" maxFontSizeMultiplier={mostGrowth} tone="neutral">
+          <Text kind="small" maxFontSizeMultiplier={mostFrameGrowth} tone="neutral">
             {t('farmMap.undrawn', { count: undrawnCount })}
           </Text>
         )}

@@ -100,11 +100,13 @@ export function TrapRoundScreen({ route }: ScreenPropsOf<'TrapRound'>): ReactNod
       title={form.title}
       footer={footer}
       subheader={
-        <HeaderProgress
-          label={t('monitoring.position', progress)}
-          done={progress.number}
-          total={progress.total}
-        />
+        progress.total > 1 && (
+          <HeaderProgress
+            label={t('monitoring.position', progress)}
+            done={progress.number}
+            total={progress.total}
+          />
+        )
       }
     >
       <DraftNotice draft={form} />

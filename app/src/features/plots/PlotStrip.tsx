@@ -14,6 +14,7 @@ import { Tag } from '../../ui/Tag';
 import { Tappable } from '../../ui/Tappable';
 import { Text } from '../../ui/Text';
 import { radius, space, useColors } from '../../ui/theme';
+import { useIsTextLarge } from '../../ui/useIsTextLarge';
 import { daysShownOf } from './daysShown';
 import { readPlotStrip } from './readPlotStrip';
 
@@ -23,6 +24,7 @@ export function PlotStrip({ campaign }: { campaign: Campaign }): ReactNode {
   const words = useWords();
   const { t, format } = words;
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const { navigate } = useNavigation();
   const today = useToday();
   const harvestDays = useHarvestDays(farmId, campaign);
@@ -68,7 +70,7 @@ export function PlotStrip({ campaign }: { campaign: Campaign }): ReactNode {
           onPress={() => navigate('PlotPage', { farmId, plotId: plot.id, campaignId })}
           style={[styles.card, look]}
         >
-          <Text kind="label" numberOfLines={1}>
+          <Text kind="label" numberOfLines={isTextLarge ? undefined : 1}>
             {plot.name}
           </Text>
           {harvestDays.has(plot.id) ? (

@@ -28,7 +28,7 @@ export function MovementRow({ farmId, movement, measure }: Props): ReactNode {
   const isClosed = useIsClosed(farmId, movement.date);
   const plots = useLiveQuery(readPlotNames, 'record' in movement ? movement.record.plotIds : []);
   const days = describeDays(movement, words);
-  const end = <Change movement={movement} measure={measure} />;
+  const figures = <Change movement={movement} measure={measure} />;
 
   if (movement.kind === 'purchase') {
     const { purchase, line } = movement;
@@ -40,7 +40,7 @@ export function MovementRow({ farmId, movement, measure }: Props): ReactNode {
           purchase.supplier,
           describeLotAndExpiry({ ...line, expiry: null }, words),
         )}
-        end={end}
+        aside={figures}
         onPress={() => navigate('Purchase', { purchaseId: purchase.id })}
       >
         {purchase.syncState !== 'synced' && <SyncMark state={purchase.syncState} />}
@@ -57,7 +57,7 @@ export function MovementRow({ farmId, movement, measure }: Props): ReactNode {
       <Row
         title={t('store.count')}
         subtitle={joinParts(days, t('store.countedAmount', { amount }))}
-        end={end}
+        aside={figures}
         onPress={isEditable ? edit : undefined}
       >
         {count.syncState !== 'synced' && <SyncMark state={count.syncState} />}
@@ -70,7 +70,7 @@ export function MovementRow({ farmId, movement, measure }: Props): ReactNode {
     <Row
       title={t(`terms.recordTypes.${record.type}`)}
       subtitle={joinParts(days, plots.length > 0 ? namePlots(plots, words) : '')}
-      end={end}
+      aside={figures}
       onPress={() => navigate('RecordDetail', { recordId: record.id })}
     >
       {movement.kind === 'uncounted' && (

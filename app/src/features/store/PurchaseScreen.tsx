@@ -69,7 +69,7 @@ function PurchaseDetail({ purchase }: { purchase: Purchase }): ReactNode {
             key={place}
             title={line.item.name}
             subtitle={joinParts(describeGoods(line.item, words), describeLotAndExpiry(line, words))}
-            end={<Text kind="strong">{describeBought(line, words)}</Text>}
+            aside={<Text kind="strong">{describeBought(line, words)}</Text>}
           />
         ))}
       </RowGroup>

@@ -73,7 +73,7 @@ function ShoppingRow({ line }: { line: ShoppingLine }): ReactNode {
         numberOf(line, words),
         until < today ? '' : t('inStore.shopping.by', { day }),
       )}
-      end={<Text kind="strong">{amountOf(toBuy)}</Text>}
+      aside={<Text kind="strong">{amountOf(toBuy)}</Text>}
     >
       {Number(inStore) > 0 && (
         <Text kind="small" tone="neutral">

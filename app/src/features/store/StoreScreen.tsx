@@ -109,7 +109,7 @@ function ItemRow({ stocked, onPress }: { stocked: StockItem; onPress(): void }):
     <Row
       title={item.name}
       subtitle={describeGoods(item, words)}
-      end={
+      aside={
         isShort ? undefined : <Text kind="title">{describeHeld(left, item.measure, words)}</Text>
       }
       onPress={onPress}

@@ -90,7 +90,7 @@ const en = {
   waterPhosphorus: 'Soluble P₂O₅ in the water',
 
   harvested: 'Amount harvested',
-  yield: 'A hectare, this ticket alone',
+  yield: 'Per hectare, this ticket only',
   lot: 'Lot',
   buyer: 'Buyer',
   buyerTaxId: 'Buyer’s NIF',

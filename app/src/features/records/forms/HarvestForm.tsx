@@ -64,7 +64,7 @@ export function HarvestForm(parameters: RecordFormParameters): ReactNode {
   }
 
   const footer = (
-    <SideBySide>
+    <SideBySide alwaysFit>
       <SaveButton
         kind="beside-main"
         label={t('tickets.another')}
