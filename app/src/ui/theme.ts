@@ -49,7 +49,7 @@ const lightColors = {
   surfaceVariant: '#EFEADD',
   onSurface: '#1D1C17',
   onSurfaceVariant: '#504D43',
-  outline: '#7C786B',
+  outline: '#767265',
   outlineVariant: '#E0DACB',
   warning: '#7A4100',
   warningContainer: '#FFEFD2',

@@ -52,8 +52,16 @@ export function FarmFormScreen({ route }: ScreenPropsOf<'FarmForm'>): ReactNode 
         autoCapitalize="words"
         {...form.field('name')}
       />
-      <CodeField label={t('farms.holderTaxId')} {...form.field('holderTaxId')} />
-      <CodeField label={t('farms.registryNo')} {...form.field('registryNo')} />
+      <CodeField
+        label={t('farms.holderTaxId')}
+        placeholder={t('farms.canWait')}
+        {...form.field('holderTaxId')}
+      />
+      <CodeField
+        label={t('farms.registryNo')}
+        placeholder={t('common.optional')}
+        {...form.field('registryNo')}
+      />
       <ManyChoicesField
         label={t('farms.schemes')}
         options={optionsOf(schemes, (scheme) => t(`terms.schemes.${scheme}`))}

@@ -100,7 +100,7 @@ export function PaperFormScreen({ route }: ScreenPropsOf<'PaperForm'>): ReactNod
       />
       <TextField
         label={t('papers.name')}
-        placeholder={t('papers.nameExample')}
+        placeholder={t('common.optional')}
         {...form.field('title')}
       />
       {!takesSubjectsDate && (

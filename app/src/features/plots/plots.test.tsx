@@ -19,6 +19,14 @@ test('a long list keeps its tools folded above the plots', async () => {
   expect(await see('Import plots')).toBeOnTheScreen();
 });
 
+test('a farm with no records offers the next plot on its home', async () => {
+  await openFarm();
+
+  await tap('Add another plot');
+
+  expect(await see('Plot name')).toBeOnTheScreen();
+});
+
 test('an area over the limit is refused', async () => {
   await editNorth();
 

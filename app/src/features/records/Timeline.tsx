@@ -24,6 +24,7 @@ import { addButtonClearance } from '../../ui/AddButton';
 import { List, ListHeading } from '../../ui/List';
 import { EmptyState } from '../../ui/states';
 import { searchWordsOf } from './searchWords';
+import { NoRecords } from './NoRecords';
 import { TimelineFilters } from './TimelineFilters';
 
 type Props = { farmId: string; campaign: Campaign; header: ReactNode };
@@ -70,12 +71,7 @@ export function Timeline({ farmId, campaign, header }: Props): ReactNode {
       action={{ label: t('records.showAll'), onPress: showAll }}
     />
   ) : (
-    <EmptyState
-      isUnderAddButton
-      icon="notebook-edit-outline"
-      title={t('records.emptyTitle', { year: campaign.year })}
-      text={campaign.status === 'open' ? t('records.emptyText') : undefined}
-    />
+    <NoRecords farmId={farmId} campaign={campaign} />
   );
 
   return (
