@@ -51,3 +51,21 @@ test('the deletion of a job that a restore lost waits for the job to come back',
 
   await expectEverywhere('', { first: farmer, second: advisor });
 });
+
+test('a waiting save that another phone brings back leaves no part of itself behind', async () => {
+  const { server, first, second } = await startWith('urea 1, potash 2');
+  const third = await createFaultyPhone(server, first.user.email);
+  await third.sync();
+  const backup = await server.backUp();
+  const comeBack = (phone) => phone.signIn().then(() => phone.sync());
+  save(second, 'urea 5, potash 6, iron 7');
+  save(third, 'urea 3, potash 4');
+  await syncAll(third, first);
+  await server.restore(backup);
+  for (const phone of [second, third]) await comeBack(phone);
+  await server.restore(backup);
+
+  for (const phone of [first, third]) await comeBack(phone);
+
+  expect(versionOn(third)).toBe(inOrder('urea 5, potash 6, iron 7'));
+});

@@ -61,7 +61,20 @@ export function foldIntoLater(local: LocalData, change: OutboxChange, later: Out
 /** Call it with the pull that brings these rows, since the push that follows may not get through. */
 export function completeJobs(local: LocalData, pulled: RowKey[]): void {
   const jobs = pulled.flatMap((row) => readJobKey(local.db, row) ?? []);
-  for (const job of new Map(jobs.map((job) => [job.jobId, job])).values()) completeSave(local, job);
+  for (const job of new Map(jobs.map((job) => [job.jobId, job])).values()) {
+    dropRestOfReturnedSave(local.db, job);
+    completeSave(local, job);
+  }
+}
+
+/** After a restore, another phone may bring a waiting save back without the rows that it gained here. */
+function dropRestOfReturnedSave(db: Database, job: JobKey): void {
+  const sentSaveIds = new Set(readSentOfJob(db, job).map(({ revision }) => saveIdOf(revision)));
+  for (const change of readUnsentOfJob(db, job)) {
+    if (change.obstacle === null || !sentSaveIds.has(saveIdOf(change.revision))) continue;
+    removeChange(db, change);
+    rebuildRow(db, change);
+  }
 }
 
 /**
