@@ -55,31 +55,29 @@ export function removeChange(
  * another phone may have passed over. Answers with the rows that still have a change.
  */
 export function takeOutOfOutbox(db: Database, farmId: string, entries: LogEntry[]): Set<string> {
-  if (readUnsentRowIds(db, farmId).size === 0) return new Set();
+  const waiting = changesByFarm(db).all({ farmId });
+  if (waiting.length === 0) return new Set();
 
   const revisions = entries.map(({ revision }) => revision);
-  db.run(sql`
+  const removed = db.values<[string]>(sql`
     WITH RECURSIVE settled (revision, base_revision) AS (
       SELECT revision, base_revision FROM outbox WHERE ${isAmong(outbox.revision, revisions)}
       UNION
       SELECT outbox.revision, outbox.base_revision
       FROM settled JOIN outbox ON outbox.revision = settled.base_revision)
-    DELETE FROM outbox WHERE farm_id = ${farmId} AND revision IN (SELECT revision FROM settled)`);
-  return readUnsentRowIds(db, farmId);
+    DELETE FROM outbox WHERE farm_id = ${farmId} AND revision IN (SELECT revision FROM settled)
+    RETURNING revision`);
+  const gone = new Set(removed.flat());
+  return new Set(waiting.filter(({ revision }) => !gone.has(revision)).map(({ rowId }) => rowId));
 }
 
-const rowIdsByFarm = preparedOnce((db: Database) =>
+const changesByFarm = preparedOnce((db: Database) =>
   db
-    .select({ rowId: outbox.rowId })
+    .select({ revision: outbox.revision, rowId: outbox.rowId })
     .from(outbox)
     .where(eq(outbox.farmId, sql.placeholder('farmId')))
     .prepare(),
 );
-
-function readUnsentRowIds(db: Database, farmId: string): Set<string> {
-  const changes = rowIdsByFarm(db).all({ farmId });
-  return new Set(changes.map(({ rowId }) => rowId));
-}
 
 /** Makes the change that created a farm this user's to send. */
 export function assignFarmCreation(db: Database, farmId: string, editorId: string): void {

@@ -22,6 +22,7 @@ export const isOpenRecommendation = sql`(
 
 /** The rows that could make these treatments signed ones. */
 export function readAdviceOn(db: Database, farmId: string, treatments: Signable[]): Advice {
+  if (treatments.length === 0) return { signatures: [], recommendations: [] };
   const followedIds = treatments.flatMap(({ recommendationId }) => recommendationId ?? []);
   return {
     signatures: selectRows(db, 'signatures', {
