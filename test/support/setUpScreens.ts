@@ -1,6 +1,7 @@
 // Loaded here, so that it unmounts the app after every test of a batch.
 import '@testing-library/react-native';
 import { runInThisContext } from 'node:vm';
+import { Dimensions } from 'react-native';
 
 // Jest lays nothing out, so the list is told that it has a tall screen to fill.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -20,6 +21,10 @@ jest.mock(
 
 // The server shares these globals with the app, and Expo's decoder reads only UTF-8.
 globalThis.TextDecoder = runInThisContext('TextDecoder');
+
+// React Native's stand-in has its text at twice the size, which would give the layout for large text.
+const smallPhone = { width: 360, height: 640, scale: 2, fontScale: 1 };
+Dimensions.set({ window: smallPhone, screen: smallPhone });
 
 // React notes a stack for each element that it draws, and Jest makes stacks a hundred calls deep.
 Error.stackTraceLimit = 10;
