@@ -13,7 +13,7 @@ import { withApp } from '../browser/withApp';
 import { chooseFrom } from '../chooseFrom';
 import { encodeVideo } from './encodeVideo';
 import { film } from './film';
-import { scripts } from './scripts';
+import { scriptOf } from './scripts';
 
 async function recordOne(
   browser: Browser,
@@ -28,7 +28,7 @@ async function recordOne(
     browser,
     { name: id, preview, language, screen: screens.small },
     async (app) => {
-      await encodeVideo(browser, await film(app, scripts[id], captions), path);
+      await encodeVideo(browser, await film(app, scriptOf(id), captions), path);
       console.log(`${basename(path)}: ${Math.round(statSync(path).size / 1000)} kB`);
     },
   );

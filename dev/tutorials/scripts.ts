@@ -38,7 +38,7 @@ async function tapOlives(app: Driver, count: number): Promise<void> {
   for (const centre of olivesInSight.slice(0, count)) await app.tapMap(centre);
 }
 
-export const scripts: Record<TutorialId, Script> = {
+const scripts: Record<TutorialId, Script> = {
   'first-farm': {
     begin: (app) => signUp(app, 'farmer'),
     scenes: [
@@ -155,3 +155,7 @@ export const scripts: Record<TutorialId, Script> = {
     ],
   },
 };
+
+export function scriptOf(id: TutorialId): Script {
+  return scripts[id];
+}

@@ -4,7 +4,7 @@ import { sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../services/databases';
 import { bodyField } from '../bodyField';
-import { farms, purchases } from '../tables/rows';
+import { farms } from '../tables/rows';
 
 /** The names, by id, of the farms that have a store. */
 export function readStoreNames(db: Database): Map<string, string> {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { anIrrigation } from '../../../../test/support/builders';
 import { launch, openFarm, rowsOn, seed, signedInPhone } from '../../../../test/support/phone/app';

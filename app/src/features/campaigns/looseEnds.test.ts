@@ -2,7 +2,8 @@ import { campaignIdOf } from '@notebook/domain/farms/campaign';
 
 import { aFarm, aPlot, aTreatment } from '../../../../test/support/builders';
 import { databaseWith } from '../../../../test/support/pulledRows';
-import { readLooseEnds } from './readLooseEnds';
+import { readCampaignBook } from '../../database/queries/campaignBooks';
+import { looseEndsOf } from './looseEnds';
 
 function idsWithoutReason(reaCode) {
   const records = [
@@ -10,7 +11,8 @@ function idsWithoutReason(reaCode) {
     aTreatment({ id: 'with', justification: 'threshold' }),
   ];
   const db = databaseWith({ farms: [aFarm({ reaCode })], plots: [aPlot()], records });
-  return readLooseEnds(db, 'farm', campaignIdOf('farm', 2027)).justification.map(([{ id }]) => id);
+  const book = readCampaignBook(db, 'farm', campaignIdOf('farm', 2027));
+  return looseEndsOf(book).justification.map(([{ id }]) => id);
 }
 
 test('closing lists the treatments that SIEX would leave out for having no reason', () => {
