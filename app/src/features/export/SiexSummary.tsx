@@ -1,16 +1,16 @@
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import type { LeftOut, SiexExport } from '@notebook/domain/siex/buildSiex';
-import { canBeMended, type Lack } from '@notebook/domain/siex/part';
+import { canBeMended } from '@notebook/domain/siex/part';
 import type { ReactNode } from 'react';
 
 import { headlineOf } from '../../describe/headlineOf';
 import { joinParts } from '../../describe/recordWords';
 import { nameTreatedCrops } from '../../describe/treatmentWords';
-import { useWords, type Words } from '../../i18n/useWords';
+import { useWords } from '../../i18n/useWords';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { describeFarmLacks, describeOmissions } from './describeOmissions';
+import { describeFarmLacks, describeLacks, describeOmissions } from './describeOmissions';
 
 /** `onMend` opens the list of all that the file lacks. */
 type Mending = { onMend(): void };
@@ -55,9 +55,4 @@ export function LeftOutRow({ record, lacks, onMend }: LeftOut & Mending): ReactN
       </Text>
     </Row>
   );
-}
-
-function describeLacks(lacks: Lack[], { t }: Words): string {
-  const list = lacks.map((lack) => t(`exporting.lacks.${lack}`)).join(', ');
-  return canBeMended(lacks) ? t('exporting.needs', { list }) : list;
 }

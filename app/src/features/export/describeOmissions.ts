@@ -1,5 +1,6 @@
 import type { CampaignBook } from '@notebook/domain/notebook/campaignBook';
 import type { SiexExport } from '@notebook/domain/siex/buildSiex';
+import { canBeMended, type Lack } from '@notebook/domain/siex/part';
 import { siexGapsOfFarm } from '@notebook/domain/siex/siexGaps';
 import { groupBy } from '@notebook/domain/values/groupBy';
 
@@ -22,4 +23,9 @@ export function describeFarmLacks(book: CampaignBook, { t }: Words): string {
     .map(({ detail }) => t(`checks.details.${detail}`))
     .join(', ');
   return t('exporting.farmLacks', { list });
+}
+
+export function describeLacks(lacks: Lack[], { t }: Words): string {
+  const list = lacks.map((lack) => t(`exporting.lacks.${lack}`)).join(', ');
+  return canBeMended(lacks) ? t('exporting.needs', { list }) : list;
 }

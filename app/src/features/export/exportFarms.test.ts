@@ -1,6 +1,13 @@
 import { unzipSync } from 'fflate';
 
-import { aCampaign, aFarm, aHarvest, anIrrigation, aPlot } from '../../../../test/support/builders';
+import {
+  aCampaign,
+  aFarm,
+  aHarvest,
+  anIrrigation,
+  aPlot,
+  aTreatment,
+} from '../../../../test/support/builders';
 import { createTestShareSheet } from '../../../../test/support/phone/shareSheet';
 import { databaseWith } from '../../../../test/support/pulledRows';
 import { wordsIn } from '../../i18n/useWords';
@@ -67,6 +74,15 @@ test('a year with no entries is exported for a farm that was kept before it', as
   const { paths } = await exported({ year: 2026, campaignYear: 2025 });
 
   expect(paths).toEqual(['ana', 'luis'].map((name) => `${name}-la-vega/la-vega-2026-cuaderno.pdf`));
+});
+
+test('what the records that SIEX leaves out lack is named, once for them all', async () => {
+  const records = ['one', 'two'].map((id) => aTreatment({ id, efficacy: null }));
+
+  const { remarks } = await exported({ format: 'siex', records });
+
+  expect(remarks.Ana).toMatch(/^2 records were left out\. Needs: .*the efficacy/);
+  expect(remarks.Ana.match(/the efficacy/g)).toHaveLength(1);
 });
 
 test('a harvest that goes in the SIEX file without its sale is said to', async () => {

@@ -14,7 +14,7 @@ import type { JobEnd } from '../../forms/runInSlices';
 import type { Words } from '../../i18n/useWords';
 import { rest } from '../../services/rest';
 import type { Printer, SharedFile, ShareSheet } from '../../services/sharing';
-import { describeFarmLacks, describeOmissions } from './describeOmissions';
+import { describeFarmLacks, describeLacks, describeOmissions } from './describeOmissions';
 import {
   createFolderNamer,
   csvFiles,
@@ -104,8 +104,10 @@ function exportSiex(
   if (siex.json === null)
     return { files: [], text: describeFarmLacks(book, words), campaignToMend };
 
-  const count = siex.leftOut.filter(({ lacks }) => canBeMended(lacks)).length;
-  const incomplete = count > 0 ? [words.t('exporting.incomplete', { count })] : [];
+  const toMend = siex.leftOut.filter(({ lacks }) => canBeMended(lacks));
+  const count = toMend.length;
+  const needs = describeLacks([...new Set(toMend.flatMap(({ lacks }) => lacks))], words);
+  const incomplete = count > 0 ? [words.t('exporting.incomplete', { count, needs })] : [];
   return {
     files: [siexFile(book, siex.json)],
     text: [...incomplete, ...describeOmissions(siex, words)].join(' ') || undefined,

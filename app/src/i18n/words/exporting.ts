@@ -34,8 +34,8 @@ const en = {
     '1 of those left out could be in an earlier file. This one asks to delete it, until it can go in again.',
   withdrawn_other:
     '{{count}} of those left out could be in an earlier file. This one asks to delete them, until they can go in again.',
-  incomplete_one: '1 record was left out for missing data.',
-  incomplete_other: '{{count}} records were left out for missing data.',
+  incomplete_one: '1 record was left out. {{needs}}.',
+  incomplete_other: '{{count}} records were left out. {{needs}}.',
   omissions: {
     waterAnalysis_one:
       '1 fertiliser goes with 0 mg/l of N or P₂O₅ in its water, whose analysis is not recorded.',
@@ -117,8 +117,8 @@ const es: typeof en = {
     '1 de los que quedan fuera pudo ir en un fichero anterior. Este pide borrarlo, hasta que pueda volver a entrar.',
   withdrawn_other:
     '{{count}} de los que quedan fuera pudieron ir en un fichero anterior. Este pide borrarlos, hasta que puedan volver a entrar.',
-  incomplete_one: '1 registro ha quedado fuera por falta de datos.',
-  incomplete_other: '{{count}} registros han quedado fuera por falta de datos.',
+  incomplete_one: '1 registro ha quedado fuera. {{needs}}.',
+  incomplete_other: '{{count}} registros han quedado fuera. {{needs}}.',
   omissions: {
     waterAnalysis_one: '1 abonado va con 0 mg/l de N o P₂O₅ en su agua, cuyo análisis no consta.',
     waterAnalysis_other:
