@@ -59,10 +59,10 @@ export function ClientsStep({ assistant, draft }: Props): ReactNode {
         {t('recommendations.perHectare')}
       </Text>
       <ReasonField {...optional('justification')} />
+      <EfficacyField {...optional('efficacy')} />
       <MoreDetails title={t('forMany.forAll')}>
         <DayField label={t('common.date')} hint={t('forMany.dateHint')} {...field('date')} />
         {signer && <SwitchField label={t('treatments.sign')} {...field('signs')} />}
-        <EfficacyField {...optional('efficacy')} />
         <TextField multiline label={t('common.notes')} {...field('notes')} />
       </MoreDetails>
     </>
