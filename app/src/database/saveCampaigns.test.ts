@@ -2,7 +2,12 @@ import { aCampaign, aFarm, aGrazing, anIrrigation, aPlot } from '../../../test/s
 import { anIncident } from '../../../test/support/fieldBuilders';
 import { localDataWith } from '../../../test/support/localData';
 import { readCampaignBook } from './queries/campaignBooks';
-import { readCalendar, readCampaignsInUse, readCampaignYears } from './queries/campaigns';
+import {
+  readCalendar,
+  readCampaignsInUse,
+  readCampaignsKept,
+  readCampaignYears,
+} from './queries/campaigns';
 import { replaceMembers } from './queries/members';
 import { readOutbox } from './queries/outbox';
 import { readFarmRows } from './readRows';
@@ -102,6 +107,18 @@ describe('the campaigns in use', () => {
     });
 
     expect(readCampaignYears(db, 'farm', today)).toEqual([2027, 2024]);
+  });
+});
+
+describe('the campaigns that a farm has kept', () => {
+  const yearsOn = ({ db }, day) => readCampaignsKept(db, 'farm', day).map(({ year }) => year);
+
+  test('include a past year in which nothing was entered', () => {
+    expect(yearsOn(farmWith([{}]), '2029-02-01')).toEqual([2029, 2028, 2027]);
+  });
+
+  test('do not include the years after a record with a mistyped date', () => {
+    expect(yearsOn(farmWith([{}], ['2017-05-01']), today)).toEqual([2027, 2017]);
   });
 });
 

@@ -30,8 +30,19 @@ export function readCampaignsInUse(db: Database, farmId: string, today: Day): Ca
   inUse.push(campaignOn(calendar, today));
   for (const stay of readStayPeriods(db, farmId, today)) inUse.push(...campaignsIn(calendar, stay));
   inUse.push(...readBusyCampaigns(db, farmId, calendar));
+  return newestFirst(inUse);
+}
 
-  const distinct = new Map(inUse.map((campaign) => [campaign.id, campaign]));
+/** Those in use, and the empty years since the first that was saved, which have a notebook too. */
+export function readCampaignsKept(db: Database, farmId: string, today: Day): Campaign[] {
+  const calendar = readCalendar(db, farmId);
+  const start = calendar.campaigns[0]?.start ?? today;
+  const sinceFirst = campaignsIn(calendar, { start, end: today });
+  return newestFirst([...readCampaignsInUse(db, farmId, today), ...sinceFirst]);
+}
+
+function newestFirst(campaigns: Campaign[]): Campaign[] {
+  const distinct = new Map(campaigns.map((campaign) => [campaign.id, campaign]));
   return [...distinct.values()].sort((one, other) => other.start.localeCompare(one.start));
 }
 

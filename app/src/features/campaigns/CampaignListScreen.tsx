@@ -2,7 +2,7 @@ import { isMisnamed } from '@notebook/domain/farms/campaign';
 import type { ReactNode } from 'react';
 
 import { useMembers } from '../../components/farms/useMembers';
-import { readCampaignsInUse } from '../../database/queries/campaigns';
+import { readCampaignsKept } from '../../database/queries/campaigns';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords } from '../../i18n/useWords';
 import type { ScreenPropsOf } from '../../routes';
@@ -21,7 +21,7 @@ export function CampaignListScreen({
 }: ScreenPropsOf<'CampaignList'>): ReactNode {
   const { farmId, campaignId } = route.params;
   const { t, format } = useWords();
-  const campaigns = useFarmQuery(readCampaignsInUse, farmId, useToday());
+  const campaigns = useFarmQuery(readCampaignsKept, farmId, useToday());
   const { may } = useMembers(farmId);
 
   return (

@@ -17,6 +17,7 @@ import { optionsOf } from '../../ui/fields/options';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
+import { LoadingState } from '../../ui/states';
 import type { ExportRemark } from './exportFarms';
 import type { ExportFormat } from './exportFiles';
 import { FormatField } from './FormatField';
@@ -26,15 +27,14 @@ import { useExportMany } from './useExportMany';
 export function ExportManyScreen({ navigation }: ScreenPropsOf<'ExportMany'>): ReactNode {
   const { t } = useWords();
   const all = useLiveQuery(readFarms);
-  const today = useToday();
-  const { years, usualYear, isRead } = useCampaignYears(all, today);
+  const campaigns = useCampaignYears(all, useToday());
   const { includes } = useClientScope();
   const [farmIds, setFarmIds] = useState(all.map(({ id }) => id).filter(includes));
   const [chosenYear, setYear] = useState<number | null>(null);
-  const year = chosenYear ?? usualYear;
+  const year = chosenYear ?? campaigns?.usualYear;
   const [format, setFormat] = useState<ExportFormat>('pdf');
   const { mutate, isPending, isError, data, variables: exported } = useExportMany();
-  const remarks = exported?.year === year && exported.format === format ? data : [];
+  const remarks = exported?.year === year && exported?.format === format ? data : [];
 
   const syncs = useLiveQuery(readFarmSyncs);
   const partialIds = syncs.filter(({ isPartial }) => isPartial).map(({ farmId }) => farmId);
@@ -50,6 +50,13 @@ export function ExportManyScreen({ navigation }: ScreenPropsOf<'ExportMany'>): R
       }),
     notBegun.length > 0 && t('exporting.absentFarms', { count: notBegun.length }),
   ].filter(Boolean);
+
+  if (campaigns === null || year === undefined)
+    return (
+      <Screen title={t('exporting.many')}>
+        <LoadingState />
+      </Screen>
+    );
 
   const start = () => mutate({ farms: all.filter(({ id }) => farmIds.includes(id)), year, format });
 
@@ -67,7 +74,7 @@ export function ExportManyScreen({ navigation }: ScreenPropsOf<'ExportMany'>): R
           icon="share-variant-outline"
           label={t('exporting.share')}
           busy={isPending}
-          disabled={!isRead || farmIds.length === 0 || partial.length > 0}
+          disabled={farmIds.length === 0 || partial.length > 0}
           onPress={start}
         />
       }
@@ -87,7 +94,7 @@ export function ExportManyScreen({ navigation }: ScreenPropsOf<'ExportMany'>): R
       </RowGroup>
       <ChoiceField
         label={t('exporting.campaign')}
-        options={optionsOf(years, String)}
+        options={optionsOf(campaigns.years, String)}
         value={year}
         onChange={setYear}
       />

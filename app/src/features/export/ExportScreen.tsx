@@ -11,7 +11,7 @@ import { GoneScreen } from '../../components/GoneScreen';
 import { PartialFarmScreen } from '../../components/sync/PartialFarm';
 import { useLocalData } from '../../database/localData';
 import { readCampaignBook } from '../../database/queries/campaignBooks';
-import { readCampaignsInUse } from '../../database/queries/campaigns';
+import { readCampaignsKept } from '../../database/queries/campaigns';
 import { isFarmPartial } from '../../database/queries/farmSyncs';
 import { readOutlinesOfBook } from '../../database/queries/outlines';
 import { hasStoreBy } from '../../database/queries/stores';
@@ -55,7 +55,7 @@ export function ExportScreen({ route, navigation }: ScreenPropsOf<'Export'>): Re
   const [format, setFormat] = useState<ExportFormat>('pdf');
   const [chosenRegister, setRegister] = useState<RecordType | 'store' | 'all'>('treatment');
 
-  const campaigns = useFarmQuery(readCampaignsInUse, farmId, useToday());
+  const campaigns = useFarmQuery(readCampaignsKept, farmId, useToday());
   const book = useFarmQuery(readCampaignBook, farmId, campaignId);
   const isPartial = useFarmQuery(isFarmPartial, farmId);
   const keepsStore = useFarmQuery(hasStoreBy, farmId, book?.campaign.end ?? '');
