@@ -72,7 +72,7 @@ const es: typeof en = {
   'first-farm': {
     title: 'Tu primera explotación',
     steps: [
-      'Pulsa «Añadir explotación».',
+      'Toca «Añadir explotación».',
       'Ponle nombre y el NIF del titular, y guarda.',
       'Ábrela y añade una parcela: nombre, cultivo y superficie.',
       'No necesitas más para empezar a anotar.',
@@ -81,7 +81,7 @@ const es: typeof en = {
   map: {
     title: 'Tus parcelas en el mapa',
     steps: [
-      'Pulsa «Añadir desde el mapa» y ve a donde estás.',
+      'Toca «Añadir desde el mapa» y ve a donde estás.',
       'Toca cada una de tus tierras. El SIGPAC da su superficie y su cultivo.',
       'Repásalas y añádelas.',
       'Las verás en «Explotación» y «Mapa», también sin cobertura.',
@@ -91,7 +91,7 @@ const es: typeof en = {
   treatment: {
     title: 'Anotar un tratamiento',
     steps: [
-      'En tu explotación, pulsa + y luego «Tratamiento».',
+      'En tu explotación, toca + y luego «Tratamiento».',
       'Marca las parcelas que has tratado.',
       'Busca el producto. Solo salen los de tu cultivo.',
       'Escribe la dosis. La aplicación la comprueba y calcula el total.',
@@ -101,7 +101,7 @@ const es: typeof en = {
   'incidents-and-traps': {
     title: 'Incidencias y trampas',
     steps: [
-      '¿Has visto un problema? Abre «Incidencias» y pulsa +.',
+      '¿Has visto un problema? Abre «Incidencias» y toca +.',
       'Indica dónde está, qué es y su gravedad, y guarda.',
       'Para las trampas, abre «Explotación», «Trampas» y «Contar las trampas».',
       'Escribe un número por cada trampa.',
@@ -112,7 +112,7 @@ const es: typeof en = {
     title: 'Trabajar sin cobertura',
     steps: [
       'Sin cobertura, anota como siempre.',
-      'Se guarda en el teléfono, con la marca «Sin enviar».',
+      'Se guarda en el móvil, con la marca «Sin enviar».',
       'Cuando vuelve la cobertura, se envía solo.',
     ],
   },
@@ -120,18 +120,18 @@ const es: typeof en = {
     title: 'Vincular a un asesor',
     steps: [
       'En tu explotación, abre «Explotación» y luego «Quién tiene acceso».',
-      'Pulsa «Invitar a un asesor» y envíale el código.',
-      'Tu asesor introduce el código en su teléfono.',
+      'Toca «Invitar a un asesor» y envíale el código.',
+      'Tu asesor introduce el código en su móvil.',
       'Tu explotación ya está en su lista. Puedes desvincularlo cuando quieras.',
     ],
   },
   export: {
     title: 'Exportar el cuaderno',
     steps: [
-      'En «Explotación», pulsa «Revisar» para ver lo que encontraría un inspector.',
-      'Vuelve atrás y pulsa «Exportar».',
+      'En «Explotación», toca «Revisar» para ver lo que encontraría un inspector.',
+      'Vuelve atrás y toca «Exportar».',
       'Elige la campaña, y PDF, XLSX, CSV o el fichero SIEX.',
-      'Pulsa «Exportar y compartir» para enviar o guardar el archivo.',
+      'Toca «Exportar y compartir» para enviar o guardar el archivo.',
     ],
   },
 };
