@@ -41,6 +41,17 @@ export function usualCycleDay(
   return isAmongCrops(crop, deciduous) ? '12-01' : '01-01';
 }
 
+/** Land that waits for its next crop. */
+export function isBare(crop: string): boolean {
+  return isAmongCrops(crop, ['fallow', 'stubble']);
+}
+
+/** The `MM-DD` from which an annual arable crop is ripe or gone. Null for the rest, which keep no such calendar. */
+export function endOfSeason(crop: string): string | null {
+  if (!isAnnual(crop) || !isAmongCrops(crop, ['arable-crops'])) return null;
+  return isAmongCrops(crop, autumnSown) ? '06-01' : '09-01';
+}
+
 /** The last `MM-DD` on which the fruit picked is the year before's. Null where none hangs on. */
 export function lastDayOfLateHarvest(crop: string): string | null {
   if (isAmongCrops(crop, ['olive'])) return '04-30';

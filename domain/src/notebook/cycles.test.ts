@@ -116,3 +116,55 @@ test('a growing annual has no end to show until the next crop is entered', () =>
 
   expect([plot, sown(plot, '2027-08-05', 'pepper')].map(isOpen)).toEqual([true, false]);
 });
+
+describe('manure on arable land', () => {
+  const barley = sown(plotOf('fallow'), '2027-11-15', 'barley');
+  const thenSunflower = sown(barley, '2029-04-20', 'sunflower');
+  const sheepManure = 8;
+  const startFor = (plot, date, kind = null, materialClass = sheepManure) =>
+    cycleOfRecord(plot, { type: 'fertiliser', date, kind, materialClass }).start;
+
+  test.each(['2028-06-01', '2028-08-10', '2028-11-20'])(
+    'on %s, after barley, is for the sunflower of next spring',
+    (date) => {
+      expect(startFor(thenSunflower, date)).toBe('2029-04-20');
+    },
+  );
+
+  test('is the barley’s until its season ends', () => {
+    expect(startFor(thenSunflower, '2028-05-31', 'base-dressing')).toBe('2027-11-15');
+  });
+
+  test('is the barley’s at any time if it is a top dressing', () => {
+    expect(startFor(thenSunflower, '2028-06-05', 'top-dressing')).toBe('2027-11-15');
+  });
+
+  test('is unlike a fertiliser of no stated kind, which stays with the crop of its day', () => {
+    expect(startFor(thenSunflower, '2028-06-05', null, null)).toBe('2027-11-15');
+  });
+
+  test('in summer is not the barley’s, though no sowing follows yet', () => {
+    expect(startFor(barley, '2028-08-10')).toBe('2028-10-15');
+  });
+
+  test('on a fallow is for the crop that ends it', () => {
+    expect(startFor(barley, '2027-05-20')).toBe('2027-11-15');
+  });
+
+  test('stays with a fallow that nothing follows', () => {
+    expect(startFor(plotOf('fallow'), '2027-05-20')).toBe('2027-01-01');
+  });
+
+  test('does not skip a crop whose sowing was not entered', () => {
+    const plot = sown(plotOf('barley'), '2028-06-25', 'sunflower');
+
+    expect(startFor(plot, '2027-08-10')).toBe('2027-09-01');
+  });
+
+  test.each([
+    ['a second crop', '2028-06-22', '2028-09-05'],
+    ['a crop dated from the land’s preparation', '2028-09-15', '2029-04-10'],
+  ])('stays with %s', (_name, start, date) => {
+    expect(startFor(sown(barley, start, 'sunflower'), date, 'base-dressing')).toBe(start);
+  });
+});

@@ -1,6 +1,13 @@
-import { isAnnual, lastDayOfLateHarvest, usualCycleDay } from '../crops/cycleDays';
+import {
+  endOfSeason,
+  isAnnual,
+  isBare,
+  lastDayOfLateHarvest,
+  usualCycleDay,
+} from '../crops/cycleDays';
 import { type CampaignBody, lastDayKnownIn } from '../farms/campaign';
 import { plantedOn, type Planting, plantingOn, type PlotBody } from '../farms/plot';
+import { isManure } from '../records/fertiliser';
 import type { FertiliserPlanBody } from '../records/fertiliserPlan';
 import type { RecordBody } from '../records/record';
 import { addDays, addMonths, type Day, daysBetween, yearOf } from '../values/day';
@@ -13,7 +20,10 @@ export type Cycle = Period & {
 };
 
 type Dated = Pick<RecordBody, 'type' | 'date'> &
-  Pick<FertiliserPlanBody, 'plannedCrop' | 'plannedFrom'> & { kind?: string | null };
+  Pick<FertiliserPlanBody, 'plannedCrop' | 'plannedFrom'> & {
+    kind?: string | null;
+    materialClass?: number | null;
+  };
 
 const monthsAnAnnualIsWhole = 11;
 
@@ -27,7 +37,13 @@ const monthsSownEarly = { greenhouse: 2, elsewhere: 5 };
 const monthsPlannedAhead = { ofSowing: 3, ofNewYear: 2 };
 
 /** How long before a sowing a dressing may be the new crop's. The margins are our own. */
-const daysDressedAhead = { ofAnyKind: 30, atMost: 60 };
+const daysDressedAhead = { ofAnyKind: 30, ofBaseDressing: 60, offSeason: 365 };
+
+/** A crop that starts nearer than this to the end of its season is a second crop, or next year's. */
+const fewestMonthsOfSeason = 3;
+
+/** Any longer, and it may have been a crop whose sowing was not entered. */
+const mostMonthsOfStubble = 8;
 
 export function cycleDayOf({
   crop,
@@ -66,14 +82,59 @@ export function cyclesIn(plot: PlotBody, { start, end }: Period): Cycle[] {
 
 /** Oldest first: every cycle that a dressing of the period may count towards. */
 export function cyclesDressedIn(plot: PlotBody, { start, end }: Period): Cycle[] {
-  return cyclesIn(plot, { start, end: addDays(end, daysDressedAhead.atMost) }).filter(
-    (cycle) => cycle.start <= end || cycle.isSown,
+  const { offSeason, ofBaseDressing } = daysDressedAhead;
+  const reach = hasOffSeason(plot, end) ? offSeason : ofBaseDressing;
+  return cyclesIn(plot, { start, end: addDays(end, reach) }).filter(
+    (cycle) => daysDressed(plot, cycle).start <= end,
   );
 }
 
 /** The days on which a dressing that counts towards the cycle may be dated. */
-export function daysDressed({ start, end, isSown }: Cycle): Period {
-  return { start: isSown ? addDays(start, -daysDressedAhead.atMost) : start, end };
+export function daysDressed(plot: PlotBody, { start, end, isSown }: Cycle): Period {
+  if (hasOffSeason(plot, addDays(start, -1)))
+    return { start: addDays(start, -daysDressedAhead.offSeason), end };
+  return { start: isSown ? addDays(start, -daysDressedAhead.ofBaseDressing) : start, end };
+}
+
+/** Whether it only fills the time between an annual crop's yearly day and the next sowing. */
+export function isStubble(plot: PlotBody, cycle: Cycle): boolean {
+  return (
+    !cycle.isSown &&
+    isAnnual(plantingOn(plot, cycle.start).crop) &&
+    cycle.end < addMonths(cycle.start, mostMonthsOfStubble) &&
+    cycleAfter(plot, cycle).isSown
+  );
+}
+
+export function cycleAfter(plot: PlotBody, { end }: Cycle): Cycle {
+  return cycleOn(plot, addDays(end, 1));
+}
+
+/**
+ * The cycle that arable land is waiting for, on a day between two crops. Until a sowing is entered it is
+ * the next yearly one, so that the old crop's totals are the same in a campaign that is closed meanwhile.
+ */
+export function cycleAwaited(plot: PlotBody, day: Day): Cycle | null {
+  if (!hasOffSeason(plot, day)) return null;
+
+  const cycle = cycleOn(plot, day);
+  const following = cycleAfter(plot, cycle);
+  const next = isStubble(plot, following) ? cycleAfter(plot, following) : following;
+  const seasonEnd = endOfSeason(plantingOn(plot, day).crop);
+  const isWaiting =
+    seasonEnd === null ? next.isSown : isStubble(plot, cycle) || day >= endIn(cycle, seasonEnd);
+  return isWaiting && isWithin(daysDressed(plot, next), day) ? next : null;
+}
+
+function hasOffSeason(plot: PlotBody, day: Day): boolean {
+  const { crop } = plantingOn(plot, day);
+  return isBare(crop) || endOfSeason(crop) !== null;
+}
+
+function endIn({ start }: Cycle, seasonEnd: string): Day {
+  const earliest = addMonths(start, fewestMonthsOfSeason);
+  const end = `${yearOf(earliest)}-${seasonEnd}`;
+  return end >= earliest ? end : addMonths(end, 12);
 }
 
 /** A sown annual that nothing follows yet: it will be pulled up long before the yearly day ends it. */
@@ -82,7 +143,7 @@ export function isOpenEnded(plot: PlotBody, cycle: Cycle, today: Day): boolean {
     cycle.isSown &&
     isWithin(cycle, today) &&
     isAnnual(plantingOn(plot, cycle.start).crop) &&
-    !cycleOn(plot, addDays(cycle.end, 1)).isSown
+    !cycleAfter(plot, cycle).isSown
   );
 }
 
@@ -130,26 +191,40 @@ export function cropOfRecord(plot: PlotBody, record: Dated, campaign: CampaignBo
 
 /**
  * Shortly before a sowing, only a top dressing is the old crop's. Earlier, a base dressing or an
- * amendment is still the new crop's, unless it is nearer to the old one's sowing.
+ * amendment is still the new crop's, unless it is nearer to the old one's sowing. Between two arable
+ * crops it always is, and so is manure.
  */
 function cycleOfDressing(plot: PlotBody, dressing: Dated): Cycle {
-  const { date, kind } = dressing;
-  const [, sown] = kind === 'top-dressing' ? [] : cyclesDressedIn(plot, { start: date, end: date });
+  const { date, kind, materialClass = null } = dressing;
   const cycle = cycleOn(plot, date);
-  if (sown === undefined) return cycle;
+  if (kind === 'top-dressing') return cycle;
 
-  const isShortlyBefore = daysBetween(date, sown.start) <= daysDressedAhead.ofAnyKind;
-  return isShortlyBefore || preparesFor(sown, cycle, dressing) ? sown : cycle;
+  const ahead = { start: date, end: addDays(date, daysDressedAhead.ofBaseDressing) };
+  const sown = cyclesIn(plot, ahead).find(({ start, isSown }) => isSown && start > date);
+  const isForSown =
+    sown !== undefined &&
+    (daysBetween(date, sown.start) <= daysDressedAhead.ofAnyKind ||
+      preparesFor(sown, cycle, dressing));
+  if (isForSown) return sown;
+
+  const isGroundwork = isWorkedIn(dressing) || isManure({ materialClass });
+  return isGroundwork ? (cycleAwaited(plot, date) ?? cycle) : cycle;
+}
+
+function isWorkedIn({ kind }: Dated): boolean {
+  return kind === 'base-dressing' || kind === 'amendment';
 }
 
 /** Whether a dressing that is dated in one cycle says by its kind and day that it is for the next. */
-export function preparesFor(next: Cycle, cycle: Cycle, { date, kind }: Dated): boolean {
+export function preparesFor(next: Cycle, cycle: Cycle, dressing: Dated): boolean {
+  const { date } = dressing;
   const isNearerToNext =
     !cycle.isSown || daysBetween(date, next.start) < daysBetween(cycle.start, date);
   return (
-    (kind === 'base-dressing' || kind === 'amendment') &&
+    isWorkedIn(dressing) &&
     next.isSown &&
-    isWithin(daysDressed(next), date) &&
+    date >= addDays(next.start, -daysDressedAhead.ofBaseDressing) &&
+    date <= next.end &&
     isNearerToNext
   );
 }

@@ -55,7 +55,9 @@ test('a trace has the base dressing that came before the sowing', () => {
   expect(daysIn(traced(records))).toEqual(['2026-11-03']);
 });
 
-test('five weeks before the sowing, only a base dressing or an amendment is in the trace', () => {
+test('five weeks before a sowing after vegetables, only a base dressing or an amendment is in the trace', () => {
+  const plot = aPlot({ plantings: [aPlanting({ crop: 'tomato' }), barleyThenWheat[1]] });
+  const tickets = [ticket('2027-07-01')];
   const records = [
     aFertiliser({ date: '2026-09-10', kind: 'base-dressing' }),
     aFertiliser({ date: '2026-09-11', kind: 'amendment' }),
@@ -63,7 +65,9 @@ test('five weeks before the sowing, only a base dressing or an amendment is in t
     aFertiliser({ date: '2026-10-06', kind: 'base-dressing' }),
   ];
 
-  expect(daysIn(traced(records))).toEqual(['2026-09-11', '2026-10-06']);
+  const trace = traceOf(lotsOf(tickets)[0], [plot], [...records, ...tickets]);
+
+  expect(daysIn(trace)).toEqual(['2026-09-11', '2026-10-06']);
 });
 
 test('a short crop keeps the base dressing that is nearer to its own planting', () => {

@@ -90,7 +90,7 @@ function receivedBy(
     const intervals = whole.type === 'treatment' ? intervalsOf(whole, pickingDays) : [];
     if (!belongs(whole, intervals)) return [];
 
-    const record = clipRange(whole, { ...daysDressed(cycle), end: period.end });
+    const record = clipRange(whole, { ...daysDressed(plot, cycle), end: period.end });
     return plotPartsOf(record, ledger.plotsOf(record))
       .filter((part) => part.plot.id === plot.id)
       .map((part) => ({ ...part, record, intervals }));

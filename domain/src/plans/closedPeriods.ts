@@ -5,7 +5,7 @@ import type { Ledger } from '../notebook/ledger';
 import { stretchesOf } from '../notebook/stretches';
 import { type FertiliserBody, hasNitrogen } from '../records/fertiliser';
 import type { ClosedPeriodExemption } from '../records/fertiliserPlan';
-import { planInForce } from './planInForce';
+import { planAwaitingSowing, planInForce } from './planInForce';
 
 // Royal Decree 1051/2022, article 4.5 and Annex II.
 
@@ -66,10 +66,11 @@ function judgeStretch(
   if (endDate < inForceFrom) return null;
 
   const cycle = cycleOfRecord(plot, dressing);
-  const { crop, irrigated, irrigationSystem } = plantingOn(
-    plot,
-    date < cycle.start ? cycle.start : date,
-  );
+  const plans = ledger.plansOf(plot);
+  const awaited = planAwaitingSowing(plans, plot, dressing);
+  const planting = plantingOn(plot, date < cycle.start ? cycle.start : date);
+  const { irrigated, irrigationSystem } = planting;
+  const crop = awaited?.plannedCrop ?? planting.crop;
   const group = closedGroupOf(crop);
   const months = [date, endDate].map((day) => Number(day.slice(5, 7)));
   if (group === null || !closedMonths[group].some((month) => months.includes(month))) return null;
@@ -79,7 +80,7 @@ function judgeStretch(
     method === 'drip-fertigation' || (irrigated && localisedSystems.includes(irrigationSystem));
   if (!hasNitrogen(dressing) || isAmendment || isLocalised) return null;
 
-  const noted = planInForce(ledger.plansOf(plot), plot, cycle)?.exemptions ?? [];
+  const noted = (awaited ?? planInForce(plans, plot, cycle))?.exemptions ?? [];
   const isExempt = exemptionsOpenTo(crop).some((exemption) => noted.includes(exemption));
   return isExempt ? null : { code: 'nitrogen-in-closed-period', group };
 }

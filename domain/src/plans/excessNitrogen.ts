@@ -40,7 +40,7 @@ export function findExcessNitrogen(
   const planned = plans
     .map((other) => cycleOfRecord(plot, other))
     .filter(({ start }) => start > cycle.start);
-  const records = ledger.recordsIn(plot, { ...daysDressed(cycle), end: until });
+  const records = ledger.recordsIn(plot, { ...daysDressed(plot, cycle), end: until });
   const dressings = recordsOfType(records, 'fertiliser').filter(
     (dressing) =>
       countsTowards(cycle, plot, dressing) &&

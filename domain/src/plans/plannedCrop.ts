@@ -1,5 +1,5 @@
 import { plantingOn, type Plot } from '../farms/plot';
-import { cycleOfRecord, cyclesIn } from '../notebook/cycles';
+import { cycleAwaited, cycleOfRecord, cyclesIn } from '../notebook/cycles';
 import { addYears, type Day, latestDay } from '../values/day';
 
 type Target = { plannedCrop: string | null; plannedFrom: Day | null };
@@ -8,7 +8,8 @@ type Target = { plannedCrop: string | null; plannedFrom: Day | null };
 export function targetOfPlan(plots: Plot[], chosen: Target & { date: Day }): Target {
   const usual = plots.map((plot) => ({
     plot,
-    ...cycleOfRecord(plot, { type: 'fertiliser-plan', date: chosen.date }),
+    ...(cycleAwaited(plot, chosen.date) ??
+      cycleOfRecord(plot, { type: 'fertiliser-plan', date: chosen.date })),
   }));
   const [onlyCrop = null, otherCrop] = new Set(
     usual.map(({ plot, start }) => plantingOn(plot, start).crop),

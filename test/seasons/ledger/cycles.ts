@@ -53,13 +53,33 @@ export function cycleCounting(plot, { type, day, planned, waterMark, isOfPass })
   if (type === 'fertiliser' && !waterMark && !isOfPass) {
     const next = Math.min(...plot.sowings.filter((other) => day < other));
     const isNearer = !cycle.isSown || next - day < day - cycle.start;
-    return next - day <= (isNearer ? 60 : 30) ? cycleAround(plot, next) : cycle;
+    return next - day <= (isNearer ? 60 : 30)
+      ? cycleAround(plot, next)
+      : cycleAfterCereal(plot, day);
   }
   if (type === 'harvest' && factOn(plot, 'crop', day) === 'oil-olive' && !cycle.isSown) {
     const isLate = day <= dayAt(calendarYearOf(cycle.start), 4, 30);
     return isLate ? cycleAround(plot, cycle.start - 1) : cycle;
   }
   return type === 'fertiliser-plan' ? cyclePlanned(plot, day) : cycle;
+}
+
+/** From June, and on its stubble, a cereal's land waits up to a year for the next crop. */
+function cycleAfterCereal(plot, day) {
+  const cycle = cycleAround(plot, day);
+  if (cropRules[factOn(plot, 'crop', day)].month !== 9) return cycle;
+
+  const after = ({ end }) => cycleAround(plot, end + 1);
+  const isStubble = (one) =>
+    !one.isSown &&
+    cropRules[factOn(plot, 'crop', one.start)].isAnnual &&
+    one.end < monthsAfter(one.start, 8) &&
+    after(one).isSown;
+  const june = years
+    .map((year) => dayAt(year, 6, 1))
+    .find((first) => first >= monthsAfter(cycle.start, 3));
+  const next = isStubble(after(cycle)) ? after(after(cycle)) : after(cycle);
+  return (day >= june || isStubble(cycle)) && next.start - day <= 365 ? next : cycle;
 }
 
 /** A plan is for a sowing within three months, or else a yearly day within two, unless the last sowing is nearer. */

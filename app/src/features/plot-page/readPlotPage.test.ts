@@ -123,7 +123,8 @@ describe('wheat sown on 5 November, and barley on the next 15 October', () => {
     ['base-dressing', '2027-10-01', ['30', '0']],
     ['base-dressing', '2027-10-10', ['30', '0']],
     ['base-dressing', '2027-09-10', ['30', '0']],
-    ['base-dressing', '2027-08-15', ['0', '30']],
+    ['base-dressing', '2027-06-01', ['30', '0']],
+    ['base-dressing', '2027-05-31', ['0', '30']],
     ['top-dressing', '2027-10-01', ['0', '30']],
   ])('a %s of %s gives the barley and the wheat %j', (kind, date, nitrogen) => {
     expect(cyclesWith(aFertiliser({ kind, date })).map(({ nutrients }) => nutrients.n)).toEqual(

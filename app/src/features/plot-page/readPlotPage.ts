@@ -105,7 +105,8 @@ export function readCycleInputs(
   const stored = cycle && readRow(db, 'plots', plotId);
   if (cycle === null || stored === null) return null;
 
-  const known = knownDays(daysDressed(cycle), campaign);
+  const plot = plotAsKnownIn(campaign, stored);
+  const known = knownDays(daysDressed(plot, cycle), campaign);
   const onPlot = { farmId, anyOf: [plotId] };
   const ledger = readLedger(
     db,
@@ -113,7 +114,6 @@ export function readCycleInputs(
     { ...onPlot, ...known, types: inputTypes },
     { ...onPlot, end: lastDayKnownIn(campaign), types: ['fertiliser-plan'] },
   );
-  const plot = plotAsKnownIn(campaign, stored);
   return {
     ...inputsOfCycle(ledger, plot, cycle),
     plan: planInForce(ledger.plansOf(plot), plot, cycle),
@@ -127,7 +127,7 @@ function hasInputs(db: Database, plot: Plot, campaign: CampaignBody, cycle: Cycl
   if (hasCiting(db, { ...onPlot, ...knownDays(cycle, campaign), types })) return true;
 
   // A dressing's day does not tell its cycle.
-  const days = knownDays(daysDressed(cycle), campaign);
+  const days = knownDays(daysDressed(plot, cycle), campaign);
   const dressings = readLedger(db, campaign, { ...onPlot, ...days, types: ['fertiliser'] });
   return dressings.recordsOfCycle(plot, cycle).length > 0;
 }

@@ -90,3 +90,11 @@ test('a woody crop’s plan need not be written again each year', () => {
 
   expect(foundOn(olives, aFertiliserPlan({ date: '2026-04-01' }), dressing)).toEqual([]);
 });
+
+test('summer manure on stubble needs the next crop’s plan, and not the old one’s', () => {
+  const manure = aFertiliser({ date: '2027-08-10', materialClass: 8 });
+  const next = { date: '2027-09-20', plannedCrop: 'sunflower', plannedFrom: '2028-04-20' };
+
+  expect(foundOn(irrigated, manure, aFertiliserPlan())).toEqual(['fertiliserPlan']);
+  expect(foundOn(irrigated, manure, aFertiliserPlan(next))).toEqual([]);
+});

@@ -2,7 +2,7 @@ import type { Plot } from '../../farms/plot';
 import type { CampaignBook } from '../../notebook/campaignBook';
 import { type Cycle, cycleOfRecord, cyclesDressedIn } from '../../notebook/cycles';
 import { planDutyIn } from '../../plans/planDuty';
-import { planInForce } from '../../plans/planInForce';
+import { planAwaitingSowing, planInForce } from '../../plans/planInForce';
 import { recordsOfType } from '../../records/record';
 import { isWithin, sharedDays } from '../../values/period';
 import { findGaps, type Gap, type Missing } from '../findings';
@@ -20,6 +20,7 @@ export function fertiliserPlan(book: CampaignBook): Gap[] {
     const plans = ledger.plansOf(plot);
     if (dressing === undefined || planInForce(plans, plot, cycle) !== null) return false;
 
+    if (planAwaitingSowing(plans, plot, dressing) !== null) return false;
     if (dressing.date < cycle.start)
       return { days: { start: dressing.date, end: dressing.date }, sownOn: cycle.start };
 

@@ -30,7 +30,7 @@ export function nitrogenOverPlan(book: CampaignBook): Breach[] {
     .filter((plot) => ledger.plansOf(plot).length > 0)
     .flatMap((plot) =>
       cyclesDressedIn(plot, campaign).flatMap((cycle): Breach[] => {
-        const days = sharedDays(daysDressed(cycle), campaign);
+        const days = sharedDays(daysDressed(plot, cycle), campaign);
         const isBound = recordsOfType(ledger.recordsIn(plot, days), 'fertiliser').some(
           (dressing) =>
             hasNitrogen(dressing) &&
