@@ -39,6 +39,24 @@ describe('a fertiliser plan', () => {
     );
   });
 
+  test.each(['2027-08-10', '2027-11-25'])(
+    'for next spring’s crop has had the manure of %s, though its campaign is closed',
+    (date) => {
+      const records = [
+        aFertiliserPlan({
+          date: '2027-08-01',
+          plannedCrop: 'sunflower',
+          plannedFrom: '2028-04-20',
+        }),
+        aFertiliser({ date, materialClass: 8 }),
+      ];
+
+      const table = fertiliserPlanTable(printed({ records }, { status: 'closed' }));
+
+      expect(cellsOf(table, supplied)).toEqual(['30']);
+    },
+  );
+
   test.each([
     ['open', '90'],
     ['closed', '30'],

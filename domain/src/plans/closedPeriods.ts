@@ -5,7 +5,8 @@ import type { Ledger } from '../notebook/ledger';
 import { stretchesOf } from '../notebook/stretches';
 import { type FertiliserBody, hasNitrogen } from '../records/fertiliser';
 import type { ClosedPeriodExemption } from '../records/fertiliserPlan';
-import { planAwaitingSowing, planInForce } from './planInForce';
+import { planAwaitingSowing } from './awaitedCrop';
+import { planInForce } from './planInForce';
 
 // Royal Decree 1051/2022, article 4.5 and Annex II.
 

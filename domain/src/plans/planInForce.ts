@@ -1,9 +1,7 @@
 import { isWoody } from '../crops/crops';
 import { plantedOn, plantingOn, type Plot } from '../farms/plot';
-import { type Cycle, cycleOfRecord, preparesFor } from '../notebook/cycles';
-import type { FertiliserBody } from '../records/fertiliser';
+import { type Cycle, cycleOfRecord } from '../notebook/cycles';
 import type { FertiliserPlan } from '../records/fertiliserPlan';
-import { addYears } from '../values/day';
 
 const permanentPastures = ['pasture', 'meadow'];
 
@@ -26,21 +24,4 @@ export function planInForce(
   const planted = plantedOn(plot, cycle.start) ?? '';
   const stands = (plan: FertiliserPlan) => planted <= startOf(plan) && startOf(plan) < cycle.start;
   return ofCrop.findLast(stands) ?? null;
-}
-
-/** The latest plan of the crop that a dressing is for, while only a plan tells of that crop. */
-export function planAwaitingSowing(
-  plans: FertiliserPlan[],
-  plot: Plot,
-  dressing: FertiliserBody,
-): FertiliserPlan | null {
-  const { date } = dressing;
-  const cycle = cycleOfRecord(plot, dressing);
-  const isOffSeason = date < cycle.start;
-  if (isOffSeason && cycle.isSown) return null;
-
-  const isAwaited = (next: Cycle) =>
-    next.start > date &&
-    (isOffSeason ? next.start <= addYears(date, 1) : preparesFor(next, cycle, dressing));
-  return plans.findLast((plan) => isAwaited(cycleOfRecord(plot, plan))) ?? null;
 }

@@ -1,5 +1,5 @@
 import { cycleCounting } from './cycles';
-import { addUp, hectaresOf, hectaresUnder } from './plots';
+import { addUp, factOn, hectaresOf, hectaresUnder, lastSowing, sownWith } from './plots';
 import { recordsOn } from './records';
 
 /** Every dressing is manure, with these kilos of nitrogen in a tonne. */
@@ -28,6 +28,36 @@ export function recordsOfCycle(ledger, plot, cycle, type) {
   return recordsOn(ledger, plot, type).filter(
     (record) => cycleCounting(plot, record).start === cycle.start,
   );
+}
+
+/** The dressings that no plan counts, and that this one would if its crop were sown on the planned day. */
+export function waitingFor(ledger, plot, plan) {
+  const cropOf = ({ start }) => factOn(plot, 'crop', start);
+  const { crop, from } = plan.planned ?? {};
+  if (!plan.planned || cropOf(cycleCounting(plot, plan)) === crop) return [];
+
+  const sown = {
+    ...sownWith(ledger, plot, { crop, day: from }),
+    knownUntil: Math.max(from, plot.knownUntil),
+  };
+  const hasPlan = (cycle) =>
+    recordsOn(ledger, plot, 'fertiliser-plan').some((other) => {
+      const { start } = cycleCounting(plot, other);
+      const stands =
+        cropOf(cycle) === 'oil-olive' &&
+        (lastSowing(plot, cycle.start) ?? -Infinity) <= start &&
+        start < cycle.start;
+      return (
+        (other.planned?.crop ?? cropOf(cycle)) === cropOf(cycle) &&
+        (start === cycle.start || stands)
+      );
+    });
+  return recordsOn(ledger, plot, 'fertiliser').filter((dressing) => {
+    const cycle = cycleCounting(plot, dressing);
+    const isTaken =
+      hasPlan(cycle) || cycle.start === from || (cycle.isSown && dressing.day < cycle.start);
+    return dressing.day < from && !isTaken && cycleCounting(sown, dressing).start === from;
+  });
 }
 
 /**

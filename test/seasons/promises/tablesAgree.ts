@@ -14,6 +14,7 @@ import {
   quantityOf,
   recordsOfCycle,
   totalOnAHectare,
+  waitingFor,
 } from '../ledger/totals';
 import { csvRows, pdfRows, squeezed } from '../tableRows';
 
@@ -61,7 +62,9 @@ const otherCells = {
     const areas = plots.map((plot) => factOn(plot, 'areaHa', dayDescribed(plot, record)));
     const kilos = plots.map((plot, index) => {
       const dressings = recordsOfCycle(ledger, plot, cycleCounting(plot, record), 'fertiliser');
-      return totalOnAHectare(ledger, dressings) * areas[index];
+      return (
+        totalOnAHectare(ledger, [...dressings, ...waitingFor(ledger, plot, record)]) * areas[index]
+      );
     });
     return { 'N aportado (kg/ha)': [expect.closeTo(addUp(kilos) / addUp(areas), 2)] };
   },

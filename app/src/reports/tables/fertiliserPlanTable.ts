@@ -1,10 +1,10 @@
 import { cropName } from '@notebook/domain/crops/crops';
 import { plantingOn } from '@notebook/domain/farms/plot';
-import { cycleOfRecord, dayOfCrop } from '@notebook/domain/notebook/cycles';
+import { dayOfCrop } from '@notebook/domain/notebook/cycles';
 import { meanPerHectare, totalPerHectare } from '@notebook/domain/notebook/totals';
+import { dressingsOfPlan } from '@notebook/domain/plans/awaitedCrop';
 import type { FertiliserPlan } from '@notebook/domain/records/fertiliserPlan';
 import { type Nutrients, nutrients, nutrientSymbols } from '@notebook/domain/records/nutrients';
-import { recordsOfType } from '@notebook/domain/records/record';
 
 import { planDetails } from '../../describe/planWords';
 import { recordTable } from './fieldTables';
@@ -26,10 +26,9 @@ export function fertiliserPlanTable(layout: Layout): ReportTable {
   function supplied({ plots, record }: Entry<FertiliserPlan>, nutrient: keyof Nutrients): Cell {
     if (plots.length === 0) return '';
     const totals = plots.map((plot) => {
-      const records = ledger.recordsOfCycle(plot, cycleOfRecord(plot, record));
       const { areaHa } = plantingOn(plot, dayOfCrop(plot, record, layout.book.campaign));
       return {
-        rate: totalPerHectare(ledger, recordsOfType(records, 'fertiliser'), nutrient),
+        rate: totalPerHectare(ledger, dressingsOfPlan(ledger, plot, record), nutrient),
         areaHa,
       };
     });

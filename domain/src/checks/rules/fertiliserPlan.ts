@@ -1,8 +1,9 @@
 import type { Plot } from '../../farms/plot';
 import type { CampaignBook } from '../../notebook/campaignBook';
 import { type Cycle, cycleOfRecord, cyclesDressedIn } from '../../notebook/cycles';
+import { planAwaitingSowing } from '../../plans/awaitedCrop';
 import { planDutyIn } from '../../plans/planDuty';
-import { planAwaitingSowing, planInForce } from '../../plans/planInForce';
+import { planInForce } from '../../plans/planInForce';
 import { recordsOfType } from '../../records/record';
 import { isWithin, sharedDays } from '../../values/period';
 import { findGaps, type Gap, type Missing } from '../findings';
@@ -14,13 +15,15 @@ export function fertiliserPlan(book: CampaignBook): Gap[] {
 
   function lacksPlan(plot: Plot, cycle: Cycle): Missing {
     const records = ledger.recordsOfCycle(plot, cycle);
-    const dressing = recordsOfType(records, 'fertiliser').find(
-      ({ date }) => isWithin(campaign, date) && isDue(plot, date),
-    );
     const plans = ledger.plansOf(plot);
+    const dressing = recordsOfType(records, 'fertiliser').find(
+      (one) =>
+        isWithin(campaign, one.date) &&
+        isDue(plot, one.date) &&
+        planAwaitingSowing(plans, plot, one) === null,
+    );
     if (dressing === undefined || planInForce(plans, plot, cycle) !== null) return false;
 
-    if (planAwaitingSowing(plans, plot, dressing) !== null) return false;
     if (dressing.date < cycle.start)
       return { days: { start: dressing.date, end: dressing.date }, sownOn: cycle.start };
 

@@ -1,0 +1,41 @@
+import { plantingOn, type Plot } from '../farms/plot';
+import { startPlanting } from '../farms/plotChanges';
+import { countsTowards, cycleOfRecord, daysDressed } from '../notebook/cycles';
+import type { Ledger } from '../notebook/ledger';
+import type { FertiliserBody } from '../records/fertiliser';
+import type { FertiliserPlan } from '../records/fertiliserPlan';
+import { type FieldRecord, recordsOfType } from '../records/record';
+import { planInForce } from './planInForce';
+
+/** The latest plan of a crop that is not entered yet, if the dressing would be that crop's once it is. */
+export function planAwaitingSowing(
+  plans: FertiliserPlan[],
+  plot: Plot,
+  dressing: FertiliserBody,
+): FertiliserPlan | null {
+  const cycle = cycleOfRecord(plot, dressing);
+  if (cycle.isSown && dressing.date < cycle.start) return null;
+
+  function awaits(plan: FertiliserPlan): boolean {
+    const { plannedCrop: crop, plannedFrom } = plan;
+    if (crop === null || plannedFrom === null || plannedFrom <= dressing.date) return false;
+    if (plantingOn(plot, cycleOfRecord(plot, plan).start).crop === crop) return false;
+
+    const sown = startPlanting(plot, plannedFrom, { crop }, []);
+    return cycleOfRecord(sown, dressing).start === plannedFrom;
+  }
+  return plans.findLast(awaits) ?? null;
+}
+
+/** What a plan's crop has been given on a plot, with what waits for it and counts for no other plan. */
+export function dressingsOfPlan(ledger: Ledger, plot: Plot, plan: FertiliserPlan): FieldRecord[] {
+  const cycle = cycleOfRecord(plot, plan);
+  const plans = ledger.plansOf(plot);
+  const waitsForIt = (dressing: FertiliserBody) =>
+    planAwaitingSowing([plan], plot, dressing) !== null &&
+    planInForce(plans, plot, cycleOfRecord(plot, dressing)) === null;
+
+  return recordsOfType(ledger.recordsIn(plot, daysDressed(plot, cycle)), 'fertiliser').filter(
+    (dressing) => countsTowards(cycle, plot, dressing) || waitsForIt(dressing),
+  );
+}
