@@ -92,3 +92,12 @@ test('a product’s second pest is asked about, and takes its code', () => {
 
   expect(first.lines).toMatchObject([{ pestCode: null, otherTargets: [{ pestCode: code }] }]);
 });
+
+test('one pass over two crops is asked nothing, since its own form fills both', () => {
+  const pass = [aTreatment({ jobId: 'pass' }), aTreatment({ jobId: 'pass' })];
+
+  expect(afterAnswering(pass, { efficacy: 'good' })).toMatchObject([
+    { efficacy: null },
+    { efficacy: null },
+  ]);
+});

@@ -1,4 +1,5 @@
 import type { PestCode } from '@notebook/domain/catalogue/release';
+import { formKeysOf } from '@notebook/domain/checks/countFindings';
 import type { Gap } from '@notebook/domain/checks/findings';
 import { targetsOf, withTargetCodes } from '@notebook/domain/records/lineTargets';
 import { lacksPapers, type ProductLine, withPapers } from '@notebook/domain/records/productLine';
@@ -42,7 +43,7 @@ export type Answer = string | number | true | PestCode;
 /** By the key of their question. */
 export type Answers = Partial<Record<string, Answer | null>>;
 
-/** None, unless one answer would do for several of the section's records. */
+/** None, unless one answer would do for several of the section's forms. A pass has one. */
 export function questionsOf({ entries }: Section): Question[] {
   const byRecord = entries.flatMap(({ records, findings }) =>
     records.map((record) => ({
@@ -69,7 +70,9 @@ export function questionsOf({ entries }: Section): Question[] {
       })),
     );
   });
-  return questions.some(({ recordIds }) => recordIds.length > 1) ? questions : [];
+  const formKeyOf = formKeysOf(byRecord.map(({ record }) => record));
+  const isShared = ({ recordIds }: Question) => new Set(recordIds.map(formKeyOf)).size > 1;
+  return questions.some(isShared) ? questions : [];
 }
 
 /** The records that the answers given so far would change. */
