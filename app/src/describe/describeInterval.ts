@@ -7,25 +7,27 @@ import { nameProducts } from './adviceWords';
 import type { FindingWords } from './findingWords';
 import { namePlots } from './plotWords';
 
-/** Names the treatment, and the day from which it is safe. */
+/** Names the treatments, and the day from which it is safe. */
 export function describeInterval(
   finding: IntervalFinding,
   plots: Plot[],
   words: Words,
 ): FindingWords {
   const { t, format } = words;
-  const { code, treatment } = finding;
-  const lines = 'line' in finding ? [finding.line] : treatment.lines;
-  const applied = t('records.applied', {
-    product: nameProducts({ lines }),
-    day: format.day(treatment.date),
-    plots: namePlots(plotsOf(treatment, plots), words),
-  });
+  const { code } = finding;
+  const causes = code === 'harvest-too-early' ? [finding, ...finding.shorterWaits] : [finding];
+  const applied = causes.map((cause) =>
+    t('records.applied', {
+      product: nameProducts({ lines: 'line' in cause ? [cause.line] : cause.treatment.lines }),
+      day: format.day(cause.treatment.date),
+      plots: namePlots(plotsOf(cause.treatment, plots), words),
+    }),
+  );
 
   return {
     code,
     title: t(`records.warnings.${code}`),
-    text: `${applied} ${adviceOn(finding, words)}`.trim(),
+    text: [...applied, adviceOn(finding, words)].join(' ').trim(),
   };
 }
 

@@ -1,5 +1,5 @@
 import { jointUse } from '../catalogue/jointUse';
-import { addYears, type Day } from '../values/day';
+import { addYears, compareDays, type Day } from '../values/day';
 import type { Occasion } from './envelope';
 import { usesOf } from './lineTargets';
 import type { ProductLine } from './productLine';
@@ -7,6 +7,8 @@ import { type Applied, longestWait, treatmentsBefore, type Wait } from './waits'
 
 export type EarlyHarvest<Cause extends Applied = Applied> = Wait<Cause> & {
   code: 'harvest-too-early';
+  /** Of the other treatments whose interval is not over, which may be on other plots. */
+  shorterWaits: Wait<Cause>[];
 };
 
 export type UnknownInterval<Cause extends Applied = Applied> = {
@@ -22,10 +24,11 @@ export function checkSafetyInterval<Cause extends Applied>(
   harvest: Occasion,
   treatments: Cause[],
 ): EarlyHarvest<Cause> | null {
-  const wait = longestWait(treatmentsBefore(harvest, treatments), 'safetyDays');
-
-  if (wait === null || harvest.date >= wait.safeFrom) return null;
-  return { code: 'harvest-too-early', ...wait };
+  const [longest, ...shorterWaits] = treatmentsBefore(harvest, treatments)
+    .flatMap((treatment) => longestWait([treatment], 'safetyDays') ?? [])
+    .filter(({ safeFrom }) => harvest.date < safeFrom)
+    .sort((one, other) => compareDays(other.safeFrom, one.safeFrom));
+  return longest ? { code: 'harvest-too-early', ...longest, shorterWaits } : null;
 }
 
 /** Unknown is not zero, so such a product is reported for a year, which outlasts any label's wait. */
