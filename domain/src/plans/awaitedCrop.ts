@@ -17,7 +17,7 @@ export function planAwaitingSowing(
   if (cycle.isSown && dressing.date < cycle.start) return null;
 
   function awaits(plan: FertiliserPlan): boolean {
-    const { plannedCrop: crop, plannedFrom } = plan;
+    const { plannedCrop: crop = null, plannedFrom = null } = plan;
     if (crop === null || plannedFrom === null || plannedFrom <= dressing.date) return false;
     if (plantingOn(plot, cycleOfRecord(plot, plan).start).crop === crop) return false;
 
