@@ -80,9 +80,15 @@ export function marksOnServer(world) {
   return [...serversLog(world).map(markOf), ...serversFiles(world).map(fileMark)];
 }
 
+/** What it could send again. A worker's phone may send no change of anyone else's. */
 export function marksOnPhone(world, phone) {
   const entries = phone.db.select().from(log).all();
-  const versions = [...storedRows(phone), ...entries, ...unsentChanges(phone)];
+  const neverEdited = storedRows(phone)
+    .filter(({ rowId }) => entries.every((entry) => entry.rowId !== rowId))
+    .map((row) => ({ ...row, editorId: row.authorId }));
+  const versions = [...neverEdited, ...entries, ...unsentChanges(phone)].filter(
+    ({ editorId }) => !isWorker(world, phone) || editorId === phone.user.id,
+  );
   const files = photosTaken(world).filter((sha256) => phone.photoFiles.uriOf(sha256) !== null);
   return [...versions.map(markOf), ...files.map(fileMark)];
 }
