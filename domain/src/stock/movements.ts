@@ -30,14 +30,14 @@ type Counted = DayRange & { kind: 'count'; count: StockCount; change: Decimal };
  */
 export type Movement = (Flow | Counted) & { balance: Decimal };
 
-/** Oldest first. */
+/** Oldest first. A range stands at its last day, after what was bought during it. */
 export function movementsOf(shelf: Shelf): Movement[] {
   const flows = [
     ...shelf.bought.map(({ purchase, line }): Flow => {
       return { kind: 'purchase', date: purchase.date, change: line.amount, purchase, line };
     }),
     ...shelf.uses.flatMap(({ record, use }) => flowsOfUse(shelf, record, use)),
-  ].sort((one, other) => compareDays(one.date, other.date));
+  ].sort((one, other) => compareDays(periodOf(one).end, periodOf(other).end));
   const counts = inOrder(shelf.counts, flows);
 
   // The flows before each count, and then those after the last.

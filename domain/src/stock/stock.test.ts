@@ -211,6 +211,15 @@ describe('a range of days', () => {
     });
   });
 
+  test('comes after a purchase that was made during it', () => {
+    const topUp = bought(item, '50', { date: '2027-01-02' });
+    const [stocked] = stockWith({
+      purchases: [bought(item, '60', { date: '2026-12-01' }), topUp],
+      records: [range],
+    });
+    expect(stocked.movements.map(({ balance }) => balance)).toEqual(['60', '110', '10']);
+  });
+
   test('takes only its days from the first purchase on', () => {
     const late = [bought(item, '500', { date: '2027-01-03' })];
     expect(stockWith({ purchases: late, records: [range] })).toMatchObject([{ left: '470' }]);
