@@ -64,5 +64,9 @@ export function totalOfDressing(
   dressing: Extent & { dose: Decimal; typedAmount?: TypedAmount },
 ): Decimal {
   const { dose, areaHa, typedAmount } = dressing;
-  return givesTotal(typedAmount) ? totalFrom(typedAmount, dressing) : overArea(dose, areaHa);
+  if (givesTotal(typedAmount)) return totalFrom(typedAmount, dressing);
+
+  const total = overArea(dose, areaHa);
+  // Undoing a division leaves a remainder in the last places.
+  return isDoseWorkedOut(dressing) ? toDecimal(new Big(total).round(12)) : total;
 }

@@ -107,3 +107,13 @@ test('a recipe whose water was changed no longer shows as the one in the form', 
   expect(holdsRecipe(filled, aRecipe())).toBe(true);
   expect(holdsRecipe(filled, aRecipe({ water: '60' }))).toBe(false);
 });
+
+test('salts that were typed in different ways open as totals, and not as long doses', () => {
+  const small = [aPlot({ planting: { areaHa: '0.37' } })];
+  const partsBy = (saltsPer) => partsFrom({ ...filled, waterPer: 'total', saltsPer }, small);
+  const parts = [...partsBy('litre').slice(0, 2), partsBy('hectare')[1]];
+
+  expect(
+    startFertigation({ ...opening, source: { action: 'edit', parts, plots: small } }),
+  ).toMatchObject({ saltsPer: 'total', salts: [{ amount: '480' }, { amount: '4.44' }] });
+});

@@ -1,6 +1,7 @@
 import type { Plot } from '@notebook/domain/farms/plot';
 import { dayCountOf, periodOf } from '@notebook/domain/records/dayRange';
 import { fertigationMethods } from '@notebook/domain/records/fertigation';
+import { isDoseWorkedOut, totalOfDressing } from '@notebook/domain/records/fertigationAmounts';
 import { type FertiliserBody, fertiliserUnitFacts } from '@notebook/domain/records/fertiliser';
 import type { IrrigationBody } from '@notebook/domain/records/irrigation';
 import type { RecordBody } from '@notebook/domain/records/record';
@@ -116,13 +117,19 @@ function typedAmountsOf(
 }
 
 function storedAmountsOf(irrigation: IrrigationBody | undefined, salts: FertiliserBody[]): Amounts {
-  const doseOf = ({ dose, doseUnit }: FertiliserBody) =>
-    toDecimal(new Big(dose).times(fertiliserUnitFacts[doseUnit].kilosOrLitres));
+  // A worked-out dose has too many digits for a field.
+  const saltsPer = salts.some(isDoseWorkedOut) ? 'total' : 'hectare';
+
+  function amountOf(salt: FertiliserBody): Decimal {
+    const amount = saltsPer === 'total' ? totalOfDressing(salt) : salt.dose;
+    return toDecimal(new Big(amount).times(fertiliserUnitFacts[salt.doseUnit].kilosOrLitres));
+  }
+
   return {
     water: irrigation?.m3 ?? null,
     waterPer: 'total',
-    saltsPer: 'hectare',
-    salts: salts.map((salt) => saltOf(salt, doseOf(salt))),
+    saltsPer,
+    salts: salts.map((salt) => saltOf(salt, amountOf(salt))),
     isDaily: false,
   };
 }

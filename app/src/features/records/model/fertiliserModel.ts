@@ -2,7 +2,7 @@ import type { Plot } from '@notebook/domain/farms/plot';
 import { commonFertilisers, type Composition } from '@notebook/domain/records/commonFertilisers';
 import {
   doseFrom,
-  isTypedAsTotal,
+  isDoseWorkedOut,
   totalOfDressing,
   type TypedAmount,
 } from '@notebook/domain/records/fertigationAmounts';
@@ -60,7 +60,7 @@ export const fertiliserModel: RecordModel<'fertiliser', FertiliserValues> = {
     machineId: last?.machineId ?? null,
   }),
   open: (record) =>
-    isTypedAsTotal(record) ? { isTotal: true, dose: totalOfDressing(record) } : {},
+    isDoseWorkedOut(record) ? { isTotal: true, dose: totalOfDressing(record) } : {},
   // A unit that the user taps says what their number means. One that a product brings does not.
   follow: (values, changes) =>
     changes.product === undefined

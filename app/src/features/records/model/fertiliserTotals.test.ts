@@ -65,3 +65,12 @@ test('170 t of manure at 0.3 % on 3 ha give exactly the 170 kg of the nitrogen l
 
   expect(ratesOf(body, [plots[1]]).n).toBe('170');
 });
+
+test.each([
+  ['of its water', { value: '1.5', per: 'litre', water: { value: '2000', per: 'total' } }],
+  ['of a spray', { value: '3', per: 'litre' }],
+])('one that was typed by the litre %s and is left alone opens as a total', (_, typedAmount) => {
+  const alone = saved({ ...enter(), typedAmount });
+
+  expect(throughForm('edit', alone, [], { plots })).toStrictEqual(enter());
+});
