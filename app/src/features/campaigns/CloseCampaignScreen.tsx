@@ -53,16 +53,19 @@ export function CloseCampaignScreen({
     return true;
   };
 
+  const hasAdvisor = advisorsAmong(members).length > 0;
+  const howToAsk = hasAdvisor ? 'campaigns.tapToAsk' : 'campaigns.tapToInvite';
+
   function getSigned(): void {
     if (may('sign')) navigation.navigate('SignTreatments', { farmId });
-    else if (advisorsAmong(members).length === 0) navigation.navigate('Access', { farmId });
+    else if (!hasAdvisor) navigation.navigate('Access', { farmId });
     else navigation.popTo('FarmHome', { farmId, campaignId, screen: 'Messages' });
   }
 
   const hints = {
     efficacy: t('campaigns.tapToRate'),
     justification: t('campaigns.tapToJustify'),
-    signature: t(may('sign') ? 'campaigns.tapToSign' : 'campaigns.tapToAsk'),
+    signature: t(may('sign') ? 'campaigns.tapToSign' : howToAsk),
   };
 
   function renderItem({ item: { lacks, parts } }: { item: Item }) {
