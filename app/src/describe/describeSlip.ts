@@ -22,5 +22,11 @@ export function describeSlip(slip: Slip, { t, format }: Words): string {
       });
     case 'plot-name-taken':
       return t('slips.plotNameTaken', { name: slip.name });
+    case 'stock-out-of-scale':
+      return t('slips.stockOutOfScale', {
+        name: slip.item.name,
+        amount: format.exact(slip.amount, slip.item.measure),
+        area: format.exact(slip.areaHa, 'ha'),
+      });
   }
 }

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
+import type { Item } from '../stock/item';
 import { addYears, type Day } from '../values/day';
 import type { Decimal } from '../values/decimal';
 import type { Quantity } from './bounds';
@@ -13,7 +14,8 @@ export type Slip =
   | { code: 'absurd-figure'; quantity: Quantity; value: Decimal; unit: string }
   | { code: 'other-day-count'; copied: number; count: number }
   | { code: 'plot-out-of-scale'; areaHa: Decimal; largestHa: Decimal }
-  | { code: 'plot-name-taken'; name: string };
+  | { code: 'plot-name-taken'; name: string }
+  | { code: 'stock-out-of-scale'; item: Item; amount: Decimal; areaHa: Decimal };
 
 /** For the day of anything that has happened, however long ago: a purchase, an inspection. */
 export function slipsInPastDay(day: Day, today: Day): Slip[] {

@@ -37,6 +37,7 @@ import {
   valuesOfPurchase,
 } from './purchaseValues';
 import { useDayRefusal } from './useDayRefusal';
+import { useStoreSlips } from './useStoreSlips';
 
 export function PurchaseFormScreen({ route }: ScreenPropsOf<'PurchaseForm'>): ReactNode {
   const { farmId, purchaseId, itemKey } = route.params;
@@ -46,6 +47,7 @@ export function PurchaseFormScreen({ route }: ScreenPropsOf<'PurchaseForm'>): Re
   const today = useToday();
   const { confirm } = useOverlays();
   const refusalOf = useDayRefusal(farmId);
+  const confirmAmounts = useStoreSlips(farmId);
   const purchase = useRow('purchases', purchaseId);
   const purchases = useFarmQuery(readPurchases, farmId);
   const stock = useFarmQuery(readCurrentStock, farmId);
@@ -69,7 +71,8 @@ export function PurchaseFormScreen({ route }: ScreenPropsOf<'PurchaseForm'>): Re
     initial: purchase ? valuesOfPurchase(purchase) : blankPurchase(today, boughtAgain),
     shape: parsePurchase,
     check: ({ date }) => ({ date: refusalOf(date) }),
-    ask: async (body) => ((await isNoRepeat(body)) ? body : null),
+    ask: async (body) =>
+      (await isNoRepeat(body)) && (await confirmAmounts(body.lines, purchase?.lines)) ? body : null,
     save(body, baseRevision) {
       const id = saveRow(local, 'purchases', { farmId, id: purchaseId, baseRevision, body });
       attachPaper(local, farmId, { table: 'purchases', id }, form.values.paper);

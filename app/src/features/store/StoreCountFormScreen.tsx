@@ -22,6 +22,7 @@ import type { ScreenPropsOf } from '../../routes';
 import { DayField } from '../../ui/fields/DayField';
 import { NumberField } from '../../ui/fields/NumberField';
 import { useDayRefusal } from './useDayRefusal';
+import { useStoreSlips } from './useStoreSlips';
 
 type Correction = Pick<StockCountBody, 'date' | 'amount'>;
 
@@ -39,6 +40,7 @@ function CountForm({ count }: { count: StockCount }): ReactNode {
   const { t } = words;
   const local = useLocalData();
   const refusalOf = useDayRefusal(farmId);
+  const confirmAmounts = useStoreSlips(farmId);
 
   const form = useForm<ValuesOf<Correction>, Correction>({
     title: t('store.count'),
@@ -47,6 +49,8 @@ function CountForm({ count }: { count: StockCount }): ReactNode {
     initial: { date, amount },
     shape: correctionShape,
     check: (correction) => ({ date: refusalOf(correction.date) }),
+    ask: async (correction) =>
+      (await confirmAmounts([{ ...correction, item }], [count])) ? correction : null,
     save: (correction, baseRevision) =>
       correctStockCount(local, { ...count, revision: baseRevision ?? count.revision }, correction),
   });

@@ -24,6 +24,7 @@ import { LineCard } from './LineCard';
 import { lineOfItem, type LineValues, replacing } from './lineValues';
 import { groupOf, storeEntriesOf } from './storeEntries';
 import { useDayRefusal } from './useDayRefusal';
+import { useStoreSlips } from './useStoreSlips';
 
 /** Counts one item, or all that the store holds and whatever else turns up. */
 export function StoreCountScreen({ route }: ScreenPropsOf<'StoreCount'>): ReactNode {
@@ -31,6 +32,7 @@ export function StoreCountScreen({ route }: ScreenPropsOf<'StoreCount'>): ReactN
   const { t } = useWords();
   const local = useLocalData();
   const refusalOf = useDayRefusal(farmId);
+  const confirmAmounts = useStoreSlips(farmId);
   const stock = useFarmQuery(readStock, farmId);
   const listed = storeEntriesOf(stock)
     .filter((entry) => typeof entry !== 'string')
@@ -48,6 +50,7 @@ export function StoreCountScreen({ route }: ScreenPropsOf<'StoreCount'>): ReactN
       date: refusalOf(date),
       listed: counted.length === 0 ? t('store.emptyCount') : undefined,
     }),
+    ask: async (count) => ((await confirmAmounts(count.counted)) ? count : null),
     save: ({ date, counted }) => saveStockCounts(local, { farmId, date }, counted),
   });
   const { error } = form.field('listed');

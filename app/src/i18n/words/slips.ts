@@ -9,6 +9,7 @@ const en = {
   absurdFigure: '{{name}}: {{figure}}. That is far from any usual figure.',
   plotOutOfScale: 'This plot would have {{area}}, and the farm’s largest so far has {{largest}}.',
   plotNameTaken: 'The farm already has a plot called “{{name}}”.',
+  stockOutOfScale: '{{name}}: {{amount}}. That is a great deal for {{area}}. Check the unit.',
   quantities: {
     temperature: 'Temperature',
     wind: 'Wind',
@@ -45,6 +46,7 @@ const es: typeof en = {
   absurdFigure: '{{name}}: {{figure}}. Se aleja mucho de lo habitual.',
   plotOutOfScale: 'Esta parcela tendría {{area}}, y la mayor de la explotación tiene {{largest}}.',
   plotNameTaken: 'La explotación ya tiene una parcela llamada «{{name}}».',
+  stockOutOfScale: '{{name}}: {{amount}}. Es muchísimo para {{area}}. Comprueba la unidad.',
   quantities: {
     temperature: 'Temperatura',
     wind: 'Viento',
