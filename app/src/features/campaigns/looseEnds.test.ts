@@ -2,6 +2,7 @@ import { campaignIdOf } from '@notebook/domain/farms/campaign';
 
 import { aFarm, aPlot, aTreatment } from '../../../../test/support/builders';
 import { databaseWith } from '../../../../test/support/pulledRows';
+import { aMeasure } from '../../../../test/support/recordBuilders';
 import { readCampaignBook } from '../../database/queries/campaignBooks';
 import { looseEndsOf } from './looseEnds';
 
@@ -21,4 +22,16 @@ test('closing lists the treatments that SIEX would leave out for having no reaso
 
 test('a farm with no REA code is not asked for reasons', () => {
   expect(idsWithoutReason('')).toEqual([]);
+});
+
+test.each([
+  ['ES104600000001', 1],
+  ['', 0],
+])('with the REA code %j, closing asks for the efficacy of %i releases', (reaCode, count) => {
+  const records = [aMeasure({ efficacy: null })];
+  const db = databaseWith({ farms: [aFarm({ reaCode })], plots: [aPlot()], records });
+
+  expect(
+    looseEndsOf(readCampaignBook(db, 'farm', campaignIdOf('farm', 2027))).efficacy,
+  ).toHaveLength(count);
 });

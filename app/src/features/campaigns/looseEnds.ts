@@ -11,11 +11,16 @@ export function looseEndsOf(book: CampaignBook | null): LooseEnds {
   if (book === null) return { efficacy: [], justification: [], signature: [] };
 
   const gaps = treatmentDetails(book).filter(({ detail }) => detail === 'efficacy');
-  const unrated = new Set(gaps.map(({ rowId }) => rowId));
   const expectsSignatures = hasAdvisor(book) || book.farm.schemes.includes('global-gap');
   const toSign = expectsSignatures ? recordsOfType(book.records, 'treatment') : [];
-  // Only the SIEX file needs every reason, and a farm with no REA code has none.
+  // Only the SIEX file needs every reason and efficacy, and a farm with no REA code has none.
   const forSiex = book.farm.reaCode === '' ? [] : book.records;
+  const unrated = new Set([
+    ...gaps.map(({ rowId }) => rowId),
+    ...forSiex
+      .filter((record) => 'efficacy' in record && record.efficacy === null)
+      .map(({ id }) => id),
+  ]);
   return {
     efficacy: groupByJob(book.records.filter(({ id }) => unrated.has(id))),
     justification: groupByJob(
