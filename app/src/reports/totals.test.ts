@@ -144,6 +144,15 @@ test('a plot has another row from the day on which what a table prints of it cha
   ]);
 });
 
+test('a plot’s row between two others has its first day and its last', () => {
+  const spring = changePlotFrom(aPlot(), '2027-03-01', { areaHa: '2' }, []);
+  const plots = [changePlotFrom(spring, '2027-08-01', { areaHa: '1' }, [])];
+
+  const [agronomic] = plotTables(bookOf({ plots }));
+
+  expect(cellsOf(agronomic, 'Parcela')[1]).toBe('North\ndesde 01/03/2027\nhasta 31/07/2027');
+});
+
 test('a spreadsheet gives each record the SIGPAC reference of its day', () => {
   const [old, renumbered] = ['37:70:0:0:503:51:1', '37:70:0:0:503:51:2'];
   const book = bookOf({

@@ -69,10 +69,7 @@ function plotTable(
       .map((state, index, states) => ({
         ...state.facts,
         number: plot.number,
-        name:
-          index === 0
-            ? firstNameOf(plot.name, states)
-            : `${plot.name}\ndesde ${spanishDate(state.from)}`,
+        name: nameWithDays(plot.name, index > 0 ? state : undefined, states[index + 1]),
       })),
   );
   return tableOf<(typeof rows)[number]>(title, rows, [
@@ -83,8 +80,10 @@ function plotTable(
 }
 
 /** With no end, last year's stubble would read as a crop of the whole campaign. */
-function firstNameOf(name: string, [, next]: PlotState[]): string {
-  return next ? `${name}\nhasta ${spanishDate(addDays(next.from, -1))}` : name;
+function nameWithDays(name: string, begun?: PlotState, next?: PlotState): string {
+  const first = begun && `desde ${spanishDate(begun.from)}`;
+  const last = next && `hasta ${spanishDate(addDays(next.from, -1))}`;
+  return [name, first, last].filter(Boolean).join('\n');
 }
 
 /** Section 2 of the official notebook. */
