@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { BlockNotices } from '../../assistant/BlockNotices';
 import { tankIn } from '../../assistant/feedDraft';
+import { editedBy } from '../../assistant/mixFacts';
 import { MixReview } from '../../assistant/MixReview';
 import { verdictOn } from '../../assistant/mixView';
 import { StepScreen } from '../../assistant/StepScreen';
@@ -75,7 +76,12 @@ export function ApplicationStep({ assistant, draft, parameters, tankCapacityL }:
       {tank && <TankLoads mix={tank} capacityL={tankCapacityL} />}
       {mix?.tankVolumeL && <TodaysTankOffer form={form} tankCapacityL={tankCapacityL} />}
       <WeatherFields form={form} />
-      <SignatureField form={form} farmId={farmId} cropMixes={cropMixes} />
+      <SignatureField
+        form={form}
+        farmId={farmId}
+        cropMixes={cropMixes}
+        edited={editedBy(assistant.purpose)}
+      />
       <MoreDetails>
         <EfficacyField {...form.optional('efficacy')} />
         {!hasReaCode && reason}

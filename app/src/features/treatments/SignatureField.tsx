@@ -1,6 +1,7 @@
 import { cropName } from '@notebook/domain/crops/crops';
 import { signerOf } from '@notebook/domain/recommendations/signerOf';
 import { sharesPlot } from '@notebook/domain/records/envelope';
+import type { Treatment } from '@notebook/domain/records/treatment';
 import type { ReactNode } from 'react';
 
 import type { CropMix } from '../../assistant/cropParts';
@@ -9,8 +10,8 @@ import { useOwnerIdOn } from '../../components/farms/useOwnerIdOn';
 import { CannotSignNotice } from '../../components/treatments/CannotSignNotice';
 import { SignedNotice } from '../../components/treatments/SignedNotice';
 import { useSigner } from '../../components/treatments/useSigner';
-import { readFollowed } from '../../database/queries/advice';
-import { useLiveQuery } from '../../database/useLiveQuery';
+import { readAdviceOn } from '../../database/queries/advice';
+import { useFarmQuery } from '../../database/useLiveQuery';
 import type { Form } from '../../forms/useForm';
 import { useWords } from '../../i18n/useWords';
 import { SwitchField } from '../../ui/fields/SwitchField';
@@ -18,25 +19,37 @@ import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 import type { TreatmentDraft } from './treatmentDraft';
 
-type Props = { form: Form<TreatmentDraft>; farmId: string; cropMixes: CropMix[] };
+type Props = {
+  form: Form<TreatmentDraft>;
+  farmId: string;
+  cropMixes: CropMix[];
+  edited: Treatment[];
+};
 
-/** An advisor may sign. Whoever follows a recommendation sees whether its signature still holds. */
-export function SignatureField({ form, farmId, cropMixes }: Props): ReactNode {
+/** An advisor may sign. Whoever follows a recommendation or edits what is signed sees if a signature is lost. */
+export function SignatureField({ form, farmId, cropMixes, edited }: Props): ReactNode {
   const { t, language } = useWords();
   const { may } = useMembers(farmId);
   const canSign = useSigner() !== null;
   const { recommendationId } = form.values;
-  const [followed] = useLiveQuery(readFollowed, recommendationId ? [recommendationId] : []);
+  const cited = [...edited, { id: '', recommendationId }];
+  const advice = useFarmQuery(readAdviceOn, farmId, cited);
   const ownerId = useOwnerIdOn(farmId, form.values.date);
+
+  function signerOfMix(share: CropMix) {
+    const id = edited.find((treatment) => sharesPlot(share, treatment))?.id ?? '';
+    return signerOf({ ...form.values, ...share, id }, advice, ownerId);
+  }
+
+  const followed = advice.recommendations.find(({ id }) => id === recommendationId);
   const mix = followed && cropMixes.find((share) => sharesPlot(share, followed));
-  const signer =
-    followed &&
-    mix &&
-    signerOf(
-      { ...form.values, ...mix, id: '' },
-      { signatures: [], recommendations: [followed] },
-      ownerId,
-    );
+  const signer = mix && signerOfMix(mix);
+  const isAdjusted = followed && !signer;
+  const losesSignature = edited.some(
+    (treatment) =>
+      signerOf(treatment, advice, ownerId) &&
+      !cropMixes.some((share) => sharesPlot(share, treatment) && signerOfMix(share)),
+  );
 
   if (signer && cropMixes.length === 1) return <SignedNotice signer={signer} />;
   return (
@@ -46,8 +59,11 @@ export function SignatureField({ form, farmId, cropMixes }: Props): ReactNode {
           <SignedNotice signer={signer} />
         </Section>
       )}
-      {followed && !signer && (
-        <Notice title={t('treatments.adjusted')} text={t('treatments.adjustedText')} />
+      {(isAdjusted || losesSignature) && !form.values.signs && (
+        <Notice
+          title={t('treatments.adjusted')}
+          text={t(isAdjusted ? 'treatments.adjustedText' : 'treatments.unsignedText')}
+        />
       )}
       {may('sign') && canSign && (
         <SwitchField label={t('treatments.sign')} {...form.field('signs')} />

@@ -178,3 +178,17 @@ test('an advisor who keeps the farm signs in the last step, from its own account
   expect(await see('Signed from the farm’s own account')).toBeOnTheScreen();
   expect(await see(/^As Advisor\sROPO 010000001AS/)).toBeOnTheScreen();
 });
+
+test('an edit says when it would leave a signed treatment unsigned', async () => {
+  await openFarmWithCatalogue({}, advisorProfile);
+  await typeDose('1.5');
+  for (const name of ['Next', 'Sign as advisor', 'Save', /^Sample 25 EC · /, 'Edit'])
+    await tap(name);
+  expect(screen.queryByText('Adjusted, so not signed')).toBeNull();
+
+  await tap('Sample 25 EC');
+  await fill('Dose', '1.2');
+  await tap('Next');
+
+  expect(await see(/differ from what was signed/)).toBeOnTheScreen();
+});

@@ -35,6 +35,8 @@ const en = {
   adjusted: 'Adjusted, so not signed',
   adjustedText:
     'The date, plots, products, doses or spray per hectare differ from what was recommended.',
+  unsignedText:
+    'The date, plots, products, doses or spray per hectare differ from what was signed.',
   outside: {
     title: 'Treatment outside the catalogue',
     intro:
@@ -89,6 +91,8 @@ const es: typeof en = {
   adjusted: 'Con cambios: queda sin firmar',
   adjustedText:
     'La fecha, las parcelas, los productos, las dosis o el caldo por hectárea no son los recomendados.',
+  unsignedText:
+    'La fecha, las parcelas, los productos, las dosis o el caldo por hectárea no son los que se firmaron.',
   outside: {
     title: 'Tratamiento fuera del catálogo',
     intro:
