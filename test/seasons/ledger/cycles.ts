@@ -67,7 +67,8 @@ export function cycleCounting(plot, { type, day, planned, waterMark, isOfPass })
 /** From June, and on its stubble, a cereal's land waits up to a year for the next crop. */
 function cycleAfterCereal(plot, day) {
   const cycle = cycleAround(plot, day);
-  if (cropRules[factOn(plot, 'crop', day)].month !== 9) return cycle;
+  const hasCereal = (other) => cropRules[factOn(plot, 'crop', other)].month === 9;
+  if (!hasCereal(day)) return cycle;
 
   const after = ({ end }) => cycleAround(plot, end + 1);
   const isStubble = (one) =>
@@ -79,7 +80,9 @@ function cycleAfterCereal(plot, day) {
     .map((year) => dayAt(year, 6, 1))
     .find((first) => first >= monthsAfter(cycle.start, 3));
   const next = isStubble(after(cycle)) ? after(after(cycle)) : after(cycle);
-  return (day >= june || isStubble(cycle)) && next.start - day <= 365 ? next : cycle;
+  // A correction can put another crop in between, with no sowing.
+  const longestWait = hasCereal(next.start - 1) ? 365 : next.isSown ? 60 : 0;
+  return (day >= june || isStubble(cycle)) && next.start - day <= longestWait ? next : cycle;
 }
 
 /** A plan is for a sowing within three months, or else a yearly day within two, unless the last sowing is nearer. */
