@@ -1,6 +1,7 @@
 import type { Scheme } from '@notebook/domain/farms/farm';
 import { plantingOn } from '@notebook/domain/farms/plot';
 import { statesInUse } from '@notebook/domain/farms/plotStates';
+import { nextHarvestOf } from '@notebook/domain/notebook/nextHarvest';
 import { copperIn, manureNitrogenIn, sevenYearsTo } from '@notebook/domain/notebook/totals';
 import type { Fertiliser } from '@notebook/domain/records/fertiliser';
 import { recordsOfType } from '@notebook/domain/records/record';
@@ -124,8 +125,7 @@ function globalGapAnnex(layout: Layout): ReportTable[] {
 
   function nextHarvest({ record, plots }: LineEntry): Cell {
     const treatment = { date: record.date, plotIds: plots.map(({ id }) => id) };
-    const days = surroundingsOf(treatment, history).harvests.map(({ date }) => date);
-    return dated(days.filter((day) => day >= treatment.date).sort()[0]);
+    return dated(nextHarvestOf(record, plots, surroundingsOf(treatment, history).harvests));
   }
 
   const treatments = tableOf(
