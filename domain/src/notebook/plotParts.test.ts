@@ -53,3 +53,7 @@ test('in hundredths, halves of 0.25 still add up to it', () => {
 test('in hundredths, a part of 0.004 is not lost', () => {
   expect(splitInHundredths('0.05', ['0.2', '0.3', '2'])).toEqual(['0.004', '0.006', '0.04']);
 });
+
+test('parts that end only after the grams have two places', () => {
+  expect(shared('390', ['0.37', '0.91'])).toEqual(['112.73', '277.27']);
+});

@@ -29,9 +29,14 @@ export function plotPartsOf(
   }));
 }
 
-const mostExactPlaces = 6;
+/** People read grams at most. What a file for machines has once sent must stay the same. */
+const exactPlaces = { forPeople: 3, forMachines: 6 };
 
-export function splitExactly(amount: Decimal, areas: Decimal[]): Decimal[] {
+export function splitExactly(
+  amount: Decimal,
+  areas: Decimal[],
+  mostExactPlaces = exactPlaces.forPeople,
+): Decimal[] {
   const exact = exactParts(amount, areas);
   if (exact.every((part) => placesIn(part) <= mostExactPlaces)) return exact;
 
@@ -43,7 +48,7 @@ export function splitExactly(amount: Decimal, areas: Decimal[]): Decimal[] {
 
 /** For a file that keeps two decimals. Parts that those would distort, under a tenth, stay exact. */
 export function splitInHundredths(amount: Decimal, areas: Decimal[]): Decimal[] {
-  const parts = splitExactly(amount, areas);
+  const parts = splitExactly(amount, areas, exactPlaces.forMachines);
   return parts.some((part) => Number(part) < 0.1) ? parts : roundedTogether(parts, 2);
 }
 
