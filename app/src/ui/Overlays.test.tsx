@@ -1,5 +1,7 @@
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
+import { List } from './List';
 import { Overlays, useOverlays } from './Overlays';
 
 test('the views that a sheet or a question hides are never flattened', () => {
@@ -36,4 +38,21 @@ test('a double tap asks its question once', () => {
   fireEvent.press(screen.getByText('Yes'));
 
   expect(screen.queryByText('Discard?')).toBeNull();
+});
+
+test.each([
+  ['under another screen starts afresh', 0, false],
+  ['in sight keeps its search field', 500, true],
+])('a list that is emptied %s', (_outcome, height, isKept) => {
+  const listOf = (data) => (
+    <List testID="list" data={data} renderItem={() => null} ListHeaderComponent={<TextInput />} />
+  );
+  const field = () => screen.UNSAFE_getByType(TextInput).instance;
+  render(listOf(['row']));
+  const before = field();
+
+  fireEvent(screen.getByTestId('list'), 'layout', { nativeEvent: { layout: { height } } });
+  screen.rerender(listOf([]));
+
+  expect(field() === before).toBe(isKept);
 });

@@ -44,8 +44,6 @@ export function IncidentList({
   return (
     <>
       <List
-        // As in the timeline: emptied under another screen, it would draw no more rows.
-        key={campaign.id}
         {...usePullToRefresh()}
         data={[...found].sort(byUrgency)}
         keyExtractor={(incident) => incident.id}

@@ -76,8 +76,6 @@ export function Timeline({ farmId, campaign, header }: Props): ReactNode {
 
   return (
     <List
-      // A list that is emptied under another screen is left with rows of no height, and draws no more.
-      key={campaign.id}
       {...usePullToRefresh()}
       data={withDayHeadings(rows)}
       keyboardDismissMode="on-drag"
