@@ -15,8 +15,9 @@ import {
   aPlot,
   aTreatment,
 } from '../../../test/support/builders';
-import { localDataWith, saveRows, unlessClosed } from '../../../test/support/localData';
+import { saveRows, unlessClosed } from '../../../test/support/localData';
 import { aStoreTreatment, aTreatedSeed } from '../../../test/support/recordBuilders';
+import { glyphosate, reviewAll, reviewedFarm } from '../../../test/support/reviewedFarm';
 import { readCampaignBook } from '../database/queries/campaignBooks';
 import { readCampaignsInUse } from '../database/queries/campaigns';
 import { readOutbox } from '../database/queries/outbox';
@@ -24,32 +25,7 @@ import { countBreaches, readUnsignedIds } from '../database/queries/reviews';
 import { readRow } from '../database/readRows';
 import { deleteRow, saveRow } from '../database/saveRow';
 import { savePage } from '../sync/savePage';
-import { createReviewer } from './reviewer';
 
-const setUp = {
-  farms: [aFarm()],
-  // 2026 has no row until a test saves one.
-  campaigns: [aCampaign()],
-  plots: ['north', 'south', 'east'].map((id) => aPlot({ id, nitrateZone: true })),
-  people: [aPerson()],
-  machines: [aMachine()],
-};
-
-function reviewAll(reviewNext) {
-  while (reviewNext());
-}
-
-function reviewedFarm(rows = {}) {
-  const local = localDataWith({ ...setUp, ...rows });
-  const reviewNext = createReviewer(local, '1');
-  reviewAll(reviewNext);
-  return { local, reviewNext };
-}
-
-const glyphosate = {
-  substances: ['Glifosato'],
-  origin: { kind: 'outside', reason: 'newer-than-catalogue' },
-};
 const plotId = fc.constantFrom('north', 'south', 'east');
 const occasion = {
   id: fc.constantFrom('a', 'b', 'c', 'd', 'e'),

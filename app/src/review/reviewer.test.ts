@@ -7,40 +7,20 @@ import {
   aFertiliserPlan,
   aGrazing,
   aHarvest,
-  aMachine,
   anIrrigation,
   aPerson,
   aPlot,
   aTreatment,
 } from '../../../test/support/builders';
 import { aMessage } from '../../../test/support/fieldBuilders';
-import { localDataWith, saveRows } from '../../../test/support/localData';
+import { saveRows } from '../../../test/support/localData';
 import { aStoreTreatment, aTreatedSeed } from '../../../test/support/recordBuilders';
+import { glyphosate, reviewAll, reviewedFarm } from '../../../test/support/reviewedFarm';
 import { savePlotEdit } from '../database/plots/savePlots';
 import { countBreaches, readUnsignedIds } from '../database/queries/reviews';
 import { readQueue } from '../database/reviewQueue';
 import { readBreachesOf } from './partialBooks';
 import { createReviewer } from './reviewer';
-
-const setUp = {
-  farms: [aFarm()],
-  // 2026 has no row until a test saves one.
-  campaigns: [aCampaign()],
-  plots: ['north', 'south', 'east'].map((id) => aPlot({ id, nitrateZone: true })),
-  people: [aPerson()],
-  machines: [aMachine()],
-};
-
-function reviewAll(reviewNext) {
-  while (reviewNext());
-}
-
-function reviewedFarm(rows = {}) {
-  const local = localDataWith({ ...setUp, ...rows });
-  const reviewNext = createReviewer(local, '1');
-  reviewAll(reviewNext);
-  return { local, reviewNext };
-}
 
 test.each([
   ['a message', { messages: [aMessage()] }],
@@ -124,10 +104,6 @@ test('a wheat treatment is in breach once a late rotation puts it on sunflower',
   expect(countBreaches(local.db)).toMatchObject([{ year: 2027, count: 1 }]);
 });
 
-const glyphosate = {
-  substances: ['Glifosato'],
-  origin: { kind: 'outside', reason: 'newer-than-catalogue' },
-};
 const madeOrganic = { plots: [aPlot({ planting: { organic: true } })] };
 const cardExpired = {
   people: [aPerson({ cards: [{ level: 'fumigator', expiry: '2027-01-06' }] })],

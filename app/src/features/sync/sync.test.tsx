@@ -1,14 +1,11 @@
-import { bodyOf } from '@notebook/domain/values/saved';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { aCampaign, anIrrigation } from '../../../../test/support/builders';
 import { launch, rowsOn, seed } from '../../../../test/support/phone/app';
 import { fill, see, shownText, tap } from '../../../../test/support/phone/gestures';
 import { launchOnFarm, linkedPhones, syncUnseen } from '../../../../test/support/phone/journeys';
-import { aMeasure } from '../../../../test/support/recordBuilders';
+import { release } from '../../../../test/support/phone/release';
 import { openLocalData } from '../../database/localData';
-import { noPhotoEdits } from '../../database/queries/photos';
-import { saveJob } from '../../database/saveJob';
 import { updateRow } from '../../database/saveRow';
 
 function editRecord(phone, changes) {
@@ -104,17 +101,6 @@ test('a sync with nothing new is one request', async () => {
 
   expect(farmer.network.requests).toEqual(['GET /farms']);
 });
-
-function release(phone, ...organisms) {
-  const [seen] = rowsOn(phone, 'records');
-  saveJob(openLocalData(phone, phone.user.id), {
-    farmId: 'farm',
-    id: seen?.id,
-    baseRevision: seen?.revision,
-    parts: organisms.map((organism) => bodyOf(aMeasure({ measure: 'natural-enemies', organism }))),
-    photos: noPhotoEdits,
-  });
-}
 
 async function editedByAdvisor() {
   const { farmer, advisor } = await linkedPhones();

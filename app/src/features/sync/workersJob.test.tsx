@@ -1,25 +1,10 @@
-import { bodyOf } from '@notebook/domain/values/saved';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { setRole } from '../../../../server/src/database/queries/members';
 import { launch, rowsOn } from '../../../../test/support/phone/app';
 import { see, tap } from '../../../../test/support/phone/gestures';
 import { linkedPhones, syncUnseen } from '../../../../test/support/phone/journeys';
-import { aMeasure } from '../../../../test/support/recordBuilders';
-import { openLocalData } from '../../database/localData';
-import { noPhotoEdits } from '../../database/queries/photos';
-import { saveJob } from '../../database/saveJob';
-
-function release(phone, ...organisms) {
-  const [seen] = rowsOn(phone, 'records');
-  saveJob(openLocalData(phone, phone.user.id), {
-    farmId: 'farm',
-    id: seen?.id,
-    baseRevision: seen?.revision,
-    parts: organisms.map((organism) => bodyOf(aMeasure({ measure: 'natural-enemies', organism }))),
-    photos: noPhotoEdits,
-  });
-}
+import { release } from '../../../../test/support/phone/release';
 
 /** The worker added Encarsia to their own job, and the owner had saved it with these meanwhile. */
 async function openConflictWith(...ownersParts) {
