@@ -72,7 +72,7 @@ export function readFarmsWrittenTo(
 /** By farm: of one farm, or of all. A team's colleague counts once they have read there. */
 export function readReaders(db: Database, farmId?: string): Map<string, Reader[]> {
   const readers = db.all<Reader & { farmId: string }>(sql`
-    SELECT members.farm_id AS farmId, user_id AS userId, display_name AS displayName,
+    SELECT members.farm_id AS farmId, user_id AS userId, display_name AS displayName, role,
            coalesce(${bodyField(readMarkers, 'upToSerial')}, 0) AS upToSerial
     FROM members
     LEFT JOIN read_markers ON read_markers.id = members.farm_id || '-' || user_id

@@ -1,5 +1,5 @@
 import { mostAlertsListed } from '@notebook/domain/api/alerts';
-import { receiptsOf } from '@notebook/domain/messages/receipts';
+import { receiptsOfCopies } from '@notebook/domain/messages/receipts';
 import { groupBy } from '@notebook/domain/values/groupBy';
 import type { ReactNode } from 'react';
 
@@ -25,7 +25,7 @@ export function SentAlertsScreen(): ReactNode {
   // One message to many farms is many messages with one time and text.
   const sendings = [...groupBy(alerts, ({ sentAt, text }) => sentAt + text).values()].flatMap(
     (copies) => {
-      const receipts = copies.flatMap((copy) => receiptsOf(copy, readers.get(copy.farmId) ?? []));
+      const receipts = receiptsOfCopies(copies, readers);
       const unread = receipts.filter(({ read }) => !read).map(({ displayName }) => displayName);
       const failed = copies.flatMap(({ id }) => failedMail.get(id) ?? []);
       return copies

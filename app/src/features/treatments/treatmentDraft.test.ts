@@ -209,6 +209,16 @@ describe('a new treatment’s applicator and machine', () => {
     expect(startOn({ people: [aPerson(), gone], records }).applicatorId).toBe('applicator');
   });
 
+  test('stay with someone who has sprayed since their card ran out', () => {
+    const late = aPerson({ id: 'late', cards: [{ level: 'basic', expiry: '2027-02-05' }] });
+    const records = [
+      aTreatment({ date: '2027-02-01', applicatorId: 'applicator' }),
+      aTreatment({ date: '2027-02-10', applicatorId: 'late' }),
+    ];
+
+    expect(startOn({ people: [aPerson(), late], records }).applicatorId).toBe('late');
+  });
+
   test('are not guessed among several', () => {
     const machines = [aMachine(), aMachine({ id: 'knapsack' })];
 

@@ -47,14 +47,20 @@ export type TreatmentDraft = MixDraft &
 
 export type PassPart = TreatmentBody | FertiliserBody;
 
-/** Where several people spray, each usually enters their own work. One whose card ran out may have left. */
+/** Where several people spray, each usually enters their own work. One not seen since their card ran out may have left. */
 function lastToFollow(
   latest: Treatment[],
   people: Person[],
   today: Day,
   userId?: string,
 ): Treatment | undefined {
-  const lapsed = people.filter((person) => lacksValidCard(person, today));
+  const hasSprayedWithoutCard = (person: Person) =>
+    latest.some(
+      ({ applicatorId, date }) => applicatorId === person.id && lacksValidCard(person, date),
+    );
+  const lapsed = people.filter(
+    (person) => lacksValidCard(person, today) && !hasSprayedWithoutCard(person),
+  );
   const valid = latest.filter(({ applicatorId }) => !lapsed.some(({ id }) => id === applicatorId));
   return valid.find(({ authorId }) => authorId === userId) ?? valid[0] ?? latest[0];
 }
