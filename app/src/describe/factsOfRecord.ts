@@ -1,6 +1,4 @@
-import { plantingName } from '@notebook/domain/crops/crops';
 import { campaignOn } from '@notebook/domain/farms/calendar';
-import { cropOfRecord } from '@notebook/domain/notebook/cycles';
 import type { FarmNames } from '@notebook/domain/notebook/farmNotebook';
 import { onItsCrop } from '@notebook/domain/notebook/followPlots';
 import { type Confirmation, plotsOf } from '@notebook/domain/records/envelope';
@@ -8,6 +6,7 @@ import { type ByRecordType, forRecord, type RecordBody } from '@notebook/domain/
 
 import type { Words } from '../i18n/useWords';
 import type { Fact } from '../ui/Facts';
+import { nameCropOfRecord } from './cropOfRecordWords';
 import {
   fertiliserFacts,
   grazingFacts,
@@ -58,11 +57,9 @@ export function factsOfRecord(body: RecordBody, words: Words, names: FarmNames):
   ];
 }
 
-function nameCrops(body: RecordBody, { language }: Words, { plots, calendar }: FarmNames): string {
+function nameCrops(body: RecordBody, words: Words, { plots, calendar }: FarmNames): string {
   const campaign = campaignOn(calendar, body.date);
-  const crops = plotsOf(body, plots).map((plot) =>
-    plantingName(cropOfRecord(plot, body, campaign), language),
-  );
+  const crops = plotsOf(body, plots).map((plot) => nameCropOfRecord(plot, body, campaign, words));
   return [...new Set(crops)].join(', ');
 }
 

@@ -52,6 +52,11 @@ export function endOfSeason(crop: string): string | null {
   return isAmongCrops(crop, autumnSown) ? '06-01' : '09-01';
 }
 
+/** It is picked by midwinter, and fed for the next harvest before its yearly day. */
+export function isFedAhead(crop: string): boolean {
+  return isAmongCrops(crop, ['olive']);
+}
+
 /** The last `MM-DD` on which the fruit picked is the year before's. Null where none hangs on. */
 export function lastDayOfLateHarvest(crop: string): string | null {
   if (isAmongCrops(crop, ['olive'])) return '04-30';

@@ -2,6 +2,7 @@ import {
   endOfSeason,
   isAnnual,
   isBare,
+  isFedAhead,
   lastDayOfLateHarvest,
   usualCycleDay,
 } from '../crops/cycleDays';
@@ -93,7 +94,9 @@ export function cyclesDressedIn(plot: PlotBody, { start, end }: Period): Cycle[]
 export function daysDressed(plot: PlotBody, { start, end, isSown }: Cycle): Period {
   if (hasOffSeason(plot, addDays(start, -1)))
     return { start: addDays(start, -daysDressedAhead.offSeason), end };
-  return { start: isSown ? addDays(start, -daysDressedAhead.ofBaseDressing) : start, end };
+  if (isSown) return { start: addDays(start, -daysDressedAhead.ofBaseDressing), end };
+  const isAhead = isFedAhead(plantingOn(plot, addDays(start, -1)).crop);
+  return { start: isAhead ? addDays(start, -daysDressedAhead.ofAnyKind) : start, end };
 }
 
 /** Whether it only fills the time between an annual crop's yearly day and the next sowing. */
@@ -192,40 +195,48 @@ export function cropOfRecord(plot: PlotBody, record: Dated, campaign: CampaignBo
 /**
  * Shortly before a sowing, only a top dressing is the old crop's. Earlier, a base dressing or an
  * amendment is still the new crop's, unless it is nearer to the old one's sowing. Between two arable
- * crops it always is, and so is manure.
+ * crops it always is, and so is manure. Olives are fed for the coming year as theirs ends.
  */
 function cycleOfDressing(plot: PlotBody, dressing: Dated): Cycle {
-  const { date, kind, materialClass = null } = dressing;
+  const { date, kind } = dressing;
+  const { ofAnyKind, ofBaseDressing } = daysDressedAhead;
   const cycle = cycleOn(plot, date);
+  if (daysBetween(date, cycle.end) < ofAnyKind && isFedAhead(plantingOn(plot, date).crop)) {
+    const next = cycleAfter(plot, cycle);
+    if (!next.isSown) return next;
+  }
   if (kind === 'top-dressing') return cycle;
 
-  const ahead = { start: date, end: addDays(date, daysDressedAhead.ofBaseDressing) };
+  const ahead = { start: date, end: addDays(date, ofBaseDressing) };
   const sown = cyclesIn(plot, ahead).find(({ start, isSown }) => isSown && start > date);
-  const isForSown =
-    sown !== undefined &&
-    (daysBetween(date, sown.start) <= daysDressedAhead.ofAnyKind ||
-      preparesFor(sown, cycle, dressing));
-  if (isForSown) return sown;
-
-  const isGroundwork = isWorkedIn(dressing) || isManure({ materialClass });
-  return isGroundwork ? (cycleAwaited(plot, date) ?? cycle) : cycle;
+  if (sown !== undefined) {
+    const daysAhead = daysBetween(date, sown.start);
+    const isNearer = !cycle.isSown || daysAhead < daysBetween(cycle.start, date);
+    if (daysAhead <= ofAnyKind || (isWorkedIn(dressing) && isNearer)) return sown;
+  }
+  return isGroundwork(dressing) ? (cycleAwaited(plot, date) ?? cycle) : cycle;
 }
 
-function isWorkedIn({ kind }: Dated): boolean {
+export function isWorkedIn({ kind }: Dated): boolean {
   return kind === 'base-dressing' || kind === 'amendment';
 }
 
-/** Whether a dressing that is dated in one cycle says by its kind and day that it is for the next. */
-export function preparesFor(next: Cycle, cycle: Cycle, dressing: Dated): boolean {
-  const { date } = dressing;
-  const isNearerToNext =
-    !cycle.isSown || daysBetween(date, next.start) < daysBetween(cycle.start, date);
+function isGroundwork(dressing: Dated): boolean {
+  const { kind, materialClass = null } = dressing;
+  return isWorkedIn(dressing) || (kind !== 'top-dressing' && isManure({ materialClass }));
+}
+
+/** Whether a cycle has its arable crop only from the year before, since no sowing starts it. */
+export function isCarriedOver(plot: PlotBody, { start, isSown }: Cycle): boolean {
+  return !isSown && endOfSeason(plantingOn(plot, start).crop) !== null;
+}
+
+/** Whether a record prepares arable land for a crop whose sowing is not entered. */
+export function awaitsSowing(plot: PlotBody, record: Dated): boolean {
   return (
-    isWorkedIn(dressing) &&
-    next.isSown &&
-    date >= addDays(next.start, -daysDressedAhead.ofBaseDressing) &&
-    date <= next.end &&
-    isNearerToNext
+    record.type === 'fertiliser' &&
+    isGroundwork(record) &&
+    isCarriedOver(plot, cycleOfDressing(plot, record))
   );
 }
 

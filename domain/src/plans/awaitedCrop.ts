@@ -1,11 +1,14 @@
 import { plantingOn, type Plot } from '../farms/plot';
 import { startPlanting } from '../farms/plotChanges';
-import { countsTowards, cycleOfRecord, daysDressed } from '../notebook/cycles';
+import { countsTowards, cycleOfRecord, daysDressed, isWorkedIn } from '../notebook/cycles';
 import type { Ledger } from '../notebook/ledger';
 import type { FertiliserBody } from '../records/fertiliser';
 import type { FertiliserPlan } from '../records/fertiliserPlan';
 import { type FieldRecord, recordsOfType } from '../records/record';
+import { addDays, addMonths, type Day } from '../values/day';
 import { planInForce } from './planInForce';
+
+const mostMonthsSownLate = 3;
 
 /** The latest plan of a crop that is not entered yet, if the dressing would be that crop's once it is. */
 export function planAwaitingSowing(
@@ -18,13 +21,22 @@ export function planAwaitingSowing(
 
   function awaits(plan: FertiliserPlan): boolean {
     const { plannedCrop: crop = null, plannedFrom = null } = plan;
-    if (crop === null || plannedFrom === null || plannedFrom <= dressing.date) return false;
+    if (crop === null || plannedFrom === null) return false;
+    const sownOn = sowingAfter(dressing, plannedFrom);
+    if (sownOn === null) return false;
     if (plantingOn(plot, cycleOfRecord(plot, plan).start).crop === crop) return false;
 
-    const sown = startPlanting(plot, plannedFrom, { crop }, []);
-    return cycleOfRecord(sown, dressing).start === plannedFrom;
+    const sown = startPlanting(plot, sownOn, { crop }, []);
+    return cycleOfRecord(sown, dressing).start === sownOn;
   }
   return plans.findLast(awaits) ?? null;
+}
+
+/** The planned day, or the morrow of a base dressing that shows the sowing to be late. */
+function sowingAfter(dressing: FertiliserBody, plannedFrom: Day): Day | null {
+  if (dressing.date < plannedFrom) return plannedFrom;
+  const isLate = isWorkedIn(dressing) && dressing.date < addMonths(plannedFrom, mostMonthsSownLate);
+  return isLate ? addDays(dressing.date, 1) : null;
 }
 
 /** What a plan's crop has been given on a plot, with what waits for it and counts for no other plan. */

@@ -1,6 +1,6 @@
 import { lineageOf } from '../crops/crops';
 import { type IrrigationSystem, plantingOn, type Plot } from '../farms/plot';
-import { cycleOfRecord } from '../notebook/cycles';
+import { awaitsSowing, cycleOfRecord } from '../notebook/cycles';
 import type { Ledger } from '../notebook/ledger';
 import { stretchesOf } from '../notebook/stretches';
 import { type FertiliserBody, hasNitrogen } from '../records/fertiliser';
@@ -81,7 +81,11 @@ function judgeStretch(
     method === 'drip-fertigation' || (irrigated && localisedSystems.includes(irrigationSystem));
   if (!hasNitrogen(dressing) || isAmendment || isLocalised) return null;
 
-  const noted = (awaited ?? planInForce(plans, plot, cycle))?.exemptions ?? [];
+  const plan = awaited ?? planInForce(plans, plot, cycle);
+  // Neither a sowing nor a plan tells its crop, and the last one's closed period is not the next one's.
+  if (plan === null && awaitsSowing(plot, dressing)) return null;
+
+  const noted = plan?.exemptions ?? [];
   const isExempt = exemptionsOpenTo(crop).some((exemption) => noted.includes(exemption));
   return isExempt ? null : { code: 'nitrogen-in-closed-period', group };
 }

@@ -1,18 +1,13 @@
 import Big from 'big.js';
 
 import { plantingOn, type Plot } from '../farms/plot';
-import {
-  countsTowards,
-  type Cycle,
-  cycleOfRecord,
-  daysDressed,
-  preparesFor,
-} from '../notebook/cycles';
+import { countsTowards, type Cycle, daysDressed } from '../notebook/cycles';
 import type { Ledger } from '../notebook/ledger';
 import { totalPerHectare } from '../notebook/totals';
 import { recordsOfType } from '../records/record';
 import type { Day } from '../values/day';
 import { type Decimal, isOver } from '../values/decimal';
+import { planAwaitingSowing } from './awaitedCrop';
 import { planInForce } from './planInForce';
 
 // Royal Decree 1051/2022, Annex III, I.3.
@@ -36,15 +31,11 @@ export function findExcessNitrogen(
   const plan = planInForce(plans, plot, cycle);
   if (plan === null) return null;
 
-  // A base dressing is entered before its sowing, when only a plan tells of the next crop.
-  const planned = plans
-    .map((other) => cycleOfRecord(plot, other))
-    .filter(({ start }) => start > cycle.start);
   const records = ledger.recordsIn(plot, { ...daysDressed(plot, cycle), end: until });
+  // A base dressing is entered before its sowing, when only a plan tells of the next crop.
   const dressings = recordsOfType(records, 'fertiliser').filter(
     (dressing) =>
-      countsTowards(cycle, plot, dressing) &&
-      !planned.some((next) => preparesFor(next, cycle, dressing)),
+      countsTowards(cycle, plot, dressing) && planAwaitingSowing(plans, plot, dressing) === null,
   );
   const appliedKgHa = totalPerHectare(ledger, dressings, 'n');
   if (!isOver(new Big(plan.n).times(mostTimesPlanned).toNumber(), appliedKgHa)) return null;

@@ -46,11 +46,16 @@ export function cycleAround(plot, day) {
 }
 
 /** That of the record's day, except for late olives, and for a plan or a base dressing that comes ahead. */
-export function cycleCounting(plot, { type, day, planned, waterMark, isOfPass }) {
+export function cycleCounting(plot, record) {
+  const { type, day, planned } = record;
   if (planned) return cycleNamed(plot, day, planned);
   const cycle = cycleAround(plot, day);
 
-  if (type === 'fertiliser' && !waterMark && !isOfPass) {
+  if (type === 'fertiliser' && factOn(plot, 'crop', day) === 'oil-olive') {
+    const next = cycleAround(plot, cycle.end + 1);
+    if (!next.isSown && next.start - day <= 30) return next;
+  }
+  if (isBaseDressing(record)) {
     const next = Math.min(...plot.sowings.filter((other) => day < other));
     const isNearer = !cycle.isSown || next - day < day - cycle.start;
     return next - day <= (isNearer ? 60 : 30)
@@ -62,6 +67,21 @@ export function cycleCounting(plot, { type, day, planned, waterMark, isOfPass })
     return isLate ? cycleAround(plot, cycle.start - 1) : cycle;
   }
   return type === 'fertiliser-plan' ? cyclePlanned(plot, day) : cycle;
+}
+
+export function isBaseDressing({ type, waterMark, isOfPass }) {
+  return type === 'fertiliser' && !waterMark && !isOfPass;
+}
+
+/** A base dressing for a cereal's cycle that no sowing starts: ahead of it, or after one that was sown. */
+export function liesOnStubble(plot, record) {
+  if (!isBaseDressing(record)) return false;
+  const { start, isSown } = cycleCounting(plot, record);
+  return (
+    !isSown &&
+    cropRules[factOn(plot, 'crop', start)].month === 9 &&
+    (record.day < start || cycleAround(plot, start - 1).isSown)
+  );
 }
 
 /** From June, and on its stubble, a cereal's land waits up to a year for the next crop. */

@@ -2,7 +2,7 @@ import { cropName } from '@notebook/domain/crops/crops';
 
 import { sigpacRefOf } from '../bodies';
 import { asKnownIn } from '../ledger/closing';
-import { cycleCounting } from '../ledger/cycles';
+import { cycleCounting, liesOnStubble } from '../ledger/cycles';
 import { printedDay } from '../ledger/days';
 import { addUp, factOn, plotsNamed } from '../ledger/plots';
 import { inOrder, recordsIn } from '../ledger/records';
@@ -122,13 +122,14 @@ function cellsOf(record, plots, ledger) {
   const shares = Object.entries(sharedAmounts[record.type]?.(record) ?? {}).map(
     ([head, amount]) => [head, [expect.closeTo(amount * fraction, 1)]],
   );
-  const crops = plots.map(
-    (plot) => record.planned?.crop ?? factOn(plot, 'crop', dayOfItsCrop(plot, record)),
-  );
+  const crops = plots.map((plot) => {
+    const crop = record.planned?.crop ?? factOn(plot, 'crop', dayOfItsCrop(plot, record));
+    return cropName(crop, 'es') + (liesOnStubble(plot, record) ? ' (rastrojo)' : '');
+  });
 
   return {
     Fecha: printedDay(record.day),
-    Especie: squeezed([...new Set(crops)].map((crop) => cropName(crop, 'es')).join()),
+    Especie: squeezed([...new Set(crops)].join()),
     ...Object.fromEntries(shares),
     ...otherCells[record.type]?.(record, plots, ledger),
   };

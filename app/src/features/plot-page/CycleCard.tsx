@@ -1,7 +1,8 @@
 import { plantingName } from '@notebook/domain/crops/crops';
 import { type CampaignBody, lastDayKnownIn } from '@notebook/domain/farms/campaign';
 import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
-import { isOpenEnded } from '@notebook/domain/notebook/cycles';
+import { isOpenEnded, isStubble } from '@notebook/domain/notebook/cycles';
+import { isLeftByLastCrop } from '@notebook/domain/notebook/stubble';
 import { nutrients, nutrientSymbols } from '@notebook/domain/records/nutrients';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -35,7 +36,10 @@ export function CycleCard({ plot, campaign, listed }: Props): ReactNode {
     isOpen ? cycle : null,
   );
 
-  const days = isOpenEnded(plot, cycle, useToday())
+  const today = useToday();
+  const crop = plantingName(plantingOn(plot, cycle.start), language);
+  const isLeft = Number(harvestKg) === 0 && isLeftByLastCrop(plot, cycle, today);
+  const days = isOpenEnded(plot, cycle, today)
     ? t('plotPage.since', { day: format.day(cycle.start) })
     : `${format.day(cycle.start)} – ${format.day(lastDay)}`;
   const applications = inputs?.applications ?? [];
@@ -46,8 +50,8 @@ export function CycleCard({ plot, campaign, listed }: Props): ReactNode {
   return (
     <RowGroup>
       <Row
-        title={plantingName(plantingOn(plot, cycle.start), language)}
-        subtitle={days}
+        title={isLeft ? t('plotPage.stubbleOf', { crop }) : crop}
+        subtitle={isLeft && !isStubble(plot, cycle) ? t('plotPage.awaitsSowing') : days}
         end={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />}
         expanded={isOpen}
         onPress={() => setOpen(!isOpen)}

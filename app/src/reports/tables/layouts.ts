@@ -1,4 +1,4 @@
-import { findCrop, plantingName } from '@notebook/domain/crops/crops';
+import { findCrop } from '@notebook/domain/crops/crops';
 import type { FarmBody } from '@notebook/domain/farms/farm';
 import { landOn, type Plot } from '@notebook/domain/farms/plot';
 import { knownPartOf } from '@notebook/domain/farms/sigpac';
@@ -16,7 +16,8 @@ import { spanishDate } from '@notebook/domain/values/day';
 import type { Decimal } from '@notebook/domain/values/decimal';
 import type { Bookkeeping } from '@notebook/domain/values/saved';
 
-import { dated, exact, type ReportColumn } from './reportTable';
+import { nameCropOfRecord } from '../../describe/cropOfRecordWords';
+import { dated, exact, type ReportColumn, spanish } from './reportTable';
 
 /** A row of a table: a record on all its plots, or on one of them with that one's share. */
 export type Entry<Cited extends FieldRecord = FieldRecord> = {
@@ -116,7 +117,14 @@ function cropColumns({ campaign }: CampaignBook): ReportColumn<Entry>[] {
   }
 
   return [
-    { head: 'Especie', width: 18, cell: ofPlantings((planting) => plantingName(planting, 'es')) },
+    {
+      head: 'Especie',
+      width: 18,
+      cell: ({ plots, record }) =>
+        [...new Set(plots.map((plot) => nameCropOfRecord(plot, record, campaign, spanish)))].join(
+          ', ',
+        ),
+    },
     { head: 'Código EPPO', cell: ofPlantings(({ crop }) => findCrop(crop)?.eppoCode) },
     { head: 'Variedad', width: 17, cell: ofPlantings(({ variety }) => variety) },
   ];

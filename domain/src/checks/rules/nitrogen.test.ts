@@ -73,6 +73,19 @@ describe('a closed period', () => {
     },
   );
 
+  test.each(['2027-08-10', '2027-09-10'])(
+    'is not the old crop’s for manure on its stubble on %s, while nothing tells of the next',
+    (date) => {
+      expect(isClosed({ crop: 'barley' }, dressing(date, 30, manure))).toBe(false);
+    },
+  );
+
+  test('holds for a top dressing in June on wheat that is yet to be cut', () => {
+    const late = dressing('2027-06-05', 30, { kind: 'top-dressing', ...manure });
+
+    expect(isClosed({ crop: 'soft-wheat' }, late)).toBe(true);
+  });
+
   test.each(['loquat', 'tomato'])('is not set for %s', (crop) => {
     expect(isClosed({ crop }, dressing('2027-12-10', 30))).toBe(false);
   });
@@ -167,6 +180,18 @@ describe('nitrogen over the plan', () => {
     },
   );
 
+  test('is not laid on the old crop for the base dressing of a planting that runs late', () => {
+    const plots = [aPlot({ planting: { crop: 'tomato' } })];
+    const records = [
+      aFertiliserPlan({ date: '2027-03-01', n: '50' }),
+      dressing('2027-04-10', 50),
+      aFertiliserPlan({ date: '2027-09-25', plannedCrop: 'lettuce', plannedFrom: '2027-10-01' }),
+      dressing('2027-10-05', 40, { kind: 'base-dressing' }),
+    ];
+
+    expect(found({ plots, records })).toEqual([]);
+  });
+
   test('is not laid on a harvested crop for the manure on its stubble', () => {
     expect(found({ records: [plan, autumn, dressing('2027-08-10', 120, manure)] })).toEqual([]);
   });
@@ -191,6 +216,17 @@ describe('nitrogen over the plan', () => {
   test('is not judged with no plan, or by last year’s wheat’s', () => {
     expect(found({ records: [dressing('2027-02-10', 400)] })).toEqual([]);
     expect(found({ records: [plan, dressing('2027-11-10', 400)] })).toEqual([]);
+  });
+
+  test('is not laid on picked olives for February’s dressing, which is the coming year’s', () => {
+    const plots = [aPlot({ planting: { crop: 'oil-olive' } })];
+    const records = [
+      aFertiliserPlan({ date: '2026-09-01', n: '100' }),
+      dressing('2026-09-20', 100),
+      dressing('2027-02-20', 100, { kind: 'top-dressing' }),
+    ];
+
+    expect(found({ plots, records })).toEqual([]);
   });
 
   test('of olives goes by an earlier year’s plan until another is written', () => {
