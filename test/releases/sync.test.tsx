@@ -101,7 +101,7 @@ describe('with the upgraded server', () => {
 
     for (const name of ['Review', 'Choose a version', version]) await tap(name);
     expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(RegExp(`${m3} m³`));
-    await tap('Keep this version');
+    await tap(/^Keep .* version$/);
     screen.unmount();
     phone.network.goOnline();
     await syncUnseen(phone);

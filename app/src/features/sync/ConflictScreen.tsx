@@ -78,7 +78,13 @@ function Choice({
   return (
     <Screen
       title={t('sync.conflictTitle')}
-      footer={<Button kind="main" label={t('sync.keep')} onPress={() => saveOnce(keep)} />}
+      footer={
+        <Button
+          kind="main"
+          label={t(keepsMine ? 'sync.keepMine' : 'sync.keepTheirs')}
+          onPress={() => saveOnce(keep)}
+        />
+      }
     >
       <Notice
         icon="call-split"

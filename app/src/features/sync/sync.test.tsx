@@ -39,7 +39,7 @@ test.each([
   const farmer = await openConflict();
 
   await tap(version);
-  await tap('Keep this version');
+  await tap(/^Keep .* version$/);
 
   await waitFor(() =>
     expect(rowsOn(farmer, 'records')).toMatchObject([{ m3, syncState: 'synced' }]),

@@ -35,7 +35,7 @@ test('a worker whose job has gained another’s part shares their version, and k
 
   await tap('Share my version');
   expect(worker.shareSheet.shareText.mock.lastCall[0]).toMatch(/Encarsia/);
-  await tap('Keep this version');
+  await tap('Keep the server’s version');
 
   await expectSynced(worker, ['Adalia', 'Aphidius', 'Orius']);
 });
@@ -43,7 +43,7 @@ test('a worker whose job has gained another’s part shares their version, and k
 test('a worker keeps their version of a job whose parts are all still theirs', async () => {
   const worker = await openConflictWith('Orius');
 
-  await tap('Keep this version');
+  await tap('Keep this phone’s version');
 
   await expectSynced(worker, ['Adalia', 'Encarsia', 'Orius']);
 });
