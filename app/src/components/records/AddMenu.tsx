@@ -54,6 +54,9 @@ export function AddSheet({ farmId, plotIds, onClose }: SheetProps): ReactNode {
   const plantings = plots.flatMap((plot) => plot.plantings);
   const isAllGreenhouses =
     plots.length > 0 && plantings.every(({ cover }) => cover === 'greenhouse');
+  const isAnyWatered = plantings.some(
+    ({ irrigated, cover }) => irrigated || cover === 'greenhouse',
+  );
   const unlikelyTypes: RecordType[] = isAllGreenhouses ? ['grazing'] : [];
 
   function closeAnd(go: () => void): () => void {
@@ -86,7 +89,7 @@ export function AddSheet({ farmId, plotIds, onClose }: SheetProps): ReactNode {
               .map((type) => (
                 <Tile key={type} {...choiceOf(type)} />
               ))}
-            {plantings.some(({ irrigated }) => irrigated) && (
+            {isAnyWatered && (
               <Tile
                 {...fertigationLook}
                 title={t('fertigation.title')}

@@ -189,3 +189,11 @@ test('a farm of greenhouses has grazing only under “More”', async () => {
 
   expect(await see('Grazing')).toBeOnTheScreen();
 });
+
+test('a greenhouse is offered fertigation, though nobody marked it as irrigated', async () => {
+  await openFarm({ plots: [aPlot({ planting: { cover: 'greenhouse', irrigated: false } })] });
+
+  await tap('Add record');
+
+  expect(screen.queryByText('Fertigation')).toBeOnTheScreen();
+});
