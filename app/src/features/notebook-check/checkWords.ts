@@ -1,5 +1,8 @@
 import type { Finding, Gap } from '@notebook/domain/checks/findings';
+import { plantingName } from '@notebook/domain/crops/crops';
 import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
+import { cycleOn } from '@notebook/domain/notebook/cycles';
+import { isLeftByLastCrop } from '@notebook/domain/notebook/stubble';
 
 import { describeBreach } from '../../describe/describeBreach';
 import { headlineOf } from '../../describe/headlineOf';
@@ -36,7 +39,14 @@ export function headlineOfEntry(
 
   const day = first.kind === 'gap' && (first.sownOn ?? first.days?.start);
   if (subject.table !== 'plots' || !day) return headline;
-  return { ...headline, subtitle: describePlanting(plantingOn(subject.body, day), words) };
+
+  const plot = subject.body;
+  const planting = plantingOn(plot, day);
+  const isLeft =
+    first.detail === 'fertiliserPlan' &&
+    isLeftByLastCrop(plot, cycleOn(plot, day), first.days?.start ?? day);
+  const stubble = words.t('plotPage.stubbleOf', { crop: plantingName(planting, words.language) });
+  return { ...headline, subtitle: isLeft ? stubble : describePlanting(planting, words) };
 }
 
 /** What a row says under its name. Empty where its section's title has said it all. */

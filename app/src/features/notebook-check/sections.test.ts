@@ -198,3 +198,10 @@ test('a base dressing with no plan names the crop that it was for', () => {
     expect.stringMatching(/^Barley/),
   ]);
 });
+
+test('manure that waits for a sowing does not lay the missing plan on the harvested crop', () => {
+  const plots = [aPlot({ planting: { crop: 'barley', areaHa: '20' } })];
+  const records = [aFertiliser({ date: '2027-08-10', kind: 'base-dressing' })];
+
+  expect(check({ plots, records }).subtitlesOf('fertiliserPlan')).toEqual(['Barley (stubble)']);
+});
