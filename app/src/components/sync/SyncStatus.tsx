@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { useAccount } from '../../api/account';
 import { countUnsent } from '../../database/queries/outbox';
 import { useFarmQuery } from '../../database/useLiveQuery';
 import { useWords, type Words } from '../../i18n/useWords';
@@ -9,11 +11,14 @@ import { HeaderBarButton } from '../../ui/HeaderBar';
 import type { IconName } from '../../ui/Icon';
 import { useAskedSync } from './useAskedSync';
 
-/** In the header. A tap syncs. */
+/** In the header. A tap syncs, or asks for the sign-in that a sync needs. */
 export function SyncStatus({ farmId }: { farmId?: string }): ReactNode {
+  const { navigate } = useNavigation();
+  const { needsSignIn } = useAccount();
   const syncNow = useAskedSync();
   useFarmOnScreen(farmId);
-  return <HeaderBarButton {...useSyncSummary(farmId)} onPress={syncNow} />;
+  const onPress = needsSignIn ? () => navigate('SignIn') : syncNow;
+  return <HeaderBarButton {...useSyncSummary(farmId)} onPress={onPress} />;
 }
 
 type Summary = { icon: IconName; label: string };

@@ -67,6 +67,7 @@ export function YieldChart({
           <View style={{ marginLeft: gap / 2 }}>
             <BarChart
               data={bars}
+              animationDuration={0}
               width={width - gap / 2}
               height={110}
               maxValue={headroom * Math.max(...bars.map(({ value }) => value))}

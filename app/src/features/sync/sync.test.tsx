@@ -93,6 +93,17 @@ test('after the token ends, records wait and are sent at the next sign-in', asyn
   );
 });
 
+test('after the token ends, a tap on the status leads to signing in', async () => {
+  const { server, farmer } = await linkedPhones();
+  server.clock.advance({ days: 181 });
+  launch(farmer);
+  await see(/^Sign in again/);
+
+  await tap('Not synced');
+
+  expect(screen.queryByLabelText('E-mail')).toBeOnTheScreen();
+});
+
 test('a sync with nothing new is one request', async () => {
   const { farmer } = await linkedPhones();
   farmer.network.requests.length = 0;
