@@ -10,5 +10,5 @@ test('3 l/ha, where 1 to 2 are allowed, cannot be saved', async () => {
   await tap('Next');
 
   expect(await see('Dose outside authorised range')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Save')).toBeNull();
+  expect(screen.queryByLabelText('Save')).not.toBeOnTheScreen();
 });

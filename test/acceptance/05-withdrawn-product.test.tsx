@@ -11,5 +11,5 @@ test('a withdrawn product shows as such, and cannot be chosen', async () => {
   await tap('Sample 25 EC');
 
   expect(await see('Withdrawn')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Dose')).toBeNull();
+  expect(screen.queryByLabelText('Dose')).not.toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import {
   goBack,
   pickDay,
   see,
+  seeGone,
   shownText,
   tap,
   tapEach,
@@ -251,7 +252,7 @@ describe('a treatment that is about to be saved', () => {
 
     await tapEach('Save', 'Discard');
 
+    await seeGone('Save');
     expect(rowsOn(advisor, 'records')).toEqual([]);
-    expect(screen.queryByText('Save')).toBeNull();
   });
 });

@@ -28,7 +28,7 @@ test('"Sign out other phones" locks the notebook, and keeps its work for the nex
   launch(phone);
 
   await see(/^This phone was signed out from another/);
-  expect(screen.queryByText('La Vega')).toBeNull();
+  expect(screen.queryByText('La Vega')).not.toBeOnTheScreen();
   await signInAt(server, phone.user.email);
   await see('La Vega');
   expect(rowsOn(phone, 'records')).toHaveLength(1);

@@ -57,7 +57,7 @@ test('the notice goes by itself, and a form that was left meanwhile is offered b
   makeRoom();
 
   expect(await see('Not saved yet: Write to support')).toBeOnTheScreen();
-  expect(screen.queryByText(notice)).toBeNull();
+  expect(screen.queryByText(notice)).not.toBeOnTheScreen();
 });
 
 test('a form that is opened again on a full phone still has what was typed', async () => {
@@ -77,7 +77,7 @@ test('a save that fails at its last write does not also say that it worked', asy
   await tap('Send');
 
   await see(refusal);
-  expect(screen.queryByText(/^It is sent/, { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText(/^It is sent/, { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 test.each([

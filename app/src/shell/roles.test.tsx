@@ -22,7 +22,7 @@ test("a worker repeats the owner's record, but is not offered to change it", asy
 
   await tap(ownersRecord);
   await see('Someone else entered this. You can change only your own entries.');
-  expect(screen.queryByText(/^(Edit|Delete)$/)).toBeNull();
+  expect(screen.queryByText(/^(Edit|Delete)$/)).not.toBeOnTheScreen();
   await tap('Repeat');
   await tap('Save');
 
@@ -34,17 +34,17 @@ test('a guest has no messages and no way to write', async () => {
   await launchOnFarm(await phoneOf('guest', '2027-06-30'));
 
   await see('You are a guest until 30 Jun 2027. You can read and export.');
-  expect(screen.queryByText('Messages')).toBeNull();
-  expect(screen.queryByLabelText('Add record')).toBeNull();
+  expect(screen.queryByText('Messages')).not.toBeOnTheScreen();
+  expect(screen.queryByLabelText('Add record')).not.toBeOnTheScreen();
   await tap(ownersRecord);
-  expect(screen.queryByText(/^(Edit|Repeat|Delete)$/)).toBeNull();
+  expect(screen.queryByText(/^(Edit|Repeat|Delete)$/)).not.toBeOnTheScreen();
 });
 
 test('an advisor who is only a guest is offered no work for clients', async () => {
   launch(await phoneOf('guest', '2027-06-30'));
 
   await see('La Vega');
-  expect(screen.queryByText('Recommend')).toBeNull();
+  expect(screen.queryByText('Recommend')).not.toBeOnTheScreen();
 });
 
 test("a guest is not told of the store's expired lots", async () => {

@@ -37,7 +37,7 @@ test('a double tap asks its question once', () => {
 
   fireEvent.press(screen.getByText('Yes'));
 
-  expect(screen.queryByText('Discard?')).toBeNull();
+  expect(screen.queryByText('Discard?')).not.toBeOnTheScreen();
 });
 
 test.each([

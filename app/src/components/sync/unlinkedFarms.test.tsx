@@ -18,5 +18,5 @@ test('farms that are lost together have one notice, which one tap dismisses', as
 
   await tap('Got it');
 
-  expect(screen.queryByText(/access to/)).toBeNull();
+  expect(screen.queryByText(/access to/)).not.toBeOnTheScreen();
 });

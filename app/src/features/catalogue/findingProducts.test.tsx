@@ -83,7 +83,7 @@ test('the filters keep one kind, and mark what would delay the harvest', async (
   await tap('Done');
 
   expect(await see('Could delay that harvest')).toBeOnTheScreen();
-  expect(screen.queryByText('Hierbas')).toBeNull();
+  expect(screen.queryByText('Hierbas')).not.toBeOnTheScreen();
 });
 
 test('a product for another crop says so, and can be recorded as sprayed, filled in', async () => {
@@ -136,7 +136,7 @@ test('from a plot’s page the search starts on its crop, and can change to any'
 
   await tap('Look up products');
   await see('Hierbas');
-  expect(screen.queryByText('Olivar')).toBeNull();
+  expect(screen.queryByText('Olivar')).not.toBeOnTheScreen();
   await tap('Soft wheat');
   await tap('All crops');
 

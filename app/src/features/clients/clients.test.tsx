@@ -54,7 +54,7 @@ test('“Mine” leaves a team’s farm out of the farm list and the list of cli
   launch(phone);
 
   await tap('Mine');
-  expect(screen.queryByText('La Vega')).toBeNull();
+  expect(screen.queryByText('La Vega')).not.toBeOnTheScreen();
   await tap('Clients');
   await see('Remind this client');
   await tap('Export the list');
@@ -77,5 +77,5 @@ test('the notice of a card is hidden, even on a full phone', async () => {
 
   await tap('Hide this notice');
 
-  expect(screen.queryByText('Card expires on 1 Aug 2027')).toBeNull();
+  expect(screen.queryByText('Card expires on 1 Aug 2027')).not.toBeOnTheScreen();
 });

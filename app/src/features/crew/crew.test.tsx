@@ -69,5 +69,5 @@ test('a deleted person whom a record names is archived, and can be used again', 
   await tap('Save and use again');
 
   expect(await see('Tractor driver')).toBeOnTheScreen();
-  expect(screen.queryByText('Archived')).toBeNull();
+  expect(screen.queryByText('Archived')).not.toBeOnTheScreen();
 });

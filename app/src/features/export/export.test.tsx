@@ -75,7 +75,7 @@ test('a catalogue with no SIEX codes is named as the reason, and not the pest', 
   await tap('SIEX');
 
   expect(await see('The catalogue lacks SIEX codes')).toBeOnTheScreen();
-  expect(screen.queryByText(/a pest from the list/)).toBeNull();
+  expect(screen.queryByText(/a pest from the list/)).not.toBeOnTheScreen();
 });
 
 describe('a phone that starts offline with part of a farm', () => {
@@ -93,7 +93,7 @@ describe('a phone that starts offline with part of a farm', () => {
     await tap('Export');
 
     expect(await see('The download has not finished')).toBeOnTheScreen();
-    expect(screen.queryByText('Export and share')).toBeNull();
+    expect(screen.queryByText('Export and share')).not.toBeOnTheScreen();
   });
 
   test('does not export it among many', async () => {

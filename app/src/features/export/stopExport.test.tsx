@@ -34,7 +34,7 @@ test.each([
   await end(printing);
 
   await waitFor(() => expect(advisor.shareSheet.discard).toHaveBeenCalled());
-  expect(screen.queryByText('Stop')).toBeNull();
+  expect(screen.queryByText('Stop')).not.toBeOnTheScreen();
   expect(advisor.shareSheet.shareFile).not.toHaveBeenCalled();
   await tap('Export and share');
   expect(Object.keys(unzipSync((await sharedFileOf(advisor)).content))).toHaveLength(2);

@@ -24,7 +24,7 @@ test('a farm that has never had an advisor offers no recommendations', async () 
   await tap('Farm');
 
   await see('Who has access');
-  expect(screen.queryByText('Recommendations')).toBeNull();
+  expect(screen.queryByText('Recommendations')).not.toBeOnTheScreen();
 });
 
 test('a new farm starts with this year’s campaign', async () => {
@@ -80,7 +80,7 @@ test('a saved form is not offered back', async () => {
   launch(phone);
   await see('La Vega');
 
-  expect(screen.queryByText(/^Not saved yet/)).toBeNull();
+  expect(screen.queryByText(/^Not saved yet/)).not.toBeOnTheScreen();
 });
 
 test('a farm’s row names its crops, the largest first, and its area', async () => {
@@ -101,5 +101,5 @@ test('a search among many farms ignores accents', async () => {
   await fill('Farm, holder, village or crop', 'umbria');
 
   expect(await see('Umbría')).toBeOnTheScreen();
-  expect(screen.queryByText('Finca 0')).toBeNull();
+  expect(screen.queryByText('Finca 0')).not.toBeOnTheScreen();
 });

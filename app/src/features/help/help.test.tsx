@@ -90,7 +90,7 @@ test('after an update, only changes to the products that the farm used are liste
   await tap('What changed for me');
 
   expect(await see('Safety interval (days): 21 → 35')).toBeOnTheScreen();
-  expect(screen.queryByText('Never used')).toBeNull();
+  expect(screen.queryByText('Never used')).not.toBeOnTheScreen();
 });
 
 test('a product that lost a use is not shown as only extended', async () => {

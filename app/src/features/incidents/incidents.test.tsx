@@ -78,7 +78,7 @@ describe('photos', () => {
 
     for (let number = 1; number <= 6; number += 1) await takePhoto(number);
 
-    expect(screen.queryByLabelText('Take photo')).toBeNull();
+    expect(screen.queryByLabelText('Take photo')).not.toBeOnTheScreen();
   });
 
   test('a picture that cannot be read does not take the earlier ones with it', async () => {

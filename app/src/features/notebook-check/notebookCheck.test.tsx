@@ -28,7 +28,7 @@ test('what only SIEX needs is folded, and is filled in at once', async () => {
   await tap('Farm');
   await tap('Check');
   await see('Only for the SIEX file');
-  expect(screen.queryByText(/reason for acting/)).toBeNull();
+  expect(screen.queryByText(/reason for acting/)).not.toBeOnTheScreen();
 
   for (const name of [
     'Only for the SIEX file',

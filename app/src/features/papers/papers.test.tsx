@@ -92,7 +92,7 @@ test('a worker is told why the owner’s paper does not open', async () => {
   await tapEach('Farm', 'Papers', 'Lease');
 
   await see(/As a worker, you can open the papers that you added/);
-  expect(screen.queryByText('Open or share')).toBeNull();
+  expect(screen.queryByText('Open or share')).not.toBeOnTheScreen();
 });
 
 test('an analysis takes its report from its page', async () => {

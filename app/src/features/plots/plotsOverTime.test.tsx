@@ -103,7 +103,7 @@ test('a plot that was given up is offered for work from before then', async () =
 
   await tapEach('Add record', 'Irrigation');
   await see('Save');
-  expect(screen.queryByText('South')).toBeNull();
+  expect(screen.queryByText('South')).not.toBeOnTheScreen();
   await pickDay('Date', '2027-02-28');
 
   expect(await see('South')).toBeOnTheScreen();

@@ -124,7 +124,7 @@ test.each([
   await tap(choice);
 
   expect(await see('12,000 kg')).toBeOnTheScreen();
-  expect(screen.queryByText(/^750 m³/)).toBeNull();
+  expect(screen.queryByText(/^750 m³/)).not.toBeOnTheScreen();
 });
 
 test('a plot’s page adds up its crop cycle', async () => {
@@ -184,7 +184,7 @@ test('a farm of greenhouses has grazing only under “More”', async () => {
   await openFarm({ plots: [aPlot({ planting: { cover: 'greenhouse' } })] });
 
   await tap('Add record');
-  expect(screen.queryByText('Grazing')).toBeNull();
+  expect(screen.queryByText('Grazing')).not.toBeOnTheScreen();
   await tap('More');
 
   expect(await see('Grazing')).toBeOnTheScreen();

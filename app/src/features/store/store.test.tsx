@@ -177,7 +177,7 @@ test.each([
 
   await tap('Purchase');
   await see('1 May 2027');
-  expect(screen.queryByText(/^(Edit|Delete)$/)).toBeNull();
+  expect(screen.queryByText(/^(Edit|Delete)$/)).not.toBeOnTheScreen();
 });
 
 test('two corrections of one purchase are shown side by side', async () => {

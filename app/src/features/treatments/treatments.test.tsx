@@ -54,7 +54,7 @@ test('asks no spray volume for dispensers', async () => {
   await typeDose('500');
 
   expect(await see('1,000 units')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Spray per hectare')).toBeNull();
+  expect(screen.queryByLabelText('Spray per hectare')).not.toBeOnTheScreen();
 });
 
 test('picks 40 plots of one crop in one tap', async () => {
@@ -82,7 +82,7 @@ test('blocks a cycle’s third application where two are allowed, before asking 
   await tap('Sample 25 EC');
 
   expect(await see(/allows 2 per crop cycle, already reached on North/)).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Next')).toBeNull();
+  expect(screen.queryByLabelText('Next')).not.toBeOnTheScreen();
 });
 
 test('asks for a safety interval that the register does not give, showing its words', async () => {
@@ -184,7 +184,7 @@ test('an edit says when it would leave a signed treatment unsigned', async () =>
   await typeDose('1.5');
   for (const name of ['Next', 'Sign as advisor', 'Save', /^Sample 25 EC · /, 'Edit'])
     await tap(name);
-  expect(screen.queryByText('Adjusted, so not signed')).toBeNull();
+  expect(screen.queryByText('Adjusted, so not signed')).not.toBeOnTheScreen();
 
   await tap('Sample 25 EC');
   await fill('Dose', '1.2');
