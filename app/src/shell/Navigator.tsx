@@ -47,7 +47,8 @@ export function Navigator({ screens, firstScreen, children }: Props): ReactNode 
           // Its jump over several screens would pass the assistant's steps by.
           headerBackButtonMenuEnabled: false,
           headerBackTitle: t('common.back'),
-          freezeOnBlur: true,
+          // React 19 can retry two frozen screens for ever. A covered screen's queries rest anyway.
+          freezeOnBlur: false,
         }}
       >
         {Object.entries(screens).map(([name, screen]) => (
