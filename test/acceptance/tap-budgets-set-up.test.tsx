@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import writeXlsxFile from 'write-excel-file/universal-single-thread';
 
 import { districtCentre, districtEnclosures } from '../../dev/district/district';
@@ -34,6 +34,10 @@ test('30 plots go on an empty farm in 37 taps, of a budget of 45', async () => {
   expect(taps).toBe(37);
   expect(new Set(rowsOn(phone, 'plots').map(({ name }) => name)).size).toBe(30);
   expect(rowsOn(phone, 'outlines')).toHaveLength(30);
+  // The server logs an error if the test's end cuts off the large reply that brings them back.
+  await waitFor(() =>
+    expect(rowsOn(phone, 'outlines').filter(({ syncState }) => syncState !== 'synced')).toEqual([]),
+  );
 });
 
 test('120 clients are set up in 4 taps, of a budget of 10', async () => {
