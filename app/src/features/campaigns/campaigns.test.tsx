@@ -184,8 +184,7 @@ test('what an export of many said goes when another campaign is chosen', async (
   expect(shownText()).not.toContain('Not exported');
 });
 
-test('closing lists a missing efficacy and signature, each a tap from its fix', async () => {
-  const { advisor } = await linkedPhones({ records: [aTreatment({ efficacy: null })] });
+async function signAndRateBeforeClosing(advisor) {
   await launchOnFarm(advisor);
   await tap('Campaign 2027');
   await tap('Close campaign');
@@ -194,6 +193,12 @@ test('closing lists a missing efficacy and signature, each a tap from its fix', 
   for (const name of [/^Sample 25 EC/, /La Vega/, /^Sign 1/]) await tap(name);
   await see('1 treatment has no efficacy');
   for (const name of [/^Sample 25 EC/, 'Good']) await tap(name);
+}
+
+test('closing lists a missing efficacy and signature, each a tap from its fix', async () => {
+  const { advisor } = await linkedPhones({ records: [aTreatment({ efficacy: null })] });
+
+  await signAndRateBeforeClosing(advisor);
 
   expect(shownText()).not.toMatch(/no efficacy|not signed/);
   expect(rowsOn(advisor, 'records')).toMatchObject([{ efficacy: 'good' }]);
@@ -206,14 +211,8 @@ test('a pass over two crops is signed and rated as one row', async () => {
     aTreatment({ id: `on-${crop}`, jobId: 'on-barley', crop, plotIds: [crop], efficacy: null }),
   );
   const { advisor } = await linkedPhones({ plots, records });
-  await launchOnFarm(advisor);
-  await tap('Campaign 2027');
-  await tap('Close campaign');
 
-  await see('1 treatment is not signed');
-  for (const name of [/^Sample 25 EC/, /La Vega/, /^Sign 1/]) await tap(name);
-  await see('1 treatment has no efficacy');
-  for (const name of [/^Sample 25 EC/, 'Good']) await tap(name);
+  await signAndRateBeforeClosing(advisor);
 
   expect(shownText()).not.toMatch(/no efficacy|not signed/);
   expect(rowsOn(advisor, 'records')).toMatchObject([{ efficacy: 'good' }, { efficacy: 'good' }]);
