@@ -34,26 +34,16 @@ export function addToLog(
 }
 
 function rowOf(entry: LogEntry): StoredRow {
-  const {
-    rowId: id,
-    revision,
-    serial,
-    authorId,
-    updatedAt,
-    deleted,
-    body,
-    number: entryNumber,
-  } = entry;
   return {
-    id,
-    revision,
-    serial,
-    authorId,
-    updatedAt,
-    deleted,
-    body,
+    id: entry.rowId,
+    revision: entry.revision,
+    serial: entry.serial,
+    authorId: entry.authorId,
+    updatedAt: entry.updatedAt,
+    deleted: entry.deleted,
+    body: entry.body,
     syncState: 'synced',
-    entryNumber,
+    entryNumber: entry.number,
   };
 }
 
