@@ -6,7 +6,7 @@ import { type ByRecordType, forRecord, type RecordBody } from '@notebook/domain/
 
 import type { Words } from '../i18n/useWords';
 import type { Fact } from '../ui/Facts';
-import { nameCropOfRecord } from './cropOfRecordWords';
+import { nameCropsOfRecord } from './cropOfRecordWords';
 import {
   fertiliserFacts,
   grazingFacts,
@@ -58,9 +58,7 @@ export function factsOfRecord(body: RecordBody, words: Words, names: FarmNames):
 }
 
 function nameCrops(body: RecordBody, words: Words, { plots, calendar }: FarmNames): string {
-  const campaign = campaignOn(calendar, body.date);
-  const crops = plotsOf(body, plots).map((plot) => nameCropOfRecord(plot, body, campaign, words));
-  return [...new Set(crops)].join(', ');
+  return nameCropsOfRecord(plotsOf(body, plots), body, campaignOn(calendar, body.date), words);
 }
 
 function describeConfirmations(confirmations: Confirmation[], words: Words): string {

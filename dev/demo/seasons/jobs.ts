@@ -1,7 +1,7 @@
 import { fertiliserBrandShape } from '@notebook/domain/catalogue/fegaLists';
 import { stageLabel } from '@notebook/domain/crops/stages';
 import { areaOn, plantingOn, type Plot } from '@notebook/domain/farms/plot';
-import { cycleOfRecord } from '@notebook/domain/notebook/cycles';
+import { cycleOfRecord } from '@notebook/domain/notebook/recordCycles';
 import { commonFertilisers } from '@notebook/domain/records/commonFertilisers';
 import type { Envelope } from '@notebook/domain/records/envelope';
 import { doseFrom, type TypedAmount } from '@notebook/domain/records/fertigationAmounts';

@@ -1,6 +1,7 @@
 import { aPlot } from '../../../test/support/builders';
 import { changePlotFrom, startPlanting } from '../farms/plotChanges';
-import { cycleOfRecord, cycleOn, cyclesIn, isOpenEnded } from './cycles';
+import { cycleOn, cyclesIn, isOpenEnded } from './cycles';
+import { cycleOfRecord } from './recordCycles';
 
 const plotOf = (crop, fields = {}) => aPlot({ planting: { crop, from: '2027-01-01', ...fields } });
 const sown = (plot, day, crop) => startPlanting(plot, day, { crop }, []);

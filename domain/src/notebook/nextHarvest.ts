@@ -3,7 +3,8 @@ import type { Harvest } from '../records/harvest';
 import { endOfSafetyInterval } from '../records/safetyInterval';
 import type { Treatment } from '../records/treatment';
 import type { Day } from '../values/day';
-import { cycleAwaited, cycleOn, cyclesIn } from './cycles';
+import { cycleOn, cyclesIn } from './cycles';
+import { cycleAwaited } from './dressedCycles';
 
 /**
  * The first harvest of the treated crop on one of these plots. That of a later crop counts only if it

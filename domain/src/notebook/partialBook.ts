@@ -7,7 +7,7 @@ import { groupBy } from '../values/groupBy';
 import { isWithin } from '../values/period';
 import { foldText } from '../values/text';
 import type { CampaignBook } from './campaignBook';
-import { countsTowards, cropOfRecord, type NamedCrop } from './cycles';
+import { countsTowards, cropOfRecord, type NamedCrop } from './recordCycles';
 import { hasTicket } from './lots';
 import { plotPartsOf } from './plotParts';
 import { stretchesOf } from './stretches';

@@ -1,15 +1,9 @@
 import type { PlotBody } from '../farms/plot';
 import type { RecordBody } from '../records/record';
 import { addDays, type Day } from '../values/day';
-import {
-  awaitsSowing,
-  type Cycle,
-  cycleAfter,
-  cycleOfRecord,
-  cycleOn,
-  isCarriedOver,
-  isStubble,
-} from './cycles';
+import { type Cycle, cycleAfter, cycleOn, isCarriedOver, isStubble } from './cycles';
+import { awaitsSowing } from './dressedCycles';
+import { cycleOfRecord } from './recordCycles';
 
 /** The cycle between an annual crop's yearly day and the sowing that follows it, if there is one. */
 export function stubbleAfter(plot: PlotBody, cycle: Cycle): Cycle | null {

@@ -7,7 +7,7 @@ import type { Day } from '../values/day';
 import { type Decimal, sum, toDecimal } from '../values/decimal';
 import { groupBy } from '../values/groupBy';
 import { foldText } from '../values/text';
-import { countsTowards, cycleOfRecord } from './cycles';
+import { countsTowards, cycleOfRecord } from './recordCycles';
 import { plotFinder } from './ledger';
 import { plotPartsOf } from './plotParts';
 

@@ -1,6 +1,7 @@
 import { plantingOn, type Plot } from '../farms/plot';
 import { startPlanting } from '../farms/plotChanges';
-import { countsTowards, cycleOfRecord, daysDressed, isWorkedIn } from '../notebook/cycles';
+import { daysDressed, isWorkedIn } from '../notebook/dressedCycles';
+import { countsTowards, cycleOfRecord } from '../notebook/recordCycles';
 import type { Ledger } from '../notebook/ledger';
 import type { FertiliserBody } from '../records/fertiliser';
 import type { FertiliserPlan } from '../records/fertiliserPlan';

@@ -1,5 +1,6 @@
 import type { Plot } from '../farms/plot';
-import { type Cycle, cycleOfRecord } from '../notebook/cycles';
+import type { Cycle } from '../notebook/cycles';
+import { cycleOfRecord } from '../notebook/recordCycles';
 import type { Ledger } from '../notebook/ledger';
 import { stretchesOf } from '../notebook/stretches';
 import type { FertiliserBody } from '../records/fertiliser';

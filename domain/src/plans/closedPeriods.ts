@@ -1,6 +1,7 @@
 import { lineageOf } from '../crops/crops';
 import { type IrrigationSystem, plantingOn, type Plot } from '../farms/plot';
-import { awaitsSowing, cycleOfRecord } from '../notebook/cycles';
+import { awaitsSowing } from '../notebook/dressedCycles';
+import { cycleOfRecord } from '../notebook/recordCycles';
 import type { Ledger } from '../notebook/ledger';
 import { stretchesOf } from '../notebook/stretches';
 import { type FertiliserBody, hasNitrogen } from '../records/fertiliser';

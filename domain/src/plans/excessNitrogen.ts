@@ -1,7 +1,9 @@
 import Big from 'big.js';
 
 import { plantingOn, type Plot } from '../farms/plot';
-import { countsTowards, type Cycle, daysDressed } from '../notebook/cycles';
+import type { Cycle } from '../notebook/cycles';
+import { daysDressed } from '../notebook/dressedCycles';
+import { countsTowards } from '../notebook/recordCycles';
 import type { Ledger } from '../notebook/ledger';
 import { totalPerHectare } from '../notebook/totals';
 import { recordsOfType } from '../records/record';

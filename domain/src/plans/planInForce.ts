@@ -1,6 +1,7 @@
 import { isWoody } from '../crops/crops';
 import { plantedOn, plantingOn, type Plot } from '../farms/plot';
-import { type Cycle, cycleOfRecord } from '../notebook/cycles';
+import type { Cycle } from '../notebook/cycles';
+import { cycleOfRecord } from '../notebook/recordCycles';
 import type { FertiliserPlan } from '../records/fertiliserPlan';
 
 const permanentPastures = ['pasture', 'meadow'];

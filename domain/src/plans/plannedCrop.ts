@@ -1,5 +1,7 @@
 import { plantingOn, type Plot } from '../farms/plot';
-import { cycleAwaited, cycleOfRecord, cyclesIn } from '../notebook/cycles';
+import { cyclesIn } from '../notebook/cycles';
+import { cycleAwaited } from '../notebook/dressedCycles';
+import { cycleOfRecord } from '../notebook/recordCycles';
 import { addYears, type Day, latestDay } from '../values/day';
 
 type Target = { plannedCrop: string | null; plannedFrom: Day | null };

@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import { areaOn, plantingOn } from '../farms/plot';
 import { bySerial, type CampaignBook } from '../notebook/campaignBook';
-import { dayOfCrop } from '../notebook/cycles';
+import { dayOfCrop } from '../notebook/recordCycles';
 import { plotPartsOf, splitInHundredths } from '../notebook/plotParts';
 import { stretchesOf } from '../notebook/stretches';
 import type { RecordPart } from '../records/recordParts';

@@ -4,7 +4,7 @@ import { findCrop } from '../crops/crops';
 import { type PlotFacts, stateOn } from '../farms/plotStates';
 import { lacksEnclosure } from '../farms/sigpac';
 import type { CampaignBook } from '../notebook/campaignBook';
-import { dayOfCrop } from '../notebook/cycles';
+import { dayOfCrop } from '../notebook/recordCycles';
 import { stretchesOf } from '../notebook/stretches';
 import { targetsOf } from '../records/lineTargets';
 import type { ProductLine } from '../records/productLine';

@@ -1,6 +1,7 @@
 import { type CampaignBody, isUnderWay, lastDayKnownIn } from '@notebook/domain/farms/campaign';
 import { plantingOn, type Plot } from '@notebook/domain/farms/plot';
-import { type Cycle, cycleOn, cyclesIn, daysDressed } from '@notebook/domain/notebook/cycles';
+import { type Cycle, cycleOn, cyclesIn } from '@notebook/domain/notebook/cycles';
+import { daysDressed } from '@notebook/domain/notebook/dressedCycles';
 import { type Ledger, ledgerOf, plotAsKnownIn } from '@notebook/domain/notebook/ledger';
 import { stubbleAfter } from '@notebook/domain/notebook/stubble';
 import {

@@ -1,6 +1,6 @@
 import { cropName } from '@notebook/domain/crops/crops';
 import { plantingOn } from '@notebook/domain/farms/plot';
-import { dayOfCrop } from '@notebook/domain/notebook/cycles';
+import { dayOfCrop } from '@notebook/domain/notebook/recordCycles';
 import { meanPerHectare, totalPerHectare } from '@notebook/domain/notebook/totals';
 import { dressingsOfPlan } from '@notebook/domain/plans/awaitedCrop';
 import type { FertiliserPlan } from '@notebook/domain/records/fertiliserPlan';

@@ -3,7 +3,7 @@ import type { FarmBody } from '@notebook/domain/farms/farm';
 import { landOn, type Plot } from '@notebook/domain/farms/plot';
 import { knownPartOf } from '@notebook/domain/farms/sigpac';
 import { bySerial, type CampaignBook } from '@notebook/domain/notebook/campaignBook';
-import { cropOfRecord, dayOfCrop, type NamedCrop } from '@notebook/domain/notebook/cycles';
+import { cropOfRecord, dayOfCrop, type NamedCrop } from '@notebook/domain/notebook/recordCycles';
 import { coveredPartOf } from '@notebook/domain/notebook/partialBook';
 import { plotPartsOf } from '@notebook/domain/notebook/plotParts';
 import { inStretches } from '@notebook/domain/notebook/stretches';
@@ -16,7 +16,7 @@ import { spanishDate } from '@notebook/domain/values/day';
 import type { Decimal } from '@notebook/domain/values/decimal';
 import type { Bookkeeping } from '@notebook/domain/values/saved';
 
-import { nameCropOfRecord } from '../../describe/cropOfRecordWords';
+import { nameCropsOfRecord } from '../../describe/cropOfRecordWords';
 import { dated, exact, type ReportColumn, spanish } from './reportTable';
 
 /** A row of a table: a record on all its plots, or on one of them with that one's share. */
@@ -120,10 +120,7 @@ function cropColumns({ campaign }: CampaignBook): ReportColumn<Entry>[] {
     {
       head: 'Especie',
       width: 18,
-      cell: ({ plots, record }) =>
-        [...new Set(plots.map((plot) => nameCropOfRecord(plot, record, campaign, spanish)))].join(
-          ', ',
-        ),
+      cell: ({ plots, record }) => nameCropsOfRecord(plots, record, campaign, spanish),
     },
     { head: 'Código EPPO', cell: ofPlantings(({ crop }) => findCrop(crop)?.eppoCode) },
     { head: 'Variedad', width: 17, cell: ofPlantings(({ variety }) => variety) },

@@ -2,7 +2,7 @@ import { cropName, plantingName } from '@notebook/domain/crops/crops';
 import { landOn, plantingOn } from '@notebook/domain/farms/plot';
 import { knownPartOf } from '@notebook/domain/farms/sigpac';
 import { bySerial } from '@notebook/domain/notebook/campaignBook';
-import { cropOfRecord, dayOfCrop } from '@notebook/domain/notebook/cycles';
+import { cropOfRecord, dayOfCrop } from '@notebook/domain/notebook/recordCycles';
 import { balanceOf } from '@notebook/domain/plans/balance';
 import type { FertiliserPlan, PlannedDressing } from '@notebook/domain/records/fertiliserPlan';
 import { type Nutrients, nutrients, nutrientSymbols } from '@notebook/domain/records/nutrients';

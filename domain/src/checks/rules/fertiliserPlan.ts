@@ -1,6 +1,8 @@
 import type { Plot } from '../../farms/plot';
 import type { CampaignBook } from '../../notebook/campaignBook';
-import { type Cycle, cycleOfRecord, cyclesDressedIn } from '../../notebook/cycles';
+import type { Cycle } from '../../notebook/cycles';
+import { cyclesDressedIn } from '../../notebook/dressedCycles';
+import { cycleOfRecord } from '../../notebook/recordCycles';
 import { planAwaitingSowing } from '../../plans/awaitedCrop';
 import { planDutyIn } from '../../plans/planDuty';
 import { planInForce } from '../../plans/planInForce';

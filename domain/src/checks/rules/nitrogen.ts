@@ -1,5 +1,6 @@
 import type { CampaignBook } from '../../notebook/campaignBook';
-import { countsTowards, cyclesDressedIn, daysDressed } from '../../notebook/cycles';
+import { cyclesDressedIn, daysDressed } from '../../notebook/dressedCycles';
+import { countsTowards } from '../../notebook/recordCycles';
 import { findClosedPeriod } from '../../plans/closedPeriods';
 import { findExcessNitrogen } from '../../plans/excessNitrogen';
 import { planDutyIn } from '../../plans/planDuty';

@@ -1,6 +1,6 @@
 import { plantingOn, type Plot } from '../../farms/plot';
 import type { CampaignBook } from '../../notebook/campaignBook';
-import { countsTowards, cycleOfRecord } from '../../notebook/cycles';
+import { countsTowards, cycleOfRecord } from '../../notebook/recordCycles';
 import type { Harvest } from '../../records/harvest';
 import { recordsOfType } from '../../records/record';
 import { addDays } from '../../values/day';

@@ -1,6 +1,7 @@
 import { plantingOn, type Plot } from '../../farms/plot';
 import type { CampaignBook } from '../../notebook/campaignBook';
-import { type Cycle, cycleOfRecord, cyclesIn } from '../../notebook/cycles';
+import { type Cycle, cyclesIn } from '../../notebook/cycles';
+import { cycleOfRecord } from '../../notebook/recordCycles';
 import { recordsOfType } from '../../records/record';
 import { overlaps, sharedDays } from '../../values/period';
 import { findGaps, type Gap, type Missing } from '../findings';

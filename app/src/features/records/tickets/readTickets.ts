@@ -1,6 +1,6 @@
 import { campaignOn } from '@notebook/domain/farms/calendar';
 import { lastDayKnownIn } from '@notebook/domain/farms/campaign';
-import { cycleOfRecord } from '@notebook/domain/notebook/cycles';
+import { cycleOfRecord } from '@notebook/domain/notebook/recordCycles';
 import { plotAsKnownIn } from '@notebook/domain/notebook/ledger';
 import { type Deliveries, deliveriesOfCycle } from '@notebook/domain/notebook/tickets';
 import { type Occasion, plotsOf, sharesPlot } from '@notebook/domain/records/envelope';
